@@ -1,0 +1,40 @@
+import type { z } from "zod";
+
+/** One call from the app to the server, declared once for both. */
+export interface Endpoint<
+  Request extends z.ZodType = z.ZodType,
+  Reply extends z.ZodType = z.ZodType,
+> {
+  /** A GET takes its request from the query string, a POST from a JSON body. */
+  method: "GET" | "POST";
+  path: `/${string}`;
+  /**
+   * "anyone" admits guests, "account" needs an ID token that has not been revoked, and "service" is
+   * called by another company's server, whose signature the handler checks.
+   */
+  access: "anyone" | "account" | "service";
+  request: Request;
+  reply: Reply;
+  replyType: "json" | "bytes";
+  maxRequestBytes: number;
+  /** Per account, or per address for guests. */
+  callsPerMinute: number;
+  /** How long the app waits before it treats the connection as dead. */
+  timeoutMs: number;
+}
+
+const DEFAULTS = {
+  method: "POST",
+  replyType: "json",
+  maxRequestBytes: 16_384,
+  callsPerMinute: 120,
+  timeoutMs: 15_000,
+} as const;
+
+type Defaulted = keyof typeof DEFAULTS;
+
+export function defineEndpoint<Request extends z.ZodType, Reply extends z.ZodType>(
+  endpoint: Omit<Endpoint<Request, Reply>, Defaulted> & Partial<Pick<Endpoint, Defaulted>>,
+): Endpoint<Request, Reply> {
+  return { ...DEFAULTS, ...endpoint };
+}

@@ -1,0 +1,3 @@
+export * from "./fits";
+export * from "./point";
+export * from "./score";

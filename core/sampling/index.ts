@@ -1,0 +1,4 @@
+export * from "./access";
+export * from "./blend";
+export * from "./sampler";
+export * from "./validity";

@@ -1,0 +1,131 @@
+import { z } from "zod";
+import { unique } from "../collections";
+import { type Bounds, type LatLon, latLonSchema } from "../geo";
+import { cellAt } from "../grid";
+import { type Field, type FieldId, FIELDS, type LayerId, layerIdSchema, LAYERS } from "../layers";
+import {
+  type Frame,
+  type GridFrame,
+  MOSAIC_PASS_PLANE,
+  type Tile,
+  tileId,
+  tilesCovering,
+  tileSize,
+} from "../tiles";
+import { hoursIn, instantSchema, type Span } from "../time";
+import { blendCodes } from "./blend";
+import { framesAt, isPassCurrent, stepsAround } from "./validity";
+
+/** A gap has no value, source or source time. */
+export const gridSampleSchema = latLonSchema.extend({
+  layerId: layerIdSchema,
+  validTime: instantSchema,
+  value: z.number().nullable(),
+  sourceTime: instantSchema.nullable(),
+  source: z.string().nullable(),
+});
+export type GridSample = z.infer<typeof gridSampleSchema>;
+
+/** Where tiles come from: Firestore on the server, the file cache on a phone. */
+export interface OceanSource {
+  frames: readonly Frame[];
+  /** Leaves out each tile that cannot be had, which then reads as a gap. */
+  loadTiles(ids: readonly string[]): Promise<ReadonlyMap<string, Tile>>;
+}
+
+export interface SamplerScope {
+  fields: readonly FieldId[];
+  area: Bounds;
+  span: Span;
+  now: number;
+}
+
+export interface Sampler {
+  sample(field: FieldId, point: LatLon, time: number): GridSample;
+  /** Layers that have data in this scope which could not be loaded. */
+  unloaded: LayerId[];
+}
+
+/** Every frame that answers for one of the layers at some time in the span. */
+export function framesOver(
+  frames: readonly Frame[],
+  layerIds: readonly LayerId[],
+  span: Span,
+  now: number,
+): GridFrame[] {
+  const times = [span.start, ...hoursIn(span), span.end];
+  return unique(layerIds).flatMap((layerId) => {
+    const ofLayer = frames.filter((frame) => frame.layerId === layerId);
+    return unique(times.flatMap((time) => framesAt(ofLayer, layerId, time, now)));
+  });
+}
+
+/** Loads what the scope needs, after which any value inside it reads at once. */
+export async function openSampler(ocean: OceanSource, scope: SamplerScope): Promise<Sampler> {
+  const { fields, area, span, now } = scope;
+  const frames = framesOver(
+    ocean.frames,
+    fields.map((field) => FIELDS[field].layerId),
+    span,
+    now,
+  );
+  const idsOf = (frame: GridFrame) =>
+    tilesCovering(frame, 0, area).map((address) => tileId(frame, address));
+  const tiles = await ocean.loadTiles(frames.flatMap(idsOf));
+  const incomplete = frames.filter((frame) => !idsOf(frame).every((id) => tiles.has(id)));
+
+  function sample(fieldId: FieldId, point: LatLon, time: number): GridSample {
+    const field = FIELDS[fieldId];
+    let reading: Reading | null = null;
+    for (const frame of framesAt(frames, field.layerId, time, now)) {
+      reading ??= readCell(frame, tiles, field, point, time, now);
+    }
+    return {
+      layerId: field.layerId,
+      lat: point.lat,
+      lon: point.lon,
+      validTime: time,
+      value: reading?.value ?? null,
+      sourceTime: reading?.time ?? null,
+      source: reading?.source ?? null,
+    };
+  }
+
+  return { sample, unloaded: unique(incomplete.map(({ layerId }) => layerId)) };
+}
+
+interface Reading {
+  value: number;
+  time: number;
+  source: string;
+}
+
+function readCell(
+  frame: GridFrame,
+  tiles: ReadonlyMap<string, Tile>,
+  field: Field,
+  point: LatLon,
+  time: number,
+  now: number,
+): Reading | null {
+  const cell = cellAt(frame.geometry, point);
+  if (!cell) return null;
+  const size = tileSize(frame.layerId);
+  const address = { level: 0, row: Math.floor(cell.row / size), col: Math.floor(cell.col / size) };
+  const tile = tiles.get(tileId(frame, address));
+  if (!tile) return null;
+
+  const index = (cell.row % size) * tile.cols + (cell.col % size);
+  const { bands } = LAYERS[frame.layerId];
+  const { before, after, share } = stepsAround(frame, time);
+  const [first, second] = field.bands.map((band) => {
+    const codeAt = (step: number) => tile.plane(step * bands.length + band)[index];
+    return blendCodes(bands[band], codeAt(before), codeAt(after), share);
+  });
+  const value = field.derive(first, second);
+  if (Number.isNaN(value)) return null;
+
+  if (frame.form === "steps") return { value, time: frame.sourceTime, source: frame.source };
+  const pass = frame.passes[tile.plane(MOSAIC_PASS_PLANE)[index] - 1];
+  return isPassCurrent(pass.time, now) ? { value, time: pass.time, source: pass.source } : null;
+}

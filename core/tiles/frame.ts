@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { geometrySchema } from "../grid";
+import { layerIdSchema } from "../layers";
+import { instantSchema } from "../time";
+
+const frameBase = z.object({
+  layerId: layerIdSchema,
+  regionId: z.string(),
+  /** Letters and digits that change whenever the content does, which makes tiles immutable. */
+  version: z.string(),
+  /** The name that users see beside the data. */
+  source: z.string(),
+  /** The newest observation, or the forecast's run. */
+  sourceTime: instantSchema,
+});
+
+/** One satellite pass, radar scan, forecast run or static grid. Its planes run step by step, band by band. */
+const stepsFrameSchema = frameBase.extend({
+  form: z.literal("steps"),
+  geometry: geometrySchema,
+  times: z.array(instantSchema).min(1),
+});
+
+/** The newest value of each cell. Plane 0 holds the values; plane 1, each cell's pass, counted from 1. */
+const mosaicFrameSchema = frameBase.extend({
+  form: z.literal("mosaic"),
+  geometry: geometrySchema,
+  passes: z.array(z.object({ time: instantSchema, source: z.string() })).min(1),
+});
+
+/** Lines or points, in a single tile for the whole region. */
+const featuresFrameSchema = frameBase.extend({ form: z.literal("features") });
+
+/** A manifest entry: a set of tiles, and all that is needed to compute their ids. */
+export const frameSchema = z.discriminatedUnion("form", [
+  stepsFrameSchema,
+  mosaicFrameSchema,
+  featuresFrameSchema,
+]);
+
+export type Frame = z.infer<typeof frameSchema>;
+export type FrameLabel = Omit<z.infer<typeof frameBase>, "version">;
+export type StepsFrame = z.infer<typeof stepsFrameSchema>;
+export type MosaicFrame = z.infer<typeof mosaicFrameSchema>;
+export type FeaturesFrame = z.infer<typeof featuresFrameSchema>;
+export type GridFrame = StepsFrame | MosaicFrame;
+
+export const MOSAIC_PASS_PLANE = 1;

@@ -1,0 +1,5 @@
+export * from "./features";
+export * from "./frame";
+export * from "./pack";
+export * from "./pyramid";
+export * from "./tile";

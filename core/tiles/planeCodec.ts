@@ -1,0 +1,48 @@
+import { deflateSync, inflateSync } from "fflate";
+import { GAP } from "../layers";
+
+// Each cell is a signed byte: its difference from the last cell that had a value.
+const GAP_MARK = -128;
+/** The next two bytes hold the whole code, because the difference is too large for one. */
+const WHOLE_CODE_MARK = -127;
+
+export function encodePlane(codes: Uint16Array): Uint8Array {
+  const deltas = new Int8Array(codes.length * 3);
+  let length = 0;
+  let previous = 0;
+  for (let cell = 0; cell < codes.length; cell++) {
+    const code = codes[cell];
+    if (code === GAP) {
+      deltas[length++] = GAP_MARK;
+      continue;
+    }
+    const delta = code - previous;
+    if (delta > WHOLE_CODE_MARK && delta <= 127) {
+      deltas[length++] = delta;
+    } else {
+      deltas[length++] = WHOLE_CODE_MARK;
+      deltas[length++] = code >> 8;
+      deltas[length++] = code;
+    }
+    previous = code;
+  }
+  return deflateSync(new Uint8Array(deltas.buffer, 0, length));
+}
+
+export function decodePlane(packed: Uint8Array, cellCount: number): Uint16Array {
+  const inflated = inflateSync(packed, { out: new Uint8Array(cellCount * 3) });
+  const deltas = new Int8Array(inflated.buffer, inflated.byteOffset, inflated.length);
+  const codes = new Uint16Array(cellCount);
+  // Hermes keeps a local in a register but looks a module constant up on every use.
+  const wholeCodeMark = WHOLE_CODE_MARK;
+  for (let cell = 0, at = 0, code = 0; cell < cellCount; cell++) {
+    const delta = deltas[at++];
+    if (delta > wholeCodeMark) {
+      codes[cell] = code += delta;
+    } else if (delta === wholeCodeMark) {
+      codes[cell] = code = (inflated[at] << 8) | inflated[at + 1];
+      at += 2;
+    }
+  }
+  return codes;
+}

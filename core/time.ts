@@ -1,0 +1,70 @@
+import { DateTime } from "luxon";
+import { z } from "zod";
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const PACIFIC_ZONE = "America/Los_Angeles";
+
+/** Every stored or sent time is an instant: milliseconds since 1970, UTC. */
+export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
+
+export interface Clock {
+  now(): number;
+}
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export const systemClock: Clock = { now: () => Date.now() };
+
+export function startOfHour(time: number): number {
+  return Math.floor(time / HOUR_MS) * HOUR_MS;
+}
+
+/** The whole hours inside a span, both ends included. */
+export function hoursIn({ start, end }: Span): number[] {
+  const first = Math.ceil(start / HOUR_MS);
+  const count = Math.floor(end / HOUR_MS) - first + 1;
+  return Array.from({ length: Math.max(0, count) }, (_, index) => (first + index) * HOUR_MS);
+}
+
+export function localTime(time: number, zone: string): DateTime {
+  return DateTime.fromMillis(time, { zone, locale: "en-US" });
+}
+
+/** The local day around a time. It lasts 23 or 25 hours when the clocks change. */
+export function localDay(time: number, zone: string): Span {
+  const midnight = localTime(time, zone).startOf("day");
+  return { start: midnight.toMillis(), end: midnight.plus({ days: 1 }).toMillis() };
+}
+
+/** "06:00" */
+export function formatClock(time: number, zone: string): string {
+  return localTime(time, zone).toFormat("HH:mm");
+}
+
+/** "Sat 06:00" */
+export function formatDayAndClock(time: number, zone: string): string {
+  return localTime(time, zone).toFormat("ccc HH:mm");
+}
+
+/** "Sat, Aug 14, 2027" */
+export function formatDate(time: number, zone: string): string {
+  return localTime(time, zone).toFormat("ccc, LLL d, yyyy");
+}
+
+/** "08:40–10:40" */
+export function formatSpan({ start, end }: Span, zone: string): string {
+  return `${formatClock(start, zone)}–${formatClock(end, zone)}`;
+}
+
+/** "12 min", "33 h" or "5 days" */
+export function formatAge(ageMs: number): string {
+  if (ageMs < HOUR_MS) return `${Math.max(0, Math.floor(ageMs / MINUTE_MS))} min`;
+  if (ageMs < 4 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h`;
+  return `${Math.floor(ageMs / DAY_MS)} days`;
+}

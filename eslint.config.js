@@ -1,0 +1,56 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+const DEV = { regex: "^(@dev|(\\.\\.?/)+dev)/", message: "Nothing that ships imports from dev/." };
+const SERVER = { regex: "^@functions/", message: "The app shares code with the server in core/." };
+const PARENT = { regex: "^\\.\\./", message: "Import by alias, so that the layers stay checked." };
+const TRACKED_SNAPSHOT = {
+  name: "valtio",
+  importNames: ["useSnapshot"],
+  message: "Listing a tracked snapshot's keys throws on Hermes. Use useStore.",
+};
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { "no-restricted-imports": ["error", { paths: [TRACKED_SNAPSHOT], patterns }] },
+});
+
+/** Lets a folder of src/ import only itself and the named folders beneath it. */
+const layer = (folder, ...beneath) =>
+  forbid([`src/${folder}/**`], DEV, SERVER, PARENT, {
+    regex: `^@/(?!(${[folder, ...beneath].join("|")})(/|$))`,
+    message: "Imports run one way: routes, features, map/sync/ui, services, core.",
+  });
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: [".dev/", "**/.expo/", "**/dist/", "functions/lib/"] },
+  {
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Identifier[name='__DEV__']", message: "The entry point hands stand-ins in." },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["tests/**"],
+    rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  forbid(["index.ts", "src/**"], DEV, SERVER, PARENT, {
+    regex: "^@/app/",
+    message: "Routes compose features; nothing imports a route.",
+  }),
+  layer("map", "ui", "services"),
+  layer("sync", "ui", "services"),
+  layer("ui", "services"),
+  layer("services"),
+  forbid(["functions/**"], DEV, { regex: "^@/", message: "The server shares only core/." }),
+  forbid(["core/**"], DEV, {
+    regex: "^(@/|@core/|@functions/|node:|react|@?expo|@?firebase|valtio)",
+    message: "core/ is plain TypeScript with relative imports.",
+  }),
+]);

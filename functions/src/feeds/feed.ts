@@ -1,0 +1,38 @@
+import type { LayerId } from "@core/layers";
+import type { Region } from "@core/regions";
+import type { Lightning, Step } from "@core/tiles";
+
+interface ProductLabel {
+  /** The feed's own name for this pass, scan or run. A key that is stored is not fetched again. */
+  key: string;
+  /** The name that users see beside the data. */
+  source: string;
+  /** When it was observed, or when the forecast was run. */
+  sourceTime: number;
+}
+
+/** Grids in the units of each layer's bands, with NaN for a gap. Its layers are stored together or not at all. */
+export interface GridProduct extends ProductLabel {
+  layers: Partial<Record<LayerId, Step[]>>;
+}
+
+/** The strikes since the last product; the ingest joins them to those that it holds. */
+export interface LightningProduct extends ProductLabel {
+  lightning: Lightning;
+}
+
+export type Product = GridProduct | LightningProduct;
+
+export interface FeedRequest {
+  region: Region;
+  now: number;
+  /** What earlier runs stored for this region and has not aged out. */
+  stored: readonly ProductLabel[];
+}
+
+/** Turns a region and a time into whatever is new. What it yields before it throws is kept. */
+export interface Feed {
+  /** Names the feed's manifests. Each layer belongs to one feed. */
+  id: string;
+  read(request: FeedRequest): AsyncIterable<Product>;
+}

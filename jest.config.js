@@ -1,0 +1,62 @@
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@(assets|core|dev|tests)/(.*)$": "<rootDir>/$1/$2",
+  "^@functions/(.*)$": "<rootDir>/functions/src/$1",
+};
+
+// Published as ES modules only, which Jest has to compile before it can load them.
+const ES_MODULES = [
+  "d3-",
+  "internmap",
+  "flatbush",
+  "flatqueue",
+  "tinyqueue",
+  "netcdfjs",
+  "iobuffer",
+  "fast-png",
+  "h5wasm",
+  "p-retry",
+  "p-timeout",
+  "is-network-error",
+].join("|");
+const NATIVE_MODULES = "@?react-native|@?expo|standard-navigation|@shopify|@?firebase";
+
+const common = {
+  roots: ["tests", "src", "core", "functions/src"].map((folder) => `<rootDir>/${folder}`),
+  moduleNameMapper,
+  sandboxInjectedGlobals: ["Math"],
+};
+
+const onNode = (displayName, folders) => ({
+  ...common,
+  displayName,
+  testEnvironment: "node",
+  testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
+  transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
+});
+
+const onPhone = (platform, folders) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.{ts,tsx}`),
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NATIVE_MODULES}|${ES_MODULES})`,
+    "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    onNode("logic", ["core", "functions", "dev", "scripts"]),
+    onPhone("ios", ["src"]),
+    // Only the services differ between the two phones.
+    onPhone("android", ["src/services"]),
+    onNode("emulator", ["emulator"]),
+    onNode("recordings", ["recordings"]),
+  ],
+};
