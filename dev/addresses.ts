@@ -1,0 +1,31 @@
+/** The "demo-" prefix keeps Firebase's tools away from any real project. */
+export const PROJECT_ID = "demo-blueseam";
+export const LOOPBACK = "127.0.0.1";
+export const DEFAULT_APP_PORT = 8081;
+
+/** A stack takes eleven ports in a row, so several can run side by side. */
+export function portsFrom(app: number) {
+  return {
+    app,
+    functions: app + 1,
+    auth: app + 2,
+    firestore: app + 3,
+    standIns: app + 4,
+    smtp: app + 5,
+    firestoreSocket: app + 6,
+    hub: app + 7,
+    logging: app + 8,
+    eventarc: app + 9,
+    tasks: app + 10,
+  };
+}
+
+export function urlsFrom(host: string, appPort: number) {
+  const ports = portsFrom(appPort);
+  return {
+    app: `http://${host}:${ports.app}`,
+    api: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/api`,
+    auth: `http://${host}:${ports.auth}`,
+    standIns: `http://${host}:${ports.standIns}`,
+  };
+}

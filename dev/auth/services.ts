@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { AuthServices } from "@functions/auth/services";
+export const devAuthServices: AuthServices = {};

@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { StandIn } from "@dev/stack/standIn";
+export const serveBilling: StandIn = async () => {};

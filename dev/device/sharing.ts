@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { SharingService } from "@/services/sharing";
+export const devSharing = {} as SharingService;

@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { MapPrimitives } from "@/services/map";
+export const devMap = {} as MapPrimitives;

@@ -1,0 +1,53 @@
+import { Dialog } from "@/ui/Dialog";
+import { Icon } from "@/ui/Icon";
+import { RADIUS, themedStyles } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import { MailSection } from "@dev/auth/MailSection";
+import { StoreSection } from "@dev/billing/StoreSection";
+import { FeedsSection } from "@dev/ocean/FeedsSection";
+import { useState } from "react";
+import { BoatSection } from "./BoatSection";
+import { ClockSection } from "./ClockSection";
+import { LoginSection } from "./LoginSection";
+
+/** A small tab at the screen's edge that opens the test logins and switches. */
+export function DevPanel() {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+  return (
+    <>
+      <Touchable
+        aria-label="Dev panel"
+        hitSlop={12}
+        style={useStyles().tab}
+        onPress={() => setIsOpen(true)}
+      >
+        <Icon name="wrench" color="onStrong" size={12} />
+      </Touchable>
+      {isOpen && (
+        <Dialog title="Dev panel" onClose={close}>
+          <LoginSection onSignedIn={close} />
+          <MailSection />
+          <BoatSection />
+          <ClockSection />
+          <StoreSection />
+          <FeedsSection />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tab: {
+    position: "absolute",
+    left: 0,
+    top: "46%",
+    width: 14,
+    height: 44,
+    justifyContent: "center",
+    borderTopRightRadius: RADIUS.field,
+    borderBottomRightRadius: RADIUS.field,
+    backgroundColor: palette.strong,
+  },
+}));

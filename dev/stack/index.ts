@@ -1,0 +1,37 @@
+import { mkdirSync, rmSync } from "node:fs";
+import { startEmulators } from "./emulators";
+import { SCRATCH } from "./place";
+import { checkPrerequisites } from "./prerequisites";
+import { startBuiltPreview, startLivePreview } from "./preview";
+import { stopPrograms } from "./processes";
+import { SHARED_FOLDER } from "./sharedValue";
+import type { OceanChoice } from "./standIn";
+import { startStandIns } from "./standInServer";
+
+const PREVIEWS = { live: startLivePreview, built: startBuiltPreview, none: async () => {} };
+
+interface StackOptions {
+  preview: keyof typeof PREVIEWS;
+  ocean?: OceanChoice;
+}
+
+/** Starts the emulators, the stand-ins and the app, does the work, and stops them, also on Ctrl-C. */
+export async function withStack(options: StackOptions, work: () => Promise<void>): Promise<void> {
+  await checkPrerequisites();
+  rmSync(SHARED_FOLDER, { recursive: true, force: true });
+  mkdirSync(SCRATCH, { recursive: true });
+
+  const interrupted = new Promise<void>((resolve) => {
+    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+      process.on(signal, () => {
+        process.exitCode = 130;
+        resolve();
+      });
+    }
+  });
+  const started = Promise.all([
+    startEmulators().then(() => startStandIns(options.ocean ?? {})),
+    PREVIEWS[options.preview](),
+  ]);
+  await Promise.race([started.then(work), interrupted]).finally(stopPrograms);
+}

@@ -1,0 +1,2 @@
+// SEAM: not built yet.
+export type AuthServices = object;

@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+import type { BillingServices } from "./services";
+export const BILLING_SECRETS: string[] = [];
+export const realBillingServices: BillingServices = {};

@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { ConditionsServices } from "./services";
+export const realConditionsServices: ConditionsServices = {};

@@ -1,0 +1,5 @@
+// SEAM: not built yet.
+import type { Platform } from "@functions/platform";
+export function scheduleFeeds(_platform: Platform) {
+  return {};
+}

@@ -1,0 +1,36 @@
+import { systemClock } from "@core/time";
+import { initializeApp } from "firebase-admin/app";
+import { onRequest } from "firebase-functions/https";
+import { setGlobalOptions } from "firebase-functions/options";
+import { AUTH_SECRETS, realAuthServices } from "./auth/production";
+import { BILLING_SECRETS, realBillingServices } from "./billing/production";
+import { realConditionsServices } from "./conditions/production";
+import { scheduleTides } from "./conditions/schedule";
+import { scheduleFeeds } from "./feeds/schedule";
+import { createServer } from "./http/server";
+import { MODEL_SECRETS, realModel } from "./model/production";
+import { createPlatform } from "./platform";
+import { allRoutes } from "./routes";
+
+setGlobalOptions({ region: "us-west1" });
+
+const platform = createPlatform(initializeApp(), systemClock);
+const routes = allRoutes(platform, {
+  auth: realAuthServices,
+  billing: realBillingServices,
+  conditions: realConditionsServices,
+  model: realModel,
+});
+
+export const api = onRequest(
+  {
+    memory: "1GiB",
+    timeoutSeconds: 120,
+    invoker: "public",
+    secrets: [...AUTH_SECRETS, ...BILLING_SECRETS, ...MODEL_SECRETS],
+  },
+  createServer(platform.auth, routes),
+);
+
+export const ingest = scheduleFeeds(platform);
+export const tides = scheduleTides(platform, realConditionsServices);

@@ -1,0 +1,6 @@
+// SEAM: not built yet.
+import type { Route } from "@functions/http/route";
+import type { Platform } from "@functions/platform";
+export function recordRoutes(_platform: Platform, _services: object): Route[] {
+  return [];
+}

@@ -1,0 +1,38 @@
+import { authRoutes } from "./auth/routes";
+import type { AuthServices } from "./auth/services";
+import { billingRoutes } from "./billing/routes";
+import type { BillingServices } from "./billing/services";
+import { conditionsRoutes } from "./conditions/routes";
+import type { ConditionsServices } from "./conditions/services";
+import type { Route } from "./http/route";
+import type { Model } from "./model/model";
+import type { Platform } from "./platform";
+import { recordRoutes } from "./records/routes";
+import { reportRoutes } from "./reports/routes";
+import { scoreRoutes } from "./scoring/routes";
+import { tileRoutes } from "./tiles/routes";
+import { tripRoutes } from "./trips/routes";
+
+/** The server's outermost edge, which an entry point fills. */
+export interface ServerServices {
+  auth: AuthServices;
+  billing: BillingServices;
+  conditions: ConditionsServices;
+  model: Model;
+}
+
+export function allRoutes(
+  platform: Platform,
+  { auth, billing, conditions, model }: ServerServices,
+): Route[] {
+  return [
+    ...tileRoutes(platform),
+    ...scoreRoutes(platform),
+    ...conditionsRoutes(platform, conditions),
+    ...authRoutes(platform, auth),
+    ...billingRoutes(platform, billing),
+    ...recordRoutes(platform, { conditions }),
+    ...tripRoutes(platform, { conditions, model }),
+    ...reportRoutes(platform, { conditions, model }),
+  ];
+}

@@ -1,0 +1,13 @@
+import type { BuildOptions } from "esbuild";
+
+/** Cloud Functions uploads one folder, so core/ has to be bundled into it. */
+export const FUNCTIONS_BUNDLE = {
+  bundle: true,
+  platform: "node",
+  format: "cjs",
+  target: "node20",
+  // The runtime looks for Firebase's SDKs by name, and the two decoders load WebAssembly files.
+  external: ["firebase-admin", "firebase-functions", "h5wasm", "@cornerstonejs/codec-openjpeg"],
+  entryPoints: ["functions/src/index.ts"],
+  outfile: "functions/lib/index.js",
+} satisfies BuildOptions;

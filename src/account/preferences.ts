@@ -1,0 +1,17 @@
+import { savedState } from "@/services/savedState";
+import { useStore } from "@/services/useStore";
+import { DEFAULT_UNITS, type Units, unitsSchema } from "@core/units";
+import { z } from "zod";
+
+export const preferencesState = savedState(
+  "preferences",
+  z.object({
+    units: unitsSchema.default(() => ({ ...DEFAULT_UNITS })),
+    homePortId: z.string().nullable().default(null),
+    lastPortId: z.string().nullable().default(null),
+  }),
+);
+
+export function useUnits(): Units {
+  return useStore(preferencesState, ({ units }) => units);
+}

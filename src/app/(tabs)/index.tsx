@@ -1,0 +1,108 @@
+import { ChartOverlay } from "@/chart/components/ChartOverlay";
+import { ClosedAreaPanel } from "@/chart/components/ClosedAreaPanel";
+import { HomeChart } from "@/chart/components/HomeChart";
+import { MyLocationButton } from "@/chart/components/MyLocationButton";
+import { FlowOverlay } from "@/flow/components/FlowOverlay";
+import { BreakLines } from "@/layers/components/BreakLines";
+import { LayersButton } from "@/layers/components/LayersButton";
+import { LayersSheet } from "@/layers/components/LayersSheet";
+import { LegendCard } from "@/layers/components/LegendCard";
+import { OceanImage } from "@/layers/components/OceanImage";
+import { LogCatchButton } from "@/logbook/components/LogCatchButton";
+import { LogMarkers } from "@/logbook/components/LogMarkers";
+import { ObservationButton } from "@/logbook/components/ObservationButton";
+import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
+import { BoatMarker } from "@/map/components/BoatMarker";
+import { MapControls } from "@/map/components/MapControls";
+import { OfflineBanner } from "@/offline/components/OfflineBanner";
+import { SaveViewButton } from "@/offline/components/SaveViewButton";
+import { UnderwayBar } from "@/offline/components/UnderwayBar";
+import { SavedShapes } from "@/saved/components/SavedShapes";
+import { SaveWaypointButton } from "@/saved/components/SaveWaypointButton";
+import { ZonePanel } from "@/saved/components/ZonePanel";
+import { PointMarker } from "@/scoring/components/PointMarker";
+import { PointSheet } from "@/scoring/components/PointSheet";
+import { SpeciesPicker } from "@/scoring/components/SpeciesPicker";
+import { selectPoint } from "@/scoring/selectedPoint";
+import { StormStatus } from "@/storms/components/StormStatus";
+import { StrikeMarkers } from "@/storms/components/StrikeMarkers";
+import { TrackButton } from "@/tracks/components/TrackButton";
+import { TrackLines } from "@/tracks/components/TrackLines";
+import { PlanTripButton } from "@/trips/components/PlanTripButton";
+import { PlanTripHereButton } from "@/trips/components/PlanTripHereButton";
+import { TripRoute } from "@/trips/components/TripRoute";
+import { Messages } from "@/ui/Messages";
+import { layout, Row } from "@/ui/Row";
+import { WaterMatchButton } from "@/waterMatch/components/WaterMatchButton";
+import { WaterMatchChip } from "@/waterMatch/components/WaterMatchChip";
+import type { LatLon } from "@core/geo";
+import { View } from "react-native";
+
+export default function MapTab() {
+  return (
+    <View style={layout.fill}>
+      <HomeChart onLongPress={selectPoint}>
+        <OceanImage />
+        <ChartOverlay />
+        <BreakLines />
+        <SavedShapes />
+        <TrackLines />
+        <TripRoute />
+        <LogMarkers />
+        <StrikeMarkers />
+        <PointMarker />
+        <BoatMarker />
+      </HomeChart>
+      <FlowOverlay />
+      <MapControls
+        top={
+          <>
+            <SpeciesPicker />
+            <PlanTripButton />
+          </>
+        }
+        status={
+          <>
+            <OfflineBanner />
+            <PlacementPrompt />
+            <UnderwayBar />
+            <StormStatus />
+            <WaterMatchChip />
+          </>
+        }
+        tools={
+          <>
+            <LayersButton />
+            <MyLocationButton />
+            <SaveViewButton />
+          </>
+        }
+        lowerLeft={
+          <>
+            <TrackButton />
+            <ObservationButton />
+          </>
+        }
+        lowerRight={<LogCatchButton />}
+        bottom={<LegendCard />}
+      />
+      <PointSheet actions={pointActions} />
+      <LayersSheet />
+      <ClosedAreaPanel />
+      <ZonePanel />
+      <Messages />
+    </View>
+  );
+}
+
+function pointActions(point: LatLon) {
+  return (
+    <>
+      <Row>
+        <SaveWaypointButton point={point} />
+        <WaterMatchButton point={point} />
+      </Row>
+      <PlanTripHereButton point={point} />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+export function ClosedAreaPanel() {
+  return null;
+}

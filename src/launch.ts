@@ -1,0 +1,50 @@
+import { startAccount } from "@/account/start";
+import { startBilling } from "@/billing/start";
+import { startLogbook } from "@/logbook/start";
+import { followPosition } from "@/map/position";
+import { followManifest } from "@/ocean/manifest";
+import { startOffline } from "@/offline/start";
+import { provideServices, type Services } from "@/services";
+import { retryQueriesOnReconnect } from "@/services/queries";
+import { savedStatesLoaded } from "@/services/savedState";
+import { followSession } from "@/services/session";
+import { followClock } from "@/services/useNow";
+import { startSync } from "@/sync/start";
+import { receiveTrackFixes } from "@/tracks/background";
+import { startTracks } from "@/tracks/start";
+import { useEffect, useState } from "react";
+
+/** Each returns the function that stops it. None may wait for the network. */
+const JOBS = [
+  followClock,
+  followSession,
+  followPosition,
+  followManifest,
+  retryQueriesOnReconnect,
+  startAccount,
+  startBilling,
+  startSync,
+  startLogbook,
+  startTracks,
+  startOffline,
+];
+
+/** Runs even when the system wakes the app, with no screen, to hand it a track's fixes. */
+export function launch(services: Services): void {
+  provideServices(services);
+  receiveTrackFixes();
+}
+
+/** Reads the saved state and starts the app's standing jobs. True once the first screen can show. */
+export function useJobs(): boolean {
+  const [isRunning, setIsRunning] = useState(false);
+  useEffect(() => {
+    const running = savedStatesLoaded().then(() => {
+      const stops = JOBS.map((start) => start());
+      setIsRunning(true);
+      return stops;
+    });
+    return () => void running.then((stops) => stops.forEach((stop) => stop()));
+  }, []);
+  return isRunning;
+}

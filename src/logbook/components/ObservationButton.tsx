@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+export function ObservationButton() {
+  return null;
+}

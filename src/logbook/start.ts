@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+export function startLogbook(): () => void {
+  return () => {};
+}

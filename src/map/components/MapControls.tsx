@@ -1,0 +1,54 @@
+import { useOpenPanel } from "@/map/panels";
+import { SPACE } from "@/ui/theme";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PANEL_MAX_WIDTH } from "./MapPanel";
+
+interface Props {
+  top: ReactNode;
+  /** Banners and chips, down the left. */
+  status: ReactNode;
+  /** Round buttons, down the right. */
+  tools: ReactNode;
+  lowerLeft: ReactNode;
+  lowerRight: ReactNode;
+  bottom: ReactNode;
+}
+
+/** Places what floats over the chart. Only the status stays while a panel is open. */
+export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom }: Props) {
+  const insets = useSafeAreaInsets();
+  const underPanel = useOpenPanel() !== null && styles.hidden;
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.slot,
+        styles.frame,
+        { paddingTop: insets.top + SPACE.md },
+      ]}
+    >
+      <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
+      <View style={[styles.slot, styles.middle]}>
+        <View style={[styles.slot, styles.status]}>{status}</View>
+        <View style={[styles.slot, underPanel]}>{tools}</View>
+      </View>
+      <View style={[styles.slot, styles.row, underPanel]}>
+        <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
+        {lowerRight}
+      </View>
+      <View style={[styles.slot, styles.bottom, underPanel]}>{bottom}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { pointerEvents: "box-none", gap: 10 },
+  frame: { padding: SPACE.md },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  middle: { flex: 1, flexDirection: "row", justifyContent: "space-between" },
+  status: { flex: 1, maxWidth: PANEL_MAX_WIDTH, alignItems: "flex-start" },
+  bottom: { maxWidth: PANEL_MAX_WIDTH },
+  hidden: { display: "none" },
+});

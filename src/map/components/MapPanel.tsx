@@ -1,0 +1,114 @@
+import { closePanel, useOpenPanel } from "@/map/panels";
+import { IconButton } from "@/ui/Button";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
+import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+const DISMISS_DRAG = 80;
+const ENTRY_RISE = 48;
+export const PANEL_MAX_WIDTH = 440;
+
+interface Props {
+  /** The name that `openPanel` opens it by. */
+  name: string;
+  title: string;
+  subtitle?: string;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** In place of closing at once, for a panel that holds unsaved work. */
+  onClose?(): void;
+  children?: ReactNode;
+}
+
+/** A sheet inside the map screen, which leaves the chart live above it. */
+export function MapPanel(props: Props) {
+  return useOpenPanel() === props.name ? <OpenPanel {...props} /> : null;
+}
+
+function OpenPanel({ name, title, subtitle, footer, onClose = closePanel, children }: Props) {
+  const styles = useStyles();
+  const offset = useSharedValue(ENTRY_RISE);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const settle = () => offset.set(withTiming(0, { duration: 160 }));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onChange(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      settle();
+      if (translationY > DISMISS_DRAG) onClose();
+    });
+  useAndroidBack(onClose);
+
+  return (
+    <Animated.View role="region" aria-label={name} style={[styles.panel, slide]} onLayout={settle}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.grabber} />
+          <Row>
+            <View style={layout.fill}>
+              <Text variant="heading">{title}</Text>
+              {subtitle !== undefined && (
+                <Text variant="small" color="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton label="Close" icon="close-circle" color="text" onPress={onClose} />
+          </Row>
+        </View>
+      </GestureDetector>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.section}>
+        {children}
+      </ScrollView>
+      {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+function useAndroidBack(onBack: () => void) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  panel: {
+    ...floatingLook(palette),
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    maxWidth: PANEL_MAX_WIDTH,
+    maxHeight: "68%",
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: palette.surface,
+  },
+  header: {
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    gap: SPACE.sm,
+  },
+  grabber: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.line,
+  },
+  section: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
+}));

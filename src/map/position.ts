@@ -1,0 +1,69 @@
+import { currentTime, getServices } from "@/services";
+import { keepFresh } from "@/services/connection";
+import type { Fix, Permission } from "@/services/location";
+import { log } from "@/services/log";
+import { useNow } from "@/services/useNow";
+import { readStore, useStore } from "@/services/useStore";
+import { MINUTE_MS } from "@core/time";
+import { proxy } from "valtio";
+
+/** At cruising speed a boat has covered a third of a mile since a fix this old. */
+const FIX_LIFETIME_MS = MINUTE_MS;
+
+export const positionState = proxy<{ permission: Permission; fix: Fix | null }>({
+  permission: "undetermined",
+  fix: null,
+});
+
+let watching: Promise<() => void> | null = null;
+
+function ifRecent(fix: Fix | null, now: number): Fix | null {
+  return fix && now - fix.time <= FIX_LIFETIME_MS ? fix : null;
+}
+
+/** Where the boat is, or null when that is not known. Never waits. */
+export function recentFix(): Fix | null {
+  return ifRecent(readStore(positionState).fix, currentTime());
+}
+
+export function useRecentFix(): Fix | null {
+  return ifRecent(
+    useStore(positionState, ({ fix }) => fix),
+    useNow(),
+  );
+}
+
+/** Asks for location if need be, and resolves to whether the app may use it. */
+export async function allowPosition(): Promise<boolean> {
+  apply(await getServices().location.requestPermission());
+  return positionState.permission === "granted";
+}
+
+/** Follows the boat for as long as that is allowed, and never asks. */
+export function followPosition(): () => void {
+  const stopChecking = keepFresh(
+    () => void getServices().location.getPermission().then(apply, log.warn),
+    MINUTE_MS,
+  );
+  return () => {
+    stopChecking();
+    stopWatching();
+  };
+}
+
+function apply(permission: Permission): void {
+  positionState.permission = permission;
+  if (permission !== "granted") return stopWatching();
+  if (watching) return;
+  watching = getServices().location.watch((fix) => (positionState.fix = fix));
+  watching.catch((error) => {
+    log.warn("Location updates did not start", error);
+    watching = null;
+  });
+}
+
+function stopWatching(): void {
+  void watching?.then((stop) => stop(), log.warn);
+  watching = null;
+  positionState.fix = null;
+}

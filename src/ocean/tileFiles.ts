@@ -1,0 +1,88 @@
+import { getServices } from "@/services";
+import { log } from "@/services/log";
+import { loadValue, saveValue } from "@/services/savedState";
+import { isIntactTile } from "@core/tiles";
+import { z } from "zod";
+
+/** Tiles saved for offshore are held on top of this. */
+export const MAX_CACHE_BYTES = 100 * 1024 * 1024;
+/** What the file system spends on even the smallest file. It also bounds the length of the index. */
+const LEAST_FILE_BYTES = 8192;
+const FOLDER = "tiles";
+const INDEX_KEY = "tile-index";
+const INDEX_DELAY_MS = 5000;
+
+/** Sizes by tile id, least recently used first. */
+const sizes = new Map<string, number>();
+let pinned: ReadonlySet<string> | null = null;
+let opening: Promise<void> | undefined;
+let indexTimer: ReturnType<typeof setTimeout> | undefined;
+
+const pathOf = (id: string) => `${FOLDER}/${id}`;
+
+/** The folder says what is cached; the saved index only restores the order of use. */
+export function openTileFiles(): Promise<void> {
+  opening ??= (async () => {
+    const files = await getServices().files.list(FOLDER);
+    for (const { name, size } of files) sizes.set(name, size);
+    for (const id of (await loadValue(INDEX_KEY, z.array(z.string()))) ?? []) markUsed(id);
+  })().catch((error) => void log.warn("The tile cache could not be listed", error));
+  return opening;
+}
+
+export function hasTileFile(id: string): boolean {
+  return sizes.has(id);
+}
+
+export function markUsed(id: string, size = sizes.get(id)): void {
+  if (size === undefined) return;
+  sizes.delete(id);
+  sizes.set(id, size);
+  indexTimer ??= setTimeout(() => {
+    indexTimer = undefined;
+    saveValue(INDEX_KEY, [...sizes.keys()]).catch(log.warn);
+  }, INDEX_DELAY_MS);
+}
+
+/** Null for a tile that is not cached. A corrupt one is dropped, so that it is fetched again. */
+export async function readTileFile(id: string): Promise<Uint8Array | null> {
+  await openTileFiles();
+  if (!sizes.has(id)) return null;
+  const bytes = await getServices().files.read(pathOf(id));
+  if (bytes && isIntactTile(bytes)) return bytes;
+  await removeTileFile(id);
+  return null;
+}
+
+export async function writeTileFiles(tiles: ReadonlyMap<string, Uint8Array>): Promise<void> {
+  await openTileFiles();
+  for (const [id, bytes] of tiles) {
+    await getServices().files.write(pathOf(id), bytes);
+    markUsed(id, bytes.length);
+  }
+  await evictOverflow();
+}
+
+export function bytesOnFile(ids: readonly string[]): number {
+  return ids.reduce((total, id) => total + (sizes.get(id) ?? 0), 0);
+}
+
+/** Names every tile that must never be evicted. Nothing is evicted until this has been called. */
+export function pinTiles(ids: Iterable<string>): void {
+  pinned = new Set(ids);
+}
+
+async function evictOverflow(): Promise<void> {
+  if (!pinned) return;
+  let room = MAX_CACHE_BYTES;
+  for (const [id, size] of [...sizes].reverse()) {
+    if (pinned.has(id)) continue;
+    room -= Math.max(size, LEAST_FILE_BYTES);
+    if (room < 0) await removeTileFile(id);
+  }
+}
+
+async function removeTileFile(id: string): Promise<void> {
+  sizes.delete(id);
+  await getServices().files.remove(pathOf(id));
+}

@@ -1,0 +1,78 @@
+import { callApi, logUnlessOffline } from "@/services/api";
+import { log } from "@/services/log";
+import { getTiles, MAX_TILES_PER_REQUEST } from "@core/api/tiles";
+import { inBatches } from "@core/collections";
+import { LAYERS } from "@core/layers";
+import { createTileOpener, isIntactTile, parseTileId, type Tile } from "@core/tiles";
+import { unzipSync } from "fflate";
+import { LRUCache } from "lru-cache";
+import { markUsed, readTileFile, writeTileFiles } from "./tileFiles";
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_DECODED_BYTES = 44 * MEGABYTE;
+const MAX_PACKED_BYTES = 16 * MEGABYTE;
+
+const openTile = createTileOpener(MAX_DECODED_BYTES);
+const packed = new LRUCache<string, Uint8Array>({
+  maxSize: MAX_PACKED_BYTES,
+  sizeCalculation: (bytes) => bytes.length,
+});
+const downloads = new Map<string, Promise<Map<string, Uint8Array>>>();
+
+/** The tiles that are on the phone. */
+export async function readTiles(ids: readonly string[]): Promise<Map<string, Tile>> {
+  return collect(ids, async (id) => {
+    markUsed(id);
+    return packed.get(id) ?? readTileFile(id).catch((error) => void log.warn(error));
+  });
+}
+
+/** The tiles that the server could supply. Callers that want the same tile share one request. */
+export async function downloadTiles(ids: readonly string[]): Promise<Map<string, Tile>> {
+  for (const batch of requestBatches(ids.filter((id) => !downloads.has(id)))) {
+    const download = fetchTiles(batch)
+      .then(async (tiles) => {
+        // A full disk costs the cache, not the map.
+        await writeTileFiles(tiles).catch(log.warn);
+        return tiles;
+      })
+      .catch((error) => {
+        logUnlessOffline(error);
+        return new Map<string, Uint8Array>();
+      })
+      .finally(() => batch.forEach((id) => downloads.delete(id)));
+    for (const id of batch) downloads.set(id, download);
+  }
+  return collect(ids, async (id) => (await downloads.get(id))?.get(id));
+}
+
+/** Free tiles travel apart, so that their replies can be shared and a lapsed plan cannot refuse them. */
+export function requestBatches(ids: readonly string[], size = MAX_TILES_PER_REQUEST): string[][] {
+  const isPremium = (id: string) => LAYERS[parseTileId(id)!.layerId].isPremium;
+  return [false, true].flatMap((premium) =>
+    inBatches(ids.filter((id) => isPremium(id) === premium).sort(), size),
+  );
+}
+
+export async function fetchTiles(batch: readonly string[]): Promise<Map<string, Uint8Array>> {
+  const entries = unzipSync(await callApi(getTiles, { ids: batch.join(",") }));
+  return new Map(
+    batch.filter((id) => entries[id] && isIntactTile(entries[id])).map((id) => [id, entries[id]]),
+  );
+}
+
+async function collect(
+  ids: readonly string[],
+  find: (id: string) => Promise<Uint8Array | null | undefined>,
+) {
+  const tiles = new Map<string, Tile>();
+  await Promise.all(
+    ids.map(async (id) => {
+      const bytes = await find(id);
+      if (!bytes) return;
+      packed.set(id, bytes);
+      tiles.set(id, openTile(id, bytes));
+    }),
+  );
+  return tiles;
+}

@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+export function SavedShapes() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM: not built yet.
+export function PointMarker() {
+  return null;
+}

@@ -1,0 +1,18 @@
+import { savedState } from "@/services/savedState";
+import { useStore } from "@/services/useStore";
+import { SPECIES, type Species, type SpeciesId, speciesIdSchema } from "@core/species";
+import { z } from "zod";
+
+const targetState = savedState(
+  "target-species",
+  z.object({ speciesId: speciesIdSchema.default("albacore") }),
+);
+
+/** The species chosen on the map. */
+export function useTargetSpecies(): Species {
+  return SPECIES[useStore(targetState, ({ speciesId }) => speciesId)];
+}
+
+export function chooseSpecies(speciesId: SpeciesId): void {
+  targetState.speciesId = speciesId;
+}

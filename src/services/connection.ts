@@ -1,0 +1,30 @@
+import { AppState } from "react-native";
+import { proxy } from "valtio";
+import { subscribeKey } from "valtio/utils";
+import { useStore } from "./useStore";
+
+/** Online means that our own server answered last time; a phone can show bars and reach nothing. */
+export const connectionState = proxy({ isOnline: true });
+
+export class OfflineError extends Error {
+  constructor(cause?: unknown) {
+    super("No connection. This needs a signal.", { cause });
+  }
+}
+
+export function useIsOnline(): boolean {
+  return useStore(connectionState, ({ isOnline }) => isOnline);
+}
+
+/** Runs a job now, on a timer while the app is on screen, and on each return of the app or the signal. */
+export function keepFresh(job: () => void, everyMs: number): () => void {
+  job();
+  const timer = setInterval(() => AppState.currentState !== "background" && job(), everyMs);
+  const returns = AppState.addEventListener("change", (status) => status === "active" && job());
+  const stopWatching = subscribeKey(connectionState, "isOnline", (isOnline) => isOnline && job());
+  return () => {
+    clearInterval(timer);
+    returns.remove();
+    stopWatching();
+  };
+}

@@ -1,0 +1,42 @@
+import { type FileService, SCRATCH_FOLDER } from "@/services/files";
+import { Directory, File, Paths } from "expo-file-system";
+
+const rootOf = (path: string) =>
+  path.split("/")[0] === SCRATCH_FOLDER ? Paths.cache : Paths.document;
+const fileAt = (path: string) => new File(rootOf(path), path);
+const folderAt = (path: string) => new Directory(rootOf(path), path);
+
+export const deviceFiles: FileService = {
+  async read(path) {
+    const file = fileAt(path);
+    return file.exists ? file.bytes() : null;
+  },
+  async write(path, bytes) {
+    const draft = fileAt(`${path}.draft`);
+    draft.create({ intermediates: true, overwrite: true });
+    draft.write(bytes);
+    draft.moveSync(fileAt(path), { overwrite: true });
+  },
+  async append(path, bytes) {
+    const file = fileAt(path);
+    if (!file.exists) file.create({ intermediates: true });
+    file.write(bytes, { append: true });
+  },
+  async remove(path) {
+    const file = fileAt(path);
+    if (file.exists) file.delete();
+  },
+  async removeFolder(path) {
+    const folder = folderAt(path);
+    if (folder.exists) folder.delete();
+  },
+  async list(path) {
+    const folder = folderAt(path);
+    const entries = folder.exists ? folder.list() : [];
+    return entries
+      .filter((entry) => entry instanceof File)
+      .map(({ name, size }) => ({ name, size }));
+  },
+  uriOf: async (path) => fileAt(path).uri,
+  readUri: (uri) => new File(uri).bytes(),
+};

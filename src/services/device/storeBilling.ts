@@ -1,0 +1,3 @@
+// SEAM: not built yet.
+import type { StoreBilling } from "@/services/storeBilling";
+export const deviceStoreBilling = {} as StoreBilling;

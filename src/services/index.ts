@@ -1,0 +1,46 @@
+import type { Clock } from "@core/time";
+import type { Auth } from "firebase/auth";
+import type { ComponentType } from "react";
+import type { BackgroundLocationService } from "./backgroundLocation";
+import type { FileService } from "./files";
+import type { LocationService } from "./location";
+import type { MapPrimitives } from "./map";
+import type { OAuthService } from "./oauth";
+import type { PushService } from "./push";
+import type { SharingService } from "./sharing";
+import type { StoreBilling } from "./storeBilling";
+import type { WebPageProps } from "./webPage";
+
+/** The app's outermost edge. An entry point fills it; everything above it is the same everywhere. */
+export interface Services {
+  apiUrl: string;
+  auth: Auth;
+  backgroundLocation: BackgroundLocationService;
+  clock: Clock;
+  files: FileService;
+  location: LocationService;
+  map: MapPrimitives;
+  oauth: OAuthService;
+  push: PushService;
+  sharing: SharingService;
+  storeBilling: StoreBilling;
+  WebPage: ComponentType<WebPageProps>;
+  /** Drawn over every screen. */
+  Accessory?: ComponentType;
+}
+
+let provided: Services | undefined;
+
+export function provideServices(services: Services): void {
+  provided = services;
+}
+
+export function getServices(): Services {
+  if (!provided)
+    throw new Error("The entry point must call provideServices before the app starts.");
+  return provided;
+}
+
+export function currentTime(): number {
+  return getServices().clock.now();
+}

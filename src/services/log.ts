@@ -1,0 +1,3 @@
+import { consoleTransport, logger } from "react-native-logs";
+
+export const log = logger.createLogger({ severity: "info", transport: consoleTransport });

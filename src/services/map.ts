@@ -1,0 +1,63 @@
+import type { Bounds, LatLon } from "@core/geo";
+import type { Viewport } from "@core/viewport";
+import type { ComponentType, ReactNode, Ref } from "react";
+
+export interface CameraHandle {
+  showBounds(bounds: Bounds): void;
+}
+
+export interface SurfaceProps {
+  ref: Ref<CameraHandle>;
+  initialBounds: Bounds;
+  colors: { sea: string; land: string };
+  onMoveStart(): void;
+  onSettle(viewport: Viewport): void;
+  onPress(point: LatLon): void;
+  onLongPress(point: LatLon): void;
+  children: ReactNode;
+}
+
+/** Lies under every other shape. Its rows are evenly spaced in Mercator, north first. */
+export interface MapImageProps {
+  uri: string;
+  bounds: Bounds;
+}
+
+export interface MapLineProps {
+  points: readonly LatLon[];
+  color: string;
+  width: number;
+  dashed?: boolean;
+  zIndex: number;
+}
+
+export interface MapPolygonProps {
+  points: readonly LatLon[];
+  fill: string;
+  stroke?: string;
+  strokeWidth?: number;
+  zIndex: number;
+  onPress?(): void;
+}
+
+export interface MapMarkerProps {
+  point: LatLon;
+  /** For screen readers. */
+  label: string;
+  /** The spot of the children that sits on the point, as shares of their size. The center by default. */
+  anchor?: { x: number; y: number };
+  zIndex: number;
+  onPress?(): void;
+  /** Makes the marker draggable. */
+  onDragEnd?(point: LatLon): void;
+  children: ReactNode;
+}
+
+/** All that the app needs of a base map. */
+export interface MapPrimitives {
+  Surface: ComponentType<SurfaceProps>;
+  Image: ComponentType<MapImageProps>;
+  Line: ComponentType<MapLineProps>;
+  Polygon: ComponentType<MapPolygonProps>;
+  Marker: ComponentType<MapMarkerProps>;
+}

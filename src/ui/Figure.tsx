@@ -1,0 +1,31 @@
+import { View } from "react-native";
+import { layout } from "./Row";
+import { Text } from "./Text";
+
+interface Props {
+  label: string;
+  figure: string;
+  unit?: string;
+}
+
+/** A large number under its label. Takes the result of `measure` as props. */
+export function Figure({ label, figure, unit = "" }: Props) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${figure} ${unit}`.trim()}
+      style={layout.grow}
+    >
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <Text variant="figure">
+        {figure}
+        {unit !== "" && (
+          <Text variant="small" color="muted" style={{ letterSpacing: 0 }}>{` ${unit}`}</Text>
+        )}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { SPACE } from "./theme";
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Pushes the children to the two ends. */
+  spread?: boolean;
+  wrap?: boolean;
+}
+
+export function Row({ gap = "sm", spread, wrap, style, ...props }: Props) {
+  return (
+    <View
+      style={[styles.row, { gap: SPACE[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  spread: { justifyContent: "space-between" },
+  wrap: { flexWrap: "wrap" },
+});
+
+/** Styles that nearly every screen needs. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  centerText: { textAlign: "center" },
+});

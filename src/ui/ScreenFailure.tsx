@@ -1,0 +1,21 @@
+import { log } from "@/services/log";
+import type { ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
+import { View } from "react-native";
+import { EmptyState } from "./EmptyState";
+import { usePalette } from "./theme";
+
+/** Stands in for a screen that threw, so that the rest of the app keeps working. */
+export function ScreenFailure({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => void log.error(error), [error]);
+  return (
+    <View style={{ flex: 1, backgroundColor: usePalette().background }}>
+      <EmptyState
+        icon="lifebuoy"
+        title="This screen hit a snag"
+        message="Your records are still on this phone."
+        action={{ label: "Try again", onPress: retry }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import NativeSlider from "@react-native-community/slider";
+import { TOUCH, usePalette } from "./theme";
+
+interface Props {
+  label: string;
+  /** The value as a screen reader says it. */
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange(value: number): void;
+  onDragChange?(isDragging: boolean): void;
+}
+
+/** Fills the free width of its row. */
+export function Slider({ label, valueText, value, min, max, step, onChange, onDragChange }: Props) {
+  const palette = usePalette();
+  return (
+    <NativeSlider
+      aria-label={label}
+      aria-valuetext={valueText}
+      aria-valuenow={value}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      style={{ flex: 1, height: TOUCH.least }}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      tapToSeek
+      minimumTrackTintColor={palette.accent}
+      maximumTrackTintColor={palette.outline}
+      thumbTintColor={palette.accent}
+      onValueChange={onChange}
+      onSlidingStart={() => onDragChange?.(true)}
+      onSlidingComplete={() => onDragChange?.(false)}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { FONT } from "./fonts";
+import type { ColorRole } from "./palettes";
+import { usePalette } from "./theme";
+
+export const TYPE = StyleSheet.create({
+  title: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  heading: { fontFamily: FONT.bold, fontSize: 19, lineHeight: 24, letterSpacing: -0.2 },
+  figure: {
+    fontFamily: FONT.bold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+    fontVariant: ["tabular-nums"],
+  },
+  body: { fontFamily: FONT.regular, fontSize: 17, lineHeight: 23 },
+  bodyStrong: { fontFamily: FONT.semibold, fontSize: 17, lineHeight: 23 },
+  small: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 20 },
+  smallStrong: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 20 },
+  smallFigure: {
+    fontFamily: FONT.bold,
+    fontSize: 15,
+    lineHeight: 20,
+    fontVariant: ["tabular-nums"],
+  },
+});
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorRole;
+}
+
+export function Text({ variant = "body", color = "text", style, ...props }: Props) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      role={variant === "title" || variant === "heading" ? "heading" : undefined}
+      maxFontSizeMultiplier={2}
+      style={[TYPE[variant], { color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useStore } from "@/services/useStore";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { proxy } from "valtio";
+import { Button } from "./Button";
+import type { Action } from "./Notice";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { floatingLook, MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles, TOUCH } from "./theme";
+
+const SHOWN_MS = { plain: 4000, withAction: 8000 };
+
+const toastState = proxy<{ toast: { message: string; actions: Action[] } | null }>({ toast: null });
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(message: string, ...actions: Action[]): void {
+  clearTimeout(timer);
+  toastState.toast = { message, actions };
+  timer = setTimeout(hideToast, actions.length > 0 ? SHOWN_MS.withAction : SHOWN_MS.plain);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function hideToast(): void {
+  toastState.toast = null;
+}
+
+// At the top, where it never covers the button that a thumb is about to press again.
+export function ToastHost() {
+  const { toast } = useStore(toastState);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!toast) return null;
+  return (
+    <View style={[styles.host, { top: insets.top + SPACE.md }]}>
+      <Row role="status" gap="xs" style={styles.toast}>
+        <Text variant="smallStrong" color="onStrong" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.actions.map(({ label, onPress }) => (
+          <Button
+            key={label}
+            kind="plain"
+            color="onStrong"
+            label={label}
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              onPress();
+            }}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  host: {
+    position: "absolute",
+    left: SPACE.md,
+    right: SPACE.md,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    ...floatingLook(palette),
+    backgroundColor: palette.strong,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: TOUCH.control,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.card,
+  },
+  message: { flex: 1, padding: SPACE.sm },
+  action: { paddingHorizontal: SPACE.sm },
+}));
