@@ -17,7 +17,7 @@ const day = {
   /** The one heaviest control on a screen. */
   strong: "#0B1F35",
   onStrong: "#FFFFFF",
-  good: "#0B7A50",
+  good: "#0A754C",
   goodSoft: "#DDEFE7",
   caution: "#744600",
   cautionSoft: "#FFF2D9",
