@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { latLonSchema } from "../geo";
+import { speciesIdSchema } from "../species";
+import { instantSchema } from "../time";
+
+export const tripStatusSchema = z.enum(["proposed", "charted", "completed", "discarded"]);
+export type TripStatus = z.infer<typeof tripStatusSchema>;
+
+const NEXT_STATUSES: Record<TripStatus, TripStatus[]> = {
+  proposed: ["charted", "discarded"],
+  charted: ["completed"],
+  completed: [],
+  discarded: [],
+};
+
+/** Staying as it is counts too, so that a repeated request does no harm. */
+export function canBecome(from: TripStatus, to: TripStatus): boolean {
+  return from === to || NEXT_STATUSES[from].includes(to);
+}
+
+const stopSchema = latLonSchema.extend({
+  /** A few words, such as "Warm side of the break". */
+  label: z.string(),
+  reason: z.string(),
+  speciesId: speciesIdSchema,
+  /** FishScore at the time of arrival. */
+  score: z.int().min(0).max(100),
+  arrival: instantSchema,
+  depthM: z.number().nullable(),
+});
+export type Stop = z.infer<typeof stopSchema>;
+
+const weatherHourSchema = z.object({
+  time: instantSchema,
+  windKt: z.number().nullable(),
+  gustKt: z.number().nullable(),
+  waveM: z.number().nullable(),
+  wavePeriodS: z.number().nullable(),
+});
+export type WeatherHour = z.infer<typeof weatherHourSchema>;
+
+const crossingSchema = z.object({
+  time: instantSchema,
+  tide: z.object({ heightM: z.number(), phase: z.enum(["rising", "falling", "slack"]) }).nullable(),
+});
+export type Crossing = z.infer<typeof crossingSchema>;
+
+/** From the dock to the first stop, or from the last stop to the dock. */
+const runSchema = z.object({
+  start: instantSchema,
+  end: instantSchema,
+  distanceNm: z.number(),
+  /** Null where there is no forecast. */
+  worstHour: weatherHourSchema.nullable(),
+  /** Passing the harbor entrance. */
+  crossing: crossingSchema,
+});
+export type Run = z.infer<typeof runSchema>;
+
+const turnForHomeSchema = z.object({
+  time: instantSchema,
+  /** The limit that binds, and when it is reached. */
+  limit: z.enum(["weather", "ebb", "sunset", "fuel"]),
+  limitTime: instantSchema,
+});
+export type TurnForHome = z.infer<typeof turnForHomeSchema>;
+
+const cautionSchema = z.object({
+  /** "official" is the Weather Service's or the Coast Guard's word, and "gap" is missing data. */
+  kind: z.enum(["official", "computed", "gap"]),
+  title: z.string(),
+  /** Holds no figure whose unit the user can choose. */
+  detail: z.string(),
+});
+export type Caution = z.infer<typeof cautionSchema>;
+
+/** What the planner works out. */
+export const planSchema = z.object({
+  speciesIds: z.array(speciesIdSchema).min(1),
+  originPortId: z.string(),
+  destination: latLonSchema,
+  /** The ground or waypoint that the trip is bound for, or near. */
+  destinationName: z.string().nullable(),
+  departure: instantSchema,
+  stops: z.array(stopSchema).min(1),
+  /** From the harbor entrance through every stop and back. */
+  route: z.array(latLonSchema).min(2),
+  cruiseKt: z.number(),
+  /** Dock to dock, without the reserve. Null when no boat was entered. */
+  fuelL: z.number().nullable(),
+  runOut: runSchema,
+  runHome: runSchema,
+  turnForHome: turnForHomeSchema,
+  /** From the first stop until the turn for home. Zero when the limits leave none. */
+  fishingMs: z.int().min(0),
+  betterDeparture: instantSchema.nullable(),
+  /** Most pressing first. */
+  cautions: z.array(cautionSchema),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const tripSchema = planSchema.extend({
+  id: z.uuid(),
+  userId: z.string(),
+  status: tripStatusSchema,
+  createdAt: instantSchema,
+});
+export type Trip = z.infer<typeof tripSchema>;
