@@ -1,2 +1,26 @@
-// SEAM: not built yet.
-export type SharingService = object;
+export const FILE_TYPES = {
+  gpx: { mimeType: "application/gpx+xml", UTI: "com.topografix.gpx" },
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+};
+
+export interface SharedFile {
+  /** Any words; `fileNameOf` makes a file's name of them. */
+  title: string;
+  type: keyof typeof FILE_TYPES;
+  text: string;
+}
+
+/** The system's share sheet. */
+export interface SharingService {
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+/** Plain enough for a plotter's memory card. */
+export function fileNameOf({ title, type }: SharedFile): string {
+  const words = title
+    .normalize("NFD")
+    .replace(/[\u0300-\u036F']/g, "")
+    .match(/[A-Za-z0-9]+/g);
+  return `${(words ?? ["Blueseam"]).join("-").slice(0, 60)}.${type}`;
+}

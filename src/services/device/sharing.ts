@@ -1,3 +1,17 @@
-// SEAM: not built yet.
-import type { SharingService } from "@/services/sharing";
-export const deviceSharing = {} as SharingService;
+import { SCRATCH_FOLDER } from "@/services/files";
+import { FILE_TYPES, fileNameOf, type SharingService } from "@/services/sharing";
+import { shareAsync } from "expo-sharing";
+import { strToU8 } from "fflate";
+import { Share } from "react-native";
+import { deviceFiles } from "./files";
+
+export const deviceSharing: SharingService = {
+  async shareFile(file) {
+    const path = `${SCRATCH_FOLDER}/shared/${fileNameOf(file)}`;
+    await deviceFiles.write(path, strToU8(file.text));
+    await shareAsync(await deviceFiles.uriOf(path), FILE_TYPES[file.type]);
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};
