@@ -1,1 +1,3 @@
+export * from "./moon";
 export * from "./solunar";
+export * from "./sun";

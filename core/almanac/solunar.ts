@@ -1,7 +1,7 @@
-import { getMoonTimes } from "suncalc";
 import { z } from "zod";
 import type { LatLon } from "../geo";
-import { DAY_MS, HOUR_MS, type Span } from "../time";
+import { HOUR_MS, type Span } from "../time";
+import { moonEvents } from "./moon";
 
 export const solunarPhaseSchema = z.enum(["major", "minor", "none"]);
 export type SolunarPhase = z.infer<typeof solunarPhaseSchema>;
@@ -16,29 +16,21 @@ const HALF_LENGTH_MS = { major: HOUR_MS, minor: HOUR_MS / 2 };
  * The feeding periods that touch a span, in order. A major one is centered on each of the moon's
  * transits, a minor one on moonrise and moonset.
  */
-export function solunarPeriods({ lat, lon }: LatLon, span: Span): SolunarPeriod[] {
-  const periods: SolunarPeriod[] = [];
-  const add = (phase: SolunarPeriod["phase"], event?: Date) => {
-    const half = HALF_LENGTH_MS[phase];
-    if (event) periods.push({ phase, start: event.getTime() - half, end: event.getTime() + half });
-  };
-
-  const firstDay = Math.floor((span.start - HALF_LENGTH_MS.major) / DAY_MS);
-  const lastDay = Math.floor((span.end + HALF_LENGTH_MS.major) / DAY_MS);
-  for (let day = firstDay; day <= lastDay; day++) {
-    const moon = getMoonTimes(new Date((day + 0.5) * DAY_MS), lat, lon, 0);
-    add("major", moon.transit);
-    add("major", moon.lowerTransit);
-    add("minor", moon.rise);
-    add("minor", moon.set);
-  }
-  return periods
-    .filter(({ start, end }) => end > span.start && start <= span.end)
-    .sort((a, b) => a.start - b.start);
+export function solunarPeriods(point: LatLon, span: Span): SolunarPeriod[] {
+  const reach = HALF_LENGTH_MS.major + 1;
+  return moonEvents(point, { start: span.start - reach, end: span.end + reach })
+    .map(({ kind, time }): SolunarPeriod => {
+      const phase = kind === "rise" || kind === "set" ? "minor" : "major";
+      return { phase, start: time - HALF_LENGTH_MS[phase], end: time + HALF_LENGTH_MS[phase] };
+    })
+    .filter(({ start, end }) => end > span.start && start <= span.end);
 }
 
+/** Where a low moon makes two periods overlap, the major one counts. */
 export function phaseDuring(periods: readonly SolunarPeriod[], time: number): SolunarPhase {
-  return periods.find(({ start, end }) => start <= time && time < end)?.phase ?? "none";
+  const running = periods.filter(({ start, end }) => start <= time && time < end);
+  if (running.length === 0) return "none";
+  return running.some(({ phase }) => phase === "major") ? "major" : "minor";
 }
 
 export function solunarPhaseAt(point: LatLon, time: number): SolunarPhase {

@@ -1,0 +1,6 @@
+export * from "./aging";
+export * from "./caution";
+export * from "./officialCautions";
+export * from "./report";
+export * from "./weather";
+export * from "./weatherCautions";

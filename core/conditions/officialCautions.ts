@@ -1,0 +1,110 @@
+import { unique } from "../collections";
+import { formatAge, formatDayAndClock, type Span } from "../time";
+import { ageReport } from "./aging";
+import { type Caution, missingDataCaution } from "./caution";
+import type { Alert, MarineReport } from "./report";
+
+const CHECK_WEATHER = "Check NOAA Weather Radio or weather.gov.";
+const CHECK_BAR = "Ask the Coast Guard before you cross.";
+
+interface Outlook {
+  /** The hours on the water. */
+  span: Span;
+  now: number;
+  zone: string;
+}
+
+/**
+ * What the Weather Service and the Coast Guard have issued, warnings first. Not knowing is a caution
+ * too, so an empty list means that both were heard from lately and had nothing to say.
+ */
+export function officialCautions(fetched: MarineReport | null, outlook: Outlook): Caution[] {
+  if (!fetched) return [missingDataCaution("NWS alerts and bar report", CHECK_WEATHER)];
+  const report = ageReport(fetched, outlook.now);
+  const cautions = [
+    ...alertCautions(alertsDuring(report, outlook.span), outlook),
+    ...headlineCautions(report, outlook),
+    ...barCautions(report, outlook),
+    ...alertFeedCautions(report, outlook),
+  ];
+  return ["warning", "caution"].flatMap((rank) => cautions.filter(({ level }) => level === rank));
+}
+
+/** The alerts that touch a span, earliest first. An empty list alone does not mean "no alerts". */
+export function alertsDuring({ alerts }: MarineReport, span: Span): Alert[] {
+  if (alerts.status === "unavailable") return [];
+  return alerts.data.active
+    .filter(({ start, end }) => start < span.end && (end === null || end > span.start))
+    .sort((a, b) => a.start - b.start);
+}
+
+/** "until Sat 17:00", or "from Sat 11:00 until Sat 17:00" for one that has not begun. */
+export function formatAlertTimes({ start, end }: Alert, now: number, zone: string): string {
+  const until = `until ${end === null ? "further notice" : formatDayAndClock(end, zone)}`;
+  return start > now ? `from ${formatDayAndClock(start, zone)} ${until}` : until;
+}
+
+export function levelOfHeadline(headline: string): Caution["level"] {
+  return /warning/i.test(headline) ? "warning" : "caution";
+}
+
+// The Service issues an alert once for each zone, so one caution speaks for all of a kind.
+function alertCautions(alerts: readonly Alert[], { now, zone }: Outlook): Caution[] {
+  return unique(alerts.map(({ event }) => event)).map((event) => {
+    const times = alerts
+      .filter((alert) => alert.event === event)
+      .map((alert) => formatAlertTimes(alert, now, zone));
+    return {
+      level: levelOfHeadline(event),
+      lead: `NWS ${event}`,
+      text: `${unique(times).join(", and ")}.`,
+    };
+  });
+}
+
+function headlineCautions({ alerts, zones }: MarineReport, { zone }: Outlook): Caution[] {
+  const events =
+    alerts.status === "unavailable" ? [] : alerts.data.active.map(({ event }) => event);
+  const isAlerted = (headline: string) =>
+    events.some((event) => headline.toLowerCase().includes(event.toLowerCase()));
+  return zones.flatMap(({ name, forecast }) => {
+    if (forecast.status === "unavailable") return [];
+    const { headlines, issuedAt } = forecast.data;
+    return headlines
+      .filter((headline) => !isAlerted(headline))
+      .map((headline) => ({
+        level: levelOfHeadline(headline),
+        lead: `NWS: ${headline}.`,
+        text: `${name}, issued ${formatDayAndClock(issuedAt, zone)}.`,
+      }));
+  });
+}
+
+function barCautions({ bar }: MarineReport, { now }: Outlook): Caution[] {
+  if (!bar) return [];
+  if (bar.status === "unavailable" || bar.data.status === "unknown")
+    return [missingDataCaution("Bar report", CHECK_BAR)];
+  const { name, status, restrictions, reportedAt } = bar.data;
+  const age = formatAge(now - reportedAt);
+  if (status === "restricted") {
+    const text = `${restrictions} (Coast Guard, ${age} ago).`.trim();
+    return [{ level: "warning", lead: `${name} bar restricted.`, text }];
+  }
+  if (bar.status === "current") return [];
+  return [{ level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR }];
+}
+
+function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[] {
+  if (alerts.status === "unavailable") return [missingDataCaution("NWS alerts", CHECK_WEATHER)];
+  const cautions: Caution[] = [];
+  if (alerts.status === "stale") {
+    cautions.push({
+      level: "caution",
+      lead: `NWS alerts were last checked ${formatAge(now - alerts.fetchedAt)} ago.`,
+      text: `Others may have been issued since. ${CHECK_WEATHER}`,
+    });
+  }
+  if (!alerts.data.isComplete)
+    cautions.push(missingDataCaution("NWS alerts beyond the port’s waters", CHECK_WEATHER));
+  return cautions;
+}

@@ -1,0 +1,95 @@
+import { z } from "zod";
+import { latLonSchema } from "../geo";
+import { instantSchema } from "../time";
+
+export const UNAVAILABLE = { status: "unavailable" } as const;
+
+/** What one feed gave. "stale" is its last good data, which may no longer hold. */
+export type Part<Data> =
+  | { status: "current" | "stale"; data: Data; source: string; fetchedAt: number }
+  | typeof UNAVAILABLE;
+
+const partOf = <Data extends z.ZodType>(data: Data) =>
+  z.discriminatedUnion("status", [
+    z.object({
+      status: z.enum(["current", "stale"]),
+      data,
+      source: z.string(),
+      fetchedAt: instantSchema,
+    }),
+    z.object({ status: z.literal("unavailable") }),
+  ]);
+
+const alertSchema = z.object({
+  /** Such as "Small Craft Advisory". */
+  event: z.string(),
+  area: z.string(),
+  zoneIds: z.array(z.string()),
+  description: z.string(),
+  start: instantSchema,
+  /** When the hazard ends, not when the message expires. Null until further notice. */
+  end: instantSchema.nullable(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+const zoneForecastSchema = z.object({
+  issuedAt: instantSchema,
+  /** Beyond 60 nm these are the only form that a warning takes. */
+  headlines: z.array(z.string()),
+  /** The Service's own words, in knots and feet. A bar forecast's text may have no name. */
+  periods: z.array(z.object({ name: z.string().nullable(), text: z.string() })),
+});
+export type ZoneForecast = z.infer<typeof zoneForecastSchema>;
+
+const barReportSchema = z.object({
+  name: z.string(),
+  reportedAt: instantSchema,
+  /** "unknown" also covers a station that is not manned. */
+  status: z.enum(["restricted", "unrestricted", "unknown"]),
+  restrictions: z.string(),
+  conditions: z.string(),
+});
+export type BarReport = z.infer<typeof barReportSchema>;
+
+const readingSchema = z.object({ value: z.number(), time: instantSchema }).nullable();
+
+/** Each is the newest of its kind, with its own time. Directions are where they come from. */
+const buoyReadingsSchema = z.object({
+  windKt: readingSchema,
+  windDirection: readingSchema,
+  gustKt: readingSchema,
+  waveM: readingSchema,
+  wavePeriodS: readingSchema,
+  waterC: readingSchema,
+});
+export type BuoyReadings = z.infer<typeof buoyReadingsSchema>;
+
+const buoySchema = z.object({
+  /** The number by which skippers know it, such as "46041". */
+  station: z.string(),
+  position: latLonSchema.nullable(),
+  readings: buoyReadingsSchema,
+});
+export type Buoy = z.infer<typeof buoySchema>;
+
+/** The official word on a port's waters and, where one was named, on a point off it. */
+export const marineReportSchema = z.object({
+  alerts: partOf(
+    z.object({
+      active: z.array(alertSchema),
+      /** False when the point's zone is not known, so that only the port's waters are covered. */
+      isComplete: z.boolean(),
+    }),
+  ),
+  /** The point's zone first, then the port's from the shore outward. Empty where none is known. */
+  zones: z.array(
+    z.object({ id: z.string(), name: z.string(), forecast: partOf(zoneForecastSchema) }),
+  ),
+  /** Null where the Service writes none. */
+  barForecast: partOf(zoneForecastSchema).nullable(),
+  /** Null for a port with no regulated bar. */
+  bar: partOf(barReportSchema).nullable(),
+  /** The nearest weather buoy, then any closer one that measures only waves. Empty if none is near. */
+  buoys: z.array(partOf(buoySchema)),
+});
+export type MarineReport = z.infer<typeof marineReportSchema>;

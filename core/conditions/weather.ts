@@ -1,0 +1,33 @@
+import { tabulate } from "../collections";
+import type { LatLon } from "../geo";
+import type { FieldId } from "../layers";
+import type { Sampler } from "../sampling";
+
+export const WEATHER_FIELDS = [
+  "windSpeed",
+  "windDirection",
+  "gust",
+  "waveHeight",
+  "wavePeriod",
+  "swellHeight",
+  "swellPeriod",
+  "swellDirection",
+  "windWaveHeight",
+  "windWavePeriod",
+] as const satisfies readonly FieldId[];
+
+export type WeatherField = (typeof WEATHER_FIELDS)[number];
+
+/** The forecast at one place and time, in knots, meters and seconds. A gap is null. */
+export type Weather = { time: number } & Record<WeatherField, number | null>;
+
+/** The sampler must have been opened with `WEATHER_FIELDS`. */
+export function weatherAt(sampler: Sampler, point: LatLon, time: number): Weather {
+  return { time, ...tabulate(WEATHER_FIELDS, (field) => sampler.sample(field, point, time).value) };
+}
+
+/** The first hour at which a field is highest, or null if it is all gaps. */
+export function peakOf(hours: readonly Weather[], field: WeatherField): Weather | null {
+  const highest = Math.max(...hours.map((hour) => hour[field] ?? -Infinity));
+  return hours.find((hour) => hour[field] === highest) ?? null;
+}

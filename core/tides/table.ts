@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { instantSchema, MINUTE_MS, type Span } from "../time";
+
+/** The tide counts as slack this long either side of a high or a low. */
+export const SLACK_MS = 30 * MINUTE_MS;
+
+const tideExtremeSchema = z.object({
+  kind: z.enum(["high", "low"]),
+  time: instantSchema,
+  heightM: z.number(),
+});
+export type TideExtreme = z.infer<typeof tideExtremeSchema>;
+
+/** One station's predictions, in meters above mean lower low water. */
+export const tideTableSchema = z.object({
+  source: z.string(),
+  fetchedAt: instantSchema,
+  /** In order of time. */
+  extremes: z.array(tideExtremeSchema),
+  /** Null for a station that has only highs and lows, between which heights are estimated. */
+  curve: z
+    .object({ start: instantSchema, stepMs: z.int().positive(), heightsM: z.array(z.number()) })
+    .nullable(),
+});
+export type TideTable = z.infer<typeof tideTableSchema>;
+
+export function extremesIn({ extremes }: TideTable, { start, end }: Span): TideExtreme[] {
+  return extremes.filter(({ time }) => time >= start && time < end);
+}
+
+export interface Ebb extends Span {
+  /** Halfway from high to low water, when the level falls fastest. */
+  peak: number;
+  dropM: number;
+}
+
+/**
+ * The falling tides that touch a span, each from the slack at high water to the one at low. They are
+ * estimated from heights: the current on a bar can turn an hour or more later.
+ */
+export function ebbsIn({ extremes }: TideTable, span: Span): Ebb[] {
+  return extremes
+    .flatMap((high, index) => {
+      const low = extremes[index + 1];
+      if (!low || low.heightM >= high.heightM) return [];
+      return {
+        start: high.time + SLACK_MS,
+        end: low.time - SLACK_MS,
+        peak: Math.round((high.time + low.time) / 2),
+        dropM: high.heightM - low.heightM,
+      };
+    })
+    .filter(({ start, end }) => start < end && end >= span.start && start <= span.end);
+}
