@@ -1,0 +1,25 @@
+import { type Attribute, NetCDFReader } from "netcdfjs";
+import { decoding } from "../failure";
+import { type Dataset, missingVariable } from "./dataset";
+
+export function openNetcdf(bytes: Uint8Array): Dataset {
+  const file = decoding("NetCDF-3", () => new NetCDFReader(bytes));
+  return (name) => {
+    const variable = file.variables.find((candidate) => candidate.name === name);
+    if (!variable) throw missingVariable(name);
+    const axes = variable.dimensions.map((id) => file.dimensions[id]);
+    const data = decoding("NetCDF-3", () => file.getDataVariable(variable));
+    return {
+      name,
+      dimensions: axes.map((axis) => axis.name),
+      shape: axes.map(({ size }) => size || file.recordDimension.length),
+      attributes: Object.fromEntries(variable.attributes.map(entryOf)),
+      // netcdfjs wraps each byte, and each record, in an array of its own.
+      raw: (Array.isArray(data[0]) ? data.flat() : data) as number[],
+    };
+  };
+}
+
+function entryOf({ name, value }: Attribute) {
+  return [name, typeof value === "string" ? value : [value].flat()];
+}
