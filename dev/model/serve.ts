@@ -1,3 +1,9 @@
-// SEAM: not built yet.
 import type { StandIn } from "@dev/stack/standIn";
-export const serveModel: StandIn = async () => {};
+import { isModelDown } from "./outage";
+
+export const serveModel: StandIn = async ({ server }) => {
+  server.post("/model", ({ body }, response) => {
+    isModelDown.set(body.down);
+    response.json(body);
+  });
+};

@@ -1,0 +1,64 @@
+import { ApiError } from "@core/api/errors";
+import * as logger from "firebase-functions/logger";
+import type { z } from "zod";
+import type { Model } from "./model";
+
+export interface ModelTask<Reply> {
+  /** Letters, digits and underscores; the provider sees it as the name of the reply's schema. */
+  name: string;
+  /** Fixed text. Whatever a user wrote belongs in the input. */
+  instructions: string;
+  /** Providers' strict modes want every field present, so use `nullable`, never `optional`. */
+  reply: z.ZodType<Reply>;
+  maxOutputTokens: number;
+  /** For the whole call, its one retry included. */
+  timeoutMs: number;
+}
+
+const FAILURES = {
+  timeout: "The assistant took too long to answer.",
+  busy: "The assistant is busy right now.",
+  malformed: "The assistant's answer could not be used.",
+  unreachable: "The assistant could not be reached.",
+};
+type Failure = keyof typeof FAILURES;
+
+export class ModelError extends ApiError {
+  constructor(readonly failure: Failure) {
+    super("unavailable", FAILURES[failure]);
+  }
+}
+
+/** Sends the input as JSON and resolves to a reply that fits the task's schema, or throws a `ModelError`. */
+export async function askModel<Reply>(
+  openModel: Model,
+  task: ModelTask<Reply>,
+  input: object,
+): Promise<Reply> {
+  const [{ generateText, Output }, model] = await Promise.all([import("ai"), openModel()]);
+  const abortSignal = AbortSignal.timeout(task.timeoutMs);
+  try {
+    const { output } = await generateText({
+      model,
+      system: task.instructions,
+      prompt: JSON.stringify(input),
+      output: Output.object({ name: task.name, schema: task.reply }),
+      maxOutputTokens: task.maxOutputTokens,
+      maxRetries: 1,
+      abortSignal,
+    });
+    return output;
+  } catch (error) {
+    const failure = abortSignal.aborted ? "timeout" : await classify(error);
+    // The error's other fields repeat the request, and with it the user's words.
+    logger.error(`The model failed at ${task.name}: ${failure}`, { cause: String(error) });
+    throw new ModelError(failure);
+  }
+}
+
+async function classify(error: unknown): Promise<Failure> {
+  const { APICallError, RetryError } = await import("ai");
+  const last = RetryError.isInstance(error) ? error.lastError : error;
+  if (!APICallError.isInstance(last) || last.statusCode === 200) return "malformed";
+  return last.statusCode === 429 ? "busy" : "unreachable";
+}
