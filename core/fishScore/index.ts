@@ -1,3 +1,4 @@
 export * from "./fits";
+export * from "./outlook";
 export * from "./point";
 export * from "./score";

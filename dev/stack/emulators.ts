@@ -1,4 +1,4 @@
-import { getManifest } from "@core/api/tiles";
+import { ping } from "@core/api/ping";
 import { LOOPBACK, PROJECT_ID } from "@dev/addresses";
 import { context } from "esbuild";
 import { copyFileSync, mkdirSync, writeFileSync } from "node:fs";
@@ -33,7 +33,7 @@ export async function startEmulators(): Promise<void> {
       cwd: SCRATCH,
       env: { ...GOOGLE_ON_LOOPBACK, NO_UPDATE_NOTIFIER: "1", XDG_CONFIG_HOME: SCRATCH },
     },
-    URLS.api + getManifest.path,
+    URLS.api + ping.path,
   );
 }
 

@@ -1,5 +1,5 @@
 import { isPro, useIsPro } from "@/billing/entitlement";
-import { connectionState, useIsOnline } from "@/services/connection";
+import { connectionState } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
 import { bestCachedFrames, editionsOf, freeLayersOf, type OceanSource } from "@core/sampling";
@@ -7,9 +7,12 @@ import { oceanState, openManifest } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
+// A launch draws from the cache at once, rather than wait to learn that the connection hangs.
+const isReachable = ({ isOnline, hasAnswered }: typeof connectionState) => isOnline && hasAnswered;
+
 /** The layers that this user may see. With no signal it is what the phone holds of the area. */
 export async function oceanOver(area: Bounds): Promise<OceanSource> {
-  if (!connectionState.isOnline) return oceanAboard(area);
+  if (!isReachable(connectionState)) return oceanAboard(area);
   await openManifest();
   return permitted({
     frames: oceanState.manifest.frames,
@@ -37,7 +40,7 @@ export async function oceanAboard(area: Bounds): Promise<OceanSource> {
  */
 export function useOceanRevision(): string | null {
   const revision = useStore(oceanState, (state) => (state.isReady ? state.revision : null));
-  const key = [revision, useIsOnline(), useIsPro()].join();
+  const key = [revision, useStore(connectionState, isReachable), useIsPro()].join();
   return revision === null ? null : key;
 }
 

@@ -4,7 +4,11 @@ import { subscribeKey } from "valtio/utils";
 import { useStore } from "./useStore";
 
 /** Online means that our own server answered last time; a phone can show bars and reach nothing. */
-export const connectionState = proxy({ isOnline: true });
+export const connectionState = proxy({
+  isOnline: true,
+  /** False from launch until the first reply, while being online is only a hope. */
+  hasAnswered: false,
+});
 
 export class OfflineError extends Error {
   constructor(cause?: unknown) {

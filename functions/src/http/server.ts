@@ -1,4 +1,5 @@
 import { ApiError, parseOrRefuse, STATUS_OF_REFUSAL } from "@core/api/errors";
+import { ping } from "@core/api/ping";
 import { MINUTE_MS } from "@core/time";
 import compression from "compression";
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from "express";
@@ -7,7 +8,9 @@ import type { Auth } from "firebase-admin/auth";
 import type { Request as FunctionRequest } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 import { identify } from "./identify";
-import type { Route } from "./route";
+import { type Route, route as defineRoute } from "./route";
+
+const PING = defineRoute(ping, async () => ({ name: "blueseam" as const }));
 
 /** Serves the routes, each behind its endpoint's size limit, access rule, rate limit and schema. */
 export function createServer(auth: Auth, routes: readonly Route[]): Express {
@@ -16,7 +19,7 @@ export function createServer(auth: Auth, routes: readonly Route[]): Express {
   // Google's front end appends the caller's address; anything before it is the caller's own claim.
   server.set("trust proxy", 1);
   server.use(compression());
-  for (const route of routes) {
+  for (const route of [PING, ...routes]) {
     const { method, path } = route.endpoint;
     server[method === "GET" ? "get" : "post"](
       path,
