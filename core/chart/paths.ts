@@ -1,0 +1,142 @@
+import { type Bounds, boundsAround, type LatLon } from "../geo";
+import { lazy } from "../lazy";
+
+// Paths are text in the manner of Google's encoded polylines, with a zoom as each point's third
+// number. They are cut into short runs, so that only the stretch of coast in question is decoded.
+const STEPS_PER_DEGREE = 10_000;
+const EDGES_PER_RUN = 96;
+const PATH_SEPARATOR = ";";
+const RUN_SEPARATOR = " ";
+/** A run opens with two corners of its box and its last point. */
+const HEADER_POINTS = 3;
+
+/** Decoded points lie flat in one array: latitude, longitude, zoom, latitude, … */
+export const STRIDE = 3;
+/** From this zoom inward a path shows every point that it has. */
+export const FULL_DETAIL_ZOOM = 13;
+/** The closest zoom that a path's overview can serve. */
+export const OVERVIEW_ZOOM = 6;
+
+export interface PathPoint extends LatLon {
+  /** The widest zoom at which leaving this point out would show. */
+  minZoom: number;
+}
+
+export interface PackedPaths {
+  detail: string;
+  /** The same paths with few points, so that a wide view need not decode them all. */
+  overview: string;
+}
+
+/** A stretch of a path. It ends on the point where the next begins. */
+export interface Run {
+  bounds: Bounds;
+  /** Its first and last point alone. */
+  ends: readonly number[];
+  points(): readonly number[];
+}
+
+export interface Path {
+  bounds: Bounds;
+  runs: Run[];
+}
+
+const steps = (degrees: number) => Math.round(degrees * STEPS_PER_DEGREE);
+
+/** Where a point will lie once packing has rounded it. */
+export function asPacked({ lat, lon }: LatLon): LatLon {
+  return { lat: steps(lat) / STEPS_PER_DEGREE, lon: steps(lon) / STEPS_PER_DEGREE };
+}
+
+export function packPaths(paths: readonly PathPoint[][]): string {
+  return paths.map(packPath).join(PATH_SEPARATOR);
+}
+
+export function unpackPaths(text: string): Path[] {
+  return text === "" ? [] : text.split(PATH_SEPARATOR).map(unpackPath);
+}
+
+/** The points of consecutive runs that show at a zoom, and always the two ends. */
+export function pointsOf(runs: readonly (readonly number[])[], zoom: number): LatLon[] {
+  const points = [{ lat: runs[0][0], lon: runs[0][1] }];
+  runs.forEach((run, index) => {
+    const end = index === runs.length - 1 ? run.length - STRIDE : -1;
+    for (let at = STRIDE, length = run.length; at < length; at += STRIDE) {
+      if (run[at + 2] <= zoom || at === end) points.push({ lat: run[at], lon: run[at + 1] });
+    }
+  });
+  return points;
+}
+
+function packPath(path: readonly PathPoint[]): string {
+  const runs = [];
+  for (let start = 0; start < path.length - 1; start += EDGES_PER_RUN) {
+    const points = path.slice(start, start + EDGES_PER_RUN + 1);
+    const { south, west, north, east } = boundsAround(points);
+    const corners = [
+      { lat: south, lon: west, minZoom: 0 },
+      { lat: north, lon: east, minZoom: 0 },
+    ];
+    runs.push(encode([...corners, points[points.length - 1], ...points]));
+  }
+  return runs.join(RUN_SEPARATOR);
+}
+
+function unpackPath(text: string): Path {
+  const runs = text.split(RUN_SEPARATOR).map(unpackRun);
+  const bounds = runs
+    .map((run) => run.bounds)
+    .reduce((a, b) => ({
+      south: Math.min(a.south, b.south),
+      west: Math.min(a.west, b.west),
+      north: Math.max(a.north, b.north),
+      east: Math.max(a.east, b.east),
+    }));
+  return { bounds, runs };
+}
+
+function unpackRun(text: string): Run {
+  const head = decode(text, HEADER_POINTS + 1);
+  const start = HEADER_POINTS * STRIDE;
+  return {
+    bounds: { south: head[0], west: head[1], north: head[STRIDE], east: head[STRIDE + 1] },
+    ends: head.slice(start).concat(head.slice(start - STRIDE, start)),
+    points: lazy(() => decode(text, Infinity).slice(start)),
+  };
+}
+
+function encode(points: readonly PathPoint[]): string {
+  return points
+    .flatMap(({ lat, lon, minZoom }, index) => {
+      const previous = points[index - 1] ?? { lat: 0, lon: 0 };
+      return [steps(lat) - steps(previous.lat), steps(lon) - steps(previous.lon), minZoom];
+    })
+    .map(encodeNumber)
+    .join("");
+}
+
+// The sign goes into the lowest bit; then five bits to a character, whose sixth says "more".
+function encodeNumber(value: number): string {
+  let text = "";
+  let bits = value < 0 ? ~(value << 1) : value << 1;
+  for (; bits >= 32; bits >>= 5) text += String.fromCharCode(63 + 32 + (bits & 31));
+  return text + String.fromCharCode(63 + bits);
+}
+
+function decode(text: string, mostPoints: number): number[] {
+  const numbers: number[] = [];
+  const most = mostPoints * STRIDE;
+  for (let at = 0, bits = 0, shift = 0; at < text.length && numbers.length < most; at++) {
+    const code = text.charCodeAt(at) - 63;
+    bits |= (code & 31) << shift;
+    shift += 5;
+    if (code >= 32) continue;
+    numbers.push(bits & 1 ? ~(bits >> 1) : bits >> 1);
+    bits = shift = 0;
+  }
+  for (let at = 0, lat = 0, lon = 0; at < numbers.length; at += STRIDE) {
+    numbers[at] = (lat += numbers[at]) / STEPS_PER_DEGREE;
+    numbers[at + 1] = (lon += numbers[at + 1]) / STEPS_PER_DEGREE;
+  }
+  return numbers;
+}

@@ -1,0 +1,80 @@
+import Fuse from "fuse.js";
+import { unique } from "../collections";
+import { distanceNm, type LatLon } from "../geo";
+import { lazy } from "../lazy";
+import { RADIANS_PER_DEGREE } from "../math";
+import ports from "./data/ports.json";
+import type { Port } from "./schemas";
+
+/** Farther than this from every port, a boat keeps the nautical time of its longitude. */
+const PORT_TIME_RANGE_NM = 600;
+const LONGEST_SEARCH = 60;
+
+/** Checked against the schema when the chart is built, which spares every launch the work. */
+export const PORTS = ports as readonly Port[];
+
+export function portById(id: string): Port | undefined {
+  return PORTS.find((port) => port.id === id);
+}
+
+export function nearestPort({ lat, lon }: LatLon): Port {
+  // A flat earth ranks near ports as a round one does, and a logbook asks once per record.
+  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  let nearest = PORTS[0];
+  let least = Infinity;
+  for (const port of PORTS) {
+    const north = port.lat - lat;
+    const east = (((port.lon - lon + 540) % 360) - 180) * lonScale;
+    const squared = north * north + east * east;
+    if (squared >= least) continue;
+    least = squared;
+    nearest = port;
+  }
+  return nearest;
+}
+
+/** Every port, likeliest first for someone at this one: a main port outranks a nearer small one. */
+export function suggestedPorts(from: Port): Port[] {
+  return PORTS.map((port) => ({ port, remoteness: distanceNm(from, port) * port.minZoom ** 2 }))
+    .sort((a, b) => a.remoteness - b.remoteness)
+    .map(({ port }) => port);
+}
+
+export function timeZoneAt(point: LatLon): string {
+  const port = nearestPort(point);
+  if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
+  // These zones are named with the sign reversed: Etc/GMT+9 is nine hours behind Greenwich.
+  const hoursBehind = Math.round(-point.lon / 15);
+  return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
+}
+
+/** " port oconnor tx": every word follows a space, so that a search can ask for a word's start. */
+function plainWords(text: string): string {
+  const words =
+    text
+      .toLowerCase()
+      .replace(/['’]/g, "")
+      .match(/[^\s.,-]+/g) ?? [];
+  return words.map((word) => ` ${word}`).join("");
+}
+
+const directory = lazy(() => {
+  const entries = PORTS.map((port) => ({
+    port,
+    names: [port.name, ...port.aliases].map((name) => plainWords(`${name} ${port.state}`)),
+  }));
+  return { entries, fuzzy: new Fuse(entries, { keys: ["names"], threshold: 0.3 }) };
+});
+
+/** By name, alias or state, best first. Misspellings count only when nothing matches as typed. */
+export function searchPorts(text: string): Port[] {
+  const { entries, fuzzy } = directory();
+  const wanted = plainWords(text.trim().slice(0, LONGEST_SEARCH));
+  const exact = unique([
+    ...entries.filter(({ port }) => plainWords(port.state) === wanted),
+    ...entries.filter(({ names }) => names[0].startsWith(wanted)),
+    ...entries.filter(({ names }) => names.some((name) => name.includes(wanted))),
+  ]);
+  const found = exact.length > 0 ? exact : fuzzy.search(wanted).map(({ item }) => item);
+  return found.map(({ port }) => port);
+}

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { latLonSchema } from "../geo";
+import { speciesIdSchema } from "../species";
+
+const placeSchema = latLonSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  aliases: z.array(z.string()),
+  note: z.string().optional(),
+});
+
+export const portSchema = placeSchema.extend({
+  /** The chart labels the port from this zoom inward. */
+  minZoom: z.int(),
+  state: z.string(),
+  country: z.enum(["US", "CA"]),
+  /** Known only in the Pacific Northwest, as are the zones and buoys. */
+  waters: z.enum(["ocean", "strait", "inland"]).optional(),
+  timeZone: z.string(),
+  noaaStationId: z.string().optional(),
+  tideStationName: z.string().optional(),
+  /** A subordinate station predicts only highs and lows. */
+  tideStationType: z.enum(["harmonic", "subordinate"]).optional(),
+  /** The name of its bar, if the Coast Guard regulates it. A port without one may still have a bar. */
+  bar: z.string().optional(),
+  /** Always at sea, which the port's own position may not be. Routes start here. */
+  entrance: latLonSchema,
+  nwsZone: z.string().optional(),
+  nwsOffshoreZone: z.string().optional(),
+  nwsBarZone: z.string().optional(),
+  ndbcBuoy: z.string().optional(),
+  waveBuoy: z.string().optional(),
+});
+export type Port = z.infer<typeof portSchema>;
+
+/** One point for a feature that may be miles across. */
+export const groundSchema = placeSchema.extend({
+  kind: z.enum([
+    "ground",
+    "bank",
+    "canyon",
+    "reef",
+    "seamount",
+    "ridge",
+    "escarpment",
+    "valley",
+    "knoll",
+  ]),
+});
+export type Ground = z.infer<typeof groundSchema>;
+
+export const closedAreaSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  state: z.string(),
+  kind: z.string(),
+  /** The species that may not be fished here. */
+  speciesIds: z.array(speciesIdSchema),
+  rule: z.string(),
+  citation: z.string(),
+  /** In words, since some copies of the rules are undated. */
+  textDate: z.string(),
+  polygon: z.array(latLonSchema),
+});
+export type ClosedArea = z.infer<typeof closedAreaSchema>;

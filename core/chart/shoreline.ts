@@ -1,0 +1,87 @@
+import Flatbush from "flatbush";
+import { type Bounds, boundsAround, type LatLon } from "../geo";
+import { cellCenter, type Geometry } from "../grid";
+import { lazy } from "../lazy";
+import { type Path, type Run, STRIDE } from "./paths";
+
+export type Shoreline = ReturnType<typeof shorelineOf>;
+
+/** Tells land from sea by closed rings of land, which are read at the first question. */
+export function shorelineOf(rings: () => readonly Path[]) {
+  const indexed = lazy(() => {
+    const runs = rings().flatMap((ring) => ring.runs);
+    const index = new Flatbush(runs.length);
+    for (const { bounds } of runs) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
+    index.finish();
+    return { runs, index };
+  });
+
+  function runsIn({ south, west, north, east }: Bounds): Run[] {
+    const { runs, index } = indexed();
+    return index.search(west, south, east, north).map((found) => runs[found]);
+  }
+
+  /** One byte per cell, south row first: 1 where the cell's center is at sea. */
+  function seaMask(geometry: Geometry): Uint8Array {
+    const { south, west, rows, cols } = geometry;
+    const { lat: north, lon: east } = cellCenter(geometry, rows - 1, cols - 1);
+    const mask = new Uint8Array(rows * cols);
+    // Each row starts at sea in the far west, and every shore that it meets turns it over. For a
+    // run that lies west of the whole grid, the two ends tell which rows it turns.
+    for (const run of runsIn({ south, west: -Infinity, north, east })) {
+      markCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, mask);
+    }
+    for (let cell = 0; cell < rows * cols;) {
+      for (let atSea = 1, end = cell + cols; cell < end; cell++) mask[cell] = atSea ^= mask[cell];
+    }
+    return mask;
+  }
+
+  function isAtSea({ lat, lon }: LatLon): boolean {
+    return seaMask({ south: lat, west: lon, latStep: 1, lonStep: 1, rows: 1, cols: 1 })[0] === 1;
+  }
+
+  /** Whether any part of a leg, straight in latitude and longitude, is on land. */
+  function crossesLand(from: LatLon, to: LatLon): boolean {
+    const nearby = runsIn(boundsAround([from, to]));
+    return nearby.some((run) => meetsLeg(run.points(), from, to)) || !isAtSea(from);
+  }
+
+  return { isAtSea, seaMask, crossesLand };
+}
+
+/** In each row that the shore crosses, flips the first cell east of the crossing. */
+function markCrossings(shore: readonly number[], geometry: Geometry, mask: Uint8Array): void {
+  const { south, west, latStep, lonStep, rows, cols } = geometry;
+  const { ceil, min, max } = Math;
+  let previousRow = ceil((shore[0] - south) / latStep);
+  for (let at = STRIDE; at < shore.length; at += STRIDE) {
+    const nextRow = ceil((shore[at] - south) / latStep);
+    if (nextRow === previousRow) continue;
+    const slope = (shore[at + 1] - shore[at + 1 - STRIDE]) / (shore[at] - shore[at - STRIDE]);
+    const endRow = min(rows, max(previousRow, nextRow));
+    for (let row = max(0, min(previousRow, nextRow)); row < endRow; row++) {
+      const lon = shore[at + 1] + (south + row * latStep - shore[at]) * slope;
+      const col = max(0, ceil((lon - west) / lonStep));
+      if (col < cols) mask[row * cols + col] ^= 1;
+    }
+    previousRow = nextRow;
+  }
+}
+
+function meetsLeg(shore: readonly number[], from: LatLon, to: LatLon): boolean {
+  const north = to.lat - from.lat;
+  const east = to.lon - from.lon;
+  const across = (at: number) => (shore[at] - from.lat) * east - (shore[at + 1] - from.lon) * north;
+  const along = (at: number) => (shore[at] - from.lat) * north + (shore[at + 1] - from.lon) * east;
+  let before = across(0);
+  for (let at = STRIDE; at < shore.length; at += STRIDE) {
+    const after = across(at);
+    if (before > 0 !== after > 0) {
+      const reach = (along(at) * before - along(at - STRIDE) * after) / (before - after);
+      if (reach >= 0 && reach <= north * north + east * east) return true;
+    }
+    before = after;
+  }
+  return false;
+}

@@ -1,0 +1,41 @@
+import { unpackPaths } from "@core/chart/paths";
+import { shorelineOf } from "@core/chart/shoreline";
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { CommandError, runCommand } from "../command";
+import { buildContours } from "./contours";
+import { readDepths } from "./depths";
+import { buildLand } from "./land";
+import { readClosedAreas, readGrounds, readPorts } from "./places";
+
+const DATA_FOLDER = path.join(__dirname, "../../core/chart/data");
+
+/** One line per entry of a list, so that a change to one port is one line of a diff. */
+function toJson(data: object): string {
+  if (!Array.isArray(data)) return JSON.stringify(data, null, 2);
+  return `[\n${data.map((entry) => JSON.stringify(entry)).join(",\n")}\n]`;
+}
+
+runCommand(async () => {
+  const { positionals } = parseArgs({ allowPositionals: true });
+  if (positionals.length !== 2)
+    throw new CommandError("Usage: npm run chart -- CHART_FOLDER DEPTH_FOLDER");
+  const [chartFolder, depthFolder] = positionals;
+
+  const land = buildLand(chartFolder);
+  const shoreline = shorelineOf(() => unpackPaths(land.detail));
+  const files = {
+    land,
+    ports: readPorts(chartFolder, shoreline),
+    grounds: readGrounds(chartFolder),
+    closedAreas: readClosedAreas(chartFolder),
+    contours: buildContours(readDepths(depthFolder), shoreline),
+  };
+
+  for (const [name, data] of Object.entries(files)) {
+    const text = `${toJson(data)}\n`;
+    writeFileSync(path.join(DATA_FOLDER, `${name}.json`), text);
+    console.log(`${name}.json: ${Math.round(text.length / 1000)} kB`);
+  }
+});

@@ -1,0 +1,25 @@
+import type { PackedPaths } from "@core/chart/paths";
+import type { LatLon } from "@core/geo";
+import { inlay } from "./inlay";
+import { packLines, simplifyFor } from "./lines";
+import { readPolygons } from "./sources";
+
+/** What land.geojson was cut to. */
+const FINE_BOX = { south: 31, west: -131, north: 51, east: -116 };
+/** The zoom up to which the coarse land keeps its detail. */
+const COARSE_ZOOM = { nearPorts: 7, farNorth: 3 };
+
+/** Half of the coarse land's points are in the Arctic and around Hudson Bay, far from any port. */
+const isFarNorth = ({ lat, lon }: LatLon) => lat > (lon < -120 ? 62 : 50);
+
+function thin(ring: LatLon[]): LatLon[] {
+  const detailed = simplifyFor(COARSE_ZOOM.nearPorts, ring);
+  const rough = new Set(simplifyFor(COARSE_ZOOM.farNorth, detailed));
+  return detailed.filter((point) => rough.has(point) || !isFarNorth(point));
+}
+
+export function buildLand(folder: string): PackedPaths {
+  const fine = readPolygons(folder, "land.geojson").map(({ ring }) => ring);
+  const coarse = readPolygons(folder, "land-wide.geojson").map(({ ring }) => thin(ring));
+  return packLines(inlay(fine, FINE_BOX, coarse).filter((ring) => ring.length > 3));
+}
