@@ -1,0 +1,15 @@
+import { z } from "zod";
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
+
+/** Made on the phone: a UUID, or for a track chunk its track's UUID and a number. */
+export const recordIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Not a record id");
+
+export const ownedSchema = z.object({ id: z.uuid(), userId: z.string() });
+
+export const textUpTo = (length: number) =>
+  z.string().trim().max(length, `Use at most ${length} characters`);
+
+export const nameSchema = textUpTo(MAX_NAME_LENGTH).min(1, "Enter a name");
+export const noteSchema = textUpTo(MAX_NOTE_LENGTH);

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { keysOf } from "../collections";
+import { catchSchema, observationSchema } from "./logged";
+import { waypointSchema, zoneSchema } from "./places";
+import { reportSchema } from "./report";
+import { trackChunkSchema, trackSchema } from "./track";
+import { tripSchema } from "./trip";
+
+/** In the order in which they load and sync, so that a large import never holds up a catch. */
+const SCHEMAS = {
+  trips: tripSchema,
+  tracks: trackSchema,
+  zones: zoneSchema,
+  catches: catchSchema,
+  observations: observationSchema,
+  reports: reportSchema,
+  waypoints: waypointSchema,
+  trackChunks: trackChunkSchema,
+};
+
+export type RecordKind = keyof typeof SCHEMAS;
+type Records = { [Kind in RecordKind]: z.infer<(typeof SCHEMAS)[Kind]> };
+export type RecordOf<Kind extends RecordKind> = Records[Kind];
+
+export const RECORD_KINDS = keysOf(SCHEMAS);
+export const recordKindSchema = z.enum(RECORD_KINDS);
+export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordOf<Kind>> } = SCHEMAS;
+
+/** Only a function makes these. A phone may delete them, and change a trip's status. */
+export type ServerMadeKind = "trips" | "reports";
+
+/** The fields that a phone may send. */
+export function writableFields(kind: RecordKind): string[] {
+  if (kind === "trips") return ["status"];
+  if (kind === "reports") return [];
+  return Object.keys(SCHEMAS[kind].shape).filter((name) => name !== "id" && name !== "userId");
+}

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { keysOf } from "../collections";
+import { speciesIdSchema } from "../species";
+import { MAX_NAME_LENGTH, noteSchema, ownedSchema, textUpTo } from "./common";
+import { momentSchema } from "./snapshot";
+
+export const MAX_PHOTOS = { catches: 3, observations: 1 };
+
+export const CATCH_LIMITS = {
+  count: { min: 1, max: 999 },
+  lengthCm: { min: 1, max: 400 },
+  weightKg: { min: 0, max: 300 },
+  depthM: { min: 0, max: 2000 },
+};
+
+const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
+
+/** Files' names in the record's own folder, never whole addresses, which change with each update. */
+const photosUpTo = (most: number) => z.array(z.string().regex(/^[\w-]{1,64}\.jpg$/)).max(most);
+
+export const catchSchema = ownedSchema.extend({
+  ...momentSchema.shape,
+  speciesId: speciesIdSchema.optional(),
+  count: within(CATCH_LIMITS.count).int(),
+  outcome: z.enum(["kept", "released"]).optional(),
+  lengthCm: within(CATCH_LIMITS.lengthCm).optional(),
+  weightKg: within(CATCH_LIMITS.weightKg).optional(),
+  /** Where the fish was hooked. The snapshot has the depth of the seabed. */
+  depthM: within(CATCH_LIMITS.depthM).optional(),
+  lure: textUpTo(MAX_NAME_LENGTH).optional(),
+  photos: photosUpTo(MAX_PHOTOS.catches).optional(),
+  note: noteSchema.optional(),
+  tripId: z.uuid().optional(),
+  waypointId: z.uuid().optional(),
+});
+export type Catch = z.infer<typeof catchSchema>;
+
+export const OBSERVATION_NAMES = {
+  baitBall: "Bait ball",
+  birdsWorking: "Birds working",
+  colorChange: "Color change",
+  ripOrSlick: "Rip/slick",
+  debris: "Debris",
+  other: "Other",
+};
+export type ObservationType = keyof typeof OBSERVATION_NAMES;
+
+export const observationSchema = ownedSchema.extend({
+  ...momentSchema.shape,
+  type: z.enum(keysOf(OBSERVATION_NAMES), "Choose what you saw"),
+  photos: photosUpTo(MAX_PHOTOS.observations).optional(),
+  note: noteSchema.optional(),
+});
+export type Observation = z.infer<typeof observationSchema>;

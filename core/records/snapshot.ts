@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { solunarPhaseSchema } from "../almanac";
+import { latLonSchema } from "../geo";
+import { tidePhaseSchema } from "../tides";
+import { instantSchema } from "../time";
+
+const amount = z.number().nullable();
+const direction = z.int().min(0).max(359).nullable();
+
+/** Null is a gap. */
+const readingsSchema = z.object({
+  sst: amount,
+  chlorophyll: amount,
+  clarity: amount,
+  windKt: amount,
+  windDir: direction,
+  waveM: amount,
+  swellPeriodS: amount,
+  currentKt: amount,
+  currentDir: direction,
+  salinity: amount,
+  depthM: amount,
+  tideHeightFt: amount,
+  tidePhase: tidePhaseSchema.nullable(),
+});
+export type ReadingName = keyof z.infer<typeof readingsSchema>;
+export const READING_NAMES = readingsSchema.keyof().options;
+
+export const envSnapshotSchema = readingsSchema.extend({
+  solunarPhase: solunarPhaseSchema,
+  /** The time that the snapshot describes. */
+  capturedAt: instantSchema,
+  /** When each reading's satellite passed or its model ran. */
+  sourceTimes: z.partialRecord(readingsSchema.keyof(), instantSchema),
+});
+export type EnvSnapshot = z.infer<typeof envSnapshotSchema>;
+
+/** A time, a place and the ocean there and then. They change only together. */
+export const momentSchema = latLonSchema.extend({
+  time: instantSchema,
+  snapshot: envSnapshotSchema,
+});
+export type Moment = z.infer<typeof momentSchema>;

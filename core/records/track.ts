@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { latLonSchema } from "../geo";
+import { instantSchema } from "../time";
+import { nameSchema, ownedSchema, recordIdSchema } from "./common";
+
+export const MAX_CHUNK_POINTS = 500;
+
+/** Its points lie in its chunks. */
+export const trackSchema = ownedSchema.extend({
+  name: nameSchema,
+  startedAt: instantSchema,
+  endedAt: instantSchema.optional(),
+  distanceNm: z.number().min(0),
+  tripId: z.uuid().optional(),
+});
+export type Track = z.infer<typeof trackSchema>;
+
+export const trackPointSchema = latLonSchema.extend({
+  /** Null in a track imported without times. */
+  t: instantSchema.nullable(),
+  /** No line joins this point to the one before. */
+  startsSegment: z.literal(true).optional(),
+});
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+/** Never changes once written, so a long track syncs a piece at a time. */
+export const trackChunkSchema = ownedSchema.extend({
+  id: recordIdSchema,
+  trackId: z.uuid(),
+  index: z.int().min(0),
+  points: z.array(trackPointSchema).max(MAX_CHUNK_POINTS),
+});

@@ -1,0 +1,7 @@
+export { createEditor } from "./editor";
+export type { CreatableKind, Draft, EditableKind, Editor, Patch } from "./editor";
+export type { Stored, SyncMarks } from "./entry";
+export { synchronize } from "./exchange";
+export { Replica } from "./replica";
+export { type Device, openShelf } from "./shelf";
+export { chunksOf, pointsOf } from "./trackPoints";

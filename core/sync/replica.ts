@@ -1,0 +1,93 @@
+import type { Address } from "../api/sync";
+import { inBatches, tabulate } from "../collections";
+import { RECORD_KINDS, type RecordKind } from "../records";
+import type { Entry } from "./entry";
+import type { Shelf } from "./shelf";
+import { Table } from "./table";
+
+/** Few enough that reading or writing them does not hold up the screen, or a catch. */
+export const STORAGE_BATCH = 200;
+
+export interface Revision extends Address {
+  /** Returns the same entry to leave it alone, or null to remove it. */
+  revise(entry: Entry | null): Entry | null;
+  /** The id was made just now, so there is nothing to read first. */
+  isNew?: boolean;
+}
+
+type Tables = { [Kind in RecordKind]: Table<Kind> };
+
+/** A phone's copy of an account's records. Memory shows only what the disk already holds. */
+export class Replica {
+  readonly tables = tabulate(RECORD_KINDS, (kind) => new Table(kind)) as Tables;
+  isLoaded = false;
+  private loading: Promise<void> | null = null;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    readonly shelf: Shelf,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Reads everything once. After a failure, the next call tries again. */
+  load(): Promise<void> {
+    return (this.loading ??= this.readAll().catch((error) => {
+      this.loading = null;
+      throw error;
+    }));
+  }
+
+  /** Revisions run one batch at a time, and never wait for the load. */
+  commit(revisions: readonly Revision[]): Promise<void> {
+    const writing = this.lastWrite.then(() => this.write(revisions));
+    this.lastWrite = writing.catch(() => {});
+    return writing;
+  }
+
+  private async readAll(): Promise<void> {
+    const addresses = await this.shelf.list();
+    for (const kind of RECORD_KINDS) {
+      const ofKind = addresses.filter((address) => address.kind === kind);
+      for (const batch of inBatches(ofKind, STORAGE_BATCH)) await this.readMissing(batch);
+      if (ofKind.length > 0) this.onChange();
+    }
+    this.isLoaded = true;
+    this.onChange();
+  }
+
+  private async readMissing(addresses: readonly Address[]): Promise<void> {
+    const isMissing = ({ kind, id }: Address) => !this.tables[kind].has(id);
+    const missing = addresses.filter(isMissing);
+    const found = await this.shelf.read(missing);
+    // One that was saved during the read is newer than what was read.
+    missing.forEach((address, index) => {
+      if (isMissing(address)) this.tables[address.kind].put(address.id, found[index]);
+    });
+  }
+
+  private async write(revisions: readonly Revision[]): Promise<void> {
+    if (!this.isLoaded) await this.readMissing(revisions.filter(({ isNew }) => !isNew));
+
+    const changed = [];
+    for (const { kind, id, revise } of revisions) {
+      const before = this.tables[kind].entries.get(id) ?? null;
+      const entry = revise(before);
+      const isDamaged = !before && this.tables[kind].unreadable.has(id);
+      if (isDamaged) await this.shelf.setAside({ kind, id });
+      if (entry !== before || isDamaged) changed.push({ kind, id, entry });
+    }
+    if (changed.length === 0) return;
+
+    try {
+      await this.shelf.write(changed);
+      for (const { kind, id, entry } of changed) this.tables[kind].put(id, entry);
+    } catch (error) {
+      // A disk that fills up may have taken a part of the batch.
+      const found = await this.shelf.read(changed);
+      changed.forEach(({ kind, id }, index) => this.tables[kind].put(id, found[index]));
+      throw error;
+    } finally {
+      this.onChange();
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+/** "1,234" is a thousand and more to some, and just over one to others. */
+const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+/** Thousands set off by one mark, and any decimals by another: "1,234.5", "1.234,5" or "1 234". */
+const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
+
+export class NumberError extends Error {}
+
+/** Reads a number as people type it, with a decimal point or comma. Its errors are for the user. */
+export function parseDecimal(text: string): number {
+  const typed = text.trim().replace(/\s+/g, " ");
+  const digits = typed.replace(/^[-−+] ?/, "");
+  if (AMBIGUOUS.test(digits)) {
+    const [whole, decimal] = ["", "."].map((mark) => digits.replace(",", mark));
+    throw new NumberError(`Is that ${whole} or ${decimal}? Type it without the comma`);
+  }
+  const grouping = PLAIN.test(digits) ? null : GROUPED.exec(digits);
+  const plain = grouping ? digits.split(grouping[1]).join("") : digits;
+  if (!PLAIN.test(plain)) throw new NumberError("Enter a number, such as 12.5");
+  return Number(plain.replace(",", ".")) * (/^[-−]/.test(typed) ? -1 : 1);
+}
+
+/** A text field's number, or undefined when it is blank. Pipe it into the value's own schema. */
+export const typedNumberSchema = z.string().transform((text, context) => {
+  try {
+    return text.trim() === "" ? undefined : parseDecimal(text);
+  } catch (error) {
+    if (!(error instanceof NumberError)) throw error;
+    context.addIssue(error.message);
+    return z.NEVER;
+  }
+});

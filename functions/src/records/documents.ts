@@ -1,0 +1,30 @@
+import type { Address, ServerCopy } from "@core/api/sync";
+import { FORMAT_VERSION } from "@core/formatVersion";
+import type { RecordKind } from "@core/records";
+import { userDoc } from "@functions/platform";
+import type { DocumentData, DocumentSnapshot, Firestore } from "firebase-admin/firestore";
+
+export interface NumberedCopy extends ServerCopy {
+  /** Its place among the changes to its kind. Zero until a sync has given it one. */
+  sequence: number;
+}
+
+export function recordDoc(db: Firestore, uid: string, { kind, id }: Address) {
+  return userDoc(db, uid).collection(kind).doc(id);
+}
+
+export function headDoc(db: Firestore, uid: string) {
+  return userDoc(db, uid).collection("sync").doc("head");
+}
+
+/** A deleted record leaves a document with none of its fields, so that it can never come back. */
+export function toDocument({ fields, applied, sequence }: NumberedCopy): DocumentData {
+  const sync = { sequence, applied, isDeleted: fields === null };
+  return { ...fields, formatVersion: FORMAT_VERSION, sync };
+}
+
+export function fromDocument(kind: RecordKind, stored: DocumentSnapshot): NumberedCopy {
+  const { sync, formatVersion: _, ...fields } = stored.data()!;
+  const { sequence, applied, isDeleted } = sync;
+  return { kind, id: stored.id, fields: isDeleted ? null : fields, applied, sequence };
+}

@@ -1,0 +1,55 @@
+import { getServices } from "@/services";
+import { log } from "@/services/log";
+import { accountPath } from "@/services/savedState";
+import { currentUid } from "@/services/session";
+import { ApiError } from "@core/api/errors";
+import { createEditor, type Editor, openShelf, Replica } from "@core/sync";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { proxy } from "valtio";
+
+export interface AccountStore {
+  uid: string;
+  replica: Replica;
+  editor: Editor;
+  hasLoadFailed: boolean;
+  /** Why the last sync stopped, unless it was only for want of a signal. */
+  syncFailure: string | null;
+}
+
+/** Records stay outside Valtio, whose snapshots would cost more with every record. */
+export const storeState = proxy({ revision: 0 });
+
+let open: AccountStore | null = null;
+
+export function announceChange(): void {
+  storeState.revision++;
+}
+
+/** The signed-in account's store, or null for a guest. It needs no screen, so a background task can use it. */
+export function currentStore(): AccountStore | null {
+  const uid = currentUid();
+  if (uid === null) return (open = null);
+  if (open?.uid === uid) return open;
+  const device = { storage: AsyncStorage, files: getServices().files, newId: randomUUID };
+  const replica = new Replica(openShelf(device, accountPath(uid)), announceChange);
+  const editor = createEditor(replica, uid, randomUUID);
+  return (open = { uid, replica, editor, hasLoadFailed: false, syncFailure: null });
+}
+
+export function requireStore(): AccountStore {
+  const store = currentStore();
+  if (!store) throw new ApiError("sign-in-required", "Sign in to continue.");
+  return store;
+}
+
+/** Resolves once every record on the phone has been read, and rejects if they could not be. */
+export async function loadRecords(): Promise<void> {
+  const store = currentStore();
+  await store?.replica.load().catch((error) => {
+    log.error("The records could not be read", error);
+    store.hasLoadFailed = true;
+    announceChange();
+    throw new ApiError("unavailable", "Your records could not be read. Nothing was changed.");
+  });
+}

@@ -1,0 +1,79 @@
+import { useAccount } from "@/services/session";
+import { useStore } from "@/services/useStore";
+import { sum } from "@core/math";
+import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
+import { chunksOf, pointsOf, type Stored } from "@core/sync";
+import { currentStore, requireStore, storeState } from "./openStore";
+
+/** Chunks are read through their track. */
+export type ListedKind = Exclude<RecordKind, "trackChunks">;
+
+const NONE: readonly never[] = [];
+
+function useFromStore<Part>(select: () => Part): Part {
+  useAccount();
+  return useStore(storeState, select);
+}
+
+/** In no particular order, and only as many as have been read so far: see `loadRecords`. */
+export function readRecords<Kind extends ListedKind>(kind: Kind): readonly Stored<Kind>[] {
+  return currentStore()?.replica.tables[kind].list() ?? NONE;
+}
+
+export function readRecord<Kind extends ListedKind>(kind: Kind, id?: string): Stored<Kind> | null {
+  return (id && currentStore()?.replica.tables[kind].records.get(id)) || null;
+}
+
+export function useRecords<Kind extends ListedKind>(kind: Kind): readonly Stored<Kind>[] {
+  return useFromStore(() => readRecords(kind));
+}
+
+export function useRecord<Kind extends ListedKind>(kind: Kind, id?: string): Stored<Kind> | null {
+  return useFromStore(() => readRecord(kind, id));
+}
+
+export function useLoadState(): "loading" | "loaded" | "failed" {
+  return useFromStore(() => {
+    const store = currentStore();
+    if (!store || store.replica.isLoaded) return "loaded";
+    return store.hasLoadFailed ? "failed" : "loading";
+  });
+}
+
+export function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
+  return pointsOf(requireStore().replica, trackId);
+}
+
+/** Rises as a track's points arrive. Put it in the key of whatever reads them. */
+export function useTrackChunkCount(trackId: string): number {
+  return useFromStore(() => {
+    const store = currentStore();
+    return store ? chunksOf(store.replica, trackId).length : 0;
+  });
+}
+
+function useCount(index: "unsynced" | "rejected" | "unreadable"): number {
+  return useFromStore(() =>
+    sum(RECORD_KINDS.map((kind) => currentStore()?.replica.tables[kind][index].size ?? 0)),
+  );
+}
+
+export function useUnsyncedCount(): number {
+  return useCount("unsynced");
+}
+
+/** What needs the user's attention. */
+export function useSyncTrouble() {
+  return {
+    failure: useFromStore(() => currentStore()?.syncFailure ?? null),
+    rejectedCount: useCount("rejected"),
+    firstRejection: useFromStore(firstRejection),
+    unreadableCount: useCount("unreadable"),
+  };
+}
+
+function firstRejection(): string | undefined {
+  for (const { rejected, entries } of Object.values(currentStore()?.replica.tables ?? {})) {
+    for (const id of rejected) return entries.get(id)?.rejection;
+  }
+}

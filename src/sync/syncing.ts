@@ -1,0 +1,44 @@
+import { callApi, explainError } from "@/services/api";
+import { OfflineError } from "@/services/connection";
+import { syncRecords, type SyncRequest } from "@core/api/sync";
+import { synchronize } from "@core/sync";
+import { type AccountStore, announceChange, currentStore, loadRecords } from "./openStore";
+
+let latest: Promise<void> = Promise.resolve();
+let isWaiting = false;
+
+/**
+ * Resolves after a whole sync that began no earlier than this call. It never rejects: what could
+ * not be sent stays in the queue.
+ */
+export function syncNow(): Promise<void> {
+  if (isWaiting) return latest;
+  isWaiting = true;
+  return (latest = latest.then(async () => {
+    isWaiting = false;
+    const store = currentStore();
+    if (store) await sync(store);
+  }));
+}
+
+async function sync(store: AccountStore): Promise<void> {
+  // One account's records must not go out under the next one's token, nor be written once erased.
+  function checkAccount() {
+    if (currentStore() !== store) throw new OfflineError("The account has signed out.");
+  }
+  async function send(request: SyncRequest) {
+    checkAccount();
+    const reply = await callApi(syncRecords, request);
+    checkAccount();
+    return reply;
+  }
+
+  try {
+    await loadRecords();
+    await synchronize(store.replica, send);
+    store.syncFailure = null;
+  } catch (error) {
+    store.syncFailure = error instanceof OfflineError ? null : explainError(error);
+  }
+  announceChange();
+}

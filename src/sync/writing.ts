@@ -1,0 +1,74 @@
+import { log } from "@/services/log";
+import { ApiError } from "@core/api/errors";
+import type { RecordOf, ServerMadeKind, TrackPoint } from "@core/records";
+import type { CreatableKind, Draft, EditableKind, Editor, Patch } from "@core/sync";
+import { proxy } from "valtio";
+import { requireStore } from "./openStore";
+import type { ListedKind } from "./reading";
+
+/** Watched by the job that syncs. */
+export const editState = proxy({ count: 0 });
+
+/** Rejects with words that `explainError` passes on to the user. */
+async function edit<Result>(change: (editor: Editor) => Promise<Result>): Promise<Result> {
+  try {
+    return await change(requireStore().editor);
+  } catch (error) {
+    throw saveFailure(error);
+  } finally {
+    editState.count++;
+  }
+}
+
+export function saveFailure(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  log.error("A save failed", error);
+  return new ApiError("unavailable", "Not saved. Free some space on this phone and try again.");
+}
+
+export async function createRecord<Kind extends CreatableKind>(kind: Kind, draft: Draft<Kind>) {
+  const [record] = await createRecords(kind, [draft]);
+  return record;
+}
+
+/** For imports of any size. Other saves get their turn between its batches. */
+export function createRecords<Kind extends CreatableKind>(
+  kind: Kind,
+  drafts: readonly Draft<Kind>[],
+  onProgress?: (saved: number) => void,
+): Promise<RecordOf<Kind>[]> {
+  return edit((editor) => editor.create(kind, drafts, onProgress));
+}
+
+export function updateRecord<Kind extends EditableKind>(
+  kind: Kind,
+  id: string,
+  patch: Patch<Kind>,
+) {
+  return edit((editor) => editor.update(kind, id, patch));
+}
+
+/** Its photos, or a track's chunks, follow once the server has the deletion. */
+export function deleteRecord(kind: ListedKind, id: string) {
+  return edit((editor) => editor.delete(kind, id));
+}
+
+/** Keeps a record that a function wrote and sent in its reply, without waiting for the next sync. */
+export function adoptRecord<Kind extends ServerMadeKind>(kind: Kind, record: RecordOf<Kind>) {
+  return edit(async (editor) => {
+    if (record.userId === requireStore().uid) await editor.adopt(kind, record);
+  });
+}
+
+export function addTrackChunk(trackId: string, index: number, points: readonly TrackPoint[]) {
+  return edit((editor) => editor.addTrackChunk(trackId, index, points));
+}
+
+/** Where a record's file lies, so that it is removed with the record. */
+export function attachmentPath(recordId: string, name: string): string {
+  return `${requireStore().replica.shelf.folderOf(recordId)}/${name}`;
+}
+
+export function retryRejected() {
+  return edit((editor) => editor.retryRejected());
+}
