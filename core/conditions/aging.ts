@@ -1,5 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time";
-import { type Buoy, type MarineReport, type Part, UNAVAILABLE, type ZoneForecast } from "./report";
+import {
+  type BuoyReadings,
+  type MarineReport,
+  type Part,
+  UNAVAILABLE,
+  type ZoneForecast,
+} from "./report";
 
 /** Long enough to outlast a trip. After it, last good data is no longer shown. */
 export const REPORT_KEEP_MS = 3 * DAY_MS;
@@ -13,7 +19,7 @@ const CURRENT_MS = {
 };
 
 /** The time of a buoy's newest reading. */
-export function observedAt({ readings }: Buoy): number {
+export function observedAt(readings: BuoyReadings): number {
   return Math.max(...Object.values(readings).map((reading) => reading?.time ?? 0));
 }
 
@@ -36,6 +42,6 @@ export function ageReport(report: MarineReport, now: number): MarineReport {
     zones: report.zones.map((zone) => ({ ...zone, forecast: ageForecast(zone.forecast) })),
     barForecast: report.barForecast && ageForecast(report.barForecast),
     bar: report.bar && age(report.bar, "bar", (data) => data.reportedAt),
-    buoys: report.buoys.map((buoy) => age(buoy, "buoy", observedAt)),
+    buoys: report.buoys.map((buoy) => age(buoy, "buoy", (data) => observedAt(data.readings))),
   };
 }

@@ -1,6 +1,18 @@
-// SEAM: not built yet.
-import type { Route } from "@functions/http/route";
+import { getMarineReport, getTides } from "@core/api/conditions";
+import { portById } from "@core/chart";
+import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-export function conditionsRoutes(_platform: Platform, _services: object): Route[] {
-  return [];
+import { marineReportFor } from "./marineReport";
+import type { ConditionsServices } from "./services";
+import { tidesFor } from "./tides";
+
+export function conditionsRoutes(platform: Platform, services: ConditionsServices): Route[] {
+  return [
+    route(getTides, async ({ input }) => ({
+      table: await tidesFor(platform, services, portById(input.portId)!),
+    })),
+    route(getMarineReport, ({ input }) =>
+      marineReportFor(platform, services, portById(input.portId)!, input.point),
+    ),
+  ];
 }

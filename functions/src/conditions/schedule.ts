@@ -1,6 +1,12 @@
-// SEAM: not built yet.
+import { PACIFIC_ZONE } from "@core/time";
 import type { Platform } from "@functions/platform";
+import { onSchedule } from "firebase-functions/scheduler";
 import type { ConditionsServices } from "./services";
-export function scheduleTides(_platform: Platform, _services: ConditionsServices) {
-  return {};
+import { refreshTides } from "./tides";
+
+export function scheduleTides(platform: Platform, services: ConditionsServices) {
+  return onSchedule(
+    { schedule: "40 0 * * *", timeZone: PACIFIC_ZONE, memory: "512MiB", timeoutSeconds: 900 },
+    () => refreshTides(platform, services),
+  );
 }

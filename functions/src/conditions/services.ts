@@ -1,2 +1,58 @@
-// SEAM: not built yet.
-export type ConditionsServices = object;
+import type { Alert, BarReport, Buoy, BuoyReadings, ZoneForecast } from "@core/conditions";
+import type { LatLon } from "@core/geo";
+import type { TideTable } from "@core/tides";
+import type { Span } from "@core/time";
+
+export interface TideStation {
+  id: string;
+  /** A subordinate station has only highs and lows. */
+  hasCurve: boolean;
+}
+
+export interface MarineZone {
+  /** Such as "PZZ156". The first two letters name its area. */
+  id: string;
+  name: string;
+  /** "offshore" begins at 60 nm. */
+  kind: "coastal" | "offshore" | "bar";
+  /** The forecast office that writes for it, where a look-up named one. */
+  office?: string;
+}
+
+export type ListedBuoy = Buoy & { position: LatLon };
+
+interface Feed {
+  /** The name that users see beside the data. */
+  source: string;
+}
+
+export interface TideFeed extends Feed {
+  predict(station: TideStation, span: Span): Promise<Pick<TideTable, "extremes" | "curve">>;
+}
+
+export interface WeatherFeed extends Feed {
+  /** Every alert in force in a marine area, such as "PZ" for the West Coast. */
+  alerts(area: string): Promise<Alert[]>;
+  /** Null on land and outside US waters. */
+  zoneAt(point: LatLon): Promise<MarineZone | null>;
+  forecast(zone: MarineZone): Promise<ZoneForecast>;
+}
+
+export interface BarFeed extends Feed {
+  /** Each name is the start of a port's `bar`. */
+  reports(): Promise<BarReport[]>;
+}
+
+export interface BuoyFeed extends Feed {
+  /** Every reporting buoy with its last row, which often lacks the waves. */
+  list(): Promise<ListedBuoy[]>;
+  readings(station: string): Promise<BuoyReadings>;
+}
+
+/** Each call rejects when its feed fails. */
+export interface ConditionsServices {
+  tides: TideFeed;
+  weather: WeatherFeed;
+  bars: BarFeed;
+  buoys: BuoyFeed;
+}

@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { portById } from "../chart";
+import { marineReportSchema } from "../conditions";
+import { latLonSchema } from "../geo";
+import { tideTableSchema } from "../tides";
+import { defineEndpoint } from "./endpoint";
+
+const portId = z.string().refine(portById, "There is no such port");
+
+/** The table is null for a port with no station, and while NOAA's cannot be had. */
+export const getTides = defineEndpoint({
+  method: "GET",
+  path: "/tides",
+  access: "anyone",
+  request: z.strictObject({ portId }),
+  reply: z.object({ table: tideTableSchema.nullable() }),
+});
+
+// A POST keeps a boat's position out of request logs.
+export const getMarineReport = defineEndpoint({
+  path: "/marine-report",
+  access: "anyone",
+  request: z.strictObject({ portId, point: latLonSchema.strict().optional() }),
+  reply: marineReportSchema,
+  maxRequestBytes: 1024,
+  callsPerMinute: 60,
+});

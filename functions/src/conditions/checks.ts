@@ -1,0 +1,46 @@
+import { observedAt } from "@core/conditions";
+import { DAY_MS, formatAge } from "@core/time";
+import type { ConditionsServices, MarineZone } from "./services";
+
+const WESTPORT_STATION = { id: "9441102", hasCurve: true };
+const OFF_WESTPORT = { lat: 46.9, lon: -124.8 };
+const CAPE_ELIZABETH_BUOY = "46041";
+const ZONES: MarineZone[] = [
+  { id: "PZZ156", name: "Coastal forecast", kind: "coastal" },
+  { id: "PZZ110", name: "Bar forecast", kind: "bar" },
+  { id: "PZZ800", name: "Offshore forecast", kind: "offshore" },
+];
+
+/** One small request for each contract, by name. Each resolves to what it found, or rejects with the cause. */
+export function conditionsChecks(
+  { tides, weather, bars, buoys }: ConditionsServices,
+  now: number,
+): Record<string, () => Promise<string>> {
+  const age = (time: number) => `${formatAge(now - time)} old`;
+  const checkForecast = (zone: MarineZone) => async () => {
+    const { periods, issuedAt } = await weather.forecast(zone);
+    return `${periods.length} periods for ${zone.id}, ${age(issuedAt)}`;
+  };
+  return {
+    async Tides() {
+      const span = { start: now, end: now + DAY_MS };
+      const { extremes, curve } = await tides.predict(WESTPORT_STATION, span);
+      if (!curve) throw new Error("Westport has no curve");
+      const heights = curve.heightsM;
+      return `${extremes.length} highs and lows, ${Math.min(...heights)} to ${Math.max(...heights)} m`;
+    },
+    Alerts: async () => `${(await weather.alerts("PZ")).length} in force on the West Coast`,
+    async Zones() {
+      const zone = await weather.zoneAt(OFF_WESTPORT);
+      if (!zone) throw new Error("there is no zone off Westport");
+      return `${zone.id} off Westport`;
+    },
+    ...Object.fromEntries(ZONES.map((zone) => [zone.name, checkForecast(zone)])),
+    async Bars() {
+      const times = (await bars.reports()).map(({ reportedAt }) => reportedAt);
+      return `${times.length} bars, the newest report ${age(Math.max(...times))}`;
+    },
+    "Buoy list": async () => `${(await buoys.list()).length} buoys`,
+    Buoy: async () => age(observedAt(await buoys.readings(CAPE_ELIZABETH_BUOY))),
+  };
+}

@@ -1,0 +1,3 @@
+export { marineReportFor } from "./marineReport";
+export type { ConditionsServices } from "./services";
+export { tidesFor } from "./tides";

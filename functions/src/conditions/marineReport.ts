@@ -1,0 +1,91 @@
+import type { Port } from "@core/chart";
+import {
+  ageReport,
+  type MarineReport,
+  REPORT_KEEP_MS as keepMs,
+  UNAVAILABLE,
+} from "@core/conditions";
+import type { LatLon } from "@core/geo";
+import { MINUTE_MS } from "@core/time";
+import type { Platform } from "@functions/platform";
+import { buoysFor } from "./buoys";
+import { type CacheReader, openCache } from "./cache";
+import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
+import { type Waters, watersOf } from "./zones";
+
+const REFRESH_MS = { alerts: 5 * MINUTE_MS, bars: 5 * MINUTE_MS, forecast: 30 * MINUTE_MS };
+
+/** A feed that fails or is slow costs only its own part, which is then stale or unavailable. */
+export async function marineReportFor(
+  platform: Platform,
+  { weather, bars, buoys }: ConditionsServices,
+  port: Port,
+  point?: LatLon,
+): Promise<MarineReport> {
+  const read = openCache(platform);
+  const [issued, bar, observed] = await Promise.all([
+    watersOf(read, weather, port, point).then((waters) => issuedFor(read, weather, waters)),
+    port.bar ? barNamed(read, bars, port.bar) : null,
+    buoysFor(read, buoys, port, point),
+  ]);
+  return ageReport({ ...issued, bar, buoys: observed }, platform.clock.now());
+}
+
+async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters) {
+  const forecastOf = (zone: MarineZone) =>
+    read({
+      key: `forecast-${zone.id}`,
+      source: weather.source,
+      refreshMs: REFRESH_MS.forecast,
+      keepMs,
+      fetch: () => weather.forecast(zone),
+    });
+  const [alerts, barForecast, ...zones] = await Promise.all([
+    alertsIn(read, weather, waters),
+    waters.barZone && forecastOf(waters.barZone),
+    ...waters.zones.map(async (zone) => ({
+      id: zone.id,
+      name: zone.name,
+      forecast: await forecastOf(zone),
+    })),
+  ]);
+  return { alerts, barForecast, zones };
+}
+
+async function alertsIn(
+  read: CacheReader,
+  weather: WeatherFeed,
+  { zones, barZone, isComplete }: Waters,
+): Promise<MarineReport["alerts"]> {
+  const ids = [...zones, barZone].flatMap((zone) => zone?.id ?? []);
+  if (ids.length === 0) return UNAVAILABLE;
+  const area = ids[0].slice(0, 2);
+  const alerts = await read({
+    key: `alerts-${area}`,
+    source: weather.source,
+    refreshMs: REFRESH_MS.alerts,
+    keepMs,
+    fetch: () => weather.alerts(area),
+  });
+  if (alerts.status === "unavailable") return alerts;
+  return {
+    ...alerts,
+    data: {
+      active: alerts.data.filter(({ zoneIds }) => zoneIds.some((id) => ids.includes(id))),
+      isComplete: isComplete && ids.every((id) => id.startsWith(area)),
+    },
+  };
+}
+
+async function barNamed(read: CacheReader, feed: BarFeed, barName: string) {
+  const bars = await read({
+    key: "bars",
+    source: feed.source,
+    refreshMs: REFRESH_MS.bars,
+    keepMs,
+    fetch: () => feed.reports(),
+  });
+  if (bars.status === "unavailable") return bars;
+  const data = bars.data.find(({ name }) => barName.startsWith(name));
+  return data ? { ...bars, data } : UNAVAILABLE;
+}
