@@ -1,3 +1,8 @@
-// SEAM: not built yet.
+/* eslint-disable @typescript-eslint/no-require-imports -- each loads only on its own platform */
 import type { MapPrimitives } from "@/services/map";
-export const devMap = {} as MapPrimitives;
+import { Platform } from "react-native";
+
+export const devMap: MapPrimitives =
+  Platform.OS === "web"
+    ? require("./leafletMap").leafletMap
+    : require("@/services/device/map").googleMap;

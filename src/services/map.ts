@@ -11,7 +11,9 @@ export interface SurfaceProps {
   initialBounds: Bounds;
   colors: { sea: string; land: string };
   onMoveStart(): void;
+  /** West is always less than east: a view across the antimeridian starts west of −180°. */
   onSettle(viewport: Viewport): void;
+  /** Any tap that does not land on a marker with its own `onPress`. */
   onPress(point: LatLon): void;
   onLongPress(point: LatLon): void;
   children: ReactNode;
@@ -37,9 +39,9 @@ export interface MapPolygonProps {
   stroke?: string;
   strokeWidth?: number;
   zIndex: number;
-  onPress?(): void;
 }
 
+/** Lies over every line and polygon, whatever their z-indexes. */
 export interface MapMarkerProps {
   point: LatLon;
   /** For screen readers. */

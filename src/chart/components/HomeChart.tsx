@@ -1,6 +1,16 @@
-// SEAM: not built yet.
+import { homeView } from "@/chart/homeView";
+import { useHomePort } from "@/chart/ports";
+import { MapSurface } from "@/map/components/MapSurface";
 import type { LatLon } from "@core/geo";
 import type { ReactNode } from "react";
-export function HomeChart(_props: { onLongPress(point: LatLon): void; children: ReactNode }) {
-  return null;
+import { useWindowDimensions } from "react-native";
+
+interface Props {
+  onLongPress(point: LatLon): void;
+  children: ReactNode;
+}
+
+/** The map, which opens where it was left or else off the home port. */
+export function HomeChart(props: Props) {
+  return <MapSurface firstView={homeView(useHomePort(), useWindowDimensions())} {...props} />;
 }

@@ -1,4 +1,49 @@
-// SEAM: not built yet.
+import { positionState, useRecentFix } from "@/map/position";
+import { STACKING } from "@/map/stacking";
+import { useStore } from "@/services/useStore";
+import { RADIUS, themedStyles } from "@/ui/theme";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { MapMarker } from "./shapes";
+
+/** Blue where the boat is, gray where it was last known to be. */
 export function BoatMarker() {
-  return null;
+  const styles = useStyles();
+  const lastFix = useStore(positionState, ({ fix }) => fix);
+  const isRecent = useRecentFix() !== null;
+  // Kept between fixes, since a phone draws a marker afresh whenever its children are new.
+  const dot = useMemo(() => {
+    const ink = isRecent ? styles.recent : styles.stale;
+    return (
+      <View style={styles.frame}>
+        <View style={[styles.glow, ink]} />
+        <View style={[styles.dot, ink]} />
+      </View>
+    );
+  }, [isRecent, styles]);
+
+  if (!lastFix) return null;
+  return (
+    <MapMarker
+      point={lastFix}
+      label={isRecent ? "Your position" : "Your last known position"}
+      zIndex={STACKING.boat}
+    >
+      {dot}
+    </MapMarker>
+  );
 }
+
+const useStyles = themedStyles((palette) => ({
+  frame: { padding: 8 },
+  glow: { position: "absolute", inset: 0, borderRadius: RADIUS.round, opacity: 0.25 },
+  dot: {
+    width: 20,
+    height: 20,
+    borderRadius: RADIUS.round,
+    borderWidth: 3,
+    borderColor: palette.halo,
+  },
+  recent: { backgroundColor: palette.accent },
+  stale: { backgroundColor: palette.muted },
+}));

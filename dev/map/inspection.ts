@@ -1,0 +1,42 @@
+import { keysOf, tabulate } from "@core/collections";
+import type { Bounds } from "@core/geo";
+import { exposeToTests } from "@dev/testHooks";
+import type * as Leaflet from "leaflet";
+import { useEffect } from "react";
+import { toLatLngBounds, viewportOf } from "./coordinates";
+
+/** Enough for React to answer a move, or to start one that was waiting for the map to show. */
+const QUIET_FRAMES = 3;
+
+const shapes = tabulate(["images", "lines", "polygons", "markers"], () => new Set<object>());
+let restingMap: Leaflet.Map | null = null;
+
+export function exposeMap(map: Leaflet.Map): void {
+  map.on("moveend", () => (restingMap = map));
+  map.on("movestart unload", () => (restingMap = null));
+}
+
+/** Tests cannot see into a canvas, so each shape's props are listed while it is drawn. */
+export function useListed(kind: keyof typeof shapes, props: object): void {
+  useEffect(() => {
+    shapes[kind].add(props);
+    return () => void shapes[kind].delete(props);
+  }, [kind, props]);
+}
+
+async function mapAtRest(): Promise<Leaflet.Map> {
+  for (let quiet = 0; ;) {
+    await new Promise(requestAnimationFrame);
+    quiet = restingMap ? quiet + 1 : 0;
+    if (restingMap && quiet === QUIET_FRAMES) return restingMap;
+  }
+}
+
+exposeToTests({
+  viewport: async () => viewportOf(await mapAtRest()),
+  async showBounds(bounds: Bounds) {
+    (await mapAtRest()).fitBounds(toLatLngBounds(bounds), { animate: false });
+    await mapAtRest();
+  },
+  drawn: () => tabulate(keysOf(shapes), (kind) => [...shapes[kind]]),
+});

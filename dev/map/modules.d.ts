@@ -1,0 +1,7 @@
+declare module "leaflet/dist/leaflet.css";
+
+declare module "react-dom" {
+  import type { ReactNode, ReactPortal } from "react";
+
+  export function createPortal(children: ReactNode, container: Element): ReactPortal;
+}

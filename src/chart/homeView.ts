@@ -1,0 +1,25 @@
+import { type Size, viewWith } from "@/map/framing";
+import { seaMask } from "@core/chart";
+import type { Bounds, LatLon } from "@core/geo";
+import { geometryOver } from "@core/grid";
+
+/** Degrees of longitude across: a day's run offshore, and room ashore for the ports' names. */
+const SPAN = 4.4;
+/** Where the port may stand, in shares of the screen: with the sea to its west, east or south. */
+const SPOTS = [
+  { x: 0.67, y: 0.4 },
+  { x: 0.25, y: 0.4 },
+  { x: 0.45, y: 0.3 },
+];
+
+function seaShare(view: Bounds): number {
+  const mask = seaMask(geometryOver(view, SPAN / 20));
+  return mask.filter(Boolean).length / mask.length;
+}
+
+/** A port at one side, and as much of the screen as can be given to its ocean. */
+export function homeView(port: LatLon, size: Size): Bounds {
+  return SPOTS.map((spot) => viewWith(port, spot, SPAN / size.width, size)).reduce((best, view) =>
+    seaShare(view) > seaShare(best) ? view : best,
+  );
+}
