@@ -1,9 +1,8 @@
 import { z } from "zod";
 import { instantSchema } from "../time";
+import { ownedSchema } from "./common";
 
-export const reportSchema = z.object({
-  id: z.uuid(),
-  userId: z.string(),
+export const reportSchema = ownedSchema.extend({
   tripId: z.uuid(),
   /** Markdown. Only a full report has the last three. */
   sections: z.object({

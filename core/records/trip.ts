@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { cautionSchema } from "../conditions";
 import { latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
+import { tidePhaseSchema } from "../tides";
 import { instantSchema } from "../time";
+import { ownedSchema } from "./common";
 
 export const tripStatusSchema = z.enum(["proposed", "charted", "completed", "discarded"]);
 export type TripStatus = z.infer<typeof tripStatusSchema>;
@@ -30,28 +33,26 @@ const stopSchema = latLonSchema.extend({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-const weatherHourSchema = z.object({
+const worstHourSchema = z.object({
   time: instantSchema,
-  windKt: z.number().nullable(),
-  gustKt: z.number().nullable(),
-  waveM: z.number().nullable(),
-  wavePeriodS: z.number().nullable(),
+  windSpeed: z.number().nullable(),
+  gust: z.number().nullable(),
+  waveHeight: z.number().nullable(),
+  wavePeriod: z.number().nullable(),
 });
-export type WeatherHour = z.infer<typeof weatherHourSchema>;
 
 const crossingSchema = z.object({
   time: instantSchema,
-  tide: z.object({ heightM: z.number(), phase: z.enum(["rising", "falling", "slack"]) }).nullable(),
+  tide: z.object({ heightM: z.number(), phase: tidePhaseSchema }).nullable(),
 });
-export type Crossing = z.infer<typeof crossingSchema>;
 
-/** From the dock to the first stop, or from the last stop to the dock. */
+/** From the dock to the first stop, or from the farthest stop to the dock. */
 const runSchema = z.object({
   start: instantSchema,
   end: instantSchema,
   distanceNm: z.number(),
   /** Null where there is no forecast. */
-  worstHour: weatherHourSchema.nullable(),
+  worstHour: worstHourSchema.nullable(),
   /** Passing the harbor entrance. */
   crossing: crossingSchema,
 });
@@ -64,15 +65,6 @@ const turnForHomeSchema = z.object({
   limitTime: instantSchema,
 });
 export type TurnForHome = z.infer<typeof turnForHomeSchema>;
-
-const cautionSchema = z.object({
-  /** "official" is the Weather Service's or the Coast Guard's word, and "gap" is missing data. */
-  kind: z.enum(["official", "computed", "gap"]),
-  title: z.string(),
-  /** Holds no figure whose unit the user can choose. */
-  detail: z.string(),
-});
-export type Caution = z.infer<typeof cautionSchema>;
 
 /** What the planner works out. */
 export const planSchema = z.object({
@@ -91,7 +83,7 @@ export const planSchema = z.object({
   runOut: runSchema,
   runHome: runSchema,
   turnForHome: turnForHomeSchema,
-  /** From the first stop until the turn for home. Zero when the limits leave none. */
+  /** Time at the stops. Zero when the limits leave none. */
   fishingMs: z.int().min(0),
   betterDeparture: instantSchema.nullable(),
   /** Most pressing first. */
@@ -100,8 +92,7 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 
 export const tripSchema = planSchema.extend({
-  id: z.uuid(),
-  userId: z.string(),
+  ...ownedSchema.shape,
   status: tripStatusSchema,
   createdAt: instantSchema,
 });

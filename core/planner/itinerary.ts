@@ -1,0 +1,73 @@
+import type { LatLon } from "../geo";
+import type { Stop } from "../records/trip";
+import type { Router } from "../routing";
+import { HOUR_MS } from "../time";
+import { type Choice, MIN_STOPS, pickStops } from "./pickStops";
+import type { TripRequest } from "./request";
+import { weatherAlong } from "./routeWeather";
+import { describeStops } from "./stops";
+import { mayStopAt, type Survey, type Water } from "./survey";
+import { type Outing, type Timetable, timetableFor } from "./timetable";
+import { routeOf, shortestTour } from "./tour";
+
+const LEAST_STAY_MS = 1.5 * HOUR_MS;
+const MAX_ROUNDS = 4;
+
+interface Day extends Pick<Outing, "port" | "boat" | "tides"> {
+  request: TripRequest;
+  departure: number;
+  water: Water;
+  isPro: boolean;
+  router: Router;
+}
+
+interface Itinerary {
+  outing: Outing;
+  timetable: Timetable;
+  stops: Stop[];
+  route: LatLon[];
+  best: LatLon;
+}
+
+/**
+ * Spots are surveyed for the hour that a straight run would reach them, but the later stops are
+ * reached hours after that. Any that no longer qualifies by then is replaced in another round.
+ */
+export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
+  const { request, port, water, isPro, router } = day;
+  const faded = new Set<LatLon>();
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    const picks = pickStops(surveys, {
+      entrance: port.entrance,
+      route: router,
+      isAllowed: ({ point }) => !faded.has(point) && mayStopAt(point, request, port),
+    });
+    if (picks.length < MIN_STOPS) break;
+
+    const { tour, ...schedule } = fitIntoDay(picks, day);
+    const stops = describeStops(tour.stops, schedule.timetable.arrivals, water, isPro);
+    if (stops.every((stop) => stop !== null)) return { ...schedule, stops, best: picks[0].point };
+    tour.stops.filter((_, index) => !stops[index]).forEach(({ point }) => faded.add(point));
+  }
+  return null;
+}
+
+/** Drops the weakest stops until there is time to fish each of the rest. */
+function fitIntoDay(picks: readonly Choice[], day: Day) {
+  const { port, boat, tides, water, departure, router } = day;
+  for (let count = picks.length; ; count--) {
+    const tour = shortestTour(picks.slice(0, count), router);
+    const route = routeOf(tour);
+    const outing = {
+      port,
+      boat,
+      tides,
+      weather: weatherAlong(water.sampler, route),
+      approachesNm: tour.stops.map(({ approach }) => approach.distanceNm),
+      hopsNm: tour.hops.map(({ distanceNm }) => distanceNm),
+    };
+    const timetable = timetableFor(outing, departure);
+    if (count === MIN_STOPS || timetable.fishingMs >= count * LEAST_STAY_MS)
+      return { tour, route, outing, timetable };
+  }
+}

@@ -1,0 +1,93 @@
+import { ASSUMED_HANDLING, type Boat } from "../boat";
+import { type MarineReport, WEATHER_FIELDS } from "../conditions";
+import { scoringFields, type SurfaceField } from "../fishScore";
+import { boundsAround, type LatLon } from "../geo";
+import type { Plan } from "../records/trip";
+import { createRouter, flatDistanceNm } from "../routing";
+import { FORECAST_HOURS, type OceanSource, openSampler } from "../sampling";
+import { SPECIES } from "../species";
+import type { TideTable } from "../tides";
+import { HOUR_MS, startOfHour } from "../time";
+import type { Units } from "../units";
+import { tripCautions } from "./cautions";
+import { betterDeparture, nextFirstLight } from "./departures";
+import { harborLeg, runningMs } from "./harbor";
+import { buildItinerary } from "./itinerary";
+import { groundNear } from "./reasons";
+import { knownPort, type TripRequest } from "./request";
+import { searchArea } from "./searchArea";
+import { surveyWater } from "./survey";
+
+const NAMED_AFTER_GROUND_NM = 12;
+
+/** Everything that a plan depends on besides the request. */
+export interface PlanningContext {
+  now: number;
+  ocean: OceanSource;
+  surface: SurfaceField;
+  tides: TideTable | null;
+  marineReportAt(point: LatLon): Promise<MarineReport | null>;
+  boat: Boat | null;
+  units: Units;
+  isPro: boolean;
+}
+
+export interface NoPlan {
+  cause: "no data" | "no water";
+  /** How far the search went from the named place, or else from the harbor entrance. */
+  searchedNm: number;
+}
+
+export async function planTrip(
+  request: TripRequest,
+  context: PlanningContext,
+): Promise<Plan | NoPlan> {
+  const { now, surface, boat, tides, units, isPro } = context;
+  const port = knownPort(request.portId);
+  const departure = request.departure ?? nextFirstLight(port, now);
+  const searches = request.speciesIds.map((id) => ({
+    species: SPECIES[id],
+    area: searchArea(request, port, id),
+  }));
+  const searchedNm = Math.max(...searches.map(({ area }) => area.toNm));
+  const sampler = await openSampler(context.ocean, {
+    fields: [
+      "depth",
+      ...WEATHER_FIELDS,
+      ...searches.flatMap(({ species }) => [surface, ...scoringFields(species, surface)]),
+    ],
+    area: boundsAround([port.entrance, searches[0].area.center], searchedNm),
+    span: { start: startOfHour(Math.min(now, departure)), end: now + FORECAST_HOURS * HOUR_MS },
+    now,
+  });
+
+  const water = { sampler, surface };
+  const { cruiseKt } = boat ?? ASSUMED_HANDLING;
+  const atEntrance = departure + harborLeg(port, cruiseKt).ms;
+  const arrivalAt = (point: LatLon) =>
+    atEntrance + runningMs(flatDistanceNm(port.entrance, point), cruiseKt);
+  const surveys = searches.map(({ species, area }) => surveyWater(water, species, area, arrivalAt));
+
+  const day = { request, port, departure, water, boat, tides, isPro, router: createRouter() };
+  const itinerary = buildItinerary(surveys, day);
+  if (!itinerary)
+    return { cause: surveys.some(({ hasData }) => hasData) ? "no water" : "no data", searchedNm };
+
+  const { outing, timetable, stops, route, best } = itinerary;
+  const { lat, lon } = request.place ?? best;
+  const plan = {
+    ...timetable,
+    speciesIds: request.speciesIds,
+    originPortId: port.id,
+    destination: { lat, lon },
+    destinationName:
+      request.place?.name ?? groundNear({ lat, lon }, NAMED_AFTER_GROUND_NM)?.name ?? null,
+    stops,
+    route,
+    betterDeparture: betterDeparture(outing, timetable, now),
+  };
+  // The farthest stop decides which of the Weather Service's zones the boat passes through.
+  const farthest = stops[outing.approachesNm.indexOf(Math.max(...outing.approachesNm))];
+  const marineReport = await context.marineReportAt({ lat: farthest.lat, lon: farthest.lon });
+  return { ...plan, cautions: tripCautions({ plan, outing, marineReport, surface, units, now }) };
+}

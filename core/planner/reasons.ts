@@ -1,0 +1,118 @@
+import { type Ground, GROUNDS } from "../chart";
+import { scorePoint } from "../fishScore";
+import type { LatLon } from "../geo";
+import { type FieldId, FIELDS, LAYERS } from "../layers";
+import { sum } from "../math";
+import { flatDistanceNm } from "../routing";
+import type { Sampler } from "../sampling";
+import type { FactorId, Species } from "../species";
+import { RELIEF_RADIUS_NM, spreadOf, valuesAround, type Water } from "./survey";
+
+const NEAR_BREAK_KM = 4;
+const EDGE_RADIUS_NM = 2.5;
+/** Chlorophyll that doubles within five miles shows as a change of color. */
+const COLOR_EDGE_RATIO = 2;
+const ON_GROUND_NM = 4;
+const STRUCTURE_M = { highSpot: 4, dropOff: 15, shelfEdge: 100 };
+const GOOD_FIT = 0.9;
+
+export interface Trait {
+  label: string;
+  sentence: string;
+}
+
+interface Site {
+  water: Water;
+  species: Species;
+  point: LatLon;
+  time: number;
+}
+
+/** Reads every premium layer as a gap, so that nothing worded from it can give one away. */
+export function withoutPremium(sampler: Sampler): Sampler {
+  return {
+    ...sampler,
+    sample(field, point, time) {
+      const sample = sampler.sample(field, point, time);
+      const { isPremium } = LAYERS[FIELDS[field].layerId];
+      return isPremium ? { ...sample, value: null, source: null, sourceTime: null } : sample;
+    },
+  };
+}
+
+export function groundNear(point: LatLon, withinNm: number): Ground | undefined {
+  const nmTo = (ground: Ground) => flatDistanceNm(point, ground);
+  return GROUNDS.filter((ground) => nmTo(ground) <= withinNm).sort((a, b) => nmTo(a) - nmTo(b))[0];
+}
+
+/** What speaks for a stop, most telling first. There is always something. */
+export function traitsOf(site: Site): Trait[] {
+  const edges = site.species.habitat === "seabed" ? [] : [temperatureBreak(site), colorEdge(site)];
+  const ground = groundNear(site.point, ON_GROUND_NM);
+  const traits = [
+    ...edges,
+    structure(site),
+    ground && { label: `Near ${ground.name}`, sentence: `It is close to ${ground.name}.` },
+    ...goodFits(site),
+  ].filter((trait) => trait !== undefined);
+  const name = site.species.name.toLowerCase();
+  return traits.length > 0
+    ? traits
+    : [{ label: `Likely ${name} water`, sentence: "It is among the best scores nearby." }];
+}
+
+const valueAt = ({ water, point, time }: Site, field: FieldId) =>
+  water.sampler.sample(field, point, time).value;
+const around = ({ water, point, time }: Site, field: FieldId, nm: number) =>
+  valuesAround(water.sampler, field, point, time, nm);
+
+function temperatureBreak(site: Site): Trait | undefined {
+  const here = valueAt(site, site.water.surface);
+  const nearby = around(site, site.water.surface, EDGE_RADIUS_NM);
+  const isNear = (valueAt(site, "breakDistance") ?? Infinity) <= NEAR_BREAK_KM;
+  if (!isNear || here === null || nearby.length === 0) return;
+  return {
+    label: `${here >= sum(nearby) / nearby.length ? "Warm" : "Cool"} side of the break`,
+    sentence: "Bait tends to gather along the temperature break here.",
+  };
+}
+
+function colorEdge(site: Site): Trait | undefined {
+  const logs = around(site, "chlorophyll", EDGE_RADIUS_NM).map(Math.log);
+  if (spreadOf(logs) < Math.log(COLOR_EDGE_RATIO)) return;
+  return { label: "Color edge", sentence: "Greener water meets bluer water here." };
+}
+
+function structure(site: Site): Trait | undefined {
+  const here = valueAt(site, "depth");
+  const depths = around(site, "depth", RELIEF_RADIUS_NM);
+  if (here === null || depths.length < 4) return;
+  if (site.species.habitat === "surface") {
+    if (spreadOf(depths) < STRUCTURE_M.shelfEdge) return;
+    return { label: "Over a steep slope", sentence: "The seabed falls away steeply below." };
+  }
+  if (Math.min(...depths) - here >= STRUCTURE_M.highSpot)
+    return { label: "High spot", sentence: "The seabed stands above the bottom around it." };
+  if (spreadOf(depths) >= STRUCTURE_M.dropOff)
+    return { label: "Drop-off", sentence: "The bottom falls away within half a mile." };
+}
+
+function goodFits({ water: { sampler, surface }, species, point, time }: Site): Trait[] {
+  const name = species.name.toLowerCase();
+  const traits: Partial<Record<FactorId, Trait>> = {
+    temperature: {
+      label: `${species.name} temperature`,
+      sentence: `The water temperature suits ${name}.`,
+    },
+    chlorophyll: { label: "Good water color", sentence: `The water color suits ${name}.` },
+    depth: { label: `${species.name} depth`, sentence: `The depth suits ${name}.` },
+    current: {
+      label: `Easy ${species.method}`,
+      sentence: "The current should be light when you arrive.",
+    },
+  };
+  return scorePoint(sampler, { species, point, time, surface, solunarPhase: "none" })
+    .factors.filter(({ fit }) => (fit ?? 0) >= GOOD_FIT)
+    .sort((a, b) => b.weight - a.weight)
+    .flatMap(({ id }) => traits[id] ?? []);
+}

@@ -1,0 +1,54 @@
+import type { Handling } from "../boat";
+import { peakOf, type Weather, weatherAt } from "../conditions";
+import type { LatLon } from "../geo";
+import { lerp } from "../math";
+import { flatDistanceNm } from "../routing";
+import type { Sampler } from "../sampling";
+import { HOUR_MS, hoursIn, type Span, startOfHour } from "../time";
+
+/** Finer than the wind and wave grids. */
+const SAMPLE_EVERY_NM = 6;
+
+/** The forecast for each whole hour that a span touches or lies between. */
+export type RouteWeather = (span: Span) => Weather[];
+
+/** Each hour has the strongest wind and the highest sea anywhere on the route. */
+export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
+  const points = route.slice(1).flatMap((to, index) => pointsOnLeg(route[index], to));
+  const byHour = new Map<number, Weather>();
+
+  function worstAt(time: number): Weather {
+    const along = points.map((point) => weatherAt(sampler, point, time));
+    const { windSpeed, windDirection, gust } = peakOf(along, "windSpeed") ?? along[0];
+    const worst = { ...(peakOf(along, "waveHeight") ?? along[0]), windSpeed, windDirection, gust };
+    byHour.set(time, worst);
+    return worst;
+  }
+
+  return ({ start, end }) =>
+    hoursIn({ start: startOfHour(start), end: end + HOUR_MS - 1 }).map(
+      (time) => byHour.get(time) ?? worstAt(time),
+    );
+}
+
+/** The larger of wind and sea, as a share of the boat's limit for it. */
+function shareOfLimits({ windSpeed, waveHeight }: Weather, handling: Handling): number {
+  return Math.max((windSpeed ?? 0) / handling.windLimitKt, (waveHeight ?? 0) / handling.seaLimitM);
+}
+
+export function worstHour(hours: readonly Weather[], handling: Handling): Weather | null {
+  const known = hours.filter((hour) => hour.windSpeed !== null || hour.waveHeight !== null);
+  return known.sort((a, b) => shareOfLimits(b, handling) - shareOfLimits(a, handling))[0] ?? null;
+}
+
+export function firstHourPastLimits(hours: readonly Weather[], handling: Handling) {
+  return hours.find((hour) => shareOfLimits(hour, handling) > 1);
+}
+
+function pointsOnLeg(from: LatLon, to: LatLon): LatLon[] {
+  const count = Math.max(1, Math.ceil(flatDistanceNm(from, to) / SAMPLE_EVERY_NM));
+  return Array.from({ length: count }, (_, index) => ({
+    lat: lerp(from.lat, to.lat, index / count),
+    lon: lerp(from.lon, to.lon, index / count),
+  }));
+}

@@ -1,0 +1,58 @@
+import type { Plan, Run, TurnForHome } from "../records/trip";
+import { SPECIES, type SpeciesId } from "../species";
+import { formatClock, MINUTE_MS } from "../time";
+import { formatMeasure, type Units } from "../units";
+import { knownPort } from "./request";
+
+/** "a, b and c" */
+export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
+  if (items.length < 2) return items.join("");
+  return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
+}
+
+/** "Halibut and lingcod" */
+export function speciesList(ids: readonly SpeciesId[], conjunction: "and" | "or" = "and"): string {
+  const names = ids.map((id, index) => (index ? SPECIES[id].name.toLowerCase() : SPECIES[id].name));
+  return listOf(names, conjunction);
+}
+
+/** "Albacore from Westport" */
+export function tripTitle({ speciesIds, originPortId }: Plan): string {
+  return `${speciesList(speciesIds)} from ${knownPort(originPortId).name}`;
+}
+
+/** "2:10", in hours and minutes. */
+export function formatHours(ms: number): string {
+  const minutes = Math.round(ms / MINUTE_MS);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
+}
+
+const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
+  weather: (clock) => `wind or seas pass your limits at ${clock}`,
+  ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
+  sunset: (clock) => `the sun sets at ${clock}`,
+  fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
+};
+
+/** When to turn and which limit binds. The text reads on from the lead. */
+export function describeTurn({ turnForHome, fishingMs, originPortId }: Plan) {
+  const { timeZone } = knownPort(originPortId);
+  const limit = LIMITS[turnForHome.limit](formatClock(turnForHome.limitTime, timeZone));
+  return fishingMs === 0
+    ? { lead: "This departure leaves no time to fish:", text: `${limit}.` }
+    : {
+        lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
+        text: `to be in before ${limit}.`,
+      };
+}
+
+/** "wind 14 kt gusting 19, seas 5 ft at 9 s" */
+export function describeWeather(hour: Run["worstHour"], units: Units): string {
+  if (!hour) return "data unavailable";
+  const { windSpeed, gust, waveHeight, wavePeriod } = hour;
+  const gusts = gust === null ? "" : ` gusting ${Math.round(gust)}`;
+  const period = wavePeriod === null ? "" : ` at ${formatMeasure("periodS", wavePeriod, units)}`;
+  const wind = windSpeed === null ? null : formatMeasure("speedKt", windSpeed, units) + gusts;
+  const seas = waveHeight === null ? null : formatMeasure("waveM", waveHeight, units) + period;
+  return `wind ${wind ?? "data unavailable"}, seas ${seas ?? "data unavailable"}`;
+}

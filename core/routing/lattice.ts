@@ -1,0 +1,39 @@
+import type { LatLon } from "../geo";
+import { hasSeaRoom } from "./seaRoom";
+
+// One step is an eighth of a mile each way at the latitude of the Strait.
+const LAT_STEP = 1 / 480;
+const LON_STEP = 1 / 320;
+const STRIDES = [16, 4, 1];
+const HEADINGS = [-1, 0, 1]
+  .flatMap((north) => [-1, 0, 1].map((east) => ({ north, east })))
+  .filter(({ north, east }) => north || east);
+
+/**
+ * A graph over the water that unfolds as it is searched. From any point it takes the longest clear
+ * stride on each heading, so open water costs few nodes and a narrow channel still gets its own.
+ */
+export function createLattice() {
+  const nodes = new Map<string, LatLon>();
+  const links = new Map<LatLon, LatLon[]>();
+
+  function strideFrom(from: LatLon, { north, east }: (typeof HEADINGS)[number]): LatLon[] {
+    for (const stride of STRIDES) {
+      const row = (Math.round(from.lat / LAT_STEP / stride) + north) * stride;
+      const col = (Math.round(from.lon / LON_STEP / stride) + east) * stride;
+      const key = `${row},${col}`;
+      const node = nodes.get(key) ?? { lat: row * LAT_STEP, lon: col * LON_STEP };
+      if (!hasSeaRoom(from, node)) continue;
+      nodes.set(key, node);
+      return [node];
+    }
+    return [];
+  }
+
+  /** A node is always the same object, so it can key a map. */
+  return function neighborsOf(point: LatLon): LatLon[] {
+    const neighbors = links.get(point) ?? HEADINGS.flatMap((heading) => strideFrom(point, heading));
+    links.set(point, neighbors);
+    return neighbors;
+  };
+}

@@ -1,0 +1,24 @@
+import type { LatLon } from "../geo";
+import { RADIANS_PER_DEGREE } from "../math";
+
+// A search measures thousands of short legs, over which the earth is flat enough.
+const NM_PER_DEGREE = 60;
+
+const nmPerDegreeEast = (lat: number) => NM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+
+/** In nautical miles. */
+export function offsetBetween(from: LatLon, to: LatLon) {
+  return {
+    east: (to.lon - from.lon) * nmPerDegreeEast((from.lat + to.lat) / 2),
+    north: (to.lat - from.lat) * NM_PER_DEGREE,
+  };
+}
+
+export function offsetBy({ lat, lon }: LatLon, eastNm: number, northNm: number): LatLon {
+  return { lat: lat + northNm / NM_PER_DEGREE, lon: lon + eastNm / nmPerDegreeEast(lat) };
+}
+
+export function flatDistanceNm(from: LatLon, to: LatLon): number {
+  const { east, north } = offsetBetween(from, to);
+  return Math.sqrt(east * east + north * north);
+}
