@@ -1,8 +1,9 @@
-import { useIsPro } from "@/billing/entitlement";
+import { isPro, useIsPro } from "@/billing/entitlement";
 import { savedState } from "@/services/savedState";
 import { useStore } from "@/services/useStore";
 import { type SurfaceField, surfaceFieldSchema } from "@core/fishScore";
 import { fieldIdSchema } from "@core/layers";
+import { router } from "expo-router";
 import { useMemo } from "react";
 import { z } from "zod";
 import { SWITCH_IDS, SWITCHES, type SwitchId } from "./switches";
@@ -17,14 +18,14 @@ const subsurfaceFieldSchema = fieldIdSchema.extract([
   "temperature200",
   "seabedTemperature",
 ]);
-export type SubsurfaceField = z.infer<typeof subsurfaceFieldSchema>;
+export const SUBSURFACE_FIELDS = subsurfaceFieldSchema.options;
 
 export const layersState = savedState(
   "layers",
   z.object({
     /** In the order that they were switched on. A layer stays here while it is locked. */
     shown: z.array(switchIdSchema).default((): SwitchId[] => ["sst", "contours"]),
-    opacity: z.partialRecord(switchIdSchema, z.number().min(0).max(1)).default(() => ({})),
+    opacity: z.partialRecord(switchIdSchema, z.number().positive().max(1)).default(() => ({})),
     surface: surfaceFieldSchema.default("sst"),
     subsurface: subsurfaceFieldSchema.default("temperature30"),
     /** In °C. Null fits the colors to the view. */
@@ -32,16 +33,45 @@ export const layersState = savedState(
   }),
 );
 
+export type LayerSettings = typeof layersState;
+
+export function opacityOf({ opacity }: LayerSettings, id: SwitchId): number {
+  return opacity[id] ?? SWITCHES[id].opacity;
+}
+
+/** A locked layer stays off, and opens the Paywall instead. */
+export function switchLayer(id: SwitchId, isOn: boolean): void {
+  if (isOn && SWITCHES[id].isPremium && !isPro()) return router.push("/paywall");
+  const others = layersState.shown.filter((other) => other !== id);
+  layersState.shown = isOn ? [...others, id] : others;
+}
+
+export function setOpacity(id: SwitchId, opacity: number): void {
+  layersState.opacity[id] = opacity;
+}
+
+export function chooseSurface(field: SurfaceField): void {
+  layersState.surface = field;
+}
+
+export function chooseSubsurface(field: LayerSettings["subsurface"]): void {
+  layersState.subsurface = field;
+}
+
+export function setSurfaceRange(range: LayerSettings["surfaceRange"]): void {
+  layersState.surfaceRange = range && { ...range };
+}
+
 /** The layers that are switched on and that this user may see. */
 export function useShownLayers(): SwitchId[] {
   const shown = useStore(layersState, (state) => state.shown);
-  const isPro = useIsPro();
-  return useMemo(() => shown.filter((id) => isPro || !SWITCHES[id].isPremium), [shown, isPro]);
+  const hasPro = useIsPro();
+  return useMemo(() => shown.filter((id) => hasPro || !SWITCHES[id].isPremium), [shown, hasPro]);
 }
 
 /** 0 for a layer that is off or locked. */
 export function useLayerOpacity(id: SwitchId): number {
-  const opacity = useStore(layersState, (state) => state.opacity[id] ?? SWITCHES[id].opacity);
+  const opacity = useStore(layersState, (state) => opacityOf(state, id));
   return useShownLayers().includes(id) ? opacity : 0;
 }
 

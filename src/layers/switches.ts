@@ -1,46 +1,51 @@
+import type { IconName } from "@/ui/Icon";
 import { keysOf } from "@core/collections";
 import { type LayerDef, type LayerId, LAYERS } from "@core/layers";
 
 /** A row of the Layers sheet. */
-export interface LayerSwitch extends Pick<LayerDef, "name" | "isPremium"> {
-  group: LayerDef["group"] | "Fishing";
+interface LayerSwitch extends Pick<LayerDef, "name" | "isPremium"> {
+  group: LayerDef["group"] | null;
+  icon: IconName;
   hint: string;
   /** Until the user sets one. */
   opacity: number;
 }
 
-const ofLayer = (layerId: LayerId, hint: string, opacity = 1): LayerSwitch => {
+const WASH = 0.7;
+
+const ofLayer = (layerId: LayerId, icon: IconName, hint: string, opacity = 1): LayerSwitch => {
   const { name, group, isPremium } = LAYERS[layerId];
-  return { name, group, isPremium, hint, opacity };
+  return { name, group, isPremium, icon, hint, opacity };
 };
 
 export const SWITCHES = {
   heatmap: {
     name: "Species heatmap",
-    group: "Fishing",
+    group: null,
     isPremium: true,
-    hint: "FishScore across the whole view",
+    icon: "fish",
+    hint: "FishScore everywhere",
     opacity: 1,
   },
-  sst: ofLayer("sst", "At the surface, from satellites"),
-  temperatureBreaks: ofLayer("temperatureBreaks", "Where warm water meets cold"),
+  sst: ofLayer("sst", "thermometer", "At the surface"),
+  temperatureBreaks: ofLayer("temperatureBreaks", "vector-curve", "Warm meets cold"),
   subsurface: {
-    ...ofLayer("temperature30", "At the depth you fish"),
+    ...ofLayer("temperature30", "coolant-temperature", "At the depth you fish"),
     name: "Subsurface temperature",
   },
-  chlorophyll: ofLayer("chlorophyll", "Blue water and green"),
-  colorBreaks: ofLayer("colorBreaks", "Where blue water meets green"),
-  clarity: ofLayer("clarity", "How quickly light fades with depth"),
-  hyperspectral: ofLayer("hyperspectral", "The hue of the water"),
-  wind: ofLayer("wind", "Speed and direction", 0.6),
-  waves: ofLayer("waves", "Height of the whole sea", 0.6),
-  swell: ofLayer("swell", "Height and direction", 0.6),
-  currents: ofLayer("currents", "Set and drift at the surface", 0.6),
-  salinity: ofLayer("salinity", "River plumes and ocean water"),
-  depth: ofLayer("depth", "The seabed, shaded"),
-  contours: { ...ofLayer("depth", "Lines of equal depth"), name: "Depth contours" },
-  radar: ofLayer("radar", "Rain over the last hour", 0.85),
-  lightning: ofLayer("lightning", "Strikes in the last 30 minutes"),
+  chlorophyll: ofLayer("chlorophyll", "leaf", "Blue water and green"),
+  colorBreaks: ofLayer("colorBreaks", "vector-curve", "Blue meets green"),
+  clarity: ofLayer("clarity", "eye-outline", "Lower is clearer"),
+  hyperspectral: ofLayer("hyperspectral", "palette-outline", "The water’s hue"),
+  wind: ofLayer("wind", "weather-windy", "Speed and direction", WASH),
+  waves: ofLayer("waves", "waves", "Swell and chop together", WASH),
+  swell: ofLayer("swell", "wave", "Height and direction", WASH),
+  currents: ofLayer("currents", "waves-arrow-right", "Surface set and drift", WASH),
+  salinity: ofLayer("salinity", "shaker-outline", "Shows river plumes"),
+  depth: ofLayer("depth", "arrow-collapse-down", "The seabed, shaded"),
+  contours: { ...ofLayer("depth", "texture", "Lines of equal depth"), name: "Depth contours" },
+  radar: ofLayer("radar", "radar", "Rain over the last hour", 0.85),
+  lightning: ofLayer("lightning", "flash-outline", "The last 30 minutes"),
 } satisfies Record<string, LayerSwitch>;
 
 export type SwitchId = keyof typeof SWITCHES;

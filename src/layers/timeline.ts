@@ -1,8 +1,8 @@
-import { useNow } from "@/services/useNow";
+import { nowState, useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { clamp } from "@core/math";
-import { forecastWindow } from "@core/sampling";
-import { startOfHour } from "@core/time";
+import { FORECAST_HOURS, PAST_HOURS } from "@core/sampling";
+import { HOUR_MS, startOfHour } from "@core/time";
 import { proxy } from "valtio";
 
 export const timelineState = proxy({
@@ -10,13 +10,37 @@ export const timelineState = proxy({
   hour: null as number | null,
   isDragged: false,
   isPlaying: false,
+  /** The one SST pass on show. Null shows the newest value of each cell. */
+  passTime: null as number | null,
 });
+
+/** Where the slider stands, in hours from the present one. */
+export function useHoursAhead(): number {
+  const hour = useStore(timelineState, (state) => state.hour);
+  const thisHour = startOfHour(useNow());
+  return hour === null ? 0 : clamp((hour - thisHour) / HOUR_MS, -PAST_HOURS, FORECAST_HOURS);
+}
 
 /** The time that the map shows: the slider's hour, or now. */
 export function useMapTime(): number {
-  const hour = useStore(timelineState, (state) => state.hour);
+  const hoursAhead = useHoursAhead();
   const now = useNow();
-  if (hour === null || hour === startOfHour(now)) return now;
-  const { start, end } = forecastWindow(now);
-  return clamp(hour, start, startOfHour(end));
+  return hoursAhead === 0 ? now : startOfHour(now) + hoursAhead * HOUR_MS;
+}
+
+export function showHoursAhead(hours: number): void {
+  timelineState.hour = hours === 0 ? null : startOfHour(nowState.now) + hours * HOUR_MS;
+}
+
+export function setPlaying(isPlaying: boolean): void {
+  timelineState.isPlaying = isPlaying;
+}
+
+export function setDragged(isDragged: boolean): void {
+  timelineState.isDragged = isDragged;
+  setPlaying(false);
+}
+
+export function showPass(passTime: number | null): void {
+  timelineState.passTime = passTime;
 }

@@ -1,4 +1,39 @@
-// SEAM: not built yet.
+import { useBreakColors } from "@/layers/hooks/useBreakColors";
+import { BREAK_LAYER_IDS, type BreakLayerId, useBreaks } from "@/layers/hooks/useBreaks";
+import { useLayerOpacity } from "@/layers/settings";
+import { MapLine } from "@/map/components/shapes";
+import { STACKING } from "@/map/stacking";
+import { withOpacity } from "@/ui/color";
+import { lerp } from "@core/math";
+import { Fragment } from "react";
+
+const WIDTH = { weakest: 1.25, sharpest: 3.5, casing: 1.5 };
+const CASING_OPACITY = 0.3;
+
 export function BreakLines() {
-  return null;
+  return BREAK_LAYER_IDS.map((layerId) => <LinesOf key={layerId} layerId={layerId} />);
+}
+
+function LinesOf({ layerId }: { layerId: BreakLayerId }) {
+  const opacity = useLayerOpacity(layerId);
+  const colors = useBreakColors(layerId);
+  return useBreaks(layerId)?.lines.map(({ points, strength }, index) => {
+    const width = lerp(WIDTH.weakest, WIDTH.sharpest, strength);
+    return (
+      <Fragment key={index}>
+        <MapLine
+          points={points}
+          color={withOpacity(colors.casing, CASING_OPACITY * opacity)}
+          width={width + WIDTH.casing}
+          zIndex={STACKING.contours}
+        />
+        <MapLine
+          points={points}
+          color={withOpacity(colors.line, opacity)}
+          width={width}
+          zIndex={STACKING.breaks}
+        />
+      </Fragment>
+    );
+  });
 }

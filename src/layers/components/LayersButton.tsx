@@ -1,4 +1,14 @@
-// SEAM: not built yet.
+import { openPanel } from "@/map/panels";
+import { IconButton } from "@/ui/Button";
+import { LAYERS_PANEL } from "./LayersSheet";
+
 export function LayersButton() {
-  return null;
+  return (
+    <IconButton
+      label="Layers"
+      icon="layers-outline"
+      kind="floating"
+      onPress={() => openPanel(LAYERS_PANEL)}
+    />
+  );
 }

@@ -1,4 +1,34 @@
-// SEAM: not built yet.
+import { showScene, useDrawing } from "@/layers/drawing";
+import { useScene } from "@/layers/hooks/useScene";
+import { MapLabel } from "@/map/components/MapLabel";
+import { MapImage } from "@/map/components/shapes";
+import { STACKING } from "@/map/stacking";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+/** Every shaded layer as one image, with "No data" on its larger gaps. */
 export function OceanImage() {
-  return null;
+  const scene = useScene();
+  const isFocused = useIsFocused();
+  const sceneKey = JSON.stringify(scene);
+  const show = useEffectEvent(() => scene && showScene(scene));
+  useEffect(() => {
+    if (isFocused) void show();
+  }, [sceneKey, isFocused]);
+
+  const drawing = useDrawing();
+  if (!drawing) return null;
+  return (
+    <>
+      <MapImage uri={drawing.uri} bounds={drawing.scene.viewport.bounds} />
+      {drawing.gapLabels.map((point) => (
+        <MapLabel
+          key={`${point.lat},${point.lon}`}
+          point={point}
+          text="No data"
+          zIndex={STACKING.gapLabels}
+        />
+      ))}
+    </>
+  );
 }

@@ -1,5 +1,46 @@
-// SEAM: not built yet.
-import type { LatLon } from "@core/geo";
-export function WaterMatchButton(_props: { point: LatLon }) {
-  return null;
+import { useIsPro } from "@/billing/entitlement";
+import { useSurfaceField } from "@/layers/settings";
+import { useMapTime } from "@/layers/timeline";
+import { closePanel } from "@/map/panels";
+import { oceanOver } from "@/ocean";
+import { currentTime } from "@/services";
+import { Button } from "@/ui/Button";
+import { layout } from "@/ui/Row";
+import { startWaterMatch } from "@/waterMatch/reference";
+import { boundsAround, type LatLon } from "@core/geo";
+import { openSampler } from "@core/sampling";
+import { sampleWater, waterFields } from "@core/waterMatch";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+export function WaterMatchButton({ point }: { point: LatLon }) {
+  const isPro = useIsPro();
+  const surface = useSurfaceField();
+  const time = useMapTime();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      const area = boundsAround([point]);
+      const sampler = await openSampler(await oceanOver(area), {
+        fields: Object.values(waterFields(surface)),
+        area,
+        span: { start: time, end: time },
+        now: currentTime(),
+      });
+      return sampleWater(sampler, point, time, surface);
+    },
+  });
+  const match = () =>
+    mutate(undefined, { onSuccess: (reference) => startWaterMatch(reference) && closePanel() });
+
+  return (
+    <Button
+      label="WaterMatch"
+      aria-label="Use as WaterMatch reference"
+      kind="soft"
+      icon={isPro ? "water-check-outline" : "lock"}
+      busy={isPending}
+      style={layout.grow}
+      onPress={isPro ? match : () => router.push("/paywall")}
+    />
+  );
 }

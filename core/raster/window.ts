@@ -1,0 +1,84 @@
+import { colAt, type Geometry, rowAt } from "../grid";
+import { LAYERS } from "../layers";
+import { clamp } from "../math";
+import {
+  type GridFrame,
+  levelCount,
+  levelGeometry,
+  type Tile,
+  type TileAddress,
+  tileId,
+  tilesCovering,
+  tileSize,
+} from "../tiles";
+import { pixelsAcross, type RasterView } from "./view";
+
+/** A forecast is smooth, and each of its tiles carries a whole run, so finer cells buy nothing. */
+const LEAST_FORECAST_CELL_PX = 3;
+
+/** The cells of one level of a frame that a view needs. */
+export interface CellWindow {
+  frame: GridFrame;
+  /** The whole level. */
+  lattice: Geometry;
+  firstRow: number;
+  firstCol: number;
+  rows: number;
+  cols: number;
+  tiles: (TileAddress & { id: string })[];
+}
+
+/** The finest level whose cells the image can show. */
+export function levelFor(frame: GridFrame, view: RasterView): number {
+  const leastCellPx = LAYERS[frame.layerId].kind === "forecast" ? LEAST_FORECAST_CELL_PX : 1;
+  const cellPx = pixelsAcross(view, frame.geometry.lonStep);
+  return clamp(Math.ceil(Math.log2(leastCellPx / cellPx)), 0, levelCount(frame) - 1);
+}
+
+/** For a frame that overlaps the view. It reaches a cell past each edge, to smooth toward. */
+export function cellWindow(frame: GridFrame, level: number, { bounds }: RasterView): CellWindow {
+  const lattice = levelGeometry(frame.geometry, level);
+  const reach = {
+    south: bounds.south - lattice.latStep,
+    west: bounds.west - lattice.lonStep,
+    north: bounds.north + lattice.latStep,
+    east: bounds.east + lattice.lonStep,
+  };
+  const firstRow = Math.max(0, rowAt(lattice, reach.south));
+  const firstCol = Math.max(0, colAt(lattice, reach.west));
+  return {
+    frame,
+    lattice,
+    firstRow,
+    firstCol,
+    rows: Math.min(lattice.rows, rowAt(lattice, reach.north) + 1) - firstRow,
+    cols: Math.min(lattice.cols, colAt(lattice, reach.east) + 1) - firstCol,
+    tiles: tilesCovering(frame, level, reach).map((at) => ({ ...at, id: tileId(frame, at) })),
+  };
+}
+
+/** One plane of a window, south row first. A tile that is missing leaves a gap. */
+export function stitchPlane(
+  window: CellWindow,
+  tiles: ReadonlyMap<string, Tile>,
+  plane: number,
+): Uint16Array {
+  const { firstRow, firstCol, rows, cols } = window;
+  const size = tileSize(window.frame.layerId);
+  const codes = new Uint16Array(rows * cols);
+  for (const address of window.tiles) {
+    const tile = tiles.get(address.id);
+    if (!tile) continue;
+    const source = tile.plane(plane);
+    const rowShift = address.row * size - firstRow;
+    const colShift = address.col * size - firstCol;
+    const left = Math.max(0, colShift);
+    const width = Math.min(cols, colShift + tile.cols) - left;
+    const endRow = Math.min(rows, rowShift + tile.rows);
+    for (let row = Math.max(0, rowShift); row < endRow; row++) {
+      const start = (row - rowShift) * tile.cols + left - colShift;
+      codes.set(source.subarray(start, start + width), row * cols + left);
+    }
+  }
+  return codes;
+}

@@ -1,0 +1,40 @@
+import { useBreakColors } from "@/layers/hooks/useBreakColors";
+import { type BreakLayerId, useBreaks } from "@/layers/hooks/useBreaks";
+import { originOf } from "@/layers/legend";
+import { SWITCHES } from "@/layers/switches";
+import { useNow } from "@/services/useNow";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { usePalette } from "@/ui/theme";
+import Svg, { Path } from "react-native-svg";
+import { OriginNote } from "./OriginNote";
+
+/** A line that thickens, as a break does with its strength. */
+const WEDGE = "M1 4.2 L25 2 A3 3 0 0 1 25 8 L1 5.8 Z";
+
+export function BreakLegend({ layerId, isCompact }: { layerId: BreakLayerId; isCompact: boolean }) {
+  const breaks = useBreaks(layerId);
+  const colors = useBreakColors(layerId);
+  const palette = usePalette();
+  const now = useNow();
+  if (!breaks) return null;
+  const { name } = SWITCHES[layerId];
+  const origins = breaks.lines.map(({ time, source }) => ({ time, source, layerId }));
+  return (
+    <Row role="group" aria-label={name} spread wrap={!isCompact} style={{ rowGap: 0 }}>
+      <Row style={layout.shrink}>
+        <Text variant="smallStrong" numberOfLines={1} style={layout.shrink}>
+          {name}
+        </Text>
+        <Svg aria-hidden width={30} height={10}>
+          <Path d={WEDGE} fill={colors.line} stroke={palette.outline} />
+        </Svg>
+      </Row>
+      <OriginNote
+        origin={originOf(origins, now)}
+        isCompact={isCompact}
+        otherwise={breaks.hasData ? "None found" : undefined}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import { useIsPro } from "@/billing/entitlement";
+import { setOpacity, switchLayer, useLayerOpacity } from "@/layers/settings";
+import { SWITCHES, type SwitchId } from "@/layers/switches";
+import { Icon } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { Row } from "@/ui/Row";
+import { Slider } from "@/ui/Slider";
+import { Text } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { Toggle } from "@/ui/Toggle";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+/** A layer's switch and, while it is on, its opacity and the options passed as children. */
+export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode }) {
+  const styles = useStyles();
+  const { name, hint, icon, isPremium } = SWITCHES[id];
+  const isLocked = !useIsPro() && isPremium;
+  const percent = Math.round(100 * useLayerOpacity(id));
+  const isOn = percent > 0;
+  const lock = (
+    <Row role="img" aria-label="Locked, needs Pro" gap="xs" style={styles.lock}>
+      <Icon name="lock" color="accent" size={15} />
+      <Text variant="smallStrong" color="accent">
+        Pro
+      </Text>
+    </Row>
+  );
+
+  return (
+    <View>
+      <Row>
+        {/* A larger target for the switch, which is the one that a screen reader meets. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.words}
+          onPress={() => switchLayer(id, !isOn)}
+        >
+          <ListRow title={name} detail={hint} icon={icon} trailing={isLocked && lock} />
+        </Pressable>
+        <Toggle label={name} value={isOn} onChange={(value) => switchLayer(id, value)} />
+      </Row>
+      {isOn && (
+        <View style={styles.options}>
+          <Row>
+            <Text variant="small" color="muted">
+              Opacity
+            </Text>
+            <Slider
+              label={`${name} opacity`}
+              valueText={`${percent}%`}
+              value={percent}
+              min={10}
+              max={100}
+              step={5}
+              onChange={(value) => setOpacity(id, value / 100)}
+            />
+            <Text variant="smallFigure" style={styles.percent}>{`${percent}%`}</Text>
+          </Row>
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  words: { flex: 1 },
+  lock: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.accentSoft,
+  },
+  options: { gap: SPACE.sm, paddingLeft: 36, paddingBottom: SPACE.xs },
+  percent: { minWidth: 44, textAlign: "right" },
+}));

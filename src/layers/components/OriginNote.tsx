@@ -1,0 +1,20 @@
+import type { Legend } from "@/layers/legend";
+import { layout } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+
+interface Props {
+  origin: Legend["origin"];
+  isCompact: boolean;
+  /** What it says when there is no origin. */
+  otherwise?: string;
+}
+
+export function OriginNote({ origin, isCompact, otherwise = "No data" }: Props) {
+  const inFull = origin && [origin.source, origin.age && `${origin.age} old`];
+  const words = isCompact ? origin && (origin.age ?? "") : inFull?.filter(Boolean).join(" · ");
+  return (
+    <Text variant="small" color="muted" style={!isCompact && layout.shrink}>
+      {words ?? otherwise}
+    </Text>
+  );
+}

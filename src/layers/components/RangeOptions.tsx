@@ -1,0 +1,58 @@
+import { useUnits } from "@/account/preferences";
+import { useDrawing } from "@/layers/drawing";
+import { layersState, setSurfaceRange } from "@/layers/settings";
+import { useStore } from "@/services/useStore";
+import { Chips } from "@/ui/Chips";
+import type { Range } from "@core/raster";
+import { displayUnit } from "@core/units";
+import { Stepper } from "./Stepper";
+
+const MODES = [
+  { value: false, label: "Fit to view" },
+  { value: true, label: "Set range" },
+];
+const ENDS = [
+  { end: "low", caption: "Coldest color" },
+  { end: "high", caption: "Warmest color" },
+] as const;
+const LIMITS_C: Range = { low: 0, high: 35 };
+/** Where a range starts when there is no fitted one on the map to take over. */
+const USUAL_C: Range = { low: 10, high: 20 };
+
+/** Whether SST's colors fit the view or span a range set by hand, in whole degrees. */
+export function RangeOptions() {
+  const range = useStore(layersState, (state) => state.surfaceRange);
+  const unit = displayUnit("temperatureC", useUnits());
+  const drawing = useDrawing();
+  const drawn = drawing?.facts[drawing.scene.layers.findIndex(({ id }) => id === "sst")];
+  const start = drawn?.origins.length ? drawn.range : USUAL_C;
+  const degreesOf = (celsius: number) => Math.round(unit.fromStored(celsius));
+
+  function step(from: Range, end: keyof Range, by: number) {
+    const to = { ...from, [end]: unit.toStored(degreesOf(from[end]) + by) };
+    const isInOrder = degreesOf(to.low) < degreesOf(to.high);
+    const isPastLimit = by < 0 ? to[end] < LIMITS_C.low : to[end] > LIMITS_C.high;
+    return { disabled: !isInOrder || isPastLimit, onPress: () => setSurfaceRange(to) };
+  }
+
+  return (
+    <>
+      <Chips
+        label="Color range"
+        choices={MODES}
+        value={range !== null}
+        onChange={(isByHand) => setSurfaceRange(isByHand ? (range ?? start) : null)}
+      />
+      {range &&
+        ENDS.map(({ end, caption }) => (
+          <Stepper
+            key={end}
+            value={`${degreesOf(range[end])} ${unit.symbol}`}
+            caption={caption}
+            down={{ label: `${caption} down`, icon: "minus", ...step(range, end, -1) }}
+            up={{ label: `${caption} up`, icon: "plus", ...step(range, end, 1) }}
+          />
+        ))}
+    </>
+  );
+}

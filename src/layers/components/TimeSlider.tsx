@@ -1,0 +1,92 @@
+import { useFrameStep } from "@/layers/hooks/useFrameStep";
+import { useMapZone } from "@/layers/hooks/useMapZone";
+import {
+  setDragged,
+  setPlaying,
+  showHoursAhead,
+  timelineState,
+  useHoursAhead,
+  useMapTime,
+} from "@/layers/timeline";
+import { useStore } from "@/services/useStore";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
+import { Slider } from "@/ui/Slider";
+import { Text } from "@/ui/Text";
+import { TOUCH } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import { FORECAST_HOURS, PAST_HOURS } from "@core/sampling";
+import { formatDayAndClock } from "@core/time";
+import { formatNumber } from "@core/units";
+import { StyleSheet, View } from "react-native";
+
+const HOUR_PLAYS_MS = 450;
+const MAX_TEXT_SCALE = 1.3;
+
+export function TimeSlider() {
+  const hours = useHoursAhead();
+  const isPlaying = useStore(timelineState, (state) => state.isPlaying);
+  const clock = formatDayAndClock(useMapTime(), useMapZone());
+  const offset = hours === 0 ? "Now" : `${hours > 0 ? "+" : ""}${formatNumber(hours, 0)} h`;
+  useFrameStep(isPlaying, HOUR_PLAYS_MS, () =>
+    hours < FORECAST_HOURS ? showHoursAhead(hours + 1) : setPlaying(false),
+  );
+
+  function togglePlay() {
+    if (!isPlaying && hours === FORECAST_HOURS) showHoursAhead(0);
+    setPlaying(!isPlaying);
+  }
+
+  function returnToNow() {
+    setPlaying(false);
+    showHoursAhead(0);
+  }
+
+  return (
+    <Row gap="xs">
+      <Touchable aria-label={isPlaying ? "Pause" : "Play"} style={styles.play} onPress={togglePlay}>
+        <Icon name={isPlaying ? "pause-circle" : "play-circle"} color="strong" size={42} />
+      </Touchable>
+      <View style={styles.time}>
+        <Text variant="smallFigure" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {clock}
+        </Text>
+        <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {offset}
+        </Text>
+      </View>
+      <Slider
+        label="Forecast time"
+        valueText={`${clock}, ${offset}`}
+        value={hours}
+        min={-PAST_HOURS}
+        max={FORECAST_HOURS}
+        step={1}
+        onChange={showHoursAhead}
+        onDragChange={setDragged}
+      />
+      {hours === 0 ? (
+        <View style={styles.end}>
+          <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {`+${FORECAST_HOURS} h`}
+          </Text>
+        </View>
+      ) : (
+        <Touchable aria-label="Now" style={styles.end} onPress={returnToNow}>
+          <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            Now
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const target = { minWidth: TOUCH.least, minHeight: TOUCH.least, justifyContent: "center" } as const;
+
+const styles = StyleSheet.create({
+  play: { ...target, marginLeft: -3 },
+  // Wide enough for any day, so that the track does not shift under the thumb.
+  time: { minWidth: 82 },
+  end: { ...target, alignItems: "flex-end" },
+});

@@ -1,0 +1,97 @@
+import { useIsPro } from "@/billing/entitlement";
+import { getServices } from "@/services";
+import { SCRATCH_FOLDER } from "@/services/files";
+import { log } from "@/services/log";
+import { useStore } from "@/services/useStore";
+import { CHART_BRIGHTNESS, PALETTES } from "@/ui/palettes";
+import { lazy } from "@core/lazy";
+import { openPicture, type Picture, rasterView } from "@core/raster";
+import { LRUCache } from "lru-cache";
+import { proxy, ref } from "valtio";
+import { type Scene, subjectOf } from "./scene";
+import { gridScope, openViewGrids } from "./viewGrids";
+
+export interface Drawing extends Omit<Picture, "png"> {
+  scene: Scene;
+  path: string;
+  uri: string;
+}
+
+const FOLDER = `${SCRATCH_FOLDER}/ocean`;
+/** Enough for the radar's loop, which then costs nothing after its first lap. */
+export const MAX_KEPT_DRAWINGS = 16;
+/** A wait longer than this is worth telling the user of. */
+const SLOW_MS = 700;
+
+export const drawingState = proxy({
+  drawing: null as Drawing | null,
+  /** How it stands with the scene that was last asked for. */
+  status: "slow" as "drawing" | "slow" | "drawn" | "failed",
+});
+
+const kept = new LRUCache<string, Drawing>({
+  max: MAX_KEPT_DRAWINGS,
+  dispose: ({ path }) => void getServices().files.remove(path).catch(log.warn),
+});
+const clearLastLaunch = lazy(() => getServices().files.removeFolder(FOLDER).catch(log.warn));
+
+let lastAsked = 0;
+let lastShown = 0;
+
+/** What is on the map. What was drawn with Pro goes the moment that Pro does. */
+export function useDrawing(): Drawing | null {
+  const drawing = useStore(drawingState, (state) => state.drawing);
+  return useIsPro() || !drawing?.scene.isPro ? drawing : null;
+}
+
+export function isDrawingBehind(): boolean {
+  return lastShown < lastAsked;
+}
+
+/** Scenes load side by side, so a stalled one holds none up, and none replaces a later one. */
+export async function showScene(scene: Scene): Promise<void> {
+  const turn = ++lastAsked;
+  const show = (drawing: Drawing | null, status: "drawn" | "failed") => {
+    if (turn < lastShown) return;
+    lastShown = turn;
+    drawingState.drawing = drawing && ref(drawing);
+    if (turn === lastAsked) drawingState.status = status;
+  };
+
+  const key = JSON.stringify(scene);
+  if (scene.layers.length === 0 || kept.has(key)) return show(kept.get(key) ?? null, "drawn");
+  if (drawingState.status !== "slow") drawingState.status = "drawing";
+  const timer = setTimeout(() => turn === lastAsked && (drawingState.status = "slow"), SLOW_MS);
+  try {
+    const draw = await openScene(scene);
+    if (turn < lastAsked) return;
+    const { png, ...notes } = draw();
+    const drawing = { ...notes, ...(await saveImage(png, turn)), scene };
+    if (turn < lastShown) return await getServices().files.remove(drawing.path);
+    kept.set(key, drawing);
+    show(drawing, "drawn");
+  } catch (error) {
+    log.warn("The ocean could not be drawn", error);
+    show(null, "failed");
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
+  return openPicture(
+    openViewGrids,
+    await gridScope(rasterView(viewport, isDraft)),
+    layers.map((layer) => ({ subject: subjectOf(layer, units), opacity: layer.opacity })),
+    { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] },
+  );
+}
+
+/** Under a name that is never used again, because the map caches an image by its address. */
+async function saveImage(png: Uint8Array, turn: number) {
+  const { files } = getServices();
+  const path = `${FOLDER}/${Date.now()}-${turn}.png`;
+  await clearLastLaunch();
+  await files.write(path, png);
+  return { path, uri: await files.uriOf(path) };
+}

@@ -1,0 +1,11 @@
+import { usePalette, useThemeName } from "@/ui/theme";
+import type { BreakLayerId } from "./useBreaks";
+
+/** Light on dark for temperature and dark on light for color, so both show over any water. */
+export function useBreakColors(layerId: BreakLayerId): { line: string; casing: string } {
+  const { halo, text } = usePalette();
+  const [light, dark] = useThemeName() === "day" ? [halo, text] : [text, halo];
+  return layerId === "temperatureBreaks"
+    ? { line: light, casing: dark }
+    : { line: dark, casing: light };
+}

@@ -1,0 +1,64 @@
+import { breaksInView } from "@/layers/breaksInView";
+import { slowTick } from "@/layers/scene";
+import { useShownLayers } from "@/layers/settings";
+import { useViewport } from "@/map/camera";
+import { oceanOver, useOceanRevision } from "@/ocean";
+import { currentTime } from "@/services";
+import { useNow } from "@/services/useNow";
+import { boundsOverlap } from "@core/geo";
+import { REGIONS } from "@core/regions";
+import { isPassCurrent } from "@core/sampling";
+import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/tiles";
+import type { Viewport } from "@core/viewport";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { LRUCache } from "lru-cache";
+
+export const BREAK_LAYER_IDS = ["temperatureBreaks", "colorBreaks"] as const;
+export type BreakLayerId = (typeof BREAK_LAYER_IDS)[number];
+
+type SourcedLine = BreakLine & { source: string };
+
+const unpacked = new LRUCache<string, SourcedLine[]>({
+  max: BREAK_LAYER_IDS.length * REGIONS.length,
+});
+
+interface Breaks {
+  lines: SourcedLine[];
+  /** False where nothing was looked at, which is not the same as finding no break. */
+  hasData: boolean;
+}
+
+/** The lines to draw in the present view. Undefined while the layer is off, locked or loading. */
+export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
+  const isShown = useShownLayers().includes(layerId);
+  const viewport = useViewport();
+  const { data } = useQuery({
+    queryKey: ["breaks", layerId, viewport, useOceanRevision(), slowTick(useNow())],
+    queryFn: isShown && viewport ? () => loadBreaks(layerId, viewport) : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return isShown ? data : undefined;
+}
+
+async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Breaks> {
+  const now = currentTime();
+  const regions = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, viewport.bounds));
+  const ocean = await oceanOver(viewport.bounds);
+  const frames = ocean.frames
+    .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
+    .filter((frame) => regions.some(({ id }) => id === frame.regionId))
+    .map((frame) => ({ id: tileId(frame, SOLE_TILE), source: frame.source }));
+  const tiles = await ocean.loadTiles(frames.map(({ id }) => id));
+
+  const lines = frames.flatMap(({ id, source }) => {
+    const tile = tiles.get(id);
+    if (tile && !unpacked.has(id))
+      unpacked.set(
+        id,
+        unpackFeatures<BreakLayerId>(tile).map((line) => ({ ...line, source })),
+      );
+    return unpacked.get(id) ?? [];
+  });
+  return { lines: breaksInView(lines, viewport, now), hasData: tiles.size > 0 };
+}

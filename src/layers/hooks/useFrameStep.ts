@@ -1,0 +1,19 @@
+import { isDrawingBehind } from "@/layers/drawing";
+import { useIsMapMoving } from "@/map/camera";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+/** Steps an animation of the map, but never ahead of the drawing, during a gesture or off screen. */
+export function useFrameStep(isRunning: boolean, everyMs: number, step: () => void): void {
+  const isFocused = useIsFocused();
+  const isMoving = useIsMapMoving();
+  const onTick = useEffectEvent(() => {
+    if (!isDrawingBehind() && AppState.currentState !== "background") step();
+  });
+  useEffect(() => {
+    if (!isRunning || !isFocused || isMoving) return;
+    const timer = setInterval(() => onTick(), everyMs);
+    return () => clearInterval(timer);
+  }, [isRunning, isFocused, isMoving, everyMs]);
+}

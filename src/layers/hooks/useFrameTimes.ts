@@ -1,0 +1,29 @@
+import { useViewport } from "@/map/camera";
+import { oceanOver, useOceanRevision } from "@/ocean";
+import { unique } from "@core/collections";
+import { type Bounds, boundsOverlap } from "@core/geo";
+import { boundsOfGrid } from "@core/grid";
+import type { LayerId } from "@core/layers";
+import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+
+/** The times of a layer's passes or scans over the view, oldest first. */
+export function useFrameTimes(layerId: LayerId): number[] {
+  const bounds = useViewport()?.bounds;
+  const { data } = useQuery({
+    queryKey: ["frame times", layerId, bounds, useOceanRevision()],
+    queryFn: bounds ? () => frameTimes(layerId, bounds) : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return data ?? [];
+}
+
+async function frameTimes(layerId: LayerId, bounds: Bounds): Promise<number[]> {
+  const { frames } = await oceanOver(bounds);
+  const times = frames
+    .filter((frame) => frame.form === "steps")
+    .filter((frame) => frame.layerId === layerId)
+    .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), bounds))
+    .map((frame) => frame.times[0]);
+  return unique(times).sort((a, b) => a - b);
+}

@@ -1,0 +1,123 @@
+import type { FieldId } from "@core/layers";
+import type { Range } from "@core/raster";
+import { type DisplayUnit, METERS_PER_FOOT, type Quantity } from "@core/units";
+import { schemeBlues, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
+import type { SwitchId } from "./switches";
+
+/** How a layer's values become colors. */
+export interface Scale {
+  /** The default, for a layer that offers a choice. */
+  field: FieldId;
+  quantity: Quantity;
+  /** Evenly spaced, lowest value first. */
+  ramp: readonly string[];
+  /** In the stored unit. With none, the colors fit the view. */
+  range?: Range;
+}
+
+const reversed = (stops: readonly string[]) => [...stops].reverse();
+
+// Wind, waves and currents are washes: nearly clear where it is calm, so the water shows through.
+export const SCALES = {
+  sst: { field: "sst", quantity: "temperatureC", ramp: reversed(schemeRdYlBu[11]) },
+  subsurface: {
+    field: "temperature30",
+    quantity: "temperatureC",
+    ramp: reversed(schemeSpectral[11]),
+  },
+  chlorophyll: {
+    field: "chlorophyll",
+    quantity: "chlorophyll",
+    ramp: ["#24308F", "#2563C9", "#3FA7DC", "#5CCBB0", "#7CC65A", "#D9DB4A", "#E89A32", "#9C4A1C"],
+    range: { low: 0.05, high: 20 },
+  },
+  clarity: {
+    field: "clarity",
+    quantity: "clarity",
+    ramp: ["#1B49B0", "#2F8FDB", "#7FD0DE", "#BFE0B0", "#D8C07A", "#9A6B3A"],
+    range: { low: 0.02, high: 1 },
+  },
+  hyperspectral: {
+    field: "hyperspectral",
+    quantity: "wavelength",
+    ramp: ["#4B36B8", "#2A6FE0", "#22B5DD", "#2CC79A", "#6CCB45", "#D3D63A"],
+    range: { low: 450, high: 560 },
+  },
+  salinity: { field: "salinity", quantity: "salinity", ramp: schemeBrBG[9] },
+  depth: {
+    field: "depth",
+    quantity: "depthM",
+    ramp: schemeBlues[9].slice(0, 8),
+    range: { low: 18, high: 3658 },
+  },
+  wind: {
+    field: "windSpeed",
+    quantity: "speedKt",
+    ramp: ["#8FA6E01A", "#6F7FDB99", "#7A45C4E6", "#B0209B", "#7A0440"],
+    range: { low: 0, high: 40 },
+  },
+  waves: {
+    field: "waveHeight",
+    quantity: "waveM",
+    ramp: ["#6FD3E01A", "#2A9BD199", "#2353C4E6", "#5A22A8", "#A3127F"],
+    range: { low: 0, high: 20 * METERS_PER_FOOT },
+  },
+  swell: {
+    field: "swellHeight",
+    quantity: "waveM",
+    ramp: ["#F2A9C81A", "#E06FAE99", "#B8368FE6", "#77197F", "#3B0F63"],
+    range: { low: 0, high: 20 * METERS_PER_FOOT },
+  },
+  currents: {
+    field: "currentSpeed",
+    quantity: "currentKt",
+    ramp: ["#7FE0C81A", "#25B09BB3", "#0B7F80F2", "#0A5266", "#082A45"],
+    range: { low: 0, high: 2 },
+  },
+  radar: {
+    field: "radar",
+    quantity: "reflectivity",
+    // No echo is clear. An alpha of exactly 0 would make d3 drop the color that it fades from.
+    ramp: ["#7BD88F01", "#5CCB73CC", "#1E9E46", "#F5DC2A", "#F5871F", "#DB1F26", "#C224C9"],
+    range: { low: 5, high: 65 },
+  },
+} satisfies Partial<Record<SwitchId, Scale>>;
+
+export type ScaleId = keyof typeof SCALES;
+
+export const isScaled = (id: string): id is ScaleId => id in SCALES;
+
+/** Most fishable water scores over 50, so that is where the color changes. */
+export const HEATMAP_RAMP = [
+  "#E8EDF5",
+  "#DFE7F2",
+  "#D3DFEF",
+  "#C3D6EC",
+  "#B0CDE8",
+  "#A9D3DD",
+  "#EEF0B4",
+  "#C6E288",
+  "#7CC768",
+  "#2B9E55",
+  "#056039",
+];
+
+export const MATCH_RAMP = [
+  "#8E9BB8",
+  "#8590B8",
+  "#8279B5",
+  "#9663B0",
+  "#C4549B",
+  "#EE6F6E",
+  "#FDA94F",
+  "#FFE95C",
+];
+
+const LEAST_FITTED_SPAN = 2;
+
+/** Widens a range to whole degrees, so the legend is exact and a small pan changes no color. */
+export function inWholeUnits({ low, high }: Range, { fromStored, toStored }: DisplayUnit): Range {
+  const from = Math.floor(fromStored(low));
+  const to = Math.max(Math.ceil(fromStored(high)), from + LEAST_FITTED_SPAN);
+  return { low: toStored(from), high: toStored(to) };
+}

@@ -1,0 +1,97 @@
+import type { ThemeName } from "@/ui/palettes";
+import type { SurfaceField } from "@core/fishScore";
+import { type FieldId, FIELDS, LAYERS } from "@core/layers";
+import { fieldSubject, heatmapSubject, matchSubject, type Range, type Subject } from "@core/raster";
+import { SPECIES, type SpeciesId } from "@core/species";
+import { MINUTE_MS } from "@core/time";
+import { displayUnit, type Units } from "@core/units";
+import type { Viewport } from "@core/viewport";
+import type { WaterVector } from "@core/waterMatch";
+import {
+  HEATMAP_RAMP,
+  inWholeUnits,
+  isScaled,
+  MATCH_RAMP,
+  type Scale,
+  type ScaleId,
+  SCALES,
+} from "./scales";
+import { type LayerSettings, opacityOf } from "./settings";
+import type { SwitchId } from "./switches";
+
+export type SceneLayer = { opacity: number } & (
+  | { id: ScaleId; field: FieldId; range?: Range; time?: number; passTime?: number }
+  | { id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number }
+  | { id: "waterMatch"; vector: WaterVector; surface: SurfaceField; time: number }
+);
+
+/** All that decides the image on the map, as plain data: equal scenes draw equal images. */
+export interface Scene {
+  /** Bottom first. */
+  layers: SceneLayer[];
+  viewport: Viewport;
+  isDraft: boolean;
+  isPro: boolean;
+  theme: ThemeName;
+  units: Units;
+  /** Changes when the data may have, or when some of it may have aged out. */
+  revision: string;
+}
+
+export interface Choices {
+  settings: LayerSettings;
+  shown: readonly SwitchId[];
+  speciesId: SpeciesId;
+  match: WaterVector | undefined;
+  time: number;
+  passTime: number | undefined;
+  scanTime: number;
+}
+
+const TICK_MS = 5 * MINUTE_MS;
+
+/** Forecasts drift and passes age out too slowly to be worth drawing more often than this. */
+export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
+
+/** These lie over the water's colors, in this order. Among the rest, the last switched on is on top. */
+const WASHES: SwitchId[] = ["currents", "swell", "waves", "wind", "radar"];
+
+export function sceneLayers(choices: Choices): SceneLayer[] {
+  const { settings, shown, match, time } = choices;
+  const layersOf = (ids: SwitchId[]) => ids.flatMap((id) => sceneLayer(id, choices) ?? []);
+  // WaterMatch takes the place of the water's colors, which would otherwise fill its blanks.
+  const water: SceneLayer[] = match
+    ? [{ id: "waterMatch", vector: match, surface: settings.surface, time, opacity: 1 }]
+    : layersOf(shown.filter((id) => !WASHES.includes(id)));
+  return [...water, ...layersOf(WASHES.filter((id) => shown.includes(id)))];
+}
+
+function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
+  const { settings, speciesId, time, passTime, scanTime } = choices;
+  const { surface, subsurface, surfaceRange } = settings;
+  const opacity = opacityOf(settings, id);
+  if (id === "heatmap") return { id, opacity, speciesId, surface, time };
+  if (id === "sst")
+    return { id, opacity, field: surface, range: surfaceRange ?? undefined, passTime };
+  if (!isScaled(id)) return null;
+
+  const scale: Scale = SCALES[id];
+  const field = id === "subsurface" ? subsurface : scale.field;
+  const layer = { id, opacity, field, range: scale.range };
+  if (id === "radar") return { ...layer, time: scanTime };
+  const isForecast = LAYERS[FIELDS[field].layerId].kind === "forecast";
+  return isForecast ? { ...layer, time: slowTick(time) } : layer;
+}
+
+export function followsSlider({ id, time }: SceneLayer): boolean {
+  return id !== "radar" && time !== undefined;
+}
+
+export function subjectOf(layer: SceneLayer, units: Units): Subject {
+  if (layer.id === "waterMatch") return matchSubject(layer, MATCH_RAMP);
+  if (layer.id === "heatmap")
+    return heatmapSubject({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
+  const { ramp, quantity } = SCALES[layer.id];
+  const fit = (inView: Range) => inWholeUnits(inView, displayUnit(quantity, units));
+  return fieldSubject(layer, ramp, layer.range ?? fit);
+}
