@@ -1,3 +1,6 @@
+const path = require("node:path");
+const privacyManifests = require("./config/privacyManifest");
+
 // The two variants install side by side. Development is the default, so that a local build never
 // replaces the store's app, and the logbook in it.
 const VARIANTS = {
@@ -17,6 +20,24 @@ const SETTINGS = {
   BLUESEAM_GOOGLE_CLIENT_ID: process.env.BLUESEAM_GOOGLE_CLIENT_ID,
 };
 
+const MAP_KEYS = {
+  GOOGLE_MAPS_IOS_KEY: process.env.GOOGLE_MAPS_IOS_KEY,
+  GOOGLE_MAPS_ANDROID_KEY: process.env.GOOGLE_MAPS_ANDROID_KEY,
+};
+
+const missing = Object.entries({ ...SETTINGS, ...MAP_KEYS }).find(([, value]) => !value);
+if (missing && variant === VARIANTS.production) {
+  throw new Error(`The setting ${missing[0]} is missing. See .env.example.`);
+}
+
+const DEEP_BLUE = "#073A80";
+const CAMERA_REASON = "Blueseam uses the camera to add photos to your catches and observations.";
+const TRACK_REASON =
+  "Blueseam keeps recording your track while the screen is off. It does so only between Start and Stop.";
+
+// The dev entry's project extends this file from another folder.
+const file = (name) => path.join(__dirname, name);
+
 module.exports = {
   name: variant.name,
   slug: "blueseam",
@@ -24,8 +45,74 @@ module.exports = {
   scheme: variant.scheme,
   orientation: "portrait",
   platforms: ["ios", "android"],
-  ios: { bundleIdentifier: variant.id, supportsTablet: true },
-  android: { package: variant.id },
-  plugins: [["expo-router", { sitemap: false }], "expo-font"],
+  icon: file("assets/icon.png"),
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: variant.id,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests,
+  },
+  android: {
+    package: variant.id,
+    adaptiveIcon: {
+      foregroundImage: file("assets/icon-tuna.png"),
+      monochromeImage: file("assets/icon-tuna.png"),
+      backgroundImage: file("assets/icon-water.png"),
+    },
+    // expo-task-manager schedules its jobs as persistent, which Android allows only with this.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    "expo-font",
+    "expo-iap",
+    [
+      "expo-splash-screen",
+      { image: file("assets/icon-tuna.png"), imageWidth: 240, backgroundColor: DEEP_BLUE },
+    ],
+    ["expo-notifications", { icon: file("assets/notification.png"), color: DEEP_BLUE }],
+    [
+      "react-native-maps",
+      {
+        iosGoogleMapsApiKey: MAP_KEYS.GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: MAP_KEYS.GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Blueseam shows your boat on the chart and saves where you log each catch.",
+        locationAlwaysAndWhenInUsePermission: TRACK_REASON,
+        locationAlwaysPermission: TRACK_REASON,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: file("assets/notification.png"),
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Blueseam copies the photos that you choose into your logbook, on this phone.",
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    [file("config/withStorageSize.js"), { megabytes: 256 }],
+  ],
   extra: { settings: SETTINGS },
 };

@@ -40,6 +40,7 @@ module.exports = defineConfig([
     ignores: ["tests/**"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
   },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   forbid(["index.ts", "src/**"], DEV, SERVER, PARENT, {
     regex: "^@/app/",
     message: "Routes compose features; nothing imports a route.",

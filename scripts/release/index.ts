@@ -1,0 +1,13 @@
+import { CommandError, runCommand } from "../command";
+import { bundleFunctions, exportPhoneBundles } from "./bundles";
+import { inspectBundle } from "./inspect";
+import { inspectNativeProjects } from "./nativeProjects";
+
+runCommand(async () => {
+  const bundles = [bundleFunctions(), ...exportPhoneBundles()];
+  const faults = [...bundles.flatMap(inspectBundle), ...inspectNativeProjects()];
+  if (faults.length > 0) throw new CommandError(faults.join("\n"));
+  for (const { name, sources } of bundles)
+    console.log(`${name}: ${sources.size} modules, with no stand-in or test login.`);
+  console.log("The generated iOS and Android projects hold what the stores need.");
+});
