@@ -1,0 +1,91 @@
+import type { LatLon } from "../geo";
+import { cellCenter } from "../grid";
+import { lerp, sum } from "../math";
+import { cellHeightKm, cellWidthKm } from "./cells";
+import type { Gradient } from "./gradient";
+
+export interface Ridge {
+  /** One for each cell on the way. */
+  points: LatLon[];
+  meanGradient: number;
+}
+
+const NEIGHBORS = [-1, 0, 1]
+  .flatMap((up) => [-1, 0, 1].map((right) => ({ up, right })))
+  .filter(({ up, right }) => up !== 0 || right !== 0);
+
+/** The cosine of the sharpest turn from one cell to the next. */
+const LEAST_ALIGNMENT = 0.3;
+
+/** Canny's method: lines of steepest change that reach `start` somewhere and run on down to `follow`. */
+export function traceRidges(gradient: Gradient, start: number, follow: number): Ridge[] {
+  const { size } = gradient;
+  const crests = findCrests(gradient, follow);
+  const unused = new Set(crests.keys());
+  const seeds = [...unused].filter((cell) => size[cell] >= start).sort((a, b) => size[b] - size[a]);
+
+  return seeds.flatMap((seed) => {
+    if (!unused.delete(seed)) return [];
+    const behind = walk(gradient, unused, seed, -1).reverse();
+    const cells = [...behind, seed, ...walk(gradient, unused, seed, 1)];
+    return {
+      points: cells.map((cell) => crests.get(cell)!),
+      meanGradient: sum(cells.map((cell) => size[cell])) / cells.length,
+    };
+  });
+}
+
+/** The cells that are steeper than the water on both sides, each with the place of its peak. */
+function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
+  const { rows, cols, east, north, size } = gradient;
+  const crests = new Map<number, LatLon>();
+  for (let row = 0; row < rows; row++) {
+    const aspect = cellWidthKm(gradient, row) / cellHeightKm(gradient);
+    for (let col = 0, cell = row * cols; col < cols; col++, cell++) {
+      if (!(size[cell] >= least)) continue;
+      const longer = Math.max(Math.abs(north[cell] * aspect), Math.abs(east[cell]));
+      const up = (north[cell] * aspect) / longer;
+      const right = east[cell] / longer;
+      // An unknown side fails this too, which keeps lines off the edges of cloud and land.
+      const fallAhead = size[cell] - sizeBeside(gradient, cell, up, right);
+      const fallBehind = size[cell] - sizeBeside(gradient, cell, -up, -right);
+      if (!(fallAhead >= 0 && fallBehind > 0)) continue;
+      const peak = (fallBehind - fallAhead) / (fallBehind + fallAhead) / 2;
+      crests.set(cell, cellCenter(gradient, row + peak * up, col + peak * right));
+    }
+  }
+  return crests;
+}
+
+/** The gradient one cell away in a direction, between the two neighbors that lie nearest to it. */
+function sizeBeside({ size, cols }: Gradient, cell: number, up: number, right: number): number {
+  const [vertical, horizontal] = [Math.sign(up) * cols, Math.sign(right)];
+  const straight = Math.abs(up) > Math.abs(right) ? vertical : horizontal;
+  const slant = Math.min(Math.abs(up), Math.abs(right));
+  return lerp(size[cell + straight], size[cell + vertical + horizontal], slant);
+}
+
+/** Takes crest after crest in one direction along a ridge, keeping its high side on the same hand. */
+function walk(gradient: Gradient, unused: Set<number>, from: number, sense: 1 | -1): number[] {
+  const { cols, east, north, size } = gradient;
+  const aspect = cellWidthKm(gradient, from / cols) / cellHeightKm(gradient);
+
+  function nextAfter(cell: number): number | null {
+    let best = { cell: null as number | null, alignment: LEAST_ALIGNMENT };
+    for (const { up, right } of NEIGHBORS) {
+      const next = cell + up * cols + right;
+      if (!unused.has(next) || east[cell] * east[next] + north[cell] * north[next] <= 0) continue;
+      const along = sense * (up * east[cell] - right * aspect * north[cell]);
+      const alignment = along / (size[cell] * Math.hypot(up, right * aspect));
+      if (alignment > best.alignment) best = { cell: next, alignment };
+    }
+    return best.cell;
+  }
+
+  const cells = [];
+  for (let cell = nextAfter(from); cell !== null; cell = nextAfter(cell)) {
+    unused.delete(cell);
+    cells.push(cell);
+  }
+  return cells;
+}
