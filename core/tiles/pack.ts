@@ -4,6 +4,7 @@ import { type Geometry, geometryOf, type Grid } from "../grid";
 import { type Band, LAYERS, quantize } from "../layers";
 import type { Features } from "./features";
 import type { FeaturesFrame, Frame, FrameLabel, GridFrame, MosaicFrame, StepsFrame } from "./frame";
+import type { Mosaic } from "./mosaic";
 import { encodePlane } from "./planeCodec";
 import { everyTile, levelGeometry, SOLE_TILE, type TileAddress, tileId, tileSize } from "./pyramid";
 import { encodeTile } from "./tile";
@@ -34,11 +35,7 @@ export function packSteps(label: FrameLabel, steps: readonly Step[]): PackedFram
   return seal(frame, cutTiles(frame, planes));
 }
 
-/** `passOfCell` counts into `passes` from 1, and is 0 at a gap. */
-export function packMosaic(
-  label: FrameLabel,
-  mosaic: { grid: Grid; passes: MosaicFrame["passes"]; passOfCell: Uint16Array },
-): PackedFrame<MosaicFrame> {
+export function packMosaic(label: FrameLabel, mosaic: Mosaic): PackedFrame<MosaicFrame> {
   const { grid, passes, passOfCell } = mosaic;
   const planes = [quantizeGrid(LAYERS[label.layerId].bands[0], grid), passOfCell];
   const frame = { ...label, form: "mosaic" as const, geometry: geometryOf(grid), passes };

@@ -12,7 +12,10 @@ export interface TileAddress {
 
 type FrameName = Pick<Frame, "layerId" | "regionId" | "version">;
 type Tiling = Pick<GridFrame, "layerId" | "geometry">;
+type Extent = { layerId: LayerId; geometry: Pick<Geometry, "rows" | "cols"> };
 
+/** The most rows or columns that a stored grid may have. */
+export const MAX_GRID_SIDE = 4096;
 export const SOLE_TILE: TileAddress = { level: 0, row: 0, col: 0 };
 
 const TILE_ID = /^(\w+)\.([a-z]{1,24})\.([a-z0-9]{1,32})\.(\d)\.(0|[1-9]\d?)\.(0|[1-9]\d?)$/;
@@ -23,7 +26,7 @@ export function tileSize(layerId: LayerId): number {
 }
 
 /** The last level fits in one tile. */
-export function levelCount({ layerId, geometry }: Tiling): number {
+export function levelCount({ layerId, geometry }: Extent): number {
   const tilesAcross = Math.max(geometry.rows, geometry.cols) / tileSize(layerId);
   return 1 + Math.max(0, Math.ceil(Math.log2(tilesAcross)));
 }
@@ -59,9 +62,23 @@ export function everyTile(tiling: Tiling): TileAddress[] {
   return levels.flatMap((level) => tilesCovering(tiling, level, boundsOfGrid(tiling.geometry)));
 }
 
+export function finestTiles(tiling: Tiling): TileAddress[] {
+  return tilesCovering(tiling, 0, boundsOfGrid(tiling.geometry));
+}
+
+export function isOnGrid(extent: Extent, { level, row, col }: TileAddress): boolean {
+  const { rows, cols } = extent.geometry;
+  const cellsAcross = tileSize(extent.layerId) * 2 ** level;
+  return level < levelCount(extent) && row * cellsAcross < rows && col * cellsAcross < cols;
+}
+
+export function frameId({ layerId, regionId, version }: FrameName): string {
+  return `${layerId}.${regionId}.${version}`;
+}
+
 /** Serves as a Firestore document id and as a file name. */
 export function tileId(frame: FrameName, { level, row, col }: TileAddress): string {
-  return `${frame.layerId}.${frame.regionId}.${frame.version}.${level}.${row}.${col}`;
+  return `${frameId(frame)}.${level}.${row}.${col}`;
 }
 
 export function tileIdsOf(frame: Frame): string[] {

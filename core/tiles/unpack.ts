@@ -1,0 +1,32 @@
+import { dequantize, LAYERS } from "../layers";
+import { MOSAIC_PASS_PLANE, type MosaicFrame } from "./frame";
+import type { Mosaic } from "./mosaic";
+import { finestTiles, tileId, tileSize } from "./pyramid";
+import type { Tile } from "./tile";
+
+/** Puts a mosaic together again from its finest tiles. A tile that is absent leaves a gap. */
+export function unpackMosaic(frame: MosaicFrame, tiles: ReadonlyMap<string, Tile>): Mosaic {
+  const [band] = LAYERS[frame.layerId].bands;
+  const values = new Float32Array(joinPlane(frame, tiles, 0)).map((code) => dequantize(band, code));
+  return {
+    grid: { ...frame.geometry, values },
+    passes: frame.passes,
+    passOfCell: joinPlane(frame, tiles, MOSAIC_PASS_PLANE),
+  };
+}
+
+function joinPlane(frame: MosaicFrame, tiles: ReadonlyMap<string, Tile>, index: number) {
+  const { rows, cols } = frame.geometry;
+  const size = tileSize(frame.layerId);
+  const joined = new Uint16Array(rows * cols);
+  for (const address of finestTiles(frame)) {
+    const tile = tiles.get(tileId(frame, address));
+    if (!tile) continue;
+    const codes = tile.plane(index);
+    for (let row = 0; row < tile.rows; row++) {
+      const start = (address.row * size + row) * cols + address.col * size;
+      joined.set(codes.subarray(row * tile.cols, (row + 1) * tile.cols), start);
+    }
+  }
+  return joined;
+}
