@@ -1,0 +1,30 @@
+import type { Region } from "@core/regions";
+import { MINUTE_MS } from "@core/time";
+import type { Feed, GridProduct } from "@functions/feeds/feed";
+import type { FeedId } from "./feedNames";
+
+const SCAN_MS = 5 * MINUTE_MS;
+
+/** A feed that makes its product for each of the times on offer, unless that one is stored. */
+export function localFeed(
+  id: FeedId,
+  timesOnOffer: (now: number) => number[],
+  make: (region: Region, time: number) => Pick<GridProduct, "source" | "layers"> | null,
+): Feed {
+  return {
+    id,
+    async *read({ region, now, stored }) {
+      for (const time of timesOnOffer(now)) {
+        if (stored.some(({ sourceTime }) => sourceTime === time)) continue;
+        const product = make(region, time);
+        if (product) yield { key: new Date(time).toISOString(), sourceTime: time, ...product };
+      }
+    },
+  };
+}
+
+/** The times of the latest radar scans, oldest first, one of which fell just before the start. */
+export function latestScans(start: number, now: number, count: number): number[] {
+  const newest = now - ((now - start + 2 * MINUTE_MS) % SCAN_MS);
+  return Array.from({ length: count }, (_, index) => newest - (count - 1 - index) * SCAN_MS);
+}

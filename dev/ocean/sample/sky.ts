@@ -1,0 +1,79 @@
+import type { Bounds, LatLon } from "@core/geo";
+import { buildGrid, geometryOver } from "@core/grid";
+import { NO_ECHO_DBZ } from "@core/layers";
+import { ramp } from "@core/math";
+import type { Strike } from "@core/tiles";
+import { HOUR_MS, type Span } from "@core/time";
+import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
+import { offshoreKm } from "./coast";
+import { bell, interpolate, kmBetween, noise } from "./shapes";
+
+const RADAR_RANGE_KM = 300;
+const HOURS_BETWEEN_STORMS = 3;
+/** In degrees an hour: 14 kt toward the northeast. */
+const STORM_MOTION = { lat: 0.17, lon: 0.24 };
+const STRIKE_INTERVAL_MS = 25_000;
+
+const [banks, wisps, cores, showers] = [110, 16, 11, 4].map((km, at) => noise(10 + at, km));
+
+/** Tells whether cloud hides a point from a pass made so many hours after the start. */
+export function cloudsOver(bounds: Bounds, hours: number): (point: LatLon) => boolean {
+  const thickness = buildGrid(geometryOver(bounds, 0.08), (point) => {
+    const ragged = wisps({ lat: point.lat, lon: point.lon - hours * 0.002 });
+    const bank = banks({ lat: point.lat + hours * 0.31, lon: point.lon - hours * 0.17 });
+    // The air over the upwelling is mostly clear, and around the landmarks always.
+    const clearing =
+      0.6 * ramp(offshoreKm(point), 190, 90) + bell(kmBetween(point, CLEAR_WATER), 90);
+    const lasting = (24 - kmBetween(point, CLOUD_GAP)) / 40;
+    return Math.max(bank - clearing - 0.4, lasting) + 0.2 * ragged;
+  });
+  return (point) => interpolate(thickness, point) > 0;
+}
+
+/** The storms alive at a time: each builds, crosses the grounds and dies as the next one builds. */
+function stormsAt(hours: number) {
+  const latest = Math.floor(hours / HOURS_BETWEEN_STORMS);
+  return [latest, latest + 1].map((number) => {
+    const age = hours - number * HOURS_BETWEEN_STORMS;
+    return {
+      center: { lat: STORM.lat + age * STORM_MOTION.lat, lon: STORM.lon + age * STORM_MOTION.lon },
+      vigor: bell((age / HOURS_BETWEEN_STORMS) ** 2, 0.6),
+    };
+  });
+}
+
+/** The reflectivity of each point in a scan made so many hours after the start. */
+export function radarScan(hours: number): (point: LatLon) => number {
+  const storms = stormsAt(hours);
+  return (point) => {
+    if (offshoreKm(point) > RADAR_RANGE_KM) return NaN;
+    if (kmBetween(point, STORM) > 180) return NO_ECHO_DBZ;
+    const rains = storms.map(({ center, vigor }) => {
+      // Sheared into a line that lies across its track.
+      const sheared = { lat: point.lat, lon: point.lon + 0.9 * (point.lat - center.lat) };
+      return vigor * bell(kmBetween(sheared, center), 32);
+    });
+    const carried = {
+      lat: point.lat - hours * STORM_MOTION.lat,
+      lon: point.lon - hours * STORM_MOTION.lon,
+    };
+    const dbz = Math.max(...rains) * (52 + 19 * cores(carried)) + 4 * showers(carried) - 4;
+    return dbz < 5 ? NO_ECHO_DBZ : dbz;
+  };
+}
+
+/** Strikes fall where the radar shows heavy rain. */
+export function strikesIn(span: Span, start: number): Strike[] {
+  const strikes = [];
+  const first = Math.floor((span.start - start) / STRIKE_INTERVAL_MS) + 1;
+  for (let count = first; start + count * STRIKE_INTERVAL_MS <= span.end; count++) {
+    const hours = (count * STRIKE_INTERVAL_MS) / HOUR_MS;
+    for (const { center } of stormsAt(hours)) {
+      const lat = center.lat + 0.2 * showers({ lat: count, lon: 0.3 });
+      const lon = center.lon + 0.3 * showers({ lat: 0.7, lon: count });
+      const time = start + count * STRIKE_INTERVAL_MS;
+      if (radarScan(hours)({ lat, lon }) >= 28) strikes.push({ lat, lon, time });
+    }
+  }
+  return strikes;
+}
