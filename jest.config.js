@@ -2,10 +2,13 @@ const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@(assets|core|dev|tests)/(.*)$": "<rootDir>/$1/$2",
   "^@functions/(.*)$": "<rootDir>/functions/src/$1",
+  // Its "exports" offer only "import", which Jest does not ask for.
+  "^@neaps/tide-predictor$": "<rootDir>/node_modules/@neaps/tide-predictor",
 };
 
 // Published as ES modules only, which Jest has to compile before it can load them.
 const ES_MODULES = [
+  "@neaps",
   "d3-",
   "internmap",
   "flatbush",

@@ -4,6 +4,7 @@ import { RADIUS, themedStyles } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { MailSection } from "@dev/auth/MailSection";
 import { StoreSection } from "@dev/billing/StoreSection";
+import { AlertsSection } from "@dev/conditions/AlertsSection";
 import { FeedsSection } from "@dev/ocean/FeedsSection";
 import { useState } from "react";
 import { BoatSection } from "./BoatSection";
@@ -32,6 +33,7 @@ export function DevPanel() {
           <ClockSection />
           <StoreSection />
           <FeedsSection />
+          <AlertsSection />
         </Dialog>
       )}
     </>

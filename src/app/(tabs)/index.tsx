@@ -33,6 +33,7 @@ import { PlanTripHereButton } from "@/trips/components/PlanTripHereButton";
 import { TripRoute } from "@/trips/components/TripRoute";
 import { Messages } from "@/ui/Messages";
 import { layout, Row } from "@/ui/Row";
+import { ReferenceMarker } from "@/waterMatch/components/ReferenceMarker";
 import { WaterMatchButton } from "@/waterMatch/components/WaterMatchButton";
 import { WaterMatchChip } from "@/waterMatch/components/WaterMatchChip";
 import type { LatLon } from "@core/geo";
@@ -50,6 +51,7 @@ export default function MapTab() {
         <TripRoute />
         <LogMarkers />
         <StrikeMarkers />
+        <ReferenceMarker />
         <PointMarker />
         <BoatMarker />
       </HomeChart>
