@@ -1,3 +1,4 @@
+import type { Bounds } from "@core/geo";
 import type { LayerId } from "@core/layers";
 import type { Region } from "@core/regions";
 import type { Lightning, Step } from "@core/tiles";
@@ -35,4 +36,23 @@ export interface Feed {
   /** Names the feed's manifests. Each layer belongs to one feed. */
   id: string;
   read(request: FeedRequest): AsyncIterable<Product>;
+}
+
+/** One place that a real feed's data comes from. */
+export interface Source {
+  /** Names it in the log. */
+  id: string;
+  /** Names it to users. */
+  name: string;
+}
+
+/** Confirms one source's contract by reading the least of its newest data. */
+export interface Probe {
+  sourceId: string;
+  read(bounds: Bounds, now: number): Promise<Product>;
+}
+
+export interface RealFeed extends Feed {
+  /** One for each source, fallbacks included. */
+  probes: Probe[];
 }

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import pRetry from "p-retry";
 import { z } from "zod";
-import { failedBy, FeedError } from "./failure";
+import { failedBy, FeedError, isHostFailure } from "./failure";
 import { type Download, request } from "./request";
 
 export { failedBy, FeedError, logFailure } from "./failure";
@@ -17,6 +17,8 @@ export interface HostOptions {
   retryMs: number;
   /** Above zero, requests to this host go one at a time, with this much rest between them. */
   pauseMs: number;
+  /** How long a host that did not answer, or turned us away, is left alone. */
+  backOffMs?: number;
   /** Ends every request, as when a run's time is up. */
   deadline?: AbortSignal;
 }
@@ -27,6 +29,14 @@ export interface Host {
   text(path: string): Promise<string>;
   json<T>(path: string, schema: z.ZodType<T>): Promise<T>;
 }
+
+const PASSING_CAUSES = [
+  "time-out",
+  "unreachable",
+  "rate-limited",
+  "unavailable",
+  "truncated",
+] as const;
 
 /** For each origin, a promise of the moment when its last request ended. */
 const queues = new Map<string, Promise<number>>();
@@ -42,21 +52,30 @@ function inTurn<T>({ url, pauseMs, deadline }: HostOptions, send: () => Promise<
   return reply;
 }
 
-export function openHost(options: HostOptions): Host {
-  const { url, retries, retryMs, deadline } = options;
-  const mayPass = (error: unknown) =>
-    !deadline?.aborted &&
-    failedBy(error, "time-out", "unreachable", "rate-limited", "unavailable", "truncated");
+function withRetries(url: string, download: Download, options: HostOptions): Promise<Buffer> {
+  return pRetry(() => inTurn(options, () => request(url, download, options)), {
+    retries: options.retries,
+    minTimeout: options.retryMs,
+    // With `shouldRetry`, p-retry 6 rejects at once but goes on sending the requests.
+    onFailedAttempt(error) {
+      if (options.deadline?.aborted || !failedBy(error, ...PASSING_CAUSES)) throw error;
+    },
+  });
+}
 
-  const bytes: Host["bytes"] = (path, download) =>
-    pRetry(() => inTurn(options, () => request(url + path, download, options)), {
-      retries,
-      minTimeout: retryMs,
-      // With `shouldRetry`, p-retry 6 rejects at once but goes on sending the requests.
-      onFailedAttempt(error) {
-        if (!mayPass(error)) throw error;
-      },
-    });
+export function openHost(options: HostOptions): Host {
+  const { url, backOffMs = 0 } = options;
+  let refusal: { error: unknown; until: number } | undefined;
+
+  const bytes: Host["bytes"] = async (path, download) => {
+    if (refusal && performance.now() < refusal.until) throw refusal.error;
+    try {
+      return await withRetries(url + path, download, options);
+    } catch (error) {
+      if (isHostFailure(error)) refusal = { error, until: performance.now() + backOffMs };
+      throw error;
+    }
+  };
   const text: Host["text"] = async (path) => (await bytes(path, { format: "text" })).toString();
 
   return {

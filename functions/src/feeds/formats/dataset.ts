@@ -2,7 +2,7 @@ import type { Grid } from "@core/grid";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@core/time";
 import { DateTime } from "luxon";
 import { FeedError } from "../failure";
-import { gridOf } from "./plane";
+import { gridOf, ROUNDING_DEGREES } from "./plane";
 
 /** A number is held as a list of one. */
 export type Attributes = Partial<Record<string, string | number[]>>;
@@ -67,6 +67,20 @@ export function timesOf(variable: Variable): number[] {
   if (!unitMs || !origin.isValid)
     throw new FeedError("changed-contract", `${variable.name} counts time in "${units}"`);
   return valuesOf(variable).map((count) => Math.round(origin.toMillis() + count * unitMs));
+}
+
+/** The axes of a north-up map whose file gives the latitude and longitude of every cell. */
+export function axesOfMap(latitude: Variable, longitude: Variable) {
+  const [rows, cols] = latitude.shape;
+  const [latAt, lonAt] = [latitude, longitude].map(unpacker);
+  const lats = Array.from({ length: rows }, (_, row) => latAt(row * cols));
+  const lons = Array.from({ length: cols }, (_, col) => lonAt(col));
+  const agree = (a: number, b: number) => Math.abs(a - b) < ROUNDING_DEGREES;
+  const isNorthUp =
+    lats.every((lat, row) => agree(lat, latAt((row + 1) * cols - 1))) &&
+    lons.every((lon, col) => agree(lon, lonAt((rows - 1) * cols + col)));
+  if (!isNorthUp) throw new FeedError("changed-grid", "rows no longer follow latitude");
+  return { lats, lons };
 }
 
 /** Every map of a variable, in the file's order, whichever way its axes are arranged. */

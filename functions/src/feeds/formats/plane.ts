@@ -11,7 +11,7 @@ export interface Plane {
 
 const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
 /** Files round their coordinates, to float32 or to millionths of a degree per step. */
-const ROUNDING_DEGREES = 0.0005;
+export const ROUNDING_DEGREES = 0.0005;
 
 export function evenAxis(first: number, step: number, length: number): number[] {
   return Array.from({ length }, (_, index) => first + index * step);
@@ -36,6 +36,19 @@ export function gridOf({ lats, lons, valueAt }: Plane, bounds = WORLD): Grid {
     cols: cols.indices.length,
     values,
   };
+}
+
+export function cropGrid(grid: Grid, bounds: Bounds): Grid {
+  const plane: Plane = {
+    lats: evenAxis(grid.south, grid.latStep, grid.rows),
+    lons: evenAxis(grid.west, grid.lonStep, grid.cols),
+    valueAt: (row, col) => grid.values[row * grid.cols + col],
+  };
+  return gridOf(plane, bounds);
+}
+
+export function mapGrid(grid: Grid, valueOf: (value: number, cell: number) => number): Grid {
+  return { ...grid, values: grid.values.map(valueOf) };
 }
 
 function ascending(name: string, axis: readonly number[], low: number, high: number) {

@@ -1,0 +1,117 @@
+import { keysOf } from "@core/collections";
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import type { LayerId } from "@core/layers";
+import { forecastWindow } from "@core/sampling";
+import { HOUR_MS, type Span } from "@core/time";
+import { screen } from "./checks";
+import { failedBy, isHostFailure, logFailure } from "./failure";
+import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
+
+/** When a model runs, and what each run holds. */
+export interface Cycle {
+  /** The hour, in UTC, of the day's first run. */
+  firstRunHour: number;
+  hoursBetweenRuns: number;
+  /** How many hours after its own time a run is complete. */
+  posted: { earliest: number; latest: number };
+  /** Hours from the run's time. */
+  steps: { first: number; last: number; every: number };
+}
+
+export type StepBands = Partial<Record<LayerId, Grid[]>>;
+
+/** Reads the step at so many hours from the run's time. */
+export type StepReader = (hour: number) => Promise<StepBands>;
+
+export interface ForecastSource extends Source {
+  openRun(run: number, bounds: Bounds): StepReader | Promise<StepReader>;
+}
+
+/** How many runs back a feed looks when the newer ones fail. */
+const MAX_RUNS = 6;
+
+/** Each run comes whole from the first of the sources that can supply it. */
+export function forecastFeed(id: string, cycle: Cycle, sources: ForecastSource[]): RealFeed {
+  return {
+    id,
+    read: (request) => readNewRuns(cycle, sources, request),
+    probes: sources.map((source) => probeOf(cycle, source)),
+  };
+}
+
+/** The newest run in full, and of earlier runs only the steps that no later run covers. */
+async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: FeedRequest) {
+  const { region, now, stored } = request;
+  const uncovered = { start: forecastWindow(now).start, end: Infinity };
+  const answering = new Set(sources);
+
+  async function fetchRun(run: number) {
+    for (const source of answering) {
+      try {
+        return await readRun(source, run, hoursCovering(cycle, run, uncovered), region.bounds);
+      } catch (error) {
+        if (failedBy(error, "not-found") && !isOverdue(cycle, run, now)) return null;
+        logFailure(source.id, error);
+        if (isHostFailure(error)) answering.delete(source);
+      }
+    }
+    return null;
+  }
+
+  for (const run of recentRuns(cycle, now)) {
+    const reachesWindow = run + cycle.steps.last * HOUR_MS > uncovered.start;
+    if (uncovered.end <= uncovered.start || !reachesWindow) return;
+    if (!stored.some(({ key }) => key === keyOf(run))) {
+      const product = await fetchRun(run);
+      if (!product) continue;
+      yield product;
+    }
+    uncovered.end = run + cycle.steps.first * HOUR_MS;
+  }
+}
+
+const keyOf = (run: number) => new Date(run).toISOString();
+
+const isOverdue = ({ posted }: Cycle, run: number, now: number) =>
+  now > run + posted.latest * HOUR_MS;
+
+/** The runs that may be complete, newest first. */
+function recentRuns({ firstRunHour, hoursBetweenRuns, posted }: Cycle, now: number): number[] {
+  const newest = Math.floor((now / HOUR_MS - posted.earliest - firstRunHour) / hoursBetweenRuns);
+  return Array.from(
+    { length: MAX_RUNS },
+    (_, age) => (firstRunHour + (newest - age) * hoursBetweenRuns) * HOUR_MS,
+  );
+}
+
+/** From the last step at or before a span to the first at or after it, as far as the run reaches. */
+function hoursCovering({ steps }: Cycle, run: number, { start, end }: Span): number[] {
+  const stepsTo = (time: number) => (time - run) / HOUR_MS / steps.every;
+  const first = Math.max(steps.first / steps.every, Math.floor(stepsTo(start)));
+  const last = Math.min(steps.last / steps.every, Math.ceil(stepsTo(end)));
+  return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * steps.every);
+}
+
+async function readRun(source: ForecastSource, run: number, hours: number[], bounds: Bounds) {
+  const readStep = await source.openRun(run, bounds);
+  const layers: GridProduct["layers"] = {};
+  // The last step is posted last, so asking for it first finds an unfinished run at once.
+  for (const hour of hours.toReversed()) {
+    const step = await readStep(hour);
+    for (const layerId of keysOf(step)) {
+      (layers[layerId] ??= []).unshift({ time: run + hour * HOUR_MS, bands: step[layerId] ?? [] });
+    }
+  }
+  return screen({ key: keyOf(run), source: source.name, sourceTime: run, layers }, source.id);
+}
+
+function probeOf(cycle: Cycle, source: ForecastSource): Probe {
+  return {
+    sourceId: source.id,
+    read(bounds, now) {
+      const [run] = recentRuns(cycle, now).filter((time) => isOverdue(cycle, time, now));
+      return readRun(source, run, [cycle.steps.last], bounds);
+    },
+  };
+}

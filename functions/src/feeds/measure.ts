@@ -1,0 +1,28 @@
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import type { LayerId } from "@core/layers";
+import { expectGrid, expectTime } from "./checks";
+import { type Dataset, slicesOf } from "./formats/dataset";
+import { mapGrid } from "./formats/plane";
+import { inLayerUnits } from "./units";
+
+/** Which variable of a dataset feeds a layer. */
+export interface Measure {
+  layerId: LayerId;
+  variable: string;
+  /** The cell size in degrees. */
+  step: number;
+  /** A second variable that says which cells to keep. */
+  flag?: { variable: string; isGood(flag: number): boolean };
+}
+
+/** The layer's grid, out of a reply that has to be for the box and time that were asked for. */
+export function measureOf(reply: Dataset, measure: Measure, bounds: Bounds, time?: number): Grid {
+  const { layerId, variable, step, flag } = measure;
+  const [slice] = slicesOf(reply, variable);
+  if (time !== undefined) expectTime(slice.time, time);
+  const grid = expectGrid(inLayerUnits(layerId, slice), bounds, step);
+  if (!flag) return grid;
+  const flags = slicesOf(reply, flag.variable)[0].grid.values;
+  return mapGrid(grid, (value, cell) => (flag.isGood(flags[cell]) ? value : NaN));
+}

@@ -1,0 +1,116 @@
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import type { LayerId } from "@core/layers";
+import { PASS_LIFETIME_MS } from "@core/sampling";
+import type { Span } from "@core/time";
+import { screen } from "./checks";
+import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";
+import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
+
+/** A pass or scan that a source holds. */
+export interface Offer {
+  key: string;
+  time: number;
+  /** Null if it misses the bounds altogether. */
+  read(bounds: Bounds): Promise<Grid | null>;
+}
+
+export interface GridSource extends Source {
+  /** At least what it holds for the span, in any order. */
+  list(span: Span): Promise<Offer[]>;
+  /** For a source that offers more than we want: one is kept for each period of this length. */
+  periodMs?: number;
+}
+
+interface Observations {
+  layerId: LayerId;
+  /** How far back observations are of use. */
+  reachMs?: number;
+  sources: GridSource[];
+  /** Read while the newest data from `sources` is older than `afterMs`. */
+  fallback?: { source: GridSource; afterMs: number };
+}
+
+/** A probe looks further back than a feed, so that it can tell a late source from a broken one. */
+const PROBE_REACH_FACTOR = 3;
+
+/** A feed of one layer whose products are single grids. */
+export function observationFeed(observations: Observations): RealFeed {
+  const { layerId, reachMs = PASS_LIFETIME_MS, sources, fallback } = observations;
+  return {
+    id: layerId,
+    async *read(request) {
+      const span = { start: request.now - reachMs, end: request.now };
+      const heldTimes = request.stored
+        .filter(({ source }) => sources.some(({ name }) => name === source))
+        .map(({ sourceTime }) => sourceTime);
+      for (const source of sources) {
+        for await (const product of readNew(layerId, source, span, request)) {
+          heldTimes.push(product.sourceTime);
+          yield product;
+        }
+      }
+      if (fallback && heldTimes.every((time) => request.now - time > fallback.afterMs))
+        yield* readNew(layerId, fallback.source, span, request);
+    },
+    probes: [...sources, ...(fallback ? [fallback.source] : [])].map((source) =>
+      probeOf(layerId, source, PROBE_REACH_FACTOR * reachMs),
+    ),
+  };
+}
+
+async function* readNew(layerId: LayerId, source: GridSource, span: Span, request: FeedRequest) {
+  const offers = await newestFirst(source, span).catch((error) => {
+    logFailure(source.id, error);
+    return [];
+  });
+  const { periodMs } = source;
+  const slotOf = (key: string, time: number) => (periodMs ? Math.floor(time / periodMs) : key);
+  const own = request.stored.filter((label) => label.source === source.name);
+  const filled = new Set(own.map(({ key, sourceTime }) => slotOf(key, sourceTime)));
+
+  for (const offer of offers) {
+    const slot = slotOf(offer.key, offer.time);
+    if (filled.has(slot)) continue;
+    filled.add(slot);
+    try {
+      yield await productOf(layerId, source, offer, request.region.bounds);
+    } catch (error) {
+      logFailure(source.id, error);
+      if (isHostFailure(error)) return;
+    }
+  }
+}
+
+async function newestFirst(source: GridSource, span: Span): Promise<Offer[]> {
+  const offers = await source.list(span);
+  return offers
+    .filter(({ time }) => time >= span.start && time <= span.end)
+    .sort((a, b) => b.time - a.time);
+}
+
+async function productOf(layerId: LayerId, source: GridSource, offer: Offer, bounds: Bounds) {
+  const { key, time } = offer;
+  const grid = await offer.read(bounds);
+  const layers: GridProduct["layers"] = grid ? { [layerId]: [{ time, bands: [grid] }] } : {};
+  return screen({ key, source: source.name, sourceTime: time, layers }, source.id);
+}
+
+function probeOf(layerId: LayerId, source: GridSource, reachMs: number): Probe {
+  return {
+    sourceId: source.id,
+    async read(bounds, now) {
+      let failure: unknown;
+      for (const offer of await newestFirst(source, { start: now - reachMs, end: now })) {
+        try {
+          const product = await productOf(layerId, source, offer, bounds);
+          if (product.layers[layerId]) return product;
+        } catch (error) {
+          if (!failedBy(error, "not-found")) throw error;
+          failure ??= error;
+        }
+      }
+      throw failure ?? new FeedError("not-found", "nothing recent is on offer");
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Bounds } from "@core/geo";
+import { readDapBinary, readDapText, readDas, type AttributeTable } from "../formats/dap";
+import type { Host } from "../http";
+
+/** Where a dataset's first cell lies. `latStep` is negative if its rows run southward. */
+export interface Lattice {
+  firstLat: number;
+  firstLon: number;
+  latStep: number;
+  lonStep: number;
+}
+
+/**
+ * OPeNDAP is asked by index, so these "[first:1:last]" ranges of the cells inside the bounds come
+ * from the known lattice. The coordinates in the reply then show whether it still holds.
+ */
+export function indexRanges(lattice: Lattice, { south, west, north, east }: Bounds) {
+  const range = (edges: number[], first: number, step: number) => {
+    const indices = edges.map((edge) => (edge - first) / step);
+    return `[${Math.ceil(Math.min(...indices))}:1:${Math.floor(Math.max(...indices))}]`;
+  };
+  return {
+    rows: range([south, north], lattice.firstLat, lattice.latStep),
+    cols: range([west, east], lattice.firstLon, lattice.lonStep),
+  };
+}
+
+/** A file on a THREDDS server. */
+export function threddsFile(host: Host, path: string) {
+  const ask = (ending: string) =>
+    host.bytes(encodeURI(`/dodsC/${path}.${ending}`), { format: "OPeNDAP" });
+  return {
+    attributes: async () => readDas(String(await ask("das"))),
+    asText: async (selections: string[], attributes: AttributeTable) =>
+      readDapText(String(await ask(`ascii?${selections}`)), attributes),
+    asBinary: async (selections: string[], attributes: AttributeTable) =>
+      readDapBinary(await ask(`dods?${selections}`), attributes),
+  };
+}

@@ -1,0 +1,19 @@
+import { DateTime } from "luxon";
+
+/** Fills `{step}`, and reads anything else in braces as a Luxon format of the time in UTC. */
+export function fillPattern(pattern: string, time: number, step = ""): string {
+  const utc = DateTime.fromMillis(time, { zone: "utc" });
+  return pattern.replace(/\{(\w+)\}/g, (_, token) =>
+    token === "step" ? step : utc.toFormat(token),
+  );
+}
+
+/** "f006" for a forecast's sixth hour, "n024" for a nowcast's last. */
+export function stepName(kind: "f" | "n", hour: number): string {
+  return kind + String(hour).padStart(3, "0");
+}
+
+/** The UTC time in a file's name, or NaN. The pattern's first group holds it, in a Luxon format. */
+export function timeInName(name: string, pattern: RegExp, format: string): number {
+  return DateTime.fromFormat(pattern.exec(name)?.[1] ?? "", format, { zone: "utc" }).toMillis();
+}

@@ -1,0 +1,30 @@
+import { type Bounds, boundsAround } from "@core/geo";
+import type { Grid } from "@core/grid";
+import { REGIONS } from "@core/regions";
+import { LRUCache } from "lru-cache";
+import { cropGrid } from "./formats/plane";
+
+/** Keeps what was read from the last so many files, so that the next region needs no download. */
+export function shareFiles<T extends object>(capacity: number) {
+  const files = new LRUCache<string, T>({ max: capacity });
+  return async (path: string, read: () => Promise<T>): Promise<T> => {
+    const content = files.get(path) ?? (await read());
+    files.set(path, content);
+    return content;
+  };
+}
+
+/** The same for files too large to keep: they are read once for the area around every region. */
+export function shareGrids(capacity: number) {
+  const shared = shareFiles<Grid[]>(capacity);
+  return async (path: string, bounds: Bounds, read: (area: Bounds) => Promise<Grid[]>) => {
+    const area = boundsAround([bounds, ...REGIONS.map((region) => region.bounds)].flatMap(corners));
+    const grids = await shared(path + JSON.stringify(area), () => read(area));
+    return grids.map((grid) => cropGrid(grid, bounds));
+  };
+}
+
+const corners = ({ south, west, north, east }: Bounds) => [
+  { lat: south, lon: west },
+  { lat: north, lon: east },
+];

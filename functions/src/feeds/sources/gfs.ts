@@ -1,0 +1,78 @@
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import { HOUR_MS } from "@core/time";
+import { expectGrid, expectTime } from "../checks";
+import { FeedError } from "../failure";
+import type { RealFeed } from "../feed";
+import { type Cycle, forecastFeed, type ForecastSource, type StepBands } from "../forecasts";
+import { readGrib } from "../formats/grib";
+import { gridOf } from "../formats/plane";
+import { fillPattern, stepName } from "../servers/paths";
+import { shareGrids } from "../sharing";
+
+/** A run stays the newest until it is nearly 12 hours old, so 84 hours reach to now + 72. */
+const CYCLE: Cycle = {
+  firstRunHour: 0,
+  hoursBetweenRuns: 6,
+  posted: { earliest: 3.5, latest: 6 },
+  steps: { first: 0, last: 84, every: 1 },
+};
+
+/** The files of a first run: one whole forecast, and the day before it. */
+const SHARED_FILES = 120;
+
+/** A parameter's number fixes its unit. The level matters only where a file has several. */
+interface GribField {
+  parameter: string;
+  level?: number;
+}
+
+/** One of the Global Forecast System's models, each of which posts a GRIB file per hour. */
+interface GfsModel {
+  name: string;
+  pattern: string;
+  /** The cell size in degrees. */
+  step: number;
+  fields: readonly GribField[];
+  /** Sorts the fields' grids into layers. */
+  toLayers(grids: Grid[]): StepBands;
+  /** The ways to get a file, by source id, best first. */
+  downloads: Record<string, (path: string, area: Bounds) => Promise<Buffer>>;
+}
+
+export function gfsFeed(feedId: string, model: GfsModel): RealFeed {
+  const { name, pattern, step, fields, toLayers, downloads } = model;
+  const shared = shareGrids(SHARED_FILES);
+  const sources = Object.entries(downloads).map(([id, download]): ForecastSource => ({
+    id,
+    name,
+    openRun: (run, bounds) => async (hour) => {
+      const path = fillPattern(pattern, run, stepName("f", hour));
+      const grids = await shared(`${id} ${path}`, bounds, async (area) =>
+        readFields(await download(path, area), fields, run + hour * HOUR_MS, area),
+      );
+      return toLayers(grids.map((grid) => expectGrid(grid, bounds, step)));
+    },
+  }));
+  return forecastFeed(feedId, CYCLE, sources);
+}
+
+/** The fields, in order, out of a file that has to be for the given time. */
+async function readFields(
+  file: Buffer,
+  fields: readonly GribField[],
+  time: number,
+  area: Bounds,
+): Promise<Grid[]> {
+  const records = readGrib(file);
+  const grids: Grid[] = [];
+  for (const field of fields) {
+    const record = records.find(
+      ({ parameter, level }) => parameter === field.parameter && level === (field.level ?? level),
+    );
+    if (!record) throw new FeedError("changed-contract", `no GRIB record of ${field.parameter}`);
+    expectTime(record.validTime, time);
+    grids.push(gridOf(await record.unpack(), area));
+  }
+  return grids;
+}

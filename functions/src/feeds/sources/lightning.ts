@@ -1,0 +1,102 @@
+import { type Bounds, boundsContain, latLonSchema } from "@core/geo";
+import type { Strike } from "@core/tiles";
+import { MINUTE_MS, type Span } from "@core/time";
+import { expectTime } from "../checks";
+import { FeedError, isHostFailure, logFailure } from "../failure";
+import type { LightningProduct, RealFeed, Source } from "../feed";
+import { timesOf, valuesOf, type Variable } from "../formats/dataset";
+import { readNetcdf4 } from "../formats/netcdf4";
+import { timeInName } from "../servers/paths";
+import { listKeys } from "../servers/s3";
+import type { FeedSettings } from "../settings";
+import { shareFiles } from "../sharing";
+
+const GLM: Source = { id: "glm", name: "NOAA GOES-West GLM" };
+const REACH_MS = 30 * MINUTE_MS;
+const SHARED_FILES = 100;
+const GOOD_QUALITY = 0;
+
+/** Twenty seconds of the whole hemisphere. */
+interface FlashFile extends Span {
+  read(bounds: Bounds): Promise<Strike[]>;
+}
+
+export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
+  const host = hosts.GOES_BUCKET;
+  const shared = shareFiles<Strike[]>(SHARED_FILES);
+
+  function fileAt(key: string): FlashFile {
+    const start = timeInName(key, /_s(\d{13})/, "yyyyoooHHmmss");
+    const end = timeInName(key, /_e(\d{13})/, "yyyyoooHHmmss");
+    async function download() {
+      const bytes = await host.bytes(`/${key}`, { format: "NetCDF-4" });
+      return readNetcdf4(bytes, (variable) => flashesOf(variable, start));
+    }
+    const read = async (bounds: Bounds) =>
+      (await shared(key, download)).filter((flash) => boundsContain(bounds, flash));
+    return { start, end, read };
+  }
+
+  async function filesIn(span: Span): Promise<FlashFile[]> {
+    const keys = await listKeys(host, datasets.GLM, span.start);
+    return keys.map(fileAt).filter(({ start, end }) => start >= span.start && end <= span.end);
+  }
+
+  async function probe(bounds: Bounds, now: number) {
+    const file = (await filesIn({ start: now - REACH_MS, end: now })).at(-1);
+    if (!file) throw new FeedError("not-found", "nothing recent is on offer");
+    return productOf(file, await file.read(bounds));
+  }
+
+  return {
+    id: "lightning",
+    async *read({ region, now, stored }) {
+      const start = Math.max(now - REACH_MS, ...stored.map(({ sourceTime }) => sourceTime));
+      try {
+        yield* await readUnbrokenSpans(await filesIn({ start, end: now }), region.bounds);
+      } catch (error) {
+        logFailure(GLM.id, error);
+      }
+    },
+    probes: [{ sourceId: GLM.id, read: probe }],
+  };
+}
+
+/** A file that is missing or unreadable ends a span, so that its time is never called quiet. */
+async function readUnbrokenSpans(files: FlashFile[], bounds: Bounds): Promise<LightningProduct[]> {
+  const spans: (Span & { strikes: Strike[] })[] = [];
+  for (const { start, end, read } of files) {
+    const last = spans.at(-1);
+    const isRepeat = last && start < last.end;
+    if (isRepeat) continue;
+    try {
+      const strikes = await read(bounds);
+      if (last?.end === start) Object.assign(last, { end }).strikes.push(...strikes);
+      else spans.push({ start, end, strikes });
+    } catch (error) {
+      logFailure(GLM.id, error);
+      if (isHostFailure(error)) break;
+    }
+  }
+  return spans.map((span) => productOf(span, span.strikes));
+}
+
+function productOf({ start, end }: Span, strikes: Strike[]): LightningProduct {
+  const lightning = { watched: { start, end }, strikes };
+  return { key: new Date(end).toISOString(), source: GLM.name, sourceTime: end, lightning };
+}
+
+function flashesOf(variable: (name: string) => Variable, fileStart: number): Strike[] {
+  const [lats, lons, qualities] = ["flash_lat", "flash_lon", "flash_quality_flag"].map((name) =>
+    valuesOf(variable(name)),
+  );
+  const flashes = timesOf(variable("flash_time_offset_of_first_event"))
+    .map((time, index) => ({ lat: lats[index], lon: lons[index], time }))
+    .filter((_, index) => qualities[index] === GOOD_QUALITY);
+  for (const flash of flashes) {
+    expectTime(flash.time, fileStart);
+    if (!latLonSchema.safeParse(flash).success)
+      throw new FeedError("impossible-values", `a flash at ${flash.lat}, ${flash.lon}`);
+  }
+  return flashes;
+}

@@ -1,0 +1,67 @@
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import { NO_ECHO_DBZ } from "@core/layers";
+import { levelGeometry } from "@core/tiles";
+import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { gunzipSync } from "node:zlib";
+import { expectGrid, expectTime } from "../checks";
+import { decoding } from "../failure";
+import type { RealFeed } from "../feed";
+import { readGrib } from "../formats/grib";
+import { gridOf } from "../formats/plane";
+import type { Host } from "../http";
+import { type GridSource, observationFeed } from "../observations";
+import { timeInName } from "../servers/paths";
+import { listKeys } from "../servers/s3";
+import type { FeedSettings } from "../settings";
+import { shareGrids } from "../sharing";
+
+const POOLED_STEP = 0.02;
+const NO_COVERAGE_DBZ = -999;
+const REACH_MS = HOUR_MS;
+const PERIOD_MS = 5 * MINUTE_MS;
+
+/** One MRMS scan for every five minutes of the last hour. */
+export function radarFeed({ hosts, datasets }: FeedSettings): RealFeed {
+  const host = hosts.MRMS_BUCKET;
+  const shared = shareGrids((2 * REACH_MS) / PERIOD_MS);
+  const mrms: GridSource = {
+    id: "mrms",
+    name: "NOAA MRMS",
+    periodMs: PERIOD_MS,
+    list: async ({ start }) =>
+      (await listKeys(host, datasets.MRMS, start)).map((key) => {
+        const time = timeInName(key, /_(\d{8}-\d{6})\.grib2\.gz$/, "yyyyMMdd-HHmmss");
+        async function read(bounds: Bounds) {
+          const [grid] = await shared(key, bounds, async (area) => [
+            await readScan(host, key, time, area),
+          ]);
+          return expectGrid(grid, bounds, POOLED_STEP);
+        }
+        return { key, time, read };
+      }),
+  };
+  return observationFeed({ layerId: "radar", reachMs: REACH_MS, sources: [mrms] });
+}
+
+async function readScan(host: Host, key: string, time: number, area: Bounds): Promise<Grid> {
+  const zipped = await host.bytes(`/${key}`, { format: "gzip" });
+  const [scan] = readGrib(decoding("gzip", () => gunzipSync(zipped)));
+  expectTime(scan.validTime, time);
+  return strongestEchoes(gridOf(await scan.unpack(), area));
+}
+
+/** Pools two by two, which quarters the tiles to write and loses no storm's core. */
+function strongestEchoes(scan: Grid): Grid {
+  const geometry = levelGeometry(scan, 1);
+  const values = new Float32Array(geometry.rows * geometry.cols).fill(NaN);
+  for (let row = 0; row < scan.rows; row++) {
+    for (let col = 0; col < scan.cols; col++) {
+      const dbz = scan.values[row * scan.cols + col];
+      const cell = (row >> 1) * geometry.cols + (col >> 1);
+      // Covered but empty is −99, and echoes too weak to be rain are negative too.
+      if (dbz > NO_COVERAGE_DBZ) values[cell] = Math.max(dbz, values[cell] || NO_ECHO_DBZ);
+    }
+  }
+  return { ...geometry, values };
+}
