@@ -1,3 +1,50 @@
-// SEAM: not built yet.
 import type { PushService } from "@/services/push";
-export const fakePush = {} as PushService;
+import { savedState } from "@/services/savedState";
+import { readStore } from "@/services/useStore";
+import { showToast } from "@/ui/Toast";
+import { exposeToTests } from "@dev/testHooks";
+import { z } from "zod";
+import { shiftedClock } from "./clock";
+
+const CHECK_EVERY_MS = 1000;
+
+const reminderSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  path: z.string(),
+  time: z.number(),
+});
+const pushState = savedState(
+  "dev-push",
+  z.object({ scheduled: z.array(reminderSchema).default(() => []) }),
+);
+
+const scheduled = () => readStore(pushState).scheduled;
+
+function cancel(id: string): void {
+  pushState.scheduled = scheduled().filter((reminder) => reminder.id !== id);
+}
+
+/** Shows each reminder as a toast once the dev clock reaches it. */
+export const fakePush: PushService = {
+  register: async () => true,
+  onMessage(listener) {
+    const timer = setInterval(() => {
+      const due = scheduled().find(({ time }) => time <= shiftedClock.now());
+      if (!due) return;
+      cancel(due.id);
+      showToast(due.title, { label: "Open", onPress: () => listener(due, true) });
+      listener(due, false);
+    }, CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  },
+  async schedule(reminder) {
+    cancel(reminder.id);
+    pushState.scheduled.push(reminder);
+  },
+  cancel: async (id) => cancel(id),
+  scheduledIds: async () => scheduled().map(({ id }) => id),
+};
+
+exposeToTests({ reminders: scheduled });

@@ -1,14 +1,11 @@
 import { isPro, useIsPro } from "@/billing/entitlement";
-import { connectionState } from "@/services/connection";
+import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
 import { bestCachedFrames, editionsOf, freeLayersOf, type OceanSource } from "@core/sampling";
 import { oceanState, openManifest } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
-
-// A launch draws from the cache at once, rather than wait to learn that the connection hangs.
-const isReachable = ({ isOnline, hasAnswered }: typeof connectionState) => isOnline && hasAnswered;
 
 /** The layers that this user may see. With no signal it is what the phone holds of the area. */
 export async function oceanOver(area: Bounds): Promise<OceanSource> {

@@ -10,6 +10,11 @@ export const connectionState = proxy({
   hasAnswered: false,
 });
 
+/** Lets a launch answer from the cache at once, rather than wait to learn that the connection hangs. */
+export function isReachable({ isOnline, hasAnswered }: typeof connectionState): boolean {
+  return isOnline && hasAnswered;
+}
+
 export class OfflineError extends Error {
   constructor(cause?: unknown) {
     super("No connection. This needs a signal.", { cause });

@@ -1,2 +1,23 @@
-// SEAM: not built yet.
-export type PushService = object;
+export interface PushMessage {
+  id: string;
+  title: string;
+  body: string;
+  /** The screen that a tap on it opens. */
+  path: string;
+}
+
+export interface Reminder extends PushMessage {
+  time: number;
+}
+
+/** Notifications with no vendor: the phone schedules and shows them itself, so they arrive at sea too. */
+export interface PushService {
+  /** Asks for permission if need be, and resolves to whether messages will show. */
+  register(): Promise<boolean>;
+  /** Calls back when a message arrives while the app is open, and when the user taps one. */
+  onMessage(listener: (message: PushMessage, wasTapped: boolean) => void): () => void;
+  /** Replaces any reminder with the same id. */
+  schedule(reminder: Reminder): Promise<void>;
+  cancel(id: string): Promise<void>;
+  scheduledIds(): Promise<string[]>;
+}

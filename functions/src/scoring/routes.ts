@@ -1,6 +1,26 @@
-// SEAM: not built yet.
-import type { Route } from "@functions/http/route";
+import { ApiError } from "@core/api/errors";
+import { getScores } from "@core/api/scoring";
+import { isAtSea } from "@core/chart";
+import { scoreOutlook } from "@core/fishScore";
+import { FORECAST_HOURS, forecastWindow, PAST_HOURS } from "@core/sampling";
+import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-export function scoreRoutes(_platform: Platform): Route[] {
-  return [];
+import { openOcean } from "@functions/tiles/ocean";
+
+export function scoreRoutes(platform: Platform): Route[] {
+  return [
+    route(getScores, async ({ input }) => {
+      const now = platform.clock.now();
+      const { start, end } = forecastWindow(now);
+      if (input.time < start || input.time > end) {
+        throw new ApiError(
+          "invalid",
+          `The time must be from ${PAST_HOURS} h ago to ${FORECAST_HOURS} h ahead. Check this phone's clock.`,
+          "time",
+        );
+      }
+      if (!isAtSea(input.point)) throw new ApiError("invalid", "Tap on water", "point");
+      return scoreOutlook(await openOcean(platform), input, now);
+    }),
+  ];
 }

@@ -1,4 +1,5 @@
 import { WelcomeGate } from "@/account/components/WelcomeGate";
+import { useNotificationTaps } from "@/services/reminders";
 import { FONT } from "@/ui/fonts";
 import { Icon, type IconName } from "@/ui/Icon";
 import { usePalette } from "@/ui/theme";
@@ -18,6 +19,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 export default function TabsLayout() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useNotificationTaps();
   return (
     <WelcomeGate>
       <Tabs

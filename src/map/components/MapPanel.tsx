@@ -17,7 +17,7 @@ interface Props {
   /** The name that `openPanel` opens it by. */
   name: string;
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
   /** In place of closing at once, for a panel that holds unsaved work. */
@@ -91,7 +91,7 @@ const useStyles = themedStyles((palette) => ({
     bottom: 0,
     width: "100%",
     maxWidth: PANEL_MAX_WIDTH,
-    maxHeight: "68%",
+    maxHeight: "69%",
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
     backgroundColor: palette.surface,

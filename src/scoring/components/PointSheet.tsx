@@ -1,6 +1,44 @@
-// SEAM: not built yet.
+import { useHomePort } from "@/chart/ports";
+import { MapPanel } from "@/map/components/MapPanel";
+import { useRecentFix } from "@/map/position";
+import { POINT_PANEL, useSelectedPoint } from "@/scoring/selectedPoint";
+import { EmptyState } from "@/ui/EmptyState";
+import { isAtSea } from "@core/chart";
 import type { LatLon } from "@core/geo";
+import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
 import type { ReactNode } from "react";
-export function PointSheet(_props: { actions(point: LatLon): ReactNode }) {
-  return null;
+import { SeaPoint } from "./SeaPoint";
+
+/** `actions` are other features' buttons for a point at sea. */
+export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
+  const point = useSelectedPoint();
+  if (!point) return null;
+  const isWater = isAtSea(point);
+  return (
+    <MapPanel
+      key={`${point.lat} ${point.lon}`}
+      name={POINT_PANEL}
+      title={formatPosition(point)}
+      subtitle={<Range to={point} />}
+      footer={isWater ? actions(point) : undefined}
+    >
+      {isWater ? (
+        <SeaPoint point={point} />
+      ) : (
+        <EmptyState
+          icon="island"
+          title="Tap on water"
+          message="Press and hold a spot at sea to score it."
+        />
+      )}
+    </MapPanel>
+  );
+}
+
+/** From the boat when it is out; from the kitchen table, the home port is the useful start. */
+function Range({ to }: { to: LatLon }) {
+  const fix = useRecentFix();
+  const port = useHomePort();
+  const from = fix && isAtSea(fix) ? { ...fix, name: "the boat" } : port;
+  return `${formatRangeAndBearing(from, to)} from ${from.name}`;
 }

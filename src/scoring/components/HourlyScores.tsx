@@ -1,0 +1,107 @@
+import { colorOf } from "@/scoring/verdict";
+import { useNow } from "@/services/useNow";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { SPACE, usePalette } from "@/ui/theme";
+import { sunTimes } from "@core/almanac";
+import { timeZoneAt } from "@core/chart";
+import { bestWindow, type TimedScore } from "@core/fishScore";
+import type { LatLon } from "@core/geo";
+import { formatSpan, localDay, localTime, type Span, startOfHour } from "@core/time";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+const CHART_HEIGHT = 48;
+/** A day with fewer bars than this has no room for its name. */
+const LEAST_NAMED_HOURS = 9;
+
+const within = (span: Span | null, time: number) =>
+  span !== null && time >= span.start && time < span.end;
+
+/** A bar for each hour ahead, with the best three hours of daylight picked out. */
+export function HourlyScores({ point, scores }: { point: LatLon; scores: readonly TimedScore[] }) {
+  const palette = usePalette();
+  const thisHour = startOfHour(useNow());
+  const { days, best, summary } = useMemo(
+    () => arrange(point, scores, thisHour),
+    [point, scores, thisHour],
+  );
+  if (days.length === 0) return null;
+
+  return (
+    <View style={styles.chart}>
+      <Row spread wrap gap="xs">
+        <Text variant="smallStrong">Hour by hour</Text>
+        <Text variant="small" color="muted">
+          {summary}
+        </Text>
+      </Row>
+      <Row
+        accessible
+        role="img"
+        aria-label={`FishScore hour by hour. ${summary}`}
+        gap="xs"
+        style={styles.days}
+      >
+        {days.map(({ name, hours, daylight }) => (
+          <View key={name} style={{ flex: hours.length }}>
+            <View style={styles.bars}>
+              {hours.map((hour) => (
+                <View
+                  key={hour.time}
+                  style={[
+                    styles.bar,
+                    {
+                      height: (CHART_HEIGHT * (hour.score ?? 0)) / 100,
+                      backgroundColor: palette[colorOf(hour)],
+                      opacity: within(best, hour.time)
+                        ? 1
+                        : within(daylight, hour.time)
+                          ? 0.45
+                          : 0.2,
+                    },
+                  ]}
+                />
+              ))}
+            </View>
+            {hours.length >= LEAST_NAMED_HOURS && (
+              <Text variant="small" color="muted" allowFontScaling={false}>
+                {name}
+              </Text>
+            )}
+          </View>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function arrange(point: LatLon, scores: readonly TimedScore[], thisHour: number) {
+  const zone = timeZoneAt(point);
+  const dayName = (time: number) => localTime(time, zone).toFormat("ccc");
+  const ahead = scores.filter(({ time }) => time >= thisHour && time === startOfHour(time));
+  const days: { name: string; hours: TimedScore[]; daylight: Span | null }[] = [];
+  for (let rest = ahead; rest.some(({ score }) => score !== null);) {
+    const day = localDay(rest[0].time, zone);
+    const hours = rest.filter(({ time }) => within(day, time));
+    days.push({
+      name: dayName(day.start),
+      hours,
+      daylight: sunTimes(point, day.start, zone).daylight,
+    });
+    rest = rest.slice(hours.length);
+  }
+  const best = bestWindow(ahead, (time) => days.some(({ daylight }) => within(daylight, time)));
+  return {
+    days,
+    best,
+    summary: best ? `Best ${dayName(best.start)} ${formatSpan(best, zone)}` : "No good window",
+  };
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACE.sm },
+  days: { alignItems: "flex-start" },
+  bars: { height: CHART_HEIGHT, flexDirection: "row", alignItems: "flex-end", gap: 1 },
+  bar: { flex: 1, borderTopLeftRadius: 2, borderTopRightRadius: 2 },
+});

@@ -1,0 +1,53 @@
+import { useSurfaceField } from "@/layers/settings";
+import { type Outlook, scoreAt } from "@/scoring/outlook";
+import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { headlineOf } from "@/scoring/verdict";
+import { useNow } from "@/services/useNow";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { formatAge, formatDayAndClock } from "@core/time";
+import { View } from "react-native";
+import { FactorBars } from "./FactorBars";
+import { ScoreRing } from "./ScoreRing";
+
+interface Props {
+  outlook: Outlook;
+  time: number;
+  zone: string;
+}
+
+export function ScoreDetails({ outlook, time, zone }: Props) {
+  const species = useTargetSpecies();
+  const isEstimate = useSurfaceField() === "sstAnalysis" && species.habitat === "surface";
+  const now = useNow();
+  const score = scoreAt(outlook, time);
+  if (!score) return null;
+
+  const isPartial = outlook.isPartial && score.factorsUsed < score.factorsTotal;
+  const notes = [
+    score.score !== null && score.solunarBonus > 0 && `Feeding period +${score.solunarBonus}`,
+    isEstimate && "Temperature is a cloud-free estimate",
+    species.habitat === "seabed" && "Seabed type unknown",
+    outlook.savedAt && `Saved ${formatAge(now - outlook.savedAt)} ago`,
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Row gap="md">
+        <ScoreRing summary={score} />
+        <View style={layout.fill}>
+          <Text variant="heading">{headlineOf(score, species)}</Text>
+          <Text variant="small" color="muted" style={{ letterSpacing: -0.3 }}>
+            {`${isPartial ? "Partial" : "FishScore"} · ${score.factorsUsed} of ${score.factorsTotal} factors · ${formatDayAndClock(time, zone)}`}
+          </Text>
+          {notes.length > 0 && (
+            <Text variant="small" color="muted">
+              {notes.join(" · ")}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {score.factors && <FactorBars factors={score.factors} species={species} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsPro } from "@/billing/entitlement";
+import { useMapTime } from "@/layers/timeline";
+import { useOutlook, usePointSamples } from "@/scoring/hooks/usePointData";
+import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { explainError } from "@/services/api";
+import { Divider } from "@/ui/Card";
+import { Loading } from "@/ui/EmptyState";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { closedAreaAt, timeZoneAt } from "@core/chart";
+import type { LatLon } from "@core/geo";
+import { router } from "expo-router";
+import { HourlyScores } from "./HourlyScores";
+import { WaterFigures, WeatherFigures } from "./KeyFigures";
+import { ReadingList } from "./ReadingList";
+import { ScoreDetails } from "./ScoreDetails";
+
+export function SeaPoint({ point }: { point: LatLon }) {
+  const time = useMapTime();
+  const isPro = useIsPro();
+  const { data: outlook, error, refetch } = useOutlook(point);
+  const samples = usePointSamples(point, time);
+  const closure = closedAreaAt(point, useTargetSpecies().id);
+
+  return (
+    <>
+      {closure && (
+        <Notice tone="caution" lead={`Inside ${closure.name}.`}>
+          {closure.rule}
+        </Notice>
+      )}
+      {error && (
+        <Notice
+          tone="error"
+          lead="FishScore is unavailable."
+          action={{ label: "Retry", onPress: refetch }}
+        >
+          {explainError(error)}
+        </Notice>
+      )}
+      {outlook ? (
+        <ScoreDetails outlook={outlook} time={time} zone={timeZoneAt(point)} />
+      ) : (
+        !error && <Loading label="Scoring this spot" />
+      )}
+      {samples && (
+        <>
+          {!isPro && <WaterFigures samples={samples} />}
+          <Divider />
+          <WeatherFigures samples={samples} />
+          <Divider />
+          {outlook && <HourlyScores point={point} scores={outlook.scores} />}
+          <ListRow
+            icon="waves"
+            title="Tides and forecast here"
+            onPress={() => router.navigate({ pathname: "/conditions", params: point })}
+          />
+          <Divider />
+          <ReadingList samples={samples} />
+        </>
+      )}
+    </>
+  );
+}
