@@ -1,3 +1,7 @@
-// SEAM: not built yet.
 import type { MapPrimitives } from "@/services/map";
-export const googleMap = {} as MapPrimitives;
+import { Image } from "./Image";
+import { Marker } from "./Marker";
+import { Line, Polygon } from "./shapes";
+import { Surface } from "./Surface";
+
+export const googleMap: MapPrimitives = { Surface, Image, Line, Polygon, Marker };

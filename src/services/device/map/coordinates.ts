@@ -1,0 +1,45 @@
+import type { Bounds, LatLon } from "@core/geo";
+import type { BoundingBox, LatLng, Region } from "react-native-maps";
+
+export function wrapLongitude(lon: number): number {
+  return lon - 360 * Math.round(lon / 360);
+}
+
+export function toLatLng({ lat, lon }: LatLon): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+export function fromLatLng({ latitude, longitude }: LatLng): LatLon {
+  return { lat: latitude, lon: longitude };
+}
+
+export function toRegion({ south, west, north, east }: Bounds): Region {
+  return {
+    latitude: (south + north) / 2,
+    longitude: wrapLongitude((west + east) / 2),
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
+/** Across the antimeridian the west side runs on past −180°, so the Americas keep their longitudes. */
+export function fromCorners({ southWest, northEast }: BoundingBox): Bounds {
+  const east = -wrapLongitude(-northEast.longitude);
+  const west = wrapLongitude(southWest.longitude);
+  return {
+    south: southWest.latitude,
+    west: west < east ? west : west - 360,
+    north: northEast.latitude,
+    east,
+  };
+}
+
+/** On both phones a region's latitude is midway between its edges, not the camera's target. */
+export function fromRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
+  // Android subtracts west from east even across the antimeridian.
+  const width = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+  return fromCorners({
+    southWest: { latitude: latitude - latitudeDelta / 2, longitude: longitude - width / 2 },
+    northEast: { latitude: latitude + latitudeDelta / 2, longitude: longitude + width / 2 },
+  });
+}
