@@ -31,10 +31,7 @@ export function depthContours(): Contour[] {
   return DEPTH_LEVELS.flatMap(({ fathoms, pathsAt }) =>
     pathsAt(FULL_DETAIL_ZOOM).map(({ runs }) => ({
       fathoms,
-      points: pointsOf(
-        runs.map((run) => run.points()),
-        FULL_DETAIL_ZOOM,
-      ),
+      points: pointsOf(runs, FULL_DETAIL_ZOOM),
     })),
   );
 }

@@ -57,15 +57,29 @@ export function unpackPaths(text: string): Path[] {
 }
 
 /** The points of consecutive runs that show at a zoom, and always the two ends. */
-export function pointsOf(runs: readonly (readonly number[])[], zoom: number): LatLon[] {
-  const points = [{ lat: runs[0][0], lon: runs[0][1] }];
-  runs.forEach((run, index) => {
-    const end = index === runs.length - 1 ? run.length - STRIDE : -1;
-    for (let at = STRIDE, length = run.length; at < length; at += STRIDE) {
+export function pointsOf(runs: readonly Run[], zoom: number): LatLon[] {
+  const points = [{ lat: runs[0].ends[0], lon: runs[0].ends[1] }];
+  // Hermes keeps a local in a register but looks a module constant up on every use.
+  const stride = STRIDE;
+  for (let index = 0; index < runs.length; index++) {
+    const run = runs[index].points();
+    const end = index === runs.length - 1 ? run.length - stride : -1;
+    for (let at = stride, length = run.length; at < length; at += stride) {
       if (run[at + 2] <= zoom || at === end) points.push({ lat: run[at], lon: run[at + 1] });
     }
-  });
+  }
   return points;
+}
+
+export function joinBounds(runs: readonly Run[]): Bounds {
+  return runs
+    .map((run) => run.bounds)
+    .reduce((a, b) => ({
+      south: Math.min(a.south, b.south),
+      west: Math.min(a.west, b.west),
+      north: Math.max(a.north, b.north),
+      east: Math.max(a.east, b.east),
+    }));
 }
 
 function packPath(path: readonly PathPoint[]): string {
@@ -84,15 +98,7 @@ function packPath(path: readonly PathPoint[]): string {
 
 function unpackPath(text: string): Path {
   const runs = text.split(RUN_SEPARATOR).map(unpackRun);
-  const bounds = runs
-    .map((run) => run.bounds)
-    .reduce((a, b) => ({
-      south: Math.min(a.south, b.south),
-      west: Math.min(a.west, b.west),
-      north: Math.max(a.north, b.north),
-      east: Math.max(a.east, b.east),
-    }));
-  return { bounds, runs };
+  return { bounds: joinBounds(runs), runs };
 }
 
 function unpackRun(text: string): Run {

@@ -1,7 +1,1 @@
 declare module "leaflet/dist/leaflet.css";
-
-declare module "react-dom" {
-  import type { ReactNode, ReactPortal } from "react";
-
-  export function createPortal(children: ReactNode, container: Element): ReactPortal;
-}

@@ -8,6 +8,7 @@ import { buildContours } from "./contours";
 import { readDepths } from "./depths";
 import { buildLand } from "./land";
 import { readClosedAreas, readGrounds, readPorts } from "./places";
+import { readSource } from "./sources";
 
 const DATA_FOLDER = path.join(__dirname, "../../core/chart/data");
 
@@ -15,6 +16,14 @@ const DATA_FOLDER = path.join(__dirname, "../../core/chart/data");
 function toJson(data: object): string {
   if (!Array.isArray(data)) return JSON.stringify(data, null, 2);
   return `[\n${data.map((entry) => JSON.stringify(entry)).join(",\n")}\n]`;
+}
+
+function paragraphsOf(name: string): string[] {
+  const paragraphs = readSource(DATA_FOLDER, name)
+    .toString()
+    .trim()
+    .split(/\n\s*\n/);
+  return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, " "));
 }
 
 runCommand(async () => {
@@ -31,6 +40,7 @@ runCommand(async () => {
     grounds: readGrounds(chartFolder),
     closedAreas: readClosedAreas(chartFolder),
     contours: buildContours(readDepths(depthFolder), shoreline),
+    license: ["COPYING.LESSER", "COPYING"].flatMap(paragraphsOf),
   };
 
   for (const [name, data] of Object.entries(files)) {

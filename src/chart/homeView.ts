@@ -4,12 +4,12 @@ import type { Bounds, LatLon } from "@core/geo";
 import { geometryOver } from "@core/grid";
 
 /** Degrees of longitude across: a day's run offshore, and room ashore for the ports' names. */
-const SPAN = 4.4;
+const SPAN = 3.8;
 /** Where the port may stand, in shares of the screen: with the sea to its west, east or south. */
 const SPOTS = [
-  { x: 0.67, y: 0.4 },
-  { x: 0.25, y: 0.4 },
-  { x: 0.45, y: 0.3 },
+  { x: 0.67, y: 0.36 },
+  { x: 0.25, y: 0.36 },
+  { x: 0.45, y: 0.25 },
 ];
 
 function seaShare(view: Bounds): number {

@@ -1,4 +1,81 @@
-// SEAM: not built yet.
+import { useUnits } from "@/account/preferences";
+import { showClosedArea } from "@/chart/closedAreas";
+import { chartLabels } from "@/chart/labels";
+import { useHomePort } from "@/chart/ports";
+import { useLayerOpacity } from "@/layers/settings";
+import { useViewport } from "@/map/camera";
+import { MapLabel } from "@/map/components/MapLabel";
+import { MapLine, MapPolygon } from "@/map/components/shapes";
+import { STACKING } from "@/map/stacking";
+import { withOpacity } from "@/ui/color";
+import { usePalette } from "@/ui/theme";
+import { CLOSED_AREAS } from "@core/chart";
+import { outlinesIn } from "@core/chart/view";
+import { type Viewport, zoomOf } from "@core/viewport";
+import { useMemo } from "react";
+
+/** Farther out, even the largest is a speck. */
+const CLOSED_AREA_MIN_ZOOM = 6;
+
+/** Everything that comes from the bundled chart, so that it shows with no signal. */
 export function ChartOverlay() {
-  return null;
+  const viewport = useViewport();
+  return viewport && <Chart viewport={viewport} />;
+}
+
+function Chart({ viewport }: { viewport: Viewport }) {
+  const palette = usePalette();
+  const home = useHomePort();
+  const units = useUnits();
+  const contourOpacity = useLayerOpacity("contours");
+  const hasContours = contourOpacity > 0;
+  const outlines = useMemo(
+    () => outlinesIn(viewport).filter(({ fathoms }) => hasContours || fathoms === null),
+    [viewport, hasContours],
+  );
+  const labels = useMemo(
+    () => chartLabels(viewport, outlines, { home, units, contourOpacity }),
+    [viewport, outlines, home, units, contourOpacity],
+  );
+  const contourColor = withOpacity(palette.contour, contourOpacity);
+
+  return (
+    <>
+      {zoomOf(viewport) >= CLOSED_AREA_MIN_ZOOM &&
+        CLOSED_AREAS.map((area) => (
+          <MapPolygon
+            key={area.id}
+            points={area.polygon}
+            fill={withOpacity(palette.danger, 0.14)}
+            stroke={palette.danger}
+            strokeWidth={1.25}
+            zIndex={STACKING.closedAreas}
+            onPress={() => showClosedArea(area)}
+          />
+        ))}
+      {outlines.map(({ key, fathoms, points }) =>
+        fathoms === null ? (
+          <MapPolygon
+            key={key}
+            points={points}
+            fill={palette.land}
+            stroke={palette.shore}
+            strokeWidth={0.75}
+            zIndex={STACKING.land}
+          />
+        ) : (
+          <MapLine
+            key={key}
+            points={points}
+            color={contourColor}
+            width={0.75}
+            zIndex={STACKING.contours}
+          />
+        ),
+      )}
+      {labels.map(({ id, ...label }) => (
+        <MapLabel key={id} {...label} />
+      ))}
+    </>
+  );
 }

@@ -1,4 +1,27 @@
-// SEAM: not built yet.
+import { CLOSED_AREA_PANEL, useShownClosedArea } from "@/chart/closedAreas";
+import { MapPanel } from "@/map/components/MapPanel";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+import { View } from "react-native";
+
 export function ClosedAreaPanel() {
-  return null;
+  const area = useShownClosedArea();
+  if (!area) return null;
+  const sources = { Rule: area.citation, "Date of this text": area.textDate };
+  return (
+    <MapPanel name={CLOSED_AREA_PANEL} title={area.name} subtitle={`${area.state} ${area.kind}`}>
+      <Text>{area.rule}</Text>
+      {Object.entries(sources).map(([heading, text]) => (
+        <View key={heading}>
+          <Text variant="smallStrong">{heading}</Text>
+          <Text variant="small" color="muted">
+            {text}
+          </Text>
+        </View>
+      ))}
+      <Notice tone="caution" lead="This chart does not show every closure.">
+        Rules, seasons and depth limits change. Check the current regulations before you fish.
+      </Notice>
+    </MapPanel>
+  );
 }

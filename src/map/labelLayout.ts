@@ -1,0 +1,52 @@
+import type { LatLon } from "@core/geo";
+import { sum } from "@core/math";
+import { toScreen, type Viewport } from "@core/viewport";
+
+export const LABEL_TYPE = {
+  large: { fontSize: 14, lineHeight: 18 },
+  medium: { fontSize: 12, lineHeight: 16 },
+  small: { fontSize: 11, lineHeight: 14 },
+};
+/** Room around the text for its halo, left of it for a dot, and above it for a marker. */
+export const LABEL_SPACE = { halo: 2, dot: 10, marker: 16 };
+
+export interface Label {
+  point: LatLon;
+  text: string;
+  /** Centered on the point, below a marker that stands on it, or right of a dot that marks it. */
+  placement: "center" | "below" | "besideDot";
+  size: keyof typeof LABEL_TYPE;
+  zIndex: number;
+}
+
+/** In ems, and a little over what Inter takes, since text cannot be measured before it is drawn. */
+function widthOf(character: string): number {
+  if (" .,'Iijl".includes(character)) return 0.32;
+  if ("MWmw".includes(character)) return 1;
+  return character >= "a" && character <= "z" ? 0.6 : 0.72;
+}
+
+function boxOf({ point, text, placement, size }: Label, viewport: Viewport) {
+  const { halo, dot, marker } = LABEL_SPACE;
+  const { x, y } = toScreen(viewport, point);
+  const width = sum([...text].map(widthOf)) * LABEL_TYPE[size].fontSize + 2 * halo;
+  const height = LABEL_TYPE[size].lineHeight + 2 * halo;
+  const [before, after] =
+    placement === "besideDot" ? [dot / 2, dot / 2 + width] : [width / 2, width / 2];
+  const [above, below] = placement === "below" ? [0, marker + height] : [height / 2, height / 2];
+  return { left: x - before, right: x + after, top: y - above, bottom: y + below };
+}
+
+/** Makes a function that grants a label its place, unless one granted earlier is in the way. */
+export function labelPlacer(viewport: Viewport): (label: Label) => boolean {
+  const taken: ReturnType<typeof boxOf>[] = [];
+  return (label) => {
+    const box = boxOf(label, viewport);
+    const isFree = taken.every(
+      ({ left, right, top, bottom }) =>
+        box.right < left || right < box.left || box.bottom < top || bottom < box.top,
+    );
+    if (isFree) taken.push(box);
+    return isFree;
+  };
+}

@@ -1,0 +1,38 @@
+import { readStore, useStore } from "@/services/useStore";
+import { useEffect, useId } from "react";
+import { proxy, ref, subscribe } from "valtio";
+import { viewState } from "./camera";
+import { type Label, labelPlacer } from "./labelLayout";
+
+// Features know nothing of each other's labels, so every label on the chart reports here.
+const labels = proxy<Record<string, Label>>({});
+const crowding = proxy({ hiddenIds: new Set<string>() });
+
+function arrange(): void {
+  const { viewport } = readStore(viewState);
+  if (!viewport) return;
+  const place = labelPlacer(viewport);
+  const hidden = Object.entries(readStore(labels))
+    .sort(([, a], [, b]) => b.zIndex - a.zIndex)
+    .filter(([, label]) => !place(label));
+  crowding.hiddenIds = new Set(hidden.map(([id]) => id));
+}
+
+subscribe(labels, arrange);
+subscribe(viewState, arrange);
+
+/** Whether a label would overlap one that is stacked above it, or an equal that came before it. */
+export function useIsCrowdedOut({
+  point: { lat, lon },
+  text,
+  placement,
+  size,
+  zIndex,
+}: Label): boolean {
+  const id = useId();
+  useEffect(() => {
+    labels[id] = ref({ point: { lat, lon }, text, placement, size, zIndex });
+    return () => void delete labels[id];
+  }, [id, lat, lon, text, placement, size, zIndex]);
+  return useStore(crowding, ({ hiddenIds }) => hiddenIds.has(id));
+}
