@@ -3,6 +3,7 @@ import { initializeApp } from "firebase-admin/app";
 import { onRequest } from "firebase-functions/https";
 import { setGlobalOptions } from "firebase-functions/options";
 import { AUTH_SECRETS, realAuthServices } from "./auth/production";
+import { scheduleDeletions } from "./auth/schedule";
 import { BILLING_SECRETS, realBillingServices } from "./billing/production";
 import { realConditionsServices } from "./conditions/production";
 import { scheduleTides } from "./conditions/schedule";
@@ -34,3 +35,4 @@ export const api = onRequest(
 
 export const ingest = scheduleFeeds(platform);
 export const tides = scheduleTides(platform, realConditionsServices);
+export const deletions = scheduleDeletions(platform);

@@ -1,3 +1,4 @@
+import { guardDeletions } from "./auth/deletion";
 import { authRoutes } from "./auth/routes";
 import type { AuthServices } from "./auth/services";
 import { billingRoutes } from "./billing/routes";
@@ -25,7 +26,7 @@ export function allRoutes(
   platform: Platform,
   { auth, billing, conditions, model }: ServerServices,
 ): Route[] {
-  return [
+  return guardDeletions(platform, [
     ...tileRoutes(platform),
     ...scoreRoutes(platform),
     ...conditionsRoutes(platform, conditions),
@@ -34,5 +35,5 @@ export function allRoutes(
     ...recordRoutes(platform, { conditions }),
     ...tripRoutes(platform, { conditions, model }),
     ...reportRoutes(platform, { conditions, model }),
-  ];
+  ]);
 }

@@ -1,9 +1,12 @@
-import { currentUid } from "@/services/session";
+import { currentUid, useAccount } from "@/services/session";
 import { useStore } from "@/services/useStore";
+import { closeSheet } from "@/ui/Screen";
 import { router } from "expo-router";
+import { useEffect } from "react";
 import { proxy } from "valtio";
 
 const gateState = proxy<{ waiting: { reason: string; action(): void } | null }>({ waiting: null });
+let openSheets = 0;
 
 /**
  * Runs the action now or, for a guest, once they have signed in and the sheet has closed. The reason
@@ -19,8 +22,24 @@ export function useSignInReason(): string | undefined {
   return useStore(gateState, ({ waiting }) => waiting?.reason);
 }
 
-/** Finishes what the guest was doing, or drops it if they are still a guest. */
-export function settleWaitingAction(): void {
+/** For the sign-in sheet. Once it has closed, what the guest was doing is finished or dropped. */
+export function useCloseOnSignIn(): void {
+  const isSignedIn = useAccount() !== null;
+  useEffect(() => {
+    if (isSignedIn) closeSheet();
+  }, [isSignedIn]);
+
+  useEffect(() => {
+    openSheets++;
+    return () => {
+      openSheets--;
+      // A second tap, or the mail's link, makes the router swap the sheet for a new one.
+      setTimeout(() => openSheets === 0 && settleWaitingAction());
+    };
+  }, []);
+}
+
+function settleWaitingAction(): void {
   const { waiting } = gateState;
   gateState.waiting = null;
   if (currentUid()) waiting?.action();

@@ -1,4 +1,17 @@
-// SEAM: not built yet.
+import { watchUid } from "@/services/session";
+import { followDeletions } from "./deletion";
+import { leaveWelcome } from "./onboarding";
+import { forgetQueriesOnSignOut } from "./sessionEnd";
+import { followSun } from "./sunTheme";
+import { followUser } from "./userSync";
+
 export function startAccount(): () => void {
-  return () => {};
+  const stops = [
+    followSun(),
+    followUser(),
+    followDeletions(),
+    forgetQueriesOnSignOut(),
+    watchUid((uid) => uid && leaveWelcome()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

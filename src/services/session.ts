@@ -2,6 +2,7 @@ import { onAuthStateChanged } from "firebase/auth";
 import { subscribe } from "valtio";
 import { z } from "zod";
 import { getServices } from ".";
+import { log } from "./log";
 import { savedState } from "./savedState";
 import { useStore } from "./useStore";
 
@@ -12,7 +13,11 @@ export type Account = z.infer<typeof accountSchema>;
 // signal, so the app opens from its own copy.
 export const sessionState = savedState(
   "session",
-  z.object({ account: accountSchema.nullable().default(null) }),
+  z.object({
+    account: accountSchema.nullable().default(null),
+    /** Firebase's sign-out waits behind that reload too, so the app may be closed before it happens. */
+    isSigningOut: z.boolean().default(false),
+  }),
 );
 
 /** Null for a guest. */
@@ -37,8 +42,19 @@ export function watchUid(listener: (uid: string | null) => void): () => void {
   );
 }
 
+/** Takes effect at once and needs no signal. The account's records stay on the phone. */
+export function signOut(): void {
+  Object.assign(sessionState, { isSigningOut: true, account: null });
+  void getServices()
+    .auth.signOut()
+    .catch(log.error)
+    .finally(() => (sessionState.isSigningOut = false));
+}
+
 export function followSession(): () => void {
+  if (sessionState.isSigningOut) signOut();
   return onAuthStateChanged(getServices().auth, (user) => {
+    if (sessionState.isSigningOut) return;
     sessionState.account = user && { uid: user.uid, email: user.email };
   });
 }

@@ -1,18 +1,7 @@
-import { settleWaitingAction, useSignInReason } from "@/account/signInGate";
-import { useAccount } from "@/services/session";
-import { closeSheet, Screen } from "@/ui/Screen";
-import { Text } from "@/ui/Text";
-import { useEffect } from "react";
+import { SignInSteps } from "@/account/components/SignInSteps";
+import { useCloseOnSignIn } from "@/account/signInGate";
 
 export default function SignInSheet() {
-  const isSignedIn = useAccount() !== null;
-  useEffect(() => {
-    if (isSignedIn) closeSheet();
-  }, [isSignedIn]);
-  useEffect(() => settleWaitingAction, []);
-  return (
-    <Screen kind="sheet" title="Sign in">
-      <Text color="muted">{useSignInReason()}</Text>
-    </Screen>
-  );
+  useCloseOnSignIn();
+  return <SignInSteps />;
 }

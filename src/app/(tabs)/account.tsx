@@ -1,9 +1,33 @@
-// SEAM: not built yet.
+import { AboutCard } from "@/account/components/AboutCard";
+import { HomePortRow } from "@/account/components/HomePortRow";
+import { IdentityCard } from "@/account/components/IdentityCard";
+import { LeaveCard } from "@/account/components/LeaveCard";
+import { ThemeCard } from "@/account/components/ThemeCard";
+import { UnitsCard } from "@/account/components/UnitsCard";
+import { PlanCard } from "@/billing/components/PlanCard";
+import { AboardRow } from "@/offline/components/AboardRow";
+import { useAccount } from "@/services/session";
+import { BoatRow } from "@/trips/components/BoatRow";
+import { Card, Divider } from "@/ui/Card";
 import { Screen } from "@/ui/Screen";
+
 export default function AccountTab() {
+  const isSignedIn = useAccount() !== null;
   return (
     <Screen kind="tab" title="Account">
-      {null}
+      <IdentityCard />
+      <PlanCard />
+      <Card>
+        <HomePortRow />
+        <Divider />
+        <BoatRow />
+        <Divider />
+        <AboardRow />
+      </Card>
+      <UnitsCard />
+      <ThemeCard />
+      <AboutCard />
+      {isSignedIn && <LeaveCard />}
     </Screen>
   );
 }

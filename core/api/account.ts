@@ -1,0 +1,84 @@
+import { z } from "zod";
+import { codeSchema, emailSchema } from "../signIn";
+import { instantSchema } from "../time";
+import { userSchema, userSettingsSchema } from "../user";
+import { defineEndpoint } from "./endpoint";
+
+/** The server accepts only links into the builds of the app that it was told of. */
+const appLinkSchema = z.string().max(200);
+
+export const sendSignInCode = defineEndpoint({
+  path: "/sign-in/code",
+  access: "anyone",
+  request: z.strictObject({ email: emailSchema, appLink: appLinkSchema }),
+  reply: z.object({}),
+  maxRequestBytes: 1024,
+  callsPerMinute: 60,
+  timeoutMs: 30_000,
+});
+
+/** The page behind the mail's link. Mail programs drop a link that has an app's own scheme. */
+export const openSignInLink = defineEndpoint({
+  method: "GET",
+  path: "/sign-in/open",
+  access: "anyone",
+  // Not strict: mail services add tracking parameters.
+  request: z.object({ appLink: appLinkSchema }),
+  reply: z.void(),
+  maxRequestBytes: 2048,
+});
+
+export const redeemSignInCode = defineEndpoint({
+  path: "/sign-in/token",
+  access: "anyone",
+  request: z.strictObject({ email: emailSchema, code: codeSchema }),
+  reply: z.object({ customToken: z.string() }),
+  maxRequestBytes: 1024,
+  callsPerMinute: 60,
+});
+
+/** Apple's or Google's page posts its reply here, and the browser is sent on to the app. */
+export const relayProviderReply = defineEndpoint({
+  path: "/sign-in/relay",
+  access: "anyone",
+  // Not strict: each provider adds fields of its own, which go no further.
+  request: z.object({
+    state: z.string().max(300),
+    id_token: z.string().optional(),
+    error: z.string().max(100).optional(),
+  }),
+  reply: z.void(),
+});
+
+export const syncUser = defineEndpoint({
+  path: "/user",
+  access: "account",
+  request: z.strictObject({
+    /** This phone's settings. They fill only what the account does not have yet. */
+    settings: userSettingsSchema,
+    /** The settings that the user has changed on this phone, which replace the account's. */
+    changed: z.array(userSettingsSchema.keyof()),
+    disclaimerAcceptedAt: instantSchema.nullable(),
+  }),
+  reply: z.object({ user: userSchema }),
+  maxRequestBytes: 1024,
+});
+
+export const deleteAccount = defineEndpoint({
+  path: "/account/delete",
+  access: "account",
+  request: z.strictObject({}),
+  reply: z.object({}),
+  maxRequestBytes: 1024,
+  callsPerMinute: 10,
+  timeoutMs: 120_000,
+});
+
+/** Open to guests, because a deleted account has no token left with which to ask. */
+export const checkDeletion = defineEndpoint({
+  path: "/account/is-deleted",
+  access: "anyone",
+  request: z.strictObject({ accountId: z.string().regex(/^[a-z\d][\w-]{0,127}$/i) }),
+  reply: z.object({ isDeleted: z.boolean() }),
+  maxRequestBytes: 1024,
+});

@@ -1,0 +1,63 @@
+import { ApiError } from "@core/api/errors";
+import { FORMAT_VERSION } from "@core/formatVersion";
+import { CODE_DIGITS, CODE_LIFETIME_MINUTES, type EmailCode } from "@core/signIn";
+import { instantSchema, MINUTE_MS } from "@core/time";
+import type { Platform } from "@functions/platform";
+import { claimSlot } from "@functions/quota";
+import { type Firestore, Timestamp } from "firebase-admin/firestore";
+import { createHmac, randomInt, randomUUID, timingSafeEqual } from "node:crypto";
+import { z } from "zod";
+
+const MAX_TRIES = 5;
+
+const storedCodeSchema = z.object({ id: z.string(), hash: z.string(), expiresAt: instantSchema });
+
+/** Keyed, because a plain hash of six digits or of an address is undone by trying them all. */
+export function keyedHash(secret: string, text: string): string {
+  return createHmac("sha256", secret).update(text).digest("hex");
+}
+
+const codeDoc = (db: Firestore, secret: string, email: string) =>
+  db.collection("signInCodes").doc(keyedHash(secret, email));
+
+export function randomCode(): string {
+  return String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+}
+
+/** Puts a code in force, which ends the address's earlier one. */
+export async function storeCode(
+  { db, clock }: Platform,
+  secret: string,
+  { email, code }: EmailCode,
+): Promise<void> {
+  const id = randomUUID();
+  const expiresAt = clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS;
+  await codeDoc(db, secret, email).set({
+    id,
+    hash: keyedHash(secret, id + code),
+    expiresAt,
+    deleteAt: Timestamp.fromMillis(expiresAt),
+    formatVersion: FORMAT_VERSION,
+  });
+}
+
+/** Resolves for one caller with the right code, and refuses every other. */
+export async function spendCode(
+  { db, clock }: Platform,
+  secret: string,
+  { email, code }: EmailCode,
+): Promise<void> {
+  const ended = new ApiError("invalid", "That code no longer works. Ask for a new one.", "code");
+  const stored = await codeDoc(db, secret, email).get();
+  if (!stored.exists) throw ended;
+  const { id, hash, expiresAt } = storedCodeSchema.parse(stored.data());
+  const claim = (what: string, limit: number) =>
+    claimSlot({ slots: db.collection("slots"), key: `${what}-${id}`, limit, endsAt: expiresAt });
+
+  // A try is counted before it is judged, so a burst gets no more guesses than a queue would.
+  if (clock.now() >= expiresAt || !(await claim("code-try", MAX_TRIES))) throw ended;
+  if (!timingSafeEqual(Buffer.from(hash), Buffer.from(keyedHash(secret, id + code)))) {
+    throw new ApiError("invalid", "That code is not right. Check the newest email.", "code");
+  }
+  if (!(await claim("code-use", 1))) throw ended;
+}

@@ -1,0 +1,34 @@
+import type { syncUser } from "@core/api/account";
+import { FORMAT_VERSION } from "@core/formatVersion";
+import { pickSettings, type User, userSchema } from "@core/user";
+import { type Platform, userDoc } from "@functions/platform";
+import { isDeepStrictEqual } from "node:util";
+import type { z } from "zod";
+
+/** Creates the User document on an account's first call, and merges a phone's changes into it. */
+export async function mergeUser(
+  { db, auth, clock }: Platform,
+  uid: string,
+  { settings, changed, disclaimerAcceptedAt }: z.output<typeof syncUser.request>,
+): Promise<User> {
+  const { email = null, displayName = null } = await auth.getUser(uid);
+  const doc = userDoc(db, uid);
+  return db.runTransaction(async (transaction) => {
+    const stored = userSchema.partial().parse((await transaction.get(doc)).data() ?? {});
+    const user = userSchema.parse({
+      id: uid,
+      createdAt: clock.now(),
+      ...settings,
+      ...stored,
+      email,
+      displayName,
+      homePortId: stored.homePortId ?? settings.homePortId,
+      disclaimerAcceptedAt: stored.disclaimerAcceptedAt ?? disclaimerAcceptedAt,
+      ...pickSettings(settings, changed),
+    });
+    if (!isDeepStrictEqual(user, stored)) {
+      transaction.set(doc, { ...user, formatVersion: FORMAT_VERSION }, { merge: true });
+    }
+    return user;
+  });
+}

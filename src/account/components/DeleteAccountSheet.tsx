@@ -1,0 +1,71 @@
+import { deleteMyAccount } from "@/account/deletion";
+import { explainError } from "@/services/api";
+import { useAccount } from "@/services/session";
+import { Button } from "@/ui/Button";
+import { confirm } from "@/ui/Confirm";
+import { Notice } from "@/ui/Notice";
+import { closeSheet, Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { showToast } from "@/ui/Toast";
+import { useMutation } from "@tanstack/react-query";
+import { Redirect } from "expo-router";
+import { useState } from "react";
+import { Passages } from "./Passages";
+
+const CONSEQUENCES = [
+  {
+    icon: "delete-outline",
+    title: "Everything is erased",
+    text: "Catches, photos, observations, waypoints, zones, tracks, trips and reports, from our server and from your phones.",
+  },
+  {
+    icon: "export-variant",
+    title: "Keep a copy first",
+    text: "Export your spots from Saved, and your catches from Logbook.",
+  },
+  {
+    icon: "credit-card-outline",
+    title: "Pro is not canceled",
+    text: "If you pay for Pro, cancel it where you bought it, or it will keep renewing.",
+  },
+] as const;
+
+export function DeleteAccountSheet() {
+  // Kept, so that a deletion can be finished after it has already ended the session.
+  const [account] = useState(useAccount());
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: deleteMyAccount,
+    onSuccess: () => showToast("Your account has been deleted"),
+  });
+  if (!account) return <Redirect href="/account" />;
+
+  const askToDelete = async () => {
+    const isSure = await confirm({
+      title: "Delete your account?",
+      message: "This cannot be undone.",
+      confirmLabel: "Delete forever",
+      destructive: true,
+    });
+    if (isSure) mutate(account.uid, { onSuccess: closeSheet });
+  };
+
+  return (
+    <Screen
+      kind="sheet"
+      title="Delete account"
+      footer={
+        <>
+          {error && (
+            <Notice tone="error" lead="The deletion did not finish.">
+              {explainError(error)}
+            </Notice>
+          )}
+          <Button kind="danger" label="Delete my account" busy={isPending} onPress={askToDelete} />
+        </>
+      }
+    >
+      <Text color="muted">{account.email}</Text>
+      <Passages passages={CONSEQUENCES} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { chooseHomePort } from "@/account/preferences";
+import { useIsSyncingUser } from "@/account/userSync";
+import { PortDialog } from "@/chart/components/PortDialog";
+import { useIsOnline } from "@/services/connection";
+import { Button } from "@/ui/Button";
+import { Card, Divider } from "@/ui/Card";
+import { Loading } from "@/ui/EmptyState";
+import { ListRow } from "@/ui/ListRow";
+import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { portById } from "@core/chart";
+import { Fragment, useState } from "react";
+
+const MAIN_PORTS = [
+  "neah-bay-wa",
+  "westport-wa",
+  "ilwaco-wa",
+  "garibaldi-or",
+  "newport-or",
+  "charleston-or",
+].flatMap((id) => portById(id) ?? []);
+
+export function HomePortPage() {
+  const [isSearching, setIsSearching] = useState(false);
+  const isOnline = useIsOnline();
+
+  // An account that has been used before brings its home port along.
+  if (useIsSyncingUser() && isOnline && !isSearching)
+    return <Loading label="Loading your account" />;
+  return (
+    <Screen
+      kind="page"
+      title="Your home port"
+      footer={
+        <Button
+          kind="soft"
+          icon="magnify"
+          label="Find another port"
+          onPress={() => setIsSearching(true)}
+        />
+      }
+    >
+      <Text color="muted">
+        The chart, tides and trips start here. You can change it under Account.
+      </Text>
+      <Card>
+        {MAIN_PORTS.map(({ id, name, state, aliases }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon="anchor"
+              title={`${name}, ${state}`}
+              detail={aliases[0]}
+              onPress={() => chooseHomePort(id)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {isSearching && (
+        <PortDialog
+          title="Home port"
+          value={null}
+          onChoose={chooseHomePort}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </Screen>
+  );
+}

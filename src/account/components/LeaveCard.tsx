@@ -1,0 +1,38 @@
+import { signOut } from "@/services/session";
+import { useUnsyncedCount } from "@/sync";
+import { Card, Divider } from "@/ui/Card";
+import { confirm } from "@/ui/Confirm";
+import { ListRow } from "@/ui/ListRow";
+import { showToast } from "@/ui/Toast";
+import { router } from "expo-router";
+
+function whatStays(unsynced: number): string {
+  if (unsynced === 0) return "Your records stay with your account.";
+  return unsynced === 1
+    ? "1 record has not synced yet. It stays on this phone, hidden from other accounts, until you are back."
+    : `${unsynced} records have not synced yet. They stay on this phone, hidden from other accounts, until you are back.`;
+}
+
+export function LeaveCard() {
+  const unsynced = useUnsyncedCount();
+
+  async function askToSignOut() {
+    const message = `${whatStays(unsynced)} Signing in again needs a signal.`;
+    if (!(await confirm({ title: "Sign out?", message, confirmLabel: "Sign out" }))) return;
+    signOut();
+    showToast("Signed out");
+  }
+
+  return (
+    <Card>
+      <ListRow icon="logout" title="Sign out" trailing={null} onPress={askToSignOut} />
+      <Divider />
+      <ListRow
+        icon="delete-outline"
+        color="danger"
+        title="Delete account"
+        onPress={() => router.navigate("/delete-account")}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { changeUnits, useUnits } from "@/account/preferences";
+import { Card } from "@/ui/Card";
+import { Chips, type Choice } from "@/ui/Chips";
+import { Text } from "@/ui/Text";
+import { keysOf } from "@core/collections";
+import type { Units } from "@core/units";
+import { Fragment } from "react";
+
+const GROUPS: { [Name in keyof Units]: { label: string; choices: Choice<Units[Name]>[] } } = {
+  depth: {
+    label: "Depth",
+    choices: [
+      { value: "feet", label: "Feet" },
+      { value: "fathoms", label: "Fathoms" },
+      { value: "meters", label: "Meters" },
+    ],
+  },
+  temperature: {
+    label: "Temperature",
+    choices: [
+      { value: "fahrenheit", label: "°F" },
+      { value: "celsius", label: "°C" },
+    ],
+  },
+  system: {
+    label: "Waves, tides, fish and fuel",
+    choices: [
+      { value: "imperial", label: "ft, lb, gal" },
+      { value: "metric", label: "m, kg, L" },
+    ],
+  },
+};
+
+export function UnitsCard() {
+  const units = useUnits();
+  return (
+    <Card title="Units">
+      {keysOf(GROUPS).map((name) => (
+        <Fragment key={name}>
+          <Text variant="small" color="muted">
+            {GROUPS[name].label}
+          </Text>
+          <Chips<string>
+            {...GROUPS[name]}
+            value={units[name]}
+            onChange={(value) => changeUnits({ [name]: value })}
+          />
+        </Fragment>
+      ))}
+      <Text variant="small" color="muted">
+        Speeds are in knots, and distances in nautical miles.
+      </Text>
+    </Card>
+  );
+}

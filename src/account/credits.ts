@@ -1,0 +1,37 @@
+export const CREDITS = [
+  {
+    icon: "weather-partly-cloudy",
+    title: "NOAA",
+    text: "Sea temperature, ocean color, wind, waves, currents, salinity, point depth, radar, lightning, tides, buoys and National Weather Service forecasts. Public domain.",
+  },
+  {
+    icon: "satellite-variant",
+    title: "NASA",
+    text: "Hyperspectral color from PACE. The cloud-free temperature analysis is MUR, by JPL with support from the NASA MEaSUREs program.",
+  },
+  {
+    icon: "waves-arrow-up",
+    title: "Depth contours",
+    text: "Derived from the GEBCO_2026 Grid, GEBCO Compilation Group (doi:10.5285/4f68d5c7-45eb-f999-e063-7086abc036fa). Public domain.",
+  },
+  {
+    icon: "map-outline",
+    title: "Shoreline",
+    text: "Derived from GSHHG 2.3.6, by Paul Wessel and Walter H. F. Smith, under the GNU Lesser General Public License, version 3 or later. Wide views use Natural Earth, public domain.",
+  },
+  {
+    icon: "anchor",
+    title: "Ports",
+    text: "Tide stations from NOAA, the Neaps tide database and TICON-4 (doi:10.17882/109129, CC BY 4.0). Forecast zones from the National Weather Service, buoys from NDBC, and regulated bars from 33 CFR 165.1325 and 165.1196. Entrance points were placed by an AI model.",
+  },
+  {
+    icon: "map-marker-radius-outline",
+    title: "Grounds and closed areas",
+    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide; eleven were placed by an AI model. Each closed area cites its rule and the date of the text.",
+  },
+  {
+    icon: "format-font",
+    title: "Type and icons",
+    text: "Inter, by the Inter Project Authors (SIL Open Font License 1.1). Material Design Icons, by Pictogrammers (Apache License 2.0).",
+  },
+] as const;

@@ -1,0 +1,33 @@
+/** docs/privacy.md says the same in more detail. Change both together. */
+export const PRIVACY = [
+  {
+    icon: "lock-outline",
+    title: "Your spots are yours",
+    text: "No other angler can see your catches, waypoints, zones or tracks. Blueseam has no ads and no tracking, and sells nothing about you.",
+  },
+  {
+    icon: "cloud-outline",
+    title: "What your account holds",
+    text: "Your email address, your name if Google shares it, your units, home port and plan, and the records, trips and reports that you save. They are stored with Google Firebase.",
+  },
+  {
+    icon: "crosshairs-gps",
+    title: "Location",
+    text: "Your position is saved only in what you log or record, and is read in the background only while a track is recording. Our server and Google Maps see which water you look at.",
+  },
+  {
+    icon: "image-outline",
+    title: "Photos stay on this phone",
+    text: "They are never uploaded, and their position is removed.",
+  },
+  {
+    icon: "message-text-outline",
+    title: "Trip planning and reports",
+    text: "What you type in Plan trip, the names of your places and the conditions along a trip go to an AI provider. Your name and email address do not.",
+  },
+  {
+    icon: "delete-outline",
+    title: "Leaving",
+    text: "Delete account erases your records from our server and from this phone. Your other phones erase them the next time they connect.",
+  },
+] as const;

@@ -1,0 +1,40 @@
+import { getServices } from "@/services";
+import { callApi } from "@/services/api";
+import { OfflineError } from "@/services/connection";
+import type { OAuthProviderName } from "@/services/oauth";
+import { redeemSignInCode, sendSignInCode } from "@core/api/account";
+import { ApiError } from "@core/api/errors";
+import { APP_PATHS, type EmailCode } from "@core/signIn";
+import { createURL } from "expo-linking";
+import { FirebaseError } from "firebase/app";
+import { AuthErrorCodes, signInWithCredential, signInWithCustomToken } from "firebase/auth";
+import { askProvider } from "./providers";
+
+const REFUSALS: Record<string, string | undefined> = {
+  [AuthErrorCodes.NEED_CONFIRMATION]: "This address already has an account. Sign in by email.",
+  [AuthErrorCodes.USER_DISABLED]: "This account has been suspended.",
+  [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: "Too many tries. Wait a few minutes.",
+};
+
+export async function requestCode(email: string): Promise<void> {
+  await callApi(sendSignInCode, { email, appLink: createURL(APP_PATHS.signIn) });
+}
+
+export async function signInWithCode(emailCode: EmailCode): Promise<void> {
+  const { customToken } = await callApi(redeemSignInCode, emailCode);
+  await signInWithCustomToken(getServices().auth, customToken).catch(rethrowInOurWords);
+}
+
+/** Also resolves when the user backs out of the provider's page. */
+export async function signInWithProvider(provider: OAuthProviderName): Promise<void> {
+  const credential = await askProvider(provider);
+  if (credential)
+    await signInWithCredential(getServices().auth, credential).catch(rethrowInOurWords);
+}
+
+function rethrowInOurWords(error: unknown): never {
+  if (!(error instanceof FirebaseError)) throw error;
+  if (error.code === AuthErrorCodes.NETWORK_REQUEST_FAILED) throw new OfflineError(error);
+  const words = REFUSALS[error.code];
+  throw words ? new ApiError("forbidden", words) : error;
+}

@@ -1,0 +1,93 @@
+import { callApi, logUnlessOffline } from "@/services/api";
+import { keepFresh } from "@/services/connection";
+import { savedState } from "@/services/savedState";
+import { currentUid, watchUid } from "@/services/session";
+import { useStore } from "@/services/useStore";
+import { syncUser } from "@core/api/account";
+import { keysOf } from "@core/collections";
+import { HOUR_MS } from "@core/time";
+import { pickSettings, type UserSettings, userSettingsSchema } from "@core/user";
+import { proxy, subscribe } from "valtio";
+import { z } from "zod";
+import { onboardingState } from "./onboarding";
+import { changeUnits, preferencesState } from "./preferences";
+import { isSignInRefusal, recheckSignIn } from "./sessionEnd";
+
+/** The settings as the account last knew them. Whatever differs on the phone has yet to be sent. */
+const agreedState = savedState(
+  "agreed-settings",
+  z.object({
+    uid: z.string().nullable().default(null),
+    settings: userSettingsSchema.partial().default({}),
+  }),
+);
+
+const runState = proxy({ waiting: 0 });
+let lastRun = Promise.resolve();
+
+export function useIsSyncingUser(): boolean {
+  return useStore(runState, ({ waiting }) => waiting > 0);
+}
+
+/** Keeps the phone's units and home port and the account's User document in step. */
+export function followUser(): () => void {
+  const stops = [
+    watchUid((uid) => {
+      if (uid === agreedState.uid) return;
+      // What the phone held before this account came to it is no change of the account's.
+      Object.assign(agreedState, { uid, settings: readSettings() });
+      queueSync();
+    }),
+    subscribe(preferencesState, () => changedSince(agreedState.settings).length > 0 && queueSync()),
+    keepFresh(queueSync, HOUR_MS),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+// One call at a time keeps changes in order, and one more in line covers any number of them.
+function queueSync(): void {
+  if (!currentUid() || runState.waiting > 1) return;
+  runState.waiting++;
+  lastRun = lastRun
+    .then(exchangeSettings)
+    .catch((error) => (isSignInRefusal(error) ? recheckSignIn() : logUnlessOffline(error)))
+    .finally(() => runState.waiting--);
+}
+
+async function exchangeSettings(): Promise<void> {
+  const uid = currentUid();
+  if (!uid) return;
+  const sent = readSettings();
+  const changed = changedSince(agreedState.settings);
+  // If the reply is lost, the account may hold either value.
+  for (const name of changed) delete agreedState.settings[name];
+
+  const { disclaimerAcceptedAt } = onboardingState;
+  const { user } = await callApi(syncUser, { settings: sent, changed, disclaimerAcceptedAt });
+  if (uid !== currentUid()) return;
+
+  const agreed = userSettingsSchema.strip().parse(user);
+  const changedMeanwhile = pickSettings(readSettings(), changedSince(sent));
+  agreedState.settings = agreed;
+  applySettings({ ...agreed, ...changedMeanwhile });
+}
+
+function changedSince(earlier: Partial<UserSettings>): (keyof UserSettings)[] {
+  const present = readSettings();
+  return keysOf(present).filter((name) => present[name] !== earlier[name]);
+}
+
+function readSettings(): UserSettings {
+  const { units, homePortId } = preferencesState;
+  return {
+    units: units.system,
+    depthUnit: units.depth,
+    temperatureUnit: units.temperature,
+    homePortId,
+  };
+}
+
+function applySettings({ units, depthUnit, temperatureUnit, homePortId }: UserSettings): void {
+  changeUnits({ system: units, depth: depthUnit, temperature: temperatureUnit });
+  preferencesState.homePortId = homePortId;
+}

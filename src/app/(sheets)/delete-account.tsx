@@ -1,0 +1,1 @@
+export { DeleteAccountSheet as default } from "@/account/components/DeleteAccountSheet";

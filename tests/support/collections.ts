@@ -1,0 +1,27 @@
+/** Under users/{uid}, and readable by that user. */
+export const READABLE_COLLECTIONS = [
+  "catches",
+  "observations",
+  "waypoints",
+  "zones",
+  "tracks",
+  "trackChunks",
+  "trips",
+  "reports",
+  "entitlements",
+];
+
+/** Every collection under users/{uid}. */
+export const ACCOUNT_COLLECTIONS = [...READABLE_COLLECTIONS, "slots", "sync"];
+
+/** At the top level, beside users. */
+export const SERVER_COLLECTIONS = [
+  "conditions",
+  "deletions",
+  "gridSamples",
+  "manifests",
+  "oceanHistory",
+  "signInCodes",
+  "slots",
+  "tileLeases",
+];
