@@ -23,6 +23,14 @@ export function observedAt(readings: BuoyReadings): number {
   return Math.max(...Object.values(readings).map((reading) => reading?.time ?? 0));
 }
 
+/** When the newest part was fetched, or null if there is none. */
+export function lastFetchedAt({ alerts, zones, bar, buoys }: MarineReport): number | null {
+  const times = [alerts, bar, ...zones.map(({ forecast }) => forecast), ...buoys].flatMap((part) =>
+    part && part.status !== "unavailable" ? part.fetchedAt : [],
+  );
+  return times.length > 0 ? Math.max(...times) : null;
+}
+
 /** The report as it stands at a time, with each part marked stale or dropped by its own age. */
 export function ageReport(report: MarineReport, now: number): MarineReport {
   function age<Data>(

@@ -1,5 +1,6 @@
 export * from "./aging";
 export * from "./caution";
+export * from "./forecast";
 export * from "./officialCautions";
 export * from "./report";
 export * from "./weather";

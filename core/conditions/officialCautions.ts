@@ -4,8 +4,8 @@ import { ageReport } from "./aging";
 import { type Caution, missingDataCaution } from "./caution";
 import type { Alert, MarineReport } from "./report";
 
-const CHECK_WEATHER = "Check NOAA Weather Radio or weather.gov.";
-const CHECK_BAR = "Ask the Coast Guard before you cross.";
+export const CHECK_WEATHER = "Check the marine forecast on VHF.";
+export const CHECK_BAR = "Ask the Coast Guard before you cross.";
 
 interface Outlook {
   /** The hours on the water. */
@@ -22,7 +22,7 @@ export function officialCautions(fetched: MarineReport | null, outlook: Outlook)
   if (!fetched) return [missingDataCaution("NWS alerts and bar report", CHECK_WEATHER)];
   const report = ageReport(fetched, outlook.now);
   const cautions = [
-    ...alertCautions(alertsDuring(report, outlook.span), outlook),
+    ...alertCautions(alertsDuring(report.alerts, outlook.span), outlook),
     ...headlineCautions(report, outlook),
     ...barCautions(report, outlook),
     ...alertFeedCautions(report, outlook),
@@ -31,7 +31,7 @@ export function officialCautions(fetched: MarineReport | null, outlook: Outlook)
 }
 
 /** The alerts that touch a span, earliest first. An empty list alone does not mean "no alerts". */
-export function alertsDuring({ alerts }: MarineReport, span: Span): Alert[] {
+export function alertsDuring(alerts: MarineReport["alerts"], span: Span): Alert[] {
   if (alerts.status === "unavailable") return [];
   return alerts.data.active
     .filter(({ start, end }) => start < span.end && (end === null || end > span.start))

@@ -2,6 +2,7 @@ import { tabulate } from "../collections";
 import type { LatLon } from "../geo";
 import type { FieldId } from "../layers";
 import type { Sampler } from "../sampling";
+import { hoursIn, type Span } from "../time";
 
 export const WEATHER_FIELDS = [
   "windSpeed",
@@ -24,6 +25,14 @@ export type Weather = { time: number } & Record<WeatherField, number | null>;
 /** The sampler must have been opened with `WEATHER_FIELDS`. */
 export function weatherAt(sampler: Sampler, point: LatLon, time: number): Weather {
   return { time, ...tabulate(WEATHER_FIELDS, (field) => sampler.sample(field, point, time).value) };
+}
+
+/** Every hour from a span's start until before its end. One that the forecast does not reach is a gap. */
+export function weatherDuring(hours: readonly Weather[], { start, end }: Span): Weather[] {
+  const gap = tabulate(WEATHER_FIELDS, () => null);
+  return hoursIn({ start, end: end - 1 }).map(
+    (time) => hours.find((hour) => hour.time === time) ?? { time, ...gap },
+  );
 }
 
 /** The first hour at which a field is highest, or null if it is all gaps. */

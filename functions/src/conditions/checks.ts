@@ -18,8 +18,8 @@ export function conditionsChecks(
 ): Record<string, () => Promise<string>> {
   const age = (time: number) => `${formatAge(now - time)} old`;
   const checkForecast = (zone: MarineZone) => async () => {
-    const { periods, issuedAt } = await weather.forecast(zone);
-    return `${periods.length} periods for ${zone.id}, ${age(issuedAt)}`;
+    const { issuedAt } = await weather.forecast(zone);
+    return `${zone.id}, ${age(issuedAt)}`;
   };
   return {
     async Tides() {

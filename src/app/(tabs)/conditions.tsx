@@ -1,9 +1,1 @@
-// SEAM: not built yet.
-import { Screen } from "@/ui/Screen";
-export default function ConditionsTab() {
-  return (
-    <Screen kind="tab" title="Conditions">
-      {null}
-    </Screen>
-  );
-}
+export { ConditionsScreen as default } from "@/conditions/components/ConditionsScreen";

@@ -1,0 +1,52 @@
+import { crossesLand, type Port } from "../chart";
+import { unique } from "../collections";
+import { boundsAround, type LatLon, travel } from "../geo";
+import { forecastWindow, type OceanSource, openSampler } from "../sampling";
+import { hoursIn } from "../time";
+import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
+
+const APPROACH_RANGES_NM = [5, 10];
+const APPROACH_BEARINGS = [270, 225, 315, 180, 0, 135, 45, 90];
+
+/** A port's entrance, then the open water near it: a forecast cell at the shore often counts as land. */
+export function approachesTo({ entrance }: Port): LatLon[] {
+  const around = APPROACH_RANGES_NM.flatMap((nm) =>
+    APPROACH_BEARINGS.map((bearing) => travel(entrance, bearing, nm)),
+  );
+  return [entrance, ...around.filter((point) => !crossesLand(entrance, point))];
+}
+
+export interface PointForecast {
+  point: LatLon;
+  hours: Weather[];
+  sources: string[];
+  /** When the older of the wind and wave models was run. */
+  runAt: number;
+}
+
+/** The hourly forecast at the first of the points that has both wind and waves, or else either; null with neither. */
+export async function forecastNear(
+  ocean: OceanSource,
+  points: readonly LatLon[],
+  now: number,
+): Promise<PointForecast | null> {
+  const span = forecastWindow(now);
+  const area = boundsAround(points);
+  const sampler = await openSampler(ocean, { fields: WEATHER_FIELDS, area, span, now });
+  const { point, runs } = points
+    .map((candidate) => ({
+      point: candidate,
+      runs: (["windSpeed", "waveHeight"] as const).flatMap((field) => {
+        const { source, sourceTime } = sampler.sample(field, candidate, now);
+        return source === null || sourceTime === null ? [] : { source, sourceTime };
+      }),
+    }))
+    .reduce((best, next) => (next.runs.length > best.runs.length ? next : best));
+  if (runs.length === 0) return null;
+  return {
+    point,
+    hours: hoursIn(span).map((time) => weatherAt(sampler, point, time)),
+    sources: unique(runs.map(({ source }) => source)),
+    runAt: Math.min(...runs.map(({ sourceTime }) => sourceTime)),
+  };
+}

@@ -1,0 +1,51 @@
+import { useUnits } from "@/account/preferences";
+import { waveFigure, windFigure } from "@/conditions/figures";
+import type { Place } from "@/conditions/place";
+import { Text } from "@/ui/Text";
+import { type Buoy, observedAt, type Part } from "@core/conditions";
+import { formatRangeAndBearing } from "@core/navigationText";
+import { formatClock } from "@core/time";
+import { measure } from "@core/units";
+import { FigureGrid } from "./FigureGrid";
+import { PartCard } from "./PartCard";
+
+export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
+  const units = useUnits();
+  return (
+    <PartCard
+      title={part.status === "unavailable" ? "Buoy" : `Buoy ${part.data.station}`}
+      part={part}
+      zone={place.zone}
+      stamp={({ readings }) => ["Measured", observedAt(readings)]}
+      advice="No report has come from a buoy here."
+    >
+      {({ position, readings }) => {
+        const { windKt, windDirection, gustKt, waveM, wavePeriodS, waterC } = readings;
+        // Waves are measured less often than wind.
+        const isEarlier = waveM && waveM.time < observedAt(readings);
+        const waves = isEarlier ? `Waves at ${formatClock(waveM.time, place.zone)}` : "Waves";
+        const wind = [
+          windFigure("Wind", units, windKt?.value, windDirection?.value),
+          windFigure("Gusts", units, gustKt?.value),
+        ];
+        return (
+          <>
+            <FigureGrid
+              figures={[
+                ...(windKt ? wind : []),
+                waveFigure(waves, units, waveM?.value, wavePeriodS?.value),
+                { label: "Water", ...measure("temperatureC", waterC?.value, units) },
+              ]}
+            />
+            {position && (
+              <Text variant="small" color="muted">
+                {formatRangeAndBearing(place.position, position)} from{" "}
+                {place.point ? "this point" : place.port?.name}
+              </Text>
+            )}
+          </>
+        );
+      }}
+    </PartCard>
+  );
+}

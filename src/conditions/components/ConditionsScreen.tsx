@@ -1,0 +1,83 @@
+import { useUnits } from "@/account/preferences";
+import { useForecast, useMarineReport, useTides } from "@/conditions/hooks/useConditions";
+import { usePlace } from "@/conditions/hooks/usePlace";
+import { calendarFrom } from "@/conditions/place";
+import { useNow } from "@/services/useNow";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { officialCautions, weatherCautions, weatherDuring } from "@core/conditions";
+import { forecastWindow } from "@core/sampling";
+import { startOfHour } from "@core/time";
+import { useMemo, useState } from "react";
+import { AlmanacCard } from "./AlmanacCard";
+import { CautionList } from "./CautionList";
+import { CalendarButton, DayChips } from "./DayPicker";
+import { MyPositionButton } from "./MyPositionButton";
+import { OfficialCards } from "./OfficialCards";
+import { OfflineNotice } from "./OfflineNotice";
+import { PlaceTitle } from "./PlaceTitle";
+import { TideCard } from "./TideCard";
+import { WeatherCard } from "./WeatherCard";
+
+export function ConditionsScreen() {
+  const { place, isBadLink } = usePlace();
+  const { zone } = place;
+  const now = useNow();
+  const units = useUnits();
+  const tides = useTides(place);
+  const forecast = useForecast(place);
+  const report = useMarineReport(place);
+
+  const hour = startOfHour(now);
+  const days = useMemo(() => calendarFrom(hour, zone), [hour, zone]);
+  const [date, setDate] = useState<string>();
+  const day = days.find((candidate) => candidate.date === date) ?? days[0];
+  const picker = { days, day, zone, onChoose: setDate };
+
+  const isForecastDay = day.start <= forecastWindow(now).end;
+  const ahead = { start: Math.max(day.start, now), end: day.end };
+  const hoursAhead = weatherDuring(forecast?.hours ?? [], {
+    ...ahead,
+    start: Math.max(day.start, hour),
+  });
+  const cautions = [
+    ...(report === undefined ? [] : officialCautions(report, { span: ahead, now, zone })),
+    ...(forecast === undefined ? [] : weatherCautions(hoursAhead, { zone, units })),
+  ];
+
+  return (
+    <Screen
+      kind="tab"
+      title={<PlaceTitle place={place} />}
+      actions={
+        <>
+          <MyPositionButton />
+          <CalendarButton {...picker} />
+        </>
+      }
+    >
+      <DayChips {...picker} />
+      {isBadLink && (
+        <Notice tone="caution">
+          The link names no valid place, so this is {place.port?.name}.
+        </Notice>
+      )}
+      <OfflineNotice report={report} zone={zone} />
+      {isForecastDay && <CautionList cautions={cautions} />}
+      <TideCard place={place} day={day} table={tides} />
+      <AlmanacCard place={place} day={day} />
+      {isForecastDay ? (
+        <>
+          <WeatherCard place={place} day={day} forecast={forecast} />
+          <OfficialCards place={place} report={report} />
+        </>
+      ) : (
+        <Notice tone="info">Wind, waves and alerts show for today and the next three days.</Notice>
+      )}
+      <Text variant="small" color="muted">
+        Not for navigation. Check official forecasts and notices to mariners.
+      </Text>
+    </Screen>
+  );
+}

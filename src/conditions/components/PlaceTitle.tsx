@@ -1,0 +1,58 @@
+import { PortDialog } from "@/chart/components/PortDialog";
+import { rememberPort } from "@/chart/ports";
+import { choosePort } from "@/conditions/hooks/usePlace";
+import type { Place } from "@/conditions/place";
+import { Icon } from "@/ui/Icon";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { TOUCH } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+/** Names the place, and opens the list of ports. */
+export function PlaceTitle({ place: { port, point, position } }: { place: Place }) {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const chosen = point ? null : port;
+  const name = chosen?.name ?? formatPosition(position);
+  return (
+    <>
+      <Touchable
+        aria-label={`${name}. Choose a port`}
+        style={styles.button}
+        onPress={() => setIsChoosing(true)}
+      >
+        <Row gap="xs">
+          <Text
+            variant={chosen ? "title" : "heading"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={layout.shrink}
+          >
+            {name}
+          </Text>
+          <Icon name="chevron-down" />
+        </Row>
+        {port && point && (
+          <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+            {formatRangeAndBearing(port, point)} from {port.name}
+          </Text>
+        )}
+      </Touchable>
+      {isChoosing && (
+        <PortDialog
+          title="Conditions for"
+          value={chosen?.id ?? null}
+          onChoose={(id) => {
+            rememberPort(id);
+            choosePort(id);
+          }}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minHeight: TOUCH.least, justifyContent: "center" } });

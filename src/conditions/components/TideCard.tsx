@@ -1,0 +1,85 @@
+import { useUnits } from "@/account/preferences";
+import type { Loaded } from "@/conditions/hooks/useConditions";
+import { useCursor } from "@/conditions/hooks/useCursor";
+import type { Day, Place } from "@/conditions/place";
+import { useIsOnline } from "@/services/connection";
+import { Card } from "@/ui/Card";
+import { Loading } from "@/ui/EmptyState";
+import { Text } from "@/ui/Text";
+import { extremesIn, tideAt, type TideTable } from "@core/tides";
+import { formatClock } from "@core/time";
+import { formatMeasure, measure } from "@core/units";
+import { DayChart } from "./DayChart";
+import { FigureGrid } from "./FigureGrid";
+import { TIDE_HEIGHT, TIDE_STEP_MS, TideCurve } from "./TideCurve";
+import { Unavailable } from "./Unavailable";
+
+const KIND_NAMES = { high: "High", low: "Low" };
+
+interface Props<Table> {
+  place: Place;
+  day: Day;
+  table: Table;
+}
+
+export function TideCard({ place, day, table }: Props<Loaded<TideTable>>) {
+  const isOnline = useIsOnline();
+  if (table && extremesIn(table, day).length > 0) {
+    return (
+      <Card title="Tide" aside={`${table.source} · above MLLW`}>
+        <TideDay place={place} day={day} table={table} />
+      </Card>
+    );
+  }
+  const remedy = isOnline
+    ? "NOAA is not answering. Try again later."
+    : "These tides need a signal.";
+  return (
+    <Card title="Tide">
+      {table === undefined ? (
+        <Loading label="Loading tides" />
+      ) : (
+        <Unavailable
+          advice={place.port?.noaaStationId ? remedy : "There is no NOAA tide station here."}
+        />
+      )}
+    </Card>
+  );
+}
+
+function TideDay({ place, day, table }: Props<TideTable>) {
+  const { zone, port } = place;
+  const units = useUnits();
+  const cursor = useCursor(day, zone, TIDE_STEP_MS);
+  const level = tideAt(table, cursor.time);
+  const height = formatMeasure("tideM", level?.heightM, units);
+  const valueText = `${formatClock(cursor.time, zone)} · ${height} ${level?.phase ?? ""}`.trim();
+  return (
+    <>
+      <Text variant="smallFigure" color="accent">
+        {valueText}
+      </Text>
+      <DayChart
+        label="Tide curve"
+        span={day}
+        zone={zone}
+        height={TIDE_HEIGHT}
+        cursor={{ ...cursor, valueText }}
+      >
+        {(x) => <TideCurve x={x} place={place} day={day} table={table} cursorTime={cursor.time} />}
+      </DayChart>
+      <FigureGrid
+        figures={extremesIn(table, day).map(({ kind, time, heightM }) => ({
+          label: `${KIND_NAMES[kind]} ${formatClock(time, zone)}`,
+          ...measure("tideM", heightM, units),
+        }))}
+      />
+      <Text variant="small" color="muted">
+        {table.curve
+          ? `${port?.tideStationName} station.`
+          : `Estimated curve: the ${port?.tideStationName} station has only highs and lows.`}{" "}
+        Green marks the feeding periods.
+      </Text>
+    </>
+  );
+}

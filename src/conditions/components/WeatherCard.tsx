@@ -1,0 +1,86 @@
+import { useUnits } from "@/account/preferences";
+import { waveFigure, windFigure } from "@/conditions/figures";
+import type { Loaded } from "@/conditions/hooks/useConditions";
+import { useCursor } from "@/conditions/hooks/useCursor";
+import type { Day, Place } from "@/conditions/place";
+import { useNow } from "@/services/useNow";
+import { Card } from "@/ui/Card";
+import { Loading } from "@/ui/EmptyState";
+import { Text } from "@/ui/Text";
+import { type PointForecast, weatherDuring } from "@core/conditions";
+import { bearingTo, distanceNm } from "@core/geo";
+import { compassPoint } from "@core/navigationText";
+import { formatAge, formatDayAndClock, HOUR_MS } from "@core/time";
+import { DayChart } from "./DayChart";
+import { FigureGrid } from "./FigureGrid";
+import { Unavailable } from "./Unavailable";
+import { WEATHER_HEIGHT, WeatherBars } from "./WeatherBars";
+import { WeatherKey } from "./WeatherKey";
+
+const TITLE = "Wind and waves";
+
+interface Props<Forecast> {
+  place: Place;
+  day: Day;
+  forecast: Forecast;
+}
+
+export function WeatherCard({ place, day, forecast }: Props<Loaded<PointForecast>>) {
+  if (forecast) return <WeatherDay place={place} day={day} forecast={forecast} />;
+  return (
+    <Card title={TITLE}>
+      {forecast === undefined ? (
+        <Loading label="Loading the forecast" />
+      ) : (
+        <Unavailable advice="There is no hourly forecast for this place. Check the official one." />
+      )}
+    </Card>
+  );
+}
+
+function WeatherDay({ place, day, forecast }: Props<PointForecast>) {
+  const { zone } = place;
+  const units = useUnits();
+  const age = formatAge(useNow() - forecast.runAt);
+  const cursor = useCursor(day, zone, HOUR_MS);
+  const hours = weatherDuring(forecast.hours, day);
+  const hour = hours.find(({ time }) => time === cursor.time) ?? hours[0];
+  const when = formatDayAndClock(hour.time, zone);
+  const figures = [
+    windFigure("Wind", units, hour.windSpeed, hour.windDirection),
+    windFigure("Gusts", units, hour.gust),
+    waveFigure("Swell", units, hour.swellHeight, hour.swellPeriod, hour.swellDirection),
+    waveFigure("Wind waves", units, hour.windWaveHeight, hour.windWavePeriod),
+    waveFigure("Total sea", units, hour.waveHeight, hour.wavePeriod),
+  ];
+  const valueText = [
+    when,
+    ...figures.map(({ label, figure, unit }) => `${label} ${figure} ${unit}`),
+  ].join(", ");
+
+  return (
+    <Card title={TITLE} aside={when}>
+      <FigureGrid figures={figures} />
+      <DayChart
+        label="Wind and wave forecast"
+        span={{ start: day.start - HOUR_MS / 2, end: day.end - HOUR_MS / 2 }}
+        zone={zone}
+        height={WEATHER_HEIGHT}
+        cursor={{ ...cursor, valueText }}
+      >
+        {(x) => <WeatherBars x={x} hours={hours} cursorTime={hour.time} />}
+      </DayChart>
+      <WeatherKey />
+      <Text variant="small" color="muted">
+        {[...forecast.sources, `run ${age} ago`, ...offsetOf(forecast, place)].join(" · ")}
+      </Text>
+    </Card>
+  );
+}
+
+function offsetOf(forecast: PointForecast, { port, point }: Place): string[] {
+  if (!port || point) return [];
+  const nm = Math.round(distanceNm(port.entrance, forecast.point));
+  if (nm === 0) return ["at the entrance"];
+  return [`${nm} nm ${compassPoint(bearingTo(port.entrance, forecast.point))} of the entrance`];
+}

@@ -1,0 +1,28 @@
+import { compassPoint } from "@core/navigationText";
+import { formatMeasure, type Measure, measure, type Units } from "@core/units";
+
+type Value = number | null | undefined;
+
+const from = (direction: Value) => (typeof direction === "number" ? [compassPoint(direction)] : []);
+
+/** A missing figure has no unit, and gets no details either. */
+function detailed(label: string, { figure, unit }: Measure, details: string[]) {
+  return { label, figure, unit: unit && [unit, ...details].join(" ") };
+}
+
+/** "11 kt NW" */
+export function windFigure(label: string, units: Units, knots: Value, direction?: Value) {
+  return detailed(label, measure("speedKt", knots, units), from(direction));
+}
+
+/** "4 ft W at 10 s" */
+export function waveFigure(
+  label: string,
+  units: Units,
+  meters: Value,
+  seconds: Value,
+  direction?: Value,
+) {
+  const period = seconds ? [`at ${formatMeasure("periodS", seconds, units)}`] : [];
+  return detailed(label, measure("waveM", meters, units), [...from(direction), ...period]);
+}

@@ -1,0 +1,15 @@
+import { preferencesState } from "@/account/preferences";
+import { homePort } from "@/chart/ports";
+import { logUnlessOffline } from "@/services/api";
+import { keepFresh } from "@/services/connection";
+import { HOUR_MS } from "@core/time";
+import { subscribeKey } from "valtio/utils";
+import { loadMarineReport, loadTides } from "./data";
+
+/** Keeps the home port's tides and forecast aboard, also for a skipper who never opens the tab ashore. */
+export function startConditions(): () => void {
+  const load = () =>
+    void Promise.all([loadTides(homePort()), loadMarineReport(homePort())]).catch(logUnlessOffline);
+  const stops = [keepFresh(load, HOUR_MS), subscribeKey(preferencesState, "homePortId", load)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,148 @@
+import { getMarineReport, getTides } from "@core/api/conditions";
+import { portById } from "@core/chart";
+import { UNAVAILABLE } from "@core/conditions";
+import { tideAt } from "@core/tides";
+import { DAY_MS, MINUTE_MS } from "@core/time";
+import { sampleConditions } from "@dev/conditions/sample";
+import { marineReportFor, tidesFor } from "@functions/conditions";
+import { refreshTides } from "@functions/conditions/tides";
+import { call, emptyPlatform, settableClock } from "@tests/support/stack";
+
+jest.mock("firebase-functions/logger");
+
+const WESTPORT = portById("westport-wa");
+const FAR_OUT = { lat: 46.2, lon: -126 };
+const DOWN = new Error("The feed is down");
+
+function setUp(scenario: any = "quiet") {
+  const clock = settableClock();
+  const platform = emptyPlatform(clock);
+  const feeds = sampleConditions(clock, () => scenario);
+  return {
+    clock,
+    platform,
+    feeds,
+    tides: (port = WESTPORT) => tidesFor(platform, feeds, port),
+    report: (port = WESTPORT, point?): Promise<any> =>
+      marineReportFor(platform, feeds, port, point),
+  };
+}
+
+describe("the endpoints", () => {
+  test("give a guest a port's tides from a week back to a month ahead", async () => {
+    const { table } = (await call(getTides, { portId: "westport-wa" })).data;
+    expect(table.source).toBe("Sample data");
+    for (const days of [-7, 0, 31])
+      expect(tideAt(table, Date.now() + days * DAY_MS)).toMatchObject({ isEstimated: false });
+    expect((await call(getTides, { portId: "ilwaco-wa" })).data.table.curve).toBeNull();
+    expect((await call(getTides, { portId: "tofino-bc" })).data).toEqual({ table: null });
+  });
+
+  test("give a guest a port's report", async () => {
+    expect((await call(getMarineReport, { portId: "westport-wa" })).data).toMatchObject({
+      alerts: { status: "current", data: { active: [], isComplete: true } },
+      zones: [{ id: "PZZ156" }, { id: "PZZ176" }],
+      barForecast: { status: "current" },
+      bar: { data: { name: "Grays Harbor" } },
+      buoys: [{ data: { station: "46041" } }, { data: { station: "46211" } }],
+    });
+  });
+
+  test.each([
+    ["portId", getTides, { portId: "atlantis" }],
+    ["portId", getMarineReport, {}],
+    ["point.lat", getMarineReport, { portId: "westport-wa", point: { lat: 91, lon: 0 } }],
+  ])("refuse a bad %s by name", async (field, endpoint, input) => {
+    expect(await call(endpoint, input)).toMatchObject({ status: 400, data: { error: { field } } });
+  });
+});
+
+describe("a report", () => {
+  test("for a point adds its zone and buoy, and keeps only the alerts for those waters", async () => {
+    const { feeds, report } = setUp("warning");
+    const [gale] = await feeds.weather.alerts("PZ");
+    feeds.weather.alerts = async () =>
+      ["PZZ800", "PZZ110", "PZZ376"].map((id) => ({ ...gale, zoneIds: [id] }));
+    expect(await report(WESTPORT, FAR_OUT)).toMatchObject({
+      alerts: {
+        data: { active: [{ zoneIds: ["PZZ800"] }, { zoneIds: ["PZZ110"] }], isComplete: true },
+      },
+      zones: [{ id: "PZZ800" }, { id: "PZZ156" }, { id: "PZZ176" }],
+      bar: { data: { status: "restricted" } },
+      buoys: [{ data: { station: "46089" } }],
+    });
+  });
+
+  test("does not claim to cover waters whose zone is unknown", async () => {
+    const { feeds, report } = setUp();
+    jest.spyOn(feeds.weather, "zoneAt").mockRejectedValue(DOWN);
+    expect((await report(WESTPORT, FAR_OUT)).alerts.data.isComplete).toBe(false);
+    expect(await report(portById("hilo-hi"))).toEqual({
+      alerts: UNAVAILABLE,
+      zones: [],
+      barForecast: null,
+      bar: null,
+      buoys: [],
+    });
+  });
+
+  test("is cached, keeps the last good data, and rests a feed after a failure", async () => {
+    const { clock, feeds, report } = setUp("warning");
+    const alerts = jest.spyOn(feeds.weather, "alerts");
+    const { alerts: good } = await report();
+    alerts.mockClear();
+    clock.time += 4 * MINUTE_MS;
+    expect((await report()).alerts).toEqual(good);
+    expect(alerts).not.toHaveBeenCalled();
+
+    alerts.mockRejectedValue(DOWN);
+    clock.time += 2 * MINUTE_MS;
+    expect(await report()).toMatchObject({
+      alerts: { ...good, status: "stale" },
+      bar: { status: "current" },
+    });
+    expect((await report()).alerts.status).toBe("stale");
+    expect(alerts).toHaveBeenCalledTimes(1);
+
+    clock.time += 3 * DAY_MS;
+    expect((await report()).alerts).toEqual(UNAVAILABLE);
+    alerts.mockRestore();
+    clock.time += MINUTE_MS;
+    expect((await report()).alerts).toMatchObject({ status: "current", fetchedAt: clock.time });
+  });
+
+  test("falls back on the list of buoys when a station's own file fails", async () => {
+    const { feeds, report } = setUp();
+    jest.spyOn(feeds.buoys, "readings").mockRejectedValue(DOWN);
+    expect((await report()).buoys[0]).toMatchObject({
+      status: "current",
+      data: { station: "46041" },
+    });
+  });
+
+  test("comes without the feeds that never answer", async () => {
+    const { feeds, report, tides } = setUp();
+    feeds.weather.alerts = feeds.tides.predict = () => new Promise<never>(() => {});
+    expect(await Promise.all([report(), tides()])).toMatchObject([
+      { alerts: UNAVAILABLE, bar: { status: "current" } },
+      null,
+    ]);
+  });
+});
+
+test("the schedule fetches each station of the regions once, and its tables outlast an outage", async () => {
+  const { clock, platform, feeds, tides } = setUp();
+  const extremes = [{ kind: "high" as const, time: clock.time, heightM: 2 }];
+  const predict = jest.spyOn(feeds.tides, "predict").mockResolvedValue({ extremes, curve: null });
+  predict.mockRejectedValueOnce(DOWN);
+  await refreshTides(platform, feeds);
+  const stations = predict.mock.calls.map(([{ id }]) => id);
+  expect(stations).toEqual([...new Set(stations)]);
+  expect(stations).not.toContain(portById("hilo-hi").noaaStationId);
+
+  const fetchedAt = clock.time;
+  predict.mockRejectedValue(DOWN);
+  clock.time += 20 * DAY_MS;
+  expect(await tides(portById("san-diego-ca"))).toMatchObject({ extremes, fetchedAt });
+  expect(await tides(portById("hilo-hi"))).toBeNull();
+});
