@@ -10,6 +10,8 @@ export const trackSchema = ownedSchema.extend({
   name: nameSchema,
   startedAt: instantSchema,
   endedAt: instantSchema.optional(),
+  /** The first point, whose time zone the logbook shows the track in. */
+  start: latLonSchema.optional(),
   distanceNm: z.number().min(0),
   tripId: z.uuid().optional(),
 });

@@ -1,4 +1,48 @@
-// SEAM: not built yet.
+import { loadTides } from "@/conditions/data";
+import { positionState, recentFix } from "@/map/position";
+import { oceanOver } from "@/ocean";
+import { oceanState } from "@/ocean/manifest";
+import { currentTime } from "@/services";
+import { logUnlessOffline } from "@/services/api";
+import { connectionState, keepFresh } from "@/services/connection";
+import { currentUid, watchUid } from "@/services/session";
+import { boundsAround, distanceNm, type LatLon } from "@core/geo";
+import { openSampler } from "@core/sampling";
+import { snapshotScope, tidePortFor } from "@core/snapshot";
+import { MINUTE_MS } from "@core/time";
+import { subscribeKey } from "valtio/utils";
+
+const REACH_NM = 30;
+const RESTOCK_MS = 10 * MINUTE_MS;
+
+/** While there is a signal, keeps on the phone all that a snapshot near the boat would need. */
 export function startLogbook(): () => void {
-  return () => {};
+  let stockedAt: LatLon | null = null;
+
+  function restock() {
+    const boat = recentFix();
+    if (!boat || !currentUid() || !connectionState.isOnline) return;
+    stockedAt = boat;
+    stockAround(boat).catch(logUnlessOffline);
+  }
+
+  const stops = [
+    keepFresh(restock, RESTOCK_MS),
+    watchUid(restock),
+    subscribeKey(oceanState, "revision", restock),
+    subscribeKey(positionState, "fix", (fix) => {
+      if (fix && (!stockedAt || distanceNm(stockedAt, fix) > REACH_NM / 3)) restock();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+async function stockAround(boat: LatLon): Promise<void> {
+  const area = boundsAround([boat], REACH_NM);
+  const port = tidePortFor(boat);
+  const ocean = await oceanOver(area);
+  await Promise.all([
+    openSampler(ocean, snapshotScope(area, currentTime())),
+    port && loadTides(port),
+  ]);
 }

@@ -1,5 +1,9 @@
-import type { ComponentProps } from "react";
+import { Children, type ComponentProps, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { layout } from "./Row";
+import { Text } from "./Text";
 import { TextField } from "./TextField";
+import { SPACE } from "./theme";
 
 /** The part of a @tanstack/react-form field that a text input needs. */
 export interface TextBinding {
@@ -27,3 +31,27 @@ export function FormField({ field, ...props }: Props) {
 export function NumberField({ label, unit, ...props }: Props & { unit?: string }) {
   return <FormField label={unit ? `${label} (${unit})` : label} inputMode="decimal" {...props} />;
 }
+
+/** For a field that is not typed into. */
+export function FieldError({ field }: { field: { state: Pick<TextBinding["state"], "meta"> } }) {
+  const [error] = field.state.meta.errors;
+  if (!error) return null;
+  return (
+    <Text variant="small" color="danger" role="alert">
+      {error.message}
+    </Text>
+  );
+}
+
+/** Fields side by side, equally wide. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (field) => (
+        <View style={layout.fill}>{field}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACE.sm } });

@@ -1,6 +1,6 @@
 import type { ServerCopy } from "@core/api/sync";
 import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
-import { canStillBeCompleted, fillGaps } from "@core/snapshot/gaps";
+import { canStillBeCompleted, fillGaps } from "@core/snapshot";
 import { type Clock, localDay, PACIFIC_ZONE } from "@core/time";
 import { isDeepStrictEqual } from "node:util";
 import type { Head } from "./ledger";

@@ -1,6 +1,19 @@
-// SEAM: not built yet.
-import type { Route } from "@functions/http/route";
+import { syncRecords } from "@core/api/sync";
+import type { ConditionsServices } from "@functions/conditions";
+import { accountRoute, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-export function recordRoutes(_platform: Platform, _services: object): Route[] {
-  return [];
+import { firestoreLedger } from "./ledger";
+import { snapshotHistory } from "./snapshots";
+import { handleSync } from "./sync";
+
+export function recordRoutes(
+  platform: Platform,
+  { conditions }: { conditions: ConditionsServices },
+): Route[] {
+  const snapshots = snapshotHistory(platform, conditions);
+  return [
+    accountRoute(syncRecords, ({ uid, input }) =>
+      handleSync(firestoreLedger(platform.db, uid), snapshots, input),
+    ),
+  ];
 }

@@ -1,4 +1,8 @@
-// SEAM: not built yet.
+import { logObservation } from "@/logbook/logObservation";
+import { IconButton } from "@/ui/Button";
+
 export function ObservationButton() {
-  return null;
+  return (
+    <IconButton kind="floating" icon="binoculars" label="Observation" onPress={logObservation} />
+  );
 }

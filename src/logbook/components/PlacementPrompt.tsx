@@ -1,4 +1,103 @@
-// SEAM: not built yet.
+import { useHomePort } from "@/chart/ports";
+import { placeCatches } from "@/logbook/logCatch";
+import {
+  cancelObservation,
+  placeObservation,
+  useUnplacedObservation,
+} from "@/logbook/logObservation";
+import { type CatchTap, dropUnplaced, useUnplaced } from "@/logbook/unplaced";
+import { useRecentFix } from "@/map/position";
+import { useMapTaps } from "@/map/taps";
+import { saveFailure } from "@/sync";
+import { Button, IconButton } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { confirm } from "@/ui/Confirm";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { SPACE } from "@/ui/theme";
+import { showToast } from "@/ui/Toast";
+import type { LatLon } from "@core/geo";
+import { countCatches } from "@core/logbook";
+import { formatDayAndClock, MINUTE_MS } from "@core/time";
+import { useEffect, useEffectEvent } from "react";
+import { StyleSheet, View } from "react-native";
+
+/** Catches this close in time came from one stop, so one tap places them all. */
+const SAME_STOP_MS = 5 * MINUTE_MS;
+
+/** Asks where something happened that was logged with no fix. */
 export function PlacementPrompt() {
-  return null;
+  const observedAt = useUnplacedObservation();
+  const waiting = useUnplaced();
+
+  if (observedAt !== null) {
+    return (
+      <Prompt
+        subject="your observation"
+        time={observedAt}
+        onPlace={(point) => placeObservation(observedAt, point)}
+        onDiscard={cancelObservation}
+      />
+    );
+  }
+  if (waiting.length === 0) return null;
+  const [{ id, time }] = waiting;
+  const taps = waiting.filter((tap) => Math.abs(tap.time - time) <= SAME_STOP_MS);
+  return (
+    <Prompt
+      key={id}
+      subject={taps.length === 1 ? "your catch" : countCatches(taps.length)}
+      time={time}
+      onPlace={(point) => void placeCatches(taps, point)}
+      onDiscard={() => void discard(taps)}
+    />
+  );
 }
+
+async function discard(taps: CatchTap[]) {
+  const isSure = await confirm({
+    title: `Discard ${countCatches(taps.length)}?`,
+    message: "A catch with no place cannot go into your logbook.",
+    confirmLabel: "Discard",
+    destructive: true,
+  });
+  if (isSure) await dropUnplaced(taps).catch((error) => showToast(saveFailure(error).message));
+}
+
+interface PromptProps {
+  subject: string;
+  time: number;
+  onPlace(point: LatLon): void;
+  onDiscard(): void;
+}
+
+function Prompt({ subject, time, onPlace, onDiscard }: PromptProps) {
+  const fix = useRecentFix();
+  const { timeZone } = useHomePort();
+  useMapTaps(onPlace);
+
+  // The first fix after the phone wakes, or after location is allowed, comes a few seconds late.
+  const place = useEffectEvent(onPlace);
+  useEffect(() => {
+    if (fix && Math.abs(fix.time - time) <= MINUTE_MS) place(fix);
+  }, [fix, time]);
+
+  return (
+    <Card floating role="status" style={styles.card}>
+      <Row gap="xs">
+        <View style={layout.fill}>
+          <Text variant="smallStrong">{`Tap the map to place ${subject}`}</Text>
+          <Text variant="small" color="muted">
+            {`No position at ${formatDayAndClock(time, timeZone)}`}
+          </Text>
+        </View>
+        <IconButton label={`Discard ${subject}`} icon="close" color="muted" onPress={onDiscard} />
+      </Row>
+      {fix && <Button kind="soft" label="Use my position" onPress={() => onPlace(fix)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: "stretch", paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
+});

@@ -1,0 +1,65 @@
+import { unparse } from "papaparse";
+import { type Catch, OBSERVATION_NAMES } from "../records";
+import { SPECIES } from "../species";
+import { formatClock } from "../time";
+import { type DisplayUnit, displayUnit, type Quantity, type Units } from "../units";
+import type { SpotEntry } from "./entries";
+import { OUTCOME_NAMES, SOLUNAR_NAMES, TIDE_NAMES } from "./names";
+import { tideHeightM } from "./readings";
+import { hookDepthUnit } from "./whatWorked";
+
+/** Without it, Excel reads the file in the computer's own code page. */
+const BYTE_ORDER_MARK = "\uFEFF";
+/** Papa Parse's own pattern lets through a formula that has a second line. */
+const FORMULA = /^[=+\-@\t\r]/;
+
+type Cell = string | number | null | undefined;
+
+/** One row per catch or observation, in the user's units and the time of the place. */
+export function logbookCsv(entries: readonly SpotEntry[], units: Units): string {
+  const rows = entries.map((entry) => rowOf(entry, units));
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA });
+}
+
+function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
+  const { snapshot, lat, lon, note } = entry.record;
+  const fish: Partial<Catch> = entry.kind === "catches" ? entry.record : {};
+  const measured = (name: string, quantity: Quantity, value?: number | null) =>
+    column(name, displayUnit(quantity, units), value);
+  return {
+    Date: entry.day,
+    Time: formatClock(entry.time, entry.zone),
+    "Time zone": entry.zone,
+    Type: entry.kind === "catches" ? "Catch" : OBSERVATION_NAMES[entry.record.type],
+    Latitude: Number(lat.toFixed(6)),
+    Longitude: Number(lon.toFixed(6)),
+    Species: fish.speciesId && SPECIES[fish.speciesId].name,
+    Count: fish.count,
+    "Kept or released": fish.outcome && OUTCOME_NAMES[fish.outcome],
+    ...measured("Length", "lengthCm", fish.lengthCm),
+    ...measured("Weight", "weightKg", fish.weightKg),
+    ...column("Hooked at", hookDepthUnit(units), fish.depthM),
+    Lure: fish.lure,
+    Note: note,
+    ...measured("Sea temperature", "temperatureC", snapshot.sst),
+    ...measured("Water depth", "depthM", snapshot.depthM),
+    ...measured("Chlorophyll", "chlorophyll", snapshot.chlorophyll),
+    ...measured("Clarity", "clarity", snapshot.clarity),
+    ...measured("Salinity", "salinity", snapshot.salinity),
+    ...measured("Wind", "speedKt", snapshot.windKt),
+    "Wind from (° T)": snapshot.windDir,
+    ...measured("Waves", "waveM", snapshot.waveM),
+    ...measured("Swell period", "periodS", snapshot.swellPeriodS),
+    ...measured("Current", "currentKt", snapshot.currentKt),
+    "Current toward (° T)": snapshot.currentDir,
+    ...measured("Tide height", "tideM", tideHeightM(snapshot)),
+    Tide: snapshot.tidePhase && TIDE_NAMES[snapshot.tidePhase],
+    "Solunar period": SOLUNAR_NAMES[snapshot.solunarPhase],
+  };
+}
+
+/** One digit finer than the screen shows. A gap is an empty cell. */
+function column(name: string, unit: DisplayUnit, value: number | null = null) {
+  const cell = value === null ? null : Number(unit.fromStored(value).toFixed(unit.decimals + 1));
+  return { [`${name} (${unit.symbol})`]: cell };
+}

@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { localTime } from "../time";
+import { ISO_DAY_FORMAT, typedDaySchema } from "../typedTime";
+
+/** Days such as "2027-08-14", both included. */
+export const dayRangeSchema = z
+  .object({ first: typedDaySchema, last: typedDaySchema })
+  .refine(({ first, last }) => first <= last, {
+    path: ["last"],
+    error: "This is before the first day",
+  });
+export type DayRange = z.output<typeof dayRangeSchema>;
+
+export function recentRanges(now: number, zone: string): (DayRange & { name: string })[] {
+  const today = localTime(now, zone);
+  const daysAgo = (days: number) => today.minus({ days }).toFormat(ISO_DAY_FORMAT);
+  const wholeYear = (year: number) => ({ first: `${year}-01-01`, last: `${year}-12-31` });
+  const last = daysAgo(0);
+  return [
+    { name: "Today", first: last, last },
+    { name: "Last 7 days", first: daysAgo(6), last },
+    { name: "Last 30 days", first: daysAgo(29), last },
+    { name: "This year", ...wholeYear(today.year) },
+    { name: "Last year", ...wholeYear(today.year - 1) },
+  ];
+}

@@ -1,0 +1,127 @@
+import { portById, timeZoneAt } from "../chart";
+import type { SpeciesId } from "../species";
+import type { Stored } from "../sync";
+import { DAY_MS, localDay, localTime, type Span } from "../time";
+import { ISO_DAY_FORMAT } from "../typedTime";
+import type { DayRange } from "./dayRange";
+
+export type LogKind = "catches" | "observations" | "trips" | "tracks";
+export type Logbook = { [Kind in LogKind]: readonly Stored<Kind>[] };
+
+interface Dated {
+  time: number;
+  /** Of the place, not of the phone. */
+  zone: string;
+  /** "2027-08-14" */
+  day: string;
+}
+
+export type LogEntry<Kinds extends LogKind = LogKind> = {
+  [Kind in Kinds]: Dated & { kind: Kind; record: Stored<Kind>; speciesIds: readonly SpeciesId[] };
+}[Kinds];
+
+/** Those that happened at one spot. */
+export type SpotEntry = LogEntry<"catches" | "observations">;
+
+export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
+  return entry.kind === "catches" || entry.kind === "observations";
+}
+
+// Time zones are slow on a phone, so each day, and each catch's entry, is worked out once.
+const knownDays = new Map<string, (Span & { day: string })[]>();
+const knownCatches = new WeakMap<object, LogEntry<"catches">>();
+
+export function dayAt(time: number, zone: string): string {
+  const key = `${zone} ${Math.floor(time / DAY_MS)}`;
+  const near = knownDays.get(key) ?? [];
+  const known = near.find(({ start, end }) => start <= time && time < end);
+  if (known) return known.day;
+  const day = localTime(time, zone).toFormat(ISO_DAY_FORMAT);
+  knownDays.set(key, [...near, { ...localDay(time, zone), day }]);
+  return day;
+}
+
+const dated = (time: number, zone: string): Dated => ({ time, zone, day: dayAt(time, zone) });
+
+export function catchEntry(record: Stored<"catches">): LogEntry<"catches"> {
+  const entry = knownCatches.get(record) ?? {
+    kind: "catches",
+    record,
+    speciesIds: record.speciesId ? [record.speciesId] : [],
+    ...dated(record.time, timeZoneAt(record)),
+  };
+  knownCatches.set(record, entry);
+  return entry;
+}
+
+export function observationEntry(record: Stored<"observations">): LogEntry<"observations"> {
+  return {
+    kind: "observations",
+    record,
+    speciesIds: [],
+    ...dated(record.time, timeZoneAt(record)),
+  };
+}
+
+/** Newest first. A trip belongs in the logbook once it has been charted. */
+export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
+  const trips = logbook.trips
+    .filter(({ status }) => status === "charted" || status === "completed")
+    .map((record): LogEntry => {
+      const zone = portById(record.originPortId)?.timeZone ?? homeZone;
+      return {
+        kind: "trips",
+        record,
+        speciesIds: record.speciesIds,
+        ...dated(record.departure, zone),
+      };
+    });
+  const speciesOfTrips = new Map(trips.map(({ record, speciesIds }) => [record.id, speciesIds]));
+  const tracks = logbook.tracks.map((record): LogEntry => {
+    const zone = record.start ? timeZoneAt(record.start) : homeZone;
+    const speciesIds = speciesOfTrips.get(record.tripId ?? "") ?? [];
+    return { kind: "tracks", record, speciesIds, ...dated(record.startedAt, zone) };
+  });
+  return [
+    ...logbook.catches.map(catchEntry),
+    ...logbook.observations.map(observationEntry),
+    ...trips,
+    ...tracks,
+  ].sort((a, b) => b.time - a.time);
+}
+
+/** Whatever is left out does not filter. */
+export interface LogFilter {
+  kind?: LogKind;
+  speciesId?: SpeciesId;
+  days?: DayRange;
+}
+
+export function filterEntries<Entry extends LogEntry>(
+  entries: readonly Entry[],
+  { kind, speciesId, days }: LogFilter,
+): Entry[] {
+  return entries.filter(
+    (entry) =>
+      (!kind || entry.kind === kind) &&
+      (!speciesId || entry.speciesIds.includes(speciesId)) &&
+      (!days || (entry.day >= days.first && entry.day <= days.last)),
+  );
+}
+
+export interface LogDay {
+  day: string;
+  fishCount: number;
+  entries: LogEntry[];
+}
+
+export function groupByDay(entries: readonly LogEntry[]): LogDay[] {
+  const days = new Map<string, LogDay>();
+  for (const entry of entries) {
+    const group = days.get(entry.day) ?? { day: entry.day, fishCount: 0, entries: [] };
+    group.entries.push(entry);
+    if (entry.kind === "catches") group.fishCount += entry.record.count;
+    days.set(entry.day, group);
+  }
+  return [...days.values()];
+}

@@ -1,0 +1,137 @@
+import { z } from "zod";
+import { timeZoneAt } from "../chart";
+import { keysOf } from "../collections";
+import type { LatLon } from "../geo";
+import { formatPosition } from "../navigationText";
+import { parsePosition, PositionError } from "../position";
+import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
+import { formatClock, localTime, MINUTE_MS } from "../time";
+import { typedNumberSchema } from "../typedNumber";
+import { DAY_FORMAT, instantOf, typedClockSchema, typedDaySchema } from "../typedTime";
+import { type DisplayUnit, displayUnit, type Units } from "../units";
+import { hookDepthUnit } from "./whatWorked";
+
+export interface TimeAndPlace extends LatLon {
+  time: number;
+}
+
+const typedPositionSchema = z.string().transform((text, context) => {
+  try {
+    return parsePosition(text);
+  } catch (error) {
+    if (!(error instanceof PositionError)) throw error;
+    context.addIssue(error.message);
+    return z.NEVER;
+  }
+});
+
+const whenAndWhereSchema = z.object({
+  day: typedDaySchema,
+  clock: typedClockSchema,
+  position: typedPositionSchema,
+});
+export type TimeAndPlaceTexts = z.input<typeof whenAndWhereSchema>;
+
+export function timeAndPlaceTexts(shown: TimeAndPlace): TimeAndPlaceTexts {
+  const zone = timeZoneAt(shown);
+  return {
+    day: localTime(shown.time, zone).toFormat(DAY_FORMAT),
+    clock: formatClock(shown.time, zone),
+    position: formatPosition(shown),
+  };
+}
+
+/** The texts are rounded, so a part that still reads as it did keeps its exact value. */
+export function timeAndPlaceSchema(original: TimeAndPlace, now: number) {
+  const was = whenAndWhereSchema.parse(timeAndPlaceTexts(original));
+  return whenAndWhereSchema.transform(({ day, clock, position }, context): TimeAndPlace => {
+    const hasMoved = position.lat !== was.position.lat || position.lon !== was.position.lon;
+    const { lat, lon } = hasMoved ? position : original;
+    if (day === was.day && clock === was.clock) return { lat, lon, time: original.time };
+
+    const time = instantOf(day, clock, timeZoneAt({ lat, lon }));
+    const refuse = (message: string) =>
+      context.addIssue({ code: "custom", path: [day === was.day ? "clock" : "day"], message });
+    if (time > now + MINUTE_MS) refuse("That is in the future");
+    if (time < 0) refuse("Enter a date from 1970 on");
+    return { lat, lon, time };
+  });
+}
+
+export function catchUnits(units: Units) {
+  return {
+    lengthCm: displayUnit("lengthCm", units),
+    weightKg: displayUnit("weightKg", units),
+    depthM: hookDepthUnit(units),
+  };
+}
+type Measured = keyof ReturnType<typeof catchUnits>;
+
+/** Without trailing zeros, and fine enough to give back what was typed. */
+export function measuredText({ fromStored }: DisplayUnit, value: number | undefined): string {
+  return value === undefined ? "" : String(Number(fromStored(value).toFixed(2)));
+}
+
+function measuredSchema(name: Measured, units: Units) {
+  const { fromStored, toStored, symbol } = catchUnits(units)[name];
+  const { min, max } = CATCH_LIMITS[name];
+  const [least, most] = [
+    Math.ceil(fromStored(min) * 10) / 10,
+    Math.floor(fromStored(max) * 10) / 10,
+  ];
+  return typedNumberSchema
+    .transform((value) => (value === undefined ? undefined : toStored(value)))
+    .refine((value) => isAllowed(name, value), `Enter ${least} to ${most} ${symbol}`);
+}
+
+const isAllowed = (name: keyof Catch, value: unknown) =>
+  catchSchema.shape[name].safeParse(value).success;
+
+const unlessBlank = (schema: z.ZodString) => schema.transform((text) => text || undefined);
+
+/** What is typed in the user's units, to a catch's fields. The record's schema sets the limits. */
+export function catchDetailsSchema(units: Units) {
+  const { min, max } = CATCH_LIMITS.count;
+  return catchSchema.pick({ speciesId: true, outcome: true }).extend({
+    count: typedNumberSchema.refine(
+      (value) => isAllowed("count", value),
+      `Enter a whole number from ${min} to ${max}`,
+    ),
+    lengthCm: measuredSchema("lengthCm", units),
+    weightKg: measuredSchema("weightKg", units),
+    depthM: measuredSchema("depthM", units),
+    lure: unlessBlank(catchSchema.shape.lure.unwrap()),
+    note: unlessBlank(noteSchema),
+  });
+}
+export type CatchTexts = z.input<ReturnType<typeof catchDetailsSchema>>;
+
+export function catchTexts(record: Catch, units: Units): CatchTexts {
+  const text = (name: Measured) => measuredText(catchUnits(units)[name], record[name]);
+  return {
+    speciesId: record.speciesId,
+    outcome: record.outcome,
+    count: String(record.count),
+    lengthCm: text("lengthCm"),
+    weightKg: text("weightKg"),
+    depthM: text("depthM"),
+    lure: record.lure ?? "",
+    note: record.note ?? "",
+  };
+}
+
+export const observationDetailsSchema = z.object({
+  type: z.string().nullable().pipe(observationSchema.shape.type),
+  note: unlessBlank(noteSchema),
+});
+
+/** Only what the user changed, so that a form left open cannot undo another device's edit. */
+export function editedFields<Values extends object>(
+  values: Values,
+  before: Partial<Record<keyof Values, unknown>>,
+  after: Partial<Record<keyof Values, unknown>>,
+): Partial<Values> {
+  const edited: Partial<Values> = {};
+  for (const name of keysOf(after)) if (after[name] !== before[name]) edited[name] = values[name];
+  return edited;
+}

@@ -1,0 +1,64 @@
+import { compassPoint } from "../navigationText";
+import type { EnvSnapshot, Moment, ReadingName } from "../records";
+import { formatAge } from "../time";
+import { type Measure, measure, METERS_PER_FOOT, MISSING, type Units } from "../units";
+import type { WaterMatchRef } from "../waterMatch";
+import { SOLUNAR_NAMES } from "./names";
+
+export interface ShownReading extends Measure {
+  label: string;
+  /** How old its source was at the time, such as "Pass 9 h before". */
+  age?: string;
+}
+
+export function tideHeightM({ tideHeightFt }: EnvSnapshot): number | null {
+  return tideHeightFt === null ? null : tideHeightFt * METERS_PER_FOOT;
+}
+
+export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownReading[] {
+  const { windDir, currentDir, tidePhase, sourceTimes, capturedAt } = snapshot;
+  const ageOf = (source: string) => (name: ReadingName) => {
+    const time = sourceTimes[name];
+    if (time === undefined) return undefined;
+    const lead = capturedAt - time;
+    return `${source} ${formatAge(Math.abs(lead))} ${lead < 0 ? "after" : "before"}`;
+  };
+  const [pass, run] = [ageOf("Pass"), ageOf("Model")];
+  const shown = (label: string, value: Measure, age?: string) => ({ label, ...value, age });
+  const followedBy = ({ figure, unit }: Measure, words: string | null) => ({
+    figure,
+    unit: words && figure !== MISSING ? `${unit} ${words}` : unit,
+  });
+
+  const wind = followedBy(
+    measure("speedKt", snapshot.windKt, units),
+    windDir === null ? null : compassPoint(windDir),
+  );
+  const current = followedBy(
+    measure("currentKt", snapshot.currentKt, units),
+    currentDir === null ? null : `to ${compassPoint(currentDir)}`,
+  );
+  return [
+    shown("Sea temperature", measure("temperatureC", snapshot.sst, units), pass("sst")),
+    shown("Chlorophyll", measure("chlorophyll", snapshot.chlorophyll, units), pass("chlorophyll")),
+    shown("Clarity", measure("clarity", snapshot.clarity, units), pass("clarity")),
+    shown("Salinity", measure("salinity", snapshot.salinity, units), run("salinity")),
+    shown("Wind", wind, run("windKt")),
+    shown("Current", current, run("currentKt")),
+    shown("Waves", measure("waveM", snapshot.waveM, units), run("waveM")),
+    shown("Swell period", measure("periodS", snapshot.swellPeriodS, units), run("swellPeriodS")),
+    shown("Water depth", measure("depthM", snapshot.depthM, units)),
+    shown("Tide", followedBy(measure("tideM", tideHeightM(snapshot), units), tidePhase)),
+    shown("Solunar period", { figure: SOLUNAR_NAMES[snapshot.solunarPhase], unit: "" }),
+  ];
+}
+
+export function waterOf({ lat, lon, time, snapshot }: Moment): WaterMatchRef {
+  const { sst, chlorophyll, clarity, salinity, depthM } = snapshot;
+  return {
+    lat,
+    lon,
+    validTime: time,
+    vector: { sst, chl: chlorophyll, clarity, salinity, depth: depthM },
+  };
+}

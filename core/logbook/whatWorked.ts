@@ -1,0 +1,116 @@
+import { keysOf } from "../collections";
+import type { Catch } from "../records";
+import { SPECIES_IDS, type SpeciesId } from "../species";
+import { type DisplayUnit, displayUnit, formatNumber, type Units } from "../units";
+import { SOLUNAR_NAMES, TIDE_NAMES } from "./names";
+
+const MAX_BARS = 6;
+const BAND_WIDTHS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000];
+const WIDEST_BAND = 10_000;
+
+export interface Bar {
+  label: string;
+  count: number;
+}
+
+/** A catch that lacks the value is in none of the bars. */
+export interface Tally {
+  title: string;
+  bars: Bar[];
+}
+
+/** The species that have been caught, the most caught first. */
+export function caughtSpecies(catches: readonly Catch[]): SpeciesId[] {
+  return SPECIES_IDS.map((id) => ({
+    id,
+    count: catches.filter((one) => one.speciesId === id).length,
+  }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .map(({ id }) => id);
+}
+
+export function whatWorked(catches: readonly Catch[], units: Units): Tally[] {
+  const known = <Value>(read: (one: Catch) => Value | null | undefined): Value[] =>
+    catches.flatMap((one) => read(one) ?? []);
+  const degrees = displayUnit("temperatureC", units);
+  const depth = displayUnit("depthM", units);
+  const bars = {
+    "Water temperature": inBands(
+      degrees,
+      known(({ snapshot }) => snapshot.sst),
+    ),
+    "Water depth": inBands(
+      depth,
+      known(({ snapshot }) => snapshot.depthM),
+    ),
+    "Hooked at": inBands(
+      hookDepthUnit(units),
+      known(({ depthM }) => depthM),
+    ),
+    Tide: byName(
+      TIDE_NAMES,
+      known(({ snapshot }) => snapshot.tidePhase),
+    ),
+    "Solunar period": byName(
+      SOLUNAR_NAMES,
+      known(({ snapshot }) => snapshot.solunarPhase),
+    ),
+    Lure: withRestTogether(luresByUse(catches)),
+  };
+  return keysOf(bars).map((title) => ({ title, bars: bars[title] }));
+}
+
+/** Line counters and downriggers read in feet, even on a boat that sounds in fathoms. */
+export function hookUnits(units: Units): Units {
+  return units.depth === "fathoms" ? { ...units, depth: "feet" } : units;
+}
+
+export function hookDepthUnit(units: Units): DisplayUnit {
+  return displayUnit("depthM", hookUnits(units));
+}
+
+/** The most used first. Spellings that differ only in case or spacing are one lure. */
+export function luresByUse(catches: readonly Catch[]): Bar[] {
+  const bars = new Map<string, Bar>();
+  for (const { lure } of catches) {
+    if (!lure) continue;
+    const key = lure.toLowerCase().replace(/\s+/g, " ");
+    const bar = bars.get(key) ?? { label: lure, count: 0 };
+    bar.count++;
+    bars.set(key, bar);
+  }
+  return [...bars.values()].sort((a, b) => b.count - a.count);
+}
+
+function withRestTogether(bars: Bar[]): Bar[] {
+  if (bars.length <= MAX_BARS) return bars;
+  const rest = bars.slice(MAX_BARS - 1).reduce((total, { count }) => total + count, 0);
+  return [...bars.slice(0, MAX_BARS - 1), { label: "All others", count: rest }];
+}
+
+function byName<Key extends string>(names: Record<Key, string>, values: readonly Key[]): Bar[] {
+  if (values.length === 0) return [];
+  return keysOf(names).map((key) => ({
+    label: names[key],
+    count: values.filter((value) => value === key).length,
+  }));
+}
+
+/** Even bands with round edges. A value counts as it is shown, so 59.96° lies in the band from 60°. */
+function inBands({ fromStored, decimals, symbol }: DisplayUnit, stored: readonly number[]): Bar[] {
+  if (stored.length === 0) return [];
+  const values = stored.map((value) => Number(fromStored(value).toFixed(decimals)));
+  const least = values.reduce((a, b) => Math.min(a, b));
+  const most = values.reduce((a, b) => Math.max(a, b));
+  const bandsAt = (width: number) => Math.floor(most / width) - Math.floor(least / width) + 1;
+  const width = BAND_WIDTHS.find((candidate) => bandsAt(candidate) <= MAX_BARS) ?? WIDEST_BAND;
+
+  return Array.from({ length: Math.min(bandsAt(width), MAX_BARS) }, (_, index) => {
+    const from = (Math.floor(least / width) + index) * width;
+    return {
+      label: `${formatNumber(from, 0)}–${formatNumber(from + width, 0)} ${symbol}`,
+      count: values.filter((value) => value >= from && value < from + width).length,
+    };
+  });
+}

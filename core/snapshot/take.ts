@@ -1,0 +1,75 @@
+import { solunarPhaseAt } from "../almanac";
+import { nearestPort, type Port } from "../chart";
+import { keysOf, tabulate } from "../collections";
+import { type Bounds, boundsAround, distanceNm, type LatLon } from "../geo";
+import type { FieldId } from "../layers";
+import { type EnvSnapshot, READING_NAMES, type ReadingName } from "../records";
+import { type OceanSource, openSampler, type SamplerScope } from "../sampling";
+import { tideAt, type TideTable } from "../tides";
+import { METERS_PER_FOOT } from "../units";
+
+/** Farther from a port than this, its tide says little. */
+const TIDE_RANGE_NM = 100;
+
+/** The temperature is always the observed one, never the cloud-free estimate. */
+const OCEAN_READINGS = {
+  sst: "sst",
+  chlorophyll: "chlorophyll",
+  clarity: "clarity",
+  windKt: "windSpeed",
+  windDir: "windDirection",
+  waveM: "waveHeight",
+  swellPeriodS: "swellPeriod",
+  currentKt: "currentSpeed",
+  currentDir: "currentDirection",
+  salinity: "salinity",
+  depthM: "depth",
+} satisfies Partial<Record<ReadingName, FieldId>>;
+
+export function snapshotScope(area: Bounds, time: number): SamplerScope {
+  return {
+    fields: Object.values(OCEAN_READINGS),
+    area,
+    span: { start: time, end: time },
+    now: time,
+  };
+}
+
+export function tidePortFor(point: LatLon): Port | null {
+  const port = nearestPort(point);
+  return distanceNm(point, port) <= TIDE_RANGE_NM ? port : null;
+}
+
+/** All gaps, but for the solunar period, which needs no data. */
+export function blankSnapshot(point: LatLon, time: number): EnvSnapshot {
+  const gaps = tabulate(READING_NAMES, () => null);
+  return { ...gaps, solunarPhase: solunarPhaseAt(point, time), capturedAt: time, sourceTimes: {} };
+}
+
+/** More digits than any layer has, without a float's long tail in every record. */
+const tidy = (value: number) => Number(value.toPrecision(5));
+
+export async function takeSnapshot(
+  { ocean, tides }: { ocean: OceanSource; tides: TideTable | null },
+  point: LatLon,
+  time: number,
+): Promise<EnvSnapshot> {
+  const snapshot = blankSnapshot(point, time);
+  const sampler = await openSampler(ocean, snapshotScope(boundsAround([point]), time));
+  for (const name of keysOf(OCEAN_READINGS)) {
+    const { value, sourceTime } = sampler.sample(OCEAN_READINGS[name], point, time);
+    if (value === null || sourceTime === null) continue;
+    const isDirection = name === "windDir" || name === "currentDir";
+    snapshot[name] = isDirection ? Math.round(value) % 360 : tidy(value);
+    snapshot.sourceTimes[name] = sourceTime;
+  }
+
+  const tide = tides && tideAt(tides, time);
+  if (tide) {
+    snapshot.tideHeightFt = tidy(tide.heightM / METERS_PER_FOOT);
+    snapshot.tidePhase = tide.phase;
+    snapshot.sourceTimes.tideHeightFt = tides.fetchedAt;
+    snapshot.sourceTimes.tidePhase = tides.fetchedAt;
+  }
+  return snapshot;
+}

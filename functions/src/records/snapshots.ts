@@ -1,0 +1,50 @@
+import type { Port } from "@core/chart";
+import { unique } from "@core/collections";
+import type { Moment } from "@core/records";
+import { takeSnapshot, tidePortFor } from "@core/snapshot";
+import type { TideTable } from "@core/tides";
+import { type ConditionsServices, tidesFor } from "@functions/conditions";
+import type { Platform } from "@functions/platform";
+import { openOceanHistory } from "@functions/tiles/ocean";
+import * as logger from "firebase-functions/logger";
+import pTimeout from "p-timeout";
+import type { SnapshotSource } from "./completion";
+
+const TIDES_TIMEOUT_MS = 5000;
+
+/** A source that fails costs its readings, never the sync. */
+const orElse =
+  <Value>(fallback: Value) =>
+  (error: unknown) => {
+    logger.warn("A snapshot was left with gaps", error);
+    return fallback;
+  };
+
+export function snapshotHistory(
+  platform: Platform,
+  conditions: ConditionsServices,
+): SnapshotSource {
+  const loadTides = (port: Port) =>
+    pTimeout(tidesFor(platform, conditions, port), { milliseconds: TIDES_TIMEOUT_MS }).catch(
+      orElse(null),
+    );
+
+  async function snapshotOf(moment: Moment, tides: TideTable | null) {
+    const ocean = await openOceanHistory(platform, moment.time);
+    return takeSnapshot({ ocean, tides }, moment, moment.time);
+  }
+
+  async function lookUp(moments: readonly Moment[]) {
+    const ports = unique(moments.map(tidePortFor));
+    const tables = await Promise.all(ports.map((port) => port && loadTides(port)));
+    const snapshots = [];
+    // One after another, so that a day's catches share the tiles that the first one read.
+    for (const moment of moments) {
+      const tides = tables[ports.indexOf(tidePortFor(moment))];
+      snapshots.push(await snapshotOf(moment, tides).catch(orElse(moment.snapshot)));
+    }
+    return snapshots;
+  }
+
+  return { clock: platform.clock, lookUp };
+}

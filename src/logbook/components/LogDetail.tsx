@@ -1,0 +1,79 @@
+import { headingOf, hrefOf } from "@/logbook/looks";
+import { explainError } from "@/services/api";
+import { deleteRecord } from "@/sync";
+import { SyncBadge } from "@/sync/components/SyncBadge";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { confirm } from "@/ui/Confirm";
+import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
+import { closeSheet, Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { showToast } from "@/ui/Toast";
+import { startWaterMatch } from "@/waterMatch/reference";
+import { type SpotEntry, waterOf } from "@core/logbook";
+import { formatClock, formatDate } from "@core/time";
+import { router } from "expo-router";
+import { FishCard } from "./FishCard";
+import { PhotoGallery } from "./PhotoGallery";
+import { PlaceCard } from "./PlaceCard";
+import { SnapshotCard } from "./SnapshotCard";
+
+export function LogDetail({ entry }: { entry: SpotEntry }) {
+  const { record, time, zone } = entry;
+  const findWater = () => startWaterMatch(waterOf(record)) && router.dismissTo("/");
+  const actions = (
+    <Row>
+      <Button kind="danger" label="Delete" style={layout.fill} onPress={() => void remove(entry)} />
+      <Button
+        label="Edit"
+        style={layout.fill}
+        onPress={() => router.navigate(`${hrefOf(entry)}/edit`)}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen kind="sheet" title={headingOf(entry).title} footer={actions}>
+      <Row spread wrap>
+        <Text
+          variant="small"
+          color="muted"
+        >{`${formatDate(time, zone)} · ${formatClock(time, zone)}`}</Text>
+        <SyncBadge record={record} />
+      </Row>
+      {record.rejection !== undefined && (
+        <Notice tone="error" lead="Saved only on this phone.">
+          {record.rejection}
+        </Notice>
+      )}
+      <PhotoGallery recordId={record.id} names={record.photos} />
+      {entry.kind === "catches" && <FishCard record={entry.record} />}
+      {record.note !== undefined && (
+        <Card title="Note">
+          <Text selectable>{record.note}</Text>
+        </Card>
+      )}
+      <SnapshotCard record={record}>
+        <Button
+          kind="soft"
+          icon="water-check-outline"
+          label="Find this water today"
+          onPress={findWater}
+        />
+      </SnapshotCard>
+      <PlaceCard record={record} />
+    </Screen>
+  );
+}
+
+async function remove({ kind, record }: SpotEntry) {
+  const isSure = await confirm({
+    title: kind === "catches" ? "Delete this catch?" : "Delete this observation?",
+    message: "It will be removed from all your devices, with its photos. This cannot be undone.",
+    confirmLabel: kind === "catches" ? "Delete catch" : "Delete observation",
+    destructive: true,
+  });
+  if (!isSure) return;
+  await deleteRecord(kind, record.id).then(closeSheet, (error) => showToast(explainError(error)));
+}

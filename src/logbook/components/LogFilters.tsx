@@ -1,0 +1,75 @@
+import { useHomePort } from "@/chart/ports";
+import { speciesChoices } from "@/logbook/looks";
+import { useNow } from "@/services/useNow";
+import type { Choice } from "@/ui/Chips";
+import { Row } from "@/ui/Row";
+import { type DayRange, type LogFilter, type LogKind, recentRanges } from "@core/logbook";
+import { SPECIES_IDS } from "@core/species";
+import { formatDay } from "@core/typedTime";
+import { useState } from "react";
+import { DayRangeDialog } from "./DayRangeDialog";
+import { FilterPill } from "./FilterPill";
+
+const KINDS: Choice<LogKind>[] = [
+  { value: "catches", label: "Catches" },
+  { value: "observations", label: "Observations" },
+  { value: "trips", label: "Trips" },
+  { value: "tracks", label: "Tracks" },
+];
+const OTHER_DATES = "Choose dates…";
+
+interface Props {
+  filter: LogFilter;
+  onChange(filter: LogFilter): void;
+}
+
+export function LogFilters({ filter, onChange }: Props) {
+  const [isChoosingDays, setIsChoosingDays] = useState(false);
+  const ranges = recentRanges(useNow(), useHomePort().timeZone);
+  const setDays = (days?: DayRange) => onChange({ ...filter, days });
+  const { days } = filter;
+  const recent = ranges.find(({ first, last }) => first === days?.first && last === days.last);
+
+  return (
+    <Row wrap>
+      <FilterPill
+        name="Type"
+        anyLabel="Everything"
+        choices={KINDS}
+        value={filter.kind}
+        onChoose={(kind) => onChange({ ...filter, kind })}
+      />
+      <FilterPill
+        name="Species"
+        anyLabel="All species"
+        choices={speciesChoices(SPECIES_IDS)}
+        value={filter.speciesId}
+        onChoose={(speciesId) => onChange({ ...filter, speciesId })}
+      />
+      <FilterPill
+        name="Date"
+        anyLabel="Any date"
+        choices={[...ranges.map(({ name }) => name), OTHER_DATES].map((label) => ({
+          label,
+          value: label,
+        }))}
+        value={days && (recent?.name ?? OTHER_DATES)}
+        valueLabel={
+          days && !recent ? `${formatDay(days.first)} – ${formatDay(days.last)}` : undefined
+        }
+        onChoose={(chosen) =>
+          chosen === OTHER_DATES
+            ? setIsChoosingDays(true)
+            : setDays(ranges.find(({ name }) => name === chosen))
+        }
+      />
+      {isChoosingDays && (
+        <DayRangeDialog
+          days={days ?? ranges[1]}
+          onChoose={setDays}
+          onClose={() => setIsChoosingDays(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import { speciesChoices } from "@/logbook/looks";
+import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { Chips } from "@/ui/Chips";
+import { ChoiceDialog } from "@/ui/ChoiceDialog";
+import { Text } from "@/ui/Text";
+import { unique } from "@core/collections";
+import { SPECIES_IDS, type SpeciesId } from "@core/species";
+import { useState } from "react";
+
+const AT_HAND = 5;
+const MORE = { value: "more" as const, label: "More…" };
+
+interface Props {
+  value: SpeciesId | undefined;
+  onChange(value: SpeciesId | undefined): void;
+}
+
+/** The species being fished for comes first, one tap away. */
+export function SpeciesField({ value, onChange }: Props) {
+  const [isListOpen, setIsListOpen] = useState(false);
+  const usual = unique([useTargetSpecies().id, ...SPECIES_IDS]).slice(0, AT_HAND);
+  const atHand = value ? unique([...usual, value]) : usual;
+
+  return (
+    <>
+      <Text variant="small" color="muted">
+        Species
+      </Text>
+      <Chips<SpeciesId | "more">
+        label="Species"
+        choices={[...speciesChoices(atHand), MORE]}
+        value={value ?? null}
+        onChange={(chosen) => (chosen === "more" ? setIsListOpen(true) : onChange(chosen))}
+      />
+      {isListOpen && (
+        <ChoiceDialog
+          title="All species"
+          choices={[
+            ...speciesChoices(SPECIES_IDS),
+            { value: undefined, label: "Other or unknown" },
+          ]}
+          value={value}
+          onChoose={onChange}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { withAccount } from "@/account/signInGate";
+import { allowPosition, positionState, recentFix } from "@/map/position";
+import { currentTime } from "@/services";
+import { log } from "@/services/log";
+import { createRecords, deleteRecord, saveFailure } from "@/sync";
+import { tripUnderWay } from "@/trips/underWay";
+import { showToast } from "@/ui/Toast";
+import type { LatLon } from "@core/geo";
+import { randomUUID } from "expo-crypto";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { router } from "expo-router";
+import { momentAt, waypointIdNear } from "./moment";
+import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
+
+/** The time and the fix are those of the tap, however long a guest then takes to sign in. */
+export function logCatch(): void {
+  const time = currentTime();
+  const fix = recentFix();
+  withAccount("Sign in to log a catch.", () => {
+    const tap = { id: randomUUID(), time, tripId: tripUnderWay()?.id };
+    void saveOrOfferRetry(() => (fix ? saveCatches([tap], fix) : keepUnplaced(tap)));
+    if (!fix) askForLocationOnce();
+  });
+}
+
+export function placeCatches(taps: readonly CatchTap[], point: LatLon): Promise<void> {
+  return saveOrOfferRetry(async () => {
+    await saveCatches(taps, point);
+    await dropUnplaced(taps);
+  });
+}
+
+export function askForLocationOnce(): void {
+  if (positionState.permission === "undetermined") allowPosition().catch(log.warn);
+}
+
+/** Each tap brings its own id, so saving it again makes no second catch. */
+async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Promise<void> {
+  const waypointId = waypointIdNear({ lat, lon });
+  const drafts = taps.map(async (tap) => {
+    const moment = await momentAt({ lat, lon, time: tap.time });
+    return { ...tap, ...moment, count: 1, waypointId };
+  });
+  await createRecords("catches", await Promise.all(drafts));
+
+  const undo = () => Promise.all(taps.map(({ id }) => deleteRecord("catches", id)));
+  showToast(
+    taps.length === 1 ? "Catch logged" : `${taps.length} catches logged`,
+    { label: "Undo", onPress: () => void saveOrOfferRetry(undo) },
+    {
+      label: "Details",
+      onPress: () => router.navigate(taps.length === 1 ? `/catch/${taps[0].id}/edit` : "/logbook"),
+    },
+  );
+}
+
+// A skipper with a fish on does not look at the screen, so both outcomes can be felt.
+async function saveOrOfferRetry(save: () => Promise<unknown>): Promise<void> {
+  const buzz = (type: NotificationFeedbackType) => void notificationAsync(type).catch(log.warn);
+  try {
+    await save();
+    buzz(NotificationFeedbackType.Success);
+  } catch (error) {
+    buzz(NotificationFeedbackType.Error);
+    const retry = { label: "Try again", onPress: () => void saveOrOfferRetry(save) };
+    showToast(saveFailure(error).message, retry);
+  }
+}

@@ -1,0 +1,34 @@
+import { withAccount } from "@/account/signInGate";
+import { recentFix } from "@/map/position";
+import { currentTime } from "@/services";
+import { useStore } from "@/services/useStore";
+import type { LatLon } from "@core/geo";
+import { router } from "expo-router";
+import { proxy } from "valtio";
+import { askForLocationOnce } from "./logCatch";
+
+const observingState = proxy<{ unplacedTime: number | null }>({ unplacedTime: null });
+
+export function logObservation(): void {
+  const time = currentTime();
+  const fix = recentFix();
+  withAccount("Sign in to log an observation.", () => {
+    if (fix) return placeObservation(time, fix);
+    observingState.unplacedTime = time;
+    askForLocationOnce();
+  });
+}
+
+export function placeObservation(time: number, { lat, lon }: LatLon): void {
+  cancelObservation();
+  router.navigate({ pathname: "/observation/new", params: { time, lat, lon } });
+}
+
+export function cancelObservation(): void {
+  observingState.unplacedTime = null;
+}
+
+/** The time of an observation that waits for a tap on the map. */
+export function useUnplacedObservation(): number | null {
+  return useStore(observingState, ({ unplacedTime }) => unplacedTime);
+}

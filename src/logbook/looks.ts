@@ -1,0 +1,67 @@
+import type { IconName } from "@/ui/Icon";
+import { catchTitle, type LogEntry, OUTCOME_NAMES } from "@core/logbook";
+import { formatRange } from "@core/navigationText";
+import { tripTitle } from "@core/planner";
+import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
+import { SPECIES, type SpeciesId } from "@core/species";
+import { formatAge } from "@core/time";
+import { formatMeasure, type Quantity, type Units } from "@core/units";
+
+export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
+  baitBall: "dots-hexagon",
+  birdsWorking: "bird",
+  colorChange: "invert-colors",
+  ripOrSlick: "waves",
+  debris: "barrel-outline",
+  other: "binoculars",
+};
+
+const ROUTES = { catches: "catch", observations: "observation", trips: "trip", tracks: "track" };
+
+export function hrefOf({ kind, record }: LogEntry) {
+  return `/${ROUTES[kind]}/${record.id}` as const;
+}
+
+export function headingOf({ kind, record }: LogEntry): { title: string; icon: IconName } {
+  switch (kind) {
+    case "catches":
+      return { title: catchTitle(record), icon: "fish" };
+    case "observations":
+      return { title: OBSERVATION_NAMES[record.type], icon: OBSERVATION_ICONS[record.type] };
+    case "trips":
+      return { title: tripTitle(record), icon: "map-marker-path" };
+    case "tracks":
+      return { title: record.name, icon: "vector-polyline" };
+  }
+}
+
+/** The few facts that tell one row from the next. */
+export function factsOf({ kind, record }: LogEntry, units: Units): (string | null | undefined)[] {
+  const ifKnown = (quantity: Quantity, value: number | null = null) =>
+    value === null ? null : formatMeasure(quantity, value, units);
+  switch (kind) {
+    case "catches":
+      return [
+        ifKnown("weightKg", record.weightKg) ?? ifKnown("lengthCm", record.lengthCm),
+        ifKnown("temperatureC", record.snapshot.sst),
+        record.lure,
+        record.outcome === "released" ? OUTCOME_NAMES.released : null,
+      ];
+    case "observations":
+      return [ifKnown("temperatureC", record.snapshot.sst), record.note];
+    case "trips":
+      return [
+        record.status === "completed" ? "Completed trip" : "Charted trip",
+        record.destinationName,
+      ];
+    case "tracks":
+      return [
+        formatRange(record.distanceNm),
+        record.endedAt === undefined ? "Recording" : formatAge(record.endedAt - record.startedAt),
+      ];
+  }
+}
+
+export function speciesChoices(ids: readonly SpeciesId[]) {
+  return ids.map((value) => ({ value, label: SPECIES[value].name }));
+}

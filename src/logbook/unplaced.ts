@@ -1,0 +1,46 @@
+import { queryClient } from "@/services/queries";
+import { accountPath, loadValue, saveValue } from "@/services/savedState";
+import { currentUid, useAccount } from "@/services/session";
+import { instantSchema } from "@core/time";
+import { useQuery } from "@tanstack/react-query";
+import { z } from "zod";
+
+const tapSchema = z.object({ id: z.uuid(), time: instantSchema, tripId: z.uuid().optional() });
+/** All that is known of a catch before it has a place. */
+export type CatchTap = z.infer<typeof tapSchema>;
+
+const keyOf = (uid: string) => accountPath(uid, "unplaced-catches");
+const read = async (key: string) => (await loadValue(key, z.array(tapSchema))) ?? [];
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that quick taps cannot overwrite each other. */
+function change(revise: (taps: CatchTap[]) => CatchTap[]): Promise<void> {
+  const uid = currentUid();
+  const changing = lastChange.then(async () => {
+    if (!uid) return;
+    const key = keyOf(uid);
+    await saveValue(key, revise(await read(key)));
+    await queryClient.invalidateQueries({ queryKey: ["unplaced-catches", uid] });
+  });
+  lastChange = changing.catch(() => {});
+  return changing;
+}
+
+export function keepUnplaced(tap: CatchTap): Promise<void> {
+  return change((taps) => [...taps.filter(({ id }) => id !== tap.id), tap]);
+}
+
+export function dropUnplaced(dropped: readonly CatchTap[]): Promise<void> {
+  return change((taps) => taps.filter((tap) => !dropped.some(({ id }) => id === tap.id)));
+}
+
+/** Catches logged with no fix, oldest first. */
+export function useUnplaced(): CatchTap[] {
+  const uid = useAccount()?.uid;
+  const { data } = useQuery({
+    queryKey: ["unplaced-catches", uid],
+    queryFn: () => (uid ? read(keyOf(uid)) : []),
+  });
+  return data ?? [];
+}

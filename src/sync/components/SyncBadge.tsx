@@ -1,0 +1,30 @@
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import type { SyncMarks } from "@core/sync";
+
+const LOOKS = {
+  synced: { icon: "cloud-check-outline", color: "muted", label: "Synced" },
+  local: { icon: "cellphone", color: "caution", label: "Local" },
+  rejected: { icon: "cloud-alert", color: "danger", label: "Not synced" },
+} as const;
+
+interface Props {
+  record: SyncMarks;
+  /** For a list, where the usual state needs no word. */
+  quiet?: boolean;
+}
+
+export function SyncBadge({ record: { syncState, rejection }, quiet }: Props) {
+  const { icon, color, label } = LOOKS[rejection === undefined ? syncState : "rejected"];
+  return (
+    <Row accessible role="img" aria-label={label} gap="xs">
+      <Icon name={icon} color={color} size={18} />
+      {!(quiet && syncState === "synced") && (
+        <Text variant="small" color={color}>
+          {label}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { explainError } from "@/services/api";
+import { useIsOnline } from "@/services/connection";
+import { retryRejected, syncNow, useSyncTrouble, useUnsyncedCount } from "@/sync";
+import { Notice } from "@/ui/Notice";
+import { showToast } from "@/ui/Toast";
+
+const records = (count: number) => (count === 1 ? "1 record" : `${count} records`);
+
+const tryAgain = (retry: () => Promise<void>) => ({
+  label: "Try again",
+  onPress: () => void retry().catch((error) => showToast(explainError(error))),
+});
+
+/** The most pressing thing to say about the store, if there is one. */
+export function SyncNotice() {
+  const { failure, rejectedCount, firstRejection, unreadableCount } = useSyncTrouble();
+  const unsyncedCount = useUnsyncedCount();
+  const isOnline = useIsOnline();
+
+  if (failure !== null) {
+    return (
+      <Notice tone="error" lead="Sync has stopped." action={tryAgain(syncNow)}>
+        {failure}
+      </Notice>
+    );
+  }
+  if (rejectedCount > 0) {
+    const lead = `${records(rejectedCount)} could not sync.`;
+    return (
+      <Notice tone="error" lead={lead} action={tryAgain(retryRejected)}>
+        {firstRejection}
+      </Notice>
+    );
+  }
+  if (!isOnline && unsyncedCount > 0) {
+    return (
+      <Notice tone="info" lead={`${records(unsyncedCount)} saved on this phone.`}>
+        Sync resumes when the signal is back.
+      </Notice>
+    );
+  }
+  if (unreadableCount === 0) return null;
+  return (
+    <Notice tone="caution" lead={`${records(unreadableCount)} could not be read.`}>
+      Nothing has been erased. Updating Blueseam may help.
+    </Notice>
+  );
+}
