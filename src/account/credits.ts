@@ -7,7 +7,7 @@ export const CREDITS = [
   {
     icon: "satellite-variant",
     title: "NASA",
-    text: "Hyperspectral color from PACE. The cloud-free temperature analysis is MUR, by JPL with support from the NASA MEaSUREs program.",
+    text: "Hyperspectral color from PACE, and ocean color from Aqua MODIS. The cloud-free temperature analysis is MUR, by JPL with support from the NASA MEaSUREs program.",
   },
   {
     icon: "waves-arrow-up",

@@ -1,0 +1,83 @@
+import { changeUnits, preferencesState } from "@/account/preferences";
+import { followUser } from "@/account/userSync";
+import { callApi } from "@/services/api";
+import { OfflineError } from "@/services/connection";
+import { savedStatesLoaded } from "@/services/savedState";
+import { sessionState } from "@/services/session";
+import { DEFAULT_UNITS } from "@core/units";
+
+jest.mock("@/services/api");
+jest.mock("firebase/auth", () => ({}));
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+const signIn = (uid) => void (sessionState.account = { uid, email: null });
+
+let calls, stop;
+
+/** Answers the oldest open call with its own settings, and whatever else the account holds. */
+async function answer(held = {}) {
+  await settle();
+  const { input, resolve } = calls.shift();
+  resolve({ user: { id: "any", ...input.settings, ...held } });
+  await settle();
+  return input;
+}
+
+beforeEach(async () => {
+  await savedStatesLoaded();
+  calls = [];
+  jest
+    .mocked(callApi)
+    .mockImplementation(
+      (_endpoint, input) =>
+        new Promise((resolve, reject) => calls.push({ input, resolve, reject })),
+    );
+  changeUnits(DEFAULT_UNITS);
+  sessionState.account = null;
+  stop = followUser();
+});
+
+afterEach(async () => {
+  stop();
+  while (calls.length > 0) await answer();
+});
+
+test("an account's settings replace what a guest had chosen, and are not sent back", async () => {
+  changeUnits({ depth: "feet" });
+  await settle();
+  signIn("ann");
+  expect((await answer({ depthUnit: "meters" })).changed).toEqual([]);
+  expect(preferencesState.units.depth).toBe("meters");
+  expect(calls).toEqual([]);
+});
+
+test("a change made while a call is under way survives its reply", async () => {
+  signIn("ann");
+  await settle();
+  changeUnits({ depth: "feet" });
+  await answer({ temperatureUnit: "celsius" });
+  expect(preferencesState.units).toMatchObject({ depth: "feet", temperature: "celsius" });
+  expect((await answer()).changed).toEqual(["depthUnit"]);
+});
+
+test("a change that is taken back after its reply was lost is sent too", async () => {
+  await settle();
+  signIn("ann");
+  await answer();
+  changeUnits({ depth: "feet" });
+  await settle();
+  calls.shift().reject(new OfflineError());
+  changeUnits({ depth: "fathoms" });
+  expect(await answer()).toMatchObject({
+    changed: ["depthUnit"],
+    settings: { depthUnit: "fathoms" },
+  });
+});
+
+test("one account's late reply does not reach the next account", async () => {
+  signIn("ann");
+  await settle();
+  signIn("bob");
+  await answer({ depthUnit: "meters" });
+  expect(await answer()).toMatchObject({ changed: [], settings: { depthUnit: "fathoms" } });
+});
