@@ -1,28 +1,32 @@
 import { showPoint } from "@/map/camera";
 import { allowPosition, positionState, recentFix } from "@/map/position";
 import type { Fix } from "@/services/location";
+import { log } from "@/services/log";
 import { showToast } from "@/ui/Toast";
 import { openSettings } from "expo-linking";
 import { subscribe } from "valtio";
-import { log } from "@/services/log";
 import { lastPort } from "./ports";
 
 const FIX_WAIT_MS = 10_000;
 
 /** Moves the map to the boat or, if that cannot be found, to the last port used. */
 export async function showMyLocation(): Promise<void> {
-  const isAllowed = await allowPosition();
-  const fix = isAllowed ? (recentFix() ?? (await nextFix())) : null;
   const port = lastPort();
-  showPoint(fix ?? port);
-  if (!isAllowed) {
-    showToast(`Location is off. Showing ${port.name}.`, {
+  showPoint((await findBoat(`Showing ${port.name}.`)) ?? port);
+}
+
+/** Asks for location and waits a while for a fix. With none it says why, and what happens instead. */
+export async function findBoat(otherwise = ""): Promise<Fix | null> {
+  if (!(await allowPosition())) {
+    showToast(`Location is off. ${otherwise}`.trim(), {
       label: "Settings",
       onPress: () => void openSettings().catch(log.warn),
     });
-  } else if (!fix) {
-    showToast(`No position yet. Showing ${port.name}.`);
+    return null;
   }
+  const fix = recentFix() ?? (await nextFix());
+  if (!fix) showToast(`No position yet. ${otherwise}`.trim());
+  return fix;
 }
 
 function nextFix(): Promise<Fix | null> {

@@ -2,7 +2,7 @@ import { savedState } from "@/services/savedState";
 import { readStore, useStore } from "@/services/useStore";
 import type { Bounds, LatLon } from "@core/geo";
 import type { Viewport } from "@core/viewport";
-import { proxy } from "valtio";
+import { proxy, ref } from "valtio";
 import { z } from "zod";
 import { frameBounds, framePoint } from "./framing";
 
@@ -57,9 +57,9 @@ export function noteMoving(): void {
 export function noteSettled(viewport: Viewport): void {
   viewState.isMoving = false;
   // Everything on the chart is computed again for a new viewport.
-  if (JSON.stringify(viewport) === JSON.stringify(readStore(viewState).viewport)) return;
+  if (JSON.stringify(viewport) === JSON.stringify(viewState.viewport)) return;
   savedView.bounds = { ...viewport.bounds };
-  viewState.viewport = viewport;
+  viewState.viewport = ref(viewport);
 }
 
 export function noteClosed(): void {

@@ -25,8 +25,9 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
   }));
 
   function settle(bounds: Bounds) {
-    setViewport({ bounds, width, height });
-    events.onSettle({ bounds: { ...bounds }, width, height });
+    const settled = { bounds, width, height };
+    setViewport(settled);
+    events.onSettle(settled);
   }
 
   // The camera does not move for the first view or for a change of size, so no event tells of them.
