@@ -13,12 +13,13 @@ export const latLonSchema = z.object({
 });
 export type LatLon = z.infer<typeof latLonSchema>;
 
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+export const boundsSchema = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
+export type Bounds = z.infer<typeof boundsSchema>;
 
 export function distanceNm(from: LatLon, to: LatLon): number {
   return getDistance(from, to, 0.01) / METERS_PER_NM;
@@ -51,6 +52,10 @@ export function boundsAround(points: readonly LatLon[], marginNm = 0): Bounds {
     box.east = Math.max(box.east, lon + lonMargin);
   }
   return box;
+}
+
+export function centerOf({ south, west, north, east }: Bounds): LatLon {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
 export function boundsContain(bounds: Bounds, { lat, lon }: LatLon): boolean {

@@ -1,5 +1,6 @@
 import { startAccount } from "@/account/start";
 import { startBilling } from "@/billing/start";
+import { startConditions } from "@/conditions/start";
 import { startLogbook } from "@/logbook/start";
 import { followPosition } from "@/map/position";
 import { followManifest } from "@/ocean/manifest";
@@ -23,6 +24,7 @@ const JOBS = [
   retryQueriesOnReconnect,
   startAccount,
   startBilling,
+  startConditions,
   startSync,
   startLogbook,
   startTracks,

@@ -23,7 +23,7 @@ export function DevPanel() {
         style={useStyles().tab}
         onPress={() => setIsOpen(true)}
       >
-        <Icon name="wrench" color="onStrong" size={12} />
+        <Icon name="wrench" color="onStrong" size={10} />
       </Touchable>
       {isOpen && (
         <Dialog title="Dev panel" onClose={close}>
@@ -45,7 +45,7 @@ const useStyles = themedStyles((palette) => ({
     position: "absolute",
     left: 0,
     top: "46%",
-    width: 14,
+    width: 11,
     height: 44,
     justifyContent: "center",
     borderTopRightRadius: RADIUS.field,

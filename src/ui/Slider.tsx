@@ -24,15 +24,15 @@ export function Slider({ label, valueText, value, min, max, step, onChange, onDr
       aria-valuemin={min}
       aria-valuemax={max}
       style={{ flex: 1, height: TOUCH.least }}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
+      // Counted from the low end, because the library takes a value of 0 for no value.
+      value={value - min}
+      maximumValue={max - min}
       step={step}
       tapToSeek
       minimumTrackTintColor={palette.accent}
       maximumTrackTintColor={palette.outline}
       thumbTintColor={palette.accent}
-      onValueChange={onChange}
+      onValueChange={(offset) => onChange(min + offset)}
       onSlidingStart={() => onDragChange?.(true)}
       onSlidingComplete={() => onDragChange?.(false)}
     />

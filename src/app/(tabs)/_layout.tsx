@@ -1,4 +1,5 @@
 import { WelcomeGate } from "@/account/components/WelcomeGate";
+import { useTripReminders } from "@/offline/reminders";
 import { useNotificationTaps } from "@/services/reminders";
 import { FONT } from "@/ui/fonts";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -20,6 +21,7 @@ export default function TabsLayout() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useNotificationTaps();
+  useTripReminders();
   return (
     <WelcomeGate>
       <Tabs

@@ -1,4 +1,25 @@
-// SEAM: not built yet.
+import { withAccount } from "@/account/signInGate";
+import { useViewport } from "@/map/camera";
+import { saveArea } from "@/offline/saving";
+import { connectionState } from "@/services/connection";
+import { IconButton } from "@/ui/Button";
+import { router } from "expo-router";
+
 export function SaveViewButton() {
-  return null;
+  const viewport = useViewport();
+
+  // At sea the same button only shows what is aboard.
+  function saveAndShow() {
+    if (viewport && connectionState.isOnline) saveArea(viewport.bounds);
+    router.push("/offshore");
+  }
+
+  return (
+    <IconButton
+      kind="floating"
+      icon="cloud-download-outline"
+      label="Save for offshore"
+      onPress={() => withAccount("Sign in to save for offshore.", saveAndShow)}
+    />
+  );
 }

@@ -1,4 +1,87 @@
-// SEAM: not built yet.
+import { useOpenPanel } from "@/map/panels";
+import { useRecentFix } from "@/map/position";
+import { useStopsReached } from "@/offline/hooks/useStopsReached";
+import { useNow } from "@/services/useNow";
+import { useRecords } from "@/sync";
+import { useTripUnderWay } from "@/trips/underWay";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import { timeZoneAt } from "@core/chart";
+import { sum } from "@core/math";
+import { formatRangeAndBearing } from "@core/navigationText";
+import type { Trip } from "@core/records";
+import { formatClock } from "@core/time";
+import { router } from "expo-router";
+import { useMemo } from "react";
+
 export function UnderwayBar() {
-  return null;
+  const trip = useTripUnderWay();
+  const isCovered = useOpenPanel() !== null;
+  return trip && !isCovered && <Bar trip={trip} />;
 }
+
+function Bar({ trip }: { trip: Trip }) {
+  const styles = useStyles();
+  const boat = useRecentFix();
+  const reached = useStopsReached(trip, boat);
+  const catches = useRecords("catches");
+  const caught = useMemo(
+    () => sum(catches.filter(({ tripId }) => tripId === trip.id).map(({ count }) => count)),
+    [catches, trip.id],
+  );
+
+  const [harbor] = trip.route;
+  const isTimeToTurn = useNow() >= trip.turnForHome.time;
+  const turn = isTimeToTurn
+    ? "Turn for home"
+    : `Turn by ${formatClock(trip.turnForHome.time, timeZoneAt(harbor))}`;
+  const legs = [
+    { name: `Stop ${reached + 1}`, to: trip.stops[reached] },
+    { name: "Harbor", to: harbor },
+  ]
+    .filter(({ to }) => to)
+    .map(({ name, to }) => ({
+      name,
+      course: boat ? formatRangeAndBearing(boat, to) : "No position",
+    }));
+  const spoken = [
+    ...legs.map(({ name, course }) => `${name}: ${course}`),
+    `${caught} fish`,
+    turn,
+  ].join(". ");
+
+  return (
+    <Touchable
+      aria-label={`Trip under way. ${spoken}`}
+      style={styles.bar}
+      onPress={() => router.push(`/trip/${trip.id}`)}
+    >
+      {legs.map(({ name, course }) => (
+        <Row key={name} spread wrap>
+          <Text variant="small" color="muted">
+            {name}
+          </Text>
+          <Text variant="smallFigure">{course}</Text>
+        </Row>
+      ))}
+      <Row spread wrap>
+        <Text variant="smallFigure" color="accent">{`${caught} fish`}</Text>
+        <Text variant="smallFigure" color={isTimeToTurn ? "danger" : "caution"}>
+          {turn}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    ...floatingLook(palette),
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.card,
+  },
+}));

@@ -18,8 +18,14 @@ const LEAST_NAMED_HOURS = 9;
 const within = (span: Span | null, time: number) =>
   span !== null && time >= span.start && time < span.end;
 
+interface Props {
+  title: string;
+  point: LatLon;
+  scores: readonly TimedScore[];
+}
+
 /** A bar for each hour ahead, with the best three hours of daylight picked out. */
-export function HourlyScores({ point, scores }: { point: LatLon; scores: readonly TimedScore[] }) {
+export function HourlyScores({ title, point, scores }: Props) {
   const palette = usePalette();
   const thisHour = startOfHour(useNow());
   const { days, best, summary } = useMemo(
@@ -31,7 +37,7 @@ export function HourlyScores({ point, scores }: { point: LatLon; scores: readonl
   return (
     <View style={styles.chart}>
       <Row spread wrap gap="xs">
-        <Text variant="smallStrong">Hour by hour</Text>
+        <Text variant="smallStrong">{title}</Text>
         <Text variant="small" color="muted">
           {summary}
         </Text>

@@ -49,7 +49,7 @@ export function SeaPoint({ point }: { point: LatLon }) {
           <Divider />
           <WeatherFigures samples={samples} />
           <Divider />
-          {outlook && <HourlyScores point={point} scores={outlook.scores} />}
+          {outlook && <HourlyScores title="Hour by hour" point={point} scores={outlook.scores} />}
           <ListRow
             icon="waves"
             title="Tides and forecast here"

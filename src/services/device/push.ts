@@ -28,8 +28,8 @@ export const devicePush: PushService = {
       name: "Reminders",
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    return status === "undetermined"
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return !granted && canAskAgain
       ? (await Notifications.requestPermissionsAsync()).granted
       : granted;
   },

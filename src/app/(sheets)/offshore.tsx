@@ -1,0 +1,12 @@
+import { PackList } from "@/offline/components/PackList";
+import { ReminderCard } from "@/offline/components/ReminderCard";
+import { Screen } from "@/ui/Screen";
+
+export default function OffshoreSheet() {
+  return (
+    <Screen kind="sheet" title="Aboard">
+      <PackList />
+      <ReminderCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useIsPro } from "@/billing/entitlement";
+import { inventoryOf, type Item, summarize } from "@/offline/inventory";
+import type { Pack } from "@/offline/packs";
+import { removePack, savePack } from "@/offline/saving";
+import { HourlyScores } from "@/scoring/components/HourlyScores";
+import { useIsOnline } from "@/services/connection";
+import { useNow } from "@/services/useNow";
+import { useRecord, useRecords } from "@/sync";
+import { Button } from "@/ui/Button";
+import { Card, Divider } from "@/ui/Card";
+import { confirm } from "@/ui/Confirm";
+import { Icon } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { timeZoneAt } from "@core/chart";
+import { centerOf } from "@core/geo";
+import { Fragment } from "react";
+import { SaveProgress } from "./SaveProgress";
+
+export function PackCard({ pack }: { pack: Pack }) {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const isPro = useIsPro();
+  const tripItems = useTripItems(pack.tripId);
+  const zone = timeZoneAt(centerOf(pack.area));
+  const items = pack.contents
+    ? [...inventoryOf(pack.contents, { isPro, now, zone }), ...tripItems]
+    : [];
+
+  async function remove() {
+    const message = "Its layers will need a signal again. Your trips and records stay.";
+    if (
+      await confirm({
+        title: `Remove ${pack.title}?`,
+        message,
+        confirmLabel: "Remove",
+        destructive: true,
+      })
+    )
+      removePack(pack.id);
+  }
+
+  return (
+    <Card title={pack.title}>
+      <Text variant="small" color="muted">
+        {summarize(pack, now)}
+      </Text>
+      <SaveProgress pack={pack} />
+      {items.map(({ name, status, isAboard }) => (
+        <ListRow
+          key={name + status}
+          title={name}
+          detail={status}
+          leading={
+            <Icon
+              name={isAboard ? "check-circle" : "alert-outline"}
+              color={isAboard ? "good" : "caution"}
+            />
+          }
+        />
+      ))}
+      {pack.contents?.stops.map(({ label, query, scores }, index) => (
+        <Fragment key={index}>
+          <Divider />
+          <HourlyScores title={`${index + 1}. ${label}`} point={query.point} scores={scores} />
+        </Fragment>
+      ))}
+      <Row wrap>
+        <Button kind="danger" label="Remove" style={layout.grow} onPress={remove} />
+        <Button
+          kind="soft"
+          icon="refresh"
+          label="Refresh"
+          disabled={!isOnline || pack.isUnfinished}
+          style={layout.grow}
+          onPress={() => savePack(pack)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function useTripItems(tripId?: string): Item[] {
+  const trip = useRecord("trips", tripId);
+  const hasReport = useRecords("reports").some((report) => report.tripId === tripId);
+  if (!trip) return [];
+  return [
+    {
+      name: "Route",
+      status: `${trip.stops.length} stops, each scored by the hour`,
+      isAboard: true,
+    },
+    {
+      name: "Report",
+      status: hasReport ? "Stays readable" : "Not written yet. Open it while you have a signal.",
+      isAboard: hasReport,
+    },
+  ];
+}

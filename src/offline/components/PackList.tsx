@@ -1,0 +1,34 @@
+import { usePacks } from "@/offline/packs";
+import { useIsOnline } from "@/services/connection";
+import { EmptyState } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+import { PackCard } from "./PackCard";
+
+export function PackList() {
+  const packs = usePacks();
+  return (
+    <>
+      {!useIsOnline() && (
+        <Notice tone="info" lead="Offline.">
+          Saving and refreshing need a signal.
+        </Notice>
+      )}
+      {packs.map((pack) => (
+        <PackCard key={pack.id} pack={pack} />
+      ))}
+      {packs.length === 0 ? (
+        <EmptyState
+          icon="cloud-download-outline"
+          title="Nothing aboard yet"
+          message="Before you leave the dock, tap Save for offshore on the map or on a charted trip."
+        />
+      ) : (
+        <Text variant="small" color="muted">
+          The shoreline, depth contours and your records are always aboard. Radar and lightning need
+          a signal.
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { currentTime } from "@/services";
+import type { Reminder } from "@/services/push";
+import { setReminders } from "@/services/reminders";
+import { savedState } from "@/services/savedState";
+import { useStore } from "@/services/useStore";
+import { useLoadState, useRecords } from "@/sync";
+import { solunarPeriods } from "@core/almanac";
+import { timeZoneAt } from "@core/chart";
+import { describeTurn } from "@core/planner/wording";
+import type { Trip } from "@core/records";
+import { formatSpan, MINUTE_MS } from "@core/time";
+import { useEffect } from "react";
+import { z } from "zod";
+
+/** Time to pull the gear, or to get it in the water. */
+const NOTICE_MINUTES = 15;
+
+export const reminderChoices = savedState(
+  "reminders",
+  z.object({ feedingPeriods: z.boolean().default(false) }),
+);
+
+export function remindOfFeedingPeriods(isWanted: boolean): void {
+  reminderChoices.feedingPeriods = isWanted;
+}
+
+/** Keeps the phone's scheduled reminders in step with the charted trips. */
+export function useTripReminders(): void {
+  const trips = useRecords("trips");
+  const isLoaded = useLoadState() === "loaded";
+  const { feedingPeriods } = useStore(reminderChoices);
+  useEffect(() => {
+    if (!isLoaded) return;
+    const ahead = trips.filter(
+      ({ status, fishingMs, turnForHome }) =>
+        status === "charted" && fishingMs > 0 && turnForHome.time > currentTime(),
+    );
+    void setReminders("trips", [
+      ...ahead.flatMap(turnReminders),
+      ...(feedingPeriods ? ahead.flatMap(feedingReminders) : []),
+    ]);
+  }, [trips, isLoaded, feedingPeriods]);
+}
+
+function turnReminders(trip: Trip): Reminder[] {
+  const { lead, text } = describeTurn(trip);
+  const { time } = trip.turnForHome;
+  const message = { body: `${lead} ${text}`, path: "/" };
+  return [
+    {
+      ...message,
+      id: `${trip.id}/soon`,
+      title: `Turn for home in ${NOTICE_MINUTES} minutes`,
+      time: time - NOTICE_MINUTES * MINUTE_MS,
+    },
+    { ...message, id: `${trip.id}/now`, title: "Time to turn for home", time },
+  ];
+}
+
+function feedingReminders({ id, stops: [first], turnForHome }: Trip): Reminder[] {
+  return solunarPeriods(first, { start: first.arrival, end: turnForHome.time }).map((period) => ({
+    id: `${id}/${period.start}`,
+    title: `Feeding period in ${NOTICE_MINUTES} minutes`,
+    body: `A ${period.phase} period runs ${formatSpan(period, timeZoneAt(first))}.`,
+    path: "/conditions",
+    time: period.start - NOTICE_MINUTES * MINUTE_MS,
+  }));
+}

@@ -1,0 +1,61 @@
+import { getScores } from "@core/api/scoring";
+import { scoreOutlook } from "@core/fishScore";
+import { HOUR_MS, startOfHour } from "@core/time";
+import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
+import { oceanThroughEndpoints } from "@tests/support/phoneOcean";
+import { call, newAccount } from "@tests/support/stack";
+
+const SHELF = { lat: 46.9, lon: -124.5 };
+const queryOf = (speciesId, point, time = Date.now()) => ({
+  point,
+  speciesId,
+  surface: "sst" as const,
+  time,
+});
+
+test.each([
+  ["albacore", TUNA_WATER],
+  ["albacore", CLOUD_GAP],
+  ["chinook", SHELF],
+  ["halibut", SHELF],
+])("a guest's %s score at %j is the one that a Pro phone computes", async (speciesId, point) => {
+  const query = queryOf(speciesId, point);
+  const onPhone = await scoreOutlook(
+    await oceanThroughEndpoints(await newAccount("pro")),
+    query,
+    query.time,
+  );
+  const { data } = await call(getScores, query);
+
+  // The hour may turn between the two, which moves the window's ends.
+  const inner = (scores) =>
+    scores.filter(
+      ({ time }) => time >= startOfHour(query.time) && time < query.time + 70 * HOUR_MS,
+    );
+  expect(inner(data.scores)).toEqual(
+    inner(onPhone.scores).map(({ factors, ...summary }) => summary),
+  );
+  expect(inner(data.scores).length).toBeGreaterThan(70);
+  expect(inner(data.scores)[0].score).toEqual(expect.any(Number));
+});
+
+test("the reply counts the premium factors and holds none of their values", async () => {
+  const { data } = await call(getScores, queryOf("albacore", TUNA_WATER), await newAccount("free"));
+  expect(data.scores[30]).toEqual({
+    time: expect.any(Number),
+    score: expect.any(Number),
+    factorsUsed: 5,
+    factorsTotal: 5,
+    solunarBonus: expect.any(Number),
+    doubt: null,
+  });
+});
+
+test.each([
+  ["point", queryOf("coho", { lat: 47.4, lon: -123.9 })],
+  ["point.lat", queryOf("coho", { lat: 91, lon: -125 })],
+  ["speciesId", queryOf("marlin", TUNA_WATER)],
+  ["time", queryOf("coho", TUNA_WATER, Date.now() + 80 * HOUR_MS)],
+])("a bad %s is refused by name", async (field, query) => {
+  expect(await call(getScores, query)).toMatchObject({ status: 400, data: { error: { field } } });
+});
