@@ -36,7 +36,8 @@ export function betterDeparture(outing: Outing, asked: Timetable, now: number): 
       ({ windSpeed, waveHeight }) => windSpeed !== null && waveHeight !== null,
     );
 
-  for (const day of forecastDays(port, now, asked.departure)) {
+  const offAsked = (day: number) => Math.abs(day - localDay(asked.departure, port.timeZone).start);
+  for (const day of forecastDays(port, now).sort((a, b) => offAsked(a) - offAsked(b) || b - a)) {
     const [best] = hoursIn(usableLight(port, day))
       .concat(earliestDeparture(port, day, now))
       .filter((time) => time >= now)
@@ -50,13 +51,12 @@ export function betterDeparture(outing: Outing, asked: Timetable, now: number): 
   return null;
 }
 
-/** The midnights of the days that the forecast reaches, nearest to the asked day first. */
-function forecastDays({ timeZone }: Port, now: number, asked: number): number[] {
+/** The port's days that the forecast reaches, each by its midnight. */
+export function forecastDays({ timeZone }: Port, now: number): number[] {
   const days = [];
   const { end } = forecastWindow(now);
   for (let day = localDay(now, timeZone); day.start < end; day = localDay(day.end, timeZone)) {
     days.push(day.start);
   }
-  const askedDay = localDay(asked, timeZone).start;
-  return days.sort((a, b) => Math.abs(a - askedDay) - Math.abs(b - askedDay) || b - a);
+  return days;
 }

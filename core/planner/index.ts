@@ -1,5 +1,8 @@
-export { earliestDeparture, nextFirstLight } from "./departures";
-export { hasBar } from "./harbor";
+export * from "./currentTrip";
+export { earliestDeparture, forecastDays, nextFirstLight } from "./departures";
+export * from "./handouts";
+export { hasBar, usableLight } from "./harbor";
+export * from "./places";
 export * from "./planTrip";
 export * from "./request";
 export * from "./wording";

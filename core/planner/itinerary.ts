@@ -6,7 +6,8 @@ import { type Choice, MIN_STOPS, pickStops } from "./pickStops";
 import type { TripRequest } from "./request";
 import { weatherAlong } from "./routeWeather";
 import { describeStops } from "./stops";
-import { mayStopAt, type Survey, type Water } from "./survey";
+import type { Water } from "./surroundings";
+import { mayStopAt, type Survey } from "./survey";
 import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { routeOf, shortestTour } from "./tour";
 

@@ -5,7 +5,7 @@ import type { Spot, Survey } from "./survey";
 
 export const MIN_STOPS = 3;
 const MAX_STOPS = 5;
-export const STOP_SPACING_NM = { troll: 2.5, drift: 1 };
+const STOP_SPACING_NM = { troll: 2.5, drift: 1 };
 /** What a spot at the far edge of the search gives up to one at its center. */
 const EDGE_POINTS = 15;
 const POINTS_PER_NM_BETWEEN_STOPS = 1.5;

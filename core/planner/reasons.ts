@@ -1,17 +1,12 @@
 import { type Ground, GROUNDS } from "../chart";
 import { scorePoint } from "../fishScore";
 import type { LatLon } from "../geo";
-import { type FieldId, FIELDS, LAYERS } from "../layers";
-import { sum } from "../math";
+import { FIELDS, LAYERS } from "../layers";
 import { flatDistanceNm } from "../routing";
 import type { Sampler } from "../sampling";
-import type { FactorId, Species } from "../species";
-import { RELIEF_RADIUS_NM, spreadOf, valuesAround, type Water } from "./survey";
+import type { FactorId } from "../species";
+import { isOnColorEdge, reliefAt, sideOfBreak, type Site } from "./surroundings";
 
-const NEAR_BREAK_KM = 4;
-const EDGE_RADIUS_NM = 2.5;
-/** Chlorophyll that doubles within five miles shows as a change of color. */
-const COLOR_EDGE_RATIO = 2;
 const ON_GROUND_NM = 4;
 const STRUCTURE_M = { highSpot: 4, dropOff: 15, shelfEdge: 100 };
 const GOOD_FIT = 0.9;
@@ -19,13 +14,6 @@ const GOOD_FIT = 0.9;
 export interface Trait {
   label: string;
   sentence: string;
-}
-
-interface Site {
-  water: Water;
-  species: Species;
-  point: LatLon;
-  time: number;
 }
 
 /** Reads every premium layer as a gap, so that nothing worded from it can give one away. */
@@ -61,39 +49,29 @@ export function traitsOf(site: Site): Trait[] {
     : [{ label: `Likely ${name} water`, sentence: "It is among the best scores nearby." }];
 }
 
-const valueAt = ({ water, point, time }: Site, field: FieldId) =>
-  water.sampler.sample(field, point, time).value;
-const around = ({ water, point, time }: Site, field: FieldId, nm: number) =>
-  valuesAround(water.sampler, field, point, time, nm);
-
 function temperatureBreak(site: Site): Trait | undefined {
-  const here = valueAt(site, site.water.surface);
-  const nearby = around(site, site.water.surface, EDGE_RADIUS_NM);
-  const isNear = (valueAt(site, "breakDistance") ?? Infinity) <= NEAR_BREAK_KM;
-  if (!isNear || here === null || nearby.length === 0) return;
+  const side = sideOfBreak(site);
+  if (!side) return;
   return {
-    label: `${here >= sum(nearby) / nearby.length ? "Warm" : "Cool"} side of the break`,
+    label: `${side} side of the break`,
     sentence: "Bait tends to gather along the temperature break here.",
   };
 }
 
 function colorEdge(site: Site): Trait | undefined {
-  const logs = around(site, "chlorophyll", EDGE_RADIUS_NM).map(Math.log);
-  if (spreadOf(logs) < Math.log(COLOR_EDGE_RATIO)) return;
+  if (!isOnColorEdge(site)) return;
   return { label: "Color edge", sentence: "Greener water meets bluer water here." };
 }
 
 function structure(site: Site): Trait | undefined {
-  const here = valueAt(site, "depth");
-  const depths = around(site, "depth", RELIEF_RADIUS_NM);
-  if (here === null || depths.length < 4) return;
+  const { spreadM, riseM } = reliefAt(site);
   if (site.species.habitat === "surface") {
-    if (spreadOf(depths) < STRUCTURE_M.shelfEdge) return;
+    if (spreadM < STRUCTURE_M.shelfEdge) return;
     return { label: "Over a steep slope", sentence: "The seabed falls away steeply below." };
   }
-  if (Math.min(...depths) - here >= STRUCTURE_M.highSpot)
+  if (riseM >= STRUCTURE_M.highSpot)
     return { label: "High spot", sentence: "The seabed stands above the bottom around it." };
-  if (spreadOf(depths) >= STRUCTURE_M.dropOff)
+  if (spreadM >= STRUCTURE_M.dropOff)
     return { label: "Drop-off", sentence: "The bottom falls away within half a mile." };
 }
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { type Port, portById } from "../chart";
-import { latLonSchema } from "../geo";
+import { distanceNm, latLonSchema } from "../geo";
 import { type SpeciesId, speciesIdSchema } from "../species";
 import { instantSchema } from "../time";
 
@@ -48,4 +48,12 @@ export function knownPort(id: string): Port {
   const port = portById(id);
   if (!port) throw new Error(`The port ${id} is not on the chart.`);
   return port;
+}
+
+/** From another port, the range no longer applies, nor does a place that is out of reach. */
+export function withPort(request: TripRequest, portId: string): TripRequest {
+  if (portId === request.portId) return request;
+  const { place } = request;
+  const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
+  return { ...request, portId, place: isInReach ? place : null, range: null };
 }

@@ -1,8 +1,7 @@
 import type { Handling } from "../boat";
 import { peakOf, type Weather, weatherAt } from "../conditions";
 import type { LatLon } from "../geo";
-import { lerp } from "../math";
-import { flatDistanceNm } from "../routing";
+import { pointsAlong } from "../routing";
 import type { Sampler } from "../sampling";
 import { HOUR_MS, hoursIn, type Span, startOfHour } from "../time";
 
@@ -14,7 +13,7 @@ export type RouteWeather = (span: Span) => Weather[];
 
 /** Each hour has the strongest wind and the highest sea anywhere on the route. */
 export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
-  const points = route.slice(1).flatMap((to, index) => pointsOnLeg(route[index], to));
+  const points = pointsAlong(route, SAMPLE_EVERY_NM);
   const byHour = new Map<number, Weather>();
 
   function worstAt(time: number): Weather {
@@ -43,12 +42,4 @@ export function worstHour(hours: readonly Weather[], handling: Handling): Weathe
 
 export function firstHourPastLimits(hours: readonly Weather[], handling: Handling) {
   return hours.find((hour) => shareOfLimits(hour, handling) > 1);
-}
-
-function pointsOnLeg(from: LatLon, to: LatLon): LatLon[] {
-  const count = Math.max(1, Math.ceil(flatDistanceNm(from, to) / SAMPLE_EVERY_NM));
-  return Array.from({ length: count }, (_, index) => ({
-    lat: lerp(from.lat, to.lat, index / count),
-    lon: lerp(from.lon, to.lon, index / count),
-  }));
 }

@@ -1,7 +1,8 @@
 import { solunarPhaseAt } from "../almanac";
 import type { Stop } from "../records/trip";
 import { traitsOf, withoutPremium } from "./reasons";
-import { judgeWater, type Spot, type Water } from "./survey";
+import { valueAt, type Water } from "./surroundings";
+import { judgeWater, type Spot } from "./survey";
 
 /** Scores and explains each spot for its time of arrival. One that does not qualify by then is null. */
 export function describeStops(
@@ -13,14 +14,14 @@ export function describeStops(
   const visible = isPro ? water : { ...water, sampler: withoutPremium(water.sampler) };
   const usedLabels = new Set<string>();
 
-  return spots.map((spot, index) => {
-    const { point, species } = spot;
+  return spots.map(({ point, species }, index) => {
     const arrival = arrivals[index];
     const phase = solunarPhaseAt(point, arrival);
-    const score = judgeWater(water, spot, arrival, phase);
+    const site = { water, species, point, time: arrival };
+    const score = judgeWater(site, phase);
     if (typeof score !== "number") return null;
 
-    const traits = traitsOf({ water: visible, species, point, time: arrival });
+    const traits = traitsOf({ ...site, water: visible });
     const leading = traits.find(({ label }) => !usedLabels.has(label)) ?? traits[0];
     usedLabels.add(leading.label);
     const sentences = [
@@ -35,7 +36,7 @@ export function describeStops(
       speciesId: species.id,
       score,
       arrival,
-      depthM: water.sampler.sample("depth", point, arrival).value,
+      depthM: valueAt(site, "depth"),
     };
   });
 }

@@ -1,22 +1,20 @@
 import type { SolunarPhase } from "../almanac";
 import { closedAreaAt, isAtSea, type Port } from "../chart";
-import { leadingFactor, scorePoint, type SurfaceField } from "../fishScore";
+import { leadingFactor, scorePoint } from "../fishScore";
 import type { LatLon } from "../geo";
-import type { FieldId } from "../layers";
 import { ramp } from "../math";
-import type { Sampler } from "../sampling";
 import type { Species } from "../species";
 import { countryAt } from "./border";
 import type { TripRequest } from "./request";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
+import { reliefAt, sideOfBreak, type Site, type Water } from "./surroundings";
 
-export const MIN_STOP_SCORE = 50;
+const MIN_STOP_SCORE = 50;
 /** Room to drift, off the shore, a closed area or a border. */
 const CLEARANCE_NM = 0.4;
-export const RELIEF_RADIUS_NM = 0.5;
-/** FishScore cannot tell a ledge from flat mud, so among equal scores relief decides. */
-const RELIEF_POINTS = 8;
-const FULL_RELIEF_M = 25;
+const RELIEF = { points: 8, fullAtM: 25 };
+/** Tunas and their like keep to the warm side of a break. Salmon do not. */
+const WARM_SIDE = { points: 4, forBandsFromC: 14 };
 
 export interface Spot {
   point: LatLon;
@@ -29,28 +27,17 @@ export interface Survey {
   species: Species;
   area: SearchArea;
   spots: Spot[];
-  /** False when no point had enough data for a score to be trusted, or ruled out. */
+  /** False when no point had enough data to be trusted or ruled out. */
   hasData: boolean;
 }
 
-export interface Water {
-  sampler: Sampler;
-  surface: SurfaceField;
-}
-
 /** The score where water is good enough for a stop, or why it is not. */
-export function judgeWater(
-  { sampler, surface }: Water,
-  { point, species }: Omit<Spot, "merit">,
-  time: number,
-  solunarPhase: SolunarPhase,
-): number | "unknown" | "poor" {
-  const result = scorePoint(sampler, { species, point, time, solunarPhase, surface });
-  const { score, doubt, factors } = result;
+export function judgeWater(site: Site, solunarPhase: SolunarPhase): number | "unknown" | "poor" {
+  const { sampler, surface } = site.water;
+  const { score, doubt, factors } = scorePoint(sampler, { ...site, solunarPhase, surface });
   if (score !== null && doubt === null) return score >= MIN_STOP_SCORE ? score : "poor";
-  return factors.some(({ id, fit }) => id === leadingFactor(species) && fit === 0)
-    ? "poor"
-    : "unknown";
+  const isRuledOut = factors.some(({ id, fit }) => id === leadingFactor(site.species) && fit === 0);
+  return isRuledOut && score !== null ? "poor" : "unknown";
 }
 
 /** Leaves the solunar bonus out, because it favors an hour and not a place. */
@@ -62,18 +49,20 @@ export function surveyWater(
 ): Survey {
   const survey: Survey = { species, area, spots: [], hasData: false };
   for (const point of pointsOver(area)) {
-    const time = arrivalAt(point);
-    const score = judgeWater(water, { point, species }, time, "none");
+    const site = { water, species, point, time: arrivalAt(point) };
+    const score = judgeWater(site, "none");
     survey.hasData ||= score !== "unknown";
-    if (typeof score !== "number") continue;
-    const depths =
-      species.habitat === "seabed"
-        ? valuesAround(water.sampler, "depth", point, time, RELIEF_RADIUS_NM)
-        : [];
-    const relief = RELIEF_POINTS * ramp(spreadOf(depths), 0, FULL_RELIEF_M);
-    survey.spots.push({ point, species, merit: score + relief });
+    if (typeof score === "number") survey.spots.push({ point, species, merit: score + edge(site) });
   }
   return survey;
+}
+
+/** FishScore cannot tell a ledge from flat mud, nor one side of a break from the other. */
+function edge(site: Site): number {
+  const { habitat, prefTempMinC } = site.species;
+  if (habitat === "seabed") return RELIEF.points * ramp(reliefAt(site).spreadM, 0, RELIEF.fullAtM);
+  const isOnItsSide = prefTempMinC >= WARM_SIDE.forBandsFromC && sideOfBreak(site) === "Warm";
+  return isOnItsSide ? WARM_SIDE.points : 0;
 }
 
 /** Fish that may not be taken in an area may not be aboard while fishing there, so every species counts. */
@@ -86,19 +75,4 @@ export function mayStopAt(point: LatLon, request: TripRequest, port: Port): bool
       (mayCrossBorder || countries.includes(countryAt(near))) &&
       isAtSea(near),
   );
-}
-
-/** The values on four sides of a point, less any gaps. */
-export function valuesAround(
-  { sample }: Pick<Sampler, "sample">,
-  field: FieldId,
-  point: LatLon,
-  time: number,
-  nm: number,
-): number[] {
-  return pointsAround(point, nm).flatMap((near) => sample(field, near, time).value ?? []);
-}
-
-export function spreadOf(values: readonly number[]): number {
-  return values.length === 0 ? 0 : Math.max(...values) - Math.min(...values);
 }

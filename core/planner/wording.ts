@@ -1,8 +1,9 @@
+import { formatPosition } from "../navigationText";
 import type { Plan, Run, TurnForHome } from "../records/trip";
 import { SPECIES, type SpeciesId } from "../species";
-import { formatClock, MINUTE_MS } from "../time";
+import { formatClock, formatDayAndClock, MINUTE_MS } from "../time";
 import { formatMeasure, type Units } from "../units";
-import { knownPort } from "./request";
+import { knownPort, type Place, type TripRequest } from "./request";
 
 /** "a, b and c" */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
@@ -55,4 +56,17 @@ export function describeWeather(hour: Run["worstHour"], units: Units): string {
   const wind = windSpeed === null ? null : formatMeasure("speedKt", windSpeed, units) + gusts;
   const seas = waveHeight === null ? null : formatMeasure("waveM", waveHeight, units) + period;
   return `wind ${wind ?? "data unavailable"}, seas ${seas ?? "data unavailable"}`;
+}
+
+export function placeName(place: Place): string {
+  return place.name ?? formatPosition(place);
+}
+
+/** "Halibut from Newport at Chicken Ranch, Sat 05:00" */
+export function describeRequest({ speciesIds, portId, place, range, departure }: TripRequest) {
+  const port = knownPort(portId);
+  const reach = range ? ` within ${Math.round(range.toNm)} nm` : "";
+  const where = place ? ` at ${placeName(place)}` : reach;
+  const when = departure === null ? "first light" : formatDayAndClock(departure, port.timeZone);
+  return `${speciesList(speciesIds)} from ${port.name}${where}, ${when}`;
 }

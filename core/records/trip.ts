@@ -97,3 +97,8 @@ export const tripSchema = planSchema.extend({
   createdAt: instantSchema,
 });
 export type Trip = z.infer<typeof tripSchema>;
+
+/** Whether the user said Yes. No other trip is ever drawn. */
+export function isConfirmed({ status }: Trip): boolean {
+  return status === "charted" || status === "completed";
+}

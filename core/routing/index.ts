@@ -1,2 +1,2 @@
-export { flatDistanceNm, offsetBy } from "./plane";
+export { flatDistanceNm, offsetBy, pointsAlong } from "./plane";
 export { createRouter, type Passage, type Router } from "./router";

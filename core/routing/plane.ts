@@ -1,5 +1,5 @@
 import type { LatLon } from "../geo";
-import { RADIANS_PER_DEGREE } from "../math";
+import { lerp, RADIANS_PER_DEGREE } from "../math";
 
 // A search measures thousands of short legs, over which the earth is flat enough.
 const NM_PER_DEGREE = 60;
@@ -21,4 +21,16 @@ export function offsetBy({ lat, lon }: LatLon, eastNm: number, northNm: number):
 export function flatDistanceNm(from: LatLon, to: LatLon): number {
   const { east, north } = offsetBetween(from, to);
   return Math.sqrt(east * east + north * north);
+}
+
+/** The start of each leg of a path, and points along it no farther apart than a step. */
+export function pointsAlong(path: readonly LatLon[], stepNm: number): LatLon[] {
+  return path.slice(1).flatMap((to, leg) => {
+    const from = path[leg];
+    const count = Math.max(1, Math.ceil(flatDistanceNm(from, to) / stepNm));
+    return Array.from({ length: count }, (_, index) => ({
+      lat: lerp(from.lat, to.lat, index / count),
+      lon: lerp(from.lon, to.lon, index / count),
+    }));
+  });
 }

@@ -11,36 +11,51 @@ export interface Passage {
   distanceNm: number;
 }
 
-/** Finds a short way by water, or null if there is none within the distance. */
+/** Finds a short way by water, or null if there is none within about that distance. */
 export type Router = (from: LatLon, to: LatLon, withinNm: number) => Passage | null;
 
 /** Eight headings make a path up to this much longer than it is once straightened. */
-const ZIGZAG = 1.1;
+const ZIGZAG = 1.08;
+/** Leaning toward the goal spares most of the search, and straightening wins back what it costs. */
+const HASTE = 1.8;
+/** Charged for each stride, so that a mile of open water beats a shortcut among the rocks. */
+const STRIDE_COST_NM = 0.8;
+const LAST_LEG_NM = 3;
+
+interface Step {
+  point: LatLon;
+  previous: Step | null;
+  runNm: number;
+  cost: number;
+  toGoNm: number;
+}
 
 /** A router remembers the water that it has searched, so use one for all of a plan's legs. */
 export function createRouter(): Router {
   const neighborsOf = createLattice();
 
   function search(from: LatLon, to: LatLon, withinNm: number): LatLon[] | null {
-    const reached = new Map<LatLon, Step>();
-    const frontier = new TinyQueue<Step>([], (a, b) => a.estimateNm - b.estimateNm);
-    const reach = (point: LatLon, runNm: number, previous: Step | null) => {
-      const estimateNm = runNm + flatDistanceNm(point, to) * ZIGZAG;
-      if (estimateNm > withinNm * ZIGZAG || runNm >= (reached.get(point)?.runNm ?? Infinity))
-        return;
-      const step = { point, runNm, estimateNm, previous };
-      reached.set(point, step);
-      frontier.push(step);
-    };
-
     const settled = new Set<LatLon>();
-    reach(from, 0, null);
+    const frontier = new TinyQueue<Step>(
+      [{ point: from, previous: null, runNm: 0, cost: 0, toGoNm: flatDistanceNm(from, to) }],
+      (a, b) => a.cost - b.cost + HASTE * (a.toGoNm - b.toGoNm),
+    );
     for (let step = frontier.pop(); step; step = frontier.pop()) {
-      const { point, runNm } = step;
-      if (settled.has(point)) continue;
+      const { point, previous, runNm, cost, toGoNm } = step;
+      if (settled.has(point) || runNm / ZIGZAG + toGoNm > withinNm) continue;
       settled.add(point);
-      if (hasSeaRoom(point, to)) return [...pathTo(step), to];
-      for (const next of neighborsOf(point)) reach(next, runNm + flatDistanceNm(point, next), step);
+      if ((!previous || toGoNm <= LAST_LEG_NM) && hasSeaRoom(point, to))
+        return [...pathTo(step), to];
+      for (const next of neighborsOf(point)) {
+        const nm = flatDistanceNm(point, next);
+        frontier.push({
+          point: next,
+          previous: step,
+          runNm: runNm + nm,
+          cost: cost + nm + STRIDE_COST_NM,
+          toGoNm: flatDistanceNm(next, to),
+        });
+      }
     }
     return null;
   }
@@ -52,13 +67,6 @@ export function createRouter(): Router {
     const legs = points.slice(1).map((point, index) => distanceNm(points[index], point));
     return { points, distanceNm: sum(legs) };
   };
-}
-
-interface Step {
-  point: LatLon;
-  runNm: number;
-  estimateNm: number;
-  previous: Step | null;
 }
 
 function pathTo({ point, previous }: Step): LatLon[] {

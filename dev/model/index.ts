@@ -1,8 +1,9 @@
 import type { Model } from "@functions/model/model";
 import { isModelDown } from "./outage";
 import type { Script } from "./script";
+import { tripIntentScript } from "./tripIntent";
 
-const SCRIPTS: Script<unknown>[] = [];
+const SCRIPTS: Script<unknown>[] = [tripIntentScript];
 
 const NO_USAGE = {
   inputTokens: { total: 0, noCache: 0, cacheRead: 0, cacheWrite: 0 },

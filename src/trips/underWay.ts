@@ -1,7 +1,7 @@
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
 import { readRecords, updateRecord, useRecords } from "@/sync";
-import { tripUnderWayAt } from "@core/planner/currentTrip";
+import { tripUnderWayAt } from "@core/planner";
 import type { Trip } from "@core/records";
 
 export function tripUnderWay(): Trip | null {

@@ -1,4 +1,24 @@
-// SEAM: not built yet.
+import { useUnits } from "@/account/preferences";
+import { withAccount } from "@/account/signInGate";
+import { SIGN_IN_FOR_BOAT, useBoat } from "@/trips/boat";
+import { ListRow } from "@/ui/ListRow";
+import { formatMeasure } from "@core/units";
+import { router } from "expo-router";
+
 export function BoatRow() {
-  return null;
+  const boat = useBoat().data;
+  const units = useUnits();
+  const figures = boat && [
+    formatMeasure("boatLengthM", boat.lengthM, units),
+    formatMeasure("speedKt", boat.cruiseKt, units),
+    formatMeasure("fuelL", boat.tankL, units),
+  ];
+  return (
+    <ListRow
+      icon="ferry"
+      title={boat?.name || "Your boat"}
+      detail={figures?.join(" · ") ?? "Add speed, fuel and limits"}
+      onPress={() => withAccount(SIGN_IN_FOR_BOAT, () => router.navigate("/boat"))}
+    />
+  );
 }

@@ -1,4 +1,18 @@
-// SEAM: not built yet.
+import { forgetIfStale } from "@/trips/conversation";
+import { Button } from "@/ui/Button";
+import { router } from "expo-router";
+
 export function PlanTripButton() {
-  return null;
+  return (
+    <Button
+      kind="floating"
+      color="accent"
+      icon="map-marker-path"
+      label="Plan trip"
+      onPress={() => {
+        forgetIfStale();
+        router.navigate("/plan");
+      }}
+    />
+  );
 }

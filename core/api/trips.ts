@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { boatSchema } from "../boat";
+import { surfaceFieldSchema } from "../fishScore";
+import { latLonSchema } from "../geo";
+import { tripRequestSchema } from "../planner";
+import { tripSchema } from "../records";
+import { DEFAULT_UNITS, unitsSchema } from "../units";
+import { defineEndpoint } from "./endpoint";
+
+export const MAX_MESSAGE_LENGTH = 300;
+export const MAX_MESSAGES_PER_DAY = 60;
+export const MAX_EARLIER_TURNS = 6;
+
+const planningSchema = z.strictObject({
+  request: tripRequestSchema,
+  boat: boatSchema.nullable().default(null),
+  units: unitsSchema.default(DEFAULT_UNITS),
+  surface: surfaceFieldSchema.default("sst"),
+});
+export type Planning = z.infer<typeof planningSchema>;
+
+export const messageSchema = z
+  .string()
+  .trim()
+  .min(1, "Type a message")
+  .max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters`);
+
+const turnSchema = z.strictObject({ from: z.enum(["skipper", "assistant"]), text: messageSchema });
+export type Turn = z.infer<typeof turnSchema>;
+
+const suggestionSchema = z.object({ label: z.string(), request: tripRequestSchema });
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+const answerSchema = z.object({
+  text: z.string(),
+  /** The request as it now stands, which the next message or choice changes. */
+  request: tripRequestSchema,
+  /** Null when the text is a question, or says that no water qualifies. */
+  trip: tripSchema.nullable(),
+  /** Answers that one tap can give. */
+  suggestions: z.array(suggestionSchema),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+/** Proposes a trip without the model. Yes and No reach the server as changes to its status. */
+export const proposeTrip = defineEndpoint({
+  path: "/trips/propose",
+  access: "account",
+  request: planningSchema,
+  reply: answerSchema,
+  maxRequestBytes: 2048,
+  callsPerMinute: 30,
+  timeoutMs: 45_000,
+});
+
+export const chatAboutTrip = defineEndpoint({
+  path: "/trips/chat",
+  access: "account",
+  request: planningSchema.extend({
+    message: messageSchema,
+    earlier: z.array(turnSchema).max(MAX_EARLIER_TURNS).default([]),
+    /** What "closer" and "farther" are measured against. */
+    lastDestination: latLonSchema.nullable().default(null),
+  }),
+  reply: answerSchema,
+  callsPerMinute: 12,
+  timeoutMs: 65_000,
+});
+export type Chat = z.infer<typeof chatAboutTrip.request>;

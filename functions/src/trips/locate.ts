@@ -1,0 +1,79 @@
+import { formatRangeAndBearing } from "@core/navigationText";
+import {
+  isCalled,
+  knownPort,
+  matchPlace,
+  matchPort,
+  type Place,
+  type TripRequest,
+  withPort,
+} from "@core/planner";
+import { parsePosition, PositionError } from "@core/position";
+import type { Waypoint } from "@core/records";
+import { anywhere, type Reply, say } from "./replies";
+
+export interface Understanding {
+  request: TripRequest;
+  /** Set when the request is not yet what the skipper means. */
+  question?: Reply;
+}
+
+/** Two numbers that could be degrees. */
+const LIKE_A_POSITION = /\d\d.*\D\d\d/;
+const LONGEST_NAME = 100;
+
+export function changePort(request: TripRequest, words: string | null): Understanding {
+  if (!words) return { request };
+  const match = matchPort(words);
+  if ("found" in match) return { request: withPort(request, match.found.id) };
+  const suggestions = match.candidates.map(({ id, name, state }) => ({
+    label: `${name}, ${state}`,
+    request: withPort(request, id),
+  }));
+  const text =
+    suggestions.length > 0
+      ? "Which port do you mean?"
+      : "That port is not on my chart. Which harbor is nearest to it?";
+  return { request, question: say(text, suggestions) };
+}
+
+/** The words must be the skipper's own, so the model cannot send a boat to a place that it made up. */
+export async function changePlace(
+  request: TripRequest,
+  words: string,
+  message: string,
+  loadWaypoints: () => Promise<Waypoint[]>,
+): Promise<Understanding> {
+  const at = (place: Place | null) => ({ ...request, place, range: null });
+  const unknown = (text: string) => ({ request, question: say(text, [anywhere(request)]) });
+  const notFound =
+    "I can’t find that place among the named grounds or your waypoints. Can you give me its position?";
+  if (words.length > LONGEST_NAME || !squeezed(message).includes(squeezed(words)))
+    return unknown(notFound);
+
+  const port = knownPort(request.portId);
+  const match = matchPlace(words, await loadWaypoints(), port);
+  // "Salmon at Ilwaco" names a port, although a ground may share part of its name.
+  const harbor = matchPort(words);
+  const isExactPlace = "found" in match && isCalled(match.found, words);
+  if (!isExactPlace && "found" in harbor && isCalled(harbor.found, words))
+    return { request: { ...at(null), portId: harbor.found.id } };
+  if ("found" in match) return { request: at(match.found) };
+
+  if (LIKE_A_POSITION.test(words)) {
+    try {
+      return { request: at({ ...parsePosition(words), name: null }) };
+    } catch (error) {
+      if (error instanceof PositionError) return unknown(error.message);
+      throw error;
+    }
+  }
+  if (match.candidates.length === 0) return unknown(notFound);
+  const suggestions = match.candidates.map((place) => ({
+    label: `${place.name} · ${formatRangeAndBearing(port, place)}`,
+    request: at(place),
+  }));
+  return { request, question: say("Which place do you mean?", suggestions) };
+}
+
+const squeezed = (text: string) => text.toLowerCase().replace(/[\s'’]/g, "");

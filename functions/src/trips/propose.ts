@@ -1,0 +1,44 @@
+import type { Answer, Planning } from "@core/api/trips";
+import { knownPort, planTrip } from "@core/planner";
+import type { Trip } from "@core/records";
+import { hasPro } from "@functions/billing/entitlements";
+import { type ConditionsServices, marineReportFor, tidesFor } from "@functions/conditions";
+import type { Platform } from "@functions/platform";
+import { writeRecord } from "@functions/records/store";
+import { openOcean } from "@functions/tiles/ocean";
+import { randomUUID } from "node:crypto";
+import { describeNoPlan, describePlan, objectionTo } from "./replies";
+
+/** Plans the request and, if there is a plan, saves it as the user's proposed trip. */
+export async function propose(
+  platform: Platform,
+  conditions: ConditionsServices,
+  uid: string,
+  { request, boat, units, surface }: Planning,
+): Promise<Answer> {
+  const now = platform.clock.now();
+  const objection = objectionTo(request, now);
+  if (objection) return { ...objection, request, trip: null };
+
+  const port = knownPort(request.portId);
+  const [ocean, tides, isPro] = await Promise.all([
+    openOcean(platform),
+    tidesFor(platform, conditions, port),
+    hasPro(platform, uid),
+  ]);
+  const plan = await planTrip(request, {
+    now,
+    ocean,
+    surface,
+    tides,
+    marineReportAt: (point) => marineReportFor(platform, conditions, port, point),
+    boat,
+    units,
+    isPro,
+  });
+  if ("cause" in plan) return { ...describeNoPlan(plan, request, now), request, trip: null };
+
+  const trip: Trip = { ...plan, id: randomUUID(), userId: uid, status: "proposed", createdAt: now };
+  await writeRecord(platform.db, "trips", trip);
+  return { text: describePlan(plan, request), request, trip, suggestions: [] };
+}

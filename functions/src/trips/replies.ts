@@ -1,0 +1,120 @@
+import type { Answer, Suggestion } from "@core/api/trips";
+import { closedAreaAt, isAtSea, PORTS } from "@core/chart";
+import { bearingTo, distanceNm, type LatLon } from "@core/geo";
+import { compassPoint, formatRange } from "@core/navigationText";
+import {
+  knownPort,
+  MAX_DAYS_AHEAD,
+  MAX_RANGE_NM,
+  type NoPlan,
+  type Place,
+  placeName,
+  speciesList,
+  type TripRequest,
+} from "@core/planner";
+import type { Plan } from "@core/records";
+import { FORECAST_HOURS, forecastWindow } from "@core/sampling";
+import { DAY_MS, formatDayAndClock, HOUR_MS } from "@core/time";
+
+// Code writes all that the assistant says, so it can neither invent a figure nor call a day safe.
+export type Reply = Pick<Answer, "text" | "suggestions">;
+
+const COUNTS = ["no", "one", "two", "three", "four", "five"];
+const SUGGESTED_PORTS = 3;
+/** A skipper who asked to leave "now" may take this long to decide. */
+const GRACE_MS = HOUR_MS;
+
+export const say = (text: string, suggestions: Suggestion[] = []): Reply => ({ text, suggestions });
+
+/** Why a request cannot be planned as it stands, or null if it can. */
+export function objectionTo(request: TripRequest, now: number): Reply | null {
+  const { place, departure } = request;
+  const port = knownPort(request.portId);
+  const nextLight = [{ label: "Next first light", request: { ...request, departure: null } }];
+  if (departure !== null && departure < now - GRACE_MS) {
+    const when = formatDayAndClock(departure, port.timeZone);
+    return say(`${when} has passed. When do you want to leave?`, nextLight);
+  }
+  if (departure !== null && departure > now + MAX_DAYS_AHEAD * DAY_MS)
+    return say(`I plan up to ${MAX_DAYS_AHEAD} days ahead. When do you want to leave?`, nextLight);
+  if (!place) return null;
+
+  const nm = distanceNm(port.entrance, place);
+  if (nm > MAX_RANGE_NM) return tooFar(request, place, `${formatRange(nm)} from ${port.name}`);
+  // The shoreline is too rough to overrule a skipper's own waypoint.
+  if (place.name === null && !isAtSea(place))
+    return say(`${placeName(place)} is on land. Where do you want to fish?`, [anywhere(request)]);
+  return null;
+}
+
+// The nearest entrance is often one that nobody should use, so the skipper chooses.
+function tooFar(request: TripRequest, place: Place, distance: string): Reply {
+  const ports = PORTS.map((port) => ({ port, nm: distanceNm(port.entrance, place) }))
+    .filter(({ nm }) => nm <= MAX_RANGE_NM)
+    .sort((a, b) => a.nm * a.port.minZoom - b.nm * b.port.minZoom)
+    .slice(0, SUGGESTED_PORTS)
+    .map(({ port }) => ({ label: `From ${port.name}`, request: { ...request, portId: port.id } }));
+  const question = ports.length > 0 ? "Which port are you leaving from?" : "Where else?";
+  return say(
+    `${placeName(place)} is ${distance}, and I plan up to ${MAX_RANGE_NM} nm. ${question}`,
+    [...ports, anywhere(request)],
+  );
+}
+
+export function describePlan(plan: Plan, { place }: TripRequest): string {
+  const port = knownPort(plan.originPortId);
+  const heading = compassPoint(bearingTo(port, plan.destination));
+  const where = `${formatRange(distanceNm(port, plan.destination))} ${heading} of ${port.name}`;
+  const found = `I found ${COUNTS[plan.stops.length]} stops`;
+  if (place)
+    return `${place.name ?? "That spot"} is ${where}. ${closureAt(place, plan)}${found} around it.`;
+
+  const near = plan.destinationName ? `, near ${plan.destinationName}` : "";
+  const names = speciesList(
+    plan.speciesIds.filter((id) => plan.stops.some(({ speciesId }) => speciesId === id)),
+  );
+  return `The best ${names.toLowerCase()} water for the run is ${where}${near}. ${found}.`;
+}
+
+export function describeNoPlan(
+  { cause, searchedNm }: NoPlan,
+  request: TripRequest,
+  now: number,
+): Reply {
+  const { place, departure, range } = request;
+  const names = speciesList(request.speciesIds, "or").toLowerCase();
+  const origin = place ? placeName(place) : knownPort(request.portId).name;
+  const area =
+    !place && range?.fromNm
+      ? `${Math.round(range.fromNm)} to ${formatRange(searchedNm)} from ${origin}`
+      : `within ${Math.round(searchedNm)} nm of ${origin}`;
+  const farther = {
+    ...request,
+    range: { fromNm: 0, toNm: Math.min(MAX_RANGE_NM, 2 * searchedNm) },
+  };
+  const suggestions = place
+    ? [anywhere(request)]
+    : searchedNm < MAX_RANGE_NM && cause === "no water"
+      ? [{ label: `Look out to ${Math.round(farther.range.toNm)} nm`, request: farther }]
+      : [];
+
+  if (cause === "no water") {
+    const closure = place ? closureAt(place, request) : "";
+    return say(`No water ${area} qualifies for ${names}. ${closure}`.trim(), suggestions);
+  }
+  const isPastForecast = departure !== null && departure > forecastWindow(now).end;
+  const why = isPastForecast ? ` Forecasts reach only ${FORECAST_HOURS} hours ahead.` : "";
+  return say(`There is too little data ${area} to suggest stops for ${names}.${why}`, suggestions);
+}
+
+function closureAt(point: LatLon, { speciesIds }: Pick<Plan, "speciesIds">): string {
+  const closedFor = speciesIds.filter((id) => closedAreaAt(point, id));
+  const area = closedFor.length > 0 && closedAreaAt(point, closedFor[0]);
+  if (!area) return "";
+  return `It lies in the ${area.name}, which is closed for ${speciesList(closedFor).toLowerCase()}. `;
+}
+
+export function anywhere(request: TripRequest): Suggestion {
+  const label = `Best water off ${knownPort(request.portId).name}`;
+  return { label, request: { ...request, place: null, range: null } };
+}

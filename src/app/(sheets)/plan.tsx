@@ -1,0 +1,1 @@
+export { PlanChat as default } from "@/trips/components/PlanChat";

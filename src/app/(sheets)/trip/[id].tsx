@@ -1,0 +1,8 @@
+import { SaveTripButton } from "@/offline/components/SaveTripButton";
+import { TripSheet } from "@/trips/components/TripSheet";
+import { useLocalSearchParams } from "expo-router";
+
+export default function TripScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <TripSheet id={id} footer={<SaveTripButton tripId={id} />} />;
+}

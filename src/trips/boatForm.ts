@@ -1,0 +1,45 @@
+import { type Boat, boatSchema } from "@core/boat";
+import { keysOf, tabulate } from "@core/collections";
+import { typedNumberSchema } from "@core/typedNumber";
+import { displayUnit, type Quantity, type Units } from "@core/units";
+import { z } from "zod";
+
+type Figure = Exclude<keyof Boat, "name">;
+
+export const BOAT_FIGURES: Record<Figure, { label: string; quantity: Quantity; per?: string }> = {
+  lengthM: { label: "Length", quantity: "boatLengthM" },
+  cruiseKt: { label: "Cruise speed", quantity: "speedKt" },
+  cruiseLPerHour: { label: "Cruising burn", quantity: "fuelL", per: "/h" },
+  trollLPerHour: { label: "Trolling burn", quantity: "fuelL", per: "/h" },
+  tankL: { label: "Tank", quantity: "fuelL" },
+  windLimitKt: { label: "Wind limit", quantity: "speedKt" },
+  seaLimitM: { label: "Sea limit", quantity: "waveM" },
+};
+
+const unitOf = (figure: Figure, units: Units) => displayUnit(BOAT_FIGURES[figure].quantity, units);
+
+export function symbolOf(figure: Figure, units: Units): string {
+  return unitOf(figure, units).symbol + (BOAT_FIGURES[figure].per ?? "");
+}
+
+/** The form's text for a boat, in the user's units. */
+export function boatText(boat: Boat | null, units: Units) {
+  return {
+    name: boat?.name ?? "",
+    ...tabulate(keysOf(BOAT_FIGURES), (figure) =>
+      boat ? String(Number(unitOf(figure, units).fromStored(boat[figure]).toFixed(2))) : "",
+    ),
+  };
+}
+
+/** Reads that text back into a boat. */
+export function boatTextSchema(units: Units) {
+  return z.object({
+    name: boatSchema.shape.name,
+    ...tabulate(keysOf(BOAT_FIGURES), (figure) =>
+      typedNumberSchema
+        .transform((typed) => typed && unitOf(figure, units).toStored(typed))
+        .pipe(boatSchema.shape[figure]),
+    ),
+  });
+}

@@ -1,0 +1,26 @@
+import { withAccount } from "@/account/signInGate";
+import { useAccount } from "@/services/session";
+import { SIGN_IN_FOR_BOAT, useBoat } from "@/trips/boat";
+import { EmptyState, Loading } from "@/ui/EmptyState";
+import { Screen } from "@/ui/Screen";
+import { BoatForm } from "./BoatForm";
+
+export function BoatSheet() {
+  const account = useAccount();
+  const { data: boat, isError, refetch } = useBoat();
+  if (account && boat !== undefined) return <BoatForm uid={account.uid} boat={boat} />;
+  const reload = () => withAccount(SIGN_IN_FOR_BOAT, refetch);
+  return (
+    <Screen kind="sheet" title="Your boat">
+      {account && !isError ? (
+        <Loading label="Opening your boat" />
+      ) : (
+        <EmptyState
+          icon="ferry"
+          title={account ? "Your boat could not be read" : "Your boat is kept with your account"}
+          action={{ label: account ? "Try again" : "Sign in", onPress: reload }}
+        />
+      )}
+    </Screen>
+  );
+}

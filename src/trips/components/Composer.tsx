@@ -1,0 +1,71 @@
+import { useStore } from "@/services/useStore";
+import { conversation, editDraft } from "@/trips/conversation";
+import { usePlanner } from "@/trips/hooks/usePlanner";
+import { IconButton } from "@/ui/Button";
+import { Row } from "@/ui/Row";
+import { Text, TYPE } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, themedStyles, TOUCH, usePalette } from "@/ui/theme";
+import { messageSchema } from "@core/api/trips";
+import { useEffect, useState } from "react";
+import { Keyboard, TextInput } from "react-native";
+import { subscribeKey } from "valtio/utils";
+
+export function Composer() {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { say } = usePlanner();
+  const isWaiting = useStore(conversation, (state) => state.isWaiting);
+  // A controlled field must hear of each key at once, or its caret jumps to the end.
+  const [draft, setDraft] = useState(conversation.draft);
+  useEffect(() => subscribeKey(conversation, "draft", setDraft, true), []);
+  const message = messageSchema.safeParse(draft);
+
+  function send() {
+    if (!message.success || isWaiting) return;
+    Keyboard.dismiss();
+    say(message.data);
+  }
+
+  return (
+    <>
+      {!message.success && draft.trim() !== "" && (
+        <Text variant="small" color="danger" role="alert">
+          {message.error.issues[0].message}
+        </Text>
+      )}
+      <Row style={styles.bar}>
+        <TextInput
+          aria-label="Message"
+          placeholder="Where, and for what?"
+          placeholderTextColor={palette.muted}
+          enterKeyHint="send"
+          value={draft}
+          onChangeText={editDraft}
+          onSubmitEditing={send}
+          style={styles.input}
+        />
+        <IconButton
+          kind="primary"
+          icon="arrow-up"
+          label="Send"
+          disabled={!message.success || isWaiting}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { ...floatingLook(palette), borderRadius: RADIUS.round, padding: SPACE.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH.least,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.round,
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    color: palette.text,
+  },
+}));

@@ -1,0 +1,56 @@
+import { useNow } from "@/services/useNow";
+import { Divider } from "@/ui/Card";
+import { Chips } from "@/ui/Chips";
+import { Dialog } from "@/ui/Dialog";
+import type { Port } from "@core/chart";
+import { earliestDeparture, forecastDays, usableLight } from "@core/planner";
+import { formatClock, HOUR_MS, hoursIn, localDay, localTime } from "@core/time";
+import { useState } from "react";
+
+/** Tuna boats leave well before dawn. */
+const BEFORE_LIGHT_MS = 3 * HOUR_MS;
+
+interface Props {
+  port: Port;
+  value: number;
+  onChoose(departure: number): void;
+  onClose(): void;
+}
+
+export function DepartureDialog({ port, value, onChoose, onClose }: Props) {
+  const zone = port.timeZone;
+  const now = useNow();
+  const [day, setDay] = useState(localDay(Math.max(value, now), zone).start);
+
+  const days = forecastDays(port, now)
+    .filter((midnight) => usableLight(port, midnight).end > now)
+    .map((midnight) => ({
+      value: midnight,
+      label: midnight <= now ? "Today" : localTime(midnight, zone).toFormat("ccc"),
+    }));
+
+  const light = usableLight(port, day);
+  const earliest = earliestDeparture(port, day, now);
+  const hours = hoursIn({ start: Math.max(now, light.start - BEFORE_LIGHT_MS), end: light.end })
+    .filter((hour) => hour !== earliest)
+    .map((hour) => ({ value: hour, label: formatClock(hour, zone) }));
+  const soonest = now > light.start ? "Now" : `First light, ${formatClock(earliest, zone)}`;
+
+  function choose(departure: number) {
+    onClose();
+    onChoose(departure);
+  }
+
+  return (
+    <Dialog title="Departure" onClose={onClose}>
+      <Chips label="Day" choices={days} value={day} onChange={setDay} />
+      <Divider />
+      <Chips
+        label="Time"
+        choices={[{ value: earliest, label: soonest }, ...hours]}
+        value={value}
+        onChange={choose}
+      />
+    </Dialog>
+  );
+}

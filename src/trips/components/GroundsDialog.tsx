@@ -1,0 +1,68 @@
+import { useRecords } from "@/sync";
+import type { Choice } from "@/ui/Chips";
+import { ChoiceDialog } from "@/ui/ChoiceDialog";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+import { GROUNDS, type Port } from "@core/chart";
+import { formatRangeAndBearing } from "@core/navigationText";
+import { MAX_RANGE_NM, namesOf, type Place, plainName } from "@core/planner";
+import { flatDistanceNm } from "@core/routing";
+import { useMemo, useState } from "react";
+
+export const BEST_WATER = "Best water in range";
+const MOST_SHOWN = 40;
+
+interface Props {
+  port: Port;
+  value: Place | null;
+  onChoose(place: Place | null): void;
+  onClose(): void;
+}
+
+/** The named grounds and the user's waypoints within a day's run, nearest first. */
+export function GroundsDialog({ port, value, ...handlers }: Props) {
+  const [search, setSearch] = useState("");
+  const waypoints = useRecords("waypoints");
+  const inRange = useMemo(
+    () =>
+      [...waypoints, ...GROUNDS]
+        .map((spot) => ({ spot, nm: flatDistanceNm(port.entrance, spot), names: namesOf(spot) }))
+        .filter(({ nm }) => nm <= MAX_RANGE_NM)
+        .sort((a, b) => a.nm - b.nm),
+    [waypoints, port],
+  );
+
+  const wanted = plainName(search);
+  const places = inRange
+    .filter(({ names }) => names.some((name) => name.includes(wanted)))
+    .slice(0, MOST_SHOWN)
+    .map(({ spot }): Choice<Place | null> => {
+      const { name, lat, lon } = spot;
+      return {
+        value: value?.lat === lat && value.lon === lon ? value : { name, lat, lon },
+        label: name,
+        detail: formatRangeAndBearing(port, spot),
+        icon: "userId" in spot ? "map-marker-star-outline" : "terrain",
+      };
+    });
+
+  return (
+    <ChoiceDialog
+      title="Grounds"
+      value={value}
+      choices={[{ value: null, label: BEST_WATER, icon: "radar" }, ...places]}
+      {...handlers}
+    >
+      <TextField
+        label="Search grounds and waypoints"
+        value={search}
+        onChangeText={setSearch}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {places.length === 0 && (
+        <Text color="muted">{`None found within ${MAX_RANGE_NM} nm of ${port.name}.`}</Text>
+      )}
+    </ChoiceDialog>
+  );
+}

@@ -1,0 +1,86 @@
+import { PortDialog } from "@/chart/components/PortDialog";
+import { useNow } from "@/services/useNow";
+import { editRequest } from "@/trips/conversation";
+import { usePlanner } from "@/trips/hooks/usePlanner";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import type { IconName } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { knownPort, nextFirstLight, placeName, speciesList, withPort } from "@core/planner";
+import { formatDayAndClock } from "@core/time";
+import { useState } from "react";
+import { View } from "react-native";
+import { BoatRow } from "./BoatRow";
+import { DepartureDialog } from "./DepartureDialog";
+import { BEST_WATER, GroundsDialog } from "./GroundsDialog";
+import { SpeciesDialog } from "./SpeciesDialog";
+
+type Part = "Port" | "Grounds" | "Species" | "Departure";
+
+/** Builds a request by taps, with no need of the model. */
+export function Pickers() {
+  const { request, plan } = usePlanner();
+  const [open, setOpen] = useState<Part | null>(null);
+  const now = useNow();
+  const port = knownPort(request.portId);
+  const departure = request.departure ?? nextFirstLight(port, now);
+  const close = () => setOpen(null);
+
+  const row = (part: Part, icon: IconName, value: string) => (
+    <ListRow
+      aria-label={`${part}: ${value}`}
+      icon={icon}
+      title={value}
+      detail={part}
+      onPress={() => setOpen(part)}
+    />
+  );
+
+  return (
+    <Card>
+      <View>
+        {row("Species", "fish", speciesList(request.speciesIds))}
+        {row("Port", "anchor", port.name)}
+        {row(
+          "Grounds",
+          "map-marker-outline",
+          request.place ? placeName(request.place) : BEST_WATER,
+        )}
+        {row("Departure", "clock-outline", formatDayAndClock(departure, port.timeZone))}
+        <BoatRow />
+      </View>
+      <Button label="Find stops" onPress={() => plan(request)} />
+      {open === "Species" && (
+        <SpeciesDialog
+          value={request.speciesIds}
+          onChoose={(speciesIds) => editRequest({ ...request, speciesIds, range: null })}
+          onClose={close}
+        />
+      )}
+      {open === "Port" && (
+        <PortDialog
+          title="Port"
+          value={port.id}
+          onChoose={(portId) => editRequest(withPort(request, portId))}
+          onClose={close}
+        />
+      )}
+      {open === "Grounds" && (
+        <GroundsDialog
+          port={port}
+          value={request.place}
+          onChoose={(place) => editRequest({ ...request, place, range: null })}
+          onClose={close}
+        />
+      )}
+      {open === "Departure" && (
+        <DepartureDialog
+          port={port}
+          value={departure}
+          onChoose={(time) => editRequest({ ...request, departure: time })}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useIsOnline } from "@/services/connection";
+import { useStore } from "@/services/useStore";
+import { conversation, showPickers } from "@/trips/conversation";
+import { usePlanner } from "@/trips/hooks/usePlanner";
+import { Button, IconButton } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { SPACE } from "@/ui/theme";
+import { knownPort } from "@core/planner";
+import { useRef } from "react";
+import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { Bubble } from "./Bubble";
+import { Composer } from "./Composer";
+import { Pickers } from "./Pickers";
+import { Proposal } from "./Proposal";
+import { SmallPrint } from "./SmallPrint";
+
+export function PlanChat() {
+  const { turns, proposal, suggestions, failure, isPicking, isWaiting } = useStore(conversation);
+  const { usual, plan } = usePlanner();
+  const isOnline = useIsOnline();
+  const scroller = useRef<ScrollView>(null);
+  const scrolledFor = useRef("");
+
+  // The card is taller than the screen, so the view goes to the latest question, not to the end.
+  const latest = Math.max(0, turns.map(({ from }) => from).lastIndexOf("skipper"));
+  const stage = `${turns.length} ${isPicking}`;
+  function reveal({ nativeEvent }: LayoutChangeEvent) {
+    if (turns.length > 0 && scrolledFor.current !== stage)
+      scroller.current?.scrollTo({ y: nativeEvent.layout.y });
+    scrolledFor.current = stage;
+  }
+
+  const example = `tuna out of ${knownPort(usual.portId).name} tomorrow at 5`;
+  const bubbles = turns.map((turn, index) => <Bubble key={index} {...turn} />);
+  return (
+    <Screen
+      kind="sheet"
+      title="Plan trip"
+      scrollRef={scroller}
+      actions={
+        !isPicking &&
+        !isWaiting && <IconButton label="Show pickers" icon="tune-variant" onPress={showPickers} />
+      }
+      footer={
+        <>
+          {!isOnline && (
+            <Notice tone="caution" lead="Offline.">
+              Planning needs a signal. Charted trips are in the Logbook.
+            </Notice>
+          )}
+          {isOnline && failure !== null && <Notice tone="error">{failure}</Notice>}
+          <Composer />
+        </>
+      }
+    >
+      {turns.length === 0 && (
+        <Bubble
+          from="assistant"
+          text={`Tell me where and for what, such as “${example}”, or choose below.`}
+        />
+      )}
+      {bubbles.slice(0, latest)}
+      <View style={{ gap: SPACE.md }} onLayout={reveal}>
+        {bubbles.slice(latest)}
+        {isWaiting ? (
+          <Bubble busy from="assistant" text="Reading the water…" />
+        ) : (
+          <>
+            {suggestions.map(({ label, request }, index) => (
+              <Button key={index} kind="soft" label={label} onPress={() => plan(request)} />
+            ))}
+            {isPicking && <Pickers />}
+            {proposal && <Proposal key={proposal.id} trip={proposal} />}
+          </>
+        )}
+        <SmallPrint trip={isWaiting ? null : proposal} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useUnits } from "@/account/preferences";
+import { CautionList } from "@/conditions/components/CautionList";
+import { Card, Divider } from "@/ui/Card";
+import { Figure } from "@/ui/Figure";
+import { type Action, Notice } from "@/ui/Notice";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { describeTurn, formatHours, knownPort, speciesList } from "@core/planner";
+import type { Trip } from "@core/records";
+import { formatDayAndClock } from "@core/time";
+import { measure } from "@core/units";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { DayPlan } from "./DayPlan";
+import { StopList } from "./StopList";
+
+interface Props {
+  title: string;
+  trip: Trip;
+  /** Under the figures. */
+  note?: ReactNode;
+  /** Offered beside the time to turn for home. */
+  alternative?: Action;
+  /** Under the cautions. */
+  children?: ReactNode;
+}
+
+export function TripCard({ title, trip, note, alternative, children }: Props) {
+  const units = useUnits();
+  const port = knownPort(trip.originPortId);
+  const { runHome, fuelL } = trip;
+  const turn = describeTurn(trip);
+  const leaving = formatDayAndClock(trip.departure, port.timeZone);
+  return (
+    <Card role="region" aria-label={title}>
+      <View>
+        <Text variant="heading">{title}</Text>
+        <Text variant="small" color="muted">
+          {[speciesList(trip.speciesIds), port.name, leaving].join(" · ")}
+        </Text>
+      </View>
+      <Row wrap>
+        <Figure label="Each way" {...measure("distanceNm", runHome.distanceNm, units)} />
+        <Figure label="Run" figure={formatHours(runHome.end - runHome.start)} unit="h" />
+        {fuelL === null ? (
+          <Figure label="Assuming" {...measure("speedKt", trip.cruiseKt, units)} />
+        ) : (
+          <Figure label="Fuel" {...measure("fuelL", fuelL, units)} />
+        )}
+      </Row>
+      {note}
+      <View>
+        <StopList trip={trip} />
+        <Divider />
+      </View>
+      <DayPlan trip={trip} />
+      <CautionList cautions={trip.cautions} />
+      <Notice tone="caution" lead={turn.lead} action={alternative}>
+        {turn.text}
+      </Notice>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { explainError } from "@/services/api";
+import { useLoadState, useRecord } from "@/sync";
+import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
+import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { EmptyState, Loading } from "@/ui/EmptyState";
+import { ListRow } from "@/ui/ListRow";
+import { layout, Row } from "@/ui/Row";
+import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { showToast } from "@/ui/Toast";
+import { knownPort, tripTitle } from "@core/planner";
+import { isConfirmed, type Trip } from "@core/records";
+import { formatDate, formatDayAndClock } from "@core/time";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { SmallPrint } from "./SmallPrint";
+import { TripCard } from "./TripCard";
+
+interface Props {
+  id: string;
+  /** The main action, for as long as the trip is charted. */
+  footer: ReactNode;
+}
+
+export function TripSheet({ id, footer }: Props) {
+  const trip = useRecord("trips", id);
+  const isLoading = useLoadState() === "loading";
+  return (
+    <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
+      {trip && isConfirmed(trip) ? (
+        <Details trip={trip} />
+      ) : isLoading ? (
+        <Loading label="Opening the trip" />
+      ) : (
+        <EmptyState
+          icon="map-marker-path"
+          title="This trip is not in your Logbook"
+          action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Details({ trip }: { trip: Trip }) {
+  const { timeZone } = knownPort(trip.originPortId);
+  const isCompleted = trip.status === "completed";
+  const canHide = useShownTrip()?.id === trip.id && isCompleted;
+  const run = (action: (trip: Trip) => Promise<void>) => () =>
+    action(trip).catch((error) => showToast(explainError(error)));
+
+  function openOnMap() {
+    showTrip(trip);
+    router.dismissTo("/");
+  }
+
+  return (
+    <>
+      <Text color="muted">
+        {`${isCompleted ? "Completed" : "Charted"} · ${formatDate(trip.departure, timeZone)}`}
+      </Text>
+      <Row wrap>
+        <Button
+          kind="soft"
+          label={canHide ? "Hide from map" : "Show on map"}
+          style={layout.grow}
+          onPress={canHide ? hideTrip : openOnMap}
+        />
+        <Button
+          kind="soft"
+          label="Report"
+          style={layout.grow}
+          onPress={() => router.navigate(`/report/${trip.id}`)}
+        />
+      </Row>
+      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip}>
+        <Text variant="small" color="muted">
+          {`Worked out ${formatDayAndClock(trip.createdAt, timeZone)}. Conditions has the latest forecast and alerts.`}
+        </Text>
+      </TripCard>
+      <Card>
+        <ListRow icon="export-variant" title="Export GPX" onPress={run(exportGpx)} />
+        {!isCompleted && (
+          <>
+            <ListRow icon="lifebuoy" title="Share float plan" onPress={run(shareFloatPlan)} />
+            <ListRow icon="flag-checkered" title="Mark completed" onPress={run(askToComplete)} />
+          </>
+        )}
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete"
+          color="danger"
+          onPress={run(askToDelete)}
+        />
+      </Card>
+      <SmallPrint trip={trip} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { preferencesState } from "@/account/preferences";
+import { getServices } from "@/services";
+import { deleteRecord, readRecords } from "@/sync";
+import { confirm } from "@/ui/Confirm";
+import { closeSheet } from "@/ui/Screen";
+import { floatPlan, tripGpx, tripTitle } from "@core/planner";
+import type { Trip } from "@core/records";
+import { loadBoat } from "./boat";
+import { completeTrip } from "./underWay";
+
+export function exportGpx(trip: Trip): Promise<void> {
+  return getServices().sharing.shareFile({
+    title: tripTitle(trip),
+    type: "gpx",
+    text: tripGpx(trip),
+  });
+}
+
+export async function shareFloatPlan(trip: Trip): Promise<void> {
+  await getServices().sharing.shareText(floatPlan(trip, await loadBoat(), preferencesState.units));
+}
+
+export async function askToComplete({ id }: Trip): Promise<void> {
+  const agreed = await confirm({
+    title: "Is this trip over?",
+    message: "Its route leaves the map, and the trip stays in your Logbook.",
+    confirmLabel: "Complete trip",
+  });
+  if (agreed) await completeTrip(id);
+}
+
+export async function askToDelete({ id }: Trip): Promise<void> {
+  const agreed = await confirm({
+    title: "Delete this trip?",
+    message: "Its route and reports go with it. Catches and tracks are kept.",
+    confirmLabel: "Delete trip",
+    destructive: true,
+  });
+  if (!agreed) return;
+  const reports = readRecords("reports").filter(({ tripId }) => tripId === id);
+  for (const report of reports) await deleteRecord("reports", report.id);
+  await deleteRecord("trips", id);
+  closeSheet();
+}
