@@ -6,11 +6,11 @@ import { FIRST_SHADE } from "./plate";
 import type { RasterView } from "./view";
 
 /** Gaps are sought on a lattice of this many steps along the view's longer side. */
-const LATTICE_STEPS = 48;
+const LATTICE_STEPS = 64;
 /** In lattice steps: the room that a label needs around it, and more than it has any use for. */
 const LEAST_ROOM = 2;
-const AMPLE_ROOM = 5;
-const LEAST_APART = 18;
+const AMPLE_ROOM = 6;
+const LEAST_APART = 24;
 const MAX_LABELS = 2;
 
 /** Where to write "No data": deep inside the larger gaps at sea, toward the middle of the view. */

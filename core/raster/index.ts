@@ -1,5 +1,7 @@
+export { bandOf } from "./cells";
+export * from "./fieldSubject";
 export * from "./picture";
-export type { Ink } from "./plate";
-export * from "./subjects";
+export * from "./scoreSubjects";
+export type { Ramp, Range, Subject } from "./subject";
 export { rasterView, type RasterView } from "./view";
 export * from "./viewGrid";

@@ -3,7 +3,7 @@ import { FIELDS, type LayerId } from "../layers";
 import type { Origin } from "./cells";
 import { gapLabelPoints } from "./gapLabels";
 import { type Ink, paintCodes, paletteOf, printPlates } from "./plate";
-import type { Range, Subject } from "./subjects";
+import type { Range, Subject } from "./subject";
 import type { GridOpener, GridScope } from "./viewGrid";
 
 export interface PictureLayer {

@@ -13,9 +13,11 @@ import { bandOf } from "./cells";
 import type { BonusRun } from "./feeding";
 import { lookupTable, oncePer } from "./table";
 
-/** A scored pixel holds its score plus one of these. 0 is "Insufficient data". */
-export const TRUSTED = 1;
-export const DOUBTFUL = 102;
+/**
+ * A scored pixel holds its score plus one of these, or 0 for "Insufficient data". A partial score
+ * lacks a factor; a doubtful one is gray in the Point sheet.
+ */
+export const SCORE_KINDS = { whole: 1, partial: 102, doubtful: 203 };
 
 // A table entry packs three things, so that adding five entries adds them all at once. From the
 // low end: a bit per factor that has data, a bit for a leading factor above zero, and the factor's
@@ -44,7 +46,8 @@ const rulesOf = oncePer((species: Species) => {
     const known = weights.filter((_, index) => flags & (1 << index));
     const isTrusted = flags & LEADS && sum(known) >= MIN_WEIGHT_SHARE * sum(weights);
     toPoints.push((100 * sum(weights)) / (sum(known) * FULL_SHARE));
-    kinds.push(known.length < MIN_FACTORS ? 0 : isTrusted ? TRUSTED : DOUBTFUL);
+    const trusted = sum(known) < sum(weights) ? SCORE_KINDS.partial : SCORE_KINDS.whole;
+    kinds.push(known.length < MIN_FACTORS ? 0 : isTrusted ? trusted : SCORE_KINDS.doubtful);
   }
 
   const isShallow = lookupTable(bandOf("depth"), (seabedM) =>
@@ -59,8 +62,8 @@ export function scoreView(
   surface: SurfaceField,
   grids: Partial<Record<FieldId, Uint16Array>>,
   runs: readonly BonusRun[],
-): Uint8Array {
-  const scores = new Uint8Array(runs[runs.length - 1].end);
+): Uint16Array {
+  const scores = new Uint16Array(runs[runs.length - 1].end);
   const { tables, toPoints, kinds, lastShallowCode } = rulesOf(species);
   const [byTemperature, byBreak, byChlorophyll, byDepth, byCurrent] = tables;
   const codesOf = (field: FieldId) => grids[field] ?? new Uint16Array(scores.length);

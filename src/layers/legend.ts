@@ -1,6 +1,6 @@
 import { unique } from "@core/collections";
 import { type FieldId, LAYERS } from "@core/layers";
-import type { LayerFacts } from "@core/raster";
+import { bandOf, type LayerFacts, type Ramp } from "@core/raster";
 import { SPECIES } from "@core/species";
 import { formatAge } from "@core/time";
 import { displayUnit, formatMeasure, measure, type Units } from "@core/units";
@@ -10,10 +10,14 @@ import { SWITCHES } from "./switches";
 
 export interface Legend {
   title: string;
+  /** For a legend that is folded to one line. */
+  shortTitle: string;
   /** Where the data in view came from, and how old it is. Null when there is none. */
   origin: { source: string; age: string | null } | null;
-  ramp: readonly string[];
+  ramp: Ramp;
   low: string;
+  /** Only on a log scale, where it cannot be guessed from the ends. */
+  middle?: string;
   high: string;
 }
 
@@ -34,31 +38,46 @@ export function subsurfaceLevel(field: FieldId, units: Units): string {
 
 export function legendOf(layer: SceneLayer, facts: LayerFacts, units: Units, now: number): Legend {
   const isEstimate = facts.origins.some(({ layerId }) => layerId === "sstAnalysis");
-  const title = titleOf(layer, units) + (isEstimate ? " (estimate)" : "");
-  const origin = originOf(facts.origins, now);
-  if (layer.id === "heatmap") return { title, origin, ramp: HEATMAP_RAMP, low: "0", high: "100" };
+  const [title, shortTitle = title] = titlesOf(layer, units);
+  const heading = {
+    title: isEstimate ? `${title} (estimate)` : title,
+    shortTitle: isEstimate ? `Est. ${shortTitle}` : shortTitle,
+    origin: originOf(facts.origins, now),
+  };
+  if (layer.id === "heatmap") return { ...heading, ramp: HEATMAP_RAMP, low: "0", high: "100" };
   if (layer.id === "waterMatch")
-    return { title, origin, ramp: MATCH_RAMP, low: "0", high: "100% alike" };
+    return { ...heading, ramp: MATCH_RAMP, low: "0", high: "100% alike" };
 
   const { ramp, quantity } = SCALES[layer.id];
-  const [low, high] = [facts.range.low, facts.range.high].map((value) =>
-    measure(quantity, value, units).figure.replace(/\.0+$/, ""),
-  );
+  const { low, high } = facts.range;
+  const figure = (value: number) => measure(quantity, value, units).figure.replace(/\.0+$/, "");
   const degree = quantity === "temperatureC" ? "°" : "";
   const { symbol } = displayUnit(quantity, units);
-  return { title, origin, ramp, low: low + degree, high: `${high} ${symbol}` };
+  const middle = bandOf(layer.field).scale === "log" ? figure(Math.sqrt(low * high)) : undefined;
+  return { ...heading, ramp, low: figure(low) + degree, middle, high: `${figure(high)} ${symbol}` };
 }
 
-function titleOf(layer: SceneLayer, units: Units): string {
+function titlesOf(layer: SceneLayer, units: Units): [title: string, short?: string] {
   switch (layer.id) {
     case "waterMatch":
-      return "WaterMatch";
+      return ["WaterMatch", "Match"];
     case "heatmap":
-      return `${SPECIES[layer.speciesId].name} FishScore`;
-    case "subsurface":
-      return `${subsurfaceLevel(layer.field, units)} temperature`;
+      return [`${SPECIES[layer.speciesId].name} FishScore`, "FishScore"];
+    case "sst":
+      return [
+        layer.passTime === undefined ? SWITCHES.sst.name : "Sea temperature, one pass",
+        "SST",
+      ];
+    case "subsurface": {
+      const level = subsurfaceLevel(layer.field, units);
+      return [`${level} temperature`, level];
+    }
+    case "clarity":
+      return [SWITCHES.clarity.name, "Clarity"];
+    case "hyperspectral":
+      return [SWITCHES.hyperspectral.name, "Hue"];
     default:
-      return SWITCHES[layer.id].name + (layer.passTime === undefined ? "" : ", one pass");
+      return [SWITCHES[layer.id].name];
   }
 }
 

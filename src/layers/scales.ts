@@ -1,6 +1,6 @@
 import type { FieldId } from "@core/layers";
-import type { Range } from "@core/raster";
-import { type DisplayUnit, METERS_PER_FOOT, type Quantity } from "@core/units";
+import type { Ramp, Range } from "@core/raster";
+import { type DisplayUnit, type Quantity } from "@core/units";
 import { schemeBlues, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
 import type { SwitchId } from "./switches";
 
@@ -9,8 +9,7 @@ export interface Scale {
   /** The default, for a layer that offers a choice. */
   field: FieldId;
   quantity: Quantity;
-  /** Evenly spaced, lowest value first. */
-  ramp: readonly string[];
+  ramp: Ramp;
   /** In the stored unit. With none, the colors fit the view. */
   range?: Range;
 }
@@ -43,7 +42,12 @@ export const SCALES = {
     ramp: ["#4B36B8", "#2A6FE0", "#22B5DD", "#2CC79A", "#6CCB45", "#D3D63A"],
     range: { low: 450, high: 560 },
   },
-  salinity: { field: "salinity", quantity: "salinity", ramp: schemeBrBG[9] },
+  salinity: {
+    field: "salinity",
+    quantity: "salinity",
+    ramp: schemeBrBG[9],
+    range: { low: 28, high: 34 },
+  },
   depth: {
     field: "depth",
     quantity: "depthM",
@@ -53,25 +57,25 @@ export const SCALES = {
   wind: {
     field: "windSpeed",
     quantity: "speedKt",
-    ramp: ["#8FA6E01A", "#6F7FDB99", "#7A45C4E6", "#B0209B", "#7A0440"],
+    ramp: ["#8FA6E00D", "#6F7FDB38", "#7A45C499", "#B0209BE6", "#7A0440"],
     range: { low: 0, high: 40 },
   },
   waves: {
     field: "waveHeight",
     quantity: "waveM",
-    ramp: ["#6FD3E01A", "#2A9BD199", "#2353C4E6", "#5A22A8", "#A3127F"],
-    range: { low: 0, high: 20 * METERS_PER_FOOT },
+    ramp: ["#6FD3E00D", "#2A9BD159", "#2353C4BF", "#5A22A8F2", "#A3127F"],
+    range: { low: 0, high: 5 },
   },
   swell: {
     field: "swellHeight",
     quantity: "waveM",
-    ramp: ["#F2A9C81A", "#E06FAE99", "#B8368FE6", "#77197F", "#3B0F63"],
-    range: { low: 0, high: 20 * METERS_PER_FOOT },
+    ramp: ["#F2A9C80D", "#E06FAE59", "#B8368FBF", "#77197FF2", "#3B0F63"],
+    range: { low: 0, high: 5 },
   },
   currents: {
     field: "currentSpeed",
     quantity: "currentKt",
-    ramp: ["#7FE0C81A", "#25B09BB3", "#0B7F80F2", "#0A5266", "#082A45"],
+    ramp: ["#7FE0C80D", "#25B09B80", "#0B7F80D9", "#0A5266", "#082A45"],
     range: { low: 0, high: 2 },
   },
   radar: {
@@ -114,10 +118,15 @@ export const MATCH_RAMP = [
 ];
 
 const LEAST_FITTED_SPAN = 2;
+/** Offshore water is nearly all at the top of its range, which would make it the darkest color. */
+const HEADROOM = 0.12;
 
 /** Widens a range to whole degrees, so the legend is exact and a small pan changes no color. */
 export function inWholeUnits({ low, high }: Range, { fromStored, toStored }: DisplayUnit): Range {
   const from = Math.floor(fromStored(low));
-  const to = Math.max(Math.ceil(fromStored(high)), from + LEAST_FITTED_SPAN);
+  const to = Math.max(
+    Math.ceil(fromStored(high + HEADROOM * (high - low))),
+    from + LEAST_FITTED_SPAN,
+  );
   return { low: toStored(from), high: toStored(to) };
 }

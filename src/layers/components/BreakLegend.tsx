@@ -9,6 +9,7 @@ import { usePalette } from "@/ui/theme";
 import Svg, { Path } from "react-native-svg";
 import { OriginNote } from "./OriginNote";
 
+const SHORT_NAMES = { temperatureBreaks: "Temp breaks", colorBreaks: "Color breaks" };
 /** A line that thickens, as a break does with its strength. */
 const WEDGE = "M1 4.2 L25 2 A3 3 0 0 1 25 8 L1 5.8 Z";
 
@@ -24,7 +25,7 @@ export function BreakLegend({ layerId, isCompact }: { layerId: BreakLayerId; isC
     <Row role="group" aria-label={name} spread wrap={!isCompact} style={{ rowGap: 0 }}>
       <Row style={layout.shrink}>
         <Text variant="smallStrong" numberOfLines={1} style={layout.shrink}>
-          {name}
+          {SHORT_NAMES[layerId]}
         </Text>
         <Svg aria-hidden width={30} height={10}>
           <Path d={WEDGE} fill={colors.line} stroke={palette.outline} />

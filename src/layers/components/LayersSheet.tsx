@@ -30,7 +30,7 @@ export function LayersSheet() {
       )}
       <LayerRow id="heatmap">
         <Text variant="small" color="muted">
-          Faded water has too little data, or is the wrong temperature or depth for the species.
+          Faded water is missing data, or is the wrong temperature or depth for the species.
         </Text>
       </LayerRow>
       {LAYER_GROUPS.map((group) => (

@@ -1,6 +1,7 @@
 import type { Legend } from "@/layers/legend";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { StyleSheet } from "react-native";
 
 interface Props {
   origin: Legend["origin"];
@@ -13,8 +14,10 @@ export function OriginNote({ origin, isCompact, otherwise = "No data" }: Props) 
   const inFull = origin && [origin.source, origin.age && `${origin.age} old`];
   const words = isCompact ? origin && (origin.age ?? "") : inFull?.filter(Boolean).join(" · ");
   return (
-    <Text variant="small" color="muted" style={!isCompact && layout.shrink}>
+    <Text variant="small" color="muted" style={isCompact ? styles.column : layout.shrink}>
       {words ?? otherwise}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ column: { minWidth: 56, textAlign: "right" } });

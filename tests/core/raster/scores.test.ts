@@ -3,7 +3,7 @@ import { scorePoint, SOLUNAR_BONUS } from "@core/fishScore";
 import { fieldIdSchema } from "@core/layers";
 import { createGridOpener, heatmapSubject, matchSubject, rasterView } from "@core/raster";
 import { bonusRuns } from "@core/raster/feeding";
-import { DOUBTFUL, TRUSTED } from "@core/raster/scoreView";
+import { SCORE_KINDS } from "@core/raster/scoreView";
 import { openSampler } from "@core/sampling";
 import { SPECIES } from "@core/species";
 import { DAY_MS, HOUR_MS } from "@core/time";
@@ -63,7 +63,7 @@ const centerOf = (view, pixel) =>
 async function cellsOf(subject, viewport) {
   const scope = scopeOf(ocean, { viewport });
   const grids = (await createGridOpener(1e6)(scope, subject.requests)).map((build) => build());
-  const codes: Uint8Array = subject.shade(grids, scope.view).codes;
+  const codes: Uint16Array = subject.shade(grids, scope.view).codes;
   return Array.from(codes, (code, pixel) => ({ code, point: centerOf(scope.view, pixel) }));
 }
 
@@ -90,24 +90,23 @@ test("a heatmap cell is within one point of the Point sheet at its center, and f
         const cells = await cellsOf(heatmapSubject({ species, surface, time }, RAMP), viewport);
         const wrong = cells.filter(({ code, point }) => {
           const solunarPhase = solunarPhaseAt(point, time);
-          const { score, doubt } = scorePoint(sampler, {
+          const { score, doubt, factorsUsed, factorsTotal } = scorePoint(sampler, {
             species,
             point,
             time,
             solunarPhase,
             surface,
           });
-          const kind = code && (code >= DOUBTFUL ? DOUBTFUL : TRUSTED);
-          kinds.add(kind);
-          if (code === 0) return score !== null;
-          return !isWithinOne(code - kind, score) || (kind === DOUBTFUL) !== (doubt !== null);
+          const kind = doubt ? "doubtful" : factorsUsed < factorsTotal ? "partial" : "whole";
+          kinds.add(score === null ? "insufficient" : kind);
+          return !isWithinOne(code === 0 ? null : code - SCORE_KINDS[kind], score);
         });
         expect(wrong).toEqual([]);
       },
     ),
     SEEDED,
   );
-  expect(kinds).toEqual(new Set([0, TRUSTED, DOUBTFUL]));
+  expect(kinds).toEqual(new Set(["whole", "partial", "doubtful", "insufficient"]));
 });
 
 test("a WaterMatch cell is within one point of its water's similarity, or blank with it", async () => {
