@@ -2,7 +2,8 @@ const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@(assets|core|dev|tests)/(.*)$": "<rootDir>/$1/$2",
   "^@functions/(.*)$": "<rootDir>/functions/src/$1",
-  // Its "exports" offer only "import", which Jest does not ask for.
+  // Their "exports" offer only "import", which Jest does not ask for.
+  "^h5wasm/node$": "<rootDir>/node_modules/h5wasm/dist/node/hdf5_hl.js",
   "^@neaps/tide-predictor$": "<rootDir>/node_modules/@neaps/tide-predictor",
 };
 

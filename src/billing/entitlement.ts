@@ -29,6 +29,7 @@ export function useIsPro(): boolean {
 }
 
 export async function refreshEntitlement(): Promise<void> {
+  if (entitlementState.entitlement?.userId !== currentUid()) entitlementState.entitlement = null;
   if (!currentUid()) return;
   await callApi(getEntitlement, {}).then(
     (reply) => Object.assign(entitlementState, reply),
