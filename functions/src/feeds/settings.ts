@@ -1,7 +1,7 @@
 import { keysOf, tabulate } from "@core/collections";
 import { MINUTE_MS } from "@core/time";
-import { z } from "zod";
-import { type Host, openHost } from "./http";
+import type { Host } from "./http";
+import { configuredDataset, configuredHost } from "./overrides";
 
 // ERDDAP has answered 429 to twelve requests a minute, and not to fewer than ten.
 const erddap = (url: string) => ({ url, pauseMs: 6500, timeoutMs: 90_000, retryMs: 10_000 });
@@ -63,33 +63,11 @@ export interface FeedSettings {
   datasets: typeof DATASETS;
 }
 
-/** The defaults, under whatever the deployment's settings override. */
 export function feedSettings(deadline?: AbortSignal): FeedSettings {
-  const waitScale = setting("FEED_WAIT_SCALE", z.coerce.number().nonnegative()) ?? 1;
-  const timeoutMs = setting("FEED_TIMEOUT_MS", z.coerce.number().positive());
   return {
     hosts: tabulate(keysOf(HOSTS), (name) =>
-      openHost({
-        url: setting(`FEED_${name}_URL`, z.url())?.replace(/\/$/, "") ?? HOSTS[name].url,
-        timeoutMs: timeoutMs ?? HOSTS[name].timeoutMs,
-        retries: RETRIES,
-        retryMs: HOSTS[name].retryMs * waitScale,
-        pauseMs: HOSTS[name].pauseMs * waitScale,
-        backOffMs: BACK_OFF_MS * waitScale,
-        deadline,
-      }),
+      configuredHost(name, { ...HOSTS[name], retries: RETRIES, backOffMs: BACK_OFF_MS, deadline }),
     ),
-    datasets: tabulate(
-      keysOf(DATASETS),
-      (name) => setting(`FEED_${name}_DATASET`, z.string()) ?? DATASETS[name],
-    ),
+    datasets: tabulate(keysOf(DATASETS), (name) => configuredDataset(name, DATASETS[name])),
   };
-}
-
-function setting<T>(name: string, schema: z.ZodType<T>): T | undefined {
-  const text = process.env[name]?.trim();
-  if (!text) return undefined;
-  const { data, error } = schema.safeParse(text);
-  if (error) throw new Error(`The setting ${name} is wrong. ${error.issues[0].message}.`);
-  return data;
 }

@@ -1,0 +1,84 @@
+import { keysOf, unique } from "@core/collections";
+import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/grid";
+import { type LayerId, LAYERS } from "@core/layers";
+import { formatAge } from "@core/time";
+import { MISSING } from "@core/units";
+import { conditionsChecks } from "@functions/conditions/checks";
+import { realConditionsServices } from "@functions/conditions/production";
+import { realFeeds } from "@functions/feeds";
+import type { Product } from "@functions/feeds/feed";
+import { parseArgs } from "node:util";
+import { CommandError, runCommand } from "./command";
+
+/** Shelf and deep water off the Columbia River, within reach of the radar. */
+const BOX: Bounds = { south: 45, west: -126, north: 47, east: -124 };
+const NAME_WIDTH = 22;
+
+interface Check {
+  feedId: string;
+  name: string;
+  summarize(): Promise<string>;
+}
+
+function allChecks(now: number): Check[] {
+  const ocean = realFeeds().flatMap(({ id, probes }) =>
+    probes.map(({ sourceId, read }) => ({
+      feedId: id,
+      name: sourceId,
+      summarize: async () => describeProduct(await read(BOX, now), now),
+    })),
+  );
+  const conditions = Object.entries(conditionsChecks(realConditionsServices, now)).map(
+    ([name, summarize]) => ({ feedId: "conditions", name, summarize }),
+  );
+  return [...ocean, ...conditions];
+}
+
+function describeProduct(product: Product, now: number): string {
+  const age = `${formatAge(now - product.sourceTime)} old`;
+  if ("lightning" in product) return `${age}, ${product.lightning.strikes.length} flashes`;
+  const layers = keysOf(product.layers).flatMap((layerId) =>
+    (product.layers[layerId] ?? []).map(({ bands }) => describeLayer(layerId, bands)),
+  );
+  return [age, ...layers].join(layers.length > 1 ? `\n${" ".repeat(NAME_WIDTH + 10)}` : ", ");
+}
+
+function describeLayer(layerId: LayerId, bands: Grid[]): string {
+  const [first, ...others] = bands.map(({ values }) => values.filter(Number.isFinite).sort());
+  const gaps = `${Math.round(100 * (1 - first.length / bands[0].values.length))}% gaps`;
+  const rest = others.length > 0 ? ` (other bands: ${others.map(rangeOf).join("; ")})` : "";
+  return `${layerId} ${rangeOf(first)} ${LAYERS[layerId].unit}${rest}, ${gaps}`;
+}
+
+function rangeOf(sorted: Float32Array): string {
+  if (sorted.length === 0) return MISSING;
+  return [sorted[0], sorted[sorted.length - 1]].map((end) => +end.toPrecision(3)).join(" to ");
+}
+
+async function passes({ name, summarize }: Check): Promise<boolean> {
+  const print = (verdict: string, text: string) =>
+    console.log(verdict.padEnd(8) + name.padEnd(NAME_WIDTH) + text);
+  try {
+    print("ok", await summarize());
+    return true;
+  } catch (error) {
+    print("FAILED", (error as Error).message);
+    return false;
+  }
+}
+
+runCommand(async () => {
+  const checks = allChecks(Date.now());
+  const feedIds = unique(checks.map(({ feedId }) => feedId));
+  const { positionals } = parseArgs({ allowPositionals: true });
+  if (!positionals.every((feedId) => feedIds.includes(feedId)))
+    throw new CommandError(`The feeds are: ${feedIds.join(", ")}.`);
+
+  const chosen = positionals.length > 0 ? positionals : feedIds;
+  const results = await Promise.all(
+    checks.filter(({ feedId }) => chosen.includes(feedId)).map(passes),
+  );
+  const failed = results.filter((passed) => !passed).length;
+  if (failed > 0) throw new CommandError(`${failed} of ${results.length} checks failed.`);
+});

@@ -1,0 +1,115 @@
+import { MINUTE_MS } from "@core/time";
+import {
+  bandsAt,
+  hosts,
+  NOW,
+  probeNamed,
+  realFeeds,
+  REGION,
+  run,
+  sending,
+  SPOT,
+  status,
+} from "@tests/support/feeds/harness";
+import { TRUTH } from "@tests/support/feeds/world";
+
+const SOURCES = {
+  depth: ["etopo", "etopo-oceanwatch"],
+  sst: ["acspo", "goes-sst"],
+  sstAnalysis: ["mur", "blended"],
+  chlorophyll: ["noaa-21-chlorophyll", "noaa-20-chlorophyll", "noaa-21-granules"],
+  clarity: ["noaa-21-clarity", "noaa-20-clarity", "modis-clarity"],
+  hyperspectral: ["pace"],
+  wind: ["gfs", "gfs-nomads"],
+  waves: ["gfs-wave", "gfs-wave-nomads"],
+  oceanModel: ["wcofs"],
+  radar: ["mrms"],
+  lightning: ["glm"],
+};
+
+const ANY = /./;
+/** Lists, indexes and attributes come through, so that the fault meets the data's own decoder. */
+const DATA = /^(?!.*(\.json\?|list-type|\.idx$|\.das$|\.xml$))/;
+
+const FAULTS = {
+  "a time-out": [
+    "time-out",
+    () => {
+      process.env.FEED_TIMEOUT_MS = "10";
+      hosts.intercept(ANY, () => {});
+    },
+  ],
+  "a 403": ["forbidden", () => hosts.intercept(DATA, status(403))],
+  "a 429": ["rate-limited", () => hosts.intercept(DATA, status(429))],
+  "a 503": ["unavailable", () => hosts.intercept(ANY, status(503))],
+  "a web page in place of a list": ["wrong-format", () => hosts.intercept(ANY, sendPage)],
+  "a web page in place of data": ["wrong-format", () => hosts.intercept(DATA, sendPage)],
+  "half a file": [
+    "truncated",
+    () =>
+      hosts.intercept(DATA, (response, body) => response.end(body.subarray(0, body.length / 2))),
+  ],
+  "a login redirect": [
+    "login-required",
+    () => hosts.intercept(DATA, (r) => r.writeHead(302, { Location: "/oauth/authorize" }).end()),
+  ],
+  "a changed grid": ["changed-grid", () => hosts.change({ shift: -0.75 })],
+  "impossible values": ["impossible-values", () => hosts.change({ distort: (v) => v * 1000 })],
+} as const;
+
+const sendPage = sending("\n<!DOCTYPE html><html><body>Down for maintenance</body></html>");
+
+it("knows every source", () => {
+  const sources = realFeeds().map(({ id, probes }) => [id, probes.map(({ sourceId }) => sourceId)]);
+  expect(Object.fromEntries(sources)).toEqual(SOURCES);
+});
+
+describe.each(Object.entries(SOURCES))("%s", (feedId, sources) => {
+  const isLightning = feedId === "lightning";
+  const faults = Object.entries(FAULTS).filter(([name]) => !(isLightning && /grid/.test(name)));
+
+  it.each(faults)("logs %s with its cause and yields no value", async (_, [cause, arrange]) => {
+    arrange();
+    // Leaves one file of flashes to read.
+    const stored = isLightning ? [{ sourceTime: NOW - MINUTE_MS }] : [];
+    const { products, failures } = await run(feedId, { stored });
+    expect(failures).toEqual(sources.map((source) => `${source} ${cause}`));
+    expect(products.flatMap((product) => product.lightning ?? Object.keys(product.layers))).toEqual(
+      [],
+    );
+  });
+});
+
+it("stops asking a host that turns us away", async () => {
+  hosts.intercept(DATA, status(403));
+  expect((await run("radar")).requests.filter((request) => DATA.test(request))).toHaveLength(1);
+});
+
+it("makes a gap of a stray impossible value, and keeps the rest", async () => {
+  const atSpot = TRUTH.sst(SPOT.lat, SPOT.lon);
+  hosts.change({ distort: (value) => (Math.abs(value - atSpot) < 0.005 ? 99 : value) });
+  const { products, failures } = await run("sstAnalysis");
+  expect(failures).toEqual(["mur impossible-values"]);
+  expect(bandsAt(products[0], "sstAnalysis", SPOT)).toEqual([NaN]);
+  expect(bandsAt(products[0], "sstAnalysis", { lat: 46, lon: -125 })).toEqual([14]);
+});
+
+describe("a changed contract", () => {
+  const replacing = (from, to) => (response, body) =>
+    response.end(body.toString("latin1").replaceAll(from, to), "latin1");
+
+  it.each([
+    ["mur", /\.nc/, "degree_C", "degree_F", '"degree_F" is no measure of °C'],
+    ["mur", /\.nc/, "analysed_sst", "analyzed_sst", "no variable analysed_sst"],
+    ["mur", /\.nc/, "since 1970", "since 1971", "data for 2028"],
+    ["mur", /\.json/, "rows", "data", "table.rows"],
+    ["acspo", /\.das/, "seconds since", "moons since", "counts time in"],
+    ["gfs", /\.idx/, "GUST", "PUFF", "lists no GUST"],
+    ["mrms", /list-type/, "ListBucketResult", "Error", "ListBucketResult"],
+  ])("is named when %s's %s has %s changed to %s", async (sourceId, file, from, to, words) => {
+    hosts.intercept(file, replacing(from, to));
+    const reading = probeNamed(sourceId).read(REGION.bounds, NOW);
+    const detail = expect.stringContaining(words);
+    await expect(reading).rejects.toMatchObject({ cause: "changed-contract", detail });
+  });
+});

@@ -1,0 +1,72 @@
+import { valueAt } from "@core/grid";
+import { realFeeds } from "@functions/feeds";
+import * as logger from "firebase-functions/logger";
+import { serveFeedHosts } from "./hosts";
+import "./loopbackOnly";
+
+jest.mock("firebase-functions/logger");
+
+// Tests take the feeds from here, so that they load after the logger is replaced.
+export { realFeeds };
+
+export const NOW = Date.parse("2027-08-14T18:10:00Z");
+
+const box = (id, south, north) => ({
+  id,
+  name: id,
+  bounds: { south, west: -125, north, east: -124 },
+});
+export const REGION = box("north", 46, 47);
+export const NEXT_REGION = box("south", 45, 46);
+
+/** On the grid of every feed, and off the middle of the region. */
+export const SPOT = { lat: 46.5, lon: -124.75 };
+export const UNDER_CLOUD = { lat: 46.87, lon: -124.75 };
+
+export let hosts: Awaited<ReturnType<typeof serveFeedHosts>>;
+
+const environment = process.env;
+beforeAll(async () => {
+  hosts = await serveFeedHosts({ now: NOW, extent: { ...REGION.bounds, south: 45 } });
+});
+beforeEach(() => {
+  process.env = { ...environment, ...hosts.settings };
+  hosts.reset();
+  jest.clearAllMocks();
+});
+afterAll(() => hosts.close());
+
+export const feedNamed = (id) => realFeeds().find((feed) => feed.id === id);
+export const probeNamed = (id) =>
+  realFeeds()
+    .flatMap((feed) => feed.probes)
+    .find((probe) => probe.sourceId === id);
+
+/** One run of a feed: what it yielded, asked for and logged. */
+export async function run(feed, { region = REGION, now = NOW, stored = [] } = {}) {
+  hosts.requests.length = 0;
+  jest.mocked(logger.warn).mockClear();
+  const products = [];
+  const { read } = typeof feed === "string" ? feedNamed(feed) : feed;
+  for await (const product of read({ region, now, stored })) products.push(product);
+  expect(jest.mocked(logger.error).mock.calls).toEqual([]);
+  const logged = jest
+    .mocked(logger.warn)
+    .mock.calls.map(([, { source, cause }]) => `${source} ${cause}`);
+  return { products, requests: [...hosts.requests], failures: [...new Set(logged)] };
+}
+
+/** Runs again, later, with what the first run stored. */
+export function runLater(feed, { products }, laterMs) {
+  hosts.change({ now: NOW + laterMs });
+  return run(feed, { now: NOW + laterMs, stored: products });
+}
+
+export const bandsAt = (product, layerId, point) =>
+  product.layers[layerId][0].bands.map((grid) => valueAt(grid, point));
+
+export const iso = (time) => new Date(time).toISOString().replace(/(:00)?\.000Z$/, "");
+export const labelsOf = (products) => products.map((p) => `${p.source} ${iso(p.sourceTime)}`);
+
+export const status = (code) => (response) => response.writeHead(code).end();
+export const sending = (body) => (response) => response.end(body);
