@@ -1,0 +1,107 @@
+import { pathOf, syncRecords, type SyncRequest } from "@core/api/sync";
+import type { EnvSnapshot, Moment, RecordKind } from "@core/records";
+import { blankSnapshot } from "@core/snapshot";
+import { createEditor, type Device, type Draft, openShelf, Replica, synchronize } from "@core/sync";
+import type { SnapshotSource } from "@functions/records/completion";
+import type { NumberedCopy } from "@functions/records/documents";
+import { headSchema, type Ledger } from "@functions/records/ledger";
+import { handleSync } from "@functions/records/sync";
+
+export const UID = "skipper";
+export const ROOT = `accounts/${UID}/`;
+export const SPOT = { lat: 46.72, lon: -124.95 };
+export const MORNING = Date.UTC(2027, 7, 14, 13);
+
+const BLANK = blankSnapshot(SPOT, MORNING);
+
+export function momentOf(time = MORNING, readings: Partial<EnvSnapshot> = {}): Moment {
+  return { ...SPOT, time, snapshot: { ...BLANK, capturedAt: time, ...readings } };
+}
+
+export function catchOf(fields: Partial<Draft<"catches">> = {}): Draft<"catches"> {
+  return { ...momentOf(), count: 1, ...fields };
+}
+
+export const waypointOf = (name: string) => ({ ...SPOT, name, color: "red", createdAt: MORNING });
+
+/** AsyncStorage over a map. `beforeWrite` runs for each key, and may throw. */
+export function memoryStorage(
+  stored: Map<string, string>,
+  beforeWrite = () => {},
+): Device["storage"] {
+  return {
+    getAllKeys: async () => [...stored.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, stored.get(key) ?? null]),
+    async multiSet(pairs) {
+      for (const [key, text] of pairs) {
+        beforeWrite();
+        stored.set(key, text);
+      }
+    },
+    async multiRemove(keys) {
+      for (const key of keys) {
+        beforeWrite();
+        stored.delete(key);
+      }
+    },
+  };
+}
+
+function memoryLedger(records: Map<string, NumberedCopy>): Ledger {
+  let head = headSchema.parse({});
+  let last: Promise<unknown> = Promise.resolve();
+  return {
+    uid: UID,
+    transact(work) {
+      const result = last.then(() =>
+        work({
+          head,
+          read: async (addresses) => addresses.flatMap((one) => records.get(pathOf(one)) ?? []),
+          write(next, copies) {
+            head = next;
+            for (const copy of copies) records.set(pathOf(copy), copy);
+          },
+        }),
+      );
+      last = result;
+      return result;
+    },
+    changedAfter: async (kind, sequence, limit) =>
+      [...records.values()]
+        .filter((copy) => copy.kind === kind && copy.sequence > sequence)
+        .sort((a, b) => a.sequence - b.sequence)
+        .slice(0, limit),
+  };
+}
+
+const NO_HISTORY: SnapshotSource = {
+  clock: { now: () => MORNING },
+  lookUp: async (moments) => moments.map(({ snapshot }) => snapshot),
+};
+
+/** The real sync handler, behind its endpoint's schemas, over records in memory. */
+export function memoryServer(snapshots = NO_HISTORY) {
+  const records = new Map<string, NumberedCopy>();
+  const ledger = memoryLedger(records);
+  const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
+  async function send(request: SyncRequest) {
+    const reply = await handleSync(
+      ledger,
+      snapshots,
+      syncRecords.request.parse(overTheWire(request)),
+    );
+    return syncRecords.reply.parse(overTheWire(reply));
+  }
+  return { records, send };
+}
+
+/** One run of the app on a device. Calling it again is a restart. */
+export function launchOn(device: Device) {
+  const replica = new Replica(openShelf(device, ROOT), () => {});
+  return {
+    ...createEditor(replica, UID, device.newId),
+    replica,
+    list: <Kind extends RecordKind>(kind: Kind) => replica.tables[kind].list(),
+    sync: (send: Parameters<typeof synchronize>[1]) => synchronize(replica, send),
+  };
+}
