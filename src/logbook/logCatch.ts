@@ -4,6 +4,7 @@ import { currentTime } from "@/services";
 import { log } from "@/services/log";
 import { createRecords, deleteRecord, saveFailure } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
+import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { randomUUID } from "expo-crypto";
@@ -54,7 +55,9 @@ async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Pro
   );
 }
 
-// A skipper with a fish on does not look at the screen, so both outcomes can be felt.
+let retryQuestion: Promise<boolean> | undefined;
+
+// A skipper with a fish on does not look at the screen, so a failure can be felt, and it waits.
 async function saveOrOfferRetry(save: () => Promise<unknown>): Promise<void> {
   const buzz = (type: NotificationFeedbackType) => void notificationAsync(type).catch(log.warn);
   try {
@@ -62,7 +65,11 @@ async function saveOrOfferRetry(save: () => Promise<unknown>): Promise<void> {
     buzz(NotificationFeedbackType.Success);
   } catch (error) {
     buzz(NotificationFeedbackType.Error);
-    const retry = { label: "Try again", onPress: () => void saveOrOfferRetry(save) };
-    showToast(saveFailure(error).message, retry);
+    retryQuestion ??= confirm({
+      title: "Your logbook was not updated",
+      message: saveFailure(error).message,
+      confirmLabel: "Try again",
+    }).finally(() => (retryQuestion = undefined));
+    if (await retryQuestion) await saveOrOfferRetry(save);
   }
 }

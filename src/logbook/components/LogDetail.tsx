@@ -75,5 +75,6 @@ async function remove({ kind, record }: SpotEntry) {
     destructive: true,
   });
   if (!isSure) return;
-  await deleteRecord(kind, record.id).then(closeSheet, (error) => showToast(explainError(error)));
+  closeSheet();
+  await deleteRecord(kind, record.id).catch((error) => showToast(explainError(error)));
 }

@@ -2,7 +2,8 @@ import { headingOf, hrefOf } from "@/logbook/looks";
 import { useViewport } from "@/map/camera";
 import { MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { useRecords, type Stored } from "@/sync";
+import { offerTap } from "@/map/taps";
+import { type Stored, useRecords } from "@/sync";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, TOUCH, useThemeName } from "@/ui/theme";
@@ -30,6 +31,7 @@ function LogMarker({ newest, count, bounds }: Cluster<Logged>) {
   const { title, icon } = headingOf(entry);
   const label = count === 1 ? title : `${title} and ${count - 1} more`;
   const open = () =>
+    offerTap({ lat: newest.lat, lon: newest.lon }) ||
     router.navigate(
       count === 1 ? hrefOf(entry) : { pathname: "/logged-here", params: { ...bounds } },
     );

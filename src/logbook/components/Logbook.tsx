@@ -1,28 +1,19 @@
-import { useUnits } from "@/account/preferences";
 import { useLogEntries } from "@/logbook/hooks/useLogEntries";
-import { getServices } from "@/services";
-import { explainError } from "@/services/api";
 import { syncNow } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { SyncNotice } from "@/sync/components/SyncNotice";
-import { IconButton } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
-import { showToast } from "@/ui/Toast";
-import {
-  filterEntries,
-  isSpotEntry,
-  logbookCsv,
-  type LogFilter,
-  type SpotEntry,
-} from "@core/logbook";
+import { filterEntries, isSpotEntry, type LogFilter } from "@core/logbook";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
+import { ExportButton } from "./ExportButton";
 import { LogFilters } from "./LogFilters";
 import { LogList } from "./LogList";
+import { UnplacedNotice } from "./UnplacedNotice";
 import { WhatWorkedLink } from "./WhatWorkedLink";
 
 export function Logbook() {
@@ -37,6 +28,7 @@ export function Logbook() {
       <Screen kind="tab" title="Logbook">
         <OnceLoaded>
           <SyncNotice />
+          <UnplacedNotice />
           <EmptyState
             icon="fish"
             title="Log your first catch from the map"
@@ -57,6 +49,7 @@ export function Logbook() {
           <View style={{ gap: SPACE.md }}>
             <LogFilters filter={filter} onChange={setFilter} />
             <SyncNotice />
+            <UnplacedNotice />
             <WhatWorkedLink speciesId={filter.speciesId} />
           </View>
         }
@@ -69,27 +62,5 @@ export function Logbook() {
         }
       />
     </Screen>
-  );
-}
-
-/** Exports the catches and observations that the filters let through. */
-function ExportButton({ entries }: { entries: readonly SpotEntry[] }) {
-  const units = useUnits();
-  const share = () =>
-    getServices()
-      .sharing.shareFile({
-        title: "Blueseam logbook",
-        type: "csv",
-        text: logbookCsv(entries, units),
-      })
-      .catch((error) => showToast(explainError(error)));
-  return (
-    <IconButton
-      kind="soft"
-      icon="export-variant"
-      label="Export as CSV"
-      disabled={entries.length === 0}
-      onPress={share}
-    />
   );
 }

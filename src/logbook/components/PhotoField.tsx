@@ -47,6 +47,11 @@ export function PhotoField({ recordId, photos, most, onChange }: Props) {
           ))}
         </Row>
       )}
+      {sources.problem && (
+        <Notice tone="error" action={sources.problem.isDenial ? OPEN_SETTINGS : undefined}>
+          {sources.problem.message}
+        </Notice>
+      )}
       {room > 0 && (
         <Row>
           <Button
@@ -62,11 +67,6 @@ export function PhotoField({ recordId, photos, most, onChange }: Props) {
             onPress={sources.openLibrary}
           />
         </Row>
-      )}
-      {sources.problem && (
-        <Notice tone="error" action={sources.problem.isDenial ? OPEN_SETTINGS : undefined}>
-          {sources.problem.message}
-        </Notice>
       )}
       <Text variant="small" color="muted">
         Photos stay on this phone, with their position removed. They do not sync.

@@ -4,7 +4,7 @@ import { retryRejected, syncNow, useSyncTrouble, useUnsyncedCount } from "@/sync
 import { Notice } from "@/ui/Notice";
 import { showToast } from "@/ui/Toast";
 
-const records = (count: number) => (count === 1 ? "1 record" : `${count} records`);
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
 const tryAgain = (retry: () => Promise<void>) => ({
   label: "Try again",
@@ -25,7 +25,7 @@ export function SyncNotice() {
     );
   }
   if (rejectedCount > 0) {
-    const lead = `${records(rejectedCount)} could not sync.`;
+    const lead = `${counted(rejectedCount, "record")} could not sync.`;
     return (
       <Notice tone="error" lead={lead} action={tryAgain(retryRejected)}>
         {firstRejection}
@@ -34,14 +34,14 @@ export function SyncNotice() {
   }
   if (!isOnline && unsyncedCount > 0) {
     return (
-      <Notice tone="info" lead={`${records(unsyncedCount)} saved on this phone.`}>
+      <Notice tone="info" lead={`${counted(unsyncedCount, "change")} saved on this phone.`}>
         Sync resumes when the signal is back.
       </Notice>
     );
   }
   if (unreadableCount === 0) return null;
   return (
-    <Notice tone="caution" lead={`${records(unreadableCount)} could not be read.`}>
+    <Notice tone="caution" lead={`${counted(unreadableCount, "record")} could not be read.`}>
       Nothing has been erased. Updating Blueseam may help.
     </Notice>
   );
