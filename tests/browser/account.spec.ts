@@ -1,0 +1,125 @@
+import { deleteAccount, syncUser } from "@core/api/account";
+import { URLS } from "@dev/stack/place";
+import { emulatedPlatform } from "@dev/stack/platform";
+import { userDoc } from "@functions/platform";
+import { expect, test } from "./fixtures";
+
+const { db } = emulatedPlatform();
+
+const choice = (phone, name) => phone.page.getByRole("radio", { name, exact: true });
+const agree = (phone, name) => phone.page.getByRole("dialog").getByRole("button", { name }).click();
+
+async function logCatch(phone) {
+  await phone.button("Log catch").click();
+  await expect(phone.text("Catch logged")).toBeVisible();
+}
+
+/** The app is closed before the signal returns, so only what it saved can carry over. */
+async function reopenWithSignal(phone) {
+  await phone.page.goto(`${URLS.standIns}/clock`);
+  await phone.setSignal("on");
+  await phone.restart("/account");
+}
+
+/** The keys under which the phone holds anything that names the account. */
+const tracesOn = (phone) =>
+  phone.page.evaluate(
+    (uid) => Object.keys(localStorage).filter((key) => (key + localStorage[key]).includes(uid)),
+    phone.account.uid,
+  );
+
+test("settings changed with no signal catch up, and follow the user to a new phone", async ({
+  phone,
+  secondPhone,
+  page,
+}) => {
+  const firstSync = page.waitForResponse(URLS.api + syncUser.path);
+  await phone.open({ as: "free", path: "/account" });
+  await firstSync;
+  await phone.setSignal("off");
+  await choice(phone, "Meters").click();
+  await choice(phone, "°C").click();
+  await phone.text("Home port").click();
+  await phone.text("Ilwaco, WA").click();
+
+  await reopenWithSignal(phone);
+  await expect
+    .poll(async () => (await userDoc(db, phone.account.uid).get()).data())
+    .toMatchObject({ homePortId: "ilwaco-wa", disclaimerAcceptedAt: Date.UTC(2027, 0, 1) });
+
+  await secondPhone.open({ fresh: true, as: phone.account });
+  await secondPhone.button("I understand and accept").click();
+  await secondPhone.tab("Account");
+  await expect(secondPhone.text("Ilwaco, WA")).toBeVisible();
+  for (const name of ["Meters", "°C", "ft, lb, gal"])
+    await expect(choice(secondPhone, name)).toBeChecked();
+});
+
+test("signing out works on a hanging connection, and keeps unsynced records for that account", async ({
+  phone,
+}) => {
+  await phone.open({ as: "free" });
+  const first = phone.account;
+  const catchCount = async ({ uid }) => (await userDoc(db, uid).collection("catches").get()).size;
+  await phone.setSignal("hanging");
+  await logCatch(phone);
+
+  await phone.restart("/account");
+  await phone.text("Sign out").click();
+  await expect(phone.text(/^1 record has not synced yet/)).toBeVisible();
+  await agree(phone, "Sign out");
+  await expect(phone.text("Guest")).toBeVisible();
+
+  await reopenWithSignal(phone);
+  await expect(phone.text("Guest")).toBeVisible();
+  await phone.signIn("free");
+  await phone.tab("Logbook");
+  await expect(phone.text("Log your first catch from the map")).toBeVisible();
+
+  const second = phone.account;
+  await phone.signIn(first);
+  await expect.poll(() => catchCount(first)).toBe(1);
+  expect(await catchCount(second)).toBe(0);
+});
+
+test("deleting an account erases it everywhere, though a reply is lost and a write is queued", async ({
+  phone,
+  secondPhone,
+  page,
+}) => {
+  await phone.open({ as: "pro" });
+  await logCatch(phone);
+  await secondPhone.open({ as: phone.account });
+  await secondPhone.setSignal("off");
+  await logCatch(secondPhone);
+  expect(await tracesOn(secondPhone)).not.toEqual([]);
+
+  await phone.tab("Account");
+  await phone.text("Delete account").click();
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route(URLS.api + deleteAccount.path, loseReply, { times: 1 });
+  await phone.button("Delete my account").click();
+  await agree(phone, "Delete forever");
+  await expect(page.getByRole("alert")).toContainText("The deletion did not finish.");
+  await phone.button("Delete my account").click();
+  await agree(phone, "Delete forever");
+
+  await expect(phone.text("Guest")).toBeVisible();
+  await expect.poll(() => tracesOn(phone)).toEqual([]);
+  await reopenWithSignal(secondPhone);
+  await expect.poll(() => tracesOn(secondPhone)).toEqual([]);
+  expect(await userDoc(db, phone.account.uid).listCollections()).toEqual([]);
+});
+
+test("a guest can pick a theme and read the disclaimer, privacy and credits", async ({ phone }) => {
+  await phone.open({ path: "/account" });
+  await choice(phone, "Night").click();
+  await expect(phone.text("Guest")).toHaveCSS("color", "rgb(240, 180, 154)");
+
+  const pages = { Disclaimer: /notices to mariners/, Privacy: /^Photos stay/, Credits: /GSHHG/ };
+  for (const [name, words] of Object.entries(pages)) {
+    await phone.button(name).click();
+    await expect(phone.text(words)).toBeVisible();
+    await phone.button("Close").click();
+  }
+});
