@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { layout } from "./Row";
 import { Text } from "./Text";
+import { useIsNarrow } from "./theme";
 
 interface Props {
   label: string;
@@ -10,6 +11,7 @@ interface Props {
 
 /** A large number under its label. Takes the result of `measure` as props. */
 export function Figure({ label, figure, unit = "" }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
@@ -20,7 +22,7 @@ export function Figure({ label, figure, unit = "" }: Props) {
       <Text variant="small" color="muted">
         {label}
       </Text>
-      <Text variant="figure">
+      <Text variant="figure" style={isNarrow && { fontSize: 19 }}>
         {figure}
         {unit !== "" && (
           <Text variant="small" color="muted" style={{ letterSpacing: 0 }}>{` ${unit}`}</Text>

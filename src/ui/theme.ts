@@ -1,7 +1,7 @@
 import { savedState } from "@/services/savedState";
 import { useStore } from "@/services/useStore";
 import { keysOf, tabulate } from "@core/collections";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { z } from "zod";
 import { type Palette, PALETTES, type ThemeName } from "./palettes";
 
@@ -29,6 +29,12 @@ export function useThemeName(): ThemeName {
 
 export function usePalette(): Palette {
   return PALETTES[useThemeName()];
+}
+
+/** True on the smallest phones, and wherever large text leaves as little room. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 360;
 }
 
 /** Makes a hook that returns the styles in the present theme's colors. */
