@@ -11,7 +11,7 @@ import type { SurfaceField } from "../fishScore";
 import type { Plan } from "../records/trip";
 import { SPECIES } from "../species";
 import { formatClock, formatSpan } from "../time";
-import { formatMeasure, type Units } from "../units";
+import { formatMeasure, METERS_PER_FOOT, type Units } from "../units";
 import { countryAt, WATERS_NAMES } from "./border";
 import { barEbbs, hasBar, usableLight } from "./harbor";
 import { firstHourPastLimits } from "./routeWeather";
@@ -41,6 +41,7 @@ export function tripCautions(review: Review): Caution[] {
 
   return [
     ...officialCautions(marineReport, { span, now, zone }),
+    ...boatLength(review),
     ...weatherCautions(hours, { zone, units }),
     ...(rough && outing.boat
       ? caution(
@@ -52,6 +53,14 @@ export function tripCautions(review: Review): Caution[] {
       check(review),
     ),
   ];
+}
+
+// The Coast Guard words its restrictions freely, and in feet, so the skipper does the comparing.
+function boatLength({ marineReport, outing: { boat } }: Review): Caution[] {
+  const bar = marineReport?.bar;
+  if (!boat || !bar || bar.status === "unavailable" || bar.data.status !== "restricted") return [];
+  const feet = Math.round(boat.lengthM / METERS_PER_FOOT);
+  return caution("Bar restrictions go by length.", `Your boat is ${feet} ft.`);
 }
 
 function fuel({ plan: { fuelL }, outing: { boat }, units }: Review): Caution[] {

@@ -4,5 +4,6 @@ export * from "./handouts";
 export { hasBar, usableLight } from "./harbor";
 export * from "./places";
 export * from "./planTrip";
+export * from "./range";
 export * from "./request";
 export * from "./wording";

@@ -1,11 +1,14 @@
 import { crossesLand } from "../chart";
 import type { LatLon } from "../geo";
 import { flatDistanceNm, type Passage, type Router } from "../routing";
+import { MAX_RANGE_NM } from "./request";
 import type { Spot, Survey } from "./survey";
 
 export const MIN_STOPS = 3;
 const MAX_STOPS = 5;
-const STOP_SPACING_NM = { troll: 2.5, drift: 1 };
+const LEAST_HOP_NM = { troll: 2.5, drift: 1 };
+/** After a longer run it pays to cover more water. */
+const HOP_PER_NM_RUN = 0.1;
 /** What a spot at the far edge of the search gives up to one at its center. */
 const EDGE_POINTS = 15;
 const POINTS_PER_NM_BETWEEN_STOPS = 1.5;
@@ -41,18 +44,17 @@ export function pickStops(surveys: readonly Survey[], chart: Chart): Choice[] {
 
 // Spots are ranked as the crow flies. Land can only lower a rank, so few need a search by water.
 function pickNext(survey: Survey, picks: readonly Choice[], chart: Chart): Choice | null {
-  const { area, species } = survey;
-  const maxHopNm = picks.some((pick) => pick.species === species) ? MAX_HOP_NM : Infinity;
+  const { area } = survey;
   const tried: LatLon[] = [];
   let best: { pick: Choice; worth: number } | null = null;
 
-  for (const { spot, worth: hoped, neighbor } of rankSpots(survey, picks, maxHopNm)) {
+  for (const { spot, worth: hoped, neighbor } of rankSpots(survey, picks, chart)) {
     if (best && best.worth >= hoped) break;
     const { point } = spot;
     if (tried.some((other) => isSameWater(other, point)) || !chart.isAllowed(spot)) continue;
     tried.push(point);
 
-    const hop = neighbor && chart.route(neighbor, point, Math.min(maxHopNm, 4 * area.maxRunNm));
+    const hop = neighbor && chart.route(neighbor, point, longestHopNm(survey, picks));
     const approach = hop !== null && chart.route(chart.entrance, point, area.maxRunNm);
     if (!approach) continue;
     const worth =
@@ -64,23 +66,30 @@ function pickNext(survey: Survey, picks: readonly Choice[], chart: Chart): Choic
   return best && best.pick;
 }
 
-function rankSpots({ spots, area, species }: Survey, picks: readonly Choice[], maxHopNm: number) {
+function rankSpots(survey: Survey, picks: readonly Choice[], { entrance }: Chart) {
+  const { spots, area, species } = survey;
+  const [leastNm, mostNm] = [LEAST_HOP_NM[species.method], longestHopNm(survey, picks)];
   return spots
     .flatMap((spot) => {
-      const gaps = picks.map(({ point }) => flatDistanceNm(point, spot.point));
-      const hopNm = Math.min(...gaps);
-      const neighbor: LatLon | undefined = picks[gaps.indexOf(hopNm)]?.point;
-      if (neighbor && (hopNm < STOP_SPACING_NM[species.method] || hopNm > maxHopNm)) return [];
+      const hops = picks.map(({ point }) => flatDistanceNm(point, spot.point));
+      const hopNm = Math.min(...hops);
+      const neighbor: LatLon | undefined = picks[hops.indexOf(hopNm)]?.point;
+      if (neighbor && (hopNm < leastNm || hopNm > mostNm)) return [];
 
+      const idealNm = HOP_PER_NM_RUN * flatDistanceNm(entrance, spot.point);
       const offCenterNm = flatDistanceNm(area.center, spot.point);
       const cost =
         (EDGE_POINTS * offCenterNm) / area.toNm +
-        (neighbor ? hopNm * POINTS_PER_NM_BETWEEN_STOPS : 0);
+        (neighbor ? Math.abs(hopNm - idealNm) * POINTS_PER_NM_BETWEEN_STOPS : 0);
       // The very spot that the skipper named is a stop whenever it qualifies.
       const isNamed = area.isNamed && offCenterNm === 0;
       return { spot, neighbor, worth: isNamed ? Infinity : spot.merit - cost };
     })
     .sort((a, b) => b.worth - a.worth);
+}
+
+function longestHopNm({ species }: Survey, picks: readonly Choice[]): number {
+  return picks.some((pick) => pick.species === species) ? MAX_HOP_NM : MAX_RANGE_NM;
 }
 
 function isSameWater(a: LatLon, b: LatLon): boolean {

@@ -35,9 +35,13 @@ function shareOfLimits({ windSpeed, waveHeight }: Weather, handling: Handling): 
   return Math.max((windSpeed ?? 0) / handling.windLimitKt, (waveHeight ?? 0) / handling.seaLimitM);
 }
 
-export function worstHour(hours: readonly Weather[], handling: Handling): Weather | null {
-  const known = hours.filter((hour) => hour.windSpeed !== null || hour.waveHeight !== null);
-  return known.sort((a, b) => shareOfLimits(b, handling) - shareOfLimits(a, handling))[0] ?? null;
+/** Among the whole hours nearest to some moment of a run. */
+export function worstHour(weather: RouteWeather, run: Span, handling: Handling): Weather | null {
+  const [worst = null] = weather(run)
+    .filter(({ time }) => time >= run.start - HOUR_MS / 2 && time <= run.end + HOUR_MS / 2)
+    .filter(({ windSpeed, waveHeight }) => windSpeed !== null || waveHeight !== null)
+    .sort((a, b) => shareOfLimits(b, handling) - shareOfLimits(a, handling));
+  return worst;
 }
 
 export function firstHourPastLimits(hours: readonly Weather[], handling: Handling) {

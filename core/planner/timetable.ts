@@ -48,7 +48,7 @@ export function timetableFor(outing: Outing, departure: number): Timetable {
   const run = (span: Span, nm: number, crossingTime: number): Run => ({
     ...span,
     distanceNm: harbor.nm + nm,
-    worstHour: worstHour(weather(span), handling),
+    worstHour: worstHour(weather, span, handling),
     crossing: { time: crossingTime, tide: tides && tideAt(tides, crossingTime) },
   });
 

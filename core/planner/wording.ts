@@ -29,18 +29,19 @@ export function formatHours(ms: number): string {
 }
 
 const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
-  weather: (clock) => `wind or seas pass your limits at ${clock}`,
+  weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
   ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
   sunset: (clock) => `the sun sets at ${clock}`,
   fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
 };
 
 /** When to turn and which limit binds. The text reads on from the lead. */
-export function describeTurn({ turnForHome, fishingMs, originPortId }: Plan) {
+export function describeTurn({ turnForHome, fishingMs, betterDeparture, originPortId }: Plan) {
   const { timeZone } = knownPort(originPortId);
   const limit = LIMITS[turnForHome.limit](formatClock(turnForHome.limitTime, timeZone));
+  const noBetter = betterDeparture === null ? " The forecast shows no better departure." : "";
   return fishingMs === 0
-    ? { lead: "This departure leaves no time to fish:", text: `${limit}.` }
+    ? { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` }
     : {
         lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
         text: `to be in before ${limit}.`,

@@ -1,3 +1,4 @@
+import type { Port } from "@core/chart";
 import { formatRangeAndBearing } from "@core/navigationText";
 import {
   isCalled,
@@ -22,11 +23,8 @@ export interface Understanding {
 const LIKE_A_POSITION = /\d\d.*\D\d\d/;
 const LONGEST_NAME = 100;
 
-export function changePort(request: TripRequest, words: string | null): Understanding {
-  if (!words) return { request };
-  const match = matchPort(words);
-  if ("found" in match) return { request: withPort(request, match.found.id) };
-  const suggestions = match.candidates.map(({ id, name, state }) => ({
+export function askWhichPort(request: TripRequest, candidates: readonly Port[]): Reply {
+  const suggestions = candidates.map(({ id, name, state }) => ({
     label: `${name}, ${state}`,
     request: withPort(request, id),
   }));
@@ -34,16 +32,16 @@ export function changePort(request: TripRequest, words: string | null): Understa
     suggestions.length > 0
       ? "Which port do you mean?"
       : "That port is not on my chart. Which harbor is nearest to it?";
-  return { request, question: say(text, suggestions) };
+  return say(text, suggestions);
 }
 
 /** The words must be the skipper's own, so the model cannot send a boat to a place that it made up. */
-export async function changePlace(
+export function changePlace(
   request: TripRequest,
   words: string,
   message: string,
-  loadWaypoints: () => Promise<Waypoint[]>,
-): Promise<Understanding> {
+  waypoints: readonly Waypoint[],
+): Understanding {
   const at = (place: Place | null) => ({ ...request, place, range: null });
   const unknown = (text: string) => ({ request, question: say(text, [anywhere(request)]) });
   const notFound =
@@ -52,12 +50,12 @@ export async function changePlace(
     return unknown(notFound);
 
   const port = knownPort(request.portId);
-  const match = matchPlace(words, await loadWaypoints(), port);
+  const match = matchPlace(words, waypoints, port);
   // "Salmon at Ilwaco" names a port, although a ground may share part of its name.
   const harbor = matchPort(words);
   const isExactPlace = "found" in match && isCalled(match.found, words);
   if (!isExactPlace && "found" in harbor && isCalled(harbor.found, words))
-    return { request: { ...at(null), portId: harbor.found.id } };
+    return { request: withPort(request, harbor.found.id) };
   if ("found" in match) return { request: at(match.found) };
 
   if (LIKE_A_POSITION.test(words)) {

@@ -1,16 +1,17 @@
 import type { Chat } from "@core/api/trips";
 import { unique } from "@core/collections";
-import { distanceNm } from "@core/geo";
-import { clamp } from "@core/math";
 import {
+  closerThan,
+  fartherThan,
   knownPort,
-  MAX_RANGE_NM,
+  matchPort,
   MAX_TRIP_SPECIES,
   nextFirstLight,
   placeName,
-  type Range,
   speciesList,
   type TripRequest,
+  withinRange,
+  withPort,
 } from "@core/planner";
 import type { Waypoint } from "@core/records";
 import { SPECIES_IDS } from "@core/species";
@@ -19,11 +20,8 @@ import { askModel } from "@functions/model/ask";
 import type { Model } from "@functions/model/model";
 import { changeDeparture } from "./departure";
 import { type Intent, type IntentInput, READ_INTENT } from "./intent";
-import { changePlace, changePort, type Understanding } from "./locate";
+import { askWhichPort, changePlace, type Understanding } from "./locate";
 import { say } from "./replies";
-
-const CLOSER = 0.75;
-const FARTHER = { from: 1.25, leastWidthNm: 15 };
 
 const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
   species: `What are you fishing for? I can plan for up to ${MAX_TRIP_SPECIES} of ${speciesList(SPECIES_IDS).toLowerCase()}.`,
@@ -47,30 +45,27 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
   const { model, now, loadWaypoints } = listener;
   const intent = await askModel(model, READ_INTENT, inputFor(chat, now));
 
-  const species = unique(intent.species?.length ? intent.species : chat.request.speciesIds);
-  const base = changePort(chat.request, intent.port).request;
+  const port = intent.port ? matchPort(intent.port) : { found: knownPort(chat.request.portId) };
+  const before = "found" in port ? withPort(chat.request, port.found.id) : chat.request;
+  const species = unique(intent.species?.length ? intent.species : before.speciesIds);
   const departure = instantSchema
     .nullable()
-    .safeParse(changeDeparture(base.departure, intent, knownPort(base.portId), now));
-  const request: TripRequest = {
-    ...base,
-    ...changeRange(intent, chat),
+    .safeParse(changeDeparture(before.departure, intent, knownPort(before.portId), now));
+  const changed: TripRequest = {
+    ...changeRange(before, intent, chat),
     speciesIds: species.slice(0, MAX_TRIP_SPECIES),
-    departure: departure.success ? departure.data : base.departure,
-    mayCrossBorder: intent.mayCrossBorder ?? base.mayCrossBorder,
+    departure: departure.success ? departure.data : before.departure,
+    mayCrossBorder: intent.mayCrossBorder ?? before.mayCrossBorder,
   };
+  const { request, question }: Understanding = intent.place
+    ? changePlace(changed, intent.place, chat.message, await loadWaypoints())
+    : { request: changed };
 
-  const placed = intent.place
-    ? await changePlace(request, intent.place, chat.message, loadWaypoints)
-    : { request };
-  const unclear =
-    intent.unclear ??
-    (species.length > MAX_TRIP_SPECIES ? "species" : departure.success ? null : "departure");
-  const question =
-    changePort(placed.request, intent.port).question ??
-    placed.question ??
-    (unclear ? say(QUESTIONS[unclear]) : undefined);
-  return { request: placed.request, question };
+  if ("candidates" in port) return { request, question: askWhichPort(request, port.candidates) };
+  if (question) return { request, question };
+  if (species.length > MAX_TRIP_SPECIES) return { request, question: say(QUESTIONS.species) };
+  if (!departure.success) return { request, question: say(QUESTIONS.departure) };
+  return intent.unclear ? { request, question: say(QUESTIONS[intent.unclear]) } : { request };
 }
 
 function inputFor({ request, earlier, message }: Chat, now: number): IntentInput {
@@ -89,22 +84,18 @@ function inputFor({ request, earlier, message }: Chat, now: number): IntentInput
   };
 }
 
-function changeRange(intent: Intent, chat: Chat): Partial<TripRequest> {
-  const within = (fromNm: number, toNm: number) => {
-    const range: Range = {
-      fromNm: Math.min(fromNm, MAX_RANGE_NM - FARTHER.leastWidthNm),
-      toNm: clamp(toNm, 1, MAX_RANGE_NM),
-    };
-    return { place: null, range };
-  };
-  if (intent.withinNm !== null) return within(0, intent.withinNm);
-  if (intent.distance === "anywhere") return { place: null, range: null };
-  // A range that was narrowed for one fish says nothing about the next.
-  if (intent.distance === null) return intent.species?.length ? { range: null } : {};
-
+function changeRange(request: TripRequest, intent: Intent, chat: Chat): TripRequest {
   const last = chat.lastDestination ?? chat.request.place;
-  if (!last) return {};
-  const nm = distanceNm(knownPort(chat.request.portId).entrance, last);
-  if (intent.distance === "closer") return within(0, nm * CLOSER);
-  return within(nm * FARTHER.from, nm * FARTHER.from + Math.max(nm / 2, FARTHER.leastWidthNm));
+  if (intent.withinNm !== null) return withinRange(request, intent.withinNm);
+  if (intent.distance === "closer" && last) return closerThan(request, last);
+  if (intent.distance === "farther" && last) return fartherThan(request, last);
+
+  // Grounds chosen for one fish say nothing about another, nor about a trip stated afresh.
+  const named = intent.species ?? [];
+  const isFresh =
+    named.length > 0 &&
+    (intent.port !== null || !named.some((id) => request.speciesIds.includes(id)));
+  return isFresh || intent.distance === "anywhere"
+    ? { ...request, place: null, range: null }
+    : request;
 }

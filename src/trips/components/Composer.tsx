@@ -14,7 +14,7 @@ export function Composer() {
   const styles = useStyles();
   const palette = usePalette();
   const { say } = usePlanner();
-  const isWaiting = useStore(conversation, (state) => state.isWaiting);
+  const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
   // A controlled field must hear of each key at once, or its caret jumps to the end.
   const [draft, setDraft] = useState(conversation.draft);
   useEffect(() => subscribeKey(conversation, "draft", setDraft, true), []);

@@ -1,60 +1,77 @@
 import { useUnits } from "@/account/preferences";
-import { Row } from "@/ui/Row";
+import { Card, Divider } from "@/ui/Card";
+import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, usePalette } from "@/ui/theme";
-import type { Port } from "@core/chart";
-import { describeWeather, formatHours, hasBar, knownPort } from "@core/planner";
+import { formatHours, hasBar, knownPort } from "@core/planner";
 import type { Run, Trip } from "@core/records";
 import { formatClock, formatSpan } from "@core/time";
-import { formatMeasure } from "@core/units";
+import { formatMeasure, MISSING, type Quantity } from "@core/units";
 import { View } from "react-native";
 
 /** The day to scale, and what each run will meet. */
-export function DayPlan({ trip: { runOut, runHome, fishingMs, originPortId } }: { trip: Trip }) {
-  const palette = usePalette();
-  const port = knownPort(originPortId);
-  const stretches = [
-    { ms: runOut.end - runOut.start, color: palette.accent },
-    { ms: fishingMs, color: palette.line },
-    { ms: runHome.end - runHome.start, color: palette.accent },
-  ];
+export function DayPlan({ trip }: { trip: Trip }) {
+  const units = useUnits();
+  const port = knownPort(trip.originPortId);
+  const clock = (time: number) => formatClock(time, port.timeZone);
+  const show = (quantity: Quantity, value?: number | null) => formatMeasure(quantity, value, units);
+  const facts = (label: string, textOf: (run: Run) => string) => (
+    <Pair label={label} out={textOf(trip.runOut)} home={textOf(trip.runHome)} />
+  );
+
   return (
-    <>
-      <Row spread>
-        <Text variant="smallFigure">{formatClock(runOut.start, port.timeZone)}</Text>
-        <Text variant="small" color="muted">{`${formatHours(fishingMs)} h of fishing`}</Text>
-        <Text variant="smallFigure">{formatClock(runHome.end, port.timeZone)}</Text>
-      </Row>
-      <Row aria-hidden style={{ gap: 2 }}>
-        {stretches.map(({ ms, color }, index) => (
-          <View
-            key={index}
-            style={{ flexGrow: ms, height: 8, borderRadius: RADIUS.round, backgroundColor: color }}
-          />
-        ))}
-      </Row>
-      <RunFacts title="Out" run={runOut} port={port} />
-      <RunFacts title="Home" run={runHome} port={port} />
-    </>
+    <Card title="Out and back" aside={`${formatHours(trip.fishingMs)} h of fishing`}>
+      <DayBar trip={trip} />
+      {facts("Run", (run) => formatSpan(run, port.timeZone))}
+      <Divider />
+      {facts(hasBar(port) ? "Bar" : "Entrance", ({ crossing }) => clock(crossing.time))}
+      {facts("Tide", ({ crossing: { tide } }) =>
+        tide ? `${show("tideM", tide.heightM)} ${tide.phase}` : MISSING,
+      )}
+      <Divider />
+      {facts("Worst hour", ({ worstHour }) => (worstHour ? clock(worstHour.time) : MISSING))}
+      {facts("Wind", ({ worstHour }) => show("speedKt", worstHour?.windSpeed))}
+      {facts("Gusts", ({ worstHour }) => show("speedKt", worstHour?.gust))}
+      {facts("Seas", ({ worstHour }) => show("waveM", worstHour?.waveHeight))}
+      {facts("Period", ({ worstHour }) => show("periodS", worstHour?.wavePeriod))}
+    </Card>
   );
 }
 
-function RunFacts({ title, run, port }: { title: string; run: Run; port: Port }) {
-  const units = useUnits();
-  const clock = (time: number) => formatClock(time, port.timeZone);
-  const { crossing, worstHour } = run;
-  const tide = crossing.tide
-    ? `${formatMeasure("tideM", crossing.tide.heightM, units)}, ${crossing.tide.phase}`
-    : "data unavailable";
+function DayBar({ trip: { runOut, runHome } }: { trip: Trip }) {
+  const palette = usePalette();
+  const stretches = [
+    { flexGrow: runOut.end - runOut.start, backgroundColor: palette.accent },
+    { flexGrow: runHome.start - runOut.end, backgroundColor: palette.line },
+    { flexGrow: runHome.end - runHome.start, backgroundColor: palette.accent },
+  ];
   return (
-    <View>
-      <Text variant="smallStrong">{`${title} ${formatSpan(run, port.timeZone)}`}</Text>
-      <Text variant="small" color="muted">
-        {`${hasBar(port) ? "Bar" : "Entrance"} at ${clock(crossing.time)}: tide ${tide}`}
+    <Row aria-hidden gap="xs">
+      <Text variant="smallStrong" color="accent">
+        Out
+      </Text>
+      {stretches.map((stretch, index) => (
+        <View key={index} style={[stretch, { height: 8, borderRadius: RADIUS.round }]} />
+      ))}
+      <Text variant="smallStrong" color="accent">
+        Home
+      </Text>
+    </Row>
+  );
+}
+
+function Pair({ label, out, home }: { label: string; out: string; home: string }) {
+  return (
+    <Row accessible role="group" aria-label={`${label}: out ${out}, home ${home}`} gap="xs">
+      <Text variant="smallStrong" style={layout.fill}>
+        {out}
       </Text>
       <Text variant="small" color="muted">
-        {`Worst hour${worstHour ? ` ${clock(worstHour.time)}` : ""}: ${describeWeather(worstHour, units)}`}
+        {label}
       </Text>
-    </View>
+      <Text variant="smallStrong" style={[layout.fill, { textAlign: "right" }]}>
+        {home}
+      </Text>
+    </Row>
   );
 }

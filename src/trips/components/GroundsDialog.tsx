@@ -26,7 +26,7 @@ export function GroundsDialog({ port, value, ...handlers }: Props) {
   const inRange = useMemo(
     () =>
       [...waypoints, ...GROUNDS]
-        .map((spot) => ({ spot, nm: flatDistanceNm(port.entrance, spot), names: namesOf(spot) }))
+        .map((spot) => ({ spot, nm: flatDistanceNm(port, spot), names: namesOf(spot) }))
         .filter(({ nm }) => nm <= MAX_RANGE_NM)
         .sort((a, b) => a.nm - b.nm),
     [waypoints, port],
@@ -42,7 +42,7 @@ export function GroundsDialog({ port, value, ...handlers }: Props) {
         value: value?.lat === lat && value.lon === lon ? value : { name, lat, lon },
         label: name,
         detail: formatRangeAndBearing(port, spot),
-        icon: "userId" in spot ? "map-marker-star-outline" : "terrain",
+        icon: "userId" in spot ? "map-marker-star-outline" : "map-marker-outline",
       };
     });
 

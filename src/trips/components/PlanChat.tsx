@@ -16,7 +16,8 @@ import { Proposal } from "./Proposal";
 import { SmallPrint } from "./SmallPrint";
 
 export function PlanChat() {
-  const { turns, proposal, suggestions, failure, isPicking, isWaiting } = useStore(conversation);
+  const { turns, proposal, suggestions, failure, isPicking, awaiting } = useStore(conversation);
+  const isWaiting = awaiting !== null;
   const { usual, plan } = usePlanner();
   const isOnline = useIsOnline();
   const scroller = useRef<ScrollView>(null);
@@ -74,7 +75,7 @@ export function PlanChat() {
             {proposal && <Proposal key={proposal.id} trip={proposal} />}
           </>
         )}
-        <SmallPrint trip={isWaiting ? null : proposal} />
+        {(isWaiting || !proposal) && <SmallPrint trip={null} />}
       </View>
     </Screen>
   );

@@ -4,16 +4,19 @@ import { acceptProposal, declineProposal } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { showTrip } from "@/trips/shownTrip";
 import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
+import { type Action, Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { ASSUMED_HANDLING } from "@core/boat";
-import { knownPort } from "@core/planner";
+import { closerThan, knownPort } from "@core/planner";
 import type { Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
 import { formatMeasure } from "@core/units";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { DayPlan } from "./DayPlan";
+import { SmallPrint } from "./SmallPrint";
 import { TripCard } from "./TripCard";
 
 export function Proposal({ trip }: { trip: Trip }) {
@@ -26,48 +29,59 @@ export function Proposal({ trip }: { trip: Trip }) {
       router.replace(`/report/${charted.id}`);
     },
   });
-  const leaveAt = (departure: number) => ({
-    label: `Leave ${formatDayAndClock(departure, timeZone)} instead`,
-    onPress: () => plan({ ...request, departure }),
-  });
+
+  function alternative(): Action | undefined {
+    const departure = trip.betterDeparture;
+    if (departure !== null) {
+      const label = `Leave ${formatDayAndClock(departure, timeZone)} instead`;
+      return { label, onPress: () => plan({ ...request, departure }) };
+    }
+    if (trip.fishingMs === 0)
+      return {
+        label: "Look closer in",
+        onPress: () => plan(closerThan(request, trip.destination)),
+      };
+  }
 
   return (
-    <TripCard
-      title="Chart this trip?"
-      trip={trip}
-      note={trip.fuelL === null && <AddBoatRow />}
-      alternative={trip.betterDeparture === null ? undefined : leaveAt(trip.betterDeparture)}
-    >
-      {charting.isError && <Notice tone="error">{explainError(charting.error)}</Notice>}
-      <Row>
-        <Button
-          kind="soft"
-          label="No"
-          style={layout.fill}
-          disabled={charting.isPending}
-          onPress={() => declineProposal(trip)}
-        />
-        <Button
-          label="Yes"
-          style={layout.fill}
-          busy={charting.isPending}
-          onPress={() => charting.mutate()}
-        />
-      </Row>
-    </TripCard>
+    <>
+      <TripCard title="Chart this trip?" trip={trip} alternative={alternative()}>
+        {charting.isError && <Notice tone="error">{explainError(charting.error)}</Notice>}
+        <Row>
+          <Button
+            kind="soft"
+            label="No"
+            style={layout.fill}
+            disabled={charting.isPending}
+            onPress={() => declineProposal(trip)}
+          />
+          <Button
+            label="Yes"
+            style={layout.fill}
+            busy={charting.isPending}
+            onPress={() => charting.mutate()}
+          />
+        </Row>
+      </TripCard>
+      <SmallPrint trip={trip} />
+      {trip.fuelL === null && <AddBoatCard />}
+      <DayPlan trip={trip} />
+    </>
   );
 }
 
-function AddBoatRow() {
+function AddBoatCard() {
   const units = useUnits();
   const wind = formatMeasure("speedKt", ASSUMED_HANDLING.windLimitKt, units);
   const seas = formatMeasure("waveM", ASSUMED_HANDLING.seaLimitM, units);
   return (
-    <ListRow
-      title="Add your boat for fuel"
-      detail={`Until then, limits are ${wind} and ${seas}`}
-      color="accent"
-      onPress={() => router.navigate("/boat")}
-    />
+    <Card>
+      <ListRow
+        icon="ferry"
+        title="Add your boat for fuel"
+        detail={`Until then, limits are ${wind} and ${seas}`}
+        onPress={() => router.navigate("/boat")}
+      />
+    </Card>
   );
 }

@@ -1,51 +1,76 @@
 import { useUnits } from "@/account/preferences";
 import { Divider } from "@/ui/Card";
-import { ListRow } from "@/ui/ListRow";
+import { Icon } from "@/ui/Icon";
+import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { SPACE, TOUCH } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
 import { formatPosition } from "@core/navigationText";
 import { knownPort } from "@core/planner";
-import type { Stop, Trip } from "@core/records";
+import type { Trip } from "@core/records";
 import { SPECIES } from "@core/species";
 import { formatClock } from "@core/time";
 import { formatMeasure } from "@core/units";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { StopBadge } from "./StopBadge";
 
-/** A tap on a stop unfolds its reason and position. */
 export function StopList({ trip }: { trip: Trip }) {
-  const [open, setOpen] = useState<number | null>(null);
-  const units = useUnits();
-  const { timeZone } = knownPort(trip.originPortId);
-
-  function detailOf(stop: Stop, isOpen: boolean) {
-    const facts = [
-      formatClock(stop.arrival, timeZone),
-      stop.depthM !== null && formatMeasure("depthM", stop.depthM, units),
-      trip.speciesIds.length > 1 && SPECIES[stop.speciesId].name,
-    ];
-    const more = isOpen ? [formatPosition(stop), stop.reason] : [];
-    return [facts.filter(Boolean).join(" · "), ...more].join("\n");
-  }
-
   return (
     <View role="list" aria-label="Stops">
-      {trip.stops.map((stop, index) => (
-        <View key={index} role="listitem">
-          <Divider />
-          <ListRow
-            leading={<StopBadge number={index + 1} />}
-            title={stop.label}
-            detail={detailOf(stop, open === index)}
-            trailing={
-              <Text variant="bodyStrong" color="good" aria-label={`FishScore ${stop.score}`}>
-                {stop.score}
-              </Text>
-            }
-            onPress={() => setOpen(open === index ? null : index)}
-          />
-        </View>
+      {trip.stops.map((_, index) => (
+        <StopRow key={index} trip={trip} index={index} />
       ))}
     </View>
   );
 }
+
+function StopRow({ trip, index }: { trip: Trip; index: number }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const units = useUnits();
+  const stop = trip.stops[index];
+  const arrival = formatClock(stop.arrival, knownPort(trip.originPortId).timeZone);
+  const { name } = SPECIES[stop.speciesId];
+  return (
+    <View role="listitem">
+      <Divider />
+      <Touchable
+        aria-label={`${index + 1}. ${stop.label}, ${name} FishScore ${stop.score}`}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      >
+        <Row style={styles.row}>
+          <StopBadge number={index + 1} />
+          <View style={layout.fill}>
+            <Text>{stop.label}</Text>
+            {trip.speciesIds.length > 1 && (
+              <Text variant="small" color="muted">
+                {name}
+              </Text>
+            )}
+          </View>
+          <Text variant="bodyStrong" color="good">
+            {stop.score}
+          </Text>
+          <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="muted" size={18} />
+        </Row>
+      </Touchable>
+      {isOpen && (
+        <View style={styles.details}>
+          <Text variant="small">{stop.reason}</Text>
+          <Text variant="small" color="muted">
+            {`Arrive ${arrival} · Depth ${formatMeasure("depthM", stop.depthM, units)}`}
+          </Text>
+          <Text variant="smallFigure" selectable>
+            {formatPosition(stop)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH.least, paddingVertical: SPACE.xs },
+  details: { gap: SPACE.xs, paddingBottom: SPACE.md },
+});

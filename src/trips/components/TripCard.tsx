@@ -1,6 +1,6 @@
 import { useUnits } from "@/account/preferences";
 import { CautionList } from "@/conditions/components/CautionList";
-import { Card, Divider } from "@/ui/Card";
+import { Card } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
 import { type Action, Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
@@ -11,21 +11,18 @@ import { formatDayAndClock } from "@core/time";
 import { measure } from "@core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DayPlan } from "./DayPlan";
 import { StopList } from "./StopList";
 
 interface Props {
   title: string;
   trip: Trip;
-  /** Under the figures. */
-  note?: ReactNode;
   /** Offered beside the time to turn for home. */
   alternative?: Action;
   /** Under the cautions. */
   children?: ReactNode;
 }
 
-export function TripCard({ title, trip, note, alternative, children }: Props) {
+export function TripCard({ title, trip, alternative, children }: Props) {
   const units = useUnits();
   const port = knownPort(trip.originPortId);
   const { runHome, fuelL } = trip;
@@ -48,12 +45,7 @@ export function TripCard({ title, trip, note, alternative, children }: Props) {
           <Figure label="Fuel" {...measure("fuelL", fuelL, units)} />
         )}
       </Row>
-      {note}
-      <View>
-        <StopList trip={trip} />
-        <Divider />
-      </View>
-      <DayPlan trip={trip} />
+      <StopList trip={trip} />
       <CautionList cautions={trip.cautions} />
       <Notice tone="caution" lead={turn.lead} action={alternative}>
         {turn.text}

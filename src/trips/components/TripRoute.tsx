@@ -1,16 +1,12 @@
-import { useViewport } from "@/map/camera";
-import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine, MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { labelPoint } from "@/trips/routeLabel";
 import { useShownTrip } from "@/trips/shownTrip";
 import { TOUCH, usePalette } from "@/ui/theme";
-import type { LatLon } from "@core/geo";
-import { NOT_FOR_NAVIGATION } from "@core/planner";
 import type { Trip } from "@core/records";
 import { router } from "expo-router";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { RouteLabel } from "./RouteLabel";
 import { StopBadge } from "./StopBadge";
 
 export function TripRoute() {
@@ -18,13 +14,14 @@ export function TripRoute() {
   return trip && <Route trip={trip} />;
 }
 
-const Route = memo(function Route({ trip: { id, route, stops } }: { trip: Trip }) {
+const Route = memo(function Route({ trip }: { trip: Trip }) {
+  const { id, route, stops } = trip;
   const palette = usePalette();
   return (
     <>
       <MapLine points={route} color={palette.halo} width={7} zIndex={STACKING.routeCasing} />
       <MapLine points={route} color={palette.accent} width={3.5} zIndex={STACKING.route} />
-      <RouteLabel route={route} />
+      <RouteLabel trip={trip} />
       {stops.map((stop, index) => (
         <MapMarker
           key={`${id} ${index}`}
@@ -41,22 +38,6 @@ const Route = memo(function Route({ trip: { id, route, stops } }: { trip: Trip }
     </>
   );
 });
-
-function RouteLabel({ route }: { route: LatLon[] }) {
-  const viewport = useViewport();
-  const point = useMemo(() => viewport && labelPoint(route, viewport), [route, viewport]);
-  return (
-    point && (
-      <MapLabel
-        point={point}
-        text={NOT_FOR_NAVIGATION}
-        placement="below"
-        size="medium"
-        zIndex={STACKING.gapLabels}
-      />
-    )
-  );
-}
 
 const styles = StyleSheet.create({
   target: {

@@ -1,10 +1,11 @@
 import { explainError } from "@/services/api";
-import { useLoadState, useRecord } from "@/sync";
+import { useRecord } from "@/sync";
+import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
 import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { EmptyState, Loading } from "@/ui/EmptyState";
+import { EmptyState } from "@/ui/EmptyState";
 import { ListRow } from "@/ui/ListRow";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
@@ -15,6 +16,7 @@ import { isConfirmed, type Trip } from "@core/records";
 import { formatDate, formatDayAndClock } from "@core/time";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { DayPlan } from "./DayPlan";
 import { SmallPrint } from "./SmallPrint";
 import { TripCard } from "./TripCard";
 
@@ -26,19 +28,18 @@ interface Props {
 
 export function TripSheet({ id, footer }: Props) {
   const trip = useRecord("trips", id);
-  const isLoading = useLoadState() === "loading";
   return (
     <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
       {trip && isConfirmed(trip) ? (
         <Details trip={trip} />
-      ) : isLoading ? (
-        <Loading label="Opening the trip" />
       ) : (
-        <EmptyState
-          icon="map-marker-path"
-          title="This trip is not in your Logbook"
-          action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
-        />
+        <OnceLoaded>
+          <EmptyState
+            icon="map-marker-path"
+            title="This trip is not in your Logbook"
+            action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
+          />
+        </OnceLoaded>
       )}
     </Screen>
   );
@@ -80,6 +81,7 @@ function Details({ trip }: { trip: Trip }) {
           {`Worked out ${formatDayAndClock(trip.createdAt, timeZone)}. Conditions has the latest forecast and alerts.`}
         </Text>
       </TripCard>
+      <DayPlan trip={trip} />
       <Card>
         <ListRow icon="export-variant" title="Export GPX" onPress={run(exportGpx)} />
         {!isCompleted && (

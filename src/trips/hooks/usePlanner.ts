@@ -2,7 +2,8 @@ import { useHomePort } from "@/chart/ports";
 import { useSurfaceField } from "@/layers/settings";
 import { useTargetSpecies } from "@/scoring/targetSpecies";
 import { useStore } from "@/services/useStore";
-import { conversation, sendMessage, sendRequest } from "@/trips/conversation";
+import { conversation } from "@/trips/conversation";
+import { sendMessage, sendRequest } from "@/trips/exchange";
 import { openRequest, type TripRequest } from "@core/planner";
 
 /** The request as it stands, and the two ways to ask for a plan. */

@@ -1,0 +1,70 @@
+import { useViewport } from "@/map/camera";
+import { MapMarker } from "@/map/components/shapes";
+import { STACKING } from "@/map/stacking";
+import { Text } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import type { LatLon } from "@core/geo";
+import { NOT_FOR_NAVIGATION } from "@core/planner";
+import type { Trip } from "@core/records";
+import { pointsAlong } from "@core/routing";
+import { type ScreenPoint, toScreen, type Viewport } from "@core/viewport";
+import { useMemo } from "react";
+import { View } from "react-native";
+
+const STEP_NM = 0.25;
+/** How far from a stop's badge the label's middle keeps, in points. */
+const CLEAR_OF_STOPS = { x: 80, y: 28 };
+
+export function RouteLabel({ trip }: { trip: Trip }) {
+  const viewport = useViewport();
+  const point = useMemo(() => viewport && labelPoint(trip, viewport), [trip, viewport]);
+  return (
+    point && (
+      <MapMarker point={point} label={NOT_FOR_NAVIGATION} zIndex={STACKING.gapLabels}>
+        {PILL}
+      </MapMarker>
+    )
+  );
+}
+
+/** The clear point of the route nearest the middle of the view, so that it shows at any zoom. */
+function labelPoint({ route, stops }: Trip, viewport: Viewport): LatLon {
+  const badges = stops.map((stop) => toScreen(viewport, stop));
+  const isClear = ({ x, y }: ScreenPoint) =>
+    badges.every(
+      (at) => Math.abs(at.x - x) > CLEAR_OF_STOPS.x || Math.abs(at.y - y) > CLEAR_OF_STOPS.y,
+    );
+  let best = { point: route[0], offCenter: Infinity };
+  for (const point of pointsAlong(route, STEP_NM)) {
+    const at = toScreen(viewport, point);
+    const offCenter = Math.hypot(at.x - viewport.width / 2, at.y - viewport.height / 2);
+    if (offCenter < best.offCenter && isClear(at)) best = { point, offCenter };
+  }
+  return best.point;
+}
+
+function Pill() {
+  const styles = useStyles();
+  return (
+    <View style={styles.pill}>
+      <Text variant="smallStrong" color="accent" allowFontScaling={false} style={styles.text}>
+        {NOT_FOR_NAVIGATION}
+      </Text>
+    </View>
+  );
+}
+
+// One element for good, because a phone draws a marker anew whenever its children change.
+const PILL = <Pill />;
+
+const useStyles = themedStyles((palette) => ({
+  text: { fontSize: 12, lineHeight: 16 },
+  pill: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+    borderColor: palette.accent,
+    backgroundColor: palette.surface,
+  },
+}));

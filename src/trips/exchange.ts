@@ -1,0 +1,83 @@
+import { preferencesState } from "@/account/preferences";
+import { withAccount } from "@/account/signInGate";
+import { currentTime } from "@/services";
+import { callApi, explainError } from "@/services/api";
+import { OfflineError } from "@/services/connection";
+import { readStore } from "@/services/useStore";
+import { adoptRecord } from "@/sync";
+import {
+  type Answer,
+  chatAboutTrip,
+  MAX_EARLIER_TURNS,
+  MAX_MESSAGE_LENGTH,
+  type Planning,
+  proposeTrip,
+  type Turn,
+} from "@core/api/trips";
+import type { SurfaceField } from "@core/fishScore";
+import { describeRequest, type TripRequest } from "@core/planner";
+import { loadBoat } from "./boat";
+import { change, conversation, discard } from "./conversation";
+
+export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
+
+export function sendMessage(message: string, request: TripRequest, surface: SurfaceField): void {
+  const { turns, lastDestination } = readStore(conversation);
+  const earlier = turns
+    .slice(-MAX_EARLIER_TURNS)
+    .map(({ from, text }) => ({ from, text: text.slice(0, MAX_MESSAGE_LENGTH) }));
+  exchange({ said: message, isTyped: true, request, surface }, (planning) =>
+    callApi(chatAboutTrip, { ...planning, message, earlier, lastDestination }),
+  );
+}
+
+/** Needs no model. */
+export function sendRequest(request: TripRequest, surface: SurfaceField): void {
+  exchange({ said: describeRequest(request), isTyped: false, request, surface }, (planning) =>
+    callApi(proposeTrip, planning),
+  );
+}
+
+interface Question extends Pick<Planning, "request" | "surface"> {
+  said: string;
+  isTyped: boolean;
+}
+
+function exchange(question: Question, ask: (planning: Planning) => Promise<Answer>): void {
+  const { said, isTyped, request, surface } = question;
+  withAccount(SIGN_IN_TO_PLAN, async () => {
+    const awaiting = Symbol();
+    const before = readStore(conversation);
+    const turns: Turn[] = [...before.turns, { from: "skipper", text: said }];
+    const draft = isTyped ? "" : before.draft;
+    change({ turns, draft, request, failure: null, isPicking: false, awaiting });
+    try {
+      const { units } = readStore(preferencesState);
+      const answer = await ask({ request, surface, units, boat: await loadBoat() });
+      if (answer.trip) await adoptRecord("trips", answer.trip);
+      if (conversation.awaiting !== awaiting) return discard(answer.trip);
+      discard(before.proposal);
+      showAnswer(answer);
+    } catch (error) {
+      if (conversation.awaiting !== awaiting) return;
+      // What could not be sent goes back into the field, and the pickers offer another way.
+      const unsent = isTyped ? [said, conversation.draft].join(" ").trim() : conversation.draft;
+      const advice = isTyped ? " The pickers still work." : "";
+      // Being offline has a notice of its own, which goes when the signal returns.
+      const failure = error instanceof OfflineError ? null : explainError(error) + advice;
+      change({
+        turns: [...before.turns],
+        draft: unsent,
+        failure,
+        isPicking: true,
+        awaiting: null,
+      });
+    }
+  });
+}
+
+function showAnswer({ text, request, trip, suggestions }: Answer): void {
+  conversation.turns.push({ from: "assistant", text });
+  change({ request, proposal: trip, suggestions, awaiting: null, answeredAt: currentTime() });
+  if (trip) change({ lastDestination: trip.destination });
+}

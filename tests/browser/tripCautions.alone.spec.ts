@@ -1,0 +1,25 @@
+import { expect, test } from "./fixtures";
+
+test.afterEach(async ({ phone }) => {
+  await phone.standIn("/model", { down: false });
+  await phone.standIn("/conditions", { scenario: "quiet" });
+});
+
+test("with the model down the pickers still plan, and a free user sees warnings above Yes", async ({
+  phone,
+  page,
+}) => {
+  await phone.standIn("/model", { down: true });
+  await phone.standIn("/conditions", { scenario: "warning" });
+  await phone.open({ as: "free", path: "/plan" });
+
+  await page.getByLabel("Message").fill("tuna tomorrow");
+  await phone.button("Send").click();
+  await expect(phone.text(/could not be reached. The pickers still work/)).toBeVisible();
+  await expect(page.getByLabel("Message")).toHaveValue("tuna tomorrow");
+
+  await phone.button("Find stops").click();
+  await expect(phone.panel("Chart this trip?")).toContainText(
+    /Gale Warning.*bar restricted.*NoYes$/i,
+  );
+});

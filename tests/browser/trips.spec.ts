@@ -1,0 +1,155 @@
+import { STACKING } from "@/map/stacking";
+import AxeBuilder from "@axe-core/playwright";
+import { syncRecords } from "@core/api/sync";
+import { boundsAround, boundsContain } from "@core/geo";
+import { TUNA_WATER } from "@dev/ocean/landmarks";
+import { URLS } from "@dev/stack/place";
+import { readFile } from "node:fs/promises";
+import { expect, test } from "./fixtures";
+
+const cardOf = (phone) => phone.panel("Chart this trip?");
+const stopsOf = (phone) => phone.page.getByRole("button", { name: /^Stop \d: / });
+
+async function drawnRoutes(phone) {
+  const { lines } = await phone.hook("drawn");
+  return lines.filter(({ zIndex }) => zIndex === STACKING.route).map(({ points }) => points);
+}
+
+async function tripsOnServer({ page, account }) {
+  const reply = await page.request.post(URLS.api + syncRecords.path, {
+    headers: { Authorization: `Bearer ${account.idToken}` },
+    data: { changes: [], cursor: {} },
+  });
+  const { copies } = await reply.json();
+  return copies
+    .flatMap(({ kind, fields }) => (kind === "trips" && fields) || [])
+    .sort((a, b) => a.createdAt - b.createdAt);
+}
+
+const expectStatuses = (phone, statuses) =>
+  expect
+    .poll(async () => (await tripsOnServer(phone)).map(({ status }) => status))
+    .toEqual(statuses);
+
+async function say({ page }, message) {
+  await page.getByLabel("Message").fill(message);
+  await page.getByLabel("Send", { exact: true }).click();
+}
+
+async function shared(phone, button) {
+  const [download] = await Promise.all([
+    phone.page.waitForEvent("download"),
+    phone.button(button).click(),
+  ]);
+  return readFile(await download.path(), "utf8");
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+}
+
+test("acceptance 7: no route is drawn until Yes, and No discards the trip", async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ as: "free" });
+  await phone.button("Plan trip").click();
+  await phone.button("Port: Westport").click();
+  await page.getByRole("radio", { name: /^Newport, OR/ }).click();
+  await phone.button("Species: Albacore").click();
+  for (const name of ["Halibut", "Albacore"]) await page.getByRole("checkbox", { name }).click();
+  await phone.button("Done").click();
+  await phone.button("Grounds: Best water in range").click();
+  await page.getByLabel("Search grounds").fill("ranch");
+  await page.getByRole("radio", { name: /^Chicken Ranch/ }).click();
+  await page.getByRole("button", { name: /^Departure/ }).click();
+  await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(1).click();
+  await page.getByRole("radio", { name: "09:00" }).click();
+  await phone.button("Find stops").click();
+
+  await expect(cardOf(phone)).toContainText(/Halibut · Newport · \w{3} 09:00/);
+  await expect(phone.text(/^Chicken Ranch is \d+ nm WSW of Newport/)).toBeVisible();
+  await expect(phone.text(/^Not for navigation. Seasons and depth limits/)).toBeVisible();
+  await expect(page.getByRole("link", { name: "Oregon fishing rules" })).toBeVisible();
+  expect(await drawnRoutes(phone)).toEqual([]);
+  await expectStatuses(phone, ["proposed"]);
+  await expectAccessible(page);
+
+  await phone.button("No").click();
+  await expect(cardOf(phone)).toHaveCount(0);
+  await expectStatuses(phone, ["discarded"]);
+  expect(await drawnRoutes(phone)).toEqual([]);
+
+  await say(phone, "closer, tomorrow at 8");
+  await expect(cardOf(phone)).toContainText(/Halibut · Newport · \w{3} 08:00/);
+  await phone.button("Yes").click();
+  await expect(page).toHaveURL(/\/report\//);
+  await phone.button("Close").click();
+
+  await expectStatuses(phone, ["discarded", "charted"]);
+  const [declined, { route, stops, runHome }] = await tripsOnServer(phone);
+  expect(runHome.distanceNm).toBeLessThan(declined.runHome.distanceNm);
+  expect(await drawnRoutes(phone)).toEqual([route]);
+  await expect(stopsOf(phone)).toHaveCount(stops.length);
+  await expect(page.getByRole("img", { name: "Not for navigation" })).toBeInViewport();
+  const { bounds } = await phone.hook("viewport");
+  expect(route.filter((point) => !boundsContain(bounds, point))).toEqual([]);
+});
+
+test("a guest plans a trip to a point, adds a boat, and finishes it with no signal", async ({
+  phone,
+  page,
+}) => {
+  await phone.open();
+  await phone.show(boundsAround([TUNA_WATER], 30));
+  await phone.longPress(TUNA_WATER);
+  await phone.button("Plan trip here").click();
+  await expect(phone.text("Sign in to plan a trip.")).toBeVisible();
+  await phone.signIn("free");
+  await expect(cardOf(phone)).toContainText("Albacore · Westport");
+  await expect(cardOf(phone)).not.toContainText("Fuel");
+
+  await page.getByRole("button", { name: /^Add your boat/ }).click();
+  await phone.button("Save").click();
+  await expect(phone.text("Enter a number")).toHaveCount(7);
+  const boat = {
+    Name: "Reel Time",
+    Length: "26",
+    "Cruise speed": "22",
+    "Cruising burn": "11,5",
+    "Trolling burn": "2",
+    Tank: "60",
+    "Wind limit": "18",
+    "Sea limit": "8",
+  };
+  for (const [name, text] of Object.entries(boat))
+    await page.getByRole("textbox", { name }).fill(text);
+  await phone.button("Save").click();
+  await expect(cardOf(phone)).toContainText(/Fuel\d+ gal.*Not enough fuel.*no time to fish/);
+
+  await phone.setSignal("off");
+  await say(phone, "closer");
+  await expect(phone.text(/Planning needs a signal/)).toBeVisible();
+  await expect(page.getByLabel("Message")).toHaveValue("closer");
+  await phone.button("Yes").click();
+  await expect(page).toHaveURL(/\/report\//);
+
+  await phone.restart(`/trip/${page.url().split("/").pop()}`);
+  expect(await shared(phone, "Export GPX")).toMatch(/<rte>.*Not for navigation.*<rtept/s);
+  expect(await shared(phone, "Share float plan")).toMatch(/Reel Time, 26 ft.*Due back/s);
+  await expectAccessible(page);
+  await phone.button("Show on map").click();
+  await stopsOf(phone).last().click();
+  await phone.button("Mark completed").click();
+  await phone.button("Complete trip").click();
+  await expect(phone.text(/^Completed · /)).toBeVisible();
+  expect(await drawnRoutes(phone)).toEqual([]);
+
+  await phone.setSignal("on");
+  await phone.restart(page.url());
+  await expectStatuses(phone, ["discarded", "completed"]);
+  await phone.button("Delete").click();
+  await phone.button("Delete trip").click();
+  await expectStatuses(phone, ["discarded"]);
+});

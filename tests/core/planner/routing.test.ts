@@ -1,0 +1,51 @@
+import { GROUNDS, portById, PORTS } from "@core/chart";
+import { distanceNm } from "@core/geo";
+import { countryAt } from "@core/planner/border";
+import { createRouter } from "@core/routing";
+import { expectOnWater } from "@tests/support/planning";
+
+const OFF_LA_PUSH = { lat: 48, lon: -125.2 };
+const entranceOf = (id) => portById(id).entrance;
+const route = createRouter();
+
+test("open water is crossed in one leg", () => {
+  const from = entranceOf("westport-wa");
+  expect(route(from, OFF_LA_PUSH, 100)).toEqual({
+    points: [from, OFF_LA_PUSH],
+    distanceNm: distanceNm(from, OFF_LA_PUSH),
+  });
+});
+
+test("from Neah Bay the way south is round Cape Flattery, outside Tatoosh Island", () => {
+  const { points, distanceNm: nm } = route(entranceOf("neah-bay-wa"), OFF_LA_PUSH, 100);
+  expectOnWater(points);
+  expect(points.some(({ lat, lon }) => lat > 48.39 && lon < -124.74)).toBe(true);
+  expect(points.length).toBeLessThan(8);
+  expect(nm).toBeLessThan(40);
+});
+
+test.each([
+  ["olympia-wa", "seattle-wa", 58],
+  ["bremerton-wa", "edmonds-wa", 26],
+  ["seattle-wa", "neah-bay-wa", 122],
+  ["friday-harbor-wa", "anacortes-wa", 25],
+])("from %s to %s stays on water, within %i nm", (from, to, mostNm) => {
+  const passage = route(entranceOf(from), entranceOf(to), 200);
+  expectOnWater(passage.points);
+  expect(passage.distanceNm).toBeLessThan(mostNm);
+});
+
+test("there is no way to land, nor one that is too long", () => {
+  expect(route(entranceOf("la-push-wa"), { lat: 47.9, lon: -124.4 }, 15)).toBeNull();
+  expect(route(entranceOf("sekiu-wa"), OFF_LA_PUSH, 42)).toBeNull();
+});
+
+test("the borders agree with the chart's ports and grounds", () => {
+  for (const port of PORTS)
+    expect([port.id, countryAt(port.entrance)]).toEqual([port.id, port.country]);
+  const canadian = GROUNDS.filter(({ note }) => note?.includes("Canadian side"));
+  expect(new Set(canadian.map(countryAt))).toEqual(new Set(["CA"]));
+  const ours = GROUNDS.filter(({ name }) => /Prairie|Table Top|Hein|Juan de Fuca/.test(name));
+  expect(new Set(ours.map(countryAt))).toEqual(new Set(["US"]));
+  expect(countryAt({ lat: 32.4, lon: -117.35 })).toBe("MX");
+});

@@ -1,0 +1,131 @@
+import { sunTimes } from "@core/almanac";
+import { portById } from "@core/chart";
+import { distanceNm } from "@core/geo";
+import { betterDeparture, nextFirstLight } from "@core/planner/departures";
+import { timetableFor } from "@core/planner/timetable";
+import { formatDayAndClock, HOUR_MS, hoursIn, MINUTE_MS } from "@core/time";
+import { BOAT } from "@tests/support/planning";
+
+const port = portById("westport-wa");
+const MIDNIGHT = Date.UTC(2027, 7, 14, 7);
+const at = (hour) => MIDNIGHT + Math.round(hour * HOUR_MS);
+const when = (time) => formatDayAndClock(time, port.timeZone);
+
+/** 40 nm at 20 kt, and 4.6 nm of harbor at 10 kt. */
+const RUN_MS = (120 + 28) * MINUTE_MS;
+
+const tidesWithHighAt = (hour) => ({
+  source: "Test",
+  fetchedAt: MIDNIGHT,
+  curve: null,
+  extremes: Array.from({ length: 24 }, (_, index) => ({
+    kind: index % 2 ? "low" : "high",
+    heightM: index % 2 ? 0 : 2.5,
+    time: at(hour + (index - 4) * 6.2),
+  })),
+});
+
+const outingWith = ({ wind = () => 8, seas = () => 1, ...parts }: any = {}): any => ({
+  port,
+  boat: BOAT,
+  tides: null,
+  approachesNm: [40, 38, 36],
+  hopsNm: [5, 5],
+  weather: ({ start, end }) =>
+    hoursIn({ start: start - HOUR_MS + 1, end: end + HOUR_MS - 1 }).map((time) => {
+      const hour = (time - MIDNIGHT) / HOUR_MS;
+      return { time, windSpeed: wind(hour), waveHeight: seas(hour) };
+    }),
+  ...parts,
+});
+const dayWith = (parts?, hour = 6) => timetableFor(outingWith(parts), at(hour));
+
+describe("the turn for home is the earliest limit, less the run and 30 minutes", () => {
+  const { sunset } = sunTimes(port, at(6), port.timeZone);
+  // 5:26 of running burns 217⅓ L, which leaves four hours of trolling in two thirds of 386 L.
+  const fuelLimit = at(6) + 2 * RUN_MS + 30 * MINUTE_MS + 4 * HOUR_MS;
+
+  test.each([
+    ["sunset", {}, sunset],
+    ["weather", { wind: (hour) => (hour < 15 ? 18 : 19) }, at(15)],
+    ["weather", { seas: (hour) => (hour < 14 ? 2 : 2.1) }, at(14)],
+    ["weather", { boat: null, wind: (hour) => hour + 5 }, at(16)],
+    ["ebb", { tides: tidesWithHighAt(15) }, at(15.5)],
+    ["ebb", { tides: tidesWithHighAt(13), wind: (hour) => (hour < 17 ? 8 : 25) }, at(13.5)],
+    ["fuel", { boat: { ...BOAT, tankL: 386 } }, fuelLimit],
+  ])("%s (case %#)", (limit, parts, limitTime) => {
+    const { turnForHome, runHome } = dayWith(parts);
+    expect(turnForHome).toEqual({ limit, limitTime, time: limitTime - RUN_MS - 30 * MINUTE_MS });
+    expect(runHome).toMatchObject({ start: turnForHome.time, end: limitTime - 30 * MINUTE_MS });
+  });
+
+  test("an ebb that is over before the boat is back does not bind", () => {
+    expect(dayWith({ tides: tidesWithHighAt(8) }).turnForHome.limit).toBe("sunset");
+  });
+
+  test("a port with no bar has no ebb limit", () => {
+    const day = dayWith({ port: portById("sekiu-wa"), tides: tidesWithHighAt(15) });
+    expect(day.turnForHome.limit).toBe("sunset");
+  });
+
+  test("whatever the hour of high water, a day with fishing never ends on a falling tide", () => {
+    for (let high = 0; high < 12.4; high += 0.1) {
+      const { fishingMs, runHome } = dayWith({ tides: tidesWithHighAt(high) });
+      expect(fishingMs).toBeGreaterThan(0);
+      expect(runHome.crossing.tide.phase).not.toBe("falling");
+    }
+  });
+});
+
+test("fuel is dock to dock plus the fishing hours, and there is none without a boat", () => {
+  const day = dayWith({ boat: { ...BOAT, tankL: 386 } });
+  expect(day.fishingMs).toBe(3.5 * HOUR_MS);
+  expect(day.fuelL).toBeCloseTo(217.33 + 35, 1);
+  expect(day.runOut.distanceNm).toBe(40 + distanceNm(port, port.entrance));
+  expect(dayWith({ boat: null }).fuelL).toBeNull();
+});
+
+test("each run has its worst hour and the tide at its crossing", () => {
+  const { runOut, runHome, arrivals } = dayWith({
+    tides: tidesWithHighAt(15),
+    wind: (hour) => (hour === 7 ? 15 : 5),
+    seas: (hour) => (hour === 14 ? 1.9 : 1),
+  });
+  expect([runOut.worstHour.time, runHome.worstHour.time]).toEqual([at(7), at(14)]);
+  expect([when(runOut.crossing.time), runOut.crossing.tide.phase]).toEqual([
+    "Sat 06:28",
+    "falling",
+  ]);
+  expect([when(runHome.crossing.time), runHome.crossing.tide.phase]).toEqual([
+    "Sat 14:32",
+    "slack",
+  ]);
+  expect(arrivals.map(when)).toEqual(["Sat 08:28", "Sat 09:54", "Sat 11:20"]);
+  expect(dayWith({ wind: () => null, seas: () => null }).runOut.worstHour).toBeNull();
+});
+
+describe("a better departure", () => {
+  function offer(parts, hour = 6) {
+    const day = dayWith(parts, hour);
+    const better = betterDeparture(outingWith(parts), day, at(1));
+    return [day.fishingMs > 0, better && when(better)];
+  }
+
+  test.each([
+    ["is earlier that day after a late start", {}, 17, "Sat 05:45"],
+    ["waits for the wind to drop", { wind: (hour) => (hour < 10 ? 25 : 8) }, 6, "Sat 10:00"],
+    ["is the next day after a blow", { wind: (hour) => (hour < 24 ? 25 : 8) }, 6, "Sun 05:45"],
+    ["is not offered in a lasting gale", { wind: () => 40 }, 6, null],
+    ["never rests on a gap in the forecast", { wind: (hour) => (hour < 24 ? 25 : null) }, 6, null],
+  ])("%s", (_, parts, hour, better) => expect(offer(parts, hour)).toEqual([false, better]));
+
+  test("is not offered for a full day", () => expect(offer({})).toEqual([true, null]));
+});
+
+test("with no time given, the boat leaves at the next first light", () => {
+  expect([3, 9, 23].map((hour) => when(nextFirstLight(port, at(hour))))).toEqual([
+    "Sat 05:45",
+    "Sun 05:45",
+    "Sun 05:45",
+  ]);
+});

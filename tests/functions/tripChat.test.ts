@@ -1,0 +1,165 @@
+import { openRequest, tripRequestSchema } from "@core/planner";
+import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { tripIntentScript } from "@dev/model/tripIntent";
+import { describeNoPlan, objectionTo } from "@functions/trips/replies";
+import { understand } from "@functions/trips/understand";
+import { PROVIDER_NAMES, startModelProvider } from "@tests/support/modelProvider";
+
+/** Friday at 20:00 in Westport. */
+const NOW = Date.UTC(2027, 7, 14, 3);
+const START = openRequest("westport-wa", ["coho"]);
+const WAYPOINTS = [
+  { name: "Dad’s Halibut Hole", lat: 46.8, lon: -124.7 },
+  { name: "Wreck", lat: 46.9, lon: -124.3 },
+  { name: "Wreck", lat: 47, lon: -124.4 },
+  { name: "Guide Canyon", lat: 46.6, lon: -124.8 },
+];
+const NO_CHANGE = {
+  species: null,
+  port: null,
+  place: null,
+  date: null,
+  time: null,
+  distance: null,
+  withinNm: null,
+  mayCrossBorder: null,
+  unclear: null,
+};
+
+let provider;
+beforeAll(async () => (provider = await startModelProvider()));
+beforeEach(() => provider.play(tripIntentScript.answer));
+afterAll(() => provider.close());
+
+/** Says each message in turn, and returns where the last one leaves things. */
+async function chat(messages, { via = "anthropic", now = NOW, ...parts }: any = {}) {
+  let result: any = { request: START };
+  for (const message of [messages].flat()) {
+    result = await understand(
+      { request: result.request, message, earlier: [], lastDestination: null, ...parts },
+      { model: provider.model(via), now, loadWaypoints: async () => WAYPOINTS as any },
+    );
+    tripRequestSchema.parse(result.request);
+  }
+  const { request, question } = result;
+  return {
+    ...request,
+    leaves: request.departure && formatDayAndClock(request.departure, PACIFIC_ZONE),
+    asks: question?.text,
+    offers: question?.suggestions.map(({ label }) => label),
+  };
+}
+
+test.each(PROVIDER_NAMES)("words reach %s as data, and come back as a request", async (via) => {
+  const message = "tuna out of Newport tomorrow at 5";
+  expect(await chat(message, { via })).toMatchObject({
+    speciesIds: ["albacore"],
+    portId: "newport-or",
+    leaves: "Sat 05:00",
+    asks: undefined,
+  });
+  const [{ instructions, input, body }] = provider.requests;
+  expect(input).toMatchObject({ message, now: { weekday: "Friday", time: "20:00" } });
+  expect(instructions).not.toContain("Newport");
+  expect(JSON.stringify(body)).not.toContain("Wreck");
+});
+
+test.each([
+  ["halibut at the chicken ranch", "Chicken Ranch", 44.45],
+  ["lings at the ROCK PILE", "Stonewall Bank", 44.5],
+  ["salmon at la perouse bank", "La Pérouse Bank", 48.6667],
+  ["tuna near quinault", "Quinault Canyon", 47.35],
+  ["lingcod at dad's halibut hole", "Dad’s Halibut Hole", 46.8],
+  ["tuna at guide canyon", "Guide Canyon", 46.6],
+  ["coho at 46 54.3N 124 45.2W", null, 46.905],
+  ["46.905, -124.753", null, 46.905],
+])("%j resolves to %s", async (message, name, lat) => {
+  const { place, asks } = await chat(message);
+  expect([place.name, place.lat, asks]).toEqual([name, expect.closeTo(lat, 4), undefined]);
+});
+
+test.each([
+  [["tuna tomorrow at 5", "make it Sunday"], { speciesIds: ["albacore"], leaves: "Sun 05:00" }],
+  [["tuna on Sunday", "at 6:30"], { leaves: "Sun 06:30" }],
+  [["tuna at 5"], { leaves: "Sat 05:00" }],
+  [["tuna tomorrow", "Monday"], { leaves: "Mon 05:45" }],
+  [["leave now"], { leaves: "Fri 20:00" }],
+  [["halibut and lingcod"], { speciesIds: ["halibut", "lingcod"] }],
+  [["salmon at Ilwaco"], { speciesIds: ["chinook", "coho"], portId: "ilwaco-wa", place: null }],
+  [["salmon at Astoria"], { portId: "astoria-or", place: null }],
+  [
+    ["halibut at grays canyon", "add lingcod"],
+    { speciesIds: ["halibut", "lingcod"], place: { name: "Grays Canyon" } },
+  ],
+  [["tuna at grays canyon", "lingcod instead"], { speciesIds: ["lingcod"], place: null }],
+  [["tuna at grays canyon", "from Brookings"], { portId: "brookings-or", place: null }],
+  [["halibut at the ranch", "Newport"], { portId: "newport-or", place: { name: "Chicken Ranch" } }],
+  [["tuna within 500 miles"], { range: { fromNm: 0, toNm: 100 } }],
+  [["halibut from Neah Bay, include Canada"], { mayCrossBorder: true }],
+])("%j", async (messages, expected) => {
+  expect(await chat(messages)).toMatchObject({ ...expected, asks: undefined });
+});
+
+test("closer and farther are measured from the last proposal", async () => {
+  const lastDestination = { lat: 46.915, lon: -125.19 };
+  expect((await chat("closer", { lastDestination })).range.toNm).toBeCloseTo(30, 0);
+  expect((await chat("farther out", { lastDestination })).range.fromNm).toBeCloseTo(50, 0);
+});
+
+test("the hour holds across a change of the clocks", async () => {
+  const now = Date.UTC(2027, 10, 5, 20);
+  expect((await chat(["tomorrow at 5", "make it Sunday"], { now })).leaves).toBe("Sun 05:00");
+});
+
+test.each([
+  ["halibut at the chiken ranch", /Which place/, [/^Chicken Ranch/]],
+  ["lingcod at the wreck", /Which place/, [/^Wreck · 8.0 nm/, /^Wreck · 13 nm/]],
+  ["tuna at Atlantis", /can’t find that place/, [/^Best water off Westport/]],
+  ["tuna out of Xanadu", /not on my chart/, []],
+  ["coho at 46 54.3 124 45.2", /Add W or E/, [/^Best water/]],
+  ["marlin tomorrow", /What are you fishing for/, []],
+  ["salmon, halibut and tuna", /up to 3/, []],
+  ["is it safe?", /your call as skipper/, []],
+  ["write me a poem about the sea and sky", /I plan fishing trips/, []],
+])("%j gets a question", async (message, asks, offers) => {
+  expect(await chat(message)).toMatchObject({
+    place: null,
+    asks: expect.stringMatching(asks),
+    offers: offers.map((offer) => expect.stringMatching(offer)),
+  });
+});
+
+test.each([
+  [{ place: "46.5, -125.5" }, /can’t find/],
+  [{ place: "Grays Canyon" }, /can’t find/],
+  [{ date: "9999-01-01" }, /What day/],
+])("a model that makes up %j is not followed", async (intent, asks) => {
+  provider.play({ ...NO_CHANGE, ...intent });
+  expect(await chat("somewhere good")).toMatchObject({
+    ...START,
+    asks: expect.stringMatching(asks),
+  });
+});
+
+test.each([
+  [{ departure: NOW - 2 * HOUR_MS }, /Fri 18:00 has passed/, "Next first light"],
+  [{ departure: NOW + 8 * DAY_MS }, /up to 7 days/, "Next first light"],
+  [{ place: { lat: 47.4, lon: -123.9, name: null } }, /is on land/, "Best water off Westport"],
+  [{ place: { lat: 44.45, lon: -124.7, name: "Ranch" } }, /150 nm from Westport/, "From Newport"],
+])("%j is objected to, with a way on", (parts, text, label) => {
+  const objection = objectionTo({ ...START, ...parts }, NOW);
+  expect(objection.text).toMatch(text);
+  expect(objection.suggestions[0].label).toBe(label);
+  expect(objectionTo(objection.suggestions[0].request, NOW)).toBeNull();
+});
+
+test("no water, and no data, are each said plainly", () => {
+  expect(describeNoPlan({ cause: "no water", searchedNm: 25 }, START, NOW)).toMatchObject({
+    text: "No water within 25 nm of Westport qualifies for coho.",
+    suggestions: [{ label: "Look out to 50 nm" }],
+  });
+  const later = { ...START, departure: NOW + 5 * DAY_MS };
+  expect(describeNoPlan({ cause: "no data", searchedNm: 25 }, later, NOW).text).toMatch(
+    /too little data.*only 72 hours/,
+  );
+});
