@@ -63,15 +63,17 @@ function alertCautions(alerts: readonly Alert[], { now, zone }: Outlook): Cautio
 }
 
 function headlineCautions({ alerts, zones }: MarineReport, { zone }: Outlook): Caution[] {
-  const events =
-    alerts.status === "unavailable" ? [] : alerts.data.active.map(({ event }) => event);
-  const isAlerted = (headline: string) =>
-    events.some((event) => headline.toLowerCase().includes(event.toLowerCase()));
-  return zones.flatMap(({ name, forecast }) => {
+  const active = alerts.status === "unavailable" ? [] : alerts.data.active;
+  const isAlerted = (headline: string, id: string) =>
+    active.some(
+      ({ event, zoneIds }) =>
+        zoneIds.includes(id) && headline.toLowerCase().includes(event.toLowerCase()),
+    );
+  return zones.flatMap(({ id, name, forecast }) => {
     if (forecast.status === "unavailable") return [];
     const { headlines, issuedAt } = forecast.data;
     return headlines
-      .filter((headline) => !isAlerted(headline))
+      .filter((headline) => !isAlerted(headline, id))
       .map((headline) => ({
         level: levelOfHeadline(headline),
         lead: `NWS: ${headline}.`,

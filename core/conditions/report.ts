@@ -34,7 +34,7 @@ export type Alert = z.infer<typeof alertSchema>;
 
 const zoneForecastSchema = z.object({
   issuedAt: instantSchema,
-  /** Beyond 60 nm these are the only form that a warning takes. */
+  /** Beyond 60 nm a warning may come only as one of these, with no alert. */
   headlines: z.array(z.string()),
   /** The Service's own words, in knots and feet. A bar forecast's text may have no name. */
   periods: z.array(z.object({ name: z.string().nullable(), text: z.string() })),

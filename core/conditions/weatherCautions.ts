@@ -31,7 +31,7 @@ interface Wording {
  * they say "reaches limits" and never that an advisory is in effect.
  */
 export function weatherCautions(hours: readonly Weather[], wording: Wording): Caution[] {
-  return [windCautions, seaCautions, steepSeaCautions, gapCautions].flatMap((cautionsOf) =>
+  return [windCautions, seaCautions, gapCautions].flatMap((cautionsOf) =>
     cautionsOf(hours, wording),
   );
 }
@@ -52,31 +52,25 @@ function windCautions(hours: readonly Weather[], { zone, units }: Wording): Caut
   ];
 }
 
-function seaCautions(hours: readonly Weather[], wording: Wording): Caution[] {
-  const high = hours.filter(({ waveHeight }) => (waveHeight ?? 0) > ADVISORY_SEAS_M);
-  return describeSeas("Sea forecast reaches advisory limits", high, wording);
+const isHigh = ({ waveHeight }: Weather) => (waveHeight ?? 0) > ADVISORY_SEAS_M;
+
+function isSteep({ waveHeight, wavePeriod }: Weather): boolean {
+  const feet = (waveHeight ?? 0) / METERS_PER_FOOT;
+  return feet >= STEEP_SEAS.fromFt && (wavePeriod ?? Infinity) <= feet * STEEP_SEAS.secondsPerFt;
 }
 
-function steepSeaCautions(hours: readonly Weather[], wording: Wording): Caution[] {
-  const steep = hours.filter(({ waveHeight, wavePeriod }) => {
-    const feet = (waveHeight ?? 0) / METERS_PER_FOOT;
-    return feet >= STEEP_SEAS.fromFt && (wavePeriod ?? Infinity) <= feet * STEEP_SEAS.secondsPerFt;
-  });
-  return describeSeas("Steep seas forecast", steep, wording);
-}
-
-function describeSeas(
-  lead: string,
-  hours: readonly Weather[],
-  { zone, units }: Wording,
-): Caution[] {
-  const peak = peakOf(hours, "waveHeight");
+function seaCautions(hours: readonly Weather[], { zone, units }: Wording): Caution[] {
+  const rough = hours.filter(hours.some(isHigh) ? isHigh : isSteep);
+  const peak = peakOf(rough, "waveHeight");
   if (!peak) return [];
   const height = formatMeasure("waveM", peak.waveHeight, units);
   const period =
     peak.wavePeriod === null ? "" : ` every ${formatMeasure("periodS", peak.wavePeriod, units)}`;
-  const text = `from ${formatClock(hours[0].time, zone)}: ${height}${period} at ${formatClock(peak.time, zone)}.`;
-  return [{ level: "caution", lead, text }];
+  const text = `from ${formatClock(rough[0].time, zone)}: ${height}${period} at ${formatClock(peak.time, zone)}.`;
+  if (!isHigh(peak)) return [{ level: "caution", lead: "Steep seas forecast", text }];
+  const steep = hours.find(isSteep);
+  const more = steep ? ` Steep from ${formatClock(steep.time, zone)}.` : "";
+  return [{ level: "caution", lead: "Sea forecast reaches advisory limits", text: text + more }];
 }
 
 function gapCautions(hours: readonly Weather[], { zone }: Wording): Caution[] {

@@ -15,7 +15,7 @@ export function windFigure(label: string, units: Units, knots: Value, direction?
   return detailed(label, measure("speedKt", knots, units), from(direction));
 }
 
-/** "4 ft W at 10 s" */
+/** "4 ft at 10 s", under a label that gains the direction. */
 export function waveFigure(
   label: string,
   units: Units,
@@ -24,5 +24,5 @@ export function waveFigure(
   direction?: Value,
 ) {
   const period = seconds ? [`at ${formatMeasure("periodS", seconds, units)}`] : [];
-  return detailed(label, measure("waveM", meters, units), [...from(direction), ...period]);
+  return detailed([label, ...from(direction)].join(" "), measure("waveM", meters, units), period);
 }

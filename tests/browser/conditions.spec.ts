@@ -43,7 +43,7 @@ test("a guest reads tomorrow's tides, sun and wind in the port's zone and their 
   const wind = chart(phone, "Wind and wave forecast");
   await expect(wind).toHaveAttribute(
     "aria-valuetext",
-    /06:00, Wind \d+ kt \w+, Gusts \d+ kt, Swell [\d.]+ m .*, Wind waves [\d.]+ m/,
+    /06:00, Wind \d+ kt \w+, Gusts \d+ kt, Swell \w+ [\d.]+ m .*, Wind waves [\d.]+ m/,
   );
   await wind.hover({ position: { x: 20, y: 50 } });
   const box = await wind.boundingBox();

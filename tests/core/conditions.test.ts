@@ -17,7 +17,12 @@ const after = (hours) => NOW + hours * HOUR_MS;
 const worded = (cautions) => cautions.map(({ lead, text }) => `${lead} ${text}`);
 
 describe("official cautions", () => {
-  const alert = (event, from, to) => ({ event, start: after(from), end: to && after(to) });
+  const alert = (event, from, to) => ({
+    event,
+    zoneIds: ["PZZ156"],
+    start: after(from),
+    end: to && after(to),
+  });
   const cautionsOf = (report, now = NOW) =>
     worded(officialCautions(report, { span: { start: now, end: now + 10 * HOUR_MS }, now, zone }));
 
@@ -126,6 +131,16 @@ describe("weather cautions", () => {
         ]),
       ),
     ).toEqual(["Steep seas forecast from 07:00: 6 ft every 6 s at 07:00."]);
+  });
+
+  test("say once that seas are both high and steep", () => {
+    const hours = [
+      { waveHeight: 2, wavePeriod: 6 },
+      { waveHeight: 3.4, wavePeriod: 8 },
+    ];
+    expect(worded(cautionsOf(hours))).toEqual([
+      "Sea forecast reaches advisory limits from 07:00: 11 ft every 8 s at 07:00. Steep from 06:00.",
+    ]);
   });
 
   test("treat a missing forecast as a caution", () => {

@@ -5,6 +5,7 @@ import { tideAt } from "@core/tides";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
 import { marineReportFor, tidesFor } from "@functions/conditions";
+import { openCache, refresh } from "@functions/conditions/cache";
 import { refreshTides } from "@functions/conditions/tides";
 import { call, emptyPlatform, settableClock } from "@tests/support/stack";
 
@@ -77,6 +78,9 @@ describe("a report", () => {
     const { feeds, report } = setUp();
     jest.spyOn(feeds.weather, "zoneAt").mockRejectedValue(DOWN);
     expect((await report(WESTPORT, FAR_OUT)).alerts.data.isComplete).toBe(false);
+    expect((await report(WESTPORT, { lat: 46.91, lon: -124.11 })).alerts.data.isComplete).toBe(
+      true,
+    );
     expect(await report(portById("hilo-hi"))).toEqual({
       alerts: UNAVAILABLE,
       zones: [],
@@ -128,6 +132,15 @@ describe("a report", () => {
       null,
     ]);
   });
+});
+
+test("callers that miss the cache together share one request", async () => {
+  const { platform } = setUp();
+  const fetch = jest.fn(async () => "answer");
+  const entry = { key: "test", source: "Test", refreshMs: DAY_MS, keepMs: DAY_MS, fetch };
+  await Promise.all(Array.from({ length: 20 }, () => refresh(platform, entry)));
+  expect(await openCache(platform)(entry)).toMatchObject({ status: "current", data: "answer" });
+  expect(fetch).toHaveBeenCalledTimes(1);
 });
 
 test("the schedule fetches each station of the regions once, and its tables outlast an outage", async () => {

@@ -5,7 +5,7 @@ import {
   REPORT_KEEP_MS as keepMs,
   UNAVAILABLE,
 } from "@core/conditions";
-import type { LatLon } from "@core/geo";
+import { distanceNm, type LatLon } from "@core/geo";
 import { MINUTE_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { buoysFor } from "./buoys";
@@ -13,6 +13,8 @@ import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
 import { type Waters, watersOf } from "./zones";
 
+/** A boat this near is in port, where the Service may know its position only as land. */
+const HARBOR_NM = 2;
 const REFRESH_MS = { alerts: 5 * MINUTE_MS, bars: 5 * MINUTE_MS, forecast: 30 * MINUTE_MS };
 
 /** A feed that fails or is slow costs only its own part, which is then stale or unavailable. */
@@ -20,8 +22,9 @@ export async function marineReportFor(
   platform: Platform,
   { weather, bars, buoys }: ConditionsServices,
   port: Port,
-  point?: LatLon,
+  position?: LatLon,
 ): Promise<MarineReport> {
+  const point = position && distanceNm(port, position) > HARBOR_NM ? position : undefined;
   const read = openCache(platform);
   const [issued, bar, observed] = await Promise.all([
     watersOf(read, weather, port, point).then((waters) => issuedFor(read, weather, waters)),

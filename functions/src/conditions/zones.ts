@@ -8,6 +8,8 @@ import type { MarineZone, WeatherFeed } from "./services";
 const LOOK_UP_RANGE_NM = 300;
 /** Cells about a mile wide share a look-up, and keep a skipper's exact spot from the Service. */
 const CELLS_PER_DEGREE = 50;
+/** An entrance lies too near the shore for a cell, so it goes with the four decimals that the Service allows. */
+const FINEST_PER_DEGREE = 10_000;
 
 export interface Waters {
   /** The point's zone first, then the port's from the shore outward. */
@@ -25,8 +27,10 @@ export async function watersOf(
 ): Promise<Waters> {
   const isInRange = point && distanceNm(port, point) <= LOOK_UP_RANGE_NM;
   const [ofPoint, ofPort] = await Promise.all([
-    isInRange ? lookUp(read, weather, point) : [],
-    port.nwsZone ? listedZones(port) : lookUp(read, weather, port.entrance),
+    isInRange ? lookUp(read, weather, rounded(point, CELLS_PER_DEGREE)) : [],
+    port.nwsZone
+      ? listedZones(port)
+      : lookUp(read, weather, rounded(port.entrance, FINEST_PER_DEGREE)),
   ]);
   // A zone that is in both keeps the first place and the port's shorter name.
   const byId = new Map([...ofPoint, ...ofPort].map((zone) => [zone.id, zone]));
@@ -44,10 +48,12 @@ function listedZones({ name, nwsZone, nwsOffshoreZone }: Port): MarineZone[] {
   ].flatMap(({ id, reach }) => (id ? { id, name: `Off ${name}${reach}`, kind: "coastal" } : []));
 }
 
-async function lookUp(read: CacheReader, weather: WeatherFeed, point: LatLon) {
-  const [lat, lon] = [point.lat, point.lon].map(
-    (degrees) => Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE,
-  );
+function rounded({ lat, lon }: LatLon, perDegree: number): LatLon {
+  const round = (degrees: number) => Math.round(degrees * perDegree) / perDegree;
+  return { lat: round(lat), lon: round(lon) };
+}
+
+async function lookUp(read: CacheReader, weather: WeatherFeed, { lat, lon }: LatLon) {
   const zone = await read({
     key: `zone-${lat},${lon}`,
     source: weather.source,

@@ -1,17 +1,28 @@
 import { Figure } from "@/ui/Figure";
-import { SPACE } from "@/ui/theme";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/ui/theme";
 import type { ComponentProps } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-/** Room for "08:40–10:40". With larger text, two columns give way to one. */
-const COLUMN_WIDTH = 128;
+/** The screen's margins and the card's padding. */
+const INSETS = 60;
 
-export function FigureGrid({ figures }: { figures: readonly ComponentProps<typeof Figure>[] }) {
-  const minWidth = COLUMN_WIDTH * Math.min(2, useWindowDimensions().fontScale);
+interface Props {
+  figures: readonly ComponentProps<typeof Figure>[];
+  /** A narrow screen or large text gets two columns, or one. */
+  columns?: 2 | 3 | 4;
+}
+
+/** What the widest figure needs in a grid of so many columns. */
+const CELL_WIDTHS = { 2: 130, 3: 104, 4: 88 };
+
+export function FigureGrid({ figures, columns = 2 }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = (Math.min(width, MAX_CONTENT_WIDTH) - INSETS) / fontScale;
+  const across = [columns, 2].find((count) => count * CELL_WIDTHS[columns] <= room) ?? 1;
   return (
     <View style={styles.grid}>
       {figures.map((figure, index) => (
-        <View key={index} style={[styles.cell, { minWidth }]}>
+        <View key={index} style={{ width: `${Math.floor(100 / across)}%` }}>
           <Figure {...figure} />
         </View>
       ))}
@@ -20,6 +31,5 @@ export function FigureGrid({ figures }: { figures: readonly ComponentProps<typeo
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm, columnGap: SPACE.xs },
-  cell: { flexBasis: "45%", flexGrow: 1 },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm },
 });

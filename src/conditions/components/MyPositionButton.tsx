@@ -1,17 +1,23 @@
+import { findBoat } from "@/chart/myLocation";
 import { choosePoint } from "@/conditions/hooks/usePlace";
-import { allowPosition, recentFix } from "@/map/position";
+import { explainError } from "@/services/api";
 import { IconButton } from "@/ui/Button";
+import { showToast } from "@/ui/Toast";
+import { useMutation } from "@tanstack/react-query";
 
 export function MyPositionButton() {
+  const search = useMutation({
+    mutationFn: () => findBoat(),
+    onSuccess: (fix) => fix && choosePoint(fix),
+    onError: (error) => showToast(explainError(error)),
+  });
   return (
     <IconButton
       label="Conditions at my position"
       icon="crosshairs-gps"
-      onPress={async () => {
-        await allowPosition();
-        const fix = recentFix();
-        if (fix) choosePoint(fix);
-      }}
+      aria-busy={search.isPending}
+      disabled={search.isPending}
+      onPress={() => search.mutate()}
     />
   );
 }

@@ -7,7 +7,8 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
+import { distanceNm } from "@core/geo";
+import { formatPosition, formatRange } from "@core/navigationText";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -15,7 +16,8 @@ import { StyleSheet } from "react-native";
 export function PlaceTitle({ place: { port, point, position } }: { place: Place }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const chosen = point ? null : port;
-  const name = chosen?.name ?? formatPosition(position);
+  const range = point && port ? `${formatRange(distanceNm(port, point))} off ` : "";
+  const name = port ? range + port.name : formatPosition(position);
   return (
     <>
       <Touchable
@@ -36,7 +38,7 @@ export function PlaceTitle({ place: { port, point, position } }: { place: Place 
         </Row>
         {port && point && (
           <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
-            {formatRangeAndBearing(port, point)} from {port.name}
+            {formatPosition(point)}
           </Text>
         )}
       </Touchable>

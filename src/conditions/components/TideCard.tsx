@@ -69,6 +69,7 @@ function TideDay({ place, day, table }: Props<TideTable>) {
         {(x) => <TideCurve x={x} place={place} day={day} table={table} cursorTime={cursor.time} />}
       </DayChart>
       <FigureGrid
+        columns={4}
         figures={extremesIn(table, day).map(({ kind, time, heightM }) => ({
           label: `${KIND_NAMES[kind]} ${formatClock(time, zone)}`,
           ...measure("tideM", heightM, units),
@@ -78,7 +79,7 @@ function TideDay({ place, day, table }: Props<TideTable>) {
         {table.curve
           ? `${port?.tideStationName} station.`
           : `Estimated curve: the ${port?.tideStationName} station has only highs and lows.`}{" "}
-        Green marks the feeding periods.
+        Feeding periods in green.
       </Text>
     </>
   );

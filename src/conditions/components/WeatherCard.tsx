@@ -49,9 +49,9 @@ function WeatherDay({ place, day, forecast }: Props<PointForecast>) {
   const figures = [
     windFigure("Wind", units, hour.windSpeed, hour.windDirection),
     windFigure("Gusts", units, hour.gust),
+    waveFigure("Total sea", units, hour.waveHeight, hour.wavePeriod),
     waveFigure("Swell", units, hour.swellHeight, hour.swellPeriod, hour.swellDirection),
     waveFigure("Wind waves", units, hour.windWaveHeight, hour.windWavePeriod),
-    waveFigure("Total sea", units, hour.waveHeight, hour.wavePeriod),
   ];
   const valueText = [
     when,
@@ -60,7 +60,7 @@ function WeatherDay({ place, day, forecast }: Props<PointForecast>) {
 
   return (
     <Card title={TITLE} aside={when}>
-      <FigureGrid figures={figures} />
+      <FigureGrid columns={3} figures={figures} />
       <DayChart
         label="Wind and wave forecast"
         span={{ start: day.start - HOUR_MS / 2, end: day.end - HOUR_MS / 2 }}

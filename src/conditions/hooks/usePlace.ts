@@ -25,9 +25,12 @@ export function usePlace(): { place: Place; isBadLink: boolean } {
 }
 
 export function choosePort(port: string): void {
-  router.setParams({ port, lat: undefined, lon: undefined });
+  router.navigate({ pathname: "/conditions", params: { port } });
 }
 
 export function choosePoint({ lat, lon }: LatLon): void {
-  router.setParams({ port: undefined, lat: lat.toFixed(4), lon: lon.toFixed(4) });
+  router.navigate({
+    pathname: "/conditions",
+    params: { lat: lat.toFixed(4), lon: lon.toFixed(4) },
+  });
 }

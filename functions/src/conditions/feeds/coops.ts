@@ -6,7 +6,7 @@ import { z } from "zod";
 
 /** A straight line between heights this far apart is within a centimeter of the curve. */
 const CURVE_MINUTES = 15;
-/** Longer requests for a curve time out at NOAA. */
+/** A month at a time keeps each request well inside NOAA's limits. */
 const CURVE_REQUEST_MS = 30 * DAY_MS;
 const MAX_HEIGHT_M = 20;
 
