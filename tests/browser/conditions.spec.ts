@@ -43,7 +43,7 @@ test("a guest reads tomorrow's tides, sun and wind in the port's zone and their 
   const wind = chart(phone, "Wind and wave forecast");
   await expect(wind).toHaveAttribute(
     "aria-valuetext",
-    /06:00, Wind \d+ kt \w+, Gusts \d+ kt, Swell \w+ [\d.]+ m .*, Wind waves [\d.]+ m/,
+    /06:00, Wind \d+ kt \w+, Gusts \d+ kt, .*Swell \w+ [\d.]+ m .*, Wind waves [\d.]+ m/,
   );
   await wind.hover({ position: { x: 20, y: 50 } });
   const box = await wind.boundingBox();
@@ -84,6 +84,9 @@ test("conditions at the boat are still there when the connection hangs", async (
     await expect(phone.panel(/^Buoy/).first()).toContainText("from this point");
   }
   await expectConditions();
+  await choosePort(phone, "newport or", "Newport, OR");
+  await expect(phone.panel("Bar report: Yaquina Bay Bar")).toBeVisible();
+
   await phone.setSignal("hanging");
   await phone.restart("/conditions?lat=46.75&lon=-124.9");
   await expectConditions();

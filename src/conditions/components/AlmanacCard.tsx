@@ -18,7 +18,7 @@ export function AlmanacCard({ place: { position, zone }, day }: { place: Place; 
     start < day.start ? `, from ${localTime(start, zone).toFormat("ccc")}` : "";
   const risesAndSets = moonEvents(position, day)
     .filter(({ kind }) => kind === "rise" || kind === "set")
-    .map(({ kind, time }) => `${kind}s ${clocks(time)}`);
+    .map(({ kind, time }) => `${kind}s\u00A0${clocks(time)}`);
 
   return (
     <Card title="Sun and feeding periods">
