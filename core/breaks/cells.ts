@@ -3,18 +3,20 @@ import { RADIANS_PER_DEGREE, sum } from "../math";
 
 export const KM_PER_DEGREE = 111.2;
 
+/** A distance, counted in cells each way. */
+export interface Reach {
+  rows: number;
+  cols: number;
+}
+
 export const cellHeightKm = ({ latStep }: Geometry) => latStep * KM_PER_DEGREE;
 
 export function cellWidthKm({ south, latStep, lonStep }: Geometry, row: number): number {
   return lonStep * KM_PER_DEGREE * Math.cos((south + row * latStep) * RADIANS_PER_DEGREE);
 }
 
-/** A Gaussian blur, with its widths in cells. Whatever lies off the grid counts as zero. */
-export function blur(
-  { rows, cols }: Geometry,
-  values: Float32Array,
-  sigma: { rows: number; cols: number },
-): Float32Array {
+/** A Gaussian blur. Whatever lies off the grid counts as zero. */
+export function blur({ rows, cols }: Geometry, values: Float32Array, sigma: Reach): Float32Array {
   const across = new Float32Array(values.length);
   for (const [shift, weight] of gaussian(sigma.cols)) {
     for (let start = 0; start < values.length; start += cols) {
@@ -42,23 +44,30 @@ function gaussian(sigma: number): [shift: number, weight: number][] {
   return shifts.map((shift, index) => [shift, weights[index] / total]);
 }
 
-/** Marks each cell that is within so many cells of a chosen one. */
-export function cellsNear(
-  { rows, cols }: Geometry,
-  reach: number,
-  isChosen: (cell: number) => boolean,
-): Uint8Array {
-  const near = new Uint8Array(rows * cols);
-  for (let row = 0; row < rows; row++) {
+/** How many marked cells lie in the box that reaches so many cells to each side of each cell. */
+export function countAround({ rows, cols }: Geometry, marks: Uint8Array, reach: Reach): Int32Array {
+  const counts = new Int32Array(rows * cols);
+  const inColumn = new Int32Array(cols);
+  for (let row = -reach.rows; row < rows; row++) {
+    const [entering, leaving] = [row + reach.rows, row - reach.rows - 1];
     for (let col = 0; col < cols; col++) {
-      if (!isChosen(row * cols + col)) continue;
-      const first = Math.max(0, col - reach);
-      while (col + 1 < cols && isChosen(row * cols + col + 1)) col++;
-      const end = Math.min(cols, col + reach + 1);
-      for (let other = Math.max(0, row - reach); other <= row + reach; other++) {
-        near.fill(1, other * cols + first, other * cols + end);
-      }
+      if (entering < rows) inColumn[col] += marks[entering * cols + col];
+      if (leaving >= 0) inColumn[col] -= marks[leaving * cols + col];
+    }
+    for (let col = -reach.cols, count = 0; col < cols && row >= 0; col++) {
+      if (col + reach.cols < cols) count += inColumn[col + reach.cols];
+      if (col > reach.cols) count -= inColumn[col - reach.cols - 1];
+      if (col >= 0) counts[row * cols + col] = count;
     }
   }
-  return near;
+  return counts;
+}
+
+export function markCells(
+  { rows, cols }: Geometry,
+  isMarked: (cell: number) => boolean,
+): Uint8Array {
+  const marks = new Uint8Array(rows * cols);
+  for (let cell = 0; cell < marks.length; cell++) if (isMarked(cell)) marks[cell] = 1;
+  return marks;
 }

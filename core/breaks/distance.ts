@@ -2,11 +2,11 @@ import type { LatLon } from "../geo";
 import { colAt, geometryOf, type Grid, rowAt } from "../grid";
 import { NO_BREAK_NEAR_KM } from "../layers";
 import { clamp } from "../math";
-import { blur, cellHeightKm, cellsNear, cellWidthKm, KM_PER_DEGREE } from "./cells";
+import { cellHeightKm, cellWidthKm, countAround, KM_PER_DEGREE, markCells } from "./cells";
 import type { Break } from "./detect";
 import { BLIND_CELLS } from "./gradient";
 
-/** With more than this share of the water around it hidden, a cell could be beside an unseen break. */
+/** With this share of the water around it hidden, a cell could be beside an unseen break. */
 const MOST_HIDDEN = 0.25;
 
 /**
@@ -20,24 +20,26 @@ export function distanceToBreaks(pass: Grid, breaks: readonly Break[], isSea: Ui
     for (let at = 1; at < points.length; at++) lowerAround(distances, points[at - 1], points[at]);
   }
 
-  const hidden = hiddenShare(pass, isSea);
+  const isTooCloudy = tooCloudyToTell(pass, isSea);
   for (let cell = 0; cell < values.length; cell++) {
-    const cannotTell = values[cell] === NO_BREAK_NEAR_KM && !(hidden[cell] <= MOST_HIDDEN);
+    const cannotTell = isTooCloudy[cell] && values[cell] === NO_BREAK_NEAR_KM;
     if (cannotTell || Number.isNaN(pass.values[cell])) values[cell] = NaN;
   }
   return distances;
 }
 
-/** The share of the sea around each cell in which cloud keeps a break from being found. */
-function hiddenShare(pass: Grid, isSea: Uint8Array): Float32Array {
-  const isCloud = (cell: number) => isSea[cell] === 1 && Number.isNaN(pass.values[cell]);
-  const isHidden = cellsNear(pass, BLIND_CELLS, isCloud).map((near, cell) => near & isSea[cell]);
-  const sigma = {
-    rows: NO_BREAK_NEAR_KM / 2 / cellHeightKm(pass),
-    cols: NO_BREAK_NEAR_KM / 2 / cellWidthKm(pass, pass.rows / 2),
+/** Land hides no break, so only the gaps at sea count against a cell. */
+function tooCloudyToTell(pass: Grid, isSea: Uint8Array): Uint8Array {
+  const cloud = markCells(pass, (cell) => isSea[cell] === 1 && Number.isNaN(pass.values[cell]));
+  const cloudBeside = countAround(pass, cloud, { rows: BLIND_CELLS, cols: BLIND_CELLS });
+  const hidden = markCells(pass, (cell) => isSea[cell] === 1 && cloudBeside[cell] > 0);
+  const reach = {
+    rows: Math.round(NO_BREAK_NEAR_KM / cellHeightKm(pass)),
+    cols: Math.round(NO_BREAK_NEAR_KM / cellWidthKm(pass, pass.rows / 2)),
   };
-  const sea = blur(pass, new Float32Array(isSea), sigma);
-  return blur(pass, new Float32Array(isHidden), sigma).map((hidden, cell) => hidden / sea[cell]);
+  const hiddenAround = countAround(pass, hidden, reach);
+  const seaAround = countAround(pass, isSea, reach);
+  return markCells(pass, (cell) => hiddenAround[cell] >= MOST_HIDDEN * seaAround[cell]);
 }
 
 function lowerAround(grid: Grid, from: LatLon, to: LatLon): void {

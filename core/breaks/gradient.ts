@@ -1,5 +1,5 @@
 import { type Geometry, geometryOf, type Grid } from "../grid";
-import { blur, cellHeightKm, cellsNear, cellWidthKm } from "./cells";
+import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Reach } from "./cells";
 
 /** Fixed in kilometers, so that one front has one gradient on a fine grid and on a coarse one. */
 const SMOOTHING_KM = 2;
@@ -45,9 +45,10 @@ export function gradientOf(grid: Grid): Gradient {
 }
 
 /** Leaves out the cells that touch a gap, because thin cloud and land leak into them. */
-function smoothClearWater(grid: Grid, sigma: { rows: number; cols: number }): Float32Array {
+function smoothClearWater(grid: Grid, sigma: Reach): Float32Array {
   const { values } = grid;
-  const isTainted = cellsNear(grid, 1, (cell) => !Number.isFinite(values[cell]));
+  const gaps = markCells(grid, (cell) => !Number.isFinite(values[cell]));
+  const isTainted = countAround(grid, gaps, { rows: 1, cols: 1 });
   const clear = new Float32Array(values.length);
   const isClear = new Float32Array(values.length);
   for (let cell = 0; cell < values.length; cell++) {

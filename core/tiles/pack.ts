@@ -1,7 +1,7 @@
 import CRC32 from "crc-32";
 import { deflateSync, strToU8 } from "fflate";
 import { type Geometry, geometryOf, type Grid } from "../grid";
-import { type Band, LAYERS, quantize } from "../layers";
+import { type Band, GAP, LAYERS, quantize } from "../layers";
 import type { Features } from "./features";
 import type { FeaturesFrame, Frame, FrameLabel, GridFrame, MosaicFrame, StepsFrame } from "./frame";
 import type { Mosaic } from "./mosaic";
@@ -52,7 +52,13 @@ export function packFeatures<L extends keyof Features>(
 
 function quantizeGrid(band: Band, { values }: Grid): Uint16Array {
   const codes = new Uint16Array(values.length);
-  for (let cell = 0; cell < values.length; cell++) codes[cell] = quantize(band, values[cell]);
+  for (let cell = 0, previous = NaN, code = GAP; cell < values.length; cell++) {
+    const value = values[cell];
+    if (Number.isNaN(value)) continue;
+    if (value !== previous) code = quantize(band, value);
+    codes[cell] = code;
+    previous = value;
+  }
   return codes;
 }
 
@@ -76,15 +82,19 @@ function cutTile(source: Geometry, planes: Uint16Array[], size: number, address:
   const sourceRows = middles(address.row * size, rows, source.rows);
   const sourceCols = middles(address.col * size, cols, source.cols);
 
-  const codes = new Uint16Array(rows * cols);
-  const packed = planes.map((plane) => {
-    for (let row = 0, cell = 0; row < rows; row++) {
-      const start = sourceRows[row] * source.cols;
-      for (let col = 0; col < cols; col++) codes[cell++] = plane[start + sourceCols[col]];
-    }
-    return encodePlane(codes);
-  });
+  const packed = planes.map((plane) =>
+    encodePlane(pick(plane, source.cols, sourceRows, sourceCols)),
+  );
   return encodeTile(rows, cols, packed);
+}
+
+function pick(plane: Uint16Array, width: number, rows: Int32Array, cols: Int32Array): Uint16Array {
+  const codes = new Uint16Array(rows.length * cols.length);
+  for (let row = 0, cell = 0; row < rows.length; row++) {
+    const start = rows[row] * width;
+    for (let col = 0; col < cols.length; col++) codes[cell++] = plane[start + cols[col]];
+  }
+  return codes;
 }
 
 /** Names a frame after its content, so that packing the same data again yields the same ids. */

@@ -10,9 +10,10 @@ export function encodePlane(codes: Uint16Array): Uint8Array {
   const deltas = new Int8Array(codes.length * 3);
   let length = 0;
   let previous = 0;
+  const gap = GAP;
   for (let cell = 0; cell < codes.length; cell++) {
     const code = codes[cell];
-    if (code === GAP) {
+    if (code === gap) {
       deltas[length++] = GAP_MARK;
       continue;
     }
@@ -26,7 +27,8 @@ export function encodePlane(codes: Uint16Array): Uint8Array {
     }
     previous = code;
   }
-  return deflateSync(new Uint8Array(deltas.buffer, 0, length));
+  // Deltas repeat in short runs, so a longer search for matches costs much and finds little.
+  return deflateSync(new Uint8Array(deltas.buffer, 0, length), { level: 3 });
 }
 
 export function decodePlane(packed: Uint8Array, cellCount: number): Uint16Array {

@@ -1,4 +1,4 @@
-import { dequantize, LAYERS } from "../layers";
+import { codeCount, dequantize, LAYERS } from "../layers";
 import { MOSAIC_PASS_PLANE, type MosaicFrame } from "./frame";
 import type { Mosaic } from "./mosaic";
 import { finestTiles, tileId, tileSize } from "./pyramid";
@@ -7,7 +7,12 @@ import type { Tile } from "./tile";
 /** Puts a mosaic together again from its finest tiles. A tile that is absent leaves a gap. */
 export function unpackMosaic(frame: MosaicFrame, tiles: ReadonlyMap<string, Tile>): Mosaic {
   const [band] = LAYERS[frame.layerId].bands;
-  const values = new Float32Array(joinPlane(frame, tiles, 0)).map((code) => dequantize(band, code));
+  const valueOfCode = Float32Array.from({ length: codeCount(band) }, (_, code) =>
+    dequantize(band, code),
+  );
+  const codes = joinPlane(frame, tiles, 0);
+  const values = new Float32Array(codes.length);
+  for (let cell = 0; cell < codes.length; cell++) values[cell] = valueOfCode[codes[cell]];
   return {
     grid: { ...frame.geometry, values },
     passes: frame.passes,

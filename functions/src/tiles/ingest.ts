@@ -1,12 +1,12 @@
 import type { Region } from "@core/regions";
+import { FeedError, logFailure } from "@functions/feeds/failure";
 import type { Feed, Product } from "@functions/feeds/feed";
 import type { Platform } from "@functions/platform";
-import * as logger from "firebase-functions/logger";
+import { oceanOf } from "./ocean";
 import { layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
-import { BadProduct } from "./screening";
+import { screenProduct } from "./screening";
 import { openShelf, type Shelf, shelfId } from "./shelf";
-import { readTiles } from "./tileStore";
 
 interface IngestOutcome {
   /** The keys of the products that this run stored. */
@@ -24,49 +24,42 @@ export async function ingestFeed(
   feed: Feed,
   region: Region,
 ): Promise<IngestOutcome> {
+  const { db, clock } = platform;
+  const id = shelfId(feed.id, region.id);
   const outcome: IngestOutcome = { stored: [], failures: [] };
-  function report(error: unknown, productKey?: string) {
-    const cause = error instanceof Error ? error.message : String(error);
-    outcome.failures.push(cause);
-    const context = { feedId: feed.id, regionId: region.id, productKey, cause };
-    logger.error(`The ${feed.id} feed failed for ${region.id}:`, error, context);
+
+  function report(error: unknown) {
+    logFailure(id, error);
+    outcome.failures.push(error instanceof Error ? error.message : String(error));
+  }
+
+  async function store(shelf: Shelf, offered: Product) {
+    const now = clock.now();
+    const product = screenProduct(offered, id, now);
+    const held = oceanOf(db, shelf.frames());
+    const packed = await packProduct(product, { regionId: region.id, held, now });
+    const { key, source, sourceTime } = product;
+    const expiresAt = productExpiry(layersOf(product), sourceTime);
+    await shelf.add({ key, source, sourceTime, expiresAt }, packed);
+    outcome.stored.push(key);
+  }
+
+  async function storeAll(shelf: Shelf) {
+    for await (const product of feed.read({ region, now: clock.now(), stored: shelf.products() })) {
+      await store(shelf, product).catch((error) => {
+        // A bad product says nothing about the next one, but a failed write does.
+        if (!(error instanceof FeedError)) throw error;
+        report(error);
+      });
+    }
   }
 
   try {
-    const shelf = await openShelf(platform, shelfId(feed.id, region.id));
-    const request = { region, now: platform.clock.now(), stored: shelf.products() };
-    try {
-      for await (const product of feed.read(request)) {
-        try {
-          await storeProduct(platform, shelf, region, product);
-          outcome.stored.push(product.key);
-        } catch (error) {
-          if (!(error instanceof BadProduct)) throw error;
-          report(error, product.key);
-        }
-      }
-    } catch (error) {
-      report(error);
-    }
+    const shelf = await openShelf(platform, id);
+    await storeAll(shelf).catch(report);
     if (outcome.stored.length === 0) await shelf.tidy();
   } catch (error) {
     report(error);
   }
   return outcome;
-}
-
-async function storeProduct(
-  { db, clock }: Platform,
-  shelf: Shelf,
-  region: Region,
-  product: Product,
-) {
-  const { key, source, sourceTime } = product;
-  const packed = await packProduct(product, {
-    regionId: region.id,
-    held: { frames: shelf.frames(), loadTiles: (ids) => readTiles(db, ids) },
-    now: clock.now(),
-  });
-  const expiresAt = productExpiry(layersOf(product), sourceTime);
-  await shelf.add({ key, source, sourceTime, expiresAt }, packed);
 }

@@ -1,14 +1,7 @@
-import { latLonSchema } from "@core/geo";
-import type { Lightning, Strike } from "@core/tiles";
-import { MINUTE_MS, type Span } from "@core/time";
+import type { Lightning } from "@core/tiles";
+import { MINUTE_MS } from "@core/time";
 
 export const LIGHTNING_WINDOW_MS = 30 * MINUTE_MS;
-/** A flash that straddles two of the satellite's files is timed a little outside its own. */
-const TIMING_SLACK_MS = MINUTE_MS;
-
-export function isPossibleStrike(strike: Strike, watched: Span): boolean {
-  return latLonSchema.safeParse(strike).success && strike.time <= watched.end + TIMING_SLACK_MS;
-}
 
 /** The last 30 minutes of both reports. After a break in the watch, only the time since counts as watched. */
 export function joinLightning(held: Lightning | null, added: Lightning): Lightning {

@@ -1,19 +1,23 @@
 import { LAYER_IDS } from "@core/layers";
 import { framesAt, type OceanSource } from "@core/sampling";
+import type { Frame } from "@core/tiles";
 import type { Platform } from "@functions/platform";
+import type { Firestore } from "firebase-admin/firestore";
 import { listedFrames } from "./listings";
 import { readTiles } from "./tileStore";
 
 /** The present ocean, premium layers included. */
 export async function openOcean({ db }: Platform): Promise<OceanSource> {
-  return { frames: await listedFrames(db, "manifests"), loadTiles: (ids) => readTiles(db, ids) };
+  return oceanOf(db, await listedFrames(db, "manifests"));
 }
 
 /** The layers of a snapshot at a time in the past seven days. Sample it with that time as `now`. */
 export async function openOceanHistory({ db }: Platform, time: number): Promise<OceanSource> {
-  const frames = await listedFrames(db, "oceanHistory");
-  return {
-    frames: LAYER_IDS.flatMap((layerId) => framesAt(frames, layerId, time, time)),
-    loadTiles: (ids) => readTiles(db, ids),
-  };
+  const history = await listedFrames(db, "oceanHistory");
+  const frames = LAYER_IDS.flatMap((layerId) => framesAt(history, layerId, time, time));
+  return oceanOf(db, frames);
+}
+
+export function oceanOf(db: Firestore, frames: Frame[]): OceanSource {
+  return { frames, loadTiles: (ids) => readTiles(db, ids) };
 }

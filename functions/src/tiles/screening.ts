@@ -1,53 +1,37 @@
-import { geometryOf, geometrySchema, type Grid } from "@core/grid";
-import { type Band, type LayerId, LAYERS } from "@core/layers";
+import { keysOf, tabulate } from "@core/collections";
+import { geometryOf, geometrySchema } from "@core/grid";
+import { type LayerId, LAYERS } from "@core/layers";
 import { MAX_GRID_SIDE, type Step } from "@core/tiles";
+import { instantSchema, MINUTE_MS } from "@core/time";
+import { screen } from "@functions/feeds/checks";
+import { FeedError } from "@functions/feeds/failure";
+import type { Product } from "@functions/feeds/feed";
 import { withoutLand } from "./landMask";
 
-/** A product that must not be stored. The feed's other products are unaffected. */
-export class BadProduct extends Error {}
+const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-interface Tally {
-  possible: number;
-  impossible: number;
-}
-
-/** A layer's steps as they may be stored, with a gap for land and for each impossible value. */
-export function screenSteps(layerId: LayerId, steps: readonly Step[]): Tally & { steps: Step[] } {
-  checkShape(layerId, steps);
-  const { kind, bands } = LAYERS[layerId];
-  const tally = { possible: 0, impossible: 0 };
-  const screened = steps.map((step) => ({
-    time: step.time,
-    bands: step.bands.map((grid, index) => {
-      // A storm over land is on its way out to sea, or waiting at the dock.
-      const copy = kind === "live" ? { ...grid, values: grid.values.slice() } : withoutLand(grid);
-      blankImpossible(copy, bands[index], tally);
-      return copy;
-    }),
-  }));
-  // A wrong unit or fill value, most likely, so the rest cannot be trusted either.
-  if (tally.impossible > tally.possible) {
-    throw new BadProduct(`Most ${layerId} values are impossible.`);
+/** A product as it may be stored, with gaps for land and impossible values, or a `FeedError`. */
+export function screenProduct(product: Product, logName: string, now: number): Product {
+  // Dated ahead, it would outrank every true product until that date.
+  if (!instantSchema.max(now + CLOCK_SKEW_MS).safeParse(product.sourceTime).success) {
+    throw new FeedError("impossible-values", `${product.key} is not dated in the past`);
   }
-  return { ...tally, steps: screened };
-}
+  if ("lightning" in product) return product;
 
-function blankImpossible({ values }: Grid, { min, max }: Band, tally: Tally): void {
-  for (let cell = 0; cell < values.length; cell++) {
-    const value = values[cell];
-    if (value >= min && value <= max) {
-      tally.possible++;
-    } else if (!Number.isNaN(value)) {
-      tally.impossible++;
-      values[cell] = NaN;
-    }
-  }
+  const layers = tabulate(keysOf(product.layers), (layerId) => {
+    const steps = product.layers[layerId] ?? [];
+    checkShape(layerId, steps);
+    // A storm over land is on its way out to sea, or waiting at the dock.
+    if (LAYERS[layerId].kind === "live") return steps;
+    return steps.map(({ time, bands }) => ({ time, bands: bands.map(withoutLand) }));
+  });
+  return screen({ ...product, layers }, logName);
 }
 
 function checkShape(layerId: LayerId, steps: readonly Step[]): void {
   const { kind, bands } = LAYERS[layerId];
   const expect = (isSo: boolean, fault: string) => {
-    if (!isSo) throw new BadProduct(`The ${layerId} layer ${fault}.`);
+    if (!isSo) throw new FeedError("changed-grid", `${layerId} ${fault}`);
   };
   expect(kind === "forecast" ? steps.length > 0 : steps.length === 1, `has ${steps.length} steps`);
   expect(
@@ -60,12 +44,12 @@ function checkShape(layerId: LayerId, steps: readonly Step[]): void {
   );
 
   const grids = steps.flatMap((step) => step.bands);
-  const { rows, cols } = grids[0];
   expect(geometrySchema.safeParse(grids[0]).success, "has no valid grid");
+  const { rows, cols } = grids[0];
   expect(Math.max(rows, cols) <= MAX_GRID_SIDE, `is over ${MAX_GRID_SIDE} cells across`);
   expect(
     new Set(grids.map((grid) => JSON.stringify(geometryOf(grid)))).size === 1,
-    "changes its grid",
+    "lies on more than one grid",
   );
   expect(
     grids.every(({ values }) => values.length === rows * cols),
