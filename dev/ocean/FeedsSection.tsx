@@ -4,10 +4,9 @@ import { Toggle } from "@/ui/Toggle";
 import { standIns } from "@dev/device/urls";
 import { Section } from "@dev/panel/Section";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { FEED_NAMES } from "./feedNames";
 
-async function readFailing(): Promise<string[]> {
-  return (await standIns.get("/ocean")).data.failing;
+async function readFeeds(): Promise<{ feeds: string[]; failing: string[] }> {
+  return (await standIns.get("/ocean")).data;
 }
 
 async function setFailing(failing: string[]): Promise<void> {
@@ -16,18 +15,19 @@ async function setFailing(failing: string[]): Promise<void> {
 }
 
 export function FeedsSection() {
-  const { data } = useQuery({ queryKey: ["dev-feeds"], queryFn: readFailing, gcTime: 0 });
+  const { data } = useQuery({ queryKey: ["dev-feeds"], queryFn: readFeeds, gcTime: 0 });
   const { mutate, variables, isPending, isError } = useMutation({ mutationFn: setFailing });
-  const failing = (isError ? data : (variables ?? data)) ?? [];
+  if (!data) return null;
+  const failing = (isError ? undefined : variables) ?? data.failing;
   return (
     <Section title={isPending ? "Feeds: switching…" : "Feeds"}>
-      {Object.entries(FEED_NAMES).map(([id, name]) => (
+      {data.feeds.map((id) => (
         <ListRow
           key={id}
-          title={name}
+          title={id}
           trailing={
             <Toggle
-              label={`${name} feed`}
+              label={`${id} feed`}
               value={!failing.includes(id)}
               onChange={(works) =>
                 mutate(works ? failing.filter((other) => other !== id) : [...failing, id])

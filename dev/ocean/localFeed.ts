@@ -1,13 +1,13 @@
 import type { Region } from "@core/regions";
-import { MINUTE_MS } from "@core/time";
+import { forecastWindow } from "@core/sampling";
+import { HOUR_MS, MINUTE_MS, type Span, startOfHour } from "@core/time";
 import type { Feed, GridProduct } from "@functions/feeds/feed";
-import type { FeedId } from "./feedNames";
 
 const SCAN_MS = 5 * MINUTE_MS;
 
 /** A feed that makes its product for each of the times on offer, unless that one is stored. */
 export function localFeed(
-  id: FeedId,
+  id: string,
   timesOnOffer: (now: number) => number[],
   make: (region: Region, time: number) => Pick<GridProduct, "source" | "layers"> | null,
 ): Feed {
@@ -27,4 +27,10 @@ export function localFeed(
 export function latestScans(start: number, now: number, count: number): number[] {
   const newest = now - ((now - start + 2 * MINUTE_MS) % SCAN_MS);
   return Array.from({ length: count }, (_, index) => newest - (count - 1 - index) * SCAN_MS);
+}
+
+/** Half a day more than the time slider needs, for a stack that is left running. */
+export function forecastSpan(start: number): Span {
+  const window = forecastWindow(startOfHour(start));
+  return { ...window, end: window.end + 12 * HOUR_MS };
 }

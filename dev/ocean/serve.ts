@@ -1,62 +1,87 @@
 import { REGIONS } from "@core/regions";
-import { MINUTE_MS, systemClock } from "@core/time";
+import { HOUR_MS, MINUTE_MS, systemClock } from "@core/time";
 import type { OceanChoice, StandIn } from "@dev/stack/standIn";
+import { realFeeds } from "@functions/feeds";
+import { FeedError } from "@functions/feeds/failure";
 import type { Feed } from "@functions/feeds/feed";
 import type { Platform } from "@functions/platform";
 import { ingestFeed } from "@functions/tiles/ingest";
 import { LISTING_CACHE_MS, LISTINGS } from "@functions/tiles/listings";
 import { shelfId } from "@functions/tiles/shelf";
+import { existsSync } from "node:fs";
+import path from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 import { z } from "zod";
+import { CommandError } from "../../scripts/command";
+import { recordedFeeds } from "./recordings";
 import { sampleFeeds } from "./sample";
 
-const REFRESH_MS = 2 * MINUTE_MS;
 const STORM_FEEDS = ["radar", "lightning"];
 
-/** Fills the ocean through the real ingest, keeps its storms coming, and lets feeds be broken. */
+/** Fills the ocean through the real ingest, keeps it coming, and lets feeds be broken. */
 export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) => {
   // The feeds keep real time, so that moving the dev clock makes their data age.
   const platform = { ...stack, clock: systemClock };
   const feeds = chooseFeeds(ocean, systemClock.now());
-  const switchSchema = z.strictObject({ failing: z.array(z.enum(feeds.map(({ id }) => id))) });
-  let failing: string[] = [];
+  const state = { feeds: feeds.map(({ id }) => id), failing: [] as string[] };
+  const switchSchema = z.strictObject({ failing: z.array(z.enum(state.feeds)) });
 
-  // A manifest has one writer at a time.
-  let turn: Promise<unknown> = Promise.resolve();
-  function run(chosen: Feed[]) {
-    const runOne = (feed: Feed) => (failing.includes(feed.id) ? fail : ingest)(platform, feed);
-    const runAll = () => Promise.all(chosen.map(runOne));
-    return (turn = turn.then(runAll, runAll));
+  // A manifest has one writer, so each run of a feed waits for the one before.
+  const runs = new Map<Feed, Promise<void>>();
+  function run(feed: Feed): Promise<void> {
+    const next = Promise.resolve(runs.get(feed)).then(async () => {
+      const isFailing = state.failing.includes(feed.id);
+      if (isFailing) await withdraw(platform, feed);
+      for (const region of REGIONS)
+        await ingestFeed(platform, isFailing ? broken(feed) : feed, region);
+    });
+    runs.set(feed, next);
+    return next;
   }
 
-  server.get("/ocean", (_request, response) => response.json({ failing }));
+  server.get("/ocean", (_request, response) => response.json(state));
   server.post("/ocean", async ({ body }, response) => {
     const { data, error } = switchSchema.safeParse(body);
     if (error) return response.status(400).json({ error: z.prettifyError(error) });
-    const changed = feeds.filter(({ id }) => data.failing.includes(id) !== failing.includes(id));
-    failing = data.failing;
-    await run(changed);
-    if (changed.length > 0) await pause(LISTING_CACHE_MS);
-    return response.json({ failing });
+    const changed = feeds.filter(
+      ({ id }) => data.failing.includes(id) !== state.failing.includes(id),
+    );
+    state.failing = data.failing;
+    await Promise.all(changed.map((feed) => run(feed).then(() => pause(LISTING_CACHE_MS))));
+    return response.json(state);
   });
 
-  await run(feeds);
-  const storms = feeds.filter(({ id }) => STORM_FEEDS.includes(id));
-  setInterval(() => run(storms.filter(({ id }) => !failing.includes(id))), REFRESH_MS).unref();
+  for (const feed of feeds) {
+    setInterval(() => run(feed), STORM_FEEDS.includes(feed.id) ? 2 * MINUTE_MS : HOUR_MS).unref();
+  }
+  const filled = Promise.all(feeds.map(run));
+  // The real feeds take minutes, and the map fills as they arrive.
+  if (!ocean.live) await filled;
 };
 
-function chooseFeeds(_choice: OceanChoice, start: number): Feed[] {
-  return sampleFeeds(start);
+function chooseFeeds({ live, recordings }: OceanChoice, start: number): Feed[] {
+  if (live && recordings) throw new CommandError("Choose --live or --recordings, not both.");
+  if (live) return realFeeds();
+  if (recordings === undefined) return sampleFeeds(start);
+  if (!existsSync(path.join(recordings, "sst.nc"))) {
+    throw new CommandError(`${recordings} is not a folder of recordings: it has no sst.nc.`);
+  }
+  return recordedFeeds(recordings, start);
 }
 
-async function ingest(platform: Platform, feed: Feed): Promise<void> {
-  await Promise.all(REGIONS.map((region) => ingestFeed(platform, feed, region)));
+function broken({ id }: Feed): Feed {
+  return {
+    id,
+    read() {
+      throw new FeedError("unavailable", "switched off for testing");
+    },
+  };
 }
 
-/** Leaves things as they are once a feed has been down for so long that its last data has aged out. */
-async function fail(platform: Platform, { id }: Feed): Promise<void> {
+/** As if the feed had been down for so long that its last good data had aged out. */
+async function withdraw({ db }: Platform, feed: Feed): Promise<void> {
   const docs = LISTINGS.flatMap((listing) =>
-    REGIONS.map((region) => platform.db.collection(listing).doc(shelfId(id, region.id))),
+    REGIONS.map((region) => db.collection(listing).doc(shelfId(feed.id, region.id))),
   );
   await Promise.all(docs.map((doc) => doc.delete()));
 }

@@ -1,5 +1,6 @@
 import type { LatLon } from "@core/geo";
 import type { Grid } from "@core/grid";
+import { seededRandom } from "@dev/seededRandom";
 import { createNoise2D } from "simplex-noise";
 
 // One flat map for both regions, true at 45°N, so that patterns run on across their border.
@@ -8,8 +9,7 @@ export const KM_PER_LON = 79;
 
 /** Smooth noise from −1 to 1, in patches about so many kilometers across. */
 export function noise(seed: number, acrossKm: number): (point: LatLon) => number {
-  let state = seed * 7919;
-  const at = createNoise2D(() => (state = (state * 48271) % 0x7fffffff) / 0x7fffffff);
+  const at = createNoise2D(seededRandom(seed));
   return ({ lat, lon }) => at((lon * KM_PER_LON) / acrossKm / 2, (lat * KM_PER_LAT) / acrossKm / 2);
 }
 

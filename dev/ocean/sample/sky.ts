@@ -1,5 +1,5 @@
-import type { Bounds, LatLon } from "@core/geo";
-import { buildGrid, geometryOver } from "@core/grid";
+import { type Bounds, boundsAround, type LatLon } from "@core/geo";
+import { buildGrid, geometryOver, type Grid } from "@core/grid";
 import { NO_ECHO_DBZ } from "@core/layers";
 import { ramp } from "@core/math";
 import type { Strike } from "@core/tiles";
@@ -8,7 +8,8 @@ import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
 import { offshoreKm } from "./coast";
 import { bell, interpolate, kmBetween, noise } from "./shapes";
 
-const RADAR_RANGE_KM = 300;
+const RADAR_WEST_LIMIT = -128.3;
+const STORM_REACH_NM = 70;
 const HOURS_BETWEEN_STORMS = 3;
 /** In degrees an hour: 14 kt toward the northeast. */
 const STORM_MOTION = { lat: 0.17, lon: 0.24 };
@@ -42,24 +43,26 @@ function stormsAt(hours: number) {
   });
 }
 
-/** The reflectivity of each point in a scan made so many hours after the start. */
-export function radarScan(hours: number): (point: LatLon) => number {
+/** A scan made so many hours after the start. The radars on the coast see only so far. */
+export function radarScan(bounds: Bounds, hours: number): Grid {
   const storms = stormsAt(hours);
-  return (point) => {
-    if (offshoreKm(point) > RADAR_RANGE_KM) return NaN;
-    if (kmBetween(point, STORM) > 180) return NO_ECHO_DBZ;
-    const rains = storms.map(({ center, vigor }) => {
-      // Sheared into a line that lies across its track.
-      const sheared = { lat: point.lat, lon: point.lon + 0.9 * (point.lat - center.lat) };
-      return vigor * bell(kmBetween(sheared, center), 32);
-    });
-    const carried = {
-      lat: point.lat - hours * STORM_MOTION.lat,
-      lon: point.lon - hours * STORM_MOTION.lon,
-    };
-    const dbz = Math.max(...rains) * (52 + 19 * cores(carried)) + 4 * showers(carried) - 4;
-    return dbz < 5 ? NO_ECHO_DBZ : dbz;
-  };
+  const { south, north } = boundsAround([STORM], STORM_REACH_NM);
+  return buildGrid(geometryOver(bounds, 0.04), (point) => {
+    if (point.lon < RADAR_WEST_LIMIT) return NaN;
+    return point.lat < south || point.lat > north ? NO_ECHO_DBZ : reflectivity(storms, point);
+  });
+}
+
+function reflectivity(storms: ReturnType<typeof stormsAt>, point: LatLon): number {
+  let dbz = NO_ECHO_DBZ;
+  for (const { center, vigor } of storms) {
+    const inside = { lat: point.lat - center.lat, lon: point.lon - center.lon };
+    // Sheared into a line that lies across its track.
+    const rain =
+      vigor * bell(kmBetween({ lat: point.lat, lon: point.lon + inside.lat }, center), 32);
+    if (rain > 0.1) dbz = Math.max(dbz, rain * (50 + 19 * cores(inside)) + 4 * showers(inside) - 4);
+  }
+  return dbz;
 }
 
 /** Strikes fall where the radar shows heavy rain. */
@@ -68,11 +71,12 @@ export function strikesIn(span: Span, start: number): Strike[] {
   const first = Math.floor((span.start - start) / STRIKE_INTERVAL_MS) + 1;
   for (let count = first; start + count * STRIKE_INTERVAL_MS <= span.end; count++) {
     const hours = (count * STRIKE_INTERVAL_MS) / HOUR_MS;
-    for (const { center } of stormsAt(hours)) {
+    const storms = stormsAt(hours);
+    for (const { center } of storms) {
       const lat = center.lat + 0.2 * showers({ lat: count, lon: 0.3 });
       const lon = center.lon + 0.3 * showers({ lat: 0.7, lon: count });
       const time = start + count * STRIKE_INTERVAL_MS;
-      if (radarScan(hours)({ lat, lon }) >= 28) strikes.push({ lat, lon, time });
+      if (reflectivity(storms, { lat, lon }) >= 28) strikes.push({ lat, lon, time });
     }
   }
   return strikes;

@@ -21,25 +21,19 @@ const RIVER_WATER = [
 
 const [meanders, sharpness, patches, mottling] = [70, 55, 60, 9].map((km, at) => noise(4 + at, km));
 
-const surface = lazy(() => {
-  const gridOf = survey(WORLD_BOUNDS, SATELLITE_STEP, stirredWaterAt);
-  return {
-    celsius: gridOf((water) => water.celsius),
-    chlorophyll: gridOf((water) => water.chlorophyll),
-    salinity: gridOf((water) => water.salinity),
-    /** 1 in freshly upwelled water, 0 in the open ocean. */
-    upwelled: gridOf((water) => water.upwelled),
-  };
-});
+/** In the order of `stirredWaterAt`. "Upwelled" is 1 in water fresh from the deep and 0 far offshore. */
+const PROPERTIES = { celsius: 0, chlorophyll: 1, salinity: 2, upwelled: 3 };
+
+const surface = lazy(() => survey(WORLD_BOUNDS, SATELLITE_STEP, stirredWaterAt));
 
 /** A property of the surface water, so many hours after the start. The pattern slides slowly south. */
-export function waterAt(property: keyof ReturnType<typeof surface>, point: LatLon, hours: number) {
-  const grid = surface()[property];
-  const slid = interpolate(grid, { lat: point.lat + 0.0008 * hours, lon: point.lon });
-  return Number.isNaN(slid) ? stirredWaterAt(point)[property] : slid;
+export function waterAt(property: keyof typeof PROPERTIES, point: LatLon, hours: number): number {
+  const index = PROPERTIES[property];
+  const slid = interpolate(surface()[index], { lat: point.lat + 0.0008 * hours, lon: point.lon });
+  return Number.isNaN(slid) ? stirredWaterAt(point)[index] : slid;
 }
 
-function stirredWaterAt(point: LatLon) {
+function stirredWaterAt(point: LatLon): number[] {
   const origin = upstreamOf(point, STIRRED_HOURS);
   const upwelled = upwelledAt(origin);
   const river = riverShareAt(point, origin);
@@ -49,21 +43,22 @@ function stirredWaterAt(point: LatLon) {
   const oceanCelsius = 17 - 0.22 * (origin.lat - 46.5) + warmth + 2.2 * bightAt(origin);
   const celsius = lerp(oceanCelsius, 9.6, upwelled) + 0.07 * texture;
   const logChlorophyll = -0.8 + 2 * upwelled - 0.13 * warmth + 0.03 * texture;
-  return {
-    celsius: lerp(celsius, 20, river),
-    chlorophyll: Math.exp(Math.LN10 * lerp(logChlorophyll, 1.1, river)),
-    salinity: lerp(lerp(33.5, 32.1, ramp(origin.lat, 34, 47)), 33.8, upwelled) * (1 - river),
+  const salinity = lerp(lerp(33.5, 32.1, ramp(origin.lat, 34, 47)), 33.8, upwelled);
+  return [
+    lerp(celsius, 20, river),
+    Math.exp(Math.LN10 * lerp(logChlorophyll, 1.1, river)),
+    lerp(salinity, 0, river),
     upwelled,
-  };
+  ];
 }
 
 /** Below a mixed layer that upwelling thins, the water cools to that of the deep. */
-export function celsiusAtDepth(point: LatLon, hours: number, meters: number): number {
-  const { lat } = point;
-  const celsius = waterAt("celsius", point, hours);
-  const upwelled = waterAt("upwelled", point, hours);
-  const deep = 3.6 + (lerp(8.2, 4.9, ramp(lat, 33, 44)) - 0.4 * upwelled) * Math.exp(-meters / 520);
-  return lerp(celsius, deep, edge(meters, lerp(38, 26, upwelled), 20));
+export function celsiusByDepth(point: LatLon, hours: number): (meters: number) => number {
+  const atSurface = waterAt("celsius", point, hours);
+  const mixedLayerM = lerp(38, 26, waterAt("upwelled", point, hours));
+  const deepWarmth = lerp(8.2, 4.7, ramp(point.lat, 33, 44));
+  return (meters) =>
+    lerp(atSurface, 3.6 + deepWarmth * Math.exp(-meters / 520), edge(meters, mixedLayerM, 20));
 }
 
 function upwelledAt(point: LatLon): number {

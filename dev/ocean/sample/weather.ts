@@ -6,28 +6,28 @@ import { bell, noise } from "./shapes";
 
 const [puffs, shifts, sets] = [170, 260, 400].map((km, at) => noise(20 + at, km));
 
-/** The bands of each weather layer: a summer northwesterly, until a front backs it to a southerly blow. */
+/** A summer northwesterly, until a front from the west backs it into a southerly blow. */
 export function weatherAt(point: LatLon, hours: number) {
   const { lat, lon } = point;
   const drifted = { lat: lat + hours * 0.03, lon: lon - hours * 0.09 };
   const sinceFront = hours - BLOW_HOURS.peak - 1.2 * (lon + 124.5);
   const blow = bell(sinceFront, (BLOW_HOURS.end - BLOW_HOURS.start) / 3.5) * ramp(lat, 38, 44);
   const exposure = lerp(0.75, 1, ramp(offshoreKm(point), 0, 50));
-
   const offTheCapes = 6 * bell(lat - 40.5, 2.2);
   const breeze = 9.5 + 2.2 * puffs(drifted) + 1.5 * Math.sin((hours * Math.PI) / 12) + offTheCapes;
-  const knots = exposure * lerp(breeze, 28, blow);
   const from = lerp(325, 205, Math.sqrt(blow)) + 20 * shifts(drifted);
+  const knots = exposure * lerp(breeze, 28, blow);
   const toward = (from + 180) * RADIANS_PER_DEGREE;
+  const wind = [knots * Math.sin(toward), knots * Math.cos(toward), 1.2 * knots + 1];
+  return { wind, knots, from, blow, exposure, drifted };
+}
 
-  const windWaves = [0.15 + 0.0034 * knots * knots, 2.6 + 0.17 * knots, from];
+/** The height, period and direction of the whole sea, then of the wind waves, then of the swell. */
+export function seasAt(point: LatLon, hours: number): number[] {
+  const { knots, from, blow, exposure, drifted } = weatherAt(point, hours);
   const set = sets(drifted);
+  const windWaves = [0.15 + 0.0034 * knots * knots, 2.6 + 0.17 * knots, from];
   const swell = [exposure * (1.15 + 0.2 * set + blow), 11 + set, 288 + 10 * set - 25 * blow];
-  const [, ...dominant] = windWaves[0] > swell[0] ? windWaves : swell;
-  return {
-    wind: [knots * Math.sin(toward), knots * Math.cos(toward), 1.2 * knots + 1],
-    waves: [Math.hypot(windWaves[0], swell[0]), ...dominant],
-    windWaves,
-    swell,
-  };
+  const dominant = windWaves[0] > swell[0] ? windWaves : swell;
+  return [Math.hypot(windWaves[0], swell[0]), dominant[1], dominant[2], ...windWaves, ...swell];
 }
