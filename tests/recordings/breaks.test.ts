@@ -1,0 +1,55 @@
+import { detectColorBreaks, detectTemperatureBreaks } from "@core/breaks";
+import { cellAt } from "@core/grid";
+import { readNetcdf } from "@functions/feeds/netcdf";
+import { withoutShore } from "@functions/tiles/landMask";
+import { recording } from "@tests/support/recordings";
+import { readFileSync } from "node:fs";
+
+const gridsOf = (file, variable) =>
+  readNetcdf(readFileSync(recording(`ocean/${file}`)), variable).map(({ grid }) => grid);
+
+function markedCells(grid, detect = detectTemperatureBreaks) {
+  const cells = detect(grid).flatMap(({ points }) => points.map((point) => cellAt(grid, point)));
+  return new Set(cells.map(({ row, col }) => row * grid.cols + col));
+}
+
+const around = ({ cols }, cell) =>
+  [-cols, 0, cols].flatMap((up) => [-1, 0, 1].map((right) => cell + up + right));
+const shareOf = (cells, isSo) => cells.filter(isSo).length / cells.length;
+
+test("breaks agree with NOAA's own fronts off California", () => {
+  const [[sst], [fronts], [gradient]] = ["sst", "sst_front", "sst_gradient"].map((variable) =>
+    gridsOf("california_fronts.nc", variable),
+  );
+  const ours = markedCells(sst);
+  const strongFronts = [...gradient.values.keys()].filter((cell) => gradient.values[cell] >= 0.1);
+
+  const precision = shareOf([...ours], (cell) =>
+    around(sst, cell).some((near) => fronts.values[near] === 1),
+  );
+  const recall = shareOf(strongFronts, (cell) => around(sst, cell).some((near) => ours.has(near)));
+  expect(precision).toBeGreaterThanOrEqual(0.85);
+  expect(recall).toBeGreaterThanOrEqual(0.9);
+});
+
+test.each([
+  ...[...gridsOf("sst.nc", "sst"), ...gridsOf("sst_2024.nc", "sst")].map((grid, week) => ({
+    name: `week ${week + 1} of SST`,
+    grid,
+    detect: detectTemperatureBreaks,
+  })),
+  {
+    name: "a clear day of chlorophyll",
+    grid: gridsOf("chlorophyll.nc", "chlor_a")[3],
+    detect: detectColorBreaks,
+  },
+])("$name has breaks in a small share of its water, and none beside a gap", ({ grid, detect }) => {
+  const water = withoutShore(grid);
+  const marked = [...markedCells(water, detect)];
+  const share = marked.length / water.values.filter(Number.isFinite).length;
+  expect(share).toBeGreaterThan(0.005);
+  expect(share).toBeLessThan(0.07);
+  expect(
+    marked.filter((cell) => around(water, cell).some((near) => Number.isNaN(water.values[near]))),
+  ).toEqual([]);
+});

@@ -1,0 +1,91 @@
+import { isAtSea } from "@core/chart";
+import { boundsContain } from "@core/geo";
+import { cellCenter, valueAt } from "@core/grid";
+import { lerp } from "@core/math";
+import { REGIONS } from "@core/regions";
+import { openSampler } from "@core/sampling";
+import { readNetcdf } from "@functions/feeds/netcdf";
+import { ingestFeed } from "@functions/tiles/ingest";
+import { tileRoutes } from "@functions/tiles/routes";
+import { feedOf } from "@tests/support/products";
+import { recording } from "@tests/support/recordings";
+import { seededRandom } from "@dev/seededRandom";
+import { servedOcean } from "@tests/support/servedOcean";
+import { call, emptyPlatform, newAccount, serveRoutes } from "@tests/support/stack";
+import { readFileSync } from "node:fs";
+
+const [region] = REGIONS;
+const { south, west, north, east } = region.bounds;
+const now = Date.now();
+const weeks = readNetcdf(readFileSync(recording("ocean/sst.nc")), "sst").map(({ grid }) => grid);
+
+const samplerOf = (ocean, fields) =>
+  openSampler(ocean, { fields, area: region.bounds, span: { start: now, end: now }, now });
+
+async function serveAlone(grid) {
+  const platform = emptyPlatform();
+  const layers = { sst: [{ time: now, bands: [grid] }] };
+  await ingestFeed(
+    platform,
+    feedOf("sst", { key: "week", source: "Test", sourceTime: now, layers }),
+    region,
+  );
+  return serveRoutes(tileRoutes(platform));
+}
+
+describe.each([
+  { name: "the replayed week", file: weeks.at(-1), serve: async () => call },
+  { name: "the cloudy week", file: weeks[1], serve: serveAlone },
+])("SST of $name, through ingest, Firestore, the endpoint and the sampler", ({ file, serve }) => {
+  let read;
+  beforeAll(async () => {
+    const { sample } = await samplerOf(await servedOcean(await serve(file)), ["sst"]);
+    read = (point) => sample("sst", point, now).value;
+  });
+
+  test("is within 0.02 °C of the file at 200 seeded points", () => {
+    const random = seededRandom(2);
+    const points = Array.from({ length: 2000 }, () => ({
+      lat: lerp(south, north, random()),
+      lon: lerp(west, east, random()),
+    }))
+      .filter((point) => isAtSea(point) && !Number.isNaN(valueAt(file, point)))
+      .slice(0, 200);
+    expect(points).toHaveLength(200);
+    const errors = points.map((point) =>
+      Math.abs((read(point) ?? Infinity) - valueAt(file, point)),
+    );
+    expect(Math.max(...errors)).toBeLessThanOrEqual(0.02);
+  });
+
+  test("has a gap wherever the file has one", () => {
+    const gaps = [...file.values.keys()]
+      .filter((cell) => Number.isNaN(file.values[cell]))
+      .map((cell) => cellCenter(file, Math.floor(cell / file.cols), cell % file.cols))
+      .filter((point) => boundsContain(region.bounds, point));
+    expect(gaps.filter(isAtSea).length).toBeGreaterThan(0);
+    expect(gaps.filter((point) => read(point) !== null)).toEqual([]);
+  });
+});
+
+test("each replayed layer is shifted to now and named by its real date, and the rest are gaps", async () => {
+  const sources = {
+    sst: "Recording of Aug 23, 2023",
+    breakDistance: "Recording of Aug 23, 2023",
+    chlorophyll: "Recording of Jun 7, 2024",
+    windSpeed: "Recording of Oct 28, 2020",
+    waveHeight: "Recording of Oct 28, 2020",
+    currentSpeed: "Recording of Sep 24, 2015",
+    salinity: "Recording of Apr 25, 2013",
+    temperature100: "Recording of Apr 25, 2013",
+    radar: "Recording of Apr 6, 2023",
+    depth: "Recording",
+    gust: null,
+    hyperspectral: null,
+    temperature30: null,
+  };
+  const fields = Object.keys(sources) as any[];
+  const { sample } = await samplerOf(await servedOcean(call, await newAccount("pro")), fields);
+  const sourceOf = (field) => sample(field, { lat: 46.5, lon: -125.05 }, now).source;
+  expect(Object.fromEntries(fields.map((field) => [field, sourceOf(field)]))).toEqual(sources);
+});
