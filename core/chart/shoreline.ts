@@ -43,8 +43,8 @@ export function shorelineOf(rings: () => readonly Path[]) {
 
   /** Whether any part of a leg, straight in latitude and longitude, is on land. */
   function crossesLand(from: LatLon, to: LatLon): boolean {
-    const nearby = runsIn(boundsAround([from, to]));
-    return nearby.some((run) => meetsLeg(run.points(), from, to)) || !isAtSea(from);
+    if (!isAtSea(from) || !isAtSea(to)) return true;
+    return runsIn(boundsAround([from, to])).some((run) => meetsLeg(run.points(), from, to));
   }
 
   return { isAtSea, seaMask, crossesLand };

@@ -1,4 +1,4 @@
-import type { MapMarkerProps } from "@/services/map";
+import { CENTER_ANCHOR, type MapMarkerProps } from "@/services/map";
 import * as Leaflet from "leaflet";
 import { useEffect, useState } from "react";
 import { createPortal } from "react-dom";
@@ -9,15 +9,8 @@ import { useLayer } from "./mapContext";
 /** Leaflet adds a marker's height on screen to its z-index, so ours have to outweigh that. */
 const Z_STEP = 10_000;
 
-export function Marker({
-  point,
-  label,
-  anchor = { x: 0.5, y: 0.5 },
-  zIndex,
-  onPress,
-  onDragEnd,
-  children,
-}: MapMarkerProps) {
+export function Marker(props: MapMarkerProps) {
+  const { point, label, anchor = CENTER_ANCHOR, zIndex, onPress, onDragEnd, children } = props;
   const [html] = useState(() => document.createElement("div"));
   const marker = useLayer(() =>
     Leaflet.marker(toLatLng(point), {

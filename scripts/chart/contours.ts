@@ -31,8 +31,9 @@ export function buildContours(grid: Grid, { seaMask, crossesLand }: Shoreline) {
       .contour(depths, fathoms * METERS_PER_FATHOM)
       .coordinates.flat()
       .map((ring) => ring.map(([x, y]) => cellCenter(grid, y - 0.5, x - 0.5)))
-      .flatMap((ring) => cutLine(ring, leavesGrid))
+      .flatMap((ring) => cutLine(ring, (from, to) => leavesGrid(from, to) || crossesLand(from, to)))
       .filter((line) => line.length > LEAST_CELLS)
+      // Simplifying and rounding can put a line back on land.
       .flatMap((line) => cutLine(simplifyFor(CLOSEST_ZOOM, line).map(asPacked), crossesLand));
     return { fathoms, ...packLines(lines) };
   });

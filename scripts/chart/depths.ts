@@ -16,7 +16,7 @@ export function readDepths(folder: string): Grid {
   return blend(fine, coarse);
 }
 
-function readGrid(folder: string, name: string): Grid {
+export function readGrid(folder: string, name: string): Grid {
   const file = new NetCDFReader(readSource(folder, name));
   const [lats, lons, elevations] = ["latitude", "longitude", "elevation"].map(
     (variable) => file.getDataVariable(variable) as number[],

@@ -41,6 +41,8 @@ export interface MapPolygonProps {
   zIndex: number;
 }
 
+export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
 /** Lies over every line and polygon, whatever their z-indexes. */
 export interface MapMarkerProps {
   point: LatLon;

@@ -68,7 +68,7 @@ function Chart({ viewport }: { viewport: Viewport }) {
             key={key}
             points={points}
             color={contourColor}
-            width={0.75}
+            width={1}
             zIndex={STACKING.contours}
           />
         ),

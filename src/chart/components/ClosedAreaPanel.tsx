@@ -4,12 +4,18 @@ import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { View } from "react-native";
 
+const capitalize = (text: string) => text[0].toUpperCase() + text.slice(1);
+
 export function ClosedAreaPanel() {
   const area = useShownClosedArea();
   if (!area) return null;
-  const sources = { Rule: area.citation, "Date of this text": area.textDate };
+  const sources = { Rule: area.citation, "Date of this text": capitalize(area.textDate) };
   return (
-    <MapPanel name={CLOSED_AREA_PANEL} title={area.name} subtitle={`${area.state} ${area.kind}`}>
+    <MapPanel
+      name={CLOSED_AREA_PANEL}
+      title={area.name}
+      subtitle={`${capitalize(area.kind)} · ${area.state}`}
+    >
       <Text>{area.rule}</Text>
       {Object.entries(sources).map(([heading, text]) => (
         <View key={heading}>

@@ -1,4 +1,4 @@
-import type { MapMarkerProps } from "@/services/map";
+import { CENTER_ANCHOR, type MapMarkerProps } from "@/services/map";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { MapMarker } from "react-native-maps";
@@ -8,15 +8,8 @@ import { stackedAt } from "./shapes";
 /** Time for new children to be laid out and drawn. */
 const DRAWING_MS = 300;
 
-export function Marker({
-  point,
-  label,
-  anchor = { x: 0.5, y: 0.5 },
-  zIndex,
-  onPress,
-  onDragEnd,
-  children,
-}: MapMarkerProps) {
+export function Marker(props: MapMarkerProps) {
+  const { point, label, anchor = CENTER_ANCHOR, zIndex, onPress, onDragEnd, children } = props;
   const marker = useRef<MapMarker>(null);
   const [drawn, setDrawn] = useState<ReactNode>(null);
   const takesTaps = onPress !== undefined || onDragEnd !== undefined;
