@@ -1,0 +1,65 @@
+import { homeView } from "@/chart/homeView";
+import { chartLabels } from "@/chart/labels";
+import { CLOSED_AREAS, portById, PORTS } from "@core/chart";
+import { outlinesIn } from "@core/chart/view";
+import { sum } from "@core/math";
+import { DEFAULT_UNITS } from "@core/units";
+import { toScreen } from "@core/viewport";
+import { PHONE, TABLET, viewAt } from "@tests/support/views";
+
+const NEWPORT = portById("newport-or");
+const OFF_NEWPORT = { lat: 44.5, lon: -124.5 };
+
+function textsIn(view, choices = {}, outlines = outlinesIn(view)) {
+  const defaults = { home: NEWPORT, units: DEFAULT_UNITS, contourOpacity: 1 };
+  return chartLabels(view, outlines, { ...defaults, ...choices }).map(({ text }) => text);
+}
+
+test("no view, from a harbor to the whole world, has over 250 shapes or 10,000 points", () => {
+  const middles = [...PORTS.filter((_, index) => index % 18 === 0), { lat: 52, lon: -180 }];
+  const views = middles.flatMap((middle) =>
+    [0, 3, 5.4, 6.6, 8.6, 11, 16].flatMap((zoom) =>
+      [PHONE, TABLET].map((size) => viewAt(middle, zoom, size)),
+    ),
+  );
+  for (const view of views) {
+    const outlines = outlinesIn(view);
+    const pointCounts = [
+      ...outlines.map(({ points }) => points.length),
+      ...CLOSED_AREAS.map(({ polygon }) => polygon.length),
+      ...textsIn(view, {}, outlines).map(() => 1),
+    ];
+    expect(pointCounts.length).toBeLessThanOrEqual(250);
+    expect(sum(pointCounts)).toBeLessThanOrEqual(10_000);
+  }
+});
+
+test("a port is named from its own zoom inward, and the home port always", () => {
+  const waldport = portById("waldport-or");
+  expect(textsIn(viewAt(waldport, waldport.minZoom - 0.1))).not.toContain("Waldport");
+  expect(textsIn(viewAt(waldport, waldport.minZoom + 0.1))).toContain("Waldport");
+  expect(textsIn(viewAt(waldport, 2), { home: waldport })).toEqual(["Waldport"]);
+});
+
+test("grounds are named only at closer zooms", () => {
+  expect(textsIn(viewAt(OFF_NEWPORT, 7))).not.toContain("Chicken Ranch");
+  expect(textsIn(viewAt(OFF_NEWPORT, 9))).toContain("Chicken Ranch");
+});
+
+test.each([
+  ["fathoms", "100 fm"],
+  ["feet", "600 ft"],
+  ["meters", "183 m"],
+])("contours are labeled in %s", (depth, text) => {
+  expect(textsIn(viewAt(OFF_NEWPORT, 9), { units: { ...DEFAULT_UNITS, depth } })).toContain(text);
+});
+
+test.each([
+  ["westport-wa", "right"],
+  ["newport-or", "right"],
+  ["neah-bay-wa", "right"],
+  ["virginia-beach-va", "left"],
+])("the first view has %s at the %s, facing its ocean", (id, side) => {
+  const { x } = toScreen({ bounds: homeView(portById(id), PHONE), ...PHONE }, portById(id));
+  expect(x > PHONE.width / 2 ? "right" : "left").toBe(side);
+});
