@@ -28,6 +28,12 @@ export function expectTime(actual: number | undefined, asked: number): void {
   throw new FeedError("changed-contract", `data for ${got} in place of ${wanted}`);
 }
 
+/** A source that has stalled or moved still answers, with a list of nothing new. */
+export function expectSome<T>(recent: T[]): T[] {
+  if (recent.length === 0) throw new FeedError("not-found", "nothing recent is on offer");
+  return recent;
+}
+
 /** Turns stray impossible values into gaps, and refuses a product that has a grid with many. */
 export function screen(product: GridProduct, sourceId: string): GridProduct {
   for (const layerId of keysOf(product.layers)) {

@@ -3,7 +3,7 @@ import type { Grid } from "@core/grid";
 import type { LayerId } from "@core/layers";
 import { PASS_LIFETIME_MS } from "@core/sampling";
 import type { Span } from "@core/time";
-import { screen } from "./checks";
+import { expectSome, screen } from "./checks";
 import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
 
@@ -31,6 +31,8 @@ interface Observations {
   fallback?: { source: GridSource; afterMs: number };
 }
 
+/** More would use up the run, and leave no time for the fallback or the next region. */
+const MAX_BUSY_REPLIES = 2;
 /** A probe looks further back than a feed, so that it can tell a late source from a broken one. */
 const PROBE_REACH_FACTOR = 3;
 
@@ -69,6 +71,7 @@ async function* readNew(layerId: LayerId, source: GridSource, span: Span, reques
   const own = request.stored.filter((label) => label.source === source.name);
   const filled = new Set(own.map(({ key, sourceTime }) => slotOf(key, sourceTime)));
 
+  let busyReplies = 0;
   for (const offer of offers) {
     const slot = slotOf(offer.key, offer.time);
     if (filled.has(slot)) continue;
@@ -77,16 +80,16 @@ async function* readNew(layerId: LayerId, source: GridSource, span: Span, reques
       yield await productOf(layerId, source, offer, request.region.bounds);
     } catch (error) {
       logFailure(source.id, error);
-      if (isHostFailure(error)) return;
+      if (failedBy(error, "unavailable")) busyReplies++;
+      if (isHostFailure(error) || busyReplies === MAX_BUSY_REPLIES) return;
     }
   }
 }
 
 async function newestFirst(source: GridSource, span: Span): Promise<Offer[]> {
   const offers = await source.list(span);
-  return offers
-    .filter(({ time }) => time >= span.start && time <= span.end)
-    .sort((a, b) => b.time - a.time);
+  const current = offers.filter(({ time }) => time >= span.start && time <= span.end);
+  return expectSome(current).sort((a, b) => b.time - a.time);
 }
 
 async function productOf(layerId: LayerId, source: GridSource, offer: Offer, bounds: Bounds) {
@@ -110,7 +113,7 @@ function probeOf(layerId: LayerId, source: GridSource, reachMs: number): Probe {
           failure ??= error;
         }
       }
-      throw failure ?? new FeedError("not-found", "nothing recent is on offer");
+      throw failure ?? new FeedError("not-found", "nothing recent covers the box");
     },
   };
 }

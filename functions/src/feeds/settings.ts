@@ -3,8 +3,6 @@ import { MINUTE_MS } from "@core/time";
 import type { Host } from "./http";
 import { configuredDataset, configuredHost } from "./overrides";
 
-// ERDDAP has answered 429 to twelve requests a minute, and not to fewer than ten.
-const erddap = (url: string) => ({ url, pauseMs: 6500, timeoutMs: 90_000, retryMs: 10_000 });
 const bucket = (name: string) => ({
   url: `https://${name}.s3.amazonaws.com`,
   pauseMs: 0,
@@ -17,12 +15,14 @@ const server = (url: string, pauseMs: number) => ({
   timeoutMs: 90_000,
   retryMs: 5000,
 });
+// CoastWatch has answered 429 to twelve requests a minute, and not to fewer than ten.
+const coastWatch = (url: string) => server(url, 6500);
 
 export const HOSTS = {
-  COASTWATCH: erddap("https://coastwatch.noaa.gov/erddap"),
-  COASTWATCH_THREDDS: server("https://coastwatch.noaa.gov/thredds", 6500),
-  PFEG: erddap("https://coastwatch.pfeg.noaa.gov/erddap"),
-  OCEANWATCH: erddap("https://oceanwatch.pifsc.noaa.gov/erddap"),
+  COASTWATCH: coastWatch("https://coastwatch.noaa.gov/erddap"),
+  COASTWATCH_THREDDS: coastWatch("https://coastwatch.noaa.gov/thredds"),
+  PFEG: coastWatch("https://coastwatch.pfeg.noaa.gov/erddap"),
+  OCEANWATCH: coastWatch("https://oceanwatch.pifsc.noaa.gov/erddap"),
   OCEAN_COLOR: server("https://oceandata.sci.gsfc.nasa.gov/opendap", 1000),
   COOPS_THREDDS: server("https://opendap.co-ops.nos.noaa.gov/thredds", 1000),
   NOMADS: server("https://nomads.ncep.noaa.gov/pub/data/nccf/com/gfs/prod", 1000),

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@core/time";
+import { DAY_MS, MINUTE_MS } from "@core/time";
 import {
   bandsAt,
   hosts,
@@ -83,6 +83,23 @@ describe.each(Object.entries(SOURCES))("%s", (feedId, sources) => {
 it("stops asking a host that turns us away", async () => {
   hosts.intercept(DATA, status(403));
   expect((await run("radar")).requests.filter((request) => DATA.test(request))).toHaveLength(1);
+});
+
+it("leaves a busy source after two passes, and still reaches the fallback", async () => {
+  hosts.intercept(/^COASTWATCH.*\.nc/, status(503));
+  const { products, requests } = await run("clarity");
+  const days = requests.flatMap((request) => /N21.*\.nc.*\(2027-08-(\d+)/.exec(request)?.[1] ?? []);
+  expect(new Set(days)).toEqual(new Set(["13", "12"]));
+  expect(products[0].source).toBe("NASA Aqua MODIS");
+});
+
+it.each([
+  ["radar", ["mrms"]],
+  ["lightning", ["glm"]],
+  ["sstAnalysis", ["mur", "blended"]],
+])("logs that %s has stalled, though its hosts answer", async (feedId, sources) => {
+  const { failures } = await run(feedId, { now: NOW + 3 * DAY_MS });
+  expect(failures).toEqual(sources.map((source) => `${source} not-found`));
 });
 
 it("makes a gap of a stray impossible value, and keeps the rest", async () => {

@@ -1,7 +1,7 @@
 import { type Bounds, boundsContain, latLonSchema } from "@core/geo";
 import type { Strike } from "@core/tiles";
 import { MINUTE_MS, type Span } from "@core/time";
-import { expectTime } from "../checks";
+import { expectSome, expectTime } from "../checks";
 import { FeedError, isHostFailure, logFailure } from "../failure";
 import type { LightningProduct, RealFeed, Source } from "../feed";
 import { timesOf, valuesOf, type Variable } from "../formats/dataset";
@@ -38,14 +38,13 @@ export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
   }
 
   async function filesIn(span: Span): Promise<FlashFile[]> {
-    const keys = await listKeys(host, datasets.GLM, span.start);
-    return keys.map(fileAt).filter(({ start, end }) => start >= span.start && end <= span.end);
+    const files = (await listKeys(host, datasets.GLM, span.start)).map(fileAt);
+    return expectSome(files.filter(({ start, end }) => start >= span.start && end <= span.end));
   }
 
   async function probe(bounds: Bounds, now: number) {
-    const file = (await filesIn({ start: now - REACH_MS, end: now })).at(-1);
-    if (!file) throw new FeedError("not-found", "nothing recent is on offer");
-    return productOf(file, await file.read(bounds));
+    const [newest] = (await filesIn({ start: now - REACH_MS, end: now })).slice(-1);
+    return productOf(newest, await newest.read(bounds));
   }
 
   return {
@@ -71,8 +70,12 @@ async function readUnbrokenSpans(files: FlashFile[], bounds: Bounds): Promise<Li
     if (isRepeat) continue;
     try {
       const strikes = await read(bounds);
-      if (last?.end === start) Object.assign(last, { end }).strikes.push(...strikes);
-      else spans.push({ start, end, strikes });
+      if (last?.end === start) {
+        last.end = end;
+        last.strikes.push(...strikes);
+      } else {
+        spans.push({ start, end, strikes });
+      }
     } catch (error) {
       logFailure(GLM.id, error);
       if (isHostFailure(error)) break;
