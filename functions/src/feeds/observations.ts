@@ -8,7 +8,7 @@ import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
 
 /** A pass or scan that a source holds. */
-export interface Offer {
+interface Offer {
   key: string;
   time: number;
   /** Null if it misses the bounds altogether. */

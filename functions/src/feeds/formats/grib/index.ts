@@ -5,7 +5,7 @@ import { readSigned } from "./bits";
 import { type Sections, splitRecords } from "./sections";
 import { unpackValues } from "./values";
 
-export interface GribRecord {
+interface GribRecord {
   /** Discipline, category and number, such as "10.0.3". */
   parameter: string;
   /** A height in meters, or which swell of several. */
