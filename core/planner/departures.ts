@@ -6,7 +6,7 @@ import { type Outing, type Timetable, timetableFor } from "./timetable";
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 /** With less fishing than this, another departure is looked for. */
-const SHORT_DAY_MS = 2 * HOUR_MS;
+export const SHORT_DAY_MS = 2 * HOUR_MS;
 const WORTH_CHANGING_MS = HOUR_MS;
 /** The fishing time that it is worth giving up so as not to go out on the ebb. */
 const EBB_COST_MS = 2 * HOUR_MS;

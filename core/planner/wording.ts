@@ -3,6 +3,7 @@ import type { Plan, Run, TurnForHome } from "../records/trip";
 import { SPECIES, type SpeciesId } from "../species";
 import { formatClock, formatDayAndClock, MINUTE_MS } from "../time";
 import { formatMeasure, type Units } from "../units";
+import { SHORT_DAY_MS } from "./departures";
 import { knownPort, type Place, type TripRequest } from "./request";
 
 /** "a, b and c" */
@@ -39,13 +40,16 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
 export function describeTurn({ turnForHome, fishingMs, betterDeparture, originPortId }: Plan) {
   const { timeZone } = knownPort(originPortId);
   const limit = LIMITS[turnForHome.limit](formatClock(turnForHome.limitTime, timeZone));
-  const noBetter = betterDeparture === null ? " The forecast shows no better departure." : "";
-  return fishingMs === 0
-    ? { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` }
-    : {
-        lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
-        text: `to be in before ${limit}.`,
-      };
+  if (fishingMs === 0) {
+    const noBetter = betterDeparture === null ? " The forecast shows no better departure." : "";
+    return { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` };
+  }
+  const little =
+    fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
+  return {
+    lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
+    text: `to be in before ${limit}.${little}`,
+  };
 }
 
 /** "wind 14 kt gusting 19, seas 5 ft at 9 s" */

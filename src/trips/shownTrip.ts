@@ -8,7 +8,8 @@ import { currentTripAt } from "@core/planner";
 import { isConfirmed, type Trip } from "@core/records";
 import { proxy } from "valtio";
 
-const FRAME_MARGIN_NM = 2;
+/** Room for the stops' badges, as a share of the run. */
+const FRAME_MARGIN = 0.12;
 
 /** With its status when it was chosen, so that completing a trip takes it off the chart. */
 const shownState = proxy<{ chosen: Pick<Trip, "id" | "status"> | null }>({ chosen: null });
@@ -21,10 +22,10 @@ export function useShownTrip(): Trip | null {
   return trips.find(({ id, status }) => id === chosen?.id && status === chosen.status) ?? current;
 }
 
-export function showTrip({ id, status, route }: Trip): void {
+export function showTrip({ id, status, route, runHome }: Trip): void {
   shownState.chosen = { id, status };
   closePanel();
-  showBounds(boundsAround(route, FRAME_MARGIN_NM));
+  showBounds(boundsAround(route, runHome.distanceNm * FRAME_MARGIN));
 }
 
 export function hideTrip(): void {

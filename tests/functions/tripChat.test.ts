@@ -106,6 +106,16 @@ test("closer and farther are measured from the last proposal", async () => {
   expect((await chat("farther out", { lastDestination })).range.fromNm).toBeCloseTo(50, 0);
 });
 
+test("a model that repeats the whole request changes only what is new", async () => {
+  const repeated = { species: ["albacore"], port: "Westport", place: "Grays Canyon" };
+  provider.play(tripIntentScript.answer, { ...NO_CHANGE, ...repeated, date: "2027-08-15" });
+  expect(await chat(["tuna at grays canyon", "make it Sunday"])).toMatchObject({
+    place: { name: "Grays Canyon" },
+    leaves: "Sun 05:45",
+    asks: undefined,
+  });
+});
+
 test("the hour holds across a change of the clocks", async () => {
   const now = Date.UTC(2027, 10, 5, 20);
   expect((await chat(["tomorrow at 5", "make it Sunday"], { now })).leaves).toBe("Sun 05:00");

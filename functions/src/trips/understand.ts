@@ -51,15 +51,20 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
   const departure = instantSchema
     .nullable()
     .safeParse(changeDeparture(before.departure, intent, knownPort(before.portId), now));
+  // Models like to repeat what has not changed.
+  const { place } = chat.request;
+  const isSamePlace = place !== null && intent.place === placeName(place);
   const changed: TripRequest = {
     ...changeRange(before, intent, chat),
     speciesIds: species.slice(0, MAX_TRIP_SPECIES),
     departure: departure.success ? departure.data : before.departure,
     mayCrossBorder: intent.mayCrossBorder ?? before.mayCrossBorder,
+    ...(isSamePlace && intent.distance === null && intent.withinNm === null && { place }),
   };
-  const { request, question }: Understanding = intent.place
-    ? changePlace(changed, intent.place, chat.message, await loadWaypoints())
-    : { request: changed };
+  const { request, question }: Understanding =
+    intent.place && !isSamePlace
+      ? changePlace(changed, intent.place, chat.message, await loadWaypoints())
+      : { request: changed };
 
   if ("candidates" in port) return { request, question: askWhichPort(request, port.candidates) };
   if (question) return { request, question };
