@@ -7,44 +7,47 @@ import {
   waterFields,
   type WaterVector,
 } from "../waterMatch";
-import { bandOf } from "./cells";
-import { lookupTable, oncePer } from "./table";
+import { addTerms, lookupTable, oncePer } from "./table";
 
-// A table entry counts its variable in the low bits and holds its squared distance, in fixed point,
-// above them, so that adding five entries gives both sums at once.
-const COUNT_BITS = 3;
-const WHOLLY_UNLIKE = 1 << 14;
+// A variable's table entry holds its squared distance in fixed point, and counts one above that, so
+// that adding five entries gives both sums at once. The total then indexes the finished scores.
+const WHOLLY_UNLIKE = 6500;
+const DISTANCE_BITS = 15;
 
-const codeByMeanDistance = lazy(() =>
-  new Uint8Array(WHOLLY_UNLIKE + 1).map((_, mean) => 1 + similarityOf(mean / WHOLLY_UNLIKE)),
-);
+/** Both surface fields have one band. */
+const VARIABLE_FIELDS = waterFields("sst");
 
 const tablesOf = oncePer((reference: WaterVector) =>
-  WATER_VARIABLES.map((id) =>
-    lookupTable(bandOf(waterFields("sst")[id]), (value) => {
+  WATER_VARIABLES.map((id) => ({
+    field: VARIABLE_FIELDS[id],
+    table: lookupTable(VARIABLE_FIELDS[id], (value) => {
       const wanted = reference[id];
       if (wanted === null) return 0;
-      return (Math.round(squaredDistance(id, wanted, value) * WHOLLY_UNLIKE) << COUNT_BITS) | 1;
+      return (1 << DISTANCE_BITS) | Math.round(squaredDistance(id, wanted, value) * WHOLLY_UNLIKE);
     }),
-  ),
+  })),
 );
+
+const matchTable = lazy(() => {
+  const table = new Uint8Array((WATER_VARIABLES.length + 1) << DISTANCE_BITS);
+  for (let mean = 0, previous = 0; mean <= WHOLLY_UNLIKE; mean++) {
+    const code = 1 + similarityOf(mean / WHOLLY_UNLIKE);
+    if (code === previous) continue;
+    previous = code;
+    for (let shared = MIN_SHARED_VARIABLES; shared <= WATER_VARIABLES.length; shared++) {
+      table.fill(code, (shared << DISTANCE_BITS) + mean * shared, (shared + 1) << DISTANCE_BITS);
+    }
+  }
+  return table;
+});
 
 /**
  * `waterSimilarity` plus one at every pixel, and 0 for a blank. `grids` holds the codes of each of
  * the water variables, in order.
  */
-export function matchView(reference: WaterVector, grids: readonly Uint16Array[]): Uint8Array {
-  const codes = codeByMeanDistance();
-  const [byA, byB, byC, byD, byE] = tablesOf(reference);
-  const [a, b, c, d, e] = grids;
-  const matches = new Uint8Array(a.length);
-  const countBits = COUNT_BITS;
-  const countMask = (1 << COUNT_BITS) - 1;
-  const leastShared = MIN_SHARED_VARIABLES;
-  for (let pixel = 0, count = matches.length; pixel < count; pixel++) {
-    const total = byA[a[pixel]] + byB[b[pixel]] + byC[c[pixel]] + byD[d[pixel]] + byE[e[pixel]];
-    const shared = total & countMask;
-    if (shared >= leastShared) matches[pixel] = codes[((total >> countBits) / shared + 0.5) | 0];
-  }
+export function matchView(reference: WaterVector, grids: readonly Uint16Array[]): Uint16Array {
+  const matches = new Uint16Array(grids[0].length);
+  const terms = tablesOf(reference).map((term, index) => ({ ...term, codes: grids[index] }));
+  addTerms(matches, { start: 0, end: matches.length }, terms, matchTable());
   return matches;
 }

@@ -1,8 +1,9 @@
 import type { LatLon } from "../geo";
 import { FIELDS, type LayerId } from "../layers";
 import type { Origin } from "./cells";
+import { printPlates } from "./composite";
 import { gapLabelPoints } from "./gapLabels";
-import { type Ink, paintCodes, paletteOf, printPlates } from "./plate";
+import { type Ink, paintCodes, paletteOf } from "./plate";
 import type { Range, Subject } from "./subject";
 import type { GridOpener, GridScope } from "./viewGrid";
 

@@ -1,5 +1,4 @@
 import { type Color, mixColors, parseColor } from "./colors";
-import { indexedPng, rgbaPng } from "./png";
 import type { RasterView } from "./view";
 
 /** One layer, drawn: an index for each pixel into a palette of RGBA bytes. */
@@ -27,7 +26,7 @@ const GAP_GROUND_ALPHA = 0.4;
 /** Hatches the view, then gives each pixel that has a code the index that the table holds for it. */
 export function paintCodes(
   { width, height, isDraft }: RasterView,
-  codes: Uint8Array | Uint16Array,
+  codes: Uint16Array,
   indexOfCode: Uint8Array,
 ): { indices: Uint8Array; hasData: boolean } {
   const pattern = isDraft ? DRAFT_HATCH : HATCH;
@@ -68,33 +67,4 @@ export function paletteOf(
   );
   shades.forEach((color, shade) => put(FIRST_SHADE + shade, color, ink.brightness, opacity.shades));
   return new Uint8Array(palette.buffer);
-}
-
-/** The plates, bottom first, as one PNG. */
-export function printPlates(view: RasterView, plates: readonly Plate[]): Uint8Array {
-  if (plates.length === 1) return indexedPng(view, plates[0].indices, plates[0].palette);
-  const pixels = new Int32Array(view.width * view.height);
-  for (const plate of plates) layOver(pixels, plate);
-  return rgbaPng(view, new Uint8Array(pixels.buffer));
-}
-
-/** Source-over, on a little-endian word per pixel: alpha is the top byte. Red and blue blend together. */
-function layOver(pixels: Int32Array, { indices, palette }: Plate): void {
-  const colors = new Int32Array(palette.buffer);
-  for (let pixel = 0, count = pixels.length; pixel < count; pixel++) {
-    const top = colors[indices[pixel]];
-    const topAlpha = top >>> 24;
-    if (topAlpha === 0) continue;
-    const under = topAlpha === 255 ? 0 : pixels[pixel];
-    if (under === 0) {
-      pixels[pixel] = top;
-      continue;
-    }
-    const alpha = topAlpha + ((under >>> 24) * (255 - topAlpha)) / 255;
-    const share = ((topAlpha * 128) / alpha + 0.5) | 0;
-    const rest = 128 - share;
-    const redBlue = (((top & 0xff00ff) * share + (under & 0xff00ff) * rest) >> 7) & 0xff00ff;
-    const green = (((top & 0xff00) * share + (under & 0xff00) * rest) >> 7) & 0xff00;
-    pixels[pixel] = (alpha << 24) | redBlue | green;
-  }
 }

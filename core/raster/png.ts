@@ -1,11 +1,16 @@
 import CRC32 from "crc-32";
-import { strToU8, zlibSync } from "fflate";
+import { strToU8 } from "fflate";
 import { sum } from "../math";
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const COLOR_TYPE = { indexed: 3, rgba: 6 };
 /** A chunk's length, type and checksum. */
 const CHUNK_FRAME_BYTES = 12;
+
+const ZLIB_HEADER = [0x78, 0x01];
+/** Whether it is the last, its length, and that length's complement. */
+const BLOCK_HEADER_BYTES = 5;
+const ADLER_MODULUS = 65521;
 
 interface Size {
   width: number;
@@ -37,15 +42,32 @@ function header({ width, height }: Size, colorType: number): Chunk {
   return ["IHDR", body];
 }
 
-/** Not compressed: the file never leaves the phone, and deflating costs more than all the drawing. */
+/**
+ * Each line is one stored block of a zlib stream. The file never leaves the phone, deflating it
+ * would cost more than all the drawing, and even at level 0 fflate copies a byte at a time.
+ */
 function imageData({ height }: Size, pixels: Uint8Array): Chunk {
   const stride = pixels.length / height;
-  // Each line opens with its filter type, 0 for none.
-  const lines = new Uint8Array(pixels.length + height);
+  // A line opens with its filter type, 0 for none.
+  const lineBytes = 1 + stride;
+  const stream = new Uint8Array(ZLIB_HEADER.length + height * (BLOCK_HEADER_BYTES + lineBytes) + 4);
+  const view = new DataView(stream.buffer);
+  stream.set(ZLIB_HEADER);
+  let at = ZLIB_HEADER.length;
+  let low = 1;
+  let high = 0;
   for (let y = 0; y < height; y++) {
-    lines.set(pixels.subarray(y * stride, (y + 1) * stride), y * (stride + 1) + 1);
+    view.setUint8(at, y === height - 1 ? 1 : 0);
+    view.setUint16(at + 1, lineBytes, true);
+    view.setUint16(at + 3, ~lineBytes, true);
+    at += BLOCK_HEADER_BYTES;
+    stream.set(pixels.subarray(y * stride, (y + 1) * stride), at + 1);
+    for (const end = at + lineBytes; at < end; at++) high += low += stream[at];
+    low %= ADLER_MODULUS;
+    high %= ADLER_MODULUS;
   }
-  return ["IDAT", zlibSync(lines, { level: 0 })];
+  view.setInt32(at, (high << 16) | low);
+  return ["IDAT", stream];
 }
 
 function assemble(content: Chunk[]): Uint8Array {

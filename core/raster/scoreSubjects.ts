@@ -60,7 +60,7 @@ export function matchSubject(
   };
 }
 
-function percentShading(codes: Shading["codes"], ramp: Ramp): Shading {
+function percentShading(codes: Uint16Array, ramp: Ramp): Shading {
   const shades = percentShadesOf(ramp);
   return { codes, indexOfCode: INDEX_OF_PERCENT_CODE, shades, range: PERCENT };
 }

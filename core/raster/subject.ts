@@ -16,7 +16,7 @@ export interface Subject {
 }
 
 export interface Shading {
-  codes: Uint8Array | Uint16Array;
+  codes: Uint16Array;
   indexOfCode: Uint8Array;
   shades: Color[];
   /** The values at the two ends of the ramp. */

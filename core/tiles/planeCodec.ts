@@ -3,29 +3,43 @@ import { GAP } from "../layers";
 
 // Each cell is a signed byte: its difference from the last cell that had a value.
 const GAP_MARK = -128;
+/**
+ * The cell before repeats as often as the next byte says. Deflate would pack land, cloud and pass
+ * planes as well, but a phone would then unpack them a cell at a time.
+ */
+const RUN_MARK = -127;
 /** The next two bytes hold the whole code, because the difference is too large for one. */
-const WHOLE_CODE_MARK = -127;
+const WHOLE_CODE_MARK = -126;
+const RUN_LENGTH = { least: 12, most: 255 };
 
 export function encodePlane(codes: Uint16Array): Uint8Array {
   const deltas = new Int8Array(codes.length * 3);
   let length = 0;
   let previous = 0;
   const gap = GAP;
+  const { least, most } = RUN_LENGTH;
   for (let cell = 0; cell < codes.length; cell++) {
     const code = codes[cell];
+    const delta = code - previous;
     if (code === gap) {
       deltas[length++] = GAP_MARK;
-      continue;
-    }
-    const delta = code - previous;
-    if (delta > WHOLE_CODE_MARK && delta <= 127) {
+    } else if (delta > WHOLE_CODE_MARK && delta <= 127) {
       deltas[length++] = delta;
     } else {
       deltas[length++] = WHOLE_CODE_MARK;
       deltas[length++] = code >> 8;
       deltas[length++] = code;
     }
-    previous = code;
+    if (code !== gap) previous = code;
+    if (codes[cell + least] !== code) continue;
+
+    const room = Math.min(most, codes.length - cell - 1);
+    let repeats = 0;
+    while (repeats < room && codes[cell + repeats + 1] === code) repeats++;
+    if (repeats < least) continue;
+    deltas[length++] = RUN_MARK;
+    deltas[length++] = repeats;
+    cell += repeats;
   }
   // Deltas repeat in short runs, so a longer search for matches costs much and finds little.
   return deflateSync(new Uint8Array(deltas.buffer, 0, length), { level: 3 });
@@ -44,6 +58,10 @@ export function decodePlane(packed: Uint8Array, cellCount: number): Uint16Array 
     } else if (delta === wholeCodeMark) {
       codes[cell] = code = (inflated[at] << 8) | inflated[at + 1];
       at += 2;
+    } else if (delta === RUN_MARK) {
+      const end = cell + inflated[at++];
+      if (codes[cell - 1]) codes.fill(code, cell, end);
+      cell = end - 1;
     }
   }
   return codes;

@@ -55,15 +55,15 @@ export function TimeSlider() {
           {offset}
         </Text>
       </View>
-      {/* It counts from its own start, because the slider takes a value of 0 to mean its minimum. */}
+
       <Slider
         label="Forecast time"
         valueText={`${clock}, ${offset}`}
-        value={PAST_HOURS + hours}
-        min={0}
-        max={PAST_HOURS + FORECAST_HOURS}
+        value={hours}
+        min={-PAST_HOURS}
+        max={FORECAST_HOURS}
         step={1}
-        onChange={(step) => showHoursAhead(step - PAST_HOURS)}
+        onChange={showHoursAhead}
         onDragChange={setDragged}
       />
       {hours === 0 ? (

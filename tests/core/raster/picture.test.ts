@@ -4,8 +4,9 @@ import { NO_ECHO_DBZ } from "@core/layers";
 import { fieldSubject, heatmapSubject, matchSubject } from "@core/raster";
 import { SPECIES } from "@core/species";
 import { HOUR_MS } from "@core/time";
-import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
+import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 import { drawPicture, scopeOf, TEST_INK } from "@tests/support/pictures";
+import { inflateSync } from "node:zlib";
 
 const CLOUD = { lat: 47.2, lon: -125.4 };
 const CLEAR = { lat: 46.5, lon: -125 };
@@ -41,6 +42,14 @@ test.each([
 ])("red at %d under blue at %d is %j", async (under, over, color) => {
   const picture = await drawPicture(scopeOf(ocean), [sst(under), salinity(over)]);
   expect(picture.colorAt(CLEAR)).toEqual(about(color));
+});
+
+test("zlib, which checks the stream's own checksum, reads the largest image whole", async () => {
+  const scope = scopeOf(ocean, { viewport: { bounds: TEST_BOUNDS, width: 768, height: 768 } });
+  const file = Buffer.from((await drawPicture(scope, [sst(), salinity(0.5)])).png);
+  const start = file.indexOf("IDAT") + 4;
+  const stream = file.subarray(start, start + file.readUInt32BE(start - 8));
+  expect(inflateSync(stream)).toHaveLength(768 * (1 + 4 * 768));
 });
 
 test("a gap is hatched and labelled once, in its middle", async () => {
