@@ -24,7 +24,7 @@ const layer = (folder, ...beneath) =>
 
 module.exports = defineConfig([
   expoConfig,
-  { ignores: [".dev/", "**/.expo/", "**/dist/", "functions/lib/"] },
+  { ignores: ["tmp/", "**/.expo/", "**/dist/", "functions/lib/"] },
   {
     settings: { "import/ignore": ["node_modules"] },
     rules: {

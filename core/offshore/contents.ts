@@ -34,13 +34,15 @@ export function packFrames(frames: readonly Frame[], area: Bounds, now: number):
   return [...ahead, ...breaks].filter((frame) => packTileIds([frame], area).length > 0);
 }
 
-/** Every level, so that the map can be zoomed with no signal. */
+/**
+ * Every level, so that the map can be zoomed with no signal. A forecast has so few cells that the
+ * map draws any view from its finest level, and so many steps that the others are worth leaving.
+ */
 export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
   return frames.flatMap((frame) => {
     if (frame.form === "features") return tileIdsOf(frame);
-    const levels = Array.from({ length: levelCount(frame) }, (_, level) =>
-      tilesCovering(frame, level, area),
-    );
+    const length = LAYERS[frame.layerId].kind === "forecast" ? 1 : levelCount(frame);
+    const levels = Array.from({ length }, (_, level) => tilesCovering(frame, level, area));
     return levels.flat().map((address) => tileId(frame, address));
   });
 }

@@ -7,5 +7,5 @@ export const PORTS = portsFrom(APP_PORT);
 export const URLS = urlsFrom(LOOPBACK, APP_PORT);
 
 export const ROOT = process.env.BLUESEAM_ROOT ?? path.join(__dirname, "../..");
-/** This stack's generated Firebase project, logs and builds. */
-export const SCRATCH = path.join(ROOT, ".dev", String(APP_PORT));
+/** This stack's generated Firebase project and logs. The emulator would not watch a hidden folder. */
+export const SCRATCH = path.join(ROOT, "tmp", String(APP_PORT));

@@ -1,6 +1,6 @@
 import { savedState } from "@/services/savedState";
 import { readStore, useStore } from "@/services/useStore";
-import type { Bounds, LatLon } from "@core/geo";
+import { type Bounds, boundsSchema, type LatLon } from "@core/geo";
 import type { Viewport } from "@core/viewport";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
@@ -20,10 +20,7 @@ export const moveState = proxy<{ destination: ((from: Viewport) => Bounds) | nul
 const savedView = savedState(
   "view",
   z.object({
-    bounds: z
-      .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
-      .nullable()
-      .default(null),
+    bounds: boundsSchema.nullable().default(null),
   }),
 );
 

@@ -1,9 +1,8 @@
 import { callApi, logUnlessOffline } from "@/services/api";
 import { log } from "@/services/log";
 import { getTiles, MAX_TILES_PER_REQUEST } from "@core/api/tiles";
-import { inBatches } from "@core/collections";
-import { LAYERS } from "@core/layers";
-import { createTileOpener, isIntactTile, parseTileId, type Tile } from "@core/tiles";
+import { createTileOpener, isIntactTile, type Tile } from "@core/tiles";
+import { requestBatches } from "@core/tiles/batches";
 import { unzipSync } from "fflate";
 import { LRUCache } from "lru-cache";
 import { markUsed, readTileFile, writeTileFiles } from "./tileFiles";
@@ -29,7 +28,8 @@ export async function readTiles(ids: readonly string[]): Promise<Map<string, Til
 
 /** The tiles that the server could supply. Callers that want the same tile share one request. */
 export async function downloadTiles(ids: readonly string[]): Promise<Map<string, Tile>> {
-  for (const batch of requestBatches(ids.filter((id) => !downloads.has(id)))) {
+  const unasked = ids.filter((id) => !downloads.has(id));
+  for (const batch of requestBatches(unasked, MAX_TILES_PER_REQUEST)) {
     const download = fetchTiles(batch)
       .then(async (tiles) => {
         // A full disk costs the cache, not the map.
@@ -44,14 +44,6 @@ export async function downloadTiles(ids: readonly string[]): Promise<Map<string,
     for (const id of batch) downloads.set(id, download);
   }
   return collect(ids, async (id) => (await downloads.get(id))?.get(id));
-}
-
-/** Free tiles travel apart, so that their replies can be shared and a lapsed plan cannot refuse them. */
-export function requestBatches(ids: readonly string[], size = MAX_TILES_PER_REQUEST): string[][] {
-  const isPremium = (id: string) => LAYERS[parseTileId(id)!.layerId].isPremium;
-  return [false, true].flatMap((premium) =>
-    inBatches(ids.filter((id) => isPremium(id) === premium).sort(), size),
-  );
 }
 
 export async function fetchTiles(batch: readonly string[]): Promise<Map<string, Uint8Array>> {

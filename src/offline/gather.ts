@@ -4,7 +4,7 @@ import { layersState } from "@/layers/settings";
 import { oceanOver } from "@/ocean";
 import { refreshManifest } from "@/ocean/manifest";
 import { readTileFile, writeTileFiles } from "@/ocean/tileFiles";
-import { fetchTiles, requestBatches } from "@/ocean/tileLoader";
+import { fetchTiles } from "@/ocean/tileLoader";
 import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { connectionState, OfflineError } from "@/services/connection";
@@ -15,6 +15,7 @@ import { portById } from "@core/chart";
 import { centerOf } from "@core/geo";
 import { PACK_TILES_PER_REQUEST, packFrames, packTileIds } from "@core/offshore";
 import type { Trip } from "@core/records";
+import { requestBatches } from "@core/tiles/batches";
 import type { Pack, PackContents } from "./packs";
 
 /** The tiles are most of the wait. */

@@ -2,7 +2,7 @@ import { getScores } from "@core/api/scoring";
 import { scoreOutlook } from "@core/fishScore";
 import { HOUR_MS, startOfHour } from "@core/time";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
-import { oceanThroughEndpoints } from "@tests/support/phoneOcean";
+import { servedOcean } from "@tests/support/servedOcean";
 import { call, newAccount } from "@tests/support/stack";
 
 const SHELF = { lat: 46.9, lon: -124.5 };
@@ -21,7 +21,7 @@ test.each([
 ])("a guest's %s score at %j is the one that a Pro phone computes", async (speciesId, point) => {
   const query = queryOf(speciesId, point);
   const onPhone = await scoreOutlook(
-    await oceanThroughEndpoints(await newAccount("pro")),
+    await servedOcean(call, await newAccount("pro")),
     query,
     query.time,
   );

@@ -1,9 +1,12 @@
 import { useOpenPanel } from "@/map/panels";
 import { SPACE } from "@/ui/theme";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PANEL_MAX_WIDTH } from "./MapPanel";
+
+/** Google's terms require its logo, at the map's lower edge, to stay in view. */
+const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
   top: ReactNode;
@@ -45,7 +48,7 @@ export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom 
 
 const styles = StyleSheet.create({
   slot: { pointerEvents: "box-none", gap: 10 },
-  frame: { padding: SPACE.md },
+  frame: { padding: SPACE.md, paddingBottom: MAP_LOGO_ROOM },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   middle: { flex: 1, flexDirection: "row", justifyContent: "space-between" },
   status: { flex: 1, maxWidth: PANEL_MAX_WIDTH, alignItems: "flex-start" },

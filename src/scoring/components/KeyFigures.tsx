@@ -1,11 +1,11 @@
 import { useUnits } from "@/account/preferences";
+import { waveFigure, windFigure } from "@/conditions/figures";
 import { useSurfaceField } from "@/layers/settings";
 import type { PointSamples } from "@/scoring/readings";
 import { Figure } from "@/ui/Figure";
 import { Row } from "@/ui/Row";
 import { LAYERS } from "@core/layers";
-import { compassPoint } from "@core/navigationText";
-import { formatMeasure, measure } from "@core/units";
+import { measure } from "@core/units";
 
 /** For those who do not see these two in the factor breakdown. */
 export function WaterFigures({ samples }: { samples: PointSamples }) {
@@ -24,27 +24,12 @@ export function WaterFigures({ samples }: { samples: PointSamples }) {
 
 export function WeatherFigures({ samples }: { samples: PointSamples }) {
   const units = useUnits();
-  const wind = measure("speedKt", samples.windSpeed.value, units);
-  const swell = measure("waveM", samples.swellHeight.value, units);
-  const from = samples.windDirection.value;
-  const period = samples.swellPeriod.value;
+  const { windSpeed, windDirection, swellHeight, swellPeriod, windWaveHeight } = samples;
   return (
     <Row wrap>
-      <Figure
-        label="Wind"
-        figure={wind.figure}
-        unit={from === null ? wind.unit : `${wind.unit} ${compassPoint(from)}`}
-      />
-      <Figure
-        label="Swell"
-        figure={swell.figure}
-        unit={
-          period === null
-            ? swell.unit
-            : `${swell.unit} at ${formatMeasure("periodS", period, units)}`
-        }
-      />
-      <Figure label="Wind waves" {...measure("waveM", samples.windWaveHeight.value, units)} />
+      <Figure {...windFigure("Wind", units, windSpeed.value, windDirection.value)} />
+      <Figure {...waveFigure("Swell", units, swellHeight.value, swellPeriod.value)} />
+      <Figure {...waveFigure("Wind waves", units, windWaveHeight.value, null)} />
     </Row>
   );
 }
