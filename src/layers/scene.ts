@@ -45,7 +45,7 @@ export interface Choices {
   match: WaterVector | undefined;
   time: number;
   passTime: number | undefined;
-  scanTime: number;
+  scanTime: number | null;
 }
 
 const TICK_MS = 5 * MINUTE_MS;
@@ -78,7 +78,7 @@ function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
   const scale: Scale = SCALES[id];
   const field = id === "subsurface" ? subsurface : scale.field;
   const layer = { id, opacity, field, range: scale.range };
-  if (id === "radar") return { ...layer, time: scanTime };
+  if (id === "radar") return scanTime === null ? null : { ...layer, time: scanTime };
   const isForecast = LAYERS[FIELDS[field].layerId].kind === "forecast";
   return isForecast ? { ...layer, time: slowTick(time) } : layer;
 }

@@ -1,9 +1,9 @@
-import { drawingState, useDrawing } from "@/layers/drawing";
+import { useDrawing } from "@/layers/drawing";
 import { BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
+import { useLegendNote } from "@/layers/hooks/useLegendNote";
 import { legendOf } from "@/layers/legend";
 import { useShownLayers } from "@/layers/settings";
 import { useNow } from "@/services/useNow";
-import { useStore } from "@/services/useStore";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
@@ -16,17 +16,10 @@ import { LegendRow } from "./LegendRow";
 const MAX_FULL_LEGENDS = 2;
 const MAX_SHARE_OF_SCREEN = 0.26;
 
-const NOTES = {
-  drawn: null,
-  drawing: null,
-  slow: "Loading ocean data…",
-  failed: "The layers could not be drawn. Free some space on the phone, then move the map.",
-};
-
 /** A legend for each layer on the map. Past two they fold to a line each, and a tap unfolds them. */
 export function Legends() {
   const drawing = useDrawing();
-  const note = NOTES[useStore(drawingState, ({ status }) => status)];
+  const note = useLegendNote();
   const now = useNow();
   const shown = useShownLayers();
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;

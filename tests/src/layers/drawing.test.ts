@@ -1,0 +1,100 @@
+import { drawingState, MAX_KEPT_DRAWINGS, showScene } from "@/layers/drawing";
+import { oceanOver } from "@/ocean";
+import { provideServices } from "@/services";
+import { log } from "@/services/log";
+import { DEFAULT_UNITS } from "@core/units";
+import { memoryFiles } from "@tests/support/memoryFiles";
+import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
+
+jest.mock("@/ocean", () => ({ oceanOver: jest.fn() }));
+jest.mock("@/billing/entitlement", () => ({}));
+jest.mock("expo-router", () => ({}));
+jest.useFakeTimers();
+
+const ocean = oceanOf(frameOf("sst", [15]));
+const files = memoryFiles(new Map([["scratch/ocean/last-launch.png", new Uint8Array(1)]]));
+provideServices({ files, clock: { now: () => NOW } } as any);
+
+let revision = 0;
+const newScene = (): any => ({
+  layers: [{ id: "sst", field: "sst", opacity: 1 }],
+  viewport: { bounds: TEST_BOUNDS, width: 10, height: 20 },
+  theme: "day",
+  units: DEFAULT_UNITS,
+  revision: String(revision++),
+});
+
+function gate() {
+  let open;
+  return { passed: new Promise((resolve) => (open = resolve)), open };
+}
+
+beforeEach(() => {
+  log.disable();
+  jest.mocked(oceanOver).mockResolvedValue(ocean);
+});
+
+test("each image has a fresh file, and old ones are removed", async () => {
+  const uris = new Set();
+  for (let count = 0; count < 30; count++) {
+    await showScene(newScene());
+    uris.add(drawingState.drawing.uri);
+  }
+  expect(uris.size).toBe(30);
+  expect(files.stored.size).toBe(MAX_KEPT_DRAWINGS);
+  expect(files.stored.has(drawingState.drawing.path)).toBe(true);
+});
+
+test("a scene that was just drawn comes back with no work, as the radar's loop does", async () => {
+  const [first, second] = [newScene(), newScene()];
+  await showScene(first);
+  await showScene(second);
+  jest.mocked(oceanOver).mockClear();
+  await showScene({ ...first });
+  expect(drawingState.drawing.scene).toBe(first);
+  expect(oceanOver).not.toHaveBeenCalled();
+});
+
+test("a scene whose tiles are slow says so, holds up no later one, and never replaces it", async () => {
+  const tiles = gate();
+  const loadTiles = (ids) => tiles.passed.then(() => ocean.loadTiles(ids));
+  jest.mocked(oceanOver).mockResolvedValueOnce({ ...ocean, loadTiles });
+  const slow = showScene(newScene());
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(drawingState.status).toBe("slow");
+
+  const newer = newScene();
+  await showScene(newer);
+  tiles.open();
+  await slow;
+  expect(drawingState.drawing.scene).toBe(newer);
+  expect(drawingState.status).toBe("drawn");
+});
+
+test("nor does one whose file is slow to write", async () => {
+  const disk = gate();
+  const { write } = files;
+  let slowPath;
+  jest.spyOn(files, "write").mockImplementationOnce((path, bytes) => {
+    slowPath = path;
+    return disk.passed.then(() => write(path, bytes));
+  });
+  const slow = showScene(newScene());
+  await jest.advanceTimersByTimeAsync(0);
+
+  const newer = newScene();
+  await showScene(newer);
+  disk.open();
+  await slow;
+  expect(drawingState.drawing.scene).toBe(newer);
+  expect(slowPath).toMatch(/\.png$/);
+  expect(files.stored.has(slowPath)).toBe(false);
+});
+
+test("a full disk clears the image, rather than leave one that the legend no longer describes", async () => {
+  jest.spyOn(files, "write").mockRejectedValueOnce(new Error("ENOSPC"));
+  await showScene(newScene());
+  expect(drawingState).toEqual({ drawing: null, status: "failed" });
+  await showScene(newScene());
+  expect(drawingState.status).toBe("drawn");
+});

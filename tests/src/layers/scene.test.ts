@@ -1,0 +1,136 @@
+import { drawingState, useDrawing } from "@/layers/drawing";
+import { useScene } from "@/layers/hooks/useScene";
+import { layersState, switchLayer, useLayerOpacity } from "@/layers/settings";
+import { setDragged, showHoursAhead, useMapTime } from "@/layers/timeline";
+import { viewState } from "@/map/camera";
+import { sessionState } from "@/services/session";
+import { nowState } from "@/services/useNow";
+import { clearWaterMatch, startWaterMatch } from "@/waterMatch/reference";
+import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { act, renderHook } from "@testing-library/react-native";
+import { NOW, TEST_BOUNDS } from "@tests/support/ocean";
+import { router } from "expo-router";
+
+let mockIsPro;
+jest.mock("@/billing/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: () => mockIsPro }));
+jest.mock("@/ocean", () => ({ useOceanRevision: () => "1" }));
+jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => [] }));
+jest.mock("expo-router", () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
+jest.mock("firebase/auth", () => ({}));
+jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => false }));
+jest.useFakeTimers();
+
+const VIEWPORT = { bounds: TEST_BOUNDS, width: 390, height: 780 };
+const REFERENCE = {
+  lat: 46.5,
+  lon: -125,
+  validTime: NOW,
+  vector: { sst: 16, chl: 0.3, clarity: null, salinity: null, depth: 900 },
+};
+
+const change = (make) => act(async () => void make());
+const wait = (ms) => change(() => jest.advanceTimersByTime(ms));
+const idsOf = (scene) => scene.layers.map(({ id }) => id);
+
+beforeEach(() => {
+  mockIsPro = true;
+  sessionState.account = { uid: "skipper", email: null };
+  layersState.shown = ["sst"];
+  viewState.viewport = VIEWPORT;
+  nowState.now = NOW + 20 * MINUTE_MS;
+  showHoursAhead(0);
+  setDragged(false);
+  clearWaterMatch();
+});
+
+test("the water's colors stack as they were switched on, under the weather", () => {
+  for (const id of ["radar", "wind", "chlorophyll", "lightning"] as const) switchLayer(id, true);
+  expect(idsOf(renderHook(useScene).result.current)).toEqual([
+    "sst",
+    "chlorophyll",
+    "wind",
+    "radar",
+  ]);
+});
+
+test("present rain is never shown under another hour's label", () => {
+  switchLayer("radar", true);
+  showHoursAhead(12);
+  expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
+});
+
+test("when Pro ends its layers lock at once, drawn or not, and they return with it", () => {
+  layersState.shown = ["sst", "heatmap", "currents"];
+  startWaterMatch(REFERENCE);
+  const { result, rerender } = renderHook(() => ({
+    scene: useScene(),
+    drawing: useDrawing(),
+    currents: useLayerOpacity("currents"),
+  }));
+  drawingState.drawing = { scene: result.current.scene } as any;
+
+  mockIsPro = false;
+  rerender({});
+  expect(idsOf(result.current.scene)).toEqual(["sst"]);
+  expect(result.current).toMatchObject({ drawing: null, currents: 0 });
+
+  mockIsPro = true;
+  rerender({});
+  expect(idsOf(result.current.scene)).toEqual(["waterMatch", "currents"]);
+  expect(result.current.drawing).not.toBeNull();
+});
+
+test("dragging the slider redraws, at half size, only what the time changes", async () => {
+  const { result } = renderHook(useScene);
+  const before = result.current;
+  await change(() => (setDragged(true), showHoursAhead(30)));
+  expect(result.current).toEqual(before);
+  await change(() => switchLayer("wind", true));
+  expect(result.current).toMatchObject({
+    isDraft: true,
+    layers: [{}, { time: NOW + 30 * HOUR_MS }],
+  });
+});
+
+test("a chosen hour stays put as the clock runs, until it leaves the last 24 h", async () => {
+  const { result } = renderHook(useMapTime);
+  expect(result.current).toBe(nowState.now);
+  await change(() => showHoursAhead(-20));
+  await change(() => (nowState.now += 3 * HOUR_MS));
+  expect(result.current).toBe(NOW - 20 * HOUR_MS);
+  await change(() => (nowState.now += 3 * HOUR_MS));
+  expect(result.current).toBe(NOW - 18 * HOUR_MS);
+});
+
+describe("WaterMatch", () => {
+  test("recomputes 400 ms after the map stops, and not while it moves on", async () => {
+    startWaterMatch(REFERENCE);
+    const { result } = renderHook(useScene);
+    const panned = { ...VIEWPORT, bounds: { ...TEST_BOUNDS, south: 45, north: 47 } };
+    await change(() => (viewState.viewport = panned));
+    await wait(300);
+    await change(() => (viewState.isMoving = true));
+    await wait(1000);
+    await change(() => (viewState.isMoving = false));
+    await wait(399);
+    expect(result.current.viewport).toEqual(VIEWPORT);
+    await wait(1);
+    expect(result.current.viewport).toEqual(panned);
+  });
+
+  test("needs three variables, and Pro", () => {
+    expect(startWaterMatch({ ...REFERENCE, vector: { ...REFERENCE.vector, chl: null } })).toBe(
+      false,
+    );
+    expect(router.push).not.toHaveBeenCalled();
+    mockIsPro = false;
+    expect(startWaterMatch(REFERENCE)).toBe(false);
+    expect(router.push).toHaveBeenCalledWith("/paywall");
+  });
+
+  test("does not show the next account the last one's spot", () => {
+    startWaterMatch(REFERENCE);
+    sessionState.account = { uid: "deckhand", email: null };
+    expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
+  });
+});
