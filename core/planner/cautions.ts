@@ -1,4 +1,5 @@
 import { ASSUMED_HANDLING, usableFuelL } from "../boat";
+import type { Port } from "../chart";
 import { unique } from "../collections";
 import {
   type Caution,
@@ -10,7 +11,7 @@ import {
 import type { SurfaceField } from "../fishScore";
 import type { Plan } from "../records/trip";
 import { SPECIES } from "../species";
-import { formatClock, formatSpan } from "../time";
+import { formatClock, formatSpan, type Span } from "../time";
 import { formatMeasure, METERS_PER_FOOT, type Units } from "../units";
 import { countryAt, WATERS_NAMES } from "./border";
 import { barEbbs, hasBar, usableLight } from "./harbor";
@@ -20,7 +21,7 @@ import { describeWeather, speciesList } from "./wording";
 
 interface Review {
   plan: Omit<Plan, "cautions">;
-  outing: Outing;
+  outing: Pick<Outing, "port" | "boat" | "tides" | "weather">;
   marineReport: MarineReport | null;
   surface: SurfaceField;
   units: Units;
@@ -29,13 +30,17 @@ interface Review {
 
 const caution = (lead: string, text: string): Caution[] => [{ level: "caution", lead, text }];
 
+/** The rest of the daylight counts too, because boats come home late. */
+export function exposedSpan({ departure, runHome }: Review["plan"], port: Port): Span {
+  const sunset = usableLight(port, departure).end;
+  return { start: departure, end: Math.max(sunset, runHome.end + TURN_MARGIN_MS) };
+}
+
 /** The same for every user: the Weather Service's and the Coast Guard's first, then our own. */
 export function tripCautions(review: Review): Caution[] {
   const { plan, outing, marineReport, units, now } = review;
   const zone = outing.port.timeZone;
-  // The rest of the daylight counts too, because boats come home late.
-  const dusk = usableLight(outing.port, plan.departure).end;
-  const span = { start: plan.departure, end: Math.max(dusk, plan.runHome.end + TURN_MARGIN_MS) };
+  const span = exposedSpan(plan, outing.port);
   const hours = outing.weather(span);
   const rough = firstHourPastLimits(hours, outing.boat ?? ASSUMED_HANDLING);
 
