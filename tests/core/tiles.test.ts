@@ -46,7 +46,7 @@ describe("a packed frame", () => {
 
   test("shows a flipped bit or a cut", () => {
     const [bytes] = tiles.values();
-    const flipped = bytes.map((byte, index) => (index === 40 ? byte ^ 1 : byte));
+    const flipped = bytes.map((byte, index) => (index === 20 ? byte ^ 1 : byte));
     expect([bytes, flipped, bytes.subarray(0, -1), new Uint8Array()].map(isIntactTile)).toEqual([
       true,
       false,

@@ -54,7 +54,7 @@ test("readers of one tile share one request, and later ones make none", async ()
 
 test("a corrupt cached tile is dropped and fetched again", async () => {
   const [id, bytes] = await publish(12);
-  await writeTileFiles(new Map([[id, bytes.map((byte, index) => (index === 20 ? ~byte : byte))]]));
+  await writeTileFiles(new Map([[id, bytes.map((byte, index) => (index === 10 ? ~byte : byte))]]));
   expect(await temperature()).toBeCloseTo(12);
   expect(files.stored.get(`tiles/${id}`)).toEqual(bytes);
 });

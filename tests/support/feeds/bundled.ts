@@ -11,7 +11,7 @@ interface Exit {
 
 /** Bundles a script as the deployed functions are bundled, and returns a way to run it on plain Node. */
 export function bundleLikeFunctions(entry: string) {
-  const outfile = `.dev/bundled/${path.parse(entry).name}.js`;
+  const outfile = `tmp/bundled/${path.parse(entry).name}.js`;
   const inject = [path.join(__dirname, "loopbackOnly.ts")];
   buildSync({ ...FUNCTIONS_BUNDLE, entryPoints: [entry], outfile, inject });
   return (args: string[], settings: Record<string, string>) =>
