@@ -1,9 +1,10 @@
 import { type Bounds, boundsAround, boundsContain, distanceNm, type LatLon } from "../geo";
 import { mercatorY, type Viewport } from "../viewport";
+import type { TimeAndPlace } from "./forms";
 
 /** About the length of a drift over one piece of structure. */
 export const WAYPOINT_RANGE_NM = 0.25;
-const LEAST_CELL_POINTS = 44;
+const MARKER_POINTS = 52;
 const CELLS_PER_VIEW = 60;
 
 export function waypointNear<Mark extends LatLon>(marks: readonly Mark[], point: LatLon) {
@@ -25,12 +26,13 @@ export interface Cluster<Member> {
  * Gathers what is in view by the cells of a grid, which bounds the markers without hiding any
  * record. The grid is fixed to the earth, so panning does not reshuffle them.
  */
-export function clustersIn<Member extends LatLon & { time: number }>(
+export function clustersIn<Member extends TimeAndPlace>(
   members: readonly Member[],
   { bounds, width, height }: Viewport,
 ): Cluster<Member>[] {
-  const cellPoints = Math.max(LEAST_CELL_POINTS, Math.sqrt((width * height) / CELLS_PER_VIEW));
-  const cell = 2 ** Math.ceil(Math.log2((cellPoints * (bounds.east - bounds.west)) / width));
+  const cellPoints = Math.max(MARKER_POINTS, Math.sqrt((width * height) / CELLS_PER_VIEW));
+  const degreesPerPoint = (bounds.east - bounds.west) / width;
+  const cell = 2 ** Math.ceil(Math.log2(cellPoints * degreesPerPoint));
   const cells = new Map<string, Member[]>();
   for (const member of members) {
     if (!boundsContain(bounds, member)) continue;
@@ -39,9 +41,33 @@ export function clustersIn<Member extends LatLon & { time: number }>(
     together.push(member);
     cells.set(key, together);
   }
-  return [...cells.values()].map((together) => ({
+  const clusters = [...cells.values()].map((together) => ({
     newest: together.reduce((a, b) => (b.time > a.time ? b : a)),
     count: together.length,
     bounds: boundsAround(together),
   }));
+  return withoutOverlaps(clusters, MARKER_POINTS * degreesPerPoint);
+}
+
+/** Markers on either side of a cell's edge can still touch. The newer takes in the older. */
+function withoutOverlaps<Member extends TimeAndPlace>(clusters: Cluster<Member>[], reach: number) {
+  const kept: Cluster<Member>[] = [];
+  for (const cluster of clusters.sort((a, b) => b.newest.time - a.newest.time)) {
+    const { lat, lon } = cluster.newest;
+    const host = kept.find(
+      ({ newest }) => Math.hypot(newest.lon - lon, mercatorY(newest.lat) - mercatorY(lat)) < reach,
+    );
+    if (host) {
+      host.count += cluster.count;
+      host.bounds = boundsAround([host.bounds, cluster.bounds].flatMap(cornersOf));
+    } else kept.push(cluster);
+  }
+  return kept;
+}
+
+function cornersOf({ south, west, north, east }: Bounds): LatLon[] {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
 }

@@ -8,8 +8,15 @@ export const recordIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Not 
 
 export const ownedSchema = z.object({ id: z.uuid(), userId: z.string() });
 
+/** Left where a long text was cut through an emoji. Firestore would refuse its whole batch. */
+const HALF_A_CHARACTER = /[\uD800-\uDFFF]/gu;
+
 export const textUpTo = (length: number) =>
-  z.string().trim().max(length, `Use at most ${length} characters`);
+  z
+    .string()
+    .overwrite((text) => text.replace(HALF_A_CHARACTER, ""))
+    .trim()
+    .max(length, `Use at most ${length} characters`);
 
 export const nameSchema = textUpTo(MAX_NAME_LENGTH).min(1, "Enter a name");
 export const noteSchema = textUpTo(MAX_NOTE_LENGTH);

@@ -31,7 +31,7 @@ export async function synchronize(replica: Replica, send: Send): Promise<void> {
   await replica.load();
   let cursor = await replica.shelf.readCursor();
   let hasMore = true;
-  while (hasMore || RECORD_KINDS.some((kind) => replica.tables[kind].queued.size > 0)) {
+  while (hasMore || firstQueuedKind(replica)) {
     const batch = await nextBatch(replica);
     const reply = await send({ changes: batch.map(({ change }) => change), cursor });
     await receive(replica, batch, reply);
@@ -41,17 +41,23 @@ export async function synchronize(replica: Replica, send: Send): Promise<void> {
   }
 }
 
+function firstQueuedKind(replica: Replica): RecordKind | undefined {
+  return RECORD_KINDS.find((kind) => replica.tables[kind].queued.size > 0);
+}
+
+/** Of one kind only, so that on a weak signal a catch does not share the fate of a large import. */
 async function nextBatch(replica: Replica): Promise<Outgoing[]> {
+  const kind = firstQueuedKind(replica);
+  if (!kind) return [];
+  const { queued, entries } = replica.tables[kind];
   const batch: Outgoing[] = [];
   let characters = 0;
-  for (const kind of RECORD_KINDS) {
-    for (const id of replica.tables[kind].queued) {
-      if (batch.length === MAX_CHANGES || characters > MAX_BATCH_CHARACTERS) return batch;
-      const entry = replica.tables[kind].entries.get(id);
-      const change = await changeOf(replica, { kind, id }, entry);
-      characters += JSON.stringify(change).length;
-      batch.push({ change, entry });
-    }
+  for (const id of queued) {
+    if (batch.length === MAX_CHANGES || characters > MAX_BATCH_CHARACTERS) break;
+    const entry = entries.get(id);
+    const change = await changeOf(replica, { kind, id }, entry);
+    characters += JSON.stringify(change).length;
+    batch.push({ change, entry });
   }
   return batch;
 }

@@ -2,7 +2,7 @@ import { withAccount } from "@/account/signInGate";
 import { allowPosition, positionState, recentFix } from "@/map/position";
 import { currentTime } from "@/services";
 import { log } from "@/services/log";
-import { createRecords, deleteRecord, saveFailure } from "@/sync";
+import { createRecords, deleteRecord, loadRecords, saveFailure, updateRecord } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
@@ -37,12 +37,12 @@ export function askForLocationOnce(): void {
 
 /** Each tap brings its own id, so saving it again makes no second catch. */
 async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Promise<void> {
-  const waypointId = waypointIdNear({ lat, lon });
   const drafts = taps.map(async (tap) => {
     const moment = await momentAt({ lat, lon, time: tap.time });
-    return { ...tap, ...moment, count: 1, waypointId };
+    return { ...tap, ...moment, count: 1 };
   });
   await createRecords("catches", await Promise.all(drafts));
+  linkToWaypoint(taps, { lat, lon }).catch(log.warn);
 
   const undo = () => Promise.all(taps.map(({ id }) => deleteRecord("catches", id)));
   showToast(
@@ -53,6 +53,14 @@ async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Pro
       onPress: () => router.navigate(taps.length === 1 ? `/catch/${taps[0].id}/edit` : "/logbook"),
     },
   );
+}
+
+/** After the save, because just after launch the waypoints may still be loading. */
+async function linkToWaypoint(taps: readonly CatchTap[], point: LatLon): Promise<void> {
+  await loadRecords();
+  const waypointId = waypointIdNear(point);
+  if (waypointId)
+    await Promise.all(taps.map(({ id }) => updateRecord("catches", id, { waypointId })));
 }
 
 let retryQuestion: Promise<boolean> | undefined;

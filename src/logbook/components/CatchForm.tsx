@@ -5,9 +5,9 @@ import { Screen } from "@/ui/Screen";
 import { type Catch, MAX_PHOTOS } from "@core/records";
 import { useField } from "@tanstack/react-form";
 import { FishFields } from "./FishFields";
+import { LureField } from "./LureField";
 import { PhotoField } from "./PhotoField";
 import { SaveBar } from "./SaveBar";
-import { TackleFields } from "./TackleFields";
 import { TimeAndPlaceFields } from "./TimeAndPlaceFields";
 
 export function CatchForm({ record }: { record: Catch }) {
@@ -20,7 +20,7 @@ export function CatchForm({ record }: { record: Catch }) {
     <Screen kind="sheet" title="Catch details" footer={<SaveBar {...saving} />}>
       <FishFields form={form} />
       <Card>
-        <TackleFields form={form} />
+        <form.Field name="details.lure">{(field) => <LureField field={field} />}</form.Field>
         <form.Field name="details.note">
           {(field) => <FormField field={field} label="Note" multiline />}
         </form.Field>

@@ -10,7 +10,7 @@ import { SpeciesField } from "./SpeciesField";
 const OUTCOMES = keysOf(OUTCOME_NAMES).map((value) => ({ value, label: OUTCOME_NAMES[value] }));
 
 export function FishFields({ form }: { form: CatchFormApi }) {
-  const { lengthCm, weightKg } = catchUnits(useUnits());
+  const { lengthCm, weightKg, depthM } = catchUnits(useUnits());
   return (
     <Card>
       <form.Field name="details.speciesId">
@@ -22,6 +22,11 @@ export function FishFields({ form }: { form: CatchFormApi }) {
             <NumberField field={field} label="Count" inputMode="numeric" selectTextOnFocus />
           )}
         </form.Field>
+        <form.Field name="details.depthM">
+          {(field) => <NumberField field={field} label="Hooked at" unit={depthM.symbol} />}
+        </form.Field>
+      </FieldRow>
+      <FieldRow>
         <form.Field name="details.lengthCm">
           {(field) => <NumberField field={field} label="Length" unit={lengthCm.symbol} />}
         </form.Field>

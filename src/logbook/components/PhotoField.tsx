@@ -1,4 +1,4 @@
-import { usePhotoSources } from "@/logbook/hooks/usePhotoSources";
+import { useIsAddingPhoto, usePhotoSources } from "@/logbook/hooks/usePhotoSources";
 import type { Photo } from "@/logbook/photos";
 import { Button, IconButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -24,7 +24,7 @@ interface Props {
 export function PhotoField({ recordId, photos, most, onChange }: Props) {
   const room = most - photos.length;
   const sources = usePhotoSources(room, (photo) => onChange((others) => [...others, photo]));
-  const sourceButton = { kind: "soft", disabled: sources.isBusy, style: layout.fill } as const;
+  const sourceButton = { kind: "soft", disabled: useIsAddingPhoto(), style: layout.fill } as const;
 
   return (
     <Card

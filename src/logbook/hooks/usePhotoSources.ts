@@ -1,5 +1,6 @@
 import { type Photo, preparePhoto } from "@/logbook/photos";
 import { log } from "@/services/log";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { Camera } from "expo-camera";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { useState } from "react";
@@ -11,28 +12,26 @@ const PROBLEMS = {
 };
 type Problem = (typeof PROBLEMS)[keyof typeof PROBLEMS];
 
+const ADDING = ["add-photo"];
+
+export function useIsAddingPhoto(): boolean {
+  return useIsMutating({ mutationKey: ADDING }) > 0;
+}
+
 /** The camera and the library, for a form with room for so many more photos. */
 export function usePhotoSources(room: number, onAdd: (photo: Photo) => void) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<Problem | null>(null);
-
-  async function attempt(step: () => Promise<Problem | void>) {
-    setIsBusy(true);
-    try {
-      setProblem((await step()) ?? null);
-    } catch (error) {
-      log.warn("A photo could not be added", error);
-      setProblem(PROBLEMS.failed);
-    }
-    setIsBusy(false);
-  }
+  const adding = useMutation({
+    mutationKey: ADDING,
+    mutationFn: (step: () => Promise<Problem | undefined>) => step(),
+    onError: (error) => log.warn("A photo could not be added", error),
+  });
+  const attempt = adding.mutate;
 
   const closeCamera = () => setIsCameraOpen(false);
   return {
     isCameraOpen,
-    isBusy,
-    problem,
+    problem: adding.isError ? PROBLEMS.failed : adding.data,
     closeCamera,
     openCamera: () =>
       attempt(async () => {

@@ -1,0 +1,64 @@
+import { callApi } from "@/services/api";
+import {
+  createRecord,
+  loadRecords,
+  readRecords,
+  syncNow,
+  useRecords,
+  useUnsyncedCount,
+} from "@/sync";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, renderHook } from "@testing-library/react-native";
+import { catchOf, memoryServer } from "@tests/support/memorySync";
+import { newPhone, signInAs } from "@tests/support/signedInPhone";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("@/services/api", () => ({ callApi: jest.fn(), explainError: String }));
+jest.mock("@/services/log");
+
+const api = jest.mocked(callApi);
+let server;
+beforeEach(() => {
+  server = memoryServer();
+  api.mockReset().mockImplementation((_endpoint, request) => server.send(request));
+});
+
+test("sign-out keeps an account's unsynced records, and the next account sees and sends none", async () => {
+  const { uid } = newPhone();
+  await createRecord("catches", catchOf());
+  const { result, unmount } = renderHook(() => [useRecords("catches").length, useUnsyncedCount()]);
+  expect(result.current).toEqual([1, 1]);
+
+  await act(async () => {
+    signInAs("deckhand");
+    await syncNow();
+  });
+  expect([result.current, server.records.size]).toEqual([[0, 0], 0]);
+
+  await act(async () => {
+    signInAs(uid);
+    await loadRecords();
+  });
+  expect(result.current).toEqual([1, 1]);
+  await act(syncNow);
+  expect(result.current).toEqual([1, 0]);
+  unmount();
+});
+
+test("a reply that arrives after its account was erased writes nothing", async () => {
+  const { uid } = newPhone();
+  await createRecord("catches", catchOf());
+  api.mockImplementationOnce(async (_endpoint, request) => {
+    signInAs(null);
+    await AsyncStorage.clear();
+    return server.send(request);
+  });
+  await syncNow();
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(uid))).toEqual([]);
+  expect(readRecords("catches")).toEqual([]);
+});
+
+test("a guest cannot save", async () => {
+  signInAs(null);
+  await expect(createRecord("catches", catchOf())).rejects.toThrow("Sign in");
+});
