@@ -92,7 +92,7 @@ export function memoryServer(snapshots = NO_HISTORY) {
     );
     return syncRecords.reply.parse(overTheWire(reply));
   }
-  return { records, send };
+  return { records, ledger, send };
 }
 
 /** One run of the app on a device. Calling it again is a restart. */

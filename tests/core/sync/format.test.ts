@@ -1,5 +1,6 @@
 import { pointsOf } from "@core/sync";
 import { fromDocument } from "@functions/records/documents";
+import { headSchema } from "@functions/records/ledger";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { launchOn, memoryServer, memoryStorage, MORNING, SPOT } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
@@ -15,6 +16,7 @@ test("a store in format 1 opens, and its queued changes reach another device", a
       fromDocument(kind as any, { id, data: () => JSON.parse(text) } as any),
     );
   }
+  await server.ledger.transact(async ({ write }) => write(headSchema.parse(written.head), []));
   const [old, fresh] = [written, { storage: {}, files: {} }].map(({ storage, files }) =>
     launchOn({
       storage: memoryStorage(new Map(Object.entries(storage))),
