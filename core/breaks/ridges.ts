@@ -4,7 +4,7 @@ import { lerp, sum } from "../math";
 import { cellHeightKm, cellWidthKm } from "./cells";
 import type { Gradient } from "./gradient";
 
-export interface Ridge {
+interface Ridge {
   /** One for each cell on the way. */
   points: LatLon[];
   meanGradient: number;

@@ -6,7 +6,7 @@ import { perDatabase } from "./perDatabase";
 
 /** Each of these collections has one document of frames per feed and region. */
 export const LISTINGS = ["manifests", "oceanHistory"] as const;
-export type Listing = (typeof LISTINGS)[number];
+type Listing = (typeof LISTINGS)[number];
 
 export const listingSchema = z.object({ frames: z.array(frameSchema).default([]) });
 
