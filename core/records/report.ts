@@ -1,9 +1,23 @@
 import { z } from "zod";
+import { cautionSchema } from "../conditions";
 import { instantSchema } from "../time";
 import { ownedSchema } from "./common";
 
+/** A trip's first report is edition 1, and each fresh one has a higher number. */
+export const editionSchema = z.int().min(1).max(1000);
+
+const originSchema = z.object({
+  /** Such as "Wind". */
+  subject: z.string(),
+  source: z.string(),
+  /** Of the oldest value that was used. Null for data that does not age. */
+  time: instantSchema.nullable(),
+});
+export type DataOrigin = z.infer<typeof originSchema>;
+
 export const reportSchema = ownedSchema.extend({
   tripId: z.uuid(),
+  edition: editionSchema,
   /** Markdown. Only a full report has the last three. */
   sections: z.object({
     conditions: z.string(),
@@ -11,9 +25,15 @@ export const reportSchema = ownedSchema.extend({
     whereToWork: z.string().nullable(),
     safety: z.string().nullable(),
   }),
+  /** The Weather Service's and the Coast Guard's, which a summary carries too. */
+  officialCautions: z.array(cautionSchema),
+  highlights: z.array(z.object({ label: z.string(), figure: z.string(), unit: z.string() })),
   sourcesUsed: z.array(z.string()),
   dataTimes: z.array(instantSchema),
+  /** Which of those sources and times belongs to which data. */
+  origins: z.array(originSchema),
   generatedAt: instantSchema,
   full: z.boolean(),
 });
 export type Report = z.infer<typeof reportSchema>;
+export type SectionId = keyof Report["sections"];

@@ -1,9 +1,10 @@
 import type { Model } from "@functions/model/model";
 import { isModelDown } from "./outage";
+import { reportScript } from "./report";
 import type { Script } from "./script";
 import { tripIntentScript } from "./tripIntent";
 
-const SCRIPTS: Script<unknown>[] = [tripIntentScript];
+const SCRIPTS: Script<unknown>[] = [tripIntentScript, reportScript];
 
 const NO_USAGE = {
   inputTokens: { total: 0, noCache: 0, cacheRead: 0, cacheWrite: 0 },

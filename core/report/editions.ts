@@ -1,0 +1,20 @@
+import { currentTripAt } from "../planner";
+import type { Report, Trip } from "../records";
+import { HOUR_MS } from "../time";
+
+/** The wind and wave models run this often. */
+const FORECAST_CYCLE_MS = 6 * HOUR_MS;
+
+/** Only for a charted trip whose day is not over: today's water says nothing of a past one. */
+export function canReportOn(trip: Trip, now: number): boolean {
+  return currentTripAt([trip], now) !== null;
+}
+
+/** One trip's reports, newest first. */
+export function editionsOf(reports: readonly Report[], tripId: string): Report[] {
+  return reports.filter((report) => report.tripId === tripId).sort((a, b) => b.edition - a.edition);
+}
+
+export function isOutdated({ generatedAt }: Report, now: number): boolean {
+  return now - generatedAt >= FORECAST_CYCLE_MS;
+}

@@ -1,0 +1,52 @@
+import { moonPhase, solunarPeriods, sunTimes } from "../../almanac";
+import { hasBar, listOf } from "../../planner";
+import type { Run } from "../../records";
+import { extremesIn, tideAt, type TideExtreme } from "../../tides";
+import { formatClock, formatSpan, localDay } from "../../time";
+import type { Evidence } from "../evidence";
+import { amount, figures, type Finding, gap, words } from "../facts";
+
+export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] {
+  const extremes = tides ? extremesIn(tides, localDay(trip.departure, port.timeZone)) : [];
+  if (!tides || extremes.length === 0) return gap("Tides");
+
+  const level = (heightM: number, time: number) =>
+    `${amount("tideM", heightM, units)} at ${formatClock(time, port.timeZone)}`;
+  const levelsOf = (wanted: TideExtreme["kind"]) =>
+    extremes.filter(({ kind }) => kind === wanted).map(({ heightM, time }) => level(heightM, time));
+  const onPassing = ({ crossing: { time } }: Run) => {
+    const tide = tideAt(tides, time);
+    const estimated = tide?.isEstimated ? "an estimated " : "";
+    return tide && `${tide.phase} (${estimated}${level(tide.heightM, time)})`;
+  };
+  const passing = `The tide as the boat passes the ${hasBar(port) ? "bar" : "harbor entrance"}`;
+  return [
+    ...figures("high_tides", "The day's high water", listOf(levelsOf("high"), "and")),
+    ...figures("low_tides", "The day's low water", listOf(levelsOf("low"), "and")),
+    ...figures("tide_out", `${passing}, outbound`, onPassing(trip.runOut)),
+    ...figures("tide_home", `${passing}, inbound`, onPassing(trip.runHome)),
+  ];
+}
+
+export function skyFindings({ trip, port }: Evidence): Finding[] {
+  const zone = port.timeZone;
+  const clock = (time: number | null) => (time === null ? null : formatClock(time, zone));
+  const { firstLight, sunrise, sunset } = sunTimes(port, trip.departure, zone);
+  const periods = solunarPeriods(trip.stops[0], { start: trip.departure, end: trip.runHome.end });
+  const spansOf = (wanted: string) =>
+    periods.filter(({ phase }) => phase === wanted).map((period) => formatSpan(period, zone));
+  const moon = moonPhase(localDay(trip.departure, zone));
+  return [
+    ...figures("first_light", "First light", clock(firstLight)),
+    ...figures("sunrise", "Sunrise", clock(sunrise)),
+    ...figures("sunset", "Sunset", clock(sunset)),
+    ...words("moon", "The moon's phase", moon.name.toLowerCase()),
+    ...["major", "minor"].flatMap((phase) =>
+      figures(
+        `${phase}_feeding`,
+        `The ${phase} solunar feeding periods during the trip`,
+        listOf(spansOf(phase), "and"),
+      ),
+    ),
+  ];
+}

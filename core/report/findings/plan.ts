@@ -1,0 +1,52 @@
+import { GROUNDS } from "../../chart";
+import { bearingTo, distanceNm, type LatLon } from "../../geo";
+import { compassPoint, formatRange } from "../../navigationText";
+import { speciesList } from "../../planner";
+import { SPECIES } from "../../species";
+import { formatClock, localTime } from "../../time";
+import { atStops, type Evidence } from "../evidence";
+import { amount, figures, type Finding, quoted, title, unbroken, words } from "../facts";
+import { describeCurrent, describeSurface } from "./water";
+
+/** "43 nm WSW" */
+function offset(from: LatLon, to: LatLon): string {
+  return `${unbroken(formatRange(distanceNm(from, to)))} ${compassPoint(bearingTo(from, to))}`;
+}
+
+export function tripFindings({ trip, port }: Evidence): Finding[] {
+  const { destinationName: name, departure, runHome, stops } = trip;
+  const isUsersName = name !== null && !GROUNDS.some((ground) => ground.name === name);
+  return [
+    ...words("port", "The port", port.name),
+    ...words("species", "The target species", speciesList(trip.speciesIds).toLowerCase()),
+    ...words("day", "The day of the trip", localTime(departure, port.timeZone).toFormat("cccc")),
+    ...words("grounds", "The name of a place near the stops", isUsersName ? quoted(name) : name),
+    ...figures("first_stop", "The first stop, from the entrance", offset(port.entrance, stops[0])),
+    ...figures("departure", "Leaving the dock", formatClock(departure, port.timeZone)),
+    ...figures("return", "Due back at the dock", formatClock(runHome.end, port.timeZone)),
+  ];
+}
+
+export function stopFindings(evidence: Evidence): Finding[] {
+  const { trip, port, surface, units } = evidence;
+  const temperatures = atStops(evidence, surface);
+  const depths = atStops(evidence, "depth");
+  return trip.stops.flatMap((stop, index) => {
+    const id = `stop${index + 1}`;
+    const { name, method } = SPECIES[stop.speciesId];
+    const hop = index > 0 ? offset(trip.stops[index - 1], stop) : null;
+    const score = `a FishScore of ${stop.score} for ${name.toLowerCase()}`;
+    const temperature = describeSurface(evidence, [temperatures[index]]);
+    return [
+      ...title(id, "The stop's title", `Stop ${index + 1}: ${stop.label}`),
+      ...words(`${id}_reason`, "Why it was chosen, in whole sentences", stop.reason),
+      ...words(`${id}_method`, "How to fish it, as a verb", method),
+      ...figures(`${id}_score`, "Its score out of 100 when the trip was planned", score),
+      ...figures(`${id}_arrival`, "Arrival", formatClock(stop.arrival, port.timeZone)),
+      ...figures(`${id}_hop`, "Where it lies from the stop before", hop),
+      ...figures(`${id}_depth`, "Depth", amount("depthM", depths[index], units)),
+      ...figures(`${id}_surface`, "Surface temperature", temperature),
+      ...figures(`${id}_current`, "Surface current on arrival", describeCurrent(evidence, stop)),
+    ];
+  });
+}

@@ -1,0 +1,57 @@
+import type { ReportOrder } from "@core/api/reports";
+import { distanceNm, type LatLon } from "@core/geo";
+import { knownPort } from "@core/planner";
+import type { Report, Trip } from "@core/records";
+import { buildFactSheet, composeReport } from "@core/report";
+import { hasPro } from "@functions/billing/entitlements";
+import { type ConditionsServices, marineReportFor, tidesFor } from "@functions/conditions";
+import type { Model } from "@functions/model/model";
+import type { Platform } from "@functions/platform";
+import { writeRecord } from "@functions/records/store";
+import { openOcean } from "@functions/tiles/ocean";
+import { randomUUID } from "node:crypto";
+import { draftReport } from "./draft";
+
+export interface ReportServices {
+  conditions: ConditionsServices;
+  model: Model;
+}
+
+/** Fetches the trip's data, has the model put it into words, and saves the report for the trip's owner. */
+export async function generateReport(
+  platform: Platform,
+  { conditions, model }: ReportServices,
+  trip: Trip,
+  { tripId, edition, ...preferences }: ReportOrder,
+): Promise<Report> {
+  const now = platform.clock.now();
+  const port = knownPort(trip.originPortId);
+  const [full, ocean, tides, marineReport] = await Promise.all([
+    hasPro(platform, trip.userId),
+    openOcean(platform),
+    tidesFor(platform, conditions, port),
+    marineReportFor(platform, conditions, port, farthestStop(trip, port.entrance)),
+  ]);
+  const fetched = { ocean, tides, marineReport };
+  const sheet = await buildFactSheet({ trip, full, now, ...fetched, ...preferences });
+
+  const report: Report = {
+    ...composeReport(await draftReport(model, sheet), sheet),
+    id: randomUUID(),
+    userId: trip.userId,
+    tripId,
+    edition,
+    generatedAt: now,
+    full,
+  };
+  await writeRecord(platform.db, "reports", report);
+  return report;
+}
+
+/** It decides which of the Weather Service's zones the boat passes through. */
+function farthestStop({ stops }: Trip, entrance: LatLon): LatLon {
+  const [{ lat, lon }] = [...stops].sort(
+    (a, b) => distanceNm(entrance, b) - distanceNm(entrance, a),
+  );
+  return { lat, lon };
+}

@@ -1,0 +1,44 @@
+import { useIsPro } from "@/billing/entitlement";
+import { useIsOnline } from "@/services/connection";
+import { useNow } from "@/services/useNow";
+import { Notice } from "@/ui/Notice";
+import type { Report } from "@core/records";
+import { isOutdated } from "@core/report/editions";
+import { formatAge } from "@core/time";
+
+interface Props {
+  report: Report;
+  /** Given when the trip has a newer report. */
+  onShowLatest?(): void;
+  /** Given while the trip can still get one. */
+  onWrite?(): void;
+}
+
+/** Says when the report on screen is not the best there could be. */
+export function EditionNotice({ report, onShowLatest, onWrite }: Props) {
+  const [now, isPro, isOnline] = [useNow(), useIsPro(), useIsOnline()];
+  const written = `Written ${formatAge(now - report.generatedAt)} ago.`;
+
+  if (onShowLatest) {
+    return (
+      <Notice tone="info" lead={written} action={{ label: "Show it", onPress: onShowLatest }}>
+        This trip has a newer report.
+      </Notice>
+    );
+  }
+  if (onWrite && isPro && !report.full) {
+    const action = { label: "Write the full report", onPress: onWrite };
+    return (
+      <Notice tone="info" lead="You have Pro now." action={action}>
+        This summary was written without it.
+      </Notice>
+    );
+  }
+  if (!isOutdated(report, now)) return null;
+  const action = onWrite && isOnline ? { label: "Update it", onPress: onWrite } : undefined;
+  return (
+    <Notice tone="info" lead={written} action={action}>
+      Forecasts and alerts may have changed since.
+    </Notice>
+  );
+}

@@ -1,0 +1,58 @@
+import { Card, Divider } from "@/ui/Card";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { SPACE } from "@/ui/theme";
+import { unique } from "@core/collections";
+import type { DataOrigin, Report } from "@core/records";
+import { localTime } from "@core/time";
+import { StyleSheet, View } from "react-native";
+
+/** "Aug 14, 06:00", since a report may be read seasons later. */
+const formatStamp = (time: number, zone: string) => localTime(time, zone).toFormat("LLL d, HH:mm");
+
+export function SourcesCard({ report, zone }: { report: Report; zone: string }) {
+  return (
+    <Card role="region" aria-label="Sources" title="Sources" aside="Data as of">
+      {report.sourcesUsed.map((source) => (
+        <View key={source} style={styles.source}>
+          <Text variant="smallStrong">{source}</Text>
+          <Times
+            origins={report.origins.filter((origin) => origin.source === source)}
+            zone={zone}
+          />
+        </View>
+      ))}
+      <Divider />
+      <Text variant="small" color="muted">
+        {`Written ${formatStamp(report.generatedAt, zone)}. The words are AI’s and can be wrong. Every figure comes from these sources, your plan, or the sun and moon.`}
+      </Text>
+    </Card>
+  );
+}
+
+/** A line for each time, with all the data that shares it. */
+function Times({ origins, zone }: { origins: DataOrigin[]; zone: string }) {
+  return unique(origins.map(({ time }) => time)).map((time) => {
+    const subjects = origins
+      .filter((origin) => origin.time === time)
+      .map(({ subject }, index) => (index === 0 ? subject : subject.toLowerCase()));
+    return (
+      <Row key={time ?? "static"} style={styles.line}>
+        <Text variant="small" color="muted" style={layout.fill}>
+          {subjects.join(", ")}
+        </Text>
+        {time !== null && (
+          <Text variant="small" style={styles.time}>
+            {formatStamp(time, zone)}
+          </Text>
+        )}
+      </Row>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  source: { gap: SPACE.xs },
+  line: { alignItems: "flex-start" },
+  time: { fontVariant: ["tabular-nums"] },
+});
