@@ -1,5 +1,6 @@
 import { relayProviderReply } from "@core/api/account";
 import { URLS } from "@dev/stack/place";
+import { plainPage } from "@dev/stack/plainPage";
 import { Router } from "express";
 import { z } from "zod";
 
@@ -22,10 +23,6 @@ const requestSchema = (responseType: string) =>
     nonce: z.string().min(16),
   });
 
-const page = (title: string, body: string) =>
-  `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
-  <title>${title}</title><body style="font: 17px system-ui; margin: 24px"><h1>${title}</h1>${body}`;
-
 /** The Auth emulator reads an ID token's claims and checks no signature. */
 function unsignedToken(claims: object): string {
   const encode = (part: object) => Buffer.from(JSON.stringify(part)).toString("base64url");
@@ -41,7 +38,7 @@ for (const [id, { name, responseType, refusal }] of Object.entries(PROVIDERS)) {
     const form = `<form method="post">
       <p><label>Email <input name="email" type="email" value="skipper@blueseam.test"></label>
       <p><button>Continue</button> <button name="cancel" value="yes">Cancel</button></form>`;
-    response.send(page(`Stand-in for ${name}`, form));
+    response.send(plainPage(`Stand-in for ${name}`, form));
   });
 
   providerPages.post(`/${id}`, ({ query, body: { email, cancel } }, response) => {
@@ -52,6 +49,6 @@ for (const [id, { name, responseType, refusal }] of Object.entries(PROVIDERS)) {
       ([field, value]) => `<input type="hidden" name="${field}" value="${value}">`,
     );
     const form = `<form method="post" action="${redirect_uri}">${fields.join("")}</form>`;
-    response.send(page("Returning", `${form}<script>document.forms[0].submit()</script>`));
+    response.send(plainPage("Returning", `${form}<script>document.forms[0].submit()</script>`));
   });
 }

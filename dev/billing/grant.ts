@@ -1,26 +1,26 @@
-import type { Entitlement } from "@core/entitlement";
+import { entitlementFrom } from "@core/entitlement";
+import { FORMAT_VERSION } from "@core/formatVersion";
+import { TRIAL_DAYS } from "@core/plans";
 import { DAY_MS } from "@core/time";
 import type { TestPlan } from "@dev/logins";
 import { entitlementDoc } from "@functions/billing/entitlements";
 import type { Platform } from "@functions/platform";
 
-const DAYS_LEFT = { trial: 14, pro: 365, expired: -5 };
+const DAYS_LEFT = { trial: TRIAL_DAYS, pro: 365, expired: -5 };
 
-/** Puts an account straight into a plan, with no purchase. */
+/** Puts an account straight into a plan, with no purchase. Only "pro" is set to renew. */
 export async function grantPlan(
   { db, clock }: Platform,
-  uid: string,
+  userId: string,
   plan: TestPlan,
 ): Promise<void> {
-  if (plan === "free") return void (await entitlementDoc(db, uid).delete());
+  const doc = entitlementDoc(db, userId);
+  if (plan === "free") return void (await doc.delete());
   const expiresAt = clock.now() + DAYS_LEFT[plan] * DAY_MS;
   const isTrial = plan === "trial";
-  const entitlement: Entitlement = {
-    userId: uid,
-    tier: isTrial ? "trial" : "pro",
-    source: "store",
-    expiresAt,
-    trialEndsAt: isTrial ? expiresAt : null,
-  };
-  await entitlementDoc(db, uid).set(entitlement);
+  const trialEndsAt = isTrial ? expiresAt : expiresAt - DAYS_LEFT.pro * DAY_MS;
+  const entitlement = entitlementFrom({ userId, trialEndsAt }, [
+    { seller: "apple", plan: "yearly", isTrial, expiresAt, willRenew: plan === "pro" },
+  ]);
+  await doc.set({ ...entitlement, formatVersion: FORMAT_VERSION });
 }

@@ -1,38 +1,75 @@
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
+import { connectionState, isReachable } from "@/services/connection";
 import { savedState } from "@/services/savedState";
-import { currentUid, useAccount } from "@/services/session";
+import { currentUid, sessionState } from "@/services/session";
 import { nowState } from "@/services/useNow";
-import { useStore } from "@/services/useStore";
+import { readStore } from "@/services/useStore";
 import { getEntitlement } from "@core/api/billing";
-import { type Entitlement, entitlementSchema, tierAt } from "@core/entitlement";
+import { type Entitlement, entitlementSchema, graceEndsAt, tierAt } from "@core/entitlement";
+import { instantSchema } from "@core/time";
+import { useSyncExternalStore } from "react";
+import { subscribe } from "valtio";
 import { z } from "zod";
 
-const entitlementState = savedState(
+export const entitlementState = savedState(
   "entitlement",
-  z.object({ entitlement: entitlementSchema.nullable().default(null) }),
+  z.object({
+    entitlement: entitlementSchema.nullable().default(null),
+    /** When the server was asked for it. */
+    checkedAt: instantSchema.default(0),
+  }),
 );
 
-function grantsPro(entitlement: Entitlement | null, uid: string | null | undefined): boolean {
-  return entitlement?.userId === uid && tierAt(entitlement, currentTime()) !== "free";
+/** The signed-in account's, as last heard from the server. */
+export function cachedEntitlement(): Entitlement | null {
+  const { entitlement } = readStore(entitlementState);
+  return entitlement?.userId === currentUid() ? entitlement : null;
 }
 
-/** True during a trial too. */
+/** True during a trial too, and in the grace of a plan whose renewal this phone cannot confirm. */
 export function isPro(): boolean {
-  return grantsPro(entitlementState.entitlement, currentUid());
+  const entitlement = cachedEntitlement();
+  if (!entitlement) return false;
+  const now = currentTime();
+  if (tierAt(entitlement, now) !== "free") return true;
+  const hasHeardSince = entitlementState.checkedAt >= entitlement.expiresAt;
+  return now < graceEndsAt(entitlement) && !(hasHeardSince && isReachable(connectionState));
+}
+
+function watchAccess(onChange: () => void): () => void {
+  const stores = [entitlementState, sessionState, connectionState, nowState];
+  const stops = stores.map((store) => subscribe(store, onChange));
+  return () => stops.forEach((stop) => stop());
 }
 
 export function useIsPro(): boolean {
-  const { entitlement } = useStore(entitlementState);
-  const uid = useAccount()?.uid;
-  return useStore(nowState, () => grantsPro(entitlement, uid));
+  return useSyncExternalStore(watchAccess, isPro);
 }
 
-export async function refreshEntitlement(): Promise<void> {
-  if (entitlementState.entitlement?.userId !== currentUid()) entitlementState.entitlement = null;
-  if (!currentUid()) return;
-  await callApi(getEntitlement, {}).then(
-    (reply) => Object.assign(entitlementState, reply),
-    logUnlessOffline,
-  );
+export function useEntitlement(): Entitlement | null {
+  return useSyncExternalStore(watchAccess, cachedEntitlement);
+}
+
+const turns = { asked: 0, answered: 0 };
+
+/** Rejects if the server refuses or does not answer, and then the cached copy stands. */
+export async function fetchEntitlement(): Promise<void> {
+  const uid = currentUid();
+  if (!cachedEntitlement()) entitlementState.entitlement = null;
+  if (!uid) return;
+  const turn = ++turns.asked;
+  const checkedAt = currentTime();
+  const { entitlement } = await callApi(getEntitlement, {});
+  // A slow answer from before a purchase must not undo it.
+  if (uid !== currentUid() || turn < turns.answered) return;
+  turns.answered = turn;
+  entitlementState.checkedAt = checkedAt;
+  if (JSON.stringify(entitlement) !== JSON.stringify(cachedEntitlement())) {
+    entitlementState.entitlement = entitlement;
+  }
+}
+
+export function refreshEntitlement(): Promise<void> {
+  return fetchEntitlement().catch(logUnlessOffline);
 }

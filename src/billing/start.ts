@@ -1,9 +1,33 @@
+import { currentTime, getServices } from "@/services";
 import { keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
+import { nowState } from "@/services/useNow";
+import { isRenewalCheckDue } from "@core/entitlement";
 import { MINUTE_MS } from "@core/time";
-import { refreshEntitlement } from "./entitlement";
+import { subscribeKey } from "valtio/utils";
+import { cachedEntitlement, refreshEntitlement } from "./entitlement";
+import { redeemQuietly, redeemUnfinished } from "./receipts";
+import { subscriptions } from "./subscriptions";
+import { remindOfTrialEnd } from "./trialReminder";
 
 export function startBilling(): () => void {
-  const stops = [watchUid(refreshEntitlement), keepFresh(refreshEntitlement, 15 * MINUTE_MS)];
+  let askedAt = 0;
+  function catchUp() {
+    askedAt = currentTime();
+    void refreshEntitlement();
+    redeemUnfinished();
+  }
+
+  remindOfTrialEnd(cachedEntitlement());
+  const stops = [
+    subscriptions.onChange(remindOfTrialEnd),
+    getServices().storeBilling.onPurchase(redeemQuietly),
+    watchUid(catchUp),
+    keepFresh(catchUp, 15 * MINUTE_MS),
+    subscribeKey(nowState, "now", (now) => {
+      const entitlement = cachedEntitlement();
+      if (entitlement && isRenewalCheckDue(entitlement, askedAt, now)) catchUp();
+    }),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -16,6 +16,7 @@ export const ACCOUNT_COLLECTIONS = [...READABLE_COLLECTIONS, "slots", "sync"];
 
 /** At the top level, beside users. */
 export const SERVER_COLLECTIONS = [
+  "buyers",
   "conditions",
   "deletions",
   "gridSamples",
@@ -23,5 +24,6 @@ export const SERVER_COLLECTIONS = [
   "oceanHistory",
   "signInCodes",
   "slots",
+  "subscriptions",
   "tileLeases",
 ];

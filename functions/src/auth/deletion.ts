@@ -4,7 +4,7 @@ import { FORMAT_VERSION } from "@core/formatVersion";
 import { HOUR_MS } from "@core/time";
 import type { Route } from "@functions/http/route";
 import { type Platform, userDoc } from "@functions/platform";
-import type { Firestore } from "firebase-admin/firestore";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import { isAuthError } from "./emailAccounts";
 
@@ -12,7 +12,11 @@ import { isAuthError } from "./emailAccounts";
 const MARK_LIFETIME_MS = 2 * HOUR_MS;
 
 const marks = (db: Firestore) => db.collection("deletions");
-const isMarked = async (db: Firestore, uid: string) => (await marks(db).doc(uid).get()).exists;
+
+async function isMarked(db: Firestore, uid: string, transaction?: Transaction): Promise<boolean> {
+  const mark = marks(db).doc(uid);
+  return (await (transaction ? transaction.get(mark) : mark.get())).exists;
+}
 
 /** The mark comes first: from then on the account is gone, whichever later step fails. */
 export async function removeAccount(platform: Platform, uid: string): Promise<void> {
@@ -21,8 +25,14 @@ export async function removeAccount(platform: Platform, uid: string): Promise<vo
   await erase(platform, uid);
 }
 
-export async function isAccountDeleted({ db, auth }: Platform, uid: string): Promise<boolean> {
-  return (await isMarked(db, uid)) || (await auth.getUser(uid).catch(nullIfNoUser)) === null;
+/** In a transaction, a "no" holds until the commit, so a later deletion finds what it wrote. */
+export async function isAccountDeleted(
+  { db, auth }: Platform,
+  uid: string,
+  transaction?: Transaction,
+): Promise<boolean> {
+  if (await isMarked(db, uid, transaction)) return true;
+  return (await auth.getUser(uid).catch(nullIfNoUser)) === null;
 }
 
 /**

@@ -1,13 +1,66 @@
-import { getEntitlement } from "@core/api/billing";
-import { accountRoute, type Route } from "@functions/http/route";
+import {
+  appleNotice,
+  checkoutEvent,
+  getEntitlement,
+  googleNotice,
+  openCheckout,
+  preparePurchase,
+  verifyPurchase,
+} from "@core/api/billing";
+import { isTrialUnused, tierAt } from "@core/entitlement";
+import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
+import { buyerIdOf } from "./buyers";
+import { checkoutAddress, requireCheckoutSignature } from "./checkout";
 import { readEntitlement } from "./entitlements";
+import { enterStatement } from "./ledger";
 import type { BillingServices } from "./services";
+import { chaseRenewals, claimReceipt, followNotice } from "./stores";
 
-export function billingRoutes({ db }: Platform, _services: BillingServices): Route[] {
+export function billingRoutes(platform: Platform, services: BillingServices): Route[] {
+  const { db, clock } = platform;
   return [
-    accountRoute(getEntitlement, async ({ uid }) => ({
-      entitlement: await readEntitlement(db, uid),
+    accountRoute(getEntitlement, async ({ uid }) => {
+      const entitlement = await readEntitlement(db, uid);
+      if (!entitlement || tierAt(entitlement, clock.now()) !== "free") return { entitlement };
+      await chaseRenewals(platform, services, uid);
+      return { entitlement: await readEntitlement(db, uid) };
+    }),
+
+    accountRoute(preparePurchase, async ({ uid, input: { plan, appTransactionId } }) => ({
+      buyerId: await buyerIdOf(db, uid),
+      trialWaiver:
+        appTransactionId && (await services.apple()).signTrialWaiver(plan, appTransactionId),
     })),
+
+    accountRoute(verifyPurchase, async ({ uid, input: { store, receipt } }) => {
+      await claimReceipt(platform, await services[store](), receipt, uid);
+      return {};
+    }),
+
+    accountRoute(openCheckout, async ({ uid, input: { errand } }) => ({
+      url: await checkoutAddress(services.checkout(), {
+        sub: await buyerIdOf(db, uid),
+        errand,
+        withTrial: isTrialUnused(await readEntitlement(db, uid)),
+      }),
+    })),
+
+    route(appleNotice, async ({ input }) => {
+      await followNotice(platform, await services.apple(), input.signedPayload);
+      return {};
+    }),
+
+    route(googleNotice, async ({ input, request }) => {
+      const store = await services.google();
+      await followNotice(platform, store, input.message.data, request.get("authorization"));
+      return {};
+    }),
+
+    route(checkoutEvent, async ({ input: { timestamp: asOf, data }, request }) => {
+      await requireCheckoutSignature(services.checkout(), request);
+      await enterStatement(platform, { ...data, seller: "web", reference: data.id, asOf });
+      return {};
+    }),
   ];
 }

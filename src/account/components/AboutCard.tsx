@@ -19,6 +19,12 @@ export function AboutCard() {
       />
       <Divider />
       <ListRow
+        icon="file-document-outline"
+        title="Terms"
+        onPress={() => router.navigate("/terms")}
+      />
+      <Divider />
+      <ListRow
         icon="book-open-outline"
         title="Credits"
         onPress={() => router.navigate("/credits")}

@@ -1,9 +1,7 @@
-// SEAM: not built yet.
-import { Screen } from "@/ui/Screen";
+import { Paywall } from "@/billing/components/Paywall";
+import { Subscribed } from "@/billing/components/Subscribed";
+import { useIsPro } from "@/billing/entitlement";
+
 export default function PaywallSheet() {
-  return (
-    <Screen kind="sheet" title="Blueseam Pro">
-      {null}
-    </Screen>
-  );
+  return useIsPro() ? <Subscribed /> : <Paywall />;
 }

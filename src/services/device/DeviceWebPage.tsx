@@ -1,4 +1,19 @@
-// SEAM: not built yet.
-export function DeviceWebPage() {
-  return null;
+import type { WebPageProps } from "@/services/webPage";
+import { WebView } from "react-native-webview";
+
+export function DeviceWebPage({ url, label, onMessage, onLoadError }: WebPageProps) {
+  return (
+    <WebView
+      aria-label={label}
+      source={{ uri: url }}
+      // One account's cookies must not greet the next.
+      incognito
+      nestedScrollEnabled
+      startInLoadingState
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+      onError={onLoadError}
+      onContentProcessDidTerminate={onLoadError}
+      onRenderProcessGone={onLoadError}
+    />
+  );
 }

@@ -1,0 +1,26 @@
+import { type Plan, TRIAL_DAYS } from "@core/plans";
+import { DAY_MS } from "@core/time";
+
+const PERIOD_DAYS: Record<Plan, number> = { yearly: 365, monthly: 30 };
+
+export interface Sale {
+  plan: Plan;
+  buyerId: string | null;
+  withTrial: boolean;
+  soldAt: number;
+  canceledAt?: number;
+}
+
+/** Where a stand-in's subscription stands. It renews by the dev clock until it is canceled. */
+export function standingOf({ plan, buyerId, withTrial, soldAt, canceledAt }: Sale, now: number) {
+  const paidFrom = soldAt + (withTrial ? TRIAL_DAYS * DAY_MS : 0);
+  const period = PERIOD_DAYS[plan] * DAY_MS;
+  const payments = Math.max(0, Math.floor(((canceledAt ?? now) - paidFrom) / period) + 1);
+  return {
+    plan,
+    buyerId,
+    isTrial: withTrial && payments === 0,
+    expiresAt: paidFrom + payments * period,
+    willRenew: canceledAt === undefined,
+  };
+}

@@ -1,0 +1,66 @@
+import { ApiError } from "@core/api/errors";
+import type { Platform } from "@functions/platform";
+import * as logger from "firebase-functions/logger";
+import { enterStatement, listSubscriptions } from "./ledger";
+import type { BillingServices, StoreServer, StoreStatement } from "./services";
+
+export async function claimReceipt(
+  platform: Platform,
+  store: StoreServer,
+  receipt: string,
+  uid: string,
+): Promise<void> {
+  const reference = await store.referenceInReceipt(receipt);
+  const statement = reference && (await store.lookUp(reference));
+  if (!statement) throw new ApiError("invalid", "The store does not know this receipt.", "receipt");
+  if ((await enterFromStore(platform, store, statement, uid)) !== uid) {
+    throw new ApiError(
+      "conflict",
+      "This subscription belongs to another Blueseam account. Sign in to that one to use it.",
+    );
+  }
+}
+
+/** Asks the store for the present state, so a repeated or late notice can do no harm. */
+export async function followNotice(
+  platform: Platform,
+  store: StoreServer,
+  ...notice: Parameters<StoreServer["referenceInNotice"]>
+): Promise<void> {
+  const reference = await store.referenceInNotice(...notice);
+  const statement = reference && (await store.lookUp(reference));
+  if (statement) await enterFromStore(platform, store, statement);
+}
+
+/** Asks after renewals whose notice is late or lost. If a store fails, what is stored stands. */
+export async function chaseRenewals(
+  platform: Platform,
+  services: BillingServices,
+  uid: string,
+): Promise<void> {
+  for (const held of await listSubscriptions(platform.db, uid)) {
+    if (held.seller === "web" || !held.willRenew) continue;
+    try {
+      const store = await services[held.seller]();
+      const forgotten = { ...held, willRenew: false, buyerId: null, asOf: Date.now() };
+      await enterFromStore(platform, store, (await store.lookUp(held.reference)) ?? forgotten);
+    } catch (error) {
+      logger.warn(`A renewal could not be checked with ${held.seller}`, error);
+    }
+  }
+}
+
+async function enterFromStore(
+  platform: Platform,
+  store: StoreServer,
+  statement: StoreStatement,
+  claimant?: string,
+): Promise<string | null> {
+  const replaced = statement.replaces ? await store.lookUp(statement.replaces) : null;
+  const buyerId = statement.buyerId ?? replaced?.buyerId ?? null;
+  const owner = await enterStatement(platform, { ...statement, buyerId }, claimant);
+  if (replaced) await enterStatement(platform, replaced);
+  // Google refunds a purchase that nobody acknowledges in three days. The phone tries too.
+  if (owner) await statement.acknowledge?.().catch(logger.warn);
+  return owner;
+}

@@ -1,0 +1,62 @@
+import { withAccount } from "@/account/signInGate";
+import { type Outcome, subscriptions } from "@/billing/subscriptions";
+import { explainError } from "@/services/api";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
+import type { Plan } from "@core/plans";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+const NEWS: Partial<Record<Outcome, { lead: string; children: string }>> = {
+  pending: {
+    lead: "Waiting for payment.",
+    children: "Pro starts as soon as the store has taken it.",
+  },
+  unconfirmed: {
+    lead: "Your purchase went through,",
+    children: "but we could not confirm it yet. Blueseam keeps trying, so do not pay again.",
+  },
+  none: {
+    lead: "Nothing to restore.",
+    children: "Check that this phone is signed in to the store account that bought Pro.",
+  },
+};
+
+export function PurchaseButtons({ plan, isOnSale }: { plan: Plan; isOnSale: boolean }) {
+  const { mutate, variables, isPending, data, error } = useMutation({
+    mutationFn: (wish: Plan | "restore") =>
+      wish === "restore" ? subscriptions.restore() : subscriptions.purchase(wish),
+  });
+  const news = data && NEWS[data];
+  const subscribe = (action: () => void) => withAccount("Sign in to subscribe.", action);
+  return (
+    <>
+      {error && <Notice tone="error">{explainError(error)}</Notice>}
+      {news && <Notice tone="info" {...news} />}
+      <Button
+        label="Subscribe in app"
+        busy={isPending && variables !== "restore"}
+        disabled={isPending || !isOnSale}
+        onPress={() => subscribe(() => mutate(plan))}
+      />
+      <Row wrap>
+        <Button
+          kind="soft"
+          label="Subscribe on web"
+          disabled={isPending}
+          style={layout.grow}
+          onPress={() => subscribe(() => router.navigate(`/checkout?errand=${plan}`))}
+        />
+        <Button
+          kind="soft"
+          label="Restore"
+          busy={isPending && variables === "restore"}
+          disabled={isPending}
+          style={layout.grow}
+          onPress={() => withAccount("Sign in to restore Pro.", () => mutate("restore"))}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { fetchEntitlement, isPro, refreshEntitlement, useIsPro } from "@/billing/entitlement";
+import { callApi } from "@/services/api";
+import { useAccount } from "@/services/session";
+import { closeSheet } from "@/ui/Screen";
+import { type Errand, openCheckout } from "@core/api/billing";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+/** Between looks for the checkout's webhook, which may arrive after its page says "done". */
+const PAUSES_S = [0, 1, 2, 3, 5, 8, 13];
+
+async function awaitPro(): Promise<void> {
+  for (const pause of PAUSES_S) {
+    await new Promise((wake) => setTimeout(wake, pause * 1000));
+    await refreshEntitlement();
+    if (isPro()) return;
+  }
+}
+
+/** Runs a visit to the web checkout, and closes its sheet once the errand is done. */
+export function useCheckout(errand: Errand) {
+  const address = useQuery({
+    queryKey: ["checkout", useAccount()?.uid, errand],
+    // The account may have Pro already, and then the sheet closes before it can pay twice.
+    queryFn: () => fetchEntitlement().then(() => callApi(openCheckout, { errand })),
+    // A new address would reload the page under the user's hands.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const confirmation = useMutation({ mutationFn: awaitPro });
+
+  const isBought = useIsPro() && errand !== "manage";
+  useEffect(() => {
+    if (isBought) closeSheet();
+  }, [isBought]);
+  useEffect(() => () => void refreshEntitlement(), []);
+
+  const finish = () => (errand === "manage" ? closeSheet() : confirmation.mutate());
+  return { address, confirmation, finish };
+}

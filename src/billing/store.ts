@@ -1,0 +1,19 @@
+import { getServices } from "@/services";
+import { log } from "@/services/log";
+import type { StoreBilling } from "@/services/storeBilling";
+import { ApiError } from "@core/api/errors";
+
+/** Runs a call to the phone's store. Its errors are written for developers, so the user gets ours. */
+export async function askStore<Answer>(
+  ask: (store: StoreBilling) => Promise<Answer>,
+): Promise<Answer> {
+  try {
+    return await ask(getServices().storeBilling);
+  } catch (error) {
+    log.warn("The store refused", error);
+    throw new ApiError(
+      "unavailable",
+      "The store could not complete this. Your plan has not changed. Try again.",
+    );
+  }
+}

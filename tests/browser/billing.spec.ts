@@ -1,0 +1,138 @@
+import AxeBuilder from "@axe-core/playwright";
+import { verifyPurchase } from "@core/api/billing";
+import { DAY_MS, HOUR_MS } from "@core/time";
+import { URLS } from "@dev/stack/place";
+import { expect, test } from "./fixtures";
+
+const planCard = (phone) => phone.panel("Your plan").filter({ visible: true });
+
+test("a guest starts a trial in the app, is reminded of its end, and cancels", async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ path: "/account" });
+  await phone.button("Try Pro free for 14 days").click();
+  await expect(phone.text("14 days free, then $79.99 a year.")).toBeVisible();
+  await expect(page.getByRole("radio", { name: /Yearly/ })).toContainText("Save 33%");
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+
+  await page.getByRole("link", { name: "Terms" }).click();
+  await expect(phone.text("Pro renews until you cancel")).toBeVisible();
+  await phone.button("Close").click();
+
+  await page.getByRole("radio", { name: /Monthly/ }).click();
+  await phone.button("Subscribe in app").click();
+  await expect(phone.text(/^Sign in to subscribe/)).toBeVisible();
+  await phone.signIn("free");
+  await expect(phone.text("$9.99 monthly, after 14 days free")).toBeVisible();
+  await phone.button("Pay").click();
+  await phone.button("Done").click();
+  await expect(planCard(phone)).toContainText(/14 days left.*Your monthly plan starts/);
+
+  const [reminder] = await phone.hook("reminders");
+  expect(reminder.title).toBe("Your Pro trial ends in 2 days");
+  expect(Math.abs(reminder.time - Date.now() - 12 * DAY_MS)).toBeLessThan(HOUR_MS);
+
+  await phone.button("Manage subscription").click();
+  await phone.button("Stop renewing").click();
+  await expect(planCard(phone)).toContainText("will not renew");
+});
+
+test("a refusing store changes nothing, and the web sells with no second trial", async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ as: "expired", path: "/account" });
+  await phone.button("Get Pro again").click();
+  await expect(phone.text("$79.99 a year.")).toBeVisible();
+  await phone.button("Subscribe in app").click();
+  await expect(phone.text("$79.99 yearly")).toBeVisible();
+  await phone.button("Cancel").click();
+
+  await phone.hook("setStoreManner", "refusing");
+  await phone.button("Subscribe in app").click();
+  await expect(page.getByRole("alert")).toContainText("Your plan has not changed");
+  await phone.button("Close").click();
+  await expect(planCard(phone)).toContainText("Pro has ended");
+
+  await phone.button("Get Pro again").click();
+  await expect(page.getByRole("alert")).toContainText("The store is not answering");
+  await phone.button("Subscribe on web").click();
+  const checkout = page.frameLocator("iframe");
+  await expect(checkout.getByText("Blueseam Pro: $79.99 yearly", { exact: true })).toBeVisible();
+  await checkout.getByRole("button", { name: "Pay" }).click();
+  await phone.button("Done").click();
+  await expect(planCard(phone)).toContainText(/Your yearly plan renews.*our website/);
+
+  await phone.button("Manage subscription").click();
+  await checkout.getByRole("button", { name: "Cancel subscription" }).click();
+  await expect(planCard(phone)).toContainText("will not renew");
+});
+
+test("Restore brings a store's subscription to one account only", async ({ phone, page }) => {
+  const { receipt } = await phone.standIn("/store/sales", { plan: "yearly" });
+  await phone.open({
+    as: "free",
+    path: "/paywall",
+    saved: { "dev-store": { receipts: [receipt] } },
+  });
+  await phone.button("Restore").click();
+  await expect(phone.text("You have Pro")).toBeVisible();
+
+  await phone.signIn("free");
+  await phone.button("Restore").click();
+  await expect(page.getByRole("alert")).toContainText("belongs to another Blueseam account");
+});
+
+test("a purchase cut off before verification completes at the next launch", async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ as: "free", path: "/paywall" });
+  await page.route(`**${verifyPurchase.path}`, async (route) => {
+    await phone.setSignal("off");
+    await route.abort();
+  });
+  await phone.button("Subscribe in app").click();
+  await phone.button("Pay").click();
+  await expect(phone.text("Your purchase went through,")).toBeVisible();
+  await expect(phone.text("You are offline.")).toBeVisible();
+  expect(await phone.hook("unfinishedPurchases")).toHaveLength(1);
+
+  // Closes the app before the signal returns.
+  await page.goto(`${URLS.standIns}/clock`);
+  await page.unrouteAll();
+  await phone.restart("/account");
+  await expect(planCard(phone)).toContainText("Pro trial");
+  expect(await phone.hook("unfinishedPurchases")).toEqual([]);
+});
+
+test("expiry locks a cached layer, though not while a renewing plan is in its grace", async ({
+  phone,
+  page,
+}) => {
+  // Moves this phone's clock and leaves the stack's alone.
+  async function restartAfter(offsetMs) {
+    await page.route("**/clock", (route) => route.fulfill({ json: { offsetMs } }));
+    await phone.hook("setClockOffset", offsetMs);
+    await phone.restart();
+  }
+  const legend = phone.text("Chlorophyll");
+  await phone.open({ as: "pro", saved: { layers: { shown: ["chlorophyll"] } } });
+  await expect(legend).toBeVisible();
+  await expect(phone.text(/Sample data/)).toBeVisible();
+
+  await phone.setSignal("hanging");
+  await restartAfter(365 * DAY_MS + 71 * HOUR_MS);
+  await expect(legend).toBeVisible();
+  await phone.tab("Account");
+  await expect(planCard(phone)).toContainText("With no signal, Pro stays on until");
+
+  await restartAfter(365 * DAY_MS + 73 * HOUR_MS);
+  await phone.button("Layers").click();
+  const toggle = page.getByRole("switch", { name: "Chlorophyll" });
+  await expect(toggle).not.toBeChecked();
+  await toggle.click();
+  await expect(phone.button("Subscribe in app")).toBeVisible();
+});
