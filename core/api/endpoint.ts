@@ -31,10 +31,14 @@ const DEFAULTS = {
   timeoutMs: 15_000,
 } as const;
 
+/** Under Node's own limit on headers, which refuses without naming a cause. */
+const MAX_QUERY_BYTES = 8192;
+
 type Defaulted = keyof typeof DEFAULTS;
 
 export function defineEndpoint<Request extends z.ZodType, Reply extends z.ZodType>(
   endpoint: Omit<Endpoint<Request, Reply>, Defaulted> & Partial<Pick<Endpoint, Defaulted>>,
 ): Endpoint<Request, Reply> {
-  return { ...DEFAULTS, ...endpoint };
+  const forGet = endpoint.method === "GET" && { maxRequestBytes: MAX_QUERY_BYTES };
+  return { ...DEFAULTS, ...forGet, ...endpoint };
 }
