@@ -3,5 +3,5 @@ export * from "./fieldSubject";
 export * from "./picture";
 export * from "./scoreSubjects";
 export type { Ramp, Range, Subject } from "./subject";
-export { rasterView, type RasterView } from "./view";
+export { coarseView, rasterView, type RasterView } from "./view";
 export * from "./viewGrid";

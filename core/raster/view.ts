@@ -7,30 +7,41 @@ const MAX_SIDE_PX = 768;
 export interface RasterView extends Viewport {
   /** Half size, for speed while a slider is dragged. */
   isDraft: boolean;
+  /** The width of the full-size image, which decides the tiles that a view of any size reads. */
+  fullWidth: number;
   /** The center of each row and of each column. */
   latitudes: Float64Array;
   longitudes: Float64Array;
 }
 
-export function rasterView({ bounds, width, height }: Viewport, isDraft = false): RasterView {
-  const scale = MAX_SIDE_PX / Math.max(width, height, MAX_SIDE_PX);
-  // A draft is exactly half, so that it reads the same tiles as the full image.
-  const pixels = (points: number) =>
-    Math.max(1, Math.round((points * scale) / 2)) * (isDraft ? 1 : 2);
-  const [cols, rows] = [pixels(width), pixels(height)];
+export function rasterView(viewport: Viewport, isDraft = false): RasterView {
+  const [cols, rows] = fullSize(viewport).map((pixels) => (isDraft ? pixels / 2 : pixels));
+  return { ...coarseView(viewport, cols, rows), isDraft };
+}
+
+/** Fewer pixels than the image, read from the same cells. */
+export function coarseView(viewport: Viewport, cols: number, rows: number): RasterView {
+  const { bounds } = viewport;
   return {
     bounds,
     width: cols,
     height: rows,
-    isDraft,
+    isDraft: false,
+    fullWidth: fullSize(viewport)[0],
     latitudes: centers(mercatorY(bounds.north), mercatorY(bounds.south), rows).map(latitudeAt),
     longitudes: centers(bounds.west, bounds.east, cols),
   };
 }
 
+/** Even, so that a draft is exactly half. */
+function fullSize({ width, height }: Viewport): number[] {
+  const scale = MAX_SIDE_PX / Math.max(width, height, MAX_SIDE_PX);
+  return [width, height].map((points) => 2 * Math.max(1, Math.round((points * scale) / 2)));
+}
+
 /** How many pixels of the full-size image a span of longitude covers. */
-export function pixelsAcross({ bounds, width, isDraft }: RasterView, degrees: number): number {
-  return (degrees * width * (isDraft ? 2 : 1)) / (bounds.east - bounds.west);
+export function pixelsAcross({ bounds, fullWidth }: RasterView, degrees: number): number {
+  return (degrees * fullWidth) / (bounds.east - bounds.west);
 }
 
 function centers(from: number, to: number, count: number): Float64Array {

@@ -5,6 +5,7 @@ import { boundsOfGrid } from "../grid";
 import { type Band, type FieldId, FIELDS } from "../layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../sampling";
 import { type GridFrame, levelCount, type Tile } from "../tiles";
+import { smoothBearings } from "./bearings";
 import { bandOf, type Origin, readCells } from "./cells";
 import { resampleNearest, resampleSmooth } from "./resample";
 import { tuckUnderLand } from "./shore";
@@ -122,16 +123,22 @@ function buildViewGrid(
   windows: CellWindow[],
   tiles: Tiles,
 ): ViewGrid {
+  const band = bandOf(field);
   const regions = windows.map((window) => {
     const { codes, origins } = readCells(window, tiles, { field, time, now });
     const pixels = isSmooth
-      ? resampleSmooth(window, tuckUnderLand(window, codes, view), view)
+      ? smoothed(band, window, tuckUnderLand(window, codes, view), view)
       : resampleNearest(window, codes, view);
     return { pixels, origins };
   });
   const codes = regions[0]?.pixels ?? new Uint16Array(view.width * view.height);
   for (const { pixels } of regions.slice(1)) fillGaps(codes, pixels);
-  return { band: bandOf(field), codes, origins: regions.flatMap(({ origins }) => origins) };
+  return { band, codes, origins: regions.flatMap(({ origins }) => origins) };
+}
+
+function smoothed(band: Band, window: CellWindow, codes: Uint16Array, view: RasterView) {
+  const smooth = (plane: Uint16Array) => resampleSmooth(window, plane, view);
+  return band.scale === "compass" ? smoothBearings(band, codes, smooth) : smooth(codes);
 }
 
 /** Where regions meet, the first that has a value answers, as in the sampler. */

@@ -2,12 +2,20 @@ import type { Legend } from "@/layers/legend";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { OriginNote } from "./OriginNote";
 import { RampBar } from "./RampBar";
 
+interface Props {
+  legend: Legend;
+  /** Stands beside the title. */
+  symbol: ReactNode;
+  isCompact: boolean;
+}
+
 /** One layer's legend: two lines, or one without the source when several layers share the card. */
-export function LegendRow({ legend, isCompact }: { legend: Legend; isCompact: boolean }) {
+export function LegendRow({ legend, symbol, isCompact }: Props) {
   const { title, shortTitle, origin, ramp, low, middle, high } = legend;
   const scale = origin && (
     <>
@@ -27,9 +35,12 @@ export function LegendRow({ legend, isCompact }: { legend: Legend; isCompact: bo
   if (isCompact) {
     return (
       <Row role="group" aria-label={title} gap="xs" spread>
-        <Text variant="smallStrong" numberOfLines={1} style={styles.shortTitle}>
-          {shortTitle}
-        </Text>
+        <Row gap="xs" style={styles.shortTitle}>
+          <Text variant="smallStrong" numberOfLines={1} style={layout.shrink}>
+            {shortTitle}
+          </Text>
+          {symbol}
+        </Row>
         {scale}
         <OriginNote origin={origin} isCompact />
       </Row>
@@ -38,9 +49,12 @@ export function LegendRow({ legend, isCompact }: { legend: Legend; isCompact: bo
   return (
     <View role="group" aria-label={title} style={styles.legend}>
       <Row spread wrap style={styles.heading}>
-        <Text variant="smallStrong" style={layout.shrink}>
-          {title}
-        </Text>
+        <Row gap="xs" style={layout.shrink}>
+          <Text variant="smallStrong" style={layout.shrink}>
+            {title}
+          </Text>
+          {symbol}
+        </Row>
         <OriginNote origin={origin} isCompact={false} />
       </Row>
       {scale && <Row>{scale}</Row>}

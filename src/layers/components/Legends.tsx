@@ -1,9 +1,11 @@
+import { FlowKey } from "@/flow/components/FlowKey";
 import { useDrawing } from "@/layers/drawing";
 import { BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
 import { useLegendNote } from "@/layers/hooks/useLegendNote";
 import { legendOf } from "@/layers/legend";
 import { useShownLayers } from "@/layers/settings";
 import { useNow } from "@/services/useNow";
+import { LightningLegend } from "@/storms/components/LightningLegend";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
@@ -27,7 +29,8 @@ export function Legends() {
 
   const layers = drawing?.scene.layers ?? [];
   const breakIds = BREAK_LAYER_IDS.filter((id) => shown.includes(id));
-  const count = layers.length + breakIds.length;
+  const hasLightning = shown.includes("lightning");
+  const count = layers.length + breakIds.length + Number(hasLightning);
   if (count === 0 && !note) return null;
   const folds = count > MAX_FULL_LEGENDS;
   const isCompact = folds && !isUnfolded;
@@ -43,12 +46,14 @@ export function Legends() {
         <LegendRow
           key={layers[index].id}
           legend={legendOf(layers[index], facts, drawing.scene.units, now)}
+          symbol={<FlowKey layerId={layers[index].id} />}
           isCompact={isCompact}
         />
       ))}
       {breakIds.map((id) => (
         <BreakLegend key={id} layerId={id} isCompact={isCompact} />
       ))}
+      {hasLightning && <LightningLegend isCompact={isCompact} />}
     </View>
   );
   if (!folds) return rows;

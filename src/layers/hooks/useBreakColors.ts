@@ -1,10 +1,9 @@
-import { usePalette, useThemeName } from "@/ui/theme";
+import { useChartInks } from "@/ui/chartInks";
 import type { BreakLayerId } from "./useBreaks";
 
 /** Light on dark for temperature and dark on light for color, so both show over any water. */
 export function useBreakColors(layerId: BreakLayerId): { line: string; casing: string } {
-  const { halo, text } = usePalette();
-  const [light, dark] = useThemeName() === "day" ? [halo, text] : [text, halo];
+  const { light, dark } = useChartInks();
   return layerId === "temperatureBreaks"
     ? { line: light, casing: dark }
     : { line: dark, casing: light };

@@ -1,4 +1,55 @@
-// SEAM: not built yet.
+import { useLayerOpacity } from "@/layers/settings";
+import { useHoursAhead } from "@/layers/timeline";
+import { useViewport } from "@/map/camera";
+import { MapMarker } from "@/map/components/shapes";
+import { STACKING } from "@/map/stacking";
+import { useLightning } from "@/storms/hooks/useLightning";
+import { useThemeName } from "@/ui/theme";
+import { FADE_MINUTES, fadeOf, strikesInView } from "@core/storms";
+import type { Strike } from "@core/tiles";
+import { type ComponentProps, memo, useMemo } from "react";
+import { Bolt } from "./Bolt";
+
+/** The last 30 minutes of lightning. It is live, so it shows only while the slider is at now. */
 export function StrikeMarkers() {
-  return null;
+  const opacity = useLayerOpacity("lightning");
+  const isNow = useHoursAhead() === 0;
+  return opacity > 0 && isNow ? <LiveStrikes opacity={opacity} /> : null;
 }
+
+function LiveStrikes({ opacity }: { opacity: number }) {
+  const { strikes, nearest, now } = useLightning();
+  const viewport = useViewport();
+  const theme = useThemeName();
+  const inView = useMemo(
+    () => (viewport ? strikesInView(strikes, viewport) : []),
+    [strikes, viewport],
+  );
+  const drawn = nearest && !inView.includes(nearest) ? [...inView, nearest] : inView;
+  return drawn.map((strike) => (
+    <StrikeMarker
+      // A phone keeps a picture of each marker, which a change of theme alone would not renew.
+      key={[strike.time, strike.lat, strike.lon, theme].join()}
+      lat={strike.lat}
+      lon={strike.lon}
+      fade={fadeOf(strike, now)}
+      opacity={opacity}
+      isNearest={strike === nearest}
+    />
+  ));
+}
+
+type MarkerProps = Omit<Strike, "time"> & ComponentProps<typeof Bolt>;
+
+const StrikeMarker = memo(function StrikeMarker({ lat, lon, ...bolt }: MarkerProps) {
+  const name = bolt.isNearest ? "Nearest lightning" : "Lightning";
+  return (
+    <MapMarker
+      point={{ lat, lon }}
+      label={`${name}, in the last ${FADE_MINUTES[bolt.fade]} min`}
+      zIndex={STACKING.strikes + (bolt.isNearest ? 1 : 0)}
+    >
+      <Bolt {...bolt} />
+    </MapMarker>
+  );
+});

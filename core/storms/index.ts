@@ -1,0 +1,3 @@
+export * from "./outlook";
+export * from "./strikes";
+export * from "./watches";

@@ -1,0 +1,37 @@
+import { useVantage } from "@/chart/vantage";
+import { useViewport } from "@/map/camera";
+import { oceanOver, useOceanRevision } from "@/ocean";
+import { useNow } from "@/services/useNow";
+import { boundsAround, boundsOverlap } from "@core/geo";
+import { REGIONS } from "@core/regions";
+import { loadWatches, nearestStrike, recentStrikes, WATCH_RANGE_NM } from "@core/storms";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+/** The lightning around the boat and in view. Each new manifest refreshes it, and the clock ages it. */
+export function useLightning() {
+  const from = useVantage();
+  const now = useNow();
+  const revision = useOceanRevision();
+  const areas = [boundsAround([from], WATCH_RANGE_NM), useViewport()?.bounds];
+  const regions = REGIONS.filter(({ bounds }) =>
+    areas.some((area) => area && boundsOverlap(area, bounds)),
+  );
+  const { data, isPending } = useQuery({
+    queryKey: ["lightning", regions, revision],
+    queryFn: async () =>
+      regions.length === 0 ? [] : loadWatches(await oceanOver(regions[0].bounds), regions),
+    enabled: revision !== null,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
+  });
+
+  const { lat, lon } = from;
+  const strikes = useMemo(
+    () => data?.flatMap((watch) => recentStrikes(watch.strikes, now)) ?? [],
+    [data, now],
+  );
+  const nearest = useMemo(() => nearestStrike(strikes, { lat, lon }), [strikes, lat, lon]);
+  return { isLoading: isPending, watches: data ?? [], strikes, nearest, from, now };
+}
