@@ -5,8 +5,9 @@ import { oceanOver } from "@/ocean";
 import { refreshManifest } from "@/ocean/manifest";
 import { readTileFile, writeTileFiles } from "@/ocean/tileFiles";
 import { fetchTiles } from "@/ocean/tileLoader";
+import { ensureReport } from "@/reports/writing";
 import { currentTime } from "@/services";
-import { callApi } from "@/services/api";
+import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, OfflineError } from "@/services/connection";
 import { loadRecords, readRecord, syncNow } from "@/sync";
 import { ApiError } from "@core/api/errors";
@@ -38,6 +39,8 @@ export async function gather(
   const tides = await loadTides(port);
   const { zones } = await loadMarineReport(port, grounds);
   const stops = trip ? await scoreStops(trip, savedAt) : [];
+  // The ocean is worth having without a report, and the list of what is aboard shows its lack.
+  if (trip) await ensureReport(trip.id).catch(logUnlessOffline);
   // Those calls fall back to what the phone holds, which must not pass for a fresh save.
   if (!connectionState.isOnline) throw new OfflineError();
 
