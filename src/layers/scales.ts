@@ -17,6 +17,7 @@ export interface Scale {
 const reversed = (stops: readonly string[]) => [...stops].reverse();
 
 // Wind, waves and currents are washes: nearly clear where it is calm, so the water shows through.
+// They end in vivid colors rather than dark ones, which a night chart would swallow.
 export const SCALES = {
   sst: { field: "sst", quantity: "temperatureC", ramp: reversed(schemeRdYlBu[11]) },
   subsurface: {
@@ -57,32 +58,32 @@ export const SCALES = {
   wind: {
     field: "windSpeed",
     quantity: "speedKt",
-    ramp: ["#8FA6E00D", "#6F7FDB38", "#7A45C499", "#B0209BE6", "#7A0440"],
+    ramp: ["#8FA6E00D", "#6F7FDB38", "#8A4FE099", "#C72BB5E6", "#F01F5A"],
     range: { low: 0, high: 40 },
   },
   waves: {
     field: "waveHeight",
     quantity: "waveM",
-    ramp: ["#6FD3E00D", "#2A9BD159", "#2353C4BF", "#5A22A8F2", "#A3127F"],
+    ramp: ["#6FD3E00D", "#2A9BD159", "#2763E6BF", "#7B36E0F2", "#DB24B0"],
     range: { low: 0, high: 5 },
   },
   swell: {
     field: "swellHeight",
     quantity: "waveM",
-    ramp: ["#F2A9C80D", "#E06FAE59", "#B8368FBF", "#77197FF2", "#3B0F63"],
+    ramp: ["#F2A9C80D", "#E06FAE59", "#D13A9CBF", "#A02BD1F2", "#5B35F0"],
     range: { low: 0, high: 5 },
   },
   currents: {
     field: "currentSpeed",
     quantity: "currentKt",
-    ramp: ["#7FE0C80D", "#25B09B80", "#0B7F80D9", "#0A5266", "#082A45"],
+    ramp: ["#7FE0C80D", "#25B09B80", "#0A93ABD9", "#146BD6", "#3F3DE6"],
     range: { low: 0, high: 2 },
   },
   radar: {
     field: "radar",
     quantity: "reflectivity",
     // No echo is clear. An alpha of exactly 0 would make d3 drop the color that it fades from.
-    ramp: ["#7BD88F01", "#5CCB73CC", "#1E9E46", "#F5DC2A", "#F5871F", "#DB1F26", "#C224C9"],
+    ramp: ["#7BD88F01", "#5CCB7380", "#1E9E46CC", "#F5DC2A", "#F5871F", "#DB1F26", "#C224C9"],
     range: { low: 5, high: 65 },
   },
 } satisfies Partial<Record<SwitchId, Scale>>;

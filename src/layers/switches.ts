@@ -30,10 +30,10 @@ export const SWITCHES = {
   sst: ofLayer("sst", "thermometer", "At the surface"),
   temperatureBreaks: ofLayer("temperatureBreaks", "vector-curve", "Warm meets cold"),
   subsurface: {
-    ...ofLayer("temperature30", "coolant-temperature", "At the depth you fish"),
+    ...ofLayer("temperature30", "coolant-temperature", "At a chosen depth"),
     name: "Subsurface temperature",
   },
-  chlorophyll: ofLayer("chlorophyll", "leaf", "Blue water and green"),
+  chlorophyll: ofLayer("chlorophyll", "leaf", "Blue water or green"),
   colorBreaks: ofLayer("colorBreaks", "vector-curve", "Blue meets green"),
   clarity: ofLayer("clarity", "eye-outline", "Lower is clearer"),
   hyperspectral: ofLayer("hyperspectral", "palette-outline", "The water’s hue"),

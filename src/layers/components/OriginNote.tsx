@@ -1,6 +1,7 @@
 import type { Legend } from "@/layers/legend";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { useIsNarrow } from "@/ui/theme";
 import { StyleSheet } from "react-native";
 
 interface Props {
@@ -11,6 +12,8 @@ interface Props {
 }
 
 export function OriginNote({ origin, isCompact, otherwise = "No data" }: Props) {
+  // On a narrow line the scale needs the room; the age shows once the legend is unfolded.
+  if (useIsNarrow() && isCompact && origin) return null;
   const inFull = origin && [origin.source, origin.age && `${origin.age} old`];
   const words = isCompact ? origin && (origin.age ?? "") : inFull?.filter(Boolean).join(" · ");
   return (
