@@ -25,8 +25,8 @@ export const reportSchema = ownedSchema.extend({
     whereToWork: z.string().nullable(),
     safety: z.string().nullable(),
   }),
-  /** The Weather Service's and the Coast Guard's, which a summary carries too. */
-  officialCautions: z.array(cautionSchema),
+  /** Official warnings and the time to turn for home, which a summary carries too. */
+  keyCautions: z.array(cautionSchema),
   highlights: z.array(z.object({ label: z.string(), figure: z.string(), unit: z.string() })),
   sourcesUsed: z.array(z.string()),
   dataTimes: z.array(instantSchema),

@@ -15,15 +15,15 @@ export function composeReport(draft: Draft, sheet: FactSheet): Contents {
     safety: null,
   };
   for (const section of sheet.sections) {
-    const { id, notices, missing } = section;
+    const { id, cautions, missing } = section;
     const prose = sectionsToDraft(sheet).includes(section) ? [fillIn(draft[id]!, sheet)] : [];
-    sections[id] = [...notices.map(cautionBlock), ...prose, ...missing.map(gapLine)].join("\n\n");
+    sections[id] = [...cautions.map(cautionBlock), ...prose, ...missing.map(gapLine)].join("\n\n");
   }
 
-  const { officialCautions, highlights, origins } = sheet;
+  const { keyCautions, highlights, origins } = sheet;
   const sourcesUsed = unique(origins.map(({ source }) => source));
   const dataTimes = unique(origins.flatMap(({ time }) => time ?? [])).sort((a, b) => a - b);
-  return { sections, officialCautions, highlights, origins, sourcesUsed, dataTimes };
+  return { sections, keyCautions, highlights, origins, sourcesUsed, dataTimes };
 }
 
 function fillIn(text: string, sheet: FactSheet): string {

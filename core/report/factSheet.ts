@@ -2,6 +2,7 @@ import { keysOf } from "../collections";
 import type { Caution, WeatherField } from "../conditions";
 import type { Report, SectionId } from "../records";
 import { measure } from "../units";
+import { allCautions, keyCautions } from "./cautions";
 import {
   atStops,
   type Evidence,
@@ -12,7 +13,7 @@ import {
 import type { Fact, Finding } from "./facts";
 import { skyFindings, tideFindings } from "./findings/almanac";
 import { stopFindings, tripFindings } from "./findings/plan";
-import { officialWord, safetyFindings, safetyNotices } from "./findings/safety";
+import { safetyFindings } from "./findings/safety";
 import { surfaceFindings, waterFindings } from "./findings/water";
 import { buoyFindings, forecastFindings } from "./findings/weather";
 import { originsOf } from "./origins";
@@ -35,12 +36,12 @@ export interface SheetSection {
   id: SectionId;
   facts: Fact[];
   /** Code states these two around the model's text. */
-  notices: Pick<Caution, "lead" | "text">[];
+  cautions: Caution[];
   missing: string[];
 }
 
 /** All that a report may say, before any of it is put into sentences. */
-export interface FactSheet extends Pick<Report, "officialCautions" | "highlights" | "origins"> {
+export interface FactSheet extends Pick<Report, "keyCautions" | "highlights" | "origins"> {
   /** A summary has only Conditions. */
   sections: SheetSection[];
 }
@@ -51,7 +52,7 @@ export async function buildFactSheet(context: ReportContext): Promise<FactSheet>
   const sections = ids.map((id) => sectionOf(id, evidence));
   return {
     sections,
-    officialCautions: officialWord(evidence),
+    keyCautions: keyCautions(evidence),
     highlights: highlightsOf(evidence),
     origins: originsOf(evidence),
   };
@@ -72,7 +73,7 @@ function sectionOf(id: SectionId, evidence: Evidence): SheetSection {
   return {
     id,
     facts: findings.filter((finding) => "value" in finding),
-    notices: id === "safety" ? safetyNotices(evidence) : [],
+    cautions: id === "safety" ? allCautions(evidence) : [],
     missing: findings.flatMap((finding) => ("missing" in finding ? finding.missing : [])),
   };
 }

@@ -38,8 +38,9 @@ export function quoted(text: string): string {
   return `“${text.trim()}”`;
 }
 
+/** Keeps each number on one line with its unit. */
 export function unbroken(text: string): string {
-  return text.replace(/ /g, "\u00a0");
+  return text.replace(/(\d) /g, "$1\u00a0");
 }
 
 export function amount(quantity: Quantity, value: number | null | undefined, units: Units) {

@@ -36,7 +36,9 @@ function conditions({ say, numberOf }: Sheet): string[] {
       peak < LIGHT_WIND && "{day} brings light wind off {port}.",
       peak >= LIGHT_WIND && peak < STIFF_WIND && "{day} brings a moderate breeze off {port}.",
       peak >= STIFF_WIND && "{day} looks like hard going off {port}.",
-      builds ? "Wind starts at {wind_start} and builds to {wind_peak}." : "Expect {wind_start}.",
+      builds && "Wind starts at {wind_start} and builds to {wind_peak}.",
+      !builds && peak > start && "Expect {wind_start} early, and at most {wind_peak}.",
+      !(peak > start) && "Expect {wind_start}.",
       eases && "It eases to {wind_end} for the ride home.",
       "Gusts reach {gusts_peak}.",
       numberOf("{seas_peak}") > numberOf("{seas_start}")

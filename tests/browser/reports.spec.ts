@@ -16,6 +16,16 @@ test("acceptance 8: a free user's report has only Conditions, with an upgrade ba
 
   await phone.panel("Get the full report").getByRole("button").click();
   await expect(page).toHaveURL(/\/paywall/);
+  await phone.hook("setPlan", "pro");
+  await phone.button("Close").click();
+  await phone.button("Write the full report").click();
+  await expectSections(phone, ALL_SECTIONS);
+
+  await phone.hook("setPlan", "expired");
+  await phone.button("Write a fresh report").click();
+  await expectSections(phone, ["Conditions"]);
+  await page.getByRole("radio", { name: /^Full report/ }).click();
+  await expectSections(phone, ALL_SECTIONS);
 });
 
 test("a report outlasts a lost reply, and then reads with no signal", async ({ phone, page }) => {

@@ -56,14 +56,14 @@ export function reportTask(sheet: FactSheet): ModelTask<Draft> {
 
 export function reportInput(sheet: FactSheet): ReportInput {
   return {
-    sections: sectionsToDraft(sheet).map(({ id, facts, notices, missing }) => ({
+    sections: sectionsToDraft(sheet).map(({ id, facts, cautions, missing }) => ({
       id,
       facts: facts.map(({ name, meaning, value }) => ({
         placeholder: `{${name}}`,
         meaning,
         value,
       })),
-      alreadyStated: notices.map(({ lead, text }) => `${lead} ${text}`),
+      alreadyStated: cautions.map(({ lead, text }) => `${lead} ${text}`),
       missing,
     })),
   };

@@ -29,7 +29,7 @@ export function ReportSheet({ tripId, footer }: Props) {
       {trip && isConfirmed(trip) ? (
         <>
           <TripHeading trip={trip} />
-          <TripReports trip={trip} onTurnPage={() => scroller.current?.scrollTo({ y: 0 })} />
+          <TripReports trip={trip} scrollToTop={() => scroller.current?.scrollTo({ y: 0 })} />
           <SmallPrint trip={trip} />
         </>
       ) : (

@@ -24,7 +24,7 @@ export function SourcesCard({ report, zone }: { report: Report; zone: string }) 
       ))}
       <Divider />
       <Text variant="small" color="muted">
-        {`Written ${formatStamp(report.generatedAt, zone)}. The words are AI’s and can be wrong. Every figure comes from these sources, your plan, or the sun and moon.`}
+        {`Written by AI on ${formatStamp(report.generatedAt, zone)}. Its advice can be wrong. Every figure comes from these sources, your trip plan or the almanac.`}
       </Text>
     </Card>
   );

@@ -1,4 +1,3 @@
-import { CautionList } from "@/conditions/components/CautionList";
 import { useEditions } from "@/reports/hooks/useEditions";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { Button } from "@/ui/Button";
@@ -15,11 +14,10 @@ import { BlankSections, Writing } from "./Writing";
 
 interface Props {
   trip: Trip;
-  /** Another report is about to take this one's place. */
-  onTurnPage(): void;
+  scrollToTop(): void;
 }
 
-export function TripReports({ trip, onTurnPage }: Props) {
+export function TripReports({ trip, scrollToTop }: Props) {
   const { editions, canWrite, isWriting, failure, write } = useEditions(trip);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const report = editions.find(({ id }) => id === chosenId) ?? editions.at(0);
@@ -27,7 +25,7 @@ export function TripReports({ trip, onTurnPage }: Props) {
 
   function choose(id: string | null) {
     setChosenId(id);
-    onTurnPage();
+    scrollToTop();
   }
 
   function writeFresh() {
@@ -54,7 +52,6 @@ export function TripReports({ trip, onTurnPage }: Props) {
           onWrite={canWrite ? writeFresh : undefined}
         />
       )}
-      <CautionList cautions={report.officialCautions} />
       <Sections report={report} zone={zone} />
       {!report.full && canWrite && <UpgradeBanner />}
       <SourcesCard report={report} zone={zone} />

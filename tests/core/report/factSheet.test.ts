@@ -42,7 +42,7 @@ test("facts are the fetched values, in the user's units and the port's time", as
     stop1_depth: "100 fm",
     worst_home: "wind 8 kt gusting 11, seas 5 ft at 11 s",
     alerts: "none issued as of Sat 06:00",
-    bar_report: "“Flat.” as of Sat 06:00",
+    bar_report: "“Flat” as of Sat 06:00",
   });
   const units = { system: "metric", depth: "meters", temperature: "celsius" };
   expect(valuesOn(await sheetWith({ units }))).toMatchObject({
@@ -126,13 +126,14 @@ test("the surface never stands in for the seabed, and an estimate is called one"
   expect(valuesOn(await sheetWith({ surface: "sstAnalysis" })).surface).toBe("62.6 °F (estimated)");
 });
 
-test("a summary has Conditions alone, from free layers, and still carries official warnings", async () => {
+test("a summary has Conditions alone, from free layers, and still carries the key cautions", async () => {
   const report = await reportWith({ full: false, marineReport: WARNED });
   expect(Object.values(report.sections)).toEqual(["Go.", null, null, null]);
   expect(report.sourcesUsed.join()).not.toMatch(/chlorophyll|clarity|break|salinity|currents/);
-  expect(report.officialCautions.map(({ lead }) => lead)).toEqual([
+  expect(report.keyCautions.map(({ lead }) => lead)).toEqual([
     "NWS Gale Warning",
     "Grays Harbor bar restricted.",
+    expect.stringMatching(/^Turn for home by/),
   ]);
 });
 
