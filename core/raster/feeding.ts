@@ -1,9 +1,10 @@
+import { LRUCache } from "lru-cache";
 import { type SolunarPeriod, solunarPeriods } from "../almanac";
 import { SOLUNAR_BONUS } from "../fishScore";
 import { boundsAround, type LatLon } from "../geo";
 import { clamp, lerp } from "../math";
 import { REGIONS } from "../regions";
-import { HOUR_MS, MINUTE_MS } from "../time";
+import { HOUR_MS, MINUTE_MS, startOfHour } from "../time";
 import type { RasterView } from "./view";
 
 /** Pixels that follow one another and share a solunar bonus. */
@@ -35,13 +36,13 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
     clamp(lon, COVERED.west, COVERED.east),
   );
   const whole = (bonus: number) => [{ start: 0, end: width * height, bonus }];
-  const period = nearestPeriod({ lat: (south + north) / 2, lon: (west + east) / 2 }, time);
+  const period = periodNear((south + north) / 2, (west + east) / 2, time);
   if (!period || south === north || west === east) return whole(0);
 
   const bonus = SOLUNAR_BONUS[period.phase];
   const halfLength = (period.end - period.start) / 2;
   const outside = Math.abs(time - middleOf(period)) - halfLength;
-  const reach = (SHIFT_PER_DEGREE_MS * (north - south + east - west)) / 2;
+  const reach = SHIFT_PER_DEGREE_MS * ((north - south + east - west) / 2 + 1);
   if (Math.abs(outside) > reach) return whole(outside < 0 ? bonus : 0);
 
   const bands = Math.ceil((north - south) / RUNG_DEGREES);
@@ -73,6 +74,17 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
 }
 
 const middleOf = ({ start, end }: SolunarPeriod) => (start + end) / 2;
+
+const nearby = new LRUCache<string, { period?: SolunarPeriod }>({ max: 128 });
+
+/** To the nearest degree and hour, so that a small pan or a tick of the clock needs no astronomy. */
+function periodNear(lat: number, lon: number, time: number): SolunarPeriod | undefined {
+  const point = { lat: Math.round(lat), lon: Math.round(lon) };
+  const halfPast = startOfHour(time) + HOUR_MS / 2;
+  const key = [point.lat, point.lon, halfPast].join();
+  if (!nearby.has(key)) nearby.set(key, { period: nearestPeriod(point, halfPast) });
+  return nearby.get(key)?.period;
+}
 
 function nearestPeriod(point: LatLon, time: number): SolunarPeriod | undefined {
   const away = (period: SolunarPeriod) => Math.abs(middleOf(period) - time);

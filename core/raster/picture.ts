@@ -7,7 +7,10 @@ import { type Ink, paintCodes, paletteOf } from "./plate";
 import type { Range, Subject } from "./subject";
 import type { GridOpener, GridScope } from "./viewGrid";
 
-export interface PictureLayer {
+/** A gap must show however faint its layer is. */
+const LEAST_HATCH_OPACITY = 0.5;
+
+interface PictureLayer {
   subject: Subject;
   opacity: number;
 }
@@ -45,7 +48,8 @@ export async function openPicture(
     const grids = subject.requests.map((request) => builders[requests.indexOf(request)]());
     const { codes, indexOfCode, shades, range } = subject.shade(grids, view);
     const { indices, hasData } = paintCodes(view, codes, indexOfCode);
-    const palette = paletteOf(shades, { shades: opacity, gaps: isHatched ? opacity : 0 }, ink);
+    const gaps = isHatched ? Math.max(opacity, LEAST_HATCH_OPACITY) : 0;
+    const palette = paletteOf(shades, { shades: opacity, gaps }, ink);
     const origins = subject.requests.flatMap(({ field }, at) =>
       grids[at].origins.map((origin) => ({ ...origin, layerId: FIELDS[field].layerId })),
     );

@@ -53,17 +53,26 @@ const TICK_MS = 5 * MINUTE_MS;
 /** Forecasts drift and passes age out too slowly to be worth drawing more often than this. */
 export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
 
-/** These lie over the water's colors, in this order. Among the rest, the last switched on is on top. */
-const WASHES: SwitchId[] = ["currents", "swell", "waves", "wind", "radar"];
+/** These lie over the water's colors, in this order, and radar over them. */
+const WASHES: SwitchId[] = ["currents", "swell", "waves", "wind"];
+/** Over the water's colors a full wash would turn them to mud; its particles still show the flow. */
+const WASH_OVER_WATER = 0.5;
 
+/** Among the water's colors, the last that was switched on is on top. */
 export function sceneLayers(choices: Choices): SceneLayer[] {
   const { settings, shown, match, time } = choices;
   const layersOf = (ids: SwitchId[]) => ids.flatMap((id) => sceneLayer(id, choices) ?? []);
   // WaterMatch takes the place of the water's colors, which would otherwise fill its blanks.
   const water: SceneLayer[] = match
     ? [{ id: "waterMatch", vector: match, surface: settings.surface, time, opacity: 1 }]
-    : layersOf(shown.filter((id) => !WASHES.includes(id)));
-  return [...water, ...layersOf(WASHES.filter((id) => shown.includes(id)))];
+    : layersOf(shown.filter((id) => id !== "radar" && !WASHES.includes(id)));
+  const washes = layersOf(WASHES.filter((id) => shown.includes(id)));
+  const strength = (water.length > 0 ? WASH_OVER_WATER : 1) / washes.length;
+  return [
+    ...water,
+    ...washes.map((wash) => ({ ...wash, opacity: wash.opacity * strength })),
+    ...layersOf(shown.filter((id) => id === "radar")),
+  ];
 }
 
 function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {

@@ -36,6 +36,11 @@ export function setPlaying(isPlaying: boolean): void {
   timelineState.isPlaying = isPlaying;
 }
 
+export function returnToNow(): void {
+  setPlaying(false);
+  showHoursAhead(0);
+}
+
 export function setDragged(isDragged: boolean): void {
   timelineState.isDragged = isDragged;
   setPlaying(false);

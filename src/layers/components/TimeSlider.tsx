@@ -1,6 +1,7 @@
 import { useFrameStep } from "@/layers/hooks/useFrameStep";
 import { useMapZone } from "@/layers/hooks/useMapZone";
 import {
+  returnToNow,
   setDragged,
   setPlaying,
   showHoursAhead,
@@ -35,11 +36,6 @@ export function TimeSlider() {
   function togglePlay() {
     if (!isPlaying && hours === FORECAST_HOURS) showHoursAhead(0);
     setPlaying(!isPlaying);
-  }
-
-  function returnToNow() {
-    setPlaying(false);
-    showHoursAhead(0);
   }
 
   return (

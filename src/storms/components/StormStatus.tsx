@@ -1,5 +1,5 @@
 import { useShownLayers } from "@/layers/settings";
-import { setPlaying, showHoursAhead, useHoursAhead } from "@/layers/timeline";
+import { returnToNow, useHoursAhead } from "@/layers/timeline";
 import { showBounds } from "@/map/camera";
 import { useIsOnline } from "@/services/connection";
 import { useLightning } from "@/storms/hooks/useLightning";
@@ -14,11 +14,6 @@ export function StormStatus() {
   const isNow = useHoursAhead() === 0;
   if (!isShown) return null;
   return isNow ? <LiveStatus /> : <StormChip words={NOT_NOW} onPress={returnToNow} />;
-}
-
-function returnToNow() {
-  setPlaying(false);
-  showHoursAhead(0);
 }
 
 function LiveStatus() {

@@ -53,6 +53,16 @@ test("the water's colors stack as they were switched on, under the weather", () 
   ]);
 });
 
+test("washes thin out over the water's colors and over each other", () => {
+  const windOpacity = (...shown) => {
+    layersState.shown = shown;
+    const { result, unmount } = renderHook(useScene);
+    unmount();
+    return result.current.layers.pop().opacity;
+  };
+  expect(windOpacity("sst", "swell", "wind")).toBeCloseTo(windOpacity("wind") / 4);
+});
+
 test("present rain is never shown under another hour's label", () => {
   switchLayer("radar", true);
   showHoursAhead(12);
