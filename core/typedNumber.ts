@@ -6,7 +6,7 @@ const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
 /** Thousands set off by one mark, and any decimals by another: "1,234.5", "1.234,5" or "1 234". */
 const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
 
-export class NumberError extends Error {}
+class NumberError extends Error {}
 
 /** Reads a number as people type it, with a decimal point or comma. Its errors are for the user. */
 export function parseDecimal(text: string): number {

@@ -31,7 +31,7 @@ export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
 const knownDays = new Map<string, (Span & { day: string })[]>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
-export function dayAt(time: number, zone: string): string {
+function dayAt(time: number, zone: string): string {
   const key = `${zone} ${Math.floor(time / DAY_MS)}`;
   const near = knownDays.get(key) ?? [];
   const known = near.find(({ start, end }) => start <= time && time < end);

@@ -3,7 +3,7 @@ import { mercatorY, type Viewport } from "../viewport";
 import type { TimeAndPlace } from "./forms";
 
 /** About the length of a drift over one piece of structure. */
-export const WAYPOINT_RANGE_NM = 0.25;
+const WAYPOINT_RANGE_NM = 0.25;
 const MARKER_POINTS = 52;
 const CELLS_PER_VIEW = 60;
 

@@ -72,7 +72,9 @@ test("acceptance 6: catches logged with no signal are local, then synced", async
   await phone.button("Log catch").click({ clickCount: 4 });
   await expect(phone.button("Catch and 3 more")).toBeAttached();
   await phone.button("Undo").click();
-  await expect(phone.button("Catch and 2 more")).toBeAttached();
+  await phone.show(GROUNDS);
+  await phone.button("Catch and 2 more").click();
+  await expect(row(phone, "Catch")).toHaveCount(3);
 
   await phone.restart("/logbook");
   await expect(picture(phone, "Local")).toHaveCount(3);

@@ -5,7 +5,7 @@ import type { Ledger } from "./ledger";
 import { push } from "./push";
 
 /** Records of each kind in one reply: fewer of those that are large. */
-export const PAGE_SIZES: Record<RecordKind, number> = {
+const PAGE_SIZES: Record<RecordKind, number> = {
   trips: 25,
   tracks: 200,
   zones: 25,

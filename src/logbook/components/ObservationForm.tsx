@@ -3,13 +3,9 @@ import { OBSERVATION_ICONS } from "@/logbook/looks";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldError, FormField } from "@/ui/FormField";
-import { Screen } from "@/ui/Screen";
 import { keysOf } from "@core/collections";
 import { MAX_PHOTOS, OBSERVATION_NAMES } from "@core/records";
-import { useField } from "@tanstack/react-form";
-import { PhotoField } from "./PhotoField";
-import { SaveBar } from "./SaveBar";
-import { TimeAndPlaceFields } from "./TimeAndPlaceFields";
+import { LogFormSheet } from "./LogFormSheet";
 
 const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({
   value,
@@ -18,13 +14,14 @@ const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({
 }));
 
 export function ObservationForm({ record }: { record: ObservationSubject }) {
-  const { form, saving } = useObservationForm(record);
-  const day = useField({ form, name: "at.day" });
-  const clock = useField({ form, name: "at.clock" });
-  const position = useField({ form, name: "at.position" });
-
+  const { form, sheet } = useObservationForm(record);
   return (
-    <Screen kind="sheet" title="Observation" footer={<SaveBar {...saving} />}>
+    <LogFormSheet
+      title="Observation"
+      recordId={record.id}
+      maxPhotos={MAX_PHOTOS.observations}
+      {...sheet}
+    >
       <Card title="What did you see?">
         <form.Field name="details.type">
           {(field) => (
@@ -43,17 +40,6 @@ export function ObservationForm({ record }: { record: ObservationSubject }) {
           {(field) => <FormField field={field} label="Note" multiline />}
         </form.Field>
       </Card>
-      <form.Field name="photos">
-        {({ state, handleChange }) => (
-          <PhotoField
-            recordId={record.id}
-            most={MAX_PHOTOS.observations}
-            photos={state.value}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
-      <TimeAndPlaceFields day={day} clock={clock} position={position} />
-    </Screen>
+    </LogFormSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsAddingPhoto } from "@/logbook/hooks/usePhotoSources";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 
@@ -9,11 +8,10 @@ interface Props {
 }
 
 export function SaveBar({ failure, isSaving, onSave }: Props) {
-  const isAddingPhoto = useIsAddingPhoto();
   return (
     <>
       {failure !== null && <Notice tone="error">{failure}</Notice>}
-      <Button label="Save" busy={isSaving || isAddingPhoto} onPress={onSave} />
+      <Button label="Save" busy={isSaving} onPress={onSave} />
     </>
   );
 }

@@ -3,7 +3,13 @@ import { useNow } from "@/services/useNow";
 import { saveFailure } from "@/sync";
 import { useDiscardGuard } from "@/ui/useDiscardGuard";
 import { type TimeAndPlace, timeAndPlaceSchema, timeAndPlaceTexts } from "@core/logbook";
-import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
+import {
+  type AnyFormApi,
+  revalidateLogic,
+  useField,
+  useForm,
+  useStore,
+} from "@tanstack/react-form";
 import { useMemo, useState } from "react";
 import { z } from "zod";
 
@@ -33,7 +39,7 @@ export function useLogForm<Details>({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema as z.ZodType<unknown, typeof defaultValues> },
-    onSubmitInvalid: () => setFailure("Not saved yet. Check the fields marked in red."),
+    onSubmitInvalid: () => setFailure("Not saved yet. A field above needs fixing."),
     listeners: { onChange: () => setFailure(null) },
     async onSubmit({ value }) {
       try {
@@ -46,6 +52,18 @@ export function useLogForm<Details>({
   });
   const close = useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
   const isSaving = useStore(form.store, (state) => state.isSubmitting);
+  const onSave = () => void form.handleSubmit();
 
-  return { form, saving: { failure, isSaving, onSave: () => void form.handleSubmit() } };
+  return { form, sheet: { failure, isSaving, onSave, fields: useSharedFields(form) } };
 }
+
+function useSharedFields(form: AnyFormApi) {
+  return {
+    photos: useField({ form, name: "photos" }),
+    day: useField({ form, name: "at.day" }),
+    clock: useField({ form, name: "at.clock" }),
+    position: useField({ form, name: "at.position" }),
+  };
+}
+
+export type LogSheetState = ReturnType<typeof useLogForm>["sheet"];

@@ -61,6 +61,19 @@ test("two offline devices merge, field by field", async () => {
   }
 });
 
+test("a batch from before a restart, arriving late, does not undo the edit made since", async () => {
+  const { server, device, phone, id } = await twoDevices();
+  const stalled = jest.fn().mockRejectedValue(new Error("timed out"));
+  await phone.update("catches", id, { lure: "Clone" });
+  await expect(phone.sync(stalled)).rejects.toThrow();
+
+  const restarted = launchOn(device);
+  await restarted.update("catches", id, { lure: "Cedar plug" });
+  await restarted.sync(server.send);
+  await server.send(stalled.mock.calls[0][0]);
+  expect(server.records.get(`catches/${id}`).fields.lure).toBe("Cedar plug");
+});
+
 test("time, position and snapshot merge as one field", async () => {
   const { phone, tablet, id, syncBoth } = await twoDevices();
   const later = momentOf(MORNING + 1000, { sst: 12 });
