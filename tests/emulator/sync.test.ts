@@ -51,6 +51,10 @@ const FIELDS = {
     dataTimes: [],
     generatedAt: MORNING,
     full: false,
+    edition: 1,
+    officialCautions: [],
+    highlights: [],
+    origins: [],
   },
 };
 
