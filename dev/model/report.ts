@@ -70,7 +70,7 @@ function waterStructure({ say, each, numberOf }: Sheet): string[] {
       "Surface temperature runs {surface_route} along the route.",
       ...each(/^\{(\w+)_fit\}$/).map(
         (fish) =>
-          say(`Down where the fish hold it is {${fish}_temperature}, which is {${fish}_fit}.`) ||
+          say(`At ${fish} depth it is {${fish}_temperature}, {${fish}_fit}.`) ||
           `At the stops it is {${fish}_fit}.`,
       ),
       "The nearest temperature break lies {break}, and bait tends to gather along it.",

@@ -60,7 +60,6 @@ test.describe("with the clock moved", () => {
     await expect(page).toHaveURL(/\/paywall/);
 
     await phone.restart("/logbook");
-    await page.getByRole("radio", { name: "Trips" }).click();
     await page.getByRole("button", { name: /Albacore/ }).click();
     await phone.button("Report").click();
     await expectSections(phone, ALL_SECTIONS);

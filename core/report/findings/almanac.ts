@@ -19,12 +19,14 @@ export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] 
     const estimated = tide?.isEstimated ? "an estimated " : "";
     return tide && `${tide.phase} (${estimated}${level(tide.heightM, time)})`;
   };
+  const [out, home] = [trip.runOut, trip.runHome].map(onPassing);
   const passing = `The tide as the boat passes the ${hasBar(port) ? "bar" : "harbor entrance"}`;
   return [
     ...figures("high_tides", "The day's high water", listOf(levelsOf("high"), "and")),
     ...figures("low_tides", "The day's low water", listOf(levelsOf("low"), "and")),
-    ...figures("tide_out", `${passing}, outbound`, onPassing(trip.runOut)),
-    ...figures("tide_home", `${passing}, inbound`, onPassing(trip.runHome)),
+    ...figures("tide_out", `${passing}, outbound`, out),
+    ...figures("tide_home", `${passing}, inbound`, home),
+    ...(out && home ? [] : gap("Tides for part of the trip")),
   ];
 }
 
