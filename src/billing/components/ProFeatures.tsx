@@ -14,8 +14,8 @@ const FEATURES = [
   },
   {
     icon: "waves-arrow-right",
-    lead: "Below the surface.",
-    text: "Currents, salinity and temperature at depth.",
+    lead: "Currents and salinity.",
+    text: "And the temperature at the depth you fish.",
   },
   {
     icon: "fish",
