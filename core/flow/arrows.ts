@@ -5,7 +5,7 @@ import { driftAt, type FlowField } from "./field";
 import type { Flow, Spread } from "./flows";
 import { arrowMark, crestMark } from "./marks";
 
-const LENGTH_PT: Spread = [13, 32];
+const LENGTH_PT: Spread = [14, 34];
 const SPACING_PT = { alone: 44, together: 66 };
 /** Where each layer's arrow stands in a square of the lattice, so that none covers another. */
 const SLOTS = [
@@ -14,20 +14,25 @@ const SLOTS = [
   { x: 0.75, y: 0.25 },
   { x: 0.25, y: 0.75 },
 ];
-const CREST_SHARE = 0.8;
+const CREST = { widthPt: 9, apartPt: 3.5, most: 2 };
 
 const along = ({ x, y }: ScreenPoint, drift: Drift, points: number) => ({
   x: x + drift.x * points,
   y: y + drift.y * points,
 });
 
-/** Longer where the flow is stronger. A sea's arrow has its crest across the tail. */
-export function arrowAt(middle: ScreenPoint, drift: Drift, { crest }: Flow): string {
+/** Longer where the flow is stronger. Waves have one crest across the tail, and swell two. */
+export function arrowAt(middle: ScreenPoint, drift: Drift, { crest, echoes }: Flow): string {
   const length = atStrength(LENGTH_PT, drift);
-  const tail = along(middle, drift, -length / 2);
-  const start = `M${tail.x.toFixed(1)} ${tail.y.toFixed(1)}`;
-  const arrow = start + arrowMark(drift, length);
-  return crest ? arrow + start + crestMark(drift, CREST_SHARE * atStrength(crest, drift)) : arrow;
+  const fromTail = (points: number) => {
+    const { x, y } = along(middle, drift, points - length / 2);
+    return `M${x.toFixed(1)} ${y.toFixed(1)}`;
+  };
+  const crests = Array.from(
+    { length: crest ? Math.min(echoes, CREST.most) : 0 },
+    (_, index) => fromTail(index * CREST.apartPt) + crestMark(drift, CREST.widthPt),
+  );
+  return fromTail(0) + arrowMark(drift, length) + crests.join("");
 }
 
 /** A field as still arrows in one path, for the layer at `place` among the `layerCount` on show. */

@@ -10,10 +10,16 @@ export const STEPS_PER_SECOND = 30;
 /** Positions are written to a quarter of a point, which is finer than a phone's pixels. */
 const PLACES_PER_POINT = 4;
 
+/** Steps of the R2 sequence, which covers a plane evenly however many points are taken. */
+const SOWING = { x: 0.7548776662, y: 0.569840291 };
+/** As a share of the screen. Enough to hide the sequence's rows. */
+const SCATTER = 0.03;
+
 /** One layer's particles. It changes in place, so it stays in the runtime that created it. */
 export interface Swarm {
   flow: Flow;
   steps: number;
+  births: number;
   xs: Float32Array;
   ys: Float32Array;
   /** The latest steps' paths, newest first. */
@@ -38,19 +44,30 @@ function placeTexts(prefix: string, points: number): string[] {
   return Array.from({ length }, (_, place) => `${prefix}${place / PLACES_PER_POINT}`);
 }
 
+/** Chance alone would leave clumps and holes, which read as stronger and weaker flow. */
+function sow(swarm: Swarm, particle: number, width: number, height: number): void {
+  "worklet";
+  const birth = swarm.births++;
+  swarm.xs[particle] = width * ((birth * SOWING.x + SCATTER * Math.random()) % 1);
+  swarm.ys[particle] = height * ((birth * SOWING.y + SCATTER * Math.random()) % 1);
+}
+
 /** For any field of this size. */
 export function createSwarm(flow: Flow, count: number, width: number, height: number): Swarm {
   "worklet";
-  return {
+  const swarm = {
     flow,
     steps: 0,
-    xs: new Float32Array(count).map(() => Math.random() * width),
-    ys: new Float32Array(count).map(() => Math.random() * height),
+    births: 0,
+    xs: new Float32Array(count),
+    ys: new Float32Array(count),
     history: new Array((flow.echoes - 1) * flow.echoSteps + 1).fill(""),
     xTexts: placeTexts("M", width),
     yTexts: placeTexts(" ", height),
     gaits: new Array(DRIFT_COUNT).fill(null),
   };
+  for (let particle = 0; particle < count; particle++) sow(swarm, particle, width, height);
+  return swarm;
 }
 
 function gaitOf(flow: Flow, code: number): Gait {
@@ -90,10 +107,7 @@ function drawAndMove(swarm: Swarm, field: FlowField): string {
     const isMoving = flow.crest !== null || stepsLeft > growthSteps;
 
     for (let particle = first; particle < count; particle += lifeSteps) {
-      if (age === 0) {
-        xs[particle] = Math.random() * width;
-        ys[particle] = Math.random() * height;
-      }
+      if (age === 0) sow(swarm, particle, width, height);
       const x = xs[particle];
       const y = ys[particle];
       if (x < 0 || y < 0 || x >= width || y >= height) continue;

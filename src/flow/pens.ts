@@ -4,6 +4,7 @@ import type { FlowId } from "@core/flow";
 
 /** SVG props for one path. */
 export interface Pen {
+  fill: "none";
   stroke: string;
   strokeWidth: number;
   strokeOpacity: number;
@@ -18,11 +19,12 @@ interface Pens {
 
 const CASING_PT = 1.5;
 
-/** Wind and swell are fine lines in the text's color. Currents and waves are bold, light and cased. */
+/** Of the two streaks and of the two crests, one is a fine line and the other is bold and cased. */
 export function usePens(id: FlowId, layerOpacity: number): Pens {
   const { text, halo, accent } = usePalette();
   const { light, dark } = useChartInks();
   const pen = (stroke: string, strokeWidth: number, opacity = 1): Pen => ({
+    fill: "none",
     stroke,
     strokeWidth,
     // A fine line fades from sight much sooner than the wash under it.
@@ -55,16 +57,20 @@ export function usePens(id: FlowId, layerOpacity: number): Pens {
           at(1, pen(text, 1.3, 0.5)),
           at(0, pen(text, 1.7, 0.85)),
         ],
-        arrows: cased(text, halo, 1.7),
+        arrows: cased(text, halo, 1.4),
       };
     case "waves": {
       const crest = cased(light, dark, 2);
       return { particles: crest.map((drawn) => at(0, drawn)), arrows: crest };
     }
     case "currents": {
-      const head = cased(accent, halo, 2.2);
-      const trail = [tail(2, pen(accent, 1.1, 0.4)), tail(1, pen(accent, 1.7, 0.7))];
-      return { particles: [at(0, head[0]), ...trail, at(0, head[1])], arrows: head };
+      const [casing, head] = cased(accent, halo, 1.9);
+      const trail = [
+        tail(3, pen(accent, 0.9, 0.3)),
+        tail(2, pen(accent, 1.2, 0.5)),
+        tail(1, pen(accent, 1.6, 0.75)),
+      ];
+      return { particles: [at(0, casing), ...trail, at(0, head)], arrows: [casing, head] };
     }
   }
 }

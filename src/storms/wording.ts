@@ -17,7 +17,7 @@ const unknown = (why: string): StormWords => ({
   details: [why],
 });
 
-export const NOT_NOW = unknown("Live only. Tap to go to now.");
+export const NOT_NOW = unknown("Live only. Tap for Now.");
 export const CHECKING: StormWords = {
   tone: "unknown",
   title: "Checking for lightning…",
@@ -30,7 +30,7 @@ export function describeOutlook(outlook: LightningOutlook, from: Vantage, now: n
       return unknown(explain(outlook.blindness, from));
     case "quiet": {
       const { nearest, rangeNm } = outlook;
-      const beyond = nearest ? [`Nearest ${formatRangeAndBearing(from, nearest)}`] : [];
+      const beyond = nearest ? [`Seen at ${formatRangeAndBearing(from, nearest)}`] : [];
       const details = [`Within ${rangeNm} nm of ${from.name}`, ...beyond];
       return { tone: "quiet", title: "No lightning", details };
     }

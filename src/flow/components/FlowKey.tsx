@@ -15,7 +15,7 @@ function Key({ id }: { id: FlowId }) {
     ? arrows.map((pen) => ({ ...pen, d: keyArrow(FLOWS[id]) }))
     : particles.map(({ echo, ...pen }) => ({ ...pen, d: keyEcho(FLOWS[id], echo) }));
   return (
-    <Svg aria-hidden width={KEY_SIZE_PT} height={KEY_SIZE_PT} fill="none">
+    <Svg aria-hidden width={KEY_SIZE_PT} height={KEY_SIZE_PT}>
       {paths.map((path, index) => (
         <Path key={index} {...path} />
       ))}

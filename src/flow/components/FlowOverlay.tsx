@@ -23,7 +23,7 @@ export function FlowOverlay() {
   if (ids.length === 0 || !viewport || isMoving || !isOnScreen) return null;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg width={viewport.width} height={viewport.height} fill="none">
+      <Svg width={viewport.width} height={viewport.height}>
         <Marks key={JSON.stringify(viewport)} ids={ids} viewport={viewport} />
       </Svg>
     </View>

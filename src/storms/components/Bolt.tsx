@@ -1,51 +1,45 @@
 import { useChartInks } from "@/ui/chartInks";
 import { usePalette } from "@/ui/theme";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
-const BOLT = "M14.5 2.5 6 13.5h5l-1.5 8 8.5-11h-5z";
+/** Centered on the origin. */
+const BOLT = "M2.5 -9.5L-6 1.5h5l-1.5 8 8.5-11h-5z";
 
 /** One for each of `FADE_MINUTES`. */
 const FADES = [
-  { size: 26, opacity: 1 },
-  { size: 22, opacity: 0.85 },
-  { size: 18, opacity: 0.65 },
-  { size: 15, opacity: 0.45 },
+  { height: 25, opacity: 1 },
+  { height: 21, opacity: 0.85 },
+  { height: 18, opacity: 0.68 },
+  { height: 15, opacity: 0.5 },
 ];
-const NEAREST_SIZE = 30;
-
-interface Props {
-  fade: number;
-  opacity?: number;
-  /** Sets it on a disc, which keeps its strength however old the strike is. */
-  isNearest?: boolean;
-}
 
 /** A strike, smaller and fainter with age. */
-export function Bolt({ fade, opacity = 1, isNearest }: Props) {
+export function Bolt({ fade, opacity }: { fade: number; opacity: number }) {
   const { light, dark } = useChartInks();
-  const { danger } = usePalette();
-  const size = isNearest ? NEAREST_SIZE : FADES[fade].size;
+  const { height } = FADES[fade];
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={isNearest ? "-3 -3 30 30" : "0 0 24 24"}>
-      {isNearest && (
-        <Circle
-          cx={12}
-          cy={12}
-          r={13.5}
-          fill={danger}
-          stroke={light}
-          strokeWidth={2}
-          opacity={opacity}
-        />
-      )}
+    <Svg aria-hidden width={Math.ceil(0.6 * height)} height={height} viewBox="-7 -11.5 14 23">
       <Path
         d={BOLT}
         fill={light}
         stroke={dark}
-        strokeWidth={1.5}
+        strokeWidth={1.4}
         strokeLinejoin="round"
-        opacity={opacity * (isNearest ? 1 : FADES[fade].opacity)}
+        opacity={opacity * FADES[fade].opacity}
       />
+    </Svg>
+  );
+}
+
+/** The strike whose range is given. It keeps its strength however old it is. */
+export function RingedBolt({ opacity }: { opacity: number }) {
+  const { danger, dangerSoft } = usePalette();
+  return (
+    <Svg aria-hidden width={25} height={25} viewBox="-15 -15 30 30">
+      <G opacity={opacity}>
+        <Circle r={13.5} fill={dangerSoft} stroke={danger} strokeWidth={2.5} />
+        <Path d={BOLT} fill={danger} />
+      </G>
     </Svg>
   );
 }

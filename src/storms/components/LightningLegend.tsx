@@ -5,6 +5,7 @@ import { useViewport } from "@/map/camera";
 import { useLightning } from "@/storms/hooks/useLightning";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { SPACE } from "@/ui/theme";
 import { boundsOverlap } from "@core/geo";
 import { FADE_MINUTES, LIGHTNING_WINDOW_MS } from "@core/storms";
 import { formatAge } from "@core/time";
@@ -23,12 +24,15 @@ export function LightningLegend({ isCompact }: { isCompact: boolean }) {
   return (
     <Row role="group" aria-label="Lightning" spread wrap={!isCompact} style={styles.legend}>
       <Row gap="xs">
-        <Text variant="smallStrong">Lightning</Text>
+        <Text variant="smallStrong" style={styles.title}>
+          Lightning
+        </Text>
         {origins.length > 0 && (
           <>
+            <Text variant="smallFigure">0</Text>
             <Row style={styles.bolts}>
               {FADE_MINUTES.map((minutes, fade) => (
-                <Bolt key={minutes} fade={fade} />
+                <Bolt key={minutes} fade={fade} opacity={1} />
               ))}
             </Row>
             <Text variant="smallFigure">{formatAge(LIGHTNING_WINDOW_MS)}</Text>
@@ -42,5 +46,6 @@ export function LightningLegend({ isCompact }: { isCompact: boolean }) {
 
 const styles = StyleSheet.create({
   legend: { rowGap: 0 },
+  title: { marginRight: SPACE.xs },
   bolts: { gap: 0, height: 20 },
 });

@@ -5,10 +5,10 @@ import { MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useLightning } from "@/storms/hooks/useLightning";
 import { useThemeName } from "@/ui/theme";
+import type { LatLon } from "@core/geo";
 import { FADE_MINUTES, fadeOf, strikesInView } from "@core/storms";
-import type { Strike } from "@core/tiles";
-import { type ComponentProps, memo, useMemo } from "react";
-import { Bolt } from "./Bolt";
+import { memo, useMemo } from "react";
+import { Bolt, RingedBolt } from "./Bolt";
 
 /** The last 30 minutes of lightning. It is live, so it shows only while the slider is at now. */
 export function StrikeMarkers() {
@@ -39,17 +39,21 @@ function LiveStrikes({ opacity }: { opacity: number }) {
   ));
 }
 
-type MarkerProps = Omit<Strike, "time"> & ComponentProps<typeof Bolt>;
+interface MarkerProps extends LatLon {
+  fade: number;
+  opacity: number;
+  isNearest: boolean;
+}
 
-const StrikeMarker = memo(function StrikeMarker({ lat, lon, ...bolt }: MarkerProps) {
-  const name = bolt.isNearest ? "Nearest lightning" : "Lightning";
+const StrikeMarker = memo(function StrikeMarker(props: MarkerProps) {
+  const { lat, lon, fade, opacity, isNearest } = props;
   return (
     <MapMarker
       point={{ lat, lon }}
-      label={`${name}, in the last ${FADE_MINUTES[bolt.fade]} min`}
-      zIndex={STACKING.strikes + (bolt.isNearest ? 1 : 0)}
+      label={`${isNearest ? "Nearest strike" : "Strike"} in the last ${FADE_MINUTES[fade]} min`}
+      zIndex={STACKING.strikes + Number(isNearest)}
     >
-      <Bolt {...bolt} />
+      {isNearest ? <RingedBolt opacity={opacity} /> : <Bolt fade={fade} opacity={opacity} />}
     </MapMarker>
   );
 });
