@@ -1,2 +1,3 @@
-export * from "./marks";
-export * from "./writeGpx";
+export { type MarkPoint, type Marks, MarksError, MAX_FILE_MB } from "./marks";
+export { checkFileSize, readMarks } from "./readMarks";
+export { writeGpx } from "./writeGpx";

@@ -1,8 +1,11 @@
 import XMLBuilder from "fast-xml-builder";
 import type { MarkPoint, Marks } from "./marks";
 
-/** Characters that XML cannot hold, even escaped. */
-const NOT_XML = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
+/** Marks the track that stands for a zone, so that it reads back as one. */
+export const ZONE_TYPE = "Blueseam zone";
+
+/** Characters that XML cannot hold, even escaped, and the one that marks garbled text. */
+const NOT_XML = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFD-\uFFFF]/g;
 
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true, suppressEmptyNode: true });
 
@@ -26,6 +29,7 @@ export function writeGpx({
 }: Partial<Marks>): string {
   const outlines = zones.map(({ name, polygon }) => ({
     name,
+    type: ZONE_TYPE,
     segments: [[...polygon, polygon[0]]],
   }));
   return builder.build({
@@ -40,9 +44,10 @@ export function writeGpx({
         desc: text(note),
         rtept: points.map(pointOf),
       })),
-      trk: [...tracks, ...outlines].map(({ name, segments }) => ({
-        name: text(name),
-        trkseg: segments.map((points) => ({ trkpt: points.map(pointOf) })),
+      trk: [...tracks, ...outlines].map((track) => ({
+        name: text(track.name),
+        type: "type" in track ? track.type : undefined,
+        trkseg: track.segments.map((points) => ({ trkpt: points.map(pointOf) })),
       })),
     },
   });

@@ -3,7 +3,7 @@ import { timeZoneAt } from "../chart";
 import { keysOf } from "../collections";
 import type { LatLon } from "../geo";
 import { formatPosition } from "../navigationText";
-import { parsePosition, PositionError } from "../position";
+import { typedPositionSchema } from "../position";
 import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
 import { typedNumberSchema } from "../typedNumber";
@@ -14,16 +14,6 @@ import { hookDepthUnit } from "./whatWorked";
 export interface TimeAndPlace extends LatLon {
   time: number;
 }
-
-const typedPositionSchema = z.string().transform((text, context) => {
-  try {
-    return parsePosition(text);
-  } catch (error) {
-    if (!(error instanceof PositionError)) throw error;
-    context.addIssue(error.message);
-    return z.NEVER;
-  }
-});
 
 const whenAndWhereSchema = z.object({
   day: typedDaySchema,
@@ -87,7 +77,7 @@ function measuredSchema(name: Measured, units: Units) {
 const isAllowed = (name: keyof Catch, value: unknown) =>
   catchSchema.shape[name].safeParse(value).success;
 
-const unlessBlank = (schema: z.ZodString) => schema.transform((text) => text || undefined);
+export const unlessBlank = (schema: z.ZodString) => schema.transform((text) => text || undefined);
 
 /** What is typed in the user's units, to a catch's fields. The record's schema sets the limits. */
 export function catchDetailsSchema(units: Units) {

@@ -7,7 +7,7 @@ const AXES = {
   lat: { name: "latitude", letters: "NS", limit: 90, hint: " Latitude comes first." },
   lon: { name: "longitude", letters: "EW", limit: 180, hint: "" },
 };
-export type Axis = keyof typeof AXES;
+type Axis = keyof typeof AXES;
 
 const PARTS = [
   { name: "degrees", mark: "°" },

@@ -1,10 +1,13 @@
+import { z } from "zod";
 import type { LatLon } from "../geo";
-import { type Axis, axisOf, PositionError, readAngle } from "./angle";
+import { axisOf, PositionError, readAngle } from "./angle";
 import { type Token, tokenize } from "./tokens";
 
 export { PositionError };
 
 const EXAMPLES = "46 54.3N 124 45.2W or 46.905, -124.753";
+const PLAIN_DEGREES = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]\d+)?$/i;
+const LONGEST_TEXT = 200;
 
 /** Reads a position as people type or paste it. Throws a `PositionError` that names the cause. */
 export function parsePosition(text: string): LatLon {
@@ -16,27 +19,44 @@ export function parsePosition(text: string): LatLon {
   );
   const [lat, lon] =
     axisOf(halves[0]) === "lon" || axisOf(halves[1]) === "lat" ? halves.reverse() : halves;
-  const position = { lat: readAngle(lat, "lat"), lon: readAngle(lon, "lon") };
+  return positionOf(lat, lon);
+}
 
+/** Reads a latitude and a longitude that stand apart, as in a spreadsheet's cells. Throws likewise. */
+export function parseAngles(latText: string, lonText: string): LatLon {
+  // A track has hundreds of thousands of these, nearly all written by a machine.
+  const [lat, lon] = [Number(latText), Number(lonText)];
+  const isPlain = PLAIN_DEGREES.test(latText) && PLAIN_DEGREES.test(lonText);
+  if (isPlain && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
+  return positionOf(tokensOf(latText), tokensOf(lonText));
+}
+
+/** A text field's position. */
+export const typedPositionSchema = z.string().transform((text, context) => {
+  try {
+    return parsePosition(text);
+  } catch (error) {
+    if (!(error instanceof PositionError)) throw error;
+    context.addIssue(error.message);
+    return z.NEVER;
+  }
+});
+
+function positionOf(lat: Token[], lon: Token[]): LatLon {
+  const position = { lat: readAngle(lat, "lat"), lon: readAngle(lon, "lon") };
   // Over the radio the W is left off, so bare degrees and minutes cannot be taken as east.
   const hasMinutes = lon.filter(({ kind }) => kind === "number").length > 1;
-  if (
-    hasMinutes &&
-    !lon.some(({ kind }) => kind === "hemisphere") &&
-    !tokens.some(({ sign }) => sign)
-  ) {
+  const hasLetter = lon.some(({ kind }) => kind === "hemisphere");
+  if (hasMinutes && !hasLetter && ![...lat, ...lon].some(({ sign }) => sign)) {
     throw new PositionError("Add W or E to the longitude, so that its hemisphere is clear.");
   }
   return position;
 }
 
-/** Reads a latitude or a longitude that stands alone, as in a spreadsheet's cell. */
-export function parseAngle(text: string, axis: Axis): number {
-  return readAngle(tokensOf(text), axis);
-}
-
 function tokensOf(text: string): Token[] {
-  const tokens = tokenize(text);
+  if (text.trim().length > LONGEST_TEXT)
+    throw new PositionError("That is too long to be a position.");
+  const tokens = tokenize(text.trim());
   const stray = tokens.find(({ kind }) => kind === "stray");
   if (stray)
     throw new PositionError(

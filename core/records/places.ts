@@ -6,6 +6,8 @@ import { nameSchema, noteSchema, ownedSchema } from "./common";
 export const MAX_ZONE_CORNERS = 500;
 
 const colorSchema = z.string().min(1).max(32);
+/** What an imported mark was in its file, so that importing that again does not double it. */
+const importKeySchema = z.string().max(64).optional();
 
 export const waypointSchema = ownedSchema.extend({
   ...latLonSchema.shape,
@@ -13,6 +15,7 @@ export const waypointSchema = ownedSchema.extend({
   color: colorSchema,
   note: noteSchema.optional(),
   createdAt: instantSchema,
+  importKey: importKeySchema,
 });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
@@ -23,5 +26,6 @@ export const zoneSchema = ownedSchema.extend({
     .min(3, "A zone needs at least three corners")
     .max(MAX_ZONE_CORNERS, `A zone has at most ${MAX_ZONE_CORNERS} corners`),
   color: colorSchema,
+  importKey: importKeySchema,
 });
 export type Zone = z.infer<typeof zoneSchema>;

@@ -14,6 +14,10 @@ export const trackSchema = ownedSchema.extend({
   start: latLonSchema.optional(),
   distanceNm: z.number().min(0),
   tripId: z.uuid().optional(),
+  /** Came from a file with no times, so it starts and ends when it was imported. */
+  isUntimed: z.literal(true).optional(),
+  /** When it was last put on the map. A hidden track has none. */
+  shownAt: instantSchema.optional(),
 });
 export type Track = z.infer<typeof trackSchema>;
 

@@ -55,6 +55,7 @@ export function factsOf({ kind, record }: LogEntry, units: Units): (string | nul
         record.destinationName,
       ];
     case "tracks":
+      if (record.isUntimed) return [formatRange(record.distanceNm), "Imported with no times"];
       return [
         formatRange(record.distanceNm),
         record.endedAt === undefined ? "Recording" : formatAge(record.endedAt - record.startedAt),

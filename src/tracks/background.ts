@@ -1,2 +1,11 @@
-// SEAM: not built yet.
-export function receiveTrackFixes(): void {}
+import { getServices } from "@/services";
+import { savedStatesLoaded } from "@/services/savedState";
+import { recordFixes } from "./recording";
+
+/** The system may wake the app with no screen, and hand it fixes before it knows who is signed in. */
+export function receiveTrackFixes(): void {
+  getServices().backgroundLocation.onFixes(async (fixes) => {
+    await savedStatesLoaded();
+    await recordFixes(fixes);
+  });
+}

@@ -1,4 +1,4 @@
-import { parseAngle, parsePosition, PositionError } from "@core/position";
+import { parseAngles, parsePosition, PositionError } from "@core/position";
 
 test.each([
   "46.905, -124.753333",
@@ -32,9 +32,8 @@ test.each([
 });
 
 test("a sign applies to the whole angle", () => {
-  expect(parseAngle("124°30′W", "lon")).toBe(-124.5);
-  expect(parseAngle("-124 30", "lon")).toBe(-124.5);
-  expect(parseAngle("-0 30", "lat")).toBe(-0.5);
+  expect(parseAngles("0°30′S", "124°30′W")).toEqual({ lat: -0.5, lon: -124.5 });
+  expect(parseAngles("-0 30", "-124 30")).toEqual({ lat: -0.5, lon: -124.5 });
 });
 
 test.each([

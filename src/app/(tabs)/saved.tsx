@@ -1,9 +1,1 @@
-// SEAM: not built yet.
-import { Screen } from "@/ui/Screen";
-export default function SavedTab() {
-  return (
-    <Screen kind="tab" title="Saved">
-      {null}
-    </Screen>
-  );
-}
+export { SavedTab as default } from "@/saved/components/SavedTab";

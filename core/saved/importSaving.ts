@@ -1,0 +1,41 @@
+import { inBatches } from "../collections";
+import { sum } from "../math";
+import { MAX_CHUNK_POINTS } from "../records";
+import type { Editor } from "../sync";
+import type { ImportPlan } from "./importPlan";
+
+const RECORDS_PER_STEP = 200;
+
+/**
+ * Saves a plan in small steps. Before each it reports the share done, and stops if that throws.
+ * Planning the same file again then finds exactly what is left.
+ */
+export async function saveImport(
+  { waypoints, zones, tracks }: ImportPlan,
+  color: string,
+  store: Pick<Editor, "create" | "addTrackChunk">,
+  beforeStep: (share: number) => Promise<void>,
+): Promise<void> {
+  const colored = <Item>(items: Item[]) =>
+    inBatches(
+      items.map((item) => ({ ...item, color })),
+      RECORDS_PER_STEP,
+    );
+  const [waypointSteps, zoneSteps] = [colored(waypoints), colored(zones)];
+  const chunked = tracks.map(({ draft, points }) => ({
+    draft,
+    chunks: inBatches(points, MAX_CHUNK_POINTS),
+  }));
+  const total =
+    waypointSteps.length + zoneSteps.length + sum(chunked.map(({ chunks }) => chunks.length + 1));
+  let done = 0;
+  const step = <Result>(work: () => Promise<Result>) => beforeStep(done++ / total).then(work);
+
+  for (const drafts of waypointSteps) await step(() => store.create("waypoints", drafts));
+  for (const drafts of zoneSteps) await step(() => store.create("zones", drafts));
+  for (const { draft, chunks } of chunked) {
+    const [{ id }] = await step(() => store.create("tracks", [draft]));
+    for (const [index, points] of chunks.entries())
+      await step(() => store.addTrackChunk(id, index, points));
+  }
+}

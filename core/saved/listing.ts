@@ -1,0 +1,67 @@
+import type { LatLon } from "../geo";
+import { RADIANS_PER_DEGREE } from "../math";
+import type { Stored } from "../sync";
+
+export type SavedKind = "waypoints" | "zones" | "tracks";
+export type SavedMark = { [Kind in SavedKind]: { kind: Kind; record: Stored<Kind> } }[SavedKind];
+export type SavedOrder = "newest" | "name" | "nearest";
+
+// Hermes compares by locale in native code, far too slowly for a long list, so each record gets
+// plain keys, once.
+const knownKeys = new WeakMap<object, { name: string; words: string }>();
+
+function folded(text: string): string {
+  const lower = text.toLowerCase();
+  const plain = /[^ -~]/.test(lower) ? lower.normalize("NFD") : lower;
+  return plain.replace(/[\u0300-\u036F'’]/g, "");
+}
+
+function keysOf({ record }: SavedMark) {
+  let keys = knownKeys.get(record);
+  if (!keys) {
+    const name = folded(record.name);
+    const note = "note" in record && record.note ? folded(record.note) : "";
+    keys = {
+      name: name.replace(/\d+/g, (digits) => digits.padStart(12, "0")),
+      words: `${name} ${note}`,
+    };
+    knownKeys.set(record, keys);
+  }
+  return keys;
+}
+
+/** Those whose name or note holds every word typed. */
+export function searchMarks(marks: readonly SavedMark[], text: string): readonly SavedMark[] {
+  const wanted = folded(text).match(/\S+/g);
+  if (!wanted) return marks;
+  return marks.filter((mark) => {
+    const { words } = keysOf(mark);
+    return wanted.every((word) => words.includes(word));
+  });
+}
+
+/** Ties go by name, with "Reef 2" before "Reef 10". */
+export function sortMarks(
+  marks: readonly SavedMark[],
+  order: SavedOrder,
+  from: LatLon,
+): SavedMark[] {
+  const lonScale = Math.cos(from.lat * RADIANS_PER_DEGREE);
+  function rankOf(mark: SavedMark): number {
+    if (order !== "nearest") return order === "newest" ? -timeOf(mark) : 0;
+    const at = placeOf(mark);
+    return at ? Math.hypot(at.lat - from.lat, (at.lon - from.lon) * lonScale) : Number.MAX_VALUE;
+  }
+  return marks
+    .map((mark) => ({ mark, rank: rankOf(mark), name: keysOf(mark).name }))
+    .sort((a, b) => a.rank - b.rank || (a.name < b.name ? -1 : a.name > b.name ? 1 : 0))
+    .map(({ mark }) => mark);
+}
+
+function timeOf({ kind, record }: SavedMark): number {
+  return kind === "zones" ? 0 : kind === "tracks" ? record.startedAt : record.createdAt;
+}
+
+function placeOf({ kind, record }: SavedMark): LatLon | undefined {
+  return kind === "zones" ? record.polygon[0] : kind === "tracks" ? record.start : record;
+}

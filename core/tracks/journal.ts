@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { FORMAT_VERSION } from "../formatVersion";
+import { type TrackPoint, trackPointSchema, trackSchema } from "../records";
+
+// A recording is one file of JSON lines: a head, the points, and at last a stop. Each line begins
+// with its line break, so one that a crash cut short spoils no other.
+export const STOP_LINE = '\n"stopped"';
+
+const headSchema = trackSchema.pick({ id: true, name: true, startedAt: true, tripId: true });
+const headLineSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), head: headSchema });
+export type Head = z.infer<typeof headSchema>;
+
+export interface Journal {
+  head: Head;
+  points: readonly TrackPoint[];
+  distanceNm: number;
+  isStopped: boolean;
+}
+
+export function headLine(head: Head): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, head });
+}
+
+export function pointLines(points: readonly TrackPoint[]): string {
+  return points.map((point) => `\n${JSON.stringify(point)}`).join("");
+}
+
+/** Null when the head cannot be understood. */
+export function readJournal(text: string): Omit<Journal, "distanceNm"> | null {
+  const [first, ...rest] = text.split("\n");
+  const head = readLine(first, headLineSchema)?.head;
+  if (!head) return null;
+  const points = rest.flatMap((line) => readLine(line, trackPointSchema) ?? []);
+  return { head, points, isStopped: text.includes(STOP_LINE) };
+}
+
+function readLine<Value>(line: string, schema: z.ZodType<Value>): Value | null {
+  try {
+    return schema.parse(JSON.parse(line));
+  } catch {
+    return null;
+  }
+}

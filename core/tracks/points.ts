@@ -1,0 +1,46 @@
+import { distanceNm, type LatLon } from "../geo";
+import type { TrackPoint } from "../records";
+import { HOUR_MS } from "../time";
+
+/** Over less time than this, a receiver's jitter would pass for speed. */
+const SPEED_SPAN_MS = 30_000;
+
+export type LinePoint = Omit<TrackPoint, "t">;
+
+/** To the six decimals of a GPX file, about 10 cm, so that an export reads back the same. */
+export function roundPosition({ lat, lon }: LatLon): LatLon {
+  return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };
+}
+
+/** The unbroken stretches of a track. */
+export function segmentsOf<Point extends LinePoint>(points: readonly Point[]): Point[][] {
+  const segments: Point[][] = [];
+  for (const point of points) {
+    if (point.startsSegment || segments.length === 0) segments.push([]);
+    segments[segments.length - 1].push(point);
+  }
+  return segments;
+}
+
+/** Nobody knows how the boat crossed a break, so a break adds nothing. */
+export function lengthNm(points: readonly TrackPoint[]): number {
+  return points.reduce(
+    (total, point, index) =>
+      index === 0 || point.startsSegment ? total : total + distanceNm(points[index - 1], point),
+    0,
+  );
+}
+
+/** Null when no stretch has times far enough apart to tell. */
+export function topSpeedKt(points: readonly TrackPoint[]): number | null {
+  let top: number | null = null;
+  let from = points[0];
+  for (const point of points) {
+    if (!point.startsSegment && from.t !== null && point.t !== null) {
+      if (point.t - from.t < SPEED_SPAN_MS) continue;
+      top = Math.max(top ?? 0, distanceNm(from, point) / ((point.t - from.t) / HOUR_MS));
+    }
+    from = point;
+  }
+  return top;
+}

@@ -1,0 +1,1 @@
+export { ImportSheet as default } from "@/saved/components/ImportSheet";

@@ -1,0 +1,75 @@
+import { exportMarks } from "@/saved/exporting";
+import type { Saving } from "@/saved/hooks/useMarkForm";
+import { KINDS } from "@/saved/kinds";
+import { explainError } from "@/services/api";
+import { deleteRecord } from "@/sync";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { confirm } from "@/ui/Confirm";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
+import { Screen } from "@/ui/Screen";
+import { showToast } from "@/ui/Toast";
+import type { SavedMark } from "@core/saved";
+import type { ReactNode } from "react";
+
+interface Props {
+  mark: SavedMark;
+  saving: Saving;
+  /** Rows that lead elsewhere. */
+  links: ReactNode;
+  /** For a track that is being recorded. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+/** What the sheets of a waypoint, a zone and a track share. */
+export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
+  const { kind, record } = mark;
+  const canExport = kind !== "tracks" || record.endedAt !== undefined;
+  const share = () =>
+    exportMarks(record.name, [mark]).catch((error) => showToast(explainError(error)));
+
+  async function remove() {
+    const isSure = await confirm({
+      title: `Delete ${record.name}?`,
+      message:
+        "It will be removed from all your devices, and this cannot be undone. Your catches are kept.",
+      confirmLabel: `Delete ${KINDS[kind].noun}`,
+      destructive: true,
+    });
+    if (!isSure) return;
+    saving.close();
+    await deleteRecord(kind, record.id).catch((error) => showToast(explainError(error)));
+  }
+
+  const footer = (
+    <>
+      {saving.failure !== null && <Notice tone="error">{saving.failure}</Notice>}
+      <Row>
+        {!isLocked && (
+          <Button kind="danger" label="Delete" style={layout.fill} onPress={() => void remove()} />
+        )}
+        <Button label="Save" busy={saving.isSaving} style={layout.fill} onPress={saving.onSave} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen kind="sheet" title={record.name} footer={footer}>
+      {record.rejection !== undefined && (
+        <Notice tone="error" lead="Saved only on this phone.">
+          {record.rejection}
+        </Notice>
+      )}
+      {children}
+      <Card>
+        {links}
+        {canExport && (
+          <ListRow icon="export-variant" title="Export as GPX" trailing={null} onPress={share} />
+        )}
+      </Card>
+    </Screen>
+  );
+}

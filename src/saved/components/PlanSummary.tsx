@@ -1,0 +1,67 @@
+import { KINDS } from "@/saved/kinds";
+import { Card } from "@/ui/Card";
+import { ListRow } from "@/ui/ListRow";
+import { useMarkColor } from "@/ui/markColors";
+import { Notice } from "@/ui/Notice";
+import { keysOf } from "@core/collections";
+import { counted } from "@core/counted";
+import { formatPosition, formatRange } from "@core/navigationText";
+import { MAX_NOTE_LENGTH } from "@core/records";
+import { chartName, formatArea, type ImportPlan, spotsOf } from "@core/saved";
+import { memo, useMemo } from "react";
+import { Sketch } from "./Sketch";
+
+const EXAMPLES = 3;
+
+interface Props {
+  fileName: string;
+  plan: ImportPlan;
+  color: string;
+}
+
+/** Where a file's new marks lie, how many there are, and the first few of each kind. */
+export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: Props) {
+  const ink = useMarkColor(color);
+  const spots = useMemo(() => spotsOf(plan), [plan]);
+  const examples = {
+    waypoints: plan.waypoints.slice(0, EXAMPLES).map((one) => [one.name, formatPosition(one)]),
+    zones: plan.zones.slice(0, EXAMPLES).map(({ name, polygon }) => [name, formatArea(polygon)]),
+    tracks: plan.tracks
+      .slice(0, EXAMPLES)
+      .map(({ draft }) => [
+        draft.name,
+        formatRange(draft.distanceNm) + (draft.isUntimed ? ", no times" : ""),
+      ]),
+  };
+
+  return (
+    <Card title={fileName}>
+      {spots.length > 0 && <Sketch shape="dots" points={spots} color={ink} />}
+      {keysOf(examples).map(
+        (kind) =>
+          plan[kind].length > 0 && (
+            <ListRow
+              key={kind}
+              icon={KINDS[kind].icon}
+              title={counted(plan[kind].length, KINDS[kind].noun)}
+              detail={examples[kind]
+                .map(([name, fact]) => `${chartName(name)} · ${fact.replaceAll(" ", "\u00A0")}`)
+                .join("\n")}
+            />
+          ),
+      )}
+      {plan.knownCount > 0 && (
+        <ListRow
+          icon="check"
+          color="muted"
+          title={`${counted(plan.knownCount, "mark")} already saved`}
+        />
+      )}
+      {plan.shortenedNoteCount > 0 && (
+        <Notice tone="caution">
+          {`${counted(plan.shortenedNoteCount, "note")} cut to ${counted(MAX_NOTE_LENGTH, "character")}.`}
+        </Notice>
+      )}
+    </Card>
+  );
+});

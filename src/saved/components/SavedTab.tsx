@@ -1,0 +1,107 @@
+import { withAccount } from "@/account/signInGate";
+import { useSavedList } from "@/saved/hooks/useSavedList";
+import { KINDS } from "@/saved/kinds";
+import { syncNow } from "@/sync";
+import { SyncNotice } from "@/sync/components/SyncNotice";
+import { RecordingCard } from "@/tracks/components/RecordingCard";
+import { IconButton } from "@/ui/Button";
+import { Chips } from "@/ui/Chips";
+import { EmptyState } from "@/ui/EmptyState";
+import { Row } from "@/ui/Row";
+import { Screen } from "@/ui/Screen";
+import { SPACE } from "@/ui/theme";
+import { keysOf } from "@core/collections";
+import type { SavedKind, SavedOrder } from "@core/saved";
+import { FlashList } from "@shopify/flash-list";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AddButton } from "./AddButton";
+import { ExportButton } from "./ExportButton";
+import { ListTools } from "./ListTools";
+import { NothingSaved } from "./NothingSaved";
+import { SavedRow } from "./SavedRow";
+
+const KIND_CHOICES = keysOf(KINDS).map((value) => ({ value, label: KINDS[value].title }));
+
+const openImport = () =>
+  withAccount("Sign in to import your marks.", () => router.navigate("/import"));
+
+export function SavedTab() {
+  const [kind, setKind] = useState<SavedKind>("waypoints");
+  const [order, setOrder] = useState<SavedOrder>("newest");
+  const [search, setSearch] = useState("");
+  const { marks, total, origin } = useSavedList(kind, order, search);
+  const refresh = useMutation({ mutationFn: syncNow });
+
+  const actions = (
+    <Row>
+      <IconButton kind="soft" icon="tray-arrow-down" label="Import" onPress={openImport} />
+      <ExportButton kind={kind} listed={marks} />
+    </Row>
+  );
+  const header = (
+    <View style={styles.header}>
+      <Chips label="Kind" choices={KIND_CHOICES} value={kind} onChange={setKind} />
+      <RecordingCard />
+      <SyncNotice />
+      {total > 0 && (
+        <ListTools
+          kind={kind}
+          count={marks.length}
+          origin={origin}
+          search={search}
+          onSearch={setSearch}
+          order={order}
+          onOrder={setOrder}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      title="Saved"
+      scrolls={total === 0}
+      actions={actions}
+      footer={<AddButton kind={kind} />}
+    >
+      {total === 0 ? (
+        <>
+          {header}
+          <NothingSaved kind={kind} onImport={openImport} />
+        </>
+      ) : (
+        <FlashList
+          data={marks}
+          keyExtractor={({ record }) => record.id}
+          renderItem={({ item, index }) => (
+            <SavedRow
+              mark={item}
+              origin={origin}
+              isFirst={index === 0}
+              isLast={index === marks.length - 1}
+            />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState
+              icon="magnify"
+              title="Nothing matches"
+              action={{ label: "Show all", onPress: () => setSearch("") }}
+            />
+          }
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACE.md } });

@@ -1,0 +1,44 @@
+import { moveState } from "@/map/camera";
+import { viewWith } from "@/map/framing";
+import { showOnMap } from "@/saved/navigation";
+import { selectPoint } from "@/scoring/selectedPoint";
+import { useRecords } from "@/sync";
+import { ListRow } from "@/ui/ListRow";
+import { boundsAround } from "@core/geo";
+import { countCatches } from "@core/logbook";
+import type { Waypoint } from "@core/records";
+import { router } from "expo-router";
+
+const SURROUNDINGS_NM = 4;
+/** Where the chart shows above the Point sheet, in shares of its size, and in degrees per point. */
+const ABOVE_SHEET = { spot: { x: 0.5, y: 0.2 }, scale: 0.002 };
+
+export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
+  const catches = useRecords("catches").filter(({ waypointId }) => waypointId === waypoint.id);
+
+  function score() {
+    selectPoint(waypoint);
+    moveState.destination = (view) => viewWith(waypoint, ABOVE_SHEET.spot, ABOVE_SHEET.scale, view);
+    router.dismissTo("/");
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="map-outline"
+        title="Show on map"
+        onPress={() => showOnMap([waypoint], SURROUNDINGS_NM)}
+      />
+      <ListRow icon="gauge" title="FishScore here" onPress={score} />
+      {catches.length > 0 && (
+        <ListRow
+          icon="fish"
+          title={`${countCatches(catches.length)} here`}
+          onPress={() =>
+            router.navigate({ pathname: "/logged-here", params: boundsAround(catches) })
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { SaveBar } from "@/logbook/components/SaveBar";
+import { closePanel } from "@/map/panels";
+import { useMarkForm } from "@/saved/hooks/useMarkForm";
+import { currentTime } from "@/services";
+import { createRecord, readRecords, type Stored, updateRecord } from "@/sync";
+import { Card } from "@/ui/Card";
+import { FormField } from "@/ui/FormField";
+import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
+import { Screen } from "@/ui/Screen";
+import { showToast } from "@/ui/Toast";
+import type { LatLon } from "@core/geo";
+import { formatPosition } from "@core/navigationText";
+import { nextName, waypointFormSchema } from "@core/saved";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { ColorField } from "./ColorField";
+import { MarkSheet } from "./MarkSheet";
+import { PositionField } from "./PositionField";
+import { WaypointLinks } from "./WaypointLinks";
+
+interface Props {
+  /** Left out for a new one. */
+  waypoint?: Stored<"waypoints">;
+  /** Left out for a position that is still to be typed. */
+  at?: LatLon;
+}
+
+export function WaypointSheet({ waypoint, at = waypoint }: Props) {
+  const [{ id, schema, texts }] = useState(() => ({
+    id: waypoint?.id ?? randomUUID(),
+    schema: waypointFormSchema(at),
+    texts: {
+      name: waypoint?.name ?? nextName("Waypoint", readRecords("waypoints")),
+      position: at ? formatPosition(at) : "",
+      color: waypoint?.color ?? DEFAULT_MARK_COLOR,
+      note: waypoint?.note ?? "",
+    },
+  }));
+  const { form, saving } = useMarkForm(
+    texts,
+    schema,
+    async ({ position, ...values }, { position: moved, ...edited }) => {
+      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved });
+      await createRecord("waypoints", { id, ...values, ...position, createdAt: currentTime() });
+      closePanel();
+      showToast("Waypoint saved");
+    },
+  );
+
+  const fields = (
+    <Card>
+      <form.Field name="name">
+        {(field) => <FormField field={field} label="Name" selectTextOnFocus={!waypoint} />}
+      </form.Field>
+      <form.Field name="position">{(field) => <PositionField field={field} />}</form.Field>
+      <form.Field name="color">
+        {({ state, handleChange }) => <ColorField value={state.value} onChange={handleChange} />}
+      </form.Field>
+      <form.Field name="note">
+        {(field) => <FormField field={field} label="Note" multiline />}
+      </form.Field>
+    </Card>
+  );
+
+  return waypoint ? (
+    <MarkSheet
+      mark={{ kind: "waypoints", record: waypoint }}
+      saving={saving}
+      links={<WaypointLinks waypoint={waypoint} />}
+    >
+      {fields}
+    </MarkSheet>
+  ) : (
+    <Screen kind="sheet" title="New waypoint" footer={<SaveBar {...saving} />}>
+      {fields}
+    </Screen>
+  );
+}

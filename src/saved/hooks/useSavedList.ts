@@ -1,0 +1,55 @@
+import { useHomePort } from "@/chart/ports";
+import { useRecentFix } from "@/map/position";
+import { useRecords } from "@/sync";
+import { isAtSea } from "@core/chart";
+import { distanceNm, type LatLon } from "@core/geo";
+import {
+  type SavedKind,
+  type SavedMark,
+  type SavedOrder,
+  searchMarks,
+  sortMarks,
+} from "@core/saved";
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useWaypoints } from "./useWaypoints";
+
+/** Ranges show tenths of a mile, so a shorter move is not worth sorting again for. */
+const LEAST_MOVE_NM = 0.1;
+const NOWHERE = { lat: 0, lon: 0 };
+
+export interface Origin extends LatLon {
+  name: string;
+}
+
+/** The boat when it is out, and otherwise the home port. */
+function useOrigin(): Origin {
+  const [fix, port, isFocused] = [useRecentFix(), useHomePort(), useIsFocused()];
+  const latest = fix && isAtSea(fix) ? { ...fix, name: "the boat" } : port;
+  const [origin, setOrigin] = useState<Origin>(latest);
+  const hasMoved = origin.name !== latest.name || distanceNm(origin, latest) > LEAST_MOVE_NM;
+  if (hasMoved && isFocused) setOrigin(latest);
+  return origin;
+}
+
+export function useSavedList(kind: SavedKind, order: SavedOrder, search: string) {
+  const records = {
+    waypoints: useWaypoints(),
+    zones: useRecords("zones"),
+    tracks: useRecords("tracks"),
+  }[kind];
+  const origin = useOrigin();
+  const from = order === "nearest" ? origin : NOWHERE;
+  const sorted = useMemo(
+    () =>
+      sortMarks(
+        records.map((record) => ({ kind, record }) as SavedMark),
+        order,
+        from,
+      ),
+    [records, kind, order, from],
+  );
+  const wanted = useDeferredValue(search);
+  const marks = useMemo(() => searchMarks(sorted, wanted), [sorted, wanted]);
+  return { marks, total: sorted.length, origin };
+}

@@ -1,0 +1,26 @@
+import { type Stored, useRecords } from "@/sync";
+import { useEffect, useRef, useState } from "react";
+
+const FEW = 1000;
+const REST_MS_PER_WAYPOINT = 0.05;
+
+/**
+ * An import or a first sync changes the list hundreds of times, and each change costs a pass over
+ * all of it. So the longer the list, the longer it rests between changes.
+ */
+export function useWaypoints(): readonly Stored<"waypoints">[] {
+  const latest = useRecords("waypoints");
+  const [rested, setRested] = useState(latest);
+  const restsUntil = useRef(0);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => {
+        restsUntil.current = performance.now() + latest.length * REST_MS_PER_WAYPOINT;
+        setRested(latest);
+      },
+      Math.max(0, restsUntil.current - performance.now()),
+    );
+    return () => clearTimeout(timer);
+  }, [latest]);
+  return latest.length > FEW && rested.at(0)?.userId === latest[0].userId ? rested : latest;
+}

@@ -1,0 +1,54 @@
+import { currentTime, getServices } from "@/services";
+import { explainError } from "@/services/api";
+import { currentUid } from "@/services/session";
+import { addTrackChunk, createRecords, loadRecords, readRecords, readTrackPoints } from "@/sync";
+import { checkFileSize, type Marks, MarksError, readMarks } from "@core/exchange";
+import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
+import { getDocumentAsync } from "expo-document-picker";
+import { strFromU8 } from "fflate";
+
+export interface PickedFile {
+  name: string;
+  marks: Marks;
+}
+
+/** Lets the screen draw between stretches of work. */
+const breathe = () => new Promise<void>((resolve) => setTimeout(resolve));
+
+/** Null if the user chose none. */
+export async function pickFile(): Promise<PickedFile | null> {
+  // Any type, since neither phone has one for GPX that its file providers agree on. Android would
+  // copy a file of any size before we could refuse it.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+  if (!assets) return null;
+  const [{ name, size = 0, uri }] = assets;
+  checkFileSize(size);
+  const bytes = await getServices().files.readUri(uri);
+  await breathe();
+  return { name, marks: readMarks(name, strFromU8(bytes)) };
+}
+
+export async function planFor(marks: Marks, choices: ImportChoices): Promise<ImportPlan> {
+  await loadRecords();
+  await breathe();
+  const saved = {
+    waypoints: readRecords("waypoints"),
+    zones: readRecords("zones"),
+    tracks: readRecords("tracks"),
+    pointsOf: readTrackPoints,
+  };
+  return planImport(marks, saved, choices, currentTime());
+}
+
+/** `onProgress` returns whether to go on. */
+export function savePlan(plan: ImportPlan, color: string, onProgress: (share: number) => boolean) {
+  const uid = currentUid();
+  return saveImport(plan, color, { create: createRecords, addTrackChunk }, async (share) => {
+    await breathe();
+    if (currentUid() !== uid || !onProgress(share)) throw new MarksError("The import was stopped.");
+  });
+}
+
+export function explainImportError(error: unknown): string {
+  return error instanceof MarksError ? error.message : explainError(error);
+}

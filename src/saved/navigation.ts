@@ -1,0 +1,25 @@
+import { withAccount } from "@/account/signInGate";
+import { showBounds } from "@/map/camera";
+import { closePanel } from "@/map/panels";
+import { boundsAround, type LatLon } from "@core/geo";
+import type { SavedKind } from "@core/saved";
+import { router } from "expo-router";
+import { KINDS } from "./kinds";
+
+export function openMark(kind: SavedKind, id: string): void {
+  router.navigate(`/${KINDS[kind].noun}/${id}`);
+}
+
+/** With no point, the form asks for a position. */
+export function addWaypoint(point?: LatLon): void {
+  withAccount("Sign in to save a waypoint.", () =>
+    router.navigate({ pathname: "/waypoint/new", params: point }),
+  );
+}
+
+/** Leaves a sheet for the map, framed on some points. */
+export function showOnMap(points: readonly LatLon[], marginNm = 0): void {
+  closePanel();
+  showBounds(boundsAround(points, marginNm));
+  router.dismissTo("/");
+}

@@ -1,0 +1,108 @@
+import { showBounds } from "@/map/camera";
+import { closePanel, openPanel } from "@/map/panels";
+import { currentUid, useAccount } from "@/services/session";
+import { useStore } from "@/services/useStore";
+import { createRecord, readRecord, readRecords, updateRecord } from "@/sync";
+import { confirm } from "@/ui/Confirm";
+import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
+import { showToast } from "@/ui/Toast";
+import { boundsAround, type LatLon } from "@core/geo";
+import { MAX_ZONE_CORNERS, type Zone } from "@core/records";
+import { nextName, withCornerInserted } from "@core/saved";
+import { router } from "expo-router";
+import { proxy, ref } from "valtio";
+import { openMark } from "./navigation";
+
+export const ZONE_PANEL = "Zone";
+
+export interface ZoneDraft {
+  uid: string | null;
+  /** Null for a new one. */
+  zone: Zone | null;
+  corners: LatLon[];
+  /** What Undo goes back to, the latest last. */
+  history: LatLon[][];
+}
+
+const draftState = proxy<{ draft: ZoneDraft | null }>({ draft: null });
+
+export function useZoneDraft(): ZoneDraft | null {
+  const uid = useAccount()?.uid;
+  return useStore(draftState, ({ draft }) => (draft?.uid === uid ? draft : null));
+}
+
+/** Opens the map to draw a new zone, or to reshape a saved one. */
+export async function drawZone(zone: Zone | null): Promise<void> {
+  if (await mayDiscard()) {
+    draftState.draft = ref({ uid: currentUid(), zone, corners: zone?.polygon ?? [], history: [] });
+    if (zone) showBounds(boundsAround(zone.polygon));
+  }
+  openPanel(ZONE_PANEL);
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.navigate("/");
+}
+
+/** A new outline follows the taps in their order. A saved one takes the corner into its nearest side. */
+export function addCorner({ lat, lon }: LatLon): void {
+  reshape(({ zone, corners }) =>
+    zone ? withCornerInserted(corners, { lat, lon }) : [...corners, { lat, lon }],
+  );
+}
+
+export function moveCorner(moved: number, to: LatLon): void {
+  reshape(({ corners }) => corners.map((corner, index) => (index === moved ? to : corner)));
+}
+
+export function removeCorner(removed: number): void {
+  reshape(({ corners }) => corners.filter((_, index) => index !== removed));
+}
+
+export function undoReshape(): void {
+  const { draft } = draftState;
+  const corners = draft?.history.at(-1);
+  if (draft && corners)
+    draftState.draft = ref({ ...draft, corners, history: draft.history.slice(0, -1) });
+}
+
+/** A new zone is saved first and named afterward, so that no drawing hangs on a form. */
+export async function saveDraft({ zone, corners: polygon }: ZoneDraft): Promise<void> {
+  if (zone && readRecord("zones", zone.id)) {
+    await updateRecord("zones", zone.id, { polygon });
+    showToast("Zone saved");
+  } else {
+    const name = zone?.name ?? nextName("Zone", readRecords("zones"));
+    const color = zone?.color ?? DEFAULT_MARK_COLOR;
+    openMark("zones", (await createRecord("zones", { name, color, polygon })).id);
+  }
+  close();
+}
+
+export async function cancelDraft(): Promise<void> {
+  if (await mayDiscard()) close();
+}
+
+function reshape(change: (draft: ZoneDraft) => LatLon[]): void {
+  const { draft } = draftState;
+  if (!draft) return;
+  const corners = change(draft);
+  if (corners.length > MAX_ZONE_CORNERS)
+    return showToast(`A zone has at most ${MAX_ZONE_CORNERS} corners.`);
+  draftState.draft = ref({ ...draft, corners, history: [...draft.history, draft.corners] });
+}
+
+async function mayDiscard(): Promise<boolean> {
+  const { draft } = draftState;
+  if (draft?.uid !== currentUid() || draft.history.length === 0) return true;
+  return confirm({
+    title: "Discard your drawing?",
+    message: "The outline on the map has not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep drawing",
+    destructive: true,
+  });
+}
+
+function close(): void {
+  draftState.draft = null;
+  closePanel();
+}

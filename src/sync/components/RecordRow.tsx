@@ -1,0 +1,72 @@
+import { Icon, type IconName } from "@/ui/Icon";
+import type { ColorRole } from "@/ui/palettes";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import type { SyncMarks } from "@core/sync";
+import { View } from "react-native";
+import { SyncBadge } from "./SyncBadge";
+
+interface Props {
+  record: SyncMarks;
+  title: string;
+  facts: string;
+  badge: { icon: IconName; ink: ColorRole; fill: string };
+  /** Neighboring rows join into one card. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress(): void;
+}
+
+export function RecordRow({ record, title, facts, badge, isFirst, isLast, onPress }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      onPress={onPress}
+    >
+      <View style={[styles.badge, { backgroundColor: badge.fill }]}>
+        <Icon name={badge.icon} color={badge.ink} size={22} />
+      </View>
+      <View style={[styles.words, !isLast && styles.divided]}>
+        <Row>
+          <Text variant="bodyStrong" numberOfLines={2} style={layout.fill}>
+            {title}
+          </Text>
+          <SyncBadge record={record} quiet />
+        </Row>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {facts}
+        </Text>
+        {record.rejection !== undefined && (
+          <Text variant="small" color="danger">
+            {record.rejection}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    backgroundColor: palette.surface,
+  },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.accentSoft,
+  },
+  words: { flex: 1, paddingVertical: SPACE.md },
+  divided: { borderBottomWidth: 1, borderBottomColor: palette.line },
+}));

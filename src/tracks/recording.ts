@@ -1,0 +1,127 @@
+import { homePort } from "@/chart/ports";
+import { currentTime, getServices } from "@/services";
+import type { Fix } from "@/services/location";
+import { log } from "@/services/log";
+import { savedState } from "@/services/savedState";
+import { useStore } from "@/services/useStore";
+import { tripUnderWay } from "@/trips/underWay";
+import { ApiError } from "@core/api/errors";
+import { tripTitle } from "@core/planner";
+import { MAX_NAME_LENGTH } from "@core/records";
+import { localTime } from "@core/time";
+import { isOver, type Journal, type Recorder } from "@core/tracks";
+import { randomUUID } from "expo-crypto";
+import { proxy, ref } from "valtio";
+import { z } from "zod";
+import { currentRecorder } from "./recorder";
+
+const NO_LOCATION = "Turn on location for Blueseam to record a track.";
+const NO_ROOM = "The track is not being saved. Free some space on this phone.";
+
+/**
+ * The one track that this phone may add to. It lies outside the account, so that a sign-out can
+ * end a recording without writing among files that are about to be erased.
+ */
+const switchState = savedState(
+  "recording",
+  z.object({ trackId: z.string().nullable().default(null) }),
+);
+
+export const recordingState = proxy<{ journal: Journal | null; trouble: string | null }>({
+  journal: null,
+  trouble: null,
+});
+
+/** The track that this phone is recording now. */
+export function useRecordingId(): string | undefined {
+  return useStore(recordingState, ({ journal }) => journal?.head.id);
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Taps, fixes and sign-outs arrive in any order, and the recorder takes one at a time. */
+function inTurn<Result>(work: (recorder: Recorder | null) => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(() => work(currentRecorder()));
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+export function startRecording(): Promise<void> {
+  return inTurn(async (recorder) => {
+    if (!recorder || (await keepOrEnd(recorder))) return;
+    const [id, startedAt, trip] = [randomUUID(), currentTime(), tripUnderWay()];
+    const name = trip
+      ? tripTitle(trip).slice(0, MAX_NAME_LENGTH)
+      : localTime(startedAt, homePort().timeZone).toFormat("cccc 'track'");
+    switchState.trackId = id;
+    try {
+      await recorder.start({ id, name, startedAt, tripId: trip?.id });
+      if (!(await startUpdates())) throw new ApiError("unavailable", NO_LOCATION);
+    } catch (error) {
+      await end(recorder).catch(log.error);
+      throw error;
+    }
+    await keepOrEnd(recorder);
+  });
+}
+
+/** Resolves to what was recorded. If it fails, `resumeRecording` finishes the job later. */
+export function stopRecording(): Promise<Journal | null> {
+  return inTurn(end);
+}
+
+/** Carries on after a restart, or finishes what a crash or a sign-out left open. */
+export function resumeRecording(): Promise<void> {
+  return inTurn(async (recorder) => {
+    if (!(await keepOrEnd(recorder))) return;
+    recordingState.trouble = (await startUpdates()) ? null : NO_LOCATION;
+  }).catch((error) => void log.error("The track could not be resumed", error));
+}
+
+export function recordFixes(fixes: Fix[]): Promise<void> {
+  return inTurn(async (recorder) => {
+    if (!(await keepOrEnd(recorder))) return;
+    await recorder?.add(fixes);
+    await keepOrEnd(recorder);
+  }).catch((error) => {
+    log.error("A track's fixes were not saved", error);
+    if (recordingState.journal) recordingState.trouble = NO_ROOM;
+  });
+}
+
+/** Takes effect at once. The journal stays, and becomes a finished track when its account is back. */
+export function switchRecordingOff(): void {
+  switchState.trackId = null;
+  Object.assign(recordingState, { journal: null, trouble: null });
+}
+
+/** Shows the recording if it is still on, and otherwise ends it. Resolves to whether it is on. */
+async function keepOrEnd(recorder: Recorder | null): Promise<boolean> {
+  const journal = await recorder?.current();
+  if (!journal || journal.head.id !== switchState.trackId || isOver(journal, currentTime())) {
+    await end(recorder);
+    return false;
+  }
+  if (journal !== recordingState.journal) {
+    Object.assign(recordingState, { journal: ref(journal), trouble: null });
+  }
+  return true;
+}
+
+async function end(recorder: Recorder | null): Promise<Journal | null> {
+  switchRecordingOff();
+  await getServices().backgroundLocation.stop().catch(log.warn);
+  const journal = await recorder?.current();
+  await recorder?.stop();
+  return journal ?? null;
+}
+
+async function startUpdates(): Promise<boolean> {
+  try {
+    await getServices().backgroundLocation.start();
+    return true;
+  } catch (error) {
+    log.warn("Location updates for the track did not start", error);
+    return false;
+  }
+}

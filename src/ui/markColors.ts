@@ -1,0 +1,22 @@
+import { keysOf } from "@core/collections";
+import type { ThemeName } from "./palettes";
+import { useThemeName } from "./theme";
+
+/** What a user can color a mark. The palette's halo reads on each of them. */
+const MARK_COLORS = {
+  blue: { day: "#0A60C8", dusk: "#78B6FF", night: "#5F84B8" },
+  green: { day: "#0A754C", dusk: "#58D3A0", night: "#6E9A5B" },
+  yellow: { day: "#AD8600", dusk: "#F5DB5C", night: "#BFA53F" },
+  orange: { day: "#DB5F00", dusk: "#FFA552", night: "#D17A35" },
+  red: { day: "#C21F30", dusk: "#FF7A85", night: "#D1504A" },
+  purple: { day: "#8236C7", dusk: "#CFA0FF", night: "#9F6DB0" },
+} satisfies Record<string, Record<ThemeName, string>>;
+
+export const MARK_COLOR_NAMES = keysOf(MARK_COLORS);
+export const DEFAULT_MARK_COLOR: string = "purple";
+
+/** Records hold a color's name. One that this version does not know shows as the first. */
+export function useMarkColor(name: string): string {
+  const known = MARK_COLOR_NAMES.find((one) => one === name) ?? MARK_COLOR_NAMES[0];
+  return MARK_COLORS[known][useThemeName()];
+}
