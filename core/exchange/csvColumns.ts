@@ -86,37 +86,41 @@ function angleColumns(headings: string[], axis: keyof typeof AXES): AngleColumns
     letter: [],
     headedLetter: "",
   };
+  const known = [DEGREES, MINUTES, SECONDS, HEMISPHERE, FORMAT, letter];
+  const named: number[] = [];
   let previous = NaN;
   headings.forEach((heading, index) => {
     const words = heading.split(" ");
     const rest = words.filter((one) => !word.test(one));
-    const has = (pattern: RegExp) => rest.some((one) => pattern.test(one));
-    const isKnown = (one: string) =>
-      [DEGREES, MINUTES, SECONDS, HEMISPHERE, FORMAT, letter].some((pattern) => pattern.test(one));
-    if (!rest.every(isKnown)) return;
-
+    if (!rest.every((one) => known.some((pattern) => pattern.test(one)))) return;
     const isEither = either.test(rest.join(" "));
-    let part: Exclude<keyof AngleColumns, "headedLetter"> = "degrees";
-    if (isEither || has(HEMISPHERE)) part = "letter";
-    else if (has(MINUTES) && !has(DEGREES)) part = "minutes";
-    else if (has(SECONDS) && !has(DEGREES)) part = "seconds";
+    const part = isEither ? "letter" : partNamed(rest);
+    if (rest.length < words.length) named.push(index);
     // A bare "Min" belongs to the angle on its left.
-    const isOwn =
-      rest.length < words.length || isEither || (index === previous + 1 && part !== "degrees");
-    if (!isOwn) return;
+    else if (!isEither && (index !== previous + 1 || part === "degrees")) return;
+
     found[part].push(index);
     previous = index;
-    if (part !== "letter")
-      found.headedLetter ||= rest.find((one) => letter.test(one))?.[0].toUpperCase() ?? "";
+    const hemisphere = isEither ? undefined : rest.find((one) => letter.test(one));
+    if (hemisphere) found.headedLetter = hemisphere[0].toUpperCase();
   });
-  // Alone, "Latitude (N/S)" is the angle itself.
-  if (
-    found.degrees.length === 0 &&
-    found.letter.some((index) => headings[index].split(" ").some((one) => word.test(one)))
-  ) {
-    return { ...found, degrees: found.letter, letter: [] };
-  }
-  return found;
+  // Alone, "Latitude (N/S)" or "Latitude (decimal minutes)" is the whole angle.
+  if (found.degrees.length > 0 || named.length !== 1) return found;
+  const others = (indexes: number[]) => indexes.filter((index) => index !== named[0]);
+  return {
+    ...found,
+    degrees: named,
+    minutes: others(found.minutes),
+    seconds: others(found.seconds),
+    letter: others(found.letter),
+  };
+}
+
+function partNamed(words: string[]): Exclude<keyof AngleColumns, "headedLetter"> {
+  const has = (pattern: RegExp) => words.some((word) => pattern.test(word));
+  if (has(HEMISPHERE)) return "letter";
+  if (has(DEGREES)) return "degrees";
+  return has(MINUTES) ? "minutes" : has(SECONDS) ? "seconds" : "degrees";
 }
 
 export function hasAngles({ lat, lon }: Columns): boolean {

@@ -23,9 +23,14 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** How far down the headings may lie, under titles, blank rows or Excel's "sep=" line. */
 const HEADING_LINES = 30;
 const LONGEST_HEADING_LINE = 5000;
+const OWN_LETTER = /(^|[^a-z])(n(orth)?|s(outh)?|e(ast)?|w(est)?)($|[^a-z])/i;
 
 /** A row is a waypoint. Columns are known only by their headings, since files differ in which angle comes first. */
 export function readCsv(text: string): Marks {
+  // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
+  if (/^\*+ RAYTECH /.test(text)) {
+    throw new MarksError("This is RayTech’s own format, not a table. Export your marks as GPX.");
+  }
   const { headings, columns, delimiter, line, end } = findHeadings(text);
   refuseRivals(columns, headings);
 
@@ -42,6 +47,11 @@ export function readCsv(text: string): Marks {
       if (cells.slice(headings.length).some(Boolean)) {
         throw new MarksError(
           `${place}, ${quoted(data.join(delimiter))}, has more cells than there are headings. Put quotation marks around any value with ${quoted(delimiter)} in it.`,
+        );
+      }
+      if (delimiter === "," && isSplitAtDecimalCommas(cells, columns)) {
+        throw new MarksError(
+          `${place}, ${quoted(data.join(delimiter))}, seems to use commas both between cells and before decimals. Use decimal points.`,
         );
       }
       marks.waypoints.push(waypointOf(cells, columns, place));
@@ -72,6 +82,14 @@ function findHeadings(text: string) {
   );
 }
 
+/** Under enough headings, "46,9,-124,7" would otherwise pass for 46°N 9°E. */
+function isSplitAtDecimalCommas(cells: string[], { lat, lon }: Columns): boolean {
+  const first = Math.min(lat.degrees[0], lon.degrees[0]);
+  const isAdjacent = Math.abs(lat.degrees[0] - lon.degrees[0]) === 1;
+  const split = /^(\d+\n\d+\n-\d+(\n|$)|-\d+\n\d+\n\d+\n\d+$)/;
+  return isAdjacent && split.test(cells.slice(first, first + 4).join("\n"));
+}
+
 // After a comma and a space, the parser takes quotation marks as part of the text.
 function tidy(cell: string): string {
   return cell.replace(/^\s+"(.*)"\s*$/, "$1").trim();
@@ -85,7 +103,7 @@ function waypointOf(cells: string[], columns: Columns, place: string): MarkPoint
       throw new MarksError(`${place} has an empty cell where its degrees or minutes belong.`);
     }
     const text = [...parts, ...filled(letter)].join(" ").trim();
-    return text === "" || /[NSEW]/i.test(text) ? text : text + headedLetter;
+    return text === "" || OWN_LETTER.test(text) ? text : `${text} ${headedLetter}`.trim();
   }
 
   const texts = hasAngles(columns)

@@ -56,6 +56,9 @@ function positionOf(lat: Token[], lon: Token[]): LatLon {
 function tokensOf(text: string): Token[] {
   if (text.trim().length > LONGEST_TEXT)
     throw new PositionError("That is too long to be a position.");
+  // A spreadsheet's accounting format writes -124.7 as (124.7).
+  if (/\(\s*\d+([.,]\d+)?\s*\)/.test(text))
+    throw new PositionError("A number in brackets may be negative. Use a minus sign, or W or S.");
   const tokens = tokenize(text.trim());
   const stray = tokens.find(({ kind }) => kind === "stray");
   if (stray)

@@ -6,6 +6,7 @@ import { checkFileSize, type Marks, MarksError, readMarks } from "@core/exchange
 import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
 import { getDocumentAsync } from "expo-document-picker";
 import { strFromU8 } from "fflate";
+import { Platform } from "react-native";
 
 export interface PickedFile {
   name: string;
@@ -19,7 +20,7 @@ const breathe = () => new Promise<void>((resolve) => setTimeout(resolve));
 export async function pickFile(): Promise<PickedFile | null> {
   // Any type, since neither phone has one for GPX that its file providers agree on. Android would
   // copy a file of any size before we could refuse it.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== "android" });
   if (!assets) return null;
   const [{ name, size = 0, uri }] = assets;
   checkFileSize(size);

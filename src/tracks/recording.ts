@@ -85,7 +85,7 @@ export function recordFixes(fixes: Fix[]): Promise<void> {
     await keepOrEnd(recorder);
   }).catch((error) => {
     log.error("A track's fixes were not saved", error);
-    if (recordingState.journal) recordingState.trouble = NO_ROOM;
+    if (switchState.trackId !== null) recordingState.trouble = NO_ROOM;
   });
 }
 

@@ -3,12 +3,15 @@ import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { useMarkColor } from "@/ui/markColors";
 import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
 import { keysOf } from "@core/collections";
 import { counted } from "@core/counted";
 import { formatPosition, formatRange } from "@core/navigationText";
 import { MAX_NOTE_LENGTH } from "@core/records";
-import { chartName, formatArea, type ImportPlan, spotsOf } from "@core/saved";
+import { formatArea, type ImportPlan, spotsOf } from "@core/saved";
 import { memo, useMemo } from "react";
+import { View } from "react-native";
 import { Sketch } from "./Sketch";
 
 const EXAMPLES = 3;
@@ -40,14 +43,26 @@ export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: 
       {keysOf(examples).map(
         (kind) =>
           plan[kind].length > 0 && (
-            <ListRow
-              key={kind}
-              icon={KINDS[kind].icon}
-              title={counted(plan[kind].length, KINDS[kind].noun)}
-              detail={examples[kind]
-                .map(([name, fact]) => `${chartName(name)} · ${fact.replaceAll(" ", "\u00A0")}`)
-                .join("\n")}
-            />
+            <View key={kind}>
+              <ListRow
+                icon={KINDS[kind].icon}
+                title={counted(plan[kind].length, KINDS[kind].noun)}
+              />
+              {examples[kind].map(([name, fact], index) => (
+                <Row key={index}>
+                  <Text
+                    variant="smallStrong"
+                    numberOfLines={1}
+                    style={[layout.fill, { minWidth: 48 }]}
+                  >
+                    {name}
+                  </Text>
+                  <Text variant="small" color="muted" style={layout.shrink}>
+                    {fact}
+                  </Text>
+                </Row>
+              ))}
+            </View>
           ),
       )}
       {plan.knownCount > 0 && (

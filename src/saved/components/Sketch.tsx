@@ -30,12 +30,13 @@ interface Props {
 /** A small chart, from the bundled coast and contours, around a shape. */
 export const Sketch = memo(function Sketch(props: Props) {
   const [width, setWidth] = useState(0);
+  const { sea, line } = usePalette();
   return (
     <View
       accessible
       role="img"
       aria-label={LABELS[props.shape]}
-      style={[styles.frame, { backgroundColor: usePalette().sea }]}
+      style={[styles.frame, { backgroundColor: sea, borderColor: line }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 2 * PADDING && <Drawing {...props} view={viewAround(props.points, width)} />}
@@ -80,7 +81,7 @@ function Drawing({ shape, points, color, view }: Props & { view: Viewport }) {
           strokeWidth={2.5}
         />
       )}
-      {shape === "dots" && dots(points, color, 9)}
+      {shape === "dots" && dots(points, color, 11)}
       {shape === "track" && (
         <>
           <Path
@@ -111,5 +112,5 @@ function viewAround(points: readonly LatLon[], width: number): Viewport {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: HEIGHT, borderRadius: RADIUS.field, overflow: "hidden" },
+  frame: { height: HEIGHT, borderWidth: 1, borderRadius: RADIUS.field, overflow: "hidden" },
 });

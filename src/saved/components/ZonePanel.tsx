@@ -75,7 +75,7 @@ function Drawing({ draft }: { draft: ZoneDraft }) {
       onClose={cancelDraft}
     >
       <Text variant="small" color="muted">
-        Tap the map to add a corner. Hold and drag one to move it, or tap it to remove it.
+        Tap to add or remove a corner. Hold and drag to move one.
       </Text>
       {error && <Notice tone="error">{explainError(error)}</Notice>}
     </MapPanel>

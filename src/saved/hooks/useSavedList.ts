@@ -11,11 +11,12 @@ import {
   sortMarks,
 } from "@core/saved";
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useWaypoints } from "./useWaypoints";
 
 /** Ranges show tenths of a mile, so a shorter move is not worth sorting again for. */
 const LEAST_MOVE_NM = 0.1;
+const TYPING_PAUSE_MS = 200;
 const NOWHERE = { lat: 0, lon: 0 };
 
 export interface Origin extends LatLon {
@@ -30,6 +31,16 @@ function useOrigin(): Origin {
   const hasMoved = origin.name !== latest.name || distanceNm(origin, latest) > LEAST_MOVE_NM;
   if (hasMoved && isFocused) setOrigin(latest);
   return origin;
+}
+
+/** Searching a long list after every letter would hold up the keyboard. */
+function useAfterPause(typed: string): string {
+  const [text, setText] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setText(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return text;
 }
 
 export function useSavedList(kind: SavedKind, order: SavedOrder, search: string) {
@@ -49,7 +60,7 @@ export function useSavedList(kind: SavedKind, order: SavedOrder, search: string)
       ),
     [records, kind, order, from],
   );
-  const wanted = useDeferredValue(search);
+  const wanted = useAfterPause(search);
   const marks = useMemo(() => searchMarks(sorted, wanted), [sorted, wanted]);
   return { marks, total: sorted.length, origin };
 }

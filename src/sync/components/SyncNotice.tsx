@@ -3,8 +3,7 @@ import { useIsOnline } from "@/services/connection";
 import { retryRejected, syncNow, useSyncTrouble, useUnsyncedCount } from "@/sync";
 import { Notice } from "@/ui/Notice";
 import { showToast } from "@/ui/Toast";
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "@core/counted";
 
 const tryAgain = (retry: () => Promise<void>) => ({
   label: "Try again",

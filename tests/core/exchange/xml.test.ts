@@ -1,0 +1,125 @@
+import { type Marks, MarksError, readMarks, writeGpx } from "@core/exchange";
+import fc from "fast-check";
+
+const MORNING = Date.UTC(2027, 7, 14, 13);
+const gpx = (body) => `<?xml version="1.0"?>\n<gpx version="1.1">\n${body}\n</gpx>`;
+const kml = (body) =>
+  `<kml xmlns:gx="http://www.google.com/kml/ext/2.2">\n<Document>${body}</Document></kml>`;
+const trkpt = (lat) => `<trkpt lat="${lat}" lon="-125"/>`;
+
+test("GPX keeps names as text, and skips what is empty", () => {
+  const text = gpx(`
+    <wpt lon="-124.75" lat=" 46,905 "><name>012</name><cmt>012</cmt><desc>Caf&#233; &amp;amp; <![CDATA[<b>reef</b>]]></desc></wpt>
+    <wpt lat="46" lon="-124"><name>true</name><extensions><x:name xmlns:x="x">Other</x:name></extensions></wpt>
+    <rte/><trk><trkseg/></trk>
+    <trk><name>1e3</name><trkseg> </trkseg><trkseg>${trkpt(46)}</trkseg><trkseg/><trkseg>${trkpt(47)}</trkseg></trk>`);
+  expect(readMarks("export", `\uFEFF\r\n${text}`)).toEqual({
+    waypoints: [
+      { lat: 46.905, lon: -124.75, name: "012", note: "Café &amp; <b>reef</b>" },
+      { lat: 46, lon: -124, name: "true" },
+    ],
+    routes: [],
+    tracks: [{ name: "1e3", segments: [[{ lat: 46, lon: -125 }], [{ lat: 47, lon: -125 }]] }],
+    zones: [],
+  });
+});
+
+test.each([
+  ["2027-08-14T13:00:00Z", MORNING],
+  ["2027-08-14T13:00:00", MORNING],
+  ["2027-08-14T06:00:00.2500000-07:00", MORNING + 250],
+  ["2027-08-14 06:00:00-0700", MORNING],
+  ["1970-01-01T00:00:01Z", undefined],
+  ["0001-01-01T00:00:00Z", undefined],
+  ["08/09/2027", undefined],
+])("the time %s is read as %s", (text, time) => {
+  const { waypoints } = readMarks(
+    "a.gpx",
+    gpx(`<wpt lat="46" lon="-124"><time>${text}</time></wpt>`),
+  );
+  expect(waypoints[0].time).toBe(time);
+});
+
+test("KML is read longitude first, from folders at any depth", () => {
+  const ring = (corners) => `<LinearRing><coordinates>${corners}</coordinates></LinearRing>`;
+  const text = kml(`
+    <Folder><name>Not a mark</name><Folder><Placemark><name>007</name><description>Lings</description>
+      <MultiGeometry>
+        <Point><coordinates> -124.75, 46.905, 0 </coordinates></Point>
+        <LineString><coordinates>-125,46\n\t-125,47,0</coordinates></LineString>
+      </MultiGeometry>
+    </Placemark></Folder></Folder>
+    <Placemark><Polygon><outerBoundaryIs>${ring("-125,46 -125,47 -124,46 -125,46")}</outerBoundaryIs></Polygon></Placemark>
+    <Placemark><gx:MultiTrack><gx:Track>
+      <when>2027-08-14T13:00:00Z</when><when>2027-08-14T13:01:00Z</when><gx:coord>-125 46 0</gx:coord><gx:coord/>
+    </gx:Track></gx:MultiTrack></Placemark>`);
+  const [a, b, c] = [
+    [46, -125],
+    [47, -125],
+    [46, -124],
+  ].map(([lat, lon]) => ({ lat, lon }));
+  expect(readMarks("a.kml", text)).toEqual({
+    waypoints: [{ lat: 46.905, lon: -124.75, name: "007", note: "Lings" }],
+    routes: [{ name: "007", note: "Lings", points: [a, b] }],
+    zones: [{ polygon: [a, b, c] }],
+    tracks: [{ segments: [[{ ...a, time: MORNING }]] }],
+  });
+});
+
+test.each([
+  [gpx('<wpt lat="46" lon="-124"/>').slice(0, -7), /damaged or cut short/],
+  [gpx("<wpt><name>Bob & Al</name></wpt>"), /damaged or cut short, at line 3/],
+  [
+    gpx('<wpt lat="46" lon="-124"/>\n<wpt lat="96" lon="-124"/>'),
+    /Line 4, "96, -124": The latitude cannot/,
+  ],
+  [gpx('<trk><trkseg><trkpt lat="46" lon=""/></trkseg></trk>'), /Line 3.*longitude is missing/],
+  [
+    kml("<Placemark><Point><coordinates>46.9,-124.7</coordinates></Point></Placemark>"),
+    /Line 2.*latitude cannot/,
+  ],
+  [
+    kml("<Placemark><Point><coordinates>-124,7,46,9</coordinates></Point></Placemark>"),
+    /"-124,7,46,9" is not a longitude/,
+  ],
+  [kml("<Placemark><Point/></Placemark>"), /Line 2: A point needs exactly one position/],
+  [kml("<NetworkLink/>"), /holds no waypoints/],
+  ["<html><body>Sign in</body></html>", /neither GPX nor KML/],
+])("%j is refused with its cause", (text, cause) => {
+  expect(() => readMarks("marks.xml", text)).toThrow(MarksError);
+  expect(() => readMarks("marks.xml", text)).toThrow(cause);
+});
+
+test("an export reads back the same, whatever its names hold", () => {
+  const pieces = fc.constantFrom(
+    "<",
+    ">",
+    "&",
+    "&amp;",
+    "&#65;",
+    '"',
+    "'",
+    "]]>",
+    "</name>",
+    "<!--",
+    " ",
+    "\n",
+    "0",
+    "é",
+    "🐟",
+  );
+  const words = fc.string({ unit: pieces, minLength: 1 }).map((text) => text.trim() || "0");
+  fc.assert(
+    fc.property(words, (name) => {
+      const corners = [46, 46.5, 47.000001].map((lat) => ({ lat, lon: -124.123456 }));
+      const marks: Marks = {
+        waypoints: [{ ...corners[0], name, note: `${name}!`, time: MORNING + 1 }],
+        routes: [{ name, points: corners }],
+        tracks: [{ name, segments: [corners, [{ ...corners[1], time: MORNING }]] }],
+        zones: [{ name, polygon: corners }],
+      };
+      expect(readMarks("a.gpx", writeGpx(marks))).toEqual(marks);
+    }),
+    { seed: 6 },
+  );
+});
