@@ -52,7 +52,7 @@ const FIELDS = {
     generatedAt: MORNING,
     full: false,
     edition: 1,
-    officialCautions: [],
+    keyCautions: [],
     highlights: [],
     origins: [],
   },
