@@ -1,3 +1,4 @@
+export { countryAt } from "./borders";
 export { CLOSED_AREAS, closedAreaAt, GROUNDS } from "./grounds";
 export { shorelineLicense } from "./license";
 export { type Contour, crossesLand, depthContours, isAtSea, seaMask } from "./outlines";

@@ -3,6 +3,7 @@ import { unique } from "../collections";
 import { distanceNm, type LatLon } from "../geo";
 import { lazy } from "../lazy";
 import { RADIANS_PER_DEGREE } from "../math";
+import { countryAt } from "./borders";
 import ports from "./data/ports.json";
 import type { Port } from "./schemas";
 
@@ -12,17 +13,19 @@ const LONGEST_SEARCH = 60;
 
 /** Checked against the schema when the chart is built, which spares every launch the work. */
 export const PORTS = ports as readonly Port[];
+const US_PORTS = PORTS.filter(({ country }) => country === "US");
+const CANADIAN_PORTS = PORTS.filter(({ country }) => country === "CA");
 
 export function portById(id: string): Port | undefined {
   return PORTS.find((port) => port.id === id);
 }
 
-export function nearestPort({ lat, lon }: LatLon): Port {
+export function nearestPort({ lat, lon }: LatLon, among = PORTS): Port {
   // A flat earth ranks near ports as a round one does, and a logbook asks once per record.
   const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  let nearest = PORTS[0];
+  let nearest = among[0];
   let least = Infinity;
-  for (const port of PORTS) {
+  for (const port of among) {
     const north = port.lat - lat;
     const east = (((port.lon - lon + 540) % 360) - 180) * lonScale;
     const squared = north * north + east * east;
@@ -40,8 +43,9 @@ export function suggestedPorts(from: Port): Port[] {
     .map(({ port }) => port);
 }
 
+/** By the nearest port on the same side of the border, where the clocks differ in winter. */
 export function timeZoneAt(point: LatLon): string {
-  const port = nearestPort(point);
+  const port = nearestPort(point, countryAt(point) === "CA" ? CANADIAN_PORTS : US_PORTS);
   if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
   // These zones are named with the sign reversed: Etc/GMT+9 is nine hours behind Greenwich.
   const hoursBehind = Math.round(-point.lon / 15);

@@ -1,5 +1,5 @@
 import { ASSUMED_HANDLING, usableFuelL } from "../boat";
-import type { Port } from "../chart";
+import { countryAt, type Port } from "../chart";
 import { unique } from "../collections";
 import {
   type Caution,
@@ -13,7 +13,6 @@ import type { Plan } from "../records/trip";
 import { SPECIES } from "../species";
 import { formatClock, formatSpan, type Span } from "../time";
 import { formatMeasure, METERS_PER_FOOT, type Units } from "../units";
-import { countryAt, WATERS_NAMES } from "./border";
 import { barEbbs, hasBar, usableLight } from "./harbor";
 import { firstHourPastLimits } from "./routeWeather";
 import { type Outing, TURN_MARGIN_MS } from "./timetable";
@@ -27,6 +26,8 @@ interface Review {
   units: Units;
   now: number;
 }
+
+const WATERS_NAMES = { US: "US", CA: "Canadian", MX: "Mexican" };
 
 const caution = (lead: string, text: string): Caution[] => [{ level: "caution", lead, text }];
 

@@ -7,7 +7,7 @@ import type { TripRequest } from "./request";
 import { weatherAlong } from "./routeWeather";
 import { describeStops } from "./stops";
 import type { Water } from "./surroundings";
-import { mayStopAt, type Survey } from "./survey";
+import { judgeWater, mayStopAt, type Spot, type Survey } from "./survey";
 import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { routeOf, shortestTour } from "./tour";
 
@@ -32,23 +32,25 @@ interface Itinerary {
 
 /**
  * Spots are surveyed for the hour that a straight run would reach them, but the later stops are
- * reached hours after that. Any that no longer qualifies by then is replaced in another round.
+ * reached hours after that. If one has lapsed by then, the next round asks for water that has not.
  */
 export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
   const { request, port, water, isPro, router } = day;
-  const faded = new Set<LatLon>();
+  const lapses: number[] = [];
+  const holdsUp = (spot: Spot) =>
+    lapses.every((time) => typeof judgeWater({ ...spot, water, time }, "none") === "number");
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const picks = pickStops(surveys, {
       entrance: port.entrance,
       route: router,
-      isAllowed: ({ point }) => !faded.has(point) && mayStopAt(point, request, port),
+      isAllowed: (spot) => holdsUp(spot) && mayStopAt(spot.point, request, port),
     });
     if (picks.length < MIN_STOPS) break;
 
     const { tour, ...schedule } = fitIntoDay(picks, day);
     const stops = describeStops(tour.stops, schedule.timetable.arrivals, water, isPro);
     if (stops.every((stop) => stop !== null)) return { ...schedule, stops, best: picks[0].point };
-    tour.stops.filter((_, index) => !stops[index]).forEach(({ point }) => faded.add(point));
+    lapses.push(...schedule.timetable.arrivals.filter((_, index) => !stops[index]));
   }
   return null;
 }

@@ -1,5 +1,5 @@
 import type { Handling } from "../boat";
-import { peakOf, type Weather, weatherAt } from "../conditions";
+import { type Weather, weatherAt, type WeatherField } from "../conditions";
 import type { LatLon } from "../geo";
 import { pointsAlong } from "../routing";
 import type { Sampler } from "../sampling";
@@ -16,10 +16,14 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
   const byHour = new Map<number, Weather>();
 
+  function wherePeaks(field: WeatherField, time: number): Weather {
+    const values = points.map((point) => sampler.sample(field, point, time).value ?? -Infinity);
+    return weatherAt(sampler, points[values.indexOf(Math.max(...values))], time);
+  }
+
   function worstAt(time: number): Weather {
-    const along = points.map((point) => weatherAt(sampler, point, time));
-    const { windSpeed, windDirection, gust } = peakOf(along, "windSpeed") ?? along[0];
-    const worst = { ...(peakOf(along, "waveHeight") ?? along[0]), windSpeed, windDirection, gust };
+    const { windSpeed, windDirection, gust } = wherePeaks("windSpeed", time);
+    const worst = { ...wherePeaks("waveHeight", time), windSpeed, windDirection, gust };
     byHour.set(time, worst);
     return worst;
   }

@@ -1,15 +1,15 @@
 import type { SolunarPhase } from "../almanac";
-import { closedAreaAt, isAtSea, type Port } from "../chart";
-import { leadingFactor, scorePoint } from "../fishScore";
+import { closedAreaAt, countryAt, isAtSea, type Port } from "../chart";
+import { FITS, leadingFactor, scorePoint } from "../fishScore";
 import type { LatLon } from "../geo";
 import { ramp } from "../math";
 import type { Species } from "../species";
-import { countryAt } from "./border";
 import type { TripRequest } from "./request";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
-import { reliefAt, sideOfBreak, type Site, type Water } from "./surroundings";
+import { reliefAt, sideOfBreak, type Site, valueAt, type Water } from "./surroundings";
 
 const MIN_STOP_SCORE = 50;
+const MIN_DEPTH_FIT = 0.5;
 /** Room to drift, off the shore, a closed area or a border. */
 const CLEARANCE_NM = 0.4;
 const RELIEF = { points: 8, fullAtM: 25 };
@@ -48,13 +48,22 @@ export function surveyWater(
   arrivalAt: (point: LatLon) => number,
 ): Survey {
   const survey: Survey = { species, area, spots: [], hasData: false };
-  for (const point of pointsOver(area)) {
+  for (const point of pointsOver(area).filter(isAtSea)) {
     const site = { water, species, point, time: arrivalAt(point) };
+    const isOffLimits = !area.isNamed && isWrongDepth(site);
+    if (isOffLimits && survey.hasData) continue;
     const score = judgeWater(site, "none");
     survey.hasData ||= score !== "unknown";
-    if (typeof score === "number") survey.spots.push({ point, species, merit: score + edge(site) });
+    if (isOffLimits || typeof score !== "number") continue;
+    survey.spots.push({ point, species, merit: score + edge(site) });
   }
   return survey;
+}
+
+/** A warm inlet can score fairly for tuna, but nobody should be sent there unasked. */
+function isWrongDepth(site: Site): boolean {
+  const depthM = site.species.seabedDepthM ? valueAt(site, "depth") : null;
+  return depthM !== null && FITS.depth(site.species, depthM) < MIN_DEPTH_FIT;
 }
 
 /** FishScore cannot tell a ledge from flat mud, nor one side of a break from the other. */

@@ -1,7 +1,6 @@
-import { closedAreaAt, crossesLand, isAtSea, portById } from "@core/chart";
+import { closedAreaAt, countryAt, crossesLand, isAtSea, portById } from "@core/chart";
 import { distanceNm } from "@core/geo";
 import { openRequest, planTrip } from "@core/planner";
-import { countryAt } from "@core/planner/border";
 import { planSchema } from "@core/records";
 import { pointsAlong } from "@core/routing";
 import { DEFAULT_UNITS } from "@core/units";

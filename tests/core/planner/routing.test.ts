@@ -1,6 +1,5 @@
-import { GROUNDS, portById, PORTS } from "@core/chart";
+import { countryAt, GROUNDS, portById, PORTS, timeZoneAt } from "@core/chart";
 import { distanceNm } from "@core/geo";
-import { countryAt } from "@core/planner/border";
 import { createRouter } from "@core/routing";
 import { expectOnWater } from "@tests/support/planning";
 
@@ -48,4 +47,13 @@ test("the borders agree with the chart's ports and grounds", () => {
   const ours = GROUNDS.filter(({ name }) => /Prairie|Table Top|Hein|Juan de Fuca/.test(name));
   expect(new Set(ours.map(countryAt))).toEqual(new Set(["US"]));
   expect(countryAt({ lat: 32.4, lon: -117.35 })).toBe("MX");
+});
+
+test("a point keeps the time of its own side of the border, not of the nearest port", () => {
+  const nearerVictoria = { lat: 48.348, lon: -123.15 };
+  const nearerNeahBay = { lat: 48.51, lon: -124.8 };
+  expect([nearerVictoria, nearerNeahBay].map(timeZoneAt)).toEqual([
+    "America/Los_Angeles",
+    "America/Vancouver",
+  ]);
 });

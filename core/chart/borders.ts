@@ -1,5 +1,5 @@
-import { isPointInPolygon } from "geolib";
-import { boundsAround, boundsContain, type LatLon } from "../geo";
+import type { LatLon } from "../geo";
+import { lerp } from "../math";
 
 // Model-labelled: the turning points of the two maritime boundaries as recalled, unchecked against
 // their published text. Each outline is closed over land.
@@ -25,18 +25,21 @@ const NEIGHBORS = [
       [30.542, -121.866], [22, -115], [22, -109], [32.534, -115],
     ],
   },
-].map(({ country, outline }) => {
-  const polygon = outline.map(([lat, lon]) => ({ lat, lon }));
-  return { country, polygon, bounds: boundsAround(polygon) };
-});
-
-export const WATERS_NAMES = { US: "US", CA: "Canadian", MX: "Mexican" };
-export type Country = keyof typeof WATERS_NAMES;
+];
 
 /** Whose side of the Pacific coast's borders a point at sea is on. */
-export function countryAt(point: LatLon): Country {
-  const neighbor = NEIGHBORS.find(
-    ({ bounds, polygon }) => boundsContain(bounds, point) && isPointInPolygon(point, polygon),
-  );
-  return neighbor?.country ?? "US";
+export function countryAt(point: LatLon): "US" | "CA" | "MX" {
+  return NEIGHBORS.find(({ outline }) => encloses(outline, point))?.country ?? "US";
+}
+
+// geolib parses every corner on every call, which is too slow for a logbook that asks per record.
+function encloses(outline: number[][], { lat, lon }: LatLon): boolean {
+  let isInside = false;
+  let from = outline[outline.length - 1];
+  for (const to of outline) {
+    const share = (lat - from[0]) / (to[0] - from[0]);
+    if (from[0] > lat !== to[0] > lat && lon < lerp(from[1], to[1], share)) isInside = !isInside;
+    from = to;
+  }
+  return isInside;
 }
