@@ -1,4 +1,5 @@
 import { rememberPort } from "@/chart/ports";
+import { chooseSpecies } from "@/scoring/targetSpecies";
 import { currentTime } from "@/services";
 import { log } from "@/services/log";
 import { watchUid } from "@/services/session";
@@ -83,6 +84,7 @@ export function declineProposal(trip: Trip): void {
 export async function acceptProposal(trip: Trip): Promise<Trip> {
   await updateRecord("trips", trip.id, { status: "charted" });
   rememberPort(trip.originPortId);
+  chooseSpecies(trip.speciesIds[0]);
   change(blank());
   return { ...trip, status: "charted" };
 }

@@ -92,6 +92,7 @@ test("acceptance 7: no route is drawn until Yes, and No discards the trip", asyn
   expect(runHome.distanceNm).toBeLessThan(declined.runHome.distanceNm);
   expect(await drawnRoutes(phone)).toEqual([route]);
   await expect(stopsOf(phone)).toHaveCount(stops.length);
+  await expect(phone.button("Species: Halibut")).toBeVisible();
   await expect(page.getByRole("img", { name: "Not for navigation" })).toBeInViewport();
   const { bounds } = await phone.hook("viewport");
   expect(route.filter((point) => !boundsContain(bounds, point))).toEqual([]);
