@@ -6,6 +6,11 @@ export type SavedKind = "waypoints" | "zones" | "tracks";
 export type SavedMark = { [Kind in SavedKind]: { kind: Kind; record: Stored<Kind> } }[SavedKind];
 export type SavedOrder = "newest" | "name" | "nearest";
 
+/** A zone has no date. */
+export function ordersOf(kind: SavedKind): SavedOrder[] {
+  return kind === "zones" ? ["name", "nearest"] : ["newest", "name", "nearest"];
+}
+
 // Hermes compares by locale in native code, far too slowly for a long list, so each record gets
 // plain keys, once.
 const knownKeys = new WeakMap<object, { name: string; words: string }>();

@@ -165,6 +165,11 @@ test("files import once after a preview, bad ones are refused, and the export ad
   expect((await drawn(phone, "markers", "waypoints")).length).toBeLessThan(80);
 
   await phone.tab("Saved");
+  await row(phone, "Reef 2").hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    await expect(row(phone, "Reef \\d{3}").first()).toBeAttached({ timeout: 300 });
+  }).toPass();
   await field(phone, "Search waypoints").pressSequentially(" REEF 1199");
   await expect(phone.text(/^1 waypoint · from/)).toBeVisible();
   await expect(row(phone, "Reef 1199")).toBeVisible();

@@ -1,5 +1,6 @@
 import { signOut } from "@/services/session";
 import { useUnsyncedCount } from "@/sync";
+import { useRecordingId } from "@/tracks/recording";
 import { Card, Divider } from "@/ui/Card";
 import { confirm } from "@/ui/Confirm";
 import { ListRow } from "@/ui/ListRow";
@@ -15,9 +16,10 @@ function whatStays(unsynced: number): string {
 
 export function LeaveCard() {
   const unsynced = useUnsyncedCount();
+  const whatEnds = useRecordingId() ? "The track being recorded will end. " : "";
 
   async function askToSignOut() {
-    const message = `${whatStays(unsynced)} Signing in again needs a signal.`;
+    const message = `${whatEnds}${whatStays(unsynced)} Signing in again needs a signal.`;
     if (!(await confirm({ title: "Sign out?", message, confirmLabel: "Sign out" }))) return;
     signOut();
     showToast("Signed out");

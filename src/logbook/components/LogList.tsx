@@ -1,6 +1,8 @@
+import { ListCell } from "@/ui/ListCell";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
+import { usePaging } from "@/ui/usePaging";
 import { groupByDay, type LogDay, type LogEntry } from "@core/logbook";
 import { formatDay } from "@core/typedTime";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
@@ -18,9 +20,11 @@ type Props = { entries: readonly LogEntry[] } & Pick<
 /** Entries under a heading for each day. */
 export function LogList({ entries, ...listProps }: Props) {
   const items = useMemo(() => groupByDay(entries).flatMap(itemsOf), [entries]);
+  const paging = usePaging(items);
   return (
     <FlashList
-      data={items}
+      {...paging}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => ("entry" in item ? item.entry.record.id : item.day)}
       getItemType={(item) => ("entry" in item ? "entry" : "day")}
       renderItem={({ item }) => ("entry" in item ? <LogRow {...item} /> : <DayHeading {...item} />)}

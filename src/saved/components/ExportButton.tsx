@@ -1,7 +1,7 @@
 import { exportEverything, exportMarks } from "@/saved/exporting";
 import { KINDS } from "@/saved/kinds";
 import { explainError } from "@/services/api";
-import { useAccount } from "@/services/session";
+import { useRecords } from "@/sync";
 import { Button, IconButton } from "@/ui/Button";
 import { Dialog } from "@/ui/Dialog";
 import { Notice } from "@/ui/Notice";
@@ -13,7 +13,7 @@ import { useState } from "react";
 
 /** Exports the list as it is searched, or all three kinds. */
 export function ExportButton({ kind, listed }: { kind: SavedKind; listed: readonly SavedMark[] }) {
-  const isGuest = useAccount() === null;
+  const everything = [useRecords("waypoints"), useRecords("zones"), useRecords("tracks")];
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
   // The dialog stays until the share sheet has gone: iOS would dismiss the two together.
@@ -34,7 +34,7 @@ export function ExportButton({ kind, listed }: { kind: SavedKind; listed: readon
         kind="soft"
         icon="export-variant"
         label="Export"
-        disabled={isGuest}
+        disabled={everything.every(({ length }) => length === 0)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

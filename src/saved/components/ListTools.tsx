@@ -7,15 +7,13 @@ import { layout, Row } from "@/ui/Row";
 import { Text, TYPE } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, TOUCH, usePalette } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { keysOf } from "@core/collections";
 import { counted } from "@core/counted";
 import { MAX_NAME_LENGTH } from "@core/records";
-import type { SavedKind, SavedOrder } from "@core/saved";
+import { ordersOf, type SavedKind, type SavedOrder } from "@core/saved";
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 
 const ORDERS: Record<SavedOrder, string> = { newest: "Newest", name: "Name", nearest: "Nearest" };
-const ORDER_CHOICES = keysOf(ORDERS).map((value) => ({ value, label: ORDERS[value] }));
 
 interface Props {
   kind: SavedKind;
@@ -76,7 +74,7 @@ export function ListTools({ kind, count, origin, search, onSearch, order, onOrde
       {isChoosing && (
         <ChoiceDialog
           title="Sort by"
-          choices={ORDER_CHOICES}
+          choices={ordersOf(kind).map((value) => ({ value, label: ORDERS[value] }))}
           value={order}
           onChoose={onOrder}
           onClose={() => setIsChoosing(false)}

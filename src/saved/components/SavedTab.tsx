@@ -7,11 +7,13 @@ import { RecordingCard } from "@/tracks/components/RecordingCard";
 import { IconButton } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { EmptyState } from "@/ui/EmptyState";
+import { ListCell } from "@/ui/ListCell";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
+import { usePaging } from "@/ui/usePaging";
 import { keysOf } from "@core/collections";
-import type { SavedKind, SavedOrder } from "@core/saved";
+import { ordersOf, type SavedKind, type SavedOrder } from "@core/saved";
 import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -30,9 +32,11 @@ const openImport = () =>
 
 export function SavedTab() {
   const [kind, setKind] = useState<SavedKind>("waypoints");
-  const [order, setOrder] = useState<SavedOrder>("newest");
+  const [wantedOrder, setOrder] = useState<SavedOrder>("newest");
+  const order = ordersOf(kind).includes(wantedOrder) ? wantedOrder : "name";
   const [search, setSearch] = useState("");
   const { marks, total, origin } = useSavedList(kind, order, search);
+  const paging = usePaging(marks);
   const refresh = useMutation({ mutationFn: syncNow });
 
   const actions = (
@@ -75,7 +79,7 @@ export function SavedTab() {
         </>
       ) : (
         <FlashList
-          data={marks}
+          {...paging}
           keyExtractor={({ record }) => record.id}
           renderItem={({ item, index }) => (
             <SavedRow
@@ -85,6 +89,7 @@ export function SavedTab() {
               isLast={index === marks.length - 1}
             />
           )}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={header}
           ListEmptyComponent={
             <EmptyState
