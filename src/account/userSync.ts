@@ -5,6 +5,7 @@ import { currentUid, watchUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { syncUser } from "@core/api/account";
 import { keysOf } from "@core/collections";
+import { createQueue } from "@core/queue";
 import { HOUR_MS } from "@core/time";
 import { pickSettings, type UserSettings, userSettingsSchema } from "@core/user";
 import { proxy, subscribe } from "valtio";
@@ -23,7 +24,7 @@ const agreedState = savedState(
 );
 
 const runState = proxy({ waiting: 0 });
-let lastRun = Promise.resolve();
+const inTurn = createQueue();
 
 export function useIsSyncingUser(): boolean {
   return useStore(runState, ({ waiting }) => waiting > 0);
@@ -48,8 +49,7 @@ export function followUser(): () => void {
 function queueSync(): void {
   if (!currentUid() || runState.waiting > 1) return;
   runState.waiting++;
-  lastRun = lastRun
-    .then(exchangeSettings)
+  void inTurn(exchangeSettings)
     .catch((error) => (isSignInRefusal(error) ? recheckSignIn() : logUnlessOffline(error)))
     .finally(() => runState.waiting--);
 }

@@ -6,6 +6,7 @@ import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Port } from "@core/chart";
 import { ageReport, type MarineReport, marineReportSchema } from "@core/conditions";
 import { distanceNm, type LatLon, latLonSchema } from "@core/geo";
+import { createQueue } from "@core/queue";
 import { type TideTable, tideTableSchema } from "@core/tides";
 import { DAY_MS } from "@core/time";
 import { z } from "zod";
@@ -74,19 +75,18 @@ export async function loadMarineReport(port: Port, point?: LatLon): Promise<Mari
   }
 }
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** One at a time, so that two reports for a port cannot overwrite each other. */
 function keepReport(port: Port, point: LatLon | undefined, report: MarineReport) {
   // The file outlasts a sign-out, so it holds the waters and not the spot.
   const blur = (degrees: number) => Math.round(degrees * 10) / 10;
   const entry = { point: point && { lat: blur(point.lat), lon: blur(point.lon) }, report };
-  lastWrite = lastWrite.then(async () => {
+  return inTurn(async () => {
     const reports = (await kept(reportsPath(port), keptReportsSchema)) ?? [];
     const others = reports.filter((other) => !isSameWaters(other.point, point));
     await keep(reportsPath(port), [entry, ...others].slice(0, REPORTS_PER_PORT));
   });
-  return lastWrite;
 }
 
 function isSameWaters(a?: LatLon, b?: LatLon): boolean {

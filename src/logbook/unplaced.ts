@@ -1,6 +1,7 @@
 import { queryClient } from "@/services/queries";
 import { accountPath, loadValue, saveValue } from "@/services/savedState";
 import { currentUid, useAccount } from "@/services/session";
+import { createQueue } from "@core/queue";
 import { instantSchema } from "@core/time";
 import { useQuery } from "@tanstack/react-query";
 import { z } from "zod";
@@ -12,19 +13,17 @@ export type CatchTap = z.infer<typeof tapSchema>;
 const keyOf = (uid: string) => accountPath(uid, "unplaced-catches");
 const read = async (key: string) => (await loadValue(key, z.array(tapSchema))) ?? [];
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** One at a time, so that quick taps cannot overwrite each other. */
 function change(revise: (taps: CatchTap[]) => CatchTap[]): Promise<void> {
   const uid = currentUid();
-  const changing = lastChange.then(async () => {
+  return inTurn(async () => {
     if (!uid) return;
     const key = keyOf(uid);
     await saveValue(key, revise(await read(key)));
     await queryClient.invalidateQueries({ queryKey: ["unplaced-catches", uid] });
   });
-  lastChange = changing.catch(() => {});
-  return changing;
 }
 
 export function keepUnplaced(tap: CatchTap): Promise<void> {
