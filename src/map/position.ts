@@ -55,7 +55,7 @@ function apply(permission: Permission): void {
   positionState.permission = permission;
   if (permission !== "granted") return stopWatching();
   if (watching) return;
-  watching = getServices().location.watch((fix) => (positionState.fix = fix));
+  watching = getServices().location.watch((fix) => (positionState.fix = fix), stopWatching);
   watching.catch((error) => {
     log.warn("Location updates did not start", error);
     watching = null;

@@ -11,6 +11,6 @@ export type Permission = "granted" | "denied" | "undetermined";
 export interface LocationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  /** Resolves to the function that stops the updates. */
-  watch(onFix: (fix: Fix) => void): Promise<() => void>;
+  /** Resolves to the function that stops the updates. iOS ends them when location is switched off. */
+  watch(onFix: (fix: Fix) => void, onEnd: () => void): Promise<() => void>;
 }

@@ -1,5 +1,20 @@
 import type { Fix, LocationService } from "@/services/location";
+import { log } from "@/services/log";
 import * as Location from "expo-location";
+import { Platform } from "react-native";
+
+const IS_ANDROID = Platform.OS === "android";
+/** A vaguer fix comes from a cell tower or from "approximate location", and can be miles off. */
+const VAGUEST_FIX_M = 500;
+
+const OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 3000,
+  // A boat at anchor still needs a recent fix for its next catch.
+  distanceInterval: 0,
+  // Closing Android's dialog counts as a return to the app, which would start a watch and reopen it.
+  mayShowUserSettingsDialog: false,
+};
 
 export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   // iOS reports fractions of a millisecond, and instants are whole.
@@ -13,13 +28,21 @@ export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
 
 export const deviceLocation: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async watch(onFix) {
-    // No minimum distance: a boat at anchor still needs a recent fix for its next catch.
-    const options = { accuracy: Location.Accuracy.High, timeInterval: 3000, distanceInterval: 0 };
-    const subscription = await Location.watchPositionAsync(options, (update) =>
-      onFix(toFix(update)),
-    );
+  async requestPermission() {
+    const { status, granted } = await Location.requestForegroundPermissionsAsync();
+    if (IS_ANDROID && granted && !(await Location.hasServicesEnabledAsync())) {
+      await Location.enableNetworkProviderAsync().catch(log.info);
+    }
+    return status;
+  },
+  async watch(onFix, onEnd) {
+    function receive(update: Location.LocationObject) {
+      const fix = toFix(update);
+      if ((fix.accuracyM ?? 0) > VAGUEST_FIX_M) return;
+      // Android sends only fresh fixes, but by the satellites' clock, which the phone's may not match.
+      onFix(IS_ANDROID ? { ...fix, time: Date.now() } : fix);
+    }
+    const subscription = await Location.watchPositionAsync(OPTIONS, receive, onEnd);
     return () => subscription.remove();
   },
 };

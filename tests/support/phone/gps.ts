@@ -1,0 +1,22 @@
+import native from "expo-location/build/ExpoLocation";
+
+export const gps: any = native;
+
+export function allowLocation() {
+  const granted = { status: "granted", granted: true };
+  for (const name of Object.keys(gps).filter((key) => key.endsWith("PermissionsAsync")))
+    gps[name].mockResolvedValue(granted);
+  gps.hasServicesEnabledAsync.mockResolvedValue(true);
+}
+
+export const nativeFix = ({ lat, lon, accuracy = 5, timestamp = Date.now() }) => ({
+  coords: { latitude: lat, longitude: lon, accuracy },
+  timestamp,
+});
+
+/** Sends an event to the latest watch, as the native module does. */
+const emit = (name, event) =>
+  gps.emit(name, { watchId: gps.watchPositionImplAsync.mock.lastCall[0], ...event });
+
+export const reportFix = (fix) => emit("Expo.locationChanged", { location: nativeFix(fix) });
+export const endUpdates = () => emit("Expo.locationError", { reason: "Location is off" });
