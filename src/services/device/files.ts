@@ -14,7 +14,13 @@ export const deviceFiles: FileService = {
   async write(path, bytes) {
     const draft = fileAt(`${path}.draft`);
     draft.create({ intermediates: true, overwrite: true });
-    draft.write(bytes);
+    try {
+      draft.write(bytes);
+    } catch (error) {
+      // Half a file would hold the last free space, which the next catch needs.
+      draft.delete();
+      throw error;
+    }
     draft.moveSync(fileAt(path), { overwrite: true });
   },
   async append(path, bytes) {
