@@ -1,12 +1,16 @@
 import { getServices } from "@/services";
 import { log } from "@/services/log";
+import { queryClient } from "@/services/queries";
 import { attachmentPath } from "@/sync";
+import { MAX_PHOTOS } from "@core/records";
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 /** Even pure noise at this size and quality is a JPEG of under 5 MB, against the limit of 10. */
 const LONGEST_SIDE = 2048;
 const QUALITY = 0.8;
+
+export const PHOTO_FILES = "photo-files";
 
 /** A photo in a form. Until the form is saved, a new one lies in the cache at `draftUri`. */
 export interface Photo {
@@ -30,6 +34,7 @@ export async function preparePhoto(uri: string): Promise<Photo> {
  * does. `save` gets the field to store, which is left out if the photos have not changed.
  */
 export async function saveWithPhotos(
+  kind: keyof typeof MAX_PHOTOS,
   { id, photos: before = [] }: { id: string; photos?: string[] },
   photos: readonly Photo[],
   save: (fields: { photos?: string[] }) => Promise<unknown>,
@@ -39,10 +44,11 @@ export async function saveWithPhotos(
     if (draftUri) await files.write(attachmentPath(id, name), await files.readUri(draftUri));
   }
   const names = photos.map(({ name }) => name);
-  await save(names.join() === before.join() ? {} : { photos: names });
+  await save(names.join() === before.join() ? {} : { photos: names.slice(0, MAX_PHOTOS[kind]) });
   for (const name of before) {
     if (!names.includes(name)) await files.remove(attachmentPath(id, name)).catch(log.warn);
   }
+  await queryClient.invalidateQueries({ queryKey: [PHOTO_FILES], refetchType: "all" });
 }
 
 export function photosOf({ photos = [] }: { photos?: string[] }): Photo[] {

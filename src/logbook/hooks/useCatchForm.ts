@@ -6,10 +6,11 @@ import { catchDetailsSchema, catchTexts, editedFields } from "@core/logbook";
 import type { Catch } from "@core/records";
 import { useState } from "react";
 import { useLogForm } from "./useLogForm";
+import { usePhotoNames } from "./usePhotoNames";
 
 export function useCatchForm(record: Catch) {
   // A sync while the form is open must not move what the user's changes are measured against.
-  const [original] = useState(record);
+  const [original] = useState({ ...record, photos: usePhotoNames(record.id, record.photos) });
   const [units] = useState(useUnits());
   const texts = catchTexts(original, units);
   const schema = catchDetailsSchema(units);
@@ -25,7 +26,7 @@ export function useCatchForm(record: Catch) {
         ...(await movedMoment(original, at)),
         ...(!isSamePlace(original, at) && { waypointId: waypointIdNear(at) }),
       };
-      await saveWithPhotos(original, photos, (fields) =>
+      await saveWithPhotos("catches", original, photos, (fields) =>
         updateRecord("catches", original.id, { ...patch, ...fields }),
       );
     },

@@ -7,12 +7,18 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { z } from "zod";
 import { useLogForm } from "./useLogForm";
+import { usePhotoNames } from "./usePhotoNames";
 
 /** With no id, it is the time and place of a new observation. */
 export type ObservationSubject = TimeAndPlace & Partial<Observation>;
 
 export function useObservationForm(subject: ObservationSubject) {
-  const [original] = useState(() => ({ ...subject, id: subject.id ?? randomUUID() }));
+  const names = usePhotoNames(subject.id, subject.photos);
+  const [original] = useState(() => ({
+    ...subject,
+    photos: names,
+    id: subject.id ?? randomUUID(),
+  }));
   const texts: z.input<typeof observationDetailsSchema> = {
     type: original.type ?? null,
     note: original.note ?? "",
@@ -24,7 +30,7 @@ export function useObservationForm(subject: ObservationSubject) {
     detailsSchema: observationDetailsSchema,
     photos: photosOf(original),
     save: ({ details, photos }, at) =>
-      saveWithPhotos(original, photos, async (fields) => {
+      saveWithPhotos("observations", original, photos, async (fields) => {
         const { id } = original;
         const values = observationDetailsSchema.parse(details);
         if (!subject.id) {

@@ -1,11 +1,12 @@
 import { CatchForm } from "@/logbook/components/CatchForm";
+import { usePhotoNames } from "@/logbook/hooks/usePhotoNames";
 import { saveWithPhotos } from "@/logbook/photos";
 import { refreshNow } from "@/services/useNow";
 import { createRecord, readRecord, updateRecord } from "@/sync";
 import { HOUR_MS } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { catchOf, momentOf, MORNING } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/signedInPhone";
 
@@ -26,8 +27,10 @@ jest.mock("@/ui/useDiscardGuard", () => ({ useDiscardGuard: () => mockClose }));
 
 const PATIENT = { timeout: 20_000 };
 
-let phone, id;
+let phone, id, client;
 beforeEach(async () => {
+  const kept = { gcTime: Infinity };
+  client = new QueryClient({ defaultOptions: { queries: kept, mutations: kept } });
   phone = newPhone();
   refreshNow();
   mockClose.mockClear();
@@ -37,16 +40,8 @@ beforeEach(async () => {
   ));
 });
 
-function openForm() {
-  const kept = { gcTime: Infinity };
-  render(
-    <QueryClientProvider
-      client={new QueryClient({ defaultOptions: { queries: kept, mutations: kept } })}
-    >
-      <CatchForm record={readRecord("catches", id)} />
-    </QueryClientProvider>,
-  );
-}
+const wrapper = (props) => <QueryClientProvider client={client} {...props} />;
+const openForm = () => render(<CatchForm record={readRecord("catches", id)} />, { wrapper });
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
 async function save() {
@@ -100,7 +95,7 @@ test("a failed save is shown, and nothing typed is lost", async () => {
 test("a photo still shows after the app's folder has moved, and its file goes when it is removed", async () => {
   await phone.files.write("cache/shot.jpg", new Uint8Array([1]));
   const photo = { name: "a.jpg", draftUri: "file:///cache/shot.jpg" };
-  await saveWithPhotos({ id }, [photo], (fields) => updateRecord("catches", id, fields));
+  await saveWithPhotos("catches", { id }, [photo], (fields) => updateRecord("catches", id, fields));
   const path = `accounts/${phone.uid}/attachments/${id}/a.jpg`;
   expect(phone.files.stored.has(path)).toBe(true);
 
@@ -113,4 +108,16 @@ test("a photo still shows after the app's folder has moved, and its file goes wh
   press("Remove photo 1");
   expect(await save()).toMatchObject({ photos: [] });
   expect(phone.files.stored.has(path)).toBe(false);
+});
+
+test("a photo stays on its phone when another phone's list of photos wins", async () => {
+  await phone.files.write(`accounts/${phone.uid}/attachments/${id}/ours.jpg`, new Uint8Array([1]));
+  await updateRecord("catches", id, { photos: ["theirs.jpg"] });
+  const { result } = renderHook(() => usePhotoNames(id, ["theirs.jpg"]), { wrapper });
+  await waitFor(() => expect(result.current).toEqual(["theirs.jpg", "ours.jpg"]), PATIENT);
+
+  openForm();
+  press("Remove photo 2");
+  expect(await save()).toMatchObject({ photos: ["theirs.jpg"] });
+  expect(phone.files.stored.size).toBe(0);
 });
