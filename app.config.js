@@ -51,6 +51,7 @@ module.exports = {
     bundleIdentifier: variant.id,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     privacyManifests,
   },
   android: {
@@ -60,8 +61,12 @@ module.exports = {
       monochromeImage: file("assets/icon-tuna.png"),
       backgroundImage: file("assets/icon-water.png"),
     },
-    // expo-task-manager schedules its jobs as persistent, which Android allows only with this.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      // expo-task-manager schedules its jobs as persistent, which Android allows only with this.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      // Without it, the reminder to turn for home may come an hour late.
+      "android.permission.SCHEDULE_EXACT_ALARM",
+    ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [

@@ -7,6 +7,7 @@ import { followManifest } from "@/ocean/manifest";
 import { startOffline } from "@/offline/start";
 import { provideServices, type Services } from "@/services";
 import { retryQueriesOnReconnect } from "@/services/queries";
+import { renewRemindersOnReturn } from "@/services/reminders";
 import { savedStatesLoaded } from "@/services/savedState";
 import { followSession } from "@/services/session";
 import { followClock } from "@/services/useNow";
@@ -14,6 +15,11 @@ import { startSync } from "@/sync/start";
 import { receiveTrackFixes } from "@/tracks/background";
 import { startTracks } from "@/tracks/start";
 import { useEffect, useState } from "react";
+// A release loads a screen's code only as it first renders, too late to read these saved stores.
+import "@/map/camera";
+import "@/offline/hooks/useStopsReached";
+import "@/offline/reminders";
+import "@/scoring/targetSpecies";
 
 /** Each returns the function that stops it. None may wait for the network. */
 const JOBS = [
@@ -21,6 +27,7 @@ const JOBS = [
   followSession,
   followPosition,
   followManifest,
+  renewRemindersOnReturn,
   retryQueriesOnReconnect,
   startAccount,
   startBilling,

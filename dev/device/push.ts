@@ -29,6 +29,7 @@ function cancel(id: string): void {
 /** Shows each reminder as a toast once the dev clock reaches it. */
 export const fakePush: PushService = {
   register: async () => true,
+  isAllowed: async () => true,
   onMessage(listener) {
     const timer = setInterval(() => {
       const due = scheduled().find(({ time }) => time <= shiftedClock.now());

@@ -26,6 +26,7 @@ const EXPECTED: Record<string, { has: RegExp[]; lacks?: RegExp[] }> = {
   },
   "ios/Blueseam/Images.xcassets/AppIcon.appiconset/Contents.json": { has: [/1024x1024@1x\.png/] },
   "ios/Blueseam/SplashScreen.storyboard": { has: [/SplashScreenLogo/] },
+  "ios/Blueseam/Blueseam.entitlements": { has: [/usernotifications\.time-sensitive/] },
   "ios/Podfile": { has: [/react-native-maps\/Google/] },
   "android/app/src/main/AndroidManifest.xml": {
     has: [
@@ -33,6 +34,7 @@ const EXPECTED: Record<string, { has: RegExp[]; lacks?: RegExp[] }> = {
         "ACCESS_FINE_LOCATION",
         "ACCESS_BACKGROUND_LOCATION",
         "FOREGROUND_SERVICE_LOCATION",
+        "SCHEDULE_EXACT_ALARM",
         "CAMERA",
         "BILLING",
       ].map(permission),

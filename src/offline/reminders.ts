@@ -45,7 +45,7 @@ export function useTripReminders(): void {
 function turnReminders(trip: Trip): Reminder[] {
   const { lead, text } = describeTurn(trip);
   const { time } = trip.turnForHome;
-  const message = { body: `${lead} ${text}`, path: "/" };
+  const message = { body: `${lead} ${text}`, path: "/", isUrgent: true };
   return [
     {
       ...message,

@@ -25,15 +25,24 @@ export function useIsOnline(): boolean {
   return useStore(connectionState, ({ isOnline }) => isOnline);
 }
 
+/** Calls back whenever the user comes back to the app. */
+export function watchReturns(listener: () => void): () => void {
+  const changes = AppState.addEventListener(
+    "change",
+    (status) => status === "active" && listener(),
+  );
+  return () => changes.remove();
+}
+
 /** Runs a job now, on a timer while the app is on screen, and on each return of the app or the signal. */
 export function keepFresh(job: () => void, everyMs: number): () => void {
   job();
   const timer = setInterval(() => AppState.currentState !== "background" && job(), everyMs);
-  const returns = AppState.addEventListener("change", (status) => status === "active" && job());
+  const stopOnReturns = watchReturns(job);
   const stopWatching = subscribeKey(connectionState, "isOnline", (isOnline) => isOnline && job());
   return () => {
     clearInterval(timer);
-    returns.remove();
+    stopOnReturns();
     stopWatching();
   };
 }

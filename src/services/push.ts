@@ -2,18 +2,22 @@ export interface PushMessage {
   id: string;
   title: string;
   body: string;
-  /** The screen that a tap on it opens. */
+  /** The tab that a tap on it opens. */
   path: string;
 }
 
 export interface Reminder extends PushMessage {
   time: number;
+  /** Shows through an iPhone's Focus, which a boat's speed can switch to Driving. */
+  isUrgent?: boolean;
 }
 
 /** Notifications with no vendor: the phone schedules and shows them itself, so they arrive at sea too. */
 export interface PushService {
   /** Asks for permission if need be, and resolves to whether messages will show. */
   register(): Promise<boolean>;
+  /** Whether messages will show. It never asks. */
+  isAllowed(): Promise<boolean>;
   /** Calls back when a message arrives while the app is open, and when the user taps one. */
   onMessage(listener: (message: PushMessage, wasTapped: boolean) => void): () => void;
   /** Replaces any reminder with the same id. */

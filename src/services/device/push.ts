@@ -33,6 +33,7 @@ export const devicePush: PushService = {
       ? (await Notifications.requestPermissionsAsync()).granted
       : granted;
   },
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   onMessage(listener) {
     const onTap = (response: Notifications.NotificationResponse | null) => {
       if (!response) return;
@@ -49,10 +50,11 @@ export const devicePush: PushService = {
     onTap(Notifications.getLastNotificationResponse());
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
-  async schedule({ id, title, body, path, time }) {
+  async schedule({ id, title, body, path, time, isUrgent }) {
+    const interruptionLevel = isUrgent ? "timeSensitive" : "active";
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path }, sound: true },
+      content: { title, body, data: { path }, sound: true, interruptionLevel },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: time,

@@ -47,11 +47,11 @@ test.each([
 test("a reminder is scheduled for its instant, and is listed and canceled by its id", async () => {
   const time = Date.UTC(2030, 0, 1);
   await devicePush.register();
-  await devicePush.schedule({ ...MESSAGE, time });
+  await devicePush.schedule({ ...MESSAGE, time, isUrgent: true });
   const [channelId] = library.setNotificationChannelAsync.mock.lastCall;
   expect(scheduler.scheduleNotificationAsync.mock.lastCall).toMatchObject([
     id,
-    { title, body, data: { path } },
+    { title, body, data: { path }, interruptionLevel: "timeSensitive" },
     { type: "date", timestamp: time, channelId },
   ]);
 
