@@ -1,7 +1,7 @@
 import type { Endpoint } from "@core/api/endpoint";
 import { ApiError } from "@core/api/errors";
 import { ping } from "@core/api/ping";
-import type { z } from "zod";
+import { z } from "zod";
 import { connectionState, OfflineError } from "./connection";
 import { log } from "./log";
 import { currentUid } from "./session";
@@ -31,6 +31,7 @@ export async function callApi<Request extends z.ZodType, Reply extends z.ZodType
       throw error;
     }
     // A marina's login page or a gateway's error is no more use than silence.
+    if (error instanceof z.ZodError) log.warn(`The reply of ${endpoint.path} is unreadable`, error);
     connectionState.isOnline = false;
     throw new OfflineError(error);
   } finally {

@@ -19,7 +19,7 @@ export const forecast = (layerId, bands, hours = 24) =>
   });
 
 /** The same everywhere, so that a test knows each figure. */
-const LAYERS = {
+export const LAYERS = {
   sst: pass("sst", 16),
   sstAnalysis: pass("sstAnalysis", 17),
   breakDistance: pass("breakDistance", 2),
@@ -38,7 +38,7 @@ const oceanWith = (changes = {}) =>
   oceanOf(...Object.values({ ...LAYERS, ...changes }).filter(Boolean));
 
 /** High water at 03:00 and 15:00 on the day, which starts at 06:00 on a Saturday. */
-const TIDES = {
+export const TIDES = {
   source: "tide source",
   fetchedAt: NOW,
   curve: null,

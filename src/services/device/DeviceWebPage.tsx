@@ -4,7 +4,7 @@ import { WebView } from "react-native-webview";
 export function DeviceWebPage({ url, label, onMessage, onLoadError }: WebPageProps) {
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ uri: url }}
       // One account's cookies must not greet the next.
       incognito

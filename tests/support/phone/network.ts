@@ -1,0 +1,82 @@
+import { redeemSignInCode, sendSignInCode, syncUser } from "@core/api/account";
+import { getEntitlement } from "@core/api/billing";
+import { getMarineReport, getTides } from "@core/api/conditions";
+import { ping } from "@core/api/ping";
+import { writeReport } from "@core/api/reports";
+import { getScores } from "@core/api/scoring";
+import { syncRecords } from "@core/api/sync";
+import { getManifest, getTiles } from "@core/api/tiles";
+import { proposeTrip } from "@core/api/trips";
+import { scoreOutlook } from "@core/fishScore";
+import axios from "axios";
+import { zipSync } from "fflate";
+import { randomUUID } from "node:crypto";
+import { quietReport } from "../marine";
+import { memoryServer, UID } from "../memorySync";
+import { NOW, oceanOf } from "../ocean";
+import { planOn } from "../planning";
+import { draftSaying, LAYERS, pass, TIDES } from "../reporting";
+
+// Importing this answers the app's and Firebase's requests in memory, so none leaves the process.
+
+export const EMAIL = "skipper@example.com";
+export const server = { ...memoryServer(), hasSignal: true };
+
+const layers = Object.values({ ...LAYERS, depth: pass("depth", 1500) });
+const ocean = oceanOf(...layers);
+const tiles = new Map(layers.flatMap((layer) => [...layer.tiles]));
+const owned = () => ({ id: randomUUID(), userId: UID });
+
+const API = {
+  [ping.path]: () => ({ name: "blueseam" }),
+  [getManifest.path]: () => ({ frames: ocean.frames }),
+  [getTiles.path]: ({ ids }) =>
+    zipSync(Object.fromEntries(ids.split(",").map((id) => [id, tiles.get(id)])), { level: 0 }),
+  [getScores.path]: (query) => scoreOutlook(ocean, query, Date.now()),
+  [getTides.path]: () => ({ table: TIDES }),
+  [getMarineReport.path]: () => quietReport(NOW),
+  [sendSignInCode.path]: () => ({}),
+  [redeemSignInCode.path]: () => ({ customToken: "token" }),
+  [syncUser.path]: ({ settings, disclaimerAcceptedAt }) => ({
+    user: {
+      id: UID,
+      email: EMAIL,
+      displayName: null,
+      ...settings,
+      disclaimerAcceptedAt,
+      createdAt: NOW,
+    },
+  }),
+  [getEntitlement.path]: () => ({ entitlement: null }),
+  [syncRecords.path]: server.send,
+  async [proposeTrip.path]({ request }) {
+    const context = { now: NOW, tides: TIDES, request: { departure: NOW } };
+    const plan = await planOn(ocean, request.portId, request.speciesIds, context);
+    const trip = { ...plan, ...owned(), status: "proposed", createdAt: NOW };
+    const copy = { kind: "trips" as const, id: trip.id, fields: trip, applied: [], sequence: 0 };
+    server.records.set(`trips/${trip.id}`, copy);
+    return { text: "Here is a plan.", request, trip, suggestions: [] };
+  },
+  [writeReport.path]: ({ tripId, edition }) => ({
+    report: {
+      ...owned(),
+      ...{ tripId, edition, generatedAt: NOW, full: true },
+      ...{ keyCautions: [], highlights: [], sourcesUsed: [], dataTimes: [], origins: [] },
+      sections: draftSaying("A **calm** day.\n\n- *Stop 1* is blue.\n\n> **Mind** the bar."),
+    },
+  }),
+};
+
+axios.defaults.adapter = async (config) => {
+  if (!server.hasSignal) throw new Error("Network Error");
+  const answer = async () => API[config.url!](config.params ?? JSON.parse(config.data));
+  const data = await answer().catch(console.error);
+  return { status: 200, statusText: "OK", headers: {}, config, data };
+};
+
+const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 0, exp: 3600 })).toString("base64url");
+const FIREBASE_REPLY = {
+  ...{ idToken: `header.${claims}.`, refreshToken: "refresh", expiresIn: "3600" },
+  users: [{ localId: UID, email: EMAIL }],
+};
+globalThis.fetch = async () => ({ ok: true, json: async () => FIREBASE_REPLY }) as Response;
