@@ -25,7 +25,7 @@ export const LAYERS = {
   breakDistance: pass("breakDistance", 2),
   chlorophyll: pass("chlorophyll", 0.25),
   clarity: pass("clarity", 0.06),
-  depth: pass("depth", 183),
+  depth: pass("depth", 366),
   salinity: forecast("salinity", [32.4]),
   seabedTemperature: forecast("seabedTemperature", [7]),
   currents: forecast("currents", [0, -0.4]),

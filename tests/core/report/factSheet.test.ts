@@ -39,7 +39,7 @@ test("facts are the fetched values, in the user's units and the port's time", as
     chlorophyll: "0.25 mg/m³",
     water_color: "blue",
     current: "0.4 kt toward the S",
-    stop1_depth: "100 fm",
+    stop1_depth: "200 fm",
     worst_home: "wind 8 kt gusting 11, seas 5 ft at 11 s",
     alerts: "none issued as of Sat 06:00",
     bar_report: "“Flat” as of Sat 06:00",
@@ -48,7 +48,7 @@ test("facts are the fetched values, in the user's units and the port's time", as
   expect(valuesOn(await sheetWith({ units }))).toMatchObject({
     surface: "16.0 °C",
     seas_end: "1.5 m at 11 s",
-    depth: "183 m",
+    depth: "366 m",
   });
 });
 
