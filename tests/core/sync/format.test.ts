@@ -1,10 +1,13 @@
+import { entitlementSchema, tierAt } from "@core/entitlement";
 import { pointsOf } from "@core/sync";
+import { readJournal } from "@core/tracks/journal";
+import { userSchema } from "@core/user";
 import { fromDocument } from "@functions/records/documents";
 import { headSchema } from "@functions/records/ledger";
+import written from "@tests/fixtures/format-1.json";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { launchOn, memoryServer, memoryStorage, MORNING, SPOT } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
-import written from "./format-1.json";
 
 // Phones and Firestore hold data like this for good. If this fails, migrate it; never rewrite the file.
 test("a store in format 1 opens, and its queued changes reach another device", async () => {
@@ -35,8 +38,16 @@ test("a store in format 1 opens, and its queued changes reach another device", a
     expect(app.list("observations")).toMatchObject([{ type: "baitBall" }]);
     expect(app.list("waypoints")).toMatchObject([{ name: "Rockpile" }]);
     expect(app.list("zones")).toMatchObject([{ name: "Flats" }]);
+    expect(app.list("trips")).toMatchObject([{ status: "charted", originPortId: "westport-wa" }]);
+    expect(app.list("reports")).toMatchObject([{ tripId: app.list("trips")[0].id, full: true }]);
     expect(await pointsOf(app.replica, app.list("tracks")[0].id)).toEqual([
       { ...SPOT, t: MORNING },
     ]);
   }
+});
+
+test("a user, an entitlement and a track still recording in format 1 can be read", () => {
+  expect(userSchema.parse(written.user).homePortId).toBe("westport-wa");
+  expect(tierAt(entitlementSchema.parse(written.entitlement), MORNING)).toBe("pro");
+  expect(readJournal(written.journal).points).toEqual([{ ...SPOT, t: MORNING }]);
 });
