@@ -3,6 +3,7 @@ import { z } from "zod";
 import { RADIANS_PER_DEGREE } from "./math";
 
 export const METERS_PER_NM = 1852;
+export const KNOTS_PER_MPS = 3600 / METERS_PER_NM;
 
 const LATITUDE_RANGE = "Latitude must be between 90°S and 90°N";
 const LONGITUDE_RANGE = "Longitude must be between 180°W and 180°E";
@@ -52,6 +53,16 @@ export function boundsAround(points: readonly LatLon[], marginNm = 0): Bounds {
     box.east = Math.max(box.east, lon + lonMargin);
   }
   return box;
+}
+
+/** The smallest box around one or more others. */
+export function joinBounds(boxes: readonly Bounds[]): Bounds {
+  return boxes.reduce((a, b) => ({
+    south: Math.min(a.south, b.south),
+    west: Math.min(a.west, b.west),
+    north: Math.max(a.north, b.north),
+    east: Math.max(a.east, b.east),
+  }));
 }
 
 export function centerOf({ south, west, north, east }: Bounds): LatLon {

@@ -55,7 +55,6 @@ const QUANTITIES = {
   weightKg: bySystem(unit("lb", 1, 0.45359237), unit("kg", 1)),
   fuelL: bySystem(unit("gal", 0, 3.785411784), unit("L", 0)),
   distanceNm: fixed(unit("nm", 0)),
-  shortDistanceNm: fixed(unit("nm", 1)),
   shortDistanceKm: fixed(unit("nm", 1, METERS_PER_NM / 1000)),
   speedKt: fixed(unit("kt", 0)),
   currentKt: fixed(unit("kt", 1)),

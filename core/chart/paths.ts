@@ -1,4 +1,4 @@
-import { type Bounds, boundsAround, type LatLon } from "../geo";
+import { type Bounds, boundsAround, joinBounds, type LatLon } from "../geo";
 import { lazy } from "../lazy";
 
 // Paths are text in the manner of Google's encoded polylines, with a zoom as each point's third
@@ -71,17 +71,6 @@ export function pointsOf(runs: readonly Run[], zoom: number): LatLon[] {
   return points;
 }
 
-export function joinBounds(runs: readonly Run[]): Bounds {
-  return runs
-    .map((run) => run.bounds)
-    .reduce((a, b) => ({
-      south: Math.min(a.south, b.south),
-      west: Math.min(a.west, b.west),
-      north: Math.max(a.north, b.north),
-      east: Math.max(a.east, b.east),
-    }));
-}
-
 function packPath(path: readonly PathPoint[]): string {
   const runs = [];
   for (let start = 0; start < path.length - 1; start += EDGES_PER_RUN) {
@@ -98,7 +87,7 @@ function packPath(path: readonly PathPoint[]): string {
 
 function unpackPath(text: string): Path {
   const runs = text.split(RUN_SEPARATOR).map(unpackRun);
-  return { bounds: joinBounds(runs), runs };
+  return { bounds: joinBounds(runs.map((run) => run.bounds)), runs };
 }
 
 function unpackRun(text: string): Run {

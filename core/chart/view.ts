@@ -1,8 +1,8 @@
-import { type Bounds, boundsOverlap, type LatLon } from "../geo";
+import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
 import { sum } from "../math";
 import { fromScreen, mercatorY, type Viewport, zoomOf } from "../viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
-import { FULL_DETAIL_ZOOM, joinBounds, type Path, pointsOf, type Run } from "./paths";
+import { FULL_DETAIL_ZOOM, type Path, pointsOf, type Run } from "./paths";
 
 /** With the labels and closed areas, a view comes to at most 250 shapes and 10,000 points. */
 const MOST = { shapes: 190, points: 9800 };
@@ -107,7 +107,7 @@ function contoursIn(area: Bounds, zoom: number): Candidate[] {
         .map(({ runs }, part) => ({
           key: `${fathoms} ${index} ${part}`,
           fathoms,
-          bounds: joinBounds(runs),
+          bounds: joinBounds(runs.map((run) => run.bounds)),
           pointsAt: (detail: number) => pointsOf(runs, detail),
         })),
     ),

@@ -1,4 +1,5 @@
 import { portById, timeZoneAt } from "../chart";
+import { isConfirmed } from "../records";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, localDay, localTime, type Span } from "../time";
@@ -65,17 +66,15 @@ export function observationEntry(record: Stored<"observations">): LogEntry<"obse
 
 /** Newest first. A trip belongs in the logbook once it has been charted. */
 export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
-  const trips = logbook.trips
-    .filter(({ status }) => status === "charted" || status === "completed")
-    .map((record): LogEntry => {
-      const zone = portById(record.originPortId)?.timeZone ?? homeZone;
-      return {
-        kind: "trips",
-        record,
-        speciesIds: record.speciesIds,
-        ...dated(record.departure, zone),
-      };
-    });
+  const trips = logbook.trips.filter(isConfirmed).map((record): LogEntry => {
+    const zone = portById(record.originPortId)?.timeZone ?? homeZone;
+    return {
+      kind: "trips",
+      record,
+      speciesIds: record.speciesIds,
+      ...dated(record.departure, zone),
+    };
+  });
   const speciesOfTrips = new Map(trips.map(({ record, speciesIds }) => [record.id, speciesIds]));
   const tracks = logbook.tracks.map((record): LogEntry => {
     const zone = record.start ? timeZoneAt(record.start) : homeZone;

@@ -1,4 +1,5 @@
 import type { SolunarPhase } from "../almanac";
+import { counted } from "../counted";
 import type { Catch } from "../records";
 import { SPECIES } from "../species";
 import type { TidePhase } from "../tides";
@@ -24,5 +25,5 @@ export function catchTitle({ speciesId, count }: Catch): string {
 }
 
 export function countCatches(count: number): string {
-  return count === 1 ? "1 catch" : `${count} catches`;
+  return counted(count, "catch", "catches");
 }

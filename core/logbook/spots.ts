@@ -1,4 +1,11 @@
-import { type Bounds, boundsAround, boundsContain, distanceNm, type LatLon } from "../geo";
+import {
+  type Bounds,
+  boundsAround,
+  boundsContain,
+  distanceNm,
+  joinBounds,
+  type LatLon,
+} from "../geo";
 import { mercatorY, type Viewport } from "../viewport";
 import type { TimeAndPlace } from "./forms";
 
@@ -59,15 +66,8 @@ function withoutOverlaps<Member extends TimeAndPlace>(clusters: Cluster<Member>[
     );
     if (host) {
       host.count += cluster.count;
-      host.bounds = boundsAround([host.bounds, cluster.bounds].flatMap(cornersOf));
+      host.bounds = joinBounds([host.bounds, cluster.bounds]);
     } else kept.push(cluster);
   }
   return kept;
-}
-
-function cornersOf({ south, west, north, east }: Bounds): LatLon[] {
-  return [
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-  ];
 }

@@ -1,4 +1,5 @@
 import { keysOf } from "../collections";
+import { sum } from "../math";
 import type { Catch } from "../records";
 import { SPECIES_IDS, type SpeciesId } from "../species";
 import { type DisplayUnit, displayUnit, formatNumber, type Units } from "../units";
@@ -85,7 +86,7 @@ export function luresByUse(catches: readonly Catch[]): Bar[] {
 
 function withRestTogether(bars: Bar[]): Bar[] {
   if (bars.length <= MAX_BARS) return bars;
-  const rest = bars.slice(MAX_BARS - 1).reduce((total, { count }) => total + count, 0);
+  const rest = sum(bars.slice(MAX_BARS - 1).map(({ count }) => count));
   return [...bars.slice(0, MAX_BARS - 1), { label: "All others", count: rest }];
 }
 

@@ -3,7 +3,7 @@ import { type EnvSnapshot, type Moment, READING_NAMES } from "../records";
 import { DAY_MS, HOUR_MS } from "../time";
 
 /** The server keeps the ocean's history for this long. */
-const HISTORY_MS = 7 * DAY_MS;
+export const HISTORY_MS = 7 * DAY_MS;
 /** Allows for a phone whose clock runs fast, without handing out forecasts. */
 const CLOCK_SLACK_MS = HOUR_MS;
 

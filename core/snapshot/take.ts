@@ -2,7 +2,7 @@ import { solunarPhaseAt } from "../almanac";
 import { nearestPort, type Port } from "../chart";
 import { keysOf, tabulate } from "../collections";
 import { type Bounds, boundsAround, distanceNm, type LatLon } from "../geo";
-import type { FieldId } from "../layers";
+import { type FieldId, FIELDS } from "../layers";
 import { type EnvSnapshot, READING_NAMES, type ReadingName } from "../records";
 import { type OceanSource, openSampler, type SamplerScope } from "../sampling";
 import { tideAt, type TideTable } from "../tides";
@@ -25,6 +25,8 @@ const OCEAN_READINGS = {
   salinity: "salinity",
   depthM: "depth",
 } satisfies Partial<Record<ReadingName, FieldId>>;
+
+export const SNAPSHOT_LAYERS = Object.values(OCEAN_READINGS).map((id) => FIELDS[id].layerId);
 
 export function snapshotScope(area: Bounds, time: number): SamplerScope {
   return {

@@ -28,27 +28,16 @@ export function extremesIn({ extremes }: TideTable, { start, end }: Span): TideE
   return extremes.filter(({ time }) => time >= start && time < end);
 }
 
-export interface Ebb extends Span {
-  /** Halfway from high to low water, when the level falls fastest. */
-  peak: number;
-  dropM: number;
-}
-
 /**
  * The falling tides that touch a span, each from the slack at high water to the one at low. They are
  * estimated from heights: the current on a bar can turn an hour or more later.
  */
-export function ebbsIn({ extremes }: TideTable, span: Span): Ebb[] {
+export function ebbsIn({ extremes }: TideTable, span: Span): Span[] {
   return extremes
     .flatMap((high, index) => {
       const low = extremes[index + 1];
       if (!low || low.heightM >= high.heightM) return [];
-      return {
-        start: high.time + SLACK_MS,
-        end: low.time - SLACK_MS,
-        peak: Math.round((high.time + low.time) / 2),
-        dropM: high.heightM - low.heightM,
-      };
+      return { start: high.time + SLACK_MS, end: low.time - SLACK_MS };
     })
     .filter(({ start, end }) => start < end && end >= span.start && start <= span.end);
 }

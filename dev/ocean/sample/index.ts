@@ -1,11 +1,11 @@
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
 import type { Grid } from "@core/grid";
 import type { LayerId } from "@core/layers";
+import { LIGHTNING_WINDOW_MS } from "@core/storms";
 import { HOUR_MS } from "@core/time";
 import { PASS_AGES, SAMPLE_SOURCE } from "@dev/ocean/landmarks";
 import { latestScans, localFeed } from "@dev/ocean/localFeed";
 import type { Feed } from "@functions/feeds/feed";
-import { LIGHTNING_WINDOW_MS } from "@functions/tiles/lightning";
 import { depthM, SATELLITE_STEP } from "./coast";
 import { CURRENTS, INTERIOR, type Model, runModel, SEAS, WIND } from "./forecasts";
 import { cloudsOver, radarScan, strikesIn } from "./sky";

@@ -1,4 +1,4 @@
-import { type Bounds, boundsAround } from "@core/geo";
+import { type Bounds, joinBounds } from "@core/geo";
 import type { Grid } from "@core/grid";
 import { REGIONS } from "@core/regions";
 import { LRUCache } from "lru-cache";
@@ -18,13 +18,8 @@ export function shareFiles<T extends object>(capacity: number) {
 export function shareGrids(capacity: number) {
   const shared = shareFiles<Grid[]>(capacity);
   return async (path: string, bounds: Bounds, read: (area: Bounds) => Promise<Grid[]>) => {
-    const area = boundsAround([bounds, ...REGIONS.map((region) => region.bounds)].flatMap(corners));
+    const area = joinBounds([bounds, ...REGIONS.map((region) => region.bounds)]);
     const grids = await shared(path + JSON.stringify(area), () => read(area));
     return grids.map((grid) => cropGrid(grid, bounds));
   };
 }
-
-const corners = ({ south, west, north, east }: Bounds) => [
-  { lat: south, lon: west },
-  { lat: north, lon: east },
-];

@@ -1,4 +1,4 @@
-import { METERS_PER_NM } from "@core/geo";
+import { KNOTS_PER_MPS } from "@core/geo";
 import type { Grid } from "@core/grid";
 import { type LayerId, LAYERS } from "@core/layers";
 import { FeedError } from "./failure";
@@ -8,7 +8,7 @@ import { mapGrid } from "./formats/plane";
 const CONVERSIONS = [
   { from: /^(degrees?|deg)?c(elsius)?$/, to: "°C" },
   { from: /^(degrees?)?k(elvin)?$/, to: "°C", offset: -273.15 },
-  { from: /^m(eters?)?(s(econd)?-1|\/s(econd)?)$/, to: "kt", scale: 3600 / METERS_PER_NM },
+  { from: /^m(eters?)?(s(econd)?-1|\/s(econd)?)$/, to: "kt", scale: KNOTS_PER_MPS },
   { from: /^mg(m-3|\/m3)$/, to: "mg/m³" },
   { from: /^(m-1|1\/m)$/, to: "1/m" },
   { from: /^(nm|nanometers?)$/, to: "nm" },

@@ -1,7 +1,5 @@
+import { LIGHTNING_WINDOW_MS } from "@core/storms";
 import type { Lightning } from "@core/tiles";
-import { MINUTE_MS } from "@core/time";
-
-export const LIGHTNING_WINDOW_MS = 30 * MINUTE_MS;
 
 /** The last 30 minutes of both reports. After a break in the watch, only the time since counts as watched. */
 export function joinLightning(held: Lightning | null, added: Lightning): Lightning {

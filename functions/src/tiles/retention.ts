@@ -1,25 +1,13 @@
 import { type LayerId, LAYERS } from "@core/layers";
 import { forecastWindow, PASS_LIFETIME_MS } from "@core/sampling";
+import { HISTORY_MS, SNAPSHOT_LAYERS } from "@core/snapshot";
 import { type Frame, frameId, type StepsFrame } from "@core/tiles";
-import { DAY_MS, HOUR_MS, type Span } from "@core/time";
+import { HOUR_MS, type Span } from "@core/time";
 
-const HISTORY_MS = 7 * DAY_MS;
 const LIVE_LISTED_MS = HOUR_MS;
 const LIVE_KEPT_MS = 2 * HOUR_MS;
 /** Outlasts the longest ingest run, plus the time that a phone goes on using a manifest. */
 const GRACE_MS = HOUR_MS;
-
-const SNAPSHOT_LAYERS: readonly LayerId[] = [
-  "sst",
-  "chlorophyll",
-  "clarity",
-  "wind",
-  "waves",
-  "swell",
-  "currents",
-  "salinity",
-  "depth",
-];
 
 /** Which of one region's frames, given latest arrival first, belong in the manifest. */
 export function currentFrames(frames: readonly Frame[], now: number): Frame[] {

@@ -1,12 +1,11 @@
 import { keysOf, tabulate } from "@core/collections";
 import type { BuoyReadings } from "@core/conditions";
-import { latLonSchema, METERS_PER_NM } from "@core/geo";
+import { KNOTS_PER_MPS, latLonSchema } from "@core/geo";
 import { HOUR_MS } from "@core/time";
 import type { BuoyFeed } from "@functions/conditions/services";
 import { FeedError, type Host, logFailure } from "@functions/feeds/http";
 
 const SOURCE = "NDBC";
-const KNOTS_PER_MPS = 3600 / METERS_PER_NM;
 /** A value older than this, counted from the station's last row, is from a sensor that has stopped. */
 const READING_WINDOW_MS = 2 * HOUR_MS;
 /** A station's file holds 45 days, newest first, at up to ten rows an hour. */
