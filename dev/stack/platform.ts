@@ -12,15 +12,18 @@ export const GOOGLE_ON_LOOPBACK = {
   METADATA_SERVER_DETECTION: "none",
 };
 
+export const EMULATOR_SETTINGS = {
+  ...GOOGLE_ON_LOOPBACK,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
+};
+
 export const clockOffset = sharedValue("clock-offset", 0);
 export const devClock: Clock = { now: () => Date.now() + clockOffset.get() };
 
 /** Connects to the emulators. Another project id gives an empty Firestore of its own. */
 export function emulatedPlatform(projectId = PROJECT_ID, clock = devClock): Platform {
-  Object.assign(process.env, GOOGLE_ON_LOOPBACK, {
-    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${PORTS.firestore}`,
-    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
-  });
+  Object.assign(process.env, EMULATOR_SETTINGS);
   const serviceAccountId = `emulator@${projectId}.iam.gserviceaccount.com`;
   return createPlatform(initializeApp({ projectId, serviceAccountId }, randomUUID()), clock);
 }

@@ -13,7 +13,8 @@ import { MODEL_SECRETS, realModel } from "./model/production";
 import { createPlatform } from "./platform";
 import { allRoutes } from "./routes";
 
-setGlobalOptions({ region: "us-west1" });
+// Every function loads the whole bundle, which alone takes half of the default 256 MiB.
+setGlobalOptions({ region: "us-west1", memory: "512MiB" });
 
 const platform = createPlatform(initializeApp(), systemClock);
 const routes = allRoutes(platform, {

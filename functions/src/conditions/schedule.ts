@@ -5,8 +5,7 @@ import type { ConditionsServices } from "./services";
 import { refreshTides } from "./tides";
 
 export function scheduleTides(platform: Platform, services: ConditionsServices) {
-  return onSchedule(
-    { schedule: "40 0 * * *", timeZone: PACIFIC_ZONE, memory: "512MiB", timeoutSeconds: 900 },
-    () => refreshTides(platform, services),
+  return onSchedule({ schedule: "40 0 * * *", timeZone: PACIFIC_ZONE, timeoutSeconds: 900 }, () =>
+    refreshTides(platform, services),
   );
 }
