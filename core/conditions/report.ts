@@ -77,11 +77,11 @@ export const marineReportSchema = z.object({
   alerts: partOf(
     z.object({
       active: z.array(alertSchema),
-      /** False when the point's zone is not known, so that only the port's waters are covered. */
+      /** False when the list is known to be whole only for the port's waters. */
       isComplete: z.boolean(),
     }),
   ),
-  /** The point's zone first, then the port's from the shore outward. Empty where none is known. */
+  /** The point's zone first, then the port's from the shore outward, then a route's. May be empty. */
   zones: z.array(
     z.object({ id: z.string(), name: z.string(), forecast: partOf(zoneForecastSchema) }),
   ),

@@ -3,6 +3,7 @@ import { countryAt, type Port } from "../chart";
 import { unique } from "../collections";
 import {
   type Caution,
+  CHECK_WEATHER,
   type MarineReport,
   missingDataCaution,
   officialCautions,
@@ -49,6 +50,9 @@ export function tripCautions(review: Review): Caution[] {
     ...officialCautions(marineReport, { span, now, zone }),
     ...boatLength(review),
     ...weatherCautions(hours, { zone, units }),
+    ...(hours.some(({ isPartial }) => isPartial)
+      ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
+      : []),
     ...(rough && outing.boat
       ? caution(
           "The forecast passes your boat’s limits",

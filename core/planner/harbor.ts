@@ -8,10 +8,12 @@ import { HOUR_MS, localDay, MINUTE_MS, type Span } from "../time";
 const HARBOR_PACE = 0.5;
 /** On a bar the current keeps running out after the water has stopped falling. */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
+/** The chart knows a port's waters only in the Northwest, and this bar is not a regulated one. */
+const INSIDE_SAN_FRANCISCO_BAR = ["san-francisco-ca", "sausalito-ca", "berkeley-ca"];
 
-/** Some bars are not regulated, so every ocean port is taken to have one. */
-export function hasBar({ bar, waters }: Port): boolean {
-  return bar !== undefined || waters === "ocean";
+/** Some bars are not regulated, so every ocean port of the Northwest is taken to have one. */
+export function hasBar({ id, bar, waters }: Port): boolean {
+  return bar !== undefined || waters === "ocean" || INSIDE_SAN_FRANCISCO_BAR.includes(id);
 }
 
 /** In whole minutes. */

@@ -26,7 +26,7 @@ export interface PlanningContext {
   ocean: OceanSource;
   surface: SurfaceField;
   tides: TideTable | null;
-  marineReportAt(point: LatLon): Promise<MarineReport | null>;
+  marineReportAlong(route: readonly LatLon[]): Promise<MarineReport | null>;
   boat: Boat | null;
   units: Units;
   isPro: boolean;
@@ -86,8 +86,6 @@ export async function planTrip(
     route,
     betterDeparture: betterDeparture(outing, timetable, now),
   };
-  // The farthest stop decides which of the Weather Service's zones the boat passes through.
-  const farthest = stops[outing.approachesNm.indexOf(Math.max(...outing.approachesNm))];
-  const marineReport = await context.marineReportAt({ lat: farthest.lat, lon: farthest.lon });
+  const marineReport = await context.marineReportAlong(route);
   return { ...plan, cautions: tripCautions({ plan, outing, marineReport, surface, units, now }) };
 }

@@ -1,29 +1,44 @@
 import type { Handling } from "../boat";
 import { type Weather, weatherAt, type WeatherField } from "../conditions";
 import type { LatLon } from "../geo";
-import { pointsAlong } from "../routing";
+import { flatDistanceNm, pointsAlong } from "../routing";
 import type { Sampler } from "../sampling";
 import { HOUR_MS, hoursIn, type Span, startOfHour } from "../time";
 
 /** Finer than the wind and wave grids. */
 const SAMPLE_EVERY_NM = 6;
+/** A step more than a wave cell: the one at the shore often counts as land, and the next speaks for it. */
+const FORECAST_REACH_NM = 16;
+
+interface RouteHour extends Weather {
+  /** A stretch of the route lacks the wind or the waves that the rest has. */
+  isPartial: boolean;
+}
 
 /** The forecast for each whole hour that a span touches or lies between. */
-export type RouteWeather = (span: Span) => Weather[];
+export type RouteWeather = (span: Span) => RouteHour[];
 
 /** Each hour has the strongest wind and the highest sea anywhere on the route. */
 export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
-  const byHour = new Map<number, Weather>();
+  const byHour = new Map<number, RouteHour>();
 
-  function wherePeaks(field: WeatherField, time: number): Weather {
+  function survey(field: WeatherField, time: number) {
     const values = points.map((point) => sampler.sample(field, point, time).value ?? -Infinity);
-    return weatherAt(sampler, points[values.indexOf(Math.max(...values))], time);
+    const forecast = points.filter((_, index) => values[index] > -Infinity);
+    const isOutOfReach = (point: LatLon) =>
+      forecast.every((other) => flatDistanceNm(point, other) > FORECAST_REACH_NM);
+    return {
+      peak: weatherAt(sampler, points[values.indexOf(Math.max(...values))], time),
+      isPartial: forecast.length > 0 && points.some(isOutOfReach),
+    };
   }
 
-  function worstAt(time: number): Weather {
-    const { windSpeed, windDirection, gust } = wherePeaks("windSpeed", time);
-    const worst = { ...wherePeaks("waveHeight", time), windSpeed, windDirection, gust };
+  function worstAt(time: number): RouteHour {
+    const [wind, seas] = [survey("windSpeed", time), survey("waveHeight", time)];
+    const { windSpeed, windDirection, gust } = wind.peak;
+    const isPartial = wind.isPartial || seas.isPartial;
+    const worst = { ...seas.peak, windSpeed, windDirection, gust, isPartial };
     byHour.set(time, worst);
     return worst;
   }

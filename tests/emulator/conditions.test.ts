@@ -4,7 +4,7 @@ import { UNAVAILABLE } from "@core/conditions";
 import { tideAt } from "@core/tides";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
-import { marineReportFor, tidesFor } from "@functions/conditions";
+import { marineReportAlong, marineReportFor, tidesFor } from "@functions/conditions";
 import { openCache, refresh } from "@functions/conditions/cache";
 import { refreshTides } from "@functions/conditions/tides";
 import { call, emptyPlatform, settableClock } from "@tests/support/stack";
@@ -14,6 +14,7 @@ jest.mock("firebase-functions/logger");
 const WESTPORT = portById("westport-wa");
 const FAR_OUT = { lat: 46.2, lon: -126 };
 const DOWN = new Error("The feed is down");
+const zone = (id) => ({ id, name: id, kind: "coastal" as const });
 
 function setUp(scenario: any = "quiet") {
   const clock = settableClock();
@@ -25,7 +26,7 @@ function setUp(scenario: any = "quiet") {
     feeds,
     tides: (port = WESTPORT) => tidesFor(platform, feeds, port),
     report: (port = WESTPORT, point?): Promise<any> =>
-      marineReportFor(platform, feeds, port, point),
+      marineReportFor(platform, feeds, port, { point }),
   };
 }
 
@@ -72,6 +73,49 @@ describe("a report", () => {
       bar: { data: { status: "restricted" } },
       buoys: [{ data: { station: "46089" } }],
     });
+  });
+
+  test("for a trip covers a zone that the route only passes through, or says that it cannot", async () => {
+    const port = portById("neah-bay-wa");
+    const [offTheCape, stop] = [
+      { lat: 48.42, lon: -124.76 },
+      { lat: 48.1, lon: -125.5 },
+    ];
+    const route = [port.entrance, offTheCape, stop, offTheCape, port.entrance];
+    async function alertsWith(inshore): Promise<any> {
+      const { platform, feeds } = setUp("warning");
+      const [gale] = await feeds.weather.alerts("PZ");
+      feeds.weather.alerts = async () => [{ ...gale, zoneIds: ["PZZ150"] }];
+      feeds.weather.zoneAt = async ({ lon }) =>
+        lon < -125 ? zone("PZZ170") : lon < -124.73 ? inshore() : null;
+      return (await marineReportAlong(platform, feeds, port, route)).alerts;
+    }
+    expect((await alertsWith(async () => zone("PZZ150"))).data).toMatchObject({
+      active: [{ event: "Gale Warning" }],
+      isComplete: true,
+    });
+    expect((await alertsWith(() => Promise.reject(DOWN))).data.isComplete).toBe(false);
+  });
+
+  test("for a California port covers its outer waters too", async () => {
+    const { feeds, report } = setUp();
+    feeds.weather.zoneAt = async ({ lon }) => zone(lon < -123.3 ? "PZZ570" : "PZZ540");
+    expect((await report(portById("bodega-bay-ca"))).zones).toMatchObject([
+      { id: "PZZ540" },
+      { id: "PZZ570" },
+    ]);
+  });
+
+  test.each([
+    ["has failed", () => Promise.reject(DOWN)],
+    ["has a headline", async (quiet) => ({ ...quiet, headlines: ["GALE WARNING"] })],
+  ])("does not read as no alerts beyond 60 nm when the bulletin %s", async (_, spoil) => {
+    const { feeds, report } = setUp();
+    const { forecast } = feeds.weather;
+    feeds.weather.forecast = (waters) =>
+      waters.kind === "offshore" ? forecast(waters).then(spoil) : forecast(waters);
+    expect((await report(WESTPORT, FAR_OUT)).alerts.data.isComplete).toBe(false);
+    expect((await report(WESTPORT)).alerts.data.isComplete).toBe(true);
   });
 
   test("does not claim to cover waters whose zone is unknown", async () => {

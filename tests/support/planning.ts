@@ -25,7 +25,7 @@ export function planOn(ocean, portId, speciesIds, { request = {}, ...context }: 
       ocean,
       surface: "sst",
       tides: null,
-      marineReportAt: async () => null,
+      marineReportAlong: async () => null,
       boat: null,
       units: DEFAULT_UNITS,
       isPro: true,

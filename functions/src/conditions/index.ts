@@ -1,3 +1,3 @@
-export { marineReportFor } from "./marineReport";
+export { marineReportAlong, marineReportFor } from "./marineReport";
 export type { ConditionsServices } from "./services";
 export { tidesFor } from "./tides";

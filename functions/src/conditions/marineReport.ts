@@ -11,7 +11,7 @@ import type { Platform } from "@functions/platform";
 import { buoysFor } from "./buoys";
 import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
-import { type Waters, watersOf } from "./zones";
+import { type Waters, watersOf, type Whereabouts } from "./zones";
 
 /** A boat this near is in port, where the Service may know its position only as land. */
 const HARBOR_NM = 2;
@@ -22,16 +22,29 @@ export async function marineReportFor(
   platform: Platform,
   { weather, bars, buoys }: ConditionsServices,
   port: Port,
-  position?: LatLon,
+  { point: position, route }: Whereabouts,
 ): Promise<MarineReport> {
   const point = position && distanceNm(port, position) > HARBOR_NM ? position : undefined;
   const read = openCache(platform);
   const [issued, bar, observed] = await Promise.all([
-    watersOf(read, weather, port, point).then((waters) => issuedFor(read, weather, waters)),
+    watersOf(read, weather, port, { point, route }).then((waters) =>
+      issuedFor(read, weather, waters),
+    ),
     port.bar ? barNamed(read, bars, port.bar) : null,
     buoysFor(read, buoys, port, point),
   ]);
   return ageReport({ ...issued, bar, buoys: observed }, platform.clock.now());
+}
+
+/** For every zone on a trip's route, with the buoy that is nearest to its far end. */
+export function marineReportAlong(
+  platform: Platform,
+  services: ConditionsServices,
+  port: Port,
+  route: readonly LatLon[],
+): Promise<MarineReport> {
+  const [point] = route.toSorted((a, b) => distanceNm(port, b) - distanceNm(port, a));
+  return marineReportFor(platform, services, port, { point, route });
 }
 
 async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters) {
@@ -52,7 +65,14 @@ async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters
       forecast: await forecastOf(zone),
     })),
   ]);
-  return { alerts, barForecast, zones };
+  if (alerts.status === "unavailable") return { alerts, barForecast, zones };
+
+  // Beyond 60 nm a warning may come only as a headline, so the list alone does not rule one out.
+  const isQuietOffshore = zones
+    .filter((_, index) => waters.zones[index].kind === "offshore")
+    .every(({ forecast }) => forecast.status === "current" && forecast.data.headlines.length === 0);
+  const data = { ...alerts.data, isComplete: alerts.data.isComplete && isQuietOffshore };
+  return { alerts: { ...alerts, data }, barForecast, zones };
 }
 
 async function alertsIn(

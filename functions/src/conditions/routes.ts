@@ -12,7 +12,7 @@ export function conditionsRoutes(platform: Platform, services: ConditionsService
       table: await tidesFor(platform, services, portById(input.portId)!),
     })),
     route(getMarineReport, ({ input }) =>
-      marineReportFor(platform, services, portById(input.portId)!, input.point),
+      marineReportFor(platform, services, portById(input.portId)!, { point: input.point }),
     ),
   ];
 }

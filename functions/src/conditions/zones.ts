@@ -1,5 +1,8 @@
 import type { Port } from "@core/chart";
-import { distanceNm, type LatLon } from "@core/geo";
+import type { Part } from "@core/conditions";
+import { distanceNm, type LatLon, travel } from "@core/geo";
+import { regionAt } from "@core/regions";
+import { pointsAlong } from "@core/routing";
 import { DAY_MS } from "@core/time";
 import type { CacheReader } from "./cache";
 import type { MarineZone, WeatherFeed } from "./services";
@@ -10,12 +13,24 @@ const LOOK_UP_RANGE_NM = 300;
 const CELLS_PER_DEGREE = 50;
 /** An entrance lies too near the shore for a cell, so it goes with the four decimals that the Service allows. */
 const FINEST_PER_DEGREE = 10_000;
+/** On the way, cells about five miles wide let boats share most of their look-ups. */
+const COARSE_PER_DEGREE = 10;
+/** Less than the width of an inshore zone. */
+const ROUTE_STEP_NM = 8;
+/** Stands for the fishing water of a West Coast port whose zones the chart does not list. */
+const SEAWARD = { bearing: 240, nm: 25 };
+
+/** Where a boat is or is bound for, and the way there and back. */
+export interface Whereabouts {
+  point?: LatLon;
+  route?: readonly LatLon[];
+}
 
 export interface Waters {
-  /** The point's zone first, then the port's from the shore outward. */
+  /** The point's zone first, then the port's from the shore outward, then any others on the route. */
   zones: MarineZone[];
   barZone: MarineZone | null;
-  /** False when the point's own zone could not be found. */
+  /** False when one of those could not be found. */
   isComplete: boolean;
 }
 
@@ -23,22 +38,34 @@ export async function watersOf(
   read: CacheReader,
   weather: WeatherFeed,
   port: Port,
-  point?: LatLon,
+  { point, route = [] }: Whereabouts,
 ): Promise<Waters> {
+  const lookUp = (place: LatLon, perDegree: number) =>
+    zoneOfCell(read, weather, rounded(place, perDegree));
   const isInRange = point && distanceNm(port, point) <= LOOK_UP_RANGE_NM;
-  const [ofPoint, ofPort] = await Promise.all([
-    isInRange ? lookUp(read, weather, rounded(point, CELLS_PER_DEGREE)) : [],
-    port.nwsZone
-      ? listedZones(port)
-      : lookUp(read, weather, rounded(port.entrance, FINEST_PER_DEGREE)),
+  const passed = [...seawardOf(port), ...pointsAlong(route, ROUTE_STEP_NM)];
+  const [ofPoint, ofPort, onTheWay] = await Promise.all([
+    isInRange ? lookUp(point, CELLS_PER_DEGREE).then(found) : [],
+    port.nwsZone ? listedZones(port) : lookUp(port.entrance, FINEST_PER_DEGREE).then(found),
+    Promise.all(passed.map((place) => lookUp(place, COARSE_PER_DEGREE))),
   ]);
-  // A zone that is in both keeps the first place and the port's shorter name.
-  const byId = new Map([...ofPoint, ...ofPort].map((zone) => [zone.id, zone]));
+  const zones = [...ofPoint, ...ofPort, ...onTheWay.flatMap(found)];
+  // A zone that comes twice keeps its first place and the port's shorter name.
+  const byId = new Map([...zones, ...ofPort].map((zone) => [zone.id, zone]));
   return {
     zones: [...byId.values()],
     barZone: port.nwsBarZone ? { id: port.nwsBarZone, name: "Bar", kind: "bar" } : null,
-    isComplete: ofPort.length > 0 && (!point || ofPoint.length > 0),
+    // A coarse cell's center may be ashore, so there only a failure counts as not knowing.
+    isComplete:
+      ofPort.length > 0 &&
+      (!point || ofPoint.length > 0) &&
+      onTheWay.every(({ status }) => status !== "unavailable"),
   };
+}
+
+function seawardOf(port: Port): LatLon[] {
+  const isUnlisted = !port.nwsZone && port.country === "US" && regionAt(port);
+  return isUnlisted ? [travel(port.entrance, SEAWARD.bearing, SEAWARD.nm)] : [];
 }
 
 function listedZones({ name, nwsZone, nwsOffshoreZone }: Port): MarineZone[] {
@@ -53,13 +80,16 @@ function rounded({ lat, lon }: LatLon, perDegree: number): LatLon {
   return { lat: round(lat), lon: round(lon) };
 }
 
-async function lookUp(read: CacheReader, weather: WeatherFeed, { lat, lon }: LatLon) {
-  const zone = await read({
+function zoneOfCell(read: CacheReader, weather: WeatherFeed, { lat, lon }: LatLon) {
+  return read({
     key: `zone-${lat},${lon}`,
     source: weather.source,
     refreshMs: 7 * DAY_MS,
     keepMs: 30 * DAY_MS,
     fetch: () => weather.zoneAt({ lat, lon }),
   });
+}
+
+function found(zone: Part<MarineZone | null>): MarineZone[] {
   return zone.status !== "unavailable" && zone.data ? [zone.data] : [];
 }

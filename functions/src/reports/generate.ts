@@ -1,10 +1,9 @@
 import type { ReportOrder } from "@core/api/reports";
-import { distanceNm, type LatLon } from "@core/geo";
 import { knownPort } from "@core/planner";
 import type { Report, Trip } from "@core/records";
 import { buildFactSheet, composeReport } from "@core/report";
 import { hasPro } from "@functions/billing/entitlements";
-import { type ConditionsServices, marineReportFor, tidesFor } from "@functions/conditions";
+import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Model } from "@functions/model/model";
 import type { Platform } from "@functions/platform";
 import { writeRecord } from "@functions/records/store";
@@ -30,7 +29,7 @@ export async function generateReport(
     hasPro(platform, trip.userId),
     openOcean(platform),
     tidesFor(platform, conditions, port),
-    marineReportFor(platform, conditions, port, farthestStop(trip, port.entrance)),
+    marineReportAlong(platform, conditions, port, trip.route),
   ]);
   const fetched = { ocean, tides, marineReport };
   const sheet = await buildFactSheet({ trip, full, now, ...fetched, ...preferences });
@@ -46,12 +45,4 @@ export async function generateReport(
   };
   await writeRecord(platform.db, "reports", report);
   return report;
-}
-
-/** It decides which of the Weather Service's zones the boat passes through. */
-function farthestStop({ stops }: Trip, entrance: LatLon): LatLon {
-  const [{ lat, lon }] = [...stops].sort(
-    (a, b) => distanceNm(entrance, b) - distanceNm(entrance, a),
-  );
-  return { lat, lon };
 }

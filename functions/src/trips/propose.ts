@@ -2,7 +2,7 @@ import type { Answer, Planning } from "@core/api/trips";
 import { knownPort, planTrip } from "@core/planner";
 import type { Trip } from "@core/records";
 import { hasPro } from "@functions/billing/entitlements";
-import { type ConditionsServices, marineReportFor, tidesFor } from "@functions/conditions";
+import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
 import { writeRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
@@ -31,7 +31,7 @@ export async function propose(
     ocean,
     surface,
     tides,
-    marineReportAt: (point) => marineReportFor(platform, conditions, port, point),
+    marineReportAlong: (route) => marineReportAlong(platform, conditions, port, route),
     boat,
     units,
     isPro,

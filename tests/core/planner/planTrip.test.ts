@@ -41,7 +41,7 @@ const oceanWith = (changes = {}) =>
 const plan = (speciesIds, { port = "westport-wa", layers, request, ...context }: any = {}) =>
   planOn(oceanWith(layers), port, speciesIds, {
     now: NOW,
-    marineReportAt: async () => quietReport(NOW),
+    marineReportAlong: async () => quietReport(NOW),
     request: { departure: NOW, ...request },
     ...context,
   });
@@ -181,7 +181,7 @@ describe("cautions", () => {
     const trip = await plan(["coho"], {
       boat: BOAT,
       layers: { wind: forecast("wind", 25, 0, 33) },
-      marineReportAt: async () => report,
+      marineReportAlong: async () => report,
       request: { departure: NOW - 2 * HOUR_MS },
     });
     expect(leadsOf(trip)).toEqual([
@@ -202,12 +202,21 @@ describe("cautions", () => {
   test("count a missing forecast and a failed alert feed", async () => {
     const trip = await plan(["albacore"], {
       layers: { wind: null, waves: null },
-      marineReportAt: async () => ({ ...quietReport(NOW), alerts: { status: "unavailable" } }),
+      marineReportAlong: async () => ({ ...quietReport(NOW), alerts: { status: "unavailable" } }),
     });
     expect(leadsOf(trip).slice(0, 2)).toEqual([
       "NWS alerts: data unavailable.",
       "Wind and wave forecast: data unavailable.",
     ]);
+  });
+
+  test.each([
+    ["the first 25 miles, as in the Strait", -124.8, true],
+    ["only the cell at the shore", -124.3, false],
+  ])("weigh a route with no waves for %s", async (_, edge, isNamed) => {
+    const waves = forecast("waves", ({ lon }) => (lon < edge ? 1.2 : NaN), 11, 290);
+    const leads = leadsOf(await plan(["albacore"], { layers: { waves } }));
+    expect(leads.includes("Forecast for part of the route: data unavailable.")).toBe(isNamed);
   });
 
   test("heed weather on the way, where the stops have none", async () => {

@@ -68,6 +68,11 @@ describe("the turn for home is the earliest limit, less the run and 30 minutes",
     expect(day.turnForHome.limit).toBe("sunset");
   });
 
+  test("San Francisco's bar has one, though the Coast Guard does not regulate it", () => {
+    const day = dayWith({ port: portById("sausalito-ca"), tides: tidesWithHighAt(15) });
+    expect(day.turnForHome.limit).toBe("ebb");
+  });
+
   test("whatever the hour of high water, a day with fishing never ends on a falling tide", () => {
     for (let high = 0; high < 12.4; high += 0.1) {
       const { fishingMs, runHome } = dayWith({ tides: tidesWithHighAt(high) });
