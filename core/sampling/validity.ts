@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS, type Span, startOfHour } from "../time";
 export const PAST_HOURS = 24;
 export const FORECAST_HOURS = 72;
 export const PASS_LIFETIME_MS = 72 * HOUR_MS;
-/** A radar scan or lightning report older than this no longer describes the present. */
+/** A radar scan older than this no longer describes the present. */
 export const LIVE_LIFETIME_MS = 20 * MINUTE_MS;
 
 export function forecastWindow(now: number): Span {

@@ -1,6 +1,5 @@
-import { useHomePort } from "@/chart/ports";
+import { useVantage } from "@/chart/vantage";
 import { MapPanel } from "@/map/components/MapPanel";
-import { useRecentFix } from "@/map/position";
 import { POINT_PANEL, useSelectedPoint } from "@/scoring/selectedPoint";
 import { EmptyState } from "@/ui/EmptyState";
 import { isAtSea } from "@core/chart";
@@ -35,10 +34,7 @@ export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
   );
 }
 
-/** From the boat when it is out; from the kitchen table, the home port is the useful start. */
 function Range({ to }: { to: LatLon }) {
-  const fix = useRecentFix();
-  const port = useHomePort();
-  const from = fix && isAtSea(fix) ? { ...fix, name: "the boat" } : port;
+  const from = useVantage();
   return `${formatRangeAndBearing(from, to)} from ${from.name}`;
 }
