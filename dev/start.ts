@@ -7,11 +7,9 @@ runCommand(async () => {
   const { values: ocean } = parseArgs({
     options: { live: { type: "boolean" }, recordings: { type: "string" } },
   });
-  console.log("Starting the emulators and filling the ocean…");
+  console.log("Starting the emulators and building the app. The first time takes a minute or two…");
   await withStack({ preview: "live", ocean }, async () => {
-    console.log(
-      `Blueseam is at ${URLS.app}. The first load takes a minute. Ctrl-C stops everything.`,
-    );
+    console.log(`Blueseam is at ${URLS.app}. Ctrl-C stops everything.`);
     await new Promise(() => {});
   });
 });

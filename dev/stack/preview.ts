@@ -1,3 +1,4 @@
+import axios from "axios";
 import express, { static as serveFolder } from "express";
 import path from "node:path";
 import { EXPO_CLI, EXPO_OFFLINE } from "../../scripts/expo";
@@ -17,11 +18,15 @@ const expo = (...args: string[]): Program => ({
 });
 
 /** Serves the app from source, with fast refresh. */
-export function startLivePreview(): Promise<void> {
-  return startServer(
+export async function startLivePreview(): Promise<void> {
+  await startServer(
     expo("start", "--localhost", "--port", String(PORTS.app)),
     `${URLS.app}/status`,
   );
+  // Metro builds on the first request, which would otherwise leave the browser blank for a minute.
+  const { data: page } = await axios.get<string>(URLS.app);
+  for (const [, script] of page.matchAll(/<script src="(\/[^"]+)"/g))
+    await axios.get(URLS.app + script);
 }
 
 export function exportPreview(): Promise<void> {
