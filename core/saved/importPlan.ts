@@ -9,7 +9,7 @@ import { mirrored, seemsToLackWest } from "./hemisphere";
 import { fittedName, shortened } from "./names";
 import { type PlannedTrack, planTracks, type SavedTracks } from "./importTracks";
 
-export interface Holdings extends SavedTracks {
+interface Holdings extends SavedTracks {
   waypoints: readonly Waypoint[];
   zones: readonly Zone[];
 }

@@ -12,7 +12,7 @@ const LONGEST_SILENCE_MS = DAY_MS;
 const LONGEST_TRACK_MS = 7 * DAY_MS;
 
 /** What the recorder needs of a phone, for one account. */
-export interface RecorderDevice {
+interface RecorderDevice {
   journalPath: string;
   files: {
     read(path: string): Promise<Uint8Array | null>;
