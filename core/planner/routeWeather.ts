@@ -26,7 +26,8 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
   function survey(field: WeatherField, time: number) {
     const values = points.map((point) => sampler.sample(field, point, time).value ?? -Infinity);
     const forecast = points.filter((_, index) => values[index] > -Infinity);
-    const isOutOfReach = (point: LatLon) =>
+    const isOutOfReach = (point: LatLon, index: number) =>
+      values[index] === -Infinity &&
       forecast.every((other) => flatDistanceNm(point, other) > FORECAST_REACH_NM);
     return {
       peak: weatherAt(sampler, points[values.indexOf(Math.max(...values))], time),

@@ -1,5 +1,6 @@
 import type { Address } from "../api/sync";
 import { inBatches, tabulate } from "../collections";
+import { createQueue } from "../queue";
 import { RECORD_KINDS, type RecordKind } from "../records";
 import type { Entry } from "./entry";
 import type { Shelf } from "./shelf";
@@ -22,7 +23,7 @@ export class Replica {
   readonly tables = tabulate(RECORD_KINDS, (kind) => new Table(kind)) as Tables;
   isLoaded = false;
   private loading: Promise<void> | null = null;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor(
     readonly shelf: Shelf,
@@ -39,9 +40,7 @@ export class Replica {
 
   /** Revisions run one batch at a time, and never wait for the load. */
   commit(revisions: readonly Revision[]): Promise<void> {
-    const writing = this.lastWrite.then(() => this.write(revisions));
-    this.lastWrite = writing.catch(() => {});
-    return writing;
+    return this.inTurn(() => this.write(revisions));
   }
 
   private async readAll(): Promise<void> {

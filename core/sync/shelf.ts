@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
 import { type Address, addressSchema, type Cursor, cursorSchema, pathOf } from "../api/sync";
-import { FORMAT_VERSION } from "../formatVersion";
+import { fromStoredText, toStoredText } from "../formatVersion";
 import { type TrackPoint, trackPointSchema } from "../records";
 import { type Entry, entrySchema } from "./entry";
 
@@ -25,14 +25,11 @@ export interface Device {
 export const UNREADABLE = "unreadable";
 export type Found = Entry | typeof UNREADABLE | null;
 
-const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), value: z.unknown() });
 const pointsSchema = z.array(trackPointSchema);
-
-const encode = (value: unknown) => JSON.stringify({ formatVersion: FORMAT_VERSION, value });
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
   try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+    return fromStoredText(text, schema);
   } catch {
     return null;
   }
@@ -76,7 +73,7 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
       const kept = entries.filter(({ entry }) => entry);
       const gone = entries.filter(({ entry }) => !entry);
       if (kept.length > 0)
-        await storage.multiSet(kept.map((one) => [keyOf(one), encode(one.entry)]));
+        await storage.multiSet(kept.map((one) => [keyOf(one), toStoredText(one.entry)]));
       if (gone.length > 0) await storage.multiRemove(gone.map(keyOf));
     },
 
@@ -91,7 +88,7 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
       const [text] = await readTexts([cursorKey]);
       return (text && decode(text, cursorSchema)) || {};
     },
-    writeCursor: (cursor: Cursor) => storage.multiSet([[cursorKey, encode(cursor)]]),
+    writeCursor: (cursor: Cursor) => storage.multiSet([[cursorKey, toStoredText(cursor)]]),
 
     /** Null when the file is missing or damaged. */
     async readPoints(chunkId: string): Promise<TrackPoint[] | null> {
@@ -99,7 +96,7 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
       return bytes && decode(strFromU8(bytes), pointsSchema);
     },
     writePoints: (chunkId: string, points: unknown) =>
-      files.write(pointsPath(chunkId), strToU8(encode(points))),
+      files.write(pointsPath(chunkId), strToU8(toStoredText(points))),
   };
 }
 

@@ -66,7 +66,7 @@ export function forecastFindings(evidence: Evidence): Finding[] {
   const { port, units } = evidence;
   const hours = hoursAfloat(evidence);
   const [first, last] = [hours[0], hours[hours.length - 1]];
-  return SERIES.flatMap(({ name, subject, field, describe }) => {
+  const findings = SERIES.flatMap(({ name, subject, field, describe }) => {
     const peak = peakOf(hours, field);
     if (!peak) return gap(subject);
     const highest = `${describe(peak, units)} around ${formatClock(peak.time, port.timeZone)}`;
@@ -80,6 +80,8 @@ export function forecastFindings(evidence: Evidence): Finding[] {
         : gap(`${subject} for part of the trip`)),
     ];
   });
+  const isPartial = hours.some((hour) => hour.isPartial);
+  return isPartial ? [...findings, ...gap("Forecast for part of the route")] : findings;
 }
 
 export function buoyFindings({ marineReport: { buoys }, port, units }: Evidence): Finding[] {

@@ -113,6 +113,13 @@ test("a partial gap names its part, and a forecast that ends early has no peak",
   ]);
 });
 
+test("a summary too says when a stretch of the route has no forecast", async () => {
+  const waves = forecast("waves", [({ lon }) => (lon < -125 ? 1.5 : NaN), 11, 290]);
+  const trip = { route: [-124.3, -125.5, -124.3].map((lon) => ({ lat: 46.9, lon })) };
+  const { sections } = await sheetWith({ full: false, trip, layers: { waves } });
+  expect(sections[0].missing).toEqual(["Forecast for part of the route"]);
+});
+
 test("clear water with no break is a finding, not a gap", async () => {
   const sheet = await sheetWith({ layers: { breakDistance: pass("breakDistance", 10) } });
   expect([valuesOn(sheet).no_break, sheet.sections[1].missing]).toEqual(["5.4 nm", []]);
