@@ -66,19 +66,9 @@ export function stitchPlane(
   const { firstRow, firstCol, rows, cols } = window;
   const size = tileSize(window.frame.layerId);
   const codes = new Uint16Array(rows * cols);
-  for (const address of window.tiles) {
-    const tile = tiles.get(address.id);
-    if (!tile) continue;
-    const source = tile.plane(plane);
-    const rowShift = address.row * size - firstRow;
-    const colShift = address.col * size - firstCol;
-    const left = Math.max(0, colShift);
-    const width = Math.min(cols, colShift + tile.cols) - left;
-    const endRow = Math.min(rows, rowShift + tile.rows);
-    for (let row = Math.max(0, rowShift); row < endRow; row++) {
-      const start = (row - rowShift) * tile.cols + left - colShift;
-      codes.set(source.subarray(start, start + width), row * cols + left);
-    }
+  for (const { id, row, col } of window.tiles) {
+    const patch = { firstRow: firstRow - row * size, firstCol: firstCol - col * size, rows, cols };
+    tiles.get(id)?.copyTo(codes, patch, plane);
   }
   return codes;
 }

@@ -115,17 +115,17 @@ function readCell(
   const tile = tiles.get(tileId(frame, address));
   if (!tile) return null;
 
-  const index = (cell.row % size) * tile.cols + (cell.col % size);
+  const codeIn = (plane: number) => tile.codeAt(plane, cell.row % size, cell.col % size);
   const { bands } = LAYERS[frame.layerId];
   const { before, after, share } = stepsAround(frame, time);
   const [first, second] = field.bands.map((band) => {
-    const codeAt = (step: number) => tile.plane(step * bands.length + band)[index];
+    const codeAt = (step: number) => codeIn(step * bands.length + band);
     return blendCodes(bands[band], codeAt(before), codeAt(after), share);
   });
   const value = field.derive(first, second);
   if (Number.isNaN(value)) return null;
 
   if (frame.form === "steps") return { value, time: frame.sourceTime, source: frame.source };
-  const pass = frame.passes[tile.plane(MOSAIC_PASS_PLANE)[index] - 1];
+  const pass = frame.passes[codeIn(MOSAIC_PASS_PLANE) - 1];
   return isPassCurrent(pass.time, now) ? { value, time: pass.time, source: pass.source } : null;
 }

@@ -2,10 +2,11 @@ import CRC32 from "crc-32";
 import { deflateSync, strToU8 } from "fflate";
 import { type Geometry, geometryOf, type Grid } from "../grid";
 import { type Band, GAP, LAYERS, quantize } from "../layers";
+import { blocksUnder } from "./blocks";
+import { encodeCells } from "./codec";
 import type { Features } from "./features";
 import type { FeaturesFrame, Frame, FrameLabel, GridFrame, MosaicFrame, StepsFrame } from "./frame";
 import type { Mosaic } from "./mosaic";
-import { encodePlane } from "./planeCodec";
 import { everyTile, levelGeometry, SOLE_TILE, type TileAddress, tileId, tileSize } from "./pyramid";
 import { encodeTile } from "./tile";
 
@@ -79,13 +80,15 @@ function cutTile(source: Geometry, planes: Uint16Array[], size: number, address:
     Int32Array.from({ length }, (_, index) =>
       Math.min(limit - 1, Math.floor((first + index + 0.5) * 2 ** address.level)),
     );
-  const sourceRows = middles(address.row * size, rows, source.rows);
-  const sourceCols = middles(address.col * size, cols, source.cols);
+  const blocks = blocksUnder({ rows, cols }).map((block) => ({
+    rows: middles(address.row * size + block.firstRow, block.rows, source.rows),
+    cols: middles(address.col * size + block.firstCol, block.cols, source.cols),
+  }));
 
-  const packed = planes.map((plane) =>
-    encodePlane(pick(plane, source.cols, sourceRows, sourceCols)),
+  const parts = planes.flatMap((plane) =>
+    blocks.map((block) => encodeCells(pick(plane, source.cols, block.rows, block.cols))),
   );
-  return encodeTile(rows, cols, packed);
+  return encodeTile(rows, cols, parts);
 }
 
 function pick(plane: Uint16Array, width: number, rows: Int32Array, cols: Int32Array): Uint16Array {

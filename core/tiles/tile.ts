@@ -1,33 +1,37 @@
 import CRC32 from "crc-32";
 import { LRUCache } from "lru-cache";
 import { sum } from "../math";
-import { decodePlane } from "./planeCodec";
+import { type Block, blockAt, blockCount, blocksUnder, copyShared, type Patch } from "./blocks";
+import { decodeCells } from "./codec";
 
-// Layout, big-endian: CRC-32 of the rest (4), format (2), rows (2), cols (2), plane count (2),
-// each plane's end offset (4), then the planes, deflated separately so that one hour decodes alone.
-const TILE_FORMAT = 1;
+// Layout, big-endian: CRC-32 of the rest (4), format (2), rows (2), cols (2), part count (2),
+// each part's end offset (4), then the parts. A grid has a part for each block of each plane,
+// deflated separately, so that only the hour and the cells in view are decoded.
+const TILE_FORMAT = 2;
 const CHECKSUM_BYTES = 4;
 const HEADER_BYTES = 12;
 
 export interface Tile {
   rows: number;
   cols: number;
-  /** A plane as stored. */
+  /** A part as stored. */
   packed(index: number): Uint8Array;
-  /** A plane's codes, south row first. */
-  plane(index: number): Uint16Array;
+  /** Rows count from the tile's south edge. */
+  codeAt(plane: number, row: number, col: number): number;
+  /** Fills in as much of a patch's codes as the tile holds. */
+  copyTo(codes: Uint16Array, patch: Patch, plane: number): void;
 }
 
-export function encodeTile(rows: number, cols: number, planes: readonly Uint8Array[]): Uint8Array {
-  let offset = HEADER_BYTES + 4 * planes.length;
-  const bytes = new Uint8Array(offset + sum(planes.map((plane) => plane.length)));
+export function encodeTile(rows: number, cols: number, parts: readonly Uint8Array[]): Uint8Array {
+  let offset = HEADER_BYTES + 4 * parts.length;
+  const bytes = new Uint8Array(offset + sum(parts.map((part) => part.length)));
   const view = viewOf(bytes);
-  [TILE_FORMAT, rows, cols, planes.length].forEach((field, index) =>
+  [TILE_FORMAT, rows, cols, parts.length].forEach((field, index) =>
     view.setUint16(CHECKSUM_BYTES + 2 * index, field),
   );
-  planes.forEach((plane, index) => {
-    bytes.set(plane, offset);
-    offset += plane.length;
+  parts.forEach((part, index) => {
+    bytes.set(part, offset);
+    offset += part.length;
     view.setUint32(HEADER_BYTES + 4 * index, offset);
   });
   view.setInt32(0, checksumOf(bytes));
@@ -40,7 +44,7 @@ export function isIntactTile(bytes: Uint8Array): boolean {
   return view.getUint16(CHECKSUM_BYTES) === TILE_FORMAT && view.getInt32(0) === checksumOf(bytes);
 }
 
-/** Opens tiles whose planes decode on first use and share one memory budget. */
+/** Opens tiles whose blocks decode on first use and share one memory budget. */
 export function createTileOpener(maxDecodedBytes: number) {
   const decoded = new LRUCache<string, Uint16Array>({
     maxSize: maxDecodedBytes,
@@ -49,22 +53,36 @@ export function createTileOpener(maxDecodedBytes: number) {
 
   return function openTile(id: string, bytes: Uint8Array): Tile {
     const view = viewOf(bytes);
-    const [rows, cols, planeCount] = [6, 8, 10].map((offset) => view.getUint16(offset));
+    const [rows, cols, partCount] = [6, 8, 10].map((offset) => view.getUint16(offset));
+    const size = { rows, cols };
+    const blocksPerPlane = blockCount(size);
     const endOf = (index: number) =>
-      index < 0 ? HEADER_BYTES + 4 * planeCount : view.getUint32(HEADER_BYTES + 4 * index);
+      index < 0 ? HEADER_BYTES + 4 * partCount : view.getUint32(HEADER_BYTES + 4 * index);
     const packed = (index: number) => bytes.subarray(endOf(index - 1), endOf(index));
 
-    function plane(index: number) {
-      const key = `${id}#${index}`;
+    function codesOf(block: Block, plane: number) {
+      const part = plane * blocksPerPlane + block.index;
+      const key = `${id}#${part}`;
       let codes = decoded.get(key);
       if (!codes) {
-        codes = decodePlane(packed(index), rows * cols);
+        codes = decodeCells(packed(part), block.rows * block.cols);
         decoded.set(key, codes);
       }
       return codes;
     }
 
-    return { rows, cols, packed, plane };
+    return {
+      ...size,
+      packed,
+      codeAt(plane, row, col) {
+        const block = blockAt(size, row, col);
+        return codesOf(block, plane)[(row - block.firstRow) * block.cols + col - block.firstCol];
+      },
+      copyTo(codes, patch, plane) {
+        for (const block of blocksUnder(size, patch))
+          copyShared(block, codesOf(block, plane), patch, codes);
+      },
+    };
   };
 }
 

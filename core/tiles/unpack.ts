@@ -25,13 +25,8 @@ function joinPlane(frame: MosaicFrame, tiles: ReadonlyMap<string, Tile>, index: 
   const size = tileSize(frame.layerId);
   const joined = new Uint16Array(rows * cols);
   for (const address of finestTiles(frame)) {
-    const tile = tiles.get(tileId(frame, address));
-    if (!tile) continue;
-    const codes = tile.plane(index);
-    for (let row = 0; row < tile.rows; row++) {
-      const start = (address.row * size + row) * cols + address.col * size;
-      joined.set(codes.subarray(row * tile.cols, (row + 1) * tile.cols), start);
-    }
+    const patch = { firstRow: -address.row * size, firstCol: -address.col * size, rows, cols };
+    tiles.get(tileId(frame, address))?.copyTo(joined, patch, index);
   }
   return joined;
 }

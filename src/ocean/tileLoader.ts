@@ -8,7 +8,8 @@ import { LRUCache } from "lru-cache";
 import { markUsed, readTileFile, writeTileFiles } from "./tileFiles";
 
 const MEGABYTE = 1024 * 1024;
-export const MAX_DECODED_BYTES = 44 * MEGABYTE;
+// With the view grids, these stay under 64 MB.
+const MAX_DECODED_BYTES = 32 * MEGABYTE;
 const MAX_PACKED_BYTES = 16 * MEGABYTE;
 
 const openTile = createTileOpener(MAX_DECODED_BYTES);

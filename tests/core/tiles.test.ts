@@ -1,12 +1,12 @@
 import { codeCount, dequantize, GAP, LAYERS, quantize } from "@core/layers";
 import { isIntactTile, parseTileId, tileIdsOf } from "@core/tiles";
-import { decodePlane, encodePlane } from "@core/tiles/planeCodec";
+import { decodeCells, encodeCells } from "@core/tiles/codec";
 import { frameOf, oceanOf } from "@tests/support/ocean";
-import { assert, property, uint16Array } from "fast-check";
+import { assert, integer, property, uint16Array } from "fast-check";
 
 test.each([300, 65535])("any plane of codes up to %d survives packing", (max) => {
   const roundTrip = property(uint16Array({ max, minLength: 1, maxLength: 500 }), (codes) => {
-    expect(decodePlane(encodePlane(codes), codes.length)).toEqual(codes);
+    expect(decodeCells(encodeCells(codes), codes.length)).toEqual(codes);
   });
   assert(roundTrip, { seed: 1 });
 });
@@ -37,6 +37,26 @@ describe("a packed frame", () => {
       "144×44",
       "200×150",
     ]);
+  });
+
+  test("reads the same cells by the patch as one at a time, across the edges of blocks", async () => {
+    const speckled = frameOf("sst", [({ lat, lon }) => 15 + 9 * Math.sin(lat * lon * 50)], {
+      step: 0.005,
+    });
+    const id = tileIdsOf(speckled.frame)[2];
+    const tile: any = (await oceanOf(speckled).loadTiles([id])).get(id);
+    const [first, size] = [integer({ min: -70, max: 140 }), integer({ min: 71, max: 160 })];
+    const agree = property(first, first, size, size, (firstRow, firstCol, rows, cols) => {
+      const codes = new Uint16Array(rows * cols);
+      tile.copyTo(codes, { firstRow, firstCol, rows, cols }, 0);
+      const singly = codes.map((_, cell) => {
+        const [row, col] = [firstRow + Math.floor(cell / cols), firstCol + (cell % cols)];
+        const isInside = row >= 0 && row < tile.rows && col >= 0 && col < tile.cols;
+        return isInside ? tile.codeAt(0, row, col) : GAP;
+      });
+      expect(codes.join()).toBe(singly.join());
+    });
+    assert(agree, { seed: 1, numRuns: 15 });
   });
 
   test("is named by its content", () => {

@@ -1,4 +1,4 @@
-import { deflateSync, inflateSync } from "fflate";
+import { deflateRaw, inflateRaw, Z_FILTERED } from "pako";
 import { GAP } from "../layers";
 
 // Each cell is a signed byte: its difference from the last cell that had a value.
@@ -11,8 +11,10 @@ const RUN_MARK = -127;
 /** The next two bytes hold the whole code, because the difference is too large for one. */
 const WHOLE_CODE_MARK = -126;
 const RUN_LENGTH = { least: 12, most: 255 };
+/** Short matches among noisy deltas cost more than they save, and a long search finds little. */
+const DEFLATING = { level: 4, strategy: Z_FILTERED } as const;
 
-export function encodePlane(codes: Uint16Array): Uint8Array {
+export function encodeCells(codes: Uint16Array): Uint8Array {
   const deltas = new Int8Array(codes.length * 3);
   let length = 0;
   let previous = 0;
@@ -41,12 +43,12 @@ export function encodePlane(codes: Uint16Array): Uint8Array {
     deltas[length++] = repeats;
     cell += repeats;
   }
-  // Deltas repeat in short runs, so a longer search for matches costs much and finds little.
-  return deflateSync(new Uint8Array(deltas.buffer, 0, length), { level: 3 });
+  return deflateRaw(new Uint8Array(deltas.buffer, 0, length), DEFLATING);
 }
 
-export function decodePlane(packed: Uint8Array, cellCount: number): Uint16Array {
-  const inflated = inflateSync(packed, { out: new Uint8Array(cellCount * 3) });
+export function decodeCells(packed: Uint8Array, cellCount: number): Uint16Array {
+  // fflate makes a call for each symbol, which takes half as long again where there is no JIT.
+  const inflated = inflateRaw(packed, { chunkSize: cellCount * 3 });
   const deltas = new Int8Array(inflated.buffer, inflated.byteOffset, inflated.length);
   const codes = new Uint16Array(cellCount);
   // Hermes keeps a local in a register but looks a module constant up on every use.
