@@ -50,7 +50,7 @@ export interface Choices {
 
 const TICK_MS = 5 * MINUTE_MS;
 
-/** Forecasts drift and passes age out too slowly to be worth drawing more often than this. */
+/** Forecasts drift and passes age out too slowly to be worth drawing or scoring more often than this. */
 export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
 
 /** These lie over the water's colors, in this order, and radar over them. */
@@ -60,8 +60,10 @@ const WASH_OVER_WATER = 0.5;
 
 /** Among the water's colors, the last that was switched on is on top. */
 export function sceneLayers(choices: Choices): SceneLayer[] {
-  const { settings, shown, match, time } = choices;
-  const layersOf = (ids: SwitchId[]) => ids.flatMap((id) => sceneLayer(id, choices) ?? []);
+  const { settings, shown, match } = choices;
+  const time = slowTick(choices.time);
+  const layersOf = (ids: SwitchId[]) =>
+    ids.flatMap((id) => sceneLayer(id, { ...choices, time }) ?? []);
   // WaterMatch takes the place of the water's colors, which would otherwise fill its blanks.
   const water: SceneLayer[] = match
     ? [{ id: "waterMatch", vector: match, surface: settings.surface, time, opacity: 1 }]
@@ -89,7 +91,7 @@ function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
   const layer = { id, opacity, field, range: scale.range };
   if (id === "radar") return scanTime === null ? null : { ...layer, time: scanTime };
   const isForecast = LAYERS[FIELDS[field].layerId].kind === "forecast";
-  return isForecast ? { ...layer, time: slowTick(time) } : layer;
+  return isForecast ? { ...layer, time } : layer;
 }
 
 export function followsSlider({ id, time }: SceneLayer): boolean {

@@ -2,8 +2,9 @@ import { isPro, useIsPro } from "@/billing/entitlement";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
+import type { LayerId } from "@core/layers";
 import { bestCachedFrames, editionsOf, freeLayersOf, type OceanSource } from "@core/sampling";
-import { oceanState, openManifest } from "./manifest";
+import { oceanState, openManifest, versionsOf } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
@@ -34,10 +35,14 @@ export async function oceanAboard(area: Bounds): Promise<OceanSource> {
 /**
  * Changes whenever `oceanOver` may answer differently: new data, a tile worth another try, the
  * signal or the plan. Put it in the key of whatever reads the ocean. Null until the first manifest.
+ * Radar and lightning change every few minutes, so their frames count only for a reader that names them.
  */
-export function useOceanRevision(): string | null {
+export function useOceanRevision(liveLayerId?: LayerId): string | null {
   const revision = useStore(oceanState, (state) => (state.isReady ? state.revision : null));
-  const key = [revision, useStore(connectionState, isReachable), useIsPro()].join();
+  const live = useStore(oceanState, ({ manifest }) =>
+    versionsOf(manifest.frames.filter(({ layerId }) => layerId === liveLayerId)),
+  );
+  const key = [revision, live, useStore(connectionState, isReachable), useIsPro()].join();
   return revision === null ? null : key;
 }
 

@@ -4,6 +4,7 @@ import { connectionState, keepFresh } from "@/services/connection";
 import { log } from "@/services/log";
 import { loadValue, onFile, saveValue } from "@/services/savedState";
 import { getManifest } from "@core/api/tiles";
+import { LAYERS } from "@core/layers";
 import { type Edition, editionsOf, supersededEditions } from "@core/sampling";
 import { type Frame, frameSchema } from "@core/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
@@ -30,13 +31,17 @@ export const oceanState = proxy({
   aboard: ref<Edition[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
   isReady: false,
-  /** Rises whenever asking for the same data again may give a better answer. */
+  /** Rises whenever asking again may give a better answer, but not for a live layer's new frame. */
   revision: 0,
   hasMissingTiles: false,
 });
 
 let opening: Promise<void> | undefined;
 let refreshing: Promise<Frame[]> | undefined;
+
+export function versionsOf(frames: readonly Frame[]): string {
+  return frames.map(({ version }) => version).join();
+}
 
 /** Reads what the phone holds, without touching the network. */
 export function openManifest(): Promise<void> {
@@ -62,15 +67,17 @@ async function fetchManifest(): Promise<Frame[]> {
   await openManifest();
   const { frames } = await callApi(getManifest, {});
   const before = oceanState.manifest;
-  const versionsOf = (list: Frame[]) => list.map(({ version }) => version).join();
-  const isNew = versionsOf(frames) !== versionsOf(before.frames);
+  const hasChanged = (counts: (frame: Frame) => boolean) =>
+    versionsOf(frames.filter(counts)) !== versionsOf(before.frames.filter(counts));
+  const isNew = hasChanged(() => true);
+  const hasNewWater = hasChanged(({ layerId }) => LAYERS[layerId].kind !== "live");
   const earlier = [...editionsOf(before.frames), ...before.superseded];
 
   oceanState.manifest = ref({
     ...(isNew ? { frames, superseded: supersededEditions(earlier, frames, hasTileFile) } : before),
     fetchedAt: currentTime(),
   });
-  if (isNew || oceanState.hasMissingTiles) oceanState.revision++;
+  if (hasNewWater || oceanState.hasMissingTiles) oceanState.revision++;
   oceanState.hasMissingTiles = false;
   await saveValue(PATH, oceanState.manifest, onFile).catch(log.warn);
   return frames;

@@ -56,10 +56,9 @@ export async function loadOutlook(query: OutlookQuery): Promise<Outlook> {
   return { scores: scores.map((score) => timedScoreSchema.parse(score)), isPartial: true };
 }
 
-/** Saved scores are hourly, so the hour stands for any time in it. */
+/** The latest score up to a time, within its hour. */
 export function scoreAt({ scores }: Pick<Outlook, "scores">, time: number) {
-  const at = (wanted: number) => scores.find((score) => score.time === wanted);
-  return at(time) ?? at(startOfHour(time));
+  return scores.filter((score) => startOfHour(time) <= score.time && score.time <= time).at(-1);
 }
 
 async function scoreOnPhone(query: OutlookQuery) {

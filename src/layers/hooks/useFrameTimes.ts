@@ -10,7 +10,7 @@ import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 export function useFrameTimes(layerId: LayerId): number[] {
   const bounds = useViewport()?.bounds;
   const { data } = useQuery({
-    queryKey: ["frame times", layerId, bounds, useOceanRevision()],
+    queryKey: ["frame times", layerId, bounds, useOceanRevision(layerId)],
     queryFn: bounds ? () => frameTimes(layerId, bounds) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -1,8 +1,13 @@
 import { radarLoop } from "@/layers/radarLoop";
 import { useShownLayers } from "@/layers/settings";
 import { useHoursAhead } from "@/layers/timeline";
+import { gridScope, openViewGrids } from "@/layers/viewGrids";
+import { useViewport } from "@/map/camera";
+import { useOceanRevision } from "@/ocean";
+import { log } from "@/services/log";
 import { useNow } from "@/services/useNow";
-import { useState } from "react";
+import { rasterView } from "@core/raster";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useFrameStep } from "./useFrameStep";
 import { useFrameTimes } from "./useFrameTimes";
@@ -19,8 +24,23 @@ export function useRadarScan(): number | null {
   const isShown = useShownLayers().includes("radar");
   const isStill = useReducedMotion();
   const [framesBack, setFramesBack] = useState(0);
-  useFrameStep(isShown && isAtNow && !isStill && loop.length > 1, FRAME_MS, () =>
+  const isLooping = isShown && isAtNow && !isStill && loop.length > 1;
+  useEarlierScans(isLooping ? loop.slice(1) : []);
+  useFrameStep(isLooping, FRAME_MS, () =>
     setFramesBack(framesBack > -REST_FRAMES ? framesBack - 1 : loop.length - 1),
   );
   return isAtNow ? (loop[framesBack] ?? loop[0] ?? now) : null;
+}
+
+/** Fetches the scans together, where the loop's first lap would ask for them one at a time. */
+function useEarlierScans(times: number[]): void {
+  const viewport = useViewport();
+  const revision = useOceanRevision();
+  const load = useEffectEvent(async () => {
+    if (!viewport || times.length === 0) return;
+    const requests = times.map((time) => ({ field: "radar" as const, time }));
+    await openViewGrids(await gridScope(rasterView(viewport)), requests);
+  });
+  const timesKey = times.join();
+  useEffect(() => void load().catch(log.warn), [timesKey, viewport, revision]);
 }

@@ -32,7 +32,9 @@ export function useScene(): Scene | null {
   const settled = useViewport();
   const rested = useRestedViewport();
   const viewport = layers.some(({ id }) => id === "waterMatch") ? rested : settled;
-  const oceanRevision = useOceanRevision();
+  const oceanRevision = useOceanRevision(
+    layers.some(({ id }) => id === "radar") ? "radar" : undefined,
+  );
   const scene = {
     layers,
     isDraft: useStore(timelineState, ({ isDragged }) => isDragged) && layers.some(followsSlider),

@@ -1,3 +1,4 @@
+import { slowTick } from "@/layers/scene";
 import { useSurfaceField } from "@/layers/settings";
 import { oceanOver, useOceanRevision } from "@/ocean";
 import { loadOutlook } from "@/scoring/outlook";
@@ -19,7 +20,7 @@ export function useOutlook(point: LatLon) {
     point,
     speciesId: useTargetSpecies().id,
     surface: useSurfaceField(),
-    time: useNow(),
+    time: slowTick(useNow()),
   };
   return useQuery({
     ...WHILE_SHOWN,

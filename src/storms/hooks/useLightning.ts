@@ -12,7 +12,7 @@ import { useMemo } from "react";
 export function useLightning() {
   const from = useVantage();
   const now = useNow();
-  const revision = useOceanRevision();
+  const revision = useOceanRevision("lightning");
   const areas = [boundsAround([from], WATCH_RANGE_NM), useViewport()?.bounds];
   const regions = REGIONS.filter(({ bounds }) =>
     areas.some((area) => area && boundsOverlap(area, bounds)),

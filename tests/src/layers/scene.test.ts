@@ -3,18 +3,21 @@ import { useScene } from "@/layers/hooks/useScene";
 import { layersState, switchLayer, useLayerOpacity } from "@/layers/settings";
 import { setDragged, showHoursAhead, useMapTime } from "@/layers/timeline";
 import { viewState } from "@/map/camera";
+import { oceanOver } from "@/ocean";
+import { provideServices } from "@/services";
 import { sessionState } from "@/services/session";
 import { nowState } from "@/services/useNow";
 import { clearWaterMatch, startWaterMatch } from "@/waterMatch/reference";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, renderHook } from "@testing-library/react-native";
-import { NOW, TEST_BOUNDS } from "@tests/support/ocean";
+import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 import { router } from "expo-router";
 
 let mockIsPro;
+let mockFrameTimes;
 jest.mock("@/billing/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: () => mockIsPro }));
-jest.mock("@/ocean", () => ({ useOceanRevision: () => "1" }));
-jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => [] }));
+jest.mock("@/ocean", () => ({ useOceanRevision: () => "1", oceanOver: jest.fn() }));
+jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => mockFrameTimes }));
 jest.mock("expo-router", () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
 jest.mock("firebase/auth", () => ({}));
 jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => false }));
@@ -34,6 +37,7 @@ const idsOf = (scene) => scene.layers.map(({ id }) => id);
 
 beforeEach(() => {
   mockIsPro = true;
+  mockFrameTimes = [];
   sessionState.account = { uid: "skipper", email: null };
   layersState.shown = ["sst"];
   viewState.viewport = VIEWPORT;
@@ -67,6 +71,28 @@ test("present rain is never shown under another hour's label", () => {
   switchLayer("radar", true);
   showHoursAhead(12);
   expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
+});
+
+test("the radar's earlier scans are asked for together, once", async () => {
+  mockFrameTimes = [15, 10, 5, 0].map((minutes) => nowState.now - minutes * MINUTE_MS);
+  const frames = mockFrameTimes.map((time) => frameOf("radar", [30], { times: [time] }).frame);
+  const loadTiles = jest.fn(async (_ids) => new Map());
+  jest.mocked(oceanOver).mockResolvedValue({ frames, loadTiles });
+  provideServices({ clock: { now: () => nowState.now } } as any);
+  switchLayer("radar", true);
+  renderHook(useScene);
+  for (let frame = 0; frame < 6; frame++) await wait(500);
+  expect(loadTiles.mock.calls.map(([ids]) => ids.length)).toEqual([3]);
+});
+
+test("a heatmap left alone follows the clock every five minutes, not at each tick", async () => {
+  layersState.shown = ["heatmap"];
+  const { result } = renderHook(useScene);
+  const before = result.current;
+  await change(() => (nowState.now += 4 * MINUTE_MS));
+  expect(result.current).toEqual(before);
+  await change(() => (nowState.now += MINUTE_MS));
+  expect(result.current.layers[0].time).toBe(nowState.now);
 });
 
 test("when Pro ends its layers lock at once, drawn or not, and they return with it", () => {

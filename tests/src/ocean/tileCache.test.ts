@@ -1,4 +1,4 @@
-import { oceanOver } from "@/ocean";
+import { oceanOver, useOceanRevision } from "@/ocean";
 import { oceanState, refreshManifest } from "@/ocean/manifest";
 import { hasTileFile, MAX_CACHE_BYTES, pinTiles, writeTileFiles } from "@/ocean/tileFiles";
 import { provideServices } from "@/services";
@@ -6,13 +6,14 @@ import { exchange } from "@/services/transport";
 import { getManifest } from "@core/api/tiles";
 import { openSampler } from "@core/sampling";
 import { HOUR_MS } from "@core/time";
+import { act, renderHook } from "@testing-library/react-native";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 import { zipSync } from "fflate";
 
 jest.mock("@/services/transport");
 jest.mock("@/services/session", () => ({ currentUid: () => null }));
-jest.mock("@/billing/entitlement", () => ({ isPro: () => false }));
+jest.mock("@/billing/entitlement", () => ({ isPro: () => false, useIsPro: () => false }));
 jest.useFakeTimers();
 
 const files = memoryFiles();
@@ -50,6 +51,17 @@ test("readers of one tile share one request, and later ones make none", async ()
   await Promise.all([temperature(), temperature()]);
   expect(await temperature()).toBeCloseTo(11);
   expect(requested).toEqual([id]);
+});
+
+test("a new radar scan is news only to the radar's readers", async () => {
+  await publish(10);
+  const { result } = renderHook(() => [useOceanRevision(), useOceanRevision("radar")]);
+  const [water, radar] = result.current;
+  const frames = [...oceanState.manifest.frames, frameOf("radar", [30]).frame];
+  jest.mocked(exchange).mockResolvedValue({ frames });
+  await act(refreshManifest);
+  expect(result.current[0]).toBe(water);
+  expect(result.current[1]).not.toBe(radar);
 });
 
 test("a corrupt cached tile is dropped and fetched again", async () => {
