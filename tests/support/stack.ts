@@ -1,10 +1,7 @@
-import { listen } from "@dev/stack/listen";
+import { callerAt, serveInProcess } from "@dev/stack/calls";
 import { URLS } from "@dev/stack/place";
 import { emulatedPlatform } from "@dev/stack/platform";
 import { createTestAccount } from "@dev/stack/testAccounts";
-import { createServer } from "@functions/http/server";
-import axios from "axios";
-import express, { json, urlencoded } from "express";
 import { deleteApp, getApps } from "firebase-admin/app";
 import { randomUUID } from "node:crypto";
 
@@ -32,34 +29,14 @@ export function emptyPlatform(clock = platform.clock) {
 
 export const newAccount = (plan = "free", on = platform) => createTestAccount(on, plan as any);
 
-/** Resolves to `{ status, data, headers }` whatever the status. A guest has no account. */
-export const callerAt =
-  (baseURL) =>
-  (endpoint, input = {}, account?, headers = {}) =>
-    axios({
-      baseURL,
-      url: endpoint.path,
-      method: endpoint.method,
-      [endpoint.method === "GET" ? "params" : "data"]: input,
-      headers: { ...(account && { Authorization: `Bearer ${account.idToken}` }), ...headers },
-      responseType: endpoint.replyType === "bytes" ? "arraybuffer" : "json",
-      maxRedirects: 0,
-      validateStatus: null,
-    });
+export { callerAt };
 
 /** Calls the Functions emulator. */
 export const call = callerAt(URLS.api);
 
 /** Serves routes in this process, for a test that needs its own clock or services, and returns their caller. */
 export async function serveRoutes(routes) {
-  // Cloud Functions parses bodies, and keeps the raw bytes, before our server sees a request.
-  const parsing = {
-    limit: "32mb",
-    verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
-  };
-  const server = await listen(
-    express().use(json(parsing), urlencoded(parsing), createServer(platform.auth, routes)),
-  );
+  const server = await serveInProcess(platform.auth, routes);
   cleanUps.push(server.close);
   return callerAt(server.url);
 }
