@@ -3,8 +3,8 @@ import { loadMarineReport, loadTides } from "@/conditions/data";
 import { layersState } from "@/layers/settings";
 import { oceanOver } from "@/ocean";
 import { refreshManifest } from "@/ocean/manifest";
-import { readTileFile, writeTileFiles } from "@/ocean/tileFiles";
-import { fetchTiles } from "@/ocean/tileLoader";
+import { hasTileFile, readTileFile } from "@/ocean/tileFiles";
+import { downloadTiles } from "@/ocean/tileLoader";
 import { ensureReport } from "@/reports/writing";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
@@ -67,10 +67,14 @@ async function gatherTiles(
   let held = ids.length - missing.length;
   for (const batch of requestBatches(missing, PACK_TILES_PER_REQUEST)) {
     onProgress(held / ids.length);
-    const tiles = await fetchTiles(batch);
-    await writeTileFiles(tiles);
-    if (tiles.size < batch.length)
-      throw new ApiError("unavailable", "Some of the ocean data did not arrive. Try again.");
+    await downloadTiles(batch.filter((id) => !hasTileFile(id)));
+    if (!batch.every(hasTileFile)) {
+      if (!connectionState.isOnline) throw new OfflineError();
+      throw new ApiError(
+        "unavailable",
+        "Some layers were not saved. Check this phone's free space, and try again.",
+      );
+    }
     held += batch.length;
   }
   onProgress(1);

@@ -35,7 +35,7 @@ const packSchema = z.object({
 export type Pack = z.infer<typeof packSchema>;
 
 /** The signed-in account's packs, newest first. */
-export const packsState = proxy({ packs: ref<Pack[]>([]) });
+const packsState = proxy({ packs: ref<Pack[]>([]) });
 
 let opening: Promise<void> = Promise.resolve();
 
