@@ -36,15 +36,7 @@ export const browserFiles: FileService = {
   },
   async list(folder) {
     const prefix = folder.replace(/\/?$/, "/");
-    const names = (await pathsUnder(folder)).map((path) => path.slice(prefix.length));
-    return Promise.all(
-      names
-        .filter((name) => !name.includes("/"))
-        .map(async (name) => ({
-          name,
-          size: (await browserFiles.read(prefix + name))?.length ?? 0,
-        })),
-    );
+    return (await pathsUnder(folder)).map((path) => path.slice(prefix.length));
   },
   async uriOf(path) {
     const uri =

@@ -12,6 +12,8 @@ const FOLDER = "tiles";
 const INDEX_KEY = "tile-index";
 const INDEX_DELAY_MS = 5000;
 
+const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+
 /** Sizes by tile id, least recently used first. */
 const sizes = new Map<string, number>();
 let pinned: ReadonlySet<string> | null = null;
@@ -20,12 +22,16 @@ let indexTimer: ReturnType<typeof setTimeout> | undefined;
 
 const pathOf = (id: string) => `${FOLDER}/${id}`;
 
-/** The folder says what is cached; the saved index only restores the order of use. */
+/** The folder says what is cached; the saved index only restores sizes and the order of use. */
 export function openTileFiles(): Promise<void> {
   opening ??= (async () => {
-    const files = await getServices().files.list(FOLDER);
-    for (const { name, size } of files) sizes.set(name, size);
-    for (const id of (await loadValue(INDEX_KEY, z.array(z.string()))) ?? []) markUsed(id);
+    const { files } = getServices();
+    const unindexed = new Set(await files.list(FOLDER));
+    const index = await loadValue(INDEX_KEY, indexSchema).catch((error) => void log.warn(error));
+    for (const [id, size] of index ?? []) {
+      if (unindexed.delete(id)) sizes.set(id, size);
+    }
+    for (const id of unindexed) markUsed(id, (await files.read(pathOf(id)))?.length);
   })().catch((error) => void log.warn("The tile cache could not be listed", error));
   return opening;
 }
@@ -40,7 +46,7 @@ export function markUsed(id: string, size = sizes.get(id)): void {
   sizes.set(id, size);
   indexTimer ??= setTimeout(() => {
     indexTimer = undefined;
-    saveValue(INDEX_KEY, [...sizes.keys()]).catch(log.warn);
+    saveValue(INDEX_KEY, [...sizes]).catch(log.warn);
   }, INDEX_DELAY_MS);
 }
 

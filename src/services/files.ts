@@ -1,8 +1,3 @@
-export interface StoredFile {
-  name: string;
-  size: number;
-}
-
 /** The system may empty this folder whenever the app is not running. */
 export const SCRATCH_FOLDER = "scratch";
 
@@ -15,8 +10,8 @@ export interface FileService {
   append(path: string, bytes: Uint8Array): Promise<void>;
   remove(path: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
-  /** The files directly inside a folder. */
-  list(folder: string): Promise<StoredFile[]>;
+  /** The names of the files in a folder that holds no folders. */
+  list(folder: string): Promise<string[]>;
   /** An address for an image view or the share sheet. Valid for this launch only, so never store it. */
   uriOf(path: string): Promise<string>;
   /** Reads what a picker or the camera returned. */

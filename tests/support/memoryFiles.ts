@@ -13,8 +13,7 @@ export function memoryFiles(stored = new Map<string, Uint8Array>()) {
       ),
     remove: async (path) => void stored.delete(path),
     removeFolder: async (folder) => under(folder).forEach((path) => stored.delete(path)),
-    list: async (folder) =>
-      under(folder).map((path) => ({ name: path.split("/").pop(), size: stored.get(path).length })),
+    list: async (folder) => under(folder).map((path) => path.split("/").pop()),
     uriOf: async (path) => `file:///${path}`,
     readUri: async (uri) => stored.get(uri.replace("file:///", "")),
   };

@@ -11,8 +11,5 @@ export function usePhotoNames(recordId: string | undefined, named: string[] = []
     queryKey: [PHOTO_FILES, useAccount()?.uid, recordId],
     queryFn: () => (recordId ? getServices().files.list(attachmentPath(recordId, "")) : []),
   });
-  return unique([
-    ...named,
-    ...files.map(({ name }) => name).filter((name) => name.endsWith(".jpg")),
-  ]);
+  return unique([...named, ...files.filter((name) => name.endsWith(".jpg"))]);
 }

@@ -1,8 +1,8 @@
 import { type FileService, SCRATCH_FOLDER } from "@/services/files";
 import { Directory, File, Paths } from "expo-file-system";
 
-const rootOf = (path: string) =>
-  path.split("/")[0] === SCRATCH_FOLDER ? Paths.cache : Paths.document;
+const { cache, document } = Paths;
+const rootOf = (path: string) => (path.split("/")[0] === SCRATCH_FOLDER ? cache : document);
 const fileAt = (path: string) => new File(rootOf(path), path);
 const folderAt = (path: string) => new Directory(rootOf(path), path);
 
@@ -38,10 +38,8 @@ export const deviceFiles: FileService = {
   },
   async list(path) {
     const folder = folderAt(path);
-    const entries = folder.exists ? folder.list() : [];
-    return entries
-      .filter((entry) => entry instanceof File)
-      .map(({ name, size }) => ({ name, size }));
+    // The folder's own `list` parses each file's URL in JavaScript: seconds, for a full tile cache.
+    return (folder.exists && folder.info().files) || [];
   },
   uriOf: async (path) => fileAt(path).uri,
   readUri: (uri) => new File(uri).bytes(),

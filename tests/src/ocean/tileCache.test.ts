@@ -87,11 +87,5 @@ test("the cache stays under its cap, and never evicts what was saved for offshor
   pinTiles(["saved"]);
   for (const id of ids) await writeTileFiles(new Map([[id, large]]));
   expect(ids.filter(hasTileFile)).toEqual(["saved", "b", "c", "d", "e"]);
-  expect((await files.list("tiles")).map(({ name }) => name)).toEqual([
-    "saved",
-    "b",
-    "c",
-    "d",
-    "e",
-  ]);
+  expect(await files.list("tiles")).toEqual(["saved", "b", "c", "d", "e"]);
 });
