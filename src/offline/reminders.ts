@@ -32,8 +32,8 @@ export function useTripReminders(): void {
   useEffect(() => {
     if (!isLoaded) return;
     const ahead = trips.filter(
-      ({ status, fishingMs, turnForHome }) =>
-        status === "charted" && fishingMs > 0 && turnForHome.time > currentTime(),
+      ({ status, departure, turnForHome }) =>
+        status === "charted" && turnForHome.time > Math.max(departure, currentTime()),
     );
     void setReminders("trips", [
       ...ahead.flatMap(turnReminders),
