@@ -11,6 +11,7 @@ import { openSampler } from "@core/sampling";
 import { snapshotScope, tidePortFor } from "@core/snapshot";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
+import { cancelObservation } from "./logObservation";
 
 const REACH_NM = 30;
 const RESTOCK_MS = 10 * MINUTE_MS;
@@ -29,6 +30,7 @@ export function startLogbook(): () => void {
   const stops = [
     keepFresh(restock, RESTOCK_MS),
     watchUid(restock),
+    watchUid(cancelObservation),
     subscribeKey(oceanState, "revision", restock),
     subscribeKey(positionState, "fix", (fix) => {
       if (fix && (!stockedAt || distanceNm(stockedAt, fix) > REACH_NM / 3)) restock();

@@ -1,6 +1,7 @@
 import { showBounds } from "@/map/camera";
 import { closePanel, openPanel } from "@/map/panels";
 import { currentUid, useAccount } from "@/services/session";
+import { showTab } from "@/services/showTab";
 import { useStore } from "@/services/useStore";
 import { createRecord, readRecord, readRecords, updateRecord } from "@/sync";
 import { confirm } from "@/ui/Confirm";
@@ -9,7 +10,6 @@ import { showToast } from "@/ui/Toast";
 import { boundsAround, type LatLon } from "@core/geo";
 import { MAX_ZONE_CORNERS, type Zone } from "@core/records";
 import { nextName, withCornerInserted } from "@core/saved";
-import { router } from "expo-router";
 import { proxy, ref } from "valtio";
 import { openMark } from "./navigation";
 
@@ -38,8 +38,7 @@ export async function drawZone(zone: Zone | null): Promise<void> {
     if (zone) showBounds(boundsAround(zone.polygon));
   }
   openPanel(ZONE_PANEL);
-  if (router.canDismiss()) router.dismissTo("/");
-  else router.navigate("/");
+  showTab("/");
 }
 
 /** A new outline follows the taps in their order. A saved one takes the corner into its nearest side. */

@@ -1,9 +1,9 @@
 import { keysOf } from "@core/collections";
-import { FORMAT_VERSION } from "@core/formatVersion";
+import { fromStoredText, toStoredText } from "@core/formatVersion";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { strFromU8, strToU8 } from "fflate";
 import { proxy, subscribe } from "valtio";
-import { z } from "zod";
+import type { z } from "zod";
 import { getServices } from ".";
 import { log } from "./log";
 import { readStore } from "./useStore";
@@ -34,7 +34,7 @@ export function saveValue(
   value: unknown,
   storage: TextStorage = AsyncStorage,
 ): Promise<void> {
-  return storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+  return storage.setItem(key, toStoredText(value));
 }
 
 /** Null when nothing usable is saved. Text that cannot be understood is set aside, not lost. */
@@ -46,8 +46,7 @@ export async function loadValue<Value>(
   const text = await storage.getItem(key);
   if (text === null) return null;
   try {
-    const envelope = z.object({ formatVersion: z.literal(FORMAT_VERSION), value: z.unknown() });
-    return schema.parse(envelope.parse(JSON.parse(text)).value);
+    return fromStoredText(text, schema);
   } catch (error) {
     log.warn(`${key} is unreadable and has been set aside`, error);
     await storage.setItem(`${key}.unreadable`, text);

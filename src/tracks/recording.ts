@@ -7,6 +7,7 @@ import { useStore } from "@/services/useStore";
 import { tripUnderWay } from "@/trips/underWay";
 import { ApiError } from "@core/api/errors";
 import { tripTitle } from "@core/planner";
+import { createQueue } from "@core/queue";
 import { MAX_NAME_LENGTH } from "@core/records";
 import { localTime } from "@core/time";
 import { isOver, type Journal, type Recorder } from "@core/tracks";
@@ -37,13 +38,11 @@ export function useRecordingId(): string | undefined {
   return useStore(recordingState, ({ journal }) => journal?.head.id);
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const queue = createQueue();
 
 /** Taps, fixes and sign-outs arrive in any order, and the recorder takes one at a time. */
 function inTurn<Result>(work: (recorder: Recorder | null) => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(() => work(currentRecorder()));
-  lastTurn = turn.catch(() => {});
-  return turn;
+  return queue(() => work(currentRecorder()));
 }
 
 export function startRecording(): Promise<void> {

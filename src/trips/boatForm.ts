@@ -1,5 +1,6 @@
 import { type Boat, boatSchema } from "@core/boat";
 import { keysOf, tabulate } from "@core/collections";
+import { measuredText } from "@core/logbook";
 import { typedNumberSchema } from "@core/typedNumber";
 import { displayUnit, type Quantity, type Units } from "@core/units";
 import { z } from "zod";
@@ -27,7 +28,7 @@ export function boatText(boat: Boat | null, units: Units) {
   return {
     name: boat?.name ?? "",
     ...tabulate(keysOf(BOAT_FIGURES), (figure) =>
-      boat ? String(Number(unitOf(figure, units).fromStored(boat[figure]).toFixed(2))) : "",
+      measuredText(unitOf(figure, units), boat?.[figure]),
     ),
   };
 }

@@ -1,7 +1,5 @@
-import { useHomePort } from "@/chart/ports";
-import { useRecentFix } from "@/map/position";
+import { useVantage } from "@/chart/vantage";
 import { useRecords } from "@/sync";
-import { isAtSea } from "@core/chart";
 import { distanceNm, type LatLon } from "@core/geo";
 import {
   type SavedKind,
@@ -23,10 +21,8 @@ export interface Origin extends LatLon {
   name: string;
 }
 
-/** The boat when it is out, and otherwise the home port. */
 function useOrigin(): Origin {
-  const [fix, port, isFocused] = [useRecentFix(), useHomePort(), useIsFocused()];
-  const latest = fix && isAtSea(fix) ? { ...fix, name: "the boat" } : port;
+  const [latest, isFocused] = [useVantage(), useIsFocused()];
   const [origin, setOrigin] = useState<Origin>(latest);
   const hasMoved = origin.name !== latest.name || distanceNm(origin, latest) > LEAST_MOVE_NM;
   if (hasMoved && isFocused) setOrigin(latest);
