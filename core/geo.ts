@@ -26,6 +26,22 @@ export function distanceNm(from: LatLon, to: LatLon): number {
   return getDistance(from, to, 0.01) / METERS_PER_NM;
 }
 
+/** Ranks on a flat chart, which is quick, and true to about 1% at the ranges that matter. */
+export function nearestOf<Place extends LatLon>(places: readonly Place[], { lat, lon }: LatLon) {
+  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  let nearest: Place | null = null;
+  let least = Infinity;
+  for (const place of places) {
+    const north = place.lat - lat;
+    const east = (((place.lon - lon + 540) % 360) - 180) * lonScale;
+    const squared = north * north + east * east;
+    if (squared > least) continue;
+    least = squared;
+    nearest = place;
+  }
+  return nearest;
+}
+
 /** Initial great-circle bearing in degrees true. */
 export function bearingTo(from: LatLon, to: LatLon): number {
   return getGreatCircleBearing(from, to);

@@ -1,8 +1,7 @@
 import Fuse from "fuse.js";
 import { unique } from "../collections";
-import { distanceNm, type LatLon } from "../geo";
+import { distanceNm, type LatLon, nearestOf } from "../geo";
 import { lazy } from "../lazy";
-import { RADIANS_PER_DEGREE } from "../math";
 import { countryAt } from "./borders";
 import ports from "./data/ports.json";
 import type { Port } from "./schemas";
@@ -20,20 +19,8 @@ export function portById(id: string): Port | undefined {
   return PORTS.find((port) => port.id === id);
 }
 
-export function nearestPort({ lat, lon }: LatLon, among = PORTS): Port {
-  // A flat earth ranks near ports as a round one does, and a logbook asks once per record.
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  let nearest = among[0];
-  let least = Infinity;
-  for (const port of among) {
-    const north = port.lat - lat;
-    const east = (((port.lon - lon + 540) % 360) - 180) * lonScale;
-    const squared = north * north + east * east;
-    if (squared >= least) continue;
-    least = squared;
-    nearest = port;
-  }
-  return nearest;
+export function nearestPort(point: LatLon, among = PORTS): Port {
+  return nearestOf(among, point)!;
 }
 
 /** Every port, likeliest first for someone at this one: a main port outranks a nearer small one. */

@@ -3,7 +3,7 @@ import { timeZoneAt } from "../chart";
 import { keysOf } from "../collections";
 import type { LatLon } from "../geo";
 import { formatPosition } from "../navigationText";
-import { typedPositionSchema } from "../position";
+import { exactUnlessRetyped, typedPositionSchema } from "../position";
 import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
 import { typedNumberSchema } from "../typedNumber";
@@ -35,8 +35,7 @@ export function timeAndPlaceTexts(shown: TimeAndPlace): TimeAndPlaceTexts {
 export function timeAndPlaceSchema(original: TimeAndPlace, now: number) {
   const was = whenAndWhereSchema.parse(timeAndPlaceTexts(original));
   return whenAndWhereSchema.transform(({ day, clock, position }, context): TimeAndPlace => {
-    const hasMoved = position.lat !== was.position.lat || position.lon !== was.position.lon;
-    const { lat, lon } = hasMoved ? position : original;
+    const { lat, lon } = exactUnlessRetyped(position, original);
     if (day === was.day && clock === was.clock) return { lat, lon, time: original.time };
 
     const time = instantOf(day, clock, timeZoneAt({ lat, lon }));

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { LatLon } from "../geo";
+import { formatPosition } from "../navigationText";
 import { axisOf, PositionError, readAngle } from "./angle";
 import { type Token, tokenize } from "./tokens";
 
@@ -41,6 +42,13 @@ export const typedPositionSchema = z.string().transform((text, context) => {
     return z.NEVER;
   }
 });
+
+/** A field rounds a position to about 18 m, so one that still reads as it did keeps its exact value. */
+export function exactUnlessRetyped(typed: LatLon, original: LatLon): LatLon {
+  const shown = parsePosition(formatPosition(original));
+  const { lat, lon } = typed.lat === shown.lat && typed.lon === shown.lon ? original : typed;
+  return { lat, lon };
+}
 
 function positionOf(lat: Token[], lon: Token[]): LatLon {
   const position = { lat: readAngle(lat, "lat"), lon: readAngle(lon, "lon") };

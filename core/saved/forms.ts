@@ -1,17 +1,11 @@
 import { z } from "zod";
 import type { LatLon } from "../geo";
 import { unlessBlank } from "../logbook";
-import { formatPosition } from "../navigationText";
-import { parsePosition, typedPositionSchema } from "../position";
+import { exactUnlessRetyped, typedPositionSchema } from "../position";
 import { noteSchema, waypointSchema } from "../records";
 
-/** The field rounds a position to about 18 m, so one that still reads as it did keeps its exact value. */
 export function waypointFormSchema(original: LatLon | undefined) {
-  const shown = original && parsePosition(formatPosition(original));
-  const exact = (typed: LatLon) =>
-    original && typed.lat === shown?.lat && typed.lon === shown.lon
-      ? { lat: original.lat, lon: original.lon }
-      : typed;
+  const exact = (typed: LatLon) => (original ? exactUnlessRetyped(typed, original) : typed);
   return z.object({
     name: waypointSchema.shape.name,
     color: waypointSchema.shape.color,

@@ -1,5 +1,4 @@
-import { boundsContain, type LatLon } from "../geo";
-import { RADIANS_PER_DEGREE } from "../math";
+import { boundsContain } from "../geo";
 import type { Strike } from "../tiles";
 import { MINUTE_MS } from "../time";
 import type { Viewport } from "../viewport";
@@ -21,22 +20,6 @@ export function recentStrikes(strikes: readonly Strike[], now: number): Strike[]
 /** For a recent strike: its place in `FADE_MINUTES`. */
 export function fadeOf({ time }: Strike, now: number): number {
   return FADE_MINUTES.findIndex((minutes) => now - time <= minutes * MINUTE_MS);
-}
-
-/** Ranks on a flat chart, which is quick, and true to about 1% at the ranges that matter. */
-export function nearestStrike(strikes: readonly Strike[], { lat, lon }: LatLon): Strike | null {
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  let nearest = null;
-  let least = Infinity;
-  for (const strike of strikes) {
-    const north = strike.lat - lat;
-    const east = (strike.lon - lon) * lonScale;
-    const squared = north * north + east * east;
-    if (squared > least) continue;
-    least = squared;
-    nearest = strike;
-  }
-  return nearest;
 }
 
 /**

@@ -1,11 +1,10 @@
-import { distanceNm, travel } from "@core/geo";
+import { distanceNm, nearestOf, travel } from "@core/geo";
 import { REGIONS } from "@core/regions";
 import {
   fadeOf,
   lightningOutlook,
   loadWatches,
   MAX_STRIKES_IN_VIEW,
-  nearestStrike,
   recentStrikes,
   strikesInView,
 } from "@core/storms";
@@ -50,10 +49,10 @@ describe("strikes", () => {
       .map(([bearing, nm]) => strikeAt(bearing, nm));
     const isNearest = fc.property(fc.array(strike, { minLength: 1 }), (strikes) => {
       const least = Math.min(...strikes.map((one) => distanceNm(BOAT, one)));
-      expect(distanceNm(BOAT, nearestStrike(strikes, BOAT))).toBeLessThan(1.015 * least);
+      expect(distanceNm(BOAT, nearestOf(strikes, BOAT))).toBeLessThan(1.015 * least);
     });
     fc.assert(isNearest, { seed: 5 });
-    expect(nearestStrike([], BOAT)).toBeNull();
+    expect(nearestOf([], BOAT)).toBeNull();
   });
 
   test("the newest stands for those under it, and those out of view are left out", () => {

@@ -2,9 +2,9 @@ import { useVantage } from "@/chart/vantage";
 import { useViewport } from "@/map/camera";
 import { oceanOver, useOceanRevision } from "@/ocean";
 import { useNow } from "@/services/useNow";
-import { boundsAround, boundsOverlap } from "@core/geo";
+import { boundsAround, boundsOverlap, nearestOf } from "@core/geo";
 import { REGIONS } from "@core/regions";
-import { loadWatches, nearestStrike, recentStrikes, WATCH_RANGE_NM } from "@core/storms";
+import { loadWatches, recentStrikes, WATCH_RANGE_NM } from "@core/storms";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
@@ -32,6 +32,6 @@ export function useLightning() {
     () => data?.flatMap((watch) => recentStrikes(watch.strikes, now)) ?? [],
     [data, now],
   );
-  const nearest = useMemo(() => nearestStrike(strikes, { lat, lon }), [strikes, lat, lon]);
+  const nearest = useMemo(() => nearestOf(strikes, { lat, lon }), [strikes, lat, lon]);
   return { isLoading: isPending, watches: data ?? [], strikes, nearest, from, now };
 }
