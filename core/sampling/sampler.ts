@@ -6,6 +6,7 @@ import { type Field, type FieldId, FIELDS, type LayerId, layerIdSchema, LAYERS }
 import {
   type Frame,
   type GridFrame,
+  MAX_GRID_SIDE,
   MOSAIC_PASS_PLANE,
   type Tile,
   tileId,
@@ -69,16 +70,30 @@ export async function openSampler(ocean: OceanSource, scope: SamplerScope): Prom
     span,
     now,
   );
-  const idsOf = (frame: GridFrame) =>
-    tilesCovering(frame, 0, area).map((address) => tileId(frame, address));
-  const tiles = await ocean.loadTiles(frames.flatMap(idsOf));
-  const incomplete = frames.filter((frame) => !idsOf(frame).every((id) => tiles.has(id)));
+  const wanted = frames.map((frame) =>
+    tilesCovering(frame, 0, area).map((address) => ({ ...address, id: tileId(frame, address) })),
+  );
+  const loaded = await ocean.loadTiles(wanted.flat().map(({ id }) => id));
+  const incomplete = frames.filter((_, at) => !wanted[at].every(({ id }) => loaded.has(id)));
+  const tiles = wanted.map(
+    (ofFrame) => new Map(ofFrame.map(({ row, col, id }) => [placeOf(row, col), loaded.get(id)])),
+  );
+
+  // A survey asks for thousands of points at the same time.
+  const lastChosen = new Map<LayerId, { time: number; frames: GridFrame[] }>();
+  function framesFor(layerId: LayerId, time: number): GridFrame[] {
+    const last = lastChosen.get(layerId);
+    if (last?.time === time) return last.frames;
+    const chosen = framesAt(frames, layerId, time, now);
+    lastChosen.set(layerId, { time, frames: chosen });
+    return chosen;
+  }
 
   function sample(fieldId: FieldId, point: LatLon, time: number): GridSample {
     const field = FIELDS[fieldId];
     let reading: Reading | null = null;
-    for (const frame of framesAt(frames, field.layerId, time, now)) {
-      reading ??= readCell(frame, tiles, field, point, time, now);
+    for (const frame of framesFor(field.layerId, time)) {
+      reading ??= readCell(frame, tiles[frames.indexOf(frame)], field, point, time, now);
     }
     return {
       layerId: field.layerId,
@@ -100,9 +115,11 @@ interface Reading {
   source: string;
 }
 
+const placeOf = (row: number, col: number) => row * MAX_GRID_SIDE + col;
+
 function readCell(
   frame: GridFrame,
-  tiles: ReadonlyMap<string, Tile>,
+  tilesByPlace: ReadonlyMap<number, Tile | undefined>,
   field: Field,
   point: LatLon,
   time: number,
@@ -111,8 +128,7 @@ function readCell(
   const cell = cellAt(frame.geometry, point);
   if (!cell) return null;
   const size = tileSize(frame.layerId);
-  const address = { level: 0, row: Math.floor(cell.row / size), col: Math.floor(cell.col / size) };
-  const tile = tiles.get(tileId(frame, address));
+  const tile = tilesByPlace.get(placeOf(Math.floor(cell.row / size), Math.floor(cell.col / size)));
   if (!tile) return null;
 
   const codeIn = (plane: number) => tile.codeAt(plane, cell.row % size, cell.col % size);

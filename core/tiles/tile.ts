@@ -60,14 +60,19 @@ export function createTileOpener(maxDecodedBytes: number) {
       index < 0 ? HEADER_BYTES + 4 * partCount : view.getUint32(HEADER_BYTES + 4 * index);
     const packed = (index: number) => bytes.subarray(endOf(index - 1), endOf(index));
 
+    function decode(part: number, block: Block) {
+      const key = `${id}#${part}`;
+      const codes = decoded.get(key) ?? decodeCells(packed(part), block.rows * block.cols);
+      decoded.set(key, codes);
+      return codes;
+    }
+
+    // A tile is opened for one job, and a plan reads the same few blocks a hundred thousand times.
+    const inUse = new Map<number, Uint16Array>();
     function codesOf(block: Block, plane: number) {
       const part = plane * blocksPerPlane + block.index;
-      const key = `${id}#${part}`;
-      let codes = decoded.get(key);
-      if (!codes) {
-        codes = decodeCells(packed(part), block.rows * block.cols);
-        decoded.set(key, codes);
-      }
+      let codes = inUse.get(part);
+      if (!codes) inUse.set(part, (codes = decode(part, block)));
       return codes;
     }
 
