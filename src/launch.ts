@@ -14,6 +14,7 @@ import { followClock } from "@/services/useNow";
 import { startSync } from "@/sync/start";
 import { receiveTrackFixes } from "@/tracks/background";
 import { startTracks } from "@/tracks/start";
+import { startTrips } from "@/trips/start";
 import { useEffect, useState } from "react";
 // A release loads a screen's code only as it first renders, too late to read these saved stores.
 import "@/map/camera";
@@ -35,6 +36,7 @@ const JOBS = [
   startSync,
   startLogbook,
   startTracks,
+  startTrips,
   startOffline,
 ];
 

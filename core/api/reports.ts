@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { editionSchema, reportSchema } from "../records";
 import { defineEndpoint } from "./endpoint";
-import { proposeTrip } from "./trips";
+import { recheckTrip } from "./trips";
 
 export const MAX_REPORTS_PER_DAY = 20;
 
@@ -12,9 +12,7 @@ export const MAX_REPORTS_PER_DAY = 20;
 export const writeReport = defineEndpoint({
   path: "/reports/write",
   access: "account",
-  request: proposeTrip.request
-    .pick({ boat: true, units: true, surface: true })
-    .extend({ tripId: z.uuid(), edition: editionSchema.default(1) }),
+  request: recheckTrip.request.extend({ edition: editionSchema.default(1) }),
   reply: z.object({ report: reportSchema }),
   maxRequestBytes: 2048,
   callsPerMinute: 40,

@@ -67,3 +67,15 @@ export const chatAboutTrip = defineEndpoint({
   timeoutMs: 65_000,
 });
 export type Chat = z.infer<typeof chatAboutTrip.request>;
+
+/** Works out a charted trip's times and cautions again. The next sync brings the result. */
+export const recheckTrip = defineEndpoint({
+  path: "/trips/recheck",
+  access: "account",
+  request: planningSchema.omit({ request: true }).extend({ tripId: z.uuid() }),
+  reply: z.object({}),
+  maxRequestBytes: 2048,
+  callsPerMinute: 30,
+  timeoutMs: 30_000,
+});
+export type Recheck = z.infer<typeof recheckTrip.request>;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { instantSchema } from "../time";
 
 /** One thing to weigh before going. `lead` and `text` read on from each other, the first in bold. */
 export const cautionSchema = z.object({
@@ -6,6 +7,12 @@ export const cautionSchema = z.object({
   level: z.enum(["warning", "caution"]),
   lead: z.string(),
   text: z.string(),
+  /** For an alert, a headline or a bar restriction. `until` is null where it names no end. */
+  issued: z
+    .object({ by: z.enum(["nws", "coastGuard"]), until: instantSchema.nullable() })
+    .optional(),
+  /** Kept from an earlier check, because its source has not answered since. */
+  isCarried: z.boolean().optional(),
 });
 export type Caution = z.infer<typeof cautionSchema>;
 

@@ -1,4 +1,5 @@
 export * from "./aging";
+export * from "./carriedCautions";
 export * from "./caution";
 export * from "./forecast";
 export * from "./officialCautions";

@@ -51,13 +51,14 @@ export function levelOfHeadline(headline: string): Caution["level"] {
 // The Service issues an alert once for each zone, so one caution speaks for all of a kind.
 function alertCautions(alerts: readonly Alert[], { now, zone }: Outlook): Caution[] {
   return unique(alerts.map(({ event }) => event)).map((event) => {
-    const times = alerts
-      .filter((alert) => alert.event === event)
-      .map((alert) => formatAlertTimes(alert, now, zone));
+    const ofKind = alerts.filter((alert) => alert.event === event);
+    const times = ofKind.map((alert) => formatAlertTimes(alert, now, zone));
+    const lastEnd = Math.max(...ofKind.map(({ end }) => end ?? Infinity));
     return {
       level: levelOfHeadline(event),
       lead: `NWS ${event}`,
       text: `${unique(times).join(", and ")}.`,
+      issued: { by: "nws", until: lastEnd === Infinity ? null : lastEnd },
     };
   });
 }
@@ -78,6 +79,7 @@ function headlineCautions({ alerts, zones }: MarineReport, { zone }: Outlook): C
         level: levelOfHeadline(headline),
         lead: `NWS: ${headline}.`,
         text: `${name}, issued ${formatDayAndClock(issuedAt, zone)}.`,
+        issued: { by: "nws", until: null },
       }));
   });
 }
@@ -90,7 +92,8 @@ function barCautions({ bar }: MarineReport, { now }: Outlook): Caution[] {
   const age = formatAge(now - reportedAt);
   if (status === "restricted") {
     const text = `${restrictions} (Coast Guard, ${age} ago).`.trim();
-    return [{ level: "warning", lead: `${name} bar restricted.`, text }];
+    const issued = { by: "coastGuard", until: null } as const;
+    return [{ level: "warning", lead: `${name} bar restricted.`, text, issued }];
   }
   if (bar.status === "current") return [];
   return [{ level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR }];

@@ -5,5 +5,6 @@ export { hasBar, usableLight } from "./harbor";
 export * from "./places";
 export * from "./planTrip";
 export * from "./range";
+export * from "./recheck";
 export * from "./request";
 export * from "./wording";

@@ -28,7 +28,8 @@ export interface Timetable extends Pick<
   arrivals: number[];
 }
 
-export function timetableFor(outing: Outing, departure: number): Timetable {
+/** With `held`, the turn for home is that one or an earlier one. */
+export function timetableFor(outing: Outing, departure: number, held?: TurnForHome): Timetable {
   const { port, boat, tides, weather, approachesNm, hopsNm } = outing;
   const handling = boat ?? ASSUMED_HANDLING;
   const { cruiseKt } = handling;
@@ -39,8 +40,8 @@ export function timetableFor(outing: Outing, departure: number): Timetable {
   const hopsMs = hopsNm.map((nm) => runningMs(nm, cruiseKt));
   const underWayMs = outMs + sum(hopsMs) + homeMs;
 
-  const binding = earliestLimit(outing, departure, underWayMs, harbor.ms);
-  const turnTime = binding.limitTime - homeMs - TURN_MARGIN_MS;
+  const binding = earliestLimit(outing, departure, underWayMs, harbor.ms, held);
+  const turnTime = Math.min(binding.limitTime - homeMs - TURN_MARGIN_MS, held?.time ?? Infinity);
   const fishingMs = Math.max(0, turnTime - departure - outMs - sum(hopsMs));
   const backAtDock = departure + underWayMs + fishingMs;
   const stayMs = Math.floor(fishingMs / approachesNm.length);
@@ -66,7 +67,13 @@ export function timetableFor(outing: Outing, departure: number): Timetable {
   };
 }
 
-function earliestLimit(outing: Outing, departure: number, underWayMs: number, harborMs: number) {
+function earliestLimit(
+  outing: Outing,
+  departure: number,
+  underWayMs: number,
+  harborMs: number,
+  held?: TurnForHome,
+) {
   const { port, boat, tides, weather } = outing;
   const sunset = usableLight(port, departure).end;
   let binding: Omit<TurnForHome, "time"> = { limit: "sunset", limitTime: sunset };
@@ -77,6 +84,7 @@ function earliestLimit(outing: Outing, departure: number, underWayMs: number, ha
   const hours = weather({ start: departure, end: sunset });
   consider("weather", firstHourPastLimits(hours, boat ?? ASSUMED_HANDLING)?.time);
   if (boat) consider("fuel", departure + enduranceMs(boat, underWayMs));
+  if (held) consider(held.limit, held.limitTime);
   // An ebb that is over before the boat is due at the bar is not on the way back.
   const dueAtBar = binding.limitTime - TURN_MARGIN_MS - harborMs;
   const [ebb] = barEbbs(port, tides, { start: dueAtBar, end: binding.limitTime });

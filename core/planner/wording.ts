@@ -36,10 +36,16 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
   fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
 };
 
+/** "the sun sets at 20:14" */
+export function describeLimit({ turnForHome: { limit, limitTime }, originPortId }: Plan): string {
+  return LIMITS[limit](formatClock(limitTime, knownPort(originPortId).timeZone));
+}
+
 /** When to turn and which limit binds. The text reads on from the lead. */
-export function describeTurn({ turnForHome, fishingMs, betterDeparture, originPortId }: Plan) {
+export function describeTurn(plan: Plan) {
+  const { turnForHome, fishingMs, betterDeparture, originPortId } = plan;
   const { timeZone } = knownPort(originPortId);
-  const limit = LIMITS[turnForHome.limit](formatClock(turnForHome.limitTime, timeZone));
+  const limit = describeLimit(plan);
   if (fishingMs === 0) {
     const noBetter = betterDeparture === null ? " The forecast shows no better departure." : "";
     return { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` };
@@ -50,6 +56,24 @@ export function describeTurn({ turnForHome, fishingMs, betterDeparture, originPo
     lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
     text: `to be in before ${limit}.${little}`,
   };
+}
+
+/** The new warnings and the moved time that a check has brought. Empty when there are none. */
+export function describeNews(before: Plan, after: Plan): string {
+  const warnings = after.cautions
+    .filter(({ level, issued }) => level === "warning" || issued)
+    .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
+    .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
+  return [...warnings, ...describeMove(before, after)].join(" ");
+}
+
+function describeMove(before: Plan, after: Plan): string[] {
+  const [was, is] = [before, after].map(({ turnForHome, fishingMs, originPortId }) =>
+    fishingMs > 0 ? formatClock(turnForHome.time, knownPort(originPortId).timeZone) : null,
+  );
+  if (is === was) return [];
+  if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
+  return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
 }
 
 /** "wind 14 kt gusting 19, seas 5 ft at 9 s" */

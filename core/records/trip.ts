@@ -26,7 +26,7 @@ const stopSchema = latLonSchema.extend({
   label: z.string(),
   reason: z.string(),
   speciesId: speciesIdSchema,
-  /** FishScore at the time of arrival. */
+  /** FishScore at the time of arrival, as first planned. */
   score: z.int().min(0).max(100),
   arrival: instantSchema,
   depthM: z.number().nullable(),
@@ -95,6 +95,8 @@ export const tripSchema = planSchema.extend({
   ...ownedSchema.shape,
   status: tripStatusSchema,
   createdAt: instantSchema,
+  /** When its times and cautions were last worked out again. */
+  checkedAt: instantSchema.optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

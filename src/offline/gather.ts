@@ -10,11 +10,13 @@ import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, OfflineError } from "@/services/connection";
 import { loadRecords, readRecord, syncNow } from "@/sync";
+import { recheck } from "@/trips/recheck";
 import { ApiError } from "@core/api/errors";
 import { getScores } from "@core/api/scoring";
 import { portById } from "@core/chart";
 import { centerOf } from "@core/geo";
 import { PACK_TILES_PER_REQUEST, packFrames, packTileIds } from "@core/offshore";
+import { canRecheck } from "@core/planner";
 import type { Trip } from "@core/records";
 import { requestBatches } from "@core/tiles/batches";
 import type { Pack, PackContents } from "./packs";
@@ -34,6 +36,7 @@ export async function gather(
 
   await Promise.all([loadRecords(), syncNow()]);
   const trip = readRecord("trips", tripId);
+  if (trip && canRecheck(trip, savedAt)) await recheck(trip.id).catch(logUnlessOffline);
   const port = portById(portId) ?? homePort();
   const grounds = trip?.stops[0] ?? centerOf(area);
   const tides = await loadTides(port);

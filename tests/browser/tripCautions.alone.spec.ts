@@ -1,8 +1,10 @@
+import { MINUTE_MS } from "@core/time";
 import { expect, test } from "./fixtures";
 
 test.afterEach(async ({ phone }) => {
   await phone.standIn("/model", { down: false });
   await phone.standIn("/conditions", { scenario: "quiet" });
+  await phone.hook("setClockOffset", 0);
 });
 
 test("with the model down the pickers still plan, and a free user sees warnings above Yes", async ({
@@ -22,4 +24,20 @@ test("with the model down the pickers still plan, and a free user sees warnings 
   await expect(phone.panel("Chart this trip?")).toContainText(
     /Gale Warning.*bar restricted.*NoYes$/i,
   );
+
+  await test.step("a warning that is issued after Yes reaches the charted trip", async () => {
+    await phone.standIn("/conditions", { scenario: "quiet" });
+    await phone.button("No").click();
+    await phone.button("Find stops").click();
+    await phone.button("Yes").click();
+    await expect(page).toHaveURL(/\/report\//);
+
+    await phone.standIn("/conditions", { scenario: "warning" });
+    await phone.hook("setClockOffset", 11 * MINUTE_MS);
+    await phone.restart(`/trip/${page.url().split("/").pop()}`);
+    await expect(phone.text(/from Westport: NWS Gale Warning\./)).toBeVisible();
+    await expect(page.getByRole("region").filter({ hasText: "last checked" })).toContainText(
+      "bar restricted",
+    );
+  });
 });

@@ -6,7 +6,7 @@ import { writeReport } from "@core/api/reports";
 import { getScores } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
-import { chatAboutTrip, proposeTrip } from "@core/api/trips";
+import { chatAboutTrip, proposeTrip, recheckTrip } from "@core/api/trips";
 import { openRequest } from "@core/planner";
 import { packState } from "@core/signIn";
 import { tileIdsOf } from "@core/tiles";
@@ -51,6 +51,11 @@ const NO_INPUT = { request: () => ({}), bad: { stray: "1" } };
 const tileOf = (layerId) => async (_account, ask) => {
   const { frames } = (await ask(getManifest)).data;
   return { ids: tileIdsOf(frames.find((frame) => frame.layerId === layerId))[0] };
+};
+const chartedTrip = async (caller, ask) => {
+  const { trip } = (await ask(proposeTrip, { request: TUNA }, caller)).data;
+  await writeRecord(db, "trips", { ...trip, status: "charted" });
+  return { tripId: trip.id };
 };
 const ownsTrip = ({ trip }, { uid }) => expect(trip.userId).toBe(uid);
 
@@ -224,13 +229,16 @@ export const ACCESS: Row[] = [
     check: ownsTrip,
   },
   {
+    endpoint: recheckTrip,
+    statuses: ACCOUNTS,
+    request: chartedTrip,
+    bad: { tripId: "yesterday's" },
+    crossing: async ({ asOther }) => expect((await asOther()).status).toBe(404),
+  },
+  {
     endpoint: writeReport,
     statuses: ACCOUNTS,
-    async request(caller, ask) {
-      const { trip } = (await ask(proposeTrip, { request: TUNA }, caller)).data;
-      await writeRecord(db, "trips", { ...trip, status: "charted" });
-      return { tripId: trip.id };
-    },
+    request: chartedTrip,
     bad: { tripId: "yesterday's" },
     check: ({ report }, { uid, plan }) =>
       expect(report).toMatchObject({ userId: uid, full: plan === "trial" || plan === "pro" }),

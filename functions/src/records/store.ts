@@ -32,20 +32,34 @@ export async function listRecords<Kind extends RecordKind>(
  * Saves a record for its `userId`, whose devices get it with their next sync. A deleted one stays
  * deleted. That sync gives it its number, so a burst of writes never contends for the counter.
  */
-export async function writeRecord<Kind extends RecordKind>(
+export function writeRecord<Kind extends RecordKind>(
   db: Firestore,
   kind: Kind,
   record: RecordOf<Kind>,
 ): Promise<void> {
-  const address = { kind, id: record.id };
-  const doc = recordDoc(db, record.userId, address);
+  return reviseRecord(db, record.userId, kind, record.id, () => record);
+}
+
+/** Saves what `revise` makes of the stored record, with no other change in between. */
+export async function reviseRecord<Kind extends RecordKind>(
+  db: Firestore,
+  uid: string,
+  kind: Kind,
+  id: string,
+  revise: (record: RecordOf<Kind> | null) => RecordOf<Kind>,
+): Promise<void> {
+  const address = { kind, id };
+  const doc = recordDoc(db, uid, address);
+  const schema = RECORD_SCHEMAS[kind];
   await db.runTransaction(async (transaction) => {
     const stored = await transaction.get(doc);
-    const before = stored.exists ? fromDocument(kind, stored) : { fields: {}, applied: [] };
-    if (!before.fields) return;
-    const fields = { ...before.fields, ...RECORD_SCHEMAS[kind].parse(record) };
-    transaction.set(doc, toDocument({ ...address, fields, applied: before.applied, sequence: 0 }));
+    const before = stored.exists ? fromDocument(kind, stored) : undefined;
+    const record = revise(before?.fields ? schema.parse(before.fields) : null);
+    if (before?.fields === null) return;
+    const fields = { ...before?.fields, ...schema.parse(record) };
+    const applied = before?.applied ?? [];
+    transaction.set(doc, toDocument({ ...address, fields, applied, sequence: 0 }));
     const unnumbered = FieldValue.arrayUnion(address);
-    transaction.set(headDoc(db, record.userId), { unnumbered }, { merge: true });
+    transaction.set(headDoc(db, uid), { unnumbered }, { merge: true });
   });
 }

@@ -1,13 +1,12 @@
 import type { ReportOrder } from "@core/api/reports";
-import { knownPort } from "@core/planner";
 import type { Report, Trip } from "@core/records";
 import { buildFactSheet, composeReport } from "@core/report";
 import { hasPro } from "@functions/billing/entitlements";
-import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
+import type { ConditionsServices } from "@functions/conditions";
 import type { Model } from "@functions/model/model";
 import type { Platform } from "@functions/platform";
 import { writeRecord } from "@functions/records/store";
-import { openOcean } from "@functions/tiles/ocean";
+import { fetchWaters } from "@functions/trips/recheck";
 import { randomUUID } from "node:crypto";
 import { draftReport } from "./draft";
 
@@ -24,14 +23,10 @@ export async function generateReport(
   { tripId, edition, ...preferences }: ReportOrder,
 ): Promise<Report> {
   const now = platform.clock.now();
-  const port = knownPort(trip.originPortId);
-  const [full, ocean, tides, marineReport] = await Promise.all([
+  const [full, fetched] = await Promise.all([
     hasPro(platform, trip.userId),
-    openOcean(platform),
-    tidesFor(platform, conditions, port),
-    marineReportAlong(platform, conditions, port, trip.route),
+    fetchWaters(platform, conditions, trip),
   ]);
-  const fetched = { ocean, tides, marineReport };
   const sheet = await buildFactSheet({ trip, full, now, ...fetched, ...preferences });
 
   const report: Report = {

@@ -1,4 +1,4 @@
-import { chatAboutTrip, MAX_MESSAGES_PER_DAY, proposeTrip } from "@core/api/trips";
+import { chatAboutTrip, MAX_MESSAGES_PER_DAY, proposeTrip, recheckTrip } from "@core/api/trips";
 import type { ConditionsServices } from "@functions/conditions";
 import { accountRoute, type Route } from "@functions/http/route";
 import type { Model } from "@functions/model/model";
@@ -6,6 +6,7 @@ import type { Platform } from "@functions/platform";
 import { withinDailyLimit } from "@functions/quota";
 import { listRecords } from "@functions/records/store";
 import { propose } from "./propose";
+import { recheck } from "./recheck";
 import { understand } from "./understand";
 
 interface TripServices {
@@ -28,6 +29,11 @@ export function tripRoutes(platform: Platform, { conditions, model }: TripServic
       );
       if (question) return { ...question, request, trip: null };
       return propose(platform, conditions, uid, { ...input, request });
+    }),
+
+    accountRoute(recheckTrip, async ({ uid, input }) => {
+      await recheck(platform, conditions, uid, input);
+      return {};
     }),
   ];
 }

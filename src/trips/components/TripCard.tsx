@@ -5,8 +5,8 @@ import { Figure } from "@/ui/Figure";
 import { type Action, Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { describeTurn, formatHours, knownPort, speciesList } from "@core/planner";
-import type { Trip } from "@core/records";
+import { describeTurn, formatHours, knownPort, lastCheckedAt, speciesList } from "@core/planner";
+import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
 import { measure } from "@core/units";
 import type { ReactNode } from "react";
@@ -50,6 +50,11 @@ export function TripCard({ title, trip, alternative, children }: Props) {
       <Notice tone="caution" lead={turn.lead} action={alternative}>
         {turn.text}
       </Notice>
+      {isConfirmed(trip) && (
+        <Text variant="small" color="muted">
+          Conditions last checked {formatDayAndClock(lastCheckedAt(trip), port.timeZone)}
+        </Text>
+      )}
       {children}
     </Card>
   );

@@ -153,7 +153,9 @@ test("Safety has the latest warnings and the time to turn, whatever the model wr
 });
 
 test("Safety says when the weather has overtaken the planned time to turn", async () => {
-  const rising = (_, time) => (time >= NOW + 3 * HOUR_MS ? 24 : 8);
+  const rising = (_, time) => (time >= NOW + 6 * HOUR_MS ? 24 : 8);
   const { sections } = await reportWith({ layers: { wind: forecast("wind", [rising, 0, 30]) } });
-  expect(sections.safety).toMatch(/advisory limits.*Turn for home.*no longer holds.* at 09:00/s);
+  expect(sections.safety).toMatch(
+    /advisory limits.*Turn for home.*no longer holds.* at 12:00, so turn by 10:\d\d/s,
+  );
 });

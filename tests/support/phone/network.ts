@@ -6,7 +6,7 @@ import { writeReport } from "@core/api/reports";
 import { getScores } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
-import { proposeTrip } from "@core/api/trips";
+import { proposeTrip, recheckTrip } from "@core/api/trips";
 import { scoreOutlook } from "@core/fishScore";
 import axios from "axios";
 import { zipSync } from "fflate";
@@ -57,6 +57,7 @@ const API = {
     server.records.set(`trips/${trip.id}`, copy);
     return { text: "Here is a plan.", request, trip, suggestions: [] };
   },
+  [recheckTrip.path]: () => ({}),
   [writeReport.path]: ({ tripId, edition }) => ({
     report: {
       ...owned(),

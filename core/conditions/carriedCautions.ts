@@ -1,0 +1,36 @@
+import { formatDayAndClock } from "../time";
+import type { Caution } from "./caution";
+import type { MarineReport } from "./report";
+
+interface Knowledge {
+  marineReport: MarineReport;
+  hasWind: boolean;
+  /** When the earlier cautions were worked out. */
+  confirmedAt: number;
+  now: number;
+  zone: string;
+}
+
+/** The earlier warnings that stand because they have not run out and their source is now silent. */
+export function carriedCautions(earlier: readonly Caution[], knowledge: Knowledge): Caution[] {
+  const { marineReport, hasWind, confirmedAt, now, zone } = knowledge;
+  const { alerts, zones, bar } = marineReport;
+  const isSilent = {
+    nws:
+      alerts.status === "unavailable" ||
+      !alerts.data.isComplete ||
+      zones.some(({ forecast }) => forecast.status === "unavailable"),
+    coastGuard: !bar || bar.status === "unavailable" || bar.data.status === "unknown",
+  };
+  // Our own only warning is of a gale in the forecast.
+  const stands = ({ issued, level }: Caution) =>
+    issued
+      ? isSilent[issued.by] && now < (issued.until ?? Infinity)
+      : level === "warning" && !hasWind;
+
+  return earlier.filter(stands).map((caution) => {
+    if (caution.isCarried) return caution;
+    const text = `${caution.text} Last confirmed ${formatDayAndClock(confirmedAt, zone)}.`;
+    return { ...caution, text, isCarried: true };
+  });
+}

@@ -1,0 +1,47 @@
+import { ApiError } from "@core/api/errors";
+import type { Recheck } from "@core/api/trips";
+import { WEATHER_FIELDS } from "@core/conditions";
+import { boundsAround } from "@core/geo";
+import { canRecheck, knownPort, recheckedTrip } from "@core/planner";
+import { weatherAlong } from "@core/planner/routeWeather";
+import type { Trip } from "@core/records";
+import { forecastWindow, openSampler } from "@core/sampling";
+import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
+import type { Platform } from "@functions/platform";
+import { readRecord, reviseRecord } from "@functions/records/store";
+import { openOcean } from "@functions/tiles/ocean";
+
+/** What is known at present of a trip's waters. */
+export async function fetchWaters(platform: Platform, conditions: ConditionsServices, trip: Trip) {
+  const port = knownPort(trip.originPortId);
+  const [ocean, tides, marineReport] = await Promise.all([
+    openOcean(platform),
+    tidesFor(platform, conditions, port),
+    marineReportAlong(platform, conditions, port, trip.route),
+  ]);
+  return { ocean, tides, marineReport };
+}
+
+/** Brings a charted trip's times and cautions up to date. */
+export async function recheck(
+  platform: Platform,
+  conditions: ConditionsServices,
+  uid: string,
+  { tripId, ...preferences }: Recheck,
+): Promise<void> {
+  const { db, clock } = platform;
+  const now = clock.now();
+  function open(trip: Trip | null): Trip {
+    if (!trip) throw new ApiError("not-found", "This trip is not in your account.");
+    if (canRecheck(trip, now)) return trip;
+    throw new ApiError("conflict", "Only a charted trip whose day is not over can be checked.");
+  }
+
+  const trip = open(await readRecord(db, uid, "trips", tripId));
+  const { ocean, ...fetched } = await fetchWaters(platform, conditions, trip);
+  const scope = { fields: WEATHER_FIELDS, area: boundsAround(trip.route), now };
+  const sampler = await openSampler(ocean, { ...scope, span: forecastWindow(now) });
+  const present = { ...fetched, ...preferences, weather: weatherAlong(sampler, trip.route), now };
+  // The trip may have been completed, deleted or checked by another phone in the meantime.
+  await reviseRecord(db, uid, "trips", tripId, (latest) => recheckedTrip(open(latest), present));
+}
