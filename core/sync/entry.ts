@@ -1,6 +1,8 @@
 import { z } from "zod";
 import type { ServerCopy } from "../api/sync";
-import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from "../records";
+import { tabulate } from "../collections";
+import { lazy } from "../lazy";
+import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "../records";
 import {
   applyEdit,
   type Edit,
@@ -40,9 +42,14 @@ export function isUnsynced({ edits, isDeleted }: Entry): boolean {
   return edits.length > 0 || isDeleted === true;
 }
 
+// Every record is parsed at each launch, so each kind's schema is compiled when it is first needed.
+const COMPILED = tabulate(RECORD_KINDS, (kind) => lazy(() => z.compile(RECORD_SCHEMAS[kind]))) as {
+  [Kind in RecordKind]: () => z.ZodType<RecordOf<Kind>>;
+};
+
 /** Null for a record that this version of the app cannot understand. */
 export function viewOf<Kind extends RecordKind>(kind: Kind, entry: Entry): Stored<Kind> | null {
-  const parsed = RECORD_SCHEMAS[kind].safeParse(fieldsOf(entry));
+  const parsed = COMPILED[kind]().safeParse(fieldsOf(entry));
   if (!parsed.success) return null;
   const syncState = isUnsynced(entry) ? "local" : "synced";
   return { ...parsed.data, syncState, rejection: entry.rejection };

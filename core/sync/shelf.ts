@@ -2,6 +2,7 @@ import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
 import { type Address, addressSchema, type Cursor, cursorSchema, pathOf } from "../api/sync";
 import { fromStoredText, toStoredText } from "../formatVersion";
+import { lazy } from "../lazy";
 import { type TrackPoint, trackPointSchema } from "../records";
 import { type Entry, entrySchema } from "./entry";
 
@@ -25,7 +26,7 @@ export interface Device {
 export const UNREADABLE = "unreadable";
 export type Found = Entry | typeof UNREADABLE | null;
 
-const pointsSchema = z.array(trackPointSchema);
+const pointsSchema = lazy(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
   try {
@@ -93,7 +94,7 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
     /** Null when the file is missing or damaged. */
     async readPoints(chunkId: string): Promise<TrackPoint[] | null> {
       const bytes = await files.read(pointsPath(chunkId));
-      return bytes && decode(strFromU8(bytes), pointsSchema);
+      return bytes && decode(strFromU8(bytes), pointsSchema());
     },
     writePoints: (chunkId: string, points: unknown) =>
       files.write(pointsPath(chunkId), strToU8(toStoredText(points))),

@@ -41,3 +41,8 @@ test("ranges, bearings and destinations are right", () => {
 test("a layer, a heatmap and a WaterMatch draw the same image as on Node", () => {
   expect(onHermes.picture).toEqual(onNode.picture);
 });
+
+test("compiled schemas read and refuse stored records as on Node", () => {
+  expect(onHermes.records.map(Boolean)).toEqual([true, true, false, false]);
+  expect(onHermes.records).toEqual(onNode.records);
+});

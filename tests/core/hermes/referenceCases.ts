@@ -10,7 +10,9 @@ import {
   rasterView,
 } from "@core/raster";
 import { openSampler } from "@core/sampling";
+import { blankSnapshot } from "@core/snapshot";
 import { SPECIES } from "@core/species";
+import { viewOf } from "@core/sync/entry";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { waterSimilarity } from "@core/waterMatch";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -29,6 +31,15 @@ const WORKED_WATERS: any[] = [
   ["halibut", 3.5, null, null, 1000, 0.3],
   ["halibut", null, null, null, 150, null],
 ];
+
+const CATCH = {
+  ...SPOT,
+  id: "3f2b8a52-6f0e-4c1d-9a57-0b6d1c2e4f80",
+  userId: "skipper",
+  time: NOW,
+  count: 1,
+  snapshot: { ...blankSnapshot(SPOT, NOW), sst: 15.5, sourceTimes: { sst: NOW } },
+};
 
 /** Runs unchanged on Node and on Hermes. */
 export async function run() {
@@ -82,6 +93,9 @@ export async function run() {
       bearingTo({ lat: 0, lon: -125 }, { lat: 0, lon: -126 }),
       travel(SPOT, 180, 60).lat,
     ],
+    records: [{}, { lure: " Jig ", unknown: 1 }, { count: 0 }, { time: 0.5 }].map((change) =>
+      viewOf("catches", { base: { ...CATCH, ...change }, edits: [] }),
+    ),
     picture: Array.from(draw().png),
   };
 }
