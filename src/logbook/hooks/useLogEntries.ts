@@ -1,8 +1,8 @@
 import { useHomePort } from "@/chart/ports";
 import { useRecords } from "@/sync";
+import { useWhileFocused } from "@/ui/useWhileFocused";
 import { entriesOf, type LogEntry } from "@core/logbook";
-import { useIsFocused } from "expo-router";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 /** The whole logbook, newest first. */
 export function useLogEntries(): LogEntry[] {
@@ -16,8 +16,7 @@ export function useLogEntries(): LogEntry[] {
     [catches, observations, trips, tracks],
   );
 
-  // A tab stays mounted behind the map, where sorting years of records would slow each new catch.
-  const [shown, setShown] = useState(latest);
-  if (useIsFocused() && shown !== latest) setShown(latest);
+  // Behind the map, sorting years of records would slow each new catch.
+  const shown = useWhileFocused(latest);
   return useMemo(() => entriesOf(shown, timeZone), [shown, timeZone]);
 }

@@ -7,6 +7,7 @@ import { usePalette } from "@/ui/theme";
 import { boundsAround, centerOf, type LatLon } from "@core/geo";
 import { formatPosition, formatRange, formatRangeAndBearing } from "@core/navigationText";
 import { formatArea, type SavedMark } from "@core/saved";
+import { memo } from "react";
 
 interface Props {
   mark: SavedMark;
@@ -16,7 +17,7 @@ interface Props {
   isLast: boolean;
 }
 
-export function SavedRow({ mark, origin, ...place }: Props) {
+export const SavedRow = memo(function SavedRow({ mark, origin, ...place }: Props) {
   const { kind, record } = mark;
   const { strong } = usePalette();
   const color = useMarkColor(kind === "tracks" ? "" : record.color);
@@ -30,7 +31,7 @@ export function SavedRow({ mark, origin, ...place }: Props) {
       {...place}
     />
   );
-}
+});
 
 function factsOf({ kind, record }: SavedMark, origin: LatLon): string {
   switch (kind) {

@@ -1,4 +1,5 @@
 import { type Stored, useRecords } from "@/sync";
+import { useWhileFocused } from "@/ui/useWhileFocused";
 import { useEffect, useRef, useState } from "react";
 
 const FEW = 1000;
@@ -9,7 +10,7 @@ const REST_MS_PER_WAYPOINT = 0.05;
  * all of it. So the longer the list, the longer it rests between changes.
  */
 export function useWaypoints(): readonly Stored<"waypoints">[] {
-  const latest = useRecords("waypoints");
+  const latest = useWhileFocused(useRecords("waypoints"));
   const [rested, setRested] = useState(latest);
   const restsUntil = useRef(0);
   useEffect(() => {
