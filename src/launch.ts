@@ -20,6 +20,7 @@ import { useEffect, useState } from "react";
 import "@/map/camera";
 import "@/offline/hooks/useStopsReached";
 import "@/offline/reminders";
+import "@/scoring/selectedPoint";
 import "@/scoring/targetSpecies";
 
 /** Each returns the function that stops it. None may wait for the network. */

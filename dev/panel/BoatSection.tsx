@@ -4,8 +4,7 @@ import { refreshManifest } from "@/ocean/manifest";
 import { logUnlessOffline } from "@/services/api";
 import { useStore } from "@/services/useStore";
 import { Button } from "@/ui/Button";
-import { ListRow } from "@/ui/ListRow";
-import { Toggle } from "@/ui/Toggle";
+import { ToggleRow } from "@/ui/Toggle";
 import { fromScreen } from "@core/viewport";
 import { boatState, moveBoat, OFF_WESTPORT } from "@dev/device/location";
 import { signalState } from "@dev/device/signal";
@@ -36,7 +35,7 @@ export function BoatSection() {
   return (
     <Section title="Boat">
       {switches.map((props) => (
-        <ListRow key={props.label} title={props.label} trailing={<Toggle {...props} />} />
+        <ToggleRow key={props.label} {...props} />
       ))}
       {viewport && (
         <Button

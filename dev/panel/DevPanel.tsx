@@ -10,6 +10,7 @@ import { useState } from "react";
 import { BoatSection } from "./BoatSection";
 import { ClockSection } from "./ClockSection";
 import { LoginSection } from "./LoginSection";
+import { ThemeSection } from "./ThemeSection";
 
 /** A small tab at the screen's edge that opens the test logins and switches. */
 export function DevPanel() {
@@ -31,6 +32,7 @@ export function DevPanel() {
           <MailSection />
           <BoatSection />
           <ClockSection />
+          <ThemeSection />
           <StoreSection />
           <FeedsSection />
           <AlertsSection />

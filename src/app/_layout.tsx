@@ -4,21 +4,22 @@ import { getServices } from "@/services";
 import { queryClient } from "@/services/queries";
 import { FONT_FILES } from "@/ui/fonts";
 import { ScreenFailure } from "@/ui/ScreenFailure";
-import { RADIUS, usePalette, useThemeName } from "@/ui/theme";
+import { usePalette, useThemeName } from "@/ui/theme";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-const SHEET = {
-  presentation: "formSheet" as const,
-  sheetAllowedDetents: [1],
-  sheetGrabberVisible: true,
-  sheetCornerRadius: RADIUS.panel,
-};
+// Not formSheet: iOS resizes its scroll view over the header, and Android cannot stop a swipe from
+// discarding a form. A transparent modal keeps Android's map attached behind it.
+const SHEET =
+  Platform.OS === "android"
+    ? ({ presentation: "transparentModal", animation: "slide_from_bottom" } as const)
+    : ({ presentation: "modal" } as const);
 
 export const unstable_settings = { anchor: "(tabs)", screenErrorBoundary: ScreenFailure };
 export const ErrorBoundary = ScreenFailure;

@@ -1,9 +1,11 @@
 import { moveState, viewState } from "@/map/camera";
 import { openPanel, useOpenPanel } from "@/map/panels";
+import { savedState } from "@/services/savedState";
 import { readStore, useStore } from "@/services/useStore";
 import type { LatLon } from "@core/geo";
 import { fromScreen, toScreen } from "@core/viewport";
 import { proxy } from "valtio";
+import { z } from "zod";
 
 export const POINT_PANEL = "Point";
 
@@ -13,8 +15,14 @@ const CLEAR_OF_SHEET = 0.21;
 
 const selectionState = proxy<{ point: LatLon | null }>({ point: null });
 
+export const pointHistory = savedState(
+  "point",
+  z.object({ hasOpened: z.boolean().default(false) }),
+);
+
 export function selectPoint({ lat, lon }: LatLon): void {
   selectionState.point = { lat, lon };
+  pointHistory.hasOpened = true;
   openPanel(POINT_PANEL);
   liftAboveSheet({ lat, lon });
 }

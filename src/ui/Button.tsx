@@ -1,7 +1,7 @@
 import { ActivityIndicator } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import type { ColorRole } from "./palettes";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text } from "./Text";
 import { floatingLook, RADIUS, SPACE, themedStyles, TOUCH, usePalette } from "./theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -51,7 +51,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={22} />
       )}
-      <Text variant="bodyStrong" color={color} style={styles.label} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        style={styles.label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} size={22} />}
@@ -81,6 +86,10 @@ export function IconButton({
       <Icon name={icon} color={color} size={kind === "plain" ? 28 : 24} />
     </Touchable>
   );
+}
+
+export function CloseButton({ label = "Close", onPress }: { label?: string; onPress(): void }) {
+  return <IconButton label={label} icon="close-circle" color="text" onPress={onPress} />;
 }
 
 const useStyles = themedStyles((palette) => ({

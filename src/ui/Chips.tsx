@@ -1,6 +1,6 @@
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text } from "./Text";
 import { RADIUS, SPACE, themedStyles, TOUCH } from "./theme";
 import { Touchable } from "./Touchable";
 
@@ -37,7 +37,7 @@ export function Chips<Value>({ label, choices, value, onChange }: Props<Value>) 
             onPress={() => onChange(choice.value)}
           >
             {choice.icon && <Icon name={choice.icon} color={color} size={20} />}
-            <Text variant="smallStrong" color={color}>
+            <Text variant="smallStrong" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE.button}>
               {choice.label}
             </Text>
           </Touchable>
@@ -56,7 +56,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     minHeight: TOUCH.least,
     minWidth: TOUCH.least,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.round,
     backgroundColor: palette.accentSoft,
   },

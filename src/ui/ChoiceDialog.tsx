@@ -1,49 +1,32 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import type { Choice } from "./Chips";
+import type { ComponentProps, ReactNode } from "react";
+import { ChoiceList, type ChoiceListProps } from "./ChoiceList";
 import { Dialog } from "./Dialog";
-import { Icon } from "./Icon";
-import { ListRow } from "./ListRow";
+import { SearchField } from "./SearchField";
 
-interface Props<Value> {
-  title: string;
-  choices: readonly Choice<Value>[];
-  value: Value | null;
-  onChoose(value: Value): void;
+interface Props<Value> extends ChoiceListProps<Value> {
   onClose(): void;
-  /** Shown above the list, such as a search field. */
+  search?: ComponentProps<typeof SearchField>;
+  /** Shown above the list. */
   children?: ReactNode;
 }
 
 /** One choice among many. Choosing closes it. */
 export function ChoiceDialog<Value>({
-  title,
-  choices,
-  value,
   onChoose,
   onClose,
+  search,
   children,
+  ...list
 }: Props<Value>) {
+  function choose(value: Value) {
+    onClose();
+    onChoose(value);
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={list.title} onClose={onClose} search={search && <SearchField {...search} />}>
       {children}
-      <View role="radiogroup" aria-label={title}>
-        {choices.map((choice) => (
-          <ListRow
-            key={`${choice.label} ${choice.detail}`}
-            role="radio"
-            aria-checked={choice.value === value}
-            title={choice.label}
-            detail={choice.detail}
-            icon={choice.icon}
-            trailing={choice.value === value && <Icon name="check" color="accent" />}
-            onPress={() => {
-              onClose();
-              onChoose(choice.value);
-            }}
-          />
-        ))}
-      </View>
+      <ChoiceList {...list} onChoose={choose} />
     </Dialog>
   );
 }

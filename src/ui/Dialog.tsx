@@ -1,31 +1,46 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./Button";
+import { CloseButton } from "./Button";
 import { Card } from "./Card";
 import { layout, Row } from "./Row";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "./Text";
 import { RADIUS, SPACE, themedStyles } from "./theme";
 
 interface Props {
   title: string;
   onClose(): void;
+  /** Stays in view, and holds the dialog at the top while the list under it changes length. */
+  search?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A question or a short list over a dimmed screen. Render it only while it is open. */
-export function Dialog({ title, onClose, children }: Props) {
+export function Dialog({ title, onClose, search, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
       statusBarTranslucent
-      animationType="fade"
+      // iOS drops a presentation or dismissal asked for while a dialog fades out.
+      animationType={Platform.OS === "ios" ? "none" : "fade"}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, search !== undefined && styles.fromTop]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -38,15 +53,19 @@ export function Dialog({ title, onClose, children }: Props) {
             { marginTop: insets.top + SPACE.lg, marginBottom: insets.bottom + SPACE.lg },
           ]}
         >
-          <Row>
-            <Text variant="heading" style={layout.fill}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close-circle" color="text" onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <TextScaleLimit value={MAX_TEXT_SCALE.content}>
+            <Row>
+              <Text variant="heading" style={layout.fill}>
+                {title}
+              </Text>
+              <CloseButton onPress={onClose} />
+            </Row>
+            {search}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer}
+          </TextScaleLimit>
         </Card>
       </KeyboardAvoidingView>
     </Modal>
@@ -61,6 +80,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.lg,
     backgroundColor: palette.scrim,
   },
+  fromTop: { justifyContent: "flex-start" },
   card: {
     flexShrink: 1,
     width: "100%",

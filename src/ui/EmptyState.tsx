@@ -1,10 +1,12 @@
-import { ActivityIndicator, View } from "react-native";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import { type IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
 import type { Action } from "./Notice";
 import { layout } from "./Row";
 import { Text } from "./Text";
-import { RADIUS, SPACE, themedStyles, usePalette } from "./theme";
+import { SPACE, usePalette } from "./theme";
 
 interface Props {
   icon: IconName;
@@ -12,15 +14,14 @@ interface Props {
   /** What to do next. */
   message?: string;
   action?: Action;
+  /** A lesser action. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: Props) {
-  const styles = useStyles();
+export function EmptyState({ icon, title, message, action, children }: Props) {
   return (
     <View style={styles.center}>
-      <View style={styles.badge}>
-        <Icon name={icon} color="accent" size={40} />
-      </View>
+      <IconBadge icon={icon} size="large" />
       <Text variant="heading" style={layout.centerText}>
         {title}
       </Text>
@@ -29,15 +30,16 @@ export function EmptyState({ icon, title, message, action }: Props) {
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }
 
 export function Loading({ label }: { label: string }) {
   return (
-    <View style={useStyles().center}>
-      <ActivityIndicator aria-label={label} color={usePalette().accent} />
+    <View style={styles.center}>
+      <ActivityIndicator accessibilityLabel={label} color={usePalette().accent} />
       <Text variant="small" color="muted">
         {label}
       </Text>
@@ -45,7 +47,7 @@ export function Loading({ label }: { label: string }) {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   center: {
     flexGrow: 1,
     alignItems: "center",
@@ -53,5 +55,5 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.md,
     padding: SPACE.xl,
   },
-  badge: { padding: 20, borderRadius: RADIUS.round, backgroundColor: palette.accentSoft },
-}));
+  action: { minWidth: 168 },
+});

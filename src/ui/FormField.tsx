@@ -1,5 +1,5 @@
 import { Children, type ComponentProps, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { layout } from "./Row";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
@@ -43,8 +43,12 @@ export function FieldError({ field }: { field: { state: Pick<TextBinding["state"
   );
 }
 
-/** Fields side by side, equally wide. */
+const LEAST_ROW_WIDTH = 300;
+
+/** Fields side by side and equally wide, unless large text leaves no room for that. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < LEAST_ROW_WIDTH) return children;
   return (
     <View style={styles.row}>
       {Children.map(children, (field) => (

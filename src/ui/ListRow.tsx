@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { use } from "react";
+import { View } from "react-native";
 import { Icon, type IconName } from "./Icon";
+import { IsInList } from "./List";
 import type { ColorRole } from "./palettes";
 import { layout } from "./Row";
 import { Text } from "./Text";
-import { SPACE, TOUCH } from "./theme";
+import { SPACE, themedStyles, TOUCH } from "./theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends Pick<TouchableProps, "role" | "aria-checked" | "aria-label"> {
@@ -28,14 +30,14 @@ export function ListRow({
   onPress,
   ...access
 }: Props) {
+  const styles = useStyles();
+  const look = [styles.row, use(IsInList) && styles.ruled];
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={color ?? "accent"} />}
       <View style={layout.fill}>
-        <Text color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        <Text color={color}>{title}</Text>
         {detail !== undefined && (
           <Text variant="small" color="muted">
             {detail}
@@ -45,15 +47,15 @@ export function ListRow({
       {trailing === undefined ? onPress && <Icon name="chevron-right" color="muted" /> : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={look}>{content}</View>;
   return (
-    <Touchable style={styles.row} onPress={onPress} {...access}>
+    <Touchable style={look} onPress={onPress} {...access}>
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -61,4 +63,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH.least,
     paddingVertical: SPACE.xs,
   },
-});
+  ruled: {
+    minHeight: TOUCH.control,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+}));

@@ -1,5 +1,6 @@
+import { keysOf, tabulate } from "@core/collections";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { SPACE } from "./theme";
+import { SPACE, TOUCH } from "./theme";
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -11,11 +12,13 @@ interface Props extends ViewProps {
 export function Row({ gap = "sm", spread, wrap, style, ...props }: Props) {
   return (
     <View
-      style={[styles.row, { gap: SPACE[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      style={[styles.row, GAPS[gap], spread && styles.spread, wrap && styles.wrap, style]}
       {...props}
     />
   );
 }
+
+const GAPS = StyleSheet.create(tabulate(keysOf(SPACE), (size) => ({ gap: SPACE[size] })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
@@ -29,4 +32,11 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centerText: { textAlign: "center" },
+  /** Room for a thumb around something smaller. */
+  target: {
+    minWidth: TOUCH.least,
+    minHeight: TOUCH.least,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./Button";
+import { CloseButton } from "./Button";
 import { Messages } from "./Messages";
 import { layout, Row } from "./Row";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text } from "./Text";
 import { MAX_CONTENT_WIDTH, SPACE, themedStyles, TOUCH } from "./theme";
 
 /** How far below the status bar iOS starts a full-height sheet. */
@@ -59,17 +59,19 @@ export function Screen({
           <Row gap="xs" style={[styles.column, styles.header]}>
             <View style={layout.fill}>
               {typeof title === "string" ? (
-                <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant="title"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
+                >
                   {title}
                 </Text>
               ) : (
                 title
               )}
             </View>
-            {actions}
-            {kind === "sheet" && (
-              <IconButton label="Close" icon="close-circle" color="text" onPress={closeSheet} />
-            )}
+            {actions && <Row>{actions}</Row>}
+            {kind === "sheet" && <CloseButton onPress={closeSheet} />}
           </Row>
         )}
         {scrolls ? (

@@ -1,7 +1,8 @@
 import { log } from "@/services/log";
-import type { ErrorBoundaryProps } from "expo-router";
+import { type ErrorBoundaryProps, router } from "expo-router";
 import { useEffect } from "react";
 import { View } from "react-native";
+import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { usePalette } from "./theme";
 
@@ -15,7 +16,9 @@ export function ScreenFailure({ error, retry }: ErrorBoundaryProps) {
         title="This screen hit a snag"
         message="Your records are still on this phone."
         action={{ label: "Try again", onPress: retry }}
-      />
+      >
+        {router.canGoBack() && <Button kind="plain" label="Go back" onPress={router.back} />}
+      </EmptyState>
     </View>
   );
 }

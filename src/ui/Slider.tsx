@@ -18,6 +18,9 @@ export function Slider({ label, valueText, value, min, max, step, onChange, onDr
   const palette = usePalette();
   return (
     <NativeSlider
+      // Native controls do not read aria props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-label={label}
       aria-valuetext={valueText}
       aria-valuenow={value}

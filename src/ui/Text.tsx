@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { FONT } from "./fonts";
 import type { ColorRole } from "./palettes";
@@ -25,17 +26,30 @@ export const TYPE = StyleSheet.create({
   },
 });
 
+/** How far the phone's text size may enlarge text: less where it cannot scroll. */
+export const MAX_TEXT_SCALE = { content: 2, button: 1.4, title: 1.3, floating: 1.2 };
+
+/** Lowers the limit for all the text inside it. */
+export const TextScaleLimit = createContext(MAX_TEXT_SCALE.content);
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: ColorRole;
 }
 
-export function Text({ variant = "body", color = "text", style, ...props }: Props) {
+export function Text({
+  variant = "body",
+  color = "text",
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: Props) {
   const palette = usePalette();
+  const limit = use(TextScaleLimit);
   return (
     <NativeText
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(limit, maxFontSizeMultiplier ?? limit)}
       style={[TYPE[variant], { color: palette[color] }, style]}
       {...props}
     />

@@ -1,6 +1,7 @@
-import { TextInput, type TextInputProps, View } from "react-native";
-import { Text, TYPE } from "./Text";
-import { RADIUS, SPACE, themedStyles, TOUCH, usePalette } from "./theme";
+import { type TextInputProps, View } from "react-native";
+import { Input } from "./Input";
+import { Text } from "./Text";
+import { RADIUS, SPACE, themedStyles, TOUCH } from "./theme";
 
 interface Props extends TextInputProps {
   label: string;
@@ -14,9 +15,9 @@ export function TextField({ label, error, style, ...props }: Props) {
       <Text variant="small" color="muted">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
-        placeholderTextColor={usePalette().muted}
+
         style={[
           styles.input,
           props.multiline && styles.multiline,
@@ -37,15 +38,12 @@ export function TextField({ label, error, style, ...props }: Props) {
 const useStyles = themedStyles((palette) => ({
   field: { gap: SPACE.xs },
   input: {
-    fontFamily: TYPE.body.fontFamily,
-    fontSize: TYPE.body.fontSize,
     minHeight: TOUCH.control,
     padding: SPACE.md,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.surface,
-    color: palette.text,
   },
   multiline: { minHeight: 96, textAlignVertical: "top" },
   invalid: { borderColor: palette.danger },

@@ -5,7 +5,7 @@ import { proxy } from "valtio";
 import { Button } from "./Button";
 import type { Action } from "./Notice";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "./Text";
 import { floatingLook, MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles, TOUCH } from "./theme";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
@@ -32,24 +32,30 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.host, { top: insets.top + SPACE.md }]}>
-      <Row role="status" gap="xs" style={styles.toast}>
-        <Text variant="smallStrong" color="onStrong" style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.actions.map(({ label, onPress }) => (
-          <Button
-            key={label}
-            kind="plain"
-            color="onStrong"
-            label={label}
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              onPress();
-            }}
-          />
-        ))}
-      </Row>
+      <TextScaleLimit value={MAX_TEXT_SCALE.floating}>
+        <Row
+          role="status"
+          gap="xs"
+          style={[styles.toast, toast.actions.length > 0 ? styles.wide : styles.passThrough]}
+        >
+          <Text variant="smallStrong" color="onStrong" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.actions.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              kind="plain"
+              color="onStrong"
+              label={label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                onPress();
+              }}
+            />
+          ))}
+        </Row>
+      </TextScaleLimit>
     </View>
   );
 }
@@ -65,12 +71,13 @@ const useStyles = themedStyles((palette) => ({
   toast: {
     ...floatingLook(palette),
     backgroundColor: palette.strong,
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+
     minHeight: TOUCH.control,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.card,
   },
-  message: { flex: 1, padding: SPACE.sm },
+  wide: { width: "100%", maxWidth: MAX_CONTENT_WIDTH },
+  passThrough: { maxWidth: "100%", pointerEvents: "none" },
+  message: { flexGrow: 1, flexShrink: 1, padding: SPACE.sm },
   action: { paddingHorizontal: SPACE.sm },
 }));

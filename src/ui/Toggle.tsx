@@ -1,5 +1,6 @@
 import { Switch } from "react-native";
-import { usePalette } from "./theme";
+import { ListRow } from "./ListRow";
+import { usePalette, useThemeName } from "./theme";
 
 interface Props {
   /** For screen readers; the row around it shows the words. */
@@ -10,10 +11,13 @@ interface Props {
 
 export function Toggle({ label, value, onChange }: Props) {
   const palette = usePalette();
+  const light = useThemeName() === "day" ? palette.surface : palette.text;
   // The browser's switch colors its thumb separately when it is on.
-  const thumb = { thumbColor: palette.surface, activeThumbColor: palette.surface };
+  const thumb = { thumbColor: light, activeThumbColor: light };
   return (
     <Switch
+      // Native controls do not read aria props.
+      accessibilityLabel={label}
       aria-label={label}
       value={value}
       onValueChange={onChange}
@@ -22,4 +26,8 @@ export function Toggle({ label, value, onChange }: Props) {
       {...thumb}
     />
   );
+}
+
+export function ToggleRow({ detail, ...toggle }: Props & { detail?: string }) {
+  return <ListRow title={toggle.label} detail={detail} trailing={<Toggle {...toggle} />} />;
 }

@@ -1,8 +1,6 @@
 const day = {
   background: "#F1F4F8",
   surface: "#FFFFFF",
-  /** Controls that float over the chart. */
-  floating: "rgba(255, 255, 255, 0.98)",
   scrim: "rgba(11, 31, 53, 0.45)",
   shadow: "rgba(11, 31, 53, 0.22)",
   /** Hairlines and empty tracks. */
@@ -40,7 +38,6 @@ export type ColorRole = keyof Palette;
 const dusk: Palette = {
   background: "#0E1B2B",
   surface: "#182A40",
-  floating: "rgba(24, 42, 64, 0.98)",
   scrim: "rgba(0, 0, 0, 0.6)",
   shadow: "rgba(0, 0, 0, 0.5)",
   line: "#2B4059",
@@ -72,7 +69,6 @@ const dusk: Palette = {
 const night: Palette = {
   background: "#000000",
   surface: "#160D0A",
-  floating: "rgba(22, 13, 10, 0.98)",
   scrim: "rgba(0, 0, 0, 0.75)",
   shadow: "rgba(0, 0, 0, 0.7)",
   line: "#35211A",

@@ -37,6 +37,12 @@ export function useIsNarrow(): boolean {
   return width / fontScale < 360;
 }
 
+/** True on the shortest phones, and wherever large text leaves as little room. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < 760;
+}
+
 /** Makes a hook that returns the styles in the present theme's colors. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (palette: Palette) => Styles,
@@ -48,5 +54,5 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 export function floatingLook(palette: Palette) {
-  return { backgroundColor: palette.floating, boxShadow: `0 2px 8px ${palette.shadow}` };
+  return { backgroundColor: palette.surface, boxShadow: `0 2px 8px ${palette.shadow}` };
 }

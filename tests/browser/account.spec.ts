@@ -2,12 +2,10 @@ import { deleteAccount, syncUser } from "@core/api/account";
 import { URLS } from "@dev/stack/place";
 import { emulatedPlatform } from "@dev/stack/platform";
 import { userDoc } from "@functions/platform";
+import { answerDialog, choose, radio } from "./controls";
 import { expect, test } from "./fixtures";
 
 const { db } = emulatedPlatform();
-
-const choice = (phone, name) => phone.page.getByRole("radio", { name, exact: true });
-const agree = (phone, name) => phone.page.getByRole("dialog").getByRole("button", { name }).click();
 
 async function logCatch(phone) {
   await phone.button("Log catch").click();
@@ -37,8 +35,8 @@ test("settings changed with no signal catch up, and follow the user to a new pho
   await phone.open({ as: "free", path: "/account" });
   await firstSync;
   await phone.setSignal("off");
-  await choice(phone, "Meters").click();
-  await choice(phone, "°C").click();
+  await choose(phone, "Meters");
+  await choose(phone, "°C");
   await phone.text("Home port").click();
   await phone.text("Ilwaco, WA").click();
 
@@ -52,7 +50,7 @@ test("settings changed with no signal catch up, and follow the user to a new pho
   await secondPhone.tab("Account");
   await expect(secondPhone.text("Ilwaco, WA")).toBeVisible();
   for (const name of ["Meters", "°C", "ft, lb, gal"])
-    await expect(choice(secondPhone, name)).toBeChecked();
+    await expect(radio(secondPhone, name)).toBeChecked();
 });
 
 test("signing out works on a hanging connection, and keeps unsynced records for that account", async ({
@@ -67,7 +65,7 @@ test("signing out works on a hanging connection, and keeps unsynced records for 
   await phone.restart("/account");
   await phone.text("Sign out").click();
   await expect(phone.text(/^1 record has not synced yet/)).toBeVisible();
-  await agree(phone, "Sign out");
+  await answerDialog(phone, "Sign out");
   await expect(phone.text("Guest")).toBeVisible();
 
   await reopenWithSignal(phone);
@@ -99,10 +97,10 @@ test("deleting an account erases it everywhere, though a reply is lost and a wri
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route(URLS.api + deleteAccount.path, loseReply, { times: 1 });
   await phone.button("Delete my account").click();
-  await agree(phone, "Delete forever");
+  await answerDialog(phone, "Delete forever");
   await expect(page.getByRole("alert")).toContainText("The deletion did not finish.");
   await phone.button("Delete my account").click();
-  await agree(phone, "Delete forever");
+  await answerDialog(phone, "Delete forever");
 
   await expect(phone.text("Guest")).toBeVisible();
   await expect.poll(() => tracesOn(phone)).toEqual([]);
@@ -113,7 +111,7 @@ test("deleting an account erases it everywhere, though a reply is lost and a wri
 
 test("a guest can pick a theme and read the disclaimer, privacy and credits", async ({ phone }) => {
   await phone.open({ path: "/account" });
-  await choice(phone, "Night").click();
+  await choose(phone, "Night");
   await expect(phone.text("Guest")).toHaveCSS("color", "rgb(240, 180, 154)");
 
   const pages = { Disclaimer: /notices to mariners/, Privacy: /^Photos stay/, Credits: /GSHHG/ };

@@ -1,14 +1,13 @@
-import { STACKING } from "@/map/stacking";
 import { boundsContain } from "@core/geo";
+import { drawn } from "./controls";
 import { expect, test } from "./fixtures";
 
 const NEWPORT = { lat: 44.63, lon: -124.04 };
 
 async function portsOn(phone) {
   const { bounds } = await phone.hook("viewport");
-  const { markers } = await phone.hook("drawn");
-  return markers
-    .filter(({ zIndex, point }) => zIndex === STACKING.ports && boundsContain(bounds, point))
+  return (await drawn(phone, "markers", "ports"))
+    .filter(({ point }) => boundsContain(bounds, point))
     .map(({ label }) => label);
 }
 

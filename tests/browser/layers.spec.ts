@@ -1,7 +1,7 @@
 import { HEATMAP_RAMP, SCALES } from "@/layers/scales";
-import { STACKING } from "@/map/stacking";
 import { distanceNm } from "@core/geo";
 import { CLEAR_WATER, CLOUD_GAP, STORM, TUNA_WATER } from "@dev/ocean/landmarks";
+import { choose, drawn } from "./controls";
 import { expect, test } from "./fixtures";
 import { expectImage, flipLayers, isHatched, layerSwitch, legend, placeOnRamp } from "./oceanImage";
 
@@ -13,8 +13,6 @@ function tileRequests({ page }) {
   page.on("request", (request) => request.url().includes("/tiles") && urls.push(request.url()));
   return urls;
 }
-
-const choose = (phone, name) => phone.page.getByRole("radio", { name }).click();
 
 test("acceptance 2: a free user's tap on Chlorophyll opens the Paywall, and the layer stays off", async ({
   phone,
@@ -142,9 +140,7 @@ test("Pro sees breaks by strength, the water at depth and the species heatmap", 
     saved: { layers: { shown: ["subsurface", "temperatureBreaks"] } },
   });
   await expect(legend(phone, "Temperature breaks")).toContainText("Sample data");
-  const breaks = (await phone.hook("drawn")).lines.filter(
-    ({ zIndex }) => zIndex === STACKING.breaks,
-  );
+  const breaks = await drawn(phone, "lines", "breaks");
   expect(new Set(breaks.map(({ width }) => width)).size).toBeGreaterThan(3);
 
   await phone.button("Layers").click();

@@ -1,15 +1,13 @@
-import { MATCH_RAMP, HEATMAP_RAMP } from "@/layers/scales";
+import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import { chatAboutTrip } from "@core/api/trips";
 import { boundsAround, travel } from "@core/geo";
 import { MINUTE_MS } from "@core/time";
+import { choose, picture } from "./controls";
 import { expect, test } from "./fixtures";
 import { expectImage, flipLayers, isHatched, legend, placeOnRamp } from "./oceanImage";
 import { ALL_SECTIONS, expectSections } from "./reportPage";
 
 const OFFLINE = /^Offline – data as of \d\d:\d\d/;
-
-const pictures = ({ page }, name) => page.getByRole("img", { name, exact: true });
-const choose = ({ page }, name) => page.getByRole("radio", { name, exact: true }).click();
 
 // With a short run and no bar to cross, there is time to fish on any date.
 async function chartTrip(phone, plan) {
@@ -162,16 +160,16 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
     await expect(phone.button("Stop track")).toHaveCount(0);
     await phone.setSignal("off");
     await phone.restart("/logbook");
-    await expect(pictures(phone, "Local").first()).toBeVisible();
+    await expect(picture(phone, "Local").first()).toBeVisible();
   });
 
   await test.step("finds everything on a second device", async () => {
     await phone.setSignal("on");
-    await expect(pictures(phone, "Local")).toHaveCount(0);
+    await expect(picture(phone, "Local")).toHaveCount(0);
     await secondPhone.page.setViewportSize({ width: 820, height: 1400 });
     await secondPhone.open({ as: phone.account, path: "/logbook" });
     await choose(secondPhone, "Catches");
-    await expect(pictures(secondPhone, "Synced")).toHaveCount(10);
+    await expect(picture(secondPhone, "Synced")).toHaveCount(10);
     await choose(secondPhone, "Tracks");
     await expect(secondPhone.button(/[1-9][\d.]* nm/)).toHaveCount(1);
     await choose(secondPhone, "Trips");

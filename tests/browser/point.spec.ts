@@ -1,16 +1,11 @@
-import { boundsAround } from "@core/geo";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
+import { openPoint } from "./controls";
 import { expect, test } from "./fixtures";
 
 const OLYMPIC_FOREST = { lat: 47.4, lon: -123.9 };
 
 const ringOf = (phone) => phone.panel("Point").getByRole("img", { name: /^FishScore \d+$/ });
 const valueOf = (phone, name) => phone.panel("Point").getByRole("group", { name });
-
-async function press(phone, point) {
-  await phone.show(boundsAround([point], 30));
-  await phone.longPress(point);
-}
 
 test("acceptance 4: a long-press scores water, and asks for water on land", async ({
   phone,
@@ -21,7 +16,7 @@ test("acceptance 4: a long-press scores water, and asks for water on land", asyn
   await expect(page.getByRole("radio")).toHaveCount(10);
   await page.getByRole("radio", { name: "Coho" }).click();
 
-  await press(phone, TUNA_WATER);
+  await openPoint(phone, TUNA_WATER);
   await expect(ringOf(phone)).toHaveText(/^(100|[1-9]?\d)$/);
   await expect(phone.text(/^FishScore · 5 of 5 factors/)).toBeVisible();
   await expect(phone.text(/coho/)).toBeVisible();
@@ -31,7 +26,7 @@ test("acceptance 4: a long-press scores water, and asks for water on land", asyn
   await expect(phone.panel("Point")).not.toContainText(/Chlorophyll|Nearest break/);
 
   await phone.button("Close").click();
-  await press(phone, OLYMPIC_FOREST);
+  await openPoint(phone, OLYMPIC_FOREST);
   await expect(phone.text("Tap on water")).toBeVisible();
   await expect(ringOf(phone)).toHaveCount(0);
   await expect(phone.button("Plan trip here")).toHaveCount(0);
@@ -39,18 +34,18 @@ test("acceptance 4: a long-press scores water, and asks for water on land", asyn
 
 test("Pro sees each factor, and gaps stay gaps", async ({ phone }) => {
   await phone.open({ as: "pro" });
-  await press(phone, TUNA_WATER);
+  await openPoint(phone, TUNA_WATER);
   await expect(phone.panel("Point").getByRole("progressbar", { name: / fit$/ })).toHaveCount(5);
   await expect(phone.text(/^Best \w{3} \d\d:00–\d\d:00$/)).toBeAttached();
 
   await phone.button("Close").click();
-  await press(phone, CLOUD_GAP);
+  await openPoint(phone, CLOUD_GAP);
   await expect(phone.text("No temperature here")).toBeVisible();
   await expect(phone.text(/2 of 5 factors/)).toBeVisible();
   await expect(valueOf(phone, /^Sea temperature, —$/)).toBeAttached();
 
   await phone.button("Close").click();
-  await press(phone, { lat: 45, lon: -140 });
+  await openPoint(phone, { lat: 45, lon: -140 });
   await expect(phone.text("Insufficient data")).toBeVisible();
   await expect(ringOf(phone)).toHaveCount(0);
 });

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { answerDialog, field } from "./controls";
 import { expect, test } from "./fixtures";
 
 const newEmail = () => `tuna+${randomUUID().slice(0, 8)}@blueseam.test`;
 const mapOf = (phone) => phone.button("Log catch");
-const codeField = (phone) => phone.page.getByLabel("Code", { exact: true });
+
 const accept = (phone) => phone.button("I understand and accept").click();
 
 const signedInUid = (phone) =>
@@ -63,12 +64,12 @@ test("a guest signs in with a typed code, and the catch that asked for it is log
   const { code, subject } = await askForCode(phone, email, ` ${email.toUpperCase()} `);
   await phone.button("Dev panel").click();
   await expect(phone.text(subject)).toBeVisible();
-  await phone.page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+  await answerDialog(phone, "Close");
 
-  await codeField(phone).fill(code === "000000" ? "111111" : "000000");
+  await field(phone, "Code").fill(code === "000000" ? "111111" : "000000");
   await phone.button("Sign in").click();
   await expect(phone.text(/That code is not right/)).toBeVisible();
-  await codeField(phone).fill(code);
+  await field(phone, "Code").fill(code);
   await phone.button("Sign in").click();
   await expect(phone.text("Catch logged")).toBeVisible();
 });
@@ -81,7 +82,7 @@ test("the mail's link fills the code in", async ({ phone, page }) => {
   const { link, code } = await askForCode(phone, email);
 
   await page.goto(link, { waitUntil: "commit" });
-  await expect(codeField(phone)).toHaveValue(code);
+  await expect(field(phone, "Code")).toHaveValue(code);
   await phone.button("Sign in").click();
   await phone.text("Newport, OR").click();
   await phone.tab("Account");
@@ -108,7 +109,7 @@ test("Apple and Google lead to one account, and a reply to another request is re
   const uid = await signedInUid(phone);
   await phone.tab("Account");
   await phone.text("Sign out").click();
-  await phone.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await answerDialog(phone, "Sign out");
 
   await phone.button("Sign in").click();
   await visit(phone, "Google", { email });

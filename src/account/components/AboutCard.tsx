@@ -1,8 +1,8 @@
-import { Card, Divider } from "@/ui/Card";
+import { Card } from "@/ui/Card";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import Constants from "expo-constants";
 import { router } from "expo-router";
-import { Fragment } from "react";
 
 const PAGES = [
   { icon: "alert-outline", title: "Disclaimer", path: "/disclaimer" },
@@ -14,12 +14,11 @@ const PAGES = [
 export function AboutCard() {
   return (
     <Card title="About" aside={`Version ${Constants.expoConfig?.version}`}>
-      {PAGES.map(({ path, ...row }, index) => (
-        <Fragment key={path}>
-          {index > 0 && <Divider />}
-          <ListRow {...row} onPress={() => router.navigate(path)} />
-        </Fragment>
-      ))}
+      <List>
+        {PAGES.map(({ path, ...row }) => (
+          <ListRow key={path} {...row} onPress={() => router.navigate(path)} />
+        ))}
+      </List>
     </Card>
   );
 }

@@ -3,13 +3,13 @@ import { useIsSyncingUser } from "@/account/userSync";
 import { PortDialog } from "@/chart/components/PortDialog";
 import { useIsOnline } from "@/services/connection";
 import { Button } from "@/ui/Button";
-import { Card, Divider } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { portById } from "@core/chart";
-import { Fragment, useState } from "react";
+import { useState } from "react";
 
 const MAIN_PORTS = [
   "neah-bay-wa",
@@ -43,19 +43,17 @@ export function HomePortPage() {
       <Text color="muted">
         The chart, tides and trips start here. You can change it under Account.
       </Text>
-      <Card>
-        {MAIN_PORTS.map(({ id, name, state, aliases }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              icon="anchor"
-              title={`${name}, ${state}`}
-              detail={aliases[0]}
-              onPress={() => chooseHomePort(id)}
-            />
-          </Fragment>
+      <ListCard>
+        {MAIN_PORTS.map(({ id, name, state, aliases }) => (
+          <ListRow
+            key={id}
+            icon="anchor"
+            title={`${name}, ${state}`}
+            detail={aliases[0]}
+            onPress={() => chooseHomePort(id)}
+          />
         ))}
-      </Card>
+      </ListCard>
       {isSearching && (
         <PortDialog
           title="Home port"

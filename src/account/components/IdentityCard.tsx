@@ -1,22 +1,20 @@
 import { useAccount } from "@/services/session";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
+import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { SPACE } from "@/ui/theme";
 import { router } from "expo-router";
 import { View } from "react-native";
 
 export function IdentityCard() {
   const account = useAccount();
-  const styles = useStyles();
+
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: SPACE.md }}>
       <Row gap="md">
-        <View style={styles.avatar}>
-          <Icon name={account ? "account" : "account-outline"} color="accent" size={28} />
-        </View>
+        <IconBadge icon={account ? "account" : "account-outline"} size="medium" />
         <View style={layout.fill}>
           <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {account ? (account.email ?? "Your account") : "Guest"}
@@ -30,8 +28,3 @@ export function IdentityCard() {
     </Card>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  card: { gap: SPACE.md },
-  avatar: { padding: SPACE.md, borderRadius: RADIUS.round, backgroundColor: palette.accentSoft },
-}));

@@ -1,8 +1,8 @@
 import { signOut } from "@/services/session";
 import { useUnsyncedCount } from "@/sync";
 import { useRecordingId } from "@/tracks/recording";
-import { Card, Divider } from "@/ui/Card";
 import { confirm } from "@/ui/Confirm";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { showToast } from "@/ui/Toast";
 import { router } from "expo-router";
@@ -26,15 +26,15 @@ export function LeaveCard() {
   }
 
   return (
-    <Card>
+    <ListCard>
       <ListRow icon="logout" title="Sign out" trailing={null} onPress={askToSignOut} />
-      <Divider />
+
       <ListRow
         icon="delete-outline"
         color="danger"
         title="Delete account"
         onPress={() => router.navigate("/delete-account")}
       />
-    </Card>
+    </ListCard>
   );
 }

@@ -1,9 +1,10 @@
 import { Card } from "@/ui/Card";
-import { Icon, type IconName } from "@/ui/Icon";
+import { type IconName } from "@/ui/Icon";
+import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { View } from "react-native";
+import { SPACE } from "@/ui/theme";
+import { StyleSheet, View } from "react-native";
 
 interface Props {
   passages: readonly { icon: IconName; title: string; text: string }[];
@@ -11,14 +12,11 @@ interface Props {
 
 /** Reading matter, as short titled paragraphs on one card. */
 export function Passages({ passages }: Props) {
-  const styles = useStyles();
   return (
     <Card style={styles.card}>
       {passages.map(({ icon, title, text }) => (
         <Row key={title} gap="md" style={styles.passage}>
-          <View style={styles.badge}>
-            <Icon name={icon} color="accent" />
-          </View>
+          <IconBadge icon={icon} />
           <View style={layout.fill}>
             <Text variant="bodyStrong" role="heading">
               {title}
@@ -33,8 +31,7 @@ export function Passages({ passages }: Props) {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { gap: 20, padding: SPACE.lg },
   passage: { alignItems: "flex-start" },
-  badge: { padding: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: palette.accentSoft },
-}));
+});

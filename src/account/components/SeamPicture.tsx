@@ -1,5 +1,6 @@
 import { drawSeam, PICTURE_SIZE } from "@/account/seamPicture";
-import { PALETTES } from "@/ui/palettes";
+import { CHART_BRIGHTNESS, PALETTES } from "@/ui/palettes";
+import { useThemeName } from "@/ui/theme";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { G, Path, Rect, Svg } from "react-native-svg";
@@ -25,7 +26,7 @@ export function SeamPicture() {
       height="100%"
       viewBox={`0 0 ${PICTURE_SIZE} ${PICTURE_SIZE}`}
       preserveAspectRatio="xMidYMid slice"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { opacity: CHART_BRIGHTNESS[useThemeName()] }]}
     >
       <Rect width={PICTURE_SIZE} height={PICTURE_SIZE} fill={deep} />
       {bands.map(({ outline, color }) => (

@@ -8,7 +8,7 @@ import { PlanCard } from "@/billing/components/PlanCard";
 import { AboardRow } from "@/offline/components/AboardRow";
 import { useAccount } from "@/services/session";
 import { BoatRow } from "@/trips/components/BoatRow";
-import { Card, Divider } from "@/ui/Card";
+import { ListCard } from "@/ui/List";
 import { Screen } from "@/ui/Screen";
 
 export default function AccountTab() {
@@ -17,13 +17,11 @@ export default function AccountTab() {
     <Screen kind="tab" title="Account">
       <IdentityCard />
       <PlanCard />
-      <Card>
+      <ListCard>
         <HomePortRow />
-        <Divider />
         <BoatRow />
-        <Divider />
         <AboardRow />
-      </Card>
+      </ListCard>
       <UnitsCard />
       <ThemeCard />
       <AboutCard />

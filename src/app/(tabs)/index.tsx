@@ -20,6 +20,7 @@ import { UnderwayBar } from "@/offline/components/UnderwayBar";
 import { SavedShapes } from "@/saved/components/SavedShapes";
 import { SaveWaypointButton } from "@/saved/components/SaveWaypointButton";
 import { ZonePanel } from "@/saved/components/ZonePanel";
+import { LongPressHint } from "@/scoring/components/LongPressHint";
 import { PointMarker } from "@/scoring/components/PointMarker";
 import { PointSheet } from "@/scoring/components/PointSheet";
 import { SpeciesPicker } from "@/scoring/components/SpeciesPicker";
@@ -33,6 +34,7 @@ import { PlanTripHereButton } from "@/trips/components/PlanTripHereButton";
 import { TripRoute } from "@/trips/components/TripRoute";
 import { Messages } from "@/ui/Messages";
 import { layout, Row } from "@/ui/Row";
+import { useIsNarrow } from "@/ui/theme";
 import { ReferenceMarker } from "@/waterMatch/components/ReferenceMarker";
 import { WaterMatchButton } from "@/waterMatch/components/WaterMatchButton";
 import { WaterMatchChip } from "@/waterMatch/components/WaterMatchChip";
@@ -65,11 +67,12 @@ export default function MapTab() {
         }
         status={
           <>
-            <OfflineBanner />
-            <PlacementPrompt />
             <UnderwayBar />
             <StormStatus />
             <WaterMatchChip />
+            <PlacementPrompt />
+            <OfflineBanner />
+            <LongPressHint />
           </>
         }
         tools={
@@ -88,7 +91,7 @@ export default function MapTab() {
         lowerRight={<LogCatchButton />}
         bottom={<LegendCard />}
       />
-      <PointSheet actions={pointActions} />
+      <PointSheet actions={(point) => <PointActions point={point} />} />
       <LayersSheet />
       <ClosedAreaPanel />
       <ZonePanel />
@@ -97,14 +100,14 @@ export default function MapTab() {
   );
 }
 
-function pointActions(point: LatLon) {
+function PointActions({ point }: { point: LatLon }) {
   return (
-    <>
-      <Row>
-        <SaveWaypointButton point={point} />
-        <WaterMatchButton point={point} />
-      </Row>
-      <PlanTripHereButton point={point} />
-    </>
+    <Row wrap>
+      <SaveWaypointButton point={point} />
+      <WaterMatchButton point={point} />
+      <View style={useIsNarrow() ? layout.fill : { width: "100%" }}>
+        <PlanTripHereButton point={point} />
+      </View>
+    </Row>
   );
 }

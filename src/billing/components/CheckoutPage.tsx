@@ -2,8 +2,10 @@ import { useCheckout } from "@/billing/hooks/useCheckout";
 import { getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { EmptyState, Loading } from "@/ui/EmptyState";
+import { RADIUS, SPACE } from "@/ui/theme";
 import { CHECKOUT_DONE, type Errand } from "@core/api/billing";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 export function CheckoutPage({ errand }: { errand: Errand }) {
   const { WebPage } = getServices();
@@ -34,11 +36,17 @@ export function CheckoutPage({ errand }: { errand: Errand }) {
     );
   }
   return (
-    <WebPage
-      url={address.data.url}
-      label="Checkout"
-      onMessage={(text) => text === CHECKOUT_DONE && finish()}
-      onLoadError={() => setHasFailed(true)}
-    />
+    <View style={styles.frame}>
+      <WebPage
+        url={address.data.url}
+        label="Checkout"
+        onMessage={(text) => text === CHECKOUT_DONE && finish()}
+        onLoadError={() => setHasFailed(true)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, marginBottom: SPACE.lg, borderRadius: RADIUS.card, overflow: "hidden" },
+});

@@ -6,13 +6,13 @@ import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { SPACE, TOUCH } from "@/ui/theme";
+import { SPACE, TOUCH, useIsShort } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { isTrialUnused } from "@core/entitlement";
 import type { Plan } from "@core/plans";
 import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { PlanChoice } from "./PlanChoice";
 import { ProFeatures } from "./ProFeatures";
 import { PurchaseButtons } from "./PurchaseButtons";
@@ -26,9 +26,9 @@ export function Paywall() {
   const withTrial = isTrialUnused(useEntitlement()) && offer?.hasTrial === true;
   const terms = describeTerms(plan, offer?.price, withTrial);
   const isOnline = useIsOnline();
-  const { height, fontScale } = useWindowDimensions();
+
   // Pinned, the buttons would leave a small phone no room to read.
-  const isPinned = height / fontScale >= 760;
+  const isPinned = !useIsShort();
 
   const deal = (
     <>

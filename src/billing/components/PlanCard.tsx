@@ -4,10 +4,10 @@ import { describePlan, describeUpgrade } from "@/billing/wording";
 import { useNow } from "@/services/useNow";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
+import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { SPACE, usePalette } from "@/ui/theme";
 import { router, useFocusEffect } from "expo-router";
 import { View } from "react-native";
 import { ManageButton } from "./ManageButton";
@@ -15,17 +15,15 @@ import { ManageButton } from "./ManageButton";
 const checkPlan = () => void subscriptions.getEntitlement();
 
 export function PlanCard() {
-  const styles = useStyles();
+  const lit = { ink: "onAccent", fill: usePalette().accent } as const;
   const entitlement = useEntitlement();
   const isPro = useIsPro();
   const { title, text } = describePlan(entitlement, isPro, useNow());
   useFocusEffect(checkPlan);
   return (
-    <Card role="region" aria-label="Your plan" style={styles.card}>
+    <Card role="region" aria-label="Your plan" style={{ gap: SPACE.md }}>
       <Row gap="md">
-        <View style={[styles.emblem, isPro && styles.lit]}>
-          <Icon name="star-four-points" color={isPro ? "onAccent" : "accent"} size={28} />
-        </View>
+        <IconBadge icon="star-four-points" size="medium" {...(isPro && lit)} />
         <View style={layout.fill}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="small" color="muted">
@@ -46,9 +44,3 @@ export function PlanCard() {
     </Card>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  card: { gap: SPACE.md },
-  emblem: { padding: SPACE.md, borderRadius: RADIUS.round, backgroundColor: palette.accentSoft },
-  lit: { backgroundColor: palette.accent },
-}));

@@ -1,10 +1,10 @@
 import { SeamPicture } from "@/account/components/SeamPicture";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
+import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, themedStyles, useThemeName } from "@/ui/theme";
-import { View } from "react-native";
+import { useIsShort } from "@/ui/theme";
+import { StyleSheet, View } from "react-native";
 
 const FEATURES = [
   {
@@ -30,19 +30,17 @@ const FEATURES = [
 ] as const;
 
 export function ProFeatures() {
-  const styles = useStyles();
-  const isDay = useThemeName() === "day";
   return (
     <Card style={styles.card}>
-      <View style={[styles.picture, !isDay && styles.dimmed]}>
-        <SeamPicture />
-      </View>
+      {!useIsShort() && (
+        <View style={styles.picture}>
+          <SeamPicture />
+        </View>
+      )}
       <View style={styles.list}>
         {FEATURES.map(({ icon, lead, text }) => (
           <Row key={lead} gap="md">
-            <View style={styles.badge}>
-              <Icon name={icon} color="accent" size={22} />
-            </View>
+            <IconBadge icon={icon} />
             <Text variant="small" color="muted" style={layout.fill}>
               <Text variant="smallStrong">{lead}</Text> {text}
             </Text>
@@ -53,11 +51,9 @@ export function ProFeatures() {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
   // Takes whatever height the sheet has to spare.
   picture: { flexGrow: 1, minHeight: 92 },
-  dimmed: { opacity: 0.55 },
   list: { padding: 14, gap: 10 },
-  badge: { padding: 7, borderRadius: RADIUS.round, backgroundColor: palette.accentSoft },
-}));
+});

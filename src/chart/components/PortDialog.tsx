@@ -1,7 +1,6 @@
 import { useHomePort } from "@/chart/ports";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
-import { TextField } from "@/ui/TextField";
 import { type Port, portById, searchPorts, suggestedPorts } from "@core/chart";
 import { useState } from "react";
 
@@ -22,15 +21,11 @@ export function PortDialog(props: Props) {
     ? searchPorts(search)
     : suggestedPorts(portById(props.value ?? home.id) ?? home);
   return (
-    <ChoiceDialog {...props} choices={ports.slice(0, MOST_SHOWN).map(asChoice)}>
-      <TextField
-        label="Search ports"
-        placeholder="Port, bay or state"
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-        enterKeyHint="search"
-      />
+    <ChoiceDialog
+      {...props}
+      choices={ports.slice(0, MOST_SHOWN).map(asChoice)}
+      search={{ label: "Search ports", value: search, onChange: setSearch }}
+    >
       {ports.length === 0 && (
         <Text color="muted">No port matches. Try a nearby harbor, or a state such as OR.</Text>
       )}

@@ -1,19 +1,29 @@
-import type { Day, Place } from "@/conditions/place";
+import type { Day } from "@/conditions/place";
 import { Card, Divider } from "@/ui/Card";
+import { FigureGrid } from "@/ui/FigureGrid";
 import { ListRow } from "@/ui/ListRow";
 import { moonEvents, moonPhase, solunarPeriods, sunTimes } from "@core/almanac";
+import type { LatLon } from "@core/geo";
 import { formatClock, formatSpan, localTime, type Span } from "@core/time";
 import { MISSING } from "@core/units";
-import { FigureGrid } from "./FigureGrid";
+import { memo } from "react";
 import { MoonDisk } from "./MoonDisk";
 
+/** Between thin spaces, so that two times fit half of a small phone. */
+const TIGHT_DOT = "\u2009·\u2009";
 const PHASE_NAMES = { major: "Major", minor: "Minor" };
 
-export function AlmanacCard({ place: { position, zone }, day }: { place: Place; day: Day }) {
+interface Props extends LatLon {
+  zone: string;
+  day: Day;
+}
+
+// The astronomy is too slow to repeat at every tick of the clock.
+export const AlmanacCard = memo(function AlmanacCard({ zone, day, ...position }: Props) {
   const sun = sunTimes(position, day.start, zone);
   const moon = moonPhase(day);
   const clocks = (...times: (number | null)[]) =>
-    times.map((time) => (time === null ? MISSING : formatClock(time, zone))).join(" · ");
+    times.map((time) => (time === null ? MISSING : formatClock(time, zone))).join(TIGHT_DOT);
   const startingDay = ({ start }: Span) =>
     start < day.start ? `, from ${localTime(start, zone).toFormat("ccc")}` : "";
   const risesAndSets = moonEvents(position, day)
@@ -47,4 +57,4 @@ export function AlmanacCard({ place: { position, zone }, day }: { place: Place; 
       />
     </Card>
   );
-}
+});

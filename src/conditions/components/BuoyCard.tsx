@@ -1,12 +1,12 @@
 import { useUnits } from "@/account/preferences";
 import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Place } from "@/conditions/place";
+import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type Buoy, observedAt, type Part } from "@core/conditions";
 import { formatRangeAndBearing } from "@core/navigationText";
 import { formatClock } from "@core/time";
 import { measure } from "@core/units";
-import { FigureGrid } from "./FigureGrid";
 import { PartCard } from "./PartCard";
 
 export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {

@@ -22,7 +22,7 @@ import { WeatherCard } from "./WeatherCard";
 
 export function ConditionsScreen() {
   const { place, isBadLink } = usePlace();
-  const { zone } = place;
+  const { position, zone } = place;
   const now = useNow();
   const units = useUnits();
   const tides = useTides(place);
@@ -66,7 +66,7 @@ export function ConditionsScreen() {
       <OfflineNotice report={report} zone={zone} />
       {isForecastDay && <CautionList cautions={cautions} />}
       <TideCard place={place} day={day} table={tides} />
-      <AlmanacCard place={place} day={day} />
+      <AlmanacCard lat={position.lat} lon={position.lon} zone={zone} day={day} />
       {isForecastDay ? (
         <>
           <WeatherCard place={place} day={day} forecast={forecast} />

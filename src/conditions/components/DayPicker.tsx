@@ -33,6 +33,7 @@ export function CalendarButton({ days, day, zone, onChoose }: Props) {
   return (
     <>
       <IconButton
+        kind="soft"
         label="Choose a date"
         icon="calendar-month-outline"
         onPress={() => setIsOpen(true)}

@@ -13,6 +13,7 @@ export function MyPositionButton() {
   });
   return (
     <IconButton
+      kind="soft"
       label="Conditions at my position"
       icon="crosshairs-gps"
       aria-busy={search.isPending}

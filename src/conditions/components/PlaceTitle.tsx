@@ -4,7 +4,7 @@ import { choosePort } from "@/conditions/hooks/usePlace";
 import type { Place } from "@/conditions/place";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { distanceNm } from "@core/geo";
@@ -29,7 +29,7 @@ export function PlaceTitle({ place: { port, point, position } }: { place: Place 
           <Text
             variant={chosen ? "title" : "heading"}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
             style={layout.shrink}
           >
             {name}
@@ -37,7 +37,7 @@ export function PlaceTitle({ place: { port, point, position } }: { place: Place 
           <Icon name="chevron-down" />
         </Row>
         {port && point && (
-          <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.title}>
             {formatPosition(point)}
           </Text>
         )}

@@ -5,12 +5,12 @@ import type { Day, Place } from "@/conditions/place";
 import { useIsOnline } from "@/services/connection";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
+import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { extremesIn, tideAt, type TideTable } from "@core/tides";
 import { formatClock } from "@core/time";
 import { formatMeasure, measure } from "@core/units";
 import { DayChart } from "./DayChart";
-import { FigureGrid } from "./FigureGrid";
 import { TIDE_HEIGHT, TIDE_STEP_MS, TideCurve } from "./TideCurve";
 import { Unavailable } from "./Unavailable";
 

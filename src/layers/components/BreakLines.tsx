@@ -8,7 +8,7 @@ import { lerp } from "@core/math";
 import { Fragment } from "react";
 
 const WIDTH = { weakest: 1.25, sharpest: 3.5, casing: 1.5 };
-const CASING_OPACITY = 0.3;
+const CASING_OPACITY = 0.5;
 
 export function BreakLines() {
   return BREAK_LAYER_IDS.map((layerId) => <LinesOf key={layerId} layerId={layerId} />);

@@ -6,7 +6,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, useIsNarrow } from "@/ui/theme";
 import { Toggle } from "@/ui/Toggle";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -18,12 +18,15 @@ export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode 
   const isLocked = !useIsPro() && isPremium;
   const percent = Math.round(100 * useLayerOpacity(id));
   const isOn = percent > 0;
+  const isNarrow = useIsNarrow();
   const lock = (
     <Row role="img" aria-label="Locked, needs Pro" gap="xs" style={styles.lock}>
       <Icon name="lock" color="accent" size={15} />
-      <Text variant="smallStrong" color="accent">
-        Pro
-      </Text>
+      {!isNarrow && (
+        <Text variant="smallStrong" color="accent">
+          Pro
+        </Text>
+      )}
     </Row>
   );
 
@@ -42,7 +45,7 @@ export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode 
         <Toggle label={name} value={isOn} onChange={(value) => switchLayer(id, value)} />
       </Row>
       {isOn && (
-        <View style={styles.options}>
+        <View style={[styles.options, !isNarrow && styles.underWords]}>
           <Row>
             <Text variant="small" color="muted">
               Opacity
@@ -69,10 +72,11 @@ const useStyles = themedStyles((palette) => ({
   words: { flex: 1 },
   lock: {
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 2,
+    minHeight: 24,
     borderRadius: RADIUS.round,
     backgroundColor: palette.accentSoft,
   },
-  options: { gap: SPACE.sm, paddingLeft: 36, paddingBottom: SPACE.xs },
+  options: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+  underWords: { paddingLeft: 36 },
   percent: { minWidth: 44, textAlign: "right" },
 }));

@@ -1,7 +1,7 @@
 import type { Legend } from "@/layers/legend";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { SPACE } from "@/ui/theme";
+import { SPACE, useIsNarrow } from "@/ui/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { OriginNote } from "./OriginNote";
@@ -17,6 +17,7 @@ interface Props {
 /** One layer's legend: two lines, or one without the source when several layers share the card. */
 export function LegendRow({ legend, symbol, isCompact }: Props) {
   const { title, shortTitle, origin, ramp, low, middle, high } = legend;
+  const isNarrow = useIsNarrow();
   const scale = origin && (
     <>
       <Text variant="smallFigure">{low}</Text>
@@ -51,7 +52,7 @@ export function LegendRow({ legend, symbol, isCompact }: Props) {
       <Row spread wrap style={styles.heading}>
         <Row gap="xs" style={layout.shrink}>
           <Text variant="smallStrong" style={layout.shrink}>
-            {title}
+            {isNarrow ? shortTitle : title}
           </Text>
           {symbol}
         </Row>
@@ -65,5 +66,5 @@ export function LegendRow({ legend, symbol, isCompact }: Props) {
 const styles = StyleSheet.create({
   legend: { gap: SPACE.xs },
   heading: { rowGap: 0 },
-  shortTitle: { width: 88, flexShrink: 1 },
+  shortTitle: { minWidth: 88, flexShrink: 1 },
 });

@@ -7,23 +7,26 @@ import { useShownLayers } from "@/layers/settings";
 import { useNow } from "@/services/useNow";
 import { LightningLegend } from "@/storms/components/LightningLegend";
 import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { SPACE } from "@/ui/theme";
+import { SPACE, useIsShort } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { BreakLegend } from "./BreakLegend";
 import { LegendRow } from "./LegendRow";
 
-const MAX_FULL_LEGENDS = 2;
 const MAX_SHARE_OF_SCREEN = 0.26;
+/** How many legends fit in full, and how many at a line each. */
+const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
 
-/** A legend for each layer on the map. Past two they fold to a line each, and a tap unfolds them. */
+/** A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. */
 export function Legends() {
   const drawing = useDrawing();
   const note = useLegendNote();
   const now = useNow();
   const shown = useShownLayers();
+  const room = useIsShort() ? ROOM.short : ROOM.tall;
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const [isUnfolded, setIsUnfolded] = useState(false);
 
@@ -32,9 +35,23 @@ export function Legends() {
   const hasLightning = shown.includes("lightning");
   const count = layers.length + breakIds.length + Number(hasLightning);
   if (count === 0 && !note) return null;
-  const folds = count > MAX_FULL_LEGENDS;
-  const isCompact = folds && !isUnfolded;
 
+  const folds = count > room.full;
+  const isCompact = folds && !isUnfolded;
+  // The count of those left out takes a line itself.
+  const listed = isCompact && count > room.compact ? room.compact - 1 : count;
+  const legends = [
+    ...(drawing?.facts.map((facts, index) => (
+      <LegendRow
+        key={layers[index].id}
+        legend={legendOf(layers[index], facts, drawing.scene.units, now)}
+        symbol={<FlowKey layerId={layers[index].id} />}
+        isCompact={isCompact}
+      />
+    )) ?? []),
+    ...breakIds.map((id) => <BreakLegend key={id} layerId={id} isCompact={isCompact} />),
+    hasLightning && <LightningLegend key="lightning" isCompact={isCompact} />,
+  ];
   const rows = (
     <View style={[styles.rows, isCompact && styles.compact]}>
       {note && (
@@ -42,27 +59,20 @@ export function Legends() {
           {note}
         </Text>
       )}
-      {drawing?.facts.map((facts, index) => (
-        <LegendRow
-          key={layers[index].id}
-          legend={legendOf(layers[index], facts, drawing.scene.units, now)}
-          symbol={<FlowKey layerId={layers[index].id} />}
-          isCompact={isCompact}
-        />
-      ))}
-      {breakIds.map((id) => (
-        <BreakLegend key={id} layerId={id} isCompact={isCompact} />
-      ))}
-      {hasLightning && <LightningLegend isCompact={isCompact} />}
+      {legends.slice(0, listed)}
     </View>
   );
   if (!folds) return rows;
+
   return (
     <ScrollView style={{ maxHeight }}>
       <Touchable aria-expanded={isUnfolded} onPress={() => setIsUnfolded(!isUnfolded)}>
-        <View style={styles.handle}>
+        <Row gap="xs" style={[styles.handle, listed === count && styles.bare]}>
+          {listed < count && (
+            <Text variant="small" color="muted">{`${count - listed} more layers`}</Text>
+          )}
           <Icon name={isUnfolded ? "chevron-down" : "chevron-up"} color="muted" size={20} />
-        </View>
+        </Row>
         {rows}
       </Touchable>
     </ScrollView>
@@ -72,5 +82,6 @@ export function Legends() {
 const styles = StyleSheet.create({
   rows: { gap: SPACE.sm, paddingTop: SPACE.xs },
   compact: { gap: SPACE.xs },
-  handle: { height: 10, alignItems: "center", justifyContent: "center" },
+  handle: { justifyContent: "center" },
+  bare: { height: 10 },
 });

@@ -22,7 +22,6 @@ import { formatNumber } from "@core/units";
 import { StyleSheet, View } from "react-native";
 
 const HOUR_PLAYS_MS = 450;
-const MAX_TEXT_SCALE = 1.3;
 
 export function TimeSlider() {
   const hours = useHoursAhead();
@@ -44,10 +43,8 @@ export function TimeSlider() {
         <Icon name={isPlaying ? "pause-circle" : "play-circle"} color="strong" size={42} />
       </Touchable>
       <View style={styles.time}>
-        <Text variant="smallFigure" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {clock}
-        </Text>
-        <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="smallFigure">{clock}</Text>
+        <Text variant="small" color="muted">
           {offset}
         </Text>
       </View>
@@ -64,13 +61,13 @@ export function TimeSlider() {
       />
       {hours === 0 ? (
         <View style={styles.end}>
-          <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="small" color="muted">
             {`+${FORECAST_HOURS} h`}
           </Text>
         </View>
       ) : (
         <Touchable aria-label="Now" style={styles.end} onPress={returnToNow}>
-          <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="smallStrong" color="accent">
             Now
           </Text>
         </Touchable>

@@ -2,7 +2,7 @@ import type { Choice } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Icon } from "@/ui/Icon";
 import { layout } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useState } from "react";
@@ -37,7 +37,12 @@ export function FilterPill<Value>({
         style={[styles.pill, chosen !== undefined && styles.active]}
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="smallStrong" color={color} style={layout.shrink}>
+        <Text
+          variant="smallStrong"
+          color={color}
+          style={layout.shrink}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
+        >
           {chosen ?? name}
         </Text>
         <Icon name="chevron-down" color={color} size={20} />

@@ -1,12 +1,8 @@
 import { logCatch } from "@/logbook/logCatch";
 import { Button } from "@/ui/Button";
-import { SPACE } from "@/ui/theme";
-import { StyleSheet } from "react-native";
+import { SPACE, useIsNarrow } from "@/ui/theme";
 
 export function LogCatchButton() {
-  return (
-    <Button kind="strong" icon="hook" label="Log catch" style={styles.button} onPress={logCatch} />
-  );
+  const size = { minHeight: 60, paddingHorizontal: useIsNarrow() ? SPACE.lg : SPACE.xl };
+  return <Button kind="strong" icon="hook" label="Log catch" style={size} onPress={logCatch} />;
 }
-
-const styles = StyleSheet.create({ button: { minHeight: 60, paddingHorizontal: SPACE.xl } });

@@ -1,11 +1,12 @@
+import { usePhotoNames } from "@/logbook/hooks/usePhotoNames";
 import { headingOf, hrefOf } from "@/logbook/looks";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
+import { RejectionNotice } from "@/sync/components/RejectionNotice";
 import { SyncBadge } from "@/sync/components/SyncBadge";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { confirm } from "@/ui/Confirm";
-import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { closeSheet, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
@@ -42,12 +43,8 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
         >{`${formatDate(time, zone)} · ${formatClock(time, zone)}`}</Text>
         <SyncBadge record={record} />
       </Row>
-      {record.rejection !== undefined && (
-        <Notice tone="error" lead="Saved only on this phone.">
-          {record.rejection}
-        </Notice>
-      )}
-      <PhotoGallery recordId={record.id} names={record.photos} />
+      <RejectionNotice record={record} />
+      <PhotoGallery recordId={record.id} names={usePhotoNames(record.id, record.photos)} />
       {entry.kind === "catches" && <FishCard record={entry.record} />}
       {record.note !== undefined && (
         <Card title="Note">

@@ -1,9 +1,9 @@
 import type { LogSheetState } from "@/logbook/hooks/useLogForm";
 import { useIsAddingPhoto } from "@/logbook/hooks/usePhotoSources";
+import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import type { ReactNode } from "react";
 import { PhotoField } from "./PhotoField";
-import { SaveBar } from "./SaveBar";
 import { TimeAndPlaceFields } from "./TimeAndPlaceFields";
 
 interface Props extends LogSheetState {

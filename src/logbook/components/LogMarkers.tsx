@@ -5,12 +5,16 @@ import { STACKING } from "@/map/stacking";
 import { offerTap } from "@/map/taps";
 import { type Stored, useRecords } from "@/sync";
 import { Icon, type IconName } from "@/ui/Icon";
+import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, TOUCH, useThemeName } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, useThemeName } from "@/ui/theme";
 import { catchEntry, type Cluster, clustersIn, observationEntry } from "@core/logbook";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { View } from "react-native";
+
+/** A pin stands clear of the boat, which is on the very spot when a catch is logged. */
+const PIN_TIP = { x: 0.5, y: 1 };
 
 type Logged = Stored<"catches"> | Stored<"observations">;
 
@@ -43,7 +47,13 @@ function LogMarker({ newest, count, bounds }: Cluster<Logged>) {
   );
 
   return (
-    <MapMarker point={newest} label={label} zIndex={STACKING[entry.kind]} onPress={open}>
+    <MapMarker
+      point={newest}
+      label={label}
+      anchor={PIN_TIP}
+      zIndex={STACKING[entry.kind]}
+      onPress={open}
+    >
       {badge}
     </MapMarker>
   );
@@ -52,7 +62,7 @@ function LogMarker({ newest, count, bounds }: Cluster<Logged>) {
 function Badge({ icon, count }: { icon: IconName; count: number }) {
   const styles = useStyles();
   return (
-    <View style={styles.target}>
+    <View style={layout.target}>
       <View style={styles.badge}>
         <Icon name={icon} color="onStrong" size={18} />
         {count > 1 && (
@@ -66,17 +76,12 @@ function Badge({ icon, count }: { icon: IconName; count: number }) {
           </Text>
         )}
       </View>
+      <View style={styles.stem} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: {
-    minWidth: TOUCH.least,
-    height: TOUCH.least,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   badge: {
     flexDirection: "row",
     alignItems: "center",
@@ -87,5 +92,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.halo,
     backgroundColor: palette.strong,
   },
+  stem: { width: 2, height: 14, backgroundColor: palette.strong },
   count: { paddingHorizontal: 3 },
 }));

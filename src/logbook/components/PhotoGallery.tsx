@@ -4,7 +4,7 @@ import { useState } from "react";
 import { FullScreen } from "./FullScreen";
 import { PhotoImage } from "./PhotoImage";
 
-export function PhotoGallery({ recordId, names = [] }: { recordId: string; names?: string[] }) {
+export function PhotoGallery({ recordId, names }: { recordId: string; names: string[] }) {
   const [opened, setOpened] = useState<string | null>(null);
   if (names.length === 0) return null;
   return (

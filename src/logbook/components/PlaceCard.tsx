@@ -1,7 +1,7 @@
 import { useHomePort } from "@/chart/ports";
 import { showPoint } from "@/map/camera";
 import { useRecord } from "@/sync";
-import { Card } from "@/ui/Card";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import type { LatLon } from "@core/geo";
 import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
@@ -21,7 +21,7 @@ export function PlaceCard({ record }: { record: LatLon & Pick<Catch, "waypointId
   }
 
   return (
-    <Card>
+    <ListCard>
       <ListRow
         icon="map-marker-outline"
         aria-label={`Show ${formatPosition(record)} on the map`}
@@ -37,6 +37,6 @@ export function PlaceCard({ record }: { record: LatLon & Pick<Catch, "waypointId
           onPress={() => router.navigate(`/trip/${trip.id}`)}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }

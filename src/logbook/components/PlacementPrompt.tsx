@@ -6,21 +6,17 @@ import {
   useUnplacedObservation,
 } from "@/logbook/logObservation";
 import { type CatchTap, dropUnplaced, useUnplaced } from "@/logbook/unplaced";
+import { MapStatus } from "@/map/components/MapStatus";
 import { useRecentFix } from "@/map/position";
 import { useMapTaps } from "@/map/taps";
 import { saveFailure } from "@/sync";
-import { Button, IconButton } from "@/ui/Button";
-import { Card } from "@/ui/Card";
+import { Button, CloseButton } from "@/ui/Button";
 import { confirm } from "@/ui/Confirm";
-import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
-import { SPACE } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { countCatches } from "@core/logbook";
 import { formatDayAndClock, MINUTE_MS } from "@core/time";
 import { useEffect, useEffectEvent } from "react";
-import { StyleSheet, View } from "react-native";
 
 /** Catches this close in time came from one stop, so one tap places them all. */
 const SAME_STOP_MS = 5 * MINUTE_MS;
@@ -83,21 +79,16 @@ function Prompt({ subject, time, onPlace, onDiscard }: PromptProps) {
   }, [fix, time]);
 
   return (
-    <Card floating role="status" style={styles.card}>
-      <Row gap="xs">
-        <View style={layout.fill}>
-          <Text variant="smallStrong">{`Tap the map to place ${subject}`}</Text>
-          <Text variant="small" color="muted">
-            {`No position at ${formatDayAndClock(time, timeZone)}`}
-          </Text>
-        </View>
-        <IconButton label={`Discard ${subject}`} icon="close" color="muted" onPress={onDiscard} />
-      </Row>
-      {fix && <Button kind="soft" label="Use my position" onPress={() => onPlace(fix)} />}
-    </Card>
+    <MapStatus
+      isPinned
+      name="No position"
+      icon="map-marker-question-outline"
+      tone="plain"
+      title={`Tap the map to place ${subject}`}
+      details={[`No position at ${formatDayAndClock(time, timeZone)}`]}
+      trailing={<CloseButton label={`Discard ${subject}`} onPress={onDiscard} />}
+    >
+      {fix && <Button kind="plain" label="Use my position" onPress={() => onPlace(fix)} />}
+    </MapStatus>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignSelf: "stretch", paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
-});

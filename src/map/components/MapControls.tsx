@@ -1,8 +1,10 @@
 import { useOpenPanel } from "@/map/panels";
+import { MAX_TEXT_SCALE, TextScaleLimit } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FoldedStatuses } from "./FoldedStatuses";
 import { PANEL_MAX_WIDTH } from "./MapPanel";
 
 /** Google's terms require its logo, at the map's lower edge, to stay in view. */
@@ -10,7 +12,7 @@ const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
   top: ReactNode;
-  /** Banners and chips, down the left. */
+  /** Banners, down the left. */
   status: ReactNode;
   /** Round buttons, down the right. */
   tools: ReactNode;
@@ -19,30 +21,36 @@ interface Props {
   bottom: ReactNode;
 }
 
-/** Places what floats over the chart. Only the status stays while a panel is open. */
+/** Places what floats over the chart. Only pinned banners stay while a panel is open. */
 export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom }: Props) {
   const insets = useSafeAreaInsets();
-  const underPanel = useOpenPanel() !== null && styles.hidden;
+  const hasPanel = useOpenPanel() !== null;
+  const underPanel = hasPanel && styles.hidden;
   return (
-    <View
-      style={[
-        StyleSheet.absoluteFill,
-        styles.slot,
-        styles.frame,
-        { paddingTop: insets.top + SPACE.md },
-      ]}
-    >
-      <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
-      <View style={[styles.slot, styles.middle]}>
-        <View style={[styles.slot, styles.status]}>{status}</View>
-        <View style={[styles.slot, underPanel]}>{tools}</View>
+    <TextScaleLimit value={MAX_TEXT_SCALE.floating}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.slot,
+          styles.frame,
+          { paddingTop: insets.top + SPACE.md },
+        ]}
+      >
+        <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
+        <View style={[styles.slot, styles.middle]}>
+          <View style={[styles.slot, styles.status]}>
+            {!hasPanel && <FoldedStatuses />}
+            {status}
+          </View>
+          <View style={[styles.slot, styles.tools, underPanel]}>{tools}</View>
+        </View>
+        <View style={[styles.slot, styles.row, underPanel]}>
+          <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
+          {lowerRight}
+        </View>
+        <View style={[styles.slot, styles.bottom, underPanel]}>{bottom}</View>
       </View>
-      <View style={[styles.slot, styles.row, underPanel]}>
-        <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
-        {lowerRight}
-      </View>
-      <View style={[styles.slot, styles.bottom, underPanel]}>{bottom}</View>
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -51,7 +59,18 @@ const styles = StyleSheet.create({
   frame: { padding: SPACE.md, paddingBottom: MAP_LOGO_ROOM },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   middle: { flex: 1, flexDirection: "row", justifyContent: "space-between" },
-  status: { flex: 1, maxWidth: PANEL_MAX_WIDTH, alignItems: "flex-start" },
+  // A second column opens when the legend leaves too little height.
+  tools: { flexWrap: "wrap-reverse" },
+  // Cut off rather than under the buttons, with room for the shadows.
+  status: {
+    overflow: "hidden",
+    margin: -SPACE.sm,
+    padding: SPACE.sm,
+    flex: 1,
+    gap: 6,
+    maxWidth: PANEL_MAX_WIDTH,
+    alignItems: "flex-start",
+  },
   bottom: { maxWidth: PANEL_MAX_WIDTH },
   hidden: { display: "none" },
 });

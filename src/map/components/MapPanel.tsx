@@ -1,7 +1,7 @@
 import { closePanel, useOpenPanel } from "@/map/panels";
-import { IconButton } from "@/ui/Button";
+import { CloseButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
@@ -52,14 +52,16 @@ function OpenPanel({ name, title, subtitle, footer, onClose = closePanel, childr
           <View style={styles.grabber} />
           <Row>
             <View style={layout.fill}>
-              <Text variant="heading">{title}</Text>
+              <Text variant="heading" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+                {title}
+              </Text>
               {subtitle !== undefined && (
-                <Text variant="small" color="muted">
+                <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
                   {subtitle}
                 </Text>
               )}
             </View>
-            <IconButton label="Close" icon="close-circle" color="text" onPress={onClose} />
+            <CloseButton onPress={onClose} />
           </Row>
         </View>
       </GestureDetector>
@@ -110,5 +112,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.line,
   },
   section: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: palette.line },
 }));

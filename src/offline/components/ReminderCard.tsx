@@ -1,11 +1,11 @@
 import { reminderChoices, remindOfFeedingPeriods } from "@/offline/reminders";
-import { remindersState } from "@/services/reminders";
+import { mayRemindLate, openAlarmSettings, remindersState } from "@/services/reminders";
 import { useStore } from "@/services/useStore";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { Toggle } from "@/ui/Toggle";
+import { ToggleRow } from "@/ui/Toggle";
 import { openSettings } from "expo-linking";
 
 export function ReminderCard() {
@@ -15,16 +15,18 @@ export function ReminderCard() {
       <Text variant="small" color="muted">
         On a charted trip, this phone reminds you when to turn for home. It needs no signal.
       </Text>
-      <ListRow
-        title="Feeding periods too"
-        trailing={
-          <Toggle
-            label="Feeding periods too"
-            value={feedingPeriods}
-            onChange={remindOfFeedingPeriods}
-          />
-        }
+      <ToggleRow
+        label="Feeding periods too"
+        value={feedingPeriods}
+        onChange={remindOfFeedingPeriods}
       />
+      {mayRemindLate && (
+        <ListRow
+          title="Remind to the minute"
+          detail="Allow Alarms & reminders, or Android may be up to an hour late."
+          onPress={openAlarmSettings}
+        />
+      )}
       {useStore(remindersState).isBlocked && (
         <Notice
           tone="caution"

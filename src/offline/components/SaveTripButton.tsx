@@ -1,10 +1,10 @@
-import { summarize } from "@/offline/inventory";
 import { usePacks } from "@/offline/packs";
 import { saveTrip } from "@/offline/saving";
-import { useNow } from "@/services/useNow";
 import { useRecord } from "@/sync";
 import { Button } from "@/ui/Button";
-import { Notice } from "@/ui/Notice";
+import { Icon } from "@/ui/Icon";
+import { layout, Row } from "@/ui/Row";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { router } from "expo-router";
 import { SaveProgress } from "./SaveProgress";
 
@@ -12,7 +12,7 @@ import { SaveProgress } from "./SaveProgress";
 export function SaveTripButton({ tripId }: { tripId: string }) {
   const trip = useRecord("trips", tripId);
   const pack = usePacks().find(({ id }) => id === tripId);
-  const now = useNow();
+
   if (trip?.status !== "charted") return null;
   if (!pack)
     return (
@@ -22,18 +22,19 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
         onPress={() => saveTrip(trip)}
       />
     );
+  if (pack.isUnfinished) return <SaveProgress pack={pack} />;
   return (
-    <>
-      <SaveProgress pack={pack} />
-      {!pack.isUnfinished && (
-        <Notice
-          tone="good"
-          lead="Saved for offshore."
-          action={{ label: "See what is aboard", onPress: () => router.push("/offshore") }}
-        >
-          {summarize(pack, now)}
-        </Notice>
-      )}
-    </>
+    <Row role="status">
+      <Icon name="check-circle" color="good" />
+      <Text variant="bodyStrong" color="good" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+        Saved
+      </Text>
+      <Button
+        kind="soft"
+        label="See what is aboard"
+        style={layout.fill}
+        onPress={() => router.push("/offshore")}
+      />
+    </Row>
   );
 }

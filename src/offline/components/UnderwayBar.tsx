@@ -1,4 +1,4 @@
-import { useOpenPanel } from "@/map/panels";
+import { MapStatus } from "@/map/components/MapStatus";
 import { useRecentFix } from "@/map/position";
 import { useStopsReached } from "@/offline/hooks/useStopsReached";
 import { useNow } from "@/services/useNow";
@@ -6,8 +6,6 @@ import { useRecords } from "@/sync";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { Touchable } from "@/ui/Touchable";
 import { timeZoneAt } from "@core/chart";
 import { sum } from "@core/math";
 import { formatRangeAndBearing } from "@core/navigationText";
@@ -18,12 +16,11 @@ import { useMemo } from "react";
 
 export function UnderwayBar() {
   const trip = useTripUnderWay();
-  const isCovered = useOpenPanel() !== null;
-  return trip && !isCovered && <Bar trip={trip} />;
+
+  return trip && <Bar trip={trip} />;
 }
 
 function Bar({ trip }: { trip: Trip }) {
-  const styles = useStyles();
   const boat = useRecentFix();
   const reached = useStopsReached(trip, boat);
   const catches = useRecords("catches");
@@ -53,10 +50,11 @@ function Bar({ trip }: { trip: Trip }) {
   ].join(". ");
 
   return (
-    <Touchable
-      aria-label={`Trip under way. ${spoken}`}
-      style={styles.bar}
-      onPress={() => router.push(`/trip/${trip.id}`)}
+    <MapStatus
+      name="Trip"
+      icon="map-marker-path"
+      tone={isTimeToTurn ? "danger" : "plain"}
+      press={{ label: `Trip under way. ${spoken}`, onPress: () => router.push(`/trip/${trip.id}`) }}
     >
       {legs.map(({ name, course }) => (
         <Row key={name} spread wrap>
@@ -72,16 +70,6 @@ function Bar({ trip }: { trip: Trip }) {
           {turn}
         </Text>
       </Row>
-    </Touchable>
+    </MapStatus>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  bar: {
-    ...floatingLook(palette),
-    maxWidth: "100%",
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.card,
-  },
-}));

@@ -1,9 +1,7 @@
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
-import { ListRow } from "@/ui/ListRow";
+import { ChoiceList } from "@/ui/ChoiceList";
 import type { Report } from "@core/records";
 import { formatDayAndClock } from "@core/time";
-import { View } from "react-native";
 
 const TITLE = "Reports for this trip";
 
@@ -15,21 +13,14 @@ interface Props {
 }
 
 export function EditionList({ editions, shown, zone, onChoose }: Props) {
+  const choices = editions.map(({ id, full, generatedAt }) => ({
+    value: id,
+    label: full ? "Full report" : "Summary",
+    detail: formatDayAndClock(generatedAt, zone),
+  }));
   return (
     <Card title={TITLE}>
-      <View role="radiogroup" aria-label={TITLE}>
-        {editions.map(({ id, full, generatedAt }) => (
-          <ListRow
-            key={id}
-            role="radio"
-            aria-checked={id === shown.id}
-            title={full ? "Full report" : "Summary"}
-            detail={formatDayAndClock(generatedAt, zone)}
-            trailing={id === shown.id && <Icon name="check" color="accent" />}
-            onPress={() => onChoose(id)}
-          />
-        ))}
-      </View>
+      <ChoiceList title={TITLE} choices={choices} value={shown.id} onChoose={onChoose} />
     </Card>
   );
 }

@@ -1,8 +1,6 @@
 import { useIsPro } from "@/billing/entitlement";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
-import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, usePalette } from "@/ui/theme";
 import { router } from "expo-router";
@@ -13,13 +11,13 @@ export function UpgradeBanner() {
   const backgroundColor = usePalette().accentSoft;
   if (useIsPro()) return null;
   return (
-    <Card role="region" aria-label={TITLE} style={{ backgroundColor, gap: SPACE.md }}>
-      <Row>
-        <Icon name="lock-outline" color="accent" />
-        <Text variant="heading" style={layout.shrink}>
-          {TITLE}
-        </Text>
-      </Row>
+    <Card
+      role="region"
+      aria-label={TITLE}
+      title={TITLE}
+      icon="lock-outline"
+      style={{ backgroundColor, gap: SPACE.md }}
+    >
       <Text>
         Pro adds the breaks, color, current and structure on your grounds, how to work each stop,
         and notes for the run and the bar.

@@ -1,4 +1,3 @@
-import { withAccount } from "@/account/signInGate";
 import { addWaypoint } from "@/saved/navigation";
 import { drawZone } from "@/saved/zoneDraft";
 import { startTrack } from "@/tracks/controls";
@@ -15,7 +14,7 @@ const BUTTONS = {
   zones: {
     label: "Draw a zone",
     icon: "shape-polygon-plus",
-    onPress: () => withAccount("Sign in to draw a zone.", () => void drawZone(null)),
+    onPress: () => void drawZone(null),
   },
   tracks: { label: "Start recording", icon: "record-circle-outline", onPress: startTrack },
 } as const;

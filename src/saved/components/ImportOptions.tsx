@@ -1,7 +1,6 @@
 import { Card } from "@/ui/Card";
-import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
-import { Toggle } from "@/ui/Toggle";
+import { ToggleRow } from "@/ui/Toggle";
 import { counted } from "@core/counted";
 import type { Marks } from "@core/exchange";
 import { type ImportChoices, seemsToLackWest } from "@core/saved";
@@ -19,16 +18,11 @@ export function ImportOptions({ marks, choices, onChange }: Props) {
   if (eastCount === 0 && marks.routes.length === 0) return null;
 
   const option = (name: keyof ImportChoices, title: string, detail?: string) => (
-    <ListRow
-      title={title}
+    <ToggleRow
+      label={title}
       detail={detail}
-      trailing={
-        <Toggle
-          label={title}
-          value={choices[name]}
-          onChange={(on) => onChange({ ...choices, [name]: on })}
-        />
-      }
+      value={choices[name]}
+      onChange={(on) => onChange({ ...choices, [name]: on })}
     />
   );
   return (

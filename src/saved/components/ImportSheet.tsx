@@ -1,6 +1,6 @@
 import { explainImportError, pickFile } from "@/saved/importing";
 import { Button } from "@/ui/Button";
-import { Card, Divider } from "@/ui/Card";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
@@ -36,21 +36,21 @@ export function ImportSheet() {
   );
   return (
     <Screen kind="sheet" title="Import" footer={footer}>
-      <Card>
+      <ListCard>
         <ListRow
           icon="radar"
           title="GPX"
           detail="From Garmin, Lowrance, Navionics and other plotters"
         />
-        <Divider />
+
         <ListRow icon="earth" title="KML" detail="From Google Earth" />
-        <Divider />
+
         <ListRow
           icon="table"
           title="CSV"
           detail="A spreadsheet with columns headed Name, Latitude, Longitude and Notes"
         />
-      </Card>
+      </ListCard>
       <Text variant="small" color="muted">
         {`Up to ${MAX_FILE_MB} MB. You see what a file holds before it is saved, and nothing is added twice.`}
       </Text>

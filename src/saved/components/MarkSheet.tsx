@@ -3,12 +3,11 @@ import type { Saving } from "@/saved/hooks/useMarkForm";
 import { KINDS } from "@/saved/kinds";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
-import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
+import { RejectionNotice } from "@/sync/components/RejectionNotice";
 import { confirm } from "@/ui/Confirm";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
-import { layout, Row } from "@/ui/Row";
+import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { showToast } from "@/ui/Toast";
 import type { SavedMark } from "@core/saved";
@@ -44,32 +43,18 @@ export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
     await deleteRecord(kind, record.id).catch((error) => showToast(explainError(error)));
   }
 
-  const footer = (
-    <>
-      {saving.failure !== null && <Notice tone="error">{saving.failure}</Notice>}
-      <Row>
-        {!isLocked && (
-          <Button kind="danger" label="Delete" style={layout.fill} onPress={() => void remove()} />
-        )}
-        <Button label="Save" busy={saving.isSaving} style={layout.fill} onPress={saving.onSave} />
-      </Row>
-    </>
-  );
+  const footer = <SaveBar {...saving} onDelete={isLocked ? undefined : remove} />;
 
   return (
     <Screen kind="sheet" title={record.name} footer={footer}>
-      {record.rejection !== undefined && (
-        <Notice tone="error" lead="Saved only on this phone.">
-          {record.rejection}
-        </Notice>
-      )}
+      <RejectionNotice record={record} />
       {children}
-      <Card>
+      <ListCard>
         {links}
         {canExport && (
           <ListRow icon="export-variant" title="Export as GPX" trailing={null} onPress={share} />
         )}
-      </Card>
+      </ListCard>
     </Screen>
   );
 }

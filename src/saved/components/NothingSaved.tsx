@@ -16,20 +16,19 @@ export function NothingSaved({ kind, onImport }: { kind: SavedKind; onImport(): 
   const { icon } = KINDS[kind];
   if (useAccount() === null) {
     return (
-      <>
-        <EmptyState
-          icon={icon}
-          title={`Sign in to keep your ${kind}`}
-          message="They stay private, work with no signal and sync to all your devices."
-        />
-        <Button kind="soft" label="Sign in" onPress={() => router.navigate("/sign-in")} />
-      </>
+      <EmptyState
+        icon={icon}
+        title={`Sign in to keep your ${kind}`}
+        message="They stay private, work with no signal and sync to all your devices."
+        action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
+      />
     );
   }
   return (
     <OnceLoaded>
-      <EmptyState icon={icon} title={`No ${kind} yet`} message={HINTS[kind]} />
-      <Button kind="soft" icon="tray-arrow-down" label="Import from a file" onPress={onImport} />
+      <EmptyState icon={icon} title={`No ${kind} yet`} message={HINTS[kind]}>
+        <Button kind="plain" icon="tray-arrow-down" label="Import from a file" onPress={onImport} />
+      </EmptyState>
     </OnceLoaded>
   );
 }

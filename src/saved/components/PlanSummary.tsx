@@ -49,12 +49,8 @@ export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: 
                 title={counted(plan[kind].length, KINDS[kind].noun)}
               />
               {examples[kind].map(([name, fact], index) => (
-                <Row key={index}>
-                  <Text
-                    variant="smallStrong"
-                    numberOfLines={1}
-                    style={[layout.fill, { minWidth: 48 }]}
-                  >
+                <Row key={index} spread wrap style={{ rowGap: 0 }}>
+                  <Text variant="smallStrong" numberOfLines={1} style={layout.shrink}>
                     {name}
                   </Text>
                   <Text variant="small" color="muted" style={layout.shrink}>

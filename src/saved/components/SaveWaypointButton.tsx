@@ -1,18 +1,12 @@
 import { addWaypoint } from "@/saved/navigation";
-import { Button } from "@/ui/Button";
-import { layout } from "@/ui/Row";
-import { SPACE, useIsNarrow } from "@/ui/theme";
+import { SideButton } from "@/ui/SideButton";
 import type { LatLon } from "@core/geo";
 
 export function SaveWaypointButton({ point }: { point: LatLon }) {
-  const isNarrow = useIsNarrow();
   return (
-    <Button
-      kind="soft"
+    <SideButton
       icon="map-marker-plus-outline"
-      label={isNarrow ? "Save" : "Save waypoint"}
-      aria-label="Save waypoint"
-      style={[layout.grow, layout.shrink, { paddingHorizontal: SPACE.xs }]}
+      label="Save waypoint"
       onPress={() => addWaypoint(point)}
     />
   );

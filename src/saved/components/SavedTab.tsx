@@ -1,6 +1,7 @@
 import { withAccount } from "@/account/signInGate";
 import { useSavedList } from "@/saved/hooks/useSavedList";
 import { KINDS } from "@/saved/kinds";
+import { useAccount } from "@/services/session";
 import { syncNow } from "@/sync";
 import { SyncNotice } from "@/sync/components/SyncNotice";
 import { RecordingCard } from "@/tracks/components/RecordingCard";
@@ -8,7 +9,6 @@ import { IconButton } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCell } from "@/ui/ListCell";
-import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
 import { usePaging } from "@/ui/usePaging";
@@ -37,13 +37,14 @@ export function SavedTab() {
   const [search, setSearch] = useState("");
   const { marks, total, origin } = useSavedList(kind, order, search);
   const paging = usePaging(marks);
+  const isGuest = useAccount() === null;
   const refresh = useMutation({ mutationFn: syncNow });
 
   const actions = (
-    <Row>
+    <>
       <IconButton kind="soft" icon="tray-arrow-down" label="Import" onPress={openImport} />
       <ExportButton kind={kind} listed={marks} />
-    </Row>
+    </>
   );
   const header = (
     <View style={styles.header}>
@@ -70,7 +71,7 @@ export function SavedTab() {
       title="Saved"
       scrolls={total === 0}
       actions={actions}
-      footer={<AddButton kind={kind} />}
+      footer={isGuest ? undefined : <AddButton kind={kind} />}
     >
       {total === 0 ? (
         <>

@@ -8,8 +8,9 @@ import { useWaypoints } from "@/saved/hooks/useWaypoints";
 import { openMark } from "@/saved/navigation";
 import { CENTER_ANCHOR } from "@/services/map";
 import { useMarkColor } from "@/ui/markColors";
+import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, themedStyles, TOUCH } from "@/ui/theme";
+import { RADIUS, themedStyles } from "@/ui/theme";
 import { counted } from "@core/counted";
 import { chartName, type WaypointGroup, waypointsIn } from "@core/saved";
 import { type Viewport, zoomOf } from "@core/viewport";
@@ -46,7 +47,7 @@ const WaypointMarker = memo(function WaypointMarker({
         zIndex={STACKING.waypoints}
         onPress={() => press({ waypoint, count })}
       >
-        <View style={styles.target}>
+        <View style={layout.target}>
           <View style={[isSingle ? styles.diamond : styles.group, { backgroundColor }]}>
             {!isSingle && (
               <Text variant="smallFigure" color="halo" maxFontSizeMultiplier={1}>
@@ -81,12 +82,6 @@ function press({ waypoint, count }: WaypointGroup): void {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: {
-    minWidth: TOUCH.least,
-    height: TOUCH.least,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   diamond: {
     width: 19,
     height: 19,

@@ -1,4 +1,3 @@
-import { SaveBar } from "@/logbook/components/SaveBar";
 import { closePanel } from "@/map/panels";
 import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { currentTime } from "@/services";
@@ -6,6 +5,7 @@ import { createRecord, readRecords, type Stored, updateRecord } from "@/sync";
 import { Card } from "@/ui/Card";
 import { FormField } from "@/ui/FormField";
 import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
+import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";

@@ -1,13 +1,13 @@
 import { useUnits } from "@/account/preferences";
 import { formatBreakDistance } from "@/scoring/readings";
 import { Meter } from "@/ui/Meter";
-import { Row } from "@/ui/Row";
+import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
 import type { FactorScore } from "@core/fishScore";
 import type { FactorId, Species } from "@core/species";
 import { formatMeasure, type Quantity, type Units } from "@core/units";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 type Format = (value: number | null, units: Units) => string;
 
@@ -29,25 +29,36 @@ const DEEP_TEMPERATURE: Partial<Record<Species["habitat"], string>> = {
   seabed: "Seabed temp.",
 };
 
+const COLUMNS = { name: 108, value: 100 };
+const LEAST_INLINE_WIDTH = 300;
+
 export function FactorBars({ factors, species }: { factors: FactorScore[]; species: Species }) {
   const units = useUnits();
+  const { width, fontScale } = useWindowDimensions();
+  // Large text leaves a bar no room between the words, so it goes under them.
+  const isStacked = width / fontScale < LEAST_INLINE_WIDTH;
   return (
     <View style={styles.table}>
       {factors.map(({ id, value, fit }) => {
         const name =
           (id === "temperature" && DEEP_TEMPERATURE[species.habitat]) || FACTORS[id].name;
+        const bar = <Meter label={`${name} fit`} share={fit ?? 0} />;
         return (
-          <Row key={id}>
-            <Text variant="small" style={styles.name}>
-              {name}
-            </Text>
-            <View style={styles.bar}>
-              <Meter label={`${name} fit`} share={fit ?? 0} />
-            </View>
-            <Text variant="smallFigure" style={styles.value}>
-              {FACTORS[id].format(value, units)}
-            </Text>
-          </Row>
+          <View key={id}>
+            <Row spread>
+              <Text variant="small" style={!isStacked && { minWidth: COLUMNS.name * fontScale }}>
+                {name}
+              </Text>
+              {!isStacked && <View style={layout.fill}>{bar}</View>}
+              <Text
+                variant="smallFigure"
+                style={[styles.value, !isStacked && { minWidth: COLUMNS.value * fontScale }]}
+              >
+                {FACTORS[id].format(value, units)}
+              </Text>
+            </Row>
+            {isStacked && bar}
+          </View>
         );
       })}
     </View>
@@ -56,7 +67,5 @@ export function FactorBars({ factors, species }: { factors: FactorScore[]; speci
 
 const styles = StyleSheet.create({
   table: { gap: SPACE.sm },
-  name: { minWidth: 108 },
-  bar: { flex: 1 },
-  value: { minWidth: 100, textAlign: "right" },
+  value: { flexShrink: 1, textAlign: "right" },
 });

@@ -1,5 +1,4 @@
-import { Icon, type IconName } from "@/ui/Icon";
-import type { ColorRole } from "@/ui/palettes";
+import { IconBadge, type IconBadgeProps } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
@@ -12,7 +11,7 @@ interface Props {
   record: SyncMarks;
   title: string;
   facts: string;
-  badge: { icon: IconName; ink: ColorRole; fill: string };
+  badge: IconBadgeProps;
   /** Neighboring rows join into one card. */
   isFirst: boolean;
   isLast: boolean;
@@ -26,9 +25,7 @@ export function RecordRow({ record, title, facts, badge, isFirst, isLast, onPres
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}
       onPress={onPress}
     >
-      <View style={[styles.badge, { backgroundColor: badge.fill }]}>
-        <Icon name={badge.icon} color={badge.ink} size={22} />
-      </View>
+      <IconBadge {...badge} />
       <View style={[styles.words, !isLast && styles.divided]}>
         <Row>
           <Text variant="bodyStrong" numberOfLines={2} style={layout.fill}>
@@ -59,14 +56,6 @@ const useStyles = themedStyles((palette) => ({
   },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  badge: {
-    width: 40,
-    height: 40,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.accentSoft,
-  },
   words: { flex: 1, paddingVertical: SPACE.md },
   divided: { borderBottomWidth: 1, borderBottomColor: palette.line },
 }));

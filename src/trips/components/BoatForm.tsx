@@ -4,10 +4,9 @@ import { saveBoat } from "@/trips/boat";
 import { BOAT_FIGURES, boatText, boatTextSchema, symbolOf } from "@/trips/boatForm";
 import { conversation } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
-import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { FormField, NumberField } from "@/ui/FormField";
-import { Notice } from "@/ui/Notice";
+import { FieldRow, FormField, NumberField } from "@/ui/FormField";
+import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
@@ -27,6 +26,7 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
   });
   const close = useDiscardGuard(!useStore(form.store, (state) => state.isDefaultValue));
   const isValid = useStore(form.store, (state) => state.isValid);
+  const isSaving = useStore(form.store, (state) => state.isSubmitting);
 
   async function save(entered: Boat): Promise<void> {
     try {
@@ -51,10 +51,11 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
       kind="sheet"
       title="Your boat"
       footer={
-        <>
-          {!isValid && <Notice tone="error">Check the marked fields.</Notice>}
-          <Button label="Save" onPress={() => form.handleSubmit()} />
-        </>
+        <SaveBar
+          failure={isValid ? null : "Check the marked fields."}
+          isSaving={isSaving}
+          onSave={() => form.handleSubmit()}
+        />
       }
     >
       <Card>
@@ -63,8 +64,10 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
             <FormField field={field} label="Name (optional)" maxLength={MAX_BOAT_NAME_LENGTH} />
           )}
         </form.Field>
-        {figure("lengthM")}
-        {figure("cruiseKt")}
+        <FieldRow>
+          {figure("lengthM")}
+          {figure("cruiseKt")}
+        </FieldRow>
       </Card>
       <Card title="Fuel" aside="A third stays in reserve">
         {figure("cruiseLPerHour")}
@@ -72,8 +75,10 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
         {figure("tankL")}
       </Card>
       <Card title="Limits">
-        {figure("windLimitKt")}
-        {figure("seaLimitM")}
+        <FieldRow>
+          {figure("windLimitKt")}
+          {figure("seaLimitM")}
+        </FieldRow>
         <Text variant="small" color="muted">
           Plans turn you for home before the forecast’s steady wind or seas pass these.
         </Text>

@@ -2,17 +2,18 @@ import { useStore } from "@/services/useStore";
 import { conversation, editDraft } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { IconButton } from "@/ui/Button";
+import { Input } from "@/ui/Input";
 import { Row } from "@/ui/Row";
-import { Text, TYPE } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, themedStyles, TOUCH, usePalette } from "@/ui/theme";
+import { Text } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import { messageSchema } from "@core/api/trips";
 import { useEffect, useState } from "react";
-import { Keyboard, TextInput } from "react-native";
+import { Keyboard } from "react-native";
 import { subscribeKey } from "valtio/utils";
 
 export function Composer() {
   const styles = useStyles();
-  const palette = usePalette();
+
   const { say } = usePlanner();
   const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
   // A controlled field must hear of each key at once, or its caret jumps to the end.
@@ -34,10 +35,10 @@ export function Composer() {
         </Text>
       )}
       <Row style={styles.bar}>
-        <TextInput
+        <Input
           aria-label="Message"
           placeholder="Where, and for what?"
-          placeholderTextColor={palette.muted}
+
           enterKeyHint="send"
           value={draft}
           onChangeText={editDraft}
@@ -58,14 +59,5 @@ export function Composer() {
 
 const useStyles = themedStyles((palette) => ({
   bar: { ...floatingLook(palette), borderRadius: RADIUS.round, padding: SPACE.xs },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH.least,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.round,
-    fontFamily: TYPE.body.fontFamily,
-    fontSize: TYPE.body.fontSize,
-    color: palette.text,
-  },
+  input: { flex: 1, paddingHorizontal: SPACE.md, borderRadius: RADIUS.round },
 }));

@@ -2,7 +2,6 @@ import { useRecords } from "@/sync";
 import type { Choice } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
-import { TextField } from "@/ui/TextField";
 import { GROUNDS, type Port } from "@core/chart";
 import { formatRangeAndBearing } from "@core/navigationText";
 import { MAX_RANGE_NM, namesOf, type Place, plainName } from "@core/planner";
@@ -51,15 +50,9 @@ export function GroundsDialog({ port, value, ...handlers }: Props) {
       title="Grounds"
       value={value}
       choices={[{ value: null, label: BEST_WATER, icon: "radar" }, ...places]}
+      search={{ label: "Search grounds", value: search, onChange: setSearch }}
       {...handlers}
     >
-      <TextField
-        label="Search grounds and waypoints"
-        value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-        enterKeyHint="search"
-      />
       {places.length === 0 && (
         <Text color="muted">{`None found within ${MAX_RANGE_NM} nm of ${port.name}.`}</Text>
       )}

@@ -5,11 +5,12 @@ import { usePlanner } from "@/trips/hooks/usePlanner";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import type { IconName } from "@/ui/Icon";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
+import { SPACE } from "@/ui/theme";
 import { knownPort, nextFirstLight, placeName, speciesList, withPort } from "@core/planner";
 import { formatDayAndClock } from "@core/time";
 import { useState } from "react";
-import { View } from "react-native";
 import { BoatRow } from "./BoatRow";
 import { DepartureDialog } from "./DepartureDialog";
 import { BEST_WATER, GroundsDialog } from "./GroundsDialog";
@@ -37,8 +38,8 @@ export function Pickers() {
   );
 
   return (
-    <Card>
-      <View>
+    <Card style={{ paddingTop: SPACE.xs }}>
+      <List>
         {row("Species", "fish", speciesList(request.speciesIds))}
         {row("Port", "anchor", port.name)}
         {row(
@@ -48,7 +49,7 @@ export function Pickers() {
         )}
         {row("Departure", "clock-outline", formatDayAndClock(departure, port.timeZone))}
         <BoatRow />
-      </View>
+      </List>
       <Button label="Find stops" onPress={() => plan(request)} />
       {open === "Species" && (
         <SpeciesDialog

@@ -41,7 +41,9 @@ export function PlanChat() {
       scrollRef={scroller}
       actions={
         !isPicking &&
-        !isWaiting && <IconButton label="Show pickers" icon="tune-variant" onPress={showPickers} />
+        !isWaiting && (
+          <IconButton kind="soft" label="Show pickers" icon="tune-variant" onPress={showPickers} />
+        )
       }
       footer={
         <>

@@ -1,5 +1,6 @@
 import { forgetIfStale } from "@/trips/conversation";
 import { Button } from "@/ui/Button";
+import { useIsNarrow } from "@/ui/theme";
 import { router } from "expo-router";
 
 export function PlanTripButton() {
@@ -7,7 +8,7 @@ export function PlanTripButton() {
     <Button
       kind="floating"
       color="accent"
-      icon="map-marker-path"
+      icon={useIsNarrow() ? undefined : "map-marker-path"}
       label="Plan trip"
       onPress={() => {
         forgetIfStale();

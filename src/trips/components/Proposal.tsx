@@ -4,7 +4,7 @@ import { acceptProposal, declineProposal } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { showTrip } from "@/trips/shownTrip";
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
+import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { type Action, Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
@@ -75,13 +75,13 @@ function AddBoatCard() {
   const wind = formatMeasure("speedKt", ASSUMED_HANDLING.windLimitKt, units);
   const seas = formatMeasure("waveM", ASSUMED_HANDLING.seaLimitM, units);
   return (
-    <Card>
+    <ListCard>
       <ListRow
         icon="ferry"
         title="Add your boat for fuel"
         detail={`Until then, limits are ${wind} and ${seas}`}
         onPress={() => router.navigate("/boat")}
       />
-    </Card>
+    </ListCard>
   );
 }

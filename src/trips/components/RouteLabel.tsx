@@ -20,7 +20,7 @@ export function RouteLabel({ trip }: { trip: Trip }) {
   const point = useMemo(() => viewport && labelPoint(trip, viewport), [trip, viewport]);
   return (
     point && (
-      <MapMarker point={point} label={NOT_FOR_NAVIGATION} zIndex={STACKING.gapLabels}>
+      <MapMarker point={point} label={NOT_FOR_NAVIGATION} zIndex={STACKING.routeLabel}>
         {PILL}
       </MapMarker>
     )

@@ -1,12 +1,12 @@
 import { Button } from "@/ui/Button";
 import { Dialog } from "@/ui/Dialog";
 import { Icon } from "@/ui/Icon";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { MAX_TRIP_SPECIES } from "@core/planner";
 import { SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
 import { useState } from "react";
-import { View } from "react-native";
 
 interface Props {
   value: SpeciesId[];
@@ -28,9 +28,13 @@ export function SpeciesDialog({ value, onChoose, onClose }: Props) {
   }
 
   return (
-    <Dialog title="Species" onClose={finish}>
+    <Dialog
+      title="Species"
+      onClose={finish}
+      footer={<Button label="Done" disabled={chosen.length === 0} onPress={finish} />}
+    >
       <Text variant="small" color="muted">{`Choose up to ${MAX_TRIP_SPECIES}.`}</Text>
-      <View>
+      <List>
         {SPECIES_IDS.map((id) => (
           <ListRow
             key={id}
@@ -47,8 +51,7 @@ export function SpeciesDialog({ value, onChoose, onClose }: Props) {
             onPress={() => toggle(id)}
           />
         ))}
-      </View>
-      <Button label="Done" disabled={chosen.length === 0} onPress={finish} />
+      </List>
     </Dialog>
   );
 }

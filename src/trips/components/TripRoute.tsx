@@ -1,11 +1,13 @@
 import { MapLine, MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
+import { offerTap } from "@/map/taps";
 import { useShownTrip } from "@/trips/shownTrip";
-import { TOUCH, usePalette } from "@/ui/theme";
+import { layout } from "@/ui/Row";
+import { usePalette } from "@/ui/theme";
 import type { Trip } from "@core/records";
 import { router } from "expo-router";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { RouteLabel } from "./RouteLabel";
 import { StopBadge } from "./StopBadge";
 
@@ -28,22 +30,15 @@ const Route = memo(function Route({ trip }: { trip: Trip }) {
           point={stop}
           label={`Stop ${index + 1}: ${stop.label}`}
           zIndex={STACKING.stops}
-          onPress={() => router.navigate(`/trip/${id}`)}
+          onPress={() =>
+            offerTap({ lat: stop.lat, lon: stop.lon }) || router.navigate(`/trip/${id}`)
+          }
         >
-          <View style={styles.target}>
+          <View style={layout.target}>
             <StopBadge number={index + 1} />
           </View>
         </MapMarker>
       ))}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  target: {
-    width: TOUCH.least,
-    height: TOUCH.least,
-    alignItems: "center",
-    justifyContent: "center",
-  },
 });

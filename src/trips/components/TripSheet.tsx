@@ -1,16 +1,11 @@
-import { explainError } from "@/services/api";
 import { useRecord } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
-import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
-import { ListRow } from "@/ui/ListRow";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
 import { knownPort, tripTitle } from "@core/planner";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDate, formatDayAndClock } from "@core/time";
@@ -18,6 +13,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { DayPlan } from "./DayPlan";
 import { SmallPrint } from "./SmallPrint";
+import { TripActions } from "./TripActions";
 import { TripCard } from "./TripCard";
 
 interface Props {
@@ -49,8 +45,6 @@ function Details({ trip }: { trip: Trip }) {
   const { timeZone } = knownPort(trip.originPortId);
   const isCompleted = trip.status === "completed";
   const canHide = useShownTrip()?.id === trip.id && isCompleted;
-  const run = (action: (trip: Trip) => Promise<void>) => () =>
-    action(trip).catch((error) => showToast(explainError(error)));
 
   function openOnMap() {
     showTrip(trip);
@@ -82,21 +76,7 @@ function Details({ trip }: { trip: Trip }) {
         </Text>
       </TripCard>
       <DayPlan trip={trip} />
-      <Card>
-        <ListRow icon="export-variant" title="Export GPX" onPress={run(exportGpx)} />
-        {!isCompleted && (
-          <>
-            <ListRow icon="lifebuoy" title="Share float plan" onPress={run(shareFloatPlan)} />
-            <ListRow icon="flag-checkered" title="Mark completed" onPress={run(askToComplete)} />
-          </>
-        )}
-        <ListRow
-          icon="trash-can-outline"
-          title="Delete"
-          color="danger"
-          onPress={run(askToDelete)}
-        />
-      </Card>
+      <TripActions trip={trip} />
       <SmallPrint trip={trip} />
     </>
   );

@@ -4,8 +4,7 @@ import { useMapTime } from "@/layers/timeline";
 import { closePanel } from "@/map/panels";
 import { oceanOver } from "@/ocean";
 import { currentTime } from "@/services";
-import { Button } from "@/ui/Button";
-import { layout } from "@/ui/Row";
+import { SideButton } from "@/ui/SideButton";
 import { startWaterMatch } from "@/waterMatch/reference";
 import { boundsAround, type LatLon } from "@core/geo";
 import { openSampler } from "@core/sampling";
@@ -33,13 +32,13 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
     mutate(undefined, { onSuccess: (reference) => startWaterMatch(reference) && closePanel() });
 
   return (
-    <Button
+    <SideButton
       label="WaterMatch"
       aria-label="Use as WaterMatch reference"
-      kind="soft"
+
       icon={isPro ? "water-check-outline" : "lock"}
       busy={isPending}
-      style={layout.grow}
+
       onPress={isPro ? match : () => router.push("/paywall")}
     />
   );

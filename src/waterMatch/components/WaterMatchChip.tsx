@@ -1,13 +1,9 @@
 import { useUnits } from "@/account/preferences";
-import { IconButton } from "@/ui/Button";
-import { Icon } from "@/ui/Icon";
-import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { MapStatus } from "@/map/components/MapStatus";
+import { CloseButton } from "@/ui/Button";
 import { clearWaterMatch, useWaterMatchRef } from "@/waterMatch/reference";
 import { formatMeasure, type Quantity } from "@core/units";
 import type { WaterVariable } from "@core/waterMatch";
-import { View } from "react-native";
 
 /** The most telling first. Any three variables include two of these. */
 const DESCRIBED: [WaterVariable, Quantity][] = [
@@ -19,7 +15,6 @@ const DESCRIBED: [WaterVariable, Quantity][] = [
 
 /** Names the water that is being matched, and clears it. */
 export function WaterMatchChip() {
-  const styles = useStyles();
   const units = useUnits();
   const vector = useWaterMatchRef()?.vector;
   if (!vector) return null;
@@ -27,30 +22,13 @@ export function WaterMatchChip() {
     .slice(0, 2)
     .map(([id, quantity]) => formatMeasure(quantity, vector[id], units));
   return (
-    <Row style={styles.chip}>
-      <Icon name="water-check" color="accent" />
-      <View style={layout.shrink}>
-        <Text variant="smallStrong">Matching water</Text>
-        <Text variant="small" color="muted">
-          {figures.join(" · ")}
-        </Text>
-      </View>
-      <IconButton
-        label="Clear WaterMatch"
-        icon="close-circle"
-        color="text"
-        onPress={clearWaterMatch}
-      />
-    </Row>
+    <MapStatus
+      name="Matching water"
+      icon="water-check"
+      tone="plain"
+      title="Matching water"
+      details={[figures.join(" · ")]}
+      trailing={<CloseButton label="Clear WaterMatch" onPress={clearWaterMatch} />}
+    />
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  chip: {
-    ...floatingLook(palette),
-    maxWidth: "100%",
-    padding: SPACE.xs,
-    paddingLeft: SPACE.md,
-    borderRadius: RADIUS.round,
-  },
-}));

@@ -1,7 +1,7 @@
-import { Figure } from "@/ui/Figure";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/ui/theme";
 import type { ComponentProps } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Figure } from "./Figure";
+import { MAX_CONTENT_WIDTH, SPACE } from "./theme";
 
 /** The screen's margins and the card's padding. */
 const INSETS = 60;

@@ -1,0 +1,69 @@
+import { type Status, STATUS_TONES, useIsStatusOpen } from "@/map/statuses";
+import { Icon } from "@/ui/Icon";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, TOUCH, useIsNarrow, usePalette } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+interface Props extends Status {
+  /** Left out where the children take the place of the icon and the words. */
+  title?: string;
+  details?: readonly string[];
+  /** A button at the end of the line. */
+  trailing?: ReactNode;
+  press?: { label?: string; onPress(): void };
+  children?: ReactNode;
+}
+
+/** A banner over the chart. */
+export function MapStatus(props: Props) {
+  const { name, icon, tone, title, details, trailing, press, children } = props;
+  const isNarrow = useIsNarrow();
+  const palette = usePalette();
+  const { ink, fill } = STATUS_TONES[tone];
+  if (!useIsStatusOpen(props)) return null;
+
+  const look = [styles.banner, floatingLook(palette), { backgroundColor: palette[fill] }];
+  const content = (
+    <>
+      {title !== undefined && (
+        <Row style={styles.line}>
+          {!isNarrow && <Icon name={icon} color={ink} size={20} />}
+          <View style={[layout.grow, layout.shrink]}>
+            <Text variant="smallStrong" color={ink}>
+              {title}
+            </Text>
+            {details?.map((detail) => (
+              <Text key={detail} variant="small" color={tone === "plain" ? "muted" : ink}>
+                {detail}
+              </Text>
+            ))}
+          </View>
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
+        </Row>
+      )}
+      {children}
+    </>
+  );
+  return (
+    <View role="status" aria-label={name} style={styles.frame}>
+      {press ? (
+        <Touchable aria-label={press.label} style={[look, styles.target]} onPress={press.onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={look}>{content}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { maxWidth: "100%" },
+  banner: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.card },
+  target: { minHeight: TOUCH.least, justifyContent: "center" },
+  line: { gap: 6 },
+  trailing: { margin: -SPACE.xs, marginRight: -SPACE.sm },
+});

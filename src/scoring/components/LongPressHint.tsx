@@ -1,0 +1,30 @@
+import { MapStatus } from "@/map/components/MapStatus";
+import { useOpenPanel } from "@/map/panels";
+import { useStatuses } from "@/map/statuses";
+import { pointHistory } from "@/scoring/selectedPoint";
+import { useStore } from "@/services/useStore";
+import { StyleSheet, View } from "react-native";
+
+const NAME = "Tip";
+
+/** Teaches the one gesture that no button shows, until it has been used once. */
+export function LongPressHint() {
+  const { hasOpened } = useStore(pointHistory);
+  const hasCompany = useStatuses().all.some(({ name }) => name !== NAME);
+  const hasPanel = useOpenPanel() !== null;
+  if (hasOpened || hasCompany || hasPanel) return null;
+  return (
+    <View style={styles.passThrough}>
+      <MapStatus
+        isPinned
+        name={NAME}
+        icon="gesture-tap-hold"
+        tone="plain"
+        title="Press and hold the water"
+        details={["to see its FishScore"]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { maxWidth: "100%", pointerEvents: "none" } });

@@ -1,0 +1,45 @@
+import { STACKING } from "@/map/stacking";
+import { boundsAround } from "@core/geo";
+import { readFile } from "node:fs/promises";
+
+export const field = ({ page }, name) => page.getByRole("textbox", { name, exact: true });
+export const radio = ({ page }, name) => page.getByRole("radio", { name, exact: true });
+export const picture = ({ page }, name) => page.getByRole("img", { name, exact: true });
+
+/** A record in the Logbook or in Saved. */
+export const row = (phone, title, state = "Synced|Local") =>
+  phone.button(new RegExp(`^${title} (${state})`));
+
+export const choose = (phone, name) => radio(phone, name).click();
+
+/** Closes the topmost dialog, sheet or panel. */
+export const close = (phone) => phone.button("Close").last().click();
+
+export const answerDialog = ({ page }, name) =>
+  page.getByRole("dialog").getByRole("button", { name }).click();
+
+/** Brings a point into view and opens its Point sheet. */
+export async function openPoint(phone, point) {
+  await phone.show(boundsAround([point], 30));
+  await phone.longPress(point);
+}
+
+/** One feature's "lines", "polygons" or "markers" on the map. */
+export async function drawn(phone, shapes, feature: keyof typeof STACKING) {
+  return (await phone.hook("drawn"))[shapes].filter(({ zIndex }) => zIndex === STACKING[feature]);
+}
+
+/** The text of the file that a button shares. */
+export async function exported(phone, button) {
+  const download = phone.page.waitForEvent("download");
+  await phone.button(button).click();
+  return readFile(await (await download).path(), "utf8");
+}
+
+/** `file` is a path, or a name that goes with `text`. */
+export async function pickFile(phone, file, text?) {
+  const picked = text ? { name: file, mimeType: "text/plain", buffer: Buffer.from(text) } : file;
+  const chooser = phone.page.waitForEvent("filechooser");
+  await phone.button("Choose a file").click();
+  await (await chooser).setFiles(picked);
+}
