@@ -47,6 +47,11 @@ async function press(phone, point) {
   await phone.longPress(travel(point, 180, 0.2));
 }
 
+async function listOnly(phone, kind) {
+  await phone.button(/^Type: /).click();
+  await choose(phone, kind);
+}
+
 test.afterEach(({ phone }) => phone.hook("setClockOffset", 0));
 
 test("offshore day", async ({ phone, secondPhone, page }) => {
@@ -168,12 +173,12 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
     await expect(picture(phone, "Local")).toHaveCount(0);
     await secondPhone.page.setViewportSize({ width: 820, height: 1400 });
     await secondPhone.open({ as: phone.account, path: "/logbook" });
-    await choose(secondPhone, "Catches");
+    await listOnly(secondPhone, "Catches");
     await expect(picture(secondPhone, "Synced")).toHaveCount(10);
-    await choose(secondPhone, "Tracks");
+    await listOnly(secondPhone, "Tracks");
     await expect(secondPhone.button(/[1-9][\d.]* nm/)).toHaveCount(1);
-    await choose(secondPhone, "Trips");
-    await secondPhone.button(/Albacore/).click();
+    await listOnly(secondPhone, "Trips");
+    await secondPhone.button(/^Coho/).click();
     await secondPhone.button("Report").click();
     await expectSections(secondPhone, ALL_SECTIONS);
   });
