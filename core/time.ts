@@ -68,3 +68,7 @@ export function formatAge(ageMs: number): string {
   if (ageMs < 4 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h`;
   return `${Math.floor(ageMs / DAY_MS)} days`;
 }
+
+export function formatAgo(ageMs: number): string {
+  return ageMs < MINUTE_MS ? "just now" : `${formatAge(ageMs)} ago`;
+}

@@ -1,8 +1,8 @@
 import { bytesOnFile } from "@/ocean/tileFiles";
+import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS } from "@core/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offshore";
-import { REPORT_KEEP_MS } from "@core/conditions";
-import { formatAge, formatDayAndClock, localTime } from "@core/time";
+import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { type Pack, type PackContents, tileIdsOfPack } from "./packs";
 
 export interface Item {
@@ -22,7 +22,7 @@ export function summarize(pack: Pack, now: number): string {
   const size = `${widthNm.toFixed(0)} × ${heightNm.toFixed(0)} nm`;
   if (!pack.contents) return size;
   const megabytes = bytesOnFile(tileIdsOfPack(pack)) / 1e6;
-  return `${size} · ${megabytes.toFixed(1)} MB · saved ${formatAge(now - pack.contents.savedAt)} ago`;
+  return `${size} · ${megabytes.toFixed(1)} MB · saved ${formatAgo(now - pack.contents.savedAt)}`;
 }
 
 /** Layers of the same age share a line. */

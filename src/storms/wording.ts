@@ -2,7 +2,7 @@ import type { Vantage } from "@/chart/vantage";
 import { distanceNm } from "@core/geo";
 import { formatRangeAndBearing } from "@core/navigationText";
 import { type Blindness, CLOSE_RANGE_NM, type LightningOutlook } from "@core/storms";
-import { formatAge } from "@core/time";
+import { formatAge, formatAgo } from "@core/time";
 
 export interface StormWords {
   tone: "close" | "strike" | "quiet" | "unknown";
@@ -40,7 +40,7 @@ export function describeOutlook(outlook: LightningOutlook, from: Vantage, now: n
       return {
         tone: distanceNm(from, nearest) <= CLOSE_RANGE_NM ? "close" : "strike",
         title: `Lightning ${formatRangeAndBearing(from, nearest)}`,
-        details: [`From ${from.name} · ${formatAge(now - nearest.time)} ago`, ...doubt],
+        details: [`From ${from.name} · ${formatAgo(now - nearest.time)}`, ...doubt],
       };
     }
   }

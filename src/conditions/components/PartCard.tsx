@@ -2,7 +2,7 @@ import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import type { Part } from "@core/conditions";
-import { DAY_MS, formatAge, formatDate, formatDayAndClock, MINUTE_MS } from "@core/time";
+import { DAY_MS, formatAgo, formatDate, formatDayAndClock } from "@core/time";
 import type { ReactNode } from "react";
 import { Unavailable } from "./Unavailable";
 
@@ -66,11 +66,11 @@ function Stamp({
   isStale: boolean;
 }) {
   const ageMs = useNow() - time;
-  const age = ageMs < MINUTE_MS ? "just now" : `${formatAge(ageMs)} ago`;
+
   const when = (ageMs > WEEKDAY_LIMIT_MS ? formatDate : formatDayAndClock)(time, zone);
   return (
     <Text variant={isStale ? "smallStrong" : "small"} color={isStale ? "caution" : "muted"}>
-      {`${verb} ${when}, ${age}${isStale ? " · may be out of date" : ""}`}
+      {`${verb} ${when}, ${formatAgo(ageMs)}${isStale ? " · may be out of date" : ""}`}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
 import type { Report } from "@core/records";
 import { isOutdated } from "@core/report/editions";
-import { formatAge } from "@core/time";
+import { formatAgo } from "@core/time";
 
 interface Props {
   report: Report;
@@ -17,7 +17,7 @@ interface Props {
 /** Says when the report on screen is not the best there could be. */
 export function EditionNotice({ report, onShowLatest, onWrite }: Props) {
   const [now, isPro, isOnline] = [useNow(), useIsPro(), useIsOnline()];
-  const written = `Written ${formatAge(now - report.generatedAt)} ago.`;
+  const written = `Written ${formatAgo(now - report.generatedAt)}.`;
 
   if (onShowLatest) {
     return (

@@ -5,7 +5,7 @@ import { headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { formatAge, formatDayAndClock } from "@core/time";
+import { formatAgo, formatDayAndClock } from "@core/time";
 import { View } from "react-native";
 import { FactorBars } from "./FactorBars";
 import { ScoreRing } from "./ScoreRing";
@@ -28,7 +28,7 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
     score.score !== null && score.solunarBonus > 0 && `Feeding period +${score.solunarBonus}`,
     isEstimate && "Temperature is a cloud-free estimate",
     species.habitat === "seabed" && "Seabed type unknown",
-    outlook.savedAt && `Saved ${formatAge(now - outlook.savedAt)} ago`,
+    outlook.savedAt && `Saved ${formatAgo(now - outlook.savedAt)}`,
   ].filter(Boolean);
 
   return (
