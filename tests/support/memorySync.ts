@@ -76,7 +76,7 @@ function memoryLedger(records: Map<string, NumberedCopy>): Ledger {
 
 const NO_HISTORY: SnapshotSource = {
   clock: { now: () => MORNING },
-  lookUp: async (moments) => moments.map(({ snapshot }) => snapshot),
+  lookUp: async (moments) => moments.map(({ snapshot }) => ({ snapshot, hasFailed: false })),
 };
 
 /** The real sync handler, behind its endpoint's schemas, over records in memory. */

@@ -1,20 +1,22 @@
-import type { ServerCopy } from "@core/api/sync";
+import { type Address, pathOf, type ServerCopy } from "@core/api/sync";
 import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
 import { canStillBeCompleted, fillGaps } from "@core/snapshot";
-import { type Clock, localDay, PACIFIC_ZONE } from "@core/time";
+import { type Clock, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { isDeepStrictEqual } from "node:util";
 import type { Head } from "./ledger";
 
 /** Snapshots hold premium values, so without a limit they would be a way around Pro. */
 export const COMPLETIONS_PER_DAY = 200;
+export const RETRY_AFTER_MS = 15 * MINUTE_MS;
+const RETRIES_PER_SYNC = 50;
 
 export interface SnapshotSource {
   clock: Clock;
   /** What the server knows of each time and place, in the same order. It never rejects. */
-  lookUp(moments: readonly Moment[]): Promise<EnvSnapshot[]>;
+  lookUp(moments: readonly Moment[]): Promise<{ snapshot: EnvSnapshot; hasFailed: boolean }[]>;
 }
 
-interface Changed {
+interface Touched {
   copy: ServerCopy;
   previous: ServerCopy | undefined;
 }
@@ -22,29 +24,52 @@ interface Changed {
 const momentOf = (copy?: ServerCopy) =>
   copy?.fields?.snapshot ? momentSchema.parse(copy.fields) : null;
 
-/** Fills the gaps in each new or moved snapshot, as far as the day's allowance reaches. */
+/** Nearly always none, so that an ordinary sync reads nothing for them. */
+export function dueRetries({ retries }: Head, now: number): Address[] {
+  return now >= retries.dueAt ? retries.addresses.slice(0, RETRIES_PER_SYNC) : [];
+}
+
+/**
+ * Fills the gaps in each new or moved snapshot, as far as the day's allowance reaches, and in those
+ * that are due another try, which it covered the first time. Returns the copies that gained something.
+ */
 export async function completeSnapshots(
   { clock, lookUp }: SnapshotSource,
-  changed: readonly Changed[],
-  used: Head["completions"],
+  touched: readonly Touched[],
+  head: Head,
+  due: readonly Address[],
 ) {
   const now = clock.now();
-  const copies = changed.map(({ copy }) => copy);
-  const wanting = changed.flatMap(({ copy, previous }, index) => {
+  const duePaths = new Set(due.map(pathOf));
+  const candidates = touched.flatMap(({ copy, previous }) => {
     const moment = momentOf(copy);
-    const isWanting =
-      moment && canStillBeCompleted(moment, now) && !isDeepStrictEqual(moment, momentOf(previous));
-    return isWanting ? [{ moment, index }] : [];
+    return moment ? [{ copy, moment, isNew: !isDeepStrictEqual(moment, momentOf(previous)) }] : [];
   });
-  if (wanting.length === 0) return { copies, completions: used };
+  const wanting = candidates.filter(({ moment }) => canStillBeCompleted(moment, now));
 
   const day = localDay(now, PACIFIC_ZONE).start;
-  const count = used.day === day ? used.count : 0;
-  const granted = wanting.slice(0, COMPLETIONS_PER_DAY - count);
-  const known = await lookUp(granted.map(({ moment }) => moment));
-  granted.forEach(({ moment, index }, position) => {
-    const snapshot = fillGaps(moment.snapshot, known[position]);
-    copies[index] = { ...copies[index], fields: { ...copies[index].fields, snapshot } };
+  const count = head.completions.day === day ? head.completions.count : 0;
+  const granted = wanting.filter(({ isNew }) => isNew).slice(0, COMPLETIONS_PER_DAY - count);
+  const retried = wanting.filter(({ copy, isNew }) => !isNew && duePaths.has(pathOf(copy)));
+  const tried = [...granted, ...retried];
+  const known = tried.length > 0 ? await lookUp(tried.map(({ moment }) => moment)) : [];
+  const completed = tried.flatMap(({ copy, moment }, index) => {
+    const snapshot = fillGaps(moment.snapshot, known[index].snapshot);
+    if (isDeepStrictEqual(snapshot, moment.snapshot)) return [];
+    return [{ ...copy, fields: { ...copy.fields, snapshot } }];
   });
-  return { copies, completions: { day, count: count + granted.length } };
+
+  // A moved record loses its place, or moving it would be a way around the allowance.
+  const moved = candidates.filter(({ isNew }) => isNew).map(({ copy }) => pathOf(copy));
+  const settled = new Set([...duePaths, ...moved]);
+  const waiting = head.retries.addresses.filter((address) => !settled.has(pathOf(address)));
+  const failed = tried
+    .filter((_, index) => known[index].hasFailed)
+    .map(({ copy: { kind, id } }) => ({ kind, id }));
+  const dueAt = failed.length > 0 ? now + RETRY_AFTER_MS : head.retries.dueAt;
+  return {
+    completed,
+    completions: { day, count: count + granted.length },
+    retries: { addresses: [...waiting, ...failed], dueAt },
+  };
 }

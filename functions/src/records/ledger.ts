@@ -13,6 +13,10 @@ export const headSchema = z.object({
   unnumbered: z.array(addressSchema).default([]),
   /** Snapshots completed on the day that began at `day`. */
   completions: z.object({ day: z.number(), count: z.int() }).default({ day: 0, count: 0 }),
+  /** Snapshots for which a source failed, and when to try them again. */
+  retries: z
+    .object({ addresses: z.array(addressSchema), dueAt: z.number() })
+    .default({ addresses: [], dueAt: 0 }),
 });
 export type Head = z.infer<typeof headSchema>;
 

@@ -1,6 +1,6 @@
 import { ApiError } from "@core/api/errors";
 import { type Change, pathOf, type ServerCopy, type SyncReply } from "@core/api/sync";
-import { completeSnapshots, type SnapshotSource } from "./completion";
+import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
 import type { LedgerTransaction } from "./ledger";
 import { merge } from "./merge";
 
@@ -14,7 +14,8 @@ export async function push(
   snapshots: SnapshotSource,
 ) {
   const announced = head.unnumbered.slice(0, NUMBERED_PER_SYNC);
-  const stored = await read([...announced, ...changes]);
+  const due = dueRetries(head, snapshots.clock.now());
+  const stored = await read([...announced, ...due, ...changes]);
   const before = new Map<string, ServerCopy>(stored.map((copy) => [pathOf(copy), copy]));
 
   const after = new Map(before);
@@ -29,25 +30,27 @@ export async function push(
     }
   }
 
+  const touched = [...after].map(([path, copy]) => ({ copy, previous: before.get(path) }));
+  const { completed, ...tallies } = await completeSnapshots(snapshots, touched, head, due);
+  for (const copy of completed) after.set(pathOf(copy), copy);
+
   const announcedPaths = announced.map(pathOf);
-  const changed = [...after]
-    .filter(([path, copy]) => copy !== before.get(path) || announcedPaths.includes(path))
-    .map(([path, copy]) => ({ copy, previous: before.get(path) }));
-  const { copies, completions } = await completeSnapshots(snapshots, changed, head.completions);
+  const changed = [...after].filter(
+    ([path, copy]) => copy !== before.get(path) || announcedPaths.includes(path),
+  );
 
   const sequences = { ...head.sequences };
-  const numbered = copies.map((copy) => {
+  const numbered = changed.map(([, copy]) => {
     const sequence = (sequences[copy.kind] ?? 0) + 1;
     sequences[copy.kind] = sequence;
     return { ...copy, sequence };
   });
   const unnumbered = head.unnumbered.slice(NUMBERED_PER_SYNC);
-  if (numbered.length + announced.length > 0)
-    write({ sequences, unnumbered, completions }, numbered);
+  if (numbered.length + announced.length + due.length > 0)
+    write({ sequences, unnumbered, ...tallies }, numbered);
 
   return {
-    /** Of two copies of one record, the later is the newer. */
-    copies: [...after.values(), ...copies],
+    copies: [...after.values()],
     rejections,
     sequencesBefore: head.sequences,
     sequences,

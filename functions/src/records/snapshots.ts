@@ -13,12 +13,10 @@ import type { SnapshotSource } from "./completion";
 const TIDES_TIMEOUT_MS = 5000;
 
 /** A source that fails costs its readings, never the sync. */
-const orElse =
-  <Value>(fallback: Value) =>
-  (error: unknown) => {
-    logger.warn("A snapshot was left with gaps", error);
-    return fallback;
-  };
+function noteFailure(error: unknown): null {
+  logger.warn("A snapshot was left with gaps", error);
+  return null;
+}
 
 export function snapshotHistory(
   platform: Platform,
@@ -26,7 +24,7 @@ export function snapshotHistory(
 ): SnapshotSource {
   const loadTides = (port: Port) =>
     pTimeout(tidesFor(platform, conditions, port), { milliseconds: TIDES_TIMEOUT_MS }).catch(
-      orElse(null),
+      noteFailure,
     );
 
   async function snapshotOf(moment: Moment, tides: TideTable | null) {
@@ -40,8 +38,11 @@ export function snapshotHistory(
     const snapshots = [];
     // One after another, so that a day's catches share the tiles that the first one read.
     for (const moment of moments) {
-      const tides = tables[ports.indexOf(tidePortFor(moment))];
-      snapshots.push(await snapshotOf(moment, tides).catch(orElse(moment.snapshot)));
+      const port = tidePortFor(moment);
+      const tides = tables[ports.indexOf(port)];
+      const lacksTides = !tides && !!port?.noaaStationId && moment.snapshot.tidePhase === null;
+      const found = await snapshotOf(moment, tides).catch(noteFailure);
+      snapshots.push({ snapshot: found ?? moment.snapshot, hasFailed: !found || lacksTides });
     }
     return snapshots;
   }

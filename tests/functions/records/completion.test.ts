@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from "@core/time";
-import { COMPLETIONS_PER_DAY } from "@functions/records/completion";
+import { COMPLETIONS_PER_DAY, RETRY_AFTER_MS } from "@functions/records/completion";
 import { catchOf, memoryServer, momentOf, MORNING } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
 
@@ -7,15 +7,19 @@ const KNOWN = { sst: 15, chlorophyll: 0.3, sourceTimes: { sst: 1000, chlorophyll
 
 function setUp() {
   const clock = { time: MORNING, now: () => clock.time };
+  const source = { isDown: false };
   const lookUp = jest.fn(async (moments) =>
-    moments.map(({ time }) => momentOf(time, KNOWN).snapshot),
+    moments.map(({ time }) => ({
+      snapshot: momentOf(time, source.isDown ? {} : KNOWN).snapshot,
+      hasFailed: source.isDown,
+    })),
   );
   const server = memoryServer({ clock, lookUp });
   const push = async (...changes) => {
     await server.send({ changes, cursor: {} });
     return changes.map(({ id }) => server.records.get(`catches/${id}`).fields.snapshot as any);
   };
-  return { clock, lookUp, push };
+  return { clock, source, lookUp, server, push };
 }
 
 const change = (fields, id = randomUUID(), number = 1) => ({
@@ -55,4 +59,42 @@ test("a repeat or a new lure uses none up, and a move is completed afresh", asyn
   for (const one of [logged, logged, change({ lure: "Clone" }, logged.id, 2)]) await push(one);
   expect(lookUp).toHaveBeenCalledTimes(1);
   expect(await push(change({ ...momentOf(), lat: 47 }, logged.id, 3))).toMatchObject([{ sst: 15 }]);
+});
+
+test("after a source has failed, a later sync completes the record and brings it", async () => {
+  const { clock, source, lookUp, server } = setUp();
+  source.isDown = true;
+  const { cursor } = await server.send({ changes: [change(catchOf())], cursor: {} } as any);
+  const syncAfter = (ms) => {
+    clock.time += ms;
+    return server.send({ changes: [], cursor });
+  };
+  expect((await syncAfter(RETRY_AFTER_MS)).cursor).toEqual(cursor);
+  source.isDown = false;
+  // A reply holds every record that was read.
+  expect((await syncAfter(RETRY_AFTER_MS - 1)).copies).toEqual([]);
+  expect(await syncAfter(1)).toMatchObject({
+    copies: [{ fields: { snapshot: { sst: 15, salinity: null } } }],
+    cursor: { catches: 2 },
+  });
+  await syncAfter(DAY_MS);
+  expect(lookUp).toHaveBeenCalledTimes(3);
+});
+
+test("a failed record is given up once it is deleted, too old, or moved past the allowance", async () => {
+  const { clock, source, lookUp, server, push } = setUp();
+  const failed = [MORNING, MORNING, MORNING - 7 * DAY_MS].map((time) =>
+    change(catchOf(momentOf(time))),
+  );
+  source.isDown = true;
+  await push(...failed);
+  source.isDown = false;
+  await push(...Array.from({ length: COMPLETIONS_PER_DAY }, () => change(catchOf())));
+  await push(change({ ...momentOf(), lat: 47 }, failed[0].id, 2));
+  await server.send({ changes: [{ ...failed[1], isDeleted: true }], cursor: {} } as any);
+
+  clock.time += RETRY_AFTER_MS;
+  await push();
+  expect(lookUp).toHaveBeenCalledTimes(2);
+  expect(await server.ledger.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
 });
