@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { boatSchema } from "./boat";
 import { instantSchema } from "./time";
 import { unitsSchema } from "./units";
 
@@ -23,6 +24,7 @@ export const userSchema = z.object({
   email: z.string().nullable(),
   displayName: z.string().nullable(),
   ...userSettingsSchema.shape,
+  boat: boatSchema.strip().nullable().default(null),
   disclaimerAcceptedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { boatSchema } from "../boat";
 import { codeSchema, emailSchema } from "../signIn";
 import { instantSchema } from "../time";
 import { userSchema, userSettingsSchema } from "../user";
@@ -58,10 +59,12 @@ export const syncUser = defineEndpoint({
     settings: userSettingsSchema,
     /** The settings that the user has changed on this phone, which replace the account's. */
     changed: z.array(userSettingsSchema.keyof()),
+    /** Entered on this phone since the last call, to replace the account's. */
+    boat: boatSchema.nullable().default(null),
     disclaimerAcceptedAt: instantSchema.nullable(),
   }),
   reply: z.object({ user: userSchema }),
-  maxRequestBytes: 1024,
+  maxRequestBytes: 2048,
 });
 
 export const deleteAccount = defineEndpoint({

@@ -8,7 +8,7 @@ export const PRIVACY = [
   {
     icon: "cloud-outline",
     title: "What your account holds",
-    text: "Your email address, your name if Google shares it, your units, home port and plan, and the records, trips and reports that you save. They are stored with Google Firebase.",
+    text: "Your email address, your name if Google shares it, your units, home port, boat and plan, and the records, trips and reports that you save. They are stored with Google Firebase.",
   },
   {
     icon: "crosshairs-gps",

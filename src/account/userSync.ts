@@ -3,6 +3,7 @@ import { keepFresh } from "@/services/connection";
 import { savedState } from "@/services/savedState";
 import { currentUid, watchUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
+import { adoptBoat, boatEdits, unsentBoat } from "@/trips/boat";
 import { syncUser } from "@core/api/account";
 import { keysOf } from "@core/collections";
 import { createQueue } from "@core/queue";
@@ -30,7 +31,7 @@ export function useIsSyncingUser(): boolean {
   return useStore(runState, ({ waiting }) => waiting > 0);
 }
 
-/** Keeps the phone's units and home port and the account's User document in step. */
+/** Keeps the phone's units, home port and boat and the account's User document in step. */
 export function followUser(): () => void {
   const stops = [
     watchUid((uid) => {
@@ -40,6 +41,7 @@ export function followUser(): () => void {
       queueSync();
     }),
     subscribe(preferencesState, () => changedSince(agreedState.settings).length > 0 && queueSync()),
+    subscribe(boatEdits, queueSync),
     keepFresh(queueSync, HOUR_MS),
   ];
   return () => stops.forEach((stop) => stop());
@@ -56,20 +58,22 @@ function queueSync(): void {
 
 async function exchangeSettings(): Promise<void> {
   const uid = currentUid();
-  if (!uid) return;
+  const boat = uid ? await unsentBoat(uid) : null;
+  if (!uid || uid !== currentUid()) return;
   const sent = readSettings();
   const changed = changedSince(agreedState.settings);
   // If the reply is lost, the account may hold either value.
   for (const name of changed) delete agreedState.settings[name];
 
   const { disclaimerAcceptedAt } = onboardingState;
-  const { user } = await callApi(syncUser, { settings: sent, changed, disclaimerAcceptedAt });
+  const { user } = await callApi(syncUser, { settings: sent, changed, boat, disclaimerAcceptedAt });
   if (uid !== currentUid()) return;
 
   const agreed = userSettingsSchema.strip().parse(user);
   const changedMeanwhile = pickSettings(readSettings(), changedSince(sent));
   agreedState.settings = agreed;
   applySettings({ ...agreed, ...changedMeanwhile });
+  if (user.boat) await adoptBoat(uid, user.boat, boat);
 }
 
 function changedSince(earlier: Partial<UserSettings>): (keyof UserSettings)[] {

@@ -8,6 +8,7 @@ import { accountRoute } from "@functions/http/route";
 import { userDoc } from "@functions/platform";
 import { allRoutes } from "@functions/routes";
 import { ACCOUNT_COLLECTIONS } from "@tests/support/collections";
+import { BOAT } from "@tests/support/planning";
 import {
   call,
   emptyPlatform,
@@ -67,6 +68,16 @@ describe("the User document", () => {
       units: "metric",
       homePortId: "ilwaco-wa",
     });
+  });
+
+  test("keeps the boat that was last sent, for a phone that has none", async () => {
+    const account = await newAccount();
+    const send = async (boat) =>
+      (await call(syncUser, { ...fromPhone(), boat }, account)).data.user.boat;
+    expect(await send(null)).toBeNull();
+    await send({ ...BOAT, name: "Sold" });
+    await send(BOAT);
+    expect(await send(null)).toEqual(BOAT);
   });
 
   test.each([

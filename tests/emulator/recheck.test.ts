@@ -2,6 +2,7 @@ import { syncRecords } from "@core/api/sync";
 import { proposeTrip, recheckTrip } from "@core/api/trips";
 import { openRequest } from "@core/planner";
 import { devServices } from "@dev/functions/services";
+import { userDoc } from "@functions/platform";
 import { readRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 import { tripRoutes } from "@functions/trips/routes";
@@ -45,6 +46,17 @@ test("a check is written to the charted trip, and the next sync brings it", asyn
   });
   expect(fields.checkedAt).toBeGreaterThanOrEqual(trip.createdAt);
   expect(JSON.stringify(fields.cautions)).toContain("passes your boat’s limits");
+});
+
+test("a phone that has no boat yet gets a check for the account's", async () => {
+  const { account, trip, become, stored } = await proposed();
+  await become("charted");
+  await userDoc(platform.db, account.uid).set(
+    { boat: { ...STOUT, cruiseKt: 25 } },
+    { merge: true },
+  );
+  await call(recheckTrip, { tripId: trip.id }, account);
+  expect(await stored()).toMatchObject({ cruiseKt: 25, fuelL: expect.any(Number) });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import type { syncUser } from "@core/api/account";
+import type { Boat } from "@core/boat";
 import { FORMAT_VERSION } from "@core/formatVersion";
 import { pickSettings, type User, userSchema } from "@core/user";
 import { type Platform, userDoc } from "@functions/platform";
@@ -9,7 +10,7 @@ import type { z } from "zod";
 export async function mergeUser(
   { db, auth, clock }: Platform,
   uid: string,
-  { settings, changed, disclaimerAcceptedAt }: z.output<typeof syncUser.request>,
+  { settings, changed, boat, disclaimerAcceptedAt }: z.output<typeof syncUser.request>,
 ): Promise<User> {
   const { email = null, displayName = null } = await auth.getUser(uid);
   const doc = userDoc(db, uid);
@@ -23,6 +24,7 @@ export async function mergeUser(
       email,
       displayName,
       homePortId: stored.homePortId ?? settings.homePortId,
+      boat: boat ?? stored.boat,
       disclaimerAcceptedAt: stored.disclaimerAcceptedAt ?? disclaimerAcceptedAt,
       ...pickSettings(settings, changed),
     });
@@ -31,4 +33,8 @@ export async function mergeUser(
     }
     return user;
   });
+}
+
+export async function readBoat({ db }: Platform, uid: string): Promise<Boat | null> {
+  return userSchema.shape.boat.parse((await userDoc(db, uid).get()).get("boat"));
 }

@@ -6,6 +6,7 @@ import { canRecheck, knownPort, recheckedTrip } from "@core/planner";
 import { weatherAlong } from "@core/planner/routeWeather";
 import type { Trip } from "@core/records";
 import { forecastWindow, openSampler } from "@core/sampling";
+import { readBoat } from "@functions/auth/user";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
 import { readRecord, reviseRecord } from "@functions/records/store";
@@ -41,7 +42,10 @@ export async function recheck(
   const { ocean, ...fetched } = await fetchWaters(platform, conditions, trip);
   const scope = { fields: WEATHER_FIELDS, area: boundsAround(trip.route), now };
   const sampler = await openSampler(ocean, { ...scope, span: forecastWindow(now) });
-  const present = { ...fetched, ...preferences, weather: weatherAlong(sampler, trip.route), now };
+  const weather = weatherAlong(sampler, trip.route);
+  // A phone that has just signed in may have the trip before it has the boat.
+  const boat = preferences.boat ?? (await readBoat(platform, uid));
+  const present = { ...fetched, ...preferences, boat, weather, now };
   // The trip may have been completed, deleted or checked by another phone in the meantime.
   await reviseRecord(db, uid, "trips", tripId, (latest) => recheckedTrip(open(latest), present));
 }

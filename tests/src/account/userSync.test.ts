@@ -2,9 +2,12 @@ import { changeUnits, preferencesState } from "@/account/preferences";
 import { followUser } from "@/account/userSync";
 import { callApi } from "@/services/api";
 import { OfflineError } from "@/services/connection";
+import { queryClient } from "@/services/queries";
 import { savedStatesLoaded } from "@/services/savedState";
 import { sessionState } from "@/services/session";
+import { loadBoat, saveBoat } from "@/trips/boat";
 import { DEFAULT_UNITS } from "@core/units";
+import { BOAT } from "@tests/support/planning";
 
 jest.mock("@/services/api");
 jest.mock("firebase/auth", () => ({}));
@@ -18,7 +21,7 @@ let calls, stop;
 async function answer(held = {}) {
   await settle();
   const { input, resolve } = calls.shift();
-  resolve({ user: { id: "any", ...input.settings, ...held } });
+  resolve({ user: { id: "any", ...input.settings, boat: input.boat, ...held } });
   await settle();
   return input;
 }
@@ -40,6 +43,7 @@ beforeEach(async () => {
 afterEach(async () => {
   stop();
   while (calls.length > 0) await answer();
+  queryClient.clear();
 });
 
 test("an account's settings replace what a guest had chosen, and are not sent back", async () => {
@@ -80,4 +84,32 @@ test("one account's late reply does not reach the next account", async () => {
   signIn("bob");
   await answer({ depthUnit: "meters" });
   expect(await answer()).toMatchObject({ changed: [], settings: { depthUnit: "fathoms" } });
+});
+
+test("a new phone takes the account's boat, unless one is entered during the call", async () => {
+  signIn("cat");
+  await answer({ boat: BOAT });
+  expect(await loadBoat()).toEqual(BOAT);
+
+  changeUnits({ depth: "feet" });
+  await settle();
+  const faster = { ...BOAT, cruiseKt: 30 };
+  await saveBoat("cat", faster);
+  expect((await answer({ boat: BOAT })).boat).toBeNull();
+  expect(await loadBoat()).toEqual(faster);
+  expect((await answer()).boat).toEqual(faster);
+});
+
+test("a boat entered with no signal waits for its own account, and reaches no other", async () => {
+  signIn("dan");
+  await answer();
+  await saveBoat("dan", BOAT);
+  await settle();
+  calls.shift().reject(new OfflineError());
+
+  signIn("eve");
+  expect((await answer()).boat).toBeNull();
+  expect(await loadBoat()).toBeNull();
+  signIn("dan");
+  expect((await answer()).boat).toEqual(BOAT);
 });
