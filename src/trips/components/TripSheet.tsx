@@ -8,7 +8,7 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { knownPort, tripTitle } from "@core/planner";
 import { isConfirmed, type Trip } from "@core/records";
-import { formatDate, formatDayAndClock } from "@core/time";
+import { formatDate } from "@core/time";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { DayPlan } from "./DayPlan";
@@ -70,11 +70,7 @@ function Details({ trip }: { trip: Trip }) {
           onPress={() => router.navigate(`/report/${trip.id}`)}
         />
       </Row>
-      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip}>
-        <Text variant="small" color="muted">
-          {`Worked out ${formatDayAndClock(trip.createdAt, timeZone)}. Conditions has the latest forecast and alerts.`}
-        </Text>
-      </TripCard>
+      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
       <DayPlan trip={trip} />
       <TripActions trip={trip} />
       <SmallPrint trip={trip} />
