@@ -8,11 +8,13 @@ import { PORTS, ROOT, SCRATCH, URLS } from "./place";
 import { GOOGLE_ON_LOOPBACK } from "./platform";
 import { startServer } from "./processes";
 
+/** Left alone, the emulator starts a process for every call in flight. */
+const WORKERS = 6;
 /** The emulator's own 10 s is too little on a small machine that is also building the app. */
 const LOAD_TIMEOUT_S = 180;
 
 /** Runs the dev functions, rebuilt on every change, in a Firebase project generated for this stack. */
-export async function startEmulators(workers: number): Promise<void> {
+export async function startEmulators(): Promise<void> {
   writeProject();
   const build = await context({
     ...FUNCTIONS_BUNDLE,
@@ -38,14 +40,14 @@ export async function startEmulators(workers: number): Promise<void> {
         ...GOOGLE_ON_LOOPBACK,
         NO_UPDATE_NOTIFIER: "1",
         XDG_CONFIG_HOME: SCRATCH,
-        FUNCTIONS_EMULATOR_PARALLEL: String(workers),
+        FUNCTIONS_EMULATOR_PARALLEL: String(WORKERS),
         FUNCTIONS_DISCOVERY_TIMEOUT: String(LOAD_TIMEOUT_S),
       },
     },
     URLS.api + ping.path,
   );
   // Starts the workers now, so that the app's first calls are not slow enough to look like no signal.
-  await Promise.all(Array.from({ length: workers }, () => fetch(URLS.api + ping.path)));
+  await Promise.all(Array.from({ length: WORKERS }, () => fetch(URLS.api + ping.path)));
 }
 
 function writeProject(): void {

@@ -8,14 +8,11 @@ import { SHARED_FOLDER } from "./sharedValue";
 import type { OceanChoice } from "./standIn";
 import { startStandIns } from "./standInServer";
 
-const DEFAULT_WORKERS = 6;
 const PREVIEWS = { live: startLivePreview, built: startBuiltPreview, none: async () => {} };
 
 interface StackOptions {
   preview: keyof typeof PREVIEWS;
   ocean?: OceanChoice;
-  /** How many calls the Functions emulator serves at once. It starts a process for each. */
-  workers?: number;
 }
 
 /** Starts the emulators, the stand-ins and the app, does the work, and stops them, also on Ctrl-C. */
@@ -33,7 +30,7 @@ export async function withStack(options: StackOptions, work: () => Promise<void>
     }
   });
   const started = Promise.all([
-    startEmulators(options.workers ?? DEFAULT_WORKERS).then(() =>
+    startEmulators().then(() =>
       startStandIns(options.ocean ?? {}),
     ),
     PREVIEWS[options.preview](),

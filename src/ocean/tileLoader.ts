@@ -47,7 +47,7 @@ export async function downloadTiles(ids: readonly string[]): Promise<Map<string,
   return collect(ids, async (id) => (await downloads.get(id))?.get(id));
 }
 
-export async function fetchTiles(batch: readonly string[]): Promise<Map<string, Uint8Array>> {
+async function fetchTiles(batch: readonly string[]): Promise<Map<string, Uint8Array>> {
   const entries = unzipSync(await callApi(getTiles, { ids: batch.join(",") }));
   return new Map(
     batch.filter((id) => entries[id] && isIntactTile(entries[id])).map((id) => [id, entries[id]]),
