@@ -1,7 +1,7 @@
 import { type Bounds, boundsOverlap, distanceNm } from "../geo";
 import { type LayerId, LAYER_IDS, LAYERS } from "../layers";
 import { REGIONS } from "../regions";
-import { forecastWindow, framesOver, PASS_LIFETIME_MS } from "../sampling";
+import { agesOutAt, forecastWindow, framesOver } from "../sampling";
 import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../tiles";
 
 /** Far beyond a day boat's range, and still a download that a dock's Wi-Fi can manage. */
@@ -49,20 +49,16 @@ export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
 
 export interface LayerLife {
   sourceTime: number;
-  /** When the last of it becomes a gap. Null for a layer that never does. */
-  agesOutAt: number | null;
+  /** When the last of it becomes a gap. Infinity for a layer that never does. */
+  agesOutAt: number;
 }
 
 /** Null when the frames hold nothing of the layer. */
 export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
   const own = frames.filter((frame) => frame.layerId === layerId);
   if (own.length === 0) return null;
-  const sourceTime = Math.max(...own.map((frame) => frame.sourceTime));
-  const { kind } = LAYERS[layerId];
-  if (kind === "static") return { sourceTime, agesOutAt: null };
-  const steps = own.flatMap((frame) => (frame.form === "steps" ? frame.times : []));
   return {
-    sourceTime,
-    agesOutAt: kind === "forecast" ? Math.max(...steps) : sourceTime + PASS_LIFETIME_MS,
+    sourceTime: Math.max(...own.map((frame) => frame.sourceTime)),
+    agesOutAt: Math.max(...own.map(agesOutAt)),
   };
 }

@@ -1,5 +1,6 @@
 import { type Bounds } from "../geo";
 import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../tiles";
+import { agesOutAt } from "./validity";
 
 /** One layer's frames in one region, as a single manifest listed them. */
 export type Edition = Frame[];
@@ -45,18 +46,25 @@ export function supersededEditions(
   return shelve(useful).flatMap((shelf) => shelf.slice(0, MAX_OLDER_EDITIONS));
 }
 
-/** For each layer, the edition whose cached tiles cover the most of an area; among equals, the newest. */
+/**
+ * For each layer, the newest edition of which the phone holds a fair part of an area: more than
+ * half of what it holds of any other that has not aged out.
+ */
 export function bestCachedFrames(
   editions: readonly Edition[],
   area: Bounds,
   isCached: IsCached,
+  now: number,
 ): Frame[] {
   return shelve(editions).flatMap((shelf) => {
-    const ranked = shelf.map((edition) => {
-      const lead = leadFrame(edition);
-      return { edition, coverage: coverageOf(lead, area, isCached), time: lead.sourceTime };
-    });
-    return ranked.sort((a, b) => b.coverage - a.coverage || b.time - a.time)[0].edition;
+    const newestFirst = shelf
+      .map((edition) => ({ edition, lead: leadFrame(edition) }))
+      .sort((a, b) => b.lead.sourceTime - a.lead.sourceTime);
+    const held = newestFirst.map(({ lead }) =>
+      agesOutAt(lead) < now ? 0 : coverageOf(lead, area, isCached),
+    );
+    const fairPart = Math.max(...held) / 2;
+    return (newestFirst.find((_, index) => held[index] > fairPart) ?? newestFirst[0]).edition;
   });
 }
 

@@ -57,6 +57,14 @@ function isValidAt(frame: GridFrame, time: number, now: number): boolean {
   }
 }
 
+/** When the last of a frame becomes a gap. */
+export function agesOutAt(frame: Frame): number {
+  const { kind } = LAYERS[frame.layerId];
+  if (kind === "static") return Infinity;
+  if (kind === "forecast" && frame.form === "steps") return frame.times[frame.times.length - 1];
+  return frame.sourceTime + (kind === "live" ? LIVE_LIFETIME_MS : PASS_LIFETIME_MS);
+}
+
 /** The two steps around a time, and the share of the way from one to the other. */
 export interface StepBlend {
   before: number;

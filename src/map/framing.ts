@@ -4,7 +4,7 @@ import { latitudeAt, mercatorY, type ScreenPoint, type Viewport } from "@core/vi
 export type Size = Pick<Viewport, "width" | "height">;
 
 /** The part of the chart that the floating controls leave clear, in shares of its size. */
-const CLEAR = { middle: { x: 0.47, y: 0.43 }, width: 0.72, height: 0.5 };
+const CLEAR = { middle: { x: 0.43, y: 0.43 }, width: 0.68, height: 0.5 };
 /** In degrees of longitude per point: on a phone, about 5 and 65 nautical miles across. */
 const SCALE = { closestFrame: 0.0003, widestForPoint: 0.004 };
 

@@ -1,4 +1,5 @@
 import { isPro, useIsPro } from "@/billing/entitlement";
+import { currentTime } from "@/services";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
@@ -29,7 +30,8 @@ export async function oceanAboard(area: Bounds): Promise<OceanSource> {
   await openManifest();
   const { manifest, aboard } = oceanState;
   const editions = [...editionsOf(manifest.frames), ...aboard, ...manifest.superseded];
-  return permitted({ frames: bestCachedFrames(editions, area, hasTileFile), loadTiles: readTiles });
+  const frames = bestCachedFrames(editions, area, hasTileFile, currentTime());
+  return permitted({ frames, loadTiles: readTiles });
 }
 
 /**

@@ -1,4 +1,5 @@
 import { bytesOnFile } from "@/ocean/tileFiles";
+import { unique } from "@core/collections";
 import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS } from "@core/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offshore";
@@ -14,7 +15,7 @@ export interface Item {
 
 const UNAVAILABLE = { status: "Data unavailable when saved", isAboard: false };
 
-const isSubsurface = (id: LayerId) => /^temperature\d/.test(id);
+const SUBSURFACE_IDS = PACK_LAYER_IDS.filter((id) => /^temperature\d/.test(id));
 
 /** "120 × 96 nm · 2.1 MB · saved 3 h ago" */
 export function summarize(pack: Pack, now: number): string {
@@ -30,23 +31,21 @@ export function inventoryOf(
   contents: PackContents,
   { isPro, now, zone }: { isPro: boolean; now: number; zone: string },
 ): Item[] {
-  function aging(sourceTime: number, agesOutAt: number | null) {
-    if (agesOutAt === null) return { status: "Does not age", isAboard: true };
+  function aging(sourceTime: number, agesOutAt: number) {
+    if (agesOutAt === Infinity) return { status: "Does not age", isAboard: true };
     const when = formatDayAndClock(agesOutAt, zone);
     if (agesOutAt < now) return { status: `Aged out ${when}`, isAboard: false };
     return { status: `${formatAge(now - sourceTime)} old · ages out ${when}`, isAboard: true };
   }
 
-  const layers = new Map<string, Item>();
-  for (const id of PACK_LAYER_IDS.filter((layerId) => isPro || !LAYERS[layerId].isPremium)) {
+  const layers = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).map((id) => {
     const life = lifeOf(contents.frames, id);
-    const age = life ? aging(life.sourceTime, life.agesOutAt) : UNAVAILABLE;
-    const name = isSubsurface(id) ? "Subsurface temperature" : LAYERS[id].name;
-    const line = layers.get(age.status);
-    if (!line) layers.set(age.status, { name, ...age });
-    else if (!line.name.toLowerCase().endsWith(name.toLowerCase()))
-      line.name += `, ${name.toLowerCase()}`;
-  }
+    return { id, ...(life ? aging(life.sourceTime, life.agesOutAt) : UNAVAILABLE) };
+  });
+  const lines = unique(layers.map(({ status }) => status)).map((status) => {
+    const alike = layers.filter((layer) => layer.status === status);
+    return { name: nameLayers(alike.map(({ id }) => id)), status, isAboard: alike[0].isAboard };
+  });
 
   const { tidesUntil, forecastFetchedAt } = contents;
   const tides = tidesUntil && {
@@ -56,8 +55,18 @@ export function inventoryOf(
   const forecast =
     forecastFetchedAt && aging(forecastFetchedAt, forecastFetchedAt + REPORT_KEEP_MS);
   return [
-    ...layers.values(),
+    ...lines,
     { name: "Tides", ...(tides || UNAVAILABLE) },
     { name: "Forecast text", ...(forecast || UNAVAILABLE) },
   ];
+}
+
+function nameLayers(ids: LayerId[]): string {
+  const hasEveryDepth = SUBSURFACE_IDS.every((id) => ids.includes(id));
+  const [first, ...others] = unique(
+    ids.map((id) =>
+      hasEveryDepth && SUBSURFACE_IDS.includes(id) ? "Subsurface temperature" : LAYERS[id].name,
+    ),
+  );
+  return [first, ...others.map((name) => name.toLowerCase())].join(", ");
 }

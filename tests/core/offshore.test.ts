@@ -51,7 +51,7 @@ describe("a pack", () => {
     expect(["sst", "wind", "depth"].map((id: any) => lifeOf(frames, id).agesOutAt)).toEqual([
       hours(63),
       hours(80),
-      null,
+      Infinity,
     ]);
     expect(lifeOf(frames, "chlorophyll")).toBeNull();
     expect(sidesOf(AREA)).toEqual({

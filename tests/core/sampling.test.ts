@@ -144,10 +144,31 @@ describe("editions", () => {
   const editions = [[newer.frame], [older.frame]];
 
   test("an older one answers where only its tiles are cached", () => {
-    expect(bestCachedFrames(editions, TEST_BOUNDS, (id) => older.tiles.has(id))).toEqual([
+    expect(bestCachedFrames(editions, TEST_BOUNDS, (id) => older.tiles.has(id), NOW)).toEqual([
       older.frame,
     ]);
-    expect(bestCachedFrames(editions, TEST_BOUNDS, () => true)).toEqual([newer.frame]);
+    expect(bestCachedFrames(editions, TEST_BOUNDS, () => true, NOW)).toEqual([newer.frame]);
+  });
+
+  test.each([
+    ["has aged out", -80, 1, "newer"],
+    ["holds only a little more", -20, 3, "newer"],
+    ["holds far more", -20, 1, "older"],
+  ])("against an older one that %s", (_, age, newTileCount, winner) => {
+    const [whole, part] = [age, -2].map((ago) =>
+      frameOf("sst", [15], { times: [hours(ago)], step: 0.005 }),
+    );
+    const cached = new Set([
+      ...whole.tiles.keys(),
+      ...[...part.tiles.keys()].slice(0, newTileCount),
+    ]);
+    const chosen = bestCachedFrames(
+      [[whole.frame], [part.frame]],
+      TEST_BOUNDS,
+      (id) => cached.has(id),
+      NOW,
+    );
+    expect(chosen).toEqual([winner === "newer" ? part.frame : whole.frame]);
   });
 
   test("an older one is remembered only while some of its tiles are", () => {

@@ -40,15 +40,18 @@ export function Legends() {
   const isCompact = folds && !isUnfolded;
   // The count of those left out takes a line itself.
   const listed = isCompact && count > room.compact ? room.compact - 1 : count;
+  // The topmost layer comes first, so that a folded list still names what the eye sees.
   const legends = [
-    ...(drawing?.facts.map((facts, index) => (
-      <LegendRow
-        key={layers[index].id}
-        legend={legendOf(layers[index], facts, drawing.scene.units, now)}
-        symbol={<FlowKey layerId={layers[index].id} />}
-        isCompact={isCompact}
-      />
-    )) ?? []),
+    ...(
+      drawing?.facts.map((facts, index) => (
+        <LegendRow
+          key={layers[index].id}
+          legend={legendOf(layers[index], facts, drawing.scene.units, now)}
+          symbol={<FlowKey layerId={layers[index].id} />}
+          isCompact={isCompact}
+        />
+      )) ?? []
+    ).reverse(),
     ...breakIds.map((id) => <BreakLegend key={id} layerId={id} isCompact={isCompact} />),
     hasLightning && <LightningLegend key="lightning" isCompact={isCompact} />,
   ];

@@ -1,0 +1,45 @@
+import { inventoryOf } from "@/offline/inventory";
+import { HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { frameOf, NOW } from "@tests/support/ocean";
+
+const hours = (count) => NOW + count * HOUR_MS;
+const deep = (meters) =>
+  frameOf(`temperature${meters}`, [9], { times: [hours(-6), hours(48)], step: 0.5 });
+
+function listOf(depths, { isPro = true, now = NOW } = {}) {
+  const frames = [frameOf("sst", [15], { times: [hours(-9)] }), ...depths.map(deep)].map(
+    ({ frame }) => frame,
+  );
+  const contents = { savedAt: NOW, frames, tidesUntil: null, forecastFetchedAt: null, stops: [] };
+  return inventoryOf(contents, { isPro, now, zone: PACIFIC_ZONE });
+}
+
+const aboard = (items) =>
+  items.filter(({ isAboard }) => isAboard).map(({ name, status }) => `${name}: ${status}`);
+
+test("says how old each layer is and when it ages out", () => {
+  expect(aboard(listOf([10, 30, 50, 100, 200]))).toEqual([
+    "Sea temperature: 9 h old · ages out Mon 21:00",
+    "Subsurface temperature: 6 h old · ages out Mon 06:00",
+  ]);
+  expect(listOf([], { now: hours(64) })[0]).toMatchObject({
+    status: "Aged out Mon 21:00",
+    isAboard: false,
+  });
+});
+
+test("names each depth when only some are aboard", () => {
+  expect(aboard(listOf([100]))[1]).toMatch(/^Temperature at 100 m:/);
+  expect(listOf([100])[1]).toMatchObject({
+    name: expect.stringContaining("temperature at 30 m"),
+    isAboard: false,
+  });
+});
+
+test("lists no premium layer without Pro", () => {
+  expect(
+    listOf([100], { isPro: false })
+      .map(({ name }) => name)
+      .join(),
+  ).not.toMatch(/100 m|chlorophyll/i);
+});
