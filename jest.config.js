@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@(assets|core|dev|tests)/(.*)$": "<rootDir>/$1/$2",
@@ -55,6 +57,8 @@ const onPhone = (platform, folders) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     onNode("logic", ["core", "functions", "dev", "scripts"]),
     onPhone("ios", ["src"]),

@@ -29,7 +29,7 @@ export async function startLivePreview(): Promise<void> {
     await axios.get(URLS.app + script);
 }
 
-export function exportPreview(): Promise<void> {
+function exportPreview(): Promise<void> {
   return runLogged(
     expo("export", "--platform", "web", "--no-minify", "--output-dir", EXPORT_FOLDER),
   );
