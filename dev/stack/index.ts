@@ -30,9 +30,7 @@ export async function withStack(options: StackOptions, work: () => Promise<void>
     }
   });
   const started = Promise.all([
-    startEmulators().then(() =>
-      startStandIns(options.ocean ?? {}),
-    ),
+    startEmulators().then(() => startStandIns(options.ocean ?? {})),
     PREVIEWS[options.preview](),
   ]);
   await Promise.race([started.then(work), interrupted]).finally(stopPrograms);
