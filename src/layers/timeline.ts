@@ -8,6 +8,8 @@ import { proxy } from "valtio";
 export const timelineState = proxy({
   /** A whole hour, which stays put as the clock runs on. Null follows the clock. */
   hour: null as number | null,
+  /** Whether that hour lay ahead when it was chosen. Once the clock reaches it, the slider stays at Now. */
+  wasAhead: false,
   isDragged: false,
   isPlaying: false,
   /** The one SST pass on show. Null shows the newest value of each cell. */
@@ -17,8 +19,9 @@ export const timelineState = proxy({
 /** Where the slider stands, in hours from the present one. */
 export function useHoursAhead(): number {
   const hour = useStore(timelineState, (state) => state.hour);
+  const earliest = useStore(timelineState, (state) => (state.wasAhead ? 0 : -PAST_HOURS));
   const thisHour = startOfHour(useNow());
-  return hour === null ? 0 : clamp((hour - thisHour) / HOUR_MS, -PAST_HOURS, FORECAST_HOURS);
+  return hour === null ? 0 : clamp((hour - thisHour) / HOUR_MS, earliest, FORECAST_HOURS);
 }
 
 /** The time that the map shows: the slider's hour, or now. */
@@ -30,6 +33,7 @@ export function useMapTime(): number {
 
 export function showHoursAhead(hours: number): void {
   timelineState.hour = hours === 0 ? null : startOfHour(nowState.now) + hours * HOUR_MS;
+  timelineState.wasAhead = hours > 0;
 }
 
 export function setPlaying(isPlaying: boolean): void {

@@ -1,5 +1,5 @@
 import { layersState } from "@/layers/settings";
-import { showHoursAhead } from "@/layers/timeline";
+import { showHoursAhead, useHoursAhead } from "@/layers/timeline";
 import { noteSettled } from "@/map/camera";
 import { positionState } from "@/map/position";
 import { oceanState } from "@/ocean/manifest";
@@ -14,7 +14,7 @@ import { travel } from "@core/geo";
 import { packFeatures } from "@core/tiles";
 import { MINUTE_MS } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { viewAt } from "@tests/support/views";
@@ -113,11 +113,31 @@ test("losing the signal ends the claim of no lightning at once", async () => {
   );
 });
 
-test.each([1, -1])("the slider at %d h has no data, and a tap returns to now", async (hours) => {
-  await open([strikeAt(180, 20, NOW)]);
+test.each([1, -1])("quiet is not claimed for %d h, and a tap returns to now", async (hours) => {
+  await open([]);
   await act(async () => showHoursAhead(hours));
-  expect(strikes()).toEqual([]);
   fireEvent.press(screen.getByText("Lightning: no data"));
-  await screen.findByText("Lightning 20 nm · 180° T");
-  expect(strikes()).toHaveLength(1);
+  expect(await screen.findByText("No lightning")).toBeVisible();
+});
+
+test.each([1, 72, -1])(
+  "a strike warns with the slider at %d h, and a tap shows it",
+  async (hours) => {
+    await open([strikeAt(180, 20, NOW)]);
+    await act(async () => showHoursAhead(hours));
+    expect(strikes()).toEqual([]);
+    fireEvent.press(screen.getByText("Lightning 20 nm · 180° T"));
+    expect(await screen.findAllByTestId("strike")).toHaveLength(1);
+  },
+);
+
+test("a slider that the clock has passed stays at Now, with its strikes", async () => {
+  await open([]);
+  await act(async () => showHoursAhead(1));
+  await act(async () => {
+    setClock(minutes(200));
+    report(minutes(200), [strikeAt(180, 6, minutes(199))]);
+  });
+  expect(await screen.findAllByTestId("strike")).toHaveLength(1);
+  expect(renderHook(useHoursAhead).result.current).toBe(0);
 });
