@@ -1,9 +1,13 @@
 import { getAreaOfPolygon } from "geolib";
 import { distanceNm, type LatLon, METERS_PER_NM } from "../geo";
+import { lerp } from "../math";
+
+/** Keeps rounding from making two sides on one line seem to cross. */
+const ROUNDING = 1e-24;
 
 /** "12 sq nm" */
 export function formatArea(corners: readonly LatLon[]): string {
-  const area = getAreaOfPolygon([...corners]) / METERS_PER_NM ** 2;
+  const area = areaM2(corners) / METERS_PER_NM ** 2;
   return `${area.toFixed(area < 0.995 ? 2 : area < 9.95 ? 1 : 0)} sq nm`;
 }
 
@@ -19,17 +23,47 @@ export function withCornerInserted(corners: readonly LatLon[], point: LatLon): L
 
 /** Whether two sides cross, as in a bow tie. */
 export function crossesItself(corners: readonly LatLon[]): boolean {
+  return splitAtCrossing(corners) !== null;
+}
+
+/** The same corners in an order whose sides do not cross. Each step shortens the outline, so it ends. */
+export function untangled(corners: readonly LatLon[]): LatLon[] {
+  let outline = [...corners];
+  for (let split = splitAtCrossing(outline); split; split = splitAtCrossing(outline))
+    outline = [...split.before, ...split.loop.reverse(), ...split.after];
+  return outline;
+}
+
+/** The lobes of a bow tie wind opposite ways and would cancel, so each is measured alone. */
+function areaM2(corners: readonly LatLon[]): number {
+  const split = splitAtCrossing(corners);
+  if (!split) return getAreaOfPolygon([...corners]);
+  const { before, crossing, loop, after } = split;
+  return areaM2([crossing, ...loop]) + areaM2([...before, crossing, ...after]);
+}
+
+/** The first point at which two sides cross, and the corners before, between and after those sides. */
+function splitAtCrossing(corners: readonly LatLon[]) {
   const side = (a: LatLon, b: LatLon, point: LatLon) =>
     (b.lon - a.lon) * (point.lat - a.lat) - (b.lat - a.lat) * (point.lon - a.lon);
-  return corners.some((a, first) => {
-    const b = corners[first + 1];
-    for (let second = first + 2; second < corners.length; second++) {
-      const c = corners[second];
-      const d = corners[(second + 1) % corners.length];
-      if (side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0) return true;
+  for (let first = 1; first < corners.length; first++) {
+    const a = corners[first - 1];
+    const b = corners[first];
+    for (let second = first + 2; second <= corners.length; second++) {
+      const c = corners[second - 1];
+      const d = corners[second % corners.length];
+      if (side(a, b, c) * side(a, b, d) > -ROUNDING) continue;
+      if (side(c, d, a) * side(c, d, b) > -ROUNDING) continue;
+      const share = side(c, d, a) / (side(c, d, a) - side(c, d, b));
+      return {
+        crossing: { lat: lerp(a.lat, b.lat, share), lon: lerp(a.lon, b.lon, share) },
+        before: corners.slice(0, first),
+        loop: corners.slice(first, second),
+        after: corners.slice(second),
+      };
     }
-    return false;
-  });
+  }
+  return null;
 }
 
 /** "4 corners · 12 sq nm" */

@@ -1,5 +1,6 @@
 import { showBounds } from "@/map/camera";
 import { closePanel, openPanel } from "@/map/panels";
+import { explainError } from "@/services/api";
 import { currentUid, useAccount } from "@/services/session";
 import { showTab } from "@/services/showTab";
 import { useStore } from "@/services/useStore";
@@ -9,11 +10,16 @@ import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
 import { showToast } from "@/ui/Toast";
 import { boundsAround, type LatLon } from "@core/geo";
 import { MAX_ZONE_CORNERS, type Zone } from "@core/records";
-import { nextName, withCornerInserted } from "@core/saved";
+import { crossesItself, nextName, untangled, withCornerInserted } from "@core/saved";
 import { proxy, ref } from "valtio";
 import { openMark } from "./navigation";
 
 export const ZONE_PANEL = "Zone";
+
+export const OUTLINE_PROBLEMS = {
+  open: "Mark at least three corners",
+  crossed: "The outline crosses itself",
+};
 
 export interface ZoneDraft {
   uid: string | null;
@@ -22,6 +28,9 @@ export interface ZoneDraft {
   corners: LatLon[];
   /** What Undo goes back to, the latest last. */
   history: LatLon[][];
+  isSaving?: boolean;
+  /** Why the last save failed. */
+  failure?: string;
 }
 
 const draftState = proxy<{ draft: ZoneDraft | null }>({ draft: null });
@@ -52,8 +61,20 @@ export function moveCorner(moved: number, to: LatLon): void {
   reshape(({ corners }) => corners.map((corner, index) => (index === moved ? to : corner)));
 }
 
-export function removeCorner(removed: number): void {
-  reshape(({ corners }) => corners.filter((_, index) => index !== removed));
+/** The first corner of a new outline closes the shape, which saves it. Any other corner is removed. */
+export async function tapCorner(tapped: number): Promise<void> {
+  if (tapped === 0 && !draftState.draft?.zone) return saveDraft();
+  reshape(({ corners }) => corners.filter((_, index) => index !== tapped));
+}
+
+export function untangleDraft(): void {
+  reshape(({ corners }) => untangled(corners));
+}
+
+/** Why an outline cannot be saved as it is. */
+export function outlineProblem(corners: readonly LatLon[]): keyof typeof OUTLINE_PROBLEMS | null {
+  if (corners.length < 3) return "open";
+  return crossesItself(corners) ? "crossed" : null;
 }
 
 export function undoReshape(): void {
@@ -63,8 +84,22 @@ export function undoReshape(): void {
     draftState.draft = ref({ ...draft, corners, history: draft.history.slice(0, -1) });
 }
 
+export async function saveDraft(): Promise<void> {
+  const { draft } = draftState;
+  if (!draft || draft.isSaving) return;
+  const problem = outlineProblem(draft.corners);
+  if (problem) return showToast(OUTLINE_PROBLEMS[problem]);
+  draftState.draft = ref({ ...draft, isSaving: true, failure: undefined });
+  try {
+    await storeOutline(draft);
+    close();
+  } catch (error) {
+    draftState.draft = ref({ ...draft, failure: explainError(error) });
+  }
+}
+
 /** A new zone is saved first and named afterward, so that no drawing hangs on a form. */
-export async function saveDraft({ zone, corners: polygon }: ZoneDraft): Promise<void> {
+async function storeOutline({ zone, corners: polygon }: ZoneDraft): Promise<void> {
   if (zone && readRecord("zones", zone.id)) {
     await updateRecord("zones", zone.id, { polygon });
     showToast("Zone saved");
@@ -73,7 +108,6 @@ export async function saveDraft({ zone, corners: polygon }: ZoneDraft): Promise<
     const color = zone?.color ?? DEFAULT_MARK_COLOR;
     openMark("zones", (await createRecord("zones", { name, color, polygon })).id);
   }
-  close();
 }
 
 export async function cancelDraft(): Promise<void> {

@@ -1,6 +1,6 @@
 import { MapLine, MapMarker, MapPolygon } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { moveCorner, removeCorner, type ZoneDraft } from "@/saved/zoneDraft";
+import { moveCorner, tapCorner, type ZoneDraft } from "@/saved/zoneDraft";
 import { DEFAULT_MARK_COLOR, useMarkColor } from "@/ui/markColors";
 import { RADIUS, themedStyles, TOUCH } from "@/ui/theme";
 import { boundsContain, centerOf, distanceNm } from "@core/geo";
@@ -53,7 +53,7 @@ export function DraftOutline({
           point={corner}
           label={`Corner ${index + 1}`}
           zIndex={STACKING.handles}
-          onPress={() => removeCorner(index)}
+          onPress={() => tapCorner(index)}
           onDragEnd={(point) => moveCorner(index, point)}
         >
           {handle}

@@ -4,19 +4,20 @@ import { useMapTaps } from "@/map/taps";
 import {
   addCorner,
   cancelDraft,
+  OUTLINE_PROBLEMS,
+  outlineProblem,
   saveDraft,
   undoReshape,
+  untangleDraft,
   useZoneDraft,
   ZONE_PANEL,
   type ZoneDraft,
 } from "@/saved/zoneDraft";
-import { explainError } from "@/services/api";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { crossesItself, describeOutline } from "@core/saved";
-import { useMutation } from "@tanstack/react-query";
+import { describeOutline } from "@core/saved";
 import { useEffect, useMemo } from "react";
 
 export function ZonePanel() {
@@ -31,10 +32,8 @@ export function ZonePanel() {
 }
 
 function Drawing({ draft }: { draft: ZoneDraft }) {
-  const { zone, corners, history } = draft;
-  const { mutate, isPending, error } = useMutation({ mutationFn: saveDraft });
-  const isCrossed = useMemo(() => crossesItself(corners), [corners]);
-  const isClosed = corners.length >= 3;
+  const { zone, corners, history, isSaving, failure } = draft;
+  const problem = useMemo(() => outlineProblem(corners), [corners]);
   useMapTaps(addCorner);
 
   const buttons = (
@@ -47,25 +46,29 @@ function Drawing({ draft }: { draft: ZoneDraft }) {
         style={layout.fill}
         onPress={undoReshape}
       />
-      <Button
-        label="Save zone"
-        disabled={!isClosed}
-        busy={isPending}
-        style={layout.fill}
-        onPress={() => mutate(draft)}
-      />
+      {problem === "crossed" ? (
+        <Button label="Untangle" style={layout.fill} onPress={untangleDraft} />
+      ) : (
+        <Button
+          label="Save zone"
+          disabled={problem !== null}
+          busy={isSaving}
+          style={layout.fill}
+          onPress={saveDraft}
+        />
+      )}
     </Row>
   );
-  const progress = isClosed ? describeOutline(corners) : "Mark at least three corners";
+  const progress = problem ? OUTLINE_PROBLEMS[problem] : describeOutline(corners);
 
   return (
     <MapPanel
       name={ZONE_PANEL}
       title={zone?.name ?? "New zone"}
       subtitle={
-        isCrossed ? (
+        problem === "crossed" ? (
           <Text variant="smallStrong" color="caution">
-            The outline crosses itself
+            {progress}
           </Text>
         ) : (
           progress
@@ -76,8 +79,9 @@ function Drawing({ draft }: { draft: ZoneDraft }) {
     >
       <Text variant="small" color="muted">
         Tap to add or remove a corner. Hold and drag to move one.
+        {!zone && " Tap the first corner to finish."}
       </Text>
-      {error && <Notice tone="error">{explainError(error)}</Notice>}
+      {failure && <Notice tone="error">{failure}</Notice>}
     </MapPanel>
   );
 }
