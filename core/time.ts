@@ -69,6 +69,12 @@ export function formatAge(ageMs: number): string {
   return `${Math.floor(ageMs / DAY_MS)} days`;
 }
 
+/** "42 min" or "1 h 57 min" */
+export function formatDuration(ms: number): string {
+  const minutes = Math.max(0, Math.round(ms / MINUTE_MS));
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
 export function formatAgo(ageMs: number): string {
   return ageMs < MINUTE_MS ? "just now" : `${formatAge(ageMs)} ago`;
 }

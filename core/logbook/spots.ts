@@ -14,10 +14,14 @@ const WAYPOINT_RANGE_NM = 0.25;
 const MARKER_POINTS = 52;
 const CELLS_PER_VIEW = 60;
 
+/** Those that lie at a spot, such as a waypoint's catches. It goes by position, so it follows any move. */
+export function atSpot<Place extends LatLon>(places: readonly Place[], spot: LatLon): Place[] {
+  const near = boundsAround([spot], WAYPOINT_RANGE_NM);
+  return places.filter((place) => boundsContain(near, place) && distanceNm(place, spot) <= WAYPOINT_RANGE_NM);
+}
+
 export function waypointNear<Mark extends LatLon>(marks: readonly Mark[], point: LatLon) {
-  const near = boundsAround([point], WAYPOINT_RANGE_NM);
-  return marks
-    .filter((mark) => boundsContain(near, mark) && distanceNm(mark, point) <= WAYPOINT_RANGE_NM)
+  return atSpot(marks, point)
     .sort((a, b) => distanceNm(a, point) - distanceNm(b, point))
     .at(0);
 }

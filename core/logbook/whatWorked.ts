@@ -11,20 +11,27 @@ const WIDEST_BAND = 10_000;
 
 export interface Bar {
   label: string;
+  /** Of fish, not of entries. */
   count: number;
 }
 
-/** A catch that lacks the value is in none of the bars. */
+/** One chart. A catch that lacks its value is in none of the bars. */
 export interface Tally {
   title: string;
   bars: Bar[];
 }
 
-/** The species that have been caught, the most caught first. */
+type Reader<Value> = (one: Catch) => Value | null | undefined;
+
+export function countFish(catches: readonly Pick<Catch, "count">[]): number {
+  return sum(catches.map(({ count }) => count));
+}
+
+/** The species that have been caught, the one with the most fish first. */
 export function caughtSpecies(catches: readonly Catch[]): SpeciesId[] {
   return SPECIES_IDS.map((id) => ({
     id,
-    count: catches.filter((one) => one.speciesId === id).length,
+    count: countFish(catches.filter((one) => one.speciesId === id)),
   }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count)
@@ -32,31 +39,14 @@ export function caughtSpecies(catches: readonly Catch[]): SpeciesId[] {
 }
 
 export function whatWorked(catches: readonly Catch[], units: Units): Tally[] {
-  const known = <Value>(read: (one: Catch) => Value | null | undefined): Value[] =>
-    catches.flatMap((one) => read(one) ?? []);
   const degrees = displayUnit("temperatureC", units);
   const depth = displayUnit("depthM", units);
   const bars = {
-    "Water temperature": inBands(
-      degrees,
-      known(({ snapshot }) => snapshot.sst),
-    ),
-    "Water depth": inBands(
-      depth,
-      known(({ snapshot }) => snapshot.depthM),
-    ),
-    "Hooked at": inBands(
-      hookDepthUnit(units),
-      known(({ depthM }) => depthM),
-    ),
-    Tide: byName(
-      TIDE_NAMES,
-      known(({ snapshot }) => snapshot.tidePhase),
-    ),
-    "Solunar period": byName(
-      SOLUNAR_NAMES,
-      known(({ snapshot }) => snapshot.solunarPhase),
-    ),
+    "Water temperature": inBands(catches, degrees, ({ snapshot }) => snapshot.sst),
+    "Water depth": inBands(catches, depth, ({ snapshot }) => snapshot.depthM),
+    "Hooked at": inBands(catches, hookDepthUnit(units), ({ depthM }) => depthM),
+    Tide: byName(catches, TIDE_NAMES, ({ snapshot }) => snapshot.tidePhase),
+    "Solunar period": byName(catches, SOLUNAR_NAMES, ({ snapshot }) => snapshot.solunarPhase),
     Lure: withRestTogether(luresByUse(catches)),
   };
   return keysOf(bars).map((title) => ({ title, bars: bars[title] }));
@@ -71,14 +61,14 @@ export function hookDepthUnit(units: Units): DisplayUnit {
   return displayUnit("depthM", hookUnits(units));
 }
 
-/** The most used first. Spellings that differ only in case or spacing are one lure. */
+/** The one with the most fish first. Spellings that differ only in case or spacing are one lure. */
 export function luresByUse(catches: readonly Catch[]): Bar[] {
   const bars = new Map<string, Bar>();
-  for (const { lure } of catches) {
+  for (const { lure, count } of catches) {
     if (!lure) continue;
     const key = lure.toLowerCase().replace(/\s+/g, " ");
     const bar = bars.get(key) ?? { label: lure, count: 0 };
-    bar.count++;
+    bar.count += count;
     bars.set(key, bar);
   }
   return [...bars.values()].sort((a, b) => b.count - a.count);
@@ -90,28 +80,32 @@ function withRestTogether(bars: Bar[]): Bar[] {
   return [...bars.slice(0, MAX_BARS - 1), { label: "All others", count: rest }];
 }
 
-function byName<Key extends string>(names: Record<Key, string>, values: readonly Key[]): Bar[] {
-  if (values.length === 0) return [];
+function byName<Key extends string>(catches: readonly Catch[], names: Record<Key, string>, read: Reader<Key>): Bar[] {
+  if (!catches.some(read)) return [];
   return keysOf(names).map((key) => ({
     label: names[key],
-    count: values.filter((value) => value === key).length,
+    count: countFish(catches.filter((one) => read(one) === key)),
   }));
 }
 
 /** Even bands with round edges. A value counts as it is shown, so 59.96° lies in the band from 60°. */
-function inBands({ fromStored, decimals, symbol }: DisplayUnit, stored: readonly number[]): Bar[] {
-  if (stored.length === 0) return [];
-  const values = stored.map((value) => Number(fromStored(value).toFixed(decimals)));
-  const least = values.reduce((a, b) => Math.min(a, b));
-  const most = values.reduce((a, b) => Math.max(a, b));
+function inBands(catches: readonly Catch[], unit: DisplayUnit, read: Reader<number>): Bar[] {
+  const known = catches.flatMap((one) => {
+    const stored = read(one) ?? null;
+    if (stored === null) return [];
+    return { value: Number(unit.fromStored(stored).toFixed(unit.decimals)), count: one.count };
+  });
+  if (known.length === 0) return [];
+  const least = known.reduce((low, { value }) => Math.min(low, value), Infinity);
+  const most = known.reduce((high, { value }) => Math.max(high, value), -Infinity);
   const bandsAt = (width: number) => Math.floor(most / width) - Math.floor(least / width) + 1;
   const width = BAND_WIDTHS.find((candidate) => bandsAt(candidate) <= MAX_BARS) ?? WIDEST_BAND;
 
   return Array.from({ length: Math.min(bandsAt(width), MAX_BARS) }, (_, index) => {
     const from = (Math.floor(least / width) + index) * width;
     return {
-      label: `${formatNumber(from, 0)}–${formatNumber(from + width, 0)} ${symbol}`,
-      count: values.filter((value) => value >= from && value < from + width).length,
+      label: `${formatNumber(from, 0)}–${formatNumber(from + width, 0)} ${unit.symbol}`,
+      count: countFish(known.filter(({ value }) => value >= from && value < from + width)),
     };
   });
 }

@@ -1,7 +1,1 @@
-import { WhatWorked } from "@/logbook/components/WhatWorked";
-import { useLocalSearchParams } from "expo-router";
-
-export default function WhatWorkedSheet() {
-  const { speciesId } = useLocalSearchParams<{ speciesId?: string }>();
-  return <WhatWorked firstSpeciesId={speciesId} />;
-}
+export { WhatWorked as default } from "@/logbook/components/WhatWorked";

@@ -2,7 +2,7 @@ import { Card } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles } from "@/ui/theme";
-import { countCatches, type Tally } from "@core/logbook";
+import type { Tally } from "@core/logbook";
 import { sum } from "@core/math";
 import { View } from "react-native";
 
@@ -11,9 +11,9 @@ export function TallyChart({ title, bars }: Tally) {
   const counts = bars.map(({ count }) => count);
   const most = Math.max(1, ...counts);
   return (
-    <Card title={title} aside={bars.length > 0 ? countCatches(sum(counts)) : "Not recorded"}>
+    <Card title={title} aside={bars.length > 0 ? `${sum(counts)} fish` : "Not recorded"}>
       {bars.map(({ label, count }) => (
-        <Row key={label} accessible role="img" aria-label={`${label}: ${countCatches(count)}`}>
+        <Row key={label} accessible role="img" aria-label={`${label}: ${count} fish`}>
           <Text
             variant={count === most ? "smallStrong" : "small"}
             numberOfLines={2}

@@ -1,4 +1,5 @@
 import { useUnits } from "@/account/preferences";
+import { useLogFilter } from "@/logbook/filter";
 import { speciesChoices } from "@/logbook/looks";
 import { useRecords } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
@@ -10,33 +11,36 @@ import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { unique } from "@core/collections";
-import { catchEntry, caughtSpecies, whatWorked } from "@core/logbook";
-import { sum } from "@core/math";
+import { catchEntry, caughtSpecies, countFish, filterEntries, formatDayRange, whatWorked } from "@core/logbook";
+import { SPECIES } from "@core/species";
 import { useState } from "react";
 import { TallyChart } from "./TallyChart";
 
-export function WhatWorked({ firstSpeciesId }: { firstSpeciesId?: string }) {
+export function WhatWorked() {
   const units = useUnits();
-  const all = useRecords("catches");
-  const [wanted, setWanted] = useState(firstSpeciesId);
-  const species = caughtSpecies(all);
-  const speciesId = species.find((id) => id === wanted) ?? species.at(0);
-  const catches = all.filter((one) => one.speciesId === speciesId);
+  const { days, speciesId: filtered } = useLogFilter();
+  const entries = filterEntries(useRecords("catches").map(catchEntry), { days });
+  const inDays = entries.map(({ record }) => record);
+  const species = caughtSpecies(inDays);
+  const [wanted, setWanted] = useState(filtered);
+  const speciesId = wanted ?? species.at(0);
+  const catches = inDays.filter((one) => one.speciesId === speciesId);
 
   return (
     <Screen kind="sheet" title="What worked">
-      {speciesId ? (
-        <>
-          <Chips
+      {days && <Text color="muted">{formatDayRange(days)}</Text>}
+      {species.length > 0 && (<Chips
             label="Species"
             choices={speciesChoices(species)}
             value={speciesId}
             onChange={setWanted}
-          />
+          />)}
+      {speciesId && catches.length > 0 ? (
+        <>
           <Card>
             <Row wrap>
               <Figure label="Catches" figure={String(catches.length)} />
-              <Figure label="Fish" figure={String(sum(catches.map(({ count }) => count)))} />
+              <Figure label="Fish" figure={String(countFish(catches))} />
               <Figure
                 label="Days"
                 figure={String(unique(catches.map((one) => catchEntry(one).day)).length)}
@@ -55,8 +59,8 @@ export function WhatWorked({ firstSpeciesId }: { firstSpeciesId?: string }) {
         <OnceLoaded>
           <EmptyState
             icon="chart-bar"
-            title="No patterns yet"
-            message="Add the species to a catch to see the water, tide and lure that it came on."
+            title={speciesId ? `${SPECIES[speciesId].name}: no catches` : "No patterns yet"}
+            message={days ? "Choose other dates in the Logbook, or add the species to a catch." : "Add the species to a catch to see the water, tide and lure that it came on."}
           />
         </OnceLoaded>
       )}

@@ -5,7 +5,7 @@ import { selectPoint } from "@/scoring/selectedPoint";
 import { useRecords } from "@/sync";
 import { ListRow } from "@/ui/ListRow";
 import { boundsAround } from "@core/geo";
-import { countCatches } from "@core/logbook";
+import { atSpot, countCatches } from "@core/logbook";
 import type { Waypoint } from "@core/records";
 import { router } from "expo-router";
 
@@ -14,7 +14,7 @@ const SURROUNDINGS_NM = 4;
 const ABOVE_SHEET = { spot: { x: 0.5, y: 0.2 }, scale: 0.002 };
 
 export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
-  const catches = useRecords("catches").filter(({ waypointId }) => waypointId === waypoint.id);
+  const catches = atSpot(useRecords("catches"), waypoint);
 
   function score() {
     selectPoint(waypoint);

@@ -1,0 +1,14 @@
+import { useStore } from "@/services/useStore";
+import type { LogFilter } from "@core/logbook";
+import { proxy } from "valtio";
+
+const filterState = proxy<{ filter: LogFilter }>({ filter: {} });
+
+/** The Logbook's filter, which What worked follows too. */
+export function useLogFilter(): LogFilter {
+  return useStore(filterState, ({ filter }) => filter);
+}
+
+export function setLogFilter(filter: LogFilter): void {
+  filterState.filter = filter;
+}
