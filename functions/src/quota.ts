@@ -4,11 +4,13 @@ import { localDay, PACIFIC_ZONE } from "@core/time";
 import {
   type CollectionReference,
   type DocumentReference,
+  FieldValue,
   GrpcStatus,
   Timestamp,
 } from "firebase-admin/firestore";
 import { type Platform, userDoc } from "./platform";
 
+/** A limit on something over one period, shared by every instance through Firestore. */
 export interface Quota {
   /** A collection named `slots`, whose documents a TTL policy removes. */
   slots: CollectionReference;
@@ -16,6 +18,75 @@ export interface Quota {
   key: string;
   limit: number;
   endsAt: number;
+}
+
+/** How much of something one account may use in a Pacific day. */
+interface DailyLimit {
+  uid: string;
+  /** A plural noun, such as "reports". It names the count, and the user reads it in the refusal. */
+  what: string;
+  limit: number;
+}
+
+/**
+ * Counts `amount` against an account's daily limit, or refuses with "too-many". Call it before the
+ * work: nothing is given back, so failed attempts count too. This is the ceiling on spending.
+ */
+export async function chargeDailyLimit(
+  platform: Platform,
+  daily: DailyLimit,
+  amount = 1,
+): Promise<void> {
+  if (!(await chargeQuota(todaysQuota(platform, daily), amount))) throw limitReached(daily);
+}
+
+/** Does work that an account is promised so many times a day, so a failure uses none of them up. */
+export async function withinDailyLimit<Result>(
+  platform: Platform,
+  daily: DailyLimit,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const slot = await claimSlot(todaysQuota(platform, daily));
+  if (!slot) throw limitReached(daily);
+  return work().catch(async (error) => {
+    await slot.delete();
+    throw error;
+  });
+}
+
+function todaysQuota({ db, clock }: Platform, { uid, what, limit }: DailyLimit): Quota {
+  const day = localDay(clock.now(), PACIFIC_ZONE);
+  const slots = userDoc(db, uid).collection("slots");
+  return { slots, key: `${what}-${day.start}`, limit, endsAt: day.end };
+}
+
+function limitReached({ what, limit }: DailyLimit): ApiError {
+  const used = `${limit.toLocaleString("en-US")} ${what}`;
+  const message = `You have used today's ${used}. There are more after midnight, Pacific time.`;
+  return new ApiError("too-many", message);
+}
+
+/**
+ * Adds `amount` to a quota's counter, and says whether it fit. That takes two reads and a write
+ * whatever the limit, and one read once it is reached. It never grants more than the limit, but a
+ * burst that crosses the limit may be granted less.
+ */
+export async function chargeQuota(
+  { slots, key, limit, endsAt }: Quota,
+  amount = 1,
+): Promise<boolean> {
+  const counter = slots.doc(key);
+  const readUsed = async (): Promise<number> => (await counter.get()).get("used") ?? 0;
+  if ((await readUsed()) + amount > limit) return false;
+  await counter.set(
+    {
+      used: FieldValue.increment(amount),
+      deleteAt: Timestamp.fromMillis(endsAt),
+      formatVersion: FORMAT_VERSION,
+    },
+    { merge: true },
+  );
+  return (await readUsed()) <= limit;
 }
 
 /**
@@ -29,33 +100,15 @@ export async function claimSlot({
   limit,
   endsAt,
 }: Quota): Promise<DocumentReference | null> {
-  const claimed = await slots.where("key", "==", key).select().get();
-  const taken = new Set(claimed.docs.map(({ id }) => id));
-  for (let number = 1; number <= limit; number++) {
-    const slot = slots.doc(`${key}-${number}`);
-    if (taken.has(slot.id)) continue;
+  // Counting costs one read per thousand slots.
+  const { count: taken } = (await slots.where("key", "==", key).count().get()).data();
+  if (taken >= limit) return null;
+  for (let tried = 0; tried < limit; tried++) {
+    // Wraps around to the slots that were given back.
+    const slot = slots.doc(`${key}-${((taken + tried) % limit) + 1}`);
     if (await createIfAbsent(slot, { key, deleteAt: Timestamp.fromMillis(endsAt) })) return slot;
   }
   return null;
-}
-
-/** Does work that an account may ask for so many times in a Pacific day. A failure uses none up. */
-export async function withinDailyLimit<Result>(
-  { db, clock }: Platform,
-  { uid, what, limit }: { uid: string; what: string; limit: number },
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const day = localDay(clock.now(), PACIFIC_ZONE);
-  const slots = userDoc(db, uid).collection("slots");
-  const slot = await claimSlot({ slots, key: `${what}-${day.start}`, limit, endsAt: day.end });
-  if (!slot) {
-    const message = `You have used today's ${limit} ${what}. There are more after midnight, Pacific time.`;
-    throw new ApiError("too-many", message);
-  }
-  return work().catch(async (error) => {
-    await slot.delete();
-    throw error;
-  });
 }
 
 /** True for exactly one of any number of simultaneous callers. */
