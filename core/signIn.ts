@@ -15,6 +15,14 @@ export const emailSchema = z
   .max(254, EMAIL_HINT)
   .pipe(z.email(EMAIL_HINT));
 
+/** The inbox that an address leads to: a "+tag" makes no new one, and neither do dots at Gmail. */
+export function mailboxOf(email: string): string {
+  const [tagged, domain] = email.split("@");
+  const [name] = tagged.split("+");
+  const isGmail = domain === "gmail.com" || domain === "googlemail.com";
+  return isGmail ? `${name.replace(/\./g, "")}@gmail.com` : `${name}@${domain}`;
+}
+
 export const codeSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))

@@ -8,10 +8,13 @@ import { defineEndpoint } from "./endpoint";
 /** The server accepts only links into the builds of the app that it was told of. */
 const appLinkSchema = z.string().max(200);
 
+/** A random secret of the phone, to which its codes are tied. The first release sends none. */
+const phoneKeySchema = z.uuid().optional();
+
 export const sendSignInCode = defineEndpoint({
   path: "/sign-in/code",
   access: "anyone",
-  request: z.strictObject({ email: emailSchema, appLink: appLinkSchema }),
+  request: z.strictObject({ email: emailSchema, appLink: appLinkSchema, phoneKey: phoneKeySchema }),
   reply: z.object({}),
   maxRequestBytes: 1024,
   callsPerMinute: 60,
@@ -32,7 +35,7 @@ export const openSignInLink = defineEndpoint({
 export const redeemSignInCode = defineEndpoint({
   path: "/sign-in/token",
   access: "anyone",
-  request: z.strictObject({ email: emailSchema, code: codeSchema }),
+  request: z.strictObject({ email: emailSchema, code: codeSchema, phoneKey: phoneKeySchema }),
   reply: z.object({ customToken: z.string() }),
   maxRequestBytes: 1024,
   callsPerMinute: 60,
@@ -47,8 +50,11 @@ export const relayProviderReply = defineEndpoint({
     state: z.string().max(300),
     id_token: z.string().optional(),
     error: z.string().max(100).optional(),
+    /** Apple's authorization code, which stays on the server. */
+    code: z.string().max(500).optional(),
   }),
   reply: z.void(),
+  callsPerMinute: 30,
 });
 
 export const syncUser = defineEndpoint({
@@ -65,13 +71,17 @@ export const syncUser = defineEndpoint({
   }),
   reply: z.object({ user: userSchema }),
   maxRequestBytes: 2048,
+  callsPerMinute: 60,
 });
 
 export const deleteAccount = defineEndpoint({
   path: "/account/delete",
   access: "account",
   request: z.strictObject({}),
-  reply: z.object({}),
+  reply: z.object({
+    /** The server had no token to revoke Sign in with Apple with, so the user must do it. */
+    isAppleGrantLeft: z.boolean().default(false),
+  }),
   maxRequestBytes: 1024,
   callsPerMinute: 10,
   timeoutMs: 120_000,
@@ -84,4 +94,5 @@ export const checkDeletion = defineEndpoint({
   request: z.strictObject({ accountId: z.string().regex(/^[a-z\d][\w-]{0,127}$/i) }),
   reply: z.object({ isDeleted: z.boolean() }),
   maxRequestBytes: 1024,
+  callsPerMinute: 30,
 });

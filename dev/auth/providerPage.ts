@@ -30,25 +30,39 @@ function unsignedToken(claims: object): string {
 }
 
 /** Plays Apple's and Google's sign-in pages, and vouches for whatever address is typed. */
-export const providerPages = Router();
-
-for (const [id, { name, responseType, refusal }] of Object.entries(PROVIDERS)) {
-  providerPages.get(`/${id}`, ({ query }, response) => {
-    requestSchema(responseType).parse(query);
-    const form = `<form method="post">
+export function providerPages(issueAppleCode: (user: string) => string): Router {
+  const pages = Router();
+  for (const [id, { name, responseType, refusal }] of Object.entries(PROVIDERS)) {
+    pages.get(`/${id}`, ({ query, url }, response) => {
+      if (id === "apple" && url.includes("+")) throw new Error("Apple takes a space only as %20.");
+      requestSchema(responseType).parse(query);
+      const form = `<form method="post">
       <p><label>Email <input name="email" type="email" value="skipper@blueseam.test"></label>
       <p><button>Continue</button> <button name="cancel" value="yes">Cancel</button></form>`;
-    response.send(plainPage(`Stand-in for ${name}`, form));
-  });
+      response.send(plainPage(`Stand-in for ${name}`, form));
+    });
 
-  providerPages.post(`/${id}`, ({ query, body: { email, cancel } }, response) => {
-    const { client_id: aud, redirect_uri, state, nonce } = requestSchema(responseType).parse(query);
-    const claims = { aud, sub: `${id}-${email}`, email, email_verified: true, nonce };
-    const reply = cancel ? { state, error: refusal } : { state, id_token: unsignedToken(claims) };
-    const fields = Object.entries(reply).map(
-      ([field, value]) => `<input type="hidden" name="${field}" value="${value}">`,
-    );
-    const form = `<form method="post" action="${redirect_uri}">${fields.join("")}</form>`;
-    response.send(plainPage("Returning", `${form}<script>document.forms[0].submit()</script>`));
-  });
+    pages.post(`/${id}`, ({ query, body: { email, cancel } }, response) => {
+      const {
+        client_id: aud,
+        redirect_uri,
+        state,
+        nonce,
+      } = requestSchema(responseType).parse(query);
+      const claims = { aud, sub: `${id}-${email}`, email, email_verified: true, nonce };
+      const reply = cancel
+        ? { state, error: refusal }
+        : {
+            state,
+            id_token: unsignedToken(claims),
+            ...(id === "apple" && { code: issueAppleCode(claims.sub) }),
+          };
+      const fields = Object.entries(reply).map(
+        ([field, value]) => `<input type="hidden" name="${field}" value="${value}">`,
+      );
+      const form = `<form method="post" action="${redirect_uri}">${fields.join("")}</form>`;
+      response.send(plainPage("Returning", `${form}<script>document.forms[0].submit()</script>`));
+    });
+  }
+  return pages;
 }

@@ -64,5 +64,7 @@ async function visitProvider(provider: OAuthProviderName, nonce: string) {
   };
   const outbound = new AuthRequest({ ...config, redirectUri: apiUrl + relayProviderReply.path });
   const url = await outbound.makeAuthUrlAsync({ authorizationEndpoint });
-  return oauth.showPage(new AuthRequest({ ...config, redirectUri: appLink }), url);
+  const inbound = new AuthRequest({ ...config, redirectUri: appLink });
+  // The library writes a space as "+", and Apple takes it only as "%20". A real plus is "%2B".
+  return oauth.showPage(inbound, url.replace(/\+/g, "%20"));
 }

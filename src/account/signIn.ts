@@ -2,12 +2,15 @@ import { getServices } from "@/services";
 import { callApi } from "@/services/api";
 import { OfflineError } from "@/services/connection";
 import type { OAuthProviderName } from "@/services/oauth";
+import { savedState } from "@/services/savedState";
 import { redeemSignInCode, sendSignInCode } from "@core/api/account";
 import { ApiError } from "@core/api/errors";
 import { APP_PATHS, type EmailCode } from "@core/signIn";
+import { randomUUID } from "expo-crypto";
 import { createURL } from "expo-linking";
 import { FirebaseError } from "firebase/app";
 import { AuthErrorCodes, signInWithCredential, signInWithCustomToken } from "firebase/auth";
+import { z } from "zod";
 import { askProvider } from "./providers";
 
 const REFUSALS: Record<string, string | undefined> = {
@@ -16,12 +19,23 @@ const REFUSALS: Record<string, string | undefined> = {
   [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: "Too many tries. Wait a few minutes.",
 };
 
+const phoneState = savedState("phone-key", z.object({ key: z.uuid().nullable().default(null) }));
+
+/** The secret that ties a code to this phone. It is saved, since the app may close during the wait. */
+function phoneKey(): string {
+  return (phoneState.key ??= randomUUID());
+}
+
 export async function requestCode(email: string): Promise<void> {
-  await callApi(sendSignInCode, { email, appLink: createURL(APP_PATHS.signIn) });
+  await callApi(sendSignInCode, {
+    email,
+    appLink: createURL(APP_PATHS.signIn),
+    phoneKey: phoneKey(),
+  });
 }
 
 export async function signInWithCode(emailCode: EmailCode): Promise<void> {
-  const { customToken } = await callApi(redeemSignInCode, emailCode);
+  const { customToken } = await callApi(redeemSignInCode, { ...emailCode, phoneKey: phoneKey() });
   await signInWithCustomToken(getServices().auth, customToken).catch(rethrowInOurWords);
 }
 

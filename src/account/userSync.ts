@@ -8,7 +8,7 @@ import { syncUser } from "@core/api/account";
 import { keysOf } from "@core/collections";
 import { createQueue } from "@core/queue";
 import { HOUR_MS } from "@core/time";
-import { pickSettings, type UserSettings, userSettingsSchema } from "@core/user";
+import { fillSettings, pickSettings, type UserSettings, userSettingsSchema } from "@core/user";
 import { proxy, subscribe } from "valtio";
 import { z } from "zod";
 import { onboardingState } from "./onboarding";
@@ -69,7 +69,7 @@ async function exchangeSettings(): Promise<void> {
   const { user } = await callApi(syncUser, { settings: sent, changed, boat, disclaimerAcceptedAt });
   if (uid !== currentUid()) return;
 
-  const agreed = userSettingsSchema.strip().parse(user);
+  const agreed = fillSettings(user, sent);
   const changedMeanwhile = pickSettings(readSettings(), changedSince(sent));
   agreedState.settings = agreed;
   applySettings({ ...agreed, ...changedMeanwhile });

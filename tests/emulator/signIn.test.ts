@@ -30,16 +30,21 @@ async function openServer() {
   const own = emptyPlatform(clock);
   const sendMail = jest.fn(async (_mail) => {});
   const ask = await serveRoutes(authRoutes(own, { ...devAuthServices, sendMail }));
-  const send = (email, from = "192.0.2.1") =>
-    ask(sendSignInCode, { email, appLink: APP_LINK }, null, { "X-Forwarded-For": from });
   const lastCode = () => sendMail.mock.lastCall[0].subject.slice(0, 6);
-  const codeFor = (email) => send(email).then(lastCode);
-  const redeem = (email, code) => ask(redeemSignInCode, { email, code });
-  async function signIn(email) {
-    const { data } = await redeem(email, await codeFor(email));
-    return (await platform.auth.verifyIdToken(await idTokenFor(data.customToken), true)).uid;
+
+  function newPhone(network = "192.0.2.1", identity: object = { phoneKey: randomUUID() }) {
+    const post = (endpoint, input) =>
+      ask(endpoint, { ...input, ...identity }, null, { "X-Forwarded-For": network });
+    const send = (email) => post(sendSignInCode, { email, appLink: APP_LINK });
+    const codeFor = (email) => send(email).then(lastCode);
+    const redeem = (email, code) => post(redeemSignInCode, { email, code });
+    async function signIn(email) {
+      const { data } = await redeem(email, await codeFor(email));
+      return (await platform.auth.verifyIdToken(await idTokenFor(data.customToken), true)).uid;
+    }
+    return { send, codeFor, redeem, signIn };
   }
-  return { clock, db: own.db, ask, sendMail, send, lastCode, codeFor, redeem, signIn };
+  return { clock, db: own.db, ask, sendMail, lastCode, newPhone, ...newPhone() };
 }
 
 async function askAuth(method, body) {
@@ -133,6 +138,51 @@ describe("an email code", () => {
   });
 });
 
+describe("a stranger", () => {
+  async function pester(stranger, email) {
+    await together(5, () => stranger.send(email));
+    await together(6, (index) => stranger.redeem(email, `00000${index}`));
+  }
+
+  test.each([
+    ["on the same network", [], []],
+    ["when neither app sends a key", ["192.0.2.1", {}], ["192.0.2.9", {}]],
+  ])("%s can neither end the owner's code nor stop a new one", async (_, owners, strangers) => {
+    const { newPhone } = await openServer();
+    const [owner, stranger, email] = [
+      newPhone(...(owners as [])),
+      newPhone(...(strangers as [])),
+      newEmail(),
+    ];
+    const code = await owner.codeFor(email);
+    await pester(stranger, email);
+    expect((await owner.redeem(email, code)).status).toBe(200);
+    expect(await owner.signIn(email)).toEqual(expect.any(String));
+  });
+
+  test("cannot use a code that another phone asked for", async () => {
+    const { codeFor, newPhone } = await openServer();
+    const email = newEmail();
+    const { data } = await newPhone().redeem(email, await codeFor(email));
+    expect(data.error.message).toContain("another phone asked for it");
+  });
+
+  test("with many phones sends 15 mails a day from a network and 40 in all, and the owner's phone still signs in", async () => {
+    const { clock, signIn, newPhone } = await openServer();
+    const email = newEmail();
+    const uid = await signIn(email);
+    clock.time += DAY_MS;
+    const counts = [];
+    for (const network of ["192.0.2.1", "192.0.2.2", "192.0.2.3"]) {
+      let sent = 0;
+      while ((await newPhone(network).send(email)).status === 200) sent++;
+      counts.push(sent);
+    }
+    expect(counts).toEqual([15, 15, 10]);
+    expect(await signIn(email)).toBe(uid);
+  });
+});
+
 describe("sending", () => {
   test("answers alike whether or not the address has an account, and makes none", async () => {
     const { send, signIn, redeem, lastCode } = await openServer();
@@ -147,11 +197,10 @@ describe("sending", () => {
     await expect(platform.auth.getUserByEmail(unknown)).rejects.toThrow("no user record");
   });
 
-  test("stops at 5 an hour and 10 a day for an address, whoever asks", async () => {
+  test("stops at 5 an hour and 10 a day for an address on one phone", async () => {
     const { clock, send, sendMail } = await openServer();
     const email = newEmail();
-    const burst = async () =>
-      granted(await together(7, (index) => send(email, `192.0.2.${index}`))).length;
+    const burst = async () => granted(await together(7, () => send(email))).length;
     expect(await burst()).toBe(5);
     clock.time += HOUR_MS;
     expect(await burst()).toBe(5);
@@ -165,14 +214,25 @@ describe("sending", () => {
     expect((await send(email)).status).toBe(200);
   });
 
-  test("stops at 30 an hour for a caller, whatever it claims to be", async () => {
+  test.each([
+    ["tags", (index) => `ann+${index}@blueseam.test`],
+    [
+      "dots at Gmail",
+      (index) => `${"skipperann".replace(new RegExp(`.{${index + 1}}`), "$&.")}@gmail.com`,
+    ],
+  ])("counts an address's spellings with %s as one", async (_, spell) => {
     const { send } = await openServer();
-    for (let sent = 0; sent < 30; sent++) expect((await send(newEmail())).status).toBe(200);
-    expect((await send(newEmail(), "192.0.2.77, 192.0.2.1")).status).toBe(429);
-    expect((await send(newEmail(), "192.0.2.2")).status).toBe(200);
+    expect(granted(await together(7, (index) => send(spell(index))))).toHaveLength(5);
   });
 
-  test("that fails says so, uses up no limit and leaves the earlier code in force", async () => {
+  test("stops at 30 an hour for a caller, whatever it claims to be", async () => {
+    const { send, newPhone } = await openServer();
+    for (let sent = 0; sent < 30; sent++) expect((await send(newEmail())).status).toBe(200);
+    expect((await newPhone("192.0.2.77, 192.0.2.1").send(newEmail())).status).toBe(429);
+    expect((await newPhone("192.0.2.2").send(newEmail())).status).toBe(200);
+  });
+
+  test("that fails says so, costs the address nothing and leaves the earlier code in force", async () => {
     const { send, sendMail, codeFor, lastCode, redeem } = await openServer();
     const email = newEmail();
     const code = await codeFor(email);

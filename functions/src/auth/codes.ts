@@ -1,6 +1,6 @@
 import { ApiError } from "@core/api/errors";
 import { FORMAT_VERSION } from "@core/formatVersion";
-import { CODE_DIGITS, CODE_LIFETIME_MINUTES, type EmailCode } from "@core/signIn";
+import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from "@core/signIn";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { claimSlot } from "@functions/quota";
@@ -17,22 +17,36 @@ export function keyedHash(secret: string, text: string): string {
   return createHmac("sha256", secret).update(text).digest("hex");
 }
 
-const codeDoc = (db: Firestore, secret: string, email: string) =>
-  db.collection("signInCodes").doc(keyedHash(secret, email));
+/** Someone who wants to sign in by email. Each phone has its own code and tries for an address. */
+export interface Applicant {
+  email: string;
+  /** The phone's key or, from an app that sends none, its network address. */
+  phone: string;
+  network: string;
+}
+
+/** A document id for one phone and one address, which gives away neither. */
+export function applicantId(secret: string, { email, phone }: Applicant): string {
+  return keyedHash(secret, `${email} ${phone}`);
+}
+
+const codeDoc = (db: Firestore, secret: string, applicant: Applicant) =>
+  db.collection("signInCodes").doc(applicantId(secret, applicant));
 
 export function randomCode(): string {
   return String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
 }
 
-/** Puts a code in force, which ends the address's earlier one. */
+/** Puts a code in force, which ends the earlier one of the same phone and address. */
 export async function storeCode(
   { db, clock }: Platform,
   secret: string,
-  { email, code }: EmailCode,
+  applicant: Applicant,
+  code: string,
 ): Promise<void> {
   const id = randomUUID();
   const expiresAt = clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS;
-  await codeDoc(db, secret, email).set({
+  await codeDoc(db, secret, applicant).set({
     id,
     hash: keyedHash(secret, id + code),
     expiresAt,
@@ -45,11 +59,15 @@ export async function storeCode(
 export async function spendCode(
   { db, clock }: Platform,
   secret: string,
-  { email, code }: EmailCode,
+  applicant: Applicant,
+  code: string,
 ): Promise<void> {
   const ended = new ApiError("invalid", "That code no longer works. Ask for a new one.", "code");
-  const stored = await codeDoc(db, secret, email).get();
-  if (!stored.exists) throw ended;
+  const stored = await codeDoc(db, secret, applicant).get();
+  if (!stored.exists) {
+    const message = "That code has ended, or another phone asked for it. Ask for a new one.";
+    throw new ApiError("invalid", message, "code");
+  }
   const { id, hash, expiresAt } = storedCodeSchema.parse(stored.data());
   const claim = (what: string, limit: number) =>
     claimSlot({ slots: db.collection("slots"), key: `${what}-${id}`, limit, endsAt: expiresAt });

@@ -10,14 +10,28 @@ import {
 import { APP_PATHS, appLinkInState } from "@core/signIn";
 import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
+import type { Request } from "express";
 import { ipKeyGenerator } from "express-rate-limit";
+import { revokeAppleGrant, storeAppleGrant } from "./appleGrants";
 import { openAppPage, requireAppLink } from "./appLinks";
-import { spendCode } from "./codes";
+import { type Applicant, spendCode } from "./codes";
 import { isAccountDeleted, removeAccount } from "./deletion";
 import { accountOfProvenEmail } from "./emailAccounts";
+import { rememberPhone } from "./mailLimits";
 import { sendCode } from "./sendCode";
 import type { AuthServices } from "./services";
 import { mergeUser } from "./user";
+
+const SETTINGS_CHANGES = { what: "changes to your settings", limit: 500 };
+
+function toApplicant(
+  { email, phoneKey }: { email: string; phoneKey?: string },
+  request: Request,
+): Applicant {
+  const network = ipKeyGenerator(request.ip ?? "");
+  return { email, phone: phoneKey ?? network, network };
+}
 
 export function authRoutes(platform: Platform, services: AuthServices): Route[] {
   const signInLink = (link: string) =>
@@ -25,32 +39,34 @@ export function authRoutes(platform: Platform, services: AuthServices): Route[] 
 
   return [
     route(sendSignInCode, async ({ input, request }) => {
-      await sendCode(platform, services, {
-        email: input.email,
-        caller: ipKeyGenerator(request.ip ?? ""),
-        appLink: signInLink(input.appLink),
-      });
+      await sendCode(platform, services, toApplicant(input, request), signInLink(input.appLink));
       return {};
     }),
     route(openSignInLink, async ({ input, response }) => {
       response.send(openAppPage(signInLink(input.appLink)));
     }),
-    route(redeemSignInCode, async ({ input }) => {
-      await spendCode(platform, services.secret(), input);
+    route(redeemSignInCode, async ({ input, request }) => {
+      const applicant = toApplicant(input, request);
+      await spendCode(platform, services.secret(), applicant, input.code);
       const uid = await accountOfProvenEmail(platform.auth, input.email);
+      await rememberPhone(platform, services.secret(), applicant, uid);
       return { customToken: await platform.auth.createCustomToken(uid) };
     }),
-    route(relayProviderReply, async ({ input, response }) => {
-      const link = appLinkInState(input.state);
+    route(relayProviderReply, async ({ input: { code, ...reply }, response }) => {
+      const link = appLinkInState(reply.state);
       requireAppLink(services, { link, path: APP_PATHS.providerReply, field: "state" });
-      response.redirect(303, `${link}#${new URLSearchParams(input)}`);
+      if (code) await storeAppleGrant(platform, services, code);
+      response.redirect(303, `${link}#${new URLSearchParams(reply)}`);
     }),
-    accountRoute(syncUser, async ({ uid, input }) => ({
-      user: await mergeUser(platform, uid, input),
-    })),
+    accountRoute(syncUser, async ({ uid, input }) => {
+      if (input.changed.length > 0 || input.boat)
+        await chargeDailyLimit(platform, { uid, ...SETTINGS_CHANGES });
+      return { user: await mergeUser(platform, uid, input) };
+    }),
     accountRoute(deleteAccount, async ({ uid }) => {
+      const isRevoked = await revokeAppleGrant(platform, services, uid);
       await removeAccount(platform, uid);
-      return {};
+      return { isAppleGrantLeft: !isRevoked };
     }),
     route(checkDeletion, async ({ input }) => ({
       isDeleted: await isAccountDeleted(platform, input.accountId),

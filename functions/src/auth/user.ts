@@ -1,7 +1,7 @@
 import type { syncUser } from "@core/api/account";
 import type { Boat } from "@core/boat";
 import { FORMAT_VERSION } from "@core/formatVersion";
-import { pickSettings, type User, userSchema } from "@core/user";
+import { fillSettings, pickSettings, type User, userSchema } from "@core/user";
 import { type Platform, userDoc } from "@functions/platform";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";
@@ -19,11 +19,10 @@ export async function mergeUser(
     const user = userSchema.parse({
       id: uid,
       createdAt: clock.now(),
-      ...settings,
       ...stored,
+      ...fillSettings(stored, settings),
       email,
       displayName,
-      homePortId: stored.homePortId ?? settings.homePortId,
       boat: boat ?? stored.boat,
       disclaimerAcceptedAt: stored.disclaimerAcceptedAt ?? disclaimerAcceptedAt,
       ...pickSettings(settings, changed),

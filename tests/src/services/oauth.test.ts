@@ -23,7 +23,12 @@ async function signInWith(provider) {
   let asked;
   prompt.mockImplementationOnce(async function (this: AuthRequest, _discovery, { url }) {
     const [page, query] = url.split("?");
-    asked = { page, waitsFor: this.redirectUri, ...Object.fromEntries(new URLSearchParams(query)) };
+    asked = {
+      page,
+      query,
+      waitsFor: this.redirectUri,
+      ...Object.fromEntries(new URLSearchParams(query)),
+    };
     const claims = Buffer.from(JSON.stringify({ nonce: asked.nonce })).toString("base64url");
     const reply = new URLSearchParams({ state: asked.state, id_token: `e30.${claims}.` });
     return this.parseReturnUrl(`${this.redirectUri}#${reply}`);
@@ -48,6 +53,12 @@ test("Apple gets the hash of a nonce that only Firebase is told", async () => {
     nonce: createHash("sha256").update(credential.nonce).digest("hex"),
   });
   expect(credential.providerId).toBe("apple.com");
+});
+
+test("Apple's address writes a space as %20", async () => {
+  const { query } = (await signInWith("apple")).asked;
+  expect(query).toContain("response_type=code%20id_token");
+  expect(query).not.toContain("+");
 });
 
 test("Google is asked for an ID token, with a new state and nonce each time", async () => {

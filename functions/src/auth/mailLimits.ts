@@ -1,0 +1,93 @@
+import { ApiError } from "@core/api/errors";
+import { FORMAT_VERSION } from "@core/formatVersion";
+import { mailboxOf } from "@core/signIn";
+import { DAY_MS, HOUR_MS } from "@core/time";
+import type { Platform } from "@functions/platform";
+import { chargeQuota, claimSlot, type Quota } from "@functions/quota";
+import type { DocumentReference, Firestore } from "firebase-admin/firestore";
+import { DateTime } from "luxon";
+import { type Applicant, applicantId, keyedHash } from "./codes";
+
+interface MailLimit {
+  /** Requests count together when they agree in all of these. With none, every request counts. */
+  per: ("mailbox" | "phone" | "network")[];
+  limit: number;
+  periodMs: number;
+  /** Strangers could use this limit up, so it spares a phone that has signed in with the address. */
+  sparesKnownPhones?: true;
+}
+
+/** Limits on mail that is sent. Each wider one is higher, so that one stranger cannot reach it. */
+const MAILBOX_LIMITS: MailLimit[] = [
+  { per: ["mailbox", "phone"], limit: 5, periodMs: HOUR_MS },
+  { per: ["mailbox", "phone"], limit: 10, periodMs: DAY_MS },
+  { per: ["mailbox", "network"], limit: 15, periodMs: DAY_MS, sparesKnownPhones: true },
+  { per: ["mailbox"], limit: 40, periodMs: DAY_MS, sparesKnownPhones: true },
+];
+
+/** Counts every request, granted or not. It is high because a whole marina can share one network. */
+const NETWORK_LIMIT: MailLimit = { per: ["network"], limit: 30, periodMs: HOUR_MS };
+
+/** Counts every mail that is handed to the mail server. It is the ceiling on that bill. */
+const TOTAL_LIMIT: MailLimit = { per: [], limit: 20_000, periodMs: DAY_MS };
+
+const knownPhoneDoc = (db: Firestore, secret: string, applicant: Applicant) =>
+  db.collection("knownPhones").doc(applicantId(secret, applicant));
+
+/** Records that a phone has proved an address. The record is erased with the account. */
+export async function rememberPhone(
+  { db }: Platform,
+  secret: string,
+  applicant: Applicant,
+  userId: string,
+): Promise<void> {
+  await knownPhoneDoc(db, secret, applicant).set({ userId, formatVersion: FORMAT_VERSION });
+}
+
+/** Runs `send` if every limit allows one more sign-in mail, and refuses with "too-many" otherwise. */
+export async function withinMailLimits(
+  { db, clock }: Platform,
+  secret: string,
+  applicant: Applicant,
+  send: () => Promise<void>,
+): Promise<void> {
+  const now = clock.now();
+  const subjects = { ...applicant, mailbox: mailboxOf(applicant.email) };
+
+  async function take<Grant>(
+    { per, limit, periodMs }: MailLimit,
+    ask: (quota: Quota) => Promise<Grant>,
+  ) {
+    const period = Math.floor(now / periodMs);
+    const endsAt = (period + 1) * periodMs;
+    const subject = keyedHash(secret, per.map((name) => `${name}=${subjects[name]}`).join(" "));
+    const key = `code-mail-${subject}-${periodMs}-${period}`;
+    const grant = await ask({ slots: db.collection("slots"), key, limit, endsAt });
+    if (!grant) throw tooManyUntil(endsAt, now);
+    return grant;
+  }
+
+  await take(NETWORK_LIMIT, chargeQuota);
+  const isKnownPhone = (await knownPhoneDoc(db, secret, applicant).get()).exists;
+  const claimed: DocumentReference[] = [];
+  try {
+    for (const limit of MAILBOX_LIMITS) {
+      if (!(isKnownPhone && limit.sparesKnownPhones)) claimed.push(await take(limit, claimSlot));
+    }
+    await take(TOTAL_LIMIT, chargeQuota);
+    await send();
+  } catch (error) {
+    await Promise.all(claimed.map((slot) => slot.delete()));
+    throw error;
+  }
+}
+
+function tooManyUntil(endsAt: number, now: number): ApiError {
+  const when = DateTime.fromMillis(endsAt).toRelative({
+    base: DateTime.fromMillis(now),
+    locale: "en-US",
+    unit: ["hours", "minutes"],
+    rounding: "ceil",
+  });
+  return new ApiError("too-many", `Too many codes were asked for. Try again ${when}.`);
+}
