@@ -1,56 +1,67 @@
 import { getServices } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
+import { log } from "@/services/log";
 import { accountPath, savedState } from "@/services/savedState";
-import { currentUid, signOut, watchUid } from "@/services/session";
+import { currentUid, signOut, watchSignOuts, watchUid } from "@/services/session";
+import { exchange } from "@/services/transport";
+import { showToast } from "@/ui/Toast";
 import { checkDeletion, deleteAccount } from "@core/api/account";
 import { unique } from "@core/collections";
 import { DAY_MS } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Linking } from "react-native";
 import { z } from "zod";
-import { isSignInRefusal } from "./sessionEnd";
 
 /** Every account that may have keys or files on this phone. */
 const residentsState = savedState("residents", z.object({ uids: z.array(z.string()).default([]) }));
 
+const DELETED = "Your account has been deleted";
+const APPLE_GRANT_HELP = {
+  label: "How",
+  onPress: () => void Linking.openURL("https://support.apple.com/102571").catch(log.warn),
+};
+
 /** Erases the signed-in account from the server and then from the phone. Safe to run again. */
 export async function deleteMyAccount(uid: string): Promise<void> {
-  try {
-    await callApi(deleteAccount, {});
-    signOut();
-  } catch (error) {
-    if (!isSignInRefusal(error)) throw error;
-    // Either an earlier try worked and its reply was lost, or only the sign-in has ended.
-    signOut();
-    if (!(await isDeleted(uid))) throw error;
-  }
+  const reply = await callApi(deleteAccount, {}).catch((error) => requireDeleted(uid, error));
+  signOut();
   await eraseFromPhone(uid);
+  if (reply?.isAppleGrantLeft)
+    showToast(`${DELETED}. Also remove Blueseam from Sign in with Apple.`, APPLE_GRANT_HELP);
+  else showToast(DELETED);
 }
 
-/** Erases accounts that were deleted on another phone, or here just before the app was closed. */
+/** Rethrows a failed deletion's error, unless only the reply or a step that the server repeats failed. */
+async function requireDeleted(uid: string, error: unknown): Promise<undefined> {
+  // As a guest, since a deleted account's token is refused.
+  const reply = await exchange(checkDeletion, { accountId: uid }, null).catch(() => null);
+  if (!reply?.isDeleted) throw error;
+}
+
+/** Erases accounts that were deleted on another phone, or here without the reply arriving. */
 export function followDeletions(): () => void {
-  const check = () => void eraseDeletedAccounts().catch(logUnlessOffline);
-  const stopChecking = keepFresh(check, DAY_MS);
-  const stopWatching = watchUid((uid) => {
-    if (uid) residentsState.uids = unique([...residentsState.uids, uid]);
-    else check();
-  });
-  return () => {
-    stopChecking();
-    stopWatching();
-  };
+  const stops = [
+    keepFresh(() => void eraseDeletedAccounts().catch(logUnlessOffline), DAY_MS),
+    watchUid((uid) => uid && (residentsState.uids = unique([...residentsState.uids, uid]))),
+    watchSignOuts((uid) =>
+      eraseIfDeleted(uid).then((isNews) => isNews && showToast(DELETED), logUnlessOffline),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 async function eraseDeletedAccounts(): Promise<void> {
-  for (const uid of residentsState.uids) {
-    if (uid === currentUid() || !(await isDeleted(uid))) continue;
-    await eraseFromPhone(uid);
-    residentsState.uids = residentsState.uids.filter((other) => other !== uid);
-  }
+  for (const uid of residentsState.uids) if (uid !== currentUid()) await eraseIfDeleted(uid);
 }
 
-async function isDeleted(accountId: string): Promise<boolean> {
-  return (await callApi(checkDeletion, { accountId })).isDeleted;
+/** Resolves to whether the account is deleted and this phone did not know it yet. */
+async function eraseIfDeleted(uid: string): Promise<boolean> {
+  const { isDeleted } = await callApi(checkDeletion, { accountId: uid });
+  if (!isDeleted) return false;
+  const isNews = residentsState.uids.includes(uid);
+  await eraseFromPhone(uid);
+  return isNews;
 }
 
 async function eraseFromPhone(uid: string): Promise<void> {
@@ -58,4 +69,5 @@ async function eraseFromPhone(uid: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(folder)));
   await getServices().files.removeFolder(folder);
+  residentsState.uids = residentsState.uids.filter((other) => other !== uid);
 }

@@ -18,3 +18,7 @@ export function acceptDisclaimer(): void {
 export function leaveWelcome(): void {
   onboardingState.isWelcomed = true;
 }
+
+export function returnToWelcome(): void {
+  onboardingState.isWelcomed = false;
+}

@@ -1,9 +1,9 @@
-import { savedState } from "@/services/savedState";
+import { savedAccountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { DEFAULT_UNITS, type Units, unitsSchema } from "@core/units";
 import { z } from "zod";
 
-export const preferencesState = savedState(
+export const preferencesState = savedAccountState(
   "preferences",
   z.object({
     units: unitsSchema.default(() => ({ ...DEFAULT_UNITS })),

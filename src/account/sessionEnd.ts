@@ -1,8 +1,11 @@
 import { getServices } from "@/services";
+import { resetAccountState } from "@/services/accountState";
+import { SCRATCH_FOLDER } from "@/services/files";
 import { log } from "@/services/log";
 import { queryClient } from "@/services/queries";
-import { watchUid } from "@/services/session";
+import { watchSignOuts } from "@/services/session";
 import { ApiError } from "@core/api/errors";
+import { returnToWelcome } from "./onboarding";
 
 export function isSignInRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.code === "sign-in-required";
@@ -13,12 +16,13 @@ export async function recheckSignIn(): Promise<void> {
   await getServices().auth.currentUser?.reload().catch(log.info);
 }
 
-/** Drops from memory whatever was fetched for an account once it has left, however it left. */
-export function forgetQueriesOnSignOut(): () => void {
-  let present: string | null = null;
-  return watchUid((uid) => {
-    const gone = present;
-    present = uid;
-    if (gone) queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(gone) });
+/** Clears what an account saw, typed and chose as soon as it has left, so the next one finds none of it. */
+export function forgetAccountOnSignOut(): () => void {
+  return watchSignOuts(() => {
+    returnToWelcome();
+    resetAccountState();
+    queryClient.clear();
+    // It holds pictures of the last view, and exported files.
+    getServices().files.removeFolder(SCRATCH_FOLDER).catch(log.warn);
   });
 }

@@ -1,16 +1,19 @@
 import { watchUid } from "@/services/session";
 import { followDeletions } from "./deletion";
 import { leaveWelcome } from "./onboarding";
-import { forgetQueriesOnSignOut } from "./sessionEnd";
+import { forgetAccountOnSignOut } from "./sessionEnd";
 import { followSun } from "./sunTheme";
 import { followUser } from "./userSync";
+// Its saved store has to be read before the sign-in sheet first renders.
+import "./signIn";
 
 export function startAccount(): () => void {
   const stops = [
+    // First, so that every other job meets the next account on a clean phone.
+    forgetAccountOnSignOut(),
     followSun(),
     followUser(),
     followDeletions(),
-    forgetQueriesOnSignOut(),
     watchUid((uid) => uid && leaveWelcome()),
   ];
   return () => stops.forEach((stop) => stop());

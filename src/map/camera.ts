@@ -1,23 +1,23 @@
-import { savedState } from "@/services/savedState";
+import { accountState, savedAccountState } from "@/services/accountState";
 import { readStore, useStore } from "@/services/useStore";
 import { type Bounds, boundsSchema, type LatLon } from "@core/geo";
 import type { Viewport } from "@core/viewport";
-import { proxy, ref } from "valtio";
+import { ref } from "valtio";
 import { z } from "zod";
 import { frameBounds, framePoint } from "./framing";
 
 /** The viewport changes only when the map comes to rest. */
-export const viewState = proxy<{ viewport: Viewport | null; isMoving: boolean }>({
+export const viewState = accountState<{ viewport: Viewport | null; isMoving: boolean }>(() => ({
   viewport: null,
   isMoving: false,
-});
+}));
 
 /** A move waits here until the map is on screen, since it may be asked for from another tab. */
-export const moveState = proxy<{ destination: ((from: Viewport) => Bounds) | null }>({
+export const moveState = accountState<{ destination: ((from: Viewport) => Bounds) | null }>(() => ({
   destination: null,
-});
+}));
 
-const savedView = savedState(
+const savedView = savedAccountState(
   "view",
   z.object({
     bounds: boundsSchema.nullable().default(null),

@@ -1,8 +1,8 @@
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
-import { proxy } from "valtio";
 
 /** One panel is open over the chart at a time; each feature names its own. */
-const panelState = proxy<{ open: string | null }>({ open: null });
+const panelState = accountState<{ open: string | null }>(() => ({ open: null }));
 
 export function openPanel(name: string): void {
   panelState.open = name;

@@ -1,10 +1,9 @@
 import { moveState, viewState } from "@/map/camera";
 import { openPanel, useOpenPanel } from "@/map/panels";
-import { savedState } from "@/services/savedState";
+import { accountState, savedAccountState } from "@/services/accountState";
 import { readStore, useStore } from "@/services/useStore";
 import type { LatLon } from "@core/geo";
 import { fromScreen, toScreen } from "@core/viewport";
-import { proxy } from "valtio";
 import { z } from "zod";
 
 export const POINT_PANEL = "Point";
@@ -13,9 +12,9 @@ export const POINT_PANEL = "Point";
 const SHEET_EDGE = 0.29;
 const CLEAR_OF_SHEET = 0.21;
 
-const selectionState = proxy<{ point: LatLon | null }>({ point: null });
+const selectionState = accountState<{ point: LatLon | null }>(() => ({ point: null }));
 
-export const pointHistory = savedState(
+export const pointHistory = savedAccountState(
   "point",
   z.object({ hasOpened: z.boolean().default(false) }),
 );

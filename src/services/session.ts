@@ -42,6 +42,16 @@ export function watchUid(listener: (uid: string | null) => void): () => void {
   );
 }
 
+/** Calls the listener with the uid of each account that leaves, however it left. */
+export function watchSignOuts(listener: (uid: string) => void): () => void {
+  let present: string | null = null;
+  return watchUid((uid) => {
+    const gone = present;
+    present = uid;
+    if (gone) listener(gone);
+  });
+}
+
 /** Takes effect at once and needs no signal. The account's records stay on the phone. */
 export function signOut(): void {
   Object.assign(sessionState, { isSigningOut: true, account: null });

@@ -1,5 +1,5 @@
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
-import { proxy } from "valtio";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
@@ -13,9 +13,9 @@ interface Question {
   destructive?: boolean;
 }
 
-const confirmState = proxy<{ open: (Question & { answer(yes: boolean): void }) | null }>({
-  open: null,
-});
+const confirmState = accountState<{ open: (Question & { answer(yes: boolean): void }) | null }>(
+  () => ({ open: null }),
+);
 
 /** Resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {

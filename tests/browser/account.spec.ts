@@ -1,11 +1,14 @@
-import { deleteAccount, syncUser } from "@core/api/account";
+import { checkDeletion, deleteAccount, syncUser } from "@core/api/account";
+import { boundsContain } from "@core/geo";
 import { URLS } from "@dev/stack/place";
 import { emulatedPlatform } from "@dev/stack/platform";
 import { userDoc } from "@functions/platform";
-import { answerDialog, choose, radio } from "./controls";
+import { answerDialog, choose, openPoint, radio } from "./controls";
 import { expect, test } from "./fixtures";
 
 const { db } = emulatedPlatform();
+
+const welcome = (phone) => phone.button("Continue as guest");
 
 async function logCatch(phone) {
   await phone.button("Log catch").click();
@@ -66,11 +69,12 @@ test("signing out works on a hanging connection, and keeps unsynced records for 
   await phone.text("Sign out").click();
   await expect(phone.text(/^1 record has not synced yet/)).toBeVisible();
   await answerDialog(phone, "Sign out");
-  await expect(phone.text("Guest")).toBeVisible();
+  await expect(welcome(phone)).toBeVisible();
 
   await reopenWithSignal(phone);
-  await expect(phone.text("Guest")).toBeVisible();
+  await expect(welcome(phone)).toBeVisible();
   await phone.signIn("free");
+  await phone.text("Westport, WA").click();
   await phone.tab("Logbook");
   await expect(phone.text("Log your first catch from the map")).toBeVisible();
 
@@ -78,6 +82,37 @@ test("signing out works on a hanging connection, and keeps unsynced records for 
   await phone.signIn(first);
   await expect.poll(() => catchCount(first)).toBe(1);
   expect(await catchCount(second)).toBe(0);
+});
+
+test("the next account finds none of the last one's places", async ({ phone, page }) => {
+  const spot = { lat: 43.21, lon: -125.43 };
+  await phone.open({
+    as: "free",
+    path: `/conditions?lat=${spot.lat}&lon=${spot.lon}`,
+    saved: { preferences: { homePortId: "charleston-or" } },
+  });
+  const position = page.getByText(/43°12/).filter({ visible: true });
+  await expect(position.first()).toBeVisible();
+  await phone.tab("Map");
+  await openPoint(phone, spot);
+  await expect(phone.button("Plan trip here")).toBeVisible();
+  await phone.tab("Account");
+  await phone.text("Sign out").click();
+  await answerDialog(phone, "Sign out");
+  await expect(welcome(phone)).toBeVisible();
+  expect(await page.evaluate(() => Object.values(localStorage).join())).not.toMatch(
+    /charleston|"south"/,
+  );
+
+  await phone.signIn("free");
+  await phone.text("Neah Bay, WA").click();
+  await expect(phone.button("Log catch")).toBeVisible();
+  await expect(phone.button("Plan trip here")).toBeHidden();
+  await expect.poll(() => phone.hook("viewport")).toBeTruthy();
+  expect(boundsContain((await phone.hook<any>("viewport")).bounds, spot)).toBe(false);
+  await phone.tab("Conditions");
+  await expect(phone.text(/^Neah Bay/).first()).toBeVisible();
+  await expect(position).toHaveCount(0);
 });
 
 test("deleting an account erases it everywhere, though a reply is lost and a write is queued", async ({
@@ -94,15 +129,19 @@ test("deleting an account erases it everywhere, though a reply is lost and a wri
 
   await phone.tab("Account");
   await phone.text("Delete account").click();
+  await phone.button("Continue without canceling").click();
   const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route(URLS.api + deleteAccount.path, loseReply, { times: 1 });
+  for (const { path } of [deleteAccount, checkDeletion])
+    await page.route(URLS.api + path, loseReply);
   await phone.button("Delete my account").click();
   await answerDialog(phone, "Delete forever");
   await expect(page.getByRole("alert")).toContainText("The deletion did not finish.");
-  await phone.button("Delete my account").click();
-  await answerDialog(phone, "Delete forever");
 
-  await expect(phone.text("Guest")).toBeVisible();
+  await page.unrouteAll();
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(phone.text("Your account has been deleted")).toBeVisible();
+  await expect(phone.text(/did not finish/)).toBeHidden();
+  await expect(welcome(phone)).toBeVisible();
   await expect.poll(() => tracesOn(phone)).toEqual([]);
   await reopenWithSignal(secondPhone);
   await expect.poll(() => tracesOn(secondPhone)).toEqual([]);

@@ -89,7 +89,7 @@ test("the mail's link fills the code in", async ({ phone, page }) => {
   await expect(phone.text(email)).toBeVisible();
 });
 
-test("Apple and Google lead to one account, and a reply to another request is refused", async ({
+test("Apple and Google lead to one account, a reply to another request is refused, and deleting revokes Apple's grant", async ({
   phone,
 }) => {
   const email = newEmail();
@@ -111,10 +111,18 @@ test("Apple and Google lead to one account, and a reply to another request is re
   await phone.text("Sign out").click();
   await answerDialog(phone, "Sign out");
 
-  await phone.button("Sign in").click();
   await visit(phone, "Google", { email });
+  await phone.tab("Account");
   await expect(phone.text(email)).toBeVisible();
   expect(await signedInUid(phone)).toBe(uid);
+
+  const hasAppleGrant = () => phone.standIn(`/apple/grants/apple-${email}`);
+  expect(await hasAppleGrant()).toBe(true);
+  await phone.text("Delete account").click();
+  await phone.button("Delete my account").click();
+  await answerDialog(phone, "Delete forever");
+  await expect(phone.button("Continue as guest")).toBeVisible();
+  expect(await hasAppleGrant()).toBe(false);
 });
 
 test("a test login on Welcome leads on to the map", async ({ phone, page }) => {

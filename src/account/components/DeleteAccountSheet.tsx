@@ -4,9 +4,8 @@ import { useAccount } from "@/services/session";
 import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/Confirm";
 import { Notice } from "@/ui/Notice";
-import { closeSheet, Screen } from "@/ui/Screen";
+import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
 import { useMutation } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import { useState } from "react";
@@ -25,17 +24,16 @@ const CONSEQUENCES = [
   },
   {
     icon: "credit-card-outline",
-    title: "Pro is not canceled",
-    text: "If you pay for Pro, cancel it where you bought it, or it will keep renewing.",
+    title: "Pro ends with the account",
+    text: "Time that you have paid for is not refunded. A store subscription renews until you cancel it in the store.",
   },
 ] as const;
 
 export function DeleteAccountSheet() {
-  // Kept, so that a deletion can be finished after it has already ended the session.
+  // Read once: when the account leaves, all sheets close, and this one must not redirect meanwhile.
   const [account] = useState(useAccount());
   const { mutate, isPending, error } = useMutation({
     mutationFn: deleteMyAccount,
-    onSuccess: () => showToast("Your account has been deleted"),
   });
   if (!account) return <Redirect href="/account" />;
 
@@ -46,7 +44,7 @@ export function DeleteAccountSheet() {
       confirmLabel: "Delete forever",
       destructive: true,
     });
-    if (isSure) mutate(account.uid, { onSuccess: closeSheet });
+    if (isSure) mutate(account.uid);
   };
 
   return (

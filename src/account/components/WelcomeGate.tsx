@@ -1,14 +1,22 @@
 import { onboardingState } from "@/account/onboarding";
 import { preferencesState } from "@/account/preferences";
+import { onAccountLeave } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
-import type { ReactNode } from "react";
+import { useNavigation } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
+import { type ReactNode, useEffect } from "react";
 import { HomePortPage } from "./HomePortPage";
 import { WelcomePage } from "./WelcomePage";
 
-/** Stands before the tabs on first launch: Welcome, and then the home port. */
+/** Closes every sheet and makes the tabs anew, which drops their fields, filters and parameters. */
+const RESET_SCREENS = CommonActions.reset({ routes: [{ name: "(tabs)" }] });
+
+/** Stands before the tabs on first launch and after a sign-out: Welcome, and then the home port. */
 export function WelcomeGate({ children }: { children: ReactNode }) {
   const { isWelcomed } = useStore(onboardingState);
   const hasHomePort = useStore(preferencesState, ({ homePortId }) => homePortId !== null);
+  const navigation = useNavigation();
+  useEffect(() => onAccountLeave(() => navigation.dispatch(RESET_SCREENS)), [navigation]);
   if (!isWelcomed) return <WelcomePage />;
   return hasHomePort ? children : <HomePortPage />;
 }

@@ -1,5 +1,6 @@
 import { leaveWelcome } from "@/account/onboarding";
 import { Button } from "@/ui/Button";
+import { Messages } from "@/ui/Messages";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles } from "@/ui/theme";
@@ -36,6 +37,7 @@ export function WelcomePage() {
           <Button kind="plain" label="Continue as guest" onPress={leaveWelcome} />
         </View>
       </View>
+      <Messages />
     </ScrollView>
   );
 }
