@@ -10,6 +10,7 @@ export const getEntitlement = defineEndpoint({
   access: "account",
   request: z.strictObject({}),
   reply: z.object({ entitlement: entitlementSchema.nullable() }),
+  callsPerMinute: 30,
 });
 
 export const preparePurchase = defineEndpoint({

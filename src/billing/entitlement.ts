@@ -1,7 +1,7 @@
 import { currentTime } from "@/services";
+import { savedAccountState } from "@/services/accountState";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, isReachable } from "@/services/connection";
-import { savedState } from "@/services/savedState";
 import { currentUid, sessionState } from "@/services/session";
 import { nowState } from "@/services/useNow";
 import { readStore } from "@/services/useStore";
@@ -12,7 +12,7 @@ import { useSyncExternalStore } from "react";
 import { subscribe } from "valtio";
 import { z } from "zod";
 
-export const entitlementState = savedState(
+export const entitlementState = savedAccountState(
   "entitlement",
   z.object({
     entitlement: entitlementSchema.nullable().default(null),
@@ -37,7 +37,8 @@ export function isPro(): boolean {
   return now < graceEndsAt(entitlement) && !(hasHeardSince && isReachable(connectionState));
 }
 
-function watchAccess(onChange: () => void): () => void {
+/** Calls back whenever `isPro` or the Entitlement may have changed. */
+export function watchAccess(onChange: () => void): () => void {
   const stores = [entitlementState, sessionState, connectionState, nowState];
   const stops = stores.map((store) => subscribe(store, onChange));
   return () => stops.forEach((stop) => stop());
@@ -56,7 +57,6 @@ const turns = { asked: 0, answered: 0 };
 /** Rejects if the server refuses or does not answer, and then the cached copy stands. */
 export async function fetchEntitlement(): Promise<void> {
   const uid = currentUid();
-  if (!cachedEntitlement()) entitlementState.entitlement = null;
   if (!uid) return;
   const turn = ++turns.asked;
   const checkedAt = currentTime();

@@ -5,7 +5,10 @@ import { currentUid } from "@/services/session";
 import type { StorePurchase } from "@/services/storeBilling";
 import { verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
+import { unique } from "@core/collections";
 import { fetchEntitlement } from "./entitlement";
+import { paymentsState } from "./payments";
+import { askStore } from "./store";
 
 // The store reports one purchase both to the buyer and to its listeners.
 const redemptions = new Map<string, Promise<void>>();
@@ -14,7 +17,10 @@ export function isAnotherAccounts(error: unknown): boolean {
   return error instanceof ApiError && error.code === "conflict";
 }
 
-/** Finishes a purchase only once the server holds it. Until then the store keeps it for another try. */
+/**
+ * Has the server verify a paid purchase, and finishes it once the Entitlement has come back. Until
+ * then it counts as an unconfirmed payment, and the store keeps it for another try.
+ */
 export function redeem(purchase: StorePurchase): Promise<void> {
   const { receipt } = purchase;
   const redemption =
@@ -25,22 +31,41 @@ export function redeem(purchase: StorePurchase): Promise<void> {
 }
 
 async function verifyAndFinish({ receipt, finish }: StorePurchase): Promise<void> {
+  const settle = () =>
+    finish()
+      .catch(log.warn)
+      .then(() => forgetReceipts([receipt]));
+  paymentsState.storeReceipts = unique([...paymentsState.storeReceipts, receipt]);
   const { store } = getServices().storeBilling;
   await callApi(verifyPurchase, { store, receipt }).catch(async (error) => {
-    if (isAnotherAccounts(error)) await finish().catch(log.warn);
+    if (isAnotherAccounts(error)) await settle();
     throw error;
   });
-  await Promise.all([finish().catch(log.warn), fetchEntitlement()]);
+  await fetchEntitlement();
+  await settle();
 }
 
-/** A guest's purchase waits in the store until someone signs in. */
-export function redeemQuietly(purchase: StorePurchase): void {
-  if (currentUid()) redeem(purchase).catch(logUnlessOffline);
+function forgetReceipts(settled: readonly string[]): void {
+  paymentsState.storeReceipts = paymentsState.storeReceipts.filter(
+    (receipt) => !settled.includes(receipt),
+  );
 }
 
-export function redeemUnfinished(): void {
+/** Redeems in the background. A guest's purchase waits in the store until someone signs in. */
+export async function redeemQuietly(purchase: StorePurchase): Promise<void> {
+  if (currentUid()) await redeem(purchase).catch(logUnlessOffline);
+}
+
+/** Redeems every purchase that the store lists as unfinished. Rejects if the store refuses. */
+export async function redeemUnfinished(): Promise<void> {
   if (!currentUid()) return;
-  getServices()
-    .storeBilling.unfinished()
-    .then((purchases) => purchases.forEach(redeemQuietly), log.info);
+  const awaited = [...paymentsState.storeReceipts];
+  const purchases = await askStore((store) => store.unfinished());
+  await Promise.all(purchases.map(redeemQuietly));
+
+  // The store stops listing one that it has refunded, or that our server has acknowledged.
+  const unlisted = awaited.filter((receipt) => !purchases.some((each) => each.receipt === receipt));
+  if (unlisted.length === 0) return;
+  await fetchEntitlement();
+  forgetReceipts(unlisted);
 }

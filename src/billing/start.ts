@@ -1,11 +1,14 @@
 import { currentTime, getServices } from "@/services";
+import { logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
 import { nowState } from "@/services/useNow";
 import { isRenewalCheckDue } from "@core/entitlement";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
-import { cachedEntitlement, refreshEntitlement } from "./entitlement";
+import { cachedEntitlement, isPro, refreshEntitlement, watchAccess } from "./entitlement";
+import { paymentsState } from "./payments";
+import { runWaitingAction } from "./proGate";
 import { redeemQuietly, redeemUnfinished } from "./receipts";
 import { subscriptions } from "./subscriptions";
 import { remindOfTrialEnd } from "./trialReminder";
@@ -15,13 +18,18 @@ export function startBilling(): () => void {
   function catchUp() {
     askedAt = currentTime();
     void refreshEntitlement();
-    redeemUnfinished();
+    redeemUnfinished().catch(logUnlessOffline);
   }
 
   remindOfTrialEnd(cachedEntitlement());
   const stops = [
     subscriptions.onChange(remindOfTrialEnd),
     getServices().storeBilling.onPurchase(redeemQuietly),
+    watchAccess(() => {
+      if (!isPro()) return;
+      paymentsState.paidOnWebAt = null;
+      runWaitingAction();
+    }),
     watchUid(catchUp),
     keepFresh(catchUp, 15 * MINUTE_MS),
     subscribeKey(nowState, "now", (now) => {

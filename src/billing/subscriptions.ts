@@ -1,6 +1,9 @@
+import { currentTime, getServices } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
+import type { StoreAnswer, StoreBilling, StoreOffer } from "@/services/storeBilling";
+import { confirm } from "@/ui/Confirm";
 import { preparePurchase } from "@core/api/billing";
-import { type Entitlement, isTrialUnused } from "@core/entitlement";
+import { type Entitlement, isTrialUnused, secondTrialAt } from "@core/entitlement";
 import type { Plan } from "@core/plans";
 import pTimeout from "p-timeout";
 import { subscribeKey } from "valtio/utils";
@@ -11,8 +14,10 @@ import {
   isPro,
   refreshEntitlement,
 } from "./entitlement";
-import { isAnotherAccounts, redeem } from "./receipts";
+import { hasUnconfirmedPayment } from "./payments";
+import { isAnotherAccounts, redeem, redeemUnfinished } from "./receipts";
 import { askStore } from "./store";
+import { warnOfNoTrial, warnOfSecondTrial } from "./wording";
 
 const PATIENCE_MS = 4000;
 
@@ -31,29 +36,16 @@ export interface SubscriptionService {
   onChange(listener: (entitlement: Entitlement | null) => void): () => void;
 }
 
+let purchasing: Promise<Outcome> | undefined;
+
 export const subscriptions: SubscriptionService = {
   async getEntitlement() {
     await pTimeout(refreshEntitlement(), { milliseconds: PATIENCE_MS, message: false });
     return cachedEntitlement();
   },
 
-  async purchase(plan) {
-    // The account may have subscribed on another phone, and must not pay twice.
-    await fetchEntitlement();
-    if (isPro()) return "subscribed";
-
-    const answer = await buy(plan, isTrialUnused(cachedEntitlement()));
-    if (answer === "owned") return subscriptions.restore();
-    if (typeof answer === "string") return answer;
-    try {
-      await redeem(answer);
-      return isPro() ? "subscribed" : "pending";
-    } catch (error) {
-      if (isAnotherAccounts(error)) throw error;
-      logUnlessOffline(error);
-      return "unconfirmed";
-    }
-  },
+  // A second tap joins the purchase that is under way.
+  purchase: (plan) => (purchasing ??= purchasePlan(plan).finally(() => (purchasing = undefined))),
 
   async restore() {
     // A plan from the web or the other store comes back with the account.
@@ -71,8 +63,54 @@ export const subscriptions: SubscriptionService = {
     subscribeKey(entitlementState, "entitlement", () => listener(cachedEntitlement())),
 };
 
-async function buy(plan: Plan, withTrial: boolean) {
+/**
+ * Asks the server and the store what the account has bought already, on this phone or another. Null
+ * means nothing, so that buying now would not be paying twice.
+ */
+export async function checkPurchases(): Promise<Outcome | null> {
+  await fetchEntitlement();
+  // A store that does not answer must not stop a purchase on the web.
+  const redeeming = redeemUnfinished().catch(logUnlessOffline);
+  if (!isPro()) await pTimeout(redeeming, { milliseconds: PATIENCE_MS, message: false });
+  return knownOutcome();
+}
+
+function knownOutcome(): Outcome | null {
+  if (isPro()) return "subscribed";
+  if (hasUnconfirmedPayment()) return "unconfirmed";
+  return secondTrialAt(cachedEntitlement(), currentTime()) ? "pending" : null;
+}
+
+async function purchasePlan(plan: Plan): Promise<Outcome> {
+  const answer = (await checkPurchases()) ?? (await buy(plan));
+  if (answer === "owned") return subscriptions.restore();
+  if (typeof answer === "string") return answer;
+  await redeem(answer).catch((error) => {
+    if (isAnotherAccounts(error)) throw error;
+    logUnlessOffline(error);
+  });
+  return knownOutcome() ?? "pending";
+}
+
+/** Opens the store's prompt. Unless that starts a real trial, it first says what will happen instead. */
+async function buy(plan: Plan): Promise<StoreAnswer> {
+  const withTrial = isTrialUnused(cachedEntitlement());
+  const offer = await askStore((store) => findOffer(store, plan));
   const appTransactionId = withTrial ? null : await askStore((store) => store.appTransactionId());
   const order = await callApi(preparePurchase, { plan, appTransactionId });
+
+  // Apple gives its trial unless there is a waiver, and that takes an id which may be missing.
+  const canWaiveTrial = getServices().storeBilling.store !== "apple" || order.trialWaiver !== null;
+  if (!withTrial || !offer.hasTrial) {
+    const warning =
+      offer.hasTrial && !canWaiveTrial ? warnOfSecondTrial(offer) : warnOfNoTrial(offer, withTrial);
+    if (!(await confirm({ ...warning, confirmLabel: "Continue" }))) return "canceled";
+  }
   return askStore((store) => store.buy({ ...order, plan, withTrial }));
+}
+
+async function findOffer(store: StoreBilling, plan: Plan): Promise<StoreOffer> {
+  const offer = (await store.offers()).find((each) => each.plan === plan);
+  if (!offer) throw new Error(`The store does not list the ${plan} plan.`);
+  return offer;
 }

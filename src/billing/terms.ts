@@ -20,7 +20,7 @@ export const TERMS = [
   {
     icon: "account-outline",
     title: "One account, all your phones",
-    text: `Pro belongs to the account that bought it. If a paid plan is due to renew while you have no signal, it stays on for ${GRACE_HOURS} hours.`,
+    text: `Pro belongs to the account that bought it. If a payment falls due while you have no signal, Pro stays on for ${GRACE_HOURS} hours.`,
   },
   {
     icon: "notebook-outline",

@@ -1,4 +1,5 @@
-import { type Entitlement, graceEndsAt, isTrialUnused } from "@core/entitlement";
+import type { StoreOffer } from "@/services/storeBilling";
+import { type Entitlement, graceEndsAt, isTrialUnused, type Subscription } from "@core/entitlement";
 import { type Plan, type Seller, TRIAL_DAYS } from "@core/plans";
 import { DAY_MS, formatDate, formatDayAndClock } from "@core/time";
 
@@ -10,11 +11,15 @@ export const PLAN_WORDS: Record<Plan, { name: string; period: string }> = {
   monthly: { name: "Monthly", period: "month" },
 };
 
-export const SELLER_NAMES: Record<Seller, string> = {
+const SELLER_NAMES: Record<Seller, string> = {
   apple: "the App Store",
   google: "Google Play",
   web: "our website",
 };
+
+export function sellerName(seller: Seller | null): string {
+  return seller ? SELLER_NAMES[seller] : "the store where you bought it";
+}
 
 /** What the buyer agrees to. With no price, the store has not answered. */
 export function describeTerms(plan: Plan, price: string | undefined, withTrial: boolean) {
@@ -27,12 +32,39 @@ export function describeTerms(plan: Plan, price: string | undefined, withTrial: 
   };
 }
 
+/** Shown before a store prompt that charges at once. */
+export function warnOfNoTrial({ plan, price }: StoreOffer, isAccountEligible: boolean) {
+  const reason = isAccountEligible
+    ? "The store offers you no free trial."
+    : "This account has had its free trial.";
+  return {
+    title: "No free trial",
+    message: `${reason} You pay ${price} today, and again every ${PLAN_WORDS[plan].period} until you cancel.`,
+  };
+}
+
+/** Shown before a store prompt that offers a trial which the account cannot have. */
+export function warnOfSecondTrial({ price }: StoreOffer) {
+  return {
+    title: `Pro would start in ${TRIAL_DAYS} days`,
+    message: `The store will show a free trial, but this account has had one. Pro stays locked until your first payment of ${price}. To start today, subscribe on the web.`,
+  };
+}
+
+export function describeSecondTrial({ seller, expiresAt }: Subscription) {
+  return {
+    title: `Pro starts ${formatDate(expiresAt, PHONE_ZONE)}`,
+    text: `This account has had its free trial, so Pro starts when ${sellerName(seller)} takes your first payment.`,
+  };
+}
+
 export function describeNextStep({ tier, plan, expiresAt, willRenew }: Entitlement): string {
   const date = formatDate(expiresAt, PHONE_ZONE);
   if (!willRenew) return `Ends ${date}, and will not renew.`;
+  const name = plan ?? "Pro";
   return tier === "trial"
-    ? `Your ${plan} plan starts ${date}, unless you cancel at least a day before.`
-    : `Your ${plan} plan renews ${date}.`;
+    ? `Your ${name} plan starts ${date}, unless you cancel at least a day before.`
+    : `Your ${name} plan renews ${date}.`;
 }
 
 export function describePlan(entitlement: Entitlement | null, isPro: boolean, now: number) {
@@ -41,6 +73,10 @@ export function describePlan(entitlement: Entitlement | null, isPro: boolean, no
   }
   if (!isPro) {
     const date = formatDate(entitlement.expiresAt, PHONE_ZONE);
+    if (entitlement.willRenew) {
+      const text = `Pro returns once the payment due ${date} is confirmed, which needs a signal.`;
+      return { title: "Pro is on hold", text };
+    }
     return {
       title: entitlement.tier === "trial" ? "Your trial has ended" : "Pro has ended",
       text: `It ended ${date}. Your logbook and reports are still yours.`,
@@ -50,10 +86,10 @@ export function describePlan(entitlement: Entitlement | null, isPro: boolean, no
     const end = formatDayAndClock(graceEndsAt(entitlement), PHONE_ZONE);
     return {
       title: "Blueseam Pro",
-      text: `Your renewal is not confirmed yet. With no signal, Pro stays on until ${end}.`,
+      text: `Your payment is not confirmed yet. With no signal, Pro stays on until ${end}.`,
     };
   }
-  const text = `${describeNextStep(entitlement)} Billed through ${SELLER_NAMES[entitlement.seller]}.`;
+  const text = `${describeNextStep(entitlement)} Billed through ${sellerName(entitlement.seller)}.`;
   if (entitlement.tier !== "trial") return { title: "Blueseam Pro", text };
   const days = Math.round((entitlement.expiresAt - now) / DAY_MS);
   return { title: `Pro trial · ${days > 1 ? `${days} days left` : "ends soon"}`, text };

@@ -1,6 +1,12 @@
-import { entitlementFrom, graceEndsAt, isRenewalCheckDue, tierAt } from "@core/entitlement";
+import {
+  entitlementFrom,
+  graceEndsAt,
+  isRenewalCheckDue,
+  renewsOnWeb,
+  tierAt,
+} from "@core/entitlement";
 import { yearlySavingPercent } from "@core/plans";
-import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@core/time";
 
 const END = Date.UTC(2027, 7, 14);
 const PAID = { seller: "apple", plan: "yearly", isTrial: false, expiresAt: END, willRenew: true };
@@ -29,9 +35,24 @@ test("the longest subscription decides, and a second trial counts only to the en
 test.each([
   [{}, 72],
   [{ willRenew: false }, 0],
-  [{ isTrial: true }, 0],
+  [{ isTrial: true }, 72],
+  [{ isTrial: true, willRenew: false }, 0],
 ])("a plan with %j has %d hours of grace", (fields, hours) => {
   expect(graceEndsAt(entitled([fields]))).toBe(END + hours * HOUR_MS);
+});
+
+test("a second trial gets no grace at the end of the first", () => {
+  const second = { isTrial: true, expiresAt: END + 9 * DAY_MS };
+  expect(graceEndsAt(entitled([second], END))).toBe(END);
+});
+
+test("a web subscription counts as renewing behind a longer plan, and while its payment is retried", () => {
+  const both = entitled([{ seller: "web" }, { expiresAt: END + 365 * DAY_MS }]);
+  const renewsAfter = (days) => renewsOnWeb(both, END + days * DAY_MS);
+  expect([-1, 59, 60].map(renewsAfter)).toEqual([true, true, false]);
+  expect(renewsOnWeb(entitled([{ seller: "web", willRenew: false }, {}]), END)).toBe(false);
+  // As the first release stored it.
+  expect(renewsOnWeb({ ...entitled([{ seller: "web" }]), renewing: undefined }, END)).toBe(true);
 });
 
 test.each([

@@ -1,11 +1,13 @@
 import { checkDeletion, deleteAccount, syncUser } from "@core/api/account";
 import { defineEndpoint } from "@core/api/endpoint";
-import { HOUR_MS } from "@core/time";
+import { DAY_MS, HOUR_MS } from "@core/time";
 import { devServices } from "@dev/functions/services";
 import { idTokenFor } from "@dev/stack/testAccounts";
 import { guardDeletions, sweepDeletions } from "@functions/auth/deletion";
+import { enterStatement } from "@functions/billing/ledger";
 import { accountRoute } from "@functions/http/route";
 import { userDoc } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
 import { allRoutes } from "@functions/routes";
 import { ACCOUNT_COLLECTIONS } from "@tests/support/collections";
 import { BOAT } from "@tests/support/planning";
@@ -80,6 +82,18 @@ describe("the User document", () => {
     expect(await send(null)).toEqual(BOAT);
   });
 
+  test("takes 500 changes a day, and can still be read after that", async () => {
+    const own = emptyPlatform(settableClock());
+    const [account, ask] = [await newAccount(), await serveRoutes(allRoutes(own, devServices))];
+    const changes = { uid: account.uid, what: "changes to your settings", limit: 500 };
+    await chargeDailyLimit(own, changes, 499);
+    const statusOf = async (changed) =>
+      (await ask(syncUser, fromPhone({}, changed), account)).status;
+    expect([await statusOf(["units"]), await statusOf(["units"]), await statusOf([])]).toEqual([
+      200, 429, 200,
+    ]);
+  });
+
   test.each([
     ["settings.tier", fromPhone({ tier: "pro" })],
     ["settings.id", fromPhone({ id: "someone-else" })],
@@ -139,6 +153,28 @@ describe("deleting an account", () => {
     expect((await ask(checkDeletion, { accountId: bystander.uid })).data).toEqual({
       isDeleted: false,
     });
+  });
+
+  test("is refused while a web subscription renews, also behind a longer store plan", async () => {
+    const { own, account, ask, expectErased } = await openWorld();
+    const enter = (seller, days, willRenew, asOf) => {
+      const terms = {
+        plan: "yearly" as const,
+        isTrial: false,
+        expiresAt: Date.now() + days * DAY_MS,
+      };
+      const statement = { ...terms, seller, willRenew, asOf, reference: seller, buyerId: null };
+      return enterStatement(own, statement, account.uid);
+    };
+    await enter("web", 30, true, 1);
+    await enter("apple", 365, true, 1);
+    const { status, data } = await ask(deleteAccount, {}, account);
+    expect([status, data.error.message]).toEqual([409, expect.stringMatching(/^Cancel your Pro/)]);
+    expect((await ask(checkDeletion, { accountId: account.uid })).data.isDeleted).toBe(false);
+
+    await enter("web", 30, false, 2);
+    expect((await ask(deleteAccount, {}, account)).status).toBe(200);
+    await expectErased();
   });
 
   test.each([

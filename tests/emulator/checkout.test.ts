@@ -69,6 +69,7 @@ test.each(["012", "021", "102", "120", "201", "210"])(
       expiresAt: day(44),
       trialEndsAt: day(14),
       willRenew: false,
+      renewing: [],
     });
   },
 );

@@ -33,6 +33,13 @@ test("a trial is verified, acknowledged and bound to its buyer, and renews as Pr
   expect(await ann.entitlement()).toMatchObject({ tier: "pro", expiresAt: Date.parse(paidUntil) });
 });
 
+test("a license tester's trial leaves the real one", async () => {
+  const sale = google.sell(ann.buyerId, { testPurchase: {} });
+  sale.item.offerPhase = { freeTrial: {} };
+  await ann.verify(sale.receipt());
+  expect(await ann.entitlement()).toMatchObject({ tier: "trial", trialEndsAt: null });
+});
+
 test.each([
   ["CANCELED", true],
   ["IN_GRACE_PERIOD", true],

@@ -84,7 +84,8 @@ export function appStore(settings: Settings): AppleServer {
       const renewal = await verifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo);
       const subscription = toSubscription(latest.status, sale, renewal);
       const buyerId = sale.appAccountToken ?? null;
-      return subscription && { ...subscription, reference, buyerId, asOf };
+      const isSandbox = environment === Environment.SANDBOX;
+      return subscription && { ...subscription, reference, buyerId, asOf, isSandbox };
     },
 
     signTrialWaiver: (plan, appTransactionId) =>

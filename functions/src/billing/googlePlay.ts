@@ -86,6 +86,7 @@ export function googlePlay(
         reference: token,
         buyerId: buyer?.obfuscatedExternalAccountId ?? null,
         asOf,
+        isSandbox: Boolean(sale.testPurchase),
         replaces: sale.linkedPurchaseToken,
         ...(sale.acknowledgementState === "ACKNOWLEDGEMENT_STATE_PENDING" && { acknowledge }),
       };

@@ -63,7 +63,8 @@ export async function enterStatement(
       entitleHolder({ ...held, expiresAt, willRenew: false }, null);
     }
     // Even a late statement shows that the trial has been used.
-    entitleOwner(entry, statement.isTrial ? statement.expiresAt : null);
+    const usesTrial = statement.isTrial && !statement.isSandbox;
+    entitleOwner(entry, usesTrial ? statement.expiresAt : null);
     transaction.set(doc, { ...entry, formatVersion: FORMAT_VERSION });
     return owner;
   });

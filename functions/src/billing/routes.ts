@@ -1,3 +1,4 @@
+import { deleteAccount } from "@core/api/account";
 import {
   appleNotice,
   checkoutEvent,
@@ -7,7 +8,8 @@ import {
   preparePurchase,
   verifyPurchase,
 } from "@core/api/billing";
-import { isTrialUnused, tierAt } from "@core/entitlement";
+import { ApiError } from "@core/api/errors";
+import { isTrialUnused, renewsOnWeb, tierAt } from "@core/entitlement";
 import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { buyerIdOf } from "./buyers";
@@ -63,4 +65,19 @@ export function billingRoutes(platform: Platform, services: BillingServices): Ro
       return {};
     }),
   ];
+}
+
+/** Refuses to delete an account whose web subscription still renews, since nobody could then cancel it. */
+export function guardWebSubscriptions({ db, clock }: Platform, routes: Route[]): Route[] {
+  async function requireCanceled(uid: string | null) {
+    if (!uid || !renewsOnWeb(await readEntitlement(db, uid), clock.now())) return;
+    throw new ApiError("conflict", "Cancel your Pro subscription first, or it will keep renewing.");
+  }
+  return routes.map(({ endpoint, handle }) => ({
+    endpoint,
+    handle:
+      endpoint === deleteAccount
+        ? (call) => requireCanceled(call.uid).then(() => handle(call))
+        : handle,
+  }));
 }

@@ -9,6 +9,8 @@ export interface Statement extends Subscription {
   buyerId: string | null;
   /** When this was true. Of two statements, the later one stands. */
   asOf: number;
+  /** Bought in Apple's sandbox or by a Google Play license tester, where no money moves. */
+  isSandbox?: boolean;
 }
 
 export interface StoreStatement extends Statement {

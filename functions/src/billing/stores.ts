@@ -1,15 +1,22 @@
 import { ApiError } from "@core/api/errors";
 import type { Platform } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
 import * as logger from "firebase-functions/logger";
 import { enterStatement, listSubscriptions } from "./ledger";
 import type { BillingServices, StoreServer, StoreStatement } from "./services";
 
+// Each check is a call to a store and a few writes. A phone that keeps failing makes 100 a day.
+const PURCHASE_CHECKS = { what: "purchase checks", limit: 500 };
+const RENEWAL_CHECKS = { what: "renewal checks", limit: 300 };
+
+/** Asks a store about a receipt, and enters its subscription for the account that presents it. */
 export async function claimReceipt(
   platform: Platform,
   store: StoreServer,
   receipt: string,
   uid: string,
 ): Promise<void> {
+  await chargeDailyLimit(platform, { uid, ...PURCHASE_CHECKS });
   const reference = await store.referenceInReceipt(receipt);
   const statement = reference && (await store.lookUp(reference));
   if (!statement) throw new ApiError("invalid", "The store does not know this receipt.", "receipt");
@@ -32,15 +39,16 @@ export async function followNotice(
   if (statement) await enterFromStore(platform, store, statement);
 }
 
-/** Asks after renewals whose notice is late or lost. If a store fails, what is stored stands. */
+/** Asks after renewals whose notice is late or lost. Past the limit, or if a store fails, what is stored stands. */
 export async function chaseRenewals(
   platform: Platform,
   services: BillingServices,
   uid: string,
 ): Promise<void> {
   for (const held of await listSubscriptions(platform.db, uid)) {
-    if (held.seller === "web" || !held.willRenew) continue;
+    if (!held.seller || held.seller === "web" || !held.willRenew) continue;
     try {
+      await chargeDailyLimit(platform, { uid, ...RENEWAL_CHECKS });
       const store = await services[held.seller]();
       const forgotten = { ...held, willRenew: false, buyerId: null, asOf: Date.now() };
       await enterFromStore(platform, store, (await store.lookUp(held.reference)) ?? forgotten);

@@ -1,1 +1,10 @@
-export { DeleteAccountSheet as default } from "@/account/components/DeleteAccountSheet";
+import { DeleteAccountSheet } from "@/account/components/DeleteAccountSheet";
+import { CancelBeforeDeleting } from "@/billing/components/CancelBeforeDeleting";
+
+export default function DeleteAccountSteps() {
+  return (
+    <CancelBeforeDeleting>
+      <DeleteAccountSheet />
+    </CancelBeforeDeleting>
+  );
+}

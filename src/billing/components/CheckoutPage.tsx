@@ -24,8 +24,8 @@ export function CheckoutPage({ errand }: { errand: Errand }) {
       />
     );
   }
-  if (address.isFetching) return <Loading label="Opening the checkout" />;
-  if (!address.isSuccess || hasFailed) {
+  if (address.isFetching || address.data === null) return <Loading label="Opening the checkout" />;
+  if (!address.data || address.isError || hasFailed) {
     return (
       <EmptyState
         icon="web-off"

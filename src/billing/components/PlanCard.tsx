@@ -1,4 +1,5 @@
 import { useEntitlement, useIsPro } from "@/billing/entitlement";
+import { useOpenPurchase } from "@/billing/hooks/useOpenPurchase";
 import { subscriptions } from "@/billing/subscriptions";
 import { describePlan, describeUpgrade } from "@/billing/wording";
 import { useNow } from "@/services/useNow";
@@ -8,6 +9,7 @@ import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, usePalette } from "@/ui/theme";
+import { secondTrialAt } from "@core/entitlement";
 import { router, useFocusEffect } from "expo-router";
 import { View } from "react-native";
 import { ManageButton } from "./ManageButton";
@@ -18,7 +20,11 @@ export function PlanCard() {
   const lit = { ink: "onAccent", fill: usePalette().accent } as const;
   const entitlement = useEntitlement();
   const isPro = useIsPro();
-  const { title, text } = describePlan(entitlement, isPro, useNow());
+  const now = useNow();
+  const openPurchase = useOpenPurchase();
+  const { title, text } = (!isPro && openPurchase) || describePlan(entitlement, isPro, now);
+  const managed =
+    secondTrialAt(entitlement, now) ?? (isPro || entitlement?.willRenew ? entitlement : null);
   useFocusEffect(checkPlan);
   return (
     <Card role="region" aria-label="Your plan" style={{ gap: SPACE.md }}>
@@ -31,10 +37,10 @@ export function PlanCard() {
           </Text>
         </View>
       </Row>
-      {entitlement && (isPro || entitlement.willRenew) && (
-        <ManageButton seller={entitlement.seller} plan={entitlement.plan} />
+      {managed && (
+        <ManageButton seller={managed.seller} plan={managed.plan} label="Manage subscription" />
       )}
-      {!isPro && (
+      {!isPro && !openPurchase && (
         <Button
           kind="soft"
           label={describeUpgrade(entitlement)}

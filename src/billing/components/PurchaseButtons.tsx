@@ -5,7 +5,7 @@ import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import type { Plan } from "@core/plans";
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 const NEWS: Partial<Record<Outcome, { lead: string; children: string }>> = {
@@ -13,21 +13,27 @@ const NEWS: Partial<Record<Outcome, { lead: string; children: string }>> = {
     lead: "Waiting for payment.",
     children: "Pro starts as soon as the store has taken it.",
   },
-  unconfirmed: {
-    lead: "Your purchase went through,",
-    children: "but we could not confirm it yet. Blueseam keeps trying, so do not pay again.",
-  },
   none: {
     lead: "Nothing to restore.",
     children: "Check that this phone is signed in to the store account that bought Pro.",
   },
 };
 
+const mutationKey = ["purchase"];
+
+/** Whether a purchase or a restore that these buttons began is still running. */
+export function useIsPurchasing(): boolean {
+  return useIsMutating({ mutationKey }) > 0;
+}
+
 export function PurchaseButtons({ plan, isOnSale }: { plan: Plan; isOnSale: boolean }) {
-  const { mutate, variables, isPending, data, error } = useMutation({
+  const { mutate, variables, data, error } = useMutation({
+    mutationKey,
     mutationFn: (wish: Plan | "restore") =>
       wish === "restore" ? subscriptions.restore() : subscriptions.purchase(wish),
   });
+  // The Paywall may have been closed and opened again since.
+  const isPending = useIsPurchasing();
   const news = data && NEWS[data];
   const subscribe = (action: () => void) => withAccount("Sign in to subscribe.", action);
   return (

@@ -1,4 +1,7 @@
-import { fetchEntitlement, isPro, refreshEntitlement, useIsPro } from "@/billing/entitlement";
+import { isPro, refreshEntitlement, useIsPro } from "@/billing/entitlement";
+import { paymentsState } from "@/billing/payments";
+import { checkPurchases } from "@/billing/subscriptions";
+import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { useAccount } from "@/services/session";
 import { closeSheet } from "@/ui/Screen";
@@ -9,7 +12,14 @@ import { useEffect } from "react";
 /** Between looks for the checkout's webhook, which may arrive after its page says "done". */
 const PAUSES_S = [0, 1, 2, 3, 5, 8, 13];
 
+/** The checkout's address. Null if the account has bought Pro already, and must not pay twice. */
+async function fetchAddress(errand: Errand) {
+  if (errand !== "manage" && (await checkPurchases())) return null;
+  return callApi(openCheckout, { errand });
+}
+
 async function awaitPro(): Promise<void> {
+  if (!isPro()) paymentsState.paidOnWebAt = currentTime();
   for (const pause of PAUSES_S) {
     await new Promise((wake) => setTimeout(wake, pause * 1000));
     await refreshEntitlement();
@@ -21,15 +31,14 @@ async function awaitPro(): Promise<void> {
 export function useCheckout(errand: Errand) {
   const address = useQuery({
     queryKey: ["checkout", useAccount()?.uid, errand],
-    // The account may have Pro already, and then the sheet closes before it can pay twice.
-    queryFn: () => fetchEntitlement().then(() => callApi(openCheckout, { errand })),
+    queryFn: () => fetchAddress(errand),
     // A new address would reload the page under the user's hands.
     staleTime: Infinity,
     gcTime: 0,
   });
   const confirmation = useMutation({ mutationFn: awaitPro });
 
-  const isBought = useIsPro() && errand !== "manage";
+  const isBought = (useIsPro() && errand !== "manage") || address.data === null;
   useEffect(() => {
     if (isBought) closeSheet();
   }, [isBought]);

@@ -1,4 +1,5 @@
 import { useIsPro } from "@/billing/entitlement";
+import { withPro } from "@/billing/proGate";
 import { useSurfaceField } from "@/layers/settings";
 import { useMapTime } from "@/layers/timeline";
 import { closePanel } from "@/map/panels";
@@ -10,7 +11,6 @@ import { boundsAround, type LatLon } from "@core/geo";
 import { openSampler } from "@core/sampling";
 import { sampleWater, waterFields } from "@core/waterMatch";
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 export function WaterMatchButton({ point }: { point: LatLon }) {
   const isPro = useIsPro();
@@ -39,7 +39,7 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
       icon={isPro ? "water-check-outline" : "lock"}
       busy={isPending}
 
-      onPress={isPro ? match : () => router.push("/paywall")}
+      onPress={() => withPro(match)}
     />
   );
 }

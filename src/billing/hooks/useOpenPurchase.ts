@@ -1,0 +1,17 @@
+import { useEntitlement } from "@/billing/entitlement";
+import { useHasUnconfirmedPayment } from "@/billing/payments";
+import { describeSecondTrial } from "@/billing/wording";
+import { useNow } from "@/services/useNow";
+import { secondTrialAt } from "@core/entitlement";
+
+const UNCONFIRMED = {
+  title: "Confirming your purchase",
+  text: "Your purchase went through, but we could not confirm it yet. Blueseam keeps trying, so there is no need to pay again.",
+};
+
+/** Words for a purchase that has been made and has not unlocked Pro yet. Null if there is none. */
+export function useOpenPurchase(): { title: string; text: string } | null {
+  const secondTrial = secondTrialAt(useEntitlement(), useNow());
+  if (useHasUnconfirmedPayment()) return UNCONFIRMED;
+  return secondTrial ? describeSecondTrial(secondTrial) : null;
+}
