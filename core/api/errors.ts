@@ -34,6 +34,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether the server failed, rather than refused, so that the same request may work later. */
+export function isServerFault(error: unknown): boolean {
+  return error instanceof ApiError && STATUS_OF_REFUSAL[error.code] >= 500;
+}
+
 /** Parses outside input, or refuses it and names the first bad field. */
 export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,5 +1,7 @@
 import { z } from "zod";
-import { outlookQuerySchema, timedScoreSchema } from "../fishScore";
+import { outlookQuerySchema, surfaceFieldSchema, timedScoreSchema } from "../fishScore";
+import { squareSchema } from "../offshore";
+import { speciesIdSchema } from "../species";
 import { defineEndpoint } from "./endpoint";
 
 /** FishScore for those without Pro: it counts every factor, and shows none of them. */
@@ -9,4 +11,27 @@ export const getScores = defineEndpoint({
   request: outlookQuerySchema,
   reply: z.object({ scores: z.array(timedScoreSchema) }),
   maxRequestBytes: 1024,
+});
+
+/** Enough for an area 120 nm on a side. */
+export const MAX_SCORE_TILES_PER_REQUEST = 16;
+/** Per account. Enough for every species over the largest area, or for 80 everyday saves. */
+export const MAX_SCORE_TILES_PER_DAY = 1000;
+
+const scoreTilesRequestSchema = z.strictObject({
+  speciesId: speciesIdSchema,
+  surface: surfaceFieldSchema,
+  squares: z.array(squareSchema).min(1).max(MAX_SCORE_TILES_PER_REQUEST),
+});
+export type ScoreTilesRequest = z.infer<typeof scoreTilesRequestSchema>;
+
+/** The same scores over whole squares, to save for offshore. Replies with a zip of score tiles. */
+export const getScoreTiles = defineEndpoint({
+  path: "/scores/squares",
+  access: "account",
+  request: scoreTilesRequestSchema,
+  reply: z.custom<Uint8Array>(ArrayBuffer.isView),
+  replyType: "bytes",
+  maxRequestBytes: 1024,
+  timeoutMs: 45_000,
 });

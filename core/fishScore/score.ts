@@ -55,12 +55,11 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
   });
   const known = factors.filter(({ fit }) => fit !== null);
   const knownWeight = sum(known.map(({ weight }) => weight));
-  const mean = sum(factors.map(({ weight, fit }) => weight * (fit ?? 0))) / knownWeight;
   const isThin = knownWeight < MIN_WEIGHT_SHARE * sum(factors.map(({ weight }) => weight));
   const solunarBonus = SOLUNAR_BONUS[phase];
 
   return {
-    score: known.length < MIN_FACTORS ? null : Math.min(100, Math.round(100 * mean) + solunarBonus),
+    score: finalScore(weightedPoints(factors), known.length, solunarBonus),
     factorsUsed: known.length,
     factorsTotal: factors.length,
     solunarBonus,
@@ -69,7 +68,29 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
   };
 }
 
-function leadingDoubt(species: Species, values: FactorValues): string | null {
+/** The weighted mean of the fits that are known, in whole points. */
+export function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "fit">[]): number {
+  let total = 0;
+  let knownWeight = 0;
+  for (const { weight, fit } of factors) {
+    if (fit === null) continue;
+    total += weight * fit;
+    knownWeight += weight;
+  }
+  return knownWeight === 0 ? 0 : Math.round(100 * (total / knownWeight));
+}
+
+/** The number that is shown, or null for "Insufficient data". */
+export function finalScore(
+  points: number,
+  factorsUsed: number,
+  solunarBonus: number,
+): number | null {
+  return factorsUsed < MIN_FACTORS ? null : Math.min(100, points + solunarBonus);
+}
+
+/** Why the leading factor makes a score doubtful, if it does. */
+export function leadingDoubt(species: Species, values: FactorValues): string | null {
   const factor = leadingFactor(species);
   const value = values[factor] ?? null;
   if (value === null) return `No ${factor} here`;

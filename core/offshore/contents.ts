@@ -31,7 +31,9 @@ export function packFrames(frames: readonly Frame[], area: Bounds, now: number):
     ({ form, layerId, regionId }) =>
       form === "features" && PACK_LAYER_IDS.includes(layerId) && regionIds.includes(regionId),
   );
-  return [...ahead, ...breaks].filter((frame) => packTileIds([frame], area).length > 0);
+  return [...ahead, ...breaks].filter(
+    (frame) => agesOutAt(frame) >= now && packTileIds([frame], area).length > 0,
+  );
 }
 
 /**

@@ -1,2 +1,3 @@
 export * from "./contents";
 export * from "./progress";
+export * from "./scoreTiles";

@@ -4,7 +4,7 @@ import { boundsOverlap } from "../geo";
 import { boundsOfGrid } from "../grid";
 import { type Band, type FieldId, FIELDS } from "../layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../sampling";
-import { type GridFrame, levelCount, type Tile } from "../tiles";
+import { type Frame, type GridFrame, levelCount, type Tile } from "../tiles";
 import { smoothBearings } from "./bearings";
 import { bandOf, type Origin, readCells } from "./cells";
 import { resampleNearest, resampleSmooth } from "./resample";
@@ -33,7 +33,7 @@ export interface GridScope {
   ocean: OceanSource;
   view: RasterView;
   now: number;
-  /** With no signal, a level that is on the phone stands in for one that is not. */
+  /** Set when missing tiles cannot be waited for. A level that is on the phone then stands in. */
   isOffline: boolean;
 }
 
@@ -64,7 +64,10 @@ export function createGridOpener(maxCachedBytes: number): GridOpener {
 
     return plans.map(({ request, key, cached, choices }) => () => {
       if (cached) return cached;
-      const windows = choices.map((choice) => bestLoaded(choice, tiles));
+      const windows = untilCovered(
+        choices.map((choice) => bestLoaded(choice, tiles)),
+        tiles,
+      );
       const grid = buildViewGrid(scope, request, windows, tiles);
       // A grid with a tile missing is built again, so that the tile gets another try.
       if (windows.every((window) => loadedShare(window, tiles) === 1)) cache.set(key, grid);
@@ -74,13 +77,11 @@ export function createGridOpener(maxCachedBytes: number): GridOpener {
 }
 
 function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTime }: GridRequest) {
-  const offered =
-    passTime === undefined
-      ? ocean.frames
-      : ocean.frames.filter((frame) => frame.form === "steps" && frame.times[0] === passTime);
-  return framesAt(offered, FIELDS[field].layerId, time, now).filter(({ geometry }) =>
-    boundsOverlap(boundsOfGrid(geometry), view.bounds),
-  );
+  const isOffered = (frame: Frame) =>
+    passTime === undefined || (frame.form === "steps" && frame.times[0] === passTime);
+  return [ocean.frames, ...(ocean.spares ?? [])]
+    .flatMap((frames) => framesAt(frames.filter(isOffered), FIELDS[field].layerId, time, now))
+    .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), view.bounds));
 }
 
 /** Names the content, so that a layer which does not change with the time is built only once. */
@@ -115,6 +116,17 @@ function bestLoaded(choices: CellWindow[], tiles: Tiles): CellWindow {
   return choices.reduce((best, next) =>
     loadedShare(next, tiles) > loadedShare(best, tiles) ? next : best,
   );
+}
+
+/** Leaves out each region's windows after the first that has all of its tiles. */
+function untilCovered(windows: CellWindow[], tiles: Tiles): CellWindow[] {
+  const covered = new Set<string>();
+  return windows.filter((window) => {
+    const { regionId } = window.frame;
+    if (covered.has(regionId)) return false;
+    if (loadedShare(window, tiles) === 1) covered.add(regionId);
+    return true;
+  });
 }
 
 function buildViewGrid(

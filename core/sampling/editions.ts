@@ -1,5 +1,13 @@
 import { type Bounds } from "../geo";
-import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../tiles";
+import {
+  type Frame,
+  levelCount,
+  SOLE_TILE,
+  type TileAddress,
+  tileId,
+  tileIdsOf,
+  tilesCovering,
+} from "../tiles";
 import { agesOutAt } from "./validity";
 
 /** One layer's frames in one region, as a single manifest listed them. */
@@ -10,16 +18,18 @@ type IsCached = (tileId: string) => boolean;
 /** Enough for several trips in a row, while the list stays short. */
 const MAX_OLDER_EDITIONS = 6;
 
-const shelfOf = ([{ layerId, regionId }]: Edition) => `${layerId}.${regionId}`;
+/** What the editions of one layer in one region have in common. */
+export const shelfOf = ({ layerId, regionId }: Pick<Frame, "layerId" | "regionId">) =>
+  `${layerId}.${regionId}`;
 const nameOf = (edition: Edition) =>
-  shelfOf(edition) + edition.map(({ version }) => version).join();
+  shelfOf(edition[0]) + edition.map(({ version }) => version).join();
 
 function shelve(editions: readonly Edition[]): Edition[][] {
   const shelves = new Map<string, Edition[]>();
   for (const edition of editions) {
-    const shelf = shelves.get(shelfOf(edition));
+    const shelf = shelves.get(shelfOf(edition[0]));
     if (shelf) shelf.push(edition);
-    else shelves.set(shelfOf(edition), [edition]);
+    else shelves.set(shelfOf(edition[0]), [edition]);
   }
   return [...shelves.values()];
 }
@@ -56,30 +66,61 @@ export function bestCachedFrames(
   isCached: IsCached,
   now: number,
 ): Frame[] {
-  return shelve(editions).flatMap((shelf) => {
-    const newestFirst = shelf
-      .map((edition) => ({ edition, lead: leadFrame(edition) }))
-      .sort((a, b) => b.lead.sourceTime - a.lead.sourceTime);
-    const held = newestFirst.map(({ lead }) =>
-      agesOutAt(lead) < now ? 0 : coverageOf(lead, area, isCached),
-    );
+  return shelve(newestFirst(editions)).flatMap((shelf) => {
+    const held = shelf
+      .map(leadFrame)
+      .map((lead) => (agesOutAt(lead) < now ? 0 : coverageOf(lead, area, isCached)));
     const fairPart = Math.max(...held) / 2;
-    return (newestFirst.find((_, index) => held[index] > fairPart) ?? newestFirst[0]).edition;
+    return shelf.find((_, index) => held[index] > fairPart) ?? shelf[0];
+  });
+}
+
+/** The editions, newest first, that hold a part of an area which the chosen frames lack. */
+export function spareEditions(
+  editions: readonly Edition[],
+  chosen: readonly Frame[],
+  area: Bounds,
+  isCached: IsCached,
+  now: number,
+): Edition[] {
+  const usable = newestFirst(editions).filter((edition) => agesOutAt(leadFrame(edition)) >= now);
+  return shelve([...editionsOf(chosen), ...usable]).flatMap((shelf) => {
+    const covered = new Set<string>();
+    const spares = [];
+    for (const edition of shelf) {
+      const lead = leadFrame(edition);
+      const isHeld = (address: TileAddress) => isCached(tileId(lead, address));
+      const levels = tilesByLevel(lead, area);
+      const countBefore = covered.size;
+      for (const address of levels.flat().filter(isHeld)) covered.add(JSON.stringify(address));
+      if (edition !== shelf[0] && covered.size > countBefore) spares.push(edition);
+      if (levels.some((level) => level.every(isHeld))) break;
+    }
+    return spares;
   });
 }
 
 /** The frame that answers for the present and the hours ahead. */
-function leadFrame(edition: Edition): Frame {
+export function leadFrame(edition: Edition): Frame {
   const mosaic = edition.find(({ form }) => form === "mosaic");
   return mosaic ?? edition.reduce((a, b) => (b.sourceTime > a.sourceTime ? b : a));
 }
 
+function newestFirst(editions: readonly Edition[]): Edition[] {
+  return [...editions].sort((a, b) => leadFrame(b).sourceTime - leadFrame(a).sourceTime);
+}
+
+function tilesByLevel(frame: Frame, area: Bounds): TileAddress[][] {
+  if (frame.form === "features") return [[SOLE_TILE]];
+  return Array.from({ length: levelCount(frame) }, (_, level) => tilesCovering(frame, level, area));
+}
+
 // The finest level counts again on its own, because only it can answer for a point.
 function coverageOf(frame: Frame, area: Bounds, isCached: IsCached): number {
-  const shareOf = (ids: string[]) => ids.filter(isCached).length / Math.max(1, ids.length);
-  if (frame.form === "features") return shareOf(tileIdsOf(frame));
-  const byLevel = Array.from({ length: levelCount(frame) }, (_, level) =>
-    shareOf(tilesCovering(frame, level, area).map((address) => tileId(frame, address))),
+  const byLevel = tilesByLevel(frame, area).map(
+    (level) =>
+      level.filter((address) => isCached(tileId(frame, address))).length /
+      Math.max(1, level.length),
   );
   return Math.max(...byLevel) + byLevel[0];
 }

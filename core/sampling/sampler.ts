@@ -30,6 +30,8 @@ export type GridSample = z.infer<typeof gridSampleSchema>;
 /** Where tiles come from: Firestore on the server, the file cache on a phone. */
 export interface OceanSource {
   frames: readonly Frame[];
+  /** Other editions, from which a view fills in where tiles of `frames` are missing. */
+  spares?: readonly (readonly Frame[])[];
   /** Leaves out each tile that cannot be had, which then reads as a gap. */
   loadTiles(ids: readonly string[]): Promise<ReadonlyMap<string, Tile>>;
 }

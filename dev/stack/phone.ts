@@ -1,8 +1,9 @@
+import type { Endpoint } from "@core/api/endpoint";
 import { FORMAT_VERSION } from "@core/formatVersion";
 import type { Bounds, LatLon } from "@core/geo";
 import { toScreen, type Viewport } from "@core/viewport";
 import type { TestPlan } from "@dev/logins";
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { URLS } from "./place";
 import type { TestAccount } from "./testAccounts";
 
@@ -64,6 +65,21 @@ export class Phone {
     await this.page.unroute(isServer);
     if (signal !== "on")
       await this.page.route(isServer, (route) => signal === "off" && route.abort());
+  }
+
+  /** Makes one endpoint hang, or answer with an error status. Resolves to the function that mends it. */
+  async breakEndpoint({ path }: Endpoint, fault: "hanging" | number) {
+    const isEndpoint = (url: URL) => isServer(url) && url.pathname.endsWith(path);
+    const waiting: Route[] = [];
+    const headers = { "Access-Control-Allow-Origin": "*" };
+    await this.page.route(isEndpoint, (route) =>
+      fault === "hanging" ? waiting.push(route) : route.fulfill({ status: fault, headers }),
+    );
+    return async () => {
+      // The page may have gone, and its requests with it.
+      await Promise.allSettled(waiting.map((route) => route.continue()));
+      await this.page.unroute(isEndpoint);
+    };
   }
 
   /** Calls a function that a stand-in passed to `exposeToTests`. */

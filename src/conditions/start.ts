@@ -2,6 +2,7 @@ import { preferencesState } from "@/account/preferences";
 import { homePort } from "@/chart/ports";
 import { logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
+import { getMarineReport, getTides } from "@core/api/conditions";
 import { HOUR_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
 import { loadMarineReport, loadTides } from "./data";
@@ -10,6 +11,9 @@ import { loadMarineReport, loadTides } from "./data";
 export function startConditions(): () => void {
   const load = () =>
     void Promise.all([loadTides(homePort()), loadMarineReport(homePort())]).catch(logUnlessOffline);
-  const stops = [keepFresh(load, HOUR_MS), subscribeKey(preferencesState, "homePortId", load)];
+  const stops = [
+    keepFresh(load, HOUR_MS, [getTides, getMarineReport]),
+    subscribeKey(preferencesState, "homePortId", load),
+  ];
   return () => stops.forEach((stop) => stop());
 }

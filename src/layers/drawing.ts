@@ -1,4 +1,5 @@
 import { useIsPro } from "@/billing/entitlement";
+import type { Freshness } from "@/ocean/reading";
 import { getServices } from "@/services";
 import { SCRATCH_FOLDER } from "@/services/files";
 import { log } from "@/services/log";
@@ -9,9 +10,9 @@ import { openPicture, type Picture, rasterView } from "@core/raster";
 import { LRUCache } from "lru-cache";
 import { proxy, ref } from "valtio";
 import { type Scene, subjectOf } from "./scene";
-import { gridScope, openViewGrids } from "./viewGrids";
+import { openViewGrids, readView } from "./viewGrids";
 
-export interface Drawing extends Omit<Picture, "png"> {
+export interface Drawing extends Omit<Picture, "png">, Freshness {
   scene: Scene;
   path: string;
   uri: string;
@@ -63,10 +64,10 @@ export async function showScene(scene: Scene): Promise<void> {
   if (drawingState.status !== "slow") drawingState.status = "drawing";
   const timer = setTimeout(() => turn === lastAsked && (drawingState.status = "slow"), SLOW_MS);
   try {
-    const draw = await openScene(scene);
+    const { value: draw, ...freshness } = await openScene(scene);
     if (turn < lastAsked) return;
     const { png, ...notes } = draw();
-    const drawing = { ...notes, ...(await saveImage(png, turn)), scene };
+    const drawing = { ...notes, ...freshness, ...(await saveImage(png, turn)), scene };
     if (turn < lastShown) return await getServices().files.remove(drawing.path);
     kept.set(key, drawing);
     show(drawing, "drawn");
@@ -78,12 +79,14 @@ export async function showScene(scene: Scene): Promise<void> {
   }
 }
 
-async function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
-  return openPicture(
-    openViewGrids,
-    await gridScope(rasterView(viewport, isDraft)),
-    layers.map((layer) => ({ subject: subjectOf(layer, units), opacity: layer.opacity })),
-    { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] },
+function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
+  const subjects = layers.map((layer) => ({
+    subject: subjectOf(layer, units),
+    opacity: layer.opacity,
+  }));
+  const ink = { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] };
+  return readView(rasterView(viewport, isDraft), (scope) =>
+    openPicture(openViewGrids, scope, subjects, ink),
   );
 }
 

@@ -1,18 +1,21 @@
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
+import { isFailing, watchRetries } from "@/services/backoff";
 import { connectionState, keepFresh } from "@/services/connection";
 import { log } from "@/services/log";
 import { loadValue, onFile, saveValue } from "@/services/savedState";
-import { getManifest } from "@core/api/tiles";
+import { getManifest, getTiles } from "@core/api/tiles";
 import { LAYERS } from "@core/layers";
-import { type Edition, editionsOf, supersededEditions } from "@core/sampling";
-import { type Frame, frameSchema } from "@core/tiles";
+import { type Edition, editionsOf, leadFrame, supersededEditions } from "@core/sampling";
+import { type Frame, frameId, frameSchema } from "@core/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 import { hasTileFile, openTileFiles } from "./tileFiles";
 
 const PATH = "ocean/manifest.json";
+/** Kept apart, so that a check which finds nothing new does not rewrite the manifest. */
+const CHECKED_AT_KEY = "manifest-checked-at";
 /** Lightning is the quickest layer to change. */
 const REFRESH_MS = 2 * MINUTE_MS;
 /** With no signal, asking for the manifest is also how the app learns that it is back. */
@@ -22,37 +25,62 @@ const manifestSchema = z.object({
   fetchedAt: instantSchema.nullable(),
   frames: z.array(frameSchema),
   superseded: z.array(z.array(frameSchema).min(1)),
+  /** When each superseded edition was last known to be the newest, by the id of its lead frame. */
+  listedAt: z.record(z.string(), instantSchema).default({}),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const oceanState = proxy({
-  manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [] }),
+  manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {} }),
   /** What has been saved for offshore. */
-  aboard: ref<Edition[]>([]),
+  aboard: ref<{ edition: Edition; savedAt: number }[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
   isReady: false,
   /** Rises whenever asking again may give a better answer, but not for a live layer's new frame. */
   revision: 0,
+  /** The same for the tiles of live layers. */
+  liveRevision: 0,
   hasMissingTiles: false,
 });
 
 let opening: Promise<void> | undefined;
 let refreshing: Promise<Frame[]> | undefined;
+let isSaved = true;
+
+const idOf = (edition: Edition) => frameId(leadFrame(edition));
 
 export function versionsOf(frames: readonly Frame[]): string {
   return frames.map(({ version }) => version).join();
 }
 
-/** Reads what the phone holds, without touching the network. */
-export function openManifest(): Promise<void> {
-  opening ??= (async () => {
-    const [saved] = await Promise.all([loadValue(PATH, manifestSchema, onFile), openTileFiles()]);
-    if (!saved) return;
-    oceanState.manifest = ref(saved);
-    oceanState.isReady = true;
-    oceanState.revision++;
-  })().catch((error) => void log.warn("The saved manifest could not be read", error));
-  return opening;
+/** When an edition was saved for offshore or else last listed. Undefined while it is the newest. */
+export function dateEdition(edition: Edition): number | undefined {
+  const { manifest, aboard } = oceanState;
+  const id = idOf(edition);
+  if (manifest.frames.some((frame) => frameId(frame) === id)) return undefined;
+  const saves = aboard.filter((saved) => idOf(saved.edition) === id).map(({ savedAt }) => savedAt);
+  if (saves.length > 0) return Math.max(...saves);
+  return manifest.listedAt[id] ?? leadFrame(edition).sourceTime;
+}
+
+/** Reads what the phone holds, without touching the network. A read that fails is tried again. */
+export async function openManifest(): Promise<void> {
+  opening ??= readManifest().catch((error) => {
+    opening = undefined;
+    log.warn("The saved manifest could not be read", error);
+  });
+  await Promise.all([opening, openTileFiles()]);
+}
+
+async function readManifest(): Promise<void> {
+  const [saved, checkedAt] = await Promise.all([
+    loadValue(PATH, manifestSchema, onFile),
+    loadValue(CHECKED_AT_KEY, instantSchema),
+  ]);
+  if (!saved || oceanState.manifest.fetchedAt !== null) return;
+  oceanState.manifest = ref({ ...saved, fetchedAt: checkedAt ?? saved.fetchedAt });
+  oceanState.isReady = true;
+  oceanState.revision++;
 }
 
 export function refreshManifest(): Promise<Frame[]> {
@@ -71,24 +99,51 @@ async function fetchManifest(): Promise<Frame[]> {
     versionsOf(frames.filter(counts)) !== versionsOf(before.frames.filter(counts));
   const isNew = hasChanged(() => true);
   const hasNewWater = hasChanged(({ layerId }) => LAYERS[layerId].kind !== "live");
-  const earlier = [...editionsOf(before.frames), ...before.superseded];
 
-  oceanState.manifest = ref({
-    ...(isNew ? { frames, superseded: supersededEditions(earlier, frames, hasTileFile) } : before),
-    fetchedAt: currentTime(),
-  });
-  if (hasNewWater || oceanState.hasMissingTiles) oceanState.revision++;
-  oceanState.hasMissingTiles = false;
-  await saveValue(PATH, oceanState.manifest, onFile).catch(log.warn);
+  const fetchedAt = currentTime();
+  oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt });
+  if (hasNewWater) oceanState.revision++;
+  retryMissingTiles();
+  if (isNew) isSaved = false;
+  await saveManifest().catch(log.warn);
   return frames;
+}
+
+function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt"> {
+  const latest = editionsOf(before.frames);
+  const superseded = supersededEditions([...latest, ...before.superseded], frames, hasTileFile);
+  const listedAt: Manifest["listedAt"] = {};
+  for (const edition of superseded) {
+    const time = latest.includes(edition) ? before.fetchedAt : before.listedAt[idOf(edition)];
+    if (time) listedAt[idOf(edition)] ??= time;
+  }
+  return { frames, superseded, listedAt };
+}
+
+async function saveManifest(): Promise<void> {
+  const { manifest } = oceanState;
+  if (!isSaved) await saveValue(PATH, manifest, onFile);
+  isSaved = true;
+  await saveValue(CHECKED_AT_KEY, manifest.fetchedAt);
+}
+
+/** Has every reader read again, and so ask for the tiles that it still lacks. */
+function retryMissingTiles(): void {
+  if (oceanState.hasMissingTiles) oceanState.revision++;
+  oceanState.hasMissingTiles = false;
 }
 
 export function followManifest(): () => void {
   let hasAsked = false;
-  return keepFresh(() => {
+  function check() {
     const isStale = Math.abs(currentTime() - (oceanState.manifest.fetchedAt ?? 0)) >= REFRESH_MS;
-    if (hasAsked && !isStale && connectionState.isOnline && !oceanState.hasMissingTiles) return;
+    if (hasAsked && !isStale && connectionState.isOnline && !isFailing(getManifest)) return;
     hasAsked = true;
     refreshManifest().catch(logUnlessOffline);
-  }, PROBE_MS);
+  }
+  const stops = [
+    keepFresh(check, PROBE_MS, [getManifest]),
+    watchRetries([getTiles], retryMissingTiles),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

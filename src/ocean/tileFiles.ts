@@ -1,6 +1,7 @@
 import { getServices } from "@/services";
 import { log } from "@/services/log";
 import { loadValue, saveValue } from "@/services/savedState";
+import { sum } from "@core/math";
 import { isIntactTile } from "@core/tiles";
 import { z } from "zod";
 
@@ -17,10 +18,25 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 /** Sizes by tile id, least recently used first. */
 const sizes = new Map<string, number>();
 let pinned: ReadonlySet<string> | null = null;
+/** What the tiles that are not pinned take up. */
+let cacheBytes = 0;
 let opening: Promise<void> | undefined;
 let indexTimer: ReturnType<typeof setTimeout> | undefined;
 
 const pathOf = (id: string) => `${FOLDER}/${id}`;
+
+function cacheBytesOf(id: string): number {
+  const size = sizes.get(id);
+  return size === undefined || pinned?.has(id) ? 0 : Math.max(size, LEAST_FILE_BYTES);
+}
+
+/** Lists a tile as the most recently used or, with no size, takes it off the list. */
+function setSize(id: string, size?: number): void {
+  cacheBytes -= cacheBytesOf(id);
+  sizes.delete(id);
+  if (size !== undefined) sizes.set(id, size);
+  cacheBytes += cacheBytesOf(id);
+}
 
 /** The folder says what is cached; the saved index only restores sizes and the order of use. */
 export function openTileFiles(): Promise<void> {
@@ -29,10 +45,13 @@ export function openTileFiles(): Promise<void> {
     const unindexed = new Set(await files.list(FOLDER));
     const index = await loadValue(INDEX_KEY, indexSchema).catch((error) => void log.warn(error));
     for (const [id, size] of index ?? []) {
-      if (unindexed.delete(id)) sizes.set(id, size);
+      if (unindexed.delete(id)) setSize(id, size);
     }
     for (const id of unindexed) markUsed(id, (await files.read(pathOf(id)))?.length);
-  })().catch((error) => void log.warn("The tile cache could not be listed", error));
+  })().catch((error) => {
+    opening = undefined;
+    log.warn("The tile cache could not be listed", error);
+  });
   return opening;
 }
 
@@ -42,8 +61,7 @@ export function hasTileFile(id: string): boolean {
 
 export function markUsed(id: string, size = sizes.get(id)): void {
   if (size === undefined) return;
-  sizes.delete(id);
-  sizes.set(id, size);
+  setSize(id, size);
   indexTimer ??= setTimeout(() => {
     indexTimer = undefined;
     saveValue(INDEX_KEY, [...sizes]).catch(log.warn);
@@ -76,19 +94,18 @@ export function bytesOnFile(ids: readonly string[]): number {
 /** Names every tile that must never be evicted. Nothing is evicted until this has been called. */
 export function pinTiles(ids: Iterable<string>): void {
   pinned = new Set(ids);
+  cacheBytes = sum([...sizes.keys()].map(cacheBytesOf));
 }
 
 async function evictOverflow(): Promise<void> {
   if (!pinned) return;
-  let room = MAX_CACHE_BYTES;
-  for (const [id, size] of [...sizes].reverse()) {
-    if (pinned.has(id)) continue;
-    room -= Math.max(size, LEAST_FILE_BYTES);
-    if (room < 0) await removeTileFile(id);
+  for (const id of sizes.keys()) {
+    if (cacheBytes <= MAX_CACHE_BYTES) return;
+    if (!pinned.has(id)) await removeTileFile(id);
   }
 }
 
 async function removeTileFile(id: string): Promise<void> {
-  sizes.delete(id);
+  setSize(id);
   await getServices().files.remove(pathOf(id));
 }

@@ -1,40 +1,67 @@
+import { isPro } from "@/billing/entitlement";
 import { homePort } from "@/chart/ports";
 import { loadMarineReport, loadTides } from "@/conditions/data";
 import { layersState } from "@/layers/settings";
 import { oceanOver } from "@/ocean";
-import { refreshManifest } from "@/ocean/manifest";
-import { hasTileFile, readTileFile } from "@/ocean/tileFiles";
-import { downloadTiles } from "@/ocean/tileLoader";
+import { refreshManifest, versionsOf } from "@/ocean/manifest";
+import { hasTileFile, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
+import { downloadTiles, unzipTiles } from "@/ocean/tileLoader";
 import { ensureReport } from "@/reports/writing";
+import { type ScoreSet, scoreTileId } from "@/scoring/savedScores";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, OfflineError } from "@/services/connection";
-import { loadRecords, readRecord, syncNow } from "@/sync";
+import { loadRecords, readRecord } from "@/sync";
+import { syncInBackground } from "@/sync/syncing";
 import { recheck } from "@/trips/recheck";
 import { ApiError } from "@core/api/errors";
-import { getScores } from "@core/api/scoring";
+import { getScores, getScoreTiles, MAX_SCORE_TILES_PER_REQUEST } from "@core/api/scoring";
 import { portById } from "@core/chart";
-import { centerOf } from "@core/geo";
-import { PACK_TILES_PER_REQUEST, packFrames, packTileIds } from "@core/offshore";
+import { inBatches } from "@core/collections";
+import { scoringFields } from "@core/fishScore";
+import { type Bounds, centerOf } from "@core/geo";
+import { FIELDS } from "@core/layers";
+import {
+  PACK_TILES_PER_REQUEST,
+  packFrames,
+  packTileIds,
+  squareName,
+  squaresCovering,
+} from "@core/offshore";
 import { canRecheck } from "@core/planner";
 import type { Trip } from "@core/records";
+import { SPECIES, type SpeciesId } from "@core/species";
+import type { Frame } from "@core/tiles";
 import { requestBatches } from "@core/tiles/batches";
-import type { Pack, PackContents } from "./packs";
+import { startOfHour } from "@core/time";
+import CRC32 from "crc-32";
+import { type Pack, type PackContents, speciesOf } from "./packs";
 
 /** The tiles are most of the wait. */
 const TILE_SHARE = 0.85;
 
+/** One request for tiles, which also stores them. */
+type Download = () => Promise<void>;
+
 /** Brings everything for a pack onto the phone, fetching only what it does not hold yet. */
 export async function gather(
-  { area, portId, tripId }: Pack,
+  pack: Pack,
   onProgress: (share: number) => void,
 ): Promise<PackContents> {
-  await refreshManifest();
+  const { area, portId, tripId } = pack;
+  const listed = await refreshManifest();
   const savedAt = currentTime();
   const frames = packFrames((await oceanOver(area)).frames, area, savedAt);
-  await gatherTiles(packTileIds(frames, area), (share) => onProgress(share * TILE_SHARE));
+  const scoreSets = isPro() ? [] : speciesOf(pack).map((id) => scoreSetOf(id, listed, savedAt));
+  const downloads = await layerDownloads(packTileIds(frames, area));
+  for (const set of scoreSets) downloads.push(...(await scoreDownloads(set, area)));
+  for (const [index, download] of downloads.entries()) {
+    onProgress((TILE_SHARE * index) / downloads.length);
+    await download();
+  }
+  onProgress(TILE_SHARE);
 
-  await Promise.all([loadRecords(), syncNow()]);
+  if (tripId) await Promise.all([loadRecords(), syncInBackground()]);
   const trip = readRecord("trips", tripId);
   if (trip && canRecheck(trip, savedAt)) await recheck(trip.id).catch(logUnlessOffline);
   const port = portById(portId) ?? homePort();
@@ -56,31 +83,54 @@ export async function gather(
     tidesUntil: tides?.extremes.at(-1)?.time ?? null,
     forecastFetchedAt,
     stops,
+    scoreSets,
   };
 }
 
-async function gatherTiles(
-  ids: readonly string[],
-  onProgress: (share: number) => void,
-): Promise<void> {
-  // Reading each one finds a corrupt file now, while it can still be fetched again.
+/** Reading each file finds a corrupt one now, while it can still be fetched again. */
+async function missingOf<Item>(
+  items: readonly Item[],
+  idOf: (item: Item) => string,
+): Promise<Item[]> {
   const missing = [];
-  for (const id of ids) if (!(await readTileFile(id))) missing.push(id);
+  for (const item of items) if (!(await readTileFile(idOf(item)))) missing.push(item);
+  return missing;
+}
 
-  let held = ids.length - missing.length;
-  for (const batch of requestBatches(missing, PACK_TILES_PER_REQUEST)) {
-    onProgress(held / ids.length);
-    await downloadTiles(batch.filter((id) => !hasTileFile(id)));
-    if (!batch.every(hasTileFile)) {
-      if (!connectionState.isOnline) throw new OfflineError();
-      throw new ApiError(
-        "unavailable",
-        "Some layers were not saved. Check this phone's free space, and try again.",
-      );
-    }
-    held += batch.length;
-  }
-  onProgress(1);
+async function layerDownloads(ids: readonly string[]): Promise<Download[]> {
+  const missing = await missingOf(ids, (id) => id);
+  return requestBatches(missing, PACK_TILES_PER_REQUEST).map((batch) => async () => {
+    await Promise.all(downloadTiles(batch.filter((id) => !hasTileFile(id))));
+    requireTileFiles(batch);
+  });
+}
+
+async function scoreDownloads(set: ScoreSet, area: Bounds): Promise<Download[]> {
+  const { speciesId, surface } = set;
+  const missing = await missingOf(squaresCovering(area), (square) => scoreTileId(set, square));
+  return inBatches(missing, MAX_SCORE_TILES_PER_REQUEST).map((squares) => async () => {
+    const ids = new Map(squares.map((square) => [squareName(square), scoreTileId(set, square)]));
+    const tiles = unzipTiles(await callApi(getScoreTiles, { speciesId, surface, squares }), [
+      ...ids.keys(),
+    ]);
+    await writeTileFiles(new Map([...tiles].map(([name, bytes]) => [ids.get(name)!, bytes])));
+    requireTileFiles([...ids.values()]);
+  });
+}
+
+function requireTileFiles(ids: readonly string[]): void {
+  if (ids.every(hasTileFile)) return;
+  const message = "Some layers were not saved. Check this phone's free space, and try again.";
+  throw new ApiError("not-found", message);
+}
+
+/** Named after what the server will score, so that a refresh with nothing new downloads nothing. */
+function scoreSetOf(speciesId: SpeciesId, listed: readonly Frame[], savedAt: number): ScoreSet {
+  const { surface } = layersState;
+  const layerIds = scoringFields(SPECIES[speciesId], surface).map((field) => FIELDS[field].layerId);
+  const inputs = versionsOf(listed.filter(({ layerId }) => layerIds.includes(layerId)));
+  const version = startOfHour(savedAt).toString(36) + (CRC32.str(inputs) >>> 0).toString(36);
+  return { speciesId, surface, version, savedAt };
 }
 
 // From the server for Pro too, so that they outlast a plan that ends at sea.

@@ -3,8 +3,11 @@ import { unique } from "@core/collections";
 import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS } from "@core/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offshore";
+import { listOf, speciesList } from "@core/planner/wording";
+import type { SpeciesId } from "@core/species";
 import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { type Pack, type PackContents, tileIdsOfPack } from "./packs";
+import { lastScoredHour, type Situation, stalenessOf } from "./staleness";
 
 export interface Item {
   name: string;
@@ -14,7 +17,9 @@ export interface Item {
 }
 
 const UNAVAILABLE = { status: "Data unavailable when saved", isAboard: false };
+const NOT_SAVED = { status: "Not saved yet. It needs a signal.", isAboard: false };
 
+const MAX_NAMED_PARTS = 3;
 const SUBSURFACE_IDS = PACK_LAYER_IDS.filter((id) => /^temperature\d/.test(id));
 
 /** "120 × 96 nm · 2.1 MB · saved 3 h ago" */
@@ -26,11 +31,29 @@ export function summarize(pack: Pack, now: number): string {
   return `${size} · ${megabytes.toFixed(1)} MB · saved ${formatAgo(now - pack.contents.savedAt)}`;
 }
 
-/** Layers of the same age share a line. */
-export function inventoryOf(
-  contents: PackContents,
-  { isPro, now, zone }: { isPro: boolean; now: number; zone: string },
-): Item[] {
+/** "sea temperature, chlorophyll and FishScore for coho". Null when nothing is stale or missing. */
+export function describeStaleParts(pack: Pack, situation: Situation): string | null {
+  const { layerIds, speciesIds, hasStaleText } = stalenessOf(pack, situation);
+  const names = [
+    ...layerNames(layerIds),
+    ...(speciesIds.length > 0 ? [nameScores(speciesIds)] : []),
+    ...(hasStaleText ? ["forecast text"] : []),
+  ];
+  if (names.length === 0) return null;
+  const unnamed = names.length - MAX_NAMED_PARTS;
+  return listOf(
+    unnamed > 1 ? [...names.slice(0, MAX_NAMED_PARTS), `${unnamed} more`] : names,
+    "and",
+  );
+}
+
+/** A pack's contents, line by line. Layers of the same age share a line. */
+export function inventoryOf(pack: Pack, situation: Situation, zone: string): Item[] {
+  const { contents } = pack;
+  if (!contents) return [];
+  const { isPro, now } = situation;
+  const stale = stalenessOf(pack, situation);
+
   function aging(sourceTime: number, agesOutAt: number) {
     if (agesOutAt === Infinity) return { status: "Does not age", isAboard: true };
     const when = formatDayAndClock(agesOutAt, zone);
@@ -40,12 +63,24 @@ export function inventoryOf(
 
   const layers = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).map((id) => {
     const life = lifeOf(contents.frames, id);
-    return { id, ...(life ? aging(life.sourceTime, life.agesOutAt) : UNAVAILABLE) };
+    const absence = stale.offeredIds.includes(id) ? NOT_SAVED : UNAVAILABLE;
+    return { id, ...(life ? aging(life.sourceTime, life.agesOutAt) : absence) };
   });
   const lines = unique(layers.map(({ status }) => status)).map((status) => {
     const alike = layers.filter((layer) => layer.status === status);
     return { name: nameLayers(alike.map(({ id }) => id)), status, isAboard: alike[0].isAboard };
   });
+
+  const scored = isPro
+    ? []
+    : contents.scoreSets.filter(({ speciesId }) => !stale.speciesIds.includes(speciesId));
+  const scores = [];
+  if (scored.length > 0) {
+    const name = nameScores(scored.map(({ speciesId }) => speciesId));
+    scores.push({ name, ...aging(scored[0].savedAt, lastScoredHour(scored[0])) });
+  }
+  if (stale.speciesIds.length > 0)
+    scores.push({ name: nameScores(stale.speciesIds), ...NOT_SAVED });
 
   const { tidesUntil, forecastFetchedAt } = contents;
   const tides = tidesUntil && {
@@ -55,18 +90,32 @@ export function inventoryOf(
   const forecast =
     forecastFetchedAt && aging(forecastFetchedAt, forecastFetchedAt + REPORT_KEEP_MS);
   return [
+    ...scores,
     ...lines,
     { name: "Tides", ...(tides || UNAVAILABLE) },
     { name: "Forecast text", ...(forecast || UNAVAILABLE) },
   ];
 }
 
+/** "FishScore for coho and chinook" */
+export function nameScores(speciesIds: readonly SpeciesId[]): string {
+  return `FishScore for ${speciesList(speciesIds).toLowerCase()}`;
+}
+
 function nameLayers(ids: LayerId[]): string {
+  return layerNames(ids)
+    .join(", ")
+    .replace(/^./, (first) => first.toUpperCase());
+}
+
+/** In lower case. The five depths go by one name when all are there. */
+function layerNames(ids: LayerId[]): string[] {
   const hasEveryDepth = SUBSURFACE_IDS.every((id) => ids.includes(id));
-  const [first, ...others] = unique(
+  return unique(
     ids.map((id) =>
-      hasEveryDepth && SUBSURFACE_IDS.includes(id) ? "Subsurface temperature" : LAYERS[id].name,
+      hasEveryDepth && SUBSURFACE_IDS.includes(id)
+        ? "subsurface temperature"
+        : LAYERS[id].name.toLowerCase(),
     ),
   );
-  return [first, ...others.map((name) => name.toLowerCase())].join(", ");
 }

@@ -1,12 +1,21 @@
 import { oceanState } from "@/ocean/manifest";
 import { pinTiles } from "@/ocean/tileFiles";
-import { offerSavedOutlooks, savedOutlookSchema } from "@/scoring/outlook";
+import {
+  offerSavedScores,
+  scoreSetSchema,
+  scoreTileId,
+  stopScoresSchema,
+} from "@/scoring/savedScores";
+import { targetSpeciesId } from "@/scoring/targetSpecies";
 import { accountPath, loadValue, onFile, saveValue } from "@/services/savedState";
 import { currentUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
+import { readRecord } from "@/sync";
+import { unique } from "@core/collections";
 import { boundsSchema } from "@core/geo";
-import { packTileIds } from "@core/offshore";
+import { packTileIds, squaresCovering } from "@core/offshore";
 import { editionsOf } from "@core/sampling";
+import { type SpeciesId, speciesIdSchema } from "@core/species";
 import { frameSchema } from "@core/tiles";
 import { instantSchema } from "@core/time";
 import { proxy, ref } from "valtio";
@@ -18,7 +27,9 @@ const contentsSchema = z.object({
   /** The last high or low of the saved tide table. */
   tidesUntil: instantSchema.nullable(),
   forecastFetchedAt: instantSchema.nullable(),
-  stops: z.array(savedOutlookSchema.extend({ label: z.string() })),
+  stops: z.array(stopScoresSchema.extend({ label: z.string() })),
+  /** None with Pro, which scores from the layers. */
+  scoreSets: z.array(scoreSetSchema).default([]),
 });
 export type PackContents = z.infer<typeof contentsSchema>;
 
@@ -28,6 +39,10 @@ const packSchema = z.object({
   area: boundsSchema,
   portId: z.string(),
   tripId: z.string().optional(),
+  /** The species to hold scores for. Read it with `speciesOf`. */
+  speciesIds: z.array(speciesIdSchema).optional(),
+  /** When the user last saved or refreshed it. */
+  askedAt: instantSchema.optional(),
   /** The last save that finished. It stays usable while a newer one downloads. */
   contents: contentsSchema.nullable(),
   isUnfinished: z.boolean(),
@@ -35,9 +50,9 @@ const packSchema = z.object({
 export type Pack = z.infer<typeof packSchema>;
 
 /** The signed-in account's packs, newest first. */
-const packsState = proxy({ packs: ref<Pack[]>([]) });
+const packsState = proxy({ packs: ref<Pack[]>([]), hasReadFailed: false });
 
-let opening: Promise<void> = Promise.resolve();
+let opening: Promise<void> | undefined;
 
 const pathOf = (uid: string) => accountPath(uid, "offshore.json");
 
@@ -45,18 +60,35 @@ export function usePacks(): readonly Pack[] {
   return useStore(packsState, ({ packs }) => packs);
 }
 
-export function openPacks(uid: string | null): Promise<void> {
-  packsState.packs = ref([]);
-  opening = (async () => {
-    const packs = uid && (await loadValue(pathOf(uid), z.array(packSchema), onFile));
-    if (uid === currentUid()) takeAboard(packs || []);
-  })();
-  return opening;
+export function useHasPackReadFailed(): boolean {
+  return useStore(packsState, ({ hasReadFailed }) => hasReadFailed);
 }
 
+/** Puts the last account's packs away, and reads those of the one that is signed in. */
+export async function openPacks(): Promise<void> {
+  Object.assign(packsState, { packs: ref([]), hasReadFailed: false });
+  opening = undefined;
+  await readPacks();
+}
+
+/** Rejects if the list cannot be read, and then the next call tries again. */
 export async function readPacks(): Promise<readonly Pack[]> {
-  await opening;
+  await (opening ??= loadPacks(currentUid()));
   return packsState.packs;
+}
+
+async function loadPacks(uid: string | null): Promise<void> {
+  const load = async () => (uid ? loadValue(pathOf(uid), z.array(packSchema), onFile) : null);
+  try {
+    const packs = await load().catch(load);
+    if (uid === currentUid()) takeAboard(packs ?? []);
+  } catch (error) {
+    if (uid === currentUid()) {
+      opening = undefined;
+      packsState.hasReadFailed = true;
+    }
+    throw error;
+  }
 }
 
 /** Does nothing once that account has signed out. */
@@ -64,20 +96,55 @@ export async function changePacks(
   uid: string | null,
   change: (packs: readonly Pack[]) => Pack[],
 ): Promise<void> {
-  await opening;
+  await readPacks();
   if (!uid || uid !== currentUid()) return;
   takeAboard(change(packsState.packs));
   await saveValue(pathOf(uid), packsState.packs, onFile);
 }
 
+/** The species that the user ticked or, until then, the trip's and the target. */
+export function speciesOf({
+  speciesIds,
+  tripId,
+}: Pick<Pack, "speciesIds" | "tripId">): SpeciesId[] {
+  return (
+    speciesIds ?? unique([...(readRecord("trips", tripId)?.speciesIds ?? []), targetSpeciesId()])
+  );
+}
+
 export function tileIdsOfPack({ contents, area }: Pack): string[] {
-  return packTileIds(contents?.frames ?? [], area);
+  if (!contents) return [];
+  const squares = squaresCovering(area);
+  const scoreIds = contents.scoreSets.flatMap((set) =>
+    squares.map((square) => scoreTileId(set, square)),
+  );
+  return [...packTileIds(contents.frames, area), ...scoreIds];
 }
 
 function takeAboard(packs: Pack[]): void {
-  packsState.packs = ref(packs);
+  Object.assign(packsState, { packs: ref(withDistinctTitles(packs)), hasReadFailed: false });
   pinTiles(packs.flatMap(tileIdsOfPack));
-  offerSavedOutlooks(packs.flatMap(({ contents }) => contents?.stops ?? []));
-  oceanState.aboard = ref(packs.flatMap(({ contents }) => editionsOf(contents?.frames ?? [])));
+  const saves = packs.flatMap(({ contents }) => contents ?? []);
+  offerSavedScores({
+    stops: saves.flatMap(({ stops }) => stops),
+    scoreSets: saves.flatMap(({ scoreSets }) => scoreSets),
+  });
+  oceanState.aboard = ref(
+    saves.flatMap(({ frames, savedAt }) =>
+      editionsOf(frames).map((edition) => ({ edition, savedAt })),
+    ),
+  );
   oceanState.revision++;
+}
+
+/** Numbers each pack whose title an older one has: "Coho from Westport (2)". */
+function withDistinctTitles(packs: readonly Pack[]): Pack[] {
+  const named: Pack[] = [];
+  for (const pack of [...packs].reverse()) {
+    let { title } = pack;
+    for (let number = 2; named.some((older) => older.title === title); number++)
+      title = `${pack.title} (${number})`;
+    named.unshift({ ...pack, title });
+  }
+  return named;
 }

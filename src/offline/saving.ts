@@ -1,30 +1,51 @@
 import { homePort } from "@/chart/ports";
+import { openManifest } from "@/ocean/manifest";
 import { currentTime } from "@/services";
 import { explainError } from "@/services/api";
-import { OfflineError } from "@/services/connection";
+import { skipBackoff } from "@/services/backoff";
+import { connectionState, OfflineError } from "@/services/connection";
 import { log } from "@/services/log";
 import { currentUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
+import { readRecord } from "@/sync";
+import { currentStore } from "@/sync/openStore";
 import { showToast } from "@/ui/Toast";
-import { ApiError } from "@core/api/errors";
+import { ApiError, isServerFault } from "@core/api/errors";
 import { nearestPort } from "@core/chart";
-import { type Bounds, boundsAround, boundsContain, centerOf } from "@core/geo";
+import { unique } from "@core/collections";
+import {
+  bearingTo,
+  type Bounds,
+  boundsAround,
+  boundsContain,
+  centerOf,
+  distanceNm,
+} from "@core/geo";
+import { compassPoint } from "@core/navigationText";
 import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offshore";
 import { tripTitle } from "@core/planner/wording";
 import type { Trip } from "@core/records";
 import { DAY_MS } from "@core/time";
 import { proxy } from "valtio";
 import { gather } from "./gather";
-import { changePacks, type Pack, readPacks } from "./packs";
+import { changePacks, type Pack, readPacks, speciesOf } from "./packs";
+import { currentSituation, stalenessOf } from "./staleness";
 
 /** Room to follow the fish away from the route. */
 const TRIP_MARGIN_NM = 30;
 const MAX_PACKS = 10;
-/** By then everything in a pack but the depths has aged out. */
+/** For this long after the user asked for a pack, it refreshes itself and keeps its place. */
 const PACK_LIFETIME_MS = 7 * DAY_MS;
 
-type Order = Omit<Pack, "contents" | "isUnfinished">;
-type Attempt = { share: number; failure?: undefined } | { share?: undefined; failure: string };
+type Order = Omit<Pack, "contents" | "isUnfinished" | "askedAt">;
+
+/** A save under way, or the last one if it failed. */
+interface Attempt {
+  share?: number;
+  failure?: string;
+  /** Set when the server failed, which may pass. After any other failure the user has to retry. */
+  isWorthRetrying?: boolean;
+}
 
 /** By pack id. A pack that waits for a signal has none. */
 const attempts = proxy<Record<string, Attempt | undefined>>({});
@@ -35,7 +56,7 @@ export function useAttempt(packId: string): Attempt | undefined {
 
 export function saveTrip(trip: Trip): void {
   const { id, route, originPortId } = trip;
-  savePack({
+  saveWithTargets({
     id,
     tripId: id,
     title: tripTitle(trip),
@@ -47,11 +68,26 @@ export function saveTrip(trip: Trip): void {
 export function saveArea(area: Bounds): void {
   const port = boundsContain(area, homePort()) ? homePort() : nearestPort(centerOf(area));
   const id = [area.south, area.west, area.north, area.east].map((edge) => edge.toFixed(1)).join();
-  savePack({ id, title: `Off ${port.name}`, area, portId: port.id });
+  const range = Math.round(distanceNm(port, centerOf(area)));
+  const direction = compassPoint(bearingTo(port, centerOf(area)));
+  const title = range === 0 ? `Off ${port.name}` : `${range} nm ${direction} of ${port.name}`;
+  saveWithTargets({ id, title, area, portId: port.id });
+}
+
+/** Saves a pack for the trip's and the target species, besides any that it already has. */
+function saveWithTargets(order: Order): void {
+  readPacks().then(
+    (packs) => {
+      const ticked = packs.find(({ id }) => id === order.id)?.speciesIds ?? [];
+      savePack({ ...order, speciesIds: unique([...ticked, ...speciesOf(order)]) });
+    },
+    (error) => showToast(explainError(error)),
+  );
 }
 
 /** Saves a new pack, or refreshes the one with this id. */
 export function savePack(order: Order): void {
+  skipBackoff();
   place(order).catch((error) => showToast(explainFailure(error)));
 }
 
@@ -61,11 +97,42 @@ export function removePack(id: string): void {
   );
 }
 
-/** Carries on with each save that a lost signal or a restart cut short. */
-export async function resumeSaves(): Promise<void> {
-  for (const pack of await readPacks()) {
-    if (pack.isUnfinished && !attempts[pack.id]) await download(pack);
+/** Drops the pack of each trip that has been deleted or discarded, here or on another phone. */
+export async function removeOrphanedPacks(): Promise<void> {
+  const uid = currentUid();
+  const packs = await readPacks();
+  if (!currentStore()?.replica.isLoaded) return;
+  const isOrphaned = ({ tripId }: Pack) =>
+    tripId !== undefined && (readRecord("trips", tripId)?.status ?? "discarded") === "discarded";
+  if (packs.some(isOrphaned))
+    await changePacks(uid, (latest) => latest.filter((pack) => !isOrphaned(pack)));
+}
+
+/** With a signal, finishes each save that was cut short, and refreshes each pack that has gone stale. */
+export async function updatePacks(): Promise<void> {
+  await Promise.all([removeOrphanedPacks(), openManifest()]);
+  for (const { id } of await readPacks()) {
+    const pack = await readPack(id);
+    const canStart = connectionState.isOnline && (!attempts[id] || attempts[id].isWorthRetrying);
+    if (pack && canStart && (pack.isUnfinished || needsRefresh(pack))) await download(pack);
   }
+}
+
+async function readPack(id: string): Promise<Pack | undefined> {
+  return (await readPacks()).find((pack) => pack.id === id);
+}
+
+function lastAskedAt({ askedAt, contents }: Pack): number {
+  return askedAt ?? contents?.savedAt ?? currentTime();
+}
+
+function isRecent(pack: Pack): boolean {
+  return currentTime() - lastAskedAt(pack) <= PACK_LIFETIME_MS;
+}
+
+function needsRefresh(pack: Pack): boolean {
+  const isAhead = !pack.tripId || readRecord("trips", pack.tripId)?.status === "charted";
+  return isAhead && isRecent(pack) && stalenessOf(pack, currentSituation()).canImprove;
 }
 
 async function place(order: Order): Promise<void> {
@@ -73,10 +140,7 @@ async function place(order: Order): Promise<void> {
     return showToast(`Zoom in first. A saved area is at most ${MAX_PACK_SIDE_NM} nm across.`);
   }
   const othersOf = (packs: readonly Pack[]) =>
-    packs.filter(
-      ({ id, contents }) =>
-        id !== order.id && !(contents && currentTime() - contents.savedAt > PACK_LIFETIME_MS),
-    );
+    packs.filter((other) => other.id !== order.id && isRecent(other));
   const packs = await readPacks();
   if (othersOf(packs).length >= MAX_PACKS)
     return showToast(`${MAX_PACKS} areas are saved already. Remove one first.`);
@@ -84,6 +148,7 @@ async function place(order: Order): Promise<void> {
   const pack = {
     ...order,
     contents: packs.find(({ id }) => id === order.id)?.contents ?? null,
+    askedAt: currentTime(),
     isUnfinished: true,
   };
   await changePacks(currentUid(), (latest) => [pack, ...othersOf(latest)]);
@@ -98,12 +163,34 @@ async function download(pack: Pack): Promise<void> {
   try {
     const contents = await gather(pack, (share) => (attempts[id] = { share }));
     await changePacks(uid, (packs) =>
-      packs.map((other) => (other.id === id ? { ...pack, contents, isUnfinished: false } : other)),
+      packs.map((other) =>
+        other.id === id
+          ? {
+              ...other,
+              area: pack.area,
+              speciesIds: speciesOf(other),
+              askedAt: lastAskedAt(other),
+              contents,
+              isUnfinished: !isSameOrder(other, pack),
+            }
+          : other,
+      ),
     );
     delete attempts[id];
   } catch (error) {
-    attempts[id] = error instanceof OfflineError ? undefined : { failure: explainFailure(error) };
+    attempts[id] =
+      error instanceof OfflineError
+        ? undefined
+        : { failure: explainFailure(error), isWorthRetrying: isServerFault(error) };
+    return;
   }
+  // The user may have asked for more while it downloaded.
+  const latest = await readPack(id);
+  if (latest?.isUnfinished) await download(latest);
+}
+
+function isSameOrder(a: Pack, b: Pack): boolean {
+  return JSON.stringify([a.area, a.speciesIds]) === JSON.stringify([b.area, b.speciesIds]);
 }
 
 function explainFailure(error: unknown): string {

@@ -1,59 +1,35 @@
 import { isPro } from "@/billing/entitlement";
-import { oceanOver } from "@/ocean";
+import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
-import { callApi } from "@/services/api";
-import { connectionState, isReachable, OfflineError } from "@/services/connection";
-import { getScores } from "@core/api/scoring";
 import {
   type FactorScore,
   type OutlookQuery,
-  outlookQuerySchema,
   scoreOutlook,
   type TimedScore,
   timedScoreSchema,
 } from "@core/fishScore";
-import { boundsAround, distanceNm } from "@core/geo";
+import { boundsAround } from "@core/geo";
 import { startOfHour } from "@core/time";
-import { z } from "zod";
-
-/** A saved stop's scores answer for a press this close to it. */
-const SAME_SPOT_NM = 0.25;
+import { readSavedScores } from "./savedScores";
 
 export interface Outlook {
   /** Only Pro gets the factors. */
   scores: (TimedScore & { factors?: FactorScore[] })[];
   /** Whether factors that have data are left out, because they are not on the phone. */
   isPartial: boolean;
+  /** Set when it rests on saved data that may no longer be the newest. */
   savedAt?: number;
 }
 
-export const savedOutlookSchema = z.object({
-  query: outlookQuerySchema,
-  scores: z.array(timedScoreSchema),
-});
-type SavedOutlook = z.infer<typeof savedOutlookSchema>;
-
-let savedOutlooks: readonly SavedOutlook[] = [];
-
-/** Hands over the scores that were saved for offshore. */
-export function offerSavedOutlooks(outlooks: readonly SavedOutlook[]): void {
-  savedOutlooks = outlooks;
-}
-
-/** Pro scores on the phone. Everyone else asks the server, which can count the premium factors. */
-export async function loadOutlook(query: OutlookQuery): Promise<Outlook> {
-  if (isPro()) return scoreOnPhone(query);
-  if (isReachable(connectionState)) {
-    try {
-      return { ...(await callApi(getScores, query)), isPartial: false };
-    } catch (error) {
-      if (!(error instanceof OfflineError)) throw error;
-    }
-  }
-  const saved = savedOutlooks.find((outlook) => answers(outlook, query));
-  if (saved) return { scores: saved.scores, isPartial: false, savedAt: saved.query.time };
-  const { scores } = await scoreOnPhone(query);
-  return { scores: scores.map((score) => timedScoreSchema.parse(score)), isPartial: true };
+/** A spot's scores from what the phone holds: its layers, or the server's saved scores if those count more. */
+export async function readOutlook(query: OutlookQuery): Promise<Outlook> {
+  const computed = isPro() ? await scoreOnPhone(query) : null;
+  if (computed && !computed.isPartial) return computed;
+  const saved = (await readSavedScores(query)).find((outlook) => scoreAt(outlook, query.time));
+  if (saved) return { ...saved, isPartial: false };
+  if (computed) return computed;
+  const { scores, savedAt } = await scoreOnPhone(query);
+  return { scores: scores.map((score) => timedScoreSchema.parse(score)), isPartial: true, savedAt };
 }
 
 /** The latest score up to a time, within its hour. */
@@ -61,15 +37,9 @@ export function scoreAt({ scores }: Pick<Outlook, "scores">, time: number) {
   return scores.filter((score) => startOfHour(time) <= score.time && score.time <= time).at(-1);
 }
 
-async function scoreOnPhone(query: OutlookQuery) {
-  return scoreOutlook(await oceanOver(boundsAround([query.point])), query, currentTime());
-}
-
-function answers(saved: SavedOutlook, { point, speciesId, surface, time }: OutlookQuery): boolean {
-  const isSameQuestion = saved.query.speciesId === speciesId && saved.query.surface === surface;
-  return (
-    isSameQuestion &&
-    distanceNm(saved.query.point, point) <= SAME_SPOT_NM &&
-    scoreAt(saved, time) !== undefined
+async function scoreOnPhone(query: OutlookQuery): Promise<Outlook> {
+  const { value, savedAt } = await readOcean(boundsAround([query.point]), (ocean) =>
+    scoreOutlook(ocean, query, currentTime()),
   );
+  return { ...value, savedAt };
 }

@@ -13,6 +13,10 @@ export function useTargetSpecies(): Species {
   return SPECIES[useStore(targetState, ({ speciesId }) => speciesId)];
 }
 
+export function targetSpeciesId(): SpeciesId {
+  return targetState.speciesId;
+}
+
 export function chooseSpecies(speciesId: SpeciesId): void {
   targetState.speciesId = speciesId;
 }

@@ -1,11 +1,12 @@
 import type { Endpoint } from "@core/api/endpoint";
-import { ApiError } from "@core/api/errors";
+import { ApiError, isServerFault } from "@core/api/errors";
 import { ping } from "@core/api/ping";
-import { z } from "zod";
+import type { z } from "zod";
+import { isFailing, recordAnswer, recordFailure, withBackoff } from "./backoff";
 import { connectionState, OfflineError } from "./connection";
 import { log } from "./log";
 import { currentUid } from "./session";
-import { exchange } from "./transport";
+import { exchange, UnreadableReplyError } from "./transport";
 
 /** A call that has taken this long sends a ping after it, to learn whether anything gets through. */
 const SLOW_CALL_MS = 3000;
@@ -13,30 +14,48 @@ const SLOW_CALL_MS = 3000;
 let replyCount = 0;
 let probing: Promise<void> | undefined;
 
-/** Calls the server as the signed-in account. Throws its `ApiError`, or `OfflineError` if it does not answer. */
-export async function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
+/**
+ * Calls the server as the signed-in account. Throws its `ApiError`, or `OfflineError` if it does not
+ * answer. An endpoint that keeps failing is given a rest, in which its last error is thrown at once.
+ */
+export function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
   endpoint: Endpoint<Request, Reply>,
   input: z.input<Request>,
 ): Promise<z.output<Reply>> {
   const uid = currentUid();
-  if (!connectionState.isOnline) await probe();
-  const slowCall = setTimeout(() => probe().catch(logUnlessOffline), SLOW_CALL_MS);
-  try {
-    const reply = await exchange(endpoint, input, uid);
-    noteReply();
-    return reply;
-  } catch (error) {
-    if (error instanceof ApiError) {
+  return withBackoff(endpoint, async () => {
+    if (!connectionState.isOnline) await probe();
+    const slowCall = setTimeout(() => probe().catch(logUnlessOffline), SLOW_CALL_MS);
+    try {
+      const reply = await exchange(endpoint, input, uid);
       noteReply();
+      recordAnswer(endpoint);
+      return reply;
+    } catch (cause) {
+      if (cause instanceof ApiError) noteReply();
+      const error = cause instanceof ApiError ? cause : await diagnose(endpoint, cause);
+      if (error instanceof ApiError && !isServerFault(error)) recordAnswer(endpoint);
+      else if (connectionState.isOnline) recordFailure(endpoint, error);
       throw error;
+    } finally {
+      clearTimeout(slowCall);
     }
-    // A marina's login page or a gateway's error is no more use than silence.
-    if (error instanceof z.ZodError) log.warn(`The reply of ${endpoint.path} is unreadable`, error);
+  });
+}
+
+/** Finds out whether a call with no reply of ours means that the phone is offline, and gives its error. */
+async function diagnose(endpoint: Endpoint, cause: unknown): Promise<Error> {
+  if (cause instanceof OfflineError) {
     connectionState.isOnline = false;
-    throw new OfflineError(error);
-  } finally {
-    clearTimeout(slowCall);
+    return cause;
   }
+  const isUnreadable = cause instanceof UnreadableReplyError;
+  // If a ping gets through, only this endpoint is failing, and the status holds steady.
+  if (!(isUnreadable && isFailing(endpoint) && connectionState.isOnline))
+    await probe().then(noteReply, logUnlessOffline);
+  return isUnreadable && connectionState.isOnline
+    ? new ApiError("unavailable", "The server is having trouble. Try again in a moment.")
+    : new OfflineError(cause);
 }
 
 /** Words for the user. Only our own errors have such words; the rest go to the log. */
@@ -56,7 +75,7 @@ function noteReply(): void {
   Object.assign(connectionState, { isOnline: true, hasAnswered: true });
 }
 
-// A ping that succeeds does not count as online: Firebase Auth may be the part that hangs.
+// A ping alone does not count as online: Firebase Auth may be the part that hangs.
 function probe(): Promise<void> {
   const countBefore = replyCount;
   probing ??= exchange(ping, {}, null)

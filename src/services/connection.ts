@@ -1,6 +1,8 @@
+import type { Endpoint } from "@core/api/endpoint";
 import { AppState } from "react-native";
 import { proxy } from "valtio";
 import { subscribeKey } from "valtio/utils";
+import { watchRetries } from "./backoff";
 import { useStore } from "./useStore";
 
 /** Online means that our own server answered last time; a phone can show bars and reach nothing. */
@@ -34,14 +36,24 @@ export function watchReturns(listener: () => void): () => void {
   return () => changes.remove();
 }
 
-/** Runs a job now, on a timer while the app is on screen, and on each return of the app or the signal. */
-export function keepFresh(job: () => void, everyMs: number): () => void {
+/**
+ * Runs a job now, on a timer while the app is on screen, and on each return of the app or the signal.
+ * When one of its `endpoints` fails, it also runs as each wait of the backoff ends.
+ */
+export function keepFresh(
+  job: () => void,
+  everyMs: number,
+  endpoints: readonly Endpoint[] = [],
+): () => void {
   job();
-  const timer = setInterval(() => AppState.currentState !== "background" && job(), everyMs);
+  const runIfOnScreen = () => AppState.currentState !== "background" && job();
+  const timer = setInterval(runIfOnScreen, everyMs);
+  const stopRetrying = watchRetries(endpoints, runIfOnScreen);
   const stopOnReturns = watchReturns(job);
   const stopWatching = subscribeKey(connectionState, "isOnline", (isOnline) => isOnline && job());
   return () => {
     clearInterval(timer);
+    stopRetrying();
     stopOnReturns();
     stopWatching();
   };

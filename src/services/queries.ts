@@ -1,9 +1,12 @@
-import { QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryClient } from "@tanstack/react-query";
 import { subscribeKey } from "valtio/utils";
+import { skipBackoff } from "./backoff";
 import { connectionState } from "./connection";
 
 // Queries always run: many read only the phone, and `callApi` is the judge of being offline.
 export const queryClient = new QueryClient({
+  // A mutation is something that the user just asked for.
+  mutationCache: new MutationCache({ onMutate: () => skipBackoff() }),
   defaultOptions: {
     queries: { networkMode: "always", retry: false },
     mutations: { networkMode: "always" },

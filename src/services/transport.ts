@@ -5,16 +5,28 @@ import { strFromU8 } from "fflate";
 import pTimeout from "p-timeout";
 import type { z } from "zod";
 import { getServices } from ".";
+import { OfflineError } from "./connection";
+import { log } from "./log";
 
 const TOKEN_TIMEOUT_MS = 8000;
 
-/** One request, as an account or as a guest. A refusal is an `ApiError`; any other error is the connection's. */
+/** A reply that is not our server's, such as a gateway's error or a marina's login page. */
+export class UnreadableReplyError extends Error {}
+
+/**
+ * One request, as an account or as a guest. A refusal is an `ApiError`, and an ID token that cannot
+ * be had is an `OfflineError`, since no call works without it.
+ */
 export async function exchange<Reply extends z.ZodType>(
   endpoint: Endpoint<z.ZodType, Reply>,
   input: unknown,
   uid: string | null,
 ): Promise<z.output<Reply>> {
-  const token = uid && (await pTimeout(idTokenOf(uid), { milliseconds: TOKEN_TIMEOUT_MS }));
+  const token =
+    uid &&
+    (await pTimeout(idTokenOf(uid), { milliseconds: TOKEN_TIMEOUT_MS }).catch((error) => {
+      throw error instanceof ApiError ? error : new OfflineError(error);
+    }));
   const { status, data } = await axios({
     baseURL: getServices().apiUrl,
     url: endpoint.path,
@@ -27,9 +39,15 @@ export async function exchange<Reply extends z.ZodType>(
   });
 
   const bytes = endpoint.replyType === "bytes" ? new Uint8Array(data) : null;
-  if (status === 200) return endpoint.reply.parse(bytes ?? data);
-  const { error } = refusalSchema.parse(bytes ? JSON.parse(strFromU8(bytes)) : data);
-  throw new ApiError(error.code, error.message, error.field);
+  let refusal;
+  try {
+    if (status === 200) return endpoint.reply.parse(bytes ?? data);
+    refusal = refusalSchema.parse(bytes ? JSON.parse(strFromU8(bytes)) : data).error;
+  } catch (cause) {
+    if (status === 200) log.warn(`The reply of ${endpoint.path} is unreadable`, cause);
+    throw new UnreadableReplyError(`${endpoint.path} answered ${status}.`, { cause });
+  }
+  throw new ApiError(refusal.code, refusal.message, refusal.field);
 }
 
 // A call that one account began must never go out under the next account's token.

@@ -1,4 +1,5 @@
 import { callApi, explainError } from "@/services/api";
+import { skipBackoff } from "@/services/backoff";
 import { OfflineError } from "@/services/connection";
 import { syncRecords, type SyncRequest } from "@core/api/sync";
 import { synchronize } from "@core/sync";
@@ -12,6 +13,12 @@ let isWaiting = false;
  * not be sent stays in the queue.
  */
 export function syncNow(): Promise<void> {
+  skipBackoff(syncRecords);
+  return syncInBackground();
+}
+
+/** As `syncNow`, but it sends nothing while sync is backing off. */
+export function syncInBackground(): Promise<void> {
   if (isWaiting) return latest;
   isWaiting = true;
   return (latest = latest.then(async () => {

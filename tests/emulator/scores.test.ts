@@ -1,9 +1,17 @@
-import { getScores } from "@core/api/scoring";
+import {
+  getScores,
+  getScoreTiles,
+  MAX_SCORE_TILES_PER_DAY,
+  MAX_SCORE_TILES_PER_REQUEST,
+} from "@core/api/scoring";
 import { scoreOutlook } from "@core/fishScore";
+import { readScoreTile, squareAt, squareName } from "@core/offshore";
+import { createTileOpener } from "@core/tiles";
 import { HOUR_MS, startOfHour } from "@core/time";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { servedOcean } from "@tests/support/servedOcean";
 import { call, newAccount } from "@tests/support/stack";
+import { unzipSync } from "fflate";
 
 const SHELF = { lat: 46.9, lon: -124.5 };
 const queryOf = (speciesId, point, time = Date.now()) => ({
@@ -58,4 +66,37 @@ test.each([
   ["time", queryOf("coho", TUNA_WATER, Date.now() + 80 * HOUR_MS)],
 ])("a bad %s is refused by name", async (field, query) => {
   expect(await call(getScores, query)).toMatchObject({ status: 400, data: { error: { field } } });
+});
+
+test.each(["chinook", "lingcod", "coho"])(
+  "weak signal: a free user's %s score tile gives the server's score at each hour",
+  async (speciesId) => {
+    const query = queryOf(speciesId, { lat: 46.85, lon: -124.45 });
+    const square = squareAt(query.point);
+    const request = { speciesId, surface: "sst", squares: [square] };
+    const zip = unzipSync((await call(getScoreTiles, request, await newAccount("free"))).data);
+    const tile = createTileOpener(1e6)(speciesId, zip[squareName(square)]);
+
+    const ahead = (scores) =>
+      scores.filter(({ time }) => time > query.time && time < query.time + 70 * HOUR_MS);
+    const saved = ahead(readScoreTile(tile, query));
+    expect(saved).toEqual(ahead((await call(getScores, query)).data.scores));
+    expect(saved[60].score).toEqual(expect.any(Number));
+  },
+);
+
+test("weak signal: score tiles are limited by the request and by the day", async () => {
+  const account = await newAccount("free");
+  const ask = (count) => {
+    const squares = Array(count).fill({ south: 0, west: 0 });
+    return call(getScoreTiles, { speciesId: "coho", surface: "sst", squares }, account);
+  };
+  expect((await ask(MAX_SCORE_TILES_PER_REQUEST + 1)).data.error.field).toBe("squares");
+
+  let granted = 0;
+  let reply;
+  while ((reply = await ask(MAX_SCORE_TILES_PER_REQUEST)).status === 200)
+    granted += MAX_SCORE_TILES_PER_REQUEST;
+  expect(reply.data.error.message).toMatch(/today's 1,000 FishScore tiles/);
+  expect(granted).toBeGreaterThan(MAX_SCORE_TILES_PER_DAY - MAX_SCORE_TILES_PER_REQUEST);
 });

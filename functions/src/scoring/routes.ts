@@ -1,11 +1,13 @@
 import { ApiError } from "@core/api/errors";
-import { getScores } from "@core/api/scoring";
+import { getScores, getScoreTiles, MAX_SCORE_TILES_PER_DAY } from "@core/api/scoring";
 import { isAtSea } from "@core/chart";
 import { scoreOutlook } from "@core/fishScore";
 import { FORECAST_HOURS, forecastWindow, PAST_HOURS } from "@core/sampling";
-import { route, type Route } from "@functions/http/route";
+import { accountRoute, route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
 import { openOcean } from "@functions/tiles/ocean";
+import { zipScoreTiles } from "./scoreTiles";
 
 export function scoreRoutes(platform: Platform): Route[] {
   return [
@@ -21,6 +23,12 @@ export function scoreRoutes(platform: Platform): Route[] {
       }
       if (!isAtSea(input.point)) throw new ApiError("invalid", "Tap on water", "point");
       return scoreOutlook(await openOcean(platform), input, now);
+    }),
+
+    accountRoute(getScoreTiles, async ({ input, uid }) => {
+      const daily = { uid, what: "FishScore tiles", limit: MAX_SCORE_TILES_PER_DAY };
+      await chargeDailyLimit(platform, daily, input.squares.length);
+      return zipScoreTiles(await openOcean(platform), input, platform.clock.now());
     }),
   ];
 }

@@ -2,12 +2,13 @@ import { breaksInView } from "@/layers/breaksInView";
 import { slowTick } from "@/layers/scene";
 import { useShownLayers } from "@/layers/settings";
 import { useViewport } from "@/map/camera";
-import { oceanOver, useOceanRevision } from "@/ocean";
+import { useOceanRevision } from "@/ocean";
+import { type Freshness, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
 import { boundsOverlap } from "@core/geo";
 import { REGIONS } from "@core/regions";
-import { isPassCurrent } from "@core/sampling";
+import { isPassCurrent, type OceanSource } from "@core/sampling";
 import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/tiles";
 import type { Viewport } from "@core/viewport";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
@@ -22,7 +23,7 @@ const unpacked = new LRUCache<string, SourcedLine[]>({
   max: BREAK_LAYER_IDS.length * REGIONS.length,
 });
 
-interface Breaks {
+interface Breaks extends Freshness {
   lines: SourcedLine[];
   /** False where nothing was looked at, which is not the same as finding no break. */
   hasData: boolean;
@@ -42,9 +43,15 @@ export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
 }
 
 async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Breaks> {
+  const { value, ...freshness } = await readOcean(viewport.bounds, (ocean) =>
+    readBreaks(ocean, layerId, viewport),
+  );
+  return { ...value, ...freshness };
+}
+
+async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: Viewport) {
   const now = currentTime();
   const regions = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, viewport.bounds));
-  const ocean = await oceanOver(viewport.bounds);
   const frames = ocean.frames
     .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
     .filter((frame) => regions.some(({ id }) => id === frame.regionId))

@@ -1,7 +1,7 @@
 import { radarLoop } from "@/layers/radarLoop";
 import { useShownLayers } from "@/layers/settings";
 import { useHoursAhead } from "@/layers/timeline";
-import { gridScope, openViewGrids } from "@/layers/viewGrids";
+import { openViewGrids, readView } from "@/layers/viewGrids";
 import { useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
 import { log } from "@/services/log";
@@ -39,7 +39,7 @@ function useEarlierScans(times: number[]): void {
   const load = useEffectEvent(async () => {
     if (!viewport || times.length === 0) return;
     const requests = times.map((time) => ({ field: "radar" as const, time }));
-    await openViewGrids(await gridScope(rasterView(viewport)), requests);
+    await readView(rasterView(viewport), (scope) => openViewGrids(scope, requests));
   });
   const timesKey = times.join();
   useEffect(() => void load().catch(log.warn), [timesKey, viewport, revision]);

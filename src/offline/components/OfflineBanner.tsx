@@ -1,29 +1,55 @@
 import { useHomePort } from "@/chart/ports";
+import { useDrawing } from "@/layers/drawing";
+import { useBreaks } from "@/layers/hooks/useBreaks";
 import { MapStatus } from "@/map/components/MapStatus";
 import { oceanState } from "@/ocean/manifest";
+import { useAreDownloadsStalled } from "@/ocean/reading";
+import { useIsFailing } from "@/services/backoff";
 import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
+import { getManifest } from "@core/api/tiles";
 import { formatClock, localDay, localTime } from "@core/time";
 
-function describeAge(fetchedAt: number | null, now: number, zone: string): string {
-  if (fetchedAt === null) return "no ocean data aboard";
-  const day =
-    fetchedAt < localDay(now, zone).start ? localTime(fetchedAt, zone).toFormat(", LLL d") : "";
-  return `data as of ${formatClock(fetchedAt, zone)}${day}`;
+function describeAge(asOf: number | null, now: number, zone: string): string {
+  if (asOf === null) return "no ocean data aboard for this view";
+  const day = asOf < localDay(now, zone).start ? localTime(asOf, zone).toFormat(", LLL d") : "";
+  return `data as of ${formatClock(asOf, zone)}${day}`;
 }
 
-export function OfflineBanner() {
+/** The date of the oldest data on the map, and whether newer data has yet to arrive. */
+function useMapFreshness(): { asOf: number | null; isBehind: boolean } {
   const fetchedAt = useStore(oceanState, ({ manifest }) => manifest.fetchedAt);
-  const age = describeAge(fetchedAt, useNow(), useHomePort().timeZone);
-  if (useIsOnline()) return null;
+  const drawing = useDrawing();
+  const image = drawing && {
+    ...drawing,
+    hasData: drawing.facts.some(({ origins }) => origins.length > 0),
+  };
+  const parts = [image, useBreaks("temperatureBreaks"), useBreaks("colorBreaks")].flatMap(
+    (part) => part ?? [],
+  );
+  if (!parts.some(({ isBehind }) => isBehind)) return { asOf: fetchedAt, isBehind: false };
+  const dates = parts
+    .filter(({ hasData }) => hasData)
+    .flatMap(({ savedAt }) => savedAt ?? fetchedAt ?? []);
+  return { asOf: dates.length > 0 ? Math.min(...dates) : null, isBehind: true };
+}
+
+/** Dates the map whenever it cannot be kept up to date: with no signal, or with downloads failing. */
+export function OfflineBanner() {
+  const { asOf, isBehind } = useMapFreshness();
+  const age = describeAge(asOf, useNow(), useHomePort().timeZone);
+  const isOnline = useIsOnline();
+  const isStalled = useAreDownloadsStalled() && isBehind;
+  const isManifestFailing = useIsFailing(getManifest);
+  if (isOnline && !isStalled && !isManifestFailing) return null;
   return (
     <MapStatus
       isPinned
       name="Connection"
       icon="cloud-off-outline"
       tone="caution"
-      title={`Offline – ${age}`}
+      title={`${isOnline ? "Not updating" : "Offline"} – ${age}`}
     />
   );
 }

@@ -1,10 +1,9 @@
-import { useIsPro } from "@/billing/entitlement";
 import { inventoryOf, type Item, summarize } from "@/offline/inventory";
 import type { Pack } from "@/offline/packs";
 import { removePack, savePack } from "@/offline/saving";
+import { useSituation } from "@/offline/staleness";
 import { HourlyScores } from "@/scoring/components/HourlyScores";
 import { useIsOnline } from "@/services/connection";
-import { useNow } from "@/services/useNow";
 import { useRecord, useRecords } from "@/sync";
 import { Button } from "@/ui/Button";
 import { Card, Divider } from "@/ui/Card";
@@ -17,16 +16,14 @@ import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
 import { Fragment } from "react";
 import { SaveProgress } from "./SaveProgress";
+import { SpeciesAboard } from "./SpeciesAboard";
 
 export function PackCard({ pack }: { pack: Pack }) {
-  const now = useNow();
+  const situation = useSituation();
   const isOnline = useIsOnline();
-  const isPro = useIsPro();
   const tripItems = useTripItems(pack.tripId);
   const zone = timeZoneAt(centerOf(pack.area));
-  const items = pack.contents
-    ? [...inventoryOf(pack.contents, { isPro, now, zone }), ...tripItems]
-    : [];
+  const items = pack.contents ? [...inventoryOf(pack, situation, zone), ...tripItems] : [];
 
   async function remove() {
     const message = "Its layers will need a signal again. Your trips and records stay.";
@@ -44,9 +41,10 @@ export function PackCard({ pack }: { pack: Pack }) {
   return (
     <Card title={pack.title}>
       <Text variant="small" color="muted">
-        {summarize(pack, now)}
+        {summarize(pack, situation.now)}
       </Text>
       <SaveProgress pack={pack} />
+      {!situation.isPro && <SpeciesAboard pack={pack} />}
       {items.map(({ name, status, isAboard }) => (
         <ListRow
           key={name + status}

@@ -1,5 +1,6 @@
-import { usePacks } from "@/offline/packs";
+import { readPacks, useHasPackReadFailed, usePacks } from "@/offline/packs";
 import { useIsOnline } from "@/services/connection";
+import { log } from "@/services/log";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
@@ -7,9 +8,18 @@ import { PackCard } from "./PackCard";
 
 export function PackList() {
   const packs = usePacks();
+  const isOnline = useIsOnline();
+  if (useHasPackReadFailed()) {
+    const retry = { label: "Try again", onPress: () => void readPacks().catch(log.warn) };
+    return (
+      <Notice tone="error" lead="Your saved areas could not be read." action={retry}>
+        Nothing has been erased.
+      </Notice>
+    );
+  }
   return (
     <>
-      {!useIsOnline() && (
+      {!isOnline && (
         <Notice tone="info" lead="Offline.">
           Saving and refreshing need a signal.
         </Notice>

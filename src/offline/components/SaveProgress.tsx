@@ -13,8 +13,8 @@ export function SaveProgress({ pack }: { pack: Pack }) {
       </Notice>
     );
   }
-  if (!pack.isUnfinished) return null;
-  if (!attempt) {
+  if (attempt?.share === undefined) {
+    if (!pack.isUnfinished) return null;
     return (
       <Notice tone="caution" lead="Not finished.">
         It carries on when the signal is back.

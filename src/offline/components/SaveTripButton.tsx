@@ -1,8 +1,11 @@
-import { usePacks } from "@/offline/packs";
-import { saveTrip } from "@/offline/saving";
+import { describeStaleParts, nameScores } from "@/offline/inventory";
+import { speciesOf, usePacks } from "@/offline/packs";
+import { saveTrip, useAttempt } from "@/offline/saving";
+import { useSituation } from "@/offline/staleness";
 import { useRecord } from "@/sync";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
+import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { router } from "expo-router";
@@ -12,6 +15,8 @@ import { SaveProgress } from "./SaveProgress";
 export function SaveTripButton({ tripId }: { tripId: string }) {
   const trip = useRecord("trips", tripId);
   const pack = usePacks().find(({ id }) => id === tripId);
+  const isSaving = useAttempt(tripId)?.share !== undefined;
+  const situation = useSituation();
 
   if (trip?.status !== "charted") return null;
   if (!pack)
@@ -22,19 +27,32 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
         onPress={() => saveTrip(trip)}
       />
     );
-  if (pack.isUnfinished) return <SaveProgress pack={pack} />;
+  if (pack.isUnfinished || isSaving) return <SaveProgress pack={pack} />;
+
+  const showAboard = { label: "See what is aboard", onPress: () => router.push("/offshore") };
+  const stale = describeStaleParts(pack, situation);
+  if (stale !== null) {
+    return (
+      <Notice tone="caution" lead="Out of date or missing:" action={showAboard}>
+        {`${stale}.`}
+      </Notice>
+    );
+  }
+  const speciesIds = situation.isPro ? [] : speciesOf(pack);
   return (
-    <Row role="status">
-      <Icon name="check-circle" color="good" />
-      <Text variant="bodyStrong" color="good" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
-        Saved
-      </Text>
-      <Button
-        kind="soft"
-        label="See what is aboard"
-        style={layout.fill}
-        onPress={() => router.push("/offshore")}
-      />
-    </Row>
+    <>
+      <Row role="status">
+        <Icon name="check-circle" color="good" />
+        <Text variant="bodyStrong" color="good" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+          Saved
+        </Text>
+        <Button kind="soft" style={layout.fill} {...showAboard} />
+      </Row>
+      {speciesIds.length > 0 && (
+        <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+          {`${nameScores(speciesIds)} is aboard.`}
+        </Text>
+      )}
+    </>
   );
 }

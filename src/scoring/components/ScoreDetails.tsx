@@ -3,6 +3,7 @@ import { type Outlook, scoreAt } from "@/scoring/outlook";
 import { useTargetSpecies } from "@/scoring/targetSpecies";
 import { headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
+import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatAgo, formatDayAndClock } from "@core/time";
@@ -21,7 +22,13 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
   const isEstimate = useSurfaceField() === "sstAnalysis" && species.habitat === "surface";
   const now = useNow();
   const score = scoreAt(outlook, time);
-  if (!score) return null;
+  if (!score) {
+    return (
+      <Notice tone="info" lead="No score is saved for this hour.">
+        Move the slider toward Now.
+      </Notice>
+    );
+  }
 
   const isPartial = outlook.isPartial && score.factorsUsed < score.factorsTotal;
   const notes = [

@@ -18,7 +18,7 @@ import { ScoreDetails } from "./ScoreDetails";
 export function SeaPoint({ point }: { point: LatLon }) {
   const time = useMapTime();
   const isPro = useIsPro();
-  const { data: outlook, error, refetch } = useOutlook(point);
+  const { outlook, error, retry } = useOutlook(point);
   const samples = usePointSamples(point, time);
   const closure = closedAreaAt(point, useTargetSpecies().id);
 
@@ -32,8 +32,8 @@ export function SeaPoint({ point }: { point: LatLon }) {
       {error && (
         <Notice
           tone="error"
-          lead="FishScore is unavailable."
-          action={{ label: "Retry", onPress: refetch }}
+          lead={outlook ? "The whole FishScore is unavailable." : "FishScore is unavailable."}
+          action={{ label: "Retry", onPress: retry }}
         >
           {explainError(error)}
         </Notice>

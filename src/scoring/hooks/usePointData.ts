@@ -1,33 +1,83 @@
+import { useIsPro } from "@/billing/entitlement";
 import { slowTick } from "@/layers/scene";
 import { useSurfaceField } from "@/layers/settings";
-import { oceanOver, useOceanRevision } from "@/ocean";
-import { loadOutlook } from "@/scoring/outlook";
+import { useOceanRevision } from "@/ocean";
+import { readOcean } from "@/ocean/reading";
+import { type Outlook, readOutlook, scoreAt } from "@/scoring/outlook";
 import { POINT_FIELDS } from "@/scoring/readings";
 import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { callApi } from "@/services/api";
+import { skipBackoff, useIsFailing, watchRetries } from "@/services/backoff";
+import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
+import { getScores } from "@core/api/scoring";
 import { tabulate } from "@core/collections";
 import { boundsAround, type LatLon } from "@core/geo";
 import { openSampler } from "@core/sampling";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { hashKey, keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 
 // Each answer is for one moment, so none is worth keeping once it is off screen.
 const WHILE_SHOWN = { gcTime: 0, staleTime: Infinity, placeholderData: keepPreviousData };
 
-/** The score now and at every hour, so that moving through time asks for nothing more. */
+/** How long a partial score is held back, so that with a good signal it never flashes before the whole one. */
+const SERVER_WAIT_MS = 1500;
+
+/**
+ * The score now and at every hour, so that moving through time asks for nothing more. It is what the
+ * phone holds until, for those without Pro, the server's answer replaces it.
+ */
 export function useOutlook(point: LatLon) {
   const revision = useOceanRevision();
-  const query = {
-    point,
-    speciesId: useTargetSpecies().id,
-    surface: useSurfaceField(),
-    time: slowTick(useNow()),
-  };
-  return useQuery({
-    ...WHILE_SHOWN,
-    queryKey: ["outlook", query, revision],
-    queryFn: () => loadOutlook(query),
-    enabled: revision !== null,
+  const spot = { point, speciesId: useTargetSpecies().id, surface: useSurfaceField() };
+  const query = { ...spot, time: slowTick(useNow()) };
+  const isPro = useIsPro();
+  const asksServer = useIsOnline() && !isPro;
+  const subject = hashKey([spot, isPro]);
+
+  const outlookFrom = (source: string, load: () => Promise<Outlook>) =>
+    queryOptions({
+      ...WHILE_SHOWN,
+      queryKey: ["outlook", subject, source, query.time, revision],
+      queryFn: load,
+      placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === subject ? last : undefined),
+    });
+  const phone = useQuery(outlookFrom("phone", () => readOutlook(query)));
+  const { data, error, refetch } = useQuery({
+    ...outlookFrom("server", async () => ({
+      ...(await callApi(getScores, query)),
+      isPartial: false,
+    })),
+    enabled: asksServer,
   });
+  useEffect(() => {
+    if (asksServer) return watchRetries([getScores], () => void refetch({ cancelRefetch: false }));
+  }, [asksServer, refetch]);
+
+  const hasWaited = useHasLasted(subject, SERVER_WAIT_MS);
+  const isServerLate = useIsFailing(getScores) || hasWaited || error !== null;
+  const isHeldBack = phone.data?.isPartial && asksServer && !isServerLate;
+  // The last answer stands in while the next is on its way, but only for as long as it covers now.
+  const answer = data && scoreAt(data, query.time) ? data : undefined;
+  const outlook = answer ?? (isHeldBack || revision === null ? undefined : phone.data);
+  return {
+    outlook,
+    error: outlook && !outlook.isPartial ? null : (error ?? phone.error),
+    retry() {
+      skipBackoff(getScores);
+      void (asksServer ? refetch() : phone.refetch());
+    },
+  };
+}
+
+/** Whether a key has stayed the same for this long. */
+function useHasLasted(key: string, ms: number): boolean {
+  const [lasting, setLasting] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(key), ms);
+    return () => clearTimeout(timer);
+  }, [key, ms]);
+  return lasting === key;
 }
 
 export function usePointSamples(point: LatLon, time: number) {
@@ -39,13 +89,9 @@ export function usePointSamples(point: LatLon, time: number) {
     enabled: revision !== null,
     async queryFn() {
       const area = boundsAround([point]);
-      const { sample } = await openSampler(await oceanOver(area), {
-        fields: POINT_FIELDS,
-        area,
-        span: { start: time, end: time },
-        now,
-      });
-      return tabulate(POINT_FIELDS, (field) => sample(field, point, time));
+      const scope = { fields: POINT_FIELDS, area, span: { start: time, end: time }, now };
+      const { value: sampler } = await readOcean(area, (ocean) => openSampler(ocean, scope));
+      return tabulate(POINT_FIELDS, (field) => sampler.sample(field, point, time));
     },
   }).data;
 }

@@ -2,7 +2,7 @@ import { useIsPro } from "@/billing/entitlement";
 import { useSurfaceField } from "@/layers/settings";
 import { useMapTime } from "@/layers/timeline";
 import { closePanel } from "@/map/panels";
-import { oceanOver } from "@/ocean";
+import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { SideButton } from "@/ui/SideButton";
 import { startWaterMatch } from "@/waterMatch/reference";
@@ -19,12 +19,13 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const area = boundsAround([point]);
-      const sampler = await openSampler(await oceanOver(area), {
+      const scope = {
         fields: Object.values(waterFields(surface)),
         area,
         span: { start: time, end: time },
         now: currentTime(),
-      });
+      };
+      const { value: sampler } = await readOcean(area, (ocean) => openSampler(ocean, scope));
       return sampleWater(sampler, point, time, surface);
     },
   });

@@ -1,17 +1,17 @@
 import { drawingState, MAX_KEPT_DRAWINGS, showScene } from "@/layers/drawing";
-import { oceanOver } from "@/ocean";
+import { refreshManifest } from "@/ocean/manifest";
 import { provideServices } from "@/services";
 import { log } from "@/services/log";
+import { getTiles } from "@core/api/tiles";
 import { DEFAULT_UNITS } from "@core/units";
 import { memoryFiles } from "@tests/support/memoryFiles";
-import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
+import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
+import { publishOcean, server } from "@tests/support/phone/network";
 
-jest.mock("@/ocean", () => ({ oceanOver: jest.fn() }));
-jest.mock("@/billing/entitlement", () => ({}));
 jest.mock("expo-router", () => ({}));
 jest.useFakeTimers();
 
-const ocean = oceanOf(frameOf("sst", [15]));
+publishOcean(frameOf("sst", [15]), frameOf("depth", [90]));
 const files = memoryFiles(new Map([["scratch/ocean/last-launch.png", new Uint8Array(1)]]));
 provideServices({ files, clock: { now: () => NOW } } as any);
 
@@ -31,7 +31,7 @@ function gate() {
 
 beforeEach(() => {
   log.disable();
-  jest.mocked(oceanOver).mockResolvedValue(ocean);
+  return refreshManifest();
 });
 
 test("each image has a fresh file, and old ones are removed", async () => {
@@ -41,7 +41,7 @@ test("each image has a fresh file, and old ones are removed", async () => {
     uris.add(drawingState.drawing.uri);
   }
   expect(uris.size).toBe(30);
-  expect(files.stored.size).toBe(MAX_KEPT_DRAWINGS);
+  expect(await files.list("scratch/ocean")).toHaveLength(MAX_KEPT_DRAWINGS);
   expect(files.stored.has(drawingState.drawing.path)).toBe(true);
 });
 
@@ -49,23 +49,21 @@ test("a scene that was just drawn comes back with no work, as the radar's loop d
   const [first, second] = [newScene(), newScene()];
   await showScene(first);
   await showScene(second);
-  jest.mocked(oceanOver).mockClear();
+  const written = [...files.stored.keys()];
   await showScene({ ...first });
   expect(drawingState.drawing.scene).toBe(first);
-  expect(oceanOver).not.toHaveBeenCalled();
+  expect([...files.stored.keys()]).toEqual(written);
 });
 
 test("a scene whose tiles are slow says so, holds up no later one, and never replaces it", async () => {
-  const tiles = gate();
-  const loadTiles = (ids) => tiles.passed.then(() => ocean.loadTiles(ids));
-  jest.mocked(oceanOver).mockResolvedValueOnce({ ...ocean, loadTiles });
-  const slow = showScene(newScene());
+  server.faults[getTiles.path] = "hangs";
+  const slow = showScene({ ...newScene(), layers: [{ id: "depth", field: "depth", opacity: 1 }] });
   await jest.advanceTimersByTimeAsync(1000);
   expect(drawingState.status).toBe("slow");
 
   const newer = newScene();
   await showScene(newer);
-  tiles.open();
+  await jest.advanceTimersByTimeAsync(getTiles.timeoutMs);
   await slow;
   expect(drawingState.drawing.scene).toBe(newer);
   expect(drawingState.status).toBe("drawn");

@@ -1,38 +1,27 @@
-import { oceanOver, useOceanRevision } from "@/ocean";
-import { oceanState, refreshManifest } from "@/ocean/manifest";
+import { useOceanRevision } from "@/ocean";
+import { followManifest, oceanState, refreshManifest } from "@/ocean/manifest";
+import { readOcean } from "@/ocean/reading";
 import { hasTileFile, MAX_CACHE_BYTES, pinTiles, writeTileFiles } from "@/ocean/tileFiles";
-import { provideServices } from "@/services";
-import { exchange } from "@/services/transport";
-import { getManifest } from "@core/api/tiles";
+import { getTiles } from "@core/api/tiles";
 import { openSampler } from "@core/sampling";
-import { HOUR_MS } from "@core/time";
+import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, renderHook } from "@testing-library/react-native";
-import { memoryFiles } from "@tests/support/memoryFiles";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
-import { zipSync } from "fflate";
+import { connectPhone } from "@tests/support/phone/connected";
+import { publishOcean, server } from "@tests/support/phone/network";
+import { subscribeKey } from "valtio/utils";
 
-jest.mock("@/services/transport");
-jest.mock("@/services/session", () => ({ currentUid: () => null }));
-jest.mock("@/billing/entitlement", () => ({ isPro: () => false, useIsPro: () => false }));
-jest.useFakeTimers();
+const { files } = connectPhone();
 
-const files = memoryFiles();
-provideServices({ files, clock: { now: () => NOW } } as any);
-
-let requested: string[];
 let passes = 0;
+const requested = () => server.requests.flatMap(({ input }) => input.ids ?? []);
 
 /** Has the server offer a newer pass of this temperature. */
 async function publish(celsius) {
   const packed = frameOf("sst", [celsius], { times: [NOW - (50 - passes++) * HOUR_MS] });
-  requested = [];
-  jest.mocked(exchange).mockImplementation(async (endpoint, input: any) => {
-    if (endpoint === getManifest) return { frames: [packed.frame] };
-    if (input.ids) requested.push(input.ids);
-    return zipSync(Object.fromEntries(packed.tiles));
-  });
+  publishOcean(packed);
   await refreshManifest();
-  return [...packed.tiles][0];
+  return [...[...packed.tiles][0], packed] as const;
 }
 
 async function temperature() {
@@ -42,23 +31,22 @@ async function temperature() {
     span: { start: NOW, end: NOW },
     now: NOW,
   };
-  const { sample } = await openSampler(await oceanOver(TEST_BOUNDS), scope);
-  return sample("sst", { lat: 47, lon: -125 }, NOW).value;
+  const { value } = await readOcean(TEST_BOUNDS, (ocean) => openSampler(ocean, scope));
+  return value.sample("sst", { lat: 47, lon: -125 }, NOW).value;
 }
 
 test("readers of one tile share one request, and later ones make none", async () => {
   const [id] = await publish(11);
   await Promise.all([temperature(), temperature()]);
   expect(await temperature()).toBeCloseTo(11);
-  expect(requested).toEqual([id]);
+  expect(requested()).toEqual([id]);
 });
 
 test("a new radar scan is news only to the radar's readers", async () => {
-  await publish(10);
+  const [, , sst] = await publish(10);
   const { result } = renderHook(() => [useOceanRevision(), useOceanRevision("radar")]);
   const [water, radar] = result.current;
-  const frames = [...oceanState.manifest.frames, frameOf("radar", [30]).frame];
-  jest.mocked(exchange).mockResolvedValue({ frames });
+  publishOcean(sst, frameOf("radar", [30]));
   await act(refreshManifest);
   expect(result.current[0]).toBe(water);
   expect(result.current[1]).not.toBe(radar);
@@ -67,6 +55,8 @@ test("a new radar scan is news only to the radar's readers", async () => {
 test("a corrupt cached tile is dropped and fetched again", async () => {
   const [id, bytes] = await publish(12);
   await writeTileFiles(new Map([[id, bytes.map((byte, index) => (index === 10 ? ~byte : byte))]]));
+  await temperature();
+  await jest.advanceTimersByTimeAsync(0);
   expect(await temperature()).toBeCloseTo(12);
   expect(files.stored.get(`tiles/${id}`)).toEqual(bytes);
 });
@@ -75,10 +65,39 @@ test("when the signal goes between a new manifest and its tiles, the last pass a
   await publish(13);
   await temperature();
   await publish(14);
-  jest.mocked(exchange).mockRejectedValue(new Error("no signal"));
-  expect(await temperature()).toBeNull();
-  expect(oceanState.hasMissingTiles).toBe(true);
+  server.hasSignal = false;
   expect(await temperature()).toBeCloseTo(13);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await temperature()).toBeCloseTo(13);
+});
+
+test("weak signal: failing tiles cost at most 20 requests in the first minute, and arrive once mended", async () => {
+  await publish(15);
+  await temperature();
+  await publish(16);
+  server.faults[getTiles.path] = "drops the connection";
+  server.requests = [];
+  let shown;
+  const read = async () => (shown = await temperature());
+  const stops = [followManifest(), subscribeKey(oceanState, "revision", read)];
+  await read();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(shown).toBeCloseTo(15);
+  expect(server.requests.length).toBeLessThanOrEqual(20);
+
+  server.faults = {};
+  await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+  stops.forEach((stop) => stop());
+  expect(shown).toBeCloseTo(16);
+});
+
+test("a manifest that has not changed is not written again", async () => {
+  await publish(17);
+  const written = files.stored.get("ocean/manifest.json");
+  await refreshManifest();
+  expect(files.stored.get("ocean/manifest.json")).toBe(written);
+  await publish(18);
+  expect(files.stored.get("ocean/manifest.json")).not.toBe(written);
 });
 
 test("the cache stays under its cap, and never evicts what was saved for offshore", async () => {

@@ -1,6 +1,6 @@
 import { inventoryOf } from "@/offline/inventory";
 import { HOUR_MS, PACIFIC_ZONE } from "@core/time";
-import { frameOf, NOW } from "@tests/support/ocean";
+import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 
 const hours = (count) => NOW + count * HOUR_MS;
 const deep = (meters) =>
@@ -10,8 +10,9 @@ function listOf(depths, { isPro = true, now = NOW } = {}) {
   const frames = [frameOf("sst", [15], { times: [hours(-9)] }), ...depths.map(deep)].map(
     ({ frame }) => frame,
   );
-  const contents = { savedAt: NOW, frames, tidesUntil: null, forecastFetchedAt: null, stops: [] };
-  return inventoryOf(contents, { isPro, now, zone: PACIFIC_ZONE });
+  const contents = { savedAt: NOW, frames, tidesUntil: null, forecastFetchedAt: null };
+  const pack: any = { area: TEST_BOUNDS, speciesIds: [], contents: { ...contents, scoreSets: [] } };
+  return inventoryOf(pack, { isPro, now, surface: "sst", listed: frames }, PACIFIC_ZONE);
 }
 
 const aboard = (items) =>

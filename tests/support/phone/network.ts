@@ -3,11 +3,12 @@ import { getEntitlement } from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
-import { getScores } from "@core/api/scoring";
+import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { proposeTrip, recheckTrip } from "@core/api/trips";
 import { scoreOutlook } from "@core/fishScore";
+import { zipScoreTiles } from "@functions/scoring/scoreTiles";
 import axios from "axios";
 import { zipSync } from "fflate";
 import { randomUUID } from "node:crypto";
@@ -20,11 +21,35 @@ import { draftSaying, LAYERS, pass, TIDES } from "../reporting";
 // Importing this answers the app's and Firebase's requests in memory, so none leaves the process.
 
 export const EMAIL = "skipper@example.com";
-export const server = { ...memoryServer(), hasSignal: true };
+export const server = {
+  ...memoryServer(),
+  hasSignal: true,
+  /** How single endpoints fail, by path. */
+  faults: {} as Record<string, Fault>,
+  /** Every request that the app has made. */
+  requests: [] as { path: string; input: any }[],
+};
 
-const layers = Object.values({ ...LAYERS, depth: pass("depth", 1500) });
-const ocean = oceanOf(...layers);
-const tiles = new Map(layers.flatMap((layer) => [...layer.tiles]));
+const FAULTS = {
+  hangs: ({ timeout }) =>
+    new Promise((_, reject) => setTimeout(() => reject(new Error("timeout")), timeout)),
+  "drops the connection": () => Promise.reject(new Error("Network Error")),
+  "answers 500": () => ({ status: 500, data: { error: { code: "internal", message: "Broken." } } }),
+  "answers a gateway's 503": () => ({ status: 503, data: "Service Unavailable" }),
+};
+type Fault = keyof typeof FAULTS;
+export const EVERY_FAULT = Object.keys(FAULTS) as Fault[];
+
+let ocean = oceanOf();
+const tiles = new Map<string, Uint8Array>();
+
+/** Has the server list these packed frames, and no others. */
+export function publishOcean(...layers) {
+  ocean = oceanOf(...layers);
+  for (const layer of layers) for (const [id, bytes] of layer.tiles) tiles.set(id, bytes);
+}
+publishOcean(...Object.values({ ...LAYERS, depth: pass("depth", 1500) }));
+
 const owned = () => ({ id: randomUUID(), userId: UID });
 
 const API = {
@@ -33,8 +58,9 @@ const API = {
   [getTiles.path]: ({ ids }) =>
     zipSync(Object.fromEntries(ids.split(",").map((id) => [id, tiles.get(id)])), { level: 0 }),
   [getScores.path]: (query) => scoreOutlook(ocean, query, Date.now()),
+  [getScoreTiles.path]: (request) => zipScoreTiles(ocean, request, Date.now()),
   [getTides.path]: () => ({ table: TIDES }),
-  [getMarineReport.path]: () => quietReport(NOW),
+  [getMarineReport.path]: () => quietReport(Date.now()),
   [sendSignInCode.path]: () => ({}),
   [redeemSignInCode.path]: () => ({ customToken: "token" }),
   [syncUser.path]: ({ settings, disclaimerAcceptedAt }) => ({
@@ -69,10 +95,17 @@ const API = {
 };
 
 axios.defaults.adapter = async (config) => {
+  const [path, input] = [config.url!, config.params ?? JSON.parse(config.data)];
+  server.requests.push({ path, input });
   if (!server.hasSignal) throw new Error("Network Error");
-  const answer = async () => API[config.url!](config.params ?? JSON.parse(config.data));
-  const data = await answer().catch(console.error);
-  return { status: 200, statusText: "OK", headers: {}, config, data };
+  const reply = { status: 200, statusText: "", headers: {}, config };
+  if (server.faults[path]) {
+    const { status, data }: any = await FAULTS[server.faults[path]](config as any);
+    const isBytes = config.responseType === "arraybuffer";
+    return { ...reply, status, data: isBytes ? Buffer.from(JSON.stringify(data)) : data };
+  }
+  const answer = async () => API[path](input);
+  return { ...reply, data: await answer().catch(console.error) };
 };
 
 const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 0, exp: 3600 })).toString("base64url");

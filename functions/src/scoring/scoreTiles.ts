@@ -1,0 +1,85 @@
+import type { ScoreTilesRequest } from "@core/api/scoring";
+import {
+  CODES_PER_VERDICT,
+  NO_CHANGE,
+  type ScoreTileHeader,
+  squareName,
+  type Verdict,
+} from "@core/offshore";
+import type { OceanSource } from "@core/sampling";
+import { SPECIES } from "@core/species";
+import { encodeTile } from "@core/tiles";
+import { type Block, blocksUnder } from "@core/tiles/blocks";
+import { encodeCells } from "@core/tiles/codec";
+import { deflateSync, strToU8, zipSync } from "fflate";
+import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores";
+
+interface CodedScore {
+  firstCode: number;
+  /** A character for each hour, so that equal courses are equal keys. */
+  course: string;
+}
+
+/** A zip of score tiles, each named after its square. `core/offshore/scoreTiles.ts` has the format. */
+export async function zipScoreTiles(
+  ocean: OceanSource,
+  { squares, speciesId, surface }: ScoreTilesRequest,
+  now: number,
+): Promise<Uint8Array> {
+  const tiles: Record<string, Uint8Array> = {};
+  for (const square of squares) {
+    const query = { square, species: SPECIES[speciesId], surface };
+    tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
+  }
+  return zipSync(tiles, { level: 0 });
+}
+
+async function buildScoreTile(ocean: OceanSource, query: SquareQuery, now: number) {
+  const verdicts: Verdict[] = [];
+  const square = await scoreSquare(ocean, query, now, (scores) => encodeScores(scores, verdicts));
+  const blocks = blocksUnder(square).map((block) => encodeBlock(block, square.resultAt));
+  const header: ScoreTileHeader = { hours: square.hours, lattices: square.lattices, verdicts };
+  return encodeTile(square.rows, square.cols, [
+    ...blocks.map(({ firstCodes }) => firstCodes),
+    ...blocks.map(({ courses }) => courses),
+    ...blocks.map(({ courseList }) => courseList),
+    deflateSync(strToU8(JSON.stringify(header))),
+  ]);
+}
+
+/** Adds each verdict that is new to `listed`. */
+function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): CodedScore {
+  let place = 0;
+  const codes = verdicts.map((verdict, hour) => {
+    if (verdict !== verdicts[hour - 1]) {
+      const { factorsUsed, doubt } = verdict;
+      place = listed.findIndex(
+        (other) => other.factorsUsed === factorsUsed && other.doubt === doubt,
+      );
+      if (place < 0) place = listed.push({ factorsUsed, doubt }) - 1;
+    }
+    return 1 + place * CODES_PER_VERDICT + points[hour];
+  });
+  const changes = codes.map((code) => NO_CHANGE + code - codes[0]);
+  return { firstCode: codes[0], course: String.fromCharCode(...changes) };
+}
+
+function encodeBlock(block: Block, scoreAt: (row: number, col: number) => CodedScore) {
+  const firstCodes = new Uint16Array(block.rows * block.cols);
+  const courses = new Uint16Array(firstCodes.length);
+  const places = new Map<string, number>();
+  for (let row = 0, cell = 0; row < block.rows; row++) {
+    for (let col = 0; col < block.cols; col++, cell++) {
+      const { firstCode, course } = scoreAt(block.firstRow + row, block.firstCol + col);
+      if (!places.has(course)) places.set(course, places.size + 1);
+      firstCodes[cell] = firstCode;
+      courses[cell] = places.get(course)!;
+    }
+  }
+  const list = [...places.keys()].join("");
+  return {
+    firstCodes: encodeCells(firstCodes),
+    courses: encodeCells(courses),
+    courseList: encodeCells(new Uint16Array(list.length).map((_, at) => list.charCodeAt(at))),
+  };
+}
