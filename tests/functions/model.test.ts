@@ -1,6 +1,7 @@
 import { askModel } from "@functions/model/ask";
 import { MODEL_SECRETS, realModel } from "@functions/model/production";
 import { PROVIDER_NAMES, startModelProvider } from "@tests/support/modelProvider";
+import * as logger from "firebase-functions/logger";
 import { z } from "zod";
 
 jest.mock("firebase-functions/logger");
@@ -46,6 +47,28 @@ describe.each(PROVIDER_NAMES)("the %s adapter", (name) => {
     provider.play(turn);
     await expect(ask()).rejects.toMatchObject({ code: "unavailable", failure });
     expect(provider.requests).toHaveLength(tries);
+  });
+
+  it("leaves room for a model that thinks at length before a short reply", async () => {
+    provider.play({ fish: 3 });
+    provider.think(8000);
+    expect(await ask()).toEqual({ fish: 3 });
+  });
+
+  it.each([
+    ["while thinking", 0],
+    ["in the middle", 1],
+  ])("logs a reply that is cut %s as cut short", async (_, tokensLeft) => {
+    provider.play(() => {
+      provider.think(provider.requests[0].tokenLimit - tokensLeft);
+      return { fish: 3 };
+    });
+    jest.mocked(logger.error).mockClear();
+    await expect(ask()).rejects.toMatchObject({ failure: "cut-short" });
+    expect(logger.error).toHaveBeenCalledWith(
+      "The model failed at count: cut-short",
+      expect.anything(),
+    );
   });
 
   it("gives up on a provider that stalls", async () => {

@@ -4,6 +4,8 @@ import express, { json } from "express";
 
 export const PROVIDER_NAMES = Object.keys(PROVIDERS);
 
+const CHARACTERS_PER_TOKEN = 4;
+
 const refusal = (status, type) => (response) =>
   response
     .status(status)
@@ -24,13 +26,17 @@ const PROTOCOLS = {
       key: headers["x-api-key"],
       instructions: body.system[0].text,
       input: JSON.parse(body.messages[0].content[0].text),
+      tokenLimit: body.max_tokens,
     }),
-    write: (text) => ({
+    write: (text, isCut) => ({
       id: "msg_1",
       type: "message",
       role: "assistant",
-      content: [{ type: "text", text }],
-      stop_reason: "end_turn",
+      content: [
+        { type: "thinking", thinking: "", signature: "signed" },
+        ...(text ? [{ type: "text", text }] : []),
+      ],
+      stop_reason: isCut ? "max_tokens" : "end_turn",
       usage: { input_tokens: 1, output_tokens: 1 },
     }),
   },
@@ -39,10 +45,19 @@ const PROTOCOLS = {
       key: headers.authorization.replace("Bearer ", ""),
       instructions: body.messages[0].content,
       input: JSON.parse(body.messages[1].content),
+      tokenLimit: body.max_completion_tokens,
+      // As OpenAI's reasoning models do.
+      isRefused: "max_tokens" in body,
     }),
-    write: (content) => ({
+    write: (content, isCut) => ({
       id: "chatcmpl-1",
-      choices: [{ index: 0, message: { role: "assistant", content }, finish_reason: "stop" }],
+      choices: [
+        {
+          index: 0,
+          message: { role: "assistant", content },
+          finish_reason: isCut ? "length" : "stop",
+        },
+      ],
       usage: { prompt_tokens: 1, completion_tokens: 1 },
     }),
   },
@@ -55,17 +70,20 @@ const PROTOCOLS = {
  */
 export async function startModelProvider() {
   let turns = [];
+  let thinkingTokens = 0;
   const requests = [];
   const app = express().use(json({ limit: "1mb" }));
   for (const [path, { read, write }] of Object.entries(PROTOCOLS)) {
     app.post(path, (request, response) => {
-      const received = { ...read(request), body: request.body };
+      const received: any = { ...read(request), body: request.body };
       requests.push(received);
+      if (received.isRefused) return refusal(400, "unsupported_parameter")(response);
       const turn = turns.length > 1 ? turns.shift() : turns[0];
       const answer = typeof turn === "function" ? turn(received.input) : turn;
-      if (typeof answer !== "string") response.json(write(JSON.stringify(answer)));
-      else if (answer in FAULTS) FAULTS[answer](response);
-      else response.json(write(answer));
+      const text = typeof answer === "string" ? answer : JSON.stringify(answer);
+      if (text in FAULTS) return FAULTS[text](response);
+      const room = Math.max(0, received.tokenLimit - thinkingTokens) * CHARACTERS_PER_TOKEN;
+      response.json(write(text.slice(0, room), text.length > room));
     });
   }
   const { url, close } = await listen(app);
@@ -80,7 +98,12 @@ export async function startModelProvider() {
     model: (provider) => () => PROVIDERS[provider](connection),
     play(...next) {
       turns = next;
+      thinkingTokens = 0;
       requests.length = 0;
+    },
+    /** Until the next `play`, each answer first uses up so many of the request's tokens. */
+    think(tokens) {
+      thinkingTokens = tokens;
     },
   };
 }

@@ -10,14 +10,22 @@ export interface ModelTask<Reply> {
   instructions: string;
   /** Providers' strict modes want every field present, so use `nullable`, never `optional`. */
   reply: z.ZodType<Reply>;
+  /** For the reply itself. Room for the model to think is added to it. */
   maxOutputTokens: number;
   /** For the whole call, its one retry included. */
   timeoutMs: number;
 }
 
+/**
+ * Current models think before they answer, and that counts toward their limit on output. With a
+ * report's own tokens, this stays under the 16,384 that older models accept.
+ */
+const THINKING_TOKENS = 12_000;
+
 const FAILURES = {
   timeout: "The assistant took too long to answer.",
   busy: "The assistant is busy right now.",
+  "cut-short": "The assistant's answer was cut short.",
   malformed: "The assistant's answer could not be used.",
   unreachable: "The assistant could not be reached.",
 };
@@ -37,26 +45,31 @@ export async function askModel<Reply>(
 ): Promise<Reply> {
   const [{ generateText, Output }, model] = await Promise.all([import("ai"), openModel()]);
   const abortSignal = AbortSignal.timeout(task.timeoutMs);
+  let wasCutShort = false;
   try {
     const { output } = await generateText({
       model,
       system: task.instructions,
       prompt: JSON.stringify(input),
       output: Output.object({ name: task.name, schema: task.reply }),
-      maxOutputTokens: task.maxOutputTokens,
+      maxOutputTokens: task.maxOutputTokens + THINKING_TOKENS,
       maxRetries: 1,
       abortSignal,
+      onStepFinish({ finishReason }) {
+        wasCutShort = finishReason === "length";
+      },
     });
     return output;
   } catch (error) {
-    const failure = abortSignal.aborted ? "timeout" : await classify(error);
+    const failure = wasCutShort ? "cut-short" : await classify(error, abortSignal);
     // The error's other fields repeat the request, and with it the user's words.
     logger.error(`The model failed at ${task.name}: ${failure}`, { cause: String(error) });
     throw new ModelError(failure);
   }
 }
 
-async function classify(error: unknown): Promise<Failure> {
+async function classify(error: unknown, deadline: AbortSignal): Promise<Failure> {
+  if (deadline.aborted) return "timeout";
   const { APICallError, RetryError } = await import("ai");
   const last = RetryError.isInstance(error) ? error.lastError : error;
   if (!APICallError.isInstance(last) || last.statusCode === 200) return "malformed";

@@ -6,6 +6,11 @@ interface Connection {
   modelName: string;
 }
 
+/** The adapter sends `max_tokens`, which OpenAI has replaced and its reasoning models refuse. */
+function renameTokenLimit({ max_tokens, ...body }: Record<string, unknown>) {
+  return { ...body, max_completion_tokens: max_tokens };
+}
+
 /** The protocols that a deployment can choose between. */
 export const PROVIDERS = {
   async anthropic({ modelName, ...connection }) {
@@ -15,6 +20,8 @@ export const PROVIDERS = {
   async "openai-compatible"({ modelName, ...connection }) {
     const { createOpenAICompatible } = await import("@ai-sdk/openai-compatible");
     const settings = { ...connection, name: "model", supportsStructuredOutputs: true };
-    return createOpenAICompatible(settings)(modelName);
+    return createOpenAICompatible({ ...settings, transformRequestBody: renameTokenLimit })(
+      modelName,
+    );
   },
 } satisfies Record<string, (connection: Connection) => ReturnType<Model>>;
