@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { listOfKnown } from "../collections";
 import { instantSchema, MINUTE_MS, type Span } from "../time";
 
 /** The tide counts as slack this long either side of a high or a low. */
@@ -16,7 +17,7 @@ export const tideTableSchema = z.object({
   source: z.string(),
   fetchedAt: instantSchema,
   /** In order of time. */
-  extremes: z.array(tideExtremeSchema),
+  extremes: listOfKnown(tideExtremeSchema),
   /** Null for a station that has only highs and lows, between which heights are estimated. */
   curve: z
     .object({ start: instantSchema, stepMs: z.int().positive(), heightsM: z.array(z.number()) })

@@ -1,13 +1,18 @@
 import { z } from "zod";
+import { listOfKnown } from "../collections";
 import { geometrySchema } from "../grid";
-import { layerIdSchema } from "../layers";
+import { layerIdSchema, LAYERS } from "../layers";
 import { instantSchema } from "../time";
+
+/** How a region and a version are spelled, since both become part of a tile's id. */
+export const REGION_PATTERN = "[a-z]{1,24}";
+export const VERSION_PATTERN = "[a-z0-9]{1,32}";
 
 const frameBase = z.object({
   layerId: layerIdSchema,
-  regionId: z.string(),
+  regionId: z.string().regex(new RegExp(`^${REGION_PATTERN}$`)),
   /** Letters and digits that change whenever the content does, which makes tiles immutable. */
-  version: z.string(),
+  version: z.string().regex(new RegExp(`^${VERSION_PATTERN}$`)),
   /** The name that users see beside the data. */
   source: z.string(),
   /** The newest observation, or the forecast's run. */
@@ -32,11 +37,12 @@ const mosaicFrameSchema = frameBase.extend({
 const featuresFrameSchema = frameBase.extend({ form: z.literal("features") });
 
 /** A manifest entry: a set of tiles, and all that is needed to compute their ids. */
-export const frameSchema = z.discriminatedUnion("form", [
-  stepsFrameSchema,
-  mosaicFrameSchema,
-  featuresFrameSchema,
-]);
+export const frameSchema = z
+  .discriminatedUnion("form", [stepsFrameSchema, mosaicFrameSchema, featuresFrameSchema])
+  .refine(({ layerId, form }) => (form === "features") === (LAYERS[layerId].bands.length === 0));
+
+/** A list of frames, less those of a layer or form that only a newer version knows. */
+export const frameListSchema = listOfKnown(frameSchema);
 
 export type Frame = z.infer<typeof frameSchema>;
 export type FrameLabel = Omit<z.infer<typeof frameBase>, "version">;

@@ -1,7 +1,7 @@
 import type { Bounds } from "../geo";
 import { boundsOfGrid, colAt, type Geometry, rowAt } from "../grid";
 import { type LayerId, layerIdSchema, LAYERS } from "../layers";
-import type { Frame, GridFrame } from "./frame";
+import { type Frame, type GridFrame, REGION_PATTERN, VERSION_PATTERN } from "./frame";
 
 /** Level 0 is the source's own grid; each further level halves it. */
 export interface TileAddress {
@@ -18,7 +18,9 @@ type Extent = { layerId: LayerId; geometry: Pick<Geometry, "rows" | "cols"> };
 export const MAX_GRID_SIDE = 4096;
 export const SOLE_TILE: TileAddress = { level: 0, row: 0, col: 0 };
 
-const TILE_ID = /^(\w+)\.([a-z]{1,24})\.([a-z0-9]{1,32})\.(\d)\.(0|[1-9]\d?)\.(0|[1-9]\d?)$/;
+const TILE_ID = new RegExp(
+  `^(\\w+)\\.(${REGION_PATTERN})\\.(${VERSION_PATTERN})\\.(\\d)\\.(0|[1-9]\\d?)\\.(0|[1-9]\\d?)$`,
+);
 
 /** Forecast tiles are smaller because each holds every step of its run. */
 export function tileSize(layerId: LayerId): number {

@@ -6,6 +6,7 @@ import { sum } from "@core/math";
 import { MINUTE_MS } from "@core/time";
 import { FeedError, logFailure } from "./failure";
 import type { GridProduct } from "./feed";
+import { expectPlausible } from "./plausibility";
 
 /** Beyond this share of impossible values, the possible ones in a grid cannot be trusted either. */
 const MAX_IMPOSSIBLE_SHARE = 0.1;
@@ -34,12 +35,14 @@ export function expectSome<T>(recent: T[]): T[] {
   return recent;
 }
 
-/** Turns stray impossible values into gaps, and refuses a product that has a grid with many. */
+/** Turns stray impossible values into gaps, and refuses a product that has many or is implausible. */
 export function screen(product: GridProduct, sourceId: string): GridProduct {
   for (const layerId of keysOf(product.layers)) {
-    const strays = (product.layers[layerId] ?? []).flatMap((step) =>
+    const steps = product.layers[layerId] ?? [];
+    const strays = steps.flatMap((step) =>
       LAYERS[layerId].bands.map((band, index) => dropImpossible(step.bands[index], band, layerId)),
     );
+    expectPlausible(layerId, steps);
     if (sum(strays) > 0) {
       const detail = `${sum(strays)} cells of ${layerId} in ${product.key} are left as gaps`;
       logFailure(sourceId, new FeedError("impossible-values", detail));

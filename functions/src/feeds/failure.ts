@@ -15,7 +15,8 @@ export type FailureCause =
   | "wrong-format"
   | "changed-contract"
   | "changed-grid"
-  | "impossible-values";
+  | "impossible-values"
+  | "missing-values";
 
 export class FeedError extends Error {
   override name = "FeedError";

@@ -15,6 +15,8 @@ interface ProductLabel {
 /** Grids in the units of each layer's bands, with NaN for a gap. Its layers are stored together or not at all. */
 export interface GridProduct extends ProductLabel {
   layers: Partial<Record<LayerId, Step[]>>;
+  /** Its source never changes it. Any other product that is all gaps is read again. */
+  isFinal?: boolean;
 }
 
 /** The strikes since the last product; the ingest joins them to those that it holds. */

@@ -7,6 +7,7 @@ import { HOUR_MS, type Span } from "@core/time";
 import { screen } from "./checks";
 import { failedBy, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
+import { expectEveryField } from "./plausibility";
 
 /** When a model runs, and what each run holds. */
 export interface Cycle {
@@ -103,7 +104,8 @@ async function readRun(source: ForecastSource, run: number, hours: number[], bou
       (layers[layerId] ??= []).unshift({ time: run + hour * HOUR_MS, bands: step[layerId] ?? [] });
     }
   }
-  return screen({ key: keyOf(run), source: source.name, sourceTime: run, layers }, source.id);
+  const product = { key: keyOf(run), source: source.name, sourceTime: run, layers };
+  return expectEveryField(screen(product, source.id));
 }
 
 function probeOf(cycle: Cycle, source: ForecastSource): Probe {

@@ -10,6 +10,8 @@ import { inLayerUnits } from "./units";
 export interface Measure {
   layerId: LayerId;
   variable: string;
+  /** Its units, for a dataset whose replies name none. */
+  impliedUnits?: string;
   /** The cell size in degrees. */
   step: number;
   /** A second variable that says which cells to keep. */
@@ -18,10 +20,11 @@ export interface Measure {
 
 /** The layer's grid, out of a reply that has to be for the box and time that were asked for. */
 export function measureOf(reply: Dataset, measure: Measure, bounds: Bounds, time?: number): Grid {
-  const { layerId, variable, step, flag } = measure;
+  const { layerId, variable, step, flag, impliedUnits = "" } = measure;
   const [slice] = slicesOf(reply, variable);
   if (time !== undefined) expectTime(slice.time, time);
-  const grid = expectGrid(inLayerUnits(layerId, slice), bounds, step);
+  const units = slice.units || impliedUnits;
+  const grid = expectGrid(inLayerUnits(layerId, { ...slice, units }), bounds, step);
   if (!flag) return grid;
   const flags = slicesOf(reply, flag.variable)[0].grid.values;
   return mapGrid(grid, (value, cell) => (flag.isGood(flags[cell]) ? value : NaN));

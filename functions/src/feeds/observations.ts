@@ -6,6 +6,7 @@ import type { Span } from "@core/time";
 import { expectSome, screen } from "./checks";
 import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
+import { expectEveryField, isAllGaps } from "./plausibility";
 
 /** A pass or scan that a source holds. */
 interface Offer {
@@ -20,6 +21,8 @@ export interface GridSource extends Source {
   list(span: Span): Promise<Offer[]>;
   /** For a source that offers more than we want: one is kept for each period of this length. */
   periodMs?: number;
+  /** True if a corrected file gets a new key, so that an empty one need not be read again. */
+  isFinal?: boolean;
 }
 
 interface Observations {
@@ -48,7 +51,7 @@ export function observationFeed(observations: Observations): RealFeed {
         .map(({ sourceTime }) => sourceTime);
       for (const source of sources) {
         for await (const product of readNew(layerId, source, span, request)) {
-          heldTimes.push(product.sourceTime);
+          if (!isAllGaps(product)) heldTimes.push(product.sourceTime);
           yield product;
         }
       }
@@ -96,7 +99,8 @@ async function productOf(layerId: LayerId, source: GridSource, offer: Offer, bou
   const { key, time } = offer;
   const grid = await offer.read(bounds);
   const layers: GridProduct["layers"] = grid ? { [layerId]: [{ time, bands: [grid] }] } : {};
-  return screen({ key, source: source.name, sourceTime: time, layers }, source.id);
+  const product = { key, source: source.name, sourceTime: time, layers, isFinal: source.isFinal };
+  return expectEveryField(screen(product, source.id));
 }
 
 function probeOf(layerId: LayerId, source: GridSource, reachMs: number): Probe {

@@ -1,11 +1,12 @@
 import type { Region } from "@core/regions";
 import { FeedError, logFailure } from "@functions/feeds/failure";
 import type { Feed, Product } from "@functions/feeds/feed";
+import { isAllGaps } from "@functions/feeds/plausibility";
 import type { Platform } from "@functions/platform";
 import { oceanOf } from "./ocean";
-import { layersOf, packProduct } from "./products";
+import { forecastCoverage, layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
-import { screenProduct } from "./screening";
+import { expectUsualCoverage, screenProduct } from "./screening";
 import { openShelf, type Shelf, shelfId } from "./shelf";
 
 interface IngestOutcome {
@@ -36,11 +37,17 @@ export async function ingestFeed(
   async function store(shelf: Shelf, offered: Product) {
     const now = clock.now();
     const product = screenProduct(offered, id, now);
+    if ("layers" in product) {
+      // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
+      if (isAllGaps(product) && !product.isFinal) return;
+      expectUsualCoverage(product, shelf.products());
+    }
     const held = oceanOf(db, shelf.frames());
     const packed = await packProduct(product, { regionId: region.id, held, now });
     const { key, source, sourceTime } = product;
     const expiresAt = productExpiry(layersOf(product), sourceTime);
-    await shelf.add({ key, source, sourceTime, expiresAt }, packed);
+    const coverage = forecastCoverage(product);
+    await shelf.add({ key, source, sourceTime, expiresAt, coverage }, packed);
     outcome.stored.push(key);
   }
 

@@ -1,4 +1,6 @@
-import { type Frame, frameSchema } from "@core/tiles";
+import { listOfKnown } from "@core/collections";
+import { type Frame, frameListSchema, frameSchema } from "@core/tiles";
+import { instantSchema } from "@core/time";
 import type { Firestore } from "firebase-admin/firestore";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
@@ -8,20 +10,30 @@ import { perDatabase } from "./perDatabase";
 export const LISTINGS = ["manifests", "oceanHistory"] as const;
 type Listing = (typeof LISTINGS)[number];
 
-export const listingSchema = z.object({ frames: z.array(frameSchema).default([]) });
+/** Names a frame that may have tiles in Firestore, listed or not, so that none is forgotten. */
+export const leaseSchema = z.object({ frame: frameSchema, endsAt: instantSchema });
 
 /** An instance reads a listing at most this often, however many requests it serves. */
 export const LISTING_CACHE_MS = 5000;
+/** Shorter, because a phone may ask for the tiles of a manifest that this instance has yet to read. */
+const LEASE_CACHE_MS = 1000;
+
+const LISTED = { field: "frames", schema: frameListSchema };
+const LEASED = {
+  field: "leases",
+  schema: listOfKnown(leaseSchema.transform(({ frame }) => frame)),
+};
 
 const cacheOf = perDatabase(
   (db) =>
-    new LRUCache<Listing, Frame[]>({
-      max: LISTINGS.length,
+    new LRUCache<Listing | "tileLeases", Frame[]>({
+      max: LISTINGS.length + 1,
       ttl: LISTING_CACHE_MS,
       ignoreFetchAbort: true,
-      async fetchMethod(listing) {
-        const { docs } = await db.collection(listing).select("frames").get();
-        return docs.flatMap((doc) => listingSchema.parse(doc.data()).frames);
+      async fetchMethod(collection) {
+        const { field, schema } = collection === "tileLeases" ? LEASED : LISTED;
+        const { docs } = await db.collection(collection).select(field).get();
+        return docs.flatMap((doc) => schema.parse(doc.get(field) ?? []));
       },
     }),
 );
@@ -29,6 +41,11 @@ const cacheOf = perDatabase(
 /** The frames of every feed and region. */
 export function listedFrames(db: Firestore, listing: Listing): Promise<Frame[]> {
   return cacheOf(db).forceFetch(listing);
+}
+
+/** Every frame that may have tiles, with those that are about to be listed or have just left. */
+export function leasedFrames(db: Firestore): Promise<Frame[]> {
+  return cacheOf(db).forceFetch("tileLeases", { ttl: LEASE_CACHE_MS });
 }
 
 /** Lets a process read its own write at once. */

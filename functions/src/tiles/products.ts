@@ -1,8 +1,9 @@
-import { keysOf } from "@core/collections";
+import { keysOf, tabulate } from "@core/collections";
 import { type LayerId, LAYERS } from "@core/layers";
 import type { OceanSource } from "@core/sampling";
-import { type PackedFrame, packFeatures, packSteps, type Step } from "@core/tiles";
+import { type PackedFrame, packFeatures, packSteps } from "@core/tiles";
 import type { GridProduct, LightningProduct, Product } from "@functions/feeds/feed";
+import { coverageOf, isAllGaps } from "@functions/feeds/plausibility";
 import { heldFeatures } from "./held";
 import { joinLightning } from "./lightning";
 import { framesAfterPass } from "./passes";
@@ -18,9 +19,17 @@ export function layersOf(product: Product): LayerId[] {
   return "lightning" in product ? ["lightning"] : keysOf(product.layers);
 }
 
+/** For each forecast layer, the share of its grid that the first step fills. */
+export function forecastCoverage(product: Product): Record<string, number> {
+  const layers = "lightning" in product ? {} : product.layers;
+  const forecasts = keysOf(layers).filter((layerId) => LAYERS[layerId].kind === "forecast");
+  return tabulate(forecasts, (layerId) => coverageOf(layers[layerId]![0].bands[0]));
+}
+
 /** A product's own frames, and those derived from it. */
 export async function packProduct(product: Product, to: Destination): Promise<PackedFrame[]> {
-  return "lightning" in product ? [await packLightning(product, to)] : packGrids(product, to);
+  if ("lightning" in product) return [await packLightning(product, to)];
+  return isAllGaps(product) ? [] : packGrids(product, to);
 }
 
 async function packGrids(product: GridProduct, { regionId, held, now }: Destination) {
@@ -28,8 +37,6 @@ async function packGrids(product: GridProduct, { regionId, held, now }: Destinat
   const packed: PackedFrame[] = [];
   for (const layerId of keysOf(layers)) {
     const steps = layers[layerId] ?? [];
-    // Solid cloud is no failure, but an empty frame must not take the place of a good one.
-    if (steps.every(isEmpty)) continue;
     const label = { layerId, regionId, source, sourceTime };
     packed.push(packSteps(label, steps));
     if (LAYERS[layerId].kind === "satellite") {
@@ -38,8 +45,6 @@ async function packGrids(product: GridProduct, { regionId, held, now }: Destinat
   }
   return packed;
 }
-
-const isEmpty = ({ bands }: Step) => bands.every(({ values }) => values.every(Number.isNaN));
 
 async function packLightning({ source, lightning }: LightningProduct, to: Destination) {
   const joined = joinLightning(await heldFeatures(to.held, "lightning"), lightning);

@@ -2,13 +2,17 @@ import { keysOf, tabulate } from "@core/collections";
 import { geometryOf, geometrySchema } from "@core/grid";
 import { type LayerId, LAYERS } from "@core/layers";
 import { MAX_GRID_SIDE, type Step } from "@core/tiles";
-import { instantSchema, MINUTE_MS } from "@core/time";
+import { DAY_MS, instantSchema, MINUTE_MS } from "@core/time";
 import { screen } from "@functions/feeds/checks";
 import { FeedError } from "@functions/feeds/failure";
-import type { Product } from "@functions/feeds/feed";
+import type { GridProduct, Product } from "@functions/feeds/feed";
+import { expectCoverage } from "@functions/feeds/plausibility";
 import { withoutLand } from "./landMask";
+import type { StoredProduct } from "./shelf";
 
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
+/** Shorter than a forecast, so a model that has truly shrunk is accepted before its last run ends. */
+const COMPARED_RUNS_MS = DAY_MS;
 
 /** A product as it may be stored, with gaps for land and impossible values, or a `FeedError`. */
 export function screenProduct(product: Product, logName: string, now: number): Product {
@@ -26,6 +30,15 @@ export function screenProduct(product: Product, logName: string, now: number): P
     return steps.map(({ time, bands }) => ({ time, bands: bands.map(withoutLand) }));
   });
   return screen({ ...product, layers }, logName);
+}
+
+/** Refuses a forecast that would put gaps where the runs of the day before it have values. */
+export function expectUsualCoverage(product: GridProduct, stored: readonly StoredProduct[]): void {
+  const recent = stored.filter((run) => product.sourceTime - run.sourceTime <= COMPARED_RUNS_MS);
+  for (const layerId of keysOf(product.layers)) {
+    const usual = Math.max(0, ...recent.map(({ coverage }) => coverage?.[layerId] ?? 0));
+    expectCoverage(layerId, product.layers[layerId] ?? [], usual);
+  }
 }
 
 function checkShape(layerId: LayerId, steps: readonly Step[]): void {

@@ -2,7 +2,7 @@ import { type Frame, frameId, frameSchema, type PackedFrame, tileIdsOf } from "@
 import { instantSchema } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { z } from "zod";
-import { forgetListings, listingSchema } from "./listings";
+import { forgetListings, leaseSchema } from "./listings";
 import { openOwnedDoc, saveTogether } from "./ownedDoc";
 import { currentFrames, historyFrames, leaseEnd } from "./retention";
 import { deleteTiles, writeTiles } from "./tileStore";
@@ -12,15 +12,10 @@ const storedProductSchema = z.object({
   source: z.string(),
   sourceTime: instantSchema,
   expiresAt: instantSchema.nullable(),
+  /** By forecast layer, the share of its grid that held values. */
+  coverage: z.record(z.string(), z.number()).optional(),
 });
-type StoredProduct = z.infer<typeof storedProductSchema>;
-
-const manifestSchema = listingSchema.extend({ products: z.array(storedProductSchema).default([]) });
-
-/** Names every frame that may have tiles in Firestore, listed or not, so that none is forgotten. */
-const leasesSchema = z.object({
-  leases: z.array(z.object({ frame: frameSchema, endsAt: instantSchema })).default([]),
-});
+export type StoredProduct = z.infer<typeof storedProductSchema>;
 
 /** Everything that one feed has stored for one region. */
 export interface Shelf {
@@ -36,9 +31,12 @@ export const shelfId = (feedId: string, regionId: string) => `${feedId}.${region
 
 export async function openShelf({ db, clock }: Platform, id: string): Promise<Shelf> {
   const [manifest, history, ledger] = await Promise.all([
-    openOwnedDoc(db.collection("manifests").doc(id), manifestSchema),
-    openOwnedDoc(db.collection("oceanHistory").doc(id), listingSchema),
-    openOwnedDoc(db.collection("tileLeases").doc(id), leasesSchema),
+    openOwnedDoc(db.collection("manifests").doc(id), {
+      frames: frameSchema,
+      products: storedProductSchema,
+    }),
+    openOwnedDoc(db.collection("oceanHistory").doc(id), { frames: frameSchema }),
+    openOwnedDoc(db.collection("tileLeases").doc(id), { leases: leaseSchema }),
   ]);
   const listed = () => [...manifest.value.frames, ...history.value.frames];
   const products = () =>

@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import {
   bandsAt,
+  cutTo,
+  DATA,
   hosts,
   NOW,
   probeNamed,
@@ -28,8 +30,6 @@ const SOURCES = {
 };
 
 const ANY = /./;
-/** Lists, indexes and attributes come through, so that the fault meets the data's own decoder. */
-const DATA = /^(?!.*(\.json\?|list-type|\.idx$|\.das$|\.xml$))/;
 
 const FAULTS = {
   "a time-out": [
@@ -44,11 +44,8 @@ const FAULTS = {
   "a 503": ["unavailable", () => hosts.intercept(ANY, status(503))],
   "a web page in place of a list": ["wrong-format", () => hosts.intercept(ANY, sendPage)],
   "a web page in place of data": ["wrong-format", () => hosts.intercept(DATA, sendPage)],
-  "half a file": [
-    "truncated",
-    () =>
-      hosts.intercept(DATA, (response, body) => response.end(body.subarray(0, body.length / 2))),
-  ],
+  "half a file": ["truncated", () => hosts.intercept(DATA, cutTo(0.5))],
+  "nine tenths of a file": ["truncated", () => hosts.intercept(DATA, cutTo(0.9))],
   "a login redirect": [
     "login-required",
     () => hosts.intercept(DATA, (r) => r.writeHead(302, { Location: "/oauth/authorize" }).end()),

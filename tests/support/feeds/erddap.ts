@@ -6,6 +6,7 @@ import {
   dailyTimes,
   fill,
   isCloudy,
+  orFill,
   timesEvery,
   TRUTH,
   type Truth,
@@ -13,7 +14,7 @@ import {
 
 interface Dataset {
   variable: string;
-  units: string;
+  units?: string;
   truth: Truth;
   step: number;
   times?(now: number): number[];
@@ -73,9 +74,9 @@ const DATASETS: Record<string, Dataset> = {
     northFirst: true,
     times: (now) => dailyTimes(now, 12, 24),
   },
+  // As on PFEG, `z` has no units.
   ETOPO_2022_v1_15s: {
     variable: "z",
-    units: "meters",
     step: 1 / 240,
     truth: (lat, lon) => -TRUTH.seabed(lat, lon),
   },
@@ -107,9 +108,9 @@ export const erddap =
     const reportedLats = lats.map((lat) => lat + world.shift);
     const axes = [...leading, axisArray("latitude", reportedLats), axisArray("longitude", lons)];
     const values = fill(lats, lons, (lat, lon) =>
-      stamps && !flag && isCloudy(lat) ? FILL : world.distort(truth(lat, lon)),
+      stamps && !flag && isCloudy(lat) ? FILL : orFill(world.distort(truth(lat, lon)), FILL),
     );
-    const attributes = { units, _FillValue: FILL };
+    const attributes = { ...(units && { units }), _FillValue: FILL };
     const arrays: NamedArray[] = [
       ...axes,
       { name: variable, type: "Float64", axes: axesOf(...axes), values, attributes },

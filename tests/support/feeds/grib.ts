@@ -2,6 +2,9 @@ import { octets, packCodes, type Packing } from "./gribPacking";
 
 const DECIMALS = 2;
 
+/** A field that is constant or empty is packed in zero bits a value. */
+const NO_CODES = { template: 0, details: Buffer.of(0, 0), data: Buffer.of() };
+
 const section = (number: number, ...parts: Uint8Array[]) => {
   const body = Buffer.concat(parts);
   return Buffer.concat([octets([4, body.length + 5], [1, number]), body]);
@@ -15,13 +18,18 @@ export async function packField(
   values: Float64Array,
 ) {
   const present = values.some(Number.isNaN) ? values.filter((v) => !Number.isNaN(v)) : values;
-  const least = Math.floor(present.reduce((a, b) => Math.min(a, b)) * 10 ** DECIMALS);
-  const range = present.reduce((a, b) => Math.max(a, b)) * 10 ** DECIMALS - least;
+  const [first = 0] = present;
+  const lowest = Math.floor(present.reduce((a, b) => Math.min(a, b), first) * 10 ** DECIMALS);
+  const range = present.reduce((a, b) => Math.max(a, b), first) * 10 ** DECIMALS - lowest;
   const binaryScale = Math.max(0, Math.ceil(Math.log2(range / 2 ** 14)));
+  // A whole number of steps from zero, so that zero is packed exactly.
+  const least = 2 ** binaryScale * Math.floor(lowest / 2 ** binaryScale);
   const codes = new Uint16Array(present.length).map((_, at) =>
     Math.round((present[at] * 10 ** DECIMALS - least) / 2 ** binaryScale),
   );
-  const { template, details, data } = await packCodes(packing, codes, lons.length);
+  const { template, details, data } = codes.some(Boolean)
+    ? await packCodes(packing, codes, lons.length)
+    : NO_CODES;
   const reference = Buffer.from(Float32Array.of(least).buffer).swap32();
   const scales = octets([2, binaryScale], [2, DECIMALS]);
   return {

@@ -70,3 +70,8 @@ export const labelsOf = (products) => products.map((p) => `${p.source} ${iso(p.s
 
 export const status = (code) => (response) => response.writeHead(code).end();
 export const sending = (body) => (response) => response.end(body);
+export const cutTo = (share) => (response, body) =>
+  response.end(body.subarray(0, share * body.length));
+
+/** Lists, indexes and attributes come through, so that the fault meets the data's own decoder. */
+export const DATA = /^(?!.*(\.json\?|list-type|\.idx$|\.das$|\.xml$))/;

@@ -9,7 +9,7 @@ import {
   writeDas,
   writeNetcdf4,
 } from "./arrays";
-import { type Answer, axisBetween, fill, isCloudy, TRUTH, type Truth } from "./world";
+import { type Answer, axisBetween, fill, isCloudy, orFill, TRUTH, type Truth } from "./world";
 
 /** The coordinates of the first "[row:1:row][col:1:col]" in an address, or of a 2 × 2 corner. */
 function boxIn(address: string, firstLat: number, latStep: number, firstLon: number) {
@@ -37,7 +37,9 @@ export const acspo: Answer = (address, { now, distort, shift }) => {
       name: "sea_surface_temperature",
       type: "Int16",
       axes: axesOf(...axes),
-      values: fill(lats, lons, (lat, lon) => Math.round(100 * distort(TRUTH.sst(lat, lon)))),
+      values: fill(lats, lons, (lat, lon) =>
+        orFill(Math.round(100 * distort(TRUTH.sst(lat, lon))), -32768),
+      ),
       attributes: { units: "kelvin", scale_factor: 0.01, add_offset: 273.15, _FillValue: -32768 },
     },
     ...axes,
@@ -57,7 +59,7 @@ export const pace: Answer = (address, { now, distort, shift }) => {
   const { lats, lons } = boxIn(address, 89.979167, -1 / 24, -179.979167);
   const axes = [axisArray("lat", shifted(lats, shift)), axisArray("lon", lons)];
   const values = fill(lats, lons, (lat, lon) =>
-    isCloudy(lat) ? -32767 : distort(TRUTH.wavelength(lat, lon)),
+    isCloudy(lat) ? -32767 : orFill(distort(TRUTH.wavelength(lat, lon)), -32767),
   );
   const attributes = { units: "nm", _FillValue: -32767 };
   return writeNetcdf4([
@@ -77,7 +79,7 @@ export const temperatureAt =
   (lat, lon) =>
     TRUTH.sst(lat, lon) - depth / 100;
 
-export const wcofs: Answer = (address, { now, distort, shift }) => {
+export const wcofs: Answer = (address, { now, distort, shift, lastFilledHour = Infinity }) => {
   const [, folder] = /^\/\w+\/(.*)\/[^/]*$/.exec(address) ?? [];
   const run = timeInName(folder, /(\d{4}\/\d\d\/\d\d)$/, "yyyy/MM/dd") + 3 * HOUR_MS;
   const isPosted = run + 2 * HOUR_MS <= now;
@@ -90,6 +92,7 @@ export const wcofs: Answer = (address, { now, distort, shift }) => {
 
   const time = run + (kind === "f" ? +step : +step - 24) * HOUR_MS;
   const { lats, lons } = boxIn(address, 18.42, 0.04, -145.38);
+  const isFilled = time <= run + lastFilledHour * HOUR_MS;
   const map = { ny: lats.length, nx: lons.length };
   const levels = MODEL_DEPTHS.slice(0, 1 + Number(/temp\[0\]\[0:1:(\d+)/.exec(address)?.[1] ?? 0));
   const coordinate = (name: string, truth: Truth): NamedArray => ({
@@ -103,7 +106,7 @@ export const wcofs: Answer = (address, { now, distort, shift }) => {
     for (const [level, depth] of depths.entries()) {
       const wet = truth(depth);
       const cells = fill(lats, lons, (lat, lon) =>
-        depth < TRUTH.seabed(lat, lon) ? distort(wet(lat, lon)) : DRY,
+        isFilled && depth < TRUTH.seabed(lat, lon) ? orFill(distort(wet(lat, lon)), DRY) : DRY,
       );
       values.set(cells, level * cells.length);
     }

@@ -35,11 +35,16 @@ export interface World {
   now: number;
   /** What the files that are not cut to order cover. With none, they have their real size. */
   extent?: Bounds;
-  /** Applied to every value that is served. */
+  /** Applied to every value that is served. NaN is served as the format's fill value. */
   distort(value: number): number;
+  /** A forecast's later hours are posted, but hold only fill values. */
+  lastFilledHour?: number;
   /** Degrees added to every latitude that is reported. */
   shift: number;
 }
+
+export const orFill = (value: number, fillValue: number) =>
+  Number.isNaN(value) ? fillValue : value;
 
 type Reply = Uint8Array | string | number;
 

@@ -1,9 +1,10 @@
 import { type Attribute, NetCDFReader } from "netcdfjs";
-import { decoding } from "../failure";
+import { decoding, FeedError } from "../failure";
 import { type Dataset, missingVariable } from "./dataset";
 
 export function openNetcdf(bytes: Uint8Array): Dataset {
   const file = decoding("NetCDF-3", () => new NetCDFReader(bytes));
+  expectWholeFile(file, bytes.length);
   return (name) => {
     const variable = file.variables.find((candidate) => candidate.name === name);
     if (!variable) throw missingVariable(name);
@@ -18,6 +19,17 @@ export function openNetcdf(bytes: Uint8Array): Dataset {
       raw: (Array.isArray(data[0]) ? data.flat() : data) as number[],
     };
   };
+}
+
+/** Refuses a file that is shorter than its header says. netcdfjs would read bytes past its end. */
+function expectWholeFile({ variables, recordDimension }: NetCDFReader, length: number): void {
+  const laterRecords = (recordDimension.length - 1) * (recordDimension.recordStep ?? 0);
+  const ends = variables.map(
+    ({ offset, size, record }) => offset + size + (record ? laterRecords : 0),
+  );
+  const declared = Math.max(...ends);
+  if (length < declared)
+    throw new FeedError("truncated", `the NetCDF-3 file has ${length} of ${declared} bytes`);
 }
 
 function entryOf({ name, value }: Attribute) {

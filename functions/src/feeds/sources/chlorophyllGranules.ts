@@ -23,6 +23,7 @@ export function chlorophyllGranules(host: Host, folders: string): GridSource {
   return {
     id: "noaa-21-granules",
     name: "NOAA-21 VIIRS swath",
+    isFinal: true,
     list: async ({ start }) =>
       (await listKeys(host, folders, start)).map((key) => ({
         key,

@@ -3,6 +3,7 @@ import { LAYERS } from "@core/layers";
 import type { RealFeed } from "../feed";
 import { mapGrid } from "../formats/plane";
 import { type GridSource, observationFeed } from "../observations";
+import { expectFewZeros, expectVaried } from "../plausibility";
 import { type ErddapDataset, readErddap } from "../servers/erddap";
 import { readInStrips } from "../servers/strips";
 import type { FeedSettings } from "../settings";
@@ -15,6 +16,8 @@ export function depthFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const relief = {
     layerId: "depth",
     variable: "z",
+    // PFEG names no unit. ETOPO is published in meters.
+    impliedUnits: "m",
     step: 1 / 240,
     dataset: datasets.ETOPO,
   } as const;
@@ -28,8 +31,15 @@ export function depthFeed({ hosts, datasets }: FeedSettings): RealFeed {
 }
 
 function etopo(id: string, relief: ErddapDataset): GridSource {
+  // A blank strip would pass for land once it is joined to the others, and be kept for good.
+  async function readStrip(strip: Bounds) {
+    const elevations = await readErddap(relief, strip);
+    expectVaried(elevations, "depth");
+    expectFewZeros(elevations, "depth");
+    return elevations;
+  }
   async function read(bounds: Bounds) {
-    const elevations = await readInStrips(bounds, (strip) => readErddap(relief, strip));
+    const elevations = await readInStrips(bounds, readStrip);
     return mapGrid(elevations, (elevation) => (-elevation >= SHALLOWEST_M ? -elevation : NaN));
   }
   return {

@@ -11,6 +11,7 @@ import { readGrib } from "../formats/grib";
 import { gridOf } from "../formats/plane";
 import type { Host } from "../http";
 import { type GridSource, observationFeed } from "../observations";
+import { expectFewZeros } from "../plausibility";
 import { timeInName } from "../servers/paths";
 import { listKeys } from "../servers/s3";
 import type { FeedSettings } from "../settings";
@@ -48,7 +49,10 @@ async function readScan(host: Host, key: string, time: number, area: Bounds): Pr
   const zipped = await host.bytes(`/${key}`, { format: "gzip" });
   const [scan] = readGrib(decoding("gzip", () => gunzipSync(zipped)));
   expectTime(scan.validTime, time);
-  return strongestEchoes(gridOf(await scan.unpack(), area));
+  const echoes = gridOf(await scan.unpack(), area);
+  // Only here can a zero-filled scan be told from a dry one, which is still −99.
+  expectFewZeros(echoes, "radar");
+  return strongestEchoes(echoes);
 }
 
 /** Pools two by two, which quarters the tiles to write and loses no storm's core. */

@@ -1,0 +1,83 @@
+// Checks for grids whose values are each possible, but which no real sea would give. Their limits
+// lie far from the calmest and cloudiest recordings, since a wrong refusal withholds a forecast.
+
+import { keysOf } from "@core/collections";
+import type { Grid } from "@core/grid";
+import { type LayerId, LAYERS } from "@core/layers";
+import type { Step } from "@core/tiles";
+import { FeedError } from "./failure";
+import type { GridProduct } from "./feed";
+
+/** Fewer values than this, as through a hole in the cloud, can agree by chance. */
+const MIN_VALUES_TO_JUDGE = 20;
+/** In the recordings, under 1% of a grid is zero. */
+const MAX_ZERO_SHARE = 0.1;
+/** A packed zero does not come through its scale and offset exactly. */
+const ZERO_TOLERANCE = 1e-4;
+/** A model fills the same cells at every step, so a step with half of them has lost the rest. */
+const LEAST_SHARE_OF_USUAL = 0.5;
+
+/** A whole region can be without wind waves on a calm day, and without echoes on a dry one. */
+const mayBeBlank = (layerId: LayerId) => layerId === "windWaves" || layerId === "radar";
+
+function countCells({ values }: Grid, isCounted: (value: number) => boolean): number {
+  let count = 0;
+  for (let cell = 0; cell < values.length; cell++) if (isCounted(values[cell])) count++;
+  return count;
+}
+
+const countValues = (grid: Grid) => countCells(grid, (value) => !Number.isNaN(value));
+
+/** The share of a grid's cells that hold a value. */
+export const coverageOf = (grid: Grid) => countValues(grid) / grid.values.length;
+
+/** True for a pass that is solid cloud, and for one that its host has listed but not yet filled. */
+export function isAllGaps({ layers }: GridProduct): boolean {
+  const grids = Object.values(layers).flatMap((steps) => steps.flatMap(({ bands }) => bands));
+  return grids.length > 0 && grids.every(({ values }) => values.every(Number.isNaN));
+}
+
+/** Refuses a layer that has been filled with zeros, and a forecast that has lost some of its hours. */
+export function expectPlausible(layerId: LayerId, steps: readonly Step[]): void {
+  if (mayBeBlank(layerId)) return;
+  for (const grid of steps.flatMap(({ bands }) => bands)) expectFewZeros(grid, layerId);
+  expectCoverage(layerId, steps, Math.max(...steps.map(({ bands }) => coverageOf(bands[0]))));
+}
+
+/** Refuses a forecast with a step that covers far less of its grid than is usual. */
+export function expectCoverage(layerId: LayerId, steps: readonly Step[], usual: number): void {
+  if (mayBeBlank(layerId) || LAYERS[layerId].kind !== "forecast") return;
+  // A storm's own waves can take the place of swell over most of a region.
+  const least = layerId === "swell" ? 0 : LEAST_SHARE_OF_USUAL * usual;
+  const thin = steps.find(({ bands }) => coverageOf(bands[0]) <= least);
+  if (!thin) return;
+  const time = new Date(thin.time).toJSON();
+  throw new FeedError("missing-values", `${layerId} has lost most of its cells at ${time}`);
+}
+
+export function expectFewZeros(grid: Grid, name: string): void {
+  const present = countValues(grid);
+  const zeros = countCells(grid, (value) => Math.abs(value) < ZERO_TOLERANCE);
+  if (present >= MIN_VALUES_TO_JUDGE && zeros > MAX_ZERO_SHARE * present)
+    throw new FeedError("impossible-values", `${zeros} of ${present} cells of ${name} are zero`);
+}
+
+/** Refuses a grid that holds no value, or the same one everywhere. */
+export function expectVaried(grid: Grid, name: string): void {
+  const present = countValues(grid);
+  if (present === 0) throw new FeedError("missing-values", `a grid of ${name} is all gaps`);
+  const first = grid.values.find((value) => !Number.isNaN(value));
+  if (present >= MIN_VALUES_TO_JUDGE && countCells(grid, (value) => value === first) === present)
+    throw new FeedError("impossible-values", `every cell of ${name} is ${first}`);
+}
+
+/** Refuses a download in which a field is constant or, unless cloud can explain it, empty. */
+export function expectEveryField(product: GridProduct): GridProduct {
+  for (const layerId of keysOf(product.layers)) {
+    const isClouded = LAYERS[layerId].kind === "satellite" && isAllGaps(product);
+    if (mayBeBlank(layerId) || isClouded) continue;
+    for (const { bands } of product.layers[layerId] ?? [])
+      for (const grid of bands) expectVaried(grid, layerId);
+  }
+  return product;
+}
