@@ -22,9 +22,11 @@ export function portsFrom(app: number) {
 
 export function urlsFrom(host: string, appPort: number) {
   const ports = portsFrom(appPort);
+  const functions = `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`;
   return {
     app: `http://${host}:${ports.app}`,
-    api: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/api`,
+    api: `${functions}/api`,
+    tiles: `${functions}/tiles`,
     auth: `http://${host}:${ports.auth}`,
     standIns: `http://${host}:${ports.standIns}`,
   };

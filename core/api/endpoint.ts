@@ -7,6 +7,8 @@ export interface Endpoint<
 > {
   /** A GET takes its request from the query string, a POST from a JSON body. */
   method: "GET" | "POST";
+  /** The function that the app calls. Tiles have their own, so that they never wait behind a plan. */
+  servedBy: "api" | "tiles";
   path: `/${string}`;
   /**
    * "anyone" admits guests, "account" needs an ID token that has not been revoked, and "service" is
@@ -25,6 +27,7 @@ export interface Endpoint<
 
 const DEFAULTS = {
   method: "POST",
+  servedBy: "api",
   replyType: "json",
   maxRequestBytes: 16_384,
   callsPerMinute: 120,

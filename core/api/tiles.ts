@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { frameSchema } from "../tiles";
+import { frameListSchema } from "../tiles";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_TILES_PER_REQUEST = 64;
@@ -10,12 +10,13 @@ export const getManifest = defineEndpoint({
   path: "/manifest",
   access: "anyone",
   request: z.strictObject({}),
-  reply: z.object({ frames: z.array(frameSchema) }),
+  reply: z.object({ frames: frameListSchema }),
 });
 
 /** Replies with an uncompressed zip that has one entry per tile, less any that no longer exist. */
 export const getTiles = defineEndpoint({
   method: "GET",
+  servedBy: "tiles",
   path: "/tiles",
   access: "anyone",
   request: z.strictObject({

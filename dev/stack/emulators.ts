@@ -47,7 +47,8 @@ export async function startEmulators(): Promise<void> {
     URLS.api + ping.path,
   );
   // Starts the workers now, so that the app's first calls are not slow enough to look like no signal.
-  await Promise.all(Array.from({ length: WORKERS }, () => fetch(URLS.api + ping.path)));
+  for (const url of [URLS.api, URLS.tiles])
+    await Promise.all(Array.from({ length: WORKERS }, () => fetch(url + ping.path)));
 }
 
 function writeProject(): void {

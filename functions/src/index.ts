@@ -9,29 +9,38 @@ import { realConditionsServices } from "./conditions/production";
 import { scheduleTides } from "./conditions/schedule";
 import { scheduleFeeds } from "./feeds/schedule";
 import { createServer } from "./http/server";
+import { withDailyCeiling } from "./model/ceiling";
 import { MODEL_SECRETS, realModel } from "./model/production";
 import { createPlatform } from "./platform";
 import { allRoutes } from "./routes";
+import { tileRoutes } from "./tiles/routes";
 
 // Every function loads the whole bundle, which alone takes half of the default 256 MiB.
-setGlobalOptions({ region: "us-west1", memory: "512MiB" });
+setGlobalOptions({ region: "us-west1", memory: "512MiB", maxInstances: 1 });
 
 const platform = createPlatform(initializeApp(), systemClock);
 const routes = allRoutes(platform, {
   auth: realAuthServices,
   billing: realBillingServices,
   conditions: realConditionsServices,
-  model: realModel,
+  model: withDailyCeiling(platform, realModel),
 });
 
+/** Serves every endpoint. That includes tiles, which installed apps may know no other address for. */
 export const api = onRequest(
   {
     memory: "1GiB",
     timeoutSeconds: 120,
+    maxInstances: 10,
     invoker: "public",
     secrets: [...AUTH_SECRETS, ...BILLING_SECRETS, ...MODEL_SECRETS],
   },
   createServer(platform.auth, routes),
+);
+
+export const tiles = onRequest(
+  { memory: "1GiB", timeoutSeconds: 60, maxInstances: 10, invoker: "public" },
+  createServer(platform.auth, tileRoutes(platform)),
 );
 
 export const ingest = scheduleFeeds(platform);

@@ -6,8 +6,9 @@ import { DAY_MS, MINUTE_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
 import { marineReportAlong, marineReportFor, tidesFor } from "@functions/conditions";
 import { openCache, refresh } from "@functions/conditions/cache";
+import { conditionsRoutes } from "@functions/conditions/routes";
 import { refreshTides } from "@functions/conditions/tides";
-import { call, emptyPlatform, settableClock } from "@tests/support/stack";
+import { call, emptyPlatform, serveRoutes, settableClock } from "@tests/support/stack";
 
 jest.mock("firebase-functions/logger");
 
@@ -48,6 +49,17 @@ describe("the endpoints", () => {
       bar: { data: { name: "Grays Harbor" } },
       buoys: [{ data: { station: "46041" } }, { data: { station: "46211" } }],
     });
+  });
+
+  test("look up only so many positions for a caller, and still give the port's report", async () => {
+    const { platform, feeds } = setUp();
+    const lookUps = jest.spyOn(feeds.weather, "zoneAt");
+    const callOwn = await serveRoutes(conditionsRoutes(platform, feeds, 2));
+    const statuses = [];
+    for (const point of [...[46.1, 46.2, 46.3].map((lat) => ({ ...FAR_OUT, lat })), undefined])
+      statuses.push((await callOwn(getMarineReport, { portId: WESTPORT.id, point })).status);
+    expect(statuses).toEqual([200, 200, 429, 200]);
+    expect(lookUps).toHaveBeenCalledTimes(2);
   });
 
   test.each([

@@ -1,12 +1,18 @@
-import { MAX_REPORTS_PER_DAY, writeReport } from "@core/api/reports";
+import {
+  MAX_REPORT_REQUESTS_PER_DAY,
+  MAX_REPORT_TRIES,
+  MAX_REPORTS_PER_DAY,
+  writeReport,
+} from "@core/api/reports";
 import { syncRecords } from "@core/api/sync";
 import { proposeTrip } from "@core/api/trips";
 import { openRequest } from "@core/planner";
-import { DAY_MS, localDay, PACIFIC_ZONE } from "@core/time";
+import { DAY_MS, HOUR_MS, localDay, PACIFIC_ZONE } from "@core/time";
 import { grantPlan } from "@dev/billing/grant";
 import { sampleConditions } from "@dev/conditions/sample";
 import { reportScript } from "@dev/model/report";
 import { userDoc } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
 import { listRecords, writeRecord } from "@functions/records/store";
 import { reportRoutes } from "@functions/reports/routes";
 import { PROVIDER_NAMES, startModelProvider } from "@tests/support/modelProvider";
@@ -44,7 +50,8 @@ afterAll(() => provider.close());
 const callHere = (order, account) => callers[PROVIDER_NAMES[0]](writeReport, order, account);
 const reportsOf = ({ uid }) => listRecords(platform.db, uid, "reports");
 const slotsOf = ({ uid }) => userDoc(platform.db, uid).collection("slots");
-const slotsUsedBy = async (account) => (await slotsOf(account).get()).size;
+const slotsUsedBy = async (account) =>
+  (await slotsOf(account).get()).docs.filter(({ id }) => /^(reports|writing)-/.test(id)).length;
 
 async function chartTrip({ uid }, changes = {}, { db } = platform) {
   const trip = { ...plan, id: randomUUID(), userId: uid, status: "charted", ...changes };
@@ -142,6 +149,48 @@ test("of 30 requests that arrive together 20 are written, and more after Pacific
   expect((await ask({ ...written, edition: 2 })).data.error.message).toMatch(/today's 20 reports/);
   clock.time += 1;
   expect((await ask({ ...written, edition: 2 })).status).toBe(200);
+});
+
+describe("spending", () => {
+  async function setUp() {
+    const clock = settableClock(localDay(plan.departure, PACIFIC_ZONE).start - 3 * HOUR_MS);
+    const own = emptyPlatform(clock);
+    const services = { conditions, model: provider.model(PROVIDER_NAMES[0]) };
+    const [callOwn, account] = [await serveRoutes(reportRoutes(own, services)), await newAccount()];
+    const order = await chartTrip(account, {}, own);
+    let edition = 0;
+    async function askForNew(times) {
+      const statuses = [];
+      while (statuses.length < times)
+        statuses.push(
+          (await callOwn(writeReport, { ...order, edition: ++edition }, account)).status,
+        );
+      return statuses;
+    }
+    return { clock, own, account, askForNew };
+  }
+
+  test("failing drafts stop reaching the model, and leave the day's reports", async () => {
+    const { clock, own, account, askForNew } = await setUp();
+    const { perHour, perDay } = MAX_REPORT_TRIES;
+    provider.play(draftSaying("Expect 7777 kt."));
+    expect(await askForNew(35)).toEqual([...Array(perHour).fill(503), ...Array(5).fill(429)]);
+    expect(provider.requests).toHaveLength(2 * perHour);
+
+    clock.time += HOUR_MS;
+    provider.play(reportScript.answer);
+    const tries = { uid: account.uid, what: "tries at a report", limit: perDay };
+    await chargeDailyLimit(own, tries, perDay - perHour - 2);
+    expect(await askForNew(3)).toEqual([200, 200, 429]);
+    expect(perDay - perHour).toBeGreaterThanOrEqual(MAX_REPORTS_PER_DAY);
+  });
+
+  test("requests are limited by the day", async () => {
+    const { own, account, askForNew } = await setUp();
+    const limit = MAX_REPORT_REQUESTS_PER_DAY;
+    await chargeDailyLimit(own, { uid: account.uid, what: "report requests", limit }, limit - 1);
+    expect(await askForNew(2)).toEqual([200, 429]);
+  });
 });
 
 describe.each(PROVIDER_NAMES)("through the %s adapter", (name) => {

@@ -63,16 +63,23 @@ async function postToBundle(settings, calls) {
 
 test("the bundle loads on plain Node with no settings, and offers every function", () => {
   const scheduled = ["tides", "deletions", ...realFeeds().map(({ id }) => `ingest-${id}`)];
-  expect(Object.keys(endpoints).sort()).toEqual(["api", ...scheduled].sort());
-  expect(endpoints.api).toMatchObject({
-    region: ["us-west1"],
-    httpsTrigger: { invoker: ["public"] },
-  });
+  expect(Object.keys(endpoints).sort()).toEqual(["api", "tiles", ...scheduled].sort());
+  for (const endpoint of [endpoints.api, endpoints.tiles])
+    expect(endpoint).toMatchObject({
+      region: ["us-west1"],
+      httpsTrigger: { invoker: ["public"] },
+    });
   for (const name of scheduled) {
     expect(endpoints[name]).toMatchObject({ region: ["us-west1"], scheduleTrigger: {} });
     // Cloud Scheduler waits no longer.
     expect(endpoints[name].timeoutSeconds).toBeLessThanOrEqual(1800);
   }
+});
+
+test("every function has a limit on its instances, and the one for tiles holds no secret", () => {
+  const unlimited = Object.keys(endpoints).filter((name) => !(endpoints[name].maxInstances >= 1));
+  expect(unlimited).toEqual([]);
+  expect(endpoints.tiles.secretEnvironmentVariables ?? []).toEqual([]);
 });
 
 test("the upload declares every package that the bundle leaves out", () => {

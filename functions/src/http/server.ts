@@ -3,10 +3,11 @@ import { ping } from "@core/api/ping";
 import { MINUTE_MS } from "@core/time";
 import compression from "compression";
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from "express";
-import { ipKeyGenerator, rateLimit } from "express-rate-limit";
+import { rateLimit } from "express-rate-limit";
 import type { Auth } from "firebase-admin/auth";
 import type { Request as FunctionRequest } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
+import { callerOf } from "./callerLimit";
 import { identify } from "./identify";
 import { type Route, route as defineRoute } from "./route";
 
@@ -54,7 +55,7 @@ function throttle({ endpoint }: Route): RequestHandler {
     limit: endpoint.callsPerMinute,
     standardHeaders: true,
     legacyHeaders: false,
-    keyGenerator: (request, response) => response.locals.uid ?? ipKeyGenerator(request.ip ?? ""),
+    keyGenerator: (request, response) => callerOf(response.locals.uid, request),
     handler: (_request, _response, next) =>
       next(new ApiError("too-many", "Too many requests. Try again in a minute.")),
   });

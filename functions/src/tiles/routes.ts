@@ -4,17 +4,23 @@ import { LAYERS } from "@core/layers";
 import { REGIONS } from "@core/regions";
 import { type Frame, frameId, isOnGrid, MAX_GRID_SIDE, parseTileId } from "@core/tiles";
 import { hasPro } from "@functions/billing/entitlements";
+import { callerOf, createCallerLimit } from "@functions/http/callerLimit";
 import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { zipSync } from "fflate";
-import { listedFrames } from "./listings";
+import type { Firestore } from "firebase-admin/firestore";
+import { leasedFrames, listedFrames } from "./listings";
 import { readTileBytes } from "./tileStore";
 
 /** A fixed date, so that the same tiles always make the same reply. */
 const ZIP_OPTIONS = { level: 0, mtime: "2000-01-01" } as const;
+/** A visit takes a megabyte or two, but many guests can share one network address. */
+const MAX_MEGABYTES_PER_DAY = 1000;
+const NOT_A_TILE = "One of these is not a tile id.";
 
-export function tileRoutes(platform: Platform): Route[] {
+export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_PER_DAY): Route[] {
   const { db } = platform;
+  const downloads = createCallerLimit(megabytesPerDay, "MB of ocean data");
   return [
     route(getManifest, async ({ response }) => {
       // Never from a cache alone: the app also asks for it to learn whether it has a signal.
@@ -22,36 +28,49 @@ export function tileRoutes(platform: Platform): Route[] {
       return { frames: await listedFrames(db, "manifests") };
     }),
 
-    route(getTiles, async ({ input: { ids }, uid, response }) => {
-      const listed = await listedFrames(db, "manifests");
-      const frames = new Map(listed.map((frame) => [frameId(frame), frame]));
-      const layers = ids.map((id) => LAYERS[parseOrRefuseTile(id, frames).layerId]);
-      const isPremium = layers.some((layer) => layer.isPremium);
+    route(getTiles, async ({ input: { ids }, uid, request, response }) => {
+      const caller = callerOf(uid, request);
+      downloads.refuseIfReached(caller);
+      const asked = await findFrames(db, ids);
+      const isPremium = asked.some(({ tile }) => LAYERS[tile.layerId].isPremium);
       if (isPremium && !(await hasPro(platform, uid))) {
         throw new ApiError("pro-required", "This layer is part of Blueseam Pro.");
       }
 
-      const tiles = await readTileBytes(db, ids);
+      // Firestore bills a read for a document that is not there, so no other id is looked up.
+      const stored = asked.filter(({ frame }) => frame).map(({ id }) => id);
+      const tiles = await readTileBytes(db, stored);
       if (!isPremium && ids.every((id) => tiles.has(id))) {
         response.set("Cache-Control", "public, max-age=86400, immutable");
       }
       const inOrder = [...tiles].sort(([a], [b]) => ids.indexOf(a) - ids.indexOf(b));
-      return zipSync(Object.fromEntries(inOrder), ZIP_OPTIONS);
+      const zip = zipSync(Object.fromEntries(inOrder), ZIP_OPTIONS);
+      downloads.add(caller, zip.length / 1e6);
+      return zip;
     }),
   ];
 }
 
-function parseOrRefuseTile(id: string, frames: ReadonlyMap<string, Frame>) {
-  const tile = parseTileId(id);
-  if (!tile || !REGIONS.some((region) => region.id === tile.regionId)) {
-    throw new ApiError("invalid", "ids: One of these is not a tile id.", "ids");
-  }
-  // A frame that has left the manifest may still have tiles, on any grid that could be stored.
-  const frame = frames.get(frameId(tile));
-  const side = LAYERS[tile.layerId].bands.length > 0 ? MAX_GRID_SIDE : 1;
-  const geometry = frame && frame.form !== "features" ? frame.geometry : { rows: side, cols: side };
-  if (!isOnGrid({ layerId: tile.layerId, geometry }, tile)) {
-    throw new ApiError("invalid", `ids: ${id} is off the grid.`, "ids");
-  }
-  return tile;
+/** Pairs each id with its frame, if that is stored. Refuses an id that no frame could have. */
+async function findFrames(db: Firestore, ids: readonly string[]) {
+  const tiles = ids.map((id) => ({ id, tile: parseTileId(id) ?? refuseTile(NOT_A_TILE) }));
+  const byId = (frames: Frame[]) => new Map(frames.map((frame) => [frameId(frame), frame]));
+  const listed = byId(await listedFrames(db, "manifests"));
+  const areAllListed = tiles.every(({ tile }) => listed.has(frameId(tile)));
+  const frames = areAllListed ? listed : byId([...listed.values(), ...(await leasedFrames(db))]);
+
+  return tiles.map(({ id, tile }) => {
+    const frame = frames.get(frameId(tile));
+    if (!frame && !REGIONS.some((region) => region.id === tile.regionId)) refuseTile(NOT_A_TILE);
+    // A frame that is gone may have been on any grid that can be stored.
+    const side = LAYERS[tile.layerId].bands.length > 0 ? MAX_GRID_SIDE : 1;
+    const geometry =
+      frame && frame.form !== "features" ? frame.geometry : { rows: side, cols: side };
+    if (!isOnGrid({ layerId: tile.layerId, geometry }, tile)) refuseTile(`${id} is off the grid.`);
+    return { id, tile, frame };
+  });
+}
+
+function refuseTile(reason: string): never {
+  throw new ApiError("invalid", `ids: ${reason}`, "ids");
 }

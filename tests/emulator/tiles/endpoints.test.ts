@@ -1,20 +1,25 @@
+import { getTides } from "@core/api/conditions";
 import { getManifest, getTiles, MAX_TILES_PER_REQUEST } from "@core/api/tiles";
 import { LAYER_IDS, LAYERS } from "@core/layers";
 import { frameId, isIntactTile, tileIdsOf } from "@core/tiles";
+import { URLS } from "@dev/stack/place";
 import { tileRoutes } from "@functions/tiles/routes";
 import { NOW } from "@tests/support/ocean";
 import { productOf } from "@tests/support/products";
-import { call, newAccount, serveRoutes } from "@tests/support/stack";
+import { call, callerAt, newAccount, serveRoutes } from "@tests/support/stack";
 import { unzipSync } from "fflate";
 import { Query } from "firebase-admin/firestore";
 import { newStore } from "./support";
+
+afterEach(() => jest.restoreAllMocks());
 
 let frames;
 beforeAll(async () => ({ frames } = (await call(getManifest)).data));
 
 const frameOf = (layerId) => frames.find((frame) => frame.layerId === layerId);
 const tileOf = (layerId) => tileIdsOf(frameOf(layerId))[0];
-const fetchTiles = (ids, account?) => call(getTiles, { ids: ids.join() }, account);
+const callTiles = callerAt(URLS.tiles);
+const fetchTiles = (ids, account?) => callTiles(getTiles, { ids: ids.join() }, account);
 const refusalOf = ({ status, data }) => ({ status, ...JSON.parse(data).error });
 
 test("a guest gets every free layer, in a reply that any cache may keep", async () => {
@@ -23,6 +28,13 @@ test("a guest gets every free layer, in a reply that any cache may keep", async 
   expect(Object.keys(unzipSync(data))).toEqual(ids);
   expect(Object.values(unzipSync(data)).every(isIntactTile)).toBe(true);
   expect(headers["cache-control"]).toMatch(/^public, max-age=\d+, immutable$/);
+});
+
+test("the function for tiles serves nothing else, and apps that know only `api` get the same tiles", async () => {
+  const ids = tileOf("sst");
+  const { status, data } = await call(getTiles, { ids });
+  expect([status, data]).toEqual([200, (await fetchTiles([ids])).data]);
+  expect((await callTiles(getTides, { portId: "westport-wa" })).status).toBe(404);
 });
 
 test("a guest is refused each premium layer, also among free tiles", async () => {
@@ -81,4 +93,30 @@ test("a superseded tile is still served, and repeated requests are answered from
     expect(Object.keys(unzipSync((await callOwn(getTiles, { ids })).data))).toEqual([ids]);
   }
   expect(tileReads).toHaveBeenCalledTimes(1);
+});
+
+test("made-up ids are never looked up", async () => {
+  const { platform, ingest, listedTileIds } = newStore();
+  await ingest(productOf("depth", NOW, [100]));
+  const [real] = await listedTileIds();
+  const madeUp = Array.from({ length: 63 }, (_, version) => `sst.pnw.${version}.0.0.0`);
+
+  const callOwn = await serveRoutes(tileRoutes(platform));
+  const tileReads = jest.spyOn(platform.db, "getAll");
+  const { data } = await callOwn(getTiles, { ids: [real, ...madeUp].join() });
+  expect(Object.keys(unzipSync(data))).toEqual([real]);
+  expect(tileReads.mock.calls.flat().map(({ id }: any) => id)).toEqual([real]);
+});
+
+test("a caller past the day's megabytes is refused, and no other is", async () => {
+  const { platform, ingest, listedTileIds } = newStore();
+  await ingest(productOf("depth", NOW, [100]));
+  const ids = (await listedTileIds()).join();
+  const { length } = (await (await serveRoutes(tileRoutes(platform)))(getTiles, { ids })).data;
+
+  const callOwn = await serveRoutes(tileRoutes(platform, (2.5 * length) / 1e6));
+  const statuses = [];
+  for (let count = 0; count < 4; count++) statuses.push((await callOwn(getTiles, { ids })).status);
+  expect(statuses).toEqual([200, 200, 200, 429]);
+  expect((await callOwn(getTiles, { ids }, await newAccount())).status).toBe(200);
 });

@@ -1,0 +1,27 @@
+import { localDay, PACIFIC_ZONE } from "@core/time";
+import type { Platform } from "@functions/platform";
+import { chargeQuota } from "@functions/quota";
+import * as logger from "firebase-functions/logger";
+import { ModelError } from "./ask";
+import type { Model } from "./model";
+
+const MAX_MODEL_CALLS_PER_DAY = 50_000;
+
+/**
+ * The model behind one daily limit for all accounts together. Accounts cost nothing to make, so
+ * their own limits put no ceiling on the provider's bill.
+ */
+export function withDailyCeiling(
+  { db, clock }: Platform,
+  openModel: Model,
+  limit = MAX_MODEL_CALLS_PER_DAY,
+): Model {
+  return async () => {
+    const day = localDay(clock.now(), PACIFIC_ZONE);
+    const key = `model-calls-${day.start}`;
+    if (await chargeQuota({ slots: db.collection("slots"), key, limit, endsAt: day.end }))
+      return openModel();
+    logger.error("The model's daily ceiling is reached", { limit });
+    throw new ModelError("busy");
+  };
+}
