@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { keysOf } from "./collections";
 import { HOUR_MS } from "./time";
 import { METERS_PER_FOOT } from "./units";
 
@@ -23,6 +24,10 @@ export const boatSchema = z.strictObject({
   seaLimitM: between(0.2, 8),
 });
 export type Boat = z.infer<typeof boatSchema>;
+
+export function isSameBoat(boat: Boat, other: Boat | null): boolean {
+  return other !== null && keysOf(boat).every((field) => boat[field] === other[field]);
+}
 
 export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM">;
 

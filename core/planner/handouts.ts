@@ -5,7 +5,7 @@ import type { Plan } from "../records/trip";
 import { formatClock, formatDate, HOUR_MS, localTime } from "../time";
 import { formatMeasure, type Units } from "../units";
 import { knownPort } from "./request";
-import { tripTitle } from "./wording";
+import { formatTripTime, tripTitle } from "./wording";
 
 export const NOT_FOR_NAVIGATION = "Not for navigation";
 const OVERDUE_AFTER_MS = 2 * HOUR_MS;
@@ -45,7 +45,7 @@ export function floatPlan(plan: Plan, boat: Boat | null, units: Units): string {
     "Planned stops:",
     ...plan.stops.map(
       (stop, index) =>
-        `${index + 1}. ${formatPosition(stop)} at about ${formatClock(stop.arrival, zone)} (${formatRangeAndBearing(port, stop)} from ${port.name})`,
+        `${index + 1}. ${formatPosition(stop)} at about ${formatTripTime(plan, stop.arrival)} (${formatRangeAndBearing(port, stop)} from ${port.name})`,
     ),
     "",
     `If you have not heard from me by ${when(plan.runHome.end + OVERDUE_AFTER_MS)}, call 911, ask for the Coast Guard and read them this plan.`,

@@ -1,9 +1,10 @@
 import { sunTimes } from "../almanac";
 import type { Port } from "../chart";
-import { distanceNm } from "../geo";
+import harborRuns from "../chart/data/harborRuns.json";
 import { ebbsIn, SLACK_MS, type TideTable } from "../tides";
 import { HOUR_MS, localDay, MINUTE_MS, type Span } from "../time";
 
+const HARBOR_RUNS_NM: Record<string, number> = harborRuns;
 /** No-wake zones, the channel and the bar hold a boat to about half its cruising speed. */
 const HARBOR_PACE = 0.5;
 /** On a bar the current keeps running out after the water has stopped falling. */
@@ -21,9 +22,9 @@ export function runningMs(nm: number, knots: number): number {
   return Math.ceil((nm / knots) * 60) * MINUTE_MS;
 }
 
-/** From the dock to the harbor entrance. */
+/** From the dock to the harbor entrance, by water. */
 export function harborLeg(port: Port, cruiseKt: number) {
-  const nm = distanceNm(port, port.entrance);
+  const nm = HARBOR_RUNS_NM[port.id];
   return { nm, ms: runningMs(nm, cruiseKt * HARBOR_PACE) };
 }
 
@@ -42,4 +43,10 @@ export function usableLight(port: Port, time: number): Span {
   const { firstLight, sunset } = sunTimes(port, time, port.timeZone);
   const day = localDay(time, port.timeZone);
   return { start: firstLight ?? day.start, end: sunset ?? day.end };
+}
+
+/** The daylight that a time lies in or, at night, the daylight that follows it. */
+export function comingLight(port: Port, time: number): Span {
+  const light = usableLight(port, time);
+  return time < light.end ? light : usableLight(port, localDay(time, port.timeZone).end);
 }

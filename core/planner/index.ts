@@ -1,5 +1,5 @@
 export * from "./currentTrip";
-export { earliestDeparture, forecastDays, nextFirstLight } from "./departures";
+export { earliestDeparture, forecastDays, hasDeparturePassed, nextFirstLight } from "./departures";
 export * from "./handouts";
 export { hasBar, usableLight } from "./harbor";
 export * from "./places";
@@ -7,4 +7,7 @@ export * from "./planTrip";
 export * from "./range";
 export * from "./recheck";
 export * from "./request";
+export { isTimedFor, lastCheckedAt, retimeTrip } from "./retime";
+export { exposedSpan, tripDaylight } from "./turnForHome";
+export * from "./typedAnswer";
 export * from "./wording";

@@ -4,7 +4,7 @@ import type { Router } from "../routing";
 import { HOUR_MS } from "../time";
 import { type Choice, MIN_STOPS, pickStops } from "./pickStops";
 import type { TripRequest } from "./request";
-import { weatherAlong } from "./routeWeather";
+import { type RouteWeather, weatherAlong } from "./routeWeather";
 import { describeStops } from "./stops";
 import type { Water } from "./surroundings";
 import { judgeWater, mayStopAt, type Spot, type Survey } from "./survey";
@@ -23,7 +23,7 @@ interface Day extends Pick<Outing, "port" | "boat" | "tides"> {
 }
 
 interface Itinerary {
-  outing: Outing;
+  outing: Outing & { weather: RouteWeather };
   timetable: Timetable;
   stops: Stop[];
   route: LatLon[];

@@ -1,11 +1,17 @@
 import Fuse from "fuse.js";
 import { GROUNDS, type Port, searchPorts } from "../chart";
+import { unique } from "../collections";
 import { distanceNm, type LatLon } from "../geo";
+import { sum } from "../math";
 import { regionAt } from "../regions";
+import { flatDistanceNm } from "../routing";
 
 const MOST_OFFERED = 4;
+export const MAX_MENTIONED_WAYPOINTS = 20;
+/** Words that start with this many of the same letters may be one word, misspelled. */
+const STEM_LENGTH = 3;
 
-interface Named extends LatLon {
+export interface Named extends LatLon {
   name: string;
   aliases?: readonly string[];
 }
@@ -64,4 +70,37 @@ export function matchPlace(text: string, waypoints: readonly Named[], from: LatL
   }
   const similar = new Fuse(entries, { keys: ["names"], threshold: 0.3 }).search(wanted);
   return offer(similar.map(({ item }) => item.place));
+}
+
+/**
+ * The few waypoints that a message most likely names, so that the server need not read them all.
+ * Those that share its rarest words come first, then whole names, then the nearest.
+ */
+export function pickMentionedWaypoints(message: string, waypoints: readonly Named[], from: LatLon) {
+  const said = plainName(message);
+  const saidTerms = new Set(searchTerms(said));
+  const candidates = waypoints.flatMap(({ name, lat, lon }) => {
+    const plain = plainName(name);
+    const shared = searchTerms(plain).filter((term) => saidTerms.has(term));
+    return shared.length > 0 ? { place: { name, lat, lon }, plain, shared } : [];
+  });
+  const uses = new Map<string, number>();
+  for (const term of candidates.flatMap(({ shared }) => shared))
+    uses.set(term, (uses.get(term) ?? 0) + 1);
+
+  return candidates
+    .map(({ place, plain, shared }) => ({
+      place,
+      wholeLength: ` ${said} `.includes(` ${plain} `) ? plain.length : 0,
+      rarity: sum(shared.map((term) => 1 / uses.get(term)!)),
+      nm: flatDistanceNm(from, place),
+    }))
+    .sort((a, b) => b.rarity - a.rarity || b.wholeLength - a.wholeLength || a.nm - b.nm)
+    .slice(0, MAX_MENTIONED_WAYPOINTS)
+    .map(({ place }) => place);
+}
+
+/** The words of a plain name, and their stems. */
+function searchTerms(plain: string): string[] {
+  return unique(plain.split(" ").flatMap((word) => [word, word.slice(0, STEM_LENGTH)]));
 }

@@ -1,9 +1,10 @@
 import { ASSUMED_HANDLING, type Boat } from "../boat";
+import { isAtSea, type Port } from "../chart";
 import { type MarineReport, WEATHER_FIELDS } from "../conditions";
 import { scoringFields, type SurfaceField } from "../fishScore";
-import { boundsAround, type LatLon } from "../geo";
+import { boundsAround, type LatLon, nearestOf } from "../geo";
 import type { Plan } from "../records/trip";
-import { createRouter, flatDistanceNm } from "../routing";
+import { createRouter, flatDistanceNm, type Router } from "../routing";
 import { FORECAST_HOURS, type OceanSource, openSampler } from "../sampling";
 import { SPECIES } from "../species";
 import type { TideTable } from "../tides";
@@ -15,8 +16,10 @@ import { harborLeg, runningMs } from "./harbor";
 import { buildItinerary } from "./itinerary";
 import { groundNear } from "./reasons";
 import { knownPort, type TripRequest } from "./request";
-import { searchArea } from "./searchArea";
-import { surveyWater } from "./survey";
+import { pointsOver, searchArea } from "./searchArea";
+import { type Survey, surveyWater } from "./survey";
+import { toTimingInputs } from "./timingInputs";
+import { exposedSpan } from "./turnForHome";
 
 const NAMED_AFTER_GROUND_NM = 12;
 
@@ -33,7 +36,7 @@ export interface PlanningContext {
 }
 
 export interface NoPlan {
-  cause: "no data" | "no water";
+  cause: "no data" | "no water" | "no route";
   /** How far the search went from the named place, or else from the harbor entrance. */
   searchedNm: number;
 }
@@ -68,10 +71,10 @@ export async function planTrip(
     atEntrance + runningMs(flatDistanceNm(port.entrance, point), cruiseKt);
   const surveys = searches.map(({ species, area }) => surveyWater(water, species, area, arrivalAt));
 
-  const day = { request, port, departure, water, boat, tides, isPro, router: createRouter() };
+  const router = createRouter();
+  const day = { request, port, departure, water, boat, tides, isPro, router };
   const itinerary = buildItinerary(surveys, day);
-  if (!itinerary)
-    return { cause: surveys.some(({ hasData }) => hasData) ? "no water" : "no data", searchedNm };
+  if (!itinerary) return { cause: findCause(surveys, port, router), searchedNm };
 
   const { outing, timetable, stops, route, best } = itinerary;
   const { lat, lon } = request.place ?? best;
@@ -87,5 +90,19 @@ export async function planTrip(
     betterDeparture: betterDeparture(outing, timetable, now),
   };
   const marineReport = await context.marineReportAlong(route);
-  return { ...plan, cautions: tripCautions({ plan, outing, marineReport, surface, units, now }) };
+  const { weather } = outing;
+  return {
+    ...plan,
+    cautions: tripCautions({ plan, outing, weather, marineReport, surface, units, now }),
+    timingInputs: toTimingInputs(outing, exposedSpan(plan, port)),
+  };
+}
+
+/** Why the surveys gave no itinerary. Water that the boat cannot reach is not to blame. */
+function findCause(surveys: readonly Survey[], port: Port, router: Router): NoPlan["cause"] {
+  const [{ area }] = surveys;
+  const goal = area.isNamed && nearestOf(pointsOver(area).filter(isAtSea), area.center);
+  if (router.isExhausted() || (goal && !router(port.entrance, goal, area.maxRunNm)))
+    return "no route";
+  return surveys.some(({ hasData }) => hasData) ? "no water" : "no data";
 }

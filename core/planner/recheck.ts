@@ -1,16 +1,21 @@
 import { carriedCautions, type MarineReport } from "../conditions";
 import type { SurfaceField } from "../fishScore";
-import { distanceNm } from "../geo";
 import type { Trip } from "../records/trip";
 import { tideAt } from "../tides";
+import type { Span } from "../time";
 import type { Units } from "../units";
-import { exposedSpan, tripCautions } from "./cautions";
+import { tripCautions } from "./cautions";
 import { betterDeparture } from "./departures";
-import { harborLeg, hasBar } from "./harbor";
+import { hasBar } from "./harbor";
 import { knownPort } from "./request";
-import { type Outing, timetableFor } from "./timetable";
+import { applyTimetable, lastCheckedAt, retimeTrip } from "./retime";
+import type { RouteWeather } from "./routeWeather";
+import type { Outing } from "./timetable";
+import { readOuting, toTimingInputs } from "./timingInputs";
+import { exposedSpan } from "./turnForHome";
 
-interface Present extends Pick<Outing, "boat" | "tides" | "weather"> {
+interface Present extends Pick<Outing, "boat" | "tides"> {
+  weather: RouteWeather;
   marineReport: MarineReport;
   surface: SurfaceField;
   units: Units;
@@ -22,36 +27,34 @@ export function canRecheck(trip: Trip, now: number): boolean {
   return trip.status === "charted" && now < exposedSpan(trip, knownPort(trip.originPortId)).end;
 }
 
-export function lastCheckedAt({ checkedAt, createdAt }: Trip): number {
-  return checkedAt ?? createdAt;
-}
-
 /** The same stops, route and departure, with the times and cautions that the present data gives. */
-export function recheckedTrip(trip: Trip, present: Present): Trip {
-  const { marineReport, now } = present;
-  const outing = outingOf(trip, present);
-  const { port, boat, tides } = outing;
+export function recheckedTrip(stored: Trip, present: Present): Trip {
+  const { marineReport, tides, units, now } = present;
+  const trip = retimeTrip(stored, present.boat, units);
+  const port = knownPort(trip.originPortId);
+  const before = readOuting(trip, port);
+  const boat = present.boat ?? before.boat;
+  // Hours that are over bind nothing, and a later forecast no longer covers them.
+  const weather = ({ start, end }: Span) =>
+    present.weather({ start: Math.min(Math.max(start, now), end), end });
+  const outing = { ...before, boat, tides, weather };
+
   const span = exposedSpan(trip, port);
-  const hours = outing.weather(span);
+  const hours = weather(span);
   // A gap must never pass for an improvement, and the crew ashore has been told when to worry.
   const mayMoveLater =
     now < trip.departure &&
     hours.every((hour) => hour.windSpeed !== null && hour.waveHeight !== null && !hour.isPartial) &&
-    (!hasBar(port) || [span.start, span.end].every((time) => tides && tideAt(tides, time))) &&
-    (boat !== null || trip.fuelL === null);
-
+    (!hasBar(port) || [span.start, span.end].every((time) => tides && tideAt(tides, time)));
   const held = mayMoveLater ? undefined : trip.turnForHome;
-  const timetable = timetableFor(outing, trip.departure, held);
-  const { arrivals, ...times } = timetable;
-  const plan = {
-    ...trip,
-    ...times,
-    runOut: now < trip.departure ? times.runOut : trip.runOut,
-    stops: trip.stops.map((stop, index) => ({ ...stop, arrival: arrivals[index] })),
-    betterDeparture: betterDeparture(outing, timetable, now),
-  };
+  // The times of a boat that is not known here must not give way to those of the assumed one.
+  const isBoatUnknown = boat === null && trip.fuelL !== null;
+  const checked = { ...trip, checkedAt: now };
+  const plan = isBoatUnknown
+    ? checked
+    : { ...applyTimetable(checked, outing, held), timingInputs: toTimingInputs(outing, span) };
 
-  const fresh = tripCautions({ ...present, plan, outing });
+  const fresh = tripCautions({ ...present, plan, outing, weather });
   const carried = carriedCautions(trip.cautions, {
     marineReport,
     hasWind: hours.every(({ windSpeed }) => windSpeed !== null),
@@ -59,32 +62,9 @@ export function recheckedTrip(trip: Trip, present: Present): Trip {
     now,
     zone: port.timeZone,
   }).filter(({ lead }) => fresh.every((caution) => caution.lead !== lead));
-  return { ...plan, cautions: [...carried, ...fresh], checkedAt: now };
-}
-
-function outingOf(trip: Trip, { boat, tides, weather, now }: Present): Outing {
-  const { stops, runOut, runHome } = trip;
-  const port = knownPort(trip.originPortId);
-  const harborNm = harborLeg(port, trip.cruiseKt).nm;
   return {
-    port,
-    boat,
-    tides,
-    // Hours that are over bind nothing, and a later forecast no longer covers them.
-    weather: ({ start, end }) => weather({ start: Math.min(Math.max(start, now), end), end }),
-    // A trip keeps only the first approach and the longest, which are all that its times depend on.
-    approachesNm: stops.map((_, index) => (index === 0 ? runOut : runHome).distanceNm - harborNm),
-    hopsNm: stagesNm(trip).slice(1),
+    ...plan,
+    betterDeparture: betterDeparture(outing, plan, now),
+    cautions: [...carried, ...fresh],
   };
-}
-
-/** Along the route to each stop, from the stop before it or from the harbor entrance. */
-function stagesNm({ route, stops }: Trip): number[] {
-  const stages = [0];
-  route.forEach((point, index) => {
-    stages[stages.length - 1] += distanceNm(route[index - 1] ?? point, point);
-    const stop = stops.at(stages.length - 1);
-    if (point.lat === stop?.lat && point.lon === stop.lon) stages.push(0);
-  });
-  return stages.slice(0, stops.length);
 }

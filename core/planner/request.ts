@@ -7,6 +7,8 @@ import { instantSchema } from "../time";
 export const MAX_TRIP_SPECIES = 3;
 /** The farthest that a day trip is planned from its harbor entrance. */
 export const MAX_RANGE_NM = 100;
+/** The longest run by water to a named place, which may have land in its way. */
+export const MAX_RUN_NM = 130;
 export const MAX_DAYS_AHEAD = 7;
 
 const placeSchema = z.strictObject({

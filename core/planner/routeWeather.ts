@@ -1,6 +1,7 @@
 import type { Handling } from "../boat";
 import { type Weather, weatherAt, type WeatherField } from "../conditions";
 import type { LatLon } from "../geo";
+import type { ForecastHour } from "../records/trip";
 import { flatDistanceNm, pointsAlong } from "../routing";
 import type { Sampler } from "../sampling";
 import { HOUR_MS, hoursIn, type Span, startOfHour } from "../time";
@@ -16,7 +17,7 @@ interface RouteHour extends Weather {
 }
 
 /** The forecast for each whole hour that a span touches or lies between. */
-export type RouteWeather = (span: Span) => RouteHour[];
+export type RouteWeather<Hour = RouteHour> = (span: Span) => Hour[];
 
 /** Each hour has the strongest wind and the highest sea anywhere on the route. */
 export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
@@ -51,12 +52,16 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
 }
 
 /** The larger of wind and sea, as a share of the boat's limit for it. */
-function shareOfLimits({ windSpeed, waveHeight }: Weather, handling: Handling): number {
+function shareOfLimits({ windSpeed, waveHeight }: ForecastHour, handling: Handling): number {
   return Math.max((windSpeed ?? 0) / handling.windLimitKt, (waveHeight ?? 0) / handling.seaLimitM);
 }
 
 /** Among the whole hours nearest to some moment of a run. */
-export function worstHour(weather: RouteWeather, run: Span, handling: Handling): Weather | null {
+export function worstHour(
+  weather: RouteWeather<ForecastHour>,
+  run: Span,
+  handling: Handling,
+): ForecastHour | null {
   const [worst = null] = weather(run)
     .filter(({ time }) => time >= run.start - HOUR_MS / 2 && time <= run.end + HOUR_MS / 2)
     .filter(({ windSpeed, waveHeight }) => windSpeed !== null || waveHeight !== null)
@@ -64,6 +69,6 @@ export function worstHour(weather: RouteWeather, run: Span, handling: Handling):
   return worst;
 }
 
-export function firstHourPastLimits(hours: readonly Weather[], handling: Handling) {
+export function firstHourPastLimits(hours: readonly ForecastHour[], handling: Handling) {
   return hours.find((hour) => shareOfLimits(hour, handling) > 1);
 }

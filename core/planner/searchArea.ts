@@ -2,7 +2,7 @@ import type { Port } from "../chart";
 import type { LatLon } from "../geo";
 import { offsetBy } from "../routing";
 import { SPECIES, type SpeciesId } from "../species";
-import { MAX_RANGE_NM, type Range, type TripRequest } from "./request";
+import { MAX_RUN_NM, type Range, type TripRequest } from "./request";
 
 /** How far a private boat commonly runs for each. Model-labelled. */
 const USUAL_RUN_NM: Record<SpeciesId, number> = {
@@ -21,8 +21,6 @@ const USUAL_RUN_NM: Record<SpeciesId, number> = {
 const AROUND_PLACE_NM = { troll: 8, drift: 4 };
 const STEPS_TO_EDGE = 30;
 const LONGEST_STEP_NM = 2;
-/** Allows for a run to a named place that has land in its way. */
-const DETOUR = 1.3;
 
 /** A ring of water, around the named place or else the harbor entrance. */
 export interface SearchArea extends Range {
@@ -41,7 +39,7 @@ export function searchArea(request: TripRequest, port: Port, speciesId: SpeciesI
       isNamed: true,
       fromNm: 0,
       toNm,
-      maxRunNm: MAX_RANGE_NM * DETOUR,
+      maxRunNm: MAX_RUN_NM,
     };
   }
   const range = request.range ?? { fromNm: 0, toNm: USUAL_RUN_NM[speciesId] };

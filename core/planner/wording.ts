@@ -1,10 +1,10 @@
 import { formatPosition } from "../navigationText";
-import type { Plan, Run, TurnForHome } from "../records/trip";
+import type { Plan, Run, Trip, TurnForHome } from "../records/trip";
 import { SPECIES, type SpeciesId } from "../species";
-import { formatClock, formatDayAndClock, MINUTE_MS } from "../time";
+import { formatClock, formatDayAndClock, localDay, MINUTE_MS } from "../time";
 import { formatMeasure, type Units } from "../units";
 import { SHORT_DAY_MS } from "./departures";
-import { knownPort, type Place, type TripRequest } from "./request";
+import { knownPort, type Place, type Range, type TripRequest } from "./request";
 
 /** "a, b and c" */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
@@ -29,6 +29,16 @@ export function formatHours(ms: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
 }
 
+/** A time in the port's zone: "14:00", or "Sun 14:00" on another day than the departure's. */
+export function formatTripTime(
+  plan: Pick<Plan, "departure" | "originPortId">,
+  time: number,
+): string {
+  const { timeZone } = knownPort(plan.originPortId);
+  const { start, end } = localDay(plan.departure, timeZone);
+  return (time >= start && time < end ? formatClock : formatDayAndClock)(time, timeZone);
+}
+
 const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
   weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
   ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
@@ -37,23 +47,25 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
 };
 
 /** "the sun sets at 20:14" */
-export function describeLimit({ turnForHome: { limit, limitTime }, originPortId }: Plan): string {
-  return LIMITS[limit](formatClock(limitTime, knownPort(originPortId).timeZone));
+function describeLimit(plan: Plan): string {
+  const { limit, limitTime } = plan.turnForHome;
+  return LIMITS[limit](formatTripTime(plan, limitTime));
 }
 
 /** When to turn and which limit binds. The text reads on from the lead. */
-export function describeTurn(plan: Plan) {
-  const { turnForHome, fishingMs, betterDeparture, originPortId } = plan;
-  const { timeZone } = knownPort(originPortId);
+export function describeTurn(plan: Plan & Partial<Pick<Trip, "status">>) {
+  const { turnForHome, fishingMs, betterDeparture, status = "proposed" } = plan;
   const limit = describeLimit(plan);
   if (fishingMs === 0) {
-    const noBetter = betterDeparture === null ? " The forecast shows no better departure." : "";
+    // A charted trip may have been re-timed on the phone, which holds no other day's forecast.
+    const hasNoBetter = betterDeparture === null && status === "proposed";
+    const noBetter = hasNoBetter ? " The forecast shows no better departure." : "";
     return { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` };
   }
   const little =
     fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
   return {
-    lead: `Turn for home by ${formatClock(turnForHome.time, timeZone)},`,
+    lead: `Turn for home by ${formatTripTime(plan, turnForHome.time)},`,
     text: `to be in before ${limit}.${little}`,
   };
 }
@@ -68,8 +80,8 @@ export function describeNews(before: Plan, after: Plan): string {
 }
 
 function describeMove(before: Plan, after: Plan): string[] {
-  const [was, is] = [before, after].map(({ turnForHome, fishingMs, originPortId }) =>
-    fishingMs > 0 ? formatClock(turnForHome.time, knownPort(originPortId).timeZone) : null,
+  const [was, is] = [before, after].map((plan) =>
+    plan.fishingMs > 0 ? formatTripTime(plan, plan.turnForHome.time) : null,
   );
   if (is === was) return [];
   if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
@@ -91,11 +103,29 @@ export function placeName(place: Place): string {
   return place.name ?? formatPosition(place);
 }
 
+/** "within 30 nm" or "50 to 75 nm out" */
+export function describeRange({ fromNm, toNm }: Range): string {
+  const [from, to] = [fromNm, toNm].map(Math.round);
+  return from > 0 ? `${from} to ${to} nm out` : `within ${to} nm`;
+}
+
 /** "Halibut from Newport at Chicken Ranch, Sat 05:00" */
 export function describeRequest({ speciesIds, portId, place, range, departure }: TripRequest) {
   const port = knownPort(portId);
-  const reach = range ? ` within ${Math.round(range.toNm)} nm` : "";
+  const reach = range ? ` ${describeRange(range)}` : "";
   const where = place ? ` at ${placeName(place)}` : reach;
   const when = departure === null ? "first light" : formatDayAndClock(departure, port.timeZone);
   return `${speciesList(speciesIds)} from ${port.name}${where}, ${when}`;
+}
+
+/** The assistant's question about a departure that has passed, with the answers that one tap can give. */
+export function askForNewDeparture(request: TripRequest, passed: number, now: number) {
+  const when = formatDayAndClock(passed, knownPort(request.portId).timeZone);
+  return {
+    text: `${when} has passed. When do you want to leave?`,
+    suggestions: [
+      { label: "Next first light", request: { ...request, departure: null } },
+      { label: "Leave now", request: { ...request, departure: now } },
+    ],
+  };
 }

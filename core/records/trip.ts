@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { boatSchema } from "../boat";
 import { cautionSchema } from "../conditions";
 import { latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
-import { tidePhaseSchema } from "../tides";
+import { tidePhaseSchema, tideTableSchema } from "../tides";
 import { instantSchema } from "../time";
 import { ownedSchema } from "./common";
 
@@ -33,13 +34,15 @@ const stopSchema = latLonSchema.extend({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-const worstHourSchema = z.object({
+/** The strongest wind and the highest sea anywhere on the route, in one hour. */
+const forecastHourSchema = z.object({
   time: instantSchema,
   windSpeed: z.number().nullable(),
   gust: z.number().nullable(),
   waveHeight: z.number().nullable(),
   wavePeriod: z.number().nullable(),
 });
+export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
 const crossingSchema = z.object({
   time: instantSchema,
@@ -52,7 +55,7 @@ const runSchema = z.object({
   end: instantSchema,
   distanceNm: z.number(),
   /** Null where there is no forecast. */
-  worstHour: worstHourSchema.nullable(),
+  worstHour: forecastHourSchema.nullable(),
   /** Passing the harbor entrance. */
   crossing: crossingSchema,
 });
@@ -65,6 +68,18 @@ const turnForHomeSchema = z.object({
   limitTime: instantSchema,
 });
 export type TurnForHome = z.infer<typeof turnForHomeSchema>;
+
+/** What a trip's times were worked out from, kept so that a phone can re-time it with no signal. */
+const timingInputsSchema = z.object({
+  boat: boatSchema.strip().nullable(),
+  tides: tideTableSchema.nullable(),
+  hours: z.array(forecastHourSchema),
+  /** From the harbor entrance to each stop. */
+  approachesNm: z.array(z.number()),
+  /** From each stop to the next. */
+  hopsNm: z.array(z.number()),
+});
+export type TimingInputs = z.infer<typeof timingInputsSchema>;
 
 /** What the planner works out. */
 export const planSchema = z.object({
@@ -88,6 +103,8 @@ export const planSchema = z.object({
   betterDeparture: instantSchema.nullable(),
   /** Most pressing first. */
   cautions: z.array(cautionSchema),
+  /** Absent from a trip that an earlier version stored, until its next check. */
+  timingInputs: timingInputsSchema.optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 

@@ -5,6 +5,8 @@ import { hasSeaRoom } from "./seaRoom";
 const LAT_STEP = 1 / 480;
 const LON_STEP = 1 / 320;
 const STRIDES = [16, 4, 1];
+/** Testing a node's strides against the shoreline is most of a search's cost. Olympia to Hein Bank takes 5,300. */
+const MAX_NODES = 6000;
 const HEADINGS = [-1, 0, 1]
   .flatMap((north) => [-1, 0, 1].map((east) => ({ north, east })))
   .filter(({ north, east }) => north || east);
@@ -30,10 +32,17 @@ export function createLattice() {
     return [];
   }
 
-  /** A node is always the same object, so it can key a map. */
-  return function neighborsOf(point: LatLon): LatLon[] {
-    const neighbors = links.get(point) ?? HEADINGS.flatMap((heading) => strideFrom(point, heading));
-    links.set(point, neighbors);
-    return neighbors;
-  };
+  const isFull = () => links.size >= MAX_NODES;
+
+  /** A node is always the same object, so it can key a map. A full lattice unfolds no farther. */
+  function neighborsOf(point: LatLon): LatLon[] {
+    if (!links.has(point) && !isFull())
+      links.set(
+        point,
+        HEADINGS.flatMap((heading) => strideFrom(point, heading)),
+      );
+    return links.get(point) ?? [];
+  }
+
+  return { neighborsOf, isFull };
 }

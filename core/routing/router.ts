@@ -11,8 +11,12 @@ export interface Passage {
   distanceNm: number;
 }
 
-/** Finds a short way by water, or null if there is none within about that distance. */
-export type Router = (from: LatLon, to: LatLon, withinNm: number) => Passage | null;
+export interface Router {
+  /** Finds a short way by water, or null if there is none within about that distance. */
+  (from: LatLon, to: LatLon, withinNm: number): Passage | null;
+  /** Whether it has done all the searching that it may, so that null no longer proves there is no way. */
+  isExhausted(): boolean;
+}
 
 /** Eight headings make a path up to this much longer than it is once straightened. */
 const ZIGZAG = 1.08;
@@ -21,6 +25,8 @@ const HASTE = 1.8;
 /** Charged for each stride, so that a mile of open water beats a shortcut among the rocks. */
 const STRIDE_COST_NM = 0.8;
 const LAST_LEG_NM = 3;
+/** Over all of a router's searches. With the lattice's own limit, this bounds a plan's processor time. */
+const MAX_STEPS = 200_000;
 
 interface Step {
   point: LatLon;
@@ -32,7 +38,8 @@ interface Step {
 
 /** A router remembers the water that it has searched, so use one for all of a plan's legs. */
 export function createRouter(): Router {
-  const neighborsOf = createLattice();
+  const { neighborsOf, isFull } = createLattice();
+  let stepsLeft = MAX_STEPS;
 
   function search(from: LatLon, to: LatLon, withinNm: number): LatLon[] | null {
     const settled = new Set<LatLon>();
@@ -46,6 +53,7 @@ export function createRouter(): Router {
       settled.add(point);
       if ((!previous || toGoNm <= LAST_LEG_NM) && hasSeaRoom(point, to))
         return [...pathTo(step), to];
+      if (--stepsLeft < 0) return null;
       for (const next of neighborsOf(point)) {
         const nm = flatDistanceNm(point, next);
         frontier.push({
@@ -60,13 +68,15 @@ export function createRouter(): Router {
     return null;
   }
 
-  return (from, to, withinNm) => {
+  function findPassage(from: LatLon, to: LatLon, withinNm: number): Passage | null {
     const path = search(from, to, withinNm);
     if (!path) return null;
     const points = straighten(path);
     const legs = points.slice(1).map((point, index) => distanceNm(points[index], point));
     return { points, distanceNm: sum(legs) };
-  };
+  }
+
+  return Object.assign(findPassage, { isExhausted: () => isFull() || stepsLeft < 0 });
 }
 
 function pathTo({ point, previous }: Step): LatLon[] {

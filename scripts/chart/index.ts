@@ -18,6 +18,12 @@ function toJson(data: object): string {
   return `[\n${data.map((entry) => JSON.stringify(entry)).join(",\n")}\n]`;
 }
 
+function writeData(name: string, data: object): void {
+  const text = `${toJson(data)}\n`;
+  writeFileSync(path.join(DATA_FOLDER, `${name}.json`), text);
+  console.log(`${name}.json: ${Math.round(text.length / 1000)} kB`);
+}
+
 function paragraphsOf(name: string): string[] {
   const paragraphs = readSource(DATA_FOLDER, name)
     .toString()
@@ -43,9 +49,9 @@ runCommand(async () => {
     license: ["COPYING.LESSER", "COPYING"].flatMap(paragraphsOf),
   };
 
-  for (const [name, data] of Object.entries(files)) {
-    const text = `${toJson(data)}\n`;
-    writeFileSync(path.join(DATA_FOLDER, `${name}.json`), text);
-    console.log(`${name}.json: ${Math.round(text.length / 1000)} kB`);
-  }
+  for (const [name, data] of Object.entries(files)) writeData(name, data);
+
+  // The router reads the bundled chart, so it is loaded only once that has been written.
+  const { measureHarborRuns } = await import("./harborRuns");
+  writeData("harborRuns", measureHarborRuns());
 });

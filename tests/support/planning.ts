@@ -3,6 +3,7 @@ import { distanceNm } from "@core/geo";
 import { openRequest, planTrip } from "@core/planner";
 import { planSchema } from "@core/records";
 import { pointsAlong } from "@core/routing";
+import { MINUTE_MS } from "@core/time";
 import { DEFAULT_UNITS } from "@core/units";
 
 export const FIVE_SPECIES = ["albacore", "coho", "chinook", "halibut", "lingcod"] as const;
@@ -60,3 +61,15 @@ export function expectSoundPlan(result) {
   });
   expect(JSON.stringify(result)).not.toMatch(/\bsafe/i);
 }
+
+/** Thirty days of tides, 6.2 hours from each high to the next low, with a high at this time. */
+export const tidesWithHighAt = (time) => ({
+  source: "Test",
+  fetchedAt: time,
+  curve: null,
+  extremes: Array.from({ length: 116 }, (_, index) => ({
+    kind: index % 2 ? "low" : "high",
+    heightM: index % 2 ? 0 : 2.5,
+    time: time + (index - 8) * 372 * MINUTE_MS,
+  })),
+});

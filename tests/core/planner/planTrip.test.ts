@@ -2,7 +2,14 @@ import { solunarPhaseAt } from "@core/almanac";
 import { CLOSED_AREAS, closedAreaAt, countryAt } from "@core/chart";
 import { scorePoint, scoringFields } from "@core/fishScore";
 import { distanceNm } from "@core/geo";
-import { currentTripAt, describeTurn, floatPlan, tripGpx, tripUnderWayAt } from "@core/planner";
+import {
+  currentTripAt,
+  describeTurn,
+  findSameDayTrips,
+  floatPlan,
+  tripGpx,
+  tripUnderWayAt,
+} from "@core/planner";
 import { canBecome, tripStatusSchema } from "@core/records";
 import { openSampler } from "@core/sampling";
 import { SPECIES } from "@core/species";
@@ -170,6 +177,13 @@ describe("stops", () => {
   ])("are not made up where there is %s (case %#)", async (cause, speciesIds, options) => {
     expect(await plan(speciesIds, options)).toEqual({ cause, searchedNm: expect.any(Number) });
   });
+
+  test.each([
+    ["westport-wa", { name: "Hein Bank", lat: 48.35, lon: -123.04 }],
+    ["bamfield-bc", { name: null, lat: 50.007, lon: -125.247 }],
+  ])("out of reach by water from %s are blamed on the distance", async (port, place) => {
+    expect((await plan(["halibut"], { port, request: { place } })).cause).toBe("no route");
+  });
 });
 
 describe("cautions", () => {
@@ -192,6 +206,7 @@ describe("cautions", () => {
       "The forecast passes your boat’s limits",
       "Tides: data unavailable.",
       "You cross the bar in the dark.",
+      "You cross the bar inbound in the dark.",
     ]);
     expect(describeTurn(trip)).toEqual({
       lead: "This departure leaves no time to fish:",
@@ -228,6 +243,14 @@ describe("cautions", () => {
     expect(trip.turnForHome).toMatchObject({ limit: "weather", limitTime: NOW + 9 * HOUR_MS });
   });
 
+  test("name the dark and the next day for a boat that leaves in the evening", async () => {
+    const trip = await plan(["albacore"], { request: { departure: NOW + 16 * HOUR_MS } });
+    expect(leadsOf(trip)).toEqual(
+      expect.arrayContaining(["You cross the bar in the dark.", "This trip runs past midnight."]),
+    );
+    expect(describeTurn(trip).lead).toMatch(/^Turn for home by Sun 17:\d\d/);
+  });
+
   test("label scores that rest on the cloud-free estimate", async () => {
     const layers = { sst: fine("sstAnalysis", 16) };
     const trip = await plan(["albacore"], { layers, surface: "sstAnalysis" });
@@ -262,6 +285,32 @@ describe("a trip", () => {
     expect(states(1, [tomorrow, trip])).toEqual([true, true]);
     for (const status of ["proposed", "discarded", "completed"])
       expect(currentTripAt([{ ...trip, status }], NOW)).toBeNull();
+  });
+
+  const daysLater = (days, parts = {}) => ({
+    ...trip,
+    id: `in ${days} days`,
+    departure: trip.departure + days * 24 * HOUR_MS,
+    runHome: { end: trip.runHome.end + days * 24 * HOUR_MS },
+    ...parts,
+  });
+
+  test("for tomorrow is current, though a later one was charted after it", () => {
+    expect(currentTripAt([daysLater(1), daysLater(3, { createdAt: NOW })], NOW).id).toBe(
+      "in 1 days",
+    );
+  });
+
+  test("shares its day with charted trips that fish the same daylight", () => {
+    const others = [
+      daysLater(-0.3),
+      daysLater(0.25),
+      daysLater(0.7),
+      daysLater(1),
+      daysLater(0, { status: "completed" }),
+    ];
+    const found = findSameDayTrips(trip, [trip, ...others], NOW - 10 * HOUR_MS);
+    expect(found.map(({ id }) => id)).toEqual(["in -0.3 days", "in 0.25 days"]);
   });
 
   test("exports its stops and its whole route as GPX", () => {

@@ -1,15 +1,17 @@
 import { UNAVAILABLE, WEATHER_FIELDS } from "@core/conditions";
 import { boundsAround } from "@core/geo";
-import { canRecheck, describeNews, recheckedTrip } from "@core/planner";
+import { canRecheck, describeNews, floatPlan, recheckedTrip, retimeTrip } from "@core/planner";
 import { weatherAlong } from "@core/planner/routeWeather";
 import { tripSchema } from "@core/records";
 import { forecastWindow, openSampler } from "@core/sampling";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { DEFAULT_UNITS } from "@core/units";
+import FORMAT_1 from "@tests/fixtures/format-1.json";
 import { quietReport } from "@tests/support/marine";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, planOn } from "@tests/support/planning";
 import { forecast, LAYERS, TIDES } from "@tests/support/reporting";
+import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 
 const at = (hours) => NOW + hours * HOUR_MS;
@@ -77,9 +79,7 @@ test("before departure the turn follows the forecast both ways, and the stops' t
 test.each([
   ["with no wind forecast", { wind: null }],
   ["with no tides", { tides: null }],
-  ["with no boat", { boat: null }],
   ["after departure", { now: at(2) }],
-  ["after departure, in a faster boat", { now: at(2), boat: { ...BOAT, cruiseKt: 30 } }],
 ])("%s the turn does not move later", async (_, changes) => {
   const trip = await charted({ wind: windFrom(9) });
   expect((await recheck(trip, changes)).turnForHome).toEqual(trip.turnForHome);
@@ -125,4 +125,90 @@ test("only a charted trip is checked, until its day is over", async () => {
     false,
   ]);
   expect(canRecheck({ ...trip, status: "proposed" }, NOW)).toBe(false);
+});
+
+describe("a change of boat", () => {
+  const retime = (trip, changes) => retimeTrip(trip, { ...BOAT, ...changes }, DEFAULT_UNITS);
+  const leadsOf = ({ cautions }) => cautions.map(({ lead }) => lead);
+
+  test("gives the same trip with no signal as a check does, for any boat", async () => {
+    const world = { wind: windFrom(9), marineReport: WARNED };
+    const trip = await charted({ ...world, boat: null });
+    const comparable = (timed) => {
+      const { checkedAt, betterDeparture, cautions, ...rest } = tripSchema.parse(timed);
+      return { ...rest, cautions: cautions.map(({ lead, text }) => lead + text).sort() };
+    };
+    const changes = fc.record({
+      cruiseKt: fc.integer({ min: 6, max: 45 }),
+      tankL: fc.integer({ min: 20, max: 600 }),
+      windLimitKt: fc.integer({ min: 3, max: 50 }),
+    });
+    const agrees = fc.asyncProperty(changes, async (change) => {
+      const checked = await recheck(trip, { ...world, boat: { ...BOAT, ...change } });
+      expect(comparable(retime(trip, change))).toEqual(comparable(checked));
+    });
+    await fc.assert(agrees, { seed: 20270814, numRuns: 40 });
+  });
+
+  test("moves the fuel, the turn, the cautions and the float plan, and correcting it moves them back", async () => {
+    const trip = await charted();
+    const mistyped = retime(trip, { tankL: 30 });
+    expect(mistyped).toMatchObject({ fishingMs: 0, turnForHome: { limit: "fuel" } });
+    expect(mistyped.fuelL).toBeLessThan(trip.fuelL);
+    expect(leadsOf(mistyped)).toContain("Not enough fuel.");
+    expect(floatPlan(mistyped, BOAT, DEFAULT_UNITS)).not.toBe(floatPlan(trip, BOAT, DEFAULT_UNITS));
+    expect(tripSchema.parse(retime(mistyped, {}))).toEqual(trip);
+  });
+
+  test.each([
+    ["with a gap in the forecast", { wind: null }],
+    ["under way", { now: at(2) }],
+  ])("lifts a mistyped tank's limit %s too", async (_, changes) => {
+    const trip = await charted({ boat: { ...BOAT, tankL: 30 } });
+    expect((await recheck(trip, changes)).turnForHome.limit).toBe("ebb");
+  });
+
+  test("to a faster one under way leaves the time that it is due back", async () => {
+    const trip = await charted({ wind: windFrom(9) });
+    const faster = await recheck(trip, { now: at(2), boat: { ...BOAT, cruiseKt: 30 } });
+    expect(faster.turnForHome.time).toBeGreaterThan(trip.turnForHome.time);
+    expect(faster.runHome.end).toBe(trip.runHome.end);
+  });
+
+  test("does not lift a limit whose forecast has since been lost", async () => {
+    const blind = await recheck(await charted({ wind: windFrom(9) }), { wind: null });
+    expect(retime(blind, { tankL: 2000 }).turnForHome).toEqual(blind.turnForHome);
+    expect(blind.turnForHome.limit).toBe("weather");
+  });
+
+  describe("for a trip stored without its timing inputs", () => {
+    const [, text] = Object.entries(FORMAT_1.firestore).find(([path]) => path.startsWith("trips/"));
+    const old = tripSchema.parse(JSON.parse(text));
+
+    test("re-times it, never due back later, and says what it could not check", () => {
+      const slower = retime(old, { cruiseKt: 10, windLimitKt: 50 });
+      expect(slower.turnForHome.time).toBeLessThan(old.turnForHome.time - HOUR_MS / 2);
+      expect(slower.fuelL).toBeGreaterThan(old.fuelL);
+      expect(slower.runHome.end).toBe(old.runHome.end);
+      expect(leadsOf(slower)).toEqual([
+        ...leadsOf(old),
+        "Timed without the full forecast or tides.",
+      ]);
+      expect(retime(old, { seaLimitM: 1 })).toMatchObject({
+        fishingMs: 0,
+        turnForHome: { limit: "weather" },
+      });
+    });
+
+    test("leaves it as it is until the boat is known", () => {
+      expect(retimeTrip(old, null, DEFAULT_UNITS)).toBe(old);
+    });
+
+    test("is complete after one check, which counts the harbor by water just once", async () => {
+      const checked = await recheck(old);
+      expect(checked.runHome.distanceNm - old.runHome.distanceNm).toBeCloseTo(1, 0);
+      expect(leadsOf(checked).join()).not.toContain("Timed without");
+      expect((await recheck(checked)).runHome).toEqual(checked.runHome);
+    });
+  });
 });

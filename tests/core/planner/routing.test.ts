@@ -5,7 +5,7 @@ import { expectOnWater } from "@tests/support/planning";
 
 const OFF_LA_PUSH = { lat: 48, lon: -125.2 };
 const entranceOf = (id) => portById(id).entrance;
-const route = createRouter();
+const route = (from, to, withinNm) => createRouter()(from, to, withinNm);
 
 test("open water is crossed in one leg", () => {
   const from = entranceOf("westport-wa");
@@ -56,4 +56,13 @@ test("a point keeps the time of its own side of the border, not of the nearest p
     "America/Los_Angeles",
     "America/Vancouver",
   ]);
+});
+
+test("a router stops at its limit, and still crosses open water after that", () => {
+  const limited = createRouter();
+  expect(limited(entranceOf("olympia-wa"), entranceOf("port-townsend-wa"), 130)).not.toBeNull();
+  expect(limited.isExhausted()).toBe(false);
+  expect(limited(entranceOf("bamfield-bc"), { lat: 50.007, lon: -125.247 }, 1000)).toBeNull();
+  expect(limited.isExhausted()).toBe(true);
+  expect(limited(entranceOf("westport-wa"), OFF_LA_PUSH, 100).points).toHaveLength(2);
 });
