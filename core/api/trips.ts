@@ -2,14 +2,19 @@ import { z } from "zod";
 import { boatSchema } from "../boat";
 import { surfaceFieldSchema } from "../fishScore";
 import { latLonSchema } from "../geo";
-import { tripRequestSchema } from "../planner";
-import { tripSchema } from "../records";
+import { MAX_MENTIONED_WAYPOINTS, tripRequestSchema } from "../planner";
+import { tripSchema, waypointSchema } from "../records";
 import { DEFAULT_UNITS, unitsSchema } from "../units";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_MESSAGE_LENGTH = 300;
 export const MAX_MESSAGES_PER_DAY = 60;
 export const MAX_EARLIER_TURNS = 6;
+
+// Ceilings on what an account can cost in a day. Unlike the messages above, failures count too.
+export const MAX_MESSAGE_ATTEMPTS_PER_DAY = 100;
+export const MAX_PLANS_PER_DAY = 200;
+export const MAX_TRIP_CHECKS_PER_DAY = 500;
 
 const planningSchema = z.strictObject({
   request: tripRequestSchema,
@@ -61,8 +66,14 @@ export const chatAboutTrip = defineEndpoint({
     earlier: z.array(turnSchema).max(MAX_EARLIER_TURNS).default([]),
     /** What "closer" and "farther" are measured against. */
     lastDestination: latLonSchema.nullable().default(null),
+    /** Those that the message may name, picked by the phone. Earlier versions send none. */
+    waypoints: z
+      .array(latLonSchema.extend({ name: waypointSchema.shape.name }))
+      .max(MAX_MENTIONED_WAYPOINTS)
+      .optional(),
   }),
   reply: answerSchema,
+  maxRequestBytes: 32_768,
   callsPerMinute: 12,
   timeoutMs: 65_000,
 });

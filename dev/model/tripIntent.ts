@@ -19,6 +19,7 @@ const PORT_NAMES = PORTS.map(({ name }) => name).sort((a, b) => b.length - a.len
 const FILLER =
   "a|about|add|also|and|around|at|fish|fishing|for|go|how|i|instead|it|leave|leaving|let's|lets|" +
   "make|morning|near|on|out|plan|please|the|to|too|trip|try|want|we|what|[,.?!]";
+const ABOUT_THE_TRIP = /^(how (far|long|much|deep)|what(’s|'s| is| time)|when|why)\b/i;
 
 const wordsOf = (pattern: string) => new RegExp(`\\b(?:${pattern})\\b`, "i");
 
@@ -51,20 +52,21 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
       take(`${word}(?: tuna)?`) ? FISH[word] : [],
     );
     const place = withoutFiller(after.join(" ")) || withoutFiller(rest);
-    const isQuestion = place.split(" ").length > 4 && !/\d/.test(place);
+    const isChatter = place.split(" ").length > 4 && !/\d/.test(place);
+    const aside = ABOUT_THE_TRIP.test(message) ? "question" : isChatter ? "topic" : null;
 
     return {
       species: species.length
         ? [...(wordsOf("add|also|too").test(message) ? current.species : []), ...species]
         : null,
       port: port?.[1] ?? null,
-      place: asksSafety || isQuestion ? null : place || null,
+      place: asksSafety || aside ? null : place || null,
       date: day ? dateOf(day, now.date) : null,
       time: named?.[1].toLowerCase() ?? (clock && timeOf(clock)),
       distance: distance && (distance[1] ? "closer" : distance[2] ? "farther" : "anywhere"),
       withinNm: within && Number(within[1]),
       mayCrossBorder: border && true,
-      unclear: asksSafety ? "safety" : isUnknownFish ? "species" : isQuestion ? "topic" : null,
+      unclear: asksSafety ? "safety" : isUnknownFish ? "species" : aside,
     };
   },
 };

@@ -1,5 +1,13 @@
 import { syncRecords } from "@core/api/sync";
-import { chatAboutTrip, MAX_MESSAGES_PER_DAY, proposeTrip } from "@core/api/trips";
+import {
+  chatAboutTrip,
+  MAX_MESSAGE_ATTEMPTS_PER_DAY,
+  MAX_MESSAGES_PER_DAY,
+  MAX_PLANS_PER_DAY,
+  MAX_TRIP_CHECKS_PER_DAY,
+  proposeTrip,
+  recheckTrip,
+} from "@core/api/trips";
 import { openRequest } from "@core/planner";
 import { DAY_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
@@ -7,6 +15,7 @@ import { tripIntentScript } from "@dev/model/tripIntent";
 import { userDoc } from "@functions/platform";
 import { listRecords, readRecord, writeRecord } from "@functions/records/store";
 import { tripRoutes } from "@functions/trips/routes";
+import { findWaypoints, MAX_WAYPOINT_READS } from "@functions/trips/waypoints";
 import { startModelProvider } from "@tests/support/modelProvider";
 import { BOAT, expectSoundPlan, FIVE_SPECIES } from "@tests/support/planning";
 import { call, newAccount, platform, serveRoutes, settableClock } from "@tests/support/stack";
@@ -86,6 +95,30 @@ test("a waypoint's name is a place for its owner only", async () => {
   expect(await ask(other)).toMatchObject({ trip: null, text: expect.stringMatching(/can’t find/) });
 });
 
+test("a message's own waypoints stand in for the account's, of which a bounded few are read", async () => {
+  const account = await newAccount();
+  const batch = platform.db.batch();
+  const spot = { lat: 46.85, lon: -124.6 };
+  for (const name of ["Dad’s Hole", ...Array(3 * MAX_WAYPOINT_READS).fill("Mark")]) {
+    const id = randomUUID();
+    const fields = { ...spot, id, name, userId: account.uid, color: "blue", createdAt: 0 };
+    const doc = userDoc(platform.db, account.uid).collection("waypoints").doc(id);
+    batch.set(doc, { ...fields, sync: { isDeleted: false } });
+  }
+  await batch.commit();
+  const find = (name) => findWaypoints(platform.db, account.uid, name);
+  expect(await find("dad's hole")).toMatchObject([{ name: "Dad’s Hole" }]);
+  for (const name of ["mark", "Atlantis"])
+    expect(await find(name)).toHaveLength(MAX_WAYPOINT_READS);
+
+  const chat = {
+    request: TUNA,
+    message: "halibut at mark",
+    waypoints: [{ ...spot, name: "Mark" }],
+  };
+  expect((await call(chatAboutTrip, chat, account)).data.trip.destinationName).toBe("Mark");
+});
+
 test.each([
   [proposeTrip, { request: { ...TUNA, portId: "atlantis" } }, "request.portId"],
   [proposeTrip, { request: { ...TUNA, speciesIds: [] } }, "request.speciesIds"],
@@ -117,18 +150,46 @@ describe("with a provider of its own", () => {
   });
   afterAll(() => provider.close());
   const slotsOf = ({ uid }) => userDoc(platform.db, uid).collection("slots");
+  const usedMessages = (account) => slotsOf(account).orderBy("key").get();
 
   test("the pickers work with the model down, and a failed message is not counted", async () => {
     const account = await newAccount();
     provider.play("429");
     const { status, data } = await callHere(chatAboutTrip, QUESTION, account);
     expect([status, data.error.message]).toEqual([503, "The assistant is busy right now."]);
-    expect((await slotsOf(account).get()).size).toBe(0);
+    expect((await usedMessages(account)).size).toBe(0);
 
     provider.play("429");
     expectSoundPlan((await callHere(proposeTrip, { request: TUNA }, account)).data.trip);
     expect(provider.requests).toEqual([]);
   });
+
+  test.each([
+    ["messages", chatAboutTrip, QUESTION, MAX_MESSAGE_ATTEMPTS_PER_DAY, 503],
+    [
+      "plans",
+      proposeTrip,
+      { request: openRequest("westport-wa", ["dorado"]) },
+      MAX_PLANS_PER_DAY,
+      200,
+    ],
+    ["checks", recheckTrip, { tripId: randomUUID() }, MAX_TRIP_CHECKS_PER_DAY, 404],
+  ])(
+    "%s that come to nothing still reach a daily ceiling",
+    async (_, endpoint, input, limit, status) => {
+      const account = await newAccount();
+      const send = async () => (await callHere(endpoint, input, account)).status;
+      provider.play({ unusable: true });
+      await send();
+      const [counter] = (await slotsOf(account).where("used", "==", 1).get()).docs;
+      await counter.ref.update({ used: limit - 1 });
+      expect(await send()).toBe(status);
+
+      provider.play(tripIntentScript.answer);
+      expect(await send()).toBe(429);
+      expect(provider.requests).toEqual([]);
+    },
+  );
 
   test("messages are limited by the minute", async () => {
     const account = await newAccount();
@@ -144,7 +205,7 @@ describe("with a provider of its own", () => {
     provider.play(tripIntentScript.answer);
     const send = async () => (await callHere(chatAboutTrip, QUESTION, account)).status;
     await send();
-    const first = (await slotsOf(account).get()).docs[0].data();
+    const first = (await usedMessages(account)).docs[0].data();
     const batch = platform.db.batch();
     for (let number = 2; number <= MAX_MESSAGES_PER_DAY - 2; number++)
       batch.set(slotsOf(account).doc(`${first.key}-${number}`), first);

@@ -1,4 +1,10 @@
-import { openRequest, tripRequestSchema } from "@core/planner";
+import {
+  knownPort,
+  openRequest,
+  parseYesOrNo,
+  pickMentionedWaypoints,
+  tripRequestSchema,
+} from "@core/planner";
 import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
 import { tripIntentScript } from "@dev/model/tripIntent";
 import { describeNoPlan, objectionTo } from "@functions/trips/replies";
@@ -26,6 +32,14 @@ const NO_CHANGE = {
   unclear: null,
 };
 
+const OTHER_WAYPOINTS = Array.from({ length: 2000 }, (_, index) => ({
+  name: `${["Halibut", "Lingcod", "Tuna"][index % 3]} mark ${index}`,
+  lat: 46.9,
+  lon: -124.25,
+}));
+const mentionedIn = (message) =>
+  pickMentionedWaypoints(message, [...OTHER_WAYPOINTS, ...WAYPOINTS], knownPort(START.portId));
+
 let provider;
 beforeAll(async () => (provider = await startModelProvider()));
 beforeEach(() => provider.play(tripIntentScript.answer));
@@ -37,7 +51,7 @@ async function chat(messages, { via = "anthropic", now = NOW, ...parts }: any = 
   for (const message of [messages].flat()) {
     result = await understand(
       { request: result.request, message, earlier: [], lastDestination: null, ...parts },
-      { model: provider.model(via), now, loadWaypoints: async () => WAYPOINTS as any },
+      { model: provider.model(via), now, loadWaypoints: async () => mentionedIn(message) },
     );
     tripRequestSchema.parse(result.request);
   }
@@ -130,6 +144,8 @@ test.each([
   ["marlin tomorrow", /What are you fishing for/, []],
   ["salmon, halibut and tuna", /up to 3/, []],
   ["is it safe?", /your call as skipper/, []],
+  ["how much fuel does that take?", /card has all that I know/, []],
+  ["lingcod at dads halibut hoel", /Which place/, [/^Dad’s Halibut Hole/]],
   ["write me a poem about the sea and sky", /I plan fishing trips/, []],
 ])("%j gets a question", async (message, asks, offers) => {
   expect(await chat(message)).toMatchObject({
@@ -172,4 +188,31 @@ test("no water, and no data, are each said plainly", () => {
   expect(describeNoPlan({ cause: "no data", searchedNm: 25 }, later, NOW).text).toMatch(
     /too little data.*only 72 hours/,
   );
+});
+
+test("a place out of reach by water gets the nearer ports", () => {
+  const request = { ...START, place: { name: "Hein Bank", lat: 48.35, lon: -123.04 } };
+  const { text, suggestions } = describeNoPlan({ cause: "no route", searchedNm: 4 }, request, NOW);
+  expect(text).toMatch(/^Hein Bank is too far from Westport by water.*130 nm. Which port/);
+  expect(suggestions.map(({ label }) => label)).toContain("From Port Angeles");
+});
+
+test.each([
+  [
+    "yes",
+    [
+      "yes",
+      "Yes!",
+      " YEP ",
+      "ok, chart it",
+      "yes please",
+      "Let’s do it",
+      "sounds good, thanks",
+      "👍",
+    ],
+  ],
+  ["no", ["no", "No thanks", "nope, cancel that", "don’t chart it", "never mind"]],
+  [null, ["ok?", "yes but closer", "no, make it Sunday", "yeah no", "north", "thanks", "is it ok"]],
+])("a typed answer of %s is read as that", (answer, messages) => {
+  expect(messages.map(parseYesOrNo)).toEqual(messages.map(() => answer));
 });

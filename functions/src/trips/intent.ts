@@ -25,7 +25,9 @@ const intentSchema = z.object({
   distance: z.enum(["closer", "farther", "anywhere"]).nullable(),
   withinNm: z.number().nullable(),
   mayCrossBorder: z.boolean().nullable(),
-  unclear: z.enum(["species", "port", "place", "departure", "safety", "topic"]).nullable(),
+  unclear: z
+    .enum(["species", "port", "place", "departure", "safety", "question", "topic"])
+    .nullable(),
 });
 export type Intent = z.infer<typeof intentSchema>;
 
@@ -48,5 +50,5 @@ Fill in only what the new message states or changes, and leave the rest null.
 - distance: "closer" or "farther" than the last proposal, or "anywhere" to drop the named place.
 - withinNm: a limit that they put on the run, in nautical miles. Take "miles" as nautical.
 - mayCrossBorder: true if they ask to include Canadian or Mexican water, false if they rule it out.
-- unclear: do not guess. Name the part that you are unsure of, or "species" for a fish that is not on the form. Use "safety" if they ask whether it is safe or wise to go, and "topic" if the message is not about planning a trip.`,
+- unclear: do not guess. Name the part that you are unsure of, or "species" for a fish that is not on the form. Use "safety" if they ask whether it is safe or wise to go, "question" if they ask about the proposed trip without changing it, and "topic" if the message is not about planning a trip.`,
 };

@@ -5,12 +5,12 @@ import {
   knownPort,
   matchPlace,
   matchPort,
+  type Named,
   type Place,
   type TripRequest,
   withPort,
 } from "@core/planner";
 import { parsePosition, PositionError } from "@core/position";
-import type { Waypoint } from "@core/records";
 import { anywhere, type Reply, say } from "./replies";
 
 export interface Understanding {
@@ -18,6 +18,9 @@ export interface Understanding {
   /** Set when the request is not yet what the skipper means. */
   question?: Reply;
 }
+
+/** Gives those of the skipper's waypoints that a name may mean. */
+export type WaypointLoader = (name: string) => Promise<readonly Named[]>;
 
 /** Two numbers that could be degrees. */
 const LIKE_A_POSITION = /\d\d.*\D\d\d/;
@@ -36,12 +39,12 @@ export function askWhichPort(request: TripRequest, candidates: readonly Port[]):
 }
 
 /** The words must be the skipper's own, so the model cannot send a boat to a place that it made up. */
-export function changePlace(
+export async function changePlace(
   request: TripRequest,
   words: string,
   message: string,
-  waypoints: readonly Waypoint[],
-): Understanding {
+  loadWaypoints: WaypointLoader,
+): Promise<Understanding> {
   const at = (place: Place | null) => ({ ...request, place, range: null });
   const unknown = (text: string) => ({ request, question: say(text, [anywhere(request)]) });
   const notFound =
@@ -50,7 +53,7 @@ export function changePlace(
     return unknown(notFound);
 
   const port = knownPort(request.portId);
-  const match = matchPlace(words, waypoints, port);
+  const match = matchPlace(words, await loadWaypoints(words), port);
   // "Salmon at Ilwaco" names a port, although a ground may share part of its name.
   const harbor = matchPort(words);
   const isExactPlace = "found" in match && isCalled(match.found, words);

@@ -1,9 +1,10 @@
-import type { Answer, Planning } from "@core/api/trips";
+import { type Answer, MAX_PLANS_PER_DAY, type Planning } from "@core/api/trips";
 import { knownPort, planTrip } from "@core/planner";
 import type { Trip } from "@core/records";
 import { hasPro } from "@functions/billing/entitlements";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
+import { chargeDailyLimit } from "@functions/quota";
 import { writeRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 import { randomUUID } from "node:crypto";
@@ -20,6 +21,7 @@ export async function propose(
   const objection = objectionTo(request, now);
   if (objection) return { ...objection, request, trip: null };
 
+  await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });
   const port = knownPort(request.portId);
   const [ocean, tides, isPro] = await Promise.all([
     openOcean(platform),

@@ -3,9 +3,12 @@ import { closedAreaAt, isAtSea, PORTS } from "@core/chart";
 import { bearingTo, distanceNm, type LatLon } from "@core/geo";
 import { compassPoint, formatRange } from "@core/navigationText";
 import {
+  askForNewDeparture,
+  hasDeparturePassed,
   knownPort,
   MAX_DAYS_AHEAD,
   MAX_RANGE_NM,
+  MAX_RUN_NM,
   type NoPlan,
   type Place,
   placeName,
@@ -14,15 +17,13 @@ import {
 } from "@core/planner";
 import type { Plan } from "@core/records";
 import { FORECAST_HOURS, forecastWindow } from "@core/sampling";
-import { DAY_MS, formatDayAndClock, HOUR_MS } from "@core/time";
+import { DAY_MS } from "@core/time";
 
 // Code writes all that the assistant says, so it can neither invent a figure nor call a day safe.
 export type Reply = Pick<Answer, "text" | "suggestions">;
 
 const COUNTS = ["no", "one", "two", "three", "four", "five"];
 const SUGGESTED_PORTS = 3;
-/** A skipper who asked to leave "now" may take this long to decide. */
-const GRACE_MS = HOUR_MS;
 
 export const say = (text: string, suggestions: Suggestion[] = []): Reply => ({ text, suggestions });
 
@@ -31,16 +32,17 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
   const { place, departure } = request;
   const port = knownPort(request.portId);
   const nextLight = [{ label: "Next first light", request: { ...request, departure: null } }];
-  if (departure !== null && departure < now - GRACE_MS) {
-    const when = formatDayAndClock(departure, port.timeZone);
-    return say(`${when} has passed. When do you want to leave?`, nextLight);
-  }
+  if (departure !== null && hasDeparturePassed(departure, now))
+    return askForNewDeparture(request, departure, now);
   if (departure !== null && departure > now + MAX_DAYS_AHEAD * DAY_MS)
     return say(`I plan up to ${MAX_DAYS_AHEAD} days ahead. When do you want to leave?`, nextLight);
   if (!place) return null;
 
   const nm = distanceNm(port.entrance, place);
-  if (nm > MAX_RANGE_NM) return tooFar(request, place, `${formatRange(nm)} from ${port.name}`);
+  if (nm > MAX_RANGE_NM) {
+    const distance = `${placeName(place)} is ${formatRange(nm)} from ${port.name}`;
+    return askForNearerPort(request, place, `${distance}, and I plan up to ${MAX_RANGE_NM} nm.`);
+  }
   // The shoreline is too rough to overrule a skipper's own waypoint.
   if (place.name === null && !isAtSea(place))
     return say(`${placeName(place)} is on land. Where do you want to fish?`, [anywhere(request)]);
@@ -48,17 +50,14 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
 }
 
 // The nearest entrance is often one that nobody should use, so the skipper chooses.
-function tooFar(request: TripRequest, place: Place, distance: string): Reply {
+function askForNearerPort(request: TripRequest, place: Place, reason: string): Reply {
   const ports = PORTS.map((port) => ({ port, nm: distanceNm(port.entrance, place) }))
-    .filter(({ nm }) => nm <= MAX_RANGE_NM)
+    .filter(({ port, nm }) => nm <= MAX_RANGE_NM && port.id !== request.portId)
     .sort((a, b) => a.nm * a.port.minZoom - b.nm * b.port.minZoom)
     .slice(0, SUGGESTED_PORTS)
     .map(({ port }) => ({ label: `From ${port.name}`, request: { ...request, portId: port.id } }));
   const question = ports.length > 0 ? "Which port are you leaving from?" : "Where else?";
-  return say(
-    `${placeName(place)} is ${distance}, and I plan up to ${MAX_RANGE_NM} nm. ${question}`,
-    [...ports, anywhere(request)],
-  );
+  return say(`${reason} ${question}`, [...ports, anywhere(request)]);
 }
 
 export function describePlan(plan: Plan, { place }: TripRequest): string {
@@ -81,6 +80,7 @@ export function describeNoPlan(
   request: TripRequest,
   now: number,
 ): Reply {
+  if (cause === "no route") return describeNoRoute(request);
   const { place, departure, range } = request;
   const names = speciesList(request.speciesIds, "or").toLowerCase();
   const origin = place ? placeName(place) : knownPort(request.portId).name;
@@ -105,6 +105,17 @@ export function describeNoPlan(
   const isPastForecast = departure !== null && departure > forecastWindow(now).end;
   const why = isPastForecast ? ` Forecasts reach only ${FORECAST_HOURS} hours ahead.` : "";
   return say(`There is too little data ${area} to suggest stops for ${names}.${why}`, suggestions);
+}
+
+function describeNoRoute(request: TripRequest): Reply {
+  const { place } = request;
+  const { name } = knownPort(request.portId);
+  if (!place)
+    return say(
+      `I found no way by water from ${name} to enough stops. Name a ground or a shorter range.`,
+    );
+  const reason = `${placeName(place)} is too far from ${name} by water: I found no way there within ${MAX_RUN_NM} nm.`;
+  return askForNearerPort(request, place, reason);
 }
 
 function closureAt(point: LatLon, { speciesIds }: Pick<Plan, "speciesIds">): string {

@@ -1,13 +1,20 @@
-import { chatAboutTrip, MAX_MESSAGES_PER_DAY, proposeTrip, recheckTrip } from "@core/api/trips";
+import {
+  chatAboutTrip,
+  MAX_MESSAGE_ATTEMPTS_PER_DAY,
+  MAX_MESSAGES_PER_DAY,
+  MAX_TRIP_CHECKS_PER_DAY,
+  proposeTrip,
+  recheckTrip,
+} from "@core/api/trips";
 import type { ConditionsServices } from "@functions/conditions";
 import { accountRoute, type Route } from "@functions/http/route";
 import type { Model } from "@functions/model/model";
 import type { Platform } from "@functions/platform";
-import { withinDailyLimit } from "@functions/quota";
-import { listRecords } from "@functions/records/store";
+import { chargeDailyLimit, withinDailyLimit } from "@functions/quota";
 import { propose } from "./propose";
 import { recheck } from "./recheck";
 import { understand } from "./understand";
+import { findWaypoints } from "./waypoints";
 
 interface TripServices {
   conditions: ConditionsServices;
@@ -19,12 +26,17 @@ export function tripRoutes(platform: Platform, { conditions, model }: TripServic
     accountRoute(proposeTrip, ({ uid, input }) => propose(platform, conditions, uid, input)),
 
     accountRoute(chatAboutTrip, async ({ uid, input }) => {
+      await chargeDailyLimit(platform, {
+        uid,
+        what: "attempts to send a message",
+        limit: MAX_MESSAGE_ATTEMPTS_PER_DAY,
+      });
       const allowance = { uid, what: "messages", limit: MAX_MESSAGES_PER_DAY };
       const { request, question } = await withinDailyLimit(platform, allowance, () =>
         understand(input, {
           model,
           now: platform.clock.now(),
-          loadWaypoints: () => listRecords(platform.db, uid, "waypoints"),
+          loadWaypoints: async (name) => input.waypoints ?? findWaypoints(platform.db, uid, name),
         }),
       );
       if (question) return { ...question, request, trip: null };
@@ -32,6 +44,11 @@ export function tripRoutes(platform: Platform, { conditions, model }: TripServic
     }),
 
     accountRoute(recheckTrip, async ({ uid, input }) => {
+      await chargeDailyLimit(platform, {
+        uid,
+        what: "trip checks",
+        limit: MAX_TRIP_CHECKS_PER_DAY,
+      });
       await recheck(platform, conditions, uid, input);
       return {};
     }),

@@ -13,14 +13,13 @@ import {
   withinRange,
   withPort,
 } from "@core/planner";
-import type { Waypoint } from "@core/records";
 import { SPECIES_IDS } from "@core/species";
 import { instantSchema, localTime } from "@core/time";
 import { askModel } from "@functions/model/ask";
 import type { Model } from "@functions/model/model";
 import { changeDeparture } from "./departure";
 import { type Intent, type IntentInput, READ_INTENT } from "./intent";
-import { askWhichPort, changePlace, type Understanding } from "./locate";
+import { askWhichPort, changePlace, type Understanding, type WaypointLoader } from "./locate";
 import { say } from "./replies";
 
 const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
@@ -30,6 +29,8 @@ const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
   departure: "What day and time do you want to leave?",
   safety:
     "Whether to go is your call as skipper. Each plan lists the cautions that I know of. Check the official forecast and the bar report too.",
+  question:
+    "A trip’s card has all that I know of it: stops, times, fuel, weather and cautions. To change it, say something like “closer” or “make it Sunday”.",
   topic:
     "I plan fishing trips. Tell me where and for what, such as “tuna out of Westport tomorrow at 5”.",
 };
@@ -37,7 +38,7 @@ const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
 interface Listener {
   model: Model;
   now: number;
-  loadWaypoints(): Promise<Waypoint[]>;
+  loadWaypoints: WaypointLoader;
 }
 
 /** Applies a message to the request. What is clear is kept, even when the rest needs a question. */
@@ -63,7 +64,7 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
   };
   const { request, question }: Understanding =
     intent.place && !isSamePlace
-      ? changePlace(changed, intent.place, chat.message, await loadWaypoints())
+      ? await changePlace(changed, intent.place, chat.message, loadWaypoints)
       : { request: changed };
 
   if ("candidates" in port) return { request, question: askWhichPort(request, port.candidates) };

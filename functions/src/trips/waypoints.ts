@@ -1,0 +1,30 @@
+import { unique } from "@core/collections";
+import { type Waypoint, waypointSchema } from "@core/records";
+import { userDoc } from "@functions/platform";
+import type { Firestore } from "firebase-admin/firestore";
+
+export const MAX_WAYPOINT_READS = 100;
+
+/**
+ * The waypoints to match a name against, for an app that sends none with its message: those with that
+ * name in a usual capitalization or, failing that, as many others as one message may read.
+ */
+export async function findWaypoints(db: Firestore, uid: string, name: string): Promise<Waypoint[]> {
+  const lower = name.toLowerCase();
+  const capitalize = (letters: RegExp) => lower.replace(letters, (letter) => letter.toUpperCase());
+  const spellings = [
+    name,
+    lower,
+    name.toUpperCase(),
+    capitalize(/^./),
+    capitalize(/(^| )./g),
+  ].flatMap((spelling) => ["'", "’"].map((apostrophe) => spelling.replace(/['’]/g, apostrophe)));
+
+  const waypoints = userDoc(db, uid)
+    .collection("waypoints")
+    .where("sync.isDeleted", "==", false)
+    .limit(MAX_WAYPOINT_READS);
+  const named = await waypoints.where("name", "in", unique(spellings)).get();
+  const { docs } = named.empty ? await waypoints.get() : named;
+  return docs.map((stored) => waypointSchema.parse(stored.data()));
+}
