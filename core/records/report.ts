@@ -27,6 +27,8 @@ export const reportSchema = ownedSchema.extend({
   }),
   /** Official warnings and the time to turn for home, which a summary carries too. */
   keyCautions: z.array(cautionSchema),
+  /** The trip's fuel when the report was written. Absent from an earlier version's reports. */
+  fuelL: z.number().nullable().optional(),
   highlights: z.array(z.object({ label: z.string(), figure: z.string(), unit: z.string() })),
   sourcesUsed: z.array(z.string()),
   dataTimes: z.array(instantSchema),

@@ -20,10 +20,10 @@ export function composeReport(draft: Draft, sheet: FactSheet): Contents {
     sections[id] = [...cautions.map(cautionBlock), ...prose, ...missing.map(gapLine)].join("\n\n");
   }
 
-  const { keyCautions, highlights, origins } = sheet;
+  const { keyCautions, fuelL, highlights, origins } = sheet;
   const sourcesUsed = unique(origins.map(({ source }) => source));
   const dataTimes = unique(origins.flatMap(({ time }) => time ?? [])).sort((a, b) => a - b);
-  return { sections, keyCautions, highlights, origins, sourcesUsed, dataTimes };
+  return { sections, keyCautions, fuelL, highlights, origins, sourcesUsed, dataTimes };
 }
 
 function fillIn(text: string, sheet: FactSheet): string {

@@ -1,4 +1,4 @@
-import { currentTripAt } from "../planner";
+import { describeTurn, isTripOpen } from "../planner";
 import type { Report, Trip } from "../records";
 import { HOUR_MS } from "../time";
 
@@ -7,7 +7,7 @@ const FORECAST_CYCLE_MS = 6 * HOUR_MS;
 
 /** Only for a charted trip whose day is not over: today's water says nothing of a past one. */
 export function canReportOn(trip: Trip, now: number): boolean {
-  return currentTripAt([trip], now) !== null;
+  return isTripOpen(trip, now);
 }
 
 /** One trip's reports, newest first. */
@@ -17,4 +17,12 @@ export function editionsOf(reports: readonly Report[], tripId: string): Report[]
 
 export function isOutdated({ generatedAt }: Report, now: number): boolean {
   return now - generatedAt >= FORECAST_CYCLE_MS;
+}
+
+/** Whether the trip's turn for home or its fuel is no longer what the report states. */
+export function wasRetimedSince({ keyCautions, fuelL }: Report, trip: Trip): boolean {
+  const turn = describeTurn(trip).lead;
+  return (
+    keyCautions.every(({ lead }) => lead !== turn) || (fuelL !== undefined && fuelL !== trip.fuelL)
+  );
 }

@@ -4,7 +4,7 @@ import { type MarineReport, WEATHER_FIELDS } from "../conditions";
 import { scoringFields, type SurfaceField } from "../fishScore";
 import { boundsAround } from "../geo";
 import type { FieldId } from "../layers";
-import { knownPort } from "../planner";
+import { knownPort, recheckedTrip } from "../planner";
 import { type RouteWeather, weatherAlong } from "../planner/routeWeather";
 import type { Trip } from "../records";
 import {
@@ -44,6 +44,8 @@ export interface ReportContext {
 }
 
 export interface Evidence extends Omit<ReportContext, "ocean"> {
+  /** Checked against this data and boat, so that every figure comes from one timetable. */
+  trip: Trip;
   port: Port;
   sampler: Sampler;
   weather: RouteWeather;
@@ -72,7 +74,15 @@ export async function gatherEvidence({ ocean, ...context }: ReportContext): Prom
     },
   };
   const weather = weatherAlong(sampler, trip.route);
-  return { ...context, port: knownPort(trip.originPortId), sampler, weather, samples };
+  const checked = recheckedTrip(trip, { ...context, weather });
+  return {
+    ...context,
+    trip: checked,
+    port: knownPort(trip.originPortId),
+    sampler,
+    weather,
+    samples,
+  };
 }
 
 /** A field at each stop, at the time of arrival. */

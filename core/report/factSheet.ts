@@ -41,7 +41,10 @@ export interface SheetSection {
 }
 
 /** All that a report may say, before any of it is put into sentences. */
-export interface FactSheet extends Pick<Report, "keyCautions" | "highlights" | "origins"> {
+export interface FactSheet extends Pick<
+  Report,
+  "keyCautions" | "fuelL" | "highlights" | "origins"
+> {
   /** A summary has only Conditions. */
   sections: SheetSection[];
 }
@@ -53,6 +56,7 @@ export async function buildFactSheet(context: ReportContext): Promise<FactSheet>
   return {
     sections,
     keyCautions: keyCautions(evidence),
+    fuelL: evidence.trip.fuelL,
     highlights: highlightsOf(evidence),
     origins: originsOf(evidence),
   };

@@ -3,10 +3,12 @@ import type { Reminder } from "@/services/push";
 import { setReminders } from "@/services/reminders";
 import { savedState } from "@/services/savedState";
 import { useStore } from "@/services/useStore";
-import { useLoadState, useRecords } from "@/sync";
+import { useLoadState } from "@/sync";
+import { useBoat } from "@/trips/boat";
+import { useTimedTrips } from "@/trips/timedTrips";
 import { solunarPeriods } from "@core/almanac";
 import { timeZoneAt } from "@core/chart";
-import { describeTurn } from "@core/planner/wording";
+import { describeTurn, formatTripTime } from "@core/planner/wording";
 import type { Trip } from "@core/records";
 import { formatSpan, MINUTE_MS } from "@core/time";
 import { useEffect } from "react";
@@ -26,8 +28,9 @@ export function remindOfFeedingPeriods(isWanted: boolean): void {
 
 /** Keeps the phone's scheduled reminders in step with the charted trips. */
 export function useTripReminders(): void {
-  const trips = useRecords("trips");
-  const isLoaded = useLoadState() === "loaded";
+  const trips = useTimedTrips();
+  const boat = useBoat();
+  const isLoaded = useLoadState() === "loaded" && !boat.isPending;
   const { feedingPeriods } = useStore(reminderChoices);
   useEffect(() => {
     if (!isLoaded) return;
@@ -42,18 +45,16 @@ export function useTripReminders(): void {
   }, [trips, isLoaded, feedingPeriods]);
 }
 
+/** One ahead of the turn and one at it. Each names the time, since it may be shown early or late. */
 function turnReminders(trip: Trip): Reminder[] {
   const { lead, text } = describeTurn(trip);
   const { time } = trip.turnForHome;
-  const message = { body: `${lead} ${text}`, path: "/", isUrgent: true };
+  const title = `Turn for home by ${formatTripTime(trip, time)}`;
+  const message = { title, body: `${lead} ${text}`, path: "/", isUrgent: true };
+  const soon = time - NOTICE_MINUTES * MINUTE_MS;
   return [
-    {
-      ...message,
-      id: `${trip.id}/soon`,
-      title: `Turn for home in ${NOTICE_MINUTES} minutes`,
-      time: time - NOTICE_MINUTES * MINUTE_MS,
-    },
-    { ...message, id: `${trip.id}/now`, title: "Time to turn for home", time },
+    { ...message, id: `${trip.id}/soon`, time: soon },
+    { ...message, id: `${trip.id}/now`, title: "Time to turn for home", earlyTitle: title, time },
   ];
 }
 

@@ -1,10 +1,11 @@
 import { preferencesState } from "@/account/preferences";
 import { layersState } from "@/layers/settings";
 import { currentTime } from "@/services";
-import { callApi } from "@/services/api";
+import { callApi, logUnlessOffline } from "@/services/api";
 import { queryClient } from "@/services/queries";
 import { adoptRecord, loadRecords, readRecord, readRecords, syncNow } from "@/sync";
 import { loadBoat } from "@/trips/boat";
+import { isCheckDue, recheck } from "@/trips/recheck";
 import { writeReport } from "@core/api/reports";
 import type { Trip } from "@core/records";
 import { canReportOn, editionsOf } from "@core/report/editions";
@@ -17,6 +18,9 @@ export const editionQuery = ({ id: tripId, userId }: Trip, edition: number) =>
     async queryFn() {
       // The Yes that charted the trip may still be in the queue.
       const [boat] = await Promise.all([loadBoat(), syncNow()]);
+      // The report uses the latest data, so the trip is brought to the same times first.
+      const trip = readRecord("trips", tripId);
+      if (trip && isCheckDue(trip, boat)) await recheck(tripId).catch(logUnlessOffline);
       const { report } = await callApi(writeReport, {
         tripId,
         edition,

@@ -10,6 +10,8 @@ export interface Reminder extends PushMessage {
   time: number;
   /** Shows through an iPhone's Focus, which a boat's speed can switch to Driving. */
   isUrgent?: boolean;
+  /** For one that must not be late: where the phone may delay it, a copy with this title comes earlier. */
+  earlyTitle?: string;
 }
 
 /** Notifications with no vendor: the phone schedules and shows them itself, so they arrive at sea too. */

@@ -1,19 +1,45 @@
 import { createQueue } from "@core/queue";
+import { HOUR_MS } from "@core/time";
 import { useEffect } from "react";
 import { Linking, Platform } from "react-native";
 import { proxy } from "valtio";
+import { z } from "zod";
 import { currentTime, getServices } from ".";
 import { watchReturns } from "./connection";
 import { log } from "./log";
 import type { Reminder } from "./push";
+import { savedState } from "./savedState";
 import { showTab } from "./showTab";
 
 export const remindersState = proxy({ isBlocked: false });
 
-/** From Android 14 on, alarms are exact only once the user has allowed it. */
-export const mayRemindLate = Platform.OS === "android" && Platform.Version >= 34;
+// Without "Alarms & reminders", expo-notifications sets an inexact alarm, and it never says which
+// kind it set. Android may delay such an alarm by three quarters of the wait for it, up to an hour.
+const DELAY_SHARE = 0.75;
+const LONGEST_DELAY_MS = HOUR_MS;
+const ANDROID_12 = 31;
+const ANDROID_14 = 34;
+
+const alarmsState = savedState(
+  "exact-alarms",
+  z.object({ hasOpenedSettings: z.boolean().default(false) }),
+);
+
+const isAndroidFrom = (apiLevel: number) =>
+  Platform.OS === "android" && Platform.Version >= apiLevel;
+
+/** Whether exact alarms need a permission, which the user may have refused or taken back. */
+export function mayRemindLate(): boolean {
+  return isAndroidFrom(ANDROID_12);
+}
+
+/** From Android 14 on the permission starts out refused, until the user grants it in Settings. */
+export function shouldAskForExactAlarms(): boolean {
+  return isAndroidFrom(ANDROID_14) && !alarmsState.hasOpenedSettings;
+}
 
 export function openAlarmSettings(): void {
+  alarmsState.hasOpenedSettings = true;
   Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM").catch(log.warn);
 }
 
@@ -43,6 +69,7 @@ async function scheduleGroup(group: string, permit: PermissionStep): Promise<voi
   const prefix = `${group}/`;
   const due = (groups.get(group) ?? [])
     .filter(({ time }) => time > currentTime())
+    .flatMap(addEarlyCopy)
     .map((reminder) => ({ ...reminder, id: prefix + reminder.id }));
   for (const id of await push.scheduledIds()) {
     if (id.startsWith(prefix) && !due.some((reminder) => reminder.id === id)) await push.cancel(id);
@@ -50,6 +77,17 @@ async function scheduleGroup(group: string, permit: PermissionStep): Promise<voi
   if (due.length === 0) return;
   remindersState.isBlocked = !(await push[permit]());
   for (const reminder of due) await push.schedule(reminder);
+}
+
+/** A reminder and, if it must not be late, a copy that the longest delay still delivers by its time. */
+function addEarlyCopy(reminder: Reminder): Reminder[] {
+  if (!reminder.earlyTitle || !mayRemindLate()) return [reminder];
+  const now = currentTime();
+  const time = Math.max(
+    reminder.time - LONGEST_DELAY_MS,
+    now + Math.floor((reminder.time - now) / (1 + DELAY_SHARE)),
+  );
+  return [{ ...reminder, id: `${reminder.id}/early`, title: reminder.earlyTitle, time }, reminder];
 }
 
 /** Opens the screen of a tapped notification. For a layout, since it needs the navigator. */

@@ -9,7 +9,7 @@ import { z } from "zod";
 
 export const SIGN_IN_FOR_BOAT = "Sign in to add your boat.";
 
-/** Watched by the job that syncs the User document. */
+/** Watched by the jobs that sync the User document and check trips. */
 export const boatEdits = proxy({ count: 0 });
 
 const keyOf = (uid: string) => accountPath(uid, "boat");
@@ -30,6 +30,11 @@ export function useBoat() {
 
 export function loadBoat(): Promise<Boat | null> {
   return queryClient.fetchQuery(boatQuery(currentUid()));
+}
+
+/** The boat if it has already been read from storage, else null. */
+export function readLoadedBoat(): Boat | null {
+  return queryClient.getQueryData(boatQuery(currentUid()).queryKey) ?? null;
 }
 
 /** Works with no signal: the account gets it with the next call. */

@@ -1,5 +1,3 @@
-import { rememberPort } from "@/chart/ports";
-import { chooseSpecies } from "@/scoring/targetSpecies";
 import { currentTime } from "@/services";
 import { log } from "@/services/log";
 import { watchUid } from "@/services/session";
@@ -15,13 +13,21 @@ import { proxy } from "valtio";
 /** After this long the cautions may have changed, so the planner starts afresh. */
 const LIFETIME_MS = HOUR_MS;
 
+/** A trip that waits for Yes or No, with the request that gave it. */
+export interface OpenProposal {
+  trip: Trip;
+  request: TripRequest;
+}
+
 interface Conversation {
   turns: Turn[];
   /** Typed and not yet sent. It outlasts the sheet. */
   draft: string;
   /** Null until something is chosen, while the home port and the map's species apply. */
   request: TripRequest | null;
-  proposal: Trip | null;
+  /** Stays until it is answered or another trip is proposed. */
+  proposal: OpenProposal | null;
+  isCharting: boolean;
   lastDestination: LatLon | null;
   suggestions: Suggestion[];
   failure: string | null;
@@ -36,6 +42,7 @@ const blank = (): Conversation => ({
   draft: "",
   request: null,
   proposal: null,
+  isCharting: false,
   lastDestination: null,
   suggestions: [],
   failure: null,
@@ -50,17 +57,21 @@ export function change(parts: Partial<Conversation>): void {
   Object.assign(conversation, parts);
 }
 
+export function clearConversation(): void {
+  change(blank());
+}
+
 // A guest who signs in carries on, but the next account sees nothing of the last one's plans.
 let owner: string | null = null;
 watchUid((uid) => {
-  if (owner !== null) change(blank());
+  if (owner !== null) clearConversation();
   owner = uid;
 });
 
 export function forgetIfStale(): void {
   if (currentTime() - conversation.answeredAt < LIFETIME_MS) return;
   const { draft, proposal } = readStore(conversation);
-  discard(proposal);
+  discard(proposal?.trip);
   change({ ...blank(), draft });
 }
 
@@ -68,23 +79,6 @@ export const editDraft = (draft: string) => change({ draft });
 export const editRequest = (request: TripRequest) => change({ request });
 export const showPickers = () => change({ isPicking: true });
 
-export function discard(trip: Trip | null): void {
+export function discard(trip?: Trip | null): void {
   if (trip) updateRecord("trips", trip.id, { status: "discarded" }).catch(log.warn);
-}
-
-export function declineProposal(trip: Trip): void {
-  discard(trip);
-  conversation.turns.push(
-    { from: "skipper", text: "No" },
-    { from: "assistant", text: "Trip discarded. What would you change?" },
-  );
-  change({ proposal: null, failure: null, isPicking: true });
-}
-
-export async function acceptProposal(trip: Trip): Promise<Trip> {
-  await updateRecord("trips", trip.id, { status: "charted" });
-  rememberPort(trip.originPortId);
-  chooseSpecies(trip.speciesIds[0]);
-  change(blank());
-  return { ...trip, status: "charted" };
 }

@@ -4,7 +4,7 @@ import { currentTime } from "@/services";
 import { callApi, explainError } from "@/services/api";
 import { OfflineError } from "@/services/connection";
 import { readStore } from "@/services/useStore";
-import { adoptRecord } from "@/sync";
+import { adoptRecord, loadRecords, readRecords } from "@/sync";
 import {
   type Answer,
   chatAboutTrip,
@@ -15,20 +15,37 @@ import {
   type Turn,
 } from "@core/api/trips";
 import type { SurfaceField } from "@core/fishScore";
-import { describeRequest, type TripRequest } from "@core/planner";
+import {
+  describeRequest,
+  knownPort,
+  parseYesOrNo,
+  pickMentionedWaypoints,
+  type TripRequest,
+} from "@core/planner";
 import { loadBoat } from "./boat";
 import { change, conversation, discard } from "./conversation";
+import { acceptProposal, declineProposal } from "./proposalAnswers";
 
 export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
 
+/** A plain yes or no answers the open proposal, with no signal too. Anything else goes to the model. */
 export function sendMessage(message: string, request: TripRequest, surface: SurfaceField): void {
-  const { turns, lastDestination } = readStore(conversation);
+  const { turns, lastDestination, proposal } = readStore(conversation);
+  const answer = parseYesOrNo(message);
+  if (proposal && answer) {
+    change({ draft: "" });
+    return answer === "yes" ? void acceptProposal(proposal) : declineProposal(proposal);
+  }
+
   const earlier = turns
     .slice(-MAX_EARLIER_TURNS)
     .map(({ from, text }) => ({ from, text: text.slice(0, MAX_MESSAGE_LENGTH) }));
-  exchange({ said: message, isTyped: true, request, surface }, (planning) =>
-    callApi(chatAboutTrip, { ...planning, message, earlier, lastDestination }),
-  );
+  exchange({ said: message, isTyped: true, request, surface }, async (planning) => {
+    await loadRecords();
+    const port = knownPort(request.portId);
+    const waypoints = pickMentionedWaypoints(message, readRecords("waypoints"), port);
+    return callApi(chatAboutTrip, { ...planning, message, earlier, lastDestination, waypoints });
+  });
 }
 
 /** Needs no model. */
@@ -56,7 +73,6 @@ function exchange(question: Question, ask: (planning: Planning) => Promise<Answe
       const answer = await ask({ request, surface, units, boat: await loadBoat() });
       if (answer.trip) await adoptRecord("trips", answer.trip);
       if (conversation.awaiting !== awaiting) return discard(answer.trip);
-      discard(before.proposal);
       showAnswer(answer);
     } catch (error) {
       if (conversation.awaiting !== awaiting) return;
@@ -78,6 +94,8 @@ function exchange(question: Question, ask: (planning: Planning) => Promise<Answe
 
 function showAnswer({ text, request, trip, suggestions }: Answer): void {
   conversation.turns.push({ from: "assistant", text });
-  change({ request, proposal: trip, suggestions, awaiting: null, answeredAt: currentTime() });
-  if (trip) change({ lastDestination: trip.destination });
+  change({ request, suggestions, awaiting: null, answeredAt: currentTime() });
+  if (!trip) return;
+  discard(conversation.proposal?.trip);
+  change({ proposal: { trip, request }, lastDestination: trip.destination });
 }

@@ -1,9 +1,23 @@
 import { preferencesState } from "@/account/preferences";
 import { layersState } from "@/layers/settings";
+import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { readRecord, syncNow } from "@/sync";
 import { recheckTrip } from "@core/api/trips";
+import type { Boat } from "@core/boat";
+import { canRecheck, isTimedFor, lastCheckedAt } from "@core/planner";
+import type { Trip } from "@core/records";
+import { MINUTE_MS } from "@core/time";
 import { loadBoat } from "./boat";
+
+/** Spares a weak signal a check each time that it, or the app, comes back. */
+const REST_MS = 10 * MINUTE_MS;
+
+/** Whether a trip should be checked: it was not just now, or it was for another boat. */
+export function isCheckDue(trip: Trip, boat: Boat | null): boolean {
+  const now = currentTime();
+  return canRecheck(trip, now) && (now - lastCheckedAt(trip) >= REST_MS || !isTimedFor(trip, boat));
+}
 
 /** Has the server check a trip against the latest data, and fetches the result. Rejects as `callApi` does. */
 export async function recheck(tripId: string): Promise<void> {

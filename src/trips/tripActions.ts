@@ -37,8 +37,13 @@ export async function askToDelete({ id }: Trip): Promise<void> {
     destructive: true,
   });
   if (!agreed) return;
+  await deleteTrip(id);
+  closeSheet();
+}
+
+/** Deletes a trip and its reports. */
+export async function deleteTrip(id: string): Promise<void> {
   const reports = readRecords("reports").filter(({ tripId }) => tripId === id);
   for (const report of reports) await deleteRecord("reports", report.id);
   await deleteRecord("trips", id);
-  closeSheet();
 }

@@ -1,15 +1,17 @@
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
-import { readRecords, updateRecord, useRecords } from "@/sync";
+import { readRecords, updateRecord } from "@/sync";
 import { tripUnderWayAt } from "@core/planner";
 import type { Trip } from "@core/records";
+import { toTimedTrip, useTimedTrips } from "./timedTrips";
 
 export function tripUnderWay(): Trip | null {
-  return tripUnderWayAt(readRecords("trips"), currentTime());
+  const trips = readRecords("trips").map((trip) => toTimedTrip(trip));
+  return tripUnderWayAt(trips, currentTime());
 }
 
 export function useTripUnderWay(): Trip | null {
-  return tripUnderWayAt(useRecords("trips"), useNow());
+  return tripUnderWayAt(useTimedTrips(), useNow());
 }
 
 /** Works with no signal: the change waits in the sync queue. */

@@ -1,5 +1,5 @@
 import { moonPhase, solunarPeriods, sunTimes } from "../../almanac";
-import { hasBar, listOf } from "../../planner";
+import { hasBar, listOf, tripDaylight } from "../../planner";
 import type { Run } from "../../records";
 import { extremesIn, tideAt, type TideExtreme } from "../../tides";
 import { formatClock, formatSpan, localDay } from "../../time";
@@ -7,7 +7,8 @@ import type { Evidence } from "../evidence";
 import { amount, figures, type Finding, gap, words } from "../facts";
 
 export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] {
-  const extremes = tides ? extremesIn(tides, localDay(trip.departure, port.timeZone)) : [];
+  const day = localDay(tripDaylight(port, trip.departure).start, port.timeZone);
+  const extremes = tides ? extremesIn(tides, day) : [];
   if (!tides || extremes.length === 0) return gap("Tides");
 
   const level = (heightM: number, time: number) =>
@@ -33,11 +34,12 @@ export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] 
 export function skyFindings({ trip, port }: Evidence): Finding[] {
   const zone = port.timeZone;
   const clock = (time: number | null) => (time === null ? null : formatClock(time, zone));
-  const { firstLight, sunrise, sunset } = sunTimes(port, trip.departure, zone);
+  const day = localDay(tripDaylight(port, trip.departure).start, zone);
+  const { firstLight, sunrise, sunset } = sunTimes(port, day.start, zone);
   const periods = solunarPeriods(trip.stops[0], { start: trip.departure, end: trip.runHome.end });
   const spansOf = (wanted: string) =>
     periods.filter(({ phase }) => phase === wanted).map((period) => formatSpan(period, zone));
-  const moon = moonPhase(localDay(trip.departure, zone));
+  const moon = moonPhase(day);
   return [
     ...figures("first_light", "First light", clock(firstLight)),
     ...figures("sunrise", "Sunrise", clock(sunrise)),

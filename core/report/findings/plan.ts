@@ -1,7 +1,7 @@
 import { GROUNDS } from "../../chart";
 import { bearingTo, distanceNm, type LatLon } from "../../geo";
 import { compassPoint, formatRange } from "../../navigationText";
-import { speciesList } from "../../planner";
+import { formatTripTime, speciesList } from "../../planner";
 import { SPECIES } from "../../species";
 import { formatClock, localTime } from "../../time";
 import { atStops, type Evidence } from "../evidence";
@@ -23,12 +23,12 @@ export function tripFindings({ trip, port }: Evidence): Finding[] {
     ...words("grounds", "The name of a place near the stops", isUsersName ? quoted(name) : name),
     ...figures("first_stop", "The first stop, from the entrance", offset(port.entrance, stops[0])),
     ...figures("departure", "Leaving the dock", formatClock(departure, port.timeZone)),
-    ...figures("return", "Due back at the dock", formatClock(runHome.end, port.timeZone)),
+    ...figures("return", "Due back at the dock", formatTripTime(trip, runHome.end)),
   ];
 }
 
 export function stopFindings(evidence: Evidence): Finding[] {
-  const { trip, port, surface, units } = evidence;
+  const { trip, surface, units } = evidence;
   const temperatures = atStops(evidence, surface);
   const depths = atStops(evidence, "depth");
   return trip.stops.flatMap((stop, index) => {
@@ -42,7 +42,7 @@ export function stopFindings(evidence: Evidence): Finding[] {
       ...words(`${id}_reason`, "Why it was chosen, in whole sentences", stop.reason),
       ...words(`${id}_method`, "How to fish it, as a verb", method),
       ...figures(`${id}_score`, "Its score out of 100 when the trip was planned", score),
-      ...figures(`${id}_arrival`, "Arrival", formatClock(stop.arrival, port.timeZone)),
+      ...figures(`${id}_arrival`, "Arrival", formatTripTime(trip, stop.arrival)),
       ...figures(`${id}_hop`, "Where it lies from the stop before", hop),
       ...figures(`${id}_depth`, "Depth", amount("depthM", depths[index], units)),
       ...figures(`${id}_surface`, "Surface temperature", temperature),

@@ -1,8 +1,7 @@
 import { ASSUMED_HANDLING } from "../../boat";
 import { unique } from "../../collections";
 import { alertsDuring } from "../../conditions";
-import { describeWeather, listOf } from "../../planner";
-import { exposedSpan } from "../../planner/cautions";
+import { describeWeather, exposedSpan, listOf } from "../../planner";
 import { worstHour } from "../../planner/routeWeather";
 import type { Run } from "../../records";
 import { formatDayAndClock } from "../../time";

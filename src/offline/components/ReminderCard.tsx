@@ -20,10 +20,10 @@ export function ReminderCard() {
         value={feedingPeriods}
         onChange={remindOfFeedingPeriods}
       />
-      {mayRemindLate && (
+      {mayRemindLate() && (
         <ListRow
           title="Remind to the minute"
-          detail="Allow Alarms & reminders, or Android may be up to an hour late."
+          detail="Allow Alarms & reminders, or only an early reminder is sure to be in time."
           onPress={openAlarmSettings}
         />
       )}

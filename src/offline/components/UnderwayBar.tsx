@@ -6,11 +6,10 @@ import { useRecords } from "@/sync";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { timeZoneAt } from "@core/chart";
 import { sum } from "@core/math";
 import { formatRangeAndBearing } from "@core/navigationText";
+import { formatTripTime } from "@core/planner";
 import type { Trip } from "@core/records";
-import { formatClock } from "@core/time";
 import { router } from "expo-router";
 import { useMemo } from "react";
 
@@ -33,7 +32,7 @@ function Bar({ trip }: { trip: Trip }) {
   const isTimeToTurn = useNow() >= trip.turnForHome.time;
   const turn = isTimeToTurn
     ? "Turn for home"
-    : `Turn by ${formatClock(trip.turnForHome.time, timeZoneAt(harbor))}`;
+    : `Turn by ${formatTripTime(trip, trip.turnForHome.time)}`;
   const legs = [
     { name: `Stop ${reached + 1}`, to: trip.stops[reached] },
     { name: "Harbor", to: harbor },

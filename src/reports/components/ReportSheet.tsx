@@ -1,6 +1,6 @@
-import { useRecord } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { SmallPrint } from "@/trips/components/SmallPrint";
+import { useTimedTrip } from "@/trips/timedTrips";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { isConfirmed } from "@core/records";
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ReportSheet({ tripId, footer }: Props) {
-  const trip = useRecord("trips", tripId);
+  const trip = useTimedTrip(tripId);
   const scroller = useRef<ScrollView>(null);
   return (
     <Screen

@@ -48,6 +48,7 @@ export function TripReports({ trip, scrollToTop }: Props) {
       {!isWriting && !failure && (
         <EditionNotice
           report={report}
+          trip={trip}
           onShowLatest={report === editions[0] ? undefined : () => choose(null)}
           onWrite={canWrite ? writeFresh : undefined}
         />

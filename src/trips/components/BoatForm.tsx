@@ -1,9 +1,11 @@
 import { useUnits } from "@/account/preferences";
+import { readStore } from "@/services/useStore";
 import { saveFailure } from "@/sync";
 import { saveBoat } from "@/trips/boat";
 import { BOAT_FIGURES, boatText, boatTextSchema, symbolOf } from "@/trips/boatForm";
 import { conversation } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
+import { announceRetiming } from "@/trips/news";
 import { Card } from "@/ui/Card";
 import { FieldRow, FormField, NumberField } from "@/ui/FormField";
 import { SaveBar } from "@/ui/SaveBar";
@@ -16,7 +18,7 @@ import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 
 export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
   const units = useUnits();
-  const { request, plan } = usePlanner();
+  const { plan } = usePlanner();
   const schema = boatTextSchema(units);
   const form = useForm({
     defaultValues: boatText(boat, units),
@@ -34,7 +36,8 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
     } catch (error) {
       return showToast(saveFailure(error).message);
     }
-    if (conversation.proposal) plan(request);
+    if (conversation.proposal) plan(readStore(conversation.proposal).request);
+    announceRetiming(boat, entered);
     close();
   }
 

@@ -15,7 +15,7 @@ export function Composer() {
   const styles = useStyles();
 
   const { say } = usePlanner();
-  const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
+  const isWaiting = useStore(conversation, (state) => state.awaiting !== null || state.isCharting);
   // A controlled field must hear of each key at once, or its caret jumps to the end.
   const [draft, setDraft] = useState(conversation.draft);
   useEffect(() => subscribeKey(conversation, "draft", setDraft, true), []);

@@ -4,11 +4,8 @@ import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";
 import type { Port } from "@core/chart";
 import { earliestDeparture, forecastDays, usableLight } from "@core/planner";
-import { formatClock, HOUR_MS, hoursIn, localDay, localTime } from "@core/time";
+import { formatClock, hoursIn, localDay, localTime } from "@core/time";
 import { useState } from "react";
-
-/** Tuna boats leave well before dawn. */
-const BEFORE_LIGHT_MS = 3 * HOUR_MS;
 
 interface Props {
   port: Port;
@@ -22,16 +19,14 @@ export function DepartureDialog({ port, value, onChoose, onClose }: Props) {
   const now = useNow();
   const [day, setDay] = useState(localDay(Math.max(value, now), zone).start);
 
-  const days = forecastDays(port, now)
-    .filter((midnight) => usableLight(port, midnight).end > now)
-    .map((midnight) => ({
-      value: midnight,
-      label: midnight <= now ? "Today" : localTime(midnight, zone).toFormat("ccc"),
-    }));
+  const days = forecastDays(port, now).map((midnight) => ({
+    value: midnight,
+    label: midnight <= now ? "Today" : localTime(midnight, zone).toFormat("ccc"),
+  }));
 
   const light = usableLight(port, day);
   const earliest = earliestDeparture(port, day, now);
-  const hours = hoursIn({ start: Math.max(now, light.start - BEFORE_LIGHT_MS), end: light.end })
+  const hours = hoursIn({ start: Math.max(now, day), end: localDay(day, zone).end - 1 })
     .filter((hour) => hour !== earliest)
     .map((hour) => ({ value: hour, label: formatClock(hour, zone) }));
   const soonest = now > light.start ? "Now" : `First light, ${formatClock(earliest, zone)}`;

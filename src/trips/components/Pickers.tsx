@@ -8,7 +8,15 @@ import type { IconName } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { SPACE } from "@/ui/theme";
-import { knownPort, nextFirstLight, placeName, speciesList, withPort } from "@core/planner";
+import {
+  describeRange,
+  knownPort,
+  nextFirstLight,
+  placeName,
+  speciesList,
+  type TripRequest,
+  withPort,
+} from "@core/planner";
 import { formatDayAndClock } from "@core/time";
 import { useState } from "react";
 import { BoatRow } from "./BoatRow";
@@ -42,11 +50,7 @@ export function Pickers() {
       <List>
         {row("Species", "fish", speciesList(request.speciesIds))}
         {row("Port", "anchor", port.name)}
-        {row(
-          "Grounds",
-          "map-marker-outline",
-          request.place ? placeName(request.place) : BEST_WATER,
-        )}
+        {row("Grounds", "map-marker-outline", describeGrounds(request))}
         {row("Departure", "clock-outline", formatDayAndClock(departure, port.timeZone))}
         <BoatRow />
       </List>
@@ -70,7 +74,9 @@ export function Pickers() {
         <GroundsDialog
           port={port}
           value={request.place}
-          onChoose={(place) => editRequest({ ...request, place, range: null })}
+          onChoose={(place) =>
+            editRequest({ ...request, place, range: null, mayCrossBorder: false })
+          }
           onClose={close}
         />
       )}
@@ -84,4 +90,10 @@ export function Pickers() {
       )}
     </Card>
   );
+}
+
+/** The grounds with any range or border crossing asked for in chat, so that none applies unseen. */
+function describeGrounds({ place, range, mayCrossBorder }: TripRequest): string {
+  const water = range ? `Best water ${describeRange(range)}` : BEST_WATER;
+  return (place ? placeName(place) : water) + (mayCrossBorder ? ", over the border too" : "");
 }

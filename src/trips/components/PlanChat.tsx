@@ -74,7 +74,7 @@ export function PlanChat() {
               <Button key={index} kind="soft" label={label} onPress={() => plan(request)} />
             ))}
             {isPicking && <Pickers />}
-            {proposal && <Proposal key={proposal.id} trip={proposal} />}
+            {proposal && <Proposal key={proposal.trip.id} proposal={proposal} />}
           </>
         )}
         {(isWaiting || !proposal) && <SmallPrint trip={null} />}

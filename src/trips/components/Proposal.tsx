@@ -1,8 +1,9 @@
 import { useUnits } from "@/account/preferences";
-import { explainError } from "@/services/api";
-import { acceptProposal, declineProposal } from "@/trips/conversation";
+import { useStore } from "@/services/useStore";
+import { conversation, type OpenProposal } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
-import { showTrip } from "@/trips/shownTrip";
+import { acceptProposal, declineProposal } from "@/trips/proposalAnswers";
+import { useTimedTrip } from "@/trips/timedTrips";
 import { Button } from "@/ui/Button";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
@@ -10,25 +11,19 @@ import { type Action, Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { ASSUMED_HANDLING } from "@core/boat";
 import { closerThan, knownPort } from "@core/planner";
-import type { Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
 import { formatMeasure } from "@core/units";
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { DayPlan } from "./DayPlan";
 import { SmallPrint } from "./SmallPrint";
 import { TripCard } from "./TripCard";
 
-export function Proposal({ trip }: { trip: Trip }) {
-  const { request, plan } = usePlanner();
+export function Proposal({ proposal }: { proposal: OpenProposal }) {
+  const { request } = proposal;
+  const trip = useTimedTrip(proposal.trip.id) ?? proposal.trip;
+  const { plan } = usePlanner();
   const { timeZone } = knownPort(trip.originPortId);
-  const charting = useMutation({
-    mutationFn: () => acceptProposal(trip),
-    onSuccess(charted) {
-      showTrip(charted);
-      router.replace(`/report/${charted.id}`);
-    },
-  });
+  const isCharting = useStore(conversation, (state) => state.isCharting);
 
   function alternative(): Action | undefined {
     const departure = trip.betterDeparture;
@@ -46,20 +41,19 @@ export function Proposal({ trip }: { trip: Trip }) {
   return (
     <>
       <TripCard title="Chart this trip?" trip={trip} alternative={alternative()}>
-        {charting.isError && <Notice tone="error">{explainError(charting.error)}</Notice>}
         <Row>
           <Button
             kind="soft"
             label="No"
             style={layout.fill}
-            disabled={charting.isPending}
-            onPress={() => declineProposal(trip)}
+            disabled={isCharting}
+            onPress={() => declineProposal(proposal)}
           />
           <Button
             label="Yes"
             style={layout.fill}
-            busy={charting.isPending}
-            onPress={() => charting.mutate()}
+            busy={isCharting}
+            onPress={() => acceptProposal(proposal)}
           />
         </Row>
       </TripCard>

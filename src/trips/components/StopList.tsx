@@ -6,10 +6,9 @@ import { Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatPosition } from "@core/navigationText";
-import { knownPort } from "@core/planner";
+import { formatTripTime } from "@core/planner";
 import type { Trip } from "@core/records";
 import { SPECIES } from "@core/species";
-import { formatClock } from "@core/time";
 import { formatMeasure } from "@core/units";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -29,7 +28,7 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
   const [isOpen, setIsOpen] = useState(false);
   const units = useUnits();
   const stop = trip.stops[index];
-  const arrival = formatClock(stop.arrival, knownPort(trip.originPortId).timeZone);
+  const arrival = formatTripTime(trip, stop.arrival);
   const { name } = SPECIES[stop.speciesId];
   return (
     <View role="listitem">

@@ -1,8 +1,9 @@
-import { useRecord } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
+import { useTimedTrip } from "@/trips/timedTrips";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
+import { ListCard } from "@/ui/List";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
@@ -11,6 +12,7 @@ import { isConfirmed, type Trip } from "@core/records";
 import { formatDate } from "@core/time";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { BoatRow } from "./BoatRow";
 import { DayPlan } from "./DayPlan";
 import { SmallPrint } from "./SmallPrint";
 import { TripActions } from "./TripActions";
@@ -23,7 +25,7 @@ interface Props {
 }
 
 export function TripSheet({ id, footer }: Props) {
-  const trip = useRecord("trips", id);
+  const trip = useTimedTrip(id);
   return (
     <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
       {trip && isConfirmed(trip) ? (
@@ -71,6 +73,11 @@ function Details({ trip }: { trip: Trip }) {
         />
       </Row>
       <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
+      {!isCompleted && (
+        <ListCard>
+          <BoatRow />
+        </ListCard>
+      )}
       <DayPlan trip={trip} />
       <TripActions trip={trip} />
       <SmallPrint trip={trip} />

@@ -4,6 +4,7 @@ import { composeReport, factsByName } from "@core/report";
 import { HOUR_MS } from "@core/time";
 import { quietReport } from "@tests/support/marine";
 import { NOW, oceanOf } from "@tests/support/ocean";
+import { BOAT } from "@tests/support/planning";
 import { draftSaying, forecast, pass, sheetWith } from "@tests/support/reporting";
 
 const GALE = { event: "Gale Warning", zoneIds: [], start: NOW, end: NOW + 9 * HOUR_MS };
@@ -149,13 +150,20 @@ test("Safety has the latest warnings and the time to turn, whatever the model wr
   expect(safety).toMatch(
     /^> \*\*NWS Gale Warning\*\* until Sat 15:00.*bar restricted.*Under 40 ft.*Turn for home by \d\d:\d\d/s,
   );
-  expect(safety).not.toContain("no longer holds");
 });
 
-test("Safety says when the weather has overtaken the planned time to turn", async () => {
+test("Safety gives the one time to turn that the latest weather leaves", async () => {
   const rising = (_, time) => (time >= NOW + 6 * HOUR_MS ? 24 : 8);
   const { sections } = await reportWith({ layers: { wind: forecast("wind", [rising, 0, 30]) } });
-  expect(sections.safety).toMatch(
-    /advisory limits.*Turn for home.*no longer holds.* at 12:00, so turn by 10:\d\d/s,
+  expect(sections.safety).toMatch(/advisory limits.*Turn for home by 10:\d\d.* at 12:00/s);
+  expect(sections.safety.match(/turn (for home )?by/gi)).toHaveLength(1);
+});
+
+test("a report for a boat entered after charting states one fuel figure", async () => {
+  const { sections } = await sheetWith({ boat: { ...BOAT, tankL: 30 } });
+  const { facts, cautions } = sections.find(({ id }) => id === "safety");
+  const gallons = parseInt(facts.find(({ name }) => name === "fuel").value);
+  expect(cautions.find(({ lead }) => lead === "Not enough fuel.").text).toContain(
+    `takes ${gallons} gal`,
   );
 });

@@ -30,7 +30,7 @@ const server = jest.mocked(callApi);
 const REPORT = { id: "report", tripId: "trip", edition: 1 };
 
 beforeEach(() => {
-  const day = { departure: NOW, runHome: { end: NOW } };
+  const day = { createdAt: NOW, fuelL: 100, departure: NOW, runHome: { end: NOW } };
   mockTrip = { id: "trip", status: "charted", originPortId: "westport-wa", ...day };
   mockReports = [];
   provideServices({ clock: { now: () => NOW } } as any);

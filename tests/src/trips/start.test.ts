@@ -1,4 +1,5 @@
 import { connectionState } from "@/services/connection";
+import { queryClient } from "@/services/queries";
 import { setReminders } from "@/services/reminders";
 import { announceChange } from "@/sync/openStore";
 import { recheck } from "@/trips/recheck";
@@ -10,7 +11,10 @@ import { newPhone } from "@tests/support/signedInPhone";
 
 let mockTrips;
 jest.mock("@/sync", () => ({ loadRecords: async () => {}, readRecords: () => mockTrips }));
-jest.mock("@/trips/recheck", () => ({ recheck: jest.fn(async () => {}) }));
+jest.mock("@/trips/recheck", () => ({
+  ...jest.requireActual("@/trips/recheck"),
+  recheck: jest.fn(async () => {}),
+}));
 jest.mock("@/services/reminders", () => ({ setReminders: jest.fn() }));
 jest.mock("@/ui/Toast", () => ({ showToast: jest.fn() }));
 jest.mock("expo-router", () => ({}));
@@ -22,6 +26,7 @@ const TRIP = {
   ...{ id: "today", status: "charted", originPortId: "westport-wa", speciesIds: ["albacore"] },
   ...{ createdAt: at(-10), departure: at(0), runHome: { end: at(10) }, fishingMs: HOUR_MS },
   turnForHome: { time: at(8), limit: "weather", limitTime: at(11) },
+  fuelL: 100,
   cautions: [],
 };
 
@@ -31,6 +36,7 @@ beforeEach(() => {
   newPhone();
 });
 afterEach(() => stop());
+afterAll(() => queryClient.clear());
 
 test("once there is a signal, it checks the open trips that were not checked just now", async () => {
   mockTrips = [

@@ -1,0 +1,45 @@
+import { currentTime } from "@/services";
+import { setReminders } from "@/services/reminders";
+import { readRecords } from "@/sync";
+import { storeState } from "@/sync/openStore";
+import { showToast } from "@/ui/Toast";
+import type { Boat } from "@core/boat";
+import { canRecheck, currentTripAt, describeNews, tripTitle, tripUnderWayAt } from "@core/planner";
+import type { Trip } from "@core/records";
+import { router } from "expo-router";
+import { subscribe } from "valtio";
+import { toTimedTrip } from "./timedTrips";
+
+/** A notification can only be scheduled ahead. */
+const NOTIFY_AFTER_MS = 5000;
+
+/** Says so when a change of boat has moved the current trip's turn for home. */
+export function announceRetiming(before: Boat | null, after: Boat): void {
+  const trip = currentTripAt(readRecords("trips"), currentTime());
+  const news = trip && describeNews(toTimedTrip(trip, before), toTimedTrip(trip, after));
+  if (news) announce(trip, news);
+}
+
+/** Says what each check changes. It watches the records, since another phone may have asked for it. */
+export function watchForNews(): () => void {
+  let known = readRecords("trips");
+  return subscribe(storeState, () => {
+    const earlier = known;
+    known = readRecords("trips");
+    if (known === earlier) return;
+    for (const trip of known.filter(({ status }) => status === "charted")) {
+      const before = earlier.find(({ id }) => id === trip.id);
+      const news = before && describeNews(toTimedTrip(before), toTimedTrip(trip));
+      if (news && canRecheck(trip, currentTime())) announce(trip, news);
+    }
+  });
+}
+
+function announce(trip: Trip, news: string): void {
+  const [title, now] = [tripTitle(trip), currentTime()];
+  showToast(`${title}: ${news}`, { label: "View", onPress: () => router.push(`/trip/${trip.id}`) });
+  if (!tripUnderWayAt([trip], now)) return;
+  // At the helm a toast is easily missed, and the new time may be too near for its own reminders.
+  const message = { id: trip.id, title, body: news, path: "/", isUrgent: true };
+  void setReminders("trip-news", [{ ...message, time: now + NOTIFY_AFTER_MS }]);
+}

@@ -1,0 +1,106 @@
+import { rememberPort } from "@/chart/ports";
+import { chooseSpecies } from "@/scoring/targetSpecies";
+import { currentTime } from "@/services";
+import { explainError } from "@/services/api";
+import { openAlarmSettings, shouldAskForExactAlarms } from "@/services/reminders";
+import { loadRecords, readRecords, updateRecord } from "@/sync";
+import { confirm } from "@/ui/Confirm";
+import { showToast } from "@/ui/Toast";
+import {
+  askForNewDeparture,
+  findSameDayTrips,
+  hasDeparturePassed,
+  knownPort,
+  listOf,
+  tripTitle,
+} from "@core/planner";
+import type { Answer } from "@core/api/trips";
+import type { Trip } from "@core/records";
+import { formatDayAndClock } from "@core/time";
+import { router } from "expo-router";
+import {
+  change,
+  clearConversation,
+  conversation,
+  discard,
+  type OpenProposal,
+} from "./conversation";
+import { showTrip } from "./shownTrip";
+import { deleteTrip } from "./tripActions";
+import { completeTrip } from "./underWay";
+
+/** No, tapped or typed. The range and the border were asked for with this trip, so they go with it. */
+export function declineProposal({ trip, request }: OpenProposal): void {
+  dropProposal(trip, "No", {
+    text: "Trip discarded. What would you change?",
+    request: { ...request, range: null, mayCrossBorder: false },
+    suggestions: [],
+  });
+}
+
+/** Yes, tapped or typed: charts the trip and opens its report, unless its departure has passed. */
+export async function acceptProposal({ trip, request }: OpenProposal): Promise<void> {
+  const now = currentTime();
+  if (hasDeparturePassed(trip.departure, now)) {
+    const question = askForNewDeparture(request, trip.departure, now);
+    return dropProposal(trip, "Yes", { ...question, request: { ...request, departure: null } });
+  }
+
+  change({ isCharting: true });
+  try {
+    await loadRecords();
+    const replaced = await askWhichToReplace(trip, now);
+    await updateRecord("trips", trip.id, { status: "charted" });
+    // One that has left may have catches, so it stays in the Logbook.
+    for (const { id, departure } of replaced)
+      await (departure <= now ? completeTrip : deleteTrip)(id);
+  } catch (error) {
+    change({ isCharting: false });
+    return showToast(explainError(error));
+  }
+
+  rememberPort(trip.originPortId);
+  chooseSpecies(trip.speciesIds[0]);
+  clearConversation();
+  showTrip({ ...trip, status: "charted" });
+  router.replace(`/report/${trip.id}`);
+  if (shouldAskForExactAlarms()) await askForExactAlarms();
+}
+
+function dropProposal(
+  trip: Trip,
+  said: string,
+  { text, request, suggestions }: Omit<Answer, "trip">,
+): void {
+  discard(trip);
+  conversation.turns.push({ from: "skipper", text: said }, { from: "assistant", text });
+  change({ request, suggestions, proposal: null, failure: null, isPicking: true });
+}
+
+/** The same day's trips, if the user wants the new one in their place. */
+async function askWhichToReplace(trip: Trip, now: number): Promise<Trip[]> {
+  const others = findSameDayTrips(trip, readRecords("trips"), now);
+  if (others.length === 0) return [];
+  const names = others.map(
+    (other) =>
+      `${tripTitle(other)} (${formatDayAndClock(other.departure, knownPort(other.originPortId).timeZone)})`,
+  );
+  const agreed = await confirm({
+    title: `Replace that day’s ${others.length > 1 ? "trips" : "trip"}?`,
+    message: `You have already charted ${listOf(names, "and")}. Each trip that you keep has its own reminders to turn for home.`,
+    confirmLabel: "Replace",
+    cancelLabel: others.length > 1 ? "Keep all" : "Keep both",
+  });
+  return agreed ? others : [];
+}
+
+async function askForExactAlarms(): Promise<void> {
+  const agreed = await confirm({
+    title: "Remind you to the minute?",
+    message:
+      "Allow Alarms & reminders for Blueseam, and the reminder to turn for home comes at the exact time. Without it, you can count only on an early one.",
+    confirmLabel: "Open Settings",
+    cancelLabel: "Not now",
+  });
+  if (agreed) openAlarmSettings();
+}

@@ -1,0 +1,40 @@
+import { preferencesState, useUnits } from "@/account/preferences";
+import { currentTime } from "@/services";
+import { useNow } from "@/services/useNow";
+import { useRecords } from "@/sync";
+import type { Boat } from "@core/boat";
+import { isTripOpen, retimeTrip } from "@core/planner";
+import type { Trip } from "@core/records";
+import { startOfHour } from "@core/time";
+import type { Units } from "@core/units";
+import { useMemo } from "react";
+import { readLoadedBoat, useBoat } from "./boat";
+
+/**
+ * The user's trips, with those still to be run timed for the boat as it is now. Read times and fuel
+ * from here: a stored trip has them only as of its last check, which needs a signal.
+ */
+export function useTimedTrips(): readonly Trip[] {
+  const trips = useRecords("trips");
+  const boat = useBoat().data ?? null;
+  const units = useUnits();
+  const hour = startOfHour(useNow());
+  return useMemo(
+    () => trips.map((trip) => retimeUnlessOver(trip, boat, units, hour)),
+    [trips, boat, units, hour],
+  );
+}
+
+export function useTimedTrip(id: string): Trip | null {
+  return useTimedTrips().find((trip) => trip.id === id) ?? null;
+}
+
+/** One stored trip as `useTimedTrips` gives it, for use outside a component. */
+export function toTimedTrip(trip: Trip, boat = readLoadedBoat()): Trip {
+  return retimeUnlessOver(trip, boat, preferencesState.units, currentTime());
+}
+
+function retimeUnlessOver(trip: Trip, boat: Boat | null, units: Units, now: number): Trip {
+  const isAhead = trip.status === "proposed" ? now < trip.runHome.end : isTripOpen(trip, now);
+  return isAhead ? retimeTrip(trip, boat, units) : trip;
+}
