@@ -1,4 +1,4 @@
-import type { Token } from "./tokens";
+import { type Token, tokensOfKind } from "./tokens";
 
 /** Its message is for the user. */
 export class PositionError extends Error {}
@@ -24,8 +24,8 @@ export function axisOf(tokens: Token[]): Axis | undefined {
 export function readAngle(tokens: Token[], axis: Axis): number {
   const { name, letters, limit, hint } = AXES[axis];
   const refuse = (cause: string) => new PositionError(`The ${name} ${cause}`);
-  const numbers = tokens.filter(({ kind }) => kind === "number");
-  const hemispheres = tokens.filter(({ kind }) => kind === "hemisphere").map(({ text }) => text);
+  const numbers = tokensOfKind(tokens, "number");
+  const hemispheres = tokensOfKind(tokens, "hemisphere").map(({ text }) => text);
 
   if (numbers.length === 0) throw refuse("is missing.");
   if (numbers.length > PARTS.length || tokens.some(({ kind }) => kind === "separator"))

@@ -1,26 +1,55 @@
 import { z } from "zod";
 import type { LatLon } from "../geo";
 import { formatPosition } from "../navigationText";
-import { axisOf, PositionError, readAngle } from "./angle";
-import { type Token, tokenize } from "./tokens";
+import { PositionError, readAngle } from "./angle";
+import { asDottedMinutes, EXAMPLES, type Halves, splitHalves, unpackDigits } from "./halves";
+import { anglesInLink } from "./links";
+import { type Token, tokenize, tokensOfKind } from "./tokens";
 
 export { PositionError };
 
-const EXAMPLES = "46 54.3N 124 45.2W or 46.905, -124.753";
 const PLAIN_DEGREES = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]\d+)?$/i;
 const LONGEST_TEXT = 200;
+const LONGEST_LINK = 2000;
+const TOO_LONG = "That is too long to be a position.";
 
-/** Reads a position as people type or paste it. Throws a `PositionError` that names the cause. */
-export function parsePosition(text: string): LatLon {
-  const tokens = tokensOf(text);
-  if (tokens.length === 0) throw new PositionError(`Enter a position, such as ${EXAMPLES}.`);
-  const cut = findCut(tokens);
-  const halves = [tokens.slice(0, cut), tokens.slice(cut)].map((half) =>
-    half.filter(({ kind }) => kind !== "separator"),
+/** What a typed position can mean. */
+export interface Readings {
+  asWritten: LatLon;
+  /** Set where the decimals could also be minutes, as in 46.10N 125.30W. */
+  asMinutes?: LatLon;
+  /** Whether neither is the likelier. Anglers write 46.10 x 125.30 for both. */
+  needsChoice: boolean;
+}
+
+/**
+ * Reads a position as people type or paste it. One with no hemisphere takes that of `near`.
+ * Throws a `PositionError` that names the cause.
+ */
+export function parsePosition(text: string, near?: LatLon): LatLon {
+  const { asWritten, asMinutes, needsChoice } = parseReadings(text, near);
+  if (!asMinutes || !needsChoice) return asWritten;
+  throw new PositionError(
+    `That could be degrees and minutes, ${formatPosition(asMinutes)}, or decimal degrees, ${formatPosition(asWritten)}. Which do you mean?`,
   );
-  const [lat, lon] =
-    axisOf(halves[0]) === "lon" || axisOf(halves[1]) === "lat" ? halves.reverse() : halves;
-  return positionOf(lat, lon);
+}
+
+/** Like `parsePosition`, but gives both readings of a text that has two. */
+export function parseReadings(text: string, near?: LatLon): Readings {
+  if (text.length > LONGEST_LINK) throw new PositionError(TOO_LONG);
+  const linked = anglesInLink(text);
+  if (linked) return { asWritten: parseAngles(...linked), needsChoice: false };
+
+  const tokens = tokensOf(text);
+  if (tokensOfKind(tokens, "number").length === 0)
+    throw new PositionError(`Enter a position, such as ${EXAMPLES}.`);
+  const halves = splitHalves(tokens);
+  const asWritten = positionOf(halves, near);
+  const dotted = asDottedMinutes(halves);
+  const isWhole = Number.isInteger(asWritten.lat) && Number.isInteger(asWritten.lon);
+  if (!dotted || isWhole) return { asWritten, needsChoice: false };
+  const needsChoice = tokensOfKind(tokens, "separator").some((token) => token.text === "x");
+  return { asWritten, asMinutes: positionOf(dotted, near), needsChoice };
 }
 
 /** Reads a latitude and a longitude that stand apart, as in a spreadsheet's cells. Throws likewise. */
@@ -29,77 +58,72 @@ export function parseAngles(latText: string, lonText: string): LatLon {
   const [lat, lon] = [Number(latText), Number(lonText)];
   const isPlain = PLAIN_DEGREES.test(latText) && PLAIN_DEGREES.test(lonText);
   if (isPlain && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
-  return positionOf(tokensOf(latText), tokensOf(lonText));
+  return positionOf({ lat: tokensOf(latText), lon: tokensOf(lonText) });
 }
 
-/** A text field's position. */
-export const typedPositionSchema = z.string().transform((text, context) => {
+/** The result of one of the parsers above, or undefined where it refuses the text. */
+export function unlessRefused<Result>(parse: () => Result): Result | undefined {
   try {
-    return parsePosition(text);
+    return parse();
   } catch (error) {
-    if (!(error instanceof PositionError)) throw error;
-    context.addIssue(error.message);
-    return z.NEVER;
+    if (error instanceof PositionError) return undefined;
+    throw error;
   }
-});
+}
 
-/** A field rounds a position to about 18 m, so one that still reads as it did keeps its exact value. */
+/**
+ * The form rule of a position field. The field rounds to about 18 m, so text that still reads as
+ * `original` did gives its exact value.
+ */
+export function positionFieldSchema(near: LatLon | undefined, original?: LatLon) {
+  return z.string().transform((text, context) => {
+    try {
+      const typed = parsePosition(text, near);
+      return original ? exactUnlessRetyped(typed, original) : typed;
+    } catch (error) {
+      if (!(error instanceof PositionError)) throw error;
+      context.addIssue(error.message);
+      return z.NEVER;
+    }
+  });
+}
+
+export const typedPositionSchema = positionFieldSchema(undefined);
+
 export function exactUnlessRetyped(typed: LatLon, original: LatLon): LatLon {
   const shown = parsePosition(formatPosition(original));
   const { lat, lon } = typed.lat === shown.lat && typed.lon === shown.lon ? original : typed;
   return { lat, lon };
 }
 
-function positionOf(lat: Token[], lon: Token[]): LatLon {
-  const position = { lat: readAngle(lat, "lat"), lon: readAngle(lon, "lon") };
+function positionOf(written: Halves, near?: LatLon): LatLon {
+  const halves = unpackDigits(written);
+  // Whoever signs one angle means the other, if it has no sign, to be north or east.
+  const isSigned = [...halves.lat, ...halves.lon].some(({ sign }) => sign);
+  const isBare = (axis: keyof Halves) =>
+    !isSigned && tokensOfKind(halves[axis], "hemisphere").length === 0;
+  const [lat, lon] = (["lat", "lon"] as const).map((axis) => {
+    const angle = readAngle(halves[axis], axis);
+    return near && near[axis] < 0 && angle > 0 && isBare(axis) ? -angle : angle;
+  });
   // Over the radio the W is left off, so bare degrees and minutes cannot be taken as east.
-  const hasMinutes = lon.filter(({ kind }) => kind === "number").length > 1;
-  const hasLetter = lon.some(({ kind }) => kind === "hemisphere");
-  if (hasMinutes && !hasLetter && ![...lat, ...lon].some(({ sign }) => sign)) {
+  if (!near && isBare("lon") && tokensOfKind(halves.lon, "number").length > 1) {
     throw new PositionError("Add W or E to the longitude, so that its hemisphere is clear.");
   }
-  return position;
+  return { lat, lon };
 }
 
 function tokensOf(text: string): Token[] {
-  if (text.trim().length > LONGEST_TEXT)
-    throw new PositionError("That is too long to be a position.");
+  if (text.trim().length > LONGEST_TEXT) throw new PositionError(TOO_LONG);
   // A spreadsheet's accounting format writes -124.7 as (124.7).
   if (/\(\s*\d+([.,]\d+)?\s*\)/.test(text))
     throw new PositionError("A number in brackets may be negative. Use a minus sign, or W or S.");
   const tokens = tokenize(text.trim());
-  const stray = tokens.find(({ kind }) => kind === "stray");
-  if (stray)
-    throw new PositionError(
-      `"${stray.text.slice(0, 20)}" is not part of a position. Write it as ${EXAMPLES}.`,
-    );
-  return tokens;
-}
-
-/** The index of the second angle's first token. */
-function findCut(tokens: Token[]): number {
-  const indexesOf = (matches: (token: Token) => unknown) =>
-    tokens.flatMap((token, index) => (matches(token) ? [index] : []));
-  const numbers = indexesOf(({ kind }) => kind === "number");
-  if (numbers.length < 2)
-    throw new PositionError(
-      `A position needs both a latitude and a longitude, such as ${EXAMPLES}.`,
-    );
-  const inside = (index: number) => index > numbers[0] && index <= numbers[numbers.length - 1];
-
-  const label = indexesOf(({ kind }) => kind === "label").find(inside);
-  if (label) return label;
-  const letter = indexesOf(({ kind }) => kind === "hemisphere").find(inside);
-  if (letter)
-    return tokens[0].kind === "hemisphere" || tokens[letter - 1].kind === "separator"
-      ? letter
-      : letter + 1;
-  const separators = indexesOf(({ kind }) => kind === "separator").filter(inside);
-  if (separators.length === 1) return separators[0];
-  const degrees = indexesOf(({ sign, mark }) => sign || mark === "°").find(inside);
-  if (degrees) return degrees;
-  if (numbers.length % 2 === 0) return numbers[numbers.length / 2];
+  const [stray] = tokensOfKind(tokens, "stray");
+  if (!stray) return tokens;
   throw new PositionError(
-    "It is unclear where the latitude ends and the longitude starts. Add N and W.",
+    stray.text === "\uFFFD"
+      ? "An unreadable character before a number may have been a minus sign. Use a plain -, or W or S."
+      : `"${stray.text.slice(0, 20)}" is not part of a position. Write it as ${EXAMPLES}.`,
   );
 }

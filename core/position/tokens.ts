@@ -13,9 +13,14 @@ const SPELLINGS: [RegExp, string][] = [
   [/[′’‘´`]|min(utes?)?\b/gi, "'"],
   [/[″”“]|''|sec(onds?)?\b/gi, '"'],
   [/[()[\]:=\uFEFF\u200B-\u200F]/g, " "],
+  // An unreadable character was a mark such as °, unless it stands where a minus sign could.
+  [/([\d°'"NSEW])\uFFFD+|\uFFFD+(?![\d\uFFFD])/gi, "$1 "],
+  // Charts and pilot books put the mark before the decimals: 46°54'.3N.
+  [/(\d)([°'"])(\.\d+)/g, "$1$3$2"],
+  [/(\d)(['"])(,\d+)(?=\s*[NSEW])/gi, "$1$3$2"],
   // The Coast Guard's notices write 46-54.3N.
-  [/(^|[^\d.,])(\d{1,3})-(\d\d)(?:-(\d\d))?(?=[.,\d]*\s*[NSEW])/gi, "$1$2 $3 $4"],
-  [/ (?=[.,]\d+\s*[NSEW])/gi, ""],
+  [/(^|[^\d.,]|\D,)(\d{1,3})-([0-5]\d)(?:-(\d\d))?(?!\d)/g, "$1$2 $3 $4"],
+  [/(\d) (?=\.\d|,\d+\s*[NSEW])/gi, "$1"],
 ];
 
 const WITH_POINTS = /([-+])?\s?(\d+(?:\.\d+)?)\s*([°'"])?|[a-z]+\.?|\S/gi;
@@ -34,6 +39,11 @@ export function tokenize(text: string): Token[] {
       return { kind: "hemisphere", text: word[0].toUpperCase() };
     if (/^lat(itude)?\.?$/i.test(word)) return { kind: "label", text: "lat" };
     if (/^(lng|lon(g|gitude)?)\.?$/i.test(word)) return { kind: "label", text: "lon" };
-    return { kind: /^([,;/|x]|by)$/i.test(word) ? "separator" : "stray", text: word };
+    if (/^([x×]|by)$/i.test(word)) return { kind: "separator", text: "x" };
+    return { kind: /^[,;/|]$/.test(word) ? "separator" : "stray", text: word };
   });
+}
+
+export function tokensOfKind(tokens: readonly Token[], kind: Token["kind"]): Token[] {
+  return tokens.filter((token) => token.kind === kind);
 }

@@ -1,15 +1,14 @@
 import { z } from "zod";
 import type { LatLon } from "../geo";
 import { unlessBlank } from "../logbook";
-import { exactUnlessRetyped, typedPositionSchema } from "../position";
+import { positionFieldSchema } from "../position";
 import { noteSchema, waypointSchema } from "../records";
 
-export function waypointFormSchema(original: LatLon | undefined) {
-  const exact = (typed: LatLon) => (original ? exactUnlessRetyped(typed, original) : typed);
+export function waypointFormSchema(near: LatLon, original: LatLon | undefined) {
   return z.object({
     name: waypointSchema.shape.name,
     color: waypointSchema.shape.color,
-    position: typedPositionSchema.transform(exact),
+    position: positionFieldSchema(near, original),
     note: unlessBlank(noteSchema),
   });
 }

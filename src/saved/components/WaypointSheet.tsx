@@ -1,3 +1,5 @@
+import { PositionField } from "@/chart/components/PositionField";
+import { useVantage } from "@/chart/vantage";
 import { closePanel } from "@/map/panels";
 import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { currentTime } from "@/services";
@@ -15,7 +17,6 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { ColorField } from "./ColorField";
 import { MarkSheet } from "./MarkSheet";
-import { PositionField } from "./PositionField";
 import { WaypointLinks } from "./WaypointLinks";
 
 interface Props {
@@ -26,9 +27,10 @@ interface Props {
 }
 
 export function WaypointSheet({ waypoint, at = waypoint }: Props) {
+  const vantage = useVantage();
   const [{ id, schema, texts }] = useState(() => ({
     id: waypoint?.id ?? randomUUID(),
-    schema: waypointFormSchema(at),
+    schema: waypointFormSchema(vantage, at),
     texts: {
       name: waypoint?.name ?? nextName("Waypoint", readRecords("waypoints")),
       position: at ? formatPosition(at) : "",

@@ -29,9 +29,9 @@ const names = (marks) => marks.map(({ record }) => record.name);
 test("a waypoint moves only when its position is retyped", () => {
   const exact = { lat: 46.905041, lon: -124.753377 };
   const read = (position) =>
-    waypointFormSchema(exact).parse({ name: " A ", color: "red", note: " ", position });
+    waypointFormSchema(exact, exact).parse({ name: " A ", color: "red", note: " ", position });
   expect(read("46°54.30′N 124°45.20′W ")).toEqual({ name: "A", color: "red", position: exact });
-  expect(read("46 30N 124 30W").position).toEqual({ lat: 46.5, lon: -124.5 });
+  expect(read("46 30 124 30").position).toEqual({ lat: 46.5, lon: -124.5 });
 });
 
 test("a new name follows the highest number in use", () => {

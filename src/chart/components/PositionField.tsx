@@ -1,0 +1,62 @@
+import { useVantage, type Vantage } from "@/chart/vantage";
+import { ChoiceList } from "@/ui/ChoiceList";
+import { FormField, type TextBinding } from "@/ui/FormField";
+import { Text } from "@/ui/Text";
+import { isAtSea } from "@core/chart";
+import type { LatLon } from "@core/geo";
+import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
+import { parseReadings, unlessRefused } from "@core/position";
+
+const QUESTION = "Which do you mean?";
+
+/**
+ * A form's position field. It shows what it understood and how far away that is, so that a slip is
+ * seen before it is saved. Its form rule is `positionFieldSchema(useVantage(), original)`.
+ */
+export function PositionField({ field }: { field: TextBinding }) {
+  const vantage = useVantage();
+  const typed = field.state.value;
+  const { asWritten, asMinutes, needsChoice } =
+    unlessRefused(() => parseReadings(typed, vantage)) ?? {};
+  const choiceOf = (point: LatLon, reading: string) => ({
+    value: point,
+    label: formatPosition(point),
+    detail: `${reading}\n${describePlace(point, vantage)}`,
+  });
+
+  return (
+    <>
+      <FormField
+        field={field}
+        label="Position"
+        placeholder="46 54.3N 124 45.2W"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {asWritten && !asMinutes && (
+        <Text variant="small" color="muted">
+          {formatPosition(asWritten) !== typed && `${formatPosition(asWritten)}\n`}
+          {describePlace(asWritten, vantage)}
+        </Text>
+      )}
+      {asWritten && asMinutes && (
+        <>
+          {field.state.meta.errors.length === 0 && <Text variant="smallStrong">{QUESTION}</Text>}
+          <ChoiceList
+            title={QUESTION}
+            choices={[
+              choiceOf(asMinutes, "As degrees and minutes"),
+              choiceOf(asWritten, "As decimal degrees"),
+            ]}
+            value={needsChoice ? null : asWritten}
+            onChoose={(point) => field.handleChange(formatPosition(point))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function describePlace(point: LatLon, from: Vantage): string {
+  return `${isAtSea(point) ? "" : "On land, "}${formatRangeAndBearing(from, point)} from ${from.name}`;
+}
