@@ -1,151 +1,210 @@
+import { type Notation, notationIn } from "./csvNotation";
 import { MarksError, quoted } from "./marks";
 
-/** The columns that together spell one angle. */
+/** The columns that together spell an angle, or the one that holds both angles. */
 export interface AngleColumns {
-  degrees: number[];
-  minutes: number[];
-  seconds: number[];
-  letter: number[];
+  /** Degrees, then any minutes and seconds. */
+  parts: number[];
+  /** Columns of N or S, or of E or W. */
+  letters: number[];
   /** From a heading such as "Longitude (W)". */
-  headedLetter: string;
+  headedLetter?: string;
+  notation?: Notation;
 }
 
-export interface Columns {
-  lat: AngleColumns;
-  lon: AngleColumns;
-  /** Both angles in one cell. */
-  position: number[];
-  /** The likeliest first. */
-  name: number[];
-  note: number[];
+/** One spelling of a row's position. A table may have several side by side. */
+export type PositionColumns = [lat: AngleColumns, lon: AngleColumns] | [both: AngleColumns];
+
+type Axis = keyof typeof AXES;
+
+/** A heading that names a part of an angle. */
+interface AngleHeading {
+  index: number;
+  part: "degrees" | "minutes" | "seconds" | "letter";
+  /** False for a bare "Min" or "N/S". */
+  namesAxis: boolean;
+  /** Its other words, as in "Start Lat". */
+  qualifier: string;
+  letter?: string;
 }
 
-const NAMES = [
-  /^((waypoint|wpt?|mark|spot|point|site|place) ?)?name$/,
-  /^(title|label)$/,
-  /^(waypoint|wpt?|mark|spot|site|place|location|ident)$/,
-  /name$/,
-];
-const NOTES = [/^desc(ription)?$/, /^notes?$/, /^(comments?|cmt)$/, /^remarks?$/];
-const POSITION = /^(gps|(gps )?(pos(ition)?|coord(inate)?s?)|lat(itude)? ?(lng|lon(g|gitude)?))$/;
 const AXES = {
   lat: {
-    word: /^(lat+(itude)?|y)$/,
+    word: /^(lat+(itude?)?|y)$/,
     letter: /^(n|north|s|south)$/,
     either: /^(n ?s|north south)$/,
   },
   lon: {
-    word: /^(lng|lon(g|gt?itude)?|x)$/,
+    word: /^(lng|lon(g|gt?itude?)?|x)$/,
     letter: /^(e|east|w|west)$/,
     either: /^(e ?w|w ?e|east west)$/,
   },
 };
+const POSITION = /^(lat(itude)? ?(and )?(lng|lon(g|gitude)?)|gps|pos(ition)?|coord(inate)?s?)\b/;
+const DEGREES = /^deg(ree)?s?$/;
 const MINUTES = /^min(ute)?s?$/;
 const SECONDS = /^sec(ond)?s?$/;
-const DEGREES = /^deg(ree)?s?$/;
 const HEMISPHERE = /^(hem(i|isphere)?|dir(ection)?|ref|ns|ew)$/;
-/** What else may stand in an angle's heading. */
+/** What else may stand in a position's heading. */
 const FORMAT =
-  /^(d|dd+|dd?m+s*|m+|s+|dec(imal)?|gps|wgs|84|pos(ition)?|coord(inate)?|waypoint|wpt?|in|and)$/;
+  /^(d*m*s*|dec(imal)?|gps|wgs|84|pos(ition)?|coord(inate)?s?|numbers|waypoint|wpt?|in|and)$/;
+const DEGREES_AND_MINUTES = /\d[^\d.,]+\d/;
 
 /** "lat deg" for "Lat. (Deg)", "LAT_DEG" or "latDeg". */
-function plain(heading: string): string {
-  const spaced = heading.replace(/([a-z])([A-Z])/g, "$1 $2");
+export function plainHeading(heading: string): string {
+  const spaced = heading.replace(/([a-z])([A-Z])/g, "$1 $2").replace("#", " number");
   return (spaced.toLowerCase().match(/[a-z]+|\d+/g) ?? []).join(" ");
 }
 
-export function columnsOf(row: readonly string[]): Columns {
-  const headings = row.map(plain);
-  const matching = (pattern: RegExp) =>
-    headings.flatMap((heading, index) => (pattern.test(heading) ? index : []));
-  const [lat, lon] = [angleColumns(headings, "lat"), angleColumns(headings, "lon")];
-
-  // A heading merged over a column of degrees and one of minutes is saved with a blank after it.
-  const blanksAfter = ({ degrees: [index] }: AngleColumns) =>
-    headings[index + 1] !== "" ? 0 : headings[index + 2] !== "" ? 1 : 2;
-  const merged = Math.min(blanksAfter(lat), blanksAfter(lon));
-  for (const { degrees, minutes, seconds } of [lat, lon]) {
-    if (merged >= 1) minutes.push(degrees[0] + 1);
-    if (merged === 2) seconds.push(degrees[0] + 2);
-  }
-  return {
-    lat,
-    lon,
-    position: matching(POSITION),
-    name: NAMES.flatMap(matching),
-    note: NOTES.flatMap(matching),
-  };
+/** An angle, or a whole position, in a single column. */
+export function singleColumn(index: number, heading = ""): AngleColumns {
+  return { parts: [index], letters: [], notation: notationIn(heading) };
 }
 
-function angleColumns(headings: string[], axis: keyof typeof AXES): AngleColumns {
+export function indexesOf(position: PositionColumns): number[] {
+  return position.flatMap(({ parts, letters }) => [...parts, ...letters]);
+}
+
+/** The columns whose headings name a latitude or a longitude. Empty unless there are both. */
+export function findAngleColumns(headings: readonly string[]): number[] {
+  if (!headings.some((heading) => /lat|(\b|_)y\b|^n(orth)?$/i.test(heading))) return [];
+  return (findAngleHeadings(headings) ?? []).flat().map(({ index }) => index);
+}
+
+/** The columns whose headings, such as "Position" or "Lat/Lon", promise both angles. */
+export function findWholePositions(headings: readonly string[]): number[] {
+  return headings.flatMap((heading, index) => {
+    const plain = /lat|gps|pos|coord/i.test(heading) ? plainHeading(heading) : "";
+    const isPosition = POSITION.test(plain) && plain.replace(POSITION, "").split(" ").every(isUnit);
+    return isPosition ? index : [];
+  });
+}
+
+/** Whether a cell says only how an angle is written, as "DD.MMmm", "Min" or "W" do. */
+export function isUnitsCell(cell: string): boolean {
+  const isLetter = (word: string) => AXES.lat.letter.test(word) || AXES.lon.letter.test(word);
+  const plain = plainHeading(cell);
+  return plain !== "" && plain.split(" ").every((word) => isUnit(word) || isLetter(word));
+}
+
+/** Every spelling of the position that the headings name. `sample` is some of the rows below them. */
+export function findHeadedPositions(
+  headings: readonly string[],
+  sample: readonly string[][],
+): PositionColumns[] {
+  const found = findAngleHeadings(headings) ?? [[], []];
+  const [lats, lons] = found.map((angle) => groupParts(angle, headings, sample));
+  if (lats.length !== lons.length) {
+    const rivals = lats.length > lons.length ? lats : lons;
+    const [first, second] = rivals.map(({ parts }) => quoted(headings[parts[0]]));
+    throw new MarksError(
+      `The columns ${first} and ${second} could each be the position. Remove one.`,
+    );
+  }
+  return [
+    ...lats.map((lat, index) => pairAngles([lat, lons[index]], headings)),
+    ...findWholePositions(headings).map((index): PositionColumns => [
+      singleColumn(index, headings[index]),
+    ]),
+  ];
+}
+
+function isUnit(word: string): boolean {
+  return [DEGREES, MINUTES, SECONDS, HEMISPHERE, FORMAT].some((pattern) => pattern.test(word));
+}
+
+/** The headings of the latitude and of the longitude. "North" and "West" do where there are no others. */
+function findAngleHeadings(headings: readonly string[]): AngleHeading[][] | undefined {
+  const plain = headings.map(plainHeading);
+  const withAxis = (heading: string) =>
+    heading.replace(AXES.lat.letter, "lat $&").replace(AXES.lon.letter, "lon $&");
+  return pairHeadings(plain) ?? pairHeadings(plain.map(withAxis));
+}
+
+/** The plain pair, or else the first such as "Start Lat" and "Start Lon". */
+function pairHeadings(plain: string[]): AngleHeading[][] | undefined {
+  const angles = [readAngleHeadings(plain, "lat"), readAngleHeadings(plain, "lon")];
+  const [ofLat, ofLon] = angles.map((angle) =>
+    angle.flatMap(({ namesAxis, qualifier }) => (namesAxis ? qualifier : [])),
+  );
+  const shared = ofLat.filter((qualifier) => ofLon.includes(qualifier));
+  if (shared.length === 0) return undefined;
+  const wanted = shared.includes("") ? "" : shared[0];
+  return angles.map((angle) => angle.filter(({ qualifier }) => qualifier === wanted));
+}
+
+function readAngleHeadings(headings: string[], axis: Axis): AngleHeading[] {
   const { word, letter, either } = AXES[axis];
-  const found: AngleColumns = {
-    degrees: [],
-    minutes: [],
-    seconds: [],
-    letter: [],
-    headedLetter: "",
-  };
-  const known = [DEGREES, MINUTES, SECONDS, HEMISPHERE, FORMAT, letter];
-  const named: number[] = [];
-  let previous = NaN;
+  const found: AngleHeading[] = [];
   headings.forEach((heading, index) => {
     const words = heading.split(" ");
     const rest = words.filter((one) => !word.test(one));
-    if (!rest.every((one) => known.some((pattern) => pattern.test(one)))) return;
+    const namesAxis = rest.length < words.length;
     const isEither = either.test(rest.join(" "));
     const part = isEither ? "letter" : partNamed(rest);
-    if (rest.length < words.length) named.push(index);
+    const others = rest.filter((one) => !isUnit(one) && !letter.test(one)).join(" ");
     // A bare "Min" belongs to the angle on its left.
-    else if (!isEither && (index !== previous + 1 || part === "degrees")) return;
-
-    found[part].push(index);
-    previous = index;
-    const hemisphere = isEither ? undefined : rest.find((one) => letter.test(one));
-    if (hemisphere) found.headedLetter = hemisphere[0].toUpperCase();
+    const previous = found.at(-1);
+    const continues = previous?.index === index - 1 && part !== "degrees" && others === "";
+    if (!namesAxis && !isEither && !continues) return;
+    found.push({
+      index,
+      part,
+      namesAxis,
+      qualifier: namesAxis ? others : (previous?.qualifier ?? ""),
+      letter: isEither ? undefined : rest.find((one) => letter.test(one))?.[0].toUpperCase(),
+    });
   });
-  // Alone, "Latitude (N/S)" or "Latitude (decimal minutes)" is the whole angle.
-  if (found.degrees.length > 0 || named.length !== 1) return found;
-  const others = (indexes: number[]) => indexes.filter((index) => index !== named[0]);
-  return {
-    ...found,
-    degrees: named,
-    minutes: others(found.minutes),
-    seconds: others(found.seconds),
-    letter: others(found.letter),
-  };
+  return found;
 }
 
-function partNamed(words: string[]): Exclude<keyof AngleColumns, "headedLetter"> {
+function partNamed(words: string[]): AngleHeading["part"] {
   const has = (pattern: RegExp) => words.some((word) => pattern.test(word));
   if (has(HEMISPHERE)) return "letter";
   if (has(DEGREES)) return "degrees";
   return has(MINUTES) ? "minutes" : has(SECONDS) ? "seconds" : "degrees";
 }
 
-export function hasAngles({ lat, lon }: Columns): boolean {
-  return lat.degrees.length > 0 && lon.degrees.length > 0;
-}
-
-/** How much a row looks like the headings: 0 if it could not be them. */
-export function headingScore(columns: Columns): number {
-  const others = columns.name.length + columns.note.length;
-  if (hasAngles(columns)) return 100 + others;
-  return columns.position.length > 0 ? 1 + others : 0;
-}
-
-export function refuseRivals(columns: Columns, headings: readonly string[]): void {
-  const groups = hasAngles(columns)
-    ? [columns.lat, columns.lon].flatMap(({ degrees, minutes, seconds }) => [
-        degrees,
-        minutes,
-        seconds,
-      ])
-    : [columns.position];
-  const rivals = groups.find((indexes) => indexes.length > 1);
-  if (!rivals) return;
-  const [first, second] = rivals.map((index) => quoted(headings[index]));
-  throw new MarksError(
-    `The columns ${first} and ${second} could each be the position. Remove one.`,
+/** Sorts one axis's headings into angles: each column of degrees with the minutes and seconds after it. */
+function groupParts(
+  found: AngleHeading[],
+  headings: readonly string[],
+  sample: readonly string[][],
+): AngleColumns[] {
+  // "Latitude (decimal minutes)" is a whole angle where its cells show that, or it stands alone.
+  const wholes = found.filter(
+    ({ part, index }) =>
+      part === "degrees" || sample.some((cells) => DEGREES_AND_MINUTES.test(cells[index] ?? "")),
   );
+  const starts = wholes.length > 0 ? wholes : found.filter((one) => one.namesAxis).slice(0, 1);
+  const rest = found.filter((one) => !starts.includes(one));
+  const startOf = ({ index }: AngleHeading) =>
+    starts.filter((start) => start.index < index).at(-1) ?? starts[0];
+  const indexes = (some: AngleHeading[], wanted: AngleHeading["part"]) =>
+    some.flatMap(({ part, index }) => (part === wanted ? index : []));
+
+  return starts.map((start) => {
+    const own = rest.filter((one) => startOf(one) === start);
+    const parts = [start.index, ...indexes(own, "minutes"), ...indexes(own, "seconds")];
+    return {
+      parts,
+      letters: indexes(rest, "letter"),
+      headedLetter: [start, ...own].find(({ letter }) => letter)?.letter,
+      notation: parts.length === 1 ? notationIn(headings[start.index]) : undefined,
+    };
+  });
+}
+
+/** Adds what only the pair shows: a notation in one of its headings, and columns under merged headings. */
+function pairAngles(angles: AngleColumns[], headings: readonly string[]): PositionColumns {
+  // A heading merged over a column of degrees and one of minutes is saved with a blank after it.
+  const blanksAfter = ({ parts: [index] }: AngleColumns) =>
+    headings[index + 1] !== "" ? 0 : headings[index + 2] !== "" ? 1 : 2;
+  const offsets = [1, 2].slice(0, Math.min(...angles.map(blanksAfter)));
+  const [lat, lon] = angles.map((angle) => ({
+    ...angle,
+    notation: angle.notation ?? angles.find(({ notation }) => notation)?.notation,
+    parts: [...angle.parts, ...offsets.map((offset) => angle.parts[0] + offset)],
+  }));
+  return [lat, lon];
 }

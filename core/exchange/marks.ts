@@ -13,6 +13,8 @@ export interface Marks {
   routes: { name?: string; note?: string; points: MarkPoint[] }[];
   tracks: { name?: string; segments: MarkPoint[][] }[];
   zones: { name?: string; polygon: LatLon[] }[];
+  /** A spreadsheet's rows that have no position, such as the title of a section. */
+  skippedRows?: { number: number; text: string }[];
 }
 
 /** Its message is for the user. */
@@ -22,6 +24,13 @@ export const MAX_FILE_MB = 50;
 /** For one file. A route's points count as waypoints. */
 export const MAX_WAYPOINTS = 100_000;
 export const MAX_SHAPES = 5000;
+
+/** Call it before a file is read into memory. */
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_FILE_MB * 1_000_000) {
+    throw new MarksError(`This file is over the limit of ${MAX_FILE_MB} MB. Export it in parts.`);
+  }
+}
 
 export const noMarks = (): Marks => ({ waypoints: [], routes: [], tracks: [], zones: [] });
 

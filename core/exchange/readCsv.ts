@@ -1,118 +1,132 @@
-import Papa from "papaparse";
 import { unique } from "../collections";
-import { parseAngles, parsePosition } from "../position";
-import {
-  type AngleColumns,
-  type Columns,
-  columnsOf,
-  hasAngles,
-  headingScore,
-  refuseRivals,
-} from "./csvColumns";
-import {
-  type MarkPoint,
-  type Marks,
-  MarksError,
-  MAX_WAYPOINTS,
-  noMarks,
-  positionAt,
-  quoted,
-} from "./marks";
+import { unlessRefused } from "../position";
+import { indexesOf, plainHeading } from "./csvColumns";
+import { numberCells, readPosition } from "./csvPosition";
+import { findTables, type Row, type Table } from "./csvTables";
+import { findPositionsIn, hasHemisphere } from "./csvValues";
+import { type MarkPoint, type Marks, MarksError, noMarks, positionAt, quoted } from "./marks";
 
-const DELIMITERS = [",", ";", "\t", "|"];
-/** How far down the headings may lie, under titles, blank rows or Excel's "sep=" line. */
-const HEADING_LINES = 30;
-const LONGEST_HEADING_LINE = 5000;
-const OWN_LETTER = /(^|[^a-z])(n(orth)?|s(outh)?|e(ast)?|w(est)?)($|[^a-z])/i;
+const PLACE =
+  "(way ?point|wpt?|mark|(hot)?spot|point|site|place|location|reef|wreck|ground|hole)s?";
+/** Headings of a name, the likeliest first. */
+const NAMES = [
+  /^name$/,
+  new RegExp(`\\b${PLACE} ?name$|^name of`),
+  /^(title|label|ident)$/,
+  new RegExp(`\\b${PLACE}$`),
+  /name$/,
+];
+const NOTES = [/^desc(ription)?$/, /^notes?$/, /^(comments?|cmt)$/, /^remarks?$/];
+/** Headings of words that describe a mark and do not name it. */
+const DETAILS = /\b(depth|species|fish|date|time|sym(bol)?|icon|colou?r|type|bottom|lure|bait)\b/;
 
-/** A row is a waypoint. Columns are known only by their headings, since files differ in which angle comes first. */
+/** A row is a waypoint. Rows with no position are skipped and listed, and no other cell is dropped. */
 export function readCsv(text: string): Marks {
   // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
   if (/^\*+ RAYTECH /.test(text)) {
     throw new MarksError("This is RayTech’s own format, not a table. Export your marks as GPX.");
   }
-  const { headings, columns, delimiter, line, end } = findHeadings(text);
-  refuseRivals(columns, headings);
-
   const marks = noMarks();
-  let rowNumber = line;
-  Papa.parse<string[]>(text.slice(end), {
-    delimiter,
-    newline: "\n",
-    step({ data, errors }, parser) {
-      const place = `Row ${++rowNumber}`;
-      const cells = data.map(tidy);
-      if (errors.length > 0) throw new MarksError(`${place} has a quotation mark out of place.`);
-      if (cells.every((cell, index) => cell === "" || cell === headings[index])) return;
-      if (cells.slice(headings.length).some(Boolean)) {
-        throw new MarksError(
-          `${place}, ${quoted(data.join(delimiter))}, has more cells than there are headings. Put quotation marks around any value with ${quoted(delimiter)} in it.`,
-        );
+  for (const table of findTables(text)) {
+    const textColumns = findTextColumns(table);
+    for (const row of table.rows) {
+      const found = locateRow(row, table);
+      if (found) {
+        marks.waypoints.push({ ...found.point, ...readTexts(found.rest, table, textColumns) });
+      } else {
+        marks.skippedRows ??= [];
+        marks.skippedRows.push({ number: row.number, text: row.cells.filter(Boolean).join(", ") });
       }
-      if (delimiter === "," && isSplitAtDecimalCommas(cells, columns)) {
-        throw new MarksError(
-          `${place}, ${quoted(data.join(delimiter))}, seems to use commas both between cells and before decimals. Use decimal points.`,
-        );
-      }
-      marks.waypoints.push(waypointOf(cells, columns, place));
-      if (marks.waypoints.length > MAX_WAYPOINTS) parser.abort();
-    },
-  });
+    }
+  }
   return marks;
 }
 
-function findHeadings(text: string) {
-  let end = 0;
-  const candidates = text.split("\n", HEADING_LINES).flatMap((content, index) => {
-    end += content.length + 1;
-    return DELIMITERS.map((delimiter) => {
-      const [row = []] = Papa.parse<string[]>(content.slice(0, LONGEST_HEADING_LINE), {
-        delimiter,
-      }).data;
-      const headings = row.map(tidy);
-      return { headings, columns: columnsOf(headings), delimiter, line: index + 1, end };
-    });
-  });
-  const best = candidates.reduce((a, b) =>
-    headingScore(b.columns) > headingScore(a.columns) ? b : a,
-  );
-  if (headingScore(best.columns) > 0) return best;
-  throw new MarksError(
-    'No columns are headed "Latitude" and "Longitude", or "Position". Add those headings above the marks.',
-  );
+/** A row's position, and its cells with those of the position blanked. Undefined if it has none. */
+function locateRow({ number, cells }: Row, table: Table) {
+  const { headings, delimiter } = table;
+  const refuse = (cause: string) =>
+    new MarksError(`Row ${number}, ${quoted(cells.join(delimiter))}, ${cause}`);
+  const spellings = table.spellings.filter((one) => /\d/.test(numberCells(cells, one).join()));
+  const read = () => readPosition(cells, spellings);
+
+  if (spellings.length === 0 || (isSectionTitle(cells) && !unlessRefused(read))) {
+    // The row may have slipped sideways, or have been pasted in with another delimiter.
+    const pieces = cells.flatMap((cell) => cell.split(cell.includes(".") ? /[,;\t|]/ : /[;\t|]/));
+    if (!findPositionsIn(pieces).some((columns) => hasHemisphere(pieces, columns)))
+      return undefined;
+    throw refuse("has a position outside the columns of the other rows. Move it under them.");
+  }
+  if (headings.length > 0 && cells.slice(headings.length).some(Boolean)) {
+    throw refuse(
+      `has more cells than there are headings. Put quotation marks around any value with ${quoted(delimiter)} in it.`,
+    );
+  }
+  if (delimiter === "," && isSplitAtDecimalCommas(cells, indexesOf(spellings[0]))) {
+    throw refuse("seems to use commas both between cells and before decimals. Use decimal points.");
+  }
+  const written = () => spellings.flatMap((one) => numberCells(cells, one)).filter(Boolean);
+  const { point, used } = positionAt(() => `Row ${number}, ${quoted(written().join(", "))}`, read);
+  const taken = used.flatMap(indexesOf);
+  return { point, rest: cells.map((cell, index) => (taken.includes(index) ? "" : cell)) };
+}
+
+/** Whether the row is one cell of words or a year, such as "30 fathom line". */
+function isSectionTitle(cells: string[]): boolean {
+  const [first, ...more] = cells.filter(Boolean);
+  return more.length === 0 && /[a-z]{2}|^\d{4}$/i.test(first);
 }
 
 /** Under enough headings, "46,9,-124,7" would otherwise pass for 46°N 9°E. */
-function isSplitAtDecimalCommas(cells: string[], { lat, lon }: Columns): boolean {
-  const first = Math.min(lat.degrees[0], lon.degrees[0]);
-  const isAdjacent = Math.abs(lat.degrees[0] - lon.degrees[0]) === 1;
+function isSplitAtDecimalCommas(cells: string[], columns: number[]): boolean {
+  const first = Math.min(...columns);
+  const isAdjacent = columns.length === 2 && Math.abs(columns[0] - columns[1]) === 1;
   const split = /^(\d+\n\d+\n-\d+(\n|$)|-\d+\n\d+\n\d+\n\d+$)/;
   return isAdjacent && split.test(cells.slice(first, first + 4).join("\n"));
 }
 
-// After a comma and a space, the parser takes quotation marks as part of the text.
-function tidy(cell: string): string {
-  return cell.replace(/^\s+"(.*)"\s*$/, "$1").trim();
+/** The columns of names, the likeliest first, and those of notes. */
+function findTextColumns({ headings, spellings, rows }: Table) {
+  const plain = headings.map(plainHeading);
+  const positions = spellings.flatMap(indexesOf);
+  const matching = (pattern: RegExp) =>
+    plain.flatMap((heading, index) =>
+      pattern.test(heading) && !positions.includes(index) ? index : [],
+    );
+  const [names, notes] = [NAMES.flatMap(matching), NOTES.flatMap(matching)];
+  const headingCount = unique(names.map((index) => plain[index])).length;
+  if (spellings.length > 1 && headingCount < unique(names).length) {
+    throw new MarksError("This sheet has lists side by side. Put them one below the other.");
+  }
+  if (names.length > 0) return { names, notes };
+
+  // With no heading that says so, the names are in the first spare column of words.
+  const marks = rows.filter(({ cells }) => /\d/.test(cells[positions[0]] ?? ""));
+  const width = marks.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const spare = Array.from({ length: width }, (_, index) => index).filter(
+    (index) => ![...positions, ...notes].includes(index) && !DETAILS.test(plain[index] ?? ""),
+  );
+  const worded = spare.find((index) =>
+    marks.some(({ cells }) => /^[^\d-]/.test(cells[index] ?? "")),
+  );
+  const name = worded ?? (headings.length === 0 ? spare.at(0) : undefined);
+  return { names: name === undefined ? [] : [name], notes };
 }
 
-function waypointOf(cells: string[], columns: Columns, place: string): MarkPoint {
-  const filled = (indexes: number[]) => indexes.map((index) => cells[index]).filter(Boolean);
-  function spelled({ degrees, minutes, seconds, letter, headedLetter }: AngleColumns): string {
-    const parts = [...degrees, ...minutes, ...seconds].map((index) => cells[index] ?? "");
-    if (parts.some((part, index) => part !== "" && parts[index - 1] === "")) {
-      throw new MarksError(`${place} has an empty cell where its degrees or minutes belong.`);
-    }
-    const text = [...parts, ...filled(letter)].join(" ").trim();
-    return text === "" || OWN_LETTER.test(text) ? text : `${text} ${headedLetter}`.trim();
-  }
-
-  const texts = hasAngles(columns)
-    ? [columns.lat, columns.lon].map(spelled)
-    : filled(columns.position);
-  const { lat, lon } = positionAt(
-    () => `${place}, ${quoted((texts.some(Boolean) ? texts : cells).filter(Boolean).join(", "))}`,
-    () => (texts.length === 2 ? parseAngles(texts[0], texts[1]) : parsePosition(texts[0] ?? "")),
-  );
-  const note = unique(filled(columns.note)).join("\n") || undefined;
-  return { lat, lon, name: filled(columns.name).at(0), note };
+/** The name, and a note of every other cell. A cell that is not headed as a note keeps its heading. */
+function readTexts(
+  cells: string[],
+  { headings }: Table,
+  { names, notes }: ReturnType<typeof findTextColumns>,
+): Pick<MarkPoint, "name" | "note"> {
+  const named = names.find((index) => cells[index]);
+  const details = cells.map((cell, index) => {
+    if (!cell || index === named || notes.includes(index)) return "";
+    return headings[index] ? `${headings[index]}: ${cell}` : cell;
+  });
+  const lines = [...unique(notes.map((index) => cells[index])), ...details].filter(Boolean);
+  return {
+    name: named === undefined ? undefined : cells[named],
+    note: lines.join("\n") || undefined,
+  };
 }

@@ -7,7 +7,7 @@ export function readKml(kml: Element, file: XmlFile): Marks {
   const marks = noMarks();
   const folders = withNested(kml, "Document", "Folder");
   for (const placemark of folders.flatMap((folder) => childrenOf(folder, "Placemark"))) {
-    const [name, note] = [textOf(placemark, "name"), textOf(placemark, "description")];
+    const [name, note] = [textOf(placemark, "name"), noteOf(placemark)];
     const [time] = childrenOf(placemark, "TimeStamp", "when").map((when) => readTime(textOf(when)));
     const holders = withNested(placemark, "MultiGeometry", "MultiTrack");
     const shapes = (tag: string, ...deeper: string[]) =>
@@ -39,6 +39,19 @@ export function readKml(kml: Element, file: XmlFile): Marks {
     if (segments.length > 0) marks.tracks.push({ name, segments });
   }
   return marks;
+}
+
+/** The description, and the other columns of a map that was made from a spreadsheet. */
+function noteOf(placemark: Element): string | undefined {
+  const columns = [
+    ...childrenOf(placemark, "ExtendedData", "Data"),
+    ...childrenOf(placemark, "ExtendedData", "SchemaData", "SimpleData"),
+  ].map((data) => {
+    const value = textOf(data, "value") ?? textOf(data);
+    const heading = textOf(data, "displayName") ?? textOf(data, "@name");
+    return value && heading ? `${heading}: ${value}` : value;
+  });
+  return [textOf(placemark, "description"), ...columns].filter(Boolean).join("\n") || undefined;
 }
 
 /** An element and, at any depth, the containers inside it. */

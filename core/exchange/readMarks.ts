@@ -1,42 +1,45 @@
+import { strFromU8 } from "fflate";
 import { counted } from "../counted";
 import { sum } from "../math";
-import { type Marks, MarksError, MAX_FILE_MB, MAX_SHAPES, MAX_WAYPOINTS, quoted } from "./marks";
+import { isZip, unpackKmz } from "./kmz";
+import { checkFileSize, type Marks, MarksError, MAX_SHAPES, MAX_WAYPOINTS, quoted } from "./marks";
 import { readCsv } from "./readCsv";
 import { readGpx } from "./readGpx";
 import { readKml } from "./readKml";
-import { childrenOf, lineAt, parseXml } from "./xml";
+import { childrenOf, parseXml } from "./xml";
 
-const XML_TYPES = ["gpx", "kml", "xml"];
+const XML_TYPES = ["gpx", "kml", "kmz", "xml"];
 const TABLE_TYPES = ["csv", "tsv", "txt", ""];
 
-/** Call it before a file is read into memory. */
-export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_MB * 1_000_000) {
-    throw new MarksError(`This file is over the limit of ${MAX_FILE_MB} MB. Export it in parts.`);
-  }
-}
-
-/** Reads GPX, KML or CSV. Throws a `MarksError` that names the cause, and never returns a part. */
-export function readMarks(fileName: string, text: string): Marks {
-  checkFileSize(text.length);
+/**
+ * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. Throws a `MarksError`
+ * that names the cause, and never returns a part.
+ */
+export function readMarks(fileName: string, content: string | Uint8Array): Marks {
+  checkFileSize(content.length);
   const type = /\.([a-z]\w*)$/i.exec(fileName.trim())?.[1].toLowerCase() ?? "";
   if (![...XML_TYPES, ...TABLE_TYPES].includes(type)) {
     throw new MarksError(`Blueseam cannot read ${quoted(`.${type}`)} files. ${adviceFor(type)}`);
   }
+  if (typeof content === "string") return checked(readText(content, type));
+  if (!isZip(content)) return checked(readText(strFromU8(content), type));
+  const parts = unpackKmz(content).map((kml) => readText(strFromU8(kml), "kml"));
+  return checked({
+    waypoints: parts.flatMap(({ waypoints }) => waypoints),
+    routes: parts.flatMap(({ routes }) => routes),
+    tracks: parts.flatMap(({ tracks }) => tracks),
+    zones: parts.flatMap(({ zones }) => zones),
+  });
+}
+
+function readText(text: string, type: string): Marks {
   const content = text.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
   if (content.trim() === "") throw new MarksError("This file is empty.");
-  const garbled = content.search(/[\0\uFFFD]/);
-  if (garbled >= 0) {
-    throw new MarksError(
-      `Line ${lineAt(content, garbled)} is not UTF-8 text. Save the file as UTF-8; Excel calls it "CSV UTF-8".`,
-    );
-  }
   const isXml = XML_TYPES.includes(type) || content.trimStart().startsWith("<");
-  return checked(isXml ? readXml(content) : readCsv(content));
+  return isXml ? readXml(content) : readCsv(content);
 }
 
 function adviceFor(type: string): string {
-  if (type === "kmz") return "In Google Earth, save the place as KML.";
   if (/^(xls.?|ods|numbers)$/.test(type)) return "Save the sheet as CSV.";
   return "Export your marks as GPX, KML or CSV.";
 }

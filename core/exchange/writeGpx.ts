@@ -4,8 +4,8 @@ import type { MarkPoint, Marks } from "./marks";
 /** Marks the track that stands for a zone, so that it reads back as one. */
 export const ZONE_TYPE = "Blueseam zone";
 
-/** Characters that XML cannot hold, even escaped, and the one that marks garbled text. */
-const NOT_XML = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFD-\uFFFF]/g;
+/** Characters that XML cannot hold, even escaped. */
+const NOT_XML = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uFFFE\uFFFF]/g;
 
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true, suppressEmptyNode: true });
 

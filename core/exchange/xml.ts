@@ -65,7 +65,7 @@ export function parseXml(text: string): XmlFile {
   }
 }
 
-export function lineAt(text: string, index: number): number {
+function lineAt(text: string, index: number): number {
   return text.slice(0, index).split("\n").length;
 }
 

@@ -49,16 +49,16 @@ export function parseReadings(text: string, near?: LatLon): Readings {
   const isWhole = Number.isInteger(asWritten.lat) && Number.isInteger(asWritten.lon);
   if (!dotted || isWhole) return { asWritten, needsChoice: false };
   const needsChoice = tokensOfKind(tokens, "separator").some((token) => token.text === "x");
-  return { asWritten, asMinutes: positionOf(dotted, near), needsChoice };
+  return { asWritten, asMinutes: positionOf(dotted, needsChoice ? near : asWritten), needsChoice };
 }
 
 /** Reads a latitude and a longitude that stand apart, as in a spreadsheet's cells. Throws likewise. */
-export function parseAngles(latText: string, lonText: string): LatLon {
+export function parseAngles(latText: string, lonText: string, near?: LatLon): LatLon {
   // A track has hundreds of thousands of these, nearly all written by a machine.
   const [lat, lon] = [Number(latText), Number(lonText)];
   const isPlain = PLAIN_DEGREES.test(latText) && PLAIN_DEGREES.test(lonText);
-  if (isPlain && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
-  return positionOf({ lat: tokensOf(latText), lon: tokensOf(lonText) });
+  if (isPlain && !near && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
+  return positionOf({ lat: tokensOf(latText), lon: tokensOf(lonText) }, near);
 }
 
 /** The result of one of the parsers above, or undefined where it refuses the text. */

@@ -5,7 +5,6 @@ import { addTrackChunk, createRecords, loadRecords, readRecords, readTrackPoints
 import { checkFileSize, type Marks, MarksError, readMarks } from "@core/exchange";
 import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
 import { getDocumentAsync } from "expo-document-picker";
-import { strFromU8 } from "fflate";
 import { Platform } from "react-native";
 
 export interface PickedFile {
@@ -26,7 +25,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   checkFileSize(size);
   const bytes = await getServices().files.readUri(uri);
   await breathe();
-  return { name, marks: readMarks(name, strFromU8(bytes)) };
+  return { name, marks: readMarks(name, bytes) };
 }
 
 export async function planFor(marks: Marks, choices: ImportChoices): Promise<ImportPlan> {

@@ -113,6 +113,11 @@ describe("decimals that could be minutes", () => {
     expect(parsePosition(text, WESTPORT)).toEqual(both.asWritten);
   });
 
+  test("ask for a hemisphere only where they need a choice", () => {
+    expect(() => parsePosition("46.10 x 125.30")).toThrow(/Add W or E/);
+    expect(parsePosition("46.10, 125.30")).toEqual({ lat: 46.1, lon: 125.3 });
+  });
+
   test.each(["46.10, -125.30", "46.10° x 125.30°", "46.1 x 125.3"])("are not in %j", (text) => {
     expect(parseReadings(text, WESTPORT).asMinutes).toBeUndefined();
   });
