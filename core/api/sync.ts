@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { recordIdSchema, recordKindSchema } from "../records";
-import { editSchema, fieldsSchema, MAX_EDITS } from "../sync/edits";
+import { editSchema, fieldsSchema } from "../sync/edits";
+import { editHistorySchema, MAX_EDITS } from "../sync/stamps";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_CHANGES = 400;
@@ -9,27 +10,42 @@ export const MAX_SYNC_BYTES = 1024 * 1024;
 export const addressSchema = z.strictObject({ kind: recordKindSchema, id: recordIdSchema });
 export type Address = z.infer<typeof addressSchema>;
 
-export const pathOf = ({ kind, id }: Address) => `${kind}/${id}`;
+/** An address whose kind may be one that only a newer version knows. */
+export const anyAddressSchema = z.object({ kind: z.string(), id: z.string() });
+export type AnyAddress = z.infer<typeof anyAddressSchema>;
+
+export const pathOf = ({ kind, id }: AnyAddress) => `${kind}/${id}`;
+
+/** What the server says of a record besides its fields. A phone keeps it, to send it back after a restore. */
+export const provenanceSchema = editHistorySchema.extend({
+  /** Shows that a trip or a report is as the server made it. */
+  signature: z.string().max(100).optional(),
+});
+
+const copyContentSchema = provenanceSchema.extend({
+  /** Null once deleted. */
+  fields: fieldsSchema.nullable(),
+});
+export type CopyContent = z.infer<typeof copyContentSchema>;
+export type ServerCopy = Address & CopyContent;
 
 /** With no edits and no deletion, it only asks for the server's copy. */
 const changeSchema = addressSchema.extend({
   edits: z.array(editSchema).max(MAX_EDITS),
   isDeleted: z.boolean(),
+  /** After a restore: the last copy that the phone had from the server. The edits come on top of it. */
+  resent: copyContentSchema.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 
-const serverCopySchema = z.object({
-  ...addressSchema.shape,
-  /** Null once deleted. */
-  fields: fieldsSchema.nullable(),
-  /** The latest edit taken from each writer. */
-  applied: z.array(editSchema.omit({ fields: true })),
-});
-export type ServerCopy = z.infer<typeof serverCopySchema>;
-
-/** The server numbers each kind's changes. This is the last number seen of each. */
-export const cursorSchema = z.partialRecord(recordKindSchema, z.int().min(0));
+/** The server numbers each kind's changes. This is the last number seen of each, known kind or not. */
+export const cursorSchema = z.record(z.string(), z.int().min(0));
 export type Cursor = z.infer<typeof cursorSchema>;
+
+/** One state of an account on the server. A restored server reuses numbers, but not their random tokens. */
+export const versionSchema = z.object({ number: z.int().min(0), token: z.int() });
+export type Version = z.infer<typeof versionSchema>;
+export const FIRST_VERSION: Version = { number: 0, token: 0 };
 
 /** Sends a batch of changes and fetches a page of what has changed since the cursor. */
 export const syncRecords = defineEndpoint({
@@ -38,12 +54,17 @@ export const syncRecords = defineEndpoint({
   request: z.strictObject({
     changes: z.array(changeSchema).max(MAX_CHANGES),
     cursor: cursorSchema,
+    /** Of the last reply. An app that sends none cannot resend, and is not told of a restore. */
+    version: versionSchema.optional(),
   }),
   reply: z.object({
-    copies: z.array(serverCopySchema),
-    rejections: z.array(z.object({ ...addressSchema.shape, reason: z.string() })),
+    copies: z.array(copyContentSchema.extend(anyAddressSchema.shape)),
+    rejections: z.array(anyAddressSchema.extend({ reason: z.string() })),
     cursor: cursorSchema,
     hasMore: z.boolean(),
+    version: versionSchema.optional(),
+    /** The server has lost the request's version, and has taken none of its changes. */
+    wasRestored: z.boolean().optional(),
   }),
   maxRequestBytes: MAX_SYNC_BYTES,
   callsPerMinute: 240,

@@ -2,11 +2,10 @@ import { z } from "zod";
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
+const MAX_OTHER_TEXTS = 50;
 
 /** Made on the phone: a UUID, or for a track chunk its track's UUID and a number. */
 export const recordIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Not a record id");
-
-export const ownedSchema = z.object({ id: z.uuid(), userId: z.string() });
 
 /** Left where a long text was cut through an emoji. Firestore would refuse its whole batch. */
 const HALF_A_CHARACTER = /[\uD800-\uDFFF]/gu;
@@ -20,3 +19,11 @@ export const textUpTo = (length: number) =>
 
 export const nameSchema = textUpTo(MAX_NAME_LENGTH).min(1, "Enter a name");
 export const noteSchema = textUpTo(MAX_NOTE_LENGTH);
+
+/** The fields that every record has. */
+export const ownedSchema = z.object({
+  id: z.uuid(),
+  userId: z.string(),
+  /** What another device typed into a field at the same time, where the field cannot hold both texts. */
+  otherTexts: z.array(noteSchema).max(MAX_OTHER_TEXTS).optional(),
+});

@@ -4,5 +4,6 @@ export * from "./logged";
 export * from "./places";
 export * from "./report";
 export * from "./snapshot";
+export * from "./stored";
 export * from "./track";
 export * from "./trip";

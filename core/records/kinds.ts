@@ -29,9 +29,28 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordOf<Kind>> }
 /** Only a function makes these. A phone may delete them, and change a trip's status. */
 export type ServerMadeKind = "trips" | "reports";
 
+export function isServerMade(kind: RecordKind): kind is ServerMadeKind {
+  return kind === "trips" || kind === "reports";
+}
+
+/** False for something of a kind that only a newer version knows. */
+export function isOfKnownKind<Item extends { kind: string }>(
+  item: Item,
+): item is Item & { kind: RecordKind } {
+  return RECORD_KINDS.includes(item.kind as RecordKind);
+}
+
+/** Whether a value is within the limits of one field. */
+export function fitsField(kind: RecordKind, name: string, value: unknown): boolean {
+  const shape: Partial<Record<string, z.ZodType>> = SCHEMAS[kind].shape;
+  return shape[name]?.safeParse(value).success ?? false;
+}
+
+export const fieldNames = (kind: RecordKind) => Object.keys(SCHEMAS[kind].shape);
+
 /** The fields that a phone may send. */
 export function writableFields(kind: RecordKind): string[] {
   if (kind === "trips") return ["status"];
   if (kind === "reports") return [];
-  return Object.keys(SCHEMAS[kind].shape).filter((name) => name !== "id" && name !== "userId");
+  return fieldNames(kind).filter((name) => name !== "id" && name !== "userId");
 }

@@ -1,7 +1,7 @@
 import { ApiError, parseOrRefuse } from "../api/errors";
-import type { Address } from "../api/sync";
-import { inBatches, tabulate, unique } from "../collections";
+import { tabulate, unique } from "../collections";
 import {
+  parseStoredRecord,
   RECORD_KINDS,
   RECORD_SCHEMAS,
   type RecordKind,
@@ -10,14 +10,19 @@ import {
   trackChunkSchema,
   type TrackPoint,
 } from "../records";
-import { applyEdit, type Edit, type Fields, linkedFields } from "./edits";
-import { type Entry, fieldsOf, withEdit } from "./entry";
-import { type Replica, type Revision, STORAGE_BATCH } from "./replica";
+import { type Edit, type EditContent, type Fields, linkedFields, setFields } from "./edits";
+import { type Entry, fieldsOf, isGone, withEdit } from "./entry";
+import { diffParts, mergesByParts } from "./parts";
+import type { Replica, Revision } from "./replica";
+import { removeChunks } from "./trackPoints";
 
 export type CreatableKind = Exclude<RecordKind, ServerMadeKind | "trackChunks">;
 export type EditableKind = CreatableKind | "trips";
 
-/** With an id of the caller's own, creating the record again changes nothing. */
+/**
+ * With an id of the caller's own, creating a record that exists, here or on another device, changes
+ * nothing, and creating one that was deleted brings it back as the draft has it.
+ */
 export type Draft<Kind extends CreatableKind> = Omit<RecordOf<Kind>, "id" | "userId"> & {
   id?: string;
 };
@@ -27,36 +32,61 @@ export type Patch<Kind extends EditableKind> = Kind extends "trips"
   ? Pick<RecordOf<"trips">, "status">
   : Partial<Omit<RecordOf<Kind>, "id" | "userId">>;
 
-export const deletionOf = ({ kind, id }: Address): Revision => ({
-  kind,
-  id,
-  revise: () => ({ base: {}, edits: [], isDeleted: true }),
-});
+/** The edit that a patch amounts to, or null if it changes nothing. */
+function editOf(
+  kind: EditableKind,
+  entry: Entry,
+  patch: Fields,
+  seen?: Fields,
+): EditContent | null {
+  const stored = fieldsOf(kind, entry);
+  const before: Fields = parseStoredRecord(kind, stored) ?? stored;
+  const after: Fields = parseOrRefuse(RECORD_SCHEMAS[kind], setFields(before, patch));
+  const changed = Object.keys(patch).filter(
+    (name) => JSON.stringify(after[name]) !== JSON.stringify(before[name]),
+  );
+  if (changed.length === 0) return null;
+
+  const linked = linkedFields(kind);
+  const carried = changed.some((name) => linked.includes(name)) ? linked : [];
+  const fields = {
+    ...tabulate(carried, (name) => stored[name]),
+    ...tabulate(changed, (name) => after[name] ?? null),
+  };
+  const byParts = changed.filter(mergesByParts);
+  if (byParts.length === 0) return { fields };
+  const parts = tabulate(byParts, (name) => diffParts(name, (seen ?? before)[name], after[name]));
+  return { fields, parts };
+}
 
 /** Every way in which the app changes records. Each resolves once the change is on the disk. */
 export function createEditor(replica: Replica, userId: string, newId: () => string) {
   const writer = newId();
   let count = 0;
-  const stamp = (fields: Fields): Edit => ({ writer, number: ++count, fields });
+  const stamp = (content: EditContent): Edit => ({ writer, number: ++count, ...content });
 
   function creationOf(kind: RecordKind, record: RecordOf<RecordKind>, isNew: boolean): Revision {
     const { id, userId: owner, ...fields } = record;
-    const base = { id, userId: owner };
-    return { kind, id, isNew, revise: (entry) => entry ?? { base, edits: [stamp(fields)] } };
+    function revise(entry: Entry | null) {
+      if (entry && !isGone(entry)) return entry;
+      const blank = { edits: [], ...entry, base: { id, userId: owner } };
+      return withEdit(kind, blank, stamp({ action: "create", fields }));
+    }
+    return { kind, id, isNew, revise };
   }
 
-  function patched(kind: EditableKind, entry: Entry | null, patch: Fields): Entry {
-    if (!entry || entry.isDeleted) throw new ApiError("not-found", "This has been deleted.");
-    const before = fieldsOf(entry);
-    const after: Fields = parseOrRefuse(RECORD_SCHEMAS[kind], applyEdit(before, { fields: patch }));
-    const changed = Object.keys(patch).filter(
-      (name) => JSON.stringify(after[name]) !== JSON.stringify(before[name]),
-    );
-    if (changed.length === 0) return entry;
-    const linked = linkedFields(kind);
-    const movesMoment = changed.some((name) => linked.includes(name));
-    const names = movesMoment ? unique([...changed, ...linked]) : changed;
-    return withEdit(kind, entry, stamp(tabulate(names, (name) => after[name] ?? null)));
+  function deletionOf(kind: RecordKind, id: string): Revision {
+    function revise(entry: Entry | null) {
+      if (entry && isGone(entry)) return entry;
+      const deletion = stamp({ action: "delete", fields: {} });
+      return withEdit(kind, entry ?? { base: {}, edits: [] }, deletion);
+    }
+    return { kind, id, revise };
+  }
+
+  async function deleteMany(kind: RecordKind, ids: readonly string[]): Promise<void> {
+    await replica.commitInBatches(unique(ids).map((id) => deletionOf(kind, id)));
+    if (kind === "tracks") await removeChunks(replica, ids);
   }
 
   return {
@@ -70,19 +100,27 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
         parseOrRefuse(RECORD_SCHEMAS[kind], { ...draft, id: draft.id ?? newId(), userId }),
       ) as RecordOf<Kind>[];
       const creations = records.map((record, index) => creationOf(kind, record, !drafts[index].id));
-      let saved = 0;
-      for (const batch of inBatches(creations, STORAGE_BATCH)) {
-        await replica.commit(batch);
-        saved += batch.length;
-        onProgress?.(saved);
-      }
+      await replica.commitInBatches(creations, onProgress);
       return records;
     },
 
-    update: <Kind extends EditableKind>(kind: Kind, id: string, patch: Patch<Kind>) =>
-      replica.commit([{ kind, id, revise: (entry) => patched(kind, entry, patch) }]),
+    /** `seen` is the record as its form opened, so that text and photos that arrived since then stay. */
+    update<Kind extends EditableKind>(
+      kind: Kind,
+      id: string,
+      patch: Patch<Kind>,
+      seen?: Patch<Kind>,
+    ) {
+      function revise(entry: Entry | null) {
+        if (!entry || isGone(entry)) throw new ApiError("not-found", "This has been deleted.");
+        const edit = editOf(kind, entry, patch, seen);
+        return edit ? withEdit(kind, entry, stamp(edit)) : entry;
+      }
+      return replica.commit([{ kind, id, revise }]);
+    },
 
-    delete: (kind: RecordKind, id: string) => replica.commit([deletionOf({ kind, id })]),
+    delete: (kind: RecordKind, id: string) => deleteMany(kind, [id]),
+    deleteMany,
 
     adopt<Kind extends ServerMadeKind>(kind: Kind, record: RecordOf<Kind>) {
       const adopted: Entry = { base: record, edits: [], isUnconfirmed: true };

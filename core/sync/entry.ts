@@ -1,26 +1,33 @@
 import { z } from "zod";
-import type { ServerCopy } from "../api/sync";
-import { tabulate } from "../collections";
-import { lazy } from "../lazy";
-import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "../records";
+import { type CopyContent, provenanceSchema } from "../api/sync";
+import { parseStoredRecord, type RecordKind, type RecordOf } from "../records";
 import {
   applyEdit,
+  blankOf,
   type Edit,
   editSchema,
   type Fields,
   fieldsSchema,
-  isApplied,
-  MAX_EDITS,
+  isBlank,
 } from "./edits";
+import { combinePartChanges } from "./parts";
+import { isApplied, MAX_EDITS } from "./stamps";
 
 /** A record and its place in the queue, stored as one value so that no crash can part them. */
 export const entrySchema = z.object({
-  /** The server's last word, with any fields that this version of the app does not know. */
+  /**
+   * The server's last word, with any fields that this version of the app does not know. It is blank
+   * for a deleted record, whose entry stays so that a restored server can be told of the deletion.
+   */
   base: fieldsSchema,
+  provenance: provenanceSchema.optional(),
   edits: z.array(editSchema),
+  /** Deleted here, and the server has yet to hear of it. */
   isDeleted: z.literal(true).optional(),
-  /** Came in a function's reply, which a later change or deletion may have overtaken. */
+  /** Needs the server's copy: it came in a function's reply, or its points file is damaged. */
   isUnconfirmed: z.literal(true).optional(),
+  /** The server was restored from a backup, and may have lost `base`. */
+  mustResend: z.literal(true).optional(),
   rejection: z.string().optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
@@ -34,47 +41,93 @@ export interface SyncMarks {
 /** A record as the app shows it. */
 export type Stored<Kind extends RecordKind> = RecordOf<Kind> & SyncMarks;
 
-export function fieldsOf({ base, edits }: Entry): Fields {
-  return edits.reduce(applyEdit, base);
+export function fieldsOf(kind: RecordKind, { base, edits }: Entry): Fields {
+  return edits.reduce((fields, edit) => applyEdit(kind, fields, edit), base);
 }
 
-export function isUnsynced({ edits, isDeleted }: Entry): boolean {
-  return edits.length > 0 || isDeleted === true;
+/** Whether the record has been deleted, here or elsewhere. */
+export function isGone({ base, edits, isDeleted }: Entry): boolean {
+  return isDeleted === true || (edits.length === 0 && isBlank(base));
 }
 
-// Every record is parsed at each launch, so each kind's schema is compiled when it is first needed.
-const COMPILED = tabulate(RECORD_KINDS, (kind) => lazy(() => z.compile(RECORD_SCHEMAS[kind]))) as {
-  [Kind in RecordKind]: () => z.ZodType<RecordOf<Kind>>;
-};
+export function isUnsynced({ edits, isDeleted, mustResend }: Entry): boolean {
+  return edits.length > 0 || isDeleted === true || mustResend === true;
+}
 
 /** Null for a record that this version of the app cannot understand. */
 export function viewOf<Kind extends RecordKind>(kind: Kind, entry: Entry): Stored<Kind> | null {
-  const parsed = COMPILED[kind]().safeParse(fieldsOf(entry));
-  if (!parsed.success) return null;
+  const record = parseStoredRecord(kind, fieldsOf(kind, entry));
   const syncState = isUnsynced(entry) ? "local" : "synced";
-  return { ...parsed.data, syncState, rejection: entry.rejection };
+  return record && { ...record, syncState, rejection: entry.rejection };
 }
 
+/** The last copy that came from the server, or undefined for a record that it has never confirmed. */
+export function lastServerCopy({ base, provenance }: Entry): CopyContent | undefined {
+  if (isBlank(base)) return provenance && { ...provenance, fields: null };
+  return { applied: [], ...provenance, fields: base };
+}
+
+const emptied = ({ writer, number }: Edit): Edit => ({ writer, number, fields: {} });
+
+/** Queues an edit, and drops from the queue whatever it makes needless. */
 export function withEdit(kind: RecordKind, entry: Entry, edit: Edit): Entry {
+  const next = { ...entry, isDeleted: undefined, rejection: undefined };
+  if (edit.action === "delete") {
+    const edits = withoutEmpty(entry.edits.map(emptied), edit);
+    return { ...next, base: blankOf(entry.base), edits, isDeleted: true };
+  }
   // The server checks every step of a trip's status, so none may be skipped.
-  const earlier = kind === "trips" ? entry.edits : withoutSuperseded(entry.edits, edit);
-  return { ...entry, edits: [...earlier, edit], rejection: undefined };
+  if (kind === "trips") return { ...next, edits: [...entry.edits, edit] };
+  return { ...next, edits: supersede(entry.edits, edit) };
+}
+
+/** The queue with `latest` at its end, having taken over its fields from the edits before it. */
+function supersede(edits: readonly Edit[], latest: Edit): Edit[] {
+  const parts = latest.parts && { ...latest.parts };
+  const earlier = edits.map((edit) => {
+    if (edit.action) return edit;
+    const kept = { ...edit, fields: { ...edit.fields }, parts: edit.parts && { ...edit.parts } };
+    for (const name of Object.keys(latest.fields)) {
+      if (parts?.[name]) {
+        // A whole value stays, since the parts were added to it.
+        if (!kept.parts?.[name]) continue;
+        parts[name] = combinePartChanges(kept.parts[name], parts[name]);
+        delete kept.parts[name];
+      }
+      delete kept.fields[name];
+    }
+    return kept;
+  });
+  return withoutEmpty(earlier, { ...latest, parts });
 }
 
 // An emptied edit of another writer stays, so that a late copy of it is known as already applied.
-function withoutSuperseded(edits: readonly Edit[], latest: Edit): Edit[] {
-  return edits.flatMap((edit, index) => {
-    const kept = Object.entries(edit.fields).filter(([name]) => !(name in latest.fields));
-    const isRecent = edits.length - index < MAX_EDITS / 2;
-    const isNeeded = kept.length > 0 || (edit.writer !== latest.writer && isRecent);
-    return isNeeded ? [{ ...edit, fields: Object.fromEntries(kept) }] : [];
+function withoutEmpty(earlier: readonly Edit[], latest: Edit): Edit[] {
+  const needed = earlier.filter(({ action, fields, writer }, index) => {
+    const isRecent = earlier.length - index < MAX_EDITS / 2;
+    return action || Object.keys(fields).length > 0 || (writer !== latest.writer && isRecent);
   });
+  return [...needed, latest];
 }
 
-/** Null when the record is gone. Edits that the server has not yet seen stay on top of its copy. */
-export function withServerCopy(entry: Entry | null, { fields, applied }: ServerCopy): Entry | null {
-  if (!fields) return null;
-  if (entry?.isDeleted) return entry;
-  const edits = entry?.edits.filter((edit) => !isApplied(edit, applied)) ?? [];
-  return { base: fields, edits, rejection: edits.length > 0 ? entry?.rejection : undefined };
+/** Takes in the server's copy. Edits that the server has not yet seen stay on top of it. */
+export function withServerCopy(entry: Entry | null, copy: CopyContent): Entry | null {
+  const { fields, applied, fieldStamps, signature } = copy;
+  const provenance = { applied, fieldStamps, signature };
+  if (!entry) return fields && { base: fields, provenance, edits: [] };
+
+  const unseen = entry.edits.filter((edit) => !isApplied(edit, applied));
+  const edits = fields ? unseen : afterDeletion(unseen);
+  // A deletion queued in format 1 has no edit of its own.
+  const isWaiting = edits.length > 0 || (entry.isDeleted && fields && entry.edits.length === 0);
+  const settled = { base: fields ?? blankOf(entry.base), provenance, edits };
+  return isWaiting
+    ? { ...settled, isDeleted: entry.isDeleted, rejection: entry.rejection }
+    : settled;
+}
+
+/** What is left to send for a record that the server has deleted: nothing, short of a creation or a deletion. */
+function afterDeletion(edits: readonly Edit[]): Edit[] {
+  const first = edits.findIndex(({ action }) => action);
+  return first < 0 ? [] : [...edits.slice(0, first).map(emptied), ...edits.slice(first)];
 }

@@ -1,44 +1,60 @@
 import {
   type Address,
   type Change,
+  FIRST_VERSION,
   MAX_CHANGES,
   MAX_SYNC_BYTES,
-  pathOf,
-  type ServerCopy,
   type SyncReply,
   type SyncRequest,
 } from "../api/sync";
 import { RECORD_KINDS, type RecordKind } from "../records";
-import { deletionOf } from "./editor";
-import { type Entry, withServerCopy } from "./entry";
-import type { Replica, Revision } from "./replica";
-import { chunksOf } from "./trackPoints";
+import { type Entry, lastServerCopy } from "./entry";
+import { type Outgoing, receiveReply } from "./receive";
+import type { Replica } from "./replica";
+import type { Progress } from "./shelf";
 
 /** A character takes up to three bytes, and the last change of a batch may overshoot. */
 const MAX_BATCH_CHARACTERS = MAX_SYNC_BYTES / 4;
-const KINDS_WITH_FILES: RecordKind[] = ["catches", "observations", "trackChunks"];
 
 type Send = (request: SyncRequest) => Promise<SyncReply>;
-
-interface Outgoing {
-  change: Change;
-  /** As it stood when the change left. */
-  entry: Entry | undefined;
-}
 
 /** Pushes and pulls until nothing is left. It can stop at any step, but only one may run at a time. */
 export async function synchronize(replica: Replica, send: Send): Promise<void> {
   await replica.load();
-  let cursor = await replica.shelf.readCursor();
+  const { shelf } = replica;
+  let progress = await shelf.readProgress();
   let hasMore = true;
   while (hasMore || firstQueuedKind(replica)) {
     const batch = await nextBatch(replica);
-    const reply = await send({ changes: batch.map(({ change }) => change), cursor });
-    await receive(replica, batch, reply);
-    // Last, so that a crash before it brings the same page again.
-    if (reply.copies.length > 0) await replica.shelf.writeCursor(reply.cursor);
-    ({ cursor, hasMore } = reply);
+    const reply = await send({ changes: batch.map(({ change }) => change), ...progress });
+    hasMore = reply.hasMore;
+    if (reply.wasRestored) {
+      progress = await startOver(replica);
+      continue;
+    }
+    // The version goes first, so that the phone never holds a copy from a later one than it reports.
+    const { cursor, version = progress.version } = reply;
+    if (version.token !== progress.version.token) await shelf.writeVersion(version);
+    await receiveReply(replica, batch, reply);
+    // The cursor goes last, so that a crash before it brings the same page again.
+    if (JSON.stringify(cursor) !== JSON.stringify(progress.cursor)) await shelf.writeCursor(cursor);
+    progress = { cursor, version };
   }
+}
+
+/** After a restore, queues all that the phone had from the server, and pulls from the beginning. */
+async function startOver(replica: Replica): Promise<Progress> {
+  const revise = (entry: Entry | null): Entry | null =>
+    entry && lastServerCopy(entry) ? { ...entry, mustResend: true, rejection: undefined } : entry;
+  for (const kind of RECORD_KINDS) {
+    const ids = [...replica.tables[kind].entries.keys()];
+    await replica.commitInBatches(ids.map((id) => ({ kind, id, revise })));
+  }
+  await replica.onServerRestored();
+  await replica.shelf.writeCursor({});
+  // Last, so that after a crash the server reports the restore again.
+  await replica.shelf.writeVersion(FIRST_VERSION);
+  return { cursor: {}, version: FIRST_VERSION };
 }
 
 function firstQueuedKind(replica: Replica): RecordKind | undefined {
@@ -55,64 +71,25 @@ async function nextBatch(replica: Replica): Promise<Outgoing[]> {
   for (const id of queued) {
     if (batch.length === MAX_CHANGES || characters > MAX_BATCH_CHARACTERS) break;
     const entry = entries.get(id);
-    const change = await changeOf(replica, { kind, id }, entry);
+    const plain = changeOf({ kind, id }, entry);
+    const change = kind === "trackChunks" ? await withPoints(replica, plain) : plain;
     characters += JSON.stringify(change).length;
     batch.push({ change, entry });
   }
   return batch;
 }
 
-async function changeOf(replica: Replica, address: Address, entry?: Entry): Promise<Change> {
-  let edits = entry?.edits ?? [];
-  if (address.kind === "trackChunks" && edits.length > 0) {
-    const points = await replica.shelf.readPoints(address.id);
-    edits = edits.map((edit) => ({ ...edit, fields: { ...edit.fields, points } }));
-  }
-  return { ...address, edits, isDeleted: entry?.isDeleted ?? false };
+function changeOf(address: Address, entry?: Entry): Change {
+  const change = { ...address, edits: entry?.edits ?? [], isDeleted: entry?.isDeleted ?? false };
+  return entry?.mustResend ? { ...change, resent: lastServerCopy(entry) } : change;
 }
 
-async function receive(replica: Replica, batch: Outgoing[], { copies, rejections }: SyncReply) {
-  const sent = new Map(batch.map(({ change, entry }) => [pathOf(change), entry]));
-  await replica.commit(
-    rejections.map(({ reason, ...address }) => ({
-      ...address,
-      // A record that was changed meanwhile gets another try.
-      revise: (entry) =>
-        entry && entry === sent.get(pathOf(address)) ? { ...entry, rejection: reason } : entry,
-    })),
-  );
-
-  const revisions: Revision[] = [];
-  for (const received of copies) {
-    const copy = await settleFiles(replica, received);
-    revisions.push({
-      kind: copy.kind,
-      id: copy.id,
-      revise: (entry) => withServerCopy(entry, copy),
-    });
-  }
-  await replica.commit(revisions);
-
-  // Asking once is enough for a record that the server does not have.
-  for (const { change } of batch) {
-    const table = replica.tables[change.kind];
-    if (!table.unsynced.has(change.id)) table.queued.delete(change.id);
-  }
-}
-
-/** Brings what lies outside a record's own key into line, and returns what belongs inside it. */
-async function settleFiles(replica: Replica, copy: ServerCopy): Promise<ServerCopy> {
-  const { kind, id, fields } = copy;
-  if (fields && kind === "trackChunks") {
-    await replica.shelf.writePoints(id, fields.points);
-    return { ...copy, fields: { ...fields, points: [] } };
-  }
-  if (!fields && kind === "tracks") {
-    const chunks = chunksOf(replica, id);
-    await replica.commit(chunks.map((chunk) => deletionOf({ kind: "trackChunks", id: chunk.id })));
-  }
-  if (!fields && KINDS_WITH_FILES.includes(kind) && replica.tables[kind].has(id)) {
-    await replica.shelf.removeAttachments(id);
-  }
-  return copy;
+async function withPoints(replica: Replica, change: Change): Promise<Change> {
+  const { id, edits, resent } = change;
+  const points = await replica.shelf.readPoints(id);
+  return {
+    ...change,
+    edits: edits.map((edit) => ({ ...edit, fields: { ...edit.fields, points } })),
+    resent: resent?.fields ? { ...resent, fields: { ...resent.fields, points } } : undefined,
+  };
 }

@@ -4,4 +4,4 @@ export type { Stored, SyncMarks } from "./entry";
 export { synchronize } from "./exchange";
 export { Replica } from "./replica";
 export { type Device, openShelf } from "./shelf";
-export { chunksOf, pointsOf } from "./trackPoints";
+export { countChunks, pointsOf } from "./trackPoints";

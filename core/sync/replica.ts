@@ -7,7 +7,7 @@ import type { Shelf } from "./shelf";
 import { Table } from "./table";
 
 /** Few enough that reading or writing them does not hold up the screen, or a catch. */
-export const STORAGE_BATCH = 200;
+const STORAGE_BATCH = 200;
 
 export interface Revision extends Address {
   /** Returns the same entry to leave it alone, or null to remove it. */
@@ -28,6 +28,8 @@ export class Replica {
   constructor(
     readonly shelf: Shelf,
     private readonly onChange: () => void,
+    /** Runs when the server turns out to have been restored from a backup, until it has once succeeded. */
+    readonly onServerRestored: () => Promise<void> = async () => {},
   ) {}
 
   /** Reads everything once. After a failure, the next call tries again. */
@@ -41,6 +43,16 @@ export class Replica {
   /** Revisions run one batch at a time, and never wait for the load. */
   commit(revisions: readonly Revision[]): Promise<void> {
     return this.inTurn(() => this.write(revisions));
+  }
+
+  /** For any number of revisions. Other saves get their turn between its batches. */
+  async commitInBatches(revisions: readonly Revision[], onProgress?: (done: number) => void) {
+    let done = 0;
+    for (const batch of inBatches(revisions, STORAGE_BATCH)) {
+      await this.commit(batch);
+      done += batch.length;
+      onProgress?.(done);
+    }
   }
 
   private async readAll(): Promise<void> {

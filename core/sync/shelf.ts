@@ -1,6 +1,16 @@
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
-import { type Address, addressSchema, type Cursor, cursorSchema, pathOf } from "../api/sync";
+import {
+  type Address,
+  addressSchema,
+  type AnyAddress,
+  type Cursor,
+  cursorSchema,
+  FIRST_VERSION,
+  pathOf,
+  type Version,
+  versionSchema,
+} from "../api/sync";
 import { fromStoredText, toStoredText } from "../formatVersion";
 import { lazy } from "../lazy";
 import { type TrackPoint, trackPointSchema } from "../records";
@@ -26,6 +36,12 @@ export interface Device {
 export const UNREADABLE = "unreadable";
 export type Found = Entry | typeof UNREADABLE | null;
 
+/** How far a phone has synced. */
+export interface Progress {
+  cursor: Cursor;
+  version: Version;
+}
+
 const pointsSchema = lazy(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -40,7 +56,8 @@ function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
 export function openShelf({ storage, files, newId }: Device, root: string) {
   const prefix = `${root}records/`;
   const cursorKey = `${root}sync-cursor`;
-  const keyOf = (address: Address) => prefix + pathOf(address);
+  const versionKey = `${root}sync-version`;
+  const keyOf = (address: AnyAddress) => prefix + pathOf(address);
   const folderOf = (id: string) => `${root}attachments/${id}`;
   const pointsPath = (chunkId: string) => `${folderOf(chunkId)}/points.json`;
 
@@ -70,7 +87,7 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
     },
 
     /** A null entry is removed. */
-    async write(entries: readonly (Address & { entry: Entry | null })[]): Promise<void> {
+    async write(entries: readonly (AnyAddress & { entry: Entry | null })[]): Promise<void> {
       const kept = entries.filter(({ entry }) => entry);
       const gone = entries.filter(({ entry }) => !entry);
       if (kept.length > 0)
@@ -85,10 +102,14 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
     },
 
     /** Losing the cursor costs only a longer pull. */
-    async readCursor(): Promise<Cursor> {
-      const [text] = await readTexts([cursorKey]);
-      return (text && decode(text, cursorSchema)) || {};
+    async readProgress(): Promise<Progress> {
+      const [cursor, version] = await readTexts([cursorKey, versionKey]);
+      return {
+        cursor: (cursor && decode(cursor, cursorSchema)) || {},
+        version: (version && decode(version, versionSchema)) || FIRST_VERSION,
+      };
     },
+    writeVersion: (version: Version) => storage.multiSet([[versionKey, toStoredText(version)]]),
     writeCursor: (cursor: Cursor) => storage.multiSet([[cursorKey, toStoredText(cursor)]]),
 
     /** Null when the file is missing or damaged. */

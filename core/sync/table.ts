@@ -1,5 +1,5 @@
 import type { RecordKind } from "../records";
-import { type Entry, isUnsynced, type Stored, viewOf } from "./entry";
+import { type Entry, isGone, isUnsynced, type Stored, viewOf } from "./entry";
 import { type Found, UNREADABLE } from "./shelf";
 
 /** One kind's records in memory, indexed so that no save or sync has to look through them all. */
@@ -26,7 +26,8 @@ export class Table<Kind extends RecordKind> {
 
   put(id: string, found: Found): void {
     const entry = found === UNREADABLE ? null : found;
-    const record = entry && !entry.isDeleted ? viewOf(this.kind, entry) : null;
+    const isDeleted = entry !== null && isGone(entry);
+    const record = entry && !isDeleted ? viewOf(this.kind, entry) : null;
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);
     if (record) this.records.set(id, record);
@@ -40,6 +41,6 @@ export class Table<Kind extends RecordKind> {
     mark(this.unsynced, hasChanges);
     mark(this.rejected, isRejected);
     mark(this.queued, (hasChanges || needsCopy) && !isRejected);
-    mark(this.unreadable, found !== null && !record && !entry?.isDeleted);
+    mark(this.unreadable, found !== null && !record && !isDeleted);
   }
 }

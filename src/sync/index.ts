@@ -1,5 +1,5 @@
 export type { Draft, Patch, Stored } from "@core/sync";
-export { loadRecords } from "./openStore";
+export { loadRecords, onServerRestored } from "./openStore";
 export * from "./reading";
 export { syncNow } from "./syncing";
 export {
@@ -9,6 +9,7 @@ export {
   createRecord,
   createRecords,
   deleteRecord,
+  deleteRecords,
   retryRejected,
   saveFailure,
   updateRecord,

@@ -26,13 +26,27 @@ export function announceChange(): void {
   storeState.revision++;
 }
 
+type RestoreListener = (uid: string) => Promise<void> | void;
+const restoreListeners = new Set<RestoreListener>();
+
+/**
+ * Calls `listener` when the server turns out to have been restored from a backup, once the account's
+ * records are queued to go again. If it fails or the app dies first, the next sync calls it again.
+ */
+export function onServerRestored(listener: RestoreListener): () => void {
+  restoreListeners.add(listener);
+  return () => void restoreListeners.delete(listener);
+}
+
 /** The signed-in account's store, or null for a guest. It needs no screen, so a background task can use it. */
 export function currentStore(): AccountStore | null {
   const uid = currentUid();
   if (uid === null) return (open = null);
   if (open?.uid === uid) return open;
   const device = { storage: AsyncStorage, files: getServices().files, newId: randomUUID };
-  const replica = new Replica(openShelf(device, accountPath(uid)), announceChange);
+  const replica = new Replica(openShelf(device, accountPath(uid)), announceChange, async () => {
+    for (const listener of restoreListeners) await listener(uid);
+  });
   const editor = createEditor(replica, uid, randomUUID);
   return (open = { uid, replica, editor, hasLoadFailed: false, syncFailure: null });
 }

@@ -2,7 +2,7 @@ import { useAccount } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { sum } from "@core/math";
 import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
-import { chunksOf, pointsOf, type Stored } from "@core/sync";
+import { countChunks, pointsOf, type Stored } from "@core/sync";
 import { currentStore, requireStore, storeState } from "./openStore";
 
 /** Chunks are read through their track. */
@@ -48,7 +48,7 @@ export function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
 export function useTrackChunkCount(trackId: string): number {
   return useFromStore(() => {
     const store = currentStore();
-    return store ? chunksOf(store.replica, trackId).length : 0;
+    return store ? countChunks(store.replica, trackId).intact : 0;
   });
 }
 

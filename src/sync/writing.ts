@@ -40,17 +40,24 @@ export function createRecords<Kind extends CreatableKind>(
   return edit((editor) => editor.create(kind, drafts, onProgress));
 }
 
+/** A form passes `seen`, the record as it opened, so that text and photos that arrived since then stay. */
 export function updateRecord<Kind extends EditableKind>(
   kind: Kind,
   id: string,
   patch: Patch<Kind>,
+  seen?: Patch<Kind>,
 ) {
-  return edit((editor) => editor.update(kind, id, patch));
+  return edit((editor) => editor.update(kind, id, patch, seen));
 }
 
-/** Its photos, or a track's chunks, follow once the server has the deletion. */
+/** A track's chunks go with it. Photos follow once the server has the deletion. */
 export function deleteRecord(kind: ListedKind, id: string) {
   return edit((editor) => editor.delete(kind, id));
+}
+
+/** For any number of records. Other saves get their turn between its batches. */
+export function deleteRecords(kind: ListedKind, ids: readonly string[]) {
+  return edit((editor) => editor.deleteMany(kind, ids));
 }
 
 /** Keeps a record that a function wrote and sent in its reply, without waiting for the next sync. */

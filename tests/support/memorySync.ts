@@ -1,11 +1,12 @@
 import { pathOf, syncRecords, type SyncRequest } from "@core/api/sync";
+import { createQueue } from "@core/queue";
 import type { EnvSnapshot, Moment, RecordKind } from "@core/records";
 import { blankSnapshot } from "@core/snapshot";
 import { createEditor, type Device, type Draft, openShelf, Replica, synchronize } from "@core/sync";
 import type { SnapshotSource } from "@functions/records/completion";
 import type { NumberedCopy } from "@functions/records/documents";
-import { headSchema, type Ledger } from "@functions/records/ledger";
-import { handleSync } from "@functions/records/sync";
+import { type Head, headSchema, type Ledger } from "@functions/records/ledger";
+import { handleSync, type OnRecordsChanged } from "@functions/records/sync";
 
 export const UID = "skipper";
 export const ROOT = `accounts/${UID}/`;
@@ -47,25 +48,38 @@ export function memoryStorage(
   };
 }
 
-function memoryLedger(records: Map<string, NumberedCopy>): Ledger {
-  let head = headSchema.parse({});
-  let last: Promise<unknown> = Promise.resolve();
+/** What Firestore holds of one account. */
+interface Database {
+  head: Head;
+  records: Map<string, NumberedCopy>;
+  tokenPages: number[][];
+}
+
+function memoryLedger(database: Database): Ledger {
+  const { records } = database;
+  const inTurn = createQueue();
   return {
     uid: UID,
-    transact(work) {
-      const result = last.then(() =>
+    signingKey: async () => "signing key",
+    transact: (work) =>
+      inTurn(() =>
         work({
-          head,
+          head: database.head,
           read: async (addresses) => addresses.flatMap((one) => records.get(pathOf(one)) ?? []),
-          write(next, copies) {
-            head = next;
+          findChunks: async (trackIds, limit) =>
+            [...records.values()]
+              .filter(({ kind }) => kind === "trackChunks")
+              .filter(({ fields }) => trackIds.includes(fields?.trackId as string))
+              .slice(0, limit),
+          readTokens: async (page) => database.tokenPages[page] ?? [],
+          write(head, copies) {
+            database.head = head;
             for (const copy of copies) records.set(pathOf(copy), copy);
           },
+          erase: (addresses) => addresses.forEach((one) => records.delete(pathOf(one))),
+          archiveTokens: (page, tokens) => void (database.tokenPages[page] = [...tokens]),
         }),
-      );
-      last = result;
-      return result;
-    },
+      ),
     changedAfter: async (kind, sequence, limit) =>
       [...records.values()]
         .filter((copy) => copy.kind === kind && copy.sequence > sequence)
@@ -80,19 +94,30 @@ const NO_HISTORY: SnapshotSource = {
 };
 
 /** The real sync handler, behind its endpoint's schemas, over records in memory. */
-export function memoryServer(snapshots = NO_HISTORY) {
+export function memoryServer(snapshots = NO_HISTORY, onRecordsChanged?: OnRecordsChanged) {
   const records = new Map<string, NumberedCopy>();
-  const ledger = memoryLedger(records);
+  const database: Database = { head: headSchema.parse({}), records, tokenPages: [] };
+  const ledger = memoryLedger(database);
   const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
   async function send(request: SyncRequest) {
     const reply = await handleSync(
       ledger,
       snapshots,
       syncRecords.request.parse(overTheWire(request)),
+      onRecordsChanged,
     );
     return syncRecords.reply.parse(overTheWire(reply));
   }
-  return { records, ledger, send };
+  /** Takes a backup, and returns the function that restores it. */
+  function backUp() {
+    const [head, saved, tokenPages] = [database.head, [...records], [...database.tokenPages]];
+    return () => {
+      Object.assign(database, { head, tokenPages: [...tokenPages] });
+      records.clear();
+      for (const [path, copy] of saved) records.set(path, copy);
+    };
+  }
+  return { records, ledger, send, backUp };
 }
 
 /** One run of the app on a device. Calling it again is a restart. */

@@ -17,14 +17,19 @@ export function headDoc(db: Firestore, uid: string) {
   return userDoc(db, uid).collection("sync").doc("head");
 }
 
-/** A deleted record leaves a document with none of its fields, so that it can never come back. */
-export function toDocument({ fields, applied, sequence }: NumberedCopy): DocumentData {
-  const sync = { sequence, applied, isDeleted: fields === null };
+/** A deleted record leaves a document with none of its fields, so that no stale edit brings it back. */
+export function toDocument({
+  fields,
+  applied,
+  fieldStamps = {},
+  sequence,
+}: NumberedCopy): DocumentData {
+  const sync = { sequence, applied, fieldStamps, isDeleted: fields === null };
   return { ...fields, formatVersion: FORMAT_VERSION, sync };
 }
 
 export function fromDocument(kind: RecordKind, stored: DocumentSnapshot): NumberedCopy {
   const { sync, formatVersion: _, ...fields } = stored.data()!;
-  const { sequence, applied, isDeleted } = sync;
-  return { kind, id: stored.id, fields: isDeleted ? null : fields, applied, sequence };
+  const { sequence, applied, fieldStamps, isDeleted } = sync;
+  return { kind, id: stored.id, fields: isDeleted ? null : fields, applied, fieldStamps, sequence };
 }

@@ -3,19 +3,16 @@ import type { Change, ServerCopy } from "@core/api/sync";
 import { tabulate } from "@core/collections";
 import {
   canBecome,
+  isServerMade,
+  parseStoredRecord,
   RECORD_SCHEMAS,
   type RecordKind,
   tripSchema,
   writableFields,
 } from "@core/records";
-import {
-  applyEdit,
-  type Edit,
-  type Fields,
-  isApplied,
-  linkedFields,
-  MAX_EDITS,
-} from "@core/sync/edits";
+import { applyEdit, type Edit, type Fields, isBlank, linkedFields } from "@core/sync/edits";
+import { addStamps, type EditHistory, isApplied } from "@core/sync/stamps";
+import { CREATION, recordEdit } from "./fieldStamps";
 
 const statusSchema = tripSchema.pick({ status: true });
 
@@ -23,32 +20,60 @@ const statusSchema = tripSchema.pick({ status: true });
  * The record after a phone's change, field by field, or `current` itself when the change adds
  * nothing. Throws the reason if the change breaks a rule.
  */
-export function merge(uid: string, current: ServerCopy | undefined, change: Change) {
+export function merge(
+  uid: string,
+  current: ServerCopy | undefined,
+  change: Change,
+): ServerCopy | undefined {
   const { kind, id } = change;
-  if (current?.fields === null) return current;
-  if (change.isDeleted) return { kind, id, fields: null, applied: [] };
-
-  let applied = current?.applied ?? [];
+  const applied = current?.applied ?? [];
   const edits = change.edits.filter((edit) => !isApplied(edit, applied));
+  if (current?.fields === null && !edits.some(({ action }) => action)) return current;
+  // A deletion that comes with its edit is known when it repeats, and spares a record created since.
+  const isRepeat = edits.length === 0 && change.edits.at(-1)?.action === "delete";
+  if (change.isDeleted && !isRepeat) {
+    return { kind, id, fields: null, applied: addStamps(applied, edits) };
+  }
   if (edits.length === 0) return current;
-  if (!current && (kind === "trips" || kind === "reports")) {
+  if (isServerMade(kind) && (!current?.fields || edits.some(({ action }) => action))) {
     throw new ApiError("not-found", "This is not in your account.");
   }
 
-  const before = current?.fields ?? { id, userId: uid };
-  let merged = before;
+  const blank = { id, userId: uid };
+  let stored = current?.fields ?? blank;
+  let merged = current?.fields;
+  let history: EditHistory = { applied, fieldStamps: current?.fieldStamps };
   for (const edit of edits) {
     checkFields(kind, edit);
-    if (takesEffect(kind, current && merged, edit)) merged = applyEdit(merged, edit);
-    const { writer, number } = edit;
-    applied = [...applied.filter((stamp) => stamp.writer !== writer), { writer, number }];
+    if (edit.action === "delete") {
+      [stored, merged, history] = [blank, null, { applied: addStamps(history.applied, [edit]) }];
+    } else if (takesEffect(kind, merged, edit)) {
+      const next = applyEdit(kind, merged ?? blank, edit);
+      const edited = merged ? [...Object.keys(edit.fields), ...changedFields(merged, next)] : [];
+      history = recordEdit(kind, history, edit, edit.action === "create" ? [CREATION] : edited);
+      merged = next;
+    } else {
+      history = recordEdit(kind, history, edit, []);
+    }
   }
+  return { kind, id, fields: merged ? checkRecord(kind, stored, merged) : null, ...history };
+}
 
-  // Edited values are stored as the schema returns them. The rest stay, known to it or not.
-  const valid: Fields = parseOrRefuse(RECORD_SCHEMAS[kind], merged);
-  const edited = edits.flatMap(({ fields }) => Object.keys(fields));
-  const fields = applyEdit(before, { fields: tabulate(edited, (name) => valid[name] ?? null) });
-  return { kind, id, fields, applied: applied.slice(-MAX_EDITS) };
+function changedFields(before: Fields, after: Fields): string[] {
+  return Object.keys({ ...before, ...after }).filter((name) => before[name] !== after[name]);
+}
+
+/**
+ * Checks the fields that differ from the stored ones, and returns them as the schema does. The rest
+ * stay as they are, even where a newer server wrote what this one does not know.
+ */
+export function checkRecord(kind: RecordKind, stored: Fields, merged: Fields): Fields {
+  const changed = changedFields(stored, merged);
+  const changesIn = (fields: Fields) => tabulate(changed, (name) => fields[name]);
+  const known = isBlank(stored) ? stored : (parseStoredRecord(kind, stored) ?? stored);
+  const valid = parseOrRefuse(RECORD_SCHEMAS[kind], { ...known, ...changesIn(merged) });
+  const fields = Object.entries({ ...stored, ...changesIn(valid) });
+  return Object.fromEntries(fields.filter(([, value]) => value !== undefined));
 }
 
 function checkFields(kind: RecordKind, { fields }: Edit): void {
@@ -64,9 +89,15 @@ function checkFields(kind: RecordKind, { fields }: Edit): void {
 }
 
 /** An edit that another device has overtaken is acknowledged all the same, and the phone takes our copy. */
-function takesEffect(kind: RecordKind, existing: Fields | undefined, edit: Edit): boolean {
+function takesEffect(kind: RecordKind, existing: Fields | null | undefined, edit: Edit): boolean {
+  if (edit.action === "create") return !existing;
+  if (existing === null) return false;
   if (kind === "trackChunks") return !existing;
-  if (kind !== "trips") return true;
+  return kind !== "trips" || canTakeStatus(existing, edit.fields);
+}
+
+/** Whether a trip may go from the status in one set of fields to that in another. */
+export function canTakeStatus(from: unknown, to: unknown): boolean {
   const statusOf = (fields: unknown) => parseOrRefuse(statusSchema, fields).status;
-  return canBecome(statusOf(existing), statusOf(edit.fields));
+  return canBecome(statusOf(from), statusOf(to));
 }

@@ -1,59 +1,120 @@
 import { ApiError } from "@core/api/errors";
-import { type Change, pathOf, type ServerCopy, type SyncReply } from "@core/api/sync";
+import { type Address, type Change, pathOf, type ServerCopy, type SyncReply } from "@core/api/sync";
+import { isOfKnownKind } from "@core/records";
+import type { Fields } from "@core/sync/edits";
 import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
-import type { LedgerTransaction } from "./ledger";
+import { addEarlyDeletions, earlyDeletionsOf, findOrphanedChunks, trackOf } from "./deletions";
+import type { Head, LedgerTransaction } from "./ledger";
 import { merge } from "./merge";
+import { mergeResent } from "./resent";
 
 const NUMBERED_PER_SYNC = 50;
 
-/** Merges a batch into the account's records, and numbers each record that it changes. */
+/** A phone's changes to one account. */
+export interface Batch {
+  uid: string;
+  changes: readonly Change[];
+  /** Those that resend a trip or a report without the server's signature. */
+  unsigned: readonly Change[];
+}
+
+/** A record that a sync wrote. Its fields are null where it did not exist, or is deleted. */
+export interface RecordChange extends Address {
+  before: Fields | null;
+  after: Fields | null;
+}
+
+const byPath = <Item extends Address>(items: readonly Item[]) =>
+  new Map(items.map((item) => [pathOf(item), item]));
+
+/** Merges a batch into the account's records, and numbers each that it changes. The caller writes the result. */
 export async function push(
-  { head, read, write }: LedgerTransaction,
-  uid: string,
-  changes: readonly Change[],
+  transaction: LedgerTransaction,
+  batch: Batch,
   snapshots: SnapshotSource,
 ) {
-  const announced = head.unnumbered.slice(0, NUMBERED_PER_SYNC);
-  const due = dueRetries(head, snapshots.clock.now());
-  const stored = await read([...announced, ...due, ...changes]);
-  const before = new Map<string, ServerCopy>(stored.map((copy) => [pathOf(copy), copy]));
+  const { head, read } = transaction;
+  const now = snapshots.clock.now();
+  const announced = byPath(head.unnumbered.filter(isOfKnownKind).slice(0, NUMBERED_PER_SYNC));
+  const due = dueRetries(head, now);
+  const tracks = batch.changes.flatMap((change) => trackOf(change) ?? []);
+  const wanted = byPath<Address>([...announced.values(), ...due, ...batch.changes, ...tracks]);
+  const stored = byPath(await read([...wanted.values()]));
+  const early = earlyDeletionsOf(head).filter((copy) => wanted.has(pathOf(copy)));
+  const before = byPath<ServerCopy>([...early, ...stored.values()]);
 
+  const { after, rejections } = mergeBatch(before, batch);
+  const touched = [...after].map(([path, copy]) => ({ copy, previous: before.get(path) }));
+  const { completed, ...tallies } = await completeSnapshots(snapshots, touched, head, due);
+  for (const copy of completed) after.set(pathOf(copy), copy);
+
+  // Importing a backup over live data leaves newer documents with numbers that the head has not reached.
+  const needsNumber = (copy: ServerCopy) =>
+    announced.has(pathOf(copy)) ||
+    (stored.get(pathOf(copy))?.sequence ?? 0) > (head.sequences[copy.kind] ?? 0);
+  const changed = [...after.values()].filter(
+    (copy) => copy !== before.get(pathOf(copy)) || needsNumber(copy),
+  );
+  const resent = byPath(batch.changes.filter((change) => change.resent && !trackOf(change)));
+  const hasExisted = (copy: ServerCopy) =>
+    copy.fields !== null || stored.has(pathOf(copy)) || resent.has(pathOf(copy));
+
+  const sequences = { ...head.sequences };
+  const written = changed.filter(hasExisted).map((copy) => {
+    const sequence = (sequences[copy.kind] ?? 0) + 1;
+    sequences[copy.kind] = sequence;
+    return { ...copy, sequence };
+  });
+  const orphans = await findOrphanedChunks(transaction, written);
+  const neverArrived = changed.filter((copy) => !hasExisted(copy) && copy.kind !== "trackChunks");
+  const nextHead: Head = {
+    ...head,
+    ...tallies,
+    sequences,
+    unnumbered: head.unnumbered.filter((address) => !announced.has(pathOf(address))),
+    deletedTrackIds: orphans.deletedTrackIds,
+    earlyDeletions: addEarlyDeletions(head, neverArrived, now),
+  };
+
+  return {
+    head: nextHead,
+    written,
+    erased: orphans.chunks,
+    reads: wanted.size + orphans.reads,
+    copies: [...after.values()],
+    rejections,
+    recordChanges: written.map(({ kind, id, fields }): RecordChange => {
+      return { kind, id, before: before.get(pathOf({ kind, id }))?.fields ?? null, after: fields };
+    }),
+    hasMore: nextHead.unnumbered.some(isOfKnownKind) || orphans.deletedTrackIds.length > 0,
+  };
+}
+
+/** A change that breaks a rule is turned down with its reason, and holds up no other. */
+function mergeBatch(before: ReadonlyMap<string, ServerCopy>, { uid, changes, unsigned }: Batch) {
   const after = new Map(before);
+
+  function mergeChange(change: Change): ServerCopy | undefined {
+    const track = trackOf(change);
+    if (track && after.get(pathOf(track))?.fields === null) {
+      return { kind: change.kind, id: change.id, fields: null, applied: [] };
+    }
+    const current = after.get(pathOf(change));
+    const isUnsigned = unsigned.includes(change);
+    if (isUnsigned && !current) throw new ApiError("not-found", "This is not in your account.");
+    const resent = isUnsigned ? undefined : change.resent;
+    return merge(uid, resent ? mergeResent(uid, change, current, resent) : current, change);
+  }
+
   const rejections: SyncReply["rejections"] = [];
   for (const change of changes) {
     try {
-      const merged = merge(uid, after.get(pathOf(change)), change);
+      const merged = mergeChange(change);
       if (merged) after.set(pathOf(change), merged);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       rejections.push({ kind: change.kind, id: change.id, reason: error.message });
     }
   }
-
-  const touched = [...after].map(([path, copy]) => ({ copy, previous: before.get(path) }));
-  const { completed, ...tallies } = await completeSnapshots(snapshots, touched, head, due);
-  for (const copy of completed) after.set(pathOf(copy), copy);
-
-  const announcedPaths = announced.map(pathOf);
-  const changed = [...after].filter(
-    ([path, copy]) => copy !== before.get(path) || announcedPaths.includes(path),
-  );
-
-  const sequences = { ...head.sequences };
-  const numbered = changed.map(([, copy]) => {
-    const sequence = (sequences[copy.kind] ?? 0) + 1;
-    sequences[copy.kind] = sequence;
-    return { ...copy, sequence };
-  });
-  const unnumbered = head.unnumbered.slice(NUMBERED_PER_SYNC);
-  if (numbered.length + announced.length + due.length > 0)
-    write({ sequences, unnumbered, ...tallies }, numbered);
-
-  return {
-    copies: [...after.values()],
-    rejections,
-    sequencesBefore: head.sequences,
-    sequences,
-    hasMore: unnumbered.length > 0,
-  };
+  return { after, rejections };
 }

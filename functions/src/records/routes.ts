@@ -4,16 +4,17 @@ import { accountRoute, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { firestoreLedger } from "./ledger";
 import { snapshotHistory } from "./snapshots";
-import { handleSync } from "./sync";
+import { handleSync, type OnRecordsChanged } from "./sync";
 
 export function recordRoutes(
   platform: Platform,
   { conditions }: { conditions: ConditionsServices },
+  onRecordsChanged?: OnRecordsChanged,
 ): Route[] {
   const snapshots = snapshotHistory(platform, conditions);
   return [
     accountRoute(syncRecords, ({ uid, input }) =>
-      handleSync(firestoreLedger(platform.db, uid), snapshots, input),
+      handleSync(firestoreLedger(platform.db, uid), snapshots, input, onRecordsChanged),
     ),
   ];
 }

@@ -1,9 +1,16 @@
-import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@core/records";
+import { tabulate } from "@core/collections";
+import { parseStoredRecord, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@core/records";
+import type { Fields } from "@core/sync/edits";
+import type { EditHistory, Stamp } from "@core/sync/stamps";
 import { userDoc } from "@functions/platform";
 import { FieldValue, type Firestore } from "firebase-admin/firestore";
+import { isDeepStrictEqual } from "node:util";
 import { fromDocument, headDoc, recordDoc, toDocument } from "./documents";
+import { recordEdit } from "./fieldStamps";
 
-/** Null for one that is deleted, missing or another user's. */
+const SERVER_WRITER = "server";
+
+/** Null for one that is deleted, missing, another user's, or readable only by a newer server. */
 export async function readRecord<Kind extends RecordKind>(
   db: Firestore,
   uid: string,
@@ -12,7 +19,7 @@ export async function readRecord<Kind extends RecordKind>(
 ): Promise<RecordOf<Kind> | null> {
   const stored = await recordDoc(db, uid, { kind, id }).get();
   const fields = stored.exists ? fromDocument(kind, stored).fields : null;
-  return fields && RECORD_SCHEMAS[kind].parse(fields);
+  return fields && parseStoredRecord(kind, fields);
 }
 
 /** A user's records of one kind, or those of them that have the given values. */
@@ -25,7 +32,7 @@ export async function listRecords<Kind extends RecordKind>(
   let query = userDoc(db, uid).collection(kind).where("sync.isDeleted", "==", false);
   for (const [name, value] of Object.entries(having)) query = query.where(name, "==", value);
   const { docs } = await query.get();
-  return docs.map((stored) => RECORD_SCHEMAS[kind].parse(stored.data()));
+  return docs.flatMap((stored) => parseStoredRecord(kind, stored.data()) ?? []);
 }
 
 /**
@@ -50,16 +57,29 @@ export async function reviseRecord<Kind extends RecordKind>(
 ): Promise<void> {
   const address = { kind, id };
   const doc = recordDoc(db, uid, address);
-  const schema = RECORD_SCHEMAS[kind];
   await db.runTransaction(async (transaction) => {
     const stored = await transaction.get(doc);
     const before = stored.exists ? fromDocument(kind, stored) : undefined;
-    const record = revise(before?.fields ? schema.parse(before.fields) : null);
+    const known = before?.fields ? parseStoredRecord(kind, before.fields) : null;
+    const revised: Fields = RECORD_SCHEMAS[kind].parse(revise(known));
     if (before?.fields === null) return;
-    const fields = { ...before?.fields, ...schema.parse(record) };
-    const applied = before?.applied ?? [];
-    transaction.set(doc, toDocument({ ...address, fields, applied, sequence: 0 }));
+
+    // Fields that did not change stay as stored, with whatever a newer server put in them.
+    const old: Fields = known ?? {};
+    const changed = Object.keys(revised).filter(
+      (name) => !isDeepStrictEqual(revised[name], old[name]),
+    );
+    const fields = { ...before?.fields, ...tabulate(changed, (name) => revised[name]) };
+    const past = before ?? { applied: [] };
+    const history = recordEdit(kind, past, nextServerStamp(past), before ? changed : []);
+    transaction.set(doc, toDocument({ ...address, fields, ...history, sequence: 0 }));
     const unnumbered = FieldValue.arrayUnion(address);
     transaction.set(headDoc(db, uid), { unnumbered }, { merge: true });
   });
+}
+
+/** The server numbers its own edits by real time, which unlike a counter does not go back with a restore. */
+function nextServerStamp({ applied }: EditHistory): Stamp {
+  const last = applied.find(({ writer }) => writer === SERVER_WRITER)?.number ?? 0;
+  return { writer: SERVER_WRITER, number: Math.max(Date.now(), last + 1) };
 }

@@ -1,8 +1,13 @@
 import { type Cursor, pathOf, type SyncReply, type SyncRequest } from "@core/api/sync";
+import { sum } from "@core/math";
 import { RECORD_KINDS, type RecordKind } from "@core/records";
+import * as logger from "firebase-functions/logger";
 import type { SnapshotSource } from "./completion";
-import type { Ledger } from "./ledger";
-import { push } from "./push";
+import type { Head, Ledger, LedgerTransaction } from "./ledger";
+import { type Batch, push, type RecordChange } from "./push";
+import { findUnsigned, signCopies } from "./signatures";
+import { addUsage, checkUsage } from "./usage";
+import { addVersion, latestVersion, wasRestored } from "./versions";
 
 /** Records of each kind in one reply: fewer of those that are large. */
 const PAGE_SIZES: Record<RecordKind, number> = {
@@ -16,33 +21,101 @@ const PAGE_SIZES: Record<RecordKind, number> = {
   trackChunks: 10,
 };
 
+const RESTORED_REPLY: SyncReply = {
+  copies: [],
+  rejections: [],
+  cursor: {},
+  hasMore: true,
+  wasRestored: true,
+};
+
+/** Told of the records that a sync has created, changed or deleted, once they are saved and before it replies. */
+export type OnRecordsChanged = (uid: string, changes: readonly RecordChange[]) => Promise<void>;
+
 export async function handleSync(
   ledger: Ledger,
   snapshots: SnapshotSource,
   request: SyncRequest,
+  onRecordsChanged?: OnRecordsChanged,
 ): Promise<SyncReply> {
-  const pushed = await ledger.transact((transaction) =>
-    push(transaction, ledger.uid, request.changes, snapshots),
+  const { uid } = ledger;
+  const { changes } = request;
+  const batch = { uid, changes, unsigned: await findUnsigned(ledger, changes) };
+  const saved = await ledger.transact((transaction) =>
+    saveBatch(transaction, request, batch, snapshots),
   );
+  if (!saved) return RESTORED_REPLY;
 
-  const pages = await Promise.all(
-    RECORD_KINDS.map(async (kind) => {
-      const seen = request.cursor[kind] ?? 0;
-      const latest = pushed.sequences[kind] ?? 0;
-      // A phone that was up to date lacks only what this push wrote, which is in the reply already.
-      const isBehind = seen < (pushed.sequencesBefore[kind] ?? 0);
-      const copies = isBehind ? await ledger.changedAfter(kind, seen, PAGE_SIZES[kind]) : [];
-      const reached = copies.at(-1)?.sequence ?? latest;
-      return { kind, copies, reached, hasMore: reached < latest };
-    }),
-  );
+  if (saved.recordChanges.length > 0) {
+    await onRecordsChanged?.(uid, saved.recordChanges).catch((error) =>
+      logger.error("Records were saved, but what follows from that failed", error),
+    );
+  }
 
-  const cursor: Cursor = Object.fromEntries(pages.map(({ kind, reached }) => [kind, reached]));
-  const oldestFirst = [...pushed.copies, ...pages.flatMap(({ copies }) => copies)];
+  const pages = await Promise.all(saved.pages.map((page) => readPage(ledger, page)));
+  const oldestFirst = [...saved.copies, ...pages.flatMap(({ copies }) => copies)];
+  const copies = [...new Map(oldestFirst.map((copy) => [pathOf(copy), copy])).values()];
   return {
-    copies: [...new Map(oldestFirst.map((copy) => [pathOf(copy), copy])).values()],
-    rejections: pushed.rejections,
-    cursor,
-    hasMore: [pushed, ...pages].some(({ hasMore }) => hasMore),
+    copies: await signCopies(ledger, copies),
+    rejections: saved.rejections,
+    cursor: Object.fromEntries(pages.map(({ kind, reached }) => [kind, reached])),
+    hasMore: [saved, ...pages].some(({ hasMore }) => hasMore),
+    version: saved.version,
   };
+}
+
+/** Saves the batch, and counts it and the pages that will follow. Null if the phone must start over. */
+async function saveBatch(
+  transaction: LedgerTransaction,
+  request: SyncRequest,
+  batch: Batch,
+  snapshots: SnapshotSource,
+) {
+  const { head } = transaction;
+  const used = checkUsage(head, snapshots.clock.now());
+  if (await wasRestored(transaction, request)) return null;
+
+  const pushed = await push(transaction, batch, snapshots);
+  const pages = planPages(request.cursor, head, pushed.head);
+  const versions = pushed.written.length > 0 ? addVersion(transaction) : head.versions;
+  const reads = pushed.reads + sum(pages.map(({ size }) => size));
+  // A sync with nothing to do has read only the head, and writes nothing.
+  if (reads > 0) {
+    const writes = pushed.written.length + pushed.erased.length;
+    const usage = addUsage(used, { reads: reads + 1, writes: writes + 1 });
+    transaction.write({ ...pushed.head, versions, usage }, pushed.written);
+    transaction.erase(pushed.erased);
+  }
+  return { ...pushed, pages, version: latestVersion(versions) };
+}
+
+interface Page {
+  kind: RecordKind;
+  seen: number;
+  latest: number;
+  /** The most records that it can hold. */
+  size: number;
+  isPostponed: boolean;
+}
+
+function planPages(cursor: Cursor, before: Head, after: Head): Page[] {
+  return RECORD_KINDS.map((kind) => {
+    const seen = cursor[kind] ?? 0;
+    const latest = after.sequences[kind] ?? 0;
+    // A phone that was up to date lacks only what this push wrote, which is in the reply already.
+    const isBehind = seen < (before.sequences[kind] ?? 0);
+    // Chunks wait until those of deleted tracks are gone, or the phone would keep some for good.
+    const isPostponed = kind === "trackChunks" && after.deletedTrackIds.length > 0;
+    const size = isBehind && !isPostponed ? Math.min(latest - seen, PAGE_SIZES[kind]) : 0;
+    return { kind, seen, latest, size, isPostponed };
+  });
+}
+
+async function readPage(ledger: Ledger, { kind, seen, latest, size, isPostponed }: Page) {
+  if (isPostponed) return { kind, copies: [], reached: seen, hasMore: true };
+  const found = size > 0 ? await ledger.changedAfter(kind, seen, PAGE_SIZES[kind]) : [];
+  // What another sync has written since belongs to a later version than this reply's.
+  const copies = found.filter(({ sequence }) => sequence <= latest);
+  const reached = copies.at(PAGE_SIZES[kind] - 1)?.sequence ?? latest;
+  return { kind, copies, reached, hasMore: reached < latest };
 }

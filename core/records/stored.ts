@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { tabulate } from "../collections";
+import { lazy } from "../lazy";
+import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "./kinds";
+
+type Path = readonly PropertyKey[];
+
+const MAX_OMISSIONS = 100;
+
+// Every record is parsed at each launch, so each kind's schema is compiled when it is first needed.
+const COMPILED = tabulate(RECORD_KINDS, (kind) => lazy(() => z.compile(RECORD_SCHEMAS[kind]))) as {
+  [Kind in RecordKind]: () => z.ZodType<RecordOf<Kind>>;
+};
+
+/**
+ * Reads a stored record, which a newer version may have written. Fields that this one does not know
+ * are left out, and a value that it does not know reads as a gap. Null if the record allows no gap there.
+ */
+export function parseStoredRecord<Kind extends RecordKind>(
+  kind: Kind,
+  stored: unknown,
+): RecordOf<Kind> | null {
+  let fields = stored;
+  for (let omissions = 0; omissions < MAX_OMISSIONS; omissions++) {
+    const { data, error } = COMPILED[kind]().safeParse(fields);
+    if (!error) return data;
+    const path = unknownPathOf(error.issues[0]);
+    const next = path ? withGapAt(fields, path) : fields;
+    if (next === fields) break;
+    fields = next;
+  }
+  return null;
+}
+
+function unknownPathOf(issue: z.core.$ZodIssue): Path | null {
+  if (issue.code === "unrecognized_keys") return [...issue.path, issue.keys[0]];
+  return issue.code === "invalid_value" || issue.code === "invalid_key" ? issue.path : null;
+}
+
+/** A gap is null in some fields and absence in others, so a value becomes null and a null is left out. */
+function withGapAt(value: unknown, [key, ...rest]: Path): unknown {
+  if (key === undefined) return value === null || value === undefined ? undefined : null;
+  const { [key]: inner, ...others } = value as Record<PropertyKey, unknown>;
+  const changed = withGapAt(inner, rest);
+  if (changed === inner) return value;
+  if (Array.isArray(value)) {
+    return value.flatMap((item, index) => {
+      if (index !== key) return [item];
+      return changed === undefined ? [] : [changed];
+    });
+  }
+  return changed === undefined ? others : { ...others, [key]: changed };
+}

@@ -1,0 +1,52 @@
+import { type Address, type Change, pathOf, type ServerCopy } from "@core/api/sync";
+import { isServerMade } from "@core/records";
+import type { Fields } from "@core/sync/edits";
+import { createIfAbsent } from "@functions/quota";
+import type { Firestore } from "firebase-admin/firestore";
+import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
+
+// Only the server writes trips and reports, yet after a restore only phones have the latest ones.
+// So the server signs each as it sends it, and takes back nothing but what it signed.
+
+interface Signer {
+  uid: string;
+  signingKey(): Promise<string>;
+}
+
+/** The project's one key. It lies in Firestore, where no client can read it, so that every backup has it. */
+export async function loadSigningKey(db: Firestore): Promise<string> {
+  const doc = db.doc("signingKeys/records");
+  const readKey = async () => (await doc.get()).get("key");
+  const key = await readKey();
+  if (key) return key;
+  await createIfAbsent(doc, { key: randomBytes(32).toString("base64") });
+  return readKey();
+}
+
+function signatureOf(key: string, uid: string, address: Address, fields: Fields): string {
+  const signed = JSON.stringify([uid, pathOf(address), fields]);
+  return createHmac("sha256", key).update(signed).digest("base64url");
+}
+
+/** Adds a signature to each trip and report. */
+export async function signCopies(signer: Signer, copies: ServerCopy[]): Promise<ServerCopy[]> {
+  if (!copies.some(({ kind }) => isServerMade(kind))) return copies;
+  const key = await signer.signingKey();
+  return copies.map((copy) =>
+    isServerMade(copy.kind) && copy.fields
+      ? { ...copy, signature: signatureOf(key, signer.uid, copy, copy.fields) }
+      : copy,
+  );
+}
+
+/** The changes that resend a trip or a report without the signature that the server gave it. */
+export async function findUnsigned(signer: Signer, changes: Change[]): Promise<Change[]> {
+  const resending = changes.filter(({ kind, resent }) => isServerMade(kind) && resent?.fields);
+  if (resending.length === 0) return [];
+  const key = await signer.signingKey();
+  return resending.filter((change) => {
+    const given = Buffer.from(change.resent?.signature ?? "");
+    const expected = Buffer.from(signatureOf(key, signer.uid, change, change.resent?.fields ?? {}));
+    return given.length !== expected.length || !timingSafeEqual(given, expected);
+  });
+}

@@ -1,0 +1,25 @@
+import { ApiError } from "@core/api/errors";
+import { localDay, PACIFIC_ZONE } from "@core/time";
+import type { Head } from "./ledger";
+
+/** The documents that one account's syncs may read and write in a Pacific day. */
+export const DAILY_SYNC_LIMITS = { reads: 500_000, writes: 200_000 };
+
+type Usage = Head["usage"];
+
+/** What the account has used today. Throws if that has reached a limit. */
+export function checkUsage({ usage }: Head, now: number): Usage {
+  const day = localDay(now, PACIFIC_ZONE).start;
+  if (usage.day !== day) return { day, reads: 0, writes: 0 };
+  if (usage.reads >= DAILY_SYNC_LIMITS.reads || usage.writes >= DAILY_SYNC_LIMITS.writes) {
+    throw new ApiError(
+      "too-many",
+      "This account has synced as much as it can today. Your records are safe on this phone, and sync resumes after midnight, Pacific time.",
+    );
+  }
+  return usage;
+}
+
+export function addUsage(usage: Usage, { reads, writes }: Omit<Usage, "day">): Usage {
+  return { day: usage.day, reads: usage.reads + reads, writes: usage.writes + writes };
+}
