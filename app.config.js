@@ -1,4 +1,5 @@
 const path = require("node:path");
+const fileTypes = require("./config/fileTypes");
 const privacyManifests = require("./config/privacyManifest");
 
 // The two variants install side by side. Development is the default, so that a local build never
@@ -52,6 +53,7 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    infoPlist: fileTypes.infoPlist,
     privacyManifests,
   },
   android: {
@@ -61,6 +63,7 @@ module.exports = {
       monochromeImage: file("assets/icon-tuna.png"),
       backgroundImage: file("assets/icon-water.png"),
     },
+    intentFilters: fileTypes.intentFilters,
     permissions: [
       // expo-task-manager schedules its jobs as persistent, which Android allows only with this.
       "android.permission.RECEIVE_BOOT_COMPLETED",

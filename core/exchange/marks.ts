@@ -42,7 +42,7 @@ export function cornersOf(ring: readonly LatLon[]): LatLon[] {
 }
 
 /** Reads a position, and adds its place in the file to any refusal. */
-export function positionAt(place: () => string, read: () => LatLon): LatLon {
+export function positionAt<Result>(place: () => string, read: () => Result): Result {
   try {
     return read();
   } catch (error) {

@@ -1,4 +1,5 @@
 import { str as crc32 } from "crc-32";
+import { unique } from "../collections";
 import { type MarkPoint, type Marks, MarksError } from "../exchange";
 import { boundsAround, type LatLon } from "../geo";
 import { formatPosition } from "../navigationText";
@@ -6,8 +7,10 @@ import { MAX_NOTE_LENGTH, type Waypoint, type Zone, zoneSchema } from "../record
 import type { Draft } from "../sync";
 import { roundPosition } from "../tracks";
 import { mirrored, seemsToLackWest } from "./hemisphere";
-import { fittedName, shortened } from "./names";
+import { importIdOf, isImportId } from "./importId";
 import { type PlannedTrack, planTracks, type SavedTracks } from "./importTracks";
+import type { SavedKind } from "./listing";
+import { fittedName, shortened } from "./names";
 
 interface Holdings extends SavedTracks {
   waypoints: readonly Waypoint[];
@@ -20,14 +23,27 @@ export interface ImportChoices {
   keepsRoutesWhole: boolean;
 }
 
+export type MarkIds = Record<SavedKind, string[]>;
+
+type Planned<Kind extends "waypoints" | "zones"> = Omit<Draft<Kind>, "color"> & { id: string };
+
+interface PlannedWaypoint extends Planned<"waypoints"> {
+  /** The id of the same mark, which an earlier import put in the east. */
+  replaces?: string;
+}
+
 /** What a file would add. */
 export interface ImportPlan {
-  waypoints: Omit<Draft<"waypoints">, "color">[];
-  zones: Omit<Draft<"zones">, "color">[];
+  waypoints: PlannedWaypoint[];
+  zones: Planned<"zones">[];
   tracks: PlannedTrack[];
   /** Left out because they are saved already. */
   knownCount: number;
+  /** Those of them that an earlier import saved. */
+  importedBefore: MarkIds;
   shortenedNoteCount: number;
+  /** The lines of new names and notes that hold an unreadable character. */
+  garbledTexts: string[];
 }
 
 function spotKey(point: LatLon): string {
@@ -60,44 +76,111 @@ export async function planImport(
     ...lines.map(({ name, points }) => ({ name, segments: [points] })),
   ];
 
-  // The key that a mark came with still finds it after it has been renamed or moved.
-  const known = new Set([
-    ...saved.waypoints.flatMap((one) => [one.importKey, keyOf(one.name, [one])]),
-    ...saved.zones.flatMap((one) => [one.importKey, keyOf(one.name, one.polygon)]),
-  ]);
-  const newWaypoints = waypoints.filter(
-    (one) =>
-      !known.has(one.importKey) &&
-      !(one.lon > 0 && known.has(keyOf(one.name, [mirrored(one)])) && seemsToLackWest(one)),
-  );
-  const newZones = zones.filter(({ importKey }) => !known.has(importKey));
+  const newWaypoints = planWaypoints(waypoints, saved.waypoints, addsWest);
+  const savedZones = indexByKey(saved.zones, ({ polygon }) => polygon);
+  const newZones = zones.filter(({ importKey }) => !savedZones.has(importKey));
   const newTracks = await planTracks(tracks, saved, now);
+  const added: { name: string; note?: string }[] = [
+    ...newWaypoints.planned,
+    ...newZones,
+    ...newTracks.planned.map(({ draft }) => draft),
+  ];
   return {
-    waypoints: newWaypoints.map((one) => ({
+    waypoints: newWaypoints.planned.map((one) => ({
       ...one,
       note: one.note && shortened(one.note, MAX_NOTE_LENGTH),
     })),
     zones: newZones,
-    tracks: newTracks,
-    knownCount:
-      waypoints.length +
-      zones.length +
-      tracks.length -
-      (newWaypoints.length + newZones.length + newTracks.length),
-    shortenedNoteCount: newWaypoints.filter(({ note = "" }) => note.length > MAX_NOTE_LENGTH)
-      .length,
+    tracks: newTracks.planned,
+    knownCount: waypoints.length + zones.length + tracks.length - added.length,
+    importedBefore: {
+      waypoints: importedIds(newWaypoints.known),
+      zones: importedIds(zones.flatMap(({ importKey }) => savedZones.get(importKey) ?? [])),
+      tracks: unique(newTracks.knownIds.filter(isImportId)),
+    },
+    shortenedNoteCount: added.filter(({ note = "" }) => note.length > MAX_NOTE_LENGTH).length,
+    garbledTexts: garbledTextsIn(added),
   };
 }
 
-/** A point with no name is named after its route, and is left out where the file has a mark already. */
+/** The ids of the marks that saving a plan adds. */
+export function plannedIds({ waypoints, zones, tracks }: ImportPlan): MarkIds {
+  return {
+    waypoints: waypoints.map(({ id }) => id),
+    zones: zones.map(({ id }) => id),
+    // A track that was recorded, and that the file only completes, is not the import's.
+    tracks: tracks.map(({ draft }) => draft.id).filter(isImportId),
+  };
+}
+
+/** Saved marks by their keys. The key that a mark came with still finds it after it is renamed or moved. */
+function indexByKey<Mark extends Waypoint | Zone>(
+  marks: readonly Mark[],
+  pointsOf: (mark: Mark) => LatLon[],
+): Map<string, Mark> {
+  const found = new Map<string, Mark>();
+  for (const mark of marks) {
+    found.set(keyOf(mark.name, pointsOf(mark)), mark);
+    if (mark.importKey) found.set(mark.importKey, mark);
+  }
+  return found;
+}
+
+/** Sorts a file's waypoints into those to add and the saved ones that the rest match. */
+function planWaypoints(
+  waypoints: ReturnType<typeof waypointsOf>,
+  saved: readonly Waypoint[],
+  addsWest: boolean,
+) {
+  const savedByKey = indexByKey(saved, (one) => [one]);
+  /** The same mark, saved in the other hemisphere by an import that made the other choice. */
+  function findMirror(one: (typeof waypoints)[number]): Waypoint | undefined {
+    if (one.lon < 0 && !addsWest) return undefined;
+    const mirror = savedByKey.get(keyOf(one.name, [mirrored(one)]));
+    return mirror && seemsToLackWest({ ...one, lon: Math.abs(one.lon) }) ? mirror : undefined;
+  }
+
+  const planned: PlannedWaypoint[] = [];
+  const known: Waypoint[] = [];
+  for (const one of waypoints) {
+    const match = savedByKey.get(one.importKey) ?? findMirror(one);
+    const isMisplaced = addsWest && match && match.lon > 0 && one.lon < 0;
+    if (match && !isMisplaced) {
+      known.push(match);
+    } else {
+      const kept = match && { replaces: match.id, name: match.name, note: match.note };
+      planned.push({ ...one, ...kept, id: importIdOf(`waypoint ${one.importKey}`) });
+    }
+  }
+  return { planned, known };
+}
+
+function importedIds(marks: (Waypoint | Zone)[]): string[] {
+  return unique(marks.flatMap(({ id, importKey }) => (importKey ? id : [])));
+}
+
+function garbledTextsIn(marks: { name: string; note?: string }[]): string[] {
+  const isGarbled = (text = "") => text.includes("\uFFFD");
+  const lines = marks
+    .filter(({ name, note }) => isGarbled(name) || isGarbled(note))
+    .flatMap(({ name, note = "" }) => [name, ...note.split("\n")]);
+  return unique(lines.filter(isGarbled));
+}
+
+/**
+ * Each point keeps its route's name: as its own if it has none, and otherwise in its note. A point
+ * that says nothing is left out where the file has a mark already.
+ */
 function routePointsOf(routes: Marks["routes"], spots: MarkPoint[]): MarkPoint[] {
   const marked = new Set(routes.length > 0 ? spots.map(spotKey) : []);
   return routes.flatMap((route) =>
     route.points.flatMap((point, index) => {
-      const isRepeat = !point.name && !point.note && marked.has(spotKey(point));
+      const place = point.name && route.name && `Route: ${route.name}, point ${index + 1}`;
+      const note = [point.note, place, index === 0 && route.note].filter(Boolean).join("\n");
+      const isRepeat = !point.name && !note && marked.has(spotKey(point));
       marked.add(spotKey(point));
       const name = point.name ?? `${shortened(route.name ?? "Route", 70)} ${index + 1}`;
-      return isRepeat ? [] : { ...point, name };
+      return isRepeat ? [] : { ...point, name, note };
     }),
   );
 }
@@ -109,12 +192,14 @@ function waypointsOf(points: MarkPoint[], now: number) {
     { point: MarkPoint; name: string; notes: Set<string | undefined> }
   >();
   for (const point of points) {
-    const fullName = point.name ?? point.note ?? formatPosition(point);
+    const [firstLine, ...otherLines] = point.name ? [] : (point.note?.split("\n") ?? []);
+    const fullName = point.name ?? firstLine ?? formatPosition(point);
+    const note = point.name ? point.note : otherLines.join("\n");
     const name = fittedName(fullName);
     const key = keyOf(name, [point]);
     const mark = byKey.get(key) ?? { point, name, notes: new Set() };
     byKey.set(key, mark);
-    for (const text of [fullName, point.note]) if (text && text !== name) mark.notes.add(text);
+    for (const text of [fullName, note]) if (text && text !== name) mark.notes.add(text);
   }
   return [...byKey].map(([importKey, { point, name, notes }]) => ({
     lat: point.lat,
@@ -130,7 +215,8 @@ function zoneOf({ name: fullName = "Imported zone", polygon }: Marks["zones"][nu
   const name = fittedName(fullName);
   const issue = zoneSchema.shape.polygon.safeParse(polygon).error?.issues[0];
   if (issue) throw new MarksError(`${issue.message}, and "${name}" has ${polygon.length}.`);
-  return { name, polygon, importKey: keyOf(name, polygon) };
+  const importKey = keyOf(name, polygon);
+  return { id: importIdOf(`zone ${importKey}`), name, polygon, importKey };
 }
 
 const PREVIEW_GRID = 60;

@@ -6,6 +6,10 @@ import type { ImportPlan } from "./importPlan";
 
 const RECORDS_PER_STEP = 200;
 
+interface ImportStore extends Pick<Editor, "create" | "addTrackChunk"> {
+  deleteMany(kind: "waypoints", ids: readonly string[]): Promise<void>;
+}
+
 /**
  * Saves a plan in small steps. Before each it reports the share done, and stops if that throws.
  * Planning the same file again then finds exactly what is left.
@@ -13,7 +17,7 @@ const RECORDS_PER_STEP = 200;
 export async function saveImport(
   { waypoints, zones, tracks }: ImportPlan,
   color: string,
-  store: Pick<Editor, "create" | "addTrackChunk">,
+  store: ImportStore,
   beforeStep: (share: number) => Promise<void>,
 ): Promise<void> {
   const colored = <Item>(items: Item[]) =>
@@ -31,11 +35,16 @@ export async function saveImport(
   let done = 0;
   const step = <Result>(work: () => Promise<Result>) => beforeStep(done++ / total).then(work);
 
-  for (const drafts of waypointSteps) await step(() => store.create("waypoints", drafts));
+  for (const batch of waypointSteps) {
+    const drafts = batch.map(({ replaces: _, ...draft }) => draft);
+    const replaced = batch.flatMap(({ replaces }) => replaces ?? []);
+    await step(() => store.create("waypoints", drafts));
+    if (replaced.length > 0) await store.deleteMany("waypoints", replaced);
+  }
   for (const drafts of zoneSteps) await step(() => store.create("zones", drafts));
   for (const { draft, chunks } of chunked) {
-    const [{ id }] = await step(() => store.create("tracks", [draft]));
+    await step(() => store.create("tracks", [draft]));
     for (const [index, points] of chunks.entries())
-      await step(() => store.addTrackChunk(id, index, points));
+      await step(() => store.addTrackChunk(draft.id, index, points));
   }
 }

@@ -1,7 +1,9 @@
+import { str as crc32 } from "crc-32";
 import type { Marks } from "../exchange";
 import type { Track, TrackPoint } from "../records";
 import type { Draft } from "../sync";
 import { lengthNm, roundPosition } from "../tracks";
+import { importIdOf } from "./importId";
 import { fittedName } from "./names";
 
 export interface SavedTracks {
@@ -9,18 +11,18 @@ export interface SavedTracks {
   pointsOf(trackId: string): Promise<readonly TrackPoint[]>;
 }
 
-/** A draft with an id completes a track whose import was interrupted. */
+/** A draft with a saved track's id completes that track, whose import was interrupted. */
 export interface PlannedTrack {
-  draft: Draft<"tracks">;
+  draft: Draft<"tracks"> & { id: string };
   points: TrackPoint[];
 }
 
 interface Lookalike {
-  id?: string;
+  id: string;
   points?: readonly TrackPoint[];
 }
 
-/** The tracks that are not saved yet. A track is known by its points, whatever it is called. */
+/** The tracks that are not saved yet, and the ids of the others. A track is known by its points alone. */
 export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, now: number) {
   // Only tracks with the same start and length are read and compared.
   const lookalikes = new Map<string, Lookalike[]>();
@@ -33,18 +35,23 @@ export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, no
   for (const track of saved.tracks) lookalikesOf(track).push({ id: track.id });
 
   const planned: PlannedTrack[] = [];
+  const knownIds: string[] = [];
   for (const { draft, points } of tracks.map((track) => trackOf(track, now))) {
     const others = lookalikesOf(draft);
-    for (const other of others) if (other.id) other.points ??= await saved.pointsOf(other.id);
+    for (const other of others) other.points ??= await saved.pointsOf(other.id);
     const same = others.find((other) =>
       other.points?.every((point, index) => agrees(point, points[index])),
     );
-    if (same?.points?.length === points.length) continue;
-    planned.push({ draft: { ...draft, id: same?.id }, points });
+    if (same?.points?.length === points.length) {
+      knownIds.push(same.id);
+      continue;
+    }
+    planned.push({ draft: { ...draft, id: same?.id ?? draft.id }, points });
     if (same) same.points = points;
-    else others.push({ points });
+    else others.push({ id: draft.id, points });
   }
-  return planned;
+  const savedIds = new Set(saved.tracks.map(({ id }) => id));
+  return { planned, knownIds: knownIds.filter((id) => savedIds.has(id)) };
 }
 
 /** A plotter may hand a track back without its times. */
@@ -68,8 +75,10 @@ function trackOf({ name, segments }: Marks["tracks"][number], now: number): Plan
         }
       : { startedAt: now, endedAt: now, isUntimed: true as const };
   const start = roundPosition(points[0]);
+  const checksum = points.reduce((seed, { lat, lon, t }) => crc32(`${lat} ${lon} ${t}`, seed), 0);
   return {
     draft: {
+      id: importIdOf(`track ${start.lat} ${start.lon} ${points.length} ${checksum}`),
       name: fittedName(name ?? "Imported track"),
       ...span,
       start,

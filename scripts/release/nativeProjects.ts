@@ -16,6 +16,8 @@ const EXPECTED: Record<string, { has: RegExp[]; lacks?: RegExp[] }> = {
       ),
       /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
       /CFBundleURLSchemes<\/key>\s*<array>\s*<string>blueseam</,
+      /LSItemContentTypes<\/key>\s*<array>\s*<string>com\.topografix\.gpx</,
+      /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/,
       new RegExp(EXAMPLE_SETTINGS.GOOGLE_MAPS_IOS_KEY),
     ],
     // The second is the wording of a permission text that nobody wrote.
@@ -39,6 +41,7 @@ const EXPECTED: Record<string, { has: RegExp[]; lacks?: RegExp[] }> = {
         "BILLING",
       ].map(permission),
       /android:scheme="blueseam"/,
+      /android:scheme="content" android:mimeType="application\/gpx\+xml"/,
       new RegExp(EXAMPLE_SETTINGS.GOOGLE_MAPS_ANDROID_KEY),
     ],
     lacks: [permission("RECORD_AUDIO")],

@@ -1,6 +1,9 @@
+import { receiveFile } from "@/saved/openedFile";
 import { APP_PATHS } from "@core/signIn";
 
-/** Android also hands Apple's or Google's reply to the router, though it is meant for the sign-in under way. */
-export function redirectSystemPath({ path }: { path: string }): string | null {
+/** Keeps from the router the addresses that name no screen. */
+export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }) {
+  if (receiveFile(path)) return initial ? "/" : null;
+  // Android also hands over Apple's or Google's reply, though it is meant for the sign-in under way.
   return path.includes(`/${APP_PATHS.providerReply}`) ? null : path;
 }

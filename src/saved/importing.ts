@@ -1,7 +1,14 @@
 import { currentTime, getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { currentUid } from "@/services/session";
-import { addTrackChunk, createRecords, loadRecords, readRecords, readTrackPoints } from "@/sync";
+import {
+  addTrackChunk,
+  createRecords,
+  deleteRecords,
+  loadRecords,
+  readRecords,
+  readTrackPoints,
+} from "@/sync";
 import { checkFileSize, type Marks, MarksError, readMarks } from "@core/exchange";
 import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
 import { getDocumentAsync } from "expo-document-picker";
@@ -22,8 +29,18 @@ export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== "android" });
   if (!assets) return null;
   const [{ name, size = 0, uri }] = assets;
+  return readFile(uri, name, size);
+}
+
+export async function readFile(uri: string, name: string, size: number): Promise<PickedFile> {
   checkFileSize(size);
-  const bytes = await getServices().files.readUri(uri);
+  const bytes = await getServices()
+    .files.readUri(uri)
+    .catch(() => {
+      throw new MarksError(
+        "This file could not be opened. Save it to this phone, and choose it here.",
+      );
+    });
   await breathe();
   return { name, marks: readMarks(name, bytes) };
 }
@@ -43,7 +60,8 @@ export async function planFor(marks: Marks, choices: ImportChoices): Promise<Imp
 /** `onProgress` returns whether to go on. */
 export function savePlan(plan: ImportPlan, color: string, onProgress: (share: number) => boolean) {
   const uid = currentUid();
-  return saveImport(plan, color, { create: createRecords, addTrackChunk }, async (share) => {
+  const store = { create: createRecords, addTrackChunk, deleteMany: deleteRecords };
+  return saveImport(plan, color, store, async (share) => {
     await breathe();
     if (currentUid() !== uid || !onProgress(share)) throw new MarksError("The import was stopped.");
   });

@@ -1,23 +1,34 @@
-import { explainImportError, pickFile } from "@/saved/importing";
+import { withAccount } from "@/account/signInGate";
+import { useImportFile } from "@/saved/hooks/useImportFile";
+import { explainImportError } from "@/saved/importing";
+import { useAccount } from "@/services/session";
 import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { MAX_FILE_MB } from "@core/exchange";
-import { useMutation } from "@tanstack/react-query";
 import { ImportPreview } from "./ImportPreview";
 
 export function ImportSheet() {
-  const {
-    mutate,
-    reset,
-    data: file,
-    error,
-    isPending,
-  } = useMutation({ mutationFn: pickFile, gcTime: 0 });
-  if (file) return <ImportPreview file={file} onAnother={reset} />;
+  const { file, error, isReading, choose, clear } = useImportFile();
+  const account = useAccount();
+  if (file && account) return <ImportPreview file={file} onAnother={clear} />;
+  if (file) {
+    const signIn = () => withAccount("Sign in to import your marks.", () => {});
+    return (
+      <Screen kind="sheet" title="Import">
+        <EmptyState
+          icon="tray-arrow-down"
+          title={file.name}
+          message="Sign in to see what this file holds and to keep its marks."
+          action={{ label: "Sign in", onPress: signIn }}
+        />
+      </Screen>
+    );
+  }
 
   const footer = (
     <>
@@ -26,12 +37,7 @@ export function ImportSheet() {
           {explainImportError(error)}
         </Notice>
       )}
-      <Button
-        icon="folder-open-outline"
-        label="Choose a file"
-        busy={isPending}
-        onPress={() => mutate()}
-      />
+      <Button icon="folder-open-outline" label="Choose a file" busy={isReading} onPress={choose} />
     </>
   );
   return (
@@ -43,16 +49,12 @@ export function ImportSheet() {
           detail="From Garmin, Lowrance, Navionics and other plotters"
         />
 
-        <ListRow icon="earth" title="KML" detail="From Google Earth" />
+        <ListRow icon="earth" title="KML or KMZ" detail="From Google Earth or My Maps" />
 
-        <ListRow
-          icon="table"
-          title="CSV"
-          detail="A spreadsheet with columns headed Name, Latitude, Longitude and Notes"
-        />
+        <ListRow icon="table" title="CSV" detail="A spreadsheet with a row for each mark" />
       </ListCard>
       <Text variant="small" color="muted">
-        {`Up to ${MAX_FILE_MB} MB. You see what a file holds before it is saved, and nothing is added twice.`}
+        {`Up to ${MAX_FILE_MB} MB. You see what a file holds before it is saved, and nothing is added twice. You can also open a file in Blueseam from your mail.`}
       </Text>
     </Screen>
   );

@@ -2,13 +2,11 @@ import { KINDS } from "@/saved/kinds";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { useMarkColor } from "@/ui/markColors";
-import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { keysOf } from "@core/collections";
 import { counted } from "@core/counted";
 import { formatPosition, formatRange } from "@core/navigationText";
-import { MAX_NOTE_LENGTH } from "@core/records";
 import { formatArea, type ImportPlan, spotsOf } from "@core/saved";
 import { memo, useMemo } from "react";
 import { View } from "react-native";
@@ -26,6 +24,7 @@ interface Props {
 export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: Props) {
   const ink = useMarkColor(color);
   const spots = useMemo(() => spotsOf(plan), [plan]);
+  const movedCount = plan.waypoints.filter(({ replaces }) => replaces).length;
   const examples = {
     waypoints: plan.waypoints.slice(0, EXAMPLES).map((one) => [one.name, formatPosition(one)]),
     zones: plan.zones.slice(0, EXAMPLES).map(({ name, polygon }) => [name, formatArea(polygon)]),
@@ -68,10 +67,12 @@ export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: 
           title={`${counted(plan.knownCount, "mark")} already saved`}
         />
       )}
-      {plan.shortenedNoteCount > 0 && (
-        <Notice tone="caution">
-          {`${counted(plan.shortenedNoteCount, "note")} cut to ${counted(MAX_NOTE_LENGTH, "character")}.`}
-        </Notice>
+      {movedCount > 0 && (
+        <ListRow
+          icon="swap-horizontal"
+          color="muted"
+          title={`Replaces ${counted(movedCount, "waypoint")} saved as east`}
+        />
       )}
     </Card>
   );

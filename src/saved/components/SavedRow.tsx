@@ -1,7 +1,9 @@
+import { canSelect } from "@/saved/hooks/useSelection";
 import { KINDS } from "@/saved/kinds";
 import { openMark } from "@/saved/navigation";
 import { RecordRow } from "@/sync/components/RecordRow";
 import { whenOf } from "@/tracks/wording";
+import type { IconBadgeProps } from "@/ui/IconBadge";
 import { useMarkColor } from "@/ui/markColors";
 import { usePalette } from "@/ui/theme";
 import { boundsAround, centerOf, type LatLon } from "@core/geo";
@@ -15,12 +17,33 @@ interface Props {
   origin: LatLon;
   isFirst: boolean;
   isLast: boolean;
+  /** Undefined unless the list is selecting. */
+  isSelected?: boolean;
+  onToggle(id: string): void;
 }
 
-export const SavedRow = memo(function SavedRow({ mark, origin, ...place }: Props) {
+export const SavedRow = memo(function SavedRow({
+  mark,
+  origin,
+  isSelected,
+  onToggle,
+  ...place
+}: Props) {
   const { kind, record } = mark;
-  const { strong } = usePalette();
+  const { strong, accent } = usePalette();
   const color = useMarkColor(kind === "tracks" ? "" : record.color);
+  const box: IconBadgeProps = isSelected
+    ? { icon: "check", ink: "onAccent", fill: accent }
+    : { icon: "circle-outline" };
+  const asCheckbox =
+    isSelected !== undefined &&
+    canSelect(mark) &&
+    ({
+      role: "checkbox",
+      "aria-checked": isSelected,
+      badge: box,
+      onPress: () => onToggle(record.id),
+    } as const);
   return (
     <RecordRow
       record={record}
@@ -28,6 +51,7 @@ export const SavedRow = memo(function SavedRow({ mark, origin, ...place }: Props
       facts={factsOf(mark, origin)}
       badge={{ icon: KINDS[kind].icon, ink: "halo", fill: kind === "tracks" ? strong : color }}
       onPress={() => openMark(kind, record.id)}
+      {...asCheckbox}
       {...place}
     />
   );

@@ -1,5 +1,6 @@
 import { withAccount } from "@/account/signInGate";
 import { useSavedList } from "@/saved/hooks/useSavedList";
+import { useSelection } from "@/saved/hooks/useSelection";
 import { KINDS } from "@/saved/kinds";
 import { useAccount } from "@/services/session";
 import { syncNow } from "@/sync";
@@ -21,9 +22,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddButton } from "./AddButton";
 import { ExportButton } from "./ExportButton";
+import { LastImportNotice } from "./LastImportNotice";
 import { ListTools } from "./ListTools";
 import { NothingSaved } from "./NothingSaved";
 import { SavedRow } from "./SavedRow";
+import { SelectionBar } from "./SelectionBar";
 
 const KIND_CHOICES = keysOf(KINDS).map((value) => ({ value, label: KINDS[value].title }));
 
@@ -37,6 +40,7 @@ export function SavedTab() {
   const [search, setSearch] = useState("");
   const { marks, total, origin } = useSavedList(kind, order, search);
   const paging = usePaging(marks);
+  const selection = useSelection(kind, marks);
   const isGuest = useAccount() === null;
   const refresh = useMutation({ mutationFn: syncNow });
 
@@ -44,6 +48,13 @@ export function SavedTab() {
     <>
       <IconButton kind="soft" icon="tray-arrow-down" label="Import" onPress={openImport} />
       <ExportButton kind={kind} listed={marks} />
+      <IconButton
+        kind="soft"
+        icon="checkbox-multiple-marked-outline"
+        label="Select"
+        disabled={total === 0}
+        onPress={selection.ids ? selection.stop : selection.start}
+      />
     </>
   );
   const header = (
@@ -51,6 +62,7 @@ export function SavedTab() {
       <Chips label="Kind" choices={KIND_CHOICES} value={kind} onChange={setKind} />
       <RecordingCard />
       <SyncNotice />
+      <LastImportNotice />
       {total > 0 && (
         <ListTools
           kind={kind}
@@ -64,6 +76,11 @@ export function SavedTab() {
       )}
     </View>
   );
+  const footer = selection.ids ? (
+    <SelectionBar kind={kind} selection={selection} />
+  ) : (
+    <AddButton kind={kind} />
+  );
 
   return (
     <Screen
@@ -71,7 +88,7 @@ export function SavedTab() {
       title="Saved"
       scrolls={total === 0}
       actions={actions}
-      footer={isGuest ? undefined : <AddButton kind={kind} />}
+      footer={isGuest ? undefined : footer}
     >
       {total === 0 ? (
         <>
@@ -88,6 +105,8 @@ export function SavedTab() {
               origin={origin}
               isFirst={index === 0}
               isLast={index === marks.length - 1}
+              isSelected={selection.ids?.has(item.record.id)}
+              onToggle={selection.toggle}
             />
           )}
           CellRendererComponent={ListCell}

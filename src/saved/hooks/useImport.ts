@@ -1,14 +1,20 @@
-import { planFor, savePlan } from "@/saved/importing";
+import { type PickedFile, planFor, savePlan } from "@/saved/importing";
+import { rememberImport, undoImport } from "@/saved/importUndo";
 import { confirm } from "@/ui/Confirm";
-import type { Marks } from "@core/exchange";
-import type { ImportChoices } from "@core/saved";
-import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { type ImportChoices, plannedIds } from "@core/saved";
+import { keepPreviousData, useIsMutating, useMutation, useQuery } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useId, useRef, useState } from "react";
 
-/** The plan for a file that has been read, and the saving of it. Closing the sheet stops that. */
-export function useImport(marks: Marks, choices: ImportChoices) {
+const SAVING_KEY = ["saveImport"];
+
+export function useIsImporting(): boolean {
+  return useIsMutating({ mutationKey: SAVING_KEY }) > 0;
+}
+
+/** The plan for a file that has been read, the saving of it and its undoing. Closing the sheet stops a save. */
+export function useImport({ name, marks }: PickedFile, choices: ImportChoices) {
   const navigation = useNavigation();
   const [share, setShare] = useState(0);
   const isStopped = useRef(false);
@@ -22,14 +28,26 @@ export function useImport(marks: Marks, choices: ImportChoices) {
   });
 
   const saving = useMutation({
+    mutationKey: SAVING_KEY,
     // Planned afresh, since a sync or a failed try may have saved a part since the preview.
     async mutationFn(color: string) {
       const plan = await planFor(marks, choices);
+      rememberImport(name, plannedIds(plan));
       await savePlan(plan, color, (done) => {
         setShare(Math.round(done * 100) / 100);
         return !isStopped.current;
       });
       return plan;
+    },
+    gcTime: 0,
+  });
+
+  const undoing = useMutation({
+    mutationFn: undoImport,
+    async onSuccess(isUndone) {
+      if (!isUndone) return;
+      await planning.refetch();
+      saving.reset();
     },
     gcTime: 0,
   });
@@ -44,5 +62,5 @@ export function useImport(marks: Marks, choices: ImportChoices) {
     if (isStopped.current) navigation.dispatch(data.action);
   });
 
-  return { planning, saving, share };
+  return { planning, saving, undoing, share };
 }

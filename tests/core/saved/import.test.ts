@@ -1,8 +1,8 @@
 import { type Marks, readMarks, writeGpx } from "@core/exchange";
-import { planImport, saveImport } from "@core/saved";
+import { planImport, plannedIds, saveImport } from "@core/saved";
 import { pointsOf } from "@core/sync";
 import { freshDevice, holdingsOf, NO_CHOICES } from "@tests/support/importing";
-import { launchOn, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
+import { launchOn, memoryServer, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 
 const at = (north, east = 0) => ({ lat: 46 + north / 1000, lon: -125 + east / 1000 });
 const line = (length, east = 0) => Array.from({ length }, (_, n) => at(n, east * n));
@@ -89,10 +89,16 @@ test("a route's points become waypoints, and no distinct mark or note is dropped
       { ...at(1), name: "012", note: "On the ebb" },
       { ...at(2), name: "012" },
       { ...at(2), name: "Same spot" },
-      { ...at(3), note: "Only a note" },
+      { ...at(3), note: "Only a note\nDepth: 40" },
       at(0),
     ],
-    routes: [{ name: "Loop", points: [at(7), { ...at(1), name: "012" }, at(2), at(8), at(7)] }],
+    routes: [
+      {
+        name: "Loop",
+        note: "Troll it north",
+        points: [at(7), { ...at(1), name: "012" }, at(2), at(8), at(7)],
+      },
+    ],
   });
   expect(namesIn(app)).toEqual([
     "012",
@@ -103,7 +109,9 @@ test("a route's points become waypoints, and no distinct mark or note is dropped
     "Loop 1",
     "Loop 4",
   ]);
-  expect(app.list("waypoints")[0].note).toBe("Lings\nOn the ebb");
+  expect(app.list("waypoints")[0].note).toBe("Lings\nOn the ebb\nRoute: Loop, point 2");
+  expect(app.list("waypoints")[3].note).toBe("Depth: 40");
+  expect(app.list("waypoints")[5].note).toBe("Troll it north");
 });
 
 test("a long name moves into the note, and what cannot fit is counted or refused", async () => {
@@ -135,6 +143,92 @@ test("a longitude with no sign is made west only when the user says so", async (
   await importInto(corrected, file);
   expect(asWritten.list("waypoints").map(({ lon }) => lon)).toEqual([124.9, 175]);
   expect(corrected.list("waypoints").map(({ lon }) => lon)).toEqual([-124.9, 175]);
+});
+
+test("importing again as west moves the marks that were saved as east, with their edits", async () => {
+  const file = { waypoints: ["A", "B", "C"].map((name) => ({ lat: 46.7, lon: 124.9, name })) };
+  const app = launchOn(freshDevice());
+  await importInto(app, file);
+  const [renamed, corrected] = app.list("waypoints");
+  await app.update("waypoints", renamed.id, { name: "Honey hole", note: "Lings" });
+  await app.update("waypoints", corrected.id, { lon: -124.91 });
+
+  await importInto(app, file, { addsWest: true });
+  expect(
+    app
+      .list("waypoints")
+      .map(({ name, lon, note }) => [name, lon, note])
+      .sort(),
+  ).toEqual([
+    ["B", -124.91, undefined],
+    ["C", -124.9, undefined],
+    ["Honey hole", -124.9, "Lings"],
+  ]);
+  for (const addsWest of [true, false]) {
+    expect(await importInto(app, file, { addsWest })).toMatchObject(NOTHING);
+  }
+});
+
+const KINDS = ["waypoints", "zones", "tracks"] as const;
+const countsIn = (app) => KINDS.map((kind) => app.list(kind).length);
+const pointCountsIn = (app) =>
+  Promise.all(app.list("tracks").map(async ({ id }) => (await pointsOf(app.replica, id)).length));
+
+test("two phones that import one file before syncing end with one copy, and keep their edits", async () => {
+  const { send } = memoryServer();
+  const [phone, tablet] = [launchOn(freshDevice()), launchOn(freshDevice())];
+  await importInto(phone, FILE);
+  await importInto(tablet, { ...FILE, waypoints: [...FILE.waypoints].reverse() });
+  await phone.update("waypoints", phone.list("waypoints")[0].id, { name: "Honey hole" });
+  for (const app of [phone, tablet, phone]) await app.sync(send);
+
+  for (const app of [phone, tablet]) {
+    expect(countsIn(app)).toEqual([250, 1, 2]);
+    expect(namesIn(app)).toContain("Honey hole");
+    expect(await pointCountsIn(app)).toEqual([600, 600]);
+  }
+});
+
+test("ids come from the content alone, and differ for 20,000 close marks", async () => {
+  const holdings = await holdingsOf(launchOn(freshDevice()));
+  const waypoints = Array.from({ length: 20_000 }, (_, n) => ({
+    ...at(n % 316, Math.floor(n / 316)),
+    name: "Mark",
+  }));
+  const ids = plannedIds(await planImport(marksOf({ waypoints }), holdings, NO_CHOICES, MORNING));
+  expect(new Set(ids.waypoints).size).toBe(20_000);
+  // Apps of every version have to agree on it.
+  expect(ids.waypoints[0]).toBe("de2a7725-56d0-83c2-ac37-2a3e9803ba5d");
+});
+
+test.each([true, false])(
+  "an import can be undone and done again (synced between: %s)",
+  async (isSynced) => {
+    const { send } = memoryServer();
+    const [phone, tablet] = [launchOn(freshDevice()), launchOn(freshDevice())];
+    const syncBoth = () => phone.sync(send).then(() => tablet.sync(send));
+    await phone.create("waypoints", [{ ...waypointOf("Mark 0"), ...at(0) }]);
+    const ids = plannedIds(await importInto(phone, FILE));
+    await syncBoth();
+    expect((await importInto(tablet, FILE)).importedBefore).toEqual(ids);
+
+    for (const kind of KINDS) await phone.deleteMany(kind, ids[kind]);
+    expect(countsIn(phone)).toEqual([1, 0, 0]);
+    if (isSynced) await syncBoth();
+    await importInto(phone, FILE);
+    await syncBoth();
+    for (const app of [phone, tablet]) {
+      expect(countsIn(app)).toEqual([250, 1, 2]);
+      expect(await pointCountsIn(app)).toEqual([600, 600]);
+    }
+  },
+);
+
+test("a plan names each text that has an unreadable character", async () => {
+  const sheet = "Name,Lat,Lon,Notes,Temp\nBob\x92s,46°6'N,124°30'W,Fine,58°F\nB,46.2,-124.5";
+  const marks = readMarks("excel.csv", Buffer.from(sheet, "latin1"));
+  const { garbledTexts } = await importInto(launchOn(freshDevice()), marks);
+  expect(garbledTexts).toEqual(["Bob\uFFFDs", "Temp: 58\uFFFDF"]);
 });
 
 test("a track keeps its breaks and its times, and is given none that it lacks", async () => {

@@ -1,0 +1,41 @@
+import { useAccount } from "@/services/session";
+import type { SavedKind, SavedMark } from "@core/saved";
+import { useCallback, useState } from "react";
+
+export type Selection = ReturnType<typeof useSelection>;
+
+/** A track that is recording is deleted only from its own sheet. */
+export function canSelect({ kind, record }: SavedMark): boolean {
+  return kind !== "tracks" || record.endedAt !== undefined;
+}
+
+/** The marks that are checked in a list. Only those that the list shows count, so a search hides none. */
+export function useSelection(kind: SavedKind, listed: readonly SavedMark[]) {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const list = `${useAccount()?.uid} ${kind}`;
+  const [previousList, setPreviousList] = useState(list);
+  if (list !== previousList) {
+    setPreviousList(list);
+    setIds(null);
+  }
+
+  const toggle = useCallback((id: string) => {
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+  const selectable = ids ? listed.filter(canSelect).map(({ record }) => record.id) : [];
+  const selected = selectable.filter((id) => ids?.has(id));
+  return {
+    /** Null unless the list is selecting. */
+    ids,
+    selected,
+    hasAll: selected.length > 0 && selected.length === selectable.length,
+    toggle,
+    selectAll: () => setIds(new Set(selectable)),
+    start: () => setIds(new Set()),
+    stop: () => setIds(null),
+  };
+}

@@ -1,0 +1,57 @@
+import { currentUid, useAccount } from "@/services/session";
+import { useStore } from "@/services/useStore";
+import { deleteRecords, readRecords } from "@/sync";
+import { confirm } from "@/ui/Confirm";
+import { keysOf, tabulate } from "@core/collections";
+import { counted } from "@core/counted";
+import type { MarkIds } from "@core/saved";
+import { proxy, ref } from "valtio";
+
+interface LastImport {
+  uid: string | null;
+  fileName: string;
+  ids: MarkIds;
+}
+
+const importState = proxy<{ last: LastImport | null }>({ last: null });
+
+/** Keeps an import at hand, so that it can be undone after its sheet has closed. */
+export function rememberImport(fileName: string, ids: MarkIds): void {
+  importState.last = ref({ uid: currentUid(), fileName, ids });
+}
+
+export function forgetImport(): void {
+  importState.last = null;
+}
+
+/** This account's latest import since the app started. */
+export function useLastImport(): LastImport | null {
+  const [{ last }, account] = [useStore(importState), useAccount()];
+  return last?.uid === account?.uid ? last : null;
+}
+
+/** Asks, and then deletes the marks that an import added. Resolves to whether the user agreed. */
+export async function undoImport(ids: MarkIds): Promise<boolean> {
+  const count = countIds(stillSaved(ids));
+  const question = {
+    title: "Undo this import?",
+    message: "Its marks, and any changes to them, leave all your devices. Your catches are kept.",
+    confirmLabel: `Delete ${counted(count, "mark")}`,
+    destructive: true,
+  };
+  if (count > 0 && !(await confirm(question))) return false;
+  const saved = stillSaved(ids);
+  for (const kind of keysOf(saved)) await deleteRecords(kind, saved[kind]);
+  if (importState.last && countIds(stillSaved(importState.last.ids)) === 0) forgetImport();
+  return true;
+}
+
+/** Leaves out the marks that were deleted since, or that a stopped import never reached. */
+function stillSaved(ids: MarkIds): MarkIds {
+  return tabulate(keysOf(ids), (kind) => {
+    const wanted = new Set(ids[kind]);
+    return readRecords(kind).flatMap(({ id }) => (wanted.has(id) ? id : []));
+  });
+}
+
+const countIds = (ids: MarkIds) => Object.values(ids).flat().length;

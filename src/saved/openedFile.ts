@@ -1,0 +1,50 @@
+import { getServices } from "@/services";
+import { log } from "@/services/log";
+import { useStore } from "@/services/useStore";
+import { clearInitialURL, getLinkingURL } from "expo-linking";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { proxy } from "valtio";
+import { type PickedFile, readFile } from "./importing";
+
+/** Where iOS leaves its copy of an opened file, for the app to remove. */
+const INBOX = "Inbox";
+
+/** The file that Mail, Files or another app opened in Blueseam, until the Import sheet takes it. */
+const openedState = proxy<{ uri: string | null }>({ uri: null });
+
+/** Holds an incoming address if it is a file's, and says whether it was. */
+export function receiveFile(address: string): boolean {
+  const isFile = /^(file|content):/i.test(address);
+  if (isFile) openedState.uri = address;
+  return isFile;
+}
+
+export function useOpenedUri(): string | null {
+  return useStore(openedState, ({ uri }) => uri);
+}
+
+/** Shows the Import sheet for each opened file, also one that came before there were any screens. */
+export function useOpenedFiles(): void {
+  const uri = useOpenedUri();
+  // On Android the router gives up on the launch address after 150 ms, while expo-linking keeps it.
+  useEffect(() => void receiveFile(getLinkingURL() ?? ""), []);
+  useEffect(() => {
+    if (uri) router.navigate("/import");
+  }, [uri]);
+}
+
+/** Reads the opened file, which is then no longer held. */
+export async function readOpenedFile(uri: string): Promise<PickedFile> {
+  openedState.uri = null;
+  clearInitialURL();
+  const { files } = getServices();
+  const lastPart = decodeURIComponent(uri.replace(/[?#].*/, "").replace(/.*\//, ""));
+  // An Android address may end in a number, and then only the content tells the format.
+  const name = /[^/:]+\.(gpx|km[lz]|csv|xlsx?)$/i.exec(lastPart)?.[0] ?? "Opened file";
+  try {
+    return await readFile(uri, name, await files.sizeOfUri(uri));
+  } finally {
+    if (uri.includes(`/Documents/${INBOX}/`)) files.remove(`${INBOX}/${lastPart}`).catch(log.warn);
+  }
+}
