@@ -6,7 +6,8 @@ const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
 /** Thousands set off by one mark, and any decimals by another: "1,234.5", "1.234,5" or "1 234". */
 const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
 
-class NumberError extends Error {}
+/** Why a typed number was refused, in words for the user. */
+export class NumberError extends Error {}
 
 /** Reads a number as people type it, with a decimal point or comma. Its errors are for the user. */
 export function parseDecimal(text: string): number {
@@ -22,13 +23,18 @@ export function parseDecimal(text: string): number {
   return Number(plain.replace(",", ".")) * (/^[-−]/.test(typed) ? -1 : 1);
 }
 
-/** A text field's number, or undefined when it is blank. Pipe it into the value's own schema. */
-export const typedNumberSchema = z.string().transform((text, context) => {
-  try {
-    return text.trim() === "" ? undefined : parseDecimal(text);
-  } catch (error) {
-    if (!(error instanceof NumberError)) throw error;
-    context.addIssue(error.message);
-    return z.NEVER;
-  }
-});
+/** The number that `parse` finds in a text field, or undefined when the field is blank. */
+export function numberFieldSchema(parse: (text: string) => number) {
+  return z.string().transform((text, context) => {
+    try {
+      return text.trim() === "" ? undefined : parse(text);
+    } catch (error) {
+      if (!(error instanceof NumberError)) throw error;
+      context.addIssue(error.message);
+      return z.NEVER;
+    }
+  });
+}
+
+/** A text field's plain number. Pipe it into the value's own schema. */
+export const typedNumberSchema = numberFieldSchema(parseDecimal);

@@ -3,6 +3,9 @@ import { METERS_PER_NM } from "./geo";
 
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_FATHOM = 1.8288;
+export const CM_PER_INCH = 2.54;
+export const KG_PER_POUND = 0.45359237;
+export const LITERS_PER_GALLON = 3.785411784;
 
 export const unitsSchema = z.object({
   /** Governs waves, tides, fish and fuel. */
@@ -51,9 +54,9 @@ const QUANTITIES = {
   waveM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
   tideM: bySystem(unit("ft", 1, METERS_PER_FOOT), unit("m", 2)),
   boatLengthM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
-  lengthCm: bySystem(unit("in", 1, 2.54), unit("cm", 0)),
-  weightKg: bySystem(unit("lb", 1, 0.45359237), unit("kg", 1)),
-  fuelL: bySystem(unit("gal", 0, 3.785411784), unit("L", 0)),
+  lengthCm: bySystem(unit("in", 1, CM_PER_INCH), unit("cm", 0)),
+  weightKg: bySystem(unit("lb", 1, KG_PER_POUND), unit("kg", 1)),
+  fuelL: bySystem(unit("gal", 0, LITERS_PER_GALLON), unit("L", 0)),
   distanceNm: fixed(unit("nm", 0)),
   shortDistanceKm: fixed(unit("nm", 1, METERS_PER_NM / 1000)),
   speedKt: fixed(unit("kt", 0)),

@@ -6,6 +6,7 @@ import { formatPosition } from "../navigationText";
 import { exactUnlessRetyped, typedPositionSchema } from "../position";
 import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
+import { typedMeasureSchema } from "../typedMeasure";
 import { typedNumberSchema } from "../typedNumber";
 import { DAY_FORMAT, instantOf, typedClockSchema, typedDaySchema } from "../typedTime";
 import { type DisplayUnit, displayUnit, type Units } from "../units";
@@ -62,15 +63,17 @@ export function measuredText({ fromStored }: DisplayUnit, value: number | undefi
 }
 
 function measuredSchema(name: Measured, units: Units) {
-  const { fromStored, toStored, symbol } = catchUnits(units)[name];
+  const unit = catchUnits(units)[name];
+  const { fromStored, symbol } = unit;
   const { min, max } = CATCH_LIMITS[name];
   const [least, most] = [
     Math.ceil(fromStored(min) * 10) / 10,
     Math.floor(fromStored(max) * 10) / 10,
   ];
-  return typedNumberSchema
-    .transform((value) => (value === undefined ? undefined : toStored(value)))
-    .refine((value) => isAllowed(name, value), `Enter ${least} to ${most} ${symbol}`);
+  return typedMeasureSchema(unit).refine(
+    (value) => isAllowed(name, value),
+    `Enter ${least} to ${most} ${symbol}`,
+  );
 }
 
 const isAllowed = (name: keyof Catch, value: unknown) =>

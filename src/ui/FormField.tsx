@@ -27,9 +27,20 @@ export function FormField({ field, ...props }: Props) {
   );
 }
 
-/** For text that `typedNumberSchema` reads. The unit follows the label, as in "Weight (lb)". */
-export function NumberField({ label, unit, ...props }: Props & { unit?: string }) {
-  return <FormField label={unit ? `${label} (${unit})` : label} inputMode="decimal" {...props} />;
+/** Units that people write with fractions or a smaller unit, for which a decimal pad has no keys. */
+const WRITTEN_IN_PARTS = ["in", "ft", "lb"];
+
+/** For a typed number or measure. The unit follows the label, as in "Weight (lb)". */
+export function NumberField({ label, unit = "", ...props }: Props & { unit?: string }) {
+  return (
+    <FormField
+      label={unit ? `${label} (${unit})` : label}
+      keyboardType={WRITTEN_IN_PARTS.includes(unit) ? "numbers-and-punctuation" : "decimal-pad"}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }
 
 /** For a field that is not typed into. */

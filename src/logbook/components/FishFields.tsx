@@ -23,7 +23,9 @@ export function FishFields({ form }: { form: CatchFormApi }) {
           )}
         </form.Field>
         <form.Field name="details.depthM">
-          {(field) => <NumberField field={field} label="Hooked at" unit={depthM.symbol} />}
+          {(field) => (
+            <NumberField field={field} label="Hooked at" unit={depthM.symbol} inputMode="decimal" />
+          )}
         </form.Field>
       </FieldRow>
       <FieldRow>
