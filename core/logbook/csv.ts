@@ -1,11 +1,12 @@
 import { unparse } from "papaparse";
+import { keysOf, tabulate } from "../collections";
 import { type Catch, OBSERVATION_NAMES } from "../records";
 import { SPECIES } from "../species";
 import { formatClock } from "../time";
 import { type DisplayUnit, displayUnit, type Quantity, type Units } from "../units";
 import type { SpotEntry } from "./entries";
 import { OUTCOME_NAMES, SOLUNAR_NAMES, TIDE_NAMES } from "./names";
-import { tideHeightM } from "./readings";
+import { hasNoBreakNear, midwaterLabel, NO_BREAK_NEAR, tideHeightM } from "./readings";
 import { hookDepthUnit } from "./whatWorked";
 
 /** Without it, Excel reads the file in the computer's own code page. */
@@ -26,6 +27,8 @@ function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
   const fish: Partial<Catch> = entry.kind === "catches" ? entry.record : {};
   const measured = (name: string, quantity: Quantity, value?: number | null) =>
     column(name, displayUnit(quantity, units), value);
+  const { temperature30C, seabedTemperatureC, breakDistanceKm } = snapshot.extraReadings ?? {};
+  const nearestBreak = measured("Nearest break", "shortDistanceKm", breakDistanceKm?.value);
   return {
     Date: entry.day,
     Time: formatClock(entry.time, entry.zone),
@@ -42,6 +45,11 @@ function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
     Lure: fish.lure,
     Note: note,
     ...measured("Sea temperature", "temperatureC", snapshot.sst),
+    ...measured(midwaterLabel(units), "temperatureC", temperature30C?.value),
+    ...measured("Water at seabed", "temperatureC", seabedTemperatureC?.value),
+    ...(hasNoBreakNear(snapshot)
+      ? tabulate(keysOf(nearestBreak), () => NO_BREAK_NEAR)
+      : nearestBreak),
     ...measured("Water depth", "depthM", snapshot.depthM),
     ...measured("Chlorophyll", "chlorophyll", snapshot.chlorophyll),
     ...measured("Clarity", "clarity", snapshot.clarity),

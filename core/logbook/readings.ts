@@ -1,7 +1,16 @@
+import { NO_BREAK_NEAR_KM } from "../layers";
 import { compassPoint } from "../navigationText";
-import type { EnvSnapshot, Moment, ReadingName } from "../records";
+import type { EnvSnapshot, ExtraReadingName, Moment } from "../records";
+import { listReadings, type Reading } from "../snapshot";
 import { formatAge } from "../time";
-import { type Measure, measure, METERS_PER_FOOT, MISSING, type Units } from "../units";
+import {
+  formatMeasure,
+  type Measure,
+  measure,
+  METERS_PER_FOOT,
+  MISSING,
+  type Units,
+} from "../units";
 import type { WaterMatchRef } from "../waterMatch";
 import { SOLUNAR_NAMES } from "./names";
 
@@ -15,10 +24,23 @@ export function tideHeightM({ tideHeightFt }: EnvSnapshot): number | null {
   return tideHeightFt === null ? null : tideHeightFt * METERS_PER_FOOT;
 }
 
+export const NO_BREAK_NEAR = "None near";
+
+/** True where the stored distance is only the limit of the search, and so must not be shown. */
+export function hasNoBreakNear({ extraReadings }: EnvSnapshot): boolean {
+  return extraReadings?.breakDistanceKm?.value === NO_BREAK_NEAR_KM;
+}
+
+/** Names the temperature at 30 m in the user's depth unit. */
+export function midwaterLabel(units: Units): string {
+  return `Water at ${formatMeasure("depthM", 30, units)}`;
+}
+
 export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownReading[] {
-  const { windDir, currentDir, tidePhase, sourceTimes, capturedAt } = snapshot;
-  const ageOf = (source: string) => (name: ReadingName) => {
-    const time = sourceTimes[name];
+  const { windDir, currentDir, tidePhase, capturedAt, extraReadings: extra } = snapshot;
+  const readings = listReadings(snapshot);
+  const ageOf = (source: string) => (name: Reading["name"]) => {
+    const time = readings.find((reading) => reading.name === name)?.sourceTime;
     if (time === undefined) return undefined;
     const lead = capturedAt - time;
     return `${source} ${formatAge(Math.abs(lead))} ${lead < 0 ? "after" : "before"}`;
@@ -38,8 +60,16 @@ export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownRead
     measure("currentKt", snapshot.currentKt, units),
     currentDir === null ? null : `to ${compassPoint(currentDir)}`,
   );
+  const nearestBreak = hasNoBreakNear(snapshot)
+    ? { figure: NO_BREAK_NEAR, unit: "" }
+    : measure("shortDistanceKm", extra?.breakDistanceKm?.value, units);
+  const deepWater = (label: string, name: ExtraReadingName) =>
+    shown(label, measure("temperatureC", extra?.[name]?.value, units), run(name));
   return [
     shown("Sea temperature", measure("temperatureC", snapshot.sst, units), pass("sst")),
+    shown("Nearest break", nearestBreak, pass("breakDistanceKm")),
+    deepWater(midwaterLabel(units), "temperature30C"),
+    deepWater("Water at seabed", "seabedTemperatureC"),
     shown("Chlorophyll", measure("chlorophyll", snapshot.chlorophyll, units), pass("chlorophyll")),
     shown("Clarity", measure("clarity", snapshot.clarity, units), pass("clarity")),
     shown("Salinity", measure("salinity", snapshot.salinity, units), run("salinity")),

@@ -26,12 +26,27 @@ const readingsSchema = z.object({
 export type ReadingName = keyof z.infer<typeof readingsSchema>;
 export const READING_NAMES = readingsSchema.keyof().options;
 
+const datedAmount = z.object({ value: z.number(), sourceTime: instantSchema }).optional();
+
+/**
+ * Readings that carry their own source time, and are left out where there is a gap. Any new reading
+ * belongs here, because installed apps refuse a record with a name in `sourceTimes` that they do not know.
+ */
+const extraReadingsSchema = z.object({
+  breakDistanceKm: datedAmount,
+  temperature30C: datedAmount,
+  seabedTemperatureC: datedAmount,
+});
+export type ExtraReadingName = keyof z.infer<typeof extraReadingsSchema>;
+export const EXTRA_READING_NAMES = extraReadingsSchema.keyof().options;
+
 export const envSnapshotSchema = readingsSchema.extend({
   solunarPhase: solunarPhaseSchema,
   /** The time that the snapshot describes. */
   capturedAt: instantSchema,
   /** When each reading's satellite passed or its model ran. */
   sourceTimes: z.partialRecord(readingsSchema.keyof(), instantSchema),
+  extraReadings: extraReadingsSchema.optional(),
 });
 export type EnvSnapshot = z.infer<typeof envSnapshotSchema>;
 

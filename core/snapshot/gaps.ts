@@ -1,24 +1,22 @@
-import { tabulate } from "../collections";
-import { type EnvSnapshot, type Moment, READING_NAMES } from "../records";
+import type { Moment } from "../records";
 import { DAY_MS, HOUR_MS } from "../time";
+import { hasGaps } from "./readings";
 
 /** The server keeps the ocean's history for this long. */
 export const HISTORY_MS = 7 * DAY_MS;
-/** Allows for a phone whose clock runs fast, without handing out forecasts. */
+/** A record this little ahead of the server's clock counts as made now. */
 const CLOCK_SLACK_MS = HOUR_MS;
 
-export function canStillBeCompleted({ time, snapshot }: Moment, now: number): boolean {
-  const isInHistory = time >= now - HISTORY_MS && time <= now + CLOCK_SLACK_MS;
-  return isInHistory && READING_NAMES.some((name) => snapshot[name] === null);
+/** Whether the server can look up the ocean at a time: now, or once that time has come. */
+export function isWithinHistory(time: number, now: number): boolean {
+  return Math.abs(time - now) <= HISTORY_MS;
 }
 
-/** Takes from `other` only the readings that `snapshot` lacks, each with its source time. */
-export function fillGaps(snapshot: EnvSnapshot, other: EnvSnapshot): EnvSnapshot {
-  const filled = READING_NAMES.filter((name) => snapshot[name] === null && other[name] !== null);
-  const dated = filled.filter((name) => name in other.sourceTimes);
-  return {
-    ...snapshot,
-    ...Object.fromEntries(filled.map((name) => [name, other[name]])),
-    sourceTimes: { ...snapshot.sourceTimes, ...tabulate(dated, (name) => other.sourceTimes[name]) },
-  };
+/** True of a time from a clock that runs fast. Looking it up now would hand out a forecast. */
+export function isStillToCome(time: number, now: number): boolean {
+  return time > now + CLOCK_SLACK_MS;
+}
+
+export function canStillBeCompleted({ time, snapshot }: Moment, now: number): boolean {
+  return isWithinHistory(time, now) && hasGaps(snapshot);
 }

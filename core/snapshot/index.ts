@@ -1,2 +1,4 @@
 export * from "./gaps";
+export * from "./move";
+export * from "./readings";
 export * from "./take";

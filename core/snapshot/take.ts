@@ -3,16 +3,17 @@ import { nearestPort, type Port } from "../chart";
 import { keysOf, tabulate } from "../collections";
 import { type Bounds, boundsAround, distanceNm, type LatLon } from "../geo";
 import { type FieldId, FIELDS } from "../layers";
-import { type EnvSnapshot, READING_NAMES, type ReadingName } from "../records";
+import { type EnvSnapshot, READING_NAMES } from "../records";
 import { type OceanSource, openSampler, type SamplerScope } from "../sampling";
 import { tideAt, type TideTable } from "../tides";
 import { METERS_PER_FOOT } from "../units";
+import { fillGaps, type Reading } from "./readings";
 
 /** Farther from a port than this, its tide says little. */
 const TIDE_RANGE_NM = 100;
 
-/** The temperature is always the observed one, never the cloud-free estimate. */
-const OCEAN_READINGS = {
+/** The field behind each reading. The surface temperature is observed, never the cloud-free estimate. */
+export const OCEAN_READINGS = {
   sst: "sst",
   chlorophyll: "chlorophyll",
   clarity: "clarity",
@@ -24,7 +25,10 @@ const OCEAN_READINGS = {
   currentDir: "currentDirection",
   salinity: "salinity",
   depthM: "depth",
-} satisfies Partial<Record<ReadingName, FieldId>>;
+  breakDistanceKm: "breakDistance",
+  temperature30C: "temperature30",
+  seabedTemperatureC: "seabedTemperature",
+} satisfies Partial<Record<Reading["name"], FieldId>>;
 
 export const SNAPSHOT_LAYERS = Object.values(OCEAN_READINGS).map((id) => FIELDS[id].layerId);
 
@@ -56,22 +60,21 @@ export async function takeSnapshot(
   point: LatLon,
   time: number,
 ): Promise<EnvSnapshot> {
-  const snapshot = blankSnapshot(point, time);
   const sampler = await openSampler(ocean, snapshotScope(boundsAround([point]), time));
-  for (const name of keysOf(OCEAN_READINGS)) {
+  const readings = keysOf(OCEAN_READINGS).flatMap((name): Reading[] => {
     const { value, sourceTime } = sampler.sample(OCEAN_READINGS[name], point, time);
-    if (value === null || sourceTime === null) continue;
+    if (value === null || sourceTime === null) return [];
     const isDirection = name === "windDir" || name === "currentDir";
-    snapshot[name] = isDirection ? Math.round(value) % 360 : tidy(value);
-    snapshot.sourceTimes[name] = sourceTime;
-  }
+    return [{ name, value: isDirection ? Math.round(value) % 360 : tidy(value), sourceTime }];
+  });
 
   const tide = tides && tideAt(tides, time);
   if (tide) {
-    snapshot.tideHeightFt = tidy(tide.heightM / METERS_PER_FOOT);
-    snapshot.tidePhase = tide.phase;
-    snapshot.sourceTimes.tideHeightFt = tides.fetchedAt;
-    snapshot.sourceTimes.tidePhase = tides.fetchedAt;
+    const sourceTime = tides.fetchedAt;
+    readings.push(
+      { name: "tideHeightFt", value: tidy(tide.heightM / METERS_PER_FOOT), sourceTime },
+      { name: "tidePhase", value: tide.phase, sourceTime },
+    );
   }
-  return snapshot;
+  return fillGaps(blankSnapshot(point, time), readings);
 }

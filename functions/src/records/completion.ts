@@ -1,6 +1,12 @@
 import { type Address, pathOf, type ServerCopy } from "@core/api/sync";
 import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
-import { canStillBeCompleted, fillGaps } from "@core/snapshot";
+import {
+  canStillBeCompleted,
+  fillGaps,
+  isStillToCome,
+  listReadings,
+  splitReadings,
+} from "@core/snapshot";
 import { type Clock, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { isDeepStrictEqual } from "node:util";
 import type { Head } from "./ledger";
@@ -31,7 +37,8 @@ export function dueRetries({ retries }: Head, now: number): Address[] {
 
 /**
  * Fills the gaps in each new or moved snapshot, as far as the day's allowance reaches, and in those
- * that are due another try, which it covered the first time. Returns the copies that gained something.
+ * that are due another try, which it covered the first time. A record whose time is still to come
+ * waits with those whose source failed. Returns the copies that gained something.
  */
 export async function completeSnapshots(
   { clock, lookUp }: SnapshotSource,
@@ -41,35 +48,46 @@ export async function completeSnapshots(
 ) {
   const now = clock.now();
   const duePaths = new Set(due.map(pathOf));
-  const candidates = touched.flatMap(({ copy, previous }) => {
-    const moment = momentOf(copy);
-    return moment ? [{ copy, moment, isNew: !isDeepStrictEqual(moment, momentOf(previous)) }] : [];
-  });
+  const candidates = touched.flatMap(toCandidate);
   const wanting = candidates.filter(({ moment }) => canStillBeCompleted(moment, now));
 
   const day = localDay(now, PACIFIC_ZONE).start;
   const count = head.completions.day === day ? head.completions.count : 0;
   const granted = wanting.filter(({ isNew }) => isNew).slice(0, COMPLETIONS_PER_DAY - count);
   const retried = wanting.filter(({ copy, isNew }) => !isNew && duePaths.has(pathOf(copy)));
-  const tried = [...granted, ...retried];
-  const known = tried.length > 0 ? await lookUp(tried.map(({ moment }) => moment)) : [];
-  const completed = tried.flatMap(({ copy, moment }, index) => {
-    const snapshot = fillGaps(moment.snapshot, known[index].snapshot);
-    if (isDeepStrictEqual(snapshot, moment.snapshot)) return [];
-    return [{ ...copy, fields: { ...copy.fields, snapshot } }];
+  const allowed = [...granted, ...retried];
+  const tried = allowed.filter(({ moment }) => !isStillToCome(moment.time, now));
+  const results = tried.length > 0 ? await lookUp(tried.map(({ moment }) => moment)) : [];
+  const found = new Map(tried.map(({ copy }, index) => [copy, results[index]]));
+
+  const completed = candidates.flatMap(({ copy, moment, kept }) => {
+    const known = found.get(copy)?.snapshot;
+    const snapshot = fillGaps(moment.snapshot, [...(known ? listReadings(known) : []), ...kept]);
+    return snapshot === moment.snapshot ? [] : [{ ...copy, fields: { ...copy.fields, snapshot } }];
   });
 
   // A moved record loses its place, or moving it would be a way around the allowance.
   const moved = candidates.filter(({ isNew }) => isNew).map(({ copy }) => pathOf(copy));
   const settled = new Set([...duePaths, ...moved]);
   const waiting = head.retries.addresses.filter((address) => !settled.has(pathOf(address)));
-  const failed = tried
-    .filter((_, index) => known[index].hasFailed)
+  const postponed = allowed
+    .filter(({ copy }) => found.get(copy)?.hasFailed ?? true)
     .map(({ copy: { kind, id } }) => ({ kind, id }));
-  const dueAt = failed.length > 0 ? now + RETRY_AFTER_MS : head.retries.dueAt;
+  const dueAt = postponed.length > 0 ? now + RETRY_AFTER_MS : head.retries.dueAt;
   return {
     completed,
     completions: { day, count: count + granted.length },
-    retries: { addresses: [...waiting, ...failed], dueAt },
+    retries: { addresses: [...waiting, ...postponed], dueAt },
   };
+}
+
+/**
+ * A catch or observation, with the readings of its stored copy that still hold. The phone that
+ * corrected its time may never have had those.
+ */
+function toCandidate({ copy, previous }: Touched) {
+  const [moment, before] = [momentOf(copy), momentOf(previous)];
+  if (!moment) return [];
+  const isNew = !isDeepStrictEqual(moment, before);
+  return [{ copy, moment, isNew, kept: isNew && before ? splitReadings(before, moment).kept : [] }];
 }

@@ -1,0 +1,54 @@
+import {
+  type EnvSnapshot,
+  EXTRA_READING_NAMES,
+  type ExtraReadingName,
+  READING_NAMES,
+  type ReadingName,
+} from "../records";
+
+/** One value of a snapshot, wherever in the snapshot it is stored. */
+export interface Reading {
+  name: ReadingName | ExtraReadingName;
+  value: NonNullable<EnvSnapshot[ReadingName]>;
+  sourceTime: number | undefined;
+}
+
+const isExtra = ({ name }: Reading) => EXTRA_READING_NAMES.some((extra) => extra === name);
+
+/** Every reading that a snapshot has. Gaps are left out. */
+export function listReadings(snapshot: EnvSnapshot): Reading[] {
+  const standard = READING_NAMES.flatMap((name) => {
+    const value = snapshot[name];
+    return value === null ? [] : [{ name, value, sourceTime: snapshot.sourceTimes[name] }];
+  });
+  const extra = EXTRA_READING_NAMES.flatMap((name) => {
+    const reading = snapshot.extraReadings?.[name];
+    return reading ? [{ name, ...reading }] : [];
+  });
+  return [...standard, ...extra];
+}
+
+export function hasGaps(snapshot: EnvSnapshot): boolean {
+  return listReadings(snapshot).length < READING_NAMES.length + EXTRA_READING_NAMES.length;
+}
+
+/** Fills each gap with the first of the readings that fits it. With none, returns the same snapshot. */
+export function fillGaps(snapshot: EnvSnapshot, readings: readonly Reading[]): EnvSnapshot {
+  const present = new Set(listReadings(snapshot).map(({ name }) => name));
+  let filled = snapshot;
+  for (const reading of readings) {
+    if (!present.has(reading.name)) filled = addReading(filled, reading);
+    present.add(reading.name);
+  }
+  return filled;
+}
+
+function addReading(snapshot: EnvSnapshot, reading: Reading): EnvSnapshot {
+  const { name, value, sourceTime } = reading;
+  const { extraReadings, sourceTimes } = snapshot;
+  if (isExtra(reading)) {
+    return { ...snapshot, extraReadings: { ...extraReadings, [name]: { value, sourceTime } } };
+  }
+  const dated = sourceTime !== undefined && { sourceTimes: { ...sourceTimes, [name]: sourceTime } };
+  return { ...snapshot, [name]: value, ...dated };
+}
