@@ -1,13 +1,20 @@
 import { useIsFocused } from "expo-router";
+import { type ComponentProps, useEffect } from "react";
 import { ConfirmHost } from "./Confirm";
-import { ToastHost } from "./Toast";
+import { hideActionToast, ToastHost } from "./Toast";
 
 /** Each screen hosts its own toasts and questions, because a native sheet covers the root view. */
-export function Messages() {
-  if (!useIsFocused()) return null;
+export function Messages({ top }: ComponentProps<typeof ToastHost>) {
+  const isFocused = useIsFocused();
+  // A sheet that closes unmounts instead, so the toast of what it saved outlives it.
+  useEffect(() => {
+    if (!isFocused) hideActionToast();
+  }, [isFocused]);
+
+  if (!isFocused) return null;
   return (
     <>
-      <ToastHost />
+      <ToastHost top={top} />
       <ConfirmHost />
     </>
   );

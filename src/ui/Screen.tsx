@@ -74,21 +74,24 @@ export function Screen({
             {kind === "sheet" && <CloseButton onPress={closeSheet} />}
           </Row>
         )}
-        {scrolls ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.stack, layout.grow]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.list]}>{children}</View>
-        )}
+        <View style={layout.fill}>
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.stack, layout.grow]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.list]}>{children}</View>
+          )}
+          {/* Under the header, so that a toast never covers Close. */}
+          <Messages top={SPACE.xs} />
+        </View>
         {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
-      <Messages />
     </View>
   );
 }

@@ -24,14 +24,22 @@ function hideToast(): void {
   toastState.toast = null;
 }
 
-// At the top, where it never covers the button that a thumb is about to press again.
-export function ToastHost() {
+/** Takes down a toast that has buttons, whose "Undo" would seem to be about whatever comes next. */
+export function hideActionToast(): void {
+  if (toastState.toast?.actions.length) hideToast();
+}
+
+/**
+ * Shows the toast at the top, where it never covers the button that a thumb is about to press again.
+ * `top` is measured from its parent, and clears the status bar unless it is given.
+ */
+export function ToastHost({ top }: { top?: number }) {
   const { toast } = useStore(toastState);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!toast) return null;
   return (
-    <View style={[styles.host, { top: insets.top + SPACE.md }]}>
+    <View style={[styles.host, { top: top ?? insets.top + SPACE.md }]}>
       <TextScaleLimit value={MAX_TEXT_SCALE.floating}>
         <Row
           role="status"
