@@ -3,7 +3,7 @@ import { timeZoneAt } from "../chart";
 import { keysOf } from "../collections";
 import type { LatLon } from "../geo";
 import { formatPosition } from "../navigationText";
-import { exactUnlessRetyped, typedPositionSchema } from "../position";
+import { positionFieldSchema } from "../position";
 import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
 import { typedMeasureSchema } from "../typedMeasure";
@@ -16,14 +16,9 @@ export interface TimeAndPlace extends LatLon {
   time: number;
 }
 
-const whenAndWhereSchema = z.object({
-  day: typedDaySchema,
-  clock: typedClockSchema,
-  position: typedPositionSchema,
-});
-export type TimeAndPlaceTexts = z.input<typeof whenAndWhereSchema>;
+const whenSchema = z.object({ day: typedDaySchema, clock: typedClockSchema });
 
-export function timeAndPlaceTexts(shown: TimeAndPlace): TimeAndPlaceTexts {
+export function timeAndPlaceTexts(shown: TimeAndPlace) {
   const zone = timeZoneAt(shown);
   return {
     day: localTime(shown.time, zone).toFormat(DAY_FORMAT),
@@ -32,11 +27,14 @@ export function timeAndPlaceTexts(shown: TimeAndPlace): TimeAndPlaceTexts {
   };
 }
 
-/** The texts are rounded, so a part that still reads as it did keeps its exact value. */
-export function timeAndPlaceSchema(original: TimeAndPlace, now: number) {
-  const was = whenAndWhereSchema.parse(timeAndPlaceTexts(original));
-  return whenAndWhereSchema.transform(({ day, clock, position }, context): TimeAndPlace => {
-    const { lat, lon } = exactUnlessRetyped(position, original);
+/**
+ * Reads a form's date, time and position. A position with no hemisphere takes that of `near`. The
+ * texts are rounded, so a part that still reads as it did keeps its exact value.
+ */
+export function timeAndPlaceSchema(original: TimeAndPlace, now: number, near: LatLon) {
+  const was = whenSchema.parse(timeAndPlaceTexts(original));
+  const fields = whenSchema.extend({ position: positionFieldSchema(near, original) });
+  return fields.transform(({ day, clock, position: { lat, lon } }, context): TimeAndPlace => {
     if (day === was.day && clock === was.clock) return { lat, lon, time: original.time };
 
     const time = instantOf(day, clock, timeZoneAt({ lat, lon }));

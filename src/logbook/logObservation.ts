@@ -1,7 +1,10 @@
 import { withAccount } from "@/account/signInGate";
 import { recentFix } from "@/map/position";
 import { currentTime } from "@/services";
+import { explainError } from "@/services/api";
 import { useStore } from "@/services/useStore";
+import { createRecord, deleteRecord, type Draft } from "@/sync";
+import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
 import { proxy } from "valtio";
@@ -22,6 +25,14 @@ export function logObservation(): void {
 export function placeObservation(time: number, { lat, lon }: LatLon): void {
   cancelObservation();
   router.navigate({ pathname: "/observation/new", params: { time, lat, lon } });
+}
+
+/** Saves a new observation, and offers to undo that. */
+export async function saveObservation(draft: Draft<"observations">): Promise<void> {
+  const { id } = await createRecord("observations", draft);
+  const undo = () =>
+    deleteRecord("observations", id).catch((error) => showToast(explainError(error)));
+  showToast("Observation saved", { label: "Undo", onPress: () => void undo() });
 }
 
 export function cancelObservation(): void {

@@ -1,15 +1,36 @@
 import { cachedTides } from "@/conditions/data";
 import { oceanAboard } from "@/ocean";
+import { currentTime } from "@/services";
 import { log } from "@/services/log";
 import { readRecords } from "@/sync";
+import { confirm } from "@/ui/Confirm";
 import { boundsAround, type LatLon } from "@core/geo";
 import { type TimeAndPlace, waypointNear } from "@core/logbook";
 import type { Moment } from "@core/records";
-import { blankSnapshot, takeSnapshot, tidePortFor } from "@core/snapshot";
+import {
+  blankSnapshot,
+  fillGaps,
+  isWithinHistory,
+  splitReadings,
+  takeSnapshot,
+  tidePortFor,
+} from "@core/snapshot";
 import pTimeout from "p-timeout";
 
 /** A slow disk costs the snapshot, which the server can complete, and never the record. */
 const SNAPSHOT_TIMEOUT_MS = 2000;
+
+const REPLACE = {
+  title: "Replace the conditions?",
+  message: "They will be looked up again, and any with no data will be blank.",
+  confirmLabel: "Save and replace",
+};
+const ERASE = {
+  title: "Erase the conditions?",
+  message: "Ocean data goes back only seven days, so they cannot be looked up again.",
+  confirmLabel: "Save and erase",
+  destructive: true,
+};
 
 /** Takes the snapshot from what is on the phone. It never waits for the network. */
 export async function momentAt({ lat, lon, time }: TimeAndPlace): Promise<Moment> {
@@ -32,9 +53,23 @@ async function snapshotAboard(point: LatLon, time: number) {
   return takeSnapshot({ ocean, tides }, point, time);
 }
 
-/** A new moment if a form changed the time or the place, and otherwise nothing. */
-export async function movedMoment(from: TimeAndPlace, to: TimeAndPlace): Promise<Partial<Moment>> {
-  return from.time === to.time && isSamePlace(from, to) ? {} : momentAt(to);
+/** A saved record's moment at a corrected time or place. It keeps every reading that still holds. */
+export async function moveMoment(from: Moment, to: TimeAndPlace): Promise<Moment> {
+  const moment = await momentAt(to);
+  return { ...moment, snapshot: fillGaps(moment.snapshot, splitReadings(from, to).kept) };
+}
+
+/** Asks before a move that costs a record some of its readings, and resolves to whether to go on. */
+export async function confirmMove(from: Moment, to: TimeAndPlace): Promise<boolean> {
+  const { kept, outdated } = splitReadings(from, to);
+  if (outdated.length === 0) return true;
+  const cause = `${kept.length > 0 ? "Some of the" : "The"} saved conditions do not hold at the new ${isSamePlace(from, to) ? "time" : "position"}.`;
+  const outcome = isWithinHistory(to.time, currentTime()) ? REPLACE : ERASE;
+  return confirm({
+    ...outcome,
+    message: `${cause} ${outcome.message}`,
+    cancelLabel: "Keep editing",
+  });
 }
 
 export function isSamePlace(a: LatLon, b: LatLon): boolean {

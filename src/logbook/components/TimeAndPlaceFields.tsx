@@ -1,32 +1,22 @@
+import { PositionField } from "@/chart/components/PositionField";
 import { useRecentFix } from "@/map/position";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { DateTimeField } from "@/ui/DateTimeField";
-import { FieldRow, FormField, type TextBinding } from "@/ui/FormField";
-import { Notice } from "@/ui/Notice";
+import { FieldRow, type TextBinding } from "@/ui/FormField";
 import { formatPosition } from "@core/navigationText";
 
-type Field = TextBinding & { state: { meta: { isDefaultValue: boolean } } };
+type Props = Record<"day" | "clock" | "position", TextBinding>;
 
-export function TimeAndPlaceFields({
-  day,
-  clock,
-  position,
-}: Record<"day" | "clock" | "position", Field>) {
+export function TimeAndPlaceFields({ day, clock, position }: Props) {
   const fix = useRecentFix();
-  const isChanged = [day, clock, position].some(({ state }) => !state.meta.isDefaultValue);
   return (
     <Card title="Time and place" aside="Local time">
       <FieldRow>
         <DateTimeField field={day} mode="date" label="Date" />
         <DateTimeField field={clock} mode="time" label="Time" />
       </FieldRow>
-      <FormField
-        field={position}
-        label="Position"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <PositionField field={position} />
       {fix && (
         <Button
           kind="plain"
@@ -34,11 +24,6 @@ export function TimeAndPlaceFields({
           label="Use my position"
           onPress={() => position.handleChange(formatPosition(fix))}
         />
-      )}
-      {isChanged && (
-        <Notice tone="caution" lead="The conditions will be replaced">
-          with those of the new time and place. More than seven days back, most will be blank.
-        </Notice>
       )}
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useUnits } from "@/account/preferences";
-import { isSamePlace, movedMoment, waypointIdNear } from "@/logbook/moment";
+import { isSamePlace, waypointIdNear } from "@/logbook/moment";
 import { photosOf, saveWithPhotos } from "@/logbook/photos";
 import { updateRecord } from "@/sync";
 import { catchDetailsSchema, catchTexts, editedFields } from "@core/logbook";
@@ -17,14 +17,15 @@ export function useCatchForm(record: Catch) {
 
   return useLogForm({
     original,
+    stored: record,
     details: texts,
     detailsSchema: schema,
     photos: photosOf(original),
-    async save({ details, photos }, at) {
+    async save({ details, photos }, moved) {
       const patch = {
         ...editedFields(schema.parse(details), texts, details),
-        ...(await movedMoment(original, at)),
-        ...(!isSamePlace(original, at) && { waypointId: waypointIdNear(at) }),
+        ...moved,
+        ...(moved && !isSamePlace(original, moved) && { waypointId: waypointIdNear(moved) }),
       };
       await saveWithPhotos("catches", original, photos, (fields) =>
         updateRecord("catches", original.id, { ...patch, ...fields }),

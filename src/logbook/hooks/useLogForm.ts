@@ -1,8 +1,11 @@
+import { useVantage } from "@/chart/vantage";
+import { confirmMove, isSamePlace, momentAt, moveMoment } from "@/logbook/moment";
 import type { Photo } from "@/logbook/photos";
 import { useNow } from "@/services/useNow";
 import { saveFailure } from "@/sync";
 import { useDiscardGuard } from "@/ui/useDiscardGuard";
 import { type TimeAndPlace, timeAndPlaceSchema, timeAndPlaceTexts } from "@core/logbook";
+import type { Moment } from "@core/records";
 import {
   type AnyFormApi,
   revalidateLogic,
@@ -10,29 +13,33 @@ import {
   useForm,
   useStore,
 } from "@tanstack/react-form";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { z } from "zod";
 
 interface Options<Details> {
+  /** As it was when the form opened. */
   original: TimeAndPlace;
+  /** The record as it is now, with any readings that a sync has brought since. Null for a new one. */
+  stored: Moment | null;
   details: Details;
   detailsSchema: z.ZodType<unknown, Details>;
   photos: Photo[];
-  save(values: { details: Details; photos: Photo[] }, at: TimeAndPlace): Promise<void>;
+  /** `moved` is set if the time or the place was changed. */
+  save(values: { details: Details; photos: Photo[] }, moved?: Moment): Promise<void>;
 }
 
 /** What the catch and observation forms share. After a failed save the form stays as it was typed. */
 export function useLogForm<Details>({
   original,
+  stored,
   details,
   detailsSchema,
   photos,
   save,
 }: Options<Details>) {
-  const now = useNow();
   const [failure, setFailure] = useState<string | null>(null);
   const [defaultValues] = useState(() => ({ details, photos, at: timeAndPlaceTexts(original) }));
-  const atSchema = useMemo(() => timeAndPlaceSchema(original, now), [original, now]);
+  const atSchema = timeAndPlaceSchema(original, useNow(), useVantage());
   const schema = z.object({ details: detailsSchema, photos: z.custom<Photo[]>(), at: atSchema });
 
   const form = useForm({
@@ -42,8 +49,12 @@ export function useLogForm<Details>({
     onSubmitInvalid: () => setFailure("Not saved yet. A field above needs fixing."),
     listeners: { onChange: () => setFailure(null) },
     async onSubmit({ value }) {
+      const at = atSchema.parse(value.at);
+      const isMoved = at.time !== original.time || !isSamePlace(at, original);
+      if (isMoved && stored && !(await confirmMove(stored, at))) return;
       try {
-        await save(value, atSchema.parse(value.at));
+        if (isMoved) await save(value, await (stored ? moveMoment(stored, at) : momentAt(at)));
+        else await save(value);
         close();
       } catch (error) {
         setFailure(saveFailure(error).message);

@@ -1,6 +1,7 @@
-import { momentAt, movedMoment } from "@/logbook/moment";
+import { saveObservation } from "@/logbook/logObservation";
+import { momentAt } from "@/logbook/moment";
 import { photosOf, saveWithPhotos } from "@/logbook/photos";
-import { createRecord, updateRecord } from "@/sync";
+import { updateRecord, useRecord } from "@/sync";
 import { editedFields, observationDetailsSchema, type TimeAndPlace } from "@core/logbook";
 import type { Observation } from "@core/records";
 import { randomUUID } from "expo-crypto";
@@ -13,6 +14,7 @@ import { usePhotoNames } from "./usePhotoNames";
 export type ObservationSubject = TimeAndPlace & Partial<Observation>;
 
 export function useObservationForm(subject: ObservationSubject) {
+  const stored = useRecord("observations", subject.id);
   const names = usePhotoNames(subject.id, subject.photos);
   const [original] = useState(() => ({
     ...subject,
@@ -26,22 +28,18 @@ export function useObservationForm(subject: ObservationSubject) {
 
   return useLogForm({
     original,
+    stored,
     details: texts,
     detailsSchema: observationDetailsSchema,
     photos: photosOf(original),
-    save: ({ details, photos }, at) =>
+    save: ({ details, photos }, moved) =>
       saveWithPhotos("observations", original, photos, async (fields) => {
         const { id } = original;
         const values = observationDetailsSchema.parse(details);
-        if (!subject.id) {
-          return createRecord("observations", {
-            id,
-            ...values,
-            ...fields,
-            ...(await momentAt(at)),
-          });
+        if (!stored) {
+          const moment = moved ?? (await momentAt(original));
+          return saveObservation({ id, ...values, ...fields, ...moment });
         }
-        const moved = await movedMoment(original, at);
         const edited = editedFields(values, texts, details);
         return updateRecord("observations", id, { ...edited, ...fields, ...moved });
       }),

@@ -2,12 +2,11 @@ import { type Photo, preparePhoto } from "@/logbook/photos";
 import { log } from "@/services/log";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { Camera } from "expo-camera";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
 
 const PROBLEMS = {
   camera: { message: "Blueseam is not allowed to use the camera.", isDenial: true },
-  library: { message: "Blueseam is not allowed to open your photos.", isDenial: true },
   failed: { message: "That photo could not be added. Try another.", isDenial: false },
 };
 type Problem = (typeof PROBLEMS)[keyof typeof PROBLEMS];
@@ -45,7 +44,7 @@ export function usePhotoSources(room: number, onAdd: (photo: Photo) => void) {
       }),
     openLibrary: () =>
       attempt(async () => {
-        if (!(await requestMediaLibraryPermissionsAsync()).granted) return PROBLEMS.library;
+        // The system's picker hands over only what is chosen, so it needs no permission.
         const { assets } = await launchImageLibraryAsync({
           mediaTypes: "images",
           allowsMultipleSelection: room > 1,

@@ -7,7 +7,7 @@ import {
 } from "@core/logbook";
 import { HOUR_MS } from "@core/time";
 import { DEFAULT_UNITS } from "@core/units";
-import { catchOf, MORNING } from "@tests/support/memorySync";
+import { catchOf, MORNING, SPOT } from "@tests/support/memorySync";
 
 const METRIC = { system: "metric", depth: "meters", temperature: "celsius" } as const;
 const read = (typed, units = DEFAULT_UNITS) =>
@@ -23,6 +23,14 @@ test("values are typed in the user's units and stored in the record's", () => {
     lengthCm: expect.closeTo(76.2),
     depthM: expect.closeTo(30.48),
     lure: "Clone",
+  });
+});
+
+test("every size field takes fractions and units", () => {
+  expect(read({ lengthCm: "28 1/2", weightKg: "12 lb 8 oz", depthM: "10 fm" }).data).toMatchObject({
+    lengthCm: expect.closeTo(72.39),
+    weightKg: expect.closeTo(5.67),
+    depthM: expect.closeTo(18.29),
   });
 });
 
@@ -58,7 +66,7 @@ describe("time and place", () => {
   const original = { lat: 46.723456, lon: -124.954321, time: MORNING + 12_345 };
   const texts = timeAndPlaceTexts(original);
   const edit = (typed) =>
-    timeAndPlaceSchema(original, MORNING + HOUR_MS).safeParse({ ...texts, ...typed });
+    timeAndPlaceSchema(original, MORNING + HOUR_MS, SPOT).safeParse({ ...texts, ...typed });
 
   test("keep their exact values until they are changed", () => {
     expect(texts).toMatchObject({ day: "Aug 14, 2027", clock: "06:00" });
@@ -69,6 +77,13 @@ describe("time and place", () => {
       lat: 46.5,
       lon: -124.5,
     });
+  });
+
+  test.each([
+    ["46.7, 124.6", { lat: 46.7, lon: -124.6 }],
+    ["46 54 x 124 45", { lat: 46.9, lon: -124.75 }],
+  ])("%s takes the boat's hemisphere, and so keeps its day", (position, point) => {
+    expect(edit({ position, clock: "05:00" }).data).toEqual({ ...point, time: MORNING - HOUR_MS });
   });
 
   test("name the field that is wrong", () => {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from "@core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@core/time";
 import { COMPLETIONS_PER_DAY, RETRY_AFTER_MS } from "@functions/records/completion";
 import { catchOf, memoryServer, momentOf, MORNING } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
@@ -97,4 +97,39 @@ test("a failed record is given up once it is deleted, too old, or moved past the
   await push();
   expect(lookUp).toHaveBeenCalledTimes(2);
   expect(await server.ledger.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
+});
+
+test("a catch from a clock that is two hours fast is completed once its time has come", async () => {
+  const { clock, lookUp, server } = setUp();
+  const early = change(catchOf(momentOf(MORNING + 2 * HOUR_MS)));
+  const { cursor } = await server.send({ changes: [early], cursor: {} } as any);
+  clock.time += RETRY_AFTER_MS;
+  await server.send({ changes: [], cursor });
+  expect(lookUp).not.toHaveBeenCalled();
+
+  clock.time = MORNING + 2 * HOUR_MS;
+  const { copies } = await server.send({ changes: [], cursor });
+  expect(copies).toMatchObject([{ id: early.id, fields: { snapshot: { sst: 15 } } }]);
+  const head = await server.ledger.transact(async ({ head }) => head);
+  expect(head).toMatchObject({ completions: { count: 1 }, retries: { addresses: [] } });
+});
+
+test("a record dated more than a week ahead is not waited for", async () => {
+  const { server, push } = setUp();
+  await push(change(catchOf(momentOf(MORNING + 8 * DAY_MS))));
+  expect(await server.ledger.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
+});
+
+test("an old catch keeps its readings when a phone that lacks them corrects it by five minutes", async () => {
+  const { clock, push } = setUp();
+  const logged = change(catchOf());
+  await push(logged);
+  clock.time += 30 * DAY_MS;
+  const time = MORNING + 5 * MINUTE_MS;
+  expect(await push(change(momentOf(time), logged.id, 2))).toMatchObject([
+    { ...KNOWN, capturedAt: time },
+  ]);
+  expect(await push(change({ ...momentOf(time), lat: 47 }, logged.id, 3))).toMatchObject([
+    { sst: null },
+  ]);
 });
