@@ -1,8 +1,12 @@
 import { googleMap } from "@/services/device/map";
+import { toLatLng } from "@/services/device/map/coordinates";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { styleOf } from "@tests/support/phone/fabric";
+import { modelNativeMap } from "@tests/support/phone/nativeMap";
 import { PHONE } from "@tests/support/views";
 import { createRef } from "react";
 import { PixelRatio, Platform, Text } from "react-native";
+import MapView, { Polygon as LibraryPolygon } from "react-native-maps";
 
 const mockNative = { getMapBoundaries: jest.fn(), getCoordinateForPoint: jest.fn() };
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({
@@ -32,49 +36,62 @@ const events = {
   onLongPress: jest.fn(),
 };
 
-/** The native views that were handed a prop. */
+const SEA_Z_INDEX = -2;
+
+let model: ReturnType<typeof modelNativeMap>;
+
+/** The native views, other than the sea, that were handed a prop. */
 const natives = (prop) =>
   screen.UNSAFE_root.findAll(
     ({ type, props }) => typeof type === "string" && props[prop] !== undefined,
-  );
+  ).filter((view) => styleOf(view).zIndex !== SEA_Z_INDEX);
 const nativeProps = (prop) => natives(prop)[0].props;
-const emit = (name, nativeEvent = {}) =>
-  act(async () => nativeProps("initialRegion")[name]({ nativeEvent }));
+const emit = (name, nativeEvent = {}) => act(async () => model.emit(name, nativeEvent));
 const wait = () => act(() => jest.advanceTimersByTime(1000));
 
-const map = (children) => (
-  <Surface
-    ref={camera}
-    initialBounds={VIEW}
-    colors={{ sea: "#0000ff", land: "#00ff00" }}
-    {...events}
-  >
+const map = (children, sea = "#0000ff") => (
+  <Surface ref={camera} initialBounds={VIEW} colors={{ sea, land: "#00ff00" }} {...events}>
     {children}
   </Surface>
 );
 
-async function open(children = null) {
-  render(map(children));
+function layOut(children) {
+  render(map(children), { wrapper: model.wrapper });
   fireEvent(screen.root, "layout", { nativeEvent: { layout: PHONE } });
+}
+
+async function open(children = null) {
+  layOut(children);
   await emit("onMapReady");
 }
 
-/** Reads each overlay's corners as that phone's native code does. */
+/** The red, green, blue and alpha of an image of one color. */
+function colorOf(uri) {
+  const png = Buffer.from(uri.split(",")[1], "base64");
+  const chunk = (name) => png.subarray(png.indexOf(name) + name.length);
+  return [...chunk("PLTE").subarray(0, 3), chunk("tRNS")[0]];
+}
+
+/** Reads the corners of each overlay that shows a file, as that phone's native code does. */
 function imagesOnMap() {
-  return natives("image").map(({ props: { image, bounds } }) => {
-    if (Platform.OS === "ios") {
-      const [[north, east], [south, west]] = bounds;
-      return { uri: image, bounds: { south, west, north, east } };
-    }
-    const { latitude: south, longitude: west } = bounds.southWest;
-    const { latitude: north, longitude: east } = bounds.northEast;
-    return { uri: image.uri, bounds: { south, west, north, east } };
-  });
+  const showsFile = ({ props: { image } }) => (image.uri ?? image).startsWith("file:");
+  return natives("image")
+    .filter(showsFile)
+    .map(({ props: { image, bounds } }) => {
+      if (Platform.OS === "ios") {
+        const [[north, east], [south, west]] = bounds;
+        return { uri: image, bounds: { south, west, north, east } };
+      }
+      const { latitude: south, longitude: west } = bounds.southWest;
+      const { latitude: north, longitude: east } = bounds.northEast;
+      return { uri: image.uri, bounds: { south, west, north, east } };
+    });
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  model = modelNativeMap();
   mockNative.getMapBoundaries.mockResolvedValue({
     southWest: { latitude: 42, longitude: -128 },
     northEast: { latitude: 49, longitude: -123 },
@@ -97,6 +114,42 @@ describe("the surface", () => {
       ]),
     );
     expect((360 * PHONE.width) / 256 / 2 ** props.minZoom).toBeLessThan(180);
+  });
+
+  test("has a sea in the theme's color under the image, stacked as this phone allows", async () => {
+    const image = <Image uri="file:///a.png" bounds={VIEW} />;
+    await open(image);
+    screen.rerender(map(image, "#05080c"));
+    const [sea, ocean] = model.drawn();
+    expect(ocean.uri).toBe("file:///a.png");
+    if (Platform.OS === "ios") expect(sea).toMatchObject({ kind: "Polygon", fillColor: "#05080c" });
+    else expect(colorOf(sea.uri)).toEqual([5, 8, 12, 255]);
+  });
+
+  test("stands in for a map that never reports ready, and follows the camera", async () => {
+    const onPress = jest.fn();
+    layOut(
+      <Marker point={POINTS[0]} label="Stop" zIndex={1} onPress={onPress}>
+        <Text>1</Text>
+      </Marker>,
+    );
+    act(() => jest.advanceTimersByTime(3000));
+    const [{ bounds }] = events.onSettle.mock.lastCall;
+    expect(bounds).toMatchObject({ west: expect.closeTo(-128), east: expect.closeTo(-123) });
+    expect(bounds.south).toBeLessThan(VIEW.south);
+    expect(bounds.north).toBeGreaterThan(VIEW.north);
+
+    act(() => camera.current.showBounds({ south: 45.999, west: -126, north: 46.001, east: -122 }));
+    expect(styleOf(screen.getByLabelText("Stop"))).toMatchObject({
+      left: expect.closeTo(PHONE.width / 4),
+      top: expect.closeTo(PHONE.height / 2),
+    });
+    fireEvent.press(screen.getByLabelText("Stop"));
+    expect(onPress).toHaveBeenCalledWith();
+
+    // Android crashes if it is asked for the view of a map that is not ready.
+    await emit("onLayout");
+    expect(mockNative.getMapBoundaries).not.toHaveBeenCalled();
   });
 
   test("reports its first view without a move", async () => {
@@ -171,6 +224,72 @@ describe("the image", () => {
     expect(imagesOnMap()).toEqual([second, moved]);
     wait();
     expect(imagesOnMap()).toEqual([moved]);
+  });
+
+  test("takes turns in two overlays however far the user pans, and the idle one is blank", async () => {
+    await open();
+    for (let pan = 0; pan < 30; pan++) {
+      screen.rerender(map(<Image uri={`file:///${pan}.png`} bounds={{ ...VIEW, south: pan }} />));
+      wait();
+      wait();
+    }
+    const uris = model.drawn().flatMap(({ uri, zIndex }) => (zIndex === SEA_Z_INDEX ? [] : uri));
+    expect(uris).toEqual([expect.any(String), "file:///29.png"]);
+    expect(colorOf(uris[0])).toEqual([0, 0, 0, 0]);
+    expect(model.leaked()).toEqual([]);
+  });
+
+  test("does not take over an overlay that may still hold its last picture", async () => {
+    await open(<Image key="a" uri="file:///a.png" bounds={VIEW} />);
+    const [first] = natives("image");
+    screen.rerender(map(<Image key="b" uri="file:///b.png" bounds={{ ...VIEW, north: 47 }} />));
+    expect(JSON.stringify(first.props.image)).toContain("data:");
+    expect(imagesOnMap()).toMatchObject([{ uri: "file:///b.png" }]);
+  });
+});
+
+describe("a feature that reorders its shapes and drops one", () => {
+  const [BEFORE, AFTER] = [
+    ["red", "green", "blue"],
+    ["blue", "red"],
+  ];
+  const fillsDrawn = () =>
+    model
+      .drawn()
+      .map(({ fillColor }) => fillColor)
+      .filter((fill) => BEFORE.includes(fill));
+
+  test("would lose one on iOS and leak one on Android, as the library's own children", async () => {
+    const libraryMap = (fills) => (
+      <MapView provider="google" initialRegion={{} as any}>
+        {fills.map((fill) => (
+          <LibraryPolygon key={fill} coordinates={POINTS.map(toLatLng)} fillColor={fill} />
+        ))}
+      </MapView>
+    );
+    render(libraryMap(BEFORE), { wrapper: model.wrapper });
+    await emit("onMapReady");
+    screen.rerender(libraryMap(AFTER));
+    expect({ drawn: fillsDrawn(), leaked: model.leaked() }).toEqual(
+      Platform.OS === "ios"
+        ? { drawn: ["red"], leaked: [] }
+        : { drawn: AFTER, leaked: ["Polygon"] },
+    );
+  });
+
+  test.each([
+    ["in one layer", () => 4],
+    ["and restacks them", (index) => index],
+  ])("%s loses and leaks none on the surface", async (_, zIndexAt) => {
+    const polygons = (fills) =>
+      fills.map((fill, index) => (
+        <Polygon key={fill} points={POINTS} fill={fill} zIndex={zIndexAt(index)} />
+      ));
+    await open(polygons(BEFORE));
+    screen.rerender(map(polygons(AFTER)));
+    expect(fillsDrawn().sort()).toEqual(AFTER);
+    expect(model.counts.moves).toBe(0);
+    expect(model.leaked()).toEqual([]);
   });
 });
 

@@ -1,12 +1,8 @@
 import type { MapImageProps } from "@/services/map";
 import { useEffect, useEffectEvent, useState } from "react";
-import { Overlay } from "react-native-maps";
-import { wrapLongitude } from "./coordinates";
+import { FillSlot, IMAGE_LOADING_MS } from "./slots";
 
-/** An overlay does not say when its image has loaded; a local file is given this long. */
-const LOADING_MS = 250;
-/** Android leaves every polygon at z-index 0, whatever it is given. */
-const UNDER_ALL = { zIndex: -1 };
+const UNDER_THE_SHAPES = -1;
 
 const placeOf = ({ bounds: { south, west, north, east } }: MapImageProps) =>
   [south, west, north, east].join();
@@ -24,20 +20,11 @@ export function Image(current: MapImageProps) {
   const finishLoading = useEffectEvent(() => setLoaded(current));
   useEffect(() => {
     if (!hasMoved) return;
-    const timer = setTimeout(() => finishLoading(), LOADING_MS);
+    const timer = setTimeout(() => finishLoading(), IMAGE_LOADING_MS);
     return () => clearTimeout(timer);
   }, [hasMoved, place]);
 
   return (hasMoved ? [loaded, current] : [current]).map((image) => (
-    <Overlay
-      key={placeOf(image)}
-      image={{ uri: image.uri }}
-      // Android needs the northeast corner first, although the library's docs say the reverse.
-      bounds={[
-        [image.bounds.north, wrapLongitude(image.bounds.east)],
-        [image.bounds.south, wrapLongitude(image.bounds.west)],
-      ]}
-      style={UNDER_ALL}
-    />
+    <FillSlot key={placeOf(image)} kind="image" zIndex={UNDER_THE_SHAPES} {...image} />
   ));
 }

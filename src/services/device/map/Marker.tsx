@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { MapMarker } from "react-native-maps";
 import { fromLatLng, toLatLng } from "./coordinates";
-import { stackedAt } from "./shapes";
 
 /** Time for new children to be laid out and drawn. */
 const DRAWING_MS = 300;
@@ -36,7 +35,8 @@ export function Marker(props: MapMarkerProps) {
       onPress={() => onPress?.()}
       draggable={onDragEnd !== undefined}
       onDragEnd={({ nativeEvent }) => onDragEnd?.(fromLatLng(nativeEvent.coordinate))}
-      {...stackedAt(zIndex)}
+      zIndex={zIndex}
+      style={{ zIndex }}
     >
       {/* The picture takes its size from one native view, which must not be flattened away. */}
       <View collapsable={false}>{children}</View>

@@ -2,14 +2,19 @@ import { log } from "@/services/log";
 import type { SurfaceProps } from "@/services/map";
 import type { Bounds } from "@core/geo";
 import type { Viewport } from "@core/viewport";
-import { useImperativeHandle, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
 import { baseStyle } from "./baseStyle";
-import { fromCorners, fromLatLng, fromRegion, toRegion } from "./coordinates";
-import { ViewportContext } from "./shapes";
+import { fitBounds, fromCorners, fromLatLng, fromRegion, toRegion } from "./coordinates";
+import { Sea } from "./Sea";
+import { NativeShape, ViewportContext } from "./shapes";
+import { SlotContext, useSlots } from "./slots";
+import { StillChart } from "./StillChart";
 
 const MOVE_MS = 400;
+/** How long Google's map may take to report ready before the chart is drawn without it. */
+const READY_WAIT_MS = 3000;
 const MAX_ZOOM = 16;
 /** Points that 170° take at zoom 0. Past 180°, iOS lays an image the other way round the world. */
 const WIDEST_VIEW_AT_ZOOM_0 = 121;
@@ -19,16 +24,31 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
   const lastTouch = useRef({ x: 0, y: 0 });
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [viewport, setViewport] = useState<Viewport | null>(null);
-
-  useImperativeHandle(ref, () => ({
-    showBounds: (bounds) => map.current?.animateToRegion(toRegion(bounds), MOVE_MS),
-  }));
+  const [isReady, setIsReady] = useState(false);
+  const [hasWaited, setHasWaited] = useState(false);
+  const { slots, changeSlot } = useSlots();
 
   function settle(bounds: Bounds) {
     const settled = { bounds, width, height };
     setViewport(settled);
     events.onSettle(settled);
   }
+
+  function showBounds(bounds: Bounds) {
+    map.current?.animateToRegion(toRegion(bounds), MOVE_MS);
+    if (!isReady) settle(fitBounds({ bounds, width, height }));
+  }
+  useImperativeHandle(ref, () => ({ showBounds }));
+
+  const stopWaiting = useEffectEvent(() => {
+    setHasWaited(true);
+    if (!viewport) settle(fitBounds({ bounds: initialBounds, width, height }));
+  });
+  useEffect(() => {
+    if (isReady || width === 0) return;
+    const timer = setTimeout(() => stopWaiting(), READY_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, width]);
 
   // The camera does not move for the first view or for a change of size, so no event tells of them.
   function askForView() {
@@ -57,7 +77,8 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
           ref={map}
           provider={PROVIDER_GOOGLE}
           accessibilityLabel="Chart"
-          style={{ width, height }}
+          // As published, the library takes iOS's loading color from the style.
+          style={{ width, height, backgroundColor: colors.sea }}
           customMapStyle={baseStyle(colors)}
           loadingBackgroundColor={colors.sea}
           initialRegion={toRegion(initialBounds)}
@@ -70,16 +91,28 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
           showsBuildings={false}
           showsIndoors={false}
           showsMyLocationButton={false}
-          onMapReady={askForView}
-          onLayout={() => viewport && askForView()}
+          onMapReady={() => {
+            setIsReady(true);
+            askForView();
+          }}
+          onLayout={() => isReady && askForView()}
           onRegionChangeStart={() => events.onMoveStart()}
           onRegionChangeComplete={(region) => settle(fromRegion(region))}
           onPress={(event) => void press(event).catch(log.warn)}
           onLongPress={({ nativeEvent }) => events.onLongPress(fromLatLng(nativeEvent.coordinate))}
         >
-          <ViewportContext value={viewport}>{children}</ViewportContext>
+          <ViewportContext value={viewport}>
+            {slots.map(({ key, shape }) => (
+              <NativeShape key={key} shape={shape} />
+            ))}
+          </ViewportContext>
         </MapView>
       )}
+      {hasWaited && !isReady && viewport && <StillChart slots={slots} viewport={viewport} />}
+      <SlotContext value={changeSlot}>
+        <Sea color={colors.sea} />
+        {children}
+      </SlotContext>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Bounds, LatLon } from "@core/geo";
+import { latitudeAt, mercatorY, type Viewport } from "@core/viewport";
 import type { BoundingBox, LatLng, Region } from "react-native-maps";
 
 export function wrapLongitude(lon: number): number {
@@ -42,4 +43,16 @@ export function fromRegion({ latitude, longitude, latitudeDelta, longitudeDelta 
     southWest: { latitude: latitude - latitudeDelta / 2, longitude: longitude - width / 2 },
     northEast: { latitude: latitude + latitudeDelta / 2, longitude: longitude + width / 2 },
   });
+}
+
+/** What a map of this size shows when it is asked for these bounds: all of them, centered. */
+export function fitBounds({ bounds, width, height }: Viewport): Bounds {
+  const [bottom, top] = [mercatorY(bounds.south), mercatorY(bounds.north)];
+  const scale = Math.max((bounds.east - bounds.west) / width, (top - bottom) / height);
+  return {
+    south: latitudeAt((bottom + top - height * scale) / 2),
+    west: (bounds.west + bounds.east - width * scale) / 2,
+    north: latitudeAt((bottom + top + height * scale) / 2),
+    east: (bounds.west + bounds.east + width * scale) / 2,
+  };
 }

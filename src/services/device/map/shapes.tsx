@@ -1,18 +1,48 @@
-import type { MapLineProps, MapPolygonProps } from "@/services/map";
+import type { MapImageProps, MapLineProps, MapPolygonProps } from "@/services/map";
 import { METERS_PER_NM } from "@core/geo";
 import type { Viewport } from "@core/viewport";
-import { createContext, use, useMemo } from "react";
+import { createContext, memo, use, useMemo } from "react";
 import { PixelRatio, Platform } from "react-native";
-import { Polygon as NativePolygon, Polyline } from "react-native-maps";
-import { toLatLng } from "./coordinates";
+import { Polygon as NativePolygon, Overlay, Polyline } from "react-native-maps";
+import { toLatLng, wrapLongitude } from "./coordinates";
+import { Marker } from "./Marker";
+import type { Shape } from "./slots";
 
 /** A dash and a gap, in line widths. */
-const DASHES = [3, 2];
+export const DASHES = [3, 2];
 
 export const ViewportContext = createContext<Viewport | null>(null);
 
 /** The library's Fabric components read a z-index from the style, and its older ones from the prop. */
-export const stackedAt = (zIndex: number) => ({ zIndex, style: { zIndex } });
+const stackedAt = (zIndex: number) => ({ zIndex, style: { zIndex } });
+
+/** A shape as a child of Google's map. */
+export const NativeShape = memo(function NativeShape({ shape }: { shape: Shape }) {
+  switch (shape.kind) {
+    case "image":
+      return <ImageOverlay {...shape} />;
+    case "line":
+      return <Line {...shape} />;
+    case "polygon":
+      return <Polygon {...shape} />;
+    case "marker":
+      return <Marker {...shape} />;
+  }
+});
+
+function ImageOverlay({ uri, bounds, zIndex }: MapImageProps & { zIndex: number }) {
+  return (
+    <Overlay
+      image={{ uri }}
+      // Android needs the northeast corner first, although the library's docs say the reverse.
+      bounds={[
+        [bounds.north, wrapLongitude(bounds.east)],
+        [bounds.south, wrapLongitude(bounds.west)],
+      ]}
+      style={{ zIndex }}
+    />
+  );
+}
 
 /** Android measures dashes in pixels, and iOS in meters on the ground. */
 function dashPattern(lineWidth: number, { bounds, height }: Viewport): number[] {
@@ -21,13 +51,11 @@ function dashPattern(lineWidth: number, { bounds, height }: Viewport): number[] 
   return DASHES.map((length) => length * lineWidth * scale);
 }
 
-export function Line({ points, color, width, dashed, zIndex }: MapLineProps) {
+function Line({ points, color, width, dashed, zIndex }: MapLineProps) {
   const coordinates = useMemo(() => points.map(toLatLng), [points]);
   const dashedIn = dashed ? use(ViewportContext) : null;
   return (
     <Polyline
-      // Neither phone takes the dashes off a line that has had them.
-      key={dashed ? "dashed" : "solid"}
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
@@ -40,7 +68,7 @@ export function Line({ points, color, width, dashed, zIndex }: MapLineProps) {
   );
 }
 
-export function Polygon({ points, fill, stroke, strokeWidth = 1, zIndex }: MapPolygonProps) {
+function Polygon({ points, fill, stroke, strokeWidth = 1, zIndex }: MapPolygonProps) {
   const coordinates = useMemo(() => points.map(toLatLng), [points]);
   return (
     <NativePolygon

@@ -1,0 +1,12 @@
+import { indexedPng } from "@core/raster/png";
+import { rgb } from "d3-color";
+
+const SIDE = 64;
+
+/** A `data:` address for a small square image of one color, which an overlay can stretch. */
+export function plainImageUri(color: string): string {
+  const { r, g, b, opacity } = rgb(color);
+  const palette = Uint8Array.of(r, g, b, 255 * opacity);
+  const png = indexedPng({ width: SIDE, height: SIDE }, new Uint8Array(SIDE * SIDE), palette);
+  return `data:image/png;base64,${btoa(String.fromCharCode(...png))}`;
+}
