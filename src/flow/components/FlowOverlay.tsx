@@ -8,6 +8,9 @@ import Svg from "react-native-svg";
 import { Arrows } from "./Arrows";
 import { Particles } from "./Particles";
 
+/** Android paints the whole Svg again at every step, so particles are drawn small and enlarged. */
+const PARTICLE_ENLARGEMENT = 2;
+
 /**
  * Wind, waves, swell and currents. They are drawn on the screen and not on the map, so they go
  * while it moves and start afresh in each view. All share one Svg, which Android paints as a bitmap.
@@ -17,17 +20,30 @@ export function FlowOverlay() {
   const viewport = useViewport();
   const isMoving = useIsMapMoving();
   const isOnScreen = useIsOnScreen();
-  const Marks = useReducedMotion() ? Arrows : Particles;
+  const isStill = useReducedMotion();
 
   const ids = FLOW_IDS.filter((id) => shown.includes(id));
   if (ids.length === 0 || !viewport || isMoving || !isOnScreen) return null;
+
+  const Marks = isStill ? Arrows : Particles;
+  const scale = isStill ? 1 : PARTICLE_ENLARGEMENT;
+  const width = Math.floor(viewport.width / scale);
+  const height = Math.floor(viewport.height / scale);
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg width={viewport.width} height={viewport.height}>
+    <View aria-hidden style={[styles.overlay, { transform: [{ scale }] }]}>
+      <Svg width={width} height={height} viewBox={`0 0 ${width * scale} ${height * scale}`}>
         <Marks key={JSON.stringify(viewport)} ids={ids} viewport={viewport} />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ overlay: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    transformOrigin: "left top",
+    pointerEvents: "none",
+  },
+});
