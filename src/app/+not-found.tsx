@@ -8,7 +8,7 @@ export default function NotFound() {
       <EmptyState
         icon="compass-off-outline"
         title="That link leads nowhere"
-        action={{ label: "Open the map", onPress: () => router.replace("/") }}
+        action={{ label: "Open the map", onPress: () => router.dismissTo("/") }}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { WelcomeGate } from "@/account/components/WelcomeGate";
+import { AttachedTabs } from "@/map/components/AttachedTabs";
 import { useTripReminders } from "@/offline/reminders";
 import { useNotificationTaps } from "@/services/reminders";
 import { FONT } from "@/ui/fonts";
@@ -24,7 +25,7 @@ export default function TabsLayout() {
   useTripReminders();
   return (
     <WelcomeGate>
-      <Tabs
+      <AttachedTabs
         screenOptions={{
           headerShown: false,
           sceneStyle: { backgroundColor: palette.background },
@@ -59,7 +60,7 @@ export default function TabsLayout() {
             }}
           />
         ))}
-      </Tabs>
+      </AttachedTabs>
     </WelcomeGate>
   );
 }
