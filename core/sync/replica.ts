@@ -3,17 +3,15 @@ import { inBatches, tabulate } from "../collections";
 import { createQueue } from "../queue";
 import { RECORD_KINDS, type RecordKind } from "../records";
 import type { Entry } from "./entry";
-import type { Shelf } from "./shelf";
+import type { EntryWrite, Shelf } from "./shelf";
 import { Table } from "./table";
 
 /** Few enough that reading or writing them does not hold up the screen, or a catch. */
 const STORAGE_BATCH = 200;
 
-export interface Revision extends Address {
+export interface Revision extends Address, Pick<EntryWrite, "isNew"> {
   /** Returns the same entry to leave it alone, or null to remove it. */
   revise(entry: Entry | null): Entry | null;
-  /** The id was made just now, so there is nothing to read first. */
-  isNew?: boolean;
 }
 
 type Tables = { [Kind in RecordKind]: Table<Kind> };
@@ -40,7 +38,7 @@ export class Replica {
     }));
   }
 
-  /** Revisions run one batch at a time, and never wait for the load. */
+  /** Revisions run one batch at a time, and wait for no record to be parsed but their own. */
   commit(revisions: readonly Revision[]): Promise<void> {
     return this.inTurn(() => this.write(revisions));
   }
@@ -56,14 +54,15 @@ export class Replica {
   }
 
   private async readAll(): Promise<void> {
-    const addresses = await this.shelf.list();
     for (const kind of RECORD_KINDS) {
-      const ofKind = addresses.filter((address) => address.kind === kind);
+      const ofKind = (await this.shelf.listIds(kind)).map((id) => ({ kind, id }));
       for (const batch of inBatches(ofKind, STORAGE_BATCH)) await this.readMissing(batch);
       if (ofKind.length > 0) this.onChange();
     }
     this.isLoaded = true;
     this.onChange();
+    // On a full disk the records stay where they are, and the next launch tries again.
+    await this.inTurn(this.shelf.tidy).catch(() => {});
   }
 
   private async readMissing(addresses: readonly Address[]): Promise<void> {
@@ -80,12 +79,12 @@ export class Replica {
     if (!this.isLoaded) await this.readMissing(revisions.filter(({ isNew }) => !isNew));
 
     const changed = [];
-    for (const { kind, id, revise } of revisions) {
+    for (const { kind, id, revise, isNew } of revisions) {
       const before = this.tables[kind].entries.get(id) ?? null;
       const entry = revise(before);
       const isDamaged = !before && this.tables[kind].unreadable.has(id);
       if (isDamaged) await this.shelf.setAside({ kind, id });
-      if (entry !== before || isDamaged) changed.push({ kind, id, entry });
+      if (entry !== before || isDamaged) changed.push({ kind, id, entry, isNew });
     }
     if (changed.length === 0) return;
 

@@ -2,7 +2,6 @@ import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
 import {
   type Address,
-  addressSchema,
   type AnyAddress,
   type Cursor,
   cursorSchema,
@@ -11,20 +10,17 @@ import {
   type Version,
   versionSchema,
 } from "../api/sync";
+import { unique } from "../collections";
 import { fromStoredText, toStoredText } from "../formatVersion";
 import { lazy } from "../lazy";
-import { type TrackPoint, trackPointSchema } from "../records";
+import { recordIdSchema, type RecordKind, type TrackPoint, trackPointSchema } from "../records";
 import { type Entry, entrySchema } from "./entry";
+import { padPastInline } from "./page";
+import { PagedTexts, type Storage } from "./pagedTexts";
 
 /** What the store needs of a phone. */
 export interface Device {
-  /** The part of AsyncStorage that is used. */
-  storage: {
-    getAllKeys(): Promise<readonly string[]>;
-    multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
-    multiSet(pairs: [string, string][]): Promise<void>;
-    multiRemove(keys: string[]): Promise<void>;
-  };
+  storage: Storage;
   files: {
     read(path: string): Promise<Uint8Array | null>;
     write(path: string, bytes: Uint8Array): Promise<void>;
@@ -42,6 +38,13 @@ export interface Progress {
   version: Version;
 }
 
+export interface EntryWrite extends AnyAddress {
+  /** Null removes it. */
+  entry: Entry | null;
+  /** The id was made just now, so there is nothing to read first. */
+  isNew?: boolean;
+}
+
 const pointsSchema = lazy(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -54,63 +57,79 @@ function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
 
 /** How one account's records lie on a phone, every key and file under `root`. */
 export function openShelf({ storage, files, newId }: Device, root: string) {
-  const prefix = `${root}records/`;
   const cursorKey = `${root}sync-cursor`;
   const versionKey = `${root}sync-version`;
-  const keyOf = (address: AnyAddress) => prefix + pathOf(address);
   const folderOf = (id: string) => `${root}attachments/${id}`;
   const pointsPath = (chunkId: string) => `${folderOf(chunkId)}/points.json`;
 
-  async function readTexts(keys: string[]) {
-    const texts = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
-    return keys.map((key) => texts.get(key) ?? null);
+  const writeValue = (key: string, value: unknown) =>
+    storage.multiSet([[key, padPastInline(toStoredText(value))]]);
+
+  const kinds = new Map<string, PagedTexts>();
+  function textsOf(kind: string): PagedTexts {
+    const texts =
+      kinds.get(kind) ??
+      new PagedTexts({
+        storage,
+        newId,
+        prefix: `${root}pages/${kind}/`,
+        singlesPrefix: `${root}records/${kind}/`,
+        // Which records the page held is not known, so all are pulled again.
+        onDamage: () => storage.multiRemove([cursorKey]),
+      });
+    kinds.set(kind, texts);
+    return texts;
   }
+  const kindsAmong = (addresses: readonly AnyAddress[]) =>
+    unique(addresses.map(({ kind }) => kind));
 
   return {
     /** Holds a record's photos or points. */
     folderOf,
     removeAttachments: (id: string) => files.removeFolder(folderOf(id)),
 
-    async list(): Promise<Address[]> {
-      return (await storage.getAllKeys()).flatMap((key) => {
-        if (!key.startsWith(prefix)) return [];
-        const [kind, id] = key.slice(prefix.length).split("/");
-        return addressSchema.safeParse({ kind, id }).data ?? [];
+    async listIds(kind: RecordKind): Promise<string[]> {
+      return (await textsOf(kind).ids()).filter((id) => recordIdSchema.safeParse(id).success);
+    },
+
+    async read(addresses: readonly AnyAddress[]): Promise<Found[]> {
+      for (const kind of kindsAmong(addresses)) await textsOf(kind).open();
+      return addresses.map(({ kind, id }) => {
+        const text = textsOf(kind).get(id);
+        return text === null ? null : (decode(text, entrySchema) ?? UNREADABLE);
       });
     },
 
-    async read(addresses: readonly Address[]): Promise<Found[]> {
-      const texts = await readTexts(addresses.map(keyOf));
-      return texts.map((text) =>
-        text === null ? null : (decode(text, entrySchema) ?? UNREADABLE),
-      );
+    async write(writes: readonly EntryWrite[]): Promise<void> {
+      for (const kind of kindsAmong(writes)) {
+        const ofKind = writes.filter((one) => one.kind === kind);
+        if (!ofKind.every(({ isNew }) => isNew)) await textsOf(kind).open();
+        await textsOf(kind).write(
+          ofKind.map(({ id, entry }) => [id, entry && toStoredText(entry)]),
+        );
+      }
     },
 
-    /** A null entry is removed. */
-    async write(entries: readonly (AnyAddress & { entry: Entry | null })[]): Promise<void> {
-      const kept = entries.filter(({ entry }) => entry);
-      const gone = entries.filter(({ entry }) => !entry);
-      if (kept.length > 0)
-        await storage.multiSet(kept.map((one) => [keyOf(one), toStoredText(one.entry)]));
-      if (gone.length > 0) await storage.multiRemove(gone.map(keyOf));
+    async tidy(): Promise<void> {
+      for (const texts of kinds.values()) await texts.tidy();
     },
 
-    /** Copies text that cannot be understood to a key that nothing else writes. */
+    /** Copies text that has been read, and cannot be understood, to a key that nothing else writes. */
     async setAside(address: Address): Promise<void> {
-      const [text] = await readTexts([keyOf(address)]);
+      const text = textsOf(address.kind).get(address.id);
       if (text) await storage.multiSet([[`${root}unreadable/${pathOf(address)}/${newId()}`, text]]);
     },
 
     /** Losing the cursor costs only a longer pull. */
     async readProgress(): Promise<Progress> {
-      const [cursor, version] = await readTexts([cursorKey, versionKey]);
+      const texts = new Map(await storage.multiGet([cursorKey, versionKey]));
       return {
-        cursor: (cursor && decode(cursor, cursorSchema)) || {},
-        version: (version && decode(version, versionSchema)) || FIRST_VERSION,
+        cursor: decode(texts.get(cursorKey) ?? "", cursorSchema) ?? {},
+        version: decode(texts.get(versionKey) ?? "", versionSchema) ?? FIRST_VERSION,
       };
     },
-    writeVersion: (version: Version) => storage.multiSet([[versionKey, toStoredText(version)]]),
-    writeCursor: (cursor: Cursor) => storage.multiSet([[cursorKey, toStoredText(cursor)]]),
+    writeVersion: (version: Version) => writeValue(versionKey, version),
+    writeCursor: (cursor: Cursor) => writeValue(cursorKey, cursor),
 
     /** Null when the file is missing or damaged. */
     async readPoints(chunkId: string): Promise<TrackPoint[] | null> {
