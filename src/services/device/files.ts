@@ -1,5 +1,5 @@
 import { type FileService, SCRATCH_FOLDER } from "@/services/files";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 const { cache, document } = Paths;
 const rootOf = (path: string) => (path.split("/")[0] === SCRATCH_FOLDER ? cache : document);
@@ -26,7 +26,13 @@ export const deviceFiles: FileService = {
   async append(path, bytes) {
     const file = fileAt(path);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(bytes, { append: true });
+    // On iOS, `write` appends through a call that raises an Objective-C exception on a full disk.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
   async remove(path) {
     const file = fileAt(path);

@@ -33,6 +33,27 @@ test("on a full disk the old file stays, and the unfinished one gives its space 
   expect(await read("full/log")).toBe("kept");
 });
 
+test("appending on a full disk fails with an error that the app can catch", async () => {
+  await files.append("full/journal", strToU8("kept"));
+  // FileSystemFile.swift appends with FileHandle.write(_:), whose exception ends the process.
+  const raising = jest.spyOn(File.prototype, "write").mockClear();
+  const { open } = File.prototype;
+  let handle;
+  jest.spyOn(File.prototype, "open").mockImplementationOnce(function (this: File, mode) {
+    handle = open.call(this, mode);
+    handle.writeBytes = () => {
+      throw new Error("No space left on device");
+    };
+    return handle;
+  });
+
+  await expect(files.append("full/journal", strToU8(" lost"))).rejects.toThrow("No space");
+  expect(handle.offset).toBeNull();
+  await files.append("full/journal", strToU8(" later"));
+  expect(await read("full/journal")).toBe("kept later");
+  expect(raising).not.toHaveBeenCalled();
+});
+
 test("removing an account's folder spares the next account's, and can be repeated", async () => {
   const [gone, kept] = ["ann", "anna"].map((uid) => accountPath(uid, "attachments/1/photo.jpg"));
   await Promise.all([write(gone, "fish"), write(kept, "fish")]);
