@@ -1,9 +1,10 @@
 import { distanceNm, type LatLon } from "../geo";
-import type { TrackPoint } from "../records";
+import type { Track, TrackPoint } from "../records";
 import { HOUR_MS } from "../time";
 
 /** Over less time than this, a receiver's jitter would pass for speed. */
 const SPEED_SPAN_MS = 30_000;
+const ROUNDING_NM = 0.01;
 
 export type LinePoint = Omit<TrackPoint, "t">;
 
@@ -29,6 +30,11 @@ export function lengthNm(points: readonly TrackPoint[]): number {
       index === 0 || point.startsSegment ? total : total + distanceNm(points[index - 1], point),
     0,
   );
+}
+
+/** Whether a track has more to it than these points: it is still recording, or some have not arrived. */
+export function isPartial(track: Track, points: readonly TrackPoint[]): boolean {
+  return track.endedAt === undefined || lengthNm(points) < track.distanceNm - ROUNDING_NM;
 }
 
 /** Null when no stretch has times far enough apart to tell. */

@@ -4,6 +4,7 @@ import { sum } from "@core/math";
 import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
 import { countChunks, pointsOf, type Stored } from "@core/sync";
 import { currentStore, requireStore, storeState } from "./openStore";
+import { editState } from "./writing";
 
 /** Chunks are read through their track. */
 export type ListedKind = Exclude<RecordKind, "trackChunks">;
@@ -40,16 +41,21 @@ export function useLoadState(): "loading" | "loaded" | "failed" {
   });
 }
 
-export function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
-  return pointsOf(requireStore().replica, trackId);
+/** Points whose file is damaged are left out, and asked of the server. */
+export async function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
+  const { replica } = requireStore();
+  const points = await pointsOf(replica, trackId);
+  if (countChunks(replica, trackId).damaged > 0) editState.count++;
+  return points;
 }
 
-/** Rises as a track's points arrive. Put it in the key of whatever reads them. */
-export function useTrackChunkCount(trackId: string): number {
-  return useFromStore(() => {
+/** `intact` changes as a track's points arrive. Put it in the key of whatever reads them. */
+export function useTrackChunkCounts(trackId: string) {
+  const count = (state: "intact" | "damaged") => () => {
     const store = currentStore();
-    return store ? countChunks(store.replica, trackId).intact : 0;
-  });
+    return store ? countChunks(store.replica, trackId)[state] : 0;
+  };
+  return { intact: useFromStore(count("intact")), damaged: useFromStore(count("damaged")) };
 }
 
 function useCount(index: "unsynced" | "rejected" | "unreadable"): number {

@@ -1,8 +1,11 @@
 import { MAX_CHANGES, syncRecords } from "@core/api/sync";
 import { READING_NAMES, RECORD_KINDS } from "@core/records";
+import { createEditor, openShelf, pointsOf, Replica, synchronize } from "@core/sync";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { CLEAR_WATER, CLOUD_GAP } from "@dev/ocean/landmarks";
-import { listRecords, readRecord, writeRecord } from "@functions/records/store";
+import { userDoc } from "@functions/platform";
+import { listRecords, readRecord, reviseRecord, writeRecord } from "@functions/records/store";
+import { freshDevice } from "@tests/support/importing";
 import { catchOf, momentOf, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 import { call, newAccount, platform } from "@tests/support/stack";
 import { randomUUID } from "node:crypto";
@@ -79,6 +82,21 @@ async function create(account, kind) {
   if (isServerMade) await writeRecord(db, kind, { ...FIELDS[kind], id, userId: account.uid });
   else await sync(account, [edit(kind, FIELDS[kind], id)]);
   return id;
+}
+
+function phoneOf(account) {
+  const replica = new Replica(openShelf(freshDevice(), ""), () => {});
+  const send = async (request) =>
+    syncRecords.reply.parse((await call(syncRecords, request, account)).data);
+  const editor = createEditor(replica, account.uid, randomUUID);
+  return { ...editor, replica, sync: () => synchronize(replica, send) };
+}
+
+async function documentsOf({ uid }, collections: string[] = [...RECORD_KINDS, "sync"]) {
+  const found = await Promise.all(
+    collections.map((name) => userDoc(db, uid).collection(name).get()),
+  );
+  return found.flatMap(({ docs }) => docs);
 }
 
 let owner, stranger;
@@ -194,4 +212,63 @@ test("a batch that is too long, or has a path for an id, is refused whole", asyn
     [400, "changes.0.id"],
     [400, "changes.0.kind"],
   ]);
+});
+
+test.each([
+  ["in place of the data", true],
+  ["over the data", false],
+])("restored backup, %s: trips, reports and tracks made since come back", async (_, isErased) => {
+  const account = await newAccount();
+  const phone = phoneOf(account);
+  const early = await create(account, "trips");
+  await phone.sync();
+  const backup = await documentsOf(account);
+
+  const [trip, report] = [await create(account, "trips"), await create(account, "reports")];
+  await reviseRecord(db, account.uid, "trips", early, (stored) => ({ ...stored, cruiseKt: 25 }));
+  await phone.update("trips", early, { status: "charted" });
+  const [track] = await phone.create("tracks", [FIELDS.tracks]);
+  await phone.addTrackChunk(track.id, 0, FIELDS.trackChunks.points);
+  await phone.sync();
+
+  if (isErased) await Promise.all((await documentsOf(account)).map(({ ref }) => ref.delete()));
+  await Promise.all(backup.map((doc) => doc.ref.set(doc.data())));
+  await phone.sync();
+
+  const second = phoneOf(account);
+  await second.sync();
+  const { trips, reports } = second.replica.tables;
+  expect(trips.records.get(early)).toMatchObject({ status: "charted", cruiseKt: 25 });
+  expect(trips.records.get(trip)).toMatchObject(FIELDS.trips);
+  expect(reports.records.get(report)).toMatchObject(FIELDS.reports);
+  expect(await pointsOf(second.replica, track.id)).toEqual(FIELDS.trackChunks.points);
+});
+
+test("restored backup: a report comes back only as the server made it, and to its own account", async () => {
+  const account = await newAccount();
+  const id = await create(account, "reports");
+  const [{ fields, applied, signature }] = (await sync(account, [])).copies;
+  await Promise.all((await documentsOf(account)).map(({ ref }) => ref.delete()));
+  const resend = async (caller, changed) => {
+    const resent = { fields: { ...fields, ...changed }, applied, signature };
+    await sync(caller, [{ kind: "reports", id, edits: [], isDeleted: false, resent }]);
+    return readRecord(db, caller.uid, "reports", id);
+  };
+  expect(await resend(account, { full: true })).toBeNull();
+  expect(await resend(stranger, { userId: stranger.uid })).toBeNull();
+  expect(await resend(account, {})).toMatchObject({ full: false });
+});
+
+test("deleting ids that never existed writes no records, and a track takes its chunks", async () => {
+  const account = await newAccount();
+  const trackId = await create(account, "tracks");
+  await sync(
+    account,
+    [0, 1].map((index) => edit("trackChunks", { ...FIELDS.trackChunks, trackId, index })),
+  );
+  await sync(account, [deletion("tracks", trackId)]);
+  const unknown = Array.from({ length: MAX_CHANGES }, () => deletion("zones", randomUUID()));
+  const { copies } = await sync(account, unknown, { tracks: 2 });
+  expect(copies.map(({ fields }) => fields)).toEqual(Array(MAX_CHANGES).fill(null));
+  expect(await documentsOf(account, ["zones", "trackChunks"])).toEqual([]);
 });

@@ -64,7 +64,7 @@ function memoryLedger(database: Database): Ledger {
     transact: (work) =>
       inTurn(() =>
         work({
-          head: database.head,
+          head: headSchema.parse(database.head),
           read: async (addresses) => addresses.flatMap((one) => records.get(pathOf(one)) ?? []),
           findChunks: async (trackIds, limit) =>
             [...records.values()]

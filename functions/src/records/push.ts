@@ -1,6 +1,6 @@
 import { ApiError } from "@core/api/errors";
 import { type Address, type Change, pathOf, type ServerCopy, type SyncReply } from "@core/api/sync";
-import { isOfKnownKind } from "@core/records";
+import { isOfKnownKind, momentSchema } from "@core/records";
 import type { Fields } from "@core/sync/edits";
 import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
 import { addEarlyDeletions, earlyDeletionsOf, findOrphanedChunks, trackOf } from "./deletions";
@@ -27,6 +27,10 @@ export interface RecordChange extends Address {
 const byPath = <Item extends Address>(items: readonly Item[]) =>
   new Map(items.map((item) => [pathOf(item), item]));
 
+/** Completing a snapshot that only a newer server can read would cost it readings. */
+const hasNewerSnapshot = (copy?: ServerCopy) =>
+  !!copy?.fields?.snapshot && !momentSchema.safeParse(copy.fields).success;
+
 /** Merges a batch into the account's records, and numbers each that it changes. The caller writes the result. */
 export async function push(
   transaction: LedgerTransaction,
@@ -44,7 +48,9 @@ export async function push(
   const before = byPath<ServerCopy>([...early, ...stored.values()]);
 
   const { after, rejections } = mergeBatch(before, batch);
-  const touched = [...after].map(([path, copy]) => ({ copy, previous: before.get(path) }));
+  const touched = [...after]
+    .map(([path, copy]) => ({ copy, previous: before.get(path) }))
+    .filter(({ copy, previous }) => !hasNewerSnapshot(copy) && !hasNewerSnapshot(previous));
   const { completed, ...tallies } = await completeSnapshots(snapshots, touched, head, due);
   for (const copy of completed) after.set(pathOf(copy), copy);
 

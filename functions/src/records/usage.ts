@@ -2,8 +2,11 @@ import { ApiError } from "@core/api/errors";
 import { localDay, PACIFIC_ZONE } from "@core/time";
 import type { Head } from "./ledger";
 
-/** The documents that one account's syncs may read and write in a Pacific day. */
-export const DAILY_SYNC_LIMITS = { reads: 500_000, writes: 200_000 };
+/**
+ * The documents that one account's syncs may read and write in a Pacific day: enough to import the
+ * largest file, undo that and import it again, with three devices.
+ */
+export const DAILY_SYNC_LIMITS = { reads: 1_000_000, writes: 350_000 };
 
 type Usage = Head["usage"];
 

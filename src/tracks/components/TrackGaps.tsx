@@ -1,10 +1,9 @@
+import { useTrackChunkCounts } from "@/sync";
 import { Notice } from "@/ui/Notice";
 import { counted } from "@core/counted";
 import type { Track, TrackPoint } from "@core/records";
-import { lengthNm, segmentsOf } from "@core/tracks";
+import { isPartial, segmentsOf } from "@core/tracks";
 import { memo } from "react";
-
-const ROUNDING_NM = 0.01;
 
 /** Says what a track lacks, if anything. */
 export const TrackGaps = memo(function TrackGaps({
@@ -15,10 +14,11 @@ export const TrackGaps = memo(function TrackGaps({
   points: readonly TrackPoint[];
 }) {
   const breaks = segmentsOf(points).length - 1;
-  const isPartial =
-    track.endedAt === undefined || lengthNm(points) < track.distanceNm - ROUNDING_NM;
+  const isDamaged = useTrackChunkCounts(track.id).damaged > 0;
   const sentences = [
-    isPartial && "Part of this track has not reached this phone yet.",
+    track.endedAt === undefined && "Another device is recording this track.",
+    isDamaged && "Part of this track was damaged on this phone. It comes back with the next sync.",
+    !isDamaged && isPartial(track, points) && "Part of this track has not reached this phone yet.",
     track.isUntimed && "Its file had no times.",
     breaks > 0 && `The distance leaves out ${counted(breaks, "gap")} with no positions.`,
   ].filter(Boolean);

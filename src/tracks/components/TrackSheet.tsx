@@ -22,7 +22,7 @@ import { trackSchema } from "@core/records";
 import { topSpeedKt } from "@core/tracks";
 import { measure, MISSING } from "@core/units";
 import { router } from "expo-router";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { RecordingCard } from "./RecordingCard";
 import { TrackGaps } from "./TrackGaps";
 
@@ -37,8 +37,9 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
   const topSpeed = useMemo(() => points && topSpeedKt(points), [points]);
   const trip = useRecord("trips", track.tripId);
   const isShown = useShownTracks().some((shown) => shown.id === id);
+  const [seen] = useState(track);
   const { form, saving } = useMarkForm({ name: track.name }, formSchema, (_, edited) =>
-    updateRecord("tracks", id, edited),
+    updateRecord("tracks", id, edited, seen),
   );
   const until = isUntimed ? null : (endedAt ?? points?.at(-1)?.t);
   const time = until ? { figure: formatHours(until - startedAt), unit: "h" } : { figure: MISSING };

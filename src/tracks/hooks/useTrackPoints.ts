@@ -1,5 +1,5 @@
 import { useStore } from "@/services/useStore";
-import { readTrackPoints, useTrackChunkCount } from "@/sync";
+import { readTrackPoints, useTrackChunkCounts } from "@/sync";
 import { recordingState } from "@/tracks/recording";
 import type { Track, TrackPoint } from "@core/records";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
@@ -10,7 +10,7 @@ export function useTrackPoints({ id, userId }: Track) {
     journal?.head.id === id ? journal : null,
   );
   const { data, error, refetch } = useQuery<readonly TrackPoint[]>({
-    queryKey: ["trackPoints", userId, id, useTrackChunkCount(id)],
+    queryKey: ["trackPoints", userId, id, useTrackChunkCounts(id).intact],
     queryFn: () => readTrackPoints(id),
     enabled: live === null,
     staleTime: Infinity,

@@ -1,4 +1,5 @@
 import { pointsOf } from "@core/sync";
+import { type Entry, fieldsOf } from "@core/sync/entry";
 import { DAY_MS } from "@core/time";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import {
@@ -18,9 +19,12 @@ const KINDS = ["catches", "waypoints", "tracks"] as const;
 /** Every write gives one of these a value that no other write does, so each can be followed. */
 const FOLLOWED = {
   catches: ["lure", "note", "time"],
-  waypoints: ["name", "note"],
+  waypoints: ["name", "note", "color"],
   tracks: ["name"],
 };
+const TYPED = ["lure", "note", "name"];
+
+const textsIn = (value: unknown): string[] => String(value).match(/value \d+/g) ?? [];
 
 class Fault extends Error {}
 
@@ -82,6 +86,10 @@ export class History {
   winners = new Map<string, unknown>();
   chunks = new Map<string, number>();
   faults = 0;
+  restores = 0;
+  restoreBackup = this.server.backUp();
+  /** Texts that someone typed over with them in sight. Every other text must survive. */
+  typedOver = new Set<string>();
 
   /** Resolves to whether the app reported success. */
   async attempt(action: Promise<unknown>) {
@@ -190,7 +198,11 @@ export class History {
     if (action === "import") await this.create(phone, "waypoints", 3);
     if (action === "edit" && target) {
       const names = FOLLOWED[target.kind];
-      const { write, fields } = this.newWrite(phone, target.id, names[(pick >> 4) % names.length]);
+      const name = names[(pick >> 4) % names.length];
+      const [entry] = await phone.app.replica.shelf.read([target]);
+      const shown = entry && fieldsOf(target.kind, entry as Entry)[name];
+      for (const text of textsIn(shown)) this.typedOver.add(text);
+      const { write, fields } = this.newWrite(phone, target.id, name);
       write.isSaved = await this.attempt(phone.app.update(target.kind, target.id, fields));
     }
     if (action === "delete" && target) {
@@ -210,6 +222,11 @@ export class History {
       phone.trouble = { kind: action, writesLeft: pick % 5 };
     if (action === "free disk") phone.trouble = null;
     if (action === "restart") phone.restart();
+    if (action === "back up") this.restoreBackup = this.server.backUp();
+    if (action === "restore") {
+      this.restoreBackup();
+      this.restores++;
+    }
     if (action === "load") await phone.app.replica.load();
 
     for (const each of this.phones) {
@@ -229,6 +246,25 @@ export class History {
       if (shown.includes(id)) continue;
       assert(this.deleted.has(id), "a record vanished");
       phone.gone.add(id);
+    }
+  }
+
+  checkField(record, value, write) {
+    const name = write.field.split(" ")[1];
+    if (TYPED.includes(name)) {
+      const texts = textsIn([record[name], record.otherTexts]);
+      assert(texts.includes(value) || this.typedOver.has(value), "typed text was lost");
+    }
+    // After a restore, edits reach the server for the first time twice.
+    if (this.restores > 0) {
+      const shown = this.writes.get(record[name]);
+      const isOutdone = shown && this.laterOnSamePhone(shown).some(({ isSaved }) => isSaved);
+      assert(TYPED.includes(name) || !isOutdone, "an edit was undone");
+    } else if (TYPED.includes(name)) {
+      const isOutdone = this.laterOnSamePhone(write).some(({ isSaved }) => isSaved);
+      assert(!isOutdone || !textsIn(record[name]).includes(value), "replaced text came back");
+    } else {
+      assert.equal(record[name], this.winners.get(write.field));
     }
   }
 
@@ -259,13 +295,21 @@ export class History {
         assert.equal(record.snapshot.depthM / 100, record.lat);
       }
     }
-    for (const write of this.writes.values()) {
+    for (const [value, write] of this.writes) {
       if (!write.isSaved || !records.has(write.id)) continue;
       assert(
         [write, ...this.laterOnSamePhone(write)].some((one) => one.hasArrived),
         "an edit was lost",
       );
-      assert.equal(records.get(write.id)[write.field.split(" ")[1]], this.winners.get(write.field));
+      this.checkField(records.get(write.id), value, write);
+    }
+    for (const { kind, id, fields } of this.server.records.values()) {
+      const isKept = records.has(kind === "trackChunks" ? (fields.trackId as string) : id);
+      assert.equal(fields !== null, isKept, "the server disagrees with the phones");
+    }
+    for (const id of records.keys()) {
+      const { kind } = this.attempted.get(id);
+      assert(this.server.records.has(`${kind}/${id}`), "the server lacks a synced record");
     }
     for (const [id, count] of this.chunks) {
       for (const { app } of this.phones) {
