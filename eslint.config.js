@@ -10,6 +10,36 @@ const TRACKED_SNAPSHOT = {
   message: "Listing a tracked snapshot's keys throws on Hermes. Use useStore.",
 };
 
+const DEV_FLAG = {
+  selector: "Identifier[name='__DEV__']",
+  message: "The entry point hands stand-ins in.",
+};
+const PHONE_STORE = {
+  selector: "ImportSpecifier[imported.name=/^(proxy|proxyMap|proxySet|savedState)$/]",
+  message:
+    "The next account would see this store. Use accountState or savedAccountState, or list the file in PHONE_STORES.",
+};
+
+/** The only files whose stores are not reset when an account leaves. */
+const PHONE_STORES = [
+  // They describe the phone, its connection or the public ocean data.
+  "src/account/{deletion,onboarding,signIn}.ts",
+  "src/map/position.ts",
+  "src/ocean/{manifest,tileLoader}.ts",
+  "src/offline/reminders.ts",
+  "src/services/*.ts",
+  "src/ui/theme.ts",
+  // They hold only counters, or what is on screen at the moment.
+  "src/map/{labels,statuses}.ts",
+  "src/sync/{openStore,writing}.ts",
+  "src/trips/boat.ts",
+  // They do more than reset when the account changes.
+  "src/account/userSync.ts",
+  "src/offline/packs.ts",
+  "src/tracks/recording.ts",
+  "src/ui/Confirm.tsx",
+];
+
 const forbid = (files, ...patterns) => ({
   files,
   rules: { "no-restricted-imports": ["error", { paths: [TRACKED_SNAPSHOT], patterns }] },
@@ -29,11 +59,13 @@ module.exports = defineConfig([
     settings: { "import/ignore": ["node_modules"] },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "no-restricted-syntax": [
-        "error",
-        { selector: "Identifier[name='__DEV__']", message: "The entry point hands stand-ins in." },
-      ],
+      "no-restricted-syntax": ["error", DEV_FLAG],
     },
+  },
+  {
+    files: ["src/**"],
+    ignores: PHONE_STORES,
+    rules: { "no-restricted-syntax": ["error", DEV_FLAG, PHONE_STORE] },
   },
   {
     files: ["**/*.{ts,tsx}"],

@@ -42,7 +42,7 @@ async function requireDeleted(uid: string, error: unknown): Promise<undefined> {
 /** Erases accounts that were deleted on another phone, or here without the reply arriving. */
 export function followDeletions(): () => void {
   const stops = [
-    keepFresh(() => void eraseDeletedAccounts().catch(logUnlessOffline), DAY_MS),
+    keepFresh(() => void eraseDeletedAccounts().catch(logUnlessOffline), DAY_MS, [checkDeletion]),
     watchUid((uid) => uid && (residentsState.uids = unique([...residentsState.uids, uid]))),
     watchSignOuts((uid) =>
       eraseIfDeleted(uid).then((isNews) => isNews && showToast(DELETED), logUnlessOffline),

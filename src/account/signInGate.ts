@@ -1,11 +1,13 @@
+import { accountState } from "@/services/accountState";
 import { currentUid, useAccount } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { closeSheet } from "@/ui/Screen";
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { proxy } from "valtio";
 
-const gateState = proxy<{ waiting: { reason: string; action(): void } | null }>({ waiting: null });
+const gateState = accountState<{ waiting: { reason: string; action(): void } | null }>(() => ({
+  waiting: null,
+}));
 let openSheets = 0;
 
 /**

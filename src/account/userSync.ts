@@ -42,7 +42,7 @@ export function followUser(): () => void {
     }),
     subscribe(preferencesState, () => changedSince(agreedState.settings).length > 0 && queueSync()),
     subscribe(boatEdits, queueSync),
-    keepFresh(queueSync, HOUR_MS),
+    keepFresh(queueSync, HOUR_MS, [syncUser]),
   ];
   return () => stops.forEach((stop) => stop());
 }

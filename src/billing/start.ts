@@ -3,6 +3,7 @@ import { logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
 import { nowState } from "@/services/useNow";
+import { getEntitlement, verifyPurchase } from "@core/api/billing";
 import { isRenewalCheckDue } from "@core/entitlement";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
@@ -31,7 +32,7 @@ export function startBilling(): () => void {
       runWaitingAction();
     }),
     watchUid(catchUp),
-    keepFresh(catchUp, 15 * MINUTE_MS),
+    keepFresh(catchUp, 15 * MINUTE_MS, [getEntitlement, verifyPurchase]),
     subscribeKey(nowState, "now", (now) => {
       const entitlement = cachedEntitlement();
       if (entitlement && isRenewalCheckDue(entitlement, askedAt, now)) catchUp();

@@ -1,5 +1,6 @@
-import { accountState } from "@/services/accountState";
+import { onAccountLeave } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
+import { proxy } from "valtio";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
@@ -13,9 +14,12 @@ interface Question {
   destructive?: boolean;
 }
 
-const confirmState = accountState<{ open: (Question & { answer(yes: boolean): void }) | null }>(
-  () => ({ open: null }),
-);
+const confirmState = proxy<{ open: (Question & { answer(yes: boolean): void }) | null }>({
+  open: null,
+});
+
+// Answered rather than dropped, so that whatever awaits the question can end.
+onAccountLeave(() => confirmState.open?.answer(false));
 
 /** Resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {

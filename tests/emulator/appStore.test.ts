@@ -83,7 +83,7 @@ test("past an account's daily limits Apple is not asked, and what is stored stan
   shop.clock.aheadMs = noon - Date.now();
   const useUp = (what, limit) =>
     chargeDailyLimit(shop.platform, { uid: ann.uid, what, limit }, limit);
-  await useUp("purchase checks", 500);
+  await useUp("purchase checks", 2000);
   await useUp("renewal checks", 300);
 
   expect((await ann.verify(sale.receipt())).status).toBe(429);

@@ -5,8 +5,8 @@ import * as logger from "firebase-functions/logger";
 import { enterStatement, listSubscriptions } from "./ledger";
 import type { BillingServices, StoreServer, StoreStatement } from "./services";
 
-// Each check is a call to a store and a few writes. A phone that keeps failing makes 100 a day.
-const PURCHASE_CHECKS = { what: "purchase checks", limit: 500 };
+// Each check is a call to a store and a few writes. A phone that keeps failing makes 1,000 a day.
+const PURCHASE_CHECKS = { what: "purchase checks", limit: 2000 };
 const RENEWAL_CHECKS = { what: "renewal checks", limit: 300 };
 
 /** Asks a store about a receipt, and enters its subscription for the account that presents it. */
