@@ -4,6 +4,7 @@ const COLLECTED = [
   "UserID",
   "PreciseLocation",
   "PurchaseHistory",
+  "PhotosorVideos",
   "OtherUserContent",
 ];
 

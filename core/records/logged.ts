@@ -4,7 +4,14 @@ import { speciesIdSchema } from "../species";
 import { MAX_NAME_LENGTH, noteSchema, ownedSchema, textUpTo } from "./common";
 import { momentSchema } from "./snapshot";
 
+/** How many photos a form lets the user add to a record of each kind. */
 export const MAX_PHOTOS = { catches: 3, observations: 1 };
+/** How many a record can hold, so that none is lost when several phones each add theirs. */
+export const MAX_MERGED_PHOTOS = 12;
+
+export type PhotoKind = keyof typeof MAX_PHOTOS;
+export const PHOTO_KINDS = keysOf(MAX_PHOTOS);
+export const isPhotoKind = (kind: string): kind is PhotoKind => kind in MAX_PHOTOS;
 
 export const CATCH_LIMITS = {
   count: { min: 1, max: 999 },
@@ -15,8 +22,9 @@ export const CATCH_LIMITS = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-/** Files' names in the record's own folder, never whole addresses, which change with each update. */
-const photosUpTo = (most: number) => z.array(z.string().regex(/^[\w-]{1,64}\.jpg$/)).max(most);
+/** A file's name in its record's folder, never a whole address, which changes with each update. */
+export const photoNameSchema = z.string().regex(/^[\w-]{1,64}\.jpg$/, "Not a photo's name");
+const photosSchema = z.array(photoNameSchema).max(MAX_MERGED_PHOTOS);
 
 export const catchSchema = ownedSchema.extend({
   ...momentSchema.shape,
@@ -28,7 +36,7 @@ export const catchSchema = ownedSchema.extend({
   /** Where the fish was hooked. The snapshot has the depth of the seabed. */
   depthM: within(CATCH_LIMITS.depthM).optional(),
   lure: textUpTo(MAX_NAME_LENGTH).optional(),
-  photos: photosUpTo(MAX_PHOTOS.catches).optional(),
+  photos: photosSchema.optional(),
   note: noteSchema.optional(),
   tripId: z.uuid().optional(),
   waypointId: z.uuid().optional(),
@@ -48,7 +56,7 @@ export type ObservationType = keyof typeof OBSERVATION_NAMES;
 export const observationSchema = ownedSchema.extend({
   ...momentSchema.shape,
   type: z.enum(keysOf(OBSERVATION_NAMES), "Choose what you saw"),
-  photos: photosUpTo(MAX_PHOTOS.observations).optional(),
+  photos: photosSchema.optional(),
   note: noteSchema.optional(),
 });
 export type Observation = z.infer<typeof observationSchema>;

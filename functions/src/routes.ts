@@ -7,6 +7,9 @@ import { conditionsRoutes } from "./conditions/routes";
 import type { ConditionsServices } from "./conditions/services";
 import type { Route } from "./http/route";
 import type { Model } from "./model/model";
+import { trimPhotosForFirstRelease } from "./photos/firstRelease";
+import { photoRoutes } from "./photos/routes";
+import { eraseDroppedPhotos } from "./photos/store";
 import type { Platform } from "./platform";
 import { recordRoutes } from "./records/routes";
 import { reportRoutes } from "./reports/routes";
@@ -32,7 +35,10 @@ export function allRoutes(
     ...conditionsRoutes(platform, conditions),
     ...authRoutes(platform, auth),
     ...billingRoutes(platform, billing),
-    ...recordRoutes(platform, { conditions }),
+    ...recordRoutes(platform, { conditions }, (uid, changes) =>
+      eraseDroppedPhotos(platform.db, uid, changes),
+    ).map(trimPhotosForFirstRelease),
+    ...photoRoutes(platform),
     ...tripRoutes(platform, { conditions, model }),
     ...reportRoutes(platform, { conditions, model }),
   ]);

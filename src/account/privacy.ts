@@ -17,8 +17,8 @@ export const PRIVACY = [
   },
   {
     icon: "image-outline",
-    title: "Photos stay on this phone",
-    text: "They are never uploaded, and their position is removed.",
+    title: "Photos",
+    text: "A smaller copy of each photo is kept in your account, so that your other phones can show it. Its position is removed first, and it is erased with its catch or observation.",
   },
   {
     icon: "message-text-outline",

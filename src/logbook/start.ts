@@ -12,11 +12,12 @@ import { snapshotScope, tidePortFor } from "@core/snapshot";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
 import { cancelObservation } from "./logObservation";
+import { startPhotoSync } from "./photoSync";
 
 const REACH_NM = 30;
 const RESTOCK_MS = 10 * MINUTE_MS;
 
-/** While there is a signal, keeps on the phone all that a snapshot near the boat would need. */
+/** While there is a signal, sends photos and keeps on the phone all that a snapshot near the boat would need. */
 export function startLogbook(): () => void {
   let stockedAt: LatLon | null = null;
 
@@ -28,6 +29,7 @@ export function startLogbook(): () => void {
   }
 
   const stops = [
+    startPhotoSync(),
     keepFresh(restock, RESTOCK_MS),
     watchUid(restock),
     watchUid(cancelObservation),

@@ -1,7 +1,7 @@
 import { useCatchForm } from "@/logbook/hooks/useCatchForm";
 import { Card } from "@/ui/Card";
 import { FormField } from "@/ui/FormField";
-import { type Catch, MAX_PHOTOS } from "@core/records";
+import type { Catch } from "@core/records";
 import { FishFields } from "./FishFields";
 import { LureField } from "./LureField";
 import { LogFormSheet } from "./LogFormSheet";
@@ -11,8 +11,9 @@ export function CatchForm({ record }: { record: Catch }) {
   return (
     <LogFormSheet
       title="Catch details"
+      kind="catches"
       recordId={record.id}
-      maxPhotos={MAX_PHOTOS.catches}
+
       {...sheet}
     >
       <FishFields form={form} />

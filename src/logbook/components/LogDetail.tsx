@@ -1,5 +1,5 @@
-import { usePhotoNames } from "@/logbook/hooks/usePhotoNames";
 import { headingOf, hrefOf } from "@/logbook/looks";
+import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
 import { RejectionNotice } from "@/sync/components/RejectionNotice";
@@ -19,6 +19,7 @@ import { FishCard } from "./FishCard";
 import { PhotoGallery } from "./PhotoGallery";
 import { PlaceCard } from "./PlaceCard";
 import { SnapshotCard } from "./SnapshotCard";
+import { UnsentPhotosNotice } from "./UnsentPhotosNotice";
 
 export function LogDetail({ entry }: { entry: SpotEntry }) {
   const { record, time, zone } = entry;
@@ -41,10 +42,11 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
           variant="small"
           color="muted"
         >{`${formatDate(time, zone)} · ${formatClock(time, zone)}`}</Text>
-        <SyncBadge record={record} />
+        <SyncBadge record={useSyncMarks(record)} />
       </Row>
       <RejectionNotice record={record} />
-      <PhotoGallery recordId={record.id} names={usePhotoNames(record.id, record.photos)} />
+      <PhotoGallery owner={{ kind: entry.kind, id: record.id }} names={record.photos} />
+      <UnsentPhotosNotice record={record} />
       {entry.kind === "catches" && <FishCard record={entry.record} />}
       {record.note !== undefined && (
         <Card title="Note">

@@ -1,5 +1,6 @@
 import { useUnits } from "@/account/preferences";
 import { factsOf, headingOf, hrefOf } from "@/logbook/looks";
+import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { RecordRow } from "@/sync/components/RecordRow";
 import { usePalette } from "@/ui/theme";
 import type { LogEntry } from "@core/logbook";
@@ -21,7 +22,7 @@ export function LogRow({ entry, ...place }: Props) {
 
   return (
     <RecordRow
-      record={entry.record}
+      record={useSyncMarks(entry.record)}
       title={title}
       facts={facts.filter(Boolean).join(" · ")}
       badge={{ icon, ink: isCatch ? "onStrong" : "accent", fill: isCatch ? strong : accentSoft }}

@@ -4,7 +4,7 @@ import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldError, FormField } from "@/ui/FormField";
 import { keysOf } from "@core/collections";
-import { MAX_PHOTOS, OBSERVATION_NAMES } from "@core/records";
+import { OBSERVATION_NAMES } from "@core/records";
 import { LogFormSheet } from "./LogFormSheet";
 
 const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({
@@ -18,8 +18,9 @@ export function ObservationForm({ record }: { record: ObservationSubject }) {
   return (
     <LogFormSheet
       title="Observation"
+      kind="observations"
       recordId={record.id}
-      maxPhotos={MAX_PHOTOS.observations}
+
       {...sheet}
     >
       <Card title="What did you see?">

@@ -1,5 +1,5 @@
 import { useIsAddingPhoto, usePhotoSources } from "@/logbook/hooks/usePhotoSources";
-import type { Photo } from "@/logbook/photos";
+import type { Photo, PhotoOwner } from "@/logbook/photos";
 import { Button, IconButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
@@ -15,27 +15,27 @@ const OPEN_SETTINGS = { label: "Open Settings", onPress: () => void openSettings
 
 interface Props {
   /** None until the record has been saved. */
-  recordId: string | undefined;
+  owner: PhotoOwner | undefined;
   photos: readonly Photo[];
   most: number;
   onChange(revise: (photos: Photo[]) => Photo[]): void;
 }
 
-export function PhotoField({ recordId, photos, most, onChange }: Props) {
+export function PhotoField({ owner, photos, most, onChange }: Props) {
   const room = most - photos.length;
   const sources = usePhotoSources(room, (photo) => onChange((others) => [...others, photo]));
   const sourceButton = { kind: "soft", disabled: useIsAddingPhoto(), style: layout.fill } as const;
 
   return (
     <Card
-      title={most === 1 ? "Photo" : "Photos"}
-      aside={most === 1 ? undefined : `${photos.length} of ${most}`}
+      title={Math.max(most, photos.length) === 1 ? "Photo" : "Photos"}
+      aside={describeCount(photos.length, most)}
     >
       {photos.length > 0 && (
-        <Row>
+        <Row wrap>
           {photos.map((photo, index) => (
             <View key={photo.name} style={styles.thumbnail}>
-              <PhotoImage recordId={recordId} photo={photo} label={`Photo ${index + 1}`} />
+              <PhotoImage owner={owner} photo={photo} label={`Photo ${index + 1}`} />
               <IconButton
                 kind="soft"
                 icon="close"
@@ -69,7 +69,7 @@ export function PhotoField({ recordId, photos, most, onChange }: Props) {
         </Row>
       )}
       <Text variant="small" color="muted">
-        Photos stay on this phone, with their position removed. They do not sync.
+        Photos sync to your account, with their position removed.
       </Text>
       {sources.isCameraOpen && (
         <CameraSheet onShoot={sources.addShot} onClose={sources.closeCamera} />
@@ -78,7 +78,13 @@ export function PhotoField({ recordId, photos, most, onChange }: Props) {
   );
 }
 
+/** Photos that several phones added all stay, so there can be more than one form takes. */
+function describeCount(count: number, most: number): string | undefined {
+  if (count > most) return `${count} from your phones`;
+  return most === 1 ? undefined : `${count} of ${most}`;
+}
+
 const styles = StyleSheet.create({
-  thumbnail: { flex: 1, maxWidth: 140, aspectRatio: 1 },
+  thumbnail: { width: "31%", maxWidth: 140, aspectRatio: 1 },
   remove: { position: "absolute", top: SPACE.xs, right: SPACE.xs },
 });

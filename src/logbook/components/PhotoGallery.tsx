@@ -1,27 +1,31 @@
+import type { PhotoOwner } from "@/logbook/photos";
 import { Row } from "@/ui/Row";
 import { Touchable } from "@/ui/Touchable";
 import { useState } from "react";
 import { FullScreen } from "./FullScreen";
 import { PhotoImage } from "./PhotoImage";
 
-export function PhotoGallery({ recordId, names }: { recordId: string; names: string[] }) {
+const ACROSS = 3;
+
+export function PhotoGallery({ owner, names = [] }: { owner: PhotoOwner; names?: string[] }) {
   const [opened, setOpened] = useState<string | null>(null);
   if (names.length === 0) return null;
+  const size = names.length > ACROSS ? ({ width: "31%" } as const) : { flex: 1 };
   return (
-    <Row>
+    <Row wrap>
       {names.map((name, index) => (
         <Touchable
           key={name}
           aria-label={`Open photo ${index + 1}`}
-          style={{ flex: 1, aspectRatio: names.length === 1 ? 3 / 2 : 1 }}
+          style={{ ...size, aspectRatio: names.length === 1 ? 3 / 2 : 1 }}
           onPress={() => setOpened(name)}
         >
-          <PhotoImage recordId={recordId} photo={{ name }} label={`Photo ${index + 1}`} />
+          <PhotoImage owner={owner} photo={{ name }} label={`Photo ${index + 1}`} />
         </Touchable>
       ))}
       {opened !== null && (
         <FullScreen name="photo" onClose={() => setOpened(null)}>
-          <PhotoImage recordId={recordId} photo={{ name: opened }} label="Photo" fit="contain" />
+          <PhotoImage owner={owner} photo={{ name: opened }} label="Photo" fit="contain" />
         </FullScreen>
       )}
     </Row>

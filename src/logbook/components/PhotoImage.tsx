@@ -1,55 +1,74 @@
-import type { Photo } from "@/logbook/photos";
-import { getServices } from "@/services";
-import { attachmentPath } from "@/sync";
-import { Icon } from "@/ui/Icon";
+import { loadPhoto, type Photo, type PhotoOwner } from "@/logbook/photos";
+import { OfflineError } from "@/services/connection";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, themedStyles } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import { ApiError } from "@core/api/errors";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { useState } from "react";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
+
+const RETRY_MS = 30_000;
 
 interface Props {
-  recordId: string | undefined;
+  /** None until the record has been saved. */
+  owner: PhotoOwner | undefined;
   photo: Photo;
   label: string;
   fit?: "cover" | "contain";
 }
 
-/** Fills its parent. A record's photo names sync and its files do not, so one may be elsewhere. */
-export function PhotoImage({ recordId, photo, label, fit = "cover" }: Props) {
+/** A photo that fills its parent, or the reason why it cannot be shown yet. */
+export function PhotoImage({ owner, photo: { name, draftUri }, label, fit = "cover" }: Props) {
   const styles = useStyles();
-  const [isMissing, setIsMissing] = useState(false);
-  const path = recordId && !photo.draftUri ? attachmentPath(recordId, photo.name) : null;
-  const { data: uri = photo.draftUri } = useQuery({
-    queryKey: ["photo", path],
-    queryFn: path ? () => getServices().files.uriOf(path) : skipToken,
+  const { muted } = usePalette();
+  const [isDamaged, setIsDamaged] = useState(false);
+  const { data: uri = draftUri, error } = useQuery({
+    queryKey: ["photo", owner?.id, name],
+    queryFn: owner && !draftUri ? () => loadPhoto({ ...owner, name }) : skipToken,
+    refetchInterval: ({ state }) => state.data === undefined && RETRY_MS,
   });
 
-  if (isMissing) {
+  if (uri && !isDamaged) {
     return (
-      <View style={[styles.frame, styles.missing]}>
-        <Icon name="image-off-outline" color="muted" />
-        <Text variant="small" color="muted" style={layout.centerText} maxFontSizeMultiplier={1}>
-          Not on this phone
-        </Text>
-      </View>
+      <Image
+        source={uri}
+        accessibilityLabel={label}
+        contentFit={fit}
+        cachePolicy="memory"
+        style={styles.frame}
+        onError={() => setIsDamaged(true)}
+      />
     );
   }
   return (
-    <Image
-      source={uri}
-      accessibilityLabel={label}
-      contentFit={fit}
-      cachePolicy="memory"
-      style={styles.frame}
-      onError={() => setIsMissing(true)}
-    />
+    <View style={[styles.frame, styles.blank]}>
+      {error || isDamaged ? (
+        <Text variant="small" color="muted" style={layout.centerText} maxFontSizeMultiplier={1}>
+          {describeFailure(error)}
+        </Text>
+      ) : (
+        <ActivityIndicator color={muted} aria-label={`Loading ${label}`} />
+      )}
+    </View>
   );
+}
+
+function describeFailure(error: Error | null): string {
+  if (error instanceof OfflineError) return "Needs a signal";
+  if (error instanceof ApiError && error.code === "not-found") return "Still on the other phone";
+  return "Could not be loaded";
 }
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, borderRadius: RADIUS.field },
-  missing: { alignItems: "center", justifyContent: "center", backgroundColor: palette.line },
+  blank: {
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACE.xs,
+    // Keeps the words clear of the form's Remove button.
+    paddingTop: SPACE.xl + SPACE.md,
+    backgroundColor: palette.line,
+  },
 }));

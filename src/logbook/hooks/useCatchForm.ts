@@ -6,11 +6,10 @@ import { catchDetailsSchema, catchTexts, editedFields } from "@core/logbook";
 import type { Catch } from "@core/records";
 import { useState } from "react";
 import { useLogForm } from "./useLogForm";
-import { usePhotoNames } from "./usePhotoNames";
 
 export function useCatchForm(record: Catch) {
   // A sync while the form is open must not move what the user's changes are measured against.
-  const [original] = useState({ ...record, photos: usePhotoNames(record.id, record.photos) });
+  const [original] = useState(record);
   const [units] = useState(useUnits());
   const texts = catchTexts(original, units);
   const schema = catchDetailsSchema(units);
@@ -28,7 +27,7 @@ export function useCatchForm(record: Catch) {
         ...(moved && !isSamePlace(original, moved) && { waypointId: waypointIdNear(moved) }),
       };
       await saveWithPhotos("catches", original, photos, (fields) =>
-        updateRecord("catches", original.id, { ...patch, ...fields }),
+        updateRecord("catches", original.id, { ...patch, ...fields }, original),
       );
     },
   });

@@ -8,19 +8,13 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import type { z } from "zod";
 import { useLogForm } from "./useLogForm";
-import { usePhotoNames } from "./usePhotoNames";
 
 /** With no id, it is the time and place of a new observation. */
 export type ObservationSubject = TimeAndPlace & Partial<Observation>;
 
 export function useObservationForm(subject: ObservationSubject) {
   const stored = useRecord("observations", subject.id);
-  const names = usePhotoNames(subject.id, subject.photos);
-  const [original] = useState(() => ({
-    ...subject,
-    photos: names,
-    id: subject.id ?? randomUUID(),
-  }));
+  const [original] = useState(() => ({ ...subject, id: subject.id ?? randomUUID() }));
   const texts: z.input<typeof observationDetailsSchema> = {
     type: original.type ?? null,
     note: original.note ?? "",
@@ -41,7 +35,7 @@ export function useObservationForm(subject: ObservationSubject) {
           return saveObservation({ id, ...values, ...fields, ...moment });
         }
         const edited = editedFields(values, texts, details);
-        return updateRecord("observations", id, { ...edited, ...fields, ...moved });
+        return updateRecord("observations", id, { ...edited, ...fields, ...moved }, original);
       }),
   });
 }

@@ -1,0 +1,108 @@
+import { getServices } from "@/services";
+import { callApi, explainError } from "@/services/api";
+import { keepFresh, OfflineError } from "@/services/connection";
+import { log } from "@/services/log";
+import { watchUid } from "@/services/session";
+import { useStore } from "@/services/useStore";
+import { attachmentPath, loadRecords, onServerRestored, readRecord } from "@/sync";
+import { storeState } from "@/sync/openStore";
+import { ApiError } from "@core/api/errors";
+import {
+  checkPhotos,
+  MAX_PHOTOS_CHECKED,
+  type PhotoAddress,
+  photoKey,
+  uploadPhoto,
+} from "@core/api/photos";
+import { inBatches } from "@core/collections";
+import { createQueue } from "@core/queue";
+import { MINUTE_MS } from "@core/time";
+import { proxy, subscribe } from "valtio";
+import { encodeReducedCopy } from "./photoEncoding";
+import { hasPhotoFile } from "./photos";
+import { loadUnsentPhotos, markAllPhotosUnsent, removeUnsentPhotos } from "./unsentPhotos";
+
+const RETRY_MS = 2 * MINUTE_MS;
+
+const uploadState = proxy<{ failure: string | null }>({ failure: null });
+/** Photos tried since the last retry, so that one that fails is not sent again with every edit. */
+const tried = new Set<string>();
+const inTurn = createQueue();
+
+/** Sends each photo once its record has synced, and tries failed ones again from time to time. */
+export function startPhotoSync(): () => void {
+  const retry = () => void retryPhotos();
+  const stops = [
+    subscribe(storeState, () => void inTurn(sendPhotos)),
+    watchUid(retry),
+    keepFresh(retry, RETRY_MS),
+    onServerRestored(() => markAllPhotosUnsent().then(retry)),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Sends every photo that waits, those that have failed included. It never rejects. */
+export function retryPhotos(): Promise<void> {
+  return inTurn(() => {
+    tried.clear();
+    uploadState.failure = null;
+    return sendPhotos();
+  });
+}
+
+/** Why a photo could not be sent, unless it was only for want of a signal. */
+export function useUploadFailure(): string | null {
+  return useStore(uploadState, ({ failure }) => failure);
+}
+
+async function sendPhotos(): Promise<void> {
+  try {
+    await loadRecords();
+    const untried = (await loadUnsentPhotos()).filter((photo) => !tried.has(photoKey(photo)));
+    await forgetErasedPhotos(untried.filter((photo) => !recordNaming(photo)));
+    const ready = untried.filter((photo) => recordNaming(photo)?.syncState === "synced");
+    for (const photo of ready) tried.add(photoKey(photo));
+    for (const batch of inBatches(ready, MAX_PHOTOS_CHECKED)) await sendBatch(batch);
+  } catch (error) {
+    if (!(error instanceof OfflineError)) uploadState.failure = explainError(error);
+  }
+}
+
+function recordNaming({ kind, id, name }: PhotoAddress) {
+  const record = readRecord(kind, id);
+  return record?.photos?.includes(name) ? record : null;
+}
+
+/** A photo that no record names, but whose file is there, belongs to a save that is under way. */
+async function forgetErasedPhotos(unnamed: readonly PhotoAddress[]): Promise<void> {
+  const hasFile = await Promise.all(unnamed.map(hasPhotoFile));
+  await removeUnsentPhotos(unnamed.filter((_, index) => !hasFile[index]));
+}
+
+async function sendBatch(photos: PhotoAddress[]): Promise<void> {
+  // On a weak signal an upload can arrive and its reply be lost. Asking costs far less than sending.
+  const { stored } = await callApi(checkPhotos, { photos });
+  await removeUnsentPhotos(stored);
+  const storedKeys = stored.map(photoKey);
+  for (const photo of photos) {
+    if (!storedKeys.includes(photoKey(photo))) await sendPhoto(photo);
+  }
+}
+
+async function sendPhoto(photo: PhotoAddress): Promise<void> {
+  const uri = await getServices().files.uriOf(attachmentPath(photo.id, photo.name));
+  const jpeg = await encodeReducedCopy(uri).catch((error) => void log.warn(error));
+  // The photo may have been removed by now, or its account signed out.
+  if (!recordNaming(photo)) return;
+  if (!jpeg) {
+    uploadState.failure = "A photo could not be read. Remove it and add it again.";
+    return;
+  }
+  try {
+    await callApi(uploadPhoto, { ...photo, jpeg });
+    await removeUnsentPhotos([photo]);
+  } catch (error) {
+    // Another phone has removed it, which the next sync will show. The photos behind it go on.
+    if (!(error instanceof ApiError && error.code === "not-found")) throw error;
+  }
+}
