@@ -33,8 +33,9 @@ const PHONE_STORES = [
   "src/map/{labels,statuses}.ts",
   "src/sync/{openStore,writing}.ts",
   "src/trips/boat.ts",
-  // They do more than reset when the account changes.
+  // They follow the account by themselves, because a reset would not be enough.
   "src/account/userSync.ts",
+  "src/logbook/{photoSync,unsentPhotos}.ts",
   "src/offline/packs.ts",
   "src/tracks/recording.ts",
   "src/ui/Confirm.tsx",

@@ -22,6 +22,7 @@ import axios from "axios";
 import { onAuthStateChanged } from "firebase/auth";
 
 jest.mock("firebase/auth", () => ({ onAuthStateChanged: jest.fn() }));
+jest.useFakeTimers();
 
 const auth = {
   signOut: jest.fn(),
