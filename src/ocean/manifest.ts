@@ -53,6 +53,11 @@ export function versionsOf(frames: readonly Frame[]): string {
   return frames.map(({ version }) => version).join();
 }
 
+/** `versionsOf` every layer but radar and lightning. */
+export function waterVersionsOf(frames: readonly Frame[]): string {
+  return versionsOf(frames.filter(({ layerId }) => LAYERS[layerId].kind !== "live"));
+}
+
 /** When an edition was saved for offshore or else last listed. Undefined while it is the newest. */
 export function dateEdition(edition: Edition): number | undefined {
   const { manifest, aboard } = oceanState;
@@ -95,10 +100,8 @@ async function fetchManifest(): Promise<Frame[]> {
   await openManifest();
   const { frames } = await callApi(getManifest, {});
   const before = oceanState.manifest;
-  const hasChanged = (counts: (frame: Frame) => boolean) =>
-    versionsOf(frames.filter(counts)) !== versionsOf(before.frames.filter(counts));
-  const isNew = hasChanged(() => true);
-  const hasNewWater = hasChanged(({ layerId }) => LAYERS[layerId].kind !== "live");
+  const isNew = versionsOf(frames) !== versionsOf(before.frames);
+  const hasNewWater = waterVersionsOf(frames) !== waterVersionsOf(before.frames);
 
   const fetchedAt = currentTime();
   oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt });

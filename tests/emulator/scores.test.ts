@@ -91,12 +91,13 @@ test("weak signal: score tiles are limited by the request and by the day", async
     const squares = Array(count).fill({ south: 0, west: 0 });
     return call(getScoreTiles, { speciesId: "coho", surface: "sst", squares }, account);
   };
-  expect((await ask(MAX_SCORE_TILES_PER_REQUEST + 1)).data.error.field).toBe("squares");
+  const errorOf = ({ data }) => JSON.parse(data).error;
+  expect(errorOf(await ask(MAX_SCORE_TILES_PER_REQUEST + 1)).field).toBe("squares");
 
   let granted = 0;
   let reply;
   while ((reply = await ask(MAX_SCORE_TILES_PER_REQUEST)).status === 200)
     granted += MAX_SCORE_TILES_PER_REQUEST;
-  expect(reply.data.error.message).toMatch(/today's 1,000 FishScore tiles/);
+  expect(errorOf(reply).message).toMatch(/today's 1,000 FishScore tiles/);
   expect(granted).toBeGreaterThan(MAX_SCORE_TILES_PER_DAY - MAX_SCORE_TILES_PER_REQUEST);
 });

@@ -16,7 +16,7 @@ import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores"
 
 interface CodedScore {
   firstCode: number;
-  /** A character for each hour, so that equal courses are equal keys. */
+  /** A character for each hour, or one for all, so that equal courses are equal keys. */
   course: string;
 }
 
@@ -30,6 +30,8 @@ export async function zipScoreTiles(
   for (const square of squares) {
     const query = { square, species: SPECIES[speciesId], surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
+    // Lets the instance answer other requests between tiles.
+    await new Promise((resolve) => setTimeout(resolve));
   }
   return zipSync(tiles, { level: 0 });
 }
@@ -37,7 +39,9 @@ export async function zipScoreTiles(
 async function buildScoreTile(ocean: OceanSource, query: SquareQuery, now: number) {
   const verdicts: Verdict[] = [];
   const square = await scoreSquare(ocean, query, now, (scores) => encodeScores(scores, verdicts));
-  const blocks = blocksUnder(square).map((block) => encodeBlock(block, square.resultAt));
+  const blocks = blocksUnder(square).map((block) =>
+    encodeBlock(block, square.hours.length, square.resultAt),
+  );
   const header: ScoreTileHeader = { hours: square.hours, lattices: square.lattices, verdicts };
   return encodeTile(square.rows, square.cols, [
     ...blocks.map(({ firstCodes }) => firstCodes),
@@ -64,19 +68,24 @@ function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): Cod
   return { firstCode: codes[0], course: String.fromCharCode(...changes) };
 }
 
-function encodeBlock(block: Block, scoreAt: (row: number, col: number) => CodedScore) {
+function encodeBlock(
+  block: Block,
+  hourCount: number,
+  scoreAt: (row: number, col: number) => CodedScore,
+) {
   const firstCodes = new Uint16Array(block.rows * block.cols);
   const courses = new Uint16Array(firstCodes.length);
   const places = new Map<string, number>();
   for (let row = 0, cell = 0; row < block.rows; row++) {
     for (let col = 0; col < block.cols; col++, cell++) {
       const { firstCode, course } = scoreAt(block.firstRow + row, block.firstCol + col);
-      if (!places.has(course)) places.set(course, places.size + 1);
+      let place = places.get(course);
+      if (place === undefined) places.set(course, (place = places.size + 1));
       firstCodes[cell] = firstCode;
-      courses[cell] = places.get(course)!;
+      courses[cell] = place;
     }
   }
-  const list = [...places.keys()].join("");
+  const list = [...places.keys()].map((course) => course.padEnd(hourCount, course)).join("");
   return {
     firstCodes: encodeCells(firstCodes),
     courses: encodeCells(courses),

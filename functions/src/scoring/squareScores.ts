@@ -1,3 +1,4 @@
+import { unique } from "@core/collections";
 import {
   factorFields,
   FITS,
@@ -22,7 +23,7 @@ export interface SquareQuery {
   surface: SurfaceField;
 }
 
-/** A cell's score at each hour, before the solunar bonus. */
+/** A cell's score at each hour, before the solunar bonus. Only the first, if no fit changes. */
 export interface HourlyScore {
   points: number[];
   verdicts: Verdict[];
@@ -31,6 +32,7 @@ export interface HourlyScore {
 /** A factor at each hour. Cells in which it scores alike share one of these. */
 interface HourlyFactor {
   values: (number | null)[];
+  /** Only the first, if it holds for every hour. */
   fits: (number | null)[];
 }
 
@@ -69,14 +71,20 @@ export async function scoreSquare<Result>(
   /** Reads a field once in each of its own cells, which span several of the square's. */
   function fieldReader<Value>(field: FieldId, digest: (values: (number | null)[]) => Value) {
     const own = latticesOf([field]);
-    const rows = firstAlike(lats.map((lat) => own.map((lattice) => rowAt(lattice, lat)).join()));
-    const cols = firstAlike(lons.map((lon) => own.map((lattice) => colAt(lattice, lon)).join()));
-    const times = LAYERS[FIELDS[field].layerId].kind === "forecast" ? hours : [now];
-    const read = new Array<Value>(lats.length * lons.length);
-    return (row: number, col: number) =>
-      (read[rows[row] * lons.length + cols[col]] ??= digest(
-        times.map((time) => sample(field, { lat: lats[row], lon: lons[col] }, time).value),
-      ));
+    const [rows, cols] = [groupByCell(lats, own, rowAt), groupByCell(lons, own, colAt)];
+    const points = rows.starts.flatMap((lat) => cols.starts.map((lon) => ({ lat, lon })));
+    const valuesAt = (time: number) => points.map((point) => sample(field, point, time).value);
+    let cells: Value[];
+    if (LAYERS[FIELDS[field].layerId].kind === "forecast") {
+      const byHour = hours.map(valuesAt);
+      cells = points.map((_, cell) => digest(byHour.map((values) => values[cell])));
+    } else {
+      const values = valuesAt(now);
+      const digests = new Map(unique(values).map((value) => [value, digest([value])]));
+      cells = values.map((value) => digests.get(value)!);
+    }
+    const width = cols.starts.length;
+    return (row: number, col: number) => cells[rows.groupOf[row] * width + cols.groupOf[col]];
   }
 
   const factorReaders = weightedFactors(species).map((id) => {
@@ -127,20 +135,26 @@ function cellStarts(lattices: Geometry[], cellAt: typeof rowAt, degree: number):
   return starts.sort((a, b) => a - b);
 }
 
-/** For each key, the place of the first that equals it. */
-function firstAlike(keys: string[]): number[] {
-  return keys.map((key) => keys.indexOf(key));
+/** Groups sorted latitudes or longitudes by the cell of the lattices that they lie in. */
+function groupByCell(degrees: number[], lattices: Geometry[], cellAt: typeof rowAt) {
+  const starts: number[] = [];
+  const groupOf = degrees.map((at, index) => {
+    const isInNextCell = (lattice: Geometry) =>
+      cellAt(lattice, at) > cellAt(lattice, degrees[index - 1]);
+    if (index === 0 || lattices.some(isInNextCell)) starts.push(at);
+    return starts.length - 1;
+  });
+  return { starts, groupOf };
 }
 
-/** Makes a function that gives the same object for any values that score alike. A lone value holds for every hour. */
-function factorSharer(species: Species, id: FactorId, hourCount: number) {
+/** Makes a function that gives the same object for any values that score alike. */
+function factorSharer(species: Species, id: FactorId) {
   const shared = new Map<string, HourlyFactor>();
-  const byHour = (list: (number | null)[]) =>
-    Array.from({ length: hourCount }, (_, hour) => list[hour % list.length]);
   return (values: (number | null)[]): HourlyFactor => {
-    const fits = values.map((value) => (value === null ? null : FITS[id](species, value)));
+    const all = values.map((value) => (value === null ? null : FITS[id](species, value)));
+    const fits = all.every((fit) => fit === all[0]) ? all.slice(0, 1) : all;
     const key = [leadingDoubt(species, { [id]: values[0] }), ...fits].join();
-    if (!shared.has(key)) shared.set(key, { values: byHour(values), fits: byHour(fits) });
+    if (!shared.has(key)) shared.set(key, { values, fits });
     return shared.get(key)!;
   };
 }
@@ -150,16 +164,18 @@ function scoreHours(species: Species, hourly: HourlyFactor[]): HourlyScore {
   const factors = ids.map((id) => ({ weight: species.weights[id], fit: null as number | null }));
   const scores: HourlyScore = { points: [], verdicts: [] };
   let verdict: Verdict | undefined;
-  for (let hour = 0; hour < hourly[0].fits.length; hour++) {
+  const hourCount = Math.max(...hourly.map(({ fits }) => fits.length));
+  const atHour = (list: (number | null)[], hour: number) => list[list.length > 1 ? hour : 0];
+  for (let hour = 0; hour < hourCount; hour++) {
     for (let index = 0; index < factors.length; index++) {
-      const fit = hourly[index].fits[hour];
+      const fit = atHour(hourly[index].fits, hour);
       // No leading factor is a forecast, so the verdict changes only when a factor comes or goes.
       if ((fit === null) !== (factors[index].fit === null)) verdict = undefined;
       factors[index].fit = fit;
     }
     verdict ??= scoreWater(
       species,
-      Object.fromEntries(ids.map((id, index) => [id, hourly[index].values[hour]])),
+      Object.fromEntries(ids.map((id, index) => [id, atHour(hourly[index].values, hour)])),
       "none",
     );
     scores.points.push(weightedPoints(factors));

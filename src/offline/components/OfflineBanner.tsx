@@ -13,7 +13,8 @@ import { formatClock, localDay, localTime } from "@core/time";
 
 function describeAge(asOf: number | null, now: number, zone: string): string {
   if (asOf === null) return "no ocean data aboard for this view";
-  const day = asOf < localDay(now, zone).start ? localTime(asOf, zone).toFormat(", LLL d") : "";
+  const day =
+    asOf < localDay(now, zone).start ? localTime(asOf, zone).toFormat(", LLL\u00a0d") : "";
   return `data as of ${formatClock(asOf, zone)}${day}`;
 }
 

@@ -2,6 +2,7 @@ import { useIsPro } from "@/billing/entitlement";
 import { slowTick } from "@/layers/scene";
 import { useSurfaceField } from "@/layers/settings";
 import { useOceanRevision } from "@/ocean";
+import { oceanState, waterVersionsOf } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { type Outlook, readOutlook, scoreAt } from "@/scoring/outlook";
 import { POINT_FIELDS } from "@/scoring/readings";
@@ -10,6 +11,7 @@ import { callApi } from "@/services/api";
 import { skipBackoff, useIsFailing, watchRetries } from "@/services/backoff";
 import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
+import { useStore } from "@/services/useStore";
 import { getScores } from "@core/api/scoring";
 import { tabulate } from "@core/collections";
 import { boundsAround, type LatLon } from "@core/geo";
@@ -29,22 +31,23 @@ const SERVER_WAIT_MS = 1500;
  */
 export function useOutlook(point: LatLon) {
   const revision = useOceanRevision();
+  const serverRevision = useStore(oceanState, ({ manifest }) => waterVersionsOf(manifest.frames));
   const spot = { point, speciesId: useTargetSpecies().id, surface: useSurfaceField() };
   const query = { ...spot, time: slowTick(useNow()) };
   const isPro = useIsPro();
   const asksServer = useIsOnline() && !isPro;
   const subject = hashKey([spot, isPro]);
 
-  const outlookFrom = (source: string, load: () => Promise<Outlook>) =>
+  const outlookFrom = (source: unknown[], load: () => Promise<Outlook>) =>
     queryOptions({
       ...WHILE_SHOWN,
-      queryKey: ["outlook", subject, source, query.time, revision],
+      queryKey: ["outlook", subject, source, query.time],
       queryFn: load,
       placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === subject ? last : undefined),
     });
-  const phone = useQuery(outlookFrom("phone", () => readOutlook(query)));
+  const phone = useQuery(outlookFrom(["phone", revision], () => readOutlook(query)));
   const { data, error, refetch } = useQuery({
-    ...outlookFrom("server", async () => ({
+    ...outlookFrom(["server", serverRevision], async () => ({
       ...(await callApi(getScores, query)),
       isPartial: false,
     })),
