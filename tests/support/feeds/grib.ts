@@ -19,11 +19,11 @@ export async function packField(
 ) {
   const present = values.some(Number.isNaN) ? values.filter((v) => !Number.isNaN(v)) : values;
   const [first = 0] = present;
-  const lowest = Math.floor(present.reduce((a, b) => Math.min(a, b), first) * 10 ** DECIMALS);
-  const range = present.reduce((a, b) => Math.max(a, b), first) * 10 ** DECIMALS - lowest;
-  const binaryScale = Math.max(0, Math.ceil(Math.log2(range / 2 ** 14)));
-  // A whole number of steps from zero, so that zero is packed exactly.
-  const least = 2 ** binaryScale * Math.floor(lowest / 2 ** binaryScale);
+  const least = Math.floor(present.reduce((a, b) => Math.min(a, b), first) * 10 ** DECIMALS);
+  const range = present.reduce((a, b) => Math.max(a, b), first) * 10 ** DECIMALS - least;
+  // Radar needs all 16 bits to hold its −999, −99 and 0 exactly.
+  const bits = packing === "png" ? 16 : 14;
+  const binaryScale = Math.max(0, Math.ceil(Math.log2(range / 2 ** bits)));
   const codes = new Uint16Array(present.length).map((_, at) =>
     Math.round((present[at] * 10 ** DECIMALS - least) / 2 ** binaryScale),
   );
