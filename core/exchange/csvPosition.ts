@@ -28,14 +28,22 @@ export function readSpelling(
  * Reads a position that a row spells in one or more ways, which must agree. Gives the finest, and
  * the spellings that could be read. Throws a `PositionError`.
  */
-export function readPosition(cells: readonly string[], spellings: PositionColumns[]) {
+export function readPosition(
+  cells: readonly string[],
+  spellings: PositionColumns[],
+  home?: LatLon,
+) {
   const readAll = (near?: LatLon) =>
     spellings.flatMap((columns) => {
       const point = unlessRefused(() => readSpelling(cells, columns, near));
       return point ? { point, columns, step: roundingStep(cells, columns) } : [];
     });
   const alone = spellings.length > 1 ? readAll() : [];
-  if (alone.length === 0) return { point: readSpelling(cells, spellings[0]), used: spellings };
+  if (alone.length === 0) {
+    // Bare decimal degrees can mean east, so only what has no reading of its own takes a hemisphere.
+    const read = (near?: LatLon) => readSpelling(cells, spellings[0], near);
+    return { point: unlessRefused(read) ?? read(home), used: spellings.slice(0, 1) };
+  }
 
   // Often only one of the spellings has the minus sign or the W.
   const signed = alone.find(({ point }) => point.lat < 0 || point.lon < 0) ?? alone[0];

@@ -1,4 +1,5 @@
 import { unique } from "../collections";
+import type { LatLon } from "../geo";
 import { unlessRefused } from "../position";
 import { indexesOf, plainHeading } from "./csvColumns";
 import { numberCells, readPosition } from "./csvPosition";
@@ -21,7 +22,7 @@ const NOTES = [/^desc(ription)?$/, /^notes?$/, /^(comments?|cmt)$/, /^remarks?$/
 const DETAILS = /\b(depth|species|fish|date|time|sym(bol)?|icon|colou?r|type|bottom|lure|bait)\b/;
 
 /** A row is a waypoint. Rows with no position are skipped and listed, and no other cell is dropped. */
-export function readCsv(text: string): Marks {
+export function readCsv(text: string, near?: LatLon): Marks {
   // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
   if (/^\*+ RAYTECH /.test(text)) {
     throw new MarksError("This is RayTech’s own format, not a table. Export your marks as GPX.");
@@ -30,7 +31,7 @@ export function readCsv(text: string): Marks {
   for (const table of findTables(text)) {
     const textColumns = findTextColumns(table);
     for (const row of table.rows) {
-      const found = locateRow(row, table);
+      const found = locateRow(row, table, near);
       if (found) {
         marks.waypoints.push({ ...found.point, ...readTexts(found.rest, table, textColumns) });
       } else {
@@ -43,12 +44,12 @@ export function readCsv(text: string): Marks {
 }
 
 /** A row's position, and its cells with those of the position blanked. Undefined if it has none. */
-function locateRow({ number, cells }: Row, table: Table) {
+function locateRow({ number, cells }: Row, table: Table, near?: LatLon) {
   const { headings, delimiter } = table;
   const refuse = (cause: string) =>
     new MarksError(`Row ${number}, ${quoted(cells.join(delimiter))}, ${cause}`);
   const spellings = table.spellings.filter((one) => /\d/.test(numberCells(cells, one).join()));
-  const read = () => readPosition(cells, spellings);
+  const read = () => readPosition(cells, spellings, near);
 
   if (spellings.length === 0 || (isSectionTitle(cells) && !unlessRefused(read))) {
     // The row may have slipped sideways, or have been pasted in with another delimiter.

@@ -1,5 +1,6 @@
 import { strFromU8 } from "fflate";
 import { counted } from "../counted";
+import type { LatLon } from "../geo";
 import { sum } from "../math";
 import { isZip, unpackKmz } from "./kmz";
 import { checkFileSize, type Marks, MarksError, MAX_SHAPES, MAX_WAYPOINTS, quoted } from "./marks";
@@ -12,17 +13,18 @@ const XML_TYPES = ["gpx", "kml", "kmz", "xml"];
 const TABLE_TYPES = ["csv", "tsv", "txt", ""];
 
 /**
- * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. Throws a `MarksError`
- * that names the cause, and never returns a part.
+ * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. A sheet's degrees and
+ * minutes that have no hemisphere take that of `near`. Throws a `MarksError` that names the cause,
+ * and never returns a part.
  */
-export function readMarks(fileName: string, content: string | Uint8Array): Marks {
+export function readMarks(fileName: string, content: string | Uint8Array, near?: LatLon): Marks {
   checkFileSize(content.length);
   const type = /\.([a-z]\w*)$/i.exec(fileName.trim())?.[1].toLowerCase() ?? "";
   if (![...XML_TYPES, ...TABLE_TYPES].includes(type)) {
     throw new MarksError(`Blueseam cannot read ${quoted(`.${type}`)} files. ${adviceFor(type)}`);
   }
-  if (typeof content === "string") return checked(readText(content, type));
-  if (!isZip(content)) return checked(readText(strFromU8(content), type));
+  if (typeof content === "string") return checked(readText(content, type, near));
+  if (!isZip(content)) return checked(readText(strFromU8(content), type, near));
   const parts = unpackKmz(content).map((kml) => readText(strFromU8(kml), "kml"));
   return checked({
     waypoints: parts.flatMap(({ waypoints }) => waypoints),
@@ -32,11 +34,11 @@ export function readMarks(fileName: string, content: string | Uint8Array): Marks
   });
 }
 
-function readText(text: string, type: string): Marks {
+function readText(text: string, type: string, near?: LatLon): Marks {
   const content = text.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
   if (content.trim() === "") throw new MarksError("This file is empty.");
   const isXml = XML_TYPES.includes(type) || content.trimStart().startsWith("<");
-  return isXml ? readXml(content) : readCsv(content);
+  return isXml ? readXml(content) : readCsv(content, near);
 }
 
 function adviceFor(type: string): string {

@@ -1,3 +1,4 @@
+import { homePort } from "@/chart/ports";
 import { currentTime, getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { currentUid } from "@/services/session";
@@ -42,7 +43,7 @@ export async function readFile(uri: string, name: string, size: number): Promise
       );
     });
   await breathe();
-  return { name, marks: readMarks(name, bytes) };
+  return { name, marks: readMarks(name, bytes, homePort()) };
 }
 
 export async function planFor(marks: Marks, choices: ImportChoices): Promise<ImportPlan> {

@@ -38,13 +38,17 @@ export function useOpenedFiles(): void {
 export async function readOpenedFile(uri: string): Promise<PickedFile> {
   openedState.uri = null;
   clearInitialURL();
-  const { files } = getServices();
   const lastPart = decodeURIComponent(uri.replace(/[?#].*/, "").replace(/.*\//, ""));
   // An Android address may end in a number, and then only the content tells the format.
   const name = /[^/:]+\.(gpx|km[lz]|csv|xlsx?)$/i.exec(lastPart)?.[0] ?? "Opened file";
   try {
-    return await readFile(uri, name, await files.sizeOfUri(uri));
+    return await readFile(uri, name, await getServices().files.sizeOfUri(uri));
   } finally {
-    if (uri.includes(`/Documents/${INBOX}/`)) files.remove(`${INBOX}/${lastPart}`).catch(log.warn);
+    removeInboxCopy(lastPart).catch(log.warn);
   }
+}
+
+async function removeInboxCopy(name: string): Promise<void> {
+  const { files } = getServices();
+  if ((await files.list(INBOX)).includes(name)) await files.remove(`${INBOX}/${name}`);
 }

@@ -1,4 +1,5 @@
 import { useVantage, type Vantage } from "@/chart/vantage";
+import type { Choice } from "@/ui/Chips";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { FormField, type TextBinding } from "@/ui/FormField";
 import { Text } from "@/ui/Text";
@@ -18,7 +19,9 @@ export function PositionField({ field }: { field: TextBinding }) {
   const typed = field.state.value;
   const { asWritten, asMinutes, needsChoice } =
     unlessRefused(() => parseReadings(typed, vantage)) ?? {};
-  const choiceOf = (point: LatLon, reading: string) => ({
+  const chosen = (!needsChoice && asWritten) || null;
+  const choiceOf = (point: LatLon, reading: string): Choice<LatLon> => ({
+    icon: point === chosen ? "radiobox-marked" : "radiobox-blank",
     value: point,
     label: formatPosition(point),
     detail: `${reading}\n${describePlace(point, vantage)}`,
@@ -48,7 +51,7 @@ export function PositionField({ field }: { field: TextBinding }) {
               choiceOf(asMinutes, "As degrees and minutes"),
               choiceOf(asWritten, "As decimal degrees"),
             ]}
-            value={needsChoice ? null : asWritten}
+            value={chosen}
             onChoose={(point) => field.handleChange(formatPosition(point))}
           />
         </>

@@ -28,8 +28,9 @@ interface Props {
 
 export function WaypointSheet({ waypoint, at = waypoint }: Props) {
   const vantage = useVantage();
-  const [{ id, schema, texts }] = useState(() => ({
+  const [{ id, seen, schema, texts }] = useState(() => ({
     id: waypoint?.id ?? randomUUID(),
+    seen: waypoint,
     schema: waypointFormSchema(vantage, at),
     texts: {
       name: waypoint?.name ?? nextName("Waypoint", readRecords("waypoints")),
@@ -42,7 +43,7 @@ export function WaypointSheet({ waypoint, at = waypoint }: Props) {
     texts,
     schema,
     async ({ position, ...values }, { position: moved, ...edited }) => {
-      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved });
+      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved }, seen);
       await createRecord("waypoints", { id, ...values, ...position, createdAt: currentTime() });
       closePanel();
       showToast("Waypoint saved");

@@ -187,6 +187,15 @@ test.each([
   expect(placesIn(text)).toEqual([["Rockpile", lat, lon]]);
 });
 
+test("degrees and minutes with no W take the home port's, and decimal degrees stay as written", () => {
+  const sheet = "Lat,Lon\n46 30,124 45\n13.4,144.6\nLat (DD.MM),Lon (DDD.MM)\n46.30,124.15";
+  expect(readMarks("marks.csv", sheet, { lat: 46.9, lon: -124.1 }).waypoints).toEqual([
+    { lat: 46.5, lon: -124.75 },
+    { lat: 13.4, lon: 144.6 },
+    { lat: 46.5, lon: -124.25 },
+  ]);
+});
+
 test("Excel's plain CSV is read, with its unreadable characters left in names", () => {
   const sheet = "Name,Lat (°N),Lon (°W)\r\nBob\x92s,46°54.3\x92,124° 45'\r\n";
   expect(placesIn(Buffer.from(sheet, "latin1"))).toEqual([["Bob\uFFFDs", 46.905, -124.75]]);
