@@ -22,7 +22,8 @@ import { encodeReducedCopy } from "./photoEncoding";
 import { hasPhotoFile } from "./photos";
 import { loadUnsentPhotos, markAllPhotosUnsent, removeUnsentPhotos } from "./unsentPhotos";
 
-const RETRY_MS = 2 * MINUTE_MS;
+/** For photos that were refused. A failing server is tried again sooner, as its backoff ends. */
+const RETRY_MS = 15 * MINUTE_MS;
 
 const uploadState = proxy<{ failure: string | null }>({ failure: null });
 /** Photos tried since the last retry, so that one that fails is not sent again with every edit. */
@@ -35,7 +36,7 @@ export function startPhotoSync(): () => void {
   const stops = [
     subscribe(storeState, () => void inTurn(sendPhotos)),
     watchUid(retry),
-    keepFresh(retry, RETRY_MS),
+    keepFresh(retry, RETRY_MS, [checkPhotos, uploadPhoto]),
     onServerRestored(() => markAllPhotosUnsent().then(retry)),
   ];
   return () => stops.forEach((stop) => stop());

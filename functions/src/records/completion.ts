@@ -27,8 +27,9 @@ interface Touched {
   previous: ServerCopy | undefined;
 }
 
+/** None for a snapshot that a newer server wrote and this one cannot read, which is then left alone. */
 const momentOf = (copy?: ServerCopy) =>
-  copy?.fields?.snapshot ? momentSchema.parse(copy.fields) : null;
+  copy?.fields?.snapshot ? momentSchema.safeParse(copy.fields).data : undefined;
 
 /** Nearly always none, so that an ordinary sync reads nothing for them. */
 export function dueRetries({ retries }: Head, now: number): Address[] {

@@ -2,6 +2,7 @@ import { headingOf, hrefOf } from "@/logbook/looks";
 import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
+import { OtherTextCards } from "@/sync/components/OtherTextCards";
 import { RejectionNotice } from "@/sync/components/RejectionNotice";
 import { SyncBadge } from "@/sync/components/SyncBadge";
 import { Button } from "@/ui/Button";
@@ -53,6 +54,7 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
           <Text selectable>{record.note}</Text>
         </Card>
       )}
+      <OtherTextCards kind={entry.kind} record={record} />
       <SnapshotCard record={record}>
         <Button
           kind="soft"

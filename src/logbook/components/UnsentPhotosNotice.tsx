@@ -1,10 +1,17 @@
 import { retryPhotos, useUploadFailure } from "@/logbook/photoSync";
 import { useUnsentPhotoCount } from "@/logbook/unsentPhotos";
+import { skipBackoff } from "@/services/backoff";
 import { Notice } from "@/ui/Notice";
 import { counted } from "@core/counted";
 import type { Catch, Observation } from "@core/records";
 
-const TRY_AGAIN = { label: "Try again", onPress: () => void retryPhotos() };
+const TRY_AGAIN = {
+  label: "Try again",
+  onPress() {
+    skipBackoff();
+    void retryPhotos();
+  },
+};
 
 /** Says that some of a record's photos are only on this phone, and why. */
 export function UnsentPhotosNotice({ record }: { record: Catch | Observation }) {
