@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { styleOf } from "@tests/support/phone/fabric";
 import { modelNativeMap } from "@tests/support/phone/nativeMap";
 import { PHONE } from "@tests/support/views";
+import { readFileSync } from "node:fs";
 import { createRef } from "react";
 import { PixelRatio, Platform, Text } from "react-native";
 import MapView, { Polygon as LibraryPolygon } from "react-native-maps";
@@ -346,3 +347,15 @@ describe("a marker", () => {
     expect(onDragEnd).toHaveBeenCalledWith(POINTS[1]);
   });
 });
+
+// The model of Fabric assumes the first. With the second, Android would destroy a hidden tab's map.
+test.each(["useLISAlgorithmInDifferentiator", "useTraitHiddenOnAndroid"])(
+  "React Native still leaves %s off",
+  (flag) => {
+    const defaults = readFileSync(
+      "node_modules/react-native/ReactCommon/react/featureflags/ReactNativeFeatureFlagsDefaults.h",
+      "utf8",
+    );
+    expect(defaults.split(`bool ${flag}()`)[1].match(/return (\w+)/)![1]).toBe("false");
+  },
+);

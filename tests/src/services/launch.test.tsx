@@ -84,7 +84,7 @@ test("the production entry runs from first launch through every tab and the main
   await tap("I understand and accept", "Continue as guest", "Westport, WA");
   await onMap("onMapReady");
   await settle();
-  expect(new File(withProp("image")[0].props.image).exists).toBe(true);
+  expect(new File(withProp("image").at(-1).props.image).exists).toBe(true);
 
   act(() => reportFix(SPOT));
   await tap("Log catch");
