@@ -42,7 +42,7 @@ export class Page {
       const [head, id, revision] = LINE.exec(row) ?? [];
       if (head) this.put(id, { revision: Number(revision), text: row.slice(head.length) });
     }
-    return rows.at(-1) === LAST_LINE && this.lines.size === rows.length - 1;
+    return rows.pop() === LAST_LINE && this.lines.size === rows.length;
   }
 
   toPair(): [string, string] {

@@ -56,7 +56,10 @@ export class Replica {
   private async readAll(): Promise<void> {
     for (const kind of RECORD_KINDS) {
       const ofKind = (await this.shelf.listIds(kind)).map((id) => ({ kind, id }));
-      for (const batch of inBatches(ofKind, STORAGE_BATCH)) await this.readMissing(batch);
+      for (const batch of inBatches(ofKind, STORAGE_BATCH)) {
+        await this.shelf.yieldTurn();
+        await this.readMissing(batch);
+      }
       if (ofKind.length > 0) this.onChange();
     }
     this.isLoaded = true;

@@ -110,6 +110,9 @@ export function openShelf({ storage, files, newId }: Device, root: string) {
       }
     },
 
+    /** Gives the screen a turn. Any native call does, and unlike a timer it returns in the background too. */
+    yieldTurn: () => storage.multiGet([cursorKey]),
+
     async tidy(): Promise<void> {
       for (const texts of kinds.values()) await texts.tidy();
     },

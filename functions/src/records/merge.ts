@@ -11,6 +11,7 @@ import {
   writableFields,
 } from "@core/records";
 import { applyEdit, type Edit, type Fields, isBlank, linkedFields } from "@core/sync/edits";
+import { diffParts, mergesByParts } from "@core/sync/parts";
 import { addStamps, type EditHistory, isApplied } from "@core/sync/stamps";
 import { CREATION, recordEdit } from "./fieldStamps";
 
@@ -57,6 +58,23 @@ export function merge(
     }
   }
   return { kind, id, fields: merged ? checkRecord(kind, stored, merged) : null, ...history };
+}
+
+/**
+ * For a change made without sight of `current`. Earlier versions of the app do not say which text an
+ * edit replaced, so where another writer has edited the field, theirs counts as replacing nothing.
+ */
+export function withAssumedParts(change: Change, current: ServerCopy): Change {
+  const writers = change.edits.map(({ writer }) => writer);
+  const isContested = (name: string) =>
+    mergesByParts(name) &&
+    current.fieldStamps?.[name]?.some(({ writer }) => !writers.includes(writer));
+  const edits = change.edits.map((edit) => {
+    const contested = Object.keys(edit.fields).filter(isContested);
+    const assumed = tabulate(contested, (name) => diffParts(name, null, edit.fields[name]));
+    return { ...edit, parts: { ...assumed, ...edit.parts } };
+  });
+  return { ...change, edits };
 }
 
 function changedFields(before: Fields, after: Fields): string[] {

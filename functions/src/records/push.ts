@@ -1,11 +1,18 @@
 import { ApiError } from "@core/api/errors";
-import { type Address, type Change, pathOf, type ServerCopy, type SyncReply } from "@core/api/sync";
+import {
+  type Address,
+  type Change,
+  type Cursor,
+  pathOf,
+  type ServerCopy,
+  type SyncReply,
+} from "@core/api/sync";
 import { isOfKnownKind, momentSchema } from "@core/records";
 import type { Fields } from "@core/sync/edits";
 import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
 import { addEarlyDeletions, earlyDeletionsOf, findOrphanedChunks, trackOf } from "./deletions";
 import type { Head, LedgerTransaction } from "./ledger";
-import { merge } from "./merge";
+import { merge, withAssumedParts } from "./merge";
 import { mergeResent } from "./resent";
 
 const NUMBERED_PER_SYNC = 50;
@@ -14,6 +21,7 @@ const NUMBERED_PER_SYNC = 50;
 export interface Batch {
   uid: string;
   changes: readonly Change[];
+  cursor: Cursor;
   /** Those that resend a trip or a report without the server's signature. */
   unsigned: readonly Change[];
 }
@@ -47,7 +55,10 @@ export async function push(
   const early = earlyDeletionsOf(head).filter((copy) => wanted.has(pathOf(copy)));
   const before = byPath<ServerCopy>([...early, ...stored.values()]);
 
-  const { after, rejections } = mergeBatch(before, batch);
+  const unseen = [...stored.values()].filter(
+    ({ kind, sequence }) => sequence > (batch.cursor[kind] ?? 0),
+  );
+  const { after, rejections } = mergeBatch(before, byPath(unseen), batch);
   const touched = [...after]
     .map(([path, copy]) => ({ copy, previous: before.get(path) }))
     .filter(({ copy, previous }) => !hasNewerSnapshot(copy) && !hasNewerSnapshot(previous));
@@ -97,7 +108,11 @@ export async function push(
 }
 
 /** A change that breaks a rule is turned down with its reason, and holds up no other. */
-function mergeBatch(before: ReadonlyMap<string, ServerCopy>, { uid, changes, unsigned }: Batch) {
+function mergeBatch(
+  before: ReadonlyMap<string, ServerCopy>,
+  unseen: ReadonlyMap<string, ServerCopy>,
+  { uid, changes, unsigned }: Batch,
+) {
   const after = new Map(before);
 
   function mergeChange(change: Change): ServerCopy | undefined {
@@ -109,7 +124,9 @@ function mergeBatch(before: ReadonlyMap<string, ServerCopy>, { uid, changes, uns
     const isUnsigned = unsigned.includes(change);
     if (isUnsigned && !current) throw new ApiError("not-found", "This is not in your account.");
     const resent = isUnsigned ? undefined : change.resent;
-    return merge(uid, resent ? mergeResent(uid, change, current, resent) : current, change);
+    const base = resent ? mergeResent(uid, change, current, resent) : current;
+    const missed = unseen.get(pathOf(change));
+    return merge(uid, base, missed ? withAssumedParts(change, missed) : change);
   }
 
   const rejections: SyncReply["rejections"] = [];

@@ -39,8 +39,8 @@ export async function handleSync(
   onRecordsChanged?: OnRecordsChanged,
 ): Promise<SyncReply> {
   const { uid } = ledger;
-  const { changes } = request;
-  const batch = { uid, changes, unsigned: await findUnsigned(ledger, changes) };
+  const { changes, cursor } = request;
+  const batch = { uid, changes, cursor, unsigned: await findUnsigned(ledger, changes) };
   const saved = await ledger.transact((transaction) =>
     saveBatch(transaction, request, batch, snapshots),
   );

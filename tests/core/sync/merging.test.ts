@@ -98,6 +98,20 @@ test("text that arrives while a form is open survives its save", async () => {
   expect(tablet.list("catches")[0].note).toBe("Bait\nSlack");
 });
 
+test("an earlier app's edit replaces a note that it has seen, and no other", async () => {
+  const { server, phone, id } = await twoDevices({ note: "Birds" });
+  const sendNote = (number, note, cursor) => {
+    const edits = [{ writer: "earlier", number, fields: { note } }];
+    return server.send({ changes: [{ kind: "catches", id, edits, isDeleted: false }], cursor });
+  };
+  const { cursor } = await server.send({ changes: [], cursor: {} });
+  await phone.update("catches", id, { note: "Bait" });
+  await phone.sync(server.send);
+  const merged = await sendNote(1, "Slack", cursor);
+  expect(merged.copies[0].fields.note).toBe("Bait\nSlack");
+  expect((await sendNote(2, "Fog", merged.cursor)).copies[0].fields.note).toBe("Fog");
+});
+
 test("a text that did not fit can be discarded", async () => {
   const [older, newer] = ["o", "n"].map((letter) => letter.repeat(MAX_NAME_LENGTH));
   const edited = await editOnBoth("zones", "name", { first: "A", older, newer });
