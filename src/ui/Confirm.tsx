@@ -1,3 +1,4 @@
+import { onAccountLeave } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { proxy } from "valtio";
 import { Button } from "./Button";
@@ -16,6 +17,9 @@ interface Question {
 const confirmState = proxy<{ open: (Question & { answer(yes: boolean): void }) | null }>({
   open: null,
 });
+
+// Answered rather than dropped, so that whatever awaits the question can end.
+onAccountLeave(() => confirmState.open?.answer(false));
 
 /** Resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {

@@ -1,7 +1,8 @@
-import { usePhotoNames } from "@/logbook/hooks/usePhotoNames";
 import { headingOf, hrefOf } from "@/logbook/looks";
+import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
+import { OtherTextCards } from "@/sync/components/OtherTextCards";
 import { RejectionNotice } from "@/sync/components/RejectionNotice";
 import { SyncBadge } from "@/sync/components/SyncBadge";
 import { Button } from "@/ui/Button";
@@ -19,6 +20,7 @@ import { FishCard } from "./FishCard";
 import { PhotoGallery } from "./PhotoGallery";
 import { PlaceCard } from "./PlaceCard";
 import { SnapshotCard } from "./SnapshotCard";
+import { UnsentPhotosNotice } from "./UnsentPhotosNotice";
 
 export function LogDetail({ entry }: { entry: SpotEntry }) {
   const { record, time, zone } = entry;
@@ -41,16 +43,18 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
           variant="small"
           color="muted"
         >{`${formatDate(time, zone)} · ${formatClock(time, zone)}`}</Text>
-        <SyncBadge record={record} />
+        <SyncBadge record={useSyncMarks(record)} />
       </Row>
       <RejectionNotice record={record} />
-      <PhotoGallery recordId={record.id} names={usePhotoNames(record.id, record.photos)} />
+      <PhotoGallery owner={{ kind: entry.kind, id: record.id }} names={record.photos} />
+      <UnsentPhotosNotice record={record} />
       {entry.kind === "catches" && <FishCard record={entry.record} />}
       {record.note !== undefined && (
         <Card title="Note">
           <Text selectable>{record.note}</Text>
         </Card>
       )}
+      <OtherTextCards kind={entry.kind} record={record} />
       <SnapshotCard record={record}>
         <Button
           kind="soft"

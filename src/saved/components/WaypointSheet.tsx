@@ -1,3 +1,5 @@
+import { PositionField } from "@/chart/components/PositionField";
+import { useVantage } from "@/chart/vantage";
 import { closePanel } from "@/map/panels";
 import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { currentTime } from "@/services";
@@ -15,7 +17,6 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { ColorField } from "./ColorField";
 import { MarkSheet } from "./MarkSheet";
-import { PositionField } from "./PositionField";
 import { WaypointLinks } from "./WaypointLinks";
 
 interface Props {
@@ -26,9 +27,11 @@ interface Props {
 }
 
 export function WaypointSheet({ waypoint, at = waypoint }: Props) {
-  const [{ id, schema, texts }] = useState(() => ({
+  const vantage = useVantage();
+  const [{ id, seen, schema, texts }] = useState(() => ({
     id: waypoint?.id ?? randomUUID(),
-    schema: waypointFormSchema(at),
+    seen: waypoint,
+    schema: waypointFormSchema(vantage, at),
     texts: {
       name: waypoint?.name ?? nextName("Waypoint", readRecords("waypoints")),
       position: at ? formatPosition(at) : "",
@@ -40,7 +43,7 @@ export function WaypointSheet({ waypoint, at = waypoint }: Props) {
     texts,
     schema,
     async ({ position, ...values }, { position: moved, ...edited }) => {
-      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved });
+      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved }, seen);
       await createRecord("waypoints", { id, ...values, ...position, createdAt: currentTime() });
       closePanel();
       showToast("Waypoint saved");

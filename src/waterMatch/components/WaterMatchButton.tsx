@@ -1,8 +1,9 @@
 import { useIsPro } from "@/billing/entitlement";
+import { withPro } from "@/billing/proGate";
 import { useSurfaceField } from "@/layers/settings";
 import { useMapTime } from "@/layers/timeline";
 import { closePanel } from "@/map/panels";
-import { oceanOver } from "@/ocean";
+import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { SideButton } from "@/ui/SideButton";
 import { startWaterMatch } from "@/waterMatch/reference";
@@ -10,7 +11,6 @@ import { boundsAround, type LatLon } from "@core/geo";
 import { openSampler } from "@core/sampling";
 import { sampleWater, waterFields } from "@core/waterMatch";
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 export function WaterMatchButton({ point }: { point: LatLon }) {
   const isPro = useIsPro();
@@ -19,12 +19,13 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const area = boundsAround([point]);
-      const sampler = await openSampler(await oceanOver(area), {
+      const scope = {
         fields: Object.values(waterFields(surface)),
         area,
         span: { start: time, end: time },
         now: currentTime(),
-      });
+      };
+      const { value: sampler } = await readOcean(area, (ocean) => openSampler(ocean, scope));
       return sampleWater(sampler, point, time, surface);
     },
   });
@@ -39,7 +40,7 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
       icon={isPro ? "water-check-outline" : "lock"}
       busy={isPending}
 
-      onPress={isPro ? match : () => router.push("/paywall")}
+      onPress={() => withPro(match)}
     />
   );
 }
