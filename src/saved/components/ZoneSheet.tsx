@@ -10,6 +10,7 @@ import { Text } from "@/ui/Text";
 import { zoneSchema } from "@core/records";
 import { describeOutline } from "@core/saved";
 import { useStore } from "@tanstack/react-form";
+import { useState } from "react";
 import { ColorField } from "./ColorField";
 import { MarkSheet } from "./MarkSheet";
 import { Sketch } from "./Sketch";
@@ -18,8 +19,9 @@ const formSchema = zoneSchema.pick({ name: true, color: true });
 
 export function ZoneSheet({ zone }: { zone: Stored<"zones"> }) {
   const { id, name, color, polygon } = zone;
+  const [seen] = useState(zone);
   const { form, saving } = useMarkForm({ name, color }, formSchema, (_, edited) =>
-    updateRecord("zones", id, edited),
+    updateRecord("zones", id, edited, seen),
   );
   const ink = useMarkColor(useStore(form.store, ({ values }) => values.color));
 

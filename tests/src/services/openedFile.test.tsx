@@ -1,12 +1,13 @@
 import "@tests/support/phone/nativeModules";
 import { EMAIL } from "@tests/support/phone/network";
+// Before the app, so that the router and the app share its copy of expo-linking.
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import "../../../index";
 import { readRecords } from "@/sync";
 import { NOW } from "@tests/support/ocean";
 import { allowLocation } from "@tests/support/phone/gps";
 import { File, Paths } from "expo-file-system";
 import { router } from "expo-router";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { strToU8, zipSync } from "fflate";
 
 // Like its native half, expo-linking keeps the latest address until that is cleared.
