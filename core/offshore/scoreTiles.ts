@@ -28,7 +28,7 @@ import { HOUR_MS } from "../time";
 // its block's list, counted from 1; and that list. A course is the change from the first code at
 // each hour. The last part is the header.
 
-export const SCORE_PLANES = { firstCode: 0, course: 1, courseList: 2, header: 3 };
+const SCORE_PLANES = { firstCode: 0, course: 1, courseList: 2, header: 3 };
 /** A code is 1, plus the points, plus this for each place down the header's list of verdicts. */
 export const CODES_PER_VERDICT = 101;
 /** Stands for "no change" in a course, which cannot hold a negative number. */

@@ -6,7 +6,7 @@ import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offshore";
 import { listOf, speciesList } from "@core/planner/wording";
 import type { SpeciesId } from "@core/species";
 import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
-import { type Pack, type PackContents, tileIdsOfPack } from "./packs";
+import { type Pack, tileIdsOfPack } from "./packs";
 import { lastScoredHour, type Situation, stalenessOf } from "./staleness";
 
 export interface Item {

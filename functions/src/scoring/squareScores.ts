@@ -89,8 +89,7 @@ export async function scoreSquare<Result>(
 
   const factorReaders = weightedFactors(species).map((id) => {
     const fieldOver = (seabedM: number | null) => factorFields(species, surface, seabedM)[id];
-    const readerOf = (field: FieldId) =>
-      fieldReader(field, factorSharer(species, id, hours.length));
+    const readerOf = (field: FieldId) => fieldReader(field, factorSharer(species, id));
     const readDeep = readerOf(fieldOver(null));
     if (fieldOver(0) === fieldOver(null)) return readDeep;
     const readShallow = readerOf(fieldOver(0));
