@@ -52,6 +52,14 @@ function describeLimit(plan: Plan): string {
   return LIMITS[limit](formatTripTime(plan, limitTime));
 }
 
+const TURN_BY = "Turn for home by";
+const NO_TIME_TO_FISH = "This departure leaves no time to fish:";
+
+/** Whether a stored caution's lead came from `describeTurn`. */
+export function isTurnLead(lead: string): boolean {
+  return lead.startsWith(TURN_BY) || lead === NO_TIME_TO_FISH;
+}
+
 /** When to turn and which limit binds. The text reads on from the lead. */
 export function describeTurn(plan: Plan & Partial<Pick<Trip, "status">>) {
   const { turnForHome, fishingMs, betterDeparture, status = "proposed" } = plan;
@@ -60,12 +68,12 @@ export function describeTurn(plan: Plan & Partial<Pick<Trip, "status">>) {
     // A charted trip may have been re-timed on the phone, which holds no other day's forecast.
     const hasNoBetter = betterDeparture === null && status === "proposed";
     const noBetter = hasNoBetter ? " The forecast shows no better departure." : "";
-    return { lead: "This departure leaves no time to fish:", text: `${limit}.${noBetter}` };
+    return { lead: NO_TIME_TO_FISH, text: `${limit}.${noBetter}` };
   }
   const little =
     fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
   return {
-    lead: `Turn for home by ${formatTripTime(plan, turnForHome.time)},`,
+    lead: `${TURN_BY} ${formatTripTime(plan, turnForHome.time)},`,
     text: `to be in before ${limit}.${little}`,
   };
 }

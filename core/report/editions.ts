@@ -1,4 +1,4 @@
-import { describeTurn, isTripOpen } from "../planner";
+import { describeTurn, isTripOpen, isTurnLead } from "../planner";
 import type { Report, Trip } from "../records";
 import { HOUR_MS } from "../time";
 
@@ -25,4 +25,10 @@ export function wasRetimedSince({ keyCautions, fuelL }: Report, trip: Trip): boo
   return (
     keyCautions.every(({ lead }) => lead !== turn) || (fuelL !== undefined && fuelL !== trip.fuelL)
   );
+}
+
+/** A report with only the official warnings above it, for when its time to turn no longer holds. */
+export function withoutTurnCaution(report: Report): Report {
+  const turnAt = report.keyCautions.findIndex(({ lead }) => isTurnLead(lead));
+  return { ...report, keyCautions: report.keyCautions.slice(0, turnAt) };
 }

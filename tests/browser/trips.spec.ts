@@ -33,6 +33,23 @@ async function say({ page }, message) {
   await page.getByLabel("Send", { exact: true }).click();
 }
 
+async function enterBoat(phone, changes = {}) {
+  const boat = {
+    Name: "Reel Time",
+    Length: "26",
+    "Cruise speed": "22",
+    "Cruising burn": "11,5",
+    "Trolling burn": "2",
+    Tank: "60",
+    "Wind limit": "18",
+    "Sea limit": "8",
+    ...changes,
+  };
+  for (const [name, text] of Object.entries(boat))
+    await phone.page.getByRole("textbox", { name }).fill(text);
+  await phone.button("Save").click();
+}
+
 test("acceptance 7: no route is drawn until Yes, and No discards the trip", async ({
   phone,
   page,
@@ -96,19 +113,7 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   await page.getByRole("button", { name: /^Add your boat/ }).click();
   await phone.button("Save").click();
   await expect(phone.text("Enter a number")).toHaveCount(7);
-  const boat = {
-    Name: "Reel Time",
-    Length: "26",
-    "Cruise speed": "22",
-    "Cruising burn": "11,5",
-    "Trolling burn": "2",
-    Tank: "60",
-    "Wind limit": "18",
-    "Sea limit": "8",
-  };
-  for (const [name, text] of Object.entries(boat))
-    await page.getByRole("textbox", { name }).fill(text);
-  await phone.button("Save").click();
+  await enterBoat(phone);
   await expect(cardOf(phone)).toContainText(/Fuel\d+ gal.*Not enough fuel.*no time to fish/);
 
   await phone.setSignal("off");
@@ -134,4 +139,32 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   await phone.button("Delete").click();
   await phone.button("Delete trip").click();
   await expectStatuses(phone, ["discarded"]);
+});
+
+test("a question leaves the card, a typed yes charts it, and a boat re-times it with no signal", async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ as: "free" });
+  await phone.button("Plan trip").click();
+  await say(phone, "halibut within 30 miles tomorrow at 11 pm");
+  await expect(cardOf(phone)).toContainText("You cross the bar in the dark.");
+  await say(phone, "how much fuel does that take?");
+  await expect(phone.text(/card has all that I know/)).toBeVisible();
+  await expect(cardOf(phone)).toBeVisible();
+  await phone.button("Show pickers").click();
+  await expect(phone.button("Grounds: Best water within 30 nm")).toBeVisible();
+  await say(phone, "yes");
+  await expect(phone.panel("Sources")).toBeVisible();
+
+  await phone.setSignal("off");
+  await phone.button("Trip plan").click();
+  await page.getByRole("button", { name: /^Your boat/ }).click();
+  await enterBoat(phone, { Tank: "20" });
+  await expect(page.getByRole("region").filter({ hasText: "last checked" })).toContainText(
+    /Fuel\d+ gal.*Not enough fuel.*no time to fish/,
+  );
+  await phone.button("Report").click();
+  await expect(phone.text(/times and fuel are out of date/).first()).toBeVisible();
+  await expect(page.getByText(/^Turn for home by/)).toHaveCount(0);
 });

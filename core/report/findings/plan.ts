@@ -1,7 +1,7 @@
 import { GROUNDS } from "../../chart";
 import { bearingTo, distanceNm, type LatLon } from "../../geo";
 import { compassPoint, formatRange } from "../../navigationText";
-import { formatTripTime, speciesList } from "../../planner";
+import { formatTripTime, speciesList, tripDaylight } from "../../planner";
 import { SPECIES } from "../../species";
 import { formatClock, localTime } from "../../time";
 import { atStops, type Evidence } from "../evidence";
@@ -16,10 +16,11 @@ function offset(from: LatLon, to: LatLon): string {
 export function tripFindings({ trip, port }: Evidence): Finding[] {
   const { destinationName: name, departure, runHome, stops } = trip;
   const isUsersName = name !== null && !GROUNDS.some((ground) => ground.name === name);
+  const day = localTime(tripDaylight(port, departure).start, port.timeZone);
   return [
     ...words("port", "The port", port.name),
     ...words("species", "The target species", speciesList(trip.speciesIds).toLowerCase()),
-    ...words("day", "The day of the trip", localTime(departure, port.timeZone).toFormat("cccc")),
+    ...words("day", "The day of the trip", day.toFormat("cccc")),
     ...words("grounds", "The name of a place near the stops", isUsersName ? quoted(name) : name),
     ...figures("first_stop", "The first stop, from the entrance", offset(port.entrance, stops[0])),
     ...figures("departure", "Leaving the dock", formatClock(departure, port.timeZone)),

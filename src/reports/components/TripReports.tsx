@@ -3,10 +3,12 @@ import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { Button } from "@/ui/Button";
 import { knownPort } from "@core/planner";
 import type { Trip } from "@core/records";
+import { wasRetimedSince, withoutTurnCaution } from "@core/report/editions";
 import { useState } from "react";
 import { EditionList } from "./EditionList";
 import { EditionNotice } from "./EditionNotice";
 import { NoReport, RewriteFailure } from "./Failures";
+import { RetimedNotice } from "./RetimedNotice";
 import { Sections } from "./Sections";
 import { SourcesCard } from "./SourcesCard";
 import { UpgradeBanner } from "./UpgradeBanner";
@@ -41,19 +43,24 @@ export function TripReports({ trip, scrollToTop }: Props) {
     );
   }
 
+  const isIdle = !isWriting && !failure;
+  const isLatest = report === editions[0];
+  const isRetimed = canWrite && wasRetimedSince(report, trip);
   return (
     <>
       {isWriting && <Writing />}
       {failure && <RewriteFailure failure={failure} onRetry={write} />}
-      {!isWriting && !failure && (
+      {isRetimed && (
+        <RetimedNotice trip={trip} onWrite={isIdle && isLatest ? writeFresh : undefined} />
+      )}
+      {isIdle && !(isRetimed && isLatest) && (
         <EditionNotice
           report={report}
-          trip={trip}
-          onShowLatest={report === editions[0] ? undefined : () => choose(null)}
+          onShowLatest={isLatest ? undefined : () => choose(null)}
           onWrite={canWrite ? writeFresh : undefined}
         />
       )}
-      <Sections report={report} zone={zone} />
+      <Sections report={isRetimed ? withoutTurnCaution(report) : report} zone={zone} />
       {!report.full && canWrite && <UpgradeBanner />}
       <SourcesCard report={report} zone={zone} />
       {editions.length > 1 && (

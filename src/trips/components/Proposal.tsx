@@ -7,7 +7,7 @@ import { useTimedTrip } from "@/trips/timedTrips";
 import { Button } from "@/ui/Button";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
-import { type Action, Notice } from "@/ui/Notice";
+import type { Action } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { ASSUMED_HANDLING } from "@core/boat";
 import { closerThan, knownPort } from "@core/planner";
