@@ -15,6 +15,7 @@ if (!variant) throw new Error("APP_VARIANT must be development or production.");
 /** Read in the app with `buildSetting`. They ship inside it, so none is a secret. */
 const SETTINGS = {
   BLUESEAM_API_URL: process.env.BLUESEAM_API_URL,
+  BLUESEAM_TILES_URL: process.env.BLUESEAM_TILES_URL,
   BLUESEAM_FIREBASE_API_KEY: process.env.BLUESEAM_FIREBASE_API_KEY,
   BLUESEAM_FIREBASE_PROJECT_ID: process.env.BLUESEAM_FIREBASE_PROJECT_ID,
   BLUESEAM_APPLE_CLIENT_ID: process.env.BLUESEAM_APPLE_CLIENT_ID,
@@ -114,8 +115,7 @@ module.exports = {
     [
       "expo-image-picker",
       {
-        photosPermission:
-          "Blueseam copies the photos that you choose into your logbook, on this phone.",
+        photosPermission: "Blueseam copies the photos that you choose into your logbook.",
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
       },

@@ -26,5 +26,6 @@ launch({
   push: devicePush,
   sharing: deviceSharing,
   storeBilling: deviceStoreBilling,
+  tilesUrl: buildSetting("BLUESEAM_TILES_URL"),
   WebPage: DeviceWebPage,
 });

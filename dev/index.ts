@@ -11,7 +11,7 @@ import { devFiles } from "@dev/device/files";
 import { simulatedLocation } from "@dev/device/location";
 import { fakePush } from "@dev/device/push";
 import { devSharing } from "@dev/device/sharing";
-import { currentApiUrl } from "@dev/device/signal";
+import { currentUrlOf } from "@dev/device/signal";
 import { devMap } from "@dev/map";
 import { DevPanel } from "@dev/panel/DevPanel";
 import { registerRootComponent } from "expo";
@@ -19,7 +19,7 @@ import { Root } from "./Root";
 
 launch({
   get apiUrl() {
-    return currentApiUrl();
+    return currentUrlOf("api");
   },
   auth: emulatedAuth,
   backgroundLocation: simulatedBackgroundLocation,
@@ -31,6 +31,9 @@ launch({
   push: fakePush,
   sharing: devSharing,
   storeBilling: fakeStoreBilling,
+  get tilesUrl() {
+    return currentUrlOf("tiles");
+  },
   WebPage: DevWebPage,
   Accessory: DevPanel,
 });

@@ -43,8 +43,9 @@ export function shorelineOf(rings: () => readonly Path[]) {
 
   /** Whether any part of a leg, straight in latitude and longitude, is on land. */
   function crossesLand(from: LatLon, to: LatLon): boolean {
-    if (!isAtSea(from) || !isAtSea(to)) return true;
-    return runsIn(boundsAround([from, to])).some((run) => meetsLeg(run.points(), from, to));
+    const runs = runsIn(boundsAround([from, to]));
+    // A leg that meets no shore lies wholly on one side of it.
+    return runs.some((run) => meetsLeg(run.points(), from, to)) || !isAtSea(from);
   }
 
   return { isAtSea, seaMask, crossesLand };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { listOfKnown } from "../collections";
 import { latLonSchema } from "../geo";
 import { instantSchema } from "../time";
 
@@ -9,16 +10,19 @@ export type Part<Data> =
   | { status: "current" | "stale"; data: Data; source: string; fetchedAt: number }
   | typeof UNAVAILABLE;
 
+/** A part that cannot be read, as from a newer server, is unavailable and costs no other. */
 const partOf = <Data extends z.ZodType>(data: Data) =>
-  z.discriminatedUnion("status", [
-    z.object({
-      status: z.enum(["current", "stale"]),
-      data,
-      source: z.string(),
-      fetchedAt: instantSchema,
-    }),
-    z.object({ status: z.literal("unavailable") }),
-  ]);
+  z
+    .discriminatedUnion("status", [
+      z.object({
+        status: z.enum(["current", "stale"]),
+        data,
+        source: z.string(),
+        fetchedAt: instantSchema,
+      }),
+      z.object({ status: z.literal("unavailable") }),
+    ])
+    .catch(UNAVAILABLE);
 
 const alertSchema = z.object({
   /** Such as "Small Craft Advisory". */
@@ -31,6 +35,18 @@ const alertSchema = z.object({
   end: instantSchema.nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** The alerts in force. One that cannot be read is left out, and makes the list incomplete. */
+const alertListSchema = z
+  .object({
+    active: z.array(z.custom<Alert>()),
+    /** False when the list is known to be whole only for the port's waters. */
+    isComplete: z.boolean(),
+  })
+  .transform((listed) => {
+    const active = listOfKnown(alertSchema).parse(listed.active);
+    return { active, isComplete: listed.isComplete && active.length === listed.active.length };
+  });
 
 const zoneForecastSchema = z.object({
   issuedAt: instantSchema,
@@ -45,7 +61,7 @@ const barReportSchema = z.object({
   name: z.string(),
   reportedAt: instantSchema,
   /** "unknown" also covers a station that is not manned. */
-  status: z.enum(["restricted", "unrestricted", "unknown"]),
+  status: z.enum(["restricted", "unrestricted", "unknown"]).catch("unknown"),
   restrictions: z.string(),
   conditions: z.string(),
 });
@@ -74,13 +90,7 @@ export type Buoy = z.infer<typeof buoySchema>;
 
 /** The official word on a port's waters and, where one was named, on a point off it. */
 export const marineReportSchema = z.object({
-  alerts: partOf(
-    z.object({
-      active: z.array(alertSchema),
-      /** False when the list is known to be whole only for the port's waters. */
-      isComplete: z.boolean(),
-    }),
-  ),
+  alerts: partOf(alertListSchema),
   /** The point's zone first, then the port's from the shore outward, then a route's. May be empty. */
   zones: z.array(
     z.object({ id: z.string(), name: z.string(), forecast: partOf(zoneForecastSchema) }),

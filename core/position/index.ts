@@ -88,9 +88,7 @@ export function positionFieldSchema(near: LatLon | undefined, original?: LatLon)
   });
 }
 
-export const typedPositionSchema = positionFieldSchema(undefined);
-
-export function exactUnlessRetyped(typed: LatLon, original: LatLon): LatLon {
+function exactUnlessRetyped(typed: LatLon, original: LatLon): LatLon {
   const shown = parsePosition(formatPosition(original));
   const { lat, lon } = typed.lat === shown.lat && typed.lon === shown.lon ? original : typed;
   return { lat, lon };

@@ -46,6 +46,7 @@ export const browserFiles: FileService = {
     return uri;
   },
   readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  sizeOfUri: async (uri) => (await (await fetch(uri)).blob()).size,
 };
 
 void browserFiles.removeFolder(SCRATCH_FOLDER);

@@ -1,4 +1,5 @@
 import { savedState } from "@/services/savedState";
+import type { Endpoint } from "@core/api/endpoint";
 import { z } from "zod";
 import { URLS } from "./urls";
 
@@ -8,6 +9,6 @@ export const signalState = savedState(
 );
 
 /** With the signal off, calls go to an address that drops the connection. */
-export function currentApiUrl(): string {
-  return signalState.hasSignal ? URLS.api : `${URLS.standIns}/no-signal`;
+export function currentUrlOf(name: Endpoint["servedBy"]): string {
+  return signalState.hasSignal ? URLS[name] : `${URLS.standIns}/no-signal`;
 }

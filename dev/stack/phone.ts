@@ -24,7 +24,8 @@ interface Opening {
   fresh?: boolean;
 }
 
-const isServer = ({ href }: URL) => href.startsWith(URLS.api) || href.startsWith(URLS.auth);
+const isServer = ({ href }: URL) =>
+  [URLS.api, URLS.tiles, URLS.auth].some((url) => href.startsWith(url));
 
 /** One phone with the app on it, for the browser tests and the benchmarks. */
 export class Phone {

@@ -1,7 +1,7 @@
 import { guardDeletions } from "./auth/deletion";
 import { authRoutes } from "./auth/routes";
 import type { AuthServices } from "./auth/services";
-import { billingRoutes } from "./billing/routes";
+import { billingRoutes, guardWebSubscriptions } from "./billing/routes";
 import type { BillingServices } from "./billing/services";
 import { conditionsRoutes } from "./conditions/routes";
 import type { ConditionsServices } from "./conditions/services";
@@ -33,7 +33,7 @@ export function allRoutes(
     ...tileRoutes(platform),
     ...scoreRoutes(platform),
     ...conditionsRoutes(platform, conditions),
-    ...authRoutes(platform, auth),
+    ...guardWebSubscriptions(platform, authRoutes(platform, auth)),
     ...billingRoutes(platform, billing),
     ...recordRoutes(platform, { conditions }, (uid, changes) =>
       eraseDroppedPhotos(platform.db, uid, changes),

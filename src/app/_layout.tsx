@@ -47,7 +47,7 @@ export default function RootLayout() {
             screenOptions={({ route }) => ({
               headerShown: false,
               contentStyle: backdrop,
-              ...(route.name.startsWith("(sheets)") && SHEET),
+              ...(route.name !== "(tabs)" && SHEET),
             })}
           />
         </DisclaimerGate>

@@ -1,11 +1,11 @@
 import { openPanel } from "@/map/panels";
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { CLOSED_AREAS, type ClosedArea } from "@core/chart";
-import { proxy } from "valtio";
 
 export const CLOSED_AREA_PANEL = "Closed area";
 
-const selection = proxy<{ id: string | null }>({ id: null });
+const selection = accountState<{ id: string | null }>(() => ({ id: null }));
 
 export function showClosedArea({ id }: ClosedArea): void {
   selection.id = id;

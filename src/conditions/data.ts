@@ -1,7 +1,8 @@
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { log } from "@/services/log";
-import { loadValue, onFile, saveValue } from "@/services/savedState";
+import { accountPath, loadValue, onFile, saveValue } from "@/services/savedState";
+import { currentUid } from "@/services/session";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Port } from "@core/chart";
 import { ageReport, type MarineReport, marineReportSchema } from "@core/conditions";
@@ -23,7 +24,12 @@ const keptReportsSchema = z.array(
 );
 
 const tidesPath = (port: Port) => `conditions/tides-${port.id}.json`;
-const reportsPath = (port: Port) => `conditions/reports-${port.id}.json`;
+
+/** Reports tell which waters were looked up, so each account keeps its own. */
+function reportsPath(port: Port, uid: string | null): string {
+  const path = `conditions/reports-${port.id}.json`;
+  return uid ? accountPath(uid, path) : path;
+}
 
 // A full or failing disk costs the copy, not the answer.
 const keep = (path: string, value: unknown) => saveValue(path, value, onFile).catch(log.warn);
@@ -51,7 +57,8 @@ export async function loadTides(port: Port): Promise<TideTable | null> {
 
 /** The best report on the phone, with each part aged to now. It never waits for the network. */
 export async function cachedMarineReport(port: Port, point?: LatLon): Promise<MarineReport | null> {
-  const reports = (await kept(reportsPath(port), keptReportsSchema)) ?? [];
+  const keptBy = (uid: string | null) => kept(reportsPath(port, uid), keptReportsSchema);
+  const reports = [...((await keptBy(currentUid())) ?? []), ...((await keptBy(null)) ?? [])];
   if (reports.length === 0) return null;
   // Every report covers its port, so the newest serves the port and any point with none of its own.
   const own = point && reports.find((other) => isSameWaters(other.point, point));
@@ -63,12 +70,13 @@ export async function cachedMarineReport(port: Port, point?: LatLon): Promise<Ma
 
 /** Asks the server and keeps the answer. With no signal it throws, unless a report is kept. */
 export async function loadMarineReport(port: Port, point?: LatLon): Promise<MarineReport> {
+  const uid = currentUid();
   try {
     const report = await callApi(getMarineReport, {
       portId: port.id,
       point: point && { lat: point.lat, lon: point.lon },
     });
-    await keepReport(port, point, report);
+    if (uid === currentUid()) await keepReport(reportsPath(port, uid), point, report);
     return report;
   } catch (error) {
     return orThrow(await cachedMarineReport(port, point), error);
@@ -78,14 +86,14 @@ export async function loadMarineReport(port: Port, point?: LatLon): Promise<Mari
 const inTurn = createQueue();
 
 /** One at a time, so that two reports for a port cannot overwrite each other. */
-function keepReport(port: Port, point: LatLon | undefined, report: MarineReport) {
-  // The file outlasts a sign-out, so it holds the waters and not the spot.
+function keepReport(path: string, point: LatLon | undefined, report: MarineReport) {
+  // A guest's file is shared, so it holds the waters and not the spot.
   const blur = (degrees: number) => Math.round(degrees * 10) / 10;
   const entry = { point: point && { lat: blur(point.lat), lon: blur(point.lon) }, report };
   return inTurn(async () => {
-    const reports = (await kept(reportsPath(port), keptReportsSchema)) ?? [];
+    const reports = (await kept(path, keptReportsSchema)) ?? [];
     const others = reports.filter((other) => !isSameWaters(other.point, point));
-    await keep(reportsPath(port), [entry, ...others].slice(0, REPORTS_PER_PORT));
+    await keep(path, [entry, ...others].slice(0, REPORTS_PER_PORT));
   });
 }
 

@@ -1,6 +1,7 @@
 import { useIsPro } from "@/billing/entitlement";
 import type { Freshness } from "@/ocean/reading";
 import { getServices } from "@/services";
+import { accountState, onAccountLeave } from "@/services/accountState";
 import { SCRATCH_FOLDER } from "@/services/files";
 import { log } from "@/services/log";
 import { useStore } from "@/services/useStore";
@@ -8,7 +9,7 @@ import { CHART_BRIGHTNESS, PALETTES } from "@/ui/palettes";
 import { lazy } from "@core/lazy";
 import { openPicture, type Picture, rasterView } from "@core/raster";
 import { LRUCache } from "lru-cache";
-import { proxy, ref } from "valtio";
+import { ref } from "valtio";
 import { type Scene, subjectOf } from "./scene";
 import { openViewGrids, readView } from "./viewGrids";
 
@@ -24,11 +25,11 @@ export const MAX_KEPT_DRAWINGS = 16;
 /** A wait longer than this is worth telling the user of. */
 const SLOW_MS = 700;
 
-export const drawingState = proxy({
+export const drawingState = accountState(() => ({
   drawing: null as Drawing | null,
   /** How it stands with the scene that was last asked for. */
   status: "slow" as "drawing" | "slow" | "drawn" | "failed",
-});
+}));
 
 const kept = new LRUCache<string, Drawing>({
   max: MAX_KEPT_DRAWINGS,
@@ -38,6 +39,12 @@ const clearLastLaunch = lazy(() => getServices().files.removeFolder(FOLDER).catc
 
 let lastAsked = 0;
 let lastShown = 0;
+
+onAccountLeave(() => {
+  kept.clear();
+  // A scene that is still loading is dropped too.
+  lastShown = ++lastAsked;
+});
 
 /** What is on the map. What was drawn with Pro goes the moment that Pro does. */
 export function useDrawing(): Drawing | null {

@@ -1,9 +1,9 @@
 import { isPro, useIsPro } from "@/billing/entitlement";
-import { savedState } from "@/services/savedState";
+import { withPro } from "@/billing/proGate";
+import { savedAccountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { type SurfaceField, surfaceFieldSchema } from "@core/fishScore";
 import { fieldIdSchema } from "@core/layers";
-import { router } from "expo-router";
 import { useMemo } from "react";
 import { z } from "zod";
 import { SWITCH_IDS, SWITCHES, type SwitchId } from "./switches";
@@ -20,7 +20,7 @@ const subsurfaceFieldSchema = fieldIdSchema.extract([
 ]);
 export const SUBSURFACE_FIELDS = subsurfaceFieldSchema.options;
 
-export const layersState = savedState(
+export const layersState = savedAccountState(
   "layers",
   z.object({
     /** In the order that they were switched on. A layer stays here while it is locked. */
@@ -39,9 +39,9 @@ export function opacityOf({ opacity }: LayerSettings, id: SwitchId): number {
   return opacity[id] ?? SWITCHES[id].opacity;
 }
 
-/** A locked layer stays off, and opens the Paywall instead. */
+/** A locked layer opens the Paywall, and comes on once Pro has been bought. */
 export function switchLayer(id: SwitchId, isOn: boolean): void {
-  if (isOn && SWITCHES[id].isPremium && !isPro()) return router.push("/paywall");
+  if (isOn && SWITCHES[id].isPremium && !isPro()) return withPro(() => switchLayer(id, true));
   const others = layersState.shown.filter((other) => other !== id);
   layersState.shown = isOn ? [...others, id] : others;
 }

@@ -1,11 +1,11 @@
+import { accountState } from "@/services/accountState";
 import { nowState, useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { clamp } from "@core/math";
 import { FORECAST_HOURS, PAST_HOURS } from "@core/sampling";
 import { HOUR_MS, startOfHour } from "@core/time";
-import { proxy } from "valtio";
 
-export const timelineState = proxy({
+export const timelineState = accountState(() => ({
   /** A whole hour, which stays put as the clock runs on. Null follows the clock. */
   hour: null as number | null,
   /** Whether that hour lay ahead when it was chosen. Once the clock reaches it, the slider stays at Now. */
@@ -14,7 +14,7 @@ export const timelineState = proxy({
   isPlaying: false,
   /** The one SST pass on show. Null shows the newest value of each cell. */
   passTime: null as number | null,
-});
+}));
 
 /** Where the slider stands, in hours from the present one. */
 export function useHoursAhead(): number {

@@ -1,16 +1,18 @@
 import { withAccount } from "@/account/signInGate";
 import { recentFix } from "@/map/position";
 import { currentTime } from "@/services";
+import { accountState } from "@/services/accountState";
 import { explainError } from "@/services/api";
 import { useStore } from "@/services/useStore";
 import { createRecord, deleteRecord, type Draft } from "@/sync";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
-import { proxy } from "valtio";
 import { askForLocationOnce } from "./logCatch";
 
-const observingState = proxy<{ unplacedTime: number | null }>({ unplacedTime: null });
+const observingState = accountState<{ unplacedTime: number | null }>(() => ({
+  unplacedTime: null,
+}));
 
 export function logObservation(): void {
   const time = currentTime();

@@ -11,7 +11,6 @@ import { openSampler } from "@core/sampling";
 import { snapshotScope, tidePortFor } from "@core/snapshot";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
-import { cancelObservation } from "./logObservation";
 import { startPhotoSync } from "./photoSync";
 
 const REACH_NM = 30;
@@ -32,7 +31,6 @@ export function startLogbook(): () => void {
     startPhotoSync(),
     keepFresh(restock, RESTOCK_MS),
     watchUid(restock),
-    watchUid(cancelObservation),
     subscribeKey(oceanState, "revision", restock),
     subscribeKey(positionState, "fix", (fix) => {
       if (fix && (!stockedAt || distanceNm(stockedAt, fix) > REACH_NM / 3)) restock();

@@ -5,9 +5,10 @@ import { connectionState, keepFresh } from "@/services/connection";
 import { log } from "@/services/log";
 import { loadValue, onFile, saveValue } from "@/services/savedState";
 import { getManifest, getTiles } from "@core/api/tiles";
+import { listOfKnown } from "@core/collections";
 import { LAYERS } from "@core/layers";
 import { type Edition, editionsOf, leadFrame, supersededEditions } from "@core/sampling";
-import { type Frame, frameId, frameSchema } from "@core/tiles";
+import { type Frame, frameId, frameListSchema } from "@core/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
@@ -23,8 +24,8 @@ const PROBE_MS = 10_000;
 
 const manifestSchema = z.object({
   fetchedAt: instantSchema.nullable(),
-  frames: z.array(frameSchema),
-  superseded: z.array(z.array(frameSchema).min(1)),
+  frames: frameListSchema,
+  superseded: listOfKnown(frameListSchema.refine((edition) => edition.length > 0)),
   /** When each superseded edition was last known to be the newest, by the id of its lead frame. */
   listedAt: z.record(z.string(), instantSchema).default({}),
 });

@@ -16,14 +16,14 @@ import { boundsSchema } from "@core/geo";
 import { packTileIds, squaresCovering } from "@core/offshore";
 import { editionsOf } from "@core/sampling";
 import { type SpeciesId, speciesIdSchema } from "@core/species";
-import { frameSchema } from "@core/tiles";
+import { frameListSchema } from "@core/tiles";
 import { instantSchema } from "@core/time";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 
 const contentsSchema = z.object({
   savedAt: instantSchema,
-  frames: z.array(frameSchema),
+  frames: frameListSchema,
   /** The last high or low of the saved tide table. */
   tidesUntil: instantSchema.nullable(),
   forecastFetchedAt: instantSchema.nullable(),

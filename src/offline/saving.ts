@@ -1,6 +1,7 @@
 import { homePort } from "@/chart/ports";
 import { openManifest } from "@/ocean/manifest";
 import { currentTime } from "@/services";
+import { accountState } from "@/services/accountState";
 import { explainError } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
 import { connectionState, OfflineError } from "@/services/connection";
@@ -26,7 +27,6 @@ import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offshore";
 import { tripTitle } from "@core/planner/wording";
 import type { Trip } from "@core/records";
 import { DAY_MS } from "@core/time";
-import { proxy } from "valtio";
 import { gather } from "./gather";
 import { changePacks, type Pack, readPacks, speciesOf } from "./packs";
 import { currentSituation, stalenessOf } from "./staleness";
@@ -48,7 +48,7 @@ interface Attempt {
 }
 
 /** By pack id. A pack that waits for a signal has none. */
-const attempts = proxy<Record<string, Attempt | undefined>>({});
+const attempts = accountState<Record<string, Attempt | undefined>>(() => ({}));
 
 export function useAttempt(packId: string): Attempt | undefined {
   return useStore(attempts, (all) => all[packId]);

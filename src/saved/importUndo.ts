@@ -1,23 +1,22 @@
-import { currentUid, useAccount } from "@/services/session";
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { deleteRecords, readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { keysOf, tabulate } from "@core/collections";
 import { counted } from "@core/counted";
 import type { MarkIds } from "@core/saved";
-import { proxy, ref } from "valtio";
+import { ref } from "valtio";
 
 interface LastImport {
-  uid: string | null;
   fileName: string;
   ids: MarkIds;
 }
 
-const importState = proxy<{ last: LastImport | null }>({ last: null });
+const importState = accountState<{ last: LastImport | null }>(() => ({ last: null }));
 
 /** Keeps an import at hand, so that it can be undone after its sheet has closed. */
 export function rememberImport(fileName: string, ids: MarkIds): void {
-  importState.last = ref({ uid: currentUid(), fileName, ids });
+  importState.last = ref({ fileName, ids });
 }
 
 export function forgetImport(): void {
@@ -26,8 +25,7 @@ export function forgetImport(): void {
 
 /** This account's latest import since the app started. */
 export function useLastImport(): LastImport | null {
-  const [{ last }, account] = [useStore(importState), useAccount()];
-  return last?.uid === account?.uid ? last : null;
+  return useStore(importState, ({ last }) => last);
 }
 
 /** Asks, and then deletes the marks that an import added. Resolves to whether the user agreed. */

@@ -1,17 +1,17 @@
 import { getServices } from "@/services";
+import { accountState } from "@/services/accountState";
 import { log } from "@/services/log";
 import { useStore } from "@/services/useStore";
 import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { proxy } from "valtio";
 import { type PickedFile, readFile } from "./importing";
 
 /** Where iOS leaves its copy of an opened file, for the app to remove. */
 const INBOX = "Inbox";
 
 /** The file that Mail, Files or another app opened in Blueseam, until the Import sheet takes it. */
-const openedState = proxy<{ uri: string | null }>({ uri: null });
+const openedState = accountState<{ uri: string | null }>(() => ({ uri: null }));
 
 /** Holds an incoming address if it is a file's, and says whether it was. */
 export function receiveFile(address: string): boolean {

@@ -1,7 +1,7 @@
 import { showBounds } from "@/map/camera";
 import { closePanel, openPanel } from "@/map/panels";
+import { accountState } from "@/services/accountState";
 import { explainError } from "@/services/api";
-import { currentUid, useAccount } from "@/services/session";
 import { showTab } from "@/services/showTab";
 import { useStore } from "@/services/useStore";
 import { createRecord, readRecord, readRecords, updateRecord } from "@/sync";
@@ -11,7 +11,7 @@ import { showToast } from "@/ui/Toast";
 import { boundsAround, type LatLon } from "@core/geo";
 import { MAX_ZONE_CORNERS, type Zone } from "@core/records";
 import { crossesItself, nextName, untangled, withCornerInserted } from "@core/saved";
-import { proxy, ref } from "valtio";
+import { ref } from "valtio";
 import { openMark } from "./navigation";
 
 export const ZONE_PANEL = "Zone";
@@ -22,7 +22,6 @@ export const OUTLINE_PROBLEMS = {
 };
 
 export interface ZoneDraft {
-  uid: string | null;
   /** Null for a new one. */
   zone: Zone | null;
   corners: LatLon[];
@@ -33,17 +32,16 @@ export interface ZoneDraft {
   failure?: string;
 }
 
-const draftState = proxy<{ draft: ZoneDraft | null }>({ draft: null });
+const draftState = accountState<{ draft: ZoneDraft | null }>(() => ({ draft: null }));
 
 export function useZoneDraft(): ZoneDraft | null {
-  const uid = useAccount()?.uid;
-  return useStore(draftState, ({ draft }) => (draft?.uid === uid ? draft : null));
+  return useStore(draftState, ({ draft }) => draft);
 }
 
 /** Opens the map to draw a new zone, or to reshape a saved one. */
 export async function drawZone(zone: Zone | null): Promise<void> {
   if (await mayDiscard()) {
-    draftState.draft = ref({ uid: currentUid(), zone, corners: zone?.polygon ?? [], history: [] });
+    draftState.draft = ref({ zone, corners: zone?.polygon ?? [], history: [] });
     if (zone) showBounds(boundsAround(zone.polygon));
   }
   openPanel(ZONE_PANEL);
@@ -125,7 +123,7 @@ function reshape(change: (draft: ZoneDraft) => LatLon[]): void {
 
 async function mayDiscard(): Promise<boolean> {
   const { draft } = draftState;
-  if (draft?.uid !== currentUid() || draft.history.length === 0) return true;
+  if (!draft || draft.history.length === 0) return true;
   return confirm({
     title: "Discard your drawing?",
     message: "The outline on the map has not been saved.",

@@ -1,9 +1,9 @@
-import { savedState } from "@/services/savedState";
+import { savedAccountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { SPECIES, type Species, type SpeciesId, speciesIdSchema } from "@core/species";
 import { z } from "zod";
 
-const targetState = savedState(
+const targetState = savedAccountState(
   "target-species",
   z.object({ speciesId: speciesIdSchema.default("albacore") }),
 );

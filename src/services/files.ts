@@ -16,4 +16,6 @@ export interface FileService {
   uriOf(path: string): Promise<string>;
   /** Reads what a picker or the camera returned. */
   readUri(uri: string): Promise<Uint8Array>;
+  /** The bytes in a file that another app handed over, without reading it. 0 if that is not known. */
+  sizeOfUri(uri: string): Promise<number>;
 }

@@ -24,6 +24,7 @@ export interface Services {
   push: PushService;
   sharing: SharingService;
   storeBilling: StoreBilling;
+  tilesUrl: string;
   WebPage: ComponentType<WebPageProps>;
   /** Drawn over every screen. */
   Accessory?: ComponentType;

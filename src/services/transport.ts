@@ -28,7 +28,7 @@ export async function exchange<Reply extends z.ZodType>(
       throw error instanceof ApiError ? error : new OfflineError(error);
     }));
   const { status, data } = await axios({
-    baseURL: getServices().apiUrl,
+    baseURL: endpoint.servedBy === "tiles" ? getServices().tilesUrl : getServices().apiUrl,
     url: endpoint.path,
     method: endpoint.method,
     [endpoint.method === "GET" ? "params" : "data"]: input,

@@ -1,7 +1,7 @@
 import { type Boat, boatSchema } from "@core/boat";
 import { keysOf, tabulate } from "@core/collections";
 import { measuredText } from "@core/logbook";
-import { typedNumberSchema } from "@core/typedNumber";
+import { typedMeasureSchema } from "@core/typedMeasure";
 import { displayUnit, type Quantity, type Units } from "@core/units";
 import { z } from "zod";
 
@@ -38,9 +38,7 @@ export function boatTextSchema(units: Units) {
   return z.object({
     name: boatSchema.shape.name,
     ...tabulate(keysOf(BOAT_FIGURES), (figure) =>
-      typedNumberSchema
-        .transform((typed) => typed && unitOf(figure, units).toStored(typed))
-        .pipe(boatSchema.shape[figure]),
+      typedMeasureSchema(unitOf(figure, units)).pipe(boatSchema.shape[figure]),
     ),
   });
 }

@@ -1,6 +1,6 @@
 import { currentTime } from "@/services";
+import { accountState } from "@/services/accountState";
 import { log } from "@/services/log";
-import { watchUid } from "@/services/session";
 import { readStore } from "@/services/useStore";
 import { updateRecord } from "@/sync";
 import type { Suggestion, Turn } from "@core/api/trips";
@@ -8,7 +8,6 @@ import type { LatLon } from "@core/geo";
 import type { TripRequest } from "@core/planner";
 import type { Trip } from "@core/records";
 import { HOUR_MS } from "@core/time";
-import { proxy } from "valtio";
 
 /** After this long the cautions may have changed, so the planner starts afresh. */
 const LIFETIME_MS = HOUR_MS;
@@ -51,7 +50,7 @@ const blank = (): Conversation => ({
   answeredAt: Infinity,
 });
 
-export const conversation = proxy(blank());
+export const conversation = accountState(blank);
 
 export function change(parts: Partial<Conversation>): void {
   Object.assign(conversation, parts);
@@ -60,13 +59,6 @@ export function change(parts: Partial<Conversation>): void {
 export function clearConversation(): void {
   change(blank());
 }
-
-// A guest who signs in carries on, but the next account sees nothing of the last one's plans.
-let owner: string | null = null;
-watchUid((uid) => {
-  if (owner !== null) clearConversation();
-  owner = uid;
-});
 
 export function forgetIfStale(): void {
   if (currentTime() - conversation.answeredAt < LIFETIME_MS) return;

@@ -1,6 +1,7 @@
 import { showBounds } from "@/map/camera";
 import { closePanel } from "@/map/panels";
 import { currentTime } from "@/services";
+import { accountState } from "@/services/accountState";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useRecords } from "@/sync";
@@ -8,7 +9,6 @@ import { boundsAround } from "@core/geo";
 import { currentTripAt } from "@core/planner";
 import { isConfirmed, type Trip } from "@core/records";
 import { MINUTE_MS } from "@core/time";
-import { proxy } from "valtio";
 
 /** Room for the stops' badges, as a share of the run. */
 const FRAME_MARGIN = 0.12;
@@ -20,7 +20,7 @@ interface Choice extends Pick<Trip, "id" | "status"> {
   chosenAt: number;
 }
 
-const shownState = proxy<{ chosen: Choice | null }>({ chosen: null });
+const shownState = accountState<{ chosen: Choice | null }>(() => ({ chosen: null }));
 
 /** The one trip on the chart: the one that the user has just chosen, or else the current one. */
 export function useShownTrip(): Trip | null {

@@ -1,7 +1,7 @@
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { proxy } from "valtio";
 import { Button } from "./Button";
 import type { Action } from "./Notice";
 import { Row } from "./Row";
@@ -10,7 +10,9 @@ import { floatingLook, MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles, TOUCH } f
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 
-const toastState = proxy<{ toast: { message: string; actions: Action[] } | null }>({ toast: null });
+const toastState = accountState<{ toast: { message: string; actions: Action[] } | null }>(() => ({
+  toast: null,
+}));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(message: string, ...actions: Action[]): void {

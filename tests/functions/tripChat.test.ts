@@ -86,6 +86,7 @@ test.each([
   ["lingcod at dad's halibut hole", "Dad’s Halibut Hole", 46.8],
   ["tuna at guide canyon", "Guide Canyon", 46.6],
   ["coho at 46 54.3N 124 45.2W", null, 46.905],
+  ["coho at 46 54.3 x 124 45.2", null, 46.905],
   ["46.905, -124.753", null, 46.905],
 ])("%j resolves to %s", async (message, name, lat) => {
   const { place, asks } = await chat(message);
@@ -140,7 +141,8 @@ test.each([
   ["lingcod at the wreck", /Which place/, [/^Wreck · 8.0 nm/, /^Wreck · 13 nm/]],
   ["tuna at Atlantis", /can’t find that place/, [/^Best water off Westport/]],
   ["tuna out of Xanadu", /not on my chart/, []],
-  ["coho at 46 54.3 124 45.2", /Add W or E/, [/^Best water/]],
+  ["coho at 46 54.3N", /half a position/, [/^Best water/]],
+  ["coho at 46.10 x 125.30", /minutes, or decimals/, [/^46°10.00′N 125°30.00′W/, /^46°06.00′N/]],
   ["marlin tomorrow", /What are you fishing for/, []],
   ["salmon, halibut and tuna", /up to 3/, []],
   ["is it safe?", /your call as skipper/, []],

@@ -1,9 +1,10 @@
 import * as account from "@core/api/account";
 import * as billing from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
+import { checkPhotos, downloadPhoto, uploadPhoto } from "@core/api/photos";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
-import { getScores } from "@core/api/scoring";
+import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { chatAboutTrip, proposeTrip, recheckTrip } from "@core/api/trips";
@@ -20,6 +21,7 @@ import { buyerIdOf, uidOfBuyer } from "@functions/billing/buyers";
 import { readRecord, writeRecord } from "@functions/records/store";
 import axios from "axios";
 import { randomUUID } from "node:crypto";
+import { JPEG, namedPhoto, storedPhoto } from "./photos";
 import { platform } from "./stack";
 
 interface Row {
@@ -84,6 +86,12 @@ export const ACCESS: Row[] = [
     bad: { speciesId: "kraken" },
     check: ({ scores }) => expect(scores[0]).not.toHaveProperty("factors"),
   },
+  {
+    endpoint: getScoreTiles,
+    statuses: ACCOUNTS,
+    request: () => ({ speciesId: "halibut", surface: "sst", squares: [{ south: 46, west: -125 }] }),
+    bad: { squares: [] },
+  },
   { endpoint: getTides, statuses: ANYONE, request: () => ({ portId }), bad: { portId: "x" } },
   { endpoint: getMarineReport, statuses: ANYONE, request: () => ({ portId }), bad: { point: 1 } },
   {
@@ -102,8 +110,9 @@ export const ACCESS: Row[] = [
     endpoint: account.redeemSignInCode,
     statuses: ANYONE,
     async request({ email }) {
-      await storeCode(platform, devAuthServices.secret(), { email, code: "123456" });
-      return { email, code: "123456" };
+      const phone = randomUUID();
+      await storeCode(platform, devAuthServices.secret(), { email, phone, network: "" }, "123456");
+      return { email, code: "123456", phoneKey: phone };
     },
     bad: { code: "12" },
   },
@@ -213,6 +222,28 @@ export const ACCESS: Row[] = [
         "Secret spot",
       );
     },
+  },
+  {
+    endpoint: checkPhotos,
+    statuses: ACCOUNTS,
+    request: async ({ uid }) => ({ photos: [await storedPhoto(db, uid)] }),
+    bad: { photos: [] },
+    check: ({ stored }) => expect(stored).toHaveLength(1),
+    crossing: async ({ asOther }) => expect((await asOther()).data).toEqual({ stored: [] }),
+  },
+  {
+    endpoint: uploadPhoto,
+    statuses: ACCOUNTS,
+    request: async ({ uid }) => ({ ...(await namedPhoto(db, uid)), jpeg: JPEG.toString("base64") }),
+    bad: { jpeg: btoa("<html>") },
+    crossing: async ({ asOther }) => expect((await asOther()).status).toBe(404),
+  },
+  {
+    endpoint: downloadPhoto,
+    statuses: ACCOUNTS,
+    request: ({ uid }) => storedPhoto(db, uid),
+    bad: { name: "../a.jpg" },
+    crossing: async ({ asOther }) => expect((await asOther()).status).toBe(404),
   },
   {
     endpoint: proposeTrip,

@@ -12,17 +12,20 @@ export const READABLE_COLLECTIONS = [
 ];
 
 /** Every collection under users/{uid}. */
-export const ACCOUNT_COLLECTIONS = [...READABLE_COLLECTIONS, "slots", "sync"];
+export const ACCOUNT_COLLECTIONS = [...READABLE_COLLECTIONS, "photos", "slots", "sync"];
 
 /** At the top level, beside users. */
 export const SERVER_COLLECTIONS = [
+  "appleGrants",
   "buyers",
   "conditions",
   "deletions",
   "gridSamples",
+  "knownPhones",
   "manifests",
   "oceanHistory",
   "signInCodes",
+  "signingKeys",
   "slots",
   "subscriptions",
   "tileLeases",

@@ -18,6 +18,7 @@ import {
   type PackedFrame,
   packFeatures,
   packMosaic,
+  packSteps,
 } from "@core/tiles";
 import { heldFeatures, heldMosaic } from "./held";
 import { withoutShore } from "./landMask";
@@ -64,10 +65,13 @@ export async function framesAfterPass(
   }
   if (label.layerId === "sst") {
     const breaks = detectTemperatureBreaks(withoutShore(grid));
-    const distances = await merged("breakDistance", distanceToBreaks(grid, breaks, seaMask(grid)));
+    const ofPass = distanceToBreaks(grid, breaks, seaMask(grid));
+    const distances = await merged("breakDistance", ofPass);
     // No pass may have been clear enough to tell anything.
     if (distances.passes.length > 0) {
       frames.push(
+        // History keeps passes and no mosaics, and a late snapshot needs the distance too.
+        packSteps({ ...label, layerId: "breakDistance" }, [{ time: pass.time, bands: [ofPass] }]),
         packMosaic(labelOf("breakDistance", distances), distances),
         await packLines("temperatureBreaks", breaks, distances),
       );

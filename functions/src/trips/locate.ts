@@ -1,5 +1,5 @@
 import type { Port } from "@core/chart";
-import { formatRangeAndBearing } from "@core/navigationText";
+import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
 import {
   isCalled,
   knownPort,
@@ -10,7 +10,7 @@ import {
   type TripRequest,
   withPort,
 } from "@core/planner";
-import { parsePosition, PositionError } from "@core/position";
+import { parseReadings, PositionError } from "@core/position";
 import { anywhere, type Reply, say } from "./replies";
 
 export interface Understanding {
@@ -63,7 +63,13 @@ export async function changePlace(
 
   if (LIKE_A_POSITION.test(words)) {
     try {
-      return { request: at({ ...parsePosition(words), name: null }) };
+      const { asWritten, asMinutes, needsChoice } = parseReadings(words, port);
+      if (!asMinutes || !needsChoice) return { request: at({ ...asWritten, name: null }) };
+      const readings = [asMinutes, asWritten].map((point) => ({
+        label: `${formatPosition(point)} · ${formatRangeAndBearing(port, point)}`,
+        request: at({ ...point, name: null }),
+      }));
+      return { request, question: say("Is that degrees and minutes, or decimals?", readings) };
     } catch (error) {
       if (error instanceof PositionError) return unknown(error.message);
       throw error;

@@ -1,6 +1,7 @@
 import { WelcomeGate } from "@/account/components/WelcomeGate";
 import { AttachedTabs } from "@/map/components/AttachedTabs";
 import { useTripReminders } from "@/offline/reminders";
+import { useOpenedFiles } from "@/saved/openedFile";
 import { useNotificationTaps } from "@/services/reminders";
 import { FONT } from "@/ui/fonts";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -22,6 +23,7 @@ export default function TabsLayout() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useNotificationTaps();
+  useOpenedFiles();
   useTripReminders();
   return (
     <WelcomeGate>

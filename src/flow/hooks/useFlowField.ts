@@ -1,6 +1,6 @@
 import { slowTick } from "@/layers/scene";
 import { useMapTime } from "@/layers/timeline";
-import { gridScope, openViewGrids } from "@/layers/viewGrids";
+import { openViewGrids, readView } from "@/layers/viewGrids";
 import { useOceanRevision } from "@/ocean";
 import { type FlowField, type FlowId, FLOWS, flowView, readFlowField } from "@core/flow";
 import type { Viewport } from "@core/viewport";
@@ -11,12 +11,12 @@ export function useFlowField(id: FlowId, viewport: Viewport): FlowField | undefi
   const time = slowTick(useMapTime());
   return useQuery({
     queryKey: ["flow", id, viewport, time, useOceanRevision()],
-    async queryFn() {
-      const scope = await gridScope(flowView(viewport));
-      return readFlowField(openViewGrids, scope, { flow: FLOWS[id], viewport, time });
-    },
+    queryFn: () =>
+      readView(flowView(viewport), (scope) =>
+        readFlowField(openViewGrids, scope, { flow: FLOWS[id], viewport, time }),
+      ),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
-  }).data;
+  }).data?.value;
 }

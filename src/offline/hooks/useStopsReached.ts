@@ -1,4 +1,4 @@
-import { savedState } from "@/services/savedState";
+import { savedAccountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import type { LatLon } from "@core/geo";
 import { stopsReached } from "@core/offshore";
@@ -6,7 +6,7 @@ import type { Trip } from "@core/records";
 import { useEffect } from "react";
 import { z } from "zod";
 
-const progressState = savedState(
+const progressState = savedAccountState(
   "trip-progress",
   z.object({ tripId: z.string().default(""), reached: z.int().default(0) }),
 );

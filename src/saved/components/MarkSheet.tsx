@@ -3,6 +3,7 @@ import type { Saving } from "@/saved/hooks/useMarkForm";
 import { KINDS } from "@/saved/kinds";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
+import { OtherTextCards } from "@/sync/components/OtherTextCards";
 import { RejectionNotice } from "@/sync/components/RejectionNotice";
 import { confirm } from "@/ui/Confirm";
 import { ListCard } from "@/ui/List";
@@ -26,15 +27,16 @@ interface Props {
 /** What the sheets of a waypoint, a zone and a track share. */
 export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
   const { kind, record } = mark;
-  const canExport = kind !== "tracks" || record.endedAt !== undefined;
+  const isRecording = kind === "tracks" && record.endedAt === undefined;
   const share = () =>
     exportMarks(record.name, [mark]).catch((error) => showToast(explainError(error)));
 
   async function remove() {
     const isSure = await confirm({
       title: `Delete ${record.name}?`,
-      message:
-        "It will be removed from all your devices, and this cannot be undone. Your catches are kept.",
+      message: isRecording
+        ? "Another device is still recording it. Deleting it stops the recording and erases its points, and this cannot be undone."
+        : "It will be removed from all your devices, and this cannot be undone. Your catches are kept.",
       confirmLabel: `Delete ${KINDS[kind].noun}`,
       destructive: true,
     });
@@ -49,9 +51,10 @@ export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
     <Screen kind="sheet" title={record.name} footer={footer}>
       <RejectionNotice record={record} />
       {children}
+      <OtherTextCards kind={kind} record={record} />
       <ListCard>
         {links}
-        {canExport && (
+        {!isRecording && (
           <ListRow icon="export-variant" title="Export as GPX" trailing={null} onPress={share} />
         )}
       </ListCard>

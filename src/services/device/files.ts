@@ -49,4 +49,5 @@ export const deviceFiles: FileService = {
   },
   uriOf: async (path) => fileAt(path).uri,
   readUri: (uri) => new File(uri).bytes(),
+  sizeOfUri: async (uri) => new File(uri).size ?? 0,
 };

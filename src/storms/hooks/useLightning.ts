@@ -1,6 +1,7 @@
 import { useVantage } from "@/chart/vantage";
 import { useViewport } from "@/map/camera";
-import { oceanOver, useOceanRevision } from "@/ocean";
+import { useOceanRevision } from "@/ocean";
+import { readOcean } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { boundsAround, boundsOverlap, nearestOf } from "@core/geo";
 import { REGIONS } from "@core/regions";
@@ -20,7 +21,9 @@ export function useLightning() {
   const { data, isPending } = useQuery({
     queryKey: ["lightning", regions, revision],
     queryFn: async () =>
-      regions.length === 0 ? [] : loadWatches(await oceanOver(regions[0].bounds), regions),
+      regions.length === 0
+        ? []
+        : (await readOcean(regions[0].bounds, (ocean) => loadWatches(ocean, regions))).value,
     enabled: revision !== null,
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -2,12 +2,12 @@ import { IconBadge, type IconBadgeProps } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { Touchable } from "@/ui/Touchable";
+import { Touchable, type TouchableProps } from "@/ui/Touchable";
 import type { SyncMarks } from "@core/sync";
 import { View } from "react-native";
 import { SyncBadge } from "./SyncBadge";
 
-interface Props {
+interface Props extends Pick<TouchableProps, "role" | "aria-checked"> {
   record: SyncMarks;
   title: string;
   facts: string;
@@ -18,13 +18,10 @@ interface Props {
   onPress(): void;
 }
 
-export function RecordRow({ record, title, facts, badge, isFirst, isLast, onPress }: Props) {
+export function RecordRow({ record, title, facts, badge, isFirst, isLast, ...press }: Props) {
   const styles = useStyles();
   return (
-    <Touchable
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-      onPress={onPress}
-    >
+    <Touchable style={[styles.row, isFirst && styles.first, isLast && styles.last]} {...press}>
       <IconBadge {...badge} />
       <View style={[styles.words, !isLast && styles.divided]}>
         <Row>

@@ -32,7 +32,9 @@ test("passes on different grids, in any order, merge so that each cell keeps its
   expect(await at(46.5)).toMatchObject({ value: 15, sourceTime: hoursAgo(2), source: "New" });
   expect(await at(47.2)).toMatchObject({ value: 12, sourceTime: hoursAgo(30), source: "Old" });
   expect(await at(47.8)).toMatchObject({ value: null });
-  const passes = (await frames()).filter(({ form }) => form === "steps");
+  const passes = (await frames()).filter(
+    ({ form, layerId }) => form === "steps" && layerId === "sst",
+  );
   expect(passes.map(({ source }) => source)).toEqual(["New", "Old"]);
 });
 

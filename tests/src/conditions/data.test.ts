@@ -7,9 +7,11 @@ import { DAY_MS, HOUR_MS } from "@core/time";
 import { quietReport } from "@tests/support/marine";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { NOW } from "@tests/support/ocean";
+import { signInAs } from "@tests/support/signedInPhone";
 
 jest.mock("@/services/api", () => ({ callApi: jest.fn(), logUnlessOffline: jest.fn() }));
 jest.mock("@/services/log");
+jest.mock("firebase/auth", () => ({}));
 
 const server = jest.mocked(callApi);
 const WESTPORT = portById("westport-wa");
@@ -53,6 +55,15 @@ test("a kept report ages, and claims its alerts only for the waters that it was 
     })),
   );
   expect(Buffer.concat([...files.stored.values()]).toString()).not.toContain("46.91");
+});
+
+test("the waters that one account looked up are kept for it alone", async () => {
+  signInAs("ann");
+  server.mockResolvedValueOnce(quietReport(NOW));
+  await loadMarineReport(WESTPORT, CANYON);
+  expect(await cachedMarineReport(WESTPORT, CANYON)).not.toBeNull();
+  signInAs(null);
+  expect(await cachedMarineReport(WESTPORT, CANYON)).toBeNull();
 });
 
 test("a full disk costs the copy, not the answer", async () => {

@@ -5,6 +5,7 @@ import { setDragged, showHoursAhead, useMapTime } from "@/layers/timeline";
 import { viewState } from "@/map/camera";
 import { readOcean } from "@/ocean/reading";
 import { provideServices } from "@/services";
+import { resetAccountState } from "@/services/accountState";
 import { sessionState } from "@/services/session";
 import { nowState } from "@/services/useNow";
 import { clearWaterMatch, startWaterMatch } from "@/waterMatch/reference";
@@ -19,7 +20,7 @@ jest.mock("@/billing/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: ()
 jest.mock("@/ocean", () => ({ useOceanRevision: () => "1" }));
 jest.mock("@/ocean/reading", () => ({ readOcean: jest.fn() }));
 jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => mockFrameTimes }));
-jest.mock("expo-router", () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
+jest.mock("expo-router", () => ({ router: { navigate: jest.fn() }, useIsFocused: () => true }));
 jest.mock("firebase/auth", () => ({}));
 jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => false }));
 jest.useFakeTimers();
@@ -159,15 +160,16 @@ describe("WaterMatch", () => {
     expect(startWaterMatch({ ...REFERENCE, vector: { ...REFERENCE.vector, chl: null } })).toBe(
       false,
     );
-    expect(router.push).not.toHaveBeenCalled();
+    expect(router.navigate).not.toHaveBeenCalled();
     mockIsPro = false;
     expect(startWaterMatch(REFERENCE)).toBe(false);
-    expect(router.push).toHaveBeenCalledWith("/paywall");
+    expect(router.navigate).toHaveBeenCalledWith("/paywall");
   });
 
   test("does not show the next account the last one's spot", () => {
     startWaterMatch(REFERENCE);
-    sessionState.account = { uid: "deckhand", email: null };
+    resetAccountState();
+    viewState.viewport = VIEWPORT;
     expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
   });
 });

@@ -140,7 +140,7 @@ test("the production entry runs from first launch through every tab and the main
   expect(screen.getByLabelText("Distance: 0.1 nm")).toBeTruthy();
 
   await tap("Close", "Account", "Your boat", "Close", "Sign out", "Sign out");
-  see("Guest");
+  see("Continue as guest");
 
   // The entry has to load each saved store, or a release would show its screen before it is read.
   expect(lateStores.mock.calls.map(([key]) => key)).toEqual([]);

@@ -167,7 +167,7 @@ test("a changed shape stays changed after other tabs and sheets have covered the
   await moveTo(WESTPORT, 8);
   await perform(() => (themeState.choice = "night"));
   await visit("/logbook", "/", "/logbook", "/saved", "/");
-  for (const sheet of ["/credits", "/terms"]) {
+  for (const sheet of ["/credits", "/no-such-page"]) {
     await visit(sheet);
     await perform(() => router.back());
   }

@@ -25,7 +25,7 @@ jest.mock("expo-router", () => ({}));
 jest.mock("@/ui/Icon", () => ({ Icon: () => null }));
 jest.mock("@/ocean/tileLoader", () => ({
   readTiles: jest.fn(),
-  downloadTiles: async () => new Map(),
+  downloadTiles: () => [],
 }));
 
 const BOAT = { lat: 46.7, lon: -125 };

@@ -9,6 +9,7 @@ jest.mock("expo-constants", () => {
   const config = jest.requireActual("../../../app.config");
   const settings = {
     BLUESEAM_API_URL: "https://api.invalid",
+    BLUESEAM_TILES_URL: "https://tiles.invalid",
     BLUESEAM_FIREBASE_API_KEY: "key",
     BLUESEAM_FIREBASE_PROJECT_ID: "demo-blueseam",
   };
