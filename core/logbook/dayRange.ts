@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { localTime } from "../time";
-import { ISO_DAY_FORMAT, typedDaySchema } from "../typedTime";
+import { formatDay, ISO_DAY_FORMAT, typedDaySchema } from "../typedTime";
 
 /** Days such as "2027-08-14", both included. */
 export const dayRangeSchema = z
@@ -23,4 +23,9 @@ export function recentRanges(now: number, zone: string): (DayRange & { name: str
     { name: "This year", ...wholeYear(today.year) },
     { name: "Last year", ...wholeYear(today.year - 1) },
   ];
+}
+
+/** "Aug 8, 2027 – Aug 14, 2027" */
+export function formatDayRange({ first, last }: DayRange): string {
+  return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`;
 }

@@ -17,7 +17,9 @@ const CELLS_PER_VIEW = 60;
 /** Those that lie at a spot, such as a waypoint's catches. It goes by position, so it follows any move. */
 export function atSpot<Place extends LatLon>(places: readonly Place[], spot: LatLon): Place[] {
   const near = boundsAround([spot], WAYPOINT_RANGE_NM);
-  return places.filter((place) => boundsContain(near, place) && distanceNm(place, spot) <= WAYPOINT_RANGE_NM);
+  return places.filter(
+    (place) => boundsContain(near, place) && distanceNm(place, spot) <= WAYPOINT_RANGE_NM,
+  );
 }
 
 export function waypointNear<Mark extends LatLon>(marks: readonly Mark[], point: LatLon) {

@@ -80,7 +80,11 @@ function withRestTogether(bars: Bar[]): Bar[] {
   return [...bars.slice(0, MAX_BARS - 1), { label: "All others", count: rest }];
 }
 
-function byName<Key extends string>(catches: readonly Catch[], names: Record<Key, string>, read: Reader<Key>): Bar[] {
+function byName<Key extends string>(
+  catches: readonly Catch[],
+  names: Record<Key, string>,
+  read: Reader<Key>,
+): Bar[] {
   if (!catches.some(read)) return [];
   return keysOf(names).map((key) => ({
     label: names[key],

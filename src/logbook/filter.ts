@@ -1,8 +1,8 @@
+import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import type { LogFilter } from "@core/logbook";
-import { proxy } from "valtio";
 
-const filterState = proxy<{ filter: LogFilter }>({ filter: {} });
+const filterState = accountState<{ filter: LogFilter }>(() => ({ filter: {} }));
 
 /** The Logbook's filter, which What worked follows too. */
 export function useLogFilter(): LogFilter {

@@ -4,7 +4,7 @@ import { formatRange } from "@core/navigationText";
 import { tripTitle } from "@core/planner";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
-import { formatAge } from "@core/time";
+import { formatDuration } from "@core/time";
 import { formatMeasure, type Quantity, type Units } from "@core/units";
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
@@ -58,7 +58,9 @@ export function factsOf({ kind, record }: LogEntry, units: Units): (string | nul
       if (record.isUntimed) return [formatRange(record.distanceNm), "Imported with no times"];
       return [
         formatRange(record.distanceNm),
-        record.endedAt === undefined ? "Recording" : formatAge(record.endedAt - record.startedAt),
+        record.endedAt === undefined
+          ? "Recording"
+          : formatDuration(record.endedAt - record.startedAt),
       ];
   }
 }

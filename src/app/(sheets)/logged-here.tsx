@@ -4,6 +4,9 @@ import { useLocalSearchParams } from "expo-router";
 
 export default function LoggedHereSheet() {
   const params = useLocalSearchParams();
-  const bounds = tabulate(["south", "west", "north", "east"], (side) => Number(params[side]));
-  return <LoggedHere bounds={bounds} />;
+  const read = (name: string) => Number(params[name]);
+  const place = params.lat
+    ? tabulate(["lat", "lon"], read)
+    : tabulate(["south", "west", "north", "east"], read);
+  return <LoggedHere place={place} />;
 }

@@ -3,9 +3,14 @@ import { speciesChoices } from "@/logbook/looks";
 import { useNow } from "@/services/useNow";
 import type { Choice } from "@/ui/Chips";
 import { Row } from "@/ui/Row";
-import { type DayRange, type LogFilter, type LogKind, recentRanges } from "@core/logbook";
+import {
+  type DayRange,
+  formatDayRange,
+  type LogFilter,
+  type LogKind,
+  recentRanges,
+} from "@core/logbook";
 import { SPECIES_IDS } from "@core/species";
-import { formatDay } from "@core/typedTime";
 import { useState } from "react";
 import { DayRangeDialog } from "./DayRangeDialog";
 import { FilterPill } from "./FilterPill";
@@ -54,9 +59,7 @@ export function LogFilters({ filter, onChange }: Props) {
           value: label,
         }))}
         value={days && (recent?.name ?? OTHER_DATES)}
-        valueLabel={
-          days && !recent ? `${formatDay(days.first)} – ${formatDay(days.last)}` : undefined
-        }
+        valueLabel={days && !recent ? formatDayRange(days) : undefined}
         onChoose={(chosen) =>
           chosen === OTHER_DATES
             ? setIsChoosingDays(true)

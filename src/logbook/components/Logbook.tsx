@@ -1,24 +1,26 @@
+import { setLogFilter, useLogFilter } from "@/logbook/filter";
 import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { syncNow } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { SyncNotice } from "@/sync/components/SyncNotice";
 import { EmptyState } from "@/ui/EmptyState";
+import { ListCard } from "@/ui/List";
+import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
-import { filterEntries, isSpotEntry, type LogFilter } from "@core/logbook";
+import { filterEntries, isSpotEntry } from "@core/logbook";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 import { ExportButton } from "./ExportButton";
 import { LogFilters } from "./LogFilters";
 import { LogList } from "./LogList";
 import { UnplacedNotice } from "./UnplacedNotice";
-import { WhatWorkedLink } from "./WhatWorkedLink";
 
 export function Logbook() {
   const all = useLogEntries();
-  const [filter, setFilter] = useState<LogFilter>({});
+  const filter = useLogFilter();
   const shown = useMemo(() => filterEntries(all, filter), [all, filter]);
   const spots = useMemo(() => shown.filter(isSpotEntry), [shown]);
   const refresh = useMutation({ mutationFn: syncNow });
@@ -47,17 +49,23 @@ export function Logbook() {
         onRefresh={() => refresh.mutate()}
         ListHeaderComponent={
           <View style={{ gap: SPACE.md }}>
-            <LogFilters filter={filter} onChange={setFilter} />
+            <LogFilters filter={filter} onChange={setLogFilter} />
             <SyncNotice />
             <UnplacedNotice />
-            <WhatWorkedLink speciesId={filter.speciesId} />
+            <ListCard>
+              <ListRow
+                icon="chart-bar"
+                title="What worked"
+                onPress={() => router.navigate("/what-worked")}
+              />
+            </ListCard>
           </View>
         }
         ListEmptyComponent={
           <EmptyState
             icon="filter-off-outline"
             title="Nothing matches"
-            action={{ label: "Clear filters", onPress: () => setFilter({}) }}
+            action={{ label: "Clear filters", onPress: () => setLogFilter({}) }}
           />
         }
       />

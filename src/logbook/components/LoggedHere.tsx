@@ -2,15 +2,15 @@ import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
-import { type Bounds, boundsContain } from "@core/geo";
-import { isSpotEntry } from "@core/logbook";
+import { type Bounds, boundsContain, type LatLon } from "@core/geo";
+import { atSpot, isSpotEntry } from "@core/logbook";
 import { LogList } from "./LogList";
 
-/** The catches and observations behind one marker. */
-export function LoggedHere({ bounds }: { bounds: Bounds }) {
-  const entries = useLogEntries().filter(
-    (entry) => isSpotEntry(entry) && boundsContain(bounds, entry.record),
-  );
+/** The catches and observations within a marker's bounds, or at a waypoint's spot. */
+export function LoggedHere({ place }: { place: Bounds | LatLon }) {
+  const isHere = (point: LatLon) =>
+    "lat" in place ? atSpot([point], place).length > 0 : boundsContain(place, point);
+  const entries = useLogEntries().filter((entry) => isSpotEntry(entry) && isHere(entry.record));
   const empty = (
     <OnceLoaded>
       <EmptyState icon="fish" title="Nothing is logged here" />

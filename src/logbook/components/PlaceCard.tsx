@@ -1,18 +1,21 @@
 import { useHomePort } from "@/chart/ports";
 import { showPoint } from "@/map/camera";
-import { useRecord } from "@/sync";
+import { useRecord, useRecords } from "@/sync";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import type { LatLon } from "@core/geo";
+import { atSpot, waypointNear } from "@core/logbook";
 import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
 import { tripTitle } from "@core/planner";
 import type { Catch } from "@core/records";
 import { router } from "expo-router";
 
-/** A waypoint or trip that has since been deleted is left out. */
+/** Where a record was made. A waypoint or trip that has since been moved or deleted is left out. */
 export function PlaceCard({ record }: { record: LatLon & Pick<Catch, "waypointId" | "tripId"> }) {
   const port = useHomePort();
-  const waypoint = useRecord("waypoints", record.waypointId);
+  const nearby = atSpot(useRecords("waypoints"), record);
+  const waypoint =
+    nearby.find(({ id }) => id === record.waypointId) ?? waypointNear(nearby, record);
   const trip = useRecord("trips", record.tripId);
 
   function showOnMap() {

@@ -11,7 +11,14 @@ import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { unique } from "@core/collections";
-import { catchEntry, caughtSpecies, countFish, filterEntries, formatDayRange, whatWorked } from "@core/logbook";
+import {
+  catchEntry,
+  caughtSpecies,
+  countFish,
+  filterEntries,
+  formatDayRange,
+  whatWorked,
+} from "@core/logbook";
 import { SPECIES } from "@core/species";
 import { useState } from "react";
 import { TallyChart } from "./TallyChart";
@@ -29,12 +36,14 @@ export function WhatWorked() {
   return (
     <Screen kind="sheet" title="What worked">
       {days && <Text color="muted">{formatDayRange(days)}</Text>}
-      {species.length > 0 && (<Chips
-            label="Species"
-            choices={speciesChoices(species)}
-            value={speciesId}
-            onChange={setWanted}
-          />)}
+      {species.length > 0 && (
+        <Chips
+          label="Species"
+          choices={speciesChoices(species)}
+          value={speciesId}
+          onChange={setWanted}
+        />
+      )}
       {speciesId && catches.length > 0 ? (
         <>
           <Card>
@@ -60,7 +69,11 @@ export function WhatWorked() {
           <EmptyState
             icon="chart-bar"
             title={speciesId ? `${SPECIES[speciesId].name}: no catches` : "No patterns yet"}
-            message={days ? "Choose other dates in the Logbook, or add the species to a catch." : "Add the species to a catch to see the water, tide and lure that it came on."}
+            message={
+              days
+                ? "Choose other dates in the Logbook, or add the species to a catch."
+                : "Add the species to a catch to see the water, tide and lure that it came on."
+            }
           />
         </OnceLoaded>
       )}

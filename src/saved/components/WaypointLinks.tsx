@@ -4,7 +4,6 @@ import { showOnMap } from "@/saved/navigation";
 import { selectPoint } from "@/scoring/selectedPoint";
 import { useRecords } from "@/sync";
 import { ListRow } from "@/ui/ListRow";
-import { boundsAround } from "@core/geo";
 import { atSpot, countCatches } from "@core/logbook";
 import type { Waypoint } from "@core/records";
 import { router } from "expo-router";
@@ -14,6 +13,7 @@ const SURROUNDINGS_NM = 4;
 const ABOVE_SHEET = { spot: { x: 0.5, y: 0.2 }, scale: 0.002 };
 
 export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
+  const { lat, lon } = waypoint;
   const catches = atSpot(useRecords("catches"), waypoint);
 
   function score() {
@@ -34,9 +34,7 @@ export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
         <ListRow
           icon="fish"
           title={`${countCatches(catches.length)} here`}
-          onPress={() =>
-            router.navigate({ pathname: "/logged-here", params: boundsAround(catches) })
-          }
+          onPress={() => router.navigate({ pathname: "/logged-here", params: { lat, lon } })}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { formatRange } from "@core/navigationText";
-import { formatAge, MINUTE_MS } from "@core/time";
+import { formatAge, formatDuration, MINUTE_MS } from "@core/time";
 import { openSettings } from "expo-linking";
 
 const SILENT_MS = 3 * MINUTE_MS;
@@ -20,7 +20,7 @@ export function RecordingCard() {
   if (!journal) return null;
   const { head, points, distanceNm } = journal;
   const silentMs = now - (points.at(-1)?.t ?? head.startedAt);
-  const progress = `${formatRange(distanceNm)} · ${formatAge(now - head.startedAt)}`;
+  const progress = `${formatRange(distanceNm)} · ${formatDuration(now - head.startedAt)}`;
 
   return (
     <Card>
