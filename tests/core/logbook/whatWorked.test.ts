@@ -6,7 +6,10 @@ const caught = (fields, readings): any => catchOf({ ...momentOf(MORNING, reading
 
 test("what worked ranks by fish, not by entries", () => {
   const single = caught({ speciesId: "coho", lure: "Spoon" }, { sst: 15.8, tidePhase: "rising" });
-  const school = caught({ speciesId: "albacore", lure: "Clone", count: 6 }, { sst: 16.3, tidePhase: "slack" });
+  const school = caught(
+    { speciesId: "albacore", lure: "Clone", count: 6 },
+    { sst: 16.3, tidePhase: "slack" },
+  );
   const catches = [single, single, school];
   const charts = whatWorked(catches, DEFAULT_UNITS).map(({ title, bars }) => [
     title,
