@@ -1,5 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
 
 const DEV = { regex: "^(@dev|(\\.\\.?/)+dev)/", message: "Nothing that ships imports from dev/." };
 const SERVER = { regex: "^@functions/", message: "The app shares code with the server in core/." };
@@ -15,24 +17,22 @@ const DEV_FLAG = {
   message: "The entry point hands stand-ins in.",
 };
 const PHONE_STORE = {
-  selector: "ImportSpecifier[imported.name=/^(proxy|proxyMap|proxySet|savedState)$/]",
+  selector:
+    "ImportSpecifier[imported.name=/^(proxy|proxyMap|proxySet|storedState|storedAccountState)$/]",
   message:
-    "The next account would see this store. Use accountState or savedAccountState, or list the file in PHONE_STORES.",
+    "The next account would see this store. Use accountState, declare it in storedStates.ts, or list the file in PHONE_STORES.",
 };
 
 /** The only files whose stores are not reset when an account leaves. */
 const PHONE_STORES = [
   // They describe the phone, its connection or the public ocean data.
-  "src/account/{deletion,onboarding,signIn}.ts",
   "src/map/position.ts",
   "src/ocean/{manifest,tileLoader}.ts",
-  "src/offline/reminders.ts",
   "src/services/*.ts",
-  "src/ui/theme.ts",
   // They hold only counters, or what is on screen at the moment.
   "src/map/{labels,statuses}.ts",
   "src/sync/{openStore,writing}.ts",
-  "src/trips/boat.ts",
+  "src/preferences/boat.ts",
   // They follow the account by themselves, because a reset would not be enough.
   "src/account/userSync.ts",
   "src/logbook/{photoSync,unsentPhotos}.ts",
@@ -46,12 +46,42 @@ const forbid = (files, ...patterns) => ({
   rules: { "no-restricted-imports": ["error", { paths: [TRACKED_SNAPSHOT], patterns }] },
 });
 
-/** Lets a folder of src/ import only itself and the named folders beneath it. */
-const layer = (folder, ...beneath) =>
-  forbid([`src/${folder}/**`], DEV, SERVER, PARENT, {
-    regex: `^@/(?!(${[folder, ...beneath].join("|")})(/|$))`,
-    message: "Imports run one way: routes, features, map/sync/ui, services, core.",
-  });
+/**
+ * The parts of each folder, lowest first. A part may import only those before it, so no folder can
+ * lie on a cycle. "." stands for the folder's own files. A new part is refused until it is listed.
+ */
+const IMPORT_ORDER = {
+  src: `services ui map sync access preferences ocean chart layers conditions scoring trips reports
+    tracks saved logbook offline account billing . app`,
+  "src/layers": "waterMatch . legend flow storms hooks components",
+  core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
+    records account trips api sync tracks logbook saved`,
+  "core/conditions": "almanac tides .",
+  "core/logbook": "snapshot .",
+  "core/ocean": "layers tiles sampling storms",
+  "core/render": "raster flow",
+  "core/scoring": "fishScore waterMatch",
+  "core/trips": "routing planner report",
+  // Its own files are both the bottom (platform, quota) and the top (the entry), so they are left out.
+  "functions/src": `http model auth billing feeds tiles ingest conditions scoring records photos trips
+    reports`,
+};
+
+const importZones = Object.entries(IMPORT_ORDER).flatMap(([folder, order]) => {
+  const entries = readdirSync(path.join(__dirname, folder), { withFileTypes: true });
+  const ownFiles = entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+  const parts = order.split(/\s+/);
+  const namesOf = (part) => (part === "." ? ownFiles : [part]);
+  return parts.map((part, index) => ({
+    target: namesOf(part).map((name) => `${folder}/${name}`),
+    from: folder,
+    except: [
+      ...parts.slice(0, index + 1).flatMap(namesOf),
+      ...(parts.includes(".") ? [] : ownFiles),
+    ],
+    message: "Imports run one way: see IMPORT_ORDER in eslint.config.js.",
+  }));
+});
 
 module.exports = defineConfig([
   expoConfig,
@@ -60,6 +90,7 @@ module.exports = defineConfig([
     settings: { "import/ignore": ["node_modules"] },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: importZones }],
       "no-restricted-syntax": ["error", DEV_FLAG],
     },
   },
@@ -78,10 +109,6 @@ module.exports = defineConfig([
     regex: "^@/app/",
     message: "Routes compose features; nothing imports a route.",
   }),
-  layer("map", "ui", "services"),
-  layer("sync", "ui", "services"),
-  layer("ui", "services"),
-  layer("services"),
   forbid(["functions/**"], DEV, { regex: "^@/", message: "The server shares only core/." }),
   forbid(["core/**"], DEV, {
     regex: "^(@/|@core/|@functions/|node:|react|@?expo|@?firebase|valtio)",

@@ -21,6 +21,8 @@ const ES_MODULES = [
   "iobuffer",
   "fast-png",
   "h5wasm",
+  "p-limit",
+  "yocto-queue",
   "p-retry",
   "p-timeout",
   "is-network-error",

@@ -1,13 +1,14 @@
-import { keysOf, unique } from "@core/collections";
+import { MISSING } from "@core/format/units";
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import { type LayerId, LAYERS } from "@core/layers";
+import type { Grid } from "@core/geo/grid";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { formatAge } from "@core/time";
-import { MISSING } from "@core/units";
+import { keysOf } from "@core/util/collections";
 import { conditionsChecks } from "@functions/conditions/checks";
 import { realConditionsServices } from "@functions/conditions/production";
 import { realFeeds } from "@functions/feeds";
 import type { Product } from "@functions/feeds/feed";
+import { uniq } from "es-toolkit/array";
 import { parseArgs } from "node:util";
 import { CommandError, runCommand } from "./command";
 
@@ -70,7 +71,7 @@ async function passes({ name, summarize }: Check): Promise<boolean> {
 
 runCommand(async () => {
   const checks = allChecks(Date.now());
-  const feedIds = unique(checks.map(({ feedId }) => feedId));
+  const feedIds = uniq(checks.map(({ feedId }) => feedId));
   const { positionals } = parseArgs({ allowPositionals: true });
   if (!positionals.every((feedId) => feedIds.includes(feedId)))
     throw new CommandError(`The feeds are: ${feedIds.join(", ")}.`);

@@ -8,20 +8,14 @@ import { startOffline } from "@/offline/start";
 import { provideServices, type Services } from "@/services";
 import { retryQueriesOnReconnect } from "@/services/queries";
 import { renewRemindersOnReturn } from "@/services/reminders";
-import { savedStatesLoaded } from "@/services/savedState";
 import { followSession } from "@/services/session";
+import { storedStatesLoaded } from "@/services/storedState";
 import { followClock } from "@/services/useNow";
 import { startSync } from "@/sync/start";
 import { receiveTrackFixes } from "@/tracks/background";
 import { startTracks } from "@/tracks/start";
 import { startTrips } from "@/trips/start";
 import { useEffect, useState } from "react";
-// A release loads a screen's code only as it first renders, too late to read these saved stores.
-import "@/map/camera";
-import "@/offline/hooks/useStopsReached";
-import "@/offline/reminders";
-import "@/scoring/selectedPoint";
-import "@/scoring/targetSpecies";
 
 /** Each returns the function that stops it. None may wait for the network. */
 const JOBS = [
@@ -51,7 +45,7 @@ export function launch(services: Services): void {
 export function useJobs(): boolean {
   const [isRunning, setIsRunning] = useState(false);
   useEffect(() => {
-    const running = savedStatesLoaded().then(() => {
+    const running = storedStatesLoaded().then(() => {
       const stops = JOBS.map((start) => start());
       setIsRunning(true);
       return stops;

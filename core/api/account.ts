@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { boatSchema } from "../boat";
-import { codeSchema, emailSchema } from "../signIn";
+import { codeSchema, emailSchema } from "../account/signIn";
+import { userSchema, userSettingsSchema } from "../account/user";
+import { boatSchema } from "../records/boat";
 import { instantSchema } from "../time";
-import { userSchema, userSettingsSchema } from "../user";
 import { defineEndpoint } from "./endpoint";
 
 /** The server accepts only links into the builds of the app that it was told of. */

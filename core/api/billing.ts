@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { entitlementSchema } from "../entitlement";
-import { planSchema, storeSchema } from "../plans";
+import { entitlementSchema } from "../account/entitlement";
+import { billingPeriodSchema, storeSchema } from "../account/plans";
 import { instantSchema } from "../time";
 import { defineEndpoint } from "./endpoint";
 
@@ -17,7 +17,7 @@ export const preparePurchase = defineEndpoint({
   path: "/purchases/prepare",
   access: "account",
   request: z.strictObject({
-    plan: planSchema,
+    plan: billingPeriodSchema,
     /** Sent by an iPhone whose account has had its trial, to get Apple's waiver signed. */
     appTransactionId: z.string().min(1).max(64).nullable(),
   }),
@@ -42,7 +42,7 @@ export const verifyPurchase = defineEndpoint({
 /** What the checkout page posts to the app when the user has finished there. */
 export const CHECKOUT_DONE = "done";
 
-export const errandSchema = z.enum([...planSchema.options, "manage"]);
+export const errandSchema = z.enum([...billingPeriodSchema.options, "manage"]);
 /** The plan to buy on the web, or "manage" for one that was bought there. */
 export type Errand = z.infer<typeof errandSchema>;
 
@@ -84,7 +84,7 @@ export const checkoutEvent = defineEndpoint({
     data: z.object({
       id: z.string().min(1).max(200),
       buyerId: z.uuid(),
-      plan: planSchema,
+      plan: billingPeriodSchema,
       isTrial: z.boolean(),
       expiresAt: isoTimeSchema,
       willRenew: z.boolean(),

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { portById } from "../chart";
 import { marineReportSchema } from "../conditions";
+import { tideTableSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
-import { tideTableSchema } from "../tides";
 import { defineEndpoint } from "./endpoint";
 
 const portId = z.string().refine(portById, "There is no such port");

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { keysOf } from "../collections";
+import { keysOf } from "../util/collections";
 
 export const STATUS_OF_REFUSAL = {
   invalid: 400,

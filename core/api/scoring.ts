@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { outlookQuerySchema, surfaceFieldSchema, timedScoreSchema } from "../fishScore";
-import { squareSchema } from "../offshore";
+import { squareSchema } from "../offline";
+import { outlookQuerySchema, surfaceFieldSchema, timedScoreSchema } from "../scoring/fishScore";
 import { speciesIdSchema } from "../species";
 import { defineEndpoint } from "./endpoint";
 

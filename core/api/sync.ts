@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { recordIdSchema, recordKindSchema } from "../records";
-import { editSchema, fieldsSchema } from "../sync/edits";
-import { editHistorySchema, MAX_EDITS } from "../sync/stamps";
+import { editSchema, fieldsSchema } from "../records/edits";
+import { editHistorySchema, MAX_EDITS } from "../records/stamps";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_CHANGES = 400;

@@ -1,5 +1,8 @@
+import { chunk } from "es-toolkit/array";
 import { z } from "zod";
-import { frameListSchema } from "../tiles";
+import { LAYERS } from "../ocean/layers";
+import { frameListSchema } from "../ocean/tiles";
+import { parseTileId } from "../ocean/tiles/pyramid";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_TILES_PER_REQUEST = 64;
@@ -30,3 +33,11 @@ export const getTiles = defineEndpoint({
   callsPerMinute: 600,
   timeoutMs: 45_000,
 });
+
+/** Free tiles travel apart, so that their replies can be shared and a lapsed plan cannot refuse them. */
+export function requestBatches(ids: readonly string[], size: number): string[][] {
+  const isPremium = (id: string) => LAYERS[parseTileId(id)!.layerId].isPremium;
+  return [false, true].flatMap((premium) =>
+    chunk(ids.filter((id) => isPremium(id) === premium).sort(), size),
+  );
+}

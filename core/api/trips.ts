@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { boatSchema } from "../boat";
-import { surfaceFieldSchema } from "../fishScore";
+import { DEFAULT_UNITS, unitsSchema } from "../format/units";
 import { latLonSchema } from "../geo";
-import { MAX_MENTIONED_WAYPOINTS, tripRequestSchema } from "../planner";
 import { tripSchema, waypointSchema } from "../records";
-import { DEFAULT_UNITS, unitsSchema } from "../units";
+import { boatSchema } from "../records/boat";
+import { surfaceFieldSchema } from "../scoring/fishScore";
+import { MAX_MENTIONED_WAYPOINTS, tripRequestSchema } from "../trips/planner";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_MESSAGE_LENGTH = 300;

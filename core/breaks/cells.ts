@@ -1,5 +1,6 @@
-import type { Geometry } from "../grid";
-import { RADIANS_PER_DEGREE, sum } from "../math";
+import { sum } from "es-toolkit/math";
+import type { Geometry } from "../geo/grid";
+import { RADIANS_PER_DEGREE } from "../util/math";
 
 export const KM_PER_DEGREE = 111.2;
 

@@ -1,6 +1,6 @@
 import { boundsAround, distanceNm, type LatLon, METERS_PER_NM } from "../geo";
-import type { Grid } from "../grid";
-import { ramp } from "../math";
+import type { Grid } from "../geo/grid";
+import { ramp } from "../util/math";
 import { cellHeightKm } from "./cells";
 import { gradientOf } from "./gradient";
 import { traceRidges } from "./ridges";

@@ -1,7 +1,7 @@
 import type { LatLon } from "../geo";
-import { colAt, geometryOf, type Grid, rowAt } from "../grid";
-import { NO_BREAK_NEAR_KM } from "../layers";
-import { clamp } from "../math";
+import { colAt, geometryOf, type Grid, rowAt } from "../geo/grid";
+import { NO_BREAK_NEAR_KM } from "../ocean/layers";
+import { clamp } from "../util/math";
 import { cellHeightKm, cellWidthKm, countAround, KM_PER_DEGREE, markCells } from "./cells";
 import type { Break } from "./detect";
 import { BLIND_CELLS } from "./gradient";

@@ -1,4 +1,4 @@
-import { type Geometry, geometryOf, type Grid } from "../grid";
+import { type Geometry, geometryOf, type Grid } from "../geo/grid";
 import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Reach } from "./cells";
 
 /** Fixed in kilometers, so that one front has one gradient on a fine grid and on a coarse one. */

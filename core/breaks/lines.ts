@@ -1,6 +1,6 @@
 import type { LatLon } from "../geo";
-import { cellAt } from "../grid";
-import type { BreakLine, Mosaic } from "../tiles";
+import { cellAt } from "../geo/grid";
+import type { BreakLine, Mosaic } from "../ocean/tiles";
 import type { Break } from "./detect";
 
 const LEAST_POINTS = 3;

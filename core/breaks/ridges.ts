@@ -1,6 +1,7 @@
+import { sum } from "es-toolkit/math";
 import type { LatLon } from "../geo";
-import { cellCenter } from "../grid";
-import { lerp, sum } from "../math";
+import { cellCenter } from "../geo/grid";
+import { lerp } from "../util/math";
 import { cellHeightKm, cellWidthKm } from "./cells";
 import type { Gradient } from "./gradient";
 

@@ -1,5 +1,5 @@
 import type { LatLon } from "../geo";
-import { lerp } from "../math";
+import { lerp } from "../util/math";
 
 // Model-labelled: the turning points of the two maritime boundaries as recalled, unchecked against
 // their published text. Each outline is closed over land.

@@ -1,5 +1,5 @@
+import { once } from "es-toolkit/function";
 import type { LatLon } from "../geo";
-import { lazy } from "../lazy";
 import contours from "./data/contours.json";
 import land from "./data/land.json";
 import { FULL_DETAIL_ZOOM, OVERVIEW_ZOOM, type PackedPaths, pointsOf, unpackPaths } from "./paths";
@@ -12,8 +12,8 @@ export interface Contour {
 }
 
 function byZoom(packed: PackedPaths) {
-  const detail = lazy(() => unpackPaths(packed.detail));
-  const overview = lazy(() => unpackPaths(packed.overview));
+  const detail = once(() => unpackPaths(packed.detail));
+  const overview = once(() => unpackPaths(packed.overview));
   return (zoom: number) => (zoom > OVERVIEW_ZOOM ? detail() : overview());
 }
 

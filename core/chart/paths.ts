@@ -1,5 +1,5 @@
+import { once } from "es-toolkit/function";
 import { type Bounds, boundsAround, joinBounds, type LatLon } from "../geo";
-import { lazy } from "../lazy";
 
 // Paths are text in the manner of Google's encoded polylines, with a zoom as each point's third
 // number. They are cut into short runs, so that only the stretch of coast in question is decoded.
@@ -29,7 +29,7 @@ export interface PackedPaths {
 }
 
 /** A stretch of a path. It ends on the point where the next begins. */
-export interface Run {
+export interface PathSection {
   bounds: Bounds;
   /** Its first and last point alone. */
   ends: readonly number[];
@@ -38,7 +38,7 @@ export interface Run {
 
 export interface Path {
   bounds: Bounds;
-  runs: Run[];
+  runs: PathSection[];
 }
 
 const steps = (degrees: number) => Math.round(degrees * STEPS_PER_DEGREE);
@@ -57,7 +57,7 @@ export function unpackPaths(text: string): Path[] {
 }
 
 /** The points of consecutive runs that show at a zoom, and always the two ends. */
-export function pointsOf(runs: readonly Run[], zoom: number): LatLon[] {
+export function pointsOf(runs: readonly PathSection[], zoom: number): LatLon[] {
   const points = [{ lat: runs[0].ends[0], lon: runs[0].ends[1] }];
   // Hermes keeps a local in a register but looks a module constant up on every use.
   const stride = STRIDE;
@@ -90,13 +90,13 @@ function unpackPath(text: string): Path {
   return { bounds: joinBounds(runs.map((run) => run.bounds)), runs };
 }
 
-function unpackRun(text: string): Run {
+function unpackRun(text: string): PathSection {
   const head = decode(text, HEADER_POINTS + 1);
   const start = HEADER_POINTS * STRIDE;
   return {
     bounds: { south: head[0], west: head[1], north: head[STRIDE], east: head[STRIDE + 1] },
     ends: head.slice(start).concat(head.slice(start - STRIDE, start)),
-    points: lazy(() => decode(text, Infinity).slice(start)),
+    points: once(() => decode(text, Infinity).slice(start)),
   };
 }
 

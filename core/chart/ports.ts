@@ -1,7 +1,7 @@
+import { uniq } from "es-toolkit/array";
+import { once } from "es-toolkit/function";
 import Fuse from "fuse.js";
-import { unique } from "../collections";
 import { distanceNm, type LatLon, nearestOf } from "../geo";
-import { lazy } from "../lazy";
 import { countryAt } from "./borders";
 import ports from "./data/ports.json";
 import type { Port } from "./schemas";
@@ -49,7 +49,7 @@ function plainWords(text: string): string {
   return words.map((word) => ` ${word}`).join("");
 }
 
-const directory = lazy(() => {
+const directory = once(() => {
   const entries = PORTS.map((port) => ({
     port,
     names: [port.name, ...port.aliases].map((name) => plainWords(`${name} ${port.state}`)),
@@ -61,7 +61,7 @@ const directory = lazy(() => {
 export function searchPorts(text: string): Port[] {
   const { entries, fuzzy } = directory();
   const wanted = plainWords(text.trim().slice(0, LONGEST_SEARCH));
-  const exact = unique([
+  const exact = uniq([
     ...entries.filter(({ port }) => plainWords(port.state) === wanted),
     ...entries.filter(({ names }) => names[0].startsWith(wanted)),
     ...entries.filter(({ names }) => names.some((name) => name.includes(wanted))),

@@ -1,14 +1,14 @@
+import { once } from "es-toolkit/function";
 import Flatbush from "flatbush";
 import { type Bounds, boundsAround, type LatLon } from "../geo";
-import { cellCenter, type Geometry } from "../grid";
-import { lazy } from "../lazy";
-import { type Path, type Run, STRIDE } from "./paths";
+import { cellCenter, type Geometry } from "../geo/grid";
+import { type Path, type PathSection, STRIDE } from "./paths";
 
 export type Shoreline = ReturnType<typeof shorelineOf>;
 
 /** Tells land from sea by closed rings of land, which are read at the first question. */
 export function shorelineOf(rings: () => readonly Path[]) {
-  const indexed = lazy(() => {
+  const indexed = once(() => {
     const runs = rings().flatMap((ring) => ring.runs);
     const index = new Flatbush(runs.length);
     for (const { bounds } of runs) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
@@ -16,7 +16,7 @@ export function shorelineOf(rings: () => readonly Path[]) {
     return { runs, index };
   });
 
-  function runsIn({ south, west, north, east }: Bounds): Run[] {
+  function runsIn({ south, west, north, east }: Bounds): PathSection[] {
     const { runs, index } = indexed();
     return index.search(west, south, east, north).map((found) => runs[found]);
   }

@@ -1,8 +1,8 @@
+import { sum } from "es-toolkit/math";
 import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
-import { sum } from "../math";
-import { fromScreen, mercatorY, type Viewport, zoomOf } from "../viewport";
+import { fromScreen, mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
-import { FULL_DETAIL_ZOOM, type Path, pointsOf, type Run } from "./paths";
+import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf } from "./paths";
 
 /** With the labels and closed areas, a view comes to at most 250 shapes and 10,000 points. */
 const MOST = { shapes: 190, points: 9800 };
@@ -75,7 +75,7 @@ function weigh({ bounds, fathoms }: Candidate, viewport: Viewport): number {
 
 /** Splits a path wherever it comes into an area or leaves it. */
 function stretchesOf(path: Path, area: Bounds) {
-  const stretches: { isNear: boolean; runs: Run[] }[] = [];
+  const stretches: { isNear: boolean; runs: PathSection[] }[] = [];
   for (const run of path.runs) {
     const isNear = boundsOverlap(run.bounds, area);
     if (isNear !== stretches[stretches.length - 1]?.isNear) stretches.push({ isNear, runs: [] });

@@ -1,7 +1,7 @@
+import { uniq } from "es-toolkit/array";
 import { crossesLand, type Port } from "../chart";
-import { unique } from "../collections";
 import { boundsAround, type LatLon, travel } from "../geo";
-import { forecastWindow, type OceanSource, openSampler } from "../sampling";
+import { forecastWindow, type OceanSource, openSampler } from "../ocean/sampling";
 import { hoursIn } from "../time";
 import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
 
@@ -46,7 +46,7 @@ export async function forecastNear(
   return {
     point,
     hours: hoursIn(span).map((time) => weatherAt(sampler, point, time)),
-    sources: unique(runs.map(({ source }) => source)),
+    sources: uniq(runs.map(({ source }) => source)),
     runAt: Math.min(...runs.map(({ sourceTime }) => sourceTime)),
   };
 }

@@ -1,4 +1,4 @@
-import { unique } from "../collections";
+import { uniq } from "es-toolkit/array";
 import { formatAge, formatDayAndClock, type Span } from "../time";
 import { ageReport } from "./aging";
 import { type Caution, missingDataCaution } from "./caution";
@@ -50,14 +50,14 @@ export function levelOfHeadline(headline: string): Caution["level"] {
 
 // The Service issues an alert once for each zone, so one caution speaks for all of a kind.
 function alertCautions(alerts: readonly Alert[], { now, zone }: Outlook): Caution[] {
-  return unique(alerts.map(({ event }) => event)).map((event) => {
+  return uniq(alerts.map(({ event }) => event)).map((event) => {
     const ofKind = alerts.filter((alert) => alert.event === event);
     const times = ofKind.map((alert) => formatAlertTimes(alert, now, zone));
     const lastEnd = Math.max(...ofKind.map(({ end }) => end ?? Infinity));
     return {
       level: levelOfHeadline(event),
       lead: `NWS ${event}`,
-      text: `${unique(times).join(", and ")}.`,
+      text: `${uniq(times).join(", and ")}.`,
       issued: { by: "nws", until: lastEnd === Infinity ? null : lastEnd },
     };
   });

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { listOfKnown } from "../collections";
 import { latLonSchema } from "../geo";
 import { instantSchema } from "../time";
+import { listOfKnown } from "../util/collections";
 
 export const UNAVAILABLE = { status: "unavailable" } as const;
 

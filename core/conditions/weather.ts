@@ -1,8 +1,8 @@
-import { tabulate } from "../collections";
 import type { LatLon } from "../geo";
-import type { FieldId } from "../layers";
-import type { Sampler } from "../sampling";
+import type { FieldId } from "../ocean/layers";
+import type { Sampler } from "../ocean/sampling";
 import { hoursIn, type Span } from "../time";
+import { tabulate } from "../util/collections";
 
 export const WEATHER_FIELDS = [
   "windSpeed",

@@ -1,5 +1,5 @@
+import { formatMeasure, METERS_PER_FOOT, type Units } from "../format/units";
 import { formatClock } from "../time";
-import { formatMeasure, METERS_PER_FOOT, type Units } from "../units";
 import { type Caution, missingDataCaution } from "./caution";
 import { peakOf, type Weather } from "./weather";
 

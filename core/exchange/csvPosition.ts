@@ -1,5 +1,5 @@
+import { formatPosition } from "../format/navigation";
 import type { LatLon } from "../geo";
-import { formatPosition } from "../navigationText";
 import { parseAngles, parsePosition, PositionError, unlessRefused } from "../position";
 import type { AngleColumns, PositionColumns } from "./csvColumns";
 import { applyNotation } from "./csvNotation";

@@ -1,6 +1,6 @@
+import { sum } from "es-toolkit/math";
 import Papa from "papaparse";
-import { counted } from "../counted";
-import { sum } from "../math";
+import { counted } from "../format/units";
 import {
   findAngleColumns,
   findHeadedPositions,
@@ -13,18 +13,18 @@ import { numberCells } from "./csvPosition";
 import { findPositionByValues, findPositionsIn, isLikeAngle } from "./csvValues";
 import { MarksError, MAX_WAYPOINTS } from "./marks";
 
-export interface Row {
+export interface CsvRow {
   /** From 1, as a spreadsheet counts. */
   number: number;
   cells: string[];
 }
 
 /** Rows that share their columns. A sheet may hold several tables, one below the other. */
-export interface Table {
+export interface CsvTable {
   /** Empty where the table has none. */
   headings: string[];
   spellings: PositionColumns[];
-  rows: Row[];
+  rows: CsvRow[];
   delimiter: string;
 }
 
@@ -38,7 +38,7 @@ const DECIMAL = /^-?\d+[.,]\d+$/;
 const DOTTED_TEMPLATE = /\bdd+\.mm[.ms]*/i;
 
 /** Parts a sheet into its tables. Each row of headings starts one, and titles above the first are dropped. */
-export function findTables(text: string): Table[] {
+export function findTables(text: string): CsvTable[] {
   const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH));
   const rows = parseRows(text, delimiter);
   const starts = rows.flatMap((_, index) => (isHeadingRow(rows, index) ? index : []));
@@ -56,7 +56,7 @@ export function findTables(text: string): Table[] {
   return tables.map((table) => ({ ...table, delimiter }));
 }
 
-const sampleOf = (rows: Row[], start = 0) =>
+const sampleOf = (rows: CsvRow[], start = 0) =>
   rows.slice(start, start + SAMPLE_ROWS).map(({ cells }) => cells);
 
 /** The delimiter that brings out headings or, failing that, positions. */
@@ -79,8 +79,8 @@ function chooseDelimiter(text: string): string {
 }
 
 /** The rows that hold anything. */
-function parseRows(text: string, delimiter: string): Row[] {
-  const rows: Row[] = [];
+function parseRows(text: string, delimiter: string): CsvRow[] {
+  const rows: CsvRow[] = [];
   let number = 0;
   Papa.parse<string[]>(text.replace(/^"?sep=.*/, ""), {
     delimiter,
@@ -105,7 +105,7 @@ function tidy(cell: string): string {
   return cell.replace(/^\s+"(.*)"\s*$/, "$1").trim();
 }
 
-function isHeadingRow(rows: Row[], index: number): boolean {
+function isHeadingRow(rows: CsvRow[], index: number): boolean {
   const { cells } = rows[index];
   // "GPS" or "Y" could as well be a title or a remark, so it needs numbers under it.
   const isHeading = (column: number) =>
@@ -119,7 +119,7 @@ function isHeadingRow(rows: Row[], index: number): boolean {
 }
 
 /** The first row is the headings. A row of units under them, such as "DD.MMmm", is a part of them. */
-function headedTable([first, ...rows]: Row[]) {
+function headedTable([first, ...rows]: CsvRow[]) {
   const sample = sampleOf(rows);
   const spellings = findHeadedPositions(first.cells, sample);
   const [units = []] = sample;
@@ -134,7 +134,7 @@ function headedTable([first, ...rows]: Row[]) {
 }
 
 /** Rows with no headings, or with headings in words that name no position. */
-function unheadedTable(rows: Row[]) {
+function unheadedTable(rows: CsvRow[]) {
   const columns = findPositionByValues(sampleOf(rows));
   if (!columns) {
     throw new MarksError(

@@ -1,9 +1,9 @@
-import { unique } from "../collections";
+import { uniq } from "es-toolkit/array";
 import type { LatLon } from "../geo";
 import { unlessRefused } from "../position";
 import { indexesOf, plainHeading } from "./csvColumns";
 import { numberCells, readPosition } from "./csvPosition";
-import { findTables, type Row, type Table } from "./csvTables";
+import { type CsvRow, type CsvTable, findTables } from "./csvTables";
 import { findPositionsIn, hasHemisphere } from "./csvValues";
 import { type MarkPoint, type Marks, MarksError, noMarks, positionAt, quoted } from "./marks";
 
@@ -44,7 +44,7 @@ export function readCsv(text: string, near?: LatLon): Marks {
 }
 
 /** A row's position, and its cells with those of the position blanked. Undefined if it has none. */
-function locateRow({ number, cells }: Row, table: Table, near?: LatLon) {
+function locateRow({ number, cells }: CsvRow, table: CsvTable, near?: LatLon) {
   const { headings, delimiter } = table;
   const refuse = (cause: string) =>
     new MarksError(`Row ${number}, ${quoted(cells.join(delimiter))}, ${cause}`);
@@ -87,7 +87,7 @@ function isSplitAtDecimalCommas(cells: string[], columns: number[]): boolean {
 }
 
 /** The columns of names, the likeliest first, and those of notes. */
-function findTextColumns({ headings, spellings, rows }: Table) {
+function findTextColumns({ headings, spellings, rows }: CsvTable) {
   const plain = headings.map(plainHeading);
   const positions = spellings.flatMap(indexesOf);
   const matching = (pattern: RegExp) =>
@@ -95,8 +95,8 @@ function findTextColumns({ headings, spellings, rows }: Table) {
       pattern.test(heading) && !positions.includes(index) ? index : [],
     );
   const [names, notes] = [NAMES.flatMap(matching), NOTES.flatMap(matching)];
-  const headingCount = unique(names.map((index) => plain[index])).length;
-  if (spellings.length > 1 && headingCount < unique(names).length) {
+  const headingCount = uniq(names.map((index) => plain[index])).length;
+  if (spellings.length > 1 && headingCount < uniq(names).length) {
     throw new MarksError("This sheet has lists side by side. Put them one below the other.");
   }
   if (names.length > 0) return { names, notes };
@@ -117,7 +117,7 @@ function findTextColumns({ headings, spellings, rows }: Table) {
 /** The name, and a note of every other cell. A cell that is not headed as a note keeps its heading. */
 function readTexts(
   cells: string[],
-  { headings }: Table,
+  { headings }: CsvTable,
   { names, notes }: ReturnType<typeof findTextColumns>,
 ): Pick<MarkPoint, "name" | "note"> {
   const named = names.find((index) => cells[index]);
@@ -125,7 +125,7 @@ function readTexts(
     if (!cell || index === named || notes.includes(index)) return "";
     return headings[index] ? `${headings[index]}: ${cell}` : cell;
   });
-  const lines = [...unique(notes.map((index) => cells[index])), ...details].filter(Boolean);
+  const lines = [...uniq(notes.map((index) => cells[index])), ...details].filter(Boolean);
   return {
     name: named === undefined ? undefined : cells[named],
     note: lines.join("\n") || undefined,

@@ -1,4 +1,4 @@
-import { unique } from "../collections";
+import { uniq } from "es-toolkit/array";
 import { cornersOf, type MarkPoint, type Marks, noMarks } from "./marks";
 import { ZONE_TYPE } from "./writeGpx";
 import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
@@ -41,6 +41,6 @@ export function readGpx(gpx: Element, file: XmlFile): Marks {
 /** Plotters keep a note in either element, and converters copy the name into both. */
 function noteOf(element: Element, name?: string): string | undefined {
   if (!element.desc && !element.cmt) return undefined;
-  const notes = unique([textOf(element, "desc"), textOf(element, "cmt")]);
+  const notes = uniq([textOf(element, "desc"), textOf(element, "cmt")]);
   return notes.filter((note) => note && note !== name).join("\n") || undefined;
 }

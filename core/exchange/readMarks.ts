@@ -1,7 +1,7 @@
+import { sum } from "es-toolkit/math";
 import { strFromU8 } from "fflate";
-import { counted } from "../counted";
+import { counted } from "../format/units";
 import type { LatLon } from "../geo";
-import { sum } from "../math";
 import { isZip, unpackKmz } from "./kmz";
 import { checkFileSize, type Marks, MarksError, MAX_SHAPES, MAX_WAYPOINTS, quoted } from "./marks";
 import { readCsv } from "./readCsv";

@@ -1,9 +1,9 @@
 import { unparse } from "papaparse";
-import { keysOf, tabulate } from "../collections";
+import { type DisplayUnit, displayUnit, type Quantity, type Units } from "../format/units";
 import { type Catch, OBSERVATION_NAMES } from "../records";
 import { SPECIES } from "../species";
 import { formatClock } from "../time";
-import { type DisplayUnit, displayUnit, type Quantity, type Units } from "../units";
+import { keysOf, tabulate } from "../util/collections";
 import type { SpotEntry } from "./entries";
 import { OUTCOME_NAMES, SOLUNAR_NAMES, TIDE_NAMES } from "./names";
 import { hasNoBreakNear, midwaterLabel, NO_BREAK_NEAR, tideHeightM } from "./readings";

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { formatDay, ISO_DAY_FORMAT, typedDaySchema } from "../format/typedTime";
 import { localTime } from "../time";
-import { formatDay, ISO_DAY_FORMAT, typedDaySchema } from "../typedTime";
 
 /** Days such as "2027-08-14", both included. */
 export const dayRangeSchema = z

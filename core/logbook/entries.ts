@@ -1,9 +1,9 @@
 import { portById, timeZoneAt } from "../chart";
+import { ISO_DAY_FORMAT } from "../format/typedTime";
 import { isConfirmed } from "../records";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, localDay, localTime, type Span } from "../time";
-import { ISO_DAY_FORMAT } from "../typedTime";
 import type { DayRange } from "./dayRange";
 
 export type LogKind = "catches" | "observations" | "trips" | "tracks";

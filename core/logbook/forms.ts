@@ -1,15 +1,15 @@
 import { z } from "zod";
 import { timeZoneAt } from "../chart";
-import { keysOf } from "../collections";
+import { formatPosition } from "../format/navigation";
+import { typedMeasureSchema } from "../format/typedMeasure";
+import { typedNumberSchema } from "../format/typedNumber";
+import { DAY_FORMAT, instantOf, typedClockSchema, typedDaySchema } from "../format/typedTime";
+import { type DisplayUnit, displayUnit, type Units } from "../format/units";
 import type { LatLon } from "../geo";
-import { formatPosition } from "../navigationText";
 import { positionFieldSchema } from "../position";
 import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
-import { typedMeasureSchema } from "../typedMeasure";
-import { typedNumberSchema } from "../typedNumber";
-import { DAY_FORMAT, instantOf, typedClockSchema, typedDaySchema } from "../typedTime";
-import { type DisplayUnit, displayUnit, type Units } from "../units";
+import { keysOf } from "../util/collections";
 import { hookDepthUnit } from "./whatWorked";
 
 export interface TimeAndPlace extends LatLon {

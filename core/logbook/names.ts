@@ -1,8 +1,8 @@
-import type { SolunarPhase } from "../almanac";
-import { counted } from "../counted";
+import type { SolunarPhase } from "../conditions/almanac";
+import type { TidePhase } from "../conditions/tides";
+import { counted } from "../format/units";
 import type { Catch } from "../records";
 import { SPECIES } from "../species";
-import type { TidePhase } from "../tides";
 
 export const TIDE_NAMES: Record<TidePhase, string> = {
   rising: "Rising",

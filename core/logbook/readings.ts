@@ -1,8 +1,4 @@
-import { NO_BREAK_NEAR_KM } from "../layers";
-import { compassPoint } from "../navigationText";
-import type { EnvSnapshot, ExtraReadingName, Moment } from "../records";
-import { listReadings, type Reading } from "../snapshot";
-import { formatAge } from "../time";
+import { compassPoint } from "../format/navigation";
 import {
   formatMeasure,
   type Measure,
@@ -10,9 +6,13 @@ import {
   METERS_PER_FOOT,
   MISSING,
   type Units,
-} from "../units";
-import type { WaterMatchRef } from "../waterMatch";
+} from "../format/units";
+import { NO_BREAK_NEAR_KM } from "../ocean/layers";
+import type { EnvSnapshot, ExtraReadingName, Moment } from "../records";
+import type { WaterMatchRef } from "../scoring/waterMatch";
+import { formatAge } from "../time";
 import { SOLUNAR_NAMES } from "./names";
+import { listReadings, type Reading } from "./snapshot";
 
 export interface ShownReading extends Measure {
   label: string;

@@ -6,7 +6,7 @@ import {
   joinBounds,
   type LatLon,
 } from "../geo";
-import { mercatorY, type Viewport } from "../viewport";
+import { mercatorY, type Viewport } from "../geo/viewport";
 import type { TimeAndPlace } from "./forms";
 
 /** About the length of a drift over one piece of structure. */

@@ -1,8 +1,8 @@
-import { keysOf } from "../collections";
-import { sum } from "../math";
+import { sum } from "es-toolkit/math";
+import { type DisplayUnit, displayUnit, formatNumber, type Units } from "../format/units";
 import type { Catch } from "../records";
 import { SPECIES_IDS, type SpeciesId } from "../species";
-import { type DisplayUnit, displayUnit, formatNumber, type Units } from "../units";
+import { keysOf } from "../util/collections";
 import { SOLUNAR_NAMES, TIDE_NAMES } from "./names";
 
 const MAX_BARS = 6;

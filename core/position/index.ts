@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { formatPosition } from "../format/navigation";
 import type { LatLon } from "../geo";
-import { formatPosition } from "../navigationText";
 import { PositionError, readAngle } from "./angle";
 import { asDottedMinutes, EXAMPLES, type Halves, splitHalves, unpackDigits } from "./halves";
 import { anglesInLink } from "./links";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { keysOf } from "../collections";
+import { keysOf } from "../util/collections";
 import { catchSchema, observationSchema } from "./logged";
 import { waypointSchema, zoneSchema } from "./places";
 import { reportSchema } from "./report";

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { keysOf } from "../collections";
 import { speciesIdSchema } from "../species";
+import { keysOf } from "../util/collections";
 import { MAX_NAME_LENGTH, noteSchema, ownedSchema, textUpTo } from "./common";
 import { momentSchema } from "./snapshot";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { solunarPhaseSchema } from "../almanac";
+import { solunarPhaseSchema } from "../conditions/almanac";
+import { tidePhaseSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
-import { tidePhaseSchema } from "../tides";
 import { instantSchema } from "../time";
 
 const amount = z.number().nullable();

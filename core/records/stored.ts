@@ -1,6 +1,6 @@
+import { once } from "es-toolkit/function";
 import { z } from "zod";
-import { tabulate } from "../collections";
-import { lazy } from "../lazy";
+import { tabulate } from "../util/collections";
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "./kinds";
 
 type Path = readonly PropertyKey[];
@@ -8,7 +8,7 @@ type Path = readonly PropertyKey[];
 const MAX_OMISSIONS = 100;
 
 // Every record is parsed at each launch, so each kind's schema is compiled when it is first needed.
-const COMPILED = tabulate(RECORD_KINDS, (kind) => lazy(() => z.compile(RECORD_SCHEMAS[kind]))) as {
+const COMPILED = tabulate(RECORD_KINDS, (kind) => once(() => z.compile(RECORD_SCHEMAS[kind]))) as {
   [Kind in RecordKind]: () => z.ZodType<RecordOf<Kind>>;
 };
 

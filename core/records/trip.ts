@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { boatSchema } from "../boat";
 import { cautionSchema } from "../conditions";
+import { tidePhaseSchema, tideTableSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
-import { tidePhaseSchema, tideTableSchema } from "../tides";
 import { instantSchema } from "../time";
+import { boatSchema } from "./boat";
 import { ownedSchema } from "./common";
 
 export const tripStatusSchema = z.enum(["proposed", "charted", "completed", "discarded"]);
@@ -82,7 +82,7 @@ const timingInputsSchema = z.object({
 export type TimingInputs = z.infer<typeof timingInputsSchema>;
 
 /** What the planner works out. */
-export const planSchema = z.object({
+export const tripPlanSchema = z.object({
   speciesIds: z.array(speciesIdSchema).min(1),
   originPortId: z.string(),
   destination: latLonSchema,
@@ -106,9 +106,9 @@ export const planSchema = z.object({
   /** Absent from a trip that an earlier version stored, until its next check. */
   timingInputs: timingInputsSchema.optional(),
 });
-export type Plan = z.infer<typeof planSchema>;
+export type TripPlan = z.infer<typeof tripPlanSchema>;
 
-export const tripSchema = planSchema.extend({
+export const tripSchema = tripPlanSchema.extend({
   ...ownedSchema.shape,
   status: tripStatusSchema,
   createdAt: instantSchema,

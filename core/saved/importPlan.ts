@@ -1,10 +1,10 @@
 import { str as crc32 } from "crc-32";
-import { unique } from "../collections";
+import { uniq } from "es-toolkit/array";
 import { type MarkPoint, type Marks, MarksError } from "../exchange";
+import { formatPosition } from "../format/navigation";
 import { boundsAround, type LatLon } from "../geo";
-import { formatPosition } from "../navigationText";
 import { MAX_NOTE_LENGTH, type Waypoint, type Zone, zoneSchema } from "../records";
-import type { Draft } from "../sync";
+import type { NewRecord } from "../sync";
 import { roundPosition } from "../tracks";
 import { mirrored, seemsToLackWest } from "./hemisphere";
 import { importIdOf, isImportId } from "./importId";
@@ -25,7 +25,7 @@ export interface ImportChoices {
 
 export type MarkIds = Record<SavedKind, string[]>;
 
-type Planned<Kind extends "waypoints" | "zones"> = Omit<Draft<Kind>, "color"> & { id: string };
+type Planned<Kind extends "waypoints" | "zones"> = Omit<NewRecord<Kind>, "color"> & { id: string };
 
 interface PlannedWaypoint extends Planned<"waypoints"> {
   /** The id of the same mark, which an earlier import put in the east. */
@@ -96,7 +96,7 @@ export async function planImport(
     importedBefore: {
       waypoints: importedIds(newWaypoints.known),
       zones: importedIds(zones.flatMap(({ importKey }) => savedZones.get(importKey) ?? [])),
-      tracks: unique(newTracks.knownIds.filter(isImportId)),
+      tracks: uniq(newTracks.knownIds.filter(isImportId)),
     },
     shortenedNoteCount: added.filter(({ note = "" }) => note.length > MAX_NOTE_LENGTH).length,
     garbledTexts: garbledTextsIn(added),
@@ -156,7 +156,7 @@ function planWaypoints(
 }
 
 function importedIds(marks: (Waypoint | Zone)[]): string[] {
-  return unique(marks.flatMap(({ id, importKey }) => (importKey ? id : [])));
+  return uniq(marks.flatMap(({ id, importKey }) => (importKey ? id : [])));
 }
 
 function garbledTextsIn(marks: { name: string; note?: string }[]): string[] {
@@ -164,7 +164,7 @@ function garbledTextsIn(marks: { name: string; note?: string }[]): string[] {
   const lines = marks
     .filter(({ name, note }) => isGarbled(name) || isGarbled(note))
     .flatMap(({ name, note = "" }) => [name, ...note.split("\n")]);
-  return unique(lines.filter(isGarbled));
+  return uniq(lines.filter(isGarbled));
 }
 
 /**

@@ -1,5 +1,5 @@
-import { inBatches } from "../collections";
-import { sum } from "../math";
+import { chunk } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
 import { MAX_CHUNK_POINTS } from "../records";
 import type { Editor } from "../sync";
 import type { ImportPlan } from "./importPlan";
@@ -21,14 +21,14 @@ export async function saveImport(
   beforeStep: (share: number) => Promise<void>,
 ): Promise<void> {
   const colored = <Item>(items: Item[]) =>
-    inBatches(
+    chunk(
       items.map((item) => ({ ...item, color })),
       RECORDS_PER_STEP,
     );
   const [waypointSteps, zoneSteps] = [colored(waypoints), colored(zones)];
   const chunked = tracks.map(({ draft, points }) => ({
     draft,
-    chunks: inBatches(points, MAX_CHUNK_POINTS),
+    chunks: chunk(points, MAX_CHUNK_POINTS),
   }));
   const total =
     waypointSteps.length + zoneSteps.length + sum(chunked.map(({ chunks }) => chunks.length + 1));

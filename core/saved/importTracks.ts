@@ -1,7 +1,7 @@
 import { str as crc32 } from "crc-32";
 import type { Marks } from "../exchange";
 import type { Track, TrackPoint } from "../records";
-import type { Draft } from "../sync";
+import type { NewRecord } from "../sync";
 import { lengthNm, roundPosition } from "../tracks";
 import { importIdOf } from "./importId";
 import { fittedName } from "./names";
@@ -13,7 +13,7 @@ export interface SavedTracks {
 
 /** A draft with a saved track's id completes that track, whose import was interrupted. */
 export interface PlannedTrack {
-  draft: Draft<"tracks"> & { id: string };
+  draft: NewRecord<"tracks"> & { id: string };
   points: TrackPoint[];
 }
 
@@ -26,7 +26,7 @@ interface Lookalike {
 export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, now: number) {
   // Only tracks with the same start and length are read and compared.
   const lookalikes = new Map<string, Lookalike[]>();
-  function lookalikesOf({ start, distanceNm }: Draft<"tracks">): Lookalike[] {
+  function lookalikesOf({ start, distanceNm }: NewRecord<"tracks">): Lookalike[] {
     const key = `${start?.lat} ${start?.lon} ${distanceNm.toFixed(3)}`;
     const found = lookalikes.get(key) ?? [];
     lookalikes.set(key, found);

@@ -1,8 +1,8 @@
 import { withMargin } from "../chart/view";
 import { type Bounds, boundsAround, boundsContain, boundsOverlap, type LatLon } from "../geo";
+import { mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { clustersIn } from "../logbook";
 import type { Waypoint, Zone } from "../records";
-import { mercatorY, type Viewport, zoomOf } from "../viewport";
 
 const MOST_SINGLE_WAYPOINTS = 40;
 const MOST_ZONES = { count: 40, corners: 4000 };

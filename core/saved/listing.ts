@@ -1,6 +1,6 @@
 import type { LatLon } from "../geo";
-import { RADIANS_PER_DEGREE } from "../math";
 import type { Stored } from "../sync";
+import { RADIANS_PER_DEGREE } from "../util/math";
 
 export type SavedKind = "waypoints" | "zones" | "tracks";
 export type SavedMark = { [Kind in SavedKind]: { kind: Kind; record: Stored<Kind> } }[SavedKind];

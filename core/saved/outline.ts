@@ -1,6 +1,6 @@
 import { getAreaOfPolygon } from "geolib";
 import { distanceNm, type LatLon, METERS_PER_NM } from "../geo";
-import { lerp } from "../math";
+import { lerp } from "../util/math";
 
 /** Keeps rounding from making two sides on one line seem to cross. */
 const ROUNDING = 1e-24;

@@ -1,5 +1,5 @@
+import { uniq } from "es-toolkit/array";
 import { ApiError, parseOrRefuse } from "../api/errors";
-import { tabulate, unique } from "../collections";
 import {
   parseStoredRecord,
   RECORD_KINDS,
@@ -10,9 +10,16 @@ import {
   trackChunkSchema,
   type TrackPoint,
 } from "../records";
-import { type Edit, type EditContent, type Fields, linkedFields, setFields } from "./edits";
+import {
+  type Edit,
+  type EditContent,
+  type Fields,
+  linkedFields,
+  setFields,
+} from "../records/edits";
+import { diffParts, mergesByParts } from "../records/parts";
+import { tabulate } from "../util/collections";
 import { type Entry, fieldsOf, isGone, withEdit } from "./entry";
-import { diffParts, mergesByParts } from "./parts";
 import type { Replica, Revision } from "./replica";
 import { removeChunks } from "./trackPoints";
 
@@ -23,12 +30,12 @@ export type EditableKind = CreatableKind | "trips";
  * With an id of the caller's own, creating a record that exists, here or on another device, changes
  * nothing, and creating one that was deleted brings it back as the draft has it.
  */
-export type Draft<Kind extends CreatableKind> = Omit<RecordOf<Kind>, "id" | "userId"> & {
+export type NewRecord<Kind extends CreatableKind> = Omit<RecordOf<Kind>, "id" | "userId"> & {
   id?: string;
 };
 
 /** A field that is present and undefined is cleared. */
-export type Patch<Kind extends EditableKind> = Kind extends "trips"
+export type RecordPatch<Kind extends EditableKind> = Kind extends "trips"
   ? Pick<RecordOf<"trips">, "status">
   : Partial<Omit<RecordOf<Kind>, "id" | "userId">>;
 
@@ -85,7 +92,7 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
   }
 
   async function deleteMany(kind: RecordKind, ids: readonly string[]): Promise<void> {
-    await replica.commitInBatches(unique(ids).map((id) => deletionOf(kind, id)));
+    await replica.commitInBatches(uniq(ids).map((id) => deletionOf(kind, id)));
     if (kind === "tracks") await removeChunks(replica, ids);
   }
 
@@ -93,7 +100,7 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
     /** Refuses the whole list, before saving any, if one draft breaks its schema. */
     async create<Kind extends CreatableKind>(
       kind: Kind,
-      drafts: readonly Draft<Kind>[],
+      drafts: readonly NewRecord<Kind>[],
       onProgress?: (saved: number) => void,
     ): Promise<RecordOf<Kind>[]> {
       const records = drafts.map((draft) =>
@@ -108,8 +115,8 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
     update<Kind extends EditableKind>(
       kind: Kind,
       id: string,
-      patch: Patch<Kind>,
-      seen?: Patch<Kind>,
+      patch: RecordPatch<Kind>,
+      seen?: RecordPatch<Kind>,
     ) {
       function revise(entry: Entry | null) {
         if (!entry || isGone(entry)) throw new ApiError("not-found", "This has been deleted.");
@@ -131,9 +138,9 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
     async addTrackChunk(trackId: string, index: number, points: readonly TrackPoint[]) {
       const address = { kind: "trackChunks" as const, id: `${trackId}_${index}` };
       const chunk = parseOrRefuse(trackChunkSchema, { ...address, userId, trackId, index, points });
-      const [existing] = await replica.shelf.read([address]);
+      const [existing] = await replica.recordStorage.read([address]);
       if (existing) return;
-      await replica.shelf.writePoints(chunk.id, chunk.points);
+      await replica.recordStorage.writePoints(chunk.id, chunk.points);
       await replica.commit([creationOf(address.kind, { ...chunk, points: [] }, false)]);
     },
 

@@ -9,9 +9,9 @@ import {
   type Fields,
   fieldsSchema,
   isBlank,
-} from "./edits";
-import { combinePartChanges } from "./parts";
-import { isApplied, MAX_EDITS } from "./stamps";
+} from "../records/edits";
+import { combinePartChanges } from "../records/parts";
+import { isApplied, MAX_EDITS } from "../records/stamps";
 
 /** A record and its place in the queue, stored as one value so that no crash can part them. */
 export const entrySchema = z.object({

@@ -1,7 +1,7 @@
 export { createEditor } from "./editor";
-export type { CreatableKind, Draft, EditableKind, Editor, Patch } from "./editor";
+export type { CreatableKind, EditableKind, Editor, NewRecord, RecordPatch } from "./editor";
 export type { Stored, SyncMarks } from "./entry";
-export { synchronize } from "./exchange";
+export { type Device, openRecordStorage } from "./recordStorage";
 export { Replica } from "./replica";
-export { type Device, openShelf } from "./shelf";
-export { countChunks, pointsOf } from "./trackPoints";
+export { synchronize } from "./synchronize";
+export { countChunks, loadTrackPoints } from "./trackPoints";

@@ -1,4 +1,4 @@
-import { inBatches } from "../collections";
+import { chunk } from "es-toolkit/array";
 import { type Line, Page } from "./page";
 
 /** The part of AsyncStorage that is used. */
@@ -167,13 +167,13 @@ export class PagedTexts {
     const keys = await storage.getAllKeys();
     const under = (start: string) => keys.filter((key) => key.startsWith(start));
 
-    for (const batch of inBatches(under(prefix), KEYS_PER_READ.pages)) {
+    for (const batch of chunk(under(prefix), KEYS_PER_READ.pages)) {
       for (const [key, stored] of await storage.multiGet(batch)) {
         // One that was saved during the read is newer than what was read.
         if (stored !== null && !this.pages.has(key)) await this.addPage(key, stored);
       }
     }
-    for (const batch of inBatches(under(singlesPrefix), KEYS_PER_READ.singles)) {
+    for (const batch of chunk(under(singlesPrefix), KEYS_PER_READ.singles)) {
       for (const [key, stored] of await storage.multiGet(batch)) {
         if (stored === null) continue;
         const single = new Page(key);

@@ -47,7 +47,7 @@ export async function receiveReply(replica: Replica, batch: Outgoing[], reply: S
 
   // Kinds that only a newer version knows are stored like any other, for it to find.
   const unknown = reply.copies.filter((copy) => !isOfKnownKind(copy));
-  await replica.shelf.write(
+  await replica.recordStorage.write(
     unknown.map((copy) => ({ ...copy, entry: withServerCopy(null, copy) })),
   );
 
@@ -62,7 +62,7 @@ export async function receiveReply(replica: Replica, batch: Outgoing[], reply: S
 async function settleFiles(replica: Replica, copy: ServerCopy): Promise<ServerCopy> {
   const { kind, id, fields } = copy;
   if (fields && kind === "trackChunks") {
-    await replica.shelf.writePoints(id, fields.points);
+    await replica.recordStorage.writePoints(id, fields.points);
     return { ...copy, fields: { ...fields, points: [] } };
   }
   if (fields) return copy;
@@ -72,6 +72,7 @@ async function settleFiles(replica: Replica, copy: ServerCopy): Promise<ServerCo
   const wasCreatedAgain = kind !== "trackChunks" && entry !== null && !isGone(entry);
   if (wasCreatedAgain) return copy;
   if (kind === "tracks") await removeChunks(replica, [id]);
-  if (KINDS_WITH_FILES.includes(kind) && table.has(id)) await replica.shelf.removeAttachments(id);
+  if (KINDS_WITH_FILES.includes(kind) && table.has(id))
+    await replica.recordStorage.removeAttachments(id);
   return copy;
 }

@@ -1,10 +1,11 @@
+import { chunk } from "es-toolkit/array";
+import pLimit from "p-limit";
 import type { Address } from "../api/sync";
-import { inBatches, tabulate } from "../collections";
-import { createQueue } from "../queue";
 import { RECORD_KINDS, type RecordKind } from "../records";
+import { tabulate } from "../util/collections";
 import type { Entry } from "./entry";
-import type { EntryWrite, Shelf } from "./shelf";
-import { Table } from "./table";
+import type { EntryWrite, RecordStorage } from "./recordStorage";
+import { RecordTable } from "./table";
 
 /** Few enough that reading or writing them does not hold up the screen, or a catch. */
 const STORAGE_BATCH = 200;
@@ -14,17 +15,17 @@ export interface Revision extends Address, Pick<EntryWrite, "isNew"> {
   revise(entry: Entry | null): Entry | null;
 }
 
-type Tables = { [Kind in RecordKind]: Table<Kind> };
+type Tables = { [Kind in RecordKind]: RecordTable<Kind> };
 
 /** A phone's copy of an account's records. Memory shows only what the disk already holds. */
 export class Replica {
-  readonly tables = tabulate(RECORD_KINDS, (kind) => new Table(kind)) as Tables;
+  readonly tables = tabulate(RECORD_KINDS, (kind) => new RecordTable(kind)) as Tables;
   isLoaded = false;
   private loading: Promise<void> | null = null;
-  private readonly inTurn = createQueue();
+  private readonly inTurn = pLimit(1);
 
   constructor(
-    readonly shelf: Shelf,
+    readonly recordStorage: RecordStorage,
     private readonly onChange: () => void,
     /** Runs when the server turns out to have been restored from a backup, until it has once succeeded. */
     readonly onServerRestored: () => Promise<void> = async () => {},
@@ -46,7 +47,7 @@ export class Replica {
   /** For any number of revisions. Other saves get their turn between its batches. */
   async commitInBatches(revisions: readonly Revision[], onProgress?: (done: number) => void) {
     let done = 0;
-    for (const batch of inBatches(revisions, STORAGE_BATCH)) {
+    for (const batch of chunk(revisions, STORAGE_BATCH)) {
       await this.commit(batch);
       done += batch.length;
       onProgress?.(done);
@@ -55,9 +56,9 @@ export class Replica {
 
   private async readAll(): Promise<void> {
     for (const kind of RECORD_KINDS) {
-      const ofKind = (await this.shelf.listIds(kind)).map((id) => ({ kind, id }));
-      for (const batch of inBatches(ofKind, STORAGE_BATCH)) {
-        await this.shelf.yieldTurn();
+      const ofKind = (await this.recordStorage.listIds(kind)).map((id) => ({ kind, id }));
+      for (const batch of chunk(ofKind, STORAGE_BATCH)) {
+        await this.recordStorage.yieldTurn();
         await this.readMissing(batch);
       }
       if (ofKind.length > 0) this.onChange();
@@ -65,13 +66,13 @@ export class Replica {
     this.isLoaded = true;
     this.onChange();
     // On a full disk the records stay where they are, and the next launch tries again.
-    await this.inTurn(this.shelf.tidy).catch(() => {});
+    await this.inTurn(this.recordStorage.tidy).catch(() => {});
   }
 
   private async readMissing(addresses: readonly Address[]): Promise<void> {
     const isMissing = ({ kind, id }: Address) => !this.tables[kind].has(id);
     const missing = addresses.filter(isMissing);
-    const found = await this.shelf.read(missing);
+    const found = await this.recordStorage.read(missing);
     // One that was saved during the read is newer than what was read.
     missing.forEach((address, index) => {
       if (isMissing(address)) this.tables[address.kind].put(address.id, found[index]);
@@ -86,17 +87,17 @@ export class Replica {
       const before = this.tables[kind].entries.get(id) ?? null;
       const entry = revise(before);
       const isDamaged = !before && this.tables[kind].unreadable.has(id);
-      if (isDamaged) await this.shelf.setAside({ kind, id });
+      if (isDamaged) await this.recordStorage.setAside({ kind, id });
       if (entry !== before || isDamaged) changed.push({ kind, id, entry, isNew });
     }
     if (changed.length === 0) return;
 
     try {
-      await this.shelf.write(changed);
+      await this.recordStorage.write(changed);
       for (const { kind, id, entry } of changed) this.tables[kind].put(id, entry);
     } catch (error) {
       // A disk that fills up may have taken a part of the batch.
-      const found = await this.shelf.read(changed);
+      const found = await this.recordStorage.read(changed);
       changed.forEach(({ kind, id }, index) => this.tables[kind].put(id, found[index]));
       throw error;
     } finally {

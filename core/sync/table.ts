@@ -1,9 +1,9 @@
 import type { RecordKind } from "../records";
 import { type Entry, isGone, isUnsynced, type Stored, viewOf } from "./entry";
-import { type Found, UNREADABLE } from "./shelf";
+import { type Found, UNREADABLE } from "./recordStorage";
 
 /** One kind's records in memory, indexed so that no save or sync has to look through them all. */
-export class Table<Kind extends RecordKind> {
+export class RecordTable<Kind extends RecordKind> {
   readonly entries = new Map<string, Entry>();
   readonly records = new Map<string, Stored<Kind>>();
   /** Has something to tell or to ask the server. */

@@ -22,13 +22,13 @@ export function countChunks(replica: Replica, trackId: string) {
  * A track's points. A chunk that has not arrived leaves a break in the line. So does one whose file
  * is damaged, until the next sync has fetched it again.
  */
-export async function pointsOf(replica: Replica, trackId: string): Promise<TrackPoint[]> {
+export async function loadTrackPoints(replica: Replica, trackId: string): Promise<TrackPoint[]> {
   await replica.load();
   const points: TrackPoint[] = [];
   const damaged: string[] = [];
   let expected = 0;
   for (const { id, index } of chunksOf(replica, trackId)) {
-    const read = await replica.shelf.readPoints(id);
+    const read = await replica.recordStorage.readPoints(id);
     if (!read) damaged.push(id);
     const [first, ...rest] = read ?? [];
     if (!first) continue;
@@ -52,5 +52,5 @@ export async function removeChunks(replica: Replica, trackIds: readonly string[]
   const deleted = new Set(trackIds);
   const chunks = replica.tables.trackChunks.list().filter(({ trackId }) => deleted.has(trackId));
   await replica.commit(chunks.map(({ id }) => ({ kind: "trackChunks", id, revise: () => null })));
-  for (const { id } of chunks) await replica.shelf.removeAttachments(id);
+  for (const { id } of chunks) await replica.recordStorage.removeAttachments(id);
 }

@@ -1,8 +1,8 @@
+import { sum } from "es-toolkit/math";
 import simplify from "simplify-js";
 import { withMargin } from "../chart/view";
 import { type Bounds, boundsAround, boundsOverlap, type LatLon } from "../geo";
-import { sum } from "../math";
-import { mercatorY, type Viewport, zoomOf } from "../viewport";
+import { mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { type LinePoint, segmentsOf } from "./points";
 
 /** For each track in a view. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { FORMAT_VERSION } from "../formatVersion";
 import { type TrackPoint, trackPointSchema, trackSchema } from "../records";
+import { FORMAT_VERSION } from "../records/formatVersion";
 
 // A recording is one file of JSON lines: a head, the points, and at last a stop. Each line begins
 // with its line break, so one that a crash cut short spoils no other.
@@ -8,16 +8,16 @@ export const STOP_LINE = '\n"stopped"';
 
 const headSchema = trackSchema.pick({ id: true, name: true, startedAt: true, tripId: true });
 const headLineSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), head: headSchema });
-export type Head = z.infer<typeof headSchema>;
+export type JournalHead = z.infer<typeof headSchema>;
 
 export interface Journal {
-  head: Head;
+  head: JournalHead;
   points: readonly TrackPoint[];
   distanceNm: number;
   isStopped: boolean;
 }
 
-export function headLine(head: Head): string {
+export function headLine(head: JournalHead): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, head });
 }
 

@@ -1,12 +1,19 @@
+import { chunk } from "es-toolkit/array";
 import { strFromU8, strToU8 } from "fflate";
 import { ApiError } from "../api/errors";
-import { inBatches } from "../collections";
 import { MAX_CHUNK_POINTS, type TrackPoint } from "../records";
-import type { Draft, Patch } from "../sync";
+import type { NewRecord, RecordPatch } from "../sync";
 import { DAY_MS, MINUTE_MS } from "../time";
-import { type Head, headLine, type Journal, pointLines, readJournal, STOP_LINE } from "./journal";
+import { createFixFilter, type TrackFix } from "./fixFilter";
+import {
+  headLine,
+  type Journal,
+  type JournalHead,
+  pointLines,
+  readJournal,
+  STOP_LINE,
+} from "./journal";
 import { lengthNm, roundPosition } from "./points";
-import { createSieve, type TrackFix } from "./sieve";
 
 const LONGEST_SILENCE_MS = DAY_MS;
 const LONGEST_TRACK_MS = 7 * DAY_MS;
@@ -20,8 +27,8 @@ interface RecorderDevice {
     append(path: string, bytes: Uint8Array): Promise<void>;
     remove(path: string): Promise<void>;
   };
-  createTrack(draft: Draft<"tracks">): Promise<unknown>;
-  updateTrack(id: string, patch: Patch<"tracks">): Promise<void>;
+  createTrack(draft: NewRecord<"tracks">): Promise<unknown>;
+  updateTrack(id: string, patch: RecordPatch<"tracks">): Promise<void>;
   addChunk(id: string, index: number, points: readonly TrackPoint[]): Promise<void>;
   /** The last step of stopping. After a crash it runs again. */
   onStopped(journal: Journal): Promise<void>;
@@ -42,7 +49,7 @@ export function isOver({ head, points, isStopped }: Journal, now: number): boole
 export class Recorder {
   /** Undefined until the disk has been read. */
   private journal: Journal | null | undefined;
-  private sift = createSieve(undefined);
+  private sift = createFixFilter(undefined);
   private published = { chunks: 0, wholeNm: -1 };
 
   constructor(private readonly device: RecorderDevice) {}
@@ -54,13 +61,13 @@ export class Recorder {
     const found = bytes && readJournal(strFromU8(bytes));
     if (bytes && !found) await files.write(`${journalPath}.unreadable`, bytes);
     if (found?.points.length === 0) await createTrack({ ...found.head, distanceNm: 0 });
-    this.sift = createSieve(found?.points.at(-1));
+    this.sift = createFixFilter(found?.points.at(-1));
     this.published = { chunks: 0, wholeNm: -1 };
     return (this.journal = found && { ...found, distanceNm: lengthNm(found.points) });
   }
 
   /** First finishes any recording that is left over. */
-  async start(head: Head): Promise<void> {
+  async start(head: JournalHead): Promise<void> {
     await this.stop();
     this.journal = undefined;
     await this.device.files.write(this.device.journalPath, strToU8(headLine(head)));
@@ -120,7 +127,7 @@ export class Recorder {
       endedAt: isStopped ? (points.at(-1)?.t ?? startedAt) : undefined,
       distanceNm,
     });
-    const sealed = inBatches(points, MAX_CHUNK_POINTS).slice(0, chunks);
+    const sealed = chunk(points, MAX_CHUNK_POINTS).slice(0, chunks);
     for (let index = this.published.chunks; index < sealed.length; index++) {
       await this.device.addChunk(head.id, index, sealed[index]);
     }

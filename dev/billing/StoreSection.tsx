@@ -1,4 +1,4 @@
-import { refreshEntitlement, useEntitlement, useIsPro } from "@/billing/entitlement";
+import { refreshEntitlement, useEntitlement, useIsPro } from "@/access/entitlement";
 import { currentUid, useAccount } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { Chips } from "@/ui/Chips";

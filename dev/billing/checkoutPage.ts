@@ -1,13 +1,14 @@
+import { TRIAL_DAYS } from "@core/account/plans";
 import { CHECKOUT_DONE, checkoutEvent } from "@core/api/billing";
-import { TRIAL_DAYS } from "@core/plans";
 import { URLS } from "@dev/stack/place";
-import { devClock } from "@dev/stack/platform";
 import { plainPage } from "@dev/stack/plainPage";
+import { devClock } from "@dev/stack/platform";
 import { CHECKOUT_AUDIENCE, type CheckoutClaims } from "@functions/billing/checkout";
 import axios from "axios";
 import { type ErrorRequestHandler, type Request, Router } from "express";
 import { JsonWebTokenError, verify } from "jsonwebtoken";
-import { signedEvent } from "./checkoutEvents";
+import { randomUUID } from "node:crypto";
+import { Webhook } from "standardwebhooks";
 import { SAMPLE_PRICES } from "./prices";
 import { type Sale, standingOf } from "./sale";
 import { DEV_CHECKOUT } from "./services";
@@ -62,3 +63,22 @@ const refuseBadToken: ErrorRequestHandler = (error, _request, response, next) =>
   response.status(403).send(page("<p>This link has ended. Close it and start again.</p>"));
 };
 checkoutPages.use(refuseBadToken);
+
+type Standing = ReturnType<typeof standingOf> & { id: string };
+
+/** The checkout's webhook call, as docs/billing.md lays it down. */
+export function signedEvent(standing: Standing, changedAt = Date.now(), sentAt = new Date()) {
+  const body = {
+    type: "subscription.updated",
+    timestamp: new Date(changedAt).toISOString(),
+    data: { ...standing, expiresAt: new Date(standing.expiresAt).toISOString() },
+  };
+  const id = randomUUID();
+  const signature = new Webhook(DEV_CHECKOUT.webhookSecret).sign(id, sentAt, JSON.stringify(body));
+  const headers = {
+    "webhook-id": id,
+    "webhook-timestamp": String(Math.floor(sentAt.getTime() / 1000)),
+    "webhook-signature": signature,
+  };
+  return { body, headers };
+}

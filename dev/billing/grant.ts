@@ -1,6 +1,6 @@
-import { entitlementFrom } from "@core/entitlement";
-import { FORMAT_VERSION } from "@core/formatVersion";
-import { TRIAL_DAYS } from "@core/plans";
+import { entitlementFrom } from "@core/account/entitlement";
+import { TRIAL_DAYS } from "@core/account/plans";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { DAY_MS } from "@core/time";
 import type { TestPlan } from "@dev/logins";
 import { entitlementDoc } from "@functions/billing/entitlements";

@@ -1,10 +1,10 @@
-import { type Plan, TRIAL_DAYS } from "@core/plans";
+import { type BillingPeriod, TRIAL_DAYS } from "@core/account/plans";
 import { DAY_MS } from "@core/time";
 
-const PERIOD_DAYS: Record<Plan, number> = { yearly: 365, monthly: 30 };
+const PERIOD_DAYS: Record<BillingPeriod, number> = { yearly: 365, monthly: 30 };
 
 export interface Sale {
-  plan: Plan;
+  plan: BillingPeriod;
   buyerId: string | null;
   withTrial: boolean;
   soldAt: number;

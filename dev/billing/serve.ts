@@ -1,7 +1,7 @@
 import { appleNotice } from "@core/api/billing";
 import { URLS } from "@dev/stack/place";
 import type { StandIn } from "@dev/stack/standIn";
-import { subscriptionsQuery } from "@functions/billing/ledger";
+import { subscriptionsQuery } from "@functions/billing/purchases";
 import axios from "axios";
 import { randomUUID } from "node:crypto";
 import { checkoutPages } from "./checkoutPage";

@@ -1,5 +1,5 @@
+import type { Store } from "@core/account/plans";
 import { ApiError } from "@core/api/errors";
-import type { Store } from "@core/plans";
 import { URLS } from "@dev/stack/place";
 import type { AppleServer, BillingServices } from "@functions/billing/services";
 import axios from "axios";

@@ -1,8 +1,8 @@
-import { savedState } from "@/services/savedState";
 import type { StoreBilling, StorePurchase } from "@/services/storeBilling";
+import { storedState } from "@/services/storedState";
 import { readStore } from "@/services/useStore";
 import { confirm } from "@/ui/Confirm";
-import { PLANS, TRIAL_DAYS } from "@core/plans";
+import { PLANS, TRIAL_DAYS } from "@core/account/plans";
 import { standIns } from "@dev/device/urls";
 import { exposeToTests } from "@dev/testHooks";
 import { z } from "zod";
@@ -14,7 +14,7 @@ const TITLE = "Stand-in store";
 export const MANNERS = ["working", "slow", "refusing"] as const;
 
 /** The store account that this phone is signed in to. */
-export const fakeStoreState = savedState(
+export const fakeStoreState = storedState(
   "dev-store",
   z.object({
     manner: z.enum(MANNERS).default("working"),

@@ -1,9 +1,9 @@
 import { PORTS } from "@core/chart";
 import type { Alert, BarReport, ZoneForecast } from "@core/conditions";
-import { unique } from "@core/collections";
 import { distanceNm, type LatLon } from "@core/geo";
 import { HOUR_MS, localTime, PACIFIC_ZONE, startOfHour } from "@core/time";
 import type { MarineZone } from "@functions/conditions/services";
+import { uniq } from "es-toolkit/array";
 
 const FAR_ZONE: MarineZone = { id: "PZZ800", name: "Beyond 60 nm", kind: "offshore" };
 
@@ -22,7 +22,7 @@ export function galeWarning(now: number): Alert {
   return {
     event: "Gale Warning",
     area: "Northwest coastal and inland waters",
-    zoneIds: unique([...zoneIds.flatMap((id) => id ?? []), FAR_ZONE.id]),
+    zoneIds: uniq([...zoneIds.flatMap((id) => id ?? []), FAR_ZONE.id]),
     description: `What: ${GALE}\nImpacts: Strong winds and steep seas could capsize or damage vessels.`,
     start: startOfHour(now),
     end: startOfHour(now) + 48 * HOUR_MS,
@@ -57,7 +57,7 @@ export function sampleForecast({ kind }: MarineZone, now: number, isRough: boole
 }
 
 export function sampleBars(now: number, isRough: boolean): BarReport[] {
-  return unique(PORTS.flatMap(({ bar }) => bar ?? [])).map((bar) => ({
+  return uniq(PORTS.flatMap(({ bar }) => bar ?? [])).map((bar) => ({
     name: bar.replace(/ (Bar|Entrance.*)$/, ""),
     reportedAt: startOfHour(now) - HOUR_MS,
     status: isRough ? "restricted" : "unrestricted",

@@ -1,6 +1,5 @@
-import type { BackgroundLocationService } from "@/services/backgroundLocation";
-import type { Fix } from "@/services/location";
-import { savedState } from "@/services/savedState";
+import type { BackgroundLocationService, Fix } from "@/services/location";
+import { storedState } from "@/services/storedState";
 import { bearingTo, distanceNm, travel } from "@core/geo";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
@@ -13,7 +12,7 @@ const STEP_MS = (STEP_NM / CRUISE_KT) * HOUR_MS;
 /** How long a lost fix is taken to have been lost. */
 const OUTAGE_MS = 30 * MINUTE_MS;
 
-const receiverState = savedState(
+const receiverState = storedState(
   "dev-background-location",
   z.object({
     wasAsked: z.boolean().default(false),

@@ -1,11 +1,11 @@
-import { savedState } from "@/services/savedState";
+import { storedState } from "@/services/storedState";
 import { refreshNow } from "@/services/useNow";
 import type { Clock } from "@core/time";
 import { exposeToTests } from "@dev/testHooks";
 import { z } from "zod";
 import { standIns } from "./urls";
 
-export const clockState = savedState("dev-clock", z.object({ offsetMs: z.int().default(0) }));
+export const clockState = storedState("dev-clock", z.object({ offsetMs: z.int().default(0) }));
 
 export const shiftedClock: Clock = { now: () => Date.now() + clockState.offsetMs };
 

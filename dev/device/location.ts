@@ -1,5 +1,5 @@
 import type { Fix, LocationService } from "@/services/location";
-import { savedState } from "@/services/savedState";
+import { storedState } from "@/services/storedState";
 import { type LatLon, latLonSchema } from "@core/geo";
 import { exposeToTests } from "@dev/testHooks";
 import { subscribe } from "valtio";
@@ -10,7 +10,7 @@ const FIX_EVERY_MS = 3000;
 export const OFF_WESTPORT = { lat: 46.72, lon: -124.95 };
 
 /** A boat with no position is a receiver that never gets a fix. */
-export const boatState = savedState(
+export const boatState = storedState(
   "dev-boat",
   z.object({
     isAllowed: z.boolean().default(true),

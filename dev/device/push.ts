@@ -1,5 +1,5 @@
 import type { PushService } from "@/services/push";
-import { savedState } from "@/services/savedState";
+import { storedState } from "@/services/storedState";
 import { readStore } from "@/services/useStore";
 import { showToast } from "@/ui/Toast";
 import { exposeToTests } from "@dev/testHooks";
@@ -15,7 +15,7 @@ const reminderSchema = z.object({
   path: z.string(),
   time: z.number(),
 });
-const pushState = savedState(
+const pushState = storedState(
   "dev-push",
   z.object({ scheduled: z.array(reminderSchema).default(() => []) }),
 );

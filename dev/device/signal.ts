@@ -1,9 +1,9 @@
-import { savedState } from "@/services/savedState";
+import { storedState } from "@/services/storedState";
 import type { Endpoint } from "@core/api/endpoint";
 import { z } from "zod";
 import { URLS } from "./urls";
 
-export const signalState = savedState(
+export const signalState = storedState(
   "dev-signal",
   z.object({ hasSignal: z.boolean().default(true) }),
 );

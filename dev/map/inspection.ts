@@ -1,5 +1,5 @@
-import { keysOf, tabulate } from "@core/collections";
 import type { Bounds } from "@core/geo";
+import { keysOf, tabulate } from "@core/util/collections";
 import { exposeToTests } from "@dev/testHooks";
 import type * as Leaflet from "leaflet";
 import { useEffect } from "react";

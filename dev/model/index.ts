@@ -1,4 +1,4 @@
-import type { Model } from "@functions/model/model";
+import type { Model } from "@functions/model/ask";
 import { isModelDown } from "./outage";
 import { reportScript } from "./report";
 import type { Script } from "./script";

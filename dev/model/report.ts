@@ -1,5 +1,5 @@
 import type { SectionId } from "@core/records";
-import { type Draft, PLACEHOLDER } from "@core/report";
+import { PLACEHOLDER, type ReportDraft } from "@core/trips/report";
 import { REPORT_TASK_NAME, type ReportInput } from "@functions/reports/task";
 import type { Script } from "./script";
 
@@ -129,7 +129,7 @@ const WRITERS: Record<SectionId, (sheet: Sheet) => string[]> = {
   safety,
 };
 
-export const reportScript: Script<ReportInput, Draft> = {
+export const reportScript: Script<ReportInput, ReportDraft> = {
   task: REPORT_TASK_NAME,
   answer(input) {
     const write = (id: SectionId) => WRITERS[id](readSheet(input)).filter(Boolean).join("\n\n");

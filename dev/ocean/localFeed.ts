@@ -1,5 +1,5 @@
-import type { Region } from "@core/regions";
-import { forecastWindow } from "@core/sampling";
+import type { Region } from "@core/geo/regions";
+import { forecastWindow } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS, type Span, startOfHour } from "@core/time";
 import type { Feed, GridProduct } from "@functions/feeds/feed";
 

@@ -1,11 +1,15 @@
-import { METERS_PER_NM } from "@core/geo";
-import { type LayerId, NO_ECHO_DBZ } from "@core/layers";
-import type { Step } from "@core/tiles";
+import { type Bounds, boundsOverlap, METERS_PER_NM } from "@core/geo";
+import { boundsOfGrid } from "@core/geo/grid";
+import { type LayerId, NO_ECHO_DBZ } from "@core/ocean/layers";
+import type { Step } from "@core/ocean/tiles";
 import { HOUR_MS, localTime, startOfHour } from "@core/time";
 import type { Feed, GridProduct } from "@functions/feeds/feed";
 import type { Slice } from "@functions/feeds/formats/dataset";
+import { readNetcdf } from "@functions/feeds/formats/netcdf3";
+import { cropGrid, mapGrid } from "@functions/feeds/formats/plane";
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
 import { forecastSpan, latestScans, localFeed } from "./localFeed";
-import { type ReadRecording, recordingsOver } from "./recordingFiles";
 
 const toKnots = (metersPerSecond: number) => (metersPerSecond * 3600) / METERS_PER_NM;
 const toDepth = (elevation: number) => (elevation < 0 ? -elevation : NaN);
@@ -89,4 +93,19 @@ function stepsFrom(first: number, bands: Slice[][]): Step[] {
 function clearestFirst(passes: Slice[]): Slice[] {
   const gapsIn = ({ grid }: Slice) => grid.values.filter(Number.isNaN).length;
   return passes.sort((a, b) => gapsIn(a) - gapsIn(b));
+}
+
+export type ReadRecording = ReturnType<typeof recordingsOver>;
+
+/** Reads a variable's grids, cropped to an area. There are none if the file is absent or lies elsewhere. */
+function recordingsOver(bounds: Bounds, folder: string) {
+  // A file that was cut for the next region up or down the coast still reaches over the border.
+  const interior = { ...bounds, south: bounds.south + 1, north: bounds.north - 1 };
+
+  return (name: string, variable: string, convert = (value: number) => value): Slice[] => {
+    const file = path.join(folder, name);
+    return (existsSync(file) ? readNetcdf(readFileSync(file), variable) : [])
+      .filter(({ grid }) => boundsOverlap(boundsOfGrid(grid), interior))
+      .map((slice) => ({ ...slice, grid: mapGrid(cropGrid(slice.grid, bounds), convert) }));
+  };
 }

@@ -1,13 +1,13 @@
-import { REGIONS } from "@core/regions";
+import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS, MINUTE_MS, systemClock } from "@core/time";
 import type { OceanChoice, StandIn } from "@dev/stack/standIn";
 import { realFeeds } from "@functions/feeds";
 import { FeedError } from "@functions/feeds/failure";
 import type { Feed } from "@functions/feeds/feed";
+import { ingestFeed } from "@functions/ingest";
+import { feedStoreId } from "@functions/ingest/feedStore";
 import type { Platform } from "@functions/platform";
-import { ingestFeed } from "@functions/tiles/ingest";
 import { LISTING_CACHE_MS, LISTINGS } from "@functions/tiles/listings";
-import { shelfId } from "@functions/tiles/shelf";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
@@ -81,7 +81,7 @@ function broken({ id }: Feed): Feed {
 /** As if the feed had been down for so long that its last good data had aged out. */
 async function withdraw({ db }: Platform, feed: Feed): Promise<void> {
   const docs = LISTINGS.flatMap((listing) =>
-    REGIONS.map((region) => db.collection(listing).doc(shelfId(feed.id, region.id))),
+    REGIONS.map((region) => db.collection(listing).doc(feedStoreId(feed.id, region.id))),
   );
   await Promise.all(docs.map((doc) => doc.delete()));
 }

@@ -5,7 +5,7 @@ import { logUnlessOffline } from "@/services/api";
 import { useStore } from "@/services/useStore";
 import { Button } from "@/ui/Button";
 import { ToggleRow } from "@/ui/Toggle";
-import { fromScreen } from "@core/viewport";
+import { fromScreen } from "@core/geo/viewport";
 import { boatState, moveBoat, OFF_WESTPORT } from "@dev/device/location";
 import { signalState } from "@dev/device/signal";
 import { Section } from "./Section";

@@ -1,16 +1,22 @@
+import { useAccount } from "@/services/session";
+import { themeState } from "@/services/storedStates";
+import { useStore } from "@/services/useStore";
+import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";
 import { Icon } from "@/ui/Icon";
-import { RADIUS, themedStyles } from "@/ui/theme";
+import { chooseTheme, RADIUS, themedStyles, THEMES } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { MailSection } from "@dev/auth/MailSection";
 import { StoreSection } from "@dev/billing/StoreSection";
 import { AlertsSection } from "@dev/conditions/AlertsSection";
+import { signInAs } from "@dev/device/auth";
+import { TEST_PLANS, testUid } from "@dev/logins";
 import { FeedsSection } from "@dev/ocean/FeedsSection";
+import { exposeToTests } from "@dev/testHooks";
 import { useState } from "react";
 import { BoatSection } from "./BoatSection";
 import { ClockSection } from "./ClockSection";
-import { LoginSection } from "./LoginSection";
-import { ThemeSection } from "./ThemeSection";
+import { Section } from "./Section";
 
 /** A small tab at the screen's edge that opens the test logins and switches. */
 export function DevPanel() {
@@ -55,3 +61,33 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.strong,
   },
 }));
+
+const LOGINS = TEST_PLANS.map((plan) => ({
+  value: testUid(plan),
+  label: plan[0].toUpperCase() + plan.slice(1),
+}));
+
+function LoginSection({ onSignedIn }: { onSignedIn(): void }) {
+  return (
+    <Section title="Sign in as a test user">
+      <Chips
+        label="Test user"
+        choices={LOGINS}
+        value={useAccount()?.uid ?? null}
+        onChange={(uid) => signInAs(uid).then(onSignedIn)}
+      />
+    </Section>
+  );
+}
+
+exposeToTests({ chooseTheme });
+
+/** Shows any screen in any theme, without the trip to Account. */
+function ThemeSection() {
+  const { choice } = useStore(themeState);
+  return (
+    <Section title="Theme">
+      <Chips label="Theme" choices={THEMES} value={choice} onChange={chooseTheme} />
+    </Section>
+  );
+}

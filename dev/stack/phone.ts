@@ -1,7 +1,7 @@
 import type { Endpoint } from "@core/api/endpoint";
-import { FORMAT_VERSION } from "@core/formatVersion";
 import type { Bounds, LatLon } from "@core/geo";
-import { toScreen, type Viewport } from "@core/viewport";
+import { toScreen, type Viewport } from "@core/geo/viewport";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import type { TestPlan } from "@dev/logins";
 import type { Page, Route } from "@playwright/test";
 import { URLS } from "./place";

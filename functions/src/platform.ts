@@ -20,3 +20,13 @@ export function createPlatform(app: App, clock: Clock): Platform {
 export function userDoc(db: Firestore, uid: string): DocumentReference {
   return db.collection("users").doc(uid);
 }
+
+/** A cache that outlives a request, without ever answering for another database. */
+export function perDatabase<Cache>(create: (db: Firestore) => Cache): (db: Firestore) => Cache {
+  const caches = new WeakMap<Firestore, Cache>();
+  return (db) => {
+    const cache = caches.get(db) ?? create(db);
+    caches.set(db, cache);
+    return cache;
+  };
+}

@@ -1,5 +1,5 @@
 import { ApiError } from "@core/api/errors";
-import { FORMAT_VERSION } from "@core/formatVersion";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { localDay, PACIFIC_ZONE } from "@core/time";
 import {
   type CollectionReference,

@@ -6,7 +6,7 @@ import type { BillingServices } from "./billing/services";
 import { conditionsRoutes } from "./conditions/routes";
 import type { ConditionsServices } from "./conditions/services";
 import type { Route } from "./http/route";
-import type { Model } from "./model/model";
+import type { Model } from "./model/ask";
 import { trimPhotosForFirstRelease } from "./photos/firstRelease";
 import { photoRoutes } from "./photos/routes";
 import { eraseDroppedPhotos } from "./photos/store";

@@ -1,8 +1,8 @@
 import { asPacked } from "@core/chart/paths";
 import type { Shoreline } from "@core/chart/shoreline";
+import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround, boundsContain, type LatLon } from "@core/geo";
-import { cellCenter, type Grid } from "@core/grid";
-import { METERS_PER_FATHOM } from "@core/units";
+import { cellCenter, type Grid } from "@core/geo/grid";
 import { contours } from "d3-contour";
 import { cutLine, packLines, simplifyFor } from "./lines";
 

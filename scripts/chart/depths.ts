@@ -1,6 +1,6 @@
 import type { LatLon } from "@core/geo";
-import { boundsOfGrid, buildGrid, geometryOver, type Grid, valueAt } from "@core/grid";
-import { clamp, lerp, ramp } from "@core/math";
+import { boundsOfGrid, buildGrid, geometryOver, type Grid, valueAt } from "@core/geo/grid";
+import { clamp, lerp, ramp } from "@core/util/math";
 import { NetCDFReader } from "netcdfjs";
 import { readSource } from "./sources";
 

@@ -1,6 +1,6 @@
 import { isAtSea, type Port, PORTS } from "@core/chart";
 import { distanceNm, travel } from "@core/geo";
-import { createRouter } from "@core/routing";
+import { createRouter } from "@core/trips/routing";
 
 const RING_STEP_NM = 0.1;
 const BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);

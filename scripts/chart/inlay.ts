@@ -1,6 +1,6 @@
-import { inBatches } from "@core/collections";
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
-import { lerp } from "@core/math";
+import { lerp } from "@core/util/math";
+import { chunk } from "es-toolkit/array";
 import { isPointInPolygon } from "geolib";
 import { cutLine, isRing } from "./lines";
 
@@ -62,7 +62,7 @@ function joinAround(box: Bounds, shores: LatLon[][]): LatLon[][] {
   const ends = shores
     .flatMap((shore) => [shore, [...shore].reverse()].map((points) => ({ shore, points })))
     .sort((a, b) => angleOf(a.points[0]) - angleOf(b.points[0]));
-  const neighbors = new Map(inBatches(ends, 2).flatMap(([a, b]) => [[a, b] as const, [b, a]]));
+  const neighbors = new Map(chunk(ends, 2).flatMap(([a, b]) => [[a, b] as const, [b, a]]));
 
   const unused = new Set(shores);
   return ends.flatMap((first) => {

@@ -6,7 +6,7 @@ import {
   type PathPoint,
 } from "@core/chart/paths";
 import type { LatLon } from "@core/geo";
-import { mercatorY } from "@core/viewport";
+import { mercatorY } from "@core/geo/viewport";
 import simplify from "simplify-js";
 
 /** How far a line may stray at zoom 0, in degrees of longitude: about half a point on screen. */

@@ -1,8 +1,8 @@
 import { closedAreaSchema, groundSchema, portSchema } from "@core/chart/schemas";
 import type { Shoreline } from "@core/chart/shoreline";
-import { keysOf } from "@core/collections";
 import { type LatLon, travel } from "@core/geo";
 import { SPECIES_IDS } from "@core/species";
+import { keysOf } from "@core/util/collections";
 import { z } from "zod";
 import { CommandError } from "../command";
 import { readPolygons, readTable } from "./sources";

@@ -1,20 +1,19 @@
 import { getServices } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
-import { log } from "@/services/log";
-import { accountPath, savedState } from "@/services/savedState";
+import { createLog } from "@/services/log";
 import { currentUid, signOut, watchSignOuts, watchUid } from "@/services/session";
-import { exchange } from "@/services/transport";
+import { accountPath } from "@/services/storedState";
+import { knownAccountsState } from "@/services/storedStates";
+import { sendHttpRequest } from "@/services/transport";
 import { showToast } from "@/ui/Toast";
 import { checkDeletion, deleteAccount } from "@core/api/account";
-import { unique } from "@core/collections";
 import { DAY_MS } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { uniq } from "es-toolkit/array";
 import { Linking } from "react-native";
-import { z } from "zod";
 
-/** Every account that may have keys or files on this phone. */
-const residentsState = savedState("residents", z.object({ uids: z.array(z.string()).default([]) }));
+const log = createLog("account/deletion");
 
 const DELETED = "Your account has been deleted";
 const APPLE_GRANT_HELP = {
@@ -35,7 +34,7 @@ export async function deleteMyAccount(uid: string): Promise<void> {
 /** Rethrows a failed deletion's error, unless only the reply or a step that the server repeats failed. */
 async function requireDeleted(uid: string, error: unknown): Promise<undefined> {
   // As a guest, since a deleted account's token is refused.
-  const reply = await exchange(checkDeletion, { accountId: uid }, null).catch(() => null);
+  const reply = await sendHttpRequest(checkDeletion, { accountId: uid }, null).catch(() => null);
   if (!reply?.isDeleted) throw error;
 }
 
@@ -43,7 +42,7 @@ async function requireDeleted(uid: string, error: unknown): Promise<undefined> {
 export function followDeletions(): () => void {
   const stops = [
     keepFresh(() => void eraseDeletedAccounts().catch(logUnlessOffline), DAY_MS, [checkDeletion]),
-    watchUid((uid) => uid && (residentsState.uids = unique([...residentsState.uids, uid]))),
+    watchUid((uid) => uid && (knownAccountsState.uids = uniq([...knownAccountsState.uids, uid]))),
     watchSignOuts((uid) =>
       eraseIfDeleted(uid).then((isNews) => isNews && showToast(DELETED), logUnlessOffline),
     ),
@@ -52,14 +51,14 @@ export function followDeletions(): () => void {
 }
 
 async function eraseDeletedAccounts(): Promise<void> {
-  for (const uid of residentsState.uids) if (uid !== currentUid()) await eraseIfDeleted(uid);
+  for (const uid of knownAccountsState.uids) if (uid !== currentUid()) await eraseIfDeleted(uid);
 }
 
 /** Resolves to whether the account is deleted and this phone did not know it yet. */
 async function eraseIfDeleted(uid: string): Promise<boolean> {
   const { isDeleted } = await callApi(checkDeletion, { accountId: uid });
   if (!isDeleted) return false;
-  const isNews = residentsState.uids.includes(uid);
+  const isNews = knownAccountsState.uids.includes(uid);
   await eraseFromPhone(uid);
   return isNews;
 }
@@ -69,5 +68,5 @@ async function eraseFromPhone(uid: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(folder)));
   await getServices().files.removeFolder(folder);
-  residentsState.uids = residentsState.uids.filter((other) => other !== uid);
+  knownAccountsState.uids = knownAccountsState.uids.filter((other) => other !== uid);
 }

@@ -1,14 +1,16 @@
 import { getServices } from "@/services";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import type { OAuthProviderName } from "@/services/oauth";
+import { APP_PATHS, packState } from "@core/account/signIn";
 import { relayProviderReply } from "@core/api/account";
 import { ApiError } from "@core/api/errors";
-import { APP_PATHS, packState } from "@core/signIn";
 import { AuthRequest, Prompt } from "expo-auth-session";
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { createURL } from "expo-linking";
 import { type AuthCredential, GoogleAuthProvider, OAuthProvider } from "firebase/auth";
 import { jwtDecode } from "jwt-decode";
+
+const log = createLog("account/providers");
 
 export const PROVIDERS = {
   apple: {

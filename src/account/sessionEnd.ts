@@ -1,11 +1,13 @@
+import { returnToWelcome } from "@/access/onboarding";
 import { getServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
 import { SCRATCH_FOLDER } from "@/services/files";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { queryClient } from "@/services/queries";
 import { watchSignOuts } from "@/services/session";
 import { ApiError } from "@core/api/errors";
-import { returnToWelcome } from "./onboarding";
+
+const log = createLog("account/sessionEnd");
 
 export function isSignInRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.code === "sign-in-required";

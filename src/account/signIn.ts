@@ -2,15 +2,14 @@ import { getServices } from "@/services";
 import { callApi } from "@/services/api";
 import { OfflineError } from "@/services/connection";
 import type { OAuthProviderName } from "@/services/oauth";
-import { savedState } from "@/services/savedState";
+import { phoneKeyState } from "@/services/storedStates";
+import { APP_PATHS, type EmailCode } from "@core/account/signIn";
 import { redeemSignInCode, sendSignInCode } from "@core/api/account";
 import { ApiError } from "@core/api/errors";
-import { APP_PATHS, type EmailCode } from "@core/signIn";
 import { randomUUID } from "expo-crypto";
 import { createURL } from "expo-linking";
 import { FirebaseError } from "firebase/app";
 import { AuthErrorCodes, signInWithCredential, signInWithCustomToken } from "firebase/auth";
-import { z } from "zod";
 import { askProvider } from "./providers";
 
 const REFUSALS: Record<string, string | undefined> = {
@@ -19,11 +18,9 @@ const REFUSALS: Record<string, string | undefined> = {
   [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: "Too many tries. Wait a few minutes.",
 };
 
-const phoneState = savedState("phone-key", z.object({ key: z.uuid().nullable().default(null) }));
-
 /** The secret that ties a code to this phone. It is saved, since the app may close during the wait. */
 function phoneKey(): string {
-  return (phoneState.key ??= randomUUID());
+  return (phoneKeyState.key ??= randomUUID());
 }
 
 export async function requestCode(email: string): Promise<void> {

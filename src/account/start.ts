@@ -1,11 +1,9 @@
+import { leaveWelcome } from "@/access/onboarding";
 import { watchUid } from "@/services/session";
 import { followDeletions } from "./deletion";
-import { leaveWelcome } from "./onboarding";
 import { forgetAccountOnSignOut } from "./sessionEnd";
 import { followSun } from "./sunTheme";
 import { followUser } from "./userSync";
-// Its saved store has to be read before the sign-in sheet first renders.
-import "./signIn";
 
 export function startAccount(): () => void {
   const stops = [

@@ -1,11 +1,10 @@
-import { homePort } from "@/chart/ports";
 import { positionState } from "@/map/position";
+import { homePort } from "@/preferences/ports";
 import { currentTime } from "@/services";
+import { preferencesState, themeState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
-import { themeState } from "@/ui/theme";
-import { daylightAt } from "@core/daylight";
+import { daylightAt } from "@core/conditions/almanac/sun";
 import { subscribe } from "valtio";
-import { preferencesState } from "./preferences";
 
 /** Keeps the automatic theme in step with the sun at the boat, or else at the home port. */
 export function followSun(): () => void {

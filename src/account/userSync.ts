@@ -1,31 +1,20 @@
+import { changeUnits } from "@/preferences";
+import { adoptBoat, boatEdits, unsentBoat } from "@/preferences/boat";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
-import { savedState } from "@/services/savedState";
 import { currentUid, watchUid } from "@/services/session";
+import { agreedSettingsState, onboardingState, preferencesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
-import { adoptBoat, boatEdits, unsentBoat } from "@/trips/boat";
+import { fillSettings, pickSettings, type UserSettings } from "@core/account/user";
 import { syncUser } from "@core/api/account";
-import { keysOf } from "@core/collections";
-import { createQueue } from "@core/queue";
 import { HOUR_MS } from "@core/time";
-import { fillSettings, pickSettings, type UserSettings, userSettingsSchema } from "@core/user";
+import { keysOf } from "@core/util/collections";
+import pLimit from "p-limit";
 import { proxy, subscribe } from "valtio";
-import { z } from "zod";
-import { onboardingState } from "./onboarding";
-import { changeUnits, preferencesState } from "./preferences";
 import { isSignInRefusal, recheckSignIn } from "./sessionEnd";
 
-/** The settings as the account last knew them. Whatever differs on the phone has yet to be sent. */
-const agreedState = savedState(
-  "agreed-settings",
-  z.object({
-    uid: z.string().nullable().default(null),
-    settings: userSettingsSchema.partial().default({}),
-  }),
-);
-
 const runState = proxy({ waiting: 0 });
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 export function useIsSyncingUser(): boolean {
   return useStore(runState, ({ waiting }) => waiting > 0);
@@ -35,12 +24,15 @@ export function useIsSyncingUser(): boolean {
 export function followUser(): () => void {
   const stops = [
     watchUid((uid) => {
-      if (uid === agreedState.uid) return;
+      if (uid === agreedSettingsState.uid) return;
       // What the phone held before this account came to it is no change of the account's.
-      Object.assign(agreedState, { uid, settings: readSettings() });
+      Object.assign(agreedSettingsState, { uid, settings: readSettings() });
       queueSync();
     }),
-    subscribe(preferencesState, () => changedSince(agreedState.settings).length > 0 && queueSync()),
+    subscribe(
+      preferencesState,
+      () => changedSince(agreedSettingsState.settings).length > 0 && queueSync(),
+    ),
     subscribe(boatEdits, queueSync),
     keepFresh(queueSync, HOUR_MS, [syncUser]),
   ];
@@ -61,9 +53,9 @@ async function exchangeSettings(): Promise<void> {
   const boat = uid ? await unsentBoat(uid) : null;
   if (!uid || uid !== currentUid()) return;
   const sent = readSettings();
-  const changed = changedSince(agreedState.settings);
+  const changed = changedSince(agreedSettingsState.settings);
   // If the reply is lost, the account may hold either value.
-  for (const name of changed) delete agreedState.settings[name];
+  for (const name of changed) delete agreedSettingsState.settings[name];
 
   const { disclaimerAcceptedAt } = onboardingState;
   const { user } = await callApi(syncUser, { settings: sent, changed, boat, disclaimerAcceptedAt });
@@ -71,7 +63,7 @@ async function exchangeSettings(): Promise<void> {
 
   const agreed = fillSettings(user, sent);
   const changedMeanwhile = pickSettings(readSettings(), changedSince(sent));
-  agreedState.settings = agreed;
+  agreedSettingsState.settings = agreed;
   applySettings({ ...agreed, ...changedMeanwhile });
   if (user.boat) await adoptBoat(uid, user.boat, boat);
 }

@@ -1,5 +1,5 @@
 import { receiveFile } from "@/saved/openedFile";
-import { APP_PATHS } from "@core/signIn";
+import { APP_PATHS } from "@core/account/signIn";
 
 /** Keeps from the router the addresses that name no screen. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }) {

@@ -1,14 +1,16 @@
+import { fetchEntitlement } from "@/access/entitlement";
 import { getServices } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { currentUid } from "@/services/session";
 import type { StorePurchase } from "@/services/storeBilling";
+import { paymentsState } from "@/services/storedStates";
 import { verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
-import { unique } from "@core/collections";
-import { fetchEntitlement } from "./entitlement";
-import { paymentsState } from "./payments";
+import { uniq } from "es-toolkit/array";
 import { askStore } from "./store";
+
+const log = createLog("billing/receipts");
 
 // The store reports one purchase both to the buyer and to its listeners.
 const redemptions = new Map<string, Promise<void>>();
@@ -35,7 +37,7 @@ async function verifyAndFinish({ receipt, finish }: StorePurchase): Promise<void
     finish()
       .catch(log.warn)
       .then(() => forgetReceipts([receipt]));
-  paymentsState.storeReceipts = unique([...paymentsState.storeReceipts, receipt]);
+  paymentsState.storeReceipts = uniq([...paymentsState.storeReceipts, receipt]);
   const { store } = getServices().storeBilling;
   await callApi(verifyPurchase, { store, receipt }).catch(async (error) => {
     if (isAnotherAccounts(error)) await settle();

@@ -1,18 +1,20 @@
+import { cachedEntitlement, isPro, refreshEntitlement, watchAccess } from "@/access/entitlement";
+import { runWaitingAction } from "@/access/proGate";
 import { currentTime, getServices } from "@/services";
 import { logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
+import { setReminders } from "@/services/reminders";
 import { watchUid } from "@/services/session";
+import { paymentsState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
+import type { Entitlement } from "@core/account/entitlement";
+import { isRenewalCheckDue } from "@core/account/entitlement";
 import { getEntitlement, verifyPurchase } from "@core/api/billing";
-import { isRenewalCheckDue } from "@core/entitlement";
-import { MINUTE_MS } from "@core/time";
+import { DAY_MS, MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
-import { cachedEntitlement, isPro, refreshEntitlement, watchAccess } from "./entitlement";
-import { paymentsState } from "./payments";
-import { runWaitingAction } from "./proGate";
 import { redeemQuietly, redeemUnfinished } from "./receipts";
 import { subscriptions } from "./subscriptions";
-import { remindOfTrialEnd } from "./trialReminder";
+import { describeNextStep } from "./wording";
 
 export function startBilling(): () => void {
   let askedAt = 0;
@@ -39,4 +41,20 @@ export function startBilling(): () => void {
     }),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+const NOTICE_DAYS = 2;
+
+function remindOfTrialEnd(entitlement: Entitlement | null): void {
+  const trials = entitlement?.tier === "trial" ? [entitlement] : [];
+  void setReminders(
+    "trial",
+    trials.map((trial) => ({
+      id: "end",
+      title: `Your Pro trial ends in ${NOTICE_DAYS} days`,
+      body: describeNextStep(trial),
+      path: "/account",
+      time: trial.expiresAt - NOTICE_DAYS * DAY_MS,
+    })),
+  );
 }

@@ -1,7 +1,9 @@
 import { getServices } from "@/services";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import type { StoreBilling } from "@/services/storeBilling";
 import { ApiError } from "@core/api/errors";
+
+const log = createLog("billing/store");
 
 /** Runs a call to the phone's store. Its errors are written for developers, so the user gets ours. */
 export async function askStore<Answer>(

@@ -1,20 +1,20 @@
-import { currentTime, getServices } from "@/services";
-import { callApi, logUnlessOffline } from "@/services/api";
-import type { StoreAnswer, StoreBilling, StoreOffer } from "@/services/storeBilling";
-import { confirm } from "@/ui/Confirm";
-import { preparePurchase } from "@core/api/billing";
-import { type Entitlement, isTrialUnused, secondTrialAt } from "@core/entitlement";
-import type { Plan } from "@core/plans";
-import pTimeout from "p-timeout";
-import { subscribeKey } from "valtio/utils";
 import {
   cachedEntitlement,
-  entitlementState,
   fetchEntitlement,
   isPro,
   refreshEntitlement,
-} from "./entitlement";
-import { hasUnconfirmedPayment } from "./payments";
+} from "@/access/entitlement";
+import { hasUnconfirmedPayment } from "@/access/payments";
+import { currentTime, getServices } from "@/services";
+import { callApi, logUnlessOffline } from "@/services/api";
+import type { StoreAnswer, StoreBilling, StoreOffer } from "@/services/storeBilling";
+import { entitlementState } from "@/services/storedStates";
+import { confirm } from "@/ui/Confirm";
+import { type Entitlement, isTrialUnused, secondTrialAt } from "@core/account/entitlement";
+import type { BillingPeriod } from "@core/account/plans";
+import { preparePurchase } from "@core/api/billing";
+import pTimeout from "p-timeout";
+import { subscribeKey } from "valtio/utils";
 import { isAnotherAccounts, redeem, redeemUnfinished } from "./receipts";
 import { askStore } from "./store";
 import { warnOfNoTrial, warnOfSecondTrial } from "./wording";
@@ -31,7 +31,7 @@ export type Outcome = "subscribed" | "canceled" | "pending" | "unconfirmed" | "n
 export interface SubscriptionService {
   /** The server's answer or, if that is slow or does not come, the cached one. */
   getEntitlement(): Promise<Entitlement | null>;
-  purchase(plan: Plan): Promise<Outcome>;
+  purchase(plan: BillingPeriod): Promise<Outcome>;
   restore(): Promise<Outcome>;
   onChange(listener: (entitlement: Entitlement | null) => void): () => void;
 }
@@ -81,7 +81,7 @@ function knownOutcome(): Outcome | null {
   return secondTrialAt(cachedEntitlement(), currentTime()) ? "pending" : null;
 }
 
-async function purchasePlan(plan: Plan): Promise<Outcome> {
+async function purchasePlan(plan: BillingPeriod): Promise<Outcome> {
   const answer = (await checkPurchases()) ?? (await buy(plan));
   if (answer === "owned") return subscriptions.restore();
   if (typeof answer === "string") return answer;
@@ -93,7 +93,7 @@ async function purchasePlan(plan: Plan): Promise<Outcome> {
 }
 
 /** Opens the store's prompt. Unless that starts a real trial, it first says what will happen instead. */
-async function buy(plan: Plan): Promise<StoreAnswer> {
+async function buy(plan: BillingPeriod): Promise<StoreAnswer> {
   const withTrial = isTrialUnused(cachedEntitlement());
   const offer = await askStore((store) => findOffer(store, plan));
   const appTransactionId = withTrial ? null : await askStore((store) => store.appTransactionId());
@@ -109,7 +109,7 @@ async function buy(plan: Plan): Promise<StoreAnswer> {
   return askStore((store) => store.buy({ ...order, plan, withTrial }));
 }
 
-async function findOffer(store: StoreBilling, plan: Plan): Promise<StoreOffer> {
+async function findOffer(store: StoreBilling, plan: BillingPeriod): Promise<StoreOffer> {
   const offer = (await store.offers()).find((each) => each.plan === plan);
   if (!offer) throw new Error(`The store does not list the ${plan} plan.`);
   return offer;

@@ -1,5 +1,5 @@
-import { GRACE_HOURS } from "@core/entitlement";
-import { TRIAL_DAYS } from "@core/plans";
+import { GRACE_HOURS } from "@core/account/entitlement";
+import { TRIAL_DAYS } from "@core/account/plans";
 
 export const TERMS = [
   {

@@ -1,12 +1,17 @@
 import type { StoreOffer } from "@/services/storeBilling";
-import { type Entitlement, graceEndsAt, isTrialUnused, type Subscription } from "@core/entitlement";
-import { type Plan, type Seller, TRIAL_DAYS } from "@core/plans";
+import {
+  type Entitlement,
+  graceEndsAt,
+  isTrialUnused,
+  type Subscription,
+} from "@core/account/entitlement";
+import { type BillingPeriod, type Seller, TRIAL_DAYS } from "@core/account/plans";
 import { DAY_MS, formatDate, formatDayAndClock } from "@core/time";
 
 /** A bill belongs to no place, and the stores show its dates in the phone's zone too. */
 const PHONE_ZONE = "system";
 
-export const PLAN_WORDS: Record<Plan, { name: string; period: string }> = {
+export const PLAN_WORDS: Record<BillingPeriod, { name: string; period: string }> = {
   yearly: { name: "Yearly", period: "year" },
   monthly: { name: "Monthly", period: "month" },
 };
@@ -22,7 +27,7 @@ export function sellerName(seller: Seller | null): string {
 }
 
 /** What the buyer agrees to. With no price, the store has not answered. */
-export function describeTerms(plan: Plan, price: string | undefined, withTrial: boolean) {
+export function describeTerms(plan: BillingPeriod, price: string | undefined, withTrial: boolean) {
   const { period } = PLAN_WORDS[plan];
   const trial = withTrial ? `${TRIAL_DAYS} days free, then ` : "";
   const deadline = withTrial ? "the trial ends to pay nothing" : "it renews";
@@ -67,7 +72,7 @@ export function describeNextStep({ tier, plan, expiresAt, willRenew }: Entitleme
     : `Your ${name} plan renews ${date}.`;
 }
 
-export function describePlan(entitlement: Entitlement | null, isPro: boolean, now: number) {
+export function describeSubscription(entitlement: Entitlement | null, isPro: boolean, now: number) {
   if (!entitlement) {
     return { title: "Free plan", text: "Pro adds breaks, water color, heatmaps and full reports." };
   }

@@ -1,7 +1,7 @@
 import type { Outline } from "@core/chart/view";
 import { boundsContain, type LatLon } from "@core/geo";
-import { lerp } from "@core/math";
-import { toScreen, type Viewport, zoomOf } from "@core/viewport";
+import { toScreen, type Viewport, zoomOf } from "@core/geo/viewport";
+import { lerp } from "@core/util/math";
 
 /** Outlines come largest first, and a label would hide the small ones. */
 const LABELED_CONTOURS = 24;

@@ -1,8 +1,8 @@
 import { type Size, viewWith } from "@/map/framing";
 import { seaMask } from "@core/chart";
 import type { Bounds, LatLon } from "@core/geo";
-import { geometryOver } from "@core/grid";
-import { clamp } from "@core/math";
+import { geometryOver } from "@core/geo/grid";
+import { clamp } from "@core/util/math";
 
 /** Degrees of longitude across: a day's run offshore, and room ashore for the ports' names. */
 const SPAN = 3.8;

@@ -3,9 +3,9 @@ import { STACKING } from "@/map/stacking";
 import type { ColorRole } from "@/ui/palettes";
 import { CLOSED_AREAS, type Ground, GROUNDS, type Port, PORTS } from "@core/chart";
 import { type Outline, withMargin } from "@core/chart/view";
+import { formatMeasure, METERS_PER_FATHOM, type Units } from "@core/format/units";
 import { boundsAround, boundsContain } from "@core/geo";
-import { formatMeasure, METERS_PER_FATHOM, type Units } from "@core/units";
-import { type Viewport, zoomOf } from "@core/viewport";
+import { type Viewport, zoomOf } from "@core/geo/viewport";
 import { depthLabelSpots } from "./depthLabelSpots";
 
 const MOST_LABELS = 50;

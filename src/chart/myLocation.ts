@@ -1,11 +1,13 @@
 import { showPoint } from "@/map/camera";
 import { allowPosition, positionState, recentFix } from "@/map/position";
+import { lastPort } from "@/preferences/ports";
 import type { Fix } from "@/services/location";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { showToast } from "@/ui/Toast";
 import { openSettings } from "expo-linking";
 import { subscribe } from "valtio";
-import { lastPort } from "./ports";
+
+const log = createLog("chart/myLocation");
 
 const FIX_WAIT_MS = 10_000;
 

@@ -1,16 +1,18 @@
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
-import { log } from "@/services/log";
-import { accountPath, loadValue, onFile, saveValue } from "@/services/savedState";
+import { createLog } from "@/services/log";
 import { currentUid } from "@/services/session";
+import { accountPath, loadValue, onFile, saveValue } from "@/services/storedState";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Port } from "@core/chart";
 import { ageReport, type MarineReport, marineReportSchema } from "@core/conditions";
+import { type TideTable, tideTableSchema } from "@core/conditions/tides";
 import { distanceNm, type LatLon, latLonSchema } from "@core/geo";
-import { createQueue } from "@core/queue";
-import { type TideTable, tideTableSchema } from "@core/tides";
 import { DAY_MS } from "@core/time";
+import pLimit from "p-limit";
 import { z } from "zod";
+
+const log = createLog("conditions/data");
 
 /** Predictions do not change, so a table is renewed only to keep it reaching a month ahead. */
 const TIDES_RENEW_MS = 4 * DAY_MS;
@@ -83,7 +85,7 @@ export async function loadMarineReport(port: Port, point?: LatLon): Promise<Mari
   }
 }
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** One at a time, so that two reports for a port cannot overwrite each other. */
 function keepReport(path: string, point: LatLon | undefined, report: MarineReport) {

@@ -1,5 +1,5 @@
-import { compassPoint } from "@core/navigationText";
-import { formatMeasure, type Measure, measure, type Units } from "@core/units";
+import { compassPoint } from "@core/format/navigation";
+import { formatMeasure, type Measure, measure, type Units } from "@core/format/units";
 
 type Value = number | null | undefined;
 

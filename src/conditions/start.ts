@@ -1,7 +1,7 @@
-import { preferencesState } from "@/account/preferences";
-import { homePort } from "@/chart/ports";
+import { homePort } from "@/preferences/ports";
 import { logUnlessOffline } from "@/services/api";
 import { keepFresh } from "@/services/connection";
+import { preferencesState } from "@/services/storedStates";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { HOUR_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";

@@ -1,7 +1,7 @@
 import { boundsContain, type LatLon } from "@core/geo";
-import { isPassCurrent } from "@core/sampling";
-import type { BreakLine } from "@core/tiles";
-import { fromScreen, toScreen, type Viewport } from "@core/viewport";
+import { fromScreen, toScreen, type Viewport } from "@core/geo/viewport";
+import { isPassCurrent } from "@core/ocean/sampling";
+import type { BreakLine } from "@core/ocean/tiles";
 import simplify from "simplify-js";
 
 /** Each line is two native shapes, and more than this is clutter. */

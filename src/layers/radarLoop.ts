@@ -1,4 +1,4 @@
-import { LIVE_LIFETIME_MS } from "@core/sampling";
+import { LIVE_LIFETIME_MS } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 
 /** Two regions are scanned at slightly different times, and share one frame of the loop. */

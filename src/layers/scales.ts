@@ -1,17 +1,16 @@
-import type { FieldId } from "@core/layers";
-import type { Ramp, Range } from "@core/raster";
-import { type DisplayUnit, type Quantity } from "@core/units";
+import { type DisplayUnit, type Quantity } from "@core/format/units";
+import type { FieldId, SwitchId } from "@core/ocean/layers";
+import type { Ramp, ValueRange } from "@core/render/raster";
 import { schemeBlues, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
-import type { SwitchId } from "./switches";
 
 /** How a layer's values become colors. */
-export interface Scale {
+export interface ColorScale {
   /** The default, for a layer that offers a choice. */
   field: FieldId;
   quantity: Quantity;
   ramp: Ramp;
   /** In the stored unit. With none, the colors fit the view. */
-  range?: Range;
+  range?: ValueRange;
 }
 
 const reversed = (stops: readonly string[]) => [...stops].reverse();
@@ -86,7 +85,7 @@ export const SCALES = {
     ramp: ["#7BD88F01", "#5CCB7380", "#1E9E46CC", "#F5DC2A", "#F5871F", "#DB1F26", "#C224C9"],
     range: { low: 5, high: 65 },
   },
-} satisfies Partial<Record<SwitchId, Scale>>;
+} satisfies Partial<Record<SwitchId, ColorScale>>;
 
 export type ScaleId = keyof typeof SCALES;
 
@@ -123,7 +122,10 @@ const LEAST_FITTED_SPAN = 2;
 const HEADROOM = 0.12;
 
 /** Widens a range to whole degrees, so the legend is exact and a small pan changes no color. */
-export function inWholeUnits({ low, high }: Range, { fromStored, toStored }: DisplayUnit): Range {
+export function inWholeUnits(
+  { low, high }: ValueRange,
+  { fromStored, toStored }: DisplayUnit,
+): ValueRange {
   const from = Math.floor(fromStored(low));
   const to = Math.max(
     Math.ceil(fromStored(high + HEADROOM * (high - low))),

@@ -1,26 +1,31 @@
+import { type LayerSettings, opacityOf } from "@/ocean/layerSettings";
 import type { ThemeName } from "@/ui/palettes";
-import type { SurfaceField } from "@core/fishScore";
-import { type FieldId, FIELDS, LAYERS } from "@core/layers";
-import { fieldSubject, heatmapSubject, matchSubject, type Range, type Subject } from "@core/raster";
+import { displayUnit, type Units } from "@core/format/units";
+import type { Viewport } from "@core/geo/viewport";
+import { type FieldId, FIELDS, LAYERS, type SwitchId } from "@core/ocean/layers";
+import {
+  fieldRenderer,
+  heatmapRenderer,
+  type LayerRenderer,
+  matchRenderer,
+  type ValueRange,
+} from "@core/render/raster";
+import type { SurfaceField } from "@core/scoring/fishScore";
+import type { WaterVector } from "@core/scoring/waterMatch";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { MINUTE_MS } from "@core/time";
-import { displayUnit, type Units } from "@core/units";
-import type { Viewport } from "@core/viewport";
-import type { WaterVector } from "@core/waterMatch";
 import {
+  type ColorScale,
   HEATMAP_RAMP,
   inWholeUnits,
   isScaled,
   MATCH_RAMP,
-  type Scale,
   type ScaleId,
   SCALES,
 } from "./scales";
-import { type LayerSettings, opacityOf } from "./settings";
-import type { SwitchId } from "./switches";
 
 export type SceneLayer = { opacity: number } & (
-  | { id: ScaleId; field: FieldId; range?: Range; time?: number; passTime?: number }
+  | { id: ScaleId; field: FieldId; range?: ValueRange; time?: number; passTime?: number }
   | { id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number }
   | { id: "waterMatch"; vector: WaterVector; surface: SurfaceField; time: number }
 );
@@ -86,7 +91,7 @@ function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
     return { id, opacity, field: surface, range: surfaceRange ?? undefined, passTime };
   if (!isScaled(id)) return null;
 
-  const scale: Scale = SCALES[id];
+  const scale: ColorScale = SCALES[id];
   const field = id === "subsurface" ? subsurface : scale.field;
   const layer = { id, opacity, field, range: scale.range };
   if (id === "radar") return scanTime === null ? null : { ...layer, time: scanTime };
@@ -98,11 +103,11 @@ export function followsSlider({ id, time }: SceneLayer): boolean {
   return id !== "radar" && time !== undefined;
 }
 
-export function subjectOf(layer: SceneLayer, units: Units): Subject {
-  if (layer.id === "waterMatch") return matchSubject(layer, MATCH_RAMP);
+export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
+  if (layer.id === "waterMatch") return matchRenderer(layer, MATCH_RAMP);
   if (layer.id === "heatmap")
-    return heatmapSubject({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
+    return heatmapRenderer({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
   const { ramp, quantity } = SCALES[layer.id];
-  const fit = (inView: Range) => inWholeUnits(inView, displayUnit(quantity, units));
-  return fieldSubject(layer, ramp, layer.range ?? fit);
+  const fit = (inView: ValueRange) => inWholeUnits(inView, displayUnit(quantity, units));
+  return fieldRenderer(layer, ramp, layer.range ?? fit);
 }

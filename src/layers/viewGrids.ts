@@ -1,6 +1,6 @@
 import { type OceanReading, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
-import { createGridOpener, type GridScope, type RasterView } from "@core/raster";
+import { createGridOpener, type GridScope, type RasterView } from "@core/render/raster";
 
 /** A heatmap's six grids and two more, on a phone, at full and at half size. */
 const MAX_GRID_BYTES = 8 * 1024 * 1024;

@@ -1,7 +1,7 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { allowPosition, positionState, recentFix } from "@/map/position";
 import { currentTime } from "@/services";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { createRecords, deleteRecord, loadRecords, saveFailure, updateRecord } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
 import { confirm } from "@/ui/Confirm";
@@ -12,6 +12,8 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
 import { momentAt, waypointIdNear } from "./moment";
 import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
+
+const log = createLog("logbook/logCatch");
 
 /** The time and the fix are those of the tap, however long a guest then takes to sign in. */
 export function logCatch(): void {

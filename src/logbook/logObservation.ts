@@ -1,10 +1,10 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { recentFix } from "@/map/position";
 import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
 import { explainError } from "@/services/api";
 import { useStore } from "@/services/useStore";
-import { createRecord, deleteRecord, type Draft } from "@/sync";
+import { createRecord, deleteRecord, type NewRecord } from "@/sync";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
@@ -30,7 +30,7 @@ export function placeObservation(time: number, { lat, lon }: LatLon): void {
 }
 
 /** Saves a new observation, and offers to undo that. */
-export async function saveObservation(draft: Draft<"observations">): Promise<void> {
+export async function saveObservation(draft: NewRecord<"observations">): Promise<void> {
   const { id } = await createRecord("observations", draft);
   const undo = () =>
     deleteRecord("observations", id).catch((error) => showToast(explainError(error)));

@@ -1,11 +1,11 @@
 import type { IconName } from "@/ui/Icon";
+import { formatRange } from "@core/format/navigation";
+import { formatMeasure, type Quantity, type Units } from "@core/format/units";
 import { catchTitle, type LogEntry, OUTCOME_NAMES } from "@core/logbook";
-import { formatRange } from "@core/navigationText";
-import { tripTitle } from "@core/planner";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
-import { formatMeasure, type Quantity, type Units } from "@core/units";
+import { tripTitle } from "@core/trips/planner";
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
   baitBall: "dots-hexagon",

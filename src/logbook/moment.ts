@@ -1,12 +1,11 @@
 import { cachedTides } from "@/conditions/data";
-import { oceanAboard } from "@/ocean";
+import { openCachedOcean } from "@/ocean";
 import { currentTime } from "@/services";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { boundsAround, type LatLon } from "@core/geo";
 import { type TimeAndPlace, waypointNear } from "@core/logbook";
-import type { Moment } from "@core/records";
 import {
   blankSnapshot,
   fillGaps,
@@ -14,8 +13,11 @@ import {
   splitReadings,
   takeSnapshot,
   tidePortFor,
-} from "@core/snapshot";
+} from "@core/logbook/snapshot";
+import type { Moment } from "@core/records";
 import pTimeout from "p-timeout";
+
+const log = createLog("logbook/moment");
 
 /** A slow disk costs the snapshot, which the server can complete, and never the record. */
 const SNAPSHOT_TIMEOUT_MS = 2000;
@@ -35,7 +37,7 @@ const ERASE = {
 /** Takes the snapshot from what is on the phone. It never waits for the network. */
 export async function momentAt({ lat, lon, time }: TimeAndPlace): Promise<Moment> {
   const point = { lat, lon };
-  const snapshot = await pTimeout(snapshotAboard(point, time), {
+  const snapshot = await pTimeout(cachedSnapshot(point, time), {
     milliseconds: SNAPSHOT_TIMEOUT_MS,
   }).catch((error) => {
     log.warn("A snapshot was left with gaps", error);
@@ -44,10 +46,10 @@ export async function momentAt({ lat, lon, time }: TimeAndPlace): Promise<Moment
   return { lat, lon, time, snapshot };
 }
 
-async function snapshotAboard(point: LatLon, time: number) {
+async function cachedSnapshot(point: LatLon, time: number) {
   const port = tidePortFor(point);
   const [ocean, tides] = await Promise.all([
-    oceanAboard(boundsAround([point])),
+    openCachedOcean(boundsAround([point])),
     port && cachedTides(port),
   ]);
   return takeSnapshot({ ocean, tides }, point, time);

@@ -1,7 +1,7 @@
 import { getServices } from "@/services";
 import { callApi, explainError } from "@/services/api";
 import { keepFresh, OfflineError } from "@/services/connection";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { watchUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { attachmentPath, loadRecords, onServerRestored, readRecord } from "@/sync";
@@ -14,13 +14,15 @@ import {
   photoKey,
   uploadPhoto,
 } from "@core/api/photos";
-import { inBatches } from "@core/collections";
-import { createQueue } from "@core/queue";
 import { MINUTE_MS } from "@core/time";
+import { chunk } from "es-toolkit/array";
+import pLimit from "p-limit";
 import { proxy, subscribe } from "valtio";
 import { encodeReducedCopy } from "./photoEncoding";
 import { hasPhotoFile } from "./photos";
 import { loadUnsentPhotos, markAllPhotosUnsent, removeUnsentPhotos } from "./unsentPhotos";
+
+const log = createLog("logbook/photoSync");
 
 /** For photos that were refused. A failing server is tried again sooner, as its backoff ends. */
 const RETRY_MS = 15 * MINUTE_MS;
@@ -28,7 +30,7 @@ const RETRY_MS = 15 * MINUTE_MS;
 const uploadState = proxy<{ failure: string | null }>({ failure: null });
 /** Photos tried since the last retry, so that one that fails is not sent again with every edit. */
 const tried = new Set<string>();
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Sends each photo once its record has synced, and tries failed ones again from time to time. */
 export function startPhotoSync(): () => void {
@@ -63,7 +65,7 @@ async function sendPhotos(): Promise<void> {
     await forgetErasedPhotos(untried.filter((photo) => !recordNaming(photo)));
     const ready = untried.filter((photo) => recordNaming(photo)?.syncState === "synced");
     for (const photo of ready) tried.add(photoKey(photo));
-    for (const batch of inBatches(ready, MAX_PHOTOS_CHECKED)) await sendBatch(batch);
+    for (const batch of chunk(ready, MAX_PHOTOS_CHECKED)) await sendBatch(batch);
   } catch (error) {
     if (!(error instanceof OfflineError)) uploadState.failure = explainError(error);
   }

@@ -1,12 +1,14 @@
 import { getServices } from "@/services";
 import { callApi } from "@/services/api";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { attachmentPath, readRecord } from "@/sync";
 import { downloadPhoto, type PhotoAddress } from "@core/api/photos";
 import type { PhotoKind } from "@core/records";
 import { randomUUID } from "expo-crypto";
 import { encodeOriginal } from "./photoEncoding";
 import { addUnsentPhotos } from "./unsentPhotos";
+
+const log = createLog("logbook/photos");
 
 /** A photo in a form. Until the form is saved, a new one lies in the cache at `draftUri`. */
 export interface Photo {

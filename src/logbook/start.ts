@@ -1,14 +1,14 @@
 import { loadTides } from "@/conditions/data";
 import { positionState, recentFix } from "@/map/position";
-import { oceanOver } from "@/ocean";
+import { openFreshOcean } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { currentTime } from "@/services";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { currentUid, watchUid } from "@/services/session";
 import { boundsAround, distanceNm, type LatLon } from "@core/geo";
-import { openSampler } from "@core/sampling";
-import { snapshotScope, tidePortFor } from "@core/snapshot";
+import { snapshotScope, tidePortFor } from "@core/logbook/snapshot";
+import { openSampler } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
 import { startPhotoSync } from "./photoSync";
@@ -42,7 +42,7 @@ export function startLogbook(): () => void {
 async function stockAround(boat: LatLon): Promise<void> {
   const area = boundsAround([boat], REACH_NM);
   const port = tidePortFor(boat);
-  const ocean = await oceanOver(area);
+  const ocean = await openFreshOcean(area);
   await Promise.all([
     openSampler(ocean, snapshotScope(area, currentTime())),
     port && loadTides(port),

@@ -1,9 +1,9 @@
 import { queryClient } from "@/services/queries";
-import { accountPath, loadValue, saveValue } from "@/services/savedState";
 import { currentUid, useAccount } from "@/services/session";
-import { createQueue } from "@core/queue";
+import { accountPath, loadValue, saveValue } from "@/services/storedState";
 import { instantSchema } from "@core/time";
 import { useQuery } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import { z } from "zod";
 
 const tapSchema = z.object({ id: z.uuid(), time: instantSchema, tripId: z.uuid().optional() });
@@ -13,7 +13,7 @@ export type CatchTap = z.infer<typeof tapSchema>;
 const keyOf = (uid: string) => accountPath(uid, "unplaced-catches");
 const read = async (key: string) => (await loadValue(key, z.array(tapSchema))) ?? [];
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** One at a time, so that quick taps cannot overwrite each other. */
 function change(revise: (taps: CatchTap[]) => CatchTap[]): Promise<void> {

@@ -1,19 +1,19 @@
 import { getServices } from "@/services";
-import { accountPath, loadValue, onFile, saveValue } from "@/services/savedState";
 import { currentUid, useAccount } from "@/services/session";
+import { accountPath, loadValue, onFile, saveValue } from "@/services/storedState";
 import { useStore } from "@/services/useStore";
 import { attachmentPath, loadRecords, readRecord, readRecords, updateRecord } from "@/sync";
 import { type PhotoAddress, photoAddressSchema, photoKey } from "@core/api/photos";
-import { createQueue } from "@core/queue";
 import { MAX_MERGED_PHOTOS, PHOTO_KINDS, photoNameSchema } from "@core/records";
 import type { SyncMarks } from "@core/sync";
+import pLimit from "p-limit";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 
 /** The photos on this phone that the server may lack, by account. Each list is also saved in a file. */
 const unsentState = proxy<Partial<Record<string, readonly PhotoAddress[]>>>({});
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** The signed-in account's unsent photos, the latest to be added first. */
 export function loadUnsentPhotos(): Promise<readonly PhotoAddress[]> {

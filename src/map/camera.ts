@@ -1,10 +1,12 @@
-import { accountState, savedAccountState } from "@/services/accountState";
+import { accountState } from "@/services/accountState";
+import { lastViewState } from "@/services/storedStates";
 import { readStore, useStore } from "@/services/useStore";
-import { type Bounds, boundsSchema, type LatLon } from "@core/geo";
-import type { Viewport } from "@core/viewport";
+import { type Bounds, boundsAround, type LatLon } from "@core/geo";
+import type { Viewport } from "@core/geo/viewport";
+import { router } from "expo-router";
 import { ref } from "valtio";
-import { z } from "zod";
 import { frameBounds, framePoint } from "./framing";
+import { closePanel } from "./panels";
 
 /** The viewport changes only when the map comes to rest. */
 export const viewState = accountState<{ viewport: Viewport | null; isMoving: boolean }>(() => ({
@@ -17,13 +19,6 @@ export const moveState = accountState<{ destination: ((from: Viewport) => Bounds
   destination: null,
 }));
 
-const savedView = savedAccountState(
-  "view",
-  z.object({
-    bounds: boundsSchema.nullable().default(null),
-  }),
-);
-
 export function useViewport(): Viewport | null {
   return useStore(viewState, ({ viewport }) => viewport);
 }
@@ -34,7 +29,7 @@ export function useIsMapMoving(): boolean {
 
 /** Where the map last came to rest, in this run of the app or an earlier one. */
 export function lastView(): Bounds | null {
-  return readStore(savedView).bounds;
+  return readStore(lastViewState).bounds;
 }
 
 /** Fits an area between the controls. */
@@ -47,19 +42,26 @@ export function showPoint(point: LatLon): void {
   moveState.destination = (from) => framePoint(point, from);
 }
 
-export function noteMoving(): void {
+/** Leaves a sheet for the map, framed on some points. */
+export function showOnMap(points: readonly LatLon[], marginNm = 0): void {
+  closePanel();
+  showBounds(boundsAround(points, marginNm));
+  router.dismissTo("/");
+}
+
+export function setMapMoving(): void {
   viewState.isMoving = true;
 }
 
-export function noteSettled(viewport: Viewport): void {
+export function setViewport(viewport: Viewport): void {
   viewState.isMoving = false;
   // Everything on the chart is computed again for a new viewport.
   if (JSON.stringify(viewport) === JSON.stringify(viewState.viewport)) return;
-  savedView.bounds = { ...viewport.bounds };
+  lastViewState.bounds = { ...viewport.bounds };
   viewState.viewport = ref(viewport);
 }
 
-export function noteClosed(): void {
+export function clearViewport(): void {
   viewState.viewport = null;
   viewState.isMoving = false;
 }

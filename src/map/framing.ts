@@ -1,5 +1,5 @@
 import type { Bounds, LatLon } from "@core/geo";
-import { latitudeAt, mercatorY, type ScreenPoint, type Viewport } from "@core/viewport";
+import { latitudeAt, mercatorY, type ScreenPoint, type Viewport } from "@core/geo/viewport";
 
 export type Size = Pick<Viewport, "width" | "height">;
 

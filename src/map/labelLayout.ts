@@ -1,6 +1,6 @@
 import type { LatLon } from "@core/geo";
-import { sum } from "@core/math";
-import { toScreen, type Viewport } from "@core/viewport";
+import { toScreen, type Viewport } from "@core/geo/viewport";
+import { sum } from "es-toolkit/math";
 
 export const LABEL_TYPE = {
   large: { fontSize: 14, lineHeight: 18 },

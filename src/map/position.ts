@@ -1,11 +1,13 @@
 import { currentTime, getServices } from "@/services";
 import { keepFresh } from "@/services/connection";
 import type { Fix, Permission } from "@/services/location";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { useNow } from "@/services/useNow";
 import { readStore, useStore } from "@/services/useStore";
 import { MINUTE_MS } from "@core/time";
 import { proxy } from "valtio";
+
+const log = createLog("map/position");
 
 /** At cruising speed a boat has covered a third of a mile since a fix this old. */
 const FIX_LIFETIME_MS = MINUTE_MS;

@@ -1,17 +1,17 @@
-import { isPro, useIsPro } from "@/billing/entitlement";
+import { isPro, useIsPro } from "@/access/entitlement";
 import { currentTime } from "@/services";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
-import type { LayerId } from "@core/layers";
+import type { LayerId } from "@core/ocean/layers";
 import {
   bestCachedFrames,
-  type Edition,
-  editionsOf,
+  type FrameSet,
+  frameSetsOf,
   freeLayersOf,
   type OceanSource,
-} from "@core/sampling";
+} from "@core/ocean/sampling";
 import { oceanState, openManifest, versionsOf } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
@@ -20,10 +20,10 @@ import { downloadTiles, readTiles } from "./tileLoader";
  * The newest layers that this user may see, or with no signal what the phone holds of the area.
  * It waits for downloads, so it is for jobs that stock the phone. Screens use `readOcean`.
  */
-export async function oceanOver(area: Bounds): Promise<OceanSource> {
-  if (!isReachable(connectionState)) return oceanAboard(area);
+export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
+  if (!isReachable(connectionState)) return openCachedOcean(area);
   await openManifest();
-  return permitted({
+  return permittedFrames({
     frames: oceanState.manifest.frames,
     async loadTiles(ids) {
       const held = await readTiles(ids);
@@ -34,17 +34,17 @@ export async function oceanOver(area: Bounds): Promise<OceanSource> {
 }
 
 /** The best that the phone holds of an area. It never waits for the network. */
-export async function oceanAboard(area: Bounds): Promise<OceanSource> {
+export async function openCachedOcean(area: Bounds): Promise<OceanSource> {
   await openManifest();
-  const frames = bestCachedFrames(knownEditions(), area, hasTileFile, currentTime());
-  return permitted({ frames, loadTiles: readTiles });
+  const frames = bestCachedFrames(knownFrameSets(), area, hasTileFile, currentTime());
+  return permittedFrames({ frames, loadTiles: readTiles });
 }
 
 /** Every edition of which the phone may hold tiles. */
-export function knownEditions(): Edition[] {
+export function knownFrameSets(): FrameSet[] {
   const { manifest, aboard } = oceanState;
   const saved = aboard.map(({ edition }) => edition);
-  return [...editionsOf(manifest.frames), ...saved, ...manifest.superseded];
+  return [...frameSetsOf(manifest.frames), ...saved, ...manifest.superseded];
 }
 
 /** As `downloadTiles`, but it never rejects. What does not arrive is asked for again later. */
@@ -83,6 +83,6 @@ export function useOceanRevision(liveLayerId?: LayerId): string | null {
 }
 
 /** The ocean less the layers that this user's plan locks. */
-export function permitted(ocean: OceanSource): OceanSource {
+export function permittedFrames(ocean: OceanSource): OceanSource {
   return isPro() ? ocean : freeLayersOf(ocean);
 }

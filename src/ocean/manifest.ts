@@ -2,17 +2,19 @@ import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { isFailing, watchRetries } from "@/services/backoff";
 import { connectionState, keepFresh } from "@/services/connection";
-import { log } from "@/services/log";
-import { loadValue, onFile, saveValue } from "@/services/savedState";
+import { createLog } from "@/services/log";
+import { loadValue, onFile, saveValue } from "@/services/storedState";
 import { getManifest, getTiles } from "@core/api/tiles";
-import { listOfKnown } from "@core/collections";
-import { LAYERS } from "@core/layers";
-import { type Edition, editionsOf, leadFrame, supersededEditions } from "@core/sampling";
-import { type Frame, frameId, frameListSchema } from "@core/tiles";
+import { LAYERS } from "@core/ocean/layers";
+import { type FrameSet, frameSetsOf, leadFrame, supersededFrameSets } from "@core/ocean/sampling";
+import { type Frame, frameId, frameListSchema } from "@core/ocean/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
+import { listOfKnown } from "@core/util/collections";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 import { hasTileFile, openTileFiles } from "./tileFiles";
+
+const log = createLog("ocean/manifest");
 
 const PATH = "ocean/manifest.json";
 /** Kept apart, so that a check which finds nothing new does not rewrite the manifest. */
@@ -34,7 +36,7 @@ type Manifest = z.infer<typeof manifestSchema>;
 export const oceanState = proxy({
   manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {} }),
   /** What has been saved for offshore. */
-  aboard: ref<{ edition: Edition; savedAt: number }[]>([]),
+  aboard: ref<{ edition: FrameSet; savedAt: number }[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
   isReady: false,
   /** Rises whenever asking again may give a better answer, but not for a live layer's new frame. */
@@ -48,7 +50,7 @@ let opening: Promise<void> | undefined;
 let refreshing: Promise<Frame[]> | undefined;
 let isSaved = true;
 
-const idOf = (edition: Edition) => frameId(leadFrame(edition));
+const idOf = (edition: FrameSet) => frameId(leadFrame(edition));
 
 export function versionsOf(frames: readonly Frame[]): string {
   return frames.map(({ version }) => version).join();
@@ -60,7 +62,7 @@ export function waterVersionsOf(frames: readonly Frame[]): string {
 }
 
 /** When an edition was saved for offshore or else last listed. Undefined while it is the newest. */
-export function dateEdition(edition: Edition): number | undefined {
+export function frameSetTime(edition: FrameSet): number | undefined {
   const { manifest, aboard } = oceanState;
   const id = idOf(edition);
   if (manifest.frames.some((frame) => frameId(frame) === id)) return undefined;
@@ -114,8 +116,8 @@ async function fetchManifest(): Promise<Frame[]> {
 }
 
 function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt"> {
-  const latest = editionsOf(before.frames);
-  const superseded = supersededEditions([...latest, ...before.superseded], frames, hasTileFile);
+  const latest = frameSetsOf(before.frames);
+  const superseded = supersededFrameSets([...latest, ...before.superseded], frames, hasTileFile);
   const listedAt: Manifest["listedAt"] = {};
   for (const edition of superseded) {
     const time = latest.includes(edition) ? before.fetchedAt : before.listedAt[idOf(edition)];

@@ -4,12 +4,12 @@ import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { getTiles } from "@core/api/tiles";
 import type { Bounds } from "@core/geo";
-import { LAYERS } from "@core/layers";
-import { editionsOf, type OceanSource, shelfOf, spareEditions } from "@core/sampling";
-import { type Frame, parseTileId } from "@core/tiles";
+import { LAYERS } from "@core/ocean/layers";
+import { frameSetKey, frameSetsOf, type OceanSource, spareFrameSets } from "@core/ocean/sampling";
+import { type Frame, parseTileId } from "@core/ocean/tiles";
 import pTimeout from "p-timeout";
-import { downloadMissing, knownEditions, oceanAboard, permitted } from ".";
-import { dateEdition, oceanState, openManifest } from "./manifest";
+import { downloadMissing, knownFrameSets, openCachedOcean, permittedFrames } from ".";
+import { frameSetTime, oceanState, openManifest } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadState, LATE_DOWNLOAD_MS, readTiles } from "./tileLoader";
 
@@ -40,7 +40,7 @@ export async function readOcean<Value>(
   read: Reader<Value>,
 ): Promise<OceanReading<Value>> {
   await openManifest();
-  const listed = permitted({ frames: oceanState.manifest.frames, loadTiles: readTiles });
+  const listed = permittedFrames({ frames: oceanState.manifest.frames, loadTiles: readTiles });
   const canDownload = isReachable(connectionState);
   const newest = canDownload ? listed : await withUnlistedLayers(listed, area);
   const first = await tryReading(newest, read, false);
@@ -81,27 +81,27 @@ async function tryReading<Value>(ocean: OceanSource, read: Reader<Value>, isBehi
   return { value, missing: [...missing], foundCount };
 }
 
-const shelfOfTile = (id: string) => shelfOf(parseTileId(id)!);
+const frameSetKeyOfTile = (id: string) => frameSetKey(parseTileId(id)!);
 
 /** Adds the saved layers that the manifest lacks. Their tiles read as missing, since none is the newest. */
 async function withUnlistedLayers(listed: OceanSource, area: Bounds): Promise<OceanSource> {
-  const shelves = new Set(listed.frames.map(shelfOf));
-  const { frames } = await oceanAboard(area);
+  const shelves = new Set(listed.frames.map(frameSetKey));
+  const { frames } = await openCachedOcean(area);
   return {
-    frames: [...listed.frames, ...frames.filter((frame) => !shelves.has(shelfOf(frame)))],
-    loadTiles: (ids) => readTiles(ids.filter((id) => shelves.has(shelfOfTile(id)))),
+    frames: [...listed.frames, ...frames.filter((frame) => !shelves.has(frameSetKey(frame)))],
+    loadTiles: (ids) => readTiles(ids.filter((id) => shelves.has(frameSetKeyOfTile(id)))),
   };
 }
 
 /** Replaces each layer that has missing tiles with the best editions of it that the phone holds. */
 async function substituteSaved(newest: OceanSource, missing: readonly string[], area: Bounds) {
-  const shelves = new Set(missing.map(shelfOfTile));
-  const isLacking = (frame: Frame) => shelves.has(shelfOf(frame));
-  const best = (await oceanAboard(area)).frames.filter(isLacking);
-  const editions = knownEditions().filter(([frame]) => isLacking(frame));
-  const spares = spareEditions(editions, best, area, hasTileFile, currentTime());
+  const shelves = new Set(missing.map(frameSetKeyOfTile));
+  const isLacking = (frame: Frame) => shelves.has(frameSetKey(frame));
+  const best = (await openCachedOcean(area)).frames.filter(isLacking);
+  const editions = knownFrameSets().filter(([frame]) => isLacking(frame));
+  const spares = spareFrameSets(editions, best, area, hasTileFile, currentTime());
   const frames = [...newest.frames.filter((frame) => !isLacking(frame)), ...best];
-  const dates = [...editionsOf(best), ...spares].flatMap((edition) => dateEdition(edition) ?? []);
+  const dates = [...frameSetsOf(best), ...spares].flatMap((edition) => frameSetTime(edition) ?? []);
   return {
     ocean: { frames, spares, loadTiles: readTiles },
     savedAt: dates.length > 0 ? Math.min(...dates) : undefined,

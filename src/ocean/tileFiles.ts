@@ -1,9 +1,11 @@
 import { getServices } from "@/services";
-import { log } from "@/services/log";
-import { loadValue, saveValue } from "@/services/savedState";
-import { sum } from "@core/math";
-import { isIntactTile } from "@core/tiles";
+import { createLog } from "@/services/log";
+import { loadValue, saveValue } from "@/services/storedState";
+import { isIntactTile } from "@core/ocean/tiles";
+import { sum } from "es-toolkit/math";
 import { z } from "zod";
+
+const log = createLog("ocean/tileFiles");
 
 /** Tiles saved for offshore are held on top of this. */
 export const MAX_CACHE_BYTES = 100 * 1024 * 1024;

@@ -1,13 +1,14 @@
 import { callApi } from "@/services/api";
-import { log } from "@/services/log";
-import { getTiles, MAX_TILES_PER_REQUEST } from "@core/api/tiles";
-import { unique } from "@core/collections";
-import { createTileOpener, isIntactTile, type Tile } from "@core/tiles";
-import { requestBatches } from "@core/tiles/batches";
+import { createLog } from "@/services/log";
+import { getTiles, MAX_TILES_PER_REQUEST, requestBatches } from "@core/api/tiles";
+import { createTileOpener, isIntactTile, type Tile } from "@core/ocean/tiles";
+import { uniq } from "es-toolkit/array";
 import { unzipSync } from "fflate";
 import { LRUCache } from "lru-cache";
 import { proxy } from "valtio";
 import { markUsed, readTileFile, writeTileFiles } from "./tileFiles";
+
+const log = createLog("ocean/tileLoader");
 
 const MEGABYTE = 1024 * 1024;
 // With the view grids, these stay under 64 MB.
@@ -57,7 +58,7 @@ export function downloadTiles(ids: readonly string[]): Promise<string[]>[] {
     );
     for (const id of batch) downloads.set(id, download);
   }
-  return unique(ids.map((id) => downloads.get(id)!));
+  return uniq(ids.map((id) => downloads.get(id)!));
 }
 
 /** The intact tiles of a reply, by name. */

@@ -1,29 +1,29 @@
 import { bytesOnFile } from "@/ocean/tileFiles";
-import { unique } from "@core/collections";
 import { REPORT_KEEP_MS } from "@core/conditions";
-import { type LayerId, LAYERS } from "@core/layers";
-import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offshore";
-import { listOf, speciesList } from "@core/planner/wording";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offline";
 import type { SpeciesId } from "@core/species";
 import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
-import { type Pack, tileIdsOfPack } from "./packs";
+import { listOf, speciesList } from "@core/trips/planner/wording";
+import { uniq } from "es-toolkit/array";
+import { type OfflinePack, tileIdsOfPack } from "./packs";
 import { lastScoredHour, type Situation, stalenessOf } from "./staleness";
 
-export interface Item {
+export interface InventoryItem {
   name: string;
   /** How old it is and when it ages out, or why it is not aboard. */
   status: string;
-  isAboard: boolean;
+  isSaved: boolean;
 }
 
-const UNAVAILABLE = { status: "Data unavailable when saved", isAboard: false };
-const NOT_SAVED = { status: "Not saved yet. It needs a signal.", isAboard: false };
+const UNAVAILABLE = { status: "Data unavailable when saved", isSaved: false };
+const NOT_SAVED = { status: "Not saved yet. It needs a signal.", isSaved: false };
 
 const MAX_NAMED_PARTS = 3;
 const SUBSURFACE_IDS = PACK_LAYER_IDS.filter((id) => /^temperature\d/.test(id));
 
 /** "120 × 96 nm · 2.1 MB · saved 3 h ago" */
-export function summarize(pack: Pack, now: number): string {
+export function summarizePack(pack: OfflinePack, now: number): string {
   const { widthNm, heightNm } = sidesOf(pack.area);
   const size = `${widthNm.toFixed(0)} × ${heightNm.toFixed(0)} nm`;
   if (!pack.contents) return size;
@@ -32,7 +32,7 @@ export function summarize(pack: Pack, now: number): string {
 }
 
 /** "sea temperature, chlorophyll and FishScore for coho". Null when nothing is stale or missing. */
-export function describeStaleParts(pack: Pack, situation: Situation): string | null {
+export function describeStaleParts(pack: OfflinePack, situation: Situation): string | null {
   const { layerIds, speciesIds, hasStaleText } = stalenessOf(pack, situation);
   const names = [
     ...layerNames(layerIds),
@@ -48,17 +48,21 @@ export function describeStaleParts(pack: Pack, situation: Situation): string | n
 }
 
 /** A pack's contents, line by line. Layers of the same age share a line. */
-export function inventoryOf(pack: Pack, situation: Situation, zone: string): Item[] {
+export function inventoryOf(
+  pack: OfflinePack,
+  situation: Situation,
+  zone: string,
+): InventoryItem[] {
   const { contents } = pack;
   if (!contents) return [];
   const { isPro, now } = situation;
   const stale = stalenessOf(pack, situation);
 
   function aging(sourceTime: number, agesOutAt: number) {
-    if (agesOutAt === Infinity) return { status: "Does not age", isAboard: true };
+    if (agesOutAt === Infinity) return { status: "Does not age", isSaved: true };
     const when = formatDayAndClock(agesOutAt, zone);
-    if (agesOutAt < now) return { status: `Aged out ${when}`, isAboard: false };
-    return { status: `${formatAge(now - sourceTime)} old · ages out ${when}`, isAboard: true };
+    if (agesOutAt < now) return { status: `Aged out ${when}`, isSaved: false };
+    return { status: `${formatAge(now - sourceTime)} old · ages out ${when}`, isSaved: true };
   }
 
   const layers = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).map((id) => {
@@ -66,9 +70,9 @@ export function inventoryOf(pack: Pack, situation: Situation, zone: string): Ite
     const absence = stale.offeredIds.includes(id) ? NOT_SAVED : UNAVAILABLE;
     return { id, ...(life ? aging(life.sourceTime, life.agesOutAt) : absence) };
   });
-  const lines = unique(layers.map(({ status }) => status)).map((status) => {
+  const lines = uniq(layers.map(({ status }) => status)).map((status) => {
     const alike = layers.filter((layer) => layer.status === status);
-    return { name: nameLayers(alike.map(({ id }) => id)), status, isAboard: alike[0].isAboard };
+    return { name: nameLayers(alike.map(({ id }) => id)), status, isSaved: alike[0].isSaved };
   });
 
   const scored = isPro
@@ -85,7 +89,7 @@ export function inventoryOf(pack: Pack, situation: Situation, zone: string): Ite
   const { tidesUntil, forecastFetchedAt } = contents;
   const tides = tidesUntil && {
     status: `Through ${localTime(tidesUntil, zone).toFormat("LLL d")}`,
-    isAboard: tidesUntil > now,
+    isSaved: tidesUntil > now,
   };
   const forecast =
     forecastFetchedAt && aging(forecastFetchedAt, forecastFetchedAt + REPORT_KEEP_MS);
@@ -111,7 +115,7 @@ function nameLayers(ids: LayerId[]): string {
 /** In lower case. The five depths go by one name when all are there. */
 function layerNames(ids: LayerId[]): string[] {
   const hasEveryDepth = SUBSURFACE_IDS.every((id) => ids.includes(id));
-  return unique(
+  return uniq(
     ids.map((id) =>
       hasEveryDepth && SUBSURFACE_IDS.includes(id)
         ? "subsurface temperature"

@@ -1,23 +1,23 @@
 import { oceanState } from "@/ocean/manifest";
 import { pinTiles } from "@/ocean/tileFiles";
+import { targetSpeciesId } from "@/preferences/targetSpecies";
 import {
   offerSavedScores,
   scoreSetSchema,
   scoreTileId,
   stopScoresSchema,
 } from "@/scoring/savedScores";
-import { targetSpeciesId } from "@/scoring/targetSpecies";
-import { accountPath, loadValue, onFile, saveValue } from "@/services/savedState";
 import { currentUid } from "@/services/session";
+import { accountPath, loadValue, onFile, saveValue } from "@/services/storedState";
 import { useStore } from "@/services/useStore";
 import { readRecord } from "@/sync";
-import { unique } from "@core/collections";
 import { boundsSchema } from "@core/geo";
-import { packTileIds, squaresCovering } from "@core/offshore";
-import { editionsOf } from "@core/sampling";
+import { frameSetsOf } from "@core/ocean/sampling";
+import { frameListSchema } from "@core/ocean/tiles";
+import { packTileIds, squaresCovering } from "@core/offline";
 import { type SpeciesId, speciesIdSchema } from "@core/species";
-import { frameListSchema } from "@core/tiles";
 import { instantSchema } from "@core/time";
+import { uniq } from "es-toolkit/array";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 
@@ -47,16 +47,16 @@ const packSchema = z.object({
   contents: contentsSchema.nullable(),
   isUnfinished: z.boolean(),
 });
-export type Pack = z.infer<typeof packSchema>;
+export type OfflinePack = z.infer<typeof packSchema>;
 
 /** The signed-in account's packs, newest first. */
-const packsState = proxy({ packs: ref<Pack[]>([]), hasReadFailed: false });
+const packsState = proxy({ packs: ref<OfflinePack[]>([]), hasReadFailed: false });
 
 let opening: Promise<void> | undefined;
 
 const pathOf = (uid: string) => accountPath(uid, "offshore.json");
 
-export function usePacks(): readonly Pack[] {
+export function usePacks(): readonly OfflinePack[] {
   return useStore(packsState, ({ packs }) => packs);
 }
 
@@ -72,7 +72,7 @@ export async function openPacks(): Promise<void> {
 }
 
 /** Rejects if the list cannot be read, and then the next call tries again. */
-export async function readPacks(): Promise<readonly Pack[]> {
+export async function readPacks(): Promise<readonly OfflinePack[]> {
   await (opening ??= loadPacks(currentUid()));
   return packsState.packs;
 }
@@ -94,7 +94,7 @@ async function loadPacks(uid: string | null): Promise<void> {
 /** Does nothing once that account has signed out. */
 export async function changePacks(
   uid: string | null,
-  change: (packs: readonly Pack[]) => Pack[],
+  change: (packs: readonly OfflinePack[]) => OfflinePack[],
 ): Promise<void> {
   await readPacks();
   if (!uid || uid !== currentUid()) return;
@@ -106,13 +106,13 @@ export async function changePacks(
 export function speciesOf({
   speciesIds,
   tripId,
-}: Pick<Pack, "speciesIds" | "tripId">): SpeciesId[] {
+}: Pick<OfflinePack, "speciesIds" | "tripId">): SpeciesId[] {
   return (
-    speciesIds ?? unique([...(readRecord("trips", tripId)?.speciesIds ?? []), targetSpeciesId()])
+    speciesIds ?? uniq([...(readRecord("trips", tripId)?.speciesIds ?? []), targetSpeciesId()])
   );
 }
 
-export function tileIdsOfPack({ contents, area }: Pack): string[] {
+export function tileIdsOfPack({ contents, area }: OfflinePack): string[] {
   if (!contents) return [];
   const squares = squaresCovering(area);
   const scoreIds = contents.scoreSets.flatMap((set) =>
@@ -121,7 +121,7 @@ export function tileIdsOfPack({ contents, area }: Pack): string[] {
   return [...packTileIds(contents.frames, area), ...scoreIds];
 }
 
-function takeAboard(packs: Pack[]): void {
+function takeAboard(packs: OfflinePack[]): void {
   Object.assign(packsState, { packs: ref(withDistinctTitles(packs)), hasReadFailed: false });
   pinTiles(packs.flatMap(tileIdsOfPack));
   const saves = packs.flatMap(({ contents }) => contents ?? []);
@@ -131,15 +131,15 @@ function takeAboard(packs: Pack[]): void {
   });
   oceanState.aboard = ref(
     saves.flatMap(({ frames, savedAt }) =>
-      editionsOf(frames).map((edition) => ({ edition, savedAt })),
+      frameSetsOf(frames).map((edition) => ({ edition, savedAt })),
     ),
   );
   oceanState.revision++;
 }
 
 /** Numbers each pack whose title an older one has: "Coho from Westport (2)". */
-function withDistinctTitles(packs: readonly Pack[]): Pack[] {
-  const named: Pack[] = [];
+function withDistinctTitles(packs: readonly OfflinePack[]): OfflinePack[] {
+  const named: OfflinePack[] = [];
   for (const pack of [...packs].reverse()) {
     let { title } = pack;
     for (let number = 2; named.some((older) => older.title === title); number++)

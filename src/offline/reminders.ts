@@ -1,29 +1,23 @@
+import { useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import type { Reminder } from "@/services/push";
 import { setReminders } from "@/services/reminders";
-import { savedState } from "@/services/savedState";
+import { reminderChoicesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { useLoadState } from "@/sync";
-import { useBoat } from "@/trips/boat";
 import { useTimedTrips } from "@/trips/timedTrips";
-import { solunarPeriods } from "@core/almanac";
 import { timeZoneAt } from "@core/chart";
-import { describeTurn, formatTripTime } from "@core/planner/wording";
+import { solunarPeriods } from "@core/conditions/almanac";
 import type { Trip } from "@core/records";
 import { formatSpan, MINUTE_MS } from "@core/time";
+import { describeTurn, formatTripTime } from "@core/trips/planner/wording";
 import { useEffect } from "react";
-import { z } from "zod";
 
 /** Time to pull the gear, or to get it in the water. */
 const NOTICE_MINUTES = 15;
 
-export const reminderChoices = savedState(
-  "reminders",
-  z.object({ feedingPeriods: z.boolean().default(false) }),
-);
-
 export function remindOfFeedingPeriods(isWanted: boolean): void {
-  reminderChoices.feedingPeriods = isWanted;
+  reminderChoicesState.feedingPeriods = isWanted;
 }
 
 /** Keeps the phone's scheduled reminders in step with the charted trips. */
@@ -31,7 +25,7 @@ export function useTripReminders(): void {
   const trips = useTimedTrips();
   const boat = useBoat();
   const isLoaded = useLoadState() === "loaded" && !boat.isPending;
-  const { feedingPeriods } = useStore(reminderChoices);
+  const { feedingPeriods } = useStore(reminderChoicesState);
   useEffect(() => {
     if (!isLoaded) return;
     const ahead = trips.filter(

@@ -1,11 +1,11 @@
-import { homePort } from "@/chart/ports";
 import { openManifest } from "@/ocean/manifest";
+import { homePort } from "@/preferences/ports";
 import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
 import { explainError } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
 import { connectionState, OfflineError } from "@/services/connection";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { currentUid } from "@/services/session";
 import { useStore } from "@/services/useStore";
 import { readRecord } from "@/sync";
@@ -13,7 +13,7 @@ import { currentStore } from "@/sync/openStore";
 import { showToast } from "@/ui/Toast";
 import { ApiError, isServerFault } from "@core/api/errors";
 import { nearestPort } from "@core/chart";
-import { unique } from "@core/collections";
+import { compassPoint } from "@core/format/navigation";
 import {
   bearingTo,
   type Bounds,
@@ -22,14 +22,16 @@ import {
   centerOf,
   distanceNm,
 } from "@core/geo";
-import { compassPoint } from "@core/navigationText";
-import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offshore";
-import { tripTitle } from "@core/planner/wording";
+import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offline";
 import type { Trip } from "@core/records";
 import { DAY_MS } from "@core/time";
-import { gather } from "./gather";
-import { changePacks, type Pack, readPacks, speciesOf } from "./packs";
+import { tripTitle } from "@core/trips/planner/wording";
+import { uniq } from "es-toolkit/array";
+import { downloadPack } from "./download";
+import { changePacks, type OfflinePack, readPacks, speciesOf } from "./packs";
 import { currentSituation, stalenessOf } from "./staleness";
+
+const log = createLog("offline/saving");
 
 /** Room to follow the fish away from the route. */
 const TRIP_MARGIN_NM = 30;
@@ -37,7 +39,7 @@ const MAX_PACKS = 10;
 /** For this long after the user asked for a pack, it refreshes itself and keeps its place. */
 const PACK_LIFETIME_MS = 7 * DAY_MS;
 
-type Order = Omit<Pack, "contents" | "isUnfinished" | "askedAt">;
+type Order = Omit<OfflinePack, "contents" | "isUnfinished" | "askedAt">;
 
 /** A save under way, or the last one if it failed. */
 interface Attempt {
@@ -79,7 +81,7 @@ function saveWithTargets(order: Order): void {
   readPacks().then(
     (packs) => {
       const ticked = packs.find(({ id }) => id === order.id)?.speciesIds ?? [];
-      savePack({ ...order, speciesIds: unique([...ticked, ...speciesOf(order)]) });
+      savePack({ ...order, speciesIds: uniq([...ticked, ...speciesOf(order)]) });
     },
     (error) => showToast(explainError(error)),
   );
@@ -102,7 +104,7 @@ export async function removeOrphanedPacks(): Promise<void> {
   const uid = currentUid();
   const packs = await readPacks();
   if (!currentStore()?.replica.isLoaded) return;
-  const isOrphaned = ({ tripId }: Pack) =>
+  const isOrphaned = ({ tripId }: OfflinePack) =>
     tripId !== undefined && (readRecord("trips", tripId)?.status ?? "discarded") === "discarded";
   if (packs.some(isOrphaned))
     await changePacks(uid, (latest) => latest.filter((pack) => !isOrphaned(pack)));
@@ -118,19 +120,19 @@ export async function updatePacks(): Promise<void> {
   }
 }
 
-async function readPack(id: string): Promise<Pack | undefined> {
+async function readPack(id: string): Promise<OfflinePack | undefined> {
   return (await readPacks()).find((pack) => pack.id === id);
 }
 
-function lastAskedAt({ askedAt, contents }: Pack): number {
+function lastAskedAt({ askedAt, contents }: OfflinePack): number {
   return askedAt ?? contents?.savedAt ?? currentTime();
 }
 
-function isRecent(pack: Pack): boolean {
+function isRecent(pack: OfflinePack): boolean {
   return currentTime() - lastAskedAt(pack) <= PACK_LIFETIME_MS;
 }
 
-function needsRefresh(pack: Pack): boolean {
+function needsRefresh(pack: OfflinePack): boolean {
   const isAhead = !pack.tripId || readRecord("trips", pack.tripId)?.status === "charted";
   return isAhead && isRecent(pack) && stalenessOf(pack, currentSituation()).canImprove;
 }
@@ -139,7 +141,7 @@ async function place(order: Order): Promise<void> {
   if (Math.max(...Object.values(sidesOf(order.area))) > MAX_PACK_SIDE_NM) {
     return showToast(`Zoom in first. A saved area is at most ${MAX_PACK_SIDE_NM} nm across.`);
   }
-  const othersOf = (packs: readonly Pack[]) =>
+  const othersOf = (packs: readonly OfflinePack[]) =>
     packs.filter((other) => other.id !== order.id && isRecent(other));
   const packs = await readPacks();
   if (othersOf(packs).length >= MAX_PACKS)
@@ -155,13 +157,13 @@ async function place(order: Order): Promise<void> {
   await download(pack);
 }
 
-async function download(pack: Pack): Promise<void> {
+async function download(pack: OfflinePack): Promise<void> {
   const { id } = pack;
   if (attempts[id]?.share !== undefined) return;
   const uid = currentUid();
   attempts[id] = { share: 0 };
   try {
-    const contents = await gather(pack, (share) => (attempts[id] = { share }));
+    const contents = await downloadPack(pack, (share) => (attempts[id] = { share }));
     await changePacks(uid, (packs) =>
       packs.map((other) =>
         other.id === id
@@ -189,7 +191,7 @@ async function download(pack: Pack): Promise<void> {
   if (latest?.isUnfinished) await download(latest);
 }
 
-function isSameOrder(a: Pack, b: Pack): boolean {
+function isSameOrder(a: OfflinePack, b: OfflinePack): boolean {
   return JSON.stringify([a.area, a.speciesIds]) === JSON.stringify([b.area, b.speciesIds]);
 }
 

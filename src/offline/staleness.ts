@@ -1,19 +1,20 @@
-import { isPro, useIsPro } from "@/billing/entitlement";
-import { layersState, useSurfaceField } from "@/layers/settings";
+import { isPro, useIsPro } from "@/access/entitlement";
+import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState } from "@/ocean/manifest";
 import { isScoredAlike, type ScoreSet } from "@/scoring/savedScores";
 import { currentTime } from "@/services";
+import { layersState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { REPORT_KEEP_MS } from "@core/conditions";
-import type { SurfaceField } from "@core/fishScore";
-import { type LayerId, LAYERS } from "@core/layers";
-import { lifeOf, PACK_LAYER_IDS, packFrames } from "@core/offshore";
-import { forecastWindow } from "@core/sampling";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { forecastWindow } from "@core/ocean/sampling";
+import type { Frame } from "@core/ocean/tiles";
+import { lifeOf, PACK_LAYER_IDS, packFrames } from "@core/offline";
+import type { SurfaceField } from "@core/scoring/fishScore";
 import type { SpeciesId } from "@core/species";
-import type { Frame } from "@core/tiles";
 import { startOfHour } from "@core/time";
-import { type Pack, speciesOf } from "./packs";
+import { type OfflinePack, speciesOf } from "./packs";
 
 /** All that decides what a pack should hold. */
 export interface Situation {
@@ -50,7 +51,10 @@ export function lastScoredHour({ savedAt }: ScoreSet): number {
   return startOfHour(forecastWindow(savedAt).end);
 }
 
-export function stalenessOf(pack: Pack, { isPro, surface, listed, now }: Situation): Staleness {
+export function stalenessOf(
+  pack: OfflinePack,
+  { isPro, surface, listed, now }: Situation,
+): Staleness {
   const { frames = [], scoreSets = [], forecastFetchedAt = null } = pack.contents ?? {};
   const offered = new Set(packFrames(listed, pack.area, now).map(({ layerId }) => layerId));
   const layerIds = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).filter((id) => {

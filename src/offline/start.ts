@@ -1,8 +1,8 @@
-import { entitlementState } from "@/billing/entitlement";
 import { oceanState } from "@/ocean/manifest";
 import { keepFresh } from "@/services/connection";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { watchUid } from "@/services/session";
+import { entitlementState } from "@/services/storedStates";
 import { storeState } from "@/sync/openStore";
 import { getScoreTiles } from "@core/api/scoring";
 import { getManifest, getTiles } from "@core/api/tiles";
@@ -11,6 +11,8 @@ import { subscribe } from "valtio";
 import { subscribeKey } from "valtio/utils";
 import { openPacks } from "./packs";
 import { removeOrphanedPacks, updatePacks } from "./saving";
+
+const log = createLog("offline/start");
 
 /** Keeps the packs in step with the account, its plan, its trips and the ocean. */
 export function startOffline(): () => void {

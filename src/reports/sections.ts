@@ -1,6 +1,6 @@
 import type { IconName } from "@/ui/Icon";
-import { keysOf } from "@core/collections";
 import type { SectionId } from "@core/records";
+import { keysOf } from "@core/util/collections";
 
 export const SECTIONS: Record<SectionId, { title: string; icon: IconName }> = {
   conditions: { title: "Conditions", icon: "weather-windy" },

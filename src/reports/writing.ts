@@ -1,18 +1,17 @@
-import { preferencesState } from "@/account/preferences";
-import { layersState } from "@/layers/settings";
+import { loadBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { queryClient } from "@/services/queries";
+import { layersState, preferencesState } from "@/services/storedStates";
 import { adoptRecord, loadRecords, readRecord, readRecords, syncNow } from "@/sync";
-import { loadBoat } from "@/trips/boat";
-import { isCheckDue, recheck } from "@/trips/recheck";
+import { isCheckDue, requestRecheck } from "@/trips/recheck";
 import { writeReport } from "@core/api/reports";
 import type { Trip } from "@core/records";
-import { canReportOn, editionsOf } from "@core/report/editions";
+import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { queryOptions } from "@tanstack/react-query";
 
 /** A query, because asking for an edition twice gives the same report. Callers share one request. */
-export const editionQuery = ({ id: tripId, userId }: Trip, edition: number) =>
+export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
   queryOptions({
     queryKey: ["report", userId, tripId, edition],
     async queryFn() {
@@ -20,7 +19,7 @@ export const editionQuery = ({ id: tripId, userId }: Trip, edition: number) =>
       const [boat] = await Promise.all([loadBoat(), syncNow()]);
       // The report uses the latest data, so the trip is brought to the same times first.
       const trip = readRecord("trips", tripId);
-      if (trip && isCheckDue(trip, boat)) await recheck(tripId).catch(logUnlessOffline);
+      if (trip && isCheckDue(trip, boat)) await requestRecheck(tripId).catch(logUnlessOffline);
       const { report } = await callApi(writeReport, {
         tripId,
         edition,
@@ -37,7 +36,7 @@ export const editionQuery = ({ id: tripId, userId }: Trip, edition: number) =>
 export async function ensureReport(tripId: string): Promise<void> {
   await loadRecords();
   const trip = readRecord("trips", tripId);
-  const hasReport = editionsOf(readRecords("reports"), tripId).length > 0;
+  const hasReport = reportsForTrip(readRecords("reports"), tripId).length > 0;
   if (trip && !hasReport && canReportOn(trip, currentTime()))
-    await queryClient.fetchQuery(editionQuery(trip, 1));
+    await queryClient.fetchQuery(reportQuery(trip, 1));
 }

@@ -2,9 +2,9 @@ import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { deleteRecords, readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
-import { keysOf, tabulate } from "@core/collections";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import type { MarkIds } from "@core/saved";
+import { keysOf, tabulate } from "@core/util/collections";
 import { ref } from "valtio";
 
 interface LastImport {

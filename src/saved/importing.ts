@@ -1,4 +1,4 @@
-import { homePort } from "@/chart/ports";
+import { homePort } from "@/preferences/ports";
 import { currentTime, getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { currentUid } from "@/services/session";

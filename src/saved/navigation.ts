@@ -1,7 +1,5 @@
-import { withAccount } from "@/account/signInGate";
-import { showBounds } from "@/map/camera";
-import { closePanel } from "@/map/panels";
-import { boundsAround, type LatLon } from "@core/geo";
+import { withAccount } from "@/access/signInGate";
+import { type LatLon } from "@core/geo";
 import type { SavedKind } from "@core/saved";
 import { router } from "expo-router";
 import { KINDS } from "./kinds";
@@ -15,11 +13,4 @@ export function addWaypoint(point?: LatLon): void {
   withAccount("Sign in to save a waypoint.", () =>
     router.navigate({ pathname: "/waypoint/new", params: point }),
   );
-}
-
-/** Leaves a sheet for the map, framed on some points. */
-export function showOnMap(points: readonly LatLon[], marginNm = 0): void {
-  closePanel();
-  showBounds(boundsAround(points, marginNm));
-  router.dismissTo("/");
 }

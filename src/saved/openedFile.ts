@@ -1,11 +1,13 @@
 import { getServices } from "@/services";
 import { accountState } from "@/services/accountState";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { useStore } from "@/services/useStore";
 import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { type PickedFile, readFile } from "./importing";
+
+const log = createLog("saved/openedFile");
 
 /** Where iOS leaves its copy of an opened file, for the app to remove. */
 const INBOX = "Inbox";

@@ -1,14 +1,14 @@
-import { isPro } from "@/billing/entitlement";
+import { isPro } from "@/access/entitlement";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
+import { boundsAround } from "@core/geo";
 import {
   type FactorScore,
   type OutlookQuery,
   scoreOutlook,
   type TimedScore,
   timedScoreSchema,
-} from "@core/fishScore";
-import { boundsAround } from "@core/geo";
+} from "@core/scoring/fishScore";
 import { startOfHour } from "@core/time";
 import { readSavedScores } from "./savedScores";
 

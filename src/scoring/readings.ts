@@ -1,9 +1,9 @@
-import { keysOf } from "@core/collections";
-import { type FieldId, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@core/layers";
-import { compassPoint } from "@core/navigationText";
-import type { GridSample } from "@core/sampling";
+import { compassPoint } from "@core/format/navigation";
+import { formatMeasure, MISSING, type Quantity, type Units } from "@core/format/units";
+import { type FieldId, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@core/ocean/layers";
+import type { GridSample } from "@core/ocean/sampling";
 import { formatAge } from "@core/time";
-import { formatMeasure, MISSING, type Quantity, type Units } from "@core/units";
+import { keysOf } from "@core/util/collections";
 
 export const POINT_FIELDS = keysOf(FIELDS).filter((field) => field !== "radar");
 type PointField = (typeof POINT_FIELDS)[number];
@@ -11,7 +11,7 @@ export type PointSamples = Record<PointField, GridSample>;
 
 const SUBSURFACE_DEPTHS_M = [10, 30, 50, 100, 200] as const;
 
-export interface Reading {
+export interface PointReading {
   label: string;
   text: string;
   sample: GridSample;
@@ -33,7 +33,7 @@ export function formatOrigin(
 }
 
 /** Every value at a point, in words. */
-export function readingsOf(samples: PointSamples, units: Units): Reading[] {
+export function readingsOf(samples: PointSamples, units: Units): PointReading[] {
   const nameOf = (field: FieldId) => LAYERS[FIELDS[field].layerId].name;
   const figure = (field: PointField, quantity: Quantity) =>
     formatMeasure(quantity, samples[field].value, units);
@@ -41,7 +41,12 @@ export function readingsOf(samples: PointSamples, units: Units): Reading[] {
     const { value } = samples[field];
     return value === null ? "" : ` ${word} ${format(value)}`;
   };
-  const row = (field: PointField, text: string, detail = "", label = nameOf(field)): Reading => ({
+  const row = (
+    field: PointField,
+    text: string,
+    detail = "",
+    label = nameOf(field),
+  ): PointReading => ({
     label,
     text: text === MISSING ? text : text + detail,
     sample: samples[field],

@@ -1,4 +1,6 @@
 import { readTiles } from "@/ocean/tileLoader";
+import { distanceNm } from "@core/geo";
+import { readScoreTile, type Square, squareAt, squareName } from "@core/offline";
 import {
   type OutlookQuery,
   outlookQuerySchema,
@@ -6,9 +8,7 @@ import {
   surfaceFieldSchema,
   type TimedScore,
   timedScoreSchema,
-} from "@core/fishScore";
-import { distanceNm } from "@core/geo";
-import { readScoreTile, type Square, squareAt, squareName } from "@core/offshore";
+} from "@core/scoring/fishScore";
 import { SPECIES, type SpeciesId, speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
 import { z } from "zod";

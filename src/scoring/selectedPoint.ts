@@ -1,10 +1,10 @@
 import { moveState, viewState } from "@/map/camera";
 import { openPanel, useOpenPanel } from "@/map/panels";
-import { accountState, savedAccountState } from "@/services/accountState";
+import { accountState } from "@/services/accountState";
+import { pointHintState } from "@/services/storedStates";
 import { readStore, useStore } from "@/services/useStore";
 import type { LatLon } from "@core/geo";
-import { fromScreen, toScreen } from "@core/viewport";
-import { z } from "zod";
+import { fromScreen, toScreen } from "@core/geo/viewport";
 
 export const POINT_PANEL = "Point";
 
@@ -14,14 +14,9 @@ const CLEAR_OF_SHEET = 0.21;
 
 const selectionState = accountState<{ point: LatLon | null }>(() => ({ point: null }));
 
-export const pointHistory = savedAccountState(
-  "point",
-  z.object({ hasOpened: z.boolean().default(false) }),
-);
-
 export function selectPoint({ lat, lon }: LatLon): void {
   selectionState.point = { lat, lon };
-  pointHistory.hasOpened = true;
+  pointHintState.hasOpened = true;
   openPanel(POINT_PANEL);
   liftAboveSheet({ lat, lon });
 }

@@ -1,5 +1,5 @@
 import type { ColorRole } from "@/ui/palettes";
-import type { ScoreSummary } from "@core/fishScore";
+import type { ScoreSummary } from "@core/scoring/fishScore";
 import type { Species } from "@core/species";
 
 const GRADES: { from: number; word: string; color: ColorRole }[] = [

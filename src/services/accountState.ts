@@ -1,6 +1,6 @@
 import { proxy } from "valtio";
 import type { z } from "zod";
-import { savedState } from "./savedState";
+import { storedState } from "./storedState";
 
 const cleanups = new Set<() => void>();
 
@@ -24,11 +24,11 @@ export function accountState<State extends object>(initial: () => State): State 
 }
 
 /** An `accountState` that outlasts the app. Each field of the schema needs a default. */
-export function savedAccountState<State extends object>(
+export function storedAccountState<State extends object>(
   key: string,
   schema: z.ZodType<State>,
 ): State {
-  return resetOnLeave(savedState(key, schema), () => schema.parse({}));
+  return resetOnLeave(storedState(key, schema), () => schema.parse({}));
 }
 
 function resetOnLeave<State extends object>(state: State, initial: () => State): State {

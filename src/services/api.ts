@@ -4,9 +4,11 @@ import { ping } from "@core/api/ping";
 import type { z } from "zod";
 import { isFailing, recordAnswer, recordFailure, withBackoff } from "./backoff";
 import { connectionState, OfflineError } from "./connection";
-import { log } from "./log";
+import { createLog } from "./log";
 import { currentUid } from "./session";
-import { exchange, UnreadableReplyError } from "./transport";
+import { sendHttpRequest, UnreadableReplyError } from "./transport";
+
+const log = createLog("services/api");
 
 /** A call that has taken this long sends a ping after it, to learn whether anything gets through. */
 const SLOW_CALL_MS = 3000;
@@ -27,7 +29,7 @@ export function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
     if (!connectionState.isOnline) await probe();
     const slowCall = setTimeout(() => probe().catch(logUnlessOffline), SLOW_CALL_MS);
     try {
-      const reply = await exchange(endpoint, input, uid);
+      const reply = await sendHttpRequest(endpoint, input, uid);
       noteReply();
       recordAnswer(endpoint);
       return reply;
@@ -78,7 +80,7 @@ function noteReply(): void {
 // A ping alone does not count as online: Firebase Auth may be the part that hangs.
 function probe(): Promise<void> {
   const countBefore = replyCount;
-  probing ??= exchange(ping, {}, null)
+  probing ??= sendHttpRequest(ping, {}, null)
     .then(
       () => {},
       (error) => {

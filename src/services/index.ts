@@ -1,9 +1,8 @@
 import type { Clock } from "@core/time";
 import type { Auth } from "firebase/auth";
 import type { ComponentType } from "react";
-import type { BackgroundLocationService } from "./backgroundLocation";
 import type { FileService } from "./files";
-import type { LocationService } from "./location";
+import type { BackgroundLocationService, LocationService } from "./location";
 import type { MapPrimitives } from "./map";
 import type { OAuthService } from "./oauth";
 import type { PushService } from "./push";

@@ -1,5 +1,5 @@
 import type { Bounds, LatLon } from "@core/geo";
-import type { Viewport } from "@core/viewport";
+import type { Viewport } from "@core/geo/viewport";
 import type { ComponentType, ReactNode, Ref } from "react";
 
 export interface CameraHandle {

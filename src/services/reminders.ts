@@ -1,15 +1,16 @@
-import { createQueue } from "@core/queue";
 import { HOUR_MS } from "@core/time";
+import pLimit from "p-limit";
 import { useEffect } from "react";
 import { Linking, Platform } from "react-native";
 import { proxy } from "valtio";
-import { z } from "zod";
 import { currentTime, getServices } from ".";
 import { watchReturns } from "./connection";
-import { log } from "./log";
+import { createLog } from "./log";
 import type { Reminder } from "./push";
-import { savedState } from "./savedState";
 import { showTab } from "./showTab";
+import { exactAlarmsState } from "./storedStates";
+
+const log = createLog("services/reminders");
 
 export const remindersState = proxy({ isBlocked: false });
 
@@ -19,11 +20,6 @@ const DELAY_SHARE = 0.75;
 const LONGEST_DELAY_MS = HOUR_MS;
 const ANDROID_12 = 31;
 const ANDROID_14 = 34;
-
-const alarmsState = savedState(
-  "exact-alarms",
-  z.object({ hasOpenedSettings: z.boolean().default(false) }),
-);
 
 const isAndroidFrom = (apiLevel: number) =>
   Platform.OS === "android" && Platform.Version >= apiLevel;
@@ -35,16 +31,16 @@ export function mayRemindLate(): boolean {
 
 /** From Android 14 on the permission starts out refused, until the user grants it in Settings. */
 export function shouldAskForExactAlarms(): boolean {
-  return isAndroidFrom(ANDROID_14) && !alarmsState.hasOpenedSettings;
+  return isAndroidFrom(ANDROID_14) && !exactAlarmsState.hasOpenedSettings;
 }
 
 export function openAlarmSettings(): void {
-  alarmsState.hasOpenedSettings = true;
+  exactAlarmsState.hasOpenedSettings = true;
   Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM").catch(log.warn);
 }
 
 const groups = new Map<string, readonly Reminder[]>();
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Makes these the only reminders of their group. Any that is already past is left out. */
 export function setReminders(group: string, reminders: readonly Reminder[]): Promise<unknown> {

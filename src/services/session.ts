@@ -1,24 +1,11 @@
 import { onAuthStateChanged } from "firebase/auth";
 import { subscribe } from "valtio";
-import { z } from "zod";
 import { getServices } from ".";
-import { log } from "./log";
-import { savedState } from "./savedState";
+import { createLog } from "./log";
+import { type Account, sessionState } from "./storedStates";
 import { useStore } from "./useStore";
 
-const accountSchema = z.object({ uid: z.string(), email: z.string().nullable() });
-export type Account = z.infer<typeof accountSchema>;
-
-// Firebase Auth reports a stored user only after a reload that can hang for a minute with no
-// signal, so the app opens from its own copy.
-export const sessionState = savedState(
-  "session",
-  z.object({
-    account: accountSchema.nullable().default(null),
-    /** Firebase's sign-out waits behind that reload too, so the app may be closed before it happens. */
-    isSigningOut: z.boolean().default(false),
-  }),
-);
+const log = createLog("services/session");
 
 /** Null for a guest. */
 export function useAccount(): Account | null {

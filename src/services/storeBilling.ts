@@ -1,7 +1,7 @@
-import type { Plan, Store } from "@core/plans";
+import type { BillingPeriod, Store } from "@core/account/plans";
 
 export interface StoreOffer {
-  plan: Plan;
+  plan: BillingPeriod;
   /** As the store writes it, in the buyer's currency. */
   price: string;
   amount: number;
@@ -10,7 +10,7 @@ export interface StoreOffer {
 }
 
 export interface StoreOrder {
-  plan: Plan;
+  plan: BillingPeriod;
   buyerId: string;
   withTrial: boolean;
   /** Apple leaves a trial out only when our server has signed for that. */
@@ -39,5 +39,5 @@ export interface StoreBilling {
   /** The store account's live subscriptions. The store may first ask the user to sign in. */
   restore(): Promise<StorePurchase[]>;
   /** Opens the store's page for changing or canceling a plan. */
-  manage(plan: Plan): Promise<void>;
+  manage(plan: BillingPeriod): Promise<void>;
 }

@@ -6,7 +6,9 @@ import pTimeout from "p-timeout";
 import type { z } from "zod";
 import { getServices } from ".";
 import { OfflineError } from "./connection";
-import { log } from "./log";
+import { createLog } from "./log";
+
+const log = createLog("services/transport");
 
 const TOKEN_TIMEOUT_MS = 8000;
 
@@ -17,7 +19,7 @@ export class UnreadableReplyError extends Error {}
  * One request, as an account or as a guest. A refusal is an `ApiError`, and an ID token that cannot
  * be had is an `OfflineError`, since no call works without it.
  */
-export async function exchange<Reply extends z.ZodType>(
+export async function sendHttpRequest<Reply extends z.ZodType>(
   endpoint: Endpoint<z.ZodType, Reply>,
   input: unknown,
   uid: string | null,

@@ -1,4 +1,4 @@
-export type { Draft, Patch, Stored } from "@core/sync";
+export type { NewRecord, RecordPatch, Stored } from "@core/sync";
 export { loadRecords, onServerRestored } from "./openStore";
 export * from "./reading";
 export { syncNow } from "./syncing";

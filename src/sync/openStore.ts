@@ -1,12 +1,14 @@
 import { getServices } from "@/services";
-import { log } from "@/services/log";
-import { accountPath } from "@/services/savedState";
+import { createLog } from "@/services/log";
 import { currentUid } from "@/services/session";
+import { accountPath } from "@/services/storedState";
 import { ApiError } from "@core/api/errors";
-import { createEditor, type Editor, openShelf, Replica } from "@core/sync";
+import { createEditor, type Editor, openRecordStorage, Replica } from "@core/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { proxy } from "valtio";
+
+const log = createLog("sync/openStore");
 
 export interface AccountStore {
   uid: string;
@@ -44,9 +46,13 @@ export function currentStore(): AccountStore | null {
   if (uid === null) return (open = null);
   if (open?.uid === uid) return open;
   const device = { storage: AsyncStorage, files: getServices().files, newId: randomUUID };
-  const replica = new Replica(openShelf(device, accountPath(uid)), announceChange, async () => {
-    for (const listener of restoreListeners) await listener(uid);
-  });
+  const replica = new Replica(
+    openRecordStorage(device, accountPath(uid)),
+    announceChange,
+    async () => {
+      for (const listener of restoreListeners) await listener(uid);
+    },
+  );
   const editor = createEditor(replica, uid, randomUUID);
   return (open = { uid, replica, editor, hasLoadFailed: false, syncFailure: null });
 }

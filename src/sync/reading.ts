@@ -1,8 +1,8 @@
 import { useAccount } from "@/services/session";
 import { useStore } from "@/services/useStore";
-import { sum } from "@core/math";
 import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
-import { countChunks, pointsOf, type Stored } from "@core/sync";
+import { countChunks, loadTrackPoints, type Stored } from "@core/sync";
+import { sum } from "es-toolkit/math";
 import { currentStore, requireStore, storeState } from "./openStore";
 import { editState } from "./writing";
 
@@ -44,7 +44,7 @@ export function useLoadState(): "loading" | "loaded" | "failed" {
 /** Points whose file is damaged are left out, and asked of the server. */
 export async function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
   const { replica } = requireStore();
-  const points = await pointsOf(replica, trackId);
+  const points = await loadTrackPoints(replica, trackId);
   if (countChunks(replica, trackId).damaged > 0) editState.count++;
   return points;
 }

@@ -1,10 +1,12 @@
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { ApiError } from "@core/api/errors";
 import type { RecordOf, ServerMadeKind, TrackPoint } from "@core/records";
-import type { CreatableKind, Draft, EditableKind, Editor, Patch } from "@core/sync";
+import type { CreatableKind, EditableKind, Editor, NewRecord, RecordPatch } from "@core/sync";
 import { proxy } from "valtio";
 import { requireStore } from "./openStore";
 import type { ListedKind } from "./reading";
+
+const log = createLog("sync/writing");
 
 /** Watched by the job that syncs. */
 export const editState = proxy({ count: 0 });
@@ -26,7 +28,7 @@ export function saveFailure(error: unknown): ApiError {
   return new ApiError("unavailable", "Not saved. Free some space on this phone and try again.");
 }
 
-export async function createRecord<Kind extends CreatableKind>(kind: Kind, draft: Draft<Kind>) {
+export async function createRecord<Kind extends CreatableKind>(kind: Kind, draft: NewRecord<Kind>) {
   const [record] = await createRecords(kind, [draft]);
   return record;
 }
@@ -34,7 +36,7 @@ export async function createRecord<Kind extends CreatableKind>(kind: Kind, draft
 /** For imports of any size. Other saves get their turn between its batches. */
 export function createRecords<Kind extends CreatableKind>(
   kind: Kind,
-  drafts: readonly Draft<Kind>[],
+  drafts: readonly NewRecord<Kind>[],
   onProgress?: (saved: number) => void,
 ): Promise<RecordOf<Kind>[]> {
   return edit((editor) => editor.create(kind, drafts, onProgress));
@@ -44,8 +46,8 @@ export function createRecords<Kind extends CreatableKind>(
 export function updateRecord<Kind extends EditableKind>(
   kind: Kind,
   id: string,
-  patch: Patch<Kind>,
-  seen?: Patch<Kind>,
+  patch: RecordPatch<Kind>,
+  seen?: RecordPatch<Kind>,
 ) {
   return edit((editor) => editor.update(kind, id, patch, seen));
 }
@@ -73,7 +75,7 @@ export function addTrackChunk(trackId: string, index: number, points: readonly T
 
 /** Where a record's file lies, so that it is removed with the record. */
 export function attachmentPath(recordId: string, name: string): string {
-  return `${requireStore().replica.shelf.folderOf(recordId)}/${name}`;
+  return `${requireStore().replica.recordStorage.folderOf(recordId)}/${name}`;
 }
 
 export function retryRejected() {

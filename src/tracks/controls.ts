@@ -1,15 +1,17 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { allowPosition } from "@/map/position";
 import { getServices } from "@/services";
 import { explainError } from "@/services/api";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { readRecord, saveFailure } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
-import { formatRange } from "@core/navigationText";
+import { formatRange } from "@core/format/navigation";
 import { openSettings } from "expo-linking";
 import { router } from "expo-router";
 import { recordingState, startRecording, stopRecording } from "./recording";
+
+const log = createLog("tracks/controls");
 
 const SETTINGS = { label: "Settings", onPress: () => void openSettings().catch(log.warn) };
 

@@ -1,6 +1,6 @@
 import { currentTime, getServices } from "@/services";
-import { accountPath } from "@/services/savedState";
 import { currentUid } from "@/services/session";
+import { accountPath } from "@/services/storedState";
 import {
   addTrackChunk,
   createRecord,
@@ -13,8 +13,8 @@ import {
 import { completeTrip } from "@/trips/underWay";
 import { ApiError } from "@core/api/errors";
 import { portById } from "@core/chart";
-import { tripUnderWayAt } from "@core/planner";
 import { type Journal, Recorder, wentOutAndReturned } from "@core/tracks";
+import { tripUnderWayAt } from "@core/trips/planner";
 
 let open: { uid: string; recorder: Recorder } | null = null;
 

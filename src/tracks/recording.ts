@@ -1,32 +1,24 @@
-import { homePort } from "@/chart/ports";
+import { homePort } from "@/preferences/ports";
 import { currentTime, getServices } from "@/services";
 import type { Fix } from "@/services/location";
-import { log } from "@/services/log";
-import { savedState } from "@/services/savedState";
+import { createLog } from "@/services/log";
+import { recordingSwitchState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { tripUnderWay } from "@/trips/underWay";
 import { ApiError } from "@core/api/errors";
-import { tripTitle } from "@core/planner";
-import { createQueue } from "@core/queue";
 import { MAX_NAME_LENGTH } from "@core/records";
 import { localTime } from "@core/time";
 import { isOver, type Journal, type Recorder } from "@core/tracks";
+import { tripTitle } from "@core/trips/planner";
 import { randomUUID } from "expo-crypto";
+import pLimit from "p-limit";
 import { proxy, ref } from "valtio";
-import { z } from "zod";
 import { currentRecorder } from "./recorder";
+
+const log = createLog("tracks/recording");
 
 const NO_LOCATION = "Turn on location for Blueseam to record a track.";
 const NO_ROOM = "The track is not being saved. Free some space on this phone.";
-
-/**
- * The one track that this phone may add to. It lies outside the account, so that a sign-out can
- * end a recording without writing among files that are about to be erased.
- */
-const switchState = savedState(
-  "recording",
-  z.object({ trackId: z.string().nullable().default(null) }),
-);
 
 export const recordingState = proxy<{ journal: Journal | null; trouble: string | null }>({
   journal: null,
@@ -38,7 +30,7 @@ export function useRecordingId(): string | undefined {
   return useStore(recordingState, ({ journal }) => journal?.head.id);
 }
 
-const queue = createQueue();
+const queue = pLimit(1);
 
 /** Taps, fixes and sign-outs arrive in any order, and the recorder takes one at a time. */
 function inTurn<Result>(work: (recorder: Recorder | null) => Promise<Result>): Promise<Result> {
@@ -52,7 +44,7 @@ export function startRecording(): Promise<void> {
     const name = trip
       ? tripTitle(trip).slice(0, MAX_NAME_LENGTH)
       : localTime(startedAt, homePort().timeZone).toFormat("cccc 'track'");
-    switchState.trackId = id;
+    recordingSwitchState.trackId = id;
     try {
       await recorder.start({ id, name, startedAt, tripId: trip?.id });
       if (!(await startUpdates())) throw new ApiError("unavailable", NO_LOCATION);
@@ -84,20 +76,24 @@ export function recordFixes(fixes: Fix[]): Promise<void> {
     await keepOrEnd(recorder);
   }).catch((error) => {
     log.error("A track's fixes were not saved", error);
-    if (switchState.trackId !== null) recordingState.trouble = NO_ROOM;
+    if (recordingSwitchState.trackId !== null) recordingState.trouble = NO_ROOM;
   });
 }
 
 /** Takes effect at once. The journal stays, and becomes a finished track when its account is back. */
 export function switchRecordingOff(): void {
-  switchState.trackId = null;
+  recordingSwitchState.trackId = null;
   Object.assign(recordingState, { journal: null, trouble: null });
 }
 
 /** Shows the recording if it is still on, and otherwise ends it. Resolves to whether it is on. */
 async function keepOrEnd(recorder: Recorder | null): Promise<boolean> {
   const journal = await recorder?.current();
-  if (!journal || journal.head.id !== switchState.trackId || isOver(journal, currentTime())) {
+  if (
+    !journal ||
+    journal.head.id !== recordingSwitchState.trackId ||
+    isOver(journal, currentTime())
+  ) {
     await end(recorder);
     return false;
   }

@@ -1,4 +1,4 @@
-import { showOnMap } from "@/saved/navigation";
+import { showOnMap } from "@/map/camera";
 import { currentTime } from "@/services";
 import { updateRecord, useRecords } from "@/sync";
 import type { LatLon } from "@core/geo";

@@ -1,4 +1,4 @@
-import { homePort } from "@/chart/ports";
+import { homePort } from "@/preferences/ports";
 import { timeZoneAt } from "@core/chart";
 import type { Track } from "@core/records";
 import { formatClock, formatDate } from "@core/time";

@@ -1,8 +1,8 @@
-import { type Boat, boatSchema } from "@core/boat";
-import { keysOf, tabulate } from "@core/collections";
+import { typedMeasureSchema } from "@core/format/typedMeasure";
+import { displayUnit, type Quantity, type Units } from "@core/format/units";
 import { measuredText } from "@core/logbook";
-import { typedMeasureSchema } from "@core/typedMeasure";
-import { displayUnit, type Quantity, type Units } from "@core/units";
+import { type Boat, boatSchema } from "@core/records/boat";
+import { keysOf, tabulate } from "@core/util/collections";
 import { z } from "zod";
 
 type Figure = Exclude<keyof Boat, "name">;

@@ -1,13 +1,15 @@
 import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { readStore } from "@/services/useStore";
 import { updateRecord } from "@/sync";
 import type { Suggestion, Turn } from "@core/api/trips";
 import type { LatLon } from "@core/geo";
-import type { TripRequest } from "@core/planner";
 import type { Trip } from "@core/records";
 import { HOUR_MS } from "@core/time";
+import type { TripRequest } from "@core/trips/planner";
+
+const log = createLog("trips/conversation");
 
 /** After this long the cautions may have changed, so the planner starts afresh. */
 const LIFETIME_MS = HOUR_MS;
@@ -52,25 +54,25 @@ const blank = (): Conversation => ({
 
 export const conversation = accountState(blank);
 
-export function change(parts: Partial<Conversation>): void {
+export function updateConversation(parts: Partial<Conversation>): void {
   Object.assign(conversation, parts);
 }
 
 export function clearConversation(): void {
-  change(blank());
+  updateConversation(blank());
 }
 
 export function forgetIfStale(): void {
   if (currentTime() - conversation.answeredAt < LIFETIME_MS) return;
   const { draft, proposal } = readStore(conversation);
-  discard(proposal?.trip);
-  change({ ...blank(), draft });
+  discardProposal(proposal?.trip);
+  updateConversation({ ...blank(), draft });
 }
 
-export const editDraft = (draft: string) => change({ draft });
-export const editRequest = (request: TripRequest) => change({ request });
-export const showPickers = () => change({ isPicking: true });
+export const editDraft = (draft: string) => updateConversation({ draft });
+export const editRequest = (request: TripRequest) => updateConversation({ request });
+export const showPickers = () => updateConversation({ isPicking: true });
 
-export function discard(trip?: Trip | null): void {
+export function discardProposal(trip?: Trip | null): void {
   if (trip) updateRecord("trips", trip.id, { status: "discarded" }).catch(log.warn);
 }

@@ -3,9 +3,15 @@ import { setReminders } from "@/services/reminders";
 import { readRecords } from "@/sync";
 import { storeState } from "@/sync/openStore";
 import { showToast } from "@/ui/Toast";
-import type { Boat } from "@core/boat";
-import { canRecheck, currentTripAt, describeNews, tripTitle, tripUnderWayAt } from "@core/planner";
 import type { Trip } from "@core/records";
+import type { Boat } from "@core/records/boat";
+import {
+  canRecheck,
+  currentTripAt,
+  describeNews,
+  tripTitle,
+  tripUnderWayAt,
+} from "@core/trips/planner";
 import { router } from "expo-router";
 import { subscribe } from "valtio";
 import { toTimedTrip } from "./timedTrips";

@@ -1,11 +1,14 @@
-import { rememberPort } from "@/chart/ports";
-import { chooseSpecies } from "@/scoring/targetSpecies";
+import { rememberPort } from "@/preferences/ports";
+import { chooseSpecies } from "@/preferences/targetSpecies";
 import { currentTime } from "@/services";
 import { explainError } from "@/services/api";
 import { openAlarmSettings, shouldAskForExactAlarms } from "@/services/reminders";
 import { loadRecords, readRecords, updateRecord } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
+import type { Answer } from "@core/api/trips";
+import type { Trip } from "@core/records";
+import { formatDayAndClock } from "@core/time";
 import {
   askForNewDeparture,
   findSameDayTrips,
@@ -13,17 +16,14 @@ import {
   knownPort,
   listOf,
   tripTitle,
-} from "@core/planner";
-import type { Answer } from "@core/api/trips";
-import type { Trip } from "@core/records";
-import { formatDayAndClock } from "@core/time";
+} from "@core/trips/planner";
 import { router } from "expo-router";
 import {
-  change,
   clearConversation,
   conversation,
-  discard,
+  discardProposal,
   type OpenProposal,
+  updateConversation,
 } from "./conversation";
 import { showTrip } from "./shownTrip";
 import { deleteTrip } from "./tripActions";
@@ -46,7 +46,7 @@ export async function acceptProposal({ trip, request }: OpenProposal): Promise<v
     return dropProposal(trip, "Yes", { ...question, request: { ...request, departure: null } });
   }
 
-  change({ isCharting: true });
+  updateConversation({ isCharting: true });
   try {
     await loadRecords();
     const replaced = await askWhichToReplace(trip, now);
@@ -55,7 +55,7 @@ export async function acceptProposal({ trip, request }: OpenProposal): Promise<v
     for (const { id, departure } of replaced)
       await (departure <= now ? completeTrip : deleteTrip)(id);
   } catch (error) {
-    change({ isCharting: false });
+    updateConversation({ isCharting: false });
     return showToast(explainError(error));
   }
 
@@ -72,9 +72,9 @@ function dropProposal(
   said: string,
   { text, request, suggestions }: Omit<Answer, "trip">,
 ): void {
-  discard(trip);
+  discardProposal(trip);
   conversation.turns.push({ from: "skipper", text: said }, { from: "assistant", text });
-  change({ request, suggestions, proposal: null, failure: null, isPicking: true });
+  updateConversation({ request, suggestions, proposal: null, failure: null, isPicking: true });
 }
 
 /** The same day's trips, if the user wants the new one in their place. */

@@ -1,14 +1,13 @@
-import { preferencesState } from "@/account/preferences";
-import { layersState } from "@/layers/settings";
+import { loadBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
+import { layersState, preferencesState } from "@/services/storedStates";
 import { readRecord, syncNow } from "@/sync";
 import { recheckTrip } from "@core/api/trips";
-import type { Boat } from "@core/boat";
-import { canRecheck, isTimedFor, lastCheckedAt } from "@core/planner";
 import type { Trip } from "@core/records";
+import type { Boat } from "@core/records/boat";
 import { MINUTE_MS } from "@core/time";
-import { loadBoat } from "./boat";
+import { canRecheck, isTimedFor, lastCheckedAt } from "@core/trips/planner";
 
 /** Spares a weak signal a check each time that it, or the app, comes back. */
 const REST_MS = 10 * MINUTE_MS;
@@ -20,7 +19,7 @@ export function isCheckDue(trip: Trip, boat: Boat | null): boolean {
 }
 
 /** Has the server check a trip against the latest data, and fetches the result. Rejects as `callApi` does. */
-export async function recheck(tripId: string): Promise<void> {
+export async function requestRecheck(tripId: string): Promise<void> {
   // The Yes that charted the trip may still be in the queue.
   if (readRecord("trips", tripId)?.syncState === "local") await syncNow();
   await callApi(recheckTrip, {

@@ -6,9 +6,9 @@ import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useRecords } from "@/sync";
 import { boundsAround } from "@core/geo";
-import { currentTripAt } from "@core/planner";
 import { isConfirmed, type Trip } from "@core/records";
 import { MINUTE_MS } from "@core/time";
+import { currentTripAt } from "@core/trips/planner";
 
 /** Room for the stops' badges, as a share of the run. */
 const FRAME_MARGIN = 0.12;

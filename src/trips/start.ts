@@ -1,15 +1,15 @@
+import { boatEdits, loadBoat } from "@/preferences/boat";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
 import { loadRecords, readRecords } from "@/sync";
-import { createQueue } from "@core/queue";
 import { HOUR_MS } from "@core/time";
+import pLimit from "p-limit";
 import { subscribe } from "valtio";
-import { boatEdits, loadBoat } from "./boat";
 import { watchForNews } from "./news";
-import { isCheckDue, recheck } from "./recheck";
+import { isCheckDue, requestRecheck } from "./recheck";
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 /** Keeps charted trips in step with the forecast, and says when that changes one. */
 export function startTrips(): () => void {
@@ -28,6 +28,6 @@ async function recheckOpenTrips(): Promise<void> {
   const boat = await loadBoat();
   for (const trip of readRecords("trips")) {
     if (isCheckDue(trip, boat) && connectionState.isOnline)
-      await recheck(trip.id).catch(logUnlessOffline);
+      await requestRecheck(trip.id).catch(logUnlessOffline);
   }
 }

@@ -1,14 +1,15 @@
-import { preferencesState, useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
+import { readLoadedBoat, useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
+import { preferencesState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useRecords } from "@/sync";
-import type { Boat } from "@core/boat";
-import { isTripOpen, retimeTrip } from "@core/planner";
+import type { Units } from "@core/format/units";
 import type { Trip } from "@core/records";
+import type { Boat } from "@core/records/boat";
 import { startOfHour } from "@core/time";
-import type { Units } from "@core/units";
+import { isTripOpen, retimeTrip } from "@core/trips/planner";
 import { useMemo } from "react";
-import { readLoadedBoat, useBoat } from "./boat";
 
 /**
  * The user's trips, with those still to be run timed for the boat as it is now. Read times and fuel

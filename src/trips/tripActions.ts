@@ -1,11 +1,11 @@
-import { preferencesState } from "@/account/preferences";
+import { loadBoat } from "@/preferences/boat";
 import { getServices } from "@/services";
+import { preferencesState } from "@/services/storedStates";
 import { deleteRecord, readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { closeSheet } from "@/ui/Screen";
-import { floatPlan, tripGpx, tripTitle } from "@core/planner";
 import type { Trip } from "@core/records";
-import { loadBoat } from "./boat";
+import { floatPlan, tripGpx, tripTitle } from "@core/trips/planner";
 import { completeTrip } from "./underWay";
 
 export function exportGpx(trip: Trip): Promise<void> {

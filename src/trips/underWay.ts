@@ -1,8 +1,8 @@
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
 import { readRecords, updateRecord } from "@/sync";
-import { tripUnderWayAt } from "@core/planner";
 import type { Trip } from "@core/records";
+import { tripUnderWayAt } from "@core/trips/planner";
 import { toTimedTrip, useTimedTrips } from "./timedTrips";
 
 export function tripUnderWay(): Trip | null {

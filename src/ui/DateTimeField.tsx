@@ -1,4 +1,4 @@
-import { CLOCK_FORMAT, DAY_FORMAT } from "@core/typedTime";
+import { CLOCK_FORMAT, DAY_FORMAT } from "@core/format/typedTime";
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import { DateTime } from "luxon";
 import { useState } from "react";

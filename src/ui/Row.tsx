@@ -1,4 +1,4 @@
-import { keysOf, tabulate } from "@core/collections";
+import { keysOf, tabulate } from "@core/util/collections";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE, TOUCH } from "./theme";
 

@@ -1,10 +1,12 @@
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { type ErrorBoundaryProps, router } from "expo-router";
 import { useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { usePalette } from "./theme";
+
+const log = createLog("ui/ScreenFailure");
 
 /** Stands in for a screen that threw, so that the rest of the app keeps working. */
 export function ScreenFailure({ error, retry }: ErrorBoundaryProps) {

@@ -1,4 +1,4 @@
-import { keysOf } from "@core/collections";
+import { keysOf } from "@core/util/collections";
 import type { ThemeName } from "./palettes";
 import { useThemeName } from "./theme";
 

@@ -1,3 +1,4 @@
+import { rgb } from "d3-color";
 const day = {
   background: "#F1F4F8",
   surface: "#FFFFFF",
@@ -101,3 +102,9 @@ export type ThemeName = keyof typeof PALETTES;
 
 /** What the colors of ocean layers are multiplied by. */
 export const CHART_BRIGHTNESS: Record<ThemeName, number> = { day: 1, dusk: 0.68, night: 0.4 };
+
+/** Scales a color's own opacity, for a shape that has no opacity of its own. */
+export function withOpacity(color: string, opacity: number): string {
+  const parsed = rgb(color);
+  return parsed.copy({ opacity: parsed.opacity * opacity }).formatRgb();
+}

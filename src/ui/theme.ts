@@ -1,8 +1,7 @@
-import { savedState } from "@/services/savedState";
+import { themeState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
-import { keysOf, tabulate } from "@core/collections";
+import { keysOf, tabulate } from "@core/util/collections";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { z } from "zod";
 import { type Palette, PALETTES, type ThemeName } from "./palettes";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
@@ -13,15 +12,6 @@ export const TOUCH = { least: 44, control: 52 };
 export const MAX_CONTENT_WIDTH = 560;
 
 const THEME_NAMES = keysOf(PALETTES);
-
-export const themeState = savedState(
-  "theme",
-  z.object({
-    choice: z.enum(["auto", ...THEME_NAMES]).default("auto"),
-    /** Saved so that a launch at night does not flash white. */
-    bySun: z.enum(THEME_NAMES).default("day"),
-  }),
-);
 
 export function useThemeName(): ThemeName {
   return useStore(themeState, ({ choice, bySun }) => (choice === "auto" ? bySun : choice));
@@ -55,4 +45,21 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 
 export function floatingLook(palette: Palette) {
   return { backgroundColor: palette.surface, boxShadow: `0 2px 8px ${palette.shadow}` };
+}
+
+/** The theme's lightest and darkest inks. One cased in the other shows over any water. */
+export function useChartInks(): { light: string; dark: string } {
+  const { halo, text } = usePalette();
+  return useThemeName() === "day" ? { light: halo, dark: text } : { light: text, dark: halo };
+}
+
+export const THEMES = [
+  { value: "auto", label: "Auto", detail: "Follows the sun at your boat, or at your home port." },
+  { value: "day", label: "Day", detail: "Bright, for reading in glare." },
+  { value: "dusk", label: "Dusk", detail: "Dark blue, for first and last light." },
+  { value: "night", label: "Night", detail: "Dim and warm, to spare your night vision." },
+] as const;
+
+export function chooseTheme(choice: typeof themeState.choice): void {
+  themeState.choice = choice;
 }

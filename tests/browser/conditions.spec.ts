@@ -1,8 +1,8 @@
-import { sunTimes } from "@core/almanac";
 import { portById } from "@core/chart";
-import { extremesIn } from "@core/tides";
+import { sunTimes } from "@core/conditions/almanac";
+import { extremesIn } from "@core/conditions/tides";
+import { formatMeasure } from "@core/format/units";
 import { formatClock, localDay, localTime, PACIFIC_ZONE } from "@core/time";
-import { formatMeasure } from "@core/units";
 import { URLS } from "@dev/stack/place";
 import { expect, test } from "./fixtures";
 

@@ -1,6 +1,6 @@
 import { SCALES } from "@/layers/scales";
 import { PALETTES } from "@/ui/palettes";
-import { parseColor, shadesOf } from "@core/raster/colors";
+import { parseColor, shadesOf } from "@core/render/raster/colors";
 import { imageOf } from "@tests/support/pictures";
 import { expect } from "./fixtures";
 

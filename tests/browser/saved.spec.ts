@@ -1,6 +1,6 @@
 import { readMarks } from "@core/exchange";
 import { boundsContain } from "@core/geo";
-import { toScreen } from "@core/viewport";
+import { toScreen } from "@core/geo/viewport";
 import { CLEAR_WATER } from "@dev/ocean/landmarks";
 import { truncateSync, writeFileSync } from "node:fs";
 import { choose, drawn, exported, field, pickFile, row } from "./controls";

@@ -1,7 +1,7 @@
 import { isAtSea, portById } from "@core/chart";
+import { formatRangeAndBearing } from "@core/format/navigation";
 import { boundsContain, distanceNm } from "@core/geo";
-import { formatRangeAndBearing } from "@core/navigationText";
-import { fromScreen } from "@core/viewport";
+import { fromScreen } from "@core/geo/viewport";
 import { BLOW_HOURS, CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
 import { degreesApart, headingOf, lengthOf, marksOf } from "@tests/support/flowMarks";
 import { expect, test } from "./fixtures";

@@ -5,9 +5,9 @@ import {
   distanceToBreaks,
   linesOfPass,
 } from "@core/breaks";
-import { buildGrid, geometryOver, valueAt } from "@core/grid";
-import { NO_BREAK_NEAR_KM } from "@core/layers";
-import { mergeMosaics, mosaicOfPass } from "@core/tiles";
+import { buildGrid, geometryOver, valueAt } from "@core/geo/grid";
+import { NO_BREAK_NEAR_KM } from "@core/ocean/layers";
+import { mergeMosaics, mosaicOfPass } from "@core/ocean/tiles";
 import { seededRandom } from "@dev/seededRandom";
 
 const BOUNDS = { south: 45, west: -127, north: 47, east: -125 };

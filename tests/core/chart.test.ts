@@ -15,10 +15,11 @@ import {
 } from "@core/chart";
 import { packPaths, pointsOf, unpackPaths } from "@core/chart/paths";
 import { outlinesIn, withMargin } from "@core/chart/view";
-import { unique } from "@core/collections";
-import { cellCenter, geometryOver } from "@core/grid";
-import { lerp, sum } from "@core/math";
+import { cellCenter, geometryOver } from "@core/geo/grid";
+import { lerp } from "@core/util/math";
 import { viewAt } from "@tests/support/views";
+import { uniq } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
 import fc from "fast-check";
 import { isPointInPolygon } from "geolib";
 import { readdirSync, statSync } from "node:fs";
@@ -73,7 +74,7 @@ describe("land and sea", () => {
     const centerOf = (cell) =>
       cellCenter(geometry, Math.floor(cell / geometry.cols), cell % geometry.cols);
     expect(mask).toEqual(mask.map((_, cell) => Number(isAtSea(centerOf(cell)))));
-    expect(unique(mask).sort()).toEqual([0, 1]);
+    expect(uniq(mask).sort()).toEqual([0, 1]);
   });
 
   test.each([
@@ -105,7 +106,7 @@ describe("contours", () => {
   const contours = depthContours();
 
   test("have the nine depths, and none touches land", () => {
-    expect(unique(contours.map(({ fathoms }) => fathoms))).toEqual([
+    expect(uniq(contours.map(({ fathoms }) => fathoms))).toEqual([
       10, 20, 30, 40, 50, 100, 200, 500, 1000,
     ]);
     expect(contours.flatMap(({ points }) => points.filter((point) => !isAtSea(point)))).toEqual([]);

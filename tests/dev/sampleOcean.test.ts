@@ -1,9 +1,9 @@
-import { sum } from "@core/math";
-import { REGIONS } from "@core/regions";
+import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { sampleFeeds } from "@dev/ocean/sample";
 import { TEST_BOUNDS } from "@tests/support/ocean";
 import CRC32 from "crc-32";
+import { sum } from "es-toolkit/math";
 
 const OFF_WESTPORT = { ...REGIONS[0], bounds: { ...TEST_BOUNDS, east: -124 } };
 const START = Date.UTC(2027, 7, 14, 13, 20);

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from "@core/time";
 import { devServices } from "@dev/functions/services";
 import { idTokenFor } from "@dev/stack/testAccounts";
 import { guardDeletions, sweepDeletions } from "@functions/auth/deletion";
-import { enterStatement } from "@functions/billing/ledger";
+import { saveStatement } from "@functions/billing/purchases";
 import { accountRoute } from "@functions/http/route";
 import { userDoc } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
@@ -164,7 +164,7 @@ describe("deleting an account", () => {
         expiresAt: Date.now() + days * DAY_MS,
       };
       const statement = { ...terms, seller, willRenew, asOf, reference: seller, buyerId: null };
-      return enterStatement(own, statement, account.uid);
+      return saveStatement(own, statement, account.uid);
     };
     await enter("web", 30, true, 1);
     await enter("apple", 365, true, 1);

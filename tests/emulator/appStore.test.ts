@@ -1,5 +1,5 @@
+import { PRODUCT_IDS } from "@core/account/plans";
 import { appleNotice, preparePurchase } from "@core/api/billing";
-import { PRODUCT_IDS } from "@core/plans";
 import { DAY_MS, localDay, PACIFIC_ZONE } from "@core/time";
 import { removeAccount } from "@functions/auth/deletion";
 import { chargeDailyLimit } from "@functions/quota";

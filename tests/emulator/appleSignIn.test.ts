@@ -1,5 +1,5 @@
+import { packState } from "@core/account/signIn";
 import { deleteAccount, relayProviderReply } from "@core/api/account";
-import { packState } from "@core/signIn";
 import { appleTokenServer } from "@dev/auth/appleTokens";
 import { DEV_APPLE, devAuthServices } from "@dev/auth/services";
 import { listen } from "@dev/stack/listen";

@@ -1,6 +1,6 @@
 import { checkoutEvent, openCheckout } from "@core/api/billing";
 import { DAY_MS, MINUTE_MS } from "@core/time";
-import { signedEvent } from "@dev/billing/checkoutEvents";
+import { signedEvent } from "@dev/billing/checkoutPage";
 import { DEV_CHECKOUT } from "@dev/billing/services";
 import { URLS } from "@dev/stack/place";
 import { removeAccount } from "@functions/auth/deletion";

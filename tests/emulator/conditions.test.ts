@@ -1,7 +1,7 @@
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { UNAVAILABLE } from "@core/conditions";
-import { tideAt } from "@core/tides";
+import { tideAt } from "@core/conditions/tides";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
 import { marineReportAlong, marineReportFor, tidesFor } from "@functions/conditions";

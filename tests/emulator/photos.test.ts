@@ -1,7 +1,7 @@
 import { deleteAccount } from "@core/api/account";
 import { checkPhotos, downloadPhoto, MAX_PHOTO_BYTES, uploadPhoto } from "@core/api/photos";
 import { FIRST_VERSION, syncRecords } from "@core/api/sync";
-import { diffParts } from "@core/sync/parts";
+import { diffParts } from "@core/records/parts";
 import { DAY_MS } from "@core/time";
 import { devServices } from "@dev/functions/services";
 import { PHOTO_LIMITS, photoRoutes } from "@functions/photos/routes";

@@ -1,9 +1,9 @@
 import { syncRecords } from "@core/api/sync";
 import { proposeTrip, recheckTrip } from "@core/api/trips";
-import { openRequest } from "@core/planner";
+import { openRequest } from "@core/trips/planner";
 import { devServices } from "@dev/functions/services";
 import { userDoc } from "@functions/platform";
-import { readRecord } from "@functions/records/store";
+import { fetchRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 import { tripRoutes } from "@functions/trips/routes";
 import { BOAT } from "@tests/support/planning";
@@ -25,7 +25,7 @@ async function proposed() {
     const edits = [{ writer: randomUUID(), number: 1, fields: { status } }];
     return sync([{ kind: "trips", id: trip.id, isDeleted: status === "deleted", edits }]);
   }
-  const stored = () => readRecord(platform.db, account.uid, "trips", trip.id);
+  const stored = () => fetchRecord(platform.db, account.uid, "trips", trip.id);
   return { account, trip, sync, become, stored };
 }
 

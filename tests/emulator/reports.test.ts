@@ -6,8 +6,8 @@ import {
 } from "@core/api/reports";
 import { syncRecords } from "@core/api/sync";
 import { proposeTrip } from "@core/api/trips";
-import { openRequest } from "@core/planner";
 import { DAY_MS, HOUR_MS, localDay, PACIFIC_ZONE } from "@core/time";
+import { openRequest } from "@core/trips/planner";
 import { grantPlan } from "@dev/billing/grant";
 import { sampleConditions } from "@dev/conditions/sample";
 import { reportScript } from "@dev/model/report";

@@ -4,9 +4,9 @@ import {
   MAX_SCORE_TILES_PER_DAY,
   MAX_SCORE_TILES_PER_REQUEST,
 } from "@core/api/scoring";
-import { scoreOutlook } from "@core/fishScore";
-import { readScoreTile, squareAt, squareName } from "@core/offshore";
-import { createTileOpener } from "@core/tiles";
+import { createTileOpener } from "@core/ocean/tiles";
+import { readScoreTile, squareAt, squareName } from "@core/offline";
+import { scoreOutlook } from "@core/scoring/fishScore";
 import { HOUR_MS, startOfHour } from "@core/time";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { servedOcean } from "@tests/support/servedOcean";

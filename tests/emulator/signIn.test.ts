@@ -1,10 +1,10 @@
+import { packState } from "@core/account/signIn";
 import {
   openSignInLink,
   redeemSignInCode,
   relayProviderReply,
   sendSignInCode,
 } from "@core/api/account";
-import { packState } from "@core/signIn";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@core/time";
 import { devAuthServices } from "@dev/auth/services";
 import { URLS } from "@dev/stack/place";

@@ -1,9 +1,9 @@
-import { takeSnapshot } from "@core/snapshot";
+import { takeSnapshot } from "@core/logbook/snapshot";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { openOceanHistory } from "@functions/tiles/ocean";
+import { newStore } from "@tests/support/ingest";
 import { NOW } from "@tests/support/ocean";
 import { productOf } from "@tests/support/products";
-import { newStore } from "./tiles/support";
 
 jest.mock("firebase-functions/logger");
 

@@ -1,10 +1,10 @@
 import { MAX_CHANGES, syncRecords } from "@core/api/sync";
 import { READING_NAMES, RECORD_KINDS } from "@core/records";
-import { createEditor, openShelf, pointsOf, Replica, synchronize } from "@core/sync";
+import { createEditor, loadTrackPoints, openRecordStorage, Replica, synchronize } from "@core/sync";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { CLEAR_WATER, CLOUD_GAP } from "@dev/ocean/landmarks";
 import { userDoc } from "@functions/platform";
-import { listRecords, readRecord, reviseRecord, writeRecord } from "@functions/records/store";
+import { fetchRecord, listRecords, reviseRecord, writeRecord } from "@functions/records/store";
 import { freshDevice } from "@tests/support/importing";
 import { catchOf, momentOf, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 import { call, newAccount, platform } from "@tests/support/stack";
@@ -85,7 +85,7 @@ async function create(account, kind) {
 }
 
 function phoneOf(account) {
-  const replica = new Replica(openShelf(freshDevice(), ""), () => {});
+  const replica = new Replica(openRecordStorage(freshDevice(), ""), () => {});
   const send = async (request) =>
     syncRecords.reply.parse((await call(syncRecords, request, account)).data);
   const editor = createEditor(replica, account.uid, randomUUID);
@@ -110,7 +110,7 @@ test.each(RECORD_KINDS)(
     const id = await create(owner, kind);
     const { copies } = await sync(stranger, [deletion(kind, id)]);
     expect(copies.filter(({ fields }) => fields)).toEqual([]);
-    const record = await readRecord(db, owner.uid, kind, id);
+    const record = await fetchRecord(db, owner.uid, kind, id);
     expect(record).toMatchObject({ id, userId: owner.uid });
 
     await sync(owner, [deletion(kind, id), edit(kind, FIELDS[kind], id, "tablet")]);
@@ -147,7 +147,7 @@ test("each bad record gets its reason and blocks no other", async () => {
   expect(rejections.map(({ reason }) => reason)).toEqual(
     Object.keys(bad).map(expect.stringContaining),
   );
-  expect(await readRecord(db, owner.uid, "waypoints", good.id)).toMatchObject({ name: "Cut" });
+  expect(await fetchRecord(db, owner.uid, "waypoints", good.id)).toMatchObject({ name: "Cut" });
 });
 
 test("a trip takes only the statuses that it can, and a chunk never changes", async () => {
@@ -158,10 +158,10 @@ test("a trip takes only the statuses that it can, and a chunk never changes", as
       edit("trips", { status }, trip),
       edit("trackChunks", { points: [] }, chunk),
     ]);
-    statuses.push((await readRecord(db, owner.uid, "trips", trip)).status);
+    statuses.push((await fetchRecord(db, owner.uid, "trips", trip)).status);
   }
   expect(statuses).toEqual(["proposed", "charted", "charted", "completed"]);
-  expect(await readRecord(db, owner.uid, "trackChunks", chunk)).toMatchObject(FIELDS.trackChunks);
+  expect(await fetchRecord(db, owner.uid, "trackChunks", chunk)).toMatchObject(FIELDS.trackChunks);
 });
 
 test("a second device gets, in pages, all that phones and functions wrote at once", async () => {
@@ -241,7 +241,7 @@ test.each([
   expect(trips.records.get(early)).toMatchObject({ status: "charted", cruiseKt: 25 });
   expect(trips.records.get(trip)).toMatchObject(FIELDS.trips);
   expect(reports.records.get(report)).toMatchObject(FIELDS.reports);
-  expect(await pointsOf(second.replica, track.id)).toEqual(FIELDS.trackChunks.points);
+  expect(await loadTrackPoints(second.replica, track.id)).toEqual(FIELDS.trackChunks.points);
 });
 
 test("restored backup: a report comes back only as the server made it, and to its own account", async () => {
@@ -252,7 +252,7 @@ test("restored backup: a report comes back only as the server made it, and to it
   const resend = async (caller, changed) => {
     const resent = { fields: { ...fields, ...changed }, applied, signature };
     await sync(caller, [{ kind: "reports", id, edits: [], isDeleted: false, resent }]);
-    return readRecord(db, caller.uid, "reports", id);
+    return fetchRecord(db, caller.uid, "reports", id);
   };
   expect(await resend(account, { full: true })).toBeNull();
   expect(await resend(stranger, { userId: stranger.uid })).toBeNull();

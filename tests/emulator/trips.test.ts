@@ -8,12 +8,12 @@ import {
   proposeTrip,
   recheckTrip,
 } from "@core/api/trips";
-import { openRequest } from "@core/planner";
 import { DAY_MS } from "@core/time";
+import { openRequest } from "@core/trips/planner";
 import { sampleConditions } from "@dev/conditions/sample";
 import { tripIntentScript } from "@dev/model/tripIntent";
 import { userDoc } from "@functions/platform";
-import { listRecords, readRecord, writeRecord } from "@functions/records/store";
+import { fetchRecord, listRecords, writeRecord } from "@functions/records/store";
 import { tripRoutes } from "@functions/trips/routes";
 import { findWaypoints, MAX_WAYPOINT_READS } from "@functions/trips/waypoints";
 import { startModelProvider } from "@tests/support/modelProvider";
@@ -66,7 +66,7 @@ test("the server holds a trip to its states, and to its owner", async () => {
     const edits = [{ writer: randomUUID(), number: 1, fields }];
     const changes = [{ kind: "trips", id, isDeleted: false, edits }];
     expect((await call(syncRecords, { changes, cursor: {} }, account)).status).toBe(200);
-    return (await readRecord(platform.db, owner.uid, "trips", id)).status;
+    return (await fetchRecord(platform.db, owner.uid, "trips", id)).status;
   }
 
   const { trip } = await propose(owner);

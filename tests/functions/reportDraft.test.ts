@@ -1,4 +1,4 @@
-import { faultsOf } from "@core/report";
+import { faultsOf } from "@core/trips/report";
 import { reportScript } from "@dev/model/report";
 import { draftReport } from "@functions/reports/draft";
 import { reportInput } from "@functions/reports/task";

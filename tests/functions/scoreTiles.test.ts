@@ -1,7 +1,7 @@
-import { scoreOutlook, timedScoreSchema } from "@core/fishScore";
-import { readScoreTile, squareName, squaresCovering } from "@core/offshore";
+import { createTileOpener } from "@core/ocean/tiles";
+import { readScoreTile, squareName, squaresCovering } from "@core/offline";
+import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
 import { SPECIES_IDS } from "@core/species";
-import { createTileOpener } from "@core/tiles";
 import { HOUR_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";

@@ -1,11 +1,11 @@
+import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
 import {
   knownPort,
   openRequest,
   parseYesOrNo,
   pickMentionedWaypoints,
   tripRequestSchema,
-} from "@core/planner";
-import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+} from "@core/trips/planner";
 import { tripIntentScript } from "@dev/model/tripIntent";
 import { describeNoPlan, objectionTo } from "@functions/trips/replies";
 import { understand } from "@functions/trips/understand";

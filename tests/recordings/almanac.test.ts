@@ -1,4 +1,4 @@
-import { moonEvents, sunTimes } from "@core/almanac";
+import { moonEvents, sunTimes } from "@core/conditions/almanac";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { recording } from "@tests/support/recordings";
 import { readFileSync } from "node:fs";

@@ -1,7 +1,7 @@
 import { depthContours } from "@core/chart";
+import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround, boundsContain } from "@core/geo";
-import { valueAt } from "@core/grid";
-import { METERS_PER_FATHOM } from "@core/units";
+import { valueAt } from "@core/geo/grid";
 import { recording } from "@tests/support/recordings";
 import { readGrid } from "../../scripts/chart/depths";
 import { readTable } from "../../scripts/chart/sources";

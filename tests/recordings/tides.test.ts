@@ -1,4 +1,4 @@
-import { tideAt } from "@core/tides";
+import { tideAt } from "@core/conditions/tides";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { coopsTides } from "@functions/conditions/feeds/coops";
 import { loopbackFeed } from "@tests/support/marine";

@@ -1,8 +1,8 @@
 import { FULL_DETAIL_ZOOM, pointsOf, unpackPaths } from "@core/chart/paths";
 import { shorelineOf } from "@core/chart/shoreline";
+import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround } from "@core/geo";
-import { buildGrid, geometryOver } from "@core/grid";
-import { METERS_PER_FATHOM } from "@core/units";
+import { buildGrid, geometryOver } from "@core/geo/grid";
 import { buildContours } from "../../scripts/chart/contours";
 import { blend, medianFiltered } from "../../scripts/chart/depths";
 import { inlay } from "../../scripts/chart/inlay";

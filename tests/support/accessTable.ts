@@ -1,3 +1,4 @@
+import { packState } from "@core/account/signIn";
 import * as account from "@core/api/account";
 import * as billing from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
@@ -8,17 +9,16 @@ import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { chatAboutTrip, proposeTrip, recheckTrip } from "@core/api/trips";
-import { openRequest } from "@core/planner";
-import { packState } from "@core/signIn";
-import { tileIdsOf } from "@core/tiles";
+import { tileIdsOf } from "@core/ocean/tiles";
+import { openRequest } from "@core/trips/planner";
 import { devAuthServices } from "@dev/auth/services";
-import { signedEvent } from "@dev/billing/checkoutEvents";
+import { signedEvent } from "@dev/billing/checkoutPage";
 import { standingOf } from "@dev/billing/sale";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
 import { URLS } from "@dev/stack/place";
 import { storeCode } from "@functions/auth/codes";
-import { buyerIdOf, uidOfBuyer } from "@functions/billing/buyers";
-import { readRecord, writeRecord } from "@functions/records/store";
+import { buyerIdOf, uidOfBuyer } from "@functions/billing/purchases";
+import { fetchRecord, writeRecord } from "@functions/records/store";
 import axios from "axios";
 import { randomUUID } from "node:crypto";
 import { JPEG, namedPhoto, storedPhoto } from "./photos";
@@ -218,7 +218,7 @@ export const ACCESS: Row[] = [
         expect(reply.status).toBe(200);
         expect(JSON.stringify(reply.data)).not.toContain("Secret spot");
       }
-      expect((await readRecord(db, owner.uid, "waypoints", changes[0].id)).name).toBe(
+      expect((await fetchRecord(db, owner.uid, "waypoints", changes[0].id)).name).toBe(
         "Secret spot",
       );
     },

@@ -1,4 +1,4 @@
-import { type Device, pointsOf } from "@core/sync";
+import { type Device, loadTrackPoints } from "@core/sync";
 import { randomUUID } from "node:crypto";
 import { type launchOn, memoryStorage } from "./memorySync";
 
@@ -21,6 +21,6 @@ export async function holdingsOf({ replica, list }: ReturnType<typeof launchOn>)
     waypoints: list("waypoints"),
     zones: list("zones"),
     tracks: list("tracks"),
-    pointsOf: (id: string) => pointsOf(replica, id),
+    pointsOf: (id: string) => loadTrackPoints(replica, id),
   };
 }

@@ -1,12 +1,19 @@
 import { pathOf, syncRecords, type SyncRequest } from "@core/api/sync";
-import { createQueue } from "@core/queue";
+import { blankSnapshot } from "@core/logbook/snapshot";
 import type { EnvSnapshot, Moment, RecordKind } from "@core/records";
-import { blankSnapshot } from "@core/snapshot";
-import { createEditor, type Device, type Draft, openShelf, Replica, synchronize } from "@core/sync";
+import {
+  createEditor,
+  type Device,
+  type NewRecord,
+  openRecordStorage,
+  Replica,
+  synchronize,
+} from "@core/sync";
+import { type AccountRecords, headSchema, type SyncHead } from "@functions/records/accountRecords";
 import type { SnapshotSource } from "@functions/records/completion";
 import type { NumberedCopy } from "@functions/records/documents";
-import { type Head, headSchema, type Ledger } from "@functions/records/ledger";
 import { handleSync, type OnRecordsChanged } from "@functions/records/sync";
+import pLimit from "p-limit";
 
 export const UID = "skipper";
 export const ROOT = `accounts/${UID}/`;
@@ -19,7 +26,7 @@ export function momentOf(time = MORNING, readings: Partial<EnvSnapshot> = {}): M
   return { ...SPOT, time, snapshot: { ...BLANK, capturedAt: time, ...readings } };
 }
 
-export function catchOf(fields: Partial<Draft<"catches">> = {}): Draft<"catches"> {
+export function catchOf(fields: Partial<NewRecord<"catches">> = {}): NewRecord<"catches"> {
   return { ...momentOf(), count: 1, ...fields };
 }
 
@@ -50,14 +57,14 @@ export function memoryStorage(
 
 /** What Firestore holds of one account. */
 interface Database {
-  head: Head;
+  head: SyncHead;
   records: Map<string, NumberedCopy>;
   tokenPages: number[][];
 }
 
-function memoryLedger(database: Database): Ledger {
+function memoryAccountRecords(database: Database): AccountRecords {
   const { records } = database;
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   return {
     uid: UID,
     signingKey: async () => "signing key",
@@ -97,11 +104,11 @@ const NO_HISTORY: SnapshotSource = {
 export function memoryServer(snapshots = NO_HISTORY, onRecordsChanged?: OnRecordsChanged) {
   const records = new Map<string, NumberedCopy>();
   const database: Database = { head: headSchema.parse({}), records, tokenPages: [] };
-  const ledger = memoryLedger(database);
+  const account = memoryAccountRecords(database);
   const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
   async function send(request: SyncRequest) {
     const reply = await handleSync(
-      ledger,
+      account,
       snapshots,
       syncRecords.request.parse(overTheWire(request)),
       onRecordsChanged,
@@ -117,12 +124,12 @@ export function memoryServer(snapshots = NO_HISTORY, onRecordsChanged?: OnRecord
       for (const [path, copy] of saved) records.set(path, copy);
     };
   }
-  return { records, ledger, send, backUp };
+  return { records, account, send, backUp };
 }
 
 /** One run of the app on a device. Calling it again is a restart. */
 export function launchOn(device: Device) {
-  const replica = new Replica(openShelf(device, ROOT), () => {});
+  const replica = new Replica(openRecordStorage(device, ROOT), () => {});
   return {
     ...createEditor(replica, UID, device.newId),
     replica,

@@ -1,8 +1,8 @@
 import { listen } from "@dev/stack/listen";
-import { PROVIDERS } from "@functions/model/providers";
+import { MODEL_PROVIDERS } from "@functions/model/providers";
 import express, { json } from "express";
 
-export const PROVIDER_NAMES = Object.keys(PROVIDERS);
+export const PROVIDER_NAMES = Object.keys(MODEL_PROVIDERS);
 
 const CHARACTERS_PER_TOKEN = 4;
 
@@ -95,7 +95,7 @@ export async function startModelProvider() {
     requests,
     close,
     /** The real adapter for one of `PROVIDER_NAMES`, pointed here. */
-    model: (provider) => () => PROVIDERS[provider](connection),
+    model: (provider) => () => MODEL_PROVIDERS[provider](connection),
     play(...next) {
       turns = next;
       thinkingTokens = 0;

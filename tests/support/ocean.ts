@@ -1,5 +1,5 @@
-import { buildGrid, geometryOver } from "@core/grid";
-import { createTileOpener, packSteps } from "@core/tiles";
+import { buildGrid, geometryOver } from "@core/geo/grid";
+import { createTileOpener, packSteps } from "@core/ocean/tiles";
 
 export const NOW = Date.UTC(2027, 7, 14, 13);
 export const TEST_BOUNDS = { south: 46, west: -126, north: 48, east: -124.5 };

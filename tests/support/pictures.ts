@@ -1,5 +1,5 @@
-import { createGridOpener, openPicture, rasterView } from "@core/raster";
-import { toScreen } from "@core/viewport";
+import { toScreen } from "@core/geo/viewport";
+import { createGridOpener, prepareImage, rasterView } from "@core/render/raster";
 import { decode } from "fast-png";
 import { NOW, TEST_BOUNDS } from "./ocean";
 
@@ -32,6 +32,6 @@ export function scopeOf(ocean, { viewport = TEST_VIEWPORT, isDraft = false, ...s
 }
 
 export async function drawPicture(scope, layers, ink = TEST_INK) {
-  const picture = (await openPicture(createGridOpener(1e7), scope, layers, ink))();
+  const picture = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
   return { ...picture, ...imageOf(picture.png, scope.view.bounds) };
 }

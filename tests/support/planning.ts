@@ -1,10 +1,10 @@
 import { closedAreaAt, countryAt, crossesLand, isAtSea, portById } from "@core/chart";
+import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
-import { openRequest, planTrip } from "@core/planner";
-import { planSchema } from "@core/records";
-import { pointsAlong } from "@core/routing";
+import { tripPlanSchema } from "@core/records";
 import { MINUTE_MS } from "@core/time";
-import { DEFAULT_UNITS } from "@core/units";
+import { openRequest, planTrip } from "@core/trips/planner";
+import { pointsAlong } from "@core/trips/routing";
 
 export const FIVE_SPECIES = ["albacore", "coho", "chinook", "halibut", "lingcod"] as const;
 
@@ -43,7 +43,7 @@ export function expectOnWater(route) {
 
 /** What holds of every plan that did not ask to cross a border. */
 export function expectSoundPlan(result) {
-  const { route, stops, originPortId, speciesIds } = planSchema.parse(result);
+  const { route, stops, originPortId, speciesIds } = tripPlanSchema.parse(result);
   const port = portById(originPortId);
   expect([route[0], route.at(-1)]).toEqual([port.entrance, port.entrance]);
   expectOnWater(route);

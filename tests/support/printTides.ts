@@ -1,4 +1,4 @@
-import { extremesIn } from "@core/tides";
+import { extremesIn } from "@core/conditions/tides";
 import { DAY_MS, formatClock, localDay, PACIFIC_ZONE } from "@core/time";
 import { coopsTides } from "@functions/conditions/feeds/coops";
 import { openHost } from "@functions/feeds/http";

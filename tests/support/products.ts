@@ -1,4 +1,4 @@
-import { buildGrid, geometryOver } from "@core/grid";
+import { buildGrid, geometryOver } from "@core/geo/grid";
 import { TEST_BOUNDS } from "./ocean";
 
 /** A product of one layer, from one `(center, time) => value` function, or one constant, per band. */

@@ -1,6 +1,6 @@
-import { buildFactSheet } from "@core/report";
+import { DEFAULT_UNITS } from "@core/format/units";
 import { HOUR_MS } from "@core/time";
-import { DEFAULT_UNITS } from "@core/units";
+import { buildFactSheet } from "@core/trips/report";
 import { quietReport } from "./marine";
 import { frameOf, NOW, oceanOf } from "./ocean";
 import { planOn } from "./planning";

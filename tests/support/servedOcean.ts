@@ -1,6 +1,6 @@
 import { getManifest, getTiles, MAX_TILES_PER_REQUEST } from "@core/api/tiles";
-import { inBatches } from "@core/collections";
-import { createTileOpener } from "@core/tiles";
+import { createTileOpener } from "@core/ocean/tiles";
+import { chunk } from "es-toolkit/array";
 import { unzipSync } from "fflate";
 
 /** The ocean as a phone gets it: through the manifest and tile endpoints. */
@@ -10,7 +10,7 @@ export async function servedOcean(call, account?) {
     frames: (await call(getManifest)).data.frames,
     async loadTiles(ids) {
       const tiles = new Map();
-      for (const batch of inBatches(ids, MAX_TILES_PER_REQUEST)) {
+      for (const batch of chunk(ids, MAX_TILES_PER_REQUEST)) {
         const { data } = await call(getTiles, { ids: batch.join() }, account);
         for (const [id, bytes] of Object.entries(unzipSync(data)))
           tiles.set(id, openTile(id, bytes));

@@ -1,5 +1,5 @@
 import { provideServices } from "@/services";
-import { sessionState } from "@/services/session";
+import { sessionState } from "@/services/storedStates";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { MORNING } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";

@@ -1,10 +1,10 @@
 import { depthContours, seaMask } from "@core/chart";
+import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround, type LatLon } from "@core/geo";
-import { buildGrid, cellAt, geometryOver, type Grid } from "@core/grid";
-import { lazy } from "@core/lazy";
-import { lerp } from "@core/math";
-import { REGIONS } from "@core/regions";
-import { METERS_PER_FATHOM } from "@core/units";
+import { buildGrid, cellAt, geometryOver, type Grid } from "@core/geo/grid";
+import { REGIONS } from "@core/geo/regions";
+import { lerp } from "@core/util/math";
+import { once } from "es-toolkit/function";
 import { edge, interpolate, KM_PER_LAT, KM_PER_LON, kmBetween, noise } from "./shapes";
 
 export const SATELLITE_STEP = 0.02;
@@ -20,9 +20,9 @@ const WORLD = geometryOver(WORLD_BOUNDS, SATELLITE_STEP);
 const INLAND_KM = 9;
 const CONTOURS_END_LAT = 35;
 
-const isSea = lazy(() => seaMask(WORLD));
+const isSea = once(() => seaMask(WORLD));
 
-const mainland = lazy(() => {
+const mainland = once(() => {
   const fromSea = distancesTo(isSea()).values;
   return distancesTo(isSea().map((_, cell) => Number(fromSea[cell] >= INLAND_KM)));
 });
@@ -35,7 +35,7 @@ export function offshoreKm(point: LatLon): number {
 const relief = noise(1, 30);
 
 /** The logarithm of the depth, stretched like a membrane between the shore and the contours. */
-const seabed = lazy(() => {
+const seabed = once(() => {
   const grid = buildGrid(WORLD, (point, cell) => {
     if (!isSea()[cell]) return Math.log(6);
     const km = offshoreKm(point);

@@ -1,6 +1,6 @@
 import type { LatLon } from "@core/geo";
-import { buildGrid, geometryOver } from "@core/grid";
-import { lazy } from "@core/lazy";
+import { buildGrid, geometryOver } from "@core/geo/grid";
+import { once } from "es-toolkit/function";
 import { offshoreKm, WORLD_BOUNDS } from "./coast";
 import { bell, edge, interpolate, KM_PER_LAT, KM_PER_LON, kmBetween, noise } from "./shapes";
 
@@ -19,7 +19,7 @@ function heightOfSea(point: LatLon): number {
   return coastalJet + (1 - bell(km, 48)) * eddying + (1 - bell(km, 28)) * 2.2 * swirls(point);
 }
 
-const flow = lazy(() => {
+const flow = once(() => {
   const height = buildGrid(geometryOver(WORLD_BOUNDS, 0.05), heightOfSea);
   const slope = (north: number, east: number) =>
     buildGrid(height, ({ lat, lon }) => {

@@ -1,7 +1,7 @@
-import { tabulate } from "@core/collections";
 import type { Bounds, LatLon } from "@core/geo";
-import { type LayerId, LAYERS } from "@core/layers";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { HOUR_MS } from "@core/time";
+import { tabulate } from "@core/util/collections";
 import { forecastSpan } from "@dev/ocean/localFeed";
 import type { GridProduct } from "@functions/feeds/feed";
 import { depthM } from "./coast";

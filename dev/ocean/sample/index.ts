@@ -1,7 +1,7 @@
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
-import type { Grid } from "@core/grid";
-import type { LayerId } from "@core/layers";
-import { LIGHTNING_WINDOW_MS } from "@core/storms";
+import type { Grid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
+import { LIGHTNING_WINDOW_MS } from "@core/ocean/storms";
 import { HOUR_MS } from "@core/time";
 import { PASS_AGES, SAMPLE_SOURCE } from "@dev/ocean/landmarks";
 import { latestScans, localFeed } from "@dev/ocean/localFeed";

@@ -1,5 +1,5 @@
 import type { LatLon } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { seededRandom } from "@dev/seededRandom";
 import { createNoise2D } from "simplex-noise";
 

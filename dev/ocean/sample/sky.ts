@@ -1,9 +1,9 @@
 import { type Bounds, boundsAround, type LatLon } from "@core/geo";
-import { buildGrid, geometryOver, type Grid } from "@core/grid";
-import { NO_ECHO_DBZ } from "@core/layers";
-import { ramp } from "@core/math";
-import type { Strike } from "@core/tiles";
+import { buildGrid, geometryOver, type Grid } from "@core/geo/grid";
+import { NO_ECHO_DBZ } from "@core/ocean/layers";
+import type { Strike } from "@core/ocean/tiles";
 import { HOUR_MS, type Span } from "@core/time";
+import { ramp } from "@core/util/math";
 import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
 import { offshoreKm } from "./coast";
 import { bell, interpolate, kmBetween, noise } from "./shapes";

@@ -1,6 +1,6 @@
 import type { LatLon } from "@core/geo";
-import { lazy } from "@core/lazy";
-import { lerp, ramp } from "@core/math";
+import { lerp, ramp } from "@core/util/math";
+import { once } from "es-toolkit/function";
 import { offshoreKm, SATELLITE_STEP, WORLD_BOUNDS } from "./coast";
 import { upstreamOf, WARM_EDDY } from "./flow";
 import { bell, edge, interpolate, kmBetween, noise } from "./shapes";
@@ -24,7 +24,7 @@ const [meanders, sharpness, patches, mottling] = [70, 55, 60, 9].map((km, at) =>
 /** In the order of `stirredWaterAt`. "Upwelled" is 1 in water fresh from the deep and 0 far offshore. */
 const PROPERTIES = { celsius: 0, chlorophyll: 1, salinity: 2, upwelled: 3 };
 
-const surface = lazy(() => survey(WORLD_BOUNDS, SATELLITE_STEP, stirredWaterAt));
+const surface = once(() => survey(WORLD_BOUNDS, SATELLITE_STEP, stirredWaterAt));
 
 /** A property of the surface water, so many hours after the start. The pattern slides slowly south. */
 export function waterAt(property: keyof typeof PROPERTIES, point: LatLon, hours: number): number {

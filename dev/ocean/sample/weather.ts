@@ -1,5 +1,5 @@
 import type { LatLon } from "@core/geo";
-import { lerp, RADIANS_PER_DEGREE, ramp } from "@core/math";
+import { lerp, RADIANS_PER_DEGREE, ramp } from "@core/util/math";
 import { BLOW_HOURS } from "@dev/ocean/landmarks";
 import { offshoreKm } from "./coast";
 import { bell, noise } from "./shapes";

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from "@core/formatVersion";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import type { Platform } from "@functions/platform";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";

@@ -1,5 +1,5 @@
+import { CODE_LIFETIME_MINUTES, type EmailCode } from "@core/account/signIn";
 import { openSignInLink } from "@core/api/account";
-import { CODE_LIFETIME_MINUTES, type EmailCode } from "@core/signIn";
 import type { Mail } from "./services";
 
 const TERMS = `It works once, for ${CODE_LIFETIME_MINUTES} minutes, on the phone that asked for it. If you did not ask for it, ignore this email.`;

@@ -1,6 +1,6 @@
+import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from "@core/account/signIn";
 import { ApiError } from "@core/api/errors";
-import { FORMAT_VERSION } from "@core/formatVersion";
-import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from "@core/signIn";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { claimSlot } from "@functions/quota";

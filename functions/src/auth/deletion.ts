@@ -1,6 +1,6 @@
 import { deleteAccount } from "@core/api/account";
 import { ApiError } from "@core/api/errors";
-import { FORMAT_VERSION } from "@core/formatVersion";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { HOUR_MS } from "@core/time";
 import type { Route } from "@functions/http/route";
 import { type Platform, userDoc } from "@functions/platform";

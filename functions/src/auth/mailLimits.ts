@@ -1,6 +1,6 @@
+import { mailboxOf } from "@core/account/signIn";
 import { ApiError } from "@core/api/errors";
-import { FORMAT_VERSION } from "@core/formatVersion";
-import { mailboxOf } from "@core/signIn";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { chargeQuota, claimSlot, type Quota } from "@functions/quota";

@@ -1,3 +1,4 @@
+import { APP_PATHS, appLinkInState } from "@core/account/signIn";
 import {
   checkDeletion,
   deleteAccount,
@@ -7,7 +8,6 @@ import {
   sendSignInCode,
   syncUser,
 } from "@core/api/account";
-import { APP_PATHS, appLinkInState } from "@core/signIn";
 import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";

@@ -1,7 +1,7 @@
+import { fillSettings, pickSettings, type User, userSchema } from "@core/account/user";
 import type { syncUser } from "@core/api/account";
-import type { Boat } from "@core/boat";
-import { FORMAT_VERSION } from "@core/formatVersion";
-import { fillSettings, pickSettings, type User, userSchema } from "@core/user";
+import type { Boat } from "@core/records/boat";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { type Platform, userDoc } from "@functions/platform";
 import { isDeepStrictEqual } from "node:util";
 import type { z } from "zod";

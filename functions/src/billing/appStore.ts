@@ -11,10 +11,10 @@ import {
   VerificationException,
   VerificationStatus,
 } from "@apple/app-store-server-library";
+import type { Subscription } from "@core/account/entitlement";
+import { periodOfProduct, PRODUCT_IDS } from "@core/account/plans";
 import { ApiError } from "@core/api/errors";
-import { tabulate } from "@core/collections";
-import type { Subscription } from "@core/entitlement";
-import { planOfProduct, PRODUCT_IDS } from "@core/plans";
+import { tabulate } from "@core/util/collections";
 import pTimeout from "p-timeout";
 import { z } from "zod";
 import { type AppleServer, STORE_TIMEOUT_MS } from "./services";
@@ -102,7 +102,7 @@ function toSubscription(
   { productId, expiresDate, revocationDate, offerDiscountType }: JWSTransactionDecodedPayload,
   { autoRenewStatus, gracePeriodExpiresDate }: JWSRenewalInfoDecodedPayload,
 ): Subscription | null {
-  const plan = planOfProduct(productId);
+  const plan = periodOfProduct(productId);
   if (!plan || !expiresDate) return null;
   const isInGrace = status === Status.BILLING_GRACE_PERIOD;
   const periodEnd = (isInGrace && gracePeriodExpiresDate) || expiresDate;

@@ -1,4 +1,4 @@
-import { type Entitlement, entitlementSchema, tierAt } from "@core/entitlement";
+import { type Entitlement, entitlementSchema, tierAt } from "@core/account/entitlement";
 import { type Platform, userDoc } from "@functions/platform";
 import type { Firestore } from "firebase-admin/firestore";
 

@@ -1,6 +1,6 @@
+import type { Subscription } from "@core/account/entitlement";
+import { periodOfProduct } from "@core/account/plans";
 import { ApiError } from "@core/api/errors";
-import type { Subscription } from "@core/entitlement";
-import { planOfProduct } from "@core/plans";
 import { androidpublisher, type androidpublisher_v3, auth } from "@googleapis/androidpublisher";
 import { z } from "zod";
 import { STORE_TIMEOUT_MS, type StoreServer } from "./services";
@@ -99,7 +99,7 @@ function toSubscription(
   now: number,
 ): Subscription | null {
   const { productId, expiryTime, offerPhase, autoRenewingPlan } = lineItems?.[0] ?? {};
-  const plan = planOfProduct(productId);
+  const plan = periodOfProduct(productId);
   // One that still awaits its first payment has no start.
   if (!plan || !startTime || !expiryTime) return null;
   const hasAccess = STATES_WITH_ACCESS.includes(subscriptionState ?? "");

@@ -1,6 +1,6 @@
 import { googleNotice } from "@core/api/billing";
-import { lazy } from "@core/lazy";
 import { requireSetting } from "@functions/settings";
+import { once } from "es-toolkit/function";
 import type { BillingServices } from "./services";
 
 export const BILLING_SECRETS = [
@@ -10,7 +10,7 @@ export const BILLING_SECRETS = [
 ];
 
 export const realBillingServices: BillingServices = {
-  apple: lazy(async () => {
+  apple: once(async () => {
     const settings = {
       bundleId: requireSetting("APP_STORE_BUNDLE_ID"),
       appId: Number(requireSetting("APP_STORE_APP_ID")),
@@ -25,7 +25,7 @@ export const realBillingServices: BillingServices = {
     return appStore(settings);
   }),
 
-  google: lazy(async () => {
+  google: once(async () => {
     const settings = {
       packageName: requireSetting("PLAY_PACKAGE_NAME"),
       pushAccount: requireSetting("PLAY_PUSH_ACCOUNT"),

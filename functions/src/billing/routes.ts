@@ -1,3 +1,4 @@
+import { isTrialUnused, renewsOnWeb, tierAt } from "@core/account/entitlement";
 import { deleteAccount } from "@core/api/account";
 import {
   appleNotice,
@@ -9,15 +10,13 @@ import {
   verifyPurchase,
 } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
-import { isTrialUnused, renewsOnWeb, tierAt } from "@core/entitlement";
 import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-import { buyerIdOf } from "./buyers";
 import { checkoutAddress, requireCheckoutSignature } from "./checkout";
 import { readEntitlement } from "./entitlements";
-import { enterStatement } from "./ledger";
+import { buyerIdOf, saveStatement } from "./purchases";
 import type { BillingServices } from "./services";
-import { chaseRenewals, claimReceipt, followNotice } from "./stores";
+import { checkRenewals, claimReceipt, handleStoreNotice } from "./stores";
 
 export function billingRoutes(platform: Platform, services: BillingServices): Route[] {
   const { db, clock } = platform;
@@ -25,7 +24,7 @@ export function billingRoutes(platform: Platform, services: BillingServices): Ro
     accountRoute(getEntitlement, async ({ uid }) => {
       const entitlement = await readEntitlement(db, uid);
       if (!entitlement || tierAt(entitlement, clock.now()) !== "free") return { entitlement };
-      await chaseRenewals(platform, services, uid);
+      await checkRenewals(platform, services, uid);
       return { entitlement: await readEntitlement(db, uid) };
     }),
 
@@ -49,19 +48,19 @@ export function billingRoutes(platform: Platform, services: BillingServices): Ro
     })),
 
     route(appleNotice, async ({ input }) => {
-      await followNotice(platform, await services.apple(), input.signedPayload);
+      await handleStoreNotice(platform, await services.apple(), input.signedPayload);
       return {};
     }),
 
     route(googleNotice, async ({ input, request }) => {
       const store = await services.google();
-      await followNotice(platform, store, input.message.data, request.get("authorization"));
+      await handleStoreNotice(platform, store, input.message.data, request.get("authorization"));
       return {};
     }),
 
     route(checkoutEvent, async ({ input: { timestamp: asOf, data }, request }) => {
       await requireCheckoutSignature(services.checkout(), request);
-      await enterStatement(platform, { ...data, seller: "web", reference: data.id, asOf });
+      await saveStatement(platform, { ...data, seller: "web", reference: data.id, asOf });
       return {};
     }),
   ];

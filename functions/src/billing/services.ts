@@ -1,5 +1,5 @@
-import type { Subscription } from "@core/entitlement";
-import type { Plan } from "@core/plans";
+import type { Subscription } from "@core/account/entitlement";
+import type { BillingPeriod } from "@core/account/plans";
 
 /** A seller's word on one subscription. */
 export interface Statement extends Subscription {
@@ -32,7 +32,7 @@ export interface StoreServer {
 
 export interface AppleServer extends StoreServer {
   /** Lets an iPhone buy without the trial that Apple would otherwise give. */
-  signTrialWaiver(plan: Plan, appTransactionId: string): string;
+  signTrialWaiver(plan: BillingPeriod, appTransactionId: string): string;
 }
 
 export interface CheckoutSettings {

@@ -2,7 +2,7 @@ import { ApiError } from "@core/api/errors";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
 import * as logger from "firebase-functions/logger";
-import { enterStatement, listSubscriptions } from "./ledger";
+import { listSubscriptions, saveStatement } from "./purchases";
 import type { BillingServices, StoreServer, StoreStatement } from "./services";
 
 // Each check is a call to a store and a few writes. A phone that keeps failing makes 1,000 a day.
@@ -29,7 +29,7 @@ export async function claimReceipt(
 }
 
 /** Asks the store for the present state, so a repeated or late notice can do no harm. */
-export async function followNotice(
+export async function handleStoreNotice(
   platform: Platform,
   store: StoreServer,
   ...notice: Parameters<StoreServer["referenceInNotice"]>
@@ -40,7 +40,7 @@ export async function followNotice(
 }
 
 /** Asks after renewals whose notice is late or lost. Past the limit, or if a store fails, what is stored stands. */
-export async function chaseRenewals(
+export async function checkRenewals(
   platform: Platform,
   services: BillingServices,
   uid: string,
@@ -66,8 +66,8 @@ async function enterFromStore(
 ): Promise<string | null> {
   const replaced = statement.replaces ? await store.lookUp(statement.replaces) : null;
   const buyerId = statement.buyerId ?? replaced?.buyerId ?? null;
-  const owner = await enterStatement(platform, { ...statement, buyerId }, claimant);
-  if (replaced) await enterStatement(platform, replaced);
+  const owner = await saveStatement(platform, { ...statement, buyerId }, claimant);
+  if (replaced) await saveStatement(platform, replaced);
   // Google refunds a purchase that nobody acknowledges in three days. The phone tries too.
   if (owner) await statement.acknowledge?.().catch(logger.warn);
   return owner;

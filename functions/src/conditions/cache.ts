@@ -1,5 +1,5 @@
 import { type Part, UNAVAILABLE } from "@core/conditions";
-import { FORMAT_VERSION } from "@core/formatVersion";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { MINUTE_MS } from "@core/time";
 import { logFailure } from "@functions/feeds/http";
 import type { Platform } from "@functions/platform";

@@ -1,6 +1,6 @@
 import type { Alert, BarReport, Buoy, BuoyReadings, ZoneForecast } from "@core/conditions";
+import type { TideTable } from "@core/conditions/tides";
 import type { LatLon } from "@core/geo";
-import type { TideTable } from "@core/tides";
 import type { Span } from "@core/time";
 
 export interface TideStation {

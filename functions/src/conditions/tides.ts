@@ -1,8 +1,9 @@
 import { type Port, PORTS } from "@core/chart";
-import { regionAt } from "@core/regions";
-import type { TideTable } from "@core/tides";
-import { DAY_MS } from "@core/time";
-import type { Platform } from "@functions/platform";
+import type { TideTable } from "@core/conditions/tides";
+import { regionAt } from "@core/geo/regions";
+import { DAY_MS, PACIFIC_ZONE } from "@core/time";
+import { onSchedule } from "firebase-functions/scheduler";
+import type { Platform } from "../platform";
 import { openCache, refresh } from "./cache";
 import type { ConditionsServices } from "./services";
 
@@ -43,4 +44,10 @@ function tideEntry({ clock }: Platform, { tides }: ConditionsServices, port: Por
     keepMs: DAYS_AHEAD * DAY_MS,
     fetch: () => tides.predict(station, span),
   };
+}
+
+export function scheduleTides(platform: Platform, services: ConditionsServices) {
+  return onSchedule({ schedule: "40 0 * * *", timeZone: PACIFIC_ZONE, timeoutSeconds: 900 }, () =>
+    refreshTides(platform, services),
+  );
 }

@@ -1,9 +1,9 @@
 import type { Port } from "@core/chart";
 import type { Part } from "@core/conditions";
 import { distanceNm, type LatLon, travel } from "@core/geo";
-import { regionAt } from "@core/regions";
-import { pointsAlong } from "@core/routing";
+import { regionAt } from "@core/geo/regions";
 import { DAY_MS } from "@core/time";
+import { pointsAlong } from "@core/trips/routing";
 import type { CacheReader } from "./cache";
 import type { MarineZone, WeatherFeed } from "./services";
 

@@ -1,9 +1,9 @@
-import { keysOf } from "@core/collections";
 import type { Bounds } from "@core/geo";
-import { boundsOfGrid, type Grid } from "@core/grid";
-import { type Band, LAYERS } from "@core/layers";
-import { sum } from "@core/math";
+import { boundsOfGrid, type Grid } from "@core/geo/grid";
+import { type Band, LAYERS } from "@core/ocean/layers";
 import { MINUTE_MS } from "@core/time";
+import { keysOf } from "@core/util/collections";
+import { sum } from "es-toolkit/math";
 import { FeedError, logFailure } from "./failure";
 import type { GridProduct } from "./feed";
 import { expectPlausible } from "./plausibility";

@@ -1,7 +1,7 @@
 import type { Bounds } from "@core/geo";
-import type { LayerId } from "@core/layers";
-import type { Region } from "@core/regions";
-import type { Lightning, Step } from "@core/tiles";
+import type { Region } from "@core/geo/regions";
+import type { LayerId } from "@core/ocean/layers";
+import type { Lightning, Step } from "@core/ocean/tiles";
 
 interface ProductLabel {
   /** The feed's own name for this pass, scan or run. A key that is stored is not fetched again. */

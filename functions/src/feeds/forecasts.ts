@@ -1,9 +1,9 @@
-import { keysOf } from "@core/collections";
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import type { LayerId } from "@core/layers";
-import { forecastWindow } from "@core/sampling";
+import type { Grid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
+import { forecastWindow } from "@core/ocean/sampling";
 import { HOUR_MS, type Span } from "@core/time";
+import { keysOf } from "@core/util/collections";
 import { screen } from "./checks";
 import { failedBy, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";

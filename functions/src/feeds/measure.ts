@@ -1,13 +1,13 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import type { LayerId } from "@core/layers";
+import type { Grid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
 import { expectGrid, expectTime } from "./checks";
 import { type Dataset, slicesOf } from "./formats/dataset";
 import { mapGrid } from "./formats/plane";
 import { inLayerUnits } from "./units";
 
 /** Which variable of a dataset feeds a layer. */
-export interface Measure {
+export interface MeasuredVariable {
   layerId: LayerId;
   variable: string;
   /** Its units, for a dataset whose replies name none. */
@@ -19,7 +19,12 @@ export interface Measure {
 }
 
 /** The layer's grid, out of a reply that has to be for the box and time that were asked for. */
-export function measureOf(reply: Dataset, measure: Measure, bounds: Bounds, time?: number): Grid {
+export function measureOf(
+  reply: Dataset,
+  measure: MeasuredVariable,
+  bounds: Bounds,
+  time?: number,
+): Grid {
   const { layerId, variable, step, flag, impliedUnits = "" } = measure;
   const [slice] = slicesOf(reply, variable);
   if (time !== undefined) expectTime(slice.time, time);

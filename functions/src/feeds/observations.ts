@@ -1,7 +1,7 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import type { LayerId } from "@core/layers";
-import { PASS_LIFETIME_MS } from "@core/sampling";
+import type { Grid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
+import { PASS_LIFETIME_MS } from "@core/ocean/sampling";
 import type { Span } from "@core/time";
 import { expectSome, screen } from "./checks";
 import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";

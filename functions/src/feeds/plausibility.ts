@@ -1,10 +1,10 @@
 // Checks for grids whose values are each possible, but which no real sea would give. Their limits
 // lie far from the calmest and cloudiest recordings, since a wrong refusal withholds a forecast.
 
-import { keysOf } from "@core/collections";
-import type { Grid } from "@core/grid";
-import { type LayerId, LAYERS } from "@core/layers";
-import type { Step } from "@core/tiles";
+import type { Grid } from "@core/geo/grid";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
+import type { Step } from "@core/ocean/tiles";
+import { keysOf } from "@core/util/collections";
 import { FeedError } from "./failure";
 import type { GridProduct } from "./feed";
 

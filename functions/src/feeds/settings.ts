@@ -1,5 +1,5 @@
-import { keysOf, tabulate } from "@core/collections";
 import { MINUTE_MS } from "@core/time";
+import { keysOf, tabulate } from "@core/util/collections";
 import type { Host } from "./http";
 import { configuredDataset, configuredHost } from "./overrides";
 

@@ -1,6 +1,6 @@
 import { type Bounds, joinBounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import { REGIONS } from "@core/regions";
+import type { Grid } from "@core/geo/grid";
+import { REGIONS } from "@core/geo/regions";
 import { LRUCache } from "lru-cache";
 import { cropGrid } from "./formats/plane";
 

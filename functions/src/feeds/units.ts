@@ -1,6 +1,6 @@
 import { KNOTS_PER_MPS } from "@core/geo";
-import type { Grid } from "@core/grid";
-import { type LayerId, LAYERS } from "@core/layers";
+import type { Grid } from "@core/geo/grid";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { FeedError } from "./failure";
 import { mapGrid } from "./formats/plane";
 

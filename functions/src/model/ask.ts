@@ -1,7 +1,7 @@
 import { ApiError } from "@core/api/errors";
+import type { LanguageModel } from "ai";
 import * as logger from "firebase-functions/logger";
 import type { z } from "zod";
-import type { Model } from "./model";
 
 export interface ModelTask<Reply> {
   /** Letters, digits and underscores; the provider sees it as the name of the reply's schema. */
@@ -75,3 +75,6 @@ async function classify(error: unknown, deadline: AbortSignal): Promise<Failure>
   if (!APICallError.isInstance(last) || last.statusCode === 200) return "malformed";
   return last.statusCode === 429 ? "busy" : "unreachable";
 }
+
+/** Opens the provider's model. Never a bare name, which the `ai` package would send to its own gateway. */
+export type Model = () => Promise<Exclude<LanguageModel, string>>;

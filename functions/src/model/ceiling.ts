@@ -2,8 +2,8 @@ import { localDay, PACIFIC_ZONE } from "@core/time";
 import type { Platform } from "@functions/platform";
 import { chargeQuota } from "@functions/quota";
 import * as logger from "firebase-functions/logger";
+import type { Model } from "./ask";
 import { ModelError } from "./ask";
-import type { Model } from "./model";
 
 const MAX_MODEL_CALLS_PER_DAY = 50_000;
 

@@ -1,4 +1,4 @@
-import type { Model } from "./model";
+import type { Model } from "./ask";
 
 interface Connection {
   baseURL: string;
@@ -12,7 +12,7 @@ function renameTokenLimit({ max_tokens, ...body }: Record<string, unknown>) {
 }
 
 /** The protocols that a deployment can choose between. */
-export const PROVIDERS = {
+export const MODEL_PROVIDERS = {
   async anthropic({ modelName, ...connection }) {
     const { createAnthropic } = await import("@ai-sdk/anthropic");
     return createAnthropic(connection)(modelName);

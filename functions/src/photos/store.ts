@@ -1,8 +1,8 @@
 import { ApiError } from "@core/api/errors";
 import { type PhotoAddress, photoKey } from "@core/api/photos";
-import { FORMAT_VERSION } from "@core/formatVersion";
 import { isPhotoKind } from "@core/records";
-import type { Fields } from "@core/sync/edits";
+import type { Fields } from "@core/records/edits";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { userDoc } from "@functions/platform";
 import { recordDoc } from "@functions/records/documents";
 import type { RecordChange } from "@functions/records/push";

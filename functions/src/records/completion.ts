@@ -1,15 +1,15 @@
 import { type Address, pathOf, type ServerCopy } from "@core/api/sync";
-import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
 import {
   canStillBeCompleted,
   fillGaps,
   isStillToCome,
   listReadings,
   splitReadings,
-} from "@core/snapshot";
+} from "@core/logbook/snapshot";
+import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
 import { type Clock, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { isDeepStrictEqual } from "node:util";
-import type { Head } from "./ledger";
+import type { SyncHead } from "./accountRecords";
 
 /** Snapshots hold premium values, so without a limit they would be a way around Pro. */
 export const COMPLETIONS_PER_DAY = 200;
@@ -32,7 +32,7 @@ const momentOf = (copy?: ServerCopy) =>
   copy?.fields?.snapshot ? momentSchema.safeParse(copy.fields).data : undefined;
 
 /** Nearly always none, so that an ordinary sync reads nothing for them. */
-export function dueRetries({ retries }: Head, now: number): Address[] {
+export function dueRetries({ retries }: SyncHead, now: number): Address[] {
   return now >= retries.dueAt ? retries.addresses.slice(0, RETRIES_PER_SYNC) : [];
 }
 
@@ -44,7 +44,7 @@ export function dueRetries({ retries }: Head, now: number): Address[] {
 export async function completeSnapshots(
   { clock, lookUp }: SnapshotSource,
   touched: readonly Touched[],
-  head: Head,
+  head: SyncHead,
   due: readonly Address[],
 ) {
   const now = clock.now();

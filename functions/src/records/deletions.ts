@@ -1,8 +1,8 @@
 import { type Address, type Change, MAX_CHANGES, pathOf, type ServerCopy } from "@core/api/sync";
-import { unique } from "@core/collections";
 import { isOfKnownKind, trackChunkSchema } from "@core/records";
 import { HOUR_MS } from "@core/time";
-import type { Head, LedgerTransaction } from "./ledger";
+import { uniq } from "es-toolkit/array";
+import type { RecordsTransaction, SyncHead } from "./accountRecords";
 
 /** Far longer than any request is under way. */
 const EARLY_DELETION_MS = HOUR_MS;
@@ -13,7 +13,7 @@ const TRACKS_PER_SYNC = 30;
 const CHUNKS_PER_SYNC = 100;
 
 /** Records deleted before they arrived. They get no document, so that deleting unknown ids costs none. */
-export function earlyDeletionsOf({ earlyDeletions }: Head): ServerCopy[] {
+export function earlyDeletionsOf({ earlyDeletions }: SyncHead): ServerCopy[] {
   return earlyDeletions
     .filter(isOfKnownKind)
     .map(({ kind, id, applied }) => ({ kind, id, fields: null, applied }));
@@ -21,10 +21,10 @@ export function earlyDeletionsOf({ earlyDeletions }: Head): ServerCopy[] {
 
 /** The head's list with these deletions added, and without those that have expired. */
 export function addEarlyDeletions(
-  { earlyDeletions }: Head,
+  { earlyDeletions }: SyncHead,
   deletions: readonly ServerCopy[],
   now: number,
-): Head["earlyDeletions"] {
+): SyncHead["earlyDeletions"] {
   const paths = new Set(deletions.map(pathOf));
   const kept = earlyDeletions.filter((one) => one.until > now && !paths.has(pathOf(one)));
   const added = deletions.map(({ kind, id, applied }) => ({
@@ -49,12 +49,12 @@ export function trackOf({ kind, edits, resent }: Change): Address | undefined {
  * for the next sync. The server finds them, since the phone that deletes a track may hold only some.
  */
 export async function findOrphanedChunks(
-  { head, findChunks }: LedgerTransaction,
+  { head, findChunks }: RecordsTransaction,
   changed: readonly ServerCopy[],
 ) {
   const tracks = changed.filter(({ kind }) => kind === "tracks");
   const live = new Set(tracks.filter(({ fields }) => fields).map(({ id }) => id));
-  const ids = unique([...head.deletedTrackIds, ...tracks.map(({ id }) => id)]);
+  const ids = uniq([...head.deletedTrackIds, ...tracks.map(({ id }) => id)]);
   const deleted = ids.filter((id) => !live.has(id));
 
   const chunks: Address[] = [];

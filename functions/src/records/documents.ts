@@ -1,6 +1,6 @@
 import type { Address, ServerCopy } from "@core/api/sync";
-import { FORMAT_VERSION } from "@core/formatVersion";
 import type { RecordKind } from "@core/records";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { userDoc } from "@functions/platform";
 import type { DocumentData, DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 

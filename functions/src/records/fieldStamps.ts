@@ -1,7 +1,7 @@
-import { tabulate } from "@core/collections";
 import type { RecordKind } from "@core/records";
-import { linkedFields } from "@core/sync/edits";
-import { addStamps, type EditHistory, isApplied, type Stamp } from "@core/sync/stamps";
+import { linkedFields } from "@core/records/edits";
+import { addStamps, type EditHistory, isApplied, type Stamp } from "@core/records/stamps";
+import { tabulate } from "@core/util/collections";
 
 /** Only a creation sets a record's id, so that field's stamp says which creation a copy stems from. */
 export const CREATION = "id";

@@ -1,6 +1,5 @@
 import { ApiError, parseOrRefuse } from "@core/api/errors";
 import type { Change, ServerCopy } from "@core/api/sync";
-import { tabulate } from "@core/collections";
 import {
   canBecome,
   isServerMade,
@@ -10,9 +9,10 @@ import {
   tripSchema,
   writableFields,
 } from "@core/records";
-import { applyEdit, type Edit, type Fields, isBlank, linkedFields } from "@core/sync/edits";
-import { diffParts, mergesByParts } from "@core/sync/parts";
-import { addStamps, type EditHistory, isApplied } from "@core/sync/stamps";
+import { applyEdit, type Edit, type Fields, isBlank, linkedFields } from "@core/records/edits";
+import { diffParts, mergesByParts } from "@core/records/parts";
+import { addStamps, type EditHistory, isApplied } from "@core/records/stamps";
+import { tabulate } from "@core/util/collections";
 import { CREATION, recordEdit } from "./fieldStamps";
 
 const statusSchema = tripSchema.pick({ status: true });

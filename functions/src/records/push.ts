@@ -8,10 +8,10 @@ import {
   type SyncReply,
 } from "@core/api/sync";
 import { isOfKnownKind, momentSchema } from "@core/records";
-import type { Fields } from "@core/sync/edits";
+import type { Fields } from "@core/records/edits";
+import type { RecordsTransaction, SyncHead } from "./accountRecords";
 import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
 import { addEarlyDeletions, earlyDeletionsOf, findOrphanedChunks, trackOf } from "./deletions";
-import type { Head, LedgerTransaction } from "./ledger";
 import { merge, withAssumedParts } from "./merge";
 import { mergeResent } from "./resent";
 
@@ -41,7 +41,7 @@ const hasNewerSnapshot = (copy?: ServerCopy) =>
 
 /** Merges a batch into the account's records, and numbers each that it changes. The caller writes the result. */
 export async function push(
-  transaction: LedgerTransaction,
+  transaction: RecordsTransaction,
   batch: Batch,
   snapshots: SnapshotSource,
 ) {
@@ -84,7 +84,7 @@ export async function push(
   });
   const orphans = await findOrphanedChunks(transaction, written);
   const neverArrived = changed.filter((copy) => !hasExisted(copy) && copy.kind !== "trackChunks");
-  const nextHead: Head = {
+  const nextHead: SyncHead = {
     ...head,
     ...tallies,
     sequences,

@@ -1,10 +1,10 @@
 import { ApiError } from "@core/api/errors";
 import type { Address, CopyContent, ServerCopy } from "@core/api/sync";
-import { tabulate } from "@core/collections";
 import { fieldNames, type RecordKind } from "@core/records";
-import { applyEdit, type Fields } from "@core/sync/edits";
-import { diffParts, mergesByParts } from "@core/sync/parts";
-import { addStamps, isApplied } from "@core/sync/stamps";
+import { applyEdit, type Fields } from "@core/records/edits";
+import { diffParts, mergesByParts } from "@core/records/parts";
+import { addStamps, isApplied } from "@core/records/stamps";
+import { tabulate } from "@core/util/collections";
 import { CREATION, hasUnseenEdit, joinFieldStamps } from "./fieldStamps";
 import { canTakeStatus, checkRecord } from "./merge";
 

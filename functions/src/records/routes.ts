@@ -2,7 +2,7 @@ import { syncRecords } from "@core/api/sync";
 import type { ConditionsServices } from "@functions/conditions";
 import { accountRoute, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-import { firestoreLedger } from "./ledger";
+import { openAccountRecords } from "./accountRecords";
 import { snapshotHistory } from "./snapshots";
 import { handleSync, type OnRecordsChanged } from "./sync";
 
@@ -14,7 +14,7 @@ export function recordRoutes(
   const snapshots = snapshotHistory(platform, conditions);
   return [
     accountRoute(syncRecords, ({ uid, input }) =>
-      handleSync(firestoreLedger(platform.db, uid), snapshots, input, onRecordsChanged),
+      handleSync(openAccountRecords(platform.db, uid), snapshots, input, onRecordsChanged),
     ),
   ];
 }

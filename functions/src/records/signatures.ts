@@ -1,6 +1,6 @@
 import { type Address, type Change, pathOf, type ServerCopy } from "@core/api/sync";
 import { isServerMade } from "@core/records";
-import type { Fields } from "@core/sync/edits";
+import type { Fields } from "@core/records/edits";
 import { createIfAbsent } from "@functions/quota";
 import type { Firestore } from "firebase-admin/firestore";
 import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";

@@ -1,11 +1,11 @@
 import type { Port } from "@core/chart";
-import { unique } from "@core/collections";
+import type { TideTable } from "@core/conditions/tides";
+import { takeSnapshot, tidePortFor } from "@core/logbook/snapshot";
 import type { Moment } from "@core/records";
-import { takeSnapshot, tidePortFor } from "@core/snapshot";
-import type { TideTable } from "@core/tides";
 import { type ConditionsServices, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
 import { openOceanHistory } from "@functions/tiles/ocean";
+import { uniq } from "es-toolkit/array";
 import * as logger from "firebase-functions/logger";
 import pTimeout from "p-timeout";
 import type { SnapshotSource } from "./completion";
@@ -33,7 +33,7 @@ export function snapshotHistory(
   }
 
   async function lookUp(moments: readonly Moment[]) {
-    const ports = unique(moments.map(tidePortFor));
+    const ports = uniq(moments.map(tidePortFor));
     const tables = await Promise.all(ports.map((port) => port && loadTides(port)));
     const snapshots = [];
     // One after another, so that a day's catches share the tiles that the first one read.

@@ -1,7 +1,7 @@
-import { tabulate } from "@core/collections";
 import { parseStoredRecord, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@core/records";
-import type { Fields } from "@core/sync/edits";
-import type { EditHistory, Stamp } from "@core/sync/stamps";
+import type { Fields } from "@core/records/edits";
+import type { EditHistory, Stamp } from "@core/records/stamps";
+import { tabulate } from "@core/util/collections";
 import { userDoc } from "@functions/platform";
 import { FieldValue, type Firestore } from "firebase-admin/firestore";
 import { isDeepStrictEqual } from "node:util";
@@ -11,7 +11,7 @@ import { recordEdit } from "./fieldStamps";
 const SERVER_WRITER = "server";
 
 /** Null for one that is deleted, missing, another user's, or readable only by a newer server. */
-export async function readRecord<Kind extends RecordKind>(
+export async function fetchRecord<Kind extends RecordKind>(
   db: Firestore,
   uid: string,
   kind: Kind,

@@ -1,9 +1,9 @@
 import { type Cursor, pathOf, type SyncReply, type SyncRequest } from "@core/api/sync";
-import { sum } from "@core/math";
 import { RECORD_KINDS, type RecordKind } from "@core/records";
+import { sum } from "es-toolkit/math";
 import * as logger from "firebase-functions/logger";
+import type { AccountRecords, RecordsTransaction, SyncHead } from "./accountRecords";
 import type { SnapshotSource } from "./completion";
-import type { Head, Ledger, LedgerTransaction } from "./ledger";
 import { type Batch, push, type RecordChange } from "./push";
 import { findUnsigned, signCopies } from "./signatures";
 import { addUsage, checkUsage } from "./usage";
@@ -33,15 +33,15 @@ const RESTORED_REPLY: SyncReply = {
 export type OnRecordsChanged = (uid: string, changes: readonly RecordChange[]) => Promise<void>;
 
 export async function handleSync(
-  ledger: Ledger,
+  account: AccountRecords,
   snapshots: SnapshotSource,
   request: SyncRequest,
   onRecordsChanged?: OnRecordsChanged,
 ): Promise<SyncReply> {
-  const { uid } = ledger;
+  const { uid } = account;
   const { changes, cursor } = request;
-  const batch = { uid, changes, cursor, unsigned: await findUnsigned(ledger, changes) };
-  const saved = await ledger.transact((transaction) =>
+  const batch = { uid, changes, cursor, unsigned: await findUnsigned(account, changes) };
+  const saved = await account.transact((transaction) =>
     saveBatch(transaction, request, batch, snapshots),
   );
   if (!saved) return RESTORED_REPLY;
@@ -52,11 +52,11 @@ export async function handleSync(
     );
   }
 
-  const pages = await Promise.all(saved.pages.map((page) => readPage(ledger, page)));
+  const pages = await Promise.all(saved.pages.map((page) => readPage(account, page)));
   const oldestFirst = [...saved.copies, ...pages.flatMap(({ copies }) => copies)];
   const copies = [...new Map(oldestFirst.map((copy) => [pathOf(copy), copy])).values()];
   return {
-    copies: await signCopies(ledger, copies),
+    copies: await signCopies(account, copies),
     rejections: saved.rejections,
     cursor: Object.fromEntries(pages.map(({ kind, reached }) => [kind, reached])),
     hasMore: [saved, ...pages].some(({ hasMore }) => hasMore),
@@ -66,7 +66,7 @@ export async function handleSync(
 
 /** Saves the batch, and counts it and the pages that will follow. Null if the phone must start over. */
 async function saveBatch(
-  transaction: LedgerTransaction,
+  transaction: RecordsTransaction,
   request: SyncRequest,
   batch: Batch,
   snapshots: SnapshotSource,
@@ -98,7 +98,7 @@ interface Page {
   isPostponed: boolean;
 }
 
-function planPages(cursor: Cursor, before: Head, after: Head): Page[] {
+function planPages(cursor: Cursor, before: SyncHead, after: SyncHead): Page[] {
   return RECORD_KINDS.map((kind) => {
     const seen = cursor[kind] ?? 0;
     const latest = after.sequences[kind] ?? 0;
@@ -111,9 +111,9 @@ function planPages(cursor: Cursor, before: Head, after: Head): Page[] {
   });
 }
 
-async function readPage(ledger: Ledger, { kind, seen, latest, size, isPostponed }: Page) {
+async function readPage(account: AccountRecords, { kind, seen, latest, size, isPostponed }: Page) {
   if (isPostponed) return { kind, copies: [], reached: seen, hasMore: true };
-  const found = size > 0 ? await ledger.changedAfter(kind, seen, PAGE_SIZES[kind]) : [];
+  const found = size > 0 ? await account.changedAfter(kind, seen, PAGE_SIZES[kind]) : [];
   // What another sync has written since belongs to a later version than this reply's.
   const copies = found.filter(({ sequence }) => sequence <= latest);
   const reached = copies.at(PAGE_SIZES[kind] - 1)?.sequence ?? latest;

@@ -1,6 +1,6 @@
 import { ApiError } from "@core/api/errors";
 import { localDay, PACIFIC_ZONE } from "@core/time";
-import type { Head } from "./ledger";
+import type { SyncHead } from "./accountRecords";
 
 /**
  * The documents that one account's syncs may read and write in a Pacific day: enough to import the
@@ -8,10 +8,10 @@ import type { Head } from "./ledger";
  */
 export const DAILY_SYNC_LIMITS = { reads: 1_000_000, writes: 350_000 };
 
-type Usage = Head["usage"];
+type Usage = SyncHead["usage"];
 
 /** What the account has used today. Throws if that has reached a limit. */
-export function checkUsage({ usage }: Head, now: number): Usage {
+export function checkUsage({ usage }: SyncHead, now: number): Usage {
   const day = localDay(now, PACIFIC_ZONE).start;
   if (usage.day !== day) return { day, reads: 0, writes: 0 };
   if (usage.reads >= DAILY_SYNC_LIMITS.reads || usage.writes >= DAILY_SYNC_LIMITS.writes) {

@@ -1,21 +1,21 @@
 import { FIRST_VERSION, type SyncRequest, type Version } from "@core/api/sync";
 import { RECORD_KINDS } from "@core/records";
 import { randomInt } from "node:crypto";
-import type { Head, LedgerTransaction } from "./ledger";
+import type { RecordsTransaction, SyncHead } from "./accountRecords";
 
 // Each sync that changes records makes a new version of the account, with a random token. A backup
 // holds the tokens up to its own time, so a phone that reports any other has seen what was lost.
 
 const TOKENS_PER_PAGE = 200;
 
-type Versions = Head["versions"];
+type Versions = SyncHead["versions"];
 
 export function latestVersion({ count, tokens }: Versions): Version {
   return { number: count, token: tokens.at(-1) ?? FIRST_VERSION.token };
 }
 
 /** Adds a version, and moves a full page of tokens out of the head. */
-export function addVersion({ head, archiveTokens }: LedgerTransaction): Versions {
+export function addVersion({ head, archiveTokens }: RecordsTransaction): Versions {
   const { count, tokens } = head.versions;
   const isFull = tokens.length === TOKENS_PER_PAGE;
   if (isFull) archiveTokens(count / TOKENS_PER_PAGE - 1, tokens);
@@ -24,7 +24,7 @@ export function addVersion({ head, archiveTokens }: LedgerTransaction): Versions
 
 /** Whether the phone has seen a state of the account that the server no longer descends from. */
 export async function wasRestored(
-  { head, readTokens }: LedgerTransaction,
+  { head, readTokens }: RecordsTransaction,
   { version, cursor }: SyncRequest,
 ): Promise<boolean> {
   if (!version) return false;

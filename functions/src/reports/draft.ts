@@ -1,14 +1,14 @@
 import { ApiError } from "@core/api/errors";
-import { type Draft, type FactSheet, faultsOf } from "@core/report";
+import { type FactSheet, faultsOf, type ReportDraft } from "@core/trips/report";
 import { askModel, ModelError } from "@functions/model/ask";
-import type { Model } from "@functions/model/model";
 import * as logger from "firebase-functions/logger";
+import type { Model } from "../model/ask";
 import { type ReportInput, reportInput, reportTask } from "./task";
 
 const TRIES = 2;
 
 /** Resolves to a draft with no faults. A rejected one goes back to the model once, with the reasons. */
-export async function draftReport(model: Model, sheet: FactSheet): Promise<Draft> {
+export async function draftReport(model: Model, sheet: FactSheet): Promise<ReportDraft> {
   const [task, input] = [reportTask(sheet), reportInput(sheet)];
   let rejected: ReportInput["rejected"];
   for (let tried = 0; tried < TRIES; tried++) {

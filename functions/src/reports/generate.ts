@@ -1,13 +1,13 @@
 import type { ReportOrder } from "@core/api/reports";
 import type { Report, Trip } from "@core/records";
-import { buildFactSheet, composeReport } from "@core/report";
+import { buildFactSheet, composeReport } from "@core/trips/report";
 import { hasPro } from "@functions/billing/entitlements";
 import type { ConditionsServices } from "@functions/conditions";
-import type { Model } from "@functions/model/model";
 import type { Platform } from "@functions/platform";
 import { writeRecord } from "@functions/records/store";
 import { fetchWaters } from "@functions/trips/recheck";
 import { randomUUID } from "node:crypto";
+import type { Model } from "../model/ask";
 import { draftReport } from "./draft";
 
 export interface ReportServices {

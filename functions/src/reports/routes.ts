@@ -7,12 +7,12 @@ import {
   writeReport,
 } from "@core/api/reports";
 import type { Report } from "@core/records";
-import { canReportOn, editionsOf } from "@core/report/editions";
 import { HOUR_MS, startOfHour } from "@core/time";
+import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { accountRoute, type Route } from "@functions/http/route";
 import { type Platform, userDoc } from "@functions/platform";
 import { chargeDailyLimit, chargeQuota, withinDailyLimit } from "@functions/quota";
-import { listRecords, readRecord } from "@functions/records/store";
+import { fetchRecord, listRecords } from "@functions/records/store";
 import { generateReport, type ReportServices } from "./generate";
 import { workOrWait } from "./lease";
 
@@ -31,12 +31,12 @@ export function reportRoutes(platform: Platform, services: ReportServices): Rout
   }
 
   async function findWritten(uid: string, { tripId, edition }: ReportOrder) {
-    const reports = editionsOf(await listRecords(db, uid, "reports", { tripId }), tripId);
+    const reports = reportsForTrip(await listRecords(db, uid, "reports", { tripId }), tripId);
     return reports.find((report) => report.edition >= edition);
   }
 
   async function writeNew(uid: string, order: ReportOrder): Promise<Report> {
-    const trip = await readRecord(db, uid, "trips", order.tripId);
+    const trip = await fetchRecord(db, uid, "trips", order.tripId);
     if (!trip) throw new ApiError("not-found", "This trip is not in your account.");
     if (!canReportOn(trip, clock.now()))
       throw new ApiError("conflict", "A report needs a charted trip whose day is not over.");

@@ -1,6 +1,6 @@
-import { tabulate } from "@core/collections";
 import type { SectionId } from "@core/records";
-import { type Draft, type FactSheet, sectionsToDraft } from "@core/report";
+import { type FactSheet, type ReportDraft, sectionsToDraft } from "@core/trips/report";
+import { tabulate } from "@core/util/collections";
 import type { ModelTask } from "@functions/model/ask";
 import { z } from "zod";
 
@@ -15,7 +15,7 @@ export interface ReportInput {
     missing: string[];
   }[];
   /** On the second try. */
-  rejected?: { draft: Draft | null; faults: string[] };
+  rejected?: { draft: ReportDraft | null; faults: string[] };
 }
 
 const INSTRUCTIONS = `You write a fishing report for the skipper of a private boat, who reads it the night before a saltwater trip. Write plain, calm American English, as a seasoned charter captain would brief a friend. Say what the facts mean for the day, and leave out those that do not matter.
@@ -42,7 +42,7 @@ Software rejects the whole reply if your own words break any of these rules:
 If the input has "rejected", your last draft broke these rules. Write it again without the faults listed.`;
 
 /** Its schema drops any section of a reply that was not asked for. */
-export function reportTask(sheet: FactSheet): ModelTask<Draft> {
+export function reportTask(sheet: FactSheet): ModelTask<ReportDraft> {
   const ids = sectionsToDraft(sheet).map(({ id }) => id);
   return {
     name: REPORT_TASK_NAME,

@@ -1,8 +1,8 @@
 import { ApiError } from "@core/api/errors";
 import { getScores, getScoreTiles, MAX_SCORE_TILES_PER_DAY } from "@core/api/scoring";
 import { isAtSea } from "@core/chart";
-import { scoreOutlook } from "@core/fishScore";
-import { FORECAST_HOURS, forecastWindow, PAST_HOURS } from "@core/sampling";
+import { FORECAST_HOURS, forecastWindow, PAST_HOURS } from "@core/ocean/sampling";
+import { scoreOutlook } from "@core/scoring/fishScore";
 import { accountRoute, route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";

@@ -1,16 +1,16 @@
 import type { ScoreTilesRequest } from "@core/api/scoring";
+import type { OceanSource } from "@core/ocean/sampling";
+import { encodeTile } from "@core/ocean/tiles";
+import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
+import { encodeCells } from "@core/ocean/tiles/codec";
 import {
   CODES_PER_VERDICT,
   NO_CHANGE,
   type ScoreTileHeader,
   squareName,
   type Verdict,
-} from "@core/offshore";
-import type { OceanSource } from "@core/sampling";
+} from "@core/offline";
 import { SPECIES } from "@core/species";
-import { encodeTile } from "@core/tiles";
-import { type Block, blocksUnder } from "@core/tiles/blocks";
-import { encodeCells } from "@core/tiles/codec";
 import { deflateSync, strToU8, zipSync } from "fflate";
 import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores";
 

@@ -1,4 +1,8 @@
-import { unique } from "@core/collections";
+import { boundsOverlap } from "@core/geo";
+import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/geo/grid";
+import { type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
+import { forecastWindow, framesOver, type OceanSource, openSampler } from "@core/ocean/sampling";
+import type { Square, Verdict } from "@core/offline";
 import {
   factorFields,
   FITS,
@@ -8,14 +12,10 @@ import {
   type SurfaceField,
   weightedFactors,
   weightedPoints,
-} from "@core/fishScore";
-import { boundsOverlap } from "@core/geo";
-import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/grid";
-import { type FieldId, FIELDS, LAYERS } from "@core/layers";
-import type { Square, Verdict } from "@core/offshore";
-import { forecastWindow, framesOver, type OceanSource, openSampler } from "@core/sampling";
+} from "@core/scoring/fishScore";
 import type { FactorId, Species } from "@core/species";
 import { hoursIn, startOfHour } from "@core/time";
+import { uniq } from "es-toolkit/array";
 
 export interface SquareQuery {
   square: Square;
@@ -80,7 +80,7 @@ export async function scoreSquare<Result>(
       cells = points.map((_, cell) => digest(byHour.map((values) => values[cell])));
     } else {
       const values = valuesAt(now);
-      const digests = new Map(unique(values).map((value) => [value, digest([value])]));
+      const digests = new Map(uniq(values).map((value) => [value, digest([value])]));
       cells = values.map((value) => digests.get(value)!);
     }
     const width = cols.starts.length;

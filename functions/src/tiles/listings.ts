@@ -1,10 +1,10 @@
-import { listOfKnown } from "@core/collections";
-import { type Frame, frameListSchema, frameSchema } from "@core/tiles";
+import { type Frame, frameListSchema, frameSchema } from "@core/ocean/tiles";
 import { instantSchema } from "@core/time";
+import { listOfKnown } from "@core/util/collections";
 import type { Firestore } from "firebase-admin/firestore";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
-import { perDatabase } from "./perDatabase";
+import { perDatabase } from "../platform";
 
 /** Each of these collections has one document of frames per feed and region. */
 export const LISTINGS = ["manifests", "oceanHistory"] as const;

@@ -1,10 +1,10 @@
-import { LAYER_IDS } from "@core/layers";
-import { framesAt, type OceanSource } from "@core/sampling";
-import type { Frame } from "@core/tiles";
+import { LAYER_IDS } from "@core/ocean/layers";
+import { framesAt, type OceanSource } from "@core/ocean/sampling";
+import type { Frame } from "@core/ocean/tiles";
 import type { Platform } from "@functions/platform";
 import type { Firestore } from "firebase-admin/firestore";
 import { listedFrames } from "./listings";
-import { readTiles } from "./tileStore";
+import { fetchTiles } from "./tileStore";
 
 /** The present ocean, premium layers included. */
 export async function openOcean({ db }: Platform): Promise<OceanSource> {
@@ -19,5 +19,5 @@ export async function openOceanHistory({ db }: Platform, time: number): Promise<
 }
 
 export function oceanOf(db: Firestore, frames: Frame[]): OceanSource {
-  return { frames, loadTiles: (ids) => readTiles(db, ids) };
+  return { frames, loadTiles: (ids) => fetchTiles(db, ids) };
 }

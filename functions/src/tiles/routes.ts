@@ -1,8 +1,8 @@
 import { ApiError } from "@core/api/errors";
 import { getManifest, getTiles } from "@core/api/tiles";
-import { LAYERS } from "@core/layers";
-import { REGIONS } from "@core/regions";
-import { type Frame, frameId, isOnGrid, MAX_GRID_SIDE, parseTileId } from "@core/tiles";
+import { REGIONS } from "@core/geo/regions";
+import { LAYERS } from "@core/ocean/layers";
+import { type Frame, frameId, isOnGrid, MAX_GRID_SIDE, parseTileId } from "@core/ocean/tiles";
 import { hasPro } from "@functions/billing/entitlements";
 import { callerOf, createCallerLimit } from "@functions/http/callerLimit";
 import { route, type Route } from "@functions/http/route";
@@ -10,7 +10,7 @@ import type { Platform } from "@functions/platform";
 import { zipSync } from "fflate";
 import type { Firestore } from "firebase-admin/firestore";
 import { leasedFrames, listedFrames } from "./listings";
-import { readTileBytes } from "./tileStore";
+import { fetchTileBytes } from "./tileStore";
 
 /** A fixed date, so that the same tiles always make the same reply. */
 const ZIP_OPTIONS = { level: 0, mtime: "2000-01-01" } as const;
@@ -39,7 +39,7 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
 
       // Firestore bills a read for a document that is not there, so no other id is looked up.
       const stored = asked.filter(({ frame }) => frame).map(({ id }) => id);
-      const tiles = await readTileBytes(db, stored);
+      const tiles = await fetchTileBytes(db, stored);
       if (!isPremium && ids.every((id) => tiles.has(id))) {
         response.set("Cache-Control", "public, max-age=86400, immutable");
       }

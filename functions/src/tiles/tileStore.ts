@@ -1,9 +1,9 @@
-import { inBatches, unique } from "@core/collections";
-import { FORMAT_VERSION } from "@core/formatVersion";
-import { createTileOpener, isIntactTile, type Tile } from "@core/tiles";
+import { createTileOpener, isIntactTile, type Tile } from "@core/ocean/tiles";
+import { FORMAT_VERSION } from "@core/records/formatVersion";
+import { chunk, uniq } from "es-toolkit/array";
 import type { Firestore } from "firebase-admin/firestore";
 import { LRUCache } from "lru-cache";
-import { perDatabase } from "./perDatabase";
+import { perDatabase } from "../platform";
 
 const MEGABYTE = 1024 * 1024;
 /** Firestore allows 1 MiB in a document, its name included, and 10 MiB in a commit. */
@@ -24,7 +24,7 @@ const cacheOf = perDatabase(
 const tileDoc = (db: Firestore, id: string) => db.collection("gridSamples").doc(id);
 
 /** Leaves out each tile that is not stored. */
-export async function readTileBytes(
+export async function fetchTileBytes(
   db: Firestore,
   ids: readonly string[],
 ): Promise<Map<string, Uint8Array>> {
@@ -34,7 +34,7 @@ export async function readTileBytes(
     const cached = cache.get(id);
     if (cached) tiles.set(id, cached);
   }
-  const uncached = unique(ids).filter((id) => !tiles.has(id));
+  const uncached = uniq(ids).filter((id) => !tiles.has(id));
   if (uncached.length === 0) return tiles;
 
   for (const doc of await db.getAll(...uncached.map((id) => tileDoc(db, id)))) {
@@ -47,13 +47,16 @@ export async function readTileBytes(
   return tiles;
 }
 
-export async function readTiles(db: Firestore, ids: readonly string[]): Promise<Map<string, Tile>> {
-  const tiles = await readTileBytes(db, ids);
+export async function fetchTiles(
+  db: Firestore,
+  ids: readonly string[],
+): Promise<Map<string, Tile>> {
+  const tiles = await fetchTileBytes(db, ids);
   return new Map([...tiles].map(([id, bytes]) => [id, openTile(id, bytes)]));
 }
 
 export async function writeTiles(db: Firestore, tiles: [string, Uint8Array][]): Promise<void> {
-  for (const group of inBatches(tiles, MAX_COMMIT_WRITES)) {
+  for (const group of chunk(tiles, MAX_COMMIT_WRITES)) {
     let batch = db.batch();
     let batchBytes = 0;
     for (const [id, bytes] of group) {
@@ -73,7 +76,7 @@ export async function writeTiles(db: Firestore, tiles: [string, Uint8Array][]): 
 }
 
 export async function deleteTiles(db: Firestore, ids: readonly string[]): Promise<void> {
-  for (const group of inBatches(ids, MAX_COMMIT_WRITES)) {
+  for (const group of chunk(ids, MAX_COMMIT_WRITES)) {
     const batch = db.batch();
     for (const id of group) {
       batch.delete(tileDoc(db, id));

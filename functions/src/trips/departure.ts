@@ -1,6 +1,6 @@
 import type { Port } from "@core/chart";
-import { earliestDeparture } from "@core/planner";
 import { formatClock, localTime } from "@core/time";
+import { earliestDeparture } from "@core/trips/planner";
 import { DateTime } from "luxon";
 import type { Intent } from "./intent";
 

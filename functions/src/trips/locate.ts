@@ -1,16 +1,16 @@
 import type { Port } from "@core/chart";
-import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
+import { parseReadings, PositionError } from "@core/position";
 import {
   isCalled,
   knownPort,
   matchPlace,
   matchPort,
   type Named,
-  type Place,
+  type NamedPlace,
   type TripRequest,
   withPort,
-} from "@core/planner";
-import { parseReadings, PositionError } from "@core/position";
+} from "@core/trips/planner";
 import { anywhere, type Reply, say } from "./replies";
 
 export interface Understanding {
@@ -45,7 +45,7 @@ export async function changePlace(
   message: string,
   loadWaypoints: WaypointLoader,
 ): Promise<Understanding> {
-  const at = (place: Place | null) => ({ ...request, place, range: null });
+  const at = (place: NamedPlace | null) => ({ ...request, place, range: null });
   const unknown = (text: string) => ({ request, question: say(text, [anywhere(request)]) });
   const notFound =
     "I can’t find that place among the named grounds or your waypoints. Can you give me its position?";

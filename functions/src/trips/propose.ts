@@ -1,6 +1,6 @@
 import { type Answer, MAX_PLANS_PER_DAY, type Planning } from "@core/api/trips";
-import { knownPort, planTrip } from "@core/planner";
 import type { Trip } from "@core/records";
+import { knownPort, planTrip } from "@core/trips/planner";
 import { hasPro } from "@functions/billing/entitlements";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";

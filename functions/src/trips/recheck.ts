@@ -2,14 +2,14 @@ import { ApiError } from "@core/api/errors";
 import type { Recheck } from "@core/api/trips";
 import { WEATHER_FIELDS } from "@core/conditions";
 import { boundsAround } from "@core/geo";
-import { canRecheck, knownPort, recheckedTrip } from "@core/planner";
-import { weatherAlong } from "@core/planner/routeWeather";
+import { forecastWindow, openSampler } from "@core/ocean/sampling";
 import type { Trip } from "@core/records";
-import { forecastWindow, openSampler } from "@core/sampling";
+import { canRecheck, knownPort, recheckedTrip } from "@core/trips/planner";
+import { weatherAlong } from "@core/trips/planner/routeWeather";
 import { readBoat } from "@functions/auth/user";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
-import { readRecord, reviseRecord } from "@functions/records/store";
+import { fetchRecord, reviseRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 
 /** What is known at present of a trip's waters. */
@@ -38,7 +38,7 @@ export async function recheck(
     throw new ApiError("conflict", "Only a charted trip whose day is not over can be checked.");
   }
 
-  const trip = open(await readRecord(db, uid, "trips", tripId));
+  const trip = open(await fetchRecord(db, uid, "trips", tripId));
   const { ocean, ...fetched } = await fetchWaters(platform, conditions, trip);
   const scope = { fields: WEATHER_FIELDS, area: boundsAround(trip.route), now };
   const sampler = await openSampler(ocean, { ...scope, span: forecastWindow(now) });

@@ -1,7 +1,10 @@
 import type { Answer, Suggestion } from "@core/api/trips";
 import { closedAreaAt, isAtSea, PORTS } from "@core/chart";
+import { compassPoint, formatRange } from "@core/format/navigation";
 import { bearingTo, distanceNm, type LatLon } from "@core/geo";
-import { compassPoint, formatRange } from "@core/navigationText";
+import { FORECAST_HOURS, forecastWindow } from "@core/ocean/sampling";
+import type { TripPlan } from "@core/records";
+import { DAY_MS } from "@core/time";
 import {
   askForNewDeparture,
   hasDeparturePassed,
@@ -9,15 +12,12 @@ import {
   MAX_DAYS_AHEAD,
   MAX_RANGE_NM,
   MAX_RUN_NM,
+  type NamedPlace,
   type NoPlan,
-  type Place,
   placeName,
   speciesList,
   type TripRequest,
-} from "@core/planner";
-import type { Plan } from "@core/records";
-import { FORECAST_HOURS, forecastWindow } from "@core/sampling";
-import { DAY_MS } from "@core/time";
+} from "@core/trips/planner";
 
 // Code writes all that the assistant says, so it can neither invent a figure nor call a day safe.
 export type Reply = Pick<Answer, "text" | "suggestions">;
@@ -50,7 +50,7 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
 }
 
 // The nearest entrance is often one that nobody should use, so the skipper chooses.
-function askForNearerPort(request: TripRequest, place: Place, reason: string): Reply {
+function askForNearerPort(request: TripRequest, place: NamedPlace, reason: string): Reply {
   const ports = PORTS.map((port) => ({ port, nm: distanceNm(port.entrance, place) }))
     .filter(({ port, nm }) => nm <= MAX_RANGE_NM && port.id !== request.portId)
     .sort((a, b) => a.nm * a.port.minZoom - b.nm * b.port.minZoom)
@@ -60,7 +60,7 @@ function askForNearerPort(request: TripRequest, place: Place, reason: string): R
   return say(`${reason} ${question}`, [...ports, anywhere(request)]);
 }
 
-export function describePlan(plan: Plan, { place }: TripRequest): string {
+export function describePlan(plan: TripPlan, { place }: TripRequest): string {
   const port = knownPort(plan.originPortId);
   const heading = compassPoint(bearingTo(port, plan.destination));
   const where = `${formatRange(distanceNm(port, plan.destination))} ${heading} of ${port.name}`;
@@ -118,7 +118,7 @@ function describeNoRoute(request: TripRequest): Reply {
   return askForNearerPort(request, place, reason);
 }
 
-function closureAt(point: LatLon, { speciesIds }: Pick<Plan, "speciesIds">): string {
+function closureAt(point: LatLon, { speciesIds }: Pick<TripPlan, "speciesIds">): string {
   const closedFor = speciesIds.filter((id) => closedAreaAt(point, id));
   const area = closedFor.length > 0 && closedAreaAt(point, closedFor[0]);
   if (!area) return "";

@@ -8,9 +8,9 @@ import {
 } from "@core/api/trips";
 import type { ConditionsServices } from "@functions/conditions";
 import { accountRoute, type Route } from "@functions/http/route";
-import type { Model } from "@functions/model/model";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit, withinDailyLimit } from "@functions/quota";
+import type { Model } from "../model/ask";
 import { propose } from "./propose";
 import { recheck } from "./recheck";
 import { understand } from "./understand";

@@ -1,5 +1,6 @@
 import type { Chat } from "@core/api/trips";
-import { unique } from "@core/collections";
+import { SPECIES_IDS } from "@core/species";
+import { instantSchema, localTime } from "@core/time";
 import {
   closerThan,
   fartherThan,
@@ -12,11 +13,10 @@ import {
   type TripRequest,
   withinRange,
   withPort,
-} from "@core/planner";
-import { SPECIES_IDS } from "@core/species";
-import { instantSchema, localTime } from "@core/time";
+} from "@core/trips/planner";
 import { askModel } from "@functions/model/ask";
-import type { Model } from "@functions/model/model";
+import { uniq } from "es-toolkit/array";
+import type { Model } from "../model/ask";
 import { changeDeparture } from "./departure";
 import { type Intent, type IntentInput, READ_INTENT } from "./intent";
 import { askWhichPort, changePlace, type Understanding, type WaypointLoader } from "./locate";
@@ -48,7 +48,7 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
 
   const port = intent.port ? matchPort(intent.port) : { found: knownPort(chat.request.portId) };
   const before = "found" in port ? withPort(chat.request, port.found.id) : chat.request;
-  const species = unique(intent.species?.length ? intent.species : before.speciesIds);
+  const species = uniq(intent.species?.length ? intent.species : before.speciesIds);
   const departure = instantSchema
     .nullable()
     .safeParse(changeDeparture(before.departure, intent, knownPort(before.portId), now));

@@ -1,6 +1,6 @@
-import { unique } from "@core/collections";
 import { type Waypoint, waypointSchema } from "@core/records";
 import { userDoc } from "@functions/platform";
+import { uniq } from "es-toolkit/array";
 import type { Firestore } from "firebase-admin/firestore";
 
 export const MAX_WAYPOINT_READS = 100;
@@ -24,7 +24,7 @@ export async function findWaypoints(db: Firestore, uid: string, name: string): P
     .collection("waypoints")
     .where("sync.isDeleted", "==", false)
     .limit(MAX_WAYPOINT_READS);
-  const named = await waypoints.where("name", "in", unique(spellings)).get();
+  const named = await waypoints.where("name", "in", uniq(spellings)).get();
   const { docs } = named.empty ? await waypoints.get() : named;
   return docs.map((stored) => waypointSchema.parse(stored.data()));
 }

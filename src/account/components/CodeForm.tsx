@@ -5,7 +5,7 @@ import { FONT } from "@/ui/fonts";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { CODE_DIGITS, CODE_LIFETIME_MINUTES, codeSchema } from "@core/signIn";
+import { CODE_DIGITS, CODE_LIFETIME_MINUTES, codeSchema } from "@core/account/signIn";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";

@@ -1,5 +1,6 @@
-import { DISCLAIMER } from "@/account/disclaimer";
-import { acceptDisclaimer, onboardingState } from "@/account/onboarding";
+import { DISCLAIMER } from "@/access/disclaimer";
+import { acceptDisclaimer } from "@/access/onboarding";
+import { onboardingState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";

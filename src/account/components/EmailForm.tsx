@@ -3,7 +3,7 @@ import { explainError } from "@/services/api";
 import { Button } from "@/ui/Button";
 import { FormField } from "@/ui/FormField";
 import { Notice } from "@/ui/Notice";
-import { emailSchema } from "@core/signIn";
+import { emailSchema } from "@core/account/signIn";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { z } from "zod";

@@ -1,6 +1,6 @@
-import { chooseHomePort } from "@/account/preferences";
 import { useIsSyncingUser } from "@/account/userSync";
 import { PortDialog } from "@/chart/components/PortDialog";
+import { chooseHomePort } from "@/preferences";
 import { useIsOnline } from "@/services/connection";
 import { Button } from "@/ui/Button";
 import { Loading } from "@/ui/EmptyState";

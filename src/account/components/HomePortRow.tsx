@@ -1,6 +1,6 @@
-import { chooseHomePort } from "@/account/preferences";
 import { PortDialog } from "@/chart/components/PortDialog";
-import { useHomePort } from "@/chart/ports";
+import { chooseHomePort } from "@/preferences";
+import { useHomePort } from "@/preferences/ports";
 import { ListRow } from "@/ui/ListRow";
 import { useState } from "react";
 

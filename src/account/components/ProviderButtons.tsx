@@ -4,7 +4,7 @@ import { explainError } from "@/services/api";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { themedStyles } from "@/ui/theme";
-import { keysOf } from "@core/collections";
+import { keysOf } from "@core/util/collections";
 import { useMutation } from "@tanstack/react-query";
 
 export function ProviderButtons() {

@@ -1,8 +1,8 @@
-import { useSignInReason } from "@/account/signInGate";
+import { useSignInReason } from "@/access/signInGate";
 import { layout } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { emailSchema } from "@core/signIn";
+import { emailSchema } from "@core/account/signIn";
 import { router, useLocalSearchParams } from "expo-router";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";

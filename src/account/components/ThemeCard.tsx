@@ -1,9 +1,9 @@
+import { themeState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { Text } from "@/ui/Text";
-import { themeState } from "@/ui/theme";
-import { chooseTheme, THEMES } from "@/ui/themeChoices";
+import { chooseTheme, THEMES } from "@/ui/theme";
 
 export function ThemeCard() {
   const { choice } = useStore(themeState);

@@ -1,9 +1,9 @@
-import { changeUnits, useUnits } from "@/account/preferences";
+import { changeUnits, useUnits } from "@/preferences";
 import { Card } from "@/ui/Card";
 import { Chips, type Choice } from "@/ui/Chips";
 import { Text } from "@/ui/Text";
-import { keysOf } from "@core/collections";
-import type { Units } from "@core/units";
+import type { Units } from "@core/format/units";
+import { keysOf } from "@core/util/collections";
 import { Fragment } from "react";
 
 const GROUPS: { [Name in keyof Units]: { label: string; choices: Choice<Units[Name]>[] } } = {

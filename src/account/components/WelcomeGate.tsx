@@ -1,6 +1,5 @@
-import { onboardingState } from "@/account/onboarding";
-import { preferencesState } from "@/account/preferences";
 import { onAccountLeave } from "@/services/accountState";
+import { onboardingState, preferencesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";

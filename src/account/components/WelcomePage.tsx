@@ -1,4 +1,4 @@
-import { leaveWelcome } from "@/account/onboarding";
+import { leaveWelcome } from "@/access/onboarding";
 import { Button } from "@/ui/Button";
 import { Messages } from "@/ui/Messages";
 import { layout } from "@/ui/Row";

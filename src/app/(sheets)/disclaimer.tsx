@@ -1,5 +1,5 @@
+import { DISCLAIMER } from "@/access/disclaimer";
 import { Passages } from "@/account/components/Passages";
-import { DISCLAIMER } from "@/account/disclaimer";
 import { Screen } from "@/ui/Screen";
 
 export default function DisclaimerSheet() {

@@ -1,5 +1,5 @@
 import { LoggedHere } from "@/logbook/components/LoggedHere";
-import { tabulate } from "@core/collections";
+import { tabulate } from "@core/util/collections";
 import { useLocalSearchParams } from "expo-router";
 
 export default function LoggedHereSheet() {

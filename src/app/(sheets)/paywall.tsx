@@ -1,10 +1,9 @@
+import { useIsPro } from "@/access/entitlement";
+import { dropWaitingAction } from "@/access/proGate";
 import { AwaitingPro } from "@/billing/components/AwaitingPro";
-import { Paywall } from "@/billing/components/Paywall";
+import { Paywall, Subscribed } from "@/billing/components/Paywall";
 import { useIsPurchasing } from "@/billing/components/PurchaseButtons";
-import { Subscribed } from "@/billing/components/Subscribed";
-import { useIsPro } from "@/billing/entitlement";
 import { useOpenPurchase } from "@/billing/hooks/useOpenPurchase";
-import { dropWaitingAction } from "@/billing/proGate";
 import { useEffect } from "react";
 
 export default function PaywallSheet() {

@@ -1,5 +1,5 @@
+import { useCloseOnSignIn } from "@/access/signInGate";
 import { SignInSteps } from "@/account/components/SignInSteps";
-import { useCloseOnSignIn } from "@/account/signInGate";
 
 export default function SignInSheet() {
   useCloseOnSignIn();

@@ -5,7 +5,7 @@ import { LeaveCard } from "@/account/components/LeaveCard";
 import { ThemeCard } from "@/account/components/ThemeCard";
 import { UnitsCard } from "@/account/components/UnitsCard";
 import { PlanCard } from "@/billing/components/PlanCard";
-import { AboardRow } from "@/offline/components/AboardRow";
+import { PacksRow } from "@/offline/components/PackList";
 import { useAccount } from "@/services/session";
 import { BoatRow } from "@/trips/components/BoatRow";
 import { ListCard } from "@/ui/List";
@@ -20,7 +20,7 @@ export default function AccountTab() {
       <ListCard>
         <HomePortRow />
         <BoatRow />
-        <AboardRow />
+        <PacksRow />
       </ListCard>
       <UnitsCard />
       <ThemeCard />

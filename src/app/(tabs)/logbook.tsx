@@ -1,1 +1,1 @@
-export { Logbook as default } from "@/logbook/components/Logbook";
+export { LogbookTab as default } from "@/logbook/components/LogbookTab";

@@ -1,4 +1,4 @@
-import { refreshEntitlement, useEntitlement } from "@/billing/entitlement";
+import { refreshEntitlement, useEntitlement } from "@/access/entitlement";
 import { sellerName } from "@/billing/wording";
 import { useNow } from "@/services/useNow";
 import { Button } from "@/ui/Button";
@@ -6,7 +6,7 @@ import { Card } from "@/ui/Card";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
-import { renewingSubscriptions, renewsOnWeb } from "@core/entitlement";
+import { renewingSubscriptions, renewsOnWeb } from "@core/account/entitlement";
 import { type ReactNode, useEffect, useState } from "react";
 import { ManageButton } from "./ManageButton";
 

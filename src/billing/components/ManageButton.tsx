@@ -5,8 +5,8 @@ import { getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import type { Entitlement } from "@core/entitlement";
-import type { Plan } from "@core/plans";
+import type { Entitlement } from "@core/account/entitlement";
+import type { BillingPeriod } from "@core/account/plans";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
@@ -17,7 +17,7 @@ interface Props extends Pick<Entitlement, "seller" | "plan"> {
 /** A plan is changed or canceled where it was bought. */
 export function ManageButton({ seller, plan, label }: Props) {
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (managed: Plan) =>
+    mutationFn: (managed: BillingPeriod) =>
       askStore((store) => store.manage(managed)).then(subscriptions.getEntitlement),
   });
   const storePlan = seller === getServices().storeBilling.store ? plan : null;

@@ -1,18 +1,23 @@
-import { useEntitlement } from "@/billing/entitlement";
-import { useOffers } from "@/billing/hooks/useOffers";
+import { useEntitlement } from "@/access/entitlement";
+import { askStore } from "@/billing/store";
 import { describeTerms } from "@/billing/wording";
 import { useIsOnline } from "@/services/connection";
+import type { StoreBilling } from "@/services/storeBilling";
+import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
-import { Screen } from "@/ui/Screen";
+import { closeSheet, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { SPACE, TOUCH, useIsShort } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { isTrialUnused } from "@core/entitlement";
-import type { Plan } from "@core/plans";
+import { isTrialUnused } from "@core/account/entitlement";
+import type { BillingPeriod } from "@core/account/plans";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
+import pTimeout from "p-timeout";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { PlanCard } from "./PlanCard";
 import { PlanChoice } from "./PlanChoice";
 import { ProFeatures } from "./ProFeatures";
 import { PurchaseButtons } from "./PurchaseButtons";
@@ -20,7 +25,7 @@ import { PurchaseButtons } from "./PurchaseButtons";
 const LINKS = { Terms: "/terms", Privacy: "/privacy" };
 
 export function Paywall() {
-  const [plan, setPlan] = useState<Plan>("yearly");
+  const [plan, setPlan] = useState<BillingPeriod>("yearly");
   const { data: offers = [], isFetching, isError, refetch } = useOffers();
   const offer = offers.find((other) => other.plan === plan);
   const withTrial = isTrialUnused(useEntitlement()) && offer?.hasTrial === true;
@@ -80,3 +85,25 @@ const styles = StyleSheet.create({
   links: { justifyContent: "center", marginVertical: -SPACE.sm },
   link: { minHeight: TOUCH.least, justifyContent: "center", paddingHorizontal: SPACE.md },
 });
+
+/** Takes the Paywall's place once the account has Pro. */
+export function Subscribed() {
+  return (
+    <Screen kind="sheet" title="You have Pro" footer={<Button label="Done" onPress={closeSheet} />}>
+      <ProFeatures />
+      <PlanCard />
+    </Screen>
+  );
+}
+
+const PATIENCE_MS = 12_000;
+
+async function listOffers(store: StoreBilling) {
+  const offers = await pTimeout(store.offers(), { milliseconds: PATIENCE_MS });
+  if (offers.length === 0) throw new Error("The store lists none of our products.");
+  return offers;
+}
+
+function useOffers() {
+  return useQuery({ queryKey: ["offers"], queryFn: () => askStore(listOffers), gcTime: 0 });
+}

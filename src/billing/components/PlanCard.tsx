@@ -1,7 +1,7 @@
-import { useEntitlement, useIsPro } from "@/billing/entitlement";
+import { useEntitlement, useIsPro } from "@/access/entitlement";
 import { useOpenPurchase } from "@/billing/hooks/useOpenPurchase";
 import { subscriptions } from "@/billing/subscriptions";
-import { describePlan, describeUpgrade } from "@/billing/wording";
+import { describeSubscription, describeUpgrade } from "@/billing/wording";
 import { useNow } from "@/services/useNow";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -9,7 +9,7 @@ import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, usePalette } from "@/ui/theme";
-import { secondTrialAt } from "@core/entitlement";
+import { secondTrialAt } from "@core/account/entitlement";
 import { router, useFocusEffect } from "expo-router";
 import { View } from "react-native";
 import { ManageButton } from "./ManageButton";
@@ -22,7 +22,7 @@ export function PlanCard() {
   const isPro = useIsPro();
   const now = useNow();
   const openPurchase = useOpenPurchase();
-  const { title, text } = (!isPro && openPurchase) || describePlan(entitlement, isPro, now);
+  const { title, text } = (!isPro && openPurchase) || describeSubscription(entitlement, isPro, now);
   const managed =
     secondTrialAt(entitlement, now) ?? (isPro || entitlement?.willRenew ? entitlement : null);
   useFocusEffect(checkPlan);

@@ -5,14 +5,14 @@ import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { type Plan, PLANS, yearlySavingPercent } from "@core/plans";
+import { type BillingPeriod, PLANS, yearlySavingPercent } from "@core/account/plans";
 import { ActivityIndicator } from "react-native";
 
 interface Props {
   offers: readonly StoreOffer[];
   isLoading: boolean;
-  value: Plan;
-  onChange(plan: Plan): void;
+  value: BillingPeriod;
+  onChange(plan: BillingPeriod): void;
 }
 
 export function PlanChoice({ offers, isLoading, value, onChange }: Props) {

@@ -1,10 +1,10 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { type Outcome, subscriptions } from "@/billing/subscriptions";
 import { explainError } from "@/services/api";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
-import type { Plan } from "@core/plans";
+import type { BillingPeriod } from "@core/account/plans";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
@@ -26,10 +26,10 @@ export function useIsPurchasing(): boolean {
   return useIsMutating({ mutationKey }) > 0;
 }
 
-export function PurchaseButtons({ plan, isOnSale }: { plan: Plan; isOnSale: boolean }) {
+export function PurchaseButtons({ plan, isOnSale }: { plan: BillingPeriod; isOnSale: boolean }) {
   const { mutate, variables, data, error } = useMutation({
     mutationKey,
-    mutationFn: (wish: Plan | "restore") =>
+    mutationFn: (wish: BillingPeriod | "restore") =>
       wish === "restore" ? subscriptions.restore() : subscriptions.purchase(wish),
   });
   // The Paywall may have been closed and opened again since.

@@ -1,9 +1,9 @@
-import { isPro, refreshEntitlement, useIsPro } from "@/billing/entitlement";
-import { paymentsState } from "@/billing/payments";
+import { isPro, refreshEntitlement, useIsPro } from "@/access/entitlement";
 import { checkPurchases } from "@/billing/subscriptions";
 import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { useAccount } from "@/services/session";
+import { paymentsState } from "@/services/storedStates";
 import { closeSheet } from "@/ui/Screen";
 import { type Errand, openCheckout } from "@core/api/billing";
 import { useMutation, useQuery } from "@tanstack/react-query";

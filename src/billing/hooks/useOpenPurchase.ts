@@ -1,8 +1,8 @@
-import { useEntitlement } from "@/billing/entitlement";
-import { useHasUnconfirmedPayment } from "@/billing/payments";
+import { useEntitlement } from "@/access/entitlement";
+import { useHasUnconfirmedPayment } from "@/access/payments";
 import { describeSecondTrial } from "@/billing/wording";
 import { useNow } from "@/services/useNow";
-import { secondTrialAt } from "@core/entitlement";
+import { secondTrialAt } from "@core/account/entitlement";
 
 const UNCONFIRMED = {
   title: "Confirming your purchase",

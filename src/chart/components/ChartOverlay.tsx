@@ -1,17 +1,17 @@
-import { useUnits } from "@/account/preferences";
 import { showClosedArea } from "@/chart/closedAreas";
 import { chartLabels } from "@/chart/labels";
-import { useHomePort } from "@/chart/ports";
-import { useLayerOpacity } from "@/layers/settings";
 import { useViewport } from "@/map/camera";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine, MapPolygon } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { withOpacity } from "@/ui/color";
+import { useLayerOpacity } from "@/ocean/layerSettings";
+import { useUnits } from "@/preferences";
+import { useHomePort } from "@/preferences/ports";
+import { withOpacity } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
 import { CLOSED_AREAS } from "@core/chart";
 import { outlinesIn } from "@core/chart/view";
-import { type Viewport, zoomOf } from "@core/viewport";
+import { type Viewport, zoomOf } from "@core/geo/viewport";
 import { useMemo } from "react";
 
 /** Farther out, even the largest is a speck. */

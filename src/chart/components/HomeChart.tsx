@@ -1,6 +1,6 @@
 import { homeView } from "@/chart/homeView";
-import { useHomePort } from "@/chart/ports";
 import { MapSurface } from "@/map/components/MapSurface";
+import { useHomePort } from "@/preferences/ports";
 import type { LatLon } from "@core/geo";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";

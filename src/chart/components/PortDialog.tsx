@@ -1,4 +1,4 @@
-import { useHomePort } from "@/chart/ports";
+import { useHomePort } from "@/preferences/ports";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
 import { type Port, portById, searchPorts, suggestedPorts } from "@core/chart";

@@ -1,11 +1,11 @@
-import { useVantage, type Vantage } from "@/chart/vantage";
+import { useVantage, type Vantage } from "@/preferences/vantage";
 import type { Choice } from "@/ui/Chips";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { FormField, type TextBinding } from "@/ui/FormField";
 import { Text } from "@/ui/Text";
 import { isAtSea } from "@core/chart";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
-import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
 import { parseReadings, unlessRefused } from "@core/position";
 
 const QUESTION = "Which do you mean?";

@@ -8,8 +8,7 @@ import {
   type MarineReport,
 } from "@core/conditions";
 import { View } from "react-native";
-import { PartCard } from "./PartCard";
-import { Unavailable } from "./Unavailable";
+import { PartCard, Unavailable } from "./PartCard";
 
 export function AlertsCard({ part, zone }: { part: MarineReport["alerts"]; zone: string }) {
   const now = useNow();

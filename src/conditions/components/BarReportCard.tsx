@@ -1,8 +1,7 @@
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { type BarReport, CHECK_BAR, type Part } from "@core/conditions";
-import { PartCard } from "./PartCard";
-import { Unavailable } from "./Unavailable";
+import { PartCard, Unavailable } from "./PartCard";
 
 interface Props {
   name?: string;

@@ -1,12 +1,12 @@
-import { useUnits } from "@/account/preferences";
 import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Place } from "@/conditions/place";
+import { useUnits } from "@/preferences";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type Buoy, observedAt, type Part } from "@core/conditions";
-import { formatRangeAndBearing } from "@core/navigationText";
+import { formatRangeAndBearing } from "@core/format/navigation";
+import { measure } from "@core/format/units";
 import { formatClock } from "@core/time";
-import { measure } from "@core/units";
 import { PartCard } from "./PartCard";
 
 export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {

@@ -1,22 +1,30 @@
-import { useUnits } from "@/account/preferences";
+import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useForecast, useMarineReport, useTides } from "@/conditions/hooks/useConditions";
 import { usePlace } from "@/conditions/hooks/usePlace";
 import { calendarFrom } from "@/conditions/place";
+import { useUnits } from "@/preferences";
+import { useIsFailing } from "@/services/backoff";
+import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { officialCautions, weatherCautions, weatherDuring } from "@core/conditions";
-import { forecastWindow } from "@core/sampling";
-import { startOfHour } from "@core/time";
+import { getMarineReport } from "@core/api/conditions";
+import {
+  lastFetchedAt,
+  type MarineReport,
+  officialCautions,
+  weatherCautions,
+  weatherDuring,
+} from "@core/conditions";
+import { forecastWindow } from "@core/ocean/sampling";
+import { formatDayAndClock, startOfHour } from "@core/time";
 import { useMemo, useState } from "react";
 import { AlmanacCard } from "./AlmanacCard";
 import { CautionList } from "./CautionList";
 import { CalendarButton, DayChips } from "./DayPicker";
-import { MyPositionButton } from "./MyPositionButton";
 import { OfficialCards } from "./OfficialCards";
-import { OfflineNotice } from "./OfflineNotice";
-import { PlaceTitle } from "./PlaceTitle";
+import { MyPositionButton, PlaceTitle } from "./PlaceTitle";
 import { TideCard } from "./TideCard";
 import { WeatherCard } from "./WeatherCard";
 
@@ -79,5 +87,18 @@ export function ConditionsScreen() {
         Not for navigation. Check official forecasts and notices to mariners.
       </Text>
     </Screen>
+  );
+}
+
+function OfflineNotice({ report, zone }: { report: Loaded<MarineReport>; zone: string }) {
+  const isOnline = useIsOnline();
+  if (!useIsFailing(getMarineReport) && isOnline) return null;
+  const fetchedAt = report && lastFetchedAt(report);
+  return (
+    <Notice tone="info" lead={isOnline ? "Not updating." : "No signal."}>
+      {fetchedAt
+        ? `Alerts and reports are as of ${formatDayAndClock(fetchedAt, zone)}.`
+        : "Alerts and reports for this place will load as soon as they can."}
+    </Notice>
   );
 }

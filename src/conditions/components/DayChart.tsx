@@ -1,8 +1,8 @@
 import { FONT } from "@/ui/fonts";
 import type { ColorRole } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
-import { clamp } from "@core/math";
 import { localTime, type Span } from "@core/time";
+import { clamp } from "@core/util/math";
 import { type ScaleLinear, scaleLinear } from "d3-scale";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -15,9 +15,9 @@ const AXIS_HOURS = [6, 12, 18];
 const SCRUB_SLOP = 6;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-export type Scale = ScaleLinear<number, number>;
+export type TimeScale = ScaleLinear<number, number>;
 
-export interface Cursor {
+export interface TimeCursor {
   time: number;
   stepMs: number;
   /** The values under it, as a screen reader says them. */
@@ -31,8 +31,8 @@ interface Props {
   span: Span;
   zone: string;
   height: number;
-  cursor: Cursor;
-  children(x: Scale): ReactNode;
+  cursor: TimeCursor;
+  children(x: TimeScale): ReactNode;
 }
 
 /** A drawing over the hours of one day, with a cursor that follows a tap or a sideways drag. */
@@ -72,7 +72,7 @@ export function DayChart({ label, span, zone, height, cursor, children }: Props)
             {AXIS_HOURS.map((hour) => {
               const tick = midday.startOf("day").set({ hour });
               const at = { x: x(tick.toMillis()), y: height + AXIS_HEIGHT - 3, width };
-              return <ChartLabel key={hour} {...at} color="muted" text={tick.toFormat("HH")} />;
+              return <AxisLabel key={hour} {...at} color="muted" text={tick.toFormat("HH")} />;
             })}
           </Svg>
         )}
@@ -92,7 +92,7 @@ interface LabelProps {
   color: ColorRole;
 }
 
-export function ChartLabel({ x, y, width, text, color }: LabelProps) {
+export function AxisLabel({ x, y, width, text, color }: LabelProps) {
   return (
     <SvgText
       x={clamp(x, LABEL_MARGIN, width - LABEL_MARGIN)}

@@ -2,9 +2,9 @@ import type { Day } from "@/conditions/place";
 import { IconButton } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
-import { moonPhase } from "@core/almanac";
-import { unique } from "@core/collections";
+import { moonPhase } from "@core/conditions/almanac";
 import { localTime } from "@core/time";
+import { uniq } from "es-toolkit/array";
 import { useState } from "react";
 
 const CHIP_DAYS = 4;
@@ -20,7 +20,7 @@ interface Props {
 /** The days that have a forecast. A later day, once chosen, takes the last place. */
 export function DayChips({ days, day, zone, onChoose }: Props) {
   const isLater = days.indexOf(day) >= CHIP_DAYS;
-  const shown = unique([...days.slice(0, isLater ? CHIP_DAYS - 1 : CHIP_DAYS), day]);
+  const shown = uniq([...days.slice(0, isLater ? CHIP_DAYS - 1 : CHIP_DAYS), day]);
   const choices = shown.map(({ date, start }, index) => {
     const format = isLater && date === day.date ? "LLL d" : "ccc";
     return { value: date, label: index === 0 ? "Today" : localTime(start, zone).toFormat(format) };

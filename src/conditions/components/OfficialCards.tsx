@@ -7,7 +7,7 @@ import { ageReport, CHECK_WEATHER, type MarineReport, UNAVAILABLE } from "@core/
 import { AlertsCard } from "./AlertsCard";
 import { BarReportCard } from "./BarReportCard";
 import { BuoyCard } from "./BuoyCard";
-import { Unavailable } from "./Unavailable";
+import { Unavailable } from "./PartCard";
 import { ZoneForecastCard } from "./ZoneForecastCard";
 
 /** The latest from the Weather Service, the Coast Guard and the buoys, whichever day is chosen. */

@@ -4,7 +4,6 @@ import { Text } from "@/ui/Text";
 import type { Part } from "@core/conditions";
 import { DAY_MS, formatAgo, formatDate, formatDayAndClock } from "@core/time";
 import type { ReactNode } from "react";
-import { Unavailable } from "./Unavailable";
 
 /** After this long a weekday no longer says which day it was. */
 const WEEKDAY_LIMIT_MS = 6 * DAY_MS;
@@ -71,6 +70,15 @@ function Stamp({
   return (
     <Text variant={isStale ? "smallStrong" : "small"} color={isStale ? "caution" : "muted"}>
       {`${verb} ${when}, ${formatAgo(ageMs)}${isStale ? " · may be out of date" : ""}`}
+    </Text>
+  );
+}
+
+/** What a card says in place of data that cannot be had. */
+export function Unavailable({ advice }: { advice: string }) {
+  return (
+    <Text variant="small" color="muted">
+      <Text variant="smallStrong">Data unavailable.</Text> {advice}
     </Text>
   );
 }

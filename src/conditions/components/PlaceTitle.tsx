@@ -1,14 +1,19 @@
 import { PortDialog } from "@/chart/components/PortDialog";
-import { rememberPort } from "@/chart/ports";
-import { choosePort } from "@/conditions/hooks/usePlace";
+import { findBoat } from "@/chart/myLocation";
+import { choosePoint, choosePort } from "@/conditions/hooks/usePlace";
 import type { Place } from "@/conditions/place";
+import { rememberPort } from "@/preferences/ports";
+import { explainError } from "@/services/api";
+import { IconButton } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { TOUCH } from "@/ui/theme";
+import { showToast } from "@/ui/Toast";
 import { Touchable } from "@/ui/Touchable";
+import { formatPosition, formatRange } from "@core/format/navigation";
 import { distanceNm } from "@core/geo";
-import { formatPosition, formatRange } from "@core/navigationText";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -58,3 +63,21 @@ export function PlaceTitle({ place: { port, point, position } }: { place: Place 
 }
 
 const styles = StyleSheet.create({ button: { minHeight: TOUCH.least, justifyContent: "center" } });
+
+export function MyPositionButton() {
+  const search = useMutation({
+    mutationFn: () => findBoat(),
+    onSuccess: (fix) => fix && choosePoint(fix),
+    onError: (error) => showToast(explainError(error)),
+  });
+  return (
+    <IconButton
+      kind="soft"
+      label="Conditions at my position"
+      icon="crosshairs-gps"
+      aria-busy={search.isPending}
+      disabled={search.isPending}
+      onPress={() => search.mutate()}
+    />
+  );
+}

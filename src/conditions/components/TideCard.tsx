@@ -1,18 +1,18 @@
-import { useUnits } from "@/account/preferences";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useCursor } from "@/conditions/hooks/useCursor";
 import type { Day, Place } from "@/conditions/place";
+import { useUnits } from "@/preferences";
 import { useIsOnline } from "@/services/connection";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
-import { extremesIn, tideAt, type TideTable } from "@core/tides";
+import { extremesIn, tideAt, type TideTable } from "@core/conditions/tides";
+import { formatMeasure, measure } from "@core/format/units";
 import { formatClock } from "@core/time";
-import { formatMeasure, measure } from "@core/units";
 import { DayChart } from "./DayChart";
+import { Unavailable } from "./PartCard";
 import { TIDE_HEIGHT, TIDE_STEP_MS, TideCurve } from "./TideCurve";
-import { Unavailable } from "./Unavailable";
 
 const KIND_NAMES = { high: "High", low: "Low" };
 

@@ -1,20 +1,20 @@
 import type { Place } from "@/conditions/place";
 import { usePalette } from "@/ui/theme";
-import { nightSpans, solunarPeriods } from "@core/almanac";
-import { tideAt, type TideTable } from "@core/tides";
+import { nightSpans, solunarPeriods } from "@core/conditions/almanac";
+import { tideAt, type TideTable } from "@core/conditions/tides";
 import { MINUTE_MS, type Span } from "@core/time";
 import { scaleLinear } from "d3-scale";
 import { area } from "d3-shape";
 import { useMemo } from "react";
 import { Circle, Line, Path, Rect } from "react-native-svg";
-import type { Scale } from "./DayChart";
+import type { TimeScale } from "./DayChart";
 
 export const TIDE_HEIGHT = 116;
 export const TIDE_STEP_MS = 15 * MINUTE_MS;
 const PADDING = 14;
 
 interface Props {
-  x: Scale;
+  x: TimeScale;
   place: Place;
   day: Span;
   table: TideTable;

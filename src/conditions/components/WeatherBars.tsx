@@ -1,12 +1,15 @@
-import { useUnits } from "@/account/preferences";
-import { WAVE_LINES, WAVE_STROKE, WIND_BARS } from "@/conditions/weatherMarks";
+import { useUnits } from "@/preferences";
+import type { ColorRole } from "@/ui/palettes";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
 import { usePalette } from "@/ui/theme";
 import { peakOf, type Weather, type WeatherField, windLimitReached } from "@core/conditions";
-import { formatMeasure } from "@core/units";
+import { formatMeasure } from "@core/format/units";
 import { scaleLinear } from "d3-scale";
 import { curveMonotoneX, line } from "d3-shape";
-import { Defs, Line, Path, Pattern, Rect } from "react-native-svg";
-import { ChartLabel, type Scale } from "./DayChart";
+import type { ReactNode } from "react";
+import { Defs, Line, Path, Pattern, Rect, Svg } from "react-native-svg";
+import { AxisLabel, type TimeScale } from "./DayChart";
 
 export const WEATHER_HEIGHT = 184;
 const WIND = { top: 20, bottom: 96 };
@@ -17,7 +20,7 @@ const BAR_SHARE = 0.74;
 const LABEL_LIFT = 6;
 
 interface Props {
-  x: Scale;
+  x: TimeScale;
   hours: readonly Weather[];
   cursorTime: number;
 }
@@ -93,7 +96,7 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
         );
       })}
       {windiest && (
-        <ChartLabel
+        <AxisLabel
           x={x(windiest.time)}
           y={windY(Math.max(highest("windSpeed"), windiest.gust ?? 0)) - LABEL_LIFT}
           width={width}
@@ -102,7 +105,7 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
         />
       )}
       {roughest && (
-        <ChartLabel
+        <AxisLabel
           x={x(roughest.time)}
           y={waveY(highest("waveHeight")) - LABEL_LIFT}
           width={width}
@@ -113,3 +116,48 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
     </>
   );
 }
+
+export function WeatherKey() {
+  const palette = usePalette();
+  return (
+    <Row wrap gap="md" style={{ rowGap: 0 }} aria-hidden>
+      {[...WIND_BARS].reverse().map(({ name, opacity }) => (
+        <Entry key={name} name={name}>
+          <Rect x={4} width={10} height={14} rx={2} fill={palette.accent} opacity={opacity} />
+        </Entry>
+      ))}
+      {WAVE_LINES.map(({ name, color, dashes }) => (
+        <Entry key={name} name={name}>
+          <Path d="M 2 7 H 16" {...WAVE_STROKE} stroke={palette[color]} strokeDasharray={dashes} />
+        </Entry>
+      ))}
+    </Row>
+  );
+}
+
+function Entry({ name, children }: { name: string; children: ReactNode }) {
+  return (
+    <Row gap="xs">
+      <Svg width={18} height={14}>
+        {children}
+      </Svg>
+      <Text variant="small" color="muted">
+        {name}
+      </Text>
+    </Row>
+  );
+}
+
+/** Back to front. */
+const WIND_BARS = [
+  { field: "gust", name: "Gusts", opacity: 0.22 },
+  { field: "windSpeed", name: "Wind", opacity: 0.6 },
+] satisfies { field: WeatherField; name: string; opacity: number }[];
+
+const WAVE_LINES = [
+  { field: "waveHeight", name: "Total sea", color: "text", dashes: undefined },
+  { field: "swellHeight", name: "Swell", color: "accent", dashes: undefined },
+  { field: "windWaveHeight", name: "Wind waves", color: "muted", dashes: "1 5" },
+] satisfies { field: WeatherField; name: string; color: ColorRole; dashes?: string }[];
+
+const WAVE_STROKE = { fill: "none", strokeWidth: 2.5, strokeLinecap: "round" } as const;

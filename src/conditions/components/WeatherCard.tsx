@@ -1,21 +1,20 @@
-import { useUnits } from "@/account/preferences";
 import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useCursor } from "@/conditions/hooks/useCursor";
 import type { Day, Place } from "@/conditions/place";
+import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type PointForecast, weatherDuring } from "@core/conditions";
+import { compassPoint } from "@core/format/navigation";
 import { bearingTo, distanceNm } from "@core/geo";
-import { compassPoint } from "@core/navigationText";
 import { formatAge, formatDayAndClock, HOUR_MS } from "@core/time";
 import { DayChart } from "./DayChart";
-import { Unavailable } from "./Unavailable";
-import { WEATHER_HEIGHT, WeatherBars } from "./WeatherBars";
-import { WeatherKey } from "./WeatherKey";
+import { Unavailable } from "./PartCard";
+import { WEATHER_HEIGHT, WeatherBars, WeatherKey } from "./WeatherBars";
 
 const TITLE = "Wind and waves";
 

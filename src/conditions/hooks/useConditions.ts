@@ -1,6 +1,6 @@
 import { cachedMarineReport, cachedTides, loadMarineReport, loadTides } from "@/conditions/data";
 import type { Place } from "@/conditions/place";
-import { oceanAboard, useOceanRevision } from "@/ocean";
+import { openCachedOcean, useOceanRevision } from "@/ocean";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { keepFresh } from "@/services/connection";
@@ -8,7 +8,7 @@ import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Endpoint } from "@core/api/endpoint";
 import { approachesTo, forecastNear } from "@core/conditions";
 import { boundsAround } from "@core/geo";
-import type { OceanSource } from "@core/sampling";
+import type { OceanSource } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
 import { hashKey, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
@@ -72,7 +72,7 @@ export function useForecast({ port, point, position }: Place) {
   const points = () => (port && !point ? approachesTo(port) : [position]);
   const read = (ocean: OceanSource) => forecastNear(ocean, points(), currentTime());
   const readers = {
-    cached: async () => read(await oceanAboard(boundsAround(points()))),
+    cached: async () => read(await openCachedOcean(boundsAround(points()))),
     load: async () => (await readOcean(boundsAround(points()), read)).value,
   };
   return useCachedFirst(["forecast", port?.id, point], readers, useOceanRevision());

@@ -1,6 +1,6 @@
 import { useNow } from "@/services/useNow";
-import { clamp } from "@core/math";
 import { localTime, type Span } from "@core/time";
+import { clamp } from "@core/util/math";
 import { useState } from "react";
 
 const USUAL_DEPARTURE_HOUR = 6;

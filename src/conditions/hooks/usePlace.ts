@@ -1,5 +1,5 @@
-import { useHomePort } from "@/chart/ports";
 import { type Place, placeOfPoint, placeOfPort } from "@/conditions/place";
+import { useHomePort } from "@/preferences/ports";
 import { portById } from "@core/chart";
 import { type LatLon, latLonSchema } from "@core/geo";
 import { router, useLocalSearchParams } from "expo-router";

@@ -1,10 +1,14 @@
-import { useBreakColors } from "@/layers/hooks/useBreakColors";
-import { BREAK_LAYER_IDS, type BreakLayerId, useBreaks } from "@/layers/hooks/useBreaks";
-import { useLayerOpacity } from "@/layers/settings";
+import {
+  BREAK_LAYER_IDS,
+  type BreakLayerId,
+  useBreakColors,
+  useBreaks,
+} from "@/layers/hooks/useBreaks";
 import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { withOpacity } from "@/ui/color";
-import { lerp } from "@core/math";
+import { useLayerOpacity } from "@/ocean/layerSettings";
+import { withOpacity } from "@/ui/palettes";
+import { lerp } from "@core/util/math";
 import { Fragment } from "react";
 
 const WIDTH = { weakest: 1.25, sharpest: 3.5, casing: 1.5 };

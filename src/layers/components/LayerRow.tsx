@@ -1,6 +1,6 @@
-import { useIsPro } from "@/billing/entitlement";
-import { setOpacity, switchLayer, useLayerOpacity } from "@/layers/settings";
-import { SWITCHES, type SwitchId } from "@/layers/switches";
+import { useIsPro } from "@/access/entitlement";
+import { setOpacity, switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
+import { SWITCHES } from "@/ocean/layerSwitches";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
@@ -8,6 +8,7 @@ import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, useIsNarrow } from "@/ui/theme";
 import { Toggle } from "@/ui/Toggle";
+import type { SwitchId } from "@core/ocean/layers";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 

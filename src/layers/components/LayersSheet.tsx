@@ -1,18 +1,20 @@
-import { SWITCH_IDS, SWITCHES, type SwitchId } from "@/layers/switches";
+import { clearWaterMatch, useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { MapPanel } from "@/map/components/MapPanel";
+import { openPanel } from "@/map/panels";
+import { SWITCH_IDS, SWITCHES } from "@/ocean/layerSwitches";
+import { IconButton } from "@/ui/Button";
 import { Divider } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
-import { clearWaterMatch, useWaterMatchRef } from "@/waterMatch/reference";
-import { LAYER_GROUPS } from "@core/layers";
+import type { SwitchId } from "@core/ocean/layers";
+import { LAYER_GROUPS } from "@core/ocean/layers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { LayerRow } from "./LayerRow";
-import { SubsurfaceOptions } from "./SubsurfaceOptions";
-import { SurfaceOptions } from "./SurfaceOptions";
+import { SubsurfaceOptions, SurfaceOptions } from "./TemperatureOptions";
 
-export const LAYERS_PANEL = "Layers";
+const LAYERS_PANEL = "Layers";
 
 const OPTIONS: Partial<Record<SwitchId, ReactNode>> = {
   sst: <SurfaceOptions />,
@@ -54,3 +56,14 @@ const styles = StyleSheet.create({
   group: { gap: SPACE.xs },
   heading: { paddingTop: SPACE.sm },
 });
+
+export function LayersButton() {
+  return (
+    <IconButton
+      label="Layers"
+      icon="layers-outline"
+      kind="floating"
+      onPress={() => openPanel(LAYERS_PANEL)}
+    />
+  );
+}

@@ -1,11 +1,13 @@
-import { FlowKey } from "@/flow/components/FlowKey";
-import { useDrawing } from "@/layers/drawing";
+import { FlowKey } from "@/layers/flow/components/FlowKey";
 import { BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
-import { useLegendNote } from "@/layers/hooks/useLegendNote";
 import { legendOf } from "@/layers/legend";
-import { useShownLayers } from "@/layers/settings";
+import { mapImageState, useMapImage } from "@/layers/mapImage";
+import { LightningLegend } from "@/layers/storms/components/LightningLegend";
+import { useShownLayers } from "@/ocean/layerSettings";
+import { useHoursAhead } from "@/ocean/timeline";
 import { useNow } from "@/services/useNow";
-import { LightningLegend } from "@/storms/components/LightningLegend";
+import { useStore } from "@/services/useStore";
+import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
@@ -15,14 +17,15 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { BreakLegend } from "./BreakLegend";
 import { LegendRow } from "./LegendRow";
+import { TimeSlider } from "./TimeSlider";
 
 const MAX_SHARE_OF_SCREEN = 0.26;
 /** How many legends fit in full, and how many at a line each. */
 const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
 
 /** A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. */
-export function Legends() {
-  const drawing = useDrawing();
+function Legends() {
+  const drawing = useMapImage();
   const note = useLegendNote();
   const now = useNow();
   const shown = useShownLayers();
@@ -83,8 +86,29 @@ export function Legends() {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.sm, gap: SPACE.xs },
   rows: { gap: SPACE.sm, paddingTop: SPACE.xs },
   compact: { gap: SPACE.xs },
   handle: { justifyContent: "center" },
   bare: { height: 10 },
 });
+
+export function LegendCard() {
+  return (
+    <Card floating role="region" aria-label="Legend" style={styles.card}>
+      <Legends />
+      <TimeSlider />
+    </Card>
+  );
+}
+
+/** Why a layer that is switched on is not on the map. */
+function useLegendNote(): string | null {
+  const status = useStore(mapImageState, (state) => state.status);
+  const hasRadar = useShownLayers().includes("radar");
+  const isAtNow = useHoursAhead() === 0;
+  if (status === "slow") return "Loading ocean data…";
+  if (status === "failed")
+    return "The layers could not be drawn. Free some space on the phone, then move the map.";
+  return hasRadar && !isAtNow ? "Radar shows only at Now" : null;
+}

@@ -1,5 +1,5 @@
-import { showScene, useDrawing } from "@/layers/drawing";
 import { useScene } from "@/layers/hooks/useScene";
+import { showScene, useMapImage } from "@/layers/mapImage";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapImage } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
@@ -16,7 +16,7 @@ export function OceanImage() {
     if (isFocused) void show();
   }, [sceneKey, isFocused]);
 
-  const drawing = useDrawing();
+  const drawing = useMapImage();
   if (!drawing) return null;
   return (
     <>

@@ -1,6 +1,5 @@
-import { useMapZone } from "@/layers/hooks/useMapZone";
 import { usePasses } from "@/layers/hooks/usePasses";
-import { showPass } from "@/layers/timeline";
+import { showPass, useMapZone } from "@/ocean/timeline";
 import { useNow } from "@/services/useNow";
 import { formatAge, formatDayAndClock } from "@core/time";
 import { Stepper } from "./Stepper";

@@ -1,6 +1,6 @@
 import { CHART_BRIGHTNESS } from "@/ui/palettes";
 import { RADIUS, themedStyles, useThemeName } from "@/ui/theme";
-import type { Ramp } from "@core/raster";
+import type { Ramp } from "@core/render/raster";
 import { rgb } from "d3-color";
 import { useId } from "react";
 import { View } from "react-native";

@@ -1,10 +1,11 @@
-import { useUnits } from "@/account/preferences";
-import { useDrawing } from "@/layers/drawing";
-import { layersState, setSurfaceRange } from "@/layers/settings";
+import { useMapImage } from "@/layers/mapImage";
+import { setSurfaceRange } from "@/ocean/layerSettings";
+import { useUnits } from "@/preferences";
+import { layersState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Chips } from "@/ui/Chips";
-import type { Range } from "@core/raster";
-import { displayUnit } from "@core/units";
+import { displayUnit } from "@core/format/units";
+import type { ValueRange } from "@core/render/raster";
 import { Stepper } from "./Stepper";
 
 const MODES = [
@@ -15,20 +16,20 @@ const ENDS = [
   { end: "low", caption: "Coldest color" },
   { end: "high", caption: "Warmest color" },
 ] as const;
-const LIMITS_C: Range = { low: 0, high: 35 };
+const LIMITS_C: ValueRange = { low: 0, high: 35 };
 /** Where a range starts when there is no fitted one on the map to take over. */
-const USUAL_C: Range = { low: 10, high: 20 };
+const USUAL_C: ValueRange = { low: 10, high: 20 };
 
 /** Whether SST's colors fit the view or span a range set by hand, in whole degrees. */
 export function RangeOptions() {
   const range = useStore(layersState, (state) => state.surfaceRange);
   const unit = displayUnit("temperatureC", useUnits());
-  const drawing = useDrawing();
+  const drawing = useMapImage();
   const drawn = drawing?.facts[drawing.scene.layers.findIndex(({ id }) => id === "sst")];
   const start = drawn?.origins.length ? drawn.range : USUAL_C;
   const degreesOf = (celsius: number) => Math.round(unit.fromStored(celsius));
 
-  function step(from: Range, end: keyof Range, by: number) {
+  function step(from: ValueRange, end: keyof ValueRange, by: number) {
     const to = { ...from, [end]: unit.toStored(degreesOf(from[end]) + by) };
     const isInOrder = degreesOf(to.low) < degreesOf(to.high);
     const isPastLimit = by < 0 ? to[end] < LIMITS_C.low : to[end] > LIMITS_C.high;

@@ -1,5 +1,4 @@
 import { useFrameStep } from "@/layers/hooks/useFrameStep";
-import { useMapZone } from "@/layers/hooks/useMapZone";
 import {
   returnToNow,
   setDragged,
@@ -8,7 +7,8 @@ import {
   timelineState,
   useHoursAhead,
   useMapTime,
-} from "@/layers/timeline";
+  useMapZone,
+} from "@/ocean/timeline";
 import { useStore } from "@/services/useStore";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
@@ -16,9 +16,9 @@ import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { FORECAST_HOURS, PAST_HOURS } from "@core/sampling";
+import { formatNumber } from "@core/format/units";
+import { FORECAST_HOURS, PAST_HOURS } from "@core/ocean/sampling";
 import { formatDayAndClock } from "@core/time";
-import { formatNumber } from "@core/units";
 import { StyleSheet, View } from "react-native";
 
 const HOUR_PLAYS_MS = 450;

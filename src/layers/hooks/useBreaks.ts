@@ -1,16 +1,17 @@
 import { breaksInView } from "@/layers/breaksInView";
 import { slowTick } from "@/layers/scene";
-import { useShownLayers } from "@/layers/settings";
 import { useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
+import { useShownLayers } from "@/ocean/layerSettings";
 import { type Freshness, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
+import { useChartInks } from "@/ui/theme";
 import { boundsOverlap } from "@core/geo";
-import { REGIONS } from "@core/regions";
-import { isPassCurrent, type OceanSource } from "@core/sampling";
-import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/tiles";
-import type { Viewport } from "@core/viewport";
+import { REGIONS } from "@core/geo/regions";
+import type { Viewport } from "@core/geo/viewport";
+import { isPassCurrent, type OceanSource } from "@core/ocean/sampling";
+import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/ocean/tiles";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { LRUCache } from "lru-cache";
 
@@ -68,4 +69,12 @@ async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: V
     return unpacked.get(id) ?? [];
   });
   return { lines: breaksInView(lines, viewport, now), hasData: tiles.size > 0 };
+}
+
+/** Light on dark for temperature and dark on light for color, so both show over any water. */
+export function useBreakColors(layerId: BreakLayerId): { line: string; casing: string } {
+  const { light, dark } = useChartInks();
+  return layerId === "temperatureBreaks"
+    ? { line: light, casing: dark }
+    : { line: dark, casing: light };
 }

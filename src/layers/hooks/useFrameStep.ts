@@ -1,4 +1,4 @@
-import { isDrawingBehind } from "@/layers/drawing";
+import { isMapImageBehind } from "@/layers/mapImage";
 import { useIsMapMoving } from "@/map/camera";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
@@ -9,7 +9,7 @@ export function useFrameStep(isRunning: boolean, everyMs: number, step: () => vo
   const isFocused = useIsFocused();
   const isMoving = useIsMapMoving();
   const onTick = useEffectEvent(() => {
-    if (!isDrawingBehind() && AppState.currentState !== "background") step();
+    if (!isMapImageBehind() && AppState.currentState !== "background") step();
   });
   useEffect(() => {
     if (!isRunning || !isFocused || isMoving) return;

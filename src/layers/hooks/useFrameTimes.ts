@@ -1,10 +1,10 @@
 import { useViewport } from "@/map/camera";
-import { oceanOver, useOceanRevision } from "@/ocean";
-import { unique } from "@core/collections";
+import { openFreshOcean, useOceanRevision } from "@/ocean";
 import { type Bounds, boundsOverlap } from "@core/geo";
-import { boundsOfGrid } from "@core/grid";
-import type { LayerId } from "@core/layers";
+import { boundsOfGrid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { uniq } from "es-toolkit/array";
 
 /** The times of a layer's passes or scans over the view, oldest first. */
 export function useFrameTimes(layerId: LayerId): number[] {
@@ -19,11 +19,11 @@ export function useFrameTimes(layerId: LayerId): number[] {
 }
 
 async function frameTimes(layerId: LayerId, bounds: Bounds): Promise<number[]> {
-  const { frames } = await oceanOver(bounds);
+  const { frames } = await openFreshOcean(bounds);
   const times = frames
     .filter((frame) => frame.form === "steps")
     .filter((frame) => frame.layerId === layerId)
     .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), bounds))
     .map((frame) => frame.times[0]);
-  return unique(times).sort((a, b) => a - b);
+  return uniq(times).sort((a, b) => a - b);
 }

@@ -1,8 +1,8 @@
-import { useSurfaceField } from "@/layers/settings";
-import { timelineState } from "@/layers/timeline";
+import { useSurfaceField } from "@/ocean/layerSettings";
+import { timelineState } from "@/ocean/timeline";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
-import { isPassCurrent } from "@core/sampling";
+import { isPassCurrent } from "@core/ocean/sampling";
 import { useFrameTimes } from "./useFrameTimes";
 
 /** The SST passes of the last 72 h, oldest first, and the one on show if the user has picked one. */

@@ -1,16 +1,18 @@
 import { radarLoop } from "@/layers/radarLoop";
-import { useShownLayers } from "@/layers/settings";
-import { useHoursAhead } from "@/layers/timeline";
 import { openViewGrids, readView } from "@/layers/viewGrids";
 import { useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
-import { log } from "@/services/log";
+import { useShownLayers } from "@/ocean/layerSettings";
+import { useHoursAhead } from "@/ocean/timeline";
+import { createLog } from "@/services/log";
 import { useNow } from "@/services/useNow";
-import { rasterView } from "@core/raster";
+import { rasterView } from "@core/render/raster";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useFrameStep } from "./useFrameStep";
 import { useFrameTimes } from "./useFrameTimes";
+
+const log = createLog("layers/useRadarScan");
 
 const FRAME_MS = 500;
 /** The loop rests on the newest scan for this many frames more. */

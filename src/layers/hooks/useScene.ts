@@ -1,16 +1,17 @@
-import { useUnits } from "@/account/preferences";
-import { useIsPro } from "@/billing/entitlement";
+import { useIsPro } from "@/access/entitlement";
 import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } from "@/layers/scene";
-import { layersState, useShownLayers } from "@/layers/settings";
-import { timelineState, useMapTime } from "@/layers/timeline";
+import { useRestedViewport } from "@/layers/waterMatch/hooks/useRestedViewport";
+import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { useShownLayers } from "@/ocean/layerSettings";
+import { timelineState, useMapTime } from "@/ocean/timeline";
+import { useUnits } from "@/preferences";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
+import { layersState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
-import { useRestedViewport } from "@/waterMatch/hooks/useRestedViewport";
-import { useWaterMatchRef } from "@/waterMatch/reference";
 import { usePasses } from "./usePasses";
 import { useRadarScan } from "./useRadarScan";
 

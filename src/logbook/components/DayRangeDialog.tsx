@@ -1,8 +1,8 @@
 import { Button } from "@/ui/Button";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { Dialog } from "@/ui/Dialog";
+import { formatDay } from "@core/format/typedTime";
 import { type DayRange, dayRangeSchema } from "@core/logbook";
-import { formatDay } from "@core/typedTime";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 
 interface Props {

@@ -1,11 +1,11 @@
-import { useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
 import { Card, Divider } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { measure } from "@core/format/units";
 import { hookUnits, OUTCOME_NAMES } from "@core/logbook";
 import type { Catch } from "@core/records";
-import { measure } from "@core/units";
 
 export function FishCard({ record }: { record: Catch }) {
   const units = useUnits();

@@ -1,10 +1,10 @@
-import { useUnits } from "@/account/preferences";
 import type { CatchFormApi } from "@/logbook/hooks/useCatchForm";
+import { useUnits } from "@/preferences";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldRow, NumberField } from "@/ui/FormField";
-import { keysOf } from "@core/collections";
 import { catchUnits, OUTCOME_NAMES } from "@core/logbook";
+import { keysOf } from "@core/util/collections";
 import { SpeciesField } from "./SpeciesField";
 
 const OUTCOMES = keysOf(OUTCOME_NAMES).map((value) => ({ value, label: OUTCOME_NAMES[value] }));

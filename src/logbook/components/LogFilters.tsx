@@ -1,5 +1,5 @@
-import { useHomePort } from "@/chart/ports";
 import { speciesChoices } from "@/logbook/looks";
+import { useHomePort } from "@/preferences/ports";
 import { useNow } from "@/services/useNow";
 import type { Choice } from "@/ui/Chips";
 import { Row } from "@/ui/Row";

@@ -1,10 +1,10 @@
-import { ListCell } from "@/ui/ListCell";
+import { ListCell } from "@/ui/List";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
 import { usePaging } from "@/ui/usePaging";
+import { formatDay } from "@core/format/typedTime";
 import { groupByDay, type LogDay, type LogEntry } from "@core/logbook";
-import { formatDay } from "@core/typedTime";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { type ComponentProps, useMemo } from "react";
 import { StyleSheet } from "react-native";

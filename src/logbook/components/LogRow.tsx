@@ -1,6 +1,6 @@
-import { useUnits } from "@/account/preferences";
 import { factsOf, headingOf, hrefOf } from "@/logbook/looks";
 import { useSyncMarks } from "@/logbook/unsentPhotos";
+import { useUnits } from "@/preferences";
 import { RecordRow } from "@/sync/components/RecordRow";
 import { usePalette } from "@/ui/theme";
 import type { LogEntry } from "@core/logbook";

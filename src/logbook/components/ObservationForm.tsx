@@ -3,8 +3,8 @@ import { OBSERVATION_ICONS } from "@/logbook/looks";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldError, FormField } from "@/ui/FormField";
-import { keysOf } from "@core/collections";
 import { OBSERVATION_NAMES } from "@core/records";
+import { keysOf } from "@core/util/collections";
 import { LogFormSheet } from "./LogFormSheet";
 
 const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({

@@ -1,13 +1,13 @@
-import { useHomePort } from "@/chart/ports";
 import { showPoint } from "@/map/camera";
+import { useHomePort } from "@/preferences/ports";
 import { useRecord, useRecords } from "@/sync";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
 import { atSpot, waypointNear } from "@core/logbook";
-import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
-import { tripTitle } from "@core/planner";
 import type { Catch } from "@core/records";
+import { tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 
 /** Where a record was made. A waypoint or trip that has since been moved or deleted is left out. */

@@ -1,4 +1,3 @@
-import { useHomePort } from "@/chart/ports";
 import { placeCatches } from "@/logbook/logCatch";
 import {
   cancelObservation,
@@ -9,6 +8,7 @@ import { type CatchTap, dropUnplaced, useUnplaced } from "@/logbook/unplaced";
 import { MapStatus } from "@/map/components/MapStatus";
 import { useRecentFix } from "@/map/position";
 import { useMapTaps } from "@/map/taps";
+import { useHomePort } from "@/preferences/ports";
 import { saveFailure } from "@/sync";
 import { Button, CloseButton } from "@/ui/Button";
 import { confirm } from "@/ui/Confirm";

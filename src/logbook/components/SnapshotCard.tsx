@@ -1,11 +1,11 @@
-import { useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { describeSnapshot } from "@core/logbook";
+import { canStillBeCompleted } from "@core/logbook/snapshot";
 import type { Moment } from "@core/records";
-import { canStillBeCompleted } from "@core/snapshot";
 import type { SyncMarks } from "@core/sync";
 import type { ReactNode } from "react";
 

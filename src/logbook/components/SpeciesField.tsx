@@ -1,10 +1,10 @@
 import { speciesChoices } from "@/logbook/looks";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { Chips } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
-import { unique } from "@core/collections";
 import { SPECIES_IDS, type SpeciesId } from "@core/species";
+import { uniq } from "es-toolkit/array";
 import { useState } from "react";
 
 const AT_HAND = 5;
@@ -18,8 +18,8 @@ interface Props {
 /** The species being fished for comes first, one tap away. */
 export function SpeciesField({ value, onChange }: Props) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const usual = unique([useTargetSpecies().id, ...SPECIES_IDS]).slice(0, AT_HAND);
-  const atHand = value ? unique([...usual, value]) : usual;
+  const usual = uniq([useTargetSpecies().id, ...SPECIES_IDS]).slice(0, AT_HAND);
+  const atHand = value ? uniq([...usual, value]) : usual;
 
   return (
     <>

@@ -3,7 +3,7 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles } from "@/ui/theme";
 import type { Tally } from "@core/logbook";
-import { sum } from "@core/math";
+import { sum } from "es-toolkit/math";
 import { View } from "react-native";
 
 export function TallyChart({ title, bars }: Tally) {

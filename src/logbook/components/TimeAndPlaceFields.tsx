@@ -4,7 +4,7 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { DateTimeField } from "@/ui/DateTimeField";
 import { FieldRow, type TextBinding } from "@/ui/FormField";
-import { formatPosition } from "@core/navigationText";
+import { formatPosition } from "@core/format/navigation";
 
 type Props = Record<"day" | "clock" | "position", TextBinding>;
 

@@ -2,7 +2,7 @@ import { retryPhotos, useUploadFailure } from "@/logbook/photoSync";
 import { useUnsentPhotoCount } from "@/logbook/unsentPhotos";
 import { skipBackoff } from "@/services/backoff";
 import { Notice } from "@/ui/Notice";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import type { Catch, Observation } from "@core/records";
 
 const TRY_AGAIN = {

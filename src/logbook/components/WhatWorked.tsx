@@ -1,6 +1,6 @@
-import { useUnits } from "@/account/preferences";
 import { useLogFilter } from "@/logbook/filter";
 import { speciesChoices } from "@/logbook/looks";
+import { useUnits } from "@/preferences";
 import { useRecords } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { Card } from "@/ui/Card";
@@ -10,7 +10,6 @@ import { Figure } from "@/ui/Figure";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { unique } from "@core/collections";
 import {
   catchEntry,
   caughtSpecies,
@@ -20,6 +19,7 @@ import {
   whatWorked,
 } from "@core/logbook";
 import { SPECIES } from "@core/species";
+import { uniq } from "es-toolkit/array";
 import { useState } from "react";
 import { TallyChart } from "./TallyChart";
 
@@ -52,7 +52,7 @@ export function WhatWorked() {
               <Figure label="Fish" figure={String(countFish(catches))} />
               <Figure
                 label="Days"
-                figure={String(unique(catches.map((one) => catchEntry(one).day)).length)}
+                figure={String(uniq(catches.map((one) => catchEntry(one).day)).length)}
               />
             </Row>
           </Card>

@@ -1,6 +1,6 @@
-import { useUnits } from "@/account/preferences";
 import { isSamePlace, waypointIdNear } from "@/logbook/moment";
 import { photosOf, saveWithPhotos } from "@/logbook/photos";
+import { useUnits } from "@/preferences";
 import { updateRecord } from "@/sync";
 import { catchDetailsSchema, catchTexts, editedFields } from "@core/logbook";
 import type { Catch } from "@core/records";

@@ -1,4 +1,4 @@
-import { useHomePort } from "@/chart/ports";
+import { useHomePort } from "@/preferences/ports";
 import { useRecords } from "@/sync";
 import { useWhileFocused } from "@/ui/useWhileFocused";
 import { entriesOf, type LogEntry } from "@core/logbook";

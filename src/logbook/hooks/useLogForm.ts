@@ -1,6 +1,6 @@
-import { useVantage } from "@/chart/vantage";
 import { confirmMove, isSamePlace, momentAt, moveMoment } from "@/logbook/moment";
 import type { Photo } from "@/logbook/photos";
+import { useVantage } from "@/preferences/vantage";
 import { useNow } from "@/services/useNow";
 import { saveFailure } from "@/sync";
 import { useDiscardGuard } from "@/ui/useDiscardGuard";

@@ -1,9 +1,11 @@
 import { type Photo, preparePhoto } from "@/logbook/photos";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { Camera } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
+
+const log = createLog("logbook/usePhotoSources");
 
 const PROBLEMS = {
   camera: { message: "Blueseam is not allowed to use the camera.", isDenial: true },

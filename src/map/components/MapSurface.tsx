@@ -1,10 +1,10 @@
 import { pressAreaAt } from "@/map/areas";
 import {
+  clearViewport,
   lastView,
   moveState,
-  noteClosed,
-  noteMoving,
-  noteSettled,
+  setMapMoving,
+  setViewport,
   useViewport,
 } from "@/map/camera";
 import { offerTap } from "@/map/taps";
@@ -32,8 +32,8 @@ export function MapSurface({ firstView, onLongPress, children }: Props) {
       ref={camera}
       initialBounds={initialBounds}
       colors={usePalette()}
-      onMoveStart={noteMoving}
-      onSettle={noteSettled}
+      onMoveStart={setMapMoving}
+      onSettle={setViewport}
       onPress={passTapOn}
       onLongPress={onLongPress}
     >
@@ -56,6 +56,6 @@ function useCamera() {
     moveState.destination = null;
     camera.current?.showBounds(destination(viewport));
   }, [destination, viewport, isFocused]);
-  useEffect(() => noteClosed, []);
+  useEffect(() => clearViewport, []);
   return camera;
 }

@@ -1,9 +1,9 @@
-import { useHomePort } from "@/chart/ports";
-import { useDrawing } from "@/layers/drawing";
 import { useBreaks } from "@/layers/hooks/useBreaks";
+import { useMapImage } from "@/layers/mapImage";
 import { MapStatus } from "@/map/components/MapStatus";
 import { oceanState } from "@/ocean/manifest";
 import { useAreDownloadsStalled } from "@/ocean/reading";
+import { useHomePort } from "@/preferences/ports";
 import { useIsFailing } from "@/services/backoff";
 import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
@@ -21,7 +21,7 @@ function describeAge(asOf: number | null, now: number, zone: string): string {
 /** The date of the oldest data on the map, and whether newer data has yet to arrive. */
 function useMapFreshness(): { asOf: number | null; isBehind: boolean } {
   const fetchedAt = useStore(oceanState, ({ manifest }) => manifest.fetchedAt);
-  const drawing = useDrawing();
+  const drawing = useMapImage();
   const image = drawing && {
     ...drawing,
     hasData: drawing.facts.some(({ origins }) => origins.length > 0),

@@ -1,5 +1,5 @@
-import { inventoryOf, type Item, summarize } from "@/offline/inventory";
-import type { Pack } from "@/offline/packs";
+import { type InventoryItem, inventoryOf, summarizePack } from "@/offline/inventory";
+import type { OfflinePack } from "@/offline/packs";
 import { removePack, savePack } from "@/offline/saving";
 import { useSituation } from "@/offline/staleness";
 import { HourlyScores } from "@/scoring/components/HourlyScores";
@@ -15,10 +15,10 @@ import { Text } from "@/ui/Text";
 import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
 import { Fragment } from "react";
+import { PackSpecies } from "./PackSpecies";
 import { SaveProgress } from "./SaveProgress";
-import { SpeciesAboard } from "./SpeciesAboard";
 
-export function PackCard({ pack }: { pack: Pack }) {
+export function PackCard({ pack }: { pack: OfflinePack }) {
   const situation = useSituation();
   const isOnline = useIsOnline();
   const tripItems = useTripItems(pack.tripId);
@@ -41,19 +41,19 @@ export function PackCard({ pack }: { pack: Pack }) {
   return (
     <Card title={pack.title}>
       <Text variant="small" color="muted">
-        {summarize(pack, situation.now)}
+        {summarizePack(pack, situation.now)}
       </Text>
       <SaveProgress pack={pack} />
-      {!situation.isPro && <SpeciesAboard pack={pack} />}
-      {items.map(({ name, status, isAboard }) => (
+      {!situation.isPro && <PackSpecies pack={pack} />}
+      {items.map(({ name, status, isSaved }) => (
         <ListRow
           key={name + status}
           title={name}
           detail={status}
           leading={
             <Icon
-              name={isAboard ? "check-circle" : "alert-outline"}
-              color={isAboard ? "good" : "caution"}
+              name={isSaved ? "check-circle" : "alert-outline"}
+              color={isSaved ? "good" : "caution"}
             />
           }
         />
@@ -79,7 +79,7 @@ export function PackCard({ pack }: { pack: Pack }) {
   );
 }
 
-function useTripItems(tripId?: string): Item[] {
+function useTripItems(tripId?: string): InventoryItem[] {
   const trip = useRecord("trips", tripId);
   const hasReport = useRecords("reports").some((report) => report.tripId === tripId);
   if (!trip) return [];
@@ -87,12 +87,12 @@ function useTripItems(tripId?: string): Item[] {
     {
       name: "Route",
       status: `${trip.stops.length} stops, each scored by the hour`,
-      isAboard: true,
+      isSaved: true,
     },
     {
       name: "Report",
       status: hasReport ? "Stays readable" : "Not written yet. Open it while you have a signal.",
-      isAboard: hasReport,
+      isSaved: hasReport,
     },
   ];
 }

@@ -1,10 +1,14 @@
 import { readPacks, useHasPackReadFailed, usePacks } from "@/offline/packs";
 import { useIsOnline } from "@/services/connection";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import { EmptyState } from "@/ui/EmptyState";
+import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
+import { router } from "expo-router";
 import { PackCard } from "./PackCard";
+
+const log = createLog("offline/PackList");
 
 export function PackList() {
   const packs = usePacks();
@@ -40,5 +44,18 @@ export function PackList() {
         </Text>
       )}
     </>
+  );
+}
+
+export function PacksRow() {
+  const [newest, ...others] = usePacks();
+  const more = others.length > 0 ? ` and ${others.length} more` : "";
+  return (
+    <ListRow
+      icon="cloud-download-outline"
+      title="Saved for offshore"
+      detail={newest ? newest.title + more : "Nothing aboard yet"}
+      onPress={() => router.push("/offshore")}
+    />
   );
 }

@@ -1,5 +1,6 @@
-import { reminderChoices, remindOfFeedingPeriods } from "@/offline/reminders";
+import { remindOfFeedingPeriods } from "@/offline/reminders";
 import { mayRemindLate, openAlarmSettings, remindersState } from "@/services/reminders";
+import { reminderChoicesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
@@ -9,7 +10,7 @@ import { ToggleRow } from "@/ui/Toggle";
 import { openSettings } from "expo-linking";
 
 export function ReminderCard() {
-  const { feedingPeriods } = useStore(reminderChoices);
+  const { feedingPeriods } = useStore(reminderChoicesState);
   return (
     <Card title="Reminders">
       <Text variant="small" color="muted">

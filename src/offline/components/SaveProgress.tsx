@@ -1,10 +1,10 @@
-import type { Pack } from "@/offline/packs";
+import type { OfflinePack } from "@/offline/packs";
 import { savePack, useAttempt } from "@/offline/saving";
 import { Meter } from "@/ui/Meter";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 
-export function SaveProgress({ pack }: { pack: Pack }) {
+export function SaveProgress({ pack }: { pack: OfflinePack }) {
   const attempt = useAttempt(pack.id);
   if (attempt?.failure !== undefined) {
     return (

@@ -1,4 +1,4 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { useViewport } from "@/map/camera";
 import { saveArea } from "@/offline/saving";
 import { connectionState } from "@/services/connection";

@@ -6,10 +6,10 @@ import { useRecords } from "@/sync";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { sum } from "@core/math";
-import { formatRangeAndBearing } from "@core/navigationText";
-import { formatTripTime } from "@core/planner";
+import { formatRangeAndBearing } from "@core/format/navigation";
 import type { Trip } from "@core/records";
+import { formatTripTime } from "@core/trips/planner";
+import { sum } from "es-toolkit/math";
 import { router } from "expo-router";
 import { useMemo } from "react";
 

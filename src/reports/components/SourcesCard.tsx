@@ -2,9 +2,9 @@ import { Card, Divider } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
-import { unique } from "@core/collections";
 import type { DataOrigin, Report } from "@core/records";
 import { localTime } from "@core/time";
+import { uniq } from "es-toolkit/array";
 import { StyleSheet, View } from "react-native";
 
 /** "Aug 14, 06:00", since a report may be read seasons later. */
@@ -32,7 +32,7 @@ export function SourcesCard({ report, zone }: { report: Report; zone: string }) 
 
 /** A line for each time, with all the data that shares it. */
 function Times({ origins, zone }: { origins: DataOrigin[]; zone: string }) {
-  return unique(origins.map(({ time }) => time)).map((time) => {
+  return uniq(origins.map(({ time }) => time)).map((time) => {
     const subjects = origins
       .filter((origin) => origin.time === time)
       .map(({ subject }, index) => (index === 0 ? subject : subject.toLowerCase()));

@@ -2,9 +2,9 @@ import { showTrip } from "@/trips/shownTrip";
 import { Button } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { knownPort, tripTitle } from "@core/planner";
 import type { Trip } from "@core/records";
 import { formatDate } from "@core/time";
+import { knownPort, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import { View } from "react-native";
 

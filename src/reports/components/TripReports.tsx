@@ -1,14 +1,13 @@
-import { useEditions } from "@/reports/hooks/useEditions";
+import { useTripReports } from "@/reports/hooks/useTripReports";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { Button } from "@/ui/Button";
-import { knownPort } from "@core/planner";
 import type { Trip } from "@core/records";
-import { wasRetimedSince, withoutTurnCaution } from "@core/report/editions";
+import { knownPort } from "@core/trips/planner";
+import { wasRetimedSince, withoutTurnCaution } from "@core/trips/report/history";
 import { useState } from "react";
-import { EditionList } from "./EditionList";
-import { EditionNotice } from "./EditionNotice";
 import { NoReport, RewriteFailure } from "./Failures";
-import { RetimedNotice } from "./RetimedNotice";
+import { ReportHistory } from "./ReportHistory";
+import { ReportNotice, RetimedNotice } from "./ReportNotice";
 import { Sections } from "./Sections";
 import { SourcesCard } from "./SourcesCard";
 import { UpgradeBanner } from "./UpgradeBanner";
@@ -20,7 +19,7 @@ interface Props {
 }
 
 export function TripReports({ trip, scrollToTop }: Props) {
-  const { editions, canWrite, isWriting, failure, write } = useEditions(trip);
+  const { editions, canWrite, isWriting, failure, write } = useTripReports(trip);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const report = editions.find(({ id }) => id === chosenId) ?? editions.at(0);
   const zone = knownPort(trip.originPortId).timeZone;
@@ -54,7 +53,7 @@ export function TripReports({ trip, scrollToTop }: Props) {
         <RetimedNotice trip={trip} onWrite={isIdle && isLatest ? writeFresh : undefined} />
       )}
       {isIdle && !(isRetimed && isLatest) && (
-        <EditionNotice
+        <ReportNotice
           report={report}
           onShowLatest={isLatest ? undefined : () => choose(null)}
           onWrite={canWrite ? writeFresh : undefined}
@@ -64,7 +63,7 @@ export function TripReports({ trip, scrollToTop }: Props) {
       {!report.full && canWrite && <UpgradeBanner />}
       <SourcesCard report={report} zone={zone} />
       {editions.length > 1 && (
-        <EditionList editions={editions} shown={report} zone={zone} onChoose={choose} />
+        <ReportHistory editions={editions} shown={report} zone={zone} onChoose={choose} />
       )}
       {canWrite && (
         <Button

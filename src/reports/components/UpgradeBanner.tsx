@@ -1,4 +1,4 @@
-import { useIsPro } from "@/billing/entitlement";
+import { useIsPro } from "@/access/entitlement";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";

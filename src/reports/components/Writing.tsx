@@ -1,4 +1,4 @@
-import { useIsPro } from "@/billing/entitlement";
+import { useIsPro } from "@/access/entitlement";
 import { SECTION_IDS } from "@/reports/sections";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";

@@ -4,7 +4,7 @@ import { moveCorner, tapCorner, type ZoneDraft } from "@/saved/zoneDraft";
 import { DEFAULT_MARK_COLOR, useMarkColor } from "@/ui/markColors";
 import { RADIUS, themedStyles, TOUCH } from "@/ui/theme";
 import { boundsContain, centerOf, distanceNm } from "@core/geo";
-import type { Viewport } from "@core/viewport";
+import type { Viewport } from "@core/geo/viewport";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { zoneLook } from "./ZoneShapes";

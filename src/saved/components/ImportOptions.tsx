@@ -1,8 +1,8 @@
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { ToggleRow } from "@/ui/Toggle";
-import { counted } from "@core/counted";
 import type { Marks } from "@core/exchange";
+import { counted } from "@core/format/units";
 import { type ImportChoices, seemsToLackWest } from "@core/saved";
 import { useMemo } from "react";
 

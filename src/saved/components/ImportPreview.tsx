@@ -1,6 +1,6 @@
+import { showOnMap } from "@/map/camera";
 import { useImport } from "@/saved/hooks/useImport";
 import { explainImportError, type PickedFile } from "@/saved/importing";
-import { showOnMap } from "@/saved/navigation";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
@@ -8,7 +8,7 @@ import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
 import { Meter } from "@/ui/Meter";
 import { Notice } from "@/ui/Notice";
 import { closeSheet, Screen } from "@/ui/Screen";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import { type MarkIds, plannedIds, spotsOf } from "@core/saved";
 import { useState } from "react";
 import { ColorField } from "./ColorField";

@@ -1,5 +1,5 @@
-import { withAccount } from "@/account/signInGate";
-import { useImportFile } from "@/saved/hooks/useImportFile";
+import { withAccount } from "@/access/signInGate";
+import { useImportFile } from "@/saved/hooks/useImport";
 import { explainImportError } from "@/saved/importing";
 import { useAccount } from "@/services/session";
 import { Button } from "@/ui/Button";

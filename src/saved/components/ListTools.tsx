@@ -1,4 +1,4 @@
-import type { Origin } from "@/saved/hooks/useSavedList";
+import type { RangeOrigin } from "@/saved/hooks/useSavedList";
 import { KINDS } from "@/saved/kinds";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Icon } from "@/ui/Icon";
@@ -7,7 +7,7 @@ import { SearchField } from "@/ui/SearchField";
 import { Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import { ordersOf, type SavedKind, type SavedOrder } from "@core/saved";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,7 +17,7 @@ const ORDERS: Record<SavedOrder, string> = { newest: "Newest", name: "Name", nea
 interface Props {
   kind: SavedKind;
   count: number;
-  origin: Origin;
+  origin: RangeOrigin;
   search: string;
   onSearch(text: string): void;
   order: SavedOrder;

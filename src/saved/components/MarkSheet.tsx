@@ -4,7 +4,7 @@ import { KINDS } from "@/saved/kinds";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
 import { OtherTextCards } from "@/sync/components/OtherTextCards";
-import { RejectionNotice } from "@/sync/components/RejectionNotice";
+import { RejectionNotice } from "@/sync/components/SyncNotice";
 import { confirm } from "@/ui/Confirm";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";

@@ -6,8 +6,8 @@ import { whenOf } from "@/tracks/wording";
 import type { IconBadgeProps } from "@/ui/IconBadge";
 import { useMarkColor } from "@/ui/markColors";
 import { usePalette } from "@/ui/theme";
+import { formatPosition, formatRange, formatRangeAndBearing } from "@core/format/navigation";
 import { boundsAround, centerOf, type LatLon } from "@core/geo";
-import { formatPosition, formatRange, formatRangeAndBearing } from "@core/navigationText";
 import { formatArea, type SavedMark } from "@core/saved";
 import { memo } from "react";
 

@@ -1,4 +1,4 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
 import { useSavedList } from "@/saved/hooks/useSavedList";
 import { useSelection } from "@/saved/hooks/useSelection";
 import { KINDS } from "@/saved/kinds";
@@ -9,19 +9,19 @@ import { RecordingCard } from "@/tracks/components/RecordingCard";
 import { IconButton } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { EmptyState } from "@/ui/EmptyState";
-import { ListCell } from "@/ui/ListCell";
+import { ListCell } from "@/ui/List";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
 import { usePaging } from "@/ui/usePaging";
-import { keysOf } from "@core/collections";
 import { ordersOf, type SavedKind, type SavedOrder } from "@core/saved";
+import { keysOf } from "@core/util/collections";
 import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddButton } from "./AddButton";
-import { ExportButton } from "./ExportButton";
+import { ExportGpxButton } from "./ExportGpxButton";
 import { LastImportNotice } from "./LastImportNotice";
 import { ListTools } from "./ListTools";
 import { NothingSaved } from "./NothingSaved";
@@ -47,7 +47,7 @@ export function SavedTab() {
   const actions = (
     <>
       <IconButton kind="soft" icon="tray-arrow-down" label="Import" onPress={openImport} />
-      <ExportButton kind={kind} listed={marks} />
+      <ExportGpxButton kind={kind} listed={marks} />
       <IconButton
         kind="soft"
         icon="checkbox-multiple-marked-outline"

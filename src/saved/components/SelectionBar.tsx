@@ -6,7 +6,7 @@ import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/Confirm";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import type { SavedKind } from "@core/saved";
 import { useMutation } from "@tanstack/react-query";
 

@@ -1,11 +1,11 @@
 import { viewWith } from "@/map/framing";
-import { withOpacity } from "@/ui/color";
+import { withOpacity } from "@/ui/palettes";
 import { RADIUS, usePalette } from "@/ui/theme";
 import { outlinesIn } from "@core/chart/view";
-import { unique } from "@core/collections";
 import { boundsAround, type LatLon } from "@core/geo";
+import { latitudeAt, mercatorY, toScreen, type Viewport } from "@core/geo/viewport";
 import { linesIn } from "@core/tracks";
-import { latitudeAt, mercatorY, toScreen, type Viewport } from "@core/viewport";
+import { uniq } from "es-toolkit/array";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -57,7 +57,7 @@ function Drawing({ shape, points, color, view }: Props & { view: Viewport }) {
     path(outlines.filter(({ fathoms }) => (fathoms === null) === isLand).map((one) => one.points));
   // A line of no length, with round ends, is a dot.
   function dots(at: readonly LatLon[], ink: string, size: number) {
-    const d = unique(at.map((point) => `M${spot(point, 0)}h0.01`)).join("");
+    const d = uniq(at.map((point) => `M${spot(point, 0)}h0.01`)).join("");
     return [halo, ink].map((stroke, index) => (
       <Path
         key={index}

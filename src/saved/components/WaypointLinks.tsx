@@ -1,6 +1,5 @@
-import { moveState } from "@/map/camera";
+import { moveState, showOnMap } from "@/map/camera";
 import { viewWith } from "@/map/framing";
-import { showOnMap } from "@/saved/navigation";
 import { selectPoint } from "@/scoring/selectedPoint";
 import { useRecords } from "@/sync";
 import { ListRow } from "@/ui/ListRow";

@@ -11,9 +11,9 @@ import { useMarkColor } from "@/ui/markColors";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles } from "@/ui/theme";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
+import { type Viewport, zoomOf } from "@core/geo/viewport";
 import { chartName, type WaypointGroup, waypointsIn } from "@core/saved";
-import { type Viewport, zoomOf } from "@core/viewport";
 import { memo, useMemo } from "react";
 import { View } from "react-native";
 

@@ -1,6 +1,6 @@
 import { PositionField } from "@/chart/components/PositionField";
-import { useVantage } from "@/chart/vantage";
 import { closePanel } from "@/map/panels";
+import { useVantage } from "@/preferences/vantage";
 import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { currentTime } from "@/services";
 import { createRecord, readRecords, type Stored, updateRecord } from "@/sync";
@@ -10,8 +10,8 @@ import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
 import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { showToast } from "@/ui/Toast";
+import { formatPosition } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
-import { formatPosition } from "@core/navigationText";
 import { nextName, waypointFormSchema } from "@core/saved";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";

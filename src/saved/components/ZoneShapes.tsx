@@ -3,12 +3,12 @@ import { MapPolygon } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { openMark } from "@/saved/navigation";
 import { useRecords } from "@/sync";
-import { withOpacity } from "@/ui/color";
 import { useMarkColor } from "@/ui/markColors";
+import { withOpacity } from "@/ui/palettes";
 import { type Bounds, centerOf } from "@core/geo";
+import type { Viewport } from "@core/geo/viewport";
 import type { Zone } from "@core/records";
 import { chartName, zonesIn } from "@core/saved";
-import type { Viewport } from "@core/viewport";
 import { memo, useMemo } from "react";
 
 /** Light enough to read the water through. */

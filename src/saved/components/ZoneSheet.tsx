@@ -1,5 +1,5 @@
+import { showOnMap } from "@/map/camera";
 import { useMarkForm } from "@/saved/hooks/useMarkForm";
-import { showOnMap } from "@/saved/navigation";
 import { drawZone } from "@/saved/zoneDraft";
 import { type Stored, updateRecord } from "@/sync";
 import { Card } from "@/ui/Card";

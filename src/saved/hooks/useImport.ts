@@ -1,15 +1,16 @@
-import { type PickedFile, planFor, savePlan } from "@/saved/importing";
+import { type PickedFile, pickFile, planFor, savePlan } from "@/saved/importing";
 import { rememberImport, undoImport } from "@/saved/importUndo";
+import { readOpenedFile, useOpenedUri } from "@/saved/openedFile";
 import { confirm } from "@/ui/Confirm";
 import { type ImportChoices, plannedIds } from "@core/saved";
 import { keepPreviousData, useIsMutating, useMutation, useQuery } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useId, useRef, useState } from "react";
+import { useEffect, useId, useRef, useState } from "react";
 
 const SAVING_KEY = ["saveImport"];
 
-export function useIsImporting(): boolean {
+function useIsImporting(): boolean {
   return useIsMutating({ mutationKey: SAVING_KEY }) > 0;
 }
 
@@ -63,4 +64,17 @@ export function useImport({ name, marks }: PickedFile, choices: ImportChoices) {
   });
 
   return { planning, saving, undoing, share };
+}
+
+/** The Import sheet's file: one that the user chooses, or one that another app opened in Blueseam. */
+export function useImportFile() {
+  const [openedUri, isImporting] = [useOpenedUri(), useIsImporting()];
+  const { mutate, reset, data, error, isPending } = useMutation({
+    mutationFn: (uri: string | null) => (uri ? readOpenedFile(uri) : pickFile()),
+    gcTime: 0,
+  });
+  useEffect(() => {
+    if (openedUri && !isImporting) mutate(openedUri);
+  }, [openedUri, isImporting, mutate]);
+  return { file: data, error, isReading: isPending, choose: () => mutate(null), clear: reset };
 }

@@ -1,4 +1,4 @@
-import { useVantage } from "@/chart/vantage";
+import { useVantage } from "@/preferences/vantage";
 import { useRecords } from "@/sync";
 import { distanceNm, type LatLon } from "@core/geo";
 import {
@@ -17,13 +17,13 @@ const LEAST_MOVE_NM = 0.1;
 const TYPING_PAUSE_MS = 200;
 const NOWHERE = { lat: 0, lon: 0 };
 
-export interface Origin extends LatLon {
+export interface RangeOrigin extends LatLon {
   name: string;
 }
 
-function useOrigin(): Origin {
+function useOrigin(): RangeOrigin {
   const [latest, isFocused] = [useVantage(), useIsFocused()];
-  const [origin, setOrigin] = useState<Origin>(latest);
+  const [origin, setOrigin] = useState<RangeOrigin>(latest);
   const hasMoved = origin.name !== latest.name || distanceNm(origin, latest) > LEAST_MOVE_NM;
   if (hasMoved && isFocused) setOrigin(latest);
   return origin;

@@ -1,12 +1,12 @@
-import { useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
 import { formatBreakDistance } from "@/scoring/readings";
 import { Meter } from "@/ui/Meter";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
-import type { FactorScore } from "@core/fishScore";
+import { formatMeasure, type Quantity, type Units } from "@core/format/units";
+import type { FactorScore } from "@core/scoring/fishScore";
 import type { FactorId, Species } from "@core/species";
-import { formatMeasure, type Quantity, type Units } from "@core/units";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 type Format = (value: number | null, units: Units) => string;

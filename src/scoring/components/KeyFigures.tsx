@@ -1,11 +1,11 @@
-import { useUnits } from "@/account/preferences";
 import { waveFigure, windFigure } from "@/conditions/figures";
-import { useSurfaceField } from "@/layers/settings";
+import { useSurfaceField } from "@/ocean/layerSettings";
+import { useUnits } from "@/preferences";
 import type { PointSamples } from "@/scoring/readings";
 import { Figure } from "@/ui/Figure";
 import { Row } from "@/ui/Row";
-import { LAYERS } from "@core/layers";
-import { measure } from "@core/units";
+import { measure } from "@core/format/units";
+import { LAYERS } from "@core/ocean/layers";
 
 /** For those who do not see these two in the factor breakdown. */
 export function WaterFigures({ samples }: { samples: PointSamples }) {

@@ -1,7 +1,7 @@
 import { MapStatus } from "@/map/components/MapStatus";
 import { useOpenPanel } from "@/map/panels";
 import { useStatuses } from "@/map/statuses";
-import { pointHistory } from "@/scoring/selectedPoint";
+import { pointHintState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +9,7 @@ const NAME = "Tip";
 
 /** Teaches the one gesture that no button shows, until it has been used once. */
 export function LongPressHint() {
-  const { hasOpened } = useStore(pointHistory);
+  const { hasOpened } = useStore(pointHintState);
   const hasCompany = useStatuses().all.some(({ name }) => name !== NAME);
   const hasPanel = useOpenPanel() !== null;
   if (hasOpened || hasCompany || hasPanel) return null;

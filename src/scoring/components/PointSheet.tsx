@@ -1,10 +1,10 @@
-import { useVantage } from "@/chart/vantage";
 import { MapPanel } from "@/map/components/MapPanel";
+import { useVantage } from "@/preferences/vantage";
 import { POINT_PANEL, useSelectedPoint } from "@/scoring/selectedPoint";
 import { EmptyState } from "@/ui/EmptyState";
 import { isAtSea } from "@core/chart";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
-import { formatPosition, formatRangeAndBearing } from "@core/navigationText";
 import type { ReactNode } from "react";
 import { SeaPoint } from "./SeaPoint";
 

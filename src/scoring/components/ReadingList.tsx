@@ -1,11 +1,11 @@
-import { useUnits } from "@/account/preferences";
-import { useIsPro } from "@/billing/entitlement";
+import { useIsPro } from "@/access/entitlement";
+import { useUnits } from "@/preferences";
 import { formatOrigin, type PointSamples, readingsOf } from "@/scoring/readings";
 import { useNow } from "@/services/useNow";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { LAYERS } from "@core/layers";
+import { LAYERS } from "@core/ocean/layers";
 import { router } from "expo-router";
 import { View } from "react-native";
 

@@ -1,6 +1,6 @@
-import { useSurfaceField } from "@/layers/settings";
+import { useSurfaceField } from "@/ocean/layerSettings";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { type Outlook, scoreAt } from "@/scoring/outlook";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
 import { headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";

@@ -1,8 +1,8 @@
 import { colorOf } from "@/scoring/verdict";
 import { Text } from "@/ui/Text";
 import { usePalette } from "@/ui/theme";
-import type { ScoreSummary } from "@core/fishScore";
-import { MISSING } from "@core/units";
+import { MISSING } from "@core/format/units";
+import type { ScoreSummary } from "@core/scoring/fishScore";
 import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 

@@ -1,7 +1,7 @@
-import { useIsPro } from "@/billing/entitlement";
-import { useMapTime } from "@/layers/timeline";
+import { useIsPro } from "@/access/entitlement";
+import { useMapTime } from "@/ocean/timeline";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useOutlook, usePointSamples } from "@/scoring/hooks/usePointData";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
 import { explainError } from "@/services/api";
 import { Divider } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";

@@ -1,4 +1,4 @@
-import { chooseSpecies, useTargetSpecies } from "@/scoring/targetSpecies";
+import { chooseSpecies, useTargetSpecies } from "@/preferences/targetSpecies";
 import { Button } from "@/ui/Button";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { layout } from "@/ui/Row";

@@ -1,21 +1,21 @@
-import { useIsPro } from "@/billing/entitlement";
+import { useIsPro } from "@/access/entitlement";
 import { slowTick } from "@/layers/scene";
-import { useSurfaceField } from "@/layers/settings";
 import { useOceanRevision } from "@/ocean";
+import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState, waterVersionsOf } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { type Outlook, readOutlook, scoreAt } from "@/scoring/outlook";
 import { POINT_FIELDS } from "@/scoring/readings";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
 import { callApi } from "@/services/api";
 import { skipBackoff, useIsFailing, watchRetries } from "@/services/backoff";
 import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { getScores } from "@core/api/scoring";
-import { tabulate } from "@core/collections";
 import { boundsAround, type LatLon } from "@core/geo";
-import { openSampler } from "@core/sampling";
+import { openSampler } from "@core/ocean/sampling";
+import { tabulate } from "@core/util/collections";
 import { hashKey, keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 

@@ -1,8 +1,10 @@
-import type { BackgroundLocationService } from "@/services/backgroundLocation";
-import { log } from "@/services/log";
+import type { BackgroundLocationService } from "@/services/location";
+import { createLog } from "@/services/log";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { toFix } from "./location";
+
+const log = createLog("services/device/backgroundLocation");
 
 /** The system remembers this name between launches and versions. */
 const TASK = "blueseam-track";

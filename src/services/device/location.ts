@@ -1,7 +1,9 @@
 import type { Fix, LocationService } from "@/services/location";
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
+
+const log = createLog("services/device/location");
 
 const IS_ANDROID = Platform.OS === "android";
 /** A vaguer fix comes from a cell tower or from "approximate location", and can be miles off. */

@@ -1,5 +1,5 @@
 import type { StoreAnswer, StoreBilling, StoreOrder, StorePurchase } from "@/services/storeBilling";
-import { PLANS, PRODUCT_IDS } from "@core/plans";
+import { PLANS, PRODUCT_IDS } from "@core/account/plans";
 import Constants from "expo-constants";
 import * as Iap from "expo-iap";
 import { Platform } from "react-native";

@@ -1,5 +1,5 @@
 import type { StoreOffer } from "@/services/storeBilling";
-import { type Plan, PRODUCT_IDS } from "@core/plans";
+import { type BillingPeriod, PRODUCT_IDS } from "@core/account/plans";
 import {
   fetchProducts,
   isEligibleForIntroOfferIOS,
@@ -14,13 +14,16 @@ interface Listing extends StoreOffer {
 }
 
 /** Null if the store does not sell this plan here. */
-export async function fetchListing(plan: Plan): Promise<Listing | null> {
+export async function fetchListing(plan: BillingPeriod): Promise<Listing | null> {
   const [product] = (await fetchProducts({ skus: [PRODUCT_IDS[plan]], type: "subs" })) ?? [];
   if (product?.type !== "subs") return null;
   return product.platform === "ios" ? appleListing(plan, product) : googleListing(plan, product);
 }
 
-async function appleListing(plan: Plan, product: ProductSubscriptionIOS): Promise<Listing> {
+async function appleListing(
+  plan: BillingPeriod,
+  product: ProductSubscriptionIOS,
+): Promise<Listing> {
   const { displayPrice, price, subscriptionGroupIdIOS: group } = product;
   const offersTrial = product.introductoryPricePaymentModeIOS === "free-trial";
   const hasTrial = offersTrial && group ? await isEligibleForIntroOfferIOS(group) : false;
@@ -30,7 +33,7 @@ async function appleListing(plan: Plan, product: ProductSubscriptionIOS): Promis
 const phasesOf = (offer: SubscriptionOffer) => offer.pricingPhasesAndroid?.pricingPhaseList ?? [];
 
 // Google lists only the offers that this buyer may take. The base plan is the one with one phase.
-function googleListing(plan: Plan, product: ProductSubscriptionAndroid): Listing | null {
+function googleListing(plan: BillingPeriod, product: ProductSubscriptionAndroid): Listing | null {
   const offers = product.subscriptionOffers;
   const base = offers.find((offer) => phasesOf(offer).length === 1);
   const trial = offers.find((offer) => phasesOf(offer)[0]?.priceAmountMicros === "0");

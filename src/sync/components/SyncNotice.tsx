@@ -3,7 +3,8 @@ import { useIsOnline } from "@/services/connection";
 import { retryRejected, syncNow, useSyncTrouble, useUnsyncedCount } from "@/sync";
 import { Notice } from "@/ui/Notice";
 import { showToast } from "@/ui/Toast";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
+import type { SyncMarks } from "@core/sync";
 
 const tryAgain = (retry: () => Promise<void>) => ({
   label: "Try again",
@@ -42,6 +43,16 @@ export function SyncNotice() {
   return (
     <Notice tone="caution" lead={`${counted(unreadableCount, "record")} could not be read.`}>
       Nothing has been erased. Updating Blueseam may help.
+    </Notice>
+  );
+}
+
+/** Says why the server refused a record, if it did. */
+export function RejectionNotice({ record: { rejection } }: { record: SyncMarks }) {
+  if (rejection === undefined) return null;
+  return (
+    <Notice tone="error" lead="Saved only on this phone.">
+      {rejection}
     </Notice>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
-import { formatRange } from "@core/navigationText";
+import { formatRange } from "@core/format/navigation";
 import { formatAge, formatDuration, MINUTE_MS } from "@core/time";
 import { openSettings } from "expo-linking";
 

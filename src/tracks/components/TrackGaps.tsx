@@ -1,6 +1,6 @@
 import { useTrackChunkCounts } from "@/sync";
 import { Notice } from "@/ui/Notice";
-import { counted } from "@core/counted";
+import { counted } from "@core/format/units";
 import type { Track, TrackPoint } from "@core/records";
 import { isPartial, segmentsOf } from "@core/tracks";
 import { memo } from "react";

@@ -3,7 +3,7 @@ import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useTrackPoints } from "@/tracks/hooks/useTrackPoints";
 import { useShownTracks } from "@/tracks/shownTracks";
-import { withOpacity } from "@/ui/color";
+import { withOpacity } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
 import type { Track } from "@core/records";
 import { linesIn } from "@core/tracks";

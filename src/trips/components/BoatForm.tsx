@@ -1,7 +1,7 @@
-import { useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
+import { saveBoat } from "@/preferences/boat";
 import { readStore } from "@/services/useStore";
 import { saveFailure } from "@/sync";
-import { saveBoat } from "@/trips/boat";
 import { BOAT_FIGURES, boatText, boatTextSchema, symbolOf } from "@/trips/boatForm";
 import { conversation } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
@@ -13,7 +13,7 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { useDiscardGuard } from "@/ui/useDiscardGuard";
-import { type Boat, MAX_BOAT_NAME_LENGTH } from "@core/boat";
+import { type Boat, MAX_BOAT_NAME_LENGTH } from "@core/records/boat";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 
 export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {

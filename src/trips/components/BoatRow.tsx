@@ -1,8 +1,8 @@
-import { useUnits } from "@/account/preferences";
-import { withAccount } from "@/account/signInGate";
-import { SIGN_IN_FOR_BOAT, useBoat } from "@/trips/boat";
+import { withAccount } from "@/access/signInGate";
+import { useUnits } from "@/preferences";
+import { SIGN_IN_FOR_BOAT, useBoat } from "@/preferences/boat";
 import { ListRow } from "@/ui/ListRow";
-import { formatMeasure } from "@core/units";
+import { formatMeasure } from "@core/format/units";
 import { router } from "expo-router";
 
 export function BoatRow() {

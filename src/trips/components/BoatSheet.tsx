@@ -1,6 +1,6 @@
-import { withAccount } from "@/account/signInGate";
+import { withAccount } from "@/access/signInGate";
+import { SIGN_IN_FOR_BOAT, useBoat } from "@/preferences/boat";
 import { useAccount } from "@/services/session";
-import { SIGN_IN_FOR_BOAT, useBoat } from "@/trips/boat";
 import { EmptyState, Loading } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { BoatForm } from "./BoatForm";

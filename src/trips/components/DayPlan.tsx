@@ -1,12 +1,12 @@
-import { useUnits } from "@/account/preferences";
+import { useUnits } from "@/preferences";
 import { Card, Divider } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, usePalette } from "@/ui/theme";
-import { formatHours, hasBar, knownPort } from "@core/planner";
+import { formatMeasure, MISSING, type Quantity } from "@core/format/units";
 import type { Run, Trip } from "@core/records";
 import { formatClock, formatSpan } from "@core/time";
-import { formatMeasure, MISSING, type Quantity } from "@core/units";
+import { formatHours, hasBar, knownPort } from "@core/trips/planner";
 import { View } from "react-native";
 
 /** The day to scale, and what each run will meet. */

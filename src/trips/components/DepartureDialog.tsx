@@ -3,8 +3,8 @@ import { Divider } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";
 import type { Port } from "@core/chart";
-import { earliestDeparture, forecastDays, usableLight } from "@core/planner";
 import { formatClock, hoursIn, localDay, localTime } from "@core/time";
+import { earliestDeparture, forecastDays, usableLight } from "@core/trips/planner";
 import { useState } from "react";
 
 interface Props {

@@ -3,9 +3,9 @@ import type { Choice } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
 import { GROUNDS, type Port } from "@core/chart";
-import { formatRangeAndBearing } from "@core/navigationText";
-import { MAX_RANGE_NM, namesOf, type Place, plainName } from "@core/planner";
-import { flatDistanceNm } from "@core/routing";
+import { formatRangeAndBearing } from "@core/format/navigation";
+import { MAX_RANGE_NM, type NamedPlace, namesOf, plainName } from "@core/trips/planner";
+import { flatDistanceNm } from "@core/trips/routing";
 import { useMemo, useState } from "react";
 
 export const BEST_WATER = "Best water in range";
@@ -13,8 +13,8 @@ const MOST_SHOWN = 40;
 
 interface Props {
   port: Port;
-  value: Place | null;
-  onChoose(place: Place | null): void;
+  value: NamedPlace | null;
+  onChoose(place: NamedPlace | null): void;
   onClose(): void;
 }
 
@@ -35,7 +35,7 @@ export function GroundsDialog({ port, value, ...handlers }: Props) {
   const places = inRange
     .filter(({ names }) => names.some((name) => name.includes(wanted)))
     .slice(0, MOST_SHOWN)
-    .map(({ spot }): Choice<Place | null> => {
+    .map(({ spot }): Choice<NamedPlace | null> => {
       const { name, lat, lon } = spot;
       return {
         value: value?.lat === lat && value.lon === lon ? value : { name, lat, lon },

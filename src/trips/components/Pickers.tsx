@@ -8,6 +8,7 @@ import type { IconName } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { SPACE } from "@/ui/theme";
+import { formatDayAndClock } from "@core/time";
 import {
   describeRange,
   knownPort,
@@ -16,8 +17,7 @@ import {
   speciesList,
   type TripRequest,
   withPort,
-} from "@core/planner";
-import { formatDayAndClock } from "@core/time";
+} from "@core/trips/planner";
 import { useState } from "react";
 import { BoatRow } from "./BoatRow";
 import { DepartureDialog } from "./DepartureDialog";

@@ -6,7 +6,7 @@ import { Button, IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
-import { knownPort } from "@core/planner";
+import { knownPort } from "@core/trips/planner";
 import { useRef } from "react";
 import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
 import { Bubble } from "./Bubble";

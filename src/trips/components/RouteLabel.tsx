@@ -4,10 +4,10 @@ import { STACKING } from "@/map/stacking";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
-import { NOT_FOR_NAVIGATION } from "@core/planner";
+import { type ScreenPoint, toScreen, type Viewport } from "@core/geo/viewport";
 import type { Trip } from "@core/records";
-import { pointsAlong } from "@core/routing";
-import { type ScreenPoint, toScreen, type Viewport } from "@core/viewport";
+import { NOT_FOR_NAVIGATION } from "@core/trips/planner";
+import { pointsAlong } from "@core/trips/routing";
 import { useMemo } from "react";
 import { View } from "react-native";
 

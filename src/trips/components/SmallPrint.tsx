@@ -1,12 +1,14 @@
-import { SHORT_DISCLAIMER } from "@/account/disclaimer";
-import { log } from "@/services/log";
+import { SHORT_DISCLAIMER } from "@/access/disclaimer";
+import { createLog } from "@/services/log";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
-import { knownPort } from "@core/planner";
 import type { Trip } from "@core/records";
 import { SPECIES } from "@core/species";
+import { knownPort } from "@core/trips/planner";
 import { openURL } from "expo-linking";
 import { StyleSheet, View } from "react-native";
+
+const log = createLog("trips/SmallPrint");
 
 /** For every coast that has ocean data. */
 const RULES: Partial<Record<string, { name: string; url: string }>> = {

@@ -4,8 +4,8 @@ import { Icon } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
-import { MAX_TRIP_SPECIES } from "@core/planner";
 import { SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
+import { MAX_TRIP_SPECIES } from "@core/trips/planner";
 import { useState } from "react";
 
 interface Props {

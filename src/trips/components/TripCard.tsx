@@ -1,14 +1,20 @@
-import { useUnits } from "@/account/preferences";
 import { CautionList } from "@/conditions/components/CautionList";
+import { useUnits } from "@/preferences";
 import { Card } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
 import { type Action, Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { describeTurn, formatHours, knownPort, lastCheckedAt, speciesList } from "@core/planner";
+import { measure } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
-import { measure } from "@core/units";
+import {
+  describeTurn,
+  formatHours,
+  knownPort,
+  lastCheckedAt,
+  speciesList,
+} from "@core/trips/planner";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StopList } from "./StopList";

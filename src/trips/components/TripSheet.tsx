@@ -1,21 +1,24 @@
+import { explainError } from "@/services/api";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
+import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
+import { ListRow } from "@/ui/ListRow";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { knownPort, tripTitle } from "@core/planner";
+import { showToast } from "@/ui/Toast";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDate } from "@core/time";
+import { knownPort, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { BoatRow } from "./BoatRow";
 import { DayPlan } from "./DayPlan";
 import { SmallPrint } from "./SmallPrint";
-import { TripActions } from "./TripActions";
 import { TripCard } from "./TripCard";
 
 interface Props {
@@ -82,5 +85,24 @@ function Details({ trip }: { trip: Trip }) {
       <TripActions trip={trip} />
       <SmallPrint trip={trip} />
     </>
+  );
+}
+
+function TripActions({ trip }: { trip: Trip }) {
+  const runs = (action: (trip: Trip) => Promise<void>) => ({
+    trailing: null,
+    onPress: () => action(trip).catch((error) => showToast(explainError(error))),
+  });
+  return (
+    <ListCard>
+      <ListRow icon="export-variant" title="Export as GPX" {...runs(exportGpx)} />
+      {trip.status !== "completed" && (
+        <>
+          <ListRow icon="lifebuoy" title="Share float plan" {...runs(shareFloatPlan)} />
+          <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
+        </>
+      )}
+      <ListRow icon="delete-outline" title="Delete" color="danger" {...runs(askToDelete)} />
+    </ListCard>
   );
 }

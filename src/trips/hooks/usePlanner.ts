@@ -1,10 +1,10 @@
-import { useHomePort } from "@/chart/ports";
-import { useSurfaceField } from "@/layers/settings";
-import { useTargetSpecies } from "@/scoring/targetSpecies";
+import { useSurfaceField } from "@/ocean/layerSettings";
+import { useHomePort } from "@/preferences/ports";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useStore } from "@/services/useStore";
+import { sendMessage, sendRequest } from "@/trips/chatActions";
 import { conversation } from "@/trips/conversation";
-import { sendMessage, sendRequest } from "@/trips/exchange";
-import { openRequest, type TripRequest } from "@core/planner";
+import { openRequest, type TripRequest } from "@core/trips/planner";
 
 /** The request as it stands, and the two ways to ask for a plan. */
 export function usePlanner() {

@@ -1,20 +1,20 @@
-import { solunarPeriods } from "@core/almanac";
-import { scoreWater } from "@core/fishScore";
+import { solunarPeriods } from "@core/conditions/almanac";
 import { bearingTo, distanceNm, travel } from "@core/geo";
+import { blankSnapshot } from "@core/logbook/snapshot";
+import { openSampler } from "@core/ocean/sampling";
 import {
   createGridOpener,
-  fieldSubject,
-  heatmapSubject,
-  matchSubject,
-  openPicture,
+  fieldRenderer,
+  heatmapRenderer,
+  matchRenderer,
+  prepareImage,
   rasterView,
-} from "@core/raster";
-import { openSampler } from "@core/sampling";
-import { blankSnapshot } from "@core/snapshot";
+} from "@core/render/raster";
+import { scoreWater } from "@core/scoring/fishScore";
+import { waterSimilarity } from "@core/scoring/waterMatch";
 import { SPECIES } from "@core/species";
 import { viewOf } from "@core/sync/entry";
 import { DAY_MS, HOUR_MS } from "@core/time";
-import { waterSimilarity } from "@core/waterMatch";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 
 const SPOT = { lat: 46.9, lon: -124.8 };
@@ -58,7 +58,7 @@ export async function run() {
   const { sample } = await openSampler(ocean, { fields, area: TEST_BOUNDS, span, now: NOW });
 
   const ramp = ["#0000ff", "#ff0000"];
-  const draw = await openPicture(
+  const draw = await prepareImage(
     createGridOpener(1e6),
     {
       ocean,
@@ -67,9 +67,9 @@ export async function run() {
       isOffline: false,
     },
     [
-      fieldSubject({ field: "sst" }, ramp, (inView) => inView),
-      heatmapSubject({ species: SPECIES.albacore, surface: "sst", time }, ramp),
-      matchSubject({ vector: WATER, surface: "sst", time }, ramp),
+      fieldRenderer({ field: "sst" }, ramp, (inView) => inView),
+      heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time }, ramp),
+      matchRenderer({ vector: WATER, surface: "sst", time }, ramp),
     ].map((subject) => ({ subject, opacity: 0.5 })),
     { brightness: 1, gap: "#cccccc", gapHatch: "#888888" },
   );

@@ -1,3 +1,4 @@
+import { DEFAULT_UNITS } from "@core/format/units";
 import {
   catchDetailsSchema,
   catchTexts,
@@ -6,7 +7,6 @@ import {
   timeAndPlaceTexts,
 } from "@core/logbook";
 import { HOUR_MS } from "@core/time";
-import { DEFAULT_UNITS } from "@core/units";
 import { catchOf, MORNING, SPOT } from "@tests/support/memorySync";
 
 const METRIC = { system: "metric", depth: "meters", temperature: "celsius" } as const;

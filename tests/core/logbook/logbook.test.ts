@@ -1,3 +1,4 @@
+import { DEFAULT_UNITS } from "@core/format/units";
 import { travel } from "@core/geo";
 import {
   catchEntry,
@@ -13,7 +14,6 @@ import {
   whatWorked,
 } from "@core/logbook";
 import { PACIFIC_ZONE } from "@core/time";
-import { DEFAULT_UNITS } from "@core/units";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { parse } from "papaparse";
 

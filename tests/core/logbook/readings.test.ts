@@ -1,6 +1,6 @@
+import { DEFAULT_UNITS } from "@core/format/units";
 import { catchEntry, describeSnapshot, logbookCsv } from "@core/logbook";
 import { HOUR_MS } from "@core/time";
-import { DEFAULT_UNITS } from "@core/units";
 import { catchOf, momentOf, MORNING } from "@tests/support/memorySync";
 import { parse } from "papaparse";
 

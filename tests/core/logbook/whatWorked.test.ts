@@ -1,5 +1,5 @@
+import { DEFAULT_UNITS } from "@core/format/units";
 import { caughtSpecies, whatWorked } from "@core/logbook";
-import { DEFAULT_UNITS } from "@core/units";
 import { catchOf, momentOf, MORNING } from "@tests/support/memorySync";
 
 const caught = (fields, readings): any => catchOf({ ...momentOf(MORNING, readings), ...fields });

@@ -1,6 +1,6 @@
 import { type Marks, readMarks, writeGpx } from "@core/exchange";
 import { planImport, plannedIds, saveImport } from "@core/saved";
-import { pointsOf } from "@core/sync";
+import { loadTrackPoints } from "@core/sync";
 import { freshDevice, holdingsOf, NO_CHOICES } from "@tests/support/importing";
 import { launchOn, memoryServer, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 
@@ -59,7 +59,9 @@ test("an import that stops at any step is completed by the next", async () => {
     const app = launchOn(device);
     await importInto(app, FILE);
     expect([app.list("waypoints").length, app.list("zones").length]).toEqual([250, 1]);
-    const tracks = await Promise.all(app.list("tracks").map(({ id }) => pointsOf(app.replica, id)));
+    const tracks = await Promise.all(
+      app.list("tracks").map(({ id }) => loadTrackPoints(app.replica, id)),
+    );
     expect(tracks.map((points) => [points.length, points[1].lon, points[599].lon])).toEqual([
       [600, -124.999, -124.401],
       [600, -125.001, -125.599],
@@ -172,7 +174,9 @@ test("importing again as west moves the marks that were saved as east, with thei
 const KINDS = ["waypoints", "zones", "tracks"] as const;
 const countsIn = (app) => KINDS.map((kind) => app.list(kind).length);
 const pointCountsIn = (app) =>
-  Promise.all(app.list("tracks").map(async ({ id }) => (await pointsOf(app.replica, id)).length));
+  Promise.all(
+    app.list("tracks").map(async ({ id }) => (await loadTrackPoints(app.replica, id)).length),
+  );
 
 test("two phones that import one file before syncing end with one copy, and keep their edits", async () => {
   const { send } = memoryServer();
@@ -252,7 +256,7 @@ test("a track keeps its breaks and its times, and is given none that it lacks", 
     undefined,
   ]);
   expect(second).toMatchObject({ isUntimed: true, distanceNm: expect.closeTo(12, 1) });
-  expect((await pointsOf(app.replica, second.id)).map(({ t }) => t)).toEqual([
+  expect((await loadTrackPoints(app.replica, second.id)).map(({ t }) => t)).toEqual([
     null,
     null,
     null,

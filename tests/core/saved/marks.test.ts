@@ -1,4 +1,3 @@
-import { sum } from "@core/math";
 import {
   crossesItself,
   formatArea,
@@ -10,6 +9,7 @@ import {
   withCornerInserted,
   zonesIn,
 } from "@core/saved";
+import { sum } from "es-toolkit/math";
 
 const VIEW = {
   bounds: { south: 46, west: -125, north: 47.5, east: -124 },

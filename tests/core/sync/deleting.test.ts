@@ -1,5 +1,5 @@
 import { MAX_CHANGES } from "@core/api/sync";
-import { countChunks, pointsOf } from "@core/sync";
+import { countChunks, loadTrackPoints } from "@core/sync";
 import { launchOn, memoryServer, SPOT, UID, waypointOf } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
 import { loseRequest, newDevice, TRACK, twoDevices } from "./devices";
@@ -68,7 +68,7 @@ describe("ids that the caller supplies", () => {
     await recordTrack(phone, 2);
     await syncBoth();
     expect(chunksOn(server)).toHaveLength(2);
-    expect(await pointsOf(tablet.replica, TRACK_ID)).toHaveLength(2);
+    expect(await loadTrackPoints(tablet.replica, TRACK_ID)).toHaveLength(2);
   });
 });
 
@@ -135,13 +135,15 @@ describe("a track's chunks", () => {
     const { server, device, phone } = await twoDevices();
     await recordTrack(phone, 3);
     await phone.sync(server.send);
-    const path = `${phone.replica.shelf.folderOf(`${TRACK_ID}_1`)}/points.json`;
+    const path = `${phone.replica.recordStorage.folderOf(`${TRACK_ID}_1`)}/points.json`;
     await device.files.write(path, Buffer.from("damaged"));
-    expect(await pointsOf(phone.replica, TRACK_ID)).toHaveLength(2);
+    expect(await loadTrackPoints(phone.replica, TRACK_ID)).toHaveLength(2);
     expect(countChunks(phone.replica, TRACK_ID)).toEqual({ intact: 2, damaged: 1 });
 
     await phone.sync(server.send);
-    expect(await pointsOf(phone.replica, TRACK_ID)).toEqual([0, 1, 2].map((t) => ({ ...SPOT, t })));
+    expect(await loadTrackPoints(phone.replica, TRACK_ID)).toEqual(
+      [0, 1, 2].map((t) => ({ ...SPOT, t })),
+    );
     expect(countChunks(phone.replica, TRACK_ID)).toEqual({ intact: 3, damaged: 0 });
   });
 });

@@ -1,9 +1,9 @@
-import { entitlementSchema, tierAt } from "@core/entitlement";
-import { pointsOf } from "@core/sync";
+import { entitlementSchema, tierAt } from "@core/account/entitlement";
+import { userSchema } from "@core/account/user";
+import { loadTrackPoints } from "@core/sync";
 import { readJournal } from "@core/tracks/journal";
-import { userSchema } from "@core/user";
+import { headSchema } from "@functions/records/accountRecords";
 import { fromDocument } from "@functions/records/documents";
-import { headSchema } from "@functions/records/ledger";
 import written from "@tests/fixtures/format-1.json";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { launchOn, memoryServer, memoryStorage, MORNING, SPOT } from "@tests/support/memorySync";
@@ -19,7 +19,7 @@ test("a store in format 1 opens, and its queued changes reach another device", a
       fromDocument(kind as any, { id, data: () => JSON.parse(text) } as any),
     );
   }
-  await server.ledger.transact(async ({ write }) => write(headSchema.parse(written.head), []));
+  await server.account.transact(async ({ write }) => write(headSchema.parse(written.head), []));
   const [old, fresh] = [written, { storage: {}, files: {} }].map(({ storage, files }) =>
     launchOn({
       storage: memoryStorage(new Map(Object.entries(storage))),
@@ -40,7 +40,7 @@ test("a store in format 1 opens, and its queued changes reach another device", a
     expect(app.list("zones")).toMatchObject([{ name: "Flats" }]);
     expect(app.list("trips")).toMatchObject([{ status: "charted", originPortId: "westport-wa" }]);
     expect(app.list("reports")).toMatchObject([{ tripId: app.list("trips")[0].id, full: true }]);
-    expect(await pointsOf(app.replica, app.list("tracks")[0].id)).toEqual([
+    expect(await loadTrackPoints(app.replica, app.list("tracks")[0].id)).toEqual([
       { ...SPOT, t: MORNING },
     ]);
   }

@@ -1,4 +1,4 @@
-import { pointsOf } from "@core/sync";
+import { loadTrackPoints } from "@core/sync";
 import { type Entry, fieldsOf } from "@core/sync/entry";
 import { DAY_MS } from "@core/time";
 import { memoryFiles } from "@tests/support/memoryFiles";
@@ -199,7 +199,7 @@ export class History {
     if (action === "edit" && target) {
       const names = FOLLOWED[target.kind];
       const name = names[(pick >> 4) % names.length];
-      const [entry] = await phone.app.replica.shelf.read([target]);
+      const [entry] = await phone.app.replica.recordStorage.read([target]);
       const shown = entry && fieldsOf(target.kind, entry as Entry)[name];
       for (const text of textsIn(shown)) this.typedOver.add(text);
       const { write, fields } = this.newWrite(phone, target.id, name);
@@ -313,7 +313,7 @@ export class History {
     }
     for (const [id, count] of this.chunks) {
       for (const { app } of this.phones) {
-        const times = (await pointsOf(app.replica, id)).map(({ t }) => t);
+        const times = (await loadTrackPoints(app.replica, id)).map(({ t }) => t);
         assert.deepEqual(times, records.has(id) ? [...Array(count).keys()] : []);
       }
     }

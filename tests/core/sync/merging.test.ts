@@ -5,7 +5,7 @@ import {
   RECORD_KINDS,
   writableFields,
 } from "@core/records";
-import { mergesByParts } from "@core/sync/parts";
+import { mergesByParts } from "@core/records/parts";
 import { catchOf, momentOf, SPOT, waypointOf } from "@tests/support/memorySync";
 import { TRACK, twoDevices } from "./devices";
 

@@ -23,10 +23,10 @@ test("newer server: an unknown kind breaks nothing, and is there after the updat
   await phone.sync(newer);
   expect(phone.list("catches")).toMatchObject([{ syncState: "synced" }]);
 
-  const { shelf } = launchOn(device).replica;
-  expect(await shelf.listIds("gear" as any)).toEqual([GEAR.id]);
-  expect(await shelf.read([GEAR])).toMatchObject([{ base: GEAR.fields }]);
-  expect((await shelf.readProgress()).cursor.gear).toBe(1);
+  const { recordStorage } = launchOn(device).replica;
+  expect(await recordStorage.listIds("gear" as any)).toEqual([GEAR.id]);
+  expect(await recordStorage.read([GEAR])).toMatchObject([{ base: GEAR.fields }]);
+  expect((await recordStorage.readProgress()).cursor.gear).toBe(1);
 });
 
 test("newer server: unknown fields and values read as gaps, and outlast an edit", async () => {
@@ -52,7 +52,7 @@ test("newer server: unknown fields and values read as gaps, and outlast an edit"
   expect([shown.speciesId, shown.outcome]).toEqual([undefined, undefined]);
   expect(shown.snapshot.sourceTimes).toEqual({ sst: 1 });
   expect(server.records.get(`catches/${id}`).fields).toMatchObject({ ...future, count: 2 });
-  const stored = await launchOn(device).replica.shelf.read([{ kind: "catches", id }]);
+  const stored = await launchOn(device).replica.recordStorage.read([{ kind: "catches", id }]);
   expect(stored).toMatchObject([{ base: future }]);
 });
 
@@ -71,12 +71,12 @@ test("newer server: a record that cannot be shown waits for the update, and is c
 test("newer server: after a rollback, sync goes on and keeps what it does not know", async () => {
   const { server, phone, id } = await twoDevices();
   const future = { unnumbered: [{ kind: "gear", id: "rod-1" }], crew: ["Kim"] };
-  await server.ledger.transact(async ({ head, write }) =>
+  await server.account.transact(async ({ head, write }) =>
     write({ ...head, ...future, sequences: { ...head.sequences, gear: 7 } }, []),
   );
   await phone.update("catches", id, { count: 2 });
   await phone.sync(server.send);
   expect(phone.list("catches")).toMatchObject([{ count: 2, syncState: "synced" }]);
-  const head = await server.ledger.transact(async (transaction) => transaction.head);
+  const head = await server.account.transact(async (transaction) => transaction.head);
   expect(head).toMatchObject({ ...future, sequences: { gear: 7 } });
 });

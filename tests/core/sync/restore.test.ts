@@ -1,4 +1,4 @@
-import { openShelf, pointsOf, Replica, synchronize } from "@core/sync";
+import { loadTrackPoints, openRecordStorage, Replica, synchronize } from "@core/sync";
 import { catchOf, launchOn, ROOT, SPOT, waypointOf } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";
 import { newDevice, TRACK, twoDevices } from "./devices";
@@ -29,7 +29,7 @@ test("restored backup: creations, edits, deletions and chunks since are sent aga
   expect(fresh.list("catches")).toEqual(phone.list("catches"));
   expect(fresh.list("catches")[0]).not.toHaveProperty("lure");
   expect(fresh.list("waypoints")).toMatchObject([{ name: "New" }]);
-  expect(await pointsOf(fresh.replica, track.id)).toEqual([{ ...SPOT, t: 0 }]);
+  expect(await loadTrackPoints(fresh.replica, track.id)).toEqual([{ ...SPOT, t: 0 }]);
 });
 
 test("restored backup: a second phone notices after the counter has climbed far past its cursor", async () => {
@@ -113,7 +113,7 @@ test("restored backup: records read local until they are back, and the app is to
   const told = [];
   const states = () => replica.tables.catches.list().map(({ syncState }) => syncState);
   const onRestored = async () => void told.push(states());
-  const replica = new Replica(openShelf(device, ROOT), () => {}, onRestored);
+  const replica = new Replica(openRecordStorage(device, ROOT), () => {}, onRestored);
   await synchronize(replica, server.send);
   await synchronize(replica, server.send);
   expect(told).toEqual([["local", "local"]]);

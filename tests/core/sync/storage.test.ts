@@ -1,4 +1,4 @@
-import { toStoredText } from "@core/formatVersion";
+import { toStoredText } from "@core/records/formatVersion";
 import { IosDisk, iosStorage } from "@tests/support/iosStorage";
 import { catchOf, launchOn, memoryServer, ROOT, UID } from "@tests/support/memorySync";
 import { randomUUID } from "node:crypto";

@@ -1,7 +1,6 @@
 import { MAX_CHANGES, MAX_SYNC_BYTES } from "@core/api/sync";
-import { inBatches } from "@core/collections";
 import { MAX_CHUNK_POINTS, READING_NAMES } from "@core/records";
-import { pointsOf } from "@core/sync";
+import { loadTrackPoints } from "@core/sync";
 import {
   catchOf,
   launchOn,
@@ -74,7 +73,7 @@ test("deleting a waypoint keeps its catches", async () => {
 
 test("a deletion on another device takes this one's photos with it", async () => {
   const { device, phone, tablet, id, syncBoth } = await twoDevices({ photos: ["a.jpg"] });
-  await device.files.write(`${phone.replica.shelf.folderOf(id)}/a.jpg`, new Uint8Array(1));
+  await device.files.write(`${phone.replica.recordStorage.folderOf(id)}/a.jpg`, new Uint8Array(1));
   await tablet.delete("catches", id);
   await syncBoth();
   expect(device.files.stored.size).toBe(0);
@@ -91,8 +90,8 @@ test("an edit keeps every other field, even one that this version does not know"
   }
   const expected = { count: 3, lure: "Clone", angler: "Kim" };
   expect(server.records.get(`catches/${id}`).fields).toMatchObject(expected);
-  const { shelf } = launchOn(device).replica;
-  expect(await shelf.read([{ kind: "catches", id }])).toMatchObject([{ base: expected }]);
+  const { recordStorage } = launchOn(device).replica;
+  expect(await recordStorage.read([{ kind: "catches", id }])).toMatchObject([{ base: expected }]);
 });
 
 test("a rejected record shows its reason, blocks no other, and can be tried again", async () => {
@@ -225,7 +224,7 @@ test("a 14-hour track and 10,000 catches survive a restart within Android's limi
     lon: -124 - second / 70_001,
     t: MORNING + second * 1000,
   }));
-  for (const [index, chunk] of inBatches(points, MAX_CHUNK_POINTS).entries()) {
+  for (const [index, chunk] of chunk(points, MAX_CHUNK_POINTS).entries()) {
     await phone.addTrackChunk(track.id, index, chunk);
   }
 
@@ -233,7 +232,9 @@ test("a 14-hour track and 10,000 catches survive a restart within Android's limi
   expect(Math.max(...sizes)).toBeLessThan(100_000);
   expect(sizes.reduce((a, b) => a + b)).toBeLessThan(12e6);
   const restarted = launchOn(device);
-  expect(JSON.stringify(await pointsOf(restarted.replica, track.id))).toBe(JSON.stringify(points));
+  expect(JSON.stringify(await loadTrackPoints(restarted.replica, track.id))).toBe(
+    JSON.stringify(points),
+  );
   expect(restarted.list("catches")).toHaveLength(10_000);
 });
 
@@ -242,9 +243,9 @@ test("a chunk never changes, and a damaged one leaves a break and holds up no ot
   const [{ id }] = await phone.create("tracks", [TRACK]);
   for (const index of [0, 1, 2]) await phone.addTrackChunk(id, index, [{ ...SPOT, t: index }]);
   await phone.addTrackChunk(id, 0, [{ ...SPOT, t: 99 }]);
-  await device.files.removeFolder(phone.replica.shelf.folderOf(`${id}_1`));
+  await device.files.removeFolder(phone.replica.recordStorage.folderOf(`${id}_1`));
   await syncBoth();
-  expect(await pointsOf(tablet.replica, id)).toEqual([
+  expect(await loadTrackPoints(tablet.replica, id)).toEqual([
     { ...SPOT, t: 0 },
     { ...SPOT, t: 2, startsSegment: true },
   ]);

@@ -1,7 +1,7 @@
 import { readMarks, writeGpx } from "@core/exchange";
 import { travel } from "@core/geo";
 import { planImport } from "@core/saved";
-import { pointsOf } from "@core/sync";
+import { loadTrackPoints } from "@core/sync";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { isOver, Recorder, segmentsOf, topSpeedKt } from "@core/tracks";
 import { freshDevice, holdingsOf, NO_CHOICES } from "@tests/support/importing";
@@ -36,7 +36,7 @@ function launch(device) {
     onStopped,
   });
   const saved = async () => ({
-    points: await pointsOf(app.replica, HEAD.id),
+    points: await loadTrackPoints(app.replica, HEAD.id),
     track: app.list("tracks")[0],
   });
   return { app, recorder, saved, onStopped };

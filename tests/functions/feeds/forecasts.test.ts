@@ -1,4 +1,4 @@
-import { forecastWindow } from "@core/sampling";
+import { forecastWindow } from "@core/ocean/sampling";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { WAVE_SHARES } from "@tests/support/feeds/gfs";
 import {

@@ -1,4 +1,4 @@
-import { readNetcdf } from "@functions/feeds/netcdf";
+import { readNetcdf } from "@functions/feeds/formats/netcdf3";
 import { axesOf, axisArray, writeNetcdf3 } from "@tests/support/feeds/arrays";
 
 function fileWith(lats) {

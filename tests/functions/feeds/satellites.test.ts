@@ -1,4 +1,4 @@
-import { REGIONS } from "@core/regions";
+import { REGIONS } from "@core/geo/regions";
 import { DAY_MS } from "@core/time";
 import {
   bandsAt,

@@ -1,4 +1,4 @@
-import { NO_ECHO_DBZ } from "@core/layers";
+import { NO_ECHO_DBZ } from "@core/ocean/layers";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { FLASH, STORM_CORE } from "@tests/support/feeds/buckets";
 import {

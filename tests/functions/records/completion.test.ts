@@ -96,7 +96,7 @@ test("a failed record is given up once it is deleted, too old, or moved past the
   clock.time += RETRY_AFTER_MS;
   await push();
   expect(lookUp).toHaveBeenCalledTimes(2);
-  expect(await server.ledger.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
+  expect(await server.account.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
 });
 
 test("a catch from a clock that is two hours fast is completed once its time has come", async () => {
@@ -110,14 +110,14 @@ test("a catch from a clock that is two hours fast is completed once its time has
   clock.time = MORNING + 2 * HOUR_MS;
   const { copies } = await server.send({ changes: [], cursor });
   expect(copies).toMatchObject([{ id: early.id, fields: { snapshot: { sst: 15 } } }]);
-  const head = await server.ledger.transact(async ({ head }) => head);
+  const head = await server.account.transact(async ({ head }) => head);
   expect(head).toMatchObject({ completions: { count: 1 }, retries: { addresses: [] } });
 });
 
 test("a record dated more than a week ahead is not waited for", async () => {
   const { server, push } = setUp();
   await push(change(catchOf(momentOf(MORNING + 8 * DAY_MS))));
-  expect(await server.ledger.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
+  expect(await server.account.transact(async ({ head }) => head.retries.addresses)).toEqual([]);
 });
 
 test("an old catch keeps its readings when a phone that lacks them corrects it by five minutes", async () => {

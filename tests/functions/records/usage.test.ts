@@ -5,7 +5,7 @@ import { randomUUID } from "node:crypto";
 
 function setUp() {
   const clock = { time: MORNING, now: () => clock.time };
-  const { send, ledger } = memoryServer({ clock, lookUp: async () => [] });
+  const { send, account } = memoryServer({ clock, lookUp: async () => [] });
   const creation = () => ({
     kind: "waypoints" as const,
     id: randomUUID(),
@@ -14,12 +14,12 @@ function setUp() {
   });
   const create = (length: number) =>
     send({ changes: Array.from({ length }, creation), cursor: {} });
-  return { clock, send, ledger, create };
+  return { clock, send, account, create };
 }
 
 test("what a sync reads and writes is counted, and one with nothing to do writes nothing", async () => {
-  const { send, ledger, create } = setUp();
-  const usage = () => ledger.transact(async ({ head }) => head.usage);
+  const { send, account, create } = setUp();
+  const usage = () => account.transact(async ({ head }) => head.usage);
   const { cursor } = await create(30);
   expect(await usage()).toMatchObject({ reads: 31, writes: 31 });
   await send({ changes: [], cursor });
@@ -31,9 +31,9 @@ test("what a sync reads and writes is counted, and one with nothing to do writes
 test.each(["reads", "writes"])(
   "sync stops at the day's limit of %s, until the next day",
   async (what) => {
-    const { clock, ledger, create } = setUp();
+    const { clock, account, create } = setUp();
     await create(1);
-    await ledger.transact(async ({ head, write }) =>
+    await account.transact(async ({ head, write }) =>
       write({ ...head, usage: { ...head.usage, [what]: DAILY_SYNC_LIMITS[what] - 1 } }, []),
     );
     await create(1);

@@ -1,4 +1,4 @@
-import { REGIONS } from "@core/regions";
+import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS } from "@core/time";
 import { readDapBinary, readDapText } from "@functions/feeds/formats/dap";
 import { axesOfMap, timesOf } from "@functions/feeds/formats/dataset";

@@ -1,4 +1,4 @@
-import { valueAt } from "@core/grid";
+import { valueAt } from "@core/geo/grid";
 import { readGrib } from "@functions/feeds/formats/grib";
 import { gridOf } from "@functions/feeds/formats/plane";
 import { recording } from "@tests/support/recordings";

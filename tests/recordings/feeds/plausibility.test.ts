@@ -1,5 +1,5 @@
-import { LAYERS } from "@core/layers";
-import { readNetcdf } from "@functions/feeds/netcdf";
+import { LAYERS } from "@core/ocean/layers";
+import { readNetcdf } from "@functions/feeds/formats/netcdf3";
 import { expectEveryField, expectFewZeros, expectPlausible } from "@functions/feeds/plausibility";
 import { recording } from "@tests/support/recordings";
 import { readFileSync } from "node:fs";

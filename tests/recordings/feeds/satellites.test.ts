@@ -1,7 +1,7 @@
-import { valueAt } from "@core/grid";
+import { valueAt } from "@core/geo/grid";
 import { readDas } from "@functions/feeds/formats/dap";
+import { readNetcdf } from "@functions/feeds/formats/netcdf3";
 import { evenAxis } from "@functions/feeds/formats/plane";
-import { readNetcdf } from "@functions/feeds/netcdf";
 import { inLayerUnits } from "@functions/feeds/units";
 import { axesOf, axisArray, writeNetcdf3 } from "@tests/support/feeds/arrays";
 import { bandsAt, hosts, iso } from "@tests/support/feeds/harness";

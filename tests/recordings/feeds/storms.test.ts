@@ -1,4 +1,4 @@
-import { readNetcdf } from "@functions/feeds/netcdf";
+import { readNetcdf } from "@functions/feeds/formats/netcdf3";
 import { iso } from "@tests/support/feeds/harness";
 import { gridIn, near, PNW, readNewest, recorded, serve } from "@tests/support/feeds/recorded";
 import { recording } from "@tests/support/recordings";

@@ -1,16 +1,17 @@
 import { deleteMyAccount, followDeletions } from "@/account/deletion";
-import { chooseHomePort } from "@/account/preferences";
 import { forgetAccountOnSignOut } from "@/account/sessionEnd";
-import { rememberPort } from "@/chart/ports";
-import { lastView, noteSettled } from "@/map/camera";
+import { lastView, setViewport } from "@/map/camera";
+import { chooseHomePort } from "@/preferences";
+import { rememberPort } from "@/preferences/ports";
 import { selectPoint, useSelectedPoint } from "@/scoring/selectedPoint";
 import { provideServices } from "@/services";
 import { accountState } from "@/services/accountState";
 import { OfflineError } from "@/services/connection";
 import { SCRATCH_FOLDER } from "@/services/files";
 import { queryClient } from "@/services/queries";
-import { accountPath, savedStatesLoaded } from "@/services/savedState";
-import { currentUid, followSession, sessionState, signOut } from "@/services/session";
+import { currentUid, followSession, signOut } from "@/services/session";
+import { accountPath, storedStatesLoaded } from "@/services/storedState";
+import { sessionState } from "@/services/storedStates";
 import { checkDeletion, deleteAccount } from "@core/api/account";
 import { ping } from "@core/api/ping";
 import { systemClock } from "@core/time";
@@ -48,7 +49,7 @@ async function onPhone() {
 let stop;
 beforeEach(async () => {
   provideServices({ auth, files, clock: systemClock } as any);
-  await savedStatesLoaded();
+  await storedStatesLoaded();
   replies = { [ping.path]: granted({ name: "blueseam" }) };
   auth.signOut.mockReset().mockResolvedValue(undefined);
   Object.assign(sessionState, { account: { uid: "ann", email: null }, isSigningOut: false });
@@ -77,7 +78,7 @@ describe("what an account saw and chose", () => {
     async (next) => {
       chooseHomePort("newport-or");
       rememberPort("ilwaco-wa");
-      noteSettled({ bounds, width: 390, height: 780 });
+      setViewport({ bounds, width: 390, height: 780 });
       selectPoint({ lat: 44.5, lon: -125 });
       queryClient.setQueryData(["point-samples", bounds], {});
       await files.write(`${SCRATCH_FOLDER}/shared/spots.gpx`, new Uint8Array(1));
@@ -103,7 +104,7 @@ describe("what an account saw and chose", () => {
 
   test("as a guest is still there after signing in", () => {
     signOut();
-    noteSettled({ bounds, width: 390, height: 780 });
+    setViewport({ bounds, width: 390, height: 780 });
     signInAs("bob");
     expect(lastView()).toEqual(bounds);
   });

@@ -1,10 +1,9 @@
-import { preferencesState } from "@/account/preferences";
 import { followSun } from "@/account/sunTheme";
 import { positionState } from "@/map/position";
 import { provideServices } from "@/services";
-import { savedStatesLoaded } from "@/services/savedState";
+import { storedStatesLoaded } from "@/services/storedState";
+import { preferencesState, themeState } from "@/services/storedStates";
 import { refreshNow } from "@/services/useNow";
-import { themeState } from "@/ui/theme";
 
 // On this day the sun sets at Westport at about 20:30, and nautical twilight ends at about 21:45.
 async function themeAt(pacificClock) {
@@ -15,7 +14,7 @@ async function themeAt(pacificClock) {
 }
 
 test("the theme follows the sun at the boat, or else at the home port", async () => {
-  await savedStatesLoaded();
+  await storedStatesLoaded();
   const stop = followSun();
   expect(await themeAt("02:00")).toBe("day");
 

@@ -1,12 +1,12 @@
-import { changeUnits, preferencesState } from "@/account/preferences";
 import { followUser } from "@/account/userSync";
+import { changeUnits } from "@/preferences";
+import { loadBoat, saveBoat } from "@/preferences/boat";
 import { callApi } from "@/services/api";
 import { OfflineError } from "@/services/connection";
 import { queryClient } from "@/services/queries";
-import { savedStatesLoaded } from "@/services/savedState";
-import { sessionState } from "@/services/session";
-import { loadBoat, saveBoat } from "@/trips/boat";
-import { DEFAULT_UNITS } from "@core/units";
+import { storedStatesLoaded } from "@/services/storedState";
+import { preferencesState, sessionState } from "@/services/storedStates";
+import { DEFAULT_UNITS } from "@core/format/units";
 import { BOAT } from "@tests/support/planning";
 
 jest.mock("@/services/api");
@@ -27,7 +27,7 @@ async function answer(held = {}) {
 }
 
 beforeEach(async () => {
-  await savedStatesLoaded();
+  await storedStatesLoaded();
   calls = [];
   jest
     .mocked(callApi)

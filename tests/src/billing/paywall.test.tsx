@@ -1,19 +1,19 @@
+import { isPro } from "@/access/entitlement";
+import { hasUnconfirmedPayment } from "@/access/payments";
+import { dropWaitingAction, withPro } from "@/access/proGate";
 import { PlanCard } from "@/billing/components/PlanCard";
-import { isPro } from "@/billing/entitlement";
-import { hasUnconfirmedPayment, paymentsState } from "@/billing/payments";
-import { dropWaitingAction, withPro } from "@/billing/proGate";
 import { startBilling } from "@/billing/start";
 import { subscriptions } from "@/billing/subscriptions";
 import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
-import { log } from "@/services/log";
 import { queryClient } from "@/services/queries";
-import { savedStatesLoaded } from "@/services/savedState";
+import { storedStatesLoaded } from "@/services/storedState";
+import { paymentsState } from "@/services/storedStates";
 import { refreshNow } from "@/services/useNow";
 import { ConfirmHost } from "@/ui/Confirm";
+import { entitlementFrom } from "@core/account/entitlement";
 import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billing";
 import { ping } from "@core/api/ping";
-import { entitlementFrom } from "@core/entitlement";
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
@@ -28,7 +28,6 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.useFakeTimers();
-jest.spyOn(log, "warn").mockImplementation(() => true);
 
 const NOW = Date.UTC(2027, 7, 14, 12);
 const PAID = {
@@ -92,7 +91,7 @@ async function answer(label) {
 }
 
 beforeEach(async () => {
-  await savedStatesLoaded();
+  await storedStatesLoaded();
   jest.setSystemTime(NOW);
   [onSale, failing, unfinished] = [TRIAL, null, []];
   store = {

@@ -1,9 +1,4 @@
-import {
-  cachedEntitlement,
-  entitlementState,
-  isPro,
-  refreshEntitlement,
-} from "@/billing/entitlement";
+import { cachedEntitlement, isPro, refreshEntitlement } from "@/access/entitlement";
 import { startBilling } from "@/billing/start";
 import { subscriptions } from "@/billing/subscriptions";
 import { provideServices } from "@/services";
@@ -11,15 +6,14 @@ import { resetAccountState } from "@/services/accountState";
 import { callApi } from "@/services/api";
 import { connectionState } from "@/services/connection";
 import { setReminders } from "@/services/reminders";
-import { savedStatesLoaded } from "@/services/savedState";
-import { sessionState } from "@/services/session";
+import { storedStatesLoaded } from "@/services/storedState";
+import { entitlementState, sessionState } from "@/services/storedStates";
 import { refreshNow } from "@/services/useNow";
 import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
 
 jest.mock("@/services/api");
-jest.mock("@/services/log", () => ({ log: { warn() {}, info() {} } }));
 jest.mock("@/services/reminders", () => ({ setReminders: jest.fn() }));
 jest.mock("firebase/auth", () => ({}));
 jest.useFakeTimers();
@@ -54,7 +48,7 @@ async function moveTo(time) {
 }
 
 beforeEach(async () => {
-  await savedStatesLoaded();
+  await storedStatesLoaded();
   jest.setSystemTime(END - 14 * DAY_MS);
   purchase = { receipt: "receipt", finish: jest.fn(async () => {}) };
   store = {

@@ -2,10 +2,10 @@ import { homeView } from "@/chart/homeView";
 import { chartLabels } from "@/chart/labels";
 import { CLOSED_AREAS, portById, PORTS } from "@core/chart";
 import { outlinesIn } from "@core/chart/view";
-import { sum } from "@core/math";
-import { DEFAULT_UNITS } from "@core/units";
-import { toScreen } from "@core/viewport";
+import { DEFAULT_UNITS } from "@core/format/units";
+import { toScreen } from "@core/geo/viewport";
 import { PHONE, TABLET, viewAt } from "@tests/support/views";
+import { sum } from "es-toolkit/math";
 
 const NEWPORT = portById("newport-or");
 const OFF_NEWPORT = { lat: 44.5, lon: -124.5 };

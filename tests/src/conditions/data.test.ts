@@ -10,7 +10,6 @@ import { NOW } from "@tests/support/ocean";
 import { signInAs } from "@tests/support/signedInPhone";
 
 jest.mock("@/services/api", () => ({ callApi: jest.fn(), logUnlessOffline: jest.fn() }));
-jest.mock("@/services/log");
 jest.mock("firebase/auth", () => ({}));
 
 const server = jest.mocked(callApi);

@@ -1,7 +1,7 @@
 import { legendOf } from "@/layers/legend";
 import { inWholeUnits, SCALES } from "@/layers/scales";
+import { DEFAULT_UNITS, displayUnit } from "@core/format/units";
 import { HOUR_MS } from "@core/time";
-import { DEFAULT_UNITS, displayUnit } from "@core/units";
 import { NOW } from "@tests/support/ocean";
 
 const METRIC: any = { system: "metric", depth: "meters", temperature: "celsius" };

@@ -1,14 +1,14 @@
-import { drawingState, useDrawing } from "@/layers/drawing";
 import { useScene } from "@/layers/hooks/useScene";
-import { layersState, switchLayer, useLayerOpacity } from "@/layers/settings";
-import { setDragged, showHoursAhead, useMapTime } from "@/layers/timeline";
+import { mapImageState, useMapImage } from "@/layers/mapImage";
+import { clearWaterMatch, startWaterMatch } from "@/layers/waterMatch/reference";
 import { viewState } from "@/map/camera";
+import { switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
 import { readOcean } from "@/ocean/reading";
+import { setDragged, showHoursAhead, useMapTime } from "@/ocean/timeline";
 import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
-import { sessionState } from "@/services/session";
+import { layersState, sessionState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
-import { clearWaterMatch, startWaterMatch } from "@/waterMatch/reference";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
@@ -16,7 +16,7 @@ import { router } from "expo-router";
 
 let mockIsPro;
 let mockFrameTimes;
-jest.mock("@/billing/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: () => mockIsPro }));
+jest.mock("@/access/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: () => mockIsPro }));
 jest.mock("@/ocean", () => ({ useOceanRevision: () => "1" }));
 jest.mock("@/ocean/reading", () => ({ readOcean: jest.fn() }));
 jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => mockFrameTimes }));
@@ -102,10 +102,10 @@ test("when Pro ends its layers lock at once, drawn or not, and they return with 
   startWaterMatch(REFERENCE);
   const { result, rerender } = renderHook(() => ({
     scene: useScene(),
-    drawing: useDrawing(),
+    drawing: useMapImage(),
     currents: useLayerOpacity("currents"),
   }));
-  drawingState.drawing = { scene: result.current.scene } as any;
+  mapImageState.drawing = { scene: result.current.scene } as any;
 
   mockIsPro = false;
   rerender({});

@@ -24,7 +24,6 @@ jest.mock("@expo/ui/community/datetime-picker", () => ({ DateTimePicker: "DateTi
 jest.mock("@/ocean", () => ({
   oceanAboard: async () => ({ frames: [], loadTiles: async () => new Map() }),
 }));
-jest.mock("@/services/log");
 jest.mock("@/ui/Icon");
 jest.mock("@/ui/useDiscardGuard", () => ({ useDiscardGuard: () => mockClose }));
 

@@ -1,9 +1,9 @@
-import { useCloseOnSignIn } from "@/account/signInGate";
+import { useCloseOnSignIn } from "@/access/signInGate";
 import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { logCatch } from "@/logbook/logCatch";
 import { positionState } from "@/map/position";
 import { offerTap } from "@/map/taps";
-import { oceanAboard } from "@/ocean";
+import { openCachedOcean } from "@/ocean";
 import { queryClient } from "@/services/queries";
 import { createRecord, readRecords } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
@@ -22,7 +22,6 @@ jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-haptics");
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
 jest.mock("@/ocean", () => ({ oceanAboard: jest.fn() }));
-jest.mock("@/services/log");
 jest.mock("@/trips/underWay");
 jest.mock("@/ui/Confirm");
 jest.mock("@/ui/Icon");
@@ -37,7 +36,7 @@ beforeEach(() => {
   phone = newPhone();
   queryClient.setDefaultOptions({ queries: { gcTime: Infinity } });
   Object.assign(positionState, { permission: "granted", fix: FIX });
-  jest.mocked(oceanAboard).mockResolvedValue(OCEAN);
+  jest.mocked(openCachedOcean).mockResolvedValue(OCEAN);
   jest.mocked(notificationAsync).mockReset().mockResolvedValue();
 });
 
@@ -74,7 +73,7 @@ test("a guest's catch keeps the time and place of the tap", async () => {
 });
 
 test("a catch is saved even if the tiles cannot be read", async () => {
-  jest.mocked(oceanAboard).mockRejectedValue(new Error("I/O"));
+  jest.mocked(openCachedOcean).mockRejectedValue(new Error("I/O"));
   logCatch();
   await expectCatches({ snapshot: { sst: null } });
 });

@@ -1,7 +1,7 @@
 import { loadTides } from "@/conditions/data";
 import { startLogbook } from "@/logbook/start";
 import { positionState } from "@/map/position";
-import { oceanOver } from "@/ocean";
+import { openFreshOcean } from "@/ocean";
 import { travel } from "@core/geo";
 import { MORNING, SPOT } from "@tests/support/memorySync";
 import { frameOf, oceanOf } from "@tests/support/ocean";
@@ -15,7 +15,7 @@ test("the tiles and tides around the boat are fetched ahead of a catch, and agai
   const sst = frameOf("sst", [16]);
   const ocean = oceanOf(sst);
   const loadTiles = jest.spyOn(ocean, "loadTiles");
-  jest.mocked(oceanOver).mockResolvedValue(ocean);
+  jest.mocked(openFreshOcean).mockResolvedValue(ocean);
 
   const stop = startLogbook();
   const fetches = [];

@@ -4,7 +4,7 @@ import { MapSurface } from "@/map/components/MapSurface";
 import { MapPolygon } from "@/map/components/shapes";
 import { useMapTaps } from "@/map/taps";
 import { provideServices } from "@/services";
-import { toScreen, zoomOf } from "@core/viewport";
+import { toScreen, zoomOf } from "@core/geo/viewport";
 import { act, render, screen } from "@testing-library/react-native";
 import { PHONE, viewAt } from "@tests/support/views";
 import { useIsFocused } from "expo-router";

@@ -2,7 +2,7 @@ import { oceanState, openManifest, refreshManifest } from "@/ocean/manifest";
 import { getServices, provideServices } from "@/services";
 import { callApi } from "@/services/api";
 import { connectionState } from "@/services/connection";
-import { onFile, saveValue } from "@/services/savedState";
+import { onFile, saveValue } from "@/services/storedState";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { UNAVAILABLE } from "@core/conditions";

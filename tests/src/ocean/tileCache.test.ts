@@ -3,7 +3,7 @@ import { followManifest, oceanState, refreshManifest } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { hasTileFile, MAX_CACHE_BYTES, pinTiles, writeTileFiles } from "@/ocean/tileFiles";
 import { getTiles } from "@core/api/tiles";
-import { openSampler } from "@core/sampling";
+import { openSampler } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";

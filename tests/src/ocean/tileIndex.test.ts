@@ -1,6 +1,6 @@
 import { bytesOnFile, hasTileFile, openTileFiles } from "@/ocean/tileFiles";
 import { provideServices } from "@/services";
-import { saveValue } from "@/services/savedState";
+import { saveValue } from "@/services/storedState";
 import { memoryFiles } from "@tests/support/memoryFiles";
 
 jest.useFakeTimers();

@@ -16,7 +16,7 @@ function listOf(depths, { isPro = true, now = NOW } = {}) {
 }
 
 const aboard = (items) =>
-  items.filter(({ isAboard }) => isAboard).map(({ name, status }) => `${name}: ${status}`);
+  items.filter(({ isSaved }) => isSaved).map(({ name, status }) => `${name}: ${status}`);
 
 test("says how old each layer is and when it ages out", () => {
   expect(aboard(listOf([10, 30, 50, 100, 200]))).toEqual([
@@ -25,7 +25,7 @@ test("says how old each layer is and when it ages out", () => {
   ]);
   expect(listOf([], { now: hours(64) })[0]).toMatchObject({
     status: "Aged out Mon 21:00",
-    isAboard: false,
+    isSaved: false,
   });
 });
 
@@ -33,7 +33,7 @@ test("names each depth when only some are aboard", () => {
   expect(aboard(listOf([100]))[1]).toMatch(/^Temperature at 100 m:/);
   expect(listOf([100])[1]).toMatchObject({
     name: expect.stringContaining("temperature at 30 m"),
-    isAboard: false,
+    isSaved: false,
   });
 });
 

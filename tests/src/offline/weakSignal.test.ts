@@ -1,4 +1,3 @@
-import { entitlementState } from "@/billing/entitlement";
 import { openViewGrids, readView } from "@/layers/viewGrids";
 import { momentAt } from "@/logbook/moment";
 import { oceanState, refreshManifest } from "@/ocean/manifest";
@@ -8,11 +7,12 @@ import { openPacks, readPacks } from "@/offline/packs";
 import { saveArea, savePack, saveTrip } from "@/offline/saving";
 import { currentSituation } from "@/offline/staleness";
 import { startOffline } from "@/offline/start";
+import { chooseSpecies } from "@/preferences/targetSpecies";
 import { readOutlook, scoreAt } from "@/scoring/outlook";
-import { chooseSpecies } from "@/scoring/targetSpecies";
 import { callApi } from "@/services/api";
 import { connectionState } from "@/services/connection";
-import { accountPath, onFile, saveValue } from "@/services/savedState";
+import { accountPath, onFile, saveValue } from "@/services/storedState";
+import { entitlementState } from "@/services/storedStates";
 import {
   adoptRecord,
   createRecord,
@@ -26,12 +26,12 @@ import { syncRecords } from "@core/api/sync";
 import { getTiles } from "@core/api/tiles";
 import { proposeTrip } from "@core/api/trips";
 import { forecastNear } from "@core/conditions";
-import { scoreOutlook, timedScoreSchema } from "@core/fishScore";
 import { boundsAround } from "@core/geo";
-import { dequantize } from "@core/layers";
-import { openRequest } from "@core/planner";
-import { rasterView } from "@core/raster";
+import { dequantize } from "@core/ocean/layers";
+import { rasterView } from "@core/render/raster";
+import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
 import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
+import { openRequest } from "@core/trips/planner";
 import { catchOf, UID } from "@tests/support/memorySync";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { connectPhone } from "@tests/support/phone/connected";
@@ -214,7 +214,7 @@ test("weak signal: a free user has the server's score for each ticked species, a
   await pass();
   expect(inventoryOf(await newestPack(), currentSituation(), PACIFIC_ZONE)[0]).toMatchObject({
     name: "FishScore for coho, chinook and lingcod",
-    isAboard: true,
+    isSaved: true,
   });
 
   server.hasSignal = false;

@@ -1,5 +1,5 @@
 import { Prose } from "@/reports/components/Prose";
-import { cautionBlock, gapLine, literal, withBoldFigures } from "@core/report/markdown";
+import { cautionBlock, gapLine, literal, withBoldFigures } from "@core/trips/report/markdown";
 import { render, screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 

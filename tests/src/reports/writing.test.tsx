@@ -22,7 +22,7 @@ jest.mock("@/sync", () => ({
   syncNow: jest.fn(),
 }));
 jest.mock("@/services/api", () => ({ callApi: jest.fn(), explainError: ({ message }) => message }));
-jest.mock("@/billing/entitlement", () => ({ useIsPro: () => false }));
+jest.mock("@/access/entitlement", () => ({ useIsPro: () => false }));
 jest.mock("expo-router", () => ({}));
 jest.mock("@/ui/Icon", () => ({ Icon: () => null }));
 

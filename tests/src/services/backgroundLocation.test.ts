@@ -9,7 +9,6 @@ jest.mock("expo-location", () => ({
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
 }));
-jest.mock("@/services/log");
 
 test("updates go to the task that was defined, never pause, and run as a foreground service", async () => {
   const receive = jest.fn();

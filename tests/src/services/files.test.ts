@@ -1,7 +1,7 @@
 import { deviceFiles as files } from "@/services/device/files";
 import { deviceSharing } from "@/services/device/sharing";
 import { SCRATCH_FOLDER } from "@/services/files";
-import { accountPath } from "@/services/savedState";
+import { accountPath } from "@/services/storedState";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { strFromU8, strToU8 } from "fflate";

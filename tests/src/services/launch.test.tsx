@@ -1,14 +1,14 @@
-import "@tests/support/phone/nativeModules";
-import { EMAIL, server } from "@tests/support/phone/network";
-import "../../../index";
-import { log } from "@/services/log";
+import { rootLog } from "@/services/log";
 import { SPOT } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
 import { allowLocation, gps, nativeFix, reportFix } from "@tests/support/phone/gps";
+import "@tests/support/phone/nativeModules";
+import { EMAIL, server } from "@tests/support/phone/network";
 import { PHONE } from "@tests/support/views";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import "../../../index";
 
 const scheduler = jest.requireMock("expo-notifications/build/NotificationScheduler");
 const notifications = jest.requireMock("expo-notifications/build/NotificationsEmitterModule");
@@ -62,9 +62,11 @@ function wakeWithFix(point) {
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
-const troubles = [jest.spyOn(log, "warn"), jest.spyOn(log, "error"), jest.spyOn(console, "error")];
+rootLog.enable();
+rootLog.setSeverity("warn");
+const troubles = [jest.spyOn(console, "log"), jest.spyOn(console, "error")];
 jest.spyOn(console, "debug").mockImplementation();
-const lateStores = jest.spyOn(jest.requireActual("@/services/savedState"), "savedState");
+const lateStores = jest.spyOn(jest.requireActual("@/services/storedState"), "storedState");
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });

@@ -1,5 +1,5 @@
 import { deviceStoreBilling as store } from "@/services/device/storeBilling";
-import { PRODUCT_IDS } from "@core/plans";
+import { PRODUCT_IDS } from "@core/account/plans";
 import { Platform } from "react-native";
 
 // Only the native half is replaced, so the library's own checks and conversions run.

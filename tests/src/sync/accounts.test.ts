@@ -14,7 +14,6 @@ import { newPhone, signInAs } from "@tests/support/signedInPhone";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("@/services/api", () => ({ callApi: jest.fn(), explainError: String }));
-jest.mock("@/services/log");
 
 const api = jest.mocked(callApi);
 let server;

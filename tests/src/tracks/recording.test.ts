@@ -6,7 +6,6 @@ import { randomUUID } from "node:crypto";
 // A launch loads the app's modules afresh, over the same storage and files.
 const mockStorage = jest.requireMock("@react-native-async-storage/async-storage");
 jest.mock("firebase/auth", () => ({}));
-jest.mock("@/services/log");
 jest.mock("expo-router", () => ({}));
 jest.mock("@/ui/Toast", () => ({ showToast: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));

@@ -1,5 +1,5 @@
 import { boatText, boatTextSchema } from "@/trips/boatForm";
-import { DEFAULT_UNITS } from "@core/units";
+import { DEFAULT_UNITS } from "@core/format/units";
 
 const TYPED = {
   name: " Reel Time ",

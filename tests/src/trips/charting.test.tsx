@@ -1,17 +1,17 @@
 import { useTripReminders } from "@/offline/reminders";
+import { saveBoat } from "@/preferences/boat";
 import { getServices, provideServices } from "@/services";
 import { queryClient } from "@/services/queries";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords, readRecord } from "@/sync";
-import { saveBoat } from "@/trips/boat";
-import { change, conversation } from "@/trips/conversation";
-import { sendMessage } from "@/trips/exchange";
+import { sendMessage } from "@/trips/chatActions";
+import { conversation, updateConversation } from "@/trips/conversation";
 import { useShownTrip } from "@/trips/shownTrip";
 import { useTripUnderWay } from "@/trips/underWay";
 import { ConfirmHost } from "@/ui/Confirm";
-import { openRequest } from "@core/planner";
 import { tripSchema } from "@core/records";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { openRequest } from "@core/trips/planner";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { NOW, oceanOf } from "@tests/support/ocean";
@@ -91,7 +91,7 @@ async function propose(hoursAhead) {
   };
   const trip = tripSchema.parse({ ...plan, ...record });
   await settleAfter(() => adoptRecord("trips", trip));
-  change({ request, proposal: { trip, request } });
+  updateConversation({ request, proposal: { trip, request } });
   return trip;
 }
 

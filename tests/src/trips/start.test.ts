@@ -2,7 +2,7 @@ import { connectionState } from "@/services/connection";
 import { queryClient } from "@/services/queries";
 import { setReminders } from "@/services/reminders";
 import { announceChange } from "@/sync/openStore";
-import { recheck } from "@/trips/recheck";
+import { requestRecheck } from "@/trips/recheck";
 import { startTrips } from "@/trips/start";
 import { showToast } from "@/ui/Toast";
 import { HOUR_MS } from "@core/time";
@@ -48,10 +48,10 @@ test("once there is a signal, it checks the open trips that were not checked jus
   connectionState.isOnline = false;
   stop = startTrips();
   await settle();
-  expect(recheck).not.toHaveBeenCalled();
+  expect(requestRecheck).not.toHaveBeenCalled();
   connectionState.isOnline = true;
   await settle();
-  expect(jest.mocked(recheck).mock.calls).toEqual([["today"]]);
+  expect(jest.mocked(requestRecheck).mock.calls).toEqual([["today"]]);
 });
 
 test("a time that moves under way is told once, on screen and in a notification", async () => {

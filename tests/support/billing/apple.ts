@@ -1,5 +1,5 @@
 import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
-import { PRODUCT_IDS } from "@core/plans";
+import { PRODUCT_IDS } from "@core/account/plans";
 import { DAY_MS } from "@core/time";
 import { listen } from "@dev/stack/listen";
 import { appStore } from "@functions/billing/appStore";

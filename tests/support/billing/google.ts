@@ -1,6 +1,6 @@
 import "@tests/support/feeds/loopbackOnly";
 
-import { PRODUCT_IDS } from "@core/plans";
+import { PRODUCT_IDS } from "@core/account/plans";
 import { DAY_MS } from "@core/time";
 import { LOOPBACK } from "@dev/addresses";
 import { listen } from "@dev/stack/listen";

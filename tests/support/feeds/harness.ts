@@ -1,4 +1,4 @@
-import { valueAt } from "@core/grid";
+import { valueAt } from "@core/geo/grid";
 import { realFeeds } from "@functions/feeds";
 import * as logger from "firebase-functions/logger";
 import { serveFeedHosts } from "./hosts";

@@ -1,4 +1,4 @@
-import { REGIONS } from "@core/regions";
+import { REGIONS } from "@core/geo/regions";
 import { recording } from "@tests/support/recordings";
 import { readFileSync } from "node:fs";
 import { hosts, probeNamed } from "./harness";

@@ -1,4 +1,4 @@
-import { packFeatures } from "@core/tiles";
+import { packFeatures } from "@core/ocean/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { NOW } from "../ocean";

@@ -1,7 +1,6 @@
 import { provideServices } from "@/services";
 import { callApi } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
-import { log } from "@/services/log";
 import { currentUid } from "@/services/session";
 import { ping } from "@core/api/ping";
 import { MINUTE_MS } from "@core/time";
@@ -12,7 +11,6 @@ import { server } from "./network";
 /** A phone with no screens that talks to the server in memory, on fake timers. Each test starts with a good signal. */
 export function connectPhone() {
   jest.useFakeTimers({ now: NOW });
-  log.disable();
   const files = memoryFiles();
   const auth = {
     authStateReady: async () => {},

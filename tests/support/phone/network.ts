@@ -7,7 +7,7 @@ import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { proposeTrip, recheckTrip } from "@core/api/trips";
-import { scoreOutlook } from "@core/fishScore";
+import { scoreOutlook } from "@core/scoring/fishScore";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
 import axios from "axios";
 import { zipSync } from "fflate";

@@ -1,4 +1,4 @@
-import type { TideTable } from "@core/tides";
+import type { TideTable } from "@core/conditions/tides";
 import { DAY_MS, localTime, type Span } from "@core/time";
 import type { TideFeed } from "@functions/conditions/services";
 import { failedBy, FeedError, type Host, logFailure } from "@functions/feeds/http";

@@ -1,7 +1,7 @@
-import { keysOf, tabulate } from "@core/collections";
 import type { BuoyReadings } from "@core/conditions";
 import { KNOTS_PER_MPS, latLonSchema } from "@core/geo";
 import { HOUR_MS } from "@core/time";
+import { keysOf, tabulate } from "@core/util/collections";
 import type { BuoyFeed } from "@functions/conditions/services";
 import { FeedError, type Host, logFailure } from "@functions/feeds/http";
 

@@ -1,4 +1,4 @@
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@core/time";
 import { DateTime } from "luxon";
 import { FeedError } from "../failure";

@@ -1,6 +1,6 @@
 import { type Attribute, NetCDFReader } from "netcdfjs";
 import { decoding, FeedError } from "../failure";
-import { type Dataset, missingVariable } from "./dataset";
+import { type Dataset, missingVariable, type Slice, slicesOf } from "./dataset";
 
 export function openNetcdf(bytes: Uint8Array): Dataset {
   const file = decoding("NetCDF-3", () => new NetCDFReader(bytes));
@@ -34,4 +34,9 @@ function expectWholeFile({ variables, recordDimension }: NetCDFReader, length: n
 
 function entryOf({ name, value }: Attribute) {
   return [name, typeof value === "string" ? value : [value].flat()];
+}
+
+/** A NetCDF-3 variable as one grid per time and depth, in the file's own units. */
+export function readNetcdf(bytes: Uint8Array, variable: string): Slice[] {
+  return slicesOf(openNetcdf(bytes), variable);
 }

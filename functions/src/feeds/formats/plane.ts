@@ -1,5 +1,5 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { FeedError } from "../failure";
 
 /** A field as a file lays it out: either axis may descend, and longitude may run from 0 to 360. */

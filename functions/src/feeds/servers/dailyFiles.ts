@@ -1,5 +1,5 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { DAY_MS, HOUR_MS, hoursIn } from "@core/time";
 import type { GridSource } from "../observations";
 import { fillPattern } from "./paths";

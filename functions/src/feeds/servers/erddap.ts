@@ -1,16 +1,16 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { DAY_MS } from "@core/time";
 import { z } from "zod";
 import { failedBy } from "../failure";
 import { openNetcdf } from "../formats/netcdf3";
 import type { Host } from "../http";
-import { type Measure, measureOf } from "../measure";
+import { type MeasuredVariable, measureOf } from "../measure";
 import type { GridSource } from "../observations";
 import { fillPattern } from "./paths";
 import { readInStrips } from "./strips";
 
-export interface ErddapDataset extends Measure {
+export interface ErddapDataset extends MeasuredVariable {
   host: Host;
   dataset: string;
   /** How its axes run, which a request has to follow. */

@@ -1,6 +1,6 @@
 import type { Bounds } from "@core/geo";
-import { type Grid, rowAt } from "@core/grid";
-import { lerp } from "@core/math";
+import { type Grid, rowAt } from "@core/geo/grid";
+import { lerp } from "@core/util/math";
 import { FeedError } from "../failure";
 
 const STRIP_DEGREES = 2;

@@ -1,5 +1,5 @@
 import type { Bounds } from "@core/geo";
-import { LAYERS } from "@core/layers";
+import { LAYERS } from "@core/ocean/layers";
 import type { RealFeed } from "../feed";
 import { mapGrid } from "../formats/plane";
 import { type GridSource, observationFeed } from "../observations";

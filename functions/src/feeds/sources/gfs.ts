@@ -1,5 +1,5 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { HOUR_MS } from "@core/time";
 import { expectGrid, expectTime } from "../checks";
 import { FeedError } from "../failure";

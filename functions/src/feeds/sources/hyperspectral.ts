@@ -1,5 +1,5 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
 import { expectGrid } from "../checks";
 import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";

@@ -1,5 +1,5 @@
 import { type Bounds, boundsContain, latLonSchema } from "@core/geo";
-import type { Strike } from "@core/tiles";
+import type { Strike } from "@core/ocean/tiles";
 import { MINUTE_MS, type Span } from "@core/time";
 import { expectSome, expectTime } from "../checks";
 import { FeedError, isHostFailure, logFailure } from "../failure";

@@ -1,6 +1,6 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import type { LayerId } from "@core/layers";
+import type { Grid } from "@core/geo/grid";
+import type { LayerId } from "@core/ocean/layers";
 import { HOUR_MS } from "@core/time";
 import { posix } from "node:path";
 import { expectGrid, expectTime } from "../checks";

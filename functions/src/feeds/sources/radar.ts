@@ -1,7 +1,7 @@
 import type { Bounds } from "@core/geo";
-import type { Grid } from "@core/grid";
-import { NO_ECHO_DBZ } from "@core/layers";
-import { levelGeometry } from "@core/tiles";
+import type { Grid } from "@core/geo/grid";
+import { NO_ECHO_DBZ } from "@core/ocean/layers";
+import { levelGeometry } from "@core/ocean/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { gunzipSync } from "node:zlib";
 import { expectGrid, expectTime } from "../checks";

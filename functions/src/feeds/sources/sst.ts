@@ -2,7 +2,7 @@ import type { Bounds } from "@core/geo";
 import { HOUR_MS } from "@core/time";
 import type { RealFeed } from "../feed";
 import type { Host } from "../http";
-import { type Measure, measureOf } from "../measure";
+import { type MeasuredVariable, measureOf } from "../measure";
 import { observationFeed } from "../observations";
 import { dailyFiles } from "../servers/dailyFiles";
 import { erddapPasses } from "../servers/erddap";
@@ -16,7 +16,7 @@ const CLEAR_SKY_SST = {
   variable: "sea_surface_temperature",
   step: 0.02,
   flag: { variable: "quality_level", isGood: (quality) => quality === CLEAR_SKY_QUALITY },
-} satisfies Measure;
+} satisfies MeasuredVariable;
 
 const ACSPO_LATTICE: Lattice = {
   firstLat: 89.99,

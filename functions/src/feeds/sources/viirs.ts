@@ -1,4 +1,4 @@
-import type { LayerId } from "@core/layers";
+import type { LayerId } from "@core/ocean/layers";
 import { HOUR_MS } from "@core/time";
 import type { Host } from "../http";
 import type { GridSource } from "../observations";

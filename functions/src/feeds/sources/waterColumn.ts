@@ -1,5 +1,5 @@
-import { keysOf, tabulate } from "@core/collections";
-import type { Grid } from "@core/grid";
+import type { Grid } from "@core/geo/grid";
+import { keysOf, tabulate } from "@core/util/collections";
 import { FeedError } from "../failure";
 import type { StepBands } from "../forecasts";
 import { mapGrid } from "../formats/plane";

@@ -1,5 +1,5 @@
+import { TrackSheet } from "@/saved/components/TrackSheet";
 import { WithRecord } from "@/sync/components/WithRecord";
-import { TrackSheet } from "@/tracks/components/TrackSheet";
 
 export default function TrackRoute() {
   return (

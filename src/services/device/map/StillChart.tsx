@@ -1,6 +1,6 @@
 import { CENTER_ANCHOR, type MapMarkerProps } from "@/services/map";
 import type { LatLon } from "@core/geo";
-import { toScreen, type Viewport } from "@core/viewport";
+import { toScreen, type Viewport } from "@core/geo/viewport";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Image, Polygon, Polyline } from "react-native-svg";
 import { DASHES } from "./shapes";

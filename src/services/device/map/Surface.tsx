@@ -1,7 +1,7 @@
-import { log } from "@/services/log";
+import { createLog } from "@/services/log";
 import type { SurfaceProps } from "@/services/map";
 import type { Bounds } from "@core/geo";
-import type { Viewport } from "@core/viewport";
+import type { Viewport } from "@core/geo/viewport";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
@@ -11,6 +11,8 @@ import { Sea } from "./Sea";
 import { NativeShape, ViewportContext } from "./shapes";
 import { SlotContext, useSlots } from "./slots";
 import { StillChart } from "./StillChart";
+
+const log = createLog("services/device/map/Surface");
 
 const MOVE_MS = 400;
 /** How long Google's map may take to report ready before the chart is drawn without it. */

@@ -1,5 +1,5 @@
 import type { Bounds, LatLon } from "@core/geo";
-import { latitudeAt, mercatorY, type Viewport } from "@core/viewport";
+import { latitudeAt, mercatorY, type Viewport } from "@core/geo/viewport";
 import type { BoundingBox, LatLng, Region } from "react-native-maps";
 
 export function wrapLongitude(lon: number): number {

@@ -1,4 +1,4 @@
-import { indexedPng } from "@core/raster/png";
+import { indexedPng } from "@core/render/raster/png";
 import { rgb } from "d3-color";
 
 const SIDE = 64;

@@ -1,6 +1,6 @@
 import type { MapImageProps, MapLineProps, MapPolygonProps } from "@/services/map";
 import { METERS_PER_NM } from "@core/geo";
-import type { Viewport } from "@core/viewport";
+import type { Viewport } from "@core/geo/viewport";
 import { createContext, memo, use, useMemo } from "react";
 import { PixelRatio, Platform } from "react-native";
 import { Polygon as NativePolygon, Overlay, Polyline } from "react-native-maps";

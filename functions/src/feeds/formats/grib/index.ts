@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { decoding, FeedError } from "../../failure";
 import { evenAxis, type Plane } from "../plane";
 import { readSigned } from "./bits";
-import { type Sections, splitRecords } from "./sections";
+import { type GribSections, splitRecords } from "./sections";
 import { unpackValues } from "./values";
 
 interface GribRecord {
@@ -24,7 +24,7 @@ export function readGrib(file: Buffer): GribRecord[] {
   return decoding("GRIB", () => Array.from(splitRecords(file), recordOf));
 }
 
-function recordOf(sections: Sections): GribRecord {
+function recordOf(sections: GribSections): GribRecord {
   const { header, origin, grid, product } = sections;
   const [month, day, hour, minute, second] = origin.subarray(14);
   const runTime = Date.UTC(origin.readUInt16BE(12), month - 1, day, hour, minute, second);

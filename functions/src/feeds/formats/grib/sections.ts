@@ -11,12 +11,12 @@ const SECTION_NAMES = {
 type SectionNumber = keyof typeof SECTION_NAMES;
 
 /** One record. An offset into a section is the WMO tables' octet number less one. */
-export type Sections = Record<(typeof SECTION_NAMES)[SectionNumber], Buffer>;
+export type GribSections = Record<(typeof SECTION_NAMES)[SectionNumber], Buffer>;
 
 const HEADER_BYTES = 16;
 const END_MARK = "7777";
 
-export function* splitRecords(file: Buffer): Generator<Sections> {
+export function* splitRecords(file: Buffer): Generator<GribSections> {
   for (let start = 0; start < file.length;) {
     const end = start + Number(file.readBigUInt64BE(start + 8));
     const endMarkAt = end - END_MARK.length;
@@ -28,13 +28,13 @@ export function* splitRecords(file: Buffer): Generator<Sections> {
 }
 
 /** A message may repeat its later sections; each data section completes a record. */
-function* recordsOfMessage(message: Buffer): Generator<Sections> {
-  const sections: Partial<Sections> = { header: message.subarray(0, HEADER_BYTES) };
+function* recordsOfMessage(message: Buffer): Generator<GribSections> {
+  const sections: Partial<GribSections> = { header: message.subarray(0, HEADER_BYTES) };
   for (let start = HEADER_BYTES; start < message.length;) {
     const section = message.subarray(start, start + message.readUInt32BE(start));
     const name = SECTION_NAMES[section.readUInt8(4) as SectionNumber];
     if (name) sections[name] = section;
-    if (name === "data") yield { ...sections } as Sections;
+    if (name === "data") yield { ...sections } as GribSections;
     start += section.length;
   }
 }

@@ -1,14 +1,14 @@
+import loadOpenJpeg, { type OpenJpeg } from "@cornerstonejs/codec-openjpeg/decodewasmjs";
 import { decode as decodePng } from "fast-png";
 import { decoding, FeedError } from "../../failure";
 import { BitReader, readSigned } from "./bits";
 import { unpackDifferences } from "./differences";
-import { unpackJpeg2000 } from "./jpeg2000";
-import type { Sections } from "./sections";
+import type { GribSections } from "./sections";
 
 const HAS_BITMAP = 0;
 
 /** Unpacks a record. Each point is scaled only when it is read, since most lie outside our regions. */
-export async function unpackValues(sections: Sections): Promise<(point: number) => number> {
+export async function unpackValues(sections: GribSections): Promise<(point: number) => number> {
   const { grid, packing, bitmap } = sections;
   const codes = await unpackCodes(sections);
   const points = grid.readUInt32BE(6);
@@ -26,7 +26,7 @@ export async function unpackValues(sections: Sections): Promise<(point: number) 
   };
 }
 
-async function unpackCodes({ packing, data }: Sections): Promise<ArrayLike<number>> {
+async function unpackCodes({ packing, data }: GribSections): Promise<ArrayLike<number>> {
   const count = packing.readUInt32BE(5);
   const template = packing.readUInt16BE(9);
   const width = packing[19];
@@ -54,4 +54,21 @@ function placesIn(bitmap: Buffer, points: number) {
   const isSet = (point: number) => bitmap[point >> 3] & (0x80 >> (point & 7));
   const places = new Int32Array(points).map((_, point) => (isSet(point) ? count++ : -1));
   return { places, count };
+}
+
+let codec: Promise<OpenJpeg> | undefined;
+
+/** Template 5.40. The codec cuts a width to 16 bits, so the caller must check the count. */
+async function unpackJpeg2000(data: Buffer): Promise<Uint8Array | Uint16Array> {
+  // The codec narrates every image unless it is given somewhere else to print.
+  codec ??= loadOpenJpeg({ print() {} });
+  const decoder = new (await codec).J2KDecoder();
+  try {
+    decoder.getEncodedBuffer(data.length).set(data);
+    decoding("JPEG 2000", () => decoder.decode());
+    const samples = new Uint8Array(decoder.getDecodedBuffer());
+    return decoder.getFrameInfo().bitsPerSample > 8 ? new Uint16Array(samples.buffer) : samples;
+  } finally {
+    decoder.delete();
+  }
 }

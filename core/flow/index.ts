@@ -1,5 +1,0 @@
-export { arrowsOver } from "./arrows";
-export { type FlowField, flowView, readFlowField } from "./field";
-export * from "./flows";
-export * from "./key";
-export * from "./swarm";

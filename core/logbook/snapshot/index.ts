@@ -1,0 +1,3 @@
+export * from "./move";
+export * from "./readings";
+export * from "./take";

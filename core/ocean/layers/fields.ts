@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { bearingOfVector } from "../../geo";
+import { keysOf } from "../../util/collections";
+import type { LayerId } from "./catalog";
+
+/** One number that can be read from a layer, such as the wind's speed. */
+export interface Field {
+  layerId: LayerId;
+  /** The layer's bands that `derive` takes, in order. */
+  bands: readonly number[];
+  derive(first: number, second: number): number;
+}
+
+const stored = (layerId: LayerId, band = 0): Field => ({
+  layerId,
+  bands: [band],
+  derive: (value) => value,
+});
+const ofVector = (layerId: LayerId, derive: Field["derive"]): Field => ({
+  layerId,
+  bands: [0, 1],
+  derive,
+});
+
+/** Wind and waves are named by where they come from, a current by where it goes. */
+export const FIELDS = {
+  sst: stored("sst"),
+  sstAnalysis: stored("sstAnalysis"),
+  breakDistance: stored("breakDistance"),
+  temperature10: stored("temperature10"),
+  temperature30: stored("temperature30"),
+  temperature50: stored("temperature50"),
+  temperature100: stored("temperature100"),
+  temperature200: stored("temperature200"),
+  seabedTemperature: stored("seabedTemperature"),
+  chlorophyll: stored("chlorophyll"),
+  clarity: stored("clarity"),
+  hyperspectral: stored("hyperspectral"),
+  windSpeed: ofVector("wind", Math.hypot),
+  windDirection: ofVector("wind", (east, north) => bearingOfVector(-east, -north)),
+  gust: stored("wind", 2),
+  waveHeight: stored("waves"),
+  wavePeriod: stored("waves", 1),
+  waveDirection: stored("waves", 2),
+  windWaveHeight: stored("windWaves"),
+  windWavePeriod: stored("windWaves", 1),
+  windWaveDirection: stored("windWaves", 2),
+  swellHeight: stored("swell"),
+  swellPeriod: stored("swell", 1),
+  swellDirection: stored("swell", 2),
+  currentSpeed: ofVector("currents", Math.hypot),
+  currentDirection: ofVector("currents", bearingOfVector),
+  salinity: stored("salinity"),
+  depth: stored("depth"),
+  radar: stored("radar"),
+};
+
+export type FieldId = keyof typeof FIELDS;
+
+export const fieldIdSchema = z.enum(keysOf(FIELDS));
+
+export const subsurfaceFieldSchema = fieldIdSchema.extract([
+  "temperature10",
+  "temperature30",
+  "temperature50",
+  "temperature100",
+  "temperature200",
+  "seabedTemperature",
+]);

@@ -1,0 +1,3 @@
+export * from "./frameSets";
+export * from "./sampler";
+export * from "./validity";

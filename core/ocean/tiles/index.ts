@@ -1,0 +1,6 @@
+export * from "./features";
+export * from "./frame";
+export * from "./mosaic";
+export * from "./pack";
+export * from "./pyramid";
+export * from "./tile";

@@ -1,0 +1,66 @@
+import { type Bounds, boundsOverlap, distanceNm } from "../geo";
+import { REGIONS } from "../geo/regions";
+import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
+import { agesOutAt, forecastWindow, framesOver } from "../ocean/sampling";
+import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
+
+/** Far beyond a day boat's range, and still a download that a dock's Wi-Fi can manage. */
+export const MAX_PACK_SIDE_NM = 400;
+/** Small enough to lose little when the signal drops, and large enough to keep a pack under 30 requests. */
+export const PACK_TILES_PER_REQUEST = 16;
+
+/** Radar and lightning would be out of date before the boat cleared the bar. */
+export const PACK_LAYER_IDS = LAYER_IDS.filter((id) => LAYERS[id].kind !== "live");
+
+export function sidesOf({ south, west, north, east }: Bounds): {
+  widthNm: number;
+  heightNm: number;
+} {
+  const lat = (south + north) / 2;
+  return {
+    widthNm: distanceNm({ lat, lon: 0 }, { lat, lon: 1 }) * (east - west),
+    heightNm: distanceNm({ lat: south, lon: 0 }, { lat: north, lon: 0 }),
+  };
+}
+
+/** The frames that answer for an area from now to the end of the forecast. */
+export function packFrames(frames: readonly Frame[], area: Bounds, now: number): Frame[] {
+  const ahead = framesOver(frames, PACK_LAYER_IDS, { ...forecastWindow(now), start: now }, now);
+  const regionIds = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, area)).map(({ id }) => id);
+  const breaks = frames.filter(
+    ({ form, layerId, regionId }) =>
+      form === "features" && PACK_LAYER_IDS.includes(layerId) && regionIds.includes(regionId),
+  );
+  return [...ahead, ...breaks].filter(
+    (frame) => agesOutAt(frame) >= now && packTileIds([frame], area).length > 0,
+  );
+}
+
+/**
+ * Every level, so that the map can be zoomed with no signal. A forecast has so few cells that the
+ * map draws any view from its finest level, and so many steps that the others are worth leaving.
+ */
+export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
+  return frames.flatMap((frame) => {
+    if (frame.form === "features") return tileIdsOf(frame);
+    const length = LAYERS[frame.layerId].kind === "forecast" ? 1 : levelCount(frame);
+    const levels = Array.from({ length }, (_, level) => tilesCovering(frame, level, area));
+    return levels.flat().map((address) => tileId(frame, address));
+  });
+}
+
+export interface LayerLife {
+  sourceTime: number;
+  /** When the last of it becomes a gap. Infinity for a layer that never does. */
+  agesOutAt: number;
+}
+
+/** Null when the frames hold nothing of the layer. */
+export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
+  const own = frames.filter((frame) => frame.layerId === layerId);
+  if (own.length === 0) return null;
+  return {
+    sourceTime: Math.max(...own.map((frame) => frame.sourceTime)),
+    agesOutAt: Math.max(...own.map(agesOutAt)),
+  };
+}

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { METERS_PER_FOOT } from "../format/units";
+import { HOUR_MS } from "../time";
+import { keysOf } from "../util/collections";
+
+export const MAX_BOAT_NAME_LENGTH = 60;
+const RESERVE_SHARE = 1 / 3;
+
+const between = (least: number, most: number) =>
+  z
+    .number("Enter a number")
+    .min(least, "That is too small for a boat")
+    .max(most, "That is too large for a boat");
+
+export const boatSchema = z.strictObject({
+  /** For the float plan; it may be empty. */
+  name: z.string().trim().max(MAX_BOAT_NAME_LENGTH),
+  lengthM: between(2, 60),
+  cruiseKt: between(3, 70),
+  cruiseLPerHour: between(0.1, 2000),
+  trollLPerHour: between(0.1, 500),
+  tankL: between(3, 50_000),
+  windLimitKt: between(3, 50),
+  seaLimitM: between(0.2, 8),
+});
+export type Boat = z.infer<typeof boatSchema>;
+
+export function isSameBoat(boat: Boat, other: Boat | null): boolean {
+  return other !== null && keysOf(boat).every((field) => boat[field] === other[field]);
+}
+
+export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM">;
+
+/** Until a boat is entered. The limits stop short of the Weather Service's small craft advisory. */
+export const ASSUMED_HANDLING: Handling = {
+  cruiseKt: 20,
+  windLimitKt: 20,
+  seaLimitM: 10 * METERS_PER_FOOT,
+};
+
+export function usableFuelL({ tankL }: Boat): number {
+  return tankL * (1 - RESERVE_SHARE);
+}
+
+export function fuelBurnedL(boat: Boat, runningMs: number, fishingMs: number): number {
+  return (runningMs * boat.cruiseLPerHour + fishingMs * boat.trollLPerHour) / HOUR_MS;
+}
+
+/** How long after leaving the dock a trip with this much running reaches the reserve. */
+export function enduranceMs(boat: Boat, runningMs: number): number {
+  const spareL = usableFuelL(boat) - fuelBurnedL(boat, runningMs, 0);
+  const burn = spareL < 0 ? boat.cruiseLPerHour : boat.trollLPerHour;
+  return Math.round(runningMs + (spareL / burn) * HOUR_MS);
+}

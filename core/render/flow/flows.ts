@@ -1,0 +1,95 @@
+import type { FieldId } from "../../ocean/layers";
+import { keysOf } from "../../util/collections";
+
+/** A figure in a calm, and at full strength. */
+export type Spread = readonly [calm: number, full: number];
+
+/** How a layer's values become moving marks. Lengths are in points. */
+export interface Flow {
+  strengthField: FieldId;
+  /** In the field's unit. Anything stronger is drawn alike. */
+  fullStrength: number;
+  directionField: FieldId;
+  /** Wind and waves are named by where they come from, a current by where it goes. */
+  isNamedBySource: boolean;
+  /** In points a second, at any zoom. */
+  speed: Spread;
+  /** The width of a crest that lies across the flow. With none, a particle leaves a streak. */
+  crest: Spread | null;
+  /** A particle is drawn where it is and where it was: this many times, this many steps apart. */
+  echoes: number;
+  echoSteps: number;
+  /** How many steps a mark takes to reach its size. A streak is whole only if this is `echoSteps`. */
+  growthSteps: number;
+  lifeSteps: number;
+  /** Square points of chart for each particle, when no other flow is on. */
+  room: number;
+}
+
+/** Bottom first. */
+export const FLOWS = {
+  currents: {
+    strengthField: "currentSpeed",
+    fullStrength: 2,
+    directionField: "currentDirection",
+    isNamedBySource: false,
+    speed: [3, 60],
+    crest: null,
+    echoes: 4,
+    echoSteps: 12,
+    growthSteps: 12,
+    lifeSteps: 150,
+    room: 480,
+  },
+  swell: {
+    strengthField: "swellHeight",
+    fullStrength: 5,
+    directionField: "swellDirection",
+    isNamedBySource: true,
+    speed: [12, 20],
+    crest: [16, 30],
+    echoes: 3,
+    echoSteps: 10,
+    growthSteps: 16,
+    lifeSteps: 120,
+    room: 2600,
+  },
+  waves: {
+    strengthField: "waveHeight",
+    fullStrength: 5,
+    directionField: "waveDirection",
+    isNamedBySource: true,
+    speed: [12, 32],
+    crest: [7, 18],
+    echoes: 1,
+    echoSteps: 1,
+    growthSteps: 12,
+    lifeSteps: 66,
+    room: 820,
+  },
+  wind: {
+    strengthField: "windSpeed",
+    fullStrength: 40,
+    directionField: "windDirection",
+    isNamedBySource: true,
+    speed: [8, 120],
+    crest: null,
+    echoes: 4,
+    echoSteps: 8,
+    growthSteps: 8,
+    lifeSteps: 84,
+    room: 560,
+  },
+} satisfies Record<string, Flow>;
+
+export type FlowId = keyof typeof FLOWS;
+
+export const FLOW_IDS = keysOf(FLOWS);
+
+/** Over all the layers, on any screen. */
+export const MAX_PARTICLES = 2000;
+
+/** Each layer thins out as others join it, so that the chart still shows. */
+export function particleCount(flow: Flow, area: number, layerCount: number): number {
+  return Math.floor(Math.min(area / flow.room / layerCount ** 0.7, MAX_PARTICLES / layerCount));
+}

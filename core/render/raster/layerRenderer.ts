@@ -1,0 +1,27 @@
+import type { Color } from "./colors";
+import type { RasterView } from "./view";
+import type { GridRequest, ViewGrid } from "./viewGrid";
+
+export interface ValueRange {
+  low: number;
+  high: number;
+}
+
+/** Something that can be drawn: the grids that it needs, and how they become colors. */
+export interface LayerRenderer {
+  requests: GridRequest[];
+  /** Whether a pixel with no code is hatched, or just left blank. */
+  isHatched: boolean;
+  shade(grids: ViewGrid[], view: RasterView): Shading;
+}
+
+export interface Shading {
+  codes: Uint16Array;
+  indexOfCode: Uint8Array;
+  shades: Color[];
+  /** The values at the two ends of the ramp. */
+  range: ValueRange;
+}
+
+/** Evenly spaced colors, for the lowest value first. */
+export type Ramp = readonly string[];

@@ -1,0 +1,115 @@
+import { bearingOfVector } from "../../geo";
+import { type Band, dequantize, quantize } from "../../ocean/layers";
+import { RADIANS_PER_DEGREE } from "../../util/math";
+import type { RasterView } from "./view";
+import type { CellWindow } from "./window";
+
+// A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly.
+
+/** Where each of a view's rows, or columns, falls among a window's cells. */
+interface Axis {
+  /** The pixels that fall inside the window. */
+  start: number;
+  end: number;
+  nearest: Int32Array;
+  /** The cell on the pixel's other side, and its share of the blend. */
+  other: Int32Array;
+  share: Float32Array;
+}
+
+function axisOf(pixels: Float64Array, origin: number, step: number, first: number, cells: number) {
+  const count = pixels.length;
+  const nearest = new Int32Array(count);
+  const other = new Int32Array(count);
+  const share = new Float32Array(count);
+  let start = count;
+  let end = 0;
+  for (let pixel = 0; pixel < count; pixel++) {
+    const position = (pixels[pixel] - origin) / step;
+    const cell = Math.floor(position + 0.5) - first;
+    if (cell < 0 || cell >= cells) continue;
+    const offset = position - first - cell;
+    const neighbor = offset < 0 ? cell - 1 : cell + 1;
+    nearest[pixel] = cell;
+    other[pixel] = neighbor < 0 || neighbor >= cells ? cell : neighbor;
+    share[pixel] = offset < 0 ? -offset : offset;
+    if (pixel < start) start = pixel;
+    end = pixel + 1;
+  }
+  return { start, end, nearest, other, share };
+}
+
+function axesOf({ lattice, firstRow, firstCol, rows, cols }: CellWindow, view: RasterView) {
+  return {
+    down: axisOf(view.latitudes, lattice.south, lattice.latStep, firstRow, rows),
+    across: axisOf(view.longitudes, lattice.west, lattice.lonStep, firstCol, cols),
+  };
+}
+
+/** Each pixel takes the cell under its center, as the sampler does. */
+export function resampleNearest(window: CellWindow, codes: Uint16Array, view: RasterView) {
+  const { width, height } = view;
+  const { down, across } = axesOf(window, view);
+  const { start, end, nearest } = across;
+  const pixels = new Uint16Array(width * height);
+  for (let y = down.start; y < down.end; y++) {
+    const line = y * width;
+    if (y > down.start && down.nearest[y] === down.nearest[y - 1]) {
+      pixels.set(pixels.subarray(line - width, line), line);
+      continue;
+    }
+    const row = down.nearest[y] * window.cols;
+    for (let x = start; x < end; x++) pixels[line + x] = codes[row + nearest[x]];
+  }
+  return pixels;
+}
+
+/** Bilinear, for display. A pixel over a gap stays a gap, and no gap is blended into a value. */
+export function resampleSmooth(window: CellWindow, codes: Uint16Array, view: RasterView) {
+  const { width, height } = view;
+  const { down, across } = axesOf(window, view);
+  const { start, end } = across;
+  const stretched: Uint16Array[] = new Array(window.rows);
+  const rowAt = (row: number) => (stretched[row] ??= stretchRow(codes, row * window.cols, across));
+  const pixels = new Uint16Array(width * height);
+  for (let y = down.start; y < down.end; y++) {
+    const line = y * width;
+    const nearRow = rowAt(down.nearest[y]);
+    const otherRow = rowAt(down.other[y]);
+    const share = down.share[y];
+    for (let x = start; x < end; x++) {
+      const near = nearRow[x];
+      if (near) pixels[line + x] = (near + ((otherRow[x] || near) - near) * share + 0.5) | 0;
+    }
+  }
+  return pixels;
+}
+
+function stretchRow(codes: Uint16Array, row: number, { start, end, nearest, other, share }: Axis) {
+  const pixels = new Uint16Array(end);
+  for (let x = start; x < end; x++) {
+    const near = codes[row + nearest[x]];
+    if (near) pixels[x] = (near + ((codes[row + other[x]] || near) - near) * share[x] + 0.5) | 0;
+  }
+  return pixels;
+}
+
+/** A component of a unit vector is coded this far to either side of twice as much, so never as a gap. */
+const UNIT = 10_000;
+const ZERO = 2 * UNIT;
+
+/** Smooths bearings by their components, since halfway from 350° to 10° is north and not south. */
+export function smoothBearings(
+  band: Band,
+  codes: Uint16Array,
+  smooth: (codes: Uint16Array) => Uint16Array,
+): Uint16Array {
+  const [easts, norths] = [Math.sin, Math.cos].map((part) =>
+    smooth(
+      codes.map((code) => code && ZERO + UNIT * part(dequantize(band, code) * RADIANS_PER_DEGREE)),
+    ),
+  );
+  return easts.map(
+    (east, pixel) => east && quantize(band, bearingOfVector(east - ZERO, norths[pixel] - ZERO)),
+  );
+}

@@ -1,0 +1,112 @@
+import { sum } from "es-toolkit/math";
+import { LRUCache } from "lru-cache";
+import type { FieldId } from "../../ocean/layers";
+import {
+  factorFields,
+  FITS,
+  leadingFactor,
+  MIN_FACTORS,
+  MIN_WEIGHT_SHARE,
+  type SurfaceField,
+} from "../../scoring/fishScore";
+import { FACTOR_IDS, type Species } from "../../species";
+
+import type { BonusRun } from "./solunarBonus";
+import { addTerms, lookupTable, oncePer } from "./table";
+
+/**
+ * A scored pixel holds its score plus one of these, or 0 for "Insufficient data". A partial score
+ * lacks a factor; a doubtful one is gray in the Point sheet.
+ */
+export const SCORE_KINDS = { whole: 1, partial: 102, doubtful: 203 };
+
+// A factor's table entry packs three things, so that adding five entries adds them all at once.
+// From the low end: its weighted fit in fixed point, a bit of its own to say that it has data, and
+// a bit for a leading factor above zero. The total then indexes a table of finished scores.
+const PERFECT_FIT = 2000;
+const FIT_BITS = 11;
+const LEADS = 1 << FACTOR_IDS.length;
+
+const factorTablesOf = oncePer((species: Species) => {
+  const totalWeight = sum(Object.values(species.weights));
+  // Both surface fields have one band, and so have all the deep ones.
+  const fields = factorFields(species, "sst", null);
+  const tables = FACTOR_IDS.map((id, index) =>
+    lookupTable(fields[id], (value) => {
+      const share = species.weights[id] / totalWeight;
+      if (share === 0) return 0;
+      const fit = FITS[id](species, value);
+      const flags = (1 << index) | (id === leadingFactor(species) && fit > 0 ? LEADS : 0);
+      return (flags << FIT_BITS) | Math.round(share * fit * PERFECT_FIT);
+    }),
+  );
+  const isShallow = lookupTable("depth", (seabedM) =>
+    Number(factorFields(species, "sst", seabedM).temperature !== fields.temperature),
+  );
+  return { tables, lastShallowCode: isShallow.lastIndexOf(1) };
+});
+
+const scoreTables = new LRUCache<string, Uint16Array>({ max: 4 });
+
+function scoreTableOf(species: Species, bonus: number): Uint16Array {
+  const key = `${species.id}+${bonus}`;
+  const table = scoreTables.get(key) ?? buildScoreTable(species, bonus);
+  scoreTables.set(key, table);
+  return table;
+}
+
+function buildScoreTable(species: Species, bonus: number): Uint16Array {
+  const weights = FACTOR_IDS.map((id) => species.weights[id]);
+  const table = new Uint16Array((2 * LEADS) << FIT_BITS);
+  for (let flags = 0; flags < 2 * LEADS; flags++) {
+    const known = weights.filter((_, index) => flags & (1 << index));
+    if (known.length < MIN_FACTORS) continue;
+    const share = sum(known) / sum(weights);
+    const trusted = share < 1 ? SCORE_KINDS.partial : SCORE_KINDS.whole;
+    const kind = flags & LEADS && share >= MIN_WEIGHT_SHARE ? trusted : SCORE_KINDS.doubtful;
+    const byFit = table.subarray(flags << FIT_BITS, (flags + 1) << FIT_BITS);
+    for (let points = 0; points <= 100; points++) {
+      const leastFit = Math.max(0, Math.ceil(((points - 0.5) / 100) * share * PERFECT_FIT));
+      byFit.fill(kind + Math.min(100, points + bonus), leastFit);
+    }
+  }
+  return table;
+}
+
+/** `scoreWater` at every pixel. `grids` holds the codes of each of the species' scoring fields. */
+export function scoreView(
+  species: Species,
+  surface: SurfaceField,
+  grids: Partial<Record<FieldId, Uint16Array>>,
+  runs: readonly BonusRun[],
+): Uint16Array {
+  const scores = new Uint16Array(runs[runs.length - 1].end);
+  const { tables, lastShallowCode } = factorTablesOf(species);
+  const codesOf = (field: FieldId) => grids[field] ?? new Uint16Array(scores.length);
+  const fields = factorFields(species, surface, null);
+  const inShallows = factorFields(species, surface, 0);
+  const terms = FACTOR_IDS.map((id, index) => ({
+    field: fields[id],
+    table: tables[index],
+    codes:
+      inShallows[id] === fields[id]
+        ? codesOf(fields[id])
+        : byDepth(codesOf("depth"), lastShallowCode, codesOf(inShallows[id]), codesOf(fields[id])),
+  }));
+  for (const run of runs) addTerms(scores, run, terms, scoreTableOf(species, run.bonus));
+  return scores;
+}
+
+function byDepth(
+  depths: Uint16Array,
+  lastShallowCode: number,
+  shallow: Uint16Array,
+  deep: Uint16Array,
+) {
+  const codes = deep.slice();
+  for (let pixel = 0, count = codes.length; pixel < count; pixel++) {
+    const depth = depths[pixel];
+    if (depth <= lastShallowCode && depth) codes[pixel] = shallow[pixel];
+  }
+  return codes;
+}

@@ -1,0 +1,55 @@
+import { codeCount, dequantize, type FieldId, FIELDS, GAP, LAYERS } from "../../ocean/layers";
+import { bandOf } from "./cells";
+
+/** A function's result for every code of a field, so that a pixel costs one lookup. A gap gives 0. */
+export function lookupTable(field: FieldId, entryOf: (value: number) => number): Int32Array {
+  const band = bandOf(field);
+  return new Int32Array(codeCount(band)).map((_, code) =>
+    code === GAP ? 0 : entryOf(dequantize(band, code)),
+  );
+}
+
+/** One of the five things that make up a score: a field's codes, and the table to look them up in. */
+export interface Term {
+  field: FieldId;
+  codes: Uint16Array;
+  table: Int32Array;
+}
+
+/** For a run of pixels, adds the entries of five terms and looks the total up in a last table. */
+export function addTerms(
+  results: Uint16Array,
+  { start, end }: { start: number; end: number },
+  terms: readonly Term[],
+  byTotal: Uint8Array | Uint16Array,
+): void {
+  const coarsestFirst = [...terms].sort(byCellSize);
+  const [a, b, c, d, e] = coarsestFirst.map(({ codes }) => codes);
+  const [byA, byB, byC, byD, byE] = coarsestFirst.map(({ table }) => table);
+  for (let at = start | 0, codeA = 0, codeB = 0, coarse = 0; at < end; at++) {
+    // A cell of the two coarsest fields spans several pixels, which share its lookups.
+    const nextA = a[at];
+    const nextB = b[at];
+    if (nextA !== codeA || nextB !== codeB) {
+      codeA = nextA;
+      codeB = nextB;
+      coarse = byA[codeA] + byB[codeB];
+    }
+    results[at] = byTotal[coarse + byC[c[at]] + byD[d[at]] + byE[e[at]]];
+  }
+}
+
+function byCellSize(first: Term, second: Term): number {
+  const kmOf = ({ field }: Term) => LAYERS[FIELDS[field].layerId].resolutionKm;
+  return kmOf(second) - kmOf(first);
+}
+
+/** Keeps what is built for an object for as long as the object lives. */
+export function oncePer<Key extends object, Built>(build: (key: Key) => Built) {
+  const kept = new WeakMap<Key, Built>();
+  return (key: Key): Built => {
+    const built = kept.get(key) ?? build(key);
+    kept.set(key, built);
+    return built;
+  };
+}

@@ -1,4 +1,0 @@
-export * from "./gaps";
-export * from "./move";
-export * from "./readings";
-export * from "./take";

@@ -1,7 +1,0 @@
-export * from "./features";
-export * from "./frame";
-export * from "./mosaic";
-export * from "./pack";
-export * from "./pyramid";
-export * from "./tile";
-export * from "./unpack";

@@ -1,0 +1,104 @@
+import { uniq } from "es-toolkit/array";
+import type { Port } from "../../chart";
+import { forecastWindow } from "../../ocean/sampling";
+import { HOUR_MS, hoursIn, localDay, MINUTE_MS } from "../../time";
+import { barEbbs, usableLight } from "./harbor";
+import { type Outing, type Timetable, timetableFor } from "./timetable";
+import { tripDaylight, TURN_MARGIN_MS } from "./turnForHome";
+
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+/** With less fishing than this, another departure is looked for. */
+export const SHORT_DAY_MS = 2 * HOUR_MS;
+const WORTH_CHANGING_MS = HOUR_MS;
+/** The fishing time that it is worth giving up so as not to go out on the ebb. */
+const EBB_COST_MS = 2 * HOUR_MS;
+/** Tuna boats leave well before dawn. */
+const BEFORE_LIGHT_MS = 3 * HOUR_MS;
+/** A skipper who asked to leave "now" may take this long to decide. */
+const GRACE_MS = QUARTER_HOUR_MS;
+
+const nextQuarterHour = (time: number) => Math.ceil(time / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+
+/** First light on a day or, once that has passed, as soon as may be. */
+export function earliestDeparture(port: Port, day: number, now: number): number {
+  return nextQuarterHour(Math.max(now, usableLight(port, day).start));
+}
+
+export function nextFirstLight(port: Port, now: number): number {
+  const isDark = now < usableLight(port, now).start;
+  return earliestDeparture(port, isDark ? now : localDay(now, port.timeZone).end, now);
+}
+
+/** Whether it is too late to plan or chart a departure. */
+export function hasDeparturePassed(departure: number, now: number): boolean {
+  return departure < now - GRACE_MS;
+}
+
+/**
+ * For a day that is cut short: the best usual hour on the nearest day whose forecast leaves more
+ * fishing. A plan with no fishing at all gets null only if no hour of day or night leaves any.
+ */
+export function betterDeparture(
+  outing: Outing,
+  asked: Pick<Timetable, "departure" | "fishingMs">,
+  now: number,
+): number | null {
+  if (asked.fishingMs >= SHORT_DAY_MS) return null;
+  const { port } = outing;
+  const askedDay = localDay(tripDaylight(port, asked.departure).start, port.timeZone).start;
+  const offAsked = (day: number) => Math.abs(day - askedDay);
+  const usualByDay = forecastDays(port, now)
+    .sort((a, b) => offAsked(a) - offAsked(b) || b - a)
+    .map((day) => usualDepartures(port, day, now));
+  for (const times of usualByDay) {
+    const best = pickDeparture(outing, times, asked.fishingMs + WORTH_CHANGING_MS);
+    if (best !== null) return best;
+  }
+  if (asked.fishingMs > 0) return null;
+  const everyHour = hoursIn({ start: now, end: forecastWindow(now).end });
+  return pickDeparture(outing, uniq([...usualByDay.flat(), ...everyHour]), MINUTE_MS);
+}
+
+function usualDepartures(port: Port, day: number, now: number): number[] {
+  const { start, end } = usableLight(port, day);
+  return hoursIn({ start: start - BEFORE_LIGHT_MS, end })
+    .concat(earliestDeparture(port, day, now))
+    .filter((time) => time >= now && time < end - TURN_MARGIN_MS);
+}
+
+/** Of those that leave enough fishing: a day that is not short, then the least darkness, then the most fishing. */
+function pickDeparture(
+  outing: Outing,
+  times: readonly number[],
+  leastFishingMs: number,
+): number | null {
+  const { port, tides, weather } = outing;
+  // A gap in the forecast must never pass for fair weather.
+  const isForecast = ({ departure, runHome }: Timetable) =>
+    weather({ start: departure, end: runHome.end }).every(
+      ({ windSpeed, waveHeight }) => windSpeed !== null && waveHeight !== null,
+    );
+  const ranked = times
+    .map((time) => timetableFor(outing, time))
+    .filter((timetable) => timetable.fishingMs >= leastFishingMs && isForecast(timetable))
+    .map(({ departure, fishingMs, runOut: { crossing } }) => ({
+      departure,
+      shortfallMs: Math.max(0, SHORT_DAY_MS - fishingMs),
+      darkMs: Math.max(0, tripDaylight(port, departure).start - departure),
+      worthMs:
+        fishingMs -
+        barEbbs(port, tides, { start: crossing.time, end: crossing.time }).length * EBB_COST_MS,
+    }))
+    .sort((a, b) => a.shortfallMs - b.shortfallMs || a.darkMs - b.darkMs || b.worthMs - a.worthMs);
+  return ranked.at(0)?.departure ?? null;
+}
+
+/** The port's days that the forecast reaches, each by its midnight. */
+export function forecastDays({ timeZone }: Port, now: number): number[] {
+  const days = [];
+  const { end } = forecastWindow(now);
+  for (let day = localDay(now, timeZone); day.start < end; day = localDay(day.end, timeZone)) {
+    days.push(day.start);
+  }
+  return days;
+}

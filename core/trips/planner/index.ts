@@ -1,0 +1,13 @@
+export * from "./currentTrip";
+export { earliestDeparture, forecastDays, hasDeparturePassed, nextFirstLight } from "./departures";
+export { hasBar, usableLight } from "./harbor";
+export * from "./places";
+export * from "./planTrip";
+export * from "./range";
+export * from "./recheck";
+export * from "./request";
+export { isTimedFor, lastCheckedAt, retimeTrip } from "./retime";
+export * from "./tripExport";
+export { exposedSpan, tripDaylight } from "./turnForHome";
+export * from "./typedAnswer";
+export * from "./wording";

@@ -1,0 +1,106 @@
+import { uniq } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
+import Fuse from "fuse.js";
+import { GROUNDS, type Port, searchPorts } from "../../chart";
+import { distanceNm, type LatLon } from "../../geo";
+import { regionAt } from "../../geo/regions";
+import { flatDistanceNm } from "../routing";
+
+const MOST_OFFERED = 4;
+export const MAX_MENTIONED_WAYPOINTS = 20;
+/** Words that start with this many of the same letters may be one word, misspelled. */
+const STEM_LENGTH = 3;
+
+export interface Named extends LatLon {
+  name: string;
+  aliases?: readonly string[];
+}
+
+/** One certain match, or the few that the skipper might mean. */
+export type Match<Found> = { found: Found } | { candidates: Found[] };
+
+/** Without case, accents, punctuation or "the". */
+export function plainName(text: string): string {
+  const bare = text.normalize("NFD").replace(/[\u0300-\u036F'’]/g, "");
+  const words = bare.toLowerCase().match(/[^\s.,;:!?#()"“”-]+/g) ?? [];
+  return words.filter((word) => word !== "the").join(" ");
+}
+
+export const namesOf = ({ name, aliases = [] }: Named) => [name, ...aliases].map(plainName);
+
+export function isCalled(item: Named, text: string): boolean {
+  return namesOf(item).includes(plainName(text));
+}
+
+const offer = <Found>(matches: readonly Found[]) => ({
+  candidates: matches.slice(0, MOST_OFFERED),
+});
+
+function settle<Found>(matches: readonly Found[]): Match<Found> {
+  return matches.length === 1 ? { found: matches[0] } : offer(matches);
+}
+
+/** Of two ports with one name, the one with ocean data is meant. */
+export function matchPort(text: string): Match<Port> {
+  const all = searchPorts(text);
+  const covered = all.filter(regionAt);
+  const likely = covered.length > 0 ? covered : all;
+  const exact = likely.filter((port) => isCalled(port, text));
+  return settle(exact.length > 0 ? exact : likely);
+}
+
+/** The skipper's own name for a spot outranks the chart's. A misspelling is offered, never assumed. */
+export function matchPlace(text: string, waypoints: readonly Named[], from: LatLon): Match<Named> {
+  const wanted = plainName(text);
+  if (wanted === "") return { candidates: [] };
+  const entries = [...waypoints, ...GROUNDS].map((item, index) => ({
+    place: { name: item.name, lat: item.lat, lon: item.lon },
+    names: namesOf(item),
+    isOwn: index < waypoints.length,
+  }));
+  const exact = entries.filter(({ names }) => names.includes(wanted));
+  const sure = [
+    exact.filter(({ isOwn }) => isOwn),
+    exact,
+    entries.filter(({ names }) => names.some((name) => ` ${name} `.includes(` ${wanted} `))),
+  ].find((tier) => tier.length > 0);
+  if (sure) {
+    const places = sure.map(({ place }) => place);
+    return settle(places.sort((a, b) => distanceNm(from, a) - distanceNm(from, b)));
+  }
+  const similar = new Fuse(entries, { keys: ["names"], threshold: 0.3 }).search(wanted);
+  return offer(similar.map(({ item }) => item.place));
+}
+
+/**
+ * The few waypoints that a message most likely names, so that the server need not read them all.
+ * Those that share its rarest words come first, then whole names, then the nearest.
+ */
+export function pickMentionedWaypoints(message: string, waypoints: readonly Named[], from: LatLon) {
+  const said = plainName(message);
+  const saidTerms = new Set(searchTerms(said));
+  const candidates = waypoints.flatMap(({ name, lat, lon }) => {
+    const plain = plainName(name);
+    const shared = searchTerms(plain).filter((term) => saidTerms.has(term));
+    return shared.length > 0 ? { place: { name, lat, lon }, plain, shared } : [];
+  });
+  const uses = new Map<string, number>();
+  for (const term of candidates.flatMap(({ shared }) => shared))
+    uses.set(term, (uses.get(term) ?? 0) + 1);
+
+  return candidates
+    .map(({ place, plain, shared }) => ({
+      place,
+      wholeLength: ` ${said} `.includes(` ${plain} `) ? plain.length : 0,
+      rarity: sum(shared.map((term) => 1 / uses.get(term)!)),
+      nm: flatDistanceNm(from, place),
+    }))
+    .sort((a, b) => b.rarity - a.rarity || b.wholeLength - a.wholeLength || a.nm - b.nm)
+    .slice(0, MAX_MENTIONED_WAYPOINTS)
+    .map(({ place }) => place);
+}
+
+/** The words of a plain name, and their stems. */
+function searchTerms(plain: string): string[] {
+  return uniq(plain.split(" ").flatMap((word) => [word, word.slice(0, STEM_LENGTH)]));
+}

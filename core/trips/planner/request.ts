@@ -1,0 +1,61 @@
+import { z } from "zod";
+import { type Port, portById } from "../../chart";
+import { distanceNm, latLonSchema } from "../../geo";
+import { type SpeciesId, speciesIdSchema } from "../../species";
+import { instantSchema } from "../../time";
+
+export const MAX_TRIP_SPECIES = 3;
+/** The farthest that a day trip is planned from its harbor entrance. */
+export const MAX_RANGE_NM = 100;
+/** The longest run by water to a named place, which may have land in its way. */
+export const MAX_RUN_NM = 130;
+export const MAX_DAYS_AHEAD = 7;
+
+const placeSchema = z.strictObject({
+  ...latLonSchema.shape,
+  /** Null for a bare position. */
+  name: z.string().max(200).nullable(),
+});
+export type NamedPlace = z.infer<typeof placeSchema>;
+
+const rangeSchema = z
+  .strictObject({ fromNm: z.number().min(0), toNm: z.number().min(1).max(MAX_RANGE_NM) })
+  .refine(({ fromNm, toNm }) => fromNm < toNm, "The range must end beyond its start");
+export type RangeLimit = z.infer<typeof rangeSchema>;
+
+/** What the pickers and the chat both come down to. */
+export const tripRequestSchema = z.strictObject({
+  speciesIds: z
+    .array(speciesIdSchema)
+    .min(1)
+    .max(MAX_TRIP_SPECIES)
+    .refine((ids) => new Set(ids).size === ids.length, "Name each species once"),
+  portId: z.string().refine(portById, "There is no such port"),
+  /** Null leaves the grounds to the planner. */
+  place: placeSchema.nullable(),
+  /** Null is the next first light. */
+  departure: instantSchema.nullable(),
+  /** From the harbor entrance, where no place is named. Null is each species' usual run. */
+  range: rangeSchema.nullable(),
+  mayCrossBorder: z.boolean(),
+});
+export type TripRequest = z.infer<typeof tripRequestSchema>;
+
+export function openRequest(portId: string, speciesIds: SpeciesId[]): TripRequest {
+  return { speciesIds, portId, place: null, departure: null, range: null, mayCrossBorder: false };
+}
+
+/** For an id that a schema has checked. */
+export function knownPort(id: string): Port {
+  const port = portById(id);
+  if (!port) throw new Error(`The port ${id} is not on the chart.`);
+  return port;
+}
+
+/** From another port, the range no longer applies, nor does a place that is out of reach. */
+export function withPort(request: TripRequest, portId: string): TripRequest {
+  if (portId === request.portId) return request;
+  const { place } = request;
+  const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
+  return { ...request, portId, place: isInReach ? place : null, range: null };
+}

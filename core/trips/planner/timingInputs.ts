@@ -1,0 +1,65 @@
+import type { Port } from "../../chart";
+import { extremesIn, type TideTable } from "../../conditions/tides";
+import { distanceNm } from "../../geo";
+import type { TimingInputs, TripPlan } from "../../records/trip";
+import { DAY_MS, HOUR_MS, type Span } from "../../time";
+import type { Outing } from "./timetable";
+
+/** An outing as data that a trip can store, with the forecast and tides for a span. */
+export function toTimingInputs(outing: Outing, span: Span): TimingInputs {
+  const { boat, tides, weather, approachesNm, hopsNm } = outing;
+  return {
+    boat,
+    tides: tides && trimTides(tides, span),
+    hours: weather(span),
+    approachesNm,
+    hopsNm,
+  };
+}
+
+/** The outing that a plan was last timed for, as far as the plan records it. */
+export function readOuting(plan: TripPlan, port: Port): Outing {
+  const { hours, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
+  return {
+    ...inputs,
+    port,
+    weather: ({ start, end }) =>
+      hours.filter(({ time }) => time > start - HOUR_MS && time < end + HOUR_MS),
+  };
+}
+
+/** What a plan without stored inputs still tells: its distances, and the worst hour of each run. */
+function inferTimingInputs(plan: TripPlan): TimingInputs {
+  const { stops, runOut, runHome } = plan;
+  const [outNm, ...hopsNm] = measureStagesNm(plan);
+  const homeNm = outNm + runHome.distanceNm - runOut.distanceNm;
+  return {
+    boat: null,
+    tides: null,
+    hours: [runOut, runHome].flatMap(({ worstHour }) => worstHour ?? []),
+    // The times depend only on the first approach and the longest.
+    approachesNm: stops.map((_, index) => (index === 0 ? outNm : homeNm)),
+    hopsNm,
+  };
+}
+
+/** Along the route to each stop, from the stop before it or from the harbor entrance. */
+function measureStagesNm({ route, stops }: TripPlan): number[] {
+  const stages = [0];
+  route.forEach((point, index) => {
+    stages[stages.length - 1] += distanceNm(route[index - 1] ?? point, point);
+    const stop = stops.at(stages.length - 1);
+    if (point.lat === stop?.lat && point.lon === stop.lon) stages.push(0);
+  });
+  return stages.slice(0, stops.length);
+}
+
+function trimTides(tides: TideTable, { start, end }: Span): TideTable {
+  const extremes = extremesIn(tides, { start: start - DAY_MS, end: end + DAY_MS });
+  const { curve } = tides;
+  if (!curve) return { ...tides, extremes };
+  const { stepMs } = curve;
+  const first = Math.max(0, Math.floor((start - curve.start) / stepMs));
+  const heightsM = curve.heightsM.slice(first, first + Math.ceil((end - start) / stepMs) + 2);
+  return { ...tides, extremes, curve: { start: curve.start + first * stepMs, stepMs, heightsM } };
+}

@@ -1,0 +1,55 @@
+import { sum } from "es-toolkit/math";
+import type { LatLon } from "../../geo";
+import type { Passage, Router } from "../routing";
+import type { StopChoice } from "./pickStops";
+
+export interface Tour {
+  stops: StopChoice[];
+  /** From each stop to the next. */
+  hops: Passage[];
+}
+
+/** The shortest round trip, run so that the day works back toward home. */
+export function shortestTour(picks: readonly StopChoice[], route: Router): Tour {
+  const passages = picks.map((from, row) =>
+    picks.slice(0, row).map((to) => passageBetween(from, to, route)),
+  );
+  const hop = (from: number, to: number) =>
+    from > to ? passages[from][to] : reversed(passages[to][from]);
+
+  return ordersOf(picks.map((_, index) => index))
+    .map((order) => ({
+      stops: order.map((index) => picks[index]),
+      hops: order.slice(1).map((to, index) => hop(order[index], to)),
+    }))
+    .filter((tour) => runOut(tour).distanceNm >= runBack(tour).distanceNm)
+    .reduce((best, tour) => (lengthNm(tour) < lengthNm(best) ? tour : best));
+}
+
+/** From the harbor entrance through every stop and back. */
+export function routeOf(tour: Tour): LatLon[] {
+  return passagesOf(tour).flatMap(({ points }, index) => points.slice(index === 0 ? 0 : 1));
+}
+
+const runOut = ({ stops }: Tour) => stops[0].approach;
+const runBack = ({ stops }: Tour) => reversed(stops[stops.length - 1].approach);
+const passagesOf = (tour: Tour) => [runOut(tour), ...tour.hops, runBack(tour)];
+const lengthNm = (tour: Tour) => sum(passagesOf(tour).map(({ distanceNm }) => distanceNm));
+
+function reversed({ points, distanceNm }: Passage): Passage {
+  return { points: [...points].reverse(), distanceNm };
+}
+
+/** At worst, the way between two stops is back past the harbor entrance. */
+function passageBetween(from: StopChoice, to: StopChoice, route: Router): Passage {
+  const distanceNm = from.approach.distanceNm + to.approach.distanceNm;
+  const points = [...reversed(from.approach).points, ...to.approach.points.slice(1)];
+  return route(from.point, to.point, distanceNm) ?? { points, distanceNm };
+}
+
+function ordersOf(items: readonly number[]): number[][] {
+  if (items.length === 0) return [[]];
+  return items.flatMap((first) =>
+    ordersOf(items.filter((item) => item !== first)).map((rest) => [first, ...rest]),
+  );
+}

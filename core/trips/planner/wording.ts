@@ -1,0 +1,139 @@
+import { formatPosition } from "../../format/navigation";
+import { formatMeasure, type Units } from "../../format/units";
+import type { Run, Trip, TripPlan, TurnForHome } from "../../records/trip";
+import { SPECIES, type SpeciesId } from "../../species";
+import { formatClock, formatDayAndClock, localDay, MINUTE_MS } from "../../time";
+import { SHORT_DAY_MS } from "./departures";
+import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
+
+/** "a, b and c" */
+export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
+  if (items.length < 2) return items.join("");
+  return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
+}
+
+/** "Halibut and lingcod" */
+export function speciesList(ids: readonly SpeciesId[], conjunction: "and" | "or" = "and"): string {
+  const names = ids.map((id, index) => (index ? SPECIES[id].name.toLowerCase() : SPECIES[id].name));
+  return listOf(names, conjunction);
+}
+
+/** "Albacore from Westport" */
+export function tripTitle({ speciesIds, originPortId }: TripPlan): string {
+  return `${speciesList(speciesIds)} from ${knownPort(originPortId).name}`;
+}
+
+/** "2:10", in hours and minutes. */
+export function formatHours(ms: number): string {
+  const minutes = Math.round(ms / MINUTE_MS);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
+}
+
+/** A time in the port's zone: "14:00", or "Sun 14:00" on another day than the departure's. */
+export function formatTripTime(
+  plan: Pick<TripPlan, "departure" | "originPortId">,
+  time: number,
+): string {
+  const { timeZone } = knownPort(plan.originPortId);
+  const { start, end } = localDay(plan.departure, timeZone);
+  return (time >= start && time < end ? formatClock : formatDayAndClock)(time, timeZone);
+}
+
+const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
+  weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
+  ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
+  sunset: (clock) => `the sun sets at ${clock}`,
+  fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
+};
+
+/** "the sun sets at 20:14" */
+function describeLimit(plan: TripPlan): string {
+  const { limit, limitTime } = plan.turnForHome;
+  return LIMITS[limit](formatTripTime(plan, limitTime));
+}
+
+const TURN_BY = "Turn for home by";
+const NO_TIME_TO_FISH = "This departure leaves no time to fish:";
+
+/** Whether a stored caution's lead came from `describeTurn`. */
+export function isTurnLead(lead: string): boolean {
+  return lead.startsWith(TURN_BY) || lead === NO_TIME_TO_FISH;
+}
+
+/** When to turn and which limit binds. The text reads on from the lead. */
+export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
+  const { turnForHome, fishingMs, betterDeparture, status = "proposed" } = plan;
+  const limit = describeLimit(plan);
+  if (fishingMs === 0) {
+    // A charted trip may have been re-timed on the phone, which holds no other day's forecast.
+    const hasNoBetter = betterDeparture === null && status === "proposed";
+    const noBetter = hasNoBetter ? " The forecast shows no better departure." : "";
+    return { lead: NO_TIME_TO_FISH, text: `${limit}.${noBetter}` };
+  }
+  const little =
+    fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
+  return {
+    lead: `${TURN_BY} ${formatTripTime(plan, turnForHome.time)},`,
+    text: `to be in before ${limit}.${little}`,
+  };
+}
+
+/** The new warnings and the moved time that a check has brought. Empty when there are none. */
+export function describeNews(before: TripPlan, after: TripPlan): string {
+  const warnings = after.cautions
+    .filter(({ level, issued }) => level === "warning" || issued)
+    .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
+    .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
+  return [...warnings, ...describeMove(before, after)].join(" ");
+}
+
+function describeMove(before: TripPlan, after: TripPlan): string[] {
+  const [was, is] = [before, after].map((plan) =>
+    plan.fishingMs > 0 ? formatTripTime(plan, plan.turnForHome.time) : null,
+  );
+  if (is === was) return [];
+  if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
+  return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
+}
+
+/** "wind 14 kt gusting 19, seas 5 ft at 9 s" */
+export function describeWeather(hour: Run["worstHour"], units: Units): string {
+  if (!hour) return "data unavailable";
+  const { windSpeed, gust, waveHeight, wavePeriod } = hour;
+  const gusts = gust === null ? "" : ` gusting ${Math.round(gust)}`;
+  const period = wavePeriod === null ? "" : ` at ${formatMeasure("periodS", wavePeriod, units)}`;
+  const wind = windSpeed === null ? null : formatMeasure("speedKt", windSpeed, units) + gusts;
+  const seas = waveHeight === null ? null : formatMeasure("waveM", waveHeight, units) + period;
+  return `wind ${wind ?? "data unavailable"}, seas ${seas ?? "data unavailable"}`;
+}
+
+export function placeName(place: NamedPlace): string {
+  return place.name ?? formatPosition(place);
+}
+
+/** "within 30 nm" or "50 to 75 nm out" */
+export function describeRange({ fromNm, toNm }: RangeLimit): string {
+  const [from, to] = [fromNm, toNm].map(Math.round);
+  return from > 0 ? `${from} to ${to} nm out` : `within ${to} nm`;
+}
+
+/** "Halibut from Newport at Chicken Ranch, Sat 05:00" */
+export function describeRequest({ speciesIds, portId, place, range, departure }: TripRequest) {
+  const port = knownPort(portId);
+  const reach = range ? ` ${describeRange(range)}` : "";
+  const where = place ? ` at ${placeName(place)}` : reach;
+  const when = departure === null ? "first light" : formatDayAndClock(departure, port.timeZone);
+  return `${speciesList(speciesIds)} from ${port.name}${where}, ${when}`;
+}
+
+/** The assistant's question about a departure that has passed, with the answers that one tap can give. */
+export function askForNewDeparture(request: TripRequest, passed: number, now: number) {
+  const when = formatDayAndClock(passed, knownPort(request.portId).timeZone);
+  return {
+    text: `${when} has passed. When do you want to leave?`,
+    suggestions: [
+      { label: "Next first light", request: { ...request, departure: null } },
+      { label: "Leave now", request: { ...request, departure: now } },
+    ],
+  };
+}

@@ -1,0 +1,96 @@
+import type { Port } from "../../chart";
+import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
+import type { TideTable } from "../../conditions/tides";
+import type { Units } from "../../format/units";
+import { boundsAround } from "../../geo";
+import type { FieldId } from "../../ocean/layers";
+import {
+  freeLayersOf,
+  type GridSample,
+  type OceanSource,
+  openSampler,
+  type Sampler,
+} from "../../ocean/sampling";
+import type { Trip } from "../../records";
+import type { Boat } from "../../records/boat";
+import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
+import { SPECIES } from "../../species";
+import { DAY_MS, startOfHour } from "../../time";
+import { knownPort, recheckedTrip } from "../planner";
+import { type RouteWeather, weatherAlong } from "../planner/routeWeather";
+
+const WATER_FIELDS: FieldId[] = [
+  "breakDistance",
+  "chlorophyll",
+  "clarity",
+  "currentSpeed",
+  "salinity",
+  "depth",
+];
+/** The seabed is read around each stop too. */
+const MARGIN_NM = 1;
+
+/** Everything that a report depends on. */
+export interface ReportContext {
+  trip: Trip;
+  full: boolean;
+  now: number;
+  ocean: OceanSource;
+  surface: SurfaceField;
+  tides: TideTable | null;
+  marineReport: MarineReport;
+  boat: Boat | null;
+  units: Units;
+}
+
+export interface Evidence extends Omit<ReportContext, "ocean"> {
+  /** Checked against this data and boat, so that every figure comes from one timetable. */
+  trip: Trip;
+  port: Port;
+  sampler: Sampler;
+  weather: RouteWeather;
+  /** Every sample read so far, so that the list of sources is exactly what was used. */
+  samples: readonly GridSample[];
+}
+
+/** Loads the ocean along the trip. A summary cannot reach a premium layer at all. */
+export async function collectEvidence({ ocean, ...context }: ReportContext): Promise<Evidence> {
+  const { trip, full, now, surface } = context;
+  const scored = trip.speciesIds.flatMap((id) => scoringFields(SPECIES[id], surface));
+  const opened = await openSampler(full ? ocean : freeLayersOf(ocean), {
+    fields: [surface, ...WEATHER_FIELDS, ...WATER_FIELDS, ...scored],
+    area: boundsAround(trip.route, MARGIN_NM),
+    span: { start: startOfHour(trip.departure), end: trip.runHome.end + DAY_MS },
+    now,
+  });
+
+  const samples: GridSample[] = [];
+  const sampler: Sampler = {
+    ...opened,
+    sample(...query) {
+      const sample = opened.sample(...query);
+      samples.push(sample);
+      return sample;
+    },
+  };
+  const weather = weatherAlong(sampler, trip.route);
+  const checked = recheckedTrip(trip, { ...context, weather });
+  return {
+    ...context,
+    trip: checked,
+    port: knownPort(trip.originPortId),
+    sampler,
+    weather,
+    samples,
+  };
+}
+
+/** A field at each stop, at the time of arrival. */
+export function atStops({ trip, sampler }: Evidence, field: FieldId): (number | null)[] {
+  return trip.stops.map((stop) => sampler.sample(field, stop, stop.arrival).value);
+}
+
+/** The worst forecast anywhere on the route, for each hour from dock to dock. */
+export function hoursAfloat({ trip, weather }: Evidence) {
+  return weather({ start: trip.departure, end: trip.runHome.end });
+}

@@ -1,0 +1,57 @@
+import { GROUNDS } from "../../../chart";
+import { compassPoint, formatRange } from "../../../format/navigation";
+import { bearingTo, distanceNm, type LatLon } from "../../../geo";
+import { SPECIES } from "../../../species";
+import { formatClock, localTime } from "../../../time";
+import { formatTripTime, speciesList, tripDaylight } from "../../planner";
+import { atStops, type Evidence } from "../evidence";
+import { amount, figures, type Finding, quotedFact, title, unbroken, words } from "../facts";
+import { describeCurrent, describeSurface } from "./water";
+
+/** "43 nm WSW" */
+function offset(from: LatLon, to: LatLon): string {
+  return `${unbroken(formatRange(distanceNm(from, to)))} ${compassPoint(bearingTo(from, to))}`;
+}
+
+export function tripFindings({ trip, port }: Evidence): Finding[] {
+  const { destinationName: name, departure, runHome, stops } = trip;
+  const isUsersName = name !== null && !GROUNDS.some((ground) => ground.name === name);
+  const day = localTime(tripDaylight(port, departure).start, port.timeZone);
+  return [
+    ...words("port", "The port", port.name),
+    ...words("species", "The target species", speciesList(trip.speciesIds).toLowerCase()),
+    ...words("day", "The day of the trip", day.toFormat("cccc")),
+    ...words(
+      "grounds",
+      "The name of a place near the stops",
+      isUsersName ? quotedFact(name) : name,
+    ),
+    ...figures("first_stop", "The first stop, from the entrance", offset(port.entrance, stops[0])),
+    ...figures("departure", "Leaving the dock", formatClock(departure, port.timeZone)),
+    ...figures("return", "Due back at the dock", formatTripTime(trip, runHome.end)),
+  ];
+}
+
+export function stopFindings(evidence: Evidence): Finding[] {
+  const { trip, surface, units } = evidence;
+  const temperatures = atStops(evidence, surface);
+  const depths = atStops(evidence, "depth");
+  return trip.stops.flatMap((stop, index) => {
+    const id = `stop${index + 1}`;
+    const { name, method } = SPECIES[stop.speciesId];
+    const hop = index > 0 ? offset(trip.stops[index - 1], stop) : null;
+    const score = `a FishScore of ${stop.score} for ${name.toLowerCase()}`;
+    const temperature = describeSurface(evidence, [temperatures[index]]);
+    return [
+      ...title(id, "The stop's title", `Stop ${index + 1}: ${stop.label}`),
+      ...words(`${id}_reason`, "Why it was chosen, in whole sentences", stop.reason),
+      ...words(`${id}_method`, "How to fish it, as a verb", method),
+      ...figures(`${id}_score`, "Its score out of 100 when the trip was planned", score),
+      ...figures(`${id}_arrival`, "Arrival", formatTripTime(trip, stop.arrival)),
+      ...figures(`${id}_hop`, "Where it lies from the stop before", hop),
+      ...figures(`${id}_depth`, "Depth", amount("depthM", depths[index], units)),
+      ...figures(`${id}_surface`, "Surface temperature", temperature),
+      ...figures(`${id}_current`, "Surface current on arrival", describeCurrent(evidence, stop)),
+    ];
+  });
+}

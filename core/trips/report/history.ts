@@ -1,0 +1,34 @@
+import type { Report, Trip } from "../../records";
+import { HOUR_MS } from "../../time";
+import { describeTurn, isTripOpen, isTurnLead } from "../planner";
+
+/** The wind and wave models run this often. */
+const FORECAST_CYCLE_MS = 6 * HOUR_MS;
+
+/** Only for a charted trip whose day is not over: today's water says nothing of a past one. */
+export function canReportOn(trip: Trip, now: number): boolean {
+  return isTripOpen(trip, now);
+}
+
+/** One trip's reports, newest first. */
+export function reportsForTrip(reports: readonly Report[], tripId: string): Report[] {
+  return reports.filter((report) => report.tripId === tripId).sort((a, b) => b.edition - a.edition);
+}
+
+export function isOutdated({ generatedAt }: Report, now: number): boolean {
+  return now - generatedAt >= FORECAST_CYCLE_MS;
+}
+
+/** Whether the trip's turn for home or its fuel is no longer what the report states. */
+export function wasRetimedSince({ keyCautions, fuelL }: Report, trip: Trip): boolean {
+  const turn = describeTurn(trip).lead;
+  return (
+    keyCautions.every(({ lead }) => lead !== turn) || (fuelL !== undefined && fuelL !== trip.fuelL)
+  );
+}
+
+/** A report with only the official warnings above it, for when its time to turn no longer holds. */
+export function withoutTurnCaution(report: Report): Report {
+  const turnAt = report.keyCautions.findIndex(({ lead }) => isTurnLead(lead));
+  return { ...report, keyCautions: report.keyCautions.slice(0, turnAt) };
+}

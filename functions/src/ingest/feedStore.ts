@@ -1,0 +1,90 @@
+import { type Frame, frameId, frameSchema, type PackedFrame, tileIdsOf } from "@core/ocean/tiles";
+import { instantSchema } from "@core/time";
+import { z } from "zod";
+import type { Platform } from "../platform";
+import { forgetListings, leaseSchema } from "../tiles/listings";
+import { deleteTiles, writeTiles } from "../tiles/tileStore";
+import { openOwnedDoc, saveTogether } from "./ownedDoc";
+import { currentFrames, historyFrames, leaseEnd } from "./retention";
+
+const storedProductSchema = z.object({
+  key: z.string(),
+  source: z.string(),
+  sourceTime: instantSchema,
+  expiresAt: instantSchema.nullable(),
+  /** By forecast layer, the share of its grid that held values. */
+  coverage: z.record(z.string(), z.number()).optional(),
+});
+export type StoredProduct = z.infer<typeof storedProductSchema>;
+
+/** Everything that one feed has stored for one region. */
+export interface FeedStore {
+  frames(): Frame[];
+  products(): StoredProduct[];
+  /** Lists a product's frames in place of those that they supersede. */
+  add(product: StoredProduct, packed: PackedFrame[]): Promise<void>;
+  /** Drops what has aged out. Adding does so too. */
+  tidy(): Promise<void>;
+}
+
+export const feedStoreId = (feedId: string, regionId: string) => `${feedId}.${regionId}`;
+
+export async function openFeedStore({ db, clock }: Platform, id: string): Promise<FeedStore> {
+  const [manifest, history, leaseDoc] = await Promise.all([
+    openOwnedDoc(db.collection("manifests").doc(id), {
+      frames: frameSchema,
+      products: storedProductSchema,
+    }),
+    openOwnedDoc(db.collection("oceanHistory").doc(id), { frames: frameSchema }),
+    openOwnedDoc(db.collection("tileLeases").doc(id), { leases: leaseSchema }),
+  ]);
+  const listed = () => [...manifest.value.frames, ...history.value.frames];
+  const products = () =>
+    manifest.value.products.filter(({ expiresAt }) => (expiresAt ?? Infinity) >= clock.now());
+
+  /** Deletes the tiles of unlisted frames whose leases have ended, and starts these frames' anew. */
+  async function lease(frames: Frame[], now: number) {
+    const leases = new Map(leaseDoc.value.leases.map((held) => [frameId(held.frame), held]));
+    for (const frame of frames) leases.set(frameId(frame), { frame, endsAt: leaseEnd(frame, now) });
+    const inUse = new Set(listed().map(frameId));
+    const ended = [...leases].filter(([name, { endsAt }]) => endsAt < now && !inUse.has(name));
+    await deleteTiles(
+      db,
+      ended.flatMap(([, { frame }]) => tileIdsOf(frame)),
+    );
+    for (const [name] of ended) leases.delete(name);
+    await saveTogether(db, leaseDoc.change({ leases: [...leases.values()] }));
+  }
+
+  // Leases, then tiles, then listings: wherever a run dies, no listing names a tile that is not
+  // there, and no tile lacks the lease that will have it deleted.
+  async function publish(added: StoredProduct[], packed: PackedFrame[]) {
+    const now = clock.now();
+    const arriving = packed.map(({ frame }) => frame);
+    const current = currentFrames([...arriving, ...manifest.value.frames], now);
+    const past = historyFrames([...arriving, ...history.value.frames], now);
+    const staying = new Set([...current, ...past].map(frameId));
+    const wanted = packed.filter(({ frame }) => staying.has(frameId(frame)));
+    const leaving = listed().filter((frame) => !staying.has(frameId(frame)));
+    const others = products().filter(({ key }) => !added.some((product) => product.key === key));
+
+    await lease([...wanted.map(({ frame }) => frame), ...leaving], now);
+    await writeTiles(
+      db,
+      wanted.flatMap(({ tiles }) => [...tiles]),
+    );
+    await saveTogether(
+      db,
+      history.change({ frames: past }),
+      manifest.change({ frames: current, products: [...others, ...added] }),
+    );
+    forgetListings(db);
+  }
+
+  return {
+    frames: () => manifest.value.frames,
+    products,
+    add: (product, packed) => publish([product], packed),
+    tidy: () => publish([], []),
+  };
+}

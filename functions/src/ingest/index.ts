@@ -1,0 +1,76 @@
+import type { Region } from "@core/geo/regions";
+import { FeedError, logFailure } from "../feeds/failure";
+import type { Feed, Product } from "../feeds/feed";
+import { isAllGaps } from "../feeds/plausibility";
+import type { Platform } from "../platform";
+import { oceanOf } from "../tiles/ocean";
+import { type FeedStore, feedStoreId, openFeedStore } from "./feedStore";
+import { forecastCoverage, layersOf, packProduct } from "./products";
+import { productExpiry } from "./retention";
+import { expectUsualCoverage, screenProduct } from "./screening";
+
+interface IngestOutcome {
+  /** The keys of the products that this run stored. */
+  stored: string[];
+  /** The cause of each failure, as logged. */
+  failures: string[];
+}
+
+/**
+ * Stores what is new in a feed, one product at a time, so that a run that dies keeps its progress.
+ * It never throws: a failure is logged, and the last good data stays until it ages out.
+ */
+export async function ingestFeed(
+  platform: Platform,
+  feed: Feed,
+  region: Region,
+): Promise<IngestOutcome> {
+  const { db, clock } = platform;
+  const id = feedStoreId(feed.id, region.id);
+  const outcome: IngestOutcome = { stored: [], failures: [] };
+
+  function report(error: unknown) {
+    logFailure(id, error);
+    outcome.failures.push(error instanceof Error ? error.message : String(error));
+  }
+
+  async function store(feedStore: FeedStore, offered: Product) {
+    const now = clock.now();
+    const product = screenProduct(offered, id, now);
+    if ("layers" in product) {
+      // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
+      if (isAllGaps(product) && !product.isFinal) return;
+      expectUsualCoverage(product, feedStore.products());
+    }
+    const held = oceanOf(db, feedStore.frames());
+    const packed = await packProduct(product, { regionId: region.id, held, now });
+    const { key, source, sourceTime } = product;
+    const expiresAt = productExpiry(layersOf(product), sourceTime);
+    const coverage = forecastCoverage(product);
+    await feedStore.add({ key, source, sourceTime, expiresAt, coverage }, packed);
+    outcome.stored.push(key);
+  }
+
+  async function storeAll(feedStore: FeedStore) {
+    for await (const product of feed.read({
+      region,
+      now: clock.now(),
+      stored: feedStore.products(),
+    })) {
+      await store(feedStore, product).catch((error) => {
+        // A bad product says nothing about the next one, but a failed write does.
+        if (!(error instanceof FeedError)) throw error;
+        report(error);
+      });
+    }
+  }
+
+  try {
+    const feedStore = await openFeedStore(platform, id);
+    await storeAll(feedStore).catch(report);
+    if (outcome.stored.length === 0) await feedStore.tidy();
+  } catch (error) {
+    report(error);
+  }
+  return outcome;
+}

@@ -1,0 +1,63 @@
+import { FORMAT_VERSION } from "@core/records/formatVersion";
+import { keysOf, listOfKnown, tabulate } from "@core/util/collections";
+import type { DocumentReference, Firestore, Timestamp, WriteBatch } from "firebase-admin/firestore";
+import { z } from "zod";
+
+interface Change {
+  addTo(batch: WriteBatch): void;
+  onSaved(time: Timestamp): void;
+}
+
+/**
+ * A document of lists that has one writer: a save fails if anyone else has written it since it was
+ * read. Entries that a newer server wrote and this one cannot read are left out of `value`, and
+ * saved back unchanged, so that server still finds its tiles when it returns.
+ */
+export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
+  ref: DocumentReference,
+  entrySchemas: Entries,
+) {
+  type Lists = { [Name in keyof Entries]: z.output<Entries[Name]>[] };
+  const eachList = (make: (name: string, entrySchema: z.ZodType) => unknown[]) =>
+    tabulate(keysOf(entrySchemas), (name) => make(name, entrySchemas[name])) as Lists;
+
+  const snapshot = await ref.get();
+  let lastUpdateTime = snapshot.updateTime;
+  const stored = (name: string): unknown[] => snapshot.get(name) ?? [];
+  const unknown = eachList((name, schema) =>
+    stored(name).filter((entry) => !schema.safeParse(entry).success),
+  );
+
+  const doc = {
+    value: eachList((name, schema) => listOfKnown(schema).parse(stored(name))),
+    /** Null where there is nothing to write. */
+    change(wanted: Lists): Change | null {
+      // What could not be read back must never be written.
+      const value = eachList((name, schema) => z.array(schema).parse(wanted[name]));
+      if (JSON.stringify(value) === JSON.stringify(doc.value)) return null;
+      const lists = eachList((name) => [...value[name], ...unknown[name]]);
+      const fields: object = { ...lists, formatVersion: FORMAT_VERSION };
+      return {
+        addTo(batch) {
+          if (lastUpdateTime) batch.update(ref, fields, { lastUpdateTime });
+          else batch.create(ref, fields);
+        },
+        onSaved(time) {
+          doc.value = value;
+          lastUpdateTime = time;
+        },
+      };
+    },
+  };
+  return doc;
+}
+
+/** Saves all of the changes or none. */
+export async function saveTogether(db: Firestore, ...candidates: (Change | null)[]): Promise<void> {
+  const changes = candidates.filter((change) => change !== null);
+  if (changes.length === 0) return;
+  const batch = db.batch();
+  for (const change of changes) change.addTo(batch);
+  const results = await batch.commit();
+  changes.forEach((change, index) => change.onSaved(results[index].writeTime));
+}

@@ -1,0 +1,73 @@
+import { HISTORY_MS, SNAPSHOT_LAYERS } from "@core/logbook/snapshot";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { forecastWindow, PASS_LIFETIME_MS } from "@core/ocean/sampling";
+import { type Frame, frameId, type StepsFrame } from "@core/ocean/tiles";
+import { HOUR_MS, type Span } from "@core/time";
+
+const LIVE_LISTED_MS = HOUR_MS;
+const LIVE_KEPT_MS = 2 * HOUR_MS;
+/** Outlasts the longest ingest run, plus the time that a phone goes on using a manifest. */
+const GRACE_MS = HOUR_MS;
+
+/** Which of one region's frames, given latest arrival first, belong in the manifest. */
+export function currentFrames(frames: readonly Frame[], now: number): Frame[] {
+  return neededFrames(frames, {
+    satellite: now - PASS_LIFETIME_MS,
+    forecast: forecastWindow(now).start,
+    live: now - LIVE_LISTED_MS,
+  });
+}
+
+/** Which of them can still complete the snapshot of a record from the past seven days. */
+export function historyFrames(frames: readonly Frame[], now: number): Frame[] {
+  const since = now - HISTORY_MS;
+  return neededFrames(
+    frames.filter(({ form, layerId }) => form === "steps" && SNAPSHOT_LAYERS.includes(layerId)),
+    { satellite: since - PASS_LIFETIME_MS, forecast: since, live: since },
+  );
+}
+
+/** Until when a frame's tiles stay if nothing lists it from now on. */
+export function leaseEnd({ layerId, sourceTime }: Frame, now: number): number {
+  return Math.max(now + GRACE_MS, LAYERS[layerId].kind === "live" ? sourceTime + LIVE_KEPT_MS : 0);
+}
+
+/** Until when a product counts as stored; null is for good. */
+export function productExpiry(layerIds: readonly LayerId[], sourceTime: number): number | null {
+  const kinds = layerIds.map((layerId) => LAYERS[layerId].kind);
+  if (kinds.includes("static")) return null;
+  return sourceTime + (kinds.includes("live") ? LIVE_KEPT_MS : HISTORY_MS + PASS_LIFETIME_MS);
+}
+
+function neededFrames(
+  frames: readonly Frame[],
+  since: Record<"satellite" | "forecast" | "live", number>,
+): Frame[] {
+  const distinct = new Map(frames.map((frame) => [frameId(frame), frame]));
+  const newestFirst = [...distinct.values()].sort((a, b) => b.sourceTime - a.sourceTime);
+  return newestFirst.filter((frame, index) => {
+    const { kind } = LAYERS[frame.layerId];
+    const newer = newestFirst
+      .slice(0, index)
+      .filter(({ layerId, form }) => layerId === frame.layerId && form === frame.form);
+    if (kind === "static") return newer.length === 0;
+    if (frame.form !== "steps") return newer.length === 0 && frame.sourceTime >= since[kind];
+    if (kind !== "forecast") return frame.sourceTime >= since[kind];
+
+    const { start, end } = spanOf(frame);
+    const newerRuns = newer.filter((run) => run.form === "steps").map(spanOf);
+    return hasUncoveredTime({ start: Math.max(start, since.forecast), end }, newerRuns);
+  });
+}
+
+function spanOf({ times }: StepsFrame): Span {
+  return { start: times[0], end: times[times.length - 1] };
+}
+
+function hasUncoveredTime({ start, end }: Span, covers: Span[]): boolean {
+  let firstUncovered = start;
+  for (const cover of covers.sort((a, b) => a.start - b.start)) {
+    if (cover.start <= firstUncovered) firstUncovered = Math.max(firstUncovered, cover.end + 1);
+  }
+  return firstUncovered <= end;
+}

@@ -1,0 +1,30 @@
+import { useFlowField } from "@/layers/flow/hooks/useFlowField";
+import { usePens } from "@/layers/flow/pens";
+import { useLayerOpacity } from "@/ocean/layerSettings";
+import type { Viewport } from "@core/geo/viewport";
+import { arrowsOver, type FlowId, FLOWS } from "@core/render/flow";
+import { G, Path } from "react-native-svg";
+
+interface Props {
+  ids: FlowId[];
+  viewport: Viewport;
+}
+
+/** What stands in for the particles under reduced motion. */
+export function Arrows(props: Props) {
+  return props.ids.map((id) => <ArrowLayer key={id} id={id} {...props} />);
+}
+
+function ArrowLayer({ id, ids, viewport }: Props & { id: FlowId }) {
+  const field = useFlowField(id, viewport);
+  const pens = usePens(id, useLayerOpacity(id)).arrows;
+  if (!field) return null;
+  const path = arrowsOver(field, FLOWS[id], ids.indexOf(id), ids.length);
+  return (
+    <G testID={`${id}-arrows`} strokeLinejoin="round">
+      {pens.map((pen, index) => (
+        <Path key={index} d={path} {...pen} />
+      ))}
+    </G>
+  );
+}

@@ -1,0 +1,56 @@
+import { useLightning } from "@/layers/storms/hooks/useLightning";
+import type { StormWords } from "@/layers/storms/wording";
+import { CHECKING, describeOutlook, NOT_NOW } from "@/layers/storms/wording";
+import { showBounds } from "@/map/camera";
+import { MapStatus } from "@/map/components/MapStatus";
+import type { Status } from "@/map/statuses";
+import { useShownLayers } from "@/ocean/layerSettings";
+import { returnToNow, useHoursAhead } from "@/ocean/timeline";
+import { useIsOnline } from "@/services/connection";
+import { boundsAround, type LatLon } from "@core/geo";
+import { CLOSE_RANGE_NM, lightningOutlook } from "@core/ocean/storms";
+
+/** Says where the nearest strike is, that there is none, or that nobody can tell. */
+export function StormStatus() {
+  return useShownLayers().includes("lightning") ? <LiveStatus /> : null;
+}
+
+function LiveStatus() {
+  const { isLoading, watches, nearest, from, now } = useLightning();
+  const isOnline = useIsOnline();
+  const isNow = useHoursAhead() === 0;
+  if (isLoading) return <StormChip words={CHECKING} />;
+
+  const outlook = lightningOutlook(from, nearest, { watches, now, isOnline });
+  // A strike warns whatever hour the map shows. Quiet now says nothing about another hour.
+  if (!isNow && outlook.kind !== "strike")
+    return <StormChip words={NOT_NOW} onPress={returnToNow} />;
+
+  const onPress =
+    nearest && outlook.kind !== "unknown" ? () => showStrike(from, nearest) : undefined;
+  return <StormChip words={describeOutlook(outlook, from, now)} onPress={onPress} />;
+}
+
+function showStrike(from: LatLon, strike: LatLon): void {
+  returnToNow();
+  showBounds(boundsAround([from, strike], CLOSE_RANGE_NM));
+}
+
+const LOOKS: Record<StormWords["tone"], Omit<Status, "name">> = {
+  close: { tone: "danger", icon: "flash-alert" },
+  strike: { tone: "caution", icon: "flash" },
+  quiet: { tone: "plain", icon: "flash-outline" },
+  unknown: { tone: "gap", icon: "texture-box" },
+};
+
+function StormChip({ words, onPress }: { words: StormWords; onPress?(): void }) {
+  return (
+    <MapStatus
+      name="Storm tracker"
+      {...words}
+      {...LOOKS[words.tone]}
+      isPinned={words.tone === "close"}
+      press={onPress && { onPress }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { Vantage } from "@/preferences/vantage";
+import { formatRangeAndBearing } from "@core/format/navigation";
+import { distanceNm } from "@core/geo";
+import { type Blindness, CLOSE_RANGE_NM, type LightningOutlook } from "@core/ocean/storms";
+import { formatAge, formatAgo } from "@core/time";
+
+export interface StormWords {
+  tone: "close" | "strike" | "quiet" | "unknown";
+  title: string;
+  details: string[];
+}
+
+// Not "No lightning data", which at a glance is "No lightning".
+const unknown = (why: string): StormWords => ({
+  tone: "unknown",
+  title: "Lightning: no data",
+  details: [why],
+});
+
+export const NOT_NOW = unknown("Live only. Tap for Now.");
+export const CHECKING: StormWords = {
+  tone: "unknown",
+  title: "Checking for lightning…",
+  details: [],
+};
+
+export function describeOutlook(outlook: LightningOutlook, from: Vantage, now: number): StormWords {
+  switch (outlook.kind) {
+    case "unknown":
+      return unknown(explain(outlook.blindness, from));
+    case "quiet": {
+      const { nearest, rangeNm } = outlook;
+      const beyond = nearest ? [`Seen at ${formatRangeAndBearing(from, nearest)}`] : [];
+      const details = [`Within ${rangeNm} nm of ${from.name}`, ...beyond];
+      return { tone: "quiet", title: "No lightning", details };
+    }
+    case "strike": {
+      const { nearest, blindness } = outlook;
+      const doubt = blindness ? [`${explain(blindness, from)}. It may be closer.`] : [];
+      return {
+        tone: distanceNm(from, nearest) <= CLOSE_RANGE_NM ? "close" : "strike",
+        title: `Lightning ${formatRangeAndBearing(from, nearest)}`,
+        details: [`From ${from.name} · ${formatAgo(now - nearest.time)}`, ...doubt],
+      };
+    }
+  }
+}
+
+function explain(blindness: Blindness, from: Vantage): string {
+  switch (blindness.cause) {
+    case "outside":
+      return `No coverage around ${from.name}`;
+    case "offline":
+      return "No signal";
+    case "unreported":
+      return "No report has come in";
+    case "stale":
+      return `No report for ${formatAge(blindness.ageMs)}`;
+    case "interrupted":
+      return `Reports cover only ${formatAge(blindness.watchedMs)}`;
+  }
+}

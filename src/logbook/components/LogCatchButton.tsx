@@ -1,8 +1,0 @@
-import { logCatch } from "@/logbook/logCatch";
-import { Button } from "@/ui/Button";
-import { SPACE, useIsNarrow } from "@/ui/theme";
-
-export function LogCatchButton() {
-  const size = { minHeight: 60, paddingHorizontal: useIsNarrow() ? SPACE.lg : SPACE.xl };
-  return <Button kind="strong" icon="hook" label="Log catch" style={size} onPress={logCatch} />;
-}

@@ -1,0 +1,65 @@
+import { useViewport } from "@/map/camera";
+import { accountState } from "@/services/accountState";
+import { nowState, useNow } from "@/services/useNow";
+import { useStore } from "@/services/useStore";
+import { timeZoneAt } from "@core/chart";
+import { centerOf } from "@core/geo";
+import { FORECAST_HOURS, PAST_HOURS } from "@core/ocean/sampling";
+import { HOUR_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
+import { clamp } from "@core/util/math";
+import { useMemo } from "react";
+
+export const timelineState = accountState(() => ({
+  /** A whole hour, which stays put as the clock runs on. Null follows the clock. */
+  hour: null as number | null,
+  /** Whether that hour lay ahead when it was chosen. Once the clock reaches it, the slider stays at Now. */
+  wasAhead: false,
+  isDragged: false,
+  isPlaying: false,
+  /** The one SST pass on show. Null shows the newest value of each cell. */
+  passTime: null as number | null,
+}));
+
+/** Where the slider stands, in hours from the present one. */
+export function useHoursAhead(): number {
+  const hour = useStore(timelineState, (state) => state.hour);
+  const earliest = useStore(timelineState, (state) => (state.wasAhead ? 0 : -PAST_HOURS));
+  const thisHour = startOfHour(useNow());
+  return hour === null ? 0 : clamp((hour - thisHour) / HOUR_MS, earliest, FORECAST_HOURS);
+}
+
+/** The time that the map shows: the slider's hour, or now. */
+export function useMapTime(): number {
+  const hoursAhead = useHoursAhead();
+  const now = useNow();
+  return hoursAhead === 0 ? now : startOfHour(now) + hoursAhead * HOUR_MS;
+}
+
+export function showHoursAhead(hours: number): void {
+  timelineState.hour = hours === 0 ? null : startOfHour(nowState.now) + hours * HOUR_MS;
+  timelineState.wasAhead = hours > 0;
+}
+
+export function setPlaying(isPlaying: boolean): void {
+  timelineState.isPlaying = isPlaying;
+}
+
+export function returnToNow(): void {
+  setPlaying(false);
+  showHoursAhead(0);
+}
+
+export function setDragged(isDragged: boolean): void {
+  timelineState.isDragged = isDragged;
+  setPlaying(false);
+}
+
+export function showPass(passTime: number | null): void {
+  timelineState.passTime = passTime;
+}
+
+/** The time zone at the middle of the map. */
+export function useMapZone(): string {
+  const bounds = useViewport()?.bounds;
+  return useMemo(() => (bounds ? timeZoneAt(centerOf(bounds)) : PACIFIC_ZONE), [bounds]);
+}

@@ -1,0 +1,144 @@
+import { isPro } from "@/access/entitlement";
+import { loadMarineReport, loadTides } from "@/conditions/data";
+import { openFreshOcean } from "@/ocean";
+import { refreshManifest, versionsOf } from "@/ocean/manifest";
+import { hasTileFile, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
+import { downloadTiles, unzipTiles } from "@/ocean/tileLoader";
+import { homePort } from "@/preferences/ports";
+import { ensureReport } from "@/reports/writing";
+import { type ScoreSet, scoreTileId } from "@/scoring/savedScores";
+import { currentTime } from "@/services";
+import { callApi, logUnlessOffline } from "@/services/api";
+import { connectionState, OfflineError } from "@/services/connection";
+import { layersState } from "@/services/storedStates";
+import { loadRecords, readRecord } from "@/sync";
+import { syncInBackground } from "@/sync/syncing";
+import { requestRecheck } from "@/trips/recheck";
+import { ApiError } from "@core/api/errors";
+import { getScores, getScoreTiles, MAX_SCORE_TILES_PER_REQUEST } from "@core/api/scoring";
+import { requestBatches } from "@core/api/tiles";
+import { portById } from "@core/chart";
+import { type Bounds, centerOf } from "@core/geo";
+import { FIELDS } from "@core/ocean/layers";
+import type { Frame } from "@core/ocean/tiles";
+import {
+  PACK_TILES_PER_REQUEST,
+  packFrames,
+  packTileIds,
+  squareName,
+  squaresCovering,
+} from "@core/offline";
+import type { Trip } from "@core/records";
+import { scoringFields } from "@core/scoring/fishScore";
+import { SPECIES, type SpeciesId } from "@core/species";
+import { startOfHour } from "@core/time";
+import { canRecheck } from "@core/trips/planner";
+import CRC32 from "crc-32";
+import { chunk } from "es-toolkit/array";
+import { type OfflinePack, type PackContents, speciesOf } from "./packs";
+
+/** The tiles are most of the wait. */
+const TILE_SHARE = 0.85;
+
+/** One request for tiles, which also stores them. */
+type Download = () => Promise<void>;
+
+/** Brings everything for a pack onto the phone, fetching only what it does not hold yet. */
+export async function downloadPack(
+  pack: OfflinePack,
+  onProgress: (share: number) => void,
+): Promise<PackContents> {
+  const { area, portId, tripId } = pack;
+  const listed = await refreshManifest();
+  const savedAt = currentTime();
+  const frames = packFrames((await openFreshOcean(area)).frames, area, savedAt);
+  const scoreSets = isPro() ? [] : speciesOf(pack).map((id) => scoreSetOf(id, listed, savedAt));
+  const downloads = await layerDownloads(packTileIds(frames, area));
+  for (const set of scoreSets) downloads.push(...(await scoreDownloads(set, area)));
+  for (const [index, download] of downloads.entries()) {
+    onProgress((TILE_SHARE * index) / downloads.length);
+    await download();
+  }
+  onProgress(TILE_SHARE);
+
+  if (tripId) await Promise.all([loadRecords(), syncInBackground()]);
+  const trip = readRecord("trips", tripId);
+  if (trip && canRecheck(trip, savedAt)) await requestRecheck(trip.id).catch(logUnlessOffline);
+  const port = portById(portId) ?? homePort();
+  const grounds = trip?.stops[0] ?? centerOf(area);
+  const tides = await loadTides(port);
+  const { zones } = await loadMarineReport(port, grounds);
+  const stops = trip ? await scoreStops(trip, savedAt) : [];
+  // The ocean is worth having without a report, and the list of what is aboard shows its lack.
+  if (trip) await ensureReport(trip.id).catch(logUnlessOffline);
+  // Those calls fall back to what the phone holds, which must not pass for a fresh save.
+  if (!connectionState.isOnline) throw new OfflineError();
+
+  const [forecastFetchedAt = null] = zones.flatMap(({ forecast }) =>
+    forecast.status === "unavailable" ? [] : forecast.fetchedAt,
+  );
+  return {
+    savedAt,
+    frames,
+    tidesUntil: tides?.extremes.at(-1)?.time ?? null,
+    forecastFetchedAt,
+    stops,
+    scoreSets,
+  };
+}
+
+/** Reading each file finds a corrupt one now, while it can still be fetched again. */
+async function missingOf<Item>(
+  items: readonly Item[],
+  idOf: (item: Item) => string,
+): Promise<Item[]> {
+  const missing = [];
+  for (const item of items) if (!(await readTileFile(idOf(item)))) missing.push(item);
+  return missing;
+}
+
+async function layerDownloads(ids: readonly string[]): Promise<Download[]> {
+  const missing = await missingOf(ids, (id) => id);
+  return requestBatches(missing, PACK_TILES_PER_REQUEST).map((batch) => async () => {
+    await Promise.all(downloadTiles(batch.filter((id) => !hasTileFile(id))));
+    requireTileFiles(batch);
+  });
+}
+
+async function scoreDownloads(set: ScoreSet, area: Bounds): Promise<Download[]> {
+  const { speciesId, surface } = set;
+  const missing = await missingOf(squaresCovering(area), (square) => scoreTileId(set, square));
+  return chunk(missing, MAX_SCORE_TILES_PER_REQUEST).map((squares) => async () => {
+    const ids = new Map(squares.map((square) => [squareName(square), scoreTileId(set, square)]));
+    const tiles = unzipTiles(await callApi(getScoreTiles, { speciesId, surface, squares }), [
+      ...ids.keys(),
+    ]);
+    await writeTileFiles(new Map([...tiles].map(([name, bytes]) => [ids.get(name)!, bytes])));
+    requireTileFiles([...ids.values()]);
+  });
+}
+
+function requireTileFiles(ids: readonly string[]): void {
+  if (ids.every(hasTileFile)) return;
+  const message = "Some layers were not saved. Check this phone's free space, and try again.";
+  throw new ApiError("not-found", message);
+}
+
+/** Named after what the server will score, so that a refresh with nothing new downloads nothing. */
+function scoreSetOf(speciesId: SpeciesId, listed: readonly Frame[], savedAt: number): ScoreSet {
+  const { surface } = layersState;
+  const layerIds = scoringFields(SPECIES[speciesId], surface).map((field) => FIELDS[field].layerId);
+  const inputs = versionsOf(listed.filter(({ layerId }) => layerIds.includes(layerId)));
+  const version = startOfHour(savedAt).toString(36) + (CRC32.str(inputs) >>> 0).toString(36);
+  return { speciesId, surface, version, savedAt };
+}
+
+// From the server for Pro too, so that they outlast a plan that ends at sea.
+async function scoreStops({ stops }: Trip, time: number): Promise<PackContents["stops"]> {
+  const scored = [];
+  for (const { lat, lon, speciesId, label } of stops) {
+    const query = { point: { lat, lon }, speciesId, surface: layersState.surface, time };
+    scored.push({ label, query, ...(await callApi(getScores, query)) });
+  }
+  return scored;
+}

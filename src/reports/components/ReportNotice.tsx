@@ -1,0 +1,57 @@
+import { useIsPro } from "@/access/entitlement";
+import { useIsOnline } from "@/services/connection";
+import { useNow } from "@/services/useNow";
+import { Notice } from "@/ui/Notice";
+import type { Report, Trip } from "@core/records";
+import { formatAgo } from "@core/time";
+import { describeTurn } from "@core/trips/planner";
+import { isOutdated } from "@core/trips/report/history";
+
+interface Props {
+  report: Report;
+  /** Given when the trip has a newer report. */
+  onShowLatest?(): void;
+  /** Given while the trip can still get one. */
+  onWrite?(): void;
+}
+
+/** Says when the report on screen is not the best there could be. */
+export function ReportNotice({ report, onShowLatest, onWrite }: Props) {
+  const [now, isPro, isOnline] = [useNow(), useIsPro(), useIsOnline()];
+  const written = `Written ${formatAgo(now - report.generatedAt)}.`;
+
+  if (onShowLatest) {
+    return (
+      <Notice tone="info" lead={written} action={{ label: "Show it", onPress: onShowLatest }}>
+        This trip has a newer report.
+      </Notice>
+    );
+  }
+  if (onWrite && isPro && !report.full) {
+    const action = { label: "Write the full report", onPress: onWrite };
+    return (
+      <Notice tone="info" lead="You have Pro now." action={action}>
+        This summary was written without it.
+      </Notice>
+    );
+  }
+  if (!isOutdated(report, now)) return null;
+  const action = onWrite && isOnline ? { label: "Update it", onPress: onWrite } : undefined;
+  return (
+    <Notice tone="info" lead={written} action={action}>
+      Forecasts and alerts may have changed since.
+    </Notice>
+  );
+}
+
+/** Stands above a report whose trip has been re-timed, and gives the present time to turn for home. */
+export function RetimedNotice({ trip, onWrite }: { trip: Trip; onWrite?(): void }) {
+  const isOnline = useIsOnline();
+  const { lead, text } = describeTurn(trip);
+  const action = onWrite && isOnline ? { label: "Update it", onPress: onWrite } : undefined;
+  return (
+    <Notice tone="caution" lead="This report’s times and fuel are out of date." action={action}>
+      {`${lead} ${text}`}
+    </Notice>
+  );
+}

@@ -1,0 +1,154 @@
+// Every store that outlasts the app, with its key and its schema. A release loads a module only when
+// it is first used, so declaring them together is what has them all read before the first screen.
+
+import { entitlementSchema } from "@core/account/entitlement";
+import { userSettingsSchema } from "@core/account/user";
+import { DEFAULT_UNITS, unitsSchema } from "@core/format/units";
+import { boundsSchema } from "@core/geo";
+import { subsurfaceFieldSchema, type SwitchId, switchIdSchema } from "@core/ocean/layers";
+import { surfaceFieldSchema } from "@core/scoring/fishScore";
+import { speciesIdSchema } from "@core/species";
+import { instantSchema } from "@core/time";
+import { z } from "zod";
+import { storedAccountState } from "./accountState";
+import { storedState } from "./storedState";
+
+const THEME_NAMES = ["day", "dusk", "night"] as const;
+
+const accountSchema = z.object({ uid: z.string(), email: z.string().nullable() });
+export type Account = z.infer<typeof accountSchema>;
+
+// These belong to the phone.
+
+export const onboardingState = storedState(
+  "onboarding",
+  z.object({
+    disclaimerAcceptedAt: instantSchema.nullable().default(null),
+    isWelcomed: z.boolean().default(false),
+  }),
+);
+
+/** Every account that may have keys or files on this phone. */
+export const knownAccountsState = storedState(
+  "residents",
+  z.object({ uids: z.array(z.string()).default([]) }),
+);
+
+export const phoneKeyState = storedState(
+  "phone-key",
+  z.object({ key: z.uuid().nullable().default(null) }),
+);
+
+/** The settings as the account last knew them. Whatever differs on the phone has yet to be sent. */
+export const agreedSettingsState = storedState(
+  "agreed-settings",
+  z.object({
+    uid: z.string().nullable().default(null),
+    settings: userSettingsSchema.partial().default({}),
+  }),
+);
+
+export const reminderChoicesState = storedState(
+  "reminders",
+  z.object({ feedingPeriods: z.boolean().default(false) }),
+);
+
+export const exactAlarmsState = storedState(
+  "exact-alarms",
+  z.object({ hasOpenedSettings: z.boolean().default(false) }),
+);
+
+/**
+ * Who is signed in. Firebase Auth reports a stored user only after a reload that can hang for a
+ * minute with no signal, so the app opens from its own copy.
+ */
+export const sessionState = storedState(
+  "session",
+  z.object({
+    account: accountSchema.nullable().default(null),
+    /** Firebase's sign-out waits behind that reload too, so the app may be closed before it happens. */
+    isSigningOut: z.boolean().default(false),
+  }),
+);
+
+/**
+ * The one track that this phone may add to. It lies outside the account, so that a sign-out can
+ * end a recording without writing among files that are about to be erased.
+ */
+export const recordingSwitchState = storedState(
+  "recording",
+  z.object({ trackId: z.string().nullable().default(null) }),
+);
+
+export const themeState = storedState(
+  "theme",
+  z.object({
+    choice: z.enum(["auto", ...THEME_NAMES]).default("auto"),
+    /** Saved so that a launch at night does not flash white. */
+    bySun: z.enum(THEME_NAMES).default("day"),
+  }),
+);
+
+// These are reset when an account leaves the phone.
+
+export const entitlementState = storedAccountState(
+  "entitlement",
+  z.object({
+    entitlement: entitlementSchema.nullable().default(null),
+    /** When the server was asked for it. */
+    checkedAt: instantSchema.default(0),
+  }),
+);
+
+/** Payments that this phone has made and that the server has not confirmed yet. */
+export const paymentsState = storedAccountState(
+  "payments",
+  z.object({
+    storeReceipts: z.array(z.string()).default(() => []),
+    paidOnWebAt: instantSchema.nullable().default(null),
+  }),
+);
+
+export const lastViewState = storedAccountState(
+  "view",
+  z.object({
+    bounds: boundsSchema.nullable().default(null),
+  }),
+);
+
+export const layersState = storedAccountState(
+  "layers",
+  z.object({
+    /** In the order that they were switched on. A layer stays here while it is locked. */
+    shown: z.array(switchIdSchema).default((): SwitchId[] => ["sst", "contours"]),
+    opacity: z.partialRecord(switchIdSchema, z.number().positive().max(1)).default(() => ({})),
+    surface: surfaceFieldSchema.default("sst"),
+    subsurface: subsurfaceFieldSchema.default("temperature30"),
+    /** In °C. Null fits the colors to the view. */
+    surfaceRange: z.object({ low: z.number(), high: z.number() }).nullable().default(null),
+  }),
+);
+
+export const tripProgressState = storedAccountState(
+  "trip-progress",
+  z.object({ tripId: z.string().default(""), reached: z.int().default(0) }),
+);
+
+export const preferencesState = storedAccountState(
+  "preferences",
+  z.object({
+    units: unitsSchema.default(() => ({ ...DEFAULT_UNITS })),
+    homePortId: z.string().nullable().default(null),
+    lastPortId: z.string().nullable().default(null),
+  }),
+);
+
+export const targetSpeciesState = storedAccountState(
+  "target-species",
+  z.object({ speciesId: speciesIdSchema.default("albacore") }),
+);
+
+export const pointHintState = storedAccountState(
+  "point",
+  z.object({ hasOpened: z.boolean().default(false) }),
+);

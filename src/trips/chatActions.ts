@@ -1,0 +1,101 @@
+import { withAccount } from "@/access/signInGate";
+import { loadBoat } from "@/preferences/boat";
+import { currentTime } from "@/services";
+import { callApi, explainError } from "@/services/api";
+import { OfflineError } from "@/services/connection";
+import { preferencesState } from "@/services/storedStates";
+import { readStore } from "@/services/useStore";
+import { adoptRecord, loadRecords, readRecords } from "@/sync";
+import {
+  type Answer,
+  chatAboutTrip,
+  MAX_EARLIER_TURNS,
+  MAX_MESSAGE_LENGTH,
+  type Planning,
+  proposeTrip,
+  type Turn,
+} from "@core/api/trips";
+import type { SurfaceField } from "@core/scoring/fishScore";
+import {
+  describeRequest,
+  knownPort,
+  parseYesOrNo,
+  pickMentionedWaypoints,
+  type TripRequest,
+} from "@core/trips/planner";
+import { conversation, discardProposal, updateConversation } from "./conversation";
+import { acceptProposal, declineProposal } from "./proposalAnswers";
+
+export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
+
+/** A plain yes or no answers the open proposal, with no signal too. Anything else goes to the model. */
+export function sendMessage(message: string, request: TripRequest, surface: SurfaceField): void {
+  const { turns, lastDestination, proposal } = readStore(conversation);
+  const answer = parseYesOrNo(message);
+  if (proposal && answer) {
+    updateConversation({ draft: "" });
+    return answer === "yes" ? void acceptProposal(proposal) : declineProposal(proposal);
+  }
+
+  const earlier = turns
+    .slice(-MAX_EARLIER_TURNS)
+    .map(({ from, text }) => ({ from, text: text.slice(0, MAX_MESSAGE_LENGTH) }));
+  askPlanner({ said: message, isTyped: true, request, surface }, async (planning) => {
+    await loadRecords();
+    const port = knownPort(request.portId);
+    const waypoints = pickMentionedWaypoints(message, readRecords("waypoints"), port);
+    return callApi(chatAboutTrip, { ...planning, message, earlier, lastDestination, waypoints });
+  });
+}
+
+/** Needs no model. */
+export function sendRequest(request: TripRequest, surface: SurfaceField): void {
+  askPlanner({ said: describeRequest(request), isTyped: false, request, surface }, (planning) =>
+    callApi(proposeTrip, planning),
+  );
+}
+
+interface Question extends Pick<Planning, "request" | "surface"> {
+  said: string;
+  isTyped: boolean;
+}
+
+function askPlanner(question: Question, ask: (planning: Planning) => Promise<Answer>): void {
+  const { said, isTyped, request, surface } = question;
+  withAccount(SIGN_IN_TO_PLAN, async () => {
+    const awaiting = Symbol();
+    const before = readStore(conversation);
+    const turns: Turn[] = [...before.turns, { from: "skipper", text: said }];
+    const draft = isTyped ? "" : before.draft;
+    updateConversation({ turns, draft, request, failure: null, isPicking: false, awaiting });
+    try {
+      const { units } = readStore(preferencesState);
+      const answer = await ask({ request, surface, units, boat: await loadBoat() });
+      if (answer.trip) await adoptRecord("trips", answer.trip);
+      if (conversation.awaiting !== awaiting) return discardProposal(answer.trip);
+      showAnswer(answer);
+    } catch (error) {
+      if (conversation.awaiting !== awaiting) return;
+      // What could not be sent goes back into the field, and the pickers offer another way.
+      const unsent = isTyped ? [said, conversation.draft].join(" ").trim() : conversation.draft;
+      const advice = isTyped ? " The pickers still work." : "";
+      // Being offline has a notice of its own, which goes when the signal returns.
+      const failure = error instanceof OfflineError ? null : explainError(error) + advice;
+      updateConversation({
+        turns: [...before.turns],
+        draft: unsent,
+        failure,
+        isPicking: true,
+        awaiting: null,
+      });
+    }
+  });
+}
+
+function showAnswer({ text, request, trip, suggestions }: Answer): void {
+  conversation.turns.push({ from: "assistant", text });
+  updateConversation({ request, suggestions, awaiting: null, answeredAt: currentTime() });
+  if (!trip) return;
+  discardProposal(conversation.proposal?.trip);
+  updateConversation({ proposal: { trip, request }, lastDestination: trip.destination });
+}

@@ -1,0 +1,135 @@
+import { isAtSea } from "@core/chart";
+import { distanceNm } from "@core/geo";
+import { NO_ECHO_DBZ } from "@core/ocean/layers";
+import { fieldRenderer, heatmapRenderer, matchRenderer } from "@core/render/raster";
+import { SPECIES } from "@core/species";
+import { HOUR_MS } from "@core/time";
+import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
+import { drawPicture, scopeOf, TEST_INK } from "@tests/support/pictures";
+import { inflateSync } from "node:zlib";
+
+const CLOUD = { lat: 47.2, lon: -125.4 };
+const CLEAR = { lat: 46.5, lon: -125 };
+const HATCH = [0x88, 0x88, 0x88, 255];
+const BLUE_TO_RED = ["#0000ff", "#ff0000"];
+
+const underCloud = (value) => (center) => (distanceNm(center, CLOUD) < 10 ? NaN : value);
+const ocean = oceanOf(
+  frameOf("sst", [underCloud(20)]),
+  frameOf("salinity", [30]),
+  frameOf("depth", [900]),
+);
+const sst = (opacity = 1, request = {}) => ({
+  renderer: fieldRenderer({ field: "sst", ...request }, BLUE_TO_RED, { low: 10, high: 20 }),
+  opacity,
+});
+const salinity = (opacity) => ({
+  renderer: fieldRenderer({ field: "salinity" }, BLUE_TO_RED, { low: 30, high: 34 }),
+  opacity,
+});
+const about = (color) => color.map((channel) => expect.closeTo(channel, -0.7));
+
+test("one layer is an indexed PNG with its opacity and the theme's brightness baked in", async () => {
+  const picture = await drawPicture(scopeOf(ocean), [sst(0.6)], { ...TEST_INK, brightness: 0.4 });
+  expect(picture).toMatchObject({ isIndexed: true, width: 150, height: 294 });
+  expect(picture.colorAt(CLEAR)).toEqual([102, 0, 0, 153]);
+});
+
+test.each([
+  [1, 0.25, [191, 0, 64, 255]],
+  [0.5, 0.5, [85, 0, 170, 191]],
+  [0.5, 1, [0, 0, 255, 255]],
+])("red at %d under blue at %d is %j", async (under, over, color) => {
+  const picture = await drawPicture(scopeOf(ocean), [sst(under), salinity(over)]);
+  expect(picture.colorAt(CLEAR)).toEqual(about(color));
+});
+
+test("zlib, which checks the stream's own checksum, reads the largest image whole", async () => {
+  const scope = scopeOf(ocean, { viewport: { bounds: TEST_BOUNDS, width: 768, height: 768 } });
+  const file = Buffer.from((await drawPicture(scope, [sst(), salinity(0.5)])).png);
+  const start = file.indexOf("IDAT") + 4;
+  const stream = file.subarray(start, start + file.readUInt32BE(start - 8));
+  expect(inflateSync(stream)).toHaveLength(768 * (1 + 4 * 768));
+});
+
+test("a gap is hatched and labelled once, in its middle", async () => {
+  const picture = await drawPicture(scopeOf(ocean), [sst()]);
+  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(picture.colorsFrom(CLOUD).every(([red, green]) => red === green)).toBe(true);
+  expect(picture.colorsFrom(CLEAR)).not.toContainEqual(HATCH);
+  expect(picture.gapLabels.map((point) => distanceNm(point, CLOUD) < 6)).toEqual([true]);
+});
+
+test("a layer with no data hatches over the one beneath, and is labelled only at sea", async () => {
+  const coast = { south: 46.2, west: -125.2, north: 47.8, east: -122.9 };
+  const failed = {
+    renderer: fieldRenderer({ field: "chlorophyll" }, BLUE_TO_RED, (inView) => inView),
+    opacity: 1,
+  };
+  const scope = scopeOf(ocean, { viewport: { bounds: coast, width: 230, height: 234 } });
+  const picture = await drawPicture(scope, [sst(), failed]);
+  expect(picture.colorsFrom(CLEAR)).toContainEqual(HATCH);
+  expect(picture.facts.map(({ origins }) => origins.length)).toEqual([1, 0]);
+  expect(new Set(picture.gapLabels.map(isAtSea))).toEqual(new Set([true]));
+});
+
+test.each([
+  ["the whole world", { south: -85, west: -180, north: 85, east: 180 }],
+  ["Hawaii", { south: 18, west: -161, north: 23, east: -154 }],
+  ["the date line", { south: 40, west: 170, north: 50, east: 190 }],
+])('a view of %s reads "No data"', async (_, bounds) => {
+  const heatmap = heatmapRenderer(
+    { species: SPECIES.coho, surface: "sst", time: NOW },
+    BLUE_TO_RED,
+  );
+  const scope = scopeOf(ocean, { viewport: { bounds, width: 200, height: 200 } });
+  const picture = await drawPicture(scope, [sst(), { renderer: heatmap, opacity: 1 }]);
+  expect(picture.gapLabels.length).toBeGreaterThan(0);
+  expect(picture.colorsFrom(picture.gapLabels[0])).toContainEqual(HATCH);
+});
+
+test("a fitted range spans the water in view, less a few stray cells", async () => {
+  const water = (center) => (distanceNm(center, CLEAR) < 2 ? 30 : 14 + (center.lat - 46) / 2);
+  const renderer = fieldRenderer({ field: "sst" }, BLUE_TO_RED, (inView) => inView);
+  const picture = await drawPicture(scopeOf(oceanOf(frameOf("sst", [water]))), [
+    { renderer, opacity: 1 },
+  ]);
+  expect(picture.facts[0].range).toEqual({
+    low: expect.closeTo(14, 1),
+    high: expect.closeTo(15, 1),
+  });
+  expect(picture.colorAt({ lat: 46.01, lon: -125.5 })).toEqual([0, 0, 255, 255]);
+  expect(picture.colorAt({ lat: 47.99, lon: -125.5 })).toEqual([255, 0, 0, 255]);
+});
+
+test("one pass shows alone, with its own gaps", async () => {
+  const earlier = NOW - 30 * HOUR_MS;
+  const passes = oceanOf(
+    frameOf("sst", [underCloud(10)], { times: [earlier] }),
+    frameOf("sst", [20]),
+  );
+  const picture = await drawPicture(scopeOf(passes), [sst(1, { passTime: earlier })]);
+  expect(picture.colorAt(CLEAR)).toEqual([0, 0, 255, 255]);
+  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(picture.facts[0].origins).toEqual([{ layerId: "sst", source: "Test", time: earlier }]);
+});
+
+test("radar is clear where it sees no echo, and hatched where it cannot see", async () => {
+  const radar = oceanOf(frameOf("radar", [underCloud(NO_ECHO_DBZ)]));
+  const renderer = fieldRenderer({ field: "radar" }, ["#00ff0001", "#ff0000"], {
+    low: 5,
+    high: 65,
+  });
+  const picture = await drawPicture(scopeOf(radar), [{ renderer, opacity: 1 }]);
+  expect(picture.colorAt(CLEAR)[3]).toBeLessThan(2);
+  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
+});
+
+test("WaterMatch leaves a cell with fewer than three shared variables blank", async () => {
+  const vector = { sst: 20, chl: 1, clarity: 0.1, salinity: 30, depth: 900 };
+  const renderer = matchRenderer({ vector, surface: "sst", time: NOW }, BLUE_TO_RED);
+  const picture = await drawPicture(scopeOf(ocean), [{ renderer, opacity: 1 }]);
+  expect(picture.colorAt(CLEAR)).toEqual([255, 0, 0, 255]);
+  expect(picture.colorsFrom(CLOUD).map((color) => color[3])).toEqual(Array(8).fill(0));
+  expect(picture.gapLabels).toEqual([]);
+});
