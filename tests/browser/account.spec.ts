@@ -153,7 +153,7 @@ test("a guest can pick a theme and read the disclaimer, privacy and credits", as
   await choose(phone, "Night");
   await expect(phone.text("Guest")).toHaveCSS("color", "rgb(240, 180, 154)");
 
-  const pages = { Disclaimer: /notices to mariners/, Privacy: /^Photos stay/, Credits: /GSHHG/ };
+  const pages = { Disclaimer: /notices to mariners/, Privacy: /^A smaller copy of each photo/, Credits: /GSHHG/ };
   for (const [name, words] of Object.entries(pages)) {
     await phone.button(name).click();
     await expect(phone.text(words)).toBeVisible();
