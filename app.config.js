@@ -73,6 +73,7 @@ module.exports = {
     ],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-font",
