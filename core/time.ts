@@ -25,6 +25,11 @@ export function startOfHour(time: number): number {
   return Math.floor(time / HOUR_MS) * HOUR_MS;
 }
 
+/** Whether a time lies in a span. The start is included and the end is not. */
+export function spanContains({ start, end }: Span, time: number): boolean {
+  return start <= time && time < end;
+}
+
 /** The whole hours inside a span, both ends included. */
 export function hoursIn({ start, end }: Span): number[] {
   const first = Math.ceil(start / HOUR_MS);
