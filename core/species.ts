@@ -56,7 +56,10 @@ const weights = (
   current: number,
 ) => ({ temperature, breakDistance, chlorophyll, depth, current });
 
-/** Model-labelled starting values: neither fitted to catches nor reviewed by a biologist. */
+/**
+ * Each species' preferences. Model-labelled starting values: neither fitted to catches nor reviewed
+ * by a biologist.
+ */
 export const SPECIES: Record<SpeciesId, Species> = {
   albacore: {
     id: "albacore",

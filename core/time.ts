@@ -47,34 +47,34 @@ export function localDay(time: number, zone: string): Span {
   return { start: midnight.toMillis(), end: midnight.plus({ days: 1 }).toMillis() };
 }
 
-/** "06:00" */
+/** Formats a time as "06:00". */
 export function formatClock(time: number, zone: string): string {
   return localTime(time, zone).toFormat("HH:mm");
 }
 
-/** "Sat 06:00" */
+/** Formats a time as "Sat 06:00". */
 export function formatDayAndClock(time: number, zone: string): string {
   return localTime(time, zone).toFormat("ccc HH:mm");
 }
 
-/** "Sat, Aug 14, 2027" */
+/** Formats a time as "Sat, Aug 14, 2027". */
 export function formatDate(time: number, zone: string): string {
   return localTime(time, zone).toFormat("ccc, LLL d, yyyy");
 }
 
-/** "08:40–10:40" */
+/** Formats a span as "08:40–10:40". */
 export function formatSpan({ start, end }: Span, zone: string): string {
   return `${formatClock(start, zone)}–${formatClock(end, zone)}`;
 }
 
-/** "12 min", "33 h" or "5 days" */
+/** Formats an age as "12 min", "33 h" or "5 days". */
 export function formatAge(ageMs: number): string {
   if (ageMs < HOUR_MS) return `${Math.max(0, Math.floor(ageMs / MINUTE_MS))} min`;
   if (ageMs < 4 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h`;
   return `${Math.floor(ageMs / DAY_MS)} days`;
 }
 
-/** "42 min" or "1 h 57 min" */
+/** Formats a duration as "42 min" or "1 h 57 min". */
 export function formatDuration(ms: number): string {
   const minutes = Math.max(0, Math.round(ms / MINUTE_MS));
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;

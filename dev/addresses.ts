@@ -3,7 +3,7 @@ export const PROJECT_ID = "demo-blueseam";
 export const LOOPBACK = "127.0.0.1";
 export const DEFAULT_APP_PORT = 8081;
 
-/** A stack takes eleven ports in a row, so several can run side by side. */
+/** A stack's ports. It takes eleven in a row, so several stacks can run side by side. */
 export function portsFrom(app: number) {
   return {
     app,

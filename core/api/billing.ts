@@ -55,7 +55,10 @@ export const openCheckout = defineEndpoint({
   callsPerMinute: 20,
 });
 
-// Their requests are not strict, because a seller may add fields at any time.
+/**
+ * What the sellers' webhooks share. Their requests are not strict, because a seller may add fields
+ * at any time.
+ */
 const WEBHOOK = { access: "service", reply: z.object({}), callsPerMinute: 600 } as const;
 
 /** App Store Server Notifications, version 2. Each nests three certificate chains. */

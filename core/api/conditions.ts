@@ -7,7 +7,10 @@ import { defineEndpoint } from "./endpoint";
 
 const portId = z.string().refine(portById, "There is no such port");
 
-/** The table is null for a port with no station, and while NOAA's cannot be had. */
+/**
+ * Gets a port's tide table, which is null for a port with no station and while NOAA's is
+ * unavailable.
+ */
 export const getTides = defineEndpoint({
   method: "GET",
   path: "/tides",
@@ -16,7 +19,10 @@ export const getTides = defineEndpoint({
   reply: z.object({ table: tideTableSchema.nullable() }),
 });
 
-// A POST keeps a boat's position out of request logs.
+/**
+ * Gets the alerts, forecasts, bar report and buoys. A POST keeps a boat's position out of request
+ * logs.
+ */
 export const getMarineReport = defineEndpoint({
   path: "/marine-report",
   access: "anyone",

@@ -19,7 +19,7 @@ export interface Endpoint<
   reply: Reply;
   replyType: "json" | "bytes";
   maxRequestBytes: number;
-  /** Per account, or per address for guests. */
+  /** The rate limit: per account, or per address for guests. */
   callsPerMinute: number;
   /** How long the app waits before it treats the connection as dead. */
   timeoutMs: number;
@@ -34,7 +34,10 @@ const DEFAULTS = {
   timeoutMs: 15_000,
 } as const;
 
-/** Under Node's own limit on headers, which refuses without naming a cause. */
+/**
+ * The size limit of a GET. It is under Node's own limit on headers, which refuses without naming a
+ * cause.
+ */
 const MAX_QUERY_BYTES = 8192;
 
 type Defaulted = keyof typeof DEFAULTS;

@@ -17,7 +17,8 @@ export type RefusalCode = keyof typeof STATUS_OF_REFUSAL;
 
 export const refusalSchema = z.object({
   error: z.object({
-    // A newer server's code is read as a fault that may pass. Its message is still shown.
+    // A code that only a newer server knows is read as a temporary fault. Its message is still
+    // shown.
     code: z.string().pipe(z.enum(keysOf(STATUS_OF_REFUSAL)).catch("internal")),
     message: z.string(),
     field: z.string().optional(),

@@ -2,14 +2,14 @@ import { z } from "zod";
 import { PHOTO_KINDS, photoNameSchema } from "../records";
 import { defineEndpoint } from "./endpoint";
 
-/** Leaves room in a Firestore document, which holds 1 MiB. */
+/** The size limit of a photo. It leaves room in a Firestore document, which holds 1 MiB. */
 export const MAX_PHOTO_BYTES = 900_000;
 export const MAX_PHOTO_BASE64_LENGTH = (MAX_PHOTO_BYTES / 3) * 4;
 export const MAX_PHOTOS_CHECKED = 50;
 
-/** The bytes FF D8 FF in Base64. */
+/** How a JPEG starts: the bytes FF D8 FF in Base64. */
 const JPEG_SIGNATURE = "/9j/";
-/** Enough for a usual photo at 5 kB a second. */
+/** The time limit for one photo: enough for a usual photo at 5 kB a second. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** One photo: its record's kind and id, and its name in that record. */

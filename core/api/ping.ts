@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 
-/** The least that the server can answer, which tells a slow reply from a dead connection. */
+/** The smallest call, which the app uses to tell a slow reply from a dead connection. */
 export const ping = defineEndpoint({
   method: "GET",
   path: "/ping",

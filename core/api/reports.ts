@@ -4,14 +4,17 @@ import { defineEndpoint } from "./endpoint";
 import { recheckTrip } from "./trips";
 
 export const MAX_REPORTS_PER_DAY = 20;
-/** Tries at writing one, failures included. One bad hour leaves enough for the day's reports. */
+/**
+ * The limits on tries at writing a report, failures included. One bad hour leaves enough for the
+ * day's reports.
+ */
 export const MAX_REPORT_TRIES = { perHour: 30, perDay: 60 };
-/** Requests of any outcome, each of which costs reads and writes. */
+/** The daily limit on requests of any outcome, each of which costs reads and writes. */
 export const MAX_REPORT_REQUESTS_PER_DAY = 500;
 
 /**
- * Writes an edition of a trip's report. If the trip has that edition or a later one, the reply is its
- * newest and nothing is written, so a repeated request uses up no report.
+ * Writes a trip's report. `edition` is its revision number: if the trip has that one or a later
+ * one, the reply is the newest and nothing is written, so a repeated request uses up no report.
  */
 export const writeReport = defineEndpoint({
   path: "/reports/write",

@@ -13,9 +13,12 @@ export const getScores = defineEndpoint({
   maxRequestBytes: 1024,
 });
 
-/** Enough for an area 120 nm on a side. */
+/** The limit on squares in one request: enough for an area 120 nm on a side. */
 export const MAX_SCORE_TILES_PER_REQUEST = 16;
-/** Per account. Enough for every species over the largest area, or for 80 everyday saves. */
+/**
+ * An account's daily limit on score tiles: enough for every species over the largest area, or for
+ * 80 everyday offline packs.
+ */
 export const MAX_SCORE_TILES_PER_DAY = 1000;
 
 const scoreTilesRequestSchema = z.strictObject({
@@ -25,7 +28,7 @@ const scoreTilesRequestSchema = z.strictObject({
 });
 export type ScoreTilesRequest = z.infer<typeof scoreTilesRequestSchema>;
 
-/** The same scores over whole squares, to save for offshore. Replies with a zip of score tiles. */
+/** Gets the same scores over whole squares for an offline pack, as a zip of score tiles. */
 export const getScoreTiles = defineEndpoint({
   path: "/scores/squares",
   access: "account",

@@ -16,7 +16,10 @@ export const getManifest = defineEndpoint({
   reply: z.object({ frames: frameListSchema }),
 });
 
-/** Replies with an uncompressed zip that has one entry per tile, less any that no longer exist. */
+/**
+ * Gets tiles as an uncompressed zip with one entry per tile. Tiles that no longer exist are left
+ * out.
+ */
 export const getTiles = defineEndpoint({
   method: "GET",
   servedBy: "tiles",
@@ -34,7 +37,10 @@ export const getTiles = defineEndpoint({
   timeoutMs: 45_000,
 });
 
-/** Free tiles travel apart, so that their replies can be shared and a lapsed plan cannot refuse them. */
+/**
+ * Splits tile ids into requests. Free tiles are kept apart, so that their replies can be cached
+ * publicly and are not refused when a plan lapses.
+ */
 export function requestBatches(ids: readonly string[], size: number): string[][] {
   const isPremium = (id: string) => LAYERS[parseTileId(id)!.layerId].isPremium;
   return [false, true].flatMap((premium) =>

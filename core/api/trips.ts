@@ -40,7 +40,7 @@ const answerSchema = z.object({
   text: z.string(),
   /** The request as it now stands, which the next message or choice changes. */
   request: tripRequestSchema,
-  /** Null when the text is a question, or says that no water qualifies. */
+  /** The proposed trip. Null when the text is a question, or says that no water qualifies. */
   trip: tripSchema.nullable(),
   /** Answers that one tap can give. */
   suggestions: z.array(suggestionSchema),
@@ -66,7 +66,7 @@ export const chatAboutTrip = defineEndpoint({
     earlier: z.array(turnSchema).max(MAX_EARLIER_TURNS).default([]),
     /** What "closer" and "farther" are measured against. */
     lastDestination: latLonSchema.nullable().default(null),
-    /** Those that the message may name, picked by the phone. Earlier versions send none. */
+    /** The waypoints that the message may name, picked by the phone. Earlier versions send none. */
     waypoints: z
       .array(latLonSchema.extend({ name: waypointSchema.shape.name }))
       .max(MAX_MENTIONED_WAYPOINTS)

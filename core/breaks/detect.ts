@@ -18,9 +18,9 @@ interface Thresholds {
   sharp: number;
 }
 
-/** It starts at about 1 °F in 3 nm. */
+/** The thresholds for temperature. A line starts at about 1 °F in 3 nm. */
 const CELSIUS: Thresholds = { start: 0.09, follow: 0.06, sharp: 0.25 };
-/** It starts where chlorophyll doubles in 10 km. */
+/** The thresholds for color. A line starts where chlorophyll doubles in 10 km. */
 const LOG_CHLOROPHYLL: Thresholds = { start: 0.03, follow: 0.02, sharp: 0.08 };
 
 /** In a noisy pass, a line has to stand this many standard deviations clear of the noise. */
@@ -47,7 +47,10 @@ function detectBreaks(grid: Grid, { start, follow, sharp }: Thresholds): Break[]
     .map(({ points, meanGradient }) => ({ points, strength: ramp(meanGradient, follow, sharp) }));
 }
 
-/** Not the length, because the ring around one bad cell is long and yet leads nowhere. */
+/**
+ * The diagonal of a line's bounding box. Its length would mislead, because the ring around one bad
+ * cell is long but leads nowhere.
+ */
 function spanKm(points: LatLon[]): number {
   const { south, west, north, east } = boundsAround(points);
   return (distanceNm({ lat: south, lon: west }, { lat: north, lon: east }) * METERS_PER_NM) / 1000;

@@ -6,7 +6,7 @@ import { cellHeightKm, cellWidthKm, countAround, KM_PER_DEGREE, markCells } from
 import type { Break } from "./detect";
 import { BLIND_CELLS } from "./gradient";
 
-/** With this share of the water around it hidden, a cell could be beside an unseen break. */
+/** The share of cloud around a cell at which it could be beside an unseen break. */
 const MOST_HIDDEN = 0.25;
 
 /**
@@ -28,7 +28,10 @@ export function distanceToBreaks(pass: Grid, breaks: readonly Break[], isSea: Ui
   return distances;
 }
 
-/** Land hides no break, so only the gaps at sea count against a cell. */
+/**
+ * Marks the cells with too much cloud around them to rule a break out. Land hides no break, so only
+ * gaps at sea count.
+ */
 function tooCloudyToTell(pass: Grid, isSea: Uint8Array): Uint8Array {
   const cloud = markCells(pass, (cell) => isSea[cell] === 1 && Number.isNaN(pass.values[cell]));
   const cloudBeside = countAround(pass, cloud, { rows: BLIND_CELLS, cols: BLIND_CELLS });

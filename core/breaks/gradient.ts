@@ -1,11 +1,14 @@
 import { type Geometry, geometryOf, type Grid } from "../geo/grid";
 import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Reach } from "./cells";
 
-/** Fixed in kilometers, so that one front has one gradient on a fine grid and on a coarse one. */
+/**
+ * The width of the smoothing. It is in kilometers, so that a front has the same gradient on a fine
+ * grid and a coarse one.
+ */
 const SMOOTHING_KM = 2;
-/** On a coarse grid, less than this would leave the speckle in. */
+/** The least smoothing, in cells. On a coarse grid, less than this would leave the speckle in. */
 const LEAST_SMOOTHING_CELLS = 0.75;
-/** No gradient is known this many cells from a gap: one is dropped, and a difference takes another. */
+/** How many cells beside a gap have no gradient: one is dropped, and a difference takes another. */
 export const BLIND_CELLS = 2;
 
 /** Change per kilometer, with NaN where it cannot be told. */
@@ -44,7 +47,7 @@ export function gradientOf(grid: Grid): Gradient {
   return { ...geometryOf(grid), east, north, size, noise: gain * noiseOf(grid) };
 }
 
-/** Leaves out the cells that touch a gap, because thin cloud and land leak into them. */
+/** Blurs a grid without the cells that touch a gap, because thin cloud and land leak into them. */
 function smoothClearWater(grid: Grid, sigma: Reach): Float32Array {
   const { values } = grid;
   const gaps = markCells(grid, (cell) => !Number.isFinite(values[cell]));
@@ -64,7 +67,10 @@ function smoothClearWater(grid: Grid, sigma: Reach): Float32Array {
   return smooth;
 }
 
-/** From the median second difference along the rows, to which slopes and fronts add nothing. */
+/**
+ * Estimates the sensor's noise from the median second difference along the rows, to which slopes
+ * and fronts add nothing.
+ */
 function noiseOf({ values }: Grid): number {
   const stride = Math.ceil(values.length / 20_000);
   const bends: number[] = [];

@@ -5,7 +5,7 @@ import type { Break } from "./detect";
 
 const LEAST_POINTS = 3;
 
-/** About 100 m, which is finer than any pass and halves the stored bytes. */
+/** Rounds to about 100 m, which is finer than any pass and halves the stored bytes. */
 const rounded = (value: number) => Math.round(value * 1000) / 1000;
 
 export function linesOfPass(breaks: readonly Break[], time: number): BreakLine[] {

@@ -36,7 +36,9 @@ export function traceRidges(gradient: Gradient, start: number, follow: number): 
   });
 }
 
-/** The cells that are steeper than the water on both sides, each with the place of its peak. */
+/**
+ * Finds the cells whose gradient is steeper than on both sides, each with the position of its peak.
+ */
 function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
   const { rows, cols, east, north, size } = gradient;
   const crests = new Map<number, LatLon>();
@@ -66,7 +68,7 @@ function sizeBeside({ size, cols }: Gradient, cell: number, up: number, right: n
   return lerp(size[cell + straight], size[cell + vertical + horizontal], slant);
 }
 
-/** Takes crest after crest in one direction along a ridge, keeping its high side on the same hand. */
+/** Follows a ridge from crest to crest in one direction, keeping its high side on the same hand. */
 function walk(gradient: Gradient, unused: Set<number>, from: number, sense: 1 | -1): number[] {
   const { cols, east, north, size } = gradient;
   const aspect = cellWidthKm(gradient, from / cols) / cellHeightKm(gradient);

@@ -32,7 +32,10 @@ export function countryAt(point: LatLon): "US" | "CA" | "MX" {
   return NEIGHBORS.find(({ outline }) => encloses(outline, point))?.country ?? "US";
 }
 
-// geolib parses every corner on every call, which is too slow for a logbook that asks per record.
+/**
+ * Whether a polygon contains a point. geolib parses every corner on every call, which is too slow
+ * for a logbook that asks per record.
+ */
 function encloses(outline: number[][], { lat, lon }: LatLon): boolean {
   let isInside = false;
   let from = outline[outline.length - 1];

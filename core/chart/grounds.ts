@@ -7,7 +7,10 @@ import type { ClosedArea, Ground } from "./schemas";
 
 export const GROUNDS = grounds as readonly Ground[];
 
-/** Incomplete and dated: water outside these is not known to be open. */
+/**
+ * Areas that are closed to fishing. The list is incomplete and dated: water outside them is not
+ * known to be open.
+ */
 export const CLOSED_AREAS = closedAreas as readonly ClosedArea[];
 
 const BOXES = CLOSED_AREAS.map(({ polygon }) => boundsAround(polygon));

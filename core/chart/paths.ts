@@ -7,10 +7,13 @@ const STEPS_PER_DEGREE = 10_000;
 const EDGES_PER_RUN = 96;
 const PATH_SEPARATOR = ";";
 const RUN_SEPARATOR = " ";
-/** A run opens with two corners of its box and its last point. */
+/** The points in a section's header: two corners of its box, and its last point. */
 const HEADER_POINTS = 3;
 
-/** Decoded points lie flat in one array: latitude, longitude, zoom, latitude, … */
+/**
+ * The numbers per point. Decoded points lie flat in one array: latitude, longitude, zoom, latitude,
+ * …
+ */
 export const STRIDE = 3;
 /** From this zoom inward a path shows every point that it has. */
 export const FULL_DETAIL_ZOOM = 13;
@@ -56,7 +59,7 @@ export function unpackPaths(text: string): Path[] {
   return text === "" ? [] : text.split(PATH_SEPARATOR).map(unpackPath);
 }
 
-/** The points of consecutive runs that show at a zoom, and always the two ends. */
+/** The points of consecutive sections that show at a zoom, and always the two ends. */
 export function pointsOf(runs: readonly PathSection[], zoom: number): LatLon[] {
   const points = [{ lat: runs[0].ends[0], lon: runs[0].ends[1] }];
   // Hermes keeps a local in a register but looks a module constant up on every use.
@@ -110,7 +113,10 @@ function encode(points: readonly PathPoint[]): string {
     .join("");
 }
 
-// The sign goes into the lowest bit; then five bits to a character, whose sixth says "more".
+/**
+ * Encodes an integer as text. The sign goes into the lowest bit; then five bits to a character,
+ * whose sixth says "more".
+ */
 function encodeNumber(value: number): string {
   let text = "";
   let bits = value < 0 ? ~(value << 1) : value << 1;

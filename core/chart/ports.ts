@@ -6,11 +6,17 @@ import { countryAt } from "./borders";
 import ports from "./data/ports.json";
 import type { Port } from "./schemas";
 
-/** Farther than this from every port, a boat keeps the nautical time of its longitude. */
+/**
+ * How far out a port's time zone applies. Beyond it, a boat keeps the nautical time of its
+ * longitude.
+ */
 const PORT_TIME_RANGE_NM = 600;
 const LONGEST_SEARCH = 60;
 
-/** Checked against the schema when the chart is built, which spares every launch the work. */
+/**
+ * Every port on the chart. They are checked against the schema when the chart is built, not at each
+ * launch.
+ */
 export const PORTS = ports as readonly Port[];
 const US_PORTS = PORTS.filter(({ country }) => country === "US");
 const CANADIAN_PORTS = PORTS.filter(({ country }) => country === "CA");
@@ -30,7 +36,10 @@ export function suggestedPorts(from: Port): Port[] {
     .map(({ port }) => port);
 }
 
-/** By the nearest port on the same side of the border, where the clocks differ in winter. */
+/**
+ * The time zone of the nearest port on the same side of the border, across which the clocks differ
+ * in winter.
+ */
 export function timeZoneAt(point: LatLon): string {
   const port = nearestPort(point, countryAt(point) === "CA" ? CANADIAN_PORTS : US_PORTS);
   if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
@@ -39,7 +48,10 @@ export function timeZoneAt(point: LatLon): string {
   return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
 }
 
-/** " port oconnor tx": every word follows a space, so that a search can ask for a word's start. */
+/**
+ * Normalizes text for search, as in " port oconnor tx". Every word follows a space, so that a
+ * search can match a word's start.
+ */
 function plainWords(text: string): string {
   const words =
     text
@@ -57,7 +69,10 @@ const directory = once(() => {
   return { entries, fuzzy: new Fuse(entries, { keys: ["names"], threshold: 0.3 }) };
 });
 
-/** By name, alias or state, best first. Misspellings count only when nothing matches as typed. */
+/**
+ * Finds ports by name, alias or state, best first. Misspellings count only when nothing matches as
+ * typed.
+ */
 export function searchPorts(text: string): Port[] {
   const { entries, fuzzy } = directory();
   const wanted = plainWords(text.trim().slice(0, LONGEST_SEARCH));

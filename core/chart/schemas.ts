@@ -14,7 +14,10 @@ export const portSchema = placeSchema.extend({
   minZoom: z.int(),
   state: z.string(),
   country: z.enum(["US", "CA"]),
-  /** Known only in the Pacific Northwest, as are the zones and buoys. */
+  /**
+   * The kind of water that the port lies on. Known only in the Pacific Northwest, as are the zones
+   * and buoys.
+   */
   waters: z.enum(["ocean", "strait", "inland"]).optional(),
   timeZone: z.string(),
   noaaStationId: z.string().optional(),
@@ -23,7 +26,10 @@ export const portSchema = placeSchema.extend({
   tideStationType: z.enum(["harmonic", "subordinate"]).optional(),
   /** The name of its bar, if the Coast Guard regulates it. A port without one may still have a bar. */
   bar: z.string().optional(),
-  /** Always at sea, which the port's own position may not be. Routes start here. */
+  /**
+   * The harbor entrance, where routes start. It is always at sea, which the port's own position may
+   * not be.
+   */
   entrance: latLonSchema,
   nwsZone: z.string().optional(),
   nwsOffshoreZone: z.string().optional(),
@@ -33,7 +39,7 @@ export const portSchema = placeSchema.extend({
 });
 export type Port = z.infer<typeof portSchema>;
 
-/** One point for a feature that may be miles across. */
+/** A named fishing ground: one point for a feature that may be miles across. */
 export const groundSchema = placeSchema.extend({
   kind: z.enum([
     "ground",
@@ -58,7 +64,7 @@ export const closedAreaSchema = z.object({
   speciesIds: z.array(speciesIdSchema),
   rule: z.string(),
   citation: z.string(),
-  /** In words, since some copies of the rules are undated. */
+  /** The date of the rule's text, in words, since some copies of the rules are undated. */
   textDate: z.string(),
   polygon: z.array(latLonSchema),
 });

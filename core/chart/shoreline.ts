@@ -6,7 +6,7 @@ import { type Path, type PathSection, STRIDE } from "./paths";
 
 export type Shoreline = ReturnType<typeof shorelineOf>;
 
-/** Tells land from sea by closed rings of land, which are read at the first question. */
+/** Creates the tests for land and sea from closed rings of land, which are decoded on first use. */
 export function shorelineOf(rings: () => readonly Path[]) {
   const indexed = once(() => {
     const runs = rings().flatMap((ring) => ring.runs);

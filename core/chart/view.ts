@@ -4,7 +4,10 @@ import { fromScreen, mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
 import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf } from "./paths";
 
-/** With the labels and closed areas, a view comes to at most 250 shapes and 10,000 points. */
+/**
+ * The limits on what one view draws. With the labels and closed areas, a view comes to at most 250
+ * shapes and 10,000 points.
+ */
 const MOST = { shapes: 190, points: 9800 };
 /** In points on screen: how far past each edge the chart is drawn, and what is too small to draw. */
 const MARGIN = 200;
@@ -24,7 +27,7 @@ const CONTOUR_MIN_ZOOM: Record<number, number> = {
 };
 
 export interface Outline {
-  /** Stays the same while the view pans along it. */
+  /** An id that stays the same while the view pans. */
   key: string;
   /** The depth of a contour; null for a ring of land. */
   fathoms: number | null;
@@ -84,7 +87,10 @@ function stretchesOf(path: Path, area: Bounds) {
   return stretches;
 }
 
-// Beyond the area a ring keeps one point per run. Cut off square, it would show the cut in a fling.
+/**
+ * The rings of land in an area. Beyond the area a ring keeps one point per section, because a
+ * straight cut would show in a fast pan.
+ */
 function landIn(area: Bounds, zoom: number): Candidate[] {
   return landAt(Math.round(zoom)).flatMap((ring, index) => {
     if (!boundsOverlap(ring.bounds, area)) return [];

@@ -7,7 +7,7 @@ import {
   type ZoneForecast,
 } from "./report";
 
-/** Long enough to outlast a trip. After it, last good data is no longer shown. */
+/** How long the last good data is shown: long enough to outlast a trip. */
 export const REPORT_KEEP_MS = 3 * DAY_MS;
 
 /** How long a part counts as current after it was fetched, and after its author wrote it. */

@@ -11,7 +11,7 @@ interface Knowledge {
   zone: string;
 }
 
-/** The earlier warnings that stand because they have not run out and their source is now silent. */
+/** The earlier warnings to keep: those that have not expired and whose source is not answering. */
 export function carriedCautions(earlier: readonly Caution[], knowledge: Knowledge): Caution[] {
   const { marineReport, hasWind, confirmedAt, now, zone } = knowledge;
   const { alerts, zones, bar } = marineReport;
@@ -22,7 +22,7 @@ export function carriedCautions(earlier: readonly Caution[], knowledge: Knowledg
       zones.some(({ forecast }) => forecast.status === "unavailable"),
     coastGuard: !bar || bar.status === "unavailable" || bar.data.status === "unknown",
   };
-  // Our own only warning is of a gale in the forecast.
+  // The only warning that we work out ourselves is of a gale in the forecast.
   const stands = ({ issued, level }: Caution) =>
     issued
       ? isSilent[issued.by] && now < (issued.until ?? Infinity)

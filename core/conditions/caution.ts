@@ -1,13 +1,15 @@
 import { z } from "zod";
 import { instantSchema } from "../time";
 
-/** One thing to weigh before going. `lead` and `text` read on from each other, the first in bold. */
+/** One thing to weigh before going. It is shown as `lead` in bold, followed by `text`. */
 export const cautionSchema = z.object({
   /** "warning" is for an NWS warning, a restricted bar, or a forecast of gale force or more. */
   level: z.enum(["warning", "caution"]),
   lead: z.string(),
   text: z.string(),
-  /** For an alert, a headline or a bar restriction. `until` is null where it names no end. */
+  /**
+   * Who issued an alert, a headline or a bar restriction. `until` is null where it names no end.
+   */
   issued: z
     .object({ by: z.enum(["nws", "coastGuard"]), until: instantSchema.nullable() })
     .optional(),

@@ -8,7 +8,10 @@ import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
 const APPROACH_RANGES_NM = [5, 10];
 const APPROACH_BEARINGS = [270, 225, 315, 180, 0, 135, 45, 90];
 
-/** A port's entrance, then the open water near it: a forecast cell at the shore often counts as land. */
+/**
+ * The points at which to try a port's forecast: its entrance, then the open water nearby, since a
+ * cell at the shore often counts as land.
+ */
 export function approachesTo({ entrance }: Port): LatLon[] {
   const around = APPROACH_RANGES_NM.flatMap((nm) =>
     APPROACH_BEARINGS.map((bearing) => travel(entrance, bearing, nm)),

@@ -15,8 +15,8 @@ interface Outlook {
 }
 
 /**
- * What the Weather Service and the Coast Guard have issued, warnings first. Not knowing is a caution
- * too, so an empty list means that both were heard from lately and had nothing to say.
+ * The cautions that the Weather Service and the Coast Guard have issued, warnings first. Missing
+ * data is a caution too, so an empty list means that both answered recently and had none.
  */
 export function officialCautions(fetched: MarineReport | null, outlook: Outlook): Caution[] {
   if (!fetched) return [missingDataCaution("NWS alerts and bar report", CHECK_WEATHER)];
@@ -38,7 +38,10 @@ export function alertsDuring(alerts: MarineReport["alerts"], span: Span): Alert[
     .sort((a, b) => a.start - b.start);
 }
 
-/** "until Sat 17:00", or "from Sat 11:00 until Sat 17:00" for one that has not begun. */
+/**
+ * Formats an alert's times: "until Sat 17:00", or "from Sat 11:00 until Sat 17:00" for one that has
+ * not begun.
+ */
 export function formatAlertTimes({ start, end }: Alert, now: number, zone: string): string {
   const until = `until ${end === null ? "further notice" : formatDayAndClock(end, zone)}`;
   return start > now ? `from ${formatDayAndClock(start, zone)} ${until}` : until;
@@ -48,7 +51,7 @@ export function levelOfHeadline(headline: string): Caution["level"] {
   return /warning/i.test(headline) ? "warning" : "caution";
 }
 
-// The Service issues an alert once for each zone, so one caution speaks for all of a kind.
+/** One caution for each kind of alert, since the Weather Service repeats an alert for each zone. */
 function alertCautions(alerts: readonly Alert[], { now, zone }: Outlook): Caution[] {
   return uniq(alerts.map(({ event }) => event)).map((event) => {
     const ofKind = alerts.filter((alert) => alert.event === event);

@@ -5,12 +5,15 @@ import { listOfKnown } from "../util/collections";
 
 export const UNAVAILABLE = { status: "unavailable" } as const;
 
-/** What one feed gave. "stale" is its last good data, which may no longer hold. */
+/** One feed's part of a marine report. "stale" is its last good data, which may no longer hold. */
 export type Part<Data> =
   | { status: "current" | "stale"; data: Data; source: string; fetchedAt: number }
   | typeof UNAVAILABLE;
 
-/** A part that cannot be read, as from a newer server, is unavailable and costs no other. */
+/**
+ * The schema of a part. One that cannot be read, as from a newer server, becomes unavailable and
+ * leaves the others intact.
+ */
 const partOf = <Data extends z.ZodType>(data: Data) =>
   z
     .discriminatedUnion("status", [
@@ -50,7 +53,9 @@ const alertListSchema = z
 
 const zoneForecastSchema = z.object({
   issuedAt: instantSchema,
-  /** Beyond 60 nm a warning may come only as one of these, with no alert. */
+  /**
+   * The forecast's headlines. Beyond 60 nm a warning may come only as one of these, with no alert.
+   */
   headlines: z.array(z.string()),
   /** The Service's own words, in knots and feet. A bar forecast's text may have no name. */
   periods: z.array(z.object({ name: z.string().nullable(), text: z.string() })),
@@ -69,7 +74,10 @@ export type BarReport = z.infer<typeof barReportSchema>;
 
 const readingSchema = z.object({ value: z.number(), time: instantSchema }).nullable();
 
-/** Each is the newest of its kind, with its own time. Directions are where they come from. */
+/**
+ * A buoy's newest reading of each kind, each with its own time. Directions are where wind and waves
+ * come from.
+ */
 const buoyReadingsSchema = z.object({
   windKt: readingSchema,
   windDirection: readingSchema,
@@ -88,14 +96,17 @@ const buoySchema = z.object({
 });
 export type Buoy = z.infer<typeof buoySchema>;
 
-/** The official word on a port's waters and, where one was named, on a point off it. */
+/**
+ * The official alerts, forecasts and observations for a port's waters and, where one was named, for
+ * a point off it.
+ */
 export const marineReportSchema = z.object({
   alerts: partOf(alertListSchema),
   /** The point's zone first, then the port's from the shore outward, then a route's. May be empty. */
   zones: z.array(
     z.object({ id: z.string(), name: z.string(), forecast: partOf(zoneForecastSchema) }),
   ),
-  /** Null where the Service writes none. */
+  /** Null where the Weather Service writes no bar forecast. */
   barForecast: partOf(zoneForecastSchema).nullable(),
   /** Null for a port with no regulated bar. */
   bar: partOf(barReportSchema).nullable(),

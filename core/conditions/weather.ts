@@ -22,12 +22,15 @@ export type WeatherField = (typeof WEATHER_FIELDS)[number];
 /** The forecast at one place and time, in knots, meters and seconds. A gap is null. */
 export type Weather = { time: number } & Record<WeatherField, number | null>;
 
-/** The sampler must have been opened with `WEATHER_FIELDS`. */
+/** The forecast at a place and time. The sampler must have been opened with `WEATHER_FIELDS`. */
 export function weatherAt(sampler: Sampler, point: LatLon, time: number): Weather {
   return { time, ...tabulate(WEATHER_FIELDS, (field) => sampler.sample(field, point, time).value) };
 }
 
-/** Every hour from a span's start until before its end. One that the forecast does not reach is a gap. */
+/**
+ * The weather for every hour from a span's start until before its end. An hour that the forecast
+ * does not reach is a gap.
+ */
 export function weatherDuring(hours: readonly Weather[], { start, end }: Span): Weather[] {
   const gap = tabulate(WEATHER_FIELDS, () => null);
   return hoursIn({ start, end: end - 1 }).map(

@@ -12,8 +12,10 @@ const WIND_LIMITS = [
 ] as const;
 const ADVISORY_SEAS_M = 10 * METERS_PER_FOOT;
 
-// The Service's steepness tables are local, so this is the skippers' rule: seas are "square" when
-// the period in seconds nears the height in feet.
+/**
+ * When seas count as steep. The Weather Service's tables are local, so this is the skippers' rule:
+ * seas are "square" when the period in seconds nears the height in feet.
+ */
 const STEEP_SEAS = { fromFt: 5, secondsPerFt: 1.2 };
 
 /** The strongest limit that a wind reaches, judged in the whole knots that are shown. */
@@ -27,8 +29,8 @@ interface Wording {
 }
 
 /**
- * What the forecast for some hours of one day gives cause for, a gap included. These are computed, so
- * they say "reaches limits" and never that an advisory is in effect.
+ * The cautions that follow from the forecast for some hours of one day, or from a gap in it. They
+ * are computed, so they say "reaches limits" and never that an advisory is in effect.
  */
 export function weatherCautions(hours: readonly Weather[], wording: Wording): Caution[] {
   return [windCautions, seaCautions, gapCautions].flatMap((cautionsOf) =>

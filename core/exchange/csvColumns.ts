@@ -1,18 +1,21 @@
 import { type Notation, notationIn } from "./csvNotation";
 import { MarksError, quoted } from "./marks";
 
-/** The columns that together spell an angle, or the one that holds both angles. */
+/** The columns that together hold an angle, or the one column that holds both angles. */
 export interface AngleColumns {
   /** Degrees, then any minutes and seconds. */
   parts: number[];
   /** Columns of N or S, or of E or W. */
   letters: number[];
-  /** From a heading such as "Longitude (W)". */
+  /** The hemisphere from a heading such as "Longitude (W)". */
   headedLetter?: string;
   notation?: Notation;
 }
 
-/** One spelling of a row's position. A table may have several side by side. */
+/**
+ * The columns of one spelling of a row's position, such as decimal degrees. A table may have
+ * several side by side.
+ */
 export type PositionColumns = [lat: AngleColumns, lon: AngleColumns] | [both: AngleColumns];
 
 type Axis = keyof typeof AXES;
@@ -45,12 +48,12 @@ const DEGREES = /^deg(ree)?s?$/;
 const MINUTES = /^min(ute)?s?$/;
 const SECONDS = /^sec(ond)?s?$/;
 const HEMISPHERE = /^(hem(i|isphere)?|dir(ection)?|ref|ns|ew)$/;
-/** What else may stand in a position's heading. */
+/** Matches the other words that a position's heading may have. */
 const FORMAT =
   /^(d*m*s*|dec(imal)?|gps|wgs|84|pos(ition)?|coord(inate)?s?|numbers|waypoint|wpt?|in|and)$/;
 const DEGREES_AND_MINUTES = /\d[^\d.,]+\d/;
 
-/** "lat deg" for "Lat. (Deg)", "LAT_DEG" or "latDeg". */
+/** Normalizes a heading: "lat deg" for "Lat. (Deg)", "LAT_DEG" or "latDeg". */
 export function plainHeading(heading: string): string {
   const spaced = heading.replace(/([a-z])([A-Z])/g, "$1 $2").replace("#", " number");
   return (spaced.toLowerCase().match(/[a-z]+|\d+/g) ?? []).join(" ");
@@ -121,7 +124,10 @@ function findAngleHeadings(headings: readonly string[]): AngleHeading[][] | unde
   return pairHeadings(plain) ?? pairHeadings(plain.map(withAxis));
 }
 
-/** The plain pair, or else the first such as "Start Lat" and "Start Lon". */
+/**
+ * Picks the plain latitude and longitude headings, or else the first pair such as "Start Lat" and
+ * "Start Lon".
+ */
 function pairHeadings(plain: string[]): AngleHeading[][] | undefined {
   const angles = [readAngleHeadings(plain, "lat"), readAngleHeadings(plain, "lon")];
   const [ofLat, ofLon] = angles.map((angle) =>

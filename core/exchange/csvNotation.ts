@@ -2,11 +2,11 @@ import { PositionError } from "../position";
 
 /** How a heading such as "Lat (DD.MMmm)" says that degrees and minutes are written. */
 export interface Notation {
-  /** The point stands between the degrees and the minutes, as in DD.MMmm. */
+  /** Whether the point stands between the degrees and the minutes, as in DD.MMmm. */
   isDotted: boolean;
   /** How many digits follow the degrees with nothing between: 2 for DDMM.mm and 4 for DDMMSS. */
   packedDigits: number;
-  /** The digits after the minutes are seconds, and not decimals. */
+  /** Whether the digits after the minutes are seconds, and not decimals. */
   hasSeconds: boolean;
 }
 
@@ -14,7 +14,7 @@ const TEMPLATE = /(?:^|[^a-z])d+([^a-z]*)(m+s*)((?:[^a-z]*(?:m+|s+)(?![a-z]))*)(
 const WITH_POINTS = /\d+(\.\d+)*/g;
 const WITH_COMMAS = /\d+(,\d+)?/g;
 
-/** Undefined where the heading does not speak of degrees and minutes. */
+/** The notation that a heading names. Undefined if it does not mention degrees and minutes. */
 export function notationIn(heading: string): Notation | undefined {
   const letters = heading
     .toLowerCase()
@@ -59,7 +59,10 @@ function splitNumber(number: string, { isDotted, packedDigits, hasSeconds }: Not
   );
 }
 
-/** A spreadsheet drops the zeros at the end of a number, so "5" is 50 minutes. */
+/**
+ * Writes packed digits as minutes and any seconds. A spreadsheet drops trailing zeros, so "5" is 50
+ * minutes.
+ */
 function spellMinutes(digits: string, hasSeconds: boolean): string {
   const withPoint = (some: string) => some.padEnd(2, "0").replace(/^\d\d(?=\d)/, "$&.");
   return hasSeconds

@@ -74,7 +74,7 @@ function joinCells(cells: readonly string[], columns: AngleColumns, angleCount: 
   return headedLetter && !OWN_LETTER.test(text) ? `${text} ${headedLetter}` : text;
 }
 
-/** What one in a spelling's last digit is worth, in degrees. */
+/** The precision of a spelling: the worth of its last digit, in degrees. */
 function roundingStep(cells: readonly string[], columns: PositionColumns): number {
   const text = numberCells(cells, columns).join(" ");
   const numbers = text.match(text.includes(".") ? /\d+(\.\d+)?/g : /\d+(,\d+)?/g) ?? [];

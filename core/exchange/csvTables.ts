@@ -14,7 +14,7 @@ import { findPositionByValues, findPositionsIn, isLikeAngle } from "./csvValues"
 import { MarksError, MAX_WAYPOINTS } from "./marks";
 
 export interface CsvRow {
-  /** From 1, as a spreadsheet counts. */
+  /** The row's number, from 1 as in a spreadsheet. */
   number: number;
   cells: string[];
 }
@@ -37,7 +37,10 @@ const MAX_COLUMNS = 250;
 const DECIMAL = /^-?\d+[.,]\d+$/;
 const DOTTED_TEMPLATE = /\bdd+\.mm[.ms]*/i;
 
-/** Parts a sheet into its tables. Each row of headings starts one, and titles above the first are dropped. */
+/**
+ * Splits a sheet into its tables. Each row of headings starts one, and titles above the first are
+ * dropped.
+ */
 export function findTables(text: string): CsvTable[] {
   const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH));
   const rows = parseRows(text, delimiter);
@@ -59,7 +62,7 @@ export function findTables(text: string): CsvTable[] {
 const sampleOf = (rows: CsvRow[], start = 0) =>
   rows.slice(start, start + SAMPLE_ROWS).map(({ cells }) => cells);
 
-/** The delimiter that brings out headings or, failing that, positions. */
+/** Picks the delimiter that yields headings or, failing that, positions. */
 function chooseDelimiter(text: string): string {
   const samples = DELIMITERS.map((delimiter) =>
     Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROWS }).data.map((cells) =>
@@ -78,7 +81,7 @@ function chooseDelimiter(text: string): string {
   return DELIMITERS[0];
 }
 
-/** The rows that hold anything. */
+/** Parses the text into rows, without the blank ones. */
 function parseRows(text: string, delimiter: string): CsvRow[] {
   const rows: CsvRow[] = [];
   let number = 0;
@@ -100,7 +103,10 @@ function parseRows(text: string, delimiter: string): CsvRow[] {
   return rows;
 }
 
-// After a comma and a space, the parser takes quotation marks as part of the text.
+/**
+ * Trims and unquotes a cell. After a comma and a space, the parser takes quotation marks as part of
+ * the text.
+ */
 function tidy(cell: string): string {
   return cell.replace(/^\s+"(.*)"\s*$/, "$1").trim();
 }
@@ -118,7 +124,10 @@ function isHeadingRow(rows: CsvRow[], index: number): boolean {
   );
 }
 
-/** The first row is the headings. A row of units under them, such as "DD.MMmm", is a part of them. */
+/**
+ * Builds a table whose first row is its headings. A row of units under them, such as "DD.MMmm", is
+ * joined to them.
+ */
 function headedTable([first, ...rows]: CsvRow[]) {
   const sample = sampleOf(rows);
   const spellings = findHeadedPositions(first.cells, sample);
@@ -133,7 +142,7 @@ function headedTable([first, ...rows]: CsvRow[]) {
   return { headings, spellings: findHeadedPositions(headings, sample), rows: rows.slice(1) };
 }
 
-/** Rows with no headings, or with headings in words that name no position. */
+/** Builds a table from rows with no headings, or with headings in words that name no position. */
 function unheadedTable(rows: CsvRow[]) {
   const columns = findPositionByValues(sampleOf(rows));
   if (!columns) {

@@ -3,9 +3,15 @@ import { unlessRefused } from "../position";
 import { indexesOf, type PositionColumns, singleColumn } from "./csvColumns";
 import { numberCells, readSpelling } from "./csvPosition";
 
-/** Nobody fishes beyond these, so -70.5, 41.2 is off Cape Cod and not in Antarctica. */
+/**
+ * The latitudes at which people fish. Nobody fishes beyond these, so -70.5, 41.2 is off Cape Cod
+ * and not in Antarctica.
+ */
 const FISHED = { south: -60, west: -180, north: 75, east: 180 };
-/** North America without its minus sign. Elsewhere, two bare numbers could be anything. */
+/**
+ * Where North America lies if its longitudes lack their minus sign. Elsewhere, two bare numbers
+ * could be anything.
+ */
 const UNSIGNED_HOME = { south: 15, west: 60, north: 62, east: 180 };
 const HEMISPHERE = /[-−–NSEW]/i;
 const ANGLE = /^\W{0,3}([NSEW]\W{0,3})?\d/i;

@@ -2,14 +2,14 @@ import { unzipSync } from "fflate";
 import { checkFileSize, MarksError } from "./marks";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-/** A Mac adds a "._doc.kml" of its own, which is not KML. */
+/** Matches the KML files in an archive. A Mac adds a "._doc.kml" of its own, which is not KML. */
 const KML_NAME = /(^|\/)(?!\._)[^/]*\.kml$/i;
 
 export function isZip(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-/** The KML files in a KMZ, which is a ZIP archive. Its pictures stay packed. */
+/** Unpacks the KML files in a KMZ, which is a ZIP archive. Its images stay packed. */
 export function unpackKmz(bytes: Uint8Array): Uint8Array[] {
   const files = Object.values(unzipKml(bytes));
   if (files.length > 0) return files;

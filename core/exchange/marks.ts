@@ -17,15 +17,15 @@ export interface Marks {
   skippedRows?: { number: number; text: string }[];
 }
 
-/** Its message is for the user. */
+/** Why a file of marks was refused, in words for the user. */
 export class MarksError extends Error {}
 
 export const MAX_FILE_MB = 50;
-/** For one file. A route's points count as waypoints. */
+/** The limit on waypoints for one file. A route's points count as waypoints. */
 export const MAX_WAYPOINTS = 100_000;
 export const MAX_SHAPES = 5000;
 
-/** Call it before a file is read into memory. */
+/** Refuses a file that is too large. Call it before the file is read into memory. */
 export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_MB * 1_000_000) {
     throw new MarksError(`This file is over the limit of ${MAX_FILE_MB} MB. Export it in parts.`);
@@ -34,7 +34,7 @@ export function checkFileSize(bytes: number): void {
 
 export const noMarks = (): Marks => ({ waypoints: [], routes: [], tracks: [], zones: [] });
 
-/** A ring in a file ends on its first corner, and a zone does not. */
+/** A zone's corners from a file's ring, without the last point if that repeats the first. */
 export function cornersOf(ring: readonly LatLon[]): LatLon[] {
   const corners = ring.map(({ lat, lon }) => ({ lat, lon }));
   const [first, last] = [corners.at(0), corners.at(-1)];

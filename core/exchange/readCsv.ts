@@ -21,7 +21,10 @@ const NOTES = [/^desc(ription)?$/, /^notes?$/, /^(comments?|cmt)$/, /^remarks?$/
 /** Headings of words that describe a mark and do not name it. */
 const DETAILS = /\b(depth|species|fish|date|time|sym(bol)?|icon|colou?r|type|bottom|lure|bait)\b/;
 
-/** A row is a waypoint. Rows with no position are skipped and listed, and no other cell is dropped. */
+/**
+ * Reads a spreadsheet with one waypoint per row. Rows with no position are skipped and listed, and
+ * no other cell is dropped.
+ */
 export function readCsv(text: string, near?: LatLon): Marks {
   // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
   if (/^\*+ RAYTECH /.test(text)) {
@@ -78,7 +81,10 @@ function isSectionTitle(cells: string[]): boolean {
   return more.length === 0 && /[a-z]{2}|^\d{4}$/i.test(first);
 }
 
-/** Under enough headings, "46,9,-124,7" would otherwise pass for 46°N 9°E. */
+/**
+ * Whether decimal commas were taken for delimiters. "46,9,-124,7" would otherwise pass for 46°N
+ * 9°E.
+ */
 function isSplitAtDecimalCommas(cells: string[], columns: number[]): boolean {
   const first = Math.min(...columns);
   const isAdjacent = columns.length === 2 && Math.abs(columns[0] - columns[1]) === 1;

@@ -3,7 +3,7 @@ import { cornersOf, type MarkPoint, type Marks, noMarks } from "./marks";
 import { ZONE_TYPE } from "./writeGpx";
 import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
 
-/** GPX 1.0 or 1.1. Routes, tracks and segments with no points are skipped. */
+/** Reads GPX 1.0 or 1.1. Routes, tracks and segments with no points are skipped. */
 export function readGpx(gpx: Element, file: XmlFile): Marks {
   const pointsOf = (parent: Element, tag: string) =>
     childrenOf(parent, tag).map((element): MarkPoint => {
@@ -38,7 +38,10 @@ export function readGpx(gpx: Element, file: XmlFile): Marks {
   return marks;
 }
 
-/** Plotters keep a note in either element, and converters copy the name into both. */
+/**
+ * A mark's note, from `desc` and `cmt`. Plotters keep it in either, and converters copy the name
+ * into both.
+ */
 function noteOf(element: Element, name?: string): string | undefined {
   if (!element.desc && !element.cmt) return undefined;
   const notes = uniq([textOf(element, "desc"), textOf(element, "cmt")]);

@@ -2,7 +2,10 @@ import type { LatLon } from "../geo";
 import { cornersOf, type MarkPoint, type Marks, MarksError, noMarks, quoted } from "./marks";
 import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
 
-/** A Point is a waypoint, a LineString a route, a gx:Track a track and a Polygon's outer ring a zone. */
+/**
+ * Reads KML. A Point is a waypoint, a LineString a route, a gx:Track a track and a Polygon's outer
+ * ring a zone.
+ */
 export function readKml(kml: Element, file: XmlFile): Marks {
   const marks = noMarks();
   const folders = withNested(kml, "Document", "Folder");
@@ -41,7 +44,10 @@ export function readKml(kml: Element, file: XmlFile): Marks {
   return marks;
 }
 
-/** The description, and the other columns of a map that was made from a spreadsheet. */
+/**
+ * A placemark's note: the description, and the other columns of a map that was made from a
+ * spreadsheet.
+ */
 function noteOf(placemark: Element): string | undefined {
   const columns = [
     ...childrenOf(placemark, "ExtendedData", "Data"),

@@ -15,7 +15,7 @@ const TABLE_TYPES = ["csv", "tsv", "txt", ""];
 /**
  * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. A sheet's degrees and
  * minutes that have no hemisphere take that of `near`. Throws a `MarksError` that names the cause,
- * and never returns a part.
+ * and never returns part of a file.
  */
 export function readMarks(fileName: string, content: string | Uint8Array, near?: LatLon): Marks {
   checkFileSize(content.length);

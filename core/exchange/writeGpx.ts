@@ -20,7 +20,7 @@ const pointOf = ({ lat, lon, time, name, note }: MarkPoint) => ({
   desc: text(note),
 });
 
-/** GPX 1.1. It has no areas, so a zone goes as a track around its edge. */
+/** Writes GPX 1.1. The format has no areas, so a zone becomes a track around its edge. */
 export function writeGpx({
   waypoints = [],
   routes = [],

@@ -4,7 +4,10 @@ import { parseAngles } from "../position";
 import { DAY_MS, instantSchema } from "../time";
 import { MarksError, positionAt, quoted } from "./marks";
 
-/** Child elements by name, attributes by "@" and their name, and the text by "#text". */
+/**
+ * A parsed XML element. It holds child elements by name, attributes by "@" and their name, and the
+ * text by "#text".
+ */
 export interface Element {
   [name: string]: Element[] | string | undefined;
   [source: symbol]: XMLMetaData | undefined;
@@ -12,7 +15,7 @@ export interface Element {
 
 export interface XmlFile {
   top: Element;
-  /** "Line 12" */
+  /** Where an element is in the file, such as "Line 12". */
   placeOf(element: Element): string;
   positionIn(element: Element, lat: string, lon: string): LatLon;
 }
@@ -83,7 +86,10 @@ export function textOf(element: Element, name = "#text"): string | undefined {
   return Array.isArray(found) ? textOf(found[0]) : found?.trim() || undefined;
 }
 
-/** UTC unless it says otherwise. A plotter with no clock writes the first day of 1970, which is no time. */
+/**
+ * Parses an ISO time, as UTC unless it says otherwise. A plotter with no clock writes the first day
+ * of 1970, which reads as no time.
+ */
 export function readTime(text = ""): number | undefined {
   const [, day, clock, fraction = "", hours = "+00", minutes = "00"] = ISO_TIME.exec(text) ?? [];
   if (!day) return undefined;

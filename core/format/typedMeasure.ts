@@ -12,7 +12,7 @@ import {
 interface TypedUnit {
   symbol: string;
   measures: "length" | "weight" | "volume" | "speed";
-  /** In meters, kilograms, liters or knots. */
+  /** The unit's size in meters, kilograms, liters or knots. */
   size: number;
   spelling: RegExp;
   /** The unit of a bare number that follows, as the 6 in 5'6 is inches. */
@@ -56,7 +56,10 @@ const FRACTION_SIGN = /[¼-¾⅓⅔⅛-⅞]/g;
 const UNIT_WORD = /([a-z]+(?:\/[a-z]+)?|[#"″“”'′‘’]+)(?:[.,](?!\d))*[\s-]*/;
 const FRACTION = /^(?:(\d+)[\s-]+)?(\d+)[/⁄](\d+)$/;
 
-/** A text field's measure in the stored unit, or undefined when it is blank. */
+/**
+ * The schema of a measure's text field. It gives the value in the stored unit, or undefined when
+ * blank.
+ */
 export function typedMeasureSchema({ symbol, toStored }: DisplayUnit) {
   const unit = UNITS.find((known) => known.symbol === symbol);
   if (!unit) throw new Error(`No measure can be typed in ${symbol}.`);

@@ -1,9 +1,15 @@
 import { z } from "zod";
 
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
-/** "1,234" is a thousand and more to some, and just over one to others. */
+/**
+ * Matches a number that reads two ways: "1,234" is a thousand and more to some, and just over one
+ * to others.
+ */
 const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
-/** Thousands set off by one mark, and any decimals by another: "1,234.5", "1.234,5" or "1 234". */
+/**
+ * Matches thousands set off by one mark, and any decimals by another: "1,234.5", "1.234,5" or "1
+ * 234".
+ */
 const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*)?$/;
 
 /** Why a typed number was refused, in words for the user. */
@@ -23,7 +29,7 @@ export function parseDecimal(text: string): number {
   return Number(plain.replace(",", ".")) * (/^[-−]/.test(typed) ? -1 : 1);
 }
 
-/** The number that `parse` finds in a text field, or undefined when the field is blank. */
+/** The schema of a text field that `parse` reads. It gives undefined when the field is blank. */
 export function numberFieldSchema(parse: (text: string) => number) {
   return z.string().transform((text, context) => {
     try {

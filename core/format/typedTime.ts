@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import { z } from "zod";
 
-/** A day or a time of day means the same wherever the phone is. */
+/** Luxon options under which a day or a time of day means the same wherever the phone is. */
 const CALENDAR = { zone: "utc", locale: "en-US" };
 
 export const DAY_FORMAT = "LLL d, yyyy";
@@ -28,7 +28,7 @@ function typed(formats: string[], tidy: (text: string) => string, result: string
   });
 }
 
-/** "Aug 14, 2027", "8/14/27" and the like, to "2027-08-14". */
+/** Reads "Aug 14, 2027", "8/14/27" and the like as "2027-08-14". */
 export const typedDaySchema = typed(
   DAY_FORMATS,
   (text) => text.replace(/[\s,.]+/g, " ").trim(),
@@ -36,7 +36,7 @@ export const typedDaySchema = typed(
   "Enter a date, such as Aug 14, 2027",
 );
 
-/** "6:30 pm", "1830" and the like, to "18:30". */
+/** Reads "6:30 pm", "1830" and the like as "18:30". */
 export const typedClockSchema = typed(
   CLOCK_FORMATS,
   (text) => text.replace(/\s/g, ""),
@@ -48,7 +48,7 @@ export function instantOf(day: string, clock: string, zone: string): number {
   return DateTime.fromISO(`${day}T${clock}`, { zone }).toMillis();
 }
 
-/** "2027-08-14" as "Aug 14, 2027". */
+/** Formats "2027-08-14" as "Aug 14, 2027". */
 export function formatDay(day: string, format = DAY_FORMAT): string {
   return DateTime.fromISO(day, CALENDAR).toFormat(format);
 }

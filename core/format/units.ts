@@ -47,7 +47,10 @@ const DEPTHS = {
   meters: unit("m", 0),
 };
 
-/** Each key ends in the unit that the value is stored in, where the quantity has more than one. */
+/**
+ * The display unit of each quantity. Each key ends in the unit that the value is stored in, where
+ * the quantity has more than one.
+ */
 const QUANTITIES = {
   temperatureC: (units: Units) => TEMPERATURES[units.temperature],
   depthM: (units: Units) => DEPTHS[units.depth],
@@ -83,7 +86,7 @@ export function displayUnit(quantity: Quantity, units: Units): DisplayUnit {
   return QUANTITIES[quantity](units);
 }
 
-/** With a true minus sign, and never "−0". */
+/** Formats a number with a true minus sign, and never "−0". */
 export function formatNumber(value: number, decimals: number): string {
   const digits = Math.abs(value).toFixed(decimals);
   return value < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
@@ -99,7 +102,7 @@ export function measure(
   return { figure: formatNumber(fromStored(value), decimals), unit: symbol };
 }
 
-/** "63.8 °F" */
+/** Formats a stored value in the user's units, such as "63.8 °F". */
 export function formatMeasure(
   quantity: Quantity,
   value: number | null | undefined,
@@ -109,7 +112,7 @@ export function formatMeasure(
   return `${figure} ${symbol}`.trim();
 }
 
-/** "1 zone" or "12,000 waypoints" */
+/** A count with its noun, such as "1 zone" or "12,000 waypoints". */
 export function counted(count: number, noun: string, plural = `${noun}s`): string {
   return `${count.toLocaleString("en-US")} ${count === 1 ? noun : plural}`;
 }

@@ -13,7 +13,7 @@ export const geometrySchema = z.object({
 export type Geometry = z.infer<typeof geometrySchema>;
 
 export interface Grid extends Geometry {
-  /** South row first; NaN is a gap. */
+  /** The cells' values, south row first; NaN is a gap. */
   values: Float32Array;
 }
 

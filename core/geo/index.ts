@@ -26,7 +26,10 @@ export function distanceNm(from: LatLon, to: LatLon): number {
   return getDistance(from, to, 0.01) / METERS_PER_NM;
 }
 
-/** Ranks on a flat chart, which is quick, and true to about 1% at the ranges that matter. */
+/**
+ * The place nearest to a point. It measures on a flat chart, which is quick and true to about 1% at
+ * the ranges that matter.
+ */
 export function nearestOf<Place extends LatLon>(places: readonly Place[], { lat, lon }: LatLon) {
   const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
   let nearest: Place | null = null;

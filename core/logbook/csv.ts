@@ -9,14 +9,20 @@ import { OUTCOME_NAMES, SOLUNAR_NAMES, TIDE_NAMES } from "./names";
 import { hasNoBreakNear, midwaterLabel, NO_BREAK_NEAR, tideHeightM } from "./readings";
 import { hookDepthUnit } from "./whatWorked";
 
-/** Without it, Excel reads the file in the computer's own code page. */
+/** Marks the file as UTF-8. Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = "\uFEFF";
-/** Papa Parse's own pattern lets through a formula that has a second line. */
+/**
+ * Matches a cell that a spreadsheet would run as a formula. Papa Parse's own pattern lets through a
+ * formula that has a second line.
+ */
 const FORMULA = /^[=+\-@\t\r]/;
 
 type Cell = string | number | null | undefined;
 
-/** One row per catch or observation, in the user's units and the time of the place. */
+/**
+ * The logbook as CSV: one row per catch or observation, in the user's units and the time of the
+ * place.
+ */
 export function logbookCsv(entries: readonly SpotEntry[], units: Units): string {
   const rows = entries.map((entry) => rowOf(entry, units));
   return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA });
@@ -66,7 +72,7 @@ function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
   };
 }
 
-/** One digit finer than the screen shows. A gap is an empty cell. */
+/** A measure's heading and cell, one digit finer than the screen shows. A gap is an empty cell. */
 function column(name: string, unit: DisplayUnit, value: number | null = null) {
   const cell = value === null ? null : Number(unit.fromStored(value).toFixed(unit.decimals + 1));
   return { [`${name} (${unit.symbol})`]: cell };

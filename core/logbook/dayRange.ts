@@ -2,7 +2,7 @@ import { z } from "zod";
 import { formatDay, ISO_DAY_FORMAT, typedDaySchema } from "../format/typedTime";
 import { localTime } from "../time";
 
-/** Days such as "2027-08-14", both included. */
+/** A range of days such as "2027-08-14", with both ends included. */
 export const dayRangeSchema = z
   .object({ first: typedDaySchema, last: typedDaySchema })
   .refine(({ first, last }) => first <= last, {
@@ -25,7 +25,7 @@ export function recentRanges(now: number, zone: string): (DayRange & { name: str
   ];
 }
 
-/** "Aug 8, 2027 – Aug 14, 2027" */
+/** Formats a range as "Aug 8, 2027 – Aug 14, 2027". */
 export function formatDayRange({ first, last }: DayRange): string {
   return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`;
 }

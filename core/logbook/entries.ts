@@ -11,9 +11,9 @@ export type Logbook = { [Kind in LogKind]: readonly Stored<Kind>[] };
 
 interface Dated {
   time: number;
-  /** Of the place, not of the phone. */
+  /** The time zone of the place, not of the phone. */
   zone: string;
-  /** "2027-08-14" */
+  /** The local day, such as "2027-08-14". */
   day: string;
 }
 
@@ -21,7 +21,7 @@ export type LogEntry<Kinds extends LogKind = LogKind> = {
   [Kind in Kinds]: Dated & { kind: Kind; record: Stored<Kind>; speciesIds: readonly SpeciesId[] };
 }[Kinds];
 
-/** Those that happened at one spot. */
+/** An entry that has a position: a catch or an observation. */
 export type SpotEntry = LogEntry<"catches" | "observations">;
 
 export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
@@ -64,7 +64,7 @@ export function observationEntry(record: Stored<"observations">): LogEntry<"obse
   };
 }
 
-/** Newest first. A trip belongs in the logbook once it has been charted. */
+/** The logbook's entries, newest first. A trip is among them once it has been charted. */
 export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
   const trips = logbook.trips.filter(isConfirmed).map((record): LogEntry => {
     const zone = portById(record.originPortId)?.timeZone ?? homeZone;
@@ -89,7 +89,7 @@ export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
   ].sort((a, b) => b.time - a.time);
 }
 
-/** Whatever is left out does not filter. */
+/** Which entries to show. A field that is left out does not filter. */
 export interface LogFilter {
   kind?: LogKind;
   speciesId?: SpeciesId;

@@ -55,7 +55,10 @@ export function catchUnits(units: Units) {
 }
 type Measured = keyof ReturnType<typeof catchUnits>;
 
-/** Without trailing zeros, and fine enough to give back what was typed. */
+/**
+ * A stored measure as a form's text: without trailing zeros, and fine enough to give back what was
+ * typed.
+ */
 export function measuredText({ fromStored }: DisplayUnit, value: number | undefined): string {
   return value === undefined ? "" : String(Number(fromStored(value).toFixed(2)));
 }
@@ -79,7 +82,10 @@ const isAllowed = (name: keyof Catch, value: unknown) =>
 
 export const unlessBlank = (schema: z.ZodString) => schema.transform((text) => text || undefined);
 
-/** What is typed in the user's units, to a catch's fields. The record's schema sets the limits. */
+/**
+ * Reads a catch's form, typed in the user's units, into its fields. The record's schema sets the
+ * limits.
+ */
 export function catchDetailsSchema(units: Units) {
   const { min, max } = CATCH_LIMITS.count;
   return catchSchema.pick({ speciesId: true, outcome: true }).extend({
@@ -115,7 +121,10 @@ export const observationDetailsSchema = z.object({
   note: unlessBlank(noteSchema),
 });
 
-/** Only what the user changed, so that a form left open cannot undo another device's edit. */
+/**
+ * Picks the fields that the user changed, so that a form left open cannot undo another device's
+ * edit.
+ */
 export function editedFields<Values extends object>(
   values: Values,
   before: Partial<Record<keyof Values, unknown>>,

@@ -18,7 +18,7 @@ export const SOLUNAR_NAMES: Record<SolunarPhase, string> = {
 
 export const OUTCOME_NAMES = { kept: "Kept", released: "Released" };
 
-/** "Albacore × 3", or "Catch" until it has a species. */
+/** A catch's title: "Albacore × 3", or "Catch" until it has a species. */
 export function catchTitle({ speciesId, count }: Catch): string {
   const name = speciesId ? SPECIES[speciesId].name : "Catch";
   return count > 1 ? `${name} × ${count}` : name;

@@ -26,7 +26,10 @@ export function tideHeightM({ tideHeightFt }: EnvSnapshot): number | null {
 
 export const NO_BREAK_NEAR = "None near";
 
-/** True where the stored distance is only the limit of the search, and so must not be shown. */
+/**
+ * Whether no break was found nearby. The stored distance is then only the limit of the search, and
+ * must not be shown.
+ */
 export function hasNoBreakNear({ extraReadings }: EnvSnapshot): boolean {
   return extraReadings?.breakDistanceKm?.value === NO_BREAK_NEAR_KM;
 }

@@ -9,12 +9,15 @@ import {
 import { mercatorY, type Viewport } from "../geo/viewport";
 import type { TimeAndPlace } from "./forms";
 
-/** About the length of a drift over one piece of structure. */
+/** How near a waypoint counts as at it: about the length of a drift over one piece of structure. */
 const WAYPOINT_RANGE_NM = 0.25;
 const MARKER_POINTS = 52;
 const CELLS_PER_VIEW = 60;
 
-/** Those that lie at a spot, such as a waypoint's catches. It goes by position, so it follows any move. */
+/**
+ * The places that lie at a spot, such as a waypoint's catches. It goes by position, so it follows
+ * any move.
+ */
 export function atSpot<Place extends LatLon>(places: readonly Place[], spot: LatLon): Place[] {
   const near = boundsAround([spot], WAYPOINT_RANGE_NM);
   return places.filter(
@@ -29,14 +32,14 @@ export function waypointNear<Mark extends LatLon>(marks: readonly Mark[], point:
 }
 
 export interface Cluster<Member> {
-  /** The marker stands on it. */
+  /** The member on which the marker stands. */
   newest: Member;
   count: number;
   bounds: Bounds;
 }
 
 /**
- * Gathers what is in view by the cells of a grid, which bounds the markers without hiding any
+ * Clusters what is in view by the cells of a grid, which limits the markers without hiding any
  * record. The grid is fixed to the earth, so panning does not reshuffle them.
  */
 export function clustersIn<Member extends TimeAndPlace>(
@@ -62,7 +65,7 @@ export function clustersIn<Member extends TimeAndPlace>(
   return withoutOverlaps(clusters, MARKER_POINTS * degreesPerPoint);
 }
 
-/** Markers on either side of a cell's edge can still touch. The newer takes in the older. */
+/** Merges clusters whose markers would touch across a cell's edge. The newer absorbs the older. */
 function withoutOverlaps<Member extends TimeAndPlace>(clusters: Cluster<Member>[], reach: number) {
   const kept: Cluster<Member>[] = [];
   for (const cluster of clusters.sort((a, b) => b.newest.time - a.newest.time)) {

@@ -11,11 +11,11 @@ const WIDEST_BAND = 10_000;
 
 export interface Bar {
   label: string;
-  /** Of fish, not of entries. */
+  /** The number of fish, not of entries. */
   count: number;
 }
 
-/** One chart. A catch that lacks its value is in none of the bars. */
+/** One bar chart. A catch that lacks its value is in none of the bars. */
 export interface Tally {
   title: string;
   bars: Bar[];
@@ -52,7 +52,10 @@ export function whatWorked(catches: readonly Catch[], units: Units): Tally[] {
   return keysOf(bars).map((title) => ({ title, bars: bars[title] }));
 }
 
-/** Line counters and downriggers read in feet, even on a boat that sounds in fathoms. */
+/**
+ * The units for a hook's depth. Line counters and downriggers read in feet, even on a boat that
+ * sounds in fathoms.
+ */
 export function hookUnits(units: Units): Units {
   return units.depth === "fathoms" ? { ...units, depth: "feet" } : units;
 }
@@ -61,7 +64,7 @@ export function hookDepthUnit(units: Units): DisplayUnit {
   return displayUnit("depthM", hookUnits(units));
 }
 
-/** The one with the most fish first. Spellings that differ only in case or spacing are one lure. */
+/** Counts fish by lure, most first. Spellings that differ only in case or spacing are one lure. */
 export function luresByUse(catches: readonly Catch[]): Bar[] {
   const bars = new Map<string, Bar>();
   for (const { lure, count } of catches) {
@@ -92,7 +95,10 @@ function byName<Key extends string>(
   }));
 }
 
-/** Even bands with round edges. A value counts as it is shown, so 59.96° lies in the band from 60°. */
+/**
+ * Counts fish in even bands with round edges. A value counts as it is shown, so 59.96° lies in the
+ * band from 60°.
+ */
 function inBands(catches: readonly Catch[], unit: DisplayUnit, read: Reader<number>): Bar[] {
   const known = catches.flatMap((one) => {
     const stored = read(one) ?? null;

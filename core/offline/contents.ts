@@ -4,12 +4,20 @@ import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
 import { agesOutAt, forecastWindow, framesOver } from "../ocean/sampling";
 import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
 
-/** Far beyond a day boat's range, and still a download that a dock's Wi-Fi can manage. */
+/**
+ * The longest side of a pack's area: far beyond a day boat's range, and still a download that a
+ * dock's Wi-Fi can manage.
+ */
 export const MAX_PACK_SIDE_NM = 400;
-/** Small enough to lose little when the signal drops, and large enough to keep a pack under 30 requests. */
+/**
+ * The tiles in one request: few enough to lose little when the signal drops, and enough to keep a
+ * pack under 30 requests.
+ */
 export const PACK_TILES_PER_REQUEST = 16;
 
-/** Radar and lightning would be out of date before the boat cleared the bar. */
+/**
+ * The layers in a pack. Radar and lightning would be out of date before the boat cleared the bar.
+ */
 export const PACK_LAYER_IDS = LAYER_IDS.filter((id) => LAYERS[id].kind !== "live");
 
 export function sidesOf({ south, west, north, east }: Bounds): {
@@ -37,8 +45,8 @@ export function packFrames(frames: readonly Frame[], area: Bounds, now: number):
 }
 
 /**
- * Every level, so that the map can be zoomed with no signal. A forecast has so few cells that the
- * map draws any view from its finest level, and so many steps that the others are worth leaving.
+ * The tiles that a pack needs: every level, so that the map can be zoomed with no signal. A
+ * forecast needs only its finest level, from which the map draws any view.
  */
 export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
   return frames.flatMap((frame) => {
@@ -55,7 +63,7 @@ export interface LayerLife {
   agesOutAt: number;
 }
 
-/** Null when the frames hold nothing of the layer. */
+/** When a layer's data was made and when it ages out. Null if the frames hold none of it. */
 export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
   const own = frames.filter((frame) => frame.layerId === layerId);
   if (own.length === 0) return null;

@@ -1,6 +1,6 @@
 import { distanceNm, type LatLon } from "../geo";
 
-/** A stop is a patch of water to work, not a mark to hit. */
+/** How near a stop counts as reaching it. A stop is a patch of water to work, not a mark to hit. */
 const AT_STOP_NM = 1;
 
 /** How many stops are behind the boat. Reaching a later one skips any that were left out. */

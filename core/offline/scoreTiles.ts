@@ -30,7 +30,10 @@ import { lerp } from "../util/math";
 // each hour. The last part is the header.
 
 const SCORE_PLANES = { firstCode: 0, course: 1, courseList: 2, header: 3 };
-/** A code is 1, plus the points, plus this for each place down the header's list of verdicts. */
+/**
+ * The codes that each verdict takes up. A code is 1 + the points + this × the verdict's index in
+ * the header.
+ */
 export const CODES_PER_VERDICT = 101;
 /** Stands for "no change" in a course, which cannot hold a negative number. */
 export const NO_CHANGE = 32_768;

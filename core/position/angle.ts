@@ -1,6 +1,6 @@
 import { type Token, tokensOfKind } from "./tokens";
 
-/** Its message is for the user. */
+/** Why a position was refused, in words for the user. */
 export class PositionError extends Error {}
 
 const AXES = {

@@ -13,7 +13,7 @@ const PACKED_SECONDS = {
 };
 const DOTTED_MINUTES = /^(\d{1,3})\.([0-5]\d)(\d*)$/;
 
-/** Parts a whole position into its latitude and its longitude. */
+/** Splits a whole position into its latitude and its longitude. */
 export function splitHalves(tokens: Token[]): Halves {
   const cut = findCut(tokens);
   const halves = [tokens.slice(0, cut), tokens.slice(cut)].map((half) =>
@@ -24,7 +24,7 @@ export function splitHalves(tokens: Token[]): Halves {
   return { lat, lon };
 }
 
-/** Parts the degrees from the minutes in 4654.3N 12445.2W, as a GPS writes it. */
+/** Splits the degrees from the minutes in 4654.3N 12445.2W, as a GPS writes it. */
 export function unpackDigits(halves: Halves): Halves {
   // Without letters, six or seven digits are more likely a survey grid's feet or meters.
   const hasLetters = tokensOfKind(halves.lon, "hemisphere").length > 0;

@@ -18,7 +18,7 @@ export interface Readings {
   asWritten: LatLon;
   /** Set where the decimals could also be minutes, as in 46.10N 125.30W. */
   asMinutes?: LatLon;
-  /** Whether neither is the likelier. Anglers write 46.10 x 125.30 for both. */
+  /** Whether both readings are equally likely. Anglers write 46.10 x 125.30 for both. */
   needsChoice: boolean;
 }
 
@@ -52,7 +52,10 @@ export function parseReadings(text: string, near?: LatLon): Readings {
   return { asWritten, asMinutes: positionOf(dotted, needsChoice ? near : asWritten), needsChoice };
 }
 
-/** Reads a latitude and a longitude that stand apart, as in a spreadsheet's cells. Throws likewise. */
+/**
+ * Reads a latitude and a longitude that stand apart, as in a spreadsheet's cells. Throws a
+ * `PositionError`.
+ */
 export function parseAngles(latText: string, lonText: string, near?: LatLon): LatLon {
   // A track has hundreds of thousands of these, nearly all written by a machine.
   const [lat, lon] = [Number(latText), Number(lonText)];
@@ -72,8 +75,8 @@ export function unlessRefused<Result>(parse: () => Result): Result | undefined {
 }
 
 /**
- * The form rule of a position field. The field rounds to about 18 m, so text that still reads as
- * `original` did gives its exact value.
+ * The schema of a form's position field. The field rounds to about 18 m, so text that still reads
+ * as `original` did gives its exact value.
  */
 export function positionFieldSchema(near: LatLon | undefined, original?: LatLon) {
   return z.string().transform((text, context) => {

@@ -13,7 +13,7 @@ export function waypointFormSchema(near: LatLon, original: LatLon | undefined) {
   });
 }
 
-/** "Waypoint 4", when "Waypoint 3" is the highest so far. */
+/** The next default name: "Waypoint 4", when "Waypoint 3" is the highest so far. */
 export function nextName(stem: "Waypoint" | "Zone", taken: readonly { name: string }[]): string {
   const numbered = new RegExp(`^${stem} (\\d{1,9})$`);
   const highest = taken.reduce(

@@ -37,9 +37,9 @@ export interface ImportPlan {
   waypoints: PlannedWaypoint[];
   zones: Planned<"zones">[];
   tracks: PlannedTrack[];
-  /** Left out because they are saved already. */
+  /** How many marks are left out because they are saved already. */
   knownCount: number;
-  /** Those of them that an earlier import saved. */
+  /** The known marks that an earlier import saved. */
   importedBefore: MarkIds;
   shortenedNoteCount: number;
   /** The lines of new names and notes that hold an unreadable character. */
@@ -51,7 +51,7 @@ function spotKey(point: LatLon): string {
   return `${lat} ${lon}`;
 }
 
-/** Two marks are the same if they have the same name in the same place, as far as GPX can tell. */
+/** A key that is equal for marks with the same name in the same place, at the precision of GPX. */
 function keyOf(name: string, [first, ...rest]: readonly LatLon[]): string {
   const letters = name.replace(/[\s\u0000-\u001F\uFFFD-\uFFFF]/g, "");
   return `${spotKey(first)} ${crc32(letters + rest.map(spotKey).join())}`;
@@ -168,8 +168,9 @@ function garbledTextsIn(marks: { name: string; note?: string }[]): string[] {
 }
 
 /**
- * Each point keeps its route's name: as its own if it has none, and otherwise in its note. A point
- * that says nothing is left out where the file has a mark already.
+ * Turns the points of routes into waypoints. Each keeps its route's name: as its own if it has
+ * none, and otherwise in its note. A point with no text is left out where the file has a mark
+ * already.
  */
 function routePointsOf(routes: Marks["routes"], spots: MarkPoint[]): MarkPoint[] {
   const marked = new Set(routes.length > 0 ? spots.map(spotKey) : []);
@@ -185,7 +186,10 @@ function routePointsOf(routes: Marks["routes"], spots: MarkPoint[]): MarkPoint[]
   );
 }
 
-/** A mark that the file repeats becomes one, with all of its notes. */
+/**
+ * Turns a file's points into waypoints. A mark that the file repeats becomes one, with all of its
+ * notes.
+ */
 function waypointsOf(points: MarkPoint[], now: number) {
   const byKey = new Map<
     string,

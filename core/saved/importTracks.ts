@@ -11,7 +11,10 @@ export interface SavedTracks {
   pointsOf(trackId: string): Promise<readonly TrackPoint[]>;
 }
 
-/** A draft with a saved track's id completes that track, whose import was interrupted. */
+/**
+ * A track to import. A draft with a saved track's id completes that track, whose import was
+ * interrupted.
+ */
 export interface PlannedTrack {
   draft: NewRecord<"tracks"> & { id: string };
   points: TrackPoint[];
@@ -54,7 +57,9 @@ export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, no
   return { planned, knownIds: knownIds.filter((id) => savedIds.has(id)) };
 }
 
-/** A plotter may hand a track back without its times. */
+/**
+ * Whether an imported point matches a saved one. A plotter may hand a track back without its times.
+ */
 function agrees(kept: TrackPoint, read: TrackPoint | undefined): boolean {
   return kept.lat === read?.lat && kept.lon === read.lon && (read.t === null || read.t === kept.t);
 }

@@ -6,14 +6,14 @@ import type { Waypoint, Zone } from "../records";
 
 const MOST_SINGLE_WAYPOINTS = 40;
 const MOST_ZONES = { count: 40, corners: 4000 };
-/** In points on screen. */
+/** How far past the view's edges zones are drawn, in points on screen. */
 const ZONE_MARGIN = 200;
 const LEAST_NAMED_ZONE = 48;
-/** Wider than this, a harbor's worth of waypoints is one blot. */
+/** The widest zoom that shows single waypoints. Any wider, a harbor's worth of them is one blot. */
 const LEAST_SINGLE_ZOOM = 6;
 
 export interface WaypointGroup {
-  /** The newest of them, which the marker stands on. */
+  /** The group's newest waypoint, on which the marker stands. */
   waypoint: Waypoint;
   count: number;
 }

@@ -6,13 +6,15 @@ export type SavedKind = "waypoints" | "zones" | "tracks";
 export type SavedMark = { [Kind in SavedKind]: { kind: Kind; record: Stored<Kind> } }[SavedKind];
 export type SavedOrder = "newest" | "name" | "nearest";
 
-/** A zone has no date. */
+/** The sort orders for a kind of mark. A zone has no date. */
 export function ordersOf(kind: SavedKind): SavedOrder[] {
   return kind === "zones" ? ["name", "nearest"] : ["newest", "name", "nearest"];
 }
 
-// Hermes compares by locale in native code, far too slowly for a long list, so each record gets
-// plain keys, once.
+/**
+ * A cache of each mark's text for sorting and search. Hermes compares by locale far too slowly for
+ * a long list.
+ */
 const knownKeys = new WeakMap<object, { name: string; words: string }>();
 
 function folded(text: string): string {
@@ -35,7 +37,7 @@ function keysOf({ record }: SavedMark) {
   return keys;
 }
 
-/** Those whose name or note holds every word typed. */
+/** The marks whose name or note holds every word typed. */
 export function searchMarks(marks: readonly SavedMark[], text: string): readonly SavedMark[] {
   const wanted = folded(text).match(/\S+/g);
   if (!wanted) return marks;
@@ -45,7 +47,7 @@ export function searchMarks(marks: readonly SavedMark[], text: string): readonly
   });
 }
 
-/** Ties go by name, with "Reef 2" before "Reef 10". */
+/** Sorts marks in an order. Ties go by name, with "Reef 2" before "Reef 10". */
 export function sortMarks(
   marks: readonly SavedMark[],
   order: SavedOrder,

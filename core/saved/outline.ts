@@ -2,10 +2,10 @@ import { getAreaOfPolygon } from "geolib";
 import { distanceNm, type LatLon, METERS_PER_NM } from "../geo";
 import { lerp } from "../util/math";
 
-/** Keeps rounding from making two sides on one line seem to cross. */
+/** A tolerance that keeps two sides on one line from seeming to cross. */
 const ROUNDING = 1e-24;
 
-/** "12 sq nm" */
+/** Formats a zone's area as "12 sq nm". */
 export function formatArea(corners: readonly LatLon[]): string {
   const area = areaM2(corners) / METERS_PER_NM ** 2;
   return `${area.toFixed(area < 0.995 ? 2 : area < 9.95 ? 1 : 0)} sq nm`;
@@ -34,7 +34,10 @@ export function untangled(corners: readonly LatLon[]): LatLon[] {
   return outline;
 }
 
-/** The lobes of a bow tie wind opposite ways and would cancel, so each is measured alone. */
+/**
+ * An outline's area. The lobes of a bow tie wind opposite ways and would cancel, so each is
+ * measured alone.
+ */
 function areaM2(corners: readonly LatLon[]): number {
   const split = splitAtCrossing(corners);
   if (!split) return getAreaOfPolygon([...corners]);
@@ -66,7 +69,7 @@ function splitAtCrossing(corners: readonly LatLon[]) {
   return null;
 }
 
-/** "4 corners · 12 sq nm" */
+/** Describes a zone as "4 corners · 12 sq nm". */
 export function describeOutline(corners: readonly LatLon[]): string {
   return `${corners.length} corners · ${formatArea(corners)}`;
 }

@@ -5,22 +5,25 @@ import { type Bounds, boundsAround, boundsOverlap, type LatLon } from "../geo";
 import { mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { type LinePoint, segmentsOf } from "./points";
 
-/** For each track in a view. */
+/** The limits on what is drawn for each track in a view. */
 const MOST = { lines: 30, points: 1500 };
-/** In points on screen. */
+/** How far past the view's edges a track is drawn, in points on screen. */
 const MARGIN = 200;
 const EDGES_PER_STRETCH = 256;
 /** The degrees of longitude in half a point of the screen at zoom 0. */
 const TOLERANCE_AT_ZOOM_0 = 0.7;
 
-/** Ends on the point where the next begins. */
+/** A piece of a track. It ends on the point where the next begins. */
 interface Stretch {
   points: LatLon[];
   bounds: Bounds;
   byZoom: LatLon[][];
 }
 
-// Kept by their first points, so that a growing track works out only its newest stretch again.
+/**
+ * A cache of stretches by their first points, so that a growing track works out only its newest
+ * stretch again.
+ */
 const knownStretches = new WeakMap<LatLon, Stretch>();
 
 /** Leaves out the points that would not show at a zoom. */

@@ -8,14 +8,16 @@ export interface TrackFix extends LatLon {
   accuracyM: number | null;
 }
 
-/** A worse fix comes from a cell tower, not from the satellites. */
+/**
+ * The worst accuracy that is kept. A worse fix comes from a cell tower, not from the satellites.
+ */
 const WORST_ACCURACY_M = 100;
 const FASTEST_KT = 80;
-/** So many fixes in a row that agree with each other outvote the one before them. */
+/** How many fixes in a row must agree with each other to overrule the one before them. */
 const OUTVOTING_FIXES = 3;
 const GAP_MS = 2 * MINUTE_MS;
 const LEAST_STEP = { ms: 5000, meters: 20 };
-/** A boat at rest repeats its point this often, which tells a wait from a gap. */
+/** How often a boat at rest repeats its point, which tells a wait from a gap. */
 const AT_REST_MS = MINUTE_MS;
 
 function canFollow(from: TrackFix, to: TrackFix): boolean {

@@ -25,7 +25,7 @@ export function pointLines(points: readonly TrackPoint[]): string {
   return points.map((point) => `\n${JSON.stringify(point)}`).join("");
 }
 
-/** Null when the head cannot be understood. */
+/** Parses a recording's journal. Null if its head cannot be read. */
 export function readJournal(text: string): Omit<Journal, "distanceNm"> | null {
   const [first, ...rest] = text.split("\n");
   const head = readLine(first, headLineSchema)?.head;

@@ -3,13 +3,16 @@ import { distanceNm, type LatLon } from "../geo";
 import type { Track, TrackPoint } from "../records";
 import { HOUR_MS } from "../time";
 
-/** Over less time than this, a receiver's jitter would pass for speed. */
+/**
+ * The shortest time over which speed is measured. Over less time than this, a receiver's jitter
+ * would pass for speed.
+ */
 const SPEED_SPAN_MS = 30_000;
 const ROUNDING_NM = 0.01;
 
 export type LinePoint = Omit<TrackPoint, "t">;
 
-/** To the six decimals of a GPX file, about 10 cm, so that an export reads back the same. */
+/** Rounds to the six decimals of a GPX file, about 10 cm, so that an export reads back the same. */
 export function roundPosition({ lat, lon }: LatLon): LatLon {
   return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };
 }
@@ -24,7 +27,7 @@ export function segmentsOf<Point extends LinePoint>(points: readonly Point[]): P
   return segments;
 }
 
-/** Nobody knows how the boat crossed a break, so a break adds nothing. */
+/** A track's length. A break adds nothing, since nobody knows how the boat crossed it. */
 export function lengthNm(points: readonly TrackPoint[]): number {
   return points.reduce(
     (total, point, index) =>
@@ -38,7 +41,7 @@ export function isPartial(track: Track, points: readonly TrackPoint[]): boolean 
   return track.endedAt === undefined || lengthNm(points) < track.distanceNm - ROUNDING_NM;
 }
 
-/** Null when no stretch has times far enough apart to tell. */
+/** A track's top speed. Null when no stretch has times far enough apart to tell. */
 export function topSpeedKt(points: readonly TrackPoint[]): number | null {
   let top: number | null = null;
   let from = points[0];

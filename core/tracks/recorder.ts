@@ -66,7 +66,7 @@ export class Recorder {
     return (this.journal = found && { ...found, distanceNm: lengthNm(found.points) });
   }
 
-  /** First finishes any recording that is left over. */
+  /** Starts a recording, after finishing any that is left over. */
   async start(head: JournalHead): Promise<void> {
     await this.stop();
     this.journal = undefined;

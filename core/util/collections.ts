@@ -10,8 +10,8 @@ export function tabulate<K extends string, V>(keys: readonly K[], valueOf: (key:
 }
 
 /**
- * The schema of a list that leaves out each entry it cannot read. A newer server may list kinds that
- * this version does not know, and one of those must not cost the rest.
+ * The schema of a list that leaves out each entry it cannot read. A newer server may list kinds
+ * that this version does not know, and the rest must still be read.
  */
 export function listOfKnown<Entry extends z.ZodType>(entrySchema: Entry) {
   return z.array(z.custom<z.input<Entry>>()).transform((entries) =>

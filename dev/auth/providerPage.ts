@@ -23,7 +23,7 @@ const requestSchema = (responseType: string) =>
     nonce: z.string().min(16),
   });
 
-/** The Auth emulator reads an ID token's claims and checks no signature. */
+/** Makes an ID token. The Auth emulator reads an ID token's claims and checks no signature. */
 function unsignedToken(claims: object): string {
   const encode = (part: object) => Buffer.from(JSON.stringify(part)).toString("base64url");
   return `${encode({ alg: "none", typ: "JWT" })}.${encode(claims)}.`;

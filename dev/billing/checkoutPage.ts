@@ -31,7 +31,7 @@ const claimsOf = ({ query }: Request) =>
 
 const salesByBuyer = new Map<string, Sale>();
 
-/** A web checkout that follows the contract and takes no money. */
+/** The pages of a web checkout that follows the contract and takes no money. */
 export const checkoutPages = Router();
 
 checkoutPages.get("/", (request, response) => {

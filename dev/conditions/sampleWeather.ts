@@ -29,7 +29,7 @@ export function galeWarning(now: number): Alert {
   };
 }
 
-/** Goes by the range from the nearest port that has a zone. */
+/** The zone at a point, by its range from the nearest port that has one. */
 export function sampleZoneAt(point: LatLon): MarineZone | null {
   const [{ port, nm }] = PORTS.filter(({ nwsZone }) => nwsZone)
     .map((candidate) => ({ port: candidate, nm: distanceNm(candidate.entrance, point) }))

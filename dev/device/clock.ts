@@ -19,7 +19,9 @@ export async function setClockOffset(offsetMs: number): Promise<void> {
   adopt(await standIns.put("/clock", { offsetMs }));
 }
 
-/** With the stack out of reach, the saved offset stands. */
+/**
+ * Takes the clock offset from the server. With the stack out of reach, the stored offset is kept.
+ */
 export function followServerClock(): void {
   standIns.get("/clock").then(adopt, () => {});
 }

@@ -9,7 +9,7 @@ import { shiftedClock } from "./clock";
 const FIX_EVERY_MS = 3000;
 export const OFF_WESTPORT = { lat: 46.72, lon: -124.95 };
 
-/** A boat with no position is a receiver that never gets a fix. */
+/** The simulated boat. A boat with no position is a receiver that never gets a fix. */
 export const boatState = storedState(
   "dev-boat",
   z.object({

@@ -8,7 +8,7 @@ export const signalState = storedState(
   z.object({ hasSignal: z.boolean().default(true) }),
 );
 
-/** With the signal off, calls go to an address that drops the connection. */
+/** A function's address. With the signal off, calls go to an address that drops the connection. */
 export function currentUrlOf(name: Endpoint["servedBy"]): string {
   return signalState.hasSignal ? URLS[name] : `${URLS.standIns}/no-signal`;
 }

@@ -11,7 +11,10 @@ const NO_USAGE = {
   outputTokens: { total: 0, text: 0, reasoning: 0 },
 };
 
-/** Stands in for the provider alone: prompts, validation and failures are the ones that ship. */
+/**
+ * A model that answers from scripts. It replaces only the provider: prompts, validation and
+ * failures are the ones that ship.
+ */
 export const scriptedModel: Model = async () => {
   const [{ APICallError }, { MockLanguageModelV3 }] = await Promise.all([
     import("ai"),

@@ -23,7 +23,10 @@ const ABOUT_THE_TRIP = /^(how (far|long|much|deep)|what(’s|'s| is| time)|when|
 
 const wordsOf = (pattern: string) => new RegExp(`\\b(?:${pattern})\\b`, "i");
 
-/** Knows a few dozen phrases. It strikes each from the message, and takes what is left for a place. */
+/**
+ * A chat reader that knows a few dozen phrases. It strikes each from the message, and takes what is
+ * left for a place.
+ */
 export const tripIntentScript: Script<IntentInput, Intent> = {
   task: READ_INTENT.name,
   answer({ message, now, current }) {

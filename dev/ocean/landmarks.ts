@@ -6,14 +6,16 @@ export const SAMPLE_SOURCE = "Sample data";
 
 /** Cloudless in every pass, with a value in every layer that the depth allows. */
 export const CLEAR_WATER: LatLon = { lat: 46.72, lon: -124.95 };
-/** As clear, and warm, blue and deep enough for albacore. */
+/** Cloudless too, and warm, blue and deep enough for albacore. */
 export const TUNA_WATER: LatLon = { lat: 46.5, lon: -125.05 };
 /** Under cloud in every pass of temperature and color. */
 export const CLOUD_GAP: LatLon = { lat: 47.2, lon: -125.9 };
 /** The heart of a thunderstorm as the stack starts. Others follow it on the same track. */
 export const STORM: LatLon = { lat: 47.1, lon: -124.85 };
 
-/** Hours after the start. Before and after, the weather is fishable. */
+/**
+ * When the wind blows hard, in hours after the start. Before and after, the weather is fishable.
+ */
 export const BLOW_HOURS = { start: 48, peak: 60, end: 72 };
-/** Hours before the start, oldest first. */
+/** The ages of the satellite passes at the start, in hours, oldest first. */
 export const PASS_AGES = { sst: [33, 21, 9], color: [38, 14] };

@@ -29,7 +29,10 @@ export function latestScans(start: number, now: number, count: number): number[]
   return Array.from({ length: count }, (_, index) => newest - (count - 1 - index) * SCAN_MS);
 }
 
-/** Half a day more than the time slider needs, for a stack that is left running. */
+/**
+ * The span of the sample forecasts: half a day more than the time slider needs, for a stack that is
+ * left running.
+ */
 export function forecastSpan(start: number): Span {
   const window = forecastWindow(startOfHour(start));
   return { ...window, end: window.end + 12 * HOUR_MS };

@@ -78,7 +78,9 @@ function broken({ id }: Feed): Feed {
   };
 }
 
-/** As if the feed had been down for so long that its last good data had aged out. */
+/**
+ * Removes a feed's data, as if it had been down for so long that its last good data had aged out.
+ */
 async function withdraw({ db }: Platform, feed: Feed): Promise<void> {
   const docs = LISTINGS.flatMap((listing) =>
     REGIONS.map((region) => db.collection(listing).doc(feedStoreId(feed.id, region.id))),

@@ -26,7 +26,10 @@ const routes = allRoutes(platform, {
   model: withDailyCeiling(platform, realModel),
 });
 
-/** Serves every endpoint. That includes tiles, which installed apps may know no other address for. */
+/**
+ * The HTTP function that serves every endpoint. That includes tiles, because older apps know no
+ * other address for them.
+ */
 export const api = onRequest(
   {
     memory: "1GiB",

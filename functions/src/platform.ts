@@ -3,7 +3,7 @@ import type { App } from "firebase-admin/app";
 import { type Auth, getAuth } from "firebase-admin/auth";
 import { type DocumentReference, type Firestore, getFirestore } from "firebase-admin/firestore";
 
-/** What every part of the server runs on. */
+/** The database, sign-in service and clock that every part of the server is handed. */
 export interface Platform {
   db: Firestore;
   auth: Auth;
@@ -16,12 +16,18 @@ export function createPlatform(app: App, clock: Clock): Platform {
   return { db, auth: getAuth(app), clock };
 }
 
-/** Everything that a user owns lies under this document, so that deleting the account finds it. */
+/**
+ * A user's root document. Everything that they own lies under it, so that deleting the account
+ * finds it.
+ */
 export function userDoc(db: Firestore, uid: string): DocumentReference {
   return db.collection("users").doc(uid);
 }
 
-/** A cache that outlives a request, without ever answering for another database. */
+/**
+ * Keeps one cache per database, so that it outlives a request but never answers for another
+ * database.
+ */
 export function perDatabase<Cache>(create: (db: Firestore) => Cache): (db: Firestore) => Cache {
   const caches = new WeakMap<Firestore, Cache>();
   return (db) => {

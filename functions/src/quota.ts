@@ -100,7 +100,7 @@ export async function claimSlot({
   limit,
   endsAt,
 }: Quota): Promise<DocumentReference | null> {
-  // Counting costs one read per thousand slots.
+  // Counting costs one read for each thousand slots.
   const { count: taken } = (await slots.where("key", "==", key).count().get()).data();
   if (taken >= limit) return null;
   for (let tried = 0; tried < limit; tried++) {
@@ -111,7 +111,9 @@ export async function claimSlot({
   return null;
 }
 
-/** True for exactly one of any number of simultaneous callers. */
+/**
+ * Creates a document unless it exists. True for exactly one of any number of simultaneous callers.
+ */
 export async function createIfAbsent(doc: DocumentReference, fields: object): Promise<boolean> {
   try {
     await doc.create({ ...fields, formatVersion: FORMAT_VERSION });

@@ -17,7 +17,7 @@ import { scoreRoutes } from "./scoring/routes";
 import { tileRoutes } from "./tiles/routes";
 import { tripRoutes } from "./trips/routes";
 
-/** The server's outermost edge, which an entry point fills. */
+/** The outside services that the server uses. An entry point hands in real ones or stand-ins. */
 export interface ServerServices {
   auth: AuthServices;
   billing: BillingServices;

@@ -1,4 +1,4 @@
-/** A deployment's setting or secret. A missing one fails by name; nothing stands in for it. */
+/** Reads a deployment's setting or secret, or throws an error that names it. */
 export function requireSetting(name: string): string {
   const value = process.env[name]?.trim();
   if (!value) throw new Error(`The setting ${name} is missing.`);

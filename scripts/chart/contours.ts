@@ -7,9 +7,12 @@ import { contours } from "d3-contour";
 import { cutLine, packLines, simplifyFor } from "./lines";
 
 const FATHOMS = [10, 20, 30, 40, 50, 100, 200, 500, 1000];
-/** A line through fewer cells than this says more about the grid's noise than about the seabed. */
+/**
+ * The shortest contour that is kept. A line through fewer cells than this says more about the
+ * grid's noise than about the seabed.
+ */
 const LEAST_CELLS = 12;
-/** Closer in than this, the grid has no more to show. */
+/** The closest zoom for which contours keep detail. The grid has no more to show. */
 const CLOSEST_ZOOM = 11;
 
 export function buildContours(grid: Grid, { seaMask, crossesLand }: Shoreline) {

@@ -6,7 +6,10 @@ import { readSource } from "./sources";
 
 /** Degrees over which the fine grid fades into the coarse one, so that no contour jumps. */
 const BLEND_WIDTH = 0.1;
-/** In cells. False shoals in the fine grid are up to three cells across. */
+/**
+ * The reach of the median filter, in cells. False shoals in the fine grid are up to three cells
+ * across.
+ */
 const MEDIAN_REACH = { fine: 2, coarse: 1 };
 
 /** Meters of water over the coarse grid's whole area, at the fine grid's spacing. */

@@ -4,12 +4,15 @@ import { inlay } from "./inlay";
 import { packLines, simplifyFor } from "./lines";
 import { readPolygons } from "./sources";
 
-/** What land.geojson was cut to. */
+/** The box to which land.geojson was cut. */
 const FINE_BOX = { south: 31, west: -131, north: 51, east: -116 };
 /** The zoom up to which the coarse land keeps its detail. */
 const COARSE_ZOOM = { nearPorts: 7, farNorth: 3 };
 
-/** Half of the coarse land's points are in the Arctic and around Hudson Bay, far from any port. */
+/**
+ * Whether a point is too far north to need detail. Half of the coarse land's points are in the
+ * Arctic and around Hudson Bay, far from any port.
+ */
 const isFarNorth = ({ lat, lon }: LatLon) => lat > (lon < -120 ? 62 : 50);
 
 function thin(ring: LatLon[]): LatLon[] {

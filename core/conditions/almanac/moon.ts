@@ -33,7 +33,10 @@ export interface MoonPhase {
   isWaxing: boolean;
 }
 
-/** As on a calendar, only the day on which a quarter falls carries its name. */
+/**
+ * The moon's phase on a day. As on a calendar, only the day on which a quarter falls carries its
+ * name.
+ */
 export function moonPhase(day: Span): MoonPhase {
   const quarterAt = (time: number) => Math.floor(getMoonIllumination(new Date(time)).phase * 4) % 4;
   const quarter = quarterAt(day.end);

@@ -26,7 +26,9 @@ export function solunarPeriods(point: LatLon, span: Span): SolunarPeriod[] {
     .filter(({ start, end }) => end > span.start && start <= span.end);
 }
 
-/** Where a low moon makes two periods overlap, the major one counts. */
+/**
+ * The solunar phase at a time. Where a low moon makes two periods overlap, the major one counts.
+ */
 export function phaseDuring(periods: readonly SolunarPeriod[], time: number): SolunarPhase {
   const running = periods.filter(({ start, end }) => start <= time && time < end);
   if (running.length === 0) return "none";

@@ -2,14 +2,14 @@ import { getPosition, getTimes } from "suncalc";
 import type { LatLon } from "../../geo";
 import { DAY_MS, localTime, type Span } from "../../time";
 
-/** Far north an event may not happen at all, and is null. */
+/** The sun's events on one day. Far north an event may not happen at all, and is null. */
 export interface SunTimes {
   /** Civil twilight, with the sun 6° below the horizon. */
   firstLight: number | null;
   sunrise: number | null;
   sunset: number | null;
   lastLight: number | null;
-  /** While the sun is up and lower than 6°. */
+  /** The spans in which the sun is up and lower than 6°. */
   goldenHours: Span[];
   /** From sunrise to sunset, or the whole solar day under the midnight sun. */
   daylight: Span | null;
@@ -55,7 +55,7 @@ export function nightSpans(point: LatLon, day: Span, zone: string): Span[] {
 /** The end of nautical twilight, when the horizon can no longer be made out. */
 const DARK_BELOW_DEGREES = -12;
 
-/** "Dusk" is the twilight at either end of the day. */
+/** How light it is at a place and time. "Dusk" is the twilight at either end of the day. */
 export function daylightAt({ lat, lon }: LatLon, time: number): "day" | "dusk" | "night" {
   const { altitude } = getPosition(new Date(time), lat, lon);
   if (altitude >= 0) return "day";

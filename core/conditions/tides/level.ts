@@ -8,11 +8,11 @@ export type TidePhase = z.infer<typeof tidePhaseSchema>;
 export interface TideLevel {
   heightM: number;
   phase: TidePhase;
-  /** The height comes from the highs and lows alone. */
+  /** True if the height is estimated from the highs and lows alone. */
   isEstimated: boolean;
 }
 
-/** Null before the table's first high or low and after its last. */
+/** The tide at a time. Null before the table's first high or low and after its last. */
 export function tideAt({ extremes, curve }: TideTable, time: number): TideLevel | null {
   const next = extremes.findIndex((extreme, index) => index > 0 && extreme.time >= time);
   if (next < 0 || time < extremes[0].time) return null;
@@ -28,7 +28,10 @@ function heightOnCurve({ start, stepMs, heightsM }: NonNullable<TideTable["curve
   return lerp(heightsM[Math.floor(steps)], heightsM[Math.ceil(steps)], steps % 1);
 }
 
-/** Half a cosine wave, which the mariner's rule of twelfths approximates. */
+/**
+ * Estimates the height between a high and a low as half a cosine wave, which the mariner's rule of
+ * twelfths approximates.
+ */
 function heightBetween(before: TideExtreme, after: TideExtreme, time: number): number {
   const share = (time - before.time) / (after.time - before.time);
   return lerp(before.heightM, after.heightM, (1 - Math.cos(Math.PI * share)) / 2);

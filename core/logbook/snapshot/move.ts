@@ -6,9 +6,12 @@ import { MINUTE_MS } from "../../time";
 import { listReadings, type Reading } from "./readings";
 import { OCEAN_READINGS, tidePortFor } from "./take";
 
-/** About one cell of the finest layer, which is depth. */
+/**
+ * How far a record may move and keep its readings: about one cell of the finest layer, which is
+ * depth.
+ */
 const SAME_PLACE_NM = 0.25;
-/** Half of a forecast's shortest step. */
+/** How far its time may move: half of a forecast's shortest step. */
 const SAME_TIME_MS = 30 * MINUTE_MS;
 
 type Destination = Omit<Moment, "snapshot">;

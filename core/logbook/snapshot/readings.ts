@@ -57,7 +57,7 @@ function addReading(snapshot: EnvSnapshot, reading: Reading): EnvSnapshot {
 
 /** The server keeps the ocean's history for this long. */
 export const HISTORY_MS = 7 * DAY_MS;
-/** A record this little ahead of the server's clock counts as made now. */
+/** How far ahead of the server's clock a record may be and still count as made now. */
 const CLOCK_SLACK_MS = HOUR_MS;
 
 /** Whether the server can look up the ocean at a time: now, or once that time has come. */
@@ -65,7 +65,10 @@ export function isWithinHistory(time: number, now: number): boolean {
   return Math.abs(time - now) <= HISTORY_MS;
 }
 
-/** True of a time from a clock that runs fast. Looking it up now would hand out a forecast. */
+/**
+ * Whether a time is in the future, as from a clock that runs fast. Looking it up now would give a
+ * forecast.
+ */
 export function isStillToCome(time: number, now: number): boolean {
   return time > now + CLOCK_SLACK_MS;
 }

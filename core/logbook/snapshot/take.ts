@@ -9,7 +9,7 @@ import { type EnvSnapshot, READING_NAMES } from "../../records";
 import { keysOf, tabulate } from "../../util/collections";
 import { fillGaps, type Reading } from "./readings";
 
-/** Farther from a port than this, its tide says little. */
+/** How far from a port its tide is recorded. Farther out, it says little. */
 const TIDE_RANGE_NM = 100;
 
 /** The field behind each reading. The surface temperature is observed, never the cloud-free estimate. */
@@ -46,13 +46,15 @@ export function tidePortFor(point: LatLon): Port | null {
   return distanceNm(point, port) <= TIDE_RANGE_NM ? port : null;
 }
 
-/** All gaps, but for the solunar period, which needs no data. */
+/** A snapshot with only the solunar period, which needs no data. */
 export function blankSnapshot(point: LatLon, time: number): EnvSnapshot {
   const gaps = tabulate(READING_NAMES, () => null);
   return { ...gaps, solunarPhase: solunarPhaseAt(point, time), capturedAt: time, sourceTimes: {} };
 }
 
-/** More digits than any layer has, without a float's long tail in every record. */
+/**
+ * Rounds a reading to more digits than any layer has, so that no record stores a float's long tail.
+ */
 const tidy = (value: number) => Number(value.toPrecision(5));
 
 export async function takeSnapshot(

@@ -73,7 +73,7 @@ const storm = define("Storms", "live");
 const deepWater = (name: string) =>
   define("Temperature", "forecast")(name, PRO, "°C", 4, linear(-3, 40, 0.05));
 
-/** Bands: height, period in seconds, direction. */
+/** Defines a wave layer. Its bands are height, period in seconds and direction. */
 const waveTrain = (name: string) =>
   weather(name, FREE, "m", 18, linear(0, 30, 0.02), linear(0, 35, 0.1), COMING_FROM);
 

@@ -22,7 +22,7 @@ const ofVector = (layerId: LayerId, derive: Field["derive"]): Field => ({
   derive,
 });
 
-/** Wind and waves are named by where they come from, a current by where it goes. */
+/** Every field. Wind and waves are named by where they come from, a current by where it goes. */
 export const FIELDS = {
   sst: stored("sst"),
   sstAnalysis: stored("sstAnalysis"),

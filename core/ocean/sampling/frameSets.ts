@@ -15,10 +15,10 @@ export type FrameSet = Frame[];
 
 type IsCached = (tileId: string) => boolean;
 
-/** Enough for several trips in a row, while the list stays short. */
+/** How many superseded sets are kept per layer and region: enough for several trips in a row. */
 const MAX_OLDER_FRAME_SETS = 6;
 
-/** What the editions of one layer in one region have in common. */
+/** The key that all frame sets of one layer in one region share. */
 export const frameSetKey = ({ layerId, regionId }: Pick<Frame, "layerId" | "regionId">) =>
   `${layerId}.${regionId}`;
 const nameOf = (edition: FrameSet) =>
@@ -39,8 +39,8 @@ export function frameSetsOf(frames: readonly Frame[]): FrameSet[] {
 }
 
 /**
- * What is worth remembering of earlier manifests, newest first. A new manifest names tiles that the
- * phone does not have yet, and the signal may go before it gets them.
+ * The frame sets of earlier manifests that are worth keeping, newest first. A new manifest names
+ * tiles that the phone does not have yet, and the signal may go before it gets them.
  */
 export function supersededFrameSets(
   earlier: readonly FrameSet[],
@@ -57,8 +57,8 @@ export function supersededFrameSets(
 }
 
 /**
- * For each layer, the newest edition of which the phone holds a fair part of an area: more than
- * half of what it holds of any other that has not aged out.
+ * For each layer, the frames of the newest set that is well cached for an area: more than half as
+ * well as any other set that has not aged out.
  */
 export function bestCachedFrames(
   editions: readonly FrameSet[],
@@ -75,7 +75,10 @@ export function bestCachedFrames(
   });
 }
 
-/** The editions, newest first, that hold a part of an area which the chosen frames lack. */
+/**
+ * The frame sets, newest first, that have cached tiles for a part of an area which the chosen
+ * frames lack.
+ */
 export function spareFrameSets(
   editions: readonly FrameSet[],
   chosen: readonly Frame[],
@@ -115,7 +118,10 @@ function tilesByLevel(frame: Frame, area: Bounds): TileAddress[][] {
   return Array.from({ length: levelCount(frame) }, (_, level) => tilesCovering(frame, level, area));
 }
 
-// The finest level counts again on its own, because only it can answer for a point.
+/**
+ * Rates how much of an area is cached for a frame. The finest level counts twice, because only it
+ * can answer for a point.
+ */
 function coverageOf(frame: Frame, area: Bounds, isCached: IsCached): number {
   const byLevel = tilesByLevel(frame, area).map(
     (level) =>

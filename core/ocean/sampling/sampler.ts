@@ -16,7 +16,7 @@ import {
 } from "../tiles";
 import { blendCodes, framesAt, isPassCurrent, stepsAround } from "./validity";
 
-/** A gap has no value, source or source time. */
+/** One value at a place and time. A gap has no value, source or source time. */
 export const gridSampleSchema = latLonSchema.extend({
   layerId: layerIdSchema,
   validTime: instantSchema,
@@ -29,9 +29,9 @@ export type GridSample = z.infer<typeof gridSampleSchema>;
 /** Where tiles come from: Firestore on the server, the file cache on a phone. */
 export interface OceanSource {
   frames: readonly Frame[];
-  /** Other editions, from which a view fills in where tiles of `frames` are missing. */
+  /** Other frame sets, from which a view fills in where tiles of `frames` are missing. */
   spares?: readonly (readonly Frame[])[];
-  /** Leaves out each tile that cannot be had, which then reads as a gap. */
+  /** Loads tiles by id. An unavailable tile is left out, and reads as a gap. */
   loadTiles(ids: readonly string[]): Promise<ReadonlyMap<string, Tile>>;
 }
 

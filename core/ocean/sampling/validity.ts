@@ -14,7 +14,7 @@ export function forecastWindow(now: number): Span {
   return { start: startOfHour(now) - PAST_HOURS * HOUR_MS, end: now + FORECAST_HOURS * HOUR_MS };
 }
 
-/** A pass ages from now, wherever the time slider stands. */
+/** Whether a pass is recent enough to use. It ages from now, wherever the time slider stands. */
 export function isPassCurrent(passTime: number, now: number): boolean {
   return passTime <= now && now - passTime <= PASS_LIFETIME_MS;
 }
@@ -74,7 +74,10 @@ export interface StepBlend {
   share: number;
 }
 
-/** For a frame that `framesAt` chose for this time. Only a forecast has more than one step. */
+/**
+ * The steps to blend for a time, in a frame that `framesAt` chose for it. Only a forecast has more
+ * than one step.
+ */
 export function stepsAround(frame: GridFrame, time: number): StepBlend {
   if (frame.form === "mosaic" || frame.times.length === 1) return { before: 0, after: 0, share: 0 };
   const { times } = frame;

@@ -5,17 +5,26 @@ import type { Strike } from "../tiles";
 import { LIGHTNING_WINDOW_MS } from "./strikes";
 import type { Watch } from "./watches";
 
-/** A strike this near is announced. */
+/** The range within which a strike is announced. */
 export const WATCH_RANGE_NM = 100;
-/** Lightning can strike about this far from its storm. */
+/** The range that counts as close. Lightning can strike about this far from its storm. */
 export const CLOSE_RANGE_NM = 10;
-/** Near the edge of the regions, quiet is claimed only as far as the watch reaches. */
+/**
+ * The ranges for which "no lightning" can be reported. Near the edge of the regions, only a shorter
+ * one is covered.
+ */
 const QUIET_RANGES_NM = [WATCH_RANGE_NM, 75, 50, 25, CLOSE_RANGE_NM];
 const AROUND = Array.from({ length: 36 }, (_, index) => 10 * index);
 
-/** Reports reach a phone about five minutes old. A storm can start in the time of two such. */
+/**
+ * The age at which a report is stale. Reports reach a phone about five minutes old, and a storm can
+ * start in twice that.
+ */
 const STALE_MS = 10 * MINUTE_MS;
-/** The satellite's files do not begin and end on the window's edges. */
+/**
+ * How much of the window a report may miss, since the satellite's files do not begin and end on its
+ * edges.
+ */
 const WINDOW_SLACK_MS = 2 * MINUTE_MS;
 
 /** Why strikes may be missing. */
@@ -35,7 +44,10 @@ interface Lookout {
   isOnline: boolean;
 }
 
-/** A known strike is always told. Quiet is claimed only where the watch is whole and up to date. */
+/**
+ * What to tell a skipper about lightning. A known strike is always reported; "no lightning" only
+ * where the data is complete and up to date.
+ */
 export function lightningOutlook(
   from: LatLon,
   nearest: Strike | null,

@@ -7,17 +7,17 @@ import type { Strike } from "../tiles";
 export const FADE_MINUTES = [5, 10, 20, 30];
 export const LIGHTNING_WINDOW_MS = FADE_MINUTES[FADE_MINUTES.length - 1] * MINUTE_MS;
 
-/** Each is a native marker. */
+/** The limit on strikes drawn, since each is a native marker. */
 export const MAX_STRIKES_IN_VIEW = 60;
 const LEAST_SQUARE_PT = 12;
-/** Square on the chart in the middle latitudes. */
+/** The ratio of latitude to longitude that looks square on the chart in the middle latitudes. */
 const SQUARE_LAT_PER_LON = 0.75;
 
 export function recentStrikes(strikes: readonly Strike[], now: number): Strike[] {
   return strikes.filter(({ time }) => now - time <= LIGHTNING_WINDOW_MS);
 }
 
-/** For a recent strike: its place in `FADE_MINUTES`. */
+/** How far a recent strike has faded, as an index into `FADE_MINUTES`. */
 export function fadeOf({ time }: Strike, now: number): number {
   return FADE_MINUTES.findIndex((minutes) => now - time <= minutes * MINUTE_MS);
 }

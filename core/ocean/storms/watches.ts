@@ -12,7 +12,10 @@ export interface Watch extends Lightning {
 
 const unpacked = new LRUCache<string, Lightning>({ max: REGIONS.length });
 
-/** Leaves out a region whose report cannot be had, which then reads as not watched. */
+/**
+ * Loads each region's lightning report. A region whose report is unavailable is left out, and reads
+ * as not watched.
+ */
 export async function loadWatches(
   ocean: OceanSource,
   regions: readonly Region[],

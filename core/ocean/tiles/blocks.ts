@@ -1,4 +1,7 @@
-/** Smaller blocks would waste less at a view's edges, but each carries a code table of its own. */
+/**
+ * The side of a block, the unit of decoding, in cells. Smaller blocks would waste less at a view's
+ * edges, but each carries a code table of its own.
+ */
 const BLOCK_SIDE = 64;
 
 /** A rectangle of cells. */
@@ -33,7 +36,7 @@ export function blockAt(tile: Size, row: number, col: number): Block {
   };
 }
 
-/** In stored order. The patch may reach past the tile. */
+/** The blocks that a patch touches, in stored order. The patch may reach past the tile. */
 export function blocksUnder(tile: Size, patch: CellPatch = { firstRow: 0, firstCol: 0, ...tile }) {
   const { firstRow, firstCol } = blockAt(
     tile,

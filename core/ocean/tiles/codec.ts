@@ -4,14 +4,17 @@ import { GAP } from "../layers";
 // Each cell is a signed byte: its difference from the last cell that had a value.
 const GAP_MARK = -128;
 /**
- * The cell before repeats as often as the next byte says. Deflate would pack land, cloud and pass
- * planes as well, but a phone would then unpack them a cell at a time.
+ * Marks a run: the previous cell repeats as often as the next byte says. Deflate would pack runs as
+ * well, but a phone would then unpack them a cell at a time.
  */
 const RUN_MARK = -127;
-/** The next two bytes hold the whole code, because the difference is too large for one. */
+/** Marks a difference too large for one byte: the next two bytes hold the whole code. */
 const WHOLE_CODE_MARK = -126;
 const RUN_LENGTH = { least: 12, most: 255 };
-/** Short matches among noisy deltas cost more than they save, and a long search finds little. */
+/**
+ * The compression options. Short matches among noisy deltas cost more than they save, and a long
+ * search finds little.
+ */
 const DEFLATING = { level: 4, strategy: Z_FILTERED } as const;
 
 export function encodeCells(codes: Uint16Array): Uint8Array {

@@ -7,7 +7,7 @@ export interface BreakLine {
   points: LatLon[];
   /** 0 for the weakest line that is kept, 1 for a very sharp one. */
   strength: number;
-  /** The pass that the line was found in. */
+  /** The time of the pass in which the line was found. */
   time: number;
 }
 

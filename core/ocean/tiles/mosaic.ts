@@ -7,11 +7,14 @@ export interface Mosaic {
   grid: Grid;
   /** Oldest first. */
   passes: Pass[];
-  /** Counts into `passes` from 1, and is 0 at a gap. */
+  /** Each cell's place in `passes`, counted from 1. A gap has 0. */
   passOfCell: Uint16Array;
 }
 
-/** Two sources of one nominal resolution differ by rounding, which is no reason to resample. */
+/**
+ * The ratio of cell areas below which a grid counts as finer. Two sources of one nominal resolution
+ * differ by rounding, which is no reason to resample.
+ */
 const CLEARLY_FINER = 0.9;
 
 export function mosaicOfPass(grid: Grid, pass: Pass): Mosaic {
@@ -23,8 +26,9 @@ export function mosaicOfPass(grid: Grid, pass: Pass): Mosaic {
 }
 
 /**
- * The newest value of each cell since a time, on the finer of the two grids. Values are repeated
- * from the nearest cell and never blended, so each stays an observation with a time of its own.
+ * Merges two mosaics into the newest value of each cell since a time, on the finer of their grids.
+ * Values are copied from the nearest cell and never blended, so each stays an observation with its
+ * own time.
  */
 export function mergeMosaics(held: Mosaic, added: Mosaic, since: number): Mosaic {
   const geometry = sharedGeometry(held.grid, added.grid);

@@ -37,7 +37,7 @@ export interface PackedFrame<F extends Frame = Frame> {
   tiles: Map<string, Uint8Array>;
 }
 
-/** Steps must be in time order. */
+/** Packs a layer's steps, which must be in time order, into a frame and its tiles. */
 export function packSteps(label: FrameLabel, steps: readonly Step[]): PackedFrame<StepsFrame> {
   const planes = steps.flatMap((step) =>
     LAYERS[label.layerId].bands.map((band, index) => quantizeGrid(band, step.bands[index])),
@@ -87,7 +87,10 @@ function cutTiles(tiling: Pick<GridFrame, "layerId" | "geometry">, planes: Uint1
   }));
 }
 
-/** A coarse cell repeats the source cell at its middle, so it holds a real value with a real time. */
+/**
+ * Cuts one tile out of the planes. A coarse cell repeats the source cell at its middle, so it holds
+ * a real value with a real time.
+ */
 function cutTile(source: Geometry, planes: Uint16Array[], size: number, address: TileAddress) {
   const level = levelGeometry(source, address.level);
   const rows = Math.min(size, level.rows - address.row * size);

@@ -3,7 +3,7 @@ import { boundsOfGrid, colAt, type Geometry, rowAt } from "../../geo/grid";
 import { type LayerId, layerIdSchema, LAYERS } from "../layers";
 import { type Frame, type GridFrame, REGION_PATTERN, VERSION_PATTERN } from "./frame";
 
-/** Level 0 is the source's own grid; each further level halves it. */
+/** A tile's place in its frame. Level 0 is the source's own grid; each further level halves it. */
 export interface TileAddress {
   level: number;
   row: number;
@@ -22,12 +22,15 @@ const TILE_ID = new RegExp(
   `^(\\w+)\\.(${REGION_PATTERN})\\.(${VERSION_PATTERN})\\.(\\d)\\.(0|[1-9]\\d?)\\.(0|[1-9]\\d?)$`,
 );
 
-/** Forecast tiles are smaller because each holds every step of its run. */
+/**
+ * The side of a layer's tiles, in cells. Forecast tiles are smaller because each holds every step
+ * of its run.
+ */
 export function tileSize(layerId: LayerId): number {
   return LAYERS[layerId].kind === "forecast" ? 64 : 256;
 }
 
-/** The last level fits in one tile. */
+/** How many zoom levels a frame has. The last level fits in one tile. */
 export function levelCount({ layerId, geometry }: Extent): number {
   const tilesAcross = Math.max(geometry.rows, geometry.cols) / tileSize(layerId);
   return 1 + Math.max(0, Math.ceil(Math.log2(tilesAcross)));
@@ -78,7 +81,7 @@ export function frameId({ layerId, regionId, version }: FrameName): string {
   return `${layerId}.${regionId}.${version}`;
 }
 
-/** Serves as a Firestore document id and as a file name. */
+/** A tile's id, which serves as a Firestore document id and as a file name. */
 export function tileId(frame: FrameName, { level, row, col }: TileAddress): string {
   return `${frameId(frame)}.${level}.${row}.${col}`;
 }

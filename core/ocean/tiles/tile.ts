@@ -14,9 +14,9 @@ const HEADER_BYTES = 12;
 export interface Tile {
   rows: number;
   cols: number;
-  /** A part as stored. */
+  /** A part's bytes, still compressed. */
   packed(index: number): Uint8Array;
-  /** Rows count from the tile's south edge. */
+  /** One cell's code. Rows count from the tile's south edge. */
   codeAt(plane: number, row: number, col: number): number;
   /** Fills in as much of a patch's codes as the tile holds. */
   copyTo(codes: Uint16Array, patch: CellPatch, plane: number): void;

@@ -21,7 +21,10 @@ const along = ({ x, y }: ScreenPoint, drift: Drift, points: number) => ({
   y: y + drift.y * points,
 });
 
-/** Longer where the flow is stronger. Waves have one crest across the tail, and swell two. */
+/**
+ * The path of one arrow, longer where the flow is stronger. Waves have one crest across the tail,
+ * and swell two.
+ */
 function arrowAt(middle: ScreenPoint, drift: Drift, { crest, echoes }: Flow): string {
   const length = atStrength(LENGTH_PT, drift);
   const fromTail = (points: number) => {
@@ -53,7 +56,7 @@ export function arrowsOver(field: FlowField, flow: Flow, place: number, layerCou
   return arrows.join("");
 }
 
-// A layer's mark at the size of a letter, for its legend.
+/** The size of a layer's mark in its legend, about that of a letter. */
 
 export const KEY_SIZE_PT = 18;
 const KEY_MIDDLE = KEY_SIZE_PT / 2;

@@ -5,7 +5,10 @@ import { coarseView, type GridOpener, type GridScope, type RasterView } from "..
 import { atStrength, decodeDrift, encodeDrift } from "./drift";
 import type { Flow } from "./flows";
 
-/** More than a particle moves in a step, so that none jumps a gap. */
+/**
+ * The side of a field's cell, in points. It is more than a particle moves in a step, so that none
+ * jumps a gap.
+ */
 const CELL_PT = 5;
 
 /** A flow over the screen, as plain data that can be copied to the UI thread. */
@@ -15,7 +18,10 @@ export interface FlowField {
   height: number;
   cols: number;
   rows: number;
-  /** North row first. A gap wherever a mark would reach over land or missing data. */
+  /**
+   * Each cell's drift, north row first. A gap wherever a mark would reach over land or missing
+   * data.
+   */
   drifts: Uint16Array;
 }
 
@@ -24,7 +30,7 @@ export function flowView(viewport: Viewport): RasterView {
   return coarseView(viewport, cells(viewport.width), cells(viewport.height));
 }
 
-/** The scope's view is the `flowView` of the viewport. */
+/** Reads a flow's field for the screen. The scope's view must be the `flowView` of the viewport. */
 export async function readFlowField(
   openGrids: GridOpener,
   scope: GridScope,
@@ -60,7 +66,9 @@ export function driftAt({ width, height, cols, rows, drifts }: FlowField, { x, y
   return drifts[Math.floor((y / height) * rows) * cols + Math.floor((x / width) * cols)];
 }
 
-/** A row at a time, because the view's rows are not evenly spaced in latitude. */
+/**
+ * The sea mask of one row. Rows are masked singly, because they are not evenly spaced in latitude.
+ */
 function seaAlong({ bounds, width, latitudes, longitudes }: RasterView, row: number): Uint8Array {
   const lonStep = (bounds.east - bounds.west) / width;
   const first = { south: latitudes[row], west: longitudes[0] };

@@ -1,16 +1,18 @@
 import type { FieldId } from "../../ocean/layers";
 import { keysOf } from "../../util/collections";
 
-/** A figure in a calm, and at full strength. */
+/** A pair of values: one for a calm, and one for full strength. */
 export type Spread = readonly [calm: number, full: number];
 
 /** How a layer's values become moving marks. Lengths are in points. */
 export interface Flow {
   strengthField: FieldId;
-  /** In the field's unit. Anything stronger is drawn alike. */
+  /**
+   * The value that counts as full strength, in the field's unit. Anything stronger is drawn alike.
+   */
   fullStrength: number;
   directionField: FieldId;
-  /** Wind and waves are named by where they come from, a current by where it goes. */
+  /** Whether the direction is where the flow comes from, as for wind and waves but not currents. */
   isNamedBySource: boolean;
   /** In points a second, at any zoom. */
   speed: Spread;
@@ -26,7 +28,7 @@ export interface Flow {
   room: number;
 }
 
-/** Bottom first. */
+/** How each flow is drawn, bottom layer first. */
 export const FLOWS = {
   currents: {
     strengthField: "currentSpeed",
@@ -86,10 +88,13 @@ export type FlowId = keyof typeof FLOWS;
 
 export const FLOW_IDS = keysOf(FLOWS);
 
-/** Over all the layers, on any screen. */
+/** The limit on particles over all the layers, on any screen. */
 export const MAX_PARTICLES = 2000;
 
-/** Each layer thins out as others join it, so that the chart still shows. */
+/**
+ * How many particles a layer gets. Each layer thins out as others join it, so that the chart still
+ * shows.
+ */
 export function particleCount(flow: Flow, area: number, layerCount: number): number {
   return Math.floor(Math.min(area / flow.room / layerCount ** 0.7, MAX_PARTICLES / layerCount));
 }

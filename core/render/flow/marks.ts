@@ -14,13 +14,13 @@ function offset(drift: Drift, ahead: number, right: number): string {
   return `${Math.round(10 * x) / 10} ${Math.round(10 * y) / 10}`;
 }
 
-/** Runs back from the pen. */
+/** A streak that runs back from the pen. */
 export function streakMark(drift: Drift, length: number): string {
   "worklet";
   return `l${offset(drift, -length, 0)}`;
 }
 
-/** Has its middle at the pen, and bows the way that it travels. */
+/** A crest that has its middle at the pen, and bows the way that it travels. */
 export function crestMark(drift: Drift, width: number): string {
   "worklet";
   const bow = CREST_BOW * width;
@@ -28,7 +28,7 @@ export function crestMark(drift: Drift, width: number): string {
   return `m${offset(drift, -bow, -width / 2)}q${control} ${offset(drift, 0, width)}`;
 }
 
-/** Runs ahead from the pen. */
+/** An arrow that runs ahead from the pen. */
 export function arrowMark(drift: Drift, length: number): string {
   const [back, side] = [ARROW_HEAD_PT, 0.7 * ARROW_HEAD_PT];
   const head = `m${offset(drift, -back, -side)}l${offset(drift, back, side)}l${offset(drift, -back, side)}`;

@@ -12,7 +12,10 @@ const PLACES_PER_POINT = 4;
 
 /** Steps of the R2 sequence, which covers a plane evenly however many points are taken. */
 const SOWING = { x: 0.7548776662, y: 0.569840291 };
-/** As a share of the screen. Enough to hide the sequence's rows. */
+/**
+ * The random offset of a new particle, as a share of the screen: enough to hide the sequence's
+ * rows.
+ */
 const SCATTER = 0.03;
 
 /** One layer's particles. It changes in place, so it stays in the runtime that created it. */
@@ -24,10 +27,10 @@ export interface Swarm {
   ys: Float32Array;
   /** The latest steps' paths, newest first. */
   history: string[];
-  // The rest saves turning numbers into text, which would be most of a step's work.
+  // The fields below cache numbers as text, since converting them would be most of a step's work.
   xTexts: string[];
   yTexts: string[];
-  /** By drift, each made when a particle first meets it. */
+  /** The gait for each drift, made when a particle first meets it. */
   gaits: (Gait | null)[];
 }
 
@@ -44,7 +47,10 @@ function placeTexts(prefix: string, points: number): string[] {
   return Array.from({ length }, (_, place) => `${prefix}${place / PLACES_PER_POINT}`);
 }
 
-/** Chance alone would leave clumps and holes, which read as stronger and weaker flow. */
+/**
+ * Places a new particle by an even sequence. Chance alone would leave clumps and holes, which look
+ * like stronger and weaker flow.
+ */
 function sow(swarm: Swarm, particle: number, width: number, height: number): void {
   "worklet";
   const birth = swarm.births++;
@@ -52,7 +58,7 @@ function sow(swarm: Swarm, particle: number, width: number, height: number): voi
   swarm.ys[particle] = height * ((birth * SOWING.y + SCATTER * Math.random()) % 1);
 }
 
-/** For any field of this size. */
+/** Creates a layer's particles, which suit any field of this size. */
 export function createSwarm(flow: Flow, count: number, width: number, height: number): Swarm {
   "worklet";
   const swarm = {
@@ -86,7 +92,10 @@ function markOf(flow: Flow, code: number, size: number): string {
     : streakMark(drift, (atStrength(flow.speed, drift) * size) / STEPS_PER_SECOND);
 }
 
-/** Draws each particle, then moves it. One in a gap waits out its life, so none crowd the rest. */
+/**
+ * Draws each particle, then moves it. One in a gap stays hidden until its life ends, so that the
+ * open water gets no more crowded.
+ */
 function drawAndMove(swarm: Swarm, field: FlowField): string {
   "worklet";
   const { flow, steps, xs, ys, xTexts, yTexts, gaits } = swarm;

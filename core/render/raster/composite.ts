@@ -2,7 +2,7 @@ import type { IndexedImage } from "./indexedImage";
 import { indexedPng, rgbaPng } from "./png";
 import type { RasterView } from "./view";
 
-/** The indexedImages, bottom first, as one PNG. */
+/** Blends the layers' images, bottom first, into one PNG. */
 export function compositeImages(
   view: RasterView,
   [bottom, ...above]: readonly IndexedImage[],
@@ -13,7 +13,7 @@ export function compositeImages(
   return rgbaPng(view, new Uint8Array(pixels.buffer));
 }
 
-/** A little-endian word per pixel, so alpha is the top byte. */
+/** An image's colors as one little-endian word per pixel, so alpha is the top byte. */
 function colorsOf({ indices, palette }: IndexedImage): Int32Array {
   const colors = new Int32Array(palette.buffer);
   const pixels = new Int32Array(indices.length);
@@ -21,7 +21,10 @@ function colorsOf({ indices, palette }: IndexedImage): Int32Array {
   return pixels;
 }
 
-/** Source-over. Red and blue blend in one multiplication, with shares out of 128 so that it fits. */
+/**
+ * Blends an image over the pixels. Red and blue blend in one multiplication, with shares out of 128
+ * so that it fits.
+ */
 function layOver(pixels: Int32Array, { indices, palette }: IndexedImage): void {
   const colors = new Int32Array(palette.buffer);
   const opaque = 255 << 24;

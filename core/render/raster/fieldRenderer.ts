@@ -8,12 +8,18 @@ import type { GridRequest, ViewGrid } from "./viewGrid";
 
 /** The share of a view that a fitted range leaves out at each end: a hot bay, a cloud's cold rim. */
 const OUTLIERS = 0.01;
-/** Every so many pixels are counted. A prime, so that they do not fall in columns. */
+/**
+ * The step between the pixels that a fitted range counts. It is a prime, so that they do not fall
+ * in columns.
+ */
 const FIT_STRIDE = 23;
 
 const fineShadesOf = oncePer((ramp: Ramp) => shadesOf(ramp, MAX_SHADES));
 
-/** `range` is fixed, or is chosen from the range of the values in view. */
+/**
+ * Creates the renderer of one field. `range` is fixed, or is chosen from the range of the values in
+ * view.
+ */
 export function fieldRenderer(
   request: Omit<GridRequest, "isSmooth">,
   ramp: Ramp,

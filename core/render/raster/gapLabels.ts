@@ -7,7 +7,9 @@ import type { RasterView } from "./view";
 
 /** Gaps are sought on a lattice of this many steps along the view's longer side. */
 const LATTICE_STEPS = 64;
-/** In lattice steps: the room that a label needs around it, and more than it has any use for. */
+/**
+ * The least room that a label needs around it, and the most that is of any use, in lattice steps.
+ */
 const LEAST_ROOM = 2;
 const AMPLE_ROOM = 6;
 const LEAST_APART = 24;
@@ -52,7 +54,10 @@ export function gapLabelPoints(view: RasterView, indexedImages: readonly Uint8Ar
   return chosen.map(({ row, col }) => ({ lat: lats[row], lon: lons[col] }));
 }
 
-/** The sea mask's rows are even in latitude, so each row of the lattice takes the nearest of them. */
+/**
+ * The sea mask of each row of the lattice. The mask's own rows are even in latitude, so each takes
+ * the nearest.
+ */
 function seaAt(lats: number[], lons: number[]): Uint8Array[] {
   const [rows, cols] = [2 * lats.length, lons.length];
   const [south, west] = [lats[lats.length - 1], lons[0]];

@@ -7,20 +7,26 @@ export interface IndexedImage {
   palette: Uint8Array;
 }
 
-/** What the theme decides. */
+/** The theme's part in an image: its brightness and the colors of gaps. */
 export interface Ink {
   brightness: number;
   gap: string;
   gapHatch: string;
 }
 
-/** The indices below it are a gap's: its ground, the edge of a hatch line, and the line. */
+/**
+ * The palette index of the first value. Those below it draw a gap: its ground, the edge of a hatch
+ * line, and the line.
+ */
 export const FIRST_SHADE = 3;
 export const MAX_SHADES = 256 - FIRST_SHADE;
 
 const HATCH = [2, 1, 0, 0, 0, 0, 0, 1];
 const DRAFT_HATCH = [2, 0, 0, 0];
-/** The layers beneath show through a gap, and so does land beyond the bundled chart. */
+/**
+ * The opacity of a gap's ground. The layers beneath show through a gap, and so does land beyond the
+ * bundled chart.
+ */
 const GAP_GROUND_ALPHA = 0.4;
 
 /** Hatches the view, then gives each pixel that has a code the index that the table holds for it. */
@@ -46,7 +52,10 @@ export function paintCodes(
   return { indices, hasData };
 }
 
-/** Opacity is baked in, because Google's map ignores an overlay's own on Android. */
+/**
+ * Builds a layer's palette. Opacity is baked in, because Google's map ignores an overlay's own on
+ * Android.
+ */
 export function paletteOf(
   shades: readonly Color[],
   opacity: { shades: number; gaps: number },

@@ -14,7 +14,7 @@ import { addTerms, lookupTable, oncePer } from "./table";
 const WHOLLY_UNLIKE = 6500;
 const DISTANCE_BITS = 15;
 
-/** Both surface fields have one band. */
+/** The field of each water variable. Both surface fields are coded alike, so either will do. */
 const VARIABLE_FIELDS = waterFields("sst");
 
 const tablesOf = oncePer((reference: WaterVector) =>

@@ -4,11 +4,14 @@ import { strToU8 } from "fflate";
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const COLOR_TYPE = { indexed: 3, rgba: 6 };
-/** A chunk's length, type and checksum. */
+/** The bytes of a chunk's length, type and checksum. */
 const CHUNK_FRAME_BYTES = 12;
 
 const ZLIB_HEADER = [0x78, 0x01];
-/** Whether it is the last, its length, and that length's complement. */
+/**
+ * The bytes before a stored block: whether it is the last, its length, and that length's
+ * complement.
+ */
 const BLOCK_HEADER_BYTES = 5;
 const ADLER_MODULUS = 65521;
 
@@ -19,7 +22,9 @@ interface Size {
 
 type Chunk = [type: string, body: Uint8Array];
 
-/** `palette` holds four bytes per color: red, green, blue and alpha. */
+/**
+ * Encodes a PNG with a palette. `palette` holds four bytes per color: red, green, blue and alpha.
+ */
 export function indexedPng(size: Size, indices: Uint8Array, palette: Uint8Array): Uint8Array {
   return assemble([
     header(size, COLOR_TYPE.indexed),
@@ -43,8 +48,9 @@ function header({ width, height }: Size, colorType: number): Chunk {
 }
 
 /**
- * Each line is one stored block of a zlib stream. The file never leaves the phone, deflating it
- * would cost more than all the drawing, and even at level 0 fflate copies a byte at a time.
+ * The pixel chunk, uncompressed: each line is one stored block of a zlib stream. The file never
+ * leaves the phone, deflating it would cost more than all the drawing, and even at level 0 fflate
+ * copies a byte at a time.
  */
 function imageData({ height }: Size, pixels: Uint8Array): Chunk {
   const stride = pixels.length / height;

@@ -7,7 +7,7 @@ import { type Ink, paintCodes, paletteOf } from "./indexedImage";
 import type { LayerRenderer, ValueRange } from "./layerRenderer";
 import type { GridOpener, GridScope } from "./viewGrid";
 
-/** A gap must show however faint its layer is. */
+/** The least opacity of hatching, so that a gap shows however faint its layer is. */
 const LEAST_HATCH_OPACITY = 0.5;
 
 interface ImageLayer {
@@ -30,8 +30,8 @@ export interface RenderedImage {
 }
 
 /**
- * Loads what the layers, bottom first, need. The function that it resolves to does the drawing, so
- * that a picture which is out of date by then costs nothing more.
+ * Loads what the layers, bottom first, need, and resolves to the function that renders them. An
+ * image that is out of date by then need not be rendered.
  */
 export async function prepareImage(
   openGrids: GridOpener,

@@ -46,7 +46,10 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: CellWindow, view: R
   };
 }
 
-/** Each pixel takes the cell under its center, as the sampler does. */
+/**
+ * Resamples a window to the view's pixels. Each takes the cell under its center, as the sampler
+ * does.
+ */
 export function resampleNearest(window: CellWindow, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
@@ -64,7 +67,10 @@ export function resampleNearest(window: CellWindow, codes: Uint16Array, view: Ra
   return pixels;
 }
 
-/** Bilinear, for display. A pixel over a gap stays a gap, and no gap is blended into a value. */
+/**
+ * Resamples bilinearly, for display. A pixel over a gap stays a gap, and no gap is blended into a
+ * value.
+ */
 export function resampleSmooth(window: CellWindow, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
@@ -94,7 +100,10 @@ function stretchRow(codes: Uint16Array, row: number, { start, end, nearest, othe
   return pixels;
 }
 
-/** A component of a unit vector is coded this far to either side of twice as much, so never as a gap. */
+/**
+ * The scale of a unit vector's components. They are coded as (2 + component) × UNIT, so never as
+ * the 0 of a gap.
+ */
 const UNIT = 10_000;
 const ZERO = 2 * UNIT;
 

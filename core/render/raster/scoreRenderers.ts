@@ -11,7 +11,10 @@ import { bonusRuns } from "./solunarBonus";
 import { oncePer } from "./table";
 
 const PERCENT: ValueRange = { low: 0, high: 100 };
-/** Cloud can raise a score by hiding a factor, so the less is known, the paler the cell. */
+/**
+ * How pale each kind of score is drawn. Cloud can raise a score by hiding a factor, so the less is
+ * known, the paler the cell.
+ */
 const FADES = { whole: 0, partial: 0.35, doubtful: 0.78 };
 const FADED: Color = [226, 230, 235, 1];
 const KINDS = keysOf(SCORE_KINDS);

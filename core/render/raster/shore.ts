@@ -3,13 +3,16 @@ import { cellCenter } from "../../geo/grid";
 import { pixelsAcross, type RasterView } from "./view";
 import type { CellWindow } from "./window";
 
-/** The part of a cell this small that shows past the shoreline is no wider than a drawn line. */
+/**
+ * The largest cell, in pixels, that is tucked under land. What shows of it past the shoreline is no
+ * wider than a drawn line.
+ */
 const MAX_TUCKED_CELL_PX = 8;
 
 /**
- * A cell whose center is on land has no value, yet a sliver of it shows at sea and would fringe the
- * whole coast with hatching. For display, its neighbor's color is tucked under the land instead.
- * A cell whose center is at sea is never filled.
+ * Fills shore cells whose center is on land with a neighbor's value, for display only. A sliver of
+ * each shows at sea, and would fringe the whole coast with hatching. A cell whose center is at sea
+ * is never filled.
  */
 export function tuckUnderLand(window: CellWindow, codes: Uint16Array, view: RasterView) {
   const { lattice, firstRow, firstCol, rows, cols } = window;

@@ -14,9 +14,9 @@ export interface BonusRun {
   bonus: number;
 }
 
-/** More than a moon event's time shifts over a degree, in any direction, in the regions. */
+/** An upper bound on how much a moon event's time shifts over one degree in the regions. */
 const SHIFT_PER_DEGREE_MS = 8 * MINUTE_MS;
-/** Moonrise is not linear in latitude, so it is worked out anew this often down the view. */
+/** The degrees of latitude between exact moon times. Moonrise is not linear in latitude. */
 const RUNG_DEGREES = 0.75;
 
 const COVERED = boundsAround(
@@ -26,7 +26,10 @@ const COVERED = boundsAround(
   ]),
 );
 
-/** A feeding period sweeps west with the moon, so for some minutes its edge crosses the view. */
+/**
+ * Splits a view into runs of pixels by their solunar bonus. A period sweeps west with the moon, so
+ * for some minutes its edge crosses the view.
+ */
 export function bonusRuns(view: RasterView, time: number): BonusRun[] {
   const { bounds, width, height } = view;
   const [south, north] = [bounds.south, bounds.north].map((lat) =>
@@ -77,7 +80,10 @@ const middleOf = ({ start, end }: SolunarPeriod) => (start + end) / 2;
 
 const nearby = new LRUCache<string, { period?: SolunarPeriod }>({ max: 128 });
 
-/** To the nearest degree and hour, so that a small pan or a tick of the clock needs no astronomy. */
+/**
+ * The nearest solunar period, cached by degree and hour so that a small pan or a tick of the clock
+ * needs no astronomy.
+ */
 function periodNear(lat: number, lon: number, time: number): SolunarPeriod | undefined {
   const point = { lat: Math.round(lat), lon: Math.round(lon) };
   const halfPast = startOfHour(time) + HOUR_MS / 2;

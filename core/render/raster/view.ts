@@ -5,7 +5,7 @@ const MAX_SIDE_PX = 768;
 
 /** The pixels of the one image on the map: north row first, rows evenly spaced in Mercator. */
 export interface RasterView extends Viewport {
-  /** Half size, for speed while a slider is dragged. */
+  /** Whether the view is half size, for speed while a slider is dragged. */
   isDraft: boolean;
   /** The width of the full-size image, which decides the tiles that a view of any size reads. */
   fullWidth: number;
@@ -19,7 +19,7 @@ export function rasterView(viewport: Viewport, isDraft = false): RasterView {
   return { ...coarseView(viewport, cols, rows), isDraft };
 }
 
-/** Fewer pixels than the image, read from the same cells. */
+/** A view with fewer pixels than the image, read from the same cells. */
 export function coarseView(viewport: Viewport, cols: number, rows: number): RasterView {
   const { bounds } = viewport;
   return {
@@ -33,7 +33,7 @@ export function coarseView(viewport: Viewport, cols: number, rows: number): Rast
   };
 }
 
-/** Even, so that a draft is exactly half. */
+/** The full image's width and height. Both are even, so that a draft is exactly half. */
 function fullSize({ width, height }: Viewport): number[] {
   const scale = MAX_SIDE_PX / Math.max(width, height, MAX_SIDE_PX);
   return [width, height].map((points) => 2 * Math.max(1, Math.round((points * scale) / 2)));

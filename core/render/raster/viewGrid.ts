@@ -22,7 +22,7 @@ export interface GridRequest {
   field: FieldId;
   /** Now, if left out. */
   time?: number;
-  /** For display. Anything that scores reads the nearest cell. */
+  /** Whether to blend between cells, for display. Anything that scores reads the nearest cell. */
   isSmooth?: boolean;
   /** One satellite pass, in place of the newest value of each cell. */
   passTime?: number;
@@ -83,7 +83,10 @@ function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTim
     .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), view.bounds));
 }
 
-/** Names the content, so that a layer which does not change with the time is built only once. */
+/**
+ * A grid's cache key. It names the content, so that a layer which does not change with the time is
+ * built only once.
+ */
 function keyOf(
   { view, now, isOffline }: GridScope,
   { field, time = now, isSmooth }: GridRequest,
@@ -99,7 +102,10 @@ function keyOf(
   return JSON.stringify([field, isSmooth, isOffline, bounds, width, height, contents]);
 }
 
-/** The right level first. Offline, the two finer ones and every coarser one follow. */
+/**
+ * The windows to try for a frame: the right level first and, offline, the two finer ones and every
+ * coarser one.
+ */
 function windowChoices({ view, isOffline }: GridScope, frame: GridFrame): CellWindow[] {
   const right = levelFor(frame, view);
   const fromRight = Array.from({ length: levelCount(frame) - right }, (_, step) => right + step);
@@ -152,7 +158,10 @@ function smoothed(band: Band, window: CellWindow, codes: Uint16Array, view: Rast
   return band.scale === "compass" ? smoothBearings(band, codes, smooth) : smooth(codes);
 }
 
-/** Where regions meet, the first that has a value answers, as in the sampler. */
+/**
+ * Fills a grid's gaps from another region's. Where regions meet, the first with a value wins, as in
+ * the sampler.
+ */
 function fillGaps(codes: Uint16Array, others: Uint16Array): void {
   for (let pixel = 0, count = codes.length; pixel < count; pixel++) {
     const other = others[pixel];

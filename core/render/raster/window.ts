@@ -13,13 +13,16 @@ import {
 import { clamp } from "../../util/math";
 import { pixelsAcross, type RasterView } from "./view";
 
-/** A forecast is smooth, and each of its tiles carries a whole run, so finer cells buy nothing. */
+/**
+ * The smallest forecast cell worth reading, in pixels. A forecast is smooth, and each of its tiles
+ * carries a whole run.
+ */
 const LEAST_FORECAST_CELL_PX = 3;
 
 /** The cells of one level of a frame that a view needs. */
 export interface CellWindow {
   frame: GridFrame;
-  /** The whole level. */
+  /** The geometry of the whole level. */
   lattice: Geometry;
   firstRow: number;
   firstCol: number;
@@ -35,7 +38,10 @@ export function levelFor(frame: GridFrame, view: RasterView): number {
   return clamp(Math.ceil(Math.log2(leastCellPx / cellPx)), 0, levelCount(frame) - 1);
 }
 
-/** For a frame that overlaps the view. It reaches a cell past each edge, to smooth toward. */
+/**
+ * The cells under a view, for a frame that overlaps it. The window reaches one cell past each edge,
+ * for smoothing.
+ */
 export function cellWindow(frame: GridFrame, level: number, { bounds }: RasterView): CellWindow {
   const lattice = levelGeometry(frame.geometry, level);
   const reach = {
@@ -57,7 +63,7 @@ export function cellWindow(frame: GridFrame, level: number, { bounds }: RasterVi
   };
 }
 
-/** One plane of a window, south row first. A tile that is missing leaves a gap. */
+/** Joins one plane of a window from its tiles, south row first. A missing tile leaves a gap. */
 export function stitchPlane(
   window: CellWindow,
   tiles: ReadonlyMap<string, Tile>,

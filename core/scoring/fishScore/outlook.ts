@@ -15,7 +15,7 @@ export const outlookQuerySchema = z.strictObject({
   point: latLonSchema,
   speciesId: speciesIdSchema,
   surface: surfaceFieldSchema,
-  /** Scored as well as each whole hour. */
+  /** A time to score in addition to each whole hour. */
   time: instantSchema,
 });
 export type OutlookQuery = z.infer<typeof outlookQuerySchema>;

@@ -8,7 +8,10 @@ import type { FactorId, Species } from "../../species";
 import { tabulate } from "../../util/collections";
 import { type FishScore, scoreWater, weightedFactors } from "./score";
 
-/** Observed passes, or the cloud-free estimate where the user has chosen it. */
+/**
+ * The source of surface temperature: observed passes, or the cloud-free estimate where the user has
+ * chosen it.
+ */
 export const surfaceFieldSchema = z.enum(["sst", "sstAnalysis"]);
 export type SurfaceField = z.infer<typeof surfaceFieldSchema>;
 

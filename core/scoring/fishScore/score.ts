@@ -5,7 +5,7 @@ import { FACTOR_IDS, type FactorId, type Species } from "../../species";
 import { FITS } from "./fits";
 
 export const MIN_FACTORS = 2;
-/** Below this share of the weight, cloud has removed too much for the number to be trusted. */
+/** The least share of the factors' weight that must have data for a score to be trusted. */
 export const MIN_WEIGHT_SHARE = 0.6;
 export const SOLUNAR_BONUS: Record<SolunarPhase, number> = { major: 10, minor: 5, none: 0 };
 

@@ -8,7 +8,7 @@ import type { SurfaceField } from "../fishScore";
 
 const reading = z.number().nullable();
 
-/** A water's signature, in the units of the layers. */
+/** The values by which two waters are compared, in the units of the layers. */
 const waterVectorSchema = z.object({
   sst: reading,
   chl: reading,

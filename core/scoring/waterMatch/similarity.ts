@@ -27,7 +27,9 @@ export function similarityOf(meanSquaredDistance: number): number {
   return Math.round(100 * (1 - Math.sqrt(meanSquaredDistance)));
 }
 
-/** From 0 to 100, or null where the two waters share too few variables. */
+/**
+ * How alike two waters are, from 0 to 100, or null where the two waters share too few variables.
+ */
 export function waterSimilarity(a: WaterVector, b: WaterVector): number | null {
   const terms = WATER_VARIABLES.flatMap((id) => {
     const [first, second] = [a[id], b[id]];

@@ -24,7 +24,10 @@ interface Review extends TimedPlan {
 
 const WATERS_NAMES = { US: "US", CA: "Canadian", MX: "Mexican" };
 
-/** The same for every user: the Weather Service's and the Coast Guard's first, then our own. */
+/**
+ * A trip's cautions, the same with or without Pro: the Weather Service's and the Coast Guard's
+ * first, then our own.
+ */
 export function tripCautions(review: Review): Caution[] {
   const { plan, outing, weather, marineReport, units, now } = review;
   const zone = outing.port.timeZone;

@@ -7,14 +7,17 @@ import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { tripDaylight, TURN_MARGIN_MS } from "./turnForHome";
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-/** With less fishing than this, another departure is looked for. */
+/** The fishing time below which a day counts as short, and another departure is looked for. */
 export const SHORT_DAY_MS = 2 * HOUR_MS;
 const WORTH_CHANGING_MS = HOUR_MS;
 /** The fishing time that it is worth giving up so as not to go out on the ebb. */
 const EBB_COST_MS = 2 * HOUR_MS;
-/** Tuna boats leave well before dawn. */
+/** How long before first light a departure may be suggested. Tuna boats leave well before dawn. */
 const BEFORE_LIGHT_MS = 3 * HOUR_MS;
-/** A skipper who asked to leave "now" may take this long to decide. */
+/**
+ * How long a departure stays valid after its time, since a skipper who asked to leave "now" needs a
+ * while to decide.
+ */
 const GRACE_MS = QUARTER_HOUR_MS;
 
 const nextQuarterHour = (time: number) => Math.ceil(time / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
@@ -35,8 +38,9 @@ export function hasDeparturePassed(departure: number, now: number): boolean {
 }
 
 /**
- * For a day that is cut short: the best usual hour on the nearest day whose forecast leaves more
- * fishing. A plan with no fishing at all gets null only if no hour of day or night leaves any.
+ * Suggests a departure for a day that is cut short: the best usual hour on the nearest day whose
+ * forecast leaves more fishing. A plan with no fishing at all gets null only if no hour of day or
+ * night leaves any.
  */
 export function betterDeparture(
   outing: Outing,
@@ -66,7 +70,10 @@ function usualDepartures(port: Port, day: number, now: number): number[] {
     .filter((time) => time >= now && time < end - TURN_MARGIN_MS);
 }
 
-/** Of those that leave enough fishing: a day that is not short, then the least darkness, then the most fishing. */
+/**
+ * Picks among the times that leave enough fishing. It prefers a day that is not short, then the
+ * least darkness, then the most fishing.
+ */
 function pickDeparture(
   outing: Outing,
   times: readonly number[],

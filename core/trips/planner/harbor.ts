@@ -5,24 +5,33 @@ import { ebbsIn, SLACK_MS, type TideTable } from "../../conditions/tides";
 import { HOUR_MS, localDay, MINUTE_MS, type Span } from "../../time";
 
 const HARBOR_RUNS_NM: Record<string, number> = harborRuns;
-/** No-wake zones, the channel and the bar hold a boat to about half its cruising speed. */
+/** The share of cruising speed that a boat makes through no-wake zones, the channel and the bar. */
 const HARBOR_PACE = 0.5;
-/** On a bar the current keeps running out after the water has stopped falling. */
+/**
+ * How long the ebb lasts past low water. On a bar the current keeps running out after the water has
+ * stopped falling.
+ */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
-/** The chart knows a port's waters only in the Northwest, and this bar is not a regulated one. */
+/**
+ * The ports behind the San Francisco bar, which the chart does not list because it is not
+ * regulated.
+ */
 const INSIDE_SAN_FRANCISCO_BAR = ["san-francisco-ca", "sausalito-ca", "berkeley-ca"];
 
-/** Some bars are not regulated, so every ocean port of the Northwest is taken to have one. */
+/**
+ * Whether a port lies behind a bar. Some bars are not regulated, so every ocean port of the
+ * Northwest is taken to have one.
+ */
 export function hasBar({ id, bar, waters }: Port): boolean {
   return bar !== undefined || waters === "ocean" || INSIDE_SAN_FRANCISCO_BAR.includes(id);
 }
 
-/** In whole minutes. */
+/** The time to run a distance, rounded up to whole minutes. */
 export function runningMs(nm: number, knots: number): number {
   return Math.ceil((nm / knots) * 60) * MINUTE_MS;
 }
 
-/** From the dock to the harbor entrance, by water. */
+/** The distance and time from the dock to the harbor entrance, by water. */
 export function harborLeg(port: Port, cruiseKt: number) {
   const nm = HARBOR_RUNS_NM[port.id];
   return { nm, ms: runningMs(nm, cruiseKt * HARBOR_PACE) };

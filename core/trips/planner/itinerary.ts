@@ -31,8 +31,9 @@ interface Itinerary {
 }
 
 /**
- * Spots are surveyed for the hour that a straight run would reach them, but the later stops are
- * reached hours after that. If one has lapsed by then, the next round asks for water that has not.
+ * Picks the stops and times the day, or gives null. Spots are surveyed for the hour of a straight
+ * run to them, but later stops are reached hours after that. If one no longer qualifies by then,
+ * the stops are picked again.
  */
 export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
   const { request, port, water, isPro, router } = day;

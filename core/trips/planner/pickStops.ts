@@ -7,18 +7,21 @@ import type { Spot, Survey } from "./survey";
 export const MIN_STOPS = 3;
 const MAX_STOPS = 5;
 const LEAST_HOP_NM = { troll: 2.5, drift: 1 };
-/** After a longer run it pays to cover more water. */
+/**
+ * How much the hop between stops grows with each mile of the run. After a longer run it pays to
+ * cover more water.
+ */
 const HOP_PER_NM_RUN = 0.1;
-/** What a spot at the far edge of the search gives up to one at its center. */
+/** The points that a spot at the far edge of the search loses against one at its center. */
 const EDGE_POINTS = 15;
 const POINTS_PER_NM_BETWEEN_STOPS = 1.5;
-/** A longer hop between two stops for one species is another trip. */
+/** The longest hop between two stops for one species. */
 const MAX_HOP_NM = 15;
-/** Spots in sight of each other and this near share the same way round the land. */
+/** The distance within which two spots in sight of each other share one route around the land. */
 const SAME_WATER_NM = 3;
 
 export interface StopChoice extends Spot {
-  /** From the harbor entrance. */
+  /** The route from the harbor entrance. */
   approach: Passage;
 }
 
@@ -28,7 +31,7 @@ interface Chart {
   isAllowed(spot: Spot): boolean;
 }
 
-/** Up to five spots that make one day's fishing, best first, taking the species in turn. */
+/** Picks up to five spots that make one day's fishing, best first, taking the species in turn. */
 export function pickStops(surveys: readonly Survey[], chart: Chart): StopChoice[] {
   // The species that lies farthest out sets the course, and the others are found near it.
   const turns = [...surveys].sort((a, b) => b.area.toNm - a.area.toNm);
@@ -42,7 +45,10 @@ export function pickStops(surveys: readonly Survey[], chart: Chart): StopChoice[
   return picks;
 }
 
-// Spots are ranked as the crow flies. Land can only lower a rank, so few need a search by water.
+/**
+ * Picks the best remaining spot. Spots are ranked by straight distance first: land can only lower a
+ * rank, so few need a search by water.
+ */
 function pickNext(survey: Survey, picks: readonly StopChoice[], chart: Chart): StopChoice | null {
   const { area } = survey;
   const tried: LatLon[] = [];

@@ -8,7 +8,7 @@ import { flatDistanceNm } from "../routing";
 
 const MOST_OFFERED = 4;
 export const MAX_MENTIONED_WAYPOINTS = 20;
-/** Words that start with this many of the same letters may be one word, misspelled. */
+/** How many first letters two words must share to be taken for one word, misspelled. */
 const STEM_LENGTH = 3;
 
 export interface Named extends LatLon {
@@ -19,7 +19,7 @@ export interface Named extends LatLon {
 /** One certain match, or the few that the skipper might mean. */
 export type Match<Found> = { found: Found } | { candidates: Found[] };
 
-/** Without case, accents, punctuation or "the". */
+/** A name without case, accents, punctuation or "the". */
 export function plainName(text: string): string {
   const bare = text.normalize("NFD").replace(/[\u0300-\u036F'’]/g, "");
   const words = bare.toLowerCase().match(/[^\s.,;:!?#()"“”-]+/g) ?? [];
@@ -40,7 +40,9 @@ function settle<Found>(matches: readonly Found[]): Match<Found> {
   return matches.length === 1 ? { found: matches[0] } : offer(matches);
 }
 
-/** Of two ports with one name, the one with ocean data is meant. */
+/**
+ * Finds the port that a text names. Of two ports with one name, the one with ocean data is meant.
+ */
 export function matchPort(text: string): Match<Port> {
   const all = searchPorts(text);
   const covered = all.filter(regionAt);
@@ -49,7 +51,10 @@ export function matchPort(text: string): Match<Port> {
   return settle(exact.length > 0 ? exact : likely);
 }
 
-/** The skipper's own name for a spot outranks the chart's. A misspelling is offered, never assumed. */
+/**
+ * Finds the waypoint or ground that a text names. The skipper's own waypoints come before the
+ * chart's grounds, and a misspelling is offered, never assumed.
+ */
 export function matchPlace(text: string, waypoints: readonly Named[], from: LatLon): Match<Named> {
   const wanted = plainName(text);
   if (wanted === "") return { candidates: [] };

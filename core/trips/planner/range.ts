@@ -6,7 +6,7 @@ const CLOSER = 0.75;
 const FARTHER = 1.25;
 const LEAST_RING_NM = 15;
 
-/** A range takes the place of any named grounds. */
+/** Limits a request to a range of distances, in place of any named grounds. */
 export function withinRange(request: TripRequest, toNm: number, fromNm = 0): TripRequest {
   const range = {
     fromNm: Math.min(fromNm, MAX_RANGE_NM - LEAST_RING_NM),

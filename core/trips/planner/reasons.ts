@@ -16,7 +16,10 @@ export interface Trait {
   sentence: string;
 }
 
-/** Reads every premium layer as a gap, so that nothing worded from it can give one away. */
+/**
+ * Wraps a sampler to read every premium layer as a gap, so that no text made from it gives one
+ * away.
+ */
 export function withoutPremium(sampler: Sampler): Sampler {
   return {
     ...sampler,
@@ -33,7 +36,7 @@ export function groundNear(point: LatLon, withinNm: number): Ground | undefined 
   return GROUNDS.filter((ground) => nmTo(ground) <= withinNm).sort((a, b) => nmTo(a) - nmTo(b))[0];
 }
 
-/** What speaks for a stop, most telling first. There is always something. */
+/** The reasons for a stop, strongest first. There is always at least one. */
 export function traitsOf(site: Site): Trait[] {
   const edges = site.species.habitat === "seabed" ? [] : [temperatureBreak(site), colorEdge(site)];
   const ground = groundNear(site.point, ON_GROUND_NM);

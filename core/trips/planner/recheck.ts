@@ -22,19 +22,22 @@ interface Present extends Pick<Outing, "boat" | "tides"> {
   now: number;
 }
 
-/** While the boat has yet to leave, or may still be out. */
+/** Whether a trip can be checked again: the boat has yet to leave, or may still be out. */
 export function canRecheck(trip: Trip, now: number): boolean {
   return trip.status === "charted" && now < exposedSpan(trip, knownPort(trip.originPortId)).end;
 }
 
-/** The same stops, route and departure, with the times and cautions that the present data gives. */
+/**
+ * The trip with the times and cautions that the present data gives. Its stops, route and departure
+ * stay.
+ */
 export function recheckedTrip(stored: Trip, present: Present): Trip {
   const { marineReport, tides, units, now } = present;
   const trip = retimeTrip(stored, present.boat, units);
   const port = knownPort(trip.originPortId);
   const before = readOuting(trip, port);
   const boat = present.boat ?? before.boat;
-  // Hours that are over bind nothing, and a later forecast no longer covers them.
+  // Past hours limit nothing, and a later forecast no longer covers them.
   const weather = ({ start, end }: Span) =>
     present.weather({ start: Math.min(Math.max(start, now), end), end });
   const outing = { ...before, boat, tides, weather };

@@ -23,7 +23,7 @@ const rangeSchema = z
   .refine(({ fromNm, toNm }) => fromNm < toNm, "The range must end beyond its start");
 export type RangeLimit = z.infer<typeof rangeSchema>;
 
-/** What the pickers and the chat both come down to. */
+/** A request for a trip, from either the pickers or the chat. */
 export const tripRequestSchema = z.strictObject({
   speciesIds: z
     .array(speciesIdSchema)
@@ -33,9 +33,12 @@ export const tripRequestSchema = z.strictObject({
   portId: z.string().refine(portById, "There is no such port"),
   /** Null leaves the grounds to the planner. */
   place: placeSchema.nullable(),
-  /** Null is the next first light. */
+  /** Null means the next first light. */
   departure: instantSchema.nullable(),
-  /** From the harbor entrance, where no place is named. Null is each species' usual run. */
+  /**
+   * The distance from the harbor entrance, where no place is named. Null means each species' usual
+   * run.
+   */
   range: rangeSchema.nullable(),
   mayCrossBorder: z.boolean(),
 });
@@ -45,14 +48,14 @@ export function openRequest(portId: string, speciesIds: SpeciesId[]): TripReques
   return { speciesIds, portId, place: null, departure: null, range: null, mayCrossBorder: false };
 }
 
-/** For an id that a schema has checked. */
+/** The port with an id that a schema has checked. Throws for any other. */
 export function knownPort(id: string): Port {
   const port = portById(id);
   if (!port) throw new Error(`The port ${id} is not on the chart.`);
   return port;
 }
 
-/** From another port, the range no longer applies, nor does a place that is out of reach. */
+/** Changes a request's port, and drops its range and any place that is then out of reach. */
 export function withPort(request: TripRequest, portId: string): TripRequest {
   if (portId === request.portId) return request;
   const { place } = request;

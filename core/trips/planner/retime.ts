@@ -18,7 +18,10 @@ export function lastCheckedAt({ checkedAt, createdAt }: Trip): number {
   return checkedAt ?? createdAt;
 }
 
-/** Whether a trip's stored times need no re-timing. No boat means the one that it was timed for. */
+/**
+ * Whether a trip's stored times were worked out for this boat. A null boat means the one that it
+ * was timed for.
+ */
 export function isTimedFor({ timingInputs, fuelL }: Trip, boat: Boat | null): boolean {
   if (!timingInputs) return boat === null && fuelL !== null;
   return boat === null || isSameBoat(boat, timingInputs.boat);
@@ -39,7 +42,7 @@ export function retimeTrip(trip: Trip, boat: Boat | null, units: Units): Trip {
     : { ...plan, cautions: [...cautions, TIMED_WITHOUT_FORECAST] };
 }
 
-/** The same stops, route and departure, with an outing's times and fuel. */
+/** The trip with an outing's times and fuel. Its stops, route and departure stay. */
 export function applyTimetable(trip: Trip, outing: Outing, held?: Limit): Trip {
   const { arrivals, runOut, ...times } = timetableFor(outing, trip.departure, held);
   // A forecast fetched after the boat left no longer covers the run out.

@@ -6,20 +6,26 @@ import type { ForecastHour } from "../../records/trip";
 import { HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
 import { flatDistanceNm, pointsAlong } from "../routing";
 
-/** Finer than the wind and wave grids. */
+/** The distance between samples along a route, which is finer than the wind and wave grids. */
 const SAMPLE_EVERY_NM = 6;
-/** A step more than a wave cell: the one at the shore often counts as land, and the next speaks for it. */
+/**
+ * How far away a forecast may be read for a point that has none. It is more than a wave cell,
+ * because the one at the shore often counts as land.
+ */
 const FORECAST_REACH_NM = 16;
 
 interface RouteHour extends Weather {
-  /** A stretch of the route lacks the wind or the waves that the rest has. */
+  /** Whether a stretch of the route lacks the wind or the waves that the rest has. */
   isPartial: boolean;
 }
 
 /** The forecast for each whole hour that a span touches or lies between. */
 export type RouteWeather<Hour = RouteHour> = (span: Span) => Hour[];
 
-/** Each hour has the strongest wind and the highest sea anywhere on the route. */
+/**
+ * The forecast along a route. Each hour has the strongest wind and the highest sea anywhere on the
+ * route.
+ */
 export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
   const byHour = new Map<number, RouteHour>();
@@ -56,7 +62,7 @@ function shareOfLimits({ windSpeed, waveHeight }: ForecastHour, handling: Handli
   return Math.max((windSpeed ?? 0) / handling.windLimitKt, (waveHeight ?? 0) / handling.seaLimitM);
 }
 
-/** Among the whole hours nearest to some moment of a run. */
+/** The roughest hour of a run, measured against the boat's limits. */
 export function worstHour(
   weather: RouteWeather<ForecastHour>,
   run: Span,

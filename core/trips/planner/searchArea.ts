@@ -4,7 +4,7 @@ import { SPECIES, type SpeciesId } from "../../species";
 import { offsetBy } from "../routing";
 import { MAX_RUN_NM, type RangeLimit, type TripRequest } from "./request";
 
-/** How far a private boat commonly runs for each. Model-labelled. */
+/** How far a private boat commonly runs for each species. Model-labelled. */
 const USUAL_RUN_NM: Record<SpeciesId, number> = {
   albacore: 60,
   coho: 25,
@@ -17,7 +17,10 @@ const USUAL_RUN_NM: Record<SpeciesId, number> = {
   yellowtail: 40,
   dorado: 60,
 };
-/** A troller covers more of a named ground than a boat that drifts. */
+/**
+ * The radius searched around a named place. A troller covers more of a named ground than a boat
+ * that drifts.
+ */
 const AROUND_PLACE_NM = { troll: 8, drift: 4 };
 const STEPS_TO_EDGE = 30;
 const LONGEST_STEP_NM = 2;

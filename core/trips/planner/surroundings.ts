@@ -9,7 +9,10 @@ import { pointsAround } from "./searchArea";
 const NEAR_BREAK_KM = 4;
 const EDGE_RADIUS_NM = 2.5;
 const RELIEF_RADIUS_NM = 0.5;
-/** Chlorophyll that doubles within five miles shows as a change of color. */
+/**
+ * The ratio of chlorophyll that counts as a color edge. Chlorophyll that doubles within five miles
+ * shows as a change of color.
+ */
 const COLOR_EDGE_RATIO = 2;
 
 export interface Water {
@@ -17,7 +20,7 @@ export interface Water {
   surface: SurfaceField;
 }
 
-/** One place at one time, as a home for one species. */
+/** One place at one time, to be judged for one species. */
 export interface Site {
   water: Water;
   species: Species;

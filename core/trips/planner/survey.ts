@@ -10,16 +10,16 @@ import { reliefAt, sideOfBreak, type Site, type Water, waterValueAt } from "./su
 
 const MIN_STOP_SCORE = 50;
 const MIN_DEPTH_FIT = 0.5;
-/** Room to drift, off the shore, a closed area or a border. */
+/** The room to drift that a stop needs from the shore, a closed area or a border. */
 const CLEARANCE_NM = 0.4;
 const RELIEF = { points: 8, fullAtM: 25 };
-/** Tunas and their like keep to the warm side of a break. Salmon do not. */
+/** The bonus for the warm side of a break. Tunas and their like keep to it, and salmon do not. */
 const WARM_SIDE = { points: 4, forBandsFromC: 14 };
 
 export interface Spot {
   point: LatLon;
   species: Species;
-  /** Its score, plus what else speaks for it. Only for ranking. */
+  /** The spot's score plus bonuses, used only for ranking. */
   merit: number;
 }
 
@@ -40,7 +40,10 @@ export function judgeWater(site: Site, solunarPhase: SolunarPhase): number | "un
   return isRuledOut && score !== null ? "poor" : "unknown";
 }
 
-/** Leaves the solunar bonus out, because it favors an hour and not a place. */
+/**
+ * Scores the spots of a search area. It leaves the solunar bonus out, because that favors an hour
+ * and not a place.
+ */
 export function surveyWater(
   water: Water,
   species: Species,
@@ -60,13 +63,19 @@ export function surveyWater(
   return survey;
 }
 
-/** A warm inlet can score fairly for tuna, but nobody should be sent there unasked. */
+/**
+ * Whether the depth rules a site out for its species. A warm inlet can score fairly for tuna, but
+ * nobody should be sent there unasked.
+ */
 function isWrongDepth(site: Site): boolean {
   const depthM = site.species.seabedDepthM ? waterValueAt(site, "depth") : null;
   return depthM !== null && FITS.depth(site.species, depthM) < MIN_DEPTH_FIT;
 }
 
-/** FishScore cannot tell a ledge from flat mud, nor one side of a break from the other. */
+/**
+ * The bonus points for structure or the warm side of a break. FishScore cannot tell a ledge from
+ * flat mud, nor one side of a break from the other.
+ */
 function edge(site: Site): number {
   const { habitat, prefTempMinC } = site.species;
   if (habitat === "seabed") return RELIEF.points * ramp(reliefAt(site).spreadM, 0, RELIEF.fullAtM);
@@ -74,7 +83,10 @@ function edge(site: Site): number {
   return isOnItsSide ? WARM_SIDE.points : 0;
 }
 
-/** Fish that may not be taken in an area may not be aboard while fishing there, so every species counts. */
+/**
+ * Whether a stop is allowed at a point. Fish that may not be taken in an area may not be on board
+ * while fishing there, so every species of the trip counts.
+ */
 export function mayStopAt(point: LatLon, request: TripRequest, port: Port): boolean {
   const { speciesIds, place, mayCrossBorder } = request;
   const countries = [port.country, place && countryAt(place)];

@@ -8,7 +8,7 @@ import { harborLeg, runningMs } from "./harbor";
 import { type RouteWeather, worstHour } from "./routeWeather";
 import { dockRunMs, findTurnForHome, type Limit } from "./turnForHome";
 
-/** All that the day's times depend on, but for the hour of leaving. */
+/** Everything that a trip's times depend on, except the departure. */
 export interface Outing extends Omit<TimingInputs, "hours"> {
   port: Port;
   weather: RouteWeather<ForecastHour>;

@@ -16,7 +16,10 @@ export interface TimedPlan {
   units: Units;
 }
 
-// A stored caution is known only by its words, so these are the words that each lead ends with.
+/**
+ * The words that each timing caution's lead ends with. A stored caution has no id, so these
+ * identify it.
+ */
 const LEADS = {
   length: "Bar restrictions go by length.",
   limits: "The forecast passes your boat’s limits",
@@ -53,7 +56,10 @@ export function replaceTimingCautions(cautions: readonly Caution[], timed: Timed
   ];
 }
 
-/** The Coast Guard words its restrictions freely, and in feet, so the skipper does the comparing. */
+/**
+ * Tells the skipper to compare the boat's length with a bar restriction. The Coast Guard words
+ * those freely, so code cannot.
+ */
 export function boatLengthCautions(
   official: readonly Caution[],
   { outing: { boat } }: TimedPlan,

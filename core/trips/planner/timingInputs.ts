@@ -28,7 +28,10 @@ export function readOuting(plan: TripPlan, port: Port): Outing {
   };
 }
 
-/** What a plan without stored inputs still tells: its distances, and the worst hour of each run. */
+/**
+ * Recovers timing inputs for a plan that stores none, from its distances and the worst hour of each
+ * run.
+ */
 function inferTimingInputs(plan: TripPlan): TimingInputs {
   const { stops, runOut, runHome } = plan;
   const [outNm, ...hopsNm] = measureStagesNm(plan);
@@ -43,7 +46,9 @@ function inferTimingInputs(plan: TripPlan): TimingInputs {
   };
 }
 
-/** Along the route to each stop, from the stop before it or from the harbor entrance. */
+/**
+ * The distance along the route to each stop, from the stop before it or from the harbor entrance.
+ */
 function measureStagesNm({ route, stops }: TripPlan): number[] {
   const stages = [0];
   route.forEach((point, index) => {

@@ -5,7 +5,7 @@ import type { StopChoice } from "./pickStops";
 
 export interface Tour {
   stops: StopChoice[];
-  /** From each stop to the next. */
+  /** The passages from each stop to the next. */
   hops: Passage[];
 }
 
@@ -26,7 +26,7 @@ export function shortestTour(picks: readonly StopChoice[], route: Router): Tour 
     .reduce((best, tour) => (lengthNm(tour) < lengthNm(best) ? tour : best));
 }
 
-/** From the harbor entrance through every stop and back. */
+/** A tour's route, from the harbor entrance through every stop and back. */
 export function routeOf(tour: Tour): LatLon[] {
   return passagesOf(tour).flatMap(({ points }, index) => points.slice(index === 0 ? 0 : 1));
 }
@@ -40,7 +40,7 @@ function reversed({ points, distanceNm }: Passage): Passage {
   return { points: [...points].reverse(), distanceNm };
 }
 
-/** At worst, the way between two stops is back past the harbor entrance. */
+/** The passage between two stops. At worst, it goes back past the harbor entrance. */
 function passageBetween(from: StopChoice, to: StopChoice, route: Router): Passage {
   const distanceNm = from.approach.distanceNm + to.approach.distanceNm;
   const points = [...reversed(from.approach).points, ...to.approach.points.slice(1)];

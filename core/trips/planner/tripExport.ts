@@ -10,7 +10,7 @@ import { formatTripTime, tripTitle } from "./wording";
 export const NOT_FOR_NAVIGATION = "Not for navigation";
 const OVERDUE_AFTER_MS = 2 * HOUR_MS;
 
-/** The stops as waypoints, and the route through them. */
+/** A trip as GPX: the stops as waypoints, and the route through them. */
 export function tripGpx(plan: TripPlan): string {
   const waypoints = plan.stops.map(({ lat, lon, label, reason }, index) => ({
     lat,
@@ -27,7 +27,7 @@ export function tripGpx(plan: TripPlan): string {
   });
 }
 
-/** For someone ashore, who raises the alarm if the boat is overdue. */
+/** The float plan: a text for someone ashore, who raises the alarm if the boat is overdue. */
 export function floatPlan(plan: TripPlan, boat: Boat | null, units: Units): string {
   const port = knownPort(plan.originPortId);
   const zone = port.timeZone;

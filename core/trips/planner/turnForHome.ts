@@ -20,7 +20,7 @@ export interface WayHome {
   weather: RouteWeather<ForecastHour>;
   /** When the boat leaves the dock. */
   departure: number;
-  /** From the point to the harbor entrance. */
+  /** The distance from the point to the harbor entrance. */
   distanceNm: number;
   /** Limits that only the caller knows, such as fuel. */
   otherLimits: readonly Limit[];
@@ -68,7 +68,9 @@ function findFirstLimit({ port, handling, weather, departure, otherLimits }: Way
   return limits.reduce((first, next) => (next.limitTime < first.limitTime ? next : first));
 }
 
-/** The start of the ebb that the boat would meet on its way in or, with none, the limit as it is. */
+/**
+ * Moves a limit up to the start of the ebb that the boat would meet on its way in, if there is one.
+ */
 function moveBeforeEbb(limit: Limit, way: WayHome): Limit {
   const { port, tides, handling } = way;
   const end = limit.limitTime;

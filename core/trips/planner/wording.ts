@@ -6,24 +6,24 @@ import { formatClock, formatDayAndClock, localDay, MINUTE_MS } from "../../time"
 import { SHORT_DAY_MS } from "./departures";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
 
-/** "a, b and c" */
+/** Joins items as "a, b and c". */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
   if (items.length < 2) return items.join("");
   return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
 }
 
-/** "Halibut and lingcod" */
+/** Names species, as in "Halibut and lingcod". */
 export function speciesList(ids: readonly SpeciesId[], conjunction: "and" | "or" = "and"): string {
   const names = ids.map((id, index) => (index ? SPECIES[id].name.toLowerCase() : SPECIES[id].name));
   return listOf(names, conjunction);
 }
 
-/** "Albacore from Westport" */
+/** A trip's title, such as "Albacore from Westport". */
 export function tripTitle({ speciesIds, originPortId }: TripPlan): string {
   return `${speciesList(speciesIds)} from ${knownPort(originPortId).name}`;
 }
 
-/** "2:10", in hours and minutes. */
+/** Formats a duration in hours and minutes, as "2:10". */
 export function formatHours(ms: number): string {
   const minutes = Math.round(ms / MINUTE_MS);
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
@@ -46,7 +46,7 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
   fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
 };
 
-/** "the sun sets at 20:14" */
+/** Why the boat must turn, such as "the sun sets at 20:14". */
 function describeLimit(plan: TripPlan): string {
   const { limit, limitTime } = plan.turnForHome;
   return LIMITS[limit](formatTripTime(plan, limitTime));
@@ -60,7 +60,7 @@ export function isTurnLead(lead: string): boolean {
   return lead.startsWith(TURN_BY) || lead === NO_TIME_TO_FISH;
 }
 
-/** When to turn and which limit binds. The text reads on from the lead. */
+/** Describes when to turn for home and why, as a caution's lead and text. */
 export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   const { turnForHome, fishingMs, betterDeparture, status = "proposed" } = plan;
   const limit = describeLimit(plan);
@@ -96,7 +96,7 @@ function describeMove(before: TripPlan, after: TripPlan): string[] {
   return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
 }
 
-/** "wind 14 kt gusting 19, seas 5 ft at 9 s" */
+/** Describes an hour as "wind 14 kt gusting 19, seas 5 ft at 9 s". */
 export function describeWeather(hour: Run["worstHour"], units: Units): string {
   if (!hour) return "data unavailable";
   const { windSpeed, gust, waveHeight, wavePeriod } = hour;
@@ -111,13 +111,13 @@ export function placeName(place: NamedPlace): string {
   return place.name ?? formatPosition(place);
 }
 
-/** "within 30 nm" or "50 to 75 nm out" */
+/** Describes a range as "within 30 nm" or "50 to 75 nm out". */
 export function describeRange({ fromNm, toNm }: RangeLimit): string {
   const [from, to] = [fromNm, toNm].map(Math.round);
   return from > 0 ? `${from} to ${to} nm out` : `within ${to} nm`;
 }
 
-/** "Halibut from Newport at Chicken Ranch, Sat 05:00" */
+/** Describes a request as "Halibut from Newport at Chicken Ranch, Sat 05:00". */
 export function describeRequest({ speciesIds, portId, place, range, departure }: TripRequest) {
   const port = knownPort(portId);
   const reach = range ? ` ${describeRange(range)}` : "";

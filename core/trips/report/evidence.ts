@@ -27,7 +27,7 @@ const WATER_FIELDS: FieldId[] = [
   "salinity",
   "depth",
 ];
-/** The seabed is read around each stop too. */
+/** The margin of data around a trip, because the seabed is read around each stop too. */
 const MARGIN_NM = 1;
 
 /** Everything that a report depends on. */
@@ -44,7 +44,9 @@ export interface ReportContext {
 }
 
 export interface Evidence extends Omit<ReportContext, "ocean"> {
-  /** Checked against this data and boat, so that every figure comes from one timetable. */
+  /**
+   * The trip, checked again for this data and boat so that every figure comes from one timetable.
+   */
   trip: Trip;
   port: Port;
   sampler: Sampler;
@@ -53,7 +55,7 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
   samples: readonly GridSample[];
 }
 
-/** Loads the ocean along the trip. A summary cannot reach a premium layer at all. */
+/** Loads the ocean along the trip. For a free summary, no premium layer can be read at all. */
 export async function collectEvidence({ ocean, ...context }: ReportContext): Promise<Evidence> {
   const { trip, full, now, surface } = context;
   const scored = trip.speciesIds.flatMap((id) => scoringFields(SPECIES[id], surface));

@@ -35,7 +35,7 @@ const FINDERS: Record<SectionId, ((evidence: Evidence) => Finding[])[]> = {
 export interface SheetSection {
   id: SectionId;
   facts: Fact[];
-  /** Code states these two around the model's text. */
+  /** Code prints the cautions and the gaps around the model's text. */
   cautions: Caution[];
   missing: string[];
 }
@@ -45,7 +45,7 @@ export interface FactSheet extends Pick<
   Report,
   "keyCautions" | "fuelL" | "highlights" | "origins"
 > {
-  /** A summary has only Conditions. */
+  /** The report's sections. A free summary has only Conditions. */
   sections: SheetSection[];
 }
 
@@ -62,12 +62,15 @@ export async function buildFactSheet(context: ReportContext): Promise<FactSheet>
   };
 }
 
-/** The model is not asked for a section that has no facts, since it could only make them up. */
+/**
+ * The sections that the model writes. One with no facts is left out, since the model could only
+ * make them up.
+ */
 export function sectionsToDraft({ sections }: FactSheet): SheetSection[] {
   return sections.filter(({ facts }) => facts.length > 0);
 }
 
-/** Any section may cite any fact. */
+/** Every fact on the sheet, by name. Any section may cite any of them. */
 export function factsByName({ sections }: FactSheet): Map<string, Fact> {
   return new Map(sections.flatMap(({ facts }) => facts).map((fact) => [fact.name, fact]));
 }

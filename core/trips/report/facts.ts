@@ -6,13 +6,13 @@ export interface Fact {
   name: string;
   /** Tells the model what the value is. */
   meaning: string;
-  /** Every figure in it has its unit, so that it cannot pass for another kind. */
+  /** The fact as text. Every figure has its unit, so that it cannot pass for another kind. */
   value: string;
   /** What code writes in place of the placeholder. */
   markdown: string;
 }
 
-/** Names something that the report would have told of, had there been data. */
+/** Something that the report would have covered, had there been data. */
 interface Gap {
   missing: string;
 }
@@ -24,7 +24,10 @@ const statedAs =
   (name: string, meaning: string, value: string | null | undefined): Finding[] =>
     value ? [{ name, meaning, value, markdown: toMarkdown(value) }] : [];
 
-// With no value there is no fact, and so no placeholder that the model could use.
+/**
+ * States a fact with its figures in bold. With no value there is no fact, and so no placeholder
+ * that the model could use.
+ */
 export const figures = statedAs(withBoldFigures);
 export const words = statedAs(literal);
 export const title = statedAs(bold);
@@ -47,7 +50,9 @@ export function amount(quantity: Quantity, value: number | null | undefined, uni
   return typeof value === "number" ? unbroken(formatMeasure(quantity, value, units)) : null;
 }
 
-/** "58.1–63.8 °F", or one figure where both ends read the same. */
+/**
+ * Formats the range of some values: "58.1–63.8 °F", or one figure where both ends read the same.
+ */
 export function spread(quantity: Quantity, values: readonly (number | null)[], units: Units) {
   const known = values.filter((value) => value !== null);
   if (known.length === 0) return null;

@@ -5,7 +5,10 @@ import { describeTurn, isTripOpen, isTurnLead } from "../planner";
 /** The wind and wave models run this often. */
 const FORECAST_CYCLE_MS = 6 * HOUR_MS;
 
-/** Only for a charted trip whose day is not over: today's water says nothing of a past one. */
+/**
+ * Whether a report can be written: only for a charted trip whose day is not over, since today's
+ * water says nothing of a past one.
+ */
 export function canReportOn(trip: Trip, now: number): boolean {
   return isTripOpen(trip, now);
 }

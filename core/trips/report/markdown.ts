@@ -15,7 +15,10 @@ export function bold(text: string): string {
   return `**${literal(text)}**`;
 }
 
-/** Only the leading figure of each clause, as in "**7.1 ft** at 01:25 and **9.1 ft** at 12:08". */
+/**
+ * Markdown that makes bold only the leading figure of each clause, as in "**7.1 ft** at 01:25 and
+ * **9.1 ft** at 12:08".
+ */
 export function withBoldFigures(text: string): string {
   return literal(text)
     .split(/(, | and )/)

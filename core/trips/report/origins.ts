@@ -4,7 +4,7 @@ import type { GridSample } from "../../ocean/sampling";
 import type { DataOrigin } from "../../records";
 import type { Evidence } from "./evidence";
 
-/** Where each kind of data came from, and when. Ask once the facts have been read. */
+/** Where each kind of data came from, and when. Call it after the facts have been read. */
 export function originsOf({ samples, tides, marineReport }: Evidence): DataOrigin[] {
   const { alerts, zones, bar, buoys } = marineReport;
   return oldestOfEach([
@@ -25,7 +25,10 @@ function sampleOrigin({ layerId, source, sourceTime }: GridSample): DataOrigin[]
   return [{ subject: subjectOf(layerId), source, time }];
 }
 
-// A subsurface layer's own name has its depth in meters, which may not be the user's unit.
+/**
+ * A layer's name in the list of sources. A subsurface layer's own name has its depth in meters,
+ * which may not be the user's unit.
+ */
 function subjectOf(layerId: LayerId): string {
   const { name, group, kind } = LAYERS[layerId];
   return group === "Temperature" && kind === "forecast" ? "Subsurface temperature" : name;

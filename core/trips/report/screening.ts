@@ -19,7 +19,10 @@ const CARDINAL =
   "(?:thir|four|fif|six|seven|eigh|nine)?teen|(?:twen|thir|fou?r|fif|six|seven|eigh|nine)t(?:y|ie)|" +
   "hundred|thousand|[mb]illion|dozen)";
 
-// "First" and "second" stay, for first light and the order of things.
+/**
+ * Numbers written as words. "First" and "second" are allowed, for first light and the order of
+ * things.
+ */
 const NUMBER_WORDS = anyOf(String.raw`
   ${CARDINAL}{1,4}(?:e?s|ths?|ish|fold)? (?:third|fifth|eighth|ninth|twelfth|quarter)s?
   half halve[sd]? twice thrice (?:doubl|tripl|quadrupl)(?:e[sd]?|ing) couple pair digits?
@@ -40,7 +43,7 @@ const ASSURANCES = anyOf(String.raw`
   (?:no|not|nothing|never|without|little|low|minimal|free\s+of|\w+n['’]t)(?:[\s-]+\w+){0,3}?[\s-]+(?:risk|danger|hazard|worr|concern|problem|threat|trouble|warning|advisor|alert|restrict|closed|closure)\w*
 `);
 
-/** Each applies to the model's own words, with the placeholders taken out. */
+/** The patterns that a draft must not match, once its placeholders are taken out. */
 const RULES: [fault: string, pattern: RegExp][] = [
   // Allowing only these shuts out every script's digits, fractions, look-alike letters and markup.
   ["has a figure or symbol of its own", /[^A-Za-z \n.,;:!?'‘’"“”()/–—-]+/g],
@@ -52,7 +55,10 @@ const RULES: [fault: string, pattern: RegExp][] = [
   ["has a web address", /:\/\/|\bwww\./gi],
 ];
 
-/** A sign, a letter or another value right against a value would make a new figure of it. */
+/**
+ * Matches a placeholder with a sign, a letter or another value right against it, which would make a
+ * new figure of it.
+ */
 const ALTERED_PLACEHOLDER = /(?:[^\s("“—]|\b(?:minus|negative)\s)\{\w+\}|\{\w+\}\w/gi;
 
 /** Why a draft cannot be used, in words that the model can act on. Empty if it can. */

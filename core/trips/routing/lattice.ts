@@ -7,21 +7,25 @@ const LAT_STEP = 1 / 480;
 const LON_STEP = 1 / 320;
 const COLUMNS = 360 / LON_STEP;
 const STRIDES = [16, 4, 1];
-/** Testing a node's strides against the shoreline is most of a search's cost. Olympia to Hein Bank takes 5,300. */
+/**
+ * The limit on a lattice's nodes. Testing a node's strides against the shoreline is most of a
+ * search's cost. Olympia to Hein Bank takes 5,300.
+ */
 const MAX_NODES = 6000;
 const HEADINGS = [-1, 0, 1]
   .flatMap((north) => [-1, 0, 1].map((east) => ({ north, east })))
   .filter(({ north, east }) => north || east);
 
 /**
- * A graph over the water that unfolds as it is searched. From any point it takes the longest clear
- * stride on each heading, so open water costs few nodes and a narrow channel still gets its own.
+ * Creates a graph over the water that grows as it is searched. From any point it takes the longest
+ * clear stride on each heading, so open water costs few nodes and a narrow channel still gets its
+ * own.
  */
 export function createLattice() {
   const nodes = new Map<number, LatLon | null>();
   const links = new Map<LatLon, LatLon[]>();
 
-  /** Null on land. */
+  /** The node at a row and column, or null on land. */
   function nodeAt(row: number, col: number): LatLon | null {
     const key = row * COLUMNS + col;
     if (!nodes.has(key)) {
@@ -44,7 +48,10 @@ export function createLattice() {
 
   const isFull = () => links.size >= MAX_NODES;
 
-  /** A node is always the same object, so it can key a map. A full lattice unfolds no farther. */
+  /**
+   * The nodes one stride away. A node is always the same object, so it can key a map. A full
+   * lattice grows no further.
+   */
   function neighborsOf(point: LatLon): LatLon[] {
     if (!links.has(point) && !isFull())
       links.set(

@@ -6,7 +6,7 @@ const NM_PER_DEGREE = 60;
 
 const nmPerDegreeEast = (lat: number) => NM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 
-/** In nautical miles. */
+/** How far east and north one point is from another, in nautical miles. */
 export function offsetBetween(from: LatLon, to: LatLon) {
   return {
     east: (to.lon - from.lon) * nmPerDegreeEast((from.lat + to.lat) / 2),

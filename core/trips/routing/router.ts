@@ -18,14 +18,20 @@ export interface Router {
   isExhausted(): boolean;
 }
 
-/** Eight headings make a path up to this much longer than it is once straightened. */
+/** How much longer a path on eight headings can be than the same path straightened. */
 const ZIGZAG = 1.08;
-/** Leaning toward the goal spares most of the search, and straightening wins back what it costs. */
+/**
+ * The weight of the distance to the goal in the search. Above 1 it spares most of the work, and
+ * straightening wins back what it costs.
+ */
 const HASTE = 1.8;
-/** Charged for each stride, so that a mile of open water beats a shortcut among the rocks. */
+/** A penalty for each stride, so that a mile of open water beats a shortcut among the rocks. */
 const STRIDE_COST_NM = 0.8;
 const LAST_LEG_NM = 3;
-/** Over all of a router's searches. With the lattice's own limit, this bounds a plan's processor time. */
+/**
+ * The limit on steps over all of a router's searches. With the lattice's own limit, this bounds a
+ * plan's processor time.
+ */
 const MAX_STEPS = 200_000;
 
 interface Step {
@@ -36,7 +42,10 @@ interface Step {
   toGoNm: number;
 }
 
-/** A router remembers the water that it has searched, so use one for all of a plan's legs. */
+/**
+ * Creates a router. It remembers the water that it has searched, so use one for all of a plan's
+ * legs.
+ */
 export function createRouter(): Router {
   const { neighborsOf, isFull } = createLattice();
   let stepsLeft = MAX_STEPS;

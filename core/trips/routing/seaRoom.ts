@@ -2,10 +2,13 @@ import { crossesLand } from "../../chart";
 import type { LatLon } from "../../geo";
 import { offsetBetween, offsetBy } from "./plane";
 
-/** The shoreline is off by a few hundred meters in places. */
+/**
+ * The clearance that a long leg keeps from land. The shoreline is off by a few hundred meters in
+ * places.
+ */
 const FULL_BERTH_NM = 0.25;
 const BERTH_PER_NM = 1 / 8;
-/** A leg this short is threading a channel, where there is no berth to give. */
+/** The length up to which a leg needs no clearance, because it is threading a channel. */
 const CHANNEL_LEG_NM = 0.3;
 
 /** Whether a leg stays on water, with a berth on both sides that grows with its length. */

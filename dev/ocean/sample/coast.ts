@@ -16,7 +16,7 @@ const CORNERS = REGIONS.flatMap(({ bounds: { south, west, north, east } }) => [
 export const WORLD_BOUNDS = boundsAround(CORNERS);
 const WORLD = geometryOver(WORLD_BOUNDS, SATELLITE_STEP);
 
-/** Land narrower than twice this drives no upwelling. */
+/** How far inland counts as mainland. Land narrower than twice this drives no upwelling. */
 const INLAND_KM = 9;
 const CONTOURS_END_LAT = 35;
 
@@ -67,7 +67,10 @@ function drawLine(grid: Grid, from: LatLon, to: LatLon, value: number): void {
   }
 }
 
-/** Solves a grid of half the size first, then lets each gap settle to the mean of its neighbors. */
+/**
+ * Fills gaps smoothly: it solves a grid of half the size first, then lets each gap settle to the
+ * mean of its neighbors.
+ */
 function fillGaps(values: Float32Array, rows: number, cols: number): void {
   const gaps: number[] = [];
   const [halfRows, halfCols] = [Math.ceil(rows / 2), Math.ceil(cols / 2)];

@@ -5,7 +5,7 @@ import { offshoreKm, WORLD_BOUNDS } from "./coast";
 import { bell, edge, interpolate, KM_PER_LAT, KM_PER_LON, kmBetween, noise } from "./shapes";
 
 const KM_PER_NM = 1.852;
-/** It draws blue water in toward the canyons off the Columbia. */
+/** An eddy that draws blue water in toward the canyons off the Columbia. */
 export const WARM_EDDY: LatLon = { lat: 46.2, lon: -125.3 };
 
 const [eddies, swirls] = [noise(2, 85), noise(3, 30)];
@@ -30,7 +30,7 @@ const flow = once(() => {
   return { east: slope(-0.05, 0), north: slope(0, 0.05) };
 });
 
-/** In knots, toward east and toward north. */
+/** The eddies' current in knots, toward east and toward north. */
 export function steadyCurrent(point: LatLon): [east: number, north: number] {
   return [interpolate(flow().east, point), interpolate(flow().north, point)];
 }

@@ -22,7 +22,10 @@ const chlorophyll: Field = (point, hours) => waterAt("chlorophyll", point, hours
 const attenuation: Field = (point, hours) => 0.02 + 0.08 * chlorophyll(point, hours) ** 0.67;
 const wavelength: Field = (point, hours) => 492 + 42 * Math.log10(chlorophyll(point, hours));
 
-/** A summer ocean whose times count from a start, and which is the same whenever that is. */
+/**
+ * The feeds of a sample summer ocean. Its times count from a start, and it looks the same whenever
+ * that is.
+ */
 export function sampleFeeds(start: number): Feed[] {
   const hoursAgo = (ages: number[]) => () => ages.map((age) => start - age * HOUR_MS);
 

@@ -13,7 +13,7 @@ export function noise(seed: number, acrossKm: number): (point: LatLon) => number
   return ({ lat, lon }) => at((lon * KM_PER_LON) / acrossKm / 2, (lat * KM_PER_LAT) / acrossKm / 2);
 }
 
-/** 1 at no distance, and about a third at the radius. */
+/** A bell curve: 1 at no distance, and about a third at the radius. */
 export function bell(distance: number, radius: number): number {
   const share = distance / radius;
   return Math.abs(share) > 3 ? 0 : Math.exp(-share * share);

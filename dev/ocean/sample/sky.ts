@@ -65,7 +65,7 @@ function reflectivity(storms: ReturnType<typeof stormsAt>, point: LatLon): numbe
   return dbz;
 }
 
-/** Strikes fall where the radar shows heavy rain. */
+/** The lightning of a span. Strikes fall where the radar shows heavy rain. */
 export function strikesIn(span: Span, start: number): Strike[] {
   const strikes = [];
   const first = Math.floor((span.start - start) / STRIKE_INTERVAL_MS) + 1;

@@ -52,7 +52,10 @@ function stirredWaterAt(point: LatLon): number[] {
   ];
 }
 
-/** Below a mixed layer that upwelling thins, the water cools to that of the deep. */
+/**
+ * The temperature by depth. Below a mixed layer that upwelling thins, the water cools to that of
+ * the deep.
+ */
 export function celsiusByDepth(point: LatLon, hours: number): (meters: number) => number {
   const atSurface = waterAt("celsius", point, hours);
   const mixedLayerM = lerp(38, 26, waterAt("upwelled", point, hours));

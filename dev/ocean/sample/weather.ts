@@ -6,7 +6,10 @@ import { bell, noise } from "./shapes";
 
 const [puffs, shifts, sets] = [170, 260, 400].map((km, at) => noise(20 + at, km));
 
-/** A summer northwesterly, until a front from the west backs it into a southerly blow. */
+/**
+ * The sample weather: a summer northwesterly, until a front from the west backs it into a southerly
+ * blow.
+ */
 export function weatherAt(point: LatLon, hours: number) {
   const { lat, lon } = point;
   const drifted = { lat: lat + hours * 0.03, lon: lon - hours * 0.09 };

@@ -19,12 +19,15 @@ import pTimeout from "p-timeout";
 import { z } from "zod";
 import { type AppleServer, STORE_TIMEOUT_MS } from "./services";
 
-// Fixed here and not a setting: in its other two environments the library checks no signature.
-// App Review and TestFlight buy in the sandbox, against the production server.
+/**
+ * The Apple environments that we accept. App Review and TestFlight buy in the sandbox, against the
+ * production server. This is not a setting, because in its other two environments the library
+ * checks no signature.
+ */
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX] as const;
 const CHECKS_REVOCATION = true;
 
-/** "Production/2000000123": the environment and the original transaction's id. */
+/** A subscription's environment and original transaction id, as in "Production/2000000123". */
 const referenceSchema = z.tuple([z.enum(ENVIRONMENTS), z.string()]);
 
 interface Settings {
@@ -44,7 +47,7 @@ export function appStore(settings: Settings): AppleServer {
     verifier: new SignedDataVerifier(roots, CHECKS_REVOCATION, environment, bundleId, appId),
   }));
 
-  /** Null unless Apple signed it for this app. */
+  /** Verifies and decodes a payload. Null unless Apple signed it for this app. */
   async function decode<Payload>(read: (verifier: SignedDataVerifier) => Promise<Payload>) {
     for (const environment of ENVIRONMENTS) {
       const payload = await read(sides[environment].verifier).catch(nullIfRejected);
@@ -115,7 +118,10 @@ function toSubscription(
   };
 }
 
-// A revocation check that got no answer says nothing about the signature.
+/**
+ * Turns a rejected signature into null. Other errors are thrown again: a revocation check that got
+ * no answer says nothing about the signature.
+ */
 function nullIfRejected(error: unknown): null {
   const isRejected =
     error instanceof VerificationException &&

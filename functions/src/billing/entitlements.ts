@@ -11,7 +11,7 @@ export async function readEntitlement(db: Firestore, uid: string): Promise<Entit
   return stored.exists ? entitlementSchema.parse(stored.data()) : null;
 }
 
-/** True during a trial too. */
+/** Whether an account has Pro, paid or on trial. */
 export async function hasPro({ db, clock }: Platform, uid: string | null): Promise<boolean> {
   return uid !== null && tierAt(await readEntitlement(db, uid), clock.now()) !== "free";
 }

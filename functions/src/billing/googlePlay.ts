@@ -5,14 +5,19 @@ import { androidpublisher, type androidpublisher_v3, auth } from "@googleapis/an
 import { z } from "zod";
 import { STORE_TIMEOUT_MS, type StoreServer } from "./services";
 
-/** A canceled subscription runs to the end of its period. One on hold or paused does not. */
+/**
+ * The states that give Pro. A canceled subscription runs to the end of its period; one on hold or
+ * paused does not.
+ */
 const STATES_WITH_ACCESS = [
   "SUBSCRIPTION_STATE_ACTIVE",
   "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
   "SUBSCRIPTION_STATE_CANCELED",
 ];
 
-/** A token that is malformed, another app's, or more than 60 days past its end. */
+/**
+ * Google's error for a token that is malformed, another app's, or more than 60 days past its end.
+ */
 const unknownTokenSchema = z.object({ status: z.literal([400, 404, 410]) });
 
 const tokenHolderSchema = z.object({ purchaseToken: z.string() }).optional();
@@ -28,7 +33,7 @@ interface Settings {
   pushAudience: string;
 }
 
-/** Calls Google as the function's own service account. */
+/** Creates Google API clients that sign in as the function's own service account. */
 export function ownGoogleClients() {
   const scopes = ["https://www.googleapis.com/auth/androidpublisher"];
   return {

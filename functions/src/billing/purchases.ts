@@ -25,7 +25,10 @@ export async function listSubscriptions(db: Firestore, uid: string) {
   return toEntries(await subscriptionsQuery(db, uid).get());
 }
 
-// A reference may hold a slash, or be too long for an id.
+/**
+ * A purchase's document id. It is derived from the reference, which may itself hold a slash or be
+ * too long for an id.
+ */
 function idOf({ seller, reference }: Pick<Statement, "seller" | "reference">): string {
   return `${seller}-${createHash("sha256").update(reference).digest("hex")}`;
 }
@@ -69,7 +72,10 @@ export async function saveStatement(
   });
 }
 
-/** A transaction reads before it writes, so this reads an account and returns the write. */
+/**
+ * Reads an account's purchases and returns the function that writes them back, because a
+ * transaction must do all its reads first.
+ */
 async function openAccount(db: Firestore, transaction: Transaction, userId: string, id: string) {
   const doc = entitlementDoc(db, userId);
   const earlier = await transaction.get(doc);
@@ -84,7 +90,10 @@ async function openAccount(db: Firestore, transaction: Transaction, userId: stri
 
 const buyers = (db: Firestore) => db.collection("buyers");
 
-/** What sellers know an account by. Apple takes only a UUID, and no seller needs the uid. */
+/**
+ * The random id by which sellers know an account. Apple takes only a UUID, and no seller needs the
+ * uid.
+ */
 export function buyerIdOf(db: Firestore, userId: string): Promise<string> {
   return db.runTransaction(async (transaction) => {
     const known = await transaction.get(buyers(db).where("userId", "==", userId));

@@ -1,13 +1,13 @@
 import type { Subscription } from "@core/account/entitlement";
 import type { BillingPeriod } from "@core/account/plans";
 
-/** A seller's word on one subscription. */
+/** The state of one subscription, as its seller reports it. */
 export interface Statement extends Subscription {
-  /** What the seller knows it by. */
+  /** The seller's id for the subscription. */
   reference: string;
   /** The buyer id that it was bought with. One from an offer code has none. */
   buyerId: string | null;
-  /** When this was true. Of two statements, the later one stands. */
+  /** When the seller reported this. A later statement replaces an earlier one. */
   asOf: number;
   /** Bought in Apple's sandbox or by a Google Play license tester, where no money moves. */
   isSandbox?: boolean;
@@ -20,13 +20,21 @@ export interface StoreStatement extends Statement {
   acknowledge?(): Promise<unknown>;
 }
 
-/** A receipt or a notice only names a subscription. Its state always comes from `lookUp`. */
+/**
+ * An app store's server. A receipt or a notice only names a subscription. Its state always comes
+ * from `lookUp`.
+ */
 export interface StoreServer {
-  /** Null for a receipt that is not the store's, or not for this app. */
+  /** The subscription that a receipt names. Null if it is not from this store and for this app. */
   referenceInReceipt(receipt: string): Promise<string | null>;
-  /** Refuses a notice that the store did not send. Null if it concerns no subscription. */
+  /**
+   * The subscription that a notice is about, or null. Refuses a notice that the store did not send.
+   */
   referenceInNotice(payload: string, authorization?: string): Promise<string | null>;
-  /** Null if the store has no such paid or trial subscription to Pro. */
+  /**
+   * Asks the store for a subscription's state. Null if it has no such paid or trial subscription to
+   * Pro.
+   */
   lookUp(reference: string): Promise<StoreStatement | null>;
 }
 
@@ -41,7 +49,10 @@ export interface CheckoutSettings {
   webhookSecret: string;
 }
 
-/** Each is a function, so that one seller's missing setting does not stop the others. */
+/**
+ * The sellers. Each is opened on demand, so that one seller's missing setting does not stop the
+ * others.
+ */
 export interface BillingServices {
   apple(): Promise<AppleServer>;
   google(): Promise<StoreServer>;

@@ -5,7 +5,10 @@ import * as logger from "firebase-functions/logger";
 import { listSubscriptions, saveStatement } from "./purchases";
 import type { BillingServices, StoreServer, StoreStatement } from "./services";
 
-// Each check is a call to a store and a few writes. A phone that keeps failing makes 1,000 a day.
+/**
+ * An account's daily limit on purchase checks. Each check is a call to a store and a few writes. A
+ * phone that keeps failing makes 1,000 a day.
+ */
 const PURCHASE_CHECKS = { what: "purchase checks", limit: 2000 };
 const RENEWAL_CHECKS = { what: "renewal checks", limit: 300 };
 
@@ -28,7 +31,10 @@ export async function claimReceipt(
   }
 }
 
-/** Asks the store for the present state, so a repeated or late notice can do no harm. */
+/**
+ * Handles a store's webhook by asking the store for the present state, so that a repeated or late
+ * notice does no harm.
+ */
 export async function handleStoreNotice(
   platform: Platform,
   store: StoreServer,
@@ -39,7 +45,10 @@ export async function handleStoreNotice(
   if (statement) await enterFromStore(platform, store, statement);
 }
 
-/** Asks after renewals whose notice is late or lost. Past the limit, or if a store fails, what is stored stands. */
+/**
+ * Asks the stores about renewals whose notice is late or lost. Past the daily limit, or if a store
+ * fails, the stored state is kept.
+ */
 export async function checkRenewals(
   platform: Platform,
   services: BillingServices,

@@ -25,7 +25,10 @@ export interface CacheEntry<Data> {
 
 export type CacheReader = <Data>(entry: CacheEntry<Data>) => Promise<Part<Data>>;
 
-/** The data is JSON text, which spares Firestore an index entry for every height in a tide curve. */
+/**
+ * A feed's cached reply. The data is JSON text, so that Firestore does not index every height in a
+ * tide curve.
+ */
 interface Fetched {
   json: string;
   source: string;
@@ -34,7 +37,10 @@ interface Fetched {
 
 const docOf = (db: Firestore, key: string) => db.collection(CACHE_COLLECTION).doc(key);
 
-/** Reads through Firestore. All reads share one deadline, after which each answers with what is kept. */
+/**
+ * Opens a reader of feeds that caches in Firestore. Its reads share one deadline, after which each
+ * answers from the cache.
+ */
 export function openCache(platform: Platform): CacheReader {
   const deadline = performance.now() + WAIT_MS;
   return async (entry) => {
@@ -59,7 +65,10 @@ function partFrom({ json, source, fetchedAt }: Fetched, status: "current" | "sta
 
 const underWay = new WeakMap<Firestore, Map<string, Promise<Fetched | null>>>();
 
-/** Asks the feed and keeps the answer; null if it fails. Callers in one instance share a request. */
+/**
+ * Fetches an entry and caches it; null if the feed fails. Concurrent callers in one instance share
+ * a request.
+ */
 export function refresh(platform: Platform, entry: CacheEntry<unknown>): Promise<Fetched | null> {
   const requests = underWay.get(platform.db) ?? new Map<string, Promise<Fetched | null>>();
   const request =

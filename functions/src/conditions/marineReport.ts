@@ -13,11 +13,17 @@ import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
 import { type Waters, watersOf, type Whereabouts } from "./zones";
 
-/** A boat this near is in port, where the Service may know its position only as land. */
+/**
+ * Within this distance a boat counts as in port, where the Weather Service may take its position
+ * for land.
+ */
 const HARBOR_NM = 2;
 const REFRESH_MS = { alerts: 5 * MINUTE_MS, bars: 5 * MINUTE_MS, forecast: 30 * MINUTE_MS };
 
-/** A feed that fails or is slow costs only its own part, which is then stale or unavailable. */
+/**
+ * Collects the alerts, forecasts, bar report and buoys for a port. A feed that fails or is slow
+ * makes only its own part stale or unavailable.
+ */
 export async function marineReportFor(
   platform: Platform,
   { weather, bars, buoys }: ConditionsServices,
@@ -36,7 +42,7 @@ export async function marineReportFor(
   return ageReport({ ...issued, bar, buoys: observed }, platform.clock.now());
 }
 
-/** For every zone on a trip's route, with the buoy that is nearest to its far end. */
+/** The marine report for every zone on a trip's route, with the buoy nearest to its far end. */
 export function marineReportAlong(
   platform: Platform,
   services: ConditionsServices,

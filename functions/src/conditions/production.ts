@@ -5,9 +5,14 @@ import { ndbcBuoys } from "./feeds/ndbc";
 import { nwsWeather } from "./feeds/nws";
 import type { ConditionsServices } from "./services";
 
-/** Someone is waiting, so a failure moves on to the fallback and the next reader tries again. */
+/**
+ * Host options for feeds that a user waits for: no retries, so a failure goes straight to the
+ * fallback.
+ */
 const ON_DEMAND = { timeoutMs: 3000, retries: 0, retryMs: 0, pauseMs: 0 };
-/** CO-OPS answers a burst with two minutes of 403s. */
+/**
+ * Host options that space requests out, because CO-OPS answers a burst with two minutes of 403s.
+ */
 const PACED = { timeoutMs: 15_000, retries: 1, retryMs: 2000, pauseMs: 1000 };
 
 const host = (name: string, url: string, manner = ON_DEMAND) =>

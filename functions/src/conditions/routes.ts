@@ -7,7 +7,10 @@ import { marineReportFor } from "./marineReport";
 import type { ConditionsServices } from "./services";
 import { tidesFor } from "./tides";
 
-/** Ports share what is cached, but each new position costs a write and a call to the Weather Service. */
+/**
+ * A caller's daily limit on positions. Each new one costs a write and a call to the Weather
+ * Service.
+ */
 const MAX_POSITIONS_PER_DAY = 1000;
 
 export function conditionsRoutes(

@@ -5,7 +5,7 @@ import type { Span } from "@core/time";
 
 export interface TideStation {
   id: string;
-  /** A subordinate station has only highs and lows. */
+  /** False for a subordinate station, which has only highs and lows. */
   hasCurve: boolean;
 }
 
@@ -33,13 +33,13 @@ export interface TideFeed extends Feed {
 export interface WeatherFeed extends Feed {
   /** Every alert in force in a marine area, such as "PZ" for the West Coast. */
   alerts(area: string): Promise<Alert[]>;
-  /** Null on land and outside US waters. */
+  /** The marine zone at a point. Null on land and outside US waters. */
   zoneAt(point: LatLon): Promise<MarineZone | null>;
   forecast(zone: MarineZone): Promise<ZoneForecast>;
 }
 
 export interface BarFeed extends Feed {
-  /** Each name is the start of a port's `bar`. */
+  /** The latest report of every bar. Each report's name is the start of a port's `bar`. */
   reports(): Promise<BarReport[]>;
 }
 
@@ -49,7 +49,7 @@ export interface BuoyFeed extends Feed {
   readings(station: string): Promise<BuoyReadings>;
 }
 
-/** Each call rejects when its feed fails. */
+/** The four feeds behind the marine conditions. Each call rejects when its feed fails. */
 export interface ConditionsServices {
   tides: TideFeed;
   weather: WeatherFeed;

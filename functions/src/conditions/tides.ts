@@ -11,7 +11,9 @@ import type { ConditionsServices } from "./services";
 const DAYS_BACK = 8;
 const DAYS_AHEAD = 36;
 
-/** Null for a port with no station, and while its predictions cannot be had. */
+/**
+ * A port's tide table. Null for a port with no station, and while its predictions are unavailable.
+ */
 export async function tidesFor(
   platform: Platform,
   services: ConditionsServices,

@@ -7,17 +7,25 @@ import { pointsAlong } from "@core/trips/routing";
 import type { CacheReader } from "./cache";
 import type { MarineZone, WeatherFeed } from "./services";
 
-/** The Service's zones end 250 nm from shore. */
+/** How far from port a zone is looked up. The Weather Service's zones end 250 nm from shore. */
 const LOOK_UP_RANGE_NM = 300;
-/** Cells about a mile wide share a look-up, and keep a skipper's exact spot from the Service. */
+/**
+ * Positions are rounded to cells about a mile wide, so that boats share look-ups and the Weather
+ * Service never sees an exact spot.
+ */
 const CELLS_PER_DEGREE = 50;
-/** An entrance lies too near the shore for a cell, so it goes with the four decimals that the Service allows. */
+/**
+ * The rounding of a harbor entrance, which lies too near the shore for a cell: the four decimals
+ * that the Weather Service allows.
+ */
 const FINEST_PER_DEGREE = 10_000;
-/** On the way, cells about five miles wide let boats share most of their look-ups. */
+/**
+ * The rounding of points along a route. Cells about five miles wide let boats share most look-ups.
+ */
 const COARSE_PER_DEGREE = 10;
-/** Less than the width of an inshore zone. */
+/** The distance between look-ups along a route. It is less than the width of an inshore zone. */
 const ROUTE_STEP_NM = 8;
-/** Stands for the fishing water of a West Coast port whose zones the chart does not list. */
+/** Where to look up the zone of a West Coast port whose zones the chart does not list. */
 const SEAWARD = { bearing: 240, nm: 25 };
 
 /** Where a boat is or is bound for, and the way there and back. */

@@ -8,10 +8,15 @@ import { FeedError, logFailure } from "./failure";
 import type { GridProduct } from "./feed";
 import { expectPlausible } from "./plausibility";
 
-/** Beyond this share of impossible values, the possible ones in a grid cannot be trusted either. */
+/**
+ * The largest share of out-of-range values in a usable grid. With more, the rest cannot be trusted
+ * either.
+ */
 const MAX_IMPOSSIBLE_SHARE = 0.1;
 
-/** Passes a grid that has the expected cell size and lies over the box that was asked for. */
+/**
+ * Returns the grid, or throws unless it has the expected cell size and covers the requested box.
+ */
 export function expectGrid(grid: Grid, bounds: Bounds, step: number): Grid {
   const { latStep, lonStep } = grid;
   if ([latStep, lonStep].some((actual) => Math.abs(actual / step - 1) > 0.01))
@@ -29,7 +34,10 @@ export function expectTime(actual: number | undefined, asked: number): void {
   throw new FeedError("changed-contract", `data for ${got} in place of ${wanted}`);
 }
 
-/** A source that has stalled or moved still answers, with a list of nothing new. */
+/**
+ * Returns the list, or throws if it is empty. A source that has stalled or moved still answers, but
+ * lists nothing recent.
+ */
 export function expectSome<T>(recent: T[]): T[] {
   if (recent.length === 0) throw new FeedError("not-found", "nothing recent is on offer");
   return recent;

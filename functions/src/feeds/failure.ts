@@ -33,7 +33,10 @@ export function failedBy(error: unknown, ...causes: FailureCause[]): boolean {
   return error instanceof FeedError && causes.includes(error.cause);
 }
 
-/** After one of these, asking the same host for more only wastes the run or gets us blocked. */
+/**
+ * Whether an error concerns the whole host. Asking it for more would only waste the run or get us
+ * blocked.
+ */
 export function isHostFailure(error: unknown): boolean {
   return failedBy(error, "time-out", "unreachable", "forbidden", "rate-limited", "login-required");
 }
@@ -46,7 +49,10 @@ export function logFailure(source: string, error: unknown): void {
   }
 }
 
-/** Runs a decoder on a file whose first bytes were right, so that its failure means a damaged file. */
+/**
+ * Runs a decoder and reports its errors as a damaged file. The file's first bytes have already been
+ * checked.
+ */
 export function decoding<T>(format: string, decode: () => T): T {
   try {
     return decode();

@@ -12,10 +12,13 @@ interface ProductLabel {
   sourceTime: number;
 }
 
-/** Grids in the units of each layer's bands, with NaN for a gap. Its layers are stored together or not at all. */
+/**
+ * One pass, scan or model run: grids in the units of each layer's bands, with NaN for a gap. Its
+ * layers are stored together or not at all.
+ */
 export interface GridProduct extends ProductLabel {
   layers: Partial<Record<LayerId, Step[]>>;
-  /** Its source never changes it. Any other product that is all gaps is read again. */
+  /** True if the source never changes it. Any other product that is all gaps is read again. */
   isFinal?: boolean;
 }
 
@@ -33,7 +36,10 @@ export interface FeedRequest {
   stored: readonly ProductLabel[];
 }
 
-/** Turns a region and a time into whatever is new. What it yields before it throws is kept. */
+/**
+ * A supplier of ocean data, which yields the products that are new for a region. What it yields
+ * before it throws is kept.
+ */
 export interface Feed {
   /** Names the feed's manifests. Each layer belongs to one feed. */
   id: string;
@@ -48,7 +54,9 @@ export interface Source {
   name: string;
 }
 
-/** Confirms one source's contract by reading the least of its newest data. */
+/**
+ * A check that one source still answers as expected, by reading a small piece of its newest data.
+ */
 export interface Probe {
   sourceId: string;
   read(bounds: Bounds, now: number): Promise<Product>;

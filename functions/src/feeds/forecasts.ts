@@ -32,7 +32,10 @@ export interface ForecastSource extends Source {
 /** How many runs back a feed looks when the newer ones fail. */
 const MAX_RUNS = 6;
 
-/** Each run comes whole from the first of the sources that can supply it. */
+/**
+ * Creates the feed of a forecast model. Each run comes whole from the first source that can supply
+ * it.
+ */
 export function forecastFeed(id: string, cycle: Cycle, sources: ForecastSource[]): RealFeed {
   return {
     id,
@@ -41,7 +44,7 @@ export function forecastFeed(id: string, cycle: Cycle, sources: ForecastSource[]
   };
 }
 
-/** The newest run in full, and of earlier runs only the steps that no later run covers. */
+/** Yields the newest run in full, and of earlier runs only the steps that no later run covers. */
 async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: FeedRequest) {
   const { region, now, stored } = request;
   const uncovered = { start: forecastWindow(now).start, end: Infinity };
@@ -86,7 +89,7 @@ function recentRuns({ firstRunHour, hoursBetweenRuns, posted }: Cycle, now: numb
   );
 }
 
-/** From the last step at or before a span to the first at or after it, as far as the run reaches. */
+/** The hours of a run's steps that cover a span, as far as the run reaches. */
 function hoursCovering({ steps }: Cycle, run: number, { start, end }: Span): number[] {
   const stepsTo = (time: number) => (time - run) / HOUR_MS / steps.every;
   const first = Math.max(steps.first / steps.every, Math.floor(stepsTo(start)));

@@ -7,11 +7,11 @@ import { type Download, request } from "./request";
 export { failedBy, FeedError, logFailure } from "./failure";
 
 export interface HostOptions {
-  /** What every path is appended to. */
+  /** The base address, to which each path is appended. */
   url: string;
-  /** For each try, from the request to the last byte. */
+  /** The time limit for each try, from the request to the last byte. */
   timeoutMs: number;
-  /** Tries after the first, when the failure may pass. */
+  /** How often a request is repeated after a temporary failure. */
   retries: number;
   /** The wait before the first retry; each later wait doubles. */
   retryMs: number;
@@ -23,7 +23,7 @@ export interface HostOptions {
   deadline?: AbortSignal;
 }
 
-/** Each method rejects with a `FeedError`. */
+/** A client for one feed server. Each method rejects with a `FeedError`. */
 export interface Host {
   bytes(path: string, download: Download): Promise<Buffer>;
   text(path: string): Promise<string>;

@@ -12,13 +12,15 @@ export interface MeasuredVariable {
   variable: string;
   /** Its units, for a dataset whose replies name none. */
   impliedUnits?: string;
-  /** The cell size in degrees. */
+  /** The cell size, in degrees. */
   step: number;
   /** A second variable that says which cells to keep. */
   flag?: { variable: string; isGood(flag: number): boolean };
 }
 
-/** The layer's grid, out of a reply that has to be for the box and time that were asked for. */
+/**
+ * Extracts a layer's grid from a reply. Throws unless the reply is for the requested box and time.
+ */
 export function measureOf(
   reply: Dataset,
   measure: MeasuredVariable,

@@ -12,12 +12,12 @@ import { expectEveryField, isAllGaps } from "./plausibility";
 interface Offer {
   key: string;
   time: number;
-  /** Null if it misses the bounds altogether. */
+  /** Downloads its grid. Null if it lies wholly outside the bounds. */
   read(bounds: Bounds): Promise<Grid | null>;
 }
 
 export interface GridSource extends Source {
-  /** At least what it holds for the span, in any order. */
+  /** Lists the passes or scans of a span, in any order. It may list others too. */
   list(span: Span): Promise<Offer[]>;
   /** For a source that offers more than we want: one is kept for each period of this length. */
   periodMs?: number;
@@ -30,13 +30,19 @@ interface Observations {
   /** How far back observations are of use. */
   reachMs?: number;
   sources: GridSource[];
-  /** Read while the newest data from `sources` is older than `afterMs`. */
+  /** A second source, read while the newest data from `sources` is older than `afterMs`. */
   fallback?: { source: GridSource; afterMs: number };
 }
 
-/** More would use up the run, and leave no time for the fallback or the next region. */
+/**
+ * How many "unavailable" replies end a source's turn. More would leave no time for the fallback or
+ * the next region.
+ */
 const MAX_BUSY_REPLIES = 2;
-/** A probe looks further back than a feed, so that it can tell a late source from a broken one. */
+/**
+ * How many times further back a probe looks than a feed, so that it can tell a late source from a
+ * broken one.
+ */
 const PROBE_REACH_FACTOR = 3;
 
 /** A feed of one layer whose products are single grids. */

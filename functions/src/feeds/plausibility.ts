@@ -8,16 +8,24 @@ import { keysOf } from "@core/util/collections";
 import { FeedError } from "./failure";
 import type { GridProduct } from "./feed";
 
-/** Fewer values than this, as through a hole in the cloud, can agree by chance. */
+/**
+ * The fewest values that are judged. Fewer, as through a hole in the cloud, can agree by chance.
+ */
 const MIN_VALUES_TO_JUDGE = 20;
-/** In the recordings, under 1% of a grid is zero. */
+/** The largest share of zeros in a usable grid. In the recordings, under 1% of a grid is zero. */
 const MAX_ZERO_SHARE = 0.1;
-/** A packed zero does not come through its scale and offset exactly. */
+/** How near to zero counts as zero, since a file's scale and offset leave a rounding error. */
 const ZERO_TOLERANCE = 1e-4;
-/** A model fills the same cells at every step, so a step with half of them has lost the rest. */
+/**
+ * The least share of its usual cells that a forecast step must have. A model fills the same cells
+ * at every step.
+ */
 const LEAST_SHARE_OF_USUAL = 0.5;
 
-/** A whole region can be without wind waves on a calm day, and without echoes on a dry one. */
+/**
+ * Whether a layer may be empty or constant. A whole region can be without wind waves on a calm day,
+ * and without echoes on a dry one.
+ */
 const mayBeBlank = (layerId: LayerId) => layerId === "windWaves" || layerId === "radar";
 
 function countCells({ values }: Grid, isCounted: (value: number) => boolean): number {
@@ -31,7 +39,10 @@ const countValues = (grid: Grid) => countCells(grid, (value) => !Number.isNaN(va
 /** The share of a grid's cells that hold a value. */
 export const coverageOf = (grid: Grid) => countValues(grid) / grid.values.length;
 
-/** True for a pass that is solid cloud, and for one that its host has listed but not yet filled. */
+/**
+ * Whether a product has no values: it is solid cloud, or its host has listed it but not yet filled
+ * it.
+ */
 export function isAllGaps({ layers }: GridProduct): boolean {
   const grids = Object.values(layers).flatMap((steps) => steps.flatMap(({ bands }) => bands));
   return grids.length > 0 && grids.every(({ values }) => values.every(Number.isNaN));

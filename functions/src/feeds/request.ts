@@ -28,7 +28,7 @@ export interface Download {
   range?: { first: number; last?: number };
 }
 
-/** One try at a download, with a named cause for every way in which it can fail. */
+/** Makes one try at a download. Every failure is a `FeedError` with a named cause. */
 export async function request(
   url: string,
   download: Download,

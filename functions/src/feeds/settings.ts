@@ -15,7 +15,10 @@ const server = (url: string, pauseMs: number) => ({
   timeoutMs: 90_000,
   retryMs: 5000,
 });
-// CoastWatch has answered 429 to twelve requests a minute, and not to fewer than ten.
+/**
+ * Host options that pace requests. CoastWatch has answered 429 to twelve requests a minute, and not
+ * to fewer than ten.
+ */
 const coastWatch = (url: string) => server(url, 6500);
 
 export const HOSTS = {

@@ -4,7 +4,10 @@ import { REGIONS } from "@core/geo/regions";
 import { LRUCache } from "lru-cache";
 import { cropGrid } from "./formats/plane";
 
-/** Keeps what was read from the last so many files, so that the next region needs no download. */
+/**
+ * Creates a cache of what was read from the latest files, so that the next region needs no
+ * download.
+ */
 export function shareFiles<T extends object>(capacity: number) {
   const files = new LRUCache<string, T>({ max: capacity });
   return async (path: string, read: () => Promise<T>): Promise<T> => {
@@ -14,7 +17,10 @@ export function shareFiles<T extends object>(capacity: number) {
   };
 }
 
-/** The same for files too large to keep: they are read once for the area around every region. */
+/**
+ * Like `shareFiles`, for files too large to keep: it caches their grids, cropped to the area around
+ * all regions.
+ */
 export function shareGrids(capacity: number) {
   const shared = shareFiles<Grid[]>(capacity);
   return async (path: string, bounds: Bounds, read: (area: Bounds) => Promise<Grid[]>) => {

@@ -4,7 +4,7 @@ import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { FeedError } from "./failure";
 import { mapGrid } from "./formats/plane";
 
-/** How feeds spell each unit, once case, spaces, "_" and "^" are dropped. */
+/** Unit conversions. Each `from` matches a feed's spelling without case, spaces, "_" and "^". */
 const CONVERSIONS = [
   { from: /^(degrees?|deg)?c(elsius)?$/, to: "°C" },
   { from: /^(degrees?)?k(elvin)?$/, to: "°C", offset: -273.15 },

@@ -3,7 +3,10 @@ import { ApiError } from "@core/api/errors";
 import type { Request } from "express";
 import { type Auth, FirebaseAuthError } from "firebase-admin/auth";
 
-// Any other failure is ours or Google's, and must not look like a bad sign-in to the app.
+/**
+ * The errors that mean a bad token. Any other failure is ours or Google's, and must not look like a
+ * bad sign-in to the app.
+ */
 const BAD_TOKEN_CODES = [
   "auth/argument-error",
   "auth/id-token-expired",

@@ -4,10 +4,10 @@ import type { z } from "zod";
 
 export interface Call<Input = unknown> {
   input: Input;
-  /** From the verified ID token, never from the request's body. Null for a guest. */
+  /** The caller, from the verified ID token and never from the request's body. Null for a guest. */
   uid: string | null;
   request: Request;
-  /** For headers. A handler that sends its own reply, such as a redirect, is left to it. */
+  /** For setting headers. A handler may also send its own reply, such as a redirect. */
   response: Response;
 }
 

@@ -48,7 +48,10 @@ function admit(auth: Auth, { endpoint }: Route): RequestHandler {
   };
 }
 
-// Counts in each instance's memory. Limits that must be exact claim documents in Firestore instead.
+/**
+ * Applies an endpoint's rate limit, counted in each instance's memory. Limits that must be exact
+ * use Firestore instead.
+ */
 function throttle({ endpoint }: Route): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,

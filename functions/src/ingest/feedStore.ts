@@ -21,7 +21,7 @@ export type StoredProduct = z.infer<typeof storedProductSchema>;
 export interface FeedStore {
   frames(): Frame[];
   products(): StoredProduct[];
-  /** Lists a product's frames in place of those that they supersede. */
+  /** Stores a product, and lists its frames in place of those that they supersede. */
   add(product: StoredProduct, packed: PackedFrame[]): Promise<void>;
   /** Drops what has aged out. Adding does so too. */
   tidy(): Promise<void>;
@@ -42,7 +42,10 @@ export async function openFeedStore({ db, clock }: Platform, id: string): Promis
   const products = () =>
     manifest.value.products.filter(({ expiresAt }) => (expiresAt ?? Infinity) >= clock.now());
 
-  /** Deletes the tiles of unlisted frames whose leases have ended, and starts these frames' anew. */
+  /**
+   * Renews the leases of these frames, and deletes the tiles of unlisted frames whose leases have
+   * ended.
+   */
   async function lease(frames: Frame[], now: number) {
     const leases = new Map(leaseDoc.value.leases.map((held) => [frameId(held.frame), held]));
     for (const frame of frames) leases.set(frameId(frame), { frame, endsAt: leaseEnd(frame, now) });

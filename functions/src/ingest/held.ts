@@ -10,7 +10,7 @@ import {
   unpackMosaic,
 } from "@core/ocean/tiles";
 
-// What one region already holds, for a new product to be joined to.
+/** A layer's stored mosaic, into which a new pass is merged. Null if there is none. */
 
 export async function heldMosaic(held: OceanSource, layerId: LayerId): Promise<Mosaic | null> {
   const mosaics = held.frames.filter((frame) => frame.form === "mosaic");

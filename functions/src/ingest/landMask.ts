@@ -4,10 +4,16 @@ import { LRUCache } from "lru-cache";
 
 const HAS_LAND = 1;
 const HAS_SEA = 2;
-/** In degrees, about a kilometer: the widest strip of sea that a cell can hold unnoticed. */
+/**
+ * The distance between land tests within a cell, in degrees. A strip of sea narrower than this,
+ * about a kilometer, can be missed.
+ */
 const PROBE_SPACING = 0.01;
 
-/** Every step and band of a product lies on one grid. */
+/**
+ * A cache of each cell's land and sea flags, by grid. All steps and bands of a product share one
+ * grid.
+ */
 const covers = new LRUCache<string, Uint8Array, Geometry>({
   maxSize: 20_000_000,
   sizeCalculation: (cover) => cover.length,
@@ -32,7 +38,10 @@ function keepCells(grid: Grid, isKept: (cover: number) => boolean): Grid {
   return { ...geometry, values };
 }
 
-/** Probes each cell at its center, along its edges and, if it is large, all over. */
+/**
+ * Flags each cell for land and sea, by testing its center, its edges and, if it is large, points
+ * all over it.
+ */
 function surveyCells(geometry: Geometry): Uint8Array {
   const { rows, cols, latStep, lonStep } = geometry;
   const { south, west } = boundsOfGrid(geometry);

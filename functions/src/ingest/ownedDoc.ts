@@ -9,9 +9,9 @@ interface Change {
 }
 
 /**
- * A document of lists that has one writer: a save fails if anyone else has written it since it was
- * read. Entries that a newer server wrote and this one cannot read are left out of `value`, and
- * saved back unchanged, so that server still finds its tiles when it returns.
+ * Opens a document of lists that has one writer: a save fails if anyone else has written it since
+ * it was read. Entries that only a newer server can read are left out of `value` and saved back
+ * unchanged, so that a rollback loses no tiles.
  */
 export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
   ref: DocumentReference,
@@ -30,7 +30,7 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
 
   const doc = {
     value: eachList((name, schema) => listOfKnown(schema).parse(stored(name))),
-    /** Null where there is nothing to write. */
+    /** Prepares a write for `saveTogether`. Null if nothing has changed. */
     change(wanted: Lists): Change | null {
       // What could not be read back must never be written.
       const value = eachList((name, schema) => z.array(schema).parse(wanted[name]));

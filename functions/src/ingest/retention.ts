@@ -6,7 +6,10 @@ import { HOUR_MS, type Span } from "@core/time";
 
 const LIVE_LISTED_MS = HOUR_MS;
 const LIVE_KEPT_MS = 2 * HOUR_MS;
-/** Outlasts the longest ingest run, plus the time that a phone goes on using a manifest. */
+/**
+ * How long tiles stay after their frame is unlisted. It outlasts the longest ingest run, plus the
+ * time that a phone goes on using a manifest.
+ */
 const GRACE_MS = HOUR_MS;
 
 /** Which of one region's frames, given latest arrival first, belong in the manifest. */
@@ -18,7 +21,10 @@ export function currentFrames(frames: readonly Frame[], now: number): Frame[] {
   });
 }
 
-/** Which of them can still complete the snapshot of a record from the past seven days. */
+/**
+ * Which frames belong in the history, which completes the snapshots of records from the past seven
+ * days.
+ */
 export function historyFrames(frames: readonly Frame[], now: number): Frame[] {
   const since = now - HISTORY_MS;
   return neededFrames(
@@ -32,7 +38,7 @@ export function leaseEnd({ layerId, sourceTime }: Frame, now: number): number {
   return Math.max(now + GRACE_MS, LAYERS[layerId].kind === "live" ? sourceTime + LIVE_KEPT_MS : 0);
 }
 
-/** Until when a product counts as stored; null is for good. */
+/** Until when a product counts as stored. Null means forever. */
 export function productExpiry(layerIds: readonly LayerId[], sourceTime: number): number | null {
   const kinds = layerIds.map((layerId) => LAYERS[layerId].kind);
   if (kinds.includes("static")) return null;

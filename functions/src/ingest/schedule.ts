@@ -3,7 +3,10 @@ import { keysOf, tabulate } from "@core/util/collections";
 import { onSchedule, type ScheduleOptions } from "firebase-functions/scheduler";
 import type { Platform } from "../platform";
 
-/** Every time limit is shorter than its period, so a feed's manifests have one writer at a time. */
+/**
+ * When each feed runs. Every time limit is shorter than its period, so a feed's manifests have one
+ * writer at a time.
+ */
 const SCHEDULES = {
   // These five take turns, because the ERDDAP servers that they share want one request at a time.
   sst: { schedule: "12 * * * *", timeoutSeconds: 700, memory: "1GiB" },
@@ -20,7 +23,7 @@ const SCHEDULES = {
   lightning: { schedule: "*/2 * * * *", timeoutSeconds: 100, memory: "512MiB" },
 } satisfies Record<string, ScheduleOptions>;
 
-/** Code can outlive its function's time limit, so downloads stop early and leave time to store. */
+/** The share of a run's time limit that downloads may use. The rest is for storing. */
 const DOWNLOAD_SHARE = 0.8;
 
 export function scheduleFeeds(platform: Platform) {

@@ -11,7 +11,10 @@ import type { StoredProduct } from "./feedStore";
 import { withoutLand } from "./landMask";
 
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
-/** Shorter than a forecast, so a model that has truly shrunk is accepted before its last run ends. */
+/**
+ * How far back runs are compared for coverage. It is shorter than a forecast, so a model that has
+ * truly shrunk is accepted before its last run ends.
+ */
 const COMPARED_RUNS_MS = DAY_MS;
 
 /** A product as it may be stored, with gaps for land and impossible values, or a `FeedError`. */
@@ -32,7 +35,7 @@ export function screenProduct(product: Product, logName: string, now: number): P
   return screen({ ...product, layers }, logName);
 }
 
-/** Refuses a forecast that would put gaps where the runs of the day before it have values. */
+/** Refuses a forecast that covers far less than the runs of the day before it. */
 export function expectUsualCoverage(product: GridProduct, stored: readonly StoredProduct[]): void {
   const recent = stored.filter((run) => product.sourceTime - run.sourceTime <= COMPARED_RUNS_MS);
   for (const layerId of keysOf(product.layers)) {

@@ -4,21 +4,24 @@ import * as logger from "firebase-functions/logger";
 import type { z } from "zod";
 
 export interface ModelTask<Reply> {
-  /** Letters, digits and underscores; the provider sees it as the name of the reply's schema. */
+  /** The name under which the provider sees the reply's schema: letters, digits and underscores. */
   name: string;
-  /** Fixed text. Whatever a user wrote belongs in the input. */
+  /** The system prompt. It is fixed text: whatever a user wrote belongs in the input. */
   instructions: string;
-  /** Providers' strict modes want every field present, so use `nullable`, never `optional`. */
+  /**
+   * The reply's schema. Providers' strict modes want every field present, so use `nullable`, never
+   * `optional`.
+   */
   reply: z.ZodType<Reply>;
-  /** For the reply itself. Room for the model to think is added to it. */
+  /** The token limit for the reply itself. Room for the model to think is added to it. */
   maxOutputTokens: number;
-  /** For the whole call, its one retry included. */
+  /** The time limit for the whole call, its one retry included. */
   timeoutMs: number;
 }
 
 /**
- * Current models think before they answer, and that counts toward their limit on output. With a
- * report's own tokens, this stays under the 16,384 that older models accept.
+ * The output tokens added for the model's thinking. With a report's own tokens, the total stays
+ * under the 16,384 that older models accept.
  */
 const THINKING_TOKENS = 12_000;
 

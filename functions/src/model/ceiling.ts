@@ -8,8 +8,8 @@ import { ModelError } from "./ask";
 const MAX_MODEL_CALLS_PER_DAY = 50_000;
 
 /**
- * The model behind one daily limit for all accounts together. Accounts cost nothing to make, so
- * their own limits put no ceiling on the provider's bill.
+ * Wraps a model in one daily limit for all accounts together. Accounts cost nothing to make, so
+ * their own limits do not cap the provider's bill.
  */
 export function withDailyCeiling(
   { db, clock }: Platform,

@@ -6,7 +6,9 @@ interface Connection {
   modelName: string;
 }
 
-/** The adapter sends `max_tokens`, which OpenAI has replaced and its reasoning models refuse. */
+/**
+ * Renames the adapter's `max_tokens`, which OpenAI has replaced and its reasoning models refuse.
+ */
 function renameTokenLimit({ max_tokens, ...body }: Record<string, unknown>) {
   return { ...body, max_completion_tokens: max_tokens };
 }

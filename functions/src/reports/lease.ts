@@ -8,7 +8,10 @@ import {
 } from "firebase-admin/firestore";
 import { setTimeout as sleep } from "node:timers/promises";
 
-/** No request outlasts this, so an older lease was left by a function that died. In real time. */
+/**
+ * How long a lease lasts, in real time. No request outlasts it, so an older lease was left by a
+ * function that died.
+ */
 const LEASE_MS = writeReport.timeoutMs;
 const POLL_MS = 500;
 
@@ -16,8 +19,8 @@ const isLive = (lease: DocumentSnapshot) =>
   lease.exists && lease.get("deleteAt").toMillis() > Date.now();
 
 /**
- * Of all the calls that name one document at the same time, on any instance, one does the work. The
- * others wait for it to end, and resolve to null.
+ * Does the work under a lease on a document. Of concurrent calls on any instance, one does the
+ * work; the others wait for it to end and resolve to null.
  */
 export async function workOrWait<Result>(
   doc: DocumentReference,

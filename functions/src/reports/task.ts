@@ -6,7 +6,7 @@ import { z } from "zod";
 
 export const REPORT_TASK_NAME = "fishing_report";
 
-/** All that the model is shown. */
+/** The model's whole input for writing a report. */
 export interface ReportInput {
   sections: {
     id: SectionId;
@@ -14,7 +14,7 @@ export interface ReportInput {
     alreadyStated: string[];
     missing: string[];
   }[];
-  /** On the second try. */
+  /** The first draft and its faults, sent with the second try. */
   rejected?: { draft: ReportDraft | null; faults: string[] };
 }
 
@@ -41,7 +41,10 @@ Software rejects the whole reply if your own words break any of these rules:
 
 If the input has "rejected", your last draft broke these rules. Write it again without the faults listed.`;
 
-/** Its schema drops any section of a reply that was not asked for. */
+/**
+ * The model's task of writing a report. Its schema drops any section of a reply that was not asked
+ * for.
+ */
 export function reportTask(sheet: FactSheet): ModelTask<ReportDraft> {
   const ids = sectionsToDraft(sheet).map(({ id }) => id);
   return {

@@ -16,11 +16,17 @@ import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores"
 
 interface CodedScore {
   firstCode: number;
-  /** A character for each hour, or one for all, so that equal courses are equal keys. */
+  /**
+   * The change from `firstCode` at each hour, as one character per hour (or one for all), so that
+   * it can be a map key.
+   */
   course: string;
 }
 
-/** A zip of score tiles, each named after its square. `core/offshore/scoreTiles.ts` has the format. */
+/**
+ * Builds a zip of score tiles, each named after its square. `core/offline/scoreTiles.ts` has the
+ * format.
+ */
 export async function zipScoreTiles(
   ocean: OceanSource,
   { squares, speciesId, surface }: ScoreTilesRequest,
@@ -51,7 +57,7 @@ async function buildScoreTile(ocean: OceanSource, query: SquareQuery, now: numbe
   ]);
 }
 
-/** Adds each verdict that is new to `listed`. */
+/** Encodes a cell's hourly scores, and adds each new verdict to `listed`. */
 function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): CodedScore {
   let place = 0;
   const codes = verdicts.map((verdict, hour) => {

@@ -32,7 +32,7 @@ export interface HourlyScore {
 /** A factor at each hour. Cells in which it scores alike share one of these. */
 interface HourlyFactor {
   values: (number | null)[];
-  /** Only the first, if it holds for every hour. */
+  /** The fit at each hour, or a single one if it holds for every hour. */
   fits: (number | null)[];
 }
 
@@ -116,7 +116,10 @@ export async function scoreSquare<Result>(
   return { rows: lats.length, cols: lons.length, hours, lattices, resultAt };
 }
 
-/** A degree's start, and the first number in each cell of each lattice that starts within it, in order. */
+/**
+ * The sorted coordinates within one degree at which a cell of any lattice starts, with the degree
+ * itself first.
+ */
 function cellStarts(lattices: Geometry[], cellAt: typeof rowAt, degree: number): number[] {
   const starts = [degree];
   for (const lattice of lattices) {

@@ -6,16 +6,22 @@ import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { perDatabase } from "../platform";
 
-/** Each of these collections has one document of frames per feed and region. */
+/** The collections that list frames. Each has one document per feed and region. */
 export const LISTINGS = ["manifests", "oceanHistory"] as const;
 type Listing = (typeof LISTINGS)[number];
 
-/** Names a frame that may have tiles in Firestore, listed or not, so that none is forgotten. */
+/**
+ * A lease records a frame that may have tiles in Firestore, listed or not, so that they are deleted
+ * in the end.
+ */
 export const leaseSchema = z.object({ frame: frameSchema, endsAt: instantSchema });
 
-/** An instance reads a listing at most this often, however many requests it serves. */
+/** How long an instance caches a listing. */
 export const LISTING_CACHE_MS = 5000;
-/** Shorter, because a phone may ask for the tiles of a manifest that this instance has yet to read. */
+/**
+ * How long it caches the leases: less, because a phone may ask for the tiles of a manifest that
+ * this instance has yet to read.
+ */
 const LEASE_CACHE_MS = 1000;
 
 const LISTED = { field: "frames", schema: frameListSchema };
@@ -48,7 +54,7 @@ export function leasedFrames(db: Firestore): Promise<Frame[]> {
   return cacheOf(db).forceFetch("tileLeases", { ttl: LEASE_CACHE_MS });
 }
 
-/** Lets a process read its own write at once. */
+/** Clears the cached listings, so that a process reads its own write at once. */
 export function forgetListings(db: Firestore): void {
   cacheOf(db).clear();
 }

@@ -12,9 +12,12 @@ import type { Firestore } from "firebase-admin/firestore";
 import { leasedFrames, listedFrames } from "./listings";
 import { fetchTileBytes } from "./tileStore";
 
-/** A fixed date, so that the same tiles always make the same reply. */
+/** No compression and a fixed date, so that the same tiles always make the same reply. */
 const ZIP_OPTIONS = { level: 0, mtime: "2000-01-01" } as const;
-/** A visit takes a megabyte or two, but many guests can share one network address. */
+/**
+ * A caller's daily limit on tiles. A visit takes a megabyte or two, but many guests can share one
+ * network address.
+ */
 const MAX_MEGABYTES_PER_DAY = 1000;
 const NOT_A_TILE = "One of these is not a tile id.";
 

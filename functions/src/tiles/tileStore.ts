@@ -6,7 +6,10 @@ import { LRUCache } from "lru-cache";
 import { perDatabase } from "../platform";
 
 const MEGABYTE = 1024 * 1024;
-/** Firestore allows 1 MiB in a document, its name included, and 10 MiB in a commit. */
+/**
+ * Size limits for writes. Firestore allows 1 MiB in a document, its name included, and 10 MiB in a
+ * commit.
+ */
 const MAX_TILE_BYTES = 1_000_000;
 const MAX_COMMIT_BYTES = 3 * MEGABYTE;
 const MAX_COMMIT_WRITES = 500;
@@ -23,7 +26,7 @@ const cacheOf = perDatabase(
 
 const tileDoc = (db: Firestore, id: string) => db.collection("gridSamples").doc(id);
 
-/** Leaves out each tile that is not stored. */
+/** Reads tiles through the cache. A tile that is not stored is left out. */
 export async function fetchTileBytes(
   db: Firestore,
   ids: readonly string[],

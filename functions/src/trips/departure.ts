@@ -4,7 +4,10 @@ import { earliestDeparture } from "@core/trips/planner";
 import { DateTime } from "luxon";
 import type { Intent } from "./intent";
 
-/** A new day keeps the hour that was asked for before, and a new hour keeps the day. */
+/**
+ * Applies a requested day or hour to the departure. A new day keeps the hour that was asked for
+ * before, and a new hour keeps the day.
+ */
 export function changeDeparture(
   before: number | null,
   { date, time }: Pick<Intent, "date" | "time">,

@@ -3,7 +3,7 @@ import { type SpeciesId, speciesIdSchema } from "@core/species";
 import type { ModelTask } from "@functions/model/ask";
 import { z } from "zod";
 
-/** All that the model is shown. */
+/** The model's whole input for reading a chat message. */
 export interface IntentInput {
   /** The port's local time. */
   now: { weekday: string; date: string; time: string };

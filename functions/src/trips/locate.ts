@@ -15,7 +15,7 @@ import { anywhere, type Reply, say } from "./replies";
 
 export interface Understanding {
   request: TripRequest;
-  /** Set when the request is not yet what the skipper means. */
+  /** A question for the skipper, set when the place is still unclear. */
   question?: Reply;
 }
 
@@ -38,7 +38,10 @@ export function askWhichPort(request: TripRequest, candidates: readonly Port[]):
   return say(text, suggestions);
 }
 
-/** The words must be the skipper's own, so the model cannot send a boat to a place that it made up. */
+/**
+ * Sets a request's place from words in a message. They must be the skipper's own, so that the model
+ * cannot send a boat to a place that it made up.
+ */
 export async function changePlace(
   request: TripRequest,
   words: string,

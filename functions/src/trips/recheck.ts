@@ -12,7 +12,7 @@ import type { Platform } from "@functions/platform";
 import { fetchRecord, reviseRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 
-/** What is known at present of a trip's waters. */
+/** Fetches the present ocean data, tides and marine report for a trip. */
 export async function fetchWaters(platform: Platform, conditions: ConditionsServices, trip: Trip) {
   const port = knownPort(trip.originPortId);
   const [ocean, tides, marineReport] = await Promise.all([

@@ -49,7 +49,10 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
   return null;
 }
 
-// The nearest entrance is often one that nobody should use, so the skipper chooses.
+/**
+ * Asks the skipper to choose a nearer port. We do not choose, because the nearest entrance is often
+ * one that nobody should use.
+ */
 function askForNearerPort(request: TripRequest, place: NamedPlace, reason: string): Reply {
   const ports = PORTS.map((port) => ({ port, nm: distanceNm(port.entrance, place) }))
     .filter(({ port, nm }) => nm <= MAX_RANGE_NM && port.id !== request.portId)

@@ -6,8 +6,8 @@ import type { Firestore } from "firebase-admin/firestore";
 export const MAX_WAYPOINT_READS = 100;
 
 /**
- * The waypoints to match a name against, for an app that sends none with its message: those with that
- * name in a usual capitalization or, failing that, as many others as one message may read.
+ * Reads the waypoints to match a name against, for an older app that sends none with its message:
+ * those with that name in a usual capitalization or else as many others as one message may read.
  */
 export async function findWaypoints(db: Firestore, uid: string, name: string): Promise<Waypoint[]> {
   const lower = name.toLowerCase();

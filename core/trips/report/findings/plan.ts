@@ -8,7 +8,7 @@ import { atStops, type Evidence } from "../evidence";
 import { amount, figures, type Finding, quotedFact, title, unbroken, words } from "../facts";
 import { describeCurrent, describeSurface } from "./water";
 
-/** "43 nm WSW" */
+/** Describes the way to a point, as in "43 nm WSW". */
 function offset(from: LatLon, to: LatLon): string {
   return `${unbroken(formatRange(distanceNm(from, to)))} ${compassPoint(bearingTo(from, to))}`;
 }

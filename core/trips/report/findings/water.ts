@@ -12,7 +12,7 @@ import { atStops, type Evidence } from "../evidence";
 import { amount, detailed, figures, type Finding, gap, phrase, spread, words } from "../facts";
 
 const ROUTE_STEP_NM = 2;
-/** In mg/m³ of chlorophyll. */
+/** The chlorophyll, in mg/m³, below which water is called blue. */
 const BLUE_BELOW = 0.4;
 const GREEN_FROM = 1;
 
@@ -27,7 +27,10 @@ function gapsAtStops(subject: string, values: Values): Finding[] {
   return gap(`${subject} at ${numbers.length > 1 ? "stops" : "stop"} ${listOf(numbers, "and")}`);
 }
 
-/** The cloud-free analysis is called an estimate wherever it is cited. */
+/**
+ * Describes the surface temperature. The cloud-free analysis is called an estimate wherever it is
+ * cited.
+ */
 export function describeSurface({ surface, units }: Evidence, values: Values): string | null {
   return detailed(spread("temperatureC", values, units), surface === "sst" ? null : "(estimated)");
 }
@@ -81,7 +84,7 @@ function colorOf(chlorophyll: number): string {
   return chlorophyll < GREEN_FROM ? "blue-green" : "green";
 }
 
-/** The temperature where a species swims, for which the surface never stands in. */
+/** The findings on the temperature where a species swims. The surface never stands in for it. */
 function habitatFindings({ trip, sampler, surface, units }: Evidence, species: Species): Finding[] {
   const { id, habitat, prefTempMinC, prefTempMaxC } = species;
   const name = species.name.toLowerCase();
@@ -107,7 +110,10 @@ function habitatFindings({ trip, sampler, surface, units }: Evidence, species: S
   ];
 }
 
-// "No break near" is a finding, and "too cloudy to tell" is a gap.
+/**
+ * The findings on temperature breaks. "No break near" is a finding, and "too cloudy to tell" is a
+ * gap.
+ */
 function breakFindings(evidence: Evidence): Finding[] {
   const distances = atStops(evidence, "breakDistance");
   const gaps = gapsAtStops("Temperature breaks", distances);

@@ -2,9 +2,12 @@ import type { ZoneForecast } from "@core/conditions";
 import { FeedError } from "@functions/feeds/http";
 import { DateTime, FixedOffsetZone } from "luxon";
 
-/** "PZZ150-153-170>173-141615-", which may run over several lines and ends in the time of expiry. */
+/**
+ * Matches a section's list of zones, such as "PZZ150-153-170>173-141615-". It may run over several
+ * lines, and ends in the time of expiry.
+ */
 const ZONE_LINE = /^([A-Z]{2}Z)(\d{3}[-\dA-Z>\s]*?)-\s*\d{6}- *$/m;
-/** "833 PM PDT Tue Oct 13 2026" */
+/** Matches the time of issue, such as "833 PM PDT Tue Oct 13 2026". */
 const TIME_LINE = /^(\d{3,4}) ([AP]M) ([A-Z]+)([SD])T \w{3} (\w{3}) +(\d+) (\d{4}) *$/m;
 const STANDARD_HOURS: Record<string, number> = { A: -4, E: -5, C: -6, P: -8, AK: -9, H: -10 };
 
@@ -18,7 +21,7 @@ export function unwrap(text: string): string {
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, " ").trim()).join("\n");
 }
 
-/** One zone's section of a coastal or offshore waters bulletin. */
+/** Reads one zone's section of a coastal or offshore waters bulletin. */
 export function readBulletin(bulletin: string, zoneId: string): ZoneForecast {
   const text = bulletin.replaceAll("\r", "");
   // What follows the last "$$" is a signature, or a section that was cut short.

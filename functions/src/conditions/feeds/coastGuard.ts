@@ -10,7 +10,7 @@ import { z } from "zod";
 const SOURCE = "Coast Guard";
 const PATH = "/source/pqr/barcams/AllBars.xml";
 
-/** The one report that is named for its station and not its bar. */
+/** Bar names by Coast Guard station, for reports that are named after the station. */
 const BAR_OF_STATION: Record<string, string> = { "Cape Disappointment": "Columbia River" };
 
 const listSchema = z.object({ barXML: z.object({ barstatus: z.array(z.unknown()) }) });
@@ -43,7 +43,10 @@ export function coastGuardBars(host: Host): BarFeed {
   };
 }
 
-// Each station types its own entry, so a slip in one must not cost the others.
+/**
+ * Reads one bar's entry, or none if it is malformed. Each station types its own, so a typo in one
+ * must not lose the others.
+ */
 function readEntry(entry: unknown): BarReport[] {
   try {
     const { name, time, status, restrictions, conditions } = conform(entrySchema, entry, PATH);

@@ -4,9 +4,14 @@ import type { TideFeed } from "@functions/conditions/services";
 import { failedBy, FeedError, type Host, logFailure } from "@functions/feeds/http";
 import { z } from "zod";
 
-/** A straight line between heights this far apart is within a centimeter of the curve. */
+/**
+ * The step of a tide curve. A straight line between heights this far apart is within a centimeter
+ * of the curve.
+ */
 const CURVE_MINUTES = 15;
-/** A month at a time keeps each request well inside NOAA's limits. */
+/**
+ * The longest span of one request. A month at a time keeps each request well inside NOAA's limits.
+ */
 const CURVE_REQUEST_MS = 30 * DAY_MS;
 const MAX_HEIGHT_M = 20;
 
@@ -21,7 +26,7 @@ const pointSchema = z.object({
 const extremeSchema = pointSchema.extend({ type: z.enum(["H", "L"]) });
 const refusalSchema = z.object({ error: z.object({ message: z.string() }) });
 
-/** NOAA's Center for Operational Oceanographic Products and Services. */
+/** Tide predictions from nOAA's Center for Operational Oceanographic Products and Services. */
 export function coopsTides(host: Host): TideFeed {
   async function ask<Row extends { t: number }>(
     row: z.ZodType<Row>,
@@ -80,7 +85,10 @@ export function coopsTides(host: Host): TideFeed {
   };
 }
 
-/** NOAA reclassifies a station now and then. Its highs and lows are still good. */
+/**
+ * Turns "no such curve" into null. NOAA sometimes reclassifies a station as subordinate, and its
+ * highs and lows are still good.
+ */
 function unlessSubordinate(error: unknown): null {
   if (!failedBy(error, "not-found")) throw error;
   logFailure("NOAA tide curve", error);

@@ -6,11 +6,16 @@ import type { BuoyFeed } from "@functions/conditions/services";
 import { FeedError, type Host, logFailure } from "@functions/feeds/http";
 
 const SOURCE = "NDBC";
-/** A value older than this, counted from the station's last row, is from a sensor that has stopped. */
+/**
+ * How far before a station's last row a value still counts. An older one is from a sensor that has
+ * stopped.
+ */
 const READING_WINDOW_MS = 2 * HOUR_MS;
-/** A station's file holds 45 days, newest first, at up to ten rows an hour. */
+/**
+ * How many rows are read. A station's file holds 45 days, newest first, at up to ten rows an hour.
+ */
 const RECENT_ROWS = 30;
-/** Stations on shore have letters in their ids. */
+/** Matches a buoy's id. Stations on shore have letters in their ids. */
 const BUOY_ID = /^\d{5}$/;
 
 /** Each reading's column, its factor, and the range that the column can truly hold. */
@@ -28,7 +33,7 @@ interface Row {
   cells: Record<string, string>;
 }
 
-/** NOAA's National Data Buoy Center. */
+/** Buoy readings from nOAA's National Data Buoy Center. */
 export function ndbcBuoys(host: Host): BuoyFeed {
   return {
     source: SOURCE,
@@ -52,7 +57,7 @@ export function ndbcBuoys(host: Host): BuoyFeed {
   };
 }
 
-/** Goes by the header, since the two files order their columns differently. */
+/** Parses an NDBC table by its header, since the two files order their columns differently. */
 function readTable(text: string, mostRows = Infinity): Row[] {
   const [header, , ...lines] = text.trim().split("\n");
   const names = header.replace("#", "").trim().split(/\s+/);

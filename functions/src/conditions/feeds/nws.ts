@@ -39,7 +39,10 @@ const forecastSchema = z.object({
 });
 const productSchema = z.object({ productText: z.string() });
 
-/** The National Weather Service: its API, and the text server that stands in for its forecasts. */
+/**
+ * Alerts and forecasts from the National Weather Service's API, with its text server as the
+ * fallback for forecasts.
+ */
 export function nwsWeather(api: Host, textServer: Host): WeatherFeed {
   return {
     source: "NWS",

@@ -1,7 +1,7 @@
 import { decoding, FeedError } from "../failure";
 import { type Attributes, cellCount, type Dataset, missingVariable } from "./dataset";
 
-/** OPeNDAP sends each variable's attributes apart from its data, in a `.das` reply. */
+/** Attributes by variable name. OPeNDAP sends them apart from the data, in a `.das` reply. */
 export type AttributeTable = Partial<Record<string, Attributes>>;
 
 interface Declaration {
@@ -60,13 +60,19 @@ export function readDapBinary(bytes: Buffer, table: AttributeTable): Dataset {
   return decoding("OPeNDAP", () => datasetOf(header, table, readArray));
 }
 
-/** Rounds as the type does, so that a fill value equals the cells that hold it. */
+/**
+ * Parses a list of numbers at their type's precision, so that a fill value equals the cells that
+ * hold it.
+ */
 function numbersIn(list: string, type: string): number[] {
   const numbers = list.split(",").map(parseFloat);
   return type === "Float32" ? numbers.map(Math.fround) : numbers;
 }
 
-/** Arrays come in the header's order, whatever the order of the request. */
+/**
+ * Builds a dataset from a reply's header and arrays. Arrays come in the header's order, whatever
+ * the order of the request.
+ */
 function datasetOf(
   header: string,
   table: AttributeTable,

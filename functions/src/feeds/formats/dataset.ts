@@ -4,7 +4,7 @@ import { DateTime } from "luxon";
 import { FeedError } from "../failure";
 import { gridOf, ROUNDING_DEGREES } from "./plane";
 
-/** A number is held as a list of one. */
+/** A variable's attributes, by name. A number is held as a list of one. */
 export type Attributes = Partial<Record<string, string | number[]>>;
 
 /** An array under the CF conventions, which NetCDF-3, NetCDF-4 and OPeNDAP all follow. */

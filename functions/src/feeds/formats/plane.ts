@@ -10,14 +10,19 @@ export interface Plane {
 }
 
 const WORLD: Bounds = { south: -90, west: -180, north: 90, east: 180 };
-/** Files round their coordinates, to float32 or to millionths of a degree per step. */
+/**
+ * The tolerance for comparing coordinates. Files round their coordinates, to float32 or to
+ * millionths of a degree per step.
+ */
 export const ROUNDING_DEGREES = 0.0005;
 
 export function evenAxis(first: number, step: number, length: number): number[] {
   return Array.from({ length }, (_, index) => first + index * step);
 }
 
-/** The cells whose centers lie inside the bounds. No other value is read. */
+/**
+ * Crops a plane to a grid of the cells whose centers lie inside the bounds. No other value is read.
+ */
 export function gridOf({ lats, lons, valueAt }: Plane, bounds = WORLD): Grid {
   const signedLons = lons.map((lon) => (lon >= 180 ? lon - 360 : lon));
   const rows = ascending("latitude", lats, bounds.south, bounds.north);

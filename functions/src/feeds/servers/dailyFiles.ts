@@ -13,7 +13,7 @@ interface DailyFiles {
   read(path: string, bounds: Bounds, time: number): Promise<Grid>;
 }
 
-/** For a server that offers no list: the files that should be there by now. */
+/** Lists the daily files that should be posted by now, for a server that has no listing. */
 export function dailyFiles({ pattern, hour, postedAfter, read }: DailyFiles): GridSource["list"] {
   return async ({ start, end }) =>
     hoursIn({ start, end: end - postedAfter * HOUR_MS })

@@ -17,7 +17,7 @@ export interface ErddapDataset extends MeasuredVariable {
   axes?: { hasAltitude?: boolean; northFirst?: boolean; eastOnly?: boolean };
 }
 
-/** ERDDAP refuses a list that starts after its last time, so lists start well before they must. */
+/** How far back a list of times starts. ERDDAP refuses a list that starts after its last time. */
 const LIST_REACH_MS = 14 * DAY_MS;
 
 const timesSchema = z.object({ table: z.object({ rows: z.array(z.tuple([z.iso.datetime()])) }) });
@@ -40,7 +40,7 @@ export function erddapPasses(source: ErddapDataset): GridSource["list"] {
   };
 }
 
-/** One request. A dataset with no time axis takes no stamp. */
+/** Downloads one grid from ERDDAP. A dataset with no time axis takes no time stamp. */
 export async function readErddap(
   source: ErddapDataset,
   bounds: Bounds,

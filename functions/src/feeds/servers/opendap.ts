@@ -11,8 +11,8 @@ export interface Lattice {
 }
 
 /**
- * OPeNDAP is asked by index, so these "[first:1:last]" ranges of the cells inside the bounds come
- * from the known lattice. The coordinates in the reply then show whether it still holds.
+ * The "[first:1:last]" index ranges of the cells inside the bounds. They assume the known lattice,
+ * and the reply's coordinates show whether it has changed.
  */
 export function indexRanges(lattice: Lattice, { south, west, north, east }: Bounds) {
   const range = (edges: number[], first: number, step: number) => {

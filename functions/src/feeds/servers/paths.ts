@@ -1,6 +1,9 @@
 import { DateTime } from "luxon";
 
-/** Fills `{step}`, and reads anything else in braces as a Luxon format of the time in UTC. */
+/**
+ * Fills in a path pattern: `{step}` is the step, and anything else in braces is a Luxon format of
+ * the time in UTC.
+ */
 export function fillPattern(pattern: string, time: number, step = ""): string {
   const utc = DateTime.fromMillis(time, { zone: "utc" });
   return pattern.replace(/\{(\w+)\}/g, (_, token) =>
@@ -8,7 +11,7 @@ export function fillPattern(pattern: string, time: number, step = ""): string {
   );
 }
 
-/** "f006" for a forecast's sixth hour, "n024" for a nowcast's last. */
+/** A step's name in a path: "f006" for a forecast's sixth hour, "n024" for a nowcast's last. */
 export function stepName(kind: "f" | "n", hour: number): string {
   return kind + String(hour).padStart(3, "0");
 }

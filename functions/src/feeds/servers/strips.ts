@@ -19,7 +19,7 @@ export async function readInStrips(
   return join(strips);
 }
 
-/** Neighboring strips may share a row. */
+/** Joins strips into one grid. Neighboring strips may share a row. */
 function join(strips: Grid[]): Grid {
   const [first] = strips;
   const last = strips[strips.length - 1];

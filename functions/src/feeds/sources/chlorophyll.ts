@@ -26,12 +26,18 @@ export function chlorophyllFeed({ hosts, datasets }: FeedSettings): RealFeed {
   return observationFeed({ layerId: "chlorophyll", sources, fallback });
 }
 
-/** Land, cloud and its shadow, glint, and retrievals that failed. */
+/**
+ * The quality flags that make a pixel a gap: land, cloud and its shadow, glint, and retrievals that
+ * failed.
+ */
 const BAD_FLAGS = ["LAND", "CLOUD", "CLDSHDSTL", "HIGLINT", "ATMFAIL", "CHLFAIL", "NAVFAIL"];
 const PIXEL_REACH = 0.6 * VIIRS_STEP;
 const SHARED_GRANULES = 12;
 
-/** Pieces of NOAA-21's passes, posted about ten hours after each and unmasked. */
+/**
+ * A source of granules (pieces of NOAA-21's passes), which are posted unmasked about ten hours
+ * after each pass.
+ */
 function chlorophyllGranules(host: Host, folders: string): GridSource {
   const shared = shareFiles<Buffer>(SHARED_GRANULES);
   return {
@@ -51,8 +57,8 @@ function chlorophyllGranules(host: Host, folders: string): GridSource {
 }
 
 /**
- * A granule is a Mercator map, with unevenly spaced rows. Each of our cells takes the unchanged
- * value of the nearest pixel, or is a gap if none is near.
+ * Resamples a granule, which is a Mercator map with unevenly spaced rows, onto our grid. Each cell
+ * takes the value of the nearest pixel, or is a gap if none is near.
  */
 function regrid(variable: (name: string) => Variable, bounds: Bounds): Grid | null {
   const { south, west, rows, cols } = geometryOver(bounds, VIIRS_STEP);

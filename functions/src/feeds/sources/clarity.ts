@@ -4,7 +4,7 @@ import { erddapPasses } from "../servers/erddap";
 import type { FeedSettings } from "../settings";
 import { VIIRS_LATE_MS, viirsSources } from "./viirs";
 
-/** Kd490: how fast blue-green light fades with depth. */
+/** The water clarity feed. It reads Kd490: how fast blue-green light fades with depth. */
 export function clarityFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const sources = viirsSources(
     hosts.COASTWATCH,

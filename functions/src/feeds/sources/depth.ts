@@ -11,7 +11,10 @@ import type { FeedSettings } from "../settings";
 const EDITION_TIME = Date.UTC(2022, 0);
 const SHALLOWEST_M = LAYERS.depth.bands[0].min;
 
-/** Fetched once per region, and again only if the dataset setting changes. */
+/**
+ * The seabed depth feed. It is fetched once per region, and again only if the dataset setting
+ * changes.
+ */
 export function depthFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const relief = {
     layerId: "depth",

@@ -10,7 +10,10 @@ import { gridOf } from "../formats/plane";
 import { fillPattern, stepName } from "../servers/paths";
 import { shareGrids } from "../sharing";
 
-/** A run stays the newest until it is nearly 12 hours old, so 84 hours reach to now + 72. */
+/**
+ * The GFS schedule. A run stays the newest until it is nearly 12 hours old, so 84 hours reach to
+ * now + 72.
+ */
 const CYCLE: Cycle = {
   firstRunHour: 0,
   hoursBetweenRuns: 6,
@@ -18,10 +21,16 @@ const CYCLE: Cycle = {
   steps: { first: 0, last: 84, every: 1 },
 };
 
-/** The files of a first run: one whole forecast, and the day before it. */
+/**
+ * How many files are cached: enough for a first run, which reads one whole forecast and the day
+ * before it.
+ */
 const SHARED_FILES = 120;
 
-/** A parameter's number fixes its unit. The level matters only where a file has several. */
+/**
+ * Identifies a record in a GRIB file. A parameter's number fixes its unit. The level matters only
+ * where a file has several.
+ */
 interface GribField {
   parameter: string;
   level?: number;
@@ -57,7 +66,7 @@ export function gfsFeed(feedId: string, model: GfsModel): RealFeed {
   return forecastFeed(feedId, CYCLE, sources);
 }
 
-/** The fields, in order, out of a file that has to be for the given time. */
+/** Reads the fields, in order, from a GRIB file. Throws unless the file is for the given time. */
 async function readFields(
   file: Buffer,
   fields: readonly GribField[],

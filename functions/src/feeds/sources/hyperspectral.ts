@@ -21,7 +21,10 @@ const LATTICE: Lattice = {
   lonStep: STEP,
 };
 
-/** PACE's apparent visible wavelength: low in blue water, high in green or brown. */
+/**
+ * The water color feed. It reads PACE's apparent visible wavelength: low in blue water, high in
+ * green or brown.
+ */
 export function hyperspectralFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const list = dailyFiles({
     pattern: datasets.PACE,

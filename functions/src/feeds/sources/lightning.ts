@@ -16,7 +16,7 @@ const REACH_MS = 30 * MINUTE_MS;
 const SHARED_FILES = 100;
 const GOOD_QUALITY = 0;
 
-/** Twenty seconds of the whole hemisphere. */
+/** One lightning file, which covers twenty seconds of the whole hemisphere. */
 interface FlashFile extends Span {
   read(bounds: Bounds): Promise<Strike[]>;
 }
@@ -61,7 +61,10 @@ export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
   };
 }
 
-/** A file that is missing or unreadable ends a span, so that its time is never called quiet. */
+/**
+ * Reads files into one product for each unbroken span. A missing or unreadable file ends a span, so
+ * that its time is never reported as free of lightning.
+ */
 async function readUnbrokenSpans(files: FlashFile[], bounds: Bounds): Promise<LightningProduct[]> {
   const spans: (Span & { strikes: Strike[] })[] = [];
   for (const { start, end, read } of files) {

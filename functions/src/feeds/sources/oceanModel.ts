@@ -27,7 +27,10 @@ const CYCLE: Cycle = {
   steps: { first: -21, last: 72, every: 3 },
 };
 
-/** Currents, temperature below the surface, and salinity, from the West Coast model WCOFS. */
+/**
+ * The feed of currents, temperature below the surface, and salinity, from the West Coast model
+ * WCOFS.
+ */
 export function oceanModelFeed({ hosts, datasets }: FeedSettings): RealFeed {
   return forecastFeed("oceanModel", CYCLE, [
     {

@@ -22,7 +22,7 @@ const NO_COVERAGE_DBZ = -999;
 const REACH_MS = HOUR_MS;
 const PERIOD_MS = 5 * MINUTE_MS;
 
-/** One MRMS scan for every five minutes of the last hour. */
+/** The radar feed: one MRMS scan for every five minutes of the last hour. */
 export function radarFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const host = hosts.MRMS_BUCKET;
   const shared = shareGrids((2 * REACH_MS) / PERIOD_MS);
@@ -55,7 +55,10 @@ async function readScan(host: Host, key: string, time: number, area: Bounds): Pr
   return strongestEchoes(echoes);
 }
 
-/** Pools two by two, which quarters the tiles to write and loses no storm's core. */
+/**
+ * Halves a scan's resolution by keeping the strongest of each four cells. That quarters the tiles
+ * to write and loses no storm's core.
+ */
 function strongestEchoes(scan: Grid): Grid {
   const geometry = levelGeometry(scan, 1);
   const values = new Float32Array(geometry.rows * geometry.cols).fill(NaN);

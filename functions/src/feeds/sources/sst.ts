@@ -25,7 +25,7 @@ const ACSPO_LATTICE: Lattice = {
   lonStep: 0.02,
 };
 
-/** Observed passes only: under cloud there is a gap. */
+/** The sea temperature feed. It has observed passes only, so under cloud there is a gap. */
 export function sstFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const acspo = {
     id: "acspo",

@@ -7,7 +7,7 @@ import type { FeedSettings } from "../settings";
 const ANALYSIS = { layerId: "sstAnalysis", variable: "analysed_sst" } as const;
 const MUR_LAND_BIT = 2;
 
-/** Analyses, which estimate the temperature under cloud. */
+/** The feed of sea temperature analyses, which estimate the temperature under cloud. */
 export function sstAnalysisFeed({ hosts, datasets }: FeedSettings): RealFeed {
   const mur = {
     id: "mur",

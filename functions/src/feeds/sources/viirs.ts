@@ -5,7 +5,10 @@ import type { GridSource } from "../observations";
 import { erddapPasses } from "../servers/erddap";
 
 export const VIIRS_STEP = 0.0075;
-/** With no daily pass newer than this, a color layer is within a day of being empty. */
+/**
+ * The age at which the newest daily pass counts as late. A color layer is then within a day of
+ * being empty.
+ */
 export const VIIRS_LATE_MS = 48 * HOUR_MS;
 
 /** One variable's daily passes, from the dataset of each satellite. */

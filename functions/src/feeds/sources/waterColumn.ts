@@ -13,7 +13,9 @@ const LAYER_DEPTHS_M = {
 };
 const DEEPEST_SEABED_LEVEL_M = 500;
 
-/** The model's levels that we read. The last only shows where the seabed is too deep. */
+/**
+ * Picks the model's depth levels that we read. The last only shows where the seabed is too deep.
+ */
 export function levelsToRead(depths: readonly number[]): number[] {
   const tooDeep = depths.findIndex((depth) => depth > DEEPEST_SEABED_LEVEL_M);
   const levels = depths.slice(0, tooDeep + 1);
@@ -22,7 +24,10 @@ export function levelsToRead(depths: readonly number[]): number[] {
   return levels;
 }
 
-/** From one grid per level, each a gap where that level lies below the seabed. */
+/**
+ * Builds the subsurface temperature layers from one grid per level. A level has a gap where it lies
+ * below the seabed.
+ */
 export function temperatureLayers(levels: readonly number[], grids: readonly Grid[]): StepBands {
   const atDepths = tabulate(keysOf(LAYER_DEPTHS_M), (layerId) => [
     grids[levels.indexOf(LAYER_DEPTHS_M[layerId])],

@@ -2,7 +2,10 @@ import type { RealFeed } from "../feed";
 import type { FeedSettings } from "../settings";
 import { gfsFeed } from "./gfs";
 
-/** Height in meters, period in seconds and the direction that the waves come from. */
+/**
+ * The GRIB fields of one wave train: height in meters, period in seconds and the direction that the
+ * waves come from.
+ */
 const train = (numbers: number[], level?: number) =>
   numbers.map((number) => ({ parameter: `10.0.${number}`, level }));
 

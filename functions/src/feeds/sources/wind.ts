@@ -30,7 +30,7 @@ export function windFeed({ hosts, datasets }: FeedSettings): RealFeed {
   });
 }
 
-/** A step's file is 500 MB; its index says where our three records lie. */
+/** Downloads only our three records from a step's 500 MB file, by the offsets in its index. */
 async function downloadByRange(host: Host, path: string): Promise<Buffer> {
   const index = await host.text(`/${path}.idx`);
   const entries = index.trim().split("\n").map(entryOf);
@@ -44,7 +44,9 @@ async function downloadByRange(host: Host, path: string): Promise<Buffer> {
   return Buffer.concat(await Promise.all(records));
 }
 
-/** "588:418940693:d=2026122212:UGRD:10 m above ground:6 hour fcst:" */
+/**
+ * Parses an index line, such as "588:418940693:d=2026122212:UGRD:10 m above ground:6 hour fcst:".
+ */
 function entryOf(line: string) {
   const [, offset, , name, surface] = line.split(":");
   return { offset: Number(offset), name, surface };

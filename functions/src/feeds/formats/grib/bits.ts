@@ -1,4 +1,4 @@
-/** GRIB stores a negative number as its magnitude with the top bit set. */
+/** Reads a signed integer. GRIB stores a negative number as its magnitude with the top bit set. */
 export function readSigned(bytes: Buffer, offset: number, length: number): number {
   const value = bytes.readUIntBE(offset, length);
   const signBit = 2 ** (8 * length - 1);

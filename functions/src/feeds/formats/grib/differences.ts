@@ -1,7 +1,10 @@
 import { FeedError } from "../../failure";
 import { BitReader, readSigned } from "./bits";
 
-/** Template 5.3: differences between neighbors, in groups that each have their own base and width. */
+/**
+ * Unpacks GRIB template 5.3: differences between neighbors, in groups that each have their own base
+ * and width.
+ */
 export function unpackDifferences(packing: Buffer, data: Buffer, count: number): Int32Array {
   if (packing[22] !== 0)
     throw new FeedError("changed-contract", "GRIB packing 5.3 marks missing values");

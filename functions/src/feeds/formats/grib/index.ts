@@ -16,7 +16,9 @@ interface GribRecord {
 
 const LEAD_UNITS_MS = [MINUTE_MS, HOUR_MS];
 const LAT_LON_TEMPLATE = 0;
-/** Row by row from the west, starting in the north or in the south. */
+/**
+ * The scanning modes that we read: row by row from the west, starting in the north or the south.
+ */
 const SCANNING_MODES = [0, 64];
 
 /** Lists the records of a GRIB2 file without unpacking any. */

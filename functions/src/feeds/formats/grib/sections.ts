@@ -10,7 +10,10 @@ const SECTION_NAMES = {
 
 type SectionNumber = keyof typeof SECTION_NAMES;
 
-/** One record. An offset into a section is the WMO tables' octet number less one. */
+/**
+ * The sections of one GRIB record. An offset into a section is the WMO tables' octet number minus
+ * one.
+ */
 export type GribSections = Record<(typeof SECTION_NAMES)[SectionNumber], Buffer>;
 
 const HEADER_BYTES = 16;
@@ -27,7 +30,10 @@ export function* splitRecords(file: Buffer): Generator<GribSections> {
   }
 }
 
-/** A message may repeat its later sections; each data section completes a record. */
+/**
+ * Splits a GRIB message into its records. A message may repeat its later sections; each data
+ * section completes a record.
+ */
 function* recordsOfMessage(message: Buffer): Generator<GribSections> {
   const sections: Partial<GribSections> = { header: message.subarray(0, HEADER_BYTES) };
   for (let start = HEADER_BYTES; start < message.length;) {

@@ -58,7 +58,10 @@ function placesIn(bitmap: Buffer, points: number) {
 
 let codec: Promise<OpenJpeg> | undefined;
 
-/** Template 5.40. The codec cuts a width to 16 bits, so the caller must check the count. */
+/**
+ * Unpacks GRIB template 5.40. The codec cuts a width to 16 bits, so the caller must check the
+ * count.
+ */
 async function unpackJpeg2000(data: Buffer): Promise<Uint8Array | Uint16Array> {
   // The codec narrates every image unless it is given somewhere else to print.
   codec ??= loadOpenJpeg({ print() {} });
