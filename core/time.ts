@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import { DateTime } from "luxon";
 import { z } from "zod";
 
@@ -33,8 +34,8 @@ export function spanContains({ start, end }: Span, time: number): boolean {
 /** The whole hours inside a span, both ends included. */
 export function hoursIn({ start, end }: Span): number[] {
   const first = Math.ceil(start / HOUR_MS);
-  const count = Math.floor(end / HOUR_MS) - first + 1;
-  return Array.from({ length: Math.max(0, count) }, (_, index) => (first + index) * HOUR_MS);
+  const last = Math.floor(end / HOUR_MS);
+  return range(first, last + 1).map((hour) => hour * HOUR_MS);
 }
 
 export function localTime(time: number, zone: string): DateTime {

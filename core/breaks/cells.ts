@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { range, sum } from "es-toolkit/math";
 import type { Geometry } from "../geo/grid";
 import { RADIANS_PER_DEGREE } from "../util/math";
 
@@ -39,7 +39,7 @@ export function blur({ rows, cols }: Geometry, values: Float32Array, sigma: Reac
 
 function gaussian(sigma: number): [shift: number, weight: number][] {
   const radius = Math.ceil(2.5 * sigma);
-  const shifts = Array.from({ length: 2 * radius + 1 }, (_, index) => index - radius);
+  const shifts = range(-radius, radius + 1);
   const weights = shifts.map((shift) => Math.exp(-((shift / sigma) ** 2) / 2));
   const total = sum(weights);
   return shifts.map((shift, index) => [shift, weights[index] / total]);

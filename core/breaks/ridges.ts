@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import type { LatLon } from "../geo";
 import { cellCenter } from "../geo/grid";
 import { lerp } from "../util/math";
@@ -31,7 +31,7 @@ export function traceRidges(gradient: Gradient, start: number, follow: number): 
     const cells = [...behind, seed, ...walk(gradient, unused, seed, 1)];
     return {
       points: cells.map((cell) => crests.get(cell)!),
-      meanGradient: sum(cells.map((cell) => size[cell])) / cells.length,
+      meanGradient: sumBy(cells, (cell) => size[cell]) / cells.length,
     };
   });
 }

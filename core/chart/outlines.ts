@@ -2,6 +2,7 @@ import { once } from "es-toolkit/function";
 import type { LatLon } from "../geo";
 import contours from "./data/contours.json";
 import land from "./data/land.json";
+import paragraphs from "./data/license.json";
 import { FULL_DETAIL_ZOOM, OVERVIEW_ZOOM, type PackedPaths, pointsOf, unpackPaths } from "./paths";
 import { shorelineOf } from "./shoreline";
 
@@ -34,4 +35,9 @@ export function depthContours(): Contour[] {
       points: pointsOf(runs, FULL_DETAIL_ZOOM),
     })),
   );
+}
+
+/** The shoreline's license, by paragraph. Its terms require the text to ship with the app. */
+export function shorelineLicense(): string[] {
+  return paragraphs;
 }

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
 import { fromScreen, mercatorY, type Viewport, zoomOf } from "../geo/viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
@@ -62,7 +62,7 @@ export function outlinesIn(viewport: Viewport): Outline[] {
       fathoms,
       points: pointsAt(detail),
     }));
-    const pointCount = sum(outlines.map(({ points }) => points.length));
+    const pointCount = sumBy(outlines, ({ points }) => points.length);
     if (pointCount <= MOST.points || detail <= 0) return outlines;
   }
 }

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { maxBy, uniq } from "es-toolkit/array";
 import { crossesLand, type Port } from "../chart";
 import { boundsAround, type LatLon, travel } from "../geo";
 import { forecastWindow, type OceanSource, openSampler } from "../ocean/sampling";
@@ -36,15 +36,14 @@ export async function forecastNear(
   const span = forecastWindow(now);
   const area = boundsAround(points);
   const sampler = await openSampler(ocean, { fields: WEATHER_FIELDS, area, span, now });
-  const { point, runs } = points
-    .map((candidate) => ({
-      point: candidate,
-      runs: (["windSpeed", "waveHeight"] as const).flatMap((field) => {
-        const { source, sourceTime } = sampler.sample(field, candidate, now);
-        return source === null || sourceTime === null ? [] : { source, sourceTime };
-      }),
-    }))
-    .reduce((best, next) => (next.runs.length > best.runs.length ? next : best));
+  const candidates = points.map((candidate) => ({
+    point: candidate,
+    runs: (["windSpeed", "waveHeight"] as const).flatMap((field) => {
+      const { source, sourceTime } = sampler.sample(field, candidate, now);
+      return source === null || sourceTime === null ? [] : { source, sourceTime };
+    }),
+  }));
+  const { point, runs } = maxBy(candidates, (candidate) => candidate.runs.length)!;
   if (runs.length === 0) return null;
   return {
     point,

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array";
 import { formatPosition } from "../format/navigation";
 import type { LatLon } from "../geo";
 import { parseAngles, parsePosition, PositionError, unlessRefused } from "../position";
@@ -48,7 +49,7 @@ export function readPosition(
   // Often only one of the spellings has the minus sign or the W.
   const signed = alone.find(({ point }) => point.lat < 0 || point.lon < 0) ?? alone[0];
   const readings = readAll(signed.point);
-  const { point } = readings.reduce((a, b) => (b.step < a.step ? b : a));
+  const { point } = minBy(readings, ({ step }) => step)!;
   for (const { point: other, step } of readings) {
     const apart = Math.max(Math.abs(other.lat - point.lat), Math.abs(other.lon - point.lon));
     if (apart > Math.min(Math.max(step, ROUNDING.least), ROUNDING.most)) {

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sum, sumBy } from "es-toolkit/math";
 import Papa from "papaparse";
 import { counted } from "../format/units";
 import {
@@ -75,7 +75,7 @@ function chooseDelimiter(text: string): string {
     (cells: string[]) => Math.min(findPositionsIn(cells).length, 1),
   ];
   for (const measure of measures) {
-    const scores = samples.map((sample) => sum(sample.map(measure)));
+    const scores = samples.map((sample) => sumBy(sample, measure));
     if (sum(scores) > 0) return DELIMITERS[scores.indexOf(Math.max(...scores))];
   }
   return DELIMITERS[0];

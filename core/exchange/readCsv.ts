@@ -1,4 +1,5 @@
 import { uniq } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import type { LatLon } from "../geo";
 import { unlessRefused } from "../position";
 import { indexesOf, plainHeading } from "./csvColumns";
@@ -110,7 +111,7 @@ function findTextColumns({ headings, spellings, rows }: CsvTable) {
   // With no heading that says so, the names are in the first spare column of words.
   const marks = rows.filter(({ cells }) => /\d/.test(cells[positions[0]] ?? ""));
   const width = marks.reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  const spare = Array.from({ length: width }, (_, index) => index).filter(
+  const spare = range(width).filter(
     (index) => ![...positions, ...notes].includes(index) && !DETAILS.test(plain[index] ?? ""),
   );
   const worded = spare.find((index) =>

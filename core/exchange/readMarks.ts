@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { strFromU8 } from "fflate";
 import { counted } from "../format/units";
 import type { LatLon } from "../geo";
@@ -60,7 +60,7 @@ function readXml(text: string): Marks {
 }
 
 function checked(marks: Marks): Marks {
-  const waypoints = marks.waypoints.length + sum(marks.routes.map(({ points }) => points.length));
+  const waypoints = marks.waypoints.length + sumBy(marks.routes, ({ points }) => points.length);
   const shapes = marks.routes.length + marks.tracks.length + marks.zones.length;
   const tooMany = (what: string) =>
     new MarksError(`This file holds more than ${what}. Export it in parts.`);

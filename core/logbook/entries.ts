@@ -3,7 +3,7 @@ import { ISO_DAY_FORMAT } from "../format/typedTime";
 import { isConfirmed } from "../records";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
-import { DAY_MS, localDay, localTime, type Span } from "../time";
+import { DAY_MS, localDay, localTime, type Span, spanContains } from "../time";
 import type { DayRange } from "./dayRange";
 
 export type LogKind = "catches" | "observations" | "trips" | "tracks";
@@ -35,7 +35,7 @@ const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 function dayAt(time: number, zone: string): string {
   const key = `${zone} ${Math.floor(time / DAY_MS)}`;
   const near = knownDays.get(key) ?? [];
-  const known = near.find(({ start, end }) => start <= time && time < end);
+  const known = near.find((span) => spanContains(span, time));
   if (known) return known.day;
   const day = localTime(time, zone).toFormat(ISO_DAY_FORMAT);
   knownDays.set(key, [...near, { ...localDay(time, zone), day }]);

@@ -1,3 +1,4 @@
+import { groupBy, maxBy } from "es-toolkit/array";
 import {
   type Bounds,
   boundsAround,
@@ -49,16 +50,12 @@ export function clustersIn<Member extends TimeAndPlace>(
   const cellPoints = Math.max(MARKER_POINTS, Math.sqrt((width * height) / CELLS_PER_VIEW));
   const degreesPerPoint = (bounds.east - bounds.west) / width;
   const cell = 2 ** Math.ceil(Math.log2(cellPoints * degreesPerPoint));
-  const cells = new Map<string, Member[]>();
-  for (const member of members) {
-    if (!boundsContain(bounds, member)) continue;
-    const key = `${Math.floor(member.lon / cell)} ${Math.floor(mercatorY(member.lat) / cell)}`;
-    const together = cells.get(key) ?? [];
-    together.push(member);
-    cells.set(key, together);
-  }
-  const clusters = [...cells.values()].map((together) => ({
-    newest: together.reduce((a, b) => (b.time > a.time ? b : a)),
+  const cells = groupBy(
+    members.filter((member) => boundsContain(bounds, member)),
+    ({ lat, lon }) => `${Math.floor(lon / cell)} ${Math.floor(mercatorY(lat) / cell)}`,
+  );
+  const clusters = Object.values(cells).map((together) => ({
+    newest: maxBy(together, ({ time }) => time)!,
     count: together.length,
     bounds: boundsAround(together),
   }));

@@ -1,4 +1,5 @@
-import { sum } from "es-toolkit/math";
+import { maxBy, minBy } from "es-toolkit/array";
+import { sum, sumBy } from "es-toolkit/math";
 import { type DisplayUnit, displayUnit, formatNumber, type Units } from "../format/units";
 import type { Catch } from "../records";
 import { SPECIES_IDS, type SpeciesId } from "../species";
@@ -24,7 +25,7 @@ export interface Tally {
 type Reader<Value> = (one: Catch) => Value | null | undefined;
 
 export function countFish(catches: readonly Pick<Catch, "count">[]): number {
-  return sum(catches.map(({ count }) => count));
+  return sumBy(catches, ({ count }) => count);
 }
 
 /** The species that have been caught, the one with the most fish first. */
@@ -106,8 +107,8 @@ function inBands(catches: readonly Catch[], unit: DisplayUnit, read: Reader<numb
     return { value: Number(unit.fromStored(stored).toFixed(unit.decimals)), count: one.count };
   });
   if (known.length === 0) return [];
-  const least = known.reduce((low, { value }) => Math.min(low, value), Infinity);
-  const most = known.reduce((high, { value }) => Math.max(high, value), -Infinity);
+  const least = minBy(known, ({ value }) => value)!.value;
+  const most = maxBy(known, ({ value }) => value)!.value;
   const bandsAt = (width: number) => Math.floor(most / width) - Math.floor(least / width) + 1;
   const width = BAND_WIDTHS.find((candidate) => bandsAt(candidate) <= MAX_BARS) ?? WIDEST_BAND;
 

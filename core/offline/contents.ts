@@ -1,4 +1,5 @@
-import { type Bounds, boundsOverlap, distanceNm } from "../geo";
+import { range } from "es-toolkit/math";
+import { type Bounds, boundsOverlap, centerOf, distanceNm } from "../geo";
 import { REGIONS } from "../geo/regions";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
 import { agesOutAt, forecastWindow, framesOver } from "../ocean/sampling";
@@ -20,11 +21,9 @@ export const PACK_TILES_PER_REQUEST = 16;
  */
 export const PACK_LAYER_IDS = LAYER_IDS.filter((id) => LAYERS[id].kind !== "live");
 
-export function sidesOf({ south, west, north, east }: Bounds): {
-  widthNm: number;
-  heightNm: number;
-} {
-  const lat = (south + north) / 2;
+export function sidesOf(area: Bounds): { widthNm: number; heightNm: number } {
+  const { south, west, north, east } = area;
+  const { lat } = centerOf(area);
   return {
     widthNm: distanceNm({ lat, lon: 0 }, { lat, lon: 1 }) * (east - west),
     heightNm: distanceNm({ lat: south, lon: 0 }, { lat: north, lon: 0 }),
@@ -51,9 +50,10 @@ export function packFrames(frames: readonly Frame[], area: Bounds, now: number):
 export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
   return frames.flatMap((frame) => {
     if (frame.form === "features") return tileIdsOf(frame);
-    const length = LAYERS[frame.layerId].kind === "forecast" ? 1 : levelCount(frame);
-    const levels = Array.from({ length }, (_, level) => tilesCovering(frame, level, area));
-    return levels.flat().map((address) => tileId(frame, address));
+    const count = LAYERS[frame.layerId].kind === "forecast" ? 1 : levelCount(frame);
+    return range(count)
+      .flatMap((level) => tilesCovering(frame, level, area))
+      .map((address) => tileId(frame, address));
   });
 }
 

@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { inflateSync, strFromU8 } from "fflate";
 import { z } from "zod";
 import { phaseDuring, solunarPeriods } from "../conditions/almanac";
@@ -78,8 +78,8 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
   const { hours, lattices, verdicts } = header;
 
   const { south, west } = squareAt(point);
-  const row = sum(lattices.map((lattice) => rowAt(lattice, point.lat) - rowAt(lattice, south)));
-  const col = sum(lattices.map((lattice) => colAt(lattice, point.lon) - colAt(lattice, west)));
+  const row = sumBy(lattices, (lattice) => rowAt(lattice, point.lat) - rowAt(lattice, south));
+  const col = sumBy(lattices, (lattice) => colAt(lattice, point.lon) - colAt(lattice, west));
   const firstCode = tile.codeAt(SCORE_PLANES.firstCode, row, col);
   const courseEnd = tile.codeAt(SCORE_PLANES.course, row, col) * hours.length;
   const courseList = partOf(SCORE_PLANES.courseList, blockAt(tile, row, col).index);

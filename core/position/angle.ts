@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math";
 import { type Token, tokensOfKind } from "./tokens";
 
 /** Why a position was refused, in words for the user. */
@@ -45,7 +46,7 @@ export function readAngle(tokens: Token[], axis: Axis): number {
   });
 
   // A sign or a letter applies to the whole angle, not to the degrees alone.
-  const size = numbers.reduce((total, { text }, index) => total + Number(text) / 60 ** index, 0);
+  const size = sumBy(numbers, ({ text }, index) => Number(text) / 60 ** index);
   if (size > limit) throw refuse(`cannot be more than ${limit}°.${hint}`);
   const [{ sign }] = numbers;
   const [letter] = hemispheres;

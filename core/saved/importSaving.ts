@@ -1,5 +1,5 @@
 import { chunk } from "es-toolkit/array";
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { MAX_CHUNK_POINTS } from "../records";
 import type { Editor } from "../sync";
 import type { ImportPlan } from "./importPlan";
@@ -31,7 +31,7 @@ export async function saveImport(
     chunks: chunk(points, MAX_CHUNK_POINTS),
   }));
   const total =
-    waypointSteps.length + zoneSteps.length + sum(chunked.map(({ chunks }) => chunks.length + 1));
+    waypointSteps.length + zoneSteps.length + sumBy(chunked, ({ chunks }) => chunks.length + 1);
   let done = 0;
   const step = <Result>(work: () => Promise<Result>) => beforeStep(done++ / total).then(work);
 

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import simplify from "simplify-js";
 import { withMargin } from "../chart/view";
 import { type Bounds, boundsAround, boundsOverlap, type LatLon } from "../geo";
@@ -38,7 +38,7 @@ export function linesIn(points: readonly LinePoint[], viewport: Viewport): LatLo
   const area = withMargin(viewport, MARGIN);
   const chosen = segmentsOf(points)
     .flatMap((segment) => partsIn(stretchesOf(segment), area))
-    .map((part) => ({ part, extent: sum(part.map(extentOf)) }))
+    .map((part) => ({ part, extent: sumBy(part, extentOf) }))
     .sort((a, b) => b.extent - a.extent)
     .slice(0, MOST.lines);
 
@@ -48,7 +48,7 @@ export function linesIn(points: readonly LinePoint[], viewport: Viewport): LatLo
         (stretch.byZoom[zoom] ??= simplifyLine(stretch.points, zoom)).slice(index === 0 ? 0 : 1),
       ),
     );
-    if (sum(lines.map((line) => line.length)) <= MOST.points || zoom === 0) return lines;
+    if (sumBy(lines, (line) => line.length) <= MOST.points || zoom === 0) return lines;
   }
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit/math";
 import { isAtSea, type Port } from "../chart";
 import { distanceNm, type LatLon } from "../geo";
 import type { Track, TrackPoint } from "../records";
@@ -29,10 +30,8 @@ export function segmentsOf<Point extends LinePoint>(points: readonly Point[]): P
 
 /** A track's length. A break adds nothing, since nobody knows how the boat crossed it. */
 export function lengthNm(points: readonly TrackPoint[]): number {
-  return points.reduce(
-    (total, point, index) =>
-      index === 0 || point.startsSegment ? total : total + distanceNm(points[index - 1], point),
-    0,
+  return sumBy(points, (point, index) =>
+    index === 0 || point.startsSegment ? 0 : distanceNm(points[index - 1], point),
   );
 }
 

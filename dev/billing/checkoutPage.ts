@@ -9,8 +9,7 @@ import { type ErrorRequestHandler, type Request, Router } from "express";
 import { JsonWebTokenError, verify } from "jsonwebtoken";
 import { randomUUID } from "node:crypto";
 import { Webhook } from "standardwebhooks";
-import { SAMPLE_PRICES } from "./prices";
-import { type Sale, standingOf } from "./sale";
+import { type Sale, SAMPLE_PRICES, standingOf } from "./sale";
 import { DEV_CHECKOUT } from "./services";
 
 // In the browser preview the page is in a frame, with no web view around it.

@@ -1,5 +1,9 @@
-import { type BillingPeriod, TRIAL_DAYS } from "@core/account/plans";
+import type { BillingPeriod } from "@core/account/plans";
+import { TRIAL_DAYS } from "@core/account/plans";
 import { DAY_MS } from "@core/time";
+
+/** What the stand-in store and checkout charge. Real prices are set with each seller. */
+export const SAMPLE_PRICES: Record<BillingPeriod, number> = { yearly: 79.99, monthly: 9.99 };
 
 const PERIOD_DAYS: Record<BillingPeriod, number> = { yearly: 365, monthly: 30 };
 

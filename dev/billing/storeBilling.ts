@@ -5,8 +5,9 @@ import { confirm } from "@/ui/Confirm";
 import { PLANS, TRIAL_DAYS } from "@core/account/plans";
 import { standIns } from "@dev/device/urls";
 import { exposeToTests } from "@dev/testHooks";
+import { delay } from "es-toolkit/promise";
 import { z } from "zod";
-import { SAMPLE_PRICES } from "./prices";
+import { SAMPLE_PRICES } from "./sale";
 
 const SLOW_MS = 20_000;
 const TITLE = "Stand-in store";
@@ -30,7 +31,7 @@ export function setStoreManner(manner: (typeof MANNERS)[number]): void {
 const listeners = new Set<(purchase: StorePurchase) => void>();
 
 async function reachStore() {
-  if (fakeStoreState.manner === "slow") await new Promise((wake) => setTimeout(wake, SLOW_MS));
+  if (fakeStoreState.manner === "slow") await delay(SLOW_MS);
   if (fakeStoreState.manner === "refusing") throw new Error("The stand-in store is set to refuse.");
   return readStore(fakeStoreState);
 }

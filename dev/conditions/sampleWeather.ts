@@ -3,7 +3,7 @@ import type { Alert, BarReport, ZoneForecast } from "@core/conditions";
 import { distanceNm, type LatLon } from "@core/geo";
 import { HOUR_MS, localTime, PACIFIC_ZONE, startOfHour } from "@core/time";
 import type { MarineZone } from "@functions/conditions/services";
-import { uniq } from "es-toolkit/array";
+import { minBy, uniq } from "es-toolkit/array";
 
 const FAR_ZONE: MarineZone = { id: "PZZ800", name: "Beyond 60 nm", kind: "offshore" };
 
@@ -31,9 +31,11 @@ export function galeWarning(now: number): Alert {
 
 /** The zone at a point, by its range from the nearest port that has one. */
 export function sampleZoneAt(point: LatLon): MarineZone | null {
-  const [{ port, nm }] = PORTS.filter(({ nwsZone }) => nwsZone)
-    .map((candidate) => ({ port: candidate, nm: distanceNm(candidate.entrance, point) }))
-    .sort((a, b) => a.nm - b.nm);
+  const ranges = PORTS.filter(({ nwsZone }) => nwsZone).map((candidate) => ({
+    port: candidate,
+    nm: distanceNm(candidate.entrance, point),
+  }));
+  const { port, nm } = minBy(ranges, (range) => range.nm)!;
   if (nm > 60) return nm > 150 ? null : FAR_ZONE;
   const id = (nm > 10 && port.nwsOffshoreZone) || port.nwsZone!;
   return { id, name: `Coastal waters off ${port.name}`, kind: "coastal" };

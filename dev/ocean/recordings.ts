@@ -31,18 +31,18 @@ export function recordedFeeds(folder: string, start: number): Feed[] {
     });
   }
 
-  const picture = (id: LayerId, choose: (read: ReadRecording) => Slice[]) =>
+  const gridFeed = (id: LayerId, choose: (read: ReadRecording) => Slice[]) =>
     replay(id, (read, time) => {
       const chosen = choose(read).slice(0, 1);
       return [chosen, { [id]: stepsFrom(time, [chosen]) }];
     });
 
   return [
-    picture("sst", (read) => read("sst.nc", "sst").reverse()),
-    picture("chlorophyll", (read) => clearestFirst(read("chlorophyll.nc", "chlor_a"))),
-    picture("clarity", (read) => clearestFirst(read("kd490.nc", "kd_490"))),
-    picture("radar", (read) => read("radar.nc", "reflectivity", toEcho)),
-    picture("depth", (read) =>
+    gridFeed("sst", (read) => read("sst.nc", "sst").reverse()),
+    gridFeed("chlorophyll", (read) => clearestFirst(read("chlorophyll.nc", "chlor_a"))),
+    gridFeed("clarity", (read) => clearestFirst(read("kd490.nc", "kd_490"))),
+    gridFeed("radar", (read) => read("radar.nc", "reflectivity", toEcho)),
+    gridFeed("depth", (read) =>
       ["depth.nc", "depth-west.nc"].flatMap((file) => read(file, "elevation", toDepth)),
     ),
     replay("wind", (read) => {

@@ -8,9 +8,10 @@ import { ingestFeed } from "@functions/ingest";
 import { feedStoreId } from "@functions/ingest/feedStore";
 import type { Platform } from "@functions/platform";
 import { LISTING_CACHE_MS, LISTINGS } from "@functions/tiles/listings";
+import { delay } from "es-toolkit/promise";
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { setTimeout as pause } from "node:timers/promises";
+import pLimit from "p-limit";
 import { z } from "zod";
 import { CommandError } from "../../scripts/command";
 import { recordedFeeds } from "./recordings";
@@ -27,16 +28,14 @@ export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) =>
   const switchSchema = z.strictObject({ failing: z.array(z.enum(state.feeds)) });
 
   // A manifest has one writer, so each run of a feed waits for the one before.
-  const runs = new Map<Feed, Promise<void>>();
+  const queues = new Map(feeds.map((feed) => [feed, pLimit(1)]));
   function run(feed: Feed): Promise<void> {
-    const next = Promise.resolve(runs.get(feed)).then(async () => {
+    return queues.get(feed)!(async () => {
       const isFailing = state.failing.includes(feed.id);
       if (isFailing) await withdraw(platform, feed);
       for (const region of REGIONS)
         await ingestFeed(platform, isFailing ? broken(feed) : feed, region);
     });
-    runs.set(feed, next);
-    return next;
   }
 
   server.get("/ocean", (_request, response) => response.json(state));
@@ -47,7 +46,7 @@ export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) =>
       ({ id }) => data.failing.includes(id) !== state.failing.includes(id),
     );
     state.failing = data.failing;
-    await Promise.all(changed.map((feed) => run(feed).then(() => pause(LISTING_CACHE_MS))));
+    await Promise.all(changed.map((feed) => run(feed).then(() => delay(LISTING_CACHE_MS))));
     return response.json(state);
   });
 

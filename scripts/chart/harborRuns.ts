@@ -1,9 +1,10 @@
 import { isAtSea, type Port, PORTS } from "@core/chart";
 import { distanceNm, travel } from "@core/geo";
 import { createRouter } from "@core/trips/routing";
+import { range } from "es-toolkit/math";
 
 const RING_STEP_NM = 0.1;
-const BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);
+const BEARINGS = range(0, 360, 15);
 /** How much longer than a straight line a channel is taken to be where the shoreline omits it. */
 const UNCHARTED_DETOUR = 1.3;
 const LONGEST_RUN_NM = 60;

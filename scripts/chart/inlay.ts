@@ -1,4 +1,4 @@
-import { type Bounds, boundsContain, type LatLon } from "@core/geo";
+import { type Bounds, boundsContain, centerOf, type LatLon } from "@core/geo";
 import { lerp } from "@core/util/math";
 import { chunk } from "es-toolkit/array";
 import { isPointInPolygon } from "geolib";
@@ -57,8 +57,8 @@ function withCrossings(ring: LatLon[], box: Bounds): LatLon[] {
  * third to the fourth, and so on. Those stretches are the missing pieces of shore.
  */
 function joinAround(box: Bounds, shores: LatLon[][]): LatLon[][] {
-  const angleOf = ({ lat, lon }: LatLon) =>
-    Math.atan2(lat - (box.south + box.north) / 2, lon - (box.west + box.east) / 2);
+  const center = centerOf(box);
+  const angleOf = ({ lat, lon }: LatLon) => Math.atan2(lat - center.lat, lon - center.lon);
   const ends = shores
     .flatMap((shore) => [shore, [...shore].reverse()].map((points) => ({ shore, points })))
     .sort((a, b) => angleOf(a.points[0]) - angleOf(b.points[0]));

@@ -3,6 +3,7 @@ import type { Shoreline } from "@core/chart/shoreline";
 import { type LatLon, travel } from "@core/geo";
 import { SPECIES_IDS } from "@core/species";
 import { keysOf } from "@core/util/collections";
+import { range } from "es-toolkit/math";
 import { z } from "zod";
 import { CommandError } from "../command";
 import { readPolygons, readTable } from "./sources";
@@ -17,7 +18,7 @@ const restrictsSchema = z.array(z.enum(keysOf(RESTRICTED_SPECIES)));
 
 const SEA_ROOM_NM = 0.3;
 const FARTHEST_ENTRANCE_NM = 30;
-const BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);
+const BEARINGS = range(0, 360, 15);
 
 function placeIn(row: Record<string, string | undefined>) {
   const { id, name, note } = row;

@@ -35,9 +35,9 @@ describe("a pack", () => {
   });
 
   test("answers by itself 72 hours ahead", async () => {
-    const aboard = { frames, loadTiles: () => ocean.loadTiles(ids) };
+    const offlineOcean = { frames, loadTiles: () => ocean.loadTiles(ids) };
     const span = { start: NOW, end: hours(72) };
-    const sampler = await openSampler(aboard as any, {
+    const sampler = await openSampler(offlineOcean as any, {
       fields: ["sst", "windSpeed"],
       area: AREA,
       span,

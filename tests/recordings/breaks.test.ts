@@ -1,7 +1,7 @@
 import { detectColorBreaks, detectTemperatureBreaks } from "@core/breaks";
 import { cellAt } from "@core/geo/grid";
 import { readNetcdf } from "@functions/feeds/formats/netcdf3";
-import { withoutShore } from "@functions/ingest/landMask";
+import { withoutShore } from "@functions/feeds/landMask";
 import { recording } from "@tests/support/recordings";
 import { readFileSync } from "node:fs";
 

@@ -31,7 +31,7 @@ export function scopeOf(ocean, { viewport = TEST_VIEWPORT, isDraft = false, ...s
   return { ocean, view: rasterView(viewport, isDraft), now: NOW, isOffline: false, ...scope };
 }
 
-export async function drawPicture(scope, layers, ink = TEST_INK) {
-  const picture = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
-  return { ...picture, ...imageOf(picture.png, scope.view.bounds) };
+export async function renderTestImage(scope, layers, ink = TEST_INK) {
+  const image = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
+  return { ...image, ...imageOf(image.png, scope.view.bounds) };
 }

@@ -1,6 +1,6 @@
 import { getMoonIllumination, getMoonTimes } from "suncalc";
 import type { LatLon } from "../../geo";
-import { DAY_MS, type Span } from "../../time";
+import { DAY_MS, type Span, spanContains } from "../../time";
 
 const EVENT_KINDS = ["rise", "transit", "set", "lowerTransit"] as const;
 
@@ -17,7 +17,7 @@ export function moonEvents({ lat, lon }: LatLon, span: Span): MoonEvent[] {
     const moon = getMoonTimes(new Date((day + 0.5) * DAY_MS), lat, lon, 0);
     for (const kind of EVENT_KINDS) {
       const time = moon[kind]?.getTime();
-      if (time !== undefined && time >= span.start && time < span.end) events.push({ kind, time });
+      if (time !== undefined && spanContains(span, time)) events.push({ kind, time });
     }
   }
   return events.sort((a, b) => a.time - b.time);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { LatLon } from "../../geo";
-import { HOUR_MS, type Span } from "../../time";
+import { HOUR_MS, type Span, spanContains } from "../../time";
 import { moonEvents } from "./moon";
 
 export const solunarPhaseSchema = z.enum(["major", "minor", "none"]);
@@ -30,7 +30,7 @@ export function solunarPeriods(point: LatLon, span: Span): SolunarPeriod[] {
  * The solunar phase at a time. Where a low moon makes two periods overlap, the major one counts.
  */
 export function phaseDuring(periods: readonly SolunarPeriod[], time: number): SolunarPhase {
-  const running = periods.filter(({ start, end }) => start <= time && time < end);
+  const running = periods.filter((period) => spanContains(period, time));
   if (running.length === 0) return "none";
   return running.some(({ phase }) => phase === "major") ? "major" : "minor";
 }

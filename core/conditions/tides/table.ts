@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instantSchema, MINUTE_MS, type Span } from "../../time";
+import { instantSchema, MINUTE_MS, type Span, spanContains } from "../../time";
 import { listOfKnown } from "../../util/collections";
 
 /** The tide counts as slack this long either side of a high or a low. */
@@ -25,8 +25,8 @@ export const tideTableSchema = z.object({
 });
 export type TideTable = z.infer<typeof tideTableSchema>;
 
-export function extremesIn({ extremes }: TideTable, { start, end }: Span): TideExtreme[] {
-  return extremes.filter(({ time }) => time >= start && time < end);
+export function extremesIn({ extremes }: TideTable, span: Span): TideExtreme[] {
+  return extremes.filter(({ time }) => spanContains(span, time));
 }
 
 /**

@@ -1,3 +1,5 @@
+import { groupBy, maxBy } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import { type Bounds } from "../../geo";
 import {
   type Frame,
@@ -21,21 +23,16 @@ const MAX_OLDER_FRAME_SETS = 6;
 /** The key that all frame sets of one layer in one region share. */
 export const frameSetKey = ({ layerId, regionId }: Pick<Frame, "layerId" | "regionId">) =>
   `${layerId}.${regionId}`;
-const nameOf = (edition: FrameSet) =>
-  frameSetKey(edition[0]) + edition.map(({ version }) => version).join();
+const nameOf = (frameSet: FrameSet) =>
+  frameSetKey(frameSet[0]) + frameSet.map(({ version }) => version).join();
 
-function shelve(editions: readonly FrameSet[]): FrameSet[][] {
-  const shelves = new Map<string, FrameSet[]>();
-  for (const edition of editions) {
-    const shelf = shelves.get(frameSetKey(edition[0]));
-    if (shelf) shelf.push(edition);
-    else shelves.set(frameSetKey(edition[0]), [edition]);
-  }
-  return [...shelves.values()];
+/** Groups the sets of each layer and region, keeping their order. */
+function groupByLayer(frameSets: readonly FrameSet[]): FrameSet[][] {
+  return Object.values(groupBy(frameSets, ([frame]) => frameSetKey(frame)));
 }
 
 export function frameSetsOf(frames: readonly Frame[]): FrameSet[] {
-  return shelve(frames.map((frame) => [frame])).map((shelf) => shelf.flat());
+  return Object.values(groupBy(frames, frameSetKey));
 }
 
 /**
@@ -49,11 +46,11 @@ export function supersededFrameSets(
 ): FrameSet[] {
   const currentNames = new Set(frameSetsOf(current).map(nameOf));
   const useful = earlier.filter(
-    (edition) =>
-      !currentNames.has(nameOf(edition)) &&
-      edition.some((frame) => tileIdsOf(frame).some(isCached)),
+    (frameSet) =>
+      !currentNames.has(nameOf(frameSet)) &&
+      frameSet.some((frame) => tileIdsOf(frame).some(isCached)),
   );
-  return shelve(useful).flatMap((shelf) => shelf.slice(0, MAX_OLDER_FRAME_SETS));
+  return groupByLayer(useful).flatMap((group) => group.slice(0, MAX_OLDER_FRAME_SETS));
 }
 
 /**
@@ -61,17 +58,17 @@ export function supersededFrameSets(
  * well as any other set that has not aged out.
  */
 export function bestCachedFrames(
-  editions: readonly FrameSet[],
+  frameSets: readonly FrameSet[],
   area: Bounds,
   isCached: IsCached,
   now: number,
 ): Frame[] {
-  return shelve(newestFirst(editions)).flatMap((shelf) => {
-    const held = shelf
+  return groupByLayer(newestFirst(frameSets)).flatMap((group) => {
+    const held = group
       .map(leadFrame)
       .map((lead) => (agesOutAt(lead) < now ? 0 : coverageOf(lead, area, isCached)));
     const fairPart = Math.max(...held) / 2;
-    return shelf.find((_, index) => held[index] > fairPart) ?? shelf[0];
+    return group.find((_, index) => held[index] > fairPart) ?? group[0];
   });
 }
 
@@ -80,23 +77,23 @@ export function bestCachedFrames(
  * frames lack.
  */
 export function spareFrameSets(
-  editions: readonly FrameSet[],
+  frameSets: readonly FrameSet[],
   chosen: readonly Frame[],
   area: Bounds,
   isCached: IsCached,
   now: number,
 ): FrameSet[] {
-  const usable = newestFirst(editions).filter((edition) => agesOutAt(leadFrame(edition)) >= now);
-  return shelve([...frameSetsOf(chosen), ...usable]).flatMap((shelf) => {
+  const usable = newestFirst(frameSets).filter((frameSet) => agesOutAt(leadFrame(frameSet)) >= now);
+  return groupByLayer([...frameSetsOf(chosen), ...usable]).flatMap((group) => {
     const covered = new Set<string>();
     const spares = [];
-    for (const edition of shelf) {
-      const lead = leadFrame(edition);
+    for (const frameSet of group) {
+      const lead = leadFrame(frameSet);
       const isHeld = (address: TileAddress) => isCached(tileId(lead, address));
       const levels = tilesByLevel(lead, area);
       const countBefore = covered.size;
       for (const address of levels.flat().filter(isHeld)) covered.add(JSON.stringify(address));
-      if (edition !== shelf[0] && covered.size > countBefore) spares.push(edition);
+      if (frameSet !== group[0] && covered.size > countBefore) spares.push(frameSet);
       if (levels.some((level) => level.every(isHeld))) break;
     }
     return spares;
@@ -104,18 +101,18 @@ export function spareFrameSets(
 }
 
 /** The frame that answers for the present and the hours ahead. */
-export function leadFrame(edition: FrameSet): Frame {
-  const mosaic = edition.find(({ form }) => form === "mosaic");
-  return mosaic ?? edition.reduce((a, b) => (b.sourceTime > a.sourceTime ? b : a));
+export function leadFrame(frameSet: FrameSet): Frame {
+  const mosaic = frameSet.find(({ form }) => form === "mosaic");
+  return mosaic ?? maxBy(frameSet, ({ sourceTime }) => sourceTime)!;
 }
 
-function newestFirst(editions: readonly FrameSet[]): FrameSet[] {
-  return [...editions].sort((a, b) => leadFrame(b).sourceTime - leadFrame(a).sourceTime);
+function newestFirst(frameSets: readonly FrameSet[]): FrameSet[] {
+  return [...frameSets].sort((a, b) => leadFrame(b).sourceTime - leadFrame(a).sourceTime);
 }
 
 function tilesByLevel(frame: Frame, area: Bounds): TileAddress[][] {
   if (frame.form === "features") return [[SOLE_TILE]];
-  return Array.from({ length: levelCount(frame) }, (_, level) => tilesCovering(frame, level, area));
+  return range(levelCount(frame)).map((level) => tilesCovering(frame, level, area));
 }
 
 /**

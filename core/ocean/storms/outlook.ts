@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import { boundsContain, distanceNm, type LatLon, travel } from "../../geo";
 import { regionAt } from "../../geo/regions";
 import { MINUTE_MS } from "../../time";
@@ -14,7 +15,7 @@ export const CLOSE_RANGE_NM = 10;
  * one is covered.
  */
 const QUIET_RANGES_NM = [WATCH_RANGE_NM, 75, 50, 25, CLOSE_RANGE_NM];
-const AROUND = Array.from({ length: 36 }, (_, index) => 10 * index);
+const AROUND = range(0, 360, 10);
 
 /**
  * The age at which a report is stale. Reports reach a phone about five minutes old, and a storm can

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import type { Bounds } from "../../geo";
 import { boundsOfGrid, colAt, type Geometry, rowAt } from "../../geo/grid";
 import { type LayerId, layerIdSchema, LAYERS } from "../layers";
@@ -63,7 +64,7 @@ export function tilesCovering(tiling: Tiling, level: number, bounds: Bounds): Ti
 }
 
 export function everyTile(tiling: Tiling): TileAddress[] {
-  const levels = Array.from({ length: levelCount(tiling) }, (_, level) => level);
+  const levels = range(levelCount(tiling));
   return levels.flatMap((level) => tilesCovering(tiling, level, boundsOfGrid(tiling.geometry)));
 }
 

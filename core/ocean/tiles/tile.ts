@@ -1,5 +1,5 @@
 import CRC32 from "crc-32";
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
 import { type Block, blockAt, blockCount, blocksUnder, type CellPatch, copyShared } from "./blocks";
 import { decodeCells } from "./codec";
@@ -24,7 +24,7 @@ export interface Tile {
 
 export function encodeTile(rows: number, cols: number, parts: readonly Uint8Array[]): Uint8Array {
   let offset = HEADER_BYTES + 4 * parts.length;
-  const bytes = new Uint8Array(offset + sum(parts.map((part) => part.length)));
+  const bytes = new Uint8Array(offset + sumBy(parts, (part) => part.length));
   const view = viewOf(bytes);
   [TILE_FORMAT, rows, cols, parts.length].forEach((field, index) =>
     view.setUint16(CHECKSUM_BYTES + 2 * index, field),

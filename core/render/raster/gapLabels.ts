@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { seaMask } from "../../chart";
 import type { LatLon } from "../../geo";
@@ -47,7 +48,7 @@ export function gapLabelPoints(view: RasterView, indexedImages: readonly Uint8Ar
 
   const chosen: typeof spots = [];
   for (let left = spots; left.length > 0 && chosen.length < MAX_LABELS;) {
-    const best = left.reduce((a, b) => (b.merit > a.merit ? b : a));
+    const best = maxBy(left, ({ merit }) => merit)!;
     chosen.push(best);
     left = left.filter(({ row, col }) => Math.hypot(row - best.row, col - best.col) > LEAST_APART);
   }

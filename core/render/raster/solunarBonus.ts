@@ -1,6 +1,7 @@
+import { minBy } from "es-toolkit/array";
 import { LRUCache } from "lru-cache";
 import { type SolunarPeriod, solunarPeriods } from "../../conditions/almanac";
-import { boundsAround, type LatLon } from "../../geo";
+import { boundsAround, centerOf, type LatLon } from "../../geo";
 import { REGIONS } from "../../geo/regions";
 import { SOLUNAR_BONUS } from "../../scoring/fishScore";
 import { HOUR_MS, MINUTE_MS, startOfHour } from "../../time";
@@ -39,7 +40,7 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
     clamp(lon, COVERED.west, COVERED.east),
   );
   const whole = (bonus: number) => [{ start: 0, end: width * height, bonus }];
-  const period = periodNear((south + north) / 2, (west + east) / 2, time);
+  const period = periodNear(centerOf({ south, west, north, east }), time);
   if (!period || south === north || west === east) return whole(0);
 
   const bonus = SOLUNAR_BONUS[period.phase];
@@ -84,7 +85,7 @@ const nearby = new LRUCache<string, { period?: SolunarPeriod }>({ max: 128 });
  * The nearest solunar period, cached by degree and hour so that a small pan or a tick of the clock
  * needs no astronomy.
  */
-function periodNear(lat: number, lon: number, time: number): SolunarPeriod | undefined {
+function periodNear({ lat, lon }: LatLon, time: number): SolunarPeriod | undefined {
   const point = { lat: Math.round(lat), lon: Math.round(lon) };
   const halfPast = startOfHour(time) + HOUR_MS / 2;
   const key = [point.lat, point.lon, halfPast].join();
@@ -95,5 +96,5 @@ function periodNear(lat: number, lon: number, time: number): SolunarPeriod | und
 function nearestPeriod(point: LatLon, time: number): SolunarPeriod | undefined {
   const away = (period: SolunarPeriod) => Math.abs(middleOf(period) - time);
   const span = { start: time - 2 * HOUR_MS, end: time + 2 * HOUR_MS };
-  return solunarPeriods(point, span).sort((a, b) => away(a) - away(b))[0];
+  return minBy(solunarPeriods(point, span), away);
 }

@@ -1,4 +1,5 @@
-import { uniq } from "es-toolkit/array";
+import { maxBy, uniq } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
 import { boundsOverlap } from "../../geo";
 import { boundsOfGrid } from "../../geo/grid";
@@ -108,7 +109,7 @@ function keyOf(
  */
 function windowChoices({ view, isOffline }: GridScope, frame: GridFrame): CellWindow[] {
   const right = levelFor(frame, view);
-  const fromRight = Array.from({ length: levelCount(frame) - right }, (_, step) => right + step);
+  const fromRight = range(right, levelCount(frame));
   const levels = isOffline ? uniq([right, right - 1, right - 2, ...fromRight]) : [right];
   return levels.filter((level) => level >= 0).map((level) => cellWindow(frame, level, view));
 }
@@ -118,9 +119,7 @@ function loadedShare(window: CellWindow, tiles: Tiles): number {
 }
 
 function bestLoaded(choices: CellWindow[], tiles: Tiles): CellWindow {
-  return choices.reduce((best, next) =>
-    loadedShare(next, tiles) > loadedShare(best, tiles) ? next : best,
-  );
+  return maxBy(choices, (window) => loadedShare(window, tiles))!;
 }
 
 /** Leaves out each region's windows after the first that has all of its tiles. */

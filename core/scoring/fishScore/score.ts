@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import { z } from "zod";
 import type { SolunarPhase } from "../../conditions/almanac";
 import { FACTOR_IDS, type FactorId, type Species } from "../../species";
@@ -54,8 +54,8 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
     };
   });
   const known = factors.filter(({ fit }) => fit !== null);
-  const knownWeight = sum(known.map(({ weight }) => weight));
-  const isThin = knownWeight < MIN_WEIGHT_SHARE * sum(factors.map(({ weight }) => weight));
+  const knownWeight = sumBy(known, ({ weight }) => weight);
+  const isThin = knownWeight < MIN_WEIGHT_SHARE * sumBy(factors, ({ weight }) => weight);
   const solunarBonus = SOLUNAR_BONUS[phase];
 
   return {

@@ -3,7 +3,6 @@ export { earliestDeparture, forecastDays, hasDeparturePassed, nextFirstLight } f
 export { hasBar, usableLight } from "./harbor";
 export * from "./places";
 export * from "./planTrip";
-export * from "./range";
 export * from "./recheck";
 export * from "./request";
 export { isTimedFor, lastCheckedAt, retimeTrip } from "./retime";

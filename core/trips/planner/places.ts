@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { sum } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math";
 import Fuse from "fuse.js";
 import { GROUNDS, type Port, searchPorts } from "../../chart";
 import { distanceNm, type LatLon } from "../../geo";
@@ -97,7 +97,7 @@ export function pickMentionedWaypoints(message: string, waypoints: readonly Name
     .map(({ place, plain, shared }) => ({
       place,
       wholeLength: ` ${said} `.includes(` ${plain} `) ? plain.length : 0,
-      rarity: sum(shared.map((term) => 1 / uses.get(term)!)),
+      rarity: sumBy(shared, (term) => 1 / uses.get(term)!),
       nm: flatDistanceNm(from, place),
     }))
     .sort((a, b) => b.rarity - a.rarity || b.wholeLength - a.wholeLength || a.nm - b.nm)

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array";
 import { type Ground, GROUNDS } from "../../chart";
 import type { LatLon } from "../../geo";
 import { FIELDS, LAYERS } from "../../ocean/layers";
@@ -33,7 +34,10 @@ export function withoutPremium(sampler: Sampler): Sampler {
 
 export function groundNear(point: LatLon, withinNm: number): Ground | undefined {
   const nmTo = (ground: Ground) => flatDistanceNm(point, ground);
-  return GROUNDS.filter((ground) => nmTo(ground) <= withinNm).sort((a, b) => nmTo(a) - nmTo(b))[0];
+  return minBy(
+    GROUNDS.filter((ground) => nmTo(ground) <= withinNm),
+    nmTo,
+  );
 }
 
 /** The reasons for a stop, strongest first. There is always at least one. */

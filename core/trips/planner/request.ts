@@ -1,14 +1,20 @@
 import { z } from "zod";
 import { type Port, portById } from "../../chart";
-import { distanceNm, latLonSchema } from "../../geo";
+import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { type SpeciesId, speciesIdSchema } from "../../species";
 import { instantSchema } from "../../time";
+import { clamp } from "../../util/math";
 
 export const MAX_TRIP_SPECIES = 3;
 /** The farthest that a day trip is planned from its harbor entrance. */
 export const MAX_RANGE_NM = 100;
 /** The longest run by water to a named place, which may have land in its way. */
 export const MAX_RUN_NM = 130;
+
+/** What "closer" and "farther" multiply the last run by. */
+const CLOSER = 0.75;
+const FARTHER = 1.25;
+const LEAST_RING_NM = 15;
 export const MAX_DAYS_AHEAD = 7;
 
 const placeSchema = z.strictObject({
@@ -61,4 +67,26 @@ export function withPort(request: TripRequest, portId: string): TripRequest {
   const { place } = request;
   const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
   return { ...request, portId, place: isInReach ? place : null, range: null };
+}
+
+/** Limits a request to a range of distances, in place of any named grounds. */
+export function withinRange(request: TripRequest, toNm: number, fromNm = 0): TripRequest {
+  const range = {
+    fromNm: Math.min(fromNm, MAX_RANGE_NM - LEAST_RING_NM),
+    toNm: clamp(toNm, 1, MAX_RANGE_NM),
+  };
+  return { ...request, place: null, range };
+}
+
+export function closerThan(request: TripRequest, point: LatLon): TripRequest {
+  return withinRange(request, CLOSER * runTo(request, point));
+}
+
+export function fartherThan(request: TripRequest, point: LatLon): TripRequest {
+  const fromNm = FARTHER * runTo(request, point);
+  return withinRange(request, fromNm + Math.max(fromNm / 2, LEAST_RING_NM), fromNm);
+}
+
+function runTo({ portId }: TripRequest, point: LatLon): number {
+  return distanceNm(knownPort(portId).entrance, point);
 }

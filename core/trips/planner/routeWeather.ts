@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit/array";
 import { type Weather, weatherAt, type WeatherField } from "../../conditions";
 import type { LatLon } from "../../geo";
 import type { Sampler } from "../../ocean/sampling";
@@ -9,8 +10,8 @@ import { flatDistanceNm, pointsAlong } from "../routing";
 /** The distance between samples along a route, which is finer than the wind and wave grids. */
 const SAMPLE_EVERY_NM = 6;
 /**
- * How far away a forecast may be read for a point that has none. It is more than a wave cell,
- * because the one at the shore often counts as land.
+ * How near the closest forecast must be for a point to count as covered. It is more than a wave
+ * cell, because the one at the shore often counts as land.
  */
 const FORECAST_REACH_NM = 16;
 
@@ -68,11 +69,10 @@ export function worstHour(
   run: Span,
   handling: Handling,
 ): ForecastHour | null {
-  const [worst = null] = weather(run)
+  const hours = weather(run)
     .filter(({ time }) => time >= run.start - HOUR_MS / 2 && time <= run.end + HOUR_MS / 2)
-    .filter(({ windSpeed, waveHeight }) => windSpeed !== null || waveHeight !== null)
-    .sort((a, b) => shareOfLimits(b, handling) - shareOfLimits(a, handling));
-  return worst;
+    .filter(({ windSpeed, waveHeight }) => windSpeed !== null || waveHeight !== null);
+  return maxBy(hours, (hour) => shareOfLimits(hour, handling)) ?? null;
 }
 
 export function firstHourPastLimits(hours: readonly ForecastHour[], handling: Handling) {

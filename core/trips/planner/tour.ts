@@ -1,4 +1,5 @@
-import { sum } from "es-toolkit/math";
+import { minBy } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
 import type { LatLon } from "../../geo";
 import type { Passage, Router } from "../routing";
 import type { StopChoice } from "./pickStops";
@@ -17,13 +18,13 @@ export function shortestTour(picks: readonly StopChoice[], route: Router): Tour 
   const hop = (from: number, to: number) =>
     from > to ? passages[from][to] : reversed(passages[to][from]);
 
-  return ordersOf(picks.map((_, index) => index))
+  const tours = ordersOf(picks.map((_, index) => index))
     .map((order) => ({
       stops: order.map((index) => picks[index]),
       hops: order.slice(1).map((to, index) => hop(order[index], to)),
     }))
-    .filter((tour) => runOut(tour).distanceNm >= runBack(tour).distanceNm)
-    .reduce((best, tour) => (lengthNm(tour) < lengthNm(best) ? tour : best));
+    .filter((tour) => runOut(tour).distanceNm >= runBack(tour).distanceNm);
+  return minBy(tours, lengthNm)!;
 }
 
 /** A tour's route, from the harbor entrance through every stop and back. */
@@ -34,7 +35,7 @@ export function routeOf(tour: Tour): LatLon[] {
 const runOut = ({ stops }: Tour) => stops[0].approach;
 const runBack = ({ stops }: Tour) => reversed(stops[stops.length - 1].approach);
 const passagesOf = (tour: Tour) => [runOut(tour), ...tour.hops, runBack(tour)];
-const lengthNm = (tour: Tour) => sum(passagesOf(tour).map(({ distanceNm }) => distanceNm));
+const lengthNm = (tour: Tour) => sumBy(passagesOf(tour), ({ distanceNm }) => distanceNm);
 
 function reversed({ points, distanceNm }: Passage): Passage {
   return { points: [...points].reverse(), distanceNm };

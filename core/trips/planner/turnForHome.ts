@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit/array";
 import type { Port } from "../../chart";
 import type { TideTable } from "../../conditions/tides";
 import type { Handling } from "../../records/boat";
@@ -65,7 +66,7 @@ function findFirstLimit({ port, handling, weather, departure, otherLimits }: Way
   const limits: Limit[] = [{ limit: "sunset", limitTime: sunset }, ...otherLimits];
   const rough = firstHourPastLimits(weather({ start: departure, end: sunset }), handling);
   if (rough) limits.push({ limit: "weather", limitTime: rough.time });
-  return limits.reduce((first, next) => (next.limitTime < first.limitTime ? next : first));
+  return minBy(limits, ({ limitTime }) => limitTime)!;
 }
 
 /**

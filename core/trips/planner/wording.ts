@@ -2,7 +2,7 @@ import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Run, Trip, TripPlan, TurnForHome } from "../../records/trip";
 import { SPECIES, type SpeciesId } from "../../species";
-import { formatClock, formatDayAndClock, localDay, MINUTE_MS } from "../../time";
+import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
 
@@ -35,8 +35,8 @@ export function formatTripTime(
   time: number,
 ): string {
   const { timeZone } = knownPort(plan.originPortId);
-  const { start, end } = localDay(plan.departure, timeZone);
-  return (time >= start && time < end ? formatClock : formatDayAndClock)(time, timeZone);
+  const isSameDay = spanContains(localDay(plan.departure, timeZone), time);
+  return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
 const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {

@@ -13,7 +13,7 @@ import { gridAtSea } from "./survey";
 import { waterAt } from "./water";
 
 type Field = (point: LatLon, hours: number) => number;
-type Picture = (bounds: Bounds, hours: number) => Grid;
+type GridMaker = (bounds: Bounds, hours: number) => Grid;
 
 const SCANS_PER_HOUR = 12;
 
@@ -29,10 +29,10 @@ const wavelength: Field = (point, hours) => 492 + 42 * Math.log10(chlorophyll(po
 export function sampleFeeds(start: number): Feed[] {
   const hoursAgo = (ages: number[]) => () => ages.map((age) => start - age * HOUR_MS);
 
-  const pictures = (id: LayerId, times: (now: number) => number[], take: Picture) =>
+  const gridFeed = (id: LayerId, times: (now: number) => number[], makeGrid: GridMaker) =>
     localFeed(id, times, ({ bounds }, time) => ({
       source: SAMPLE_SOURCE,
-      layers: { [id]: [{ time, bands: [take(bounds, (time - start) / HOUR_MS)] }] },
+      layers: { [id]: [{ time, bands: [makeGrid(bounds, (time - start) / HOUR_MS)] }] },
     }));
 
   const forecast = (id: string, age: number, ...models: Model[]) =>
@@ -42,29 +42,29 @@ export function sampleFeeds(start: number): Feed[] {
     }));
 
   return [
-    pictures("sst", hoursAgo(PASS_AGES.sst), throughCloud(SATELLITE_STEP, celsius)),
-    pictures("sstAnalysis", hoursAgo([26]), whole(0.04, celsius)),
-    pictures("chlorophyll", hoursAgo(PASS_AGES.color), throughCloud(SATELLITE_STEP, chlorophyll)),
-    pictures(
+    gridFeed("sst", hoursAgo(PASS_AGES.sst), throughCloud(SATELLITE_STEP, celsius)),
+    gridFeed("sstAnalysis", hoursAgo([26]), whole(0.04, celsius)),
+    gridFeed("chlorophyll", hoursAgo(PASS_AGES.color), throughCloud(SATELLITE_STEP, chlorophyll)),
+    gridFeed(
       "clarity",
       hoursAgo(PASS_AGES.color.slice(-1)),
       throughCloud(SATELLITE_STEP, attenuation),
     ),
-    pictures("hyperspectral", hoursAgo(PASS_AGES.color.slice(-1)), throughCloud(0.04, wavelength)),
+    gridFeed("hyperspectral", hoursAgo(PASS_AGES.color.slice(-1)), throughCloud(0.04, wavelength)),
     forecast("wind", 5, WIND),
     forecast("waves", 5, SEAS),
     forecast("oceanModel", 11, CURRENTS, INTERIOR),
-    pictures("depth", hoursAgo([0]), whole(SATELLITE_STEP, depthM)),
-    pictures("radar", (now) => latestScans(start, now, SCANS_PER_HOUR), radarScan),
+    gridFeed("depth", hoursAgo([0]), whole(SATELLITE_STEP, depthM)),
+    gridFeed("radar", (now) => latestScans(start, now, SCANS_PER_HOUR), radarScan),
     lightningFeed(start),
   ];
 }
 
-function whole(step: number, field: Field): Picture {
+function whole(step: number, field: Field): GridMaker {
   return (bounds, hours) => gridAtSea(bounds, step, (point) => field(point, hours));
 }
 
-function throughCloud(step: number, field: Field): Picture {
+function throughCloud(step: number, field: Field): GridMaker {
   return (bounds, hours) => {
     const isCloudy = cloudsOver(bounds, hours);
     return gridAtSea(bounds, step, (point) => (isCloudy(point) ? NaN : field(point, hours)));

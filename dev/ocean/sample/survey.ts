@@ -1,6 +1,6 @@
 import type { Bounds, LatLon } from "@core/geo";
 import { geometryOver, type Grid } from "@core/geo/grid";
-import { withoutLand } from "@functions/ingest/landMask";
+import { withoutLand } from "@functions/feeds/landMask";
 
 /** One grid for each number that a cell yields. No time is spent on land, which stays a gap. */
 export function survey(bounds: Bounds, step: number, valuesAt: (at: LatLon) => number[]): Grid[] {

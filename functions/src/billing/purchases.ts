@@ -73,7 +73,7 @@ export async function saveStatement(
 }
 
 /**
- * Reads an account's purchases and returns the function that writes them back, because a
+ * Reads an account's purchases and returns the function that writes its entitlement, because a
  * transaction must do all its reads first.
  */
 async function openAccount(db: Firestore, transaction: Transaction, userId: string, id: string) {

@@ -1,8 +1,9 @@
 import { type Part, UNAVAILABLE } from "@core/conditions";
 import { FORMAT_VERSION } from "@core/records/formatVersion";
 import { MINUTE_MS } from "@core/time";
+import { shareInFlight } from "@core/util/inFlight";
 import { logFailure } from "@functions/feeds/http";
-import type { Platform } from "@functions/platform";
+import { perDatabase, type Platform } from "@functions/platform";
 import { type Firestore, Timestamp } from "firebase-admin/firestore";
 import pTimeout from "p-timeout";
 
@@ -63,19 +64,14 @@ function partFrom({ json, source, fetchedAt }: Fetched, status: "current" | "sta
   return { status, data: JSON.parse(json), source, fetchedAt };
 }
 
-const underWay = new WeakMap<Firestore, Map<string, Promise<Fetched | null>>>();
+const sharedFetchOf = perDatabase(() => shareInFlight(fetchAndKeep, (_, entry) => entry.key));
 
 /**
  * Fetches an entry and caches it; null if the feed fails. Concurrent callers in one instance share
  * a request.
  */
 export function refresh(platform: Platform, entry: CacheEntry<unknown>): Promise<Fetched | null> {
-  const requests = underWay.get(platform.db) ?? new Map<string, Promise<Fetched | null>>();
-  const request =
-    requests.get(entry.key) ??
-    fetchAndKeep(platform, entry).finally(() => requests.delete(entry.key));
-  underWay.set(platform.db, requests.set(entry.key, request));
-  return request;
+  return sharedFetchOf(platform.db)(platform, entry);
 }
 
 async function fetchAndKeep({ db, clock }: Platform, entry: CacheEntry<unknown>) {

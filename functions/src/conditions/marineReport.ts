@@ -1,13 +1,14 @@
 import type { Port } from "@core/chart";
 import {
   ageReport,
-  type MarineReport,
   REPORT_KEEP_MS as keepMs,
+  type MarineReport,
   UNAVAILABLE,
 } from "@core/conditions";
 import { distanceNm, type LatLon } from "@core/geo";
 import { MINUTE_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
+import { maxBy } from "es-toolkit/array";
 import { buoysFor } from "./buoys";
 import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
@@ -49,7 +50,7 @@ export function marineReportAlong(
   port: Port,
   route: readonly LatLon[],
 ): Promise<MarineReport> {
-  const [point] = route.toSorted((a, b) => distanceNm(port, b) - distanceNm(port, a));
+  const point = maxBy(route, (turn) => distanceNm(port, turn));
   return marineReportFor(platform, services, port, { point, route });
 }
 

@@ -2,6 +2,7 @@ import { type Port, PORTS } from "@core/chart";
 import type { TideTable } from "@core/conditions/tides";
 import { regionAt } from "@core/geo/regions";
 import { DAY_MS, PACIFIC_ZONE } from "@core/time";
+import { uniqBy } from "es-toolkit/array";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { Platform } from "../platform";
 import { openCache, refresh } from "./cache";
@@ -30,8 +31,7 @@ export async function refreshTides(platform: Platform, services: ConditionsServi
   const entries = PORTS.filter((port) => regionAt(port)).flatMap(
     (port) => tideEntry(platform, services, port) ?? [],
   );
-  const byStation = new Map(entries.map((entry) => [entry.key, entry]));
-  for (const entry of byStation.values()) await refresh(platform, entry);
+  for (const entry of uniqBy(entries, ({ key }) => key)) await refresh(platform, entry);
 }
 
 function tideEntry({ clock }: Platform, { tides }: ConditionsServices, port: Port) {

@@ -1,18 +1,8 @@
 import type { Bounds } from "@core/geo";
 import { boundsOfGrid, type Grid } from "@core/geo/grid";
-import { type Band, LAYERS } from "@core/ocean/layers";
 import { MINUTE_MS } from "@core/time";
 import { keysOf } from "@core/util/collections";
-import { sum } from "es-toolkit/math";
-import { FeedError, logFailure } from "./failure";
-import type { GridProduct } from "./feed";
-import { expectPlausible } from "./plausibility";
-
-/**
- * The largest share of out-of-range values in a usable grid. With more, the rest cannot be trusted
- * either.
- */
-const MAX_IMPOSSIBLE_SHARE = 0.1;
+import { FeedError } from "./failure";
 
 /**
  * Returns the grid, or throws unless it has the expected cell size and covers the requested box.
@@ -41,37 +31,4 @@ export function expectTime(actual: number | undefined, asked: number): void {
 export function expectSome<T>(recent: T[]): T[] {
   if (recent.length === 0) throw new FeedError("not-found", "nothing recent is on offer");
   return recent;
-}
-
-/** Turns stray impossible values into gaps, and refuses a product that has many or is implausible. */
-export function screen(product: GridProduct, sourceId: string): GridProduct {
-  for (const layerId of keysOf(product.layers)) {
-    const steps = product.layers[layerId] ?? [];
-    const strays = steps.flatMap((step) =>
-      LAYERS[layerId].bands.map((band, index) => dropImpossible(step.bands[index], band, layerId)),
-    );
-    expectPlausible(layerId, steps);
-    if (sum(strays) > 0) {
-      const detail = `${sum(strays)} cells of ${layerId} in ${product.key} are left as gaps`;
-      logFailure(sourceId, new FeedError("impossible-values", detail));
-    }
-  }
-  return product;
-}
-
-function dropImpossible({ values }: Grid, { min, max }: Band, layerId: string): number {
-  let present = 0;
-  let dropped = 0;
-  for (let cell = 0; cell < values.length; cell++) {
-    if (!Number.isNaN(values[cell])) present++;
-    if (values[cell] < min || values[cell] > max) {
-      values[cell] = NaN;
-      dropped++;
-    }
-  }
-  if (dropped > MAX_IMPOSSIBLE_SHARE * present) {
-    const detail = `${dropped} of ${present} cells of ${layerId} lie outside ${min} to ${max}`;
-    throw new FeedError("impossible-values", detail);
-  }
-  return dropped;
 }

@@ -20,6 +20,11 @@ export interface GridProduct extends ProductLabel {
   layers: Partial<Record<LayerId, Step[]>>;
   /** True if the source never changes it. Any other product that is all gaps is read again. */
   isFinal?: boolean;
+  /**
+   * Set by `screenProduct`. A real feed screens its own products, so that it can turn to its next
+   * source; the ingest screens any others.
+   */
+  isScreened?: true;
 }
 
 /** The strikes since the last product; the ingest joins them to those that it holds. */

@@ -4,10 +4,11 @@ import type { LayerId } from "@core/ocean/layers";
 import { forecastWindow } from "@core/ocean/sampling";
 import { HOUR_MS, type Span } from "@core/time";
 import { keysOf } from "@core/util/collections";
-import { screen } from "./checks";
+import { range } from "es-toolkit/math";
 import { failedBy, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
 import { expectEveryField } from "./plausibility";
+import { screenProduct } from "./screening";
 
 /** When a model runs, and what each run holds. */
 export interface Cycle {
@@ -94,7 +95,7 @@ function hoursCovering({ steps }: Cycle, run: number, { start, end }: Span): num
   const stepsTo = (time: number) => (time - run) / HOUR_MS / steps.every;
   const first = Math.max(steps.first / steps.every, Math.floor(stepsTo(start)));
   const last = Math.min(steps.last / steps.every, Math.ceil(stepsTo(end)));
-  return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * steps.every);
+  return range(first, last + 1).map((step) => step * steps.every);
 }
 
 async function readRun(source: ForecastSource, run: number, hours: number[], bounds: Bounds) {
@@ -108,7 +109,7 @@ async function readRun(source: ForecastSource, run: number, hours: number[], bou
     }
   }
   const product = { key: keyOf(run), source: source.name, sourceTime: run, layers };
-  return expectEveryField(screen(product, source.id));
+  return expectEveryField(screenProduct(product, source.id));
 }
 
 function probeOf(cycle: Cycle, source: ForecastSource): Probe {

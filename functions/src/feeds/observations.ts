@@ -3,10 +3,11 @@ import type { Grid } from "@core/geo/grid";
 import type { LayerId } from "@core/ocean/layers";
 import { PASS_LIFETIME_MS } from "@core/ocean/sampling";
 import type { Span } from "@core/time";
-import { expectSome, screen } from "./checks";
+import { expectSome } from "./checks";
 import { failedBy, FeedError, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
 import { expectEveryField, isAllGaps } from "./plausibility";
+import { screenProduct } from "./screening";
 
 /** A pass or scan that a source holds. */
 interface Offer {
@@ -106,7 +107,7 @@ async function productOf(layerId: LayerId, source: GridSource, offer: Offer, bou
   const grid = await offer.read(bounds);
   const layers: GridProduct["layers"] = grid ? { [layerId]: [{ time, bands: [grid] }] } : {};
   const product = { key, source: source.name, sourceTime: time, layers, isFinal: source.isFinal };
-  return expectEveryField(screen(product, source.id));
+  return expectEveryField(screenProduct(product, source.id));
 }
 
 function probeOf(layerId: LayerId, source: GridSource, reachMs: number): Probe {

@@ -11,7 +11,6 @@ import {
 } from "@core/ocean/tiles";
 
 /** A layer's stored mosaic, into which a new pass is merged. Null if there is none. */
-
 export async function heldMosaic(held: OceanSource, layerId: LayerId): Promise<Mosaic | null> {
   const mosaics = held.frames.filter((frame) => frame.form === "mosaic");
   const frame = mosaics.find((mosaic) => mosaic.layerId === layerId);
@@ -20,6 +19,7 @@ export async function heldMosaic(held: OceanSource, layerId: LayerId): Promise<M
   return unpackMosaic(frame, await held.loadTiles(ids));
 }
 
+/** A layer's stored lines or points, to which new ones are joined. Null if there are none. */
 export async function heldFeatures<L extends keyof Features>(
   held: OceanSource,
   layerId: L,

@@ -2,12 +2,18 @@ import type { Region } from "@core/geo/regions";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
+import { screenProduct } from "../feeds/screening";
 import type { Platform } from "../platform";
 import { oceanOf } from "../tiles/ocean";
 import { type FeedStore, feedStoreId, openFeedStore } from "./feedStore";
-import { forecastCoverage, layersOf, packProduct } from "./products";
+import {
+  expectPastDate,
+  expectUsualCoverage,
+  forecastCoverage,
+  layersOf,
+  packProduct,
+} from "./products";
 import { productExpiry } from "./retention";
-import { expectUsualCoverage, screenProduct } from "./screening";
 
 interface IngestOutcome {
   /** The keys of the products that this run stored. */
@@ -36,7 +42,8 @@ export async function ingestFeed(
 
   async function store(feedStore: FeedStore, offered: Product) {
     const now = clock.now();
-    const product = screenProduct(offered, id, now);
+    expectPastDate(offered, now);
+    const product = "layers" in offered ? screenProduct(offered, id) : offered;
     if ("layers" in product) {
       // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
       if (isAllGaps(product) && !product.isFinal) return;

@@ -20,8 +20,8 @@ import {
   packMosaic,
   packSteps,
 } from "@core/ocean/tiles";
+import { withoutShore } from "../feeds/landMask";
 import { heldFeatures, heldMosaic } from "./held";
-import { withoutShore } from "./landMask";
 
 /**
  * The mosaics and break lines that a satellite pass changes. Breaks are sought in the pass and

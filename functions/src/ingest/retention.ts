@@ -3,6 +3,7 @@ import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { forecastWindow, PASS_LIFETIME_MS } from "@core/ocean/sampling";
 import { type Frame, frameId, type StepsFrame } from "@core/ocean/tiles";
 import { HOUR_MS, type Span } from "@core/time";
+import { uniqBy } from "es-toolkit/array";
 
 const LIVE_LISTED_MS = HOUR_MS;
 const LIVE_KEPT_MS = 2 * HOUR_MS;
@@ -49,8 +50,7 @@ function neededFrames(
   frames: readonly Frame[],
   since: Record<"satellite" | "forecast" | "live", number>,
 ): Frame[] {
-  const distinct = new Map(frames.map((frame) => [frameId(frame), frame]));
-  const newestFirst = [...distinct.values()].sort((a, b) => b.sourceTime - a.sourceTime);
+  const newestFirst = uniqBy(frames, frameId).sort((a, b) => b.sourceTime - a.sourceTime);
   return newestFirst.filter((frame, index) => {
     const { kind } = LAYERS[frame.layerId];
     const newer = newestFirst

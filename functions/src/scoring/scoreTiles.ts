@@ -11,6 +11,7 @@ import {
   type Verdict,
 } from "@core/offline";
 import { SPECIES } from "@core/species";
+import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
 import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores";
 
@@ -37,7 +38,7 @@ export async function zipScoreTiles(
     const query = { square, species: SPECIES[speciesId], surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
     // Lets the instance answer other requests between tiles.
-    await new Promise((resolve) => setTimeout(resolve));
+    await delay(0);
   }
   return zipSync(tiles, { level: 0 });
 }

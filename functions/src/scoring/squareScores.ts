@@ -15,7 +15,7 @@ import {
 } from "@core/scoring/fishScore";
 import type { FactorId, Species } from "@core/species";
 import { hoursIn, startOfHour } from "@core/time";
-import { uniq } from "es-toolkit/array";
+import { uniq, uniqBy } from "es-toolkit/array";
 
 export interface SquareQuery {
   square: Square;
@@ -62,7 +62,7 @@ export async function scoreSquare<Result>(
     const layerIds = fieldIds.map((field) => FIELDS[field].layerId);
     const all = framesOver(ocean.frames, layerIds, span, now).map(({ geometry }) => geometry);
     const here = all.filter((lattice) => boundsOverlap(boundsOfGrid(lattice), area));
-    return [...new Map(here.map((lattice) => [JSON.stringify(lattice), lattice])).values()];
+    return uniqBy(here, (lattice) => JSON.stringify(lattice));
   }
   const lattices = latticesOf(fields);
   const lats = cellStarts(lattices, rowAt, square.south);

@@ -39,7 +39,7 @@ test("ranges, bearings and destinations are right", () => {
 });
 
 test("a layer, a heatmap and a WaterMatch draw the same image as on Node", () => {
-  expect(onHermes.picture).toEqual(onNode.picture);
+  expect(onHermes.image).toEqual(onNode.image);
 });
 
 test("compiled schemas read and refuse stored records as on Node", () => {

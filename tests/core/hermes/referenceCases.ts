@@ -70,7 +70,7 @@ export async function run() {
       fieldRenderer({ field: "sst" }, ramp, (inView) => inView),
       heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time }, ramp),
       matchRenderer({ vector: WATER, surface: "sst", time }, ramp),
-    ].map((subject) => ({ subject, opacity: 0.5 })),
+    ].map((renderer) => ({ renderer, opacity: 0.5 })),
     { brightness: 1, gap: "#cccccc", gapHatch: "#888888" },
   );
 
@@ -96,6 +96,6 @@ export async function run() {
     records: [{}, { lure: " Jig ", unknown: 1 }, { count: 0 }, { time: 0.5 }].map((change) =>
       viewOf("catches", { base: { ...CATCH, ...change }, edits: [] }),
     ),
-    picture: Array.from(draw().png),
+    image: Array.from(draw().png),
   };
 }

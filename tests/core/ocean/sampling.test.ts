@@ -139,15 +139,15 @@ test("the free view holds no premium value", async () => {
   expect((await read(ocean, "chlorophyll")).value).toBeNull();
 });
 
-describe("editions", () => {
+describe("frame sets", () => {
   const [older, newer] = [-20, -2].map((age) => frameOf("sst", [15], { times: [hours(age)] }));
-  const editions = [[newer.frame], [older.frame]];
+  const frameSets = [[newer.frame], [older.frame]];
 
   test("an older one answers where only its tiles are cached", () => {
-    expect(bestCachedFrames(editions, TEST_BOUNDS, (id) => older.tiles.has(id), NOW)).toEqual([
+    expect(bestCachedFrames(frameSets, TEST_BOUNDS, (id) => older.tiles.has(id), NOW)).toEqual([
       older.frame,
     ]);
-    expect(bestCachedFrames(editions, TEST_BOUNDS, () => true, NOW)).toEqual([newer.frame]);
+    expect(bestCachedFrames(frameSets, TEST_BOUNDS, () => true, NOW)).toEqual([newer.frame]);
   });
 
   test.each([

@@ -5,7 +5,7 @@ import { fieldRenderer, heatmapRenderer, matchRenderer } from "@core/render/rast
 import { SPECIES } from "@core/species";
 import { HOUR_MS } from "@core/time";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
-import { drawPicture, scopeOf, TEST_INK } from "@tests/support/pictures";
+import { renderTestImage, scopeOf, TEST_INK } from "@tests/support/pictures";
 import { inflateSync } from "node:zlib";
 
 const CLOUD = { lat: 47.2, lon: -125.4 };
@@ -30,9 +30,9 @@ const salinity = (opacity) => ({
 const about = (color) => color.map((channel) => expect.closeTo(channel, -0.7));
 
 test("one layer is an indexed PNG with its opacity and the theme's brightness baked in", async () => {
-  const picture = await drawPicture(scopeOf(ocean), [sst(0.6)], { ...TEST_INK, brightness: 0.4 });
-  expect(picture).toMatchObject({ isIndexed: true, width: 150, height: 294 });
-  expect(picture.colorAt(CLEAR)).toEqual([102, 0, 0, 153]);
+  const image = await renderTestImage(scopeOf(ocean), [sst(0.6)], { ...TEST_INK, brightness: 0.4 });
+  expect(image).toMatchObject({ isIndexed: true, width: 150, height: 294 });
+  expect(image.colorAt(CLEAR)).toEqual([102, 0, 0, 153]);
 });
 
 test.each([
@@ -40,24 +40,24 @@ test.each([
   [0.5, 0.5, [85, 0, 170, 191]],
   [0.5, 1, [0, 0, 255, 255]],
 ])("red at %d under blue at %d is %j", async (under, over, color) => {
-  const picture = await drawPicture(scopeOf(ocean), [sst(under), salinity(over)]);
-  expect(picture.colorAt(CLEAR)).toEqual(about(color));
+  const image = await renderTestImage(scopeOf(ocean), [sst(under), salinity(over)]);
+  expect(image.colorAt(CLEAR)).toEqual(about(color));
 });
 
 test("zlib, which checks the stream's own checksum, reads the largest image whole", async () => {
   const scope = scopeOf(ocean, { viewport: { bounds: TEST_BOUNDS, width: 768, height: 768 } });
-  const file = Buffer.from((await drawPicture(scope, [sst(), salinity(0.5)])).png);
+  const file = Buffer.from((await renderTestImage(scope, [sst(), salinity(0.5)])).png);
   const start = file.indexOf("IDAT") + 4;
   const stream = file.subarray(start, start + file.readUInt32BE(start - 8));
   expect(inflateSync(stream)).toHaveLength(768 * (1 + 4 * 768));
 });
 
 test("a gap is hatched and labelled once, in its middle", async () => {
-  const picture = await drawPicture(scopeOf(ocean), [sst()]);
-  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
-  expect(picture.colorsFrom(CLOUD).every(([red, green]) => red === green)).toBe(true);
-  expect(picture.colorsFrom(CLEAR)).not.toContainEqual(HATCH);
-  expect(picture.gapLabels.map((point) => distanceNm(point, CLOUD) < 6)).toEqual([true]);
+  const image = await renderTestImage(scopeOf(ocean), [sst()]);
+  expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(image.colorsFrom(CLOUD).every(([red, green]) => red === green)).toBe(true);
+  expect(image.colorsFrom(CLEAR)).not.toContainEqual(HATCH);
+  expect(image.gapLabels.map((point) => distanceNm(point, CLOUD) < 6)).toEqual([true]);
 });
 
 test("a layer with no data hatches over the one beneath, and is labelled only at sea", async () => {
@@ -67,10 +67,10 @@ test("a layer with no data hatches over the one beneath, and is labelled only at
     opacity: 1,
   };
   const scope = scopeOf(ocean, { viewport: { bounds: coast, width: 230, height: 234 } });
-  const picture = await drawPicture(scope, [sst(), failed]);
-  expect(picture.colorsFrom(CLEAR)).toContainEqual(HATCH);
-  expect(picture.facts.map(({ origins }) => origins.length)).toEqual([1, 0]);
-  expect(new Set(picture.gapLabels.map(isAtSea))).toEqual(new Set([true]));
+  const image = await renderTestImage(scope, [sst(), failed]);
+  expect(image.colorsFrom(CLEAR)).toContainEqual(HATCH);
+  expect(image.facts.map(({ origins }) => origins.length)).toEqual([1, 0]);
+  expect(new Set(image.gapLabels.map(isAtSea))).toEqual(new Set([true]));
 });
 
 test.each([
@@ -83,23 +83,23 @@ test.each([
     BLUE_TO_RED,
   );
   const scope = scopeOf(ocean, { viewport: { bounds, width: 200, height: 200 } });
-  const picture = await drawPicture(scope, [sst(), { renderer: heatmap, opacity: 1 }]);
-  expect(picture.gapLabels.length).toBeGreaterThan(0);
-  expect(picture.colorsFrom(picture.gapLabels[0])).toContainEqual(HATCH);
+  const image = await renderTestImage(scope, [sst(), { renderer: heatmap, opacity: 1 }]);
+  expect(image.gapLabels.length).toBeGreaterThan(0);
+  expect(image.colorsFrom(image.gapLabels[0])).toContainEqual(HATCH);
 });
 
 test("a fitted range spans the water in view, less a few stray cells", async () => {
   const water = (center) => (distanceNm(center, CLEAR) < 2 ? 30 : 14 + (center.lat - 46) / 2);
   const renderer = fieldRenderer({ field: "sst" }, BLUE_TO_RED, (inView) => inView);
-  const picture = await drawPicture(scopeOf(oceanOf(frameOf("sst", [water]))), [
+  const image = await renderTestImage(scopeOf(oceanOf(frameOf("sst", [water]))), [
     { renderer, opacity: 1 },
   ]);
-  expect(picture.facts[0].range).toEqual({
+  expect(image.facts[0].range).toEqual({
     low: expect.closeTo(14, 1),
     high: expect.closeTo(15, 1),
   });
-  expect(picture.colorAt({ lat: 46.01, lon: -125.5 })).toEqual([0, 0, 255, 255]);
-  expect(picture.colorAt({ lat: 47.99, lon: -125.5 })).toEqual([255, 0, 0, 255]);
+  expect(image.colorAt({ lat: 46.01, lon: -125.5 })).toEqual([0, 0, 255, 255]);
+  expect(image.colorAt({ lat: 47.99, lon: -125.5 })).toEqual([255, 0, 0, 255]);
 });
 
 test("one pass shows alone, with its own gaps", async () => {
@@ -108,10 +108,10 @@ test("one pass shows alone, with its own gaps", async () => {
     frameOf("sst", [underCloud(10)], { times: [earlier] }),
     frameOf("sst", [20]),
   );
-  const picture = await drawPicture(scopeOf(passes), [sst(1, { passTime: earlier })]);
-  expect(picture.colorAt(CLEAR)).toEqual([0, 0, 255, 255]);
-  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
-  expect(picture.facts[0].origins).toEqual([{ layerId: "sst", source: "Test", time: earlier }]);
+  const image = await renderTestImage(scopeOf(passes), [sst(1, { passTime: earlier })]);
+  expect(image.colorAt(CLEAR)).toEqual([0, 0, 255, 255]);
+  expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(image.facts[0].origins).toEqual([{ layerId: "sst", source: "Test", time: earlier }]);
 });
 
 test("radar is clear where it sees no echo, and hatched where it cannot see", async () => {
@@ -120,16 +120,16 @@ test("radar is clear where it sees no echo, and hatched where it cannot see", as
     low: 5,
     high: 65,
   });
-  const picture = await drawPicture(scopeOf(radar), [{ renderer, opacity: 1 }]);
-  expect(picture.colorAt(CLEAR)[3]).toBeLessThan(2);
-  expect(picture.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  const image = await renderTestImage(scopeOf(radar), [{ renderer, opacity: 1 }]);
+  expect(image.colorAt(CLEAR)[3]).toBeLessThan(2);
+  expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
 });
 
 test("WaterMatch leaves a cell with fewer than three shared variables blank", async () => {
   const vector = { sst: 20, chl: 1, clarity: 0.1, salinity: 30, depth: 900 };
   const renderer = matchRenderer({ vector, surface: "sst", time: NOW }, BLUE_TO_RED);
-  const picture = await drawPicture(scopeOf(ocean), [{ renderer, opacity: 1 }]);
-  expect(picture.colorAt(CLEAR)).toEqual([255, 0, 0, 255]);
-  expect(picture.colorsFrom(CLOUD).map((color) => color[3])).toEqual(Array(8).fill(0));
-  expect(picture.gapLabels).toEqual([]);
+  const image = await renderTestImage(scopeOf(ocean), [{ renderer, opacity: 1 }]);
+  expect(image.colorAt(CLEAR)).toEqual([255, 0, 0, 255]);
+  expect(image.colorsFrom(CLOUD).map((color) => color[3])).toEqual(Array(8).fill(0));
+  expect(image.gapLabels).toEqual([]);
 });

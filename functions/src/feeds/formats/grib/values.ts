@@ -1,4 +1,5 @@
-import loadOpenJpeg, { type OpenJpeg } from "@cornerstonejs/codec-openjpeg/decodewasmjs";
+import loadOpenJpeg from "@cornerstonejs/codec-openjpeg/decodewasmjs";
+import { once } from "es-toolkit/function";
 import { decode as decodePng } from "fast-png";
 import { decoding, FeedError } from "../../failure";
 import { BitReader, readSigned } from "./bits";
@@ -56,16 +57,15 @@ function placesIn(bitmap: Buffer, points: number) {
   return { places, count };
 }
 
-let codec: Promise<OpenJpeg> | undefined;
+// The codec logs every image unless it is given somewhere else to print.
+const loadCodec = once(() => loadOpenJpeg({ print() {} }));
 
 /**
  * Unpacks GRIB template 5.40. The codec cuts a width to 16 bits, so the caller must check the
  * count.
  */
 async function unpackJpeg2000(data: Buffer): Promise<Uint8Array | Uint16Array> {
-  // The codec narrates every image unless it is given somewhere else to print.
-  codec ??= loadOpenJpeg({ print() {} });
-  const decoder = new (await codec).J2KDecoder();
+  const decoder = new (await loadCodec()).J2KDecoder();
   try {
     decoder.getEncodedBuffer(data.length).set(data);
     decoding("JPEG 2000", () => decoder.decode());
