@@ -1,5 +1,7 @@
 import { seaMask } from "@core/chart";
 import { boundsOfGrid, type Geometry, geometryOf, type Grid } from "@core/geo/grid";
+import { type LayerId, LAYERS } from "@core/ocean/layers";
+import type { Step } from "@core/ocean/tiles";
 import { LRUCache } from "lru-cache";
 
 const HAS_LAND = 1;
@@ -19,6 +21,12 @@ const covers = new LRUCache<string, Uint8Array, Geometry>({
   sizeCalculation: (cover) => cover.length,
   memoMethod: (_key, _stale, { context }) => surveyCells(context),
 });
+
+/** A layer's steps with gaps for land. Radar is left whole, since storms head out to sea. */
+export function maskLand(layerId: LayerId, steps: Step[]): Step[] {
+  if (LAYERS[layerId].kind === "live") return steps;
+  return steps.map(({ time, bands }) => ({ time, bands: bands.map(withoutLand) }));
+}
 
 /** Makes a gap of each cell that holds no sea at all. */
 export function withoutLand(grid: Grid): Grid {

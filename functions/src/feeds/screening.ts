@@ -1,11 +1,10 @@
-import { geometryOf, geometrySchema, type Grid } from "@core/geo/grid";
-import { type Band, type LayerId, LAYERS } from "@core/ocean/layers";
-import { MAX_GRID_SIDE, type Step } from "@core/ocean/tiles";
-import { keysOf, tabulate } from "@core/util/collections";
+import type { Grid } from "@core/geo/grid";
+import { type Band, LAYERS } from "@core/ocean/layers";
+import { keysOf } from "@core/util/collections";
 import { sumBy } from "es-toolkit/math";
 import { FeedError, logFailure } from "./failure";
 import type { GridProduct } from "./feed";
-import { withoutLand } from "./landMask";
+import { maskLand } from "./landMask";
 import { expectPlausible } from "./plausibility";
 
 /**
@@ -15,61 +14,23 @@ import { expectPlausible } from "./plausibility";
 const MAX_IMPOSSIBLE_SHARE = 0.1;
 
 /**
- * Makes gaps of a product's land and its stray impossible values. Throws a `FeedError` if it is
- * misshapen, implausible or has many such values. A product is screened only once.
+ * Makes gaps of a product's stray impossible values. Throws a `FeedError` if it has many, or if its
+ * cells at sea are implausible. A product is screened only once.
  */
 export function screenProduct(product: GridProduct, logName: string): GridProduct {
   if (product.isScreened) return product;
-  const layers = tabulate(keysOf(product.layers), (layerId) => {
-    const offered = product.layers[layerId] ?? [];
-    checkShape(layerId, offered);
-    const steps = maskLand(layerId, offered);
+  for (const layerId of keysOf(product.layers)) {
+    const steps = product.layers[layerId] ?? [];
     const strays = sumBy(steps, ({ bands }) =>
       sumBy(LAYERS[layerId].bands, (band, index) => dropImpossible(bands[index], band, layerId)),
     );
-    expectPlausible(layerId, steps);
+    expectPlausible(layerId, maskLand(layerId, steps));
     if (strays > 0) {
       const detail = `${strays} cells of ${layerId} in ${product.key} are left as gaps`;
       logFailure(logName, new FeedError("impossible-values", detail));
     }
-    return steps;
-  });
-  return { ...product, layers, isScreened: true };
-}
-
-function checkShape(layerId: LayerId, steps: readonly Step[]): void {
-  const { kind, bands } = LAYERS[layerId];
-  const expect = (isSo: boolean, fault: string) => {
-    if (!isSo) throw new FeedError("changed-grid", `${layerId} ${fault}`);
-  };
-  expect(kind === "forecast" ? steps.length > 0 : steps.length === 1, `has ${steps.length} steps`);
-  expect(
-    steps.every(({ time }, index) => index === 0 || time > steps[index - 1].time),
-    "has steps out of order",
-  );
-  expect(
-    steps.every((step) => step.bands.length === bands.length),
-    "has the wrong number of bands",
-  );
-
-  const grids = steps.flatMap((step) => step.bands);
-  expect(geometrySchema.safeParse(grids[0]).success, "has no valid grid");
-  const { rows, cols } = grids[0];
-  expect(Math.max(rows, cols) <= MAX_GRID_SIDE, `is over ${MAX_GRID_SIDE} cells across`);
-  expect(
-    new Set(grids.map((grid) => JSON.stringify(geometryOf(grid)))).size === 1,
-    "lies on more than one grid",
-  );
-  expect(
-    grids.every(({ values }) => values.length === rows * cols),
-    "does not fill its grid",
-  );
-}
-
-function maskLand(layerId: LayerId, steps: Step[]): Step[] {
-  // Storms are kept over land, since they may head out to sea or wait at the dock.
-  if (LAYERS[layerId].kind === "live") return steps;
-  return steps.map(({ time, bands }) => ({ time, bands: bands.map(withoutLand) }));
+  }
+  return { ...product, isScreened: true };
 }
 
 /** Turns a grid's out-of-range values into gaps, in place, and counts them. */

@@ -2,17 +2,11 @@ import type { Region } from "@core/geo/regions";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
-import { screenProduct } from "../feeds/screening";
 import type { Platform } from "../platform";
 import { oceanOf } from "../tiles/ocean";
+import { expectUsualCoverage, prepareProduct } from "./checks";
 import { type FeedStore, feedStoreId, openFeedStore } from "./feedStore";
-import {
-  expectPastDate,
-  expectUsualCoverage,
-  forecastCoverage,
-  layersOf,
-  packProduct,
-} from "./products";
+import { forecastCoverage, layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
 
 interface IngestOutcome {
@@ -42,8 +36,7 @@ export async function ingestFeed(
 
   async function store(feedStore: FeedStore, offered: Product) {
     const now = clock.now();
-    expectPastDate(offered, now);
-    const product = "layers" in offered ? screenProduct(offered, id) : offered;
+    const product = prepareProduct(offered, id, now);
     if ("layers" in product) {
       // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
       if (isAllGaps(product) && !product.isFinal) return;

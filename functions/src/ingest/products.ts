@@ -2,22 +2,12 @@ import { type LayerId, LAYERS } from "@core/ocean/layers";
 import type { OceanSource } from "@core/ocean/sampling";
 import { LIGHTNING_WINDOW_MS } from "@core/ocean/storms";
 import { type Lightning, type PackedFrame, packFeatures, packSteps } from "@core/ocean/tiles";
-import { DAY_MS, instantSchema, MINUTE_MS } from "@core/time";
 import { keysOf, tabulate } from "@core/util/collections";
 import { uniqBy } from "es-toolkit/array";
-import { FeedError } from "../feeds/failure";
 import type { GridProduct, LightningProduct, Product } from "../feeds/feed";
-import { coverageOf, expectCoverage, isAllGaps } from "../feeds/plausibility";
-import type { StoredProduct } from "./feedStore";
+import { coverageOf, isAllGaps } from "../feeds/plausibility";
 import { heldFeatures } from "./held";
 import { framesAfterPass } from "./passes";
-
-const CLOCK_SKEW_MS = 5 * MINUTE_MS;
-/**
- * How far back runs are compared for coverage. It is shorter than a forecast, so a model that has
- * truly shrunk is accepted before its last run ends.
- */
-const COMPARED_RUNS_MS = DAY_MS;
 
 interface Destination {
   regionId: string;
@@ -77,20 +67,4 @@ function joinLightning(held: Lightning | null, added: Lightning): Lightning {
     watched: { start: Math.max(start, since), end },
     strikes: distinct.sort((a, b) => a.time - b.time),
   };
-}
-
-/** Refuses a product that is dated ahead, which would outrank every true one until that date. */
-export function expectPastDate({ key, sourceTime }: Product, now: number): void {
-  if (!instantSchema.max(now + CLOCK_SKEW_MS).safeParse(sourceTime).success) {
-    throw new FeedError("impossible-values", `${key} is not dated in the past`);
-  }
-}
-
-/** Refuses a forecast that covers far less than the runs of the day before it. */
-export function expectUsualCoverage(product: GridProduct, stored: readonly StoredProduct[]): void {
-  const recent = stored.filter((run) => product.sourceTime - run.sourceTime <= COMPARED_RUNS_MS);
-  for (const layerId of keysOf(product.layers)) {
-    const usual = Math.max(0, ...recent.map(({ coverage }) => coverage?.[layerId] ?? 0));
-    expectCoverage(layerId, product.layers[layerId] ?? [], usual);
-  }
 }

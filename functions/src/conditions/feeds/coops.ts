@@ -26,7 +26,7 @@ const pointSchema = z.object({
 const extremeSchema = pointSchema.extend({ type: z.enum(["H", "L"]) });
 const refusalSchema = z.object({ error: z.object({ message: z.string() }) });
 
-/** Tide predictions from nOAA's Center for Operational Oceanographic Products and Services. */
+/** Tide predictions from NOAA's Center for Operational Oceanographic Products and Services. */
 export function coopsTides(host: Host): TideFeed {
   async function ask<Row extends { t: number }>(
     row: z.ZodType<Row>,

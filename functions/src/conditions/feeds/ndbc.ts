@@ -33,7 +33,7 @@ interface Row {
   cells: Record<string, string>;
 }
 
-/** Buoy readings from nOAA's National Data Buoy Center. */
+/** Buoy readings from NOAA's National Data Buoy Center. */
 export function ndbcBuoys(host: Host): BuoyFeed {
   return {
     source: SOURCE,
