@@ -5,6 +5,8 @@ import { newStore } from "@tests/support/ingest";
 import { productOf } from "@tests/support/products";
 import * as logger from "firebase-functions/logger";
 
+jest.mock("firebase-functions/logger");
+
 const ON_THE_SLOPE = { lat: 46.51, lon: -124.51 };
 
 const FAULTS = {

@@ -8,6 +8,8 @@ import { hosts, NOW, realFeeds, REGION, status, UNDER_CLOUD } from "@tests/suppo
 import { TRUTH } from "@tests/support/feeds/world";
 import { emptyPlatform, settableClock } from "@tests/support/stack";
 
+jest.mock("firebase-functions/logger");
+
 const ON_THE_SLOPE = { lat: 46.51, lon: -124.51 };
 
 it("fills every field from the feeds, and keeps it through an outage until it ages out", async () => {
