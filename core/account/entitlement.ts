@@ -2,6 +2,7 @@ import { z } from "zod";
 import { DAY_MS, HOUR_MS, instantSchema, MINUTE_MS } from "../time";
 import { billingPeriodSchema, sellerSchema } from "./plans";
 
+/** How long Pro lasts past its end on a phone that cannot ask whether it has renewed. */
 export const GRACE_HOURS = 72;
 /** How long after a failed renewal a seller may still be trying to take the payment. */
 const BILLING_RETRY_MS = 60 * DAY_MS;
@@ -20,19 +21,23 @@ export const subscriptionSchema = z.object({
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+/** An account's right to Pro, worked out from all its subscriptions. */
 export const entitlementSchema = subscriptionSchema.omit({ isTrial: true }).extend({
   userId: z.string(),
   /** A tier of a newer version counts as Pro, so that its buyer is not sold Pro on top of it. */
   tier: tierSchema.catch("pro"),
   source: z.enum(["store", "web"]).nullable().catch(null),
-  /** Set by the account's first real trial, and never again. */
+  /** The end of the account's first trial. A later trial does not change it. */
   trialEndsAt: instantSchema.nullable(),
   /** Every subscription of the account that is set to renew. The first release stored no list. */
   renewing: z.array(subscriptionSchema).optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-/** The subscription that lasts longest decides, so the end of one never cuts another short. */
+/**
+ * An account's entitlement. The longest subscription decides, so the end of one never cuts another
+ * short.
+ */
 export function entitlementFrom(
   { userId, trialEndsAt }: Pick<Entitlement, "userId" | "trialEndsAt">,
   subscriptions: readonly [Subscription, ...Subscription[]],
@@ -57,7 +62,7 @@ export function entitlementFrom(
   };
 }
 
-/** Computed on every read, so that nothing has to run at the moment a plan ends. */
+/** The tier at a given time. It is computed on each read, so nothing has to run when a plan ends. */
 export function tierAt(entitlement: Entitlement | null, now: number): Tier {
   return entitlement && now < entitlement.expiresAt ? entitlement.tier : "free";
 }
@@ -99,7 +104,10 @@ export function graceEndsAt(entitlement: Entitlement): number {
   return isPaymentDue ? expiresAt + GRACE_HOURS * HOUR_MS : expiresAt;
 }
 
-/** Once when a plan's end passes, and each minute for an hour while its renewal is late. */
+/**
+ * Whether to ask the server again: once after a plan's end, and each minute for an hour while its
+ * renewal is late.
+ */
 export function isRenewalCheckDue(
   { expiresAt, willRenew }: Entitlement,
   askedAt: number,

@@ -4,7 +4,7 @@ export const PLANS = ["yearly", "monthly"] as const;
 export const billingPeriodSchema = z.enum(PLANS);
 export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 
-/** The same in both stores. Prices live there, and never here. */
+/** The product ids, which are the same in both stores. Prices come from the stores. */
 export const PRODUCT_IDS: Record<BillingPeriod, string> = {
   yearly: "blueseam.pro.yearly",
   monthly: "blueseam.pro.monthly",
@@ -22,7 +22,10 @@ export type Store = z.infer<typeof storeSchema>;
 export const sellerSchema = z.enum([...storeSchema.options, "web"]);
 export type Seller = z.infer<typeof sellerSchema>;
 
-/** Against twelve monthly payments, rounded down. Zero if either price is unknown. */
+/**
+ * What the yearly plan saves over twelve monthly payments, rounded down. Zero if a price is
+ * unknown.
+ */
 export function yearlySavingPercent(
   prices: readonly { plan: BillingPeriod; amount: number }[],
 ): number {

@@ -33,7 +33,10 @@ export interface EmailCode {
   code: string;
 }
 
-/** OAuth's `state` is all that a provider hands back, so it also carries the way back to the app. */
+/**
+ * Builds OAuth's `state` from a secret and the link back to the app, since a provider returns
+ * nothing else of ours.
+ */
 export function packState(secret: string, appLink: string): string {
   return `${secret}.${appLink}`;
 }

@@ -1,11 +1,12 @@
 import { z } from "zod";
 import { codeSchema, emailSchema } from "../account/signIn";
-import { userSchema, userSettingsSchema } from "../account/user";
+import { userSchema } from "../account/user";
+import { preferencesSchema } from "../records";
 import { boatSchema } from "../records/boat";
 import { instantSchema } from "../time";
 import { defineEndpoint } from "./endpoint";
 
-/** The server accepts only links into the builds of the app that it was told of. */
+/** A link into the app. The server accepts only the schemes that it is configured with. */
 const appLinkSchema = z.string().max(200);
 
 /** A random secret of the phone, to which its codes are tied. The first release sends none. */
@@ -57,15 +58,16 @@ export const relayProviderReply = defineEndpoint({
   callsPerMinute: 30,
 });
 
+/** How the first release syncs its settings and boat. Later apps sync the settings record instead. */
 export const syncUser = defineEndpoint({
   path: "/user",
   access: "account",
   request: z.strictObject({
     /** This phone's settings. They fill only what the account does not have yet. */
-    settings: userSettingsSchema,
+    settings: preferencesSchema,
     /** The settings that the user has changed on this phone, which replace the account's. */
-    changed: z.array(userSettingsSchema.keyof()),
-    /** Entered on this phone since the last call, to replace the account's. */
+    changed: z.array(preferencesSchema.keyof()),
+    /** A boat entered on this phone since the last call, which replaces the account's. */
     boat: boatSchema.nullable().default(null),
     disclaimerAcceptedAt: instantSchema.nullable(),
   }),
@@ -87,7 +89,10 @@ export const deleteAccount = defineEndpoint({
   timeoutMs: 120_000,
 });
 
-/** Open to guests, because a deleted account has no token left with which to ask. */
+/**
+ * Says whether an account has been deleted. Guests may call it, because a deleted account has no
+ * token.
+ */
 export const checkDeletion = defineEndpoint({
   path: "/account/is-deleted",
   access: "anyone",

@@ -7,6 +7,7 @@ import { defineEndpoint } from "./endpoint";
 export const MAX_CHANGES = 400;
 export const MAX_SYNC_BYTES = 1024 * 1024;
 
+/** Identifies a record within an account: its kind and its id. */
 export const addressSchema = z.strictObject({ kind: recordKindSchema, id: recordIdSchema });
 export type Address = z.infer<typeof addressSchema>;
 
@@ -16,7 +17,7 @@ export type AnyAddress = z.infer<typeof anyAddressSchema>;
 
 export const pathOf = ({ kind, id }: AnyAddress) => `${kind}/${id}`;
 
-/** What the server says of a record besides its fields. A phone keeps it, to send it back after a restore. */
+/** A record's edit history and signature. A phone keeps them to send back after a restore. */
 export const provenanceSchema = editHistorySchema.extend({
   /** Shows that a trip or a report is as the server made it. */
   signature: z.string().max(100).optional(),
@@ -27,9 +28,13 @@ const copyContentSchema = provenanceSchema.extend({
   fields: fieldsSchema.nullable(),
 });
 export type CopyContent = z.infer<typeof copyContentSchema>;
+/** A record as the server holds it. */
 export type ServerCopy = Address & CopyContent;
 
-/** With no edits and no deletion, it only asks for the server's copy. */
+/**
+ * A phone's queued edits to one record. With no edits and no deletion, it only asks for the
+ * server's copy.
+ */
 const changeSchema = addressSchema.extend({
   edits: z.array(editSchema).max(MAX_EDITS),
   isDeleted: z.boolean(),
@@ -38,7 +43,7 @@ const changeSchema = addressSchema.extend({
 });
 export type Change = z.infer<typeof changeSchema>;
 
-/** The server numbers each kind's changes. This is the last number seen of each, known kind or not. */
+/** How far a phone has pulled: the number of the last change that it has of each kind. */
 export const cursorSchema = z.record(z.string(), z.int().min(0));
 export type Cursor = z.infer<typeof cursorSchema>;
 
@@ -54,7 +59,7 @@ export const syncRecords = defineEndpoint({
   request: z.strictObject({
     changes: z.array(changeSchema).max(MAX_CHANGES),
     cursor: cursorSchema,
-    /** Of the last reply. An app that sends none cannot resend, and is not told of a restore. */
+    /** The version in the last reply. The first release sends none, and is not told of a restore. */
     version: versionSchema.optional(),
   }),
   reply: z.object({

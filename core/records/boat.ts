@@ -4,6 +4,7 @@ import { HOUR_MS } from "../time";
 import { keysOf } from "../util/collections";
 
 export const MAX_BOAT_NAME_LENGTH = 60;
+/** The share of the tank that no plan may use. */
 const RESERVE_SHARE = 1 / 3;
 
 const between = (least: number, most: number) =>
@@ -13,7 +14,7 @@ const between = (least: number, most: number) =>
     .max(most, "That is too large for a boat");
 
 export const boatSchema = z.strictObject({
-  /** For the float plan; it may be empty. */
+  /** The name on the float plan. It may be empty. */
   name: z.string().trim().max(MAX_BOAT_NAME_LENGTH),
   lengthM: between(2, 60),
   cruiseKt: between(3, 70),
@@ -29,9 +30,10 @@ export function isSameBoat(boat: Boat, other: Boat | null): boolean {
   return other !== null && keysOf(boat).every((field) => boat[field] === other[field]);
 }
 
+/** The boat's speed and its weather limits. */
 export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM">;
 
-/** Until a boat is entered. The limits stop short of the Weather Service's small craft advisory. */
+/** The handling used until a boat is entered. Its limits are below those of a small craft advisory. */
 export const ASSUMED_HANDLING: Handling = {
   cruiseKt: 20,
   windLimitKt: 20,

@@ -4,10 +4,13 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
 const MAX_OTHER_TEXTS = 50;
 
-/** Made on the phone: a UUID, or for a track chunk its track's UUID and a number. */
+/** A record's id: a UUID, a track's UUID and a number for a chunk, or the uid for settings. */
 export const recordIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Not a record id");
 
-/** Left where a long text was cut through an emoji. Firestore would refuse its whole batch. */
+/**
+ * Matches half an emoji, left where a text was cut. Firestore would refuse the whole batch over
+ * one.
+ */
 const HALF_A_CHARACTER = /[\uD800-\uDFFF]/gu;
 
 export const textUpTo = (length: number) =>

@@ -10,9 +10,9 @@ export type Fields = z.infer<typeof fieldsSchema>;
 /** One change that a phone made to a record. */
 export const editSchema = z.strictObject({
   ...stampSchema.shape,
-  /** A creation leaves an existing record alone, and is the only edit that revives a deleted one. */
+  /** Absent for an update. A creation leaves an existing record alone, and revives a deleted one. */
   action: z.enum(["create", "delete"]).optional(),
-  /** Null clears a field. */
+  /** The new values. Null clears a field. */
   fields: fieldsSchema,
   /** For each text or list among the fields, how it differs from what the user started with. */
   parts: z.record(z.string(), partChangesSchema).optional(),

@@ -3,6 +3,7 @@ export * from "./kinds";
 export * from "./logged";
 export * from "./places";
 export * from "./report";
+export * from "./settings";
 export * from "./snapshot";
 export * from "./stored";
 export * from "./track";

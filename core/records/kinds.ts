@@ -3,11 +3,16 @@ import { keysOf } from "../util/collections";
 import { catchSchema, observationSchema } from "./logged";
 import { waypointSchema, zoneSchema } from "./places";
 import { reportSchema } from "./report";
+import { settingsSchema } from "./settings";
 import { trackChunkSchema, trackSchema } from "./track";
 import { tripSchema } from "./trip";
 
-/** In the order in which they load and sync, so that a large import never holds up a catch. */
+/**
+ * Every kind of record, in the order of loading and syncing, so that a large import never holds up
+ * a catch.
+ */
 const SCHEMAS = {
+  settings: settingsSchema,
   trips: tripSchema,
   tracks: trackSchema,
   zones: zoneSchema,
@@ -26,14 +31,14 @@ export const RECORD_KINDS = keysOf(SCHEMAS);
 export const recordKindSchema = z.enum(RECORD_KINDS);
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordOf<Kind>> } = SCHEMAS;
 
-/** Only a function makes these. A phone may delete them, and change a trip's status. */
+/** The kinds that only the server creates. A phone may delete them, and change a trip's status. */
 export type ServerMadeKind = "trips" | "reports";
 
 export function isServerMade(kind: RecordKind): kind is ServerMadeKind {
   return kind === "trips" || kind === "reports";
 }
 
-/** False for something of a kind that only a newer version knows. */
+/** Whether this version knows the item's kind. A newer server may send others. */
 export function isOfKnownKind<Item extends { kind: string }>(
   item: Item,
 ): item is Item & { kind: RecordKind } {

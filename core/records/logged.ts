@@ -22,7 +22,9 @@ export const CATCH_LIMITS = {
 
 const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
 
-/** A file's name in its record's folder, never a whole address, which changes with each update. */
+/**
+ * A photo's file name in its record's folder. A full path would change with each update of the app.
+ */
 export const photoNameSchema = z.string().regex(/^[\w-]{1,64}\.jpg$/, "Not a photo's name");
 const photosSchema = z.array(photoNameSchema).max(MAX_MERGED_PHOTOS);
 

@@ -51,7 +51,10 @@ export function diffParts(field: string, before: unknown, after: unknown): PartC
   };
 }
 
-/** Two edits' changes as one, which is right whether or not the server has had the first. */
+/**
+ * Combines two edits' changes into one, which applies correctly whether or not the server has the
+ * first.
+ */
 export function combinePartChanges(first: PartChanges, second: PartChanges): PartChanges {
   const combine = (earlier: number[], undone: number[], later: number[]) =>
     uniq([...earlier.filter((one) => !undone.includes(one)), ...later]).slice(-MAX_CHECKSUMS);
@@ -68,7 +71,10 @@ interface MergedField {
   overflow?: string;
 }
 
-/** A field's value once an edit, made perhaps without sight of `current`, has been applied to it. */
+/**
+ * Applies an edit to a text or list, and keeps the parts of `current` that another device added
+ * meanwhile.
+ */
 export function mergeParts(
   kind: RecordKind,
   field: string,

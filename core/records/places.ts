@@ -6,7 +6,7 @@ import { nameSchema, noteSchema, ownedSchema } from "./common";
 export const MAX_ZONE_CORNERS = 500;
 
 const colorSchema = z.string().min(1).max(32);
-/** What an imported mark was in its file, so that importing that again does not double it. */
+/** Identifies an imported mark within its file, so that a second import does not duplicate it. */
 const importKeySchema = z.string().max(64).optional();
 
 export const waypointSchema = ownedSchema.extend({

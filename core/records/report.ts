@@ -3,14 +3,15 @@ import { cautionSchema } from "../conditions";
 import { instantSchema } from "../time";
 import { ownedSchema } from "./common";
 
-/** A trip's first report is edition 1, and each fresh one has a higher number. */
+/** A report's number within its trip: 1 for the first, and higher for each later one. */
 export const editionSchema = z.int().min(1).max(1000);
 
+/** Where one kind of data in a report came from, and how old it was. */
 const originSchema = z.object({
-  /** Such as "Wind". */
+  /** The kind of data, such as "Wind". */
   subject: z.string(),
   source: z.string(),
-  /** Of the oldest value that was used. Null for data that does not age. */
+  /** The time of the oldest value used. Null for data that does not age. */
   time: instantSchema.nullable(),
 });
 export type DataOrigin = z.infer<typeof originSchema>;

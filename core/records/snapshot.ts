@@ -7,7 +7,7 @@ import { instantSchema } from "../time";
 const amount = z.number().nullable();
 const direction = z.int().min(0).max(359).nullable();
 
-/** Null is a gap. */
+/** The ocean and weather readings of a snapshot. Null is a gap. */
 const readingsSchema = z.object({
   sst: amount,
   chlorophyll: amount,

@@ -1,6 +1,9 @@
 import { z } from "zod";
 
-/** Per record, both waiting on a phone and remembered by the server. */
+/**
+ * The most edits that a record can have queued, and the most writers that the server remembers for
+ * it.
+ */
 export const MAX_EDITS = 100;
 
 /**
@@ -25,7 +28,7 @@ export function isApplied(edit: Stamp, applied: readonly Stamp[]): boolean {
   return applied.some(({ writer, number }) => writer === edit.writer && number >= edit.number);
 }
 
-/** The latest stamp of each of the most recent writers. */
+/** Adds stamps to a list, which keeps only the latest of each of the most recent writers. */
 export function addStamps(stamps: readonly Stamp[] = [], added: readonly Stamp[] = []): Stamp[] {
   let latest = stamps;
   for (const { writer, number } of added) {

@@ -24,7 +24,7 @@ export function parseStoredRecord<Kind extends RecordKind>(
   for (let omissions = 0; omissions < MAX_OMISSIONS; omissions++) {
     const { data, error } = COMPILED[kind]().safeParse(fields);
     if (!error) return data;
-    const path = unknownPathOf(error.issues[0]);
+    const path = unknownPathOf(kind, error.issues[0]);
     const next = path ? withGapAt(fields, path) : fields;
     if (next === fields) break;
     fields = next;
@@ -32,12 +32,18 @@ export function parseStoredRecord<Kind extends RecordKind>(
   return null;
 }
 
-function unknownPathOf(issue: z.core.$ZodIssue): Path | null {
+/** Where a gap may stand in for what the schema refused, or null if the record is simply invalid. */
+function unknownPathOf(kind: RecordKind, issue: z.core.$ZodIssue): Path | null {
+  // Settings are independent, so a boat that cannot be read does not take the units with it.
+  if (kind === "settings") return issue.path.slice(0, 1);
   if (issue.code === "unrecognized_keys") return [...issue.path, issue.keys[0]];
   return issue.code === "invalid_value" || issue.code === "invalid_key" ? issue.path : null;
 }
 
-/** A gap is null in some fields and absence in others, so a value becomes null and a null is left out. */
+/**
+ * A copy with a gap at the path. Schemas differ in how they spell a gap, so a value first becomes
+ * null, and a null is then left out.
+ */
 function withGapAt(value: unknown, [key, ...rest]: Path): unknown {
   if (key === undefined) return value === null || value === undefined ? undefined : null;
   const { [key]: inner, ...others } = value as Record<PropertyKey, unknown>;

@@ -5,7 +5,7 @@ import { nameSchema, ownedSchema, recordIdSchema } from "./common";
 
 export const MAX_CHUNK_POINTS = 500;
 
-/** Its points lie in its chunks. */
+/** A recorded or imported track. Its points are stored separately, in chunks. */
 export const trackSchema = ownedSchema.extend({
   name: nameSchema,
   startedAt: instantSchema,
@@ -14,7 +14,7 @@ export const trackSchema = ownedSchema.extend({
   start: latLonSchema.optional(),
   distanceNm: z.number().min(0),
   tripId: z.uuid().optional(),
-  /** Came from a file with no times, so it starts and ends when it was imported. */
+  /** Set if its file had no times. It then starts and ends at the time of the import. */
   isUntimed: z.literal(true).optional(),
   /** When it was last put on the map. A hidden track has none. */
   shownAt: instantSchema.optional(),
@@ -29,7 +29,10 @@ export const trackPointSchema = latLonSchema.extend({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-/** Never changes once written, so a long track syncs a piece at a time. */
+/**
+ * A run of a track's points. It never changes once written, so a long track syncs a piece at a
+ * time.
+ */
 export const trackChunkSchema = ownedSchema.extend({
   id: recordIdSchema,
   trackId: z.uuid(),

@@ -17,7 +17,10 @@ const NEXT_STATUSES: Record<TripStatus, TripStatus[]> = {
   discarded: [],
 };
 
-/** Staying as it is counts too, so that a repeated request does no harm. */
+/**
+ * Whether a trip may go from one status to another. The same status is allowed, so a repeated
+ * request does no harm.
+ */
 export function canBecome(from: TripStatus, to: TripStatus): boolean {
   return from === to || NEXT_STATUSES[from].includes(to);
 }
@@ -49,14 +52,14 @@ const crossingSchema = z.object({
   tide: z.object({ heightM: z.number(), phase: tidePhaseSchema }).nullable(),
 });
 
-/** From the dock to the first stop, or from the farthest stop to the dock. */
+/** A run at cruising speed: from the dock to the first stop, or from the farthest stop to the dock. */
 const runSchema = z.object({
   start: instantSchema,
   end: instantSchema,
   distanceNm: z.number(),
   /** Null where there is no forecast. */
   worstHour: forecastHourSchema.nullable(),
-  /** Passing the harbor entrance. */
+  /** The time and the tide at the harbor entrance. */
   crossing: crossingSchema,
 });
 export type Run = z.infer<typeof runSchema>;
@@ -117,7 +120,7 @@ export const tripSchema = tripPlanSchema.extend({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
-/** Whether the user said Yes. No other trip is ever drawn. */
+/** Whether the user has accepted the trip. Only such trips are drawn on the map. */
 export function isConfirmed({ status }: Trip): boolean {
   return status === "charted" || status === "completed";
 }

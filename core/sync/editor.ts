@@ -27,14 +27,14 @@ export type CreatableKind = Exclude<RecordKind, ServerMadeKind | "trackChunks">;
 export type EditableKind = CreatableKind | "trips";
 
 /**
- * With an id of the caller's own, creating a record that exists, here or on another device, changes
- * nothing, and creating one that was deleted brings it back as the draft has it.
+ * A draft of a record. If it has an id, creating a record that exists, here or on another device,
+ * changes nothing, and creating a deleted one brings it back.
  */
 export type NewRecord<Kind extends CreatableKind> = Omit<RecordOf<Kind>, "id" | "userId"> & {
   id?: string;
 };
 
-/** A field that is present and undefined is cleared. */
+/** The fields to change in a record. One that is present and undefined is cleared. */
 export type RecordPatch<Kind extends EditableKind> = Kind extends "trips"
   ? Pick<RecordOf<"trips">, "status">
   : Partial<Omit<RecordOf<Kind>, "id" | "userId">>;
@@ -72,14 +72,20 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
   let count = 0;
   const stamp = (content: EditContent): Edit => ({ writer, number: ++count, ...content });
 
-  function creationOf(kind: RecordKind, record: RecordOf<RecordKind>, isNew: boolean): Revision {
+  function withCreation(
+    kind: RecordKind,
+    entry: Entry | null,
+    record: RecordOf<RecordKind>,
+  ): Entry {
     const { id, userId: owner, ...fields } = record;
-    function revise(entry: Entry | null) {
-      if (entry && !isGone(entry)) return entry;
-      const blank = { edits: [], ...entry, base: { id, userId: owner } };
-      return withEdit(kind, blank, stamp({ action: "create", fields }));
-    }
-    return { kind, id, isNew, revise };
+    const blank = { edits: [], ...entry, base: { id, userId: owner } };
+    return withEdit(kind, blank, stamp({ action: "create", fields }));
+  }
+
+  function creationOf(kind: RecordKind, record: RecordOf<RecordKind>, isNew: boolean): Revision {
+    const revise = (entry: Entry | null) =>
+      entry && !isGone(entry) ? entry : withCreation(kind, entry, record);
+    return { kind, id: record.id, isNew, revise };
   }
 
   function deletionOf(kind: RecordKind, id: string): Revision {
@@ -97,7 +103,7 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
   }
 
   return {
-    /** Refuses the whole list, before saving any, if one draft breaks its schema. */
+    /** Creates records. If one draft breaks its schema, none is saved. */
     async create<Kind extends CreatableKind>(
       kind: Kind,
       drafts: readonly NewRecord<Kind>[],
@@ -111,7 +117,10 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
       return records;
     },
 
-    /** `seen` is the record as its form opened, so that text and photos that arrived since then stay. */
+    /**
+     * Patches a record. `seen` is the record as its form opened, so that text and photos that
+     * arrived since then stay.
+     */
     update<Kind extends EditableKind>(
       kind: Kind,
       id: string,
@@ -126,15 +135,42 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
       return replica.commit([{ kind, id, revise }]);
     },
 
+    /**
+     * Patches a record, creating it from the draft if this phone lacks it. If another device has
+     * created it already, the draft is dropped and the patch still applies.
+     */
+    upsert<Kind extends CreatableKind>(
+      kind: Kind,
+      draft: NewRecord<Kind> & { id: string },
+      patch: RecordPatch<Kind>,
+    ) {
+      const record = parseOrRefuse(RECORD_SCHEMAS[kind], { ...draft, ...patch, userId });
+      function revise(entry: Entry | null) {
+        if (entry && !isGone(entry)) {
+          const edit = editOf(kind, entry, patch);
+          return edit ? withEdit(kind, entry, stamp(edit)) : entry;
+        }
+        const created = withCreation(kind, entry, record);
+        const names = Object.keys(patch);
+        const fields = tabulate(names, (name) => (record as Fields)[name] ?? null);
+        return names.length > 0 ? withEdit(kind, created, stamp({ fields })) : created;
+      }
+      return replica.commit([{ kind, id: draft.id, revise }]);
+    },
+
     delete: (kind: RecordKind, id: string) => deleteMany(kind, [id]),
     deleteMany,
 
+    /** Stores a record from a function's reply, unless a sync has brought it already. */
     adopt<Kind extends ServerMadeKind>(kind: Kind, record: RecordOf<Kind>) {
       const adopted: Entry = { base: record, edits: [], isUnconfirmed: true };
       return replica.commit([{ kind, id: record.id, revise: (entry) => entry ?? adopted }]);
     },
 
-    /** Adding the same chunk again changes nothing, so a recorder can repeat it after a crash. */
+    /**
+     * Saves a chunk of a track's points. A repeat changes nothing, so a recorder can retry after a
+     * crash.
+     */
     async addTrackChunk(trackId: string, index: number, points: readonly TrackPoint[]) {
       const address = { kind: "trackChunks" as const, id: `${trackId}_${index}` };
       const chunk = parseOrRefuse(trackChunkSchema, { ...address, userId, trackId, index, points });

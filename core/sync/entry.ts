@@ -13,16 +13,19 @@ import {
 import { combinePartChanges } from "../records/parts";
 import { isApplied, MAX_EDITS } from "../records/stamps";
 
-/** A record and its place in the queue, stored as one value so that no crash can part them. */
+/**
+ * A record as a phone stores it: the server's copy and the queued edits, in one value so that no
+ * crash can separate them.
+ */
 export const entrySchema = z.object({
   /**
-   * The server's last word, with any fields that this version of the app does not know. It is blank
-   * for a deleted record, whose entry stays so that a restored server can be told of the deletion.
+   * The server's last copy, with any fields that this version does not know. It is blank for a
+   * deleted record, whose entry stays so that a restored server can be told of the deletion.
    */
   base: fieldsSchema,
   provenance: provenanceSchema.optional(),
   edits: z.array(editSchema),
-  /** Deleted here, and the server has yet to hear of it. */
+  /** Set if the record was deleted here and the server has not confirmed it. */
   isDeleted: z.literal(true).optional(),
   /** Needs the server's copy: it came in a function's reply, or its points file is damaged. */
   isUnconfirmed: z.literal(true).optional(),
@@ -32,6 +35,7 @@ export const entrySchema = z.object({
 });
 export type Entry = z.infer<typeof entrySchema>;
 
+/** A record's sync status, as screens show it. */
 export interface SyncMarks {
   syncState: "local" | "synced";
   /** Why the server turned down its latest changes. */
@@ -41,6 +45,7 @@ export interface SyncMarks {
 /** A record as the app shows it. */
 export type Stored<Kind extends RecordKind> = RecordOf<Kind> & SyncMarks;
 
+/** A record's present fields: the server's copy with the queued edits applied. */
 export function fieldsOf(kind: RecordKind, { base, edits }: Entry): Fields {
   return edits.reduce((fields, edit) => applyEdit(kind, fields, edit), base);
 }
@@ -54,7 +59,7 @@ export function isUnsynced({ edits, isDeleted, mustResend }: Entry): boolean {
   return edits.length > 0 || isDeleted === true || mustResend === true;
 }
 
-/** Null for a record that this version of the app cannot understand. */
+/** The record as the app shows it, or null if this version cannot read it. */
 export function viewOf<Kind extends RecordKind>(kind: Kind, entry: Entry): Stored<Kind> | null {
   const record = parseStoredRecord(kind, fieldsOf(kind, entry));
   const syncState = isUnsynced(entry) ? "local" : "synced";
@@ -81,7 +86,7 @@ export function withEdit(kind: RecordKind, entry: Entry, edit: Edit): Entry {
   return { ...next, edits: supersede(entry.edits, edit) };
 }
 
-/** The queue with `latest` at its end, having taken over its fields from the edits before it. */
+/** Appends `latest` to the queue, and removes the fields that it overwrites from the earlier edits. */
 function supersede(edits: readonly Edit[], latest: Edit): Edit[] {
   const parts = latest.parts && { ...latest.parts };
   const earlier = edits.map((edit) => {
@@ -101,7 +106,10 @@ function supersede(edits: readonly Edit[], latest: Edit): Edit[] {
   return withoutEmpty(earlier, { ...latest, parts });
 }
 
-// An emptied edit of another writer stays, so that a late copy of it is known as already applied.
+/**
+ * Drops edits with no fields left. Another writer's recent ones stay, so that the server ignores a
+ * late copy of them.
+ */
 function withoutEmpty(earlier: readonly Edit[], latest: Edit): Edit[] {
   const needed = earlier.filter(({ action, fields, writer }, index) => {
     const isRecent = earlier.length - index < MAX_EDITS / 2;

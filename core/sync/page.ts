@@ -12,7 +12,10 @@ const LAST_LINE = "end";
 export const padPastInline = (text: string) => text.padEnd(MAX_INLINE_LENGTH + 1);
 
 export interface Line {
-  /** A crash can leave a record on two pages. The higher revision counts. */
+  /**
+   * The number of the write that stored it. If a crash leaves a record on two pages, the higher one
+   * wins.
+   */
   revision: number;
   text: string;
 }

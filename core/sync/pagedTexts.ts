@@ -9,20 +9,22 @@ export interface Storage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
-/** In characters. A page takes new records up to the first size, and lets them grow to the second. */
+/**
+ * Page sizes in characters. A page takes new records up to `full`, and lets them grow up to `most`.
+ */
 const PAGE_SIZE = { full: 32_000, most: 64_000 };
-/** Few enough that reading them does not hold up the screen. */
+/** How many keys one call reads: few enough not to hold up the screen. */
 const KEYS_PER_READ = { pages: 8, singles: 200 };
 
-/** Only a damaged text has line breaks. */
+/** Escapes line breaks, which only a damaged text has, so that it fits on one line of a page. */
 const onOneLine = (text: string) => (text.includes("\n") ? JSON.stringify(text) : text);
 
 interface Options {
   storage: Storage;
   newId(): string;
-  /** Of the pages' keys. */
+  /** The start of every page's key. */
   prefix: string;
-  /** Of the keys under which earlier versions of the app stored one record each. */
+  /** The start of the keys under which the first release stored one record each. */
   singlesPrefix: string;
   /** Runs on finding a page that has lost records, before that page can be written again. */
   onDamage(): Promise<void>;
@@ -32,7 +34,7 @@ interface Options {
 export class PagedTexts {
   private readonly pages = new Map<string, Page>();
   /** The key of each record's page. */
-  private readonly homes = new Map<string, string>();
+  private readonly pageKeys = new Map<string, string>();
   private readonly damagedKeys: string[] = [];
   /** The key of the page that takes new records. */
   private fillingKey = "";
@@ -43,7 +45,7 @@ export class PagedTexts {
 
   async ids(): Promise<string[]> {
     await this.open();
-    return [...this.homes.keys()].filter((id) => this.lineOf(id));
+    return [...this.pageKeys.keys()].filter((id) => this.lineOf(id));
   }
 
   /** Reads the pages once. After a failure, the next call tries again. */
@@ -54,22 +56,22 @@ export class PagedTexts {
     }));
   }
 
-  /** Once the pages are open. */
+  /** A record's text, or null. The pages must be open. */
   get(id: string): string | null {
     return this.lineOf(id)?.text ?? null;
   }
 
-  /** Null removes a record. The pages must be open, unless every id was made just now. */
+  /** Stores texts by id; null removes one. The pages must be open, unless every id is new. */
   async write(texts: readonly (readonly [string, string | null])[]): Promise<void> {
     const revision = ++this.revision;
     const drafts = new Map<string, Page>();
     const leaving: [id: string, key: string][] = [];
     for (const [id, text] of texts) {
-      const home = this.lineOf(id) && this.homes.get(id);
-      const stays = home && text !== null && this.hasRoom(drafts, home, text);
-      if (home && !stays) leaving.push([id, home]);
+      const pageKey = this.lineOf(id) && this.pageKeys.get(id);
+      const stays = pageKey && text !== null && this.hasRoom(drafts, pageKey, text);
+      if (pageKey && !stays) leaving.push([id, pageKey]);
       if (text === null) continue;
-      const page = stays ? this.draftOf(drafts, home) : this.fillingPage(drafts);
+      const page = stays ? this.draftOf(drafts, pageKey) : this.fillingPage(drafts);
       page.put(id, { revision, text });
     }
     await this.save(drafts);
@@ -94,7 +96,7 @@ export class PagedTexts {
     this.fillingKey = "";
     for (const { key, lines } of singles) {
       for (const [id, { text }] of lines) {
-        if (this.homes.get(id) === key) this.fillingPage(drafts).put(id, { revision, text });
+        if (this.pageKeys.get(id) === key) this.fillingPage(drafts).put(id, { revision, text });
       }
     }
     // In one call, since until the old keys are gone each call rewrites all of them.
@@ -116,7 +118,7 @@ export class PagedTexts {
   }
 
   private lineOf(id: string): Line | undefined {
-    return this.pages.get(this.homes.get(id) ?? "")?.lines.get(id);
+    return this.pages.get(this.pageKeys.get(id) ?? "")?.lines.get(id);
   }
 
   private hasRoom(drafts: Map<string, Page>, key: string, text: string): boolean {
@@ -140,7 +142,7 @@ export class PagedTexts {
     return this.draftOf(drafts, this.fillingKey);
   }
 
-  /** One call for each page, because a call that fails does not say how far it got. */
+  /** Writes pages, in one call each, because a call that fails does not say how far it got. */
   private async save(drafts: Map<string, Page>): Promise<void> {
     const { storage } = this.options;
     for (const page of drafts.values()) {
@@ -157,7 +159,7 @@ export class PagedTexts {
   private index(page: Page): void {
     this.pages.set(page.key, page);
     for (const [id, { revision }] of page.lines) {
-      if (revision >= (this.lineOf(id)?.revision ?? 0)) this.homes.set(id, page.key);
+      if (revision >= (this.lineOf(id)?.revision ?? 0)) this.pageKeys.set(id, page.key);
       this.revision = Math.max(this.revision, revision);
     }
   }

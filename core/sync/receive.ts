@@ -9,7 +9,7 @@ const KINDS_WITH_FILES: RecordKind[] = ["catches", "observations", "trackChunks"
 /** A change on its way to the server. */
 export interface Outgoing {
   change: Change;
-  /** As it stood when the change left. */
+  /** The record's entry at the time that the change was sent. */
   entry: Entry | undefined;
 }
 
@@ -33,7 +33,7 @@ export async function receiveReply(replica: Replica, batch: Outgoing[], reply: S
 
   const revisions: Revision[] = [];
   for (const received of reply.copies.filter(isOfKnownKind).filter(isCurrent)) {
-    const copy = await settleFiles(replica, received);
+    const copy = await updateFiles(replica, received);
     const { kind, id, fields } = copy;
     // A deleted track's entry speaks for its chunks.
     const isDropped = kind === "trackChunks" && !fields;
@@ -58,8 +58,11 @@ export async function receiveReply(replica: Replica, batch: Outgoing[], reply: S
   }
 }
 
-/** Brings what lies outside a record's own entry into line, and returns what belongs inside it. */
-async function settleFiles(replica: Replica, copy: ServerCopy): Promise<ServerCopy> {
+/**
+ * Writes or removes the files of a received record, and returns the copy without what went into
+ * them.
+ */
+async function updateFiles(replica: Replica, copy: ServerCopy): Promise<ServerCopy> {
   const { kind, id, fields } = copy;
   if (fields && kind === "trackChunks") {
     await replica.recordStorage.writePoints(id, fields.points);

@@ -30,6 +30,7 @@ export interface Device {
 }
 
 export const UNREADABLE = "unreadable";
+/** What storage holds under an id: an entry, text that cannot be read, or nothing. */
 export type Found = Entry | typeof UNREADABLE | null;
 
 /** How far a phone has synced. */
@@ -55,7 +56,7 @@ function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
   }
 }
 
-/** How one account's records lie on a phone, every key and file under `root`. */
+/** Opens the storage of one account's records on a phone. Every key and file is under `root`. */
 export function openRecordStorage({ storage, files, newId }: Device, root: string) {
   const cursorKey = `${root}sync-cursor`;
   const versionKey = `${root}sync-version`;
@@ -83,7 +84,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
   const kindsAmong = (addresses: readonly AnyAddress[]) => uniq(addresses.map(({ kind }) => kind));
 
   return {
-    /** Holds a record's photos or points. */
+    /** The folder with a record's photos or points. */
     folderOf,
     removeAttachments: (id: string) => files.removeFolder(folderOf(id)),
 
@@ -109,20 +110,27 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
       }
     },
 
-    /** Gives the screen a turn. Any native call does, and unlike a timer it returns in the background too. */
+    /**
+     * Lets the screen render during a long read. A native call does that, and unlike a timer it
+     * also returns in the background.
+     */
     yieldTurn: () => storage.multiGet([cursorKey]),
 
+    /** Rewrites damaged pages, and moves the first release's records into pages. */
     async tidy(): Promise<void> {
       for (const texts of kinds.values()) await texts.tidy();
     },
 
-    /** Copies text that has been read, and cannot be understood, to a key that nothing else writes. */
+    /** Backs up a record's unreadable text under a key of its own, before it is overwritten. */
     async setAside(address: Address): Promise<void> {
       const text = textsOf(address.kind).get(address.id);
       if (text) await storage.multiSet([[`${root}unreadable/${pathOf(address)}/${newId()}`, text]]);
     },
 
-    /** Losing the cursor costs only a longer pull. */
+    /**
+     * How far the phone has synced. If that cannot be read, it starts over, which costs only a
+     * longer pull.
+     */
     async readProgress(): Promise<Progress> {
       const texts = new Map(await storage.multiGet([cursorKey, versionKey]));
       return {
@@ -133,7 +141,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
     writeVersion: (version: Version) => writeValue(versionKey, version),
     writeCursor: (cursor: Cursor) => writeValue(cursorKey, cursor),
 
-    /** Null when the file is missing or damaged. */
+    /** A chunk's points, or null if its file is missing or damaged. */
     async readPoints(chunkId: string): Promise<TrackPoint[] | null> {
       const bytes = await files.read(pointsPath(chunkId));
       return bytes && decode(strFromU8(bytes), pointsSchema());

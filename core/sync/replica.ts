@@ -7,9 +7,10 @@ import type { Entry } from "./entry";
 import type { EntryWrite, RecordStorage } from "./recordStorage";
 import { RecordTable } from "./table";
 
-/** Few enough that reading or writing them does not hold up the screen, or a catch. */
+/** How many records are read or written at once: few enough not to hold up the screen or a catch. */
 const STORAGE_BATCH = 200;
 
+/** A change to one record's entry. */
 export interface Revision extends Address, Pick<EntryWrite, "isNew"> {
   /** Returns the same entry to leave it alone, or null to remove it. */
   revise(entry: Entry | null): Entry | null;
@@ -39,12 +40,12 @@ export class Replica {
     }));
   }
 
-  /** Revisions run one batch at a time, and wait for no record to be parsed but their own. */
+  /** Saves revisions, one call at a time. It does not wait for the other records to load. */
   commit(revisions: readonly Revision[]): Promise<void> {
     return this.inTurn(() => this.write(revisions));
   }
 
-  /** For any number of revisions. Other saves get their turn between its batches. */
+  /** Saves any number of revisions. Other saves get their turn between its batches. */
   async commitInBatches(revisions: readonly Revision[], onProgress?: (done: number) => void) {
     let done = 0;
     for (const batch of chunk(revisions, STORAGE_BATCH)) {

@@ -13,7 +13,10 @@ import { type Outgoing, receiveReply } from "./receive";
 import type { Progress } from "./recordStorage";
 import type { Replica } from "./replica";
 
-/** A character takes up to three bytes, and the last change of a batch may overshoot. */
+/**
+ * The size at which a batch is full. A character takes up to three bytes, and the last change may
+ * overshoot.
+ */
 const MAX_BATCH_CHARACTERS = MAX_SYNC_BYTES / 4;
 
 type Send = (request: SyncRequest) => Promise<SyncReply>;
@@ -62,7 +65,10 @@ function firstQueuedKind(replica: Replica): RecordKind | undefined {
   return RECORD_KINDS.find((kind) => replica.tables[kind].queued.size > 0);
 }
 
-/** Of one kind only, so that on a weak signal a catch does not share the fate of a large import. */
+/**
+ * The next changes to send. They are of one kind, so that on a weak signal a catch does not fail
+ * with a large import.
+ */
 async function nextBatch(replica: Replica): Promise<Outgoing[]> {
   const kind = firstQueuedKind(replica);
   if (!kind) return [];

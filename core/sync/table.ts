@@ -6,7 +6,7 @@ import { type Found, UNREADABLE } from "./recordStorage";
 export class RecordTable<Kind extends RecordKind> {
   readonly entries = new Map<string, Entry>();
   readonly records = new Map<string, Stored<Kind>>();
-  /** Has something to tell or to ask the server. */
+  /** The ids of records with a change to send, or whose copy must be fetched. */
   readonly queued = new Set<string>();
   readonly unsynced = new Set<string>();
   readonly rejected = new Set<string>();
@@ -15,7 +15,7 @@ export class RecordTable<Kind extends RecordKind> {
 
   constructor(private readonly kind: Kind) {}
 
-  /** The same array until something changes. */
+  /** All records. It returns the same array until one changes. */
   list(): readonly Stored<Kind>[] {
     return (this.listed ??= [...this.records.values()]);
   }

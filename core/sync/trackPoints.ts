@@ -2,7 +2,7 @@ import type { TrackPoint } from "../records";
 import { type Entry, isUnsynced } from "./entry";
 import type { Replica } from "./replica";
 
-/** In order. A phone's copy of a chunk has no points: they lie in a file beside it. */
+/** A track's chunks, in order. On a phone their points are in files, not in the records. */
 function chunksOf(replica: Replica, trackId: string) {
   return replica.tables.trackChunks
     .list()

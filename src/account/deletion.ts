@@ -31,7 +31,7 @@ export async function deleteMyAccount(uid: string): Promise<void> {
   else showToast(DELETED);
 }
 
-/** Rethrows a failed deletion's error, unless only the reply or a step that the server repeats failed. */
+/** Rethrows a deletion's error, unless the server confirms that the account is deleted after all. */
 async function requireDeleted(uid: string, error: unknown): Promise<undefined> {
   // As a guest, since a deleted account's token is refused.
   const reply = await sendHttpRequest(checkDeletion, { accountId: uid }, null).catch(() => null);
@@ -54,7 +54,10 @@ async function eraseDeletedAccounts(): Promise<void> {
   for (const uid of knownAccountsState.uids) if (uid !== currentUid()) await eraseIfDeleted(uid);
 }
 
-/** Resolves to whether the account is deleted and this phone did not know it yet. */
+/**
+ * Erases an account from the phone if the server has deleted it. Resolves to true if it was still
+ * here.
+ */
 async function eraseIfDeleted(uid: string): Promise<boolean> {
   const { isDeleted } = await callApi(checkDeletion, { accountId: uid });
   if (!isDeleted) return false;

@@ -1,4 +1,4 @@
-/** docs/privacy.md says the same in more detail. Change both together. */
+/** The Privacy page's text. docs/privacy.md says the same in more detail, so change both together. */
 export const PRIVACY = [
   {
     icon: "lock-outline",

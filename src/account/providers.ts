@@ -33,7 +33,7 @@ export const PROVIDERS = {
   },
 };
 
-/** Has Apple or Google vouch for the user. Null when the user backs out. */
+/** Gets a sign-in credential from Apple or Google. Null if the user backs out. */
 export async function askProvider(provider: OAuthProviderName): Promise<AuthCredential | null> {
   const { name, declined, credential } = PROVIDERS[provider];
   const rawNonce = randomUUID();
@@ -51,8 +51,10 @@ export async function askProvider(provider: OAuthProviderName): Promise<AuthCred
   return credential(idToken, rawNonce);
 }
 
-// Both providers reply only to an HTTPS address. So the page is told of our relay, while the phone
-// waits for the app's own link, to which the relay leads.
+/**
+ * Shows the provider's page and returns its reply. Providers reply only to an HTTPS address, so the
+ * page is given our relay, which redirects to the app's link.
+ */
 async function visitProvider(provider: OAuthProviderName, nonce: string) {
   const { oauth, apiUrl } = getServices();
   const { clientId, authorizationEndpoint } = oauth.clientAt(provider);

@@ -10,7 +10,10 @@ const MARGIN = 120;
 const POINTS_PER_EDGE = 150;
 const BANDS_PER_SIDE = 11;
 
-/** Each turns the water around it by `turn` radians at its center, fading out over its radius. */
+/**
+ * The swirls of the illustration. Each turns the water by `turn` radians at its center, fading out
+ * over its radius.
+ */
 const EDDIES = [
   { x: 335, y: 215, radius: 112, turn: 4.3 },
   { x: 305, y: 440, radius: 78, turn: -2.9 },

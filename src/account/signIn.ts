@@ -18,7 +18,10 @@ const REFUSALS: Record<string, string | undefined> = {
   [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: "Too many tries. Wait a few minutes.",
 };
 
-/** The secret that ties a code to this phone. It is saved, since the app may close during the wait. */
+/**
+ * The secret that ties a code to this phone. It is stored, since the app may close before the mail
+ * arrives.
+ */
 function phoneKey(): string {
   return (phoneKeyState.key ??= randomUUID());
 }
@@ -33,17 +36,16 @@ export async function requestCode(email: string): Promise<void> {
 
 export async function signInWithCode(emailCode: EmailCode): Promise<void> {
   const { customToken } = await callApi(redeemSignInCode, { ...emailCode, phoneKey: phoneKey() });
-  await signInWithCustomToken(getServices().auth, customToken).catch(rethrowInOurWords);
+  await signInWithCustomToken(getServices().auth, customToken).catch(rethrowForUser);
 }
 
-/** Also resolves when the user backs out of the provider's page. */
+/** Signs in with Apple or Google. It also resolves if the user backs out of the provider's page. */
 export async function signInWithProvider(provider: OAuthProviderName): Promise<void> {
   const credential = await askProvider(provider);
-  if (credential)
-    await signInWithCredential(getServices().auth, credential).catch(rethrowInOurWords);
+  if (credential) await signInWithCredential(getServices().auth, credential).catch(rethrowForUser);
 }
 
-function rethrowInOurWords(error: unknown): never {
+function rethrowForUser(error: unknown): never {
   if (!(error instanceof FirebaseError)) throw error;
   if (error.code === AuthErrorCodes.NETWORK_REQUEST_FAILED) throw new OfflineError(error);
   const words = REFUSALS[error.code];

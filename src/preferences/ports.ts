@@ -6,13 +6,13 @@ const WESTPORT = portById("westport-wa")!;
 
 const portOr = (id: string | null, fallback: Port) => (id && portById(id)) || fallback;
 
-/** Westport, until the user has chosen. */
+/** The home port, which is Westport until the user has chosen one. */
 export function homePort(): Port {
   return portOr(preferencesState.homePortId, WESTPORT);
 }
 
 export function useHomePort(): Port {
-  return useStore(preferencesState, homePort);
+  return useStore(preferencesState, ({ homePortId }) => portOr(homePortId, WESTPORT));
 }
 
 export function rememberPort(id: string): void {

@@ -4,11 +4,14 @@ import type { LatLon } from "@core/geo";
 import { useHomePort } from "./ports";
 
 export interface Vantage extends LatLon {
-  /** Reads after "from". */
+  /** Its name in a phrase such as "12 nm from the boat". */
   name: string;
 }
 
-/** Where ranges are taken from: the boat when it is out, and from the kitchen table the home port. */
+/**
+ * The point that distances are measured from: the boat while it is at sea, and otherwise the home
+ * port.
+ */
 export function useVantage(): Vantage {
   const fix = useRecentFix();
   const port = useHomePort();

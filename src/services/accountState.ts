@@ -23,7 +23,7 @@ export function accountState<State extends object>(initial: () => State): State 
   return resetOnLeave(proxy(initial()), initial);
 }
 
-/** An `accountState` that outlasts the app. Each field of the schema needs a default. */
+/** An `accountState` that is stored between launches. Each field of the schema needs a default. */
 export function storedAccountState<State extends object>(
   key: string,
   schema: z.ZodType<State>,

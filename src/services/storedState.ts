@@ -22,7 +22,10 @@ interface TextStorage {
   setItem(key: string, text: string): Promise<void>;
 }
 
-/** For values that may be large: Android cannot read back more than 2 MB from AsyncStorage. */
+/**
+ * Storage in files, for values that may be large: Android cannot read more than 2 MB back from
+ * AsyncStorage.
+ */
 export const onFile: TextStorage = {
   async getItem(path) {
     const bytes = await getServices().files.read(path);
@@ -39,7 +42,7 @@ export function saveValue(
   return storage.setItem(key, toStoredText(value));
 }
 
-/** Null when nothing usable is saved. Text that cannot be understood is set aside, not lost. */
+/** Reads a stored value, or null if there is no usable one. Unreadable text is backed up, not lost. */
 export async function loadValue<Value>(
   key: string,
   schema: z.ZodType<Value>,
@@ -56,20 +59,20 @@ export async function loadValue<Value>(
   }
 }
 
-/** A Valtio store that outlasts the app. Each field of the schema needs a default. */
+/** A Valtio store that is stored between launches. Each field of the schema needs a default. */
 export function storedState<State extends object>(key: string, schema: z.ZodType<State>): State {
   const state = proxy(schema.parse({}));
   const initial = readStore(state);
 
   // Saving starts only after a successful read, so a failed one never ends in an overwrite.
   async function load() {
-    const saved: State = (await loadValue(key, schema)) ?? schema.parse({});
+    const stored: State = (await loadValue(key, schema)) ?? schema.parse({});
     const save = () =>
       saveValue(key, readStore(state)).catch((error) => log.error(`${key} was not saved`, error));
     // A change made while the read was under way is newer than what was read.
     const early = readStore(state);
-    for (const field of keysOf(saved)) {
-      if (early[field] === initial[field]) state[field] = saved[field];
+    for (const field of keysOf(stored)) {
+      if (early[field] === initial[field]) state[field] = stored[field];
     }
     subscribe(state, save);
     if (early !== initial) await save();
@@ -79,7 +82,7 @@ export function storedState<State extends object>(key: string, schema: z.ZodType
   return state;
 }
 
-/** Settles once every saved store made so far has been read. */
+/** Resolves once every stored state has been read. */
 export async function storedStatesLoaded(): Promise<void> {
   await Promise.all(loads);
 }

@@ -1,8 +1,7 @@
-// Every store that outlasts the app, with its key and its schema. A release loads a module only when
+// Every store kept between launches, with its key and its schema. A release loads a module only when
 // it is first used, so declaring them together is what has them all read before the first screen.
 
 import { entitlementSchema } from "@core/account/entitlement";
-import { userSettingsSchema } from "@core/account/user";
 import { DEFAULT_UNITS, unitsSchema } from "@core/format/units";
 import { boundsSchema } from "@core/geo";
 import { subsurfaceFieldSchema, type SwitchId, switchIdSchema } from "@core/ocean/layers";
@@ -34,18 +33,10 @@ export const knownAccountsState = storedState(
   z.object({ uids: z.array(z.string()).default([]) }),
 );
 
+/** The random key that ties sign-in codes to this phone. */
 export const phoneKeyState = storedState(
   "phone-key",
   z.object({ key: z.uuid().nullable().default(null) }),
-);
-
-/** The settings as the account last knew them. Whatever differs on the phone has yet to be sent. */
-export const agreedSettingsState = storedState(
-  "agreed-settings",
-  z.object({
-    uid: z.string().nullable().default(null),
-    settings: userSettingsSchema.partial().default({}),
-  }),
 );
 
 export const reminderChoicesState = storedState(
@@ -66,13 +57,16 @@ export const sessionState = storedState(
   "session",
   z.object({
     account: accountSchema.nullable().default(null),
-    /** Firebase's sign-out waits behind that reload too, so the app may be closed before it happens. */
+    /**
+     * Set until Firebase has signed out, which waits for that reload too, so the next launch can
+     * finish it.
+     */
     isSigningOut: z.boolean().default(false),
   }),
 );
 
 /**
- * The one track that this phone may add to. It lies outside the account, so that a sign-out can
+ * The id of the track being recorded. It is outside the account's folder, so that a sign-out can
  * end a recording without writing among files that are about to be erased.
  */
 export const recordingSwitchState = storedState(
@@ -84,7 +78,10 @@ export const themeState = storedState(
   "theme",
   z.object({
     choice: z.enum(["auto", ...THEME_NAMES]).default("auto"),
-    /** Saved so that a launch at night does not flash white. */
+    /**
+     * The theme that the sun last called for, stored so that a launch at night does not flash
+     * white.
+     */
     bySun: z.enum(THEME_NAMES).default("day"),
   }),
 );
@@ -119,16 +116,17 @@ export const lastViewState = storedAccountState(
 export const layersState = storedAccountState(
   "layers",
   z.object({
-    /** In the order that they were switched on. A layer stays here while it is locked. */
+    /** The layers that are on, in the order of switching on. A layer stays here while it is locked. */
     shown: z.array(switchIdSchema).default((): SwitchId[] => ["sst", "contours"]),
     opacity: z.partialRecord(switchIdSchema, z.number().positive().max(1)).default(() => ({})),
     surface: surfaceFieldSchema.default("sst"),
     subsurface: subsurfaceFieldSchema.default("temperature30"),
-    /** In °C. Null fits the colors to the view. */
+    /** The temperature scale's ends, in °C. Null fits the colors to the view. */
     surfaceRange: z.object({ low: z.number(), high: z.number() }).nullable().default(null),
   }),
 );
 
+/** How many stops of the trip under way have been reached. */
 export const tripProgressState = storedAccountState(
   "trip-progress",
   z.object({ tripId: z.string().default(""), reached: z.int().default(0) }),

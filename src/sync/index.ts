@@ -13,4 +13,5 @@ export {
   retryRejected,
   saveFailure,
   updateRecord,
+  upsertRecord,
 } from "./writing";

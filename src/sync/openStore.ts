@@ -15,11 +15,14 @@ export interface AccountStore {
   replica: Replica;
   editor: Editor;
   hasLoadFailed: boolean;
-  /** Why the last sync stopped, unless it was only for want of a signal. */
+  /** Why the last sync failed. Null if it worked, or only had no signal. */
   syncFailure: string | null;
 }
 
-/** Records stay outside Valtio, whose snapshots would cost more with every record. */
+/**
+ * A counter that rises with each change to the records. They stay outside Valtio, whose snapshots
+ * would cost more with every record.
+ */
 export const storeState = proxy({ revision: 0 });
 
 let open: AccountStore | null = null;

@@ -1,22 +1,35 @@
-import { useAccount } from "@/services/session";
-import { useStore } from "@/services/useStore";
+import { sessionState } from "@/services/storedStates";
 import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
 import { countChunks, loadTrackPoints, type Stored } from "@core/sync";
 import { sum } from "es-toolkit/math";
+import { useSyncExternalStore } from "react";
+import { subscribe } from "valtio";
 import { currentStore, requireStore, storeState } from "./openStore";
 import { editState } from "./writing";
 
-/** Chunks are read through their track. */
+/** The kinds that screens read directly. Chunks are read through their track. */
 export type ListedKind = Exclude<RecordKind, "trackChunks">;
 
 const NONE: readonly never[] = [];
+const CONTENT_KINDS = RECORD_KINDS.filter((kind) => kind !== "settings");
 
-function useFromStore<Part>(select: () => Part): Part {
-  useAccount();
-  return useStore(storeState, select);
+function watchStore(onChange: () => void): () => void {
+  const stops = [subscribe(storeState, onChange), subscribe(sessionState, onChange)];
+  return () => stops.forEach((stop) => stop());
 }
 
-/** In no particular order, and only as many as have been read so far: see `loadRecords`. */
+/**
+ * Reads the signed-in account's store in a component. The store changes in place, so a render must
+ * read it only through this: the React Compiler would cache a direct call such as `readRecords`.
+ */
+function useFromStore<Part>(select: () => Part): Part {
+  return useSyncExternalStore(watchStore, select);
+}
+
+/**
+ * A kind's records that have loaded so far, in no particular order. Await `loadRecords` to have
+ * them all.
+ */
 export function readRecords<Kind extends ListedKind>(kind: Kind): readonly Stored<Kind>[] {
   return currentStore()?.replica.tables[kind].list() ?? NONE;
 }
@@ -41,7 +54,7 @@ export function useLoadState(): "loading" | "loaded" | "failed" {
   });
 }
 
-/** Points whose file is damaged are left out, and asked of the server. */
+/** A track's points. Those in a damaged file are left out, and fetched again from the server. */
 export async function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
   const { replica } = requireStore();
   const points = await loadTrackPoints(replica, trackId);
@@ -49,7 +62,10 @@ export async function readTrackPoints(trackId: string): Promise<TrackPoint[]> {
   return points;
 }
 
-/** `intact` changes as a track's points arrive. Put it in the key of whatever reads them. */
+/**
+ * How many of a track's chunks are intact and damaged. Put `intact` in the key of a query for its
+ * points.
+ */
 export function useTrackChunkCounts(trackId: string) {
   const count = (state: "intact" | "damaged") => () => {
     const store = currentStore();
@@ -58,17 +74,21 @@ export function useTrackChunkCounts(trackId: string) {
   return { intact: useFromStore(count("intact")), damaged: useFromStore(count("damaged")) };
 }
 
-function useCount(index: "unsynced" | "rejected" | "unreadable"): number {
+function useCount(
+  index: "unsynced" | "rejected" | "unreadable",
+  kinds: readonly RecordKind[] = RECORD_KINDS,
+): number {
   return useFromStore(() =>
-    sum(RECORD_KINDS.map((kind) => currentStore()?.replica.tables[kind][index].size ?? 0)),
+    sum(kinds.map((kind) => currentStore()?.replica.tables[kind][index].size ?? 0)),
   );
 }
 
+/** How many records have changes that the server lacks. To the user, settings are not a record. */
 export function useUnsyncedCount(): number {
-  return useCount("unsynced");
+  return useCount("unsynced", CONTENT_KINDS);
 }
 
-/** What needs the user's attention. */
+/** The sync problems that need the user's attention. */
 export function useSyncTrouble() {
   return {
     failure: useFromStore(() => currentStore()?.syncFailure ?? null),

@@ -1,9 +1,14 @@
+import { getServices } from "@/services";
 import { callApi, explainError } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
 import { OfflineError } from "@/services/connection";
+import { createLog } from "@/services/log";
+import { ApiError } from "@core/api/errors";
 import { syncRecords, type SyncRequest } from "@core/api/sync";
 import { synchronize } from "@core/sync";
 import { type AccountStore, announceChange, currentStore, loadRecords } from "./openStore";
+
+const log = createLog("sync/syncing");
 
 let latest: Promise<void> = Promise.resolve();
 let isWaiting = false;
@@ -46,6 +51,12 @@ async function sync(store: AccountStore): Promise<void> {
     store.syncFailure = null;
   } catch (error) {
     store.syncFailure = error instanceof OfflineError ? null : explainError(error);
+    if (error instanceof ApiError && error.code === "sign-in-required") recheckSignIn();
   }
   announceChange();
+}
+
+/** Has Firebase look the user up, which signs them out if the account is gone or its tokens revoked. */
+function recheckSignIn(): void {
+  getServices().auth.currentUser?.reload().catch(log.info);
 }

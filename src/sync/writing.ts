@@ -8,10 +8,10 @@ import type { ListedKind } from "./reading";
 
 const log = createLog("sync/writing");
 
-/** Watched by the job that syncs. */
+/** A counter that rises with each edit on this phone, which starts a sync. */
 export const editState = proxy({ count: 0 });
 
-/** Rejects with words that `explainError` passes on to the user. */
+/** Runs an edit on the signed-in account's records. It rejects with a message for the user. */
 async function edit<Result>(change: (editor: Editor) => Promise<Result>): Promise<Result> {
   try {
     return await change(requireStore().editor);
@@ -22,6 +22,7 @@ async function edit<Result>(change: (editor: Editor) => Promise<Result>): Promis
   }
 }
 
+/** A failed save's error, with a message for the user. */
 export function saveFailure(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   log.error("A save failed", error);
@@ -33,7 +34,7 @@ export async function createRecord<Kind extends CreatableKind>(kind: Kind, draft
   return record;
 }
 
-/** For imports of any size. Other saves get their turn between its batches. */
+/** Creates any number of records. Other saves get their turn between its batches. */
 export function createRecords<Kind extends CreatableKind>(
   kind: Kind,
   drafts: readonly NewRecord<Kind>[],
@@ -42,7 +43,10 @@ export function createRecords<Kind extends CreatableKind>(
   return edit((editor) => editor.create(kind, drafts, onProgress));
 }
 
-/** A form passes `seen`, the record as it opened, so that text and photos that arrived since then stay. */
+/**
+ * Patches a record. A form passes `seen`, the record as it opened, so that text and photos that
+ * arrived since then stay.
+ */
 export function updateRecord<Kind extends EditableKind>(
   kind: Kind,
   id: string,
@@ -52,12 +56,21 @@ export function updateRecord<Kind extends EditableKind>(
   return edit((editor) => editor.update(kind, id, patch, seen));
 }
 
-/** A track's chunks go with it. Photos follow once the server has the deletion. */
+/** Applies a patch to the record with the draft's id, which is first created from the draft if need be. */
+export function upsertRecord<Kind extends CreatableKind>(
+  kind: Kind,
+  draft: NewRecord<Kind> & { id: string },
+  patch: RecordPatch<Kind>,
+) {
+  return edit((editor) => editor.upsert(kind, draft, patch));
+}
+
+/** Deletes a record, and a track's chunks with it. Its photos go once the server has the deletion. */
 export function deleteRecord(kind: ListedKind, id: string) {
   return edit((editor) => editor.delete(kind, id));
 }
 
-/** For any number of records. Other saves get their turn between its batches. */
+/** Deletes any number of records. Other saves get their turn between its batches. */
 export function deleteRecords(kind: ListedKind, ids: readonly string[]) {
   return edit((editor) => editor.deleteMany(kind, ids));
 }

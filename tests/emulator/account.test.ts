@@ -1,5 +1,6 @@
 import { checkDeletion, deleteAccount, syncUser } from "@core/api/account";
 import { defineEndpoint } from "@core/api/endpoint";
+import { FIRST_VERSION, syncRecords } from "@core/api/sync";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { devServices } from "@dev/functions/services";
 import { idTokenFor } from "@dev/stack/testAccounts";
@@ -9,6 +10,7 @@ import { accountRoute } from "@functions/http/route";
 import { userDoc } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
 import { allRoutes } from "@functions/routes";
+import written from "@tests/fixtures/format-1.json";
 import { ACCOUNT_COLLECTIONS } from "@tests/support/collections";
 import { BOAT } from "@tests/support/planning";
 import {
@@ -52,6 +54,8 @@ describe("the User document", () => {
     expect((await call(syncUser, fromPhone({}, [], 2000), account)).data.user).toEqual(user);
     expect((await userDoc(platform.db, account.uid).get()).data()).toEqual({
       ...user,
+      userId: account.uid,
+      sync: expect.any(Object),
       formatVersion: 1,
     });
   });
@@ -102,6 +106,78 @@ describe("the User document", () => {
   ])("refuses %s", async (field, input) => {
     const { data } = await call(syncUser, input, await newAccount());
     expect(data.error).toMatchObject({ code: "invalid", field });
+  });
+});
+
+describe("the settings record", () => {
+  let number = 0;
+  const change = (id, fields, action?) => ({
+    kind: "settings",
+    id,
+    isDeleted: action === "delete",
+    edits: [{ writer: "phone", number: ++number, action, fields }],
+  });
+  const sync = async (account, changes = [], cursor = {}) =>
+    (await call(syncRecords, { changes, cursor, version: FIRST_VERSION }, account)).data;
+  const documentOf = async ({ uid }) => (await userDoc(platform.db, uid).get()).data();
+
+  test("makes a new account's User document", async () => {
+    const account = await newAccount();
+    await sync(account, [change(account.uid, { units: "metric" }, "create")]);
+    expect(await documentOf(account)).toMatchObject({
+      id: account.uid,
+      email: account.email,
+      units: "metric",
+      createdAt: expect.any(Number),
+    });
+  });
+
+  test("opens from a User document of format 1, which a new phone's defaults leave whole", async () => {
+    const account = await newAccount();
+    const { formatVersion, ...user } = {
+      ...written.user,
+      id: account.uid,
+      email: account.email,
+      boat: BOAT,
+    };
+    await userDoc(platform.db, account.uid).set({ ...user, formatVersion });
+    const { copies } = await sync(account, [change(account.uid, SETTINGS, "create")]);
+    expect(copies).toMatchObject([{ kind: "settings", fields: { ...user, userId: account.uid } }]);
+    expect(await documentOf(account)).toMatchObject(user);
+  });
+
+  test("is shared with an app of the first release, whose syncs never name it", async () => {
+    const account = await newAccount();
+    const { cursor } = await sync(account, [
+      change(account.uid, { ...SETTINGS, boat: BOAT }, "create"),
+    ]);
+    const { data } = await call(syncUser, fromPhone({ units: "metric" }, ["units"]), account);
+    expect(data.user).toMatchObject({ boat: BOAT, homePortId: null });
+
+    const oldSync = await call(syncRecords, { changes: [], cursor: {} }, account);
+    expect(oldSync.status).toBe(200);
+    expect(JSON.stringify(oldSync.data)).not.toContain("settings");
+    expect((await sync(account, [], cursor)).copies).toMatchObject([
+      { fields: { units: "metric", boat: BOAT } },
+    ]);
+  });
+
+  test("refuses another id, a deletion, a bad boat and the server's own fields", async () => {
+    const [account, other] = [await newAccount(), await newAccount()];
+    await sync(account, [change(account.uid, SETTINGS, "create")]);
+    const before = await documentOf(account);
+    const bad = {
+      "not in your account": change(other.uid, SETTINGS, "create"),
+      "cannot be deleted": change(account.uid, {}, "delete"),
+      "too large": change(account.uid, { boat: { ...BOAT, cruiseKt: 500 } }),
+      email: change(account.uid, { email: other.email }),
+      tier: change(account.uid, { tier: "pro" }),
+    };
+    const { rejections } = await sync(account, Object.values(bad));
+    expect(rejections.map(({ reason }) => reason)).toEqual(
+      Object.keys(bad).map(expect.stringContaining),
+    );
+    expect([await documentOf(account), await documentOf(other)]).toEqual([before, undefined]);
   });
 });
 

@@ -104,7 +104,7 @@ beforeAll(async () => {
   [owner, stranger] = await Promise.all([newAccount(), newAccount()]);
 });
 
-test.each(RECORD_KINDS)(
+test.each(RECORD_KINDS.filter((kind) => kind !== "settings"))(
   "only their owner reads or deletes %s, and a deletion sticks",
   async (kind) => {
     const id = await create(owner, kind);

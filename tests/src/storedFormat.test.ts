@@ -1,5 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import written from "@tests/fixtures/format-1.json";
+import { memoryFiles } from "@tests/support/memoryFiles";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 // Phones hold data like this for good. If this fails, migrate it; never rewrite the file.
 test("the sign-in, plan, settings and boat of format 1 open", async () => {
@@ -15,8 +18,9 @@ test("the sign-in, plan, settings and boat of format 1 open", async () => {
     theme: states.themeState,
   };
   await jest.requireActual("@/services/storedState").storedStatesLoaded();
-  const boat = await jest.requireActual("@/preferences/boat").loadBoat();
-  jest.requireActual("@/services/queries").queryClient.clear();
+  jest.requireActual("@/services").provideServices({ files: memoryFiles() });
+  await jest.requireActual("@/preferences/settings").saveSettings({});
+  const boat = jest.requireActual("@/preferences/boat").readBoat();
 
   for (const [key, value] of Object.entries({ ...stores, "accounts/skipper/boat": boat }))
     expect(value).toMatchObject(JSON.parse(written.storage[key]).value);

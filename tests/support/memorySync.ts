@@ -62,11 +62,11 @@ interface Database {
   tokenPages: number[][];
 }
 
-function memoryAccountRecords(database: Database): AccountRecords {
+function memoryAccountRecords(database: Database, uid: string): AccountRecords {
   const { records } = database;
   const inTurn = pLimit(1);
   return {
-    uid: UID,
+    uid,
     signingKey: async () => "signing key",
     transact: (work) =>
       inTurn(() =>
@@ -101,10 +101,14 @@ const NO_HISTORY: SnapshotSource = {
 };
 
 /** The real sync handler, behind its endpoint's schemas, over records in memory. */
-export function memoryServer(snapshots = NO_HISTORY, onRecordsChanged?: OnRecordsChanged) {
+export function memoryServer(
+  snapshots = NO_HISTORY,
+  onRecordsChanged?: OnRecordsChanged,
+  uid = UID,
+) {
   const records = new Map<string, NumberedCopy>();
   const database: Database = { head: headSchema.parse({}), records, tokenPages: [] };
-  const account = memoryAccountRecords(database);
+  const account = memoryAccountRecords(database, uid);
   const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
   async function send(request: SyncRequest) {
     const reply = await handleSync(

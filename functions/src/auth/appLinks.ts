@@ -1,7 +1,10 @@
 import { ApiError } from "@core/api/errors";
 import type { AuthServices } from "./services";
 
-/** Codes and tokens travel in these links, so a caller must not be able to point one elsewhere. */
+/**
+ * Returns the link if it leads to `path` in our app, and refuses it otherwise, since it will carry
+ * a code or token.
+ */
 export function requireAppLink(
   services: AuthServices,
   { link, path, field }: { link: string; path: string; field: string },

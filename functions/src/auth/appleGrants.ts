@@ -5,12 +5,15 @@ import * as logger from "firebase-functions/logger";
 import { createHash } from "node:crypto";
 import type { AuthServices } from "./services";
 
-/** Keeps an hourly run within its time-out when Apple does not answer. */
+/** The most grants that one sweep revokes, so that it ends in time even if Apple does not answer. */
 const MAX_REVOCATIONS_PER_SWEEP = 50;
 
 const grants = (db: Firestore) => db.collection("appleGrants");
 
-// Found by Apple's id for the user, because a first sign-in has no account yet.
+/**
+ * A grant's document. It is keyed by Apple's id for the user, because a first sign-in has no
+ * account yet.
+ */
 const grantDoc = (db: Firestore, appleUserId: string) =>
   grants(db).doc(createHash("sha256").update(appleUserId).digest("hex"));
 

@@ -12,7 +12,10 @@ const MAX_TRIES = 5;
 
 const storedCodeSchema = z.object({ id: z.string(), hash: z.string(), expiresAt: instantSchema });
 
-/** Keyed, because a plain hash of six digits or of an address is undone by trying them all. */
+/**
+ * An HMAC of the text. A plain hash of six digits or of an address could be reversed by trying them
+ * all.
+ */
 export function keyedHash(secret: string, text: string): string {
   return createHmac("sha256", secret).update(text).digest("hex");
 }
@@ -37,7 +40,7 @@ export function randomCode(): string {
   return String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
 }
 
-/** Puts a code in force, which ends the earlier one of the same phone and address. */
+/** Stores a code, which replaces the earlier one of the same phone and address. */
 export async function storeCode(
   { db, clock }: Platform,
   secret: string,
@@ -55,7 +58,7 @@ export async function storeCode(
   });
 }
 
-/** Resolves for one caller with the right code, and refuses every other. */
+/** Checks a code and uses it up. Only one caller with the right code succeeds. */
 export async function spendCode(
   { db, clock }: Platform,
   secret: string,

@@ -8,7 +8,10 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import { isAuthError } from "./emailAccounts";
 
-/** Outlasts a custom token, which could bring the auth user back for an hour. */
+/**
+ * How long a deletion's mark is kept: longer than a custom token, which could recreate the auth
+ * user.
+ */
 const MARK_LIFETIME_MS = 2 * HOUR_MS;
 
 const marks = (db: Firestore) => db.collection("deletions");
@@ -18,14 +21,16 @@ async function isMarked(db: Firestore, uid: string, transaction?: Transaction): 
   return (await (transaction ? transaction.get(mark) : mark.get())).exists;
 }
 
-/** The mark comes first: from then on the account is gone, whichever later step fails. */
+/** Deletes an account. It is marked first, so that it counts as deleted even if a later step fails. */
 export async function removeAccount(platform: Platform, uid: string): Promise<void> {
   const mark = { askedAt: platform.clock.now(), formatVersion: FORMAT_VERSION };
   await marks(platform.db).doc(uid).set(mark);
   await erase(platform, uid);
 }
 
-/** In a transaction, a "no" holds until the commit, so a later deletion finds what it wrote. */
+/**
+ * Whether an account is deleted. Within a transaction, a deletion cannot slip in before the commit.
+ */
 export async function isAccountDeleted(
   { db, auth }: Platform,
   uid: string,
@@ -36,8 +41,8 @@ export async function isAccountDeleted(
 }
 
 /**
- * A call that was let in before a deletion can write after it. So every account's call looks for the
- * mark once its work is done: either the deletion comes later and finds the write, or this does.
+ * Makes every account's route check for a deletion after its work, and erase again if there was
+ * one. A call that began before a deletion could otherwise leave data behind.
  */
 export function guardDeletions(platform: Platform, routes: Route[]): Route[] {
   async function undoIfDeleted(uid: string | null) {
@@ -64,7 +69,10 @@ export async function sweepDeletions(platform: Platform): Promise<void> {
   }
 }
 
-// The auth user goes last, so that after a failure the same token can ask again.
+/**
+ * Erases an account's data and then its auth user, so that after a failure the same token can ask
+ * again.
+ */
 async function erase({ db, auth }: Platform, uid: string): Promise<void> {
   await db.recursiveDelete(userDoc(db, uid));
   // What must be found without a uid, such as a purchase's binding, lies outside and names its owner.

@@ -1,7 +1,10 @@
 import { type Auth, FirebaseAuthError, type UserRecord } from "firebase-admin/auth";
 import { setTimeout } from "node:timers/promises";
 
-/** Revocation counts in whole seconds, and spares a token from the same second. */
+/**
+ * The wait before revoking tokens. Firebase counts in whole seconds, and spares a token from the
+ * same second.
+ */
 const REVOCATION_STEP_MS = 1000;
 
 export function isAuthError(error: unknown, code: string): boolean {
@@ -24,7 +27,10 @@ async function createOrFind(auth: Auth, email: string): Promise<UserRecord> {
   }
 }
 
-/** Whoever registered the address without proving it must not share the account with its owner. */
+/**
+ * Removes every other way into an account whose address was never verified, so that only the
+ * address's owner has it.
+ */
 async function reclaim(auth: Auth, uid: string, email: string): Promise<void> {
   // Disabled meanwhile, so that an open session cannot link a new way in.
   const { providerData } = await auth.updateUser(uid, { disabled: true });

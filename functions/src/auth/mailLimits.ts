@@ -9,11 +9,14 @@ import { DateTime } from "luxon";
 import { type Applicant, applicantId, keyedHash } from "./codes";
 
 interface MailLimit {
-  /** Requests count together when they agree in all of these. With none, every request counts. */
+  /** What requests must share to count together. If empty, all requests count together. */
   per: ("mailbox" | "phone" | "network")[];
   limit: number;
   periodMs: number;
-  /** Strangers could use this limit up, so it spares a phone that has signed in with the address. */
+  /**
+   * Exempts a phone that has signed in with the address before, since strangers could use the limit
+   * up.
+   */
   sparesKnownPhones?: true;
 }
 
@@ -25,10 +28,13 @@ const MAILBOX_LIMITS: MailLimit[] = [
   { per: ["mailbox"], limit: 40, periodMs: DAY_MS, sparesKnownPhones: true },
 ];
 
-/** Counts every request, granted or not. It is high because a whole marina can share one network. */
+/**
+ * The limit on requests from one network, granted or not. It is high because a whole marina can
+ * share one.
+ */
 const NETWORK_LIMIT: MailLimit = { per: ["network"], limit: 30, periodMs: HOUR_MS };
 
-/** Counts every mail that is handed to the mail server. It is the ceiling on that bill. */
+/** The limit on all sign-in mail, which caps the mail bill. */
 const TOTAL_LIMIT: MailLimit = { per: [], limit: 20_000, periodMs: DAY_MS };
 
 const knownPhoneDoc = (db: Firestore, secret: string, applicant: Applicant) =>
@@ -52,7 +58,7 @@ export async function withinMailLimits(
   send: () => Promise<void>,
 ): Promise<void> {
   const now = clock.now();
-  const subjects = { ...applicant, mailbox: mailboxOf(applicant.email) };
+  const traits = { ...applicant, mailbox: mailboxOf(applicant.email) };
 
   async function take<Grant>(
     { per, limit, periodMs }: MailLimit,
@@ -60,8 +66,8 @@ export async function withinMailLimits(
   ) {
     const period = Math.floor(now / periodMs);
     const endsAt = (period + 1) * periodMs;
-    const subject = keyedHash(secret, per.map((name) => `${name}=${subjects[name]}`).join(" "));
-    const key = `code-mail-${subject}-${periodMs}-${period}`;
+    const group = keyedHash(secret, per.map((name) => `${name}=${traits[name]}`).join(" "));
+    const key = `code-mail-${group}-${periodMs}-${period}`;
     const grant = await ask({ slots: db.collection("slots"), key, limit, endsAt });
     if (!grant) throw tooManyUntil(endsAt, now);
     return grant;

@@ -6,11 +6,9 @@ import {
   redeemSignInCode,
   relayProviderReply,
   sendSignInCode,
-  syncUser,
 } from "@core/api/account";
 import { accountRoute, type Route, route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-import { chargeDailyLimit } from "@functions/quota";
 import type { Request } from "express";
 import { ipKeyGenerator } from "express-rate-limit";
 import { revokeAppleGrant, storeAppleGrant } from "./appleGrants";
@@ -21,9 +19,6 @@ import { accountOfProvenEmail } from "./emailAccounts";
 import { rememberPhone } from "./mailLimits";
 import { sendCode } from "./sendCode";
 import type { AuthServices } from "./services";
-import { mergeUser } from "./user";
-
-const SETTINGS_CHANGES = { what: "changes to your settings", limit: 500 };
 
 function toApplicant(
   { email, phoneKey }: { email: string; phoneKey?: string },
@@ -57,11 +52,6 @@ export function authRoutes(platform: Platform, services: AuthServices): Route[] 
       requireAppLink(services, { link, path: APP_PATHS.providerReply, field: "state" });
       if (code) await storeAppleGrant(platform, services, code);
       response.redirect(303, `${link}#${new URLSearchParams(reply)}`);
-    }),
-    accountRoute(syncUser, async ({ uid, input }) => {
-      if (input.changed.length > 0 || input.boat)
-        await chargeDailyLimit(platform, { uid, ...SETTINGS_CHANGES });
-      return { user: await mergeUser(platform, uid, input) };
     }),
     accountRoute(deleteAccount, async ({ uid }) => {
       const isRevoked = await revokeAppleGrant(platform, services, uid);

@@ -12,7 +12,10 @@ export interface AppleSignIn {
   revoke(refreshToken: string): Promise<void>;
 }
 
-/** Settings are functions, so that a missing one fails the call that needs it and no other. */
+/**
+ * What sign-in needs from outside. Settings are functions, so that a missing one fails only the
+ * call that needs it.
+ */
 export interface AuthServices {
   sendMail(mail: Mail): Promise<void>;
   appleSignIn(): Promise<AppleSignIn>;

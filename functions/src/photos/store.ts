@@ -36,7 +36,7 @@ export async function findStoredPhotos(db: Firestore, uid: string, photos: Photo
   return photos.filter((_, index) => found[index].exists);
 }
 
-/** Costs one read per thousand. */
+/** How many photos an account has stored. It costs one read per thousand. */
 export async function countPhotos(db: Firestore, uid: string): Promise<number> {
   return (await photosOf(db, uid).count().get()).data().count;
 }

@@ -16,7 +16,7 @@ export const headSchema = z.looseObject({
   versions: z
     .object({ count: z.int(), tokens: z.array(z.int()) })
     .default({ count: 0, tokens: [] }),
-  /** Written by a function since the last sync. */
+  /** Records that a function has written since the last sync, which still need a sequence number. */
   unnumbered: z.array(anyAddressSchema).default([]),
   /** Deleted tracks that may still have chunks. */
   deletedTrackIds: z.array(z.string()).default([]),
@@ -39,9 +39,9 @@ export type SyncHead = z.infer<typeof headSchema>;
 
 export interface RecordsTransaction {
   head: SyncHead;
-  /** Leaves out those that do not exist. */
+  /** Reads records, and leaves out those that do not exist. */
   read(addresses: readonly Address[]): Promise<NumberedCopy[]>;
-  /** Takes at most 30 tracks. */
+  /** Finds the chunks of at most 30 tracks. */
   findChunks(trackIds: readonly string[], limit: number): Promise<Address[]>;
   readTokens(page: number): Promise<number[]>;
   write(head: SyncHead, copies: readonly NumberedCopy[]): void;
@@ -53,9 +53,12 @@ export interface RecordsTransaction {
 /** One account's records on the server. */
 export interface AccountRecords {
   uid: string;
-  /** An account's transactions take effect one after another, each wholly or not at all. */
+  /**
+   * Runs a transaction. Those of one account take effect one after another, each wholly or not at
+   * all.
+   */
   transact<Result>(work: (transaction: RecordsTransaction) => Promise<Result>): Promise<Result>;
-  /** In the order of their numbers. */
+  /** The records of a kind that changed after a sequence number, oldest change first. */
   changedAfter(kind: RecordKind, sequence: number, limit: number): Promise<NumberedCopy[]>;
   /** The secret with which trips and reports are signed. */
   signingKey(): Promise<string>;
@@ -67,6 +70,10 @@ export function openAccountRecords(db: Firestore, uid: string): AccountRecords {
     transact: (work) =>
       db.runTransaction(async (transaction) => work(await openTransaction(db, uid, transaction))),
     async changedAfter(kind, sequence, limit) {
+      if (kind === "settings") {
+        const user = await userDoc(db, uid).get();
+        return user.get("sync.sequence") > sequence ? [fromDocument(kind, user)] : [];
+      }
       const changes = userDoc(db, uid).collection(kind).orderBy("sync.sequence");
       const { docs } = await changes.startAfter(sequence).limit(limit).get();
       return docs.map((doc) => fromDocument(kind, doc));

@@ -11,55 +11,78 @@ import { type Clock, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { isDeepStrictEqual } from "node:util";
 import type { SyncHead } from "./accountRecords";
 
-/** Snapshots hold premium values, so without a limit they would be a way around Pro. */
+/**
+ * How many snapshots an account may have completed in a day. They hold premium values, so more
+ * would be a way around Pro.
+ */
 export const COMPLETIONS_PER_DAY = 200;
 export const RETRY_AFTER_MS = 15 * MINUTE_MS;
 const RETRIES_PER_SYNC = 50;
 
-export interface SnapshotSource {
-  clock: Clock;
-  /** What the server knows of each time and place, in the same order. It never rejects. */
-  lookUp(moments: readonly Moment[]): Promise<{ snapshot: EnvSnapshot; hasFailed: boolean }[]>;
+/** What the server knows of one time and place, and whether a source failed to answer. */
+interface Lookup {
+  snapshot: EnvSnapshot;
+  hasFailed: boolean;
 }
 
+export interface SnapshotSource {
+  clock: Clock;
+  /** Looks each moment up, and answers in the same order. It never rejects. */
+  lookUp(moments: readonly Moment[]): Promise<Lookup[]>;
+}
+
+/** Lookups by record, time and place, so that none is applied to a record that has moved since. */
+export type Lookups = ReadonlyMap<string, Lookup>;
+
+/** A record that a sync has read, after and before its changes. */
 interface Touched {
   copy: ServerCopy;
   previous: ServerCopy | undefined;
 }
 
-/** None for a snapshot that a newer server wrote and this one cannot read, which is then left alone. */
+/**
+ * A record's time, place and snapshot. Undefined if it has none, or only a newer server can read
+ * it.
+ */
 const momentOf = (copy?: ServerCopy) =>
   copy?.fields?.snapshot ? momentSchema.safeParse(copy.fields).data : undefined;
 
-/** Nearly always none, so that an ordinary sync reads nothing for them. */
+/** The records whose snapshots are due another try. There are nearly always none. */
 export function dueRetries({ retries }: SyncHead, now: number): Address[] {
   return now >= retries.dueAt ? retries.addresses.slice(0, RETRIES_PER_SYNC) : [];
 }
 
+/** Looks up the moments that `completeSnapshots` asked for. It is slow, so call it outside a transaction. */
+export async function lookUpMoments(
+  source: SnapshotSource,
+  moments: ReadonlyMap<string, Moment>,
+): Promise<Lookups> {
+  const results = await source.lookUp([...moments.values()]);
+  return new Map([...moments.keys()].map((key, index) => [key, results[index]]));
+}
+
 /**
- * Fills the gaps in each new or moved snapshot, as far as the day's allowance reaches, and in those
- * that are due another try, which it covered the first time. A record whose time is still to come
- * waits with those whose source failed. Returns the copies that gained something.
+ * Fills snapshots' gaps from `lookups`: those of new or moved records, up to the day's allowance, and
+ * those that are due a retry. Returns the copies that gained readings, and the moments that it needed.
+ * A record whose lookup failed or is missing, or whose time is still to come, is retried later.
  */
-export async function completeSnapshots(
-  { clock, lookUp }: SnapshotSource,
+export function completeSnapshots(
+  { now, lookups }: { now: number; lookups?: Lookups },
   touched: readonly Touched[],
   head: SyncHead,
   due: readonly Address[],
 ) {
-  const now = clock.now();
   const duePaths = new Set(due.map(pathOf));
   const candidates = touched.flatMap(toCandidate);
-  const wanting = candidates.filter(({ moment }) => canStillBeCompleted(moment, now));
+  const incomplete = candidates.filter(({ moment }) => canStillBeCompleted(moment, now));
 
   const day = localDay(now, PACIFIC_ZONE).start;
   const count = head.completions.day === day ? head.completions.count : 0;
-  const granted = wanting.filter(({ isNew }) => isNew).slice(0, COMPLETIONS_PER_DAY - count);
-  const retried = wanting.filter(({ copy, isNew }) => !isNew && duePaths.has(pathOf(copy)));
+  const granted = incomplete.filter(({ isNew }) => isNew).slice(0, COMPLETIONS_PER_DAY - count);
+  const retried = incomplete.filter(({ copy, isNew }) => !isNew && duePaths.has(pathOf(copy)));
   const allowed = [...granted, ...retried];
   const tried = allowed.filter(({ moment }) => !isStillToCome(moment.time, now));
-  const results = tried.length > 0 ? await lookUp(tried.map(({ moment }) => moment)) : [];
-  const found = new Map(tried.map(({ copy }, index) => [copy, results[index]]));
+  const found = new Map(tried.map(({ copy, key }) => [copy, lookups?.get(key)]));
 
   const completed = candidates.flatMap(({ copy, moment, kept }) => {
     const known = found.get(copy)?.snapshot;
@@ -77,6 +100,7 @@ export async function completeSnapshots(
   const dueAt = postponed.length > 0 ? now + RETRY_AFTER_MS : head.retries.dueAt;
   return {
     completed,
+    neededMoments: new Map(tried.map(({ key, moment }) => [key, moment])),
     completions: { day, count: count + granted.length },
     retries: { addresses: [...waiting, ...postponed], dueAt },
   };
@@ -90,5 +114,7 @@ function toCandidate({ copy, previous }: Touched) {
   const [moment, before] = [momentOf(copy), momentOf(previous)];
   if (!moment) return [];
   const isNew = !isDeepStrictEqual(moment, before);
-  return [{ copy, moment, isNew, kept: isNew && before ? splitReadings(before, moment).kept : [] }];
+  const kept = isNew && before ? splitReadings(before, moment).kept : [];
+  const key = [pathOf(copy), moment.time, moment.lat, moment.lon].join();
+  return [{ copy, moment, key, isNew, kept }];
 }

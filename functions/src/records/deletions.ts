@@ -4,11 +4,17 @@ import { HOUR_MS } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import type { RecordsTransaction, SyncHead } from "./accountRecords";
 
-/** Far longer than any request is under way. */
+/**
+ * How long the deletion of an unknown record is remembered: far longer than its creation could be
+ * under way.
+ */
 const EARLY_DELETION_MS = HOUR_MS;
-/** A creation that is still under way came from one of the app's latest runs. */
+/**
+ * How many writers such a deletion remembers. A creation still under way came from one of the
+ * latest.
+ */
 const STAMPS_PER_EARLY_DELETION = 10;
-/** The most that Firestore's "in" filter takes. */
+/** How many tracks one query covers, which is the most that Firestore's "in" filter takes. */
 const TRACKS_PER_SYNC = 30;
 const CHUNKS_PER_SYNC = 100;
 

@@ -9,15 +9,21 @@ export interface NumberedCopy extends ServerCopy {
   sequence: number;
 }
 
+/** A record's document. The settings record is the User document itself. */
 export function recordDoc(db: Firestore, uid: string, { kind, id }: Address) {
-  return userDoc(db, uid).collection(kind).doc(id);
+  const user = userDoc(db, uid);
+  return kind === "settings" ? user : user.collection(kind).doc(id);
 }
 
+/** The document with an account's sync state. */
 export function headDoc(db: Firestore, uid: string) {
   return userDoc(db, uid).collection("sync").doc("head");
 }
 
-/** A deleted record leaves a document with none of its fields, so that no stale edit brings it back. */
+/**
+ * A record as Firestore stores it. A deleted one keeps an empty document, so that no stale edit
+ * brings it back.
+ */
 export function toDocument({
   fields,
   applied,
@@ -30,6 +36,16 @@ export function toDocument({
 
 export function fromDocument(kind: RecordKind, stored: DocumentSnapshot): NumberedCopy {
   const { sync, formatVersion: _, ...fields } = stored.data()!;
+  // The first release's User document has neither a sync state nor an owner's field.
+  if (!sync) {
+    return {
+      kind,
+      id: stored.id,
+      fields: { ...fields, userId: stored.id },
+      applied: [],
+      sequence: 0,
+    };
+  }
   const { sequence, applied, fieldStamps, isDeleted } = sync;
   return { kind, id: stored.id, fields: isDeleted ? null : fields, applied, fieldStamps, sequence };
 }

@@ -3,7 +3,7 @@ import { linkedFields } from "@core/records/edits";
 import { addStamps, type EditHistory, isApplied, type Stamp } from "@core/records/stamps";
 import { tabulate } from "@core/util/collections";
 
-/** Only a creation sets a record's id, so that field's stamp says which creation a copy stems from. */
+/** The field whose stamp identifies a record's creation. Only a creation sets the id. */
 export const CREATION = "id";
 
 /** The name under which a field's edits are stamped. Fields that change only together share one. */

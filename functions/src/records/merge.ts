@@ -61,8 +61,8 @@ export function merge(
 }
 
 /**
- * For a change made without sight of `current`. Earlier versions of the app do not say which text an
- * edit replaced, so where another writer has edited the field, theirs counts as replacing nothing.
+ * Adds `parts` to the first release's edits, which do not say what text they replaced. Where
+ * another writer has edited the field unseen, they count as replacing nothing, so both texts stay.
  */
 export function withAssumedParts(change: Change, current: ServerCopy): Change {
   const writers = change.edits.map(({ writer }) => writer);
@@ -94,6 +94,14 @@ export function checkRecord(kind: RecordKind, stored: Fields, merged: Fields): F
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined));
 }
 
+/** Refuses a second settings record, and a deletion, which would empty the User document. */
+export function checkSettingsChange(uid: string, { id, isDeleted, edits, resent }: Change): void {
+  if (id !== uid) throw new ApiError("not-found", "This is not in your account.");
+  if (isDeleted || resent?.fields === null || edits.some(({ action }) => action === "delete")) {
+    throw new ApiError("forbidden", "Settings cannot be deleted.");
+  }
+}
+
 function checkFields(kind: RecordKind, { fields }: Edit): void {
   const writable = writableFields(kind);
   const forbidden = Object.keys(fields).find((name) => !writable.includes(name));
@@ -106,7 +114,10 @@ function checkFields(kind: RecordKind, { fields }: Edit): void {
   }
 }
 
-/** An edit that another device has overtaken is acknowledged all the same, and the phone takes our copy. */
+/**
+ * Whether an edit still applies. One that does not is acknowledged all the same, and the phone
+ * takes the server's copy.
+ */
 function takesEffect(kind: RecordKind, existing: Fields | null | undefined, edit: Edit): boolean {
   if (edit.action === "create") return !existing;
   if (existing === null) return false;

@@ -10,9 +10,9 @@ import {
 import { isOfKnownKind, momentSchema } from "@core/records";
 import type { Fields } from "@core/records/edits";
 import type { RecordsTransaction, SyncHead } from "./accountRecords";
-import { completeSnapshots, dueRetries, type SnapshotSource } from "./completion";
+import { completeSnapshots, dueRetries, type Lookups } from "./completion";
 import { addEarlyDeletions, earlyDeletionsOf, findOrphanedChunks, trackOf } from "./deletions";
-import { merge, withAssumedParts } from "./merge";
+import { checkSettingsChange, merge, withAssumedParts } from "./merge";
 import { mergeResent } from "./resent";
 
 const NUMBERED_PER_SYNC = 50;
@@ -22,8 +22,10 @@ export interface Batch {
   uid: string;
   changes: readonly Change[];
   cursor: Cursor;
-  /** Those that resend a trip or a report without the server's signature. */
+  /** The changes that resend a trip or a report without the server's signature. */
   unsigned: readonly Change[];
+  /** The server's readings for its snapshots, once they have been looked up. */
+  lookups?: Lookups;
 }
 
 /** A record that a sync wrote. Its fields are null where it did not exist, or is deleted. */
@@ -35,22 +37,17 @@ export interface RecordChange extends Address {
 const byPath = <Item extends Address>(items: readonly Item[]) =>
   new Map(items.map((item) => [pathOf(item), item]));
 
-/** Completing a snapshot that only a newer server can read would cost it readings. */
+/** Whether only a newer server can read the snapshot. Completing it here would lose readings. */
 const hasNewerSnapshot = (copy?: ServerCopy) =>
   !!copy?.fields?.snapshot && !momentSchema.safeParse(copy.fields).success;
 
 /** Merges a batch into the account's records, and numbers each that it changes. The caller writes the result. */
-export async function push(
-  transaction: RecordsTransaction,
-  batch: Batch,
-  snapshots: SnapshotSource,
-) {
+export async function push(transaction: RecordsTransaction, batch: Batch, now: number) {
   const { head, read } = transaction;
-  const now = snapshots.clock.now();
-  const announced = byPath(head.unnumbered.filter(isOfKnownKind).slice(0, NUMBERED_PER_SYNC));
+  const toNumber = byPath(head.unnumbered.filter(isOfKnownKind).slice(0, NUMBERED_PER_SYNC));
   const due = dueRetries(head, now);
   const tracks = batch.changes.flatMap((change) => trackOf(change) ?? []);
-  const wanted = byPath<Address>([...announced.values(), ...due, ...batch.changes, ...tracks]);
+  const wanted = byPath<Address>([...toNumber.values(), ...due, ...batch.changes, ...tracks]);
   const stored = byPath(await read([...wanted.values()]));
   const early = earlyDeletionsOf(head).filter((copy) => wanted.has(pathOf(copy)));
   const before = byPath<ServerCopy>([...early, ...stored.values()]);
@@ -62,12 +59,17 @@ export async function push(
   const touched = [...after]
     .map(([path, copy]) => ({ copy, previous: before.get(path) }))
     .filter(({ copy, previous }) => !hasNewerSnapshot(copy) && !hasNewerSnapshot(previous));
-  const { completed, ...tallies } = await completeSnapshots(snapshots, touched, head, due);
+  const { completed, neededMoments, ...tallies } = completeSnapshots(
+    { now, lookups: batch.lookups },
+    touched,
+    head,
+    due,
+  );
   for (const copy of completed) after.set(pathOf(copy), copy);
 
   // Importing a backup over live data leaves newer documents with numbers that the head has not reached.
   const needsNumber = (copy: ServerCopy) =>
-    announced.has(pathOf(copy)) ||
+    toNumber.has(pathOf(copy)) ||
     (stored.get(pathOf(copy))?.sequence ?? 0) > (head.sequences[copy.kind] ?? 0);
   const changed = [...after.values()].filter(
     (copy) => copy !== before.get(pathOf(copy)) || needsNumber(copy),
@@ -88,7 +90,7 @@ export async function push(
     ...head,
     ...tallies,
     sequences,
-    unnumbered: head.unnumbered.filter((address) => !announced.has(pathOf(address))),
+    unnumbered: head.unnumbered.filter((address) => !toNumber.has(pathOf(address))),
     deletedTrackIds: orphans.deletedTrackIds,
     earlyDeletions: addEarlyDeletions(head, neverArrived, now),
   };
@@ -96,6 +98,7 @@ export async function push(
   return {
     head: nextHead,
     written,
+    neededMoments,
     erased: orphans.chunks,
     reads: wanted.size + orphans.reads,
     copies: [...after.values()],
@@ -107,7 +110,7 @@ export async function push(
   };
 }
 
-/** A change that breaks a rule is turned down with its reason, and holds up no other. */
+/** Merges each change. One that breaks a rule is rejected with its reason, and holds up no other. */
 function mergeBatch(
   before: ReadonlyMap<string, ServerCopy>,
   unseen: ReadonlyMap<string, ServerCopy>,
@@ -116,6 +119,7 @@ function mergeBatch(
   const after = new Map(before);
 
   function mergeChange(change: Change): ServerCopy | undefined {
+    if (change.kind === "settings") checkSettingsChange(uid, change);
     const track = trackOf(change);
     if (track && after.get(pathOf(track))?.fields === null) {
       return { kind: change.kind, id: change.id, fields: null, applied: [] };

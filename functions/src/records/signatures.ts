@@ -13,7 +13,10 @@ interface Signer {
   signingKey(): Promise<string>;
 }
 
-/** The project's one key. It lies in Firestore, where no client can read it, so that every backup has it. */
+/**
+ * The project's signing key, made on first use. It is in Firestore, hidden from clients, so that
+ * every backup has it.
+ */
 export async function loadSigningKey(db: Firestore): Promise<string> {
   const doc = db.doc("signingKeys/records");
   const readKey = async () => (await doc.get()).get("key");

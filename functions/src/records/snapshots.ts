@@ -12,12 +12,13 @@ import type { SnapshotSource } from "./completion";
 
 const TIDES_TIMEOUT_MS = 5000;
 
-/** A source that fails costs its readings, never the sync. */
+/** Logs a source's failure and returns null, so that it leaves a gap and the sync goes on. */
 function noteFailure(error: unknown): null {
   logger.warn("A snapshot was left with gaps", error);
   return null;
 }
 
+/** Looks snapshots up in the stored ocean history and the tide tables. */
 export function snapshotHistory(
   platform: Platform,
   conditions: ConditionsServices,

@@ -10,7 +10,7 @@ import { recordEdit } from "./fieldStamps";
 
 const SERVER_WRITER = "server";
 
-/** Null for one that is deleted, missing, another user's, or readable only by a newer server. */
+/** One record. Null if it is deleted, missing, another user's, or readable only by a newer server. */
 export async function fetchRecord<Kind extends RecordKind>(
   db: Firestore,
   uid: string,

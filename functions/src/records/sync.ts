@@ -1,9 +1,9 @@
-import { type Cursor, pathOf, type SyncReply, type SyncRequest } from "@core/api/sync";
+import { pathOf, type SyncReply, type SyncRequest } from "@core/api/sync";
 import { RECORD_KINDS, type RecordKind } from "@core/records";
 import { sum } from "es-toolkit/math";
 import * as logger from "firebase-functions/logger";
 import type { AccountRecords, RecordsTransaction, SyncHead } from "./accountRecords";
-import type { SnapshotSource } from "./completion";
+import { lookUpMoments, type SnapshotSource } from "./completion";
 import { type Batch, push, type RecordChange } from "./push";
 import { findUnsigned, signCopies } from "./signatures";
 import { addUsage, checkUsage } from "./usage";
@@ -11,6 +11,7 @@ import { addVersion, latestVersion, wasRestored } from "./versions";
 
 /** Records of each kind in one reply: fewer of those that are large. */
 const PAGE_SIZES: Record<RecordKind, number> = {
+  settings: 1,
   trips: 25,
   tracks: 200,
   zones: 25,
@@ -21,6 +22,18 @@ const PAGE_SIZES: Record<RecordKind, number> = {
   trackChunks: 10,
 };
 
+/** The kinds that the first release knows. It refuses a whole reply that names any other. */
+const FIRST_RELEASE_KINDS: RecordKind[] = [
+  "trips",
+  "tracks",
+  "zones",
+  "catches",
+  "observations",
+  "reports",
+  "waypoints",
+  "trackChunks",
+];
+
 const RESTORED_REPLY: SyncReply = {
   copies: [],
   rejections: [],
@@ -29,9 +42,13 @@ const RESTORED_REPLY: SyncReply = {
   wasRestored: true,
 };
 
-/** Told of the records that a sync has created, changed or deleted, once they are saved and before it replies. */
+/**
+ * A callback for the records that a sync created, changed or deleted. It runs after the save and
+ * before the reply.
+ */
 export type OnRecordsChanged = (uid: string, changes: readonly RecordChange[]) => Promise<void>;
 
+/** Saves a phone's changes, and replies with a page of what has changed since its cursor. */
 export async function handleSync(
   account: AccountRecords,
   snapshots: SnapshotSource,
@@ -41,9 +58,13 @@ export async function handleSync(
   const { uid } = account;
   const { changes, cursor } = request;
   const batch = { uid, changes, cursor, unsigned: await findUnsigned(account, changes) };
-  const saved = await account.transact((transaction) =>
-    saveBatch(transaction, request, batch, snapshots),
-  );
+  const save = (lookups?: Batch["lookups"]) =>
+    account.transact((transaction) =>
+      saveBatch(transaction, request, { ...batch, lookups }, snapshots.clock.now()),
+    );
+  let saved = await save();
+  // Tiles and tides are read between two transactions, so that they hold up no other sync.
+  while (saved instanceof Map) saved = await save(await lookUpMoments(snapshots, saved));
   if (!saved) return RESTORED_REPLY;
 
   if (saved.recordChanges.length > 0) {
@@ -54,7 +75,8 @@ export async function handleSync(
 
   const pages = await Promise.all(saved.pages.map((page) => readPage(account, page)));
   const oldestFirst = [...saved.copies, ...pages.flatMap(({ copies }) => copies)];
-  const copies = [...new Map(oldestFirst.map((copy) => [pathOf(copy), copy])).values()];
+  const readable = oldestFirst.filter(({ kind }) => kindsKnownTo(request).includes(kind));
+  const copies = [...new Map(readable.map((copy) => [pathOf(copy), copy])).values()];
   return {
     copies: await signCopies(account, copies),
     rejections: saved.rejections,
@@ -64,21 +86,32 @@ export async function handleSync(
   };
 }
 
-/** Saves the batch, and counts it and the pages that will follow. Null if the phone must start over. */
+/** The kinds that a request's app can read. The first release is the one that sends no version. */
+function kindsKnownTo({ version }: SyncRequest): RecordKind[] {
+  return version ? RECORD_KINDS : FIRST_RELEASE_KINDS;
+}
+
+/**
+ * Saves the batch, and counts it and the pages that will follow toward the day's usage. It saves nothing
+ * and returns null if the phone must start over, or the moments to look up if the batch needs lookups.
+ */
 async function saveBatch(
   transaction: RecordsTransaction,
   request: SyncRequest,
   batch: Batch,
-  snapshots: SnapshotSource,
+  now: number,
 ) {
   const { head } = transaction;
-  const used = checkUsage(head, snapshots.clock.now());
+  const used = checkUsage(head, now);
   if (await wasRestored(transaction, request)) return null;
 
-  const pushed = await push(transaction, batch, snapshots);
-  const pages = planPages(request.cursor, head, pushed.head);
+  const pushed = await push(transaction, batch, now);
+  if (!batch.lookups && pushed.neededMoments.size > 0) return pushed.neededMoments;
+
+  const pages = planPages(request, head, pushed.head);
   const versions = pushed.written.length > 0 ? addVersion(transaction) : head.versions;
-  const reads = pushed.reads + sum(pages.map(({ size }) => size));
+  const readsBeforeLookups = batch.lookups ? pushed.reads + 1 : 0;
+  const reads = readsBeforeLookups + pushed.reads + sum(pages.map(({ size }) => size));
   // A sync with nothing to do has read only the head, and writes nothing.
   if (reads > 0) {
     const writes = pushed.written.length + pushed.erased.length;
@@ -89,6 +122,7 @@ async function saveBatch(
   return { ...pushed, pages, version: latestVersion(versions) };
 }
 
+/** The part of one kind's changes that a reply will carry. */
 interface Page {
   kind: RecordKind;
   seen: number;
@@ -98,9 +132,9 @@ interface Page {
   isPostponed: boolean;
 }
 
-function planPages(cursor: Cursor, before: SyncHead, after: SyncHead): Page[] {
-  return RECORD_KINDS.map((kind) => {
-    const seen = cursor[kind] ?? 0;
+function planPages(request: SyncRequest, before: SyncHead, after: SyncHead): Page[] {
+  return kindsKnownTo(request).map((kind) => {
+    const seen = request.cursor[kind] ?? 0;
     const latest = after.sequences[kind] ?? 0;
     // A phone that was up to date lacks only what this push wrote, which is in the reply already.
     const isBehind = seen < (before.sequences[kind] ?? 0);

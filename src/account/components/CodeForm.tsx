@@ -13,7 +13,10 @@ import { z } from "zod";
 
 interface Props {
   email: string;
-  /** It is only filled in: a link that signed in by itself could put the user in a stranger's account. */
+  /**
+   * The code from the mail's link. It is not submitted by itself, since a stranger's link could
+   * sign the user in to the stranger's account.
+   */
   linkedCode: string;
   onChangeEmail(): void;
 }

@@ -1,6 +1,6 @@
-import { useIsSyncingUser } from "@/account/userSync";
 import { PortDialog } from "@/chart/components/PortDialog";
 import { chooseHomePort } from "@/preferences";
+import { useIsFetchingSettings } from "@/preferences/settings";
 import { useIsOnline } from "@/services/connection";
 import { Button } from "@/ui/Button";
 import { Loading } from "@/ui/EmptyState";
@@ -23,10 +23,10 @@ const MAIN_PORTS = [
 export function HomePortPage() {
   const [isSearching, setIsSearching] = useState(false);
   const isOnline = useIsOnline();
+  const isFetching = useIsFetchingSettings();
 
   // An account that has been used before brings its home port along.
-  if (useIsSyncingUser() && isOnline && !isSearching)
-    return <Loading label="Loading your account" />;
+  if (isFetching && isOnline && !isSearching) return <Loading label="Loading your account" />;
   return (
     <Screen
       kind="page"

@@ -10,7 +10,7 @@ interface Props {
   passages: readonly { icon: IconName; title: string; text: string }[];
 }
 
-/** Reading matter, as short titled paragraphs on one card. */
+/** A card of short paragraphs, each with an icon and a title. */
 export function Passages({ passages }: Props) {
   return (
     <Card style={styles.card}>

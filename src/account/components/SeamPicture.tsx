@@ -16,7 +16,10 @@ const BIRDS = [
   "translate(226 122) scale(0.65)",
 ];
 
-/** A boat trolling the seam, under working birds. Fills its parent. */
+/**
+ * The Welcome page's illustration: a boat trolling where blue water meets green. It fills its
+ * parent.
+ */
 export function SeamPicture() {
   const { deep, bands, seam } = useMemo(() => drawSeam(), []);
   return (

@@ -10,7 +10,10 @@ import { ProviderButtons } from "./ProviderButtons";
 
 const USUAL_REASON = "Keep your catches, spots and trips on every phone.";
 
-/** The step lives in the route's parameters, so that the mail's link can open the second one. */
+/**
+ * The sign-in sheet: the address, then the code. The step is in the route's parameters, so that the
+ * mail's link can open the second.
+ */
 export function SignInSteps() {
   const reason = useSignInReason() ?? USUAL_REASON;
   const { email: address = "", code = "" } = useLocalSearchParams<{

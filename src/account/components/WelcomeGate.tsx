@@ -10,7 +10,10 @@ import { WelcomePage } from "./WelcomePage";
 /** Closes every sheet and makes the tabs anew, which drops their fields, filters and parameters. */
 const RESET_SCREENS = CommonActions.reset({ routes: [{ name: "(tabs)" }] });
 
-/** Stands before the tabs on first launch and after a sign-out: Welcome, and then the home port. */
+/**
+ * Shows Welcome and then the choice of home port in place of the tabs, on first launch and after a
+ * sign-out.
+ */
 export function WelcomeGate({ children }: { children: ReactNode }) {
   const { isWelcomed } = useStore(onboardingState);
   const hasHomePort = useStore(preferencesState, ({ homePortId }) => homePortId !== null);

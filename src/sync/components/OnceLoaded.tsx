@@ -2,7 +2,7 @@ import { syncNow, useLoadState } from "@/sync";
 import { EmptyState, Loading } from "@/ui/EmptyState";
 import type { ReactNode } from "react";
 
-/** Holds back an empty state until it is true. */
+/** Shows its children once the records have loaded, so that an empty state never shows too early. */
 export function OnceLoaded({ children }: { children: ReactNode }) {
   const state = useLoadState();
   if (state === "loaded") return children;

@@ -12,7 +12,7 @@ interface Props extends Pick<TouchableProps, "role" | "aria-checked"> {
   title: string;
   facts: string;
   badge: IconBadgeProps;
-  /** Neighboring rows join into one card. */
+  /** The first and last rows have rounded corners, so that a list looks like one card. */
   isFirst: boolean;
   isLast: boolean;
   onPress(): void;

@@ -11,7 +11,7 @@ const LOOKS = {
 
 interface Props {
   record: SyncMarks;
-  /** For a list, where the usual state needs no word. */
+  /** Shows only the icon for a synced record, as suits a list. */
   quiet?: boolean;
 }
 

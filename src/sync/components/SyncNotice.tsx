@@ -11,7 +11,7 @@ const tryAgain = (retry: () => Promise<void>) => ({
   onPress: () => void retry().catch((error) => showToast(explainError(error))),
 });
 
-/** The most pressing thing to say about the store, if there is one. */
+/** A notice of the most pressing sync problem, if there is one. */
 export function SyncNotice() {
   const { failure, rejectedCount, firstRejection, unreadableCount } = useSyncTrouble();
   const unsyncedCount = useUnsyncedCount();

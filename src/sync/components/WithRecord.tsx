@@ -7,7 +7,7 @@ import { OnceLoaded } from "./OnceLoaded";
 
 interface Props<Kind extends ListedKind> {
   kind: Kind;
-  /** Of the sheet while there is no record to show. */
+  /** The sheet's title while there is no record to show. */
   title: string;
   children(record: Stored<Kind>): ReactNode;
 }

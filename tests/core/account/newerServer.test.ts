@@ -1,7 +1,7 @@
 import { tierAt } from "@core/account/entitlement";
-import { fillSettings } from "@core/account/user";
 import { deleteAccount, syncUser } from "@core/api/account";
 import { getEntitlement } from "@core/api/billing";
+import { fillPreferences } from "@core/records";
 import written from "@tests/fixtures/format-1.json";
 
 test("newer server: an unknown tier, seller and plan still unlock Pro", () => {
@@ -31,7 +31,7 @@ test("newer server: an unknown unit or boat leaves the phone's own, and the rest
   const { user } = syncUser.reply.parse({
     user: { ...written.user, ...known, depthUnit: "leagues", boat: { hulls: 2 }, crew: [] },
   });
-  expect(fillSettings(user, phone)).toEqual({ ...known, depthUnit: "feet" });
+  expect(fillPreferences(user, phone)).toEqual({ ...known, depthUnit: "feet" });
   expect(user.boat).toBeNull();
 });
 

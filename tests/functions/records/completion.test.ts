@@ -133,3 +133,26 @@ test("an old catch keeps its readings when a phone that lacks them corrects it b
     { sst: null },
   ]);
 });
+
+test("a slow source holds up no other sync, and its readings skip a record that moved meanwhile", async () => {
+  const { clock, source, lookUp, server, push } = setUp();
+  const logged = change(catchOf());
+  source.isDown = true;
+  await push(logged);
+
+  // Inside the account's transaction, this lookup would wait for itself.
+  lookUp.mockImplementationOnce(async () => {
+    await push(change({ ...momentOf(), lat: 47 }, logged.id, 2));
+    clock.time += RETRY_AFTER_MS;
+    return [{ snapshot: momentOf(MORNING, KNOWN).snapshot, hasFailed: false }];
+  });
+  clock.time += RETRY_AFTER_MS;
+  await push();
+  const stored = () => server.records.get(`catches/${logged.id}`).fields;
+  expect(stored()).toMatchObject({ lat: 47, snapshot: { sst: null } });
+
+  source.isDown = false;
+  clock.time += RETRY_AFTER_MS;
+  await push();
+  expect(stored()).toMatchObject({ lat: 47, snapshot: { sst: 15 } });
+});

@@ -1,7 +1,6 @@
 import { deleteMyAccount, followDeletions } from "@/account/deletion";
 import { forgetAccountOnSignOut } from "@/account/sessionEnd";
 import { lastView, setViewport } from "@/map/camera";
-import { chooseHomePort } from "@/preferences";
 import { rememberPort } from "@/preferences/ports";
 import { selectPoint, useSelectedPoint } from "@/scoring/selectedPoint";
 import { provideServices } from "@/services";
@@ -11,7 +10,7 @@ import { SCRATCH_FOLDER } from "@/services/files";
 import { queryClient } from "@/services/queries";
 import { currentUid, followSession, signOut } from "@/services/session";
 import { accountPath, storedStatesLoaded } from "@/services/storedState";
-import { sessionState } from "@/services/storedStates";
+import { preferencesState, sessionState } from "@/services/storedStates";
 import { checkDeletion, deleteAccount } from "@core/api/account";
 import { ping } from "@core/api/ping";
 import { systemClock } from "@core/time";
@@ -76,7 +75,7 @@ describe("what an account saw and chose", () => {
   test.each([null, "bob"])(
     "is gone from memory and storage once %s has the phone",
     async (next) => {
-      chooseHomePort("newport-or");
+      preferencesState.homePortId = "newport-or";
       rememberPort("ilwaco-wa");
       setViewport({ bounds, width: 390, height: 780 });
       selectPoint({ lat: 44.5, lon: -125 });

@@ -1,0 +1,114 @@
+// An account's settings are one record, which syncs like any other. Screens read the units and the home
+// port from `preferencesState`, which a guest has too and which is ready before the first render.
+
+import { explainError } from "@/services/api";
+import { accountState } from "@/services/accountState";
+import { createLog } from "@/services/log";
+import { currentUid, watchUid } from "@/services/session";
+import { onboardingState, preferencesState } from "@/services/storedStates";
+import { useStore } from "@/services/useStore";
+import { readRecord, type RecordPatch, upsertRecord } from "@/sync";
+import { requireStore, storeState } from "@/sync/openStore";
+import { syncInBackground } from "@/sync/syncing";
+import { showToast } from "@/ui/Toast";
+import { fillPreferences, type Preferences } from "@core/records";
+import { pick } from "es-toolkit/object";
+import pLimit from "p-limit";
+import { subscribe } from "valtio";
+import { readFirstReleaseSettings, removeFirstReleaseSettings } from "./firstRelease";
+
+const log = createLog("preferences/settings");
+
+/** The settings that a record can have been created without. */
+const LATE_SETTINGS = ["homePortId", "disclaimerAcceptedAt"] as const;
+
+const fetchState = accountState(() => ({ isFetching: false }));
+const inTurn = pLimit(1);
+let savesUnderWay = 0;
+
+/** The signed-in account's settings record. Null for a guest, and until it has been read. */
+export function readSettings() {
+  return readRecord("settings", currentUid() ?? undefined);
+}
+
+/** Whether the account's own settings may be about to arrive, as they do just after a sign-in. */
+export function useIsFetchingSettings(): boolean {
+  return useStore(fetchState, ({ isFetching }) => isFetching);
+}
+
+/** Changes units or the home port: on screen at once, and then in the account if there is one. */
+export function changePreferences(changes: Partial<Preferences>): void {
+  showPreferences(changes);
+  if (currentUid()) saveSettings(changes).catch((error) => showToast(explainError(error)));
+}
+
+/**
+ * Saves changes to the settings record. A phone that has no record yet creates it from its own
+ * settings, which the server takes only if the account has none. The changes always count.
+ */
+export async function saveSettings(changes: RecordPatch<"settings">): Promise<void> {
+  const { uid } = requireStore();
+  const own = readPhoneSettings();
+  savesUnderWay++;
+  try {
+    await inTurn(async () => {
+      const { boat, unsent } = await readFirstReleaseSettings(uid, own);
+      if (uid !== currentUid()) return;
+      await upsertRecord("settings", { ...own, boat, id: uid }, { ...unsent, ...changes });
+      await removeFirstReleaseSettings(uid);
+    });
+  } finally {
+    savesUnderWay--;
+    showAccountPreferences();
+  }
+}
+
+/** Opens each account's settings as it signs in, and keeps the phone's preferences in step with them. */
+export function followSettings(): () => void {
+  const stops = [
+    watchUid((uid) => uid && void openSettings(uid).catch(log.warn)),
+    subscribe(storeState, showAccountPreferences),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Makes sure that the account has its record, and fills what that lacks from this phone. */
+async function openSettings(uid: string): Promise<void> {
+  fetchState.isFetching = true;
+  try {
+    await saveSettings({});
+    await syncInBackground();
+    if (uid !== currentUid()) return;
+    const own = readPhoneSettings();
+    const lacking = LATE_SETTINGS.filter((name) => own[name] && !readSettings()?.[name]);
+    if (lacking.length > 0) await saveSettings(pick(own, lacking));
+  } finally {
+    if (uid === currentUid()) fetchState.isFetching = false;
+  }
+}
+
+function readPhoneSettings() {
+  const { units, homePortId } = preferencesState;
+  return {
+    units: units.system,
+    depthUnit: units.depth,
+    temperatureUnit: units.temperature,
+    homePortId,
+    disclaimerAcceptedAt: onboardingState.disclaimerAcceptedAt,
+  };
+}
+
+function showAccountPreferences(): void {
+  // While a change is being saved, the screen is ahead of the record.
+  if (savesUnderWay === 0) showPreferences(readSettings() ?? {});
+}
+
+function showPreferences(preferences: Partial<Preferences>): void {
+  const shown = fillPreferences(preferences, readPhoneSettings());
+  preferencesState.homePortId = shown.homePortId;
+  Object.assign(preferencesState.units, {
+    system: shown.units,
+    depth: shown.depthUnit,
+    temperature: shown.temperatureUnit,
+  });
+}
