@@ -23,6 +23,8 @@ export function recordRoutes(
     accountRoute(syncRecords, ({ uid, input }) =>
       handleSync(openAccountRecords(platform.db, uid), snapshots, input, afterSave),
     ),
-    accountRoute(syncUser, ({ uid, input }) => mergeFirstReleaseSettings(platform, uid, input)),
+    accountRoute(syncUser, async ({ uid, input }) => ({
+      user: await mergeFirstReleaseSettings(platform, uid, input),
+    })),
   ];
 }

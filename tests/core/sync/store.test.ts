@@ -224,8 +224,8 @@ test("a 14-hour track and 10,000 catches survive a restart within Android's limi
     lon: -124 - second / 70_001,
     t: MORNING + second * 1000,
   }));
-  for (const [index, chunk] of chunk(points, MAX_CHUNK_POINTS).entries()) {
-    await phone.addTrackChunk(track.id, index, chunk);
+  for (const [index, run] of chunk(points, MAX_CHUNK_POINTS).entries()) {
+    await phone.addTrackChunk(track.id, index, run);
   }
 
   const sizes = [...device.stored].map(([key, text]) => Buffer.byteLength(key + text));
