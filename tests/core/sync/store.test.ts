@@ -11,6 +11,7 @@ import {
   SPOT,
   waypointOf,
 } from "@tests/support/memorySync";
+import { chunk } from "es-toolkit/array";
 import { randomUUID } from "node:crypto";
 import { newDevice, TRACK, twoDevices } from "./devices";
 
