@@ -1,6 +1,6 @@
 export const EXPO_CLI = require.resolve("expo/bin/cli");
 
-/** Without these, Expo sends telemetry, checks packages online and downloads a debugger. */
+/** Settings that stop Expo from sending telemetry, checking packages online or fetching a debugger. */
 export const EXPO_OFFLINE = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",

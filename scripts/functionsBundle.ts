@@ -1,6 +1,6 @@
 import type { BuildOptions } from "esbuild";
 
-/** Cloud Functions uploads one folder, so core/ has to be bundled into it. */
+/** The options for bundling the server. Cloud Functions uploads one folder, so core/ is bundled in. */
 export const FUNCTIONS_BUNDLE = {
   bundle: true,
   platform: "node",

@@ -17,7 +17,10 @@ import { startTracks } from "@/tracks/start";
 import { startTrips } from "@/trips/start";
 import { useEffect, useState } from "react";
 
-/** Each returns the function that stops it. None may wait for the network. */
+/**
+ * The jobs that run while the app does. Each returns its stop function, and none may wait for the
+ * network.
+ */
 const JOBS = [
   followClock,
   followSession,
@@ -35,13 +38,16 @@ const JOBS = [
   startOffline,
 ];
 
-/** Runs even when the system wakes the app, with no screen, to hand it a track's fixes. */
+/**
+ * Installs the services. It also runs when the system wakes the app, with no screen, to deliver a
+ * track's fixes.
+ */
 export function launch(services: Services): void {
   provideServices(services);
   receiveTrackFixes();
 }
 
-/** Reads the saved state and starts the app's standing jobs. True once the first screen can show. */
+/** Loads the stored state and starts `JOBS`. True once the first screen can show. */
 export function useJobs(): boolean {
   const [isRunning, setIsRunning] = useState(false);
   useEffect(() => {

@@ -4,7 +4,7 @@ import { parseEnv } from "node:util";
 import { CommandError } from "../command";
 import { EXPO_CLI, EXPO_OFFLINE } from "../expo";
 
-/** Building from the example also proves that it names every setting. */
+/** The settings in .env.example. Building with them also proves that it names every setting. */
 export const EXAMPLE_SETTINGS = parseEnv(readFileSync(".env.example", "utf8")) as Record<
   string,
   string

@@ -9,7 +9,7 @@ export interface Bundle {
 const DEV_MODULE =
   /^(dev|tests|bench)\/|node_modules\/(leaflet|smtp-server|idb-keyval|simplex-noise|@neaps)\//;
 
-/** Searched for in our own modules; Firebase's and Apple's libraries hold their own test switches. */
+/** Signs of dev code. Only our own modules are searched, as libraries have their own test switches. */
 const DEV_TRACES: [what: string, pattern: RegExp][] = [
   ["a test login", /blueseam\.test|test-(free|trial|pro|expired)|demo-blueseam/],
   ["an emulator switch", /connect\w+Emulator|_EMULATOR/],

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-/** Libraries whose native code a release must not be built from as published. */
+/** Libraries whose native code must be patched before a release is built. */
 const PATCHED_PACKAGES = ["react-native-maps", "react-native-svg"];
 
 /** The files that a patch changes, each with the passages that it holds once patched. */
@@ -16,7 +16,7 @@ function patchedFilesOf(patch: string) {
     });
 }
 
-/** Faults in how the patches stand in a project's node_modules, as after `--ignore-scripts`. */
+/** Lists the patches that are missing or not applied, as after an install with `--ignore-scripts`. */
 export function inspectPatches(root = "."): string[] {
   const read = (name: string) => readFileSync(path.join(root, name), "utf8");
   const folder = path.join(root, "patches");

@@ -2,7 +2,7 @@
 export const SHORT_DISCLAIMER =
   "Not for navigation. Seasons and depth limits are not checked. Check official forecasts and notices to mariners.";
 
-/** Accepted on first launch, and shown again under Account. */
+/** The disclaimer, which is accepted on first launch and shown again under Account. */
 export const DISCLAIMER = [
   {
     icon: "compass-off-outline",

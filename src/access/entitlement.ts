@@ -10,13 +10,16 @@ import { getEntitlement } from "@core/api/billing";
 import { useSyncExternalStore } from "react";
 import { subscribe } from "valtio";
 
-/** The signed-in account's, as last heard from the server. */
+/** The signed-in account's Entitlement, as the server last sent it. */
 export function cachedEntitlement(): Entitlement | null {
   const { entitlement } = readStore(entitlementState);
   return entitlement?.userId === currentUid() ? entitlement : null;
 }
 
-/** True during a trial too, and in the grace of a plan whose renewal this phone cannot confirm. */
+/**
+ * Whether Pro is unlocked. That includes a trial, and the grace period of a plan whose renewal this
+ * phone cannot confirm.
+ */
 export function isPro(): boolean {
   const entitlement = cachedEntitlement();
   if (!entitlement) return false;
@@ -41,9 +44,10 @@ export function useEntitlement(): Entitlement | null {
   return useSyncExternalStore(watchAccess, cachedEntitlement);
 }
 
+/** Counts requests for the Entitlement, and holds the number of the latest one answered. */
 const turns = { asked: 0, answered: 0 };
 
-/** Rejects if the server refuses or does not answer, and then the cached copy stands. */
+/** Fetches the Entitlement and caches it. Rejects if the call fails, and then the cached one stays. */
 export async function fetchEntitlement(): Promise<void> {
   const uid = currentUid();
   if (!uid) return;
@@ -59,6 +63,7 @@ export async function fetchEntitlement(): Promise<void> {
   }
 }
 
+/** `fetchEntitlement` for background use: it never rejects. */
 export function refreshEntitlement(): Promise<void> {
   return fetchEntitlement().catch(logUnlessOffline);
 }

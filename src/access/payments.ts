@@ -4,7 +4,10 @@ import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { DAY_MS } from "@core/time";
 
-/** The checkout cannot be asked about a payment, so one that it has not confirmed by then has failed. */
+/**
+ * How long a web payment counts as unconfirmed. The checkout cannot be asked about it, so after
+ * this it is taken to have failed.
+ */
 const WEB_PAYMENT_WAIT_MS = DAY_MS;
 
 function isUnconfirmedAt({ storeReceipts, paidOnWebAt }: typeof paymentsState, now: number) {
@@ -13,7 +16,7 @@ function isUnconfirmedAt({ storeReceipts, paidOnWebAt }: typeof paymentsState, n
   );
 }
 
-/** While this is true, nothing more is sold. */
+/** Whether a payment was made that the server has not confirmed. Nothing is sold meanwhile. */
 export function hasUnconfirmedPayment(): boolean {
   return isUnconfirmedAt(paymentsState, currentTime());
 }

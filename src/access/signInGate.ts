@@ -24,7 +24,10 @@ export function useSignInReason(): string | undefined {
   return useStore(gateState, ({ waiting }) => waiting?.reason);
 }
 
-/** For the sign-in sheet. Once it has closed, what the guest was doing is finished or dropped. */
+/**
+ * Closes the sign-in sheet once the user is signed in. When the sheet has gone, the action that
+ * opened it runs, or is dropped if nobody signed in.
+ */
 export function useCloseOnSignIn(): void {
   const isSignedIn = useAccount() !== null;
   useEffect(() => {

@@ -7,30 +7,23 @@ import type { StorePurchase } from "@/services/storeBilling";
 import { paymentsState } from "@/services/storedStates";
 import { verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
+import { shareInFlight } from "@core/util/inFlight";
 import { uniq } from "es-toolkit/array";
 import { askStore } from "./store";
 
 const log = createLog("billing/receipts");
 
-// The store reports one purchase both to the buyer and to its listeners.
-const redemptions = new Map<string, Promise<void>>();
-
-export function isAnotherAccounts(error: unknown): boolean {
+/** Whether the server refused a purchase because it belongs to another account. */
+export function belongsToAnotherAccount(error: unknown): boolean {
   return error instanceof ApiError && error.code === "conflict";
 }
 
 /**
  * Has the server verify a paid purchase, and finishes it once the Entitlement has come back. Until
- * then it counts as an unconfirmed payment, and the store keeps it for another try.
+ * then it counts as an unconfirmed payment, and the store keeps it for another try. The store
+ * reports a purchase both to the buyer and to its listeners, so calls for one receipt share a request.
  */
-export function redeem(purchase: StorePurchase): Promise<void> {
-  const { receipt } = purchase;
-  const redemption =
-    redemptions.get(receipt) ??
-    verifyAndFinish(purchase).finally(() => redemptions.delete(receipt));
-  redemptions.set(receipt, redemption);
-  return redemption;
-}
+export const redeem = shareInFlight(verifyAndFinish, ({ receipt }) => receipt);
 
 async function verifyAndFinish({ receipt, finish }: StorePurchase): Promise<void> {
   const settle = () =>
@@ -40,7 +33,7 @@ async function verifyAndFinish({ receipt, finish }: StorePurchase): Promise<void
   paymentsState.storeReceipts = uniq([...paymentsState.storeReceipts, receipt]);
   const { store } = getServices().storeBilling;
   await callApi(verifyPurchase, { store, receipt }).catch(async (error) => {
-    if (isAnotherAccounts(error)) await settle();
+    if (belongsToAnotherAccount(error)) await settle();
     throw error;
   });
   await fetchEntitlement();

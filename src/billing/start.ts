@@ -16,6 +16,9 @@ import { redeemQuietly, redeemUnfinished } from "./receipts";
 import { subscriptions } from "./subscriptions";
 import { describeNextStep } from "./wording";
 
+const NOTICE_DAYS = 2;
+
+/** Keeps the Entitlement fresh, redeems the store's purchases and schedules the trial reminder. */
 export function startBilling(): () => void {
   let askedAt = 0;
   function catchUp() {
@@ -42,8 +45,6 @@ export function startBilling(): () => void {
   ];
   return () => stops.forEach((stop) => stop());
 }
-
-const NOTICE_DAYS = 2;
 
 function remindOfTrialEnd(entitlement: Entitlement | null): void {
   const trials = entitlement?.tier === "trial" ? [entitlement] : [];

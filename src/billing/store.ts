@@ -5,7 +5,7 @@ import { ApiError } from "@core/api/errors";
 
 const log = createLog("billing/store");
 
-/** Runs a call to the phone's store. Its errors are written for developers, so the user gets ours. */
+/** Calls the phone's app store, and replaces its errors with a message that is fit for the user. */
 export async function askStore<Answer>(
   ask: (store: StoreBilling) => Promise<Answer>,
 ): Promise<Answer> {

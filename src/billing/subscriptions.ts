@@ -13,21 +13,22 @@ import { confirm } from "@/ui/Confirm";
 import { type Entitlement, isTrialUnused, secondTrialAt } from "@core/account/entitlement";
 import type { BillingPeriod } from "@core/account/plans";
 import { preparePurchase } from "@core/api/billing";
+import { shareInFlight } from "@core/util/inFlight";
 import pTimeout from "p-timeout";
 import { subscribeKey } from "valtio/utils";
-import { isAnotherAccounts, redeem, redeemUnfinished } from "./receipts";
+import { belongsToAnotherAccount, redeem, redeemUnfinished } from "./receipts";
 import { askStore } from "./store";
 import { warnOfNoTrial, warnOfSecondTrial } from "./wording";
 
-const PATIENCE_MS = 4000;
+const CHECK_TIMEOUT_MS = 4000;
 
 /**
- * "pending" waits for the store to take payment, "unconfirmed" is paid but has not reached our
- * server, and "none" means that there was nothing to restore.
+ * How a purchase or a restore ended. "pending" waits for the store to take payment, "unconfirmed"
+ * is paid but has not reached our server, and "none" means that there was nothing to restore.
  */
 export type Outcome = "subscribed" | "canceled" | "pending" | "unconfirmed" | "none";
 
-/** A refusal rejects with words for `explainError`, and leaves access as it was. */
+/** Buys and restores Pro. A failure rejects with an error for `explainError`, and changes no access. */
 export interface SubscriptionService {
   /** The server's answer or, if that is slow or does not come, the cached one. */
   getEntitlement(): Promise<Entitlement | null>;
@@ -36,16 +37,14 @@ export interface SubscriptionService {
   onChange(listener: (entitlement: Entitlement | null) => void): () => void;
 }
 
-let purchasing: Promise<Outcome> | undefined;
-
 export const subscriptions: SubscriptionService = {
   async getEntitlement() {
-    await pTimeout(refreshEntitlement(), { milliseconds: PATIENCE_MS, message: false });
+    await pTimeout(refreshEntitlement(), { milliseconds: CHECK_TIMEOUT_MS, message: false });
     return cachedEntitlement();
   },
 
   // A second tap joins the purchase that is under way.
-  purchase: (plan) => (purchasing ??= purchasePlan(plan).finally(() => (purchasing = undefined))),
+  purchase: shareInFlight(purchasePlan),
 
   async restore() {
     // A plan from the web or the other store comes back with the account.
@@ -71,7 +70,7 @@ export async function checkPurchases(): Promise<Outcome | null> {
   await fetchEntitlement();
   // A store that does not answer must not stop a purchase on the web.
   const redeeming = redeemUnfinished().catch(logUnlessOffline);
-  if (!isPro()) await pTimeout(redeeming, { milliseconds: PATIENCE_MS, message: false });
+  if (!isPro()) await pTimeout(redeeming, { milliseconds: CHECK_TIMEOUT_MS, message: false });
   return knownOutcome();
 }
 
@@ -86,7 +85,7 @@ async function purchasePlan(plan: BillingPeriod): Promise<Outcome> {
   if (answer === "owned") return subscriptions.restore();
   if (typeof answer === "string") return answer;
   await redeem(answer).catch((error) => {
-    if (isAnotherAccounts(error)) throw error;
+    if (belongsToAnotherAccount(error)) throw error;
     logUnlessOffline(error);
   });
   return knownOutcome() ?? "pending";

@@ -8,7 +8,7 @@ import {
 import { type BillingPeriod, type Seller, TRIAL_DAYS } from "@core/account/plans";
 import { DAY_MS, formatDate, formatDayAndClock } from "@core/time";
 
-/** A bill belongs to no place, and the stores show its dates in the phone's zone too. */
+/** The time zone of billing dates: the phone's, as in the stores' own screens. */
 const PHONE_ZONE = "system";
 
 export const PLAN_WORDS: Record<BillingPeriod, { name: string; period: string }> = {
@@ -26,7 +26,7 @@ export function sellerName(seller: Seller | null): string {
   return seller ? SELLER_NAMES[seller] : "the store where you bought it";
 }
 
-/** What the buyer agrees to. With no price, the store has not answered. */
+/** The terms shown above Subscribe. `price` is undefined until the store has answered. */
 export function describeTerms(plan: BillingPeriod, price: string | undefined, withTrial: boolean) {
   const { period } = PLAN_WORDS[plan];
   const trial = withTrial ? `${TRIAL_DAYS} days free, then ` : "";
@@ -37,7 +37,7 @@ export function describeTerms(plan: BillingPeriod, price: string | undefined, wi
   };
 }
 
-/** Shown before a store prompt that charges at once. */
+/** The warning before a store prompt that charges at once. */
 export function warnOfNoTrial({ plan, price }: StoreOffer, isAccountEligible: boolean) {
   const reason = isAccountEligible
     ? "The store offers you no free trial."
@@ -48,7 +48,7 @@ export function warnOfNoTrial({ plan, price }: StoreOffer, isAccountEligible: bo
   };
 }
 
-/** Shown before a store prompt that offers a trial which the account cannot have. */
+/** The warning before a store prompt that offers a trial which the account cannot have. */
 export function warnOfSecondTrial({ price }: StoreOffer) {
   return {
     title: `Pro would start in ${TRIAL_DAYS} days`,

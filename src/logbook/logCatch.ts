@@ -7,6 +7,7 @@ import { tripUnderWay } from "@/trips/underWay";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
+import { shareInFlight } from "@core/util/inFlight";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
@@ -15,7 +16,7 @@ import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
 
 const log = createLog("logbook/logCatch");
 
-/** The time and the fix are those of the tap, however long a guest then takes to sign in. */
+/** Logs a catch with the time and position of the tap, however long a guest takes to sign in. */
 export function logCatch(): void {
   const time = currentTime();
   const fix = recentFix();
@@ -37,7 +38,7 @@ export function askForLocationOnce(): void {
   if (positionState.permission === "undetermined") allowPosition().catch(log.warn);
 }
 
-/** Each tap brings its own id, so saving it again makes no second catch. */
+/** Saves a catch for each tap. The id comes from the tap, so a retry makes no second catch. */
 async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Promise<void> {
   const drafts = taps.map(async (tap) => {
     const moment = await momentAt({ lat, lon, time: tap.time });
@@ -57,7 +58,10 @@ async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Pro
   );
 }
 
-/** After the save, because just after launch the waypoints may still be loading. */
+/**
+ * Links saved catches to a nearby waypoint. It is a separate step because, just after launch, the
+ * waypoints may still be loading.
+ */
 async function linkToWaypoint(taps: readonly CatchTap[], point: LatLon): Promise<void> {
   await loadRecords();
   const waypointId = waypointIdNear(point);
@@ -65,9 +69,19 @@ async function linkToWaypoint(taps: readonly CatchTap[], point: LatLon): Promise
     await Promise.all(taps.map(({ id }) => updateRecord("catches", id, { waypointId })));
 }
 
-let retryQuestion: Promise<boolean> | undefined;
+/** Asks whether to try a failed save again. Saves that fail together share one question. */
+const askToRetry = shareInFlight((error: unknown) =>
+  confirm({
+    title: "Your logbook was not updated",
+    message: saveFailure(error).message,
+    confirmLabel: "Try again",
+  }),
+);
 
-// A skipper with a fish on does not look at the screen, so a failure can be felt, and it waits.
+/**
+ * Runs a save, and offers to retry until it works or the user gives up. Success and failure vibrate
+ * differently, since a skipper with a fish on is not looking at the screen.
+ */
 async function saveOrOfferRetry(save: () => Promise<unknown>): Promise<void> {
   const buzz = (type: NotificationFeedbackType) => void notificationAsync(type).catch(log.warn);
   try {
@@ -75,11 +89,6 @@ async function saveOrOfferRetry(save: () => Promise<unknown>): Promise<void> {
     buzz(NotificationFeedbackType.Success);
   } catch (error) {
     buzz(NotificationFeedbackType.Error);
-    retryQuestion ??= confirm({
-      title: "Your logbook was not updated",
-      message: saveFailure(error).message,
-      confirmLabel: "Try again",
-    }).finally(() => (retryQuestion = undefined));
-    if (await retryQuestion) await saveOrOfferRetry(save);
+    if (await askToRetry(error)) await saveOrOfferRetry(save);
   }
 }

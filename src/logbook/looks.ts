@@ -1,11 +1,12 @@
 import type { IconName } from "@/ui/Icon";
 import { formatRange } from "@core/format/navigation";
 import { formatMeasure, type Quantity, type Units } from "@core/format/units";
-import { catchTitle, type LogEntry, OUTCOME_NAMES } from "@core/logbook";
+import { catchTitle, type LogEntry, OUTCOME_NAMES, type SpotEntry } from "@core/logbook";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
 import { tripTitle } from "@core/trips/planner";
+import type { Href } from "expo-router";
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
   baitBall: "dots-hexagon",
@@ -16,10 +17,21 @@ export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
   other: "binoculars",
 };
 
-const ROUTES = { catches: "catch", observations: "observation", trips: "trip", tracks: "track" };
+const ROUTES = {
+  catches: "/catch/[id]",
+  observations: "/observation/[id]",
+  trips: "/trip/[id]",
+  tracks: "/track/[id]",
+} as const;
 
-export function hrefOf({ kind, record }: LogEntry) {
-  return `/${ROUTES[kind]}/${record.id}` as const;
+/** The address of an entry's sheet. */
+export function hrefOf({ kind, record: { id } }: LogEntry): Href {
+  return { pathname: ROUTES[kind], params: { id } };
+}
+
+/** The address of the form that edits a catch or an observation. */
+export function editHrefOf({ kind, record: { id } }: SpotEntry): Href {
+  return { pathname: `${ROUTES[kind]}/edit`, params: { id } };
 }
 
 export function headingOf({ kind, record }: LogEntry): { title: string; icon: IconName } {
@@ -35,7 +47,7 @@ export function headingOf({ kind, record }: LogEntry): { title: string; icon: Ic
   }
 }
 
-/** The few facts that tell one row from the next. */
+/** The details in an entry's row, such as its weight and lure. Unknown ones are null or undefined. */
 export function factsOf({ kind, record }: LogEntry, units: Units): (string | null | undefined)[] {
   const ifKnown = (quantity: Quantity, value: number | null = null) =>
     value === null ? null : formatMeasure(quantity, value, units);

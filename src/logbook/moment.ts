@@ -19,7 +19,7 @@ import pTimeout from "p-timeout";
 
 const log = createLog("logbook/moment");
 
-/** A slow disk costs the snapshot, which the server can complete, and never the record. */
+/** How long a save waits for its snapshot. After that it is saved with gaps, for the server to fill. */
 const SNAPSHOT_TIMEOUT_MS = 2000;
 
 const REPLACE = {
@@ -34,7 +34,7 @@ const ERASE = {
   destructive: true,
 };
 
-/** Takes the snapshot from what is on the phone. It never waits for the network. */
+/** A time and place with its snapshot of conditions, from cached data only. */
 export async function momentAt({ lat, lon, time }: TimeAndPlace): Promise<Moment> {
   const point = { lat, lon };
   const snapshot = await pTimeout(cachedSnapshot(point, time), {

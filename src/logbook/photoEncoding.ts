@@ -7,9 +7,9 @@ interface Encoding {
   base64?: boolean;
 }
 
-/** Even pure noise at this size and quality is a JPEG of under 5 MB, against the limit of 10. */
+/** The encoding of the phone's own copy. Even pure noise comes to under 5 MB, half the limit. */
 const ORIGINAL: Encoding = { longestSide: 2048, quality: 0.8 };
-/** Tried in turn until one is small enough to sync. */
+/** Encodings for the copy that syncs, tried in turn until one is small enough. */
 const REDUCED: Encoding[] = [
   { longestSide: 1600, quality: 0.7 },
   { longestSide: 1600, quality: 0.4 },

@@ -24,7 +24,7 @@ import { loadUnsentPhotos, markAllPhotosUnsent, removeUnsentPhotos } from "./uns
 
 const log = createLog("logbook/photoSync");
 
-/** For photos that were refused. A failing server is tried again sooner, as its backoff ends. */
+/** How often refused photos are retried. A failing server is retried sooner, as its backoff ends. */
 const RETRY_MS = 15 * MINUTE_MS;
 
 const uploadState = proxy<{ failure: string | null }>({ failure: null });
@@ -53,7 +53,7 @@ export function retryPhotos(): Promise<void> {
   });
 }
 
-/** Why a photo could not be sent, unless it was only for want of a signal. */
+/** Why the last upload failed. Null if none did, or if the phone was only offline. */
 export function useUploadFailure(): string | null {
   return useStore(uploadState, ({ failure }) => failure);
 }
@@ -62,8 +62,8 @@ async function sendPhotos(): Promise<void> {
   try {
     await loadRecords();
     const untried = (await loadUnsentPhotos()).filter((photo) => !tried.has(photoKey(photo)));
-    await forgetErasedPhotos(untried.filter((photo) => !recordNaming(photo)));
-    const ready = untried.filter((photo) => recordNaming(photo)?.syncState === "synced");
+    await forgetErasedPhotos(untried.filter((photo) => !recordListing(photo)));
+    const ready = untried.filter((photo) => recordListing(photo)?.syncState === "synced");
     for (const photo of ready) tried.add(photoKey(photo));
     for (const batch of chunk(ready, MAX_PHOTOS_CHECKED)) await sendBatch(batch);
   } catch (error) {
@@ -71,15 +71,19 @@ async function sendPhotos(): Promise<void> {
   }
 }
 
-function recordNaming({ kind, id, name }: PhotoAddress) {
+/** The record that lists this photo, or null if none does. */
+function recordListing({ kind, id, name }: PhotoAddress) {
   const record = readRecord(kind, id);
   return record?.photos?.includes(name) ? record : null;
 }
 
-/** A photo that no record names, but whose file is there, belongs to a save that is under way. */
-async function forgetErasedPhotos(unnamed: readonly PhotoAddress[]): Promise<void> {
-  const hasFile = await Promise.all(unnamed.map(hasPhotoFile));
-  await removeUnsentPhotos(unnamed.filter((_, index) => !hasFile[index]));
+/**
+ * Takes photos that no record lists off the unsent list. One that still has its file stays, since
+ * it belongs to a save that is under way.
+ */
+async function forgetErasedPhotos(unlisted: readonly PhotoAddress[]): Promise<void> {
+  const hasFile = await Promise.all(unlisted.map(hasPhotoFile));
+  await removeUnsentPhotos(unlisted.filter((_, index) => !hasFile[index]));
 }
 
 async function sendBatch(photos: PhotoAddress[]): Promise<void> {
@@ -96,7 +100,7 @@ async function sendPhoto(photo: PhotoAddress): Promise<void> {
   const uri = await getServices().files.uriOf(attachmentPath(photo.id, photo.name));
   const jpeg = await encodeReducedCopy(uri).catch((error) => void log.warn(error));
   // The photo may have been removed by now, or its account signed out.
-  if (!recordNaming(photo)) return;
+  if (!recordListing(photo)) return;
   if (!jpeg) {
     uploadState.failure = "A photo could not be read. Remove it and add it again.";
     return;

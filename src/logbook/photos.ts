@@ -24,8 +24,8 @@ export async function preparePhoto(uri: string): Promise<Photo> {
 }
 
 /**
- * Writes and queues new files before the record names them, and removes dropped ones only once it no
- * longer does. `save` gets the field to store, which is left out if the photos have not changed.
+ * Saves a record with its photos. New files are written before the record lists them, and dropped
+ * ones are removed afterward. `save` gets the `photos` field only if it has changed.
  */
 export async function saveWithPhotos(
   kind: PhotoKind,

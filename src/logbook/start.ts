@@ -14,32 +14,32 @@ import { subscribeKey } from "valtio/utils";
 import { startPhotoSync } from "./photoSync";
 
 const REACH_NM = 30;
-const RESTOCK_MS = 10 * MINUTE_MS;
+const PREFETCH_MS = 10 * MINUTE_MS;
 
-/** While there is a signal, sends photos and keeps on the phone all that a snapshot near the boat would need. */
+/** Uploads photos, and caches the data near the boat so that a catch gets its snapshot offline. */
 export function startLogbook(): () => void {
-  let stockedAt: LatLon | null = null;
+  let prefetchedAt: LatLon | null = null;
 
-  function restock() {
+  function prefetch() {
     const boat = recentFix();
     if (!boat || !currentUid() || !connectionState.isOnline) return;
-    stockedAt = boat;
-    stockAround(boat).catch(logUnlessOffline);
+    prefetchedAt = boat;
+    prefetchAround(boat).catch(logUnlessOffline);
   }
 
   const stops = [
     startPhotoSync(),
-    keepFresh(restock, RESTOCK_MS),
-    watchUid(restock),
-    subscribeKey(oceanState, "revision", restock),
+    keepFresh(prefetch, PREFETCH_MS),
+    watchUid(prefetch),
+    subscribeKey(oceanState, "revision", prefetch),
     subscribeKey(positionState, "fix", (fix) => {
-      if (fix && (!stockedAt || distanceNm(stockedAt, fix) > REACH_NM / 3)) restock();
+      if (fix && (!prefetchedAt || distanceNm(prefetchedAt, fix) > REACH_NM / 3)) prefetch();
     }),
   ];
   return () => stops.forEach((stop) => stop());
 }
 
-async function stockAround(boat: LatLon): Promise<void> {
+async function prefetchAround(boat: LatLon): Promise<void> {
   const area = boundsAround([boat], REACH_NM);
   const port = tidePortFor(boat);
   const ocean = await openFreshOcean(area);

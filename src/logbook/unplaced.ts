@@ -7,7 +7,7 @@ import pLimit from "p-limit";
 import { z } from "zod";
 
 const tapSchema = z.object({ id: z.uuid(), time: instantSchema, tripId: z.uuid().optional() });
-/** All that is known of a catch before it has a place. */
+/** A tap on Log catch: all that is known of a catch before it has a position. */
 export type CatchTap = z.infer<typeof tapSchema>;
 
 const keyOf = (uid: string) => accountPath(uid, "unplaced-catches");
@@ -15,7 +15,7 @@ const read = async (key: string) => (await loadValue(key, z.array(tapSchema))) ?
 
 const inTurn = pLimit(1);
 
-/** One at a time, so that quick taps cannot overwrite each other. */
+/** Updates the stored taps, one change at a time so that quick taps cannot overwrite each other. */
 function change(revise: (taps: CatchTap[]) => CatchTap[]): Promise<void> {
   const uid = currentUid();
   return inTurn(async () => {

@@ -10,7 +10,7 @@ import pLimit from "p-limit";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 
-/** The photos on this phone that the server may lack, by account. Each list is also saved in a file. */
+/** The photos on this phone that the server may lack, by account. Each list is also stored in a file. */
 const unsentState = proxy<Partial<Record<string, readonly PhotoAddress[]>>>({});
 
 const inTurn = pLimit(1);
@@ -28,7 +28,7 @@ export async function removeUnsentPhotos(removed: readonly PhotoAddress[]): Prom
   if (removed.length > 0) await reviseList((unsent) => without(unsent, removed));
 }
 
-/** For a server that was restored from a backup, and may have lost any of them. */
+/** Queues every photo again, for a server that was restored from a backup and may have lost any. */
 export async function markAllPhotosUnsent(): Promise<void> {
   await addUnsentPhotos(await findPhotoFiles());
 }
@@ -42,7 +42,7 @@ export function useUnsentPhotoCount({ id, photos = [] }: { id: string; photos?: 
   });
 }
 
-/** A record's sync state with its photos counted in. */
+/** A record's sync state, which stays "local" until its photos have been sent too. */
 export function useSyncMarks(record: SyncMarks & { id: string; photos?: string[] }): SyncMarks {
   return useUnsentPhotoCount(record) > 0 ? { ...record, syncState: "local" } : record;
 }
@@ -58,17 +58,17 @@ function reviseList(revise: (unsent: readonly PhotoAddress[]) => readonly PhotoA
     // An account that has signed out meanwhile may have been erased, and gets no new file.
     if (!uid || uid !== currentUid()) return [];
     const path = accountPath(uid, "unsent-photos.json");
-    const saved = unsentState[uid] ?? (await loadValue(path, z.array(photoAddressSchema), onFile));
-    const revised = revise(saved ?? (await collectEarlierPhotos()));
+    const stored = unsentState[uid] ?? (await loadValue(path, z.array(photoAddressSchema), onFile));
+    const revised = revise(stored ?? (await collectEarlierPhotos()));
     if (uid !== currentUid()) return [];
-    if (revised !== saved) await saveValue(path, revised, onFile);
+    if (revised !== stored) await saveValue(path, revised, onFile);
     return (unsentState[uid] = ref(revised));
   });
 }
 
 /**
- * The first list: every photo from before photos synced. One phone's list of names could replace
- * another's then, so a file that its record no longer names gets its place back.
+ * Finds the photos from before photos synced, for an account's first unsent list. In those versions
+ * a sync could drop a photo's name from its record, so such a name is put back.
  */
 async function collectEarlierPhotos(): Promise<PhotoAddress[]> {
   const found = await findPhotoFiles();

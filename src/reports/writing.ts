@@ -10,12 +10,15 @@ import type { Trip } from "@core/records";
 import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { queryOptions } from "@tanstack/react-query";
 
-/** A query, because asking for an edition twice gives the same report. Callers share one request. */
+/**
+ * The query that has the server write a trip's report; `edition` counts them from 1. Asking twice
+ * gives the same report, so callers can share one request.
+ */
 export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
   queryOptions({
     queryKey: ["report", userId, tripId, edition],
     async queryFn() {
-      // The Yes that charted the trip may still be in the queue.
+      // The trip's "charted" status may not have synced yet.
       const [boat] = await Promise.all([loadBoat(), syncNow()]);
       // The report uses the latest data, so the trip is brought to the same times first.
       const trip = readRecord("trips", tripId);

@@ -14,7 +14,7 @@ interface LastImport {
 
 const importState = accountState<{ last: LastImport | null }>(() => ({ last: null }));
 
-/** Keeps an import at hand, so that it can be undone after its sheet has closed. */
+/** Remembers an import, so that it can be undone after its sheet has closed. */
 export function rememberImport(fileName: string, ids: MarkIds): void {
   importState.last = ref({ fileName, ids });
 }
@@ -44,7 +44,7 @@ export async function undoImport(ids: MarkIds): Promise<boolean> {
   return true;
 }
 
-/** Leaves out the marks that were deleted since, or that a stopped import never reached. */
+/** The ids that have a record. Some may have been deleted, or not reached by a stopped import. */
 function stillSaved(ids: MarkIds): MarkIds {
   return tabulate(keysOf(ids), (kind) => {
     const wanted = new Set(ids[kind]);

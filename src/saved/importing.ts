@@ -21,9 +21,9 @@ export interface PickedFile {
 }
 
 /** Lets the screen draw between stretches of work. */
-const breathe = () => new Promise<void>((resolve) => setTimeout(resolve));
+const yieldToScreen = () => new Promise<void>((resolve) => setTimeout(resolve));
 
-/** Null if the user chose none. */
+/** Opens the system's file picker and reads the file. Null if the user chose none. */
 export async function pickFile(): Promise<PickedFile | null> {
   // Any type, since neither phone has one for GPX that its file providers agree on. Android would
   // copy a file of any size before we could refuse it.
@@ -42,13 +42,13 @@ export async function readFile(uri: string, name: string, size: number): Promise
         "This file could not be opened. Save it to this phone, and choose it here.",
       );
     });
-  await breathe();
+  await yieldToScreen();
   return { name, marks: readMarks(name, bytes, homePort()) };
 }
 
 export async function planFor(marks: Marks, choices: ImportChoices): Promise<ImportPlan> {
   await loadRecords();
-  await breathe();
+  await yieldToScreen();
   const saved = {
     waypoints: readRecords("waypoints"),
     zones: readRecords("zones"),
@@ -58,12 +58,12 @@ export async function planFor(marks: Marks, choices: ImportChoices): Promise<Imp
   return planImport(marks, saved, choices, currentTime());
 }
 
-/** `onProgress` returns whether to go on. */
+/** Saves a plan's marks. `onProgress` returns whether to go on. */
 export function savePlan(plan: ImportPlan, color: string, onProgress: (share: number) => boolean) {
   const uid = currentUid();
   const store = { create: createRecords, addTrackChunk, deleteMany: deleteRecords };
   return saveImport(plan, color, store, async (share) => {
-    await breathe();
+    await yieldToScreen();
     if (currentUid() !== uid || !onProgress(share)) throw new MarksError("The import was stopped.");
   });
 }

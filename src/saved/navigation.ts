@@ -8,7 +8,7 @@ export function openMark(kind: SavedKind, id: string): void {
   router.navigate(`/${KINDS[kind].noun}/${id}`);
 }
 
-/** With no point, the form asks for a position. */
+/** Opens the form for a new waypoint. With no point, the form asks for a position. */
 export function addWaypoint(point?: LatLon): void {
   withAccount("Sign in to save a waypoint.", () =>
     router.navigate({ pathname: "/waypoint/new", params: point }),

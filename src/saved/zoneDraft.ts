@@ -22,10 +22,10 @@ export const OUTLINE_PROBLEMS = {
 };
 
 export interface ZoneDraft {
-  /** Null for a new one. */
+  /** The zone being reshaped, or null for a new one. */
   zone: Zone | null;
   corners: LatLon[];
-  /** What Undo goes back to, the latest last. */
+  /** Earlier outlines for Undo, the latest last. */
   history: LatLon[][];
   isSaving?: boolean;
   /** Why the last save failed. */
@@ -48,7 +48,7 @@ export async function drawZone(zone: Zone | null): Promise<void> {
   showTab("/");
 }
 
-/** A new outline follows the taps in their order. A saved one takes the corner into its nearest side. */
+/** Adds a corner: at the end of a new outline, or into the nearest side of a saved one. */
 export function addCorner({ lat, lon }: LatLon): void {
   reshape(({ zone, corners }) =>
     zone ? withCornerInserted(corners, { lat, lon }) : [...corners, { lat, lon }],
@@ -59,7 +59,7 @@ export function moveCorner(moved: number, to: LatLon): void {
   reshape(({ corners }) => corners.map((corner, index) => (index === moved ? to : corner)));
 }
 
-/** The first corner of a new outline closes the shape, which saves it. Any other corner is removed. */
+/** Removes the tapped corner, except that the first of a new outline closes and saves the zone. */
 export async function tapCorner(tapped: number): Promise<void> {
   if (tapped === 0 && !draftState.draft?.zone) return saveDraft();
   reshape(({ corners }) => corners.filter((_, index) => index !== tapped));
@@ -69,7 +69,7 @@ export function untangleDraft(): void {
   reshape(({ corners }) => untangled(corners));
 }
 
-/** Why an outline cannot be saved as it is. */
+/** Why an outline cannot be saved, or null if it can. */
 export function outlineProblem(corners: readonly LatLon[]): keyof typeof OUTLINE_PROBLEMS | null {
   if (corners.length < 3) return "open";
   return crossesItself(corners) ? "crossed" : null;
@@ -96,7 +96,7 @@ export async function saveDraft(): Promise<void> {
   }
 }
 
-/** A new zone is saved first and named afterward, so that no drawing hangs on a form. */
+/** Saves the outline. A new zone is named afterward, so that leaving its form cannot lose it. */
 async function storeOutline({ zone, corners: polygon }: ZoneDraft): Promise<void> {
   if (zone && readRecord("zones", zone.id)) {
     await updateRecord("zones", zone.id, { polygon });

@@ -1,6 +1,7 @@
 import type { Endpoint } from "@core/api/endpoint";
 import { ApiError, isServerFault } from "@core/api/errors";
 import { ping } from "@core/api/ping";
+import { shareInFlight } from "@core/util/inFlight";
 import type { z } from "zod";
 import { isFailing, recordAnswer, recordFailure, withBackoff } from "./backoff";
 import { connectionState, OfflineError } from "./connection";
@@ -10,15 +11,14 @@ import { sendHttpRequest, UnreadableReplyError } from "./transport";
 
 const log = createLog("services/api");
 
-/** A call that has taken this long sends a ping after it, to learn whether anything gets through. */
+/** How long a call may take before a ping checks whether the phone is offline. */
 const SLOW_CALL_MS = 3000;
 
 let replyCount = 0;
-let probing: Promise<void> | undefined;
 
 /**
- * Calls the server as the signed-in account. Throws its `ApiError`, or `OfflineError` if it does not
- * answer. An endpoint that keeps failing is given a rest, in which its last error is thrown at once.
+ * Calls the server as the signed-in account. Throws its `ApiError`, or `OfflineError` if it does
+ * not answer. While an endpoint is backing off, its last error is thrown with no request.
  */
 export function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
   endpoint: Endpoint<Request, Reply>,
@@ -45,7 +45,7 @@ export function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
   });
 }
 
-/** Finds out whether a call with no reply of ours means that the phone is offline, and gives its error. */
+/** The error for a call that our server did not answer. It also updates the online status. */
 async function diagnose(endpoint: Endpoint, cause: unknown): Promise<Error> {
   if (cause instanceof OfflineError) {
     connectionState.isOnline = false;
@@ -60,14 +60,14 @@ async function diagnose(endpoint: Endpoint, cause: unknown): Promise<Error> {
     : new OfflineError(cause);
 }
 
-/** Words for the user. Only our own errors have such words; the rest go to the log. */
+/** An error's message for the user. One that is not ours is logged, and gets a general message. */
 export function explainError(error: unknown): string {
   if (error instanceof ApiError || error instanceof OfflineError) return error.message;
   log.error(error);
   return "Something went wrong. Try again.";
 }
 
-/** For background work, where no signal is normal and anything else belongs in the log. */
+/** Logs an error of background work, where being offline is normal and not worth a line. */
 export function logUnlessOffline(error: unknown): void {
   if (!(error instanceof OfflineError)) log.warn(error);
 }
@@ -77,18 +77,17 @@ function noteReply(): void {
   Object.assign(connectionState, { isOnline: true, hasAnswered: true });
 }
 
-// A ping alone does not count as online: Firebase Auth may be the part that hangs.
-function probe(): Promise<void> {
+/**
+ * Pings the server, and marks the phone offline if nothing answers. An answered ping does not mark
+ * it online, because Firebase Auth may be the part that hangs.
+ */
+const probe = shareInFlight(async (): Promise<void> => {
   const countBefore = replyCount;
-  probing ??= sendHttpRequest(ping, {}, null)
-    .then(
-      () => {},
-      (error) => {
-        if (error instanceof ApiError || replyCount > countBefore) return;
-        connectionState.isOnline = false;
-        throw new OfflineError(error);
-      },
-    )
-    .finally(() => (probing = undefined));
-  return probing;
-}
+  try {
+    await sendHttpRequest(ping, {}, null);
+  } catch (error) {
+    if (error instanceof ApiError || replyCount > countBefore) return;
+    connectionState.isOnline = false;
+    throw new OfflineError(error);
+  }
+});

@@ -15,11 +15,11 @@ interface Outage {
   waits: number;
   /** Set while a wait runs. */
   timer?: ReturnType<typeof setTimeout>;
-  /** Whether a call is out to see if the endpoint is back. */
+  /** Whether a call is in flight to see if the endpoint is back. */
   isTrying: boolean;
 }
 
-/** By endpoint path. */
+/** The present outages, by endpoint path. */
 const outages = proxy<Record<string, Outage | undefined>>({});
 const retryListeners = new Set<(path: string) => void>();
 
@@ -35,7 +35,10 @@ export async function withBackoff<Reply>(
   return call().finally(() => (outage.isTrying = false));
 }
 
-/** Starts the next wait. Each is twice the last, less up to half, so that phones do not return together. */
+/**
+ * Counts a failure and starts the next wait. Each wait is twice the last, less a random part of up
+ * to half, so that phones do not all retry together.
+ */
 export function recordFailure({ path }: Endpoint, error: Error): void {
   const outage = (outages[path] ??= ref<Outage>({ error, failures: 0, waits: 0, isTrying: false }));
   outage.error = error;
@@ -61,7 +64,7 @@ export function recordAnswer({ path }: Endpoint): void {
     retryListeners.forEach((listener) => listener(path));
 }
 
-/** Lets the next call through at once, because the user asked for it. With no endpoint, to each. */
+/** Lets the next call through at once, when the user asks. It applies to all endpoints by default. */
 export function skipBackoff(endpoint?: Endpoint): void {
   for (const outage of endpoint ? [outages[endpoint.path]] : Object.values(outages)) {
     if (outage) outage.failures = Math.min(outage.failures, FREE_FAILURES - 1);
@@ -79,6 +82,6 @@ export function isFailing({ path }: Endpoint): boolean {
   return outages[path] !== undefined;
 }
 
-export function useIsFailing(endpoint: Endpoint): boolean {
-  return useStore(outages, () => isFailing(endpoint));
+export function useIsFailing({ path }: Endpoint): boolean {
+  return useStore(outages, (byPath) => byPath[path] !== undefined);
 }

@@ -5,14 +5,14 @@ import { subscribeKey } from "valtio/utils";
 import { watchRetries } from "./backoff";
 import { useStore } from "./useStore";
 
-/** Online means that our own server answered last time; a phone can show bars and reach nothing. */
+/** Whether our own server answered the last call. A phone can show bars and reach nothing. */
 export const connectionState = proxy({
   isOnline: true,
-  /** False from launch until the first reply, while being online is only a hope. */
+  /** False from launch until the first reply. Until then `isOnline` is only assumed. */
   hasAnswered: false,
 });
 
-/** Lets a launch answer from the cache at once, rather than wait to learn that the connection hangs. */
+/** Whether the server is known to answer. False at launch, so that callers use the cache at once. */
 export function isReachable({ isOnline, hasAnswered }: typeof connectionState): boolean {
   return isOnline && hasAnswered;
 }

@@ -1,11 +1,11 @@
-/** The system may empty this folder whenever the app is not running. */
+/** The folder for temporary files. The system may empty it whenever the app is not running. */
 export const SCRATCH_FOLDER = "scratch";
 
-/** Paths are relative, such as "tiles/a", because iOS moves the app's folder on every update. */
+/** The app's files. Paths are relative, such as "tiles/a", as iOS moves the app's folder on updates. */
 export interface FileService {
-  /** Null when there is no such file; a read that fails throws. */
+  /** A file's bytes, or null if there is no such file. Throws if the read fails. */
   read(path: string): Promise<Uint8Array | null>;
-  /** Never leaves a file half written. Creates its folders. */
+  /** Writes a file whole or not at all, and creates its folders. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   append(path: string, bytes: Uint8Array): Promise<void>;
   remove(path: string): Promise<void>;
@@ -16,6 +16,6 @@ export interface FileService {
   uriOf(path: string): Promise<string>;
   /** Reads what a picker or the camera returned. */
   readUri(uri: string): Promise<Uint8Array>;
-  /** The bytes in a file that another app handed over, without reading it. 0 if that is not known. */
+  /** The size in bytes of a file that another app handed over, or 0 if it is not known. */
   sizeOfUri(uri: string): Promise<number>;
 }

@@ -10,7 +10,7 @@ import type { SharingService } from "./sharing";
 import type { StoreBilling } from "./storeBilling";
 import type { WebPageProps } from "./webPage";
 
-/** The app's outermost edge. An entry point fills it; everything above it is the same everywhere. */
+/** Everything that the app needs from the device. Each entry point provides its own set. */
 export interface Services {
   apiUrl: string;
   auth: Auth;
@@ -25,7 +25,7 @@ export interface Services {
   storeBilling: StoreBilling;
   tilesUrl: string;
   WebPage: ComponentType<WebPageProps>;
-  /** Drawn over every screen. */
+  /** A component that is drawn over every screen. */
   Accessory?: ComponentType;
 }
 

@@ -11,18 +11,21 @@ export type Permission = "granted" | "denied" | "undetermined";
 export interface LocationService {
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  /** Resolves to the function that stops the updates. iOS ends them when location is switched off. */
+  /** Starts updates, and resolves to their stop function. iOS ends them if location is turned off. */
   watch(onFix: (fix: Fix) => void, onEnd: () => void): Promise<() => void>;
 }
 
 /** Location that goes on with the screen off. Only a track uses it. */
 export interface BackgroundLocationService {
-  /** "Always". Without it, updates that were started on screen go on until the app is closed. */
+  /** The "Always" permission. Without it, updates go on only until the app is closed. */
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  /** Call at launch: the system may wake the app only for this, and keeps it awake until the promise settles. */
+  /**
+   * Sets the receiver of fixes. Call it at launch: the system may wake the app only to deliver
+   * them, and keeps it awake until the promise settles.
+   */
   onFixes(receive: (fixes: Fix[]) => Promise<void>): void;
-  /** Updates outlast the app until they are stopped. Either call can be repeated. */
+  /** Starts updates, which outlast the app until `stop`. Both are safe to repeat. */
   start(): Promise<void>;
   stop(): Promise<void>;
 }

@@ -11,15 +11,15 @@ export interface SurfaceProps {
   initialBounds: Bounds;
   colors: { sea: string; land: string };
   onMoveStart(): void;
-  /** West is always less than east: a view across the antimeridian starts west of −180°. */
+  /** Called when the map comes to rest. A view across the antimeridian starts west of −180°. */
   onSettle(viewport: Viewport): void;
-  /** Any tap that does not land on a marker with its own `onPress`. */
+  /** Called for any tap that does not land on a marker with its own `onPress`. */
   onPress(point: LatLon): void;
   onLongPress(point: LatLon): void;
   children: ReactNode;
 }
 
-/** Lies under every other shape. Its rows are evenly spaced in Mercator, north first. */
+/** An image under every other shape. Its rows are evenly spaced in Mercator, north first. */
 export interface MapImageProps {
   uri: string;
   bounds: Bounds;
@@ -43,7 +43,7 @@ export interface MapPolygonProps {
 
 export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-/** Lies over every line and polygon, whatever their z-indexes. */
+/** A view pinned to a point, over every line and polygon whatever their z-indexes. */
 export interface MapMarkerProps {
   point: LatLon;
   /** For screen readers. */

@@ -1,20 +1,23 @@
+/** The tabs that a notification can open. */
+export const PUSH_PATHS = ["/", "/conditions", "/account"] as const;
+
 export interface PushMessage {
   id: string;
   title: string;
   body: string;
   /** The tab that a tap on it opens. */
-  path: string;
+  path: (typeof PUSH_PATHS)[number];
 }
 
 export interface Reminder extends PushMessage {
   time: number;
-  /** Shows through an iPhone's Focus, which a boat's speed can switch to Driving. */
+  /** Whether it shows through an iPhone's Focus, which a boat's speed can switch to Driving. */
   isUrgent?: boolean;
-  /** For one that must not be late: where the phone may delay it, a copy with this title comes earlier. */
+  /** The title of an earlier copy, which is added on phones that may deliver the reminder late. */
   earlyTitle?: string;
 }
 
-/** Notifications with no vendor: the phone schedules and shows them itself, so they arrive at sea too. */
+/** Local notifications. The phone schedules and shows them itself, so they arrive at sea too. */
 export interface PushService {
   /** Asks for permission if need be, and resolves to whether messages will show. */
   register(): Promise<boolean>;
@@ -22,7 +25,7 @@ export interface PushService {
   isAllowed(): Promise<boolean>;
   /** Calls back when a message arrives while the app is open, and when the user taps one. */
   onMessage(listener: (message: PushMessage, wasTapped: boolean) => void): () => void;
-  /** Replaces any reminder with the same id. */
+  /** Schedules a reminder, in place of any with the same id. */
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
   scheduledIds(): Promise<string[]>;

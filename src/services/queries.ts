@@ -3,9 +3,12 @@ import { subscribeKey } from "valtio/utils";
 import { skipBackoff } from "./backoff";
 import { connectionState } from "./connection";
 
-// Queries always run: many read only the phone, and `callApi` is the judge of being offline.
+/**
+ * The app's query client. Queries run offline too: many read only the phone, and `callApi` finds
+ * out for itself whether there is a connection.
+ */
 export const queryClient = new QueryClient({
-  // A mutation is something that the user just asked for.
+  // A mutation is something that the user just asked for, so no backoff holds it back.
   mutationCache: new MutationCache({ onMutate: () => skipBackoff() }),
   defaultOptions: {
     queries: { networkMode: "always", retry: false },

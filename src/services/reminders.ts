@@ -24,12 +24,12 @@ const ANDROID_14 = 34;
 const isAndroidFrom = (apiLevel: number) =>
   Platform.OS === "android" && Platform.Version >= apiLevel;
 
-/** Whether exact alarms need a permission, which the user may have refused or taken back. */
+/** Whether reminders may be late, because exact alarms need a permission on this phone. */
 export function mayRemindLate(): boolean {
   return isAndroidFrom(ANDROID_12);
 }
 
-/** From Android 14 on the permission starts out refused, until the user grants it in Settings. */
+/** Whether to ask for exact alarms. From Android 14 on, they are refused until allowed in Settings. */
 export function shouldAskForExactAlarms(): boolean {
   return isAndroidFrom(ANDROID_14) && !exactAlarmsState.hasOpenedSettings;
 }
@@ -48,7 +48,10 @@ export function setReminders(group: string, reminders: readonly Reminder[]): Pro
   return queueGroup(group, "register");
 }
 
-/** A permission given in Settings applies only to reminders that are scheduled after it. */
+/**
+ * Schedules the reminders again whenever the user returns to the app, because a permission given in
+ * Settings applies only to those scheduled after it.
+ */
 export function renewRemindersOnReturn(): () => void {
   return watchReturns(() => groups.forEach((_, group) => queueGroup(group, "isAllowed")));
 }

@@ -7,7 +7,7 @@ import { useStore } from "./useStore";
 
 const log = createLog("services/session");
 
-/** Null for a guest. */
+/** The signed-in account, or null for a guest. */
 export function useAccount(): Account | null {
   return useStore(sessionState, ({ account }) => account);
 }
@@ -39,7 +39,7 @@ export function watchSignOuts(listener: (uid: string) => void): () => void {
   });
 }
 
-/** Takes effect at once and needs no signal. The account's records stay on the phone. */
+/** Signs out at once, with or without a signal. The account's records stay on the phone. */
 export function signOut(): void {
   Object.assign(sessionState, { isSigningOut: true, account: null });
   void getServices()

@@ -4,7 +4,7 @@ export const FILE_TYPES = {
 };
 
 export interface SharedFile {
-  /** Any words; `fileNameOf` makes a file's name of them. */
+  /** Any text. `fileNameOf` turns it into the file's name. */
   title: string;
   type: keyof typeof FILE_TYPES;
   text: string;
@@ -16,7 +16,7 @@ export interface SharingService {
   shareText(text: string): Promise<void>;
 }
 
-/** Plain enough for a plotter's memory card. */
+/** A file name of ASCII letters, digits and hyphens, which a plotter's memory card can hold. */
 export function fileNameOf({ title, type }: SharedFile): string {
   const words = title
     .normalize("NFD")

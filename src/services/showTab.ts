@@ -1,7 +1,7 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 
-/** Closes any sheets on the way. Navigating from one would open a second set of tabs on top of it. */
-export function showTab(path: string): void {
+/** Opens a tab, and closes any sheets. Navigating from one would stack a second set of tabs on it. */
+export function showTab(path: Href): void {
   if (router.canDismiss()) router.dismissTo(path);
   else router.navigate(path);
 }

@@ -2,7 +2,7 @@ import type { BillingPeriod, Store } from "@core/account/plans";
 
 export interface StoreOffer {
   plan: BillingPeriod;
-  /** As the store writes it, in the buyer's currency. */
+  /** The price as the store formats it, in the buyer's currency. */
   price: string;
   amount: number;
   /** Whether the store would start this buyer on a free trial. */
@@ -13,27 +13,27 @@ export interface StoreOrder {
   plan: BillingPeriod;
   buyerId: string;
   withTrial: boolean;
-  /** Apple leaves a trial out only when our server has signed for that. */
+  /** Our server's signed request to skip the trial. Without one, Apple always gives its trial. */
   trialWaiver: string | null;
 }
 
 export interface StorePurchase {
   receipt: string;
-  /** Until this is called, the store keeps listing the purchase as unfinished. */
+  /** Tells the store that the purchase was delivered. Until then it is listed as unfinished. */
   finish(): Promise<void>;
 }
 
-/** "pending" waits for a parent's consent or a cash payment; "owned" was bought before. */
+/** The result of an order. "pending" awaits a parent or a cash payment; "owned" was bought before. */
 export type StoreAnswer = StorePurchase | "canceled" | "pending" | "owned";
 
 /** The phone's app store. It takes the payment and decides nothing about access. */
 export interface StoreBilling {
   store: Store;
   offers(): Promise<StoreOffer[]>;
-  /** What Apple knows this customer by. Null elsewhere. */
+  /** Apple's id for this customer. Null in other stores. */
   appTransactionId(): Promise<string | null>;
   buy(order: StoreOrder): Promise<StoreAnswer>;
-  /** Also for renewals, and for purchases that complete outside the app. */
+  /** Calls back for each paid purchase, including renewals and those completed outside the app. */
   onPurchase(listener: (purchase: StorePurchase) => void): () => void;
   unfinished(): Promise<StorePurchase[]>;
   /** The store account's live subscriptions. The store may first ask the user to sign in. */

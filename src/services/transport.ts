@@ -16,8 +16,8 @@ const TOKEN_TIMEOUT_MS = 8000;
 export class UnreadableReplyError extends Error {}
 
 /**
- * One request, as an account or as a guest. A refusal is an `ApiError`, and an ID token that cannot
- * be had is an `OfflineError`, since no call works without it.
+ * Sends one request, as an account or as a guest. Throws an `ApiError` if the server refuses, and
+ * an `OfflineError` if no ID token can be had, since no call works without one.
  */
 export async function sendHttpRequest<Reply extends z.ZodType>(
   endpoint: Endpoint<z.ZodType, Reply>,

@@ -7,7 +7,7 @@ const TICK_MS = 30_000;
 
 export const nowState = proxy({ now: 0 });
 
-/** The time, for anything on screen that ages. */
+/** The current time, updated every `TICK_MS`. Components use it in place of reading the clock. */
 export function useNow(): number {
   return useStore(nowState, ({ now }) => now);
 }

@@ -15,7 +15,7 @@ const log = createLog("tracks/controls");
 
 const SETTINGS = { label: "Settings", onPress: () => void openSettings().catch(log.warn) };
 
-/** Google Play requires words like these, in the app, before the system's own question. */
+/** The disclosure that Google Play requires before the system asks for background location. */
 const DISCLOSURE = {
   title: "Record with the screen off",
   message:
@@ -42,7 +42,7 @@ async function askAndStart(): Promise<void> {
   showToast("Recording, but not if the app is closed. For that, always allow location.", SETTINGS);
 }
 
-/** Asks first, since a wet thumb finds the button by accident. */
+/** Stops and saves the track. It asks first, since the button is easily pressed by accident. */
 export async function stopTrack(): Promise<void> {
   const isSure = await confirm({
     title: "Stop recording?",

@@ -32,7 +32,7 @@ export function useRecordingId(): string | undefined {
 
 const queue = pLimit(1);
 
-/** Taps, fixes and sign-outs arrive in any order, and the recorder takes one at a time. */
+/** Runs work on the recorder one piece at a time, as taps, fixes and sign-outs come in any order. */
 function inTurn<Result>(work: (recorder: Recorder | null) => Promise<Result>): Promise<Result> {
   return queue(() => work(currentRecorder()));
 }
@@ -56,7 +56,7 @@ export function startRecording(): Promise<void> {
   });
 }
 
-/** Resolves to what was recorded. If it fails, `resumeRecording` finishes the job later. */
+/** Stops recording, and resolves to the journal. If it fails, `resumeRecording` finishes it later. */
 export function stopRecording(): Promise<Journal | null> {
   return inTurn(end);
 }
@@ -80,7 +80,7 @@ export function recordFixes(fixes: Fix[]): Promise<void> {
   });
 }
 
-/** Takes effect at once. The journal stays, and becomes a finished track when its account is back. */
+/** Turns recording off at once. The journal stays, and is finished when its account is back. */
 export function switchRecordingOff(): void {
   recordingSwitchState.trackId = null;
   Object.assign(recordingState, { journal: null, trouble: null });

@@ -6,7 +6,7 @@ import type { Track } from "@core/records";
 import { useMemo } from "react";
 import { useRecordingId } from "./recording";
 
-/** A season of tracks would hide the water. */
+/** How many tracks the map shows. A whole season's would hide the water. */
 const MOST_SHOWN = 5;
 
 /** The track being recorded, then those most recently made, imported or asked for. */

@@ -33,7 +33,7 @@ export function boatText(boat: Boat | null, units: Units) {
   };
 }
 
-/** Reads that text back into a boat. */
+/** The schema that parses the form's text into a boat. */
 export function boatTextSchema(units: Units) {
   return z.object({
     name: boatSchema.shape.name,

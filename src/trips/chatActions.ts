@@ -28,7 +28,7 @@ import { acceptProposal, declineProposal } from "./proposalAnswers";
 
 export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
 
-/** A plain yes or no answers the open proposal, with no signal too. Anything else goes to the model. */
+/** Sends a typed message to the model. A plain yes or no answers the open proposal, offline too. */
 export function sendMessage(message: string, request: TripRequest, surface: SurfaceField): void {
   const { turns, lastDestination, proposal } = readStore(conversation);
   const answer = parseYesOrNo(message);
@@ -48,7 +48,7 @@ export function sendMessage(message: string, request: TripRequest, surface: Surf
   });
 }
 
-/** Needs no model. */
+/** Asks for a plan from the pickers' choices, which needs no model. */
 export function sendRequest(request: TripRequest, surface: SurfaceField): void {
   askPlanner({ said: describeRequest(request), isTyped: false, request, surface }, (planning) =>
     callApi(proposeTrip, planning),

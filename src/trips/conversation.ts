@@ -8,10 +8,12 @@ import type { LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
 import { HOUR_MS } from "@core/time";
 import type { TripRequest } from "@core/trips/planner";
+import { useSyncExternalStore } from "react";
+import { subscribeKey } from "valtio/utils";
 
 const log = createLog("trips/conversation");
 
-/** After this long the cautions may have changed, so the planner starts afresh. */
+/** How long a conversation is kept after its last answer. By then its cautions may have changed. */
 const LIFETIME_MS = HOUR_MS;
 
 /** A trip that waits for Yes or No, with the request that gave it. */
@@ -22,18 +24,18 @@ export interface OpenProposal {
 
 interface Conversation {
   turns: Turn[];
-  /** Typed and not yet sent. It outlasts the sheet. */
+  /** The message that is typed and not yet sent. It is kept when the sheet closes. */
   draft: string;
-  /** Null until something is chosen, while the home port and the map's species apply. */
+  /** The pickers' choices. While it is null, the home port and the target species apply. */
   request: TripRequest | null;
-  /** Stays until it is answered or another trip is proposed. */
+  /** The proposal on screen, until it is answered or another trip is proposed. */
   proposal: OpenProposal | null;
   isCharting: boolean;
   lastDestination: LatLon | null;
   suggestions: Suggestion[];
   failure: string | null;
   isPicking: boolean;
-  /** Names the question that is out, so that an answer to any other is dropped. */
+  /** Identifies the request in flight, so that a late answer to an earlier one is dropped. */
   awaiting: symbol | null;
   answeredAt: number;
 }
@@ -67,6 +69,13 @@ export function forgetIfStale(): void {
   const { draft, proposal } = readStore(conversation);
   discardProposal(proposal?.trip);
   updateConversation({ ...blank(), draft });
+}
+
+const watchDraft = (onChange: () => void) => subscribeKey(conversation, "draft", onChange, true);
+
+/** The unsent message. `useStore` reports changes a tick late, which would move the field's caret. */
+export function useDraft(): string {
+  return useSyncExternalStore(watchDraft, () => conversation.draft);
 }
 
 export const editDraft = (draft: string) => updateConversation({ draft });

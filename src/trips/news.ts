@@ -16,17 +16,20 @@ import { router } from "expo-router";
 import { subscribe } from "valtio";
 import { toTimedTrip } from "./timedTrips";
 
-/** A notification can only be scheduled ahead. */
+/** The delay of a notification of news, since one can only be scheduled for the future. */
 const NOTIFY_AFTER_MS = 5000;
 
-/** Says so when a change of boat has moved the current trip's turn for home. */
+/** Tells the user if a change of boat has moved the current trip's turn for home. */
 export function announceRetiming(before: Boat | null, after: Boat): void {
   const trip = currentTripAt(readRecords("trips"), currentTime());
   const news = trip && describeNews(toTimedTrip(trip, before), toTimedTrip(trip, after));
   if (news) announce(trip, news);
 }
 
-/** Says what each check changes. It watches the records, since another phone may have asked for it. */
+/**
+ * Tells the user when a recheck changes a trip. It watches the records, since another phone may
+ * have asked for the recheck.
+ */
 export function watchForNews(): () => void {
   let known = readRecords("trips");
   return subscribe(storeState, () => {
@@ -46,6 +49,6 @@ function announce(trip: Trip, news: string): void {
   showToast(`${title}: ${news}`, { label: "View", onPress: () => router.push(`/trip/${trip.id}`) });
   if (!tripUnderWayAt([trip], now)) return;
   // At the helm a toast is easily missed, and the new time may be too near for its own reminders.
-  const message = { id: trip.id, title, body: news, path: "/", isUrgent: true };
+  const message = { id: trip.id, title, body: news, path: "/", isUrgent: true } as const;
   void setReminders("trip-news", [{ ...message, time: now + NOTIFY_AFTER_MS }]);
 }

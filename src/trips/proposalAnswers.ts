@@ -29,7 +29,7 @@ import { showTrip } from "./shownTrip";
 import { deleteTrip } from "./tripActions";
 import { completeTrip } from "./underWay";
 
-/** No, tapped or typed. The range and the border were asked for with this trip, so they go with it. */
+/** Discards the proposed trip, with any range or border crossing that was asked for it. */
 export function declineProposal({ trip, request }: OpenProposal): void {
   dropProposal(trip, "No", {
     text: "Trip discarded. What would you change?",
@@ -38,7 +38,7 @@ export function declineProposal({ trip, request }: OpenProposal): void {
   });
 }
 
-/** Yes, tapped or typed: charts the trip and opens its report, unless its departure has passed. */
+/** Charts the proposed trip and opens its report, unless its departure has passed. */
 export async function acceptProposal({ trip, request }: OpenProposal): Promise<void> {
   const now = currentTime();
   if (hasDeparturePassed(trip.departure, now)) {
@@ -77,7 +77,7 @@ function dropProposal(
   updateConversation({ request, suggestions, proposal: null, failure: null, isPicking: true });
 }
 
-/** The same day's trips, if the user wants the new one in their place. */
+/** Asks whether the new trip replaces that day's others, and resolves to those that it does. */
 async function askWhichToReplace(trip: Trip, now: number): Promise<Trip[]> {
   const others = findSameDayTrips(trip, readRecords("trips"), now);
   if (others.length === 0) return [];

@@ -15,7 +15,7 @@ const FRAME_MARGIN = 0.12;
 /** How long a chosen trip keeps the current one off the chart. */
 const CHOICE_LASTS_MS = 15 * MINUTE_MS;
 
-/** With its status when it was chosen, so that completing a trip takes it off the chart. */
+/** A trip chosen for the map. It holds the status then, so that completing the trip hides it. */
 interface Choice extends Pick<Trip, "id" | "status"> {
   chosenAt: number;
 }

@@ -3,6 +3,7 @@ import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
 import { loadRecords, readRecords } from "@/sync";
+import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
 import { subscribe } from "valtio";
@@ -11,14 +12,14 @@ import { isCheckDue, requestRecheck } from "./recheck";
 
 const inTurn = pLimit(1);
 
-/** Keeps charted trips in step with the forecast, and says when that changes one. */
+/** Rechecks charted trips against the forecast, and tells the user when one changes. */
 export function startTrips(): () => void {
   const check = () => void inTurn(recheckOpenTrips).catch(logUnlessOffline);
   const stops = [
     watchForNews(),
     watchUid(check),
     subscribe(boatEdits, check),
-    keepFresh(check, HOUR_MS),
+    keepFresh(check, HOUR_MS, [recheckTrip]),
   ];
   return () => stops.forEach((stop) => stop());
 }

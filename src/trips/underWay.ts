@@ -14,7 +14,7 @@ export function useTripUnderWay(): Trip | null {
   return tripUnderWayAt(useTimedTrips(), useNow());
 }
 
-/** Works with no signal: the change waits in the sync queue. */
+/** Marks a trip completed. With no signal, the change waits in the sync queue. */
 export async function completeTrip(id: string): Promise<void> {
   await updateRecord("trips", id, { status: "completed" });
 }

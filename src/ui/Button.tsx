@@ -17,7 +17,7 @@ const INK = {
 interface Props extends Omit<TouchableProps, "children"> {
   label: string;
   kind?: keyof typeof INK;
-  /** In place of the kind's own color for text and icons. */
+  /** The color of the text and icons, in place of the kind's own. */
   color?: ColorRole;
   icon?: IconName;
   trailingIcon?: IconName;

@@ -9,7 +9,7 @@ interface Props extends ViewProps {
   icon?: IconName;
   /** Small print opposite the title, such as a source. */
   aside?: string;
-  /** For a card over the chart. */
+  /** Adds a shadow, for a card over the map. */
   floating?: boolean;
 }
 

@@ -14,7 +14,7 @@ interface Props {
   /** What to do next. */
   message?: string;
   action?: Action;
-  /** A lesser action. */
+  /** Shown under the action, such as a secondary button. */
   children?: ReactNode;
 }
 

@@ -8,11 +8,11 @@ const INSETS = 60;
 
 interface Props {
   figures: readonly ComponentProps<typeof Figure>[];
-  /** A narrow screen or large text gets two columns, or one. */
+  /** The most columns. A narrow screen or large text gets two, or one. */
   columns?: 2 | 3 | 4;
 }
 
-/** What the widest figure needs in a grid of so many columns. */
+/** The width that the widest figure needs, by the number of columns. */
 const CELL_WIDTHS = { 2: 130, 3: 104, 4: 88 };
 
 export function FigureGrid({ figures, columns = 2 }: Props) {

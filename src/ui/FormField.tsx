@@ -30,7 +30,7 @@ export function FormField({ field, ...props }: Props) {
 /** Units that people write with fractions or a smaller unit, for which a decimal pad has no keys. */
 const WRITTEN_IN_PARTS = ["in", "ft", "lb"];
 
-/** For a typed number or measure. The unit follows the label, as in "Weight (lb)". */
+/** A text field for a number or a measure. The unit follows the label, as in "Weight (lb)". */
 export function NumberField({ label, unit = "", ...props }: Props & { unit?: string }) {
   return (
     <FormField
@@ -43,7 +43,7 @@ export function NumberField({ label, unit = "", ...props }: Props & { unit?: str
   );
 }
 
-/** For a field that is not typed into. */
+/** The first error of a field that has no text input to show it, such as a row of chips. */
 export function FieldError({ field }: { field: { state: Pick<TextBinding["state"], "meta"> } }) {
   const [error] = field.state.meta.errors;
   if (!error) return null;

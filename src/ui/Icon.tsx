@@ -10,7 +10,7 @@ interface Props {
   size?: number;
 }
 
-/** Decoration: whatever holds it carries the accessible name. */
+/** An icon that screen readers skip. Its parent must carry the accessible name. */
 export function Icon({ name, color = "text", size = 24 }: Props) {
   return <MaterialCommunityIcons name={name} size={size} color={usePalette()[color]} aria-hidden />;
 }

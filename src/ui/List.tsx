@@ -5,7 +5,7 @@ import { SPACE } from "./theme";
 
 export const IsInList = createContext(false);
 
-/** Rules a line between its `ListRow`s, however deep they lie. */
+/** A list that draws a line between its `ListRow`s, however deeply they are nested. */
 export function List({ children, ...props }: Omit<ViewProps, "style">) {
   return (
     <View style={styles.frame} {...props}>
@@ -24,13 +24,6 @@ export function ListCard({ children }: Pick<ViewProps, "children">) {
   );
 }
 
-const styles = StyleSheet.create({
-  // Every row draws the line above it, and the frame cuts off the first.
-  frame: { overflow: "hidden" },
-  rows: { marginTop: -1 },
-  card: { paddingVertical: SPACE.xs },
-});
-
 /**
  * FlashList's `CellRendererComponent` for a list that can shrink. The list throws if a row reports
  * its size after its index has gone (Shopify/flash-list#2291), so a late report is held back.
@@ -43,3 +36,10 @@ export function ListCell({ index: _index, onLayout, ...props }: ViewProps & { in
   }, [onLayout]);
   return <View {...props} onLayout={(event) => report.current?.(event)} />;
 }
+
+const styles = StyleSheet.create({
+  // Every row draws the line above it, and the frame cuts off the first.
+  frame: { overflow: "hidden" },
+  rows: { marginTop: -1 },
+  card: { paddingVertical: SPACE.xs },
+});

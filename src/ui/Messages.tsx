@@ -3,7 +3,7 @@ import { type ComponentProps, useEffect } from "react";
 import { ConfirmHost } from "./Confirm";
 import { hideActionToast, ToastHost } from "./Toast";
 
-/** Each screen hosts its own toasts and questions, because a native sheet covers the root view. */
+/** The focused screen's toasts and questions. A native sheet would cover any in the root view. */
 export function Messages({ top }: ComponentProps<typeof ToastHost>) {
   const isFocused = useIsFocused();
   // A sheet that closes unmounts instead, so the toast of what it saved outlives it.

@@ -19,7 +19,7 @@ interface Props {
   actions?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
-  /** False where the content is a list that scrolls itself. */
+  /** Whether the content scrolls. Pass false for a list that scrolls itself. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;

@@ -1,6 +1,6 @@
 import { createLog } from "@/services/log";
 import { type ErrorBoundaryProps, router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -10,6 +10,7 @@ const log = createLog("ui/ScreenFailure");
 
 /** Stands in for a screen that threw, so that the rest of the app keeps working. */
 export function ScreenFailure({ error, retry }: ErrorBoundaryProps) {
+  const [canGoBack] = useState(() => router.canGoBack());
   useEffect(() => void log.error(error), [error]);
   return (
     <View style={{ flex: 1, backgroundColor: usePalette().background }}>
@@ -19,7 +20,7 @@ export function ScreenFailure({ error, retry }: ErrorBoundaryProps) {
         message="Your records are still on this phone."
         action={{ label: "Try again", onPress: retry }}
       >
-        {router.canGoBack() && <Button kind="plain" label="Go back" onPress={router.back} />}
+        {canGoBack && <Button kind="plain" label="Go back" onPress={router.back} />}
       </EmptyState>
     </View>
   );

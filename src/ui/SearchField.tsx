@@ -7,7 +7,7 @@ import { RADIUS, SPACE, themedStyles } from "./theme";
 const MAX_SEARCH_LENGTH = 100;
 
 interface Props {
-  /** Shows until something is typed. */
+  /** The accessible name, which is also the placeholder. */
   label: string;
   value: string;
   onChange(text: string): void;

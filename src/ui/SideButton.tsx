@@ -11,7 +11,7 @@ interface Props {
   onPress(): void;
 }
 
-/** A lesser action beside others, which keeps only its icon on a narrow screen. */
+/** A secondary button, which keeps only its icon on a narrow screen. */
 export function SideButton({ busy, ...props }: Props) {
   return useIsNarrow() ? (
     <IconButton

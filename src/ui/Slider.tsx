@@ -13,7 +13,7 @@ interface Props {
   onDragChange?(isDragging: boolean): void;
 }
 
-/** Fills the free width of its row. */
+/** A slider that fills the free width of its row. */
 export function Slider({ label, valueText, value, min, max, step, onChange, onDragChange }: Props) {
   const palette = usePalette();
   return (

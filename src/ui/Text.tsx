@@ -29,7 +29,7 @@ export const TYPE = StyleSheet.create({
 /** How far the phone's text size may enlarge text: less where it cannot scroll. */
 export const MAX_TEXT_SCALE = { content: 2, button: 1.4, title: 1.3, floating: 1.2 };
 
-/** Lowers the limit for all the text inside it. */
+/** The greatest text scale for everything inside this context. */
 export const TextScaleLimit = createContext(MAX_TEXT_SCALE.content);
 
 interface Props extends TextProps {

@@ -2,7 +2,7 @@ import { keysOf } from "@core/util/collections";
 import type { ThemeName } from "./palettes";
 import { useThemeName } from "./theme";
 
-/** What a user can color a mark. The palette's halo reads on each of them. */
+/** The colors that a user can give a mark. The palette's halo is legible on each. */
 const MARK_COLORS = {
   blue: { day: "#0A60C8", dusk: "#78B6FF", night: "#5F84B8" },
   green: { day: "#0A754C", dusk: "#58D3A0", night: "#6E9A5B" },
@@ -15,7 +15,7 @@ const MARK_COLORS = {
 export const MARK_COLOR_NAMES = keysOf(MARK_COLORS);
 export const DEFAULT_MARK_COLOR: string = "purple";
 
-/** Records hold a color's name. One that this version does not know shows as the first. */
+/** A named color in the present theme. A name that this version does not know shows as the first. */
 export function useMarkColor(name: string): string {
   const known = MARK_COLOR_NAMES.find((one) => one === name) ?? MARK_COLOR_NAMES[0];
   return MARK_COLORS[known][useThemeName()];

@@ -100,7 +100,7 @@ const night: Palette = {
 export const PALETTES = { day, dusk, night };
 export type ThemeName = keyof typeof PALETTES;
 
-/** What the colors of ocean layers are multiplied by. */
+/** The factor by which each theme dims the ocean layers. */
 export const CHART_BRIGHTNESS: Record<ThemeName, number> = { day: 1, dusk: 0.68, night: 0.4 };
 
 /** Scales a color's own opacity, for a shape that has no opacity of its own. */

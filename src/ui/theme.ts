@@ -6,12 +6,23 @@ import { type Palette, PALETTES, type ThemeName } from "./palettes";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { field: 12, card: 18, panel: 24, round: 999 };
-/** The least that a wet thumb can hit, and the size of the main controls. */
+/** Sizes of touch targets: the smallest allowed, and that of the main controls. */
 export const TOUCH = { least: 44, control: 52 };
-/** Keeps a column readable on a tablet. */
+/** The widest that content gets, so that it stays readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;
 
+export const THEMES = [
+  { value: "auto", label: "Auto", detail: "Follows the sun at your boat, or at your home port." },
+  { value: "day", label: "Day", detail: "Bright, for reading in glare." },
+  { value: "dusk", label: "Dusk", detail: "Dark blue, for first and last light." },
+  { value: "night", label: "Night", detail: "Dim and warm, to spare your night vision." },
+] as const;
+
 const THEME_NAMES = keysOf(PALETTES);
+
+export function chooseTheme(choice: typeof themeState.choice): void {
+  themeState.choice = choice;
+}
 
 export function useThemeName(): ThemeName {
   return useStore(themeState, ({ choice, bySun }) => (choice === "auto" ? bySun : choice));
@@ -47,19 +58,8 @@ export function floatingLook(palette: Palette) {
   return { backgroundColor: palette.surface, boxShadow: `0 2px 8px ${palette.shadow}` };
 }
 
-/** The theme's lightest and darkest inks. One cased in the other shows over any water. */
+/** The theme's lightest and darkest colors. One outlined in the other shows over any water. */
 export function useChartInks(): { light: string; dark: string } {
   const { halo, text } = usePalette();
   return useThemeName() === "day" ? { light: halo, dark: text } : { light: text, dark: halo };
-}
-
-export const THEMES = [
-  { value: "auto", label: "Auto", detail: "Follows the sun at your boat, or at your home port." },
-  { value: "day", label: "Day", detail: "Bright, for reading in glare." },
-  { value: "dusk", label: "Dusk", detail: "Dark blue, for first and last light." },
-  { value: "night", label: "Night", detail: "Dim and warm, to spare your night vision." },
-] as const;
-
-export function chooseTheme(choice: typeof themeState.choice): void {
-  themeState.choice = choice;
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
-/** The value as it last was with this screen in front. A screen behind another stays mounted. */
+/** A value that stops updating while its screen is covered, since such a screen stays mounted. */
 export function useWhileFocused<Value>(latest: Value): Value {
   const [shown, setShown] = useState(latest);
   const isFocused = useIsFocused();

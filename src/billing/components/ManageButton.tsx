@@ -14,7 +14,7 @@ interface Props extends Pick<Entitlement, "seller" | "plan"> {
   label: string;
 }
 
-/** A plan is changed or canceled where it was bought. */
+/** Opens the store or the website where a plan was bought, since only there can it be changed. */
 export function ManageButton({ seller, plan, label }: Props) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (managed: BillingPeriod) =>

@@ -22,7 +22,9 @@ import { PlanChoice } from "./PlanChoice";
 import { ProFeatures } from "./ProFeatures";
 import { PurchaseButtons } from "./PurchaseButtons";
 
-const LINKS = { Terms: "/terms", Privacy: "/privacy" };
+const LINKS = { Terms: "/terms", Privacy: "/privacy" } as const;
+
+const OFFERS_TIMEOUT_MS = 12_000;
 
 export function Paywall() {
   const [plan, setPlan] = useState<BillingPeriod>("yearly");
@@ -32,7 +34,7 @@ export function Paywall() {
   const terms = describeTerms(plan, offer?.price, withTrial);
   const isOnline = useIsOnline();
 
-  // Pinned, the buttons would leave a small phone no room to read.
+  // On a short phone the buttons scroll with the text, or they would leave no room to read it.
   const isPinned = !useIsShort();
 
   const deal = (
@@ -81,11 +83,6 @@ export function Paywall() {
   );
 }
 
-const styles = StyleSheet.create({
-  links: { justifyContent: "center", marginVertical: -SPACE.sm },
-  link: { minHeight: TOUCH.least, justifyContent: "center", paddingHorizontal: SPACE.md },
-});
-
 /** Takes the Paywall's place once the account has Pro. */
 export function Subscribed() {
   return (
@@ -96,10 +93,8 @@ export function Subscribed() {
   );
 }
 
-const PATIENCE_MS = 12_000;
-
 async function listOffers(store: StoreBilling) {
-  const offers = await pTimeout(store.offers(), { milliseconds: PATIENCE_MS });
+  const offers = await pTimeout(store.offers(), { milliseconds: OFFERS_TIMEOUT_MS });
   if (offers.length === 0) throw new Error("The store lists none of our products.");
   return offers;
 }
@@ -107,3 +102,8 @@ async function listOffers(store: StoreBilling) {
 function useOffers() {
   return useQuery({ queryKey: ["offers"], queryFn: () => askStore(listOffers), gcTime: 0 });
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: "center", marginVertical: -SPACE.sm },
+  link: { minHeight: TOUCH.least, justifyContent: "center", paddingHorizontal: SPACE.md },
+});

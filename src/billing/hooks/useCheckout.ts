@@ -9,7 +9,7 @@ import { type Errand, openCheckout } from "@core/api/billing";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-/** Between looks for the checkout's webhook, which may arrive after its page says "done". */
+/** Pauses between checks for Pro. The checkout's webhook may arrive after its page says "done". */
 const PAUSES_S = [0, 1, 2, 3, 5, 8, 13];
 
 /** The checkout's address. Null if the account has bought Pro already, and must not pay twice. */

@@ -9,7 +9,7 @@ const UNCONFIRMED = {
   text: "Your purchase went through, but we could not confirm it yet. Blueseam keeps trying, so there is no need to pay again.",
 };
 
-/** Words for a purchase that has been made and has not unlocked Pro yet. Null if there is none. */
+/** The title and text for a purchase that has not unlocked Pro yet. Null if there is none. */
 export function useOpenPurchase(): { title: string; text: string } | null {
   const secondTrial = secondTrialAt(useEntitlement(), useNow());
   if (useHasUnconfirmedPayment()) return UNCONFIRMED;

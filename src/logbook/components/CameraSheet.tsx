@@ -6,7 +6,7 @@ import { useRef, useState } from "react";
 import { FullScreen } from "./FullScreen";
 
 interface Props {
-  /** The shot rejects if the camera fails. */
+  /** Called with the photo being taken, which rejects if the camera fails. */
   onShoot(shot: Promise<{ uri: string }>): void;
   onClose(): void;
 }

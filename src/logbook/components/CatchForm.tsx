@@ -1,10 +1,30 @@
-import { useCatchForm } from "@/logbook/hooks/useCatchForm";
+import { useLogForm } from "@/logbook/hooks/useLogForm";
+import { isSamePlace, waypointIdNear } from "@/logbook/moment";
+import { photosOf, saveWithPhotos } from "@/logbook/photos";
+import { useUnits } from "@/preferences";
+import { updateRecord, useRecords } from "@/sync";
 import { Card } from "@/ui/Card";
-import { FormField } from "@/ui/FormField";
+import { Chips } from "@/ui/Chips";
+import { FieldRow, FormField, NumberField, type TextBinding } from "@/ui/FormField";
+import {
+  catchDetailsSchema,
+  catchTexts,
+  catchUnits,
+  editedFields,
+  luresByUse,
+  OUTCOME_NAMES,
+} from "@core/logbook";
 import type { Catch } from "@core/records";
-import { FishFields } from "./FishFields";
-import { LureField } from "./LureField";
+import { keysOf } from "@core/util/collections";
+import { useMemo, useState } from "react";
 import { LogFormSheet } from "./LogFormSheet";
+import { SpeciesField } from "./SpeciesField";
+
+const OUTCOMES = keysOf(OUTCOME_NAMES).map((value) => ({ value, label: OUTCOME_NAMES[value] }));
+
+const SUGGESTED_LURES = 3;
+
+type CatchFormApi = ReturnType<typeof useCatchForm>["form"];
 
 export function CatchForm({ record }: { record: Catch }) {
   const { form, sheet } = useCatchForm(record);
@@ -24,5 +44,91 @@ export function CatchForm({ record }: { record: Catch }) {
         </form.Field>
       </Card>
     </LogFormSheet>
+  );
+}
+
+function useCatchForm(record: Catch) {
+  // Edits are measured against the record as it was on opening, even if a sync changes it.
+  const [original] = useState(record);
+  const [units] = useState(useUnits());
+  const texts = catchTexts(original, units);
+  const schema = catchDetailsSchema(units);
+
+  return useLogForm({
+    original,
+    stored: record,
+    details: texts,
+    detailsSchema: schema,
+    photos: photosOf(original),
+    async save({ details, photos }, moved) {
+      const patch = {
+        ...editedFields(schema.parse(details), texts, details),
+        ...moved,
+        ...(moved && !isSamePlace(original, moved) && { waypointId: waypointIdNear(moved) }),
+      };
+      await saveWithPhotos("catches", original, photos, (fields) =>
+        updateRecord("catches", original.id, { ...patch, ...fields }, original),
+      );
+    },
+  });
+}
+
+function FishFields({ form }: { form: CatchFormApi }) {
+  const { lengthCm, weightKg, depthM } = catchUnits(useUnits());
+  return (
+    <Card>
+      <form.Field name="details.speciesId">
+        {({ state, handleChange }) => <SpeciesField value={state.value} onChange={handleChange} />}
+      </form.Field>
+      <FieldRow>
+        <form.Field name="details.count">
+          {(field) => (
+            <NumberField field={field} label="Count" inputMode="numeric" selectTextOnFocus />
+          )}
+        </form.Field>
+        <form.Field name="details.depthM">
+          {(field) => (
+            <NumberField field={field} label="Hooked at" unit={depthM.symbol} inputMode="decimal" />
+          )}
+        </form.Field>
+      </FieldRow>
+      <FieldRow>
+        <form.Field name="details.lengthCm">
+          {(field) => <NumberField field={field} label="Length" unit={lengthCm.symbol} />}
+        </form.Field>
+        <form.Field name="details.weightKg">
+          {(field) => <NumberField field={field} label="Weight" unit={weightKg.symbol} />}
+        </form.Field>
+      </FieldRow>
+      <form.Field name="details.outcome">
+        {({ state, handleChange }) => (
+          <Chips
+            label="Kept or released"
+            choices={OUTCOMES}
+            value={state.value ?? null}
+            onChange={(outcome) => handleChange(outcome === state.value ? undefined : outcome)}
+          />
+        )}
+      </form.Field>
+    </Card>
+  );
+}
+
+/** The lure's text field, with the most used lures as chips to save typing. */
+function LureField({ field }: { field: TextBinding }) {
+  const catches = useRecords("catches");
+  const usual = useMemo(() => luresByUse(catches).slice(0, SUGGESTED_LURES), [catches]);
+  return (
+    <>
+      <FormField field={field} label="Lure" />
+      {usual.length > 0 && (
+        <Chips
+          label="Your usual lures"
+          choices={usual.map(({ label }) => ({ label, value: label }))}
+          value={field.state.value}
+          onChange={field.handleChange}
+        />
+      )}
+    </>
   );
 }

@@ -9,11 +9,11 @@ import { useState } from "react";
 
 interface Props<Value> {
   name: string;
-  /** Of the choice that switches the filter off. */
+  /** The label of the choice that switches the filter off. */
   anyLabel: string;
   choices: readonly Choice<Value>[];
   value: Value | undefined;
-  /** In place of the chosen one's own label. */
+  /** Text to show in place of the chosen value's label. */
   valueLabel?: string;
   onChoose(value: Value | undefined): void;
 }

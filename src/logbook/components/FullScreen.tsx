@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A picture on black, over everything else. */
+/** A black modal that fills the screen, for the camera or a photo. */
 export function FullScreen({ name, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (

@@ -1,5 +1,5 @@
 import { startWaterMatch } from "@/layers/waterMatch/reference";
-import { headingOf, hrefOf } from "@/logbook/looks";
+import { editHrefOf, headingOf } from "@/logbook/looks";
 import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
@@ -16,10 +16,8 @@ import { showToast } from "@/ui/Toast";
 import { type SpotEntry, waterOf } from "@core/logbook";
 import { formatClock, formatDate } from "@core/time";
 import { router } from "expo-router";
-import { FishCard } from "./FishCard";
+import { FishCard, PlaceCard, SnapshotCard } from "./DetailCards";
 import { PhotoGallery } from "./PhotoGallery";
-import { PlaceCard } from "./PlaceCard";
-import { SnapshotCard } from "./SnapshotCard";
 import { UnsentPhotosNotice } from "./UnsentPhotosNotice";
 
 export function LogDetail({ entry }: { entry: SpotEntry }) {
@@ -28,11 +26,7 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
   const actions = (
     <Row>
       <Button kind="danger" label="Delete" style={layout.fill} onPress={() => void remove(entry)} />
-      <Button
-        label="Edit"
-        style={layout.fill}
-        onPress={() => router.navigate(`${hrefOf(entry)}/edit`)}
-      />
+      <Button label="Edit" style={layout.fill} onPress={() => router.navigate(editHrefOf(entry))} />
     </Row>
   );
 

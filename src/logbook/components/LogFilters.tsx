@@ -1,18 +1,23 @@
 import { speciesChoices } from "@/logbook/looks";
 import { useHomePort } from "@/preferences/ports";
 import { useNow } from "@/services/useNow";
+import { Button } from "@/ui/Button";
 import type { Choice } from "@/ui/Chips";
+import { DateTimeField } from "@/ui/DateTimeField";
+import { Dialog } from "@/ui/Dialog";
 import { Row } from "@/ui/Row";
+import { formatDay } from "@core/format/typedTime";
 import {
   type DayRange,
+  dayRangeSchema,
   formatDayRange,
   type LogFilter,
   type LogKind,
   recentRanges,
 } from "@core/logbook";
 import { SPECIES_IDS } from "@core/species";
+import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useState } from "react";
-import { DayRangeDialog } from "./DayRangeDialog";
 import { FilterPill } from "./FilterPill";
 
 const KINDS: Choice<LogKind>[] = [
@@ -74,5 +79,34 @@ export function LogFilters({ filter, onChange }: Props) {
         />
       )}
     </Row>
+  );
+}
+
+interface DayRangeProps {
+  days: DayRange;
+  onChoose(days: DayRange): void;
+  onClose(): void;
+}
+
+function DayRangeDialog({ days, onChoose, onClose }: DayRangeProps) {
+  const form = useForm({
+    defaultValues: { first: formatDay(days.first), last: formatDay(days.last) },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: dayRangeSchema },
+    onSubmit({ value }) {
+      onClose();
+      onChoose(dayRangeSchema.parse(value));
+    },
+  });
+  return (
+    <Dialog title="Choose dates" onClose={onClose}>
+      <form.Field name="first">
+        {(field) => <DateTimeField field={field} mode="date" label="From" />}
+      </form.Field>
+      <form.Field name="last">
+        {(field) => <DateTimeField field={field} mode="date" label="To" />}
+      </form.Field>
+      <Button label="Show these days" onPress={() => void form.handleSubmit()} />
+    </Dialog>
   );
 }

@@ -13,7 +13,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { View } from "react-native";
 
-/** A pin stands clear of the boat, which is on the very spot when a catch is logged. */
+/** The marker's anchor, at its bottom, so that it does not cover the boat when a catch is logged. */
 const PIN_TIP = { x: 0.5, y: 1 };
 
 type Logged = Stored<"catches"> | Stored<"observations">;

@@ -9,7 +9,7 @@ import { router } from "expo-router";
 
 interface Props {
   entry: LogEntry;
-  /** A day's rows join into one card. */
+  /** Whether the row is its day's first or last. A day's rows are drawn as one card. */
   isFirst: boolean;
   isLast: boolean;
 }

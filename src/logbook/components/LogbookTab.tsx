@@ -1,23 +1,35 @@
 import { setLogFilter, useLogFilter } from "@/logbook/filter";
 import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { useUnplaced } from "@/logbook/unplaced";
+import { useUnits } from "@/preferences";
+import { getServices } from "@/services";
+import { explainError } from "@/services/api";
 import { syncNow } from "@/sync";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { SyncNotice } from "@/sync/components/SyncNotice";
+import { IconButton } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
-import { countCatches, filterEntries, isSpotEntry } from "@core/logbook";
+import { showToast } from "@/ui/Toast";
+import {
+  countCatches,
+  filterEntries,
+  isSpotEntry,
+  logbookCsv,
+  type SpotEntry,
+} from "@core/logbook";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { ExportCsvButton } from "./ExportCsvButton";
 import { LogFilters } from "./LogFilters";
 import { LogList } from "./LogList";
+
+const PLACE = { label: "Place on the map", onPress: () => router.navigate("/") };
 
 export function LogbookTab() {
   const all = useLogEntries();
@@ -79,12 +91,32 @@ export function LogbookTab() {
   );
 }
 
-const PLACE = { label: "Place on the map", onPress: () => router.navigate("/") };
-
 function UnplacedNotice() {
   const { length } = useUnplaced();
   if (length === 0) return null;
   return (
     <Notice tone="caution" lead={`${countCatches(length)} with no position yet.`} action={PLACE} />
+  );
+}
+
+/** Exports the catches and observations that the filters let through. */
+function ExportCsvButton({ entries }: { entries: readonly SpotEntry[] }) {
+  const units = useUnits();
+  const share = () =>
+    getServices()
+      .sharing.shareFile({
+        title: "Blueseam logbook",
+        type: "csv",
+        text: logbookCsv(entries, units),
+      })
+      .catch((error) => showToast(explainError(error)));
+  return (
+    <IconButton
+      kind="soft"
+      icon="export-variant"
+      label="Export as CSV"
+      disabled={entries.length === 0}
+      onPress={share}
+    />
   );
 }

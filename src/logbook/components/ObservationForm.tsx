@@ -1,10 +1,19 @@
-import { type ObservationSubject, useObservationForm } from "@/logbook/hooks/useObservationForm";
+import { useLogForm } from "@/logbook/hooks/useLogForm";
+import { saveObservation } from "@/logbook/logObservation";
 import { OBSERVATION_ICONS } from "@/logbook/looks";
+import { momentAt } from "@/logbook/moment";
+import { photosOf, saveWithPhotos } from "@/logbook/photos";
+import { updateRecord, useRecord } from "@/sync";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldError, FormField } from "@/ui/FormField";
+import { editedFields, observationDetailsSchema, type TimeAndPlace } from "@core/logbook";
+import type { Observation } from "@core/records";
 import { OBSERVATION_NAMES } from "@core/records";
 import { keysOf } from "@core/util/collections";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import type { z } from "zod";
 import { LogFormSheet } from "./LogFormSheet";
 
 const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({
@@ -13,7 +22,10 @@ const TYPES = keysOf(OBSERVATION_NAMES).map((value) => ({
   icon: OBSERVATION_ICONS[value],
 }));
 
-export function ObservationForm({ record }: { record: ObservationSubject }) {
+/** A saved observation or, with no id, the time and place of a new one. */
+type ObservationDraft = TimeAndPlace & Partial<Observation>;
+
+export function ObservationForm({ record }: { record: ObservationDraft }) {
   const { form, sheet } = useObservationForm(record);
   return (
     <LogFormSheet
@@ -43,4 +55,32 @@ export function ObservationForm({ record }: { record: ObservationSubject }) {
       </Card>
     </LogFormSheet>
   );
+}
+
+function useObservationForm(record: ObservationDraft) {
+  const stored = useRecord("observations", record.id);
+  const [original] = useState(() => ({ ...record, id: record.id ?? randomUUID() }));
+  const texts: z.input<typeof observationDetailsSchema> = {
+    type: original.type ?? null,
+    note: original.note ?? "",
+  };
+
+  return useLogForm({
+    original,
+    stored,
+    details: texts,
+    detailsSchema: observationDetailsSchema,
+    photos: photosOf(original),
+    save: ({ details, photos }, moved) =>
+      saveWithPhotos("observations", original, photos, async (fields) => {
+        const { id } = original;
+        const values = observationDetailsSchema.parse(details);
+        if (!stored) {
+          const moment = moved ?? (await momentAt(original));
+          return saveObservation({ id, ...values, ...fields, ...moment });
+        }
+        const edited = editedFields(values, texts, details);
+        return updateRecord("observations", id, { ...edited, ...fields, ...moved }, original);
+      }),
+  });
 }

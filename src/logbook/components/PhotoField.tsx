@@ -14,7 +14,7 @@ import { PhotoImage } from "./PhotoImage";
 const OPEN_SETTINGS = { label: "Open Settings", onPress: () => void openSettings() };
 
 interface Props {
-  /** None until the record has been saved. */
+  /** Undefined until the record has been saved. */
   owner: PhotoOwner | undefined;
   photos: readonly Photo[];
   most: number;
@@ -78,7 +78,7 @@ export function PhotoField({ owner, photos, most, onChange }: Props) {
   );
 }
 
-/** Photos that several phones added all stay, so there can be more than one form takes. */
+/** The count beside the title. A sync keeps the photos of every phone, so it can pass the limit. */
 function describeCount(count: number, most: number): string | undefined {
   if (count > most) return `${count} from your phones`;
   return most === 1 ? undefined : `${count} of ${most}`;

@@ -12,7 +12,7 @@ import { ActivityIndicator, View } from "react-native";
 const RETRY_MS = 30_000;
 
 interface Props {
-  /** None until the record has been saved. */
+  /** Undefined until the record has been saved. */
   owner: PhotoOwner | undefined;
   photo: Photo;
   label: string;

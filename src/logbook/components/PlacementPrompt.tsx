@@ -21,7 +21,7 @@ import { useEffect, useEffectEvent } from "react";
 /** Catches this close in time came from one stop, so one tap places them all. */
 const SAME_STOP_MS = 5 * MINUTE_MS;
 
-/** Asks where something happened that was logged with no fix. */
+/** Asks for a tap on the map, to place a catch or an observation that was logged with no fix. */
 export function PlacementPrompt() {
   const observedAt = useUnplacedObservation();
   const waiting = useUnplaced();

@@ -7,7 +7,7 @@ import { SPECIES_IDS, type SpeciesId } from "@core/species";
 import { uniq } from "es-toolkit/array";
 import { useState } from "react";
 
-const AT_HAND = 5;
+const CHIP_COUNT = 5;
 const MORE = { value: "more" as const, label: "More…" };
 
 interface Props {
@@ -15,11 +15,11 @@ interface Props {
   onChange(value: SpeciesId | undefined): void;
 }
 
-/** The species being fished for comes first, one tap away. */
+/** Chips for a few species, the target species first, and a dialog for the rest. */
 export function SpeciesField({ value, onChange }: Props) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const usual = uniq([useTargetSpecies().id, ...SPECIES_IDS]).slice(0, AT_HAND);
-  const atHand = value ? uniq([...usual, value]) : usual;
+  const usual = uniq([useTargetSpecies().id, ...SPECIES_IDS]).slice(0, CHIP_COUNT);
+  const offered = value ? uniq([...usual, value]) : usual;
 
   return (
     <>
@@ -28,7 +28,7 @@ export function SpeciesField({ value, onChange }: Props) {
       </Text>
       <Chips<SpeciesId | "more">
         label="Species"
-        choices={[...speciesChoices(atHand), MORE]}
+        choices={[...speciesChoices(offered), MORE]}
         value={value ?? null}
         onChange={(chosen) => (chosen === "more" ? setIsListOpen(true) : onChange(chosen))}
       />

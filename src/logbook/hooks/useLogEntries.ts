@@ -16,7 +16,7 @@ export function useLogEntries(): LogEntry[] {
     [catches, observations, trips, tracks],
   );
 
-  // Behind the map, sorting years of records would slow each new catch.
+  // Sorting years of records while the screen is hidden would slow each new catch on the map.
   const shown = useWhileFocused(latest);
   return useMemo(() => entriesOf(shown, timeZone), [shown, timeZone]);
 }

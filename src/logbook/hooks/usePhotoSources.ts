@@ -19,7 +19,7 @@ export function useIsAddingPhoto(): boolean {
   return useIsMutating({ mutationKey: ADDING }) > 0;
 }
 
-/** The camera and the library, for a form with room for so many more photos. */
+/** Adds photos from the camera or the library. `room` is how many more the form can take. */
 export function usePhotoSources(room: number, onAdd: (photo: Photo) => void) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const adding = useMutation({

@@ -26,12 +26,12 @@ function explain(failure: Error, onRetry: () => void): Explanation {
   return { icon: "text-box-remove-outline", title: "The report was not written", message, action };
 }
 
-/** In place of a trip's first report. */
+/** Explains why a trip has no report. */
 export function NoReport({ failure, onRetry }: { failure: Error | null; onRetry(): void }) {
   return <EmptyState {...(failure ? explain(failure, onRetry) : TRIP_IS_OVER)} />;
 }
 
-/** Above the report that a fresh one was to follow. */
+/** Explains, above the existing report, why a fresh one was not written. */
 export function RewriteFailure({ failure, onRetry }: { failure: Error; onRetry(): void }) {
   const { title, message, action } = explain(failure, onRetry);
   return (

@@ -15,7 +15,7 @@ interface Props {
   onWrite?(): void;
 }
 
-/** Says when the report on screen is not the best there could be. */
+/** A notice that the report on screen is not the latest, is only a summary, or has aged. */
 export function ReportNotice({ report, onShowLatest, onWrite }: Props) {
   const [now, isPro, isOnline] = [useNow(), useIsPro(), useIsOnline()];
   const written = `Written ${formatAgo(now - report.generatedAt)}.`;
@@ -44,7 +44,7 @@ export function ReportNotice({ report, onShowLatest, onWrite }: Props) {
   );
 }
 
-/** Stands above a report whose trip has been re-timed, and gives the present time to turn for home. */
+/** A notice that the trip was re-timed after its report, with the present time to turn for home. */
 export function RetimedNotice({ trip, onWrite }: { trip: Trip; onWrite?(): void }) {
   const isOnline = useIsOnline();
   const { lead, text } = describeTurn(trip);

@@ -1,13 +1,20 @@
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { SmallPrint } from "@/trips/components/SmallPrint";
+import { showTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
+import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
+import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import type { Trip } from "@core/records";
 import { isConfirmed } from "@core/records";
+import { formatDate } from "@core/time";
+import { knownPort, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import type { ScrollView } from "react-native";
-import { TripHeading } from "./TripHeading";
+import { View } from "react-native";
 import { TripReports } from "./TripReports";
 
 interface Props {
@@ -43,5 +50,35 @@ export function ReportSheet({ tripId, footer }: Props) {
         </OnceLoaded>
       )}
     </Screen>
+  );
+}
+
+function TripHeading({ trip }: { trip: Trip }) {
+  const date = formatDate(trip.departure, knownPort(trip.originPortId).timeZone);
+
+  function openOnMap() {
+    showTrip(trip);
+    router.dismissTo("/");
+  }
+
+  return (
+    <>
+      <View>
+        <Text variant="heading">{tripTitle(trip)}</Text>
+        <Text variant="small" color="muted">
+          {[date, trip.destinationName].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <Row wrap>
+        <Button kind="soft" label="Show on map" style={layout.grow} onPress={openOnMap} />
+        <Button
+          kind="soft"
+          label="Trip plan"
+          style={layout.grow}
+          // Goes back if the Trip sheet opened this one, so that the two never pile up.
+          onPress={() => router.dismissTo(`/trip/${trip.id}`)}
+        />
+      </Row>
+    </>
   );
 }

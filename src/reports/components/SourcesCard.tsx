@@ -7,7 +7,7 @@ import { localTime } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import { StyleSheet, View } from "react-native";
 
-/** "Aug 14, 06:00", since a report may be read seasons later. */
+/** Formats a time with its date, as "Aug 14, 06:00", since a report may be read much later. */
 const formatStamp = (time: number, zone: string) => localTime(time, zone).toFormat("LLL d, HH:mm");
 
 export function SourcesCard({ report, zone }: { report: Report; zone: string }) {

@@ -1,17 +1,21 @@
 import { useTripReports } from "@/reports/hooks/useTripReports";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { Button } from "@/ui/Button";
-import type { Trip } from "@core/records";
+import { Card } from "@/ui/Card";
+import { ChoiceList } from "@/ui/ChoiceList";
+import type { Report, Trip } from "@core/records";
+import { formatDayAndClock } from "@core/time";
 import { knownPort } from "@core/trips/planner";
 import { wasRetimedSince, withoutTurnCaution } from "@core/trips/report/history";
 import { useState } from "react";
 import { NoReport, RewriteFailure } from "./Failures";
-import { ReportHistory } from "./ReportHistory";
 import { ReportNotice, RetimedNotice } from "./ReportNotice";
 import { Sections } from "./Sections";
 import { SourcesCard } from "./SourcesCard";
 import { UpgradeBanner } from "./UpgradeBanner";
 import { BlankSections, Writing } from "./Writing";
+
+const HISTORY_TITLE = "Reports for this trip";
 
 interface Props {
   trip: Trip;
@@ -19,9 +23,9 @@ interface Props {
 }
 
 export function TripReports({ trip, scrollToTop }: Props) {
-  const { editions, canWrite, isWriting, failure, write } = useTripReports(trip);
+  const { reports, canWrite, isWriting, failure, write } = useTripReports(trip);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const report = editions.find(({ id }) => id === chosenId) ?? editions.at(0);
+  const report = reports.find(({ id }) => id === chosenId) ?? reports.at(0);
   const zone = knownPort(trip.originPortId).timeZone;
 
   function choose(id: string | null) {
@@ -43,7 +47,7 @@ export function TripReports({ trip, scrollToTop }: Props) {
   }
 
   const isIdle = !isWriting && !failure;
-  const isLatest = report === editions[0];
+  const isLatest = report === reports[0];
   const isRetimed = canWrite && wasRetimedSince(report, trip);
   return (
     <>
@@ -62,8 +66,8 @@ export function TripReports({ trip, scrollToTop }: Props) {
       <Sections report={isRetimed ? withoutTurnCaution(report) : report} zone={zone} />
       {!report.full && canWrite && <UpgradeBanner />}
       <SourcesCard report={report} zone={zone} />
-      {editions.length > 1 && (
-        <ReportHistory editions={editions} shown={report} zone={zone} onChoose={choose} />
+      {reports.length > 1 && (
+        <ReportHistory reports={reports} shown={report} zone={zone} onChoose={choose} />
       )}
       {canWrite && (
         <Button
@@ -75,5 +79,25 @@ export function TripReports({ trip, scrollToTop }: Props) {
         />
       )}
     </>
+  );
+}
+
+interface HistoryProps {
+  reports: readonly Report[];
+  shown: Report;
+  zone: string;
+  onChoose(id: string): void;
+}
+
+function ReportHistory({ reports, shown, zone, onChoose }: HistoryProps) {
+  const choices = reports.map(({ id, full, generatedAt }) => ({
+    value: id,
+    label: full ? "Full report" : "Summary",
+    detail: formatDayAndClock(generatedAt, zone),
+  }));
+  return (
+    <Card title={HISTORY_TITLE}>
+      <ChoiceList title={HISTORY_TITLE} choices={choices} value={shown.id} onChoose={onChoose} />
+    </Card>
   );
 }

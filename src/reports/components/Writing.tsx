@@ -1,10 +1,9 @@
 import { useIsPro } from "@/access/entitlement";
-import { SECTION_IDS } from "@/reports/sections";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
 import { RADIUS, themedStyles, usePalette } from "@/ui/theme";
 import { ActivityIndicator, View } from "react-native";
-import { SectionCard } from "./SectionCard";
+import { SECTION_IDS, SectionCard } from "./Sections";
 
 const LINE_WIDTHS = ["100%", "92%", "96%", "58%"] as const;
 

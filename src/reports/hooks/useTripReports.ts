@@ -6,25 +6,25 @@ import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-/** A trip's reports, newest first. The first is written as soon as it is missed, later ones on request. */
+/** A trip's reports, newest first. The first is requested automatically, later ones by `write`. */
 export function useTripReports(trip: Trip) {
-  const editions = reportsForTrip(useRecords("reports"), trip.id);
-  const held = editions[0]?.edition ?? 0;
+  const reports = reportsForTrip(useRecords("reports"), trip.id);
+  const latest = reports[0]?.edition ?? 0;
   const [wanted, setWanted] = useState(1);
   const isLoaded = useLoadState() === "loaded";
   const canWrite = canReportOn(trip, useNow());
-  const isDue = isLoaded && canWrite && held < wanted;
+  const isDue = isLoaded && canWrite && latest < wanted;
   const { isFetching, error, refetch } = useQuery({
     ...reportQuery(trip, wanted),
     enabled: isDue,
   });
 
   return {
-    editions,
+    reports,
     canWrite,
     isWriting: isDue && (isFetching || !error),
     failure: isDue && !isFetching ? error : null,
-    /** Asks for the next edition, or again for the one that failed. */
-    write: () => (isDue ? void refetch({ cancelRefetch: false }) : setWanted(held + 1)),
+    /** Requests the next report, or retries the one that failed. */
+    write: () => (isDue ? void refetch({ cancelRefetch: false }) : setWanted(latest + 1)),
   };
 }

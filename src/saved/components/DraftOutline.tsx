@@ -9,7 +9,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { zoneLook } from "./ZoneShapes";
 
-/** An imported outline may have hundreds of corners. Those nearest the middle of the view get a handle. */
+/** How many corners get a handle, nearest the middle first. An imported outline can have hundreds. */
 const MOST_HANDLES = 40;
 
 export function DraftOutline({

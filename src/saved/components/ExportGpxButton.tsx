@@ -11,7 +11,7 @@ import type { SavedKind, SavedMark } from "@core/saved";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-/** Exports the list as it is searched, or all three kinds. */
+/** Exports the marks now listed, or all waypoints, zones and tracks. */
 export function ExportGpxButton({
   kind,
   listed,

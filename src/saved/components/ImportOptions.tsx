@@ -12,7 +12,7 @@ interface Props {
   onChange(choices: ImportChoices): void;
 }
 
-/** The questions that this file raises, if any. */
+/** Switches for how to read a file's unsigned longitudes and its routes, if it has any. */
 export function ImportOptions({ marks, choices, onChange }: Props) {
   const eastCount = useMemo(() => marks.waypoints.filter(seemsToLackWest).length, [marks]);
   if (eastCount === 0 && marks.routes.length === 0) return null;

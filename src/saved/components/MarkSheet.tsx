@@ -1,10 +1,10 @@
 import { exportMarks } from "@/saved/exporting";
-import type { Saving } from "@/saved/hooks/useMarkForm";
 import { KINDS } from "@/saved/kinds";
 import { explainError } from "@/services/api";
 import { deleteRecord } from "@/sync";
 import { OtherTextCards } from "@/sync/components/OtherTextCards";
 import { RejectionNotice } from "@/sync/components/SyncNotice";
+import type { Saving } from "@/sync/useRecordForm";
 import { confirm } from "@/ui/Confirm";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
@@ -17,14 +17,14 @@ import type { ReactNode } from "react";
 interface Props {
   mark: SavedMark;
   saving: Saving;
-  /** Rows that lead elsewhere. */
+  /** Rows that open the map or another sheet. */
   links: ReactNode;
-  /** For a track that is being recorded. */
+  /** Hides Delete, for a track that this phone is recording. */
   isLocked?: boolean;
   children: ReactNode;
 }
 
-/** What the sheets of a waypoint, a zone and a track share. */
+/** The sheet of a saved waypoint, zone or track, with Save, Delete and Export. */
 export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
   const { kind, record } = mark;
   const isRecording = kind === "tracks" && record.endedAt === undefined;

@@ -1,8 +1,9 @@
+import { useHomePort } from "@/preferences/ports";
 import { canSelect } from "@/saved/hooks/useSelection";
 import { KINDS } from "@/saved/kinds";
 import { openMark } from "@/saved/navigation";
 import { RecordRow } from "@/sync/components/RecordRow";
-import { whenOf } from "@/tracks/wording";
+import { formatTrackStart } from "@/tracks/wording";
 import type { IconBadgeProps } from "@/ui/IconBadge";
 import { useMarkColor } from "@/ui/markColors";
 import { usePalette } from "@/ui/theme";
@@ -30,6 +31,7 @@ export const SavedRow = memo(function SavedRow({
   ...place
 }: Props) {
   const { kind, record } = mark;
+  const { timeZone } = useHomePort();
   const { strong, accent } = usePalette();
   const color = useMarkColor(kind === "tracks" ? "" : record.color);
   const box: IconBadgeProps = isSelected
@@ -48,7 +50,7 @@ export const SavedRow = memo(function SavedRow({
     <RecordRow
       record={record}
       title={record.name}
-      facts={factsOf(mark, origin)}
+      facts={factsOf(mark, origin, timeZone)}
       badge={{ icon: KINDS[kind].icon, ink: "halo", fill: kind === "tracks" ? strong : color }}
       onPress={() => openMark(kind, record.id)}
       {...asCheckbox}
@@ -57,13 +59,13 @@ export const SavedRow = memo(function SavedRow({
   );
 });
 
-function factsOf({ kind, record }: SavedMark, origin: LatLon): string {
+function factsOf({ kind, record }: SavedMark, origin: LatLon, homeTimeZone: string): string {
   switch (kind) {
     case "waypoints":
       return `${formatPosition(record)}\n${formatRangeAndBearing(origin, record)}`;
     case "zones":
       return `${formatArea(record.polygon)}\n${formatRangeAndBearing(origin, centerOf(boundsAround(record.polygon)))}`;
     case "tracks":
-      return `${record.endedAt === undefined ? "Recording" : formatRange(record.distanceNm)}\n${whenOf(record)}`;
+      return `${record.endedAt === undefined ? "Recording" : formatRange(record.distanceNm)}\n${formatTrackStart(record, homeTimeZone)}`;
   }
 }

@@ -39,12 +39,12 @@ export const Sketch = memo(function Sketch(props: Props) {
       style={[styles.frame, { backgroundColor: sea, borderColor: line }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 2 * PADDING && <Drawing {...props} view={viewAround(props.points, width)} />}
+      {width > 2 * PADDING && <SketchSvg {...props} view={viewAround(props.points, width)} />}
     </View>
   );
 });
 
-function Drawing({ shape, points, color, view }: Props & { view: Viewport }) {
+function SketchSvg({ shape, points, color, view }: Props & { view: Viewport }) {
   const { land, shore, contour, halo, good } = usePalette();
   function spot(point: LatLon, digits = 1) {
     const { x, y } = toScreen(view, point);

@@ -1,12 +1,13 @@
 import { useUnits } from "@/preferences";
-import { useMarkForm } from "@/saved/hooks/useMarkForm";
+import { useHomePort } from "@/preferences/ports";
 import { explainError } from "@/services/api";
 import { type Stored, updateRecord, useRecord } from "@/sync";
+import { useRecordForm } from "@/sync/useRecordForm";
 import { RecordingCard } from "@/tracks/components/RecordingCard";
 import { TrackGaps } from "@/tracks/components/TrackGaps";
 import { useTrackPoints } from "@/tracks/hooks/useTrackPoints";
 import { hideTrack, showTrack, useShownTracks } from "@/tracks/shownTracks";
-import { whenOf } from "@/tracks/wording";
+import { formatTrackStart } from "@/tracks/wording";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
 import { Figure } from "@/ui/Figure";
@@ -27,7 +28,7 @@ import { MarkSheet } from "./MarkSheet";
 import { Sketch } from "./Sketch";
 
 const formSchema = trackSchema.pick({ name: true });
-const complain = (error: unknown) => showToast(explainError(error));
+const showError = (error: unknown) => showToast(explainError(error));
 
 export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
   const { id, startedAt, endedAt, isUntimed } = track;
@@ -37,10 +38,14 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
   const topSpeed = useMemo(() => points && topSpeedKt(points), [points]);
   const trip = useRecord("trips", track.tripId);
   const isShown = useShownTracks().some((shown) => shown.id === id);
-  const [seen] = useState(track);
-  const { form, saving } = useMarkForm({ name: track.name }, formSchema, (_, edited) =>
-    updateRecord("tracks", id, edited, seen),
-  );
+  const { timeZone } = useHomePort();
+  const [original] = useState(track);
+  const { form, saving } = useRecordForm({
+    initialTexts: { name: original.name },
+    schema: formSchema,
+    save: ({ edited }) => updateRecord("tracks", id, edited, original),
+  });
+
   const until = isUntimed ? null : (endedAt ?? points?.at(-1)?.t);
   const time = until ? { figure: formatHours(until - startedAt), unit: "h" } : { figure: MISSING };
 
@@ -50,7 +55,7 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
         <ListRow
           icon="map-outline"
           title="Show on map"
-          onPress={() => showTrack(track, points).catch(complain)}
+          onPress={() => showTrack(track, points).catch(showError)}
         />
       )}
       {isShown && !live && (
@@ -58,7 +63,7 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
           icon="eye-off-outline"
           title="Hide from map"
           trailing={null}
-          onPress={() => hideTrack(track).catch(complain)}
+          onPress={() => hideTrack(track).catch(showError)}
         />
       )}
       {trip && (
@@ -88,7 +93,7 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
         )}
         {points && points.length > 0 && <Sketch shape="track" points={points} color={strong} />}
         <Text variant="small" color="muted">
-          {whenOf(track)}
+          {formatTrackStart(track, timeZone)}
         </Text>
         <Row wrap>
           <Figure label="Distance" figure={(live ?? track).distanceNm.toFixed(1)} unit="nm" />

@@ -8,7 +8,10 @@ import type { Waypoint } from "@core/records";
 import { router } from "expo-router";
 
 const SURROUNDINGS_NM = 4;
-/** Where the chart shows above the Point sheet, in shares of its size, and in degrees per point. */
+/**
+ * The view that shows a waypoint above the Point sheet: its spot as shares of the map's size, and
+ * the scale in degrees per point.
+ */
 const ABOVE_SHEET = { spot: { x: 0.5, y: 0.2 }, scale: 0.002 };
 
 export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {

@@ -18,7 +18,7 @@ import { memo, useMemo } from "react";
 import { View } from "react-native";
 
 const LEAST_NAMED_ZOOM = 7;
-/** Waypoints that are still one group this close lie on the same spot. */
+/** The zoom from which a tap opens a group's waypoint, since zooming further would not part them. */
 const CLOSEST_ZOOM = 15.5;
 const ZOOM_STEP = 4;
 

@@ -1,9 +1,9 @@
 import { PositionField } from "@/chart/components/PositionField";
 import { closePanel } from "@/map/panels";
 import { useVantage } from "@/preferences/vantage";
-import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { currentTime } from "@/services";
-import { createRecord, readRecords, type Stored, updateRecord } from "@/sync";
+import { createRecord, type Stored, updateRecord, useRecords } from "@/sync";
+import { useRecordForm } from "@/sync/useRecordForm";
 import { Card } from "@/ui/Card";
 import { FormField } from "@/ui/FormField";
 import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
@@ -20,35 +20,36 @@ import { MarkSheet } from "./MarkSheet";
 import { WaypointLinks } from "./WaypointLinks";
 
 interface Props {
-  /** Left out for a new one. */
+  /** The waypoint to edit. Left out for a new one. */
   waypoint?: Stored<"waypoints">;
-  /** Left out for a position that is still to be typed. */
+  /** The starting position. Left out if the user is to type it. */
   at?: LatLon;
 }
 
 export function WaypointSheet({ waypoint, at = waypoint }: Props) {
   const vantage = useVantage();
-  const [{ id, seen, schema, texts }] = useState(() => ({
+  const waypoints = useRecords("waypoints");
+  const [{ id, original, schema, initialTexts }] = useState(() => ({
     id: waypoint?.id ?? randomUUID(),
-    seen: waypoint,
+    original: waypoint,
     schema: waypointFormSchema(vantage, at),
-    texts: {
-      name: waypoint?.name ?? nextName("Waypoint", readRecords("waypoints")),
+    initialTexts: {
+      name: waypoint?.name ?? nextName("Waypoint", waypoints),
       position: at ? formatPosition(at) : "",
       color: waypoint?.color ?? DEFAULT_MARK_COLOR,
       note: waypoint?.note ?? "",
     },
   }));
-  const { form, saving } = useMarkForm(
-    texts,
+  const { form, saving } = useRecordForm({
+    initialTexts,
     schema,
-    async ({ position, ...values }, { position: moved, ...edited }) => {
-      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved }, seen);
+    async save({ values: { position, ...values }, edited: { position: moved, ...edited } }) {
+      if (waypoint) return updateRecord("waypoints", id, { ...edited, ...moved }, original);
       await createRecord("waypoints", { id, ...values, ...position, createdAt: currentTime() });
       closePanel();
       showToast("Waypoint saved");
     },
-  );
+  });
 
   const fields = (
     <Card>

@@ -28,10 +28,10 @@ export function ZonePanel() {
     if (draft && panel === null) openPanel(ZONE_PANEL);
     if (!draft && panel === ZONE_PANEL) closePanel();
   }, [draft, panel]);
-  return draft && panel === ZONE_PANEL && <Drawing draft={draft} />;
+  return draft && panel === ZONE_PANEL && <DraftPanel draft={draft} />;
 }
 
-function Drawing({ draft }: { draft: ZoneDraft }) {
+function DraftPanel({ draft }: { draft: ZoneDraft }) {
   const { zone, corners, history, isSaving, failure } = draft;
   const problem = useMemo(() => outlineProblem(corners), [corners]);
   useMapTaps(addCorner);

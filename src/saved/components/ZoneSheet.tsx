@@ -1,7 +1,7 @@
 import { showOnMap } from "@/map/camera";
-import { useMarkForm } from "@/saved/hooks/useMarkForm";
 import { drawZone } from "@/saved/zoneDraft";
 import { type Stored, updateRecord } from "@/sync";
+import { useRecordForm } from "@/sync/useRecordForm";
 import { Card } from "@/ui/Card";
 import { FormField } from "@/ui/FormField";
 import { ListRow } from "@/ui/ListRow";
@@ -18,11 +18,13 @@ import { Sketch } from "./Sketch";
 const formSchema = zoneSchema.pick({ name: true, color: true });
 
 export function ZoneSheet({ zone }: { zone: Stored<"zones"> }) {
-  const { id, name, color, polygon } = zone;
-  const [seen] = useState(zone);
-  const { form, saving } = useMarkForm({ name, color }, formSchema, (_, edited) =>
-    updateRecord("zones", id, edited, seen),
-  );
+  const { id, polygon } = zone;
+  const [original] = useState(zone);
+  const { form, saving } = useRecordForm({
+    initialTexts: { name: original.name, color: original.color },
+    schema: formSchema,
+    save: ({ edited }) => updateRecord("zones", id, edited, original),
+  });
   const ink = useMarkColor(useStore(form.store, ({ values }) => values.color));
 
   const links = (

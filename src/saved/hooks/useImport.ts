@@ -14,7 +14,7 @@ function useIsImporting(): boolean {
   return useIsMutating({ mutationKey: SAVING_KEY }) > 0;
 }
 
-/** The plan for a file that has been read, the saving of it and its undoing. Closing the sheet stops a save. */
+/** Plans, saves and undoes the import of a file. Closing the sheet stops a save, after asking. */
 export function useImport({ name, marks }: PickedFile, choices: ImportChoices) {
   const navigation = useNavigation();
   const [share, setShare] = useState(0);

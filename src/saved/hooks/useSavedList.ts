@@ -12,7 +12,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { useWaypoints } from "./useWaypoints";
 
-/** Ranges show tenths of a mile, so a shorter move is not worth sorting again for. */
+/** How far the boat moves before the list is sorted again. Ranges show only tenths of a mile. */
 const LEAST_MOVE_NM = 0.1;
 const TYPING_PAUSE_MS = 200;
 const NOWHERE = { lat: 0, lon: 0 };
@@ -29,7 +29,7 @@ function useOrigin(): RangeOrigin {
   return origin;
 }
 
-/** Searching a long list after every letter would hold up the keyboard. */
+/** The typed text once typing pauses. Searching after every letter would hold up the keyboard. */
 function useAfterPause(typed: string): string {
   const [text, setText] = useState(typed);
   useEffect(() => {

@@ -4,12 +4,12 @@ import { useCallback, useState } from "react";
 
 export type Selection = ReturnType<typeof useSelection>;
 
-/** A track that is recording is deleted only from its own sheet. */
+/** Whether a mark can be checked. A track that is recording is deleted only from its own sheet. */
 export function canSelect({ kind, record }: SavedMark): boolean {
   return kind !== "tracks" || record.endedAt !== undefined;
 }
 
-/** The marks that are checked in a list. Only those that the list shows count, so a search hides none. */
+/** The marks that are checked in a list. Any that a search hides do not count as selected. */
 export function useSelection(kind: SavedKind, listed: readonly SavedMark[]) {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const list = `${useAccount()?.uid} ${kind}`;

@@ -6,8 +6,8 @@ const FEW = 1000;
 const REST_MS_PER_WAYPOINT = 0.05;
 
 /**
- * An import or a first sync changes the list hundreds of times, and each change costs a pass over
- * all of it. So the longer the list, the longer it rests between changes.
+ * The waypoints, throttled in proportion to their number once there are many. An import or a first
+ * sync changes the list hundreds of times, and each change costs a pass over all of it.
  */
 export function useWaypoints(): readonly Stored<"waypoints">[] {
   const latest = useWhileFocused(useRecords("waypoints"));

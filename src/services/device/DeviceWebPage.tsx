@@ -6,7 +6,7 @@ export function DeviceWebPage({ url, label, onMessage, onLoadError }: WebPagePro
     <WebView
       accessibilityLabel={label}
       source={{ uri: url }}
-      // One account's cookies must not greet the next.
+      // One account's cookies must not carry over to the next.
       incognito
       nestedScrollEnabled
       startInLoadingState

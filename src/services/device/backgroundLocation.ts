@@ -6,7 +6,7 @@ import { toFix } from "./location";
 
 const log = createLog("services/device/backgroundLocation");
 
-/** The system remembers this name between launches and versions. */
+/** The background task's name. The system remembers it between versions, so it must not change. */
 const TASK = "blueseam-track";
 
 const OPTIONS: Location.LocationTaskOptions = {

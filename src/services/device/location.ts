@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 const log = createLog("services/device/location");
 
 const IS_ANDROID = Platform.OS === "android";
-/** A vaguer fix comes from a cell tower or from "approximate location", and can be miles off. */
+/** The worst accuracy accepted. Fixes from cell towers or "approximate location" can be miles off. */
 const VAGUEST_FIX_M = 500;
 
 const OPTIONS: Location.LocationOptions = {

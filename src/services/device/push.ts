@@ -1,4 +1,4 @@
-import type { PushMessage, PushService } from "@/services/push";
+import { PUSH_PATHS, type PushMessage, type PushService } from "@/services/push";
 import * as Notifications from "expo-notifications";
 
 const CHANNEL_ID = "reminders";
@@ -17,7 +17,7 @@ function toMessage({ request: { identifier, content } }: Notifications.Notificat
     id: identifier,
     title: content.title ?? "",
     body: content.body ?? "",
-    path: String(content.data?.path ?? "/"),
+    path: PUSH_PATHS.find((path) => path === content.data?.path) ?? "/",
   };
 }
 

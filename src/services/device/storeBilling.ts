@@ -7,7 +7,7 @@ import { fetchListing } from "./storeOffers";
 
 const IS_APPLE = Platform.OS === "ios";
 
-/** The library reports these as errors, though nothing went wrong. */
+/** Normal outcomes of a purchase, by the error code that the library reports them with. */
 const ANSWERS: Partial<Record<string, StoreAnswer>> = {
   [Iap.ErrorCode.UserCancelled]: "canceled",
   [Iap.ErrorCode.DeferredPayment]: "pending",

@@ -13,7 +13,7 @@ interface Listing extends StoreOffer {
   offerTokens?: { base?: string | null; trial?: string | null };
 }
 
-/** Null if the store does not sell this plan here. */
+/** The store's offer for a plan, or null if it does not sell the plan here. */
 export async function fetchListing(plan: BillingPeriod): Promise<Listing | null> {
   const [product] = (await fetchProducts({ skus: [PRODUCT_IDS[plan]], type: "subs" })) ?? [];
   if (product?.type !== "subs") return null;

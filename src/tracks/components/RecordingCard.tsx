@@ -13,7 +13,7 @@ import { openSettings } from "expo-linking";
 
 const SILENT_MS = 3 * MINUTE_MS;
 
-/** Shows only while a track is being recorded. */
+/** The progress of the track being recorded, with Stop. It shows nothing if there is none. */
 export function RecordingCard() {
   const { journal, trouble } = useStore(recordingState);
   const now = useNow();

@@ -1,7 +1,7 @@
 import { useUnits } from "@/preferences";
 import { saveBoat } from "@/preferences/boat";
 import { readStore } from "@/services/useStore";
-import { saveFailure } from "@/sync";
+import { useRecordForm } from "@/sync/useRecordForm";
 import { BOAT_FIGURES, boatText, boatTextSchema, symbolOf } from "@/trips/boatForm";
 import { conversation } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
@@ -11,35 +11,21 @@ import { FieldRow, FormField, NumberField } from "@/ui/FormField";
 import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
-import { useDiscardGuard } from "@/ui/useDiscardGuard";
 import { type Boat, MAX_BOAT_NAME_LENGTH } from "@core/records/boat";
-import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 
 export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
   const units = useUnits();
   const { plan } = usePlanner();
-  const schema = boatTextSchema(units);
-  const form = useForm({
-    defaultValues: boatText(boat, units),
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value }) => save(schema.parse(value)),
-  });
-  const close = useDiscardGuard(!useStore(form.store, (state) => state.isDefaultValue));
-  const isValid = useStore(form.store, (state) => state.isValid);
-  const isSaving = useStore(form.store, (state) => state.isSubmitting);
-
-  async function save(entered: Boat): Promise<void> {
-    try {
+  const { form, saving } = useRecordForm({
+    initialTexts: boatText(boat, units),
+    schema: boatTextSchema(units),
+    invalidMessage: "Check the marked fields.",
+    async save({ values: entered }) {
       await saveBoat(uid, entered);
-    } catch (error) {
-      return showToast(saveFailure(error).message);
-    }
-    if (conversation.proposal) plan(readStore(conversation.proposal).request);
-    announceRetiming(boat, entered);
-    close();
-  }
+      if (conversation.proposal) plan(readStore(conversation.proposal).request);
+      announceRetiming(boat, entered);
+    },
+  });
 
   const figure = (name: keyof typeof BOAT_FIGURES) => (
     <form.Field name={name}>
@@ -50,17 +36,7 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
   );
 
   return (
-    <Screen
-      kind="sheet"
-      title="Your boat"
-      footer={
-        <SaveBar
-          failure={isValid ? null : "Check the marked fields."}
-          isSaving={isSaving}
-          onSave={() => form.handleSubmit()}
-        />
-      }
-    >
+    <Screen kind="sheet" title="Your boat" footer={<SaveBar {...saving} />}>
       <Card>
         <form.Field name="name">
           {(field) => (

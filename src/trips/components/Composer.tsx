@@ -1,5 +1,5 @@
 import { useStore } from "@/services/useStore";
-import { conversation, editDraft } from "@/trips/conversation";
+import { conversation, editDraft, useDraft } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { IconButton } from "@/ui/Button";
 import { Input } from "@/ui/Input";
@@ -7,18 +7,14 @@ import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import { messageSchema } from "@core/api/trips";
-import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
-import { subscribeKey } from "valtio/utils";
 
 export function Composer() {
   const styles = useStyles();
 
   const { say } = usePlanner();
   const isWaiting = useStore(conversation, (state) => state.awaiting !== null || state.isCharting);
-  // A controlled field must hear of each key at once, or its caret jumps to the end.
-  const [draft, setDraft] = useState(conversation.draft);
-  useEffect(() => subscribeKey(conversation, "draft", setDraft, true), []);
+  const draft = useDraft();
   const message = messageSchema.safeParse(draft);
 
   function send() {

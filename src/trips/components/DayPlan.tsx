@@ -9,7 +9,7 @@ import { formatClock, formatSpan } from "@core/time";
 import { formatHours, hasBar, knownPort } from "@core/trips/planner";
 import { View } from "react-native";
 
-/** The day to scale, and what each run will meet. */
+/** The trip's timeline, with the tide and the worst weather on the runs out and home. */
 export function DayPlan({ trip }: { trip: Trip }) {
   const units = useUnits();
   const port = knownPort(trip.originPortId);

@@ -26,7 +26,7 @@ import { SpeciesDialog } from "./SpeciesDialog";
 
 type Part = "Port" | "Grounds" | "Species" | "Departure";
 
-/** Builds a request by taps, with no need of the model. */
+/** Pickers for species, port, grounds and departure, which plan a trip without the model. */
 export function Pickers() {
   const { request, plan } = usePlanner();
   const [open, setOpen] = useState<Part | null>(null);

@@ -4,12 +4,14 @@ import { conversation, showPickers } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { Button, IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
-import { SPACE } from "@/ui/theme";
+import { Text } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import type { Turn } from "@core/api/trips";
 import { knownPort } from "@core/trips/planner";
 import { useRef } from "react";
-import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
-import { Bubble } from "./Bubble";
+import { ActivityIndicator, type LayoutChangeEvent, type ScrollView, View } from "react-native";
 import { Composer } from "./Composer";
 import { Pickers } from "./Pickers";
 import { Proposal } from "./Proposal";
@@ -82,3 +84,32 @@ export function PlanChat() {
     </Screen>
   );
 }
+
+interface BubbleProps extends Turn {
+  busy?: boolean;
+}
+
+function Bubble({ from, text, busy }: BubbleProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isOwn = from === "skipper";
+  return (
+    <Row aria-live={isOwn ? undefined : "polite"} style={[styles.bubble, styles[from]]}>
+      {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
+      <Text color={isOwn ? "onAccent" : busy ? "muted" : "text"} style={layout.shrink}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bubble: {
+    maxWidth: "90%",
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
+  skipper: { alignSelf: "flex-end", backgroundColor: palette.accent },
+  assistant: { alignSelf: "flex-start", backgroundColor: palette.surface },
+}));

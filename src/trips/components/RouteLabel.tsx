@@ -2,7 +2,7 @@ import { useViewport } from "@/map/camera";
 import { MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, useThemeName } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
 import { type ScreenPoint, toScreen, type Viewport } from "@core/geo/viewport";
 import type { Trip } from "@core/records";
@@ -12,22 +12,28 @@ import { useMemo } from "react";
 import { View } from "react-native";
 
 const STEP_NM = 0.25;
-/** How far from a stop's badge the label's middle keeps, in points. */
+/** The least distance from the label's middle to a stop's badge, in points. */
 const CLEAR_OF_STOPS = { x: 80, y: 28 };
 
 export function RouteLabel({ trip }: { trip: Trip }) {
   const viewport = useViewport();
   const point = useMemo(() => viewport && labelPoint(trip, viewport), [trip, viewport]);
+  const theme = useThemeName();
+  // A phone redraws a marker when its children are new, which is needed only for another theme.
+  const pill = useMemo(() => <Pill key={theme} />, [theme]);
   return (
     point && (
       <MapMarker point={point} label={NOT_FOR_NAVIGATION} zIndex={STACKING.routeLabel}>
-        {PILL}
+        {pill}
       </MapMarker>
     )
   );
 }
 
-/** The clear point of the route nearest the middle of the view, so that it shows at any zoom. */
+/**
+ * Where the label goes: the route's point nearest the middle of the view that is clear of the
+ * stops.
+ */
 function labelPoint({ route, stops }: Trip, viewport: Viewport): LatLon {
   const badges = stops.map((stop) => toScreen(viewport, stop));
   const isClear = ({ x, y }: ScreenPoint) =>
@@ -53,9 +59,6 @@ function Pill() {
     </View>
   );
 }
-
-// One element for good, because a phone draws a marker anew whenever its children change.
-const PILL = <Pill />;
 
 const useStyles = themedStyles((palette) => ({
   text: { fontSize: 12, lineHeight: 16 },

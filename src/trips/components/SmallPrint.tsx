@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 
 const log = createLog("trips/SmallPrint");
 
-/** For every coast that has ocean data. */
+/** Links to the fishing rules of each state or province that has ocean data. */
 const RULES: Partial<Record<string, { name: string; url: string }>> = {
   WA: { name: "Washington", url: "https://wdfw.wa.gov/fishing/regulations" },
   OR: { name: "Oregon", url: "https://myodfw.com/fishing/marine-zone" },

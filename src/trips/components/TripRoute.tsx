@@ -3,7 +3,7 @@ import { STACKING } from "@/map/stacking";
 import { offerTap } from "@/map/taps";
 import { useShownTrip } from "@/trips/shownTrip";
 import { layout } from "@/ui/Row";
-import { usePalette } from "@/ui/theme";
+import { usePalette, useThemeName } from "@/ui/theme";
 import type { Trip } from "@core/records";
 import { router } from "expo-router";
 import { memo } from "react";
@@ -19,6 +19,7 @@ export function TripRoute() {
 const Route = memo(function Route({ trip }: { trip: Trip }) {
   const { id, route, stops } = trip;
   const palette = usePalette();
+  const theme = useThemeName();
   return (
     <>
       <MapLine points={route} color={palette.halo} width={7} zIndex={STACKING.routeCasing} />
@@ -34,7 +35,8 @@ const Route = memo(function Route({ trip }: { trip: Trip }) {
             offerTap({ lat: stop.lat, lon: stop.lon }) || router.navigate(`/trip/${id}`)
           }
         >
-          <View style={layout.target}>
+          {/* A phone redraws a marker only when its children are new, so each theme needs its own. */}
+          <View key={theme} style={layout.target}>
             <StopBadge number={index + 1} />
           </View>
         </MapMarker>

@@ -6,7 +6,7 @@ import { sendMessage, sendRequest } from "@/trips/chatActions";
 import { conversation } from "@/trips/conversation";
 import { openRequest, type TripRequest } from "@core/trips/planner";
 
-/** The request as it stands, and the two ways to ask for a plan. */
+/** The default and the present trip request, and functions that plan by message or by request. */
 export function usePlanner() {
   const usual = openRequest(useHomePort().id, [useTargetSpecies().id]);
   const request = useStore(conversation, (state) => state.request) ?? usual;
