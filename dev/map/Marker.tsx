@@ -4,9 +4,12 @@ import { useEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { fromLatLng, toLatLng } from "./coordinates";
 import { useListed } from "./inspection";
-import { useLayer } from "./mapContext";
+import { useLayer } from "./Surface";
 
-/** Leaflet adds a marker's height on screen to its z-index, so ours have to outweigh that. */
+/**
+ * The multiplier for our z-indexes, which must outweigh the screen position that Leaflet adds to
+ * them.
+ */
 const Z_STEP = 10_000;
 
 export function Marker(props: MapMarkerProps) {

@@ -1,9 +1,16 @@
 import type { SurfaceProps } from "@/services/map";
-import * as Leaflet from "leaflet";
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import type * as Leaflet from "leaflet";
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { toLatLngBounds, viewportOf } from "./coordinates";
 import { exposeMap } from "./inspection";
-import { MapContext } from "./mapContext";
 import { listenForPresses } from "./presses";
 
 const FLIGHT_SECONDS = 0.4;
@@ -18,6 +25,8 @@ const OPTIONS: Leaflet.MapOptions = {
   trackResize: false,
   tapHold: false,
 };
+
+export const MapContext = createContext<Leaflet.Map | null>(null);
 
 export function Surface({ ref, initialBounds, colors, children, ...events }: SurfaceProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -69,4 +78,16 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
       {shownMap && <MapContext value={shownMap}>{children}</MapContext>}
     </>
   );
+}
+
+/** Makes a layer once, and keeps it on the map for as long as the component is there. */
+export function useLayer<Layer extends Leaflet.Layer>(create: (map: Leaflet.Map) => Layer): Layer {
+  const map = use(MapContext);
+  if (!map) throw new Error("A shape must be a child of the map's surface.");
+  const [layer] = useState(() => create(map));
+  useEffect(() => {
+    layer.addTo(map);
+    return () => void layer.remove();
+  }, [layer, map]);
+  return layer;
 }

@@ -5,7 +5,10 @@ import type * as Leaflet from "leaflet";
 import { useEffect } from "react";
 import { toLatLngBounds, viewportOf } from "./coordinates";
 
-/** Enough for React to answer a move, or to start one that was waiting for the map to show. */
+/**
+ * How many still frames mean that the map is at rest: enough for React to follow a move or start a
+ * pending one.
+ */
 const QUIET_FRAMES = 3;
 
 const shapes = tabulate(["images", "lines", "polygons", "markers"], () => new Set<object>());
@@ -16,7 +19,7 @@ export function exposeMap(map: Leaflet.Map): void {
   map.on("movestart unload", () => (restingMap = null));
 }
 
-/** Tests cannot see into a canvas, so each shape's props are listed while it is drawn. */
+/** Lists a shape's props while it is drawn, because tests cannot see into a canvas. */
 export function useListed(kind: keyof typeof shapes, props: object): void {
   useEffect(() => {
     shapes[kind].add(props);

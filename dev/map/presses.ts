@@ -4,7 +4,10 @@ import { fromLatLng } from "./coordinates";
 
 const LONG_PRESS_MS = 500;
 
-/** Leaflet has no long press for a mouse. Returns the function that stops listening. */
+/**
+ * Listens for taps and for long presses, which Leaflet lacks for a mouse. Returns the function that
+ * stops it.
+ */
 export function listenForPresses(
   map: Leaflet.Map,
   { onPress, onLongPress }: Pick<SurfaceProps, "onPress" | "onLongPress">,

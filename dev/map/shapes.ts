@@ -3,14 +3,17 @@ import * as Leaflet from "leaflet";
 import { useEffect } from "react";
 import { toLatLng, toLatLngBounds } from "./coordinates";
 import { useListed } from "./inspection";
-import { useLayer } from "./mapContext";
+import { useLayer } from "./Surface";
 
 const OVERLAY_PANE_Z = 400;
 
 // How far past the view a canvas is drawn, as a share of its size.
 Leaflet.Canvas.mergeOptions({ padding: 0.3 });
 
-/** A canvas draws in the order of arrival, so each z-index gets a pane with a canvas of its own. */
+/**
+ * A shape's Leaflet options. A canvas draws in order of arrival, so each z-index gets its own pane
+ * and canvas.
+ */
 function pathOptions(map: Leaflet.Map, zIndex: number): Leaflet.PolylineOptions {
   const pane = `shapes${zIndex}`;
   if (!map.getPane(pane)) map.createPane(pane).style.zIndex = String(OVERLAY_PANE_Z + zIndex);
@@ -22,14 +25,14 @@ export function Image(props: MapImageProps) {
   const { south, west, north, east } = props.bounds;
   const holder = useLayer(() => Leaflet.layerGroup());
   useEffect(() => {
-    // The last picture stays until this one can take its place.
-    const picture = document.createElement("img");
-    picture.onload = () => {
+    // The last image stays until this one can take its place.
+    const image = document.createElement("img");
+    image.onload = () => {
       const bounds = toLatLngBounds({ south, west, north, east });
       holder.clearLayers().addLayer(Leaflet.imageOverlay(uri, bounds));
     };
-    picture.src = uri;
-    return () => void (picture.onload = null);
+    image.src = uri;
+    return () => void (image.onload = null);
   }, [holder, uri, south, west, north, east]);
   useListed("images", props);
   return null;

@@ -3,9 +3,9 @@ import { boundsContain, type LatLon } from "@core/geo";
 import { toScreen, type Viewport, zoomOf } from "@core/geo/viewport";
 import { lerp } from "@core/util/math";
 
-/** Outlines come largest first, and a label would hide the small ones. */
+/** How many contours get labels, largest first. A label would hide a small one. */
 const LABELED_CONTOURS = 24;
-/** In points on screen. */
+/** The least distance between depth labels, in points on screen. */
 const SPACING = { sameDepth: 300, otherDepth: 56 };
 /** Degrees between the lines of a lattice at zoom 0: 50 to 100 points on screen at any zoom. */
 const LATTICE_AT_ZOOM_0 = 70;
@@ -41,7 +41,10 @@ export function depthLabelSpots(viewport: Viewport, outlines: Outline[]): Spot[]
   return spots;
 }
 
-/** The lattice is fixed to the earth, so a short pan leaves the labels where they were. */
+/**
+ * Where a line crosses a lattice of latitudes and longitudes. The lattice is fixed, so a short pan
+ * moves no label.
+ */
 function latticeCrossings(line: LatLon[], step: number): LatLon[] {
   const crossings = [];
   for (const axis of ["lat", "lon"] as const) {

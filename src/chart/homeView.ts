@@ -4,9 +4,15 @@ import type { Bounds, LatLon } from "@core/geo";
 import { geometryOver } from "@core/geo/grid";
 import { clamp } from "@core/util/math";
 
-/** Degrees of longitude across: a day's run offshore, and room ashore for the ports' names. */
+/**
+ * The first view's width in degrees of longitude: a day's run out, and room ashore for the ports'
+ * names.
+ */
 const SPAN = 3.8;
-/** In points from the top: below this, the buttons down the right cannot hide a port's name. */
+/**
+ * Where the buttons on the right end, in points from the top. Above it they could hide a port's
+ * name.
+ */
 const BUTTONS_END = 305;
 
 /** Where the port may stand, in shares of the screen: with the sea to its west, east or south. */
@@ -21,7 +27,7 @@ function seaShare(view: Bounds): number {
   return mask.filter(Boolean).length / mask.length;
 }
 
-/** A port at one side, and as much of the screen as can be given to its ocean. */
+/** The first view of a port: the port at one side, and as much sea as possible. */
 export function homeView(port: LatLon, size: Size): Bounds {
   return spotsOn(size)
     .map((spot) => viewWith(port, spot, SPAN / size.width, size))

@@ -9,7 +9,9 @@ import { type Viewport, zoomOf } from "@core/geo/viewport";
 import { depthLabelSpots } from "./depthLabelSpots";
 
 const MOST_LABELS = 50;
-/** A name whose point is this far off screen may still reach onto it. */
+/**
+ * How far off screen, in points, a label's point may be while its text still reaches the screen.
+ */
 const MARGIN = 100;
 const MIN_ZOOM = { fishedGround: 7.8, otherGround: 9, closedArea: 8.8 };
 const FISHED_KINDS: Ground["kind"][] = ["ground", "bank", "canyon", "reef"];

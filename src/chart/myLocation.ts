@@ -17,7 +17,10 @@ export async function showMyLocation(): Promise<void> {
   showPoint((await findBoat(`Showing ${port.name}.`)) ?? port);
 }
 
-/** Asks for location and waits a while for a fix. With none it says why, and what happens instead. */
+/**
+ * Asks for location and waits a while for a fix. Without one, it shows a toast with the reason and
+ * `otherwise`.
+ */
 export async function findBoat(otherwise = ""): Promise<Fix | null> {
   if (!(await allowPosition())) {
     showToast(`Location is off. ${otherwise}`.trim(), {

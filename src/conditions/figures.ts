@@ -5,17 +5,17 @@ type Value = number | null | undefined;
 
 const from = (direction: Value) => (typeof direction === "number" ? [compassPoint(direction)] : []);
 
-/** A missing figure has no unit, and gets no details either. */
+/** A labeled figure with details after its unit. A missing figure has neither. */
 function detailed(label: string, { figure, unit }: Measure, details: string[]) {
   return { label, figure, unit: unit && [unit, ...details].join(" ") };
 }
 
-/** "11 kt NW" */
+/** A wind figure, such as "11 kt NW". */
 export function windFigure(label: string, units: Units, knots: Value, direction?: Value) {
   return detailed(label, measure("speedKt", knots, units), from(direction));
 }
 
-/** "4 ft at 10 s", under a label that gains the direction. */
+/** A wave figure, such as "4 ft at 10 s". The direction is added to the label. */
 export function waveFigure(
   label: string,
   units: Units,

@@ -2,16 +2,18 @@ import { nearestPort, type Port, timeZoneAt } from "@core/chart";
 import { distanceNm, type LatLon } from "@core/geo";
 import { localDay, localTime, type Span } from "@core/time";
 
-/** Farther out than this, no port's tide or bar says anything about the water. */
+/** How far from a port its tides and bar report still apply. */
 const PORT_RANGE_NM = 150;
-/** The home port serves a point until it is this many times as far off as the nearest port. */
+/**
+ * How many times farther than the nearest port the home port may be, and still be used for a point.
+ */
 const HOME_PORT_PREFERENCE = 1.5;
 const CALENDAR_DAYS = 30;
 
 export interface Place {
   position: LatLon;
   zone: string;
-  /** Whose tides and bar apply, if any. */
+  /** The port whose tides and bar apply, if any. */
   port: Port | null;
   /** Set when the place is a point and not the port itself. */
   point?: LatLon;
@@ -29,11 +31,14 @@ export function placeOfPoint(point: LatLon, home: Port): Place {
 }
 
 export interface Day extends Span {
-  /** "2027-08-14", which names the same day in every zone and after midnight has passed. */
+  /**
+   * The date, such as "2027-08-14". Unlike an index, it names the same day after a change of zone
+   * or midnight.
+   */
   date: string;
 }
 
-/** A month of local days, from the one around a time. */
+/** A month of local days, starting with the one that contains a time. */
 export function calendarFrom(time: number, zone: string): Day[] {
   return Array.from({ length: CALENDAR_DAYS }, (_, days) => {
     const local = localTime(time, zone).plus({ days });

@@ -7,7 +7,9 @@ import { HOUR_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
 import { loadMarineReport, loadTides } from "./data";
 
-/** Keeps the home port's tides and forecast aboard, also for a skipper who never opens the tab ashore. */
+/**
+ * Keeps the home port's tides and forecast cached, even if the skipper never opens the tab ashore.
+ */
 export function startConditions(): () => void {
   const load = () =>
     void Promise.all([loadTides(homePort()), loadMarineReport(homePort())]).catch(logUnlessOffline);

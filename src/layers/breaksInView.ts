@@ -4,7 +4,9 @@ import { isPassCurrent } from "@core/ocean/sampling";
 import type { BreakLine } from "@core/ocean/tiles";
 import simplify from "simplify-js";
 
-/** Each line is two native shapes, and more than this is clutter. */
+/**
+ * The most break lines drawn for a layer. Each takes two native shapes, and more would be clutter.
+ */
 export const MAX_BREAKS_IN_VIEW = 30;
 const TOLERANCE_PT = 0.6;
 
@@ -21,10 +23,10 @@ export function breaksInView<Line extends BreakLine>(
     .filter(({ merit }) => merit > 0)
     .sort((a, b) => b.merit - a.merit)
     .slice(0, MAX_BREAKS_IN_VIEW)
-    .map(({ line }) => ({ ...line, points: thin(line.points, viewport) }));
+    .map(({ line }) => ({ ...line, points: simplifyLine(line.points, viewport) }));
 }
 
-/** In degrees, which is good enough to rank by. */
+/** The length of the part of a line that counts, in degrees, which is exact enough for ranking. */
 function lengthOf(points: readonly LatLon[], counts: (point: LatLon) => boolean): number {
   let length = 0;
   for (let at = 1; at < points.length; at++) {
@@ -35,7 +37,7 @@ function lengthOf(points: readonly LatLon[], counts: (point: LatLon) => boolean)
   return length;
 }
 
-function thin(points: readonly LatLon[], viewport: Viewport): LatLon[] {
+function simplifyLine(points: readonly LatLon[], viewport: Viewport): LatLon[] {
   const onScreen = points.map((point) => toScreen(viewport, point));
   return simplify(onScreen, TOLERANCE_PT).map((kept) => fromScreen(viewport, kept));
 }

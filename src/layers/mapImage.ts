@@ -15,6 +15,7 @@ import { openViewGrids, readView } from "./viewGrids";
 
 const log = createLog("layers/mapImage");
 
+/** A scene rendered to a PNG file, which the map shows as an overlay. */
 export interface MapImageFile extends Omit<RenderedImage, "png">, Freshness {
   scene: Scene;
   path: string;
@@ -22,64 +23,72 @@ export interface MapImageFile extends Omit<RenderedImage, "png">, Freshness {
 }
 
 const FOLDER = `${SCRATCH_FOLDER}/ocean`;
-/** Enough for the radar's loop, which then costs nothing after its first lap. */
+/** How many rendered images are cached: enough that the radar loop renders only its first lap. */
 export const MAX_KEPT_DRAWINGS = 16;
-/** A wait longer than this is worth telling the user of. */
+/** How long rendering may take before the legend says that it is loading. */
 const SLOW_MS = 700;
 
 export const mapImageState = accountState(() => ({
   drawing: null as MapImageFile | null,
-  /** How it stands with the scene that was last asked for. */
+  /** The progress of the scene that was last requested. */
   status: "slow" as "drawing" | "slow" | "drawn" | "failed",
 }));
 
-const kept = new LRUCache<string, MapImageFile>({
+const recentImages = new LRUCache<string, MapImageFile>({
   max: MAX_KEPT_DRAWINGS,
   dispose: ({ path }) => void getServices().files.remove(path).catch(log.warn),
 });
-const clearLastLaunch = once(() => getServices().files.removeFolder(FOLDER).catch(log.warn));
+const removeOldImages = once(() => getServices().files.removeFolder(FOLDER).catch(log.warn));
 
-let lastAsked = 0;
+let lastRequested = 0;
 let lastShown = 0;
 
 onAccountLeave(() => {
-  kept.clear();
+  recentImages.clear();
   // A scene that is still loading is dropped too.
-  lastShown = ++lastAsked;
+  lastShown = ++lastRequested;
 });
 
-/** What is on the map. What was drawn with Pro goes the moment that Pro does. */
+/** The image on the map. One rendered with Pro is hidden as soon as Pro ends. */
 export function useMapImage(): MapImageFile | null {
-  const drawing = useStore(mapImageState, (state) => state.drawing);
-  return useIsPro() || !drawing?.scene.isPro ? drawing : null;
+  const image = useStore(mapImageState, (state) => state.drawing);
+  return useIsPro() || !image?.scene.isPro ? image : null;
 }
 
+/** Whether the scene that was last requested has yet to reach the map. */
 export function isMapImageBehind(): boolean {
-  return lastShown < lastAsked;
+  return lastShown < lastRequested;
 }
 
-/** Scenes load side by side, so a stalled one holds none up, and none replaces a later one. */
+/**
+ * Renders a scene and puts it on the map. Scenes load in parallel, so a stalled one delays no
+ * other, and an earlier one never replaces a later one.
+ */
 export async function showScene(scene: Scene): Promise<void> {
-  const turn = ++lastAsked;
-  const show = (drawing: MapImageFile | null, status: "drawn" | "failed") => {
-    if (turn < lastShown) return;
-    lastShown = turn;
-    mapImageState.drawing = drawing && ref(drawing);
-    if (turn === lastAsked) mapImageState.status = status;
+  const requestNumber = ++lastRequested;
+  const show = (image: MapImageFile | null, status: "drawn" | "failed") => {
+    if (requestNumber < lastShown) return;
+    lastShown = requestNumber;
+    mapImageState.drawing = image && ref(image);
+    if (requestNumber === lastRequested) mapImageState.status = status;
   };
 
   const key = JSON.stringify(scene);
-  if (scene.layers.length === 0 || kept.has(key)) return show(kept.get(key) ?? null, "drawn");
+  if (scene.layers.length === 0 || recentImages.has(key))
+    return show(recentImages.get(key) ?? null, "drawn");
   if (mapImageState.status !== "slow") mapImageState.status = "drawing";
-  const timer = setTimeout(() => turn === lastAsked && (mapImageState.status = "slow"), SLOW_MS);
+  const timer = setTimeout(
+    () => requestNumber === lastRequested && (mapImageState.status = "slow"),
+    SLOW_MS,
+  );
   try {
     const { value: draw, ...freshness } = await openScene(scene);
-    if (turn < lastAsked) return;
+    if (requestNumber < lastRequested) return;
     const { png, ...notes } = draw();
-    const drawing = { ...notes, ...freshness, ...(await saveImage(png, turn)), scene };
-    if (turn < lastShown) return await getServices().files.remove(drawing.path);
-    kept.set(key, drawing);
-    show(drawing, "drawn");
+    const image = { ...notes, ...freshness, ...(await writeImageFile(png, requestNumber)), scene };
+    if (requestNumber < lastShown) return await getServices().files.remove(image.path);
+    recentImages.set(key, image);
+    show(image, "drawn");
   } catch (error) {
     log.warn("The ocean could not be drawn", error);
     show(null, "failed");
@@ -99,11 +108,11 @@ function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
   );
 }
 
-/** Under a name that is never used again, because the map caches an image by its address. */
-async function saveImage(png: Uint8Array, turn: number) {
+/** Writes an image under a new file name, because the map caches images by URI. */
+async function writeImageFile(png: Uint8Array, requestNumber: number) {
   const { files } = getServices();
-  const path = `${FOLDER}/${Date.now()}-${turn}.png`;
-  await clearLastLaunch();
+  const path = `${FOLDER}/${Date.now()}-${requestNumber}.png`;
+  await removeOldImages();
   await files.write(path, png);
   return { path, uri: await files.uriOf(path) };
 }

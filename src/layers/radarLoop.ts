@@ -1,7 +1,10 @@
 import { LIVE_LIFETIME_MS } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 
-/** Two regions are scanned at slightly different times, and share one frame of the loop. */
+/**
+ * The least time between frames of the loop, so that two regions scanned moments apart share a
+ * frame.
+ */
 const LEAST_APART_MS = 4 * MINUTE_MS;
 
 /** The frames of the loop, newest first. None when even the newest scan is out of date. */

@@ -5,11 +5,11 @@ import { schemeBlues, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-
 
 /** How a layer's values become colors. */
 export interface ColorScale {
-  /** The default, for a layer that offers a choice. */
+  /** The field to draw, or the default one if the layer offers a choice. */
   field: FieldId;
   quantity: Quantity;
   ramp: Ramp;
-  /** In the stored unit. With none, the colors fit the view. */
+  /** The values at the ramp's ends, in the stored unit. Without it, the colors fit the view. */
   range?: ValueRange;
 }
 
@@ -91,7 +91,9 @@ export type ScaleId = keyof typeof SCALES;
 
 export const isScaled = (id: string): id is ScaleId => id in SCALES;
 
-/** Most fishable water scores over 50, so that is where the color changes. */
+/**
+ * The colors for FishScore 0 to 100. They change most above 50, where most fishable water scores.
+ */
 export const HEATMAP_RAMP = [
   "#E8EDF5",
   "#DFE7F2",
@@ -118,7 +120,10 @@ export const MATCH_RAMP = [
 ];
 
 const LEAST_FITTED_SPAN = 2;
-/** Offshore water is nearly all at the top of its range, which would make it the darkest color. */
+/**
+ * The share added to the top of a fitted range. Without it, most offshore water would get the
+ * darkest color.
+ */
 const HEADROOM = 0.12;
 
 /** Widens a range to whole degrees, so the legend is exact and a small pan changes no color. */

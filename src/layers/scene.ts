@@ -30,7 +30,7 @@ export type SceneLayer = { opacity: number } & (
   | { id: "waterMatch"; vector: WaterVector; surface: SurfaceField; time: number }
 );
 
-/** All that decides the image on the map, as plain data: equal scenes draw equal images. */
+/** Everything that decides the map image, as plain data: equal scenes give equal images. */
 export interface Scene {
   /** Bottom first. */
   layers: SceneLayer[];
@@ -55,15 +55,19 @@ export interface Choices {
 
 const TICK_MS = 5 * MINUTE_MS;
 
-/** Forecasts drift and passes age out too slowly to be worth drawing or scoring more often than this. */
+/**
+ * Rounds a time down to five minutes. The data changes too slowly to draw or score it more often.
+ */
 export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
 
-/** These lie over the water's colors, in this order, and radar over them. */
+/**
+ * The weather layers that are drawn over the water's colors, bottom first. Radar goes above them.
+ */
 const WASHES: SwitchId[] = ["currents", "swell", "waves", "wind"];
-/** Over the water's colors a full wash would turn them to mud; its particles still show the flow. */
+/** How much of its opacity a wash keeps over the water's colors, which it would otherwise muddy. */
 const WASH_OVER_WATER = 0.5;
 
-/** Among the water's colors, the last that was switched on is on top. */
+/** The layers to draw, bottom first. Of the water's layers, the last switched on is on top. */
 export function sceneLayers(choices: Choices): SceneLayer[] {
   const { settings, shown, match } = choices;
   const time = slowTick(choices.time);

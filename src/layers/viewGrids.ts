@@ -2,7 +2,10 @@ import { type OceanReading, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { createGridOpener, type GridScope, type RasterView } from "@core/render/raster";
 
-/** A heatmap's six grids and two more, on a phone, at full and at half size. */
+/**
+ * The size of the view grid cache: a heatmap's six grids and two more, at a phone's full and half
+ * size.
+ */
 const MAX_GRID_BYTES = 8 * 1024 * 1024;
 
 export const openViewGrids = createGridOpener(MAX_GRID_BYTES);

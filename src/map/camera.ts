@@ -8,13 +8,16 @@ import { ref } from "valtio";
 import { frameBounds, framePoint } from "./framing";
 import { closePanel } from "./panels";
 
-/** The viewport changes only when the map comes to rest. */
+/** The map's viewport, which changes only when the map comes to rest, and whether it is moving. */
 export const viewState = accountState<{ viewport: Viewport | null; isMoving: boolean }>(() => ({
   viewport: null,
   isMoving: false,
 }));
 
-/** A move waits here until the map is on screen, since it may be asked for from another tab. */
+/**
+ * The pending move of the map. It waits until the map is on screen, since another tab may request
+ * it.
+ */
 export const moveState = accountState<{ destination: ((from: Viewport) => Bounds) | null }>(() => ({
   destination: null,
 }));
@@ -37,12 +40,12 @@ export function showBounds(bounds: Bounds): void {
   moveState.destination = (from) => frameBounds(bounds, from);
 }
 
-/** Brings a point to the middle, and moves in if the view is too wide to tell where it is. */
+/** Centers a point, and zooms in if the view is too wide to tell where it is. */
 export function showPoint(point: LatLon): void {
   moveState.destination = (from) => framePoint(point, from);
 }
 
-/** Leaves a sheet for the map, framed on some points. */
+/** Closes any sheet or panel, and fits the map to some points. */
 export function showOnMap(points: readonly LatLon[], marginNm = 0): void {
   closePanel();
   showBounds(boundsAround(points, marginNm));

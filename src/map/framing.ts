@@ -5,10 +5,16 @@ export type Size = Pick<Viewport, "width" | "height">;
 
 /** The part of the chart that the floating controls leave clear, in shares of its size. */
 const CLEAR = { middle: { x: 0.43, y: 0.43 }, width: 0.68, height: 0.5 };
-/** In degrees of longitude per point: on a phone, about 5 and 65 nautical miles across. */
+/**
+ * Limits of scale, in degrees of longitude per point: on a phone, about 5 and 65 nautical miles
+ * across.
+ */
 const SCALE = { closestFrame: 0.0003, widestForPoint: 0.004 };
 
-/** The view that has a point at a spot, given in shares of its size, at so many degrees per point. */
+/**
+ * The bounds that put a point at a spot on screen. `spot` is in shares of `size`, and `scale` in
+ * degrees per point.
+ */
 export function viewWith(point: LatLon, spot: ScreenPoint, scale: number, size: Size): Bounds {
   const west = point.lon - spot.x * size.width * scale;
   const top = mercatorY(point.lat) + spot.y * size.height * scale;

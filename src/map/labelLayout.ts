@@ -19,7 +19,10 @@ export interface Label {
   zIndex: number;
 }
 
-/** In ems, and a little over what Inter takes, since text cannot be measured before it is drawn. */
+/**
+ * A character's estimated width in ems, a little over Inter's. Text cannot be measured before it is
+ * drawn.
+ */
 function widthOf(character: string): number {
   if (" .,'Iijl".includes(character)) return 0.32;
   if ("MWmw".includes(character)) return 1;
@@ -37,7 +40,10 @@ function boxOf({ point, text, placement, size }: Label, viewport: Viewport) {
   return { left: x - before, right: x + after, top: y - above, bottom: y + below };
 }
 
-/** Makes a function that grants a label its place, unless one granted earlier is in the way. */
+/**
+ * Makes a function that places a label and returns true, unless it would overlap one placed
+ * earlier.
+ */
 export function labelPlacer(viewport: Viewport): (label: Label) => boolean {
   const taken: ReturnType<typeof boxOf>[] = [];
   return (label) => {

@@ -4,11 +4,11 @@ import { proxy, ref, subscribe } from "valtio";
 import { viewState } from "./camera";
 import { type Label, labelPlacer } from "./labelLayout";
 
-// Features know nothing of each other's labels, so every label on the chart reports here.
+// Every label on the chart, from all features, so that overlaps between them can be found.
 const labels = proxy<Record<string, Label>>({});
 const crowding = proxy({ hiddenIds: new Set<string>() });
 
-function arrange(): void {
+function hideOverlapping(): void {
   const { viewport } = readStore(viewState);
   if (!viewport) return;
   const place = labelPlacer(viewport);
@@ -18,8 +18,8 @@ function arrange(): void {
   crowding.hiddenIds = new Set(hidden.map(([id]) => id));
 }
 
-subscribe(labels, arrange);
-subscribe(viewState, arrange);
+subscribe(labels, hideOverlapping);
+subscribe(viewState, hideOverlapping);
 
 /** Whether a label would overlap one that is stacked above it, or an equal that came before it. */
 export function useIsCrowdedOut({

@@ -9,7 +9,10 @@ import { proxy } from "valtio";
 
 const log = createLog("map/position");
 
-/** At cruising speed a boat has covered a third of a mile since a fix this old. */
+/**
+ * How long a fix counts as current. At cruising speed, a boat covers a third of a mile in this
+ * time.
+ */
 const FIX_LIFETIME_MS = MINUTE_MS;
 
 export const positionState = proxy<{ permission: Permission; fix: Fix | null }>({
@@ -37,14 +40,14 @@ export function useRecentFix(): Fix | null {
 
 /** Asks for location if need be, and resolves to whether the app may use it. */
 export async function allowPosition(): Promise<boolean> {
-  apply(await getServices().location.requestPermission());
+  applyPermission(await getServices().location.requestPermission());
   return positionState.permission === "granted";
 }
 
-/** Follows the boat for as long as that is allowed, and never asks. */
+/** Follows the boat's position while location is allowed. It never asks for permission. */
 export function followPosition(): () => void {
   const stopChecking = keepFresh(
-    () => void getServices().location.getPermission().then(apply, log.warn),
+    () => void getServices().location.getPermission().then(applyPermission, log.warn),
     MINUTE_MS,
   );
   return () => {
@@ -53,7 +56,7 @@ export function followPosition(): () => void {
   };
 }
 
-function apply(permission: Permission): void {
+function applyPermission(permission: Permission): void {
   positionState.permission = permission;
   if (permission !== "granted") return stopWatching();
   if (watching) return;

@@ -6,7 +6,7 @@ import { useEffect } from "react";
 import { proxy } from "valtio";
 import { useOpenPanel } from "./panels";
 
-/** None is green, since nothing is colored to mean safe. */
+/** The banners' colors. None is green, so that no banner seems to mean "safe". */
 export const STATUS_TONES = {
   plain: { ink: "text", fill: "surface" },
   gap: { ink: "text", fill: "gap" },
@@ -18,11 +18,11 @@ export interface Status {
   name: string;
   icon: IconName;
   tone: keyof typeof STATUS_TONES;
-  /** Never folds away, and stays while a panel is open. */
+  /** Whether the banner always shows: it never folds, and stays while a panel is open. */
   isPinned?: boolean;
 }
 
-// Features know nothing of each other's banners, so each one reports here.
+// Every banner over the chart, from all features, and which one is open when they are folded.
 const statusState = proxy<{ shown: Record<string, Status>; unfolded: string | null }>({
   shown: {},
   unfolded: null,
@@ -32,7 +32,9 @@ export function toggleStatus(name: string): void {
   statusState.unfolded = statusState.unfolded === name ? null : name;
 }
 
-/** With more banners than the chart has room for, they fold to icons and one at most is open. */
+/**
+ * The banners over the chart. When they do not all fit, they fold to icons and at most one is open.
+ */
 export function useStatuses() {
   const { shown, unfolded } = useStore(statusState);
   const all = Object.values(shown);
@@ -40,7 +42,7 @@ export function useStatuses() {
   return { all, foldable, unfolded, isCrowded: foldable.length > (useIsShort() ? 1 : 2) };
 }
 
-/** A banner opens when it appears or changes tone. */
+/** Registers a banner, and returns whether it is open. It opens when it appears or changes tone. */
 export function useIsStatusOpen({ name, icon, tone, isPinned }: Status): boolean {
   const { unfolded, isCrowded } = useStatuses();
   const isUnderPanel = useOpenPanel() !== null;

@@ -1,11 +1,22 @@
 import type { LatLon } from "@core/geo";
+import { isPointInPolygon } from "geolib";
 import { useEffect } from "react";
 
 type TapHandler = (point: LatLon) => void;
 
 let handlers: TapHandler[] = [];
 
-/** Takes the taps on the chart for as long as a handler is given. The latest to ask gets them. */
+interface Area {
+  points: readonly LatLon[];
+  zIndex: number;
+  onPress?(): void;
+}
+
+// The polygons that can be pressed. The base map does not test them, because a polygon would then
+// take the tap from a feature that is waiting for one, such as a catch being placed inside a zone.
+const areas = new Set<Required<Area>>();
+
+/** Sends the chart's taps to a handler, unless it is null. Only the newest handler gets them. */
 export function useMapTaps(handler: TapHandler | null): void {
   useEffect(() => {
     if (!handler) return;
@@ -16,9 +27,24 @@ export function useMapTaps(handler: TapHandler | null): void {
   }, [handler]);
 }
 
-/** Returns whether a feature took the tap. */
+/** Passes a tap to the newest handler, and returns whether there was one. */
 export function offerTap(point: LatLon): boolean {
   const [handler] = handlers;
   handler?.(point);
   return handler !== undefined;
+}
+
+export function usePressableArea({ points, zIndex, onPress }: Area): void {
+  useEffect(() => {
+    if (!onPress) return;
+    const area = { points, zIndex, onPress };
+    areas.add(area);
+    return () => void areas.delete(area);
+  }, [points, zIndex, onPress]);
+}
+
+/** Presses the uppermost area at a point, if there is one. */
+export function pressAreaAt(point: LatLon): void {
+  const hits = [...areas].filter(({ points }) => isPointInPolygon(point, [...points]));
+  hits.sort((a, b) => b.zIndex - a.zIndex)[0]?.onPress();
 }

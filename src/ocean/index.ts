@@ -12,13 +12,14 @@ import {
   freeLayersOf,
   type OceanSource,
 } from "@core/ocean/sampling";
+import { keepPreviousData, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { oceanState, openManifest, versionsOf } from "./manifest";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
 /**
- * The newest layers that this user may see, or with no signal what the phone holds of the area.
- * It waits for downloads, so it is for jobs that stock the phone. Screens use `readOcean`.
+ * The newest layers that this user may see or, with no signal, the cached ones. Reading it waits
+ * for downloads, so it is for background jobs. Screens use `readOcean`.
  */
 export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
   if (!isReachable(connectionState)) return openCachedOcean(area);
@@ -26,28 +27,28 @@ export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
   return permittedFrames({
     frames: oceanState.manifest.frames,
     async loadTiles(ids) {
-      const held = await readTiles(ids);
-      await Promise.all(downloadMissing(ids.filter((id) => !held.has(id))));
+      const cached = await readTiles(ids);
+      await Promise.all(downloadMissing(ids.filter((id) => !cached.has(id))));
       return readTiles(ids);
     },
   });
 }
 
-/** The best that the phone holds of an area. It never waits for the network. */
+/** The best cached layers for an area. Reading it never waits for the network. */
 export async function openCachedOcean(area: Bounds): Promise<OceanSource> {
   await openManifest();
   const frames = bestCachedFrames(knownFrameSets(), area, hasTileFile, currentTime());
   return permittedFrames({ frames, loadTiles: readTiles });
 }
 
-/** Every edition of which the phone may hold tiles. */
+/** Every frame set that may have tiles on the phone: the newest, those in packs, and older ones. */
 export function knownFrameSets(): FrameSet[] {
-  const { manifest, aboard } = oceanState;
-  const saved = aboard.map(({ edition }) => edition);
-  return [...frameSetsOf(manifest.frames), ...saved, ...manifest.superseded];
+  const { manifest, packFrameSets } = oceanState;
+  const inPacks = packFrameSets.map(({ frameSet }) => frameSet);
+  return [...frameSetsOf(manifest.frames), ...inPacks, ...manifest.superseded];
 }
 
-/** As `downloadTiles`, but it never rejects. What does not arrive is asked for again later. */
+/** `downloadTiles` that never rejects. Tiles that do not arrive are requested again later. */
 export function downloadMissing(ids: readonly string[]): Promise<string[]>[] {
   const downloads = downloadTiles(ids).map((download) =>
     download.catch((error): string[] => {
@@ -62,10 +63,41 @@ export function downloadMissing(ids: readonly string[]): Promise<string[]>[] {
   return downloads;
 }
 
+/** The ocean without the layers that this user's plan locks. */
+export function permittedFrames(ocean: OceanSource): OceanSource {
+  return isPro() ? ocean : freeLayersOf(ocean);
+}
+
+interface OceanQueryOptions<Value> extends UseQueryOptions<Value> {
+  enabled?: boolean;
+  /** Radar or lightning, if the query reads it. Their frequent frames rerun no other query. */
+  liveLayerId?: LayerId;
+}
+
 /**
- * Changes whenever `readOcean` may answer differently: new data, a tile worth another try, the
- * signal or the plan. Put it in the key of whatever reads the ocean. Null until the first manifest.
- * Radar and lightning change every few minutes, so their frames count only for a reader that names them.
+ * `useQuery` for anything that reads the ocean. It waits for the first manifest, and runs again
+ * whenever the answer may have changed. The last answer stays on screen until the next is ready.
+ */
+export function useOceanQuery<Value>({
+  queryKey,
+  enabled = true,
+  liveLayerId,
+  ...options
+}: OceanQueryOptions<Value>) {
+  const revision = useOceanRevision(liveLayerId);
+  return useQuery<Value>({
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    ...options,
+    queryKey: [...queryKey, revision],
+    enabled: enabled && revision !== null,
+  });
+}
+
+/**
+ * A key that changes whenever `readOcean` may answer differently: with new data, a tile worth
+ * another try, the signal or the plan. Null until the first manifest. Use `useOceanQuery` instead:
+ * only the map image, which has its own cache of files, needs the key itself.
  */
 export function useOceanRevision(liveLayerId?: LayerId): string | null {
   const revision = useStore(oceanState, (state) => (state.isReady ? state.revision : null));
@@ -80,9 +112,4 @@ export function useOceanRevision(liveLayerId?: LayerId): string | null {
   );
   const key = [revision, live, useStore(connectionState, isReachable), useIsPro()].join();
   return revision === null ? null : key;
-}
-
-/** The ocean less the layers that this user's plan locks. */
-export function permittedFrames(ocean: OceanSource): OceanSource {
-  return isPro() ? ocean : freeLayersOf(ocean);
 }

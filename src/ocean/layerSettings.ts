@@ -16,7 +16,9 @@ export function opacityOf({ opacity }: LayerSettings, id: SwitchId): number {
   return opacity[id] ?? SWITCHES[id].opacity;
 }
 
-/** A locked layer opens the Paywall, and comes on once Pro has been bought. */
+/**
+ * Turns a layer on or off. A locked layer opens the Paywall, and comes on once Pro has been bought.
+ */
 export function switchLayer(id: SwitchId, isOn: boolean): void {
   if (isOn && SWITCHES[id].isPremium && !isPro()) return withPro(() => switchLayer(id, true));
   const others = layersState.shown.filter((other) => other !== id);
@@ -46,13 +48,15 @@ export function useShownLayers(): SwitchId[] {
   return useMemo(() => shown.filter((id) => hasPro || !SWITCHES[id].isPremium), [shown, hasPro]);
 }
 
-/** 0 for a layer that is off or locked. */
+/** A layer's opacity, or 0 when it is off or locked. */
 export function useLayerOpacity(id: SwitchId): number {
   const opacity = useStore(layersState, (state) => opacityOf(state, id));
   return useShownLayers().includes(id) ? opacity : 0;
 }
 
-/** Observed passes, or the cloud-free estimate if the user has chosen it. */
+/**
+ * The source of sea temperature: observed passes, or the cloud-free estimate if the user chose it.
+ */
 export function useSurfaceField(): SurfaceField {
   return useStore(layersState, ({ surface }) => surface);
 }

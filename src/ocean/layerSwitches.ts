@@ -12,10 +12,11 @@ interface LayerSwitch extends Pick<LayerDef, "name" | "isPremium"> {
   group: LayerDef["group"] | null;
   icon: IconName;
   hint: string;
-  /** Until the user sets one. */
+  /** The default opacity. */
   opacity: number;
 }
 
+/** The default opacity of a wash: a weather layer that is drawn over the water's colors. */
 const WASH = 0.7;
 
 const ofLayer = (layerId: LayerId, icon: IconName, hint: string, opacity = 1): LayerSwitch => {

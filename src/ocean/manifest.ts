@@ -10,6 +10,7 @@ import { type FrameSet, frameSetsOf, leadFrame, supersededFrameSets } from "@cor
 import { type Frame, frameId, frameListSchema } from "@core/ocean/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import { listOfKnown } from "@core/util/collections";
+import { shareInFlight } from "@core/util/inFlight";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
 import { hasTileFile, openTileFiles } from "./tileFiles";
@@ -17,40 +18,54 @@ import { hasTileFile, openTileFiles } from "./tileFiles";
 const log = createLog("ocean/manifest");
 
 const PATH = "ocean/manifest.json";
-/** Kept apart, so that a check which finds nothing new does not rewrite the manifest. */
+/**
+ * Where the time of the last check is stored, so that a check with no news need not rewrite the
+ * manifest.
+ */
 const CHECKED_AT_KEY = "manifest-checked-at";
-/** Lightning is the quickest layer to change. */
+/** How often the manifest is fetched: as often as lightning, the fastest layer, changes. */
 const REFRESH_MS = 2 * MINUTE_MS;
-/** With no signal, asking for the manifest is also how the app learns that it is back. */
+/**
+ * How often to check whether a fetch is due. Offline, each check fetches, to detect the signal's
+ * return.
+ */
 const PROBE_MS = 10_000;
 
+/**
+ * The server's list of the newest frames, with the older frame sets that still have tiles on the
+ * phone.
+ */
 const manifestSchema = z.object({
   fetchedAt: instantSchema.nullable(),
   frames: frameListSchema,
-  superseded: listOfKnown(frameListSchema.refine((edition) => edition.length > 0)),
-  /** When each superseded edition was last known to be the newest, by the id of its lead frame. */
+  superseded: listOfKnown(frameListSchema.refine((frameSet) => frameSet.length > 0)),
+  /**
+   * When each superseded frame set was last known to be the newest, by the id of its lead frame.
+   */
   listedAt: z.record(z.string(), instantSchema).default({}),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const oceanState = proxy({
   manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {} }),
-  /** What has been saved for offshore. */
-  aboard: ref<{ edition: FrameSet; savedAt: number }[]>([]),
+  /** The frame sets in this account's packs. */
+  packFrameSets: ref<{ frameSet: FrameSet; savedAt: number }[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
   isReady: false,
-  /** Rises whenever asking again may give a better answer, but not for a live layer's new frame. */
+  /**
+   * A counter that rises when a new read may give a better answer. Radar and lightning do not raise
+   * it.
+   */
   revision: 0,
-  /** The same for the tiles of live layers. */
+  /** A counter that rises when radar or lightning tiles arrive. */
   liveRevision: 0,
   hasMissingTiles: false,
 });
 
-let opening: Promise<void> | undefined;
-let refreshing: Promise<Frame[]> | undefined;
-let isSaved = true;
+let hasReadFile = false;
+let isFileCurrent = true;
 
-const idOf = (edition: FrameSet) => frameId(leadFrame(edition));
+const idOf = (frameSet: FrameSet) => frameId(leadFrame(frameSet));
 
 export function versionsOf(frames: readonly Frame[]): string {
   return frames.map(({ version }) => version).join();
@@ -61,43 +76,54 @@ export function waterVersionsOf(frames: readonly Frame[]): string {
   return versionsOf(frames.filter(({ layerId }) => LAYERS[layerId].kind !== "live"));
 }
 
-/** When an edition was saved for offshore or else last listed. Undefined while it is the newest. */
-export function frameSetTime(edition: FrameSet): number | undefined {
-  const { manifest, aboard } = oceanState;
-  const id = idOf(edition);
+/**
+ * The "as of" time of a frame set: when its pack was saved, or else when the server last listed it.
+ * Undefined while it is the newest.
+ */
+export function frameSetTime(frameSet: FrameSet): number | undefined {
+  const { manifest, packFrameSets } = oceanState;
+  const id = idOf(frameSet);
   if (manifest.frames.some((frame) => frameId(frame) === id)) return undefined;
-  const saves = aboard.filter((saved) => idOf(saved.edition) === id).map(({ savedAt }) => savedAt);
-  if (saves.length > 0) return Math.max(...saves);
-  return manifest.listedAt[id] ?? leadFrame(edition).sourceTime;
+  const saveTimes = packFrameSets
+    .filter((inPack) => idOf(inPack.frameSet) === id)
+    .map(({ savedAt }) => savedAt);
+  if (saveTimes.length > 0) return Math.max(...saveTimes);
+  return manifest.listedAt[id] ?? leadFrame(frameSet).sourceTime;
 }
 
-/** Reads what the phone holds, without touching the network. A read that fails is tried again. */
+/**
+ * Loads the stored manifest and the list of cached tiles, without the network. After a failure, the
+ * next call tries again.
+ */
 export async function openManifest(): Promise<void> {
-  opening ??= readManifest().catch((error) => {
-    opening = undefined;
-    log.warn("The saved manifest could not be read", error);
-  });
-  await Promise.all([opening, openTileFiles()]);
+  await Promise.all([readManifestOnce(), openTileFiles()]);
 }
+
+const readManifestOnce = shareInFlight(async () => {
+  if (hasReadFile) return;
+  try {
+    await readManifest();
+    hasReadFile = true;
+  } catch (error) {
+    log.warn("The stored manifest could not be read", error);
+  }
+});
 
 async function readManifest(): Promise<void> {
-  const [saved, checkedAt] = await Promise.all([
+  const [stored, checkedAt] = await Promise.all([
     loadValue(PATH, manifestSchema, onFile),
     loadValue(CHECKED_AT_KEY, instantSchema),
   ]);
-  if (!saved || oceanState.manifest.fetchedAt !== null) return;
-  oceanState.manifest = ref({ ...saved, fetchedAt: checkedAt ?? saved.fetchedAt });
+  if (!stored || oceanState.manifest.fetchedAt !== null) return;
+  oceanState.manifest = ref({ ...stored, fetchedAt: checkedAt ?? stored.fetchedAt });
   oceanState.isReady = true;
   oceanState.revision++;
 }
 
-export function refreshManifest(): Promise<Frame[]> {
-  refreshing ??= fetchManifest().finally(() => {
-    refreshing = undefined;
-    oceanState.isReady = true;
-  });
-  return refreshing;
-}
+/** Asks the server for the newest frames. Callers at the same time share one request. */
+export const refreshManifest = shareInFlight(() =>
+  fetchManifest().finally(() => (oceanState.isReady = true)),
+);
 
 async function fetchManifest(): Promise<Frame[]> {
   await openManifest();
@@ -110,8 +136,8 @@ async function fetchManifest(): Promise<Frame[]> {
   oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt });
   if (hasNewWater) oceanState.revision++;
   retryMissingTiles();
-  if (isNew) isSaved = false;
-  await saveManifest().catch(log.warn);
+  if (isNew) isFileCurrent = false;
+  await storeManifest().catch(log.warn);
   return frames;
 }
 
@@ -119,26 +145,27 @@ function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt
   const latest = frameSetsOf(before.frames);
   const superseded = supersededFrameSets([...latest, ...before.superseded], frames, hasTileFile);
   const listedAt: Manifest["listedAt"] = {};
-  for (const edition of superseded) {
-    const time = latest.includes(edition) ? before.fetchedAt : before.listedAt[idOf(edition)];
-    if (time) listedAt[idOf(edition)] ??= time;
+  for (const frameSet of superseded) {
+    const time = latest.includes(frameSet) ? before.fetchedAt : before.listedAt[idOf(frameSet)];
+    if (time) listedAt[idOf(frameSet)] ??= time;
   }
   return { frames, superseded, listedAt };
 }
 
-async function saveManifest(): Promise<void> {
+async function storeManifest(): Promise<void> {
   const { manifest } = oceanState;
-  if (!isSaved) await saveValue(PATH, manifest, onFile);
-  isSaved = true;
+  if (!isFileCurrent) await saveValue(PATH, manifest, onFile);
+  isFileCurrent = true;
   await saveValue(CHECKED_AT_KEY, manifest.fetchedAt);
 }
 
-/** Has every reader read again, and so ask for the tiles that it still lacks. */
+/** Reruns every ocean query, so that each requests the tiles that it still lacks. */
 function retryMissingTiles(): void {
   if (oceanState.hasMissingTiles) oceanState.revision++;
   oceanState.hasMissingTiles = false;
 }
 
+/** Keeps the manifest current and retries missing tiles. Returns the function that stops it. */
 export function followManifest(): () => void {
   let hasAsked = false;
   function check() {

@@ -16,11 +16,11 @@ import { downloadState, LATE_DOWNLOAD_MS, readTiles } from "./tileLoader";
 /** How long a reading with holes waits for its tiles, so that a good signal shows no flash of gaps. */
 const FILL_WAIT_MS = 700;
 
-/** How a reading stands against the newest data that the phone has heard of. */
+/** How current a reading is, compared with the manifest. */
 export interface Freshness {
   /** Whether some of the newest tiles were not on the phone. */
   isBehind: boolean;
-  /** When the oldest data that stood in for them was saved. */
+  /** When the oldest data used in their place was saved. */
   savedAt?: number;
 }
 
@@ -31,9 +31,9 @@ export interface OceanReading<Value> extends Freshness {
 type Reader<Value> = (ocean: OceanSource, isBehind: boolean) => Promise<Value>;
 
 /**
- * Reads an area from what the phone holds: the newest data where it has that, and otherwise the best
- * that it saved. Missing tiles download meanwhile, and `useOceanRevision` changes when they arrive.
- * `read` may run more than once.
+ * Reads an area from the phone's tiles: the newest where it has them, and otherwise the best older
+ * ones. Missing tiles download meanwhile, and `useOceanQuery` reruns when they arrive. `read` may
+ * run more than once.
  */
 export async function readOcean<Value>(
   area: Bounds,
@@ -47,18 +47,18 @@ export async function readOcean<Value>(
   if (first.missing.length === 0) return { value: first.value, isBehind: false };
 
   const downloads = canDownload ? downloadMissing(first.missing) : [];
-  const { ocean, savedAt } = await substituteSaved(newest, first.missing, area);
-  const held = await tryReading(ocean, read, true);
+  const { ocean, savedAt } = await substituteCached(newest, first.missing, area);
+  const fallback = await tryReading(ocean, read, true);
 
   const isStalled = isFailing(getTiles) || downloadState.lateCount > 0;
-  if (canDownload && !isStalled && held.missing.length > 0) {
-    const milliseconds = held.foundCount > 0 ? FILL_WAIT_MS : LATE_DOWNLOAD_MS;
+  if (canDownload && !isStalled && fallback.missing.length > 0) {
+    const milliseconds = fallback.foundCount > 0 ? FILL_WAIT_MS : LATE_DOWNLOAD_MS;
     await pTimeout(Promise.all(downloads), { milliseconds, message: false });
     const second = await tryReading(newest, read, false);
     if (second.missing.length === 0) return { value: second.value, isBehind: false };
   }
-  for (const download of downloads) void download.then(announceArrival);
-  return { value: held.value, isBehind: true, savedAt };
+  for (const download of downloads) void download.then(notifyReaders);
+  return { value: fallback.value, isBehind: true, savedAt };
 }
 
 /** Whether tile downloads are failing or late. */
@@ -83,32 +83,37 @@ async function tryReading<Value>(ocean: OceanSource, read: Reader<Value>, isBehi
 
 const frameSetKeyOfTile = (id: string) => frameSetKey(parseTileId(id)!);
 
-/** Adds the saved layers that the manifest lacks. Their tiles read as missing, since none is the newest. */
+/**
+ * Adds the cached layers that the manifest lacks. Their tiles read as missing, since none is the
+ * newest.
+ */
 async function withUnlistedLayers(listed: OceanSource, area: Bounds): Promise<OceanSource> {
-  const shelves = new Set(listed.frames.map(frameSetKey));
+  const frameSetKeys = new Set(listed.frames.map(frameSetKey));
   const { frames } = await openCachedOcean(area);
   return {
-    frames: [...listed.frames, ...frames.filter((frame) => !shelves.has(frameSetKey(frame)))],
-    loadTiles: (ids) => readTiles(ids.filter((id) => shelves.has(frameSetKeyOfTile(id)))),
+    frames: [...listed.frames, ...frames.filter((frame) => !frameSetKeys.has(frameSetKey(frame)))],
+    loadTiles: (ids) => readTiles(ids.filter((id) => frameSetKeys.has(frameSetKeyOfTile(id)))),
   };
 }
 
-/** Replaces each layer that has missing tiles with the best editions of it that the phone holds. */
-async function substituteSaved(newest: OceanSource, missing: readonly string[], area: Bounds) {
-  const shelves = new Set(missing.map(frameSetKeyOfTile));
-  const isLacking = (frame: Frame) => shelves.has(frameSetKey(frame));
+/** Replaces each layer that has missing tiles with its best cached frame sets. */
+async function substituteCached(newest: OceanSource, missing: readonly string[], area: Bounds) {
+  const frameSetKeys = new Set(missing.map(frameSetKeyOfTile));
+  const isLacking = (frame: Frame) => frameSetKeys.has(frameSetKey(frame));
   const best = (await openCachedOcean(area)).frames.filter(isLacking);
-  const editions = knownFrameSets().filter(([frame]) => isLacking(frame));
-  const spares = spareFrameSets(editions, best, area, hasTileFile, currentTime());
+  const frameSets = knownFrameSets().filter(([frame]) => isLacking(frame));
+  const spares = spareFrameSets(frameSets, best, area, hasTileFile, currentTime());
   const frames = [...newest.frames.filter((frame) => !isLacking(frame)), ...best];
-  const dates = [...frameSetsOf(best), ...spares].flatMap((edition) => frameSetTime(edition) ?? []);
+  const dates = [...frameSetsOf(best), ...spares].flatMap(
+    (frameSet) => frameSetTime(frameSet) ?? [],
+  );
   return {
     ocean: { frames, spares, loadTiles: readTiles },
     savedAt: dates.length > 0 ? Math.min(...dates) : undefined,
   };
 }
 
-function announceArrival(ids: readonly string[]): void {
+function notifyReaders(ids: readonly string[]): void {
   const kinds = ids.map((id) => LAYERS[parseTileId(id)!.layerId].kind);
   if (kinds.some((kind) => kind !== "live")) oceanState.revision++;
   else if (kinds.length > 0) oceanState.liveRevision++;

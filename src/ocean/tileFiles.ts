@@ -1,15 +1,21 @@
 import { getServices } from "@/services";
 import { createLog } from "@/services/log";
 import { loadValue, saveValue } from "@/services/storedState";
+import { useStore } from "@/services/useStore";
 import { isIntactTile } from "@core/ocean/tiles";
-import { sum } from "es-toolkit/math";
+import { shareInFlight } from "@core/util/inFlight";
+import { sumBy } from "es-toolkit/math";
+import { proxy } from "valtio";
 import { z } from "zod";
 
 const log = createLog("ocean/tileFiles");
 
-/** Tiles saved for offshore are held on top of this. */
+/** The size limit of the tile cache. Tiles in packs do not count toward it. */
 export const MAX_CACHE_BYTES = 100 * 1024 * 1024;
-/** What the file system spends on even the smallest file. It also bounds the length of the index. */
+/**
+ * The disk space that even the smallest file takes. Counting it also limits the length of the
+ * index.
+ */
 const LEAST_FILE_BYTES = 8192;
 const FOLDER = "tiles";
 const INDEX_KEY = "tile-index";
@@ -19,10 +25,12 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 /** Sizes by tile id, least recently used first. */
 const sizes = new Map<string, number>();
+/** Counts the times that files were added or removed, so that screens can follow `sizes`. */
+const changes = proxy({ count: 0 });
 let pinned: ReadonlySet<string> | null = null;
-/** What the tiles that are not pinned take up. */
+/** The disk space taken by tiles that are not pinned. */
 let cacheBytes = 0;
-let opening: Promise<void> | undefined;
+let isListed = false;
 let indexTimer: ReturnType<typeof setTimeout> | undefined;
 
 const pathOf = (id: string) => `${FOLDER}/${id}`;
@@ -34,15 +42,20 @@ function cacheBytesOf(id: string): number {
 
 /** Lists a tile as the most recently used or, with no size, takes it off the list. */
 function setSize(id: string, size?: number): void {
+  if (size !== sizes.get(id)) changes.count++;
   cacheBytes -= cacheBytesOf(id);
   sizes.delete(id);
   if (size !== undefined) sizes.set(id, size);
   cacheBytes += cacheBytesOf(id);
 }
 
-/** The folder says what is cached; the saved index only restores sizes and the order of use. */
-export function openTileFiles(): Promise<void> {
-  opening ??= (async () => {
+/**
+ * Lists the cached tiles, once. The folder decides what is cached, and the stored index only
+ * restores sizes and the order of use. After a failure, the next call tries again.
+ */
+export const openTileFiles = shareInFlight(async () => {
+  if (isListed) return;
+  try {
     const { files } = getServices();
     const unindexed = new Set(await files.list(FOLDER));
     const index = await loadValue(INDEX_KEY, indexSchema).catch((error) => void log.warn(error));
@@ -50,12 +63,11 @@ export function openTileFiles(): Promise<void> {
       if (unindexed.delete(id)) setSize(id, size);
     }
     for (const id of unindexed) markUsed(id, (await files.read(pathOf(id)))?.length);
-  })().catch((error) => {
-    opening = undefined;
+    isListed = true;
+  } catch (error) {
     log.warn("The tile cache could not be listed", error);
-  });
-  return opening;
-}
+  }
+});
 
 export function hasTileFile(id: string): boolean {
   return sizes.has(id);
@@ -70,7 +82,7 @@ export function markUsed(id: string, size = sizes.get(id)): void {
   }, INDEX_DELAY_MS);
 }
 
-/** Null for a tile that is not cached. A corrupt one is dropped, so that it is fetched again. */
+/** A cached tile's bytes, or null. A corrupt tile is deleted, so that it is fetched again. */
 export async function readTileFile(id: string): Promise<Uint8Array | null> {
   await openTileFiles();
   if (!sizes.has(id)) return null;
@@ -90,13 +102,17 @@ export async function writeTileFiles(tiles: ReadonlyMap<string, Uint8Array>): Pr
 }
 
 export function bytesOnFile(ids: readonly string[]): number {
-  return ids.reduce((total, id) => total + (sizes.get(id) ?? 0), 0);
+  return sumBy(ids, (id) => sizes.get(id) ?? 0);
 }
 
-/** Names every tile that must never be evicted. Nothing is evicted until this has been called. */
+export function useBytesOnFile(ids: readonly string[]): number {
+  return useStore(changes, () => bytesOnFile(ids));
+}
+
+/** Sets the tiles that must never be evicted. Nothing is evicted until this has been called. */
 export function pinTiles(ids: Iterable<string>): void {
   pinned = new Set(ids);
-  cacheBytes = sum([...sizes.keys()].map(cacheBytesOf));
+  cacheBytes = sumBy([...sizes.keys()], cacheBytesOf);
 }
 
 async function evictOverflow(): Promise<void> {

@@ -5,41 +5,48 @@ import { createTileOpener, isIntactTile, type Tile } from "@core/ocean/tiles";
 import { uniq } from "es-toolkit/array";
 import { unzipSync } from "fflate";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { proxy } from "valtio";
 import { markUsed, readTileFile, writeTileFiles } from "./tileFiles";
 
 const log = createLog("ocean/tileLoader");
 
 const MEGABYTE = 1024 * 1024;
-// With the view grids, these stay under 64 MB.
+// Limits of the two caches in memory. With the view grids, they stay under 64 MB.
 const MAX_DECODED_BYTES = 32 * MEGABYTE;
-const MAX_PACKED_BYTES = 16 * MEGABYTE;
-/** Android opens five connections to a host, and downloads that hang must leave one for other calls. */
+const MAX_COMPRESSED_BYTES = 16 * MEGABYTE;
+/**
+ * The limit on parallel tile requests. Android opens five connections to a host, and one is left
+ * for other calls.
+ */
 const MAX_REQUESTS_AT_ONCE = 4;
-/** A download that has taken this long is late: the user is told, and no screen waits for it. */
+/** How long a download may take before the user is told and screens stop waiting for it. */
 export const LATE_DOWNLOAD_MS = 5000;
 
 export const downloadState = proxy({ lateCount: 0 });
 
 const openTile = createTileOpener(MAX_DECODED_BYTES);
-const packed = new LRUCache<string, Uint8Array>({
-  maxSize: MAX_PACKED_BYTES,
+const compressed = new LRUCache<string, Uint8Array>({
+  maxSize: MAX_COMPRESSED_BYTES,
   sizeCalculation: (bytes) => bytes.length,
 });
-/** By tile id. */
+/**
+ * The request in flight for each tile id. A request carries a batch of tiles, and batches differ
+ * between callers, so `shareInFlight` has no key to share them by.
+ */
 const downloads = new Map<string, Promise<string[]>>();
-const requests = new Set<Promise<unknown>>();
+const limitRequests = pLimit(MAX_REQUESTS_AT_ONCE);
 
-/** The tiles that are on the phone. */
+/** Reads those of the tiles that are on the phone, from memory or from their files. */
 export async function readTiles(ids: readonly string[]): Promise<Map<string, Tile>> {
   const tiles = new Map<string, Tile>();
   await Promise.all(
     ids.map(async (id) => {
       markUsed(id);
       const bytes =
-        packed.get(id) ?? (await readTileFile(id).catch((error) => void log.warn(error)));
+        compressed.get(id) ?? (await readTileFile(id).catch((error) => void log.warn(error)));
       if (!bytes) return;
-      packed.set(id, bytes);
+      compressed.set(id, bytes);
       tiles.set(id, openTile(id, bytes));
     }),
   );
@@ -47,8 +54,8 @@ export async function readTiles(ids: readonly string[]): Promise<Map<string, Til
 }
 
 /**
- * Brings tiles onto the phone. There is a promise for each request, which gives the ids that arrived
- * or rejects as `callApi` does. Callers that want the same tile share one request.
+ * Downloads and stores tiles. It returns a promise for each request, which gives the ids that
+ * arrived or rejects as `callApi` does. Callers that want the same tile share one request.
  */
 export function downloadTiles(ids: readonly string[]): Promise<string[]>[] {
   const unasked = ids.filter((id) => !downloads.has(id));
@@ -69,11 +76,8 @@ export function unzipTiles(reply: Uint8Array, names: readonly string[]): Map<str
 }
 
 async function downloadBatch(batch: readonly string[]): Promise<string[]> {
-  while (requests.size >= MAX_REQUESTS_AT_ONCE) await Promise.race(requests).catch(() => {});
-  const request = requestTiles(batch).finally(() => requests.delete(request));
-  requests.add(request);
-  const tiles = unzipTiles(await request, batch);
-  for (const [id, bytes] of tiles) packed.set(id, bytes);
+  const tiles = unzipTiles(await limitRequests(requestTiles, batch), batch);
+  for (const [id, bytes] of tiles) compressed.set(id, bytes);
   // With a full disk the tiles are still drawn from memory.
   await writeTileFiles(tiles).catch(log.warn);
   return [...tiles.keys()];

@@ -10,17 +10,20 @@ import { clamp } from "@core/util/math";
 import { useMemo } from "react";
 
 export const timelineState = accountState(() => ({
-  /** A whole hour, which stays put as the clock runs on. Null follows the clock. */
+  /** The hour chosen on the time slider, which stays fixed as time passes. Null means Now. */
   hour: null as number | null,
-  /** Whether that hour lay ahead when it was chosen. Once the clock reaches it, the slider stays at Now. */
+  /**
+   * Whether that hour was in the future when chosen. If so, the slider stays at Now once the hour
+   * passes.
+   */
   wasAhead: false,
   isDragged: false,
   isPlaying: false,
-  /** The one SST pass on show. Null shows the newest value of each cell. */
+  /** The time of the single SST pass to show. Null shows the newest value of each cell. */
   passTime: null as number | null,
 }));
 
-/** Where the slider stands, in hours from the present one. */
+/** The slider's position, in hours from the current hour. */
 export function useHoursAhead(): number {
   const hour = useStore(timelineState, (state) => state.hour);
   const earliest = useStore(timelineState, (state) => (state.wasAhead ? 0 : -PAST_HOURS));

@@ -6,7 +6,7 @@ import { hasTileFile, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
 import { downloadTiles, unzipTiles } from "@/ocean/tileLoader";
 import { homePort } from "@/preferences/ports";
 import { ensureReport } from "@/reports/writing";
-import { type ScoreSet, scoreTileId } from "@/scoring/savedScores";
+import { type ScoreSet, scoreTileId } from "@/scoring/packScores";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, OfflineError } from "@/services/connection";
@@ -35,15 +35,15 @@ import { startOfHour } from "@core/time";
 import { canRecheck } from "@core/trips/planner";
 import CRC32 from "crc-32";
 import { chunk } from "es-toolkit/array";
-import { type OfflinePack, type PackContents, speciesOf } from "./packs";
+import { currentSpeciesDefaults, type OfflinePack, type PackContents, speciesOf } from "./packs";
 
-/** The tiles are most of the wait. */
+/** The share of the progress bar given to tiles, which take most of the time. */
 const TILE_SHARE = 0.85;
 
 /** One request for tiles, which also stores them. */
 type Download = () => Promise<void>;
 
-/** Brings everything for a pack onto the phone, fetching only what it does not hold yet. */
+/** Downloads everything for a pack, except the tiles that the phone already has. */
 export async function downloadPack(
   pack: OfflinePack,
   onProgress: (share: number) => void,
@@ -52,7 +52,8 @@ export async function downloadPack(
   const listed = await refreshManifest();
   const savedAt = currentTime();
   const frames = packFrames((await openFreshOcean(area)).frames, area, savedAt);
-  const scoreSets = isPro() ? [] : speciesOf(pack).map((id) => scoreSetOf(id, listed, savedAt));
+  const speciesIds = isPro() ? [] : speciesOf(pack, currentSpeciesDefaults());
+  const scoreSets = speciesIds.map((id) => scoreSetOf(id, listed, savedAt));
   const downloads = await layerDownloads(packTileIds(frames, area));
   for (const set of scoreSets) downloads.push(...(await scoreDownloads(set, area)));
   for (const [index, download] of downloads.entries()) {
@@ -69,9 +70,10 @@ export async function downloadPack(
   const tides = await loadTides(port);
   const { zones } = await loadMarineReport(port, grounds);
   const stops = trip ? await scoreStops(trip, savedAt) : [];
-  // The ocean is worth having without a report, and the list of what is aboard shows its lack.
+  // A pack is still useful without the trip's report, and its card shows that the report is
+  // missing.
   if (trip) await ensureReport(trip.id).catch(logUnlessOffline);
-  // Those calls fall back to what the phone holds, which must not pass for a fresh save.
+  // The calls above fall back to cached data, which must not count as a fresh download.
   if (!connectionState.isOnline) throw new OfflineError();
 
   const [forecastFetchedAt = null] = zones.flatMap(({ forecast }) =>
@@ -87,7 +89,10 @@ export async function downloadPack(
   };
 }
 
-/** Reading each file finds a corrupt one now, while it can still be fetched again. */
+/**
+ * The items that have no intact tile file. Each file is read, to find a corrupt one while there is
+ * still a signal.
+ */
 async function missingOf<Item>(
   items: readonly Item[],
   idOf: (item: Item) => string,
@@ -124,7 +129,10 @@ function requireTileFiles(ids: readonly string[]): void {
   throw new ApiError("not-found", message);
 }
 
-/** Named after what the server will score, so that a refresh with nothing new downloads nothing. */
+/**
+ * A species' score set. Its version comes from the hour and the input layers, so a refresh with
+ * nothing new downloads nothing.
+ */
 function scoreSetOf(speciesId: SpeciesId, listed: readonly Frame[], savedAt: number): ScoreSet {
   const { surface } = layersState;
   const layerIds = scoringFields(SPECIES[speciesId], surface).map((field) => FIELDS[field].layerId);
@@ -133,7 +141,7 @@ function scoreSetOf(speciesId: SpeciesId, listed: readonly Frame[], savedAt: num
   return { speciesId, surface, version, savedAt };
 }
 
-// From the server for Pro too, so that they outlast a plan that ends at sea.
+// The server scores the stops even for Pro, so that the scores remain if the plan ends at sea.
 async function scoreStops({ stops }: Trip, time: number): Promise<PackContents["stops"]> {
   const scored = [];
   for (const { lat, lon, speciesId, label } of stops) {

@@ -1,4 +1,3 @@
-import { bytesOnFile } from "@/ocean/tileFiles";
 import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offline";
@@ -6,12 +5,13 @@ import type { SpeciesId } from "@core/species";
 import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { listOf, speciesList } from "@core/trips/planner/wording";
 import { uniq } from "es-toolkit/array";
-import { type OfflinePack, tileIdsOfPack } from "./packs";
+import { upperFirst } from "es-toolkit/string";
+import { type OfflinePack } from "./packs";
 import { lastScoredHour, type Situation, stalenessOf } from "./staleness";
 
 export interface InventoryItem {
   name: string;
-  /** How old it is and when it ages out, or why it is not aboard. */
+  /** How old it is and when it ages out, or why the pack lacks it. */
   status: string;
   isSaved: boolean;
 }
@@ -22,16 +22,18 @@ const NOT_SAVED = { status: "Not saved yet. It needs a signal.", isSaved: false 
 const MAX_NAMED_PARTS = 3;
 const SUBSURFACE_IDS = PACK_LAYER_IDS.filter((id) => /^temperature\d/.test(id));
 
-/** "120 × 96 nm · 2.1 MB · saved 3 h ago" */
-export function summarizePack(pack: OfflinePack, now: number): string {
+/** A pack's size and age: "120 × 96 nm · 2.1 MB · saved 3 h ago". */
+export function summarizePack(pack: OfflinePack, bytes: number, now: number): string {
   const { widthNm, heightNm } = sidesOf(pack.area);
   const size = `${widthNm.toFixed(0)} × ${heightNm.toFixed(0)} nm`;
   if (!pack.contents) return size;
-  const megabytes = bytesOnFile(tileIdsOfPack(pack)) / 1e6;
+  const megabytes = bytes / 1e6;
   return `${size} · ${megabytes.toFixed(1)} MB · saved ${formatAgo(now - pack.contents.savedAt)}`;
 }
 
-/** "sea temperature, chlorophyll and FishScore for coho". Null when nothing is stale or missing. */
+/**
+ * A pack's stale or missing parts: "chlorophyll and FishScore for coho". Null when there are none.
+ */
 export function describeStaleParts(pack: OfflinePack, situation: Situation): string | null {
   const { layerIds, speciesIds, hasStaleText } = stalenessOf(pack, situation);
   const names = [
@@ -107,12 +109,10 @@ export function nameScores(speciesIds: readonly SpeciesId[]): string {
 }
 
 function nameLayers(ids: LayerId[]): string {
-  return layerNames(ids)
-    .join(", ")
-    .replace(/^./, (first) => first.toUpperCase());
+  return upperFirst(layerNames(ids).join(", "));
 }
 
-/** In lower case. The five depths go by one name when all are there. */
+/** The layers' names in lower case. The five depths share one name when all are there. */
 function layerNames(ids: LayerId[]): string[] {
   const hasEveryDepth = SUBSURFACE_IDS.every((id) => ids.includes(id));
   return uniq(

@@ -1,22 +1,19 @@
 import { oceanState } from "@/ocean/manifest";
 import { pinTiles } from "@/ocean/tileFiles";
 import { targetSpeciesId } from "@/preferences/targetSpecies";
-import {
-  offerSavedScores,
-  scoreSetSchema,
-  scoreTileId,
-  stopScoresSchema,
-} from "@/scoring/savedScores";
+import { scoreSetSchema, scoreTileId, setPackScores, stopScoresSchema } from "@/scoring/packScores";
 import { currentUid } from "@/services/session";
 import { accountPath, loadValue, onFile, saveValue } from "@/services/storedState";
 import { useStore } from "@/services/useStore";
-import { readRecord } from "@/sync";
+import { readRecords } from "@/sync";
 import { boundsSchema } from "@core/geo";
 import { frameSetsOf } from "@core/ocean/sampling";
 import { frameListSchema } from "@core/ocean/tiles";
 import { packTileIds, squaresCovering } from "@core/offline";
+import type { Trip } from "@core/records";
 import { type SpeciesId, speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
+import { shareInFlight } from "@core/util/inFlight";
 import { uniq } from "es-toolkit/array";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
@@ -28,7 +25,7 @@ const contentsSchema = z.object({
   tidesUntil: instantSchema.nullable(),
   forecastFetchedAt: instantSchema.nullable(),
   stops: z.array(stopScoresSchema.extend({ label: z.string() })),
-  /** None with Pro, which scores from the layers. */
+  /** The pack's score tiles. Empty with Pro, which computes scores from the layers. */
   scoreSets: z.array(scoreSetSchema).default([]),
 });
 export type PackContents = z.infer<typeof contentsSchema>;
@@ -43,16 +40,20 @@ const packSchema = z.object({
   speciesIds: z.array(speciesIdSchema).optional(),
   /** When the user last saved or refreshed it. */
   askedAt: instantSchema.optional(),
-  /** The last save that finished. It stays usable while a newer one downloads. */
+  /** What the last finished download brought. It stays usable while a newer one runs. */
   contents: contentsSchema.nullable(),
   isUnfinished: z.boolean(),
 });
+/**
+ * An area's layers, tides, forecasts and scores, downloaded for use with no signal. On screen it is
+ * "Saved for offshore".
+ */
 export type OfflinePack = z.infer<typeof packSchema>;
 
 /** The signed-in account's packs, newest first. */
 const packsState = proxy({ packs: ref<OfflinePack[]>([]), hasReadFailed: false });
 
-let opening: Promise<void> | undefined;
+let isLoaded = false;
 
 const pathOf = (uid: string) => accountPath(uid, "offshore.json");
 
@@ -64,52 +65,64 @@ export function useHasPackReadFailed(): boolean {
   return useStore(packsState, ({ hasReadFailed }) => hasReadFailed);
 }
 
-/** Puts the last account's packs away, and reads those of the one that is signed in. */
+/** Drops the previous account's packs from memory, and reads those of the signed-in account. */
 export async function openPacks(): Promise<void> {
   Object.assign(packsState, { packs: ref([]), hasReadFailed: false });
-  opening = undefined;
+  isLoaded = false;
   await readPacks();
 }
 
-/** Rejects if the list cannot be read, and then the next call tries again. */
+/** The account's packs. It rejects if their file cannot be read, and the next call tries again. */
 export async function readPacks(): Promise<readonly OfflinePack[]> {
-  await (opening ??= loadPacks(currentUid()));
+  // The account may change during a read, which is then dropped.
+  while (!isLoaded) await loadPacks(currentUid());
   return packsState.packs;
 }
 
-async function loadPacks(uid: string | null): Promise<void> {
+const loadPacks = shareInFlight(readPackFile, (uid) => uid ?? "");
+
+async function readPackFile(uid: string | null): Promise<void> {
   const load = async () => (uid ? loadValue(pathOf(uid), z.array(packSchema), onFile) : null);
   try {
     const packs = await load().catch(load);
-    if (uid === currentUid()) takeAboard(packs ?? []);
+    if (uid !== currentUid()) return;
+    applyPacks(packs ?? []);
+    isLoaded = true;
   } catch (error) {
-    if (uid === currentUid()) {
-      opening = undefined;
-      packsState.hasReadFailed = true;
-    }
+    if (uid === currentUid()) packsState.hasReadFailed = true;
     throw error;
   }
 }
 
-/** Does nothing once that account has signed out. */
+/** Changes and stores an account's packs. It does nothing once that account has signed out. */
 export async function changePacks(
   uid: string | null,
   change: (packs: readonly OfflinePack[]) => OfflinePack[],
 ): Promise<void> {
   await readPacks();
   if (!uid || uid !== currentUid()) return;
-  takeAboard(change(packsState.packs));
+  applyPacks(change(packsState.packs));
   await saveValue(pathOf(uid), packsState.packs, onFile);
 }
 
-/** The species that the user ticked or, until then, the trip's and the target. */
-export function speciesOf({
-  speciesIds,
-  tripId,
-}: Pick<OfflinePack, "speciesIds" | "tripId">): SpeciesId[] {
-  return (
-    speciesIds ?? uniq([...(readRecord("trips", tripId)?.speciesIds ?? []), targetSpeciesId()])
-  );
+/** Where a pack's species come from until the user has chosen them. */
+export interface SpeciesDefaults {
+  trips: readonly Trip[];
+  targetId: SpeciesId;
+}
+
+export function currentSpeciesDefaults(): SpeciesDefaults {
+  return { trips: readRecords("trips"), targetId: targetSpeciesId() };
+}
+
+/** The species that a pack holds scores for: those chosen, or else its trip's and the target. */
+export function speciesOf(
+  { speciesIds, tripId }: Pick<OfflinePack, "speciesIds" | "tripId">,
+  { trips, targetId }: SpeciesDefaults,
+): SpeciesId[] {
+  if (speciesIds) return speciesIds;
+  const trip = trips.find(({ id }) => id === tripId);
+  return uniq([...(trip?.speciesIds ?? []), targetId]);
 }
 
 export function tileIdsOfPack({ contents, area }: OfflinePack): string[] {
@@ -121,17 +134,21 @@ export function tileIdsOfPack({ contents, area }: OfflinePack): string[] {
   return [...packTileIds(contents.frames, area), ...scoreIds];
 }
 
-function takeAboard(packs: OfflinePack[]): void {
+/**
+ * Makes these the current packs: pins their tiles, and gives their frames and scores to the
+ * readers.
+ */
+function applyPacks(packs: OfflinePack[]): void {
   Object.assign(packsState, { packs: ref(withDistinctTitles(packs)), hasReadFailed: false });
   pinTiles(packs.flatMap(tileIdsOfPack));
-  const saves = packs.flatMap(({ contents }) => contents ?? []);
-  offerSavedScores({
-    stops: saves.flatMap(({ stops }) => stops),
-    scoreSets: saves.flatMap(({ scoreSets }) => scoreSets),
+  const downloaded = packs.flatMap(({ contents }) => contents ?? []);
+  setPackScores({
+    stops: downloaded.flatMap(({ stops }) => stops),
+    scoreSets: downloaded.flatMap(({ scoreSets }) => scoreSets),
   });
-  oceanState.aboard = ref(
-    saves.flatMap(({ frames, savedAt }) =>
-      frameSetsOf(frames).map((edition) => ({ edition, savedAt })),
+  oceanState.packFrameSets = ref(
+    downloaded.flatMap(({ frames, savedAt }) =>
+      frameSetsOf(frames).map((frameSet) => ({ frameSet, savedAt })),
     ),
   );
   oceanState.revision++;

@@ -13,7 +13,7 @@ import { formatSpan, MINUTE_MS } from "@core/time";
 import { describeTurn, formatTripTime } from "@core/trips/planner/wording";
 import { useEffect } from "react";
 
-/** Time to pull the gear, or to get it in the water. */
+/** How early a reminder comes: time enough to pull the gear, or to get it in the water. */
 const NOTICE_MINUTES = 15;
 
 export function remindOfFeedingPeriods(isWanted: boolean): void {
@@ -39,7 +39,10 @@ export function useTripReminders(): void {
   }, [trips, isLoaded, feedingPeriods]);
 }
 
-/** One ahead of the turn and one at it. Each names the time, since it may be shown early or late. */
+/**
+ * A trip's two reminders to turn for home: one before the turn and one at it. Each names the time,
+ * since it may be shown early or late.
+ */
 function turnReminders(trip: Trip): Reminder[] {
   const { lead, text } = describeTurn(trip);
   const { time } = trip.turnForHome;

@@ -28,20 +28,29 @@ import { DAY_MS } from "@core/time";
 import { tripTitle } from "@core/trips/planner/wording";
 import { uniq } from "es-toolkit/array";
 import { downloadPack } from "./download";
-import { changePacks, type OfflinePack, readPacks, speciesOf } from "./packs";
+import {
+  changePacks,
+  currentSpeciesDefaults,
+  type OfflinePack,
+  readPacks,
+  speciesOf,
+} from "./packs";
 import { currentSituation, stalenessOf } from "./staleness";
 
 const log = createLog("offline/saving");
 
-/** Room to follow the fish away from the route. */
+/** How far a trip's pack reaches beyond its route, to leave room to follow the fish. */
 const TRIP_MARGIN_NM = 30;
 const MAX_PACKS = 10;
-/** For this long after the user asked for a pack, it refreshes itself and keeps its place. */
+/**
+ * How long after the user last saved a pack it still refreshes itself. After that, the next save
+ * removes it.
+ */
 const PACK_LIFETIME_MS = 7 * DAY_MS;
 
-type Order = Omit<OfflinePack, "contents" | "isUnfinished" | "askedAt">;
+type PackRequest = Omit<OfflinePack, "contents" | "isUnfinished" | "askedAt">;
 
-/** A save under way, or the last one if it failed. */
+/** A pack's download in progress, or its last one if that failed. */
 interface Attempt {
   share?: number;
   failure?: string;
@@ -49,7 +58,7 @@ interface Attempt {
   isWorthRetrying?: boolean;
 }
 
-/** By pack id. A pack that waits for a signal has none. */
+/** The attempts by pack id. A pack that is waiting for a signal has none. */
 const attempts = accountState<Record<string, Attempt | undefined>>(() => ({}));
 
 export function useAttempt(packId: string): Attempt | undefined {
@@ -77,20 +86,21 @@ export function saveArea(area: Bounds): void {
 }
 
 /** Saves a pack for the trip's and the target species, besides any that it already has. */
-function saveWithTargets(order: Order): void {
+function saveWithTargets(request: PackRequest): void {
   readPacks().then(
     (packs) => {
-      const ticked = packs.find(({ id }) => id === order.id)?.speciesIds ?? [];
-      savePack({ ...order, speciesIds: uniq([...ticked, ...speciesOf(order)]) });
+      const chosen = packs.find(({ id }) => id === request.id)?.speciesIds ?? [];
+      const targets = speciesOf(request, currentSpeciesDefaults());
+      savePack({ ...request, speciesIds: uniq([...chosen, ...targets]) });
     },
     (error) => showToast(explainError(error)),
   );
 }
 
 /** Saves a new pack, or refreshes the one with this id. */
-export function savePack(order: Order): void {
+export function savePack(request: PackRequest): void {
   skipBackoff();
-  place(order).catch((error) => showToast(explainFailure(error)));
+  addPack(request).catch((error) => showToast(explainFailure(error)));
 }
 
 export function removePack(id: string): void {
@@ -110,13 +120,13 @@ export async function removeOrphanedPacks(): Promise<void> {
     await changePacks(uid, (latest) => latest.filter((pack) => !isOrphaned(pack)));
 }
 
-/** With a signal, finishes each save that was cut short, and refreshes each pack that has gone stale. */
+/** With a signal, finishes each interrupted download and refreshes each stale pack. */
 export async function updatePacks(): Promise<void> {
   await Promise.all([removeOrphanedPacks(), openManifest()]);
   for (const { id } of await readPacks()) {
     const pack = await readPack(id);
     const canStart = connectionState.isOnline && (!attempts[id] || attempts[id].isWorthRetrying);
-    if (pack && canStart && (pack.isUnfinished || needsRefresh(pack))) await download(pack);
+    if (pack && canStart && (pack.isUnfinished || needsRefresh(pack))) await finishPack(pack);
   }
 }
 
@@ -137,27 +147,29 @@ function needsRefresh(pack: OfflinePack): boolean {
   return isAhead && isRecent(pack) && stalenessOf(pack, currentSituation()).canImprove;
 }
 
-async function place(order: Order): Promise<void> {
-  if (Math.max(...Object.values(sidesOf(order.area))) > MAX_PACK_SIDE_NM) {
+/** Checks the limits, lists the pack as unfinished, and downloads it. */
+async function addPack(request: PackRequest): Promise<void> {
+  if (Math.max(...Object.values(sidesOf(request.area))) > MAX_PACK_SIDE_NM) {
     return showToast(`Zoom in first. A saved area is at most ${MAX_PACK_SIDE_NM} nm across.`);
   }
   const othersOf = (packs: readonly OfflinePack[]) =>
-    packs.filter((other) => other.id !== order.id && isRecent(other));
+    packs.filter((other) => other.id !== request.id && isRecent(other));
   const packs = await readPacks();
   if (othersOf(packs).length >= MAX_PACKS)
     return showToast(`${MAX_PACKS} areas are saved already. Remove one first.`);
 
   const pack = {
-    ...order,
-    contents: packs.find(({ id }) => id === order.id)?.contents ?? null,
+    ...request,
+    contents: packs.find(({ id }) => id === request.id)?.contents ?? null,
     askedAt: currentTime(),
     isUnfinished: true,
   };
   await changePacks(currentUid(), (latest) => [pack, ...othersOf(latest)]);
-  await download(pack);
+  await finishPack(pack);
 }
 
-async function download(pack: OfflinePack): Promise<void> {
+/** Downloads a listed pack and stores its contents, reporting progress or failure in `attempts`. */
+async function finishPack(pack: OfflinePack): Promise<void> {
   const { id } = pack;
   if (attempts[id]?.share !== undefined) return;
   const uid = currentUid();
@@ -170,10 +182,10 @@ async function download(pack: OfflinePack): Promise<void> {
           ? {
               ...other,
               area: pack.area,
-              speciesIds: speciesOf(other),
+              speciesIds: speciesOf(other, currentSpeciesDefaults()),
               askedAt: lastAskedAt(other),
               contents,
-              isUnfinished: !isSameOrder(other, pack),
+              isUnfinished: !isSameRequest(other, pack),
             }
           : other,
       ),
@@ -188,10 +200,10 @@ async function download(pack: OfflinePack): Promise<void> {
   }
   // The user may have asked for more while it downloaded.
   const latest = await readPack(id);
-  if (latest?.isUnfinished) await download(latest);
+  if (latest?.isUnfinished) await finishPack(latest);
 }
 
-function isSameOrder(a: OfflinePack, b: OfflinePack): boolean {
+function isSameRequest(a: OfflinePack, b: OfflinePack): boolean {
   return JSON.stringify([a.area, a.speciesIds]) === JSON.stringify([b.area, b.speciesIds]);
 }
 

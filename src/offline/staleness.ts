@@ -1,11 +1,13 @@
 import { isPro, useIsPro } from "@/access/entitlement";
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState } from "@/ocean/manifest";
-import { isScoredAlike, type ScoreSet } from "@/scoring/savedScores";
+import { useTargetSpecies } from "@/preferences/targetSpecies";
+import { isScoredAlike, type ScoreSet } from "@/scoring/packScores";
 import { currentTime } from "@/services";
 import { layersState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
+import { useRecords } from "@/sync";
 import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { forecastWindow } from "@core/ocean/sampling";
@@ -14,13 +16,13 @@ import { lifeOf, PACK_LAYER_IDS, packFrames } from "@core/offline";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { SpeciesId } from "@core/species";
 import { startOfHour } from "@core/time";
-import { type OfflinePack, speciesOf } from "./packs";
+import { currentSpeciesDefaults, type OfflinePack, type SpeciesDefaults, speciesOf } from "./packs";
 
-/** All that decides what a pack should hold. */
-export interface Situation {
+/** Everything outside a pack that decides what it should hold. */
+export interface Situation extends SpeciesDefaults {
   isPro: boolean;
   surface: SurfaceField;
-  /** The newest frames that the phone has heard of. */
+  /** The frames in the manifest. */
   listed: readonly Frame[];
   now: number;
 }
@@ -32,18 +34,31 @@ export interface Staleness {
   offeredIds: LayerId[];
   speciesIds: SpeciesId[];
   hasStaleText: boolean;
-  /** False when the server has nothing better, so that a refresh would be wasted. */
+  /** Whether a refresh would help. False when the server has nothing better. */
   canImprove: boolean;
 }
 
 export function currentSituation(): Situation {
   const { surface } = layersState;
-  return { isPro: isPro(), surface, listed: oceanState.manifest.frames, now: currentTime() };
+  return {
+    ...currentSpeciesDefaults(),
+    isPro: isPro(),
+    surface,
+    listed: oceanState.manifest.frames,
+    now: currentTime(),
+  };
 }
 
 export function useSituation(): Situation {
   const listed = useStore(oceanState, ({ manifest }) => manifest.frames);
-  return { isPro: useIsPro(), surface: useSurfaceField(), listed, now: useNow() };
+  return {
+    trips: useRecords("trips"),
+    targetId: useTargetSpecies().id,
+    isPro: useIsPro(),
+    surface: useSurfaceField(),
+    listed,
+    now: useNow(),
+  };
 }
 
 /** The last hour that a set of score tiles covers. */
@@ -51,10 +66,8 @@ export function lastScoredHour({ savedAt }: ScoreSet): number {
   return startOfHour(forecastWindow(savedAt).end);
 }
 
-export function stalenessOf(
-  pack: OfflinePack,
-  { isPro, surface, listed, now }: Situation,
-): Staleness {
+export function stalenessOf(pack: OfflinePack, situation: Situation): Staleness {
+  const { isPro, surface, listed, now } = situation;
   const { frames = [], scoreSets = [], forecastFetchedAt = null } = pack.contents ?? {};
   const offered = new Set(packFrames(listed, pack.area, now).map(({ layerId }) => layerId));
   const layerIds = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).filter((id) => {
@@ -64,7 +77,7 @@ export function stalenessOf(
   });
 
   const current = scoreSets.filter((set) => lastScoredHour(set) >= now);
-  const speciesIds = (isPro ? [] : speciesOf(pack)).filter(
+  const speciesIds = (isPro ? [] : speciesOf(pack, situation)).filter(
     (speciesId) => !current.some((set) => isScoredAlike(set, { speciesId, surface })),
   );
   const hasStaleText = forecastFetchedAt !== null && forecastFetchedAt + REPORT_KEEP_MS < now;

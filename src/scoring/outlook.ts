@@ -10,23 +10,27 @@ import {
   timedScoreSchema,
 } from "@core/scoring/fishScore";
 import { startOfHour } from "@core/time";
-import { readSavedScores } from "./savedScores";
+import { readPackScores } from "./packScores";
 
+/** A spot's FishScore for one species, hour by hour. */
 export interface Outlook {
   /** Only Pro gets the factors. */
   scores: (TimedScore & { factors?: FactorScore[] })[];
   /** Whether factors that have data are left out, because they are not on the phone. */
   isPartial: boolean;
-  /** Set when it rests on saved data that may no longer be the newest. */
+  /** When its data was saved, if that data may no longer be the newest. */
   savedAt?: number;
 }
 
-/** A spot's scores from what the phone holds: its layers, or the server's saved scores if those count more. */
+/**
+ * A spot's scores without the server: computed from the phone's layers, or taken from a pack if the
+ * computed ones would be partial.
+ */
 export async function readOutlook(query: OutlookQuery): Promise<Outlook> {
   const computed = isPro() ? await scoreOnPhone(query) : null;
   if (computed && !computed.isPartial) return computed;
-  const saved = (await readSavedScores(query)).find((outlook) => scoreAt(outlook, query.time));
-  if (saved) return { ...saved, isPartial: false };
+  const fromPack = (await readPackScores(query)).find((outlook) => scoreAt(outlook, query.time));
+  if (fromPack) return { ...fromPack, isPartial: false };
   if (computed) return computed;
   const { scores, savedAt } = await scoreOnPhone(query);
   return { scores: scores.map((score) => timedScoreSchema.parse(score)), isPartial: true, savedAt };

@@ -21,7 +21,7 @@ export function formatBreakDistance(km: number | null, units: Units): string {
   return km === NO_BREAK_NEAR_KM ? "None near" : formatMeasure("shortDistanceKm", km, units);
 }
 
-/** "NOAA VIIRS · 9 h old"; nothing for a gap. */
+/** A sample's source and age: "NOAA VIIRS · 9 h old". Undefined for a gap. */
 export function formatOrigin(
   { layerId, source, sourceTime }: GridSample,
   now: number,

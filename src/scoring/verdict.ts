@@ -16,7 +16,7 @@ export function headlineOf({ score, doubt }: ScoreSummary, species: Species): st
   return doubt ?? `${gradeOf(score).word} ${species.name.toLowerCase()} water`;
 }
 
-/** Gray wherever the number should not be trusted. */
+/** A score's color, which is gray wherever the number should not be trusted. */
 export function colorOf({ score, doubt }: ScoreSummary): ColorRole {
   return score === null || doubt !== null ? "outline" : gradeOf(score).color;
 }

@@ -1,4 +1,3 @@
-import { showClosedArea } from "@/chart/closedAreas";
 import { chartLabels } from "@/chart/labels";
 import { useViewport } from "@/map/camera";
 import { MapLabel } from "@/map/components/MapLabel";
@@ -13,11 +12,15 @@ import { CLOSED_AREAS } from "@core/chart";
 import { outlinesIn } from "@core/chart/view";
 import { type Viewport, zoomOf } from "@core/geo/viewport";
 import { useMemo } from "react";
+import { showClosedArea } from "./ClosedAreaPanel";
 
-/** Farther out, even the largest is a speck. */
+/** The zoom from which closed areas are drawn. Farther out, even the largest is a speck. */
 const CLOSED_AREA_MIN_ZOOM = 6;
 
-/** Everything that comes from the bundled chart, so that it shows with no signal. */
+/**
+ * Land, contours, closed areas and their labels. They ship with the app, so they show with no
+ * signal.
+ */
 export function ChartOverlay() {
   const viewport = useViewport();
   return viewport && <Chart viewport={viewport} />;

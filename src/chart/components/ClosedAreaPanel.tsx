@@ -1,20 +1,26 @@
-import { CLOSED_AREA_PANEL, useShownClosedArea } from "@/chart/closedAreas";
 import { MapPanel } from "@/map/components/MapPanel";
+import { openPanel } from "@/map/panels";
+import { accountState } from "@/services/accountState";
+import { useStore } from "@/services/useStore";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
+import { CLOSED_AREAS, type ClosedArea } from "@core/chart";
+import { upperFirst } from "es-toolkit/string";
 import { View } from "react-native";
 
-const capitalize = (text: string) => text[0].toUpperCase() + text.slice(1);
+const CLOSED_AREA_PANEL = "Closed area";
+
+const selection = accountState<{ id: string | null }>(() => ({ id: null }));
 
 export function ClosedAreaPanel() {
   const area = useShownClosedArea();
   if (!area) return null;
-  const sources = { Rule: area.citation, "Date of this text": capitalize(area.textDate) };
+  const sources = { Rule: area.citation, "Date of this text": upperFirst(area.textDate) };
   return (
     <MapPanel
       name={CLOSED_AREA_PANEL}
       title={area.name}
-      subtitle={`${capitalize(area.kind)} · ${area.state}`}
+      subtitle={`${upperFirst(area.kind)} · ${area.state}`}
     >
       <Text>{area.rule}</Text>
       {Object.entries(sources).map(([heading, text]) => (
@@ -30,4 +36,13 @@ export function ClosedAreaPanel() {
       </Notice>
     </MapPanel>
   );
+}
+
+export function showClosedArea({ id }: ClosedArea): void {
+  selection.id = id;
+  openPanel(CLOSED_AREA_PANEL);
+}
+
+function useShownClosedArea(): ClosedArea | undefined {
+  return useStore(selection, ({ id }) => CLOSED_AREAS.find((area) => area.id === id));
 }

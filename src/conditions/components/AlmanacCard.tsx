@@ -11,16 +11,18 @@ import { formatClock, formatSpan, localTime, type Span } from "@core/time";
 import { memo } from "react";
 import { Circle, Path, Svg } from "react-native-svg";
 
-/** Between thin spaces, so that two times fit half of a small phone. */
+/** A dot between thin spaces, so that two times fit in half the width of a small phone. */
 const TIGHT_DOT = "\u2009·\u2009";
 const PHASE_NAMES = { major: "Major", minor: "Minor" };
+
+const MOON_SIZE = 38;
 
 interface Props extends LatLon {
   zone: string;
   day: Day;
 }
 
-// The astronomy is too slow to repeat at every tick of the clock.
+// Memoized, because the astronomy is too slow to repeat at every tick of the clock.
 export const AlmanacCard = memo(function AlmanacCard({ zone, day, ...position }: Props) {
   const sun = sunTimes(position, day.start, zone);
   const moon = moonPhase(day);
@@ -61,8 +63,6 @@ export const AlmanacCard = memo(function AlmanacCard({ zone, day, ...position }:
   );
 });
 
-const SIZE = 38;
-
 /** The moon as it looks from the northern hemisphere. */
 function MoonDisk({ lit, isWaxing }: MoonPhase) {
   const { text, background, outline } = usePalette();
@@ -71,7 +71,7 @@ function MoonDisk({ lit, isWaxing }: MoonPhase) {
   const limb = `A 1 1 0 0 ${Number(isWaxing)} 0 1`;
   const terminator = `A ${Math.abs(2 * lit - 1).toFixed(3)} 1 0 0 ${Number(isWaxing === lit > 0.5)} 0 -1`;
   return (
-    <Svg width={SIZE} height={SIZE} viewBox="-1.05 -1.05 2.1 2.1" aria-hidden>
+    <Svg width={MOON_SIZE} height={MOON_SIZE} viewBox="-1.05 -1.05 2.1 2.1" aria-hidden>
       <Circle r={1} fill={dark} />
       <Path d={`M 0 -1 ${limb} ${terminator}`} fill={light} />
       <Circle r={1} fill="none" stroke={outline} strokeWidth={0.06} />

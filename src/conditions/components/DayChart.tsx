@@ -11,9 +11,11 @@ import { Svg, Text as SvgText } from "react-native-svg";
 
 const AXIS_HEIGHT = 20;
 const AXIS_HOURS = [6, 12, 18];
-/** A finger has to move this far sideways to scrub, so that the page still scrolls. */
+/** How far a finger must move sideways to drag the cursor, so that the page still scrolls. */
 const SCRUB_SLOP = 6;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+const LABEL_MARGIN = 20;
 
 export type TimeScale = ScaleLinear<number, number>;
 
@@ -35,7 +37,16 @@ interface Props {
   children(x: TimeScale): ReactNode;
 }
 
-/** A drawing over the hours of one day, with a cursor that follows a tap or a sideways drag. */
+interface LabelProps {
+  x: number;
+  y: number;
+  /** The chart's width, which the label stays within. */
+  width: number;
+  text: string;
+  color: ColorRole;
+}
+
+/** A chart of one day's hours, with a cursor that follows a tap or a sideways drag. */
 export function DayChart({ label, span, zone, height, cursor, children }: Props) {
   const [width, setWidth] = useState(0);
   const x = scaleLinear([span.start, span.end], [0, width]);
@@ -79,17 +90,6 @@ export function DayChart({ label, span, zone, height, cursor, children }: Props)
       </View>
     </GestureDetector>
   );
-}
-
-const LABEL_MARGIN = 20;
-
-interface LabelProps {
-  x: number;
-  y: number;
-  /** Of the chart, inside which the label is kept. */
-  width: number;
-  text: string;
-  color: ColorRole;
 }
 
 export function AxisLabel({ x, y, width, text, color }: LabelProps) {

@@ -10,14 +10,14 @@ import { useState } from "react";
 const CHIP_DAYS = 4;
 
 interface Props {
-  /** From today on. */
+  /** The days to choose from, starting today. */
   days: readonly Day[];
   day: Day;
   zone: string;
   onChoose(date: string): void;
 }
 
-/** The days that have a forecast. A later day, once chosen, takes the last place. */
+/** A chip for each day that has a forecast. A later day, once chosen, replaces the last chip. */
 export function DayChips({ days, day, zone, onChoose }: Props) {
   const isLater = days.indexOf(day) >= CHIP_DAYS;
   const shown = uniq([...days.slice(0, isLater ? CHIP_DAYS - 1 : CHIP_DAYS), day]);

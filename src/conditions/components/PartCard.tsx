@@ -5,7 +5,7 @@ import type { Part } from "@core/conditions";
 import { DAY_MS, formatAgo, formatDate, formatDayAndClock } from "@core/time";
 import type { ReactNode } from "react";
 
-/** After this long a weekday no longer says which day it was. */
+/** The age from which a date is shown, since a weekday would be ambiguous. */
 const WEEKDAY_LIMIT_MS = 6 * DAY_MS;
 
 interface Props<Data> {
@@ -15,7 +15,7 @@ interface Props<Data> {
   zone: string;
   /** What happened and when, such as ["Issued", time]. */
   stamp(data: Data, fetchedAt: number): [string, number];
-  /** What to do when there is no data. */
+  /** Advice for the user when there is no data. */
   advice: string;
   children(data: Data): ReactNode;
 }
@@ -74,7 +74,7 @@ function Stamp({
   );
 }
 
-/** What a card says in place of data that cannot be had. */
+/** A card's text when its data is unavailable. */
 export function Unavailable({ advice }: { advice: string }) {
   return (
     <Text variant="small" color="muted">

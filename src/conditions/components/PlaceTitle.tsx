@@ -62,8 +62,6 @@ export function PlaceTitle({ place: { port, point, position } }: { place: Place 
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: TOUCH.least, justifyContent: "center" } });
-
 export function MyPositionButton() {
   const search = useMutation({
     mutationFn: () => findBoat(),
@@ -81,3 +79,5 @@ export function MyPositionButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minHeight: TOUCH.least, justifyContent: "center" } });

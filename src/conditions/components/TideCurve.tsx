@@ -21,7 +21,7 @@ interface Props {
   cursorTime: number;
 }
 
-/** A day's water level, over the night and the feeding periods. */
+/** A day's water level, drawn over bands for the night and the solunar periods. */
 export function TideCurve({ x, place: { position, zone }, day, table, cursorTime }: Props) {
   const palette = usePalette();
   const { nights, periods, points } = useMemo(

@@ -14,10 +14,24 @@ import { AxisLabel, type TimeScale } from "./DayChart";
 export const WEATHER_HEIGHT = 184;
 const WIND = { top: 20, bottom: 96 };
 const WAVES = { top: 122, bottom: WEATHER_HEIGHT - 2 };
-/** The scales reach at least this high, so that a calm day looks calm. */
+/** The lowest top of each scale, so that a calm day looks calm. */
 const LEAST_TOP = { knots: 20, meters: 2 };
 const BAR_SHARE = 0.74;
 const LABEL_LIFT = 6;
+
+/** The wind's bars, back to front. */
+const WIND_BARS = [
+  { field: "gust", name: "Gusts", opacity: 0.22 },
+  { field: "windSpeed", name: "Wind", opacity: 0.6 },
+] satisfies { field: WeatherField; name: string; opacity: number }[];
+
+const WAVE_LINES = [
+  { field: "waveHeight", name: "Total sea", color: "text", dashes: undefined },
+  { field: "swellHeight", name: "Swell", color: "accent", dashes: undefined },
+  { field: "windWaveHeight", name: "Wind waves", color: "muted", dashes: "1 5" },
+] satisfies { field: WeatherField; name: string; color: ColorRole; dashes?: string }[];
+
+const WAVE_STROKE = { fill: "none", strokeWidth: 2.5, strokeLinecap: "round" } as const;
 
 interface Props {
   x: TimeScale;
@@ -147,17 +161,3 @@ function Entry({ name, children }: { name: string; children: ReactNode }) {
     </Row>
   );
 }
-
-/** Back to front. */
-const WIND_BARS = [
-  { field: "gust", name: "Gusts", opacity: 0.22 },
-  { field: "windSpeed", name: "Wind", opacity: 0.6 },
-] satisfies { field: WeatherField; name: string; opacity: number }[];
-
-const WAVE_LINES = [
-  { field: "waveHeight", name: "Total sea", color: "text", dashes: undefined },
-  { field: "swellHeight", name: "Swell", color: "accent", dashes: undefined },
-  { field: "windWaveHeight", name: "Wind waves", color: "muted", dashes: "1 5" },
-] satisfies { field: WeatherField; name: string; color: ColorRole; dashes?: string }[];
-
-const WAVE_STROKE = { fill: "none", strokeWidth: 2.5, strokeLinecap: "round" } as const;

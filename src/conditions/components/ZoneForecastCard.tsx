@@ -5,7 +5,7 @@ import { CHECK_WEATHER, type Part, type ZoneForecast } from "@core/conditions";
 import { useState } from "react";
 import { PartCard } from "./PartCard";
 
-/** Enough to reach tomorrow, and to show a bar's seas and ebbs. */
+/** How many periods show before "Show all": enough for tomorrow, and for a bar's seas and ebbs. */
 const FIRST_PERIODS = 4;
 
 interface Props {

@@ -1,6 +1,6 @@
 import { cachedMarineReport, cachedTides, loadMarineReport, loadTides } from "@/conditions/data";
 import type { Place } from "@/conditions/place";
-import { openCachedOcean, useOceanRevision } from "@/ocean";
+import { openCachedOcean, useOceanQuery } from "@/ocean";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { keepFresh } from "@/services/connection";
@@ -10,70 +10,69 @@ import { approachesTo, forecastNear } from "@core/conditions";
 import { boundsAround } from "@core/geo";
 import type { OceanSource } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
-import { hashKey, useQuery } from "@tanstack/react-query";
+import { hashKey, type QueryKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
 const REFRESH_MS = 5 * MINUTE_MS;
 
-/** Undefined while loading, and null when there is nothing to be had. */
+/** A value that is undefined while loading, and null when unavailable. */
 export type Loaded<Value> = Value | null | undefined;
 
-interface Readers<Value> {
-  cached(): Promise<Value | null>;
-  load(): Promise<Value | null>;
-  /** What `load` calls, so that it is tried again after a failure. */
-  endpoint?: Endpoint;
+/** Options for a query that runs while the tab shows, and never shows another place's answer. */
+function useFreshOptions<Value>(key: QueryKey, load: () => Promise<Value>) {
+  const keyHash = hashKey(key);
+  return {
+    queryKey: ["conditions", keyHash, "fresh"],
+    queryFn: load,
+    enabled: useIsFocused(),
+    placeholderData: <Last>(last: Last, lastQuery?: { queryKey: QueryKey }) =>
+      lastQuery?.queryKey[1] === keyHash ? last : undefined,
+  };
 }
 
 /**
- * Shows what the phone holds at once, and the server's answer when it comes. It loads again when
- * `revision` changes, and not at all while that is null.
+ * The cached value at once, then the answer of the `fresh` query. That query reruns every few
+ * minutes, and when a failed call to `endpoint` is due for another try.
  */
 function useCachedFirst<Value>(
-  key: unknown[],
-  { endpoint, ...readers }: Readers<Value>,
-  revision: string | null = "",
+  key: QueryKey,
+  readCached: () => Promise<Value | null>,
+  fresh: UseQueryResult<Value | null>,
+  endpoint?: Endpoint,
 ): Loaded<Value> {
-  const place = hashKey(key);
-  const enabled = useIsFocused() && revision !== null;
-  const cached = useQuery({ queryKey: ["conditions", place, "cached"], queryFn: readers.cached });
-  const { data, isPending, refetch } = useQuery({
-    queryKey: ["conditions", place, revision],
-    queryFn: readers.load,
-    enabled,
-    placeholderData: (last, query) => (query?.queryKey[1] === place ? last : undefined),
+  const cached = useQuery({
+    queryKey: ["conditions", hashKey(key), "cached"],
+    queryFn: readCached,
   });
+  const { data, isPending, isEnabled, refetch } = fresh;
   useEffect(() => {
-    if (!enabled) return;
+    if (!isEnabled) return;
     const load = () => void refetch({ cancelRefetch: false });
     return keepFresh(load, REFRESH_MS, endpoint && [endpoint]);
-  }, [enabled, endpoint, refetch]);
+  }, [isEnabled, endpoint, refetch]);
   return data ?? cached.data ?? (isPending || cached.isPending ? undefined : null);
 }
 
 export function useTides({ port }: Place) {
-  return useCachedFirst(["tides", port?.id], {
-    cached: async () => port && cachedTides(port),
-    load: async () => port && loadTides(port),
-    endpoint: getTides,
-  });
+  const key = ["tides", port?.id];
+  const fresh = useQuery(useFreshOptions(key, async () => port && loadTides(port)));
+  return useCachedFirst(key, async () => port && cachedTides(port), fresh, getTides);
 }
 
 export function useMarineReport({ port, point }: Place) {
-  return useCachedFirst(["report", port?.id, point], {
-    cached: async () => port && cachedMarineReport(port, point),
-    load: async () => port && loadMarineReport(port, point),
-    endpoint: getMarineReport,
-  });
+  const key = ["report", port?.id, point];
+  const readCached = async () => port && cachedMarineReport(port, point);
+  const fresh = useQuery(useFreshOptions(key, async () => port && loadMarineReport(port, point)));
+  return useCachedFirst(key, readCached, fresh, getMarineReport);
 }
 
 export function useForecast({ port, point, position }: Place) {
+  const key = ["forecast", port?.id, point];
   const points = () => (port && !point ? approachesTo(port) : [position]);
   const read = (ocean: OceanSource) => forecastNear(ocean, points(), currentTime());
-  const readers = {
-    cached: async () => read(await openCachedOcean(boundsAround(points()))),
-    load: async () => (await readOcean(boundsAround(points()), read)).value,
-  };
-  return useCachedFirst(["forecast", port?.id, point], readers, useOceanRevision());
+  const readCached = async () => read(await openCachedOcean(boundsAround(points())));
+  const load = async () => (await readOcean(boundsAround(points()), read)).value;
+  const fresh = useOceanQuery(useFreshOptions(key, load));
+  return useCachedFirst(key, readCached, fresh);
 }

@@ -5,7 +5,7 @@ import { type LatLon, latLonSchema } from "@core/geo";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
-/** The route's `lat` and `lon`, or else its `port`, or else the home port. */
+/** The place to show: the route's `lat` and `lon`, or else its `port`, or else the home port. */
 export function usePlace(): { place: Place; isBadLink: boolean } {
   const {
     port: id,

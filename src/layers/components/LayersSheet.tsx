@@ -52,11 +52,6 @@ export function LayersSheet() {
   );
 }
 
-const styles = StyleSheet.create({
-  group: { gap: SPACE.xs },
-  heading: { paddingTop: SPACE.sm },
-});
-
 export function LayersButton() {
   return (
     <IconButton
@@ -67,3 +62,8 @@ export function LayersButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.xs },
+  heading: { paddingTop: SPACE.sm },
+});

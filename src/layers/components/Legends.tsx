@@ -25,7 +25,7 @@ const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
 
 /** A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. */
 function Legends() {
-  const drawing = useMapImage();
+  const image = useMapImage();
   const note = useLegendNote();
   const now = useNow();
   const shown = useShownLayers();
@@ -33,7 +33,7 @@ function Legends() {
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const [isUnfolded, setIsUnfolded] = useState(false);
 
-  const layers = drawing?.scene.layers ?? [];
+  const layers = image?.scene.layers ?? [];
   const breakIds = BREAK_LAYER_IDS.filter((id) => shown.includes(id));
   const hasLightning = shown.includes("lightning");
   const count = layers.length + breakIds.length + Number(hasLightning);
@@ -41,15 +41,15 @@ function Legends() {
 
   const folds = count > room.full;
   const isCompact = folds && !isUnfolded;
-  // The count of those left out takes a line itself.
+  // The "n more layers" label takes one of the lines.
   const listed = isCompact && count > room.compact ? room.compact - 1 : count;
   // The topmost layer comes first, so that a folded list still names what the eye sees.
   const legends = [
     ...(
-      drawing?.facts.map((facts, index) => (
+      image?.facts.map((facts, index) => (
         <LegendRow
           key={layers[index].id}
-          legend={legendOf(layers[index], facts, drawing.scene.units, now)}
+          legend={legendOf(layers[index], facts, image.scene.units, now)}
           symbol={<FlowKey layerId={layers[index].id} />}
           isCompact={isCompact}
         />
@@ -85,14 +85,6 @@ function Legends() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-  rows: { gap: SPACE.sm, paddingTop: SPACE.xs },
-  compact: { gap: SPACE.xs },
-  handle: { justifyContent: "center" },
-  bare: { height: 10 },
-});
-
 export function LegendCard() {
   return (
     <Card floating role="region" aria-label="Legend" style={styles.card}>
@@ -112,3 +104,11 @@ function useLegendNote(): string | null {
     return "The layers could not be drawn. Free some space on the phone, then move the map.";
   return hasRadar && !isAtNow ? "Radar shows only at Now" : null;
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.sm, gap: SPACE.xs },
+  rows: { gap: SPACE.sm, paddingTop: SPACE.xs },
+  compact: { gap: SPACE.xs },
+  handle: { justifyContent: "center" },
+  bare: { height: 10 },
+});

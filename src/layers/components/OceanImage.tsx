@@ -16,12 +16,12 @@ export function OceanImage() {
     if (isFocused) void show();
   }, [sceneKey, isFocused]);
 
-  const drawing = useMapImage();
-  if (!drawing) return null;
+  const image = useMapImage();
+  if (!image) return null;
   return (
     <>
-      <MapImage uri={drawing.uri} bounds={drawing.scene.viewport.bounds} />
-      {drawing.gapLabels.map((point) => (
+      <MapImage uri={image.uri} bounds={image.scene.viewport.bounds} />
+      {image.gapLabels.map((point) => (
         <MapLabel
           key={`${point.lat},${point.lon}`}
           point={point}

@@ -17,15 +17,15 @@ const ENDS = [
   { end: "high", caption: "Warmest color" },
 ] as const;
 const LIMITS_C: ValueRange = { low: 0, high: 35 };
-/** Where a range starts when there is no fitted one on the map to take over. */
+/** The starting range when the map has no fitted range to start from. */
 const USUAL_C: ValueRange = { low: 10, high: 20 };
 
-/** Whether SST's colors fit the view or span a range set by hand, in whole degrees. */
+/** Controls for SST's color range: fitted to the view, or set by hand in whole degrees. */
 export function RangeOptions() {
   const range = useStore(layersState, (state) => state.surfaceRange);
   const unit = displayUnit("temperatureC", useUnits());
-  const drawing = useMapImage();
-  const drawn = drawing?.facts[drawing.scene.layers.findIndex(({ id }) => id === "sst")];
+  const image = useMapImage();
+  const drawn = image?.facts[image.scene.layers.findIndex(({ id }) => id === "sst")];
   const start = drawn?.origins.length ? drawn.range : USUAL_C;
   const degreesOf = (celsius: number) => Math.round(unit.fromStored(celsius));
 

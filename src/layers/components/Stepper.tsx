@@ -18,7 +18,7 @@ interface Props {
   up: Step;
 }
 
-/** A value between two buttons, which wet hands hit more surely than a slider. */
+/** A value with a down and an up button, which are easier than a slider for wet hands. */
 export function Stepper({ value, caption, down, up }: Props) {
   return (
     <Row>

@@ -11,14 +11,20 @@ export interface Pen {
 }
 
 interface Pens {
-  /** Bottom first. Each draws one echo of the particles; 0 is where they are now. */
+  /**
+   * The particles' pens, bottom first. `echo` says which part of the trail a pen draws: 0 is the
+   * head.
+   */
   particles: (Pen & { echo: number })[];
   arrows: Pen[];
 }
 
 const CASING_PT = 1.5;
 
-/** Of the two streaks and of the two crests, one is a fine line and the other is bold and cased. */
+/**
+ * A flow layer's stroke styles. Wind and currents are both streaks, and swell and waves both
+ * crests, so one of each pair is a fine line and the other is bold and outlined.
+ */
 export function usePens(id: FlowId, layerOpacity: number): Pens {
   const { text, halo, accent } = usePalette();
   const { light, dark } = useChartInks();
@@ -31,7 +37,7 @@ export function usePens(id: FlowId, layerOpacity: number): Pens {
     strokeLinecap: "round",
   });
   const at = (echo: number, drawn: Pen) => ({ ...drawn, echo });
-  // Round ends would overlap, and bead the streak.
+  // Round ends would overlap and look like beads.
   const tail = (echo: number, drawn: Pen) => at(echo, { ...drawn, strokeLinecap: "butt" });
   const cased = (ink: string, casing: string, width: number) => [
     pen(casing, width + CASING_PT, 0.55),

@@ -1,7 +1,7 @@
 import { breaksInView } from "@/layers/breaksInView";
 import { slowTick } from "@/layers/scene";
 import { useViewport } from "@/map/camera";
-import { useOceanRevision } from "@/ocean";
+import { useOceanQuery } from "@/ocean";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { type Freshness, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
@@ -12,7 +12,7 @@ import { REGIONS } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
 import { isPassCurrent, type OceanSource } from "@core/ocean/sampling";
 import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/ocean/tiles";
-import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { skipToken } from "@tanstack/react-query";
 import { LRUCache } from "lru-cache";
 
 export const BREAK_LAYER_IDS = ["temperatureBreaks", "colorBreaks"] as const;
@@ -26,7 +26,7 @@ const unpacked = new LRUCache<string, SourcedLine[]>({
 
 interface Breaks extends Freshness {
   lines: SourcedLine[];
-  /** False where nothing was looked at, which is not the same as finding no break. */
+  /** Whether any pass covers the view. Having no data is not the same as finding no break. */
   hasData: boolean;
 }
 
@@ -34,11 +34,9 @@ interface Breaks extends Freshness {
 export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
   const isShown = useShownLayers().includes(layerId);
   const viewport = useViewport();
-  const { data } = useQuery({
-    queryKey: ["breaks", layerId, viewport, useOceanRevision(), slowTick(useNow())],
+  const { data } = useOceanQuery({
+    queryKey: ["breaks", layerId, viewport, slowTick(useNow())],
     queryFn: isShown && viewport ? () => loadBreaks(layerId, viewport) : skipToken,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
   });
   return isShown ? data : undefined;
 }
@@ -71,7 +69,10 @@ async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: V
   return { lines: breaksInView(lines, viewport, now), hasData: tiles.size > 0 };
 }
 
-/** Light on dark for temperature and dark on light for color, so both show over any water. */
+/**
+ * A break line's colors: light on dark for temperature and dark on light for color, so both show
+ * over any water.
+ */
 export function useBreakColors(layerId: BreakLayerId): { line: string; casing: string } {
   const { light, dark } = useChartInks();
   return layerId === "temperatureBreaks"

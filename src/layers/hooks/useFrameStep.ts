@@ -4,7 +4,10 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
-/** Steps an animation of the map, but never ahead of the drawing, during a gesture or off screen. */
+/**
+ * Calls `step` at intervals to animate the map. It pauses while the map image is still rendering,
+ * during a gesture and off screen.
+ */
 export function useFrameStep(isRunning: boolean, everyMs: number, step: () => void): void {
   const isFocused = useIsFocused();
   const isMoving = useIsMapMoving();

@@ -1,19 +1,18 @@
 import { useViewport } from "@/map/camera";
-import { openFreshOcean, useOceanRevision } from "@/ocean";
+import { openFreshOcean, useOceanQuery } from "@/ocean";
 import { type Bounds, boundsOverlap } from "@core/geo";
 import { boundsOfGrid } from "@core/geo/grid";
 import type { LayerId } from "@core/ocean/layers";
-import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { skipToken } from "@tanstack/react-query";
 import { uniq } from "es-toolkit/array";
 
 /** The times of a layer's passes or scans over the view, oldest first. */
 export function useFrameTimes(layerId: LayerId): number[] {
   const bounds = useViewport()?.bounds;
-  const { data } = useQuery({
-    queryKey: ["frame times", layerId, bounds, useOceanRevision(layerId)],
+  const { data } = useOceanQuery({
+    queryKey: ["frame times", layerId, bounds],
+    liveLayerId: layerId,
     queryFn: bounds ? () => frameTimes(layerId, bounds) : skipToken,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
   });
   return data ?? [];
 }

@@ -1,8 +1,7 @@
 import { useIsPro } from "@/access/entitlement";
 import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } from "@/layers/scene";
-import { useRestedViewport } from "@/layers/waterMatch/hooks/useRestedViewport";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
-import { useViewport } from "@/map/camera";
+import { useIsMapMoving, useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { timelineState, useMapTime } from "@/ocean/timeline";
@@ -12,8 +11,12 @@ import { layersState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
+import type { Viewport } from "@core/geo/viewport";
+import { useEffect, useState } from "react";
 import { usePasses } from "./usePasses";
 import { useRadarScan } from "./useRadarScan";
+
+const REST_MS = 400;
 
 function useSceneLayers(): SceneLayer[] {
   return sceneLayers({
@@ -45,4 +48,19 @@ export function useScene(): Scene | null {
     revision: [oceanRevision, slowTick(useNow())].join(),
   };
   return viewport && oceanRevision !== null ? { ...scene, viewport } : null;
+}
+
+/**
+ * The viewport, updated only once the map has been still for a moment. WaterMatch scores this one.
+ */
+function useRestedViewport(): Viewport | null {
+  const viewport = useViewport();
+  const isMoving = useIsMapMoving();
+  const [rested, setRested] = useState(viewport);
+  useEffect(() => {
+    if (isMoving) return;
+    const timer = setTimeout(() => setRested(viewport), REST_MS);
+    return () => clearTimeout(timer);
+  }, [viewport, isMoving]);
+  return rested;
 }

@@ -10,7 +10,7 @@ export interface StormWords {
   details: string[];
 }
 
-// Not "No lightning data", which at a glance is "No lightning".
+// The title is not "No lightning data", which at a glance reads as "No lightning".
 const unknown = (why: string): StormWords => ({
   tone: "unknown",
   title: "Lightning: no data",

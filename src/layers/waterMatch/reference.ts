@@ -8,7 +8,9 @@ import { ref } from "valtio";
 
 const matchState = accountState<{ reference: WaterMatchRef | null }>(() => ({ reference: null }));
 
-/** Returns whether it started. If not, it has opened the Paywall or said why. */
+/**
+ * Starts WaterMatch and returns true, or else opens the Paywall or tells the user why it cannot.
+ */
 export function startWaterMatch(reference: WaterMatchRef): boolean {
   if (!isPro()) {
     withPro(() => startWaterMatch(reference));
@@ -26,7 +28,7 @@ export function clearWaterMatch(): void {
   matchState.reference = null;
 }
 
-/** Null once Pro has ended. */
+/** The water being matched. Null when there is none, or once Pro has ended. */
 export function useWaterMatchRef(): WaterMatchRef | null {
   const { reference } = useStore(matchState);
   return useIsPro() ? reference : null;

@@ -3,7 +3,10 @@ import { type ComponentProps, forwardRef } from "react";
 import { Platform, type View } from "react-native";
 import { InnerScreen, ScreenContext, type ScreenProps } from "react-native-screens";
 
-/** The navigator raises the open tab by z-index, for which Fabric would remove and insert it. */
+/**
+ * A tab's screen with a fixed z-index. The navigator would raise the open tab, and Fabric would
+ * then remove and reinsert it.
+ */
 const UnmovedScreen = forwardRef<View, ScreenProps>(function UnmovedScreen(props, ref) {
   return <InnerScreen {...props} ref={ref} style={[props.style, { zIndex: 0 }]} />;
 });

@@ -6,12 +6,12 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { MapMarker } from "./shapes";
 
-/** Blue where the boat is, gray where it was last known to be. */
+/** The boat's marker: blue for a recent fix, and gray for the last known position. */
 export function BoatMarker() {
   const styles = useStyles();
   const lastFix = useStore(positionState, ({ fix }) => fix);
   const isRecent = useRecentFix() !== null;
-  // Kept between fixes, since a phone draws a marker afresh whenever its children are new.
+  // Memoized between fixes, since a phone redraws a marker whenever its children are new.
   const dot = useMemo(() => {
     const ink = isRecent ? styles.recent : styles.stale;
     return (

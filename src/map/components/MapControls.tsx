@@ -4,10 +4,13 @@ import { SPACE } from "@/ui/theme";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FoldedStatuses } from "./FoldedStatuses";
 import { PANEL_MAX_WIDTH } from "./MapPanel";
+import { FoldedStatuses } from "./MapStatus";
 
-/** Google's terms require its logo, at the map's lower edge, to stay in view. */
+/**
+ * The space left at the map's lower edge for Google's logo, which its terms require to stay in
+ * view.
+ */
 const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
@@ -21,7 +24,7 @@ interface Props {
   bottom: ReactNode;
 }
 
-/** Places what floats over the chart. Only pinned banners stay while a panel is open. */
+/** The layout of the controls over the chart. Only pinned banners stay while a panel is open. */
 export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom }: Props) {
   const insets = useSafeAreaInsets();
   const hasPanel = useOpenPanel() !== null;

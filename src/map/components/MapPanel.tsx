@@ -18,9 +18,9 @@ interface Props {
   name: string;
   title: string;
   subtitle?: ReactNode;
-  /** Stays in view under the content. */
+  /** A footer that stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** In place of closing at once, for a panel that holds unsaved work. */
+  /** Called in place of closing, for a panel that holds unsaved work. */
   onClose?(): void;
   children?: ReactNode;
 }

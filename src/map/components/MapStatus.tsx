@@ -1,4 +1,11 @@
-import { type Status, STATUS_TONES, useIsStatusOpen } from "@/map/statuses";
+import {
+  type Status,
+  STATUS_TONES,
+  toggleStatus,
+  useIsStatusOpen,
+  useStatuses,
+} from "@/map/statuses";
+import { IconButton } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
@@ -8,7 +15,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface Props extends Status {
-  /** Left out where the children take the place of the icon and the words. */
+  /** The banner's first line. Without it, only the children are shown. */
   title?: string;
   details?: readonly string[];
   /** A button at the end of the line. */
@@ -57,6 +64,33 @@ export function MapStatus(props: Props) {
         <View style={look}>{content}</View>
       )}
     </View>
+  );
+}
+
+/** A row of icons, shown when the banners do not all fit. Each opens or closes its banner. */
+export function FoldedStatuses() {
+  const palette = usePalette();
+  const { foldable, unfolded, isCrowded } = useStatuses();
+  if (!isCrowded) return null;
+  return (
+    <Row style={[floatingLook(palette), { gap: 0, borderRadius: RADIUS.round }]}>
+      {foldable.map(({ name, icon, tone }) => {
+        const isOpen = name === unfolded;
+        const { ink, fill } = STATUS_TONES[tone];
+        return (
+          <IconButton
+            key={name}
+            kind="soft"
+            icon={icon}
+            label={name}
+            aria-expanded={isOpen}
+            color={isOpen ? "surface" : ink}
+            style={{ backgroundColor: palette[isOpen ? ink : fill] }}
+            onPress={() => toggleStatus(name)}
+          />
+        );
+      })}
+    </Row>
   );
 }
 

@@ -1,4 +1,3 @@
-import { pressAreaAt } from "@/map/areas";
 import {
   clearViewport,
   lastView,
@@ -7,7 +6,7 @@ import {
   setViewport,
   useViewport,
 } from "@/map/camera";
-import { offerTap } from "@/map/taps";
+import { offerTap, pressAreaAt } from "@/map/taps";
 import { getServices } from "@/services";
 import type { CameraHandle } from "@/services/map";
 import { useStore } from "@/services/useStore";

@@ -1,6 +1,7 @@
-import { usePressableArea } from "@/map/areas";
+import { usePressableArea } from "@/map/taps";
 import { getServices } from "@/services";
 import type { MapImageProps, MapLineProps, MapMarkerProps, MapPolygonProps } from "@/services/map";
+import { useThemeName } from "@/ui/theme";
 
 export function MapImage(props: MapImageProps) {
   const { Image } = getServices().map;
@@ -20,5 +21,7 @@ export function MapPolygon({ onPress, ...props }: MapPolygonProps & { onPress?()
 
 export function MapMarker(props: MapMarkerProps) {
   const { Marker } = getServices().map;
-  return <Marker {...props} />;
+  // A phone redraws a marker only for new children, and would miss one that reads the theme itself.
+  const theme = useThemeName();
+  return <Marker key={theme} {...props} />;
 }

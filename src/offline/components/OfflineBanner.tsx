@@ -21,10 +21,10 @@ function describeAge(asOf: number | null, now: number, zone: string): string {
 /** The date of the oldest data on the map, and whether newer data has yet to arrive. */
 function useMapFreshness(): { asOf: number | null; isBehind: boolean } {
   const fetchedAt = useStore(oceanState, ({ manifest }) => manifest.fetchedAt);
-  const drawing = useMapImage();
-  const image = drawing && {
-    ...drawing,
-    hasData: drawing.facts.some(({ origins }) => origins.length > 0),
+  const mapImage = useMapImage();
+  const image = mapImage && {
+    ...mapImage,
+    hasData: mapImage.facts.some(({ origins }) => origins.length > 0),
   };
   const parts = [image, useBreaks("temperatureBreaks"), useBreaks("colorBreaks")].flatMap(
     (part) => part ?? [],
@@ -36,7 +36,7 @@ function useMapFreshness(): { asOf: number | null; isBehind: boolean } {
   return { asOf: dates.length > 0 ? Math.min(...dates) : null, isBehind: true };
 }
 
-/** Dates the map whenever it cannot be kept up to date: with no signal, or with downloads failing. */
+/** A banner with the age of the map's data, shown with no signal or while downloads are failing. */
 export function OfflineBanner() {
   const { asOf, isBehind } = useMapFreshness();
   const age = describeAge(asOf, useNow(), useHomePort().timeZone);

@@ -1,5 +1,6 @@
+import { useBytesOnFile } from "@/ocean/tileFiles";
 import { type InventoryItem, inventoryOf, summarizePack } from "@/offline/inventory";
-import type { OfflinePack } from "@/offline/packs";
+import { type OfflinePack, tileIdsOfPack } from "@/offline/packs";
 import { removePack, savePack } from "@/offline/saving";
 import { useSituation } from "@/offline/staleness";
 import { HourlyScores } from "@/scoring/components/HourlyScores";
@@ -22,6 +23,7 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
   const situation = useSituation();
   const isOnline = useIsOnline();
   const tripItems = useTripItems(pack.tripId);
+  const bytes = useBytesOnFile(tileIdsOfPack(pack));
   const zone = timeZoneAt(centerOf(pack.area));
   const items = pack.contents ? [...inventoryOf(pack, situation, zone), ...tripItems] : [];
 
@@ -41,7 +43,7 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
   return (
     <Card title={pack.title}>
       <Text variant="small" color="muted">
-        {summarizePack(pack, situation.now)}
+        {summarizePack(pack, bytes, situation.now)}
       </Text>
       <SaveProgress pack={pack} />
       {!situation.isPro && <PackSpecies pack={pack} />}

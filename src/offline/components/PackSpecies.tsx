@@ -1,4 +1,4 @@
-import { type OfflinePack, speciesOf } from "@/offline/packs";
+import { currentSpeciesDefaults, type OfflinePack, speciesOf } from "@/offline/packs";
 import { savePack } from "@/offline/saving";
 import { Button } from "@/ui/Button";
 import { Dialog } from "@/ui/Dialog";
@@ -9,7 +9,9 @@ import { Text } from "@/ui/Text";
 import { SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
 import { useState } from "react";
 
-/** Lets someone without Pro tick the species whose FishScore a pack holds. */
+/**
+ * A button and dialog for choosing the species whose FishScore a pack holds. Pro does not need it.
+ */
 export function PackSpecies({ pack }: { pack: OfflinePack }) {
   const [ticked, setTicked] = useState<SpeciesId[] | null>(null);
 
@@ -24,7 +26,7 @@ export function PackSpecies({ pack }: { pack: OfflinePack }) {
         kind="soft"
         icon="fish"
         label="Choose species"
-        onPress={() => setTicked(speciesOf(pack))}
+        onPress={() => setTicked(speciesOf(pack, currentSpeciesDefaults()))}
       />
       {ticked && (
         <Dialog

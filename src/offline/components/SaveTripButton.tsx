@@ -11,7 +11,9 @@ import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { router } from "expo-router";
 import { SaveProgress } from "./SaveProgress";
 
-/** The button, then the progress, then the result. */
+/**
+ * The button that saves a trip's pack. The download's progress replaces it, and then the result.
+ */
 export function SaveTripButton({ tripId }: { tripId: string }) {
   const trip = useRecord("trips", tripId);
   const pack = usePacks().find(({ id }) => id === tripId);
@@ -29,16 +31,16 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
     );
   if (pack.isUnfinished || isSaving) return <SaveProgress pack={pack} />;
 
-  const showAboard = { label: "See what is aboard", onPress: () => router.push("/offshore") };
+  const showPacks = { label: "See what is aboard", onPress: () => router.push("/offshore") };
   const stale = describeStaleParts(pack, situation);
   if (stale !== null) {
     return (
-      <Notice tone="caution" lead="Out of date or missing:" action={showAboard}>
+      <Notice tone="caution" lead="Out of date or missing:" action={showPacks}>
         {`${stale}.`}
       </Notice>
     );
   }
-  const speciesIds = situation.isPro ? [] : speciesOf(pack);
+  const speciesIds = situation.isPro ? [] : speciesOf(pack, situation);
   return (
     <>
       <Row role="status">
@@ -46,7 +48,7 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
         <Text variant="bodyStrong" color="good" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
           Saved
         </Text>
-        <Button kind="soft" style={layout.fill} {...showAboard} />
+        <Button kind="soft" style={layout.fill} {...showPacks} />
       </Row>
       {speciesIds.length > 0 && (
         <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>

@@ -8,7 +8,7 @@ import { router } from "expo-router";
 export function SaveViewButton() {
   const viewport = useViewport();
 
-  // At sea the same button only shows what is aboard.
+  // With no signal, the button only opens the list of packs.
   function saveAndShow() {
     if (viewport && connectionState.isOnline) saveArea(viewport.bounds);
     router.push("/offshore");

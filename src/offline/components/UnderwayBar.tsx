@@ -1,17 +1,20 @@
 import { MapStatus } from "@/map/components/MapStatus";
 import { useRecentFix } from "@/map/position";
-import { useStopsReached } from "@/offline/hooks/useStopsReached";
+import { tripProgressState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
+import { useStore } from "@/services/useStore";
 import { useRecords } from "@/sync";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatRangeAndBearing } from "@core/format/navigation";
+import type { LatLon } from "@core/geo";
+import { stopsReached } from "@core/offline";
 import type { Trip } from "@core/records";
 import { formatTripTime } from "@core/trips/planner";
 import { sum } from "es-toolkit/math";
 import { router } from "expo-router";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 export function UnderwayBar() {
   const trip = useTripUnderWay();
@@ -71,4 +74,14 @@ function Bar({ trip }: { trip: Trip }) {
       </Row>
     </MapStatus>
   );
+}
+
+/** How many of the trip's stops the boat has been to. */
+function useStopsReached({ id, stops }: Trip, boat: LatLon | null): number {
+  const before = useStore(tripProgressState, ({ tripId, reached }) =>
+    tripId === id ? reached : 0,
+  );
+  const reached = boat ? stopsReached(stops, before, boat) : before;
+  useEffect(() => void Object.assign(tripProgressState, { tripId: id, reached }), [id, reached]);
+  return reached;
 }

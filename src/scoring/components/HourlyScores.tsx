@@ -7,16 +7,13 @@ import { timeZoneAt } from "@core/chart";
 import { sunTimes } from "@core/conditions/almanac";
 import type { LatLon } from "@core/geo";
 import { bestWindow, type TimedScore } from "@core/scoring/fishScore";
-import { formatSpan, localDay, localTime, type Span, startOfHour } from "@core/time";
+import { formatSpan, localDay, localTime, type Span, spanContains, startOfHour } from "@core/time";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 const CHART_HEIGHT = 48;
-/** A day with fewer bars than this has no room for its name. */
+/** The fewest bars under which a day's name fits. */
 const LEAST_NAMED_HOURS = 9;
-
-const within = (span: Span | null, time: number) =>
-  span !== null && time >= span.start && time < span.end;
 
 interface Props {
   title: string;
@@ -29,7 +26,7 @@ export function HourlyScores({ title, point, scores }: Props) {
   const palette = usePalette();
   const thisHour = startOfHour(useNow());
   const { days, best, summary } = useMemo(
-    () => arrange(point, scores, thisHour),
+    () => groupByDay(point, scores, thisHour),
     [point, scores, thisHour],
   );
   if (days.length === 0) return null;
@@ -60,11 +57,7 @@ export function HourlyScores({ title, point, scores }: Props) {
                     {
                       height: (CHART_HEIGHT * (hour.score ?? 0)) / 100,
                       backgroundColor: palette[colorOf(hour)],
-                      opacity: within(best, hour.time)
-                        ? 1
-                        : within(daylight, hour.time)
-                          ? 0.45
-                          : 0.2,
+                      opacity: barOpacity(hour.time, best, daylight),
                     },
                   ]}
                 />
@@ -82,14 +75,19 @@ export function HourlyScores({ title, point, scores }: Props) {
   );
 }
 
-function arrange(point: LatLon, scores: readonly TimedScore[], thisHour: number) {
+function barOpacity(time: number, best: Span | null, daylight: Span | null): number {
+  if (best && spanContains(best, time)) return 1;
+  return daylight && spanContains(daylight, time) ? 0.45 : 0.2;
+}
+
+function groupByDay(point: LatLon, scores: readonly TimedScore[], thisHour: number) {
   const zone = timeZoneAt(point);
   const dayName = (time: number) => localTime(time, zone).toFormat("ccc");
   const ahead = scores.filter(({ time }) => time >= thisHour && time === startOfHour(time));
   const days: { name: string; hours: TimedScore[]; daylight: Span | null }[] = [];
   for (let rest = ahead; rest.some(({ score }) => score !== null);) {
     const day = localDay(rest[0].time, zone);
-    const hours = rest.filter(({ time }) => within(day, time));
+    const hours = rest.filter(({ time }) => spanContains(day, time));
     days.push({
       name: dayName(day.start),
       hours,
@@ -97,7 +95,9 @@ function arrange(point: LatLon, scores: readonly TimedScore[], thisHour: number)
     });
     rest = rest.slice(hours.length);
   }
-  const best = bestWindow(ahead, (time) => days.some(({ daylight }) => within(daylight, time)));
+  const best = bestWindow(ahead, (time) =>
+    days.some(({ daylight }) => daylight && spanContains(daylight, time)),
+  );
   return {
     days,
     best,

@@ -7,7 +7,7 @@ import { Row } from "@/ui/Row";
 import { measure } from "@core/format/units";
 import { LAYERS } from "@core/ocean/layers";
 
-/** For those who do not see these two in the factor breakdown. */
+/** Sea temperature and depth, for users without Pro, who do not see them among the factors. */
 export function WaterFigures({ samples }: { samples: PointSamples }) {
   const units = useUnits();
   const surface = useSurfaceField();

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 const NAME = "Tip";
 
-/** Teaches the one gesture that no button shows, until it has been used once. */
+/** A tip about pressing and holding the map, shown until the user has done it once. */
 export function LongPressHint() {
   const { hasOpened } = useStore(pointHintState);
   const hasCompany = useStatuses().all.some(({ name }) => name !== NAME);

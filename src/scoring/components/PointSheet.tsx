@@ -8,7 +8,7 @@ import type { LatLon } from "@core/geo";
 import type { ReactNode } from "react";
 import { SeaPoint } from "./SeaPoint";
 
-/** `actions` are other features' buttons for a point at sea. */
+/** The panel for the selected point. `actions` are other features' buttons for a point at sea. */
 export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
   const point = useSelectedPoint();
   if (!point) return null;

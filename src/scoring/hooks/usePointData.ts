@@ -1,6 +1,6 @@
 import { useIsPro } from "@/access/entitlement";
 import { slowTick } from "@/layers/scene";
-import { useOceanRevision } from "@/ocean";
+import { useOceanQuery } from "@/ocean";
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState, waterVersionsOf } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
@@ -16,53 +16,51 @@ import { getScores } from "@core/api/scoring";
 import { boundsAround, type LatLon } from "@core/geo";
 import { openSampler } from "@core/ocean/sampling";
 import { tabulate } from "@core/util/collections";
-import { hashKey, keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
+import { hashKey, type QueryKey, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-
-// Each answer is for one moment, so none is worth keeping once it is off screen.
-const WHILE_SHOWN = { gcTime: 0, staleTime: Infinity, placeholderData: keepPreviousData };
 
 /** How long a partial score is held back, so that with a good signal it never flashes before the whole one. */
 const SERVER_WAIT_MS = 1500;
 
 /**
- * The score now and at every hour, so that moving through time asks for nothing more. It is what the
- * phone holds until, for those without Pro, the server's answer replaces it.
+ * A point's FishScore now and at every hour, so that moving the slider needs no request. The
+ * phone's own scores show first. Without Pro, the server's then replace them.
  */
 export function useOutlook(point: LatLon) {
-  const revision = useOceanRevision();
   const serverRevision = useStore(oceanState, ({ manifest }) => waterVersionsOf(manifest.frames));
   const spot = { point, speciesId: useTargetSpecies().id, surface: useSurfaceField() };
   const query = { ...spot, time: slowTick(useNow()) };
   const isPro = useIsPro();
   const asksServer = useIsOnline() && !isPro;
-  const subject = hashKey([spot, isPro]);
+  const spotKey = hashKey([spot, isPro]);
 
-  const outlookFrom = (source: unknown[], load: () => Promise<Outlook>) =>
-    queryOptions({
-      ...WHILE_SHOWN,
-      queryKey: ["outlook", subject, source, query.time],
-      queryFn: load,
-      placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === subject ? last : undefined),
-    });
-  const phone = useQuery(outlookFrom(["phone", revision], () => readOutlook(query)));
-  const { data, error, refetch } = useQuery({
-    ...outlookFrom(["server", serverRevision], async () => ({
-      ...(await callApi(getScores, query)),
-      isPartial: false,
-    })),
+  // The last answer stays on screen while the next loads, but never for another spot or species.
+  const placeholderData = (last?: Outlook, lastQuery?: { queryKey: QueryKey }) =>
+    lastQuery?.queryKey[1] === spotKey ? last : undefined;
+  const phone = useOceanQuery<Outlook>({
+    queryKey: ["outlook", spotKey, query.time, "phone"],
+    queryFn: () => readOutlook(query),
+    staleTime: Infinity,
+    placeholderData,
+  });
+  const { data, error, refetch } = useQuery<Outlook>({
+    queryKey: ["outlook", spotKey, query.time, "server", serverRevision],
+    queryFn: async () => ({ ...(await callApi(getScores, query)), isPartial: false }),
     enabled: asksServer,
+    staleTime: Infinity,
+    gcTime: 0,
+    placeholderData,
   });
   useEffect(() => {
     if (asksServer) return watchRetries([getScores], () => void refetch({ cancelRefetch: false }));
   }, [asksServer, refetch]);
 
-  const hasWaited = useHasLasted(subject, SERVER_WAIT_MS);
+  const hasWaited = useIsUnchangedFor(spotKey, SERVER_WAIT_MS);
   const isServerLate = useIsFailing(getScores) || hasWaited || error !== null;
   const isHeldBack = phone.data?.isPartial && asksServer && !isServerLate;
   // The last answer stands in while the next is on its way, but only for as long as it covers now.
   const answer = data && scoreAt(data, query.time) ? data : undefined;
-  const outlook = answer ?? (isHeldBack || revision === null ? undefined : phone.data);
+  const outlook = answer ?? (isHeldBack ? undefined : phone.data);
   return {
     outlook,
     error: outlook && !outlook.isPartial ? null : (error ?? phone.error),
@@ -74,22 +72,21 @@ export function useOutlook(point: LatLon) {
 }
 
 /** Whether a key has stayed the same for this long. */
-function useHasLasted(key: string, ms: number): boolean {
-  const [lasting, setLasting] = useState<string>();
+function useIsUnchangedFor(key: string, ms: number): boolean {
+  const [settledKey, setSettledKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setLasting(key), ms);
+    const timer = setTimeout(() => setSettledKey(key), ms);
     return () => clearTimeout(timer);
   }, [key, ms]);
-  return lasting === key;
+  return settledKey === key;
 }
 
+/** Every field's value at a point and time. Undefined until first read. */
 export function usePointSamples(point: LatLon, time: number) {
-  const revision = useOceanRevision();
   const now = useNow();
-  return useQuery({
-    ...WHILE_SHOWN,
-    queryKey: ["point-samples", point, time, now, revision],
-    enabled: revision !== null,
+  return useOceanQuery({
+    queryKey: ["point-samples", point, time, now],
+    staleTime: Infinity,
     async queryFn() {
       const area = boundsAround([point]);
       const scope = { fields: POINT_FIELDS, area, span: { start: time, end: time }, now };

@@ -10,7 +10,7 @@ interface Props {
   viewport: Viewport;
 }
 
-/** What stands in for the particles under reduced motion. */
+/** Still arrows, shown in place of the particles under reduced motion. */
 export function Arrows(props: Props) {
   return props.ids.map((id) => <ArrowLayer key={id} id={id} {...props} />);
 }

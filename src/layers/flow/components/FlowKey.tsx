@@ -3,7 +3,7 @@ import { FLOW_IDS, type FlowId, FLOWS, KEY_SIZE_PT, keyArrow, keyEcho } from "@c
 import { useReducedMotion } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
-/** Shows in a legend which marks on the chart are this layer's. Nothing for a layer that has none. */
+/** A legend's sample of a layer's particles or arrows. Nothing for a layer that has none. */
 export function FlowKey({ layerId }: { layerId: string }) {
   const id = FLOW_IDS.find((flowId) => flowId === layerId);
   return id && <Key id={id} />;

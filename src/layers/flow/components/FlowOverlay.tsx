@@ -9,12 +9,16 @@ import Svg from "react-native-svg";
 import { Arrows } from "./Arrows";
 import { Particles } from "./Particles";
 
-/** Android paints the whole Svg again at every step, so particles are drawn small and enlarged. */
+/**
+ * How much the particles' Svg is scaled up. Android repaints all of it at every step, so it is
+ * drawn small.
+ */
 const PARTICLE_ENLARGEMENT = 2;
 
 /**
- * Wind, waves, swell and currents. They are drawn on the screen and not on the map, so they go
- * while it moves and start afresh in each view. All share one Svg, which Android paints as a bitmap.
+ * The particles or arrows for wind, waves, swell and currents. They are fixed to the screen, so
+ * they hide while the map moves and restart in each view. All share one Svg, which Android paints
+ * as a bitmap.
  */
 export function FlowOverlay() {
   const shown = useShownLayers();
@@ -39,6 +43,17 @@ export function FlowOverlay() {
   );
 }
 
+function watchAppState(onChange: () => void) {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+/** Whether the map is visible: not behind another tab or a sheet, and not in the background. */
+function useIsOnScreen(): boolean {
+  const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
+  return useIsFocused() && appState !== "background";
+}
+
 const styles = StyleSheet.create({
   overlay: {
     position: "absolute",
@@ -48,14 +63,3 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
 });
-
-function watchAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
-
-/** False behind another tab or a sheet, and while the app is in the background. */
-function useIsOnScreen(): boolean {
-  const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
-  return useIsFocused() && appState !== "background";
-}

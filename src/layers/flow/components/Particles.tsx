@@ -1,12 +1,35 @@
-import { useBeat } from "@/layers/flow/hooks/useBeat";
 import { useFlowField } from "@/layers/flow/hooks/useFlowField";
-import { useSwarm } from "@/layers/flow/hooks/useSwarm";
 import { type Pen, usePens } from "@/layers/flow/pens";
 import { useLayerOpacity } from "@/ocean/layerSettings";
 import type { Viewport } from "@core/geo/viewport";
-import { type FlowField, type FlowId, FLOWS, particleCount } from "@core/render/flow";
-import Animated, { type SharedValue, useAnimatedProps } from "react-native-reanimated";
+import {
+  advanceSwarm,
+  createSwarm,
+  type Flow,
+  type FlowField,
+  type FlowId,
+  FLOWS,
+  particleCount,
+  STEPS_PER_SECOND,
+  type Swarm,
+} from "@core/render/flow";
+import { useCallback, useEffect } from "react";
+import Animated, {
+  type FrameInfo,
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedReaction,
+  useFrameCallback,
+  useSharedValue,
+} from "react-native-reanimated";
 import { G, Path } from "react-native-svg";
+import { scheduleOnUI } from "react-native-worklets";
+
+/**
+ * The least time between steps. It is a little under a full step, so that an early frame still
+ * counts.
+ */
+const LEAST_APART_MS = 1000 / STEPS_PER_SECOND - 4;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -16,7 +39,10 @@ interface Layer {
   beat: SharedValue<number>;
 }
 
-/** React draws a few empty paths for each layer, and the UI thread fills them at every step. */
+/**
+ * The moving particles of each flow layer. React renders empty paths, and the UI thread fills them
+ * at every step.
+ */
 export function Particles({ ids, viewport }: { ids: FlowId[]; viewport: Viewport }) {
   const beat = useBeat();
   return ids.map((id) => {
@@ -45,4 +71,49 @@ function SwarmPaths({ id, count, beat, field }: Layer & { field: FlowField }) {
 function Echo({ paths, echo, ...pen }: Pen & { paths: SharedValue<string[]>; echo: number }) {
   const animatedProps = useAnimatedProps(() => ({ d: paths.get()[echo] ?? "" }));
   return <AnimatedPath animatedProps={animatedProps} {...pen} />;
+}
+
+/**
+ * The time of the latest animation step, set on the UI thread. Layers share it, so they redraw in
+ * the same frames.
+ */
+function useBeat(): SharedValue<number> {
+  const beat = useSharedValue(0);
+  useFrameCallback(
+    useCallback(
+      ({ timestamp }: FrameInfo) => {
+        "worklet";
+        if (timestamp - beat.get() >= LEAST_APART_MS) beat.set(timestamp);
+      },
+      [beat],
+    ),
+  );
+  return beat;
+}
+
+/**
+ * The SVG paths of a layer's particles. With a new field they keep their places and change
+ * direction.
+ */
+function useSwarm(flow: Flow, field: FlowField, count: number, beat: SharedValue<number>) {
+  // Whatever crosses between threads is copied, so the swarm is made and read only on the UI thread.
+  const swarm = useSharedValue<Swarm | null>(null);
+  const paths = useSharedValue<string[]>([]);
+  const { width, height } = field;
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      "worklet";
+      swarm.set(createSwarm(flow, count, width, height));
+    });
+  }, [swarm, flow, count, width, height]);
+
+  useAnimatedReaction(
+    () => beat.get(),
+    (time, lastTime) => {
+      const particles = swarm.get();
+      if (particles && time !== lastTime) paths.set(advanceSwarm(particles, field));
+    },
+  );
+  return paths;
 }

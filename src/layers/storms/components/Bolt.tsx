@@ -1,10 +1,10 @@
 import { useChartInks, usePalette } from "@/ui/theme";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-/** Centered on the origin. */
+/** The path of a bolt, centered on the origin. */
 const BOLT = "M2.5 -9.5L-6 1.5h5l-1.5 8 8.5-11h-5z";
 
-/** One for each of `FADE_MINUTES`. */
+/** A bolt's look at each age in `FADE_MINUTES`. */
 const FADES = [
   { height: 25, opacity: 1 },
   { height: 21, opacity: 0.85 },
@@ -30,7 +30,7 @@ export function Bolt({ fade, opacity }: { fade: number; opacity: number }) {
   );
 }
 
-/** The strike whose range is given. It keeps its strength however old it is. */
+/** The nearest strike, which the banner gives the range to. It does not fade with age. */
 export function RingedBolt({ opacity }: { opacity: number }) {
   const { danger, dangerSoft } = usePalette();
   return (

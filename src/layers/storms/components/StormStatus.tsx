@@ -10,7 +10,16 @@ import { useIsOnline } from "@/services/connection";
 import { boundsAround, type LatLon } from "@core/geo";
 import { CLOSE_RANGE_NM, lightningOutlook } from "@core/ocean/storms";
 
-/** Says where the nearest strike is, that there is none, or that nobody can tell. */
+const LOOKS: Record<StormWords["tone"], Omit<Status, "name">> = {
+  close: { tone: "danger", icon: "flash-alert" },
+  strike: { tone: "caution", icon: "flash" },
+  quiet: { tone: "plain", icon: "flash-outline" },
+  unknown: { tone: "gap", icon: "texture-box" },
+};
+
+/**
+ * The lightning banner: where the nearest strike is, that there is none, or that there is no data.
+ */
 export function StormStatus() {
   return useShownLayers().includes("lightning") ? <LiveStatus /> : null;
 }
@@ -35,13 +44,6 @@ function showStrike(from: LatLon, strike: LatLon): void {
   returnToNow();
   showBounds(boundsAround([from, strike], CLOSE_RANGE_NM));
 }
-
-const LOOKS: Record<StormWords["tone"], Omit<Status, "name">> = {
-  close: { tone: "danger", icon: "flash-alert" },
-  strike: { tone: "caution", icon: "flash" },
-  quiet: { tone: "plain", icon: "flash-outline" },
-  unknown: { tone: "gap", icon: "texture-box" },
-};
 
 function StormChip({ words, onPress }: { words: StormWords; onPress?(): void }) {
   return (

@@ -4,7 +4,6 @@ import { MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useLayerOpacity } from "@/ocean/layerSettings";
 import { useHoursAhead } from "@/ocean/timeline";
-import { useThemeName } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
 import { FADE_MINUTES, fadeOf, strikesInView } from "@core/ocean/storms";
 import { memo, useMemo } from "react";
@@ -20,7 +19,6 @@ export function StrikeMarkers() {
 function LiveStrikes({ opacity }: { opacity: number }) {
   const { strikes, nearest, now } = useLightning();
   const viewport = useViewport();
-  const theme = useThemeName();
   const inView = useMemo(
     () => (viewport ? strikesInView(strikes, viewport) : []),
     [strikes, viewport],
@@ -28,8 +26,7 @@ function LiveStrikes({ opacity }: { opacity: number }) {
   const drawn = nearest && !inView.includes(nearest) ? [...inView, nearest] : inView;
   return drawn.map((strike) => (
     <StrikeMarker
-      // A phone keeps a picture of each marker, which a change of theme alone would not renew.
-      key={[strike.time, strike.lat, strike.lon, theme].join()}
+      key={[strike.time, strike.lat, strike.lon].join()}
       lat={strike.lat}
       lon={strike.lon}
       fade={fadeOf(strike, now)}

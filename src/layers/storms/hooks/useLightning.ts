@@ -1,33 +1,29 @@
 import { useViewport } from "@/map/camera";
-import { useOceanRevision } from "@/ocean";
+import { useOceanQuery } from "@/ocean";
 import { readOcean } from "@/ocean/reading";
 import { useVantage } from "@/preferences/vantage";
 import { useNow } from "@/services/useNow";
 import { boundsAround, boundsOverlap, nearestOf } from "@core/geo";
 import { REGIONS } from "@core/geo/regions";
 import { loadWatches, recentStrikes, WATCH_RANGE_NM } from "@core/ocean/storms";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 /** The lightning around the boat and in view. Each new manifest refreshes it, and the clock ages it. */
 export function useLightning() {
   const from = useVantage();
   const now = useNow();
-  const revision = useOceanRevision("lightning");
   const areas = [boundsAround([from], WATCH_RANGE_NM), useViewport()?.bounds];
   const regions = REGIONS.filter(({ bounds }) =>
     areas.some((area) => area && boundsOverlap(area, bounds)),
   );
-  const { data, isPending } = useQuery({
-    queryKey: ["lightning", regions, revision],
+  const { data, isPending } = useOceanQuery({
+    queryKey: ["lightning", regions],
+    liveLayerId: "lightning",
     queryFn: async () =>
       regions.length === 0
         ? []
         : (await readOcean(regions[0].bounds, (ocean) => loadWatches(ocean, regions))).value,
-    enabled: revision !== null,
-    placeholderData: keepPreviousData,
     structuralSharing: false,
-    gcTime: 0,
   });
 
   const { lat, lon } = from;

@@ -36,10 +36,8 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
     <SideButton
       label="WaterMatch"
       aria-label="Use as WaterMatch reference"
-
       icon={isPro ? "water-check-outline" : "lock"}
       busy={isPending}
-
       onPress={() => withPro(match)}
     />
   );

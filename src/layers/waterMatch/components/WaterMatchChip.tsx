@@ -13,7 +13,7 @@ const DESCRIBED: [WaterVariable, Quantity][] = [
   ["salinity", "salinity"],
 ];
 
-/** Names the water that is being matched, and clears it. */
+/** A banner that describes the water being matched, with a button to end the match. */
 export function WaterMatchChip() {
   const units = useUnits();
   const vector = useWaterMatchRef()?.vector;

@@ -8,8 +8,9 @@ const placeOf = ({ bounds: { south, west, north, east } }: MapImageProps) =>
   [south, west, north, east].join();
 
 /**
- * An overlay takes new bounds at once but a new image only later, and would stretch the old image
- * over the new place meanwhile. So each place gets its own, and the last stays while it loads.
+ * An image on the map. A native overlay takes new bounds at once but loads a new image later, and
+ * would stretch the old one meanwhile. So new bounds get a new overlay, and the old one stays while
+ * it loads.
  */
 export function Image(current: MapImageProps) {
   const [loaded, setLoaded] = useState(current);

@@ -13,7 +13,7 @@ export function Marker(props: MapMarkerProps) {
   const [drawn, setDrawn] = useState<ReactNode>(null);
   const takesTaps = onPress !== undefined || onDragEnd !== undefined;
 
-  // Google shows a marker as a picture of its children, and while tracking takes one every frame.
+  // Google shows a marker as a snapshot of its children, and while tracking takes one every frame.
   useEffect(() => {
     const timer = setTimeout(() => {
       // Android's tracking ends by itself after a few frames, and can miss a change of color.
@@ -38,7 +38,7 @@ export function Marker(props: MapMarkerProps) {
       zIndex={zIndex}
       style={{ zIndex }}
     >
-      {/* The picture takes its size from one native view, which must not be flattened away. */}
+      {/* The snapshot takes its size from one native view, which must not be flattened away. */}
       <View collapsable={false}>{children}</View>
     </MapMarker>
   );

@@ -16,7 +16,7 @@ export function StillChart({ slots, viewport }: { slots: Slot[]; viewport: Viewp
     .sort((a, b) => a.shape.zIndex - b.shape.zIndex);
   return (
     <View style={[StyleSheet.absoluteFill, styles.chart]}>
-      <View style={styles.drawing}>
+      <View style={styles.shapes}>
         <Svg width={viewport.width} height={viewport.height}>
           {stacked.map(({ key, shape }) => (
             <StillShape key={key} shape={shape} viewport={viewport} />
@@ -85,5 +85,5 @@ function StillMarker({ marker, viewport }: { marker: MapMarkerProps; viewport: V
 
 const styles = StyleSheet.create({
   chart: { overflow: "hidden", pointerEvents: "box-none" },
-  drawing: { pointerEvents: "none" },
+  shapes: { pointerEvents: "none" },
 });

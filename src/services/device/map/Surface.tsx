@@ -4,8 +4,8 @@ import type { Bounds } from "@core/geo";
 import type { Viewport } from "@core/geo/viewport";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { MapStyleElement } from "react-native-maps";
 import MapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
-import { baseStyle } from "./baseStyle";
 import { fitBounds, fromCorners, fromLatLng, fromRegion, toRegion } from "./coordinates";
 import { Sea } from "./Sea";
 import { NativeShape, ViewportContext } from "./shapes";
@@ -18,7 +18,10 @@ const MOVE_MS = 400;
 /** How long Google's map may take to report ready before the chart is drawn without it. */
 const READY_WAIT_MS = 3000;
 const MAX_ZOOM = 16;
-/** Points that 170° take at zoom 0. Past 180°, iOS lays an image the other way round the world. */
+/**
+ * The width of the widest view, 170°, in points at zoom 0. Past 180°, iOS wraps an image the other
+ * way around the world.
+ */
 const WIDEST_VIEW_AT_ZOOM_0 = 121;
 
 export function Surface({ ref, initialBounds, colors, children, ...events }: SurfaceProps) {
@@ -117,4 +120,20 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
       </SlotContext>
     </View>
   );
+}
+
+/**
+ * Google's map style: plain land and water with no labels, since the chart labels its own ports.
+ */
+function baseStyle({ sea, land }: SurfaceProps["colors"]): MapStyleElement[] {
+  const hidden = [{ visibility: "off" }];
+  return [
+    { elementType: "labels", stylers: hidden },
+    { elementType: "geometry", stylers: [{ color: land }] },
+    { featureType: "water", elementType: "geometry", stylers: [{ color: sea }] },
+    ...["administrative", "poi", "road", "transit"].map((featureType) => ({
+      featureType,
+      stylers: hidden,
+    })),
+  ];
 }

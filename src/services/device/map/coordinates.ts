@@ -23,7 +23,10 @@ export function toRegion({ south, west, north, east }: Bounds): Region {
   };
 }
 
-/** Across the antimeridian the west side runs on past −180°, so the Americas keep their longitudes. */
+/**
+ * The bounds between two corners. Across the antimeridian, west runs past −180°, so the Americas
+ * keep their longitudes.
+ */
 export function fromCorners({ southWest, northEast }: BoundingBox): Bounds {
   const east = -wrapLongitude(-northEast.longitude);
   const west = wrapLongitude(southWest.longitude);
@@ -35,7 +38,10 @@ export function fromCorners({ southWest, northEast }: BoundingBox): Bounds {
   };
 }
 
-/** On both phones a region's latitude is midway between its edges, not the camera's target. */
+/**
+ * A region's bounds. On both platforms its latitude is midway between its edges, not the camera's
+ * target.
+ */
 export function fromRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
   // Android subtracts west from east even across the antimeridian.
   const width = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;

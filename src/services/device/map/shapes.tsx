@@ -13,7 +13,10 @@ export const DASHES = [3, 2];
 
 export const ViewportContext = createContext<Viewport | null>(null);
 
-/** The library's Fabric components read a z-index from the style, and its older ones from the prop. */
+/**
+ * Props that set a z-index. The library's Fabric components read it from the style, and its older
+ * ones from the prop.
+ */
 const stackedAt = (zIndex: number) => ({ zIndex, style: { zIndex } });
 
 /** A shape as a child of Google's map. */
@@ -44,7 +47,7 @@ function ImageOverlay({ uri, bounds, zIndex }: MapImageProps & { zIndex: number 
   );
 }
 
-/** Android measures dashes in pixels, and iOS in meters on the ground. */
+/** A line's dash pattern, which Android measures in pixels and iOS in meters on the ground. */
 function dashPattern(lineWidth: number, { bounds, height }: Viewport): number[] {
   const metersPerPoint = ((bounds.north - bounds.south) * 60 * METERS_PER_NM) / height;
   const scale = Platform.OS === "ios" ? metersPerPoint : PixelRatio.get();

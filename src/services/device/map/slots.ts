@@ -3,7 +3,7 @@ import { boundsAround } from "@core/geo";
 import { createContext, use, useId, useLayoutEffect, useReducer } from "react";
 import { plainImageUri } from "./plainImage";
 
-/** An overlay does not say when its image has loaded; a local file is given this long. */
+/** How long a local image is given to load, since an overlay does not report when it has. */
 export const IMAGE_LOADING_MS = 250;
 
 /** Anything that can be drawn on the map. */
@@ -40,14 +40,20 @@ interface Change {
   time: number;
 }
 
-/** A speck in Antarctica. Neither phone takes a shape with no points. */
+/**
+ * Where spare shapes are parked: a speck in Antarctica. Neither platform accepts a shape with no
+ * points.
+ */
 const OUT_OF_SIGHT = [
   { lat: -84, lon: 0 },
   { lat: -84, lon: 0.001 },
   { lat: -83.999, lon: 0 },
 ];
 
-/** Shapes of one class can take turns in a view. Fabric would move one whose z-index changed. */
+/**
+ * A key shared by the shapes that can reuse one native view. It has the z-index, since Fabric would
+ * move a view whose z-index changed.
+ */
 function classOf(shape: Shape): string {
   // Neither phone takes the dashes off a line that has had them.
   return `${shape.kind} ${shape.zIndex} ${shape.kind === "line" && Boolean(shape.dashed)}`;
@@ -66,7 +72,7 @@ function emptySlot({ key, shape }: Slot, time: number): Slot[] {
       return [{ ...spare, shape: { ...shape, points, fill: "transparent", stroke: undefined } }];
     case "image": {
       const blank = { ...shape, bounds: boundsAround(points), uri: plainImageUri("transparent") };
-      // Until the blank has loaded, the old picture would show at the next owner's place.
+      // Until the blank has loaded, the old image would show at the next owner's place.
       return [{ ...spare, shape: blank, spareFrom: time + IMAGE_LOADING_MS }];
     }
   }

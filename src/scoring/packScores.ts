@@ -13,7 +13,7 @@ import { SPECIES, type SpeciesId, speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
 import { z } from "zod";
 
-/** A saved stop's scores answer for a press this close to it. */
+/** How close to a trip's stop a point must be to use that stop's scores. */
 const SAME_SPOT_NM = 0.25;
 
 /** The server's scores for one stop of a trip. */
@@ -23,7 +23,7 @@ export const stopScoresSchema = z.object({
 });
 type StopScores = z.infer<typeof stopScoresSchema>;
 
-/** One species' score tiles over a saved area. */
+/** One species' score tiles over a pack's area. */
 export const scoreSetSchema = z.object({
   speciesId: speciesIdSchema,
   surface: surfaceFieldSchema,
@@ -33,14 +33,14 @@ export const scoreSetSchema = z.object({
 });
 export type ScoreSet = z.infer<typeof scoreSetSchema>;
 
-let saved: { stops: readonly StopScores[]; scoreSets: readonly ScoreSet[] } = {
+let packScores: { stops: readonly StopScores[]; scoreSets: readonly ScoreSet[] } = {
   stops: [],
   scoreSets: [],
 };
 
-/** Hands over the scores that were saved for offshore. */
-export function offerSavedScores(scores: typeof saved): void {
-  saved = scores;
+/** Sets the scores that this account's packs hold. */
+export function setPackScores(scores: typeof packScores): void {
+  packScores = scores;
 }
 
 /** A score tile's name among the phone's tile files. */
@@ -48,29 +48,29 @@ export function scoreTileId({ speciesId, surface, version }: ScoreSet, square: S
   return `score.${speciesId}.${surface}.${version}.${squareName(square)}`;
 }
 
-interface Subject {
+interface ScoreChoice {
   speciesId: SpeciesId;
   surface: SurfaceField;
 }
 
-/** Whether the scores of one answer for the other. Deeper fish are not scored on the surface temperature. */
-export function isScoredAlike(a: Subject, b: Subject): boolean {
+/** Whether two choices give the same scores. The surface field matters only for surface fish. */
+export function isScoredAlike(a: ScoreChoice, b: ScoreChoice): boolean {
   const isSurfaceFish = SPECIES[a.speciesId].habitat === "surface";
   return a.speciesId === b.speciesId && (a.surface === b.surface || !isSurfaceFish);
 }
 
-/** Every saved answer for a spot, newest first. */
-export async function readSavedScores(
+/** A spot's scores from every pack that covers it, newest first. */
+export async function readPackScores(
   query: OutlookQuery,
 ): Promise<{ scores: TimedScore[]; savedAt: number }[]> {
-  const sets = saved.scoreSets.filter((set) => isScoredAlike(set, query));
+  const sets = packScores.scoreSets.filter((set) => isScoredAlike(set, query));
   const ids = sets.map((set) => scoreTileId(set, squareAt(query.point)));
   const tiles = await readTiles(ids);
   const fromTiles = sets.flatMap(({ savedAt }, index) => {
     const tile = tiles.get(ids[index]);
     return tile ? { scores: readScoreTile(tile, query), savedAt } : [];
   });
-  const fromStops = saved.stops
+  const fromStops = packScores.stops
     .filter((stop) => isScoredAlike(stop.query, query))
     .filter((stop) => distanceNm(stop.query.point, query.point) <= SAME_SPOT_NM)
     .map((stop) => ({ scores: stop.scores, savedAt: stop.query.time }));

@@ -1,5 +1,3 @@
-import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
-import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { displayUnit, formatMeasure, measure, type Units } from "@core/format/units";
 import { type FieldId, LAYERS } from "@core/ocean/layers";
@@ -7,16 +5,21 @@ import { bandOf, type LayerFacts, type Ramp } from "@core/render/raster";
 import { SPECIES } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
+import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "./scales";
+import type { SceneLayer } from "./scene";
 
 export interface Legend {
   title: string;
-  /** For a legend that is folded to one line. */
+  /** The title when the legend is folded to one line. */
   shortTitle: string;
   /** Where the data in view came from, and how old it is. Null when there is none. */
   origin: { source: string; age: string | null } | null;
   ramp: Ramp;
   low: string;
-  /** Only on a log scale, where it cannot be guessed from the ends. */
+  /**
+   * The value at the middle of the ramp. Only a log scale has one, since it cannot be guessed from
+   * the ends.
+   */
   middle?: string;
   high: string;
 }
@@ -31,7 +34,7 @@ const LEVELS_M: Partial<Record<FieldId, number>> = {
   temperature200: 200,
 };
 
-/** "16 fm" or "Seabed" */
+/** The depth of a subsurface field: "16 fm" or "Seabed". */
 export function subsurfaceLevel(field: FieldId, units: Units): string {
   return field in LEVELS_M ? formatMeasure("depthM", LEVELS_M[field], units) : "Seabed";
 }
@@ -81,7 +84,10 @@ function titlesOf(layer: SceneLayer, units: Units): [title: string, short?: stri
   }
 }
 
-/** Satellites decide the age of a score, because a forecast is for the hour on show. */
+/**
+ * The sources and age range of the data in view. With mixed data the age is the satellites', since
+ * a forecast is always for the hour shown.
+ */
 export function originOf(origins: LayerFacts["origins"], now: number): Legend["origin"] {
   const [kind] = (["satellite", "live", "forecast", "static"] as const).filter((wanted) =>
     origins.some(({ layerId }) => LAYERS[layerId].kind === wanted),

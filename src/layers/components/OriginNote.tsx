@@ -1,8 +1,8 @@
+import type { Legend } from "@/layers/legend";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { useIsNarrow } from "@/ui/theme";
 import { StyleSheet } from "react-native";
-import type { Legend } from ".";
 
 interface Props {
   origin: Legend["origin"];
@@ -11,6 +11,7 @@ interface Props {
   otherwise?: string;
 }
 
+/** The source and age of a legend's data. */
 export function OriginNote({ origin, isCompact, otherwise = "No data" }: Props) {
   // On a narrow line the scale needs the room; the age shows once the legend is unfolded.
   if (useIsNarrow() && isCompact && origin) return null;
