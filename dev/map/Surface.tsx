@@ -1,5 +1,5 @@
 import type { SurfaceProps } from "@/services/map";
-import type * as Leaflet from "leaflet";
+import * as Leaflet from "leaflet";
 import {
   createContext,
   use,
