@@ -7,7 +7,7 @@ import type { Page, Route } from "@playwright/test";
 import { URLS } from "./place";
 import type { TestAccount } from "./testAccounts";
 
-/** Saved stores of a phone that has been through the first launch. */
+/** The stored stores of a phone that has been through the first launch. */
 const RETURNING = {
   onboarding: { disclaimerAcceptedAt: Date.UTC(2027, 0, 1), isWelcomed: true },
   preferences: { homePortId: "westport-wa" },
@@ -18,7 +18,7 @@ interface Opening {
   /** A plan makes a new account. */
   as?: "guest" | TestPlan | TestAccount;
   path?: string;
-  /** Presets saved stores by key. */
+  /** Presets stored stores by key. */
   saved?: Record<string, unknown>;
   /** Starts from a new install. */
   fresh?: boolean;

@@ -100,9 +100,9 @@ test("the next account finds none of the last one's places", async ({ phone, pag
   await phone.text("Sign out").click();
   await answerDialog(phone, "Sign out");
   await expect(welcome(phone)).toBeVisible();
-  expect(await page.evaluate(() => Object.values(localStorage).join())).not.toMatch(
-    /charleston|"south"/,
-  );
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .not.toMatch(/charleston|"south"/);
 
   await phone.signIn("free");
   await phone.text("Neah Bay, WA").click();
@@ -153,7 +153,11 @@ test("a guest can pick a theme and read the disclaimer, privacy and credits", as
   await choose(phone, "Night");
   await expect(phone.text("Guest")).toHaveCSS("color", "rgb(240, 180, 154)");
 
-  const pages = { Disclaimer: /notices to mariners/, Privacy: /^A smaller copy of each photo/, Credits: /GSHHG/ };
+  const pages = {
+    Disclaimer: /notices to mariners/,
+    Privacy: /^A smaller copy of each photo/,
+    Credits: /GSHHG/,
+  };
   for (const [name, words] of Object.entries(pages)) {
     await phone.button(name).click();
     await expect(phone.text(words)).toBeVisible();

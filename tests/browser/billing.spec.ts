@@ -28,6 +28,7 @@ test("a guest starts a trial in the app, is reminded of its end, and cancels", a
   await phone.button("Done").click();
   await expect(planCard(phone)).toContainText(/14 days left.*Your monthly plan starts/);
 
+  await expect.poll(() => phone.hook("reminders")).not.toEqual([]);
   const [reminder] = await phone.hook("reminders");
   expect(reminder.title).toBe("Your Pro trial ends in 2 days");
   expect(Math.abs(reminder.time - Date.now() - 12 * DAY_MS)).toBeLessThan(HOUR_MS);
@@ -110,7 +111,7 @@ test("a purchase cut off before verification completes at the next launch", asyn
   await page.unrouteAll();
   await phone.restart("/account");
   await expect(planCard(phone)).toContainText("Pro trial");
-  expect(await phone.hook("unfinishedPurchases")).toEqual([]);
+  await expect.poll(() => phone.hook("unfinishedPurchases")).toEqual([]);
 });
 
 test("a purchase that cannot be verified is not sold again, and then switches on its layer", async ({

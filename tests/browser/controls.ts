@@ -1,6 +1,9 @@
 import { STACKING } from "@/map/stacking";
-import { boundsAround } from "@core/geo";
+import { syncRecords } from "@core/api/sync";
+import { boundsAround, boundsContain } from "@core/geo";
+import { URLS } from "@dev/stack/place";
 import { readFile } from "node:fs/promises";
+import { expect } from "./fixtures";
 
 export const field = ({ page }, name) => page.getByRole("textbox", { name, exact: true });
 export const radio = ({ page }, name) => page.getByRole("radio", { name, exact: true });
@@ -42,4 +45,23 @@ export async function pickFile(phone, file, text?) {
   const chooser = phone.page.waitForEvent("filechooser");
   await phone.button("Choose a file").click();
   await (await chooser).setFiles(picked);
+}
+
+/** Waits until the map has moved to show all of these points. */
+export function expectInView(phone, points) {
+  async function pointsOutOfView() {
+    const view = await phone.hook("viewport");
+    return points.filter((point) => !view || !boundsContain(view.bounds, point));
+  }
+  return expect.poll(pointsOutOfView).toEqual([]);
+}
+
+/** The account's records of one kind, as a new phone would get them from the server. */
+export async function recordsOnServer({ page, account }, kind) {
+  const reply = await page.request.post(URLS.api + syncRecords.path, {
+    headers: { Authorization: `Bearer ${account.idToken}` },
+    data: { changes: [], cursor: {} },
+  });
+  const { copies } = await reply.json();
+  return copies.flatMap((copy) => (copy.kind === kind && copy.fields) || []);
 }

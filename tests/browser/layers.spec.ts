@@ -140,8 +140,8 @@ test("Pro sees breaks by strength, the water at depth and the species heatmap", 
     saved: { layers: { shown: ["subsurface", "temperatureBreaks"] } },
   });
   await expect(legend(phone, "Temperature breaks")).toContainText("Sample data");
-  const breaks = await drawn(phone, "lines", "breaks");
-  expect(new Set(breaks.map(({ width }) => width)).size).toBeGreaterThan(3);
+  const widths = async () => (await drawn(phone, "lines", "breaks")).map(({ width }) => width);
+  await expect.poll(async () => new Set(await widths()).size).toBeGreaterThan(3);
 
   await phone.button("Layers").click();
   await choose(phone, "Seabed");

@@ -1,5 +1,5 @@
 import { CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
-import { choose, close, exported, field, picture, row } from "./controls";
+import { choose, close, exported, field, picture, recordsOnServer, row } from "./controls";
 import { expect, test } from "./fixtures";
 
 const GROUNDS = { south: 46.2, west: -125.4, north: 47, east: -124.5 };
@@ -84,9 +84,8 @@ test("acceptance 6: catches logged with no signal are local, then synced", async
     await expect(figure(secondPhone, label)).not.toHaveAccessibleName(/—/);
   }
   await secondPhone.button("Delete").click();
-  const deletion = secondPhone.page.waitForResponse(/records\/sync/);
   await secondPhone.button("Delete catch").click();
-  await deletion;
+  await expect.poll(() => recordsOnServer(phone, "catches")).toHaveLength(2);
   await phone.restart("/logbook");
   await expect(row(phone, "Catch")).toHaveCount(2);
 });

@@ -83,13 +83,15 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
     await phone.button("Refresh").click();
     await expect(phone.button("Refresh")).toBeEnabled();
     expect(fetched, "tiles that a refresh fetched, with nothing new").toEqual([]);
-    expect(await phone.hook("reminders")).toEqual(
-      expect.arrayContaining(
-        [0, 15].map((minutes) =>
-          expect.objectContaining({ time: trip.turnForHome.time - minutes * MINUTE_MS }),
+    await expect
+      .poll(() => phone.hook("reminders"))
+      .toEqual(
+        expect.arrayContaining(
+          [0, 15].map((minutes) =>
+            expect.objectContaining({ time: trip.turnForHome.time - minutes * MINUTE_MS }),
+          ),
         ),
-      ),
-    );
+      );
   });
 
   await test.step("opens on the chart with a hanging connection", async () => {

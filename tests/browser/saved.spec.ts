@@ -1,9 +1,8 @@
 import { readMarks } from "@core/exchange";
-import { boundsContain } from "@core/geo";
 import { toScreen } from "@core/geo/viewport";
 import { CLEAR_WATER } from "@dev/ocean/landmarks";
 import { truncateSync, writeFileSync } from "node:fs";
-import { choose, drawn, exported, field, pickFile, row } from "./controls";
+import { choose, drawn, expectInView, exported, field, pickFile, row } from "./controls";
 import { expect, test } from "./fixtures";
 
 const GROUNDS = { south: 46.2, west: -125.4, north: 47, east: -124.5 };
@@ -158,9 +157,7 @@ test("files import once after a preview, bad ones are refused, and the export ad
   await phone.button("Import 1,200 marks").click();
   await phone.button("Show on map").click();
   await expect(phone.page.getByRole("button", { name: /^\d+ waypoints$/ }).first()).toBeVisible();
-  expect(boundsContain((await phone.hook("viewport")).bounds, { lat: 46.1, lon: -124.9 })).toBe(
-    true,
-  );
+  await expectInView(phone, [{ lat: 46.1, lon: -124.9 }]);
   expect((await drawn(phone, "markers", "waypoints")).length).toBeLessThan(80);
 
   await phone.tab("Saved");

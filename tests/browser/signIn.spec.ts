@@ -114,10 +114,10 @@ test("Apple and Google lead to one account, a reply to another request is refuse
   await visit(phone, "Google", { email });
   await phone.tab("Account");
   await expect(phone.text(email)).toBeVisible();
-  expect(await signedInUid(phone)).toBe(uid);
+  await expect.poll(() => signedInUid(phone)).toBe(uid);
 
   const hasAppleGrant = () => phone.standIn(`/apple/grants/apple-${email}`);
-  expect(await hasAppleGrant()).toBe(true);
+  await expect.poll(() => hasAppleGrant()).toBe(true);
   await phone.text("Delete account").click();
   await phone.button("Delete my account").click();
   await answerDialog(phone, "Delete forever");

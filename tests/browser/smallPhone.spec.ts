@@ -51,7 +51,7 @@ test("banners and legends fold, so that the chart stays usable", async ({ phone,
   await expect(phone.button("Clear WaterMatch")).toBeHidden();
   await phone.button("Storm tracker").click();
   await expect(tracker).toBeHidden();
-  expect(await openChartShare(phone)).toBeGreaterThan(0.5);
+  await expect.poll(() => openChartShare(phone)).toBeGreaterThan(0.5);
 
   await phone.text("3 more layers").click();
   await expect(legend(phone, "Color breaks")).toContainText("Sample data");

@@ -1,8 +1,5 @@
-import { syncRecords } from "@core/api/sync";
-import { boundsContain } from "@core/geo";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { URLS } from "@dev/stack/place";
-import { drawn, exported, openPoint } from "./controls";
+import { drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
 import { expect, test } from "./fixtures";
 
 const cardOf = (phone) => phone.panel("Chart this trip?");
@@ -12,15 +9,8 @@ async function drawnRoutes(phone) {
   return (await drawn(phone, "lines", "route")).map(({ points }) => points);
 }
 
-async function tripsOnServer({ page, account }) {
-  const reply = await page.request.post(URLS.api + syncRecords.path, {
-    headers: { Authorization: `Bearer ${account.idToken}` },
-    data: { changes: [], cursor: {} },
-  });
-  const { copies } = await reply.json();
-  return copies
-    .flatMap(({ kind, fields }) => (kind === "trips" && fields) || [])
-    .sort((a, b) => a.createdAt - b.createdAt);
+async function tripsOnServer(phone) {
+  return (await recordsOnServer(phone, "trips")).sort((a, b) => a.createdAt - b.createdAt);
 }
 
 const expectStatuses = (phone, statuses) =>
@@ -90,12 +80,11 @@ test("acceptance 7: no route is drawn until Yes, and No discards the trip", asyn
   await expectStatuses(phone, ["discarded", "charted"]);
   const [declined, { route, stops, runHome }] = await tripsOnServer(phone);
   expect(runHome.distanceNm).toBeLessThan(declined.runHome.distanceNm);
-  expect(await drawnRoutes(phone)).toEqual([route]);
+  await expect.poll(() => drawnRoutes(phone)).toEqual([route]);
   await expect(stopsOf(phone)).toHaveCount(stops.length);
   await expect(phone.button("Species: Halibut")).toBeVisible();
   await expect(page.getByRole("img", { name: "Not for navigation" })).toBeInViewport();
-  const { bounds } = await phone.hook("viewport");
-  expect(route.filter((point) => !boundsContain(bounds, point))).toEqual([]);
+  await expectInView(phone, route);
 });
 
 test("a guest plans a trip to a point, adds a boat, and finishes it with no signal", async ({
@@ -131,7 +120,7 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   await phone.button("Mark completed").click();
   await phone.button("Complete trip").click();
   await expect(phone.text(/^Completed · /)).toBeVisible();
-  expect(await drawnRoutes(phone)).toEqual([]);
+  await expect.poll(() => drawnRoutes(phone)).toEqual([]);
 
   await phone.setSignal("on");
   await phone.restart(page.url());

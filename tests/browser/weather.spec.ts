@@ -1,9 +1,10 @@
 import { isAtSea, portById } from "@core/chart";
 import { formatRangeAndBearing } from "@core/format/navigation";
-import { boundsContain, distanceNm } from "@core/geo";
+import { distanceNm } from "@core/geo";
 import { fromScreen } from "@core/geo/viewport";
 import { BLOW_HOURS, CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
 import { degreesApart, headingOf, lengthOf, marksOf } from "@tests/support/flowMarks";
+import { expectInView } from "./controls";
 import { expect, test } from "./fixtures";
 import { expectImage, flipLayers, legend, placeOnRamp } from "./oceanImage";
 
@@ -88,9 +89,8 @@ test("acceptance 3: a free user switches on SST, wind and lightning, and all thr
 
   await phone.show({ south: 33, west: -122, north: 35, east: -120 });
   await tracker.getByRole("button").click();
-  await expect
-    .poll(async () => boundsContain((await phone.hook("viewport")).bounds, strikes[0].point))
-    .toBe(true);
+  await expectInView(phone, [strikes[0].point]);
+
   await phone.hook("moveBoat", portById("monterey-ca").entrance);
   await expect(tracker).toContainText("No lightningWithin 100 nm of the boat");
 });
