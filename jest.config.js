@@ -1,3 +1,4 @@
+const { escapeRegExp } = require("es-toolkit/string");
 const { availableParallelism } = require("node:os");
 
 const moduleNameMapper = {
@@ -29,6 +30,10 @@ const ES_MODULES = [
 ].join("|");
 const NATIVE_MODULES = "@?react-native|@?expo|standard-navigation|@shopify|@?firebase";
 
+const SWC = ["@swc/jest", { jsc: { target: "es2022" } }];
+// Code that knows nothing of React Native. SWC compiles it far sooner than Babel, to faster loops.
+const PLAIN_CODE = `core/|functions/|node_modules/(${ES_MODULES}|@?firebase)`;
+
 const common = {
   roots: ["tests", "src", "core", "functions/src"].map((folder) => `<rootDir>/${folder}`),
   moduleNameMapper,
@@ -40,7 +45,7 @@ const onNode = (displayName, folders) => ({
   displayName,
   testEnvironment: "node",
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
-  transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  transform: { "\\.m?[jt]s$": SWC },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
@@ -50,7 +55,10 @@ const onPhone = (platform, folders) => ({
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.{ts,tsx}`),
   setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.ts"],
-  transform: { "\\.mjs$": "babel-jest" },
+  transform: {
+    [`^${escapeRegExp(__dirname)}/(${PLAIN_CODE}).*\\.m?[jt]s$`]: SWC,
+    "\\.mjs$": "babel-jest",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${NATIVE_MODULES}|${ES_MODULES})`,
     "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",

@@ -1,17 +1,59 @@
 import { provideServices } from "@/services";
-import { sessionState } from "@/services/storedStates";
+import { skipBackoff } from "@/services/backoff";
+import { connectionState } from "@/services/connection";
+import { queryClient } from "@/services/queries";
+import { entitlementState, sessionState } from "@/services/storedStates";
+import { entitlementFrom } from "@core/account/entitlement";
+import { DAY_MS } from "@core/time";
 import { memoryFiles } from "@tests/support/memoryFiles";
-import { MORNING } from "@tests/support/memorySync";
+import { NOW } from "@tests/support/ocean";
+import { resetServer } from "@tests/support/phone/network";
 import { randomUUID } from "node:crypto";
 
 export function signInAs(uid: string | null) {
   sessionState.account = uid ? { uid, email: null } : null;
 }
 
-/** Services in memory, signed in to a new account. */
-export function newPhone() {
-  const phone = { now: MORNING, files: memoryFiles(), uid: randomUUID() };
-  provideServices({ clock: { now: () => phone.now }, files: phone.files } as any);
+/** Gives the signed-in account a year of Pro, as if the server had said so. */
+export function givePro() {
+  const plan = { seller: "web", plan: "yearly", isTrial: false, willRenew: true } as const;
+  entitlementState.entitlement = entitlementFrom(
+    { userId: sessionState.account.uid, trialEndsAt: null },
+    [{ ...plan, expiresAt: NOW + 365 * DAY_MS }],
+  );
+}
+
+/** Hands the app a clock, files, sign-in and reminders in memory, and any services of the test's own. */
+export function providePhone(services = {}) {
+  const reminders = new Map();
+  const push = {
+    register: async () => true,
+    isAllowed: async () => true,
+    schedule: async (reminder) => void reminders.set(reminder.id, reminder),
+    cancel: async (id) => void reminders.delete(id),
+    scheduledIds: async () => [...reminders.keys()],
+  };
+  const auth = {
+    authStateReady: async () => {},
+    get currentUser() {
+      return { uid: sessionState.account?.uid, getIdToken: async () => "token" };
+    },
+  };
+  const phone = { now: NOW, files: memoryFiles(), auth, reminders };
+  const clock = { now: () => phone.now };
+  provideServices({ clock, files: phone.files, auth, push, ...services } as any);
+  return phone;
+}
+
+/** A phone with a good signal to the server in memory, signed in to a new account. */
+export function newPhone(services = {}) {
+  const phone = Object.assign(providePhone(services), { uid: randomUUID() });
+  resetServer();
+  skipBackoff();
+  Object.assign(connectionState, { isOnline: true, hasAnswered: true });
+  queryClient.clear();
+  // The timer that collects an unused query would keep Jest from exiting.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
   signInAs(phone.uid);
   return phone;
 }

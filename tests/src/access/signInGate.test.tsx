@@ -2,14 +2,11 @@ import { withAccount } from "@/access/signInGate";
 import SignInSheet from "@/app/(sheets)/sign-in";
 import * as nativeIntent from "@/app/+native-intent";
 import { storedStatesLoaded } from "@/services/storedState";
-import { sessionState } from "@/services/storedStates";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { providePhone, signInAs } from "@tests/support/signedInPhone";
 import * as Linking from "expo-linking";
 import { router, Stack } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-
-jest.mock("@/account/signIn", () => ({}));
-jest.mock("firebase/auth", () => ({}));
 
 const action = jest.fn();
 const followLinks = jest.spyOn(Linking, "addEventListener");
@@ -19,12 +16,13 @@ async function step(change) {
   await act(() => jest.runOnlyPendingTimersAsync());
 }
 const ask = () => step(() => withAccount("Sign in to log a catch.", action));
-const signIn = () => step(() => (sessionState.account = { uid: "ann", email: null }));
+const signIn = () => step(() => signInAs("ann"));
 const openLink = (url) => step(() => followLinks.mock.lastCall[1]({ url }));
 
 beforeEach(async () => {
   await storedStatesLoaded();
-  sessionState.account = null;
+  providePhone();
+  signInAs(null);
   action.mockClear();
   const client = new QueryClient();
   renderRouter({

@@ -4,7 +4,6 @@ import { dropWaitingAction, withPro } from "@/access/proGate";
 import { PlanCard } from "@/billing/components/PlanCard";
 import { startBilling } from "@/billing/start";
 import { subscriptions } from "@/billing/subscriptions";
-import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
 import { queryClient } from "@/services/queries";
 import { storedStatesLoaded } from "@/services/storedState";
@@ -13,20 +12,14 @@ import { refreshNow } from "@/services/useNow";
 import { ConfirmHost } from "@/ui/Confirm";
 import { entitlementFrom } from "@core/account/entitlement";
 import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billing";
-import { ping } from "@core/api/ping";
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { signInAs } from "@tests/support/signedInPhone";
-import axios from "axios";
+import { server } from "@tests/support/phone/network";
+import { newPhone, signInAs } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 
 jest.mock("expo-router", () => ({ router: { navigate() {} }, useFocusEffect() {} }));
-jest.mock("firebase/auth", () => ({}));
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
 jest.useFakeTimers();
 
 const NOW = Date.UTC(2027, 7, 14, 12);
@@ -42,10 +35,9 @@ const USED_TRIAL = { ...TRIAL, seller: "web", expiresAt: NOW - DAY_MS, willRenew
 
 /** The account's subscriptions on the server, and the one that the store would sell it. */
 let held, onSale;
-let failing, unfinished, store, stop;
+let unfinished, store, stop;
 
-const SERVER = {
-  [ping.path]: () => ({ name: "blueseam" }),
+const HANDLERS = {
   [getEntitlement.path]() {
     const trialEndsAt = held.find(({ isTrial }) => isTrial)?.expiresAt ?? null;
     return { entitlement: held[0] ? entitlementFrom({ userId: "ann", trialEndsAt }, held) : null };
@@ -55,11 +47,6 @@ const SERVER = {
     trialWaiver: appTransactionId && "waived",
   }),
   [verifyPurchase.path]: () => ({ count: held.push(onSale) }),
-};
-axios.defaults.adapter = async ({ url, data }): Promise<any> => {
-  if (failing === "signal") throw new Error("No reply");
-  if (failing === url) return { status: 500, data: { error: { code: "internal", message: "" } } };
-  return { status: 200, data: SERVER[url](data && JSON.parse(data)) };
 };
 
 const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms).then(refreshNow));
@@ -93,7 +80,7 @@ async function answer(label) {
 beforeEach(async () => {
   await storedStatesLoaded();
   jest.setSystemTime(NOW);
-  [onSale, failing, unfinished] = [TRIAL, null, []];
+  [onSale, unfinished] = [TRIAL, []];
   store = {
     store: "apple",
     offers: async () => [{ plan: "yearly", price: "$79.99", amount: 79.99, hasTrial: true }],
@@ -105,12 +92,8 @@ beforeEach(async () => {
       return unfinished[0];
     }),
   };
-  const auth = {
-    authStateReady: async () => {},
-    currentUser: { uid: "ann", getIdToken: async () => "token" },
-  };
-  const push = { scheduledIds: async () => [], register: async () => true, schedule() {} };
-  provideServices({ auth, push, clock: systemClock, storeBilling: store } as any);
+  newPhone({ clock: systemClock, storeBilling: store });
+  server.handlers = HANDLERS;
   resetAccountState();
   signInAs("ann");
   refreshNow();
@@ -121,7 +104,7 @@ describe("a paid purchase that is not confirmed", () => {
   async function payWhileFailing(path) {
     await launchWith();
     const sell = store.buy.getMockImplementation();
-    store.buy.mockImplementationOnce(() => ((failing = path), sell()));
+    store.buy.mockImplementationOnce(() => ((server.faults[path] = "answers 500"), sell()));
     expect(await subscribe()).toEqual({ outcome: "unconfirmed" });
   }
 
@@ -133,7 +116,7 @@ describe("a paid purchase that is not confirmed", () => {
       see("Confirming your purchase");
       expect(screen.queryByText(/^Try Pro/)).toBeNull();
 
-      failing = null;
+      server.faults = {};
       await pass(HOUR_MS);
       see(/^Pro trial/);
       expect([hasUnconfirmedPayment(), unfinished]).toEqual([false, []]);
@@ -168,7 +151,7 @@ describe("a paid purchase that is not confirmed", () => {
     await payWhileFailing(verifyPurchase.path);
     dropWaitingAction();
     expect(action).not.toHaveBeenCalled();
-    failing = null;
+    server.faults = {};
     await pass(HOUR_MS);
     expect(action).toHaveBeenCalledTimes(1);
   });
@@ -222,7 +205,7 @@ test("a second trial that Apple cannot waive is promised nothing, shown, and not
 
 test("a trial that converts with no signal keeps Pro for 72 hours, and is never said to have ended", async () => {
   await launchWith({ ...TRIAL, expiresAt: NOW + HOUR_MS });
-  failing = "signal";
+  server.hasSignal = false;
   await pass(72 * HOUR_MS);
   see(/With no signal, Pro stays on until/);
   expect(isPro()).toBe(true);

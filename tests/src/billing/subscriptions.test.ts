@@ -1,21 +1,18 @@
 import { cachedEntitlement, isPro, refreshEntitlement } from "@/access/entitlement";
 import { startBilling } from "@/billing/start";
 import { subscriptions } from "@/billing/subscriptions";
-import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
-import { callApi } from "@/services/api";
 import { connectionState } from "@/services/connection";
-import { setReminders } from "@/services/reminders";
 import { storedStatesLoaded } from "@/services/storedState";
 import { entitlementState, sessionState } from "@/services/storedStates";
 import { refreshNow } from "@/services/useNow";
 import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
+import { requestsTo, server } from "@tests/support/phone/network";
+import { newPhone } from "@tests/support/signedInPhone";
+import { randomUUID } from "node:crypto";
 
-jest.mock("@/services/api");
-jest.mock("@/services/reminders", () => ({ setReminders: jest.fn() }));
-jest.mock("firebase/auth", () => ({}));
 jest.useFakeTimers();
 
 const END = Date.UTC(2027, 7, 14, 12);
@@ -33,7 +30,9 @@ const PRO = {
 const settle = () => jest.advanceTimersByTimeAsync(0);
 const hang = () => new Promise(() => {});
 
-let held, server, store, purchase, stop;
+let phone, held, store, purchase, stop;
+
+const tellPlan = () => ({ entitlement: held });
 
 async function launchWith(entitlement) {
   held = entitlement;
@@ -57,24 +56,25 @@ beforeEach(async () => {
     unfinished: async () => [],
     offers: async () => [{ plan: "yearly", hasTrial: true }],
   };
-  server = {
-    [getEntitlement.path]: async () => ({ entitlement: held && { ...held } }),
-    [preparePurchase.path]: async () => ({ buyerId: "buyer", trialWaiver: null }),
-    [verifyPurchase.path]: jest.fn(async () => void (held = PRO)),
+  phone = newPhone({ clock: systemClock, storeBilling: store });
+  server.handlers = {
+    [getEntitlement.path]: tellPlan,
+    [preparePurchase.path]: async () => ({ buyerId: randomUUID(), trialWaiver: null }),
+    [verifyPurchase.path]: () => {
+      held = PRO;
+      return {};
+    },
   };
-  jest.mocked(callApi).mockImplementation(({ path }) => server[path]());
-  provideServices({ clock: systemClock, storeBilling: store } as any);
   refreshNow();
   sessionState.account = { uid: "ann", email: null };
   entitlementState.entitlement = null;
-  Object.assign(connectionState, { isOnline: true, hasAnswered: true });
 });
 afterEach(() => stop());
 
 test("a slow or refusing server leaves the cached plan in force", async () => {
   await launchWith(PRO);
   for (const answer of [hang, () => Promise.reject(new ApiError("internal", "Sorry."))]) {
-    server[getEntitlement.path] = answer;
+    server.handlers[getEntitlement.path] = answer;
     const asked = subscriptions.getEntitlement();
     await jest.advanceTimersByTimeAsync(4000);
     expect(await asked).toEqual(PRO);
@@ -84,14 +84,16 @@ test("a slow or refusing server leaves the cached plan in force", async () => {
 test("a purchase is verified once, and a slow answer from before it does not undo it", async () => {
   await launchWith(null);
   let answerLate;
-  jest.mocked(callApi).mockReturnValueOnce(new Promise((resolve) => (answerLate = resolve)));
+  server.handlers[getEntitlement.path] = () => new Promise((resolve) => (answerLate = resolve));
   const late = refreshEntitlement();
+  await settle();
+  server.handlers[getEntitlement.path] = tellPlan;
   store.buy = async () => {
     store.onPurchase.mock.lastCall[0](purchase);
     return purchase;
   };
   expect(await subscriptions.purchase("yearly")).toBe("subscribed");
-  expect(server[verifyPurchase.path]).toHaveBeenCalledTimes(1);
+  expect(requestsTo(verifyPurchase)).toHaveLength(1);
   expect(purchase.finish).toHaveBeenCalledTimes(1);
 
   answerLate({ entitlement: null });
@@ -109,7 +111,7 @@ test("an account that subscribed on another phone is not sent to the store", asy
 
 test("the next account on the phone has none of the last one's plan", async () => {
   await launchWith(PRO);
-  server[getEntitlement.path] = hang;
+  server.handlers[getEntitlement.path] = hang;
   sessionState.account = { uid: "bob", email: null };
   expect([isPro(), cachedEntitlement()]).toEqual([false, null]);
 });
@@ -134,7 +136,7 @@ test("a late renewal locks while the server answers, and not at sea for 72 hours
 });
 
 test("a trial is announced two days before it ends, and the reminder leaves with the account", async () => {
-  const reminders = () => jest.mocked(setReminders).mock.lastCall[1];
+  const reminders = () => [...phone.reminders.values()];
   await launchWith({ ...PRO, tier: "trial", trialEndsAt: END });
   expect(reminders()).toMatchObject([
     { time: END - 2 * DAY_MS, body: expect.stringContaining("Your yearly plan starts") },

@@ -1,30 +1,26 @@
 import { cachedMarineReport, cachedTides, loadMarineReport, loadTides } from "@/conditions/data";
-import { provideServices } from "@/services";
-import { callApi } from "@/services/api";
 import { OfflineError } from "@/services/connection";
+import { getMarineReport, getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { quietReport } from "@tests/support/marine";
-import { memoryFiles } from "@tests/support/memoryFiles";
 import { NOW } from "@tests/support/ocean";
-import { signInAs } from "@tests/support/signedInPhone";
+import { requestsTo, server } from "@tests/support/phone/network";
+import { newPhone, signInAs } from "@tests/support/signedInPhone";
 
-jest.mock("@/services/api", () => ({ callApi: jest.fn(), logUnlessOffline: jest.fn() }));
-jest.mock("firebase/auth", () => ({}));
-
-const server = jest.mocked(callApi);
 const WESTPORT = portById("westport-wa");
 const CANYON = { lat: 46.9123, lon: -124.9456 };
 const TABLE = { source: "Test", fetchedAt: NOW, extremes: [], curve: null };
 
-let now, files;
+let phone;
 beforeEach(() => {
-  [now, files] = [NOW, memoryFiles()];
-  provideServices({ clock: { now: () => now }, files } as any);
-  server.mockReset().mockRejectedValue(new OfflineError());
+  phone = newPhone();
+  signInAs(null);
+  server.handlers[getMarineReport.path] = () => quietReport(NOW);
 });
 
 test("with no signal and nothing kept, loading fails and says why", async () => {
+  server.hasSignal = false;
   await expect(loadTides(WESTPORT)).rejects.toThrow(OfflineError);
   await expect(loadMarineReport(WESTPORT)).rejects.toThrow(OfflineError);
   expect([await cachedTides(WESTPORT), await cachedMarineReport(WESTPORT)]).toEqual([null, null]);
@@ -32,20 +28,22 @@ test("with no signal and nothing kept, loading fails and says why", async () => 
 });
 
 test("a tide table is fetched once, and outlasts both the signal and NOAA", async () => {
-  server.mockResolvedValueOnce({ table: TABLE });
+  server.handlers[getTides.path] = () => ({ table: TABLE });
   expect([await loadTides(WESTPORT), await loadTides(WESTPORT)]).toEqual([TABLE, TABLE]);
-  expect(server).toHaveBeenCalledTimes(1);
+  expect(requestsTo(getTides)).toHaveLength(1);
 
-  now += 10 * DAY_MS;
-  server.mockResolvedValueOnce({ table: null });
-  expect([await loadTides(WESTPORT), await loadTides(WESTPORT)]).toEqual([TABLE, TABLE]);
-  expect(server).toHaveBeenCalledTimes(3);
+  phone.now += 10 * DAY_MS;
+  server.handlers[getTides.path] = () => ({ table: null });
+  expect(await loadTides(WESTPORT)).toEqual(TABLE);
+  server.hasSignal = false;
+  expect(await loadTides(WESTPORT)).toEqual(TABLE);
+  expect(requestsTo(getTides)).toHaveLength(3);
 });
 
 test("a kept report ages, and claims its alerts only for the waters that it was fetched for", async () => {
-  server.mockResolvedValueOnce(quietReport(NOW)).mockResolvedValueOnce(quietReport(NOW));
   await Promise.all([loadMarineReport(WESTPORT, CANYON), loadMarineReport(WESTPORT)]);
-  now += 8 * HOUR_MS;
+  phone.now += 8 * HOUR_MS;
+  server.hasSignal = false;
 
   const places = [undefined, { ...CANYON, lat: 47 }, { lat: 46, lon: -126 }];
   expect(await Promise.all(places.map((point) => loadMarineReport(WESTPORT, point)))).toMatchObject(
@@ -53,12 +51,11 @@ test("a kept report ages, and claims its alerts only for the waters that it was 
       alerts: { status: "stale", data: { isComplete } },
     })),
   );
-  expect(Buffer.concat([...files.stored.values()]).toString()).not.toContain("46.91");
+  expect(Buffer.concat([...phone.files.stored.values()]).toString()).not.toContain("46.91");
 });
 
 test("the waters that one account looked up are kept for it alone", async () => {
   signInAs("ann");
-  server.mockResolvedValueOnce(quietReport(NOW));
   await loadMarineReport(WESTPORT, CANYON);
   expect(await cachedMarineReport(WESTPORT, CANYON)).not.toBeNull();
   signInAs(null);
@@ -66,7 +63,6 @@ test("the waters that one account looked up are kept for it alone", async () => 
 });
 
 test("a full disk costs the copy, not the answer", async () => {
-  files.write = () => Promise.reject(new Error("No space left"));
-  server.mockResolvedValueOnce(quietReport(NOW));
+  phone.files.write = () => Promise.reject(new Error("No space left"));
   expect(await loadMarineReport(WESTPORT)).toEqual(quietReport(NOW));
 });

@@ -11,21 +11,15 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/signedInPhone";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { router } from "expo-router";
 
-const mockClose = jest.fn();
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("expo-image", () => ({ Image: "Image" }));
 jest.mock("expo-image-picker");
-jest.mock("expo-router", () => ({ useIsFocused: () => false }));
-jest.mock("react-native-safe-area-context", () => ({
-  useSafeAreaInsets: () => ({ top: 0, bottom: 0 }),
+jest.mock("expo-router", () => ({
+  router: { canGoBack: () => true, back: jest.fn() },
+  useIsFocused: () => false,
+  useNavigation() {},
 }));
-jest.mock("@expo/ui/community/datetime-picker", () => ({ DateTimePicker: "DateTimePicker" }));
-jest.mock("@/ocean", () => ({
-  oceanAboard: async () => ({ frames: [], loadTiles: async () => new Map() }),
-}));
-jest.mock("@/ui/Icon");
-jest.mock("@/ui/useDiscardGuard", () => ({ useDiscardGuard: () => mockClose }));
+jest.mock("expo-router/react-navigation", () => ({ usePreventRemove() {} }));
 
 const PATIENT = { timeout: 20_000 };
 
@@ -35,7 +29,7 @@ beforeEach(async () => {
   client = new QueryClient({ defaultOptions: { queries: kept, mutations: kept } });
   phone = newPhone();
   refreshNow();
-  mockClose.mockClear();
+  jest.mocked(router.back).mockClear();
   ({ id } = await createRecord(
     "catches",
     catchOf({ ...momentOf(MORNING, { sst: 16 }), weightKg: 10 }),
@@ -55,7 +49,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
 async function save(button = "Save") {
   press(button);
-  await waitFor(() => expect(mockClose).toHaveBeenCalled(), PATIENT);
+  await waitFor(() => expect(router.back).toHaveBeenCalled(), PATIENT);
   return readRecord("catches", id);
 }
 

@@ -6,7 +6,6 @@ import { catchOf, MORNING } from "@tests/support/memorySync";
 import { router } from "expo-router";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
-jest.mock("@/ui/Icon");
 
 function showRow(kind, record) {
   const empty = { catches: [], observations: [], trips: [], tracks: [] };

@@ -11,12 +11,7 @@ import { render, screen } from "@testing-library/react-native";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/signedInPhone";
 
-jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => "Icon");
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-router", () => ({ useIsFocused: () => false }));
-jest.mock("react-native-safe-area-context", () => ({
-  useSafeAreaInsets: () => ({ top: 0, bottom: 0 }),
-}));
 
 beforeEach(() => void newPhone());
 

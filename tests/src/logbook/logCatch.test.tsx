@@ -3,50 +3,53 @@ import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { logCatch } from "@/logbook/logCatch";
 import { positionState } from "@/map/position";
 import { offerTap } from "@/map/taps";
-import { openCachedOcean } from "@/ocean";
+import { refreshManifest } from "@/ocean/manifest";
+import { writeTileFiles } from "@/ocean/tileFiles";
 import { queryClient } from "@/services/queries";
-import { createRecord, readRecords } from "@/sync";
-import { tripUnderWay } from "@/trips/underWay";
-import { confirm } from "@/ui/Confirm";
+import { adoptRecord, createRecord, loadRecords, readRecords } from "@/sync";
+import { ConfirmHost } from "@/ui/Confirm";
 import { HOUR_MS } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
-import { frameOf, oceanOf } from "@tests/support/ocean";
+import { frameOf } from "@tests/support/ocean";
+import { publishOcean, tripOf } from "@tests/support/phone/network";
 import { newPhone, signInAs } from "@tests/support/signedInPhone";
 import { notificationAsync } from "expo-haptics";
-import { randomUUID } from "node:crypto";
 
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-haptics");
-jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
-jest.mock("@/ocean", () => ({ oceanAboard: jest.fn() }));
-jest.mock("@/trips/underWay");
-jest.mock("@/ui/Confirm");
-jest.mock("@/ui/Icon");
-jest.mock("@/ui/Screen", () => ({ closeSheet: jest.fn() }));
-jest.mock("@/ui/Toast");
+jest.mock("expo-router", () => ({ router: { navigate() {}, canGoBack: () => true, back() {} } }));
 
-const OCEAN = oceanOf(frameOf("sst", [16]));
+jest.useFakeTimers();
+
 const FIX = { ...SPOT, time: MORNING, accuracyM: 5 };
 
-let phone;
+let planned, phone;
+beforeAll(async () => (planned = await tripOf()));
 beforeEach(() => {
   phone = newPhone();
-  queryClient.setDefaultOptions({ queries: { gcTime: Infinity } });
   Object.assign(positionState, { permission: "granted", fix: FIX });
-  jest.mocked(openCachedOcean).mockResolvedValue(OCEAN);
   jest.mocked(notificationAsync).mockReset().mockResolvedValue();
 });
+
+/** Puts a satellite pass among the phone's files. */
+async function storeSeaTemperature(degrees) {
+  const pass = frameOf("sst", [degrees]);
+  publishOcean(pass);
+  await refreshManifest();
+  await writeTileFiles(new Map(pass.tiles));
+}
 
 const PATIENT = { timeout: 20_000 };
 const expectCatches = (...expected) =>
   waitFor(() => expect(readRecords("catches")).toMatchObject(expected), PATIENT);
 
 test("four quick taps are four catches, each felt, with its snapshot, trip and waypoint", async () => {
-  const trip = { id: randomUUID() };
-  jest.mocked(tripUnderWay).mockReturnValue(trip as any);
+  const trip = { ...planned, userId: phone.uid, status: "charted" };
+  await adoptRecord("trips", trip);
+  await loadRecords();
+  await storeSeaTemperature(16);
   const waypoint = await createRecord("waypoints", waypointOf("Rockpile"));
   for (let tap = 0; tap < 4; tap++) logCatch();
   const snapshot = { sst: expect.closeTo(16, 1) };
@@ -72,8 +75,12 @@ test("a guest's catch keeps the time and place of the tap", async () => {
   await expectCatches({ ...SPOT, time: MORNING });
 });
 
-test("a catch is saved even if the tiles cannot be read", async () => {
-  jest.mocked(openCachedOcean).mockRejectedValue(new Error("I/O"));
+test.each([
+  ["fails", () => Promise.reject(new Error("I/O"))],
+  ["hangs", () => new Promise(() => {})],
+])("a catch is saved even if reading the tiles %s", async (_, read) => {
+  await storeSeaTemperature(17);
+  phone.files.read = read;
   logCatch();
   await expectCatches({ snapshot: { sst: null } });
 });
@@ -82,14 +89,13 @@ test("a failed save says so, and trying again saves the catch of that moment", a
   const writes = jest.mocked(AsyncStorage.multiSet);
   const write = writes.getMockImplementation();
   writes.mockRejectedValue(new Error("disk full"));
-  jest.mocked(confirm).mockImplementation(async () => {
-    phone.now += HOUR_MS;
-    writes.mockImplementation(write);
-    return true;
-  });
+  render(<ConfirmHost />);
   logCatch();
+  await screen.findByText(/Free some space/, {}, PATIENT);
+  phone.now += HOUR_MS;
+  writes.mockImplementation(write);
+  await act(async () => fireEvent.press(screen.getByText("Try again")));
   await expectCatches({ time: MORNING });
-  expect(jest.mocked(confirm).mock.calls[0][0].message).toMatch("Free some space");
 });
 
 describe("while the position never comes", () => {

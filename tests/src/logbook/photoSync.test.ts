@@ -1,7 +1,6 @@
 import { loadPhoto, saveWithPhotos } from "@/logbook/photos";
 import { retryPhotos, startPhotoSync, useUploadFailure } from "@/logbook/photoSync";
 import { loadUnsentPhotos, useSyncMarks } from "@/logbook/unsentPhotos";
-import { getServices } from "@/services";
 import {
   attachmentPath,
   createRecord,
@@ -10,14 +9,13 @@ import {
   syncNow,
   updateRecord,
 } from "@/sync";
+import { ApiError } from "@core/api/errors";
 import { checkPhotos, downloadPhoto, uploadPhoto } from "@core/api/photos";
-import { syncRecords } from "@core/api/sync";
 import { renderHook, waitFor } from "@testing-library/react-native";
-import { catchOf, memoryServer } from "@tests/support/memorySync";
+import { catchOf } from "@tests/support/memorySync";
+import { server } from "@tests/support/phone/network";
 import { newPhone, signInAs } from "@tests/support/signedInPhone";
-import axios from "axios";
 
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 // The native half: "encodes" a file as its own address, and cannot read one named damaged.jpg.
 jest.mock("expo-image-manipulator", () => {
   function manipulate(uri) {
@@ -31,29 +29,22 @@ jest.mock("expo-image-manipulator", () => {
 });
 
 const PATIENT = { timeout: 20_000 };
-const FULL = { error: { code: "conflict", message: "The account is full." } };
+const FULL = new ApiError("conflict", "The account is full.");
 
-let phone, records, uploads, stored, refusal, stop;
+let phone, uploads, stored, refusal, stop;
 beforeEach(() => {
   phone = newPhone();
-  const currentUser = { uid: phone.uid, getIdToken: async () => "token" };
-  Object.assign(getServices(), { auth: { currentUser, authStateReady() {} } });
-  [records, uploads, stored, refusal, stop] = [memoryServer(), [], new Set(), null, undefined];
-  const answers = {
-    [syncRecords.path]: records.send,
+  [uploads, stored, refusal, stop] = [[], new Set(), null, undefined];
+  server.handlers = {
     [checkPhotos.path]: ({ photos }) => ({ stored: photos.filter(({ name }) => stored.has(name)) }),
     [downloadPhoto.path]: () => new Uint8Array([7]),
     [uploadPhoto.path]({ id, name }) {
-      expect(records.records.get(`catches/${id}`).fields.photos).toContain(name);
+      uploads.push(name);
+      if (refusal) throw refusal;
+      expect(server.records.get(`catches/${id}`).fields.photos).toContain(name);
       stored.add(name);
       return {};
     },
-  };
-  axios.defaults.adapter = async (config): Promise<any> => {
-    const input = config.params ?? JSON.parse(config.data);
-    if (config.url === uploadPhoto.path) uploads.push(input.name);
-    if (config.url === uploadPhoto.path && refusal) return { status: 409, data: refusal };
-    return { status: 200, data: await answers[config.url](input) };
   };
 });
 afterEach(() => stop?.());
@@ -108,7 +99,7 @@ test("restored backup: the photos that the server lost are sent again, and no ot
   stop = startPhotoSync();
   await catchWithPhotos("before.jpg");
   await syncNow();
-  const restore = records.backUp();
+  const restore = server.backUp();
   await catchWithPhotos("after.jpg");
   await syncNow();
   await untilAllSent();

@@ -1,32 +1,36 @@
-import { loadTides } from "@/conditions/data";
 import { startLogbook } from "@/logbook/start";
 import { positionState } from "@/map/position";
-import { openFreshOcean } from "@/ocean";
+import { refreshManifest } from "@/ocean/manifest";
+import { getTides } from "@core/api/conditions";
+import { getTiles } from "@core/api/tiles";
 import { travel } from "@core/geo";
 import { MORNING, SPOT } from "@tests/support/memorySync";
-import { frameOf, oceanOf } from "@tests/support/ocean";
+import { frameOf } from "@tests/support/ocean";
+import { publishOcean, requestsTo, server } from "@tests/support/phone/network";
 import { newPhone } from "@tests/support/signedInPhone";
+import { zipSync } from "fflate";
 
-jest.mock("@/conditions/data", () => ({ loadTides: jest.fn() }));
-jest.mock("@/ocean", () => ({ oceanOver: jest.fn() }));
+jest.useFakeTimers();
 
 test("the tiles and tides around the boat are fetched ahead of a catch, and again as it travels", async () => {
   newPhone();
   const sst = frameOf("sst", [16]);
-  const ocean = oceanOf(sst);
-  const loadTiles = jest.spyOn(ocean, "loadTiles");
-  jest.mocked(openFreshOcean).mockResolvedValue(ocean);
+  publishOcean(sst);
+  await refreshManifest();
+  // Nothing arrives that the phone could keep, so every fetch shows as a request.
+  server.handlers[getTiles.path] = () => zipSync({});
+  server.handlers[getTides.path] = () => ({ table: null });
 
   const stop = startLogbook();
   const fetches = [];
   for (const nm of [0, 1, 15]) {
     positionState.fix = { ...travel(SPOT, 270, nm), time: MORNING, accuracyM: 5 };
-    await new Promise(setImmediate);
-    fetches.push(loadTiles.mock.calls.length);
+    await jest.advanceTimersByTimeAsync(100);
+    fetches.push(requestsTo(getTiles).length);
   }
   stop();
 
   expect(fetches).toEqual([1, 1, 2]);
-  expect([...new Map(sst.tiles).keys()]).toContain(loadTiles.mock.calls[0][0][0]);
-  expect(loadTides).toHaveBeenCalledTimes(2);
+  expect([...new Map(sst.tiles).keys()]).toContain(requestsTo(getTiles)[0].ids.split(",")[0]);
+  expect(requestsTo(getTides)).toHaveLength(2);
 });

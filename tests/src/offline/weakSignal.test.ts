@@ -33,13 +33,11 @@ import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
 import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
 import { openRequest } from "@core/trips/planner";
 import { catchOf, UID } from "@tests/support/memorySync";
-import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
+import { frameOf, oceanOf } from "@tests/support/ocean";
 import { connectPhone } from "@tests/support/phone/connected";
 import { EVERY_FAULT, publishOcean, server } from "@tests/support/phone/network";
-import { signInAs } from "@tests/support/signedInPhone";
+import { givePro, signInAs } from "@tests/support/signedInPhone";
 import { subscribeKey } from "valtio/utils";
-
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 const SPOT = { lat: 46.85, lon: -124.75 };
 const AREA = boundsAround([SPOT], 8);
@@ -66,11 +64,6 @@ function publishWater(figure) {
   ];
   publishOcean(...layers);
   return oceanOf(...layers);
-}
-
-function givePro() {
-  const expiresAt = NOW + 365 * DAY_MS;
-  entitlementState.entitlement = { userId: UID, tier: "pro", source: "web", expiresAt } as any;
 }
 
 async function save() {

@@ -3,8 +3,6 @@ import { cautionBlock, gapLine, literal, withBoldFigures } from "@core/trips/rep
 import { render, screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
-jest.mock("@/ui/Icon");
-
 const textOf = (node) => (typeof node === "string" ? node : node.children.map(textOf).join(""));
 
 function shown(markdown) {

@@ -9,18 +9,7 @@ import { createRef } from "react";
 import { PixelRatio, Platform, Text } from "react-native";
 import MapView, { Polygon as LibraryPolygon } from "react-native-maps";
 
-const mockNative = { getMapBoundaries: jest.fn(), getCoordinateForPoint: jest.fn() };
-jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({
-  __esModule: true,
-  get default() {
-    return mockNative;
-  },
-}));
-// As it loads, the library asks whether the build has Google's SDK.
-jest.mock("react-native-maps", () => {
-  jest.requireActual("react-native").UIManager.hasViewManagerConfig = () => true;
-  return jest.requireActual("react-native-maps");
-});
+const nativeModule = jest.requireMock("react-native-maps/src/specs/NativeAirMapsModule");
 
 const { Surface, Image, Line, Polygon, Marker } = googleMap;
 const VIEW = { south: 42, west: -128, north: 49, east: -123 };
@@ -93,7 +82,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   model = modelNativeMap();
-  mockNative.getMapBoundaries.mockResolvedValue({
+  nativeModule.getMapBoundaries.mockResolvedValue({
     southWest: { latitude: 42, longitude: -128 },
     northEast: { latitude: 49, longitude: -123 },
   });
@@ -150,7 +139,7 @@ describe("the surface", () => {
 
     // Android crashes if it is asked for the view of a map that is not ready.
     await emit("onLayout");
-    expect(mockNative.getMapBoundaries).not.toHaveBeenCalled();
+    expect(nativeModule.getMapBoundaries).not.toHaveBeenCalled();
   });
 
   test("reports its first view without a move", async () => {
@@ -192,10 +181,10 @@ describe("the surface", () => {
     const coordinate = { latitude: 46, longitude: -125 };
     await emit("onLongPress", { coordinate });
     await emit("onPress", { coordinate });
-    mockNative.getCoordinateForPoint.mockResolvedValue({ latitude: 47, longitude: -124 });
+    nativeModule.getCoordinateForPoint.mockResolvedValue({ latitude: 47, longitude: -124 });
     fireEvent(screen.root, "touchStart", { nativeEvent: { locationX: 30, locationY: 40 } });
     await emit("onPress", { coordinate, action: "marker-press" });
-    expect(mockNative.getCoordinateForPoint.mock.lastCall[1]).toEqual({ x: 30, y: 40 });
+    expect(nativeModule.getCoordinateForPoint.mock.lastCall[1]).toEqual({ x: 30, y: 40 });
     expect(events.onLongPress.mock.calls).toEqual([[POINTS[0]]]);
     expect(events.onPress.mock.calls).toEqual([[POINTS[0]], [POINTS[1]]]);
   });
@@ -240,7 +229,7 @@ describe("the image", () => {
     expect(model.leaked()).toEqual([]);
   });
 
-  test("does not take over an overlay that may still hold its last picture", async () => {
+  test("does not take over an overlay that may still hold its last image", async () => {
     await open(<Image key="a" uri="file:///a.png" bounds={VIEW} />);
     const [first] = natives("image");
     screen.rerender(map(<Image key="b" uri="file:///b.png" bounds={{ ...VIEW, north: 47 }} />));

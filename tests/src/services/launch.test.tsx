@@ -1,94 +1,53 @@
-import { rootLog } from "@/services/log";
-import { SPOT } from "@tests/support/memorySync";
+import { getServices } from "@/services";
+import { currentUid, signOut } from "@/services/session";
+import { createRecord, syncNow } from "@/sync";
+import { catchOf, SPOT } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
-import { allowLocation, gps, nativeFix, reportFix } from "@tests/support/phone/gps";
-import "@tests/support/phone/nativeModules";
+import { allowLocation, reportFix, wakeWithFix } from "@tests/support/phone/gps";
 import { EMAIL, server } from "@tests/support/phone/network";
-import { PHONE } from "@tests/support/views";
+import { onMap, renderApp, see, settle, tap, type, withProp } from "@tests/support/phone/wholeApp";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { signInWithCustomToken } from "firebase/auth";
 import "../../../index";
 
 const scheduler = jest.requireMock("expo-notifications/build/NotificationScheduler");
 const notifications = jest.requireMock("expo-notifications/build/NotificationsEmitterModule");
-const tasks = jest.requireMock("expo-task-manager/build/ExpoTaskManager");
-
-const natives = (matches) =>
-  screen.UNSAFE_root.findAll((view) => typeof view.type === "string" && matches(view));
-const withProp = (name) => natives(({ props }) => props[name] !== undefined);
-const isText = (child) => typeof child === "string";
-const laidOut = new WeakSet();
-
-/** Lets the app finish what it began, and holds the screen to what only a phone insists on. */
-async function settle() {
-  await act(() => jest.advanceTimersByTimeAsync(200));
-  await act(async () => {
-    for (const view of withProp("onLayout").filter((one) => !laidOut.has(one))) {
-      laidOut.add(view);
-      view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } });
-    }
-    await jest.advanceTimersByTimeAsync(200);
-  });
-  const bareText = natives(({ type, children }) => type !== "Text" && children.some(isText));
-  expect(bareText.map(({ children }) => children.filter(isText))).toEqual([]);
-  expect(troubles.flatMap((spy) => spy.mock.calls)).toEqual([]);
-}
-
-function see(text: string | RegExp) {
-  const found = screen.queryAllByText(text).at(-1);
-  if (found) return found;
-  const shown = screen.queryAllByText(/\w/).flatMap(({ children }) => children.filter(isText));
-  throw new Error(`"${text}" is not among: ${shown.join(" | ")}`);
-}
-
-async function tap(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    fireEvent.press(screen.queryAllByLabelText(name).at(-1) ?? see(name));
-    await settle();
-  }
-}
-
-async function onMap(event, nativeEvent = {}) {
-  await act(async () => withProp("initialRegion")[0].props[event]({ nativeEvent }));
-  await settle();
-}
-
-function wakeWithFix(point) {
-  const executionInfo = { taskName: "blueseam-track" };
-  tasks.emit("execute", { data: { locations: [nativeFix(point)] }, executionInfo });
-  return jest.advanceTimersByTimeAsync(20_000);
-}
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-rootLog.enable();
-rootLog.setSeverity("warn");
-const troubles = [jest.spyOn(console, "log"), jest.spyOn(console, "error")];
-jest.spyOn(console, "debug").mockImplementation();
 const lateStores = jest.spyOn(jest.requireActual("@/services/storedState"), "storedState");
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
-  allowLocation();
-});
-
-test("woken with no screen and no track to add to, the app switches the GPS off", async () => {
-  gps.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(true);
-  await wakeWithFix(SPOT);
-  expect(gps.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
-  expect(tasks.notifyTaskFinishedAsync).toHaveBeenCalledTimes(1);
-});
-
-test("the production entry runs from first launch through every tab and the main sheets", async () => {
-  renderRouter("./src/app");
-  await settle();
-  await tap("I understand and accept", "Continue as guest", "Westport, WA");
+async function openMapAs(who: "guest" | "skipper") {
+  await renderApp();
+  if (who === "guest" && currentUid()) {
+    await act(async () => signOut());
+    await settle();
+  }
+  if (screen.queryByText("I understand and accept")) await tap("I understand and accept");
+  if (screen.queryByText("Continue as guest")) await tap("Continue as guest", "Westport, WA");
+  if (who === "skipper" && !currentUid())
+    await act(() => signInWithCustomToken(getServices().auth, "token"));
   await onMap("onMapReady");
+  await act(async () => reportFix(SPOT));
+}
+
+const catchesOnServer = () => [...server.records.values()].filter(({ kind }) => kind === "catches");
+
+// One clock serves every test, since the app and its timers outlast each of them.
+jest.useFakeTimers({ now: NOW });
+allowLocation();
+beforeEach(() => void (server.hasSignal = true));
+// The entry has to load each stored store, or a release would show its screen before it is read.
+afterEach(() => expect(lateStores.mock.calls.map(([key]) => key)).toEqual([]));
+
+test("the production entry leads from the first launch to a map with the ocean on it", async () => {
+  await openMapAs("guest");
   await settle();
   expect(new File(withProp("image").at(-1).props.image).exists).toBe(true);
+}, 240_000);
 
-  act(() => reportFix(SPOT));
+test("a guest logs a catch, signs in by mail and adds its details", async () => {
+  await openMapAs("guest");
+  const earlier = catchesOnServer().length;
   await tap("Log catch");
   type("Email address", EMAIL);
   await tap("Email me a code");
@@ -98,10 +57,13 @@ test("the production entry runs from first launch through every tab and the main
   await tap("Details");
   type("Lure", "Cedar plug");
   await tap("Close", "Keep editing", "Save");
-  expect([...server.records.values()]).toMatchObject([
+  expect(catchesOnServer().slice(earlier)).toMatchObject([
     { fields: { ...SPOT, lure: "Cedar plug", snapshot: { sst: expect.closeTo(16, 1) } } },
   ]);
+});
 
+test("the map opens a point, the layers, the paywall and an observation", async () => {
+  await openMapAs("skipper");
   await onMap("onLongPress", { coordinate: { latitude: SPOT.lat, longitude: SPOT.lon } });
   see(/^FishScore ·/);
   await tap("Close", "Layers");
@@ -111,7 +73,11 @@ test("the production entry runs from first launch through every tab and the main
   }
   see("Blueseam Pro");
   await tap("Close", "Close", "Observation", "Birds working", "Save");
+  see("Observation saved");
+});
 
+test("a charted trip gets its report and reminders, and a tapped reminder opens its tab", async () => {
+  await openMapAs("skipper");
   await tap("Plan trip", "Find stops", "Yes");
   await settle();
   see("calm");
@@ -125,25 +91,34 @@ test("the production entry runs from first launch through every tab and the main
   await settle();
   expect(router.canDismiss()).toBe(false);
   see("Sun and feeding periods");
+});
 
+test("with no signal, a catch and a waypoint are saved on the phone", async () => {
+  await openMapAs("skipper");
+  await act(() => createRecord("catches", catchOf({ lure: "Tuna clone" })).then(syncNow));
   server.hasSignal = false;
   await tap("Map", "Log catch", "Logbook");
   see("1 change saved on this phone.");
-  await tap(/Cedar plug/);
+  await tap(/Tuna clone/);
   see("Conditions at the time");
   await tap("Close", "Saved", "Add waypoint");
   type("Position", "46 54.3N 124 45.2W");
   await tap("Save");
   see("Waypoint 1");
+});
 
-  await tap("Tracks", "Start recording");
+test("with no signal, a track is recorded from the fixes of the background task", async () => {
+  await openMapAs("skipper");
+  server.hasSignal = false;
+  await tap("Saved", "Tracks", "Start recording");
   for (const lat of [46.72, 46.722]) await act(() => wakeWithFix({ ...SPOT, lat }));
   await tap("Stop recording", "Stop and save", "View");
   expect(screen.getByLabelText("Distance: 0.1 nm")).toBeTruthy();
+});
 
-  await tap("Close", "Account", "Your boat", "Close", "Sign out", "Sign out");
+test("with no signal, the Account tab opens the boat and signs out", async () => {
+  await openMapAs("skipper");
+  server.hasSignal = false;
+  await tap("Log catch", "Account", "Your boat", "Close", "Sign out", "Sign out");
   see("Continue as guest");
-
-  // The entry has to load each saved store, or a release would show its screen before it is read.
-  expect(lateStores.mock.calls.map(([key]) => key)).toEqual([]);
-}, 240_000);
+});

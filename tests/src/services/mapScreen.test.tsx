@@ -6,20 +6,22 @@ import { selectPoint } from "@/scoring/selectedPoint";
 import { getServices } from "@/services";
 import { googleMap } from "@/services/device/map";
 import { toLatLng, toRegion } from "@/services/device/map/coordinates";
-import { entitlementState, themeState } from "@/services/storedStates";
+import { themeState } from "@/services/storedStates";
 import { addTrackChunk, createRecord, createRecords } from "@/sync";
-import { entitlementFrom } from "@core/account/entitlement";
 import { outlinesIn } from "@core/chart/view";
-import { DAY_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
-import { catchOf, momentOf, SPOT, UID, waypointOf } from "@tests/support/memorySync";
+import { catchOf, momentOf, SPOT, waypointOf } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
-import { pathOffWestport, several, spotOffWestport } from "@tests/support/phone/busyOcean";
+import {
+  pathOffWestport,
+  publishBusyOcean,
+  several,
+  spotOffWestport,
+} from "@tests/support/phone/busyOcean";
 import { ancestorsOf, isNativeView, styleOf } from "@tests/support/phone/fabric";
 import { allowLocation, reportFix } from "@tests/support/phone/gps";
 import { modelNativeMap } from "@tests/support/phone/nativeMap";
-import "@tests/support/phone/nativeModules";
-import "@tests/support/phone/network";
+import { givePro } from "@tests/support/signedInPhone";
 import { PHONE, viewAt } from "@tests/support/views";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
@@ -70,10 +72,7 @@ async function visit(...paths: string[]) {
 async function fillMap() {
   await perform(() => signInWithCustomToken(getServices().auth, "token"));
   await perform(async () => {
-    const plan = { seller: "web", plan: "yearly", isTrial: false, willRenew: true } as const;
-    entitlementState.entitlement = entitlementFrom({ userId: UID, trialEndsAt: null }, [
-      { ...plan, expiresAt: NOW + DAY_MS },
-    ]);
+    givePro();
     const scatter = (kind, count, draft) =>
       createRecords(
         kind,
@@ -133,6 +132,7 @@ function expectWholeChart() {
   expect(asTexts(drawn)).toEqual(asTexts(map.asked()));
 }
 
+publishBusyOcean();
 jest.spyOn(console, "debug").mockImplementation();
 
 beforeEach(async () => {

@@ -4,7 +4,6 @@ import { deviceOAuth } from "@/services/device/oauth";
 import { AuthRequest } from "expo-auth-session";
 import { createHash } from "node:crypto";
 
-jest.mock("@/services/device/settings", () => ({ buildSetting: (name) => name }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `blueseam://${path}` }));
 jest.mock("expo-crypto", () => {
   const crypto = jest.requireActual("node:crypto");
@@ -48,7 +47,7 @@ test("Apple gets the hash of a nonce that only Firebase is told", async () => {
   expect(asked).toMatchObject({
     ...BY_RELAY,
     page: "https://appleid.apple.com/auth/authorize",
-    client_id: "BLUESEAM_APPLE_CLIENT_ID",
+    client_id: "apple-client",
     response_type: "code id_token",
     nonce: createHash("sha256").update(credential.nonce).digest("hex"),
   });
@@ -66,7 +65,7 @@ test("Google is asked for an ID token, with a new state and nonce each time", as
   expect(first.asked).toMatchObject({
     ...BY_RELAY,
     page: "https://accounts.google.com/o/oauth2/v2/auth",
-    client_id: "BLUESEAM_GOOGLE_CLIENT_ID",
+    client_id: "google-client",
     response_type: "id_token",
   });
   expect(first.credential.providerId).toBe("google.com");

@@ -1,4 +1,3 @@
-import "@tests/support/phone/nativeModules";
 import { EMAIL } from "@tests/support/phone/network";
 // Before the app, so that the router and the app share its copy of expo-linking.
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";

@@ -7,8 +7,6 @@ import { randomUUID } from "node:crypto";
 const mockStorage = jest.requireMock("@react-native-async-storage/async-storage");
 jest.mock("firebase/auth", () => ({}));
 jest.mock("expo-router", () => ({}));
-jest.mock("@/ui/Toast", () => ({ showToast: jest.fn() }));
-jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 const MORNING = Date.UTC(2027, 7, 14, 13);
 const { entrance } = portById("westport-wa");
@@ -30,8 +28,9 @@ function wake() {
   jest.doMock("@react-native-async-storage/async-storage", () => mockStorage);
   const modules = [
     "services",
-    "services/savedState",
     "services/session",
+    "services/storedState",
+    "services/storedStates",
     "sync",
     "tracks/background",
     "tracks/recording",
@@ -45,7 +44,7 @@ function wake() {
 
 async function open() {
   const app = wake();
-  await app.savedStatesLoaded();
+  await app.storedStatesLoaded();
   app.sessionState.account = signedIn("ann");
   stopJobs = app.startTracks();
   await app.resumeRecording();
@@ -65,7 +64,7 @@ beforeEach(async () => {
 });
 afterEach(() => stopJobs());
 
-test("fixes that wake a killed app, before its saved stores are read, join the track", async () => {
+test("fixes that wake a killed app, before its stored stores are read, join the track", async () => {
   await (await open()).startRecording();
   await receiver.deliver([fixAt(0), fixAt(1)]);
 
@@ -110,7 +109,9 @@ test("a fix on its way to the disk does not bring back a deleted account's files
   await app.resumeRecording();
   expect([receiver.isOn, files.stored.size]).toEqual([false, 0]);
   expect(app.recordingState).toEqual({ journal: null, trouble: null });
-  expect(jest.requireMock("@/ui/Toast").showToast).not.toHaveBeenCalled();
+  // Every toast is also announced to screen readers.
+  const { AccessibilityInfo } = jest.requireActual("react-native");
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test("two taps start one track, and one that fails to start or gets no fix leaves nothing", async () => {

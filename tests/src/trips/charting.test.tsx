@@ -1,6 +1,5 @@
 import { useTripReminders } from "@/offline/reminders";
 import { saveBoat } from "@/preferences/boat";
-import { getServices, provideServices } from "@/services";
 import { queryClient } from "@/services/queries";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords, readRecord } from "@/sync";
@@ -15,6 +14,7 @@ import { openRequest } from "@core/trips/planner";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { NOW, oceanOf } from "@tests/support/ocean";
+import { server } from "@tests/support/phone/network";
 import { BOAT, planOn } from "@tests/support/planning";
 import { LAYERS, TIDES } from "@tests/support/reporting";
 import { newPhone } from "@tests/support/signedInPhone";
@@ -22,17 +22,10 @@ import { randomUUID } from "node:crypto";
 import { Linking, Platform } from "react-native";
 
 jest.mock("expo-router", () => ({ router: { replace() {} } }));
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("firebase/auth", () => ({}));
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
 
-// The phone has no server here, so everything below works with no signal.
 const REQUEST = { ...openRequest("westport-wa", ["albacore"]), range: { fromNm: 0, toNm: 30 } };
 const ocean = oceanOf(...Object.values(LAYERS));
-let phone, scheduled, shown, underWay;
+let phone, shown, underWay;
 
 function App({ onRender }) {
   useTripReminders();
@@ -42,14 +35,7 @@ function App({ onRender }) {
 
 beforeEach(async () => {
   phone = newPhone();
-  scheduled = new Map();
-  const push = {
-    register: async () => true,
-    schedule: async (reminder) => scheduled.set(reminder.id, reminder),
-    cancel: async (id) => scheduled.delete(id),
-    scheduledIds: async () => [...scheduled.keys()],
-  };
-  provideServices({ ...getServices(), push } as any);
+  server.hasSignal = false;
   await setClock(NOW);
   await loadRecords();
   render(
@@ -68,7 +54,7 @@ const settleAfter = (action) =>
 const type = (message) => settleAfter(() => sendMessage(message, REQUEST, "sst"));
 const tap = (label) => settleAfter(() => fireEvent.press(screen.getByText(label)));
 const statusOf = ({ id }) => readRecord("trips", id)?.status;
-const reminderTimes = () => [...scheduled.values()].map(({ time }) => time);
+const reminderTimes = () => [...phone.reminders.values()].map(({ time }) => time);
 const turnTimes = ({ turnForHome: { time } }) => [time - 15 * MINUTE_MS, time];
 
 function setClock(time) {
@@ -132,7 +118,7 @@ test.each([
   const second = await chart(3);
   await tap(choice);
   expect([first, second].map(statusOf)).toEqual([status, "charted"]);
-  await waitFor(() => expect(scheduled.size).toBe(status === "charted" ? 4 : 2));
+  await waitFor(() => expect(phone.reminders.size).toBe(status === "charted" ? 4 : 2));
 });
 
 test("the map goes back to the next trip after a later one has been charted", async () => {
@@ -158,7 +144,7 @@ test.each([
   await chart(5);
   await setClock(NOW + 4 * HOUR_MS);
   await settleAfter(() => saveBoat(phone.uid, { ...BOAT, ...changes }));
-  await waitFor(() => expect([underWay.fishingMs, scheduled.size]).toEqual([0, count]));
+  await waitFor(() => expect([underWay.fishingMs, phone.reminders.size]).toEqual([0, count]));
 });
 
 describe("on Android 14", () => {
@@ -178,7 +164,7 @@ describe("on Android 14", () => {
       await setClock(time - minutes * MINUTE_MS);
       // Any change to the trips schedules the reminders afresh, as a return to the app does.
       await propose(20);
-      const inTime = [...scheduled.values()].filter(
+      const inTime = [...phone.reminders.values()].filter(
         (one) => one.time > phone.now && latestDelivery(one) <= time,
       );
       expect(inTime.at(-1).title).toMatch(/^Turn for home by \d\d:\d\d$/);

@@ -2,9 +2,7 @@ import { packFeatures } from "@core/ocean/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { NOW } from "../ocean";
-import { LAYERS } from "../reporting";
-
-// Importing this before `network` adds breaks and lightning to the ocean that it serves.
+import { publishOcean, USUAL_LAYERS } from "./network";
 
 const random = seededRandom(3);
 
@@ -22,11 +20,15 @@ const pack = (layerId, features) =>
 const breakLine = () => ({ points: pathOffWestport(8), strength: random(), time: NOW - HOUR_MS });
 const strike = (minutes) => ({ ...spotOffWestport(), time: NOW - (12 - minutes) * MINUTE_MS });
 
-Object.assign(LAYERS, {
-  temperatureBreaks: pack("temperatureBreaks", several(12, breakLine)),
-  colorBreaks: pack("colorBreaks", several(6, breakLine)),
-  lightning: pack("lightning", {
-    watched: { start: NOW - 30 * MINUTE_MS, end: NOW },
-    strikes: several(12, strike),
-  }),
-});
+/** Has the server add breaks and lightning to its usual ocean. */
+export function publishBusyOcean() {
+  publishOcean(
+    ...USUAL_LAYERS,
+    pack("temperatureBreaks", several(12, breakLine)),
+    pack("colorBreaks", several(6, breakLine)),
+    pack("lightning", {
+      watched: { start: NOW - 30 * MINUTE_MS, end: NOW },
+      strikes: several(12, strike),
+    }),
+  );
+}

@@ -20,3 +20,12 @@ const emit = (name, event) =>
 
 export const reportFix = (fix) => emit("Expo.locationChanged", { location: nativeFix(fix) });
 export const endUpdates = () => emit("Expo.locationError", { reason: "Location is off" });
+
+export const tasks = jest.requireMock("expo-task-manager/build/ExpoTaskManager");
+
+/** Runs the app's background task with one fix, as the phone does, on fake timers. */
+export function wakeWithFix(point) {
+  const executionInfo = { taskName: "blueseam-track" };
+  tasks.emit("execute", { data: { locations: [nativeFix(point)] }, executionInfo });
+  return jest.advanceTimersByTimeAsync(20_000);
+}

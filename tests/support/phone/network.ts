@@ -1,6 +1,7 @@
 import { redeemSignInCode, sendSignInCode, syncUser } from "@core/api/account";
 import { getEntitlement } from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
+import { ApiError, STATUS_OF_REFUSAL } from "@core/api/errors";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
 import { getScores, getScoreTiles } from "@core/api/scoring";
@@ -26,9 +27,35 @@ export const server = {
   hasSignal: true,
   /** How single endpoints fail, by path. */
   faults: {} as Record<string, Fault>,
+  /** A test's own handlers, by path. Like a real one, a handler refuses by throwing an `ApiError`. */
+  handlers: {} as Record<string, (input: any) => unknown>,
   /** Every request that the app has made. */
   requests: [] as { path: string; input: any }[],
 };
+
+/** Gives the server a good signal, an empty account and its usual handlers. */
+export function resetServer() {
+  Object.assign(server, memoryServer(), {
+    hasSignal: true,
+    faults: {},
+    handlers: {},
+    requests: [],
+  });
+}
+
+/** The input of each request that the app has made to an endpoint. */
+export const requestsTo = (endpoint) =>
+  server.requests.filter(({ path }) => path === endpoint.path).map(({ input }) => input);
+
+/** Stores a record as a server function does, so that the next sync brings it to the phone. */
+export function writeOnServer(kind, fields) {
+  const address = { kind, id: fields.id };
+  return server.account.transact(async ({ head, write }) =>
+    write({ ...head, unnumbered: [...head.unnumbered, address] }, [
+      { ...address, fields, applied: [], sequence: 0 },
+    ]),
+  );
+}
 
 const FAULTS = {
   hangs: ({ timeout }) =>
@@ -48,11 +75,27 @@ export function publishOcean(...layers) {
   ocean = oceanOf(...layers);
   for (const layer of layers) for (const [id, bytes] of layer.tiles) tiles.set(id, bytes);
 }
-publishOcean(...Object.values({ ...LAYERS, depth: pass("depth", 1500) }));
+
+export const USUAL_LAYERS = Object.values({ ...LAYERS, depth: pass("depth", 1500) });
+publishOcean(...USUAL_LAYERS);
 
 const owned = () => ({ id: randomUUID(), userId: UID });
 
-const API = {
+/** A proposed trip that leaves now, planned on the published ocean. */
+export async function tripOf({ portId = "westport-wa", speciesIds = ["albacore"] } = {}) {
+  const context = { now: NOW, tides: TIDES, request: { departure: NOW } };
+  const plan = await planOn(ocean, portId, speciesIds, context);
+  return { ...plan, ...owned(), status: "proposed", createdAt: NOW };
+}
+
+export const reportOf = ({ tripId, edition }) => ({
+  ...owned(),
+  ...{ tripId, edition, generatedAt: NOW, full: true },
+  ...{ keyCautions: [], highlights: [], sourcesUsed: [], dataTimes: [], origins: [] },
+  sections: draftSaying("A **calm** day.\n\n- *Stop 1* is blue.\n\n> **Mind** the bar."),
+});
+
+const HANDLERS = {
   [ping.path]: () => ({ name: "blueseam" }),
   [getManifest.path]: () => ({ frames: ocean.frames }),
   [getTiles.path]: ({ ids }) =>
@@ -74,38 +117,36 @@ const API = {
     },
   }),
   [getEntitlement.path]: () => ({ entitlement: null }),
-  [syncRecords.path]: server.send,
+  [syncRecords.path]: (request) => server.send(request),
   async [proposeTrip.path]({ request }) {
-    const context = { now: NOW, tides: TIDES, request: { departure: NOW } };
-    const plan = await planOn(ocean, request.portId, request.speciesIds, context);
-    const trip = { ...plan, ...owned(), status: "proposed", createdAt: NOW };
+    const trip = await tripOf(request);
     const copy = { kind: "trips" as const, id: trip.id, fields: trip, applied: [], sequence: 0 };
     server.records.set(`trips/${trip.id}`, copy);
     return { text: "Here is a plan.", request, trip, suggestions: [] };
   },
   [recheckTrip.path]: () => ({}),
-  [writeReport.path]: ({ tripId, edition }) => ({
-    report: {
-      ...owned(),
-      ...{ tripId, edition, generatedAt: NOW, full: true },
-      ...{ keyCautions: [], highlights: [], sourcesUsed: [], dataTimes: [], origins: [] },
-      sections: draftSaying("A **calm** day.\n\n- *Stop 1* is blue.\n\n> **Mind** the bar."),
-    },
-  }),
+  [writeReport.path]: (request) => ({ report: reportOf(request) }),
 };
+
+async function answer(path, input) {
+  try {
+    return { status: 200, data: await (server.handlers[path] ?? HANDLERS[path])(input) };
+  } catch (error) {
+    if (!(error instanceof ApiError)) console.error(error);
+    const code = error instanceof ApiError ? error.code : "internal";
+    return { status: STATUS_OF_REFUSAL[code], data: { error: { code, message: error.message } } };
+  }
+}
 
 axios.defaults.adapter = async (config) => {
   const [path, input] = [config.url!, config.params ?? JSON.parse(config.data)];
   server.requests.push({ path, input });
   if (!server.hasSignal) throw new Error("Network Error");
-  const reply = { status: 200, statusText: "", headers: {}, config };
-  if (server.faults[path]) {
-    const { status, data }: any = await FAULTS[server.faults[path]](config as any);
-    const isBytes = config.responseType === "arraybuffer";
-    return { ...reply, status, data: isBytes ? Buffer.from(JSON.stringify(data)) : data };
-  }
-  const answer = async () => API[path](input);
-  return { ...reply, data: await answer().catch(console.error) };
+  const fault = FAULTS[server.faults[path]];
+  const { status, data }: any = await (fault ? fault(config as any) : answer(path, input));
+  const needsBytes = status !== 200 && config.responseType === "arraybuffer";
+  const body = needsBytes ? Buffer.from(JSON.stringify(data)) : data;
+  return { status, statusText: "", headers: {}, config, data: body };
 };
 
 const claims = Buffer.from(JSON.stringify({ sub: UID, iat: 0, exp: 3600 })).toString("base64url");

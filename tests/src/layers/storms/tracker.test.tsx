@@ -2,10 +2,8 @@ import { StormStatus } from "@/layers/storms/components/StormStatus";
 import { StrikeMarkers } from "@/layers/storms/components/StrikeMarkers";
 import { setViewport } from "@/map/camera";
 import { positionState } from "@/map/position";
-import { oceanState } from "@/ocean/manifest";
-import { readTiles } from "@/ocean/tileLoader";
+import { refreshManifest } from "@/ocean/manifest";
 import { showHoursAhead, useHoursAhead } from "@/ocean/timeline";
-import { provideServices } from "@/services";
 import { connectionState } from "@/services/connection";
 import { queryClient } from "@/services/queries";
 import { layersState } from "@/services/storedStates";
@@ -15,18 +13,13 @@ import { packFeatures } from "@core/ocean/tiles";
 import { MINUTE_MS } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
-import { memoryFiles } from "@tests/support/memoryFiles";
-import { NOW, oceanOf } from "@tests/support/ocean";
+import { NOW } from "@tests/support/ocean";
+import { publishOcean } from "@tests/support/phone/network";
+import { providePhone } from "@tests/support/signedInPhone";
 import { viewAt } from "@tests/support/views";
 import { View } from "react-native";
-import { ref } from "valtio";
 
 jest.mock("expo-router", () => ({}));
-jest.mock("@/ui/Icon", () => ({ Icon: () => null }));
-jest.mock("@/ocean/tileLoader", () => ({
-  readTiles: jest.fn(),
-  downloadTiles: () => [],
-}));
 
 const BOAT = { lat: 46.7, lon: -125 };
 const minutes = (count) => NOW + count * MINUTE_MS;
@@ -34,22 +27,15 @@ const strikeAt = (bearing, nm, time) => ({ ...travel(BOAT, bearing, nm), time })
 
 const Marker = jest.fn(({ label }) => <View testID="strike" aria-label={label} />);
 const strikes = () => screen.queryAllByTestId("strike").map(({ props }) => props["aria-label"]);
-provideServices({
-  map: { Marker },
-  files: memoryFiles(),
-  clock: { now: () => nowState.now },
-} as any);
+providePhone({ map: { Marker }, clock: { now: () => nowState.now } });
+jest.useFakeTimers();
 
+/** Publishes a lightning report, and has the phone hear of it. */
 function report(end, found) {
   const label = { regionId: "pnw", source: "Test", sourceTime: end };
   const lightning = { watched: { start: end - 30 * MINUTE_MS, end }, strikes: found };
-  const { frames, loadTiles } = oceanOf(
-    packFeatures({ ...label, layerId: "lightning" }, lightning),
-  );
-  jest.mocked(readTiles).mockImplementation(loadTiles as any);
-  oceanState.manifest = ref({ fetchedAt: end, frames, superseded: [] });
-  oceanState.isReady = true;
-  oceanState.revision++;
+  publishOcean(packFeatures({ ...label, layerId: "lightning" }, lightning));
+  return refreshManifest();
 }
 
 function setClock(time) {
@@ -59,10 +45,10 @@ function setClock(time) {
 
 async function open(found) {
   setClock(NOW);
-  Object.assign(connectionState, { isOnline: true, hasAnswered: true });
+  queryClient.clear();
   layersState.shown = ["lightning"];
   setViewport(viewAt(BOAT, 7));
-  report(NOW, found);
+  await report(NOW, found);
   render(
     <QueryClientProvider client={queryClient}>
       <StormStatus />
@@ -80,7 +66,7 @@ test("a new report turns quiet into a range and bearing, from the boat or else t
 
   await act(async () => {
     setClock(minutes(2));
-    report(minutes(2), [strikeAt(270, 30, minutes(1)), strikeAt(45, 12, minutes(-4))]);
+    await report(minutes(2), [strikeAt(270, 30, minutes(1)), strikeAt(45, 12, minutes(-4))]);
   });
   await screen.findByText("Lightning 12 nm · 045° T");
   expect(screen.getByText("From the boat · 6 min ago")).toBeVisible();
@@ -136,7 +122,7 @@ test("a slider that the clock has passed stays at Now, with its strikes", async 
   await act(async () => showHoursAhead(1));
   await act(async () => {
     setClock(minutes(200));
-    report(minutes(200), [strikeAt(180, 6, minutes(199))]);
+    await report(minutes(200), [strikeAt(180, 6, minutes(199))]);
   });
   expect(await screen.findAllByTestId("strike")).toHaveLength(1);
   expect(renderHook(useHoursAhead).result.current).toBe(0);

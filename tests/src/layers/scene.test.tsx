@@ -3,25 +3,22 @@ import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { clearWaterMatch, startWaterMatch } from "@/layers/waterMatch/reference";
 import { viewState } from "@/map/camera";
 import { switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
-import { readOcean } from "@/ocean/reading";
+import { refreshManifest } from "@/ocean/manifest";
 import { setDragged, showHoursAhead, useMapTime } from "@/ocean/timeline";
-import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
-import { layersState, sessionState } from "@/services/storedStates";
+import { queryClient } from "@/services/queries";
+import { entitlementState, layersState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
+import { getTiles } from "@core/api/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
+import { publishOcean, requestsTo } from "@tests/support/phone/network";
+import { givePro, newPhone } from "@tests/support/signedInPhone";
 import { router } from "expo-router";
 
-let mockIsPro;
-let mockFrameTimes;
-jest.mock("@/access/entitlement", () => ({ isPro: () => mockIsPro, useIsPro: () => mockIsPro }));
-jest.mock("@/ocean", () => ({ useOceanRevision: () => "1" }));
-jest.mock("@/ocean/reading", () => ({ readOcean: jest.fn() }));
-jest.mock("@/layers/hooks/useFrameTimes", () => ({ useFrameTimes: () => mockFrameTimes }));
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() }, useIsFocused: () => true }));
-jest.mock("firebase/auth", () => ({}));
 jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => false }));
 jest.useFakeTimers();
 
@@ -34,13 +31,15 @@ const REFERENCE = {
 };
 
 const change = (make) => act(async () => void make());
-const wait = (ms) => change(() => jest.advanceTimersByTime(ms));
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
+const follow = <Result,>(hook: () => Result) => renderHook(hook, { wrapper });
+const endPro = () => (entitlementState.entitlement = null);
 const idsOf = (scene) => scene.layers.map(({ id }) => id);
 
 beforeEach(() => {
-  mockIsPro = true;
-  mockFrameTimes = [];
-  sessionState.account = { uid: "skipper", email: null };
+  newPhone({ clock: { now: () => nowState.now } });
+  givePro();
   layersState.shown = ["sst"];
   viewState.viewport = VIEWPORT;
   nowState.now = NOW + 20 * MINUTE_MS;
@@ -51,18 +50,13 @@ beforeEach(() => {
 
 test("the water's colors stack as they were switched on, under the weather", () => {
   for (const id of ["radar", "wind", "chlorophyll", "lightning"] as const) switchLayer(id, true);
-  expect(idsOf(renderHook(useScene).result.current)).toEqual([
-    "sst",
-    "chlorophyll",
-    "wind",
-    "radar",
-  ]);
+  expect(idsOf(follow(useScene).result.current)).toEqual(["sst", "chlorophyll", "wind", "radar"]);
 });
 
 test("washes thin out over the water's colors and over each other", () => {
   const windOpacity = (...shown) => {
     layersState.shown = shown;
-    const { result, unmount } = renderHook(useScene);
+    const { result, unmount } = follow(useScene);
     unmount();
     return result.current.layers.pop().opacity;
   };
@@ -72,24 +66,22 @@ test("washes thin out over the water's colors and over each other", () => {
 test("present rain is never shown under another hour's label", () => {
   switchLayer("radar", true);
   showHoursAhead(12);
-  expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
+  expect(idsOf(follow(useScene).result.current)).toEqual(["sst"]);
 });
 
 test("the radar's earlier scans are asked for together, once", async () => {
-  mockFrameTimes = [15, 10, 5, 0].map((minutes) => nowState.now - minutes * MINUTE_MS);
-  const frames = mockFrameTimes.map((time) => frameOf("radar", [30], { times: [time] }).frame);
-  const loadTiles = jest.fn(async (_ids) => new Map());
-  jest.mocked(readOcean).mockImplementation((_, read: any) => read({ frames, loadTiles }, false));
-  provideServices({ clock: { now: () => nowState.now } } as any);
+  const times = [15, 10, 5, 0].map((minutes) => nowState.now - minutes * MINUTE_MS);
+  publishOcean(...times.map((time) => frameOf("radar", [30], { times: [time] })));
+  await refreshManifest();
   switchLayer("radar", true);
-  renderHook(useScene);
+  follow(useScene);
   for (let frame = 0; frame < 6; frame++) await wait(500);
-  expect(loadTiles.mock.calls.map(([ids]) => ids.length)).toEqual([3]);
+  expect(requestsTo(getTiles).map(({ ids }) => ids.split(",").length)).toEqual([3]);
 });
 
 test("a heatmap left alone follows the clock every five minutes, not at each tick", async () => {
   layersState.shown = ["heatmap"];
-  const { result } = renderHook(useScene);
+  const { result } = follow(useScene);
   const before = result.current;
   await change(() => (nowState.now += 4 * MINUTE_MS));
   expect(result.current).toEqual(before);
@@ -97,29 +89,27 @@ test("a heatmap left alone follows the clock every five minutes, not at each tic
   expect(result.current.layers[0].time).toBe(nowState.now);
 });
 
-test("when Pro ends its layers lock at once, drawn or not, and they return with it", () => {
+test("when Pro ends its layers lock at once, drawn or not, and they return with it", async () => {
   layersState.shown = ["sst", "heatmap", "currents"];
   startWaterMatch(REFERENCE);
-  const { result, rerender } = renderHook(() => ({
+  const { result } = follow(() => ({
     scene: useScene(),
     drawing: useMapImage(),
     currents: useLayerOpacity("currents"),
   }));
   mapImageState.drawing = { scene: result.current.scene } as any;
 
-  mockIsPro = false;
-  rerender({});
+  await change(endPro);
   expect(idsOf(result.current.scene)).toEqual(["sst"]);
   expect(result.current).toMatchObject({ drawing: null, currents: 0 });
 
-  mockIsPro = true;
-  rerender({});
+  await change(givePro);
   expect(idsOf(result.current.scene)).toEqual(["waterMatch", "currents"]);
   expect(result.current.drawing).not.toBeNull();
 });
 
 test("dragging the slider redraws, at half size, only what the time changes", async () => {
-  const { result } = renderHook(useScene);
+  const { result } = follow(useScene);
   const before = result.current;
   await change(() => (setDragged(true), showHoursAhead(30)));
   expect(result.current).toEqual(before);
@@ -131,7 +121,7 @@ test("dragging the slider redraws, at half size, only what the time changes", as
 });
 
 test("a chosen hour stays put as the clock runs, until it leaves the last 24 h", async () => {
-  const { result } = renderHook(useMapTime);
+  const { result } = follow(useMapTime);
   expect(result.current).toBe(nowState.now);
   await change(() => showHoursAhead(-20));
   await change(() => (nowState.now += 3 * HOUR_MS));
@@ -143,7 +133,7 @@ test("a chosen hour stays put as the clock runs, until it leaves the last 24 h",
 describe("WaterMatch", () => {
   test("recomputes 400 ms after the map stops, and not while it moves on", async () => {
     startWaterMatch(REFERENCE);
-    const { result } = renderHook(useScene);
+    const { result } = follow(useScene);
     const panned = { ...VIEWPORT, bounds: { ...TEST_BOUNDS, south: 45, north: 47 } };
     await change(() => (viewState.viewport = panned));
     await wait(300);
@@ -161,7 +151,7 @@ describe("WaterMatch", () => {
       false,
     );
     expect(router.navigate).not.toHaveBeenCalled();
-    mockIsPro = false;
+    endPro();
     expect(startWaterMatch(REFERENCE)).toBe(false);
     expect(router.navigate).toHaveBeenCalledWith("/paywall");
   });
@@ -170,6 +160,6 @@ describe("WaterMatch", () => {
     startWaterMatch(REFERENCE);
     resetAccountState();
     viewState.viewport = VIEWPORT;
-    expect(idsOf(renderHook(useScene).result.current)).toEqual(["sst"]);
+    expect(idsOf(follow(useScene).result.current)).toEqual(["sst"]);
   });
 });
