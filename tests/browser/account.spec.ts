@@ -1,4 +1,4 @@
-import { checkDeletion, deleteAccount, syncUser } from "@core/api/account";
+import { checkDeletion, deleteAccount } from "@core/api/account";
 import { boundsContain } from "@core/geo";
 import { URLS } from "@dev/stack/place";
 import { emulatedPlatform } from "@dev/stack/platform";
@@ -32,11 +32,10 @@ const tracesOn = (phone) =>
 test("settings changed with no signal catch up, and follow the user to a new phone", async ({
   phone,
   secondPhone,
-  page,
 }) => {
-  const firstSync = page.waitForResponse(URLS.api + syncUser.path);
+  const userDocument = async () => (await userDoc(db, phone.account.uid).get()).data();
   await phone.open({ as: "free", path: "/account" });
-  await firstSync;
+  await expect.poll(userDocument).toMatchObject({ homePortId: "westport-wa" });
   await phone.setSignal("off");
   await choose(phone, "Meters");
   await choose(phone, "°C");
@@ -45,7 +44,7 @@ test("settings changed with no signal catch up, and follow the user to a new pho
 
   await reopenWithSignal(phone);
   await expect
-    .poll(async () => (await userDoc(db, phone.account.uid).get()).data())
+    .poll(userDocument)
     .toMatchObject({ homePortId: "ilwaco-wa", disclaimerAcceptedAt: Date.UTC(2027, 0, 1) });
 
   await secondPhone.open({ fresh: true, as: phone.account });
@@ -100,9 +99,13 @@ test("the next account finds none of the last one's places", async ({ phone, pag
   await phone.text("Sign out").click();
   await answerDialog(phone, "Sign out");
   await expect(welcome(phone)).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-    .not.toMatch(/charleston|"south"/);
+  // Its settings record stays in its own folder, like its other records.
+  const ownSettings = `accounts/${phone.account.uid}/pages/settings/`;
+  async function storedElsewhere() {
+    const stored = await page.evaluate(() => Object.entries(localStorage));
+    return stored.filter(([key]) => !key.startsWith(ownSettings)).join();
+  }
+  await expect.poll(storedElsewhere).not.toMatch(/charleston|"south"/);
 
   await phone.signIn("free");
   await phone.text("Neah Bay, WA").click();

@@ -131,7 +131,7 @@ test("the map goes back to the next trip after a later one has been charted", as
 
 test("a boat entered after charting moves the trip under way and its reminders", async () => {
   const trip = await chart(1);
-  await settleAfter(() => saveBoat(phone.uid, { ...BOAT, tankL: 170 }));
+  await settleAfter(() => saveBoat({ ...BOAT, tankL: 170 }));
   await waitFor(() => expect(underWay.turnForHome.limit).toBe("fuel"));
   expect(underWay.turnForHome.time).toBeLessThan(trip.turnForHome.time);
   await waitFor(() => expect(reminderTimes()).toEqual(turnTimes(underWay)));
@@ -143,7 +143,7 @@ test.each([
 ])("a boat that %s", async (_, changes, count) => {
   await chart(5);
   await setClock(NOW + 4 * HOUR_MS);
-  await settleAfter(() => saveBoat(phone.uid, { ...BOAT, ...changes }));
+  await settleAfter(() => saveBoat({ ...BOAT, ...changes }));
   await waitFor(() => expect([underWay.fishingMs, phone.reminders.size]).toEqual([0, count]));
 });
 

@@ -1,4 +1,4 @@
-import { redeemSignInCode, sendSignInCode, syncUser } from "@core/api/account";
+import { redeemSignInCode, sendSignInCode } from "@core/api/account";
 import { getEntitlement } from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { ApiError, STATUS_OF_REFUSAL } from "@core/api/errors";
@@ -106,16 +106,6 @@ const HANDLERS = {
   [getMarineReport.path]: () => quietReport(Date.now()),
   [sendSignInCode.path]: () => ({}),
   [redeemSignInCode.path]: () => ({ customToken: "token" }),
-  [syncUser.path]: ({ settings, disclaimerAcceptedAt }) => ({
-    user: {
-      id: UID,
-      email: EMAIL,
-      displayName: null,
-      ...settings,
-      disclaimerAcceptedAt,
-      createdAt: NOW,
-    },
-  }),
   [getEntitlement.path]: () => ({ entitlement: null }),
   [syncRecords.path]: (request) => server.send(request),
   async [proposeTrip.path]({ request }) {
