@@ -1,12 +1,12 @@
 import { type BreakLayerId, useBreakColors, useBreaks } from "@/layers/hooks/useBreaks";
 import { originOf } from "@/layers/legend";
+import { OriginNote } from "@/layers/legend/OriginNote";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { useNow } from "@/services/useNow";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { usePalette } from "@/ui/theme";
 import Svg, { Path } from "react-native-svg";
-import { OriginNote } from "./OriginNote";
 
 const SHORT_NAMES = { temperatureBreaks: "Temp breaks", colorBreaks: "Color breaks" };
 /** A line that thickens, as a break does with its strength. */

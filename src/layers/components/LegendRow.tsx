@@ -1,10 +1,10 @@
 import type { Legend } from "@/layers/legend";
+import { OriginNote } from "@/layers/legend/OriginNote";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, useIsNarrow } from "@/ui/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { OriginNote } from "./OriginNote";
 import { RampBar } from "./RampBar";
 
 interface Props {

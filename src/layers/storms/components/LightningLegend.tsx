@@ -1,5 +1,5 @@
-import { OriginNote } from "@/layers/components/OriginNote";
 import { originOf } from "@/layers/legend";
+import { OriginNote } from "@/layers/legend/OriginNote";
 import { useLightning } from "@/layers/storms/hooks/useLightning";
 import { useViewport } from "@/map/camera";
 import { useHoursAhead } from "@/ocean/timeline";

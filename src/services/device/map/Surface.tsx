@@ -4,8 +4,11 @@ import type { Bounds } from "@core/geo";
 import type { Viewport } from "@core/geo/viewport";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { MapStyleElement } from "react-native-maps";
-import MapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
+import MapView, {
+  type MapPressEvent,
+  type MapStyleElement,
+  PROVIDER_GOOGLE,
+} from "react-native-maps";
 import { fitBounds, fromCorners, fromLatLng, fromRegion, toRegion } from "./coordinates";
 import { Sea } from "./Sea";
 import { NativeShape, ViewportContext } from "./shapes";

@@ -1,8 +1,8 @@
-import type { Legend } from "@/layers/legend";
 import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { useIsNarrow } from "@/ui/theme";
 import { StyleSheet } from "react-native";
+import type { Legend } from ".";
 
 interface Props {
   origin: Legend["origin"];
