@@ -1,3 +1,5 @@
+import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
+import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { displayUnit, formatMeasure, measure, type Units } from "@core/format/units";
 import { type FieldId, LAYERS } from "@core/ocean/layers";
@@ -5,8 +7,6 @@ import { bandOf, type LayerFacts, type Ramp } from "@core/render/raster";
 import { SPECIES } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
-import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "./scales";
-import type { SceneLayer } from "./scene";
 
 export interface Legend {
   title: string;
