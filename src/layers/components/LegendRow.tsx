@@ -9,7 +9,7 @@ import { RampBar } from "./RampBar";
 
 interface Props {
   legend: Legend;
-  /** Stands beside the title. */
+  /** A key to the layer's marks, shown beside the title. */
   symbol: ReactNode;
   isCompact: boolean;
 }
