@@ -37,7 +37,7 @@ const follow = <Result,>(hook: () => Result) => renderHook(hook, { wrapper });
 const endPro = () => (entitlementState.entitlement = null);
 const idsOf = (scene) => scene.layers.map(({ id }) => id);
 
-beforeEach(() => {
+beforeEach(async () => {
   newPhone({ clock: { now: () => nowState.now } });
   givePro();
   layersState.shown = ["sst"];
@@ -46,6 +46,8 @@ beforeEach(() => {
   showHoursAhead(0);
   setDragged(false);
   clearWaterMatch();
+  publishOcean();
+  await refreshManifest();
 });
 
 test("the water's colors stack as they were switched on, under the weather", () => {
@@ -94,18 +96,18 @@ test("when Pro ends its layers lock at once, drawn or not, and they return with 
   startWaterMatch(REFERENCE);
   const { result } = follow(() => ({
     scene: useScene(),
-    drawing: useMapImage(),
+    image: useMapImage(),
     currents: useLayerOpacity("currents"),
   }));
   mapImageState.drawing = { scene: result.current.scene } as any;
 
   await change(endPro);
   expect(idsOf(result.current.scene)).toEqual(["sst"]);
-  expect(result.current).toMatchObject({ drawing: null, currents: 0 });
+  expect(result.current).toMatchObject({ image: null, currents: 0 });
 
   await change(givePro);
   expect(idsOf(result.current.scene)).toEqual(["waterMatch", "currents"]);
-  expect(result.current.drawing).not.toBeNull();
+  expect(result.current.image).not.toBeNull();
 });
 
 test("dragging the slider redraws, at half size, only what the time changes", async () => {

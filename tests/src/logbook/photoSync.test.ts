@@ -118,7 +118,7 @@ test("a refused photo is kept with the reason, and is not sent again with every 
   await retryPhotos();
   const id = await catchWithPhotos("a.jpg");
   await syncNow();
-  await waitFor(() => expect(readHook(useUploadFailure)).toBe(FULL.error.message), PATIENT);
+  await waitFor(() => expect(readHook(useUploadFailure)).toBe(FULL.message), PATIENT);
   for (let count = 2; count < 10; count++) {
     await updateRecord("catches", id, { count });
     await syncNow();

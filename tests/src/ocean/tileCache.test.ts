@@ -61,7 +61,7 @@ test("a corrupt cached tile is dropped and fetched again", async () => {
   expect(files.stored.get(`tiles/${id}`)).toEqual(bytes);
 });
 
-test("when the signal goes between a new manifest and its tiles, the last pass aboard answers", async () => {
+test("when the signal goes between a new manifest and its tiles, the last cached pass answers", async () => {
   await publish(13);
   await temperature();
   await publish(14);

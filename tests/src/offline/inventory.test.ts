@@ -15,11 +15,11 @@ function listOf(depths, { isPro = true, now = NOW } = {}) {
   return inventoryOf(pack, { isPro, now, surface: "sst", listed: frames }, PACIFIC_ZONE);
 }
 
-const aboard = (items) =>
+const savedLines = (items) =>
   items.filter(({ isSaved }) => isSaved).map(({ name, status }) => `${name}: ${status}`);
 
 test("says how old each layer is and when it ages out", () => {
-  expect(aboard(listOf([10, 30, 50, 100, 200]))).toEqual([
+  expect(savedLines(listOf([10, 30, 50, 100, 200]))).toEqual([
     "Sea temperature: 9 h old · ages out Mon 21:00",
     "Subsurface temperature: 6 h old · ages out Mon 06:00",
   ]);
@@ -29,8 +29,8 @@ test("says how old each layer is and when it ages out", () => {
   });
 });
 
-test("names each depth when only some are aboard", () => {
-  expect(aboard(listOf([100]))[1]).toMatch(/^Temperature at 100 m:/);
+test("names each depth when only some are in the pack", () => {
+  expect(savedLines(listOf([100]))[1]).toMatch(/^Temperature at 100 m:/);
   expect(listOf([100])[1]).toMatchObject({
     name: expect.stringContaining("temperature at 30 m"),
     isSaved: false,

@@ -28,6 +28,7 @@ function wake() {
   jest.doMock("@react-native-async-storage/async-storage", () => mockStorage);
   const modules = [
     "services",
+    "services/log",
     "services/session",
     "services/storedState",
     "services/storedStates",
@@ -37,6 +38,7 @@ function wake() {
     "tracks/start",
   ];
   const app = Object.assign({}, ...modules.map((name) => jest.requireActual(`@/${name}`)));
+  app.rootLog.disable();
   app.provideServices({ files, backgroundLocation: receiver, clock: { now: () => MORNING } });
   app.receiveTrackFixes();
   return app;
