@@ -3,7 +3,8 @@ import { cautionBlock, gapLine, literal, withBoldFigures } from "@core/trips/rep
 import { render, screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
-const textOf = (node) => (typeof node === "string" ? node : node.children.map(textOf).join(""));
+const textOf = (node) =>
+  typeof node === "string" ? node : (node.children ?? []).map(textOf).join("");
 
 function shown(markdown) {
   render(<Prose markdown={markdown} />);
