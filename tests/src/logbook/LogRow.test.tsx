@@ -25,12 +25,12 @@ const TRIP = {
 const TRACK = { name: "Tuna run", startedAt: MORNING, endedAt: MORNING + HOUR_MS, distanceNm: 20 };
 
 test.each([
-  ["trips", TRIP, "Coho from Westport", "/trip/1"],
-  ["tracks", TRACK, "Tuna run", "/track/1"],
-])("a row of %s opens its own sheet", (kind, record, title, href) => {
+  ["trips", TRIP, "Coho from Westport", "/trip/[id]"],
+  ["tracks", TRACK, "Tuna run", "/track/[id]"],
+])("a row of %s opens its own sheet", (kind, record, title, pathname) => {
   showRow(kind, record);
   fireEvent.press(screen.getByText(title));
-  expect(router.navigate).toHaveBeenLastCalledWith(href);
+  expect(router.navigate).toHaveBeenLastCalledWith({ pathname, params: { id: "1" } });
 });
 
 test("a rejected record shows its reason", () => {
