@@ -32,7 +32,8 @@ const NATIVE_MODULES = "@?react-native|@?expo|standard-navigation|@shopify|@?fir
 
 const SWC = ["@swc/jest", { jsc: { target: "es2022" } }];
 // Code that knows nothing of React Native. SWC compiles it far sooner than Babel, to faster loops.
-const PLAIN_CODE = `core/|functions/|node_modules/(${ES_MODULES}|@?firebase)`;
+// The flow code stays with Babel, whose plugin makes its worklets.
+const PLAIN_CODE = `core/(?!render/flow/)|functions/|node_modules/(${ES_MODULES}|@?firebase)`;
 
 const common = {
   roots: ["tests", "src", "core", "functions/src"].map((folder) => `<rootDir>/${folder}`),
