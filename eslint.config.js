@@ -27,14 +27,13 @@ const PHONE_STORE = {
 const PHONE_STORES = [
   // They describe the phone, its connection or the public ocean data.
   "src/map/position.ts",
-  "src/ocean/{manifest,tileLoader}.ts",
+  "src/ocean/{manifest,tileFiles,tileLoader}.ts",
   "src/services/*.ts",
   // They hold only counters, or what is on screen at the moment.
   "src/map/{labels,statuses}.ts",
   "src/sync/{openStore,writing}.ts",
   "src/preferences/boat.ts",
   // They follow the account by themselves, because a reset would not be enough.
-  "src/account/userSync.ts",
   "src/logbook/{photoSync,unsentPhotos}.ts",
   "src/offline/packs.ts",
   "src/tracks/recording.ts",

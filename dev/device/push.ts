@@ -1,4 +1,4 @@
-import type { PushService } from "@/services/push";
+import { PUSH_PATHS, type PushService } from "@/services/push";
 import { storedState } from "@/services/storedState";
 import { readStore } from "@/services/useStore";
 import { showToast } from "@/ui/Toast";
@@ -12,7 +12,7 @@ const reminderSchema = z.object({
   id: z.string(),
   title: z.string(),
   body: z.string(),
-  path: z.string(),
+  path: z.enum(PUSH_PATHS),
   time: z.number(),
 });
 const pushState = storedState(

@@ -1,4 +1,3 @@
-import { useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import type { Reminder } from "@/services/push";
 import { setReminders } from "@/services/reminders";
@@ -23,8 +22,7 @@ export function remindOfFeedingPeriods(isWanted: boolean): void {
 /** Keeps the phone's scheduled reminders in step with the charted trips. */
 export function useTripReminders(): void {
   const trips = useTimedTrips();
-  const boat = useBoat();
-  const isLoaded = useLoadState() === "loaded" && !boat.isPending;
+  const isLoaded = useLoadState() === "loaded";
   const { feedingPeriods } = useStore(reminderChoicesState);
   useEffect(() => {
     if (!isLoaded) return;
@@ -47,7 +45,7 @@ function turnReminders(trip: Trip): Reminder[] {
   const { lead, text } = describeTurn(trip);
   const { time } = trip.turnForHome;
   const title = `Turn for home by ${formatTripTime(trip, time)}`;
-  const message = { title, body: `${lead} ${text}`, path: "/", isUrgent: true };
+  const message = { title, body: `${lead} ${text}`, path: "/", isUrgent: true } as const;
   const soon = time - NOTICE_MINUTES * MINUTE_MS;
   return [
     { ...message, id: `${trip.id}/soon`, time: soon },

@@ -1,4 +1,4 @@
-import { loadBoat } from "@/preferences/boat";
+import { readBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { queryClient } from "@/services/queries";
@@ -19,7 +19,8 @@ export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
     queryKey: ["report", userId, tripId, edition],
     async queryFn() {
       // The trip's "charted" status may not have synced yet.
-      const [boat] = await Promise.all([loadBoat(), syncNow()]);
+      await syncNow();
+      const boat = readBoat();
       // The report uses the latest data, so the trip is brought to the same times first.
       const trip = readRecord("trips", tripId);
       if (trip && isCheckDue(trip, boat)) await requestRecheck(tripId).catch(logUnlessOffline);

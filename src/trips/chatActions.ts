@@ -1,5 +1,5 @@
 import { withAccount } from "@/access/signInGate";
-import { loadBoat } from "@/preferences/boat";
+import { readBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi, explainError } from "@/services/api";
 import { OfflineError } from "@/services/connection";
@@ -70,7 +70,7 @@ function askPlanner(question: Question, ask: (planning: Planning) => Promise<Ans
     updateConversation({ turns, draft, request, failure: null, isPicking: false, awaiting });
     try {
       const { units } = readStore(preferencesState);
-      const answer = await ask({ request, surface, units, boat: await loadBoat() });
+      const answer = await ask({ request, surface, units, boat: readBoat() });
       if (answer.trip) await adoptRecord("trips", answer.trip);
       if (conversation.awaiting !== awaiting) return discardProposal(answer.trip);
       showAnswer(answer);

@@ -1,4 +1,4 @@
-import { loadBoat } from "@/preferences/boat";
+import { readBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { layersState, preferencesState } from "@/services/storedStates";
@@ -27,7 +27,7 @@ export async function requestRecheck(tripId: string): Promise<void> {
   if (readRecord("trips", tripId)?.syncState === "local") await syncNow();
   await callApi(recheckTrip, {
     tripId,
-    boat: await loadBoat(),
+    boat: readBoat(),
     units: preferencesState.units,
     surface: layersState.surface,
   });

@@ -1,4 +1,4 @@
-import { boatEdits, loadBoat } from "@/preferences/boat";
+import { readBoat, watchBoat } from "@/preferences/boat";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { watchUid } from "@/services/session";
@@ -6,7 +6,6 @@ import { loadRecords, readRecords } from "@/sync";
 import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
-import { subscribe } from "valtio";
 import { watchForNews } from "./news";
 import { isCheckDue, requestRecheck } from "./recheck";
 
@@ -18,7 +17,7 @@ export function startTrips(): () => void {
   const stops = [
     watchForNews(),
     watchUid(check),
-    subscribe(boatEdits, check),
+    watchBoat(check),
     keepFresh(check, HOUR_MS, [recheckTrip]),
   ];
   return () => stops.forEach((stop) => stop());
@@ -26,7 +25,7 @@ export function startTrips(): () => void {
 
 async function recheckOpenTrips(): Promise<void> {
   await loadRecords();
-  const boat = await loadBoat();
+  const boat = readBoat();
   for (const trip of readRecords("trips")) {
     if (isCheckDue(trip, boat) && connectionState.isOnline)
       await requestRecheck(trip.id).catch(logUnlessOffline);

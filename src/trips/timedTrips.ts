@@ -1,5 +1,5 @@
 import { useUnits } from "@/preferences";
-import { readLoadedBoat, useBoat } from "@/preferences/boat";
+import { readBoat, useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { preferencesState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
@@ -17,7 +17,7 @@ import { useMemo } from "react";
  */
 export function useTimedTrips(): readonly Trip[] {
   const trips = useRecords("trips");
-  const boat = useBoat().data ?? null;
+  const boat = useBoat();
   const units = useUnits();
   const hour = startOfHour(useNow());
   return useMemo(
@@ -31,7 +31,7 @@ export function useTimedTrip(id: string): Trip | null {
 }
 
 /** One stored trip as `useTimedTrips` gives it, for use outside a component. */
-export function toTimedTrip(trip: Trip, boat = readLoadedBoat()): Trip {
+export function toTimedTrip(trip: Trip, boat = readBoat()): Trip {
   return retimeUnlessOver(trip, boat, preferencesState.units, currentTime());
 }
 

@@ -1,4 +1,4 @@
-import { loadBoat } from "@/preferences/boat";
+import { readBoat } from "@/preferences/boat";
 import { getServices } from "@/services";
 import { preferencesState } from "@/services/storedStates";
 import { deleteRecord, readRecords } from "@/sync";
@@ -17,7 +17,7 @@ export function exportGpx(trip: Trip): Promise<void> {
 }
 
 export async function shareFloatPlan(trip: Trip): Promise<void> {
-  await getServices().sharing.shareText(floatPlan(trip, await loadBoat(), preferencesState.units));
+  await getServices().sharing.shareText(floatPlan(trip, readBoat(), preferencesState.units));
 }
 
 export async function askToComplete({ id }: Trip): Promise<void> {

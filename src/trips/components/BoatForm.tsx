@@ -13,7 +13,7 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { type Boat, MAX_BOAT_NAME_LENGTH } from "@core/records/boat";
 
-export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
+export function BoatForm({ boat }: { boat: Boat | null }) {
   const units = useUnits();
   const { plan } = usePlanner();
   const { form, saving } = useRecordForm({
@@ -21,7 +21,7 @@ export function BoatForm({ uid, boat }: { uid: string; boat: Boat | null }) {
     schema: boatTextSchema(units),
     invalidMessage: "Check the marked fields.",
     async save({ values: entered }) {
-      await saveBoat(uid, entered);
+      await saveBoat(entered);
       if (conversation.proposal) plan(readStore(conversation.proposal).request);
       announceRetiming(boat, entered);
     },

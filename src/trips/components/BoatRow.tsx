@@ -6,7 +6,7 @@ import { formatMeasure } from "@core/format/units";
 import { router } from "expo-router";
 
 export function BoatRow() {
-  const boat = useBoat().data;
+  const boat = useBoat();
   const units = useUnits();
   const figures = boat && [
     formatMeasure("boatLengthM", boat.lengthM, units),

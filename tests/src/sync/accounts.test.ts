@@ -1,4 +1,3 @@
-import { callApi } from "@/services/api";
 import {
   createRecord,
   loadRecords,
@@ -7,20 +6,12 @@ import {
   useRecords,
   useUnsyncedCount,
 } from "@/sync";
+import { syncRecords } from "@core/api/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
-import { catchOf, memoryServer } from "@tests/support/memorySync";
+import { catchOf } from "@tests/support/memorySync";
+import { server } from "@tests/support/phone/network";
 import { newPhone, signInAs } from "@tests/support/signedInPhone";
-
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
-jest.mock("@/services/api", () => ({ callApi: jest.fn(), explainError: String }));
-
-const api = jest.mocked(callApi);
-let server;
-beforeEach(() => {
-  server = memoryServer();
-  api.mockReset().mockImplementation((_endpoint, request) => server.send(request));
-});
 
 test("sign-out keeps an account's unsynced records, and the next account sees and sends none", async () => {
   const { uid } = newPhone();
@@ -47,11 +38,11 @@ test("sign-out keeps an account's unsynced records, and the next account sees an
 test("a reply that arrives after its account was erased writes nothing", async () => {
   const { uid } = newPhone();
   await createRecord("catches", catchOf());
-  api.mockImplementationOnce(async (_endpoint, request) => {
+  server.handlers[syncRecords.path] = async (request) => {
     signInAs(null);
     await AsyncStorage.clear();
     return server.send(request);
-  });
+  };
   await syncNow();
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(uid))).toEqual([]);
   expect(readRecords("catches")).toEqual([]);
