@@ -26,7 +26,7 @@ const OPTIONS: Leaflet.MapOptions = {
   tapHold: false,
 };
 
-export const MapContext = createContext<Leaflet.Map | null>(null);
+const MapContext = createContext<Leaflet.Map | null>(null);
 
 export function Surface({ ref, initialBounds, colors, children, ...events }: SurfaceProps) {
   const container = useRef<HTMLDivElement>(null);
