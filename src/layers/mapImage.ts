@@ -24,18 +24,18 @@ export interface MapImageFile extends Omit<RenderedImage, "png">, Freshness {
 
 const FOLDER = `${SCRATCH_FOLDER}/ocean`;
 /** How many rendered images are cached: enough that the radar loop renders only its first lap. */
-export const MAX_KEPT_DRAWINGS = 16;
+export const MAX_CACHED_IMAGES = 16;
 /** How long rendering may take before the legend says that it is loading. */
 const SLOW_MS = 700;
 
 export const mapImageState = accountState(() => ({
-  drawing: null as MapImageFile | null,
+  image: null as MapImageFile | null,
   /** The progress of the scene that was last requested. */
   status: "slow" as "drawing" | "slow" | "drawn" | "failed",
 }));
 
 const recentImages = new LRUCache<string, MapImageFile>({
-  max: MAX_KEPT_DRAWINGS,
+  max: MAX_CACHED_IMAGES,
   dispose: ({ path }) => void getServices().files.remove(path).catch(log.warn),
 });
 const removeOldImages = once(() => getServices().files.removeFolder(FOLDER).catch(log.warn));
@@ -51,7 +51,7 @@ onAccountLeave(() => {
 
 /** The image on the map. One rendered with Pro is hidden as soon as Pro ends. */
 export function useMapImage(): MapImageFile | null {
-  const image = useStore(mapImageState, (state) => state.drawing);
+  const image = useStore(mapImageState, (state) => state.image);
   return useIsPro() || !image?.scene.isPro ? image : null;
 }
 
@@ -69,7 +69,7 @@ export async function showScene(scene: Scene): Promise<void> {
   const show = (image: MapImageFile | null, status: "drawn" | "failed") => {
     if (requestNumber < lastShown) return;
     lastShown = requestNumber;
-    mapImageState.drawing = image && ref(image);
+    mapImageState.image = image && ref(image);
     if (requestNumber === lastRequested) mapImageState.status = status;
   };
 

@@ -1,7 +1,7 @@
 import { SCALES } from "@/layers/scales";
 import { PALETTES } from "@/ui/palettes";
 import { parseColor, shadesOf } from "@core/render/raster/colors";
-import { imageOf } from "@tests/support/pictures";
+import { imageOf } from "@tests/support/images";
 import { expect } from "./fixtures";
 
 const apart = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);

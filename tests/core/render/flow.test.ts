@@ -15,8 +15,8 @@ import {
 import { createGridOpener } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
 import { degreesApart, headingOf, lengthOf, marksOf } from "@tests/support/flowMarks";
+import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
-import { scopeOf } from "@tests/support/pictures";
 import { sum } from "es-toolkit/math";
 
 const sized = (bounds) => ({ bounds, width: 390, height: 700 });

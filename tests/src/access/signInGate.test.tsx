@@ -3,7 +3,7 @@ import SignInSheet from "@/app/(sheets)/sign-in";
 import * as nativeIntent from "@/app/+native-intent";
 import { storedStatesLoaded } from "@/services/storedState";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { providePhone, signInAs } from "@tests/support/signedInPhone";
+import { providePhone, signInAs } from "@tests/support/phone";
 import * as Linking from "expo-linking";
 import { router, Stack } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";

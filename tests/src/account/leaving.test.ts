@@ -17,7 +17,7 @@ import { systemClock } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderHook, waitFor } from "@testing-library/react-native";
 import { memoryFiles } from "@tests/support/memoryFiles";
-import { signInAs } from "@tests/support/signedInPhone";
+import { signInAs } from "@tests/support/phone";
 import axios from "axios";
 import { onAuthStateChanged } from "firebase/auth";
 

@@ -15,8 +15,8 @@ import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billi
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { newPhone, signInAs } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
-import { newPhone, signInAs } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 
 jest.mock("expo-router", () => ({ router: { navigate() {} }, useFocusEffect() {} }));

@@ -9,8 +9,8 @@ import { refreshNow } from "@/services/useNow";
 import { getEntitlement, preparePurchase, verifyPurchase } from "@core/api/billing";
 import { ApiError } from "@core/api/errors";
 import { DAY_MS, HOUR_MS, systemClock } from "@core/time";
+import { newPhone } from "@tests/support/phone";
 import { requestsTo, server } from "@tests/support/phone/network";
-import { newPhone } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 
 jest.useFakeTimers();

@@ -5,8 +5,8 @@ import { portById } from "@core/chart";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { quietReport } from "@tests/support/marine";
 import { NOW } from "@tests/support/ocean";
+import { newPhone, signInAs } from "@tests/support/phone";
 import { requestsTo, server } from "@tests/support/phone/network";
-import { newPhone, signInAs } from "@tests/support/signedInPhone";
 
 const WESTPORT = portById("westport-wa");
 const CANYON = { lat: 46.9123, lon: -124.9456 };

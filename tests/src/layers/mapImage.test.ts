@@ -36,11 +36,11 @@ test("each image has a fresh file, and old ones are removed", async () => {
   const uris = new Set();
   for (let count = 0; count < 30; count++) {
     await showScene(newScene());
-    uris.add(mapImageState.drawing.uri);
+    uris.add(mapImageState.image.uri);
   }
   expect(uris.size).toBe(30);
   expect(await files.list("scratch/ocean")).toHaveLength(MAX_KEPT_DRAWINGS);
-  expect(files.stored.has(mapImageState.drawing.path)).toBe(true);
+  expect(files.stored.has(mapImageState.image.path)).toBe(true);
 });
 
 test("a scene that was just drawn comes back with no work, as the radar's loop does", async () => {
@@ -49,7 +49,7 @@ test("a scene that was just drawn comes back with no work, as the radar's loop d
   await showScene(second);
   const written = [...files.stored.keys()];
   await showScene({ ...first });
-  expect(mapImageState.drawing.scene).toBe(first);
+  expect(mapImageState.image.scene).toBe(first);
   expect([...files.stored.keys()]).toEqual(written);
 });
 
@@ -63,7 +63,7 @@ test("a scene whose tiles are slow says so, holds up no later one, and never rep
   await showScene(newer);
   await jest.advanceTimersByTimeAsync(getTiles.timeoutMs);
   await slow;
-  expect(mapImageState.drawing.scene).toBe(newer);
+  expect(mapImageState.image.scene).toBe(newer);
   expect(mapImageState.status).toBe("drawn");
 });
 
@@ -82,7 +82,7 @@ test("nor does one whose file is slow to write", async () => {
   await showScene(newer);
   disk.open();
   await slow;
-  expect(mapImageState.drawing.scene).toBe(newer);
+  expect(mapImageState.image.scene).toBe(newer);
   expect(slowPath).toMatch(/\.png$/);
   expect(files.stored.has(slowPath)).toBe(false);
 });
@@ -90,7 +90,7 @@ test("nor does one whose file is slow to write", async () => {
 test("a full disk clears the image, rather than leave one that the legend no longer describes", async () => {
   jest.spyOn(files, "write").mockRejectedValueOnce(new Error("ENOSPC"));
   await showScene(newScene());
-  expect(mapImageState).toEqual({ drawing: null, status: "failed" });
+  expect(mapImageState).toEqual({ image: null, status: "failed" });
   await showScene(newScene());
   expect(mapImageState.status).toBe("drawn");
 });

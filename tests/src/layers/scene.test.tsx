@@ -14,8 +14,8 @@ import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
+import { givePro, newPhone } from "@tests/support/phone";
 import { publishOcean, requestsTo } from "@tests/support/phone/network";
-import { givePro, newPhone } from "@tests/support/signedInPhone";
 import { router } from "expo-router";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() }, useIsFocused: () => true }));
@@ -99,7 +99,7 @@ test("when Pro ends its layers lock at once, drawn or not, and they return with 
     image: useMapImage(),
     currents: useLayerOpacity("currents"),
   }));
-  mapImageState.drawing = { scene: result.current.scene } as any;
+  mapImageState.image = { scene: result.current.scene } as any;
 
   await change(endPro);
   expect(idsOf(result.current.scene)).toEqual(["sst"]);

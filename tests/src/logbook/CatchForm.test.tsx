@@ -9,7 +9,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
-import { newPhone } from "@tests/support/signedInPhone";
+import { newPhone } from "@tests/support/phone";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { router } from "expo-router";
 

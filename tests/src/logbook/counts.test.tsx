@@ -9,7 +9,7 @@ import { recentRanges } from "@core/logbook";
 import { DAY_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { render, screen } from "@testing-library/react-native";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
-import { newPhone } from "@tests/support/signedInPhone";
+import { newPhone } from "@tests/support/phone";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => false }));
 

@@ -14,8 +14,8 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 import { frameOf } from "@tests/support/ocean";
+import { newPhone, signInAs } from "@tests/support/phone";
 import { publishOcean, tripOf } from "@tests/support/phone/network";
-import { newPhone, signInAs } from "@tests/support/signedInPhone";
 import { notificationAsync } from "expo-haptics";
 
 jest.mock("expo-haptics");

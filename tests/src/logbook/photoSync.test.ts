@@ -13,8 +13,8 @@ import { ApiError } from "@core/api/errors";
 import { checkPhotos, downloadPhoto, uploadPhoto } from "@core/api/photos";
 import { renderHook, waitFor } from "@testing-library/react-native";
 import { catchOf } from "@tests/support/memorySync";
+import { newPhone, signInAs } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
-import { newPhone, signInAs } from "@tests/support/signedInPhone";
 
 // The native half: "encodes" a file as its own address, and cannot read one named damaged.jpg.
 jest.mock("expo-image-manipulator", () => {

@@ -6,8 +6,8 @@ import { getTiles } from "@core/api/tiles";
 import { travel } from "@core/geo";
 import { MORNING, SPOT } from "@tests/support/memorySync";
 import { frameOf } from "@tests/support/ocean";
+import { newPhone } from "@tests/support/phone";
 import { publishOcean, requestsTo, server } from "@tests/support/phone/network";
-import { newPhone } from "@tests/support/signedInPhone";
 import { zipSync } from "fflate";
 
 jest.useFakeTimers();

@@ -8,7 +8,7 @@ import { getManifest, getTiles } from "@core/api/tiles";
 import { UNAVAILABLE } from "@core/conditions";
 import { quietReport } from "@tests/support/marine";
 import { frameOf, NOW } from "@tests/support/ocean";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone } from "@tests/support/phone";
 import { TIDES } from "@tests/support/reporting";
 import axios from "axios";
 

@@ -5,7 +5,7 @@ import type { LayerId } from "@core/ocean/layers";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, TEST_BOUNDS } from "@tests/support/ocean";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone } from "@tests/support/phone";
 import { publishOcean } from "@tests/support/phone/network";
 
 connectPhone();

@@ -7,7 +7,7 @@ import { openSampler } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone } from "@tests/support/phone";
 import { publishOcean, server } from "@tests/support/phone/network";
 import { subscribeKey } from "valtio/utils";
 

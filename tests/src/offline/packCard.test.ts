@@ -3,7 +3,7 @@ import { speciesOf } from "@/offline/packs";
 import { useSituation } from "@/offline/staleness";
 import { chooseSpecies } from "@/preferences/targetSpecies";
 import { act, renderHook } from "@testing-library/react-native";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone } from "@tests/support/phone";
 
 connectPhone();
 

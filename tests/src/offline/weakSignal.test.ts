@@ -34,9 +34,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/tim
 import { openRequest } from "@core/trips/planner";
 import { catchOf, UID } from "@tests/support/memorySync";
 import { frameOf, oceanOf } from "@tests/support/ocean";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone, givePro, signInAs } from "@tests/support/phone";
 import { EVERY_FAULT, publishOcean, server } from "@tests/support/phone/network";
-import { givePro, signInAs } from "@tests/support/signedInPhone";
 import { subscribeKey } from "valtio/utils";
 
 const SPOT = { lat: 46.85, lon: -124.75 };

@@ -16,8 +16,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { memoryServer } from "@tests/support/memorySync";
+import { signInAs } from "@tests/support/phone";
 import { BOAT } from "@tests/support/planning";
-import { signInAs } from "@tests/support/signedInPhone";
 import axios from "axios";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));

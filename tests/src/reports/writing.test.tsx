@@ -9,8 +9,8 @@ import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, render, screen } from "@testing-library/react-native";
+import { newPhone } from "@tests/support/phone";
 import { reportOf, requestsTo, server, tripOf, writeOnServer } from "@tests/support/phone/network";
-import { newPhone } from "@tests/support/signedInPhone";
 
 jest.mock("expo-router", () => ({}));
 

@@ -5,9 +5,8 @@ import { getTides } from "@core/api/conditions";
 import { ping } from "@core/api/ping";
 import { getManifest, getTiles } from "@core/api/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone, signInAs } from "@tests/support/phone";
 import { EVERY_FAULT, server } from "@tests/support/phone/network";
-import { signInAs } from "@tests/support/signedInPhone";
 import { subscribeKey } from "valtio/utils";
 
 const { auth } = connectPhone();

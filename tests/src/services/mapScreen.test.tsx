@@ -12,6 +12,7 @@ import { outlinesIn } from "@core/chart/view";
 import { seededRandom } from "@dev/seededRandom";
 import { catchOf, momentOf, SPOT, waypointOf } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
+import { givePro } from "@tests/support/phone";
 import {
   pathOffWestport,
   publishBusyOcean,
@@ -21,7 +22,6 @@ import {
 import { ancestorsOf, isNativeView, styleOf } from "@tests/support/phone/fabric";
 import { allowLocation, reportFix } from "@tests/support/phone/gps";
 import { modelNativeMap } from "@tests/support/phone/nativeMap";
-import { givePro } from "@tests/support/signedInPhone";
 import { PHONE, viewAt } from "@tests/support/views";
 import { File } from "expo-file-system";
 import { router } from "expo-router";

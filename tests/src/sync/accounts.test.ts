@@ -10,8 +10,8 @@ import { syncRecords } from "@core/api/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
 import { catchOf } from "@tests/support/memorySync";
+import { newPhone, signInAs } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
-import { newPhone, signInAs } from "@tests/support/signedInPhone";
 
 test("sign-out keeps an account's unsynced records, and the next account sees and sends none", async () => {
   const { uid } = newPhone();

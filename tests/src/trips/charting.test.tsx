@@ -14,10 +14,10 @@ import { openRequest } from "@core/trips/planner";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { NOW, oceanOf } from "@tests/support/ocean";
+import { newPhone } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
 import { BOAT, planOn } from "@tests/support/planning";
 import { LAYERS, TIDES } from "@tests/support/reporting";
-import { newPhone } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 import { Linking, Platform } from "react-native";
 

@@ -4,11 +4,10 @@ import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { UID } from "@tests/support/memorySync";
 import { NOW, oceanOf } from "@tests/support/ocean";
-import { connectPhone } from "@tests/support/phone/connected";
+import { connectPhone, signInAs } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
 import { planOn } from "@tests/support/planning";
 import { LAYERS, pass, TIDES } from "@tests/support/reporting";
-import { signInAs } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 
 connectPhone();

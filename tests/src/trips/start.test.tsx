@@ -6,8 +6,8 @@ import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { act, render, screen } from "@testing-library/react-native";
 import { MORNING } from "@tests/support/memorySync";
+import { newPhone } from "@tests/support/phone";
 import { requestsTo, server, tripOf, writeOnServer } from "@tests/support/phone/network";
-import { newPhone } from "@tests/support/signedInPhone";
 import { randomUUID } from "node:crypto";
 
 jest.mock("expo-router", () => ({}));

@@ -4,8 +4,8 @@ import { NO_ECHO_DBZ } from "@core/ocean/layers";
 import { fieldRenderer, heatmapRenderer, matchRenderer } from "@core/render/raster";
 import { SPECIES } from "@core/species";
 import { HOUR_MS } from "@core/time";
+import { renderTestImage, scopeOf, TEST_INK } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
-import { renderTestImage, scopeOf, TEST_INK } from "@tests/support/pictures";
 import { inflateSync } from "node:zlib";
 
 const CLOUD = { lat: 47.2, lon: -125.4 };

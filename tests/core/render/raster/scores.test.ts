@@ -9,8 +9,8 @@ import { scorePoint, SOLUNAR_BONUS } from "@core/scoring/fishScore";
 import { sampleWater, waterSimilarity } from "@core/scoring/waterMatch";
 import { SPECIES } from "@core/species";
 import { DAY_MS, HOUR_MS } from "@core/time";
+import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
-import { scopeOf } from "@tests/support/pictures";
 import fc from "fast-check";
 
 const SEEDED = { seed: 20270814, numRuns: 60 };

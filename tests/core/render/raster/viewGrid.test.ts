@@ -6,8 +6,8 @@ import { openSampler } from "@core/ocean/sampling";
 import { packMosaic, parseTileId } from "@core/ocean/tiles";
 import { createGridOpener, rasterView } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
+import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
-import { scopeOf } from "@tests/support/pictures";
 
 const PNW = { south: 40, west: -130, north: 50, east: -122 };
 const OFFSHORE = { south: 46, west: -126, north: 46.4, east: -125.6 };

@@ -14,8 +14,8 @@ import { MINUTE_MS } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { NOW } from "@tests/support/ocean";
+import { providePhone } from "@tests/support/phone";
 import { publishOcean } from "@tests/support/phone/network";
-import { providePhone } from "@tests/support/signedInPhone";
 import { viewAt } from "@tests/support/views";
 import { View } from "react-native";
 

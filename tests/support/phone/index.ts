@@ -1,14 +1,16 @@
 import { provideServices } from "@/services";
+import { callApi } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
 import { connectionState } from "@/services/connection";
 import { queryClient } from "@/services/queries";
 import { entitlementState, sessionState } from "@/services/storedStates";
 import { entitlementFrom } from "@core/account/entitlement";
-import { DAY_MS } from "@core/time";
+import { ping } from "@core/api/ping";
+import { DAY_MS, MINUTE_MS, systemClock } from "@core/time";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { NOW } from "@tests/support/ocean";
-import { resetServer } from "@tests/support/phone/network";
 import { randomUUID } from "node:crypto";
+import { resetServer, server } from "./network";
 
 export function signInAs(uid: string | null) {
   sessionState.account = uid ? { uid, email: null } : null;
@@ -55,5 +57,21 @@ export function newPhone(services = {}) {
   // The timer that collects an unused query would keep Jest from exiting.
   queryClient.setQueryDefaults([], { gcTime: Infinity });
   signInAs(phone.uid);
+  return phone;
+}
+
+/** A phone with no screens that talks to the server in memory, on fake timers. Each test starts with a good signal. */
+export function connectPhone() {
+  jest.useFakeTimers({ now: NOW });
+  const phone = providePhone({ clock: systemClock });
+
+  beforeEach(async () => {
+    Object.assign(server, { hasSignal: true, faults: {}, handlers: {} });
+    // Lets what the last test left hanging time out.
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    skipBackoff();
+    await callApi(ping, {});
+    server.requests = [];
+  });
   return phone;
 }
