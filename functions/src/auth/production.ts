@@ -20,7 +20,7 @@ export const realAuthServices: AuthServices = {
       redirectUri: requireSetting("BLUESEAM_API_URL") + relayProviderReply.path,
       teamId: requireSetting("APPLE_TEAM_ID"),
       keyId: requireSetting("APPLE_SIGN_IN_KEY_ID"),
-      privateKey: requireSetting(APPLE_SIGN_IN_SECRET),
+      privateKey: requireSetting("APPLE_SIGN_IN_PRIVATE_KEY"),
     });
   },
   secret: () => requireSetting("SIGN_IN_SECRET"),
