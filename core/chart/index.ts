@@ -1,5 +1,8 @@
 export { countryAt } from "./borders";
-export { CLOSED_AREAS, closedAreaAt, GROUNDS } from "./grounds";
+export { describeLineLimit, type LineLimit, lineLimitSchema, lineName } from "./fathomLines";
+export { closedAreaAt, GROUNDS } from "./grounds";
+export { bundledLegalAreas, createLegalAreas, type LegalAreas } from "./legalAreas";
+export type { Country, ProtectedArea } from "./legalSchemas";
 export {
   type Contour,
   crossesLand,
@@ -9,4 +12,5 @@ export {
   shorelineLicense,
 } from "./outlines";
 export { nearestPort, portById, PORTS, searchPorts, suggestedPorts, timeZoneAt } from "./ports";
-export { type ClosedArea, type Ground, type Port, portSchema } from "./schemas";
+export { type Ground, type Port, portSchema } from "./schemas";
+export { NATIONALITIES } from "./waters";

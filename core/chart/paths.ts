@@ -74,6 +74,20 @@ export function pointsOf(runs: readonly PathSection[], zoom: number): LatLon[] {
   return points;
 }
 
+/** A path's first and last point. */
+export function endsOf({ runs }: Path): LatLon[] {
+  const [first, last] = [runs[0].ends, runs[runs.length - 1].ends];
+  return [
+    { lat: first[0], lon: first[1] },
+    { lat: last[STRIDE], lon: last[STRIDE + 1] },
+  ];
+}
+
+export function isClosedPath(path: Path): boolean {
+  const [first, last] = endsOf(path);
+  return first.lat === last.lat && first.lon === last.lon;
+}
+
 function packPath(path: readonly PathPoint[]): string {
   const runs = [];
   for (let start = 0; start < path.length - 1; start += EDGES_PER_RUN) {

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { latLonSchema } from "../geo";
-import { speciesIdSchema } from "../species";
 
 const placeSchema = latLonSchema.extend({
   id: z.string(),
@@ -54,18 +53,3 @@ export const groundSchema = placeSchema.extend({
   ]),
 });
 export type Ground = z.infer<typeof groundSchema>;
-
-export const closedAreaSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  state: z.string(),
-  kind: z.string(),
-  /** The species that may not be fished here. */
-  speciesIds: z.array(speciesIdSchema),
-  rule: z.string(),
-  citation: z.string(),
-  /** The date of the rule's text, in words, since some copies of the rules are undated. */
-  textDate: z.string(),
-  polygon: z.array(latLonSchema),
-});
-export type ClosedArea = z.infer<typeof closedAreaSchema>;

@@ -5,12 +5,12 @@ import { DEPTH_LEVELS, landAt } from "./outlines";
 import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf } from "./paths";
 
 /**
- * The limits on what one view draws. With the labels and closed areas, a view comes to at most 250
- * shapes and 10,000 points.
+ * The limits on what one view draws. With the labels, a view comes to at most 250 shapes and 10,000
+ * points.
  */
-const MOST = { shapes: 190, points: 9800 };
+const MOST = { shapes: 200, points: 9900 };
 /** In points on screen: how far past each edge the chart is drawn, and what is too small to draw. */
-const MARGIN = 200;
+export const MARGIN = 200;
 const LEAST_SIZE = { island: 2, contour: 14 };
 
 /** The zoom from which each depth, in fathoms, is drawn. Any sooner and the lines run together. */
@@ -26,12 +26,15 @@ const CONTOUR_MIN_ZOOM: Record<number, number> = {
   1000: 4.5,
 };
 
-export interface Outline {
+interface Drawn {
+  points: LatLon[];
+}
+
+export interface Outline extends Drawn {
   /** An id that stays the same while the view pans. */
   key: string;
   /** The depth of a contour; null for a ring of land. */
   fathoms: number | null;
-  points: LatLon[];
 }
 
 interface Candidate extends Omit<Outline, "points"> {
@@ -46,38 +49,57 @@ export function withMargin(viewport: Viewport, margin: number): Bounds {
   return { south, west, north, east };
 }
 
-/** The land and contours for a view, largest first, in as much detail as the limits allow. */
-export function outlinesIn(viewport: Viewport): Outline[] {
+/**
+ * The land and contours for a view, largest first, in as much detail as the limits allow beside the
+ * chart's other shapes.
+ */
+export function outlinesIn(viewport: Viewport, others: readonly Drawn[] = []): Outline[] {
   const area = withMargin(viewport, MARGIN);
   const zoom = zoomOf(viewport);
   const chosen = [...landIn(area, zoom), ...contoursIn(area, zoom)]
     .map((candidate) => ({ candidate, weight: weigh(candidate, viewport) }))
     .filter(({ weight }) => weight >= 1)
     .sort((a, b) => b.weight - a.weight)
-    .slice(0, MOST.shapes);
+    .slice(0, MOST.shapes - others.length);
 
-  for (let detail = Math.min(Math.round(zoom), FULL_DETAIL_ZOOM); ; detail--) {
-    const outlines = chosen.map(({ candidate: { key, fathoms, pointsAt } }) => ({
+  return drawWithin(MOST.points - countPoints(others), zoom, (detail) =>
+    chosen.map(({ candidate: { key, fathoms, pointsAt } }) => ({
       key,
       fathoms,
       points: pointsAt(detail),
-    }));
-    const pointCount = sumBy(outlines, ({ points }) => points.length);
-    if (pointCount <= MOST.points || detail <= 0) return outlines;
+    })),
+  );
+}
+
+const countPoints = (shapes: readonly Drawn[]) => sumBy(shapes, ({ points }) => points.length);
+
+/** Draws shapes in the detail of a zoom, or in less until their points fit a limit. */
+export function drawWithin<Shape extends Drawn>(
+  mostPoints: number,
+  zoom: number,
+  drawAt: (detail: number) => Shape[],
+): Shape[] {
+  for (let detail = Math.min(Math.round(zoom), FULL_DETAIL_ZOOM); ; detail--) {
+    const shapes = drawAt(detail);
+    if (countPoints(shapes) <= mostPoints || detail <= 0) return shapes;
   }
+}
+
+/** The longer side of a box, in points on screen. */
+export function sizeOnScreen({ south, west, north, east }: Bounds, viewport: Viewport): number {
+  const extent = Math.max(east - west, mercatorY(north) - mercatorY(south));
+  return (extent / (viewport.bounds.east - viewport.bounds.west)) * viewport.width;
 }
 
 /** A shape's size as a multiple of the least worth drawing. In the margin it counts for half. */
 function weigh({ bounds, fathoms }: Candidate, viewport: Viewport): number {
-  const { south, west, north, east } = bounds;
-  const extent = Math.max(east - west, mercatorY(north) - mercatorY(south));
-  const size = (extent / (viewport.bounds.east - viewport.bounds.west)) * viewport.width;
+  const size = sizeOnScreen(bounds, viewport);
   const weight = size / (fathoms === null ? LEAST_SIZE.island : LEAST_SIZE.contour);
   return boundsOverlap(bounds, viewport.bounds) ? weight : weight / 2;
 }
 
 /** Splits a path wherever it comes into an area or leaves it. */
-function stretchesOf(path: Path, area: Bounds) {
+export function stretchesOf(path: Path, area: Bounds) {
   const stretches: { isNear: boolean; runs: PathSection[] }[] = [];
   for (const run of path.runs) {
     const isNear = boundsOverlap(run.bounds, area);

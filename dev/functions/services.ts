@@ -9,4 +9,5 @@ export const devServices: ServerServices = {
   billing: devBillingServices,
   conditions: devConditionsServices,
   model: scriptedModel,
+  operatorKey: () => "the-operator-key-for-development-only",
 };

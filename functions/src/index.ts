@@ -13,6 +13,7 @@ import { withDailyCeiling } from "./model/ceiling";
 import { MODEL_SECRETS, realModel } from "./model/production";
 import { createPlatform } from "./platform";
 import { allRoutes } from "./routes";
+import { requireSetting } from "./settings";
 import { tileRoutes } from "./tiles/routes";
 
 // Every function loads the whole bundle, which alone takes half of the default 256 MiB.
@@ -24,6 +25,7 @@ const routes = allRoutes(platform, {
   billing: realBillingServices,
   conditions: realConditionsServices,
   model: withDailyCeiling(platform, realModel),
+  operatorKey: () => requireSetting("OPERATOR_KEY"),
 });
 
 /**
@@ -36,7 +38,7 @@ export const api = onRequest(
     timeoutSeconds: 120,
     maxInstances: 10,
     invoker: "public",
-    secrets: [...AUTH_SECRETS, ...BILLING_SECRETS, ...MODEL_SECRETS],
+    secrets: [...AUTH_SECRETS, ...BILLING_SECRETS, ...MODEL_SECRETS, "OPERATOR_KEY"],
   },
   createServer(platform.auth, routes),
 );

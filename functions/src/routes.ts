@@ -6,6 +6,7 @@ import type { BillingServices } from "./billing/services";
 import { conditionsRoutes } from "./conditions/routes";
 import type { ConditionsServices } from "./conditions/services";
 import type { Route } from "./http/route";
+import { legalRoutes } from "./legal/routes";
 import type { Model } from "./model/ask";
 import { trimPhotosForFirstRelease } from "./photos/firstRelease";
 import { photoRoutes } from "./photos/routes";
@@ -23,14 +24,17 @@ export interface ServerServices {
   billing: BillingServices;
   conditions: ConditionsServices;
   model: Model;
+  /** The secret with which the operator publishes legal areas. */
+  operatorKey(): string;
 }
 
 export function allRoutes(
   platform: Platform,
-  { auth, billing, conditions, model }: ServerServices,
+  { auth, billing, conditions, model, operatorKey }: ServerServices,
 ): Route[] {
   return guardDeletions(platform, [
     ...tileRoutes(platform),
+    ...legalRoutes(platform, operatorKey),
     ...scoreRoutes(platform),
     ...conditionsRoutes(platform, conditions),
     ...guardWebSubscriptions(platform, authRoutes(platform, auth)),

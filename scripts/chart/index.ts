@@ -6,11 +6,14 @@ import { parseArgs } from "node:util";
 import { CommandError, runCommand } from "../command";
 import { buildContours } from "./contours";
 import { readDepths } from "./depths";
+import { readFeatures } from "./geoJson";
 import { buildLand } from "./land";
-import { readClosedAreas, readGrounds, readPorts } from "./places";
+import { buildLegalData } from "./legalData";
+import { readGrounds, readPorts } from "./places";
 import { readSource } from "./sources";
 
 const DATA_FOLDER = path.join(__dirname, "../../core/chart/data");
+const LEGAL_FILES = ["closed-areas.geojson", "fathom-lines.geojson"];
 
 /** One line per entry of a list, so that a change to one port is one line of a diff. */
 function toJson(data: object): string {
@@ -44,7 +47,9 @@ runCommand(async () => {
     land,
     ports: readPorts(chartFolder, shoreline),
     grounds: readGrounds(chartFolder),
-    closedAreas: readClosedAreas(chartFolder),
+    legal: buildLegalData(
+      LEGAL_FILES.map((name) => ({ name, features: readFeatures(chartFolder, name) })),
+    ),
     contours: buildContours(readDepths(depthFolder), shoreline),
     license: ["COPYING.LESSER", "COPYING"].flatMap(paragraphsOf),
   };

@@ -1,8 +1,8 @@
 import type { PackedPaths } from "@core/chart/paths";
 import type { LatLon } from "@core/geo";
+import { readFeatures } from "./geoJson";
 import { inlay } from "./inlay";
 import { packLines, simplifyFor } from "./lines";
-import { readPolygons } from "./sources";
 
 /** The box to which land.geojson was cut. */
 const FINE_BOX = { south: 31, west: -131, north: 51, east: -116 };
@@ -21,8 +21,12 @@ function thin(ring: LatLon[]): LatLon[] {
   return detailed.filter((point) => rough.has(point) || !isFarNorth(point));
 }
 
+function readOutlines(folder: string, name: string): LatLon[][] {
+  return readFeatures(folder, name).flatMap(({ polygons }) => polygons.map(([outline]) => outline));
+}
+
 export function buildLand(folder: string): PackedPaths {
-  const fine = readPolygons(folder, "land.geojson").map(({ ring }) => ring);
-  const coarse = readPolygons(folder, "land-wide.geojson").map(({ ring }) => thin(ring));
+  const fine = readOutlines(folder, "land.geojson");
+  const coarse = readOutlines(folder, "land-wide.geojson").map(thin);
   return packLines(inlay(fine, FINE_BOX, coarse).filter((ring) => ring.length > 3));
 }

@@ -19,7 +19,7 @@ export function simplifyFor<Point extends LatLon>(zoom: number, line: readonly P
   return line.filter((_, index) => kept.has(projected[index]));
 }
 
-function gradeByZoom(line: readonly LatLon[]): PathPoint[] {
+export function gradeByZoom(line: readonly LatLon[]): PathPoint[] {
   const points = line.map((point) => ({ ...point, minZoom: FULL_DETAIL_ZOOM }));
   for (let zoom = FULL_DETAIL_ZOOM - 1, kept = points; zoom >= 0; zoom--) {
     kept = simplifyFor(zoom, kept);

@@ -1,20 +1,11 @@
-import { closedAreaSchema, groundSchema, portSchema } from "@core/chart/schemas";
+import { groundSchema, portSchema } from "@core/chart/schemas";
 import type { Shoreline } from "@core/chart/shoreline";
 import { type LatLon, travel } from "@core/geo";
-import { SPECIES_IDS } from "@core/species";
-import { keysOf } from "@core/util/collections";
 import { range } from "es-toolkit/math";
-import { z } from "zod";
 import { CommandError } from "../command";
-import { readPolygons, readTable } from "./sources";
+import { readTable } from "./sources";
 
 const MIN_ZOOM_BY_RANK = [3, 6, 8, 9];
-const RESTRICTED_SPECIES = {
-  all: SPECIES_IDS,
-  bottomfish: ["lingcod", "rockfish"],
-  halibut: ["halibut"],
-};
-const restrictsSchema = z.array(z.enum(keysOf(RESTRICTED_SPECIES)));
 
 const SEA_ROOM_NM = 0.3;
 const FARTHEST_ENTRANCE_NM = 30;
@@ -67,19 +58,5 @@ function nearestOpenWater(port: LatLon, { crossesLand }: Shoreline): LatLon | un
 export function readGrounds(folder: string) {
   return readTable(folder, "grounds.csv").map((row) =>
     groundSchema.parse({ ...placeIn(row), kind: row.kind }),
-  );
-}
-
-export function readClosedAreas(folder: string) {
-  return readPolygons(folder, "closed-areas.geojson").map(({ properties, ring }) =>
-    closedAreaSchema.parse({
-      ...properties,
-      speciesIds: restrictsSchema
-        .parse(properties.restricts)
-        .flatMap((group) => RESTRICTED_SPECIES[group]),
-      rule: properties.restriction,
-      textDate: properties.text_date,
-      polygon: ring.slice(0, -1),
-    }),
   );
 }

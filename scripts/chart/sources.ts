@@ -1,7 +1,6 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { parse } from "papaparse";
-import { z } from "zod";
 import { CommandError } from "../command";
 
 export function readSource(folder: string, name: string): Buffer {
@@ -17,23 +16,4 @@ export function readTable(folder: string, name: string) {
     skipEmptyLines: true,
     transform: (cell) => cell || undefined,
   }).data;
-}
-
-const positionSchema = z.tuple([z.number(), z.number()]).transform(([lon, lat]) => ({ lat, lon }));
-const polygonsSchema = z.object({
-  features: z.array(
-    z.object({
-      properties: z.record(z.string(), z.unknown()),
-      geometry: z.object({ coordinates: z.array(z.array(positionSchema)) }),
-    }),
-  ),
-});
-
-/** The outer ring of each polygon in a GeoJSON file. Its last point repeats its first. */
-export function readPolygons(folder: string, name: string) {
-  const { features } = polygonsSchema.parse(JSON.parse(readSource(folder, name).toString()));
-  return features.map(({ properties, geometry }) => ({
-    properties,
-    ring: geometry.coordinates[0],
-  }));
 }

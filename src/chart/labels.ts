@@ -1,25 +1,31 @@
 import { type Label, labelPlacer } from "@/map/labelLayout";
 import { STACKING } from "@/map/stacking";
 import type { ColorRole } from "@/ui/palettes";
-import { CLOSED_AREAS, type Ground, GROUNDS, type Port, PORTS } from "@core/chart";
+import { type Ground, GROUNDS, type Port, PORTS } from "@core/chart";
+import type { LegalShape, LegalSubject } from "@core/chart/legalView";
 import { type Outline, withMargin } from "@core/chart/view";
 import { formatMeasure, METERS_PER_FATHOM, type Units } from "@core/format/units";
-import { boundsAround, boundsContain } from "@core/geo";
+import { boundsAround, boundsContain, type LatLon } from "@core/geo";
 import { type Viewport, zoomOf } from "@core/geo/viewport";
-import { depthLabelSpots } from "./depthLabelSpots";
+import { uniqBy } from "es-toolkit/array";
+import { depthLabelSpots, lineLabelSpots } from "./depthLabelSpots";
+import { lookOf } from "./legalLooks";
 
 const MOST_LABELS = 50;
 /**
  * How far off screen, in points, a label's point may be while its text still reaches the screen.
  */
 const MARGIN = 100;
-const MIN_ZOOM = { fishedGround: 7.8, otherGround: 9, closedArea: 8.8 };
+const MIN_ZOOM = { fishedGround: 7.8, otherGround: 9, area: 8.8, line: 7.5 };
+const LABELED_REEFS = 3;
 const FISHED_KINDS: Ground["kind"][] = ["ground", "bank", "canyon", "reef"];
 
 export interface ChartLabel extends Label {
   id: string;
   color?: ColorRole;
   opacity?: number;
+  /** What a tap on the label explains. */
+  subject?: LegalSubject;
 }
 
 interface Choices {
@@ -30,11 +36,12 @@ interface Choices {
 
 const ON_WATER = { placement: "center", size: "medium", zIndex: STACKING.chartLabels } as const;
 
-/** The labels that fit a view without touching: ports first, then named water, then depths. */
+/** The labels that fit a view without touching: ports first, then closures, named water, legal lines and depths. */
 export function chartLabels(
   viewport: Viewport,
   outlines: Outline[],
   choices: Choices,
+  legalShapes: LegalShape[] = [],
 ): ChartLabel[] {
   const { home, units, contourOpacity: opacity } = choices;
   const zoom = zoomOf(viewport);
@@ -48,7 +55,14 @@ export function chartLabels(
     color: "muted",
     opacity,
   }));
-  return [...portLabels(zoom, home), ...closedAreaLabels(zoom), ...groundLabels(zoom), ...depths]
+  return [
+    ...portLabels(zoom, home),
+    ...areaLabels(zoom, legalShapes),
+    ...groundLabels(zoom),
+    ...lineLabels(viewport, legalShapes),
+    ...reefLabels(viewport, legalShapes),
+    ...depths,
+  ]
     .filter(({ point }) => boundsContain(area, point))
     .filter(labelPlacer(viewport))
     .slice(0, MOST_LABELS);
@@ -66,13 +80,35 @@ function portLabels(zoom: number, home: Port): ChartLabel[] {
   }));
 }
 
-function closedAreaLabels(zoom: number): ChartLabel[] {
-  if (zoom < MIN_ZOOM.closedArea) return [];
-  return CLOSED_AREAS.map(({ id, polygon }) => {
-    const { west, north, east } = boundsAround(polygon);
-    const point = { lat: north, lon: (west + east) / 2 };
-    return { ...ON_WATER, id, point, text: "Closed area", placement: "below", color: "danger" };
+function legalLabel(shape: LegalShape, point: LatLon): ChartLabel {
+  const id = `${shape.key} ${point.lat} ${point.lon}`;
+  return { ...ON_WATER, ...lookOf(shape), id, point, subject: shape };
+}
+
+function areaLabels(zoom: number, shapes: LegalShape[]): ChartLabel[] {
+  if (zoom < MIN_ZOOM.area) return [];
+  const areas = shapes.filter(({ kind }) => kind === "area");
+  return uniqBy(areas, ({ feature }) => feature).map((shape) => {
+    const { west, north, east } = boundsAround(shape.points);
+    return { ...legalLabel(shape, { lat: north, lon: (west + east) / 2 }), placement: "below" };
   });
+}
+
+function lineLabels(viewport: Viewport, shapes: LegalShape[]): ChartLabel[] {
+  if (zoomOf(viewport) < MIN_ZOOM.line) return [];
+  const lines = shapes.filter(({ kind }) => kind === "line" || kind === "border");
+  return lineLabelSpots(viewport, lines, (line) => lookOf(line).text).map(({ point, line }) =>
+    legalLabel(line, point),
+  );
+}
+
+/** Names the largest reefs in view, which explain the others. */
+function reefLabels(viewport: Viewport, shapes: LegalShape[]): ChartLabel[] {
+  const reefs = shapes.filter(({ kind }) => kind === "reef").slice(0, LABELED_REEFS);
+  return lineLabelSpots(viewport, reefs, ({ kind }) => kind).map(({ point, line }) => ({
+    ...legalLabel(line, point),
+    size: "small",
+  }));
 }
 
 function groundLabels(zoom: number): ChartLabel[] {

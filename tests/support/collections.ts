@@ -22,6 +22,7 @@ export const SERVER_COLLECTIONS = [
   "deletions",
   "gridSamples",
   "knownPhones",
+  "legalAreas",
   "manifests",
   "oceanHistory",
   "signInCodes",

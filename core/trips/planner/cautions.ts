@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { countryAt } from "../../chart";
+import { countryAt, NATIONALITIES } from "../../chart";
 import {
   type Caution,
   CHECK_WEATHER,
@@ -21,8 +21,6 @@ interface Review extends TimedPlan {
   surface: SurfaceField;
   now: number;
 }
-
-const WATERS_NAMES = { US: "US", CA: "Canadian", MX: "Mexican" };
 
 /**
  * A trip's cautions, the same with or without Pro: the Weather Service's and the Coast Guard's
@@ -51,7 +49,7 @@ function border({ plan: { stops }, outing: { port } }: Review): Caution[] {
     .filter((country) => country !== port.country)
     .flatMap((country) =>
       caution(
-        `This trip fishes ${WATERS_NAMES[country]} waters.`,
+        `This trip fishes ${NATIONALITIES[country]} waters.`,
         "Their licenses, closures and reporting rules apply, and none is checked here.",
       ),
     );

@@ -1,4 +1,5 @@
 import { chartLabels } from "@/chart/labels";
+import { useLegalAreas } from "@/chart/legalAreas";
 import { useViewport } from "@/map/camera";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine, MapPolygon } from "@/map/components/shapes";
@@ -8,19 +9,13 @@ import { useUnits } from "@/preferences";
 import { useHomePort } from "@/preferences/ports";
 import { withOpacity } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
-import { CLOSED_AREAS } from "@core/chart";
+import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
-import { type Viewport, zoomOf } from "@core/geo/viewport";
-import { useMemo } from "react";
-import { showClosedArea } from "./ClosedAreaPanel";
+import type { Viewport } from "@core/geo/viewport";
+import { Fragment, useMemo } from "react";
+import { LabelTarget, LegalOutline } from "./LegalShapes";
 
-/** The zoom from which closed areas are drawn. Farther out, even the largest is a speck. */
-const CLOSED_AREA_MIN_ZOOM = 6;
-
-/**
- * Land, contours, closed areas and their labels. They ship with the app, so they show with no
- * signal.
- */
+/** Land, contours, legal areas and their labels. All are on the phone, so they show with no signal. */
 export function ChartOverlay() {
   const viewport = useViewport();
   return viewport && <Chart viewport={viewport} />;
@@ -32,30 +27,24 @@ function Chart({ viewport }: { viewport: Viewport }) {
   const units = useUnits();
   const contourOpacity = useLayerOpacity("contours");
   const hasContours = contourOpacity > 0;
+  const legal = useLegalAreas();
+  const legalShapes = useMemo(() => legalShapesIn(viewport, legal), [viewport, legal]);
   const outlines = useMemo(
-    () => outlinesIn(viewport).filter(({ fathoms }) => hasContours || fathoms === null),
-    [viewport, hasContours],
+    () =>
+      outlinesIn(viewport, legalShapes).filter(({ fathoms }) => hasContours || fathoms === null),
+    [viewport, legalShapes, hasContours],
   );
   const labels = useMemo(
-    () => chartLabels(viewport, outlines, { home, units, contourOpacity }),
-    [viewport, outlines, home, units, contourOpacity],
+    () => chartLabels(viewport, outlines, { home, units, contourOpacity }, legalShapes),
+    [viewport, outlines, home, units, contourOpacity, legalShapes],
   );
   const contourColor = withOpacity(palette.contour, contourOpacity);
 
   return (
     <>
-      {zoomOf(viewport) >= CLOSED_AREA_MIN_ZOOM &&
-        CLOSED_AREAS.map((area) => (
-          <MapPolygon
-            key={area.id}
-            points={area.polygon}
-            fill={withOpacity(palette.danger, 0.14)}
-            stroke={palette.danger}
-            strokeWidth={1.25}
-            zIndex={STACKING.closedAreas}
-            onPress={() => showClosedArea(area)}
-          />
-        ))}
+      {legalShapes.map((shape) => (
+        <LegalOutline key={shape.key} shape={shape} />
+      ))}
       {outlines.map(({ key, fathoms, points }) =>
         fathoms === null ? (
           <MapPolygon
@@ -76,8 +65,11 @@ function Chart({ viewport }: { viewport: Viewport }) {
           />
         ),
       )}
-      {labels.map(({ id, ...label }) => (
-        <MapLabel key={id} {...label} />
+      {labels.map(({ id, subject, ...label }) => (
+        <Fragment key={id}>
+          <MapLabel {...label} />
+          {subject && <LabelTarget label={label} subject={subject} viewport={viewport} />}
+        </Fragment>
       ))}
     </>
   );

@@ -1,48 +1,88 @@
+import { lookOf } from "@/chart/legalLooks";
 import { MapPanel } from "@/map/components/MapPanel";
 import { openPanel } from "@/map/panels";
 import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { CLOSED_AREAS, type ClosedArea } from "@core/chart";
+import type { ProtectedArea } from "@core/chart";
+import type { LegalSubject } from "@core/chart/legalView";
 import { upperFirst } from "es-toolkit/string";
 import { View } from "react-native";
+import { ref } from "valtio";
 
-const CLOSED_AREA_PANEL = "Closed area";
+const selection = accountState<{ subject: LegalSubject | null }>(() => ({ subject: null }));
 
-const selection = accountState<{ id: string | null }>(() => ({ id: null }));
-
+/** Explains a closed area, or any other legal feature on the chart, with its source and date. */
 export function ClosedAreaPanel() {
-  const area = useShownClosedArea();
-  if (!area) return null;
-  const sources = { Rule: area.citation, "Date of this text": upperFirst(area.textDate) };
+  const { subject } = useStore(selection);
+  if (!subject) return null;
+  const { title, subtitle, meaning, caution } = explain(subject);
+  const { citation, textDate, source } = subject.feature;
+  const sources = { Rule: citation, "Date of this text": textDate, "Positions from": source };
   return (
-    <MapPanel
-      name={CLOSED_AREA_PANEL}
-      title={area.name}
-      subtitle={`${upperFirst(area.kind)} · ${area.state}`}
-    >
-      <Text>{area.rule}</Text>
-      {Object.entries(sources).map(([heading, text]) => (
-        <View key={heading}>
-          <Text variant="smallStrong">{heading}</Text>
-          <Text variant="small" color="muted">
-            {text}
-          </Text>
-        </View>
-      ))}
-      <Notice tone="caution" lead="This chart does not show every closure.">
-        Rules, seasons and depth limits change. Check the current regulations before you fish.
-      </Notice>
+    <MapPanel name={lookOf(subject).text} title={title} subtitle={subtitle}>
+      <Text>{meaning}</Text>
+      {Object.entries(sources).map(
+        ([heading, text]) =>
+          text !== undefined && (
+            <View key={heading}>
+              <Text variant="smallStrong">{heading}</Text>
+              <Text variant="small" color="muted">
+                {upperFirst(text)}
+              </Text>
+            </View>
+          ),
+      )}
+      {caution !== undefined && (
+        <Notice tone="caution" lead={caution}>
+          Rules, seasons and depth limits change. Check the current regulations before you fish.
+        </Notice>
+      )}
     </MapPanel>
   );
 }
 
-export function showClosedArea({ id }: ClosedArea): void {
-  selection.id = id;
-  openPanel(CLOSED_AREA_PANEL);
+export function showLegalFeature(subject: LegalSubject): void {
+  selection.subject = ref({ ...subject });
+  openPanel(lookOf(subject).text);
 }
 
-function useShownClosedArea(): ClosedArea | undefined {
-  return useStore(selection, ({ id }) => CLOSED_AREAS.find((area) => area.id === id));
+export function showClosedArea(feature: ProtectedArea): void {
+  showLegalFeature({ kind: "area", feature });
+}
+
+function explain(subject: LegalSubject) {
+  const { kind, feature } = subject;
+  const title = lookOf(subject).text;
+  switch (kind) {
+    case "area":
+      return {
+        title: feature.name,
+        subtitle: upperFirst(feature.kind),
+        meaning: feature.rule,
+        caution: "This chart does not show every closure.",
+      };
+    case "line":
+      return {
+        title,
+        subtitle: feature.name,
+        meaning:
+          "A legal line that joins listed positions. It is not a depth contour. Seasons use it to limit bottom fishing to one side, and Blueseam does not know whether it applies today.",
+        caution: "The regulation governs.",
+      };
+    case "border":
+      return {
+        title,
+        subtitle: feature.name,
+        meaning: `${feature.isAgreed ? "An agreed boundary." : "The US claim, which the neighbor may draw differently."} Across it, the other country’s licenses, closures and reporting rules apply.`,
+        caution: "This is not the legal record.",
+      };
+    case "reef":
+      return {
+        title,
+        meaning:
+          "Rock that surveys have mapped. A reef is not a closure. Outside one, the bottom is unknown, not soft.",
+      };
+  }
 }

@@ -2,6 +2,7 @@ import { redeemSignInCode, sendSignInCode } from "@core/api/account";
 import { getEntitlement } from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { ApiError, STATUS_OF_REFUSAL } from "@core/api/errors";
+import { getLegalAreas } from "@core/api/legalAreas";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
 import { getScores, getScoreTiles } from "@core/api/scoring";
@@ -102,6 +103,7 @@ const HANDLERS = {
     zipSync(Object.fromEntries(ids.split(",").map((id) => [id, tiles.get(id)])), { level: 0 }),
   [getScores.path]: (query) => scoreOutlook(ocean, query, Date.now()),
   [getScoreTiles.path]: (request) => zipScoreTiles(ocean, request, Date.now()),
+  [getLegalAreas.path]: () => ({ version: null }),
   [getTides.path]: () => ({ table: TIDES }),
   [getMarineReport.path]: () => quietReport(Date.now()),
   [sendSignInCode.path]: () => ({}),

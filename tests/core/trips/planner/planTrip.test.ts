@@ -1,4 +1,4 @@
-import { CLOSED_AREAS, closedAreaAt, countryAt } from "@core/chart";
+import { closedAreaAt, countryAt } from "@core/chart";
 import { solunarPhaseAt } from "@core/conditions/almanac";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
@@ -135,9 +135,7 @@ describe("stops", () => {
 
   test("keep out of an area that is closed for any species of the trip, and only then", async () => {
     const place = { lat: 44.55, lon: -124.39, name: null };
-    expect(closedAreaAt(place, "halibut")).toBe(
-      CLOSED_AREAS.find(({ id }) => /stonewall/.test(id)),
-    );
+    expect(closedAreaAt(place, "halibut").name).toBe("Stonewall Bank YRCA");
     const at = (speciesIds) => plan(speciesIds, { port: "newport-or", request: { place } });
     expectSoundPlan(await at(["halibut"]));
     expectSoundPlan(await at(["coho", "halibut"]));

@@ -1,0 +1,86 @@
+import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
+import { type Viewport, zoomOf } from "../geo/viewport";
+import type { LegalAreas } from "./legalAreas";
+import type { Border, FathomLine, LegalFeature, ProtectedArea } from "./legalSchemas";
+import { pointsOf } from "./paths";
+import { unpackShape } from "./shapes";
+import { drawWithin, MARGIN, sizeOnScreen, stretchesOf, withMargin } from "./view";
+
+/** The share of a view's limits that legal shapes may take. Reefs get what the others leave. */
+const MOST = { shapes: 110, reefs: 60, points: 4000 };
+/** The zoom from which each kind is drawn. Farther out, even the largest area is a speck. */
+const MIN_ZOOM = { border: 4.5, area: 6, reef: 9.5, otherLine: 10 };
+/** The lines that sport seasons use most come first. Any sooner and they run together. */
+const LINE_MIN_ZOOM: Partial<Record<number, number>> = {
+  20: 8.5,
+  30: 8.5,
+  40: 7.5,
+  50: 8.5,
+  100: 7.5,
+};
+/** In points on screen, what is too small to draw. */
+const LEAST_SIZE = { border: 0, area: 2, line: 4, reef: 5 };
+
+export type LegalSubject =
+  | { kind: "area"; feature: ProtectedArea }
+  | { kind: "line"; feature: FathomLine }
+  | { kind: "border"; feature: Border }
+  | { kind: "reef"; feature: LegalFeature };
+
+export type LegalShape = LegalSubject & {
+  /** An id that stays the same while the view pans. */
+  key: string;
+  points: LatLon[];
+};
+
+/** The borders, protected areas, fathom lines and reefs for a view, in that order and largest first. */
+export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape[] {
+  const area = withMargin(viewport, MARGIN);
+  const zoom = zoomOf(viewport);
+  const partsOf = (subjects: LegalSubject[]) =>
+    subjects
+      .flatMap((subject, index) =>
+        zoom >= minZoomOf(subject) ? partsIn(area, subject, index) : [],
+      )
+      .map((part) => ({ part, size: sizeOnScreen(part.bounds, viewport) }))
+      .filter(({ part, size }) => size >= LEAST_SIZE[part.subject.kind])
+      .sort((a, b) => isOnScreen(b.part) - isOnScreen(a.part) || b.size - a.size)
+      .map(({ part }) => part);
+  const isOnScreen = ({ bounds }: { bounds: Bounds }) =>
+    Number(boundsOverlap(bounds, viewport.bounds));
+
+  const chosen = [
+    ...partsOf(legal.borders.map((feature) => ({ kind: "border", feature }))),
+    ...partsOf(legal.areas.map((feature) => ({ kind: "area", feature }))),
+    ...partsOf(legal.fathomLines.map((feature) => ({ kind: "line", feature }))),
+    ...partsOf(legal.reefs.map((feature) => ({ kind: "reef", feature }))).slice(0, MOST.reefs),
+  ].slice(0, MOST.shapes);
+
+  return drawWithin(MOST.points, zoom, (detail) =>
+    chosen.map(({ subject, key, runs }) => ({ ...subject, key, points: pointsOf(runs, detail) })),
+  );
+}
+
+function minZoomOf({ kind, feature }: LegalSubject): number {
+  return kind === "line" ? (LINE_MIN_ZOOM[feature.fathoms] ?? MIN_ZOOM.otherLine) : MIN_ZOOM[kind];
+}
+
+/** A feature's rings that reach into an area, or the stretches of its lines that do. */
+function partsIn(area: Bounds, subject: LegalSubject, index: number) {
+  const { kind, feature } = subject;
+  if (!boundsOverlap(feature.shape.bounds, area)) return [];
+  return unpackShape(feature.shape).paths.flatMap((path, pathIndex) => {
+    if (!boundsOverlap(path.bounds, area)) return [];
+    const key = `${kind} ${index} ${pathIndex}`;
+    if (kind === "area" || kind === "reef")
+      return { subject, key, runs: path.runs, bounds: path.bounds };
+    return stretchesOf(path, area)
+      .filter(({ isNear }) => isNear)
+      .map(({ runs }, part) => ({
+        subject,
+        key: `${key} ${part}`,
+        runs,
+        bounds: joinBounds(runs.map(({ bounds }) => bounds)),
+      }));
+  });
+}
