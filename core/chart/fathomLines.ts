@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit/math";
+import { upperFirst } from "es-toolkit/string";
 import { z } from "zod";
 import type { LatLon } from "../geo";
 import { type FathomLine, fathomsSchema } from "./legalSchemas";
@@ -20,6 +21,11 @@ export function lineName(fathoms: number): string {
 /** As in "inside the 40 fm line". */
 export function describeLineLimit({ fathoms, side }: LineLimit): string {
   return `${side} the ${lineName(fathoms)}`;
+}
+
+/** A limit, or the lack of one, as the label of a choice. */
+export function labelLineLimit(limit: LineLimit | null): string {
+  return limit ? upperFirst(describeLineLimit(limit)) : "Any depth";
 }
 
 /**

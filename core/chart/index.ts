@@ -1,5 +1,11 @@
 export { countryAt } from "./borders";
-export { describeLineLimit, type LineLimit, lineLimitSchema, lineName } from "./fathomLines";
+export {
+  describeLineLimit,
+  labelLineLimit,
+  type LineLimit,
+  lineLimitSchema,
+  lineName,
+} from "./fathomLines";
 export { closedAreaAt, GROUNDS } from "./grounds";
 export { bundledLegalAreas, createLegalAreas, type LegalAreas } from "./legalAreas";
 export type { Country, ProtectedArea } from "./legalSchemas";

@@ -1,17 +1,26 @@
-import { uniq } from "es-toolkit/array";
+import { uniq, uniqBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { type Bounds, boundsAround, boundsOverlap, centerOf, type LatLon } from "../geo";
 import type { SpeciesId } from "../species";
 import { bundledBorders, countryAt, countryBeside, nearestBorder } from "./borders";
 import bundledData from "./data/legal.json";
 import { type LineLimit, sideOf } from "./fathomLines";
-import type { Country, LegalData, LegalEdition, LegalFeature, ProtectedArea } from "./legalSchemas";
+import type {
+  Country,
+  FathomLine,
+  LegalData,
+  LegalEdition,
+  LegalFeature,
+  ProtectedArea,
+} from "./legalSchemas";
 import { maskShapes, type PixelCenters } from "./shapeMask";
 import { nearestEdge, shapeContains } from "./shapes";
 import { watersAt } from "./waters";
 
 /** Beyond the named waters, how near a closure must be to count as one of this water's. */
 const SAME_WATERS_NM = 100;
+/** How far along the coast, and how far out, a fathom line may be to count as off a place. */
+const OFF_NM = { along: 20, out: 60 };
 
 /**
  * The closures, borders, fathom lines and reefs that the app holds: the bundled ones, with the
@@ -45,10 +54,10 @@ export interface LegalAreas extends Omit<LegalData, "nonBindingIds"> {
     withinNm: number,
     home: Country,
   ): { country: Country; distanceNm: number } | null;
-  /** Whether a point is on the given side of a fathom line, and clear of the line itself. */
-  keepsToLine(point: LatLon, limit: LineLimit, clearanceNm: number): boolean;
-  /** The depths of the fathom lines that pass within reach, shallowest first. */
-  fathomsNear(point: LatLon, withinNm: number): number[];
+  /** Whether a point is on the given side of a fathom line. Past the line's ends it is on neither. */
+  keepsToLine(point: LatLon, limit: LineLimit): boolean;
+  /** The nearest stretch of each fathom line that runs off a place, shallowest first. */
+  fathomLinesOff(point: LatLon): FathomLine[];
   /** The mapped rock at a point. Elsewhere the bottom is unknown, not soft. */
   reefAt(point: LatLon): LegalFeature | undefined;
   /** The name of a point's waters if no closure is held for them, as in "Canadian waters". */
@@ -122,21 +131,22 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
       return { country: home === "US" ? border.neighbor : "US", distanceNm };
     },
 
-    keepsToLine(point, { fathoms, side }, clearanceNm) {
+    keepsToLine(point, { fathoms, side }) {
       const stretches = fathomLines.filter((line) => line.fathoms === fathoms);
-      return (
-        sideOf(stretches, point) === side &&
-        stretches.every(({ shape }) => !nearestEdge(shape, point, clearanceNm)) &&
-        watersOf(point)?.isOuterCoast === true
-      );
+      return sideOf(stretches, point) === side && watersOf(point)?.isOuterCoast === true;
     },
 
-    fathomsNear: (point, withinNm) =>
-      uniq(
-        fathomLines
-          .filter(({ shape }) => nearestEdge(shape, point, withinNm))
-          .map(({ fathoms }) => fathoms),
-      ).sort((a, b) => a - b),
+    fathomLinesOff(point) {
+      const abreast = { ...boundsAround([point], OFF_NM.along), west: -180, east: 180 };
+      const near = fathomLines
+        .filter(({ shape }) => boundsOverlap(shape.bounds, abreast))
+        .flatMap((line) => {
+          const edge = nearestEdge(line.shape, point, OFF_NM.out);
+          return edge ? { line, nm: edge.distanceNm } : [];
+        })
+        .sort((a, b) => a.line.fathoms - b.line.fathoms || a.nm - b.nm);
+      return uniqBy(near, ({ line }) => line.fathoms).map(({ line }) => line);
+    },
 
     reefAt: (point) => reefs.find(contains(point)),
 

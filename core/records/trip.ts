@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { lineLimitSchema } from "../chart/fathomLines";
 import { cautionSchema } from "../conditions";
 import { tidePhaseSchema, tideTableSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
@@ -93,6 +94,8 @@ export const tripPlanSchema = z.object({
   destinationName: z.string().nullable(),
   departure: instantSchema,
   stops: z.array(stopSchema).min(1),
+  /** The side of a legal fathom line to which the stops keep. */
+  lineLimit: lineLimitSchema.optional(),
   /** From the harbor entrance through every stop and back. */
   route: z.array(latLonSchema).min(2),
   cruiseKt: z.number(),

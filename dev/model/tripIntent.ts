@@ -39,6 +39,10 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
 
     const asksSafety = take("safe|dangerous");
     const isUnknownFish = take("marlin|swordfish|crab|sturgeon|trout");
+    const line = take(
+      String.raw`(?:(?:stay|keep)(?: me| us| it)? )?(inside|outside)(?: of)?(?: the)? (?:it|(\d+)(?![ -]?(?:nm|miles))(?:[ -]?(?:fm|fathoms?))?(?: line)?)`,
+    );
+    const liftsLine = take("any depth|no (?:fathom|depth) (?:line|limit)");
     const port =
       take(`(?:out of|from|off) (${PORT_NAMES.join("|")})`) ?? take("(?:out of|from) ([a-z]+)");
     const day = take(`today|tomorrow|${WEEKDAYS.join("|")}`)?.[0].toLowerCase();
@@ -69,6 +73,8 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
       distance: distance && (distance[1] ? "closer" : distance[2] ? "farther" : "anywhere"),
       withinNm: within && Number(within[1]),
       mayCrossBorder: border && true,
+      lineSide: line ? (/inside/i.test(line[1]) ? "inside" : "outside") : liftsLine && "either",
+      lineFathoms: line?.[2] ? Number(line[2]) : null,
       unclear: asksSafety ? "safety" : isUnknownFish ? "species" : aside,
     };
   },

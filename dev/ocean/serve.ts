@@ -6,6 +6,7 @@ import { FeedError } from "@functions/feeds/failure";
 import type { Feed } from "@functions/feeds/feed";
 import { ingestFeed } from "@functions/ingest";
 import { feedStoreId } from "@functions/ingest/feedStore";
+import { writeEdition } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { LISTING_CACHE_MS, LISTINGS } from "@functions/tiles/listings";
 import { delay } from "es-toolkit/promise";
@@ -13,6 +14,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import pLimit from "p-limit";
 import { z } from "zod";
+import { readAreaFolder } from "../../scripts/chart/areaFolder";
 import { CommandError } from "../../scripts/command";
 import { recordedFeeds } from "./recordings";
 import { sampleFeeds } from "./sample";
@@ -24,6 +26,8 @@ export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) =>
   // The feeds keep real time, so that moving the dev clock makes their data age.
   const platform = { ...stack, clock: systemClock };
   const feeds = chooseFeeds(ocean, systemClock.now());
+  const areas = ocean.recordings && path.join(ocean.recordings, "areas");
+  if (areas && existsSync(areas)) await writeEdition(platform, readAreaFolder(areas));
   const state = { feeds: feeds.map(({ id }) => id), failing: [] as string[] };
   const switchSchema = z.strictObject({ failing: z.array(z.enum(state.feeds)) });
 
@@ -62,10 +66,13 @@ function chooseFeeds({ live, recordings }: OceanChoice, start: number): Feed[] {
   if (live && recordings) throw new CommandError("Choose --live or --recordings, not both.");
   if (live) return realFeeds();
   if (recordings === undefined) return sampleFeeds(start);
-  if (!existsSync(path.join(recordings, "sst.nc"))) {
-    throw new CommandError(`${recordings} is not a folder of recordings: it has no sst.nc.`);
-  }
-  return recordedFeeds(recordings, start);
+  const grids = [path.join(recordings, "ocean"), recordings].find((folder) =>
+    existsSync(path.join(folder, "sst.nc")),
+  );
+  if (grids) return recordedFeeds(grids, start);
+  throw new CommandError(
+    `${recordings} is not a folder of recordings: it has no sst.nc or ocean/sst.nc.`,
+  );
 }
 
 function broken({ id }: Feed): Feed {

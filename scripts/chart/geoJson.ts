@@ -1,4 +1,4 @@
-import { type LatLon, latLonSchema } from "@core/geo";
+import type { LatLon } from "@core/geo";
 import { statSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
@@ -17,13 +17,11 @@ export interface GeoFeature {
   polygons: LatLon[][][];
 }
 
+const degreesUpTo = (most: number) =>
+  z.number("A position must be a longitude and then a latitude, in degrees").min(-most).max(most);
 const positionSchema = z
-  .tuple([z.number(), z.number()], z.number())
-  .transform(([lon, lat]) => ({ lat, lon }))
-  .refine(
-    (point) => latLonSchema.safeParse(point).success,
-    "A position must be a longitude and then a latitude, in degrees",
-  );
+  .tuple([degreesUpTo(180), degreesUpTo(90)], z.number())
+  .transform(([lon, lat]) => ({ lat, lon }));
 const lineSchema = z.array(positionSchema).min(2, "A line needs 2 positions");
 const ringSchema = z
   .array(positionSchema)

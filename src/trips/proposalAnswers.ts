@@ -16,6 +16,7 @@ import {
   knownPort,
   listOf,
   tripTitle,
+  withoutLimits,
 } from "@core/trips/planner";
 import { router } from "expo-router";
 import {
@@ -29,11 +30,11 @@ import { showTrip } from "./shownTrip";
 import { deleteTrip } from "./tripActions";
 import { completeTrip } from "./underWay";
 
-/** Discards the proposed trip, with any range or border crossing that was asked for it. */
+/** Discards the proposed trip, with any range, fathom line or border crossing that was asked for it. */
 export function declineProposal({ trip, request }: OpenProposal): void {
   dropProposal(trip, "No", {
     text: "Trip discarded. What would you change?",
-    request: { ...request, range: null, mayCrossBorder: false },
+    request: { ...withoutLimits(request), mayCrossBorder: false },
     suggestions: [],
   });
 }

@@ -1,3 +1,4 @@
+import { bundledLegalAreas } from "@core/chart";
 import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
 import {
   knownPort,
@@ -7,13 +8,15 @@ import {
   tripRequestSchema,
 } from "@core/trips/planner";
 import { tripIntentScript } from "@dev/model/tripIntent";
-import { describeNoPlan, objectionTo } from "@functions/trips/replies";
+import { describeNoPlan, objectionTo, objectionToLine } from "@functions/trips/replies";
 import { understand } from "@functions/trips/understand";
 import { PROVIDER_NAMES, startModelProvider } from "@tests/support/modelProvider";
 
 /** Friday at 20:00 in Westport. */
 const NOW = Date.UTC(2027, 7, 14, 3);
 const START = openRequest("westport-wa", ["coho"]);
+const LEGAL = bundledLegalAreas();
+const INSIDE_40 = { fathoms: 40, side: "inside" } as const;
 const WAYPOINTS = [
   { name: "Dad’s Halibut Hole", lat: 46.8, lon: -124.7 },
   { name: "Wreck", lat: 46.9, lon: -124.3 },
@@ -29,6 +32,8 @@ const NO_CHANGE = {
   distance: null,
   withinNm: null,
   mayCrossBorder: null,
+  lineSide: null,
+  lineFathoms: null,
   unclear: null,
 };
 
@@ -111,8 +116,32 @@ test.each([
   [["halibut at the ranch", "Newport"], { portId: "newport-or", place: { name: "Chicken Ranch" } }],
   [["tuna within 500 miles"], { range: { fromNm: 0, toNm: 100 } }],
   [["halibut from Neah Bay, include Canada"], { mayCrossBorder: true }],
+  [["lings out of Newport, stay inside the 40 fathom line"], { lineLimit: INSIDE_40, place: null }],
+  [["inside 40 fm", "make it Sunday", "within 10 miles"], { lineLimit: INSIDE_40 }],
+  [["inside 40 fm", "outside it instead"], { lineLimit: { fathoms: 40, side: "outside" } }],
+  [["inside 40 fm", "any depth"], { lineLimit: null }],
+  [["inside 40 fm", "tuna instead"], { lineLimit: null }],
+  [["inside 40 fm", "from Brookings"], { lineLimit: null }],
 ])("%j", async (messages, expected) => {
   expect(await chat(messages)).toMatchObject({ ...expected, asks: undefined });
+});
+
+test("an app that knows no fathom lines is never sent one", async () => {
+  const { lineLimit: _, ...request } = START;
+  expect(await chat("tuna out of Newport", { request })).not.toHaveProperty("lineLimit");
+  const answer = await chat("inside 40 fm", { request });
+  expect(answer).not.toHaveProperty("lineLimit");
+  expect(answer.asks).toMatch(/^Update Blueseam/);
+});
+
+test("half a limit, or a line that is not held, gets a question", async () => {
+  expect((await chat("stay inside it")).asks).toMatch(/^Which fathom line/);
+  const request = { ...START, lineLimit: INSIDE_40 };
+  expect(objectionToLine(request, LEGAL)).toMatchObject({
+    text: expect.stringMatching(/^I hold no legal 40 fm line off Westport/),
+    suggestions: [{ label: "Inside the 30 fm line" }, { label: "Any depth" }],
+  });
+  expect(objectionToLine({ ...request, portId: "newport-or" }, LEGAL)).toBeNull();
 });
 
 test("closer and farther are measured from the last proposal", async () => {
@@ -182,19 +211,24 @@ test.each([
 });
 
 test("no water, and no data, are each said plainly", () => {
-  expect(describeNoPlan({ cause: "no water", searchedNm: 25 }, START, NOW)).toMatchObject({
+  expect(describeNoPlan({ cause: "no water", searchedNm: 25 }, START, NOW, LEGAL)).toMatchObject({
     text: "No water within 25 nm of Westport qualifies for coho.",
     suggestions: [{ label: "Look out to 50 nm" }],
   });
   const later = { ...START, departure: NOW + 5 * DAY_MS };
-  expect(describeNoPlan({ cause: "no data", searchedNm: 25 }, later, NOW).text).toMatch(
+  expect(describeNoPlan({ cause: "no data", searchedNm: 25 }, later, NOW, LEGAL).text).toMatch(
     /too little data.*only 72 hours/,
   );
 });
 
 test("a place out of reach by water gets the nearer ports", () => {
   const request = { ...START, place: { name: "Hein Bank", lat: 48.35, lon: -123.04 } };
-  const { text, suggestions } = describeNoPlan({ cause: "no route", searchedNm: 4 }, request, NOW);
+  const { text, suggestions } = describeNoPlan(
+    { cause: "no route", searchedNm: 4 },
+    request,
+    NOW,
+    LEGAL,
+  );
   expect(text).toMatch(/^Hein Bank is too far from Westport by water.*130 nm. Which port/);
   expect(suggestions.map(({ label }) => label)).toContain("From Port Angeles");
 });

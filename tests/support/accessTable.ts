@@ -2,6 +2,7 @@ import { packState } from "@core/account/signIn";
 import * as account from "@core/api/account";
 import * as billing from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
+import { getLegalAreas, publishLegalAreas } from "@core/api/legalAreas";
 import { checkPhotos, downloadPhoto, uploadPhoto } from "@core/api/photos";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
@@ -21,6 +22,7 @@ import { buyerIdOf, uidOfBuyer } from "@functions/billing/purchases";
 import { fetchRecord, writeRecord } from "@functions/records/store";
 import axios from "axios";
 import { randomUUID } from "node:crypto";
+import { buildLegalData } from "../../scripts/chart/legalData";
 import { JPEG, namedPhoto, storedPhoto } from "./photos";
 import { platform } from "./stack";
 
@@ -91,6 +93,13 @@ export const ACCESS: Row[] = [
     statuses: ACCOUNTS,
     request: () => ({ speciesId: "halibut", surface: "sst", squares: [{ south: 46, west: -125 }] }),
     bad: { squares: [] },
+  },
+  { endpoint: getLegalAreas, statuses: ANYONE, ...NO_INPUT },
+  {
+    endpoint: publishLegalAreas,
+    statuses: SIGNED_ONLY,
+    request: () => ({ data: buildLegalData([]) }),
+    bad: { data: "none" },
   },
   { endpoint: getTides, statuses: ANYONE, request: () => ({ portId }), bad: { portId: "x" } },
   { endpoint: getMarineReport, statuses: ANYONE, request: () => ({ portId }), bad: { point: 1 } },

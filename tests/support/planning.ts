@@ -1,4 +1,4 @@
-import { closedAreaAt, countryAt, crossesLand, isAtSea, portById } from "@core/chart";
+import { bundledLegalAreas, countryAt, crossesLand, isAtSea, portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
 import { tripPlanSchema } from "@core/records";
@@ -50,7 +50,7 @@ export function expectSoundPlan(result) {
   expect([3, 4, 5]).toContain(stops.length);
   stops.forEach((stop, index) => {
     expect(route).toContainEqual({ lat: stop.lat, lon: stop.lon });
-    expect(speciesIds.filter((id) => closedAreaAt(stop, id))).toEqual([]);
+    expect(speciesIds.filter((id) => bundledLegalAreas().closedAreaAt(stop, id))).toEqual([]);
     expect(countryAt(stop)).toBe(port.country);
     expect(stop.score).toBeGreaterThanOrEqual(50);
     expect(stop.reason).not.toBe("");

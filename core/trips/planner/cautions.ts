@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { countryAt, NATIONALITIES } from "../../chart";
+import { bundledLegalAreas, type Country, type LegalAreas, NATIONALITIES } from "../../chart";
 import {
   type Caution,
   CHECK_WEATHER,
@@ -8,8 +8,9 @@ import {
   officialCautions,
   weatherCautions,
 } from "../../conditions";
+import type { LatLon } from "../../geo";
 import type { SurfaceField } from "../../scoring/fishScore";
-import { SPECIES } from "../../species";
+import { SPECIES, type SpeciesId } from "../../species";
 import type { RouteWeather } from "./routeWeather";
 import { boatLengthCautions, caution, type TimedPlan, timingCautions } from "./timingCautions";
 import { exposedSpan } from "./turnForHome";
@@ -18,6 +19,7 @@ import { speciesList } from "./wording";
 interface Review extends TimedPlan {
   weather: RouteWeather;
   marineReport: MarineReport | null;
+  legal?: LegalAreas;
   surface: SurfaceField;
   now: number;
 }
@@ -27,7 +29,7 @@ interface Review extends TimedPlan {
  * first, then our own.
  */
 export function tripCautions(review: Review): Caution[] {
-  const { plan, outing, weather, marineReport, units, now } = review;
+  const { plan, outing, weather, marineReport, units, now, legal = bundledLegalAreas() } = review;
   const zone = outing.port.timeZone;
   const span = exposedSpan(plan, outing.port);
   const hours = weather(span);
@@ -40,19 +42,58 @@ export function tripCautions(review: Review): Caution[] {
     ...(hours.some(({ isPartial }) => isPartial)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),
-    ...[timingCautions, border, missingSpecies, estimate].flatMap((check) => check(review)),
+    ...timingCautions(review),
+    ...closedStops(plan, legal),
+    ...border(plan, outing.port.country, legal),
+    ...unknownClosures(plan, legal),
+    ...missingSpecies(review),
+    ...estimate(review),
   ];
 }
 
-function border({ plan: { stops }, outing: { port } }: Review): Caution[] {
-  return uniq(stops.map(countryAt))
-    .filter((country) => country !== port.country)
+/** Warns of each stop that lies in a closure published since the trip was planned. */
+function closedStops({ stops, speciesIds }: Review["plan"], legal: LegalAreas): Caution[] {
+  return stops.flatMap((stop, index) => {
+    const closure = describeClosure(stop, speciesIds, legal);
+    if (!closure) return [];
+    const lead = `Stop ${index + 1} lies in ${closure}.`;
+    return { level: "warning", lead, text: "Check the rule, or plan the trip again." };
+  });
+}
+
+/** Names the area that bars a stop, as in "the Stonewall Bank YRCA, which is closed for halibut". */
+export function describeClosure(
+  point: LatLon,
+  speciesIds: readonly SpeciesId[],
+  legal: LegalAreas,
+): string | null {
+  const [closed] = speciesIds.flatMap((id) => legal.closedAreaAt(point, id) ?? []);
+  if (closed) {
+    const closedFor = speciesList(speciesIds.filter((id) => closed.speciesIds.includes(id)));
+    return `the ${closed.name}, which is closed for ${closedFor.toLowerCase()}`;
+  }
+  const restricted = legal.restrictedAreaAt(point);
+  return restricted ? `the ${restricted.name}, where fishing is restricted` : null;
+}
+
+function border({ stops }: Review["plan"], home: Country, legal: LegalAreas): Caution[] {
+  return uniq(stops.map(legal.countryAt))
+    .filter((country) => country !== home)
     .flatMap((country) =>
       caution(
         `This trip fishes ${NATIONALITIES[country]} waters.`,
-        "Their licenses, closures and reporting rules apply, and none is checked here.",
+        "Their licenses, closures and reporting rules apply.",
       ),
     );
+}
+
+function unknownClosures({ stops }: Review["plan"], legal: LegalAreas): Caution[] {
+  return uniq(stops.flatMap((stop) => legal.watersWithoutClosures(stop) ?? [])).flatMap((waters) =>
+    caution(
+      `Blueseam holds no closures for ${waters}.`,
+      "A stop may lie in one. Check the regulations before you fish.",
+    ),
+  );
 }
 
 function missingSpecies({ plan: { speciesIds, stops } }: Review): Caution[] {

@@ -1,4 +1,4 @@
-import { isAtSea, type Port } from "../../chart";
+import { bundledLegalAreas, isAtSea, type LegalAreas, type Port } from "../../chart";
 import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
 import type { TideTable } from "../../conditions/tides";
 import type { Units } from "../../format/units";
@@ -28,6 +28,8 @@ export interface PlanningContext {
   now: number;
   ocean: OceanSource;
   surface: SurfaceField;
+  /** The bundled ones, if left out. */
+  legal?: LegalAreas;
   tides: TideTable | null;
   marineReportAlong(route: readonly LatLon[]): Promise<MarineReport | null>;
   boat: Boat | null;
@@ -45,7 +47,8 @@ export async function planTrip(
   request: TripRequest,
   context: PlanningContext,
 ): Promise<TripPlan | NoPlan> {
-  const { now, surface, boat, tides, units, isPro } = context;
+  const { now, surface, boat, tides, units, isPro, legal = bundledLegalAreas() } = context;
+  const { lineLimit } = request;
   const port = knownPort(request.portId);
   const departure = request.departure ?? nextFirstLight(port, now);
   const searches = request.speciesIds.map((id) => ({
@@ -72,7 +75,19 @@ export async function planTrip(
   const surveys = searches.map(({ species, area }) => surveyWater(water, species, area, arrivalAt));
 
   const router = createRouter();
-  const day = { request, port, departure, water, boat, tides, isPro, router };
+  const isWithinLimits = (point: LatLon) => !lineLimit || legal.keepsToLine(point, lineLimit);
+  const day = {
+    request,
+    port,
+    departure,
+    water,
+    boat,
+    tides,
+    isPro,
+    router,
+    legal,
+    isWithinLimits,
+  };
   const itinerary = buildItinerary(surveys, day);
   if (!itinerary) return { cause: findCause(surveys, port, router), searchedNm };
 
@@ -86,6 +101,7 @@ export async function planTrip(
     destinationName:
       request.place?.name ?? groundNear({ lat, lon }, NAMED_AFTER_GROUND_NM)?.name ?? null,
     stops,
+    ...(lineLimit && { lineLimit }),
     route,
     betterDeparture: betterDeparture(outing, timetable, now),
   };
@@ -93,7 +109,7 @@ export async function planTrip(
   const { weather } = outing;
   return {
     ...plan,
-    cautions: tripCautions({ plan, outing, weather, marineReport, surface, units, now }),
+    cautions: tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
     timingInputs: toTimingInputs(outing, exposedSpan(plan, port)),
   };
 }

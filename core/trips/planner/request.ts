@@ -1,5 +1,6 @@
+import { xor } from "es-toolkit/array";
 import { z } from "zod";
-import { type Port, portById } from "../../chart";
+import { lineLimitSchema, type Port, portById } from "../../chart";
 import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { type SpeciesId, speciesIdSchema } from "../../species";
 import { instantSchema } from "../../time";
@@ -47,11 +48,24 @@ export const tripRequestSchema = z.strictObject({
    */
   range: rangeSchema.nullable(),
   mayCrossBorder: z.boolean(),
+  /**
+   * The side of a legal fathom line to which the stops keep. An earlier app leaves it out, and
+   * refuses an answer that has it.
+   */
+  lineLimit: lineLimitSchema.nullish(),
 });
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 export function openRequest(portId: string, speciesIds: SpeciesId[]): TripRequest {
-  return { speciesIds, portId, place: null, departure: null, range: null, mayCrossBorder: false };
+  return {
+    speciesIds,
+    portId,
+    place: null,
+    departure: null,
+    range: null,
+    mayCrossBorder: false,
+    lineLimit: null,
+  };
 }
 
 /** The port with an id that a schema has checked. Throws for any other. */
@@ -61,12 +75,23 @@ export function knownPort(id: string): Port {
   return port;
 }
 
-/** Changes a request's port, and drops its range and any place that is then out of reach. */
+/** Changes a request's port, and drops its limits and any place that is then out of reach. */
 export function withPort(request: TripRequest, portId: string): TripRequest {
   if (portId === request.portId) return request;
   const { place } = request;
   const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
-  return { ...request, portId, place: isInReach ? place : null, range: null };
+  return { ...withoutLimits(request), portId, place: isInReach ? place : null };
+}
+
+/** Changes a request's species, and drops its limits if they differ. */
+export function withSpecies(request: TripRequest, speciesIds: SpeciesId[]): TripRequest {
+  const isSame = xor(request.speciesIds, speciesIds).length === 0;
+  return { ...(isSame ? request : withoutLimits(request)), speciesIds };
+}
+
+/** Drops a request's range and fathom line, which were chosen for one fish off one port. */
+export function withoutLimits(request: TripRequest): TripRequest {
+  return { ...request, range: null, ...(request.lineLimit && { lineLimit: null }) };
 }
 
 /** Limits a request to a range of distances, in place of any named grounds. */

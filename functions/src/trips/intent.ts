@@ -7,7 +7,13 @@ import { z } from "zod";
 export interface IntentInput {
   /** The port's local time. */
   now: { weekday: string; date: string; time: string };
-  current: { species: SpeciesId[]; port: string; place: string | null; departure: string };
+  current: {
+    species: SpeciesId[];
+    port: string;
+    place: string | null;
+    fathomLine: string | null;
+    departure: string;
+  };
   earlier: Turn[];
   message: string;
 }
@@ -25,8 +31,10 @@ const intentSchema = z.object({
   distance: z.enum(["closer", "farther", "anywhere"]).nullable(),
   withinNm: z.number().nullable(),
   mayCrossBorder: z.boolean().nullable(),
+  lineSide: z.enum(["inside", "outside", "either"]).nullable(),
+  lineFathoms: z.number().nullable(),
   unclear: z
-    .enum(["species", "port", "place", "departure", "safety", "question", "topic"])
+    .enum(["species", "port", "place", "departure", "line", "safety", "question", "topic"])
     .nullable(),
 });
 export type Intent = z.infer<typeof intentSchema>;
@@ -50,5 +58,6 @@ Fill in only what the new message states or changes, and leave the rest null.
 - distance: "closer" or "farther" than the last proposal, or "anywhere" to drop the named place.
 - withinNm: a limit that they put on the run, in nautical miles. Take "miles" as nautical.
 - mayCrossBorder: true if they ask to include Canadian or Mexican water, false if they rule it out.
+- lineSide, lineFathoms: a legal fathom line that they must keep to, as in "stay inside the 40" or "outside 100 fathoms". "inside" is shoreward or shallower, "outside" is seaward or deeper, and "either" lifts the limit. Give the depth in fathoms, at 6 feet each. A fathom line is not a place or a limit on the run.
 - unclear: do not guess. Name the part that you are unsure of, or "species" for a fish that is not on the form. Use "safety" if they ask whether it is safe or wise to go, "question" if they ask about the proposed trip without changing it, and "topic" if the message is not about planning a trip.`,
 };

@@ -3,12 +3,13 @@ import type { Trip } from "@core/records";
 import { knownPort, planTrip } from "@core/trips/planner";
 import { hasPro } from "@functions/billing/entitlements";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
+import { openLegalAreas } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
 import { writeRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 import { randomUUID } from "node:crypto";
-import { describeNoPlan, describePlan, objectionTo } from "./replies";
+import { describeNoPlan, describePlan, objectionTo, objectionToLine } from "./replies";
 
 /** Plans the request and, if there is a plan, saves it as the user's proposed trip. */
 export async function propose(
@@ -18,7 +19,8 @@ export async function propose(
   { request, boat, units, surface }: Planning,
 ): Promise<Answer> {
   const now = platform.clock.now();
-  const objection = objectionTo(request, now);
+  const legal = await openLegalAreas(platform);
+  const objection = objectionTo(request, now) ?? objectionToLine(request, legal);
   if (objection) return { ...objection, request, trip: null };
 
   await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });
@@ -31,6 +33,7 @@ export async function propose(
   const plan = await planTrip(request, {
     now,
     ocean,
+    legal,
     surface,
     tides,
     marineReportAlong: (route) => marineReportAlong(platform, conditions, port, route),
@@ -38,9 +41,9 @@ export async function propose(
     units,
     isPro,
   });
-  if ("cause" in plan) return { ...describeNoPlan(plan, request, now), request, trip: null };
+  if ("cause" in plan) return { ...describeNoPlan(plan, request, now, legal), request, trip: null };
 
   const trip: Trip = { ...plan, id: randomUUID(), userId: uid, status: "proposed", createdAt: now };
   await writeRecord(platform.db, "trips", trip);
-  return { text: describePlan(plan, request), request, trip, suggestions: [] };
+  return { text: describePlan(plan, request, legal), request, trip, suggestions: [] };
 }

@@ -8,19 +8,21 @@ import { canRecheck, knownPort, recheckedTrip } from "@core/trips/planner";
 import { weatherAlong } from "@core/trips/planner/routeWeather";
 import { readBoat } from "@functions/auth/user";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
+import { openLegalAreas } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { fetchRecord, reviseRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 
-/** Fetches the present ocean data, tides and marine report for a trip. */
+/** Fetches the present ocean data, legal areas, tides and marine report for a trip. */
 export async function fetchWaters(platform: Platform, conditions: ConditionsServices, trip: Trip) {
   const port = knownPort(trip.originPortId);
-  const [ocean, tides, marineReport] = await Promise.all([
+  const [ocean, legal, tides, marineReport] = await Promise.all([
     openOcean(platform),
+    openLegalAreas(platform),
     tidesFor(platform, conditions, port),
     marineReportAlong(platform, conditions, port, trip.route),
   ]);
-  return { ocean, tides, marineReport };
+  return { ocean, legal, tides, marineReport };
 }
 
 /** Brings a charted trip's times and cautions up to date. */

@@ -1,7 +1,14 @@
 import type { Answer, Suggestion } from "@core/api/trips";
-import { closedAreaAt, isAtSea, PORTS } from "@core/chart";
+import {
+  describeLineLimit,
+  isAtSea,
+  labelLineLimit,
+  type LegalAreas,
+  lineName,
+  PORTS,
+} from "@core/chart";
 import { compassPoint, formatRange } from "@core/format/navigation";
-import { bearingTo, distanceNm, type LatLon } from "@core/geo";
+import { bearingTo, distanceNm } from "@core/geo";
 import { FORECAST_HOURS, forecastWindow } from "@core/ocean/sampling";
 import type { TripPlan } from "@core/records";
 import { DAY_MS } from "@core/time";
@@ -18,6 +25,7 @@ import {
   speciesList,
   type TripRequest,
 } from "@core/trips/planner";
+import { describeClosure } from "@core/trips/planner/cautions";
 
 // Code writes all that the assistant says, so it can neither invent a figure nor call a day safe.
 export type Reply = Pick<Answer, "text" | "suggestions">;
@@ -49,6 +57,29 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
   return null;
 }
 
+/** Asks for another fathom line if the one requested is not held there. No contour stands in for it. */
+export function objectionToLine(request: TripRequest, legal: LegalAreas): Reply | null {
+  const { lineLimit, place } = request;
+  if (!lineLimit) return null;
+  const port = knownPort(request.portId);
+  const lines = legal.fathomLinesOff(place ?? port.entrance);
+  if (lines.some(({ fathoms }) => fathoms === lineLimit.fathoms)) return null;
+
+  // Only a line that keeps the boat farther within the requested one is offered.
+  const stricter =
+    lineLimit.side === "inside"
+      ? lines.findLast(({ fathoms }) => fathoms < lineLimit.fathoms)
+      : lines.find(({ fathoms }) => fathoms > lineLimit.fathoms);
+  const offered = stricter ? [{ ...lineLimit, fathoms: stricter.fathoms }, null] : [null];
+  return say(
+    `I hold no legal ${lineName(lineLimit.fathoms)} off ${place ? placeName(place) : port.name}. Which line should the stops keep to?`,
+    offered.map((limit) => ({
+      label: labelLineLimit(limit),
+      request: { ...request, lineLimit: limit },
+    })),
+  );
+}
+
 /**
  * Asks the skipper to choose a nearer port. We do not choose, because the nearest entrance is often
  * one that nobody should use.
@@ -63,25 +94,27 @@ function askForNearerPort(request: TripRequest, place: NamedPlace, reason: strin
   return say(`${reason} ${question}`, [...ports, anywhere(request)]);
 }
 
-export function describePlan(plan: TripPlan, { place }: TripRequest): string {
+export function describePlan(plan: TripPlan, request: TripRequest, legal: LegalAreas): string {
+  const { place } = request;
   const port = knownPort(plan.originPortId);
   const heading = compassPoint(bearingTo(port, plan.destination));
   const where = `${formatRange(distanceNm(port, plan.destination))} ${heading} of ${port.name}`;
   const found = `I found ${COUNTS[plan.stops.length]} stops`;
   if (place)
-    return `${place.name ?? "That spot"} is ${where}. ${closureAt(place, plan)}${found} around it.`;
+    return `${place.name ?? "That spot"} is ${where}. ${closureAt(request, legal)}${found} around it${sideOfLine(request)}.`;
 
   const near = plan.destinationName ? `, near ${plan.destinationName}` : "";
   const names = speciesList(
     plan.speciesIds.filter((id) => plan.stops.some(({ speciesId }) => speciesId === id)),
   );
-  return `The best ${names.toLowerCase()} water for the run is ${where}${near}. ${found}.`;
+  return `The best ${names.toLowerCase()} water for the run is ${where}${near}. ${found}${sideOfLine(request)}.`;
 }
 
 export function describeNoPlan(
   { cause, searchedNm }: NoPlan,
   request: TripRequest,
   now: number,
+  legal: LegalAreas,
 ): Reply {
   if (cause === "no route") return describeNoRoute(request);
   const { place, departure, range } = request;
@@ -102,8 +135,11 @@ export function describeNoPlan(
       : [];
 
   if (cause === "no water") {
-    const closure = place ? closureAt(place, request) : "";
-    return say(`No water ${area} qualifies for ${names}. ${closure}`.trim(), suggestions);
+    const closure = closureAt(request, legal);
+    return say(
+      `No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(),
+      suggestions,
+    );
   }
   const isPastForecast = departure !== null && departure > forecastWindow(now).end;
   const why = isPastForecast ? ` Forecasts reach only ${FORECAST_HOURS} hours ahead.` : "";
@@ -121,11 +157,13 @@ function describeNoRoute(request: TripRequest): Reply {
   return askForNearerPort(request, place, reason);
 }
 
-function closureAt(point: LatLon, { speciesIds }: Pick<TripPlan, "speciesIds">): string {
-  const closedFor = speciesIds.filter((id) => closedAreaAt(point, id));
-  const area = closedFor.length > 0 && closedAreaAt(point, closedFor[0]);
-  if (!area) return "";
-  return `It lies in the ${area.name}, which is closed for ${speciesList(closedFor).toLowerCase()}. `;
+function sideOfLine({ lineLimit }: TripRequest): string {
+  return lineLimit ? ` ${describeLineLimit(lineLimit)}` : "";
+}
+
+function closureAt({ place, speciesIds }: TripRequest, legal: LegalAreas): string {
+  const closure = place && describeClosure(place, speciesIds, legal);
+  return closure ? `It lies in ${closure}. ` : "";
 }
 
 export function anywhere(request: TripRequest): Suggestion {

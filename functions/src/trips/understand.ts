@@ -1,4 +1,5 @@
 import type { Chat } from "@core/api/trips";
+import { describeLineLimit, lineLimitSchema } from "@core/chart";
 import { SPECIES_IDS } from "@core/species";
 import { instantSchema, localTime } from "@core/time";
 import {
@@ -12,6 +13,7 @@ import {
   speciesList,
   type TripRequest,
   withinRange,
+  withoutLimits,
   withPort,
 } from "@core/trips/planner";
 import { askModel } from "@functions/model/ask";
@@ -27,6 +29,7 @@ const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
   port: "Which port are you leaving from?",
   place: "Where do you want to fish? Name a ground, one of your waypoints or a position.",
   departure: "What day and time do you want to leave?",
+  line: "Which fathom line, and which side of it? Say something like “inside the 40 fathom line”.",
   safety:
     "Whether to go is your call as skipper. Each plan lists the cautions that I know of. Check the official forecast and the bar report too.",
   question:
@@ -55,8 +58,9 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
   // Models like to repeat what has not changed.
   const { place } = chat.request;
   const isSamePlace = place !== null && intent.place === placeName(place);
+  const line = changeLine(changeRange(before, intent, chat), intent, chat.request);
   const changed: TripRequest = {
-    ...changeRange(before, intent, chat),
+    ...line.request,
     speciesIds: species.slice(0, MAX_TRIP_SPECIES),
     departure: departure.success ? departure.data : before.departure,
     mayCrossBorder: intent.mayCrossBorder ?? before.mayCrossBorder,
@@ -69,6 +73,7 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
 
   if ("candidates" in port) return { request, question: askWhichPort(request, port.candidates) };
   if (question) return { request, question };
+  if (line.question) return { request, question: line.question };
   if (species.length > MAX_TRIP_SPECIES) return { request, question: say(QUESTIONS.species) };
   if (!departure.success) return { request, question: say(QUESTIONS.departure) };
   return intent.unclear ? { request, question: say(QUESTIONS[intent.unclear]) } : { request };
@@ -83,6 +88,7 @@ function inputFor({ request, earlier, message }: Chat, now: number): IntentInput
       species: request.speciesIds,
       port: port.name,
       place: request.place && placeName(request.place),
+      fathomLine: request.lineLimit ? describeLineLimit(request.lineLimit) : null,
       departure: local(request.departure ?? nextFirstLight(port, now), "yyyy-MM-dd HH:mm"),
     },
     earlier,
@@ -102,6 +108,26 @@ function changeRange(request: TripRequest, intent: Intent, chat: Chat): TripRequ
     named.length > 0 &&
     (intent.port !== null || !named.some((id) => request.speciesIds.includes(id)));
   return isFresh || intent.distance === "anywhere"
-    ? { ...request, place: null, range: null }
+    ? { ...withoutLimits(request), place: null }
     : request;
+}
+
+/** Sets or lifts the fathom line. Half a limit, as in "outside it instead", is completed from the last. */
+function changeLine(request: TripRequest, intent: Intent, last: TripRequest): Understanding {
+  const { lineSide, lineFathoms } = intent;
+  if (lineSide === null && lineFathoms === null) return { request };
+  if (last.lineLimit === undefined)
+    return {
+      request,
+      question: say("Update Blueseam to keep a trip to one side of a fathom line."),
+    };
+  if (lineSide === "either") return { request: { ...request, lineLimit: null } };
+
+  const { data: lineLimit } = lineLimitSchema.safeParse({
+    side: lineSide ?? last.lineLimit?.side,
+    fathoms: lineFathoms ?? last.lineLimit?.fathoms,
+  });
+  return lineLimit
+    ? { request: { ...request, lineLimit } }
+    : { request, question: say(QUESTIONS.line) };
 }

@@ -1,4 +1,5 @@
 import { PortDialog } from "@/chart/components/PortDialog";
+import { useLegalAreas } from "@/chart/legalAreas";
 import { useNow } from "@/services/useNow";
 import { editRequest } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
@@ -8,6 +9,7 @@ import type { IconName } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { SPACE } from "@/ui/theme";
+import { labelLineLimit } from "@core/chart";
 import { formatDayAndClock } from "@core/time";
 import {
   describeRange,
@@ -17,22 +19,26 @@ import {
   speciesList,
   type TripRequest,
   withPort,
+  withSpecies,
 } from "@core/trips/planner";
 import { useState } from "react";
 import { BoatRow } from "./BoatRow";
 import { DepartureDialog } from "./DepartureDialog";
+import { FathomLineDialog } from "./FathomLineDialog";
 import { BEST_WATER, GroundsDialog } from "./GroundsDialog";
 import { SpeciesDialog } from "./SpeciesDialog";
 
-type Part = "Port" | "Grounds" | "Species" | "Departure";
+type Part = "Port" | "Grounds" | "Fathom line" | "Species" | "Departure";
 
-/** Pickers for species, port, grounds and departure, which plan a trip without the model. */
+/** Pickers for species, port, grounds, fathom line and departure, which plan a trip without the model. */
 export function Pickers() {
   const { request, plan } = usePlanner();
   const [open, setOpen] = useState<Part | null>(null);
   const now = useNow();
   const port = knownPort(request.portId);
   const departure = request.departure ?? nextFirstLight(port, now);
+  const { lineLimit = null } = request;
+  const lines = useLegalAreas().fathomLinesOff(request.place ?? port.entrance);
   const close = () => setOpen(null);
 
   const row = (part: Part, icon: IconName, value: string) => (
@@ -51,6 +57,8 @@ export function Pickers() {
         {row("Species", "fish", speciesList(request.speciesIds))}
         {row("Port", "anchor", port.name)}
         {row("Grounds", "map-marker-outline", describeGrounds(request))}
+        {(lineLimit !== null || lines.length > 0) &&
+          row("Fathom line", "vector-polyline", labelLineLimit(lineLimit))}
         {row("Departure", "clock-outline", formatDayAndClock(departure, port.timeZone))}
         <BoatRow />
       </List>
@@ -58,7 +66,7 @@ export function Pickers() {
       {open === "Species" && (
         <SpeciesDialog
           value={request.speciesIds}
-          onChoose={(speciesIds) => editRequest({ ...request, speciesIds, range: null })}
+          onChoose={(speciesIds) => editRequest(withSpecies(request, speciesIds))}
           onClose={close}
         />
       )}
@@ -77,6 +85,14 @@ export function Pickers() {
           onChoose={(place) =>
             editRequest({ ...request, place, range: null, mayCrossBorder: false })
           }
+          onClose={close}
+        />
+      )}
+      {open === "Fathom line" && (
+        <FathomLineDialog
+          lines={lines}
+          value={lineLimit}
+          onChoose={(limit) => editRequest({ ...request, lineLimit: limit })}
           onClose={close}
         />
       )}

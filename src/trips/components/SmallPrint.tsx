@@ -1,10 +1,12 @@
 import { SHORT_DISCLAIMER } from "@/access/disclaimer";
+import { useLegalAreas } from "@/chart/legalAreas";
 import { createLog } from "@/services/log";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
+import type { LegalAreas } from "@core/chart";
 import type { Trip } from "@core/records";
 import { SPECIES } from "@core/species";
-import { knownPort } from "@core/trips/planner";
+import { knownPort, listOf } from "@core/trips/planner";
 import { openURL } from "expo-linking";
 import { StyleSheet, View } from "react-native";
 
@@ -21,11 +23,12 @@ const RULES: Partial<Record<string, { name: string; url: string }>> = {
 export function SmallPrint({ trip }: { trip: Trip | null }) {
   const rules = trip && RULES[knownPort(trip.originPortId).state];
   const fishesBottom = trip?.speciesIds.some((id) => SPECIES[id].habitat === "seabed");
+  const legal = useLegalAreas();
   return (
     <View>
       <Text variant="small" color="muted">
         {SHORT_DISCLAIMER}
-        {fishesBottom && " The type of seabed is unknown."}
+        {trip && fishesBottom && ` ${describeSeabed(trip, legal)}`}
       </Text>
       {rules && (
         <Button
@@ -39,6 +42,13 @@ export function SmallPrint({ trip }: { trip: Trip | null }) {
       )}
     </View>
   );
+}
+
+function describeSeabed({ stops }: Trip, legal: LegalAreas): string {
+  const onReef = stops.flatMap((stop, index) => (legal.reefAt(stop) ? `${index + 1}` : []));
+  if (onReef.length === 0) return "The type of seabed is unknown.";
+  const named = `${onReef.length > 1 ? "stops" : "stop"} ${listOf(onReef, "and")}`;
+  return `Rocky reef is mapped at ${named}. Elsewhere the type of seabed is unknown.`;
 }
 
 const styles = StyleSheet.create({ link: { alignSelf: "flex-start", paddingHorizontal: 0 } });

@@ -5,6 +5,7 @@ import { Figure } from "@/ui/Figure";
 import { type Action, Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { describeLineLimit } from "@core/chart";
 import { measure } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
@@ -41,6 +42,11 @@ export function TripCard({ title, trip, alternative, children }: Props) {
         <Text variant="small" color="muted">
           {[speciesList(trip.speciesIds), port.name, leaving].join(" · ")}
         </Text>
+        {trip.lineLimit && (
+          <Text variant="smallStrong" color="legalLine">
+            {`Stops are ${describeLineLimit(trip.lineLimit)}. The regulation governs.`}
+          </Text>
+        )}
       </View>
       <Row wrap>
         <Figure label="Each way" {...measure("distanceNm", runHome.distanceNm, units)} />

@@ -1,6 +1,7 @@
 import { homeView } from "@/chart/homeView";
 import { chartLabels } from "@/chart/labels";
-import { CLOSED_AREAS, portById, PORTS } from "@core/chart";
+import { bundledLegalAreas, portById, PORTS } from "@core/chart";
+import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { toScreen } from "@core/geo/viewport";
@@ -10,9 +11,13 @@ import { sum } from "es-toolkit/math";
 const NEWPORT = portById("newport-or");
 const OFF_NEWPORT = { lat: 44.5, lon: -124.5 };
 
+const legalIn = (view) => legalShapesIn(view, bundledLegalAreas());
+
 function textsIn(view, choices = {}, outlines = outlinesIn(view)) {
   const defaults = { home: NEWPORT, units: DEFAULT_UNITS, contourOpacity: 1 };
-  return chartLabels(view, outlines, { ...defaults, ...choices }).map(({ text }) => text);
+  return chartLabels(view, outlines, { ...defaults, ...choices }, legalIn(view)).map(
+    ({ text }) => text,
+  );
 }
 
 test("no view, from a harbor to the whole world, has over 250 shapes or 10,000 points", () => {
@@ -23,10 +28,10 @@ test("no view, from a harbor to the whole world, has over 250 shapes or 10,000 p
     ),
   );
   for (const view of views) {
-    const outlines = outlinesIn(view);
+    const outlines = outlinesIn(view, legalIn(view));
     const pointCounts = [
       ...outlines.map(({ points }) => points.length),
-      ...CLOSED_AREAS.map(({ polygon }) => polygon.length),
+      ...legalIn(view).map(({ points }) => points.length),
       ...textsIn(view, {}, outlines).map(() => 1),
     ];
     expect(pointCounts.length).toBeLessThanOrEqual(250);
@@ -39,6 +44,13 @@ test("a port is named from its own zoom inward, and the home port always", () =>
   expect(textsIn(viewAt(waldport, waldport.minZoom - 0.1))).not.toContain("Waldport");
   expect(textsIn(viewAt(waldport, waldport.minZoom + 0.1))).toContain("Waldport");
   expect(textsIn(viewAt(waldport, 2), { home: waldport })).toEqual(["Waldport"]);
+});
+
+test("legal lines are named in fathoms whatever the unit, even between two far corners", () => {
+  const units = { ...DEFAULT_UNITS, depth: "meters" };
+  expect(textsIn(viewAt(OFF_NEWPORT, 7), { units })).not.toContain("40 fm line");
+  expect(textsIn(viewAt(OFF_NEWPORT, 9), { units })).toContain("40 fm line");
+  expect(textsIn(viewAt({ lat: 44.5, lon: -124.29 }, 12))).toContain("40 fm line");
 });
 
 test("grounds are named only at closer zooms", () => {

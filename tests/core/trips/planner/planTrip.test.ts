@@ -1,4 +1,4 @@
-import { closedAreaAt, countryAt } from "@core/chart";
+import { bundledLegalAreas, countryAt } from "@core/chart";
 import { solunarPhaseAt } from "@core/conditions/almanac";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
@@ -15,11 +15,13 @@ import {
   tripGpx,
   tripUnderWayAt,
 } from "@core/trips/planner";
+import { legalWith, line, polygon, ringAround } from "@tests/support/legalAreas";
 import { quietReport } from "@tests/support/marine";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, expectSoundPlan, planOn } from "@tests/support/planning";
 import { XMLParser } from "fast-xml-parser";
 
+const { closedAreaAt } = bundledLegalAreas();
 const bounds = { south: 44, west: -126.5, north: 49, east: -123.5 };
 const BREAK_LON = -125;
 const SWIFTSURE = { lat: 48.54, lon: -124.985 };
@@ -142,6 +144,31 @@ describe("stops", () => {
     expect((await at(["coho"])).stops.some((stop) => closedAreaAt(stop, "halibut"))).toBe(true);
   });
 
+  test.each(["SMR", "SMCA"])("keep out of a published %s", async (type) => {
+    const ring = ringAround({ south: 46, west: -124.6, north: 48, east: -123 });
+    const legal = legalWith(polygon({ name: "Test", type }, ring));
+    const trip = await plan(["halibut"], { legal });
+    expectSoundPlan(trip);
+    for (const { lon } of trip.stops) expect(lon).toBeLessThan(-124.609);
+  });
+
+  test.each([
+    ["inside", -124.25, 1],
+    ["outside", -124.7, -1],
+  ])("keep %s a fathom line", async (side, lineLon, sign) => {
+    const legal = legalWith(
+      line(
+        { name: "Test", fathoms: 60 },
+        [48, 46].map((lat) => [lineLon, lat]),
+      ),
+    );
+    const lineLimit = { fathoms: 60, side };
+    const trip = await plan(["halibut"], { legal, request: { lineLimit } });
+    expectSoundPlan(trip);
+    expect(trip.lineLimit).toEqual(lineLimit);
+    for (const { lon } of trip.stops) expect(sign * (lon - lineLon)).toBeGreaterThan(0.009);
+  });
+
   test("are on the Canadian side only when asked for", async () => {
     const depth = fine("depth", (point) => (countryAt(point) === "CA" ? 100 : 38));
     const from = (request) =>
@@ -154,6 +181,7 @@ describe("stops", () => {
       const trip = await from(request);
       expect(trip.stops.map(countryAt)).toContain("CA");
       expect(leadsOf(trip)).toContain("This trip fishes Canadian waters.");
+      expect(leadsOf(trip)).toContain("Blueseam holds no closures for Canadian waters.");
     }
   });
 
