@@ -1,4 +1,6 @@
+import { magvar } from "magvar";
 import { bearingTo, distanceNm, type LatLon } from "../geo";
+import type { Measure } from "./units";
 
 const COMPASS_POINTS = "N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW".split(" ");
 
@@ -22,9 +24,23 @@ export function compassPoint(bearing: number): string {
   return COMPASS_POINTS[Math.round(bearing / 22.5) % COMPASS_POINTS.length];
 }
 
-/** Formats a true bearing as "035° T". */
-export function formatBearing(bearing: number): string {
-  return `${String(Math.round(bearing) % 360).padStart(3, "0")}° T`;
+/** The north that bearings are shown from. Magnetic north moves, so it needs a date. */
+export type Compass = { north: "true" } | { north: "magnetic"; time: number };
+
+const TRUE_COMPASS: Compass = { north: "true" };
+
+/** A true bearing taken at a place, as the compass shows it: "035°", marked "T" or "M". */
+export function measureBearing(bearing: number, at: LatLon, compass: Compass): Measure {
+  const isMagnetic = compass.north === "magnetic";
+  const variation = isMagnetic ? magvar(at.lat, at.lon, 0, new Date(compass.time)) : 0;
+  const degrees = Math.round(bearing - variation + 360) % 360;
+  return { figure: `${String(degrees).padStart(3, "0")}°`, unit: isMagnetic ? "M" : "T" };
+}
+
+/** Formats a true bearing taken at a place as "035° T" or "020° M". */
+export function formatBearing(bearing: number, at: LatLon, compass: Compass): string {
+  const { figure, unit } = measureBearing(bearing, at, compass);
+  return `${figure} ${unit}`;
 }
 
 /** Formats a distance: "2.5 nm" close by, "43 nm" farther off. */
@@ -33,6 +49,6 @@ export function formatRange(nm: number): string {
 }
 
 /** Formats the way to a point as "43 nm · 235° T". */
-export function formatRangeAndBearing(from: LatLon, to: LatLon): string {
-  return `${formatRange(distanceNm(from, to))} · ${formatBearing(bearingTo(from, to))}`;
+export function formatRangeAndBearing(from: LatLon, to: LatLon, compass = TRUE_COMPASS): string {
+  return `${formatRange(distanceNm(from, to))} · ${formatBearing(bearingTo(from, to), from, compass)}`;
 }

@@ -2,6 +2,7 @@ import type { BackgroundLocationService, Fix } from "@/services/location";
 import { storedState } from "@/services/storedState";
 import { bearingTo, distanceNm, travel } from "@core/geo";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { lerp } from "@core/util/math";
 import { subscribeKey } from "valtio/utils";
 import { z } from "zod";
 import { boatState, watchBoat } from "./location";
@@ -17,7 +18,7 @@ const receiverState = storedState(
   z.object({
     wasAsked: z.boolean().default(false),
     answer: z.enum(["granted", "denied"]).default("granted"),
-    /** The dev boat jumps, so a track's fixes sail there on a clock that runs ahead. */
+    /** When the dev boat jumps, a track's fixes sail there on a clock that runs ahead. */
     aheadMs: z.number().default(0),
   }),
 );
@@ -28,11 +29,14 @@ let stops: (() => void)[] = [];
 function passage(from: Fix, to: Fix): Fix[] {
   const [bearing, nm] = [bearingTo(from, to), distanceNm(from, to)];
   const steps = from.lat === to.lat && from.lon === to.lon ? 0 : Math.ceil(nm / STEP_NM);
-  const timed = (fix: Fix) => ({ ...fix, time: Math.round(to.time + receiverState.aheadMs) });
+  const timed = (fix: Fix) => ({ ...fix, time: Math.round(fix.time + receiverState.aheadMs) });
   if (steps === 0) return [timed(to)];
+  const isDriven = Boolean(from.speedKt || to.speedKt);
   return Array.from({ length: steps }, (_, index) => {
-    receiverState.aheadMs += STEP_MS;
-    return timed({ ...to, ...travel(from, bearing, (nm * (index + 1)) / steps) });
+    const share = (index + 1) / steps;
+    if (!isDriven) receiverState.aheadMs += STEP_MS;
+    const time = isDriven ? lerp(from.time, to.time, share) : to.time;
+    return timed({ ...to, ...travel(from, bearing, nm * share), time });
   });
 }
 

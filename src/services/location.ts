@@ -3,6 +3,10 @@ import type { LatLon } from "@core/geo";
 export interface Fix extends LatLon {
   time: number;
   accuracyM: number | null;
+  /** Speed over the ground, if the receiver knows it. */
+  speedKt?: number;
+  /** Course over the ground in degrees true. A still boat has none. */
+  course?: number;
 }
 
 export type Permission = "granted" | "denied" | "undetermined";

@@ -1,5 +1,6 @@
 import type { Fix, LocationService } from "@/services/location";
 import { createLog } from "@/services/log";
+import { KNOTS_PER_MPS } from "@core/geo";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
@@ -19,12 +20,17 @@ const OPTIONS: Location.LocationOptions = {
 };
 
 export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
-  // iOS reports fractions of a millisecond, and instants are whole.
+  // An unknown speed or course is negative on iOS, and zero on Android.
+  const [speed, course] = [coords.speed ?? -1, coords.heading ?? -1];
+  const hasCourse = speed > 0 && (IS_ANDROID ? course > 0 : course >= 0);
   return {
     lat: coords.latitude,
     lon: coords.longitude,
+    // iOS reports fractions of a millisecond, and instants are whole.
     time: Math.round(timestamp),
     accuracyM: coords.accuracy,
+    ...(speed >= 0 && { speedKt: speed * KNOTS_PER_MPS }),
+    ...(hasCourse && { course }),
   };
 }
 
