@@ -3,6 +3,7 @@ import { createDeviceAuth } from "@/services/device/auth";
 import { deviceBackgroundLocation } from "@/services/device/backgroundLocation";
 import { DeviceWebPage } from "@/services/device/DeviceWebPage";
 import { deviceFiles } from "@/services/device/files";
+import { deviceHandset } from "@/services/device/handset";
 import { deviceLocation } from "@/services/device/location";
 import { googleMap } from "@/services/device/map";
 import { deviceOAuth } from "@/services/device/oauth";
@@ -20,6 +21,7 @@ launch({
   backgroundLocation: deviceBackgroundLocation,
   clock: systemClock,
   files: deviceFiles,
+  handset: deviceHandset,
   location: deviceLocation,
   map: googleMap,
   oauth: deviceOAuth,

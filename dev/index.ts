@@ -8,6 +8,7 @@ import { simulatedBackgroundLocation } from "@dev/device/backgroundLocation";
 import { followServerClock, shiftedClock } from "@dev/device/clock";
 import { DevWebPage } from "@dev/device/DevWebPage";
 import { devFiles } from "@dev/device/files";
+import { devHandset } from "@dev/device/handset";
 import { simulatedLocation } from "@dev/device/location";
 import { fakePush } from "@dev/device/push";
 import { devSharing } from "@dev/device/sharing";
@@ -25,6 +26,7 @@ launch({
   backgroundLocation: simulatedBackgroundLocation,
   clock: shiftedClock,
   files: devFiles,
+  handset: devHandset,
   location: simulatedLocation,
   map: devMap,
   oauth: devOAuth,

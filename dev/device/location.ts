@@ -31,45 +31,48 @@ export function moveBoat(position: LatLon | null): void {
 
 /** Drives the boat from where it is through some points. It runs on the dev clock, and jumps with it. */
 export function driveBoat(route: readonly LatLon[], speedKt: number): void {
-  const [position, ...points] = [currentFix() ?? route[0], ...route].map(({ lat, lon }) => ({
-    lat,
-    lon,
-  }));
-  const voyage = { route: points, speedKt, startedAt: shiftedClock.now() };
+  const start = locateBoat()?.fix ?? route[0];
+  const [position, ...points] = [start, ...route].map(({ lat, lon }) => ({ lat, lon }));
+  const voyage =
+    points.length > 0 ? { route: points, speedKt, startedAt: shiftedClock.now() } : null;
   Object.assign(boatState, { position, voyage });
 }
 
-export function stopBoat(): void {
-  const fix = currentFix();
-  moveBoat(fix && { lat: fix.lat, lon: fix.lon });
+export function changeSpeed(speedKt: number): void {
+  const boat = locateBoat();
+  if (boat) driveBoat(boat.ahead, speedKt);
 }
 
-function currentFix(): Fix | null {
+export function stopBoat(): void {
+  if (boatState.position) driveBoat([], 0);
+}
+
+/** The boat's fix at this moment, and the points of its route that are still ahead. */
+function locateBoat(): { fix: Fix; ahead: LatLon[] } | null {
   const { position, voyage } = boatState;
   if (!position) return null;
   const still = { time: shiftedClock.now(), accuracyM: 5, speedKt: 0 };
-  if (!voyage) return { ...position, ...still };
-
-  const { route, speedKt, startedAt } = voyage;
+  const { route, speedKt, startedAt } = voyage ?? { route: [], speedKt: 0, startedAt: 0 };
   let from = position;
   let runNm = (Math.max(0, still.time - startedAt) / HOUR_MS) * speedKt;
-  for (const to of route) {
+  for (const [index, to] of route.entries()) {
     const legNm = distanceNm(from, to);
     if (runNm < legNm) {
       const here = travel(from, bearingTo(from, to), runNm);
-      return { ...here, ...still, speedKt, course: bearingTo(here, to) };
+      const fix = { ...here, ...still, speedKt, course: bearingTo(here, to) };
+      return { fix, ahead: route.slice(index) };
     }
     runNm -= legNm;
     from = to;
   }
-  return { ...from, ...still };
+  return { fix: { ...from, ...still }, ahead: [] };
 }
 
 /** Reports the boat now, whenever it moves, and every few seconds. */
 export function watchBoat(onFix: (fix: Fix) => void): () => void {
   function report() {
-    const fix = currentFix();
-    if (fix) onFix(fix);
+    const boat = locateBoat();
+    if (boat) onFix(boat.fix);
   }
   const timer = setInterval(report, FIX_EVERY_MS);
   const stops = [subscribe(boatState, report), subscribe(clockState, report)];

@@ -19,6 +19,7 @@ import { exposeToTests } from "@dev/testHooks";
 import { upperFirst } from "es-toolkit/string";
 import { useState } from "react";
 import { BoatSection } from "./BoatSection";
+import { DriveSection } from "./DriveSection";
 import { Section } from "./Section";
 
 const LOGINS = TEST_PLANS.map((plan) => ({
@@ -54,6 +55,7 @@ export function DevPanel() {
           <LoginSection onSignedIn={close} />
           <MailSection />
           <BoatSection />
+          <DriveSection />
           <ClockSection />
           <ThemeSection />
           <StoreSection />

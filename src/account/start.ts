@@ -1,15 +1,15 @@
 import { leaveWelcome } from "@/access/onboarding";
 import { followSettings } from "@/preferences/settings";
 import { watchUid } from "@/services/session";
+import { followAutoTheme } from "./autoTheme";
 import { followDeletions } from "./deletion";
 import { forgetAccountOnSignOut } from "./sessionEnd";
-import { followSun } from "./sunTheme";
 
 export function startAccount(): () => void {
   const stops = [
     // First, so that every other job meets the next account on a clean phone.
     forgetAccountOnSignOut(),
-    followSun(),
+    followAutoTheme(),
     followSettings(),
     followDeletions(),
     watchUid((uid) => uid && leaveWelcome()),

@@ -12,6 +12,10 @@ export function closePanel(): void {
   panelState.open = null;
 }
 
+export function isPanelOpen(): boolean {
+  return panelState.open !== null;
+}
+
 export function useOpenPanel(): string | null {
   return useStore(panelState, ({ open }) => open);
 }

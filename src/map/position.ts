@@ -6,6 +6,7 @@ import { useNow } from "@/services/useNow";
 import { readStore, useStore } from "@/services/useStore";
 import { MINUTE_MS } from "@core/time";
 import { proxy } from "valtio";
+import { subscribeKey } from "valtio/utils";
 
 const log = createLog("map/position");
 
@@ -14,6 +15,9 @@ const log = createLog("map/position");
  * time.
  */
 const FIX_LIFETIME_MS = MINUTE_MS;
+
+/** Below this speed, a receiver's course is mostly noise. */
+const LEAST_COURSE_KT = 0.5;
 
 export const positionState = proxy<{ permission: Permission; fix: Fix | null }>({
   permission: "undetermined",
@@ -36,6 +40,16 @@ export function useRecentFix(): Fix | null {
     useStore(positionState, ({ fix }) => fix),
     useNow(),
   );
+}
+
+/** The course over the ground, or null if the boat is too slow to have one. */
+export function courseOf({ course, speedKt = 0 }: Fix): number | null {
+  return speedKt >= LEAST_COURSE_KT ? (course ?? null) : null;
+}
+
+/** Calls back with each new fix. Returns the function that stops it. */
+export function watchFixes(listener: (fix: Fix) => void): () => void {
+  return subscribeKey(positionState, "fix", (fix) => fix && listener(readStore(fix)));
 }
 
 /** Asks for location if need be, and resolves to whether the app may use it. */

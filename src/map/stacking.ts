@@ -10,6 +10,7 @@ export const STACKING = {
   tracks: 6,
   routeCasing: 7,
   route: 8,
+  steering: 9,
   // Markers
   chartLabels: 10,
   gapLabels: 11,

@@ -2,6 +2,7 @@ import type { Clock } from "@core/time";
 import type { Auth } from "firebase/auth";
 import type { ComponentType } from "react";
 import type { FileService } from "./files";
+import type { HandsetService } from "./handset";
 import type { BackgroundLocationService, LocationService } from "./location";
 import type { MapPrimitives } from "./map";
 import type { OAuthService } from "./oauth";
@@ -17,6 +18,7 @@ export interface Services {
   backgroundLocation: BackgroundLocationService;
   clock: Clock;
   files: FileService;
+  handset: HandsetService;
   location: LocationService;
   map: MapPrimitives;
   oauth: OAuthService;

@@ -24,9 +24,9 @@ export function openHelm(): void {
   steeringState.activeAt = currentTime();
 }
 
-/** Leaves the helm view, which then stays off for the rest of the outing unless it is asked for. */
+/** Leaves the helm view. Aboard, it then stays off for the rest of the outing unless it is asked for. */
 export function leaveHelm(): void {
-  steeringState.helm = "left";
+  steeringState.helm = steeringState.isAboard ? "left" : "off";
 }
 
 /** Steers for a place: closes any sheet or panel, and opens the helm view with it as the target. */
@@ -36,6 +36,11 @@ export function goTo({ lat, lon, name }: Target): void {
   closePanel();
   router.dismissTo("/");
   allowPosition().catch(log.warn);
+}
+
+/** The place chosen with Go, if there is one. */
+export function useChosenTarget(): Target | null {
+  return useStore(steeringState, ({ target }) => target);
 }
 
 export function clearTarget(): void {

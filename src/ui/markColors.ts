@@ -10,7 +10,7 @@ const MARK_COLORS = {
   orange: { day: "#DB5F00", dusk: "#FFA552", night: "#D17A35" },
   red: { day: "#C21F30", dusk: "#FF7A85", night: "#D1504A" },
   purple: { day: "#8236C7", dusk: "#CFA0FF", night: "#9F6DB0" },
-} satisfies Record<string, Record<ThemeName, string>>;
+} satisfies Record<string, Record<Exclude<ThemeName, "dark">, string>>;
 
 export const MARK_COLOR_NAMES = keysOf(MARK_COLORS);
 export const DEFAULT_MARK_COLOR: string = "purple";
@@ -18,5 +18,6 @@ export const DEFAULT_MARK_COLOR: string = "purple";
 /** A named color in the present theme. A name that this version does not know shows as the first. */
 export function useMarkColor(name: string): string {
   const known = MARK_COLOR_NAMES.find((one) => one === name) ?? MARK_COLOR_NAMES[0];
-  return MARK_COLORS[known][useThemeName()];
+  const theme = useThemeName();
+  return MARK_COLORS[known][theme === "dark" ? "dusk" : theme];
 }

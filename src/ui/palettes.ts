@@ -97,11 +97,17 @@ const night: Palette = {
   gapHatch: "#54413A",
 };
 
-export const PALETTES = { day, dusk, night };
+/** "dark" is for a phone set to dark ashore: dusk's controls, over water in its true colors. */
+export const PALETTES = { day, dark: dusk, dusk, night };
 export type ThemeName = keyof typeof PALETTES;
 
 /** The factor by which each theme dims the ocean layers. */
-export const CHART_BRIGHTNESS: Record<ThemeName, number> = { day: 1, dusk: 0.68, night: 0.4 };
+export const CHART_BRIGHTNESS: Record<ThemeName, number> = {
+  day: 1,
+  dark: 1,
+  dusk: 0.68,
+  night: 0.4,
+};
 
 /** Scales a color's own opacity, for a shape that has no opacity of its own. */
 export function withOpacity(color: string, opacity: number): string {

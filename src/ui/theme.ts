@@ -12,7 +12,11 @@ export const TOUCH = { least: 44, control: 52 };
 export const MAX_CONTENT_WIDTH = 560;
 
 export const THEMES = [
-  { value: "auto", label: "Auto", detail: "Follows the sun at your boat, or at your home port." },
+  {
+    value: "auto",
+    label: "Auto",
+    detail: "Follows the sun aboard, and your phone’s light or dark setting ashore.",
+  },
   { value: "day", label: "Day", detail: "Bright, for reading in glare." },
   { value: "dusk", label: "Dusk", detail: "Dark blue, for first and last light." },
   { value: "night", label: "Night", detail: "Dim and warm, to spare your night vision." },
@@ -25,7 +29,9 @@ export function chooseTheme(choice: typeof themeState.choice): void {
 }
 
 export function useThemeName(): ThemeName {
-  return useStore(themeState, ({ choice, bySun }) => (choice === "auto" ? bySun : choice));
+  return useStore(themeState, ({ choice, ashore, bySun }) =>
+    choice === "auto" ? (ashore ?? bySun) : choice,
+  );
 }
 
 export function usePalette(): Palette {

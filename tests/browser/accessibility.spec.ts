@@ -1,11 +1,10 @@
-import { PALETTES } from "@/ui/palettes";
 import AxeBuilder from "@axe-core/playwright";
 import { CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
 import { choose, close, field, openPoint, pickFile, row } from "./controls";
 import { expect, test } from "./fixtures";
 import { flipLayers, legend } from "./oceanImage";
 
-const THEMES = Object.keys(PALETTES);
+const THEMES = ["day", "dusk", "night"];
 
 /** Makes a check that waits for a screen's last part and runs axe. Each call takes the next theme. */
 function inspector(phone) {

@@ -1,4 +1,5 @@
 import { changeUnits, useUnits } from "@/preferences";
+import { chooseNorth, useCompass } from "@/preferences/compass";
 import { Card } from "@/ui/Card";
 import { Chips, type Choice } from "@/ui/Chips";
 import { Text } from "@/ui/Text";
@@ -31,7 +32,13 @@ const GROUPS: { [Name in keyof Units]: { label: string; choices: Choice<Units[Na
   },
 };
 
+const NORTHS = [
+  { value: "magnetic", label: "Magnetic" },
+  { value: "true", label: "True" },
+] as const;
+
 export function UnitsCard() {
+  const { north } = useCompass();
   const units = useUnits();
   return (
     <Card title="Units">
@@ -47,6 +54,10 @@ export function UnitsCard() {
           />
         </Fragment>
       ))}
+      <Text variant="small" color="muted">
+        Bearings
+      </Text>
+      <Chips label="Bearings" choices={NORTHS} value={north} onChange={chooseNorth} />
       <Text variant="small" color="muted">
         Speeds are in knots, and distances in nautical miles.
       </Text>

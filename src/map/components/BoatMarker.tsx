@@ -1,18 +1,41 @@
-import { positionState, useRecentFix } from "@/map/position";
+import { courseOf, positionState, useRecentFix } from "@/map/position";
 import { STACKING } from "@/map/stacking";
 import { useStore } from "@/services/useStore";
-import { RADIUS, themedStyles } from "@/ui/theme";
+import { RADIUS, themedStyles, usePalette } from "@/ui/theme";
 import { useMemo } from "react";
 import { View } from "react-native";
+import { Path, Svg } from "react-native-svg";
 import { MapMarker } from "./shapes";
 
-/** The boat's marker: blue for a recent fix, and gray for the last known position. */
+const ARROW = "M0-17L12 14L0 8L-12 14Z";
+/** The arrow turns in steps of this many degrees, since each turn is a redraw. */
+const TURN_STEP = 5;
+
+/** The boat's marker: an arrow along its course, a dot when still, and gray for an old position. */
 export function BoatMarker() {
   const styles = useStyles();
   const lastFix = useStore(positionState, ({ fix }) => fix);
-  const isRecent = useRecentFix() !== null;
+  const { accent, halo } = usePalette();
+  const fix = useRecentFix();
+  const isRecent = fix !== null;
+  const course = fix && courseOf(fix);
+  const turn = course === null ? null : Math.round(course / TURN_STEP) * TURN_STEP;
   // Memoized between fixes, since a phone redraws a marker whenever its children are new.
-  const dot = useMemo(() => {
+  const mark = useMemo(() => {
+    if (turn !== null) {
+      return (
+        <Svg aria-hidden width={44} height={44} viewBox="-22 -22 44 44">
+          <Path
+            d={ARROW}
+            transform={`rotate(${turn})`}
+            fill={accent}
+            stroke={halo}
+            strokeWidth={3}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      );
+    }
     const ink = isRecent ? styles.recent : styles.stale;
     return (
       <View style={styles.frame}>
@@ -20,7 +43,7 @@ export function BoatMarker() {
         <View style={[styles.dot, ink]} />
       </View>
     );
-  }, [isRecent, styles]);
+  }, [turn, isRecent, accent, halo, styles]);
 
   if (!lastFix) return null;
   return (
@@ -29,7 +52,7 @@ export function BoatMarker() {
       label={isRecent ? "Your position" : "Your last known position"}
       zIndex={STACKING.boat}
     >
-      {dot}
+      {mark}
     </MapMarker>
   );
 }

@@ -11,7 +11,7 @@ import { FoldedStatuses } from "./MapStatus";
  * The space left at the map's lower edge for Google's logo, which its terms require to stay in
  * view.
  */
-const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
+export const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
   top: ReactNode;

@@ -32,10 +32,19 @@ test("positions, ranges and bearings read as on a plotter", () => {
   expect(formatRangeAndBearing({ lat: 46, lon: -125 }, { lat: 45, lon: -125 })).toBe(
     "60 nm · 180° T",
   );
-  expect([formatBearing(359.7), compassPoint(355), compassPoint(315)]).toEqual([
-    "000° T",
-    "N",
-    "NW",
+  expect([
+    formatBearing(359.7, { lat: 46, lon: -125 }, { north: "true" }),
+    compassPoint(355),
+    compassPoint(315),
+  ]).toEqual(["000° T", "N", "NW"]);
+});
+
+test("a magnetic bearing takes off the variation, which is about 15° east off Washington", () => {
+  const compass = { north: "magnetic", time: Date.UTC(2025, 6) } as const;
+  const place = { lat: 46.9, lon: -124.2 };
+  expect([253, 5].map((bearing) => formatBearing(bearing, place, compass))).toEqual([
+    "238° M",
+    "350° M",
   ]);
 });
 

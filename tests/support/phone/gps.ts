@@ -9,8 +9,8 @@ export function allowLocation() {
   gps.hasServicesEnabledAsync.mockResolvedValue(true);
 }
 
-export const nativeFix = ({ lat, lon, accuracy = 5, timestamp = Date.now() }) => ({
-  coords: { latitude: lat, longitude: lon, accuracy },
+export const nativeFix = ({ lat, lon, accuracy = 5, timestamp = Date.now(), ...motion }) => ({
+  coords: { latitude: lat, longitude: lon, accuracy, ...motion },
   timestamp,
 });
 

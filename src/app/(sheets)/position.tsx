@@ -1,0 +1,1 @@
+export { PositionSheet as default } from "@/helm/components/PositionSheet";

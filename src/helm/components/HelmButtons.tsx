@@ -1,0 +1,49 @@
+import { useLastFish } from "@/helm/targets";
+import { resumeFollowing, useIsFollowing } from "@/map/following";
+import { steeringState } from "@/services/storedStates";
+import { useStore } from "@/services/useStore";
+import { goTo, leaveHelm, openHelm } from "@/steering";
+import { Button, IconButton } from "@/ui/Button";
+import { SPACE, TOUCH, useIsNarrow, useIsShort } from "@/ui/theme";
+
+/** Opens the helm view by hand. It shows only aboard. */
+export function OpenHelmButton() {
+  if (!useStore(steeringState, ({ isAboard }) => isAboard)) return null;
+  return <IconButton kind="floating" icon="ship-wheel" label="Helm view" onPress={openHelm} />;
+}
+
+export function LeaveHelmButton() {
+  return <IconButton kind="floating" icon="close" label="Leave helm view" onPress={leaveHelm} />;
+}
+
+/** Brings the map back to the boat. A short screen shows it only when the map has been moved off. */
+export function FollowButton() {
+  const isFollowing = useIsFollowing();
+  if (useIsShort() && isFollowing) return null;
+  return (
+    <IconButton
+      kind="floating"
+      icon={isFollowing ? "navigation" : "navigation-outline"}
+      color={isFollowing ? "accent" : "text"}
+      label={isFollowing ? "Following the boat" : "Follow the boat"}
+      onPress={() => resumeFollowing()}
+    />
+  );
+}
+
+/** Steers back to the day's last catch. */
+export function LastFishButton() {
+  const lastFish = useLastFish();
+  const isNarrow = useIsNarrow();
+  if (!lastFish) return null;
+  return (
+    <Button
+      kind="floating"
+      icon={isNarrow ? undefined : "arrow-u-left-top"}
+      label="Last fish"
+      aria-label="Go to the last fish"
+      style={{ minHeight: TOUCH.least, paddingHorizontal: SPACE.md }}
+      onPress={() => goTo(lastFish)}
+    />
+  );
+}

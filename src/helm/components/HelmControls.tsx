@@ -1,0 +1,131 @@
+import { MAP_LOGO_ROOM } from "@/map/components/MapControls";
+import { PANEL_MAX_WIDTH } from "@/map/components/MapPanel";
+import { FoldedStatuses } from "@/map/components/MapStatus";
+import { followBoat, resumeFollowing, setClearBand } from "@/map/following";
+import { useOpenPanel } from "@/map/panels";
+import { returnToNow, showPass } from "@/ocean/timeline";
+import { getServices } from "@/services";
+import { useChosenTarget } from "@/steering";
+import { Card } from "@/ui/Card";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { type ReactNode, useEffect, useState } from "react";
+import { type LayoutRectangle, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DriftStatus } from "./DriftStatus";
+import { FollowButton, LastFishButton, LeaveHelmButton } from "./HelmButtons";
+import { Instruments } from "./Instruments";
+
+interface Props {
+  /** Banners, under the instruments. */
+  status: ReactNode;
+  /** Round buttons, under the helm's own. */
+  tools: ReactNode;
+  scale?: ReactNode;
+  clock: ReactNode;
+  /** The content of the card by the thumb. */
+  actions: ReactNode;
+}
+
+/** The layout over the chart at the helm. The instruments and pinned banners stay above a panel. */
+export function HelmControls({ status, tools, scale, clock, actions }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasPanel = useOpenPanel() !== null;
+  const underPanel = hasPanel && styles.hidden;
+  const [middle, setMiddle] = useState<LayoutRectangle | null>(null);
+  const [bannersHeight, setBannersHeight] = useState(0);
+  useEffect(() => {
+    if (middle) setClearBand(middle.y + bannersHeight, middle.y + middle.height);
+  }, [middle, bannersHeight]);
+  useHelmChart();
+
+  return (
+    <TextScaleLimit value={MAX_TEXT_SCALE.floating}>
+      <View style={[styles.slot, styles.frame, { paddingTop: insets.top + SPACE.sm }]}>
+        <View style={styles.card}>
+          <Instruments />
+        </View>
+        <View
+          style={[styles.slot, styles.middle]}
+          onLayout={({ nativeEvent }) => !hasPanel && setMiddle(nativeEvent.layout)}
+        >
+          <View style={[styles.slot, styles.foot, underPanel]}>
+            <View style={styles.legend}>
+              {scale}
+              <Text allowFontScaling={false} variant="smallStrong" style={styles.notice}>
+                Not for navigation
+              </Text>
+            </View>
+            <LastFishButton />
+          </View>
+          <View style={[styles.slot, styles.left]}>
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroller}
+              contentContainerStyle={styles.banners}
+              onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
+            >
+              {!hasPanel && <FoldedStatuses />}
+              {status}
+              <DriftStatus />
+            </ScrollView>
+          </View>
+          <View style={[styles.slot, styles.tools, underPanel]}>
+            <LeaveHelmButton />
+            <FollowButton />
+            {tools}
+          </View>
+        </View>
+        <View style={[styles.slot, styles.card, underPanel]}>
+          {clock}
+          <Card floating style={styles.actions}>
+            {actions}
+          </Card>
+        </View>
+      </View>
+    </TextScaleLimit>
+  );
+}
+
+/** Keeps the screen awake, and the chart on the boat and on the present, since the slider is away. */
+function useHelmChart(): void {
+  const chosen = useChosenTarget();
+  useEffect(() => getServices().handset.keepAwake(), []);
+  useEffect(() => {
+    returnToNow();
+    showPass(null);
+    return followBoat();
+  }, []);
+  useEffect(() => resumeFollowing(chosen), [chosen]);
+}
+
+const useStyles = themedStyles((palette) => ({
+  slot: { pointerEvents: "box-none", gap: SPACE.sm },
+  frame: { position: "absolute", inset: 0, padding: SPACE.md, paddingBottom: MAP_LOGO_ROOM },
+  card: { maxWidth: PANEL_MAX_WIDTH },
+  middle: { flex: 1, flexDirection: "row" },
+  left: { flex: 1, alignItems: "flex-start" },
+  // With room for the banners' shadows.
+  scroller: { flexGrow: 0, maxWidth: "100%", margin: -SPACE.xs },
+  banners: { gap: SPACE.xs, padding: SPACE.xs, alignItems: "flex-start" },
+  tools: { flexWrap: "wrap-reverse" },
+  foot: {
+    position: "absolute",
+    inset: 0,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+  },
+  legend: { pointerEvents: "none", alignItems: "flex-start", gap: SPACE.xs },
+  notice: {
+    fontSize: 12,
+    lineHeight: 16,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.round,
+    overflow: "hidden",
+    backgroundColor: palette.halo,
+  },
+  actions: { padding: SPACE.sm },
+  hidden: { display: "none" },
+}));

@@ -1,0 +1,52 @@
+import { watchFixes } from "@/map/position";
+import { currentTime } from "@/services";
+import { keepFresh } from "@/services/connection";
+import type { Fix } from "@/services/location";
+import { steeringState } from "@/services/storedStates";
+import { isUnderWaySpeed, updateWhereabouts, type Whereabouts } from "@core/helm/aboard";
+import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { openHelm } from ".";
+
+/** With no sign of the boat for this long, the next fix belongs to another outing. */
+const OUTING_GAP_MS = 12 * HOUR_MS;
+
+/** Follows whether the phone is aboard. It opens the helm view under way, and closes it back ashore. */
+export function followOuting(): () => void {
+  let whereabouts: Whereabouts = {
+    isAboard: steeringState.isAboard,
+    afloatAt: steeringState.activeAt,
+    afloatSince: null,
+  };
+  let wasUnderWay = false;
+
+  function takeFix(fix: Fix) {
+    endLapsedOuting();
+    whereabouts = updateWhereabouts({ ...whereabouts, isAboard: steeringState.isAboard }, fix);
+    const isSteeringAfloat = steeringState.helm === "on" && whereabouts.afloatSince !== null;
+    if (whereabouts.isAboard || (isSteeringAfloat && !steeringState.isAboard)) continueOuting();
+    else if (steeringState.isAboard) endOuting();
+
+    // One fix alone may be the receiver's noise.
+    const isUnderWay = steeringState.isAboard && isUnderWaySpeed(fix.speedKt);
+    if (isUnderWay && wasUnderWay && steeringState.helm === "off") openHelm();
+    wasUnderWay = isUnderWay;
+  }
+
+  const stops = [keepFresh(endLapsedOuting, HOUR_MS), watchFixes(takeFix)];
+  return () => stops.forEach((stop) => stop());
+}
+
+function continueOuting(): void {
+  const now = currentTime();
+  steeringState.isAboard = true;
+  // To the minute, so that not every fix is a write to storage.
+  steeringState.activeAt = now - (now % MINUTE_MS);
+}
+
+function endOuting(): void {
+  Object.assign(steeringState, { isAboard: false, helm: "off", target: null });
+}
+
+function endLapsedOuting(): void {
+  if (currentTime() - steeringState.activeAt > OUTING_GAP_MS) endOuting();
+}
