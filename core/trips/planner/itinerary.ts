@@ -1,3 +1,4 @@
+import { countryAt } from "../../chart";
 import type { LatLon } from "../../geo";
 import type { Stop } from "../../records/trip";
 import { HOUR_MS } from "../../time";
@@ -7,14 +8,14 @@ import type { TripRequest } from "./request";
 import { type RouteWeather, weatherAlong } from "./routeWeather";
 import { describeStops } from "./stops";
 import type { Water } from "./surroundings";
-import { judgeWater, mayStopAt, type Spot, type Survey } from "./survey";
+import { createSpotFilter, judgeWater, type Spot, type SpotRules, type Survey } from "./survey";
 import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { routeOf, shortestTour } from "./tour";
 
 const LEAST_STAY_MS = 1.5 * HOUR_MS;
 const MAX_ROUNDS = 4;
 
-interface Day extends Pick<Outing, "port" | "boat" | "tides"> {
+interface Day extends Pick<Outing, "port" | "boat" | "tides">, Pick<SpotRules, "isWithinLimits"> {
   request: TripRequest;
   departure: number;
   water: Water;
@@ -36,7 +37,10 @@ interface Itinerary {
  * the stops are picked again.
  */
 export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
-  const { request, port, water, isPro, router } = day;
+  const { request, port, water, isPro, router, isWithinLimits } = day;
+  const { speciesIds, place, mayCrossBorder } = request;
+  const countries = mayCrossBorder ? null : [port.country, ...(place ? [countryAt(place)] : [])];
+  const mayFishAt = createSpotFilter({ speciesIds, countries, isWithinLimits });
   const lapses: number[] = [];
   const holdsUp = (spot: Spot) =>
     lapses.every((time) => typeof judgeWater({ ...spot, water, time }, "none") === "number");
@@ -44,7 +48,7 @@ export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary 
     const picks = pickStops(surveys, {
       entrance: port.entrance,
       route: router,
-      isAllowed: (spot) => holdsUp(spot) && mayStopAt(spot.point, request, port),
+      isAllowed: (spot) => mayFishAt(spot.point) && holdsUp(spot),
     });
     if (picks.length < MIN_STOPS) break;
 

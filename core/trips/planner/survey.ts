@@ -1,10 +1,10 @@
-import { closedAreaAt, countryAt, isAtSea, type Port } from "../../chart";
+import { memoize } from "es-toolkit/function";
+import { closedAreaAt, countryAt, isAtSea } from "../../chart";
 import type { SolunarPhase } from "../../conditions/almanac";
 import type { LatLon } from "../../geo";
 import { FITS, leadingFactor, scorePoint } from "../../scoring/fishScore";
 import type { Species } from "../../species";
 import { ramp } from "../../util/math";
-import type { TripRequest } from "./request";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
 import { reliefAt, sideOfBreak, type Site, type Water, waterValueAt } from "./surroundings";
 
@@ -83,17 +83,24 @@ function edge(site: Site): number {
   return isOnItsSide ? WARM_SIDE.points : 0;
 }
 
-/**
- * Whether a stop is allowed at a point. Fish that may not be taken in an area may not be on board
- * while fishing there, so every species of the trip counts.
- */
-export function mayStopAt(point: LatLon, request: TripRequest, port: Port): boolean {
-  const { speciesIds, place, mayCrossBorder } = request;
-  const countries = [port.country, place && countryAt(place)];
-  return [point, ...pointsAround(point, CLEARANCE_NM)].every(
-    (near) =>
-      !speciesIds.some((speciesId) => closedAreaAt(near, speciesId)) &&
-      (mayCrossBorder || countries.includes(countryAt(near))) &&
-      isAtSea(near),
+/** Where a search may send the boat. */
+export interface SpotRules {
+  /** Fish that may not be taken in an area may not be on board while fishing there, so all count. */
+  speciesIds: readonly SpeciesId[];
+  /** The countries whose water may be fished, or null for any. */
+  countries: readonly string[] | null;
+  /** The caller's own limit, such as one side of a fathom line. */
+  isWithinLimits?(point: LatLon): boolean;
+}
+
+/** Makes the test of whether a point, with room to drift around it, keeps to the rules. */
+export function createSpotFilter({ speciesIds, countries, isWithinLimits }: SpotRules) {
+  const isAllowed = (point: LatLon) =>
+    (isWithinLimits?.(point) ?? true) &&
+    !speciesIds.some((speciesId) => closedAreaAt(point, speciesId)) &&
+    (countries?.includes(countryAt(point)) ?? true) &&
+    isAtSea(point);
+  return memoize(
+    (point: LatLon) => isAllowed(point) && pointsAround(point, CLEARANCE_NM).every(isAllowed),
   );
 }
