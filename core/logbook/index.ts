@@ -5,4 +5,5 @@ export * from "./forms";
 export * from "./names";
 export * from "./readings";
 export * from "./spots";
+export * from "./today";
 export * from "./whatWorked";

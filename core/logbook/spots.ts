@@ -35,6 +35,7 @@ export function waypointNear<Mark extends LatLon>(marks: readonly Mark[], point:
 export interface Cluster<Member> {
   /** The member on which the marker stands. */
   newest: Member;
+  members: Member[];
   count: number;
   bounds: Bounds;
 }
@@ -56,6 +57,7 @@ export function clustersIn<Member extends TimeAndPlace>(
   );
   const clusters = Object.values(cells).map((together) => ({
     newest: maxBy(together, ({ time }) => time)!,
+    members: together,
     count: together.length,
     bounds: boundsAround(together),
   }));
@@ -71,6 +73,7 @@ function withoutOverlaps<Member extends TimeAndPlace>(clusters: Cluster<Member>[
       ({ newest }) => Math.hypot(newest.lon - lon, mercatorY(newest.lat) - mercatorY(lat)) < reach,
     );
     if (host) {
+      host.members = host.members.concat(cluster.members);
       host.count += cluster.count;
       host.bounds = joinBounds([host.bounds, cluster.bounds]);
     } else kept.push(cluster);

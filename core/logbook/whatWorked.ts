@@ -65,12 +65,17 @@ export function hookDepthUnit(units: Units): DisplayUnit {
   return displayUnit("depthM", hookUnits(units));
 }
 
-/** Counts fish by lure, most first. Spellings that differ only in case or spacing are one lure. */
+/** What identifies a lure. Spellings that differ only in case or spacing are one lure. */
+export function lureKey(lure: string): string {
+  return lure.toLowerCase().replace(/\s+/g, " ");
+}
+
+/** Counts fish by lure, most first. */
 export function luresByUse(catches: readonly Catch[]): Bar[] {
   const bars = new Map<string, Bar>();
   for (const { lure, count } of catches) {
     if (!lure) continue;
-    const key = lure.toLowerCase().replace(/\s+/g, " ");
+    const key = lureKey(lure);
     const bar = bars.get(key) ?? { label: lure, count: 0 };
     bar.count += count;
     bars.set(key, bar);

@@ -1,12 +1,27 @@
 import { withAccount } from "@/access/signInGate";
 import { allowPosition, positionState, recentFix } from "@/map/position";
+import { targetSpeciesId } from "@/preferences/targetSpecies";
 import { currentTime } from "@/services";
+import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
-import { createRecords, deleteRecord, loadRecords, saveFailure, updateRecord } from "@/sync";
+import { useNow } from "@/services/useNow";
+import { readStore, useStore } from "@/services/useStore";
+import {
+  createRecords,
+  deleteRecords,
+  loadRecords,
+  readRecords,
+  saveFailure,
+  updateRecord,
+  useRecord,
+} from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
+import { todaysLures } from "@core/logbook";
+import type { Catch } from "@core/records";
+import { MINUTE_MS } from "@core/time";
 import { shareInFlight } from "@core/util/inFlight";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
@@ -16,12 +31,28 @@ import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
 
 const log = createLog("logbook/logCatch");
 
-/** Logs a catch with the time and position of the tap, however long a guest takes to sign in. */
+/** How long a catch stays open to the chips: time to get the fish on ice and the lines back out. */
+const CORRECTABLE_MS = 10 * MINUTE_MS;
+
+/** The catches that were saved last. There are several when one tap on the map placed them. */
+const justLoggedState = accountState(() => ({ ids: [] as string[], savedAt: 0 }));
+
+/**
+ * Logs a kept fish of the target species, on the day's last lure. It has the time and position of
+ * the tap, however long a guest takes to sign in.
+ */
 export function logCatch(): void {
   const time = currentTime();
   const fix = recentFix();
   withAccount("Sign in to log a catch.", () => {
-    const tap = { id: randomUUID(), time, tripId: tripUnderWay()?.id };
+    const tap: CatchTap = {
+      id: randomUUID(),
+      time,
+      tripId: tripUnderWay()?.id,
+      speciesId: targetSpeciesId(),
+      lure: todaysLures(readRecords("catches"), time).at(0),
+      outcome: "kept",
+    };
     void saveOrOfferRetry(() => (fix ? saveCatches([tap], fix) : keepUnplaced(tap)));
     if (!fix) askForLocationOnce();
   });
@@ -32,6 +63,32 @@ export function placeCatches(taps: readonly CatchTap[], point: LatLon): Promise<
     await saveCatches(taps, point);
     await dropUnplaced(taps);
   });
+}
+
+/** The catch that the chips correct, or null once it is no longer fresh. */
+export function useJustLogged(): Catch | null {
+  const { ids, savedAt } = useStore(justLoggedState);
+  const record = useRecord("catches", ids.at(-1));
+  return useNow() - savedAt < CORRECTABLE_MS ? record : null;
+}
+
+export function correctJustLogged(patch: Pick<Catch, "speciesId" | "lure" | "outcome">): void {
+  const { ids } = readStore(justLoggedState);
+  void saveOrOfferRetry(() => Promise.all(ids.map((id) => updateRecord("catches", id, patch))));
+}
+
+/** Deletes what was saved last. The chips then go, so that a bounce of the thumb costs no second fish. */
+export function undoJustLogged(): void {
+  const { ids } = readStore(justLoggedState);
+  forgetJustLogged();
+  void saveOrOfferRetry(async () => {
+    await deleteRecords("catches", ids);
+    showToast(ids.length === 1 ? "Catch removed" : `${ids.length} catches removed`);
+  });
+}
+
+export function forgetJustLogged(): void {
+  justLoggedState.ids = [];
 }
 
 export function askForLocationOnce(): void {
@@ -47,15 +104,12 @@ async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Pro
   await createRecords("catches", await Promise.all(drafts));
   linkToWaypoint(taps, { lat, lon }).catch(log.warn);
 
-  const undo = () => Promise.all(taps.map(({ id }) => deleteRecord("catches", id)));
-  showToast(
-    taps.length === 1 ? "Catch logged" : `${taps.length} catches logged`,
-    { label: "Undo", onPress: () => void saveOrOfferRetry(undo) },
-    {
-      label: "Details",
-      onPress: () => router.navigate(taps.length === 1 ? `/catch/${taps[0].id}/edit` : "/logbook"),
-    },
-  );
+  justLoggedState.ids = taps.map(({ id }) => id);
+  justLoggedState.savedAt = currentTime();
+  showToast(taps.length === 1 ? "Catch logged" : `${taps.length} catches logged`, {
+    label: "Details",
+    onPress: () => router.navigate(taps.length === 1 ? `/catch/${taps[0].id}/edit` : "/logbook"),
+  });
 }
 
 /**

@@ -8,7 +8,7 @@ import { createRecord, deleteRecord, type NewRecord } from "@/sync";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
-import { askForLocationOnce } from "./logCatch";
+import { askForLocationOnce, forgetJustLogged } from "./logCatch";
 
 const observingState = accountState<{ unplacedTime: number | null }>(() => ({
   unplacedTime: null,
@@ -26,6 +26,8 @@ export function logObservation(): void {
 
 export function placeObservation(time: number, { lat, lon }: LatLon): void {
   cancelObservation();
+  // The chips' Undo would seem to be about the observation.
+  forgetJustLogged();
   router.navigate({ pathname: "/observation/new", params: { time, lat, lon } });
 }
 

@@ -1,11 +1,13 @@
+import type { Stored } from "@/sync";
 import type { IconName } from "@/ui/Icon";
 import { formatRange } from "@core/format/navigation";
-import { formatMeasure, type Quantity, type Units } from "@core/format/units";
-import { catchTitle, type LogEntry, OUTCOME_NAMES, type SpotEntry } from "@core/logbook";
+import { counted, formatMeasure, type Quantity, type Units } from "@core/format/units";
+import { catchTitle, countFish, type LogEntry, OUTCOME_NAMES, type SpotEntry } from "@core/logbook";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
 import { tripTitle } from "@core/trips/planner";
+import { uniq } from "es-toolkit/array";
 import type { Href } from "expo-router";
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
@@ -45,6 +47,28 @@ export function headingOf({ kind, record }: LogEntry): { title: string; icon: Ic
     case "tracks":
       return { title: record.name, icon: "vector-polyline" };
   }
+}
+
+export type Logged = Stored<"catches"> | Stored<"observations">;
+
+/** What a marker says of the records that share it. Fish and sightings are counted apart. */
+export function describeCluster(members: readonly Logged[]) {
+  const catches = members.filter((member) => "count" in member);
+  const sightings = members.filter((member) => "type" in member);
+  const types = uniq(sightings.map(({ type }) => type));
+  const fishCount = countFish(catches);
+  const names = [
+    catches.length > 1 ? [`${fishCount} fish`] : catches.map(catchTitle),
+    sightings.length > 1
+      ? [counted(sightings.length, "observation")]
+      : types.map((type) => OBSERVATION_NAMES[type]),
+  ];
+  return {
+    label: names.flat().join(", "),
+    fishCount,
+    sightingCount: sightings.length,
+    sightingIcon: OBSERVATION_ICONS[types.length === 1 ? types[0] : "other"],
+  };
 }
 
 /** The details in an entry's row, such as its weight and lure. Unknown ones are null or undefined. */

@@ -1,12 +1,19 @@
 import { queryClient } from "@/services/queries";
 import { currentUid, useAccount } from "@/services/session";
 import { accountPath, loadValue, saveValue } from "@/services/storedState";
-import { instantSchema } from "@core/time";
+import { catchSchema } from "@core/records";
 import { useQuery } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { z } from "zod";
 
-const tapSchema = z.object({ id: z.uuid(), time: instantSchema, tripId: z.uuid().optional() });
+const tapSchema = catchSchema.pick({
+  id: true,
+  time: true,
+  tripId: true,
+  speciesId: true,
+  lure: true,
+  outcome: true,
+});
 /** A tap on Log catch: all that is known of a catch before it has a position. */
 export type CatchTap = z.infer<typeof tapSchema>;
 
