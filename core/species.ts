@@ -48,6 +48,9 @@ export const speciesSchema = z.object({
 });
 export type Species = z.infer<typeof speciesSchema>;
 
+/** What every species' weights add up to, so that a weight is the points that its factor can earn. */
+export const TOTAL_WEIGHT = 100;
+
 const weights = (
   temperature: number,
   breakDistance: number,

@@ -10,11 +10,12 @@ import type { Tile } from "../ocean/tiles";
 import { blockAt, blockCount } from "../ocean/tiles/blocks";
 import { decodeCells } from "../ocean/tiles/codec";
 import {
-  finalScore,
+  finalScores,
+  leastKnownShare,
   type OutlookQuery,
-  type ScoreSummary,
   SOLUNAR_BONUS,
   type TimedScore,
+  type Verdict,
   weightedFactors,
 } from "../scoring/fishScore";
 import { SPECIES } from "../species";
@@ -38,13 +39,11 @@ export const CODES_PER_VERDICT = 101;
 /** Stands for "no change" in a course, which cannot hold a negative number. */
 export const NO_CHANGE = 32_768;
 
-/** What a score says besides its number. */
-export type Verdict = Pick<ScoreSummary, "factorsUsed" | "doubt">;
-
 export interface ScoreTileHeader {
   hours: number[];
   lattices: Geometry[];
-  verdicts: Verdict[];
+  /** A tile in a pack from an earlier version has no `knownShare`. */
+  verdicts: (Omit<Verdict, "knownShare"> & Partial<Verdict>)[];
 }
 
 /** A square degree, by its southwest corner. */
@@ -93,7 +92,8 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
 
   const span = { start: hours[0], end: hours[hours.length - 1] };
   const periods = solunarPeriods(point, span);
-  const factorsTotal = weightedFactors(SPECIES[speciesId]).length;
+  const species = SPECIES[speciesId];
+  const factorsTotal = weightedFactors(species).length;
   return uniq([time, ...hours])
     .filter((at) => at >= span.start && at <= span.end)
     .sort((a, b) => a - b)
@@ -103,7 +103,8 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
       const next = hourly[Math.ceil(elapsed)];
       const blended = next.verdict === verdict ? lerp(points, next.points, elapsed % 1) : points;
       const solunarBonus = SOLUNAR_BONUS[phaseDuring(periods, at)];
-      const score = finalScore(Math.round(blended), verdict.factorsUsed, solunarBonus);
-      return { time: at, score, ...verdict, factorsTotal, solunarBonus };
+      const { factorsUsed, doubt, knownShare = leastKnownShare(species, factorsUsed) } = verdict;
+      const scores = finalScores(Math.round(blended), { factorsUsed, knownShare }, solunarBonus);
+      return { time: at, ...scores, factorsUsed, factorsTotal, solunarBonus, doubt };
     });
 }

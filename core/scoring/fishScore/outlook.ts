@@ -54,8 +54,8 @@ export function bestWindow(
   hours: readonly TimedScore[],
   isFishable: (time: number) => boolean,
 ): Span | null {
-  const usable = hours.map(({ time, score, doubt }) =>
-    doubt === null && isFishable(time) ? (score ?? NaN) : NaN,
+  const usable = hours.map(({ time, lowScore, doubt }) =>
+    doubt === null && isFishable(time) ? (lowScore ?? NaN) : NaN,
   );
   let best = { total: 0, first: -1 };
   for (let first = 0; first + BEST_WINDOW_HOURS <= hours.length; first++) {

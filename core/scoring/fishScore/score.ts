@@ -1,7 +1,7 @@
-import { sumBy } from "es-toolkit/math";
+import { sum, sumBy } from "es-toolkit/math";
 import { z } from "zod";
 import type { SolunarPhase } from "../../conditions/almanac";
-import { FACTOR_IDS, type FactorId, type Species } from "../../species";
+import { FACTOR_IDS, type FactorId, type Species, TOTAL_WEIGHT } from "../../species";
 import { FITS } from "./fits";
 
 export const MIN_FACTORS = 2;
@@ -13,6 +13,11 @@ export const SOLUNAR_BONUS: Record<SolunarPhase, number> = { major: 10, minor: 5
 export const scoreSummarySchema = z.object({
   /** Null is "Insufficient data". */
   score: z.int().min(0).max(100).nullable(),
+  /**
+   * The score if every missing factor earned nothing. Verdicts, colors and rankings go by this, so
+   * that missing data never makes the best water.
+   */
+  lowScore: z.int().min(0).max(100).nullable(),
   factorsUsed: z.int(),
   factorsTotal: z.int(),
   solunarBonus: z.int(),
@@ -28,11 +33,18 @@ export interface FactorScore {
   fit: number | null;
 }
 
-export interface FishScore extends ScoreSummary {
+/** What a score says besides its number. */
+export interface Verdict extends Pick<ScoreSummary, "factorsUsed" | "doubt"> {
+  /** The share of the factors' weight that has data. */
+  knownShare: number;
+}
+
+export interface FishScore extends ScoreSummary, Verdict {
   factors: FactorScore[];
 }
 
-export type FactorValues = Partial<Record<FactorId, number | null>>;
+/** Each factor's value. `bottom` is the bottom's rating, which is a bottom fish's depth fit. */
+export type FactorValues = Partial<Record<FactorId | "bottom", number | null>>;
 
 export function weightedFactors(species: Species): FactorId[] {
   return FACTOR_IDS.filter((id) => species.weights[id] > 0);
@@ -46,24 +58,26 @@ export function leadingFactor(species: Species): FactorId {
 export function scoreWater(species: Species, values: FactorValues, phase: SolunarPhase): FishScore {
   const factors = weightedFactors(species).map((id): FactorScore => {
     const value = values[id] ?? null;
+    const rating = id === "depth" ? values.bottom : null;
     return {
       id,
       weight: species.weights[id],
       value,
-      fit: value === null ? null : FITS[id](species, value),
+      fit: value === null ? null : (rating ?? FITS[id](species, value)),
     };
   });
   const known = factors.filter(({ fit }) => fit !== null);
-  const knownWeight = sumBy(known, ({ weight }) => weight);
-  const isThin = knownWeight < MIN_WEIGHT_SHARE * sumBy(factors, ({ weight }) => weight);
+  const knownShare = sumBy(known, ({ weight }) => weight) / TOTAL_WEIGHT;
+  const isThin = knownShare < MIN_WEIGHT_SHARE;
+  const doubt = leadingDoubt(species, values) ?? (isThin ? "Too little data here" : null);
+  const verdict = { factorsUsed: known.length, knownShare, doubt };
   const solunarBonus = SOLUNAR_BONUS[phase];
 
   return {
-    score: finalScore(weightedPoints(factors), known.length, solunarBonus),
-    factorsUsed: known.length,
+    ...finalScores(weightedPoints(factors), verdict, solunarBonus),
+    ...verdict,
     factorsTotal: factors.length,
     solunarBonus,
-    doubt: leadingDoubt(species, values) ?? (isThin ? "Too little data here" : null),
     factors,
   };
 }
@@ -80,13 +94,37 @@ export function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "f
   return knownWeight === 0 ? 0 : Math.round(100 * (total / knownWeight));
 }
 
-/** The number that is shown, or null for "Insufficient data". */
-export function finalScore(
+/** The score and its low end, from the weighted mean of the known factors. */
+export function finalScores(
   points: number,
-  factorsUsed: number,
+  { factorsUsed, knownShare }: Omit<Verdict, "doubt">,
   solunarBonus: number,
-): number | null {
-  return factorsUsed < MIN_FACTORS ? null : Math.min(100, points + solunarBonus);
+): Pick<ScoreSummary, "score" | "lowScore"> {
+  if (factorsUsed < MIN_FACTORS) return { score: null, lowScore: null };
+  return {
+    score: Math.min(100, points + solunarBonus),
+    lowScore: Math.min(100, Math.round(points * knownShare) + solunarBonus),
+  };
+}
+
+/** The least share of the weight that so many factors hold, for a saved score that names no share. */
+export function leastKnownShare(species: Species, factorsUsed: number): number {
+  const weights = weightedFactors(species).map((id) => species.weights[id]);
+  return sum(weights.sort((a, b) => a - b).slice(0, factorsUsed)) / TOTAL_WEIGHT;
+}
+
+/** Each factor's whole points, null for a gap. They add up to the low end before its bonus. */
+export function factorPoints(factors: readonly FactorScore[]): (number | null)[] {
+  const exact = factors.map(({ weight, fit }) => weight * (fit ?? 0));
+  const points = exact.map(Math.floor);
+  const known = [...factors.keys()].filter((at) => factors[at].fit !== null);
+  const knownShare = sumBy(known, (at) => factors[at].weight) / TOTAL_WEIGHT;
+  const spare = Math.round(weightedPoints(factors) * knownShare) - sum(points);
+  const remainderOf = (at: number) => exact[at] - points[at];
+  const roundedUp = known.sort((a, b) => remainderOf(b) - remainderOf(a)).slice(0, spare);
+  return factors.map(({ fit }, at) =>
+    fit === null ? null : points[at] + Number(roundedUp.includes(at)),
+  );
 }
 
 /** Why the leading factor makes a score doubtful, if it does. */

@@ -8,8 +8,8 @@ import {
   NO_CHANGE,
   type ScoreTileHeader,
   squareName,
-  type Verdict,
 } from "@core/offline";
+import type { Verdict } from "@core/scoring/fishScore";
 import { SPECIES } from "@core/species";
 import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
@@ -63,11 +63,11 @@ function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): Cod
   let place = 0;
   const codes = verdicts.map((verdict, hour) => {
     if (verdict !== verdicts[hour - 1]) {
-      const { factorsUsed, doubt } = verdict;
+      const { factorsUsed, knownShare, doubt } = verdict;
       place = listed.findIndex(
-        (other) => other.factorsUsed === factorsUsed && other.doubt === doubt,
+        (other) => other.factorsUsed === factorsUsed && other.knownShare === knownShare && other.doubt === doubt,
       );
-      if (place < 0) place = listed.push({ factorsUsed, doubt }) - 1;
+      if (place < 0) place = listed.push({ factorsUsed, knownShare, doubt }) - 1;
     }
     return 1 + place * CODES_PER_VERDICT + points[hour];
   });

@@ -2,7 +2,7 @@ import { boundsOverlap } from "@core/geo";
 import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/geo/grid";
 import { type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
 import { forecastWindow, framesOver, type OceanSource, openSampler } from "@core/ocean/sampling";
-import type { Square, Verdict } from "@core/offline";
+import type { Square } from "@core/offline";
 import {
   factorFields,
   FITS,
@@ -10,6 +10,7 @@ import {
   scoreWater,
   scoringFields,
   type SurfaceField,
+  type Verdict,
   weightedFactors,
   weightedPoints,
 } from "@core/scoring/fishScore";
