@@ -6,7 +6,8 @@ import type { Spot, Survey } from "./survey";
 
 export const MIN_STOPS = 3;
 const MAX_STOPS = 5;
-const LEAST_HOP_NM = { troll: 2.5, drift: 1 };
+/** The shortest move that reaches new water. */
+export const LEAST_HOP_NM = { troll: 2.5, drift: 1 };
 /**
  * How much the hop between stops grows with each mile of the run. After a longer run it pays to
  * cover more water.

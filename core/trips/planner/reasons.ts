@@ -1,21 +1,54 @@
 import { minBy } from "es-toolkit/array";
+import { upperFirst } from "es-toolkit/string";
 import { type Ground, GROUNDS } from "../../chart";
-import type { LatLon } from "../../geo";
-import { FIELDS, LAYERS } from "../../ocean/layers";
+import { formatRange } from "../../format/navigation";
+import { bearingTo, type LatLon } from "../../geo";
+import { type FieldId, FIELDS, LAYERS } from "../../ocean/layers";
 import type { Sampler } from "../../ocean/sampling";
-import { scorePoint } from "../../scoring/fishScore";
 import type { FactorId } from "../../species";
 import { flatDistanceNm } from "../routing";
-import { isOnColorEdge, reliefAt, sideOfBreak, type Site } from "./surroundings";
+import {
+  isOnColorEdge,
+  scoreSite,
+  seabedShapeAt,
+  sideOfBreak,
+  type Site,
+  waterValueAt,
+} from "./surroundings";
 
 const ON_GROUND_NM = 4;
-const STRUCTURE_M = { highSpot: 4, dropOff: 15, shelfEdge: 100 };
+const AT_GROUND_NM = 1;
+const STRUCTURE_M = { highSpot: 4, hollow: 4, slope: 5, dropOff: 15, shelfEdge: 100 };
 const GOOD_FIT = 0.9;
+const DIRECTIONS = "north northeast east southeast south southwest west northwest".split(" ");
 
-export interface Trait {
+interface Trait {
   label: string;
   sentence: string;
 }
+
+/** What to say of the site with the least or the most of something, and the lead that it needs. */
+interface Extremes {
+  margin: number;
+  least: Trait;
+  most: Trait;
+}
+
+const DEPTH_EXTREMES: Extremes = {
+  margin: 4,
+  least: { label: "Shallowest spot", sentence: "Try it if the fish are holding shallower." },
+  most: { label: "Deepest spot", sentence: "Try it if the fish are holding deeper." },
+};
+const WARMTH_EXTREMES: Extremes = {
+  margin: 0.15,
+  least: { label: "Coolest water", sentence: "It is the coolest of these spots." },
+  most: { label: "Warmest water", sentence: "It is the warmest of these spots." },
+};
+const COLOR_EXTREMES: Extremes = {
+  margin: 0.05,
+  least: { label: "Bluest water", sentence: "It has the bluest color of these spots." },
+  most: { label: "Greenest water", sentence: "It has the greenest color of these spots." },
+};
 
 /**
  * Wraps a sampler to read every premium layer as a gap, so that no text made from it gives one
@@ -40,20 +73,80 @@ export function groundNear(point: LatLon, withinNm: number): Ground | undefined 
   );
 }
 
-/** The reasons for a stop, strongest first. There is always at least one. */
-export function traitsOf(site: Site): Trait[] {
-  const edges = site.species.habitat === "seabed" ? [] : [temperatureBreak(site), colorEdge(site)];
-  const ground = groundNear(site.point, ON_GROUND_NM);
-  const traits = [
-    ...edges,
-    structure(site),
-    ground && { label: `Near ${ground.name}`, sentence: `It is close to ${ground.name}.` },
-    ...goodFits(site),
-  ].filter((trait) => trait !== undefined);
-  const name = site.species.name.toLowerCase();
-  return traits.length > 0
-    ? traits
-    : [{ label: `Likely ${name} water`, sentence: "It is among the best scores nearby." }];
+/**
+ * Gives each of several sites a label and a reason. No label is used twice, so each says what sets
+ * its site apart from those before it.
+ */
+export function explainSites(sites: readonly Site[]): { label: string; reason: string }[] {
+  const usedLabels = new Set<string>();
+  const isFresh = ({ label }: Trait) => !usedLabels.has(label);
+  return sites.map((site) => {
+    const traits = traitsOf(site, sites);
+    const leading = traits.find(isFresh) ?? placeAmong(site, sites);
+    usedLabels.add(leading.label);
+    const second = traits.find((trait) => trait !== leading);
+    const reason = second ? `${leading.sentence} ${second.sentence}` : leading.sentence;
+    return { label: leading.label, reason };
+  });
+}
+
+/** What can be said for a site, strongest first. */
+function traitsOf(site: Site, sites: readonly Site[]): Trait[] {
+  const isOnBottom = site.species.habitat === "seabed";
+  const rivals = sites.filter((other) => other !== site && other.species === site.species);
+  const traits = isOnBottom
+    ? [structure(site), nearGround(site), extreme(site, rivals, "depth", DEPTH_EXTREMES)]
+    : [
+        temperatureBreak(site),
+        colorEdge(site),
+        structure(site),
+        nearGround(site),
+        extreme(site, rivals, site.water.surface, WARMTH_EXTREMES),
+        extreme(site, rivals, "chlorophyll", COLOR_EXTREMES),
+        extreme(site, rivals, "depth", DEPTH_EXTREMES),
+      ];
+  return [...traits.filter((trait) => trait !== undefined), ...goodFits(site)];
+}
+
+/** The last resort, for a site that is like the others in every way but where it lies. */
+function placeAmong(site: Site, [first]: readonly Site[]): Trait {
+  if (site === first) {
+    const label = `Likely ${site.species.name.toLowerCase()} water`;
+    return { label, sentence: "It is among the best scores nearby." };
+  }
+  const way = describeWay(first.point, site.point);
+  return {
+    label: `Same water, ${way}`,
+    sentence: `It is more of the same water, ${way} of the first spot.`,
+  };
+}
+
+function nearGround({ point }: Site): Trait | undefined {
+  const ground = groundNear(point, ON_GROUND_NM);
+  if (!ground) return;
+  if (flatDistanceNm(ground, point) < AT_GROUND_NM)
+    return { label: `At ${ground.name}`, sentence: `It is within a mile of ${ground.name}.` };
+  return {
+    label: `${upperFirst(nameDirection(bearingTo(ground, point)))} of ${ground.name}`,
+    sentence: `It lies ${describeWay(ground, point)} of ${ground.name}.`,
+  };
+}
+
+/** The trait of a site whose value is clearly the least or the most among its rivals'. */
+function extreme(site: Site, rivals: readonly Site[], field: FieldId, extremes: Extremes) {
+  const value = waterValueAt(site, field);
+  const others = rivals.flatMap((rival) => waterValueAt(rival, field) ?? []);
+  if (value === null || others.length === 0 || others.length < rivals.length) return;
+  if (value <= Math.min(...others) - extremes.margin) return extremes.least;
+  if (value >= Math.max(...others) + extremes.margin) return extremes.most;
+}
+
+function nameDirection(bearing: number): string {
+  return DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
+}
+
+function describeWay(from: LatLon, to: LatLon): string {
+  return `${formatRange(flatDistanceNm(from, to))} ${nameDirection(bearingTo(from, to))}`;
 }
 
 function temperatureBreak(site: Site): Trait | undefined {
@@ -71,18 +164,31 @@ function colorEdge(site: Site): Trait | undefined {
 }
 
 function structure(site: Site): Trait | undefined {
-  const { spreadM, riseM } = reliefAt(site);
+  const shape = seabedShapeAt(site);
+  if (!shape) return;
+  const { spreadM, riseM, dipM } = shape;
   if (site.species.habitat === "surface") {
     if (spreadM < STRUCTURE_M.shelfEdge) return;
     return { label: "Over a steep slope", sentence: "The seabed falls away steeply below." };
   }
   if (riseM >= STRUCTURE_M.highSpot)
     return { label: "High spot", sentence: "The seabed stands above the bottom around it." };
-  if (spreadM >= STRUCTURE_M.dropOff)
-    return { label: "Drop-off", sentence: "The bottom falls away within half a mile." };
+  if (dipM >= STRUCTURE_M.hollow)
+    return { label: "Hollow", sentence: "The seabed dips below the bottom around it." };
+
+  const downhill = nameDirection(shape.downhill);
+  if (spreadM >= STRUCTURE_M.dropOff) {
+    const sentence = `The bottom falls away to the ${downhill} within half a mile.`;
+    return { label: `${upperFirst(downhill)} drop-off`, sentence };
+  }
+  if (spreadM >= STRUCTURE_M.slope) {
+    const sentence = `The bottom slopes gently down to the ${downhill}.`;
+    return { label: `${upperFirst(downhill)} slope`, sentence };
+  }
 }
 
-function goodFits({ water: { sampler, surface }, species, point, time }: Site): Trait[] {
+function goodFits(site: Site): Trait[] {
+  const { species } = site;
   const name = species.name.toLowerCase();
   const traits: Partial<Record<FactorId, Trait>> = {
     temperature: {
@@ -96,7 +202,7 @@ function goodFits({ water: { sampler, surface }, species, point, time }: Site): 
       sentence: "The current should be light when you arrive.",
     },
   };
-  return scorePoint(sampler, { species, point, time, surface, solunarPhase: "none" })
+  return scoreSite(site, "none")
     .factors.filter(({ fit }) => (fit ?? 0) >= GOOD_FIT)
     .sort((a, b) => b.weight - a.weight)
     .flatMap(({ id }) => traits[id] ?? []);

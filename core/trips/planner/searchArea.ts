@@ -50,8 +50,10 @@ export function searchArea(request: TripRequest, port: Port, speciesId: SpeciesI
 }
 
 /** Evenly spaced points over an area, its center among them. */
-export function pointsOver({ center, fromNm, toNm }: SearchArea): LatLon[] {
-  const stepNm = Math.min(LONGEST_STEP_NM, toNm / STEPS_TO_EDGE);
+export function pointsOver(
+  { center, fromNm, toNm }: Pick<SearchArea, "center" | "fromNm" | "toNm">,
+  stepNm = Math.min(LONGEST_STEP_NM, toNm / STEPS_TO_EDGE),
+): LatLon[] {
   const steps = Math.round(toNm / stepNm);
   const points = [];
   for (let north = -steps; north <= steps; north++) {
@@ -63,7 +65,7 @@ export function pointsOver({ center, fromNm, toNm }: SearchArea): LatLon[] {
   return points;
 }
 
-/** The four points this far north, east, south and west. */
+/** The four points this far east, north, west and south, in that order. */
 export function pointsAround(point: LatLon, nm: number): LatLon[] {
   return [nm, -nm].flatMap((side) => [offsetBy(point, side, 0), offsetBy(point, 0, side)]);
 }

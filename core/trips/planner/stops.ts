@@ -1,6 +1,6 @@
 import { solunarPhaseAt } from "../../conditions/almanac";
 import type { Stop } from "../../records/trip";
-import { traitsOf, withoutPremium } from "./reasons";
+import { explainSites, withoutPremium } from "./reasons";
 import { type Water, waterValueAt } from "./surroundings";
 import { judgeWater, type Spot } from "./survey";
 
@@ -12,30 +12,26 @@ export function describeStops(
   isPro: boolean,
 ): (Stop | null)[] {
   const visible = isPro ? water : { ...water, sampler: withoutPremium(water.sampler) };
-  const usedLabels = new Set<string>();
+  const sites = spots.map(({ point, species }, at) => ({
+    water,
+    species,
+    point,
+    time: arrivals[at],
+  }));
+  const explanations = explainSites(sites.map((site) => ({ ...site, water: visible })));
 
-  return spots.map(({ point, species }, index) => {
-    const arrival = arrivals[index];
-    const phase = solunarPhaseAt(point, arrival);
-    const site = { water, species, point, time: arrival };
+  return sites.map((site, at) => {
+    const phase = solunarPhaseAt(site.point, site.time);
     const score = judgeWater(site, phase);
     if (typeof score !== "number") return null;
-
-    const traits = traitsOf({ ...site, water: visible });
-    const leading = traits.find(({ label }) => !usedLabels.has(label)) ?? traits[0];
-    usedLabels.add(leading.label);
-    const sentences = [
-      leading.sentence,
-      traits.find((trait) => trait !== leading)?.sentence,
-      phase !== "none" && `You arrive in a ${phase} feeding period.`,
-    ];
+    const { label, reason } = explanations[at];
     return {
-      ...point,
-      label: leading.label,
-      reason: sentences.filter(Boolean).join(" "),
-      speciesId: species.id,
+      ...site.point,
+      label,
+      reason: phase === "none" ? reason : `${reason} You arrive in a ${phase} feeding period.`,
+      speciesId: site.species.id,
       score,
-      arrival,
+      arrival: site.time,
       depthM: waterValueAt(site, "depth"),
     };
   });

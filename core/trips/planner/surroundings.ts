@@ -1,13 +1,15 @@
 import { sum } from "es-toolkit/math";
-import type { LatLon } from "../../geo";
+import type { SolunarPhase } from "../../conditions/almanac";
+import { bearingOfVector, type LatLon } from "../../geo";
 import type { FieldId } from "../../ocean/layers";
 import type { Sampler } from "../../ocean/sampling";
-import type { SurfaceField } from "../../scoring/fishScore";
+import { type FishScore, scorePoint, type SurfaceField } from "../../scoring/fishScore";
 import type { Species } from "../../species";
 import { pointsAround } from "./searchArea";
 
 const NEAR_BREAK_KM = 4;
-const EDGE_RADIUS_NM = 2.5;
+/** The farthest from a site that its surroundings are read. */
+export const EDGE_RADIUS_NM = 2.5;
 const RELIEF_RADIUS_NM = 0.5;
 /**
  * The ratio of chlorophyll that counts as a color edge. Chlorophyll that doubles within five miles
@@ -32,6 +34,11 @@ export function waterValueAt({ water, point, time }: Site, field: FieldId): numb
   return water.sampler.sample(field, point, time).value;
 }
 
+export function scoreSite(site: Site, solunarPhase: SolunarPhase): FishScore {
+  const { water, species, point, time } = site;
+  return scorePoint(water.sampler, { species, point, time, solunarPhase, surface: water.surface });
+}
+
 function valuesAround(site: Site, field: FieldId, nm: number): number[] {
   return pointsAround(site.point, nm).flatMap(
     (point) => waterValueAt({ ...site, point }, field) ?? [],
@@ -51,14 +58,17 @@ export function isOnColorEdge(site: Site): boolean {
   return Math.max(...nearby) >= COLOR_EDGE_RATIO * Math.min(...nearby);
 }
 
-/** How far the seabed varies within half a mile, and how far it stands above all of that. */
-export function reliefAt(site: Site) {
+/** The shape of the seabed within half a mile, or null where part of it is unknown or ashore. */
+export function seabedShapeAt(site: Site) {
   const here = waterValueAt(site, "depth");
   const nearby = valuesAround(site, "depth", RELIEF_RADIUS_NM);
-  // With a side missing, the slope is only the beach.
-  if (here === null || nearby.length < 4) return { spreadM: 0, riseM: 0 };
+  if (here === null || nearby.length < 4) return null;
+  const [east, north, west, south] = nearby;
   return {
     spreadM: Math.max(here, ...nearby) - Math.min(here, ...nearby),
+    /** How far the site stands above all that is around it, and how far it lies below. */
     riseM: Math.min(...nearby) - here,
+    dipM: here - Math.max(...nearby),
+    downhill: bearingOfVector(east - west, north - south),
   };
 }

@@ -2,17 +2,15 @@ import { memoize } from "es-toolkit/function";
 import { closedAreaAt, countryAt, isAtSea } from "../../chart";
 import type { SolunarPhase } from "../../conditions/almanac";
 import type { LatLon } from "../../geo";
-import { FITS, leadingFactor, scorePoint } from "../../scoring/fishScore";
-import type { Species } from "../../species";
-import { ramp } from "../../util/math";
+import { FITS, leadingFactor } from "../../scoring/fishScore";
+import type { Species, SpeciesId } from "../../species";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
-import { reliefAt, sideOfBreak, type Site, type Water, waterValueAt } from "./surroundings";
+import { scoreSite, sideOfBreak, type Site, type Water, waterValueAt } from "./surroundings";
 
 const MIN_STOP_SCORE = 50;
 const MIN_DEPTH_FIT = 0.5;
 /** The room to drift that a stop needs from the shore, a closed area or a border. */
 const CLEARANCE_NM = 0.4;
-const RELIEF = { points: 8, fullAtM: 25 };
 /** The bonus for the warm side of a break. Tunas and their like keep to it, and salmon do not. */
 const WARM_SIDE = { points: 4, forBandsFromC: 14 };
 
@@ -23,44 +21,76 @@ export interface Spot {
   merit: number;
 }
 
-export interface Survey {
-  species: Species;
-  area: SearchArea;
+export interface Findings {
   spots: Spot[];
   /** False when no point had enough data to be trusted or ruled out. */
   hasData: boolean;
 }
 
-/** The score where water is good enough for a stop, or why it is not. */
-export function judgeWater(site: Site, solunarPhase: SolunarPhase): number | "unknown" | "poor" {
-  const { sampler, surface } = site.water;
-  const { score, doubt, factors } = scorePoint(sampler, { ...site, solunarPhase, surface });
-  if (score !== null && doubt === null) return score >= MIN_STOP_SCORE ? score : "poor";
+export interface Survey extends Findings {
+  species: Species;
+  area: SearchArea;
+}
+
+/** A site's points, or why it has none. */
+export type Judgment = number | "unknown" | "poor";
+
+/** What a search looks for. The planner, Where next and Best water each make one. */
+export interface Search extends Pick<Site, "water" | "species"> {
+  timeAt(point: LatLon): number;
+  meritOf(site: Site): Judgment;
+  /** Whether to keep water of the wrong depth for the species, because the skipper asked for it. */
+  allowsAnyDepth: boolean;
+}
+
+/** The low end of a site's FishScore, so that missing data never makes the best water. */
+export function judgeWater(
+  site: Site,
+  solunarPhase: SolunarPhase,
+  leastScore = MIN_STOP_SCORE,
+): Judgment {
+  const { lowScore, doubt, factors } = scoreSite(site, solunarPhase);
+  if (lowScore === null) return "unknown";
+  if (doubt === null) return lowScore >= leastScore ? lowScore : "poor";
   const isRuledOut = factors.some(({ id, fit }) => id === leadingFactor(site.species) && fit === 0);
-  return isRuledOut && score !== null ? "poor" : "unknown";
+  return isRuledOut ? "poor" : "unknown";
 }
 
 /**
- * Scores the spots of a search area. It leaves the solunar bonus out, because that favors an hour
- * and not a place.
+ * A site's merit by FishScore. The solunar bonus is left out, because it favors an hour and not a
+ * place. The side of a break is added, because FishScore cannot tell one from the other.
  */
+export function meritByScore(site: Site, leastScore = MIN_STOP_SCORE): Judgment {
+  const score = judgeWater(site, "none", leastScore);
+  if (typeof score !== "number") return score;
+  const keepsWarm = site.species.prefTempMinC >= WARM_SIDE.forBandsFromC;
+  return keepsWarm && sideOfBreak(site) === "Warm" ? score + WARM_SIDE.points : score;
+}
+
+/** Judges the points that are at sea, and keeps those worth fishing. */
+export function surveyPoints(points: readonly LatLon[], search: Search): Findings {
+  const { water, species } = search;
+  const findings: Findings = { spots: [], hasData: false };
+  for (const point of points.filter(isAtSea)) {
+    const site = { water, species, point, time: search.timeAt(point) };
+    const isOffLimits = !search.allowsAnyDepth && isWrongDepth(site);
+    if (isOffLimits && findings.hasData) continue;
+    const merit = search.meritOf(site);
+    findings.hasData ||= merit !== "unknown";
+    if (!isOffLimits && typeof merit === "number") findings.spots.push({ point, species, merit });
+  }
+  return findings;
+}
+
+/** Surveys a trip's search area, each point for the time when the boat would reach it. */
 export function surveyWater(
   water: Water,
   species: Species,
   area: SearchArea,
-  arrivalAt: (point: LatLon) => number,
+  timeAt: Search["timeAt"],
 ): Survey {
-  const survey: Survey = { species, area, spots: [], hasData: false };
-  for (const point of pointsOver(area).filter(isAtSea)) {
-    const site = { water, species, point, time: arrivalAt(point) };
-    const isOffLimits = !area.isNamed && isWrongDepth(site);
-    if (isOffLimits && survey.hasData) continue;
-    const score = judgeWater(site, "none");
-    survey.hasData ||= score !== "unknown";
-    if (isOffLimits || typeof score !== "number") continue;
-    survey.spots.push({ point, species, merit: score + edge(site) });
-  }
-  return survey;
+  const search = { water, species, timeAt, meritOf: meritByScore, allowsAnyDepth: area.isNamed };
+  return { species, area, ...surveyPoints(pointsOver(area), search) };
 }
 
 /**
@@ -70,17 +100,6 @@ export function surveyWater(
 function isWrongDepth(site: Site): boolean {
   const depthM = site.species.seabedDepthM ? waterValueAt(site, "depth") : null;
   return depthM !== null && FITS.depth(site.species, depthM) < MIN_DEPTH_FIT;
-}
-
-/**
- * The bonus points for structure or the warm side of a break. FishScore cannot tell a ledge from
- * flat mud, nor one side of a break from the other.
- */
-function edge(site: Site): number {
-  const { habitat, prefTempMinC } = site.species;
-  if (habitat === "seabed") return RELIEF.points * ramp(reliefAt(site).spreadM, 0, RELIEF.fullAtM);
-  const isOnItsSide = prefTempMinC >= WARM_SIDE.forBandsFromC && sideOfBreak(site) === "Warm";
-  return isOnItsSide ? WARM_SIDE.points : 0;
 }
 
 /** Where a search may send the boat. */

@@ -1,0 +1,133 @@
+import { chunk } from "es-toolkit/array";
+import type { LatLon } from "../../geo";
+import { explainSites } from "../planner/reasons";
+import { pointsOver } from "../planner/searchArea";
+import { type Site, type Water, waterValueAt } from "../planner/surroundings";
+import {
+  createSpotFilter,
+  meritByScore,
+  type Search,
+  type Spot,
+  type SpotRules,
+  surveyPoints,
+} from "../planner/survey";
+import { flatDistanceNm } from "../routing";
+import { type Ranking, rateLikeness, rateSite, type Rating } from "./rating";
+
+const LIST_LENGTH = 3;
+/** The least score or likeness that is worth a run. Under it, FishScore's verdict is "Poor". */
+const LEAST_RATING = 40;
+/** How many points are judged, or checked against the rules, between two pauses. */
+const POINTS_PER_TURN = 50;
+/** The finest step of a search, which is about a cell of the depth grid. */
+const FINEST_STEP_NM = 0.25;
+const REFINEMENT = 3;
+
+export interface SpotRequest extends Ranking {
+  water: Water;
+  time: number;
+  rules: SpotRules;
+  /** Awaited between slices of the work, so that taps get their turn. It may reject to cancel. */
+  pause(): Promise<void>;
+}
+
+export interface ListedSpot extends LatLon, Rating {
+  label: string;
+  reason: string;
+  depthM: number | null;
+  temperatureC: number | null;
+}
+
+export interface SpotList {
+  /** Up to three, best first. */
+  spots: ListedSpot[];
+  /** Why there are none: nothing is known, all is poor, or the rules forbid whatever is good. */
+  cause?: "no data" | "no water" | "off limits";
+  /** The water that the boat is in, where a list is measured against it. */
+  here?: Rating | null;
+}
+
+/** Where to look. */
+interface SearchGrid {
+  points: readonly LatLon[];
+  stepNm: number;
+  /** The least distance between two spots of the list. */
+  apartNm: number;
+  contains(point: LatLon): boolean;
+  /** The points that a spot loses for where it lies. */
+  costOf(point: LatLon): number;
+}
+
+/** Surveys a coarse grid, takes its best distinct spots, and moves each to the best water near it. */
+export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promise<SpotList> {
+  const search = toSearch(request);
+  const rank = (spots: readonly Spot[]) =>
+    spots
+      .map(({ point, merit }) => ({ point, worth: merit - grid.costOf(point) }))
+      .sort((a, b) => b.worth - a.worth);
+
+  const found: Spot[] = [];
+  let hasData = false;
+  for (const points of chunk(grid.points, POINTS_PER_TURN)) {
+    await request.pause();
+    const findings = surveyPoints(points.filter(grid.contains), search);
+    found.push(...findings.spots);
+    hasData ||= findings.hasData;
+  }
+  if (found.length === 0) return { spots: [], cause: hasData ? "no water" : "no data" };
+
+  const picks: LatLon[] = [];
+  const mayFishAt = createSpotFilter(request.rules);
+  const isOpen = (point: LatLon) =>
+    picks.every((pick) => flatDistanceNm(pick, point) >= grid.apartNm) && mayFishAt(point);
+
+  async function refine(best: { point: LatLon; worth: number }, toNm: number): Promise<LatLon> {
+    if (toNm < 2 * FINEST_STEP_NM) return best.point;
+    await request.pause();
+    const stepNm = Math.max(FINEST_STEP_NM, toNm / REFINEMENT);
+    const around = pointsOver({ center: best.point, fromNm: stepNm / 2, toNm }, stepNm);
+    const { spots } = surveyPoints(around.filter(grid.contains), search);
+    const better = rank(spots).find(({ point, worth }) => worth > best.worth && isOpen(point));
+    return refine(better ?? best, stepNm);
+  }
+
+  for (const [index, candidate] of rank(found).entries()) {
+    if (index % POINTS_PER_TURN === 0) await request.pause();
+    if (isOpen(candidate.point)) picks.push(await refine(candidate, grid.stepNm));
+    if (picks.length === LIST_LENGTH) break;
+  }
+  if (picks.length === 0) return { spots: [], cause: "off limits" };
+  await request.pause();
+  return { spots: describeSpots(picks, request) };
+}
+
+function toSearch({ water, species, like, time }: SpotRequest): Search {
+  return {
+    water,
+    species,
+    timeAt: () => time,
+    allowsAnyDepth: like !== undefined,
+    meritOf(site) {
+      if (!like) return meritByScore(site, LEAST_RATING);
+      const rating = rateLikeness(site, like);
+      if (!rating) return "unknown";
+      return rating.low >= LEAST_RATING ? rating.low : "poor";
+    },
+  };
+}
+
+function describeSpots(points: readonly LatLon[], request: SpotRequest): ListedSpot[] {
+  const { water, species, like, time } = request;
+  const rated = points
+    .map((point): Site => ({ water, species, point, time }))
+    .map((site) => ({ site, rating: rateSite(site, like)! }))
+    .sort((a, b) => b.rating.low - a.rating.low);
+  const explanations = explainSites(rated.map(({ site }) => site));
+  return rated.map(({ site, rating }, index) => ({
+    ...site.point,
+    ...rating,
+    ...explanations[index],
+    depthM: waterValueAt(site, "depth"),
+    temperatureC: waterValueAt(site, water.surface),
+  }));
+}
