@@ -40,17 +40,25 @@ export const ASSUMED_HANDLING: Handling = {
   seaLimitM: 10 * METERS_PER_FOOT,
 };
 
-export function usableFuelL({ tankL }: Boat): number {
+/** The boat's tank and what it burns. */
+export const fuelSystemSchema = boatSchema.pick({
+  tankL: true,
+  cruiseLPerHour: true,
+  trollLPerHour: true,
+});
+export type FuelSystem = z.infer<typeof fuelSystemSchema>;
+
+export function usableFuelL({ tankL }: FuelSystem): number {
   return tankL * (1 - RESERVE_SHARE);
 }
 
-export function fuelBurnedL(boat: Boat, runningMs: number, fishingMs: number): number {
+export function fuelBurnedL(boat: FuelSystem, runningMs: number, fishingMs: number): number {
   return (runningMs * boat.cruiseLPerHour + fishingMs * boat.trollLPerHour) / HOUR_MS;
 }
 
-/** How long after leaving the dock a trip with this much running reaches the reserve. */
-export function enduranceMs(boat: Boat, runningMs: number): number {
-  const spareL = usableFuelL(boat) - fuelBurnedL(boat, runningMs, 0);
+/** How long a boat with this much running to do takes to reach the reserve, if it trolls the rest. */
+export function enduranceMs(boat: FuelSystem, runningMs: number, usedL = 0): number {
+  const spareL = usableFuelL(boat) - usedL - fuelBurnedL(boat, runningMs, 0);
   const burn = spareL < 0 ? boat.cruiseLPerHour : boat.trollLPerHour;
   return Math.round(runningMs + (spareL / burn) * HOUR_MS);
 }

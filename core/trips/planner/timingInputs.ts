@@ -59,7 +59,8 @@ function measureStagesNm({ route, stops }: TripPlan): number[] {
   return stages.slice(0, stops.length);
 }
 
-function trimTides(tides: TideTable, { start, end }: Span): TideTable {
+/** The part of a tide table that answers for a span. */
+export function trimTides(tides: TideTable, { start, end }: Span): TideTable {
   const extremes = extremesIn(tides, { start: start - DAY_MS, end: end + DAY_MS });
   const { curve } = tides;
   if (!curve) return { ...tides, extremes };

@@ -51,7 +51,7 @@ export function findTurnForHome(way: WayHome): TurnForHome {
   const { port, handling, departure, distanceNm } = way;
   const homeMs = dockRunMs(port, distanceNm, handling.cruiseKt);
   const first = findFirstLimit(way);
-  const binding = moveBeforeEbb(first, way);
+  const binding = findEbbLimit(first.limitTime, way) ?? first;
   const afloatMs = Math.max(0, binding.limitTime - TURN_MARGIN_MS - departure);
   // With too little time to get there and back, the boat turns when half of that time is gone.
   const time = departure + Math.max(afloatMs - homeMs, Math.floor(afloatMs / 2));
@@ -66,16 +66,21 @@ function findFirstLimit({ port, handling, weather, departure, otherLimits }: Way
   const limits: Limit[] = [{ limit: "sunset", limitTime: sunset }, ...otherLimits];
   const rough = firstHourPastLimits(weather({ start: departure, end: sunset }), handling);
   if (rough) limits.push({ limit: "weather", limitTime: rough.time });
+  return earliestLimit(limits);
+}
+
+export function earliestLimit<Kind extends { limitTime: number }>(limits: readonly Kind[]): Kind {
   return minBy(limits, ({ limitTime }) => limitTime)!;
 }
 
-/**
- * Moves a limit up to the start of the ebb that the boat would meet on its way in, if there is one.
- */
-function moveBeforeEbb(limit: Limit, way: WayHome): Limit {
+/** The start of the ebb that a boat would meet if it came in for a limit at `end`, if there is one. */
+export function findEbbLimit(
+  end: number,
+  way: Pick<WayHome, "port" | "tides" | "handling">,
+): Limit | null {
   const { port, tides, handling } = way;
-  const end = limit.limitTime;
   const dueAtBar = end - TURN_MARGIN_MS - harborLeg(port, handling.cruiseKt).ms;
   const ebb = barEbbs(port, tides, { start: dueAtBar, end }).find(({ start }) => start < end);
-  return ebb ? moveBeforeEbb({ limit: "ebb", limitTime: ebb.start }, way) : limit;
+  if (!ebb) return null;
+  return findEbbLimit(ebb.start, way) ?? { limit: "ebb", limitTime: ebb.start };
 }

@@ -39,7 +39,8 @@ export function formatTripTime(
   return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
-const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
+/** Each limit in words, given its time. */
+export const LIMIT_PHRASES: Record<TurnForHome["limit"], (clock: string) => string> = {
   weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
   ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
   sunset: (clock) => `the sun sets at ${clock}`,
@@ -49,7 +50,7 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
 /** Why the boat must turn, such as "the sun sets at 20:14". */
 function describeLimit(plan: TripPlan): string {
   const { limit, limitTime } = plan.turnForHome;
-  return LIMITS[limit](formatTripTime(plan, limitTime));
+  return LIMIT_PHRASES[limit](formatTripTime(plan, limitTime));
 }
 
 const TURN_BY = "Turn for home by";

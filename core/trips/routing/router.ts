@@ -79,13 +79,15 @@ export function createRouter(): Router {
 
   function findPassage(from: LatLon, to: LatLon, withinNm: number): Passage | null {
     const path = search(from, to, withinNm);
-    if (!path) return null;
-    const points = straighten(path);
-    const legs = points.slice(1).map((point, index) => distanceNm(points[index], point));
-    return { points, distanceNm: sum(legs) };
+    return path && toPassage(straighten(path));
   }
 
   return Object.assign(findPassage, { isExhausted: () => isFull() || stepsLeft < 0 });
+}
+
+export function toPassage(points: LatLon[]): Passage {
+  const legs = points.slice(1).map((point, index) => distanceNm(points[index], point));
+  return { points, distanceNm: sum(legs) };
 }
 
 function pathTo({ point, previous }: Step): LatLon[] {

@@ -1,0 +1,88 @@
+import { uniq } from "es-toolkit/array";
+import type { LatLon } from "../../geo";
+import type { Sampler } from "../../ocean/sampling";
+import type { ForecastHour } from "../../records/trip";
+import { HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
+import { pointsAlong } from "../routing";
+
+/** The side of a square. It is less than a wind or wave cell, so its corners meet every cell in it. */
+const SQUARE_DEGREES = 0.125;
+const SQUARES_AROUND = 360 / SQUARE_DEGREES;
+const STEP_NM = 2;
+/** How many squares in a row may lack a value, since a cell at the shore often counts as land. */
+const SHORE_SQUARES = 3;
+
+type LimitedField = "windSpeed" | "waveHeight";
+
+/** A square's corners, and the highest value at them by hour. A gap is `-Infinity`. */
+type Square = { corners: LatLon[] } & Record<LimitedField, Map<number, number>>;
+
+export interface AreaForecast {
+  sampler: Sampler;
+  /** The strongest wind and the highest sea on or beside a route, for each hour of a span. */
+  along(route: readonly LatLon[], span: Span): (ForecastHour & { isWhole: boolean })[];
+}
+
+/**
+ * Creates the forecast for any route in an area. It remembers each square of sea that it has read,
+ * because the way home from one fix crosses nearly the same squares as the way from the last.
+ */
+export function createAreaForecast(sampler: Sampler): AreaForecast {
+  const squares = new Map<number, Square>();
+
+  function squareAt({ lat, lon }: LatLon): Square {
+    const row = Math.floor(lat / SQUARE_DEGREES);
+    const col = Math.floor(lon / SQUARE_DEGREES);
+    const key = row * SQUARES_AROUND + col;
+    if (!squares.has(key)) {
+      const corners = [row, row + 1].flatMap((north) =>
+        [col, col + 1].map((east) => ({ lat: north * SQUARE_DEGREES, lon: east * SQUARE_DEGREES })),
+      );
+      squares.set(key, { corners, windSpeed: new Map(), waveHeight: new Map() });
+    }
+    return squares.get(key)!;
+  }
+
+  function peakIn(square: Square, field: LimitedField, time: number): number {
+    const hour = time / HOUR_MS;
+    let peak = square[field].get(hour);
+    if (peak === undefined) {
+      const values = square.corners.map((at) => sampler.sample(field, at, time).value ?? -Infinity);
+      square[field].set(hour, (peak = Math.max(...values)));
+    }
+    return peak;
+  }
+
+  function survey(crossed: readonly Square[], field: LimitedField, time: number) {
+    let peak = -Infinity;
+    let gap = 0;
+    let longestGap = 0;
+    for (let index = 0; index < crossed.length; index++) {
+      const value = peakIn(crossed[index], field, time);
+      gap = value === -Infinity ? gap + 1 : 0;
+      if (gap > longestGap) longestGap = gap;
+      if (value > peak) peak = value;
+    }
+    if (peak === -Infinity) return { peak: null, isWhole: false };
+    return { peak, isWhole: longestGap <= SHORE_SQUARES };
+  }
+
+  function along(route: readonly LatLon[], { start, end }: Span) {
+    const crossed = uniq([...pointsAlong(route, STEP_NM), ...route.slice(-1)].map(squareAt));
+    return hoursIn({ start: startOfHour(start), end: end + HOUR_MS - 1 }).map((time) => {
+      const wind = survey(crossed, "windSpeed", time);
+      const seas = survey(crossed, "waveHeight", time);
+      const isWhole = wind.isWhole && seas.isWhole;
+      return {
+        time,
+        windSpeed: wind.peak,
+        waveHeight: seas.peak,
+        gust: null,
+        wavePeriod: null,
+        isWhole,
+      };
+    });
+  }
+
+  return { sampler, along };
+}

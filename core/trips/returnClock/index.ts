@@ -1,0 +1,7 @@
+export * from "./areaForecast";
+export * from "./clock";
+export * from "./crossing";
+export * from "./harbors";
+export * from "./turnTime";
+export * from "./voyage";
+export * from "./wording";

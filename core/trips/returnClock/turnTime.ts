@@ -1,0 +1,179 @@
+import { distanceNm, type LatLon } from "../../geo";
+import { enduranceMs, fuelBurnedL, type FuelSystem, type Handling } from "../../records/boat";
+import { HOUR_MS, MINUTE_MS } from "../../time";
+import { harborLeg, hasBar, runningMs } from "../planner/harbor";
+import { firstHourPastLimits } from "../planner/routeWeather";
+import {
+  dockRunMs,
+  earliestLimit,
+  findEbbLimit,
+  type Limit,
+  TURN_MARGIN_MS,
+} from "../planner/turnForHome";
+import type { Way } from "../routing";
+import type { AreaForecast } from "./areaForecast";
+import { findWayIn, type Harbor } from "./harbors";
+import { fuelAboardL, type Voyage } from "./voyage";
+
+/** The age from which a fix no longer says where the boat is. */
+const STALE_FIX_MS = 1.5 * MINUTE_MS;
+/** The longest that an ebb lasts on a bar: a fall of eight hours, and its lag past low water. */
+const LONGEST_EBB_MS = 8.5 * HOUR_MS;
+
+/** One of the planner's limits, or one that stands in for missing data. */
+export interface ClockLimit {
+  limit: Limit["limit"] | "forecastEnd" | "unknownEbb";
+  limitTime: number;
+}
+
+/** All that the return clock is worked out from. */
+export interface ClockInputs {
+  voyage: Voyage;
+  harbor: Harbor;
+  forecast: AreaForecast;
+  /** The boat as entered, before today's speed is applied. */
+  handling: Handling;
+  fuel: FuelSystem | null;
+  now: number;
+}
+
+/** The latest time to start home, and the limit that sets it. */
+export interface Turn extends ClockLimit {
+  time: number;
+  /** Every limit of the day, earliest first. */
+  limits: ClockLimit[];
+}
+
+/** The way home from a point, with the limits that do not depend on when the boat is there. */
+export interface Outlook {
+  way: Way;
+  sunset: number;
+  weatherLimit: Voyage["heldLimit"];
+  forecastCover: "whole" | "partial" | "none";
+}
+
+export function homeSpeedKt({ voyage, handling }: ClockInputs): number {
+  return voyage.todayKt ?? handling.cruiseKt;
+}
+
+/** The fastest that the boat may be running while nothing is known of it. */
+export function topSpeedKt(inputs: ClockInputs): number {
+  return Math.max(inputs.handling.cruiseKt, homeSpeedKt(inputs), inputs.voyage.speedKt);
+}
+
+/** How far the boat may have run since a stale fix. All of it is taken to lead away from home. */
+export function unseenNm(inputs: ClockInputs): number {
+  const ageMs = inputs.now - inputs.voyage.fix.time;
+  return ageMs < STALE_FIX_MS ? 0 : (topSpeedKt(inputs) * ageMs) / HOUR_MS;
+}
+
+/**
+ * The tank and burn at today's speed, with the fuel that is left. Going slower saves nothing by the
+ * hour, since it is the sea that slows the boat, and going faster saves nothing by the mile.
+ */
+export function fuelToday(inputs: ClockInputs): (FuelSystem & { leftL: number }) | null {
+  const { fuel, voyage, handling } = inputs;
+  if (!fuel) return null;
+  const unseenL = (unseenNm(inputs) / handling.cruiseKt) * fuel.cruiseLPerHour;
+  return {
+    tankL: fuel.tankL,
+    trollLPerHour: fuel.trollLPerHour,
+    cruiseLPerHour: fuel.cruiseLPerHour * Math.max(1, homeSpeedKt(inputs) / handling.cruiseKt),
+    leftL: Math.max(0, fuelAboardL(voyage, fuel, handling.cruiseKt) - unseenL),
+  };
+}
+
+/** The sunset to be in by. One that was missed stands through the night, until first light. */
+function findSunset({ harbor: { daylights }, voyage, now }: ClockInputs): number {
+  const begun = daylights.filter(({ start }) => start <= now);
+  const from = Math.max(voyage.departure + TURN_MARGIN_MS, begun[begun.length - 1]?.start ?? 0);
+  return daylights.find(({ end }) => end > from)?.end ?? now;
+}
+
+export function outlookFrom(inputs: ClockInputs, point: LatLon): Outlook {
+  const { harbor, forecast, handling, voyage, now } = inputs;
+  const way = findWayIn(harbor.port, point);
+  const sunset = findSunset(inputs);
+  const hours = forecast.along(way.points, { start: now, end: Math.max(now, sunset) });
+  const rough = firstHourPastLimits(hours, handling);
+  const gapAt = hours.findIndex(({ isWhole }) => !isWhole);
+
+  const limits: NonNullable<Outlook["weatherLimit"]>[] = [];
+  if (rough) limits.push({ limit: "weather", limitTime: rough.time });
+  if (gapAt > 0) limits.push({ limit: "forecastEnd", limitTime: hours[gapAt - 1].time });
+  if (voyage.heldLimit && (gapAt >= 0 || unseenNm(inputs) > 0)) limits.push(voyage.heldLimit);
+  const isBlank = hours.every((hour) => hour.windSpeed === null && hour.waveHeight === null);
+  return {
+    way,
+    sunset,
+    weatherLimit: limits.length > 0 ? earliestLimit(limits) : null,
+    forecastCover: gapAt < 0 ? "whole" : isBlank ? "none" : "partial",
+  };
+}
+
+/** Whether the harbor has a bar whose ebbs in the hours before a time are not known. */
+export function lacksTides({ port, tides }: Harbor, time: number): boolean {
+  const extremes = tides?.extremes ?? [];
+  const isCovered =
+    extremes.some((extreme) => extreme.time <= time - LONGEST_EBB_MS) &&
+    extremes.some((extreme) => extreme.time >= time);
+  return hasBar(port) && !isCovered;
+}
+
+/** The turn for a boat that first runs `runNm`, and then has `homeNm` to the harbor entrance. */
+export function findTurn(
+  inputs: ClockInputs,
+  outlook: Outlook,
+  runNm: number,
+  homeNm: number,
+): Turn {
+  const { harbor, now } = inputs;
+  const { port, tides } = harbor;
+  const cruiseKt = homeSpeedKt(inputs);
+  const homeMs = dockRunMs(port, homeNm, cruiseKt);
+  const limits: ClockLimit[] = [{ limit: "sunset", limitTime: outlook.sunset }];
+  if (outlook.weatherLimit) limits.push(outlook.weatherLimit);
+  const fuel = fuelToday(inputs);
+  if (fuel) {
+    const lastsMs = enduranceMs(fuel, runningMs(runNm, cruiseKt) + homeMs, fuel.tankL - fuel.leftL);
+    limits.push({ limit: "fuel", limitTime: now + lastsMs });
+  }
+
+  const first = earliestLimit(limits).limitTime;
+  if (lacksTides(harbor, first)) {
+    // The worst that a table could show is an ebb that is just ending as the boat reaches the bar.
+    const dueAtBar = first - TURN_MARGIN_MS - harborLeg(port, cruiseKt).ms;
+    limits.push({ limit: "unknownEbb", limitTime: dueAtBar - LONGEST_EBB_MS });
+  } else {
+    const ebb = findEbbLimit(first, { port, tides, handling: { ...inputs.handling, cruiseKt } });
+    if (ebb) limits.push(ebb);
+  }
+  limits.sort((a, b) => a.limitTime - b.limitTime);
+  const time = Math.floor((limits[0].limitTime - TURN_MARGIN_MS - homeMs) / MINUTE_MS) * MINUTE_MS;
+  return { ...limits[0], time, limits };
+}
+
+export interface TurnFromPoint extends Turn {
+  /** When the boat would get there, if it went now. */
+  arrival: number;
+  /** Whether it would get there after the time to turn from there. */
+  isPastReturn: boolean;
+}
+
+/**
+ * Creates the function that tells what running to a point now would make of the turn for home. It
+ * is cheap to call for many points.
+ */
+export function createTurnFrom(inputs: ClockInputs): (point: LatLon) => TurnFromPoint {
+  const { voyage, harbor, now } = inputs;
+  const hereNm = findWayIn(harbor.port, voyage.fix).distanceNm;
+  return (point) => {
+    const outlook = outlookFrom(inputs, point);
+    const homeNm = outlook.way.distanceNm;
+    const byWaterNm = Math.max(distanceNm(voyage.fix, point), Math.abs(homeNm - hereNm));
+    const runNm = byWaterNm + unseenNm(inputs);
+    const turn = findTurn(inputs, outlook, runNm, homeNm);
+    const arrival = now + runningMs(runNm, homeSpeedKt(inputs));
+    return { ...turn, arrival, isPastReturn: arrival > turn.time };
+  };
+}

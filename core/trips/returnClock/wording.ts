@@ -1,0 +1,155 @@
+import { compact } from "es-toolkit/array";
+import { upperFirst } from "es-toolkit/string";
+import { type Caution, CHECK_BAR, CHECK_WEATHER } from "../../conditions";
+import { formatRange } from "../../format/navigation";
+import { formatMeasure, type Units } from "../../format/units";
+import { formatDuration, MINUTE_MS } from "../../time";
+import { hasBar } from "../planner/harbor";
+import { formatHours, formatTripTime, LIMIT_PHRASES } from "../planner/wording";
+import type { ReturnClock } from "./clock";
+import type { Crossing, RunIn } from "./crossing";
+import { type ClockInputs, type ClockLimit, homeSpeedKt, unseenNm } from "./turnTime";
+
+/** How near the point of return is before the card names it. */
+const NEAR_RETURN_NM = 10;
+/** How long the boat may go unwatched before the fuel count is called an estimate. */
+const TRUSTED_UNWATCHED_MS = 30 * MINUTE_MS;
+
+const PHRASES: Record<ClockLimit["limit"], (clock: string) => string> = {
+  ...LIMIT_PHRASES,
+  forecastEnd: (clock) => `the forecast aboard ends at ${clock}`,
+  unknownEbb: (clock) => `an ebb could start at ${clock} (there is no tide table)`,
+};
+/** Each limit in a word or two, as the subject of a sentence. */
+const LIMIT_NAMES: Record<ClockLimit["limit"], string> = {
+  ebb: "the ebb",
+  sunset: "sunset",
+  weather: "rough weather",
+  fuel: "the fuel reserve",
+  forecastEnd: "the forecast’s end",
+  unknownEbb: "a possible ebb",
+};
+const TIDES = { flood: "on the flood", ebb: "on the ebb", slack: "near slack" };
+const FUEL_REACH = { enough: "", reserve: ", into the reserve", short: ", more than is left" };
+
+/** A time at the voyage's port: "14:00", or "Sun 14:00" on another day than today. */
+export function formatClockTime({ now, harbor }: ClockInputs, time: number): string {
+  return formatTripTime({ departure: now, originPortId: harbor.port.id }, time);
+}
+
+export function nameLimit({ limit }: ClockLimit): string {
+  return upperFirst(LIMIT_NAMES[limit]);
+}
+
+/** Why the boat must turn, as a sentence. */
+export function explainTurn({ inputs, turn, phase }: ReturnClock): string {
+  const when = formatClockTime(inputs, turn.limitTime);
+  const { name } = inputs.harbor.port;
+  if (phase === "missed")
+    return `Too late to reach ${name} before ${LIMIT_NAMES[turn.limit]} (${when}).`;
+  return `To be in at ${name} before ${PHRASES[turn.limit](when)}.`;
+}
+
+/** Describes a crossing as "12:31 on the flood" or "21:10 on the ebb, in the dark". */
+export function describeCrossing(inputs: ClockInputs, { time, tide, isDark }: Crossing): string {
+  const states = compact([tide && TIDES[tide], isDark && "in the dark"]);
+  return `${formatClockTime(inputs, time)} ${states.join(", ")}`.trim();
+}
+
+function describeFuel(fuel: RunIn["fuel"], units: Units): string | null {
+  return fuel && formatMeasure("fuelL", fuel.neededL, units) + FUEL_REACH[fuel.reach];
+}
+
+/** Describes a run as "bar 12:31 on the flood · 38 gal". */
+export function describeRunIn(inputs: ClockInputs, run: RunIn, units: Units): string {
+  const isBar = hasBar(run.harbor.port);
+  return compact([
+    `${isBar ? "bar" : "entrance"} ${describeCrossing(inputs, run.crossing)}`,
+    isBar && !run.crossing.tide && "tide unknown",
+    run.isRough && "weather past your limits",
+    describeFuel(run.fuel, units),
+  ]).join(" · ");
+}
+
+/** The next chance at the bar, for a boat that would meet the ebb or has missed its time. */
+export function describeNextChance(clock: ReturnClock, units: Units): string | null {
+  const { inputs, nextChance, leaveNow, phase } = clock;
+  if (!hasBar(inputs.harbor.port)) return null;
+  if (!nextChance) return phase === "missed" ? CHECK_BAR : null;
+  if (nextChance.time === leaveNow.crossing.time && phase !== "missed") return null;
+  const fuel = nextChance.fuel?.reach !== "enough" && describeFuel(nextChance.fuel, units);
+  return compact([`Next chance at the bar: ${describeCrossing(inputs, nextChance)}`, fuel]).join(
+    " · ",
+  );
+}
+
+export function describePointOfReturn({ pointOfReturn }: ReturnClock): string {
+  const { spareNm } = pointOfReturn;
+  const roundedDown =
+    spareNm < NEAR_RETURN_NM ? Math.floor(spareNm * 10) / 10 : Math.floor(spareNm);
+  return `Point of return: ${formatRange(roundedDown)} farther out`;
+}
+
+/** The clock in the few words of its card. `alerts` are what the skipper must not overlook. */
+export function summarizeClock(clock: ReturnClock, units: Units) {
+  const { inputs, turn, phase, leaveNow, pointOfReturn } = clock;
+  const minutesTo = (time: number) => Math.floor((time - inputs.now) / MINUTE_MS) * MINUTE_MS;
+  const run = describeRunIn(inputs, leaveNow, units);
+  const detail = `Leave now: ${run}`;
+  if (phase === "open") {
+    return {
+      title: `Turn by ${formatClockTime(inputs, turn.time)}`,
+      aside: `in ${formatHours(minutesTo(turn.time))}`,
+      detail,
+      alerts: pointOfReturn.spareNm < NEAR_RETURN_NM ? [describePointOfReturn(clock)] : [],
+    };
+  }
+  const alerts = compact([
+    phase === "missed" && explainTurn(clock),
+    describeNextChance(clock, units),
+  ]);
+  if (phase !== "homeward") return { title: "Turn for home", aside: "now", detail, alerts };
+  const aside = `${formatHours(minutesTo(leaveNow.crossing.time))} to go`;
+  return { title: "Heading in", aside, detail: upperFirst(run), alerts };
+}
+
+/** What the clock does not know, and what it does about each. The leads are short enough for the card. */
+export function describeGaps({ inputs, outlook, turn }: ReturnClock): Caution[] {
+  const { voyage, harbor, fuel, now } = inputs;
+  const unseen = unseenNm(inputs);
+  const held = outlook.weatherLimit
+    ? "The earliest limit known stands."
+    : "The time cannot allow for weather that the phone does not know of.";
+  const gaps = compact([
+    unseen > 0 && [
+      `No GPS for ${formatDuration(now - voyage.fix.time)}.`,
+      `The times and fuel allow for your having run ${formatRange(unseen)} farther out since.`,
+    ],
+    turn.limit === "unknownEbb" && [
+      "No tide table.",
+      `The time allows for an ebb at the worst hour, so it may be far too early. ${CHECK_BAR}`,
+    ],
+    outlook.forecastCover !== "whole" && [
+      outlook.forecastCover === "none" ? "No forecast." : "Gaps in the forecast.",
+      `${held} ${CHECK_WEATHER}`,
+    ],
+    outlook.way.isGuessed && [
+      "No route found.",
+      `The way home is taken as ${formatRange(outlook.way.distanceNm)}. Check it on your plotter.`,
+    ],
+    voyage.isPortAssumed && [
+      `Assuming ${harbor.port.name}.`,
+      "The phone did not see you leave. Choose your harbor below.",
+    ],
+    !fuel && [
+      `At ${Math.round(homeSpeedKt(inputs))} kt, fuel not counted.`,
+      "Enter your speed, tank and burn below.",
+    ],
+    fuel &&
+      voyage.log.unwatchedMs > TRUSTED_UNWATCHED_MS && [
+        "Check the fuel.",
+        `The phone had no position for ${formatDuration(voyage.log.unwatchedMs)}, and counts only the shortest run. Enter what the gauge shows.`,
+      ],
+  ]);
+  return gaps.map(([lead, text]) => ({ level: "caution", lead, text }));
+}
