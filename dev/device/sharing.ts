@@ -10,6 +10,7 @@ async function download(name: string, type: string, text: string): Promise<void>
 const browserSharing: SharingService = {
   shareFile: (file) => download(fileNameOf(file), FILE_TYPES[file.type].mimeType, file.text),
   shareText: (text) => download("message.txt", "text/plain", text),
+  copyText: (text) => navigator.clipboard.writeText(text),
 };
 
 export const devSharing: SharingService =

@@ -10,10 +10,11 @@ export interface SharedFile {
   text: string;
 }
 
-/** The system's share sheet. */
+/** The system's share sheet and clipboard. */
 export interface SharingService {
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
 }
 
 /** A file name of ASCII letters, digits and hyphens, which a plotter's memory card can hold. */

@@ -1,5 +1,6 @@
 import { SCRATCH_FOLDER } from "@/services/files";
 import { FILE_TYPES, fileNameOf, type SharingService } from "@/services/sharing";
+import { setStringAsync } from "expo-clipboard";
 import { shareAsync } from "expo-sharing";
 import { strToU8 } from "fflate";
 import { Share } from "react-native";
@@ -13,5 +14,8 @@ export const deviceSharing: SharingService = {
   },
   async shareText(message) {
     await Share.share({ message });
+  },
+  async copyText(text) {
+    await setStringAsync(text);
   },
 };
