@@ -1,5 +1,6 @@
-import { positionState, useRecentFix } from "@/map/position";
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { findBoat } from "@/chart/myLocation";
+import { positionState, useRecentFix } from "@/map/position";
 import { useUnits } from "@/preferences";
 import { useBoat } from "@/preferences/boat";
 import { useCompass } from "@/preferences/compass";
@@ -23,7 +24,11 @@ export function PositionSheet() {
   const fix = useStore(positionState, (state) => state.fix);
   const boat = useBoat();
   return (
-    <Screen kind="sheet" title="Channel 16">
+    <Screen
+      kind="sheet"
+      title="Channel 16"
+      actions={fix && <SharePositionButton point={fix} name={boat?.name} />}
+    >
       <Text variant="small" color="muted">
         If life or the boat is in danger, begin with “Mayday, Mayday, Mayday”. For other urgent
         trouble, say “Pan-pan” three times.

@@ -27,6 +27,15 @@ test("a fix stands for a minute, at a whole millisecond", () => {
   expect(recentFix()).toBeNull();
 });
 
+test("a fix has its speed in knots and its course, unless the phone does not know them", () => {
+  reportFix({ ...SPOT, speed: 3.5, heading: 238 });
+  expect(recentFix()).toMatchObject({ speedKt: expect.closeTo(6.8, 1), course: 238 });
+  reportFix({ ...SPOT, speed: 3.5, heading: isAndroid ? 0 : -1 });
+  expect(recentFix()).not.toHaveProperty("course");
+  reportFix({ ...SPOT, speed: -1, heading: -1 });
+  expect(recentFix()).not.toHaveProperty("speedKt");
+});
+
 test("a fix that may be miles off places nothing", () => {
   reportFix({ ...SPOT, accuracy: 3000 });
   expect(recentFix()).toBeNull();
