@@ -4,6 +4,7 @@ import { REGIONS } from "../geo/regions";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
 import { agesOutAt, forecastWindow, framesOver } from "../ocean/sampling";
 import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
+import { withWaysIn } from "./harbors";
 
 /**
  * The longest side of a pack's area: far beyond a day boat's range, and still a download that a
@@ -20,6 +21,9 @@ export const PACK_TILES_PER_REQUEST = 16;
  * The layers in a pack. Radar and lightning would be out of date before the boat cleared the bar.
  */
 export const PACK_LAYER_IDS = LAYER_IDS.filter((id) => LAYERS[id].kind !== "live");
+
+/** The layers that limit the run home, which may leave the pack's area. */
+const WAY_HOME_LAYER_IDS: readonly LayerId[] = ["wind", "waves"];
 
 export function sidesOf(area: Bounds): { widthNm: number; heightNm: number } {
   const { south, west, north, east } = area;
@@ -51,8 +55,9 @@ export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
   return frames.flatMap((frame) => {
     if (frame.form === "features") return tileIdsOf(frame);
     const count = LAYERS[frame.layerId].kind === "forecast" ? 1 : levelCount(frame);
+    const needed = WAY_HOME_LAYER_IDS.includes(frame.layerId) ? withWaysIn(area) : area;
     return range(count)
-      .flatMap((level) => tilesCovering(frame, level, area))
+      .flatMap((level) => tilesCovering(frame, level, needed))
       .map((address) => tileId(frame, address));
   });
 }

@@ -1,3 +1,4 @@
 export * from "./contents";
+export * from "./harbors";
 export * from "./progress";
 export * from "./scoreTiles";

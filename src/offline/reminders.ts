@@ -2,28 +2,37 @@ import { currentTime } from "@/services";
 import type { Reminder } from "@/services/push";
 import { setReminders } from "@/services/reminders";
 import { reminderChoicesState } from "@/services/storedStates";
+import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useLoadState } from "@/sync";
 import { useTimedTrips } from "@/trips/timedTrips";
+import { useIsBoatOut } from "@/trips/underWay";
 import { timeZoneAt } from "@core/chart";
 import { solunarPeriods } from "@core/conditions/almanac";
 import type { Trip } from "@core/records";
 import { formatSpan, MINUTE_MS } from "@core/time";
-import { describeTurn, formatTripTime } from "@core/trips/planner/wording";
+import { describeTurn, formatTripTime, isTripsDay } from "@core/trips/planner";
+import { TURN_NOTICE_MS } from "@core/trips/returnClock";
 import { useEffect } from "react";
 
-/** How early a reminder comes: time enough to pull the gear, or to get it in the water. */
+/** How early a feeding period's reminder comes: time enough to get the gear in the water. */
 const NOTICE_MINUTES = 15;
 
 export function remindOfFeedingPeriods(isWanted: boolean): void {
   reminderChoicesState.feedingPeriods = isWanted;
 }
 
-/** Keeps the phone's scheduled reminders in step with the charted trips. */
+/**
+ * Keeps the phone's scheduled reminders in step with the charted trips. Those to turn for home stand
+ * only until the phone sees the boat at sea, when the return clock's take over.
+ */
 export function useTripReminders(): void {
   const trips = useTimedTrips();
   const isLoaded = useLoadState() === "loaded";
   const { feedingPeriods } = useStore(reminderChoicesState);
+  const now = useNow();
+  const onClock = useIsBoatOut() ? trips.filter((trip) => isTripsDay(trip, now)) : [];
+  const onClockIds = onClock.map(({ id }) => id).join();
   useEffect(() => {
     if (!isLoaded) return;
     const ahead = trips.filter(
@@ -31,10 +40,10 @@ export function useTripReminders(): void {
         status === "charted" && turnForHome.time > Math.max(departure, currentTime()),
     );
     void setReminders("trips", [
-      ...ahead.flatMap(turnReminders),
+      ...ahead.filter(({ id }) => !onClockIds.includes(id)).flatMap(turnReminders),
       ...(feedingPeriods ? ahead.flatMap(feedingReminders) : []),
     ]);
-  }, [trips, isLoaded, feedingPeriods]);
+  }, [trips, isLoaded, feedingPeriods, onClockIds]);
 }
 
 /**
@@ -46,10 +55,16 @@ function turnReminders(trip: Trip): Reminder[] {
   const { time } = trip.turnForHome;
   const title = `Turn for home by ${formatTripTime(trip, time)}`;
   const message = { title, body: `${lead} ${text}`, path: "/", isUrgent: true } as const;
-  const soon = time - NOTICE_MINUTES * MINUTE_MS;
+  const soon = time - TURN_NOTICE_MS;
   return [
-    { ...message, id: `${trip.id}/soon`, time: soon },
-    { ...message, id: `${trip.id}/now`, title: "Time to turn for home", earlyTitle: title, time },
+    { ...message, id: `${trip.id}/turn/soon`, time: soon },
+    {
+      ...message,
+      id: `${trip.id}/turn/now`,
+      title: "Time to turn for home",
+      earlyTitle: title,
+      time,
+    },
   ];
 }
 

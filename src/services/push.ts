@@ -15,6 +15,8 @@ export interface Reminder extends PushMessage {
   isUrgent?: boolean;
   /** The title of an earlier copy, which is added on phones that may deliver the reminder late. */
   earlyTitle?: string;
+  /** Whether it shows at once if it is moved into the past before it has been shown. */
+  isOwedIfPassed?: boolean;
 }
 
 /** Local notifications. The phone schedules and shows them itself, so they arrive at sea too. */

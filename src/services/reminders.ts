@@ -12,6 +12,9 @@ import { exactAlarmsState } from "./storedStates";
 
 const log = createLog("services/reminders");
 
+/** The delay of a reminder that is to show at once, since one can only be scheduled for the future. */
+export const AT_ONCE_MS = 2000;
+
 export const remindersState = proxy({ isBlocked: false });
 
 // Without "Alarms & reminders", expo-notifications sets an inexact alarm, and it never says which
@@ -48,6 +51,11 @@ export function setReminders(group: string, reminders: readonly Reminder[]): Pro
   return queueGroup(group, "register");
 }
 
+/** Cancels the reminders under a path, such as "trips/ID/turn", even those set before this launch. */
+export function dropReminders(path: string): Promise<unknown> {
+  return queueGroup(path, "isAllowed");
+}
+
 /**
  * Schedules the reminders again whenever the user returns to the app, because a permission given in
  * Settings applies only to those scheduled after it.
@@ -66,11 +74,16 @@ function queueGroup(group: string, permit: PermissionStep): Promise<unknown> {
 async function scheduleGroup(group: string, permit: PermissionStep): Promise<void> {
   const { push } = getServices();
   const prefix = `${group}/`;
+  const waitingIds = await push.scheduledIds();
+  const now = currentTime();
+  const isOwed = ({ id, time, isOwedIfPassed }: Reminder) =>
+    isOwedIfPassed && time <= now && waitingIds.includes(prefix + id);
   const due = (groups.get(group) ?? [])
-    .filter(({ time }) => time > currentTime())
+    .map((reminder) => (isOwed(reminder) ? { ...reminder, time: now + AT_ONCE_MS } : reminder))
+    .filter(({ time }) => time > now)
     .flatMap(addEarlyCopy)
     .map((reminder) => ({ ...reminder, id: prefix + reminder.id }));
-  for (const id of await push.scheduledIds()) {
+  for (const id of waitingIds) {
     if (id.startsWith(prefix) && !due.some((reminder) => reminder.id === id)) await push.cancel(id);
   }
   if (due.length === 0) return;

@@ -1,5 +1,6 @@
 import { currentTime } from "@/services";
-import { setReminders } from "@/services/reminders";
+import { AT_ONCE_MS, setReminders } from "@/services/reminders";
+import { voyageState } from "@/services/storedStates";
 import { readRecords } from "@/sync";
 import { storeState } from "@/sync/openStore";
 import { showToast } from "@/ui/Toast";
@@ -9,20 +10,19 @@ import {
   canRecheck,
   currentTripAt,
   describeNews,
+  isTripsDay,
   tripTitle,
   tripUnderWayAt,
 } from "@core/trips/planner";
+import { isOut } from "@core/trips/returnClock";
 import { router } from "expo-router";
 import { subscribe } from "valtio";
 import { toTimedTrip } from "./timedTrips";
 
-/** The delay of a notification of news, since one can only be scheduled for the future. */
-const NOTIFY_AFTER_MS = 5000;
-
 /** Tells the user if a change of boat has moved the current trip's turn for home. */
 export function announceRetiming(before: Boat | null, after: Boat): void {
   const trip = currentTripAt(readRecords("trips"), currentTime());
-  const news = trip && describeNews(toTimedTrip(trip, before), toTimedTrip(trip, after));
+  const news = trip && findNews(toTimedTrip(trip, before), toTimedTrip(trip, after));
   if (news) announce(trip, news);
 }
 
@@ -38,10 +38,15 @@ export function watchForNews(): () => void {
     if (known === earlier) return;
     for (const trip of known.filter(({ status }) => status === "charted")) {
       const before = earlier.find(({ id }) => id === trip.id);
-      const news = before && describeNews(toTimedTrip(before), toTimedTrip(trip));
+      const news = before && findNews(toTimedTrip(before), toTimedTrip(trip));
       if (news && canRecheck(trip, currentTime())) announce(trip, news);
     }
   });
+}
+
+function findNews(before: Trip, after: Trip): string {
+  const now = currentTime();
+  return describeNews(before, after, isOut(voyageState.voyage, now) && isTripsDay(after, now));
 }
 
 function announce(trip: Trip, news: string): void {
@@ -50,5 +55,5 @@ function announce(trip: Trip, news: string): void {
   if (!tripUnderWayAt([trip], now)) return;
   // At the helm a toast is easily missed, and the new time may be too near for its own reminders.
   const message = { id: trip.id, title, body: news, path: "/", isUrgent: true } as const;
-  void setReminders("trip-news", [{ ...message, time: now + NOTIFY_AFTER_MS }]);
+  void setReminders("trip-news", [{ ...message, time: now + AT_ONCE_MS }]);
 }

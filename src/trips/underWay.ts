@@ -1,8 +1,11 @@
 import { currentTime } from "@/services";
+import { voyageState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
+import { useStore } from "@/services/useStore";
 import { readRecords, updateRecord } from "@/sync";
 import type { Trip } from "@core/records";
-import { tripUnderWayAt } from "@core/trips/planner";
+import { isTripsDay, tripUnderWayAt } from "@core/trips/planner";
+import { isOut } from "@core/trips/returnClock";
 import { toTimedTrip, useTimedTrips } from "./timedTrips";
 
 export function tripUnderWay(): Trip | null {
@@ -12,6 +15,20 @@ export function tripUnderWay(): Trip | null {
 
 export function useTripUnderWay(): Trip | null {
   return tripUnderWayAt(useTimedTrips(), useNow());
+}
+
+export function useIsBoatOut(): boolean {
+  const now = useNow();
+  return useStore(voyageState, ({ voyage }) => isOut(voyage, now));
+}
+
+/**
+ * Whether the boat is at sea in a trip's hours. The plan's time to turn holds only at its stops, so
+ * it then gives way to the return clock.
+ */
+export function useIsOnReturnClock(trip: Trip): boolean {
+  const now = useNow();
+  return useIsBoatOut() && isTripsDay(trip, now);
 }
 
 /** Marks a trip completed. With no signal, the change waits in the sync queue. */

@@ -9,8 +9,17 @@ const LATE_MS = 6 * HOUR_MS;
 const LONG_DAY_MS = 16 * HOUR_MS;
 
 /** Whether a trip is charted and its day is not over. */
-export function isTripOpen({ status, departure, runHome }: Trip, now: number): boolean {
-  return status === "charted" && now <= Math.max(departure + LONG_DAY_MS, runHome.end + LATE_MS);
+export function isTripOpen(trip: Trip, now: number): boolean {
+  return trip.status === "charted" && now <= dayEndOf(trip);
+}
+
+/** Whether a boat could be out on a trip at a time, whatever the trip's status. */
+export function isTripsDay(trip: Trip, now: number): boolean {
+  return now >= trip.departure - EARLY_MS && now <= dayEndOf(trip);
+}
+
+function dayEndOf({ departure, runHome }: Trip): number {
+  return Math.max(departure + LONG_DAY_MS, runHome.end + LATE_MS);
 }
 
 /** Open trips, the one whose hours are nearest first. Of two at once, the later to be planned leads. */
@@ -22,7 +31,7 @@ function openTrips(trips: readonly Trip[], now: number): Trip[] {
 }
 
 export function tripUnderWayAt(trips: readonly Trip[], now: number): Trip | null {
-  return openTrips(trips, now).find(({ departure }) => now >= departure - EARLY_MS) ?? null;
+  return openTrips(trips, now).find((trip) => isTripsDay(trip, now)) ?? null;
 }
 
 /** The trip under way or, failing that, the next to leave. */

@@ -79,20 +79,24 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   };
 }
 
-/** The new warnings and the moved time that a check has brought. Empty when there are none. */
-export function describeNews(before: TripPlan, after: TripPlan): string {
+/**
+ * The new warnings and the moved time that a check has brought. Empty when there are none. A boat at
+ * sea is told of the limit alone, since its time to turn depends on where it is.
+ */
+export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false): string {
   const warnings = after.cautions
     .filter(({ level, issued }) => level === "warning" || issued)
     .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
     .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
-  return [...warnings, ...describeMove(before, after)].join(" ");
+  return [...warnings, ...describeMove(before, after, isAtSea)].join(" ");
 }
 
-function describeMove(before: TripPlan, after: TripPlan): string[] {
+function describeMove(before: TripPlan, after: TripPlan, isAtSea: boolean): string[] {
   const [was, is] = [before, after].map((plan) =>
     plan.fishingMs > 0 ? formatTripTime(plan, plan.turnForHome.time) : null,
   );
   if (is === was) return [];
+  if (isAtSea) return [`Check the return clock: ${describeLimit(after)}.`];
   if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
   return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
 }

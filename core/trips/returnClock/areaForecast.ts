@@ -1,8 +1,8 @@
 import { uniq } from "es-toolkit/array";
-import type { LatLon } from "../../geo";
-import type { Sampler } from "../../ocean/sampling";
+import type { Bounds, LatLon } from "../../geo";
+import { type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
 import type { ForecastHour } from "../../records/trip";
-import { HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
+import { DAY_MS, HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
 import { pointsAlong } from "../routing";
 
 /** The side of a square. It is less than a wind or wave cell, so its corners meet every cell in it. */
@@ -24,10 +24,20 @@ export interface AreaForecast {
 }
 
 /**
- * Creates the forecast for any route in an area. It remembers each square of sea that it has read,
+ * Opens the forecast for any route in an area. It remembers each square of sea that it has read,
  * because the way home from one fix crosses nearly the same squares as the way from the last.
  */
-export function createAreaForecast(sampler: Sampler): AreaForecast {
+export async function openAreaForecast(
+  ocean: OceanSource,
+  area: Bounds,
+  now: number,
+): Promise<AreaForecast> {
+  const sampler = await openSampler(ocean, {
+    fields: ["windSpeed", "gust", "waveHeight", "wavePeriod"],
+    area,
+    span: { start: startOfHour(now), end: now + 2 * DAY_MS },
+    now,
+  });
   const squares = new Map<number, Square>();
 
   function squareAt({ lat, lon }: LatLon): Square {

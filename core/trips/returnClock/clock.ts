@@ -1,6 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from "../../time";
 import { runningMs } from "../planner/harbor";
-import { type Crossing, findChance, fuelForRun, planRunIn, type RunIn } from "./crossing";
+import {
+  type Crossing,
+  crossingAt,
+  findChance,
+  fuelForRun,
+  planRunIn,
+  type RunIn,
+} from "./crossing";
 import {
   type ClockInputs,
   findTurn,
@@ -17,6 +24,8 @@ import {
 export const TURN_NOTICE_MS = 15 * MINUTE_MS;
 /** The share of today's speed at which a boat must close on its port to be on its way home. */
 const HOMEWARD_SHARE = 0.6;
+/** Below this share of today's speed, such a boat is told that it is falling behind. */
+const ON_PACE_SHARE = 0.9;
 const SPARE_PRECISION_NM = 0.1;
 
 export interface ReturnClock {
@@ -34,6 +43,8 @@ export interface ReturnClock {
   /** How much farther out the point of return lies, and the soonest that the boat could be there. */
   pointOfReturn: { spareNm: number; time: number };
   fuelLeftL: number | null;
+  /** The crossing at the speed being made, for a boat that is heading in slower than today's speed. */
+  slowCrossing: Crossing | null;
 }
 
 /** Works out the return clock from the voyage's last fix. */
@@ -46,6 +57,7 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
   const leaveNow = planRunIn(inputs);
   const chance = findChance(harbor, leaveNow.crossing.time);
   const spareNm = findSpareNm(inputs, turnAfter);
+  const isSlow = isHomeward(inputs) && voyage.closingKt < ON_PACE_SHARE * homeSpeedKt(inputs);
   return {
     inputs,
     outlook,
@@ -58,16 +70,24 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
     },
     pointOfReturn: { spareNm, time: now + Math.floor((spareNm / topSpeedKt(inputs)) * HOUR_MS) },
     fuelLeftL: fuelToday(inputs)?.leftL ?? null,
+    slowCrossing: isSlow ? crossingAt(harbor, now + runningMs(homeNm, voyage.closingKt)) : null,
   };
 }
 
+/** Whether the boat should have turned by now, and has not done so in time. */
+export function isLate({ phase }: ReturnClock): boolean {
+  return phase === "due" || phase === "missed";
+}
+
+function isHomeward(inputs: ClockInputs): boolean {
+  return unseenNm(inputs) === 0 && inputs.voyage.closingKt >= HOMEWARD_SHARE * homeSpeedKt(inputs);
+}
+
 function findPhase(inputs: ClockInputs, turn: Turn, { crossing }: RunIn): ReturnClock["phase"] {
-  const { voyage, now } = inputs;
+  const { now } = inputs;
   const meetsEbb = turn.limit === "ebb" && now >= turn.time && crossing.tide === "ebb";
   if (crossing.time >= turn.limitTime || meetsEbb) return "missed";
-  const isHomeward =
-    unseenNm(inputs) === 0 && voyage.closingKt >= HOMEWARD_SHARE * homeSpeedKt(inputs);
-  if (isHomeward && now >= turn.time - 2 * TURN_NOTICE_MS) return "homeward";
+  if (isHomeward(inputs) && now >= turn.time - 2 * TURN_NOTICE_MS) return "homeward";
   return now >= turn.time ? "due" : "open";
 }
 

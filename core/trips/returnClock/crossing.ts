@@ -37,7 +37,7 @@ export interface RunIn {
 const ebbAt = ({ port, tides }: Harbor, time: number) =>
   barEbbs(port, tides, { start: time, end: time + CROSSING_MS }).find(({ end }) => end > time);
 
-function crossingAt(harbor: Harbor, time: number): Crossing {
+export function crossingAt(harbor: Harbor, time: number): Crossing {
   const phase = harbor.tides && tideAt({ ...harbor.tides, curve: null }, time)?.phase;
   return {
     time,

@@ -1,7 +1,6 @@
-import { sortBy, uniqBy } from "es-toolkit/array";
 import { memoize } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
-import { crossesLand, isAtSea, nearestPort, type Port, PORTS } from "../../chart";
+import { crossesLand, isAtSea, nearestPort, type Port } from "../../chart";
 import type { TideTable } from "../../conditions/tides";
 import { type LatLon, travel } from "../../geo";
 import { DAY_MS, type Span } from "../../time";
@@ -9,9 +8,6 @@ import { usableLight } from "../planner/harbor";
 import { trimTides } from "../planner/timingInputs";
 import { createWayFinder, flatDistanceNm, type Way } from "../routing";
 
-/** How far off a harbor is still worth offering, in a straight line. */
-export const HARBOR_REACH_NM = 90;
-const MAX_HARBORS = 5;
 const AT_DOCK_NM = 0.3;
 /** How far the bundled shoreline may be off. */
 const SHORE_ERROR_NM = 0.25;
@@ -40,15 +36,6 @@ const wayFinderOf = memoize((port: Port) => createWayFinder(port.entrance));
 /** The way by water from a point to a port's entrance. */
 export function findWayIn(port: Port, from: LatLon): Way {
   return wayFinderOf(port)(from);
-}
-
-export const entranceKey = ({ entrance }: Port) => `${entrance.lat},${entrance.lon}`;
-
-/** The ports in reach of a point, nearest first. Of those behind one entrance, the main one stands. */
-export function portsInReach(point: LatLon): Port[] {
-  const rangeNm = (port: Port) => flatDistanceNm(point, port.entrance);
-  const near = PORTS.filter((port) => rangeNm(port) <= HARBOR_REACH_NM);
-  return uniqBy(sortBy(near, [rangeNm, "minZoom"]), entranceKey).slice(0, MAX_HARBORS);
 }
 
 const ringAround = (point: LatLon, nm: number) =>

@@ -1,5 +1,5 @@
 import { distanceNm, type LatLon } from "../../geo";
-import { enduranceMs, fuelBurnedL, type FuelSystem, type Handling } from "../../records/boat";
+import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
 import { HOUR_MS, MINUTE_MS } from "../../time";
 import { harborLeg, hasBar, runningMs } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";

@@ -2,11 +2,12 @@ import { minBy } from "es-toolkit/array";
 import { z } from "zod";
 import { nearestPort, type Port, portById } from "../../chart";
 import { distanceNm, type LatLon, latLonSchema } from "../../geo";
+import { entranceKey, portsInReach } from "../../offline";
 import { fuelBurnedL, type FuelSystem } from "../../records/boat";
 import { HOUR_MS, instantSchema, MINUTE_MS } from "../../time";
 import { harborLeg } from "../planner/harbor";
 import { dockRunMs } from "../planner/turnForHome";
-import { entranceKey, findWayIn, isAtDock, isClearOfShore, locate, portsInReach } from "./harbors";
+import { findWayIn, isAtDock, isClearOfShore, locate } from "./harbors";
 
 /** The least step between counted fixes. Over less, a receiver's jitter would pass for speed. */
 const LEAST_STEP = { ms: 15_000, nm: 0.1 };
@@ -33,7 +34,9 @@ type TimedPoint = z.infer<typeof fixSchema>;
 const voyageSchema = z.object({
   /** The port to return to. */
   portId: portIdSchema,
-  /** Whether the boat was not seen leaving that port, and the skipper has not chosen it. */
+  /** The port that the boat left. */
+  firstPortId: portIdSchema,
+  /** Whether the boat was not seen leaving, and the skipper has chosen no port. */
   isPortAssumed: z.boolean(),
   departure: instantSchema,
   /** The last counted fix at sea. */
@@ -108,10 +111,11 @@ export function applyFix(
     if (!current && call === lastCall) return known;
     return { voyage: voyage && { ...voyage, isIn: true }, lastCall: call };
   }
+  if (current) return { lastCall, voyage: extendVoyage(current, fix, skipper.cruiseKt) };
+
+  const fresh = startVoyage(fix, lastCall, skipper);
   const isResumed =
     voyage && Math.abs(time - voyage.fix.time) < STOPOVER_MS && isBelievable(portOf(voyage), fix);
-  if (current) return { lastCall, voyage: extendVoyage(current, fix, skipper.cruiseKt) };
-  const fresh = startVoyage(fix, lastCall, skipper);
   if (!isResumed) return { lastCall, voyage: fresh };
   // A boat that comes out where it went in was only passing through. Otherwise it has changed ports.
   const resumed = extendVoyage(voyage, fix, skipper.cruiseKt);
@@ -162,6 +166,7 @@ function startVoyage(fix: TimedPoint, lastCall: Whereabouts["lastCall"], skipper
   const outMs = sinceCallMs < STOPOVER_MS ? Math.max(runMs, sinceCallMs) : runMs;
   return {
     portId: port.id,
+    firstPortId: port.id,
     isPortAssumed: sinceCallMs >= STOPOVER_MS,
     departure: fix.time - runMs,
     fix,

@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
-import { type Caution, CHECK_BAR, CHECK_WEATHER } from "../../conditions";
+import { CHECK_BAR, CHECK_WEATHER } from "../../conditions";
 import { formatRange } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import { formatDuration, MINUTE_MS } from "../../time";
@@ -90,66 +90,92 @@ export function describePointOfReturn({ pointOfReturn }: ReturnClock): string {
   return `Point of return: ${formatRange(roundedDown)} farther out`;
 }
 
-/** The clock in the few words of its card. `alerts` are what the skipper must not overlook. */
-export function summarizeClock(clock: ReturnClock, units: Units) {
-  const { inputs, turn, phase, leaveNow, pointOfReturn } = clock;
-  const minutesTo = (time: number) => Math.floor((time - inputs.now) / MINUTE_MS) * MINUTE_MS;
-  const run = describeRunIn(inputs, leaveNow, units);
-  const detail = `Leave now: ${run}`;
-  if (phase === "open") {
-    return {
-      title: `Turn by ${formatClockTime(inputs, turn.time)}`,
-      aside: `in ${formatHours(minutesTo(turn.time))}`,
-      detail,
-      alerts: pointOfReturn.spareNm < NEAR_RETURN_NM ? [describePointOfReturn(clock)] : [],
-    };
-  }
-  const alerts = compact([
-    phase === "missed" && explainTurn(clock),
-    describeNextChance(clock, units),
+/** What the skipper must not overlook beside the time itself. */
+export function describeAlerts(clock: ReturnClock, units: Units): string[] {
+  const { inputs, phase, pointOfReturn, slowCrossing } = clock;
+  return compact([
+    slowCrossing &&
+      `At the ${Math.round(inputs.voyage.closingKt)} kt you are making: ${describeCrossing(inputs, slowCrossing)}`,
+    phase === "open" && pointOfReturn.spareNm < NEAR_RETURN_NM && describePointOfReturn(clock),
+    phase !== "open" && describeNextChance(clock, units),
   ]);
-  if (phase !== "homeward") return { title: "Turn for home", aside: "now", detail, alerts };
-  const aside = `${formatHours(minutesTo(leaveNow.crossing.time))} to go`;
-  return { title: "Heading in", aside, detail: upperFirst(run), alerts };
 }
 
-/** What the clock does not know, and what it does about each. The leads are short enough for the card. */
-export function describeGaps({ inputs, outlook, turn }: ReturnClock): Caution[] {
-  const { voyage, harbor, fuel, now } = inputs;
+/** The clock in the few words of its card. */
+export function summarizeClock({ inputs, turn, phase, leaveNow }: ReturnClock, units: Units) {
+  const hoursTo = (time: number) =>
+    formatHours(Math.floor(Math.abs(time - inputs.now) / MINUTE_MS) * MINUTE_MS);
+  const run = describeRunIn(inputs, leaveNow, units);
+  const detail = `Leave now: ${run}`;
+  switch (phase) {
+    case "open":
+      return {
+        title: `Turn by ${formatClockTime(inputs, turn.time)}`,
+        aside: `in ${hoursTo(turn.time)}`,
+        detail,
+      };
+    case "due":
+      return { title: "Turn for home", aside: "now", detail };
+    case "missed":
+      return { title: "Turn for home", aside: `${hoursTo(turn.time)} late`, detail };
+    case "homeward":
+      return {
+        title: "Heading in",
+        aside: `${hoursTo(leaveNow.crossing.time)} to go`,
+        detail: upperFirst(run),
+      };
+  }
+}
+
+/** Something that the clock does not know, and what it does about it. The lead fits on the card. */
+interface Gap {
+  lead: string;
+  text: string;
+}
+
+/** The data that the clock lacks. */
+export function describeGaps({ inputs, outlook, turn }: ReturnClock): Gap[] {
   const unseen = unseenNm(inputs);
   const held = outlook.weatherLimit
     ? "The earliest limit known stands."
     : "The time cannot allow for weather that the phone does not know of.";
-  const gaps = compact([
-    unseen > 0 && [
-      `No GPS for ${formatDuration(now - voyage.fix.time)}.`,
-      `The times and fuel allow for your having run ${formatRange(unseen)} farther out since.`,
-    ],
-    turn.limit === "unknownEbb" && [
-      "No tide table.",
-      `The time allows for an ebb at the worst hour, so it may be far too early. ${CHECK_BAR}`,
-    ],
-    outlook.forecastCover !== "whole" && [
-      outlook.forecastCover === "none" ? "No forecast." : "Gaps in the forecast.",
-      `${held} ${CHECK_WEATHER}`,
-    ],
-    outlook.way.isGuessed && [
-      "No route found.",
-      `The way home is taken as ${formatRange(outlook.way.distanceNm)}. Check it on your plotter.`,
-    ],
-    voyage.isPortAssumed && [
-      `Assuming ${harbor.port.name}.`,
-      "The phone did not see you leave. Choose your harbor below.",
-    ],
-    !fuel && [
-      `At ${Math.round(homeSpeedKt(inputs))} kt, fuel not counted.`,
-      "Enter your speed, tank and burn below.",
-    ],
-    fuel &&
-      voyage.log.unwatchedMs > TRUSTED_UNWATCHED_MS && [
-        "Check the fuel.",
-        `The phone had no position for ${formatDuration(voyage.log.unwatchedMs)}, and counts only the shortest run. Enter what the gauge shows.`,
-      ],
+  return compact([
+    unseen > 0 && {
+      lead: `No GPS for ${formatDuration(inputs.now - inputs.voyage.fix.time)}.`,
+      text: `The times and fuel allow for your having run ${formatRange(unseen)} farther out since.`,
+    },
+    turn.limit === "unknownEbb" && {
+      lead: "No tide table.",
+      text: `The time allows for an ebb at the worst hour, so it may be far too early. ${CHECK_BAR}`,
+    },
+    outlook.forecastCover !== "whole" && {
+      lead: outlook.forecastCover === "none" ? "No forecast." : "Gaps in the forecast.",
+      text: `${held} ${CHECK_WEATHER}`,
+    },
+    outlook.way.isGuessed && {
+      lead: "No route found.",
+      text: `The way home is taken as ${formatRange(outlook.way.distanceNm)}. Check it on your plotter.`,
+    },
   ]);
-  return gaps.map(([lead, text]) => ({ level: "caution", lead, text }));
+}
+
+/** What the clock assumes until the skipper says otherwise. */
+export function describeAssumptions({ inputs }: ReturnClock): Gap[] {
+  const { voyage, harbor, fuel } = inputs;
+  const { unwatchedMs } = voyage.log;
+  return compact([
+    voyage.isPortAssumed && {
+      lead: `Assuming ${harbor.port.name}.`,
+      text: "The phone did not see you leave. Choose your harbor below.",
+    },
+    !fuel && {
+      lead: `At ${Math.round(homeSpeedKt(inputs))} kt, fuel not counted.`,
+      text: "Enter your speed, tank and burn below.",
+    },
+    fuel &&
+      unwatchedMs > TRUSTED_UNWATCHED_MS && {
+        lead: "Check the fuel.",
+        text: `The phone had no position for ${formatDuration(unwatchedMs)}, and counts the shortest run for that time. Enter what the gauge shows.`,
+      },
+  ]);
 }

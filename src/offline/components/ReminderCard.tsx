@@ -14,7 +14,8 @@ export function ReminderCard() {
   return (
     <Card title="Reminders">
       <Text variant="small" color="muted">
-        On a charted trip, this phone reminds you when to turn for home. It needs no signal.
+        This phone reminds you when to turn for home, with no signal. Record a track, and the
+        reminders follow the boat with the screen off.
       </Text>
       <ToggleRow
         label="Feeding periods too"

@@ -1,6 +1,7 @@
 import { useIsPro } from "@/access/entitlement";
 import { useIsOnline } from "@/services/connection";
 import { useNow } from "@/services/useNow";
+import { useIsOnReturnClock } from "@/trips/underWay";
 import { Notice } from "@/ui/Notice";
 import type { Report, Trip } from "@core/records";
 import { formatAgo } from "@core/time";
@@ -47,11 +48,12 @@ export function ReportNotice({ report, onShowLatest, onWrite }: Props) {
 /** A notice that the trip was re-timed after its report, with the present time to turn for home. */
 export function RetimedNotice({ trip, onWrite }: { trip: Trip; onWrite?(): void }) {
   const isOnline = useIsOnline();
+  const isOnClock = useIsOnReturnClock(trip);
   const { lead, text } = describeTurn(trip);
   const action = onWrite && isOnline ? { label: "Update it", onPress: onWrite } : undefined;
   return (
     <Notice tone="caution" lead="This report’s times and fuel are out of date." action={action}>
-      {`${lead} ${text}`}
+      {!isOnClock && `${lead} ${text}`}
     </Notice>
   );
 }

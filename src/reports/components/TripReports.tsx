@@ -1,5 +1,7 @@
 import { useTripReports } from "@/reports/hooks/useTripReports";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
+import { ReturnClockNotice } from "@/trips/components/TurnNotice";
+import { useIsOnReturnClock } from "@/trips/underWay";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ChoiceList } from "@/ui/ChoiceList";
@@ -24,6 +26,7 @@ interface Props {
 
 export function TripReports({ trip, scrollToTop }: Props) {
   const { reports, canWrite, isWriting, failure, write } = useTripReports(trip);
+  const isOnClock = useIsOnReturnClock(trip);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const report = reports.find(({ id }) => id === chosenId) ?? reports.at(0);
   const zone = knownPort(trip.originPortId).timeZone;
@@ -63,7 +66,8 @@ export function TripReports({ trip, scrollToTop }: Props) {
           onWrite={canWrite ? writeFresh : undefined}
         />
       )}
-      <Sections report={isRetimed ? withoutTurnCaution(report) : report} zone={zone} />
+      {isOnClock && <ReturnClockNotice />}
+      <Sections report={isRetimed || isOnClock ? withoutTurnCaution(report) : report} zone={zone} />
       {!report.full && canWrite && <UpgradeBanner />}
       <SourcesCard report={report} zone={zone} />
       {reports.length > 1 && (

@@ -1,30 +1,48 @@
+import { MapStatus } from "@/map/components/MapStatus";
 import { useUnits } from "@/preferences";
-import { useReturnClock } from "@/returnClock/clock";
+import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { describeGaps, summarizeClock } from "@core/trips/returnClock";
+import type { LatLon } from "@core/geo";
+import {
+  describeAlerts,
+  describeAssumptions,
+  describeGaps,
+  isLate,
+  summarizeClock,
+} from "@core/trips/returnClock";
 import { compact } from "es-toolkit/array";
 import { router } from "expo-router";
 
-/** The time to turn for home, over the chart. It is amber, and red once that time has come. */
-export function ReturnClockCard() {
+const NAME = "Return clock";
+const openSheet = () => router.navigate("/return-clock");
+
+/**
+ * The time to turn for home, at the helm. It is amber, and red once that time has come. It warns if
+ * the `target` that the boat steers for is too far out.
+ */
+export function ReturnClockCard({ target }: { target?: (LatLon & { name: string }) | null }) {
   const styles = useStyles();
   const clock = useReturnClock();
+  const turnFrom = useTurnFrom();
   const units = useUnits();
   if (!clock) return null;
 
-  const { title, aside, detail, alerts } = summarizeClock(clock, units);
-  const gaps = describeGaps(clock).map(({ lead }) => lead);
-  const notes = compact([...alerts, gaps.join(" ")]);
-  const isLate = clock.phase === "due" || clock.phase === "missed";
-  const ink = isLate ? "danger" : "caution";
+  const { title, aside, detail } = summarizeClock(clock, units);
+  const isTooFar = target && clock.phase === "open" && turnFrom?.(target).isPastReturn;
+  const notes = compact([
+    isTooFar && `${target.name} is past the point of return`,
+    ...describeAlerts(clock, units),
+    [...describeGaps(clock), ...describeAssumptions(clock)].map(({ lead }) => lead).join(" "),
+  ]);
+  const ink = isLate(clock) ? "danger" : "caution";
   return (
     <Touchable
-      aria-label={["Return clock", `${title}, ${aside}`, detail, ...notes].join(". ")}
-      style={[styles.card, isLate && styles.late]}
-      onPress={() => router.navigate("/return-clock")}
+      aria-label={[NAME, `${title}, ${aside}`, detail, ...notes].join(". ")}
+      style={[styles.card, isLate(clock) && styles.late]}
+      onPress={openSheet}
     >
       <Row spread wrap gap="xs">
         <Text variant="title" role={undefined} color={ink}>
@@ -43,6 +61,30 @@ export function ReturnClockCard() {
         </Text>
       ))}
     </Touchable>
+  );
+}
+
+/** The same time in one line, for the map outside the helm view. It never folds. */
+export function ReturnClockBanner() {
+  const clock = useReturnClock();
+  const units = useUnits();
+  if (!clock) return null;
+
+  const { title, aside, detail } = summarizeClock(clock, units);
+  const gaps = describeGaps(clock).map(({ lead }) => lead);
+  return (
+    <MapStatus
+      isPinned
+      name={NAME}
+      icon="clock-outline"
+      tone={isLate(clock) ? "danger" : "caution"}
+      title={`${title}, ${aside}`}
+      details={compact([gaps.join(" ")])}
+      press={{
+        label: [NAME, `${title}, ${aside}`, detail, ...gaps].join(". "),
+        onPress: openSheet,
+      }}
+    />
   );
 }
 

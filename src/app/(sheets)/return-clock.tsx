@@ -1,0 +1,1 @@
+export { ReturnClockSheet as default } from "@/returnClock/components/ReturnClockSheet";

@@ -1,0 +1,98 @@
+import type { Reminder } from "@/services/push";
+import { dropReminders, setReminders } from "@/services/reminders";
+import { preferencesState } from "@/services/storedStates";
+import { tripUnderWay } from "@/trips/underWay";
+import type { Trip } from "@core/records";
+import { MINUTE_MS } from "@core/time";
+import {
+  describeNextChance,
+  explainTurn,
+  formatClockTime,
+  type ReturnClock,
+  TURN_NOTICE_MS,
+} from "@core/trips/returnClock";
+import { compact } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
+
+/** A reminder that recedes with each fix is dropped once it is this near, or it would ring again and again. */
+const LEAST_LEAD_MS = 5 * MINUTE_MS;
+/** How long before the bar slips out of reach the last call comes. */
+const LAST_CALL_MS = 15 * MINUTE_MS;
+const URGENT = { path: "/", isUrgent: true } as const;
+
+let scheduled: Reminder[] | null = null;
+
+/** Moves the reminders with the clock. At sea they replace the fixed ones of the trip's plan. */
+export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
+  const trip = clock && tripUnderWay();
+  const reminders = clock ? [...checkReminders(clock, trip), ...turnReminders(clock)] : [];
+  if (isEqual(reminders, scheduled)) return;
+  scheduled = reminders;
+  await Promise.all([
+    setReminders("return-clock", reminders),
+    trip && dropReminders(`trips/${trip.id}/turn`),
+  ]);
+}
+
+const roundDown = (time: number, stepMs: number) => time - (time % stepMs);
+
+/** A notice, the time itself and a last call. Each names its time, since it may show early or late. */
+function turnReminders(clock: ReturnClock): Reminder[] {
+  const { inputs, turn, phase, leaveNow } = clock;
+  const title = `Turn for home by ${formatClockTime(inputs, turn.time)}`;
+  const why = explainTurn(clock);
+  const message = { ...URGENT, isOwedIfPassed: true };
+  const soon = {
+    ...message,
+    id: "soon",
+    title,
+    body: `${why} Running farther out would pass the point of return.`,
+    time: turn.time - TURN_NOTICE_MS,
+  };
+  const now = {
+    ...message,
+    id: "now",
+    title: "Time to turn for home",
+    body: `${title}. ${why}`,
+    time: turn.time,
+  };
+  const toBarMs = leaveNow.crossing.time - inputs.now;
+  const last = {
+    ...message,
+    id: "last",
+    title: "Last call to turn for home",
+    body: `If you have not turned, go now. ${why}`,
+    time: roundDown(turn.limitTime - toBarMs - LAST_CALL_MS, MINUTE_MS),
+  };
+  switch (phase) {
+    case "open":
+      return [last, soon, { ...now, earlyTitle: title }];
+    case "due":
+      return [last, now];
+    case "homeward":
+      return [last, now].filter(({ time }) => time > inputs.now + LEAST_LEAD_MS);
+    case "missed": {
+      const body = compact([why, describeNextChance(clock, preferencesState.units)]).join(" ");
+      return [{ ...last, title: "The time to turn has passed", body, time: turn.time }];
+    }
+  }
+}
+
+/**
+ * Reminders for a phone that stops getting fixes, as one in a pocket does with no track recording.
+ * They come when a boat that ran straight out would have to turn, and at the plan's own time.
+ */
+function checkReminders(
+  { inputs, turn, pointOfReturn }: ReturnClock,
+  trip: Trip | null,
+): Reminder[] {
+  return compact([pointOfReturn.time, trip?.turnForHome.time])
+    .map((time, index) => ({
+      ...URGENT,
+      id: `check-${index}`,
+      title: "Check your time to turn",
+      body: "Blueseam has lost track of the boat. If you have run farther out, it may be time to turn for home.",
+      time: roundDown(time - LEAST_LEAD_MS, LEAST_LEAD_MS),
+    }))
+    .filter(({ time }) => time > inputs.now + LEAST_LEAD_MS && time < turn.time - TURN_NOTICE_MS);
+}

@@ -1,0 +1,69 @@
+import { cachedTides, loadTides } from "@/conditions/data";
+import { openFreshOcean } from "@/ocean";
+import { oceanState } from "@/ocean/manifest";
+import { readOcean } from "@/ocean/reading";
+import { currentTime } from "@/services";
+import { logUnlessOffline } from "@/services/api";
+import { createLog } from "@/services/log";
+import { tripUnderWay } from "@/trips/underWay";
+import type { Port } from "@core/chart";
+import { type Bounds, boundsAround, distanceNm, type LatLon } from "@core/geo";
+import { HARBOR_REACH_NM, portsInReach } from "@core/offline";
+import { startOfHour } from "@core/time";
+import { hasBar } from "@core/trips/planner";
+import {
+  type AreaForecast,
+  type Harbor,
+  openAreaForecast,
+  openHarbor,
+} from "@core/trips/returnClock";
+
+const log = createLog("returnClock/surroundings");
+
+/** How far the forecast reaches around the boat and the harbors, and how far the boat may move in it. */
+const AREA = { marginNm: 40, movedNm: 15 };
+const NO_OCEAN = { frames: [], loadTiles: async () => new Map() };
+
+let opened: { key: string; at: LatLon; harbor: Harbor; forecast: AreaForecast } | null = null;
+
+/** The harbor and the forecast for a boat, from what the phone holds. They serve for many fixes. */
+export async function openSurroundings(port: Port, boat: LatLon) {
+  const key = [port.id, startOfHour(currentTime()), oceanState.revision].join();
+  if (opened?.key !== key || distanceNm(opened.at, boat) > AREA.movedNm) {
+    const entrances = [port, ...portsInReach(boat)].map(({ entrance }) => entrance);
+    const area = boundsAround([boat, ...entrances], AREA.marginNm);
+    const [harbor, forecast] = await Promise.all([readHarbor(port), readForecast(area)]);
+    opened = { key, at: boat, harbor, forecast };
+  } else if (!opened.harbor.tides?.extremes.length && port.noaaStationId) {
+    opened.harbor = await readHarbor(port);
+  }
+  return { harbor: opened.harbor, forecast: opened.forecast };
+}
+
+/** A harbor with the phone's own tide table or, failing that, the one in the trip under way. */
+export async function readHarbor(port: Port): Promise<Harbor> {
+  const trip = tripUnderWay();
+  const ofTrip = trip?.originPortId === port.id ? trip.timingInputs?.tides : null;
+  return openHarbor(port, (await cachedTides(port)) ?? ofTrip ?? null, currentTime());
+}
+
+/** The forecast for an area. One that cannot be read is all gaps, so that the clock still runs. */
+async function readForecast(area: Bounds): Promise<AreaForecast> {
+  const now = currentTime();
+  try {
+    return (await readOcean(area, (ocean) => openAreaForecast(ocean, area, now))).value;
+  } catch (error) {
+    log.warn("The forecast could not be read", error);
+    return openAreaForecast(NO_OCEAN, area, now);
+  }
+}
+
+/** Fetches the forecast and tides for a day out of a port, since a guest can save no pack. */
+export async function fetchSurroundings(port: Port): Promise<void> {
+  const area = boundsAround([port], HARBOR_REACH_NM);
+  const bars = portsInReach(port.entrance).filter((other) => other !== port && hasBar(other));
+  await Promise.all([
+    openFreshOcean(area).then((ocean) => openAreaForecast(ocean, area, currentTime())),
+    ...[port, ...bars].map(loadTides),
+  ]).catch(logUnlessOffline);
+}
