@@ -32,9 +32,9 @@ test("photos reach a second phone, and merge with those that it added", async ({
   await phone.open({ as: "free" });
   await phone.button("Log catch").click();
   await phone.tab("Logbook");
-  await row(phone, "Catch", "Synced").click();
+  await row(phone, "Albacore", "Synced").click();
   await secondPhone.open({ as: phone.account, path: "/logbook" });
-  await row(secondPhone, "Catch").click();
+  await row(secondPhone, "Albacore").click();
   await secondPhone.button("Edit").click();
   await pickPhotos(secondPhone, 3, { width: 300, height: 200 });
 
@@ -53,7 +53,7 @@ test("photos reach a second phone, and merge with those that it added", async ({
 
   await phone.page.unroute("**/photos/upload");
   await phone.restart("/logbook");
-  await row(phone, "Catch", "Synced").click();
+  await row(phone, "Albacore", "Synced").click();
   await expect(picture(phone, "Photo 1")).toHaveJSProperty("naturalWidth", 2048);
   await expect(picture(phone, "Photo 5")).toHaveJSProperty("naturalWidth", 300);
 
@@ -62,7 +62,7 @@ test("photos reach a second phone, and merge with those that it added", async ({
   await expect(picture(secondPhone, "Photo 1")).toHaveJSProperty("naturalWidth", 1600);
   await secondPhone.setSignal("off");
   await secondPhone.restart("/logbook");
-  await row(secondPhone, "Catch").click();
+  await row(secondPhone, "Albacore").click();
   await expect(picture(secondPhone, "Photo 1")).toHaveJSProperty("naturalWidth", 1600);
 });
 

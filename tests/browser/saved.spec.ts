@@ -42,7 +42,7 @@ test("a guest's waypoint is saved after signing in, and deleting it keeps its ca
   await phone.button("Delete waypoint").click();
   await expect(phone.text("No waypoints yet")).toBeVisible();
   await phone.tab("Logbook");
-  await expect(row(phone, "Catch")).toBeVisible();
+  await expect(row(phone, "Albacore")).toBeVisible();
 });
 
 test("a waypoint is typed in with no signal, and a doubtful position is questioned", async ({

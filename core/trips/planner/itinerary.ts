@@ -1,4 +1,3 @@
-import { countryAt } from "../../chart";
 import type { LatLon } from "../../geo";
 import type { Stop } from "../../records/trip";
 import { HOUR_MS } from "../../time";
@@ -15,7 +14,8 @@ import { routeOf, shortestTour } from "./tour";
 const LEAST_STAY_MS = 1.5 * HOUR_MS;
 const MAX_ROUNDS = 4;
 
-interface Day extends Pick<Outing, "port" | "boat" | "tides">, Pick<SpotRules, "isWithinLimits"> {
+interface Day
+  extends Pick<Outing, "port" | "boat" | "tides">, Pick<SpotRules, "legal" | "isWithinLimits"> {
   request: TripRequest;
   departure: number;
   water: Water;
@@ -37,10 +37,12 @@ interface Itinerary {
  * the stops are picked again.
  */
 export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
-  const { request, port, water, isPro, router, isWithinLimits } = day;
+  const { request, port, water, router, legal, isWithinLimits } = day;
   const { speciesIds, place, mayCrossBorder } = request;
-  const countries = mayCrossBorder ? null : [port.country, ...(place ? [countryAt(place)] : [])];
-  const mayFishAt = createSpotFilter({ speciesIds, countries, isWithinLimits });
+  const countries = mayCrossBorder
+    ? null
+    : [port.country, ...(place ? [legal.countryAt(place)] : [])];
+  const mayFishAt = createSpotFilter({ legal, speciesIds, countries, isWithinLimits });
   const lapses: number[] = [];
   const holdsUp = (spot: Spot) =>
     lapses.every((time) => typeof judgeWater({ ...spot, water, time }, "none") === "number");
@@ -53,7 +55,7 @@ export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary 
     if (picks.length < MIN_STOPS) break;
 
     const { tour, ...schedule } = fitIntoDay(picks, day);
-    const stops = describeStops(tour.stops, schedule.timetable.arrivals, water, isPro);
+    const stops = describeStops(tour.stops, schedule.timetable.arrivals, day);
     if (stops.every((stop) => stop !== null)) return { ...schedule, stops, best: picks[0].point };
     lapses.push(...schedule.timetable.arrivals.filter((_, index) => !stops[index]));
   }

@@ -1,6 +1,6 @@
 import { minBy } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
-import { type Ground, GROUNDS } from "../../chart";
+import { type Ground, GROUNDS, type LegalAreas } from "../../chart";
 import { formatRange } from "../../format/navigation";
 import { bearingTo, type LatLon } from "../../geo";
 import { type FieldId, FIELDS, LAYERS } from "../../ocean/layers";
@@ -34,6 +34,10 @@ interface Extremes {
   most: Trait;
 }
 
+const ROCKY_REEF: Trait = {
+  label: "Rocky reef",
+  sentence: "Seabed surveys have mapped rock here.",
+};
 const DEPTH_EXTREMES: Extremes = {
   margin: 4,
   least: { label: "Shallowest spot", sentence: "Try it if the fish are holding shallower." },
@@ -77,11 +81,14 @@ export function groundNear(point: LatLon, withinNm: number): Ground | undefined 
  * Gives each of several sites a label and a reason. No label is used twice, so each says what sets
  * its site apart from those before it.
  */
-export function explainSites(sites: readonly Site[]): { label: string; reason: string }[] {
+export function explainSites(
+  sites: readonly Site[],
+  legal: LegalAreas,
+): { label: string; reason: string }[] {
   const usedLabels = new Set<string>();
   const isFresh = ({ label }: Trait) => !usedLabels.has(label);
   return sites.map((site) => {
-    const traits = traitsOf(site, sites);
+    const traits = traitsOf(site, sites, legal);
     const leading = traits.find(isFresh) ?? placeAmong(site, sites);
     usedLabels.add(leading.label);
     const second = traits.find((trait) => trait !== leading);
@@ -91,11 +98,16 @@ export function explainSites(sites: readonly Site[]): { label: string; reason: s
 }
 
 /** What can be said for a site, strongest first. */
-function traitsOf(site: Site, sites: readonly Site[]): Trait[] {
+function traitsOf(site: Site, sites: readonly Site[], legal: LegalAreas): Trait[] {
   const isOnBottom = site.species.habitat === "seabed";
   const rivals = sites.filter((other) => other !== site && other.species === site.species);
   const traits = isOnBottom
-    ? [structure(site), nearGround(site), extreme(site, rivals, "depth", DEPTH_EXTREMES)]
+    ? [
+        legal.reefAt(site.point) && ROCKY_REEF,
+        structure(site),
+        nearGround(site),
+        extreme(site, rivals, "depth", DEPTH_EXTREMES),
+      ]
     : [
         temperatureBreak(site),
         colorEdge(site),

@@ -1,3 +1,4 @@
+import type { LegalAreas } from "../../chart";
 import { solunarPhaseAt } from "../../conditions/almanac";
 import type { Stop } from "../../records/trip";
 import { explainSites, withoutPremium } from "./reasons";
@@ -8,8 +9,7 @@ import { judgeWater, type Spot } from "./survey";
 export function describeStops(
   spots: readonly Spot[],
   arrivals: readonly number[],
-  water: Water,
-  isPro: boolean,
+  { water, legal, isPro }: { water: Water; legal: LegalAreas; isPro: boolean },
 ): (Stop | null)[] {
   const visible = isPro ? water : { ...water, sampler: withoutPremium(water.sampler) };
   const sites = spots.map(({ point, species }, at) => ({
@@ -18,7 +18,10 @@ export function describeStops(
     point,
     time: arrivals[at],
   }));
-  const explanations = explainSites(sites.map((site) => ({ ...site, water: visible })));
+  const explanations = explainSites(
+    sites.map((site) => ({ ...site, water: visible })),
+    legal,
+  );
 
   return sites.map((site, at) => {
     const phase = solunarPhaseAt(site.point, site.time);

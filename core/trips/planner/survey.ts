@@ -1,5 +1,5 @@
 import { memoize } from "es-toolkit/function";
-import { closedAreaAt, countryAt, isAtSea } from "../../chart";
+import { type Country, isAtSea, type LegalAreas } from "../../chart";
 import type { SolunarPhase } from "../../conditions/almanac";
 import type { LatLon } from "../../geo";
 import { FITS, leadingFactor } from "../../scoring/fishScore";
@@ -104,22 +104,24 @@ function isWrongDepth(site: Site): boolean {
 
 /** Where a search may send the boat. */
 export interface SpotRules {
+  legal: LegalAreas;
   /** Fish that may not be taken in an area may not be on board while fishing there, so all count. */
   speciesIds: readonly SpeciesId[];
   /** The countries whose water may be fished, or null for any. */
-  countries: readonly string[] | null;
+  countries: readonly Country[] | null;
   /** The caller's own limit, such as one side of a fathom line. */
   isWithinLimits?(point: LatLon): boolean;
 }
 
 /** Makes the test of whether a point, with room to drift around it, keeps to the rules. */
-export function createSpotFilter({ speciesIds, countries, isWithinLimits }: SpotRules) {
-  const isAllowed = (point: LatLon) =>
-    (isWithinLimits?.(point) ?? true) &&
-    !speciesIds.some((speciesId) => closedAreaAt(point, speciesId)) &&
-    (countries?.includes(countryAt(point)) ?? true) &&
-    isAtSea(point);
+export function createSpotFilter({ legal, speciesIds, countries, isWithinLimits }: SpotRules) {
+  const isHomeWater = (point: LatLon) =>
+    (countries?.includes(legal.countryAt(point)) ?? true) && isAtSea(point);
   return memoize(
-    (point: LatLon) => isAllowed(point) && pointsAround(point, CLEARANCE_NM).every(isAllowed),
+    (point: LatLon) =>
+      isHomeWater(point) &&
+      !legal.rulesOutStop(point, speciesIds, CLEARANCE_NM) &&
+      (isWithinLimits?.(point) ?? true) &&
+      pointsAround(point, CLEARANCE_NM).every(isHomeWater),
   );
 }

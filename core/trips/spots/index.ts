@@ -1,3 +1,4 @@
-export { findBestWater, findWhereNext, WHERE_NEXT_RANGE_NM, whereNextArea } from "./lists";
+export * from "./lists";
 export { type Ranking, spotScope, typicalWater } from "./rating";
-export type { ListedSpot, SpotList, SpotRequest } from "./search";
+export type { ListedSpot, FoundSpots, SpotRequest } from "./search";
+export * from "./wording";

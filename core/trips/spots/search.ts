@@ -17,8 +17,8 @@ import { type Ranking, rateLikeness, rateSite, type Rating } from "./rating";
 const LIST_LENGTH = 3;
 /** The least score or likeness that is worth a run. Under it, FishScore's verdict is "Poor". */
 const LEAST_RATING = 40;
-/** How many points are judged, or checked against the rules, between two pauses. */
-const POINTS_PER_TURN = 50;
+/** How many points are judged, and how many checked against the rules, between two pauses. */
+const PER_TURN = { judged: 80, checked: 25 };
 /** The finest step of a search, which is about a cell of the depth grid. */
 const FINEST_STEP_NM = 0.25;
 const REFINEMENT = 3;
@@ -38,7 +38,7 @@ export interface ListedSpot extends LatLon, Rating {
   temperatureC: number | null;
 }
 
-export interface SpotList {
+export interface FoundSpots {
   /** Up to three, best first. */
   spots: ListedSpot[];
   /** Why there are none: nothing is known, all is poor, or the rules forbid whatever is good. */
@@ -59,7 +59,7 @@ interface SearchGrid {
 }
 
 /** Surveys a coarse grid, takes its best distinct spots, and moves each to the best water near it. */
-export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promise<SpotList> {
+export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promise<FoundSpots> {
   const search = toSearch(request);
   const rank = (spots: readonly Spot[]) =>
     spots
@@ -68,7 +68,7 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
 
   const found: Spot[] = [];
   let hasData = false;
-  for (const points of chunk(grid.points, POINTS_PER_TURN)) {
+  for (const points of chunk(grid.points, PER_TURN.judged)) {
     await request.pause();
     const findings = surveyPoints(points.filter(grid.contains), search);
     found.push(...findings.spots);
@@ -92,7 +92,7 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
   }
 
   for (const [index, candidate] of rank(found).entries()) {
-    if (index % POINTS_PER_TURN === 0) await request.pause();
+    if (index % PER_TURN.checked === 0) await request.pause();
     if (isOpen(candidate.point)) picks.push(await refine(candidate, grid.stepNm));
     if (picks.length === LIST_LENGTH) break;
   }
@@ -122,7 +122,10 @@ function describeSpots(points: readonly LatLon[], request: SpotRequest): ListedS
     .map((point): Site => ({ water, species, point, time }))
     .map((site) => ({ site, rating: rateSite(site, like)! }))
     .sort((a, b) => b.rating.low - a.rating.low);
-  const explanations = explainSites(rated.map(({ site }) => site));
+  const explanations = explainSites(
+    rated.map(({ site }) => site),
+    request.rules.legal,
+  );
   return rated.map(({ site, rating }, index) => ({
     ...site.point,
     ...rating,

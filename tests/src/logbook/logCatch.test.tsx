@@ -1,18 +1,23 @@
 import { useCloseOnSignIn } from "@/access/signInGate";
+import { CatchChips } from "@/logbook/components/CatchChips";
+import { LogCatchButton } from "@/logbook/components/LogButtons";
 import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { logCatch } from "@/logbook/logCatch";
+import { describeCluster } from "@/logbook/looks";
 import { positionState } from "@/map/position";
 import { offerTap } from "@/map/taps";
 import { refreshManifest } from "@/ocean/manifest";
 import { writeTileFiles } from "@/ocean/tileFiles";
+import { chooseSpecies } from "@/preferences/targetSpecies";
 import { queryClient } from "@/services/queries";
+import { refreshNow } from "@/services/useNow";
 import { adoptRecord, createRecord, loadRecords, readRecords } from "@/sync";
 import { ConfirmHost } from "@/ui/Confirm";
 import { HOUR_MS } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, renderHook, screen, waitFor } from "@testing-library/react-native";
-import { MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
+import { catchOf, momentOf, MORNING, SPOT, waypointOf } from "@tests/support/memorySync";
 import { frameOf } from "@tests/support/ocean";
 import { newPhone, signInAs } from "@tests/support/phone";
 import { publishOcean, tripOf } from "@tests/support/phone/network";
@@ -96,6 +101,83 @@ test("a failed save says so, and trying again saves the catch of that moment", a
   writes.mockImplementation(write);
   await act(async () => fireEvent.press(screen.getByText("Try again")));
   await expectCatches({ time: MORNING });
+});
+
+describe("in a hot bite", () => {
+  const press = async (name) => {
+    const control = await screen.findByLabelText(name, {}, PATIENT);
+    await act(async () => fireEvent.press(control));
+  };
+  async function logFish(count) {
+    phone.now += 1000;
+    await press("Log catch");
+    await screen.findByText(`Log catch · ${count}`, {}, PATIENT);
+  }
+  const expectToday = (...expected) =>
+    waitFor(() => {
+      const today = readRecords("catches").filter(({ time }) => time > MORNING);
+      expect(today.sort((a, b) => a.time - b.time)).toMatchObject(expected);
+    }, PATIENT);
+
+  beforeEach(async () => {
+    chooseSpecies("albacore");
+    refreshNow();
+    await createRecord("catches", catchOf({ ...momentOf(MORNING - 20 * HOUR_MS), lure: "Spoon" }));
+    render(
+      <QueryClientProvider client={queryClient}>
+        <CatchChips />
+        <LogCatchButton />
+      </QueryClientProvider>,
+    );
+  });
+
+  test("each tap takes the target species and the day's last lure, and chips correct one fish", async () => {
+    await logFish(1);
+    await press("Change lure: none");
+    await press("Cedar plug");
+    await screen.findByLabelText("Change lure: Cedar plug", {}, PATIENT);
+    await logFish(2);
+    await press("Change species: Albacore");
+    await press(/^Bluefin/);
+    await press("Kept: change to released");
+    await logFish(3);
+    const usual = { speciesId: "albacore", lure: "Cedar plug", outcome: "kept" };
+    await expectToday(usual, { ...usual, speciesId: "bluefin", outcome: "released" }, usual);
+  });
+
+  test("Undo takes back the last fish and no other", async () => {
+    await logFish(1);
+    await logFish(2);
+    await press("Undo");
+    await expectToday({ time: MORNING + 1000 });
+    expect(screen.queryByLabelText("Undo")).toBeNull();
+  });
+
+  test("the chips go once the catch is old, and the count at midnight", async () => {
+    await logFish(1);
+    await screen.findByLabelText("Undo", {}, PATIENT);
+    phone.now += HOUR_MS;
+    await act(async () => refreshNow());
+    expect(screen.queryByLabelText("Undo")).toBeNull();
+    expect(screen.getByText("Log catch · 1")).toBeVisible();
+    phone.now += 20 * HOUR_MS;
+    await act(async () => refreshNow());
+    expect(screen.getByText("Log catch")).toBeVisible();
+  });
+});
+
+test("a marker counts ten fish and one bird apart", () => {
+  const members: any = [
+    ...Array(8).fill(catchOf()),
+    catchOf({ count: 2 }),
+    { type: "birdsWorking" },
+  ];
+  expect(describeCluster(members)).toEqual({
+    label: "10 fish, Birds working",
+    fishCount: 10,
+    sightingCount: 1,
+    sightingIcon: "bird",
+  });
 });
 
 describe("while the position never comes", () => {

@@ -1,0 +1,122 @@
+import { markSpots } from "@/spots/panels";
+import { useUnits } from "@/preferences";
+import { selectPoint } from "@/scoring/selectedPoint";
+import { explainError } from "@/services/api";
+import { GoButton } from "@/steering/components/GoButton";
+import { StopBadge } from "@/trips/components/StopBadge";
+import { Loading } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { SPACE, TOUCH } from "@/ui/theme";
+import {
+  formatRating,
+  type ListedSpot,
+  type Ranking,
+  type FoundSpots,
+  spotTitle,
+} from "@core/trips/spots";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+/** The rating from which water is colored as good. */
+const GOOD_FROM = 60;
+
+/** For each reason that a list can be empty, what to say and what to do next. */
+export type EmptyWording = Record<NonNullable<FoundSpots["cause"]>, { lead: string; text: string }>;
+
+interface Props {
+  search: UseQueryResult<FoundSpots>;
+  ranking: Ranking;
+  whenEmpty: EmptyWording;
+  /** The lines under a spot's title. */
+  detailsOf(spot: ListedSpot, index: number): string[];
+}
+
+/** The numbered spots of a search, each with its rating and a Go button. It marks them on the map too. */
+export function SpotList({
+  search: { data, error, refetch },
+  ranking,
+  whenEmpty,
+  detailsOf,
+}: Props) {
+  const spots = data?.spots;
+  useEffect(() => spots && markSpots(spots), [spots]);
+
+  if (error) {
+    const action = { label: "Retry", onPress: () => void refetch() };
+    return (
+      <Notice tone="error" lead="The search failed." action={action}>
+        {explainError(error)}
+      </Notice>
+    );
+  }
+  if (!data) return <Loading label="Searching the water" />;
+  if (data.cause) {
+    const { lead, text } = whenEmpty[data.cause];
+    return (
+      <Notice tone="info" lead={lead}>
+        {text}
+      </Notice>
+    );
+  }
+  return (
+    <View role="list" style={styles.list}>
+      {data.spots.map((spot, index) => (
+        <SpotRow
+          key={index}
+          number={index + 1}
+          spot={spot}
+          ranking={ranking}
+          details={detailsOf(spot, index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RowProps {
+  number: number;
+  spot: ListedSpot;
+  ranking: Ranking;
+  details: string[];
+}
+
+function SpotRow({ number, spot, ranking, details }: RowProps) {
+  const title = spotTitle(spot, ranking.species, useUnits());
+  return (
+    <Row role="listitem">
+      <Touchable
+        accessibilityHint={spot.reason}
+        style={styles.facts}
+        onPress={() => selectPoint(spot)}
+      >
+        <StopBadge number={number} />
+        <View style={layout.fill}>
+          <Text variant="smallStrong">{title}</Text>
+          {details.map((line, index) => (
+            <Text key={index} variant="small" color="muted">
+              {line}
+            </Text>
+          ))}
+        </View>
+        <Text variant="bodyStrong" color={spot.low >= GOOD_FROM ? "good" : "caution"}>
+          {formatRating(spot, ranking)}
+        </Text>
+      </Touchable>
+      <GoButton target={{ lat: spot.lat, lon: spot.lon, name: spot.label }} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  facts: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: TOUCH.least,
+  },
+});
