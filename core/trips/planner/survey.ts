@@ -115,13 +115,14 @@ export interface SpotRules {
 
 /** Makes the test of whether a point, with room to drift around it, keeps to the rules. */
 export function createSpotFilter({ legal, speciesIds, countries, isWithinLimits }: SpotRules) {
-  const isHomeWater = (point: LatLon) =>
-    (countries?.includes(legal.countryAt(point)) ?? true) && isAtSea(point);
+  const isAllowed = (point: LatLon) =>
+    (isWithinLimits?.(point) ?? true) &&
+    (countries?.includes(legal.countryAt(point)) ?? true) &&
+    isAtSea(point);
   return memoize(
     (point: LatLon) =>
-      isHomeWater(point) &&
+      isAllowed(point) &&
       !legal.rulesOutStop(point, speciesIds, CLEARANCE_NM) &&
-      (isWithinLimits?.(point) ?? true) &&
-      pointsAround(point, CLEARANCE_NM).every(isHomeWater),
+      pointsAround(point, CLEARANCE_NM).every(isAllowed),
   );
 }

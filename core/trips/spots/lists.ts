@@ -74,11 +74,12 @@ export async function findWhereNext(
   { boat, fished, turnFrom }: DaySoFar,
   request: SpotRequest,
 ): Promise<FoundSpots> {
-  const { water, species, like, time, rules } = request;
+  const { water, species, like, time } = request;
   const tried = uniqBy(
     [boat, ...fished],
     ({ lat, lon }) => `${lat.toFixed(FISHED_DECIMALS)} ${lon.toFixed(FISHED_DECIMALS)}`,
   );
+  const leavesTime = createTimeFilter(turnFrom);
   const grid = {
     points: pointsOver({ center: boat, fromNm: 0, toNm: WHERE_NEXT_RANGE_NM }, WHERE_NEXT_STEP_NM),
     stepNm: WHERE_NEXT_STEP_NM,
@@ -86,12 +87,10 @@ export async function findWhereNext(
     contains: (point: LatLon) =>
       flatDistanceNm(boat, point) <= WHERE_NEXT_RANGE_NM &&
       tried.every((place) => flatDistanceNm(place, point) >= LEAST_HOP_NM[species.method]),
+    canReach: (point: LatLon) => !crossesLand(boat, point) && leavesTime(point),
     costOf: (point: LatLon) => POINTS_PER_NM_RUN * flatDistanceNm(boat, point),
   };
-  const leavesTime = createTimeFilter(turnFrom);
-  const isWithinLimits = (point: LatLon) =>
-    (rules.isWithinLimits?.(point) ?? true) && !crossesLand(boat, point) && leavesTime(point);
-  const list = await searchSpots(grid, { ...request, rules: { ...rules, isWithinLimits } });
+  const list = await searchSpots(grid, request);
   return { ...list, here: rateSite({ water, species, point: boat, time }, like) };
 }
 

@@ -54,6 +54,8 @@ interface SearchGrid {
   /** The least distance between two spots of the list. */
   apartNm: number;
   contains(point: LatLon): boolean;
+  /** A test too costly for every point, which only the best are put to. */
+  canReach?(point: LatLon): boolean;
   /** The points that a spot loses for where it lies. */
   costOf(point: LatLon): number;
 }
@@ -79,7 +81,9 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
   const picks: LatLon[] = [];
   const mayFishAt = createSpotFilter(request.rules);
   const isOpen = (point: LatLon) =>
-    picks.every((pick) => flatDistanceNm(pick, point) >= grid.apartNm) && mayFishAt(point);
+    picks.every((pick) => flatDistanceNm(pick, point) >= grid.apartNm) &&
+    (grid.canReach?.(point) ?? true) &&
+    mayFishAt(point);
 
   async function refine(best: { point: LatLon; worth: number }, toNm: number): Promise<LatLon> {
     if (toNm < 2 * FINEST_STEP_NM) return best.point;
