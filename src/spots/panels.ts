@@ -12,8 +12,10 @@ import { ref } from "valtio";
 export const WHERE_NEXT_PANEL = "Where next";
 export const BEST_WATER_PANEL = "Best water";
 
-/** The part of the map's height that each panel leaves in view, in shares from the top. */
-const UNCOVERED = { top: 0.07, bestWater: 0.54, whereNext: 0.31 };
+/** What covers the top of the map, and what each panel covers of its foot, in points. */
+const COVER = { statusBar: 70, instruments: 210, bestWater: 290, whereNext: 420 };
+/** The least height of map that is used, however small the screen. */
+const LEAST_STRIP = 80;
 /** The room that a marker needs from the side of the screen, in points. */
 const SIDE_ROOM = 24;
 /** The closest that the map zooms to a list, in degrees of longitude per point. */
@@ -31,33 +33,41 @@ export function openBestWater(): void {
     openPanel(BEST_WATER_PANEL);
     moveState.destination = (view) => {
       const { bounds, width, height } = view;
-      const middle = fromScreen(view, { x: width / 2, y: height / 2 });
-      const y = (UNCOVERED.top + UNCOVERED.bestWater) / 2 + UNCOVERED.top;
-      return viewWith(middle, { x: 0.5, y }, (bounds.east - bounds.west) / width, view);
+      const { middle } = stripOf(view, COVER.statusBar, COVER.bestWater);
+      const center = fromScreen(view, { x: width / 2, y: height / 2 });
+      return viewWith(center, middle, (bounds.east - bounds.west) / width, view);
     };
   });
 }
 
 /** The water that is in view above the Best water panel. */
 export function boundsAbovePanel(view: Viewport): Bounds {
+  const { top, bottom } = stripOf(view, COVER.statusBar, COVER.bestWater);
   return boundsAround([
-    fromScreen(view, { x: SIDE_ROOM, y: UNCOVERED.top * view.height }),
-    fromScreen(view, { x: view.width - SIDE_ROOM, y: UNCOVERED.bestWater * view.height }),
+    fromScreen(view, { x: SIDE_ROOM, y: top }),
+    fromScreen(view, { x: view.width - SIDE_ROOM, y: bottom }),
   ]);
 }
 
-/** Fits some points into the strip of map above the Where next panel. */
-export function showAbovePanel(points: readonly LatLon[]): void {
+/** Fits some points into the map above the Where next panel. */
+export function showAbovePanel(points: readonly LatLon[], isAtHelm: boolean): void {
   const bounds = boundsAround(points);
-  const { top, whereNext: bottom } = UNCOVERED;
   moveState.destination = (view) => {
+    const above = isAtHelm ? COVER.instruments : COVER.statusBar;
+    const { top, bottom, middle } = stripOf(view, above, COVER.whereNext);
     const scale = Math.max(
       (bounds.east - bounds.west) / (view.width - 4 * SIDE_ROOM),
-      (mercatorY(bounds.north) - mercatorY(bounds.south)) / ((bottom - top) * view.height),
+      (mercatorY(bounds.north) - mercatorY(bounds.south)) / (bottom - top),
       CLOSEST_SCALE,
     );
-    return viewWith(centerOf(bounds), { x: 0.5, y: (top + bottom) / 2 }, scale, view);
+    return viewWith(centerOf(bounds), middle, scale, view);
   };
+}
+
+/** The strip of map between two covers: its edges in points, and its middle in shares of the view. */
+function stripOf({ height }: Viewport, top: number, coveredBelow: number) {
+  const bottom = Math.max(top + LEAST_STRIP, height - coveredBelow);
+  return { top, bottom, middle: { x: 0.5, y: (top + bottom) / 2 / height } };
 }
 
 /** Numbers a list's spots on the map. Returns the function that takes them off. */

@@ -1,6 +1,6 @@
 import { formatMeasure, type Units } from "../../format/units";
 import type { Species } from "../../species";
-import { formatClock, formatDuration, MINUTE_MS } from "../../time";
+import { formatClock, formatDuration, HOUR_MS, MINUTE_MS } from "../../time";
 import type { TurnFromPoint } from "../returnClock";
 import type { Ranking, Rating } from "./rating";
 import type { ListedSpot, FoundSpots } from "./search";
@@ -31,14 +31,16 @@ export function compareWithHere({ here, spots }: FoundSpots, ranking: Ranking): 
 }
 
 /** What a move does to the day: the turn for home, and the time that it leaves to fish. */
-export function describeMove(there: TurnFromPoint, turnHere: number, zone: string) {
+export function describeMove(there: TurnFromPoint, turnHere: number, zone: string): string {
   const shift = there.time - turnHere;
   const change =
     Math.abs(shift) < MINUTE_MS
       ? "as now"
       : `${formatDuration(Math.abs(shift))} ${shift < 0 ? "sooner" : "later"}`;
-  return {
-    turn: `Turn by ${formatClock(there.time, zone)}, ${change}`,
-    stay: `${formatDuration(there.time - there.arrival)} to fish`,
-  };
+  const stayMs = there.time - there.arrival;
+  const stay =
+    stayMs < 2 * HOUR_MS
+      ? `${Math.floor(stayMs / MINUTE_MS)} min`
+      : `${Math.floor(stayMs / HOUR_MS)} h`;
+  return `Turn by ${formatClock(there.time, zone)}, ${change} · ${stay} to fish`;
 }

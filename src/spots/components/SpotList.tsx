@@ -1,7 +1,7 @@
-import { markSpots } from "@/spots/panels";
 import { useUnits } from "@/preferences";
 import { selectPoint } from "@/scoring/selectedPoint";
 import { explainError } from "@/services/api";
+import { markSpots } from "@/spots/panels";
 import { GoButton } from "@/steering/components/GoButton";
 import { StopBadge } from "@/trips/components/StopBadge";
 import { Loading } from "@/ui/EmptyState";
@@ -9,6 +9,7 @@ import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
 import {
   formatRating,
   type ListedSpot,
@@ -30,8 +31,10 @@ interface Props {
   search: UseQueryResult<FoundSpots>;
   ranking: Ranking;
   whenEmpty: EmptyWording;
-  /** The lines under a spot's title. */
-  detailsOf(spot: ListedSpot, index: number): string[];
+  /** A spot's range and bearing. */
+  wayTo(spot: ListedSpot, index: number): string;
+  /** A line across the foot of a spot's row. */
+  noteOn?(spot: ListedSpot): string;
 }
 
 /** The numbered spots of a search, each with its rating and a Go button. It marks them on the map too. */
@@ -39,7 +42,8 @@ export function SpotList({
   search: { data, error, refetch },
   ranking,
   whenEmpty,
-  detailsOf,
+  wayTo,
+  noteOn,
 }: Props) {
   const spots = data?.spots;
   useEffect(() => spots && markSpots(spots), [spots]);
@@ -69,7 +73,8 @@ export function SpotList({
           number={index + 1}
           spot={spot}
           ranking={ranking}
-          details={detailsOf(spot, index)}
+          way={wayTo(spot, index)}
+          note={noteOn?.(spot)}
         />
       ))}
     </View>
@@ -80,38 +85,45 @@ interface RowProps {
   number: number;
   spot: ListedSpot;
   ranking: Ranking;
-  details: string[];
+  way: string;
+  note?: string;
 }
 
-function SpotRow({ number, spot, ranking, details }: RowProps) {
+function SpotRow({ number, spot, ranking, way, note }: RowProps) {
   const title = spotTitle(spot, ranking.species, useUnits());
   return (
-    <Row role="listitem">
-      <Touchable
-        accessibilityHint={spot.reason}
-        style={styles.facts}
-        onPress={() => selectPoint(spot)}
-      >
-        <StopBadge number={number} />
-        <View style={layout.fill}>
-          <Text variant="smallStrong">{title}</Text>
-          {details.map((line, index) => (
-            <Text key={index} variant="small" color="muted">
-              {line}
+    <View role="listitem">
+      <Row>
+        <Touchable
+          accessibilityHint={spot.reason}
+          style={styles.facts}
+          onPress={() => selectPoint(spot)}
+        >
+          <StopBadge number={number} />
+          <View style={layout.fill}>
+            <Text variant="smallStrong">{title}</Text>
+            <Text variant="small" color="muted">
+              {way}
             </Text>
-          ))}
-        </View>
-        <Text variant="bodyStrong" color={spot.low >= GOOD_FROM ? "good" : "caution"}>
-          {formatRating(spot, ranking)}
+          </View>
+          <Text variant="bodyStrong" color={spot.low >= GOOD_FROM ? "good" : "caution"}>
+            {formatRating(spot, ranking)}
+          </Text>
+        </Touchable>
+        <GoButton target={{ lat: spot.lat, lon: spot.lon, name: spot.label }} />
+      </Row>
+      {note !== undefined && (
+        <Text variant="small" style={styles.note}>
+          {note}
         </Text>
-      </Touchable>
-      <GoButton target={{ lat: spot.lat, lon: spot.lon, name: spot.label }} />
-    </Row>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
+  note: { paddingLeft: 38 },
   facts: {
     flex: 1,
     flexDirection: "row",

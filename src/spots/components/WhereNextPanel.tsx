@@ -2,6 +2,8 @@ import { useIsPro } from "@/access/entitlement";
 import { slowTick } from "@/layers/scene";
 import { useTodaysCatches } from "@/logbook/hooks/useTodaysCatches";
 import { MapPanel } from "@/map/components/MapPanel";
+import { resumeFollowing } from "@/map/following";
+import { isPanelOpen } from "@/map/panels";
 import { useRecentFix } from "@/map/position";
 import { useCompass } from "@/preferences/compass";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
@@ -9,6 +11,7 @@ import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
 import { useNow } from "@/services/useNow";
 import { useSpotSearch } from "@/spots/hooks/useSpotSearch";
 import { showAbovePanel, WHERE_NEXT_PANEL } from "@/spots/panels";
+import { useIsAtHelm } from "@/steering";
 import { Chips } from "@/ui/Chips";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
@@ -123,10 +126,7 @@ function Places({ ranking, boat, catches, clock, turnFrom }: PlacesProps) {
 
   const { data, refetch } = search;
   const spots = data?.spots;
-  const showPlaces = useEffectEvent((places: LatLon[]) => showAbovePanel([boat, ...places]));
-  useEffect(() => {
-    if (spots?.length) showPlaces(spots);
-  }, [spots]);
+  useMapOnPlaces(boat, spots);
   const hasLapsed = spots?.some((spot) => !leavesTimeToFish(turnFrom(spot)));
   useEffect(() => {
     if (hasLapsed) void refetch();
@@ -138,10 +138,8 @@ function Places({ ranking, boat, catches, clock, turnFrom }: PlacesProps) {
         search={search}
         ranking={ranking}
         whenEmpty={WHEN_EMPTY}
-        detailsOf={(spot) => {
-          const { turn, stay } = describeMove(turnFrom(spot), clock.turn.time, timeZone);
-          return [formatRangeAndBearing(boat, spot, compass), turn, stay];
-        }}
+        wayTo={(spot) => formatRangeAndBearing(boat, spot, compass)}
+        noteOn={(spot) => describeMove(turnFrom(spot), clock.turn.time, timeZone)}
       />
       {data && !data.cause && (
         <Text variant="small" color="muted">
@@ -150,4 +148,18 @@ function Places({ ranking, boat, catches, clock, turnFrom }: PlacesProps) {
       )}
     </>
   );
+}
+
+/** Fits the map to the boat and the places. At the helm, it follows the boat again once the panel closes. */
+function useMapOnPlaces(boat: LatLon, places: readonly LatLon[] | undefined): void {
+  const isAtHelm = useIsAtHelm();
+  const show = useEffectEvent((points: readonly LatLon[]) =>
+    showAbovePanel([boat, ...points], isAtHelm),
+  );
+  useEffect(() => {
+    if (places?.length) show(places);
+  }, [places]);
+  useEffect(() => {
+    if (isAtHelm) return () => void (isPanelOpen() || resumeFollowing());
+  }, [isAtHelm]);
 }

@@ -182,10 +182,7 @@ describe("Where next", () => {
     const noon = NOW + 6 * HOUR_MS;
     const time = noon + minutes * MINUTE_MS;
     const there: any = { time, arrival: time - 95 * MINUTE_MS };
-    expect(describeMove(there, noon, PACIFIC_ZONE)).toEqual({
-      turn: line,
-      stay: "1 h 35 min to fish",
-    });
+    expect(describeMove(there, noon, PACIFIC_ZONE)).toBe(`${line} · 95 min to fish`);
   });
 });
 
