@@ -8,11 +8,13 @@ import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Reach } f
 const SMOOTHING_KM = 2;
 /** The least smoothing, in cells. On a coarse grid, less than this would leave the speckle in. */
 const LEAST_SMOOTHING_CELLS = 0.75;
-/** How many cells beside a gap have no gradient: one is dropped, and a difference takes another. */
+/** How many cells beside a gap can hide a front that runs along its edge. */
 export const BLIND_CELLS = 2;
 
 /** Change per kilometer, with NaN where it cannot be told. */
 export interface Gradient extends Geometry {
+  /** The smoothed values that it was taken from, with NaN in and beside gaps. */
+  smooth: Float32Array;
   east: Float32Array;
   north: Float32Array;
   size: Float32Array;
@@ -35,8 +37,8 @@ export function gradientOf(grid: Grid): Gradient {
     const widthKm = cellWidthKm(grid, row);
     for (let cell = row * cols + 1; cell < (row + 1) * cols - 1; cell++) {
       if (Number.isNaN(smooth[cell])) continue;
-      east[cell] = (smooth[cell + 1] - smooth[cell - 1]) / (2 * widthKm);
-      north[cell] = (smooth[cell + cols] - smooth[cell - cols]) / (2 * heightKm);
+      east[cell] = changePerCell(smooth, cell, 1) / widthKm;
+      north[cell] = changePerCell(smooth, cell, cols) / heightKm;
       size[cell] = Math.sqrt(east[cell] ** 2 + north[cell] ** 2);
     }
   }
@@ -44,7 +46,15 @@ export function gradientOf(grid: Grid): Gradient {
   // How much of white noise passes through the derivative of a Gaussian.
   const sigmaKm = Math.min(sigma.rows * heightKm, sigma.cols * middleWidthKm);
   const gain = 1 / (sigmaKm * Math.sqrt(8 * Math.PI * sigma.rows * sigma.cols));
-  return { ...geometryOf(grid), east, north, size, noise: gain * noiseOf(grid) };
+  return { ...geometryOf(grid), smooth, east, north, size, noise: gain * noiseOf(grid) };
+}
+
+/** The mean of the differences to a cell's two neighbors, or the one that is known beside a gap. */
+function changePerCell(values: Float32Array, cell: number, stride: number): number {
+  const ahead = values[cell + stride] - values[cell];
+  const behind = values[cell] - values[cell - stride];
+  if (Number.isNaN(ahead)) return behind;
+  return Number.isNaN(behind) ? ahead : (ahead + behind) / 2;
 }
 
 /** Blurs a grid without the cells that touch a gap, because thin cloud and land leak into them. */

@@ -3,10 +3,11 @@ import type { LatLon } from "../geo";
 import { cellCenter } from "../geo/grid";
 import { lerp } from "../util/math";
 import { cellHeightKm, cellWidthKm } from "./cells";
-import type { Gradient } from "./gradient";
+import { BLIND_CELLS, type Gradient } from "./gradient";
 
-interface Ridge {
-  /** One for each cell on the way. */
+export interface Ridge {
+  cells: number[];
+  /** Where the gradient peaks in each of those cells. */
   points: LatLon[];
   meanGradient: number;
 }
@@ -30,6 +31,7 @@ export function traceRidges(gradient: Gradient, start: number, follow: number): 
     const behind = walk(gradient, unused, seed, -1).reverse();
     const cells = [...behind, seed, ...walk(gradient, unused, seed, 1)];
     return {
+      cells,
       points: cells.map((cell) => crests.get(cell)!),
       meanGradient: sumBy(cells, (cell) => size[cell]) / cells.length,
     };
@@ -40,7 +42,7 @@ export function traceRidges(gradient: Gradient, start: number, follow: number): 
  * Finds the cells whose gradient is steeper than on both sides, each with the position of its peak.
  */
 function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
-  const { rows, cols, east, north, size } = gradient;
+  const { rows, cols, smooth, east, north, size } = gradient;
   const crests = new Map<number, LatLon>();
   for (let row = 0; row < rows; row++) {
     const aspect = cellWidthKm(gradient, row) / cellHeightKm(gradient);
@@ -49,7 +51,9 @@ function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
       const longer = Math.max(Math.abs(north[cell] * aspect), Math.abs(east[cell]));
       const up = (north[cell] * aspect) / longer;
       const right = east[cell] / longer;
-      // An unknown side fails this too, which keeps lines off the edges of cloud and land.
+      // A line may run up to cloud or land, but not along it, where their fringe looks like a front.
+      const across = Math.round(BLIND_CELLS * up) * cols + Math.round(BLIND_CELLS * right);
+      if (Number.isNaN(smooth[cell + across] - smooth[cell - across])) continue;
       const fallAhead = size[cell] - sizeBeside(gradient, cell, up, right);
       const fallBehind = size[cell] - sizeBeside(gradient, cell, -up, -right);
       if (!(fallAhead >= 0 && fallBehind > 0)) continue;
@@ -60,12 +64,17 @@ function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
   return crests;
 }
 
-/** The gradient one cell away in a direction, between the two neighbors that lie nearest to it. */
+/**
+ * The gradient one cell away in a direction: between the two neighbors that lie nearest to it or,
+ * beside a gap, at the nearer one.
+ */
 function sizeBeside({ size, cols }: Gradient, cell: number, up: number, right: number): number {
   const [vertical, horizontal] = [Math.sign(up) * cols, Math.sign(right)];
   const straight = Math.abs(up) > Math.abs(right) ? vertical : horizontal;
   const slant = Math.min(Math.abs(up), Math.abs(right));
-  return lerp(size[cell + straight], size[cell + vertical + horizontal], slant);
+  const [side, corner] = [size[cell + straight], size[cell + vertical + horizontal]];
+  if (Number.isNaN(side + corner)) return slant < 0.5 ? side : corner;
+  return lerp(side, corner, slant);
 }
 
 /** Follows a ridge from crest to crest in one direction, keeping its high side on the same hand. */

@@ -68,6 +68,23 @@ test("an eddy's rim is followed all the way round", () => {
   expect(worstMiss(breaks, outside)).toBeLessThan(1);
 });
 
+test("a front is followed across a narrow lane between clouds, up to the cells that touch them", () => {
+  const lane = gridOf((at) => (Math.abs(at.lat - 46) < 0.06 ? front(eastKm(at)) : NaN));
+  const breaks = detectTemperatureBreaks(lane);
+  const lats = pointsOf(breaks).map(({ lat }) => lat.toFixed(2));
+  expect(lats.sort()).toEqual(["45.97", "45.99", "46.01", "46.03"]);
+  expect(worstMiss(breaks, eastKm)).toBeLessThan(1);
+});
+
+test("scattered small clouds with cold fringes make no break", () => {
+  const random = seededRandom(3);
+  const clouds = Array.from({ length: 40 }, () => [45 + 2 * random(), -127 + 2 * random()]);
+  const cellsOut = ({ lat, lon }) =>
+    Math.min(...clouds.map(([north, east]) => Math.hypot(lat - north, lon - east) / 0.02 - 3));
+  const grid = gridOf((at) => (cellsOut(at) < 0 ? NaN : cellsOut(at) < 1.5 ? 11 : 14));
+  expect(detectTemperatureBreaks(grid)).toEqual([]);
+});
+
 test("a sharper front is stronger, and a faint one is no break", () => {
   const [faint, weak, strong] = [0.4, 1, 4].map(
     (change) => detectTemperatureBreaks(gridOf((at) => front(eastKm(at), change)))[0]?.strength,
