@@ -5,6 +5,7 @@ import { useEffect } from "react";
 type TapHandler = (point: LatLon) => void;
 
 let handlers: TapHandler[] = [];
+let plainTapHandler: TapHandler | null = null;
 
 interface Area {
   points: readonly LatLon[];
@@ -43,8 +44,18 @@ export function usePressableArea({ points, zIndex, onPress }: Area): void {
   }, [points, zIndex, onPress]);
 }
 
-/** Presses the uppermost area at a point, if there is one. */
+/** Sends a handler the taps that no feature is waiting for, and that land on no pressable area. */
+export function usePlainTaps(handler: TapHandler): void {
+  useEffect(() => {
+    plainTapHandler = handler;
+    return () => void (plainTapHandler = null);
+  }, [handler]);
+}
+
+/** Presses the uppermost area at a point or, where there is none, the plain chart under them all. */
 export function pressAreaAt(point: LatLon): void {
   const hits = [...areas].filter(({ points }) => isPointInPolygon(point, [...points]));
-  hits.sort((a, b) => b.zIndex - a.zIndex)[0]?.onPress();
+  const [uppermost] = hits.sort((a, b) => b.zIndex - a.zIndex);
+  if (uppermost) uppermost.onPress();
+  else plainTapHandler?.(point);
 }

@@ -1,3 +1,4 @@
+import type { TextInputProps } from "react-native";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Input } from "./Input";
@@ -6,14 +7,14 @@ import { RADIUS, SPACE, themedStyles } from "./theme";
 
 const MAX_SEARCH_LENGTH = 100;
 
-interface Props {
+interface Props extends Pick<TextInputProps, "autoFocus" | "maxLength"> {
   /** The accessible name, which is also the placeholder. */
   label: string;
   value: string;
   onChange(text: string): void;
 }
 
-export function SearchField({ label, value, onChange }: Props) {
+export function SearchField({ label, value, onChange, ...props }: Props) {
   const styles = useStyles();
   return (
     <Row gap="xs" style={styles.field}>
@@ -28,6 +29,7 @@ export function SearchField({ label, value, onChange }: Props) {
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
+        {...props}
       />
       {value !== "" && (
         <IconButton label="Clear search" icon="close" color="muted" onPress={() => onChange("")} />

@@ -1,3 +1,4 @@
+import { useCompass } from "@/preferences/compass";
 import { useHomePort } from "@/preferences/ports";
 import { canSelect } from "@/saved/hooks/useSelection";
 import { KINDS } from "@/saved/kinds";
@@ -7,7 +8,12 @@ import { formatTrackStart } from "@/tracks/wording";
 import type { IconBadgeProps } from "@/ui/IconBadge";
 import { useMarkColor } from "@/ui/markColors";
 import { usePalette } from "@/ui/theme";
-import { formatPosition, formatRange, formatRangeAndBearing } from "@core/format/navigation";
+import {
+  type Compass,
+  formatPosition,
+  formatRange,
+  formatRangeAndBearing,
+} from "@core/format/navigation";
 import { boundsAround, centerOf, type LatLon } from "@core/geo";
 import { formatArea, type SavedMark } from "@core/saved";
 import { memo } from "react";
@@ -32,6 +38,7 @@ export const SavedRow = memo(function SavedRow({
 }: Props) {
   const { kind, record } = mark;
   const { timeZone } = useHomePort();
+  const compass = useCompass();
   const { strong, accent } = usePalette();
   const color = useMarkColor(kind === "tracks" ? "" : record.color);
   const box: IconBadgeProps = isSelected
@@ -50,7 +57,7 @@ export const SavedRow = memo(function SavedRow({
     <RecordRow
       record={record}
       title={record.name}
-      facts={factsOf(mark, origin, timeZone)}
+      facts={factsOf(mark, origin, compass, timeZone)}
       badge={{ icon: KINDS[kind].icon, ink: "halo", fill: kind === "tracks" ? strong : color }}
       onPress={() => openMark(kind, record.id)}
       {...asCheckbox}
@@ -59,12 +66,17 @@ export const SavedRow = memo(function SavedRow({
   );
 });
 
-function factsOf({ kind, record }: SavedMark, origin: LatLon, homeTimeZone: string): string {
+function factsOf(
+  { kind, record }: SavedMark,
+  origin: LatLon,
+  compass: Compass,
+  homeTimeZone: string,
+): string {
   switch (kind) {
     case "waypoints":
-      return `${formatPosition(record)}\n${formatRangeAndBearing(origin, record)}`;
+      return `${formatPosition(record)}\n${formatRangeAndBearing(origin, record, compass)}`;
     case "zones":
-      return `${formatArea(record.polygon)}\n${formatRangeAndBearing(origin, centerOf(boundsAround(record.polygon)))}`;
+      return `${formatArea(record.polygon)}\n${formatRangeAndBearing(origin, centerOf(boundsAround(record.polygon)), compass)}`;
     case "tracks":
       return `${record.endedAt === undefined ? "Recording" : formatRange(record.distanceNm)}\n${formatTrackStart(record, homeTimeZone)}`;
   }

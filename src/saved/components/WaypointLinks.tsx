@@ -1,8 +1,13 @@
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { moveState, showOnMap } from "@/map/camera";
 import { viewWith } from "@/map/framing";
+import { useCompass } from "@/preferences/compass";
+import { useVantage } from "@/preferences/vantage";
 import { selectPoint } from "@/scoring/selectedPoint";
+import { GoButton } from "@/steering/components/GoButton";
 import { useRecords } from "@/sync";
 import { ListRow } from "@/ui/ListRow";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import { atSpot, countCatches } from "@core/logbook";
 import type { Waypoint } from "@core/records";
 import { router } from "expo-router";
@@ -16,6 +21,8 @@ const ABOVE_SHEET = { spot: { x: 0.5, y: 0.2 }, scale: 0.002 };
 
 export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
   const { lat, lon } = waypoint;
+  const from = useVantage();
+  const compass = useCompass();
   const catches = atSpot(useRecords("catches"), waypoint);
 
   function score() {
@@ -26,6 +33,17 @@ export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
 
   return (
     <>
+      <ListRow
+        icon="navigation-variant-outline"
+        title={formatRangeAndBearing(from, waypoint, compass)}
+        detail={`From ${from.name}`}
+        trailing={<GoButton target={waypoint} />}
+      />
+      <ListRow
+        icon="map-marker-outline"
+        title={formatPosition(waypoint)}
+        trailing={<SharePositionButton point={waypoint} name={waypoint.name} />}
+      />
       <ListRow
         icon="map-outline"
         title="Show on map"

@@ -1,0 +1,54 @@
+import { useIsPro } from "@/access/entitlement";
+import type { WaterSamples } from "@/mapTools/hooks/useWaterSamples";
+import { useUnits } from "@/preferences";
+import { useNow } from "@/services/useNow";
+import { Text } from "@/ui/Text";
+import { formatMeasure, MISSING } from "@core/format/units";
+import { waterColorOf } from "@core/format/waterColor";
+import { LAYERS } from "@core/ocean/layers";
+import type { GridSample } from "@core/ocean/sampling";
+import { formatAge } from "@core/time";
+import { upperFirst } from "es-toolkit/string";
+
+/** The readout's lines: temperature, color for Pro, and depth. */
+export function WaterValues({ samples: { temperature, color, depth } }: { samples: WaterSamples }) {
+  const units = useUnits();
+  const isPro = useIsPro();
+  return (
+    <>
+      <Value
+        label="Temp"
+        sample={temperature}
+        format={(value) => formatMeasure("temperatureC", value, units)}
+      />
+      {isPro && (
+        <Value label="Color" sample={color} format={(value) => upperFirst(waterColorOf(value))} />
+      )}
+      <Value
+        label="Depth"
+        sample={depth}
+        format={(value) => formatMeasure("depthM", value, units)}
+      />
+    </>
+  );
+}
+
+interface ValueProps {
+  label: string;
+  sample: GridSample;
+  format(value: number): string;
+}
+
+function Value({ label, sample: { layerId, value, sourceTime }, format }: ValueProps) {
+  const now = useNow();
+  const hasAge = sourceTime !== null && LAYERS[layerId].kind !== "static";
+  return (
+    <Text variant="small" color="muted">
+      {`${label} `}
+      <Text variant="bodyStrong">{value === null ? MISSING : format(value)}</Text>
+      {value === null && " No data"}
+      {hasAge && layerId === "sstAnalysis" && " (estimate)"}
+      {hasAge && ` · ${formatAge(now - sourceTime)} old`}
+    </Text>
+  );
+}

@@ -1,0 +1,45 @@
+import { useScene } from "@/layers/hooks/useScene";
+import { useOceanQuery } from "@/ocean";
+import { useSurfaceField } from "@/ocean/layerSettings";
+import { readOcean } from "@/ocean/reading";
+import { useNow } from "@/services/useNow";
+import { boundsAround, type LatLon } from "@core/geo";
+import { FIELDS } from "@core/ocean/layers";
+import { type GridSample, openSampler } from "@core/ocean/sampling";
+import type { Frame } from "@core/ocean/tiles";
+
+export type WaterSamples = Record<"temperature" | "color" | "depth", GridSample>;
+
+/**
+ * The query for the temperature, color and depth at a point. While the map shows a single pass it
+ * reads that pass, so that the figure is that of the color under the finger.
+ */
+export function useWaterSamples(point: LatLon) {
+  const now = useNow();
+  const surface = useSurfaceField();
+  const passes = (useScene()?.layers ?? []).flatMap((layer) =>
+    "passTime" in layer && layer.passTime !== undefined
+      ? { layerId: FIELDS[layer.field].layerId, time: layer.passTime }
+      : [],
+  );
+  const isShown = (frame: Frame) =>
+    passes.every(
+      ({ layerId, time }) =>
+        frame.layerId !== layerId || (frame.form === "steps" && frame.times[0] === time),
+    );
+
+  return useOceanQuery<WaterSamples>({
+    queryKey: ["water-samples", point, surface, passes, now],
+    staleTime: Infinity,
+    async queryFn() {
+      const area = boundsAround([point]);
+      const fields = [surface, "chlorophyll", "depth"] as const;
+      const scope = { fields, area, span: { start: now, end: now }, now };
+      const { value: sampler } = await readOcean(area, (ocean) =>
+        openSampler({ ...ocean, frames: ocean.frames.filter(isShown) }, scope),
+      );
+      const [temperature, color, depth] = fields.map((field) => sampler.sample(field, point, now));
+      return { temperature, color, depth };
+    },
+  });
+}
