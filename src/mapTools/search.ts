@@ -88,6 +88,7 @@ const groundIndex = once(() => {
 function findGrounds(text: string, from: LatLon): FoundPlace[] {
   const { entries, fuzzy } = groundIndex();
   const wanted = plainName(text);
+  if (wanted === "" && text !== "") return [];
   const exact = entries.filter(({ names }) =>
     names.some((name) => ` ${name}`.includes(` ${wanted}`)),
   );
