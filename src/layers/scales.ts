@@ -1,7 +1,9 @@
-import { type DisplayUnit, type Quantity } from "@core/format/units";
+import { displayUnit, type Quantity, type Units } from "@core/format/units";
 import type { FieldId, SwitchId } from "@core/ocean/layers";
 import type { Ramp, ValueRange } from "@core/render/raster";
-import { schemeBlues, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
+import { clamp } from "@core/util/math";
+import { scaleLinear } from "d3-scale";
+import { schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
 
 /** How a layer's values become colors. */
 export interface ColorScale {
@@ -51,8 +53,7 @@ export const SCALES = {
   depth: {
     field: "depth",
     quantity: "depthM",
-    ramp: schemeBlues[9].slice(0, 8),
-    range: { low: 18, high: 3658 },
+    ramp: ["#FBF3C0", "#D9F5CB", "#9DE8DA", "#62CBE3", "#419FDD", "#3274CB", "#2450A4", "#183370"],
   },
   wind: {
     field: "windSpeed",
@@ -119,22 +120,27 @@ export const MATCH_RAMP = [
   "#FFE95C",
 ];
 
-const LEAST_FITTED_SPAN = 2;
-/**
- * The share added to the top of a fitted range. Without it, most offshore water would get the
- * darkest color.
- */
-const HEADROOM = 0.12;
+/** The narrowest fitted range, in the stored unit. A narrower one would color noise. */
+const LEAST_SPANS: Partial<Record<Quantity, number>> = {
+  temperatureC: 1,
+  depthM: 8,
+  salinity: 0.5,
+};
+/** About how many round steps a fitted range is cut into. Each end moves to the nearest. */
+const FITTED_STEPS = 12;
 
-/** Widens a range to whole degrees, so the legend is exact and a small pan changes no color. */
-export function inWholeUnits(
-  { low, high }: ValueRange,
-  { fromStored, toStored }: DisplayUnit,
-): ValueRange {
-  const from = Math.floor(fromStored(low));
-  const to = Math.max(
-    Math.ceil(fromStored(high + HEADROOM * (high - low))),
-    from + LEAST_FITTED_SPAN,
-  );
-  return { low: toStored(from), high: toStored(to) };
+/** Rounds a range in the user's units, so that the legend is exact and a small pan changes no color. */
+export function roundRange(range: ValueRange, quantity: Quantity, units: Units): ValueRange {
+  const { fromStored, toStored, decimals } = displayUnit(quantity, units);
+  const lacking = Math.max(0, (LEAST_SPANS[quantity] ?? 0) - (range.high - range.low));
+  const least = quantity === "depthM" ? 0 : -Infinity;
+  const ends = [Math.max(least, range.low - lacking / 2), range.high + lacking / 2].map(fromStored);
+  const [first, second] = scaleLinear(ends, [0, 1]).ticks(FITTED_STEPS);
+  const [low, high] = ends.map((end) => {
+    // Never so coarse that an end loses its second figure.
+    const coarsest = Math.max(1, 10 ** (Math.floor(Math.log10(Math.abs(end))) - 1));
+    const step = clamp(second - first, 10 ** -decimals, coarsest);
+    return toStored(Math.round(end / step) * step);
+  });
+  return { low, high };
 }

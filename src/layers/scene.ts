@@ -1,14 +1,19 @@
-import { type LayerSettings, opacityOf } from "@/ocean/layerSettings";
+import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layerSettings";
+import type { Pass } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
-import { displayUnit, type Units } from "@core/format/units";
+import type { Units } from "@core/format/units";
 import type { Viewport } from "@core/geo/viewport";
 import { type FieldId, FIELDS, LAYERS, type SwitchId } from "@core/ocean/layers";
+import { FLOW_IDS } from "@core/render/flow";
 import {
   fieldRenderer,
   heatmapRenderer,
   type LayerRenderer,
   matchRenderer,
+  RELIEF_RENDERER,
   type ValueRange,
+  veilRenderer,
+  type WaterLimit,
 } from "@core/render/raster";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { WaterVector } from "@core/scoring/waterMatch";
@@ -17,15 +22,29 @@ import { MINUTE_MS } from "@core/time";
 import {
   type ColorScale,
   HEATMAP_RAMP,
-  inWholeUnits,
   isScaled,
   MATCH_RAMP,
+  roundRange,
   type ScaleId,
   SCALES,
 } from "./scales";
+import { limitsOf } from "./showOnly/limits";
+
+/** A layer that colors one field. */
+export interface FieldLayer {
+  id: ScaleId;
+  field: FieldId;
+  range?: ValueRange;
+  time?: number;
+  passTime?: number;
+  /** Set for a flow over another layer. Its marks are colored, and it adds only its gaps. */
+  hasTintedMarks?: boolean;
+}
 
 export type SceneLayer = { opacity: number } & (
-  | { id: ScaleId; field: FieldId; range?: ValueRange; time?: number; passTime?: number }
+  | FieldLayer
+  | { id: "relief" }
+  | { id: "showOnly"; limits: WaterLimit[] }
   | { id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number }
   | { id: "waterMatch"; vector: WaterVector; surface: SurfaceField; time: number }
 );
@@ -49,7 +68,7 @@ export interface Choices {
   speciesId: SpeciesId;
   match: WaterVector | undefined;
   time: number;
-  passTime: number | undefined;
+  pass: Pass | null;
   scanTime: number | null;
 }
 
@@ -60,58 +79,66 @@ const TICK_MS = 5 * MINUTE_MS;
  */
 export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
 
-/**
- * The weather layers that are drawn over the water's colors, bottom first. Radar goes above them.
- */
-const WASHES: SwitchId[] = ["currents", "swell", "waves", "wind"];
-/** How much of its opacity a wash keeps over the water's colors, which it would otherwise muddy. */
-const WASH_OVER_WATER = 0.5;
-
 /** The layers to draw, bottom first. Of the water's layers, the last switched on is on top. */
 export function sceneLayers(choices: Choices): SceneLayer[] {
-  const { settings, shown, match } = choices;
+  const { settings, shown, match, pass } = choices;
   const time = slowTick(choices.time);
   const layersOf = (ids: SwitchId[]) =>
     ids.flatMap((id) => sceneLayer(id, { ...choices, time }) ?? []);
   // WaterMatch takes the place of the water's colors, which would otherwise fill its blanks.
   const water: SceneLayer[] = match
     ? [{ id: "waterMatch", vector: match, surface: settings.surface, time, opacity: 1 }]
-    : layersOf(shown.filter((id) => id !== "radar" && !WASHES.includes(id)));
-  const washes = layersOf(WASHES.filter((id) => shown.includes(id)));
-  const strength = (water.length > 0 ? WASH_OVER_WATER : 1) / washes.length;
-  return [
-    ...water,
-    ...washes.map((wash) => ({ ...wash, opacity: wash.opacity * strength })),
-    ...layersOf(shown.filter((id) => id === "radar")),
-  ];
+    : layersOf(visibleWaterLayers(shown, settings)).flatMap(withRelief);
+  const limits = limitsOf(settings).map((limit) => ({
+    ...limit,
+    passTime: passTimeOf(limit.field, pass),
+  }));
+  const veil: SceneLayer[] = limits.length > 0 ? [{ id: "showOnly", limits, opacity: 1 }] : [];
+  // A wash would change the colors beneath it, and so what they seem to say.
+  const flows = layersOf(FLOW_IDS.filter((id) => shown.includes(id))).map((flow, index) =>
+    water.length + index > 0 ? { ...flow, opacity: 0, hasTintedMarks: true } : flow,
+  );
+  return [...water, ...veil, ...flows, ...layersOf(shown.filter((id) => id === "radar"))];
+}
+
+function withRelief(layer: SceneLayer): SceneLayer[] {
+  return layer.id === "depth" ? [layer, { id: "relief", opacity: layer.opacity }] : [layer];
+}
+
+function passTimeOf(field: FieldId, pass: Pass | null): number | undefined {
+  return pass?.layerId === FIELDS[field].layerId ? pass.time : undefined;
 }
 
 function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
-  const { settings, speciesId, time, passTime, scanTime } = choices;
-  const { surface, subsurface, surfaceRange } = settings;
+  const { settings, speciesId, time, pass, scanTime } = choices;
+  const { surface, subsurface } = settings;
   const opacity = opacityOf(settings, id);
   if (id === "heatmap") return { id, opacity, speciesId, surface, time };
-  if (id === "sst")
-    return { id, opacity, field: surface, range: surfaceRange ?? undefined, passTime };
   if (!isScaled(id)) return null;
 
   const scale: ColorScale = SCALES[id];
-  const field = id === "subsurface" ? subsurface : scale.field;
-  const layer = { id, opacity, field, range: scale.range };
+  const field = id === "sst" ? surface : id === "subsurface" ? subsurface : scale.field;
+  // Colors that would fit the view span the water that "Show only" keeps instead.
+  const range = scale.range ?? limitsOf(settings).find((limit) => limit.field === field)?.range;
+  const layer = { id, opacity, field, range };
   if (id === "radar") return scanTime === null ? null : { ...layer, time: scanTime };
   const isForecast = LAYERS[FIELDS[field].layerId].kind === "forecast";
-  return isForecast ? { ...layer, time } : layer;
+  return isForecast ? { ...layer, time } : { ...layer, passTime: passTimeOf(field, pass) };
 }
 
-export function followsSlider({ id, time }: SceneLayer): boolean {
-  return id !== "radar" && time !== undefined;
+export function followsSlider(layer: SceneLayer): boolean {
+  return layer.id !== "radar" && "time" in layer;
 }
 
 export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
+  if (layer.id === "relief") return RELIEF_RENDERER;
+  if (layer.id === "showOnly") return veilRenderer(layer.limits);
   if (layer.id === "waterMatch") return matchRenderer(layer, MATCH_RAMP);
-  if (layer.id === "heatmap")
-    return heatmapRenderer({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
+  if (layer.id === "heatmap") {
+    const heatmap = heatmapRenderer({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
+    return { ...heatmap, hatchedFields: [layer.surface] };
+  }
   const { ramp, quantity } = SCALES[layer.id];
-  const fit = (inView: ValueRange) => inWholeUnits(inView, displayUnit(quantity, units));
+  const fit = (inView: ValueRange) => roundRange(inView, quantity, units);
   return fieldRenderer(layer, ramp, layer.range ?? fit);
 }

@@ -1,6 +1,12 @@
 import { type OceanReading, readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
-import { createGridOpener, type GridScope, type RasterView } from "@core/render/raster";
+import {
+  createGridOpener,
+  type GridRequest,
+  type GridScope,
+  type RasterView,
+  type ViewGrid,
+} from "@core/render/raster";
 
 /**
  * The size of the view grid cache: a heatmap's six grids and two more, at a phone's full and half
@@ -9,6 +15,11 @@ import { createGridOpener, type GridScope, type RasterView } from "@core/render/
 const MAX_GRID_BYTES = 8 * 1024 * 1024;
 
 export const openViewGrids = createGridOpener(MAX_GRID_BYTES);
+
+export async function readGrid(scope: GridScope, request: GridRequest): Promise<ViewGrid> {
+  const [build] = await openViewGrids(scope, [request]);
+  return build();
+}
 
 /** `readOcean` for a view of the map. */
 export function readView<Value>(

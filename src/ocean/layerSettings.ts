@@ -6,7 +6,7 @@ import type { SwitchId } from "@core/ocean/layers";
 import { subsurfaceFieldSchema } from "@core/ocean/layers";
 import { type SurfaceField } from "@core/scoring/fishScore";
 import { useMemo } from "react";
-import { SWITCHES } from "./layerSwitches";
+import { SWITCHES, WATER_LAYER_IDS } from "./layerSwitches";
 
 export const SUBSURFACE_FIELDS = subsurfaceFieldSchema.options;
 
@@ -25,6 +25,24 @@ export function switchLayer(id: SwitchId, isOn: boolean): void {
   layersState.shown = isOn ? [...others, id] : others;
 }
 
+/** Shows one of the water's layers in place of the others. Lines and weather stay as they are. */
+export function chooseWaterLayer(id: SwitchId): void {
+  layersState.shown = [
+    ...layersState.shown.filter((other) => !WATER_LAYER_IDS.includes(other)),
+    id,
+  ];
+}
+
+/** The water's layers that can be seen, bottom first: the topmost opaque one and any above it. */
+export function visibleWaterLayers(
+  shown: readonly SwitchId[],
+  settings: LayerSettings,
+): SwitchId[] {
+  const ids = shown.filter((id) => WATER_LAYER_IDS.includes(id));
+  const topOpaque = ids.map((id) => opacityOf(settings, id)).lastIndexOf(1);
+  return ids.slice(Math.max(0, topOpaque));
+}
+
 export function setOpacity(id: SwitchId, opacity: number): void {
   layersState.opacity[id] = opacity;
 }
@@ -37,8 +55,14 @@ export function chooseSubsurface(field: LayerSettings["subsurface"]): void {
   layersState.subsurface = field;
 }
 
-export function setSurfaceRange(range: LayerSettings["surfaceRange"]): void {
-  layersState.surfaceRange = range && { ...range };
+export function switchIsotherms(isOn: boolean): void {
+  layersState.hasIsotherms = isOn;
+}
+
+/** The layers' settings, less the limit on color while its layer is locked. */
+export function useLayerSettings(): LayerSettings {
+  const settings = useStore(layersState);
+  return useIsPro() ? settings : { ...settings, waterColor: null };
 }
 
 /** The layers that are switched on and that this user may see. */
@@ -46,6 +70,13 @@ export function useShownLayers(): SwitchId[] {
   const shown = useStore(layersState, (state) => state.shown);
   const hasPro = useIsPro();
   return useMemo(() => shown.filter((id) => hasPro || !SWITCHES[id].isPremium), [shown, hasPro]);
+}
+
+/** Whether a layer is on, but cannot be seen under an opaque one. */
+export function useIsCovered(id: SwitchId): boolean {
+  const shown = useShownLayers();
+  const visible = visibleWaterLayers(shown, useLayerSettings());
+  return WATER_LAYER_IDS.includes(id) && shown.includes(id) && !visible.includes(id);
 }
 
 /** A layer's opacity, or 0 when it is off or locked. */

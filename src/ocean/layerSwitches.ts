@@ -48,10 +48,22 @@ export const SWITCHES: Record<SwitchId, LayerSwitch> = {
   swell: ofLayer("swell", "wave", "Height and direction", WASH),
   currents: ofLayer("currents", "waves-arrow-right", "Surface set and drift", WASH),
   salinity: ofLayer("salinity", "shaker-outline", "Shows river plumes"),
-  depth: ofLayer("depth", "arrow-collapse-down", "The seabed, shaded"),
+  depth: ofLayer("depth", "arrow-collapse-down", "The bottom in shaded relief"),
   contours: { ...ofLayer("depth", "texture", "Lines of equal depth"), name: "Depth contours" },
   radar: ofLayer("radar", "radar", "Rain over the last hour", 0.85),
   lightning: ofLayer("lightning", "flash-outline", "The last 30 minutes"),
 };
 
 export const SWITCH_IDS = switchIdSchema.options;
+
+/** The layers that color all of the water, and so cover one another. */
+export const WATER_LAYER_IDS: readonly SwitchId[] = [
+  "heatmap",
+  "sst",
+  "subsurface",
+  "chlorophyll",
+  "clarity",
+  "hyperspectral",
+  "salinity",
+  "depth",
+];

@@ -4,10 +4,17 @@ import { nowState, useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
+import type { LayerId } from "@core/ocean/layers";
 import { FORECAST_HOURS, PAST_HOURS } from "@core/ocean/sampling";
 import { HOUR_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
 import { clamp } from "@core/util/math";
 import { useMemo } from "react";
+
+/** One satellite pass of a layer. */
+export interface Pass {
+  layerId: LayerId;
+  time: number;
+}
 
 export const timelineState = accountState(() => ({
   /** The hour chosen on the time slider, which stays fixed as time passes. Null means Now. */
@@ -19,8 +26,8 @@ export const timelineState = accountState(() => ({
   wasAhead: false,
   isDragged: false,
   isPlaying: false,
-  /** The time of the single SST pass to show. Null shows the newest value of each cell. */
-  passTime: null as number | null,
+  /** The single pass to show. Null shows the newest value of each cell. */
+  pass: null as Pass | null,
 }));
 
 /** The slider's position, in hours from the current hour. */
@@ -57,8 +64,8 @@ export function setDragged(isDragged: boolean): void {
   setPlaying(false);
 }
 
-export function showPass(passTime: number | null): void {
-  timelineState.passTime = passTime;
+export function showPass(pass: Pass | null): void {
+  timelineState.pass = pass;
 }
 
 /** The time zone at the middle of the map. */

@@ -5,6 +5,7 @@ import { entitlementSchema } from "@core/account/entitlement";
 import { DEFAULT_UNITS, unitsSchema } from "@core/format/units";
 import { boundsSchema } from "@core/geo";
 import { subsurfaceFieldSchema, type SwitchId, switchIdSchema } from "@core/ocean/layers";
+import { waterColorSchema } from "@core/ocean/waterColors";
 import { surfaceFieldSchema } from "@core/scoring/fishScore";
 import { speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
@@ -113,6 +114,8 @@ export const lastViewState = storedAccountState(
   }),
 );
 
+const limitSchema = z.object({ low: z.number(), high: z.number() }).nullable().default(null);
+
 export const layersState = storedAccountState(
   "layers",
   z.object({
@@ -121,8 +124,11 @@ export const layersState = storedAccountState(
     opacity: z.partialRecord(switchIdSchema, z.number().positive().max(1)).default(() => ({})),
     surface: surfaceFieldSchema.default("sst"),
     subsurface: subsurfaceFieldSchema.default("temperature30"),
-    /** The temperature scale's ends, in °C. Null fits the colors to the view. */
-    surfaceRange: z.object({ low: z.number(), high: z.number() }).nullable().default(null),
+    hasIsotherms: z.boolean().default(true),
+    // What "Show only" keeps: °C at the surface, a color and meters of depth. Null keeps any.
+    surfaceRange: limitSchema,
+    waterColor: waterColorSchema.nullable().default(null),
+    depthRange: limitSchema,
   }),
 );
 

@@ -1,6 +1,6 @@
 import type { ScreenPoint } from "../../geo/viewport";
 import { GAP } from "../../ocean/layers";
-import { atStrength, decodeDrift, type Drift } from "./drift";
+import { atStrength, decodeDrift, type Drift, tintOf } from "./drift";
 import { driftAt, type FlowField } from "./field";
 import type { Flow, Spread } from "./flows";
 import { arrowMark, crestMark, streakMark } from "./marks";
@@ -38,10 +38,19 @@ function arrowAt(middle: ScreenPoint, drift: Drift, { crest, echoes }: Flow): st
   return fromTail(0) + arrowMark(drift, length) + crests.join("");
 }
 
-/** A field as still arrows in one path, for the layer at `place` among the `layerCount` on show. */
-export function arrowsOver(field: FlowField, flow: Flow, place: number, layerCount: number) {
+/**
+ * A field as still arrows, in one path per tint, for the layer at `place` among the `layerCount` on
+ * show.
+ */
+export function arrowsOver(
+  field: FlowField,
+  flow: Flow,
+  place: number,
+  layerCount: number,
+  tintCount = 1,
+) {
   const spacing = layerCount > 1 ? SPACING_PT.together : SPACING_PT.alone;
-  const arrows: string[] = [];
+  const paths: string[] = new Array(tintCount).fill("");
   for (let y = SLOTS[place].y * spacing; y < field.height; y += spacing) {
     for (let x = SLOTS[place].x * spacing; x < field.width; x += spacing) {
       const code = driftAt(field, { x, y });
@@ -50,14 +59,13 @@ export function arrowsOver(field: FlowField, flow: Flow, place: number, layerCou
       const reach = atStrength(LENGTH_PT, drift) / 2;
       const ends = [-reach, reach].map((points) => along({ x, y }, drift, points));
       if (ends.every((end) => driftAt(field, end) !== GAP))
-        arrows.push(arrowAt({ x, y }, drift, flow));
+        paths[tintOf(drift, tintCount)] += arrowAt({ x, y }, drift, flow);
     }
   }
-  return arrows.join("");
+  return paths;
 }
 
 /** The size of a layer's mark in its legend, about that of a letter. */
-
 export const KEY_SIZE_PT = 18;
 const KEY_MIDDLE = KEY_SIZE_PT / 2;
 const KEY_LENGTH_PT = 14;

@@ -33,3 +33,9 @@ export function atStrength(spread: Spread, drift: Drift): number {
   "worklet";
   return spread[0] + (spread[1] - spread[0]) * drift.strength;
 }
+
+/** Which of so many equal steps of strength a drift falls in, counted from 0. */
+export function tintOf(drift: Drift, tintCount: number): number {
+  "worklet";
+  return Math.min(tintCount - 1, Math.floor(drift.strength * tintCount));
+}

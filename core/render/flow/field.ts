@@ -1,7 +1,7 @@
 import { seaMask } from "../../chart";
 import type { ScreenPoint, Viewport } from "../../geo/viewport";
 import { dequantize, GAP } from "../../ocean/layers";
-import { coarseView, type GridOpener, type GridScope, type RasterView } from "../raster";
+import { type GridOpener, type GridScope, type RasterView, viewInCellsOf } from "../raster";
 import { atStrength, decodeDrift, encodeDrift } from "./drift";
 import type { Flow } from "./flows";
 
@@ -26,8 +26,7 @@ export interface FlowField {
 }
 
 export function flowView(viewport: Viewport): RasterView {
-  const cells = (points: number) => Math.max(1, Math.floor(points / CELL_PT));
-  return coarseView(viewport, cells(viewport.width), cells(viewport.height));
+  return viewInCellsOf(viewport, CELL_PT);
 }
 
 /** Reads a flow's field for the screen. The scope's view must be the `flowView` of the viewport. */

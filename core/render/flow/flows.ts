@@ -88,6 +88,12 @@ export type FlowId = keyof typeof FLOWS;
 
 export const FLOW_IDS = keysOf(FLOWS);
 
+/**
+ * The colors of marks over another layer, for equal steps of strength, weakest first. They darken
+ * in order, and none is a color of the water.
+ */
+export const FLOW_TINTS = ["#FFFFFF", "#C9A2FF", "#E0149E", "#2E0854"];
+
 /** The limit on particles over all the layers, on any screen. */
 export const MAX_PARTICLES = 2000;
 

@@ -1,4 +1,4 @@
-import { atStrength, decodeDrift, DRIFT_COUNT } from "./drift";
+import { atStrength, decodeDrift, DRIFT_COUNT, tintOf } from "./drift";
 import type { FlowField } from "./field";
 import type { Flow } from "./flows";
 import { crestMark, streakMark } from "./marks";
@@ -25,8 +25,10 @@ export interface Swarm {
   births: number;
   xs: Float32Array;
   ys: Float32Array;
-  /** The latest steps' paths, newest first. */
-  history: string[];
+  /** How many colors tell the strengths apart. Each has its own paths. */
+  tintCount: number;
+  /** The latest steps' paths by tint, newest first. */
+  history: string[][];
   // The fields below cache numbers as text, since converting them would be most of a step's work.
   xTexts: string[];
   yTexts: string[];
@@ -38,6 +40,7 @@ export interface Swarm {
 interface Gait {
   x: number;
   y: number;
+  tint: number;
   marks: string[];
 }
 
@@ -59,7 +62,13 @@ function sow(swarm: Swarm, particle: number, width: number, height: number): voi
 }
 
 /** Creates a layer's particles, which suit any field of this size. */
-export function createSwarm(flow: Flow, count: number, width: number, height: number): Swarm {
+export function createSwarm(
+  flow: Flow,
+  count: number,
+  width: number,
+  height: number,
+  tintCount = 1,
+): Swarm {
   "worklet";
   const swarm = {
     flow,
@@ -67,7 +76,8 @@ export function createSwarm(flow: Flow, count: number, width: number, height: nu
     births: 0,
     xs: new Float32Array(count),
     ys: new Float32Array(count),
-    history: new Array((flow.echoes - 1) * flow.echoSteps + 1).fill(""),
+    tintCount,
+    history: new Array((flow.echoes - 1) * flow.echoSteps + 1).fill(new Array(tintCount).fill("")),
     xTexts: placeTexts("M", width),
     yTexts: placeTexts(" ", height),
     gaits: new Array(DRIFT_COUNT).fill(null),
@@ -76,12 +86,12 @@ export function createSwarm(flow: Flow, count: number, width: number, height: nu
   return swarm;
 }
 
-function gaitOf(flow: Flow, code: number): Gait {
+function gaitOf({ flow, tintCount }: Swarm, code: number): Gait {
   "worklet";
   const drift = decodeDrift(code);
   const stride = atStrength(flow.speed, drift) / STEPS_PER_SECOND;
   const marks = new Array(flow.growthSteps + 1).fill("");
-  return { x: drift.x * stride, y: drift.y * stride, marks };
+  return { x: drift.x * stride, y: drift.y * stride, tint: tintOf(drift, tintCount), marks };
 }
 
 function markOf(flow: Flow, code: number, size: number): string {
@@ -96,7 +106,7 @@ function markOf(flow: Flow, code: number, size: number): string {
  * Draws each particle, then moves it. One in a gap stays hidden until its life ends, so that the
  * open water gets no more crowded.
  */
-function drawAndMove(swarm: Swarm, field: FlowField): string {
+function drawAndMove(swarm: Swarm, field: FlowField): string[] {
   "worklet";
   const { flow, steps, xs, ys, xTexts, yTexts, gaits } = swarm;
   const { lifeSteps, growthSteps } = flow;
@@ -105,7 +115,7 @@ function drawAndMove(swarm: Swarm, field: FlowField): string {
   const rowsPerPoint = field.rows / height;
   const count = xs.length;
   // Hermes appends to a long string in place, which is twice as fast as joining an array.
-  let path = "";
+  const paths: string[] = new Array(swarm.tintCount).fill("");
 
   // Particles are born in turns, so those a lifetime apart in the list are always of one age.
   for (let first = 0; first < lifeSteps; first++) {
@@ -122,20 +132,21 @@ function drawAndMove(swarm: Swarm, field: FlowField): string {
       if (x < 0 || y < 0 || x >= width || y >= height) continue;
       const code = drifts[((y * rowsPerPoint) | 0) * cols + ((x * colsPerPoint) | 0)];
       if (!code) continue;
-      const gait = gaits[code] || (gaits[code] = gaitOf(flow, code));
+      const gait = gaits[code] || (gaits[code] = gaitOf(swarm, code));
       const mark = gait.marks[size] || (gait.marks[size] = markOf(flow, code, size));
-      path += xTexts[(x * PLACES_PER_POINT) | 0] + yTexts[(y * PLACES_PER_POINT) | 0] + mark;
+      paths[gait.tint] +=
+        xTexts[(x * PLACES_PER_POINT) | 0] + yTexts[(y * PLACES_PER_POINT) | 0] + mark;
       if (!isMoving) continue;
       xs[particle] = x + gait.x;
       ys[particle] = y + gait.y;
     }
   }
-  return path;
+  return paths;
 }
 
 /**
- * Takes one step, and returns the path of each echo, newest first. An echo is the whole path of an
- * earlier step, so a trail that curves and fades costs no more to compute than its head.
+ * Takes one step, and returns a path for each tint of each echo, newest first. An echo is the whole
+ * of an earlier step, so a trail that curves and fades costs no more to compute than its head.
  */
 export function advanceSwarm(swarm: Swarm, field: FlowField): string[] {
   "worklet";
@@ -143,5 +154,5 @@ export function advanceSwarm(swarm: Swarm, field: FlowField): string[] {
   history.unshift(drawAndMove(swarm, field));
   history.pop();
   swarm.steps++;
-  return history.filter((_, stepsAgo) => stepsAgo % flow.echoSteps === 0);
+  return history.filter((_, stepsAgo) => stepsAgo % flow.echoSteps === 0).flat();
 }

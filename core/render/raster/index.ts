@@ -1,7 +1,11 @@
 export { bandOf } from "./cells";
 export * from "./fieldRenderer";
+export * from "./isolines";
 export type { LayerRenderer, Ramp, ValueRange } from "./layerRenderer";
+export { coveredShare } from "./openWater";
+export { RELIEF_RENDERER } from "./relief";
 export * from "./renderImage";
 export * from "./scoreRenderers";
-export { coarseView, rasterView, type RasterView } from "./view";
+export * from "./veilRenderer";
+export { coarseView, rasterView, type RasterView, viewInCellsOf } from "./view";
 export * from "./viewGrid";

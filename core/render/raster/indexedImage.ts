@@ -52,6 +52,23 @@ export function paintCodes(
   return { indices, hasData };
 }
 
+/** Draws hatch lines over a painted image wherever `codes` has a gap. */
+export function hatchGaps(
+  { width, height, isDraft }: RasterView,
+  indices: Uint8Array,
+  codes: Uint16Array,
+): void {
+  const { length, 0: line } = isDraft ? DRAFT_HATCH : HATCH;
+  for (let y = 0; y < height; y++) {
+    const first = y * width + ((length - (y % length)) % length);
+    for (let pixel = first, end = (y + 1) * width; pixel < end; pixel += length) {
+      if (codes[pixel]) continue;
+      indices[pixel] = line;
+      if (!isDraft && pixel + 1 < end && !codes[pixel + 1]) indices[pixel + 1] = line;
+    }
+  }
+}
+
 /**
  * Builds a layer's palette. Opacity is baked in, because Google's map ignores an overlay's own on
  * Android.

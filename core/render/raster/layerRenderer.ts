@@ -1,3 +1,4 @@
+import type { FieldId } from "../../ocean/layers";
 import type { Color } from "./colors";
 import type { RasterView } from "./view";
 import type { GridRequest, ViewGrid } from "./viewGrid";
@@ -12,6 +13,8 @@ export interface LayerRenderer {
   requests: GridRequest[];
   /** Whether a pixel with no code is hatched, or just left blank. */
   isHatched: boolean;
+  /** The requested fields whose gaps are hatched even where the layer has a color without them. */
+  hatchedFields?: readonly FieldId[];
   shade(grids: ViewGrid[], view: RasterView): Shading;
 }
 
@@ -21,6 +24,8 @@ export interface Shading {
   shades: Color[];
   /** The values at the two ends of the ramp. */
   range: ValueRange;
+  /** The range of the open water in view, for a layer of one field. */
+  inView?: ValueRange;
 }
 
 /** Evenly spaced colors, for the lowest value first. */

@@ -1,10 +1,10 @@
 import type { LatLon } from "../../geo";
-import { FIELDS, type LayerId } from "../../ocean/layers";
+import { type FieldId, FIELDS, type LayerId } from "../../ocean/layers";
 import type { Origin } from "./cells";
 import { compositeImages } from "./composite";
-import { gapLabelPoints } from "./gapLabels";
-import { type Ink, paintCodes, paletteOf } from "./indexedImage";
-import type { LayerRenderer, ValueRange } from "./layerRenderer";
+import { placeGapLabels } from "./gapLabels";
+import { hatchGaps, type Ink, paintCodes, paletteOf } from "./indexedImage";
+import type { LayerRenderer, Shading } from "./layerRenderer";
 import type { GridOpener, GridScope } from "./viewGrid";
 
 /** The least opacity of hatching, so that a gap shows however faint its layer is. */
@@ -16,17 +16,22 @@ interface ImageLayer {
 }
 
 /** What a legend says of a drawn layer. */
-export interface LayerFacts {
-  range: ValueRange;
+export interface LayerFacts extends Pick<Shading, "range" | "inView"> {
   /** Empty when the layer has no data in view. */
   origins: (Origin & { layerId: LayerId })[];
+}
+
+/** Whose gap it is: a layer's own, or that of one of its `hatchedFields`. */
+export interface GapOwner {
+  layerIndex: number;
+  field?: FieldId;
 }
 
 export interface RenderedImage {
   png: Uint8Array;
   /** One for each layer, in order. */
   facts: LayerFacts[];
-  gapLabels: LatLon[];
+  gapLabels: (GapOwner & LatLon)[];
 }
 
 /**
@@ -43,28 +48,35 @@ export async function prepareImage(
   const requests = layers.flatMap(({ renderer }) => renderer.requests);
   const builders = await openGrids(scope, requests);
 
-  function drawLayer({ renderer, opacity }: ImageLayer) {
-    const { isHatched } = renderer;
+  function drawLayer({ renderer, opacity }: ImageLayer, layerIndex: number) {
+    const { isHatched, hatchedFields = [] } = renderer;
     const grids = renderer.requests.map((request) => builders[requests.indexOf(request)]());
-    const { codes, indexOfCode, shades, range } = renderer.shade(grids, view);
+    const { codes, indexOfCode, shades, range, inView } = renderer.shade(grids, view);
     const { indices, hasData } = paintCodes(view, codes, indexOfCode);
-    const gaps = isHatched ? Math.max(opacity, LEAST_HATCH_OPACITY) : 0;
-    const palette = paletteOf(shades, { shades: opacity, gaps }, ink);
+    const fieldGaps = renderer.requests
+      .map(({ field }, at) => ({ owner: { layerIndex, field }, codes: grids[at].codes }))
+      .filter(({ owner }) => hatchedFields.includes(owner.field));
+    for (const gaps of fieldGaps) hatchGaps(view, indices, gaps.codes);
+
+    const hatchOpacity = isHatched ? Math.max(opacity, LEAST_HATCH_OPACITY) : 0;
     const origins = renderer.requests.flatMap(({ field }, at) =>
       grids[at].origins.map((origin) => ({ ...origin, layerId: FIELDS[field].layerId })),
     );
-    return { indices, palette, isHatched, facts: { range, origins: hasData ? origins : [] } };
+    return {
+      indices,
+      palette: paletteOf(shades, { shades: opacity, gaps: hatchOpacity }, ink),
+      gaps: isHatched ? [...fieldGaps, { owner: { layerIndex }, codes }] : [],
+      facts: { range, inView, origins: hasData ? origins : [] },
+    };
   }
 
   return () => {
     const indexedImages = layers.map(drawLayer);
-    const hatched = indexedImages
-      .filter(({ isHatched }) => isHatched)
-      .map(({ indices }) => indices);
+    const topGapsFirst = [...indexedImages].reverse().flatMap(({ gaps }) => gaps);
     return {
       png: compositeImages(view, indexedImages),
       facts: indexedImages.map(({ facts }) => facts),
-      gapLabels: gapLabelPoints(view, hatched),
+      gapLabels: placeGapLabels<GapOwner>(view, topGapsFirst),
     };
   };
 }

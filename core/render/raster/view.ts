@@ -33,6 +33,12 @@ export function coarseView(viewport: Viewport, cols: number, rows: number): Rast
   };
 }
 
+/** A coarse view whose pixels are squares of about so many points. */
+export function viewInCellsOf(viewport: Viewport, cellPt: number): RasterView {
+  const cells = (points: number) => Math.max(1, Math.floor(points / cellPt));
+  return coarseView(viewport, cells(viewport.width), cells(viewport.height));
+}
+
 /** The full image's width and height. Both are even, so that a draft is exactly half. */
 function fullSize({ width, height }: Viewport): number[] {
   const scale = MAX_SIDE_PX / Math.max(width, height, MAX_SIDE_PX);

@@ -7,6 +7,7 @@ import { type Band, type FieldId, FIELDS } from "../../ocean/layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../../ocean/sampling";
 import { type Frame, type GridFrame, levelCount, type Tile } from "../../ocean/tiles";
 import { bandOf, type Origin, readCells } from "./cells";
+import { lightSeabed } from "./relief";
 import { resampleNearest, resampleSmooth, smoothBearings } from "./resample";
 import { tuckUnderLand } from "./shore";
 import type { RasterView } from "./view";
@@ -25,6 +26,8 @@ export interface GridRequest {
   time?: number;
   /** Whether to blend between cells, for display. Anything that scores reads the nearest cell. */
   isSmooth?: boolean;
+  /** Whether a smooth grid of depth holds the light on the seabed in place of its depth. */
+  isRelief?: boolean;
   /** One satellite pass, in place of the newest value of each cell. */
   passTime?: number;
 }
@@ -63,7 +66,9 @@ export function createGridOpener(maxCachedBytes: number): GridOpener {
     const tiles = await scope.ocean.loadTiles(uniq(addresses.map(({ id }) => id)));
 
     return plans.map(({ request, key, cached, choices }) => () => {
-      if (cached) return cached;
+      // An earlier request of the same image may have built it.
+      const built = cached ?? cache.get(key);
+      if (built) return built;
       const windows = untilCovered(
         choices.map((choice) => bestLoaded(choice, tiles)),
         tiles,
@@ -90,7 +95,7 @@ function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTim
  */
 function keyOf(
   { view, now, isOffline }: GridScope,
-  { field, time = now, isSmooth }: GridRequest,
+  { field, time = now, isSmooth, isRelief }: GridRequest,
   frames: GridFrame[],
 ): string {
   const contents = frames.map((frame) => [
@@ -100,7 +105,7 @@ function keyOf(
       : stepsAround(frame, time),
   ]);
   const { bounds, width, height } = view;
-  return JSON.stringify([field, isSmooth, isOffline, bounds, width, height, contents]);
+  return JSON.stringify([field, isSmooth, isRelief, isOffline, bounds, width, height, contents]);
 }
 
 /**
@@ -135,17 +140,16 @@ function untilCovered(windows: CellWindow[], tiles: Tiles): CellWindow[] {
 
 function buildViewGrid(
   { view, now }: GridScope,
-  { field, time = now, isSmooth }: GridRequest,
+  { field, time = now, isSmooth, isRelief }: GridRequest,
   windows: CellWindow[],
   tiles: Tiles,
 ): ViewGrid {
   const band = bandOf(field);
   const regions = windows.map((window) => {
     const { codes, origins } = readCells(window, tiles, { field, time, now });
-    const pixels = isSmooth
-      ? smoothed(band, window, tuckUnderLand(window, codes, view), view)
-      : resampleNearest(window, codes, view);
-    return { pixels, origins };
+    if (!isSmooth) return { pixels: resampleNearest(window, codes, view), origins };
+    const cells = isRelief ? lightSeabed(band, window, codes) : codes;
+    return { pixels: smoothed(band, window, tuckUnderLand(window, cells, view), view), origins };
   });
   const codes = regions[0]?.pixels ?? new Uint16Array(view.width * view.height);
   for (const { pixels } of regions.slice(1)) fillGaps(codes, pixels);

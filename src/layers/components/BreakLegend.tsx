@@ -1,5 +1,5 @@
 import { type BreakLayerId, useBreakColors, useBreaks } from "@/layers/hooks/useBreaks";
-import { originOf } from "@/layers/legend";
+import { describeNoBreaks, originOf } from "@/layers/legend";
 import { OriginNote } from "@/layers/legend/OriginNote";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { useNow } from "@/services/useNow";
@@ -33,7 +33,7 @@ export function BreakLegend({ layerId, isCompact }: { layerId: BreakLayerId; isC
       <OriginNote
         origin={originOf(origins, now)}
         isCompact={isCompact}
-        otherwise={breaks.hasData ? "None found" : undefined}
+        otherwise={describeNoBreaks(breaks.seenShare)}
       />
     </Row>
   );

@@ -1,12 +1,16 @@
+import { formatBreakStep } from "@/layers/breakSteps";
 import {
+  BREAK_FIELDS,
   BREAK_LAYER_IDS,
   type BreakLayerId,
   useBreakColors,
   useBreaks,
 } from "@/layers/hooks/useBreaks";
+import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useLayerOpacity } from "@/ocean/layerSettings";
+import { useUnits } from "@/preferences";
 import { withOpacity } from "@/ui/palettes";
 import { lerp } from "@core/util/math";
 import { Fragment } from "react";
@@ -21,7 +25,18 @@ export function BreakLines() {
 function LinesOf({ layerId }: { layerId: BreakLayerId }) {
   const opacity = useLayerOpacity(layerId);
   const colors = useBreakColors(layerId);
-  return useBreaks(layerId)?.lines.map(({ points, strength }, index) => {
+  const units = useUnits();
+  const breaks = useBreaks(layerId);
+  const labels = breaks?.steps.map((step, index) => (
+    <MapLabel
+      key={index}
+      point={step.point}
+      text={formatBreakStep(step, BREAK_FIELDS[layerId], units)}
+      size="medium"
+      zIndex={STACKING.gapLabels}
+    />
+  ));
+  const lines = breaks?.lines.map(({ points, strength }, index) => {
     const width = lerp(WIDTH.weakest, WIDTH.sharpest, strength);
     return (
       <Fragment key={index}>
@@ -40,4 +55,10 @@ function LinesOf({ layerId }: { layerId: BreakLayerId }) {
       </Fragment>
     );
   });
+  return (
+    <>
+      {lines}
+      {labels}
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import { useIsPro } from "@/access/entitlement";
-import { setOpacity, switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
+import { setOpacity, switchLayer, useIsCovered, useLayerOpacity } from "@/ocean/layerSettings";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
@@ -19,6 +19,7 @@ export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode 
   const isLocked = !useIsPro() && isPremium;
   const percent = Math.round(100 * useLayerOpacity(id));
   const isOn = percent > 0;
+  const detail = useIsCovered(id) ? "Hidden under another layer" : hint;
   const isNarrow = useIsNarrow();
   const lock = (
     <Row role="img" aria-label="Locked, needs Pro" gap="xs" style={styles.lock}>
@@ -41,7 +42,7 @@ export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode 
           style={styles.words}
           onPress={() => switchLayer(id, !isOn)}
         >
-          <ListRow title={name} detail={hint} icon={icon} trailing={isLocked && lock} />
+          <ListRow title={name} detail={detail} icon={icon} trailing={isLocked && lock} />
         </Pressable>
         <Toggle label={name} value={isOn} onChange={(value) => switchLayer(id, value)} />
       </Row>

@@ -2,37 +2,24 @@ import type { Legend } from "@/layers/legend";
 import { OriginNote } from "@/layers/legend/OriginNote";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { SPACE, useIsNarrow } from "@/ui/theme";
+import { useIsNarrow } from "@/ui/theme";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RampBar } from "./RampBar";
+import { RampBar, TickedRampBar } from "./RampBar";
 
 interface Props {
   legend: Legend;
   /** A key to the layer's marks, shown beside the title. */
   symbol: ReactNode;
+  /** Buttons beside the colors, for which a compact legend has no room. */
+  buttons?: ReactNode;
   isCompact: boolean;
 }
 
 /** One layer's legend: two lines, or one without the source when several layers share the card. */
-export function LegendRow({ legend, symbol, isCompact }: Props) {
-  const { title, shortTitle, origin, ramp, low, middle, high } = legend;
+export function LegendRow({ legend, symbol, buttons, isCompact }: Props) {
+  const { title, shortTitle, origin, ramp, isStepped, low, high } = legend;
   const isNarrow = useIsNarrow();
-  const scale = origin && (
-    <>
-      <Text variant="smallFigure">{low}</Text>
-      {middle === undefined || isCompact ? (
-        <RampBar stops={ramp} part="whole" />
-      ) : (
-        <>
-          <RampBar stops={ramp} part="lower" />
-          <Text variant="smallFigure">{middle}</Text>
-          <RampBar stops={ramp} part="upper" />
-        </>
-      )}
-      <Text variant="smallFigure">{high}</Text>
-    </>
-  );
   if (isCompact) {
     return (
       <Row role="group" aria-label={title} gap="xs" spread>
@@ -42,13 +29,19 @@ export function LegendRow({ legend, symbol, isCompact }: Props) {
           </Text>
           {symbol}
         </Row>
-        {scale}
+        {origin && (
+          <>
+            <Text variant="smallFigure">{low}</Text>
+            <RampBar ramp={ramp} isStepped={isStepped} />
+            <Text variant="smallFigure">{high}</Text>
+          </>
+        )}
         <OriginNote origin={origin} isCompact />
       </Row>
     );
   }
   return (
-    <View role="group" aria-label={title} style={styles.legend}>
+    <View role="group" aria-label={title}>
       <Row spread wrap style={styles.heading}>
         <Row gap="xs" style={layout.shrink}>
           <Text variant="smallStrong" style={layout.shrink}>
@@ -58,13 +51,16 @@ export function LegendRow({ legend, symbol, isCompact }: Props) {
         </Row>
         <OriginNote origin={origin} isCompact={false} />
       </Row>
-      {scale && <Row>{scale}</Row>}
+      <Row style={styles.colors}>
+        {origin && <TickedRampBar colorKey={legend} />}
+        {buttons}
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: SPACE.xs },
+  colors: { justifyContent: "flex-end", alignItems: "flex-end" },
   heading: { rowGap: 0 },
   shortTitle: { minWidth: 88, flexShrink: 1 },
 });

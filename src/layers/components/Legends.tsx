@@ -1,30 +1,32 @@
 import { FlowKey } from "@/layers/flow/components/FlowKey";
 import { BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
-import { legendOf } from "@/layers/legend";
+import { hasLegend, legendOf } from "@/layers/legend";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { LightningLegend } from "@/layers/storms/components/LightningLegend";
 import { useShownLayers } from "@/ocean/layerSettings";
+import { WATER_LAYER_IDS } from "@/ocean/layerSwitches";
 import { useHoursAhead } from "@/ocean/timeline";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
-import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
-import { Row } from "@/ui/Row";
+import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, useIsShort } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { BreakLegend } from "./BreakLegend";
 import { LegendRow } from "./LegendRow";
-import { TimeSlider } from "./TimeSlider";
 
 const MAX_SHARE_OF_SCREEN = 0.26;
 /** How many legends fit in full, and how many at a line each. */
 const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
 
-/** A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. */
-function Legends() {
+/**
+ * A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. The
+ * buttons go beside the colors of the water.
+ */
+export function Legends({ buttons }: { buttons: ReactNode }) {
   const image = useMapImage();
   const note = useLegendNote();
   const now = useNow();
@@ -33,33 +35,39 @@ function Legends() {
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const [isUnfolded, setIsUnfolded] = useState(false);
 
-  const layers = image?.scene.layers ?? [];
+  // The topmost layer comes first, so that a folded list still names what the eye sees.
+  const layers = (
+    image?.scene.layers.flatMap((layer, index) =>
+      hasLegend(layer)
+        ? { id: layer.id, legend: legendOf(layer, image.facts[index], image.scene.units, now) }
+        : [],
+    ) ?? []
+  ).reverse();
+  const water = layers.find(({ id }) => id === "waterMatch" || WATER_LAYER_IDS.includes(id));
   const breakIds = BREAK_LAYER_IDS.filter((id) => shown.includes(id));
   const hasLightning = shown.includes("lightning");
   const count = layers.length + breakIds.length + Number(hasLightning);
   if (count === 0 && !note) return null;
 
-  const folds = count > room.full;
+  const folds = count > room.full || layers.length > 1;
   const isCompact = folds && !isUnfolded;
   // The "n more layers" label takes one of the lines.
   const listed = isCompact && count > room.compact ? room.compact - 1 : count;
-  // The topmost layer comes first, so that a folded list still names what the eye sees.
   const legends = [
-    ...(
-      image?.facts.map((facts, index) => (
-        <LegendRow
-          key={layers[index].id}
-          legend={legendOf(layers[index], facts, image.scene.units, now)}
-          symbol={<FlowKey layerId={layers[index].id} />}
-          isCompact={isCompact}
-        />
-      )) ?? []
-    ).reverse(),
+    ...layers.map((layer) => (
+      <LegendRow
+        key={layer.id}
+        legend={layer.legend}
+        symbol={<FlowKey layerId={layer.id} />}
+        buttons={layer === water && buttons}
+        isCompact={isCompact}
+      />
+    )),
     ...breakIds.map((id) => <BreakLegend key={id} layerId={id} isCompact={isCompact} />),
     hasLightning && <LightningLegend key="lightning" isCompact={isCompact} />,
   ];
   const rows = (
-    <View style={[styles.rows, isCompact && styles.compact]}>
+    <View style={styles.rows}>
       {note && (
         <Text role="status" variant="small" color="muted">
           {note}
@@ -70,27 +78,33 @@ function Legends() {
   );
   if (!folds) return rows;
 
+  if (isUnfolded) {
+    return (
+      <>
+        <Touchable
+          aria-expanded
+          aria-label="Fold the legends"
+          style={layout.target}
+          onPress={() => setIsUnfolded(false)}
+        >
+          <Icon name="chevron-down" color="muted" size={20} />
+        </Touchable>
+        <ScrollView tabIndex={0} style={{ maxHeight }}>
+          {rows}
+        </ScrollView>
+      </>
+    );
+  }
   return (
-    <ScrollView style={{ maxHeight }}>
-      <Touchable aria-expanded={isUnfolded} onPress={() => setIsUnfolded(!isUnfolded)}>
-        <Row gap="xs" style={[styles.handle, listed === count && styles.bare]}>
-          {listed < count && (
-            <Text variant="small" color="muted">{`${count - listed} more layers`}</Text>
-          )}
-          <Icon name={isUnfolded ? "chevron-down" : "chevron-up"} color="muted" size={20} />
-        </Row>
-        {rows}
-      </Touchable>
-    </ScrollView>
-  );
-}
-
-export function LegendCard() {
-  return (
-    <Card floating role="region" aria-label="Legend" style={styles.card}>
-      <Legends />
-      <TimeSlider />
-    </Card>
+    <Touchable aria-expanded={false} onPress={() => setIsUnfolded(true)}>
+      <Row gap="xs" style={[styles.handle, listed === count && styles.bare]}>
+        {listed < count && (
+          <Text variant="small" color="muted">{`${count - listed} more layers`}</Text>
+        )}
+        <Icon name="chevron-up" color="muted" size={20} />
+      </Row>
+      {rows}
+    </Touchable>
   );
 }
 
@@ -106,9 +120,7 @@ function useLegendNote(): string | null {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-  rows: { gap: SPACE.sm, paddingTop: SPACE.xs },
-  compact: { gap: SPACE.xs },
+  rows: { gap: SPACE.xs, paddingTop: SPACE.xs },
   handle: { justifyContent: "center" },
   bare: { height: 10 },
 });

@@ -1,12 +1,14 @@
 import { useScene } from "@/layers/hooks/useScene";
+import { gapLabelOf } from "@/layers/legend";
 import { showScene, useMapImage } from "@/layers/mapImage";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapImage } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { Isotherms } from "./Isotherms";
 
-/** Every shaded layer as one image, with "No data" on its larger gaps. */
+/** Every shaded layer as one image, with its isotherms, and "No data" on its larger gaps. */
 export function OceanImage() {
   const scene = useScene();
   const isFocused = useIsFocused();
@@ -21,11 +23,13 @@ export function OceanImage() {
   return (
     <>
       <MapImage uri={image.uri} bounds={image.scene.viewport.bounds} />
-      {image.gapLabels.map((point) => (
+      <Isotherms image={image} />
+      {image.gapLabels.map(({ layerIndex, field, ...point }) => (
         <MapLabel
           key={`${point.lat},${point.lon}`}
           point={point}
-          text="No data"
+          text={gapLabelOf(image.scene.layers[layerIndex], field, image.scene.units)}
+          size="medium"
           zIndex={STACKING.gapLabels}
         />
       ))}

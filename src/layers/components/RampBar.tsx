@@ -1,40 +1,98 @@
+import type { ColorKey } from "@/layers/legend/colorKey";
 import { CHART_BRIGHTNESS } from "@/ui/palettes";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles, useThemeName } from "@/ui/theme";
-import type { Ramp } from "@core/render/raster";
 import { rgb } from "d3-color";
-import { useId } from "react";
+import { useId, useState } from "react";
 import { View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
-/** Where the gradient starts and ends, in widths of the bar. */
-const PARTS = { whole: { x1: 0, x2: 1 }, lower: { x1: 0, x2: 2 }, upper: { x1: -1, x2: 1 } };
+/** A generous width for one character of a figure, and the least gap between two figures. */
+const FIGURE_PT = { character: 7.5, gap: 6 };
+const TICK_WIDTH = 56;
 
 /** A layer's colors, as dim as they are on the chart. Fills the free width of its row. */
-export function RampBar({ stops, part }: { stops: Ramp; part: keyof typeof PARTS }) {
+export function RampBar({ ramp, isStepped }: Pick<ColorKey, "ramp" | "isStepped">) {
   const id = useId();
+  const styles = useStyles();
   const brightness = CHART_BRIGHTNESS[useThemeName()];
+  const stops = ramp.flatMap((color, index) =>
+    // A step ends just short of the next, since stops at one offset may be put in either order.
+    (isStepped
+      ? [index / ramp.length, (index + 0.999) / ramp.length]
+      : [index / (ramp.length - 1)]
+    ).map((offset) => ({ offset, ...rgb(color) })),
+  );
   return (
-    <View aria-hidden style={useStyles().ramp}>
+    <View aria-hidden style={[styles.ramp, isStepped && styles.outlined]}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={id} {...PARTS[part]}>
-            {stops.map((stop, index) => {
-              const { r, g, b, opacity } = rgb(stop);
-              return (
-                <Stop
-                  key={stop}
-                  offset={index / (stops.length - 1)}
-                  stopColor={rgb(r * brightness, g * brightness, b * brightness).formatHex()}
-                  stopOpacity={opacity}
-                />
-              );
-            })}
+          <LinearGradient id={id}>
+            {stops.map(({ offset, r, g, b, opacity }) => (
+              <Stop
+                key={offset}
+                offset={offset}
+                stopColor={rgb(r * brightness, g * brightness, b * brightness).formatHex()}
+                stopOpacity={opacity}
+              />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
       </Svg>
     </View>
   );
+}
+
+/** The bar over its ticks, with a figure at each end and at each tick that has room for one. */
+export function TickedRampBar({ colorKey }: { colorKey: ColorKey }) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const labelled = ticksWithRoom(colorKey, width);
+  const figure = (text: string, isEnd: boolean) => (
+    <Text
+      allowFontScaling={false}
+      variant={isEnd ? "smallFigure" : "small"}
+      color={isEnd ? "text" : "muted"}
+      style={styles.figure}
+    >
+      {text}
+    </Text>
+  );
+  return (
+    <View style={styles.ticked} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Row>
+        <RampBar ramp={colorKey.ramp} isStepped={colorKey.isStepped} />
+      </Row>
+      <Row spread style={styles.figures}>
+        {figure(colorKey.low, true)}
+        {figure(colorKey.high, true)}
+        {colorKey.ticks.map((tick) => (
+          <View
+            key={tick.place}
+            aria-hidden
+            style={[styles.tick, { left: `${100 * tick.place}%` }]}
+          >
+            <View style={styles.mark} />
+            {labelled.includes(tick) && figure(tick.text, false)}
+          </View>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function ticksWithRoom({ low, high, ticks }: ColorKey, width: number): ColorKey["ticks"] {
+  const { character, gap } = FIGURE_PT;
+  let takenUpTo = low.length * character;
+  return ticks.filter(({ place, text }) => {
+    const [middle, half] = [place * width, (text.length * character) / 2];
+    const fits =
+      middle - half - gap >= takenUpTo && middle + half + gap <= width - high.length * character;
+    if (fits) takenUpTo = middle + half;
+    return fits;
+  });
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -46,4 +104,17 @@ const useStyles = themedStyles((palette) => ({
     overflow: "hidden",
     backgroundColor: palette.sea,
   },
+  outlined: { borderWidth: 1, borderColor: palette.outline },
+  ticked: { flex: 1, paddingTop: 4 },
+  figures: { paddingTop: 4 },
+  figure: { fontSize: 12, lineHeight: 14 },
+  tick: {
+    position: "absolute",
+    top: 0,
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  mark: { width: 1, height: 4, backgroundColor: palette.outline },
 }));

@@ -3,6 +3,7 @@ import {
   chooseSubsurface,
   chooseSurface,
   SUBSURFACE_FIELDS,
+  switchIsotherms,
   useSurfaceField,
 } from "@/ocean/layerSettings";
 import { useUnits } from "@/preferences";
@@ -10,9 +11,8 @@ import { layersState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Chips, type Choice } from "@/ui/Chips";
 import { Notice } from "@/ui/Notice";
+import { ToggleRow } from "@/ui/Toggle";
 import type { SurfaceField } from "@core/scoring/fishScore";
-import { PassStepper } from "./PassStepper";
-import { RangeOptions } from "./RangeOptions";
 
 const SURFACES: Choice<SurfaceField>[] = [
   { value: "sst", label: "Observed" },
@@ -29,14 +29,12 @@ export function SurfaceOptions() {
         value={surface}
         onChange={chooseSurface}
       />
-      {surface === "sst" ? (
-        <PassStepper />
-      ) : (
+      {surface === "sstAnalysis" && (
         <Notice tone="info" lead="An estimate.">
           It fills in under cloud and softens breaks. FishScore and WaterMatch use it too.
         </Notice>
       )}
-      <RangeOptions />
+      <IsothermToggle />
     </>
   );
 }
@@ -49,11 +47,26 @@ export function SubsurfaceOptions() {
     label: subsurfaceLevel(value, units),
   }));
   return (
-    <Chips
-      label="Depth of the temperature"
-      choices={choices}
-      value={chosen}
-      onChange={chooseSubsurface}
+    <>
+      <Chips
+        label="Depth of the temperature"
+        choices={choices}
+        value={chosen}
+        onChange={chooseSubsurface}
+      />
+      <IsothermToggle />
+    </>
+  );
+}
+
+function IsothermToggle() {
+  const isOn = useStore(layersState, (state) => state.hasIsotherms);
+  return (
+    <ToggleRow
+      label="Isotherms"
+      detail="Lines of equal temperature"
+      value={isOn}
+      onChange={switchIsotherms}
     />
   );
 }

@@ -1,5 +1,10 @@
-import { useChartInks, usePalette } from "@/ui/theme";
-import type { FlowId } from "@core/render/flow";
+import { mapImageState } from "@/layers/mapImage";
+import { useStore } from "@/services/useStore";
+import { CHART_BRIGHTNESS } from "@/ui/palettes";
+import { useChartInks, usePalette, useThemeName } from "@/ui/theme";
+import { FLOW_TINTS, type FlowId, FLOWS } from "@core/render/flow";
+import { rgb } from "d3-color";
+import { range } from "es-toolkit/math";
 
 /** SVG props for one path. */
 export interface Pen {
@@ -13,19 +18,31 @@ export interface Pen {
 interface Pens {
   /**
    * The particles' pens, bottom first. `echo` says which part of the trail a pen draws: 0 is the
-   * head.
+   * head. `tint` says which step of strength it draws, where the marks are tinted.
    */
-  particles: (Pen & { echo: number })[];
-  arrows: Pen[];
+  particles: (Pen & { echo: number; tint?: number })[];
+  arrows: (Pen & { tint?: number })[];
 }
 
 const CASING_PT = 1.5;
+
+/** Tinted marks are bolder, since the color of a fine line cannot be told. */
+const TINTED_WIDTH: Record<FlowId, number> = { wind: 1.8, swell: 1.8, waves: 2.4, currents: 3 };
+
+/** How many colors a flow's marks have: one over its own wash, and more over another layer. */
+export function useTintCount(id: FlowId): number {
+  const isTinted = useStore(mapImageState, ({ image }) =>
+    image?.scene.layers.some((layer) => layer.id === id && layer.hasTintedMarks),
+  );
+  return isTinted ? FLOW_TINTS.length : 1;
+}
 
 /**
  * A flow layer's stroke styles. Wind and currents are both streaks, and swell and waves both
  * crests, so one of each pair is a fine line and the other is bold and outlined.
  */
-export function usePens(id: FlowId, layerOpacity: number): Pens {
+export function usePens(id: FlowId, layerOpacity: number, tintCount = 1): Pens {
+  const brightness = CHART_BRIGHTNESS[useThemeName()];
   const { text, halo, accent } = usePalette();
   const { light, dark } = useChartInks();
   const pen = (stroke: string, strokeWidth: number, opacity = 1): Pen => ({
@@ -43,6 +60,26 @@ export function usePens(id: FlowId, layerOpacity: number): Pens {
     pen(casing, width + CASING_PT, 0.55),
     pen(ink, width),
   ];
+
+  if (tintCount > 1) {
+    const { echoes } = FLOWS[id];
+    const width = TINTED_WIDTH[id];
+    const byTint = FLOW_TINTS.map((color, tint) => {
+      const { r, g, b } = rgb(color);
+      const ink = rgb(r * brightness, g * brightness, b * brightness).formatHex();
+      const head = cased(ink, tint < tintCount / 2 ? dark : light, width);
+      const trail = range(1, echoes).map((echo) =>
+        tail(echo, pen(ink, width * (1 - echo / 8), 1 - echo / echoes)),
+      );
+      return {
+        head: head.map((drawn) => ({ ...drawn, tint })),
+        trail: trail.map((drawn) => ({ ...drawn, tint })),
+      };
+    });
+    const heads = byTint.flatMap(({ head }) => head);
+    const trails = byTint.flatMap(({ trail }) => trail);
+    return { particles: [...trails, ...heads.map((drawn) => at(0, drawn))], arrows: heads };
+  }
 
   switch (id) {
     case "wind":

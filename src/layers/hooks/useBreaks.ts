@@ -1,22 +1,33 @@
 import { breaksInView } from "@/layers/breaksInView";
+import { type BreakField, type BreakStep, readBreakSteps } from "@/layers/breakSteps";
 import { slowTick } from "@/layers/scene";
+import { readGrid, readView } from "@/layers/viewGrids";
 import { useViewport } from "@/map/camera";
 import { useOceanQuery } from "@/ocean";
 import { useShownLayers } from "@/ocean/layerSettings";
-import { type Freshness, readOcean } from "@/ocean/reading";
-import { currentTime } from "@/services";
+import type { Freshness } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { useChartInks } from "@/ui/theme";
 import { boundsOverlap } from "@core/geo";
 import { REGIONS } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
-import { isPassCurrent, type OceanSource } from "@core/ocean/sampling";
+import { isPassCurrent } from "@core/ocean/sampling";
 import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/ocean/tiles";
+import { coveredShare, type GridScope, viewInCellsOf } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
 import { LRUCache } from "lru-cache";
 
 export const BREAK_LAYER_IDS = ["temperatureBreaks", "colorBreaks"] as const;
 export type BreakLayerId = (typeof BREAK_LAYER_IDS)[number];
+
+/** The field in which each kind of break is found. */
+export const BREAK_FIELDS: Record<BreakLayerId, BreakField> = {
+  temperatureBreaks: "sst",
+  colorBreaks: "chlorophyll",
+};
+
+/** The side of a cell of the grid that tells how much of the view a satellite saw, in points. */
+const COVERAGE_CELL_PT = 12;
 
 type SourcedLine = BreakLine & { source: string };
 
@@ -26,8 +37,11 @@ const unpacked = new LRUCache<string, SourcedLine[]>({
 
 interface Breaks extends Freshness {
   lines: SourcedLine[];
-  /** Whether any pass covers the view. Having no data is not the same as finding no break. */
+  steps: BreakStep[];
+  /** Whether the phone has current lines for the view's regions. */
   hasData: boolean;
+  /** The share of the sea in view in which breaks were sought. Under cloud none can be found. */
+  seenShare: number;
 }
 
 /** The lines to draw in the present view. Undefined while the layer is off, locked or loading. */
@@ -42,14 +56,16 @@ export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
 }
 
 async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Breaks> {
-  const { value, ...freshness } = await readOcean(viewport.bounds, (ocean) =>
-    readBreaks(ocean, layerId, viewport),
+  const { value, ...freshness } = await readView(
+    viewInCellsOf(viewport, COVERAGE_CELL_PT),
+    (scope) => readBreaks(scope, layerId, viewport),
   );
   return { ...value, ...freshness };
 }
 
-async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: Viewport) {
-  const now = currentTime();
+async function readBreaks(scope: GridScope, layerId: BreakLayerId, viewport: Viewport) {
+  const { ocean, now, view } = scope;
+  const field = BREAK_FIELDS[layerId];
   const regions = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, viewport.bounds));
   const frames = ocean.frames
     .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
@@ -57,7 +73,7 @@ async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: V
     .map((frame) => ({ id: tileId(frame, SOLE_TILE), source: frame.source }));
   const tiles = await ocean.loadTiles(frames.map(({ id }) => id));
 
-  const lines = frames.flatMap(({ id, source }) => {
+  const found = frames.flatMap(({ id, source }) => {
     const tile = tiles.get(id);
     if (tile && !unpacked.has(id))
       unpacked.set(
@@ -66,7 +82,14 @@ async function readBreaks(ocean: OceanSource, layerId: BreakLayerId, viewport: V
       );
     return unpacked.get(id) ?? [];
   });
-  return { lines: breaksInView(lines, viewport, now), hasData: tiles.size > 0 };
+  const lines = breaksInView(found, viewport, now);
+  const hasData = tiles.size > 0;
+  return {
+    lines,
+    hasData,
+    steps: await readBreakSteps(ocean, lines, { field, viewport, now }),
+    seenShare: hasData ? coveredShare(await readGrid(scope, { field }), view) : 0,
+  };
 }
 
 /**

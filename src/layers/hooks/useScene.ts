@@ -3,11 +3,10 @@ import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } fro
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useIsMapMoving, useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
-import { useShownLayers } from "@/ocean/layerSettings";
+import { useLayerSettings, useShownLayers } from "@/ocean/layerSettings";
 import { timelineState, useMapTime } from "@/ocean/timeline";
 import { useUnits } from "@/preferences";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
-import { layersState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
@@ -20,12 +19,12 @@ const REST_MS = 400;
 
 function useSceneLayers(): SceneLayer[] {
   return sceneLayers({
-    settings: useStore(layersState),
+    settings: useLayerSettings(),
     shown: useShownLayers(),
     speciesId: useTargetSpecies().id,
     match: useWaterMatchRef()?.vector,
     time: useMapTime(),
-    passTime: usePasses().passTime,
+    pass: usePasses().pass,
     scanTime: useRadarScan(),
   });
 }

@@ -1,27 +1,27 @@
-import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
+import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
-import { displayUnit, formatMeasure, measure, type Units } from "@core/format/units";
+import { formatMeasure, type Units } from "@core/format/units";
 import { type FieldId, LAYERS } from "@core/ocean/layers";
-import { bandOf, type LayerFacts, type Ramp } from "@core/render/raster";
+import type { LayerFacts } from "@core/render/raster";
 import { SPECIES } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
+import { type ColorKey, fieldKey, percentKey } from "./colorKey";
 
-export interface Legend {
+/** A layer with a legend. Relief and the veil of "Show only" have none. */
+type KeyedLayer = Exclude<SceneLayer, { id: "relief" | "showOnly" }>;
+
+export function hasLegend(layer: SceneLayer): layer is KeyedLayer {
+  return layer.id !== "relief" && layer.id !== "showOnly";
+}
+
+export interface Legend extends ColorKey {
   title: string;
   /** The title when the legend is folded to one line. */
   shortTitle: string;
   /** Where the data in view came from, and how old it is. Null when there is none. */
   origin: { source: string; age: string | null } | null;
-  ramp: Ramp;
-  low: string;
-  /**
-   * The value at the middle of the ramp. Only a log scale has one, since it cannot be guessed from
-   * the ends.
-   */
-  middle?: string;
-  high: string;
 }
 
 const MAX_NAMED_SOURCES = 2;
@@ -39,38 +39,49 @@ export function subsurfaceLevel(field: FieldId, units: Units): string {
   return field in LEVELS_M ? formatMeasure("depthM", LEVELS_M[field], units) : "Seabed";
 }
 
-export function legendOf(layer: SceneLayer, facts: LayerFacts, units: Units, now: number): Legend {
+export function legendOf(layer: KeyedLayer, facts: LayerFacts, units: Units, now: number): Legend {
   const isEstimate = facts.origins.some(({ layerId }) => layerId === "sstAnalysis");
-  const [title, shortTitle = title] = titlesOf(layer, units);
+  const [name, shortTitle = name] = titlesOf(layer, units);
+  const title = "field" in layer && layer.passTime ? `${shortTitle}, one pass` : name;
   const heading = {
     title: isEstimate ? `${title} (estimate)` : title,
     shortTitle: isEstimate ? `Est. ${shortTitle}` : shortTitle,
     origin: originOf(facts.origins, now),
   };
-  if (layer.id === "heatmap") return { ...heading, ramp: HEATMAP_RAMP, low: "0", high: "100" };
-  if (layer.id === "waterMatch")
-    return { ...heading, ramp: MATCH_RAMP, low: "0", high: "100% alike" };
-
-  const { ramp, quantity } = SCALES[layer.id];
-  const { low, high } = facts.range;
-  const figure = (value: number) => measure(quantity, value, units).figure.replace(/\.0+$/, "");
-  const degree = quantity === "temperatureC" ? "°" : "";
-  const { symbol } = displayUnit(quantity, units);
-  const middle = bandOf(layer.field).scale === "log" ? figure(Math.sqrt(low * high)) : undefined;
-  return { ...heading, ramp, low: figure(low) + degree, middle, high: `${figure(high)} ${symbol}` };
+  if (layer.id === "heatmap") return { ...heading, ...percentKey(HEATMAP_RAMP, "100") };
+  if (layer.id === "waterMatch") return { ...heading, ...percentKey(MATCH_RAMP, "100% alike") };
+  return { ...heading, ...fieldKey(layer, facts, units) };
 }
 
-function titlesOf(layer: SceneLayer, units: Units): [title: string, short?: string] {
+const FIELD_NAMES: Partial<Record<FieldId, string>> = {
+  sst: "SST",
+  sstAnalysis: "SST",
+  chlorophyll: SWITCHES.chlorophyll.name,
+  depth: SWITCHES.depth.name,
+};
+
+/** The label of a gap, which names what is missing: a layer, or one field that it rests on. */
+export function gapLabelOf(layer: SceneLayer, field: FieldId | undefined, units: Units): string {
+  const [title, shortTitle = title] = hasLegend(layer) ? titlesOf(layer, units) : [];
+  const name = (field && FIELD_NAMES[field]) ?? (layer.id === "subsurface" ? title : shortTitle);
+  return `No data: ${name}`;
+}
+
+/** What a legend says of a view with no break, given the share of it that a satellite saw. */
+export function describeNoBreaks(seenShare: number): string {
+  const percent = 10 * Math.round(10 * seenShare);
+  if (percent === 0) return "No data";
+  return percent === 100 ? "None found" : `None in the ${percent}% seen`;
+}
+
+function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: string] {
   switch (layer.id) {
     case "waterMatch":
       return ["WaterMatch", "Match"];
     case "heatmap":
       return [`${SPECIES[layer.speciesId].name} FishScore`, "FishScore"];
     case "sst":
-      return [
-        layer.passTime === undefined ? SWITCHES.sst.name : "Sea temperature, one pass",
-        "SST",
-      ];
+      return [SWITCHES.sst.name, "SST"];
     case "subsurface": {
       const level = subsurfaceLevel(layer.field, units);
       return [`${level} temperature`, level];

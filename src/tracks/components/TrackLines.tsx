@@ -3,8 +3,8 @@ import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useTrackPoints } from "@/tracks/hooks/useTrackPoints";
 import { useShownTracks } from "@/tracks/shownTracks";
+import { useMarkColor } from "@/ui/markColors";
 import { withOpacity } from "@/ui/palettes";
-import { usePalette } from "@/ui/theme";
 import type { Track } from "@core/records";
 import { linesIn } from "@core/tracks";
 import { memo, useMemo } from "react";
@@ -22,7 +22,8 @@ const TrackLine = memo(function TrackLine({
   track: Track;
   isLatest: boolean;
 }) {
-  const { strong } = usePalette();
+  // No break, contour or route is purple.
+  const color = useMarkColor("purple");
   const viewport = useViewport();
   const { points } = useTrackPoints(track);
   const lines = useMemo(
@@ -33,7 +34,7 @@ const TrackLine = memo(function TrackLine({
     <MapLine
       key={index}
       points={line}
-      color={isLatest ? strong : withOpacity(strong, 0.6)}
+      color={isLatest ? color : withOpacity(color, 0.6)}
       width={isLatest ? 3 : 2}
       zIndex={STACKING.tracks}
     />

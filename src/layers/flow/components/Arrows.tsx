@@ -1,5 +1,5 @@
 import { useFlowField } from "@/layers/flow/hooks/useFlowField";
-import { usePens } from "@/layers/flow/pens";
+import { usePens, useTintCount } from "@/layers/flow/pens";
 import { useLayerOpacity } from "@/ocean/layerSettings";
 import type { Viewport } from "@core/geo/viewport";
 import { arrowsOver, type FlowId, FLOWS } from "@core/render/flow";
@@ -17,13 +17,14 @@ export function Arrows(props: Props) {
 
 function ArrowLayer({ id, ids, viewport }: Props & { id: FlowId }) {
   const field = useFlowField(id, viewport);
-  const pens = usePens(id, useLayerOpacity(id)).arrows;
+  const tintCount = useTintCount(id);
+  const pens = usePens(id, useLayerOpacity(id), tintCount).arrows;
   if (!field) return null;
-  const path = arrowsOver(field, FLOWS[id], ids.indexOf(id), ids.length);
+  const paths = arrowsOver(field, FLOWS[id], ids.indexOf(id), ids.length, tintCount);
   return (
     <G testID={`${id}-arrows`} strokeLinejoin="round">
-      {pens.map((pen, index) => (
-        <Path key={index} d={path} {...pen} />
+      {pens.map(({ tint = 0, ...pen }, index) => (
+        <Path key={index} d={paths[tint]} {...pen} />
       ))}
     </G>
   );

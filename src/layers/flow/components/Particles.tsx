@@ -1,5 +1,5 @@
 import { useFlowField } from "@/layers/flow/hooks/useFlowField";
-import { type Pen, usePens } from "@/layers/flow/pens";
+import { type Pen, usePens, useTintCount } from "@/layers/flow/pens";
 import { useLayerOpacity } from "@/ocean/layerSettings";
 import type { Viewport } from "@core/geo/viewport";
 import {
@@ -57,19 +57,20 @@ function ParticleLayer({ viewport, ...layer }: Layer & { viewport: Viewport }) {
 }
 
 function SwarmPaths({ id, count, beat, field }: Layer & { field: FlowField }) {
-  const paths = useSwarm(FLOWS[id], field, count, beat);
-  const pens = usePens(id, useLayerOpacity(id)).particles;
+  const tintCount = useTintCount(id);
+  const paths = useSwarm(FLOWS[id], field, count, tintCount, beat);
+  const pens = usePens(id, useLayerOpacity(id), tintCount).particles;
   return (
     <G testID={`${id}-particles`}>
-      {pens.map((pen, index) => (
-        <Echo key={index} paths={paths} {...pen} />
+      {pens.map(({ echo, tint = 0, ...pen }, index) => (
+        <Echo key={index} paths={paths} place={echo * tintCount + tint} {...pen} />
       ))}
     </G>
   );
 }
 
-function Echo({ paths, echo, ...pen }: Pen & { paths: SharedValue<string[]>; echo: number }) {
-  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[echo] ?? "" }));
+function Echo({ paths, place, ...pen }: Pen & { paths: SharedValue<string[]>; place: number }) {
+  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[place] ?? "" }));
   return <AnimatedPath animatedProps={animatedProps} {...pen} />;
 }
 
@@ -95,7 +96,13 @@ function useBeat(): SharedValue<number> {
  * The SVG paths of a layer's particles. With a new field they keep their places and change
  * direction.
  */
-function useSwarm(flow: Flow, field: FlowField, count: number, beat: SharedValue<number>) {
+function useSwarm(
+  flow: Flow,
+  field: FlowField,
+  count: number,
+  tintCount: number,
+  beat: SharedValue<number>,
+) {
   // Whatever crosses between threads is copied, so the swarm is made and read only on the UI thread.
   const swarm = useSharedValue<Swarm | null>(null);
   const paths = useSharedValue<string[]>([]);
@@ -104,9 +111,9 @@ function useSwarm(flow: Flow, field: FlowField, count: number, beat: SharedValue
   useEffect(() => {
     scheduleOnUI(() => {
       "worklet";
-      swarm.set(createSwarm(flow, count, width, height));
+      swarm.set(createSwarm(flow, count, width, height, tintCount));
     });
-  }, [swarm, flow, count, width, height]);
+  }, [swarm, flow, count, width, height, tintCount]);
 
   useAnimatedReaction(
     () => beat.get(),

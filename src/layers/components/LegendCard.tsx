@@ -1,0 +1,64 @@
+import { usePasses } from "@/layers/hooks/usePasses";
+import { openShowOnly } from "@/layers/showOnly/components/ShowOnlyPanel";
+import { Card } from "@/ui/Card";
+import { Icon, type IconName } from "@/ui/Icon";
+import { layout } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { SPACE } from "@/ui/theme";
+import { Touchable, type TouchableProps } from "@/ui/Touchable";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Legends } from "./Legends";
+import { PassStepper } from "./PassStepper";
+import { TimeSlider } from "./TimeSlider";
+
+/** The legends over the time slider, which gives its row to the passes while they are open. */
+export function LegendCard() {
+  const hasPasses = usePasses().passes.length > 0;
+  const [wantsPasses, setWantsPasses] = useState(false);
+  const buttons = (
+    <>
+      {hasPasses && (
+        <LegendButton
+          label="Passes"
+          icon="satellite-variant"
+          aria-expanded={wantsPasses}
+          onPress={() => setWantsPasses(!wantsPasses)}
+        />
+      )}
+      <LegendButton label="Show only" icon="filter-outline" onPress={openShowOnly} />
+    </>
+  );
+  return (
+    <Card floating role="region" aria-label="Legend" style={styles.card}>
+      <Legends buttons={buttons} />
+      {hasPasses && wantsPasses ? (
+        <PassStepper onClose={() => setWantsPasses(false)} />
+      ) : (
+        <TimeSlider />
+      )}
+    </Card>
+  );
+}
+
+function LegendButton({
+  label,
+  icon,
+  ...props
+}: TouchableProps & { label: string; icon: IconName }) {
+  return (
+    <Touchable aria-label={label} style={[layout.target, styles.button]} {...props}>
+      <Icon name={icon} color="accent" size={19} />
+      <Text variant="smallStrong" color="accent" style={styles.caption}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.xs, gap: 2 },
+  // The target reaches up behind the legend's heading, so that the card is no taller for it.
+  button: { marginTop: -10, justifyContent: "flex-end" },
+  caption: { fontSize: 12, lineHeight: 14 },
+});
