@@ -15,7 +15,7 @@ const UNDER_WAY_KT = { least: 2, most: 40 };
 const DIRECTIONS = range(0, 360, 30);
 
 /** What the fixes so far say about whether the phone is on a boat. */
-export interface Whereabouts {
+export interface Presence {
   isAboard: boolean;
   /** The time of the last fix on the water. */
   afloatAt: number;
@@ -24,10 +24,7 @@ export interface Whereabouts {
 }
 
 /** Takes in a fix. Near the shore one fix proves nothing, so there the answer changes only with time. */
-export function updateWhereabouts(
-  before: Whereabouts,
-  fix: LatLon & { time: number },
-): Whereabouts {
+export function updatePresence(before: Presence, fix: LatLon & { time: number }): Presence {
   const isContinued = Math.abs(fix.time - before.afloatAt) <= CROSSING_MS;
   const staysAboard = before.isAboard && isContinued;
   if (!isAtSea(fix))

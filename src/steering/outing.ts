@@ -2,9 +2,10 @@ import { watchFixes } from "@/map/position";
 import { currentTime } from "@/services";
 import { keepFresh } from "@/services/connection";
 import type { Fix } from "@/services/location";
-import { steeringState } from "@/services/storedStates";
-import { isUnderWaySpeed, updateWhereabouts, type Whereabouts } from "@core/helm/aboard";
+import { steeringState, voyageState } from "@/services/storedStates";
+import { isUnderWaySpeed, updatePresence, type Presence } from "@core/helm/aboard";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { isOut } from "@core/trips/returnClock";
 import { openHelm } from ".";
 
 /** With no sign of the boat for this long, the next fix belongs to another outing. */
@@ -12,7 +13,7 @@ const OUTING_GAP_MS = 12 * HOUR_MS;
 
 /** Follows whether the phone is aboard. It opens the helm view under way, and closes it back ashore. */
 export function followOuting(): () => void {
-  let whereabouts: Whereabouts = {
+  let presence: Presence = {
     isAboard: steeringState.isAboard,
     afloatAt: steeringState.activeAt,
     afloatSince: null,
@@ -21,9 +22,11 @@ export function followOuting(): () => void {
 
   function takeFix(fix: Fix) {
     endLapsedOuting();
-    whereabouts = updateWhereabouts({ ...whereabouts, isAboard: steeringState.isAboard }, fix);
-    const isSteeringAfloat = steeringState.helm === "on" && whereabouts.afloatSince !== null;
-    if (whereabouts.isAboard || (isSteeringAfloat && !steeringState.isAboard)) continueOuting();
+    presence = updatePresence({ ...presence, isAboard: steeringState.isAboard }, fix);
+    // On the water, an open helm or a running return clock settles it without the wait.
+    const isVouchedFor = steeringState.helm === "on" || isOut(voyageState.voyage, currentTime());
+    const isBoarding = !steeringState.isAboard && isVouchedFor && presence.afloatSince !== null;
+    if (presence.isAboard || isBoarding) continueOuting();
     else if (steeringState.isAboard) endOuting();
 
     // One fix alone may be the receiver's noise.

@@ -2,6 +2,7 @@ import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm, travel } from "@core/geo";
 import { DRIFT_LEAD_MS, driftStart, extendDrift, measureDrift } from "@core/helm/drift";
+import { updateProgress } from "@core/helm/progress";
 import { wordBoat, wordHarborRange, wordPosition } from "@core/helm/radioCall";
 import { HOUR_MS } from "@core/time";
 import { range } from "es-toolkit/math";
@@ -52,4 +53,16 @@ test("a radio call gives the boat, the position digit by digit, and the way from
     "This is Reel Time, a recreational fishing boat, 28 feet long.",
     "This is a recreational fishing boat, 28 feet long.",
   ]);
+});
+
+test("a stop is the target until the boat has been there and left, and a later one skips it", () => {
+  const stops = [0, 5, 10].map((nm) => travel(SPOT, 270, nm));
+  const targetsAlong = (...nms) => {
+    let progress = { reached: 0, isAtStop: false };
+    return nms.map(
+      (nm) => (progress = updateProgress(stops, progress, travel(SPOT, 270, nm))).reached,
+    );
+  };
+  expect(targetsAlong(-3, -0.8, 0, 0.5, 2, 5, 7, 10, 7, 0)).toEqual([0, 0, 0, 0, 1, 1, 2, 2, 3, 3]);
+  expect(targetsAlong(-3, 4.5, 7)).toEqual([0, 1, 2]);
 });

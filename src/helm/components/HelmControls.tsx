@@ -1,12 +1,18 @@
+import { BoundaryWarnings } from "@/chart/components/BoundaryWarnings";
+import { LayersButton } from "@/layers/components/LayersSheet";
+import { StormStatus } from "@/layers/storms/components/StormStatus";
+import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { MAP_LOGO_ROOM } from "@/map/components/MapControls";
 import { PANEL_MAX_WIDTH } from "@/map/components/MapPanel";
 import { FoldedStatuses } from "@/map/components/MapStatus";
 import { followBoat, resumeFollowing, setClearBand } from "@/map/following";
 import { useOpenPanel } from "@/map/panels";
+import { ScaleBar } from "@/mapTools/components/ScaleBar";
+import { WaterReadout } from "@/mapTools/components/WaterReadout";
 import { returnToNow, showPass } from "@/ocean/timeline";
+import { OfflineBanner } from "@/offline/components/OfflineBanner";
 import { getServices } from "@/services";
 import { useChosenTarget } from "@/steering";
-import { Card } from "@/ui/Card";
 import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import { type ReactNode, useEffect, useState } from "react";
@@ -15,20 +21,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DriftStatus } from "./DriftStatus";
 import { FollowButton, LastFishButton, LeaveHelmButton } from "./HelmButtons";
 import { Instruments } from "./Instruments";
-
-interface Props {
-  /** Banners, under the instruments. */
-  status: ReactNode;
-  /** Round buttons, under the helm's own. */
-  tools: ReactNode;
-  scale?: ReactNode;
-  clock: ReactNode;
-  /** The content of the card by the thumb. */
-  actions: ReactNode;
-}
+import { LowerCards } from "./LowerCards";
 
 /** The layout over the chart at the helm. The instruments and pinned banners stay above a panel. */
-export function HelmControls({ status, tools, scale, clock, actions }: Props) {
+export function HelmControls() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasPanel = useOpenPanel() !== null;
@@ -52,7 +48,7 @@ export function HelmControls({ status, tools, scale, clock, actions }: Props) {
         >
           <View style={[styles.slot, styles.foot, underPanel]}>
             <View style={styles.legend}>
-              {scale}
+              <ScaleBar />
               <Text allowFontScaling={false} variant="smallStrong" style={styles.notice}>
                 Not for navigation
               </Text>
@@ -67,21 +63,22 @@ export function HelmControls({ status, tools, scale, clock, actions }: Props) {
               onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
             >
               {!hasPanel && <FoldedStatuses />}
-              {status}
+              <StormStatus />
+              <BoundaryWarnings />
+              <PlacementPrompt />
+              <OfflineBanner />
+              <WaterReadout />
               <DriftStatus />
             </ScrollView>
           </View>
           <View style={[styles.slot, styles.tools, underPanel]}>
             <LeaveHelmButton />
             <FollowButton />
-            {tools}
+            <LayersButton />
           </View>
         </View>
         <View style={[styles.slot, styles.card, underPanel]}>
-          {clock}
-          <Card floating style={styles.actions}>
-            {actions}
-          </Card>
+          <LowerCards />
         </View>
       </View>
     </TextScaleLimit>
@@ -126,6 +123,5 @@ const useStyles = themedStyles((palette) => ({
     overflow: "hidden",
     backgroundColor: palette.halo,
   },
-  actions: { padding: SPACE.sm },
   hidden: { display: "none" },
 }));
