@@ -3,17 +3,14 @@ import { slowTick } from "@/layers/scene";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useViewport } from "@/map/camera";
 import { MapPanel } from "@/map/components/MapPanel";
-import { useShownLayers } from "@/ocean/layerSettings";
 import { useMapTime } from "@/ocean/timeline";
 import { useCompass } from "@/preferences/compass";
 import { useHomePort } from "@/preferences/ports";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useVantage } from "@/preferences/vantage";
 import { useSpotSearch } from "@/spots/hooks/useSpotSearch";
-import { BEST_WATER_PANEL, boundsAbovePanel, openBestWater } from "@/spots/panels";
-import { Button } from "@/ui/Button";
+import { BEST_WATER_PANEL, boundsAbovePanel } from "@/spots/panels";
 import { Notice } from "@/ui/Notice";
-import { TOUCH } from "@/ui/theme";
 import { formatRangeAndBearing } from "@core/format/navigation";
 import type { Bounds } from "@core/geo";
 import { findBestWater, isTooWideToSearch, type Ranking } from "@core/trips/spots";
@@ -30,24 +27,6 @@ const WHEN_EMPTY: EmptyWording = {
     text: "Move the map, or zoom out.",
   },
 };
-
-/** The button that opens Best water. It shows only over the heatmap or WaterMatch. */
-export function BestWaterButton() {
-  const hasHeatmap = useShownLayers().includes("heatmap");
-  const isMatching = useWaterMatchRef() !== null;
-  if (!hasHeatmap && !isMatching) return null;
-  return (
-    <Button
-      kind="floating"
-      color="accent"
-      icon="podium"
-      label="Best water"
-      aria-label="Best water in view"
-      style={{ minHeight: TOUCH.least }}
-      onPress={openBestWater}
-    />
-  );
-}
 
 /** The panel with the three best spots in the map above it. It follows the map and its time. */
 export function BestWaterPanel() {
