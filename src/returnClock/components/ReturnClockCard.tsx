@@ -1,0 +1,101 @@
+import { MapStatus } from "@/map/components/MapStatus";
+import { useUnits } from "@/preferences";
+import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import type { LatLon } from "@core/geo";
+import {
+  describeAlerts,
+  describeAssumptions,
+  describeGaps,
+  isLate,
+  summarizeClock,
+} from "@core/trips/returnClock";
+import { compact } from "es-toolkit/array";
+import { router } from "expo-router";
+
+const NAME = "Return clock";
+const openSheet = () => router.navigate("/return-clock");
+
+/**
+ * The time to turn for home, at the helm. It is amber, and red once that time has come. It warns if
+ * the `target` that the boat steers for is too far out.
+ */
+export function ReturnClockCard({ target }: { target?: (LatLon & { name: string }) | null }) {
+  const styles = useStyles();
+  const clock = useReturnClock();
+  const turnFrom = useTurnFrom();
+  const units = useUnits();
+  if (!clock) return null;
+
+  const { title, aside, detail } = summarizeClock(clock, units);
+  const isTooFar = target && clock.phase === "open" && turnFrom?.(target).isPastReturn;
+  const notes = compact([
+    isTooFar && `${target.name} is past the point of return`,
+    ...describeAlerts(clock, units),
+    [...describeGaps(clock), ...describeAssumptions(clock)].map(({ lead }) => lead).join(" "),
+  ]);
+  const ink = isLate(clock) ? "danger" : "caution";
+  return (
+    <Touchable
+      aria-label={[NAME, `${title}, ${aside}`, detail, ...notes].join(". ")}
+      style={[styles.card, isLate(clock) && styles.late]}
+      onPress={openSheet}
+    >
+      <Row spread wrap gap="xs">
+        <Text variant="title" role={undefined} color={ink}>
+          {title}
+        </Text>
+        <Text variant="figure" color={ink}>
+          {aside}
+        </Text>
+      </Row>
+      <Text variant="small" color={ink}>
+        {detail}
+      </Text>
+      {notes.map((note) => (
+        <Text key={note} variant="smallStrong" color={ink}>
+          {note}
+        </Text>
+      ))}
+    </Touchable>
+  );
+}
+
+/** The same time in one line, for the map outside the helm view. It never folds. */
+export function ReturnClockBanner() {
+  const clock = useReturnClock();
+  const units = useUnits();
+  if (!clock) return null;
+
+  const { title, aside, detail } = summarizeClock(clock, units);
+  const gaps = describeGaps(clock).map(({ lead }) => lead);
+  return (
+    <MapStatus
+      isPinned
+      name={NAME}
+      icon="clock-outline"
+      tone={isLate(clock) ? "danger" : "caution"}
+      title={`${title}, ${aside}`}
+      details={compact([gaps.join(" ")])}
+      press={{
+        label: [NAME, `${title}, ${aside}`, detail, ...gaps].join(". "),
+        onPress: openSheet,
+      }}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    ...floatingLook(palette),
+    backgroundColor: palette.cautionSoft,
+    borderRadius: RADIUS.card,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.sm,
+    alignSelf: "stretch",
+  },
+  late: { backgroundColor: palette.dangerSoft },
+}));
