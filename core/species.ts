@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { lerp, ramp } from "./util/math";
 
 export const SPECIES_IDS = [
   "albacore",
@@ -25,16 +26,40 @@ export const FACTOR_IDS = [
 export const factorIdSchema = z.enum(FACTOR_IDS);
 export type FactorId = z.infer<typeof factorIdSchema>;
 
-/** A fit that climbs from 0 to 1 over `rise` and, where there is an upper limit, drops over `fall`. */
+/**
+ * A fit that climbs over `rise`, is best at `peak` and, where there is an upper limit, drops to 0
+ * over `fall`. The preferred range lies between `rise` and `fall`.
+ */
 const preferenceSchema = z.object({
   rise: z.tuple([z.number(), z.number()]),
+  peak: z.number(),
   fall: z.tuple([z.number(), z.number()]).optional(),
 });
 export type Preference = z.infer<typeof preferenceSchema>;
 
+/** The fit at both ends of a preferred range. */
+const EDGE_FIT = 0.8;
+/** With no upper limit, the fit eases back to `EDGE_FIT` by this many times the peak. */
+const OPEN_END_PEAKS = 3;
+
+/** How well a value suits a preference, from 0 to 1. */
+export function fitPreference(
+  { rise, peak, fall }: Preference,
+  value: number,
+  scale = (x: number) => x,
+): number {
+  const between = (from: number, to: number) => ramp(scale(value), scale(from), scale(to));
+  if (value < rise[1]) return EDGE_FIT * between(rise[0], rise[1]);
+  if (fall && value > fall[0]) return EDGE_FIT * between(fall[1], fall[0]);
+  const edge = value < peak ? rise[1] : (fall?.[0] ?? OPEN_END_PEAKS * peak);
+  return lerp(EDGE_FIT, 1, between(edge, peak));
+}
+
 export const speciesSchema = z.object({
   id: speciesIdSchema,
   name: z.string(),
+  /** Whether its score is fitted to catches, a rule of thumb checked against them, or only a rule. */
+  basis: z.enum(["fitted", "checked", "rule"]),
   prefTempMinC: z.number(),
   prefTempMaxC: z.number(),
   /** Where the temperature band applies. In midwater that is `prefDepthM`, or a shallower seabed. */
@@ -60,114 +85,124 @@ const weights = (
 ) => ({ temperature, breakDistance, chlorophyll, depth, current });
 
 /**
- * Each species' preferences. Model-labelled starting values: neither fitted to catches nor reviewed
- * by a biologist.
+ * Each species' preferences. They are model-labelled, and corrected where real catches contradict
+ * them (see docs/fishscore.md). The fitted numbers are in `core/ocean/bottom`.
  */
 export const SPECIES: Record<SpeciesId, Species> = {
   albacore: {
     id: "albacore",
     name: "Albacore",
+    basis: "rule",
     prefTempMinC: 14.5,
     prefTempMaxC: 18,
     habitat: "surface",
-    chlorophyll: { rise: [0.03, 0.1], fall: [0.4, 1.2] },
-    seabedDepthM: { rise: [100, 500] },
+    chlorophyll: { rise: [0.03, 0.1], peak: 0.25, fall: [0.4, 1.2] },
+    seabedDepthM: { rise: [100, 500], peak: 1200 },
     method: "troll",
     weights: weights(35, 25, 25, 10, 5),
   },
   coho: {
     id: "coho",
     name: "Coho",
+    basis: "rule",
     prefTempMinC: 11,
     prefTempMaxC: 14.5,
     habitat: "surface",
-    chlorophyll: { rise: [0.2, 1], fall: [8, 30] },
-    seabedDepthM: { rise: [10, 40], fall: [180, 600] },
+    chlorophyll: { rise: [0.2, 1], peak: 3, fall: [8, 30] },
+    seabedDepthM: { rise: [10, 40], peak: 90, fall: [180, 600] },
     method: "troll",
     weights: weights(30, 20, 20, 20, 10),
   },
   chinook: {
     id: "chinook",
     name: "Chinook",
+    basis: "checked",
     prefTempMinC: 9,
     prefTempMaxC: 12,
     habitat: "midwater",
     prefDepthM: 30,
-    chlorophyll: { rise: [0.3, 1.5], fall: [10, 40] },
-    seabedDepthM: { rise: [5, 20], fall: [120, 300] },
+    chlorophyll: { rise: [0.3, 1.5], peak: 3, fall: [10, 40] },
+    seabedDepthM: { rise: [5, 20], peak: 60, fall: [100, 250] },
     method: "troll",
     weights: weights(30, 10, 20, 30, 10),
   },
   halibut: {
     id: "halibut",
     name: "Halibut",
+    basis: "fitted",
     prefTempMinC: 3,
     prefTempMaxC: 8,
     habitat: "seabed",
-    seabedDepthM: { rise: [15, 55], fall: [275, 500] },
+    seabedDepthM: { rise: [15, 40], peak: 110, fall: [275, 500] },
     method: "drift",
-    weights: weights(15, 0, 0, 60, 25),
+    weights: weights(10, 0, 0, 70, 20),
   },
   lingcod: {
     id: "lingcod",
     name: "Lingcod",
+    basis: "fitted",
     prefTempMinC: 6,
     prefTempMaxC: 12,
     habitat: "seabed",
-    seabedDepthM: { rise: [3, 10], fall: [100, 250] },
+    seabedDepthM: { rise: [3, 10], peak: 110, fall: [220, 420] },
     method: "drift",
-    weights: weights(10, 0, 0, 65, 25),
+    weights: weights(10, 0, 0, 70, 20),
   },
   rockfish: {
     id: "rockfish",
     name: "Rockfish",
+    basis: "rule",
     prefTempMinC: 7,
     prefTempMaxC: 13,
     habitat: "seabed",
-    seabedDepthM: { rise: [2, 8], fall: [55, 150] },
+    seabedDepthM: { rise: [2, 8], peak: 22, fall: [55, 150] },
     method: "drift",
-    weights: weights(10, 0, 0, 65, 25),
+    weights: weights(10, 0, 0, 70, 20),
   },
   bluefin: {
     id: "bluefin",
     name: "Bluefin",
+    basis: "checked",
     prefTempMinC: 15.5,
     prefTempMaxC: 21,
     habitat: "surface",
-    chlorophyll: { rise: [0.05, 0.15], fall: [1, 3] },
-    seabedDepthM: { rise: [50, 200] },
+    chlorophyll: { rise: [0.05, 0.15], peak: 0.4, fall: [1, 3] },
+    seabedDepthM: { rise: [50, 200], peak: 800 },
     method: "troll",
     weights: weights(30, 25, 25, 10, 10),
   },
   yellowfin: {
     id: "yellowfin",
     name: "Yellowfin",
-    prefTempMinC: 20,
-    prefTempMaxC: 28,
+    basis: "checked",
+    prefTempMinC: 21,
+    prefTempMaxC: 29,
     habitat: "surface",
-    chlorophyll: { rise: [0.02, 0.08], fall: [0.4, 1] },
-    seabedDepthM: { rise: [100, 500] },
+    chlorophyll: { rise: [0.02, 0.08], peak: 0.18, fall: [0.4, 1] },
+    seabedDepthM: { rise: [100, 500], peak: 1200 },
     method: "troll",
     weights: weights(40, 20, 25, 10, 5),
   },
   yellowtail: {
     id: "yellowtail",
     name: "Yellowtail",
+    basis: "rule",
     prefTempMinC: 17,
     prefTempMaxC: 22,
     habitat: "surface",
-    chlorophyll: { rise: [0.05, 0.2], fall: [2, 6] },
+    chlorophyll: { rise: [0.05, 0.2], peak: 0.6, fall: [2, 6] },
     method: "troll",
     weights: weights(45, 20, 20, 0, 15),
   },
   dorado: {
     id: "dorado",
     name: "Dorado",
-    prefTempMinC: 22,
+    basis: "rule",
+    prefTempMinC: 19,
     prefTempMaxC: 28,
     habitat: "surface",
-    chlorophyll: { rise: [0.01, 0.03], fall: [0.2, 0.6] },
-    seabedDepthM: { rise: [30, 100] },
+    chlorophyll: { rise: [0.01, 0.03], peak: 0.1, fall: [0.2, 0.6] },
+    seabedDepthM: { rise: [30, 100], peak: 800 },
     method: "troll",
     weights: weights(45, 20, 25, 5, 5),
   },

@@ -1,11 +1,10 @@
 import { compassPoint } from "@core/format/navigation";
 import { formatMeasure, MISSING, type Quantity, type Units } from "@core/format/units";
-import { type FieldId, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@core/ocean/layers";
+import { type FieldId, fieldIdSchema, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@core/ocean/layers";
 import type { GridSample } from "@core/ocean/sampling";
 import { formatAge } from "@core/time";
-import { keysOf } from "@core/util/collections";
 
-export const POINT_FIELDS = keysOf(FIELDS).filter((field) => field !== "radar");
+export const POINT_FIELDS = fieldIdSchema.exclude(["radar", "halibutBottom", "lingcodBottom", "rockfishBottom"]).options;
 type PointField = (typeof POINT_FIELDS)[number];
 export type PointSamples = Record<PointField, GridSample>;
 

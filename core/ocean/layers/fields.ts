@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { bearingOfVector } from "../../geo";
+import type { SpeciesId } from "../../species";
 import { keysOf } from "../../util/collections";
+import type { Band } from "./band";
 import type { LayerId } from "./catalog";
+
+export type BottomFishId = Extract<SpeciesId, "halibut" | "lingcod" | "rockfish">;
+
+/** How the bottom's rating, from 0 to 1, is coded. */
+export const RATING_BAND: Band = { min: 0, max: 1, step: 0.01, scale: "linear" };
 
 /** One number that can be read from a layer, such as the wind's speed. */
 export interface Field {
@@ -9,6 +16,8 @@ export interface Field {
   /** The layer's bands that `derive` takes, in order. */
   bands: readonly number[];
   derive(first: number, second: number): number;
+  /** Set if the field is not the depth itself, but the bottom's rating for this fish. */
+  ratedFor?: BottomFishId;
 }
 
 const stored = (layerId: LayerId, band = 0): Field => ({
@@ -21,6 +30,7 @@ const ofVector = (layerId: LayerId, derive: Field["derive"]): Field => ({
   bands: [0, 1],
   derive,
 });
+const bottomFor = (ratedFor: BottomFishId): Field => ({ ...stored("depth"), ratedFor });
 
 /** Every field. Wind and waves are named by where they come from, a current by where it goes. */
 export const FIELDS = {
@@ -52,12 +62,24 @@ export const FIELDS = {
   currentDirection: ofVector("currents", bearingOfVector),
   salinity: stored("salinity"),
   depth: stored("depth"),
+  halibutBottom: bottomFor("halibut"),
+  lingcodBottom: bottomFor("lingcod"),
+  rockfishBottom: bottomFor("rockfish"),
   radar: stored("radar"),
 };
 
 export type FieldId = keyof typeof FIELDS;
 
 export const fieldIdSchema = z.enum(keysOf(FIELDS));
+
+const BOTTOM_FIELDS: Partial<Record<SpeciesId, FieldId>> = {
+  halibut: "halibutBottom",
+  lingcod: "lingcodBottom",
+  rockfish: "rockfishBottom",
+};
+
+/** The field that rates the bottom for a species, if it is a bottom fish. */
+export const bottomField = (speciesId: SpeciesId) => BOTTOM_FIELDS[speciesId];
 
 export const subsurfaceFieldSchema = fieldIdSchema.extract([
   "temperature10",

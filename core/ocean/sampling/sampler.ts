@@ -3,7 +3,8 @@ import { z } from "zod";
 import { type Bounds, type LatLon, latLonSchema } from "../../geo";
 import { cellAt } from "../../geo/grid";
 import { hoursIn, instantSchema, type Span } from "../../time";
-import { type Field, type FieldId, FIELDS, type LayerId, layerIdSchema, LAYERS } from "../layers";
+import { fieldTile } from "../bottom";
+import { type Field, type FieldId, FIELDS, type LayerId, layerIdSchema, LAYERS, RATING_BAND } from "../layers";
 import {
   type Frame,
   type GridFrame,
@@ -129,15 +130,17 @@ function readCell(
   const cell = cellAt(frame.geometry, point);
   if (!cell) return null;
   const size = tileSize(frame.layerId);
-  const tile = tilesByPlace.get(placeOf(Math.floor(cell.row / size), Math.floor(cell.col / size)));
-  if (!tile) return null;
+  const address = { level: 0, row: Math.floor(cell.row / size), col: Math.floor(cell.col / size) };
+  const stored = tilesByPlace.get(placeOf(address.row, address.col));
+  if (!stored) return null;
 
+  const tile = fieldTile(field, frame, address, stored);
   const codeIn = (plane: number) => tile.codeAt(plane, cell.row % size, cell.col % size);
   const { bands } = LAYERS[frame.layerId];
   const { before, after, share } = stepsAround(frame, time);
   const [first, second] = field.bands.map((band) => {
     const codeAt = (step: number) => codeIn(step * bands.length + band);
-    return blendCodes(bands[band], codeAt(before), codeAt(after), share);
+    return blendCodes(field.ratedFor ? RATING_BAND : bands[band], codeAt(before), codeAt(after), share);
   });
   const value = field.derive(first, second);
   if (Number.isNaN(value)) return null;

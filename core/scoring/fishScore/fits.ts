@@ -1,37 +1,54 @@
 import { NO_BREAK_NEAR_KM } from "../../ocean/layers";
-import type { FactorId, Preference, Species } from "../../species";
+import { type FactorId, fitPreference, type Preference, type Species } from "../../species";
 import { ramp } from "../../util/math";
 
 const TEMPERATURE_MARGIN_C = 3;
 const ON_THE_BREAK_KM = 1;
 
-/** How much current still lets the gear fish; a sinker loses the bottom long before a troll fails. */
-const CURRENT_LIMITS_KT = {
-  troll: { easy: 1, unfishable: 2.5 },
-  drift: { easy: 0.5, unfishable: 1.5 },
+/**
+ * The current in which the gear fishes well. A little covers more ground than none, and a sinker
+ * loses the bottom long before a troll fails.
+ */
+const CURRENT_KT: Record<Species["method"], Preference> = {
+  troll: { rise: [0, 0], peak: 0.4, fall: [1, 2.5] },
+  drift: { rise: [0, 0], peak: 0.3, fall: [0.6, 1.5] },
 };
 
-/** How well a value suits a species, from 0 to 1. Points and heatmaps both score with these. */
+const PREFERENCES = {
+  chlorophyll: ({ chlorophyll }: Species) => chlorophyll,
+  depth: ({ seabedDepthM }: Species) => seabedDepthM,
+  current: ({ method }: Species) => CURRENT_KT[method],
+};
+
+/**
+ * How well a value suits a species, from 0 to 1. Points and heatmaps both score with these. For a
+ * bottom fish, the bottom's rating takes the place of the depth fit.
+ */
 export const FITS: Record<FactorId, (species: Species, value: number) => number> = {
   temperature: ({ prefTempMinC: low, prefTempMaxC: high }, celsius) =>
-    fitPreference(
-      { rise: [low - TEMPERATURE_MARGIN_C, low], fall: [high, high + TEMPERATURE_MARGIN_C] },
-      celsius,
+    Math.min(
+      ramp(celsius, low - TEMPERATURE_MARGIN_C, low),
+      ramp(celsius, high + TEMPERATURE_MARGIN_C, high),
     ),
   breakDistance: (_, km) => ramp(km, NO_BREAK_NEAR_KM, ON_THE_BREAK_KM),
-  chlorophyll: ({ chlorophyll }, value) => fitPreference(chlorophyll, value, Math.log10),
-  depth: ({ seabedDepthM }, meters) => fitPreference(seabedDepthM, meters),
-  current: ({ method }, knots) =>
-    ramp(knots, CURRENT_LIMITS_KT[method].unfishable, CURRENT_LIMITS_KT[method].easy),
+  chlorophyll: peakedFit("chlorophyll", Math.log10),
+  depth: peakedFit("depth"),
+  current: peakedFit("current"),
 };
 
-function fitPreference(
-  preference: Preference | undefined,
-  value: number,
-  scale = (x: number) => x,
-): number {
-  if (!preference) return 0;
-  const { rise, fall } = preference;
-  const rising = ramp(scale(value), scale(rise[0]), scale(rise[1]));
-  return fall ? Math.min(rising, ramp(scale(value), scale(fall[1]), scale(fall[0]))) : rising;
+/** A fit that moves in whole points of the score, which keeps score tiles small. */
+function peakedFit(id: keyof typeof PREFERENCES, scale?: (x: number) => number) {
+  return (species: Species, value: number) => {
+    const preference = PREFERENCES[id](species);
+    const weight = species.weights[id];
+    return preference ? Math.round(weight * fitPreference(preference, value, scale)) / weight : 0;
+  };
+}
+
+/** The values of a weighted factor that a species prefers. `to` is null if there is no upper limit. */
+export function preferredRange(species: Species, id: FactorId): { from: number; to: number | null } {
+  if (id === "temperature") return { from: species.prefTempMinC, to: species.prefTempMaxC };
+  if (id === "breakDistance") return { from: 0, to: ON_THE_BREAK_KM };
+  const { rise, fall } = PREFERENCES[id](species)!;
+  return { from: rise[1], to: fall?.[0] ?? null };
 }

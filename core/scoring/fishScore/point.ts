@@ -2,11 +2,11 @@ import { uniq } from "es-toolkit/array";
 import { z } from "zod";
 import type { SolunarPhase } from "../../conditions/almanac";
 import type { LatLon } from "../../geo";
-import type { FieldId } from "../../ocean/layers";
+import { bottomField, type FieldId } from "../../ocean/layers";
 import type { Sampler } from "../../ocean/sampling";
 import type { FactorId, Species } from "../../species";
 import { tabulate } from "../../util/collections";
-import { type FishScore, scoreWater, weightedFactors } from "./score";
+import { type FactorValues, type FishScore, scoreWater, weightedFactors } from "./score";
 
 /**
  * The source of surface temperature: observed passes, or the cloud-free estimate where the user has
@@ -44,12 +44,15 @@ export function factorFields(
 /** Every field that scoring this species may read. */
 export function scoringFields(species: Species, surface: SurfaceField): FieldId[] {
   const choices = [0, Infinity].map((seabedM) => factorFields(species, surface, seabedM));
-  return uniq(choices.flatMap((fields) => weightedFactors(species).map((id) => fields[id])));
+  const fields = choices.flatMap((choice) => weightedFactors(species).map((id) => choice[id]));
+  return uniq(fields).concat(bottomField(species.id) ?? []);
 }
 
 export function scorePoint({ sample }: Sampler, query: ScoreQuery): FishScore {
   const { species, point, time, solunarPhase, surface } = query;
   const fields = factorFields(species, surface, sample("depth", point, time).value);
-  const values = tabulate(weightedFactors(species), (id) => sample(fields[id], point, time).value);
+  const values: FactorValues = tabulate(weightedFactors(species), (id) => sample(fields[id], point, time).value);
+  const bottom = bottomField(species.id);
+  if (bottom) values.bottom = sample(bottom, point, time).value;
   return scoreWater(species, values, solunarPhase);
 }

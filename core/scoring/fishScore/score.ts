@@ -55,17 +55,19 @@ export function leadingFactor(species: Species): FactorId {
   return species.habitat === "surface" ? "temperature" : "depth";
 }
 
+function fitOf(species: Species, id: FactorId, values: FactorValues): number | null {
+  const value = values[id] ?? null;
+  if (value === null) return null;
+  return (id === "depth" ? values.bottom : null) ?? FITS[id](species, value);
+}
+
 export function scoreWater(species: Species, values: FactorValues, phase: SolunarPhase): FishScore {
-  const factors = weightedFactors(species).map((id): FactorScore => {
-    const value = values[id] ?? null;
-    const rating = id === "depth" ? values.bottom : null;
-    return {
-      id,
-      weight: species.weights[id],
-      value,
-      fit: value === null ? null : (rating ?? FITS[id](species, value)),
-    };
-  });
+  const factors = weightedFactors(species).map((id): FactorScore => ({
+    id,
+    weight: species.weights[id],
+    value: values[id] ?? null,
+    fit: fitOf(species, id, values),
+  }));
   const known = factors.filter(({ fit }) => fit !== null);
   const knownShare = sumBy(known, ({ weight }) => weight) / TOTAL_WEIGHT;
   const isThin = knownShare < MIN_WEIGHT_SHARE;
@@ -132,10 +134,10 @@ export function leadingDoubt(species: Species, values: FactorValues): string | n
   const factor = leadingFactor(species);
   const value = values[factor] ?? null;
   if (value === null) return `No ${factor} here`;
-  if (FITS[factor](species, value) > 0) return null;
+  if (fitOf(species, factor, values) !== 0) return null;
   const name = species.name.toLowerCase();
   if (factor === "temperature")
     return `Too ${value < species.prefTempMinC ? "cold" : "warm"} for ${name}`;
-  const isShallow = species.seabedDepthM && value <= species.seabedDepthM.rise[0];
+  const isShallow = species.seabedDepthM && value < species.seabedDepthM.peak;
   return `Too ${isShallow ? "shallow" : "deep"} for ${name}`;
 }

@@ -1,6 +1,6 @@
 import { boundsOverlap } from "@core/geo";
 import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/geo/grid";
-import { type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
+import { bottomField, type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
 import { forecastWindow, framesOver, type OceanSource, openSampler } from "@core/ocean/sampling";
 import type { Square } from "@core/offline";
 import {
@@ -88,10 +88,24 @@ export async function scoreSquare<Result>(
     return (row: number, col: number) => cells[rows.groupOf[row] * width + cols.groupOf[col]];
   }
 
+  /** Reads a bottom fish's depth factor. Its fit is the rating, and the depth explains a 0 or a gap. */
+  function bottomReader(field: FieldId, readDepth: (row: number, col: number) => HourlyFactor) {
+    const readRating = fieldReader(field, ([rating]) => rating);
+    const shared = new Map<number, HourlyFactor>();
+    return (row: number, col: number) => {
+      const rating = readRating(row, col);
+      if (!rating) return readDepth(row, col);
+      if (!shared.has(rating)) shared.set(rating, { ...readDepth(row, col), fits: [rating] });
+      return shared.get(rating)!;
+    };
+  }
+
+  const bottom = bottomField(species.id);
   const factorReaders = weightedFactors(species).map((id) => {
     const fieldOver = (seabedM: number | null) => factorFields(species, surface, seabedM)[id];
     const readerOf = (field: FieldId) => fieldReader(field, factorSharer(species, id));
     const readDeep = readerOf(fieldOver(null));
+    if (id === "depth" && bottom) return bottomReader(bottom, readDeep);
     if (fieldOver(0) === fieldOver(null)) return readDeep;
     const readShallow = readerOf(fieldOver(0));
     const isShallow = fieldReader("depth", ([seabedM]) => fieldOver(seabedM) === fieldOver(0));
@@ -178,7 +192,10 @@ function scoreHours(species: Species, hourly: HourlyFactor[]): HourlyScore {
     }
     verdict ??= scoreWater(
       species,
-      Object.fromEntries(ids.map((id, index) => [id, atHour(hourly[index].values, hour)])),
+      {
+        ...Object.fromEntries(ids.map((id, index) => [id, atHour(hourly[index].values, hour)])),
+        bottom: factors[ids.indexOf("depth")]?.fit,
+      },
       "none",
     );
     scores.points.push(weightedPoints(factors));

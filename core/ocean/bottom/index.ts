@@ -1,0 +1,4 @@
+export * from "./rating";
+export * from "./relief";
+export * from "./surface";
+export * from "./tiles";
