@@ -39,7 +39,8 @@ export function formatTripTime(
   return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
-const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
+/** Each limit in words, given its time. */
+export const LIMIT_PHRASES: Record<TurnForHome["limit"], (clock: string) => string> = {
   weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
   ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
   sunset: (clock) => `the sun sets at ${clock}`,
@@ -49,7 +50,7 @@ const LIMITS: Record<TurnForHome["limit"], (clock: string) => string> = {
 /** Why the boat must turn, such as "the sun sets at 20:14". */
 function describeLimit(plan: TripPlan): string {
   const { limit, limitTime } = plan.turnForHome;
-  return LIMITS[limit](formatTripTime(plan, limitTime));
+  return LIMIT_PHRASES[limit](formatTripTime(plan, limitTime));
 }
 
 const TURN_BY = "Turn for home by";
@@ -78,20 +79,24 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   };
 }
 
-/** The new warnings and the moved time that a check has brought. Empty when there are none. */
-export function describeNews(before: TripPlan, after: TripPlan): string {
+/**
+ * The new warnings and the moved time that a check has brought. Empty when there are none. A boat at
+ * sea is told of the limit alone, since its time to turn depends on where it is.
+ */
+export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false): string {
   const warnings = after.cautions
     .filter(({ level, issued }) => level === "warning" || issued)
     .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
     .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
-  return [...warnings, ...describeMove(before, after)].join(" ");
+  return [...warnings, ...describeMove(before, after, isAtSea)].join(" ");
 }
 
-function describeMove(before: TripPlan, after: TripPlan): string[] {
+function describeMove(before: TripPlan, after: TripPlan, isAtSea: boolean): string[] {
   const [was, is] = [before, after].map((plan) =>
     plan.fishingMs > 0 ? formatTripTime(plan, plan.turnForHome.time) : null,
   );
   if (is === was) return [];
+  if (isAtSea) return [`Check the return clock: ${describeLimit(after)}.`];
   if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
   return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
 }
