@@ -35,6 +35,10 @@ export function useIsFollowing(): boolean {
   return useStore(followState, ({ isFollowing }) => isFollowing);
 }
 
+export function useClearBand() {
+  return useStore(followState, ({ clearBand }) => clearBand);
+}
+
 export function setClearBand(top: number, bottom: number): void {
   followState.clearBand = { top, bottom };
 }
@@ -76,9 +80,9 @@ function yieldToOtherMove(destination: typeof moveState.destination): void {
 
 /** A pan that takes the boat out of the clear part means "look there". A pinch seldom does. */
 function pauseIfMovedOff(before: Viewport, after: Viewport): void {
-  const isZoom = Math.abs(zoomOf(after) - zoomOf(before)) > 0.05;
+  const isPan = after.height === before.height && Math.abs(zoomOf(after) - zoomOf(before)) < 0.05;
   const { fix } = positionState;
-  if (fix && !isZoom && !isInClear(fix, after)) followState.isFollowing = false;
+  if (fix && isPan && !isInClear(fix, after)) followState.isFollowing = false;
 }
 
 function clearPart({ width, height }: Size) {

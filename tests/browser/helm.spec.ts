@@ -37,14 +37,12 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     await expect(phone.button("Plan trip")).toBeHidden();
     await expectInView(phone, [OFF_NEWPORT]);
     expect(await phone.hook("handset")).toEqual({ isAwake: true, buzzCount: 0 });
-    //SHOT a
   });
 
   await test.step("it steers for a typed position, and back to the last fish", async () => {
     await phone.setSignal("off");
     await phone.button("Go to…").click();
     await field(phone, "Position").fill("44 30.0N 124 50.0W");
-    //SHOT b
     await phone.button("Go to this position").click();
     await expect(phone.button(/^Typed position: 1\d nm, 22\d° M, arrive \d\d:\d\d/)).toBeVisible();
     expect(await drawn(phone, "lines", "steering")).toHaveLength(2);
@@ -52,7 +50,6 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     await phone.button("Log catch").click();
     await expect(page.getByRole("group", { name: "Last catch" })).toBeVisible();
     await expect(phone.text(/^Offline – /)).toBeVisible();
-    //SHOT c
     expect.soft(await coveredShare(phone)).toBeLessThanOrEqual(0.45);
     await phone.button("Go to the last fish").click();
     await expect(phone.button(/^Last fish: 0\.\d nm/)).toBeVisible();
@@ -62,18 +59,15 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     await phone.hook("moveBoat", STONEWALL);
     await expect(phone.text("In a closed area")).toBeVisible();
     await expectInView(phone, [STONEWALL]);
-    //SHOT d
     await phone.button(/Open for a radio call$/).click();
     await expect(
       phone.text("four four degrees, three three decimal zero zero minutes north"),
     ).toBeVisible();
-    //SHOT e
     await close(phone);
   });
 
   await test.step("the warnings and the buttons fit the smallest phone", async () => {
     await page.setViewportSize({ width: 320, height: 568 });
-    //SHOT f
     const parts = [
       phone.text("In a closed area"),
       phone.text(/^Offline – /),
@@ -89,7 +83,6 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     const boatLat = async () => (await drawn(phone, "markers", "boat"))[0].point.lat;
     await expect.poll(boatLat).toBeGreaterThan(STONEWALL.lat + 0.0004);
     expect(await phone.hook("handset")).toEqual({ isAwake: false, buzzCount: 1 });
-    //SHOT g
 
     await phone.tab("Account");
     await choose(phone, "True");

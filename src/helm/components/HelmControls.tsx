@@ -14,7 +14,7 @@ import { OfflineBanner } from "@/offline/components/OfflineBanner";
 import { getServices } from "@/services";
 import { useChosenTarget } from "@/steering";
 import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, TOUCH, useIsShort } from "@/ui/theme";
 import { type ReactNode, useEffect, useState } from "react";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,6 +27,7 @@ import { LowerCards } from "./LowerCards";
 export function HelmControls() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShort();
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
   const [middle, setMiddle] = useState<LayoutRectangle | null>(null);
@@ -46,7 +47,7 @@ export function HelmControls() {
           style={[styles.slot, styles.middle]}
           onLayout={({ nativeEvent }) => !hasPanel && setMiddle(nativeEvent.layout)}
         >
-          <View style={[styles.slot, styles.foot, underPanel]}>
+          <View style={[styles.slot, styles.foot, isShort && styles.besideTools, underPanel]}>
             <View style={styles.legend}>
               <ScaleBar />
               <Text allowFontScaling={false} variant="smallStrong" style={styles.notice}>
@@ -114,6 +115,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: "flex-end",
     justifyContent: "space-between",
   },
+  besideTools: { marginRight: TOUCH.control + SPACE.sm },
   legend: { pointerEvents: "none", alignItems: "flex-start", gap: SPACE.xs },
   notice: {
     fontSize: 12,

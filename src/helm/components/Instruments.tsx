@@ -43,7 +43,7 @@ export function Instruments() {
         />
       </Row>
       <Divider />
-      <Row>
+      <Row gap="lg">
         <TargetButton target={target} fix={fix} />
         <PositionButton position={fix} isIcon={isNarrow && target !== null} />
       </Row>
