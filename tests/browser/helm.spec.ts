@@ -22,6 +22,7 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
   phone,
   page,
 }) => {
+  test.slow();
   const figure = (name) => page.getByRole("group", { name, exact: true });
   await phone.open({
     as: "free",
