@@ -15,7 +15,7 @@ import { getServices } from "@/services";
 import { useChosenTarget } from "@/steering";
 import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, TOUCH, useIsShort } from "@/ui/theme";
-import { type ReactNode, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { type LayoutRectangle, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DriftStatus } from "./DriftStatus";
