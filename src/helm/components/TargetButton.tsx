@@ -1,3 +1,4 @@
+import { courseOf } from "@/map/position";
 import { useCompass } from "@/preferences/compass";
 import type { Fix } from "@/services/location";
 import type { Target } from "@/steering";
@@ -10,6 +11,7 @@ import { formatBearing, formatRange } from "@core/format/navigation";
 import { MISSING } from "@core/format/units";
 import { bearingTo, distanceNm } from "@core/geo";
 import { formatClock, HOUR_MS } from "@core/time";
+import { RADIANS_PER_DEGREE } from "@core/util/math";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { GoDialog } from "./GoDialog";
@@ -81,10 +83,11 @@ function Reading({ text }: { text: string }) {
   );
 }
 
-/** When the boat would get there, steering straight at its present speed. */
+/** When the boat would get there at its present speed. There is none while it heads away. */
 function formatArrival(fix: Fix, target: Target): string {
   const hours = distanceNm(fix, target) / (fix.speedKt ?? 0);
-  return hours <= LONGEST_RUN_HOURS
+  const offCourse = bearingTo(fix, target) - (courseOf(fix) ?? NaN);
+  return Math.cos(offCourse * RADIANS_PER_DEGREE) > 0 && hours <= LONGEST_RUN_HOURS
     ? formatClock(fix.time + hours * HOUR_MS, timeZoneAt(fix))
     : MISSING;
 }
