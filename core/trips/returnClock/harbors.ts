@@ -12,7 +12,7 @@ const AT_DOCK_NM = 0.3;
 /** How far the bundled shoreline may be off. */
 const SHORE_ERROR_NM = 0.25;
 /** Water is enclosed if there is land within this range on so many of eight bearings. */
-const ENCLOSED = { withinNm: 10, bearings: 7 };
+const ENCLOSED = { withinNm: 10, bearings: 6 };
 
 /** A port with its tides and daylight for the days around now. */
 export interface Harbor {

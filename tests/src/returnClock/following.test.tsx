@@ -1,0 +1,139 @@
+import { loadTides } from "@/conditions/data";
+import { refreshManifest } from "@/ocean/manifest";
+import { saveBoat } from "@/preferences/boat";
+import { clockState } from "@/returnClock/clock";
+import {
+  correctionsSchema,
+  correctVoyage,
+  endVoyage,
+  setSpareBoat,
+} from "@/returnClock/corrections";
+import { updateClock } from "@/returnClock/following";
+import { resetAccountState } from "@/services/accountState";
+import { refreshNow } from "@/services/useNow";
+import { adoptRecord, loadRecords } from "@/sync";
+import { receiveTrackFixes } from "@/tracks/background";
+import { TurnNotice } from "@/trips/components/TurnNotice";
+import { getTides } from "@core/api/conditions";
+import { portById } from "@core/chart";
+import { DEFAULT_UNITS } from "@core/format/units";
+import { travel } from "@core/geo";
+import { formatClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { act, render, screen } from "@testing-library/react-native";
+import { frameOf, NOW } from "@tests/support/ocean";
+import { newPhone, signInAs } from "@tests/support/phone";
+import { publishOcean, server, tripOf } from "@tests/support/phone/network";
+import { BOAT, tidesWithHighAt } from "@tests/support/planning";
+
+jest.mock("expo-router", () => ({}));
+
+const WESTPORT = portById("westport-wa");
+const at = (hour) => Math.round(NOW + (hour - 6) * HOUR_MS);
+const offshore = (nm) => travel(WESTPORT.entrance, 270, nm);
+
+let phone, receive, planned;
+
+beforeAll(async () => {
+  planned = await tripOf();
+  const grid = {
+    times: [at(0), at(30)],
+    step: 0.25,
+    bounds: { south: 45, west: -127, north: 49, east: -123 },
+  };
+  publishOcean(frameOf("wind", [8, 0, 10], grid), frameOf("waves", [1, 9, 270], grid));
+});
+
+// The ebb starts at 14:30. No screen is open, and the signal is lost at the dock.
+beforeEach(async () => {
+  phone = newPhone({
+    backgroundLocation: { onFixes: (listener) => (receive = listener), stop: async () => {} },
+  });
+  resetAccountState();
+  server.handlers[getTides.path] = () => ({ table: tidesWithHighAt(at(14)) });
+  await Promise.all([loadTides(WESTPORT), refreshManifest(), loadRecords(), updateClock()]);
+  await saveBoat(BOAT);
+  server.hasSignal = false;
+  receiveTrackFixes();
+});
+
+/** Lets the phone show the reminders that are due, and then wakes the app with a fix. */
+function wakeAt(point, hour) {
+  phone.now = at(hour);
+  for (const { id, time } of phone.reminders.values())
+    if (time <= phone.now) phone.reminders.delete(id);
+  return receive([{ ...point, time: phone.now, accuracyM: 5 }]);
+}
+const reminder = (id) => phone.reminders.get(`return-clock/${id}`);
+const timesOf = (...ids) =>
+  ids.map((id) => reminder(id) && formatClock(reminder(id).time, PACIFIC_ZONE));
+
+test("reminders follow a track's fixes with no screen, and end at the dock", async () => {
+  await wakeAt(offshore(11.9), 7);
+  expect(timesOf("soon", "now")).toEqual(["12:35", "12:50"]);
+  await wakeAt(offshore(61.9), 9.5);
+  expect(timesOf("soon", "now")).toEqual(["10:05", "10:20"]);
+  await wakeAt(WESTPORT, 10);
+  expect([clockState.clock, phone.reminders.size]).toEqual([null, 0]);
+});
+
+test("a phone that gets no more fixes rings before a boat running out would be too far", async () => {
+  await wakeAt(offshore(11.9), 7);
+  // At 20 kt it would reach the point of return at 09:55.
+  expect(timesOf("check-0")).toEqual(["09:50"]);
+});
+
+test("a time that jumps into the past rings at once, and only once", async () => {
+  await wakeAt(offshore(34.9), 11);
+  await correctVoyage({ todayKt: 8 });
+  expect(timesOf("soon", "now", "last")).toEqual([undefined, undefined, "11:00"]);
+  expect(reminder("last").body).toMatch(/Next chance at the bar: 21:12/);
+  await wakeAt(offshore(35), 11.1);
+  expect(phone.reminders.size).toBe(0);
+});
+
+test("a boat on its way in is left in peace", async () => {
+  await wakeAt(offshore(34.9), 11.68);
+  for (let minute = 1; minute < 10; minute++) {
+    await wakeAt(offshore(34.9 - minute / 3), 11.68 + minute / 60);
+    expect(
+      [...phone.reminders.values()].filter(({ time }) => time < phone.now + HOUR_MS / 4),
+    ).toEqual([]);
+  }
+});
+
+test("at sea the plan's fixed time leaves the trip's card and the reminders", async () => {
+  const trip = { ...planned, userId: phone.uid, status: "charted", fishingMs: HOUR_MS };
+  await adoptRecord("trips", trip);
+  const fixed = { id: `trips/${trip.id}/turn/now`, time: at(18) };
+  phone.reminders.set(fixed.id, fixed);
+  refreshNow();
+  render(<TurnNotice trip={trip} />);
+  expect(
+    screen.getByText(/^Turn for home by \d\d:\d\d, $/, { normalizer: (text) => text }),
+  ).toBeVisible();
+
+  await act(() => wakeAt(offshore(20), 7));
+  expect(screen.queryByText(/Turn for home by/)).toBeNull();
+  expect(screen.getByText("Open the return clock")).toBeVisible();
+  expect(phone.reminders.has(fixed.id)).toBe(false);
+  await act(endVoyage);
+  expect(screen.queryByText("Open the return clock")).toBeNull();
+});
+
+test("a guest's fuel is counted once the tank and burn are typed in", async () => {
+  signInAs(null);
+  await wakeAt(offshore(29.9), 9);
+  expect([clockState.clock.turn.limit, clockState.clock.fuelLeftL]).toEqual(["ebb", null]);
+  await setSpareBoat({ cruiseKt: 20, tankL: 270, cruiseLPerHour: 40, trollLPerHour: 10 });
+  expect(clockState.clock.turn.limit).toBe("fuel");
+});
+
+test.each([
+  [{ leftL: "300", todayKt: "" }, "The tank holds 238 gal"],
+  [{ leftL: "-1", todayKt: "" }, "Enter what is left in the tank"],
+  [{ leftL: "", todayKt: "0" }, "That is too small for a boat"],
+])("the correction %j is refused", (texts, message) => {
+  expect(correctionsSchema(DEFAULT_UNITS, BOAT.tankL).safeParse(texts).error.issues).toMatchObject([
+    { message },
+  ]);
+});
