@@ -7,6 +7,8 @@ import { lerp } from "../util/math";
 /** How far off a harbor is still worth offering, in a straight line. */
 export const HARBOR_REACH_NM = 90;
 const MAX_HARBORS = 5;
+/** How near the ocean port must be for one in the Strait to be an alternative to it. */
+const ROUND_THE_CAPE_NM = 45;
 const SURVEY_STEPS = 6;
 
 /** A key that the ports behind one entrance share. */
@@ -19,7 +21,18 @@ export function portsInReach(point: LatLon): Port[] {
     .map((port) => ({ port, nm: distanceNm(point, port.entrance) }))
     .filter(({ nm }) => nm <= HARBOR_REACH_NM);
   const sorted = sortBy(near, ["nm", ({ port }) => port.minZoom]).map(({ port }) => port);
-  return uniqBy(sorted, entranceKey).slice(0, MAX_HARBORS);
+  const reachable = sorted.filter((port) => !isAcrossLand(port, sorted[0]));
+  return uniqBy(reachable, entranceKey).slice(0, MAX_HARBORS);
+}
+
+/** Whether a port is near another only overland, as Olympia is near Westport. */
+function isAcrossLand(port: Port, nearest: Port): boolean {
+  const waters = [port.waters, nearest.waters];
+  if (!waters.includes("ocean")) return false;
+  if (waters.includes("inland")) return true;
+  return (
+    waters.includes("strait") && distanceNm(port.entrance, nearest.entrance) > ROUND_THE_CAPE_NM
+  );
 }
 
 /** The ports that a boat anywhere in an area may run for. */

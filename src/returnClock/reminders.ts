@@ -10,6 +10,7 @@ import {
   formatClockTime,
   type ReturnClock,
   TURN_NOTICE_MS,
+  unseenNm,
 } from "@core/trips/returnClock";
 import { compact } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
@@ -18,12 +19,18 @@ import { isEqual } from "es-toolkit/predicate";
 const LEAST_LEAD_MS = 5 * MINUTE_MS;
 /** How long before the bar slips out of reach the last call comes. */
 const LAST_CALL_MS = 15 * MINUTE_MS;
+/** How long a receiver may take to find itself when the app comes back, before reminders go without it. */
+const FIRST_FIX_MS = MINUTE_MS;
 const URGENT = { path: "/", isUrgent: true } as const;
 
 let scheduled: Reminder[] | null = null;
+let staleSince: number | null = null;
 
 /** Moves the reminders with the clock. At sea they replace the fixed ones of the trip's plan. */
 export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
+  staleSince = clock && unseenNm(clock.inputs) > 0 ? (staleSince ?? clock.inputs.now) : null;
+  if (clock && staleSince !== null && clock.inputs.now - staleSince < FIRST_FIX_MS) return;
+
   const trip = clock && tripUnderWay();
   const reminders = clock ? [...checkReminders(clock, trip), ...turnReminders(clock)] : [];
   if (isEqual(reminders, scheduled)) return;

@@ -1,5 +1,6 @@
 import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import { chatAboutTrip } from "@core/api/trips";
+import { portById } from "@core/chart";
 import { boundsAround, travel } from "@core/geo";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { choose, picture } from "./controls";
@@ -8,6 +9,7 @@ import { expectImage, flipLayers, isHatched, legend, placeOnRamp } from "./ocean
 import { ALL_SECTIONS, expectSections } from "./reportPage";
 
 const OFFLINE = /^Offline – data as of \d\d:\d\d/;
+const RETURN_CLOCK = /^Return clock\. .* Leave now: entrance \d\d:\d\d/;
 
 // With a short run and no bar to cross, there is time to fish on any date.
 async function chartTrip(phone, plan) {
@@ -15,6 +17,7 @@ async function chartTrip(phone, plan) {
   const saved = {
     preferences: { homePortId: "neah-bay-wa" },
     "target-species": { speciesId: "coho" },
+    "dev-boat": { position: portById("neah-bay-wa") },
   };
   await phone.open({ as: plan, saved });
   await phone.button("Plan trip").click();
@@ -96,9 +99,7 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
 
   await test.step("opens on the chart with a hanging connection", async () => {
     await wakeAtSea(phone, trip.stops);
-    await expect(
-      phone.button(/^Trip under way\. Stop 1: 3\.0 nm · 270° T\. Harbor: \d+ nm.* 0 fish/),
-    ).toBeVisible();
+    await expect(phone.button(RETURN_CLOCK)).toBeVisible();
     await phone.show(boundsAround([first], 15));
     await expectImage(phone, (image) => expect(placeOnRamp(image.colorAt(first))).not.toBeNaN());
     await expect(phone.text(OFFLINE)).toBeVisible();
@@ -143,9 +144,12 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
     );
     await expect(phone.panel(/^Zone forecast/).first()).toContainText(/wind/i);
     await phone.tab("Map");
-    await phone.button(/^Trip under way/).click();
+    await phone.button(RETURN_CLOCK).click();
+    await expect(phone.text(/^No (tide table|forecast)\./)).toHaveCount(0);
+    await phone.button(/^Coho from Neah Bay/).click();
     await phone.button("Report").click();
     await expectSections(phone, ALL_SECTIONS);
+    await expect(page.getByText(/Turn for home by \d\d:\d\d,/)).toHaveCount(0);
     await phone.button("Show on map").last().click();
     await phone.button("Plan trip").click();
     await expect(phone.text(/needs? a signal/).first()).toBeVisible();
@@ -158,9 +162,9 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
     await phone.button("Stop track").waitFor();
     await phone.hook("moveBoat", { lat: first.lat, lon: first.lon });
     await phone.button("Log catch").click({ clickCount: 10 });
-    await expect(phone.button(/^Trip under way\. Stop 2: .* 10 fish/)).toBeVisible();
+    await expect(phone.button("Log catch")).toContainText("· 10");
     await phone.restart();
-    await expect(phone.button(/^Trip under way\. Stop 2: .* 10 fish/)).toBeVisible();
+    await expect(phone.button("Log catch")).toContainText("· 10");
     await phone.hook("moveBoat", { lat: second.lat, lon: second.lon });
     await phone.button("Stop track").click();
     await phone.button("Stop and save").click();

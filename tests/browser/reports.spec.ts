@@ -50,6 +50,8 @@ test("a report outlasts a lost reply, and then reads with no signal", async ({ p
   await phone.restart(address);
   await expectSections(phone, ALL_SECTIONS);
   await expect(phone.panel("Where to work")).toContainText(/Stop 1: .*Stop 3: /);
+  // At sea, the return clock would take the place of the plan's time.
+  await phone.hook("moveBoat", { lat: 46.98, lon: -123.6 });
   await expect(phone.panel("Safety")).toContainText(/Turn for home by|no time to fish/);
 
   await phone.button("Write a fresh report").click();

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "../../time";
 import { runningMs } from "../planner/harbor";
+import { firstHourPastLimits } from "../planner/routeWeather";
 import {
   type Crossing,
   crossingAt,
@@ -38,8 +39,8 @@ export interface ReturnClock {
    */
   phase: "open" | "due" | "homeward" | "missed";
   leaveNow: RunIn;
-  /** The first crossing that the boat can make with no ebb, and its fuel. Null with no tide table. */
-  nextChance: (Crossing & Pick<RunIn, "fuel">) | null;
+  /** The first crossing that the boat can make with no ebb. Null with no tide table. */
+  nextChance: (Crossing & Pick<RunIn, "fuel" | "isRough">) | null;
   /** How much farther out the point of return lies, and the soonest that the boat could be there. */
   pointOfReturn: { spareNm: number; time: number };
   fuelLeftL: number | null;
@@ -66,6 +67,7 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
     leaveNow,
     nextChance: chance && {
       ...chance,
+      isRough: isRoughAtEntrance(inputs, chance.time),
       fuel: fuelForRun(inputs, leaveNow.atDock - now, chance.time - leaveNow.crossing.time),
     },
     pointOfReturn: { spareNm, time: now + Math.floor((spareNm / topSpeedKt(inputs)) * HOUR_MS) },
@@ -81,6 +83,11 @@ export function isLate({ phase }: ReturnClock): boolean {
 
 function isHomeward(inputs: ClockInputs): boolean {
   return unseenNm(inputs) === 0 && inputs.voyage.closingKt >= HOMEWARD_SHARE * homeSpeedKt(inputs);
+}
+
+function isRoughAtEntrance({ forecast, harbor, handling }: ClockInputs, time: number): boolean {
+  const hours = forecast.along([harbor.port.entrance], { start: time, end: time });
+  return firstHourPastLimits(hours, handling) !== undefined;
 }
 
 function findPhase(inputs: ClockInputs, turn: Turn, { crossing }: RunIn): ReturnClock["phase"] {

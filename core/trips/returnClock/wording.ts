@@ -30,6 +30,7 @@ const LIMIT_NAMES: Record<ClockLimit["limit"], string> = {
   unknownEbb: "a possible ebb",
 };
 const TIDES = { flood: "on the flood", ebb: "on the ebb", slack: "near slack" };
+const ROUGH = "weather past your limits";
 const FUEL_REACH = { enough: "", reserve: ", into the reserve", short: ", more than is left" };
 
 /** A time at the voyage's port: "14:00", or "Sun 14:00" on another day than today. */
@@ -66,7 +67,7 @@ export function describeRunIn(inputs: ClockInputs, run: RunIn, units: Units): st
   return compact([
     `${isBar ? "bar" : "entrance"} ${describeCrossing(inputs, run.crossing)}`,
     isBar && !run.crossing.tide && "tide unknown",
-    run.isRough && "weather past your limits",
+    run.isRough && ROUGH,
     describeFuel(run.fuel, units),
   ]).join(" · ");
 }
@@ -78,9 +79,11 @@ export function describeNextChance(clock: ReturnClock, units: Units): string | n
   if (!nextChance) return phase === "missed" ? CHECK_BAR : null;
   if (nextChance.time === leaveNow.crossing.time && phase !== "missed") return null;
   const fuel = nextChance.fuel?.reach !== "enough" && describeFuel(nextChance.fuel, units);
-  return compact([`Next chance at the bar: ${describeCrossing(inputs, nextChance)}`, fuel]).join(
-    " · ",
-  );
+  return compact([
+    `Next chance at the bar: ${describeCrossing(inputs, nextChance)}`,
+    nextChance.isRough && ROUGH,
+    fuel,
+  ]).join(" · ");
 }
 
 export function describePointOfReturn({ pointOfReturn }: ReturnClock): string {

@@ -17,6 +17,7 @@ import { knownPort } from "@core/trips/planner";
 import {
   type ClockInputs,
   describeRunIn,
+  findWayIn,
   homeSpeedKt,
   planRunIn,
   type ReturnClock,
@@ -77,6 +78,7 @@ async function planRunsIn(inputs: ClockInputs): Promise<RunIn[]> {
   for (const port of portsToOffer(inputs)) {
     // A way around land takes a search, so taps get their turn between harbors.
     await delay(0);
+    if (findWayIn(port, inputs.voyage.fix).isGuessed) continue;
     runs.push(planRunIn(inputs, await readHarbor(port)));
   }
   return runs;

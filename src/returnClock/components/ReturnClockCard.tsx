@@ -1,6 +1,8 @@
 import { MapStatus } from "@/map/components/MapStatus";
+import { useRecentFix } from "@/map/position";
 import { useUnits } from "@/preferences";
 import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
+import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
@@ -28,7 +30,7 @@ export function ReturnClockCard({ target }: { target?: (LatLon & { name: string 
   const clock = useReturnClock();
   const turnFrom = useTurnFrom();
   const units = useUnits();
-  if (!clock) return null;
+  if (!clock) return <NoPositionBanner />;
 
   const { title, aside, detail } = summarizeClock(clock, units);
   const isTooFar = target && clock.phase === "open" && turnFrom?.(target).isPastReturn;
@@ -68,7 +70,7 @@ export function ReturnClockCard({ target }: { target?: (LatLon & { name: string 
 export function ReturnClockBanner() {
   const clock = useReturnClock();
   const units = useUnits();
-  if (!clock) return null;
+  if (!clock) return <NoPositionBanner />;
 
   const { title, aside, detail } = summarizeClock(clock, units);
   const gaps = describeGaps(clock).map(({ lead }) => lead);
@@ -84,6 +86,23 @@ export function ReturnClockBanner() {
         label: [NAME, `${title}, ${aside}`, detail, ...gaps].join(". "),
         onPress: openSheet,
       }}
+    />
+  );
+}
+
+/** Says that there is no clock, on a trip's day when the phone does not know where it is. */
+function NoPositionBanner() {
+  const trip = useTripUnderWay();
+  const fix = useRecentFix();
+  if (!trip || fix) return null;
+  return (
+    <MapStatus
+      isPinned
+      name={NAME}
+      icon="crosshairs-off"
+      tone="caution"
+      title="No position, so no time to turn"
+      press={{ onPress: openSheet }}
     />
   );
 }

@@ -114,9 +114,10 @@ function NoClock() {
       <EmptyState
         icon="clock-outline"
         title="The clock starts at sea"
-        message="Once the boat is outside the harbor, it gives the latest time to turn for home."
+        message="Once the phone has a position outside the harbor, it gives the latest time to turn for home."
         action={isAllowed ? undefined : { label: "Allow location", onPress: allow }}
       />
+      <TripRow />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ export function TurnNotice({ trip, action }: { trip: Trip; action?: Action }) {
   return (
     <Notice tone="caution" lead={lead} action={action}>
       {text}
+      {trip.status === "charted" && trip.fishingMs > 0 && " That holds only at the planned stops."}
     </Notice>
   );
 }
