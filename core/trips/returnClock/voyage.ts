@@ -164,11 +164,13 @@ function startVoyage(fix: TimedPoint, lastCall: Whereabouts["lastCall"], skipper
   const sinceCallMs = call?.portId === port.id ? fix.time - call.time : Infinity;
   // A boat that was at the dock this morning may have been out ever since.
   const outMs = sinceCallMs < STOPOVER_MS ? Math.max(runMs, sinceCallMs) : runMs;
+  // One that is first seen far out at dusk is late from a day's fishing, not early for the next.
+  const isUnseen = sinceCallMs >= STOPOVER_MS && outNm > AT_PORT_NM;
   return {
     portId: port.id,
     firstPortId: port.id,
     isPortAssumed: sinceCallMs >= STOPOVER_MS,
-    departure: fix.time - runMs,
+    departure: fix.time - Math.max(outMs, isUnseen ? STOPOVER_MS : 0),
     fix,
     isIn: false,
     speedKt: 0,

@@ -17,7 +17,7 @@ import { ListCard } from "@/ui/List";
 import { Text } from "@/ui/Text";
 import { displayUnit, formatMeasure, measure } from "@core/format/units";
 import { measuredText } from "@core/logbook";
-import { formatHours } from "@core/trips/planner";
+import { formatDuration } from "@core/time";
 import { homeSpeedKt, type ReturnClock } from "@core/trips/returnClock";
 import { compact } from "es-toolkit/array";
 import { FiguresForm } from "./FiguresForm";
@@ -45,7 +45,7 @@ export function FuelCard({ clock: { inputs, fuelLeftL } }: { clock: ReturnClock 
       />
       {fuel && (
         <Text variant="small" color="muted">
-          {`Counted from ${start}: ${formatMeasure("distanceNm", runNm, units)} run and ${formatHours(trolledMs)} h trolled.`}
+          {`Counted from ${start}: ${formatMeasure("distanceNm", runNm, units)} run and ${formatDuration(trolledMs)} trolled.`}
         </Text>
       )}
       <FiguresForm

@@ -34,10 +34,15 @@ export function ReturnClockCard({ target }: { target?: (LatLon & { name: string 
 
   const { title, aside, detail } = summarizeClock(clock, units);
   const isTooFar = target && clock.phase === "open" && turnFrom?.(target).isPastReturn;
-  const notes = compact([
+  const alerts = compact([
     isTooFar && `${target.name} is past the point of return`,
     ...describeAlerts(clock, units),
-    [...describeGaps(clock), ...describeAssumptions(clock)].map(({ lead }) => lead).join(" "),
+  ]);
+  const notes = compact([
+    compact([...describeGaps(clock).map(({ lead }) => lead), alerts.join(". ")]).join(" "),
+    describeAssumptions(clock)
+      .map(({ lead }) => lead)
+      .join(" "),
   ]);
   const ink = isLate(clock) ? "danger" : "caution";
   return (

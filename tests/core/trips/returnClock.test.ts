@@ -332,6 +332,12 @@ describe("a voyage", () => {
     expect(assumptions.map(({ lead }) => lead)).toEqual(["Assuming Westport.", "Check the fuel."]);
   });
 
+  test("first seen far out is late after sunset, and early before dawn", () => {
+    const phaseAt = (hour) =>
+      clockAt(offshore(20), { now: at(hour), ...follow([fixAt(offshore(20), hour)]).voyage }).phase;
+    expect([22, 4].map(phaseAt)).toEqual(["missed", "open"]);
+  });
+
   test("returns to the port that it left, which need not be home", () => {
     const [ilwaco, newport] = ["ilwaco-wa", "newport-or"].map(portById);
     expect(follow([fixAt(ilwaco, 5), fixAt(offshore(20, ilwaco), 7)]).voyage).toMatchObject({
