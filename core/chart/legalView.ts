@@ -33,7 +33,7 @@ export type LegalShape = LegalSubject & {
   points: LatLon[];
 };
 
-/** The borders, protected areas, fathom lines and reefs for a view, in that order and largest first. */
+/** The borders, protected areas, fathom lines and reefs for a view, in that order, the main ones first. */
 export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape[] {
   const area = withMargin(viewport, MARGIN);
   const zoom = zoomOf(viewport);
@@ -44,7 +44,7 @@ export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape
       )
       .map((part) => ({ part, size: sizeOnScreen(part.bounds, viewport) }))
       .filter(({ part, size }) => size >= LEAST_SIZE[part.subject.kind])
-      .sort((a, b) => isOnScreen(b.part) - isOnScreen(a.part) || b.size - a.size)
+      .sort((a, b) => isOnScreen(b.part) - isOnScreen(a.part) || minZoomOf(a.part.subject) - minZoomOf(b.part.subject) || b.size - a.size)
       .map(({ part }) => part);
   const isOnScreen = ({ bounds }: { bounds: Bounds }) =>
     Number(boundsOverlap(bounds, viewport.bounds));

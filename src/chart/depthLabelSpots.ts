@@ -26,6 +26,7 @@ export function lineLabelSpots<Line extends { points: LatLon[] }>(
   viewport: Viewport,
   lines: Line[],
   nameOf: (line: Line) => string | number,
+  fits: (point: LatLon, line: Line) => boolean = () => true,
 ): { point: LatLon; line: Line }[] {
   const step = LATTICE_AT_ZOOM_0 / 2 ** Math.floor(zoomOf(viewport));
   const candidates = lines.flatMap((line) =>
@@ -42,7 +43,7 @@ export function lineLabelSpots<Line extends { points: LatLon[] }>(
         Math.hypot(spot.x - x, spot.y - y) >
         (name === spot.name ? SPACING.sameName : SPACING.otherName),
     );
-    if (hasRoom) spots.push(spot);
+    if (hasRoom && fits(spot.point, spot.line)) spots.push(spot);
   }
   return spots;
 }

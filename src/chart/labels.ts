@@ -55,17 +55,12 @@ export function chartLabels(
     color: "muted",
     opacity,
   }));
-  return [
-    ...portLabels(zoom, home),
-    ...areaLabels(zoom, legalShapes),
-    ...groundLabels(zoom),
-    ...lineLabels(viewport, legalShapes),
-    ...reefLabels(viewport, legalShapes),
-    ...depths,
-  ]
+  const place = labelPlacer(viewport);
+  const names = [...portLabels(zoom, home), ...areaLabels(zoom, legalShapes), ...groundLabels(zoom)]
     .filter(({ point }) => boundsContain(area, point))
-    .filter(labelPlacer(viewport))
-    .slice(0, MOST_LABELS);
+    .filter(place);
+  const lines = lineLabels(viewport, legalShapes, place);
+  return [...names.slice(0, MOST_LABELS - lines.length), ...lines, ...depths.filter(place)].slice(0, MOST_LABELS);
 }
 
 function portLabels(zoom: number, home: Port): ChartLabel[] {
@@ -94,21 +89,17 @@ function areaLabels(zoom: number, shapes: LegalShape[]): ChartLabel[] {
   });
 }
 
-function lineLabels(viewport: Viewport, shapes: LegalShape[]): ChartLabel[] {
+/** Names the legal lines and the largest reefs, each at the best spot that `place` finds free. */
+function lineLabels(viewport: Viewport, shapes: LegalShape[], place: (label: Label) => boolean): ChartLabel[] {
   if (zoomOf(viewport) < MIN_ZOOM.line) return [];
   const lines = shapes.filter(({ kind }) => kind === "line" || kind === "border");
-  return lineLabelSpots(viewport, lines, (line) => lookOf(line).text).map(({ point, line }) =>
-    legalLabel(line, point),
-  );
-}
-
-/** Names the largest reefs in view, which explain the others. */
-function reefLabels(viewport: Viewport, shapes: LegalShape[]): ChartLabel[] {
   const reefs = shapes.filter(({ kind }) => kind === "reef").slice(0, LABELED_REEFS);
-  return lineLabelSpots(viewport, reefs, ({ kind }) => kind).map(({ point, line }) => ({
-    ...legalLabel(line, point),
-    size: "small",
-  }));
+  return lineLabelSpots(
+    viewport,
+    [...lines, ...reefs],
+    (line) => lookOf(line).text,
+    (point, line) => place(legalLabel(line, point)),
+  ).map(({ point, line }) => legalLabel(line, point));
 }
 
 function groundLabels(zoom: number): ChartLabel[] {
