@@ -1,12 +1,11 @@
-import { existsSync, readFileSync } from "node:fs";
-import Papa from "papaparse";
+import { parse } from "papaparse";
 import { z } from "zod";
+import { readSource } from "../chart/sources";
 import { CommandError } from "../command";
 
 /** Reads a CSV file with a header line. A blank value is null, and a bad row is named. */
 export function readRows<Schema extends z.ZodObject>(file: string, schema: Schema): z.infer<Schema>[] {
-  if (!existsSync(file)) throw new CommandError(`There is no file ${file}.`);
-  const { data } = Papa.parse<unknown[]>(readFileSync(file, "utf8"), {
+  const { data } = parse<unknown[]>(readSource("", file).toString(), {
     delimiter: ",",
     dynamicTyping: true,
     skipEmptyLines: true,

@@ -27,7 +27,7 @@ export const CREDITS = [
   {
     icon: "map-marker-radius-outline",
     title: "Grounds and closed areas",
-    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide; eleven were placed by an AI model. Each closed area cites its rule and the date of the text.",
+    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide; eleven were placed by an AI model. The Northwest’s fathom lines were transcribed from 50 CFR 660.71–73 by an AI model. Tap a closed area, or the label of a line or reef, for its source and date.",
   },
   {
     icon: "format-font",

@@ -1,4 +1,5 @@
 import { isPro } from "@/access/entitlement";
+import { refreshLegalAreas } from "@/chart/legalAreas";
 import { loadMarineReport, loadTides } from "@/conditions/data";
 import { openFreshOcean } from "@/ocean";
 import { refreshManifest, versionsOf } from "@/ocean/manifest";
@@ -61,6 +62,7 @@ export async function downloadPack(
     onProgress((TILE_SHARE * index) / downloads.length);
     await download();
   }
+  await refreshLegalAreas();
   onProgress(TILE_SHARE);
 
   if (tripId) await Promise.all([loadRecords(), syncInBackground()]);

@@ -2,6 +2,8 @@ import { readTiles } from "@/ocean/tileLoader";
 import { distanceNm } from "@core/geo";
 import { readScoreTile, type Square, squareAt, squareName } from "@core/offline";
 import {
+  finalScores,
+  leastKnownShare,
   type OutlookQuery,
   outlookQuerySchema,
   type SurfaceField,
@@ -19,7 +21,8 @@ const SAME_SPOT_NM = 0.25;
 /** The server's scores for one stop of a trip. */
 export const stopScoresSchema = z.object({
   query: outlookQuerySchema,
-  scores: z.array(timedScoreSchema),
+  /** A pack from an earlier version holds no low ends. */
+  scores: z.array(timedScoreSchema.partial({ lowScore: true })),
 });
 type StopScores = z.infer<typeof stopScoresSchema>;
 
@@ -73,6 +76,15 @@ export async function readPackScores(
   const fromStops = packScores.stops
     .filter((stop) => isScoredAlike(stop.query, query))
     .filter((stop) => distanceNm(stop.query.point, query.point) <= SAME_SPOT_NM)
-    .map((stop) => ({ scores: stop.scores, savedAt: stop.query.time }));
+    .map((stop) => ({ scores: withLowEnds(stop), savedAt: stop.query.time }));
   return [...fromTiles, ...fromStops].sort((a, b) => b.savedAt - a.savedAt);
+}
+
+function withLowEnds({ query, scores }: StopScores): TimedScore[] {
+  return scores.map((saved) => {
+    const { score, factorsUsed, solunarBonus } = saved;
+    const knownShare = leastKnownShare(SPECIES[query.speciesId], factorsUsed);
+    const least = finalScores((score ?? 0) - solunarBonus, { factorsUsed, knownShare }, solunarBonus);
+    return { ...saved, lowScore: saved.lowScore ?? least.lowScore };
+  });
 }

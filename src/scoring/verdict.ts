@@ -11,12 +11,24 @@ const GRADES: { from: number; word: string; color: ColorRole }[] = [
 
 const gradeOf = (score: number) => GRADES.find(({ from }) => score >= from)!;
 
-export function headlineOf({ score, doubt }: ScoreSummary, species: Species): string {
-  if (score === null) return "Insufficient data";
-  return doubt ?? `${gradeOf(score).word} ${species.name.toLowerCase()} water`;
+/** A score's verdict, by its low end, or the reason that it is gray. */
+export function headlineOf({ lowScore, doubt }: ScoreSummary, species: Species): string {
+  if (lowScore === null) return "Insufficient data";
+  return doubt ?? `${gradeOf(lowScore).word} ${species.name.toLowerCase()} water`;
 }
 
 /** A score's color, which is gray wherever the number should not be trusted. */
-export function colorOf({ score, doubt }: ScoreSummary): ColorRole {
-  return score === null || doubt !== null ? "outline" : gradeOf(score).color;
+export function colorOf({ lowScore, doubt }: ScoreSummary): ColorRole {
+  return lowScore === null || doubt !== null ? "outline" : gradeOf(lowScore).color;
+}
+
+const BASES: Record<Species["basis"], string> = {
+  fitted: "Fitted to survey catches",
+  checked: "Rule of thumb, checked against catches",
+  rule: "Rule of thumb",
+};
+
+/** Where a species' score comes from. */
+export function describeBasis({ id, basis }: Species): string {
+  return id === "rockfish" ? `${BASES[basis]} for nearshore rockfish, not shelf` : BASES[basis];
 }

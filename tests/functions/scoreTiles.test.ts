@@ -1,4 +1,5 @@
 import { createTileOpener } from "@core/ocean/tiles";
+import { blockCount } from "@core/ocean/tiles/blocks";
 import { readScoreTile, squareName, squaresCovering } from "@core/offline";
 import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
 import { SPECIES_IDS } from "@core/species";
@@ -6,7 +7,7 @@ import { HOUR_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
-import { unzipSync } from "fflate";
+import { deflateSync, inflateSync, strFromU8, strToU8, unzipSync } from "fflate";
 
 const SQUARE = { south: 46, west: -125 };
 const bounds = { south: 46, west: -125.2, north: 47.2, east: -124.2 };
@@ -73,13 +74,30 @@ test("weak signal: premium values that score alike make the very same tile", asy
       frameOf("temperature30", [celsius], run(72)),
     );
   const varied = waterOf(
-    () => 2 + 7 * random(),
-    () => 0.9 * random(),
+    () => 2.9 + 0.4 * random(),
+    () => 0.35 + 0.15 * random(),
     () => 9.5 + 2 * random(),
   );
   const tile = await tileBytes(varied, "chinook");
-  expect(tile).toEqual(await tileBytes(waterOf(3, 0.2, 10), "chinook"));
-  expect(tile).not.toEqual(await tileBytes(waterOf(0.4, 0.2, 10), "chinook"));
+  expect(tile).toEqual(await tileBytes(waterOf(3, 0.4, 10), "chinook"));
+  expect(tile).not.toEqual(await tileBytes(waterOf(0.4, 0.4, 10), "chinook"));
+});
+
+test("a tile saved with no low ends keeps its scores, and never overstates how low they could be", async () => {
+  const tile = createTileOpener(1e7)("coho", await tileBytes(ROUGH_OCEAN, "coho"));
+  const headerPart = 3 * blockCount(tile);
+  const header = strFromU8(inflateSync(tile.packed(headerPart)));
+  const oldHeader = deflateSync(strToU8(header.replace(/"knownShare":[\d.]+,/g, "")));
+  const old = { ...tile, packed: (part) => (part === headerPart ? oldHeader : tile.packed(part)) };
+  const shortfalls = new Set();
+  for (let count = 0; count < 20; count++) {
+    const point = { lat: 46 + random(), lon: -125 + 0.8 * random() };
+    const query = { point, speciesId: "coho", surface: "sst", time: NOW };
+    const { saved, served } = await bothScores(old, query);
+    expect(saved[0].score).toBe(served[0].score);
+    shortfalls.add(Math.sign(served[0].lowScore - saved[0].lowScore));
+  }
+  expect(shortfalls).toEqual(new Set([0, 1]));
 });
 
 test("an area's squares stop at the edge of the regions", () => {

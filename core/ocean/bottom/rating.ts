@@ -33,13 +33,16 @@ const REEF_DEPTHS_M: Partial<Record<BottomFishId, Preference>> = {
   lingcod: { rise: [3, 10], peak: 30, fall: [80, 130] },
   rockfish: SPECIES.rockfish.seabedDepthM,
 };
-/** The relief that makes a reef. Far more than that, in the shallows, is a fault in the grid. */
-const REEF_RELIEF_M = { from: 4, full: 16, doubted: 100, faulty: 200 };
+/**
+ * The relief that makes a reef in the shallows. Deeper, it takes more in proportion, since the grid
+ * is noisier there. Far more than that is a fault in the grid.
+ */
+const REEF_RELIEF_M = { from: 4, full: 16, doubted: 80, faulty: 160 };
 /**
  * The rating of shallows that look flat, where the grid may hide a small reef. Timed drifts caught
  * 7.8 fish an hour over low relief, against 13.5 over high. It fades out where the trawls begin.
  */
-const FLAT_SHALLOWS = { rating: 0.58, fullToM: 45, noneFromM: 70 };
+const FLAT_SHALLOWS = { rating: 0.58, fullToM: 45, noneFromM: 60 };
 
 export const logDepth = (meters: number) =>
   Math.log(clamp(meters, SURVEYED_M.least, SURVEYED_M.most) / MIDDLE_DEPTH_M);
@@ -62,6 +65,7 @@ export function createBottomRater(id: BottomFishId, fit: SurveyFit | undefined):
   const surveyShare = byDepth((meters) => ramp(meters, ...limits.rise));
   const reefFit = byDepth((meters) => (reefDepths ? fitPreference(reefDepths, meters) : 0));
   const flat = byDepth((meters) => flatRating * ramp(meters, noneFromM, fullToM));
+  const reliefScale = byDepth((meters) => fullToM / Math.max(fullToM, meters));
   const rock = byRelief((meters) => Math.min(ramp(meters, from, full), ramp(meters, faulty, doubted)));
   const rateBySurveys = fit && createSurveyRater(fit);
   const least = RATING_BAND.step;
@@ -69,7 +73,8 @@ export function createBottomRater(id: BottomFishId, fit: SurveyFit | undefined):
 
   return (code, reliefM, lat, lon) => {
     if (!isInLimits[code]) return 0;
-    const asReef = reefFit[code] * (flat[code] + (1 - flat[code]) * rock[reliefM]);
+    const rockiness = rock[(reliefM * reliefScale[code]) | 0];
+    const asReef = reefFit[code] * (flat[code] + (1 - flat[code]) * rockiness);
     const bySurveys = rateBySurveys ? rateBySurveys(code, reliefM, lat, lon) : 0;
     return max(least, asReef, surveyShare[code] * bySurveys);
   };

@@ -1,32 +1,36 @@
+import type { LegalAreas } from "../../chart";
+import { LAYERS } from "../../ocean/layers";
 import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
 import { WATER_VARIABLES, waterFields, type WaterVector } from "../../scoring/waterMatch";
-import type { Species } from "../../species";
+import type { Species, SpeciesId } from "../../species";
 import { keysOf } from "../../util/collections";
 import { type Color, mixColors, shadesOf } from "./colors";
 import { FIRST_SHADE, MAX_SHADES } from "./indexedImage";
 import type { LayerRenderer, Ramp, Shading, ValueRange } from "./layerRenderer";
 import { matchView } from "./matchView";
 import { SCORE_KINDS, scoreView } from "./scoreView";
+import { smoothScores } from "./smoothScores";
 import { bonusRuns } from "./solunarBonus";
 import { oncePer } from "./table";
 
 const PERCENT: ValueRange = { low: 0, high: 100 };
-/**
- * How pale each kind of score is drawn. Cloud can raise a score by hiding a factor, so the less is
- * known, the paler the cell.
- */
-const FADES = { whole: 0, partial: 0.35, doubtful: 0.78 };
+/** How pale each kind of score is drawn. */
+const FADES = { trusted: 0, doubtful: 0.78 };
 const FADED: Color = [226, 230, 235, 1];
 const KINDS = keysOf(SCORE_KINDS);
-const SHADES_PER_KIND = Math.floor(MAX_SHADES / KINDS.length);
+const SHADES_PER_KIND = Math.floor((MAX_SHADES - 1) / KINDS.length);
+/** Closed water has the last code and the last shade, a gray that is on no ramp. */
+const CLOSED_CODE = SCORE_KINDS.doubtful + 101;
+const CLOSED_COLOR: Color = [168, 170, 174, 1];
 
 const percentShadesOf = oncePer((ramp: Ramp) =>
   KINDS.flatMap((kind) =>
     shadesOf(ramp, SHADES_PER_KIND).map((shade) => mixColors(shade, FADED, FADES[kind])),
-  ),
+  ).concat([CLOSED_COLOR]),
 );
 
-const INDEX_OF_PERCENT_CODE = new Uint8Array(SCORE_KINDS.doubtful + 101);
+const INDEX_OF_PERCENT_CODE = new Uint8Array(CLOSED_CODE + 1);
+INDEX_OF_PERCENT_CODE[CLOSED_CODE] = FIRST_SHADE + KINDS.length * SHADES_PER_KIND;
 KINDS.forEach((kind, place) => {
   for (let percent = 0; percent <= 100; percent++) {
     const shade = place * SHADES_PER_KIND + Math.round((percent / 100) * (SHADES_PER_KIND - 1));
@@ -34,36 +38,51 @@ KINDS.forEach((kind, place) => {
   }
 });
 
+interface HeatmapQuery {
+  surface: SurfaceField;
+  time: number;
+  /** The areas whose closures for the species are masked. */
+  legal?: LegalAreas;
+}
+
 export function heatmapRenderer(
-  { species, surface, time }: { species: Species; surface: SurfaceField; time: number },
+  { species, surface, time, legal }: HeatmapQuery & { species: Species },
   ramp: Ramp,
 ): LayerRenderer {
   const fields = scoringFields(species, surface);
+  const cellKm = LAYERS[species.habitat === "seabed" ? "depth" : "sst"].resolutionKm;
   return {
     requests: fields.map((field) => ({ field, time })),
     isHatched: true,
     shade(grids, view) {
       const byField = Object.fromEntries(fields.map((field, at) => [field, grids[at].codes]));
-      return percentShading(scoreView(species, surface, byField, bonusRuns(view, time)), ramp);
+      const scores = scoreView(species, surface, byField, bonusRuns(view, time));
+      smoothScores(scores, view, cellKm);
+      return percentShading(scores, ramp, legal?.closedMask(view, species.id));
     },
   };
 }
 
 export function matchRenderer(
-  { vector, surface, time }: { vector: WaterVector; surface: SurfaceField; time: number },
+  { vector, speciesId, surface, time, legal }: HeatmapQuery & { vector: WaterVector; speciesId?: SpeciesId },
   ramp: Ramp,
 ): LayerRenderer {
   return {
     requests: WATER_VARIABLES.map((id) => ({ field: waterFields(surface)[id], time })),
     isHatched: false,
-    shade(grids) {
+    shade(grids, view) {
       const codes = grids.map((grid) => grid.codes);
-      return percentShading(matchView(vector, codes), ramp);
+      const matches = matchView(vector, codes);
+      smoothScores(matches, view, LAYERS.sst.resolutionKm);
+      return percentShading(matches, ramp, legal?.closedMask(view, speciesId));
     },
   };
 }
 
-function percentShading(codes: Uint16Array, ramp: Ramp): Shading {
+function percentShading(codes: Uint16Array, ramp: Ramp, isClosed?: Uint8Array | null): Shading {
+  for (let pixel = 0, count = isClosed?.length ?? 0; pixel < count; pixel++) {
+    if (isClosed![pixel] && codes[pixel]) codes[pixel] = CLOSED_CODE;
+  }
   const shades = percentShadesOf(ramp);
   return { codes, indexOfCode: INDEX_OF_PERCENT_CODE, shades, range: PERCENT };
 }

@@ -1,24 +1,24 @@
 import { sum } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
-import type { FieldId } from "../../ocean/layers";
+import { bottomField, type FieldId } from "../../ocean/layers";
 import {
   factorFields,
+  finalScores,
   FITS,
   leadingFactor,
-  MIN_FACTORS,
   MIN_WEIGHT_SHARE,
   type SurfaceField,
 } from "../../scoring/fishScore";
-import { FACTOR_IDS, type Species } from "../../species";
+import { FACTOR_IDS, type Species, TOTAL_WEIGHT } from "../../species";
 
 import type { BonusRun } from "./solunarBonus";
 import { addTerms, lookupTable, oncePer } from "./table";
 
 /**
- * A scored pixel holds its score plus one of these, or 0 for "Insufficient data". A partial score
- * lacks a factor; a doubtful one is gray in the Point sheet.
+ * A scored pixel holds its score's low end plus one of these, or 0 for "Insufficient data". A
+ * doubtful score is gray in the Point sheet.
  */
-export const SCORE_KINDS = { whole: 1, partial: 102, doubtful: 203 };
+export const SCORE_KINDS = { trusted: 1, doubtful: 102 };
 
 // A factor's table entry packs three things, so that adding five entries adds them all at once.
 // From the low end: its weighted fit in fixed point, a bit of its own to say that it has data, and
@@ -27,15 +27,19 @@ const PERFECT_FIT = 2000;
 const FIT_BITS = 11;
 const LEADS = 1 << FACTOR_IDS.length;
 
+/** The field whose codes give each factor's fit, over a seabed this deep. */
+function fitFields(species: Species, surface: SurfaceField, seabedM: number | null) {
+  return { ...factorFields(species, surface, seabedM), depth: bottomField(species.id) ?? "depth" };
+}
+
 const factorTablesOf = oncePer((species: Species) => {
-  const totalWeight = sum(Object.values(species.weights));
   // Both surface fields have one band, and so have all the deep ones.
-  const fields = factorFields(species, "sst", null);
+  const fields = fitFields(species, "sst", null);
   const tables = FACTOR_IDS.map((id, index) =>
     lookupTable(fields[id], (value) => {
-      const share = species.weights[id] / totalWeight;
+      const share = species.weights[id] / TOTAL_WEIGHT;
       if (share === 0) return 0;
-      const fit = FITS[id](species, value);
+      const fit = fields[id] === bottomField(species.id) ? value : FITS[id](species, value);
       const flags = (1 << index) | (id === leadingFactor(species) && fit > 0 ? LEADS : 0);
       return (flags << FIT_BITS) | Math.round(share * fit * PERFECT_FIT);
     }),
@@ -60,14 +64,15 @@ function buildScoreTable(species: Species, bonus: number): Uint16Array {
   const table = new Uint16Array((2 * LEADS) << FIT_BITS);
   for (let flags = 0; flags < 2 * LEADS; flags++) {
     const known = weights.filter((_, index) => flags & (1 << index));
-    if (known.length < MIN_FACTORS) continue;
-    const share = sum(known) / sum(weights);
-    const trusted = share < 1 ? SCORE_KINDS.partial : SCORE_KINDS.whole;
-    const kind = flags & LEADS && share >= MIN_WEIGHT_SHARE ? trusted : SCORE_KINDS.doubtful;
+    const knownShare = sum(known) / TOTAL_WEIGHT;
+    const isTrusted = flags & LEADS && knownShare >= MIN_WEIGHT_SHARE;
+    const kind = isTrusted ? SCORE_KINDS.trusted : SCORE_KINDS.doubtful;
     const byFit = table.subarray(flags << FIT_BITS, (flags + 1) << FIT_BITS);
     for (let points = 0; points <= 100; points++) {
-      const leastFit = Math.max(0, Math.ceil(((points - 0.5) / 100) * share * PERFECT_FIT));
-      byFit.fill(kind + Math.min(100, points + bonus), leastFit);
+      const { lowScore } = finalScores(points, { factorsUsed: known.length, knownShare }, bonus);
+      if (lowScore === null) break;
+      const leastFit = Math.max(0, Math.ceil(((points - 0.5) / 100) * knownShare * PERFECT_FIT));
+      byFit.fill(kind + lowScore, leastFit);
     }
   }
   return table;
@@ -83,8 +88,8 @@ export function scoreView(
   const scores = new Uint16Array(runs[runs.length - 1].end);
   const { tables, lastShallowCode } = factorTablesOf(species);
   const codesOf = (field: FieldId) => grids[field] ?? new Uint16Array(scores.length);
-  const fields = factorFields(species, surface, null);
-  const inShallows = factorFields(species, surface, 0);
+  const fields = fitFields(species, surface, null);
+  const inShallows = fitFields(species, surface, 0);
   const terms = FACTOR_IDS.map((id, index) => ({
     field: fields[id],
     table: tables[index],

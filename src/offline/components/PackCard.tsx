@@ -1,3 +1,4 @@
+import { useLegalAreas } from "@/chart/legalAreas";
 import { useBytesOnFile } from "@/ocean/tileFiles";
 import { type InventoryItem, inventoryOf, summarizePack } from "@/offline/inventory";
 import { type OfflinePack, tileIdsOfPack } from "@/offline/packs";
@@ -15,6 +16,7 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
+import { localTime } from "@core/time";
 import { Fragment } from "react";
 import { PackSpecies } from "./PackSpecies";
 import { SaveProgress } from "./SaveProgress";
@@ -25,7 +27,10 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
   const tripItems = useTripItems(pack.tripId);
   const bytes = useBytesOnFile(tileIdsOfPack(pack));
   const zone = timeZoneAt(centerOf(pack.area));
-  const items = pack.contents ? [...inventoryOf(pack, situation, zone), ...tripItems] : [];
+  const legalItem = useLegalItem(zone);
+  const items = pack.contents
+    ? [...inventoryOf(pack, situation, zone), legalItem, ...tripItems]
+    : [];
 
   async function remove() {
     const message = "Its layers will need a signal again. Your trips and records stay.";
@@ -79,6 +84,15 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
       </Row>
     </Card>
   );
+}
+
+function useLegalItem(zone: string): InventoryItem {
+  const { publishedAt } = useLegalAreas();
+  const status =
+    publishedAt === null
+      ? "Only those built into the app"
+      : `Published ${localTime(publishedAt, zone).toFormat("LLL d, yyyy")}`;
+  return { name: "Closed areas, borders and fathom lines", status, isSaved: true };
 }
 
 function useTripItems(tripId?: string): InventoryItem[] {

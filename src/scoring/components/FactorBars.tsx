@@ -1,71 +1,69 @@
 import { useUnits } from "@/preferences";
-import { formatBreakDistance } from "@/scoring/readings";
+import { describeFactors, describeTotal } from "@/scoring/breakdown";
 import { Meter } from "@/ui/Meter";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
-import { formatMeasure, type Quantity, type Units } from "@core/format/units";
-import type { FactorScore } from "@core/scoring/fishScore";
-import type { FactorId, Species } from "@core/species";
+import type { FactorScore, ScoreSummary } from "@core/scoring/fishScore";
+import type { Species } from "@core/species";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-type Format = (value: number | null, units: Units) => string;
-
-const as =
-  (quantity: Quantity): Format =>
-  (value, units) =>
-    formatMeasure(quantity, value, units);
-
-const FACTORS: Record<FactorId, { name: string; format: Format }> = {
-  temperature: { name: "Temperature", format: as("temperatureC") },
-  breakDistance: { name: "Nearest break", format: formatBreakDistance },
-  chlorophyll: { name: "Chlorophyll", format: as("chlorophyll") },
-  depth: { name: "Depth", format: as("depthM") },
-  current: { name: "Current", format: as("currentKt") },
-};
-
-const DEEP_TEMPERATURE: Partial<Record<Species["habitat"], string>> = {
-  midwater: "Temp. at depth",
-  seabed: "Seabed temp.",
-};
-
-const COLUMNS = { name: 108, value: 100 };
+const COLUMNS = { name: 108, points: 68 };
 const LEAST_INLINE_WIDTH = 300;
 
-export function FactorBars({ factors, species }: { factors: FactorScore[]; species: Species }) {
+interface Props {
+  factors: FactorScore[];
+  summary: ScoreSummary;
+  species: Species;
+}
+
+/** The breakdown of a score: each factor's points, value and preferred range, and then their sum. */
+export function FactorBars({ factors, summary, species }: Props) {
   const units = useUnits();
   const { width, fontScale } = useWindowDimensions();
   // Large text leaves a bar no room between the words, so it goes under them.
   const isStacked = width / fontScale < LEAST_INLINE_WIDTH;
   return (
     <View style={styles.table}>
-      {factors.map(({ id, value, fit }) => {
-        const name =
-          (id === "temperature" && DEEP_TEMPERATURE[species.habitat]) || FACTORS[id].name;
-        const bar = <Meter label={`${name} fit`} share={fit ?? 0} />;
+      {describeFactors(factors, species, units).map(({ name, fit, value, preferred, points }) => {
+        const bar = <Meter label={`${name} fit`} share={fit} />;
         return (
-          <View key={id}>
+          <View key={name}>
             <Row spread>
-              <Text variant="small" style={!isStacked && { minWidth: COLUMNS.name * fontScale }}>
+              <Text variant="smallStrong" style={!isStacked && { minWidth: COLUMNS.name * fontScale }}>
                 {name}
               </Text>
               {!isStacked && <View style={layout.fill}>{bar}</View>}
               <Text
                 variant="smallFigure"
-                style={[styles.value, !isStacked && { minWidth: COLUMNS.value * fontScale }]}
+                style={[styles.right, !isStacked && { minWidth: COLUMNS.points * fontScale }]}
               >
-                {FACTORS[id].format(value, units)}
+                {points}
               </Text>
             </Row>
             {isStacked && bar}
+            <Row spread>
+              <Text variant="small">{value}</Text>
+              <Text variant="small" color="muted" style={styles.right}>
+                {preferred}
+              </Text>
+            </Row>
           </View>
         );
       })}
+      {summary.lowScore !== null && (
+        <Row spread>
+          <Text variant="smallStrong">Total</Text>
+          <Text variant="smallFigure" style={styles.right}>
+            {describeTotal(factors, summary)}
+          </Text>
+        </Row>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   table: { gap: SPACE.sm },
-  value: { flexShrink: 1, textAlign: "right" },
+  right: { flexShrink: 1, textAlign: "right" },
 });

@@ -55,7 +55,7 @@ export function HourlyScores({ title, point, scores }: Props) {
                   style={[
                     styles.bar,
                     {
-                      height: (CHART_HEIGHT * (hour.score ?? 0)) / 100,
+                      height: (CHART_HEIGHT * (hour.lowScore ?? 0)) / 100,
                       backgroundColor: palette[colorOf(hour)],
                       opacity: barOpacity(hour.time, best, daylight),
                     },

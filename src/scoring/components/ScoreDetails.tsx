@@ -1,7 +1,7 @@
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { type Outlook, scoreAt } from "@/scoring/outlook";
-import { headlineOf } from "@/scoring/verdict";
+import { describeBasis, headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
@@ -34,6 +34,7 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
   const notes = [
     score.score !== null && score.solunarBonus > 0 && `Feeding period +${score.solunarBonus}`,
     isEstimate && "Temperature is a cloud-free estimate",
+    describeBasis(species),
     species.habitat === "seabed" && "Seabed type unknown",
     outlook.savedAt && `Saved ${formatAgo(now - outlook.savedAt)}`,
   ].filter(Boolean);
@@ -44,6 +45,11 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
         <ScoreRing summary={score} />
         <View style={layout.fill}>
           <Text variant="heading">{headlineOf(score, species)}</Text>
+          {score.lowScore !== score.score && (
+            <Text variant="small">
+              {`${score.score} on what is known, but could be ${score.lowScore}`}
+            </Text>
+          )}
           <Text variant="small" color="muted" style={{ letterSpacing: -0.3 }}>
             {`${isPartial ? "Partial" : "FishScore"} · ${score.factorsUsed} of ${score.factorsTotal} factors · ${formatDayAndClock(time, zone)}`}
           </Text>
@@ -54,7 +60,7 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
           )}
         </View>
       </Row>
-      {score.factors && <FactorBars factors={score.factors} species={species} />}
+      {score.factors && <FactorBars factors={score.factors} summary={score} species={species} />}
     </>
   );
 }

@@ -17,31 +17,41 @@ const CIRCLE = {
 };
 const ROUND = 2 * Math.PI * CIRCLE.r;
 
+/** A ring filled to the score's low end, and faintly on to the score. A gray score shows no figure. */
 export function ScoreRing({ summary }: { summary: ScoreSummary }) {
   const palette = usePalette();
-  const { score, doubt } = summary;
+  const { score, lowScore, doubt } = summary;
+  const figure = doubt === null ? lowScore : null;
+  const arcTo = (points: number | null) => ({
+    ...CIRCLE,
+    stroke: palette[colorOf(summary)],
+    strokeDasharray: [(ROUND * (points ?? 0)) / 100, ROUND],
+  });
+  const label = `FishScore ${score}${lowScore === score ? "" : `, could be as low as ${lowScore}`}`;
   return (
     <View
       accessible
       role="img"
-      aria-label={score === null ? "No FishScore" : `FishScore ${score}`}
+      aria-label={score === null ? "No FishScore" : label}
       style={styles.ring}
     >
       <Svg width={SIZE} height={SIZE} style={styles.dial}>
         <Circle {...CIRCLE} stroke={palette.line} />
-        <Circle
-          {...CIRCLE}
-          stroke={palette[colorOf(summary)]}
-          strokeDasharray={[(ROUND * (score ?? 0)) / 100, ROUND]}
-        />
+        <Circle {...arcTo(score)} strokeOpacity={0.25} />
+        <Circle {...arcTo(lowScore)} />
       </Svg>
+      {figure !== null && figure !== score && (
+        <Text variant="small" color="muted" allowFontScaling={false} style={styles.qualifier}>
+          at least
+        </Text>
+      )}
       <Text
         variant="figure"
         color={doubt === null ? "text" : "muted"}
         allowFontScaling={false}
         style={styles.number}
       >
-        {score ?? MISSING}
+        {figure ?? MISSING}
       </Text>
     </View>
   );
@@ -50,5 +60,6 @@ export function ScoreRing({ summary }: { summary: ScoreSummary }) {
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
   dial: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+  qualifier: { fontSize: 11, lineHeight: 13, marginTop: 4, marginBottom: -4 },
   number: { fontSize: 27, lineHeight: 34 },
 });

@@ -26,8 +26,8 @@ const WORKED_WATERS: any[] = [
   ["albacore", 13, 5.5, 0.25, 1200, 0.4],
   ["albacore", 9, 1, 0.3, 2000, 0.4],
   ["albacore", null, null, null, 1200, 0.4],
-  ["chinook", 10, 20, 3, 70, 0.4],
-  ["halibut", 7, null, null, 150, 0.3],
+  ["chinook", 10, 20, 3, 60, 0.4],
+  ["halibut", 7, null, null, 110, 0.3],
   ["halibut", 3.5, null, null, 1000, 0.3],
   ["halibut", null, null, null, 150, null],
 ];

@@ -1,9 +1,11 @@
 import { GROUNDS } from "../../../chart";
 import { compassPoint, formatRange } from "../../../format/navigation";
 import { bearingTo, distanceNm, type LatLon } from "../../../geo";
+import type { Stop } from "../../../records";
 import { SPECIES } from "../../../species";
 import { formatClock, localTime } from "../../../time";
 import { formatTripTime, speciesList, tripDaylight } from "../../planner";
+import { scoreSite } from "../../planner/surroundings";
 import { atStops, type Evidence } from "../evidence";
 import { amount, figures, type Finding, quotedFact, title, unbroken, words } from "../facts";
 import { describeCurrent, describeSurface } from "./water";
@@ -32,15 +34,23 @@ export function tripFindings({ trip, port }: Evidence): Finding[] {
   ];
 }
 
+/** Describes a stop's score. It is the low end, so where a factor is missing it reads "at least". */
+function describeScore(evidence: Evidence, stop: Stop): string {
+  const species = SPECIES[stop.speciesId];
+  const site = { water: evidence, species, point: stop, time: stop.arrival };
+  const qualifier = scoreSite(site, "none").knownShare < 1 ? "at least " : "";
+  return `a FishScore of ${qualifier}${stop.score} for ${species.name.toLowerCase()}`;
+}
+
 export function stopFindings(evidence: Evidence): Finding[] {
   const { trip, surface, units } = evidence;
   const temperatures = atStops(evidence, surface);
   const depths = atStops(evidence, "depth");
   return trip.stops.flatMap((stop, index) => {
     const id = `stop${index + 1}`;
-    const { name, method } = SPECIES[stop.speciesId];
+    const { method } = SPECIES[stop.speciesId];
     const hop = index > 0 ? offset(trip.stops[index - 1], stop) : null;
-    const score = `a FishScore of ${stop.score} for ${name.toLowerCase()}`;
+    const score = describeScore(evidence, stop);
     const temperature = describeSurface(evidence, [temperatures[index]]);
     return [
       ...title(id, "The stop's title", `Stop ${index + 1}: ${stop.label}`),

@@ -1,3 +1,4 @@
+import { bundledLegalAreas } from "@core/chart";
 import { solunarPeriods, solunarPhaseAt } from "@core/conditions/almanac";
 import { fromScreen } from "@core/geo/viewport";
 import { fieldIdSchema } from "@core/ocean/layers";
@@ -60,8 +61,8 @@ const scenes = fc.noBias(
 const centerOf = (view, pixel) =>
   fromScreen(view, { x: (pixel % view.width) + 0.5, y: Math.floor(pixel / view.width) + 0.5 });
 
-async function cellsOf(renderer, viewport) {
-  const scope = scopeOf(ocean, { viewport });
+async function cellsOf(renderer, viewport, source = ocean) {
+  const scope = scopeOf(source, { viewport });
   const grids = (await createGridOpener(1e6)(scope, renderer.requests)).map((build) => build());
   const codes: Uint16Array = renderer.shade(grids, scope.view).codes;
   return Array.from(codes, (code, pixel) => ({ code, point: centerOf(scope.view, pixel) }));
@@ -80,7 +81,7 @@ beforeAll(async () => {
 
 const isWithinOne = (a, b) => (a === null || b === null ? a === b : Math.abs(a - b) <= 1);
 
-test("a heatmap cell is within one point of the Point sheet at its center, and fades when that is gray", async () => {
+test("a heatmap cell is within one point of the Point sheet's low end at its center, and fades when that is gray", async () => {
   const kinds = new Set();
   await fc.assert(
     fc.asyncProperty(
@@ -90,23 +91,23 @@ test("a heatmap cell is within one point of the Point sheet at its center, and f
         const cells = await cellsOf(heatmapRenderer({ species, surface, time }, RAMP), viewport);
         const wrong = cells.filter(({ code, point }) => {
           const solunarPhase = solunarPhaseAt(point, time);
-          const { score, doubt, factorsUsed, factorsTotal } = scorePoint(sampler, {
+          const { lowScore, doubt } = scorePoint(sampler, {
             species,
             point,
             time,
             solunarPhase,
             surface,
           });
-          const kind = doubt ? "doubtful" : factorsUsed < factorsTotal ? "partial" : "whole";
-          kinds.add(score === null ? "insufficient" : kind);
-          return !isWithinOne(code === 0 ? null : code - SCORE_KINDS[kind], score);
+          const kind = doubt ? "doubtful" : "trusted";
+          kinds.add(lowScore === null ? "insufficient" : kind);
+          return !isWithinOne(code === 0 ? null : code - SCORE_KINDS[kind], lowScore);
         });
         expect(wrong).toEqual([]);
       },
     ),
     SEEDED,
   );
-  expect(kinds).toEqual(new Set(["whole", "partial", "doubtful", "insufficient"]));
+  expect(kinds).toEqual(new Set(["trusted", "doubtful", "insufficient"]));
 });
 
 test("a WaterMatch cell is within one point of its water's similarity, or blank with it", async () => {
@@ -125,6 +126,45 @@ test("a WaterMatch cell is within one point of its water's similarity, or blank 
     SEEDED,
   );
   expect([...seen]).toEqual(expect.arrayContaining([0, 51, 101]));
+});
+
+test("close up, a heatmap runs smoothly between cells and leaves a gap a gap", async () => {
+  const steps = oceanOf(
+    frameOf("sst", [({ lon }) => (lon < -125.04 ? 13 : lon < -125.02 ? 16 : NaN)]),
+    frameOf("breakDistance", [1]),
+  );
+  const bounds = { south: 47, west: -125.06, north: 47.004, east: -125 };
+  const heatmap = heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time: NOW }, RAMP);
+  const cells = await cellsOf(heatmap, { bounds, width: 60, height: 6 }, steps);
+  const row = cells.slice(0, 60).map(({ code }) => code);
+  const rises = row.slice(1, 40).map((code, at) => code - row[at]);
+  expect(row[39] - row[0]).toBe(17);
+  expect(new Set(rises)).toEqual(new Set([0, 1]));
+  expect([row[9], row[30]]).toEqual([row[0], row[39]]);
+  expect(row.slice(40)).toEqual(Array(20).fill(0));
+});
+
+test("heatmaps mask the water that is closed for the species", async () => {
+  const legal = bundledLegalAreas();
+  const bounds = { south: 44.4, west: -124.6, north: 44.7, east: -124.2 };
+  const level = (layerId, ...bands) => frameOf(layerId, bands, { bounds });
+  const bank = oceanOf(level("sst", 16), level("chlorophyll", 0.3), level("depth", 80), level("currents", 0.3, 0));
+  const query = { surface: "sst" as const, time: NOW };
+  const vector = { sst: 16, chl: 0.3, clarity: null, salinity: null, depth: 80 };
+  const maskedBy = async (rendererOf) => {
+    const viewport = { bounds, width: 40, height: 40 };
+    const plain = await cellsOf(rendererOf(query), viewport, bank);
+    const masked = await cellsOf(rendererOf({ ...query, legal }), viewport, bank);
+    const closed = plain.filter(({ point }) => legal.closedAreaAt(point, "lingcod"));
+    const changed = plain.filter(({ code }, at) => code !== masked[at].code);
+    return { closed, changed };
+  };
+
+  const lingcod = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.lingcod }, RAMP));
+  const match = await maskedBy((at) => matchRenderer({ ...at, vector, speciesId: "lingcod" }, RAMP));
+  const tuna = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.albacore }, RAMP));
+  expect(lingcod.closed.length).toBeGreaterThan(20);
+  expect([lingcod.changed, match.changed, tuna.changed]).toEqual([lingcod.closed, match.closed, []]);
 });
 
 test("the edge of a feeding period crosses the view where each point's own does", () => {
