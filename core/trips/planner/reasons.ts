@@ -19,7 +19,8 @@ import {
 const ON_GROUND_NM = 4;
 const AT_GROUND_NM = 1;
 const STRUCTURE_M = { highSpot: 4, hollow: 4, slope: 5, dropOff: 15, shelfEdge: 100 };
-const GOOD_FIT = 0.9;
+/** The fit at the ends of a preferred range. */
+const GOOD_FIT = 0.8;
 const DIRECTIONS = "north northeast east southeast south southwest west northwest".split(" ");
 
 interface Trait {
@@ -202,13 +203,14 @@ function structure(site: Site): Trait | undefined {
 function goodFits(site: Site): Trait[] {
   const { species } = site;
   const name = species.name.toLowerCase();
+  const ground = species.habitat === "seabed" ? "bottom" : "depth";
   const traits: Partial<Record<FactorId, Trait>> = {
     temperature: {
       label: `${species.name} temperature`,
       sentence: `The water temperature suits ${name}.`,
     },
     chlorophyll: { label: "Good water color", sentence: `The water color suits ${name}.` },
-    depth: { label: `${species.name} depth`, sentence: `The depth suits ${name}.` },
+    depth: { label: `Good ${name} ${ground}`, sentence: `The ${ground} suits ${name}.` },
     current: {
       label: `Easy ${species.method}`,
       sentence: "The current should be light when you arrive.",

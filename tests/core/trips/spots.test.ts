@@ -5,7 +5,7 @@ import { openSampler } from "@core/ocean/sampling";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import { SPECIES } from "@core/species";
 import { HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
-import { applyFix, createAreaForecast, createTurnFrom, openHarbor } from "@core/trips/returnClock";
+import { applyFix, createTurnFrom, openAreaForecast, openHarbor } from "@core/trips/returnClock";
 import {
   compareWithHere,
   describeMove,
@@ -48,9 +48,9 @@ async function requestFor(speciesId, { layers, like, now = NOW, ...rest }: any =
   const ranking = { species: SPECIES[speciesId], like };
   const { fields } = spotScope(ranking, "sst", bounds);
   const sampler = await openSampler(oceanWith(layers), {
-    fields: [...fields, "windSpeed", "waveHeight"],
+    fields,
     area: bounds,
-    span: { start: now, end: now + 24 * HOUR_MS },
+    span: { start: now, end: now },
     now,
   });
   return {
@@ -68,13 +68,13 @@ async function whereNext(
   { boat = BOAT, portId = "westport-wa", fished = [], ...options }: any = {},
 ) {
   const request = await requestFor(speciesId, options);
-  const { time: now, water } = request;
+  const now = request.time;
   const port = portById(portId);
   const skipper = { ...ASSUMED_HANDLING, likelyPorts: [port] };
   const turnFrom = createTurnFrom({
     voyage: applyFix({ voyage: null, lastCall: null }, { ...boat, time: now }, skipper).voyage,
     harbor: openHarbor(port, tidesWithHighAt(NOW + 15 * HOUR_MS) as any, now),
-    forecast: createAreaForecast(water.sampler),
+    forecast: await openAreaForecast(oceanWith(), bounds, now),
     handling: ASSUMED_HANDLING,
     fuel: null,
     now,
