@@ -44,7 +44,12 @@ export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape
       )
       .map((part) => ({ part, size: sizeOnScreen(part.bounds, viewport) }))
       .filter(({ part, size }) => size >= LEAST_SIZE[part.subject.kind])
-      .sort((a, b) => isOnScreen(b.part) - isOnScreen(a.part) || minZoomOf(a.part.subject) - minZoomOf(b.part.subject) || b.size - a.size)
+      .sort(
+        (a, b) =>
+          isOnScreen(b.part) - isOnScreen(a.part) ||
+          minZoomOf(a.part.subject) - minZoomOf(b.part.subject) ||
+          b.size - a.size,
+      )
       .map(({ part }) => part);
   const isOnScreen = ({ bounds }: { bounds: Bounds }) =>
     Number(boundsOverlap(bounds, viewport.bounds));

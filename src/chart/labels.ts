@@ -60,7 +60,10 @@ export function chartLabels(
     .filter(({ point }) => boundsContain(area, point))
     .filter(place);
   const lines = lineLabels(viewport, legalShapes, place);
-  return [...names.slice(0, MOST_LABELS - lines.length), ...lines, ...depths.filter(place)].slice(0, MOST_LABELS);
+  return [...names.slice(0, MOST_LABELS - lines.length), ...lines, ...depths.filter(place)].slice(
+    0,
+    MOST_LABELS,
+  );
 }
 
 function portLabels(zoom: number, home: Port): ChartLabel[] {
@@ -90,7 +93,11 @@ function areaLabels(zoom: number, shapes: LegalShape[]): ChartLabel[] {
 }
 
 /** Names the legal lines and the largest reefs, each at the best spot that `place` finds free. */
-function lineLabels(viewport: Viewport, shapes: LegalShape[], place: (label: Label) => boolean): ChartLabel[] {
+function lineLabels(
+  viewport: Viewport,
+  shapes: LegalShape[],
+  place: (label: Label) => boolean,
+): ChartLabel[] {
   if (zoomOf(viewport) < MIN_ZOOM.line) return [];
   const lines = shapes.filter(({ kind }) => kind === "line" || kind === "border");
   const reefs = shapes.filter(({ kind }) => kind === "reef").slice(0, LABELED_REEFS);
