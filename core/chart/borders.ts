@@ -14,7 +14,7 @@ const BORDER_REACH_NM = 100;
 // They are model-labelled, and checked against NOAA's and DFO's lines: see docs/legal-areas.md.
 // prettier-ignore
 const SALISH_SEA = [
-  [49.002, -122.75], [49.002, -123.036], [49.002, -123.322], [48.831, -123.009],
+  [49.002, -122.75], [49.002, -123.322], [48.831, -123.009],
   [48.767, -123.009], [48.694, -123.268], [48.549, -123.219], [48.454, -123.16],
   [48.423, -123.115], [48.284, -123.248], [48.224, -123.541], [48.24, -123.679],
   [48.297, -124.012], [48.494, -124.726],
@@ -32,8 +32,11 @@ const OFF_SAN_DIEGO = [
   [32.553, -117.264], [32.527, -117.238], [32.534, -117.124],
 ];
 
+const toPoints = (corners: number[][]): LatLon[] => corners.map(([lat, lon]) => ({ lat, lon }));
+
+/** The legs in the open ocean follow great circles. DFO draws those in the Salish Sea straight. */
 function alongGreatCircles(corners: number[][]): LatLon[] {
-  const points = corners.map(([lat, lon]) => ({ lat, lon }));
+  const points = toPoints(corners);
   return points.flatMap((from, index) => {
     const to = points[index + 1];
     if (!to) return from;
@@ -55,40 +58,40 @@ export const bundledBorders = once((): Border[] =>
       name: "Salish Sea and Strait of Juan de Fuca",
       neighbor: "CA" as const,
       isAgreed: true,
-      corners: SALISH_SEA,
+      points: toPoints(SALISH_SEA),
     },
     {
       id: "seaward-of-juan-de-fuca",
       name: "Seaward of Juan de Fuca",
       neighbor: "CA" as const,
       isAgreed: false,
-      corners: OFF_JUAN_DE_FUCA,
+      points: alongGreatCircles(OFF_JUAN_DE_FUCA),
     },
     {
       id: "pacific",
       name: "Pacific",
       neighbor: "MX" as const,
       isAgreed: true,
-      corners: OFF_SAN_DIEGO,
+      points: alongGreatCircles(OFF_SAN_DIEGO),
     },
-  ].map(({ corners, ...border }) => ({
+  ].map(({ points, ...border }) => ({
     ...border,
     source: "Blueseam’s own line, within 100 m of NOAA’s (June 2021) and DFO’s",
-    shape: shapeThrough(alongGreatCircles(corners)),
+    shape: shapeThrough(points),
   })),
 );
 
 /** Each neighbor's Pacific waters: its border, closed far out at sea and over land. */
 const neighborsWaters = once(() => {
-  function enclose(country: Country, border: number[][], beyond: number[][]) {
-    const line = alongGreatCircles(border);
-    const ring = [...line, ...beyond.map(([lat, lon]) => ({ lat, lon })), line[0]];
+  function enclose(country: Country, line: LatLon[], beyond: number[][]) {
+    const ring = [...line, ...toPoints(beyond), line[0]];
     return { country, shape: shapeThrough(ring) };
   }
+  const withCanada = [...toPoints(SALISH_SEA), ...alongGreatCircles(OFF_JUAN_DE_FUCA)];
   // prettier-ignore
   return [
-    enclose("CA", [...SALISH_SEA, ...OFF_JUAN_DE_FUCA], [[54.5, -138], [54.5, -120], [49.002, -120]]),
-    enclose("MX", OFF_SAN_DIEGO, [[32.534, -115], [22, -109], [22, -115]]),
+    enclose("CA", withCanada, [[54.5, -138], [54.5, -120], [49.002, -120]]),
+    enclose("MX", alongGreatCircles(OFF_SAN_DIEGO), [[32.534, -115], [22, -109], [22, -115]]),
   ];
 });
 
