@@ -4,8 +4,8 @@ import { speciesIdSchema } from "../species";
 import { instantSchema } from "../time";
 import { listOfKnown } from "../util/collections";
 
-export const MAX_LEGAL_FEATURES = 5000;
-export const MAX_LINE_FATHOMS = 1000;
+const MAX_LEGAL_FEATURES = 5000;
+const MAX_LINE_FATHOMS = 1000;
 
 const textSchema = z.string().min(1).max(500);
 
