@@ -2,7 +2,7 @@ import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
 import { type Viewport, zoomOf } from "../geo/viewport";
 import type { LegalAreas } from "./legalAreas";
 import type { Border, FathomLine, LegalFeature, ProtectedArea } from "./legalSchemas";
-import { pointsOf } from "./paths";
+import { type PathSection, pointsOf } from "./paths";
 import { unpackShape } from "./shapes";
 import { drawWithin, MARGIN, sizeOnScreen, stretchesOf, withMargin } from "./view";
 
@@ -32,6 +32,13 @@ export type LegalShape = LegalSubject & {
   key: string;
   points: LatLon[];
 };
+
+interface Part {
+  subject: LegalSubject;
+  key: string;
+  runs: PathSection[];
+  bounds: Bounds;
+}
 
 /** The borders, protected areas, fathom lines and reefs for a view, in that order, the main ones first. */
 export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape[] {
@@ -71,14 +78,14 @@ function minZoomOf({ kind, feature }: LegalSubject): number {
 }
 
 /** A feature's rings that reach into an area, or the stretches of its lines that do. */
-function partsIn(area: Bounds, subject: LegalSubject, index: number) {
+function partsIn(area: Bounds, subject: LegalSubject, index: number): Part[] {
   const { kind, feature } = subject;
   if (!boundsOverlap(feature.shape.bounds, area)) return [];
-  return unpackShape(feature.shape).paths.flatMap((path, pathIndex) => {
+  return unpackShape(feature.shape).paths.flatMap((path, pathIndex): Part[] => {
     if (!boundsOverlap(path.bounds, area)) return [];
     const key = `${kind} ${index} ${pathIndex}`;
     if (kind === "area" || kind === "reef")
-      return { subject, key, runs: path.runs, bounds: path.bounds };
+      return [{ subject, key, runs: path.runs, bounds: path.bounds }];
     return stretchesOf(path, area)
       .filter(({ isNear }) => isNear)
       .map(({ runs }, part) => ({
