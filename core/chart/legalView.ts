@@ -2,7 +2,7 @@ import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
 import { type Viewport, zoomOf } from "../geo/viewport";
 import type { LegalAreas } from "./legalAreas";
 import type { Border, FathomLine, LegalFeature, ProtectedArea } from "./legalSchemas";
-import { pointsOf } from "./paths";
+import { type PathSection, pointsOf } from "./paths";
 import { unpackShape } from "./shapes";
 import { drawWithin, MARGIN, sizeOnScreen, stretchesOf, withMargin } from "./view";
 
@@ -33,7 +33,14 @@ export type LegalShape = LegalSubject & {
   points: LatLon[];
 };
 
-/** The borders, protected areas, fathom lines and reefs for a view, in that order and largest first. */
+interface Part {
+  subject: LegalSubject;
+  key: string;
+  runs: PathSection[];
+  bounds: Bounds;
+}
+
+/** The borders, protected areas, fathom lines and reefs for a view, in that order, the main ones first. */
 export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape[] {
   const area = withMargin(viewport, MARGIN);
   const zoom = zoomOf(viewport);
@@ -44,7 +51,12 @@ export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape
       )
       .map((part) => ({ part, size: sizeOnScreen(part.bounds, viewport) }))
       .filter(({ part, size }) => size >= LEAST_SIZE[part.subject.kind])
-      .sort((a, b) => isOnScreen(b.part) - isOnScreen(a.part) || b.size - a.size)
+      .sort(
+        (a, b) =>
+          isOnScreen(b.part) - isOnScreen(a.part) ||
+          minZoomOf(a.part.subject) - minZoomOf(b.part.subject) ||
+          b.size - a.size,
+      )
       .map(({ part }) => part);
   const isOnScreen = ({ bounds }: { bounds: Bounds }) =>
     Number(boundsOverlap(bounds, viewport.bounds));
@@ -66,14 +78,14 @@ function minZoomOf({ kind, feature }: LegalSubject): number {
 }
 
 /** A feature's rings that reach into an area, or the stretches of its lines that do. */
-function partsIn(area: Bounds, subject: LegalSubject, index: number) {
+function partsIn(area: Bounds, subject: LegalSubject, index: number): Part[] {
   const { kind, feature } = subject;
   if (!boundsOverlap(feature.shape.bounds, area)) return [];
-  return unpackShape(feature.shape).paths.flatMap((path, pathIndex) => {
+  return unpackShape(feature.shape).paths.flatMap((path, pathIndex): Part[] => {
     if (!boundsOverlap(path.bounds, area)) return [];
     const key = `${kind} ${index} ${pathIndex}`;
     if (kind === "area" || kind === "reef")
-      return { subject, key, runs: path.runs, bounds: path.bounds };
+      return [{ subject, key, runs: path.runs, bounds: path.bounds }];
     return stretchesOf(path, area)
       .filter(({ isNear }) => isNear)
       .map(({ runs }, part) => ({
