@@ -65,10 +65,9 @@ function BestSpots({ ranking, area }: { ranking: Ranking; area: Bounds }) {
       search={search}
       ranking={ranking}
       whenEmpty={WHEN_EMPTY}
-      detailsOf={(spot, index) => [
-        formatRangeAndBearing(vantage, spot, compass) +
-          (index === 0 ? ` from ${vantage.name}` : ""),
-      ]}
+      wayTo={(spot, index) =>
+        formatRangeAndBearing(vantage, spot, compass) + (index === 0 ? ` from ${vantage.name}` : "")
+      }
     />
   );
 }

@@ -81,7 +81,8 @@ function WhereNext() {
   }
 
   const ofSpecies = catches.filter(({ speciesId }) => speciesId === species.id);
-  const like = basis === "catches" ? typicalWater(ofSpecies.map(waterOf)) : undefined;
+  const waters = ofSpecies.map((fish) => waterOf(fish).vector);
+  const like = basis === "catches" ? typicalWater(waters) : undefined;
   const name = species.name.toLowerCase();
   return (
     <>
