@@ -210,9 +210,9 @@ describe("Best water", () => {
   });
 
   test("keeps to the caller's limit", async () => {
-    const request = await requestFor("halibut", { layers: bank });
-    const isWithinLimits = ({ lon }) => lon > -124.25;
-    const { spots } = await findBestWater(view, {
+    const request = await requestFor("albacore");
+    const isWithinLimits = ({ lon }) => lon > -125.1;
+    const { spots } = await findBestWater(boundsAround([BOAT], 15), {
       ...request,
       rules: { ...request.rules, isWithinLimits },
     });

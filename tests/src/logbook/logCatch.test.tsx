@@ -34,6 +34,7 @@ let planned, phone;
 beforeAll(async () => (planned = await tripOf()));
 beforeEach(() => {
   phone = newPhone();
+  refreshNow();
   Object.assign(positionState, { permission: "granted", fix: FIX });
   jest.mocked(notificationAsync).mockReset().mockResolvedValue();
 });
@@ -121,7 +122,6 @@ describe("in a hot bite", () => {
 
   beforeEach(async () => {
     chooseSpecies("albacore");
-    refreshNow();
     await createRecord("catches", catchOf({ ...momentOf(MORNING - 20 * HOUR_MS), lure: "Spoon" }));
     render(
       <QueryClientProvider client={queryClient}>
