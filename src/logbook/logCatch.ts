@@ -4,6 +4,7 @@ import { targetSpeciesId } from "@/preferences/targetSpecies";
 import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
+import { steeringState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { readStore, useStore } from "@/services/useStore";
 import {
@@ -26,6 +27,7 @@ import { shareInFlight } from "@core/util/inFlight";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
+import { AccessibilityInfo } from "react-native";
 import { momentAt, waypointIdNear } from "./moment";
 import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
 
@@ -106,7 +108,10 @@ async function saveCatches(taps: readonly CatchTap[], { lat, lon }: LatLon): Pro
 
   justLoggedState.ids = taps.map(({ id }) => id);
   justLoggedState.savedAt = currentTime();
-  showToast(taps.length === 1 ? "Catch logged" : `${taps.length} catches logged`, {
+  const message = taps.length === 1 ? "Catch logged" : `${taps.length} catches logged`;
+  // At the helm a toast would cover the instruments, and the chips already show the catch.
+  if (steeringState.helm === "on") return AccessibilityInfo.announceForAccessibility(message);
+  showToast(message, {
     label: "Details",
     onPress: () => router.navigate(taps.length === 1 ? `/catch/${taps[0].id}/edit` : "/logbook"),
   });

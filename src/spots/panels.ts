@@ -13,7 +13,7 @@ export const WHERE_NEXT_PANEL = "Where next";
 export const BEST_WATER_PANEL = "Best water";
 
 /** What covers the top of the map, and what each panel covers of its foot, in points. */
-const COVER = { statusBar: 70, instruments: 210, bestWater: 290, whereNext: 420 };
+const COVER = { statusBar: 70, instruments: 200, bestWater: 290, whereNext: 430 };
 /** The least height of map that is used, however small the screen. */
 const LEAST_STRIP = 80;
 /** The room that a marker needs from the side of the screen, in points. */
@@ -27,17 +27,8 @@ export function openWhereNext(): void {
   withPro(() => openPanel(WHERE_NEXT_PANEL));
 }
 
-/** Opens Best water, and slides the middle of the map up to where the panel leaves it in view. */
 export function openBestWater(): void {
-  withPro(() => {
-    openPanel(BEST_WATER_PANEL);
-    moveState.destination = (view) => {
-      const { bounds, width, height } = view;
-      const { middle } = stripOf(view, COVER.statusBar, COVER.bestWater);
-      const center = fromScreen(view, { x: width / 2, y: height / 2 });
-      return viewWith(center, middle, (bounds.east - bounds.west) / width, view);
-    };
-  });
+  withPro(() => openPanel(BEST_WATER_PANEL));
 }
 
 /** The water that is in view above the Best water panel. */

@@ -1,4 +1,4 @@
-import { formatMeasure, type Units } from "../../format/units";
+import { measure, type Units } from "../../format/units";
 import type { Species } from "../../species";
 import { formatClock, formatDuration, HOUR_MS, MINUTE_MS } from "../../time";
 import type { TurnFromPoint } from "../returnClock";
@@ -14,7 +14,9 @@ export function spotTitle(spot: ListedSpot, { habitat }: Species, units: Units):
     habitat === "surface"
       ? (["temperatureC", spot.temperatureC] as const)
       : (["depthM", spot.depthM] as const);
-  return value === null ? spot.label : `${spot.label}, ${formatMeasure(quantity, value, units)}`;
+  if (value === null) return spot.label;
+  const { figure, unit } = measure(quantity, value, units);
+  return `${spot.label}, ${figure}${quantity === "temperatureC" ? "°" : ` ${unit}`}`;
 }
 
 /** Formats a FishScore as "86" and a likeness as "86%". One with gaps is "≥86". */
@@ -27,7 +29,8 @@ export function compareWithHere({ here, spots }: FoundSpots, ranking: Ranking): 
   if (!here) return "The water here has no rating to compare.";
   const lead = `Here rates ${formatRating(here, ranking)}.`;
   const isBeaten = spots.some(({ low }) => low >= here.low + CLEAR_LEAD);
-  return isBeaten ? lead : `${lead} None is clearly better.`;
+  // Water as alike as the boat's own is just what a search by likeness is for.
+  return isBeaten || ranking.like ? lead : `${lead} None is clearly better.`;
 }
 
 /** What a move does to the day: the turn for home, and the time that it leaves to fish. */

@@ -110,7 +110,7 @@ function SpotRow({ number, spot, ranking, way, note }: RowProps) {
             {formatRating(spot, ranking)}
           </Text>
         </Touchable>
-        <GoButton target={{ lat: spot.lat, lon: spot.lon, name: spot.label }} />
+        <GoButton target={{ lat: spot.lat, lon: spot.lon, name: spot.label }} style={styles.go} />
       </Row>
       {note !== undefined && (
         <Text variant="small" style={styles.note}>
@@ -123,6 +123,7 @@ function SpotRow({ number, spot, ranking, way, note }: RowProps) {
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
+  go: { minHeight: 48, paddingHorizontal: SPACE.md },
   note: { paddingLeft: 38 },
   facts: {
     flex: 1,

@@ -101,7 +101,7 @@ describe("Where next", () => {
       expect(spot.low).toBeGreaterThan(found.here.low + 10);
     }
     expect(spotTitle(found.spots[0], SPECIES.albacore, DEFAULT_UNITS)).toBe(
-      "Warm side of the break, 61.7 °F",
+      "Warm side of the break, 61.7°",
     );
     expect(compareWithHere(found, ranking)).toBe(`Here rates ${found.here.low}.`);
   });
