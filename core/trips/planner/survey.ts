@@ -7,7 +7,10 @@ import type { Species, SpeciesId } from "../../species";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
 import { scoreSite, sideOfBreak, type Site, type Water, waterValueAt } from "./surroundings";
 
-const MIN_STOP_SCORE = 50;
+/** The least score of any spot, under which the verdict is "Poor". */
+export const MIN_SPOT_SCORE = 40;
+/** The least score for which the planner sends a boat to water that the skipper did not name. */
+const MIN_UNASKED_SCORE = 50;
 const MIN_DEPTH_FIT = 0.5;
 /** The room to drift that a stop needs from the shore, a closed area or a border. */
 const CLEARANCE_NM = 0.4;
@@ -47,7 +50,7 @@ export interface Search extends Pick<Site, "water" | "species"> {
 export function judgeWater(
   site: Site,
   solunarPhase: SolunarPhase,
-  leastScore = MIN_STOP_SCORE,
+  leastScore = MIN_SPOT_SCORE,
 ): Judgment {
   const { lowScore, doubt, factors } = scoreSite(site, solunarPhase);
   if (lowScore === null) return "unknown";
@@ -60,7 +63,7 @@ export function judgeWater(
  * A site's merit by FishScore. The solunar bonus is left out, because it favors an hour and not a
  * place. The side of a break is added, because FishScore cannot tell one from the other.
  */
-export function meritByScore(site: Site, leastScore = MIN_STOP_SCORE): Judgment {
+export function meritByScore(site: Site, leastScore = MIN_SPOT_SCORE): Judgment {
   const score = judgeWater(site, "none", leastScore);
   if (typeof score !== "number") return score;
   const keepsWarm = site.species.prefTempMinC >= WARM_SIDE.forBandsFromC;
@@ -89,7 +92,9 @@ export function surveyWater(
   area: SearchArea,
   timeAt: Search["timeAt"],
 ): Survey {
-  const search = { water, species, timeAt, meritOf: meritByScore, allowsAnyDepth: area.isNamed };
+  const meritOf = (site: Site) =>
+    meritByScore(site, area.isNamed ? MIN_SPOT_SCORE : MIN_UNASKED_SCORE);
+  const search = { water, species, timeAt, meritOf, allowsAnyDepth: area.isNamed };
   return { species, area, ...surveyPoints(pointsOver(area), search) };
 }
 

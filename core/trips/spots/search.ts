@@ -6,6 +6,7 @@ import { type Site, type Water, waterValueAt } from "../planner/surroundings";
 import {
   createSpotFilter,
   meritByScore,
+  MIN_SPOT_SCORE,
   type Search,
   type Spot,
   type SpotRules,
@@ -15,8 +16,6 @@ import { flatDistanceNm } from "../routing";
 import { type Ranking, rateLikeness, rateSite, type Rating } from "./rating";
 
 const LIST_LENGTH = 3;
-/** The least score or likeness that is worth a run. Under it, FishScore's verdict is "Poor". */
-const LEAST_RATING = 40;
 /** How many points are judged, and how many checked against the rules, between two pauses. */
 const PER_TURN = { judged: 80, checked: 25 };
 /** The finest step of a search, which is about a cell of the depth grid. */
@@ -112,10 +111,10 @@ function toSearch({ water, species, like, time }: SpotRequest): Search {
     timeAt: () => time,
     allowsAnyDepth: like !== undefined,
     meritOf(site) {
-      if (!like) return meritByScore(site, LEAST_RATING);
+      if (!like) return meritByScore(site);
       const rating = rateLikeness(site, like);
       if (!rating) return "unknown";
-      return rating.low >= LEAST_RATING ? rating.low : "poor";
+      return rating.low >= MIN_SPOT_SCORE ? rating.low : "poor";
     },
   };
 }

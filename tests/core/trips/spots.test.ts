@@ -247,3 +247,11 @@ test.each([
   for (const part of ["label", "reason"])
     expect(new Set(stops.map((stop) => stop[part])).size).toBe(stops.length);
 });
+
+test("a trip to a named bank takes its fair water, where little of it is good", async () => {
+  const ocean = oceanWith({ depth: fine("depth", 90) });
+  const request = { departure: NOW, place: { ...STONEWALL, name: null } };
+  const { stops } = await planOn(ocean, "newport-or", ["halibut"], { now: NOW, request });
+  expect(stops.length).toBeGreaterThanOrEqual(3);
+  expect(stops.filter((stop) => legal.closedAreaAt(stop, "halibut"))).toEqual([]);
+});
