@@ -24,7 +24,7 @@ export interface Spot {
   merit: number;
 }
 
-export interface Findings {
+interface Findings {
   spots: Spot[];
   /** False when no point had enough data to be trusted or ruled out. */
   hasData: boolean;
@@ -36,7 +36,7 @@ export interface Survey extends Findings {
 }
 
 /** A site's points, or why it has none. */
-export type Judgment = number | "unknown" | "poor";
+type Judgment = number | "unknown" | "poor";
 
 /** What a search looks for. The planner, Where next and Best water each make one. */
 export interface Search extends Pick<Site, "water" | "species"> {
