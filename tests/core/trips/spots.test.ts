@@ -101,7 +101,7 @@ describe("Where next", () => {
       expect(spot.low).toBeGreaterThan(found.here.low + 10);
     }
     expect(spotTitle(found.spots[0], SPECIES.albacore, DEFAULT_UNITS)).toBe(
-      "Warm side of the break, 61.7 °F",
+      "Warm side of the break, 61.7°",
     );
     expect(compareWithHere(found, ranking)).toBe(`Here rates ${found.here.low}.`);
   });
@@ -210,9 +210,9 @@ describe("Best water", () => {
   });
 
   test("keeps to the caller's limit", async () => {
-    const request = await requestFor("halibut", { layers: bank });
-    const isWithinLimits = ({ lon }) => lon > -124.25;
-    const { spots } = await findBestWater(view, {
+    const request = await requestFor("albacore");
+    const isWithinLimits = ({ lon }) => lon > -125.1;
+    const { spots } = await findBestWater(boundsAround([BOAT], 15), {
       ...request,
       rules: { ...request.rules, isWithinLimits },
     });
@@ -246,4 +246,12 @@ test.each([
   });
   for (const part of ["label", "reason"])
     expect(new Set(stops.map((stop) => stop[part])).size).toBe(stops.length);
+});
+
+test("a trip to a named bank takes its fair water, where little of it is good", async () => {
+  const ocean = oceanWith({ depth: fine("depth", 90) });
+  const request = { departure: NOW, place: { ...STONEWALL, name: null } };
+  const { stops } = await planOn(ocean, "newport-or", ["halibut"], { now: NOW, request });
+  expect(stops.length).toBeGreaterThanOrEqual(3);
+  expect(stops.filter((stop) => legal.closedAreaAt(stop, "halibut"))).toEqual([]);
 });
