@@ -4,9 +4,9 @@ import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
 import { Text } from "@/ui/Text";
 import { formatMeasure, MISSING } from "@core/format/units";
-import { waterColorOf } from "@core/format/waterColor";
 import { LAYERS } from "@core/ocean/layers";
 import type { GridSample } from "@core/ocean/sampling";
+import { waterColorOf } from "@core/ocean/waterColors";
 import { formatAge } from "@core/time";
 import { upperFirst } from "es-toolkit/string";
 

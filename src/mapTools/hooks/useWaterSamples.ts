@@ -1,4 +1,4 @@
-import { useScene } from "@/layers/hooks/useScene";
+import { usePasses } from "@/layers/hooks/usePasses";
 import { useOceanQuery } from "@/ocean";
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { readOcean } from "@/ocean/reading";
@@ -17,19 +17,12 @@ export type WaterSamples = Record<"temperature" | "color" | "depth", GridSample>
 export function useWaterSamples(point: LatLon) {
   const now = useNow();
   const surface = useSurfaceField();
-  const passes = (useScene()?.layers ?? []).flatMap((layer) =>
-    "passTime" in layer && layer.passTime !== undefined
-      ? { layerId: FIELDS[layer.field].layerId, time: layer.passTime }
-      : [],
-  );
+  const { pass } = usePasses();
   const isShown = (frame: Frame) =>
-    passes.every(
-      ({ layerId, time }) =>
-        frame.layerId !== layerId || (frame.form === "steps" && frame.times[0] === time),
-    );
+    frame.layerId !== pass?.layerId || (frame.form === "steps" && frame.times[0] === pass.time);
 
   return useOceanQuery<WaterSamples>({
-    queryKey: ["water-samples", point, surface, passes, now],
+    queryKey: ["water-samples", point, surface, pass, now],
     staleTime: Infinity,
     async queryFn() {
       const area = boundsAround([point]);

@@ -19,7 +19,6 @@ import { viewAt } from "@tests/support/views";
 import { View } from "react-native";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true }));
-jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => false }));
 jest.useFakeTimers();
 
 const CLEAR = { lat: 46.5, lon: -125.05 };
@@ -96,7 +95,7 @@ test("cloud is a gap, which never shows the last point's value, and a tap on lan
 });
 
 test("it reads the pass that the map shows", async () => {
-  showPass(NOW - 21 * HOUR_MS);
+  showPass({ layerId: "sst", time: NOW - 21 * HOUR_MS });
   render(<Chart />);
   await tap(CLEAR);
   expect(readout()).toHaveTextContent(/^Temp 50.0 °F · 21 h old/);
