@@ -1,7 +1,14 @@
-import { showPoint } from "@/map/camera";
+import { moveState } from "@/map/camera";
+import { viewWith } from "@/map/framing";
 import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import type { LatLon } from "@core/geo";
+
+/**
+ * The view that shows a place below the banners and the readout: its spot as shares of the map's
+ * size, and the scale in degrees per point.
+ */
+const BELOW_CARD = { spot: { x: 0.43, y: 0.56 }, scale: 0.003 };
 
 /** The point that is read out. One that was found by search has a name. */
 export interface ReadoutPoint extends LatLon {
@@ -24,6 +31,6 @@ export function closeReadout(): void {
 
 /** Moves the map to a place, and reads it out. */
 export function showPlace(place: ReadoutPoint): void {
-  showPoint(place);
+  moveState.destination = (view) => viewWith(place, BELOW_CARD.spot, BELOW_CARD.scale, view);
   openReadout(place);
 }

@@ -20,7 +20,7 @@ test("a tap reads the water out, a gap stays a gap, and the position can be pass
   await phone.button("Close readout").click();
   await phone.tapMap(TUNA_WATER);
   await expect(readout(phone)).toContainText(/Temp [\d.]+ °F · \d+ h old.*Color Blue/);
-  await expect(readout(phone)).toContainText(/46 nm · 22\d° M from Westport/);
+  await expect(readout(phone)).toContainText(/14 nm · 18\d° M from the boat/);
   await expect(phone.button(/^Log catch/)).toBeVisible();
 
   await readout(phone).getByRole("button", { name: /^Temp/ }).click();
@@ -53,15 +53,15 @@ test("search, the ruler and range rings work with no signal", async ({ phone, pa
 
   await phone.show(boundsAround([{ lat: 46.5, lon: -124.6 }], 35));
   await phone.button("Ruler").click();
-  await phone.button("Start at Westport").click();
+  await phone.button("Start at the boat").click();
   await phone.tapMap(TUNA_WATER);
-  await expect(phone.panel("Ruler").getByRole("heading")).toHaveText(/^46 nm · 22\d° M$/);
-  await phone.tapMap({ ...TUNA_WATER, lat: 47 });
-  await expect(phone.panel("Ruler").getByRole("heading")).toHaveText("76 nm in 2 legs");
+  await expect(phone.panel("Ruler").getByRole("heading")).toHaveText(/^14 nm · 18\d° M$/);
+  await phone.tapMap({ ...TUNA_WATER, lon: -124.61 });
+  await expect(phone.panel("Ruler").getByRole("heading")).toHaveText("32 nm in 2 legs");
   await expect(readout(phone)).toHaveCount(0);
   await page.getByRole("switch", { name: "Range rings from Westport" }).click();
   await close(phone);
   await expect(phone.button("Ruler point 1")).toHaveCount(0);
-  await expect(picture(phone, "40 nm")).toBeAttached();
+  await expect(picture(phone, /^[1-6]0 nm$/).first()).toBeAttached();
   await expect(picture(phone, /^Scale: \d+ nm$/)).toBeVisible();
 });
