@@ -53,7 +53,18 @@ export const SCALES = {
   depth: {
     field: "depth",
     quantity: "depthM",
-    ramp: ["#FBF3C0", "#D9F5CB", "#9DE8DA", "#62CBE3", "#419FDD", "#3274CB", "#2450A4", "#183370"],
+    ramp: [
+      "#FBF3C0",
+      "#C4F2D0",
+      "#7FDDE0",
+      "#58BFE4",
+      "#47A2DF",
+      "#3B88D5",
+      "#3272C9",
+      "#2B60B8",
+      "#254FA2",
+      "#1E3F88",
+    ],
   },
   wind: {
     field: "windSpeed",

@@ -79,6 +79,13 @@ export function useIsCovered(id: SwitchId): boolean {
   return WATER_LAYER_IDS.includes(id) && shown.includes(id) && !visible.includes(id);
 }
 
+/** Whether isotherms are on, and a temperature layer can be seen. */
+export function useHasIsotherms(): boolean {
+  const settings = useLayerSettings();
+  const visible = visibleWaterLayers(useShownLayers(), settings);
+  return settings.hasIsotherms && visible.some((id) => id === "sst" || id === "subsurface");
+}
+
 /** A layer's opacity, or 0 when it is off or locked. */
 export function useLayerOpacity(id: SwitchId): number {
   const opacity = useStore(layersState, (state) => opacityOf(state, id));

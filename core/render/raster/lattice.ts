@@ -1,8 +1,8 @@
 import { once } from "es-toolkit/function";
 import { seaMask } from "../../chart";
 import { rowAt } from "../../geo/grid";
-import type { RasterView } from "./view";
 import { oncePer } from "./table";
+import type { RasterView } from "./view";
 
 /** The distance between a lattice's points, in pixels of the full-size image. */
 const STEP_PX = 12;

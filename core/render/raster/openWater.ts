@@ -8,7 +8,7 @@ import type { ViewGrid } from "./viewGrid";
 /** Water narrower than twice this is a bay, a river or a sound. */
 const LEAST_SEA_ROOM_NM = 6;
 /** The share of the water that a range leaves out at each end, such as a cloud's cold rim. */
-const OUTLIERS = 0.004;
+const OUTLIERS = 0.002;
 /** The fewest readings that describe a view. */
 const LEAST_READINGS = 20;
 
@@ -64,7 +64,7 @@ export function openWaterRange(grid: ViewGrid, view: RasterView): ValueRange | n
     if (code < low) low = code;
     if (code > high) high = code;
   }
-  const skipped = OUTLIERS * found.length;
+  const skipped = found.length < LEAST_READINGS ? 0 : Math.ceil(OUTLIERS * found.length);
   for (let seen = counts[low]; seen <= skipped;) seen += counts[++low];
   for (let seen = counts[high]; seen <= skipped;) seen += counts[--high];
   return { low: dequantize(grid.band, low), high: dequantize(grid.band, high) };

@@ -10,8 +10,8 @@ import type { CellWindow } from "./window";
 
 /** A light code runs from 1, the deepest shadow, through this on level ground, to twice this less 1. */
 const LEVEL = 126;
-/** The slope that gets half of the full light or shadow, in √m per km: 1 in 50 at 40 fathoms. */
-const HALF_LIT_SLOPE = 1.2;
+/** The slope that gets half of the full light or shadow, in √m per km: 1 in 70 at 40 fathoms. */
+const HALF_LIT_SLOPE = 0.8;
 const SHADOW: Color = [10, 26, 48, 0.8];
 const HIGHLIGHT: Color = [255, 255, 245, 0.55];
 

@@ -5,8 +5,7 @@ import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useOceanQuery } from "@/ocean";
-import { layersState } from "@/services/storedStates";
-import { useStore } from "@/services/useStore";
+import { useHasIsotherms } from "@/ocean/layerSettings";
 import { withOpacity } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
 import { displayUnit, type Units } from "@core/format/units";
@@ -15,7 +14,7 @@ import { type GridRequest, type ValueRange, viewInCellsOf } from "@core/render/r
 import { skipToken } from "@tanstack/react-query";
 import { Fragment } from "react";
 
-const LINE_OPACITY = 0.8;
+const LINE_OPACITY = 0.9;
 
 /** All that decides the lines, so that they are not traced again for a change in another layer. */
 interface Subject {
@@ -28,9 +27,7 @@ interface Subject {
 /** Labelled lines of equal temperature, for the topmost temperature layer of the image. */
 export function Isotherms({ image }: { image: MapImageFile }) {
   const color = withOpacity(usePalette().caution, LINE_OPACITY);
-  const subject = useStore(layersState, (state) => state.hasIsotherms)
-    ? subjectOf(image)
-    : undefined;
+  const subject = useHasIsotherms() ? subjectOf(image) : undefined;
   const { data } = useOceanQuery({
     queryKey: ["isotherms", subject],
     queryFn: subject ? () => loadIsotherms(subject) : skipToken,

@@ -16,6 +16,7 @@ import { TimeSlider } from "./TimeSlider";
 export function LegendCard() {
   const hasPasses = usePasses().passes.length > 0;
   const [wantsPasses, setWantsPasses] = useState(false);
+  if (wantsPasses && !hasPasses) setWantsPasses(false);
   const buttons = (
     <>
       {hasPasses && (
@@ -32,11 +33,7 @@ export function LegendCard() {
   return (
     <Card floating role="region" aria-label="Legend" style={styles.card}>
       <Legends buttons={buttons} />
-      {hasPasses && wantsPasses ? (
-        <PassStepper onClose={() => setWantsPasses(false)} />
-      ) : (
-        <TimeSlider />
-      )}
+      {wantsPasses ? <PassStepper onClose={() => setWantsPasses(false)} /> : <TimeSlider />}
     </Card>
   );
 }

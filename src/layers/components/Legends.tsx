@@ -1,5 +1,5 @@
 import { FlowKey } from "@/layers/flow/components/FlowKey";
-import { BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
+import { BREAK_FIELDS, BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
 import { hasLegend, legendOf } from "@/layers/legend";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { LightningLegend } from "@/layers/storms/components/LightningLegend";
@@ -63,7 +63,14 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
         isCompact={isCompact}
       />
     )),
-    ...breakIds.map((id) => <BreakLegend key={id} layerId={id} isCompact={isCompact} />),
+    // Breaks do not repeat the source of the layer that they were found in.
+    ...breakIds.map((id) => (
+      <BreakLegend
+        key={id}
+        layerId={id}
+        isCompact={isCompact || (!folds && water?.id === BREAK_FIELDS[id])}
+      />
+    )),
     hasLightning && <LightningLegend key="lightning" isCompact={isCompact} />,
   ];
   const rows = (

@@ -31,7 +31,9 @@ const UNEVEN_TICKS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((power) => [
   5 * power,
 ]);
 /** How near to an end of the bar a tick may be, as a share of its length. */
-const END_MARGIN = 0.02;
+const END_MARGIN = 0.06;
+/** How far from the middle of the bar its middle value may lie, for the ticks to be even. */
+const MAX_BEND = 0.04;
 const CROPPED_STOPS = 16;
 
 export function percentKey(ramp: Ramp, high: string): ColorKey {
@@ -62,7 +64,7 @@ export function fieldKey(layer: FieldLayer, facts: LayerFacts, units: Units): Co
     return { ...ends, ramp: FLOW_TINTS, isStepped: true, ticks: ticksAt(steps) };
   }
 
-  const isStraight = Math.abs(placeOf((range.low + range.high) / 2) - 0.5) < END_MARGIN;
+  const isStraight = Math.abs(placeOf((range.low + range.high) / 2) - 0.5) < MAX_BEND;
   const uneven = isStraight ? [] : ticksAt(UNEVEN_TICKS.map(toStored));
   const even = scaleLinear([range.low, range.high].map(fromStored), [0, 1])
     .ticks(TICK_COUNT)

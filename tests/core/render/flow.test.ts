@@ -46,7 +46,7 @@ function play(id, field, steps, count = 200) {
 }
 
 const arrowsOf = (id, field, place = 0, layerCount = 1) =>
-  marksOf(arrowsOver(field, FLOWS[id], place, layerCount)).filter((mark) => mark.length === 5);
+  marksOf(arrowsOver(field, FLOWS[id], place, layerCount)[0]).filter((mark) => mark.length === 5);
 
 describe.each([
   ["wind", "a northwesterly", [10, -10, 15], 135],
@@ -110,7 +110,7 @@ describe.each(FLOW_IDS)("%s", (id) => {
   function placesDrawn(field, viewport) {
     const paths = [
       ...play(id, field, 200, 60).map(([heads]) => heads),
-      arrowsOver(field, FLOWS[id], 0, 1),
+      ...arrowsOver(field, FLOWS[id], 0, 1),
     ];
     return marksOf(paths.join(""))
       .flat()
@@ -178,4 +178,17 @@ test("the arrows of several layers keep apart", async () => {
   const [first, ...others] = [0, 1, 2, 3].map((place) => arrowsOf("wind", field, place, 4));
   const gaps = first.flatMap(([tail]) => others.flat().map(([other]) => lengthOf(tail, other)));
   expect(Math.min(...gaps)).toBeGreaterThan(30);
+});
+
+test.each([
+  [5, 0],
+  [15, 1],
+  [25, 2],
+  [60, 3],
+])("tinted marks for %d kt of wind are all in step %d", async (knots, tint) => {
+  const field = await fieldOf("wind", [knots, 0, knots]);
+  const swarm = createSwarm(FLOWS.wind, 50, field.width, field.height, 4);
+  const heads = advanceSwarm(swarm, field).slice(0, 4);
+  for (const paths of [heads, arrowsOver(field, FLOWS.wind, 0, 1, 4)])
+    expect(paths.flatMap((path, step) => (path ? step : []))).toEqual([tint]);
 });

@@ -1,5 +1,5 @@
-import { legendOf } from "@/layers/legend";
-import { inWholeUnits, SCALES } from "@/layers/scales";
+import { describeNoBreaks, legendOf } from "@/layers/legend";
+import { roundRange, SCALES } from "@/layers/scales";
 import { DEFAULT_UNITS, displayUnit } from "@core/format/units";
 import { HOUR_MS } from "@core/time";
 import { NOW } from "@tests/support/ocean";
@@ -11,9 +11,9 @@ const from = (layerId, hoursAgo, source = "NOAA") => ({
   time: NOW - hoursAgo * HOUR_MS,
 });
 
-function legend(id, origins, { units = DEFAULT_UNITS, ...layer }: any = {}) {
+function legend(id, origins, { units = DEFAULT_UNITS, inView, ...layer }: any = {}) {
   const { field, range = { low: 10, high: 20 } } = SCALES[id] ?? {};
-  return legendOf({ id, field, ...layer }, { range, origins }, units, NOW);
+  return legendOf({ id, field, ...layer }, { range, inView, origins }, units, NOW);
 }
 
 test("a legend is in the user's units", () => {
@@ -34,8 +34,35 @@ test("a legend is in the user's units", () => {
   ]);
 });
 
-test("a log scale names its middle", () => {
-  expect(legend("chlorophyll", [])).toMatchObject({ low: "0.05", middle: "1", high: "20 mg/m³" });
+const tickTexts = ({ ticks }) => ticks.map(({ text }) => text).join(" ");
+
+test("ticks stand at round values in the user's units", () => {
+  expect(legend("sst", []).ticks).toEqual(
+    [55, 60, 65].map((degrees) => ({
+      text: `${degrees}`,
+      place: expect.closeTo((degrees - 50) / 18),
+    })),
+  );
+  expect(tickTexts(legend("chlorophyll", []))).toBe("0.1 0.2 0.5 1 2 5 10");
+  expect(tickTexts(legend("wind", [], { hasTintedMarks: true }))).toBe("10 20 30");
+});
+
+test("a layer with fixed colors shows the part of them that is in view", () => {
+  const { low, high, ramp } = legend("chlorophyll", [], { inView: { low: 0.0501, high: 1.02 } });
+  expect([low, high]).toEqual(["0.05", "1 mg/m³"]);
+  expect([ramp[0], ramp.at(-1)]).toEqual([
+    "rgb(36, 48, 143)",
+    expect.stringMatching(/^rgb\(108, 20[01], 133/),
+  ]);
+});
+
+test("breaks are said to be absent only where a satellite saw the water", () => {
+  expect([0, 0.03, 0.4, 0.98].map(describeNoBreaks)).toEqual([
+    "No data",
+    "No data",
+    "None in the 40% seen",
+    "None found",
+  ]);
 });
 
 test.each([
@@ -58,8 +85,15 @@ test("whatever rests on the cloud-free analysis is labelled as an estimate", () 
   });
 });
 
-test("a one-degree break takes half of a fitted ramp", () => {
-  const unit = displayUnit("temperatureC", DEFAULT_UNITS);
-  const { low, high } = inWholeUnits({ low: unit.toStored(58.6), high: unit.toStored(59.6) }, unit);
-  expect([low, high].map(unit.fromStored)).toEqual([expect.closeTo(58), expect.closeTo(60)]);
+test.each([
+  ["temperatureC", [53.8, 68.1], [54, 68]],
+  ["temperatureC", [58.55, 61.45], [58.6, 61.4]],
+  ["temperatureC", [59.1, 59.1], [58.2, 60]],
+  ["depthM", [4.2, 1432], [4, 1400]],
+  ["depthM", [28.8, 47.3], [29, 47]],
+] as const)("a fitted %s range of %j ends at %j", (quantity, inView, expected) => {
+  const unit = displayUnit(quantity, DEFAULT_UNITS);
+  const [low, high] = inView.map(unit.toStored);
+  const ends = Object.values(roundRange({ low, high }, quantity, DEFAULT_UNITS));
+  expect(ends.map(unit.fromStored)).toEqual(expected.map((end) => expect.closeTo(end)));
 });

@@ -1,4 +1,4 @@
-import { mapImageState, MAX_KEPT_DRAWINGS, showScene } from "@/layers/mapImage";
+import { mapImageState, MAX_CACHED_IMAGES, showScene } from "@/layers/mapImage";
 import { refreshManifest } from "@/ocean/manifest";
 import { provideServices } from "@/services";
 import { getTiles } from "@core/api/tiles";
@@ -39,7 +39,7 @@ test("each image has a fresh file, and old ones are removed", async () => {
     uris.add(mapImageState.image.uri);
   }
   expect(uris.size).toBe(30);
-  expect(await files.list("scratch/ocean")).toHaveLength(MAX_KEPT_DRAWINGS);
+  expect(await files.list("scratch/ocean")).toHaveLength(MAX_CACHED_IMAGES);
   expect(files.stored.has(mapImageState.image.path)).toBe(true);
 });
 

@@ -1,15 +1,17 @@
 import { useScene } from "@/layers/hooks/useScene";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
+import { NO_LIMITS, setLimits, speciesLimits } from "@/layers/showOnly/limits";
 import { clearWaterMatch, startWaterMatch } from "@/layers/waterMatch/reference";
 import { viewState } from "@/map/camera";
-import { switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
+import { chooseWaterLayer, setOpacity, switchLayer, useLayerOpacity } from "@/ocean/layerSettings";
 import { refreshManifest } from "@/ocean/manifest";
-import { setDragged, showHoursAhead, useMapTime } from "@/ocean/timeline";
+import { setDragged, showHoursAhead, showPass, useMapTime } from "@/ocean/timeline";
 import { resetAccountState } from "@/services/accountState";
 import { queryClient } from "@/services/queries";
 import { entitlementState, layersState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
 import { getTiles } from "@core/api/tiles";
+import { SPECIES } from "@core/species";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
@@ -41,6 +43,9 @@ beforeEach(async () => {
   newPhone({ clock: { now: () => nowState.now } });
   givePro();
   layersState.shown = ["sst"];
+  layersState.opacity = {};
+  setLimits(NO_LIMITS);
+  showPass(null);
   viewState.viewport = VIEWPORT;
   nowState.now = NOW + 20 * MINUTE_MS;
   showHoursAhead(0);
@@ -52,17 +57,57 @@ beforeEach(async () => {
 
 test("the water's colors stack as they were switched on, under the weather", () => {
   for (const id of ["radar", "wind", "chlorophyll", "lightning"] as const) switchLayer(id, true);
+  setOpacity("chlorophyll", 0.5);
   expect(idsOf(follow(useScene).result.current)).toEqual(["sst", "chlorophyll", "wind", "radar"]);
 });
 
-test("washes thin out over the water's colors and over each other", () => {
-  const windOpacity = (...shown) => {
-    layersState.shown = shown;
-    const { result, unmount } = follow(useScene);
-    unmount();
-    return result.current.layers.pop().opacity;
-  };
-  expect(windOpacity("sst", "swell", "wind")).toBeCloseTo(windOpacity("wind") / 4);
+test("a layer that is hidden under another is left out, and so has no legend or labels", () => {
+  switchLayer("heatmap", true);
+  expect(idsOf(follow(useScene).result.current)).toEqual(["heatmap"]);
+});
+
+test("choosing the bottom replaces the water's layers with free relief, and keeps the rest", () => {
+  endPro();
+  layersState.shown = ["sst", "wind", "contours"];
+  chooseWaterLayer("depth");
+  expect(layersState.shown).toEqual(["wind", "contours", "depth"]);
+  expect(idsOf(follow(useScene).result.current)).toEqual(["depth", "relief", "wind"]);
+});
+
+test.each([
+  [["wind"], { opacity: 0.7 }],
+  [["wind", "sst"], { opacity: 0, hasTintedMarks: true }],
+  [["wind", "swell"], { opacity: 0, hasTintedMarks: true }],
+])("wind is a wash only with nothing beneath it: %j", (shown: any, wind) => {
+  layersState.shown = shown;
+  expect(follow(useScene).result.current.layers.pop()).toMatchObject(wind);
+});
+
+test("Show only veils by each limit that the plan allows, and the colors span the band", async () => {
+  setLimits({ ...speciesLimits(SPECIES.albacore), waterColor: "blue" });
+  const { result } = follow(useScene);
+  const band = { field: "sst", range: { low: 14.5, high: 18 } };
+  expect(result.current.layers).toMatchObject([band, { limits: [band, { field: "chlorophyll" }] }]);
+  await change(endPro);
+  expect(result.current.layers).toMatchObject([band, { limits: [band] }]);
+  await change(() => setLimits(speciesLimits(SPECIES.halibut)));
+  expect(result.current.layers).toMatchObject([
+    { range: undefined },
+    { limits: [{ field: "depth" }] },
+  ]);
+});
+
+test("a pass of color shows for its own layer alone", async () => {
+  const time = NOW - 14 * HOUR_MS;
+  publishOcean(...["sst", "chlorophyll"].map((id) => frameOf(id, [12], { times: [time] })));
+  await refreshManifest();
+  chooseWaterLayer("chlorophyll");
+  showPass({ layerId: "chlorophyll", time });
+  const { result } = follow(useScene);
+  await wait(100);
+  expect(result.current.layers).toMatchObject([{ id: "chlorophyll", passTime: time }]);
+  await change(() => chooseWaterLayer("sst"));
+  expect(result.current.layers).toMatchObject([{ id: "sst", passTime: undefined }]);
 });
 
 test("present rain is never shown under another hour's label", () => {

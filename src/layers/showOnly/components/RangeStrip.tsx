@@ -9,7 +9,7 @@ import type { ValueRange } from "@core/render/raster";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-const STOP_WIDTH = { temperatureC: 44, depthM: 56 };
+const STOP_WIDTH = { temperatureC: 44, depthM: 47 };
 
 interface Props {
   title: string;

@@ -1,7 +1,13 @@
 import { isAtSea } from "@core/chart";
-import { distanceNm } from "@core/geo";
+import { distanceNm, travel } from "@core/geo";
 import { NO_ECHO_DBZ } from "@core/ocean/layers";
-import { fieldRenderer, heatmapRenderer, matchRenderer } from "@core/render/raster";
+import {
+  fieldRenderer,
+  heatmapRenderer,
+  matchRenderer,
+  RELIEF_RENDERER,
+  veilRenderer,
+} from "@core/render/raster";
 import { SPECIES } from "@core/species";
 import { HOUR_MS } from "@core/time";
 import { renderTestImage, scopeOf, TEST_INK } from "@tests/support/images";
@@ -10,6 +16,7 @@ import { inflateSync } from "node:zlib";
 
 const CLOUD = { lat: 47.2, lon: -125.4 };
 const CLEAR = { lat: 46.5, lon: -125 };
+const PHONE = { viewport: { bounds: TEST_BOUNDS, width: 390, height: 764 } };
 const HATCH = [0x88, 0x88, 0x88, 255];
 const BLUE_TO_RED = ["#0000ff", "#ff0000"];
 
@@ -53,7 +60,7 @@ test("zlib, which checks the stream's own checksum, reads the largest image whol
 });
 
 test("a gap is hatched and labelled once, in its middle", async () => {
-  const image = await renderTestImage(scopeOf(ocean), [sst()]);
+  const image = await renderTestImage(scopeOf(ocean, PHONE), [sst()]);
   expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
   expect(image.colorsFrom(CLOUD).every(([red, green]) => red === green)).toBe(true);
   expect(image.colorsFrom(CLEAR)).not.toContainEqual(HATCH);
@@ -132,4 +139,48 @@ test("WaterMatch leaves a cell with fewer than three shared variables blank", as
   expect(image.colorAt(CLEAR)).toEqual([255, 0, 0, 255]);
   expect(image.colorsFrom(CLOUD).map((color) => color[3])).toEqual(Array(8).fill(0));
   expect(image.gapLabels).toEqual([]);
+});
+
+test("a gap too narrow to hold a label has none", async () => {
+  const strip = ({ lon }) => (Math.abs(lon - CLOUD.lon) < 0.08 ? NaN : 20);
+  const image = await renderTestImage(scopeOf(oceanOf(frameOf("sst", [strip])), PHONE), [sst()]);
+  expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(image.gapLabels).toEqual([]);
+});
+
+test("a fitted range leaves out a warm bay, and keeps the cold water along the beach", async () => {
+  const bounds = { south: 46.35, west: -125.2, north: 47.6, east: -123.7 };
+  const water = ({ lon }) => (lon > -124.02 ? 22 : lon > -124.22 ? 11 : 16);
+  const coast = oceanOf(frameOf("sst", [water], { bounds, step: 0.01 }));
+  const renderer = fieldRenderer({ field: "sst" }, BLUE_TO_RED, (inView) => inView);
+  const scope = scopeOf(coast, { viewport: { bounds, width: 390, height: 476 } });
+  const { facts } = await renderTestImage(scope, [{ renderer, opacity: 1 }]);
+  expect(facts[0].range).toEqual({ low: expect.closeTo(11), high: expect.closeTo(16) });
+});
+
+test("relief lights a bank's northwest side, shades its southeast and leaves the flat alone", async () => {
+  const bank = (center) => 100 - 50 * Math.exp(-((distanceNm(center, CLEAR) / 3) ** 2));
+  const image = await renderTestImage(scopeOf(oceanOf(frameOf("depth", [bank]))), [
+    { renderer: RELIEF_RENDERER, opacity: 1 },
+  ]);
+  const [lit, shaded] = [315, 135].map((bearing) => image.colorAt(travel(CLEAR, bearing, 2)));
+  expect([lit[0] > 200, shaded[0] < 50]).toEqual([true, true]);
+  expect(Math.min(lit[3], shaded[3])).toBeGreaterThan(25);
+  expect(image.colorAt(CLOUD)[3]).toBe(0);
+});
+
+test("the veil clears only water inside every limit, and hatches what it cannot tell", async () => {
+  const water = oceanOf(
+    frameOf("sst", [(center) => underCloud(center.lat < 47 ? 15 : 19)(center)]),
+    frameOf("chlorophyll", [({ lon }) => (lon < -124.8 ? 0.2 : 3)]),
+  );
+  const renderer = veilRenderer([
+    { field: "sst", range: { low: 14.5, high: 16.5 } },
+    { field: "chlorophyll", range: { low: 0, high: 0.4 } },
+  ]);
+  const image = await renderTestImage(scopeOf(water, PHONE), [{ renderer, opacity: 1 }]);
+  const places = [CLEAR, { lat: 47.8, lon: -125 }, { lat: 46.5, lon: -124.6 }];
+  expect(places.map((point) => image.colorAt(point)[3] > 200)).toEqual([false, true, true]);
+  expect(image.colorsFrom(CLOUD)).toContainEqual(HATCH);
+  expect(image.gapLabels).toMatchObject([{ layerIndex: 0, field: "sst" }]);
 });
