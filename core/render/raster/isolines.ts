@@ -20,10 +20,17 @@ export function traceIsolines(
   const tracer = contours().size([width, height]);
   const hasValue = (col: number, row: number) =>
     col >= 0 && col < width && row >= 0 && row < height && codes[row * width + col] !== GAP;
-  // d3 closes its rings around gaps and edges. A real crossing lies between two pixels with values.
-  const isCrossing = ({ x, y }: ScreenPoint) =>
-    hasValue(Math.floor(x - 0.5), Math.floor(y - 0.5)) &&
-    hasValue(Math.ceil(x - 0.5), Math.ceil(y - 0.5));
+  // d3 closes its rings along the pixels beside gaps and edges, so points in those pixels are cut.
+  function isCrossing({ x, y }: ScreenPoint) {
+    const col = Math.floor(x);
+    const row = Math.floor(y);
+    return (
+      hasValue(col - 1, row) &&
+      hasValue(col + 1, row) &&
+      hasValue(col, row - 1) &&
+      hasValue(col, row + 1)
+    );
+  }
 
   return values.flatMap((value) =>
     tracer
