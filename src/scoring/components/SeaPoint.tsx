@@ -1,4 +1,6 @@
 import { useIsPro } from "@/access/entitlement";
+import { useLegalAreas } from "@/chart/legalAreas";
+import { PointMatch } from "@/layers/waterMatch/components/PointMatch";
 import { useMapTime } from "@/ocean/timeline";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useOutlook, usePointSamples } from "@/scoring/hooks/usePointData";
@@ -7,7 +9,7 @@ import { Divider } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
-import { closedAreaAt, timeZoneAt } from "@core/chart";
+import { timeZoneAt } from "@core/chart";
 import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
 import { HourlyScores } from "./HourlyScores";
@@ -20,7 +22,8 @@ export function SeaPoint({ point }: { point: LatLon }) {
   const isPro = useIsPro();
   const { outlook, error, retry } = useOutlook(point);
   const samples = usePointSamples(point, time);
-  const closure = closedAreaAt(point, useTargetSpecies().id);
+  const legal = useLegalAreas();
+  const closure = legal.closedAreaAt(point, useTargetSpecies().id) ?? legal.restrictedAreaAt(point);
 
   return (
     <>
@@ -29,6 +32,7 @@ export function SeaPoint({ point }: { point: LatLon }) {
           {closure.rule}
         </Notice>
       )}
+      <PointMatch point={point} />
       {error && (
         <Notice
           tone="error"

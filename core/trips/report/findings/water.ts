@@ -6,7 +6,7 @@ import type { Stop } from "../../../records";
 import { factorFields } from "../../../scoring/fishScore";
 import { SPECIES, type Species } from "../../../species";
 import { listOf } from "../../planner";
-import { reliefAt } from "../../planner/surroundings";
+import { seabedShapeAt } from "../../planner/surroundings";
 import { pointsAlong } from "../../routing";
 import { atStops, type Evidence } from "../evidence";
 import { amount, detailed, figures, type Finding, gap, phrase, spread, words } from "../facts";
@@ -141,7 +141,7 @@ function currentFindings(evidence: Evidence): Finding[] {
 function reliefFindings(evidence: Evidence): Finding[] {
   const spreads = evidence.trip.stops.map((point) => {
     const species = SPECIES[point.speciesId];
-    return reliefAt({ water: evidence, species, point, time: point.arrival }).spreadM;
+    return seabedShapeAt({ water: evidence, species, point, time: point.arrival })?.spreadM ?? 0;
   });
   const most = Math.max(...spreads);
   if (most === 0) return [];
