@@ -135,7 +135,7 @@ export const SPECIES: Record<SpeciesId, Species> = {
     habitat: "seabed",
     seabedDepthM: { rise: [15, 40], peak: 110, fall: [275, 500] },
     method: "drift",
-    weights: weights(10, 0, 0, 70, 20),
+    weights: weights(5, 0, 0, 70, 25),
   },
   lingcod: {
     id: "lingcod",
@@ -146,7 +146,7 @@ export const SPECIES: Record<SpeciesId, Species> = {
     habitat: "seabed",
     seabedDepthM: { rise: [3, 10], peak: 110, fall: [220, 420] },
     method: "drift",
-    weights: weights(10, 0, 0, 70, 20),
+    weights: weights(5, 0, 0, 70, 25),
   },
   rockfish: {
     id: "rockfish",
@@ -157,7 +157,7 @@ export const SPECIES: Record<SpeciesId, Species> = {
     habitat: "seabed",
     seabedDepthM: { rise: [2, 8], peak: 22, fall: [55, 150] },
     method: "drift",
-    weights: weights(10, 0, 0, 70, 20),
+    weights: weights(5, 0, 0, 70, 25),
   },
   bluefin: {
     id: "bluefin",

@@ -22,6 +22,8 @@ const LIKE_DEPTH = 0.25;
 /** How many ordinary tows each average starts with, so that a lone tow moves it little. */
 const PRIOR_TOWS = 2;
 const SEARCH_KM = 110;
+/** The squared distance, in widths of its Gaussian, past which a tow weighs under a millionth. */
+const WEIGHTLESS = 30;
 const KM_PER_DEGREE = 111.2;
 const DEEPEST_TOW_M = 600;
 const DEEPEST_FISHED_M = 400;
@@ -85,7 +87,7 @@ function createAverager(tows: readonly Tow[], values: number[]) {
   const index = new Flatbush(tows.length);
   for (const { lat, lon } of tows) index.add(lon, lat);
   index.finish();
-  const logDepths = tows.map((tow) => logDepth(tow.depth_m));
+  const places = tows.map(({ lat, lon, year, depth_m }) => ({ lat, lon, year, level: logDepth(depth_m) }));
   const { exp } = Math;
 
   return ({ lat, lon }: LatLon, depthM: number, skippedYear?: number): number[] => {
@@ -94,12 +96,15 @@ function createAverager(tows: readonly Tow[], values: number[]) {
     const own = logDepth(depthM);
     const sums = NEARBY_KM.map((km) => ({ km, total: 0, weight: PRIOR_TOWS }));
     for (const at of index.search(lon - across, lat - up, lon + across, lat + up)) {
-      const tow = tows[at];
+      const tow = places[at];
       if (tow.year === skippedYear) continue;
-      const kmSquared = ((tow.lat - lat) * KM_PER_DEGREE) ** 2 + ((tow.lon - lon) * kmPerLon) ** 2;
-      const unlikeness = ((logDepths[at] - own) / LIKE_DEPTH) ** 2;
+      const north = (tow.lat - lat) * KM_PER_DEGREE;
+      const east = (tow.lon - lon) * kmPerLon;
+      const down = (tow.level - own) / LIKE_DEPTH;
       for (const sum of sums) {
-        const weight = exp(-(kmSquared / sum.km ** 2 + unlikeness) / 2);
+        const widthsSquared = (north * north + east * east) / (sum.km * sum.km) + down * down;
+        if (widthsSquared > WEIGHTLESS) continue;
+        const weight = exp(-widthsSquared / 2);
         sum.total += weight * values[at];
         sum.weight += weight;
       }

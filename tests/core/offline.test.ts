@@ -71,7 +71,7 @@ test("the next stop moves on as the boat reaches each, and never back", () => {
 test("the best window skips doubtful hours and the dark", () => {
   const day = [99, 99, 99, 60, 70, 80, 75, 95, 95, 95].map((score, hour) => ({
     time: hours(hour),
-    score,
+    lowScore: score,
     doubt: hour === 7 ? "No temperature here" : null,
   }));
   expect(bestWindow(day as any, (time) => time >= hours(3))).toEqual({

@@ -52,6 +52,7 @@ test("the reply counts the premium factors and holds none of their values", asyn
   expect(data.scores[30]).toEqual({
     time: expect.any(Number),
     score: expect.any(Number),
+    lowScore: data.scores[30].score,
     factorsUsed: 5,
     factorsTotal: 5,
     solunarBonus: expect.any(Number),

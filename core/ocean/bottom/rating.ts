@@ -1,3 +1,4 @@
+import { scaleLinear } from "d3-scale";
 import { memoize } from "es-toolkit/function";
 import { fitPreference, type Preference, SPECIES } from "../../species";
 import { clamp, ramp } from "../../util/math";
@@ -26,7 +27,9 @@ const SURVEY_FITS: Partial<Record<BottomFishId, SurveyFit>> = { halibut, lingcod
 /** The depths that the fit knows. It is level beyond them. */
 export const SURVEYED_M = { least: 50, most: 500 };
 const MIDDLE_DEPTH_M = 150;
-const RANK_TABLE_SIZE = 1024;
+const ODDS_TABLE_SIZE = 1024;
+/** The rating at each rank among the tows. Even poor bottom holds some fish, and few earn full marks. */
+const ratingOfRank = scaleLinear([0, 0.05, 0.95, 1], [0, 0.4, 0.93, 1]);
 
 /** The depths at which a fish keeps to reefs, where no net goes. */
 const REEF_DEPTHS_M: Partial<Record<BottomFishId, Preference>> = {
@@ -88,16 +91,13 @@ function createSurveyRater({ depth, relief, ranks, surface }: SurveyFit): Bottom
   const reliefOdds = byRelief((meters) => relief * reliefTerm(meters));
   const surveyOdds = openSurface(surface);
   const worst = ranks[0];
-  const size = RANK_TABLE_SIZE;
+  const size = ODDS_TABLE_SIZE;
   const step = (ranks[ranks.length - 1] - worst) / size;
-  const rankOfOdds = new Float32Array(size).map((_, place) => {
-    const odds = worst + (place + 0.5) * step;
-    const next = ranks.findIndex((rank) => rank > odds);
-    return (next - 1 + ramp(odds, ranks[next - 1], ranks[next])) / (ranks.length - 1);
-  });
+  const ratingOfOdds = scaleLinear(ranks, ranks.map((_, at) => ratingOfRank(at / (ranks.length - 1))));
+  const ratings = new Float32Array(size).map((_, place) => ratingOfOdds(worst + (place + 0.5) * step));
   return (code, reliefM, lat, lon) => {
     const place = (depthOdds[code] + reliefOdds[reliefM] + surveyOdds(lat, lon) - worst) / step;
-    return place < 0 ? 0 : place >= size ? 1 : rankOfOdds[place | 0];
+    return place < 0 ? 0 : place >= size ? 1 : ratings[place | 0];
   };
 }
 

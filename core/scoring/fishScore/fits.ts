@@ -4,6 +4,8 @@ import { ramp } from "../../util/math";
 
 const TEMPERATURE_MARGIN_C = 3;
 const ON_THE_BREAK_KM = 1;
+/** The step in which a heatmap holds speeds. A point rounds to it too, so that both earn alike. */
+const CURRENT_STEP_KT = 0.005;
 
 /**
  * The current in which the gear fishes well. A little covers more ground than none, and a sinker
@@ -20,6 +22,8 @@ const PREFERENCES = {
   current: ({ method }: Species) => CURRENT_KT[method],
 };
 
+const fitCurrent = peakedFit("current");
+
 /**
  * How well a value suits a species, from 0 to 1. Points and heatmaps both score with these. For a
  * bottom fish, the bottom's rating takes the place of the depth fit.
@@ -33,7 +37,7 @@ export const FITS: Record<FactorId, (species: Species, value: number) => number>
   breakDistance: (_, km) => ramp(km, NO_BREAK_NEAR_KM, ON_THE_BREAK_KM),
   chlorophyll: peakedFit("chlorophyll", Math.log10),
   depth: peakedFit("depth"),
-  current: peakedFit("current"),
+  current: (species, knots) => fitCurrent(species, Math.round(knots / CURRENT_STEP_KT) * CURRENT_STEP_KT),
 };
 
 /** A fit that moves in whole points of the score, which keeps score tiles small. */

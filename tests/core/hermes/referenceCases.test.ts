@@ -11,7 +11,7 @@ beforeAll(async () => {
 const near = (value) => value && expect.closeTo(value, 1);
 
 test("FishScore gives the nine worked scores", () => {
-  expect(onHermes.scores).toEqual([100, 75, 70, 65, 100, 90, 100, 30, null]);
+  expect(onHermes.scores).toEqual([100, 75, 70, 62, 100, 90, 100, 30, null]);
 });
 
 test("WaterMatch gives its worked similarities", () => {

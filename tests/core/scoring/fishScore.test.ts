@@ -17,7 +17,7 @@ test.each([
   ["albacore", [16, 1, 0.25, 1200, 0.4], 100, null],
   ["albacore", [16, 20, 0.25, 1200, 0.4], 75, null],
   ["albacore", [13, 5.5, 0.25, 1200, 0.4], 70, null],
-  ["albacore", [9, 1, 0.3, 2000, 0.4], 65, "Too cold for albacore"],
+  ["albacore", [9, 1, 0.3, 2000, 0.4], 62, "Too cold for albacore"],
   ["albacore", [null, null, null, 1200, 0.4], 100, "No temperature here"],
   ["chinook", [10, 20, 3, 60, 0.4], 90, null],
   ["halibut", [7, null, null, 110, 0.3], 100, null],

@@ -100,7 +100,7 @@ describe("stops", () => {
     for (const point of stops) {
       const { arrival: time } = point;
       const query = { species, point, time, solunarPhase: solunarPhaseAt(point, time) };
-      expect(point.score).toBe(scorePoint(sampler, { ...query, surface: "sst" }).score);
+      expect(point.score).toBe(scorePoint(sampler, { ...query, surface: "sst" }).lowScore);
     }
     expect(stops.at(-1).score).toBeLessThan(stops[0].score);
   });
