@@ -4,7 +4,10 @@ import { readSource } from "../chart/sources";
 import { CommandError } from "../command";
 
 /** Reads a CSV file with a header line. A blank value is null, and a bad row is named. */
-export function readRows<Schema extends z.ZodObject>(file: string, schema: Schema): z.infer<Schema>[] {
+export function readRows<Schema extends z.ZodObject>(
+  file: string,
+  schema: Schema,
+): z.infer<Schema>[] {
   const { data } = parse<unknown[]>(readSource("", file).toString(), {
     delimiter: ",",
     dynamicTyping: true,
@@ -18,7 +21,9 @@ export function readRows<Schema extends z.ZodObject>(file: string, schema: Schem
   if (missing.length > 0) throw new CommandError(`${file} has no column ${missing.join(", ")}.`);
 
   return data.map((values, index) => {
-    const row = schema.safeParse(Object.fromEntries(names.map((name, at) => [name, values[at] ?? null])));
+    const row = schema.safeParse(
+      Object.fromEntries(names.map((name, at) => [name, values[at] ?? null])),
+    );
     if (row.success) return row.data;
     const [{ path, message }] = row.error.issues;
     throw new CommandError(`${file}, row ${index + 1}, ${path.join(".")}: ${message}`);

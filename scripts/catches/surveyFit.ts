@@ -1,7 +1,15 @@
 import { joinBounds, type LatLon } from "@core/geo";
 import { buildGrid, geometryOf, geometryOver, type Grid } from "@core/geo/grid";
 import { REGIONS } from "@core/geo/regions";
-import { depthTerms, logDepth, reliefTerm, SURFACE_CODING, SURVEYED_M, type SurveyFit, type SurveySurface } from "@core/ocean/bottom";
+import {
+  depthTerms,
+  logDepth,
+  reliefTerm,
+  SURFACE_CODING,
+  SURVEYED_M,
+  type SurveyFit,
+  type SurveySurface,
+} from "@core/ocean/bottom";
 import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 import { range, round } from "es-toolkit/math";
 import Flatbush from "flatbush";
@@ -67,7 +75,10 @@ export function fitSurveys(id: FittedId, allTows: readonly Tow[], seabed: Seabed
     tows.map((tow) => Number(isCaught(tow)) - chanceOf(weightedSum(bottomTerms(tow), byBottom))),
   );
   // A tow's own year is left out of its averages, as the year being fished will be.
-  const rows = northwest.map((tow) => [...averageNear(tow, tow.depth_m, tow.year), ...bottomTerms(tow)]);
+  const rows = northwest.map((tow) => [
+    ...averageNear(tow, tow.depth_m, tow.year),
+    ...bottomTerms(tow),
+  ]);
   const weights = fitLogistic(rows, outcomes);
   const [relief, ...depth] = weights.slice(NEARBY_KM.length).map((weight) => round(weight, 4));
 
@@ -78,7 +89,9 @@ export function fitSurveys(id: FittedId, allTows: readonly Tow[], seabed: Seabed
   const ranks = range(RANK_STEPS + 1).map((rank) =>
     round(odds[Math.round((rank / RANK_STEPS) * (odds.length - 1))], 4),
   );
-  const surface = overShelf(seabed, (point, depthM) => weightedSum(averageNear(point, depthM), weights));
+  const surface = overShelf(seabed, (point, depthM) =>
+    weightedSum(averageNear(point, depthM), weights),
+  );
   return { depth, relief, ranks, surface: encodeSurface(surface) };
 }
 
@@ -87,7 +100,12 @@ function createAverager(tows: readonly Tow[], values: number[]) {
   const index = new Flatbush(tows.length);
   for (const { lat, lon } of tows) index.add(lon, lat);
   index.finish();
-  const places = tows.map(({ lat, lon, year, depth_m }) => ({ lat, lon, year, level: logDepth(depth_m) }));
+  const places = tows.map(({ lat, lon, year, depth_m }) => ({
+    lat,
+    lon,
+    year,
+    level: logDepth(depth_m),
+  }));
   const { exp } = Math;
 
   return ({ lat, lon }: LatLon, depthM: number, skippedYear?: number): number[] => {

@@ -1,5 +1,10 @@
 import { formatMeasure, measure, MISSING, type Quantity, type Units } from "@core/format/units";
-import { factorPoints, type FactorScore, preferredRange, type ScoreSummary } from "@core/scoring/fishScore";
+import {
+  factorPoints,
+  type FactorScore,
+  preferredRange,
+  type ScoreSummary,
+} from "@core/scoring/fishScore";
 import { type FactorId, type Species, TOTAL_WEIGHT } from "@core/species";
 import { sumBy } from "es-toolkit/math";
 import { formatBreakDistance } from "./readings";
@@ -29,7 +34,10 @@ export function describeFactors(factors: readonly FactorScore[], species: Specie
     return {
       name: NAMES_BY_HABITAT[species.habitat][id] ?? name,
       fit: fit ?? 0,
-      value: id === "breakDistance" ? formatBreakDistance(value, units) : formatMeasure(quantity, value, units),
+      value:
+        id === "breakDistance"
+          ? formatBreakDistance(value, units)
+          : formatMeasure(quantity, value, units),
       preferred: isBottom ? `${range}, ${bestBottom}` : range,
       points: `${points[at] ?? MISSING} of ${weight}`,
     };
@@ -53,5 +61,7 @@ export function describeTotal(
   if (solunarBonus === 0) return total;
   const earned = sumBy(factorPoints(factors), (points) => points ?? 0);
   const sum = `${earned} + ${solunarBonus} for feeding`;
-  return earned + solunarBonus > TOTAL_WEIGHT ? `${sum}, capped at ${lowScore}` : `${sum} = ${total}`;
+  return earned + solunarBonus > TOTAL_WEIGHT
+    ? `${sum}, capped at ${lowScore}`
+    : `${sum} = ${total}`;
 }

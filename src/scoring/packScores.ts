@@ -84,7 +84,11 @@ function withLowEnds({ query, scores }: StopScores): TimedScore[] {
   return scores.map((saved) => {
     const { score, factorsUsed, solunarBonus } = saved;
     const knownShare = leastKnownShare(SPECIES[query.speciesId], factorsUsed);
-    const least = finalScores((score ?? 0) - solunarBonus, { factorsUsed, knownShare }, solunarBonus);
+    const least = finalScores(
+      (score ?? 0) - solunarBonus,
+      { factorsUsed, knownShare },
+      solunarBonus,
+    );
     return { ...saved, lowScore: saved.lowScore ?? least.lowScore };
   });
 }

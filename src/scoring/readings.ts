@@ -4,7 +4,12 @@ import { type FieldId, fieldIdSchema, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@
 import type { GridSample } from "@core/ocean/sampling";
 import { formatAge } from "@core/time";
 
-export const POINT_FIELDS = fieldIdSchema.exclude(["radar", "halibutBottom", "lingcodBottom", "rockfishBottom"]).options;
+export const POINT_FIELDS = fieldIdSchema.exclude([
+  "radar",
+  "halibutBottom",
+  "lingcodBottom",
+  "rockfishBottom",
+]).options;
 type PointField = (typeof POINT_FIELDS)[number];
 export type PointSamples = Record<PointField, GridSample>;
 

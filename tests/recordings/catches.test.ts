@@ -38,16 +38,23 @@ test.each([
       const rate = createBottomRater(id, fitSurveys(id, earlier, seabed));
       const scored = tows
         .filter((tow) => isRanked(tow) && [first, first + 1].includes(tow.year))
-        .map((tow) => ({ score: scoreSounding(SPECIES[id], rate, seabed, tow), isCaught: tow[`${id}_kg`] > 0 }))
+        .map((tow) => ({
+          score: scoreSounding(SPECIES[id], rate, seabed, tow),
+          isCaught: tow[`${id}_kg`] > 0,
+        }))
         .filter(({ score }) => score !== null);
       const auc = aucOf(scored);
       const topShare = meanBy(scored, ({ score }) => Number(score >= 95));
-      print(`${id}, ${first}–${first + 1} held out: AUC ${auc.toFixed(3)} on ${scored.length} tows, ${Math.round(100 * topShare)}% score 95 or more`);
+      print(
+        `${id}, ${first}–${first + 1} held out: AUC ${auc.toFixed(3)} on ${scored.length} tows, ${Math.round(100 * topShare)}% score 95 or more`,
+      );
       expect(topShare).toBeLessThanOrEqual(0.15);
       return { auc };
     });
     const mean = meanBy(periods, ({ auc }) => auc);
-    print(`${id}, mean held-out AUC ${mean.toFixed(3)}: ${mean >= target ? "meets" : "MISSES"} the target of ${target}`);
+    print(
+      `${id}, mean held-out AUC ${mean.toFixed(3)}: ${mean >= target ? "meets" : "MISSES"} the target of ${target}`,
+    );
     expect(mean).toBeGreaterThanOrEqual(floor);
   },
   SLOW_MS,
@@ -56,8 +63,18 @@ test.each([
 test(
   "npm run score prints one line for each row, and nothing else",
   () => {
-    const words = ["run", "--silent", "score", "--", "lingcod", recording("catches/pacific-trawls.csv"), folder];
-    const scores = tows.map((tow) => scoreSounding(SPECIES.lingcod, bottomRater("lingcod"), seabed, tow));
+    const words = [
+      "run",
+      "--silent",
+      "score",
+      "--",
+      "lingcod",
+      recording("catches/pacific-trawls.csv"),
+      folder,
+    ];
+    const scores = tows.map((tow) =>
+      scoreSounding(SPECIES.lingcod, bottomRater("lingcod"), seabed, tow),
+    );
     expect(execFileSync("npm", words, { encoding: "utf8" })).toBe(`${scores.join("\n")}\n`);
   },
   SLOW_MS,
@@ -80,48 +97,75 @@ test.each([
 });
 
 test("the halibut rating also ranks setlines, which it was not fitted to", () => {
-  const sets = readNumbers("halibut-setlines", ["lat", "lon", "depth_m", "effective_skates", "halibut"]).filter(({ lat }) => lat < 50);
+  const sets = readNumbers("halibut-setlines", [
+    "lat",
+    "lon",
+    "depth_m",
+    "effective_skates",
+    "halibut",
+  ]).filter(({ lat }) => lat < 50);
   const catchRate = (set) => set.halibut / set.effective_skates;
   const usual = median(sets.map(catchRate));
   const auc = aucOf(
     sets.map((set) => ({
-      score: scoreSounding(SPECIES.halibut, bottomRater("halibut"), seabed, { ...set, seabed_temp_c: 7 }),
+      score: scoreSounding(SPECIES.halibut, bottomRater("halibut"), seabed, {
+        ...set,
+        seabed_temp_c: 7,
+      }),
       isCaught: catchRate(set) > usual,
     })),
   );
-  print(`halibut on ${sets.length} setlines, the better half against the worse: AUC ${auc.toFixed(2)}`);
+  print(
+    `halibut on ${sets.length} setlines, the better half against the worse: AUC ${auc.toFixed(2)}`,
+  );
   expect(auc).toBeGreaterThan(0.55);
 });
 
 describe("California's timed drifts", () => {
   const columns = ["lat", "lon", "minutes", "angler_hours", "fish"];
 
-  test.each(["lingcod", "rockfish"] as const)("their shallow reefs score well for %s", (id) => {
-    const reefs = readSeabed(folder, ["depth/depth-california.nc", "ocean/depth.nc"]);
-    const scores = readNumbers("california-drifts", ["lat", "lon", "depth_m"]).map((drift) =>
-      scoreSounding(SPECIES[id], bottomRater(id), reefs, { ...drift, seabed_temp_c: 11 }),
-    );
-    print(`${id} on ${scores.length} reef drifts: median score ${median(scores)}`);
-    expect(median(scores)).toBeGreaterThanOrEqual(75);
-  }, SLOW_MS);
+  test.each(["lingcod", "rockfish"] as const)(
+    "their shallow reefs score well for %s",
+    (id) => {
+      const reefs = readSeabed(folder, ["depth/depth-california.nc", "ocean/depth.nc"]);
+      const scores = readNumbers("california-drifts", ["lat", "lon", "depth_m"]).map((drift) =>
+        scoreSounding(SPECIES[id], bottomRater(id), reefs, { ...drift, seabed_temp_c: 11 }),
+      );
+      print(`${id} on ${scores.length} reef drifts: median score ${median(scores)}`);
+      expect(median(scores)).toBeGreaterThanOrEqual(75);
+    },
+    SLOW_MS,
+  );
 
-  test("a major feeding period makes no difference to the catch", () => {
-    const drifts = readNumbers("california-drifts", columns, { start_utc: z.coerce.date(), cell: z.coerce.string() })
-      .filter((drift) => drift.angler_hours > 0)
-      .map((drift) => ({
-        ...drift,
-        phase: solunarPhaseAt(drift, drift.start_utc.getTime() + (drift.minutes / 2) * MINUTE_MS),
-      }));
-    const alike = Object.values(groupBy(drifts, (drift) => `${drift.cell} ${drift.start_utc.getUTCFullYear()}`));
-    // The Mantel–Haenszel ratio of catch rates, which compares only within a cell and year.
-    const total = (group, phase, column) => sumBy(group, (drift: any) => (drift.phase === phase ? drift[column] : 0));
-    const weighed = (phase, other) =>
-      sumBy(alike, (group) => {
-        const [own, others] = [phase, other].map((which) => total(group, which, "angler_hours"));
-        return (total(group, phase, "fish") * others) / (own + others) || 0;
-      });
-    const ratio = weighed("major", "none") / weighed("none", "major");
-    print(`catch rate in a major feeding period, on ${drifts.length} drifts: ${ratio.toFixed(2)} times`);
-    expect(Math.abs(ratio - 1)).toBeLessThan(0.05);
-  }, SLOW_MS);
+  test(
+    "a major feeding period makes no difference to the catch",
+    () => {
+      const drifts = readNumbers("california-drifts", columns, {
+        start_utc: z.coerce.date(),
+        cell: z.coerce.string(),
+      })
+        .filter((drift) => drift.angler_hours > 0)
+        .map((drift) => ({
+          ...drift,
+          phase: solunarPhaseAt(drift, drift.start_utc.getTime() + (drift.minutes / 2) * MINUTE_MS),
+        }));
+      const alike = Object.values(
+        groupBy(drifts, (drift) => `${drift.cell} ${drift.start_utc.getUTCFullYear()}`),
+      );
+      // The Mantel–Haenszel ratio of catch rates, which compares only within a cell and year.
+      const total = (group, phase, column) =>
+        sumBy(group, (drift: any) => (drift.phase === phase ? drift[column] : 0));
+      const weighed = (phase, other) =>
+        sumBy(alike, (group) => {
+          const [own, others] = [phase, other].map((which) => total(group, which, "angler_hours"));
+          return (total(group, phase, "fish") * others) / (own + others) || 0;
+        });
+      const ratio = weighed("major", "none") / weighed("none", "major");
+      print(
+        `catch rate in a major feeding period, on ${drifts.length} drifts: ${ratio.toFixed(2)} times`,
+      );
+      expect(Math.abs(ratio - 1)).toBeLessThan(0.05);
+    },
+    SLOW_MS,
+  );
 });

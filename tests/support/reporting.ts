@@ -54,8 +54,9 @@ const plans = new Map();
 /** The facts for a trip that was planned in fair weather, and is reported on with these changes. */
 export async function sheetWith({ species = "albacore", layers, trip, ...context }: any = {}) {
   const planning = { now: NOW, tides: TIDES, request: { departure: NOW } };
+  const shelf = () => (species === "halibut" ? { depth: pass("depth", 150) } : {});
   if (!plans.has(species))
-    plans.set(species, await planOn(oceanWith(), "westport-wa", [species], planning));
+    plans.set(species, await planOn(oceanWith(shelf()), "westport-wa", [species], planning));
   return buildFactSheet({
     trip: { ...plans.get(species), ...trip },
     full: true,

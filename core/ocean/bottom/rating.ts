@@ -49,7 +49,8 @@ const FLAT_SHALLOWS = { rating: 0.58, fullToM: 45, noneFromM: 60 };
 
 export const logDepth = (meters: number) =>
   Math.log(clamp(meters, SURVEYED_M.least, SURVEYED_M.most) / MIDDLE_DEPTH_M);
-export const depthTerms = (meters: number) => [0, 1, 2, 3].map((power) => logDepth(meters) ** power);
+export const depthTerms = (meters: number) =>
+  [0, 1, 2, 3].map((power) => logDepth(meters) ** power);
 export const reliefTerm = Math.log1p;
 
 /** The rater that the app uses for a fish. */
@@ -69,7 +70,9 @@ export function createBottomRater(id: BottomFishId, fit: SurveyFit | undefined):
   const reefFit = byDepth((meters) => (reefDepths ? fitPreference(reefDepths, meters) : 0));
   const flat = byDepth((meters) => flatRating * ramp(meters, noneFromM, fullToM));
   const reliefScale = byDepth((meters) => fullToM / Math.max(fullToM, meters));
-  const rock = byRelief((meters) => Math.min(ramp(meters, from, full), ramp(meters, faulty, doubted)));
+  const rock = byRelief((meters) =>
+    Math.min(ramp(meters, from, full), ramp(meters, faulty, doubted)),
+  );
   const rateBySurveys = fit && createSurveyRater(fit);
   const least = RATING_BAND.step;
   const { max } = Math;
@@ -93,8 +96,13 @@ function createSurveyRater({ depth, relief, ranks, surface }: SurveyFit): Bottom
   const worst = ranks[0];
   const size = ODDS_TABLE_SIZE;
   const step = (ranks[ranks.length - 1] - worst) / size;
-  const ratingOfOdds = scaleLinear(ranks, ranks.map((_, at) => ratingOfRank(at / (ranks.length - 1))));
-  const ratings = new Float32Array(size).map((_, place) => ratingOfOdds(worst + (place + 0.5) * step));
+  const ratingOfOdds = scaleLinear(
+    ranks,
+    ranks.map((_, at) => ratingOfRank(at / (ranks.length - 1))),
+  );
+  const ratings = new Float32Array(size).map((_, place) =>
+    ratingOfOdds(worst + (place + 0.5) * step),
+  );
   return (code, reliefM, lat, lon) => {
     const place = (depthOdds[code] + reliefOdds[reliefM] + surveyOdds(lat, lon) - worst) / step;
     return place < 0 ? 0 : place >= size ? 1 : ratings[place | 0];

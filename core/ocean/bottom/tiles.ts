@@ -1,7 +1,14 @@
 import { LRUCache } from "lru-cache";
 import { cellCenter } from "../../geo/grid";
 import { type BottomFishId, type Field, RATING_BAND } from "../layers";
-import { type GridFrame, levelGeometry, type Tile, type TileAddress, tileId, tileSize } from "../tiles";
+import {
+  type GridFrame,
+  levelGeometry,
+  type Tile,
+  type TileAddress,
+  tileId,
+  tileSize,
+} from "../tiles";
 import { type Block, blockAt, blocksUnder, type CellPatch, copyShared } from "../tiles/blocks";
 import { bottomRater } from "./rating";
 import { measureRelief, reliefReach } from "./relief";
@@ -68,7 +75,11 @@ function rateBlock(
 
   const { firstRow, firstCol, rows, cols } = block;
   const size = tileSize(frame.layerId);
-  const { lat, lon } = cellCenter(lattice, address.row * size + firstRow, address.col * size + firstCol);
+  const { lat, lon } = cellCenter(
+    lattice,
+    address.row * size + firstRow,
+    address.col * size + firstCol,
+  );
   const rate = bottomRater(id);
   const { step } = RATING_BAND;
   const codes = new Uint16Array(rows * cols);

@@ -4,7 +4,15 @@ import { type Bounds, type LatLon, latLonSchema } from "../../geo";
 import { cellAt } from "../../geo/grid";
 import { hoursIn, instantSchema, type Span } from "../../time";
 import { fieldTile } from "../bottom";
-import { type Field, type FieldId, FIELDS, type LayerId, layerIdSchema, LAYERS, RATING_BAND } from "../layers";
+import {
+  type Field,
+  type FieldId,
+  FIELDS,
+  type LayerId,
+  layerIdSchema,
+  LAYERS,
+  RATING_BAND,
+} from "../layers";
 import {
   type Frame,
   type GridFrame,
@@ -140,7 +148,12 @@ function readCell(
   const { before, after, share } = stepsAround(frame, time);
   const [first, second] = field.bands.map((band) => {
     const codeAt = (step: number) => codeIn(step * bands.length + band);
-    return blendCodes(field.ratedFor ? RATING_BAND : bands[band], codeAt(before), codeAt(after), share);
+    return blendCodes(
+      field.ratedFor ? RATING_BAND : bands[band],
+      codeAt(before),
+      codeAt(after),
+      share,
+    );
   });
   const value = field.derive(first, second);
   if (Number.isNaN(value)) return null;

@@ -64,7 +64,13 @@ export function heatmapRenderer(
 }
 
 export function matchRenderer(
-  { vector, speciesId, surface, time, legal }: HeatmapQuery & { vector: WaterVector; speciesId?: SpeciesId },
+  {
+    vector,
+    speciesId,
+    surface,
+    time,
+    legal,
+  }: HeatmapQuery & { vector: WaterVector; speciesId?: SpeciesId },
   ramp: Ramp,
 ): LayerRenderer {
   return {

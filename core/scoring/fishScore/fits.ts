@@ -37,7 +37,8 @@ export const FITS: Record<FactorId, (species: Species, value: number) => number>
   breakDistance: (_, km) => ramp(km, NO_BREAK_NEAR_KM, ON_THE_BREAK_KM),
   chlorophyll: peakedFit("chlorophyll", Math.log10),
   depth: peakedFit("depth"),
-  current: (species, knots) => fitCurrent(species, Math.round(knots / CURRENT_STEP_KT) * CURRENT_STEP_KT),
+  current: (species, knots) =>
+    fitCurrent(species, Math.round(knots / CURRENT_STEP_KT) * CURRENT_STEP_KT),
 };
 
 /** A fit that moves in whole points of the score, which keeps score tiles small. */
@@ -50,7 +51,10 @@ function peakedFit(id: keyof typeof PREFERENCES, scale?: (x: number) => number) 
 }
 
 /** The values of a weighted factor that a species prefers. `to` is null if there is no upper limit. */
-export function preferredRange(species: Species, id: FactorId): { from: number; to: number | null } {
+export function preferredRange(
+  species: Species,
+  id: FactorId,
+): { from: number; to: number | null } {
   if (id === "temperature") return { from: species.prefTempMinC, to: species.prefTempMaxC };
   if (id === "breakDistance") return { from: 0, to: ON_THE_BREAK_KM };
   const { rise, fall } = PREFERENCES[id](species)!;

@@ -51,7 +51,10 @@ export function scoringFields(species: Species, surface: SurfaceField): FieldId[
 export function scorePoint({ sample }: Sampler, query: ScoreQuery): FishScore {
   const { species, point, time, solunarPhase, surface } = query;
   const fields = factorFields(species, surface, sample("depth", point, time).value);
-  const values: FactorValues = tabulate(weightedFactors(species), (id) => sample(fields[id], point, time).value);
+  const values: FactorValues = tabulate(
+    weightedFactors(species),
+    (id) => sample(fields[id], point, time).value,
+  );
   const bottom = bottomField(species.id);
   if (bottom) values.bottom = sample(bottom, point, time).value;
   return scoreWater(species, values, solunarPhase);

@@ -3,12 +3,7 @@ import type { OceanSource } from "@core/ocean/sampling";
 import { encodeTile } from "@core/ocean/tiles";
 import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
-import {
-  CODES_PER_VERDICT,
-  NO_CHANGE,
-  type ScoreTileHeader,
-  squareName,
-} from "@core/offline";
+import { CODES_PER_VERDICT, NO_CHANGE, type ScoreTileHeader, squareName } from "@core/offline";
 import type { Verdict } from "@core/scoring/fishScore";
 import { SPECIES } from "@core/species";
 import { delay } from "es-toolkit/promise";
@@ -65,7 +60,10 @@ function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): Cod
     if (verdict !== verdicts[hour - 1]) {
       const { factorsUsed, knownShare, doubt } = verdict;
       place = listed.findIndex(
-        (other) => other.factorsUsed === factorsUsed && other.knownShare === knownShare && other.doubt === doubt,
+        (other) =>
+          other.factorsUsed === factorsUsed &&
+          other.knownShare === knownShare &&
+          other.doubt === doubt,
       );
       if (place < 0) place = listed.push({ factorsUsed, knownShare, doubt }) - 1;
     }

@@ -30,7 +30,10 @@ export function FactorBars({ factors, summary, species }: Props) {
         return (
           <View key={name}>
             <Row spread>
-              <Text variant="smallStrong" style={!isStacked && { minWidth: COLUMNS.name * fontScale }}>
+              <Text
+                variant="smallStrong"
+                style={!isStacked && { minWidth: COLUMNS.name * fontScale }}
+              >
                 {name}
               </Text>
               {!isStacked && <View style={layout.fill}>{bar}</View>}

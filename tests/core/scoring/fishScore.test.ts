@@ -1,5 +1,12 @@
 import { openSampler } from "@core/ocean/sampling";
-import { factorPoints, FITS, preferredRange, scorePoint, scoreWater, scoringFields } from "@core/scoring/fishScore";
+import {
+  factorPoints,
+  FITS,
+  preferredRange,
+  scorePoint,
+  scoreWater,
+  scoringFields,
+} from "@core/scoring/fishScore";
 import { SPECIES, speciesSchema, TOTAL_WEIGHT } from "@core/species";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 import { sum } from "es-toolkit/math";

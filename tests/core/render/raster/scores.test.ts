@@ -148,7 +148,12 @@ test("heatmaps mask the water that is closed for the species", async () => {
   const legal = bundledLegalAreas();
   const bounds = { south: 44.4, west: -124.6, north: 44.7, east: -124.2 };
   const level = (layerId, ...bands) => frameOf(layerId, bands, { bounds });
-  const bank = oceanOf(level("sst", 16), level("chlorophyll", 0.3), level("depth", 80), level("currents", 0.3, 0));
+  const bank = oceanOf(
+    level("sst", 16),
+    level("chlorophyll", 0.3),
+    level("depth", 80),
+    level("currents", 0.3, 0),
+  );
   const query = { surface: "sst" as const, time: NOW };
   const vector = { sst: 16, chl: 0.3, clarity: null, salinity: null, depth: 80 };
   const maskedBy = async (rendererOf) => {
@@ -160,11 +165,19 @@ test("heatmaps mask the water that is closed for the species", async () => {
     return { closed, changed };
   };
 
-  const lingcod = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.lingcod }, RAMP));
-  const match = await maskedBy((at) => matchRenderer({ ...at, vector, speciesId: "lingcod" }, RAMP));
+  const lingcod = await maskedBy((at) =>
+    heatmapRenderer({ ...at, species: SPECIES.lingcod }, RAMP),
+  );
+  const match = await maskedBy((at) =>
+    matchRenderer({ ...at, vector, speciesId: "lingcod" }, RAMP),
+  );
   const tuna = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.albacore }, RAMP));
   expect(lingcod.closed.length).toBeGreaterThan(20);
-  expect([lingcod.changed, match.changed, tuna.changed]).toEqual([lingcod.closed, match.closed, []]);
+  expect([lingcod.changed, match.changed, tuna.changed]).toEqual([
+    lingcod.closed,
+    match.closed,
+    [],
+  ]);
 });
 
 test("the edge of a feeding period crosses the view where each point's own does", () => {
