@@ -35,6 +35,7 @@ function smoothLine(
   const step = stride | 0;
   const end = (start + count * step) | 0;
   const span = (reach * step) | 0;
+  const behind = span + step;
   const share = 1 / (2 * reach + 1);
   for (let first = start | 0; first < end; first += step) {
     const firstCode = source[first];
@@ -45,13 +46,22 @@ function smoothLine(
     let total = firstCode * (2 * reach + 1) + reach + 0.5;
     let last = end - step;
     for (let at = first - span, code = firstCode; at <= last; at += step) {
+      // Most pixels have their whole window inside the run, and need no other test.
+      if (at - behind > first) {
+        for (const stop = last - span; at <= stop; at += step) {
+          const next = source[at + span];
+          if (next < least || next > most) break;
+          code = next;
+          target[at] = ((total += next - source[at - behind]) * share) | 0;
+        }
+      }
       const head = at + span;
       if (head <= last) {
         const next = source[head];
         if (next >= least && next <= most) code = next;
         else last = head - step;
       }
-      const tail = at - span - step;
+      const tail = at - behind;
       total += code - (tail > first ? source[tail] : firstCode);
       if (at >= first) target[at] = (total * share) | 0;
     }
