@@ -18,12 +18,17 @@ import { z } from "zod";
 /** How close to a trip's stop a point must be to use that stop's scores. */
 const SAME_SPOT_NM = 0.25;
 
-/** The server's scores for one stop of a trip. */
-export const stopScoresSchema = z.object({
+const savedStopSchema = z.object({
   query: outlookQuerySchema,
   /** A pack from an earlier version holds no low ends. */
   scores: z.array(timedScoreSchema.partial({ lowScore: true })),
 });
+
+/** The server's scores for one stop of a trip. */
+export const stopScoresSchema = savedStopSchema.transform((stop) => ({
+  ...stop,
+  scores: withLowEnds(stop),
+}));
 type StopScores = z.infer<typeof stopScoresSchema>;
 
 /** One species' score tiles over a pack's area. */
@@ -76,11 +81,11 @@ export async function readPackScores(
   const fromStops = packScores.stops
     .filter((stop) => isScoredAlike(stop.query, query))
     .filter((stop) => distanceNm(stop.query.point, query.point) <= SAME_SPOT_NM)
-    .map((stop) => ({ scores: withLowEnds(stop), savedAt: stop.query.time }));
+    .map((stop) => ({ scores: stop.scores, savedAt: stop.query.time }));
   return [...fromTiles, ...fromStops].sort((a, b) => b.savedAt - a.savedAt);
 }
 
-function withLowEnds({ query, scores }: StopScores): TimedScore[] {
+function withLowEnds({ query, scores }: z.infer<typeof savedStopSchema>): TimedScore[] {
   return scores.map((saved) => {
     const { score, factorsUsed, solunarBonus } = saved;
     const knownShare = leastKnownShare(SPECIES[query.speciesId], factorsUsed);

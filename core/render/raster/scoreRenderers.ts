@@ -86,9 +86,13 @@ export function matchRenderer(
 }
 
 function percentShading(codes: Uint16Array, ramp: Ramp, isClosed?: Uint8Array | null): Shading {
-  for (let pixel = 0, count = isClosed?.length ?? 0; pixel < count; pixel++) {
-    if (isClosed![pixel] && codes[pixel]) codes[pixel] = CLOSED_CODE;
-  }
+  if (isClosed) markClosed(codes, isClosed);
   const shades = percentShadesOf(ramp);
   return { codes, indexOfCode: INDEX_OF_PERCENT_CODE, shades, range: PERCENT };
+}
+
+function markClosed(codes: Uint16Array, isClosed: Uint8Array): void {
+  for (let pixel = isClosed.indexOf(1), last = isClosed.lastIndexOf(1); pixel <= last; pixel++) {
+    if (isClosed[pixel] && codes[pixel]) codes[pixel] = CLOSED_CODE;
+  }
 }

@@ -51,9 +51,10 @@ function smoothLine(
         for (const stop = last - span; at <= stop; at += step) {
           const next = source[at + span];
           if (next < least || next > most) break;
-          code = next;
-          target[at] = ((total += next - source[at - behind]) * share) | 0;
+          total += next - source[at - behind];
+          target[at] = total * share;
         }
+        code = source[at + span - step];
       }
       const head = at + span;
       if (head <= last) {
@@ -63,7 +64,7 @@ function smoothLine(
       }
       const tail = at - behind;
       total += code - (tail > first ? source[tail] : firstCode);
-      if (at >= first) target[at] = (total * share) | 0;
+      if (at >= first) target[at] = total * share;
     }
     first = last;
   }
