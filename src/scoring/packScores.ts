@@ -10,6 +10,7 @@ import {
   surfaceFieldSchema,
   type TimedScore,
   timedScoreSchema,
+  weightedFactors,
 } from "@core/scoring/fishScore";
 import { SPECIES, type SpeciesId, speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
@@ -18,17 +19,23 @@ import { z } from "zod";
 /** How close to a trip's stop a point must be to use that stop's scores. */
 const SAME_SPOT_NM = 0.25;
 
-const savedStopSchema = z.object({
-  query: outlookQuerySchema,
-  /** A pack from an earlier version holds no low ends. */
-  scores: z.array(timedScoreSchema.partial({ lowScore: true })),
-});
+/** A saved score. One from an earlier version has no low end, and gets the lowest that it could have. */
+const savedScoreSchema = timedScoreSchema.or(
+  timedScoreSchema.omit({ lowScore: true }).transform((saved): TimedScore => {
+    const { score, factorsUsed, factorsTotal, solunarBonus } = saved;
+    const shares = Object.values(SPECIES)
+      .filter((species) => weightedFactors(species).length === factorsTotal)
+      .map((species) => leastKnownShare(species, factorsUsed));
+    const verdict = { factorsUsed, knownShare: Math.min(...shares) };
+    return { ...saved, ...finalScores((score ?? 0) - solunarBonus, verdict, solunarBonus) };
+  }),
+);
 
 /** The server's scores for one stop of a trip. */
-export const stopScoresSchema = savedStopSchema.transform((stop) => ({
-  ...stop,
-  scores: withLowEnds(stop),
-}));
+export const stopScoresSchema = z.object({
+  query: outlookQuerySchema,
+  scores: z.array(savedScoreSchema),
+});
 type StopScores = z.infer<typeof stopScoresSchema>;
 
 /** One species' score tiles over a pack's area. */
@@ -83,17 +90,4 @@ export async function readPackScores(
     .filter((stop) => distanceNm(stop.query.point, query.point) <= SAME_SPOT_NM)
     .map((stop) => ({ scores: stop.scores, savedAt: stop.query.time }));
   return [...fromTiles, ...fromStops].sort((a, b) => b.savedAt - a.savedAt);
-}
-
-function withLowEnds({ query, scores }: z.infer<typeof savedStopSchema>): TimedScore[] {
-  return scores.map((saved) => {
-    const { score, factorsUsed, solunarBonus } = saved;
-    const knownShare = leastKnownShare(SPECIES[query.speciesId], factorsUsed);
-    const least = finalScores(
-      (score ?? 0) - solunarBonus,
-      { factorsUsed, knownShare },
-      solunarBonus,
-    );
-    return { ...saved, lowScore: saved.lowScore ?? least.lowScore };
-  });
 }
