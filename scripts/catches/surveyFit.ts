@@ -1,7 +1,15 @@
 import { joinBounds, type LatLon } from "@core/geo";
 import { buildGrid, geometryOf, geometryOver, type Grid } from "@core/geo/grid";
 import { REGIONS } from "@core/geo/regions";
-import { depthTerms, logDepth, reliefTerm, SURFACE_CODING, SURVEYED_M, type SurveyFit, type SurveySurface } from "@core/ocean/bottom";
+import {
+  depthTerms,
+  logDepth,
+  reliefTerm,
+  SURFACE_CODING,
+  SURVEYED_M,
+  type SurveyFit,
+  type SurveySurface,
+} from "@core/ocean/bottom";
 import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 import { range, round } from "es-toolkit/math";
 import Flatbush from "flatbush";
@@ -22,6 +30,8 @@ const LIKE_DEPTH = 0.25;
 /** How many ordinary tows each average starts with, so that a lone tow moves it little. */
 const PRIOR_TOWS = 2;
 const SEARCH_KM = 110;
+/** The squared distance, in widths of its Gaussian, past which a tow weighs under a millionth. */
+const WEIGHTLESS = 30;
 const KM_PER_DEGREE = 111.2;
 const DEEPEST_TOW_M = 600;
 const DEEPEST_FISHED_M = 400;
@@ -65,7 +75,10 @@ export function fitSurveys(id: FittedId, allTows: readonly Tow[], seabed: Seabed
     tows.map((tow) => Number(isCaught(tow)) - chanceOf(weightedSum(bottomTerms(tow), byBottom))),
   );
   // A tow's own year is left out of its averages, as the year being fished will be.
-  const rows = northwest.map((tow) => [...averageNear(tow, tow.depth_m, tow.year), ...bottomTerms(tow)]);
+  const rows = northwest.map((tow) => [
+    ...averageNear(tow, tow.depth_m, tow.year),
+    ...bottomTerms(tow),
+  ]);
   const weights = fitLogistic(rows, outcomes);
   const [relief, ...depth] = weights.slice(NEARBY_KM.length).map((weight) => round(weight, 4));
 
@@ -76,7 +89,9 @@ export function fitSurveys(id: FittedId, allTows: readonly Tow[], seabed: Seabed
   const ranks = range(RANK_STEPS + 1).map((rank) =>
     round(odds[Math.round((rank / RANK_STEPS) * (odds.length - 1))], 4),
   );
-  const surface = overShelf(seabed, (point, depthM) => weightedSum(averageNear(point, depthM), weights));
+  const surface = overShelf(seabed, (point, depthM) =>
+    weightedSum(averageNear(point, depthM), weights),
+  );
   return { depth, relief, ranks, surface: encodeSurface(surface) };
 }
 
@@ -85,7 +100,12 @@ function createAverager(tows: readonly Tow[], values: number[]) {
   const index = new Flatbush(tows.length);
   for (const { lat, lon } of tows) index.add(lon, lat);
   index.finish();
-  const logDepths = tows.map((tow) => logDepth(tow.depth_m));
+  const places = tows.map(({ lat, lon, year, depth_m }) => ({
+    lat,
+    lon,
+    year,
+    level: logDepth(depth_m),
+  }));
   const { exp } = Math;
 
   return ({ lat, lon }: LatLon, depthM: number, skippedYear?: number): number[] => {
@@ -94,12 +114,15 @@ function createAverager(tows: readonly Tow[], values: number[]) {
     const own = logDepth(depthM);
     const sums = NEARBY_KM.map((km) => ({ km, total: 0, weight: PRIOR_TOWS }));
     for (const at of index.search(lon - across, lat - up, lon + across, lat + up)) {
-      const tow = tows[at];
+      const tow = places[at];
       if (tow.year === skippedYear) continue;
-      const kmSquared = ((tow.lat - lat) * KM_PER_DEGREE) ** 2 + ((tow.lon - lon) * kmPerLon) ** 2;
-      const unlikeness = ((logDepths[at] - own) / LIKE_DEPTH) ** 2;
+      const north = (tow.lat - lat) * KM_PER_DEGREE;
+      const east = (tow.lon - lon) * kmPerLon;
+      const down = (tow.level - own) / LIKE_DEPTH;
       for (const sum of sums) {
-        const weight = exp(-(kmSquared / sum.km ** 2 + unlikeness) / 2);
+        const widthsSquared = (north * north + east * east) / (sum.km * sum.km) + down * down;
+        if (widthsSquared > WEIGHTLESS) continue;
+        const weight = exp(-widthsSquared / 2);
         sum.total += weight * values[at];
         sum.weight += weight;
       }
