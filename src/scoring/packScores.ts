@@ -2,12 +2,15 @@ import { readTiles } from "@/ocean/tileLoader";
 import { distanceNm } from "@core/geo";
 import { readScoreTile, type Square, squareAt, squareName } from "@core/offline";
 import {
+  finalScores,
+  leastKnownShare,
   type OutlookQuery,
   outlookQuerySchema,
   type SurfaceField,
   surfaceFieldSchema,
   type TimedScore,
   timedScoreSchema,
+  weightedFactors,
 } from "@core/scoring/fishScore";
 import { SPECIES, type SpeciesId, speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
@@ -16,10 +19,22 @@ import { z } from "zod";
 /** How close to a trip's stop a point must be to use that stop's scores. */
 const SAME_SPOT_NM = 0.25;
 
+/** A saved score. One from an earlier version has no low end, and gets the lowest that it could have. */
+const savedScoreSchema = timedScoreSchema.or(
+  timedScoreSchema.omit({ lowScore: true }).transform((saved): TimedScore => {
+    const { score, factorsUsed, factorsTotal, solunarBonus } = saved;
+    const shares = Object.values(SPECIES)
+      .filter((species) => weightedFactors(species).length === factorsTotal)
+      .map((species) => leastKnownShare(species, factorsUsed));
+    const verdict = { factorsUsed, knownShare: Math.min(...shares) };
+    return { ...saved, ...finalScores((score ?? 0) - solunarBonus, verdict, solunarBonus) };
+  }),
+);
+
 /** The server's scores for one stop of a trip. */
 export const stopScoresSchema = z.object({
   query: outlookQuerySchema,
-  scores: z.array(timedScoreSchema),
+  scores: z.array(savedScoreSchema),
 });
 type StopScores = z.infer<typeof stopScoresSchema>;
 

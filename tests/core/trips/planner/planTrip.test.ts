@@ -1,4 +1,4 @@
-import { CLOSED_AREAS, closedAreaAt, countryAt } from "@core/chart";
+import { bundledLegalAreas, countryAt } from "@core/chart";
 import { solunarPhaseAt } from "@core/conditions/almanac";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
@@ -15,11 +15,13 @@ import {
   tripGpx,
   tripUnderWayAt,
 } from "@core/trips/planner";
+import { legalWith, line, polygon, ringAround } from "@tests/support/legalAreas";
 import { quietReport } from "@tests/support/marine";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, expectSoundPlan, planOn } from "@tests/support/planning";
 import { XMLParser } from "fast-xml-parser";
 
+const { closedAreaAt } = bundledLegalAreas();
 const bounds = { south: 44, west: -126.5, north: 49, east: -123.5 };
 const BREAK_LON = -125;
 const SWIFTSURE = { lat: 48.54, lon: -124.985 };
@@ -98,7 +100,7 @@ describe("stops", () => {
     for (const point of stops) {
       const { arrival: time } = point;
       const query = { species, point, time, solunarPhase: solunarPhaseAt(point, time) };
-      expect(point.score).toBe(scorePoint(sampler, { ...query, surface: "sst" }).score);
+      expect(point.score).toBe(scorePoint(sampler, { ...query, surface: "sst" }).lowScore);
     }
     expect(stops.at(-1).score).toBeLessThan(stops[0].score);
   });
@@ -127,7 +129,7 @@ describe("stops", () => {
 
   test("begin with the very spot that was named", async () => {
     const place = { lat: 46.7, lon: -124.6, name: "Dad's hole" };
-    const trip = await plan(["halibut"], { request: { place } });
+    const trip = await plan(["coho"], { request: { place } });
     expect(trip.stops).toContainEqual(expect.objectContaining({ lat: 46.7, lon: -124.6 }));
     for (const stop of trip.stops) expect(distanceNm(stop, place)).toBeLessThan(4.1);
     expect(trip.destinationName).toBe("Dad's hole");
@@ -135,13 +137,37 @@ describe("stops", () => {
 
   test("keep out of an area that is closed for any species of the trip, and only then", async () => {
     const place = { lat: 44.55, lon: -124.39, name: null };
-    expect(closedAreaAt(place, "halibut")).toBe(
-      CLOSED_AREAS.find(({ id }) => /stonewall/.test(id)),
-    );
-    const at = (speciesIds) => plan(speciesIds, { port: "newport-or", request: { place } });
-    expectSoundPlan(await at(["halibut"]));
-    expectSoundPlan(await at(["coho", "halibut"]));
+    expect(closedAreaAt(place, "halibut").name).toBe("Stonewall Bank YRCA");
+    const layers = { seabed: forecast("seabedTemperature", 7) };
+    const at = (speciesIds) => plan(speciesIds, { port: "newport-or", layers, request: { place } });
+    expectSoundPlan(await at(["lingcod"]));
+    expectSoundPlan(await at(["coho", "lingcod"]));
     expect((await at(["coho"])).stops.some((stop) => closedAreaAt(stop, "halibut"))).toBe(true);
+  });
+
+  test.each(["SMR", "SMCA"])("keep out of a published %s", async (type) => {
+    const ring = ringAround({ south: 46, west: -124.6, north: 48, east: -123 });
+    const legal = legalWith(polygon({ name: "Test", type }, ring));
+    const trip = await plan(["coho"], { legal });
+    expectSoundPlan(trip);
+    for (const { lon } of trip.stops) expect(lon).toBeLessThan(-124.609);
+  });
+
+  test.each([
+    ["inside", -124.25, 1],
+    ["outside", -124.6, -1],
+  ])("keep %s a fathom line", async (side, lineLon, sign) => {
+    const legal = legalWith(
+      line(
+        { name: "Test", fathoms: 60 },
+        [48, 46].map((lat) => [lineLon, lat]),
+      ),
+    );
+    const lineLimit = { fathoms: 60, side };
+    const trip = await plan(["coho"], { legal, request: { lineLimit } });
+    expectSoundPlan(trip);
+    expect(trip.lineLimit).toEqual(lineLimit);
+    for (const { lon } of trip.stops) expect(sign * (lon - lineLon)).toBeGreaterThan(0.009);
   });
 
   test("are on the Canadian side only when asked for", async () => {
@@ -156,6 +182,7 @@ describe("stops", () => {
       const trip = await from(request);
       expect(trip.stops.map(countryAt)).toContain("CA");
       expect(leadsOf(trip)).toContain("This trip fishes Canadian waters.");
+      expect(leadsOf(trip)).toContain("Blueseam holds no closures for Canadian waters.");
     }
   });
 
