@@ -19,6 +19,7 @@ import type { SurfaceField } from "@core/scoring/fishScore";
 import type { WaterVector } from "@core/scoring/waterMatch";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { MINUTE_MS } from "@core/time";
+import { limitsOf } from "./limits";
 import {
   type ColorScale,
   HEATMAP_RAMP,
@@ -28,7 +29,6 @@ import {
   type ScaleId,
   SCALES,
 } from "./scales";
-import { limitsOf } from "./showOnly/limits";
 
 /** A layer that colors one field. */
 export interface FieldLayer {

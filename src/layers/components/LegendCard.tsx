@@ -1,5 +1,6 @@
 import { usePasses } from "@/layers/hooks/usePasses";
-import { openShowOnly } from "@/layers/showOnly/components/ShowOnlyPanel";
+import { SHOW_ONLY } from "@/layers/limits";
+import { openPanel } from "@/map/panels";
 import { Card } from "@/ui/Card";
 import { Icon, type IconName } from "@/ui/Icon";
 import { layout } from "@/ui/Row";
@@ -27,7 +28,7 @@ export function LegendCard() {
           onPress={() => setWantsPasses(!wantsPasses)}
         />
       )}
-      <LegendButton label="Show only" icon="filter-outline" onPress={openShowOnly} />
+      <LegendButton label={SHOW_ONLY} icon="filter-outline" onPress={() => openPanel(SHOW_ONLY)} />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import { useScene } from "@/layers/hooks/useScene";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
-import { NO_LIMITS, setLimits, speciesLimits } from "@/layers/showOnly/limits";
+import { NO_LIMITS, setLimits, speciesLimits } from "@/layers/limits";
 import { clearWaterMatch, startWaterMatch } from "@/layers/waterMatch/reference";
 import { viewState } from "@/map/camera";
 import { chooseWaterLayer, setOpacity, switchLayer, useLayerOpacity } from "@/ocean/layerSettings";

@@ -1,4 +1,4 @@
-import { describeRange, endsOf, type LimitedQuantity, stopsOf } from "@/layers/showOnly/limits";
+import { describeRange, endsOf, type LimitedQuantity, stopsOf } from "@/layers/limits";
 import { useUnits } from "@/preferences";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";

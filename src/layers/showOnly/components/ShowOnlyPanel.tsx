@@ -1,9 +1,9 @@
 import { useIsPro } from "@/access/entitlement";
 import { withPro } from "@/access/proGate";
-import { describeLimits, NO_LIMITS, setLimits, speciesLimits } from "@/layers/showOnly/limits";
+import { describeLimits, NO_LIMITS, setLimits, SHOW_ONLY, speciesLimits } from "@/layers/limits";
 import { MapPanel } from "@/map/components/MapPanel";
 import { MapStatus } from "@/map/components/MapStatus";
-import { closePanel, openPanel } from "@/map/panels";
+import { closePanel } from "@/map/panels";
 import { useLayerSettings } from "@/ocean/layerSettings";
 import { useUnits } from "@/preferences";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
@@ -15,12 +15,6 @@ import { type WaterColor, waterColorSchema } from "@core/ocean/waterColors";
 import { capitalize } from "es-toolkit/string";
 import { View } from "react-native";
 import { RangeStrip } from "./RangeStrip";
-
-const SHOW_ONLY = "Show only";
-
-export function openShowOnly(): void {
-  openPanel(SHOW_ONLY);
-}
 
 /** The panel that picks the water to keep in color: by temperature, color and depth. */
 export function ShowOnlyPanel() {

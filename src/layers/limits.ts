@@ -11,6 +11,9 @@ export type Limits = Pick<LayerSettings, "surfaceRange" | "waterColor" | "depthR
 
 export type LimitedQuantity = "temperatureC" | "depthM";
 
+/** The name of the panel that sets the limits, and of its button. */
+export const SHOW_ONLY = "Show only";
+
 export const NO_LIMITS: Limits = { surfaceRange: null, waterColor: null, depthRange: null };
 
 /** The values that a limit can end at, in each unit. */
