@@ -26,6 +26,7 @@ const PHONE_STORE = {
 /** The only files whose stores are not reset when an account leaves. */
 const PHONE_STORES = [
   // They describe the phone, its connection or the public ocean data.
+  "src/chart/legalAreas.ts",
   "src/map/position.ts",
   "src/ocean/{manifest,tileFiles,tileLoader}.ts",
   "src/services/*.ts",
@@ -50,20 +51,20 @@ const forbid = (files, ...patterns) => ({
  * lie on a cycle. "." stands for the folder's own files. A new part is refused until it is listed.
  */
 const IMPORT_ORDER = {
-  src: `services ui map sync access preferences ocean chart layers conditions scoring trips reports
-    tracks saved logbook offline account billing . app`,
-  "src/layers": "waterMatch . legend flow storms hooks components",
+  src: `services ui map sync access preferences steering ocean chart layers conditions scoring trips
+    returnClock reports tracks saved mapTools logbook spots offline helm account billing . app`,
+  "src/layers": "waterMatch . legend flow storms showOnly hooks components",
   core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
     records account trips api sync tracks logbook saved`,
   "core/conditions": "almanac tides .",
   "core/logbook": "snapshot .",
-  "core/ocean": "layers tiles sampling storms",
+  "core/ocean": "layers tiles bottom sampling storms",
   "core/render": "raster flow",
   "core/scoring": "fishScore waterMatch",
-  "core/trips": "routing planner report",
+  "core/trips": "routing planner returnClock spots helm report",
   // Its own files are both the bottom (platform, quota) and the top (the entry), so they are left out.
-  "functions/src": `http model auth billing feeds tiles ingest conditions scoring records photos trips
-    reports`,
+  "functions/src": `http model auth billing feeds tiles ingest legal conditions scoring records photos
+    trips reports`,
 };
 
 const importZones = Object.entries(IMPORT_ORDER).flatMap(([folder, order]) => {

@@ -1,10 +1,13 @@
 import { startAccount } from "@/account/start";
 import { startBilling } from "@/billing/start";
+import { followLegalAreas } from "@/chart/legalAreas";
 import { startConditions } from "@/conditions/start";
+import { startHelm } from "@/helm/start";
 import { startLogbook } from "@/logbook/start";
 import { followPosition } from "@/map/position";
 import { followManifest } from "@/ocean/manifest";
 import { startOffline } from "@/offline/start";
+import { startReturnClock } from "@/returnClock/start";
 import { provideServices, type Services } from "@/services";
 import { retryQueriesOnReconnect } from "@/services/queries";
 import { renewRemindersOnReturn } from "@/services/reminders";
@@ -26,6 +29,7 @@ const JOBS = [
   followSession,
   followPosition,
   followManifest,
+  followLegalAreas,
   renewRemindersOnReturn,
   retryQueriesOnReconnect,
   startAccount,
@@ -35,7 +39,9 @@ const JOBS = [
   startLogbook,
   startTracks,
   startTrips,
+  startReturnClock,
   startOffline,
+  startHelm,
 ];
 
 /**

@@ -1,4 +1,3 @@
 export * from "./contents";
 export * from "./harbors";
-export * from "./progress";
 export * from "./scoreTiles";

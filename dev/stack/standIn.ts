@@ -4,7 +4,7 @@ import type { Express } from "express";
 /** Where the ocean comes from; with neither, it is the sample ocean. */
 export interface OceanChoice {
   live?: boolean;
-  /** A folder of NetCDF grids. */
+  /** A folder of NetCDF grids, or one that has them in ocean/ and legal areas in areas/. */
   recordings?: string;
 }
 

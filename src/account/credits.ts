@@ -15,6 +15,11 @@ export const CREDITS = [
     text: "Derived from the GEBCO_2026 Grid, GEBCO Compilation Group (doi:10.5285/4f68d5c7-45eb-f999-e063-7086abc036fa). Public domain.",
   },
   {
+    icon: "fish",
+    title: "Survey catches",
+    text: "The halibut and lingcod scores are fitted to trawl surveys by NOAA Fisheries and Fisheries and Oceans Canada. The reef rule draws on the California Collaborative Fisheries Research Program and its volunteer anglers.",
+  },
+  {
     icon: "map-outline",
     title: "Shoreline",
     text: "Derived from GSHHG 2.3.6, by Paul Wessel and Walter H. F. Smith, under the GNU Lesser General Public License, version 3 or later. Wide views use Natural Earth, public domain.",

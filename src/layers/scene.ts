@@ -1,3 +1,4 @@
+import { readLegalAreas } from "@/chart/legalAreas";
 import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layerSettings";
 import type { Pass } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
@@ -46,7 +47,13 @@ export type SceneLayer = { opacity: number } & (
   | { id: "relief" }
   | { id: "showOnly"; limits: WaterLimit[] }
   | { id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number }
-  | { id: "waterMatch"; vector: WaterVector; surface: SurfaceField; time: number }
+  | {
+      id: "waterMatch";
+      vector: WaterVector;
+      speciesId: SpeciesId;
+      surface: SurfaceField;
+      time: number;
+    }
 );
 
 /** Everything that decides the map image, as plain data: equal scenes give equal images. */
@@ -81,13 +88,13 @@ export const slowTick = (time: number) => Math.floor(time / TICK_MS) * TICK_MS;
 
 /** The layers to draw, bottom first. Of the water's layers, the last switched on is on top. */
 export function sceneLayers(choices: Choices): SceneLayer[] {
-  const { settings, shown, match, pass } = choices;
+  const { settings, shown, speciesId, match, pass } = choices;
   const time = slowTick(choices.time);
   const layersOf = (ids: SwitchId[]) =>
     ids.flatMap((id) => sceneLayer(id, { ...choices, time }) ?? []);
   // WaterMatch takes the place of the water's colors, which would otherwise fill its blanks.
   const water: SceneLayer[] = match
-    ? [{ id: "waterMatch", vector: match, surface: settings.surface, time, opacity: 1 }]
+    ? [{ id: "waterMatch", vector: match, speciesId, surface: settings.surface, time, opacity: 1 }]
     : layersOf(visibleWaterLayers(shown, settings)).flatMap(withRelief);
   const limits = limitsOf(settings).map((limit) => ({
     ...limit,
@@ -133,9 +140,11 @@ export function followsSlider(layer: SceneLayer): boolean {
 export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
   if (layer.id === "relief") return RELIEF_RENDERER;
   if (layer.id === "showOnly") return veilRenderer(layer.limits);
-  if (layer.id === "waterMatch") return matchRenderer(layer, MATCH_RAMP);
+  const legal = readLegalAreas();
+  if (layer.id === "waterMatch") return matchRenderer({ ...layer, legal }, MATCH_RAMP);
   if (layer.id === "heatmap") {
-    const heatmap = heatmapRenderer({ ...layer, species: SPECIES[layer.speciesId] }, HEATMAP_RAMP);
+    const species = SPECIES[layer.speciesId];
+    const heatmap = heatmapRenderer({ ...layer, species, legal }, HEATMAP_RAMP);
     return { ...heatmap, hatchedFields: [layer.surface] };
   }
   const { ramp, quantity } = SCALES[layer.id];

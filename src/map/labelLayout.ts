@@ -9,6 +9,8 @@ export const LABEL_TYPE = {
 };
 /** Room around the text for its halo, left of it for a dot, and above it for a marker. */
 export const LABEL_SPACE = { halo: 2, dot: 10, marker: 16 };
+/** How far labels keep from the middle of the boat, in points. */
+const BOAT_ROOM = 20;
 
 export interface Label {
   point: LatLon;
@@ -41,14 +43,23 @@ function boxOf({ point, text, placement, size }: Label, viewport: Viewport) {
 }
 
 /**
- * Makes a function that places a label and returns true, unless it would overlap one placed
- * earlier.
+ * Makes a function that places a label and returns true, unless it would overlap the boat or one
+ * placed earlier.
  */
-export function labelPlacer(viewport: Viewport): (label: Label) => boolean {
+export function labelPlacer(viewport: Viewport, boat?: LatLon | null): (label: Label) => boolean {
   const taken: ReturnType<typeof boxOf>[] = [];
+  const { x, y } = boat ? toScreen(viewport, boat) : { x: Infinity, y: Infinity };
+  const boatBox = {
+    left: x - BOAT_ROOM,
+    right: x + BOAT_ROOM,
+    top: y - BOAT_ROOM,
+    bottom: y + BOAT_ROOM,
+  };
   return (label) => {
     const box = boxOf(label, viewport);
-    const isFree = taken.every(
+    // A place keeps its name while the boat lies there, as it does in its port.
+    const obstacles = label.placement === "besideDot" ? taken : [boatBox, ...taken];
+    const isFree = obstacles.every(
       ({ left, right, top, bottom }) =>
         box.right < left || right < box.left || box.bottom < top || bottom < box.top,
     );

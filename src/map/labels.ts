@@ -3,6 +3,7 @@ import { useEffect, useId } from "react";
 import { proxy, ref, subscribe } from "valtio";
 import { viewState } from "./camera";
 import { type Label, labelPlacer } from "./labelLayout";
+import { positionState } from "./position";
 
 // Every label on the chart, from all features, so that overlaps between them can be found.
 const labels = proxy<Record<string, Label>>({});
@@ -11,7 +12,7 @@ const crowding = proxy({ hiddenIds: new Set<string>() });
 function hideOverlapping(): void {
   const { viewport } = readStore(viewState);
   if (!viewport) return;
-  const place = labelPlacer(viewport);
+  const place = labelPlacer(viewport, positionState.fix);
   const hidden = Object.entries(readStore(labels))
     .sort(([, a], [, b]) => b.zIndex - a.zIndex)
     .filter(([, label]) => !place(label));
@@ -20,8 +21,9 @@ function hideOverlapping(): void {
 
 subscribe(labels, hideOverlapping);
 subscribe(viewState, hideOverlapping);
+subscribe(positionState, hideOverlapping);
 
-/** Whether a label would overlap one that is stacked above it, or an equal that came before it. */
+/** Whether a label would overlap the boat, one stacked above it, or an equal that came before it. */
 export function useIsCrowdedOut({
   point: { lat, lon },
   text,

@@ -3,12 +3,14 @@
 
 import { entitlementSchema } from "@core/account/entitlement";
 import { DEFAULT_UNITS, unitsSchema } from "@core/format/units";
-import { boundsSchema } from "@core/geo";
+import { boundsSchema, latLonSchema } from "@core/geo";
 import { subsurfaceFieldSchema, type SwitchId, switchIdSchema } from "@core/ocean/layers";
 import { waterColorSchema } from "@core/ocean/waterColors";
+import { boatSchema, fuelSystemSchema } from "@core/records/boat";
 import { surfaceFieldSchema } from "@core/scoring/fishScore";
 import { speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
+import { whereaboutsSchema } from "@core/trips/returnClock/voyage";
 import { z } from "zod";
 import { storedAccountState } from "./accountState";
 import { storedState } from "./storedState";
@@ -84,6 +86,8 @@ export const themeState = storedState(
      * white.
      */
     bySun: z.enum(THEME_NAMES).default("day"),
+    /** The theme that the phone's light or dark setting calls for. Null aboard, where the sun decides. */
+    ashore: z.enum(["day", "dark"]).nullable().default(null),
   }),
 );
 
@@ -132,10 +136,32 @@ export const layersState = storedAccountState(
   }),
 );
 
-/** How many stops of the trip under way have been reached. */
+export const compassState = storedAccountState(
+  "compass",
+  z.object({ north: z.enum(["magnetic", "true"]).default("magnetic") }),
+);
+
+export const steeringState = storedAccountState(
+  "steering",
+  z.object({
+    /** The place chosen with Go, which comes before the trip's next stop. */
+    target: latLonSchema.extend({ name: z.string() }).nullable().default(null),
+    /** "off" comes on by itself under way. "left" does not, until the next outing. */
+    helm: z.enum(["off", "on", "left"]).default("off"),
+    isAboard: z.boolean().default(false),
+    /** When the boat was last seen at sea, or the skipper last steered. */
+    activeAt: instantSchema.default(0),
+  }),
+);
+
+/** How many stops of the trip under way are behind the boat, and whether it is at the next. */
 export const tripProgressState = storedAccountState(
   "trip-progress",
-  z.object({ tripId: z.string().default(""), reached: z.int().default(0) }),
+  z.object({
+    tripId: z.string().default(""),
+    reached: z.int().default(0),
+    isAtStop: z.boolean().default(false),
+  }),
 );
 
 export const preferencesState = storedAccountState(
@@ -145,6 +171,22 @@ export const preferencesState = storedAccountState(
     homePortId: z.string().nullable().default(null),
     lastPortId: z.string().nullable().default(null),
   }),
+);
+
+/** The boat's day on the water, from which the return clock is worked out. */
+export const voyageState = storedAccountState("voyage", whereaboutsSchema);
+
+/** The boat as typed into the return clock, for a guest or an account with no boat. */
+export const spareBoatState = storedAccountState(
+  "spare-boat",
+  z.object({
+    boat: fuelSystemSchema.extend({ cruiseKt: boatSchema.shape.cruiseKt }).nullable().default(null),
+  }),
+);
+
+export const rangeRingsState = storedAccountState(
+  "range-rings",
+  z.object({ isShown: z.boolean().default(false) }),
 );
 
 export const targetSpeciesState = storedAccountState(

@@ -87,7 +87,7 @@ test("acceptance 3: a free user switches on SST, wind and lightning, and all thr
     expect(strikes.length).toBeGreaterThan(1);
     expect(strikes[0].label).toMatch(/^Nearest/);
     expect(await tracker.textContent()).toContain(
-      `Lightning ${formatRangeAndBearing(CLEAR_WATER, strikes[0].point)}From the boat`,
+      `Lightning ${formatRangeAndBearing(CLEAR_WATER, strikes[0].point, { north: "magnetic", time: Date.now() })}From the boat`,
     );
   }).toPass({ timeout: 25_000 });
   await expect(legend(phone, "Lightning")).toContainText(/30 min\d+ min/);

@@ -1,4 +1,13 @@
-import { type Band, type FieldId, FIELDS, GAP, LAYERS, quantize } from "../../ocean/layers";
+import { fieldTiles } from "../../ocean/bottom";
+import {
+  type Band,
+  type FieldId,
+  FIELDS,
+  GAP,
+  LAYERS,
+  quantize,
+  RATING_BAND,
+} from "../../ocean/layers";
 import { blendCodes, isPassCurrent, stepsAround } from "../../ocean/sampling";
 import { MOSAIC_PASS_PLANE, type MosaicFrame, type Tile } from "../../ocean/tiles";
 import { type CellWindow, stitchPlane } from "./window";
@@ -21,7 +30,8 @@ const DERIVED_BANDS: Partial<Record<FieldId, Band>> = {
 
 /** How a field's values are coded in a view grid. */
 export function bandOf(fieldId: FieldId): Band {
-  const { layerId, bands } = FIELDS[fieldId];
+  const { layerId, bands, ratedFor } = FIELDS[fieldId];
+  if (ratedFor) return RATING_BAND;
   return DERIVED_BANDS[fieldId] ?? LAYERS[layerId].bands[bands[0]];
 }
 
@@ -37,7 +47,7 @@ export function readCells(
     const passOfCell = stitchPlane(window, tiles, MOSAIC_PASS_PLANE);
     return { codes, origins: keepCurrentPasses(frame, codes, passOfCell, now) };
   }
-  const codes = readStep(window, tiles, field, time);
+  const codes = readStep(window, fieldTiles(FIELDS[field], window, tiles), field, time);
   return { codes, origins: [{ time: frame.sourceTime, source: frame.source }] };
 }
 

@@ -1,3 +1,4 @@
+import type { LegalAreas } from "../../chart";
 import { carriedCautions, type MarineReport } from "../../conditions";
 import { tideAt } from "../../conditions/tides";
 import type { Units } from "../../format/units";
@@ -17,6 +18,7 @@ import { exposedSpan } from "./turnForHome";
 interface Present extends Pick<Outing, "boat" | "tides"> {
   weather: RouteWeather;
   marineReport: MarineReport;
+  legal?: LegalAreas;
   surface: SurfaceField;
   units: Units;
   now: number;

@@ -1,3 +1,4 @@
+import { describeLineLimit } from "../../chart";
 import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Run, Trip, TripPlan, TurnForHome } from "../../records/trip";
@@ -123,12 +124,14 @@ export function describeRange({ fromNm, toNm }: RangeLimit): string {
 }
 
 /** Describes a request as "Halibut from Newport at Chicken Ranch, Sat 05:00". */
-export function describeRequest({ speciesIds, portId, place, range, departure }: TripRequest) {
+export function describeRequest(request: TripRequest): string {
+  const { speciesIds, portId, place, range, lineLimit, departure } = request;
   const port = knownPort(portId);
   const reach = range ? ` ${describeRange(range)}` : "";
   const where = place ? ` at ${placeName(place)}` : reach;
+  const side = lineLimit ? `, ${describeLineLimit(lineLimit)}` : "";
   const when = departure === null ? "first light" : formatDayAndClock(departure, port.timeZone);
-  return `${speciesList(speciesIds)} from ${port.name}${where}, ${when}`;
+  return `${speciesList(speciesIds)} from ${port.name}${where}${side}, ${when}`;
 }
 
 /** The assistant's question about a departure that has passed, with the answers that one tap can give. */

@@ -1,4 +1,4 @@
-import type { Port } from "../../chart";
+import type { LegalAreas, Port } from "../../chart";
 import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
 import type { TideTable } from "../../conditions/tides";
 import type { Units } from "../../format/units";
@@ -36,6 +36,7 @@ export interface ReportContext {
   full: boolean;
   now: number;
   ocean: OceanSource;
+  legal?: LegalAreas;
   surface: SurfaceField;
   tides: TideTable | null;
   marineReport: MarineReport;

@@ -1,6 +1,7 @@
 import type { Report, Trip } from "../../records";
 import { HOUR_MS } from "../../time";
 import { describeTurn, isTripOpen, isTurnLead } from "../planner";
+import { cautionBlock } from "./markdown";
 
 /** The wind and wave models run this often. */
 const FORECAST_CYCLE_MS = 6 * HOUR_MS;
@@ -30,8 +31,11 @@ export function wasRetimedSince({ keyCautions, fuelL }: Report, trip: Trip): boo
   );
 }
 
-/** A report with only the official warnings above it, for when its time to turn no longer holds. */
+/** A report without its time to turn, above it or under Safety, for when that no longer holds. */
 export function withoutTurnCaution(report: Report): Report {
-  const turnAt = report.keyCautions.findIndex(({ lead }) => isTurnLead(lead));
-  return { ...report, keyCautions: report.keyCautions.slice(0, turnAt) };
+  const turn = report.keyCautions.find(({ lead }) => isTurnLead(lead));
+  if (!turn) return report;
+  const safety = report.sections.safety?.replace(cautionBlock(turn), "") ?? null;
+  const keyCautions = report.keyCautions.slice(0, report.keyCautions.indexOf(turn));
+  return { ...report, keyCautions, sections: { ...report.sections, safety } };
 }

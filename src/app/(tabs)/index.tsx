@@ -1,25 +1,37 @@
+import { BoundaryWarnings } from "@/chart/components/BoundaryWarnings";
 import { ChartOverlay } from "@/chart/components/ChartOverlay";
 import { ClosedAreaPanel } from "@/chart/components/ClosedAreaPanel";
 import { HomeChart } from "@/chart/components/HomeChart";
 import { MyLocationButton } from "@/chart/components/MyLocationButton";
+import { BoatMarks } from "@/helm/components/BoatMarks";
+import { OpenHelmButton } from "@/helm/components/HelmButtons";
+import { HelmControls } from "@/helm/components/HelmControls";
+import { MapMessages } from "@/helm/components/MapMessages";
 import { BreakLines } from "@/layers/components/BreakLines";
 import { LayersButton, LayersSheet } from "@/layers/components/LayersSheet";
-import { LegendCard } from "@/layers/components/Legends";
+import { LegendCard } from "@/layers/components/LegendCard";
 import { OceanImage } from "@/layers/components/OceanImage";
+import { WaterSwitch } from "@/layers/components/WaterSwitch";
 import { FlowOverlay } from "@/layers/flow/components/FlowOverlay";
+import { ShowOnlyChip, ShowOnlyPanel } from "@/layers/showOnly/components/ShowOnlyPanel";
 import { StormStatus } from "@/layers/storms/components/StormStatus";
 import { StrikeMarkers } from "@/layers/storms/components/StrikeMarkers";
 import { ReferenceMarker } from "@/layers/waterMatch/components/ReferenceMarker";
 import { WaterMatchButton } from "@/layers/waterMatch/components/WaterMatchButton";
 import { WaterMatchChip } from "@/layers/waterMatch/components/WaterMatchChip";
+import { CatchChips } from "@/logbook/components/CatchChips";
 import { LogCatchButton, ObservationButton } from "@/logbook/components/LogButtons";
 import { LogMarkers } from "@/logbook/components/LogMarkers";
 import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
-import { BoatMarker } from "@/map/components/BoatMarker";
 import { MapControls } from "@/map/components/MapControls";
+import { SearchButton } from "@/mapTools/components/PlaceSearch";
+import { RulerButton, RulerPanel } from "@/mapTools/components/RulerPanel";
+import { ScaleBar } from "@/mapTools/components/ScaleBar";
+import { ToolShapes } from "@/mapTools/components/ToolShapes";
+import { WaterReadout } from "@/mapTools/components/WaterReadout";
 import { OfflineBanner } from "@/offline/components/OfflineBanner";
 import { SaveViewButton } from "@/offline/components/SaveViewButton";
-import { UnderwayBar } from "@/offline/components/UnderwayBar";
+import { ReturnClockBanner } from "@/returnClock/components/ReturnClockCard";
 import { SavedShapes } from "@/saved/components/SavedShapes";
 import { SaveWaypointButton } from "@/saved/components/SaveWaypointButton";
 import { ZonePanel } from "@/saved/components/ZonePanel";
@@ -28,11 +40,16 @@ import { PointMarker } from "@/scoring/components/PointMarker";
 import { PointSheet } from "@/scoring/components/PointSheet";
 import { SpeciesPicker } from "@/scoring/components/SpeciesPicker";
 import { selectPoint } from "@/scoring/selectedPoint";
+import { BestWaterPanel } from "@/spots/components/BestWaterPanel";
+import { SpotButtons } from "@/spots/components/SpotButtons";
+import { SpotMarkers } from "@/spots/components/SpotMarkers";
+import { WhereNextPanel } from "@/spots/components/WhereNextPanel";
+import { useIsAtHelm } from "@/steering";
+import { GoButton } from "@/steering/components/GoButton";
 import { TrackButton } from "@/tracks/components/TrackButton";
 import { TrackLines } from "@/tracks/components/TrackLines";
 import { PlanTripButton, PlanTripHereButton } from "@/trips/components/PlanTripButtons";
 import { TripRoute } from "@/trips/components/TripRoute";
-import { Messages } from "@/ui/Messages";
 import { layout, Row } from "@/ui/Row";
 import { useIsNarrow } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
@@ -51,49 +68,75 @@ export default function MapTab() {
         <LogMarkers />
         <StrikeMarkers />
         <ReferenceMarker />
+        <SpotMarkers />
         <PointMarker />
-        <BoatMarker />
+        <ToolShapes />
+        <BoatMarks />
       </HomeChart>
       <FlowOverlay />
-      <MapControls
-        top={
-          <>
-            <SpeciesPicker />
-            <PlanTripButton />
-          </>
-        }
-        status={
-          <>
-            <UnderwayBar />
-            <StormStatus />
-            <WaterMatchChip />
-            <PlacementPrompt />
-            <OfflineBanner />
-            <LongPressHint />
-          </>
-        }
-        tools={
-          <>
-            <LayersButton />
-            <MyLocationButton />
-            <SaveViewButton />
-          </>
-        }
-        lowerLeft={
-          <>
-            <TrackButton />
-            <ObservationButton />
-          </>
-        }
-        lowerRight={<LogCatchButton />}
-        bottom={<LegendCard />}
-      />
+      {useIsAtHelm() ? <HelmControls /> : <ChartControls />}
       <PointSheet actions={(point) => <PointActions point={point} />} />
       <LayersSheet />
+      <BestWaterPanel />
+      <WhereNextPanel />
+      <ShowOnlyPanel />
       <ClosedAreaPanel />
       <ZonePanel />
-      <Messages />
+      <RulerPanel />
+      <MapMessages />
     </View>
+  );
+}
+
+function ChartControls() {
+  return (
+    <MapControls
+      top={
+        <>
+          <SpeciesPicker />
+          <SearchButton />
+          <PlanTripButton />
+        </>
+      }
+      layerSwitch={<WaterSwitch />}
+      status={
+        <>
+          <ReturnClockBanner />
+          <StormStatus />
+          <BoundaryWarnings />
+          <WaterMatchChip />
+          <ShowOnlyChip />
+          <PlacementPrompt />
+          <OfflineBanner />
+          <WaterReadout />
+          <LongPressHint />
+        </>
+      }
+      tools={
+        <>
+          <LayersButton />
+          <RulerButton />
+          <MyLocationButton />
+          <OpenHelmButton />
+          <SaveViewButton />
+        </>
+      }
+      scale={<ScaleBar />}
+      aboveButtons={
+        <>
+          <SpotButtons />
+          <CatchChips isFloating />
+        </>
+      }
+      lowerLeft={
+        <>
+          <TrackButton />
+          <ObservationButton />
+        </>
+      }
+      lowerRight={<LogCatchButton />}
+      bottom={<LegendCard />}
+    />
   );
 }
 
@@ -102,9 +145,12 @@ function PointActions({ point }: { point: LatLon }) {
     <Row wrap>
       <SaveWaypointButton point={point} />
       <WaterMatchButton point={point} />
-      <View style={useIsNarrow() ? layout.fill : { width: "100%" }}>
-        <PlanTripHereButton point={point} />
-      </View>
+      <Row style={useIsNarrow() ? layout.fill : { width: "100%" }}>
+        <GoButton target={{ ...point, name: "Chosen point" }} />
+        <View style={layout.fill}>
+          <PlanTripHereButton point={point} />
+        </View>
+      </Row>
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { useViewport } from "@/map/camera";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine, MapPolygon } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
-import { useLayerOpacity } from "@/ocean/layerSettings";
+import { useHasIsotherms, useLayerOpacity } from "@/ocean/layerSettings";
 import { useUnits } from "@/preferences";
 import { useHomePort } from "@/preferences/ports";
 import { withOpacity } from "@/ui/palettes";
@@ -38,7 +38,8 @@ function Chart({ viewport }: { viewport: Viewport }) {
     () => chartLabels(viewport, outlines, { home, units, contourOpacity }, legalShapes),
     [viewport, outlines, home, units, contourOpacity, legalShapes],
   );
-  const contourColor = withOpacity(palette.contour, contourOpacity);
+  // Contours fade under isotherms, for which they could be mistaken.
+  const contourColor = withOpacity(palette.contour, contourOpacity * (useHasIsotherms() ? 0.4 : 1));
 
   return (
     <>

@@ -1,10 +1,11 @@
+import { useCompass } from "@/preferences/compass";
 import { useVantage, type Vantage } from "@/preferences/vantage";
 import type { Choice } from "@/ui/Chips";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { FormField, type TextBinding } from "@/ui/FormField";
 import { Text } from "@/ui/Text";
 import { isAtSea } from "@core/chart";
-import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
+import { type Compass, formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
 import { parseReadings, unlessRefused } from "@core/position";
 
@@ -16,6 +17,7 @@ const QUESTION = "Which do you mean?";
  */
 export function PositionField({ field }: { field: TextBinding }) {
   const vantage = useVantage();
+  const compass = useCompass();
   const typed = field.state.value;
   const { asWritten, asMinutes, needsChoice } =
     unlessRefused(() => parseReadings(typed, vantage)) ?? {};
@@ -24,7 +26,7 @@ export function PositionField({ field }: { field: TextBinding }) {
     icon: point === chosen ? "radiobox-marked" : "radiobox-blank",
     value: point,
     label: formatPosition(point),
-    detail: `${reading}\n${describePlace(point, vantage)}`,
+    detail: `${reading}\n${describePlace(point, vantage, compass)}`,
   });
 
   return (
@@ -39,7 +41,7 @@ export function PositionField({ field }: { field: TextBinding }) {
       {asWritten && !asMinutes && (
         <Text variant="small" color="muted">
           {formatPosition(asWritten) !== typed && `${formatPosition(asWritten)}\n`}
-          {describePlace(asWritten, vantage)}
+          {describePlace(asWritten, vantage, compass)}
         </Text>
       )}
       {asWritten && asMinutes && (
@@ -60,6 +62,6 @@ export function PositionField({ field }: { field: TextBinding }) {
   );
 }
 
-function describePlace(point: LatLon, from: Vantage): string {
-  return `${isAtSea(point) ? "" : "On land, "}${formatRangeAndBearing(from, point)} from ${from.name}`;
+function describePlace(point: LatLon, from: Vantage, compass: Compass): string {
+  return `${isAtSea(point) ? "" : "On land, "}${formatRangeAndBearing(from, point, compass)} from ${from.name}`;
 }

@@ -1,6 +1,7 @@
 import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Place } from "@/conditions/place";
 import { useUnits } from "@/preferences";
+import { useCompass } from "@/preferences/compass";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type Buoy, observedAt, type Part } from "@core/conditions";
@@ -11,6 +12,7 @@ import { PartCard } from "./PartCard";
 
 export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
   const units = useUnits();
+  const compass = useCompass();
   return (
     <PartCard
       title={part.status === "unavailable" ? "Buoy" : `Buoy ${part.data.station}`}
@@ -39,7 +41,7 @@ export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
             />
             {position && (
               <Text variant="small" color="muted">
-                {formatRangeAndBearing(place.position, position)} from{" "}
+                {formatRangeAndBearing(place.position, position, compass)} from{" "}
                 {place.point ? "this point" : place.port?.name}
               </Text>
             )}

@@ -1,3 +1,4 @@
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useForecast, useMarineReport, useTides } from "@/conditions/hooks/useConditions";
 import { usePlace } from "@/conditions/hooks/usePlace";
@@ -60,6 +61,7 @@ export function ConditionsScreen() {
       title={<PlaceTitle place={place} />}
       actions={
         <>
+          {place.point && <SharePositionButton point={place.point} />}
           <MyPositionButton />
           <CalendarButton {...picker} />
         </>

@@ -1,4 +1,5 @@
 import { useIsPro } from "@/access/entitlement";
+import { useLegalAreas } from "@/chart/legalAreas";
 import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } from "@/layers/scene";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useIsMapMoving, useViewport } from "@/map/camera";
@@ -44,7 +45,7 @@ export function useScene(): Scene | null {
     isPro: useIsPro(),
     theme: useThemeName(),
     units: useUnits(),
-    revision: [oceanRevision, slowTick(useNow())].join(),
+    revision: [oceanRevision, useLegalAreas().version, slowTick(useNow())].join(),
   };
   return viewport && oceanRevision !== null ? { ...scene, viewport } : null;
 }

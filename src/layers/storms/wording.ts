@@ -1,5 +1,5 @@
 import type { Vantage } from "@/preferences/vantage";
-import { formatRangeAndBearing } from "@core/format/navigation";
+import { type Compass, formatRangeAndBearing } from "@core/format/navigation";
 import { distanceNm } from "@core/geo";
 import { type Blindness, CLOSE_RANGE_NM, type LightningOutlook } from "@core/ocean/storms";
 import { formatAge, formatAgo } from "@core/time";
@@ -24,13 +24,18 @@ export const CHECKING: StormWords = {
   details: [],
 };
 
-export function describeOutlook(outlook: LightningOutlook, from: Vantage, now: number): StormWords {
+export function describeOutlook(
+  outlook: LightningOutlook,
+  from: Vantage,
+  now: number,
+  compass: Compass,
+): StormWords {
   switch (outlook.kind) {
     case "unknown":
       return unknown(explain(outlook.blindness, from));
     case "quiet": {
       const { nearest, rangeNm } = outlook;
-      const beyond = nearest ? [`Seen at ${formatRangeAndBearing(from, nearest)}`] : [];
+      const beyond = nearest ? [`Seen at ${formatRangeAndBearing(from, nearest, compass)}`] : [];
       const details = [`Within ${rangeNm} nm of ${from.name}`, ...beyond];
       return { tone: "quiet", title: "No lightning", details };
     }
@@ -39,7 +44,7 @@ export function describeOutlook(outlook: LightningOutlook, from: Vantage, now: n
       const doubt = blindness ? [`${explain(blindness, from)}. It may be closer.`] : [];
       return {
         tone: distanceNm(from, nearest) <= CLOSE_RANGE_NM ? "close" : "strike",
-        title: `Lightning ${formatRangeAndBearing(from, nearest)}`,
+        title: `Lightning ${formatRangeAndBearing(from, nearest, compass)}`,
         details: [`From ${from.name} · ${formatAgo(now - nearest.time)}`, ...doubt],
       };
     }

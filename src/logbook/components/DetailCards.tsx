@@ -1,7 +1,10 @@
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { showPoint } from "@/map/camera";
 import { useUnits } from "@/preferences";
+import { useCompass } from "@/preferences/compass";
 import { useHomePort } from "@/preferences/ports";
 import { useNow } from "@/services/useNow";
+import { GoButton } from "@/steering/components/GoButton";
 import { useRecord, useRecords } from "@/sync";
 import { Card, Divider } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
@@ -66,6 +69,7 @@ export function SnapshotCard({ record, children }: SnapshotProps) {
 /** Where a record was made. A waypoint or trip that has since been moved or deleted is left out. */
 export function PlaceCard({ record }: { record: LatLon & Pick<Catch, "waypointId" | "tripId"> }) {
   const port = useHomePort();
+  const compass = useCompass();
   const nearby = atSpot(useRecords("waypoints"), record);
   const waypoint =
     nearby.find(({ id }) => id === record.waypointId) ?? waypointNear(nearby, record);
@@ -80,10 +84,20 @@ export function PlaceCard({ record }: { record: LatLon & Pick<Catch, "waypointId
     <ListCard>
       <ListRow
         icon="map-marker-outline"
-        aria-label={`Show ${formatPosition(record)} on the map`}
         title={formatPosition(record)}
-        detail={`${formatRangeAndBearing(port, record)} from ${port.name}`}
+        detail={`${formatRangeAndBearing(port, record, compass)} from ${port.name}`}
+        trailing={<SharePositionButton point={record} />}
+      />
+      <ListRow
+        icon="map-outline"
+        aria-label={`Show ${formatPosition(record)} on the map`}
+        title="Show on map"
         onPress={showOnMap}
+      />
+      <ListRow
+        icon="navigation-variant-outline"
+        title="Steer for this spot"
+        trailing={<GoButton target={{ ...record, name: waypoint?.name ?? "Logged spot" }} />}
       />
       {waypoint && <ListRow icon="bookmark-outline" title={`Near ${waypoint.name}`} />}
       {trip && (

@@ -1,4 +1,4 @@
-import { useOpenPanel } from "@/map/panels";
+import { useOpenPanel, usePanelHeight } from "@/map/panels";
 import { MAX_TEXT_SCALE, TextScaleLimit } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
 import type { ReactNode } from "react";
@@ -15,17 +15,25 @@ export const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
   top: ReactNode;
+  /** The choice of layer, above the banners. */
+  layerSwitch?: ReactNode;
   /** Banners, down the left. */
   status: ReactNode;
   /** Round buttons, down the right. */
   tools: ReactNode;
+  /** Stands above the lower buttons, or above an open panel. */
+  scale: ReactNode;
+  /** Comes and goes above the lower buttons, which so never move under the thumb. */
+  aboveButtons?: ReactNode;
   lowerLeft: ReactNode;
   lowerRight: ReactNode;
   bottom: ReactNode;
 }
 
 /** The layout of the controls over the chart. Only pinned banners stay while a panel is open. */
-export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom }: Props) {
+export function MapControls(props: Props) {
+  const { top, layerSwitch, status, tools, scale, aboveButtons, lowerLeft, lowerRight, bottom } =
+    props;
   const insets = useSafeAreaInsets();
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
@@ -41,12 +49,15 @@ export function MapControls({ top, status, tools, lowerLeft, lowerRight, bottom 
       >
         <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
         <View style={[styles.slot, styles.middle]}>
+          <View style={[styles.scale, { bottom: usePanelHeight() }]}>{scale}</View>
           <View style={[styles.slot, styles.status]}>
+            {!hasPanel && layerSwitch}
             {!hasPanel && <FoldedStatuses />}
             {status}
           </View>
           <View style={[styles.slot, styles.tools, underPanel]}>{tools}</View>
         </View>
+        <View style={[styles.slot, styles.bottom, underPanel]}>{aboveButtons}</View>
         <View style={[styles.slot, styles.row, underPanel]}>
           <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
           {lowerRight}
@@ -74,6 +85,7 @@ const styles = StyleSheet.create({
     maxWidth: PANEL_MAX_WIDTH,
     alignItems: "flex-start",
   },
+  scale: { position: "absolute", pointerEvents: "none" },
   bottom: { maxWidth: PANEL_MAX_WIDTH },
   hidden: { display: "none" },
 });

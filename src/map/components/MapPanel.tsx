@@ -1,4 +1,4 @@
-import { closePanel, useOpenPanel } from "@/map/panels";
+import { closePanel, setPanelHeight, useOpenPanel } from "@/map/panels";
 import { CloseButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
@@ -18,6 +18,8 @@ interface Props {
   name: string;
   title: string;
   subtitle?: ReactNode;
+  /** A button beside Close. */
+  action?: ReactNode;
   /** A footer that stays in view while the content scrolls. */
   footer?: ReactNode;
   /** Called in place of closing, for a panel that holds unsaved work. */
@@ -30,7 +32,15 @@ export function MapPanel(props: Props) {
   return useOpenPanel() === props.name ? <OpenPanel {...props} /> : null;
 }
 
-function OpenPanel({ name, title, subtitle, footer, onClose = closePanel, children }: Props) {
+function OpenPanel({
+  name,
+  title,
+  subtitle,
+  action,
+  footer,
+  onClose = closePanel,
+  children,
+}: Props) {
   const styles = useStyles();
   const offset = useSharedValue(ENTRY_RISE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -46,7 +56,15 @@ function OpenPanel({ name, title, subtitle, footer, onClose = closePanel, childr
   useAndroidBack(onClose);
 
   return (
-    <Animated.View role="region" aria-label={name} style={[styles.panel, slide]} onLayout={settle}>
+    <Animated.View
+      role="region"
+      aria-label={name}
+      style={[styles.panel, slide]}
+      onLayout={({ nativeEvent }) => {
+        setPanelHeight(nativeEvent.layout.height);
+        settle();
+      }}
+    >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.grabber} />
@@ -61,6 +79,7 @@ function OpenPanel({ name, title, subtitle, footer, onClose = closePanel, childr
                 </Text>
               )}
             </View>
+            {action}
             <CloseButton onPress={onClose} />
           </Row>
         </View>

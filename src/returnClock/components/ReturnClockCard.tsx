@@ -21,11 +21,17 @@ import { router } from "expo-router";
 const NAME = "Return clock";
 const openSheet = () => router.navigate("/return-clock");
 
+interface CardProps {
+  target?: (LatLon & { name: string }) | null;
+  /** For when room is short: only the most pressing note shows, in this many lines at most. */
+  briefLines?: number;
+}
+
 /**
  * The time to turn for home, at the helm. It is amber, and red once that time has come. It warns if
  * the `target` that the boat steers for is too far out.
  */
-export function ReturnClockCard({ target }: { target?: (LatLon & { name: string }) | null }) {
+export function ReturnClockCard({ target, briefLines }: CardProps) {
   const styles = useStyles();
   const clock = useReturnClock();
   const turnFrom = useTurnFrom();
@@ -52,21 +58,29 @@ export function ReturnClockCard({ target }: { target?: (LatLon & { name: string 
       onPress={openSheet}
     >
       <Row spread wrap gap="xs">
-        <Text variant="title" role={undefined} color={ink}>
+        <Text variant={briefLines ? "figure" : "title"} role={undefined} color={ink}>
           {title}
         </Text>
-        <Text variant="figure" color={ink}>
+        <Text variant={briefLines ? "bodyStrong" : "figure"} color={ink}>
           {aside}
         </Text>
       </Row>
-      <Text variant="small" color={ink}>
-        {detail}
-      </Text>
-      {notes.map((note) => (
-        <Text key={note} variant="smallStrong" color={ink}>
-          {note}
+      {briefLines ? (
+        <Text variant="smallStrong" color={ink} numberOfLines={briefLines}>
+          {notes[0] ?? detail}
         </Text>
-      ))}
+      ) : (
+        <>
+          <Text variant="small" color={ink}>
+            {detail}
+          </Text>
+          {notes.map((note) => (
+            <Text key={note} variant="smallStrong" color={ink}>
+              {note}
+            </Text>
+          ))}
+        </>
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,6 @@
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { MapPanel } from "@/map/components/MapPanel";
+import { useCompass } from "@/preferences/compass";
 import { useVantage } from "@/preferences/vantage";
 import { POINT_PANEL, useSelectedPoint } from "@/scoring/selectedPoint";
 import { EmptyState } from "@/ui/EmptyState";
@@ -19,6 +21,7 @@ export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
       name={POINT_PANEL}
       title={formatPosition(point)}
       subtitle={<Range to={point} />}
+      action={<SharePositionButton point={point} />}
       footer={isWater ? actions(point) : undefined}
     >
       {isWater ? (
@@ -36,5 +39,6 @@ export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
 
 function Range({ to }: { to: LatLon }) {
   const from = useVantage();
-  return `${formatRangeAndBearing(from, to)} from ${from.name}`;
+  const compass = useCompass();
+  return `${formatRangeAndBearing(from, to, compass)} from ${from.name}`;
 }

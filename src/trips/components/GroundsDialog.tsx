@@ -1,3 +1,4 @@
+import { useCompass } from "@/preferences/compass";
 import { useRecords } from "@/sync";
 import type { Choice } from "@/ui/Chips";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
@@ -22,6 +23,7 @@ interface Props {
 export function GroundsDialog({ port, value, ...handlers }: Props) {
   const [search, setSearch] = useState("");
   const waypoints = useRecords("waypoints");
+  const compass = useCompass();
   const inRange = useMemo(
     () =>
       [...waypoints, ...GROUNDS]
@@ -40,7 +42,7 @@ export function GroundsDialog({ port, value, ...handlers }: Props) {
       return {
         value: value?.lat === lat && value.lon === lon ? value : { name, lat, lon },
         label: name,
-        detail: formatRangeAndBearing(port, spot),
+        detail: formatRangeAndBearing(port, spot, compass),
         icon: "userId" in spot ? "map-marker-star-outline" : "map-marker-outline",
       };
     });

@@ -1,5 +1,6 @@
 import { useViewport } from "@/map/camera";
 import { MapMarker } from "@/map/components/shapes";
+import { useRecentFix } from "@/map/position";
 import { STACKING } from "@/map/stacking";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, useThemeName } from "@/ui/theme";
@@ -17,7 +18,8 @@ const CLEAR_OF_STOPS = { x: 80, y: 28 };
 
 export function RouteLabel({ trip }: { trip: Trip }) {
   const viewport = useViewport();
-  const point = useMemo(() => viewport && labelPoint(trip, viewport), [trip, viewport]);
+  const boat = useRecentFix();
+  const point = useMemo(() => viewport && labelPoint(trip, boat, viewport), [trip, boat, viewport]);
   const theme = useThemeName();
   // A phone redraws a marker when its children are new, which is needed only for another theme.
   const pill = useMemo(() => <Pill key={theme} />, [theme]);
@@ -32,10 +34,10 @@ export function RouteLabel({ trip }: { trip: Trip }) {
 
 /**
  * Where the label goes: the route's point nearest the middle of the view that is clear of the
- * stops.
+ * stops and the boat.
  */
-function labelPoint({ route, stops }: Trip, viewport: Viewport): LatLon {
-  const badges = stops.map((stop) => toScreen(viewport, stop));
+function labelPoint({ route, stops }: Trip, boat: LatLon | null, viewport: Viewport): LatLon {
+  const badges = [...stops, ...(boat ? [boat] : [])].map((mark) => toScreen(viewport, mark));
   const isClear = ({ x, y }: ScreenPoint) =>
     badges.every(
       (at) => Math.abs(at.x - x) > CLEAR_OF_STOPS.x || Math.abs(at.y - y) > CLEAR_OF_STOPS.y,

@@ -1,4 +1,6 @@
+import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { useUnits } from "@/preferences";
+import { GoButton } from "@/steering/components/GoButton";
 import { Divider } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
@@ -60,9 +62,15 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
           <Text variant="small" color="muted">
             {`Arrive ${arrival} · Depth ${formatMeasure("depthM", stop.depthM, units)}`}
           </Text>
-          <Text variant="smallFigure" selectable>
-            {formatPosition(stop)}
-          </Text>
+          <Row spread>
+            <Text variant="smallFigure" selectable>
+              {formatPosition(stop)}
+            </Text>
+            <SharePositionButton point={stop} name={stop.label} />
+          </Row>
+          {trip.status !== "proposed" && (
+            <GoButton target={{ ...stop, name: `Stop ${index + 1}` }} />
+          )}
         </View>
       )}
     </View>

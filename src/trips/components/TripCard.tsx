@@ -2,23 +2,18 @@ import { CautionList } from "@/conditions/components/CautionList";
 import { useUnits } from "@/preferences";
 import { Card } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
-import { type Action, Notice } from "@/ui/Notice";
+import type { Action } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { describeLineLimit } from "@core/chart";
 import { measure } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
-import {
-  describeTurn,
-  formatHours,
-  knownPort,
-  lastCheckedAt,
-  speciesList,
-} from "@core/trips/planner";
+import { formatHours, knownPort, lastCheckedAt, speciesList } from "@core/trips/planner";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StopList } from "./StopList";
+import { TurnNotice } from "./TurnNotice";
 
 interface Props {
   title: string;
@@ -33,7 +28,6 @@ export function TripCard({ title, trip, alternative, children }: Props) {
   const units = useUnits();
   const port = knownPort(trip.originPortId);
   const { runHome, fuelL } = trip;
-  const turn = describeTurn(trip);
   const leaving = formatDayAndClock(trip.departure, port.timeZone);
   return (
     <Card role="region" aria-label={title}>
@@ -59,9 +53,7 @@ export function TripCard({ title, trip, alternative, children }: Props) {
       </Row>
       <StopList trip={trip} />
       <CautionList cautions={trip.cautions} />
-      <Notice tone="caution" lead={turn.lead} action={alternative}>
-        {turn.text}
-      </Notice>
+      <TurnNotice trip={trip} action={alternative} />
       {isConfirmed(trip) && (
         <Text variant="small" color="muted">
           Conditions last checked {formatDayAndClock(lastCheckedAt(trip), port.timeZone)}

@@ -2,6 +2,7 @@ import { uniq } from "es-toolkit/array";
 import { compassPoint } from "../../../format/navigation";
 import type { Quantity } from "../../../format/units";
 import { NO_BREAK_NEAR_KM } from "../../../ocean/layers";
+import { waterColorOf } from "../../../ocean/waterColors";
 import type { Stop } from "../../../records";
 import { factorFields } from "../../../scoring/fishScore";
 import { SPECIES, type Species } from "../../../species";
@@ -12,9 +13,6 @@ import { atStops, type Evidence } from "../evidence";
 import { amount, detailed, figures, type Finding, gap, phrase, spread, words } from "../facts";
 
 const ROUTE_STEP_NM = 2;
-/** The chlorophyll, in mg/m³, below which water is called blue. */
-const BLUE_BELOW = 0.4;
-const GREEN_FROM = 1;
 
 type Values = readonly (number | null)[];
 
@@ -65,7 +63,7 @@ export function waterFindings(evidence: Evidence): Finding[] {
     ...gapsAtStops(subject, values),
   ];
   const chlorophyll = atStops(evidence, "chlorophyll");
-  const colors = uniq(known(chlorophyll).map(colorOf));
+  const colors = uniq(known(chlorophyll).map(waterColorOf));
   return [
     ...evidence.trip.speciesIds.flatMap((id) => habitatFindings(evidence, SPECIES[id])),
     ...breakFindings(evidence),
@@ -77,11 +75,6 @@ export function waterFindings(evidence: Evidence): Finding[] {
     ...across("depth", "Depth", "depthM", atStops(evidence, "depth")),
     ...reliefFindings(evidence),
   ];
-}
-
-function colorOf(chlorophyll: number): string {
-  if (chlorophyll < BLUE_BELOW) return "blue";
-  return chlorophyll < GREEN_FROM ? "blue-green" : "green";
 }
 
 /** The findings on the temperature where a species swims. The surface never stands in for it. */

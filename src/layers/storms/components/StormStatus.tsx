@@ -6,6 +6,7 @@ import { MapStatus } from "@/map/components/MapStatus";
 import type { Status } from "@/map/statuses";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { returnToNow, useHoursAhead } from "@/ocean/timeline";
+import { useCompass } from "@/preferences/compass";
 import { useIsOnline } from "@/services/connection";
 import { boundsAround, type LatLon } from "@core/geo";
 import { CLOSE_RANGE_NM, lightningOutlook } from "@core/ocean/storms";
@@ -27,6 +28,7 @@ export function StormStatus() {
 function LiveStatus() {
   const { isLoading, watches, nearest, from, now } = useLightning();
   const isOnline = useIsOnline();
+  const compass = useCompass();
   const isNow = useHoursAhead() === 0;
   if (isLoading) return <StormChip words={CHECKING} />;
 
@@ -37,7 +39,7 @@ function LiveStatus() {
 
   const onPress =
     nearest && outlook.kind !== "unknown" ? () => showStrike(from, nearest) : undefined;
-  return <StormChip words={describeOutlook(outlook, from, now)} onPress={onPress} />;
+  return <StormChip words={describeOutlook(outlook, from, now, compass)} onPress={onPress} />;
 }
 
 function showStrike(from: LatLon, strike: LatLon): void {

@@ -68,7 +68,7 @@ test("a new report turns quiet into a range and bearing, from the boat or else t
     setClock(minutes(2));
     await report(minutes(2), [strikeAt(270, 30, minutes(1)), strikeAt(45, 12, minutes(-4))]);
   });
-  await screen.findByText("Lightning 12 nm · 045° T");
+  await screen.findByText("Lightning 12 nm · 030° M");
   expect(screen.getByText("From the boat · 6 min ago")).toBeVisible();
   expect(strikes()).toEqual(["Strike in the last 5 min", "Nearest strike in the last 10 min"]);
 
@@ -112,7 +112,7 @@ test.each([1, 72, -1])(
     await open([strikeAt(180, 20, NOW)]);
     await act(async () => showHoursAhead(hours));
     expect(strikes()).toEqual([]);
-    fireEvent.press(screen.getByText("Lightning 20 nm · 180° T"));
+    fireEvent.press(screen.getByText("Lightning 20 nm · 165° M"));
     expect(await screen.findAllByTestId("strike")).toHaveLength(1);
   },
 );
