@@ -6,8 +6,11 @@ import { type PathSection, pointsOf } from "./paths";
 import { unpackShape } from "./shapes";
 import { drawWithin, MARGIN, sizeOnScreen, stretchesOf, withMargin } from "./view";
 
-/** The share of a view's limits that legal shapes may take. Reefs get what the others leave. */
-const MOST = { shapes: 110, reefs: 60, points: 4000 };
+/**
+ * The share of a view's limits that legal shapes may take. Reefs have points of their own, so that
+ * they never cost a legal line its corners.
+ */
+const MOST = { shapes: 110, points: 2500, reefs: 60, reefPoints: 3000 };
 /** The zoom from which each kind is drawn. Farther out, even the largest area is a speck. */
 const MIN_ZOOM = { border: 4.5, area: 6, reef: 9.5, otherLine: 10 };
 /** The lines that sport seasons use most come first. Any sooner and they run together. */
@@ -65,12 +68,17 @@ export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape
     ...partsOf(legal.borders.map((feature) => ({ kind: "border", feature }))),
     ...partsOf(legal.areas.map((feature) => ({ kind: "area", feature }))),
     ...partsOf(legal.fathomLines.map((feature) => ({ kind: "line", feature }))),
-    ...partsOf(legal.reefs.map((feature) => ({ kind: "reef", feature }))).slice(0, MOST.reefs),
   ].slice(0, MOST.shapes);
+  const reefs = partsOf(legal.reefs.map((feature) => ({ kind: "reef", feature })));
 
-  return drawWithin(MOST.points, zoom, (detail) =>
-    chosen.map(({ subject, key, runs }) => ({ ...subject, key, points: pointsOf(runs, detail) })),
-  );
+  const draw = (parts: Part[], mostPoints: number) =>
+    drawWithin(mostPoints, zoom, (detail) =>
+      parts.map(({ subject, key, runs }) => ({ ...subject, key, points: pointsOf(runs, detail) })),
+    );
+  return [
+    ...draw(chosen, MOST.points),
+    ...draw(reefs.slice(0, Math.min(MOST.reefs, MOST.shapes - chosen.length)), MOST.reefPoints),
+  ];
 }
 
 function minZoomOf({ kind, feature }: LegalSubject): number {

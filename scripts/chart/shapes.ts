@@ -32,7 +32,17 @@ export function packFillShape(polygons: LatLon[][][]): Shape {
   return toShape(
     polygons.map((rings) => {
       const [outline, ...holes] = rings.map((ring) => toPath(ring, FULL_DETAIL_ZOOM));
-      return [...outline, ...holes.flatMap((hole) => [...hole, outline[0]])];
+      return [...outline, ...holes.flatMap((hole) => visitHole(hole, outline[0]))];
     }),
   );
+}
+
+/** A hole and the way back from it, which show only from the zoom at which the hole has an area. */
+function visitHole(hole: PathPoint[], start: PathPoint): PathPoint[] {
+  const zooms = hole.map(({ minZoom }) => minZoom).sort((a, b) => a - b);
+  const firstZoom = zooms[3] ?? FULL_DETAIL_ZOOM;
+  return [...hole, start].map((point) => ({
+    ...point,
+    minZoom: Math.max(point.minZoom, firstZoom),
+  }));
 }

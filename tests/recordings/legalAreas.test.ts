@@ -97,6 +97,7 @@ test.each([30, 40, 50, 100])(
 
 test("with the real files, a view still keeps to the chart's limits", () => {
   const middles = [
+    { lat: 44.55, lon: -124.42 },
     { lat: 34, lon: -119.8 },
     { lat: 36.6, lon: -121.95 },
     { lat: 38, lon: -123.1 },
@@ -107,6 +108,9 @@ test("with the real files, a view still keeps to the chart's limits", () => {
     )) {
       const legalShapes = legalShapesIn(view, legal);
       const shapes = [...legalShapes, ...outlinesIn(view, legalShapes)];
+      expect(legalShapes.filter(({ kind }) => kind !== "reef")).toEqual(
+        legalShapesIn(view, { ...legal, reefs: [] }),
+      );
       expect(shapes.length).toBeLessThanOrEqual(200);
       expect(sumBy(shapes, ({ points }) => points.length)).toBeLessThanOrEqual(9900);
     }
