@@ -50,7 +50,8 @@ runCommand(async () => {
   console.log(summarize(data));
   if (values.check) return;
 
-  const { BLUESEAM_API_URL: apiUrl, OPERATOR_KEY: key } = process.env;
+  const apiUrl = process.env.BLUESEAM_API_URL;
+  const key = process.env.OPERATOR_KEY;
   if (!apiUrl || !key) throw new CommandError(`Nothing was published.\n${USAGE}`);
   console.log(`Published version ${await sendAreas(data, apiUrl, key)}.`);
 });
