@@ -6,7 +6,7 @@ export {
   lineLimitSchema,
   lineName,
 } from "./fathomLines";
-export { closedAreaAt, GROUNDS } from "./grounds";
+export { GROUNDS } from "./grounds";
 export { bundledLegalAreas, createLegalAreas, type LegalAreas } from "./legalAreas";
 export type { Country, ProtectedArea } from "./legalSchemas";
 export {
