@@ -115,19 +115,19 @@ function ChartControls() {
       tools={
         <>
           <LayersButton />
-          <RulerButton />
-          <MyLocationButton />
           <OpenHelmButton />
+        </>
+      }
+      moreTools={
+        <>
+          <MyLocationButton />
+          <RulerButton />
           <SaveViewButton />
         </>
       }
       scale={<ScaleBar />}
-      aboveButtons={
-        <>
-          <SpotButtons />
-          <CatchChips isFloating />
-        </>
-      }
+      suggestions={<SpotButtons />}
+      corrections={<CatchChips isFloating />}
       lowerLeft={
         <>
           <TrackButton />

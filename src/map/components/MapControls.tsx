@@ -1,7 +1,8 @@
 import { useOpenPanel, usePanelHeight } from "@/map/panels";
+import { IconButton } from "@/ui/Button";
 import { MAX_TEXT_SCALE, TextScaleLimit } from "@/ui/Text";
-import { SPACE } from "@/ui/theme";
-import type { ReactNode } from "react";
+import { SPACE, useIsShort } from "@/ui/theme";
+import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PANEL_MAX_WIDTH } from "./MapPanel";
@@ -16,15 +17,19 @@ export const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 interface Props {
   top: ReactNode;
   /** The choice of layer, above the banners. */
-  layerSwitch?: ReactNode;
+  layerSwitch: ReactNode;
   /** Banners, down the left. */
   status: ReactNode;
   /** Round buttons, down the right. */
   tools: ReactNode;
+  /** Round buttons that a short screen folds behind one, so that the banners keep their width. */
+  moreTools: ReactNode;
   /** Stands above the lower buttons, or above an open panel. */
   scale: ReactNode;
-  /** Comes and goes above the lower buttons, which so never move under the thumb. */
-  aboveButtons?: ReactNode;
+  /** Buttons above the lower ones. They fold with `moreTools`. */
+  suggestions: ReactNode;
+  /** Comes and goes without moving the lower buttons: above them or, on a short screen, over `bottom`. */
+  corrections: ReactNode;
   lowerLeft: ReactNode;
   lowerRight: ReactNode;
   bottom: ReactNode;
@@ -32,8 +37,11 @@ interface Props {
 
 /** The layout of the controls over the chart. Only pinned banners stay while a panel is open. */
 export function MapControls(props: Props) {
-  const { top, layerSwitch, status, tools, scale, aboveButtons, lowerLeft, lowerRight, bottom } =
-    props;
+  const { top, layerSwitch, status, tools, moreTools, scale } = props;
+  const { suggestions, corrections, lowerLeft, lowerRight, bottom } = props;
+  const isShort = useIsShort();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const showsAll = isUnfolded || !isShort;
   const insets = useSafeAreaInsets();
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
@@ -55,14 +63,31 @@ export function MapControls(props: Props) {
             {!hasPanel && <FoldedStatuses />}
             {status}
           </View>
-          <View style={[styles.slot, styles.tools, underPanel]}>{tools}</View>
+          <View style={[styles.slot, styles.tools, underPanel]}>
+            {tools}
+            {isShort && (
+              <IconButton
+                kind="floating"
+                icon={isUnfolded ? "chevron-up" : "dots-horizontal"}
+                label={isUnfolded ? "Fewer tools" : "More tools"}
+                onPress={() => setIsUnfolded(!isUnfolded)}
+              />
+            )}
+            {showsAll && moreTools}
+          </View>
         </View>
-        <View style={[styles.slot, styles.bottom, underPanel]}>{aboveButtons}</View>
+        <View style={[styles.slot, styles.bottom, underPanel]}>
+          {showsAll && suggestions}
+          {!isShort && corrections}
+        </View>
         <View style={[styles.slot, styles.row, underPanel]}>
           <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
           {lowerRight}
         </View>
-        <View style={[styles.slot, styles.bottom, underPanel]}>{bottom}</View>
+        <View style={[styles.slot, styles.bottom, underPanel]}>
+          {bottom}
+          {isShort && <View style={[StyleSheet.absoluteFill, styles.slot]}>{corrections}</View>}
+        </View>
       </View>
     </TextScaleLimit>
   );
