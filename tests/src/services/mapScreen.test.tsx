@@ -6,7 +6,8 @@ import { selectPoint } from "@/scoring/selectedPoint";
 import { getServices } from "@/services";
 import { googleMap } from "@/services/device/map";
 import { toLatLng, toRegion } from "@/services/device/map/coordinates";
-import { themeState } from "@/services/storedStates";
+import { rangeRingsState, themeState } from "@/services/storedStates";
+import { openBestWater } from "@/spots/panels";
 import { addTrackChunk, createRecord, createRecords } from "@/sync";
 import { outlinesIn } from "@core/chart/view";
 import { seededRandom } from "@dev/seededRandom";
@@ -25,7 +26,7 @@ import { modelNativeMap } from "@tests/support/phone/nativeMap";
 import { PHONE, viewAt } from "@tests/support/views";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { signInWithCustomToken } from "firebase/auth";
 import "../../../index";
 
@@ -97,6 +98,7 @@ async function fillMap() {
   await perform(() => {
     for (const layer of LAYERS) switchLayer(layer, true);
     reportFix(SPOT);
+    rangeRingsState.isShown = true;
     const vector = { sst: 16, chl: 0.25, clarity: 0.06, salinity: 32.4, depth: 366 };
     startWaterMatch({ ...SPOT, validTime: NOW, vector });
     selectPoint(SPOT);
@@ -144,7 +146,11 @@ beforeEach(async () => {
 test("shapes keep their order, and none leaks, through pans, zooms and layer changes", async () => {
   await reportReady();
   await fillMap();
-  expect(idleFeatures()).toEqual([]);
+  // These two draw for a panel, and only one panel is open at a time.
+  expect(idleFeatures()).toEqual(["SpotMarkers"]);
+  await perform(openBestWater);
+  await waitFor(() => expect(idleFeatures()).toEqual(["PointMarker"]), { timeout: 20_000 });
+  await perform(() => selectPoint(SPOT));
 
   const random = seededRandom(12);
   for (let step = 0; step < 24; step++) {
