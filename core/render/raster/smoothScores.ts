@@ -47,7 +47,7 @@ function smoothLine(
     let last = end - step;
     for (let at = first - span, code = firstCode; at <= last; at += step) {
       // Most pixels have their whole window inside the run, and need no other test.
-      if (at - behind > first) {
+      if (at - behind > first && at + span <= last) {
         for (const stop = last - span; at <= stop; at += step) {
           const next = source[at + span];
           if (next < least || next > most) break;
