@@ -40,6 +40,7 @@ function RulerLine({ points }: { points: LatLon[] }) {
           key={index}
           point={centerOf(boundsAround([from, to]))}
           text={formatRangeAndBearing(from, to, compass)}
+          placement="below"
           zIndex={STACKING.selectedPoint}
         />
       ))}
