@@ -4,7 +4,6 @@ import { useSurfaceField } from "@/ocean/layerSettings";
 import { readOcean } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { boundsAround, type LatLon } from "@core/geo";
-import { FIELDS } from "@core/ocean/layers";
 import { type GridSample, openSampler } from "@core/ocean/sampling";
 import type { Frame } from "@core/ocean/tiles";
 
