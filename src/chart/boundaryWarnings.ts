@@ -6,7 +6,7 @@ import { AT_ONCE_MS, setReminders } from "@/services/reminders";
 import { useStore } from "@/services/useStore";
 import { isAtSea } from "@core/chart";
 import { formatRange } from "@core/format/navigation";
-import { type BoundaryWarning, findWarnings, newWarnings } from "@core/helm/boundaries";
+import { type BoundaryWarning, findWarnings, newWarnings } from "@core/trips/helm/boundaries";
 import { AppState } from "react-native";
 import { ref } from "valtio";
 import { loadLegalAreas } from "./legalAreas";

@@ -2,8 +2,14 @@ import { useRecentFix, watchFixes } from "@/map/position";
 import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
 import { distanceNm, type LatLon } from "@core/geo";
-import { type Drift, type DriftFix, driftStart, extendDrift, measureDrift } from "@core/helm/drift";
 import { MINUTE_MS } from "@core/time";
+import {
+  type Drift,
+  type DriftFix,
+  driftStart,
+  extendDrift,
+  measureDrift,
+} from "@core/trips/helm/drift";
 
 /** How long, and how near the target, the last drift still guides the run back to its start. */
 const RUN_BACK = { ms: 20 * MINUTE_MS, nm: 2 };

@@ -4,7 +4,7 @@ import { tripProgressState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { type Target, useChosenTarget } from "@/steering";
 import { tripUnderWay, useTripUnderWay } from "@/trips/underWay";
-import { updateProgress } from "@core/helm/progress";
+import { updateProgress } from "@core/trips/helm/progress";
 
 /** What the helm steers for: the place chosen with Go, or else the next place of the trip under way. */
 export function useTarget(): Target | null {

@@ -3,8 +3,8 @@ import { currentTime } from "@/services";
 import { keepFresh } from "@/services/connection";
 import type { Fix } from "@/services/location";
 import { steeringState, voyageState } from "@/services/storedStates";
-import { isUnderWaySpeed, updatePresence, type Presence } from "@core/helm/aboard";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { isUnderWaySpeed, type Presence, updatePresence } from "@core/trips/helm/aboard";
 import { isOut } from "@core/trips/returnClock";
 import { openHelm } from ".";
 

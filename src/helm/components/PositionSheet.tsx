@@ -13,8 +13,8 @@ import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { useIsNarrow } from "@/ui/theme";
-import { wordBoat, wordHarborRange, wordPosition } from "@core/helm/radioCall";
 import { formatAge } from "@core/time";
+import { wordBoat, wordHarborRange, wordPosition } from "@core/trips/helm/radioCall";
 import { View } from "react-native";
 
 const log = createLog("helm/components/PositionSheet");

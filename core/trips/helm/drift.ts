@@ -1,5 +1,5 @@
-import { bearingTo, distanceNm, type LatLon, METERS_PER_NM, travel } from "../geo";
-import { HOUR_MS, MINUTE_MS } from "../time";
+import { bearingTo, distanceNm, type LatLon, METERS_PER_NM, travel } from "../../geo";
+import { HOUR_MS, MINUTE_MS } from "../../time";
 
 const FASTEST_DRIFT_KT = 2.5;
 /** How long a drift is measured over: enough to even out the swell, and short enough to show a change. */

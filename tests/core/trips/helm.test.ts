@@ -1,10 +1,10 @@
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm, travel } from "@core/geo";
-import { DRIFT_LEAD_MS, driftStart, extendDrift, measureDrift } from "@core/helm/drift";
-import { updateProgress } from "@core/helm/progress";
-import { wordBoat, wordHarborRange, wordPosition } from "@core/helm/radioCall";
 import { HOUR_MS } from "@core/time";
+import { DRIFT_LEAD_MS, driftStart, extendDrift, measureDrift } from "@core/trips/helm/drift";
+import { updateProgress } from "@core/trips/helm/progress";
+import { wordBoat, wordHarborRange, wordPosition } from "@core/trips/helm/radioCall";
 import { range } from "es-toolkit/math";
 
 const SPOT = { lat: 44.5, lon: -124.6 };

@@ -1,8 +1,8 @@
-import { nearestPort } from "../chart";
-import { type Compass, formatPosition, formatRange, measureBearing } from "../format/navigation";
-import { measure, type Units } from "../format/units";
-import { bearingTo, distanceNm, type LatLon } from "../geo";
-import type { Boat } from "../records/boat";
+import { nearestPort } from "../../chart";
+import { type Compass, formatPosition, formatRange, measureBearing } from "../../format/navigation";
+import { measure, type Units } from "../../format/units";
+import { bearingTo, distanceNm, type LatLon } from "../../geo";
+import type { Boat } from "../../records/boat";
 
 const DIGITS = "zero one two three four five six seven eight nine".split(" ");
 const SYMBOLS: Record<string, string> = {

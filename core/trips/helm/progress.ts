@@ -1,5 +1,5 @@
 import { minBy } from "es-toolkit/array";
-import { distanceNm, type LatLon } from "../geo";
+import { distanceNm, type LatLon } from "../../geo";
 
 const AT_STOP_NM = 1;
 

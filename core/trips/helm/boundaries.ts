@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit/array";
-import { type LegalAreas, NATIONALITIES, type ProtectedArea } from "../chart";
-import type { Country } from "../chart/legalSchemas";
-import type { LatLon } from "../geo";
+import { type LegalAreas, NATIONALITIES, type ProtectedArea } from "../../chart";
+import type { Country } from "../../chart/legalSchemas";
+import type { LatLon } from "../../geo";
 
 /** How near counts as nearing. A border gets more room, since its line is less exact. */
 const NEAR_NM = { area: 0.5, border: 1 };

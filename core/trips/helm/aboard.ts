@@ -1,7 +1,7 @@
 import { range } from "es-toolkit/math";
-import { crossesLand, isAtSea } from "../chart";
-import { type LatLon, travel } from "../geo";
-import { MINUTE_MS } from "../time";
+import { crossesLand, isAtSea } from "../../chart";
+import { type LatLon, travel } from "../../geo";
+import { MINUTE_MS } from "../../time";
 
 /** Longer than a car takes over a bridge, or a boat through a channel too narrow for the chart. */
 const CROSSING_MS = 10 * MINUTE_MS;
