@@ -5,6 +5,9 @@ import { URLS } from "@dev/stack/place";
 import { readFile } from "node:fs/promises";
 import { expect } from "./fixtures";
 
+/** Stored state for a phone in Westport town, where the map has no return clock. */
+export const ASHORE = { "dev-boat": { position: { lat: 46.88, lon: -124.11 } } };
+
 export const field = ({ page }, name) => page.getByRole("textbox", { name, exact: true });
 export const radio = ({ page }, name) => page.getByRole("radio", { name, exact: true });
 export const picture = ({ page }, name) => page.getByRole("img", { name, exact: true });

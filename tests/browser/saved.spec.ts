@@ -2,7 +2,7 @@ import { readMarks } from "@core/exchange";
 import { toScreen } from "@core/geo/viewport";
 import { CLEAR_WATER } from "@dev/ocean/landmarks";
 import { truncateSync, writeFileSync } from "node:fs";
-import { choose, drawn, expectInView, exported, field, pickFile, row } from "./controls";
+import { ASHORE, choose, drawn, expectInView, exported, field, pickFile, row } from "./controls";
 import { expect, test } from "./fixtures";
 
 const GROUNDS = { south: 46.2, west: -125.4, north: 47, east: -124.5 };
@@ -23,6 +23,7 @@ test("a guest's waypoint is saved after signing in, and deleting it keeps its ca
   await expect(field(phone, "Name")).toHaveValue("Waypoint 1");
   await phone.button("Save").click();
 
+  await phone.show(GROUNDS);
   await phone.button("Waypoint: Waypoint 1").click();
   const [{ lat, lon }] = readMarks("a.gpx", await exported(phone, "Export as GPX")).waypoints;
   expect({ lat, lon }).toEqual(near(CLEAR_WATER));
@@ -83,7 +84,7 @@ test("a zone is drawn, named, reshaped and deleted", async ({ phone }) => {
       .poll(async () => (await drawn(phone, "polygons", "zones")).map(({ points }) => points))
       .toEqual(outlines.map((corners) => corners.map(near)));
 
-  await phone.open({ as: "free", path: "/saved" });
+  await phone.open({ as: "free", path: "/saved", saved: ASHORE });
   await choose(phone, "Zones");
   await phone.button("Draw a zone").click();
   await phone.show(GROUNDS);

@@ -1,5 +1,5 @@
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { close, openPoint } from "./controls";
+import { ASHORE, close, openPoint } from "./controls";
 import { expect, test } from "./fixtures";
 import { legend } from "./oceanImage";
 
@@ -18,7 +18,7 @@ const openChartShare = (phone) =>
 
 test("a tip teaches the long-press until it has been used once", async ({ phone }) => {
   const tip = phone.text("Press and hold the water");
-  await phone.open();
+  await phone.open({ saved: ASHORE });
   await expect(tip).toBeVisible();
   await openPoint(phone, TUNA_WATER);
   for (const name of ["Save waypoint", "Use as WaterMatch reference", "Plan trip here"])

@@ -41,7 +41,7 @@ test.each([
       ({ time }) => time >= startOfHour(query.time) && time < query.time + 70 * HOUR_MS,
     );
   expect(inner(data.scores)).toEqual(
-    inner(onPhone.scores).map(({ factors, ...summary }) => summary),
+    inner(onPhone.scores).map(({ factors, knownShare, ...summary }) => summary),
   );
   expect(inner(data.scores).length).toBeGreaterThan(70);
   expect(inner(data.scores)[0].score).toEqual(expect.any(Number));

@@ -1,4 +1,5 @@
 import { useOpenPanel, usePanelHeight } from "@/map/panels";
+import { useStatuses } from "@/map/statuses";
 import { IconButton } from "@/ui/Button";
 import { MAX_TEXT_SCALE, TextScaleLimit } from "@/ui/Text";
 import { SPACE, useIsShort } from "@/ui/theme";
@@ -16,7 +17,7 @@ export const MAP_LOGO_ROOM = Platform.OS === "web" ? SPACE.md : 32;
 
 interface Props {
   top: ReactNode;
-  /** The choice of layer, above the banners. */
+  /** The choice of layer, above the banners. It folds with `moreTools` while they are crowded. */
   layerSwitch: ReactNode;
   /** Banners, down the left. */
   status: ReactNode;
@@ -42,6 +43,7 @@ export function MapControls(props: Props) {
   const isShort = useIsShort();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const showsAll = isUnfolded || !isShort;
+  const { isCrowded } = useStatuses();
   const insets = useSafeAreaInsets();
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
@@ -59,7 +61,7 @@ export function MapControls(props: Props) {
         <View style={[styles.slot, styles.middle]}>
           <View style={[styles.scale, { bottom: usePanelHeight() }]}>{scale}</View>
           <View style={[styles.slot, styles.status]}>
-            {!hasPanel && layerSwitch}
+            {!hasPanel && (showsAll || !isCrowded) && layerSwitch}
             {!hasPanel && <FoldedStatuses />}
             {status}
           </View>

@@ -9,6 +9,8 @@ import { toLatLng, toRegion } from "@/services/device/map/coordinates";
 import { rangeRingsState, themeState } from "@/services/storedStates";
 import { openBestWater } from "@/spots/panels";
 import { addTrackChunk, createRecord, createRecords } from "@/sync";
+import { bundledLegalAreas } from "@core/chart";
+import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
 import { seededRandom } from "@dev/seededRandom";
 import { catchOf, momentOf, SPOT, waypointOf } from "@tests/support/memorySync";
@@ -119,7 +121,7 @@ function idleFeatures() {
 const asTexts = (list) => list.map((item) => JSON.stringify(item)).sort();
 
 const landInView = () =>
-  outlinesIn(viewState.viewport!)
+  outlinesIn(viewState.viewport!, legalShapesIn(viewState.viewport!, bundledLegalAreas()))
     .filter(({ fathoms, points }) => fathoms === null && points.length >= 3)
     .map(({ points }) => points.map(toLatLng));
 
