@@ -1,7 +1,7 @@
 import { currentTime } from "@/services";
 import type { Reminder } from "@/services/push";
 import { setReminders } from "@/services/reminders";
-import { reminderChoicesState } from "@/services/storedStates";
+import { reminderChoicesState, voyageState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useLoadState } from "@/sync";
@@ -31,7 +31,12 @@ export function useTripReminders(): void {
   const isLoaded = useLoadState() === "loaded";
   const { feedingPeriods } = useStore(reminderChoicesState);
   const now = useNow();
-  const onClock = useIsBoatOut() ? trips.filter((trip) => isTripsDay(trip, now)) : [];
+  const isOut = useIsBoatOut();
+  const cameInAt = useStore(voyageState, ({ voyage }) => (voyage?.isIn ? voyage.fix.time : 0));
+  // A boat that is home early needs none, but one that only turned back near the dock keeps them.
+  const onClock = trips.filter(
+    (trip) => isTripsDay(trip, now) && (isOut || cameInAt > trip.stops[0].arrival),
+  );
   const onClockIds = onClock.map(({ id }) => id).join();
   useEffect(() => {
     if (!isLoaded) return;

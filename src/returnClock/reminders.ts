@@ -1,5 +1,5 @@
 import type { Reminder } from "@/services/push";
-import { dropReminders, setReminders } from "@/services/reminders";
+import { AT_ONCE_MS, dropReminders, setReminders } from "@/services/reminders";
 import { preferencesState } from "@/services/storedStates";
 import { tripUnderWay } from "@/trips/underWay";
 import type { Trip } from "@core/records";
@@ -8,12 +8,14 @@ import {
   describeNextChance,
   explainTurn,
   formatClockTime,
+  isLate,
   type ReturnClock,
   TURN_NOTICE_MS,
   unseenNm,
 } from "@core/trips/returnClock";
 import { compact } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
+import { AppState } from "react-native";
 
 /** A reminder that recedes with each fix is dropped once it is this near, or it would ring again and again. */
 const LEAST_LEAD_MS = 5 * MINUTE_MS;
@@ -25,12 +27,17 @@ const URGENT = { path: "/", isUrgent: true } as const;
 
 let scheduled: Reminder[] | null = null;
 let staleSince: number | null = null;
+/** The phases that the clock has been in since it was last open. */
+const seenPhases = new Set<ReturnClock["phase"]>();
+/** When the skipper is to be told that the boat is late, if no reminder set in advance would say so. */
+let lateNoticeAt = 0;
 
 /** Moves the reminders with the clock. At sea they replace the fixed ones of the trip's plan. */
 export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
   staleSince = clock && unseenNm(clock.inputs) > 0 ? (staleSince ?? clock.inputs.now) : null;
   if (clock && staleSince !== null && clock.inputs.now - staleSince < FIRST_FIX_MS) return;
 
+  followPhase(clock);
   const trip = clock && tripUnderWay();
   const reminders = clock ? [...checkReminders(clock, trip), ...turnReminders(clock)] : [];
   if (isEqual(reminders, scheduled)) return;
@@ -41,11 +48,26 @@ export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
   ]);
 }
 
+/** Calls for a notice when the limit goes out of reach, or when a clock starts late with no screen to show it. */
+function followPhase(clock: ReturnClock | null): void {
+  if (!clock || clock.phase === "open") {
+    seenPhases.clear();
+    lateNoticeAt = 0;
+  }
+  if (!clock) return;
+  const needsNotice =
+    seenPhases.size === 0
+      ? isLate(clock) && AppState.currentState === "background"
+      : clock.phase === "missed" && !seenPhases.has("missed");
+  if (needsNotice) lateNoticeAt = clock.inputs.now + AT_ONCE_MS;
+  seenPhases.add(clock.phase);
+}
+
 const roundDown = (time: number, stepMs: number) => time - (time % stepMs);
 
 /** A notice, the time itself and a last call. Each names its time, since it may show early or late. */
 function turnReminders(clock: ReturnClock): Reminder[] {
-  const { inputs, turn, phase, leaveNow } = clock;
+  const { inputs, turn, phase, leaveNow, slowCrossing } = clock;
   const title = `Turn for home by ${formatClockTime(inputs, turn.time)}`;
   const why = explainTurn(clock);
   const message = { ...URGENT, isOwedIfPassed: true };
@@ -61,7 +83,7 @@ function turnReminders(clock: ReturnClock): Reminder[] {
     id: "now",
     title: "Time to turn for home",
     body: `${title}. ${why}`,
-    time: turn.time,
+    time: Math.max(turn.time, lateNoticeAt),
   };
   const toBarMs = leaveNow.crossing.time - inputs.now;
   const last = {
@@ -77,10 +99,12 @@ function turnReminders(clock: ReturnClock): Reminder[] {
     case "due":
       return [last, now];
     case "homeward":
+      // A boat that is too slow to be in before the limit is not left in peace.
+      if (slowCrossing && slowCrossing.time >= turn.limitTime) return [last, now];
       return [last, now].filter(({ time }) => time > inputs.now + LEAST_LEAD_MS);
     case "missed": {
       const body = compact([why, describeNextChance(clock, preferencesState.units)]).join(" ");
-      return [{ ...last, title: "The time to turn has passed", body, time: turn.time }];
+      return [{ ...last, title: "The time to turn has passed", body, time: now.time }];
     }
   }
 }

@@ -162,10 +162,11 @@ function startVoyage(fix: TimedPoint, lastCall: Whereabouts["lastCall"], skipper
   const outNm = findWayIn(port, fix).distanceNm;
   const runMs = dockRunMs(port, outNm, cruiseKt);
   const sinceCallMs = call?.portId === port.id ? fix.time - call.time : Infinity;
-  // A boat that was at the dock this morning may have been out ever since.
-  const outMs = sinceCallMs < STOPOVER_MS ? Math.max(runMs, sinceCallMs) : runMs;
-  // One that is first seen far out at dusk is late from a day's fishing, not early for the next.
+  // A boat that is first seen far out at dusk is late from a day's fishing, not early for the next.
   const isUnseen = sinceCallMs >= STOPOVER_MS && outNm > AT_PORT_NM;
+  // One that was at the dock today may have been out ever since.
+  const mayHaveFished = sinceCallMs < STOPOVER_MS || (isUnseen && Number.isFinite(sinceCallMs));
+  const outMs = Math.max(runMs, mayHaveFished ? Math.min(sinceCallMs, STOPOVER_MS) : 0);
   return {
     portId: port.id,
     firstPortId: port.id,

@@ -12,6 +12,7 @@ import {
   describeAlerts,
   describeAssumptions,
   describeGaps,
+  homeSpeedKt,
   isLate,
   summarizeClock,
 } from "@core/trips/returnClock";
@@ -93,13 +94,16 @@ export function ReturnClockBanner() {
 
   const { title, aside, detail } = summarizeClock(clock, units);
   const gaps = describeGaps(clock).map(({ lead }) => lead);
+  // With no boat entered the speed is a guess, and a slower boat must not take the time for its own.
+  const { phase, inputs } = clock;
+  const pace = phase === "open" && !inputs.fuel ? ` at ${homeSpeedKt(inputs)} kt` : "";
   return (
     <MapStatus
       isPinned
       name={NAME}
       icon="clock-outline"
       tone={isLate(clock) ? "danger" : "caution"}
-      title={`${title}, ${aside}`}
+      title={`${title}${pace}, ${aside}`}
       details={compact([gaps.join(" ")])}
       press={{
         label: [NAME, `${title}, ${aside}`, detail, ...gaps].join(". "),

@@ -18,6 +18,7 @@ import {
   describeAssumptions,
   describeGaps,
   explainTurn,
+  isClearOfShore,
   isLate,
   summarizeClock,
   unseenNm,
@@ -50,7 +51,7 @@ export function ReturnClockSheet() {
       <BoatCard />
       <TripRow />
       <ReminderNote />
-      {unseenNm(clock.inputs) > 0 && (
+      {(unseenNm(clock.inputs) > 0 || !isClearOfShore(clock.inputs.voyage.fix)) && (
         <Button kind="soft" label="I am back ashore" onPress={() => void endVoyage()} />
       )}
       <Text variant="small" color="muted">

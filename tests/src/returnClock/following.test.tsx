@@ -1,5 +1,6 @@
 import { loadTides } from "@/conditions/data";
 import { refreshManifest } from "@/ocean/manifest";
+import { useTripReminders } from "@/offline/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { clockState } from "@/returnClock/clock";
 import {
@@ -9,6 +10,7 @@ import {
   setSpareBoat,
 } from "@/returnClock/corrections";
 import { updateClock } from "@/returnClock/following";
+import { fetchSurroundings } from "@/returnClock/surroundings";
 import { resetAccountState } from "@/services/accountState";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords } from "@/sync";
@@ -18,12 +20,13 @@ import { getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { travel } from "@core/geo";
-import { formatClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
-import { act, render, screen } from "@testing-library/react-native";
+import { formatClock, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
+import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { frameOf, NOW } from "@tests/support/ocean";
 import { newPhone, signInAs } from "@tests/support/phone";
 import { publishOcean, server, tripOf } from "@tests/support/phone/network";
 import { BOAT, tidesWithHighAt } from "@tests/support/planning";
+import { AppState } from "react-native";
 
 jest.mock("expo-router", () => ({}));
 
@@ -99,6 +102,55 @@ test("a boat on its way in is left in peace", async () => {
       [...phone.reminders.values()].filter(({ time }) => time < phone.now + HOUR_MS / 4),
     ).toEqual([]);
   }
+});
+
+const ringingNow = () =>
+  [...phone.reminders.values()]
+    .filter(({ time }) => time <= phone.now + MINUTE_MS)
+    .map(({ title }) => title);
+
+test("a boat that heads in too slowly to beat the ebb is called, and told once that it has missed it", async () => {
+  const rung = [];
+  for (let minute = 0; minute < 190; minute++) {
+    await wakeAt(offshore(44.9 - (minute * 12.5) / 60), 11.1 + minute / 60);
+    if (minute > 0) rung.push(...ringingNow());
+  }
+  expect(rung).toContain("Last call to turn for home");
+  expect(rung.filter((title) => title === "The time to turn has passed")).toHaveLength(1);
+});
+
+test("a clock that starts late with the screen off rings at once", async () => {
+  server.hasSignal = true;
+  await fetchSurroundings(WESTPORT);
+  const { currentState } = AppState;
+  AppState.currentState = "background";
+  await saveBoat({ ...BOAT, windLimitKt: 5 });
+  await wakeAt(offshore(20), 9);
+  AppState.currentState = currentState;
+  expect(ringingNow()).toEqual(["The time to turn has passed"]);
+});
+
+test("hours in a pocket are not forgotten once there are more than six", async () => {
+  async function fuelAfter(hours) {
+    resetAccountState();
+    await wakeAt(WESTPORT, 6);
+    await wakeAt(offshore(30), 6 + hours);
+    return clockState.clock.fuelLeftL;
+  }
+  expect(await fuelAfter(6.1)).toBeLessThan(await fuelAfter(5.9));
+});
+
+test("a boat that is home early is not reminded to turn", async () => {
+  const trip = { ...planned, userId: phone.uid, status: "charted" };
+  await adoptRecord("trips", trip);
+  refreshNow();
+  renderHook(useTripReminders);
+  await waitFor(() => expect(phone.reminders.size).toBeGreaterThan(0));
+  const onGrounds = 6.1 + (trip.stops[0].arrival - NOW) / HOUR_MS;
+  await act(() => wakeAt(offshore(10), onGrounds));
+  await act(() => wakeAt(WESTPORT, onGrounds + 0.7));
+  await act(updateClock);
+  expect(phone.reminders.size).toBe(0);
 });
 
 test("at sea the plan's fixed time leaves the trip's card and the reminders", async () => {
