@@ -30,6 +30,8 @@ type Planned<Kind extends "waypoints" | "zones"> = Omit<NewRecord<Kind>, "color"
 interface PlannedWaypoint extends Planned<"waypoints"> {
   /** The id of the same mark, which an earlier import put in the east. */
   replaces?: string;
+  /** That mark's color. */
+  color?: string;
 }
 
 /** What a file would add. */
@@ -148,7 +150,12 @@ function planWaypoints(
     if (match && !isMisplaced) {
       known.push(match);
     } else {
-      const kept = match && { replaces: match.id, name: match.name, note: match.note };
+      const kept = match && {
+        replaces: match.id,
+        name: match.name,
+        note: match.note,
+        color: match.color,
+      };
       planned.push({ ...one, ...kept, id: importIdOf(`waypoint ${one.importKey}`) });
     }
   }

@@ -22,7 +22,7 @@ export async function saveImport(
 ): Promise<void> {
   const colored = <Item>(items: Item[]) =>
     chunk(
-      items.map((item) => ({ ...item, color })),
+      items.map((item) => ({ color, ...item })),
       RECORDS_PER_STEP,
     );
   const [waypointSteps, zoneSteps] = [colored(waypoints), colored(zones)];

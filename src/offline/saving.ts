@@ -113,9 +113,13 @@ export function removePack(id: string): void {
 export async function removeOrphanedPacks(): Promise<void> {
   const uid = currentUid();
   const packs = await readPacks();
-  if (!currentStore()?.replica.isLoaded) return;
+  const replica = currentStore()?.replica;
+  if (!replica?.isLoaded) return;
+  // A trip that cannot be read is not gone: the next sync or update brings it back.
   const isOrphaned = ({ tripId }: OfflinePack) =>
-    tripId !== undefined && (readRecord("trips", tripId)?.status ?? "discarded") === "discarded";
+    tripId !== undefined &&
+    !replica.tables.trips.unreadable.has(tripId) &&
+    (readRecord("trips", tripId)?.status ?? "discarded") === "discarded";
   if (packs.some(isOrphaned))
     await changePacks(uid, (latest) => latest.filter((pack) => !isOrphaned(pack)));
 }
@@ -174,8 +178,10 @@ async function finishPack(pack: OfflinePack): Promise<void> {
   if (attempts[id]?.share !== undefined) return;
   const uid = currentUid();
   attempts[id] = { share: 0 };
+  let askedArea: Bounds;
   try {
     const contents = await downloadPack(pack, (share) => (attempts[id] = { share }));
+    askedArea = (await readPack(id))?.area ?? pack.area;
     await changePacks(uid, (packs) =>
       packs.map((other) =>
         other.id === id
@@ -200,7 +206,7 @@ async function finishPack(pack: OfflinePack): Promise<void> {
   }
   // The user may have asked for more while it downloaded.
   const latest = await readPack(id);
-  if (latest?.isUnfinished) await finishPack(latest);
+  if (latest?.isUnfinished) await finishPack({ ...latest, area: askedArea });
 }
 
 function isSameRequest(a: OfflinePack, b: OfflinePack): boolean {

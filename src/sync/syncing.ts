@@ -6,12 +6,13 @@ import { createLog } from "@/services/log";
 import { ApiError } from "@core/api/errors";
 import { syncRecords, type SyncRequest } from "@core/api/sync";
 import { synchronize } from "@core/sync";
+import pLimit from "p-limit";
 import { type AccountStore, announceChange, currentStore, loadRecords } from "./openStore";
 
 const log = createLog("sync/syncing");
 
-let latest: Promise<void> = Promise.resolve();
-let isWaiting = false;
+const inTurn = pLimit(1);
+let waiting: Promise<void> | undefined;
 
 /**
  * Resolves after a whole sync that began no earlier than this call. It never rejects: what could
@@ -24,10 +25,8 @@ export function syncNow(): Promise<void> {
 
 /** As `syncNow`, but it sends nothing while sync is backing off. */
 export function syncInBackground(): Promise<void> {
-  if (isWaiting) return latest;
-  isWaiting = true;
-  return (latest = latest.then(async () => {
-    isWaiting = false;
+  return (waiting ??= inTurn(async () => {
+    waiting = undefined;
     const store = currentStore();
     if (store) await sync(store);
   }));

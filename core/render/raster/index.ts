@@ -7,5 +7,5 @@ export { RELIEF_RENDERER } from "./relief";
 export * from "./renderImage";
 export * from "./scoreRenderers";
 export * from "./veilRenderer";
-export { coarseView, rasterView, type RasterView, viewInCellsOf } from "./view";
+export { rasterView, type RasterView, viewInCellsOf } from "./view";
 export * from "./viewGrid";

@@ -4,7 +4,7 @@ import type { SolunarPhase } from "../../conditions/almanac";
 import { FACTOR_IDS, type FactorId, type Species, TOTAL_WEIGHT } from "../../species";
 import { FITS } from "./fits";
 
-export const MIN_FACTORS = 2;
+const MIN_FACTORS = 2;
 /** The least share of the factors' weight that must have data for a score to be trusted. */
 export const MIN_WEIGHT_SHARE = 0.6;
 export const SOLUNAR_BONUS: Record<SolunarPhase, number> = { major: 10, minor: 5, none: 0 };

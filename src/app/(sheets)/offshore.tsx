@@ -2,7 +2,7 @@ import { PackList } from "@/offline/components/PackList";
 import { ReminderCard } from "@/offline/components/ReminderCard";
 import { Screen } from "@/ui/Screen";
 
-export default function OffshoreSheet() {
+export default function PacksSheet() {
   return (
     <Screen kind="sheet" title="Aboard">
       <PackList />

@@ -17,7 +17,7 @@ import { Fragment } from "react";
 const LINE_OPACITY = 0.9;
 
 /** All that decides the lines, so that they are not traced again for a change in another layer. */
-interface Subject {
+interface IsothermRequest {
   request: GridRequest;
   range: ValueRange;
   viewport: Viewport;
@@ -27,12 +27,12 @@ interface Subject {
 /** Labelled lines of equal temperature, for the topmost temperature layer of the image. */
 export function Isotherms({ image }: { image: MapImageFile }) {
   const color = withOpacity(usePalette().caution, LINE_OPACITY);
-  const subject = useHasIsotherms() ? subjectOf(image) : undefined;
+  const request = useHasIsotherms() ? requestOf(image) : undefined;
   const { data } = useOceanQuery({
-    queryKey: ["isotherms", subject],
-    queryFn: subject ? () => loadIsotherms(subject) : skipToken,
+    queryKey: ["isotherms", request],
+    queryFn: request ? () => loadIsotherms(request) : skipToken,
   });
-  if (!subject) return null;
+  if (!request) return null;
   return data?.map(({ points, label }, index) => (
     <Fragment key={index}>
       <MapLine points={points} color={color} width={1} zIndex={STACKING.contours} />
@@ -41,7 +41,7 @@ export function Isotherms({ image }: { image: MapImageFile }) {
   ));
 }
 
-function subjectOf({ scene, facts }: MapImageFile): Subject | undefined {
+function requestOf({ scene, facts }: MapImageFile): IsothermRequest | undefined {
   const { layers, viewport, units } = scene;
   const subjects = layers.flatMap((layer, index) => {
     if (layer.id !== "sst" && layer.id !== "subsurface") return [];
@@ -52,7 +52,12 @@ function subjectOf({ scene, facts }: MapImageFile): Subject | undefined {
   return subjects.pop();
 }
 
-async function loadIsotherms({ request, range, viewport, units }: Subject): Promise<Isotherm[]> {
+async function loadIsotherms({
+  request,
+  range,
+  viewport,
+  units,
+}: IsothermRequest): Promise<Isotherm[]> {
   const view = viewInCellsOf(viewport, ISOTHERM_CELL_PT);
   const { value: grid } = await readView(view, (scope) => readGrid(scope, request));
   return isothermsOf(grid, view, range, displayUnit("temperatureC", units));

@@ -152,7 +152,7 @@ test("importing again as west moves the marks that were saved as east, with thei
   const app = launchOn(freshDevice());
   await importInto(app, file);
   const [renamed, corrected] = app.list("waypoints");
-  await app.update("waypoints", renamed.id, { name: "Honey hole", note: "Lings" });
+  await app.update("waypoints", renamed.id, { name: "Honey hole", note: "Lings", color: "teal" });
   await app.update("waypoints", corrected.id, { lon: -124.91 });
 
   await importInto(app, file, { addsWest: true });
@@ -166,6 +166,7 @@ test("importing again as west moves the marks that were saved as east, with thei
     ["C", -124.9, undefined],
     ["Honey hole", -124.9, "Lings"],
   ]);
+  expect(app.list("waypoints").find(({ note }) => note).color).toBe("teal");
   for (const addsWest of [true, false]) {
     expect(await importInto(app, file, { addsWest })).toMatchObject(NOTHING);
   }

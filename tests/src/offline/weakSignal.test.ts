@@ -4,7 +4,7 @@ import { oceanState, refreshManifest } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { describeStaleParts, inventoryOf } from "@/offline/inventory";
 import { openPacks, readPacks } from "@/offline/packs";
-import { saveArea, savePack, saveTrip } from "@/offline/saving";
+import { removeOrphanedPacks, saveArea, savePack, saveTrip } from "@/offline/saving";
 import { currentSituation } from "@/offline/staleness";
 import { startOffline } from "@/offline/start";
 import { chooseSpecies } from "@/preferences/targetSpecies";
@@ -21,6 +21,7 @@ import {
   readRecords,
   updateRecord,
 } from "@/sync";
+import { requireStore } from "@/sync/openStore";
 import { startSync } from "@/sync/start";
 import { syncRecords } from "@core/api/sync";
 import { getTiles } from "@core/api/tiles";
@@ -30,6 +31,7 @@ import { boundsAround } from "@core/geo";
 import { dequantize } from "@core/ocean/layers";
 import { rasterView } from "@core/render/raster";
 import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
+import { UNREADABLE } from "@core/sync/recordStorage";
 import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
 import { openRequest } from "@core/trips/planner";
 import { catchOf, UID } from "@tests/support/memorySync";
@@ -110,6 +112,13 @@ test("weak signal: deleting a trip drops its pack, which held the trip's and the
     { speciesId: "albacore" },
     { speciesId: "coho" },
   ]);
+
+  const { trips } = requireStore().replica.tables;
+  const entry = trips.entries.get(trip.id);
+  trips.put(trip.id, UNREADABLE);
+  await removeOrphanedPacks();
+  expect(await newestPack()).toMatchObject({ tripId: trip.id });
+  trips.put(trip.id, entry);
 
   const area = await save();
   await deleteRecord("trips", trip.id);
