@@ -1,3 +1,4 @@
+import { boundsAround } from "@core/geo";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
 import { drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
 import { expect, test } from "./fixtures";
@@ -116,6 +117,11 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   expect(await exported(phone, "Export as GPX")).toMatch(/<rte>.*Not for navigation.*<rtept/s);
   expect(await exported(phone, "Share float plan")).toMatch(/Reel Time, 26 ft.*Due back/s);
   await phone.button("Show on map").click();
+  await stopsOf(phone).last().waitFor();
+  const stops = (await drawn(phone, "markers", "stops")).map(({ point }) => point);
+  await expectInView(phone, stops);
+  // At the scale of the whole route, one stop's marker can cover another's.
+  await phone.show(boundsAround(stops.slice(-1), 2));
   await stopsOf(phone).last().click();
   await phone.button("Mark completed").click();
   await phone.button("Complete trip").click();
