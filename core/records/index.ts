@@ -8,3 +8,4 @@ export * from "./snapshot";
 export * from "./stored";
 export * from "./track";
 export * from "./trip";
+export * from "./tripTiming";

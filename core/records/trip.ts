@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { lineLimitSchema } from "../chart/fathomLines";
 import { cautionSchema } from "../conditions";
-import { tidePhaseSchema, tideTableSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
 import { instantSchema } from "../time";
-import { boatSchema } from "./boat";
 import { ownedSchema } from "./common";
+import { tripTimingSchema } from "./tripTiming";
 
 export const tripStatusSchema = z.enum(["proposed", "charted", "completed", "discarded"]);
 export type TripStatus = z.infer<typeof tripStatusSchema>;
@@ -38,53 +37,6 @@ const stopSchema = latLonSchema.extend({
 });
 export type Stop = z.infer<typeof stopSchema>;
 
-/** The strongest wind and the highest sea anywhere on the route, in one hour. */
-const forecastHourSchema = z.object({
-  time: instantSchema,
-  windSpeed: z.number().nullable(),
-  gust: z.number().nullable(),
-  waveHeight: z.number().nullable(),
-  wavePeriod: z.number().nullable(),
-});
-export type ForecastHour = z.infer<typeof forecastHourSchema>;
-
-const crossingSchema = z.object({
-  time: instantSchema,
-  tide: z.object({ heightM: z.number(), phase: tidePhaseSchema }).nullable(),
-});
-
-/** A run at cruising speed: from the dock to the first stop, or from the farthest stop to the dock. */
-const runSchema = z.object({
-  start: instantSchema,
-  end: instantSchema,
-  distanceNm: z.number(),
-  /** Null where there is no forecast. */
-  worstHour: forecastHourSchema.nullable(),
-  /** The time and the tide at the harbor entrance. */
-  crossing: crossingSchema,
-});
-export type Run = z.infer<typeof runSchema>;
-
-const turnForHomeSchema = z.object({
-  time: instantSchema,
-  /** The limit that binds, and when it is reached. */
-  limit: z.enum(["weather", "ebb", "sunset", "fuel"]),
-  limitTime: instantSchema,
-});
-export type TurnForHome = z.infer<typeof turnForHomeSchema>;
-
-/** What a trip's times were worked out from, kept so that a phone can re-time it with no signal. */
-const timingInputsSchema = z.object({
-  boat: boatSchema.strip().nullable(),
-  tides: tideTableSchema.nullable(),
-  hours: z.array(forecastHourSchema),
-  /** From the harbor entrance to each stop. */
-  approachesNm: z.array(z.number()),
-  /** From each stop to the next. */
-  hopsNm: z.array(z.number()),
-});
-export type TimingInputs = z.infer<typeof timingInputsSchema>;
-
 /** What the planner works out. */
 export const tripPlanSchema = z.object({
   speciesIds: z.array(speciesIdSchema).min(1),
@@ -98,19 +50,9 @@ export const tripPlanSchema = z.object({
   lineLimit: lineLimitSchema.optional(),
   /** From the harbor entrance through every stop and back. */
   route: z.array(latLonSchema).min(2),
-  cruiseKt: z.number(),
-  /** Dock to dock, without the reserve. Null when no boat was entered. */
-  fuelL: z.number().nullable(),
-  runOut: runSchema,
-  runHome: runSchema,
-  turnForHome: turnForHomeSchema,
-  /** Time at the stops. Zero when the limits leave none. */
-  fishingMs: z.int().min(0),
-  betterDeparture: instantSchema.nullable(),
+  ...tripTimingSchema.shape,
   /** Most pressing first. */
   cautions: z.array(cautionSchema),
-  /** Absent from a trip that an earlier version stored, until its next check. */
-  timingInputs: timingInputsSchema.optional(),
 });
 export type TripPlan = z.infer<typeof tripPlanSchema>;
 

@@ -3,7 +3,7 @@ import { type Weather, weatherAt, type WeatherField } from "../../conditions";
 import type { LatLon } from "../../geo";
 import type { Sampler } from "../../ocean/sampling";
 import type { Handling } from "../../records/boat";
-import type { ForecastHour } from "../../records/trip";
+import type { ForecastHour } from "../../records/tripTiming";
 import { HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
 import { flatDistanceNm, pointsAlong } from "../routing";
 

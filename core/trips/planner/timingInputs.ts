@@ -1,7 +1,8 @@
 import type { Port } from "../../chart";
 import { extremesIn, type TideTable } from "../../conditions/tides";
 import { distanceNm } from "../../geo";
-import type { TimingInputs, TripPlan } from "../../records/trip";
+import type { TripPlan } from "../../records/trip";
+import type { TimingInputs } from "../../records/tripTiming";
 import { DAY_MS, HOUR_MS, type Span } from "../../time";
 import type { Outing } from "./timetable";
 

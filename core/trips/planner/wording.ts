@@ -1,7 +1,8 @@
 import { describeLineLimit } from "../../chart";
 import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
-import type { Run, Trip, TripPlan, TurnForHome } from "../../records/trip";
+import type { Trip, TripPlan } from "../../records/trip";
+import type { Run, TurnForHome } from "../../records/tripTiming";
 import { SPECIES, type SpeciesId } from "../../species";
 import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 import type { Bounds, LatLon } from "../../geo";
 import { type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
-import type { ForecastHour } from "../../records/trip";
+import type { ForecastHour } from "../../records/tripTiming";
 import { DAY_MS, HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
 import { pointsAlong } from "../routing";
 

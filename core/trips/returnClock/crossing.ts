@@ -1,6 +1,6 @@
 import { tideAt } from "../../conditions/tides";
 import { fuelBurnedL, usableFuelL } from "../../records/boat";
-import type { ForecastHour } from "../../records/trip";
+import type { ForecastHour } from "../../records/tripTiming";
 import { MINUTE_MS, spanContains } from "../../time";
 import { barEbbs, runningMs } from "../planner/harbor";
 import { firstHourPastLimits, weatherAlong, worstHour } from "../planner/routeWeather";
