@@ -32,7 +32,8 @@ export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
 const knownDays = new Map<string, (Span & { day: string })[]>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
-function dayAt(time: number, zone: string): string {
+/** The key of the local day that holds a time, such as "2027-08-14". */
+export function dayAt(time: number, zone: string): string {
   const key = `${zone} ${Math.floor(time / DAY_MS)}`;
   const near = knownDays.get(key) ?? [];
   const known = near.find((span) => spanContains(span, time));
