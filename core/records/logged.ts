@@ -1,4 +1,7 @@
+import { IANAZone } from "luxon";
 import { z } from "zod";
+import { timeZoneAt } from "../chart/ports";
+import { type LatLon, latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
 import { keysOf } from "../util/collections";
 import { MAX_NAME_LENGTH, noteSchema, ownedSchema, textUpTo } from "./common";
@@ -28,9 +31,22 @@ const within = ({ min, max }: { min: number; max: number }) => z.number().min(mi
 export const photoNameSchema = z.string().regex(/^[\w-]{1,64}\.jpg$/, "Not a photo's name");
 const photosSchema = z.array(photoNameSchema).max(MAX_MERGED_PHOTOS);
 
+export const timeZoneSchema = z
+  .string()
+  .max(64, { abort: true })
+  .refine((name) => IANAZone.create(name).isValid, "Not a time zone");
+
+/** A catch. One from an old log may lack its position or its time of day, and then has no solunar period. */
 export const catchSchema = ownedSchema.extend({
   ...momentSchema.shape,
+  ...latLonSchema.partial().shape,
+  /** Set if only the day is known. `time` is then its noon, and must not be shown or counted as an hour. */
+  isUntimed: z.literal(true).optional(),
+  /** The zone in which its date was written, if it has no position to give one. */
+  timeZone: timeZoneSchema.optional(),
   speciesId: speciesIdSchema.optional(),
+  /** The angler's name for a fish that is not among our species. `speciesId` comes first. */
+  otherSpecies: textUpTo(MAX_NAME_LENGTH).optional(),
   count: within(CATCH_LIMITS.count).int(),
   outcome: z.enum(["kept", "released"]).optional(),
   lengthCm: within(CATCH_LIMITS.lengthCm).optional(),
@@ -44,6 +60,15 @@ export const catchSchema = ownedSchema.extend({
   waypointId: z.uuid().optional(),
 });
 export type Catch = z.infer<typeof catchSchema>;
+
+export function hasPosition<One extends Partial<LatLon>>(record: One): record is One & LatLon {
+  return record.lat !== undefined && record.lon !== undefined;
+}
+
+/** The time zone in which a catch or an observation is shown. */
+export function timeZoneOf(record: Pick<Catch, "lat" | "lon" | "timeZone">): string {
+  return hasPosition(record) ? timeZoneAt(record) : (record.timeZone ?? "UTC");
+}
 
 export const OBSERVATION_NAMES = {
   baitBall: "Bait ball",

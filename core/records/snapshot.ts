@@ -41,7 +41,8 @@ export type ExtraReadingName = keyof z.infer<typeof extraReadingsSchema>;
 export const EXTRA_READING_NAMES = extraReadingsSchema.keyof().options;
 
 export const envSnapshotSchema = readingsSchema.extend({
-  solunarPhase: solunarPhaseSchema,
+  /** Null for an old catch that lacks its position or its time of day. */
+  solunarPhase: solunarPhaseSchema.nullable(),
   /** The time that the snapshot describes. */
   capturedAt: instantSchema,
   /** When each reading's satellite passed or its model ran. */
