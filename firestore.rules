@@ -14,7 +14,7 @@ service cloud.firestore {
       match /{kind}/{id} {
         allow read: if isOwner() && kind in [
           'catches', 'observations', 'waypoints', 'zones', 'tracks', 'trackChunks',
-          'trips', 'reports', 'entitlements'
+          'days', 'trips', 'reports', 'entitlements'
         ];
       }
     }

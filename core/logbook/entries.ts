@@ -1,13 +1,13 @@
 import { portById, timeZoneAt } from "../chart";
-import { ISO_DAY_FORMAT } from "../format/typedTime";
-import { isConfirmed } from "../records";
+import { instantOf, ISO_DAY_FORMAT } from "../format/typedTime";
+import { isConfirmed, timeZoneOf } from "../records";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, localDay, localTime, type Span, spanContains } from "../time";
 import type { DayRange } from "./dayRange";
 
-export type LogKind = "catches" | "observations" | "trips" | "tracks";
-export type Logbook = { [Kind in LogKind]: readonly Stored<Kind>[] };
+export type LogKind = "catches" | "observations" | "trips" | "tracks" | "days";
+export type Logbook = { [Kind in LogKind]?: readonly Stored<Kind>[] };
 
 interface Dated {
   time: number;
@@ -21,7 +21,7 @@ export type LogEntry<Kinds extends LogKind = LogKind> = {
   [Kind in Kinds]: Dated & { kind: Kind; record: Stored<Kind>; speciesIds: readonly SpeciesId[] };
 }[Kinds];
 
-/** An entry that has a position: a catch or an observation. */
+/** An entry made at one spot: a catch or an observation. */
 export type SpotEntry = LogEntry<"catches" | "observations">;
 
 export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
@@ -30,6 +30,7 @@ export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
 
 // Time zones are slow on a phone, so each day, and each catch's entry, is worked out once.
 const knownDays = new Map<string, (Span & { day: string })[]>();
+const knownMidnights = new WeakMap<object, number>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
 /** The key of the local day that holds a time, such as "2027-08-14". */
@@ -50,7 +51,7 @@ export function catchEntry(record: Stored<"catches">): LogEntry<"catches"> {
     kind: "catches",
     record,
     speciesIds: record.speciesId ? [record.speciesId] : [],
-    ...dated(record.time, timeZoneAt(record)),
+    ...dated(record.time, timeZoneOf(record)),
   };
   knownCatches.set(record, entry);
   return entry;
@@ -65,9 +66,22 @@ export function observationEntry(record: Stored<"observations">): LogEntry<"obse
   };
 }
 
-/** The logbook's entries, newest first. A trip is among them once it has been charted. */
+/** A day's crew, notes and fuel as an entry, which comes after the day's others. */
+function notesEntry(record: Stored<"days">, zone: string): LogEntry<"days"> {
+  const time = knownMidnights.get(record) ?? instantOf(record.id, "00:00", zone);
+  knownMidnights.set(record, time);
+  return { kind: "days", record, speciesIds: [], time, zone, day: record.id };
+}
+
+const hasNotes = ({ crew, note, fuelL }: Stored<"days">) => (crew ?? note ?? fuelL) !== undefined;
+
+/**
+ * The logbook's entries, newest first. A trip is among them once it has been charted, and a day once
+ * the angler has written something of it.
+ */
 export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
-  const trips = logbook.trips.filter(isConfirmed).map((record): LogEntry => {
+  const { catches = [], observations = [], days = [] } = logbook;
+  const trips = (logbook.trips ?? []).filter(isConfirmed).map((record): LogEntry => {
     const zone = portById(record.originPortId)?.timeZone ?? homeZone;
     return {
       kind: "trips",
@@ -77,16 +91,17 @@ export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
     };
   });
   const speciesOfTrips = new Map(trips.map(({ record, speciesIds }) => [record.id, speciesIds]));
-  const tracks = logbook.tracks.map((record): LogEntry => {
+  const tracks = (logbook.tracks ?? []).map((record): LogEntry => {
     const zone = record.start ? timeZoneAt(record.start) : homeZone;
     const speciesIds = speciesOfTrips.get(record.tripId ?? "") ?? [];
     return { kind: "tracks", record, speciesIds, ...dated(record.startedAt, zone) };
   });
   return [
-    ...logbook.catches.map(catchEntry),
-    ...logbook.observations.map(observationEntry),
+    ...catches.map(catchEntry),
+    ...observations.map(observationEntry),
     ...trips,
     ...tracks,
+    ...days.filter(hasNotes).map((record) => notesEntry(record, homeZone)),
   ].sort((a, b) => b.time - a.time);
 }
 
@@ -115,6 +130,7 @@ export interface LogDay {
   entries: LogEntry[];
 }
 
+/** Groups entries by their local day, the latest day first. */
 export function groupByDay(entries: readonly LogEntry[]): LogDay[] {
   const days = new Map<string, LogDay>();
   for (const entry of entries) {
@@ -123,5 +139,5 @@ export function groupByDay(entries: readonly LogEntry[]): LogDay[] {
     if (entry.kind === "catches") group.fishCount += entry.record.count;
     days.set(entry.day, group);
   }
-  return [...days.values()];
+  return [...days.values()].sort((a, b) => (a.day < b.day ? 1 : -1));
 }

@@ -1,8 +1,10 @@
 import type { SolunarPhase } from "../conditions/almanac";
 import type { TidePhase } from "../conditions/tides";
 import { counted } from "../format/units";
-import type { Catch } from "../records";
+import { type Catch, OBSERVATION_NAMES } from "../records";
 import { SPECIES } from "../species";
+import { tripTitle } from "../trips/planner";
+import type { LogEntry } from "./entries";
 
 export const TIDE_NAMES: Record<TidePhase, string> = {
   rising: "Rising",
@@ -18,10 +20,30 @@ export const SOLUNAR_NAMES: Record<SolunarPhase, string> = {
 
 export const OUTCOME_NAMES = { kept: "Kept", released: "Released" };
 
+/** The name of a catch's species, ours or the angler's own. */
+export function fishName({ speciesId, otherSpecies }: Catch): string | undefined {
+  return speciesId ? SPECIES[speciesId].name : otherSpecies;
+}
+
 /** A catch's title: "Albacore × 3", or "Catch" until it has a species. */
-export function catchTitle({ speciesId, count }: Catch): string {
-  const name = speciesId ? SPECIES[speciesId].name : "Catch";
-  return count > 1 ? `${name} × ${count}` : name;
+export function catchTitle(record: Catch): string {
+  const name = fishName(record) ?? "Catch";
+  return record.count > 1 ? `${name} × ${record.count}` : name;
+}
+
+export function entryTitle({ kind, record }: LogEntry): string {
+  switch (kind) {
+    case "catches":
+      return catchTitle(record);
+    case "observations":
+      return OBSERVATION_NAMES[record.type];
+    case "trips":
+      return tripTitle(record);
+    case "tracks":
+      return record.name;
+    case "days":
+      return "Crew and notes";
+  }
 }
 
 export function countCatches(count: number): string {

@@ -40,7 +40,14 @@ export function midwaterLabel(units: Units): string {
 }
 
 export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownReading[] {
-  const { windDir, currentDir, tidePhase, capturedAt, extraReadings: extra } = snapshot;
+  const {
+    windDir,
+    currentDir,
+    tidePhase,
+    solunarPhase,
+    capturedAt,
+    extraReadings: extra,
+  } = snapshot;
   const readings = listReadings(snapshot);
   const ageOf = (source: string) => (name: Reading["name"]) => {
     const time = readings.find((reading) => reading.name === name)?.sourceTime;
@@ -82,7 +89,10 @@ export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownRead
     shown("Swell period", measure("periodS", snapshot.swellPeriodS, units), run("swellPeriodS")),
     shown("Water depth", measure("depthM", snapshot.depthM, units)),
     shown("Tide", followedBy(measure("tideM", tideHeightM(snapshot), units), tidePhase)),
-    shown("Solunar period", { figure: SOLUNAR_NAMES[snapshot.solunarPhase], unit: "" }),
+    shown("Solunar period", {
+      figure: solunarPhase ? SOLUNAR_NAMES[solunarPhase] : MISSING,
+      unit: "",
+    }),
   ];
 }
 

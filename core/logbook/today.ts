@@ -1,9 +1,8 @@
 import { uniqBy } from "es-toolkit/array";
 import { timeZoneAt } from "../chart";
-import type { Catch } from "../records";
+import { type Catch, hasPosition } from "../records";
 import { SPECIES, type SpeciesId } from "../species";
 import { DAY_MS, localDay, spanContains } from "../time";
-import type { TimeAndPlace } from "./forms";
 import { lureKey, luresByUse } from "./whatWorked";
 
 const OFFERED_LURES = 6;
@@ -14,10 +13,14 @@ const COMMON_LURES = {
   bottom: ["Jig", "Swimbait", "Herring", "Shrimp fly", "Pipe jig", "Squid"],
 };
 
-/** The catches of the present day where they were made, newest first. */
-export function todaysCatches<One extends TimeAndPlace>(catches: readonly One[], now: number) {
+/** The catches of the present day where they were made, newest first. Each has a time and a place. */
+export function todaysCatches<One extends Pick<Catch, "time" | "lat" | "lon" | "isUntimed">>(
+  catches: readonly One[],
+  now: number,
+) {
   const recent = catches
-    .filter(({ time }) => Math.abs(now - time) < 2 * DAY_MS)
+    .filter(({ time, isUntimed }) => Math.abs(now - time) < 2 * DAY_MS && !isUntimed)
+    .filter(hasPosition)
     .sort((a, b) => b.time - a.time);
   if (recent.length === 0) return recent;
   const today = localDay(now, timeZoneAt(recent[0]));

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { keysOf } from "../util/collections";
+import { daySchema } from "./day";
 import { catchSchema, observationSchema } from "./logged";
 import { waypointSchema, zoneSchema } from "./places";
 import { reportSchema } from "./report";
@@ -18,6 +19,7 @@ const SCHEMAS = {
   zones: zoneSchema,
   catches: catchSchema,
   observations: observationSchema,
+  days: daySchema,
   reports: reportSchema,
   waypoints: waypointSchema,
   trackChunks: trackChunkSchema,

@@ -1,14 +1,16 @@
 export const FILE_TYPES = {
   gpx: { mimeType: "application/gpx+xml", UTI: "com.topografix.gpx" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  png: { mimeType: "image/png", UTI: "public.png" },
+  zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 };
 
-export interface SharedFile {
+/** A file to share: its text, its bytes or, if it is large, its path among the app's files. */
+export type SharedFile = {
   /** Any text. `fileNameOf` turns it into the file's name. */
   title: string;
   type: keyof typeof FILE_TYPES;
-  text: string;
-}
+} & ({ text: string } | { bytes: Uint8Array } | { path: string });
 
 /** The system's share sheet and clipboard. */
 export interface SharingService {

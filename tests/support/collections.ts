@@ -6,6 +6,7 @@ export const READABLE_COLLECTIONS = [
   "zones",
   "tracks",
   "trackChunks",
+  "days",
   "trips",
   "reports",
   "entitlements",

@@ -4,7 +4,7 @@ import { buildGrid, type Geometry, type Grid } from "../../geo/grid";
 import { type OceanSource, openSampler, type Sampler } from "./sampler";
 
 /** The cells of a temperature grid: about one for every seven points of a picture on a phone. */
-export const TEMPERATURE_GRID = { cols: 56, rows: 30 };
+const GRID_SIZE = { cols: 56, rows: 30 };
 /** How much of the estimate's water a satellite must have seen for its passes to be used. */
 const LEAST_SEEN_SHARE = 0.8;
 
@@ -24,13 +24,15 @@ export async function readTemperatureGrid(ocean: OceanSource, area: Bounds, time
   const span = { start: time, end: time };
   const fields = ["sst", "sstAnalysis"] as const;
   const sampler = await openSampler(ocean, { fields, area, span, now: time });
-  const [seen, estimated] = fields.map((field) => readField(sampler, field, cellsOf(area), time));
+  const cells = cellsOver(area, GRID_SIZE);
+  const [seen, estimated] = fields.map((field) => readField(sampler, field, cells, time));
   const { grid } = seen.count >= LEAST_SEEN_SHARE * estimated.count ? seen : estimated;
   return { grid, lacksTiles: sampler.unloaded.length > 0 };
 }
 
-function cellsOf({ south, west, north, east }: Bounds): Geometry {
-  const { rows, cols } = TEMPERATURE_GRID;
+/** So many rows and columns of cells that tile an area. */
+export function cellsOver(area: Bounds, { rows, cols }: typeof GRID_SIZE): Geometry {
+  const { south, west, north, east } = area;
   const [latStep, lonStep] = [(north - south) / rows, (east - west) / cols];
   return { south: south + latStep / 2, west: west + lonStep / 2, latStep, lonStep, rows, cols };
 }

@@ -8,8 +8,9 @@ import { deviceFiles } from "./files";
 
 export const deviceSharing: SharingService = {
   async shareFile(file) {
-    const path = `${SCRATCH_FOLDER}/shared/${fileNameOf(file)}`;
-    await deviceFiles.write(path, strToU8(file.text));
+    const path = "path" in file ? file.path : `${SCRATCH_FOLDER}/shared/${fileNameOf(file)}`;
+    if ("text" in file) await deviceFiles.write(path, strToU8(file.text));
+    if ("bytes" in file) await deviceFiles.write(path, file.bytes);
     await shareAsync(await deviceFiles.uriOf(path), FILE_TYPES[file.type]);
   },
   async shareText(message) {
