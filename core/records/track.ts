@@ -1,9 +1,55 @@
 import { z } from "zod";
+import { solunarPhaseSchema } from "../conditions/almanac";
+import { tidePhaseSchema } from "../conditions/tides";
 import { latLonSchema } from "../geo";
 import { instantSchema } from "../time";
 import { nameSchema, ownedSchema, recordIdSchema } from "./common";
 
 export const MAX_CHUNK_POINTS = 500;
+/** The longest stint: about a mile of trolling, which is a cell or two of the temperature layer. */
+export const STINT_MINUTES = 10;
+/** The limit on a track's stints: twice those of a week's fishing without a pause. */
+export const MAX_STINTS = 2016;
+
+const amount = z.number().nullable();
+
+/** The water in which one stint was fished. Null is a gap. */
+export const stintWaterSchema = z.object({
+  sst: amount,
+  chlorophyll: amount,
+  depthM: amount,
+  breakDistanceKm: amount,
+  tidePhase: tidePhaseSchema.nullable(),
+  solunarPhase: solunarPhaseSchema.nullable(),
+});
+export type StintWater = z.infer<typeof stintWaterSchema>;
+export const WATER_NAMES = stintWaterSchema.keyof().options;
+
+const column = <Cell extends z.ZodType>(cell: Cell) => z.array(cell).max(MAX_STINTS);
+
+/**
+ * A track's time at fishing speed, cut into stints, and the water of each. It is kept because the
+ * ocean's history is not. Each column has a cell per stint.
+ */
+const effortSchema = z
+  .object({
+    start: instantSchema,
+    /** How far the boat's clock was ahead of UTC. */
+    utcOffsetMinutes: z.int().min(-720).max(840),
+    /** When each stint began, in minutes after `start`. */
+    after: column(z.int().min(0)),
+    minutes: column(z.int().min(1).max(STINT_MINUTES)),
+    sst: column(amount),
+    chlorophyll: column(amount),
+    depthM: column(amount),
+    breakDistanceKm: column(amount),
+    tidePhase: column(stintWaterSchema.shape.tidePhase),
+    solunarPhase: column(stintWaterSchema.shape.solunarPhase),
+    /** For how many of the stints, from the first, the server has filled what gaps it could. */
+    lookedUp: z.int().min(0),
+  })
+  .refine(({ after, minutes }) => after.length === minutes.length, "Each stint needs its length");
+export type Effort = z.infer<typeof effortSchema>;
 
 /** A recorded or imported track. Its points are stored separately, in chunks. */
 export const trackSchema = ownedSchema.extend({
@@ -18,6 +64,8 @@ export const trackSchema = ownedSchema.extend({
   isUntimed: z.literal(true).optional(),
   /** When it was last put on the map. A hidden track has none. */
   shownAt: instantSchema.optional(),
+  /** Absent until a phone has measured the finished track. */
+  effort: effortSchema.optional(),
 });
 export type Track = z.infer<typeof trackSchema>;
 

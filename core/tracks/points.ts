@@ -58,7 +58,7 @@ const NEAR_NM = 1.5;
 const OUT_NM = 2.5;
 
 /** About how far a point lies from the channel between the dock and the harbor entrance. */
-function offHarborNm(point: LatLon, port: Port): number {
+export function offHarborNm(point: LatLon, port: Port): number {
   const { entrance } = port;
   return (distanceNm(port, point) + distanceNm(point, entrance) - distanceNm(port, entrance)) / 2;
 }

@@ -1,0 +1,4 @@
+export * from "./bins";
+export * from "./measure";
+export * from "./rates";
+export * from "./stints";
