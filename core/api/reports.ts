@@ -21,7 +21,7 @@ export const writeReport = defineEndpoint({
   access: "account",
   request: recheckTrip.request.extend({ edition: editionSchema.default(1) }),
   reply: z.object({ report: reportSchema }),
-  maxRequestBytes: 2048,
+  maxRequestBytes: 16_384,
   callsPerMinute: 40,
   timeoutMs: 120_000,
 });

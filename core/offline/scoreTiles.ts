@@ -18,7 +18,7 @@ import {
   type Verdict,
   weightedFactors,
 } from "../scoring/fishScore";
-import { SPECIES } from "../species";
+import { resolveSpecies } from "../species";
 import { HOUR_MS } from "../time";
 import { lerp } from "../util/math";
 
@@ -92,7 +92,7 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
 
   const span = { start: hours[0], end: hours[hours.length - 1] };
   const periods = solunarPeriods(point, span);
-  const species = SPECIES[speciesId];
+  const species = resolveSpecies(speciesId);
   const factorsTotal = weightedFactors(species).length;
   return uniq([time, ...hours])
     .filter((at) => at >= span.start && at <= span.end)

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { unitsSchema } from "../format/units";
+import { myWaterSchema } from "../species";
 import { instantSchema } from "../time";
 import { boatSchema } from "./boat";
 import { ownedSchema, recordIdSchema } from "./common";
@@ -18,6 +19,7 @@ export const settingsSchema = ownedSchema.extend({
   id: recordIdSchema,
   ...preferencesSchema.partial().shape,
   boat: boatSchema.strip().nullish(),
+  myWater: myWaterSchema.nullish(),
   disclaimerAcceptedAt: instantSchema.nullish(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -18,7 +18,7 @@ import {
 } from "@core/render/raster";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { WaterVector } from "@core/scoring/waterMatch";
-import { SPECIES, type SpeciesId } from "@core/species";
+import { resolveSpecies, type SpeciesContext, type SpeciesId } from "@core/species";
 import { MINUTE_MS } from "@core/time";
 import { limitsOf } from "./limits";
 import {
@@ -46,7 +46,7 @@ export type SceneLayer = { opacity: number } & (
   | FieldLayer
   | { id: "relief" }
   | { id: "showOnly"; limits: WaterLimit[] }
-  | { id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number }
+  | ({ id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number } & SpeciesContext)
   | {
       id: "waterMatch";
       vector: WaterVector;
@@ -69,7 +69,7 @@ export interface Scene {
   revision: string;
 }
 
-export interface Choices {
+export interface Choices extends SpeciesContext {
   settings: LayerSettings;
   shown: readonly SwitchId[];
   speciesId: SpeciesId;
@@ -117,10 +117,10 @@ function passTimeOf(field: FieldId, pass: Pass | null): number | undefined {
 }
 
 function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
-  const { settings, speciesId, time, pass, scanTime } = choices;
+  const { settings, speciesId, myWater, time, pass, scanTime } = choices;
   const { surface, subsurface } = settings;
   const opacity = opacityOf(settings, id);
-  if (id === "heatmap") return { id, opacity, speciesId, surface, time };
+  if (id === "heatmap") return { id, opacity, speciesId, myWater, surface, time };
   if (!isScaled(id)) return null;
 
   const scale: ColorScale = SCALES[id];
@@ -143,7 +143,7 @@ export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
   const legal = readLegalAreas();
   if (layer.id === "waterMatch") return matchRenderer({ ...layer, legal }, MATCH_RAMP);
   if (layer.id === "heatmap") {
-    const species = SPECIES[layer.speciesId];
+    const species = resolveSpecies(layer.speciesId, layer);
     const heatmap = heatmapRenderer({ ...layer, species, legal }, HEATMAP_RAMP);
     return { ...heatmap, hatchedFields: [layer.surface] };
   }

@@ -1,10 +1,12 @@
 import { targetSpeciesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
-import { SPECIES, type Species, type SpeciesId } from "@core/species";
+import { resolveSpecies, type Species, type SpeciesId } from "@core/species";
+import { useMyWater } from "./myWater";
 
-/** The species chosen on the map. */
+/** The species chosen on the map, as it scores for this angler. */
 export function useTargetSpecies(): Species {
-  return SPECIES[useStore(targetSpeciesState, ({ speciesId }) => speciesId)];
+  const id = useStore(targetSpeciesState, ({ speciesId }) => speciesId);
+  return resolveSpecies(id, { myWater: useMyWater() });
 }
 
 export function targetSpeciesId(): SpeciesId {

@@ -9,6 +9,7 @@ import {
   type TimedScore,
   timedScoreSchema,
 } from "@core/scoring/fishScore";
+import { resolveSpecies, type SpeciesContext } from "@core/species";
 import { startOfHour } from "@core/time";
 import { readPackScores } from "./packScores";
 
@@ -24,11 +25,12 @@ export interface Outlook {
 
 /**
  * A spot's scores without the server: computed from the phone's layers, or taken from a pack if the
- * computed ones would be partial.
+ * computed ones would be partial. A pack's scores are standard, so they never stand in for My water.
  */
-export async function readOutlook(query: OutlookQuery): Promise<Outlook> {
+export async function readOutlook(query: OutlookQuery & SpeciesContext): Promise<Outlook> {
   const computed = isPro() ? await scoreOnPhone(query) : null;
-  if (computed && !computed.isPartial) return computed;
+  const { isMyWater } = resolveSpecies(query.speciesId, query);
+  if (computed && (!computed.isPartial || isMyWater)) return computed;
   const fromPack = (await readPackScores(query)).find((outlook) => scoreAt(outlook, query.time));
   if (fromPack) return { ...fromPack, isPartial: false };
   if (computed) return computed;
@@ -41,7 +43,7 @@ export function scoreAt({ scores }: Pick<Outlook, "scores">, time: number) {
   return scores.filter((score) => startOfHour(time) <= score.time && score.time <= time).at(-1);
 }
 
-async function scoreOnPhone(query: OutlookQuery): Promise<Outlook> {
+async function scoreOnPhone(query: OutlookQuery & SpeciesContext): Promise<Outlook> {
   const { value, savedAt } = await readOcean(boundsAround([query.point]), (ocean) =>
     scoreOutlook(ocean, query, currentTime()),
   );

@@ -12,7 +12,7 @@ import {
 import { FACTOR_IDS, type Species, TOTAL_WEIGHT } from "../../species";
 
 import type { BonusRun } from "./solunarBonus";
-import { addTerms, lookupTable, oncePer } from "./table";
+import { addTerms, lookupTable } from "./table";
 
 /**
  * A scored pixel holds its score's low end plus one of these, or 0 for "Insufficient data". A
@@ -32,7 +32,18 @@ function fitFields(species: Species, surface: SurfaceField, seabedM: number | nu
   return { ...factorFields(species, surface, seabedM), depth: bottomField(species.id) ?? "depth" };
 }
 
-const factorTablesOf = oncePer((species: Species) => {
+// Both caches go by what their tables are made from, since one species id can have many ranges.
+const factorTables = new LRUCache<string, ReturnType<typeof buildFactorTables>>({ max: 12 });
+const scoreTables = new LRUCache<string, Uint16Array>({ max: 4 });
+
+function factorTablesOf(species: Species) {
+  const key = JSON.stringify(species);
+  const tables = factorTables.get(key) ?? buildFactorTables(species);
+  factorTables.set(key, tables);
+  return tables;
+}
+
+function buildFactorTables(species: Species) {
   // Both surface fields have one band, and so have all the deep ones.
   const fields = fitFields(species, "sst", null);
   const tables = FACTOR_IDS.map((id, index) =>
@@ -48,12 +59,10 @@ const factorTablesOf = oncePer((species: Species) => {
     Number(factorFields(species, "sst", seabedM).temperature !== fields.temperature),
   );
   return { tables, lastShallowCode: isShallow.lastIndexOf(1) };
-});
-
-const scoreTables = new LRUCache<string, Uint16Array>({ max: 4 });
+}
 
 function scoreTableOf(species: Species, bonus: number): Uint16Array {
-  const key = `${species.id}+${bonus}`;
+  const key = JSON.stringify([species.weights, bonus]);
   const table = scoreTables.get(key) ?? buildScoreTable(species, bonus);
   scoreTables.set(key, table);
   return table;

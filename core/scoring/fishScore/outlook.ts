@@ -4,7 +4,7 @@ import { z } from "zod";
 import { phaseDuring, solunarPeriods } from "../../conditions/almanac";
 import { boundsAround, latLonSchema } from "../../geo";
 import { forecastWindow, type OceanSource, openSampler } from "../../ocean/sampling";
-import { SPECIES, speciesIdSchema } from "../../species";
+import { resolveSpecies, type SpeciesContext, speciesIdSchema } from "../../species";
 import { HOUR_MS, hoursIn, instantSchema, type Span } from "../../time";
 import { scorePoint, scoringFields, surfaceFieldSchema } from "./point";
 import { scoreSummarySchema } from "./score";
@@ -26,10 +26,10 @@ export type TimedScore = z.infer<typeof timedScoreSchema>;
 /** A spot's score through the forecast window, in time order. The phone and the server both score with this. */
 export async function scoreOutlook(
   ocean: OceanSource,
-  { point, speciesId, surface, time }: OutlookQuery,
+  { point, speciesId, surface, time, myWater }: OutlookQuery & SpeciesContext,
   now: number,
 ) {
-  const species = SPECIES[speciesId];
+  const species = resolveSpecies(speciesId, { myWater });
   const span = forecastWindow(now);
   const fields = scoringFields(species, surface);
   const sampler = await openSampler(ocean, { fields, area: boundsAround([point]), span, now });

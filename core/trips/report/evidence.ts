@@ -14,7 +14,7 @@ import {
 import type { Trip } from "../../records";
 import type { Boat } from "../../records/boat";
 import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
-import { SPECIES } from "../../species";
+import { resolveSpecies, type SpeciesContext } from "../../species";
 import { DAY_MS, startOfHour } from "../../time";
 import { knownPort, recheckedTrip } from "../planner";
 import { type RouteWeather, weatherAlong } from "../planner/routeWeather";
@@ -31,7 +31,7 @@ const WATER_FIELDS: FieldId[] = [
 const MARGIN_NM = 1;
 
 /** Everything that a report depends on. */
-export interface ReportContext {
+export interface ReportContext extends SpeciesContext {
   trip: Trip;
   full: boolean;
   now: number;
@@ -56,10 +56,13 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
   samples: readonly GridSample[];
 }
 
-/** Loads the ocean along the trip. For a free summary, no premium layer can be read at all. */
+/** Loads the ocean along the trip. A free summary can read neither a premium layer nor My water. */
 export async function collectEvidence({ ocean, ...context }: ReportContext): Promise<Evidence> {
   const { trip, full, now, surface } = context;
-  const scored = trip.speciesIds.flatMap((id) => scoringFields(SPECIES[id], surface));
+  const myWater = full ? context.myWater : undefined;
+  const scored = trip.speciesIds.flatMap((id) =>
+    scoringFields(resolveSpecies(id, { myWater }), surface),
+  );
   const opened = await openSampler(full ? ocean : freeLayersOf(ocean), {
     fields: [surface, ...WEATHER_FIELDS, ...WATER_FIELDS, ...scored],
     area: boundsAround(trip.route, MARGIN_NM),
@@ -80,6 +83,7 @@ export async function collectEvidence({ ocean, ...context }: ReportContext): Pro
   const checked = recheckedTrip(trip, { ...context, weather });
   return {
     ...context,
+    myWater,
     trip: checked,
     port: knownPort(trip.originPortId),
     sampler,

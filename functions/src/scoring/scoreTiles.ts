@@ -5,7 +5,7 @@ import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
 import { CODES_PER_VERDICT, NO_CHANGE, type ScoreTileHeader, squareName } from "@core/offline";
 import type { Verdict } from "@core/scoring/fishScore";
-import { SPECIES } from "@core/species";
+import { resolveSpecies } from "@core/species";
 import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
 import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores";
@@ -30,7 +30,7 @@ export async function zipScoreTiles(
 ): Promise<Uint8Array> {
   const tiles: Record<string, Uint8Array> = {};
   for (const square of squares) {
-    const query = { square, species: SPECIES[speciesId], surface };
+    const query = { square, species: resolveSpecies(speciesId), surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
     // Lets the instance answer other requests between tiles.
     await delay(0);

@@ -5,6 +5,7 @@ import { LeaveCard } from "@/account/components/LeaveCard";
 import { ThemeCard } from "@/account/components/ThemeCard";
 import { UnitsCard } from "@/account/components/UnitsCard";
 import { PlanCard } from "@/billing/components/PlanCard";
+import { MyWaterRow } from "@/myWater/components/MyWaterList";
 import { PacksRow } from "@/offline/components/PackList";
 import { useAccount } from "@/services/session";
 import { BoatRow } from "@/trips/components/BoatRow";
@@ -20,6 +21,7 @@ export default function AccountTab() {
       <ListCard>
         <HomePortRow />
         <BoatRow />
+        <MyWaterRow />
         <PacksRow />
       </ListCard>
       <UnitsCard />

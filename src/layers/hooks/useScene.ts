@@ -7,6 +7,7 @@ import { useOceanRevision } from "@/ocean";
 import { useLayerSettings, useShownLayers } from "@/ocean/layerSettings";
 import { timelineState, useMapTime } from "@/ocean/timeline";
 import { useUnits } from "@/preferences";
+import { useMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
@@ -23,6 +24,7 @@ function useSceneLayers(): SceneLayer[] {
     settings: useLayerSettings(),
     shown: useShownLayers(),
     speciesId: useTargetSpecies().id,
+    myWater: useMyWater(),
     match: useWaterMatchRef()?.vector,
     time: useMapTime(),
     pass: usePasses().pass,

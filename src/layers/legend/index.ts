@@ -4,7 +4,7 @@ import { SWITCHES } from "@/ocean/layerSwitches";
 import { formatMeasure, type Units } from "@core/format/units";
 import { type FieldId, LAYERS } from "@core/ocean/layers";
 import type { LayerFacts } from "@core/render/raster";
-import { SPECIES } from "@core/species";
+import { MY_WATER, resolveSpecies } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import { type ColorKey, fieldKey, percentKey } from "./colorKey";
@@ -78,8 +78,10 @@ function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: stri
   switch (layer.id) {
     case "waterMatch":
       return ["WaterMatch", "Match"];
-    case "heatmap":
-      return [`${SPECIES[layer.speciesId].name} FishScore`, "FishScore"];
+    case "heatmap": {
+      const { name, isMyWater } = resolveSpecies(layer.speciesId, layer);
+      return isMyWater ? [`${name} · ${MY_WATER}`, MY_WATER] : [`${name} FishScore`, "FishScore"];
+    }
     case "sst":
       return [SWITCHES.sst.name, "SST"];
     case "subsurface": {

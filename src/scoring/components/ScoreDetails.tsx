@@ -9,6 +9,7 @@ import { Text } from "@/ui/Text";
 import { formatAgo, formatDayAndClock } from "@core/time";
 import { View } from "react-native";
 import { FactorBars } from "./FactorBars";
+import { MyWaterLabel } from "./MyWaterLabel";
 import { ScoreRing } from "./ScoreRing";
 
 interface Props {
@@ -45,6 +46,7 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
         <ScoreRing summary={score} />
         <View style={layout.fill}>
           <Text variant="heading">{headlineOf(score, species)}</Text>
+          {species.isMyWater && <MyWaterLabel />}
           {score.lowScore !== score.score && (
             <Text variant="small">
               {`${score.score} on what is known, but could be ${score.lowScore}`}

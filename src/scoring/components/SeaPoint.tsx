@@ -2,6 +2,7 @@ import { useIsPro } from "@/access/entitlement";
 import { useLegalAreas } from "@/chart/legalAreas";
 import { PointMatch } from "@/layers/waterMatch/components/PointMatch";
 import { useMapTime } from "@/ocean/timeline";
+import { openMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useOutlook, usePointSamples } from "@/scoring/hooks/usePointData";
 import { explainError } from "@/services/api";
@@ -23,7 +24,8 @@ export function SeaPoint({ point }: { point: LatLon }) {
   const { outlook, error, retry } = useOutlook(point);
   const samples = usePointSamples(point, time);
   const legal = useLegalAreas();
-  const closure = legal.closedAreaAt(point, useTargetSpecies().id) ?? legal.restrictedAreaAt(point);
+  const species = useTargetSpecies();
+  const closure = legal.closedAreaAt(point, species.id) ?? legal.restrictedAreaAt(point);
 
   return (
     <>
@@ -59,6 +61,13 @@ export function SeaPoint({ point }: { point: LatLon }) {
             title="Tides and forecast here"
             onPress={() => router.navigate({ pathname: "/conditions", params: point })}
           />
+          {isPro && (
+            <ListRow
+              icon="tune-variant"
+              title={`Your ranges for ${species.name.toLowerCase()}`}
+              onPress={() => openMyWater(species.id)}
+            />
+          )}
           <Divider />
           <ReadingList samples={samples} />
         </>

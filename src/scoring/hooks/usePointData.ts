@@ -4,6 +4,7 @@ import { useOceanQuery } from "@/ocean";
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState, waterVersionsOf } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
+import { useMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { type Outlook, readOutlook, scoreAt } from "@/scoring/outlook";
 import { POINT_FIELDS } from "@/scoring/readings";
@@ -32,14 +33,15 @@ export function useOutlook(point: LatLon) {
   const query = { ...spot, time: slowTick(useNow()) };
   const isPro = useIsPro();
   const asksServer = useIsOnline() && !isPro;
-  const spotKey = hashKey([spot, isPro]);
+  const myWater = useMyWater();
+  const spotKey = hashKey([spot, isPro, myWater]);
 
   // The last answer stays on screen while the next loads, but never for another spot or species.
   const placeholderData = (last?: Outlook, lastQuery?: { queryKey: QueryKey }) =>
     lastQuery?.queryKey[1] === spotKey ? last : undefined;
   const phone = useOceanQuery<Outlook>({
     queryKey: ["outlook", spotKey, query.time, "phone"],
-    queryFn: () => readOutlook(query),
+    queryFn: () => readOutlook({ ...query, myWater }),
     staleTime: Infinity,
     placeholderData,
   });

@@ -1,4 +1,5 @@
 import { useUnits } from "@/preferences";
+import { MyWaterLabel } from "@/scoring/components/MyWaterLabel";
 import { selectPoint } from "@/scoring/selectedPoint";
 import { explainError } from "@/services/api";
 import { markSpots } from "@/spots/panels";
@@ -66,18 +67,21 @@ export function SpotList({
     );
   }
   return (
-    <View role="list" style={styles.list}>
-      {data.spots.map((spot, index) => (
-        <SpotRow
-          key={index}
-          number={index + 1}
-          spot={spot}
-          ranking={ranking}
-          way={wayTo(spot, index)}
-          note={noteOn?.(spot)}
-        />
-      ))}
-    </View>
+    <>
+      {ranking.species.isMyWater && !ranking.like && <MyWaterLabel />}
+      <View role="list" style={styles.list}>
+        {data.spots.map((spot, index) => (
+          <SpotRow
+            key={index}
+            number={index + 1}
+            spot={spot}
+            ranking={ranking}
+            way={wayTo(spot, index)}
+            note={noteOn?.(spot)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

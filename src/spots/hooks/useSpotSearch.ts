@@ -28,7 +28,7 @@ export function useSpotSearch({ key, ranking, area, time, country, speciesIds, f
   const legal = useLegalAreas();
   const { species, like } = ranking;
   return useOceanQuery({
-    queryKey: ["spots", key, species.id, like, surface, time, country, speciesIds, legal.version],
+    queryKey: ["spots", key, species, like, surface, time, country, speciesIds, legal.version],
     staleTime: Infinity,
     async queryFn({ signal }) {
       const span = { start: time, end: time };

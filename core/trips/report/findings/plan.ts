@@ -2,7 +2,7 @@ import { GROUNDS } from "../../../chart";
 import { compassPoint, formatRange } from "../../../format/navigation";
 import { bearingTo, distanceNm, type LatLon } from "../../../geo";
 import type { Stop } from "../../../records";
-import { SPECIES } from "../../../species";
+import { MY_WATER, resolveSpecies } from "../../../species";
 import { formatClock, localTime } from "../../../time";
 import { formatTripTime, speciesList, tripDaylight } from "../../planner";
 import { scoreSite } from "../../planner/surroundings";
@@ -36,10 +36,11 @@ export function tripFindings({ trip, port }: Evidence): Finding[] {
 
 /** Describes a stop's score. It is the low end, so where a factor is missing it reads "at least". */
 function describeScore(evidence: Evidence, stop: Stop): string {
-  const species = SPECIES[stop.speciesId];
+  const species = resolveSpecies(stop.speciesId, evidence);
   const site = { water: evidence, species, point: stop, time: stop.arrival };
   const qualifier = scoreSite(site, "none").knownShare < 1 ? "at least " : "";
-  return `a FishScore of ${qualifier}${stop.score} for ${species.name.toLowerCase()}`;
+  const label = stop.isMyWater ? ` (${MY_WATER})` : "";
+  return `a FishScore of ${qualifier}${stop.score} for ${species.name.toLowerCase()}${label}`;
 }
 
 export function stopFindings(evidence: Evidence): Finding[] {
@@ -48,7 +49,7 @@ export function stopFindings(evidence: Evidence): Finding[] {
   const depths = atStops(evidence, "depth");
   return trip.stops.flatMap((stop, index) => {
     const id = `stop${index + 1}`;
-    const { method } = SPECIES[stop.speciesId];
+    const { method } = resolveSpecies(stop.speciesId, evidence);
     const hop = index > 0 ? offset(trip.stops[index - 1], stop) : null;
     const score = describeScore(evidence, stop);
     const temperature = describeSurface(evidence, [temperatures[index]]);

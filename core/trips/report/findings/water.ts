@@ -5,7 +5,7 @@ import { NO_BREAK_NEAR_KM } from "../../../ocean/layers";
 import { waterColorOf } from "../../../ocean/waterColors";
 import type { Stop } from "../../../records";
 import { factorFields } from "../../../scoring/fishScore";
-import { SPECIES, type Species } from "../../../species";
+import { resolveSpecies, type Species } from "../../../species";
 import { listOf } from "../../planner";
 import { seabedShapeAt } from "../../planner/surroundings";
 import { pointsAlong } from "../../routing";
@@ -65,7 +65,9 @@ export function waterFindings(evidence: Evidence): Finding[] {
   const chlorophyll = atStops(evidence, "chlorophyll");
   const colors = uniq(known(chlorophyll).map(waterColorOf));
   return [
-    ...evidence.trip.speciesIds.flatMap((id) => habitatFindings(evidence, SPECIES[id])),
+    ...evidence.trip.speciesIds.flatMap((id) =>
+      habitatFindings(evidence, resolveSpecies(id, evidence)),
+    ),
     ...breakFindings(evidence),
     ...across("chlorophyll", "Chlorophyll", "chlorophyll", chlorophyll),
     ...words("water_color", "The color that this chlorophyll suggests", colors.join(" to ")),
@@ -89,10 +91,11 @@ function habitatFindings({ trip, sampler, surface, units }: Evidence, species: S
     celsius < prefTempMinC ? "below" : celsius > prefTempMaxC ? "above" : "within";
   const sides = uniq(known(values).map(sideOf));
   const parts = sides.map((side) => (sides.length > 1 ? `partly ${side}` : side));
+  const band = species.isMyWater ? `your own range for ${name}` : `the range that ${name} favor`;
   const fit = words(
     `${id}_fit`,
     `How the temperature suits ${name}, which live at the ${habitat}`,
-    phrase`${listOf(parts, "and")} the range that ${name} favor`,
+    phrase`${listOf(parts, "and")} ${band}`,
   );
   if (habitat === "surface") return fit;
   const subject = `Temperature at ${name} depth`;
@@ -133,7 +136,7 @@ function currentFindings(evidence: Evidence): Finding[] {
 
 function reliefFindings(evidence: Evidence): Finding[] {
   const spreads = evidence.trip.stops.map((point) => {
-    const species = SPECIES[point.speciesId];
+    const species = resolveSpecies(point.speciesId, evidence);
     return seabedShapeAt({ water: evidence, species, point, time: point.arrival })?.spreadM ?? 0;
   });
   const most = Math.max(...spreads);

@@ -1,0 +1,1 @@
+export { RangesSheet as default } from "@/myWater/components/RangesSheet";

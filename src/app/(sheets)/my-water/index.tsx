@@ -1,0 +1,1 @@
+export { MyWaterList as default } from "@/myWater/components/MyWaterList";

@@ -1,0 +1,120 @@
+import {
+  rangesText,
+  rangesTextSchema,
+  rangeText,
+  rangeTextSchema,
+  rangeUnit,
+} from "@/myWater/rangeForm";
+import { useUnits } from "@/preferences";
+import { saveOwnRanges, useMyWater } from "@/preferences/myWater";
+import { useRecordForm } from "@/sync/useRecordForm";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { FieldRow, NumberField } from "@/ui/FormField";
+import { SaveBar } from "@/ui/SaveBar";
+import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import {
+  OWN_FACTOR_IDS,
+  type OwnFactorId,
+  type OwnRange,
+  type OwnRanges,
+  resolveSpecies,
+  type Species,
+  speciesIdSchema,
+} from "@core/species";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { MyWaterGate } from "./MyWaterGate";
+import { RangeBars } from "./RangeBars";
+
+const TITLES: Record<OwnFactorId, string> = { temperature: "Temperature", chlorophyll: "Color" };
+const LEVELS: Record<Species["habitat"], string> = {
+  surface: "At the surface",
+  midwater: "At the fish’s depth",
+  seabed: "At the seabed",
+};
+const ENDS = [
+  ["low", "From"],
+  ["high", "To"],
+] as const;
+
+/** The editor of one species' ranges. */
+export function RangesSheet() {
+  const id = speciesIdSchema.safeParse(useLocalSearchParams().speciesId).data;
+  if (!id) return <Redirect href="/my-water" />;
+  return (
+    <MyWaterGate>
+      <RangesForm key={id} standard={resolveSpecies(id)} />
+    </MyWaterGate>
+  );
+}
+
+function RangesForm({ standard }: { standard: Species }) {
+  const units = useUnits();
+  const suggested: OwnRanges = {};
+  const { form, saving } = useRecordForm({
+    initialTexts: rangesText(useMyWater()?.[standard.id], units),
+    schema: rangesTextSchema(units),
+    invalidMessage: "Check the marked fields.",
+    save: ({ values }) => saveOwnRanges(standard.id, values),
+  });
+
+  function fill(id: OwnFactorId, range: OwnRange | undefined) {
+    const text = rangeText(id, range, units);
+    for (const [end] of ENDS) form.setFieldValue(`${id}.${end}`, text[end]);
+  }
+
+  return (
+    <Screen
+      kind="sheet"
+      title={`My ${standard.name.toLowerCase()} water`}
+      footer={<SaveBar {...saving} />}
+    >
+      {OWN_FACTOR_IDS.filter((id) => standard.weights[id] > 0).map((id) => (
+        <form.Subscribe key={id} selector={({ values }) => values[id]}>
+          {(text) => (
+            <Card
+              role="group"
+              aria-label={TITLES[id]}
+              title={TITLES[id]}
+              aside={id === "temperature" ? LEVELS[standard.habitat] : "Chlorophyll"}
+            >
+              <RangeBars
+                id={id}
+                standard={standard}
+                suggested={suggested[id]}
+                own={rangeTextSchema(id, units).safeParse(text).data}
+              />
+              {suggested[id] && (
+                <Button
+                  kind="soft"
+                  label="Use my log’s range"
+                  onPress={() => fill(id, suggested[id])}
+                />
+              )}
+              <FieldRow>
+                {ENDS.map(([end, label]) => (
+                  <form.Field key={end} name={`${id}.${end}`}>
+                    {(field) => (
+                      <NumberField field={field} label={label} unit={rangeUnit(id, units).symbol} />
+                    )}
+                  </form.Field>
+                ))}
+              </FieldRow>
+              {text.low + text.high !== "" && (
+                <Button
+                  kind="plain"
+                  label="Reset to standard"
+                  onPress={() => fill(id, undefined)}
+                />
+              )}
+            </Card>
+          )}
+        </form.Subscribe>
+      ))}
+      <Text variant="small" color="muted">
+        A blank range stays standard. Trips already planned keep their scores.
+      </Text>
+    </Screen>
+  );
+}
