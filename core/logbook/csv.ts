@@ -13,9 +13,14 @@ import { hookDepthUnit } from "./whatWorked";
 const BYTE_ORDER_MARK = "\uFEFF";
 /**
  * Matches a cell that a spreadsheet would run as a formula. Papa Parse's own pattern lets through a
- * formula that has a second line.
+ * formula that has a second line. A text that only looks escaped is escaped too, so it reads back whole.
  */
-const FORMULA = /^[=+\-@\t\r]/;
+const FORMULA = /^'*[=+\-@\t\r]/;
+
+/** Takes off the apostrophe that the export puts before a text that would run as a formula. */
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+}
 
 type Cell = string | number | null | undefined;
 
@@ -37,12 +42,12 @@ function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
   const nearestBreak = measured("Nearest break", "shortDistanceKm", breakDistanceKm?.value);
   return {
     Date: entry.day,
-    Time: formatClock(entry.time, entry.zone),
+    Time: fish.isUntimed ? null : formatClock(entry.time, entry.zone),
     "Time zone": entry.zone,
     Type: entry.kind === "catches" ? "Catch" : OBSERVATION_NAMES[entry.record.type],
-    Latitude: Number(lat.toFixed(6)),
-    Longitude: Number(lon.toFixed(6)),
-    Species: fish.speciesId && SPECIES[fish.speciesId].name,
+    Latitude: lat && Number(lat.toFixed(6)),
+    Longitude: lon && Number(lon.toFixed(6)),
+    Species: fish.speciesId ? SPECIES[fish.speciesId].name : fish.otherSpecies,
     Count: fish.count,
     "Kept or released": fish.outcome && OUTCOME_NAMES[fish.outcome],
     ...measured("Length", "lengthCm", fish.lengthCm),
@@ -68,7 +73,7 @@ function rowOf(entry: SpotEntry, units: Units): Record<string, Cell> {
     "Current toward (° T)": snapshot.currentDir,
     ...measured("Tide height", "tideM", tideHeightM(snapshot)),
     Tide: snapshot.tidePhase && TIDE_NAMES[snapshot.tidePhase],
-    "Solunar period": SOLUNAR_NAMES[snapshot.solunarPhase],
+    "Solunar period": snapshot.solunarPhase && SOLUNAR_NAMES[snapshot.solunarPhase],
   };
 }
 

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { timeZoneAt } from "../chart";
 import { formatPosition } from "../format/navigation";
 import { typedMeasureSchema } from "../format/typedMeasure";
 import { typedNumberSchema } from "../format/typedNumber";
@@ -7,7 +6,16 @@ import { DAY_FORMAT, instantOf, typedClockSchema, typedDaySchema } from "../form
 import { type DisplayUnit, displayUnit, type Units } from "../format/units";
 import type { LatLon } from "../geo";
 import { positionFieldSchema } from "../position";
-import { type Catch, CATCH_LIMITS, catchSchema, noteSchema, observationSchema } from "../records";
+import {
+  type Catch,
+  CATCH_LIMITS,
+  catchSchema,
+  hasPosition,
+  type LoggedAt,
+  noteSchema,
+  observationSchema,
+  timeZoneOf,
+} from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
 import { keysOf } from "../util/collections";
 import { hookDepthUnit } from "./whatWorked";
@@ -16,33 +24,52 @@ export interface TimeAndPlace extends LatLon {
   time: number;
 }
 
-const whenSchema = z.object({ day: typedDaySchema, clock: typedClockSchema });
+/** The time that stands for a day whose hour is not known. It is on that day in any nearby zone. */
+export const UNTIMED_CLOCK = "12:00";
 
-export function timeAndPlaceTexts(shown: TimeAndPlace) {
-  const zone = timeZoneAt(shown);
+export function timeAndPlaceTexts(shown: LoggedAt) {
+  const zone = timeZoneOf(shown);
   return {
     day: localTime(shown.time, zone).toFormat(DAY_FORMAT),
-    clock: formatClock(shown.time, zone),
-    position: formatPosition(shown),
+    clock: shown.isUntimed ? "" : formatClock(shown.time, zone),
+    position: hasPosition(shown) ? formatPosition(shown) : "",
   };
+}
+
+/** Lets a field stay blank if the record has a gap there. */
+function keepingGap<Value>(isGap: boolean | undefined, schema: z.ZodType<Value, string>) {
+  return z
+    .string()
+    .transform((text) => (isGap && text.trim() === "" ? undefined : text))
+    .pipe(schema.optional());
 }
 
 /**
  * Reads a form's date, time and position. A position with no hemisphere takes that of `near`. The
  * texts are rounded, so a part that still reads as it did keeps its exact value.
  */
-export function timeAndPlaceSchema(original: TimeAndPlace, now: number, near: LatLon) {
+export function timeAndPlaceSchema(original: LoggedAt, now: number, near: LatLon) {
+  const whenSchema = z.object({
+    day: typedDaySchema,
+    clock: keepingGap(original.isUntimed, typedClockSchema),
+  });
   const was = whenSchema.parse(timeAndPlaceTexts(original));
-  const fields = whenSchema.extend({ position: positionFieldSchema(near, original) });
-  return fields.transform(({ day, clock, position: { lat, lon } }, context): TimeAndPlace => {
-    if (day === was.day && clock === was.clock) return { lat, lon, time: original.time };
+  const point = hasPosition(original) ? original : undefined;
+  const fields = whenSchema.extend({
+    position: keepingGap(!point, positionFieldSchema(near, point)),
+  });
+  return fields.transform(({ day, clock, position }, context): LoggedAt => {
+    const place = position ?? { timeZone: original.timeZone };
+    const known = { ...place, ...(!clock && { isUntimed: original.isUntimed }) };
+    if (day === was.day && clock === was.clock) return { ...known, time: original.time };
 
-    const time = instantOf(day, clock, timeZoneAt({ lat, lon }));
+    const zone = timeZoneOf(place);
+    const earliest = instantOf(day, clock ?? "00:00", zone);
     const refuse = (message: string) =>
       context.addIssue({ code: "custom", path: [day === was.day ? "clock" : "day"], message });
-    if (time > now + MINUTE_MS) refuse("That is in the future");
-    if (time < 0) refuse("Enter a date from 1970 on");
-    return { lat, lon, time };
+    if (earliest > now + MINUTE_MS) refuse("That is in the future");
+    if (earliest < 0) refuse("Enter a date from 1970 on");
+    return { ...known, time: instantOf(day, clock ?? UNTIMED_CLOCK, zone) };
   });
 }
 
@@ -89,6 +116,7 @@ export const unlessBlank = (schema: z.ZodString) => schema.transform((text) => t
 export function catchDetailsSchema(units: Units) {
   const { min, max } = CATCH_LIMITS.count;
   return catchSchema.pick({ speciesId: true, outcome: true }).extend({
+    otherSpecies: unlessBlank(catchSchema.shape.otherSpecies.unwrap()),
     count: typedNumberSchema.refine(
       (value) => isAllowed("count", value),
       `Enter a whole number from ${min} to ${max}`,
@@ -106,6 +134,7 @@ export function catchTexts(record: Catch, units: Units): CatchTexts {
   const text = (name: Measured) => measuredText(catchUnits(units)[name], record[name]);
   return {
     speciesId: record.speciesId,
+    otherSpecies: record.otherSpecies ?? "",
     outcome: record.outcome,
     count: String(record.count),
     lengthCm: text("lengthCm"),

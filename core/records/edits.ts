@@ -7,6 +7,9 @@ import { stampSchema } from "./stamps";
 export const fieldsSchema = z.record(z.string(), z.unknown());
 export type Fields = z.infer<typeof fieldsSchema>;
 
+/** Shows that a trip or a report is as the server made it. */
+export const signatureSchema = z.string().max(100);
+
 /** One change that a phone made to a record. */
 export const editSchema = z.strictObject({
   ...stampSchema.shape,
@@ -16,6 +19,11 @@ export const editSchema = z.strictObject({
   fields: fieldsSchema,
   /** For each text or list among the fields, how it differs from what the user started with. */
   parts: z.record(z.string(), partChangesSchema).optional(),
+  /**
+   * On the creation of a trip or a report from an export: the server's signature of `fields`, which
+   * then still name the account that exported it.
+   */
+  signature: signatureSchema.optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 export type EditContent = Omit<Edit, "writer" | "number">;
@@ -38,7 +46,9 @@ export function setFields(before: Fields, fields: Fields): Fields {
 /** A record's fields after an edit. The phone shows, and the server stores, the same result. */
 export function applyEdit(kind: RecordKind, before: Fields, edit: EditContent): Fields {
   if (edit.action === "delete") return blankOf(before);
-  if (edit.action === "create") return isBlank(before) ? setFields(before, edit.fields) : before;
+  if (edit.action === "create") {
+    return isBlank(before) ? Object.assign(setFields(before, edit.fields), before) : before;
+  }
 
   const fields = { ...edit.fields };
   const overflows: string[] = [];
@@ -53,9 +63,13 @@ export function applyEdit(kind: RecordKind, before: Fields, edit: EditContent): 
   return { ...after, otherTexts: uniq([after.otherTexts ?? [], overflows].flat()) };
 }
 
-const MOMENT_FIELDS = Object.keys(momentSchema.shape);
+export const MOMENT_FIELDS = Object.keys(momentSchema.shape);
+const LINKED_FIELDS: Partial<Record<RecordKind, string[]>> = {
+  catches: [...MOMENT_FIELDS, "isUntimed", "timeZone"],
+  observations: MOMENT_FIELDS,
+};
 
 /** The fields that merge as one, so that no record ends up with another place's snapshot. */
 export function linkedFields(kind: RecordKind): string[] {
-  return kind === "catches" || kind === "observations" ? MOMENT_FIELDS : [];
+  return LINKED_FIELDS[kind] ?? [];
 }

@@ -61,8 +61,18 @@ export const catchSchema = ownedSchema.extend({
 });
 export type Catch = z.infer<typeof catchSchema>;
 
+/** When and where a catch was made, as far as that is known. */
+export type LoggedAt = Pick<Catch, "time" | "lat" | "lon" | "isUntimed" | "timeZone">;
+
 export function hasPosition<One extends Partial<LatLon>>(record: One): record is One & LatLon {
   return record.lat !== undefined && record.lon !== undefined;
+}
+
+/** Whether both the time of day and the position are known, which looking up the ocean takes. */
+export function hasTimeAndPlace<One extends LoggedAt>(
+  record: One,
+): record is One & LatLon & { isUntimed?: undefined } {
+  return hasPosition(record) && !record.isUntimed;
 }
 
 /** The time zone in which a catch or an observation is shown. */

@@ -26,7 +26,10 @@ const readingsSchema = z.object({
 export type ReadingName = keyof z.infer<typeof readingsSchema>;
 export const READING_NAMES = readingsSchema.keyof().options;
 
-const datedAmount = z.object({ value: z.number(), sourceTime: instantSchema }).optional();
+/** A reading from an old log has no source time. */
+const datedAmount = z
+  .object({ value: z.number(), sourceTime: instantSchema.optional() })
+  .optional();
 
 /**
  * Readings that carry their own source time, and are left out where there is a gap. Any new reading

@@ -15,11 +15,12 @@ import {
   type EditContent,
   type Fields,
   linkedFields,
+  MOMENT_FIELDS,
   setFields,
 } from "../records/edits";
 import { diffParts, mergesByParts } from "../records/parts";
 import { tabulate } from "../util/collections";
-import { type Entry, fieldsOf, isGone, withEdit } from "./entry";
+import { type Entry, fieldsOf, isGone, type SignedRecord, withEdit } from "./entry";
 import type { Replica, Revision } from "./replica";
 import { removeChunks } from "./trackPoints";
 
@@ -54,10 +55,12 @@ function editOf(
   );
   if (changed.length === 0) return null;
 
-  const linked = linkedFields(kind);
+  const linked = linkedFields(kind).filter(
+    (name) => name in stored || MOMENT_FIELDS.includes(name),
+  );
   const carried = changed.some((name) => linked.includes(name)) ? linked : [];
   const fields = {
-    ...tabulate(carried, (name) => stored[name]),
+    ...tabulate(carried, (name) => stored[name] ?? null),
     ...tabulate(changed, (name) => after[name] ?? null),
   };
   const byParts = changed.filter(mergesByParts);
@@ -165,6 +168,23 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
     adopt<Kind extends ServerMadeKind>(kind: Kind, record: RecordOf<Kind>) {
       const adopted: Entry = { base: record, edits: [], isUnconfirmed: true };
       return replica.commit([{ kind, id: record.id, revise: (entry) => entry ?? adopted }]);
+    },
+
+    /**
+     * Brings back a trip or a report from an export, unless it is here already. The server takes it
+     * only if the signature is its own.
+     */
+    createSigned(kind: ServerMadeKind, id: string, { fields, signature, updates }: SignedRecord) {
+      const edits: EditContent[] = [
+        { action: "create", fields, signature },
+        ...updates.map((update) => ({ fields: update })),
+      ];
+      function revise(entry: Entry | null) {
+        if (entry && !isGone(entry)) return entry;
+        const blank: Entry = { edits: [], ...entry, base: { id, userId } };
+        return edits.reduce((revised, edit) => withEdit(kind, revised, stamp(edit)), blank);
+      }
+      return replica.commit([{ kind, id, revise }]);
     },
 
     /**

@@ -72,6 +72,21 @@ export function lastServerCopy({ base, provenance }: Entry): CopyContent | undef
   return { applied: [], ...provenance, fields: base };
 }
 
+/** A trip or a report exactly as the server signed it, and the phone's edits to it since. */
+export interface SignedRecord {
+  fields: Fields;
+  signature: string;
+  updates: Fields[];
+}
+
+/** Undefined until a sync has brought the signature. */
+export function signedRecordOf({ base, provenance, edits }: Entry): SignedRecord | undefined {
+  const start = edits.map(({ action }) => action).lastIndexOf("create");
+  const { fields, signature } = edits[start] ?? { fields: base, ...provenance };
+  const updates = edits.slice(start + 1).map((edit) => edit.fields);
+  return signature ? { fields, signature, updates } : undefined;
+}
+
 const emptied = ({ writer, number }: Edit): Edit => ({ writer, number, fields: {} });
 
 /** Queues an edit, and drops from the queue whatever it makes needless. */

@@ -14,7 +14,7 @@ import {
   takeSnapshot,
   tidePortFor,
 } from "@core/logbook/snapshot";
-import type { Moment } from "@core/records";
+import { hasTimeAndPlace, type LoggedAt, type Moment } from "@core/records";
 import pTimeout from "p-timeout";
 
 const log = createLog("logbook/moment");
@@ -55,14 +55,26 @@ async function cachedSnapshot(point: LatLon, time: number) {
   return takeSnapshot({ ocean, tides }, point, time);
 }
 
-/** A saved record's moment at a corrected time or place. It keeps every reading that still holds. */
-export async function moveMoment(from: Moment, to: TimeAndPlace): Promise<Moment> {
-  const moment = await momentAt(to);
-  return { ...moment, snapshot: fillGaps(moment.snapshot, splitReadings(from, to).kept) };
+/** A moment that may lack its time of day or its position, as an old catch's does. */
+export type LoggedMoment = LoggedAt & Pick<Moment, "snapshot">;
+
+/**
+ * A saved record's moment at a corrected time or place. It keeps every reading that still holds. If
+ * it lacked its hour or position, its readings are the angler's own, and all of them hold.
+ */
+export async function moveMoment(from: LoggedMoment, to: LoggedAt): Promise<LoggedMoment> {
+  if (hasTimeAndPlace(from) && hasTimeAndPlace(to)) {
+    const moment = await momentAt(to);
+    return { ...moment, snapshot: fillGaps(moment.snapshot, splitReadings(from, to).kept) };
+  }
+  const blank = blankSnapshot(hasTimeAndPlace(to) ? to : null, to.time);
+  const snapshot = fillGaps(blank, listReadings(from.snapshot));
+  return { isUntimed: undefined, timeZone: undefined, ...to, snapshot };
 }
 
 /** Asks before a move that costs a record some of its readings, and resolves to whether to go on. */
-export async function confirmMove(from: Moment, to: TimeAndPlace): Promise<boolean> {
+export async function confirmMove(from: LoggedMoment, to: LoggedAt): Promise<boolean> {
+  if (!hasTimeAndPlace(from) || !hasTimeAndPlace(to)) return true;
   const { kept, outdated } = splitReadings(from, to);
   if (outdated.length === 0) return true;
   const cause = `${kept.length > 0 ? "Some of the" : "The"} saved conditions do not hold at the new ${isSamePlace(from, to) ? "time" : "position"}.`;
@@ -74,7 +86,7 @@ export async function confirmMove(from: Moment, to: TimeAndPlace): Promise<boole
   });
 }
 
-export function isSamePlace(a: LatLon, b: LatLon): boolean {
+export function isSamePlace(a: Partial<LatLon>, b: Partial<LatLon>): boolean {
   return a.lat === b.lat && a.lon === b.lon;
 }
 

@@ -73,6 +73,10 @@ export function isStillToCome(time: number, now: number): boolean {
   return time > now + CLOCK_SLACK_MS;
 }
 
-export function canStillBeCompleted({ time, snapshot }: Moment, now: number): boolean {
-  return isWithinHistory(time, now) && hasGaps(snapshot);
+/** Whether a lookup may fill a gap. A catch with no solunar period lacks the hour or the place to look up. */
+export function canStillBeCompleted(
+  { time, snapshot }: Pick<Moment, "time" | "snapshot">,
+  now: number,
+): boolean {
+  return snapshot.solunarPhase !== null && isWithinHistory(time, now) && hasGaps(snapshot);
 }

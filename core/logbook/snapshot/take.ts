@@ -46,10 +46,11 @@ export function tidePortFor(point: LatLon): Port | null {
   return distanceNm(point, port) <= TIDE_RANGE_NM ? port : null;
 }
 
-/** A snapshot with only the solunar period, which needs no data. */
-export function blankSnapshot(point: LatLon, time: number): EnvSnapshot {
+/** A snapshot with only the solunar period, which needs no data. With no point, that is a gap too. */
+export function blankSnapshot(point: LatLon | null, time: number): EnvSnapshot {
   const gaps = tabulate(READING_NAMES, () => null);
-  return { ...gaps, solunarPhase: solunarPhaseAt(point, time), capturedAt: time, sourceTimes: {} };
+  const solunarPhase = point && solunarPhaseAt(point, time);
+  return { ...gaps, solunarPhase, capturedAt: time, sourceTimes: {} };
 }
 
 /**

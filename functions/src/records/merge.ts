@@ -9,7 +9,14 @@ import {
   tripSchema,
   writableFields,
 } from "@core/records";
-import { applyEdit, type Edit, type Fields, isBlank, linkedFields } from "@core/records/edits";
+import {
+  applyEdit,
+  type Edit,
+  type Fields,
+  isBlank,
+  linkedFields,
+  MOMENT_FIELDS,
+} from "@core/records/edits";
 import { diffParts, mergesByParts } from "@core/records/parts";
 import { addStamps, type EditHistory, isApplied } from "@core/records/stamps";
 import { tabulate } from "@core/util/collections";
@@ -19,7 +26,7 @@ const statusSchema = tripSchema.pick({ status: true });
 
 /**
  * The record after a phone's change, field by field, or `current` itself when the change adds
- * nothing. Throws the reason if the change breaks a rule.
+ * nothing. Throws the reason if the change breaks a rule. The caller checks signatures.
  */
 export function merge(
   uid: string,
@@ -36,7 +43,8 @@ export function merge(
     return { kind, id, fields: null, applied: addStamps(applied, edits) };
   }
   if (edits.length === 0) return current;
-  if (isServerMade(kind) && (!current?.fields || edits.some(({ action }) => action))) {
+  const isUpdate = current?.fields && !edits.some(({ action }) => action);
+  if (isServerMade(kind) && !isUpdate && !edits.some(({ action }) => action === "create")) {
     throw new ApiError("not-found", "This is not in your account.");
   }
 
@@ -102,14 +110,15 @@ export function checkSettingsChange(uid: string, { id, isDeleted, edits, resent 
   }
 }
 
-function checkFields(kind: RecordKind, { fields }: Edit): void {
+function checkFields(kind: RecordKind, { action, fields }: Edit): void {
+  if (action === "create" && isServerMade(kind)) return;
   const writable = writableFields(kind);
   const forbidden = Object.keys(fields).find((name) => !writable.includes(name));
   if (forbidden !== undefined) {
     throw new ApiError("forbidden", `${forbidden.slice(0, 40)}: The app cannot set this`);
   }
-  const linked = linkedFields(kind);
-  if (linked.some((name) => name in fields) && !linked.every((name) => name in fields)) {
+  const isMoved = action !== "create" && linkedFields(kind).some((name) => name in fields);
+  if (isMoved && !MOMENT_FIELDS.every((name) => name in fields)) {
     throw new ApiError("invalid", "Time, position and snapshot change only together.");
   }
 }
@@ -120,9 +129,9 @@ function checkFields(kind: RecordKind, { fields }: Edit): void {
  */
 function takesEffect(kind: RecordKind, existing: Fields | null | undefined, edit: Edit): boolean {
   if (edit.action === "create") return !existing;
-  if (existing === null) return false;
+  if (existing === null || (!existing && isServerMade(kind))) return false;
   if (kind === "trackChunks") return !existing;
-  return kind !== "trips" || canTakeStatus(existing, edit.fields);
+  return kind !== "trips" || ("status" in edit.fields && canTakeStatus(existing, edit.fields));
 }
 
 /** Whether a trip may go from the status in one set of fields to that in another. */

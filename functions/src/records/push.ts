@@ -7,7 +7,7 @@ import {
   type ServerCopy,
   type SyncReply,
 } from "@core/api/sync";
-import { isOfKnownKind, momentSchema } from "@core/records";
+import { envSnapshotSchema, isOfKnownKind } from "@core/records";
 import type { Fields } from "@core/records/edits";
 import type { RecordsTransaction, SyncHead } from "./accountRecords";
 import { completeSnapshots, dueRetries, type Lookups } from "./completion";
@@ -22,7 +22,7 @@ export interface Batch {
   uid: string;
   changes: readonly Change[];
   cursor: Cursor;
-  /** The changes that resend a trip or a report without the server's signature. */
+  /** The changes that resend or import a trip or a report without the server's signature. */
   unsigned: readonly Change[];
   /** The server's readings for its snapshots, once they have been looked up. */
   lookups?: Lookups;
@@ -39,7 +39,7 @@ const byPath = <Item extends Address>(items: readonly Item[]) =>
 
 /** Whether only a newer server can read the snapshot. Completing it here would lose readings. */
 const hasNewerSnapshot = (copy?: ServerCopy) =>
-  !!copy?.fields?.snapshot && !momentSchema.safeParse(copy.fields).success;
+  !!copy?.fields?.snapshot && !envSnapshotSchema.safeParse(copy.fields.snapshot).success;
 
 /** Merges a batch into the account's records, and numbers each that it changes. The caller writes the result. */
 export async function push(transaction: RecordsTransaction, batch: Batch, now: number) {
@@ -126,6 +126,12 @@ function mergeBatch(
     }
     const current = after.get(pathOf(change));
     const isUnsigned = unsigned.includes(change);
+    if (isUnsigned && change.edits.some(({ action }) => action === "create")) {
+      throw new ApiError(
+        "forbidden",
+        "Only a trip or a report that Blueseam made can be imported.",
+      );
+    }
     if (isUnsigned && !current) throw new ApiError("not-found", "This is not in your account.");
     const resent = isUnsigned ? undefined : change.resent;
     const base = resent ? mergeResent(uid, change, current, resent) : current;

@@ -5,8 +5,8 @@ import { createIfAbsent } from "@functions/quota";
 import type { Firestore } from "firebase-admin/firestore";
 import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
 
-// Only the server writes trips and reports, yet after a restore only phones have the latest ones.
-// So the server signs each as it sends it, and takes back nothing but what it signed.
+// Only the server writes trips and reports, yet phones send them back: after a restore, and from an
+// export. So the server signs each as it sends it, and takes back nothing but what it signed.
 
 interface Signer {
   uid: string;
@@ -26,7 +26,7 @@ export async function loadSigningKey(db: Firestore): Promise<string> {
   return readKey();
 }
 
-function signatureOf(key: string, uid: string, address: Address, fields: Fields): string {
+function signatureOf(key: string, uid: unknown, address: Address, fields: Fields): string {
   const signed = JSON.stringify([uid, pathOf(address), fields]);
   return createHmac("sha256", key).update(signed).digest("base64url");
 }
@@ -42,14 +42,26 @@ export async function signCopies(signer: Signer, copies: ServerCopy[]): Promise<
   );
 }
 
-/** The changes that resend a trip or a report without the signature that the server gave it. */
+/** The copies of a trip or a report that a change sends back, each with the account that it was signed for. */
+function returnedCopies(uid: string, { kind, resent, edits }: Change) {
+  if (!isServerMade(kind)) return [];
+  const imported = edits
+    .filter(({ action }) => action === "create")
+    .map(({ fields, signature }) => ({ fields, signature, owner: fields.userId }));
+  const { fields, signature } = resent ?? {};
+  return fields ? [{ fields, signature, owner: uid }, ...imported] : imported;
+}
+
+/** The changes that resend or import a trip or a report without the signature that the server gave it. */
 export async function findUnsigned(signer: Signer, changes: Change[]): Promise<Change[]> {
-  const resending = changes.filter(({ kind, resent }) => isServerMade(kind) && resent?.fields);
-  if (resending.length === 0) return [];
+  const returning = changes.filter((change) => returnedCopies(signer.uid, change).length > 0);
+  if (returning.length === 0) return [];
   const key = await signer.signingKey();
-  return resending.filter((change) => {
-    const given = Buffer.from(change.resent?.signature ?? "");
-    const expected = Buffer.from(signatureOf(key, signer.uid, change, change.resent?.fields ?? {}));
-    return given.length !== expected.length || !timingSafeEqual(given, expected);
-  });
+  return returning.filter((change) =>
+    returnedCopies(signer.uid, change).some(({ fields, signature = "", owner }) => {
+      const given = Buffer.from(signature);
+      const expected = Buffer.from(signatureOf(key, owner, change, fields));
+      return given.length !== expected.length || !timingSafeEqual(given, expected);
+    }),
+  );
 }

@@ -14,7 +14,7 @@ import {
   luresByUse,
   OUTCOME_NAMES,
 } from "@core/logbook";
-import type { Catch } from "@core/records";
+import { type Catch, hasPosition } from "@core/records";
 import { keysOf } from "@core/util/collections";
 import { useMemo, useState } from "react";
 import { LogFormSheet } from "./LogFormSheet";
@@ -61,10 +61,11 @@ function useCatchForm(record: Catch) {
     detailsSchema: schema,
     photos: photosOf(original),
     async save({ details, photos }, moved) {
+      const isPlacedAnew = moved && hasPosition(moved) && !isSamePlace(original, moved);
       const patch = {
         ...editedFields(schema.parse(details), texts, details),
         ...moved,
-        ...(moved && !isSamePlace(original, moved) && { waypointId: waypointIdNear(moved) }),
+        ...(isPlacedAnew && { waypointId: waypointIdNear(moved) }),
       };
       await saveWithPhotos("catches", original, photos, (fields) =>
         updateRecord("catches", original.id, { ...patch, ...fields }, original),
@@ -80,6 +81,15 @@ function FishFields({ form }: { form: CatchFormApi }) {
       <form.Field name="details.speciesId">
         {({ state, handleChange }) => <SpeciesField value={state.value} onChange={handleChange} />}
       </form.Field>
+      <form.Subscribe selector={({ values }) => !values.details.speciesId}>
+        {(isUnlisted) =>
+          isUnlisted && (
+            <form.Field name="details.otherSpecies">
+              {(field) => <FormField field={field} label="Other fish" />}
+            </form.Field>
+          )
+        }
+      </form.Subscribe>
       <FieldRow>
         <form.Field name="details.count">
           {(field) => (

@@ -46,7 +46,7 @@ export function FishCard({ record }: { record: Catch }) {
 }
 
 interface SnapshotProps {
-  record: Moment & SyncMarks;
+  record: Pick<Moment, "time" | "snapshot"> & SyncMarks;
   children: ReactNode;
 }
 

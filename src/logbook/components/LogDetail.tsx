@@ -9,6 +9,8 @@ import { RejectionNotice } from "@/sync/components/SyncNotice";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { confirm } from "@/ui/Confirm";
+import { ListCard } from "@/ui/List";
+import { ListRow } from "@/ui/ListRow";
 import { layout, Row } from "@/ui/Row";
 import { closeSheet, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
@@ -22,7 +24,8 @@ import { UnsentPhotosNotice } from "./UnsentPhotosNotice";
 
 export function LogDetail({ entry }: { entry: SpotEntry }) {
   const { record, time, zone } = entry;
-  const findWater = () => startWaterMatch(waterOf(record)) && router.dismissTo("/");
+  const clock =
+    "isUntimed" in record && record.isUntimed ? "Time not recorded" : formatClock(time, zone);
   const actions = (
     <Row>
       <Button kind="danger" label="Delete" style={layout.fill} onPress={() => void remove(entry)} />
@@ -33,10 +36,7 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
   return (
     <Screen kind="sheet" title={headingOf(entry).title} footer={actions}>
       <Row spread wrap>
-        <Text
-          variant="small"
-          color="muted"
-        >{`${formatDate(time, zone)} · ${formatClock(time, zone)}`}</Text>
+        <Text variant="small" color="muted">{`${formatDate(time, zone)} · ${clock}`}</Text>
         <SyncBadge record={useSyncMarks(record)} />
       </Row>
       <RejectionNotice record={record} />
@@ -50,14 +50,27 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
       )}
       <OtherTextCards kind={entry.kind} record={record} />
       <SnapshotCard record={record}>
-        <Button
-          kind="soft"
-          icon="water-check-outline"
-          label="Find this water today"
-          onPress={findWater}
-        />
+        {hasPosition(record) && (
+          <Button
+            kind="soft"
+            icon="water-check-outline"
+            label="Find this water today"
+            onPress={() => startWaterMatch(waterOf(record)) && router.dismissTo("/")}
+          />
+        )}
       </SnapshotCard>
-      <PlaceCard record={record} />
+      {hasPosition(record) ? (
+        <PlaceCard record={record} />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon="map-marker-off-outline"
+            title="Position not recorded"
+            detail="Add one to see this catch on the map"
+            onPress={() => router.navigate(editHrefOf(entry))}
+          />
+        </ListCard>
+      )}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
 import { toScreen } from "@core/geo/viewport";
 import { catchEntry, type Cluster, clustersIn, observationEntry } from "@core/logbook";
+import { hasPosition } from "@core/records";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { View } from "react-native";
@@ -26,14 +27,18 @@ export function LogMarkers() {
   const viewport = useViewport();
   const catches = useRecords("catches");
   const observations = useRecords("observations");
+  const placed = useMemo(
+    () => [...catches.filter(hasPosition), ...observations],
+    [catches, observations],
+  );
   const clusters = useMemo(
-    () => (viewport ? clustersIn<Logged>([...catches, ...observations], viewport) : []),
-    [catches, observations, viewport],
+    () => (viewport ? clustersIn(placed, viewport) : []),
+    [placed, viewport],
   );
   return clusters.map((cluster) => <LogMarker key={cluster.newest.id} {...cluster} />);
 }
 
-function LogMarker({ newest, members, bounds }: Cluster<Logged>) {
+function LogMarker({ newest, members, bounds }: Cluster<Logged & LatLon>) {
   const { label, fishCount, sightingCount, sightingIcon } = describeCluster(members);
   const hangsDown = useIsBoatJustAbove(newest);
   const entry = "type" in newest ? observationEntry(newest) : catchEntry(newest);

@@ -1,48 +1,59 @@
-import { confirmMove, isSamePlace, momentAt, moveMoment } from "@/logbook/moment";
+import {
+  confirmMove,
+  isSamePlace,
+  type LoggedMoment,
+  momentAt,
+  moveMoment,
+} from "@/logbook/moment";
 import type { Photo } from "@/logbook/photos";
 import { useVantage } from "@/preferences/vantage";
 import { useNow } from "@/services/useNow";
 import { useRecordForm } from "@/sync/useRecordForm";
 import { type TimeAndPlace, timeAndPlaceSchema, timeAndPlaceTexts } from "@core/logbook";
-import type { Moment } from "@core/records";
+import type { LoggedAt, Moment } from "@core/records";
 import { type AnyFormApi, useField } from "@tanstack/react-form";
 import { useState } from "react";
 import { z } from "zod";
 
-interface Options<Details> {
+/** A form opens no new gap, so a record that had its time and place still has both. */
+type Moved<At> = At extends TimeAndPlace ? Moment : LoggedMoment;
+
+interface Options<Details, At> {
   /** The record's time and place when the form opened. */
-  original: TimeAndPlace;
+  original: At;
   /** The record as it is now, with any readings that a sync has brought since. Null for a new one. */
-  stored: Moment | null;
+  stored: LoggedMoment | null;
   details: Details;
   detailsSchema: z.ZodType<unknown, Details>;
   photos: Photo[];
   /** `moved` is set if the time or the place was changed. */
-  save(values: { details: Details; photos: Photo[] }, moved?: Moment): Promise<void>;
+  save(values: { details: Details; photos: Photo[] }, moved?: Moved<At>): Promise<void>;
 }
 
 /** A record form with the fields that catches and observations share: photos, time and place. */
-export function useLogForm<Details>({
+export function useLogForm<Details, At extends LoggedAt>({
   original,
   stored,
   details,
   detailsSchema,
   photos,
   save,
-}: Options<Details>) {
+}: Options<Details, At>) {
   const [initialTexts] = useState(() => ({ details, photos, at: timeAndPlaceTexts(original) }));
   const atSchema = timeAndPlaceSchema(original, useNow(), useVantage());
   const schema = z.object({ details: detailsSchema, photos: z.custom<Photo[]>(), at: atSchema });
-  const isMoved = (at: TimeAndPlace) => at.time !== original.time || !isSamePlace(at, original);
+  const isMoved = (at: LoggedAt) =>
+    at.time !== original.time || at.isUntimed !== original.isUntimed || !isSamePlace(at, original);
 
   const { form, saving } = useRecordForm({
     initialTexts,
-    schema: schema as z.ZodType<{ at: TimeAndPlace }, typeof initialTexts>,
+    schema: schema as z.ZodType<{ at: LoggedAt }, typeof initialTexts>,
     invalidMessage: "Not saved yet. A field above needs fixing.",
     confirmSave: async ({ at }) => !stored || !isMoved(at) || confirmMove(stored, at),
     async save({ values: { at }, texts }) {
       if (!isMoved(at)) return save(texts);
-      return save(texts, await (stored ? moveMoment(stored, at) : momentAt(at)));
+      const moved = await (stored ? moveMoment(stored, at) : momentAt(at as TimeAndPlace));
+      return save(texts, moved as Moved<At>);
     },
   });
   return { form, sheet: { saving, fields: useSharedFields(form) } };

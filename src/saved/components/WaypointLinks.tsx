@@ -9,7 +9,7 @@ import { useRecords } from "@/sync";
 import { ListRow } from "@/ui/ListRow";
 import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import { atSpot, countCatches } from "@core/logbook";
-import type { Waypoint } from "@core/records";
+import { hasPosition, type Waypoint } from "@core/records";
 import { router } from "expo-router";
 
 const SURROUNDINGS_NM = 4;
@@ -23,7 +23,7 @@ export function WaypointLinks({ waypoint }: { waypoint: Waypoint }) {
   const { lat, lon } = waypoint;
   const from = useVantage();
   const compass = useCompass();
-  const catches = atSpot(useRecords("catches"), waypoint);
+  const catches = atSpot(useRecords("catches").filter(hasPosition), waypoint);
 
   function score() {
     selectPoint(waypoint);
