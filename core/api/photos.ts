@@ -11,6 +11,8 @@ export const MAX_PHOTOS_CHECKED = 50;
 const JPEG_SIGNATURE = "/9j/";
 /** The time limit for one photo: enough for a usual photo at 5 kB a second. */
 const TRANSFER_TIMEOUT_MS = 120_000;
+/** Enough for an export or an import to move photos one after another on a fast line. */
+const TRANSFERS_PER_MINUTE = 600;
 
 /** One photo: its record's kind and id, and its name in that record. */
 export const photoAddressSchema = z.strictObject({
@@ -42,6 +44,7 @@ export const uploadPhoto = defineEndpoint({
   }),
   reply: z.object({}),
   maxRequestBytes: MAX_PHOTO_BASE64_LENGTH + 1000,
+  callsPerMinute: TRANSFERS_PER_MINUTE,
   timeoutMs: TRANSFER_TIMEOUT_MS,
 });
 
@@ -52,5 +55,6 @@ export const downloadPhoto = defineEndpoint({
   request: photoAddressSchema,
   reply: z.instanceof(Uint8Array),
   replyType: "bytes",
+  callsPerMinute: TRANSFERS_PER_MINUTE,
   timeoutMs: TRANSFER_TIMEOUT_MS,
 });

@@ -1,5 +1,5 @@
 import { type Notation, notationIn } from "./csvNotation";
-import { MarksError, quoted } from "./marks";
+import { ImportError, quoted } from "./refusals";
 
 /** The columns that together hold an angle, or the one column that holds both angles. */
 export interface AngleColumns {
@@ -100,7 +100,7 @@ export function findHeadedPositions(
   if (lats.length !== lons.length) {
     const rivals = lats.length > lons.length ? lats : lons;
     const [first, second] = rivals.map(({ parts }) => quoted(headings[parts[0]]));
-    throw new MarksError(
+    throw new ImportError(
       `The columns ${first} and ${second} could each be the position. Remove one.`,
     );
   }

@@ -1,3 +1,4 @@
-export { checkFileSize, type MarkPoint, type Marks, MarksError, MAX_FILE_MB } from "./marks";
+export { type MarkPoint, type Marks } from "./marks";
+export { checkFileSize, ImportError, MAX_FILE_MB } from "./refusals";
 export { readMarks } from "./readMarks";
 export { writeGpx } from "./writeGpx";

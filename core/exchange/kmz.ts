@@ -1,19 +1,14 @@
 import { unzipSync } from "fflate";
-import { checkFileSize, MarksError } from "./marks";
+import { checkFileSize, ImportError } from "./refusals";
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** Matches the KML files in an archive. A Mac adds a "._doc.kml" of its own, which is not KML. */
 const KML_NAME = /(^|\/)(?!\._)[^/]*\.kml$/i;
-
-export function isZip(bytes: Uint8Array): boolean {
-  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-}
 
 /** Unpacks the KML files in a KMZ, which is a ZIP archive. Its images stay packed. */
 export function unpackKmz(bytes: Uint8Array): Uint8Array[] {
   const files = Object.values(unzipKml(bytes));
   if (files.length > 0) return files;
-  throw new MarksError("This archive holds no KML. Export your marks as GPX, KML or CSV.");
+  throw new ImportError("This archive holds no KML. Export your marks as GPX, KML or CSV.");
 }
 
 function unzipKml(bytes: Uint8Array) {
@@ -28,8 +23,8 @@ function unzipKml(bytes: Uint8Array) {
       },
     });
   } catch (error) {
-    throw error instanceof MarksError
+    throw error instanceof ImportError
       ? error
-      : new MarksError("This file is damaged or cut short.");
+      : new ImportError("This file is damaged or cut short.");
   }
 }

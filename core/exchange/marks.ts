@@ -1,5 +1,6 @@
 import type { LatLon } from "../geo";
 import { PositionError } from "../position";
+import { ImportError } from "./refusals";
 
 export interface MarkPoint extends LatLon {
   name?: string;
@@ -17,20 +18,9 @@ export interface Marks {
   skippedRows?: { number: number; text: string }[];
 }
 
-/** Why a file of marks was refused, in words for the user. */
-export class MarksError extends Error {}
-
-export const MAX_FILE_MB = 50;
 /** The limit on waypoints for one file. A route's points count as waypoints. */
 export const MAX_WAYPOINTS = 100_000;
 export const MAX_SHAPES = 5000;
-
-/** Refuses a file that is too large. Call it before the file is read into memory. */
-export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_MB * 1_000_000) {
-    throw new MarksError(`This file is over the limit of ${MAX_FILE_MB} MB. Export it in parts.`);
-  }
-}
 
 export const noMarks = (): Marks => ({ waypoints: [], routes: [], tracks: [], zones: [] });
 
@@ -46,11 +36,6 @@ export function positionAt<Result>(place: () => string, read: () => Result): Res
   try {
     return read();
   } catch (error) {
-    throw error instanceof PositionError ? new MarksError(`${place()}: ${error.message}`) : error;
+    throw error instanceof PositionError ? new ImportError(`${place()}: ${error.message}`) : error;
   }
-}
-
-/** A value from a file, short enough for a message. */
-export function quoted(text: string): string {
-  return `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
 }

@@ -6,7 +6,8 @@ import { indexesOf, plainHeading } from "./csvColumns";
 import { numberCells, readPosition } from "./csvPosition";
 import { type CsvRow, type CsvTable, findTables } from "./csvTables";
 import { findPositionsIn, hasHemisphere } from "./csvValues";
-import { type MarkPoint, type Marks, MarksError, noMarks, positionAt, quoted } from "./marks";
+import { type MarkPoint, type Marks, noMarks, positionAt } from "./marks";
+import { ImportError, quoted } from "./refusals";
 
 const PLACE =
   "(way ?point|wpt?|mark|(hot)?spot|point|site|place|location|reef|wreck|ground|hole)s?";
@@ -29,7 +30,7 @@ const DETAILS = /\b(depth|species|fish|date|time|sym(bol)?|icon|colou?r|type|bot
 export function readCsv(text: string, near?: LatLon): Marks {
   // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
   if (/^\*+ RAYTECH /.test(text)) {
-    throw new MarksError("This is RayTech’s own format, not a table. Export your marks as GPX.");
+    throw new ImportError("This is RayTech’s own format, not a table. Export your marks as GPX.");
   }
   const marks = noMarks();
   for (const table of findTables(text)) {
@@ -51,7 +52,7 @@ export function readCsv(text: string, near?: LatLon): Marks {
 function locateRow({ number, cells }: CsvRow, table: CsvTable, near?: LatLon) {
   const { headings, delimiter } = table;
   const refuse = (cause: string) =>
-    new MarksError(`Row ${number}, ${quoted(cells.join(delimiter))}, ${cause}`);
+    new ImportError(`Row ${number}, ${quoted(cells.join(delimiter))}, ${cause}`);
   const spellings = table.spellings.filter((one) => /\d/.test(numberCells(cells, one).join()));
   const read = () => readPosition(cells, spellings, near);
 
@@ -104,7 +105,7 @@ function findTextColumns({ headings, spellings, rows }: CsvTable) {
   const [names, notes] = [NAMES.flatMap(matching), NOTES.flatMap(matching)];
   const headingCount = uniq(names.map((index) => plain[index])).length;
   if (spellings.length > 1 && headingCount < uniq(names).length) {
-    throw new MarksError("This sheet has lists side by side. Put them one below the other.");
+    throw new ImportError("This sheet has lists side by side. Put them one below the other.");
   }
   if (names.length > 0) return { names, notes };
 

@@ -1,5 +1,6 @@
 import type { LatLon } from "../geo";
-import { cornersOf, type MarkPoint, type Marks, MarksError, noMarks, quoted } from "./marks";
+import { cornersOf, type MarkPoint, type Marks, noMarks } from "./marks";
+import { ImportError, quoted } from "./refusals";
 import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
 
 /**
@@ -25,7 +26,7 @@ export function readKml(kml: Element, file: XmlFile): Marks {
         readCoordinates(one, file),
       );
       if (positions.length !== 1) {
-        throw new MarksError(`${file.placeOf(point)}: A point needs exactly one position.`);
+        throw new ImportError(`${file.placeOf(point)}: A point needs exactly one position.`);
       }
       marks.waypoints.push({ ...positions[0], name, note, time });
     }
@@ -75,7 +76,7 @@ function readCoordinates(element: Element, file: XmlFile): LatLon[] {
 function readTrack(track: Element, file: XmlFile): MarkPoint[] {
   const [whens, coords] = [childrenOf(track, "when"), childrenOf(track, "coord")];
   if (whens.length > 0 && whens.length !== coords.length) {
-    throw new MarksError(
+    throw new ImportError(
       `${file.placeOf(track)}: This track has ${whens.length} times for ${coords.length} positions.`,
     );
   }
@@ -88,7 +89,7 @@ function readTrack(track: Element, file: XmlFile): MarkPoint[] {
 
 function readTuple(numbers: string[], element: Element, file: XmlFile): LatLon {
   if (numbers.length < 2 || numbers.length > 3) {
-    throw new MarksError(
+    throw new ImportError(
       `${file.placeOf(element)}: ${quoted(numbers.join(","))} is not a longitude, a latitude and an optional height.`,
     );
   }

@@ -2,7 +2,8 @@ import { type XMLMetaData, XMLParser, XMLValidator } from "fast-xml-parser";
 import type { LatLon } from "../geo";
 import { parseAngles } from "../position";
 import { DAY_MS, instantSchema } from "../time";
-import { MarksError, positionAt, quoted } from "./marks";
+import { positionAt } from "./marks";
+import { ImportError, quoted } from "./refusals";
 
 /**
  * A parsed XML element. It holds child elements by name, attributes by "@" and their name, and the
@@ -49,7 +50,7 @@ export function parseXml(text: string): XmlFile {
   const verdict = XMLValidator.validate(body);
   if (verdict !== true) {
     const { line, msg } = verdict.err;
-    throw new MarksError(
+    throw new ImportError(
       `This file is damaged or cut short, at line ${line + lineAt(text, skipped) - 1}: ${msg.slice(0, 120)}`,
     );
   }
@@ -64,7 +65,7 @@ export function parseXml(text: string): XmlFile {
         ),
     };
   } catch (error) {
-    throw new MarksError(`This file’s XML cannot be read. ${String(error).slice(0, 120)}`);
+    throw new ImportError(`This file’s XML cannot be read. ${String(error).slice(0, 120)}`);
   }
 }
 

@@ -48,6 +48,7 @@ const UNITS = [
   speed("kt", 1, "kt|kn|knot"),
   speed("mph", 0.868976, "mph"),
   speed("km/h", 0.539957, "km/h|kph"),
+  speed("m/s", 1.943844, "m/s"),
 ];
 
 const MAX_LENGTH = 40;
@@ -61,13 +62,21 @@ const FRACTION = /^(?:(\d+)[\s-]+)?(\d+)[/⁄](\d+)$/;
  * blank.
  */
 export function typedMeasureSchema({ symbol, toStored }: DisplayUnit) {
-  const unit = UNITS.find((known) => known.symbol === symbol);
-  if (!unit) throw new Error(`No measure can be typed in ${symbol}.`);
-  return numberFieldSchema((text) => toStored(parseMeasure(text, unit)));
+  return numberFieldSchema((text) => toStored(parseMeasure(text, symbol)));
 }
 
-/** Reads `28 1/2`, `32"`, `12 lb 8 oz` and the like as a number of the field's own unit. */
-function parseMeasure(text: string, fieldUnit: TypedUnit): number {
+/** The symbol of the unit that a lowercase word or a mark spells, such as "lb" for "pounds". */
+export function unitSymbolOf(word: string): string | undefined {
+  return findUnit(word, undefined)?.symbol;
+}
+
+/**
+ * Reads `28 1/2`, `32"`, `12 lb 8 oz` and the like as a number of the unit `symbol`. A bare number
+ * is in the unit `bareSymbol`.
+ */
+export function parseMeasure(text: string, symbol: string, bareSymbol = symbol): number {
+  const fieldUnit = findUnit(undefined, symbol);
+  if (!fieldUnit) throw new Error(`No measure can be typed in ${symbol}.`);
   if (text.length > MAX_LENGTH) throw new NumberError(`Use at most ${MAX_LENGTH} characters`);
   // Numbers and their units by turns. The last number may have none.
   const pieces = text.trim().toLowerCase().split(UNIT_WORD);
@@ -77,7 +86,7 @@ function parseMeasure(text: string, fieldUnit: TypedUnit): number {
   let larger: TypedUnit | undefined;
   for (let at = 0; at < pieces.length; at += 2) {
     const amount = parseAmount(pieces[at]);
-    const unit = findUnit(pieces[at + 1], larger ? larger.subunit : fieldUnit.symbol);
+    const unit = findUnit(pieces[at + 1], larger ? larger.subunit : bareSymbol);
     if (unit?.measures !== fieldUnit.measures) {
       throw new NumberError(`Enter a ${fieldUnit.measures}, such as 12.5 ${fieldUnit.symbol}`);
     }

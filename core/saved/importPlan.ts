@@ -1,6 +1,6 @@
 import { str as crc32 } from "crc-32";
 import { uniq } from "es-toolkit/array";
-import { type MarkPoint, type Marks, MarksError } from "../exchange";
+import { type MarkPoint, type Marks, ImportError } from "../exchange";
 import { formatPosition } from "../format/navigation";
 import { boundsAround, type LatLon } from "../geo";
 import { MAX_NOTE_LENGTH, type Waypoint, type Zone, zoneSchema } from "../records";
@@ -225,7 +225,7 @@ function waypointsOf(points: MarkPoint[], now: number) {
 function zoneOf({ name: fullName = "Imported zone", polygon }: Marks["zones"][number]) {
   const name = fittedName(fullName);
   const issue = zoneSchema.shape.polygon.safeParse(polygon).error?.issues[0];
-  if (issue) throw new MarksError(`${issue.message}, and "${name}" has ${polygon.length}.`);
+  if (issue) throw new ImportError(`${issue.message}, and "${name}" has ${polygon.length}.`);
   const importKey = keyOf(name, polygon);
   return { id: importIdOf(`zone ${importKey}`), name, polygon, importKey };
 }

@@ -4,7 +4,7 @@ import { MAX_CHUNK_POINTS } from "../records";
 import type { Editor } from "../sync";
 import type { ImportPlan } from "./importPlan";
 
-const RECORDS_PER_STEP = 200;
+export const RECORDS_PER_STEP = 200;
 
 interface ImportStore extends Pick<Editor, "create" | "addTrackChunk"> {
   deleteMany(kind: "waypoints", ids: readonly string[]): Promise<void>;

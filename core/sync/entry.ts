@@ -59,6 +59,12 @@ export function isUnsynced({ edits, isDeleted, mustResend }: Entry): boolean {
   return edits.length > 0 || isDeleted === true || mustResend === true;
 }
 
+/** Has the next sync fetch the server's copy. */
+export function askForCopy(entry: Entry | null): Entry | null {
+  if (!entry || entry.isUnconfirmed || isUnsynced(entry)) return entry;
+  return { ...entry, isUnconfirmed: true };
+}
+
 /** The record as the app shows it, or null if this version cannot read it. */
 export function viewOf<Kind extends RecordKind>(kind: Kind, entry: Entry): Stored<Kind> | null {
   const record = parseStoredRecord(kind, fieldsOf(kind, entry));

@@ -3,5 +3,5 @@ export type { CreatableKind, EditableKind, Editor, NewRecord, RecordPatch } from
 export type { Stored, SyncMarks } from "./entry";
 export { type Device, openRecordStorage } from "./recordStorage";
 export { Replica } from "./replica";
-export { synchronize } from "./synchronize";
+export { requestSignatures, synchronize } from "./synchronize";
 export { countChunks, loadTrackPoints } from "./trackPoints";

@@ -7,8 +7,8 @@ import {
   type SyncReply,
   type SyncRequest,
 } from "../api/sync";
-import { RECORD_KINDS, type RecordKind } from "../records";
-import { type Entry, lastServerCopy } from "./entry";
+import { isServerMade, RECORD_KINDS, type RecordKind } from "../records";
+import { askForCopy, type Entry, isGone, lastServerCopy, signedRecordOf } from "./entry";
 import { type Outgoing, receiveReply } from "./receive";
 import type { Progress } from "./recordStorage";
 import type { Replica } from "./replica";
@@ -44,6 +44,17 @@ export async function synchronize(replica: Replica, send: Send): Promise<void> {
       await recordStorage.writeCursor(cursor);
     progress = { cursor, version };
   }
+}
+
+/** Has the next sync fetch each trip and report that reached this phone before they were signed. */
+export function requestSignatures(replica: Replica): Promise<void> {
+  return replica.commitInBatches(
+    RECORD_KINDS.filter(isServerMade).flatMap((kind) =>
+      [...replica.tables[kind].entries]
+        .filter(([, entry]) => !isGone(entry) && !signedRecordOf(entry))
+        .map(([id]) => ({ kind, id, revise: askForCopy })),
+    ),
+  );
 }
 
 /** After a restore, queues all that the phone had from the server, and pulls from the beginning. */

@@ -1,5 +1,5 @@
 import type { TrackPoint } from "../records";
-import { type Entry, isUnsynced } from "./entry";
+import { askForCopy } from "./entry";
 import type { Replica } from "./replica";
 
 /** A track's chunks, in order. On a phone their points are in files, not in the records. */
@@ -39,11 +39,6 @@ export async function loadTrackPoints(replica: Replica, trackId: string): Promis
     await replica.commit(damaged.map((id) => ({ kind: "trackChunks", id, revise: askForCopy })));
   }
   return points;
-}
-
-function askForCopy(entry: Entry | null): Entry | null {
-  if (!entry || entry.isUnconfirmed || isUnsynced(entry)) return entry;
-  return { ...entry, isUnconfirmed: true };
 }
 
 /** Removes deleted tracks' chunks from this phone. The server removes its own. */

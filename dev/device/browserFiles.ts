@@ -46,6 +46,10 @@ export const browserFiles: FileService = {
     return uri;
   },
   readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  async readPartOfUri(uri, offset, length) {
+    const blob = await (await fetch(uri)).blob();
+    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  },
   sizeOfUri: async (uri) => (await (await fetch(uri)).blob()).size,
 };
 

@@ -10,6 +10,7 @@ import {
   blankSnapshot,
   fillGaps,
   isWithinHistory,
+  listReadings,
   splitReadings,
   takeSnapshot,
   tidePortFor,

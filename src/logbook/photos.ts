@@ -54,14 +54,18 @@ export async function hasPhotoFile({ id, name }: PhotoAddress): Promise<boolean>
   return (await getServices().files.list(attachmentPath(id, ""))).includes(name);
 }
 
-/** An address at which to show a saved photo. One from another phone is downloaded first, and kept. */
-export async function loadPhoto(photo: PhotoAddress): Promise<string> {
-  const { files } = getServices();
+/** Downloads a photo from another phone, and keeps it. */
+export async function fetchPhoto(photo: PhotoAddress): Promise<Uint8Array> {
   const path = attachmentPath(photo.id, photo.name);
-  if (!(await hasPhotoFile(photo))) {
-    const bytes = await callApi(downloadPhoto, photo);
-    // The record, or its account, may have been erased meanwhile.
-    if (readRecord(photo.kind, photo.id)) await files.write(path, bytes);
-  }
-  return files.uriOf(path);
+  const bytes = await callApi(downloadPhoto, photo);
+  // The record, or its account, may have been erased meanwhile.
+  if (readRecord(photo.kind, photo.id)) await getServices().files.write(path, bytes);
+  return bytes;
+}
+
+/** An address at which to show a saved photo. One from another phone is downloaded first. */
+export async function loadPhoto(photo: PhotoAddress): Promise<string> {
+  const path = attachmentPath(photo.id, photo.name);
+  if (!(await hasPhotoFile(photo))) await fetchPhoto(photo);
+  return getServices().files.uriOf(path);
 }

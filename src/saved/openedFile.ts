@@ -44,7 +44,7 @@ export async function readOpenedFile(uri: string): Promise<PickedFile> {
   // An Android address may end in a number, and then only the content tells the format.
   const name = /[^/:]+\.(gpx|km[lz]|csv|xlsx?)$/i.exec(lastPart)?.[0] ?? "Opened file";
   try {
-    return await readFile(uri, name, await getServices().files.sizeOfUri(uri));
+    return await readFile({ uri, name, size: await getServices().files.sizeOfUri(uri) });
   } finally {
     removeInboxCopy(lastPart).catch(log.warn);
   }

@@ -16,6 +16,8 @@ export interface FileService {
   uriOf(path: string): Promise<string>;
   /** Reads what a picker or the camera returned. */
   readUri(uri: string): Promise<Uint8Array>;
+  /** Reads a part of what the file picker returned, or as much of it as there is. */
+  readPartOfUri(uri: string, offset: number, length: number): Promise<Uint8Array>;
   /** The size in bytes of a file that another app handed over, or 0 if it is not known. */
   sizeOfUri(uri: string): Promise<number>;
 }

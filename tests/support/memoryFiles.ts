@@ -15,6 +15,8 @@ export function memoryFiles(stored = new Map<string, Uint8Array>()) {
     removeFolder: async (folder) => under(folder).forEach((path) => stored.delete(path)),
     list: async (folder) => under(folder).map((path) => path.split("/").pop()),
     uriOf: async (path) => `file:///${path}`,
+    readPartOfUri: async (uri, offset, length) =>
+      stored.get(uri.replace("file:///", "")).slice(offset, offset + length),
     readUri: async (uri) => stored.get(uri.replace("file:///", "")),
   };
 }

@@ -20,7 +20,7 @@ const CONSEQUENCES = [
   {
     icon: "export-variant",
     title: "Keep a copy first",
-    text: "Export your spots from Saved, and your catches from Logbook.",
+    text: "Export everything, on the Account tab, saves it all in one file.",
   },
   {
     icon: "credit-card-outline",

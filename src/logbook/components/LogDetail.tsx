@@ -16,6 +16,7 @@ import { closeSheet, Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { type SpotEntry, waterOf } from "@core/logbook";
+import { hasPosition } from "@core/records";
 import { formatClock, formatDate } from "@core/time";
 import { router } from "expo-router";
 import { FishCard, PlaceCard, SnapshotCard } from "./DetailCards";

@@ -17,12 +17,12 @@ export function ImportNotes({
 }: Pick<Marks, "skippedRows"> & { plan: ImportPlan }) {
   return (
     <>
-      <Lines
+      <LinesCard
         title={`${counted(skippedRows.length, "row")} skipped`}
         reason="A row needs a position to become a waypoint."
         lines={skippedRows.map(({ number, text }) => `Row ${number}: ${text}`)}
       />
-      <Lines
+      <LinesCard
         title="Unreadable characters"
         reason={
           "Each \uFFFD stands for a character that was not saved as UTF-8. To keep them, save the original as UTF-8, which Excel calls “CSV UTF-8”."
@@ -38,7 +38,16 @@ export function ImportNotes({
   );
 }
 
-function Lines({ title, reason, lines }: { title: string; reason: string; lines: string[] }) {
+/** A list of what a file could not give, which shows nothing when it is empty. */
+export function LinesCard({
+  title,
+  reason,
+  lines,
+}: {
+  title: string;
+  reason: string;
+  lines: string[];
+}) {
   const [shown, setShown] = useState(LINES.first);
   if (lines.length === 0) return null;
   return (
@@ -46,8 +55,8 @@ function Lines({ title, reason, lines }: { title: string; reason: string; lines:
       <Text variant="small" color="muted">
         {reason}
       </Text>
-      {lines.slice(0, shown).map((line) => (
-        <Text key={line} variant="smallStrong" numberOfLines={2}>
+      {lines.slice(0, shown).map((line, index) => (
+        <Text key={index} variant="smallStrong" numberOfLines={3}>
           {line}
         </Text>
       ))}

@@ -1,19 +1,18 @@
 import { withAccount } from "@/access/signInGate";
 import { useImportFile } from "@/saved/hooks/useImport";
-import { explainImportError } from "@/saved/importing";
 import { useAccount } from "@/services/session";
-import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { MAX_FILE_MB } from "@core/exchange";
+import { router } from "expo-router";
+import { ChooseFileSheet } from "./ChooseFileSheet";
 import { ImportPreview } from "./ImportPreview";
 
 export function ImportSheet() {
-  const { file, error, isReading, choose, clear } = useImportFile();
+  const { file, clear, ...choosing } = useImportFile();
   const account = useAccount();
   if (file && account) return <ImportPreview file={file} onAnother={clear} />;
   if (file) {
@@ -30,18 +29,8 @@ export function ImportSheet() {
     );
   }
 
-  const footer = (
-    <>
-      {error && (
-        <Notice tone="error" lead="Nothing was imported.">
-          {explainImportError(error)}
-        </Notice>
-      )}
-      <Button icon="folder-open-outline" label="Choose a file" busy={isReading} onPress={choose} />
-    </>
-  );
   return (
-    <Screen kind="sheet" title="Import" footer={footer}>
+    <ChooseFileSheet title="Import" {...choosing}>
       <ListCard>
         <ListRow
           icon="radar"
@@ -56,6 +45,13 @@ export function ImportSheet() {
       <Text variant="small" color="muted">
         {`Up to ${MAX_FILE_MB} MB. You see what a file holds before it is saved, and nothing is added twice. You can also open a file in Blueseam from your mail.`}
       </Text>
-    </Screen>
+      <ListCard>
+        <ListRow
+          icon="fish"
+          title="A log of catches instead"
+          onPress={() => router.replace("/import-log")}
+        />
+      </ListCard>
+    </ChooseFileSheet>
   );
 }

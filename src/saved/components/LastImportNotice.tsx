@@ -1,4 +1,4 @@
-import { forgetImport, undoImport, useLastImport } from "@/saved/importUndo";
+import { forgetImport, type ImportSubject, undoImport, useLastImport } from "@/saved/importUndo";
 import { explainError } from "@/services/api";
 import { Button, CloseButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -9,8 +9,8 @@ import { showToast } from "@/ui/Toast";
 import { useMutation } from "@tanstack/react-query";
 
 /** Offers to undo the latest import. */
-export function LastImportNotice() {
-  const last = useLastImport();
+export function LastImportNotice({ subject }: { subject: ImportSubject }) {
+  const last = useLastImport(subject);
   const undoing = useMutation({
     mutationFn: undoImport,
     onError: (error) => showToast(explainError(error)),

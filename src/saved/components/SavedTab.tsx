@@ -62,7 +62,7 @@ export function SavedTab() {
       <Chips label="Kind" choices={KIND_CHOICES} value={kind} onChange={setKind} />
       <RecordingCard />
       <SyncNotice />
-      <LastImportNotice />
+      <LastImportNotice subject="marks" />
       {total > 0 && (
         <ListTools
           kind={kind}

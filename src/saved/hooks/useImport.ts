@@ -1,46 +1,45 @@
-import { type PickedFile, pickFile, planFor, savePlan } from "@/saved/importing";
-import { rememberImport, undoImport } from "@/saved/importUndo";
+import { pickFile, readFile } from "@/saved/importing";
+import { type ImportedIds, rememberImport, undoImport } from "@/saved/importUndo";
 import { readOpenedFile, useOpenedUri } from "@/saved/openedFile";
-import { confirm } from "@/ui/Confirm";
-import { type ImportChoices, plannedIds } from "@core/saved";
-import { keepPreviousData, useIsMutating, useMutation, useQuery } from "@tanstack/react-query";
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useId, useRef, useState } from "react";
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect, useId } from "react";
+import { type BeforeStep, useIsJobRunning, useSteppedJob } from "./useSteppedJob";
 
-const SAVING_KEY = ["saveImport"];
-
-function useIsImporting(): boolean {
-  return useIsMutating({ mutationKey: SAVING_KEY }) > 0;
+interface Importer<Plan> {
+  fileName: string;
+  /** The user's choices in the preview. The file is planned again when they change. */
+  choices: object;
+  plan(): Promise<Plan>;
+  idsOf(plan: Plan): ImportedIds;
+  save(plan: Plan, beforeStep: BeforeStep): Promise<void>;
 }
 
-/** Plans, saves and undoes the import of a file. Closing the sheet stops a save, after asking. */
-export function useImport({ name, marks }: PickedFile, choices: ImportChoices) {
-  const navigation = useNavigation();
-  const [share, setShare] = useState(0);
-  const isStopped = useRef(false);
+/** Plans, saves and undoes the import of a file. */
+export function useImport<Plan extends object>({
+  fileName,
+  choices,
+  plan,
+  idsOf,
+  save,
+}: Importer<Plan>) {
   const planning = useQuery({
     queryKey: ["importPlan", useId(), choices],
-    queryFn: () => planFor(marks, choices),
+    queryFn: plan,
     gcTime: 0,
     staleTime: Infinity,
     structuralSharing: false,
     placeholderData: keepPreviousData,
   });
 
-  const saving = useMutation({
-    mutationKey: SAVING_KEY,
-    // Planned afresh, since a sync or a failed try may have saved a part since the preview.
-    async mutationFn(color: string) {
-      const plan = await planFor(marks, choices);
-      rememberImport(name, plannedIds(plan));
-      await savePlan(plan, color, (done) => {
-        setShare(Math.round(done * 100) / 100);
-        return !isStopped.current;
-      });
-      return plan;
-    },
-    gcTime: 0,
+  // Planned afresh, since a sync or a failed try may have saved a part since the preview.
+  const { job: saving, progress } = useSteppedJob<Plan>("import", async (_, beforeStep) => {
+    const planned = await plan();
+    rememberImport(fileName, idsOf(planned));
+    await save(planned, beforeStep).catch(async (error) => {
+      await planning.refetch();
+      throw error;
+    });
+    return planned;
   });
 
   const undoing = useMutation({
@@ -53,24 +52,30 @@ export function useImport({ name, marks }: PickedFile, choices: ImportChoices) {
     gcTime: 0,
   });
 
-  usePreventRemove(saving.isPending, async ({ data }) => {
-    isStopped.current = await confirm({
-      title: "Stop importing?",
-      message: "What has been saved stays. Import the file again to add the rest.",
-      confirmLabel: "Stop",
-      cancelLabel: "Keep importing",
-    });
-    if (isStopped.current) navigation.dispatch(data.action);
-  });
+  return {
+    planning,
+    saving,
+    undoing,
+    progress,
+    plan: saving.data ?? planning.data,
+    savedIds: saving.data && idsOf(saving.data),
+    /** Whether the preview's choices can still be changed. */
+    isOpen: !saving.isPending && !saving.isSuccess,
+  };
+}
 
-  return { planning, saving, undoing, share };
+export type ImportState = ReturnType<typeof useImport<object>>;
+
+async function pickMarks() {
+  const file = await pickFile();
+  return file && readFile(file);
 }
 
 /** The Import sheet's file: one that the user chooses, or one that another app opened in Blueseam. */
 export function useImportFile() {
-  const [openedUri, isImporting] = [useOpenedUri(), useIsImporting()];
+  const [openedUri, isImporting] = [useOpenedUri(), useIsJobRunning()];
   const { mutate, reset, data, error, isPending } = useMutation({
-    mutationFn: (uri: string | null) => (uri ? readOpenedFile(uri) : pickFile()),
+    mutationFn: (uri: string | null) => (uri ? readOpenedFile(uri) : pickMarks()),
     gcTime: 0,
   });
   useEffect(() => {

@@ -49,5 +49,14 @@ export const deviceFiles: FileService = {
   },
   uriOf: async (path) => fileAt(path).uri,
   readUri: (uri) => new File(uri).bytes(),
+  async readPartOfUri(uri, offset, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
   sizeOfUri: async (uri) => new File(uri).size ?? 0,
 };

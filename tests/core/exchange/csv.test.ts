@@ -1,4 +1,4 @@
-import { MarksError, readMarks } from "@core/exchange";
+import { ImportError, readMarks } from "@core/exchange";
 
 const ROCKPILE = {
   lat: expect.closeTo(46.905, 9),
@@ -114,7 +114,7 @@ test.each([
   ['Lat,Lon,Name\n46,-124,"Reef\n47,-125,Rock', /Row 2 has a quotation mark out of place/],
   ["Lat,Lon\n46.905,\uFFFD124.75", /Row 2.*may have been a minus sign/],
 ])("%j is refused with its cause", (text, cause) => {
-  expect(() => readMarks("marks.csv", text)).toThrow(MarksError);
+  expect(() => readMarks("marks.csv", text)).toThrow(ImportError);
   expect(() => readMarks("marks.csv", text)).toThrow(cause);
 });
 

@@ -1,4 +1,4 @@
-import { type Marks, MarksError, readMarks, writeGpx } from "@core/exchange";
+import { type Marks, ImportError, readMarks, writeGpx } from "@core/exchange";
 import fc from "fast-check";
 
 const MORNING = Date.UTC(2027, 7, 14, 13);
@@ -86,7 +86,7 @@ test.each([
   [kml("<NetworkLink/>"), /holds no waypoints/],
   ["<html><body>Sign in</body></html>", /neither GPX nor KML/],
 ])("%j is refused with its cause", (text, cause) => {
-  expect(() => readMarks("marks.xml", text)).toThrow(MarksError);
+  expect(() => readMarks("marks.xml", text)).toThrow(ImportError);
   expect(() => readMarks("marks.xml", text)).toThrow(cause);
 });
 

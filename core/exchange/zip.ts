@@ -1,0 +1,120 @@
+// fflate reads a ZIP either whole from memory, or as a stream in which it finds the end of a photo by
+// searching for the next header. This reads the directory instead, and then one entry at a time.
+
+import { buf as crc32 } from "crc-32";
+import { Inflate, strFromU8 } from "fflate";
+import { ImportError, quoted } from "./refusals";
+
+/** A file that is read a part at a time. */
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface ZipEntry {
+  name: string;
+  /** Its size when unpacked. Check it before calling `read`, which never gives more. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50 };
+const HEADER_BYTES = { file: 30, listing: 46, end: 22 };
+const STORED_METHOD = 0;
+const MAX_COMMENT_BYTES = 0xffff;
+const MAX_DIRECTORY_BYTES = 16_000_000;
+/** How much is unpacked between checks of the size. It can come to a thousand times as much. */
+const INFLATE_STEP_BYTES = 16_384;
+
+const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+const damaged = () => new ImportError("This file is damaged or cut short.");
+
+export function isZip(bytes: Uint8Array): boolean {
+  return bytes.length >= 4 && viewOf(bytes).getUint32(0, true) === SIGNATURES.file;
+}
+
+export function sourceOfBytes(bytes: Uint8Array): ByteSource {
+  return { size: bytes.length, read: async (at, length) => bytes.subarray(at, at + length) };
+}
+
+/** Lists the entries of a ZIP file of up to 4 GB by name, and unpacks none. Throws an `ImportError`. */
+export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
+  const directory = await readDirectory(source);
+  const entries = new Map<string, ZipEntry>();
+  for (let at = 0; at < directory.length;) {
+    const header = viewOf(directory.subarray(at, at + HEADER_BYTES.listing));
+    const short = (offset: number) => header.getUint16(offset, true);
+    const long = (offset: number) => header.getUint32(offset, true);
+    if (header.byteLength < HEADER_BYTES.listing || long(0) !== SIGNATURES.listing) throw damaged();
+    if (short(8) & 1) throw new ImportError("This file has a password. Save a copy without one.");
+
+    at += HEADER_BYTES.listing;
+    const name = strFromU8(directory.subarray(at, at + short(28)));
+    at += short(28) + short(30) + short(32);
+    if (/^[/\\]|(^|[/\\])\.\.([/\\]|$)/.test(name)) {
+      throw new ImportError(`This file holds a path that leads outside it: ${quoted(name)}.`);
+    }
+    const listing = {
+      method: short(10),
+      checksum: long(16),
+      packedSize: long(20),
+      size: long(24),
+      offset: long(42),
+    };
+    entries.set(name, { name, size: listing.size, read: () => readEntry(source, listing) });
+  }
+  return entries;
+}
+
+async function readDirectory(source: ByteSource): Promise<Uint8Array> {
+  const length = Math.min(source.size, HEADER_BYTES.end + MAX_COMMENT_BYTES);
+  const tail = viewOf(await readExactly(source, source.size - length, length));
+  for (let at = length - HEADER_BYTES.end; at >= 0; at--) {
+    if (tail.getUint32(at, true) !== SIGNATURES.end) continue;
+    const size = tail.getUint32(at + 12, true);
+    if (size > MAX_DIRECTORY_BYTES) throw new ImportError("This file holds too many others.");
+    return readExactly(source, tail.getUint32(at + 16, true), size);
+  }
+  throw damaged();
+}
+
+async function readEntry(
+  source: ByteSource,
+  listing: Record<"method" | "checksum" | "packedSize" | "size" | "offset", number>,
+): Promise<Uint8Array> {
+  const { method, checksum, packedSize, size, offset } = listing;
+  if (packedSize > 2 * size + 100) throw damaged();
+  const header = viewOf(await readExactly(source, offset, HEADER_BYTES.file));
+  const start =
+    offset + HEADER_BYTES.file + header.getUint16(26, true) + header.getUint16(28, true);
+  const packed = await readExactly(source, start, packedSize);
+  const bytes = method === STORED_METHOD ? packed : inflateUpTo(packed, size);
+  if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum) throw damaged();
+  return bytes;
+}
+
+/** Unpacks into `size` bytes, and gives up as soon as they overflow. */
+function inflateUpTo(packed: Uint8Array, size: number): Uint8Array {
+  const bytes = new Uint8Array(size);
+  let filled = 0;
+  const inflater = new Inflate((part) => {
+    bytes.set(part, filled);
+    filled += part.length;
+  });
+  try {
+    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
+      const end = at + INFLATE_STEP_BYTES;
+      inflater.push(packed.subarray(at, end), end >= packed.length);
+    }
+  } catch {
+    throw damaged();
+  }
+  return bytes;
+}
+
+async function readExactly(source: ByteSource, offset: number, length: number) {
+  if (offset + length > source.size) throw damaged();
+  const bytes = await source.read(offset, length);
+  if (bytes.length !== length) throw damaged();
+  return bytes;
+}

@@ -1,0 +1,75 @@
+import type { Role } from "./roles";
+import { isGap, type LogColumn } from "./tables";
+
+/** One row's cells. Whatever is not taken from it goes into the note, so nothing is lost. */
+export class RowCells {
+  /** The cells that could not be read as what their column holds, as in "Weight: big". */
+  readonly unread: string[] = [];
+  private readonly taken = new Set<number>();
+
+  constructor(
+    readonly cells: readonly string[],
+    readonly columns: readonly LogColumn[],
+  ) {}
+
+  /** The indexes of the row's filled cells that have one of the roles. */
+  find(...roles: Role[]): number[] {
+    const found = [];
+    for (let index = 0; index < this.columns.length; index++) {
+      if (roles.includes(this.columns[index].role) && !isGap(this.cells[index])) found.push(index);
+    }
+    return found;
+  }
+
+  text(role: Role): string | undefined {
+    return this.cells[this.find(role)[0]];
+  }
+
+  /** Reads the first filled cell that has the role. `show` spells its value for the preview. */
+  take<Value>(
+    role: Role,
+    read: (cell: string, column: LogColumn) => Value | undefined,
+    show?: (value: Value, column: LogColumn) => string,
+  ): Value | undefined {
+    const [index] = this.find(role);
+    return index === undefined ? undefined : this.takeAt(index, read, show);
+  }
+
+  takeAt<Value>(
+    index: number,
+    read: (cell: string, column: LogColumn) => Value | undefined,
+    show?: (value: Value, column: LogColumn) => string,
+  ): Value | undefined {
+    const [written, column] = [this.cells[index], this.columns[index]];
+    const value = read(written, column);
+    if (value === undefined) {
+      this.unread.push(this.headed(index));
+    } else {
+      this.taken.add(index);
+      column.example ??= { written, read: show?.(value, column) ?? written };
+    }
+    return value;
+  }
+
+  /** Puts a cell that was taken into the note as well, because it says more than was read. */
+  giveBack(role: Role): void {
+    this.taken.delete(this.find(role)[0]);
+  }
+
+  /** The row's notes, and then every other cell that was not taken, with its heading. */
+  note(): string {
+    const notes = this.cells.filter((cell, index) => cell && this.columns[index]?.role === "note");
+    const rest = this.columns.flatMap(({ role }, index) => {
+      const isLeft = !this.taken.has(index) && role !== "note" && role !== "unused";
+      return isLeft && !isGap(this.cells[index]) ? this.headed(index) : [];
+    });
+    return [...notes, ...rest].join("\n");
+  }
+
+  private headed(index: number): string {
+    return `${this.columns[index].heading}: ${this.cells[index]}`;
+  }
+}
+
+/** Why a row cannot be imported, in words for the user. */
+export class RowError extends Error {}

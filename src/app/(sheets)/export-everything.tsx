@@ -1,0 +1,1 @@
+export { ExportEverythingSheet as default } from "@/account/components/ExportEverythingSheet";

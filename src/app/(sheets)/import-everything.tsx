@@ -1,0 +1,1 @@
+export { ImportEverythingSheet as default } from "@/account/components/ImportEverythingSheet";

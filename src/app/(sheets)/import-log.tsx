@@ -1,0 +1,1 @@
+export { OldLogSheet as default } from "@/logbook/oldLog/OldLogSheet";
