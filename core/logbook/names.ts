@@ -1,10 +1,12 @@
+import { countBy } from "es-toolkit/array";
 import type { SolunarPhase } from "../conditions/almanac";
 import type { TidePhase } from "../conditions/tides";
 import { counted } from "../format/units";
 import { type Catch, OBSERVATION_NAMES } from "../records";
 import { SPECIES } from "../species";
 import { tripTitle } from "../trips/planner";
-import type { LogEntry } from "./entries";
+import { keysOf } from "../util/collections";
+import type { LogEntry, LogKind } from "./entries";
 
 export const TIDE_NAMES: Record<TidePhase, string> = {
   rising: "Rising",
@@ -48,4 +50,20 @@ export function entryTitle({ kind, record }: LogEntry): string {
 
 export function countCatches(count: number): string {
   return counted(count, "catch", "catches");
+}
+
+const KIND_COUNTERS: Record<LogKind, (count: number) => string> = {
+  catches: countCatches,
+  observations: (count) => counted(count, "observation"),
+  trips: (count) => counted(count, "trip"),
+  tracks: (count) => counted(count, "track"),
+  days: (count) => counted(count, "note"),
+};
+
+/** Counts entries by kind, such as "3 catches" and "1 track". */
+export function countEntries(entries: readonly LogEntry[]): string[] {
+  const counts = countBy(entries, ({ kind }) => kind);
+  return keysOf(KIND_COUNTERS).flatMap((kind) =>
+    counts[kind] ? KIND_COUNTERS[kind](counts[kind]) : [],
+  );
 }

@@ -4,7 +4,7 @@ import type { LogFilter } from "@core/logbook";
 
 const filterState = accountState<{ filter: LogFilter }>(() => ({ filter: {} }));
 
-/** The Logbook's filter, which What worked follows too. */
+/** The Logbook's filter, which the Season follows too. */
 export function useLogFilter(): LogFilter {
   return useStore(filterState, ({ filter }) => filter);
 }

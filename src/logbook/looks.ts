@@ -1,12 +1,22 @@
 import type { Stored } from "@/sync";
 import type { IconName } from "@/ui/Icon";
 import { formatRange } from "@core/format/navigation";
+import { formatDay } from "@core/format/typedTime";
 import { counted, formatMeasure, type Quantity, type Units } from "@core/format/units";
-import { catchTitle, countFish, type LogEntry, OUTCOME_NAMES, type SpotEntry } from "@core/logbook";
+import {
+  catchTitle,
+  countEntries,
+  countFish,
+  entryTitle,
+  type LogDay,
+  type LogEntry,
+  OUTCOME_NAMES,
+  type SpotEntry,
+} from "@core/logbook";
+import { countBySpecies } from "@core/logbook/recap";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
-import { tripTitle } from "@core/trips/planner";
 import { uniq } from "es-toolkit/array";
 import type { Href } from "expo-router";
 
@@ -28,6 +38,7 @@ const ROUTES = {
 
 /** The address of an entry's sheet. */
 export function hrefOf({ kind, record: { id } }: LogEntry): Href {
+  if (kind === "days") return { pathname: "/recap/[day]/edit", params: { day: id } };
   return { pathname: ROUTES[kind], params: { id } };
 }
 
@@ -36,17 +47,31 @@ export function editHrefOf({ kind, record: { id } }: SpotEntry): Href {
   return { pathname: `${ROUTES[kind]}/edit`, params: { id } };
 }
 
-export function headingOf({ kind, record }: LogEntry): { title: string; icon: IconName } {
-  switch (kind) {
-    case "catches":
-      return { title: catchTitle(record), icon: "fish" };
-    case "observations":
-      return { title: OBSERVATION_NAMES[record.type], icon: OBSERVATION_ICONS[record.type] };
-    case "trips":
-      return { title: tripTitle(record), icon: "map-marker-path" };
-    case "tracks":
-      return { title: record.name, icon: "vector-polyline" };
-  }
+const KIND_ICONS = {
+  catches: "fish",
+  trips: "map-marker-path",
+  tracks: "vector-polyline",
+  days: "note-text-outline",
+} as const;
+
+export function headingOf(entry: LogEntry): { title: string; icon: IconName } {
+  const { kind, record } = entry;
+  const icon = kind === "observations" ? OBSERVATION_ICONS[record.type] : KIND_ICONS[kind];
+  return { title: entryTitle(entry), icon };
+}
+
+/** Names a day as "Saturday, Aug 21" or, in another year, "Sat, Aug 21, 2026". */
+export function formatLogDay(day: string, now: number): string {
+  const isThisYear = day.startsWith(`${new Date(now).getFullYear()}`);
+  return formatDay(day, isThisYear ? "cccc, LLL d" : "ccc, LLL d, yyyy");
+}
+
+/** A day in a line, such as "18 fish · Albacore, Coho". */
+export function summarizeDay({ entries, fishCount }: LogDay): string {
+  if (fishCount === 0) return countEntries(entries).join(" · ");
+  const catches = entries.flatMap(({ kind, record }) => (kind === "catches" ? record : []));
+  const names = countBySpecies(catches).flatMap(({ name }) => name ?? []);
+  return [`${fishCount} fish`, names.join(", ")].filter(Boolean).join(" · ");
 }
 
 export type Logged = Stored<"catches"> | Stored<"observations">;
@@ -98,6 +123,8 @@ export function factsOf({ kind, record }: LogEntry, units: Units): (string | nul
           ? "Recording"
           : formatDuration(record.endedAt - record.startedAt),
       ];
+    case "days":
+      return [record.crew, ifKnown("fuelL", record.fuelL), record.note];
   }
 }
 

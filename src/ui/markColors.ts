@@ -15,9 +15,12 @@ const MARK_COLORS = {
 export const MARK_COLOR_NAMES = keysOf(MARK_COLORS);
 export const DEFAULT_MARK_COLOR: string = "purple";
 
-/** A named color in the present theme. A name that this version does not know shows as the first. */
-export function useMarkColor(name: string): string {
+/** A named color in a theme. A name that this version does not know shows as the first. */
+export function markColorIn(name: string, theme: ThemeName): string {
   const known = MARK_COLOR_NAMES.find((one) => one === name) ?? MARK_COLOR_NAMES[0];
-  const theme = useThemeName();
   return MARK_COLORS[known][theme === "dark" ? "dusk" : theme];
+}
+
+export function useMarkColor(name: string): string {
+  return markColorIn(name, useThemeName());
 }

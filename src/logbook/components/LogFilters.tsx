@@ -31,9 +31,11 @@ const OTHER_DATES = "Choose dates…";
 interface Props {
   filter: LogFilter;
   onChange(filter: LogFilter): void;
+  /** Leaves out the Type pill, for a screen that it does not apply to. */
+  hidesKind?: boolean;
 }
 
-export function LogFilters({ filter, onChange }: Props) {
+export function LogFilters({ filter, onChange, hidesKind }: Props) {
   const [isChoosingDays, setIsChoosingDays] = useState(false);
   const ranges = recentRanges(useNow(), useHomePort().timeZone);
   const setDays = (days?: DayRange) => onChange({ ...filter, days });
@@ -42,13 +44,15 @@ export function LogFilters({ filter, onChange }: Props) {
 
   return (
     <Row wrap>
-      <FilterPill
-        name="Type"
-        anyLabel="Everything"
-        choices={KINDS}
-        value={filter.kind}
-        onChoose={(kind) => onChange({ ...filter, kind })}
-      />
+      {!hidesKind && (
+        <FilterPill
+          name="Type"
+          anyLabel="Everything"
+          choices={KINDS}
+          value={filter.kind}
+          onChoose={(kind) => onChange({ ...filter, kind })}
+        />
+      )}
       <FilterPill
         name="Species"
         anyLabel="All species"

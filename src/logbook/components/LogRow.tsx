@@ -1,7 +1,7 @@
 import { factsOf, headingOf, hrefOf } from "@/logbook/looks";
 import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { useUnits } from "@/preferences";
-import { RecordRow } from "@/sync/components/RecordRow";
+import { type CheckBox, RecordRow } from "@/sync/components/RecordRow";
 import { usePalette } from "@/ui/theme";
 import type { LogEntry } from "@core/logbook";
 import { formatClock } from "@core/time";
@@ -9,16 +9,17 @@ import { router } from "expo-router";
 
 interface Props {
   entry: LogEntry;
-  /** Whether the row is its day's first or last. A day's rows are drawn as one card. */
-  isFirst: boolean;
+  /** Whether the row is its day's last. A day's rows are drawn as one card. */
   isLast: boolean;
+  checkBox?: CheckBox;
 }
 
-export function LogRow({ entry, ...place }: Props) {
+export function LogRow({ entry, ...row }: Props) {
   const { strong, accentSoft } = usePalette();
   const { title, icon } = headingOf(entry);
-  const facts = [formatClock(entry.time, entry.zone), ...factsOf(entry, useUnits())];
   const isCatch = entry.kind === "catches";
+  const hasClock = isCatch ? !entry.record.isUntimed : entry.kind !== "days";
+  const facts = [hasClock && formatClock(entry.time, entry.zone), ...factsOf(entry, useUnits())];
 
   return (
     <RecordRow
@@ -26,8 +27,9 @@ export function LogRow({ entry, ...place }: Props) {
       title={title}
       facts={facts.filter(Boolean).join(" · ")}
       badge={{ icon, ink: isCatch ? "onStrong" : "accent", fill: isCatch ? strong : accentSoft }}
+      isFirst={false}
       onPress={() => router.navigate(hrefOf(entry))}
-      {...place}
+      {...row}
     />
   );
 }

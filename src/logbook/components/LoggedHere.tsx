@@ -4,13 +4,16 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
 import { atSpot, isSpotEntry } from "@core/logbook";
+import { hasPosition } from "@core/records";
 import { LogList } from "./LogList";
 
 /** The catches and observations within a marker's bounds, or at a waypoint's spot. */
 export function LoggedHere({ place }: { place: Bounds | LatLon }) {
   const isHere = (point: LatLon) =>
     "lat" in place ? atSpot([point], place).length > 0 : boundsContain(place, point);
-  const entries = useLogEntries().filter((entry) => isSpotEntry(entry) && isHere(entry.record));
+  const entries = useLogEntries().filter(
+    (entry) => isSpotEntry(entry) && hasPosition(entry.record) && isHere(entry.record),
+  );
   const empty = (
     <OnceLoaded>
       <EmptyState icon="fish" title="Nothing is logged here" />
@@ -18,7 +21,7 @@ export function LoggedHere({ place }: { place: Bounds | LatLon }) {
   );
   return (
     <Screen kind="sheet" title="Logged here" scrolls={false}>
-      <LogList entries={entries} ListEmptyComponent={empty} />
+      <LogList entries={entries} opensAll ListEmptyComponent={empty} />
     </Screen>
   );
 }

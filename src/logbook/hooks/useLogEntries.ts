@@ -10,10 +10,11 @@ export function useLogEntries(): LogEntry[] {
   const observations = useRecords("observations");
   const trips = useRecords("trips");
   const tracks = useRecords("tracks");
+  const days = useRecords("days");
   const { timeZone } = useHomePort();
   const latest = useMemo(
-    () => ({ catches, observations, trips, tracks }),
-    [catches, observations, trips, tracks],
+    () => ({ catches, observations, trips, tracks, days }),
+    [catches, observations, trips, tracks, days],
   );
 
   // Sorting years of records while the screen is hidden would slow each new catch on the map.

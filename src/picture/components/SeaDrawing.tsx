@@ -1,6 +1,5 @@
 import { waterShapesOf } from "@/picture/waterShapes";
 import { useUnits } from "@/preferences";
-import { FONT } from "@/ui/fonts";
 import { CHART_BRIGHTNESS, PALETTES, type ThemeName } from "@/ui/palettes";
 import { outlinesIn } from "@core/chart/view";
 import type { LatLon } from "@core/geo";
@@ -10,7 +9,8 @@ import { type LinePoint, linesIn } from "@core/tracks";
 import { uniq } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import { Fragment, useMemo } from "react";
-import { G, Path, Rect, Text } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
+import { SvgLabel } from "./SvgLabel";
 
 const HATCH_PT = 8;
 
@@ -57,17 +57,8 @@ export function SeaDrawing({ view, theme, water, lines = [], dots = [] }: Props)
       {shapes?.isotherms.map(({ label }, index) => {
         if (!label) return null;
         const { x, y } = toScreen(view, label.point);
-        const type = { x, y: y + 4, fontFamily: FONT.semibold, fontSize: 11 };
-        return (
-          <Fragment key={index}>
-            <Text {...type} textAnchor="middle" stroke={halo} strokeWidth={3}>
-              {label.text}
-            </Text>
-            <Text {...type} textAnchor="middle" fill={text}>
-              {label.text}
-            </Text>
-          </Fragment>
-        );
+        const look = { size: 11, weight: "semibold", anchor: "middle", color: text, halo } as const;
+        return <SvgLabel key={index} x={x} y={y + 4} text={label.text} {...look} />;
       })}
       {lines.map(({ points, color, isDashed }, index) => (
         <Path

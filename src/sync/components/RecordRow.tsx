@@ -1,13 +1,24 @@
 import { IconBadge, type IconBadgeProps } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { Touchable, type TouchableProps } from "@/ui/Touchable";
+import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
 import type { SyncMarks } from "@core/sync";
 import { View } from "react-native";
 import { SyncBadge } from "./SyncBadge";
 
-interface Props extends Pick<TouchableProps, "role" | "aria-checked"> {
+/** A row's check box, while its list is selecting. */
+export interface CheckBox {
+  isChecked: boolean;
+  onPress(): void;
+}
+
+export function useCheckBadge(isChecked = false): IconBadgeProps {
+  const { accent } = usePalette();
+  return isChecked ? { icon: "check", ink: "onAccent", fill: accent } : { icon: "circle-outline" };
+}
+
+interface Props {
   record: SyncMarks;
   title: string;
   facts: string;
@@ -15,14 +26,31 @@ interface Props extends Pick<TouchableProps, "role" | "aria-checked"> {
   /** The first and last rows have rounded corners, so that a list looks like one card. */
   isFirst: boolean;
   isLast: boolean;
+  /** Takes the place of the badge and of `onPress`. */
+  checkBox?: CheckBox;
   onPress(): void;
 }
 
-export function RecordRow({ record, title, facts, badge, isFirst, isLast, ...press }: Props) {
+export function RecordRow({
+  record,
+  title,
+  facts,
+  badge,
+  isFirst,
+  isLast,
+  checkBox,
+  onPress,
+}: Props) {
+  const checkBadge = useCheckBadge(checkBox?.isChecked);
   const styles = useStyles();
   return (
-    <Touchable style={[styles.row, isFirst && styles.first, isLast && styles.last]} {...press}>
-      <IconBadge {...badge} />
+    <Touchable
+      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      role={checkBox ? "checkbox" : "button"}
+      aria-checked={checkBox?.isChecked}
+      onPress={checkBox?.onPress ?? onPress}
+    >
+      <IconBadge {...(checkBox ? checkBadge : badge)} />
       <View style={[styles.words, !isLast && styles.divided]}>
         <Row>
           <Text variant="bodyStrong" numberOfLines={2} style={layout.fill}>

@@ -1,0 +1,146 @@
+import { maxBy } from "es-toolkit/array";
+import { range, sumBy } from "es-toolkit/math";
+import type { Units } from "../format/units";
+import { distanceNm } from "../geo";
+import { type Catch, hasPosition, type Track, type TrackPoint } from "../records";
+import { type Boat, fuelBurnedL } from "../records/boat";
+import { canBeMatched, type WaterMatchRef } from "../scoring/waterMatch";
+import { HOUR_MS } from "../time";
+import type { DayLog } from "./dayLog";
+import {
+  binsOf,
+  type BinYield,
+  breakDown,
+  type Breakdown,
+  countUpTo,
+  dayNumberOf,
+  fishPerHour,
+  listStints,
+  type Stint,
+  sumStints,
+  type Yield,
+} from "./effort";
+import { fishName } from "./names";
+import { waterOf } from "./readings";
+import { countFish, luresByUse } from "./whatWorked";
+
+/** The least time in which a water can prove the best. One fish in five minutes is only luck. */
+const LEAST_TELLING_HOURS = 0.5;
+
+export interface SpeciesCount {
+  /** Undefined for fish that were given no species. */
+  name?: string;
+  count: number;
+  kept: number;
+  released: number;
+}
+
+/** The boat's line through a day, and its tracks with their hours of fishing. */
+export interface DayTrack {
+  line: readonly TrackPoint[];
+  tracks: readonly Pick<Track, "effort">[];
+}
+
+/** A day's figures. Null is a gap. */
+export interface Recap {
+  fishCount: number;
+  species: SpeciesCount[];
+  /** The track's hours at fishing speed, and the fish caught in them. */
+  fishing: Yield | null;
+  runNm: number | null;
+  /** The angler's own figure, or an estimate from the track or the trip's plan. */
+  fuel: { liters: number; from: "angler" | "track" | "plan" } | null;
+  /** Fish in each hour, from the first that was fished to the last. Empty if none has a time. */
+  bites: { hour: number; fish: number }[];
+  temperatures: Breakdown;
+  bestWater: BinYield | null;
+  bestLure: { label: string; count: number } | null;
+  /** The water of a catch in the best band, for WaterMatch. */
+  reference: WaterMatchRef | null;
+}
+
+export function recapOf(log: DayLog, track: DayTrack, boat: Boat | null, units: Units): Recap {
+  const catches = log.catches.map(({ record }) => record);
+  const stints = listStints(track.tracks, catches).filter(
+    ({ day }) => day === dayNumberOf(log.day),
+  );
+  const miles = track.line.length > 1 ? measureMiles(track.line, stints) : null;
+  const fishing = miles || stints.length > 0 ? sumStints(stints) : null;
+  const burnedL =
+    boat && miles && fishing
+      ? fuelBurnedL(boat, (miles.runningNm / boat.cruiseKt) * HOUR_MS, fishing.hours * HOUR_MS)
+      : null;
+  const temperatures = breakDown("sst", { stints, catches: log.catches }, units);
+  const bestWater = findBestBin(temperatures);
+  return {
+    fishCount: countFish(catches),
+    species: countBySpecies(catches),
+    fishing,
+    runNm: miles?.totalNm ?? null,
+    fuel: chooseFuel(log, burnedL),
+    bites: countBites(log, stints, units),
+    temperatures,
+    bestWater,
+    bestLure: luresByUse(catches).at(0) ?? null,
+    reference: chooseReference(catches, bestWater, units),
+  };
+}
+
+/** Counts fish by species, most first. A fish with no outcome is neither kept nor released. */
+export function countBySpecies(catches: readonly Catch[]): SpeciesCount[] {
+  const counts = new Map<string | undefined, SpeciesCount>();
+  for (const one of catches) {
+    const name = fishName(one);
+    const row = counts.get(name) ?? { name, count: 0, kept: 0, released: 0 };
+    row.count += one.count;
+    if (one.outcome) row[one.outcome] += one.count;
+    counts.set(name, row);
+  }
+  return [...counts.values()].sort((a, b) => b.count - a.count);
+}
+
+/** A line's length, and the part of it that was not spent fishing. */
+function measureMiles(line: readonly TrackPoint[], stints: readonly Stint[]) {
+  const starts = stints.map(({ start }) => start);
+  let [totalNm, runningNm] = [0, 0];
+  line.forEach((point, index) => {
+    if (index === 0 || point.startsSegment) return;
+    const nm = distanceNm(line[index - 1], point);
+    const middle = ((line[index - 1].t ?? 0) + (point.t ?? 0)) / 2;
+    const stint: Stint | undefined = stints[countUpTo(starts, middle) - 1];
+    totalNm += nm;
+    if (!stint || middle >= stint.end) runningNm += nm;
+  });
+  return { totalNm, runningNm };
+}
+
+function chooseFuel({ entries, trip }: DayLog, burnedL: number | null): Recap["fuel"] {
+  const enteredL = entries.find((entry) => entry.kind === "days")?.record.fuelL;
+  if (enteredL !== undefined) return { liters: enteredL, from: "angler" };
+  if (burnedL !== null) return { liters: burnedL, from: "track" };
+  return trip?.fuelL ? { liters: trip.fuelL, from: "plan" } : null;
+}
+
+function countBites({ catches }: DayLog, stints: readonly Stint[], units: Units): Recap["bites"] {
+  const { bins } = breakDown("hour", { stints: [], catches }, units);
+  if (sumBy(bins, ({ fish }) => fish) === 0) return [];
+  const hours = [...bins.map(({ index }) => index), ...stints.map(({ hour }) => hour)];
+  return range(Math.min(...hours), Math.max(...hours) + 1).map((hour) => ({
+    hour,
+    fish: bins.find(({ index }) => index === hour)?.fish ?? 0,
+  }));
+}
+
+function findBestBin({ bins }: Breakdown): BinYield | null {
+  const paid = bins.filter(({ fish }) => fish > 0);
+  const telling = paid.filter(({ hours }) => hours >= LEAST_TELLING_HOURS);
+  return maxBy(telling, (bin) => fishPerHour(bin) ?? 0) ?? maxBy(paid, ({ fish }) => fish) ?? null;
+}
+
+function chooseReference(catches: readonly Catch[], best: BinYield | null, units: Units) {
+  const matchable = catches.filter(hasPosition).filter((one) => canBeMatched(waterOf(one).vector));
+  const { indexOf } = binsOf("sst", units);
+  const inBest = matchable.filter(({ snapshot }) => indexOf(snapshot.sst) === best?.index);
+  const chosen = maxBy(inBest.length > 0 ? inBest : matchable, ({ count }) => count);
+  return chosen ? waterOf(chosen) : null;
+}
