@@ -30,10 +30,12 @@ const stopSchema = latLonSchema.extend({
   label: z.string(),
   reason: z.string(),
   speciesId: speciesIdSchema,
-  /** FishScore at the time of arrival, as first planned. */
-  score: z.int().min(0).max(100),
+  /** FishScore at the time of arrival, as first scored. Null while the data gives none. */
+  score: z.int().min(0).max(100).nullable(),
   arrival: instantSchema,
   depthM: z.number().nullable(),
+  /** Whether the skipper placed it. Its label may then be their own text. */
+  isOwn: z.boolean().optional(),
 });
 export type Stop = z.infer<typeof stopSchema>;
 
@@ -56,12 +58,19 @@ export const tripPlanSchema = z.object({
 });
 export type TripPlan = z.infer<typeof tripPlanSchema>;
 
+/** The server's receipt for a skipper's edit, with whatever it did otherwise than asked. */
+const receiptSchema = z.object({ editId: z.string(), notes: z.array(z.string()) });
+
 export const tripSchema = tripPlanSchema.extend({
   ...ownedSchema.shape,
   status: tripStatusSchema,
   createdAt: instantSchema,
   /** When its times and cautions were last worked out again. */
   checkedAt: instantSchema.optional(),
+  /** When the skipper last changed its stops. */
+  stopsChangedAt: instantSchema.optional(),
+  /** For its latest edits, so that a phone whose reply was lost still learns the outcome. */
+  receipts: z.array(receiptSchema).optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

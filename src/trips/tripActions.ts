@@ -1,24 +1,8 @@
-import { readBoat } from "@/preferences/boat";
-import { getServices } from "@/services";
-import { preferencesState } from "@/services/storedStates";
 import { deleteRecord, readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { closeSheet } from "@/ui/Screen";
 import type { Trip } from "@core/records";
-import { floatPlan, tripGpx, tripTitle } from "@core/trips/planner";
 import { completeTrip } from "./underWay";
-
-export function exportGpx(trip: Trip): Promise<void> {
-  return getServices().sharing.shareFile({
-    title: tripTitle(trip),
-    type: "gpx",
-    text: tripGpx(trip),
-  });
-}
-
-export async function shareFloatPlan(trip: Trip): Promise<void> {
-  await getServices().sharing.shareText(floatPlan(trip, readBoat(), preferencesState.units));
-}
 
 export async function askToComplete({ id }: Trip): Promise<void> {
   const agreed = await confirm({

@@ -2,7 +2,7 @@ import { explainError } from "@/services/api";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
-import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
+import { askToComplete, askToDelete } from "@/trips/tripActions";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
@@ -25,14 +25,16 @@ interface Props {
   id: string;
   /** The main action, for as long as the trip is charted. */
   footer: ReactNode;
+  /** The rows that share or export the trip. */
+  sharing(trip: Trip): ReactNode;
 }
 
-export function TripSheet({ id, footer }: Props) {
+export function TripSheet({ id, footer, sharing }: Props) {
   const trip = useTimedTrip(id);
   return (
     <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
       {trip && isConfirmed(trip) ? (
-        <Details trip={trip} />
+        <Details trip={trip} sharing={sharing(trip)} />
       ) : (
         <OnceLoaded>
           <EmptyState
@@ -46,7 +48,7 @@ export function TripSheet({ id, footer }: Props) {
   );
 }
 
-function Details({ trip }: { trip: Trip }) {
+function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
   const { timeZone } = knownPort(trip.originPortId);
   const isCompleted = trip.status === "completed";
   const canHide = useShownTrip()?.id === trip.id && isCompleted;
@@ -82,6 +84,7 @@ function Details({ trip }: { trip: Trip }) {
         </ListCard>
       )}
       <DayPlan trip={trip} />
+      <ListCard>{sharing}</ListCard>
       <TripActions trip={trip} />
       <SmallPrint trip={trip} />
     </>
@@ -95,12 +98,8 @@ function TripActions({ trip }: { trip: Trip }) {
   });
   return (
     <ListCard>
-      <ListRow icon="export-variant" title="Export as GPX" {...runs(exportGpx)} />
       {trip.status !== "completed" && (
-        <>
-          <ListRow icon="lifebuoy" title="Share float plan" {...runs(shareFloatPlan)} />
-          <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
-        </>
+        <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
       )}
       <ListRow icon="delete-outline" title="Delete" color="danger" {...runs(askToDelete)} />
     </ListCard>
