@@ -48,6 +48,8 @@ export const tripPlanSchema = z.object({
   destinationName: z.string().nullable(),
   departure: instantSchema,
   stops: z.array(stopSchema).min(1),
+  /** When the skipper last changed the stops. */
+  stopsChangedAt: instantSchema.optional(),
   /** The side of a legal fathom line to which the stops keep. */
   lineLimit: lineLimitSchema.optional(),
   /** From the harbor entrance through every stop and back. */
@@ -67,8 +69,6 @@ export const tripSchema = tripPlanSchema.extend({
   createdAt: instantSchema,
   /** When its times and cautions were last worked out again. */
   checkedAt: instantSchema.optional(),
-  /** When the skipper last changed its stops. */
-  stopsChangedAt: instantSchema.optional(),
   /** For its latest edits, so that a phone whose reply was lost still learns the outcome. */
   receipts: z.array(receiptSchema).optional(),
 });

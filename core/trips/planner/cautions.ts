@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { bundledLegalAreas, type Country, type LegalAreas, NATIONALITIES } from "../../chart";
+import { bundledLegalAreas, type Country, describeLineLimit, type LegalAreas, NATIONALITIES } from "../../chart";
 import {
   type Caution,
   CHECK_WEATHER,
@@ -11,10 +11,14 @@ import {
 import type { LatLon } from "../../geo";
 import type { SurfaceField } from "../../scoring/fishScore";
 import { SPECIES, type SpeciesId } from "../../species";
+import { knownPort } from "./request";
 import type { RouteWeather } from "./routeWeather";
 import { boatLengthCautions, caution, type TimedPlan, timingCautions } from "./timingCautions";
 import { exposedSpan } from "./turnForHome";
 import { speciesList } from "./wording";
+
+/** How near a closed area a stop must be for a drift to reach it. */
+const DRIFT_NM = 0.4;
 
 interface Review extends TimedPlan {
   weather: RouteWeather;
@@ -43,11 +47,20 @@ export function tripCautions(review: Review): Caution[] {
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),
     ...timingCautions(review),
-    ...closedStops(plan, legal),
-    ...border(plan, outing.port.country, legal),
-    ...unknownClosures(plan, legal),
-    ...missingSpecies(review),
+    ...stopCautions(plan, legal),
     ...estimate(review),
+  ];
+}
+
+/** The cautions that follow from where the stops lie. */
+export function stopCautions(plan: Review["plan"], legal: LegalAreas): Caution[] {
+  return [
+    ...closedStops(plan, legal),
+    ...stopsOverLine(plan, legal),
+    ...stopsNearClosures(plan, legal),
+    ...border(plan, knownPort(plan.originPortId).country, legal),
+    ...unknownClosures(plan, legal),
+    ...missingSpecies(plan),
   ];
 }
 
@@ -57,7 +70,25 @@ function closedStops({ stops, speciesIds }: Review["plan"], legal: LegalAreas): 
     const closure = describeClosure(stop, speciesIds, legal);
     if (!closure) return [];
     const lead = `Stop ${index + 1} lies in ${closure}.`;
-    return { level: "warning", lead, text: "Check the rule, or plan the trip again." };
+    return { level: "warning", lead, text: "Check the rule, or move the stop." };
+  });
+}
+
+/** Warns of each of the skipper's own stops that is on the wrong side of the trip's fathom line. */
+function stopsOverLine({ stops, lineLimit }: Review["plan"], legal: LegalAreas): Caution[] {
+  return stops.flatMap((stop, index) => {
+    if (!lineLimit || !stop.isOwn || legal.keepsToLine(stop, lineLimit)) return [];
+    const lead = `Stop ${index + 1} is not ${describeLineLimit(lineLimit)}.`;
+    return { level: "warning", lead, text: "Check the rule, or move the stop." };
+  });
+}
+
+function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAreas): Caution[] {
+  return stops.flatMap((stop, index) => {
+    if (!stop.isOwn) return [];
+    const [near] = speciesIds.flatMap((id) => legal.nearestClosedArea(stop, DRIFT_NM, id) ?? []);
+    if (!near || near.distanceNm === 0) return [];
+    return caution(`Stop ${index + 1} is beside the ${near.area.name}.`, "A drift could take you in.");
   });
 }
 
@@ -96,7 +127,9 @@ function unknownClosures({ stops }: Review["plan"], legal: LegalAreas): Caution[
   );
 }
 
-function missingSpecies({ plan: { speciesIds, stops } }: Review): Caution[] {
+function missingSpecies({ speciesIds, stops, stopsChangedAt }: Review["plan"]): Caution[] {
+  // Once the skipper has chosen the stops, a species without one says nothing of the water.
+  if (stopsChangedAt !== undefined) return [];
   const missing = speciesIds.filter((id) => !stops.some(({ speciesId }) => speciesId === id));
   if (missing.length === 0) return [];
   const names = speciesList(missing, "or").toLowerCase();

@@ -19,6 +19,8 @@ interface Day
   request: TripRequest;
   departure: number;
   water: Water;
+  /** The water that the spots were chosen on: the day's own or, beyond its data, the present. */
+  surveyed: Water;
   isPro: boolean;
   router: Router;
 }
@@ -37,7 +39,7 @@ interface Itinerary {
  * the stops are picked again.
  */
 export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary | null {
-  const { request, port, water, router, legal, isWithinLimits } = day;
+  const { request, port, surveyed: water, router, legal, isWithinLimits } = day;
   const { speciesIds, place, mayCrossBorder } = request;
   const countries = mayCrossBorder
     ? null

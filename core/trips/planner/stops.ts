@@ -1,15 +1,31 @@
+import { maxBy } from "es-toolkit/array";
 import type { LegalAreas } from "../../chart";
 import { solunarPhaseAt } from "../../conditions/almanac";
-import type { Stop } from "../../records/trip";
+import { forecastWindow } from "../../ocean/sampling";
+import type { Stop, TripPlan } from "../../records/trip";
+import type { Species } from "../../species";
 import { explainSites, withoutPremium } from "./reasons";
-import { type Water, waterValueAt } from "./surroundings";
+import type { NamedPlace } from "./request";
+import { scoreSite, type Water, waterValueAt } from "./surroundings";
 import { judgeWater, type Spot } from "./survey";
+
+/** How near a ground a trip's stops must be for the trip to take its name. */
+export const NAMED_AFTER_GROUND_NM = 12;
+const OWN_REASON = "You chose this spot.";
+
+interface Judging {
+  water: Water;
+  /** The water that the spots were chosen on. Unless it is that of their day, they get no score. */
+  surveyed: Water;
+  legal: LegalAreas;
+  isPro: boolean;
+}
 
 /** Scores and explains each spot for its time of arrival. One that does not qualify by then is null. */
 export function describeStops(
   spots: readonly Spot[],
   arrivals: readonly number[],
-  { water, legal, isPro }: { water: Water; legal: LegalAreas; isPro: boolean },
+  { water, surveyed, legal, isPro }: Judging,
 ): (Stop | null)[] {
   const visible = isPro ? water : { ...water, sampler: withoutPremium(water.sampler) };
   const sites = spots.map(({ point, species }, at) => ({
@@ -25,7 +41,7 @@ export function describeStops(
 
   return sites.map((site, at) => {
     const phase = solunarPhaseAt(site.point, site.time);
-    const score = judgeWater(site, phase);
+    const score = judgeWater({ ...site, water: surveyed }, phase);
     if (typeof score !== "number") return null;
     const { label, reason } = explanations[at];
     return {
@@ -33,9 +49,55 @@ export function describeStops(
       label,
       reason: phase === "none" ? reason : `${reason} You arrive in a ${phase} feeding period.`,
       speciesId: site.species.id,
-      score,
+      score: surveyed === water ? score : null,
       arrival: site.time,
       depthM: waterValueAt(site, "depth"),
     };
+  });
+}
+
+/** A stop that the skipper has placed. It is yet to be timed and scored. */
+export function ownStopAt({ lat, lon, name }: NamedPlace, plan: TripPlan): Stop {
+  return {
+    lat,
+    lon,
+    label: name ?? "Your spot",
+    reason: OWN_REASON,
+    speciesId: plan.speciesIds[0],
+    score: null,
+    arrival: plan.departure,
+    depthM: null,
+    isOwn: true,
+  };
+}
+
+/**
+ * Scores the stops that have no score, wherever the data now gives one, however poor. The skipper's
+ * own stop is for whichever of the trip's species scores best there.
+ */
+export function fillStopScores(
+  stops: readonly Stop[],
+  { water, targets, now }: { water: Water; targets: readonly Species[]; now: number },
+): Stop[] {
+  return stops.map((stop) => {
+    if (stop.score !== null) return stop;
+    const time = Math.max(stop.arrival, now);
+    const phase = solunarPhaseAt(stop, time);
+    const choices = targets
+      .filter(({ id }) => stop.isOwn || id === stop.speciesId)
+      .map((species) => {
+        const site = { water, species, point: stop, time };
+        const { lowScore, doubt } = scoreSite(site, phase);
+        const isKnown = time <= forecastWindow(now).end && judgeWater(site, phase) !== "unknown";
+        const ownReason = isKnown && doubt ? `${OWN_REASON} ${doubt}.` : OWN_REASON;
+        return {
+          ...stop,
+          speciesId: species.id,
+          score: isKnown ? lowScore : null,
+          reason: stop.isOwn ? ownReason : stop.reason,
+          depthM: waterValueAt(site, "depth") ?? stop.depthM,
+        };
+      });
+    return maxBy(choices, ({ score }) => score ?? -1) ?? stop;
   });
 }

@@ -4,14 +4,17 @@ import type { LatLon } from "../../geo";
 import type { Passage, Router } from "../routing";
 import type { StopChoice } from "./pickStops";
 
-export interface Tour {
-  stops: StopChoice[];
+/** A place that the boat calls at, with its route from the harbor entrance. */
+type Call = Pick<StopChoice, "point" | "approach">;
+
+export interface Tour<Place extends Call = Call> {
+  stops: Place[];
   /** The passages from each stop to the next. */
   hops: Passage[];
 }
 
 /** The shortest round trip, run so that the day works back toward home. */
-export function shortestTour(picks: readonly StopChoice[], route: Router): Tour {
+export function shortestTour(picks: readonly StopChoice[], route: Router): Tour<StopChoice> {
   const passages = picks.map((from, row) =>
     picks.slice(0, row).map((to) => passageBetween(from, to, route)),
   );
@@ -25,6 +28,11 @@ export function shortestTour(picks: readonly StopChoice[], route: Router): Tour 
     }))
     .filter((tour) => runOut(tour).distanceNm >= runBack(tour).distanceNm);
   return minBy(tours, lengthNm)!;
+}
+
+/** The round trip through some stops in the order given. */
+export function tourInOrder(stops: Call[], route: Router): Tour {
+  return { stops, hops: stops.slice(1).map((to, at) => passageBetween(stops[at], to, route)) };
 }
 
 /** A tour's route, from the harbor entrance through every stop and back. */
@@ -42,7 +50,7 @@ function reversed({ points, distanceNm }: Passage): Passage {
 }
 
 /** The passage between two stops. At worst, it goes back past the harbor entrance. */
-function passageBetween(from: StopChoice, to: StopChoice, route: Router): Passage {
+function passageBetween(from: Call, to: Call, route: Router): Passage {
   const distanceNm = from.approach.distanceNm + to.approach.distanceNm;
   const points = [...reversed(from.approach).points, ...to.approach.points.slice(1)];
   return route(from.point, to.point, distanceNm) ?? { points, distanceNm };
