@@ -1,0 +1,1 @@
+export { FloatPlanDetailsSheet as default } from "@/floatPlan/components/FloatPlanDetailsSheet";
