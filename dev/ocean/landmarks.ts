@@ -17,5 +17,7 @@ export const STORM: LatLon = { lat: 47.1, lon: -124.85 };
  * When the wind blows hard, in hours after the start. Before and after, the weather is fishable.
  */
 export const BLOW_HOURS = { start: 48, peak: 60, end: 72 };
+/** The middle of the fresh northwesterly that follows the blow, and of the calm after that. */
+export const OUTLOOK_HOURS = { fresh: 92, calm: 132 };
 /** The ages of the satellite passes at the start, in hours, oldest first. */
 export const PASS_AGES = { sst: [33, 21, 9], color: [38, 14] };

@@ -1,9 +1,10 @@
 import type { Region } from "@core/geo/regions";
-import { forecastWindow } from "@core/ocean/sampling";
+import { forecastWindow, weekWindow } from "@core/ocean/sampling";
 import { HOUR_MS, MINUTE_MS, type Span, startOfHour } from "@core/time";
 import type { Feed, GridProduct } from "@functions/feeds/feed";
 
 const SCAN_MS = 5 * MINUTE_MS;
+const SPARE_MS = 12 * HOUR_MS;
 
 /** A feed that makes its product for each of the times on offer, unless that one is stored. */
 export function localFeed(
@@ -35,5 +36,11 @@ export function latestScans(start: number, now: number, count: number): number[]
  */
 export function forecastSpan(start: number): Span {
   const window = forecastWindow(startOfHour(start));
-  return { ...window, end: window.end + 12 * HOUR_MS };
+  return { ...window, end: window.end + SPARE_MS };
+}
+
+/** The span of the sample outlook, which takes over where the slider ends. */
+export function outlookSpan(start: number): Span {
+  const hour = startOfHour(start);
+  return { start: forecastWindow(hour).end, end: weekWindow(hour).end + SPARE_MS };
 }

@@ -40,6 +40,8 @@ const SURFACE_CELSIUS = linear(-3, 40, 0.02);
 const WIND_COMPONENT = linear(-160, 160, 0.1);
 const CURRENT_COMPONENT = linear(-12, 12, 0.01);
 const COMING_FROM: Band = { min: 0, max: 360, step: 1, scale: "compass" };
+const COARSE_WIND = [linear(-160, 160, 0.5), linear(-160, 160, 0.5), linear(0, 220, 1)];
+const COARSE_WAVES = [linear(0, 30, 0.05), linear(0, 35, 0.5), { ...COMING_FROM, step: 5 }];
 
 type Definition = Omit<LayerDef, "id">;
 
@@ -97,6 +99,10 @@ const DEFINITIONS = {
   waves: waveTrain("Waves"),
   windWaves: waveTrain("Wind waves"),
   swell: waveTrain("Swell"),
+  /** The bands of `wind`, more coarsely. */
+  windOutlook: weather("Wind outlook", FREE, "kt", 50, ...COARSE_WIND),
+  /** The bands of `waves`, more coarsely. */
+  waveOutlook: weather("Wave outlook", FREE, "m", 36, ...COARSE_WAVES),
   /** Bands: toward east, toward north. */
   currents: physical("Currents", PRO, "kt", 4, CURRENT_COMPONENT, CURRENT_COMPONENT),
   salinity: physical("Salinity", PRO, "PSU", 4, linear(0, 42, 0.02)),
@@ -110,6 +116,13 @@ export type LayerId = keyof typeof DEFINITIONS;
 export const LAYER_IDS = keysOf(DEFINITIONS);
 export const layerIdSchema = z.enum(LAYER_IDS);
 export const LAYERS = tabulate(LAYER_IDS, (id): LayerDef => ({ id, ...DEFINITIONS[id] }));
+
+/** The coarse layer that carries each hourly one on to the seventh day. The map shows neither. */
+export const OUTLOOK_LAYERS = { wind: "windOutlook", waves: "waveOutlook" } as const;
+
+export function isOutlookLayer(id: LayerId): boolean {
+  return id === OUTLOOK_LAYERS.wind || id === OUTLOOK_LAYERS.waves;
+}
 
 /** What the user can switch on and off on the map, in the order of the Layers sheet. */
 export const switchIdSchema = z.enum([

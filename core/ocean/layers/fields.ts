@@ -30,6 +30,7 @@ const ofVector = (layerId: LayerId, derive: Field["derive"]): Field => ({
   bands: [0, 1],
   derive,
 });
+const comingFrom = (east: number, north: number) => bearingOfVector(-east, -north);
 const bottomFor = (ratedFor: BottomFishId): Field => ({ ...stored("depth"), ratedFor });
 
 /** Every field. Wind and waves are named by where they come from, a current by where it goes. */
@@ -47,7 +48,7 @@ export const FIELDS = {
   clarity: stored("clarity"),
   hyperspectral: stored("hyperspectral"),
   windSpeed: ofVector("wind", Math.hypot),
-  windDirection: ofVector("wind", (east, north) => bearingOfVector(-east, -north)),
+  windDirection: ofVector("wind", comingFrom),
   gust: stored("wind", 2),
   waveHeight: stored("waves"),
   wavePeriod: stored("waves", 1),
@@ -58,6 +59,12 @@ export const FIELDS = {
   swellHeight: stored("swell"),
   swellPeriod: stored("swell", 1),
   swellDirection: stored("swell", 2),
+  outlookWindSpeed: ofVector("windOutlook", Math.hypot),
+  outlookWindDirection: ofVector("windOutlook", comingFrom),
+  outlookGust: stored("windOutlook", 2),
+  outlookWaveHeight: stored("waveOutlook"),
+  outlookWavePeriod: stored("waveOutlook", 1),
+  outlookWaveDirection: stored("waveOutlook", 2),
   currentSpeed: ofVector("currents", Math.hypot),
   currentDirection: ofVector("currents", bearingOfVector),
   salinity: stored("salinity"),

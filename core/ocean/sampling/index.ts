@@ -1,3 +1,4 @@
 export * from "./frameSets";
 export * from "./sampler";
 export * from "./validity";
+export * from "./weekSampler";

@@ -1,17 +1,24 @@
 import { bearingOfVector } from "../../geo";
-import { HOUR_MS, MINUTE_MS, type Span, startOfHour } from "../../time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Span, startOfHour } from "../../time";
 import { lerp, RADIANS_PER_DEGREE } from "../../util/math";
-import { type Band, dequantize, type LayerId, LAYERS } from "../layers";
+import { type Band, dequantize, isOutlookLayer, type LayerId, LAYERS } from "../layers";
 import type { Frame, GridFrame } from "../tiles";
 
 export const PAST_HOURS = 24;
 export const FORECAST_HOURS = 72;
+/** How many days the outlook of wind and waves reaches, today included. */
+export const WEEK_DAYS = 7;
 export const PASS_LIFETIME_MS = 72 * HOUR_MS;
 /** A radar scan older than this no longer describes the present. */
 export const LIVE_LIFETIME_MS = 20 * MINUTE_MS;
 
 export function forecastWindow(now: number): Span {
   return { start: startOfHour(now) - PAST_HOURS * HOUR_MS, end: now + FORECAST_HOURS * HOUR_MS };
+}
+
+/** The forecast's window together with the outlook that follows it. */
+export function weekWindow(now: number): Span {
+  return { ...forecastWindow(now), end: now + WEEK_DAYS * DAY_MS };
 }
 
 /** Whether a pass is recent enough to use. It ages from now, wherever the time slider stands. */
@@ -53,7 +60,7 @@ function isValidAt(frame: GridFrame, time: number, now: number): boolean {
     case "live":
       return first <= time && time - first <= LIVE_LIFETIME_MS;
     case "forecast": {
-      const { start, end } = forecastWindow(now);
+      const { start, end } = (isOutlookLayer(frame.layerId) ? weekWindow : forecastWindow)(now);
       return time >= Math.max(first, start) && time <= Math.min(last, end);
     }
   }

@@ -1,8 +1,8 @@
 import type { Bounds, LatLon } from "@core/geo";
-import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { isOutlookLayer, type LayerId, LAYERS } from "@core/ocean/layers";
 import { HOUR_MS } from "@core/time";
 import { tabulate } from "@core/util/collections";
-import { forecastSpan } from "@dev/ocean/localFeed";
+import { forecastSpan, outlookSpan } from "@dev/ocean/localFeed";
 import type { GridProduct } from "@functions/feeds/feed";
 import { depthM } from "./coast";
 import { steadyCurrent } from "./flow";
@@ -32,6 +32,10 @@ export const WIND: Model = {
 
 export const SEAS: Model = { ...WIND, layerIds: ["waves", "windWaves", "swell"], bandsAt: seasAt };
 
+export const WIND_OUTLOOK: Model = { ...WIND, layerIds: ["windOutlook"], step: 0.5 };
+
+export const WAVE_OUTLOOK: Model = { ...SEAS, layerIds: ["waveOutlook"], step: 0.5 };
+
 export const CURRENTS: Model = {
   layerIds: ["currents"],
   step: 0.1,
@@ -59,7 +63,7 @@ export const INTERIOR: Model = {
 
 export function runModel(model: Model, bounds: Bounds, start: number): GridProduct["layers"] {
   const { layerIds, step, stepCount, bandsAt } = model;
-  const span = forecastSpan(start);
+  const span = (layerIds.some(isOutlookLayer) ? outlookSpan : forecastSpan)(start);
   const steps = Array.from({ length: stepCount }, (_, index) => {
     const time = span.start + (index * (span.end - span.start)) / (stepCount - 1);
     const hours = Math.ceil((time - start) / HOUR_MS);

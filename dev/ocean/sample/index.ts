@@ -7,7 +7,16 @@ import { PASS_AGES, SAMPLE_SOURCE } from "@dev/ocean/landmarks";
 import { latestScans, localFeed } from "@dev/ocean/localFeed";
 import type { Feed } from "@functions/feeds/feed";
 import { depthM, SATELLITE_STEP } from "./coast";
-import { CURRENTS, INTERIOR, type Model, runModel, SEAS, WIND } from "./forecasts";
+import {
+  CURRENTS,
+  INTERIOR,
+  type Model,
+  runModel,
+  SEAS,
+  WAVE_OUTLOOK,
+  WIND,
+  WIND_OUTLOOK,
+} from "./forecasts";
 import { cloudsOver, radarScan, strikesIn } from "./sky";
 import { gridAtSea } from "./survey";
 import { waterAt } from "./water";
@@ -53,6 +62,8 @@ export function sampleFeeds(start: number): Feed[] {
     gridFeed("hyperspectral", hoursAgo(PASS_AGES.color.slice(-1)), throughCloud(0.04, wavelength)),
     forecast("wind", 5, WIND),
     forecast("waves", 5, SEAS),
+    forecast("windOutlook", 5, WIND_OUTLOOK),
+    forecast("waveOutlook", 5, WAVE_OUTLOOK),
     forecast("oceanModel", 11, CURRENTS, INTERIOR),
     gridFeed("depth", hoursAgo([0]), whole(SATELLITE_STEP, depthM)),
     gridFeed("radar", (now) => latestScans(start, now, SCANS_PER_HOUR), radarScan),

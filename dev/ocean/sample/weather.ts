@@ -1,6 +1,6 @@
 import type { LatLon } from "@core/geo";
 import { lerp, RADIANS_PER_DEGREE, ramp } from "@core/util/math";
-import { BLOW_HOURS } from "@dev/ocean/landmarks";
+import { BLOW_HOURS, OUTLOOK_HOURS } from "@dev/ocean/landmarks";
 import { offshoreKm } from "./coast";
 import { bell, noise } from "./shapes";
 
@@ -8,7 +8,7 @@ const [puffs, shifts, sets] = [170, 260, 400].map((km, at) => noise(20 + at, km)
 
 /**
  * The sample weather: a summer northwesterly, until a front from the west backs it into a southerly
- * blow.
+ * blow. Behind the front it freshens from the northwest, and then falls calm for a day.
  */
 export function weatherAt(point: LatLon, hours: number) {
   const { lat, lon } = point;
@@ -17,20 +17,26 @@ export function weatherAt(point: LatLon, hours: number) {
   const blow = bell(sinceFront, (BLOW_HOURS.end - BLOW_HOURS.start) / 3.5) * ramp(lat, 38, 44);
   const exposure = lerp(0.75, 1, ramp(offshoreKm(point), 0, 50));
   const offTheCapes = 6 * bell(lat - 40.5, 2.2);
-  const breeze = 9.5 + 2.2 * puffs(drifted) + 1.5 * Math.sin((hours * Math.PI) / 12) + offTheCapes;
+  const [fresh, calm] = [
+    bell(hours - OUTLOOK_HOURS.fresh, 14),
+    bell(hours - OUTLOOK_HOURS.calm, 20),
+  ];
+  const usual = 9.5 + 2.2 * puffs(drifted) + 1.5 * Math.sin((hours * Math.PI) / 12) + offTheCapes;
+  const breeze = usual + 9 * fresh - 4 * calm;
   const from = lerp(325, 205, Math.sqrt(blow)) + 20 * shifts(drifted);
   const knots = exposure * lerp(breeze, 28, blow);
   const toward = (from + 180) * RADIANS_PER_DEGREE;
   const wind = [knots * Math.sin(toward), knots * Math.cos(toward), 1.2 * knots + 1];
-  return { wind, knots, from, blow, exposure, drifted };
+  return { wind, knots, from, blow, exposure, drifted, leftoverM: 0.7 * fresh - 0.3 * calm };
 }
 
 /** The height, period and direction of the whole sea, then of the wind waves, then of the swell. */
 export function seasAt(point: LatLon, hours: number): number[] {
-  const { knots, from, blow, exposure, drifted } = weatherAt(point, hours);
+  const { knots, from, blow, exposure, drifted, leftoverM } = weatherAt(point, hours);
   const set = sets(drifted);
   const windWaves = [0.15 + 0.0034 * knots * knots, 2.6 + 0.17 * knots, from];
-  const swell = [exposure * (1.15 + 0.2 * set + blow), 11 + set, 288 + 10 * set - 25 * blow];
+  const swellM = exposure * (1.15 + 0.2 * set + blow + leftoverM);
+  const swell = [swellM, 11 + set, 288 + 10 * set - 25 * blow];
   const dominant = windWaves[0] > swell[0] ? windWaves : swell;
   return [Math.hypot(windWaves[0], swell[0]), dominant[1], dominant[2], ...windWaves, ...swell];
 }

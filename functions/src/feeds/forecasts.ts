@@ -19,6 +19,8 @@ export interface Cycle {
   posted: { earliest: number; latest: number };
   /** Hours from the run's time. */
   steps: { first: number; last: number; every: number };
+  /** Whether it only carries on where the slider ends, so that no earlier run has hours to add. */
+  isOutlook?: boolean;
 }
 
 export type StepBands = Partial<Record<LayerId, Grid[]>>;
@@ -72,6 +74,7 @@ async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: Fe
       if (!product) continue;
       yield product;
     }
+    if (cycle.isOutlook) return;
     uncovered.end = run + cycle.steps.first * HOUR_MS;
   }
 }

@@ -9,8 +9,8 @@ import { oceanModelFeed } from "./sources/oceanModel";
 import { radarFeed } from "./sources/radar";
 import { sstFeed } from "./sources/sst";
 import { sstAnalysisFeed } from "./sources/sstAnalysis";
-import { wavesFeed } from "./sources/waves";
-import { windFeed } from "./sources/wind";
+import { waveOutlookFeed, wavesFeed } from "./sources/waves";
+import { windFeed, windOutlookFeed } from "./sources/wind";
 
 const FEEDS = [
   depthFeed,
@@ -21,6 +21,8 @@ const FEEDS = [
   hyperspectralFeed,
   windFeed,
   wavesFeed,
+  windOutlookFeed,
+  waveOutlookFeed,
   oceanModelFeed,
   radarFeed,
   lightningFeed,

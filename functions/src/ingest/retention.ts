@@ -1,5 +1,5 @@
 import { HISTORY_MS, SNAPSHOT_LAYERS } from "@core/logbook/snapshot";
-import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { isOutlookLayer, type LayerId, LAYERS } from "@core/ocean/layers";
 import { forecastWindow, PASS_LIFETIME_MS } from "@core/ocean/sampling";
 import { type Frame, frameId, type StepsFrame } from "@core/ocean/tiles";
 import { HOUR_MS, type Span } from "@core/time";
@@ -59,6 +59,8 @@ function neededFrames(
     if (kind === "static") return newer.length === 0;
     if (frame.form !== "steps") return newer.length === 0 && frame.sourceTime >= since[kind];
     if (kind !== "forecast") return frame.sourceTime >= since[kind];
+    // The hours that only an earlier outlook holds are in the hourly forecast by now.
+    if (isOutlookLayer(frame.layerId) && newer.length > 0) return false;
 
     const { start, end } = spanOf(frame);
     const newerRuns = newer.filter((run) => run.form === "steps").map(spanOf);

@@ -18,6 +18,8 @@ const SCHEDULES = {
   hyperspectral: { schedule: "5 * * * *", timeoutSeconds: 600, memory: "512MiB" },
   wind: { schedule: "*/30 * * * *", timeoutSeconds: 1700, memory: "1GiB" },
   waves: { schedule: "*/30 * * * *", timeoutSeconds: 900, memory: "1GiB" },
+  windOutlook: { schedule: "45 * * * *", timeoutSeconds: 850, memory: "1GiB" },
+  waveOutlook: { schedule: "15 * * * *", timeoutSeconds: 600, memory: "1GiB" },
   oceanModel: { schedule: "20 * * * *", timeoutSeconds: 1800, memory: "1GiB" },
   radar: { schedule: "*/5 * * * *", timeoutSeconds: 270, memory: "1GiB" },
   lightning: { schedule: "*/2 * * * *", timeoutSeconds: 100, memory: "512MiB" },

@@ -1,6 +1,7 @@
 import type { Bounds } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
 import { HOUR_MS } from "@core/time";
+import { mapKeys } from "es-toolkit/object";
 import { expectGrid, expectTime } from "../checks";
 import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";
@@ -21,6 +22,13 @@ const CYCLE: Cycle = {
   steps: { first: 0, last: 84, every: 1 },
 };
 
+/** The same runs, to the end of the seventh day. Past 120 hours they have only every third hour. */
+const OUTLOOK_CYCLE: Cycle = {
+  ...CYCLE,
+  steps: { first: 72, last: 180, every: 3 },
+  isOutlook: true,
+};
+
 /**
  * How many files are cached: enough for a first run, which reads one whole forecast and the day
  * before it.
@@ -37,7 +45,7 @@ interface GribField {
 }
 
 /** One of the Global Forecast System's models, each of which posts a GRIB file per hour. */
-interface GfsModel {
+export interface GfsModel {
   name: string;
   pattern: string;
   /** The cell size in degrees. */
@@ -49,7 +57,13 @@ interface GfsModel {
   downloads: Record<string, (path: string, area: Bounds) => Promise<Buffer>>;
 }
 
-export function gfsFeed(feedId: string, model: GfsModel): RealFeed {
+/** The feed of a model's days four to seven. It is apart, so that it never holds up the first three. */
+export function gfsOutlookFeed(feedId: string, model: GfsModel): RealFeed {
+  const downloads = mapKeys(model.downloads, (_, id) => `${id}-outlook`);
+  return gfsFeed(feedId, { ...model, downloads }, OUTLOOK_CYCLE);
+}
+
+export function gfsFeed(feedId: string, model: GfsModel, cycle = CYCLE): RealFeed {
   const { name, pattern, step, fields, toLayers, downloads } = model;
   const shared = shareGrids(SHARED_FILES);
   const sources = Object.entries(downloads).map(([id, download]): ForecastSource => ({
@@ -63,7 +77,7 @@ export function gfsFeed(feedId: string, model: GfsModel): RealFeed {
       return toLayers(grids.map((grid) => expectGrid(grid, bounds, step)));
     },
   }));
-  return forecastFeed(feedId, CYCLE, sources);
+  return forecastFeed(feedId, cycle, sources);
 }
 
 /** Reads the fields, in order, from a GRIB file. Throws unless the file is for the given time. */

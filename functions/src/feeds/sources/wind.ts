@@ -1,11 +1,13 @@
 import type { Bounds } from "@core/geo";
+import type { Grid } from "@core/geo/grid";
 import { posix } from "node:path";
+import { coarsenToPeaks } from "../coarsening";
 import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";
 import type { Host } from "../http";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
-import { gfsFeed } from "./gfs";
+import { gfsFeed, type GfsModel, gfsOutlookFeed } from "./gfs";
 
 /** The layer's bands, as an index and as a GRIB record name them. */
 const FIELDS = [
@@ -14,20 +16,31 @@ const FIELDS = [
   { name: "GUST", surface: "surface", parameter: "0.2.22" },
 ];
 
-export function windFeed({ hosts, datasets }: FeedSettings): RealFeed {
-  return gfsFeed("wind", {
+const inKnots = (grid: Grid) => inLayerUnits("wind", { grid, units: "m/s" });
+
+export function windFeed(settings: FeedSettings): RealFeed {
+  return gfsFeed("wind", windModel(settings));
+}
+
+export function windOutlookFeed(settings: FeedSettings): RealFeed {
+  return gfsOutlookFeed("windOutlook", {
+    ...windModel(settings),
+    toLayers: (grids) => ({ windOutlook: coarsenToPeaks(grids.map(inKnots), Math.hypot) }),
+  });
+}
+
+function windModel({ hosts, datasets }: FeedSettings): GfsModel {
+  return {
     name: "NOAA GFS",
     pattern: datasets.GFS,
     step: 0.25,
     fields: FIELDS,
-    toLayers: (grids) => ({
-      wind: grids.map((grid) => inLayerUnits("wind", { grid, units: "m/s" })),
-    }),
+    toLayers: (grids) => ({ wind: grids.map(inKnots) }),
     downloads: {
       gfs: (path) => downloadByRange(hosts.GFS_BUCKET, path),
       "gfs-nomads": (path, area) => downloadFiltered(hosts.NOMADS_FILTER, path, area),
     },
-  });
+  };
 }
 
 /** Downloads only our three records from a step's 500 MB file, by the offsets in its index. */

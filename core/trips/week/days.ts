@@ -1,0 +1,112 @@
+import { maxBy } from "es-toolkit/array";
+import { peakOf, type Weather } from "../../conditions";
+import { type LayerId, OUTLOOK_LAYERS } from "../../ocean/layers";
+import { WEEK_DAYS } from "../../ocean/sampling";
+import { ASSUMED_HANDLING } from "../../records/boat";
+import { HOUR_MS, localDay, type Span } from "../../time";
+import { earliestDeparture } from "../planner/departures";
+import { barEbbs, hasBar, usableLight } from "../planner/harbor";
+import { firstHourPastLimits, type RouteWeather } from "../planner/routeWeather";
+import { type Outing, type Timetable, timetableFor } from "../planner/timetable";
+import { TURN_MARGIN_MS } from "../planner/turnForHome";
+
+/** The days that the hourly forecast always covers whole. */
+const HOURLY_DAYS = 3;
+/** The least time on the grounds that counts as a window. */
+const LEAST_WINDOW_MS = HOUR_MS;
+const NEEDED_FIELDS = { wind: "windSpeed", waves: "waveHeight" } as const;
+
+type WeekOuting = Outing & { weather: RouteWeather };
+
+/** One of the port's days, from midnight to midnight. */
+export interface WeekDay extends Span {
+  /** Whether it is one of the later days, which are less certain. */
+  isOutlook: boolean;
+  /**
+   * "window" leaves time on the grounds. "rough" is past the boat's limits, and "short" is ruled out
+   * by the light, the ebb or the fuel. "gap" lacks a forecast, and "over" has no daylight left.
+   */
+  verdict: "window" | "rough" | "short" | "gap" | "over";
+  /** From first light to sunset. */
+  light: Span;
+  /** The hours of the strongest wind and the highest sea on the route, in the daylight that is left. */
+  windiest: Weather | null;
+  roughest: Weather | null;
+  /** The layers that lack some of those hours. */
+  gaps: LayerId[];
+  /** The parts of the ebbs to avoid. Null where there is no bar, or no prediction for it. */
+  ebbs: Span[] | null;
+  /** The departure that leaves the most fishing, as the planner times it. Null on a day that is over. */
+  timetable: Timetable | null;
+  /** The time on the grounds, on a day with a window. */
+  fishing: Span | null;
+}
+
+export function timeWeekDays(outing: WeekOuting, hourlyUntil: number, now: number): WeekDay[] {
+  const days: WeekDay[] = [];
+  while (days.length < WEEK_DAYS) {
+    const span = localDay(days.at(-1)?.end ?? now, outing.port.timeZone);
+    const day = timeDay(outing, span, hourlyUntil, now);
+    days.push({ ...day, isOutlook: days.length >= HOURLY_DAYS || day.light.end > hourlyUntil });
+  }
+  return days;
+}
+
+function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: number) {
+  const { port, tides } = outing;
+  const light = usableLight(port, span.start);
+  const ahead = { start: earliestDeparture(port, span.start, now), end: light.end };
+  const lastDeparture = light.end - TURN_MARGIN_MS;
+  const hours: Weather[] = ahead.start < lastDeparture ? outing.weather(ahead) : [];
+  const ebbs = tides && hasBar(port) ? barEbbs(port, tides, light) : null;
+  const gaps = findGaps(hours, hourlyUntil);
+
+  const isRough = hours.map((hour) => firstHourPastLimits([hour], outing.boat ?? ASSUMED_HANDLING));
+  const lulls = hours.filter((_, index) => isRough[index - 1] && !isRough[index]);
+  const chances = [
+    ahead.start,
+    ...lulls.map(({ time }) => time),
+    ...(ebbs ?? []).map(({ end }) => end),
+  ];
+  const timetables = chances
+    .filter((time) => time >= ahead.start)
+    .map((time) => earliestDeparture(port, span.start, time))
+    .filter((departure) => departure < lastDeparture)
+    .map((departure) => timetableFor(outing, departure));
+  const fishingMsOf = ({ fishingMs, runOut: { crossing } }: Timetable) =>
+    ebbs?.some(({ start, end }) => start < crossing.time && crossing.time < end) ? 0 : fishingMs;
+  const timetable = maxBy(timetables, fishingMsOf) ?? null;
+
+  function judge(): WeekDay["verdict"] {
+    if (!timetable) return "over";
+    // A gap must never pass for fair weather.
+    if (fishingMsOf(timetable) >= LEAST_WINDOW_MS) return gaps.length > 0 ? "gap" : "window";
+    if (isRough.some(Boolean)) return "rough";
+    return gaps.length > 0 ? "gap" : "short";
+  }
+
+  const verdict = judge();
+  return {
+    ...span,
+    verdict,
+    light,
+    windiest: peakOf(hours, "windSpeed"),
+    roughest: peakOf(hours, "waveHeight"),
+    gaps,
+    ebbs,
+    timetable,
+    fishing:
+      timetable && verdict === "window"
+        ? { start: timetable.runOut.end, end: timetable.runHome.start }
+        : null,
+  };
+}
+
+function findGaps(hours: readonly Weather[], hourlyUntil: number): LayerId[] {
+  const layerIds = (["wind", "waves"] as const).flatMap((id) =>
+    hours
+      .filter((hour) => hour[NEEDED_FIELDS[id]] === null)
+      .map(({ time }) => (time > hourlyUntil ? OUTLOOK_LAYERS[id] : id)),
+  );
+  return [...new Set(layerIds)];
+}

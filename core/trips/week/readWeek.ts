@@ -1,0 +1,75 @@
+import { crossesLand, GROUNDS, type Port } from "../../chart";
+import { approachesTo } from "../../conditions";
+import { type Bounds, boundsAround, boundsOverlap, nearestOf } from "../../geo";
+import { boundsOfGrid } from "../../geo/grid";
+import { type FieldId, OUTLOOK_LAYERS } from "../../ocean/layers";
+import { agesOutAt, forecastWindow, type OceanSource, openWeekSampler } from "../../ocean/sampling";
+import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
+import { weatherAlong } from "../planner/routeWeather";
+import type { Outing } from "../planner/timetable";
+import { createRouter, flatDistanceNm } from "../routing";
+import { timeWeekDays, type WeekDay } from "./days";
+
+/** How far off a named ground may be, to stand for a port's fishing until the skipper chooses. */
+const USUAL_GROUNDS_NM = 50;
+const WEEK_FIELDS: FieldId[] = [
+  "windSpeed",
+  "windDirection",
+  "gust",
+  "waveHeight",
+  "wavePeriod",
+  "swellHeight",
+];
+
+/** Where the week is for, and the boat and the bar's tables that time it. */
+export interface WeekQuery extends Omit<Outing, "weather" | "approachesNm" | "hopsNm"> {
+  grounds: NamedPlace;
+  now: number;
+}
+
+export interface Week {
+  /** Today and the six days after it. */
+  days: WeekDay[];
+  /** From the harbor entrance to the grounds, by water. */
+  runNm: number;
+}
+
+/** The nearest named ground in a clear line from a port or, with none, the water off its entrance. */
+export function usualGrounds(port: Port): NamedPlace {
+  const { entrance } = port;
+  const inReach = GROUNDS.filter(
+    (ground) =>
+      flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM && !crossesLand(entrance, ground),
+  );
+  const ground = nearestOf(inReach, entrance);
+  const { lat, lon } = ground ?? approachesTo(port).at(1) ?? entrance;
+  return { lat, lon, name: ground?.name ?? null };
+}
+
+/** Times a trip to the grounds on each of seven days. Null if there is no way there by water. */
+export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<Week | null> {
+  const { grounds, now, ...harbor } = query;
+  const passage = createRouter()(harbor.port.entrance, grounds, MAX_RUN_NM);
+  if (!passage) return null;
+
+  const area = boundsAround(passage.points);
+  const hourlyUntil = findHourlyEnd(ocean, area, now);
+  const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now, hourlyUntil });
+  const outing = {
+    ...harbor,
+    // A route is sampled at the start of each leg, so the grounds need a leg of their own.
+    weather: weatherAlong(sampler, [...passage.points, grounds]),
+    approachesNm: [passage.distanceNm],
+    hopsNm: [],
+  };
+  return { days: timeWeekDays(outing, hourlyUntil, now), runNm: passage.distanceNm };
+}
+
+/** Where the outlook takes over: after 72 h, or sooner on a phone whose forecast is a day or two old. */
+function findHourlyEnd({ frames }: OceanSource, area: Bounds, now: number): number {
+  const ends = frames
+    .filter(({ layerId }) => layerId in OUTLOOK_LAYERS)
+    .filter((frame) => frame.form === "steps" && boundsOverlap(boundsOfGrid(frame.geometry), area))
+    .map(agesOutAt);
+  return Math.min(forecastWindow(now).end, ends.length > 0 ? Math.max(...ends) : Infinity);
+}
