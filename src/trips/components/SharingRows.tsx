@@ -1,33 +1,55 @@
-import { readBoat } from "@/preferences/boat";
+import { useUnits } from "@/preferences";
 import { getServices } from "@/services";
 import { explainError } from "@/services/api";
-import { preferencesState } from "@/services/storedStates";
 import { ListRow } from "@/ui/ListRow";
 import { showToast } from "@/ui/Toast";
 import type { Trip } from "@core/records";
-import { floatPlan, tripGpx, tripTitle } from "@core/trips/planner";
+import { plotterDate, plotterName, stopsAsText, tripGpx, tripTitle } from "@core/trips/planner";
+import { router } from "expo-router";
 
-/** The rows that share or export a trip. */
+/** The rows that send a trip to someone ashore, a buddy boat or a plotter. None needs a signal. */
 export function SharingRows({ trip }: { trip: Trip }) {
-  const runs = (action: (trip: Trip) => Promise<unknown>) => ({
-    trailing: null,
-    onPress: () => action(trip).catch((error) => showToast(explainError(error))),
-  });
+  const units = useUnits();
+  const showFailure = (error: unknown) => showToast(explainError(error));
+
+  function shareStops() {
+    getServices().sharing.shareText(stopsAsText(trip, units)).catch(showFailure);
+  }
+
+  function exportGpx() {
+    const title = `${plotterDate(trip)} ${tripTitle(trip)}`;
+    getServices()
+      .sharing.shareFile({ title, type: "gpx", text: tripGpx(trip) })
+      .catch(showFailure);
+  }
+
   return (
     <>
-      <ListRow icon="export-variant" title="Export as GPX" {...runs(exportGpx)} />
-      {trip.status !== "completed" && (
-        <ListRow icon="lifebuoy" title="Share float plan" {...runs(shareFloatPlan)} />
+      {trip.status === "charted" && (
+        <ListRow
+          icon="lifebuoy"
+          title="Float plan"
+          aria-label="Float plan"
+          detail="For someone ashore"
+          onPress={() => router.navigate(`/float-plan/${trip.id}`)}
+        />
       )}
+      <ListRow
+        icon="message-text-outline"
+        title="Share stops"
+        aria-label="Share stops"
+        detail="As text, for a buddy boat"
+        trailing={null}
+        onPress={shareStops}
+      />
+      <ListRow
+        icon="export-variant"
+        title="Export as GPX"
+        aria-label="Export as GPX"
+        detail={`For a plotter, with names like ${plotterName(trip, 0)}`}
+        trailing={null}
+        onPress={exportGpx}
+      />
     </>
   );
-}
-
-function exportGpx(trip: Trip) {
-  const file = { title: tripTitle(trip), type: "gpx", text: tripGpx(trip) } as const;
-  return getServices().sharing.shareFile(file);
-}
-
-function shareFloatPlan(trip: Trip) {
-  return getServices().sharing.shareText(floatPlan(trip, readBoat(), preferencesState.units));
 }
