@@ -1,4 +1,4 @@
-import { maxBy, minBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array";
 import { instantOf } from "../format/typedTime";
 import type { LatLon } from "../geo";
 import { hasPosition, type Track, type TrackPoint, type Trip } from "../records";
@@ -36,13 +36,6 @@ export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string
   const catches = entries.filter((entry) => entry.kind === "catches");
   const trip = entries.find((entry) => entry.kind === "trips")?.record;
   return { day, zone, span, entries, catches, tracks, trip };
-}
-
-/** The day on which a trip was fished: that of its first track or catch, or else the planned one. */
-export function dayOfTrip(entries: readonly LogEntry[], tripId: string): string | undefined {
-  const linked = entries.filter(({ record }) => "tripId" in record && record.tripId === tripId);
-  const first = minBy(linked, ({ time }) => time);
-  return (first ?? entries.find(({ record }) => record.id === tripId))?.day;
 }
 
 /** Joins tracks into the boat's one line through a span. Time that two of them cover counts once. */

@@ -75,19 +75,33 @@ function notesEntry(record: Stored<"days">, zone: string): LogEntry<"days"> {
 
 const hasNotes = ({ crew, note, fuelL }: Stored<"days">) => (crew ?? note ?? fuelL) !== undefined;
 
+/** When each trip's first track or catch was, by trip. A boat may go on another day than it planned. */
+function firstTimesOfTrips({ catches = [], tracks = [] }: Logbook): Map<string, number> {
+  const times = new Map<string, number>();
+  const note = (tripId: string, time: number) =>
+    times.set(tripId, Math.min(time, times.get(tripId) ?? time));
+  for (const { tripId, time } of catches) if (tripId) note(tripId, time);
+  for (const { tripId, startedAt } of tracks) if (tripId) note(tripId, startedAt);
+  return times;
+}
+
 /**
  * The logbook's entries, newest first. A trip is among them once it has been charted, and a day once
  * the angler has written something of it.
  */
 export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
   const { catches = [], observations = [], days = [] } = logbook;
+  const firstTimes = firstTimesOfTrips(logbook);
   const trips = (logbook.trips ?? []).filter(isConfirmed).map((record): LogEntry => {
     const zone = portById(record.originPortId)?.timeZone ?? homeZone;
+    const planned = dated(record.departure, zone);
+    const fished = dated(firstTimes.get(record.id) ?? record.departure, zone);
+    const wasMoved = record.status === "completed" && fished.day !== planned.day;
     return {
       kind: "trips",
       record,
       speciesIds: record.speciesIds,
-      ...dated(record.departure, zone),
+      ...(wasMoved ? fished : planned),
     };
   });
   const speciesOfTrips = new Map(trips.map(({ record, speciesIds }) => [record.id, speciesIds]));

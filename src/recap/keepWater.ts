@@ -1,7 +1,7 @@
 import { saveDay } from "@/logbook/editing";
 import { openCachedOcean } from "@/ocean";
 import { pictureArea } from "@/picture/view";
-import { readHomePort } from "@/preferences/ports";
+import { homePort } from "@/preferences/ports";
 import { currentTime } from "@/services";
 import { onAccountLeave } from "@/services/accountState";
 import { callApi, logUnlessOffline } from "@/services/api";
@@ -57,7 +57,7 @@ async function keepRecentWater(): Promise<void> {
 function listRecentDays(): DayLog[] {
   // A day more than the history, so that its oldest day is seen whole.
   const isRecent = (time: number) => time >= currentTime() - HISTORY_MS - DAY_MS;
-  const { timeZone } = readHomePort();
+  const { timeZone } = homePort();
   const logbook = {
     catches: readRecords("catches").filter(({ time }) => isRecent(time)),
     observations: readRecords("observations").filter(({ time }) => isRecent(time)),

@@ -10,6 +10,7 @@ import { SPACE, usePalette, useThemeName } from "./theme";
 
 const FORMATS = { date: DAY_FORMAT, time: CLOCK_FORMAT };
 const ENGLISH = { locale: "en-US" };
+const BLANK = "Not recorded";
 
 interface Props {
   label: string;
@@ -26,8 +27,16 @@ export function DateTimeField({ label, mode, field }: Props) {
   if (Platform.OS === "web") return <FormField field={field} label={label} />;
 
   // iOS draws its own button, and Android's picker is a dialog that opens on mounting.
-  const hasOwnButton = Platform.OS === "ios";
   const { value } = field.state;
+  const hasOwnButton = Platform.OS === "ios" && value !== "";
+  const shown = value
+    ? DateTime.fromFormat(value, FORMATS[mode], ENGLISH)
+    : DateTime.fromObject({ hour: 12 });
+  function openPicker() {
+    if (Platform.OS === "ios") field.handleChange(shown.toFormat(FORMATS[mode], ENGLISH));
+    else setIsDialogOpen(true);
+  }
+
   return (
     <View style={{ gap: SPACE.xs }}>
       <Text variant="small" color="muted">
@@ -36,9 +45,9 @@ export function DateTimeField({ label, mode, field }: Props) {
       {!hasOwnButton && (
         <Button
           kind="soft"
-          label={value}
-          aria-label={`${label}: ${value}`}
-          onPress={() => setIsDialogOpen(true)}
+          label={value || BLANK}
+          aria-label={`${label}: ${value || BLANK}`}
+          onPress={openPicker}
         />
       )}
       {(hasOwnButton || isDialogOpen) && (
@@ -47,7 +56,7 @@ export function DateTimeField({ label, mode, field }: Props) {
           is24Hour
           accentColor={accent}
           themeVariant={isDay ? "light" : "dark"}
-          value={DateTime.fromFormat(value, FORMATS[mode], ENGLISH).toJSDate()}
+          value={shown.toJSDate()}
           onDismiss={() => setIsDialogOpen(false)}
           onValueChange={(_event, date) => {
             setIsDialogOpen(false);

@@ -1,5 +1,5 @@
 import { STACKING } from "@/map/stacking";
-import { syncRecords } from "@core/api/sync";
+import { FIRST_VERSION, syncRecords } from "@core/api/sync";
 import { boundsAround, boundsContain } from "@core/geo";
 import { URLS } from "@dev/stack/place";
 import { readFile } from "node:fs/promises";
@@ -63,7 +63,7 @@ export function expectInView(phone, points) {
 export async function recordsOnServer({ page, account }, kind) {
   const reply = await page.request.post(URLS.api + syncRecords.path, {
     headers: { Authorization: `Bearer ${account.idToken}` },
-    data: { changes: [], cursor: {} },
+    data: { changes: [], cursor: {}, version: FIRST_VERSION },
   });
   const { copies } = await reply.json();
   return copies.flatMap((copy) => (copy.kind === kind && copy.fields) || []);

@@ -139,9 +139,10 @@ test("a catch gets its details and photos, moves, and is charted, filtered and e
   await expect(figure(phone, "Water depth")).not.toHaveAccessibleName(depth);
   await close(phone);
 
-  await phone.button("What worked").click();
-  await expect(picture(phone, "=Cedar plug: 3 fish")).toBeAttached();
+  await phone.button(/^Recap of/).click();
+  await expect(phone.text("=Cedar plug took 3 of 3.")).toBeVisible();
   await expect(page.getByRole("img", { name: /°F: 3 fish/ })).toBeVisible();
+  await expect(picture(phone, "Photo 3")).toBeAttached();
   await close(phone);
 
   await phone.button("Species: All species").click();

@@ -13,7 +13,7 @@ function showRow(kind, record) {
     { ...empty, [kind]: [{ id: "1", syncState: "local", ...record }] },
     PACIFIC_ZONE,
   );
-  render(<LogRow entry={entry} isFirst isLast />);
+  render(<LogRow entry={entry} isLast />);
 }
 
 const TRIP = {

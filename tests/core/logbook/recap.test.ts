@@ -1,0 +1,126 @@
+import { DEFAULT_UNITS, LITERS_PER_GALLON } from "@core/format/units";
+import { valueAt } from "@core/geo/grid";
+import { entriesOf, groupByDay } from "@core/logbook";
+import { dayLogOf, joinTracks } from "@core/logbook/dayLog";
+import { packDayWater, unpackDayWater } from "@core/logbook/dayWater";
+import { recapOf } from "@core/logbook/recap";
+import { searchEntries } from "@core/logbook/search";
+import { readTemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
+import { dayWaterSchema } from "@core/records/day";
+import { DAY_MS, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
+import { TUNA_BOAT, tunaDay } from "@tests/support/tunaDay";
+
+const DAY = "2027-08-21";
+const { track, points, catches, at } = tunaDay(DAY);
+const TRIP = {
+  id: "trip",
+  status: "completed",
+  speciesIds: ["albacore"],
+  originPortId: "westport-wa",
+  departure: at("05:00"),
+  fuelL: 300,
+};
+
+function recap(logbook, lines = [points], day = DAY) {
+  const log = dayLogOf(entriesOf(logbook, PACIFIC_ZONE), day, PACIFIC_ZONE);
+  return recapOf(
+    log,
+    { line: joinTracks(lines, log.span), tracks: log.tracks },
+    TUNA_BOAT,
+    DEFAULT_UNITS,
+  );
+}
+
+describe("a recap", () => {
+  test("counts the hours and miles once when the phone and the plotter both have them", () => {
+    const { fishing, runNm, fuel, bestWater, reference } = recap(
+      { catches, tracks: [track, track] },
+      [points.slice(100), points.slice(0, 300)],
+    );
+    expect(fishing).toEqual({ fish: 18, hours: 4 });
+    expect(runNm).toBeCloseTo(104, 0);
+    expect(fuel.liters / LITERS_PER_GALLON).toBeCloseTo((80 / 20) * 18 + 4 * 2.5, 0);
+    expect(bestWater).toMatchObject({ label: "62–64 °F", fish: 13, hours: 2 });
+    expect(reference.vector.sst).toBeCloseTo((63 - 32) / 1.8);
+  });
+
+  test("of a day with no fish has its hours and the water that was tried", () => {
+    const skunked = recap({ tracks: [track] });
+    expect(skunked).toMatchObject({ fishing: { fish: 0, hours: 4 }, bites: [], bestWater: null });
+    expect(skunked.temperatures.bins.map(({ hours }) => hours)).toEqual([1, 2, 1]);
+  });
+
+  test("with no track has counts, no hours or miles, and the plan's fuel until the angler gives it", () => {
+    expect(recap({ catches, trips: [TRIP] }, [])).toMatchObject({
+      fishing: null,
+      runNm: null,
+      fuel: { liters: 300, from: "plan" },
+      temperatures: { basis: "count" },
+    });
+    const days = [{ id: DAY, fuelL: 0 }];
+    expect(recap({ trips: [TRIP], days }, []).fuel).toEqual({ liters: 0, from: "angler" });
+  });
+
+  test("gives each day of an overnight run its own miles", () => {
+    const late = points.map((point) => ({ ...point, t: point.t + 18 * HOUR_MS }));
+    const tracks = [{ ...track, effort: undefined, startedAt: late[0].t, endedAt: late.at(-1).t }];
+    const miles = [DAY, "2027-08-22"].map((day) => recap({ tracks }, [late], day).runNm);
+    expect(miles.map(Math.round)).toEqual([20, 84]);
+  });
+
+  test("keeps an old catch's gaps", () => {
+    const { snapshot } = catches[0];
+    const old = { time: at("12:00"), timeZone: PACIFIC_ZONE, isUntimed: true, snapshot, count: 2 };
+    expect(recap({ catches: [{ ...old, otherSpecies: "Opah" }] }, [])).toMatchObject({
+      species: [{ name: "Opah", count: 2, kept: 0, released: 0 }],
+      bites: [],
+      reference: null,
+    });
+  });
+});
+
+test("a completed trip belongs to the day on which it was fished", () => {
+  const logbook: any = {
+    trips: [{ ...TRIP, departure: TRIP.departure - DAY_MS }],
+    tracks: [{ ...track, tripId: TRIP.id }],
+  };
+  expect(groupByDay(entriesOf(logbook, PACIFIC_ZONE))).toMatchObject([{ day: DAY }]);
+});
+
+test.each([
+  ["CEDAR", 3],
+  ["cedar released", 1],
+  ["guide canyon", 1],
+  ["jose", 1],
+  ["Sat, Aug 21", 8],
+  ["aug 20", 0],
+  ["clone 2027", 2],
+  ["coho", 0],
+])("a search for %s finds %i", (text, count) => {
+  const logbook: any = { catches, tracks: [track], days: [{ id: DAY, crew: "Ann, José" }] };
+  expect(searchEntries(entriesOf(logbook, PACIFIC_ZONE), text)).toHaveLength(count);
+});
+
+describe("a day's water", () => {
+  const warmerWest = ({ lon }) => 14 - 2 * (lon + 124.5);
+  const cloudNorthOf = (edge) => (point) => (point.lat > edge ? NaN : warmerWest(point));
+  async function keep(edge) {
+    const ocean = oceanOf(frameOf("sst", [cloudNorthOf(edge)]), frameOf("sstAnalysis", [10]));
+    const { grid } = await readTemperatureGrid(ocean, TEST_BOUNDS, NOW);
+    return dayWaterSchema.parse(packDayWater(grid));
+  }
+
+  test("is small, and keeps its values, its gaps and its time", async () => {
+    const water = await keep(47.8);
+    expect(JSON.stringify(water).length).toBeLessThan(3000);
+    const grid = unpackDayWater(water);
+    expect(grid).toMatchObject({ sourceTime: NOW, isEstimate: false });
+    expect(valueAt(grid, { lat: 46.5, lon: -125.5 })).toBeCloseTo(16, 1);
+    expect(valueAt(grid, { lat: 47.9, lon: -125.5 })).toBeNaN();
+  });
+
+  test("is the cloud-free estimate on a cloudy day, and says so", async () => {
+    expect(await keep(47)).toMatchObject({ isEstimate: true, highC: expect.closeTo(10) });
+  });
+});
