@@ -32,6 +32,8 @@ const stopSchema = latLonSchema.extend({
   speciesId: speciesIdSchema,
   /** FishScore at the time of arrival, as first scored. Null while the data gives none. */
   score: z.int().min(0).max(100).nullable(),
+  /** Whether that score used the angler's own ranges. */
+  isMyWater: z.boolean().optional(),
   arrival: instantSchema,
   depthM: z.number().nullable(),
   /** Whether the skipper placed it. Its label may then be their own text. */

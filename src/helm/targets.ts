@@ -1,10 +1,11 @@
 import { useTodaysCatches } from "@/logbook/hooks/useTodaysCatches";
 import { watchFixes } from "@/map/position";
 import { tripProgressState } from "@/services/storedStates";
-import { useStore } from "@/services/useStore";
 import { type Target, useChosenTarget } from "@/steering";
-import { tripUnderWay, useTripUnderWay } from "@/trips/underWay";
-import { updateProgress } from "@core/trips/helm/progress";
+import { readProgress, tripUnderWay, useProgress, useTripUnderWay } from "@/trips/underWay";
+import { leaveStops, type Progress, updateProgress } from "@core/trips/helm/progress";
+import { hasStop } from "@core/trips/planner/tripEdit";
+import { ref } from "valtio";
 
 /** What the helm steers for: the place chosen with Go, or else the next place of the trip under way. */
 export function useTarget(): Target | null {
@@ -15,22 +16,15 @@ export function useTarget(): Target | null {
 /** The stops and then the harbor of the trip under way, the next of them, and the action that skips it. */
 export function useTripTargets() {
   const trip = useTripUnderWay();
-  const reached = useStore(tripProgressState, (progress) =>
-    progress.tripId === trip?.id ? progress.reached : 0,
-  );
+  const progress = useProgress(trip);
   if (!trip) return null;
   const stops = trip.stops.map(({ lat, lon }, index) => ({ lat, lon, name: `Stop ${index + 1}` }));
   const harbor = { ...trip.route[0], name: "Harbor entrance" };
-  const skip = () =>
-    void Object.assign(tripProgressState, {
-      tripId: trip.id,
-      reached: reached + 1,
-      isAtStop: false,
-    });
+  const next = stops.find((stop) => !hasStop(progress.behind, stop));
   return {
     all: [...stops, harbor],
-    next: stops.at(reached) ?? harbor,
-    skip: reached < stops.length ? skip : null,
+    next: next ?? harbor,
+    skip: next ? () => saveProgress(trip.id, leaveStops(progress, [next])) : null,
   };
 }
 
@@ -39,10 +33,14 @@ export function followTripProgress(): () => void {
   return watchFixes((fix) => {
     const trip = tripUnderWay();
     if (!trip) return;
-    const before =
-      tripProgressState.tripId === trip.id ? tripProgressState : { reached: 0, isAtStop: false };
-    Object.assign(tripProgressState, { tripId: trip.id }, updateProgress(trip.stops, before, fix));
+    const before = readProgress(trip);
+    const after = updateProgress(trip.stops, before, fix);
+    if (after !== before) saveProgress(trip.id, after);
   });
+}
+
+function saveProgress(tripId: string, { behind, atStop }: Progress): void {
+  Object.assign(tripProgressState, { tripId, behind: ref(behind), atStop });
 }
 
 export function useLastFish(): Target | null {

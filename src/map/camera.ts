@@ -40,6 +40,11 @@ export function showBounds(bounds: Bounds): void {
   moveState.destination = (from) => frameBounds(bounds, from);
 }
 
+/** Fits an area however small, so that the markers in it come apart. */
+export function showApart(bounds: Bounds): void {
+  moveState.destination = (from) => frameBounds(bounds, from, 0);
+}
+
 /** Centers a point, and zooms in if the view is too wide to tell where it is. */
 export function showPoint(point: LatLon): void {
   moveState.destination = (from) => framePoint(point, from);

@@ -26,12 +26,12 @@ export function viewWith(point: LatLon, spot: ScreenPoint, scale: number, size: 
   };
 }
 
-export function frameBounds({ south, west, north, east }: Bounds, size: Size): Bounds {
+export function frameBounds({ south, west, north, east }: Bounds, size: Size, closest = SCALE.closestFrame): Bounds {
   const [bottom, top] = [mercatorY(south), mercatorY(north)];
   const scale = Math.max(
     (east - west) / (CLEAR.width * size.width),
     (top - bottom) / (CLEAR.height * size.height),
-    SCALE.closestFrame,
+    closest,
   );
   const middle = { lat: latitudeAt((bottom + top) / 2), lon: (west + east) / 2 };
   return viewWith(middle, CLEAR.middle, scale, size);

@@ -1,12 +1,19 @@
 import { readBoat } from "@/preferences/boat";
+import { readMyWater } from "@/preferences/myWater";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
+import { connectionState, OfflineError } from "@/services/connection";
 import { queryClient } from "@/services/queries";
 import { layersState, preferencesState } from "@/services/storedStates";
 import { adoptRecord, loadRecords, readRecord, readRecords, syncNow } from "@/sync";
+import { sendEdits } from "@/trips/editSending";
 import { isCheckDue, requestRecheck } from "@/trips/recheck";
+import { findUnsentEdit } from "@/trips/unsentEdits";
+import { ApiError } from "@core/api/errors";
 import { writeReport } from "@core/api/reports";
+import { FORECAST_HOURS } from "@core/ocean/sampling";
 import type { Trip } from "@core/records";
+import { HOUR_MS } from "@core/time";
 import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { queryOptions } from "@tanstack/react-query";
 
@@ -20,14 +27,20 @@ export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
     async queryFn() {
       // The trip's "charted" status may not have synced yet.
       await syncNow();
+      await sendEdits();
+      const trip = readRecord("trips", tripId);
+      if (trip && findUnsentEdit(trip)) {
+        const message = "Your change to this trip has not been sent yet.";
+        throw connectionState.isOnline ? new ApiError("unavailable", message) : new OfflineError();
+      }
       const boat = readBoat();
       // The report uses the latest data, so the trip is brought to the same times first.
-      const trip = readRecord("trips", tripId);
       if (trip && isCheckDue(trip, boat)) await requestRecheck(tripId).catch(logUnlessOffline);
       const { report } = await callApi(writeReport, {
         tripId,
         edition,
         boat,
+        myWater: readMyWater(),
         units: preferencesState.units,
         surface: layersState.surface,
       });
@@ -36,11 +49,17 @@ export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
     },
   });
 
-/** Writes a report unless the trip has one or can no longer get one. Rejects as `callApi` does. */
+/** When the hourly forecast first reaches a trip's departure. An earlier report would be all gaps. */
+export function reportableFrom({ departure }: Trip): number {
+  return departure - FORECAST_HOURS * HOUR_MS;
+}
+
+/** Writes a report unless the trip has one or cannot get one now. Rejects as `callApi` does. */
 export async function ensureReport(tripId: string): Promise<void> {
   await loadRecords();
   const trip = readRecord("trips", tripId);
   const hasReport = reportsForTrip(readRecords("reports"), tripId).length > 0;
-  if (trip && !hasReport && canReportOn(trip, currentTime()))
+  const now = currentTime();
+  if (trip && !hasReport && canReportOn(trip, now) && now >= reportableFrom(trip))
     await queryClient.fetchQuery(reportQuery(trip, 1));
 }

@@ -3,7 +3,7 @@ import { chooseSpecies } from "@/preferences/targetSpecies";
 import { currentTime } from "@/services";
 import { explainError } from "@/services/api";
 import { openAlarmSettings, shouldAskForExactAlarms } from "@/services/reminders";
-import { loadRecords, readRecords, updateRecord } from "@/sync";
+import { loadRecords, readRecord, readRecords, updateRecord } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
 import type { Answer } from "@core/api/trips";
@@ -29,6 +29,7 @@ import {
 import { showTrip } from "./shownTrip";
 import { deleteTrip } from "./tripActions";
 import { completeTrip } from "./underWay";
+import { withUnsentEdit } from "./unsentEdits";
 
 /** Discards the proposed trip, with any range, fathom line or border crossing that was asked for it. */
 export function declineProposal({ trip, request }: OpenProposal): void {
@@ -63,7 +64,7 @@ export async function acceptProposal({ trip, request }: OpenProposal): Promise<v
   rememberPort(trip.originPortId);
   chooseSpecies(trip.speciesIds[0]);
   clearConversation();
-  showTrip({ ...trip, status: "charted" });
+  showTrip(withUnsentEdit(readRecord("trips", trip.id) ?? trip));
   router.replace(`/report/${trip.id}`);
   if (shouldAskForExactAlarms()) await askForExactAlarms();
 }

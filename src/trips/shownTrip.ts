@@ -4,11 +4,11 @@ import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
-import { useRecords } from "@/sync";
 import { boundsAround } from "@core/geo";
 import { isConfirmed, type Trip } from "@core/records";
 import { MINUTE_MS } from "@core/time";
 import { currentTripAt } from "@core/trips/planner";
+import { useEditedTrips } from "./unsentEdits";
 
 /** Room for the stops' badges, as a share of the run. */
 const FRAME_MARGIN = 0.12;
@@ -25,7 +25,7 @@ const shownState = accountState<{ chosen: Choice | null }>(() => ({ chosen: null
 /** The one trip on the chart: the one that the user has just chosen, or else the current one. */
 export function useShownTrip(): Trip | null {
   const { chosen } = useStore(shownState);
-  const trips = useRecords("trips").filter(isConfirmed);
+  const trips = useEditedTrips().filter(isConfirmed);
   const now = useNow();
   const current = currentTripAt(trips, now);
   if (!chosen || (current && now - chosen.chosenAt >= CHOICE_LASTS_MS)) return current;

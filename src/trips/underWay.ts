@@ -1,9 +1,10 @@
 import { currentTime } from "@/services";
-import { voyageState } from "@/services/storedStates";
+import { tripProgressState, voyageState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
-import { useStore } from "@/services/useStore";
+import { readStore, useStore } from "@/services/useStore";
 import { readRecords, updateRecord } from "@/sync";
 import type { Trip } from "@core/records";
+import { NO_PROGRESS, type Progress } from "@core/trips/helm/progress";
 import { isTripsDay, tripUnderWayAt } from "@core/trips/planner";
 import { isOut } from "@core/trips/returnClock";
 import { toTimedTrip, useTimedTrips } from "./timedTrips";
@@ -15,6 +16,15 @@ export function tripUnderWay(): Trip | null {
 
 export function useTripUnderWay(): Trip | null {
   return tripUnderWayAt(useTimedTrips(), useNow());
+}
+
+/** How far this phone has seen the boat come on a trip. */
+export function readProgress({ id }: Trip): Progress {
+  return tripProgressState.tripId === id ? readStore(tripProgressState) : NO_PROGRESS;
+}
+
+export function useProgress(trip: Trip | null): Progress {
+  return useStore(tripProgressState, (state) => (state.tripId === trip?.id ? state : NO_PROGRESS));
 }
 
 export function useIsBoatOut(): boolean {

@@ -1,23 +1,35 @@
-import { minBy } from "es-toolkit/array";
+import { minBy, unionWith } from "es-toolkit/array";
 import { distanceNm, type LatLon } from "../../geo";
+import { hasStop, isSameStop } from "../planner/tripEdit";
 
 const AT_STOP_NM = 1;
 
+/** How far a boat has come. It holds positions, not numbers, because stops can change under way. */
 export interface Progress {
-  /** How many stops are behind the boat, which is also the index of the one to steer for. */
-  reached: number;
-  isAtStop: boolean;
+  /** The stops that the boat has left or skipped. */
+  behind: LatLon[];
+  /** The stop that the boat is fishing. */
+  atStop: LatLon | null;
 }
+
+export const NO_PROGRESS: Progress = { behind: [], atStop: null };
 
 /**
  * A trip's progress at a new position. A stop stays the target while the boat fishes it, and is
  * behind once the boat has left. Arriving at a later one skips any that were left out.
  */
 export function updateProgress(stops: readonly LatLon[], before: Progress, boat: LatLon): Progress {
-  const ahead = stops
-    .map((stop, index) => ({ index, nm: distanceNm(boat, stop) }))
-    .slice(before.reached);
-  const nearest = minBy(ahead, ({ nm }) => nm);
-  if (nearest && nearest.nm <= AT_STOP_NM) return { reached: nearest.index, isAtStop: true };
-  return { reached: before.reached + Number(before.isAtStop), isAtStop: false };
+  const ahead = stops.filter((stop) => !hasStop(before.behind, stop));
+  const nearest = minBy(ahead, (stop) => distanceNm(boat, stop));
+  if (!nearest || distanceNm(boat, nearest) > AT_STOP_NM)
+    return before.atStop ? leaveStops(before, [before.atStop]) : before;
+  // A stop that is put ahead of the one being fished has not been skipped.
+  if (before.atStop && isSameStop(before.atStop, nearest)) return before;
+  const { behind } = leaveStops(before, ahead.slice(0, ahead.indexOf(nearest)));
+  return { behind, atStop: { lat: nearest.lat, lon: nearest.lon } };
+}
+
+export function leaveStops({ behind }: Progress, stops: readonly LatLon[]): Progress {
+  const left = stops.map(({ lat, lon }) => ({ lat, lon }));
+  return { behind: unionWith(behind, left, isSameStop), atStop: null };
 }

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { compact, uniq } from "es-toolkit/array";
 import { bundledLegalAreas, type Country, describeLineLimit, type LegalAreas, NATIONALITIES } from "../../chart";
 import {
   type Caution,
@@ -9,8 +9,10 @@ import {
   weatherCautions,
 } from "../../conditions";
 import type { LatLon } from "../../geo";
+import { FORECAST_HOURS, forecastWindow } from "../../ocean/sampling";
 import type { SurfaceField } from "../../scoring/fishScore";
 import { SPECIES, type SpeciesId } from "../../species";
+import type { Span } from "../../time";
 import { knownPort } from "./request";
 import type { RouteWeather } from "./routeWeather";
 import { boatLengthCautions, caution, type TimedPlan, timingCautions } from "./timingCautions";
@@ -18,7 +20,7 @@ import { exposedSpan } from "./turnForHome";
 import { speciesList } from "./wording";
 
 /** How near a closed area a stop must be for a drift to reach it. */
-const DRIFT_NM = 0.4;
+const DRIFT_NM = 0.75;
 
 interface Review extends TimedPlan {
   weather: RouteWeather;
@@ -42,6 +44,7 @@ export function tripCautions(review: Review): Caution[] {
   return [
     ...official,
     ...boatLengthCautions(official, review),
+    ...beyondForecast(review, span),
     ...weatherCautions(hours, { zone, units }),
     ...(hours.some(({ isPartial }) => isPartial)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
@@ -50,6 +53,15 @@ export function tripCautions(review: Review): Caution[] {
     ...stopCautions(plan, legal),
     ...estimate(review),
   ];
+}
+
+function beyondForecast({ plan, now }: Review, span: Span): Caution[] {
+  if (span.end <= forecastWindow(now).end) return [];
+  const picks = plan.stops.some(({ isOwn }) => !isOwn) ? " Stops come from earlier water." : "";
+  return caution(
+    "Timed on the outlook, which is less certain.",
+    `FishScore, alerts and the report reach only ${FORECAST_HOURS} hours.${picks}`,
+  );
 }
 
 /** The cautions that follow from where the stops lie. */
@@ -84,11 +96,14 @@ function stopsOverLine({ stops, lineLimit }: Review["plan"], legal: LegalAreas):
 }
 
 function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAreas): Caution[] {
-  return stops.flatMap((stop, index) => {
-    if (!stop.isOwn) return [];
+  const beside = stops.map((stop) => {
     const [near] = speciesIds.flatMap((id) => legal.nearestClosedArea(stop, DRIFT_NM, id) ?? []);
-    if (!near || near.distanceNm === 0) return [];
-    return caution(`Stop ${index + 1} is beside the ${near.area.name}.`, "A drift could take you in.");
+    return near && near.distanceNm > 0 ? near.area.name : null;
+  });
+  return compact(uniq(beside)).flatMap((name) => {
+    const numbers = beside.flatMap((area, index) => (area === name ? `${index + 1}` : []));
+    const which = `${numbers.length > 1 ? "stops" : "stop"} ${listOf(numbers, "and")}`;
+    return caution(`Closed water lies beside ${which}.`, `A drift could take you into the ${name}.`);
   });
 }
 

@@ -13,6 +13,11 @@ export function isTripOpen(trip: Trip, now: number): boolean {
   return trip.status === "charted" && now <= dayEndOf(trip);
 }
 
+/** Whether the skipper may still change a trip: a proposal before it is due back, or an open trip. */
+export function canEditTrip(trip: Trip, now: number): boolean {
+  return trip.status === "proposed" ? now < trip.runHome.end : isTripOpen(trip, now);
+}
+
 /** Whether a boat could be out on a trip at a time, whatever the trip's status. */
 export function isTripsDay(trip: Trip, now: number): boolean {
   return now >= trip.departure - EARLY_MS && now <= dayEndOf(trip);

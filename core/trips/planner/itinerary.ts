@@ -1,4 +1,5 @@
 import type { LatLon } from "../../geo";
+import type { Sampler } from "../../ocean/sampling";
 import type { Stop } from "../../records/trip";
 import { HOUR_MS } from "../../time";
 import type { Router } from "../routing";
@@ -21,6 +22,8 @@ interface Day
   water: Water;
   /** The water that the spots were chosen on: the day's own or, beyond its data, the present. */
   surveyed: Water;
+  /** Reads the wind and the seas, for the whole week. */
+  forecast: Sampler;
   isPro: boolean;
   router: Router;
 }
@@ -66,7 +69,7 @@ export function buildItinerary(surveys: readonly Survey[], day: Day): Itinerary 
 
 /** Drops the weakest stops until there is time to fish each of the rest. */
 function fitIntoDay(picks: readonly StopChoice[], day: Day) {
-  const { port, boat, tides, water, departure, router } = day;
+  const { port, boat, tides, forecast, departure, router } = day;
   for (let count = picks.length; ; count--) {
     const tour = shortestTour(picks.slice(0, count), router);
     const route = routeOf(tour);
@@ -74,7 +77,7 @@ function fitIntoDay(picks: readonly StopChoice[], day: Day) {
       port,
       boat,
       tides,
-      weather: weatherAlong(water.sampler, route),
+      weather: weatherAlong(forecast, route),
       approachesNm: tour.stops.map(({ approach }) => approach.distanceNm),
       hopsNm: tour.hops.map(({ distanceNm }) => distanceNm),
     };

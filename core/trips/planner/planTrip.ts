@@ -3,12 +3,11 @@ import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
 import type { TideTable } from "../../conditions/tides";
 import type { Units } from "../../format/units";
 import { boundsAround, type LatLon, nearestOf } from "../../geo";
-import { FORECAST_HOURS, type OceanSource, openSampler } from "../../ocean/sampling";
+import { forecastWindow, framesAt, type OceanSource, openWeekSampler, type Sampler } from "../../ocean/sampling";
 import { ASSUMED_HANDLING, type Boat } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
-import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
-import { SPECIES } from "../../species";
-import { HOUR_MS, startOfHour } from "../../time";
+import type { SurfaceField } from "../../scoring/fishScore";
+import { resolveSpecies, type SpeciesContext } from "../../species";
 import { createRouter, flatDistanceNm, type Router } from "../routing";
 import { tripCautions } from "./cautions";
 import { betterDeparture, nextFirstLight } from "./departures";
@@ -17,14 +16,14 @@ import { buildItinerary } from "./itinerary";
 import { groundNear } from "./reasons";
 import { knownPort, type TripRequest } from "./request";
 import { pointsOver, searchArea } from "./searchArea";
+import { NAMED_AFTER_GROUND_NM } from "./stops";
+import { loadWater, type Water } from "./surroundings";
 import { type Survey, surveyWater } from "./survey";
 import { toTimingInputs } from "./timingInputs";
-import { exposedSpan } from "./turnForHome";
-
-const NAMED_AFTER_GROUND_NM = 12;
+import { exposedSpan, tripDaylight } from "./turnForHome";
 
 /** Everything that a plan depends on besides the request. */
-export interface PlanningContext {
+export interface PlanningContext extends SpeciesContext {
   now: number;
   ocean: OceanSource;
   surface: SurfaceField;
@@ -47,33 +46,26 @@ export async function planTrip(
   request: TripRequest,
   context: PlanningContext,
 ): Promise<TripPlan | NoPlan> {
-  const { now, surface, boat, tides, units, isPro, legal = bundledLegalAreas() } = context;
+  const { now, ocean, surface, boat, tides, units, isPro, legal = bundledLegalAreas() } = context;
   const { lineLimit } = request;
   const port = knownPort(request.portId);
   const departure = request.departure ?? nextFirstLight(port, now);
   const searches = request.speciesIds.map((id) => ({
-    species: SPECIES[id],
+    species: resolveSpecies(id, { myWater: isPro ? context.myWater : undefined }),
     area: searchArea(request, port, id),
   }));
   const searchedNm = Math.max(...searches.map(({ area }) => area.toNm));
-  const sampler = await openSampler(context.ocean, {
-    fields: [
-      "depth",
-      ...WEATHER_FIELDS,
-      ...searches.flatMap(({ species }) => [surface, ...scoringFields(species, surface)]),
-    ],
-    area: boundsAround([port.entrance, searches[0].area.center], searchedNm),
-    span: { start: startOfHour(Math.min(now, departure)), end: now + FORECAST_HOURS * HOUR_MS },
-    now,
-  });
+  const area = boundsAround([port.entrance, searches[0].area.center], searchedNm);
+  const targets = searches.map(({ species }) => species);
+  const [water, forecast] = await Promise.all([
+    loadWater(ocean, { targets, surface, area, now }),
+    openWeekSampler(ocean, { fields: WEATHER_FIELDS, area, now }),
+  ]);
 
-  const water = { sampler, surface };
   const { cruiseKt } = boat ?? ASSUMED_HANDLING;
   const atEntrance = departure + harborLeg(port, cruiseKt).ms;
   const arrivalAt = (point: LatLon) =>
     atEntrance + runningMs(flatDistanceNm(port.entrance, point), cruiseKt);
-  const surveys = searches.map(({ species, area }) => surveyWater(water, species, area, arrivalAt));
-
   const router = createRouter();
   const isWithinLimits = (point: LatLon) => !lineLimit || legal.keepsToLine(point, lineLimit);
   const day = {
@@ -81,6 +73,7 @@ export async function planTrip(
     port,
     departure,
     water,
+    forecast,
     boat,
     tides,
     isPro,
@@ -88,8 +81,18 @@ export async function planTrip(
     legal,
     isWithinLimits,
   };
-  const itinerary = buildItinerary(surveys, day);
-  if (!itinerary) return { cause: findCause(surveys, port, router), searchedNm };
+  function search(surveyed: Water) {
+    const surveys = searches.map((one) => surveyWater(surveyed, one.species, one.area, arrivalAt));
+    return buildItinerary(surveys, { ...day, surveyed }) ?? findCause(surveys, port, router);
+  }
+
+  const dayEnd = tripDaylight(port, departure).end;
+  const isInWindow = dayEnd <= forecastWindow(now).end;
+  let itinerary = search(isInWindow ? water : frozenAt(water, now));
+  // An ocean model's run can end short of the window.
+  if (typeof itinerary === "string" && isInWindow && endsBefore(ocean, dayEnd, now))
+    itinerary = search(frozenAt(water, now));
+  if (typeof itinerary === "string") return { cause: itinerary, searchedNm };
 
   const { outing, timetable, stops, route, best } = itinerary;
   const { lat, lon } = request.place ?? best;
@@ -112,6 +115,18 @@ export async function planTrip(
     cautions: tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
     timingInputs: toTimingInputs(outing, exposedSpan(plan, port)),
   };
+}
+
+/** The water as it is at one time, whatever time is asked for. */
+function frozenAt({ sampler, surface }: Water, time: number): Water {
+  const sample: Sampler["sample"] = (field, point) => sampler.sample(field, point, time);
+  return { surface, sampler: { ...sampler, sample } };
+}
+
+/** Whether the forecast of the currents answers now, but not at a later time. */
+function endsBefore({ frames }: OceanSource, time: number, now: number): boolean {
+  const answersAt = (at: number) => framesAt(frames, "currents", at, now).length;
+  return answersAt(time) < answersAt(now);
 }
 
 /** Why the surveys gave no itinerary. Water that the boat cannot reach is not to blame. */

@@ -1,9 +1,8 @@
 import { differenceBy, partition } from "es-toolkit/array";
-import { z } from "zod";
 import { isAtSea, type LegalAreas } from "../../chart";
 import type { Units } from "../../format/units";
 import { distanceNm, type LatLon } from "../../geo";
-import { type Stop, type Trip, tripPlanSchema } from "../../records/trip";
+import type { Stop, Trip } from "../../records/trip";
 import { createRouter, type Passage, type Router } from "../routing";
 import { describeClosure, stopCautions } from "./cautions";
 import { SHORT_DAY_MS } from "./departures";
@@ -14,17 +13,22 @@ import { NAMED_AFTER_GROUND_NM, ownStopAt } from "./stops";
 import { replaceTimingCautions } from "./timingCautions";
 import { readOuting } from "./timingInputs";
 import { routeOf, tourInOrder } from "./tour";
-import { areSameStops, hasStop, isSameStop, MAX_TRIP_STOPS } from "./tripEdit";
+import { areSameStops, hasStop, isSameStop, MAX_TRIP_STOPS, mergeStops, type Rerouting, type SavedEdit, type TripEdit } from "./tripEdit";
 import { placeName } from "./wording";
 
 /** Two stops this close are one spot. */
 const LEAST_APART_NM = 0.05;
 
-/** A trip's stops in the skipper's order, with the way by water through them. */
-export const reroutingSchema = tripPlanSchema
-  .pick({ stops: true, route: true })
-  .extend({ approachesNm: z.array(z.number()), hopsNm: z.array(z.number()) });
-export type Rerouting = z.infer<typeof reroutingSchema>;
+/** Routes an edit over a trip as it is by now. The notes tell what turns out otherwise than asked. */
+export function routeEdit(trip: Trip, edit: TripEdit, legal: LegalAreas) {
+  const places = mergeStops(trip.stops, edit);
+  const notes = areSameStops(places, edit.stops)
+    ? []
+    : ["Another phone changed them too, and the changes have been merged."];
+  if (areSameStops(places, trip.stops)) return { rerouting: null, notes };
+  const { rerouting, refusals } = routeThrough(trip, places, legal);
+  return { rerouting, notes: [...notes, ...refusals.map((why) => `${why} It was left out.`)] };
+}
 
 /**
  * Finds the way through some places in their order. Each that cannot be a stop is left out, with a

@@ -50,6 +50,7 @@ export function describeStops(
       reason: phase === "none" ? reason : `${reason} You arrive in a ${phase} feeding period.`,
       speciesId: site.species.id,
       score: surveyed === water ? score : null,
+      ...(site.species.isMyWater && { isMyWater: true }),
       arrival: site.time,
       depthM: waterValueAt(site, "depth"),
     };
@@ -94,6 +95,7 @@ export function fillStopScores(
           ...stop,
           speciesId: species.id,
           score: isKnown ? lowScore : null,
+          isMyWater: species.isMyWater ?? false,
           reason: stop.isOwn ? ownReason : stop.reason,
           depthM: waterValueAt(site, "depth") ?? stop.depthM,
         };

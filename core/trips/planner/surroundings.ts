@@ -1,10 +1,11 @@
 import { sum } from "es-toolkit/math";
 import type { SolunarPhase } from "../../conditions/almanac";
-import { bearingOfVector, type LatLon } from "../../geo";
+import { bearingOfVector, type Bounds, type LatLon } from "../../geo";
 import type { FieldId } from "../../ocean/layers";
-import type { Sampler } from "../../ocean/sampling";
-import { type FishScore, scorePoint, type SurfaceField } from "../../scoring/fishScore";
+import { forecastWindow, type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
+import { type FishScore, scorePoint, scoringFields, type SurfaceField } from "../../scoring/fishScore";
 import type { Species } from "../../species";
+import { HOUR_MS, startOfHour } from "../../time";
 import { pointsAround } from "./searchArea";
 
 const NEAR_BREAK_KM = 4;
@@ -20,6 +21,21 @@ const COLOR_EDGE_RATIO = 2;
 export interface Water {
   sampler: Sampler;
   surface: SurfaceField;
+}
+
+/** Loads all that scores some species over an area, for as long as FishScore reaches. */
+export async function loadWater(
+  ocean: OceanSource,
+  scope: { targets: readonly Species[]; surface: SurfaceField; area: Bounds; now: number },
+): Promise<Water> {
+  const { targets, surface, area, now } = scope;
+  const sampler = await openSampler(ocean, {
+    fields: ["depth", surface, ...targets.flatMap((species) => scoringFields(species, surface))],
+    area,
+    span: { start: startOfHour(now - HOUR_MS), end: forecastWindow(now).end },
+    now,
+  });
+  return { sampler, surface };
 }
 
 /** One place at one time, to be judged for one species. */

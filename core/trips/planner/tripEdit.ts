@@ -2,7 +2,8 @@ import { differenceWith, intersectionWith, unionWith } from "es-toolkit/array";
 import { z } from "zod";
 import { type LatLon, latLonSchema } from "../../geo";
 import { nameSchema } from "../../records/common";
-import type { Stop } from "../../records/trip";
+import { type Stop, type Trip, tripPlanSchema } from "../../records/trip";
+import { instantSchema } from "../../time";
 import type { NamedPlace } from "./request";
 
 export const MAX_TRIP_STOPS = 8;
@@ -25,6 +26,24 @@ export const tripEditSchema = z.strictObject({
   isReordered: z.boolean(),
 });
 export type TripEdit = z.infer<typeof tripEditSchema>;
+
+/** A trip's stops in the skipper's order, with the way by water through them. */
+const reroutingSchema = tripPlanSchema
+  .pick({ stops: true, route: true })
+  .extend({ approachesNm: z.array(z.number()), hopsNm: z.array(z.number()) });
+export type Rerouting = z.infer<typeof reroutingSchema>;
+
+/** An edit as the phone keeps it, with the route that the phone found for it. */
+export const savedEditSchema = z.object({
+  edit: tripEditSchema,
+  rerouting: reroutingSchema.nullable(),
+  madeAt: instantSchema,
+});
+export type SavedEdit = z.infer<typeof savedEditSchema>;
+
+export function findReceipt({ receipts }: Trip, { id }: TripEdit) {
+  return receipts?.find(({ editId }) => editId === id);
+}
 
 export function isSameStop(a: LatLon, b: LatLon): boolean {
   return a.lat === b.lat && a.lon === b.lon;

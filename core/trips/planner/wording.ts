@@ -7,6 +7,7 @@ import { SPECIES, type SpeciesId } from "../../species";
 import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
+import { areSameStops } from "./tripEdit";
 
 /** Joins items as "a, b and c". */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
@@ -82,7 +83,7 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
 }
 
 /**
- * The new warnings and the moved time that a check has brought. Empty when there are none. A boat at
+ * What a check or another phone's edit has changed: stops, warnings and the time, or nothing. A boat at
  * sea is told of the limit alone, since its time to turn depends on where it is.
  */
 export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false): string {
@@ -90,7 +91,8 @@ export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false)
     .filter(({ level, issued }) => level === "warning" || issued)
     .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
     .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
-  return [...warnings, ...describeMove(before, after, isAtSea)].join(" ");
+  const edit = areSameStops(before.stops, after.stops) ? [] : ["The stops have changed."];
+  return [...edit, ...warnings, ...describeMove(before, after, isAtSea)].join(" ");
 }
 
 function describeMove(before: TripPlan, after: TripPlan, isAtSea: boolean): string[] {

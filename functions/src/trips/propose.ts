@@ -16,7 +16,7 @@ export async function propose(
   platform: Platform,
   conditions: ConditionsServices,
   uid: string,
-  { request, boat, units, surface }: Planning,
+  { request, boat, myWater, units, surface }: Planning,
 ): Promise<Answer> {
   const now = platform.clock.now();
   const legal = await openLegalAreas(platform);
@@ -40,6 +40,7 @@ export async function propose(
     boat,
     units,
     isPro,
+    myWater,
   });
   if ("cause" in plan) return { ...describeNoPlan(plan, request, now, legal), request, trip: null };
 

@@ -45,15 +45,22 @@ export function ReportNotice({ report, onShowLatest, onWrite }: Props) {
   );
 }
 
+interface RetimedProps extends Pick<Props, "onWrite"> {
+  trip: Trip;
+  /** Whether the stops have changed too. */
+  hasOtherStops: boolean;
+}
+
 /** A notice that the trip was re-timed after its report, with the present time to turn for home. */
-export function RetimedNotice({ trip, onWrite }: { trip: Trip; onWrite?(): void }) {
+export function RetimedNotice({ trip, hasOtherStops, onWrite }: RetimedProps) {
   const isOnline = useIsOnline();
   const isOnClock = useIsOnReturnClock(trip);
   const { lead, text } = describeTurn(trip);
   const action = onWrite && isOnline ? { label: "Update it", onPress: onWrite } : undefined;
+  const what = hasOtherStops ? "stops, times and fuel" : "times and fuel";
   return (
-    <Notice tone="caution" lead="This report’s times and fuel are out of date." action={action}>
-      {!isOnClock && `${lead} ${text}`}
+    <Notice tone="caution" lead={`This report’s ${what} are out of date.`} action={action}>
+      {trip.status === "charted" && !isOnClock && `${lead} ${text}`}
     </Notice>
   );
 }

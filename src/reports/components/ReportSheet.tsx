@@ -1,4 +1,5 @@
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
+import { RoutePicture } from "@/trips/components/RoutePicture";
 import { SmallPrint } from "@/trips/components/SmallPrint";
 import { showTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
@@ -69,6 +70,7 @@ function TripHeading({ trip }: { trip: Trip }) {
           {[date, trip.destinationName].filter(Boolean).join(" · ")}
         </Text>
       </View>
+      <RoutePicture trip={trip} />
       <Row wrap>
         <Button kind="soft" label="Show on map" style={layout.grow} onPress={openOnMap} />
         <Button

@@ -1,10 +1,13 @@
 import { useTripReports } from "@/reports/hooks/useTripReports";
+import { reportableFrom } from "@/reports/writing";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { ReturnClockNotice } from "@/trips/components/TurnNotice";
 import { useIsOnReturnClock } from "@/trips/underWay";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ChoiceList } from "@/ui/ChoiceList";
+import { Notice } from "@/ui/Notice";
+import { FORECAST_HOURS } from "@core/ocean/sampling";
 import type { Report, Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
 import { knownPort } from "@core/trips/planner";
@@ -25,7 +28,7 @@ interface Props {
 }
 
 export function TripReports({ trip, scrollToTop }: Props) {
-  const { reports, canWrite, isWriting, failure, write } = useTripReports(trip);
+  const { reports, isTooEarly, canWrite, isWriting, failure, write } = useTripReports(trip);
   const isOnClock = useIsOnReturnClock(trip);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const report = reports.find(({ id }) => id === chosenId) ?? reports.at(0);
@@ -41,6 +44,13 @@ export function TripReports({ trip, scrollToTop }: Props) {
     write();
   }
 
+  if (!report && isTooEarly) {
+    return (
+      <Notice tone="info" lead={`The report can be written from ${formatDayAndClock(reportableFrom(trip), zone)}.`}>
+        {`It needs the hourly forecast, which reaches ${FORECAST_HOURS} hours ahead.`}
+      </Notice>
+    );
+  }
   if (!report) {
     return (
       <OnceLoaded>
@@ -51,13 +61,14 @@ export function TripReports({ trip, scrollToTop }: Props) {
 
   const isIdle = !isWriting && !failure;
   const isLatest = report === reports[0];
-  const isRetimed = canWrite && wasRetimedSince(report, trip);
+  const hasOtherStops = (trip.stopsChangedAt ?? 0) > report.generatedAt;
+  const isRetimed = hasOtherStops || (canWrite && wasRetimedSince(report, trip));
   return (
     <>
       {isWriting && <Writing />}
       {failure && <RewriteFailure failure={failure} onRetry={write} />}
       {isRetimed && (
-        <RetimedNotice trip={trip} onWrite={isIdle && isLatest ? writeFresh : undefined} />
+        <RetimedNotice trip={trip} hasOtherStops={hasOtherStops} onWrite={canWrite && isIdle && isLatest ? writeFresh : undefined} />
       )}
       {isIdle && !(isRetimed && isLatest) && (
         <ReportNotice

@@ -1,4 +1,4 @@
-import { reportQuery } from "@/reports/writing";
+import { reportableFrom, reportQuery } from "@/reports/writing";
 import { useNow } from "@/services/useNow";
 import { useLoadState, useRecords } from "@/sync";
 import type { Trip } from "@core/records";
@@ -12,7 +12,9 @@ export function useTripReports(trip: Trip) {
   const latest = reports[0]?.edition ?? 0;
   const [wanted, setWanted] = useState(1);
   const isLoaded = useLoadState() === "loaded";
-  const canWrite = canReportOn(trip, useNow());
+  const now = useNow();
+  const isTooEarly = canReportOn(trip, now) && now < reportableFrom(trip);
+  const canWrite = canReportOn(trip, now) && !isTooEarly;
   const isDue = isLoaded && canWrite && latest < wanted;
   const { isFetching, error, refetch } = useQuery({
     ...reportQuery(trip, wanted),
@@ -21,6 +23,7 @@ export function useTripReports(trip: Trip) {
 
   return {
     reports,
+    isTooEarly,
     canWrite,
     isWriting: isDue && (isFetching || !error),
     failure: isDue && !isFetching ? error : null,

@@ -4,6 +4,7 @@ import { useVantage } from "@/preferences/vantage";
 import { currentTime } from "@/services";
 import { createRecord, type Stored, updateRecord, useRecords } from "@/sync";
 import { useRecordForm } from "@/sync/useRecordForm";
+import { AddToTripRow } from "@/trips/components/AddToTripButton";
 import { Card } from "@/ui/Card";
 import { FormField } from "@/ui/FormField";
 import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
@@ -70,7 +71,7 @@ export function WaypointSheet({ waypoint, at = waypoint }: Props) {
     <MarkSheet
       mark={{ kind: "waypoints", record: waypoint }}
       saving={saving}
-      links={<WaypointLinks waypoint={waypoint} />}
+      links={<><WaypointLinks waypoint={waypoint} /><AddToTripRow place={waypoint} /></>}
     >
       {fields}
     </MarkSheet>

@@ -4,10 +4,17 @@ import { View } from "react-native";
 
 const SIZE = 30;
 
-export function StopBadge({ number }: { number: number }) {
+interface Props {
+  /** A stop's number, or those of several, as in "1–3". */
+  number: number | string;
+  isSelected?: boolean;
+}
+
+export function StopBadge({ number, isSelected }: Props) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().badge}>
-      <Text variant="smallFigure" color="onAccent" allowFontScaling={false}>
+    <View style={[styles.badge, isSelected && styles.selected]}>
+      <Text variant="smallFigure" color={isSelected ? "onStrong" : "onAccent"} allowFontScaling={false}>
         {number}
       </Text>
     </View>
@@ -16,7 +23,8 @@ export function StopBadge({ number }: { number: number }) {
 
 const useStyles = themedStyles((palette) => ({
   badge: {
-    width: SIZE,
+    minWidth: SIZE,
+    paddingHorizontal: 6,
     height: SIZE,
     alignItems: "center",
     justifyContent: "center",
@@ -25,4 +33,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.accent,
   },
+  selected: { backgroundColor: palette.strong },
 }));

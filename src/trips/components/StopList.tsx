@@ -1,5 +1,6 @@
 import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { useUnits } from "@/preferences";
+import { MyWaterLabel } from "@/scoring/components/MyWaterLabel";
 import { GoButton } from "@/steering/components/GoButton";
 import { Divider } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -8,10 +9,11 @@ import { Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatPosition } from "@core/format/navigation";
-import { formatMeasure } from "@core/format/units";
+import { formatMeasure, MISSING } from "@core/format/units";
 import type { Trip } from "@core/records";
-import { SPECIES } from "@core/species";
+import { MY_WATER, SPECIES } from "@core/species";
 import { formatTripTime } from "@core/trips/planner";
+import { MIN_SPOT_SCORE } from "@core/trips/planner/survey";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { StopBadge } from "./StopBadge";
@@ -30,13 +32,15 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
   const [isOpen, setIsOpen] = useState(false);
   const units = useUnits();
   const stop = trip.stops[index];
+  const { score } = stop;
+  const isMyWater = score !== null && stop.isMyWater;
   const arrival = formatTripTime(trip, stop.arrival);
   const { name } = SPECIES[stop.speciesId];
   return (
     <View role="listitem">
       <Divider />
       <Touchable
-        aria-label={`${index + 1}. ${stop.label}, ${name} FishScore ${stop.score}`}
+        aria-label={`${index + 1}. ${stop.label}, ${name} FishScore ${score ?? "unavailable"}${isMyWater ? `, ${MY_WATER}` : ""}`}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       >
@@ -49,9 +53,10 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
                 {name}
               </Text>
             )}
+            {isMyWater && <MyWaterLabel />}
           </View>
-          <Text variant="bodyStrong" color="good">
-            {stop.score}
+          <Text variant="bodyStrong" color={score === null ? "muted" : score < MIN_SPOT_SCORE ? "caution" : "good"}>
+            {score ?? MISSING}
           </Text>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="muted" size={18} />
         </Row>
@@ -60,7 +65,7 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
         <View style={styles.details}>
           <Text variant="small">{stop.reason}</Text>
           <Text variant="small" color="muted">
-            {`Arrive ${arrival} · Depth ${formatMeasure("depthM", stop.depthM, units)}`}
+            {`Planned for ${arrival} · Depth ${formatMeasure("depthM", stop.depthM, units)}`}
           </Text>
           <Row spread>
             <Text variant="smallFigure" selectable>
