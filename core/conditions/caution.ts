@@ -13,6 +13,8 @@ export const cautionSchema = z.object({
   issued: z
     .object({ by: z.enum(["nws", "coastGuard"]), until: instantSchema.nullable() })
     .optional(),
+  /** A bar restriction in the Coast Guard's own words, to set against whichever boat makes the trip. */
+  restrictions: z.string().optional(),
   /** Kept from an earlier check, because its source has not answered since. */
   isCarried: z.boolean().optional(),
 });

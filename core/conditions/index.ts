@@ -1,4 +1,6 @@
 export * from "./aging";
+export * from "./barBuoy";
+export * from "./barRestriction";
 export * from "./carriedCautions";
 export * from "./caution";
 export * from "./forecast";

@@ -96,7 +96,7 @@ function barCautions({ bar }: MarineReport, { now }: Outlook): Caution[] {
   if (status === "restricted") {
     const text = `${restrictions} (Coast Guard, ${age} ago).`.trim();
     const issued = { by: "coastGuard", until: null } as const;
-    return [{ level: "warning", lead: `${name} bar restricted.`, text, issued }];
+    return [{ level: "warning", lead: `${name} bar restricted.`, text, issued, restrictions }];
   }
   if (bar.status === "current") return [];
   return [{ level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR }];

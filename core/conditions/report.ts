@@ -85,12 +85,16 @@ const buoyReadingsSchema = z.object({
   waveM: readingSchema,
   wavePeriodS: readingSchema,
   waterC: readingSchema,
+  /** The wave height about three hours before the newest, which gives the trend. */
+  earlierWaveM: readingSchema.optional(),
 });
 export type BuoyReadings = z.infer<typeof buoyReadingsSchema>;
 
 const buoySchema = z.object({
   /** The number by which skippers know it, such as "46041". */
   station: z.string(),
+  /** Such as "Cape Elizabeth". Absent while the list of names is unavailable. */
+  name: z.string().optional(),
   position: latLonSchema.nullable(),
   readings: buoyReadingsSchema,
 });

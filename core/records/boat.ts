@@ -23,15 +23,17 @@ export const boatSchema = z.strictObject({
   tankL: between(3, 50_000),
   windLimitKt: between(3, 50),
   seaLimitM: between(0.2, 8),
+  /** The fastest ebb in which to cross a bar in a low swell. Without it, a cautious default applies. */
+  ebbLimitKt: between(0, 8).optional(),
 });
 export type Boat = z.infer<typeof boatSchema>;
 
 export function isSameBoat(boat: Boat, other: Boat | null): boolean {
-  return other !== null && keysOf(boat).every((field) => boat[field] === other[field]);
+  return other !== null && keysOf(boatSchema.shape).every((field) => boat[field] === other[field]);
 }
 
-/** The boat's speed and its weather limits. */
-export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM">;
+/** The boat's speed and its limits. */
+export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM" | "ebbLimitKt">;
 
 /** The handling used until a boat is entered. Its limits are below those of a small craft advisory. */
 export const ASSUMED_HANDLING: Handling = {

@@ -7,7 +7,7 @@ export interface Bundle {
 }
 
 const DEV_MODULE =
-  /^(dev|tests|bench)\/|node_modules\/(leaflet|smtp-server|idb-keyval|simplex-noise|@neaps)\//;
+  /^(dev|tests|bench)\/|node_modules\/(leaflet|smtp-server|idb-keyval|simplex-noise)\//;
 
 /** Signs of dev code. Only our own modules are searched, as libraries have their own test switches. */
 const DEV_TRACES: [what: string, pattern: RegExp][] = [

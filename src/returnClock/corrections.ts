@@ -51,7 +51,7 @@ export function setSpareBoat(boat: NonNullable<typeof spareBoatState.boat>) {
 }
 
 export function chooseHarbor({ id }: Port) {
-  return changeVoyage({ portId: id, isPortAssumed: false });
+  return changeVoyage({ portId: id, isPortAssumed: false, ebbSide: undefined });
 }
 
 /** Stops the clock of a boat that the phone did not see come in. A fix at sea starts it again. */

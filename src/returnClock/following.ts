@@ -73,7 +73,11 @@ async function workOutClock(): Promise<ReturnClock | null> {
   if (voyage?.portId !== first.portId) return workOutClock();
 
   const clock = readReturnClock({
-    voyage: { ...voyage, heldLimit: voyage.heldLimit ?? plannedWeatherLimit() },
+    voyage: {
+      ...voyage,
+      heldLimit: voyage.heldLimit ?? plannedWeatherLimit(),
+      ebbSide: voyage.ebbSide ?? plannedEbbSide(voyage),
+    },
     ...surroundings,
     ...currentBoat(),
     now: currentTime(),
@@ -105,4 +109,10 @@ function currentBoat() {
 function plannedWeatherLimit(): Voyage["heldLimit"] {
   const turn = tripUnderWay()?.turnForHome;
   return turn?.limit === "weather" ? { limit: "weather", limitTime: turn.limitTime } : null;
+}
+
+/** The side of the ebb that the skipper chose for the trip under way, unless bound for another port. */
+function plannedEbbSide({ portId }: Voyage): Voyage["ebbSide"] {
+  const trip = tripUnderWay();
+  return trip?.originPortId === portId && trip.ebbChoice ? trip.timingInputs?.ebbSide : undefined;
 }

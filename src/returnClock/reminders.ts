@@ -7,7 +7,7 @@ import { MINUTE_MS } from "@core/time";
 import {
   describeNextChance,
   explainTurn,
-  formatClockTime,
+  formatTurnTime,
   isLate,
   type ReturnClock,
   TURN_NOTICE_MS,
@@ -68,7 +68,7 @@ const roundDown = (time: number, stepMs: number) => time - (time % stepMs);
 /** A notice, the time itself and a last call. Each names its time, since it may show early or late. */
 function turnReminders(clock: ReturnClock): Reminder[] {
   const { inputs, turn, phase, leaveNow, slowCrossing } = clock;
-  const title = `Turn for home by ${formatClockTime(inputs, turn.time)}`;
+  const title = `Turn for home ${formatTurnTime(inputs, turn)}`;
   const why = explainTurn(clock);
   const message = { ...URGENT, isOwedIfPassed: true };
   const soon = {
@@ -85,6 +85,8 @@ function turnReminders(clock: ReturnClock): Reminder[] {
     body: `${title}. ${why}`,
     time: Math.max(turn.time, lateNoticeAt),
   };
+  // A boat that waits out the ebb has no limit ahead of it to miss.
+  if (turn.limit === "ebbEnd") return phase === "homeward" ? [] : [{ ...now, earlyTitle: title }];
   const toBarMs = leaveNow.crossing.time - inputs.now;
   const last = {
     ...message,

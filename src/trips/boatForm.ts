@@ -15,6 +15,7 @@ export const BOAT_FIGURES: Record<Figure, { label: string; quantity: Quantity; p
   tankL: { label: "Tank", quantity: "fuelL" },
   windLimitKt: { label: "Wind limit", quantity: "speedKt" },
   seaLimitM: { label: "Sea limit", quantity: "waveM" },
+  ebbLimitKt: { label: "Ebb limit (optional)", quantity: "currentKt" },
 };
 
 const unitOf = (figure: Figure, units: Units) => displayUnit(BOAT_FIGURES[figure].quantity, units);
@@ -35,10 +36,11 @@ export function boatText(boat: Boat | null, units: Units) {
 
 /** The schema that parses the form's text into a boat. */
 export function boatTextSchema(units: Units) {
+  const typed = (figure: Figure) => typedMeasureSchema(unitOf(figure, units));
+  const { name, ebbLimitKt, ...required } = boatSchema.shape;
   return z.object({
-    name: boatSchema.shape.name,
-    ...tabulate(keysOf(BOAT_FIGURES), (figure) =>
-      typedMeasureSchema(unitOf(figure, units)).pipe(boatSchema.shape[figure]),
-    ),
+    name,
+    ...tabulate(keysOf(required), (figure) => typed(figure).pipe(required[figure])),
+    ebbLimitKt: typed("ebbLimitKt").pipe(ebbLimitKt),
   });
 }

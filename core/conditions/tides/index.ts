@@ -1,2 +1,5 @@
+export * from "./currents";
+export * from "./currentStations";
+export * from "./ebbs";
 export * from "./level";
 export * from "./table";

@@ -2,8 +2,8 @@ import { uniq } from "es-toolkit/array";
 import type { Port } from "../../chart";
 import { forecastWindow } from "../../ocean/sampling";
 import { HOUR_MS, hoursIn, localDay, MINUTE_MS } from "../../time";
-import { barEbbs, usableLight } from "./harbor";
-import { type Outing, type Timetable, timetableFor } from "./timetable";
+import { spansToAvoid, usableLight } from "./harbor";
+import { barOf, type Outing, type Timetable, timetableFor } from "./timetable";
 import { tripDaylight, TURN_MARGIN_MS } from "./turnForHome";
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -79,7 +79,7 @@ function pickDeparture(
   times: readonly number[],
   leastFishingMs: number,
 ): number | null {
-  const { port, tides, weather } = outing;
+  const { port, weather } = outing;
   // A gap in the forecast must never pass for fair weather.
   const isForecast = ({ departure, runHome }: Timetable) =>
     weather({ start: departure, end: runHome.end }).every(
@@ -94,7 +94,8 @@ function pickDeparture(
       darkMs: Math.max(0, tripDaylight(port, departure).start - departure),
       worthMs:
         fishingMs -
-        barEbbs(port, tides, { start: crossing.time, end: crossing.time }).length * EBB_COST_MS,
+        spansToAvoid(barOf(outing), { start: crossing.time, end: crossing.time }).length *
+          EBB_COST_MS,
     }))
     .sort((a, b) => a.shortfallMs - b.shortfallMs || a.darkMs - b.darkMs || b.worthMs - a.worthMs);
   return ranked.at(0)?.departure ?? null;

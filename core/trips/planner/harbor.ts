@@ -1,17 +1,14 @@
 import type { Port } from "../../chart";
 import harborRuns from "../../chart/data/harborRuns.json";
 import { sunTimes } from "../../conditions/almanac";
-import { ebbsIn, SLACK_MS, type TideTable } from "../../conditions/tides";
-import { HOUR_MS, localDay, MINUTE_MS, type Span } from "../../time";
+import { type Ebb, ebbsIn, type TideTable } from "../../conditions/tides";
+import type { Handling } from "../../records/boat";
+import type { ForecastHour } from "../../records/tripTiming";
+import { localDay, MINUTE_MS, type Span } from "../../time";
 
 const HARBOR_RUNS_NM: Record<string, number> = harborRuns;
 /** The share of cruising speed that a boat makes through no-wake zones, the channel and the bar. */
 const HARBOR_PACE = 0.5;
-/**
- * How long the ebb lasts past low water. On a bar the current keeps running out after the water has
- * stopped falling.
- */
-const EBB_PAST_LOW_WATER_MS = HOUR_MS;
 /**
  * The ports behind the San Francisco bar, which the chart does not list because it is not
  * regulated.
@@ -37,14 +34,31 @@ export function harborLeg(port: Port, cruiseKt: number) {
   return { nm, ms: runningMs(nm, cruiseKt * HARBOR_PACE) };
 }
 
-/** The ebbs on the port's bar that touch a span. */
-export function barEbbs(port: Port, tides: TideTable | null, { start, end }: Span): Span[] {
+/** A port's bar with all that decides when a boat should keep off it. */
+export interface Bar {
+  port: Port;
+  tides: TideTable | null;
+  handling: Pick<Handling, "ebbLimitKt">;
+  weather(span: Span): Pick<ForecastHour, "waveHeight" | "entranceWaveHeight">[];
+}
+
+/** The ebbs on a bar that touch a span, each with the part of it to avoid. */
+export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Ebb[] {
   if (!tides || !hasBar(port)) return [];
-  const lagMs = SLACK_MS + EBB_PAST_LOW_WATER_MS;
-  return ebbsIn(tides, { start: start - lagMs, end }).map((ebb) => ({
-    start: ebb.start,
-    end: ebb.end + lagMs,
-  }));
+  function swellDuring(ebb: Span) {
+    const heights = weather(ebb).flatMap(
+      (hour) => hour.entranceWaveHeight ?? hour.waveHeight ?? [],
+    );
+    return heights.length > 0 ? Math.max(...heights) : null;
+  }
+  return ebbsIn(tides, span, { ebbLimitKt: handling.ebbLimitKt, swellDuring });
+}
+
+/** The times to keep off a bar that touch a span, earliest first. */
+export function spansToAvoid(bar: Bar, span: Span): Span[] {
+  return barEbbs(bar, span)
+    .flatMap(({ avoid }) => avoid ?? [])
+    .filter(({ start, end }) => end > span.start && start <= span.end);
 }
 
 /** From first light to sunset on the port's day around a time. */

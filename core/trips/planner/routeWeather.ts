@@ -15,7 +15,7 @@ const SAMPLE_EVERY_NM = 6;
  */
 const FORECAST_REACH_NM = 16;
 
-interface RouteHour extends Weather {
+interface RouteHour extends Weather, Pick<ForecastHour, "entranceWaveHeight"> {
   /** Whether a stretch of the route lacks the wind or the waves that the rest has. */
   isPartial: boolean;
 }
@@ -24,8 +24,8 @@ interface RouteHour extends Weather {
 export type RouteWeather<Hour = RouteHour> = (span: Span) => Hour[];
 
 /**
- * The forecast along a route. Each hour has the strongest wind and the highest sea anywhere on the
- * route.
+ * The forecast along a route from a harbor entrance. Each hour has the strongest wind and the
+ * highest sea anywhere on the route.
  */
 export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
@@ -38,6 +38,7 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
       values[index] === -Infinity &&
       forecast.every((other) => flatDistanceNm(point, other) > FORECAST_REACH_NM);
     return {
+      atStart: isOutOfReach(points[0], 0) ? undefined : values.find((value) => value > -Infinity),
       peak: weatherAt(sampler, points[values.indexOf(Math.max(...values))], time),
       isPartial: forecast.length > 0 && points.some(isOutOfReach),
     };
@@ -47,15 +48,26 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
     const [wind, seas] = [survey("windSpeed", time), survey("waveHeight", time)];
     const { windSpeed, windDirection, gust } = wind.peak;
     const isPartial = wind.isPartial || seas.isPartial;
-    const worst = { ...seas.peak, windSpeed, windDirection, gust, isPartial };
+    const worst: RouteHour = { ...seas.peak, windSpeed, windDirection, gust, isPartial };
+    if (seas.atStart !== undefined) worst.entranceWaveHeight = seas.atStart;
     byHour.set(time, worst);
     return worst;
   }
 
+  return (span) => hoursAround(span).map((time) => byHour.get(time) ?? worstAt(time));
+}
+
+/** Each whole hour that a span touches or lies between. */
+export function hoursAround({ start, end }: Span): number[] {
+  return hoursIn({ start: startOfHour(start), end: end + HOUR_MS - 1 });
+}
+
+/** The forecast that a list of hours holds. */
+export function weatherOfHours<Hour extends ForecastHour>(
+  hours: readonly Hour[],
+): RouteWeather<Hour> {
   return ({ start, end }) =>
-    hoursIn({ start: startOfHour(start), end: end + HOUR_MS - 1 }).map(
-      (time) => byHour.get(time) ?? worstAt(time),
-    );
+    hours.filter(({ time }) => time > start - HOUR_MS && time < end + HOUR_MS);
 }
 
 /** The larger of wind and sea, as a share of the boat's limit for it. */

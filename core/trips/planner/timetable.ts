@@ -3,11 +3,24 @@ import type { Port } from "../../chart";
 import { tideAt } from "../../conditions/tides";
 import { ASSUMED_HANDLING, enduranceMs, fuelBurnedL } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
-import type { ForecastHour, Run, TimingInputs } from "../../records/tripTiming";
+import type {
+  ForecastHour,
+  Homecoming,
+  Run,
+  TimingInputs,
+  TurnForHome,
+} from "../../records/tripTiming";
 import type { Span } from "../../time";
-import { harborLeg, runningMs } from "./harbor";
+import { type Bar, harborLeg, runningMs } from "./harbor";
 import { type RouteWeather, worstHour } from "./routeWeather";
-import { dockRunMs, findTurnForHome, type Limit } from "./turnForHome";
+import {
+  dockRunMs,
+  findTurnForHome,
+  findTurnsAroundEbb,
+  type Limit,
+  tripDaylight,
+  type WayHome,
+} from "./turnForHome";
 
 /** Everything that a trip's times depend on, except the departure. */
 export interface Outing extends Omit<TimingInputs, "hours"> {
@@ -17,9 +30,25 @@ export interface Outing extends Omit<TimingInputs, "hours"> {
 
 export interface Timetable extends Pick<
   TripPlan,
-  "departure" | "cruiseKt" | "fuelL" | "runOut" | "runHome" | "turnForHome" | "fishingMs"
+  | "departure"
+  | "cruiseKt"
+  | "fuelL"
+  | "runOut"
+  | "runHome"
+  | "turnForHome"
+  | "fishingMs"
+  | "ebbChoice"
 > {
   arrivals: number[];
+}
+
+export function barOf({
+  port,
+  tides,
+  boat,
+  weather,
+}: Pick<Outing, "port" | "tides" | "boat" | "weather">): Bar {
+  return { port, tides, weather, handling: boat ?? ASSUMED_HANDLING };
 }
 
 /** Every time and the fuel of a trip. `held` is a limit from earlier data that still applies. */
@@ -40,28 +69,53 @@ export function timetableFor(outing: Outing, departure: number, held?: Limit): T
   if (boat)
     otherLimits.push({ limit: "fuel", limitTime: departure + enduranceMs(boat, underWayMs) });
   const wayHome = { port, handling, tides, weather, departure, distanceNm: homeNm, otherLimits };
-  const turnForHome = findTurnForHome(wayHome);
-  const fishingMs = Math.max(0, turnForHome.time - departure - outwardMs);
-  const backAtDock = departure + underWayMs + fishingMs;
+  const sunset = tripDaylight(port, departure).end;
+  function homecomingAfter({ time }: TurnForHome): Homecoming {
+    const fishingMs = Math.max(0, time - departure - outwardMs);
+    const dockTime = departure + underWayMs + fishingMs;
+    const crossingTime = dockTime - harbor.ms;
+    const fuelL = boat && fuelBurnedL(boat, underWayMs, fishingMs);
+    const isDark = crossingTime > sunset;
+    return { turnTime: time, crossingTime, dockTime, isDark, fishingMs, fuelL };
+  }
+  const { turnForHome, ebbChoice } = chooseTurn(wayHome, outing, homecomingAfter);
+  const { fishingMs, fuelL, crossingTime, dockTime } = homecomingAfter(turnForHome);
   const stayMs = Math.floor(fishingMs / approachesNm.length);
 
-  const run = (span: Span, nm: number, crossingTime: number): Run => ({
+  const run = (span: Span, nm: number, atBar: number): Run => ({
     ...span,
     distanceNm: harbor.nm + nm,
     worstHour: worstHour(weather, span, handling),
-    crossing: { time: crossingTime, tide: tides && tideAt(tides, crossingTime) },
+    crossing: { time: atBar, tide: tides && tideAt(tides, atBar) },
   });
 
   return {
     departure,
     cruiseKt,
     fishingMs,
-    fuelL: boat && fuelBurnedL(boat, underWayMs, fishingMs),
+    fuelL,
     turnForHome,
+    ebbChoice,
     runOut: run({ start: departure, end: departure + outMs }, outNm, departure + harbor.ms),
-    runHome: run({ start: backAtDock - homeMs, end: backAtDock }, homeNm, backAtDock - harbor.ms),
+    runHome: run({ start: dockTime - homeMs, end: dockTime }, homeNm, crossingTime),
     arrivals: approachesNm.map(
       (_, index) => departure + outMs + sum(hopsMs.slice(0, index)) + index * stayMs,
     ),
   };
+}
+
+/** The turn on the skipper's side of the ebb. A side is offered only if it leaves time to fish. */
+function chooseTurn(
+  way: WayHome,
+  { ebbSide }: Outing,
+  homecomingAfter: (turn: TurnForHome) => Homecoming,
+): Pick<Timetable, "turnForHome" | "ebbChoice"> {
+  const turns = findTurnsAroundEbb(way);
+  if (!turns) return { turnForHome: findTurnForHome(way), ebbChoice: null };
+  const sides = { before: homecomingAfter(turns.before), after: homecomingAfter(turns.after) };
+  const waitsPastSunset = turns.after.limit === "ebbEnd";
+  if (sides[waitsPastSunset ? "after" : "before"].fishingMs === 0)
+    return { turnForHome: findTurnForHome(way), ebbChoice: null };
+  const side = ebbSide ?? (waitsPastSunset ? "before" : "after");
+  return { turnForHome: turns[side], ebbChoice: { avoid: turns.avoid, side, ...sides } };
 }

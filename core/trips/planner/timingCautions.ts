@@ -1,14 +1,16 @@
 import { uniq } from "es-toolkit/array";
-import { type Caution, missingDataCaution } from "../../conditions";
+import { type Caution, judgeRestriction, missingDataCaution } from "../../conditions";
+import { type Ebb, ebbBasis } from "../../conditions/tides";
 import { formatMeasure, METERS_PER_FOOT, type Units } from "../../format/units";
 import { usableFuelL } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
 import { formatClock, formatSpan, localDay } from "../../time";
 import { barEbbs, comingLight, hasBar } from "./harbor";
+import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 import { firstHourPastLimits } from "./routeWeather";
-import type { Outing } from "./timetable";
+import { barOf, type Outing } from "./timetable";
 import { exposedSpan } from "./turnForHome";
-import { describeWeather, formatTripTime, listOf } from "./wording";
+import { describeWeather, formatTripTime } from "./wording";
 
 export interface TimedPlan {
   plan: Omit<TripPlan, "cautions">;
@@ -56,17 +58,15 @@ export function replaceTimingCautions(cautions: readonly Caution[], timed: Timed
   ];
 }
 
-/**
- * Tells the skipper to compare the boat's length with a bar restriction. The Coast Guard words
- * those freely, so code cannot.
- */
+/** Sets a bar restriction against the boat's length. */
 export function boatLengthCautions(
   official: readonly Caution[],
   { outing: { boat } }: TimedPlan,
 ): Caution[] {
-  if (!boat || !official.some(({ issued }) => issued?.by === "coastGuard")) return [];
-  const feet = Math.round(boat.lengthM / METERS_PER_FOOT);
-  return caution(LEADS.length, `Your boat is ${feet} ft.`);
+  const restriction = official.find(({ issued }) => issued?.by === "coastGuard");
+  if (!boat || !restriction) return [];
+  const { lead, text } = judgeRestriction(restriction.restrictions ?? "", boat.lengthM);
+  return caution(LEADS.length, `${lead} ${text}`);
 }
 
 function boatLimits({ plan, outing: { port, boat, weather }, units }: TimedPlan): Caution[] {
@@ -85,28 +85,35 @@ function fuel({ plan: { fuelL }, outing: { boat }, units }: TimedPlan): Caution[
   );
 }
 
-function ebbs({ plan: { runOut, runHome }, outing: { port, tides } }: TimedPlan): Caution[] {
+/** A caution for every ebb that the boat crosses on, or would if it came home early, however weak. */
+function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
   const [out, home] = [runOut.crossing.time, runHome.crossing.time];
-  const spans = barEbbs(port, tides, { start: out, end: home });
-  const leads = spans.map(({ start, end }) => {
-    const ways = [start <= out && "outbound", end >= home && "inbound"].filter(Boolean);
+  const met = barEbbs(barOf(outing), { start: out, end: home });
+  const leads = met.map(({ start, end }) => {
+    const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
     return ways.length > 0
       ? `You cross the bar ${ways.join(" and ")}`
       : "Coming home early could put you";
   });
   return uniq(leads).flatMap((lead) => {
-    const when = spans
+    const described = met
       .filter((_, index) => leads[index] === lead)
-      .map((ebb) => formatSpan(ebb, port.timeZone));
-    return caution(
-      `${lead} ${ON_THE_EBB}`,
-      `(${listOf(when, "and")}, estimated from tide heights).`,
-    );
+      .map((ebb) => describeEbb(ebb, outing.port.timeZone));
+    return caution(`${lead} ${ON_THE_EBB}`, `(${described.join("; and ")}).`);
   });
 }
 
-function missingTides({ plan: { runOut, runHome }, outing: { port } }: TimedPlan): Caution[] {
-  return !hasBar(port) || (runOut.crossing.tide && runHome.crossing.tide) ? [] : [NO_TIDES];
+/** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */
+function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
+  const when = formatSpan(ebb, zone);
+  if (!peak) return `${when}, ${ESTIMATED_FROM_HEIGHTS}`;
+  const strength = `${when}, up to ${peak.speedKt.toFixed(1)} kt`;
+  return avoid ? `${strength}; avoid ${formatSpan(avoid, zone)}` : strength;
+}
+
+function missingTides({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
+  const crossings = { start: runOut.crossing.time, end: runHome.crossing.time };
+  return !hasBar(outing.port) || ebbBasis(outing.tides, crossings) ? [] : [NO_TIDES];
 }
 
 function darkness({ plan: { runOut, runHome }, outing: { port } }: TimedPlan): Caution[] {

@@ -1,32 +1,33 @@
 import type { Port } from "../../chart";
-import { extremesIn, type TideTable } from "../../conditions/tides";
+import { extremesIn, LONGEST_EBB_MS, type TideTable } from "../../conditions/tides";
 import { distanceNm } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import type { TimingInputs } from "../../records/tripTiming";
-import { DAY_MS, HOUR_MS, type Span } from "../../time";
+import { DAY_MS, type Span, spanContains } from "../../time";
+import { weatherOfHours } from "./routeWeather";
 import type { Outing } from "./timetable";
 
-/** An outing as data that a trip can store, with the forecast and tides for a span. */
-export function toTimingInputs(outing: Outing, span: Span): TimingInputs {
-  const { boat, tides, weather, approachesNm, hopsNm } = outing;
+/**
+ * An outing as data that a trip can store. The forecast and tides reach past a span to the ends of
+ * any ebb that it touches, since the swell decides how much of one to avoid.
+ */
+export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInputs {
+  const { boat, tides, weather, approachesNm, hopsNm, ebbSide } = outing;
+  const latest = end + LONGEST_EBB_MS;
   return {
     boat,
-    tides: tides && trimTides(tides, span),
-    hours: weather(span),
+    tides: tides && trimTides(tides, { start, end: latest }),
+    hours: weather({ start: start - LONGEST_EBB_MS, end: latest }),
     approachesNm,
     hopsNm,
+    ...(ebbSide && { ebbSide }),
   };
 }
 
 /** The outing that a plan was last timed for, as far as the plan records it. */
 export function readOuting(plan: TripPlan, port: Port): Outing {
   const { hours, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
-  return {
-    ...inputs,
-    port,
-    weather: ({ start, end }) =>
-      hours.filter(({ time }) => time > start - HOUR_MS && time < end + HOUR_MS),
-  };
+  return { ...inputs, port, weather: weatherOfHours(hours) };
 }
 
 /**
@@ -62,11 +63,16 @@ function measureStagesNm({ route, stops }: TripPlan): number[] {
 
 /** The part of a tide table that answers for a span. */
 export function trimTides(tides: TideTable, { start, end }: Span): TideTable {
-  const extremes = extremesIn(tides, { start: start - DAY_MS, end: end + DAY_MS });
-  const { curve } = tides;
-  if (!curve) return { ...tides, extremes };
+  const around = { start: start - DAY_MS, end: end + DAY_MS };
+  const { curve, currents } = tides;
+  const trimmed = { ...tides, extremes: extremesIn(tides, around) };
+  if (currents) {
+    const events = currents.events.filter(({ time }) => spanContains(around, time));
+    trimmed.currents = { ...currents, events };
+  }
+  if (!curve) return trimmed;
   const { stepMs } = curve;
   const first = Math.max(0, Math.floor((start - curve.start) / stepMs));
   const heightsM = curve.heightsM.slice(first, first + Math.ceil((end - start) / stepMs) + 2);
-  return { ...tides, extremes, curve: { start: curve.start + first * stepMs, stepMs, heightsM } };
+  return { ...trimmed, curve: { start: curve.start + first * stepMs, stepMs, heightsM } };
 }

@@ -1,11 +1,10 @@
-import { minBy } from "es-toolkit/array";
+import { last, minBy } from "es-toolkit/array";
 import type { Port } from "../../chart";
-import type { TideTable } from "../../conditions/tides";
 import type { Handling } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
-import type { ForecastHour, TurnForHome } from "../../records/tripTiming";
+import type { EbbSide, ForecastHour, TurnForHome } from "../../records/tripTiming";
 import { MINUTE_MS, type Span } from "../../time";
-import { barEbbs, comingLight, harborLeg, runningMs } from "./harbor";
+import { type Bar, comingLight, harborLeg, runningMs, spansToAvoid } from "./harbor";
 import { firstHourPastLimits, type RouteWeather } from "./routeWeather";
 
 /** The boat is due at the dock this long before the limit that binds. */
@@ -15,10 +14,8 @@ export const TURN_MARGIN_MS = 30 * MINUTE_MS;
 export type Limit = Omit<TurnForHome, "time">;
 
 /** The way home from any point at sea, and all that limits when it can be run. */
-export interface WayHome {
-  port: Port;
+export interface WayHome extends Bar {
   handling: Handling;
-  tides: TideTable | null;
   weather: RouteWeather<ForecastHour>;
   /** When the boat leaves the dock. */
   departure: number;
@@ -49,9 +46,31 @@ export function dockRunMs(port: Port, distanceNm: number, cruiseKt: number): num
 
 /** The latest time to start home and be in before every limit. It is never before the departure. */
 export function findTurnForHome(way: WayHome): TurnForHome {
+  return turnBefore(findFirstLimit(way), way);
+}
+
+/**
+ * The turns on either side of the day's last ebb. Null if there is no ebb to avoid, or if weather or
+ * fuel would not let the boat wait it out. Sunset alone does not rule that out.
+ */
+export function findTurnsAroundEbb(
+  way: WayHome,
+): (Record<EbbSide, TurnForHome> & { avoid: Span }) | null {
+  const { handling, departure, distanceNm } = way;
+  const first = findFirstLimit(way);
+  const ebb = findLastEbb(way, { start: departure, end: first.limitTime });
+  if (!ebb) return null;
+  const { avoid, waitEnd } = ebb;
+  const before = turnBefore({ limit: "ebb", limitTime: avoid.start }, way);
+  if (waitEnd <= first.limitTime) return { avoid, before, after: turnBefore(first, way) };
+  if (findFirmLimits(way, waitEnd).some(({ limitTime }) => limitTime < waitEnd)) return null;
+  const time = avoid.end - runningMs(distanceNm, handling.cruiseKt);
+  return { avoid, before, after: { time, limit: "ebbEnd", limitTime: avoid.end } };
+}
+
+function turnBefore(first: Limit, way: WayHome): TurnForHome {
   const { port, handling, departure, distanceNm } = way;
   const homeMs = dockRunMs(port, distanceNm, handling.cruiseKt);
-  const first = findFirstLimit(way);
   const binding = findEbbLimit(first.limitTime, way) ?? first;
   const afloatMs = Math.max(0, binding.limitTime - TURN_MARGIN_MS - departure);
   // With too little time to get there and back, the boat turns when half of that time is gone.
@@ -62,26 +81,44 @@ export function findTurnForHome(way: WayHome): TurnForHome {
   return { time, limit, limitTime };
 }
 
-function findFirstLimit({ port, handling, weather, departure, otherLimits }: WayHome): Limit {
-  const sunset = tripDaylight(port, departure).end;
-  const limits: Limit[] = [{ limit: "sunset", limitTime: sunset }, ...otherLimits];
-  const rough = firstHourPastLimits(weather({ start: departure, end: sunset }), handling);
+function findFirstLimit(way: WayHome): Limit {
+  const sunset = tripDaylight(way.port, way.departure).end;
+  return earliestLimit([{ limit: "sunset", limitTime: sunset }, ...findFirmLimits(way, sunset)]);
+}
+
+/** The limits that no choice of the skipper's lifts, with the weather up to `end`. */
+function findFirmLimits({ handling, weather, departure, otherLimits }: WayHome, end: number) {
+  const limits = otherLimits.filter(({ limit }) => limit !== "sunset" && limit !== "ebbEnd");
+  const rough = firstHourPastLimits(weather({ start: departure, end }), handling);
   if (rough) limits.push({ limit: "weather", limitTime: rough.time });
-  return earliestLimit(limits);
+  return limits;
 }
 
 export function earliestLimit<Kind extends { limitTime: number }>(limits: readonly Kind[]): Kind {
   return minBy(limits, ({ limitTime }) => limitTime)!;
 }
 
-/** The start of the ebb that a boat would meet if it came in for a limit at `end`, if there is one. */
-export function findEbbLimit(
-  end: number,
-  way: Pick<WayHome, "port" | "tides" | "handling">,
-): Limit | null {
-  const { port, tides, handling } = way;
-  const dueAtBar = end - TURN_MARGIN_MS - harborLeg(port, handling.cruiseKt).ms;
-  const ebb = barEbbs(port, tides, { start: dueAtBar, end }).find(({ start }) => start < end);
+/** A bar, and the boat that is bound in over it. */
+type Entrance = Bar & Pick<WayHome, "handling">;
+
+/** How long before a limit the boat crosses the bar. */
+const barLeadMs = ({ port, handling }: Entrance) =>
+  harborLeg(port, handling.cruiseKt).ms + TURN_MARGIN_MS;
+
+/**
+ * The last time to keep off the bar before the limit that ends a span. A boat can wait it out only
+ * if nothing limits it before `waitEnd`.
+ */
+export function findLastEbb(way: Entrance, { start, end }: Span) {
+  const leadMs = barLeadMs(way);
+  const avoid = last(spansToAvoid(way, { start: Math.min(start, end - leadMs), end: end - 1 }));
+  return avoid ? { avoid, waitEnd: avoid.end + leadMs } : null;
+}
+
+/** When the ebb that a boat would meet, if it came in for a limit at `end`, becomes one to avoid. */
+export function findEbbLimit(end: number, way: Entrance): Limit | null {
+  const dueAtBar = end - barLeadMs(way);
+  const ebb = spansToAvoid(way, { start: dueAtBar, end }).find(({ start }) => start < end);
   if (!ebb) return null;
   return findEbbLimit(ebb.start, way) ?? { limit: "ebb", limitTime: ebb.start };
 }

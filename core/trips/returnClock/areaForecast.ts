@@ -1,8 +1,12 @@
 import { uniq } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
+import type { Port } from "../../chart";
+import { approachesTo } from "../../conditions";
 import type { Bounds, LatLon } from "../../geo";
 import { type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
 import type { ForecastHour } from "../../records/tripTiming";
-import { DAY_MS, HOUR_MS, hoursIn, type Span, startOfHour } from "../../time";
+import { DAY_MS, HOUR_MS, type Span, startOfHour } from "../../time";
+import { hoursAround } from "../planner/routeWeather";
 import { pointsAlong } from "../routing";
 
 /** The side of a square. It is less than a wind or wave cell, so its corners meet every cell in it. */
@@ -21,6 +25,8 @@ export interface AreaForecast {
   sampler: Sampler;
   /** The strongest wind and the highest sea on or beside a route, for each hour of a span. */
   along(route: readonly LatLon[], span: Span): (ForecastHour & { isWhole: boolean })[];
+  /** The sea just off a port's entrance, for each hour of a span. */
+  seasOff(port: Port): (span: Span) => Pick<ForecastHour, "waveHeight">[];
 }
 
 /**
@@ -77,9 +83,9 @@ export async function openAreaForecast(
     return { peak, isWhole: longestGap <= SHORE_SQUARES };
   }
 
-  function along(route: readonly LatLon[], { start, end }: Span) {
+  function along(route: readonly LatLon[], span: Span) {
     const crossed = uniq([...pointsAlong(route, STEP_NM), ...route.slice(-1)].map(squareAt));
-    return hoursIn({ start: startOfHour(start), end: end + HOUR_MS - 1 }).map((time) => {
+    return hoursAround(span).map((time) => {
       const wind = survey(crossed, "windSpeed", time);
       const seas = survey(crossed, "waveHeight", time);
       const isWhole = wind.isWhole && seas.isWhole;
@@ -94,5 +100,12 @@ export async function openAreaForecast(
     });
   }
 
-  return { sampler, along };
+  const seasOff = memoize((port: Port) => {
+    const heightAt = (at: LatLon, time: number) => sampler.sample("waveHeight", at, time).value;
+    const point = approachesTo(port).find((at) => heightAt(at, now) !== null);
+    const seaAt = memoize((time: number) => ({ waveHeight: point ? heightAt(point, time) : null }));
+    return (span: Span) => hoursAround(span).map((time) => seaAt(time));
+  });
+
+  return { sampler, along, seasOff };
 }

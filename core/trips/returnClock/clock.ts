@@ -39,7 +39,7 @@ export interface ReturnClock {
    */
   phase: "open" | "due" | "homeward" | "missed";
   leaveNow: RunIn;
-  /** The first crossing that the boat can make with no ebb. Null with no tide table. */
+  /** The first crossing that the boat can make with no ebb to avoid. Null with no tide table. */
   nextChance: (Crossing & Pick<RunIn, "fuel" | "isRough">) | null;
   /** How much farther out the point of return lies, and the soonest that the boat could be there. */
   pointOfReturn: { spareNm: number; time: number };
@@ -50,13 +50,13 @@ export interface ReturnClock {
 
 /** Works out the return clock from the voyage's last fix. */
 export function readReturnClock(inputs: ClockInputs): ReturnClock {
-  const { voyage, harbor, now } = inputs;
+  const { voyage, now } = inputs;
   const outlook = outlookFrom(inputs, voyage.fix);
   const homeNm = outlook.way.distanceNm + unseenNm(inputs);
   const turnAfter = (fartherNm: number) => findTurn(inputs, outlook, fartherNm, homeNm + fartherNm);
   const turn = turnAfter(0);
   const leaveNow = planRunIn(inputs);
-  const chance = findChance(harbor, leaveNow.crossing.time);
+  const chance = findChance(inputs, leaveNow.crossing.time);
   const spareNm = findSpareNm(inputs, turnAfter);
   const isSlow = isHomeward(inputs) && voyage.closingKt < ON_PACE_SHARE * homeSpeedKt(inputs);
   return {
@@ -72,7 +72,7 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
     },
     pointOfReturn: { spareNm, time: now + Math.floor((spareNm / topSpeedKt(inputs)) * HOUR_MS) },
     fuelLeftL: fuelToday(inputs)?.leftL ?? null,
-    slowCrossing: isSlow ? crossingAt(harbor, now + runningMs(homeNm, voyage.closingKt)) : null,
+    slowCrossing: isSlow ? crossingAt(inputs, now + runningMs(homeNm, voyage.closingKt)) : null,
   };
 }
 
@@ -92,8 +92,9 @@ function isRoughAtEntrance({ forecast, harbor, handling }: ClockInputs, time: nu
 
 function findPhase(inputs: ClockInputs, turn: Turn, { crossing }: RunIn): ReturnClock["phase"] {
   const { now } = inputs;
-  const meetsEbb = turn.limit === "ebb" && now >= turn.time && crossing.tide === "ebb";
-  if (crossing.time >= turn.limitTime || meetsEbb) return "missed";
+  const meetsEbb = turn.limit === "ebb" && now >= turn.time && crossing.isAvoided;
+  const isPastLimit = turn.limit !== "ebbEnd" && crossing.time >= turn.limitTime;
+  if (isPastLimit || meetsEbb) return "missed";
   if (isHomeward(inputs) && now >= turn.time - 2 * TURN_NOTICE_MS) return "homeward";
   return now >= turn.time ? "due" : "open";
 }

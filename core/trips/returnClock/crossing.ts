@@ -1,15 +1,25 @@
-import { tideAt } from "../../conditions/tides";
+import { head } from "es-toolkit/array";
+import { tidalCurrentAt, tideAt } from "../../conditions/tides";
 import { fuelBurnedL, usableFuelL } from "../../records/boat";
 import type { ForecastHour } from "../../records/tripTiming";
 import { MINUTE_MS, spanContains } from "../../time";
-import { barEbbs, runningMs } from "../planner/harbor";
+import { runningMs, spansToAvoid } from "../planner/harbor";
 import { firstHourPastLimits, weatherAlong, worstHour } from "../planner/routeWeather";
 import { dockRunMs } from "../planner/turnForHome";
 import { findWayIn, type Harbor } from "./harbors";
-import { type ClockInputs, fuelToday, homeSpeedKt, lacksTides, unseenNm } from "./turnTime";
+import {
+  barAhead,
+  type ClockInputs,
+  fuelToday,
+  homeSpeedKt,
+  lacksTides,
+  unseenNm,
+} from "./turnTime";
 
 /** How long a boat is on the bar. An ebb that starts within this time catches it there. */
 const CROSSING_MS = 15 * MINUTE_MS;
+/** The speed under which the water counts as slack. */
+const SLACK_KT = 0.3;
 const STREAMS = { rising: "flood", falling: "ebb", slack: "slack" } as const;
 
 /** The state of a harbor's entrance at a time. */
@@ -17,6 +27,10 @@ export interface Crossing {
   time: number;
   /** Null with no tide table. */
   tide: "flood" | "ebb" | "slack" | null;
+  /** The speed of an ebb, where a station predicts it. */
+  ebbKt: number | null;
+  /** Whether it falls in the part of an ebb to avoid. */
+  isAvoided: boolean;
   isDark: boolean;
 }
 
@@ -34,32 +48,45 @@ export interface RunIn {
   fuel: { neededL: number; reach: "enough" | "reserve" | "short" } | null;
 }
 
-const ebbAt = ({ port, tides }: Harbor, time: number) =>
-  barEbbs(port, tides, { start: time, end: time + CROSSING_MS }).find(({ end }) => end > time);
+const avoidedAt = (inputs: ClockInputs, time: number) =>
+  head(spansToAvoid(barAhead(inputs), { start: time, end: time + CROSSING_MS }));
 
-export function crossingAt(harbor: Harbor, time: number): Crossing {
-  const phase = harbor.tides && tideAt({ ...harbor.tides, curve: null }, time)?.phase;
+export function crossingAt(inputs: ClockInputs, time: number): Crossing {
+  const { tide, ebbKt } = streamAt(inputs.harbor, time);
+  const isAvoided = avoidedAt(inputs, time) !== undefined;
   return {
     time,
-    tide: ebbAt(harbor, time) ? "ebb" : phase ? STREAMS[phase] : null,
-    isDark: !harbor.daylights.some((light) => spanContains(light, time)),
+    tide: isAvoided ? "ebb" : tide,
+    ebbKt,
+    isAvoided,
+    isDark: !inputs.harbor.daylights.some((light) => spanContains(light, time)),
   };
 }
 
-/** The first time from `earliest` on with no ebb on the bar. Null where the tides are not known. */
-export function findChance(harbor: Harbor, earliest: number): Crossing | null {
-  if (lacksTides(harbor, earliest)) return null;
-  const ebb = ebbAt(harbor, earliest);
-  if (!ebb) return crossingAt(harbor, earliest);
-  return findChance(harbor, Math.ceil(ebb.end / MINUTE_MS) * MINUTE_MS);
+function streamAt({ tides }: Harbor, time: number): Pick<Crossing, "tide" | "ebbKt"> {
+  const knots = tides?.currents ? tidalCurrentAt(tides.currents, time) : null;
+  if (knots === null) {
+    const phase = tides && tideAt({ ...tides, curve: null }, time)?.phase;
+    return { tide: phase ? STREAMS[phase] : null, ebbKt: null };
+  }
+  if (knots <= -SLACK_KT) return { tide: "ebb", ebbKt: -knots };
+  return { tide: knots < SLACK_KT ? "slack" : "flood", ebbKt: null };
+}
+
+/** The first time from `earliest` on with no ebb to avoid. Null where the tides are not known. */
+export function findChance(inputs: ClockInputs, earliest: number): Crossing | null {
+  if (lacksTides(inputs.harbor, earliest)) return null;
+  const ebb = avoidedAt(inputs, earliest);
+  if (!ebb) return crossingAt(inputs, earliest);
+  return findChance(inputs, Math.ceil(ebb.end / MINUTE_MS) * MINUTE_MS);
 }
 
 /** As `findChance`, by daylight. */
-export function findDaylightChance(harbor: Harbor, earliest: number): Crossing | null {
-  const chance = findChance(harbor, earliest);
+export function findDaylightChance(inputs: ClockInputs, earliest: number): Crossing | null {
+  const chance = findChance(inputs, earliest);
   if (!chance?.isDark) return chance;
-  const light = harbor.daylights.find(({ start }) => start > chance.time);
-  return light ? findDaylightChance(harbor, light.start) : null;
+  const light = inputs.harbor.daylights.find(({ start }) => start > chance.time);
+  return light ? findDaylightChance(inputs, light.start) : null;
 }
 
 /** Works out the run to a harbor, which is the voyage's own unless another is given. */
@@ -75,7 +102,7 @@ export function planRunIn(inputs: ClockInputs, harbor = inputs.harbor): RunIn {
   return {
     harbor,
     distanceNm,
-    crossing: crossingAt(harbor, now + runningMs(nm, speedKt)),
+    crossing: crossingAt({ ...inputs, harbor }, now + runningMs(nm, speedKt)),
     atDock,
     worstHour: worst,
     isRough: worst !== null && firstHourPastLimits([worst], handling) !== undefined,

@@ -1,12 +1,14 @@
+import { ebbBasis, LONGEST_EBB_MS } from "../../conditions/tides";
 import { distanceNm, type LatLon } from "../../geo";
 import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
-import { HOUR_MS, MINUTE_MS } from "../../time";
+import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
 import { harborLeg, hasBar, runningMs } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";
 import {
   dockRunMs,
   earliestLimit,
   findEbbLimit,
+  findLastEbb,
   type Limit,
   TURN_MARGIN_MS,
 } from "../planner/turnForHome";
@@ -17,8 +19,6 @@ import { fuelAboardL, type Voyage } from "./voyage";
 
 /** The age from which a fix no longer says where the boat is. */
 const STALE_FIX_MS = 1.5 * MINUTE_MS;
-/** The longest that an ebb lasts on a bar: a fall of eight hours, and its lag past low water. */
-const LONGEST_EBB_MS = 8.5 * HOUR_MS;
 
 /** One of the planner's limits, or one that stands in for missing data. */
 export interface ClockLimit {
@@ -42,6 +42,8 @@ export interface Turn extends ClockLimit {
   time: number;
   /** Every limit of the day, earliest first. */
   limits: ClockLimit[];
+  /** The day's last time to keep off the bar, if it has one. */
+  lastEbb: Span | null;
 }
 
 /** The way home from a point, with the limits that do not depend on when the boat is there. */
@@ -91,10 +93,18 @@ function findSunset({ harbor: { daylights }, voyage, now }: ClockInputs): number
 }
 
 export function outlookFrom(inputs: ClockInputs, point: LatLon): Outlook {
-  const { harbor, forecast, handling, voyage, now } = inputs;
-  const way = findWayIn(harbor.port, point);
+  const way = findWayIn(inputs.harbor.port, point);
   const sunset = findSunset(inputs);
-  const hours = forecast.along(way.points, { start: now, end: Math.max(now, sunset) });
+  return { way, sunset, ...surveyForecast(inputs, way, sunset) };
+}
+
+function surveyForecast(
+  inputs: ClockInputs,
+  way: Way,
+  until: number,
+): Pick<Outlook, "weatherLimit" | "forecastCover"> {
+  const { forecast, handling, voyage, now } = inputs;
+  const hours = forecast.along(way.points, { start: now, end: Math.max(now, until) });
   const rough = firstHourPastLimits(hours, handling);
   const gapAt = hours.findIndex(({ isWhole }) => !isWhole);
 
@@ -104,8 +114,6 @@ export function outlookFrom(inputs: ClockInputs, point: LatLon): Outlook {
   if (voyage.heldLimit && (gapAt >= 0 || unseenNm(inputs) > 0)) limits.push(voyage.heldLimit);
   const isBlank = hours.every((hour) => hour.windSpeed === null && hour.waveHeight === null);
   return {
-    way,
-    sunset,
     weatherLimit: limits.length > 0 ? earliestLimit(limits) : null,
     forecastCover: gapAt < 0 ? "whole" : isBlank ? "none" : "partial",
   };
@@ -113,11 +121,14 @@ export function outlookFrom(inputs: ClockInputs, point: LatLon): Outlook {
 
 /** Whether the harbor has a bar whose ebbs in the hours before a time are not known. */
 export function lacksTides({ port, tides }: Harbor, time: number): boolean {
-  const extremes = tides?.extremes ?? [];
-  const isCovered =
-    extremes.some((extreme) => extreme.time <= time - LONGEST_EBB_MS) &&
-    extremes.some((extreme) => extreme.time >= time);
-  return hasBar(port) && !isCovered;
+  return hasBar(port) && !ebbBasis(tides, { start: time - LONGEST_EBB_MS, end: time });
+}
+
+/** The bar of the harbor that the boat is bound for, with today's speed. */
+export function barAhead(inputs: ClockInputs) {
+  const { port, tides } = inputs.harbor;
+  const handling = { ...inputs.handling, cruiseKt: homeSpeedKt(inputs) };
+  return { port, tides, handling, weather: (span: Span) => inputs.forecast.seasOff(port)(span) };
 }
 
 /** The turn for a boat that first runs `runNm`, and then has `homeNm` to the harbor entrance. */
@@ -128,7 +139,8 @@ export function findTurn(
   homeNm: number,
 ): Turn {
   const { harbor, now } = inputs;
-  const { port, tides } = harbor;
+  const { port } = harbor;
+  const { ebbSide } = inputs.voyage;
   const cruiseKt = homeSpeedKt(inputs);
   const homeMs = dockRunMs(port, homeNm, cruiseKt);
   const limits: ClockLimit[] = [{ limit: "sunset", limitTime: outlook.sunset }];
@@ -140,17 +152,29 @@ export function findTurn(
   }
 
   const first = earliestLimit(limits).limitTime;
+  const bar = barAhead(inputs);
+  const last = findLastEbb(bar, { start: now, end: first });
+  const lastEbb = last && last.avoid;
+  if (last && ebbSide === "after" && last.waitEnd > first) {
+    const firm = limits.filter(({ limit }) => limit !== "sunset");
+    const { weatherLimit } = surveyForecast(inputs, outlook.way, last.waitEnd);
+    if ([...firm, weatherLimit].every((limit) => !limit || limit.limitTime >= last.waitEnd)) {
+      const eases = { limit: "ebbEnd", limitTime: last.avoid.end } as const;
+      const time = eases.limitTime - runningMs(homeNm, cruiseKt);
+      return { ...eases, time, limits: [eases, ...firm], lastEbb };
+    }
+  }
   if (lacksTides(harbor, first)) {
     // The worst that a table could show is an ebb that is just ending as the boat reaches the bar.
     const dueAtBar = first - TURN_MARGIN_MS - harborLeg(port, cruiseKt).ms;
     limits.push({ limit: "unknownEbb", limitTime: dueAtBar - LONGEST_EBB_MS });
-  } else {
-    const ebb = findEbbLimit(first, { port, tides, handling: { ...inputs.handling, cruiseKt } });
-    if (ebb) limits.push(ebb);
+  } else if (last && (ebbSide === "before" || last.waitEnd > first)) {
+    const { start } = last.avoid;
+    limits.push(findEbbLimit(start, bar) ?? { limit: "ebb", limitTime: start });
   }
   limits.sort((a, b) => a.limitTime - b.limitTime);
   const time = Math.floor((limits[0].limitTime - TURN_MARGIN_MS - homeMs) / MINUTE_MS) * MINUTE_MS;
-  return { ...limits[0], time, limits };
+  return { ...limits[0], time, limits, lastEbb };
 }
 
 export interface TurnFromPoint extends Turn {

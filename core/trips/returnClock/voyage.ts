@@ -4,6 +4,7 @@ import { nearestPort, type Port, portById } from "../../chart";
 import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { entranceKey, portsInReach } from "../../offline";
 import { fuelBurnedL, type FuelSystem } from "../../records/boat";
+import { ebbSideSchema } from "../../records/tripTiming";
 import { HOUR_MS, instantSchema, MINUTE_MS } from "../../time";
 import { harborLeg } from "../planner/harbor";
 import { dockRunMs } from "../planner/turnForHome";
@@ -62,6 +63,8 @@ const voyageSchema = z.object({
   heldLimit: z
     .object({ limit: z.enum(["weather", "forecastEnd"]), limitTime: instantSchema })
     .nullable(),
+  /** The skipper's choice at sea. Without one, the trip's stands. */
+  ebbSide: ebbSideSchema.optional(),
 });
 export type Voyage = z.infer<typeof voyageSchema>;
 

@@ -5,24 +5,22 @@ import { formatRange } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import { formatDuration, MINUTE_MS } from "../../time";
 import { hasBar } from "../planner/harbor";
-import { formatHours, formatTripTime, LIMIT_PHRASES } from "../planner/wording";
+import { phraseLimit } from "../planner/limitWording";
+import { formatHours, formatTripTime } from "../planner/wording";
 import type { ReturnClock } from "./clock";
 import type { Crossing, RunIn } from "./crossing";
-import { type ClockInputs, type ClockLimit, homeSpeedKt, unseenNm } from "./turnTime";
+import { crossingAfter } from "./ebbChoice";
+import { type ClockInputs, type ClockLimit, homeSpeedKt, type Turn, unseenNm } from "./turnTime";
 
 /** How near the point of return is before the card names it. */
 const NEAR_RETURN_NM = 10;
 /** How long the boat may go unwatched before the fuel count is called an estimate. */
 const TRUSTED_UNWATCHED_MS = 30 * MINUTE_MS;
 
-const PHRASES: Record<ClockLimit["limit"], (clock: string) => string> = {
-  ...LIMIT_PHRASES,
-  forecastEnd: (clock) => `the forecast aboard ends at ${clock}`,
-  unknownEbb: (clock) => `an ebb could start at ${clock} (there is no tide table)`,
-};
 /** Each limit in a word or two, as the subject of a sentence. */
 const LIMIT_NAMES: Record<ClockLimit["limit"], string> = {
   ebb: "the ebb",
+  ebbEnd: "the ebb’s easing",
   sunset: "sunset",
   weather: "rough weather",
   fuel: "the fuel reserve",
@@ -48,12 +46,46 @@ export function explainTurn({ inputs, turn, phase }: ReturnClock): string {
   const { name } = inputs.harbor.port;
   if (phase === "missed")
     return `Too late to reach ${name} before ${LIMIT_NAMES[turn.limit]} (${when}).`;
-  return `To be in at ${name} before ${PHRASES[turn.limit](when)}.`;
+  const phrase = phraseClockLimit(inputs, turn, when);
+  return turn.limit === "ebbEnd"
+    ? `To cross the bar at ${name} after ${phrase}.`
+    : `To be in at ${name} before ${phrase}.`;
 }
 
-/** Describes a crossing as "12:31 on the flood" or "21:10 on the ebb, in the dark". */
-export function describeCrossing(inputs: ClockInputs, { time, tide, isDark }: Crossing): string {
-  const states = compact([tide && TIDES[tide], isDark && "in the dark"]);
+function phraseClockLimit({ harbor }: ClockInputs, { limit, limitTime }: ClockLimit, when: string) {
+  if (limit === "forecastEnd") return `the forecast aboard ends at ${when}`;
+  if (limit === "unknownEbb") return `an ebb could start at ${when} (there is no tide table)`;
+  return phraseLimit({ limit, limitTime }, when, harbor.tides);
+}
+
+/** A turn's time as "by 12:40" or, for a boat that must not come sooner, "at 18:10". */
+export function formatTurnTime(inputs: ClockInputs, { limit, time }: Turn): string {
+  return `${limit === "ebbEnd" ? "at" : "by"} ${formatClockTime(inputs, time)}`;
+}
+
+/** Describes a turn as "Turn by 12:40 · bar 14:35 on the flood". */
+export function describeWayHome(clock: ReturnClock, turn: Turn): string {
+  const { inputs } = clock;
+  const when = turn.time < inputs.now ? "now" : formatTurnTime(inputs, turn);
+  return `Turn ${when} · bar ${describeCrossing(inputs, crossingAfter(clock, turn))}`;
+}
+
+/** The caution for a turn that leads onto an ebb, however weak. */
+export function describeEbbAtTurn(clock: ReturnClock): string | null {
+  const { inputs, turn, phase } = clock;
+  if (phase !== "open" || !hasBar(inputs.harbor.port)) return null;
+  const crossing = crossingAfter(clock, turn);
+  if (crossing.tide !== "ebb") return null;
+  return `That turn has you at the bar at ${describeCrossing(inputs, crossing)}. Any ebb steepens the seas.`;
+}
+
+/** Describes a crossing as "12:31 on the flood" or "21:10 on the ebb (1.4 kt), in the dark". */
+export function describeCrossing(
+  inputs: ClockInputs,
+  { time, tide, ebbKt, isDark }: Crossing,
+): string {
+  const speed = ebbKt === null ? "" : ` (${ebbKt.toFixed(1)} kt)`;
+  const states = compact([tide && TIDES[tide] + speed, isDark && "in the dark"]);
   return `${formatClockTime(inputs, time)} ${states.join(", ")}`.trim();
 }
 
@@ -113,7 +145,7 @@ export function summarizeClock({ inputs, turn, phase, leaveNow }: ReturnClock, u
   switch (phase) {
     case "open":
       return {
-        title: `Turn by ${formatClockTime(inputs, turn.time)}`,
+        title: `Turn ${formatTurnTime(inputs, turn)}`,
         aside: `in ${hoursTo(turn.time)}`,
         detail,
       };

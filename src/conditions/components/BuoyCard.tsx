@@ -16,6 +16,7 @@ export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
   return (
     <PartCard
       title={part.status === "unavailable" ? "Buoy" : `Buoy ${part.data.station}`}
+      subtitle={part.status === "unavailable" ? undefined : part.data.name}
       part={part}
       zone={place.zone}
       stamp={({ readings }) => ["Measured", observedAt(readings)]}

@@ -26,6 +26,7 @@ import {
 import { upperFirst } from "es-toolkit/string";
 import { openSettings } from "expo-linking";
 import { router } from "expo-router";
+import { EbbSideCard } from "./EbbSideCard";
 import { BoatCard, FuelCard } from "./FuelCard";
 import { HarborsCard } from "./HarborsCard";
 import { LeaveNowCard, LimitsCard } from "./TimeCards";
@@ -44,6 +45,7 @@ export function ReturnClockSheet() {
       </Notice>
       <Gaps tone="caution" gaps={describeGaps(clock)} />
       <LeaveNowCard clock={clock} />
+      <EbbSideCard clock={clock} />
       <Gaps tone="info" gaps={describeAssumptions(clock)} />
       <FuelCard clock={clock} />
       <LimitsCard clock={clock} />

@@ -6,8 +6,10 @@ import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { formatMeasure, measure } from "@core/format/units";
 import { describeWeather, formatHours, hasBar } from "@core/trips/planner";
+import { stateEbbRule } from "@core/trips/planner/limitWording";
 import {
   describeCrossing,
+  describeEbbAtTurn,
   describeNextChance,
   describePointOfReturn,
   describeRunIn,
@@ -25,7 +27,7 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
   const { inputs, leaveNow, nextChance } = clock;
   const { harbor, now } = inputs;
   const byDay =
-    hasBar(harbor.port) && nextChance?.isDark && findDaylightChance(harbor, nextChance.time);
+    hasBar(harbor.port) && nextChance?.isDark && findDaylightChance(inputs, nextChance.time);
   const chances = compact([
     describeNextChance(clock, units),
     byDay && `By daylight: ${describeCrossing(inputs, byDay)}`,
@@ -64,6 +66,14 @@ export function LimitsCard({ clock }: { clock: ReturnClock }) {
   const { inputs, turn, phase } = clock;
   const wind = formatMeasure("speedKt", inputs.handling.windLimitKt, units);
   const seas = formatMeasure("waveM", inputs.handling.seaLimitM, units);
+  const ebbCaution = describeEbbAtTurn(clock);
+  const rules = compact([
+    turn.limit === "ebbEnd"
+      ? "The time has you at the bar as the ebb eases, however late that is."
+      : "The time has you at the dock 30 minutes before the first of these.",
+    `Rough weather is wind over ${wind} or seas over ${seas}.`,
+    hasBar(inputs.harbor.port) && stateEbbRule(units, inputs.handling.ebbLimitKt),
+  ]);
   return (
     <Card role="region" aria-label="What limits the day" title="What limits the day">
       <List>
@@ -81,8 +91,13 @@ export function LimitsCard({ clock }: { clock: ReturnClock }) {
         ))}
       </List>
       {phase === "open" && <Text variant="smallStrong">{describePointOfReturn(clock)}</Text>}
+      {ebbCaution !== null && (
+        <Text variant="smallStrong" color="caution">
+          {ebbCaution}
+        </Text>
+      )}
       <Text variant="small" color="muted">
-        {`The time has you at the dock 30 minutes before the first of these. Rough weather is wind over ${wind} or seas over ${seas}.`}
+        {rules.join(" ")}
       </Text>
     </Card>
   );

@@ -12,6 +12,7 @@ import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { type Boat, MAX_BOAT_NAME_LENGTH } from "@core/records/boat";
+import { stateEbbRule } from "@core/trips/planner/limitWording";
 
 export function BoatForm({ boat }: { boat: Boat | null }) {
   const units = useUnits();
@@ -60,6 +61,10 @@ export function BoatForm({ boat }: { boat: Boat | null }) {
         </FieldRow>
         <Text variant="small" color="muted">
           Plans turn you for home before the forecast’s steady wind or seas pass these.
+        </Text>
+        {figure("ebbLimitKt")}
+        <Text variant="small" color="muted">
+          {`Left empty: ${stateEbbRule(units)} Enter 0 to avoid every ebb.`}
         </Text>
       </Card>
     </Screen>

@@ -1,0 +1,29 @@
+import { changeVoyage } from "@/returnClock/following";
+import { Card } from "@/ui/Card";
+import { ChoiceList } from "@/ui/ChoiceList";
+import { ebbSideSchema } from "@core/records/tripTiming";
+import { formatSpan } from "@core/time";
+import { describeWayHome, findWaysAroundEbb, type ReturnClock } from "@core/trips/returnClock";
+
+const TITLE = "The ebb";
+
+/** The choice of coming home before or after an ebb that cuts the day. */
+export function EbbSideCard({ clock }: { clock: ReturnClock }) {
+  const ways = findWaysAroundEbb(clock);
+  if (!ways) return null;
+  const avoid = formatSpan(ways.avoid, clock.inputs.harbor.port.timeZone);
+  return (
+    <Card role="region" aria-label={TITLE} title={TITLE} aside={`Avoid ${avoid}`}>
+      <ChoiceList
+        title="When to come home"
+        value={ways.side}
+        choices={ebbSideSchema.options.map((side) => ({
+          value: side,
+          label: `Home ${side} the ebb`,
+          detail: describeWayHome(clock, ways[side]),
+        }))}
+        onChoose={(ebbSide) => void changeVoyage({ ebbSide })}
+      />
+    </Card>
+  );
+}
