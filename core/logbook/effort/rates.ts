@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range, sumBy } from "es-toolkit/math";
 import type { Units } from "../../format/units";
 import type { Catch } from "../../records";
 import { HOUR_MS, localTime, MINUTE_MS } from "../../time";
@@ -35,6 +35,10 @@ interface DatedCatch {
 /** Null with no hours. */
 export function fishPerHour({ fish, hours }: Yield): number | null {
   return hours > 0 ? fish / hours : null;
+}
+
+export function sumYields(yields: readonly Yield[]): Yield {
+  return { fish: sumBy(yields, ({ fish }) => fish), hours: sumBy(yields, ({ hours }) => hours) };
 }
 
 export function sumStints(stints: readonly Stint[]): Yield {

@@ -1,0 +1,110 @@
+import { orderBy } from "es-toolkit/array";
+import { sumBy } from "es-toolkit/math";
+import type { Units } from "../../format/units";
+import { SPECIES, SPECIES_IDS, type SpeciesId } from "../../species";
+import {
+  binsOf,
+  type BinYield,
+  type Breakdown,
+  breakDown,
+  CIRCUMSTANCES,
+  countInBins,
+} from "../effort";
+import type { LogEntry, LogFilter } from "../entries";
+import { hookUnits, luresByUse } from "../whatWorked";
+import { findPatterns, type Pattern } from "./patterns";
+import { listDaysOut, selectDays, selectSpecies } from "./selection";
+import { type SuggestedRanges, suggestRanges } from "./suggestions";
+import {
+  compareYears,
+  daysWithin,
+  type DayTotal,
+  sumDays,
+  totalByDay,
+  type Totals,
+  type YearComparison,
+} from "./totals";
+
+const BEST_DAYS = 3;
+const MOST_LURES = 6;
+
+/** One species' fish, and the catches that are its personal bests. */
+export interface SpeciesTotal {
+  name: string;
+  fish: number;
+  /** How many of its catches have a weight or a length. */
+  measured: number;
+  heaviest?: LogEntry<"catches">;
+  longest?: LogEntry<"catches">;
+}
+
+export interface Season {
+  totals: Totals;
+  /** Most fish first. */
+  species: SpeciesTotal[];
+  bestDays: DayTotal[];
+  years: YearComparison;
+  breakdowns: Breakdown[];
+  patterns: Pattern[];
+  /** Always counts, since a track does not know what was on the line, or how deep. */
+  lures: BinYield[];
+  hookDepths: BinYield[];
+  /** The species for which the whole log, whatever the dates, supports ranges of the angler's own. */
+  offers: { speciesId: SpeciesId; ranges: SuggestedRanges }[];
+}
+
+export function summarizeSeason(
+  entries: readonly LogEntry[],
+  { speciesId, days: dates }: LogFilter,
+  { units, today }: { units: Units; today: string },
+): Season {
+  const daysOut = listDaysOut(entries);
+  const ever = selectSpecies(daysOut, speciesId);
+  const fishing = dates ? selectDays(ever, dates) : ever;
+  const { catches, stints } = fishing;
+  const everyDay = totalByDay(ever);
+  const days = dates ? daysWithin(everyDay, dates) : everyDay;
+  const breakdowns = CIRCUMSTANCES.map((circumstance) => breakDown(circumstance, fishing, units));
+  const withFish = days.filter(({ fish }) => fish > 0);
+  const hookBins = binsOf("depthM", hookUnits(units));
+  return {
+    totals: sumDays(days),
+    species: totalBySpecies(catches),
+    bestDays: orderBy(withFish, ["fish", "day"], ["desc", "desc"]).slice(0, BEST_DAYS),
+    years: compareYears(everyDay, today, dates),
+    breakdowns,
+    patterns: findPatterns(breakdowns, stints, units),
+    lures: countByLure(catches),
+    hookDepths: countInBins(hookBins, catches, ({ record }) => record.depthM ?? null),
+    offers: (speciesId ? [speciesId] : SPECIES_IDS)
+      .map((id) => ({ speciesId: id, ranges: suggestRanges(daysOut, id, units) }))
+      .filter(({ ranges }) => Object.keys(ranges).length > 0),
+  };
+}
+
+function totalBySpecies(catches: readonly LogEntry<"catches">[]): SpeciesTotal[] {
+  const totals = new Map<string | undefined, SpeciesTotal>();
+  for (const entry of catches) {
+    const { speciesId, otherSpecies, count, weightKg = 0, lengthCm = 0 } = entry.record;
+    const key = speciesId ?? otherSpecies?.toLowerCase();
+    let total = totals.get(key);
+    if (!total) {
+      const name = speciesId ? SPECIES[speciesId].name : (otherSpecies ?? "No species");
+      totals.set(key, (total = { name, fish: 0, measured: 0 }));
+    }
+    total.fish += count;
+    if (weightKg + lengthCm > 0) total.measured++;
+    if (weightKg > (total.heaviest?.record.weightKg ?? 0)) total.heaviest = entry;
+    if (lengthCm > (total.longest?.record.lengthCm ?? 0)) total.longest = entry;
+  }
+  return orderBy([...totals.values()], ["fish"], ["desc"]);
+}
+
+function countByLure(catches: readonly LogEntry<"catches">[]): BinYield[] {
+  const lures = luresByUse(catches.map(({ record }) => record));
+  if (lures.length > MOST_LURES) {
+    const rest = lures.splice(MOST_LURES - 1);
+    lures.push({ label: "All others", count: sumBy(rest, ({ count }) => count) });
+  }
+  return lures.map(({ label, count }, index) => ({ index, label, fish: count, hours: 0 }));
+}

@@ -1,0 +1,85 @@
+import { range } from "es-toolkit/math";
+import type { SpeciesId } from "../../species";
+import { DAY_MS } from "../../time";
+import type { DayRange } from "../dayRange";
+import { dayNumberOf, listStints, type Stint } from "../effort";
+import type { LogEntry } from "../entries";
+
+/** A day with a catch, a finished trip or a track. */
+export interface DayOut {
+  day: string;
+  number: number;
+  catches: LogEntry<"catches">[];
+  tracks: LogEntry<"tracks">[];
+  hasFinishedTrip: boolean;
+  /** The species that were caught or planned for. */
+  targets: Set<string>;
+}
+
+/** A part of the logbook: its catches, its time at fishing speed, and the days of its finished trips. */
+export interface Fishing {
+  catches: LogEntry<"catches">[];
+  stints: Stint[];
+  tripDays: string[];
+}
+
+export function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
+  const days = new Map<string, DayOut>();
+  for (const entry of entries) {
+    if (entry.kind === "observations") continue;
+    let out = days.get(entry.day);
+    if (!out) days.set(entry.day, (out = blankDay(entry.day)));
+    for (const id of entry.speciesIds) out.targets.add(id);
+    if (entry.kind === "tracks") out.tracks.push(entry);
+    else if (entry.kind === "trips") out.hasFinishedTrip ||= entry.record.status === "completed";
+    else if (entry.kind === "catches") {
+      out.catches.push(entry);
+      if (entry.record.otherSpecies) out.targets.add(entry.record.otherSpecies);
+    }
+  }
+  return [...days.values()];
+}
+
+function blankDay(day: string): DayOut {
+  const number = dayNumberOf(day);
+  return { day, number, catches: [], tracks: [], hasFinishedTrip: false, targets: new Set() };
+}
+
+/**
+ * The fishing for one species, or for all. A day spent on other species gives it no hours, but a
+ * blank day with no plan does, or its rate would be that of the good days alone.
+ */
+export function selectSpecies(days: readonly DayOut[], speciesId?: SpeciesId): Fishing {
+  const isForOthers = ({ targets }: DayOut) =>
+    speciesId !== undefined && targets.size > 0 && !targets.has(speciesId);
+  const skipped = new Set(days.filter(isForOthers).map(({ number }) => number));
+  const counted = days.filter(({ number }) => !skipped.has(number));
+  const catches = counted.flatMap((out) =>
+    speciesId ? out.catches.filter(({ record }) => record.speciesId === speciesId) : out.catches,
+  );
+  // A track can run on into later days.
+  const tracks = days.flatMap(({ number, tracks: begun }) =>
+    begun.flatMap(({ record }) => {
+      const later = Math.ceil(((record.endedAt ?? record.startedAt) - record.startedAt) / DAY_MS);
+      return range(number, number + later + 1).every((day) => skipped.has(day)) ? [] : record;
+    }),
+  );
+  return {
+    catches,
+    stints: listStints(
+      tracks,
+      catches.map(({ record }) => record),
+    ).filter(({ day }) => !skipped.has(day)),
+    tripDays: counted.filter(({ hasFinishedTrip }) => hasFinishedTrip).map(({ day }) => day),
+  };
+}
+
+export function selectDays({ catches, stints, tripDays }: Fishing, days: DayRange): Fishing {
+  const [first, last] = [days.first, days.last].map(dayNumberOf);
+  const isWithin = (day: string) => day >= days.first && day <= days.last;
+  return {
+    catches: catches.filter(({ day }) => isWithin(day)),
+    stints: stints.filter(({ day }) => day >= first && day <= last),
+    tripDays: tripDays.filter(isWithin),
+  };
+}

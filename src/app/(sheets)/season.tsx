@@ -1,0 +1,1 @@
+export { SeasonSheet as default } from "@/season/components/SeasonSheet";

@@ -1,1 +1,0 @@
-export { WhatWorked as default } from "@/logbook/components/WhatWorked";

@@ -1,0 +1,54 @@
+import { openMyWater } from "@/preferences/myWater";
+import { explainPattern, formatYield, namePattern } from "@/season/wording";
+import { Card } from "@/ui/Card";
+import { List } from "@/ui/List";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+import { LEAST_PATTERN_DAYS, type Season } from "@core/logbook/season";
+import { SPECIES } from "@core/species";
+
+/** What is beyond chance, and the species for which that is enough to offer My water. */
+export function PatternsCard({ totals: { tracked }, patterns, offers }: Season) {
+  if (tracked.hours === 0) {
+    return (
+      <Notice tone="info" lead="Counts only.">
+        With no track, these mostly show where you spend your time. Record one while you fish to get
+        fish per hour.
+      </Notice>
+    );
+  }
+  return (
+    <Card title="Patterns" aside={patterns.length > 0 ? "Beyond chance" : undefined}>
+      {patterns.length === 0 && (
+        <Text variant="small" color="muted">
+          With {formatYield(tracked)}, any difference below could still be luck. A pattern takes at
+          least {LEAST_PATTERN_DAYS} days on which you fished both in and out of its water.
+        </Text>
+      )}
+      {patterns.length + offers.length > 0 && (
+        <List>
+          {patterns.map((pattern) => (
+            <ListRow
+              key={pattern.circumstance}
+              icon="trending-up"
+              title={namePattern(pattern)}
+              detail={explainPattern(pattern)}
+            />
+          ))}
+          {offers.map(({ speciesId, ranges }) => (
+            <ListRow
+              key={speciesId}
+              icon="tune-variant"
+              title={`Score ${SPECIES[speciesId].name.toLowerCase()} by my water`}
+              detail={Object.values(ranges)
+                .map(({ pattern }) => pattern.label)
+                .join(" · ")}
+              onPress={() => openMyWater(speciesId)}
+            />
+          ))}
+        </List>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useLogFilter } from "@/logbook/filter";
+import { useLogEntries } from "@/logbook/hooks/useLogEntries";
+import { useUnits } from "@/preferences";
+import { useHomePort } from "@/preferences/ports";
+import { useNow } from "@/services/useNow";
+import { dayAt } from "@core/logbook";
+import {
+  listDaysOut,
+  type Season,
+  type SuggestedRanges,
+  suggestRanges,
+  summarizeSeason,
+} from "@core/logbook/season";
+import type { SpeciesId } from "@core/species";
+import { useMemo } from "react";
+
+/** The season under the Logbook's species and dates. */
+export function useSeason(): Season {
+  const entries = useLogEntries();
+  const { speciesId, days } = useLogFilter();
+  const units = useUnits();
+  const today = dayAt(useNow(), useHomePort().timeZone);
+  return useMemo(
+    () => summarizeSeason(entries, { speciesId, days }, { units, today }),
+    [entries, speciesId, days, units, today],
+  );
+}
+
+/** The ranges that the whole log supports for a species. */
+export function useSuggestedRanges(speciesId: SpeciesId): SuggestedRanges {
+  const entries = useLogEntries();
+  const units = useUnits();
+  return useMemo(
+    () => suggestRanges(listDaysOut(entries), speciesId, units),
+    [entries, speciesId, units],
+  );
+}
