@@ -8,9 +8,10 @@ import { readRecord } from "@/sync";
 import { showToast } from "@/ui/Toast";
 import { distanceNm, type LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
+import type { EbbSide } from "@core/records/tripTiming";
 import type { NamedPlace } from "@core/trips/planner";
 import { routeThrough } from "@core/trips/planner/rerouting";
-import { areSameStops, extendEdit, hasStop, placeOfStop } from "@core/trips/planner/tripEdit";
+import { areSameStops, extendEdit, hasStop, placeOfStop, type Rerouting } from "@core/trips/planner/tripEdit";
 import { minBy } from "es-toolkit/array";
 import { debounce } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
@@ -60,6 +61,10 @@ export function removeStop(trip: Trip, index: number): boolean {
   return changeStops(trip, trip.stops.filter((_, at) => at !== index).map(placeOfStop));
 }
 
+export function saveEbbSide(trip: Trip, ebbSide: EbbSide): void {
+  queueEdit(trip, { wanted: trip.stops.map(placeOfStop), ebbSide });
+}
+
 /** Whether the stops are still as this phone's last change left them. */
 export function useCanUndo({ stops }: Trip): boolean {
   return useStore(undoState, ({ steps }) => areSameStops(steps.at(-1)?.after ?? [], stops));
@@ -86,11 +91,25 @@ function saveStops(trip: Trip, wanted: readonly NamedPlace[]): boolean {
     return false;
   }
 
-  const shown = trip.stops;
-  const edit = extendEdit(findUnsentEdit(stored)?.edit, { id: randomUUID(), shown, wanted });
-  tripEditsState.byTripId[trip.id] = ref({ edit, rerouting, madeAt: currentTime() });
+  queueEdit(trip, { wanted, rerouting });
   const { target } = steeringState;
-  if (target && hasStop(shown, target) && !hasStop(wanted, target)) clearTarget();
-  sendSoon();
+  if (target && hasStop(trip.stops, target) && !hasStop(wanted, target)) clearTarget();
   return true;
+}
+
+interface Change {
+  wanted: readonly NamedPlace[];
+  rerouting?: Rerouting;
+  ebbSide?: EbbSide;
+}
+
+function queueEdit(trip: Trip, { wanted, rerouting, ...choice }: Change): void {
+  const unsent = findUnsentEdit(trip);
+  const edit = extendEdit(unsent?.edit, { id: randomUUID(), shown: trip.stops, wanted });
+  tripEditsState.byTripId[trip.id] = ref({
+    edit: { ...edit, ...choice },
+    rerouting: rerouting ?? unsent?.rerouting ?? null,
+    madeAt: currentTime(),
+  });
+  sendSoon();
 }

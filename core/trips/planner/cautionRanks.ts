@@ -5,15 +5,16 @@ import type { Caution } from "../../conditions";
 const ROOM = { cautions: 4, perWarning: 1.5 };
 
 // A stored caution has no id, so words of its lead identify it.
-const ALWAYS_SHOWN = /less certain|Not enough fuel|boat’s limits/;
+const ALWAYS_SHOWN = /by length|less certain|Not enough fuel|boat’s limits/;
 const GAP = /data unavailable|last checked| old\./;
-const NOTE = /Coming home early|by length|past midnight|holds no closures|qualifies|estimate/;
+const NOTE = /past midnight|holds no closures|qualifies|estimate/;
 
-function rankOf({ issued, lead }: Caution): number {
+function rankOf({ issued, lead, text }: Caution): number {
   if (issued) return 0;
   if (ALWAYS_SHOWN.test(lead)) return 1;
   if (GAP.test(lead)) return 3;
-  return NOTE.test(lead) ? 4 : 2;
+  const isWeakEbb = lead.endsWith("on the ebb") && !/avoid|estimated/.test(text);
+  return isWeakEbb || NOTE.test(lead) ? 4 : 2;
 }
 
 /**

@@ -79,16 +79,18 @@ function objectTo(place: LatLon, stops: readonly LatLon[], trip: Trip, legal: Le
 }
 
 /**
- * The trip on another route, with the times, fuel and cautions that follow. It reads the forecast
- * and tides that the trip holds, so it needs no signal.
+ * The trip after an edit, with the times, fuel and cautions that follow. It reads the forecast and
+ * tides that the trip holds, so it needs no signal.
  */
-export function reroutedTrip(
+export function editedTrip(
   trip: Trip,
-  { stops, route, ...distances }: Rerouting,
+  { edit: { ebbSide }, rerouting }: Omit<SavedEdit, "madeAt">,
   { legal, units, now }: { legal: LegalAreas; units: Units; now: number },
 ): Trip {
+  const { stops = trip.stops, route = trip.route, ...distances } = rerouting ?? {};
+  const inputs = { ...distances, ...(ebbSide && { ebbSide }) };
   const before = readOuting(trip, knownPort(trip.originPortId));
-  const outing = { ...before, ...distances };
+  const outing = { ...before, ...inputs };
   const moved = areSameStops(trip.stops, stops)
     ? trip
     : { ...trip, ...findDestination(trip, stops), stops, route, stopsChangedAt: now };
@@ -96,7 +98,7 @@ export function reroutedTrip(
   const others = differenceBy(trip.cautions, stopCautions(trip, legal), ({ lead }) => lead);
   return {
     ...plan,
-    ...(trip.timingInputs && { timingInputs: { ...trip.timingInputs, ...distances } }),
+    ...(trip.timingInputs && { timingInputs: { ...trip.timingInputs, ...inputs } }),
     betterDeparture: plan.fishingMs < SHORT_DAY_MS ? trip.betterDeparture : null,
     cautions: [
       ...replaceTimingCautions(others, { plan, outing, units }),

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { type LatLon, latLonSchema } from "../../geo";
 import { nameSchema } from "../../records/common";
 import { type Stop, type Trip, tripPlanSchema } from "../../records/trip";
+import { ebbSideSchema } from "../../records/tripTiming";
 import { instantSchema } from "../../time";
 import type { NamedPlace } from "./request";
 
@@ -24,6 +25,7 @@ export const tripEditSchema = z.strictObject({
     .max(MAX_TRIP_STOPS),
   removed: z.array(latLonSchema).max(MAX_REMOVED),
   isReordered: z.boolean(),
+  ebbSide: ebbSideSchema.optional(),
 });
 export type TripEdit = z.infer<typeof tripEditSchema>;
 

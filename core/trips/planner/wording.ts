@@ -2,10 +2,11 @@ import { describeLineLimit } from "../../chart";
 import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Trip, TripPlan } from "../../records/trip";
-import type { Run, TurnForHome } from "../../records/tripTiming";
+import type { Run } from "../../records/tripTiming";
 import { SPECIES, type SpeciesId } from "../../species";
 import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";
+import { phraseLimit } from "./limitWording";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
 import { areSameStops } from "./tripEdit";
 
@@ -42,18 +43,11 @@ export function formatTripTime(
   return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
-/** Each limit in words, given its time. */
-export const LIMIT_PHRASES: Record<TurnForHome["limit"], (clock: string) => string> = {
-  weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
-  ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
-  sunset: (clock) => `the sun sets at ${clock}`,
-  fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
-};
-
 /** Why the boat must turn, such as "the sun sets at 20:14". */
 function describeLimit(plan: TripPlan): string {
-  const { limit, limitTime } = plan.turnForHome;
-  return LIMIT_PHRASES[limit](formatTripTime(plan, limitTime));
+  const { turnForHome, timingInputs } = plan;
+  const clock = formatTripTime(plan, turnForHome.limitTime);
+  return phraseLimit(turnForHome, clock, timingInputs?.tides ?? null);
 }
 
 const TURN_BY = "Turn for home by";
@@ -76,10 +70,10 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   }
   const little =
     fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
-  return {
-    lead: `${TURN_BY} ${formatTripTime(plan, turnForHome.time)},`,
-    text: `to be in before ${limit}.${little}`,
-  };
+  const when = formatTripTime(plan, turnForHome.time);
+  return turnForHome.limit === "ebbEnd"
+    ? { lead: `Turn for home at ${when},`, text: `to cross the bar after ${limit}.${little}` }
+    : { lead: `${TURN_BY} ${when},`, text: `to be in before ${limit}.${little}` };
 }
 
 /**

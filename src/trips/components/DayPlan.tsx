@@ -2,14 +2,12 @@ import { useUnits } from "@/preferences";
 import { Card, Divider } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, usePalette } from "@/ui/theme";
 import { formatMeasure, MISSING, type Quantity } from "@core/format/units";
 import type { Run, Trip } from "@core/records";
 import { formatClock, formatSpan } from "@core/time";
 import { formatHours, hasBar, knownPort } from "@core/trips/planner";
-import { View } from "react-native";
 
-/** The trip's timeline, with the tide and the worst weather on the runs out and home. */
+/** The times, the tide and the worst weather on the runs out and home. */
 export function DayPlan({ trip }: { trip: Trip }) {
   const units = useUnits();
   const port = knownPort(trip.originPortId);
@@ -20,9 +18,13 @@ export function DayPlan({ trip }: { trip: Trip }) {
   );
 
   return (
-    <Card title="Out and back" aside={`${formatHours(trip.fishingMs)} h of fishing`}>
-      <DayBar trip={trip} />
+    <Card>
+      <Row spread>
+        <Text variant="heading">Out</Text>
+        <Text variant="heading">Home</Text>
+      </Row>
       {facts("Run", (run) => formatSpan(run, port.timeZone))}
+      {facts("Hours", ({ start, end }) => formatHours(end - start))}
       <Divider />
       {facts(hasBar(port) ? "Bar" : "Entrance", ({ crossing }) => clock(crossing.time))}
       {facts("Tide", ({ crossing: { tide } }) =>
@@ -35,28 +37,6 @@ export function DayPlan({ trip }: { trip: Trip }) {
       {facts("Seas", ({ worstHour }) => show("waveM", worstHour?.waveHeight))}
       {facts("Period", ({ worstHour }) => show("periodS", worstHour?.wavePeriod))}
     </Card>
-  );
-}
-
-function DayBar({ trip: { runOut, runHome } }: { trip: Trip }) {
-  const palette = usePalette();
-  const stretches = [
-    { flexGrow: runOut.end - runOut.start, backgroundColor: palette.accent },
-    { flexGrow: runHome.start - runOut.end, backgroundColor: palette.line },
-    { flexGrow: runHome.end - runHome.start, backgroundColor: palette.accent },
-  ];
-  return (
-    <Row aria-hidden gap="xs">
-      <Text variant="smallStrong" color="accent">
-        Out
-      </Text>
-      {stretches.map((stretch, index) => (
-        <View key={index} style={[stretch, { height: 8, borderRadius: RADIUS.round }]} />
-      ))}
-      <Text variant="smallStrong" color="accent">
-        Home
-      </Text>
-    </Row>
   );
 }
 

@@ -26,7 +26,9 @@ export function EditNotice({ trip }: { trip: Trip }) {
   return (
     <Notice tone="info" lead="Your change is only on this phone so far.">
       {isOnline && `${failure} `}
-      Until it is sent, times use the forecast for the earlier route.
+      {saved.rerouting
+        ? "Until it is sent, times use the forecast for the earlier route."
+        : "It is sent as soon as it can be."}
     </Notice>
   );
 }

@@ -14,11 +14,20 @@ import { ASSUMED_HANDLING } from "@core/records/boat";
 import { formatDayAndClock } from "@core/time";
 import { closerThan, knownPort } from "@core/trips/planner";
 import { router } from "expo-router";
+import type { ViewProps } from "react-native";
 import { DayPlan } from "./DayPlan";
+import { EditNotice } from "./EditNotice";
 import { SmallPrint } from "./SmallPrint";
+import { StopsCard } from "./StopsCard";
 import { TripCard } from "./TripCard";
 
-export function Proposal({ proposal }: { proposal: OpenProposal }) {
+interface Props {
+  proposal: OpenProposal;
+  /** For the card that ends with Yes. */
+  onCardLayout?: ViewProps["onLayout"];
+}
+
+export function Proposal({ proposal, onCardLayout }: Props) {
   const { request } = proposal;
   const trip = useTimedTrip(proposal.trip.id) ?? proposal.trip;
   const { plan } = usePlanner();
@@ -40,7 +49,7 @@ export function Proposal({ proposal }: { proposal: OpenProposal }) {
 
   return (
     <>
-      <TripCard title="Chart this trip?" trip={trip} alternative={alternative()}>
+      <TripCard title="Chart this trip?" trip={trip} alternative={alternative()} onLayout={onCardLayout}>
         <Row>
           <Button
             kind="soft"
@@ -57,6 +66,8 @@ export function Proposal({ proposal }: { proposal: OpenProposal }) {
           />
         </Row>
       </TripCard>
+      <EditNotice trip={trip} />
+      <StopsCard trip={trip} />
       <SmallPrint trip={trip} />
       {trip.fuelL === null && <AddBoatCard />}
       <DayPlan trip={trip} />

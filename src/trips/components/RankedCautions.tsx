@@ -37,7 +37,7 @@ export function RankedCautions(props: { cautions: readonly Caution[] }) {
               <Line
                 key={caution.lead + caution.text}
                 {...caution}
-                isBrief={!isOpen && index + warnings.length > 0}
+                isBrief={!isOpen && index > 0}
               />
             ))}
             {foldedCount > 0 && (

@@ -1,21 +1,29 @@
-import { CautionList } from "@/conditions/components/CautionList";
 import { useUnits } from "@/preferences";
+import { useIsOnReturnClock } from "@/trips/underWay";
 import { Card } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
 import type { Action } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { describeLineLimit } from "@core/chart";
-import { measure } from "@core/format/units";
+import { formatMeasure, MISSING } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock } from "@core/time";
-import { formatHours, knownPort, lastCheckedAt, speciesList } from "@core/trips/planner";
+import {
+  formatHours,
+  formatTripTime,
+  knownPort,
+  lastCheckedAt,
+  speciesList,
+} from "@core/trips/planner";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StopList } from "./StopList";
+import { View, type ViewProps } from "react-native";
+import { DayTimeline } from "./DayTimeline";
+import { EbbSidePicker } from "./EbbSidePicker";
+import { RankedCautions } from "./RankedCautions";
 import { TurnNotice } from "./TurnNotice";
 
-interface Props {
+interface Props extends Pick<ViewProps, "onLayout"> {
   title: string;
   trip: Trip;
   /** Offered beside the time to turn for home. */
@@ -24,13 +32,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function TripCard({ title, trip, alternative, children }: Props) {
-  const units = useUnits();
+/** What decides a trip: when to turn, the hours of fishing, the day's timeline and the cautions. */
+export function TripCard({ title, trip, alternative, children, onLayout }: Props) {
   const port = knownPort(trip.originPortId);
-  const { runHome, fuelL } = trip;
   const leaving = formatDayAndClock(trip.departure, port.timeZone);
+  const stops = trip.stops.some(({ isOwn }) => isOwn) ? "Suggested stops" : "Stops";
   return (
-    <Card role="region" aria-label={title}>
+    <Card role="region" aria-label={title} onLayout={onLayout}>
       <View>
         <Text variant="heading">{title}</Text>
         <Text variant="small" color="muted">
@@ -38,22 +46,15 @@ export function TripCard({ title, trip, alternative, children }: Props) {
         </Text>
         {trip.lineLimit && (
           <Text variant="smallStrong" color="legalLine">
-            {`Stops are ${describeLineLimit(trip.lineLimit)}. The regulation governs.`}
+            {`${stops} are ${describeLineLimit(trip.lineLimit)}. The regulation governs.`}
           </Text>
         )}
       </View>
-      <Row wrap>
-        <Figure label="Each way" {...measure("distanceNm", runHome.distanceNm, units)} />
-        <Figure label="Run" figure={formatHours(runHome.end - runHome.start)} unit="h" />
-        {fuelL === null ? (
-          <Figure label="Assuming" {...measure("speedKt", trip.cruiseKt, units)} />
-        ) : (
-          <Figure label="Fuel" {...measure("fuelL", fuelL, units)} />
-        )}
-      </Row>
-      <StopList trip={trip} />
-      <CautionList cautions={trip.cautions} />
+      <Headline trip={trip} />
       <TurnNotice trip={trip} action={alternative} />
+      {trip.fishingMs > 0 && <DayTimeline trip={trip} />}
+      <EbbSidePicker trip={trip} />
+      <RankedCautions cautions={trip.cautions} />
       {isConfirmed(trip) && (
         <Text variant="small" color="muted">
           Conditions last checked {formatDayAndClock(lastCheckedAt(trip), port.timeZone)}
@@ -61,5 +62,37 @@ export function TripCard({ title, trip, alternative, children }: Props) {
       )}
       {children}
     </Card>
+  );
+}
+
+function Headline({ trip }: { trip: Trip }) {
+  const units = useUnits();
+  const { turnForHome, fishingMs, runHome, fuelL, cruiseKt } = trip;
+  const isOnClock = useIsOnReturnClock(trip);
+  return (
+    <Row wrap>
+      {!isOnClock && (
+        <Figure
+          isLarge
+          label={turnForHome.limit === "ebbEnd" ? "Turn at" : "Turn by"}
+          figure={fishingMs > 0 ? formatTripTime(trip, turnForHome.time) : MISSING}
+        />
+      )}
+      <Figure isLarge label="Fishing" figure={formatHours(fishingMs)} unit="h" />
+      <View>
+        <Text variant="small" color="muted">
+          <Text variant="smallFigure">{formatMeasure("distanceNm", runHome.distanceNm, units)}</Text>
+          {" out"}
+        </Text>
+        {fuelL === null ? (
+          <Text variant="small" color="muted">{`at ${formatMeasure("speedKt", cruiseKt, units)}`}</Text>
+        ) : (
+          <Text variant="small" color="muted">
+            <Text variant="smallFigure">{formatMeasure("fuelL", fuelL, units)}</Text>
+            {" fuel"}
+          </Text>
+        )}
+      </View>
+    </Row>
   );
 }

@@ -1,4 +1,6 @@
+import { BarCard } from "@/conditions/components/BarCard";
 import { explainError } from "@/services/api";
+import { useNow } from "@/services/useNow";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
@@ -12,13 +14,16 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { isConfirmed, type Trip } from "@core/records";
-import { formatDate } from "@core/time";
-import { knownPort, tripTitle } from "@core/trips/planner";
+import { formatDate, localDay, spanContains } from "@core/time";
+import { isTripsDay, knownPort, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { BoatRow } from "./BoatRow";
 import { DayPlan } from "./DayPlan";
+import { EditNotice } from "./EditNotice";
+import { RoutePicture } from "./RoutePicture";
 import { SmallPrint } from "./SmallPrint";
+import { StopsCard } from "./StopsCard";
 import { TripCard } from "./TripCard";
 
 interface Props {
@@ -49,7 +54,9 @@ export function TripSheet({ id, footer, sharing }: Props) {
 }
 
 function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
-  const { timeZone } = knownPort(trip.originPortId);
+  const port = knownPort(trip.originPortId);
+  const now = useNow();
+  const isToday = isTripsDay(trip, now) || spanContains(localDay(trip.departure, port.timeZone), now);
   const isCompleted = trip.status === "completed";
   const canHide = useShownTrip()?.id === trip.id && isCompleted;
 
@@ -61,8 +68,12 @@ function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
   return (
     <>
       <Text color="muted">
-        {`${isCompleted ? "Completed" : "Charted"} · ${formatDate(trip.departure, timeZone)}`}
+        {`${isCompleted ? "Completed" : "Charted"} · ${formatDate(trip.departure, port.timeZone)}`}
       </Text>
+      <EditNotice trip={trip} />
+      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
+      {!isCompleted && isToday && <BarCard port={port} />}
+      <RoutePicture trip={trip} />
       <Row wrap>
         <Button
           kind="soft"
@@ -77,7 +88,7 @@ function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
           onPress={() => router.navigate(`/report/${trip.id}`)}
         />
       </Row>
-      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
+      <StopsCard trip={trip} />
       {!isCompleted && (
         <ListCard>
           <BoatRow />
