@@ -6,7 +6,7 @@ import type { Ridge } from "./ridges";
 
 const LEAST_SPAN_KM = 10;
 const LEAST_SPAN_CELLS = 5;
-const LEAST_PIECE_CELLS = 3;
+const LEAST_PIECE_CELLS = 2;
 const LEAST_STRAIGHTNESS = 0.9;
 /** How many cells from a ridge's end to look for what cut it short. */
 const END_REACH = 2;

@@ -12,6 +12,13 @@ export interface Ridge {
   meanGradient: number;
 }
 
+interface Crest {
+  /** Where the gradient peaks in its cell. */
+  point: LatLon;
+  /** Whether cloud or land lies just across it, where their fringe looks like a front. */
+  isBesideGap: boolean;
+}
+
 const NEIGHBORS = [-1, 0, 1]
   .flatMap((up) => [-1, 0, 1].map((right) => ({ up, right })))
   .filter(({ up, right }) => up !== 0 || right !== 0);
@@ -19,31 +26,39 @@ const NEIGHBORS = [-1, 0, 1]
 /** The cosine of the sharpest turn from one cell to the next. */
 const LEAST_ALIGNMENT = 0.3;
 
-/** Canny's method: lines of steepest change that reach `start` somewhere and run on down to `follow`. */
-export function traceRidges(gradient: Gradient, start: number, follow: number): Ridge[] {
+/**
+ * Canny's method: lines of steepest change that reach `start` somewhere and run on down to `follow`.
+ * A line starts only in the open, and may then run beside a gap for `fringeCells` in a row.
+ */
+export function traceRidges(
+  gradient: Gradient,
+  start: number,
+  follow: number,
+  fringeCells: number,
+): Ridge[] {
   const { size } = gradient;
   const crests = findCrests(gradient, follow);
-  const unused = new Set(crests.keys());
-  const seeds = [...unused].filter((cell) => size[cell] >= start).sort((a, b) => size[b] - size[a]);
+  const unused = new Map(crests);
+  const seeds = [...crests.keys()]
+    .filter((cell) => size[cell] >= start && !crests.get(cell)!.isBesideGap)
+    .sort((a, b) => size[b] - size[a]);
 
   return seeds.flatMap((seed) => {
     if (!unused.delete(seed)) return [];
-    const behind = walk(gradient, unused, seed, -1).reverse();
-    const cells = [...behind, seed, ...walk(gradient, unused, seed, 1)];
+    const behind = walk(gradient, unused, seed, -1, fringeCells).reverse();
+    const cells = [...behind, seed, ...walk(gradient, unused, seed, 1, fringeCells)];
     return {
       cells,
-      points: cells.map((cell) => crests.get(cell)!),
+      points: cells.map((cell) => crests.get(cell)!.point),
       meanGradient: sumBy(cells, (cell) => size[cell]) / cells.length,
     };
   });
 }
 
-/**
- * Finds the cells whose gradient is steeper than on both sides, each with the position of its peak.
- */
-function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
+/** Finds the cells whose gradient is steeper than on each side that can be seen. */
+function findCrests(gradient: Gradient, least: number): Map<number, Crest> {
   const { rows, cols, smooth, east, north, size } = gradient;
-  const crests = new Map<number, LatLon>();
+  const crests = new Map<number, Crest>();
   for (let row = 0; row < rows; row++) {
     const aspect = cellWidthKm(gradient, row) / cellHeightKm(gradient);
     for (let col = 0, cell = row * cols; col < cols; col++, cell++) {
@@ -51,14 +66,17 @@ function findCrests(gradient: Gradient, least: number): Map<number, LatLon> {
       const longer = Math.max(Math.abs(north[cell] * aspect), Math.abs(east[cell]));
       const up = (north[cell] * aspect) / longer;
       const right = east[cell] / longer;
-      // A line may run up to cloud or land, but not along it, where their fringe looks like a front.
       const across = Math.round(BLIND_CELLS * up) * cols + Math.round(BLIND_CELLS * right);
-      if (Number.isNaN(smooth[cell + across] - smooth[cell - across])) continue;
       const fallAhead = size[cell] - sizeBeside(gradient, cell, up, right);
       const fallBehind = size[cell] - sizeBeside(gradient, cell, -up, -right);
-      if (!(fallAhead >= 0 && fallBehind > 0)) continue;
+      if (fallAhead < 0 || fallBehind <= 0) continue;
+      const isAtEdge = Math.min(row, col, rows - 1 - row, cols - 1 - col) < BLIND_CELLS;
       const peak = (fallBehind - fallAhead) / (fallBehind + fallAhead) / 2;
-      crests.set(cell, cellCenter(gradient, row + peak * up, col + peak * right));
+      const isBesideGap = Number.isNaN(peak + smooth[cell + across] - smooth[cell - across]);
+      if (isBesideGap && isAtEdge) continue;
+      const shift = peak || 0;
+      const point = cellCenter(gradient, row + shift * up, col + shift * right);
+      crests.set(cell, { point, isBesideGap });
     }
   }
   return crests;
@@ -78,7 +96,13 @@ function sizeBeside({ size, cols }: Gradient, cell: number, up: number, right: n
 }
 
 /** Follows a ridge from crest to crest in one direction, keeping its high side on the same hand. */
-function walk(gradient: Gradient, unused: Set<number>, from: number, sense: 1 | -1): number[] {
+function walk(
+  gradient: Gradient,
+  unused: Map<number, Crest>,
+  from: number,
+  sense: 1 | -1,
+  fringeCells: number,
+): number[] {
   const { cols, east, north, size } = gradient;
   const aspect = cellWidthKm(gradient, from / cols) / cellHeightKm(gradient);
 
@@ -95,7 +119,10 @@ function walk(gradient: Gradient, unused: Set<number>, from: number, sense: 1 | 
   }
 
   const cells = [];
+  let besideGap = 0;
   for (let cell = nextAfter(from); cell !== null; cell = nextAfter(cell)) {
+    besideGap = unused.get(cell)!.isBesideGap ? besideGap + 1 : 0;
+    if (besideGap > fringeCells) break;
     unused.delete(cell);
     cells.push(cell);
   }

@@ -47,10 +47,10 @@ test("breaks agree with NOAA's own fronts off California", () => {
   expect(recall).toBeGreaterThanOrEqual(0.9);
 });
 
-// The cloud of these passes had no part in choosing any threshold. This is harder than a cloudy day,
-// since NOAA saw these fronts whole, so the floor for recall only holds what has been measured.
+// This is harder than a cloudy day, since NOAA saw these fronts whole. The rules beside cloud were
+// chosen with the same cloud laid over other water.
 test.each([1, 2, 3, 4])(
-  "most of them are still found under the real cloud of Hatteras pass %d",
+  "they are still found under the real cloud of Hatteras pass %d",
   (number) => {
     const pass = gridsOf("../ocean-east/sst_hatteras.nc", "sst")[number - 1];
     // Only the open sea east of 74°W, repeated, so that every gap is cloud.
@@ -61,7 +61,7 @@ test.each([1, 2, 3, 4])(
       return Number.isNaN(pass.values[row * pass.cols + col]);
     });
     expect(precision).toBeGreaterThanOrEqual(0.85);
-    expect(recall).toBeGreaterThanOrEqual(0.8);
+    expect(recall).toBeGreaterThanOrEqual(0.9);
   },
 );
 
