@@ -21,7 +21,15 @@ const run = (hours) => ({
   times: Array.from({ length: hours / 12 + 1 }, (_, step) => NOW + step * 12 * HOUR_MS),
 });
 
+/** A second region, which overlaps the first and covers the rest of the square. */
+const beside = {
+  bounds: { south: 45.5, west: -124.5, north: 46.8, east: -123.5 },
+  regionId: "other",
+};
+
 const ROUGH_OCEAN = oceanOf(
+  frameOf("sst", [anyOf(7, 25)], { ...beside, step: 0.07 }),
+  frameOf("currents", [anyOf(-2, 2), anyOf(-1, 1)], { ...run(60), ...beside, step: 0.13 }),
   frameOf("sst", [anyOf(7, 25)], { bounds, step: 0.05 }),
   frameOf("breakDistance", [anyOf(0, 10)], { bounds, step: 0.05 }),
   frameOf("chlorophyll", [anyOf(0.02, 2)], { bounds, step: 0.03 }),

@@ -77,26 +77,43 @@ function readStep(
   fieldId: FieldId,
   time: number,
 ): Uint16Array {
+  const { layerId, bands } = FIELDS[fieldId];
+  const { before, share } = stepsAround(window.frame, time);
+  if (share === 0 && bands.length === 1)
+    return stitchPlane(window, tiles, before * LAYERS[layerId].bands.length + bands[0]);
+  const codes = new Uint16Array(window.rows * window.cols);
+  blendSteps(window, tiles, fieldId, time, codes);
+  return codes;
+}
+
+/**
+ * Fills a window's cells with a field between two steps: as codes or, in an array of floats, as the
+ * sampler's exact values. A gap's cell is left as it was.
+ */
+export function blendSteps(
+  window: CellWindow,
+  tiles: ReadonlyMap<string, Tile>,
+  fieldId: FieldId,
+  time: number,
+  cells: Uint16Array | Float64Array,
+): void {
   const field = FIELDS[fieldId];
   const { bands } = LAYERS[field.layerId];
   const { before, after, share } = stepsAround(window.frame, time);
   const planeOf = (step: number, band: number) =>
     stitchPlane(window, tiles, step * bands.length + band);
-  if (share === 0 && field.bands.length === 1) return planeOf(before, field.bands[0]);
-
   const [first, second = first] = field.bands.map((index) => ({
     band: bands[index],
     from: planeOf(before, index),
     to: planeOf(after, index),
   }));
-  const band = bandOf(fieldId);
-  const codes = new Uint16Array(first.from.length);
-  for (let cell = 0; cell < codes.length; cell++) {
+  const band = cells instanceof Uint16Array && bandOf(fieldId);
+  for (let cell = 0, count = cells.length; cell < count; cell++) {
     if (first.from[cell] === GAP) continue;
     const a = blendCodes(first.band, first.from[cell], first.to[cell], share);
     const b =
       second === first ? a : blendCodes(second.band, second.from[cell], second.to[cell], share);
-    codes[cell] = quantize(band, field.derive(a, b));
+    const value = field.derive(a, b);
+    cells[cell] = band ? quantize(band, value) : value;
   }
-  return codes;
 }

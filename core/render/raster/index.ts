@@ -1,4 +1,4 @@
-export { bandOf } from "./cells";
+export { bandOf, blendSteps } from "./cells";
 export * from "./fieldRenderer";
 export * from "./isolines";
 export type { LayerRenderer, Ramp, ValueRange } from "./layerRenderer";
@@ -9,3 +9,4 @@ export * from "./scoreRenderers";
 export * from "./veilRenderer";
 export { rasterView, type RasterView, viewInCellsOf } from "./view";
 export * from "./viewGrid";
+export { cellWindow } from "./window";

@@ -5,6 +5,8 @@ import { FACTOR_IDS, type FactorId, type Species, TOTAL_WEIGHT } from "../../spe
 import { FITS } from "./fits";
 
 const MIN_FACTORS = 2;
+/** What stands in place of a score that has too few factors. */
+export const NO_SCORE = "Insufficient data";
 /** The least share of the factors' weight that must have data for a score to be trusted. */
 export const MIN_WEIGHT_SHARE = 0.6;
 export const SOLUNAR_BONUS: Record<SolunarPhase, number> = { major: 10, minor: 5, none: 0 };
@@ -69,10 +71,8 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
     fit: fitOf(species, id, values),
   }));
   const known = factors.filter(({ fit }) => fit !== null);
-  const knownShare = sumBy(known, ({ weight }) => weight) / TOTAL_WEIGHT;
-  const isThin = knownShare < MIN_WEIGHT_SHARE;
-  const doubt = leadingDoubt(species, values) ?? (isThin ? "Too little data here" : null);
-  const verdict = { factorsUsed: known.length, knownShare, doubt };
+  const knownWeight = sumBy(known, ({ weight }) => weight);
+  const verdict = verdictOn(known.length, knownWeight, leadingDoubt(species, values));
   const solunarBonus = SOLUNAR_BONUS[phase];
 
   return {
@@ -84,6 +84,13 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
   };
 }
 
+/** The verdict on a score with so many known factors of this total weight, given its leading factor's doubt. */
+export function verdictOn(factorsUsed: number, knownWeight: number, doubt: string | null): Verdict {
+  const knownShare = knownWeight / TOTAL_WEIGHT;
+  const isThin = knownShare < MIN_WEIGHT_SHARE;
+  return { factorsUsed, knownShare, doubt: doubt ?? (isThin ? "Too little data here" : null) };
+}
+
 /** The weighted mean of the fits that are known, in whole points. */
 export function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "fit">[]): number {
   let total = 0;
@@ -93,6 +100,11 @@ export function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "f
     total += weight * fit;
     knownWeight += weight;
   }
+  return meanPoints(total, knownWeight);
+}
+
+/** `weightedPoints`, from the sum of the known factors' weighted fits and the sum of their weights. */
+export function meanPoints(total: number, knownWeight: number): number {
   return knownWeight === 0 ? 0 : Math.round(100 * (total / knownWeight));
 }
 

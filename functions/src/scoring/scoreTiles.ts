@@ -4,7 +4,6 @@ import { encodeTile } from "@core/ocean/tiles";
 import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
 import { CODES_PER_VERDICT, NO_CHANGE, type ScoreTileHeader, squareName } from "@core/offline";
-import type { Verdict } from "@core/scoring/fishScore";
 import { resolveSpecies } from "@core/species";
 import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
@@ -12,11 +11,8 @@ import { type HourlyScore, scoreSquare, type SquareQuery } from "./squareScores"
 
 interface CodedScore {
   firstCode: number;
-  /**
-   * The change from `firstCode` at each hour, as one character per hour (or one for all), so that
-   * it can be a map key.
-   */
-  course: string;
+  /** The change from `firstCode` at each hour. Equal courses in a tile are one array. */
+  course: Uint16Array;
 }
 
 /**
@@ -39,38 +35,35 @@ export async function zipScoreTiles(
 }
 
 async function buildScoreTile(ocean: OceanSource, query: SquareQuery, now: number) {
-  const verdicts: Verdict[] = [];
-  const square = await scoreSquare(ocean, query, now, (scores) => encodeScores(scores, verdicts));
+  const courses = new Map<string, Uint16Array>();
+  const square = await scoreSquare(ocean, query, now, (scores) => encodeScores(scores, courses));
+  const { hours, lattices, verdicts } = square;
   const blocks = blocksUnder(square).map((block) =>
-    encodeBlock(block, square.hours.length, square.resultAt),
+    encodeBlock(block, hours.length, square.resultAt),
   );
-  const header: ScoreTileHeader = { hours: square.hours, lattices: square.lattices, verdicts };
+  const header: ScoreTileHeader = { hours, lattices, verdicts };
   return encodeTile(square.rows, square.cols, [
     ...blocks.map(({ firstCodes }) => firstCodes),
-    ...blocks.map(({ courses }) => courses),
+    ...blocks.map(({ coursePlaces }) => coursePlaces),
     ...blocks.map(({ courseList }) => courseList),
     deflateSync(strToU8(JSON.stringify(header))),
   ]);
 }
 
-/** Encodes a cell's hourly scores, and adds each new verdict to `listed`. */
-function encodeScores({ points, verdicts }: HourlyScore, listed: Verdict[]): CodedScore {
-  let place = 0;
-  const codes = verdicts.map((verdict, hour) => {
-    if (verdict !== verdicts[hour - 1]) {
-      const { factorsUsed, knownShare, doubt } = verdict;
-      place = listed.findIndex(
-        (other) =>
-          other.factorsUsed === factorsUsed &&
-          other.knownShare === knownShare &&
-          other.doubt === doubt,
-      );
-      if (place < 0) place = listed.push({ factorsUsed, knownShare, doubt }) - 1;
-    }
-    return 1 + place * CODES_PER_VERDICT + points[hour];
-  });
-  const changes = codes.map((code) => NO_CHANGE + code - codes[0]);
-  return { firstCode: codes[0], course: String.fromCharCode(...changes) };
+/** Encodes a cell's hourly scores, and adds its course to `courses` if it is new. */
+function encodeScores(
+  { points, verdictPlaces }: HourlyScore,
+  courses: Map<string, Uint16Array>,
+): CodedScore {
+  const codeAt = (hour: number) => 1 + verdictPlaces[hour] * CODES_PER_VERDICT + points[hour];
+  const firstCode = codeAt(0);
+  const changes = new Array<number>(points.length);
+  for (let hour = 0; hour < points.length; hour++)
+    changes[hour] = NO_CHANGE + codeAt(hour) - firstCode;
+  const key = String.fromCharCode(...changes);
+  let course = courses.get(key);
+  if (!course) courses.set(key, (course = new Uint16Array(changes)));
+  return { firstCode, course };
 }
 
 function encodeBlock(
@@ -79,21 +72,23 @@ function encodeBlock(
   scoreAt: (row: number, col: number) => CodedScore,
 ) {
   const firstCodes = new Uint16Array(block.rows * block.cols);
-  const courses = new Uint16Array(firstCodes.length);
-  const places = new Map<string, number>();
+  const coursePlaces = new Uint16Array(firstCodes.length);
+  const places = new Map<Uint16Array, number>();
+  let lastCourse, place;
   for (let row = 0, cell = 0; row < block.rows; row++) {
     for (let col = 0; col < block.cols; col++, cell++) {
       const { firstCode, course } = scoreAt(block.firstRow + row, block.firstCol + col);
-      let place = places.get(course);
+      if (course !== lastCourse) place = places.get((lastCourse = course));
       if (place === undefined) places.set(course, (place = places.size + 1));
       firstCodes[cell] = firstCode;
-      courses[cell] = place;
+      coursePlaces[cell] = place;
     }
   }
-  const list = [...places.keys()].map((course) => course.padEnd(hourCount, course)).join("");
+  const list = new Uint16Array(places.size * hourCount);
+  places.forEach((place, course) => list.set(course, (place - 1) * hourCount));
   return {
     firstCodes: encodeCells(firstCodes),
-    courses: encodeCells(courses),
-    courseList: encodeCells(new Uint16Array(list.length).map((_, at) => list.charCodeAt(at))),
+    coursePlaces: encodeCells(coursePlaces),
+    courseList: encodeCells(list),
   };
 }

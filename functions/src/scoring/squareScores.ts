@@ -1,22 +1,20 @@
-import { boundsOverlap } from "@core/geo";
-import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/geo/grid";
-import { bottomField, type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
-import { forecastWindow, framesOver, type OceanSource, openSampler } from "@core/ocean/sampling";
+import { bottomField } from "@core/ocean/layers";
+import type { OceanSource } from "@core/ocean/sampling";
 import type { Square } from "@core/offline";
 import {
   factorFields,
   FITS,
   leadingDoubt,
-  scoreWater,
+  leadingFactor,
+  meanPoints,
   scoringFields,
   type SurfaceField,
   type Verdict,
+  verdictOn,
   weightedFactors,
-  weightedPoints,
 } from "@core/scoring/fishScore";
 import type { FactorId, Species } from "@core/species";
-import { hoursIn, startOfHour } from "@core/time";
-import { uniq, uniqBy } from "es-toolkit/array";
+import { openSquare, type SquareField } from "./squareFields";
 
 export interface SquareQuery {
   square: Square;
@@ -24,182 +22,169 @@ export interface SquareQuery {
   surface: SurfaceField;
 }
 
-/** A cell's score at each hour, before the solunar bonus. Only the first, if no fit changes. */
+/** A cell's score at each hour, before the solunar bonus. The arrays are used again for the next cell. */
 export interface HourlyScore {
-  points: number[];
-  verdicts: Verdict[];
+  points: Uint8Array;
+  /** Places in the square's list of verdicts. */
+  verdictPlaces: Uint8Array;
 }
 
 /** A factor at each hour. Cells in which it scores alike share one of these. */
 interface HourlyFactor {
-  values: (number | null)[];
-  /** The fit at each hour, or a single one if it holds for every hour. */
-  fits: (number | null)[];
-}
-
-/** A tree with a level for each factor, so that each combination of them is scored once. */
-interface Combination<Result> {
-  next?: Map<HourlyFactor, Combination<Result>>;
-  result?: Result;
+  /** Its weighted fit, with 0 for a gap. */
+  earned: Float64Array;
+  /** Its weight, with 0 for a gap. */
+  weights: Uint8Array;
+  /** What it gives as a reason to doubt the score, if it leads. No leading factor is a forecast. */
+  doubt: string | null;
 }
 
 /**
- * Scores a square degree for each hour ahead, on rows and columns that are cut wherever a cell of any
- * scored layer ends. `resultAt` gives what `convert` made of a cell's scores.
+ * Scores a square degree for each hour ahead. `resultAt` gives what `convert` made of a cell's
+ * scores, and adds to `verdicts`. Each combination of factors is scored and converted once.
  */
 export async function scoreSquare<Result>(
   ocean: OceanSource,
-  { square, species, surface }: SquareQuery,
+  query: SquareQuery,
   now: number,
   convert: (scores: HourlyScore) => Result,
 ) {
-  const area = { ...square, north: square.south + 1, east: square.west + 1 };
-  const span = { ...forecastWindow(now), start: startOfHour(now) };
-  const hours = hoursIn(span);
-  const fields = scoringFields(species, surface);
-  const { sample } = await openSampler(ocean, { fields, area, span, now });
+  const { species, surface } = query;
+  const square = openSquare(ocean, query.square, scoringFields(species, surface), now);
+  const factors = await Promise.all(
+    weightedFactors(species).map((id) => readFactor(square, query, id)),
+  );
 
-  function latticesOf(fieldIds: FieldId[]): Geometry[] {
-    const layerIds = fieldIds.map((field) => FIELDS[field].layerId);
-    const all = framesOver(ocean.frames, layerIds, span, now).map(({ geometry }) => geometry);
-    const here = all.filter((lattice) => boundsOverlap(boundsOfGrid(lattice), area));
-    return uniqBy(here, (lattice) => JSON.stringify(lattice));
-  }
-  const lattices = latticesOf(fields);
-  const lats = cellStarts(lattices, rowAt, square.south);
-  const lons = cellStarts(lattices, colAt, square.west);
-
-  /** Reads a field once in each of its own cells, which span several of the square's. */
-  function fieldReader<Value>(field: FieldId, digest: (values: (number | null)[]) => Value) {
-    const own = latticesOf([field]);
-    const [rows, cols] = [groupByCell(lats, own, rowAt), groupByCell(lons, own, colAt)];
-    const points = rows.starts.flatMap((lat) => cols.starts.map((lon) => ({ lat, lon })));
-    const valuesAt = (time: number) => points.map((point) => sample(field, point, time).value);
-    let cells: Value[];
-    if (LAYERS[FIELDS[field].layerId].kind === "forecast") {
-      const byHour = hours.map(valuesAt);
-      cells = points.map((_, cell) => digest(byHour.map((values) => values[cell])));
-    } else {
-      const values = valuesAt(now);
-      const digests = new Map(uniq(values).map((value) => [value, digest([value])]));
-      cells = values.map((value) => digests.get(value)!);
-    }
-    const width = cols.starts.length;
-    return (row: number, col: number) => cells[rows.groupOf[row] * width + cols.groupOf[col]];
+  const combinations = new Float64Array(square.rows * square.cols);
+  for (const { kinds, kindOfCell } of factors) {
+    for (let cell = 0; cell < combinations.length; cell++)
+      combinations[cell] = combinations[cell] * kinds.length + kindOfCell[cell];
   }
 
-  /** Reads a bottom fish's depth factor. Its fit is the rating, and the depth explains a 0 or a gap. */
-  function bottomReader(field: FieldId, readDepth: (row: number, col: number) => HourlyFactor) {
-    const readRating = fieldReader(field, ([rating]) => rating);
-    const shared = new Map<number, HourlyFactor>();
-    return (row: number, col: number) => {
-      const rating = readRating(row, col);
-      if (!rating) return readDepth(row, col);
-      if (!shared.has(rating)) shared.set(rating, { ...readDepth(row, col), fits: [rating] });
-      return shared.get(rating)!;
-    };
-  }
-
-  const bottom = bottomField(species.id);
-  const factorReaders = weightedFactors(species).map((id) => {
-    const fieldOver = (seabedM: number | null) => factorFields(species, surface, seabedM)[id];
-    const readerOf = (field: FieldId) => fieldReader(field, factorSharer(species, id));
-    const readDeep = readerOf(fieldOver(null));
-    if (id === "depth" && bottom) return bottomReader(bottom, readDeep);
-    if (fieldOver(0) === fieldOver(null)) return readDeep;
-    const readShallow = readerOf(fieldOver(0));
-    const isShallow = fieldReader("depth", ([seabedM]) => fieldOver(seabedM) === fieldOver(0));
-    return (row: number, col: number) => (isShallow(row, col) ? readShallow : readDeep)(row, col);
-  });
-
-  const combinations: Combination<Result> = {};
+  const { verdicts, scoreHours } = createHourScorer(species, square.hours.length);
+  const results = new Map<number, Result>();
+  let last = -1;
+  let result: Result | undefined;
   function resultAt(row: number, col: number): Result {
-    let combination = combinations;
-    for (const read of factorReaders) {
-      const factor = read(row, col);
-      const next = (combination.next ??= new Map());
-      combination = next.get(factor) ?? next.set(factor, {}).get(factor);
+    const cell = row * square.cols + col;
+    if (combinations[cell] !== last) result = results.get((last = combinations[cell]));
+    if (result === undefined) {
+      result = convert(scoreHours(factors.map(({ kinds, kindOfCell }) => kinds[kindOfCell[cell]])));
+      results.set(last, result);
     }
-    return (combination.result ??= convert(
-      scoreHours(
-        species,
-        factorReaders.map((read) => read(row, col)),
-      ),
-    ));
+    return result;
   }
-
-  return { rows: lats.length, cols: lons.length, hours, lattices, resultAt };
+  return { ...square, verdicts, resultAt };
 }
 
-/**
- * The sorted coordinates within one degree at which a cell of any lattice starts, with the degree
- * itself first.
- */
-function cellStarts(lattices: Geometry[], cellAt: typeof rowAt, degree: number): number[] {
-  const starts = [degree];
-  for (const lattice of lattices) {
-    for (let cell = cellAt(lattice, degree); cell < cellAt(lattice, degree + 1); cell++) {
-      // Bisected to the last bit, because a typed position often lies right on an edge.
-      let [before, within] = [degree, degree + 1];
-      for (let step = 0; step < 64; step++) {
-        const middle = (before + within) / 2;
-        if (cellAt(lattice, middle) > cell) within = middle;
-        else before = middle;
+/** Reads a factor over a square, as each way in which it scores there, and each cell's place among those. */
+async function readFactor(
+  { hours, readField }: ReturnType<typeof openSquare>,
+  { species, surface }: SquareQuery,
+  id: FactorId,
+) {
+  const kinds: HourlyFactor[] = [];
+  const places = new Map<string, number>();
+  const weight = species.weights[id];
+
+  function placeOf(fits: Float64Array, doubt: string | null): number {
+    const key = doubt + Buffer.from(fits.buffer).toString("latin1");
+    if (!places.has(key)) {
+      const [earned, weights] = [new Float64Array(hours.length), new Uint8Array(hours.length)];
+      for (let hour = 0; hour < hours.length; hour++) {
+        const fit = fits[hour % fits.length];
+        if (Number.isNaN(fit)) continue;
+        earned[hour] = weight * fit;
+        weights[hour] = weight;
       }
-      starts.push(within);
+      places.set(key, kinds.push({ earned, weights, doubt }) - 1);
     }
+    return places.get(key)!;
   }
-  return starts.sort((a, b) => a - b);
-}
 
-/** Groups sorted latitudes or longitudes by the cell of the lattices that they lie in. */
-function groupByCell(degrees: number[], lattices: Geometry[], cellAt: typeof rowAt) {
-  const starts: number[] = [];
-  const groupOf = degrees.map((at, index) => {
-    const isInNextCell = (lattice: Geometry) =>
-      cellAt(lattice, at) > cellAt(lattice, degrees[index - 1]);
-    if (index === 0 || lattices.some(isInNextCell)) starts.push(at);
-    return starts.length - 1;
-  });
-  return { starts, groupOf };
-}
+  function placeOfValues(values: Float64Array): number {
+    const fits = values.map((value) => (Number.isNaN(value) ? NaN : FITS[id](species, value)));
+    return placeOf(fits, leadingDoubt(species, Number.isNaN(values[0]) ? {} : { [id]: values[0] }));
+  }
 
-/** Makes a function that gives the same object for any values that score alike. */
-function factorSharer(species: Species, id: FactorId) {
-  const shared = new Map<string, HourlyFactor>();
-  return (values: (number | null)[]): HourlyFactor => {
-    const all = values.map((value) => (value === null ? null : FITS[id](species, value)));
-    const fits = all.every((fit) => fit === all[0]) ? all.slice(0, 1) : all;
-    const key = [leadingDoubt(species, { [id]: values[0] }), ...fits].join();
-    if (!shared.has(key)) shared.set(key, { values, fits });
-    return shared.get(key)!;
-  };
-}
+  const fieldOver = (seabedM: number | null) => factorFields(species, surface, seabedM)[id];
+  const kindOfCell = mapSeries(await readField(fieldOver(null)), placeOfValues);
 
-function scoreHours(species: Species, hourly: HourlyFactor[]): HourlyScore {
-  const ids = weightedFactors(species);
-  const factors = ids.map((id) => ({ weight: species.weights[id], fit: null as number | null }));
-  const scores: HourlyScore = { points: [], verdicts: [] };
-  let verdict: Verdict | undefined;
-  const hourCount = Math.max(...hourly.map(({ fits }) => fits.length));
-  const atHour = (list: (number | null)[], hour: number) => list[list.length > 1 ? hour : 0];
-  for (let hour = 0; hour < hourCount; hour++) {
-    for (let index = 0; index < factors.length; index++) {
-      const fit = atHour(hourly[index].fits, hour);
-      // No leading factor is a forecast, so the verdict changes only when a factor comes or goes.
-      if ((fit === null) !== (factors[index].fit === null)) verdict = undefined;
-      factors[index].fit = fit;
-    }
-    verdict ??= scoreWater(
-      species,
-      {
-        ...Object.fromEntries(ids.map((id, index) => [id, atHour(hourly[index].values, hour)])),
-        bottom: factors[ids.indexOf("depth")]?.fit,
-      },
-      "none",
+  if (fieldOver(0) !== fieldOver(null)) {
+    const inShallows = mapSeries(await readField(fieldOver(0)), placeOfValues);
+    const isShallow = mapSeries(await readField("depth"), ([seabedM]) =>
+      Number(!Number.isNaN(seabedM) && fieldOver(seabedM) === fieldOver(0)),
     );
-    scores.points.push(weightedPoints(factors));
-    scores.verdicts.push(verdict);
+    replaceWhere(isShallow, kindOfCell, inShallows);
   }
-  return scores;
+
+  // A bottom fish's depth fit is the bottom's rating. The depth only explains a 0 or a gap.
+  const bottom = id === "depth" && bottomField(species.id);
+  if (bottom) {
+    const ratings = await readField(bottom);
+    const isRated = mapSeries(ratings, ([rating]) => Number(rating > 0));
+    replaceWhere(
+      isRated,
+      kindOfCell,
+      mapSeries(ratings, (rating) => placeOf(rating, null)),
+    );
+  }
+  return { kinds, kindOfCell };
+}
+
+/** A count or a place for each cell, worked out once for each series. */
+function mapSeries(field: SquareField, numberOf: (values: Float64Array) => number): Int32Array {
+  const bySeries = new Int32Array(field.seriesCount).fill(-1);
+  const cells = new Int32Array(field.seriesOfCell);
+  for (let cell = 0; cell < cells.length; cell++) {
+    const series = cells[cell];
+    if (bySeries[series] < 0) bySeries[series] = numberOf(field.valuesOf(series));
+    cells[cell] = bySeries[series];
+  }
+  return cells;
+}
+
+function replaceWhere(isReplaced: Int32Array, cells: Int32Array, others: Int32Array): void {
+  for (let cell = 0; cell < cells.length; cell++) if (isReplaced[cell]) cells[cell] = others[cell];
+}
+
+/** Makes a function that does what `scoreWater` does, for every hour at once, and lists its verdicts. */
+function createHourScorer(species: Species, hourCount: number) {
+  const leading = weightedFactors(species).indexOf(leadingFactor(species));
+  const verdicts: Verdict[] = [];
+  const scores = { points: new Uint8Array(hourCount), verdictPlaces: new Uint8Array(hourCount) };
+
+  function placeOf(verdict: Verdict): number {
+    const place = verdicts.findIndex(
+      ({ factorsUsed, knownShare, doubt }) =>
+        factorsUsed === verdict.factorsUsed &&
+        knownShare === verdict.knownShare &&
+        doubt === verdict.doubt,
+    );
+    return place < 0 ? verdicts.push(verdict) - 1 : place;
+  }
+
+  function scoreHours(factors: HourlyFactor[]): HourlyScore {
+    const { points, verdictPlaces } = scores;
+    for (let hour = 0, place = 0, lastUsed = -1, lastWeight = -1; hour < hourCount; hour++) {
+      let total = 0;
+      let used = 0;
+      let knownWeight = 0;
+      for (let index = 0; index < factors.length; index++) {
+        const { earned, weights } = factors[index];
+        total += earned[hour];
+        knownWeight += weights[hour];
+        if (weights[hour]) used++;
+      }
+      if (used !== lastUsed || knownWeight !== lastWeight) {
+        place = placeOf(verdictOn(used, knownWeight, factors[leading].doubt));
+        lastUsed = used;
+        lastWeight = knownWeight;
+      }
+      points[hour] = meanPoints(total, knownWeight);
+      verdictPlaces[hour] = place;
+    }
+    return scores;
+  }
+  return { verdicts, scoreHours };
 }
