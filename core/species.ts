@@ -8,6 +8,7 @@ export const SPECIES_IDS = [
   "halibut",
   "lingcod",
   "rockfish",
+  "shelfRockfish",
   "bluefin",
   "yellowfin",
   "yellowtail",
@@ -58,6 +59,10 @@ export function fitPreference(
 export const speciesSchema = z.object({
   id: speciesIdSchema,
   name: z.string(),
+  /** Which fish it stands for, where the name alone does not say. */
+  detail: z.string().optional(),
+  /** The species whose closures apply to it, where the law does not tell the two apart. */
+  regulatedAs: speciesIdSchema.optional(),
   /** Whether its score is fitted to catches, a rule of thumb checked against them, or only a rule. */
   basis: z.enum(["fitted", "checked", "rule"]),
   prefTempMinC: z.number(),
@@ -154,11 +159,25 @@ export const SPECIES: Record<SpeciesId, Species> = {
   rockfish: {
     id: "rockfish",
     name: "Rockfish",
+    detail: "Nearshore, such as black and blue",
     basis: "rule",
     prefTempMinC: 7,
     prefTempMaxC: 13,
     habitat: "seabed",
     seabedDepthM: { rise: [2, 8], peak: 22, fall: [55, 150] },
+    method: "drift",
+    weights: weights(5, 0, 0, 70, 25),
+  },
+  shelfRockfish: {
+    id: "shelfRockfish",
+    name: "Shelf rockfish",
+    detail: "Canary, yellowtail and widow",
+    regulatedAs: "rockfish",
+    basis: "fitted",
+    prefTempMinC: 6,
+    prefTempMaxC: 10,
+    habitat: "seabed",
+    seabedDepthM: { rise: [25, 55], peak: 160, fall: [250, 420] },
     method: "drift",
     weights: weights(5, 0, 0, 70, 25),
   },

@@ -10,6 +10,7 @@ import {
   type SurveyFit,
   type SurveySurface,
 } from "@core/ocean/bottom";
+import { keysOf } from "@core/util/collections";
 import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 import { range, round } from "es-toolkit/math";
 import Flatbush from "flatbush";
@@ -19,8 +20,13 @@ import { readRows } from "./rows";
 import { type Seabed, soundingSchema } from "./seabed";
 import { chanceOf, fitLogistic, weightedSum } from "./statistics";
 
-/** The trawls' rockfish are shelf species, so they say nothing about the app's nearshore rockfish. */
-export const FITTED_IDS = ["halibut", "lingcod"] as const;
+/** Each fitted species' column. The trawls' rockfish are shelf fish, and say nothing of nearshore ones. */
+const CATCH_COLUMNS = {
+  halibut: "halibut_kg",
+  lingcod: "lingcod_kg",
+  shelfRockfish: "rockfish_kg",
+} as const;
+export const FITTED_IDS = keysOf(CATCH_COLUMNS);
 type FittedId = (typeof FITTED_IDS)[number];
 
 /** The widths of the Gaussians over which nearby tows are averaged: a spot, a bank and a coast. */
@@ -43,6 +49,7 @@ const towSchema = soundingSchema.extend({
   depth_m: z.number(),
   halibut_kg: z.number(),
   lingcod_kg: z.number(),
+  rockfish_kg: z.number(),
 });
 type Tow = z.infer<typeof towSchema> & { year: number };
 
@@ -52,6 +59,8 @@ export function readTows(folder: string): Tow[] {
     year: Number(tow.date.slice(0, 4)),
   }));
 }
+
+export const caughtKg = (tow: Tow, id: FittedId) => tow[CATCH_COLUMNS[id]];
 
 const isNorthwest = ({ lat }: Tow) => lat >= 40 && lat <= 50;
 
@@ -64,7 +73,7 @@ export const isRanked = (tow: Tow) => isNorthwest(tow) && tow.depth_m < DEEPEST_
  */
 export function fitSurveys(id: FittedId, allTows: readonly Tow[], seabed: Seabed): SurveyFit {
   const tows = allTows.filter((tow) => tow.depth_m < DEEPEST_TOW_M);
-  const isCaught = (tow: Tow) => tow[`${id}_kg`] > 0;
+  const isCaught = (tow: Tow) => caughtKg(tow, id) > 0;
   const bottomTerms = (tow: Tow) => [reliefTerm(seabed.reliefAt(tow)), ...depthTerms(tow.depth_m)];
   const northwest = tows.filter(isNorthwest);
   const outcomes = northwest.map(isCaught);

@@ -9,6 +9,7 @@ export const POINT_FIELDS = fieldIdSchema.exclude([
   "halibutBottom",
   "lingcodBottom",
   "rockfishBottom",
+  "shelfRockfishBottom",
 ]).options;
 type PointField = (typeof POINT_FIELDS)[number];
 export type PointSamples = Record<PointField, GridSample>;

@@ -1,5 +1,5 @@
 import type { ColorRole } from "@/ui/palettes";
-import type { ScoreSummary } from "@core/scoring/fishScore";
+import { NO_SCORE, type ScoreSummary } from "@core/scoring/fishScore";
 import type { Species } from "@core/species";
 
 const GRADES: { from: number; word: string; color: ColorRole }[] = [
@@ -13,7 +13,7 @@ const gradeOf = (score: number) => GRADES.find(({ from }) => score >= from)!;
 
 /** A score's verdict, by its low end, or the reason that it is gray. */
 export function headlineOf({ lowScore, doubt }: ScoreSummary, species: Species): string {
-  if (lowScore === null) return "Insufficient data";
+  if (lowScore === null) return NO_SCORE;
   return doubt ?? `${gradeOf(lowScore).word} ${species.name.toLowerCase()} water`;
 }
 
@@ -28,7 +28,7 @@ const BASES: Record<Species["basis"], string> = {
   rule: "Rule of thumb",
 };
 
-/** Where a species' score comes from. */
-export function describeBasis({ id, basis }: Species): string {
-  return id === "rockfish" ? `${BASES[basis]} for nearshore rockfish, not shelf` : BASES[basis];
+/** Which fish a species' score is for, and where it comes from. */
+export function describeBasis({ basis, detail }: Species): string {
+  return detail ? `${detail} · ${BASES[basis]}` : BASES[basis];
 }

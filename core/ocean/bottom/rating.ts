@@ -5,6 +5,7 @@ import { clamp, ramp } from "../../util/math";
 import { type BottomFishId, RATING_BAND } from "../layers";
 import halibut from "./data/halibut.json";
 import lingcod from "./data/lingcod.json";
+import shelfRockfish from "./data/shelfRockfish.json";
 import { depthOfCode, MAX_RELIEF_M } from "./relief";
 import { openSurface, type SurveySurface } from "./surface";
 
@@ -22,7 +23,7 @@ export interface SurveyFit {
 /** Rates a bottom from 0 to 1. It is 0 only outside the fish's depth limits. */
 export type BottomRater = (depthCode: number, reliefM: number, lat: number, lon: number) => number;
 
-const SURVEY_FITS: Partial<Record<BottomFishId, SurveyFit>> = { halibut, lingcod };
+const SURVEY_FITS: Partial<Record<BottomFishId, SurveyFit>> = { halibut, lingcod, shelfRockfish };
 
 /** The depths that the fit knows. It is level beyond them. */
 export const SURVEYED_M = { least: 50, most: 500 };

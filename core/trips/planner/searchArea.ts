@@ -1,6 +1,6 @@
 import type { Port } from "../../chart";
 import type { LatLon } from "../../geo";
-import { SPECIES, type SpeciesId } from "../../species";
+import { resolveSpecies, type SpeciesId } from "../../species";
 import { offsetBy } from "../routing";
 import { MAX_RUN_NM, type RangeLimit, type TripRequest } from "./request";
 
@@ -12,6 +12,7 @@ const USUAL_RUN_NM: Record<SpeciesId, number> = {
   halibut: 40,
   lingcod: 25,
   rockfish: 20,
+  shelfRockfish: 35,
   bluefin: 60,
   yellowfin: 60,
   yellowtail: 40,
@@ -36,7 +37,7 @@ export interface SearchArea extends RangeLimit {
 export function searchArea(request: TripRequest, port: Port, speciesId: SpeciesId): SearchArea {
   if (request.place) {
     const { lat, lon } = request.place;
-    const toNm = AROUND_PLACE_NM[SPECIES[speciesId].method];
+    const toNm = AROUND_PLACE_NM[resolveSpecies(speciesId).method];
     return {
       center: { lat, lon },
       isNamed: true,

@@ -6,7 +6,11 @@ import { useIsNarrow } from "@/ui/theme";
 import { SPECIES } from "@core/species";
 import { useState } from "react";
 
-const CHOICES = Object.values(SPECIES).map(({ id, name }) => ({ value: id, label: name }));
+const CHOICES = Object.values(SPECIES).map(({ id, name, detail }) => ({
+  value: id,
+  label: name,
+  detail,
+}));
 
 export function SpeciesPicker() {
   const { id, name } = useTargetSpecies();

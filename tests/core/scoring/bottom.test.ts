@@ -48,6 +48,11 @@ test("nearshore rockfish get nothing from the shelf", async () => {
   expect(await rate("rockfishBottom", hump(170, 190))).toBe(0);
 });
 
+test("shelf rockfish take the shelf's humps, and nothing from the shallows", async () => {
+  expect(await rate("shelfRockfishBottom", hump(170, 190))).toBeGreaterThan(0.7);
+  expect(await rate("shelfRockfishBottom", hump(15, 23))).toBe(0);
+});
+
 test("a false shoal, or the shore alongside, is no reef", async () => {
   const level = await rate("rockfishBottom", flat(10));
   expect(await rate("rockfishBottom", hump(10, 105))).toBe(level);
