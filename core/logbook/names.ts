@@ -1,8 +1,12 @@
+import { countBy } from "es-toolkit/array";
 import type { SolunarPhase } from "../conditions/almanac";
 import type { TidePhase } from "../conditions/tides";
 import { counted } from "../format/units";
-import type { Catch } from "../records";
+import { type Catch, OBSERVATION_NAMES } from "../records";
 import { SPECIES } from "../species";
+import { tripTitle } from "../trips/planner";
+import { keysOf } from "../util/collections";
+import type { LogEntry, LogKind } from "./entries";
 
 export const TIDE_NAMES: Record<TidePhase, string> = {
   rising: "Rising",
@@ -18,12 +22,48 @@ export const SOLUNAR_NAMES: Record<SolunarPhase, string> = {
 
 export const OUTCOME_NAMES = { kept: "Kept", released: "Released" };
 
+/** The name of a catch's species, ours or the angler's own. */
+export function fishName({ speciesId, otherSpecies }: Catch): string | undefined {
+  return speciesId ? SPECIES[speciesId].name : otherSpecies;
+}
+
 /** A catch's title: "Albacore × 3", or "Catch" until it has a species. */
-export function catchTitle({ speciesId, count }: Catch): string {
-  const name = speciesId ? SPECIES[speciesId].name : "Catch";
-  return count > 1 ? `${name} × ${count}` : name;
+export function catchTitle(record: Catch): string {
+  const name = fishName(record) ?? "Catch";
+  return record.count > 1 ? `${name} × ${record.count}` : name;
+}
+
+export function entryTitle({ kind, record }: LogEntry): string {
+  switch (kind) {
+    case "catches":
+      return catchTitle(record);
+    case "observations":
+      return OBSERVATION_NAMES[record.type];
+    case "trips":
+      return tripTitle(record);
+    case "tracks":
+      return record.name;
+    case "days":
+      return "Crew and notes";
+  }
 }
 
 export function countCatches(count: number): string {
   return counted(count, "catch", "catches");
+}
+
+const KIND_COUNTERS: Record<LogKind, (count: number) => string> = {
+  catches: countCatches,
+  observations: (count) => counted(count, "observation"),
+  trips: (count) => counted(count, "trip"),
+  tracks: (count) => counted(count, "track"),
+  days: (count) => counted(count, "note"),
+};
+
+/** Counts entries by kind, such as "3 catches" and "1 track". */
+export function countEntries(entries: readonly LogEntry[]): string[] {
+  const counts = countBy(entries, ({ kind }) => kind);
+  return keysOf(KIND_COUNTERS).flatMap((kind) =>
+    counts[kind] ? KIND_COUNTERS[kind](counts[kind]) : [],
+  );
 }

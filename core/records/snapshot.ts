@@ -26,7 +26,10 @@ const readingsSchema = z.object({
 export type ReadingName = keyof z.infer<typeof readingsSchema>;
 export const READING_NAMES = readingsSchema.keyof().options;
 
-const datedAmount = z.object({ value: z.number(), sourceTime: instantSchema }).optional();
+/** A reading from an old log has no source time. */
+const datedAmount = z
+  .object({ value: z.number(), sourceTime: instantSchema.optional() })
+  .optional();
 
 /**
  * Readings that carry their own source time, and are left out where there is a gap. Any new reading
@@ -41,7 +44,8 @@ export type ExtraReadingName = keyof z.infer<typeof extraReadingsSchema>;
 export const EXTRA_READING_NAMES = extraReadingsSchema.keyof().options;
 
 export const envSnapshotSchema = readingsSchema.extend({
-  solunarPhase: solunarPhaseSchema,
+  /** Null for an old catch that lacks its position or its time of day. */
+  solunarPhase: solunarPhaseSchema.nullable(),
   /** The time that the snapshot describes. */
   capturedAt: instantSchema,
   /** When each reading's satellite passed or its model ran. */

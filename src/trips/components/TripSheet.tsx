@@ -1,8 +1,10 @@
+import { BarCard } from "@/conditions/components/BarCard";
 import { explainError } from "@/services/api";
+import { useNow } from "@/services/useNow";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { hideTrip, showTrip, useShownTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
-import { askToComplete, askToDelete, exportGpx, shareFloatPlan } from "@/trips/tripActions";
+import { askToComplete, askToDelete } from "@/trips/tripActions";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
@@ -12,27 +14,32 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { isConfirmed, type Trip } from "@core/records";
-import { formatDate } from "@core/time";
-import { knownPort, tripTitle } from "@core/trips/planner";
+import { formatDate, localDay, spanContains } from "@core/time";
+import { isTripsDay, knownPort, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { BoatRow } from "./BoatRow";
 import { DayPlan } from "./DayPlan";
+import { EditNotice } from "./EditNotice";
+import { RoutePicture } from "./RoutePicture";
 import { SmallPrint } from "./SmallPrint";
+import { StopsCard } from "./StopsCard";
 import { TripCard } from "./TripCard";
 
 interface Props {
   id: string;
   /** The main action, for as long as the trip is charted. */
   footer: ReactNode;
+  /** The rows that share or export the trip. */
+  sharing(trip: Trip): ReactNode;
 }
 
-export function TripSheet({ id, footer }: Props) {
+export function TripSheet({ id, footer, sharing }: Props) {
   const trip = useTimedTrip(id);
   return (
     <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
       {trip && isConfirmed(trip) ? (
-        <Details trip={trip} />
+        <Details trip={trip} sharing={sharing(trip)} />
       ) : (
         <OnceLoaded>
           <EmptyState
@@ -46,8 +53,10 @@ export function TripSheet({ id, footer }: Props) {
   );
 }
 
-function Details({ trip }: { trip: Trip }) {
-  const { timeZone } = knownPort(trip.originPortId);
+function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
+  const port = knownPort(trip.originPortId);
+  const now = useNow();
+  const isToday = isTripsDay(trip, now) || spanContains(localDay(trip.departure, port.timeZone), now);
   const isCompleted = trip.status === "completed";
   const canHide = useShownTrip()?.id === trip.id && isCompleted;
 
@@ -59,8 +68,12 @@ function Details({ trip }: { trip: Trip }) {
   return (
     <>
       <Text color="muted">
-        {`${isCompleted ? "Completed" : "Charted"} · ${formatDate(trip.departure, timeZone)}`}
+        {`${isCompleted ? "Completed" : "Charted"} · ${formatDate(trip.departure, port.timeZone)}`}
       </Text>
+      <EditNotice trip={trip} />
+      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
+      {!isCompleted && isToday && <BarCard port={port} />}
+      <RoutePicture trip={trip} />
       <Row wrap>
         <Button
           kind="soft"
@@ -75,13 +88,14 @@ function Details({ trip }: { trip: Trip }) {
           onPress={() => router.navigate(`/report/${trip.id}`)}
         />
       </Row>
-      <TripCard title={trip.destinationName ?? tripTitle(trip)} trip={trip} />
+      <StopsCard trip={trip} />
       {!isCompleted && (
         <ListCard>
           <BoatRow />
         </ListCard>
       )}
       <DayPlan trip={trip} />
+      <ListCard>{sharing}</ListCard>
       <TripActions trip={trip} />
       <SmallPrint trip={trip} />
     </>
@@ -95,12 +109,8 @@ function TripActions({ trip }: { trip: Trip }) {
   });
   return (
     <ListCard>
-      <ListRow icon="export-variant" title="Export as GPX" {...runs(exportGpx)} />
       {trip.status !== "completed" && (
-        <>
-          <ListRow icon="lifebuoy" title="Share float plan" {...runs(shareFloatPlan)} />
-          <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
-        </>
+        <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
       )}
       <ListRow icon="delete-outline" title="Delete" color="danger" {...runs(askToDelete)} />
     </ListCard>
