@@ -132,10 +132,10 @@ export function memoryServer(
 }
 
 /** One run of the app on a device. Calling it again is a restart. */
-export function launchOn(device: Device) {
+export function launchOn(device: Device, uid = UID) {
   const replica = new Replica(openRecordStorage(device, ROOT), () => {});
   return {
-    ...createEditor(replica, UID, device.newId),
+    ...createEditor(replica, uid, device.newId),
     replica,
     list: <Kind extends RecordKind>(kind: Kind) => replica.tables[kind].list(),
     sync: (send: Parameters<typeof synchronize>[1]) => synchronize(replica, send),

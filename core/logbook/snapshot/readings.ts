@@ -12,7 +12,7 @@ import { DAY_MS, HOUR_MS } from "../../time";
 export interface Reading {
   name: ReadingName | ExtraReadingName;
   value: NonNullable<EnvSnapshot[ReadingName]>;
-  sourceTime: number | undefined;
+  sourceTime?: number;
 }
 
 const isExtra = ({ name }: Reading) => EXTRA_READING_NAMES.some((extra) => extra === name);

@@ -19,7 +19,11 @@ const NAMES = SPECIES_IDS.map((id) => {
   const names = [plainName(SPECIES[id].name), LOCAL_NAMES[id] ?? id].join("|");
   return { id, pattern: new RegExp(`^(${names})( salmon| tuna)?s?$`) };
 });
-const ROCKFISHES = /\b(rock ?(fish|cod)|rf)$|^(canary|yelloweye|vermill?ion|quillback|bocaccio)s?$/;
+/** The kinds of fish that a species covers, the narrowest first. */
+const GROUPS: { id: SpeciesId; pattern: RegExp }[] = [
+  { id: "shelfRockfish", pattern: /^(canary|widow)s?( rock| rf|$)|^yellow ?tail r(ock|f)/ },
+  { id: "rockfish", pattern: /\b(rock ?(fish|cod)|rf)$|^(yelloweye|vermill?ion|quillback)s?$/ },
+];
 const QUALIFIERS =
   /\b(wild|native|hatchery|(un)?(clipped|marked)|jack|hen|buck|small|big|large|nice|legal|short|keeper|shaker|chicken|peanut)\b/g;
 
@@ -38,11 +42,11 @@ export function plainName(name: string): string {
 
 /** The species that a name stands for. `saysMore` is set for one such as "Black rockfish" or "Wild coho". */
 export function recognizeSpecies(name: string): { id: SpeciesId; saysMore: boolean } | undefined {
-  const find = (text: string) => NAMES.find(({ pattern }) => pattern.test(text))?.id;
+  const find = (text: string, among = NAMES) => among.find(({ pattern }) => pattern.test(text))?.id;
   const exact = find(plainName(name));
   if (exact) return { id: exact, saysMore: /[\d?]/.test(name) };
   const bare = plainName(plainName(name.replace(/\(.*/, "")).replace(QUALIFIERS, ""));
-  const id = ROCKFISHES.test(bare) ? "rockfish" : find(bare);
+  const id = find(bare) ?? find(bare, GROUPS);
   return id && { id, saysMore: true };
 }
 

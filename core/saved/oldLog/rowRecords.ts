@@ -90,7 +90,7 @@ export function recordsReader(columns: readonly LogColumn[], ask: Ask) {
   function readSnapshot(row: RowCells, at: LoggedAt): EnvSnapshot {
     const readings = readingNames.flatMap((name) => {
       const value = readReading(row, name);
-      return value === undefined ? [] : { name, value, sourceTime: undefined };
+      return value === undefined ? [] : { name, value };
     });
     const solunarPhase =
       (hasTimeAndPlace(at) && row.take("solunarPhase", keyNamed(SOLUNAR_NAMES))) || null;

@@ -4,7 +4,7 @@ import { refreshNow } from "@/services/useNow";
 import { createRecord, readRecord, updateRecord } from "@/sync";
 import { requireStore } from "@/sync/openStore";
 import { ConfirmHost } from "@/ui/Confirm";
-import { DAY_MS, MINUTE_MS } from "@core/time";
+import { DAY_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -52,6 +52,24 @@ async function save(button = "Save") {
   await waitFor(() => expect(router.back).toHaveBeenCalled(), PATIENT);
   return readRecord("catches", id);
 }
+
+test("an old catch keeps its gaps through an edit, and its own readings once they are filled", async () => {
+  const noon = Date.parse("2019-05-25T12:00-07:00");
+  const { snapshot } = momentOf(noon, { sst: 12, solunarPhase: null });
+  const gaps = { isUntimed: true as const, timeZone: PACIFIC_ZONE, otherSpecies: "Cabezon" };
+  ({ id } = await createRecord("catches", { time: noon, count: 1, snapshot, ...gaps }));
+  const first = openForm();
+  type("Count", "2");
+  const counted = await save();
+  expect(counted).toMatchObject({ count: 2, time: noon, snapshot, ...gaps });
+  expect(counted.lat).toBeUndefined();
+  first.unmount();
+
+  jest.mocked(router.back).mockClear();
+  openForm();
+  type("Position", "46 30N 124 30W");
+  expect(await save()).toMatchObject({ lat: 46.5, lon: -124.5, isUntimed: true, snapshot });
+});
 
 test("saving keeps what another device changed while the form was open", async () => {
   openForm();
