@@ -28,7 +28,7 @@ const TIDE_WORDS = {
   falling: /^(falling|ebb(ing)?|outgoing|out|dropping)( tide)?$/i,
   slack: /^slack( tide| water)?$/i,
 };
-const BEARINGS = new Map(range(0, 360, 22.5).map((degrees) => [compassPoint(degrees), degrees]));
+const BEARINGS = new Map(range(16).map((point) => [compassPoint(point * 22.5), point * 22.5]));
 
 /** The key under which a table of names has the cell. */
 const keyNamed =

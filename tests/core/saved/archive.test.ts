@@ -69,6 +69,7 @@ async function firstReleaseAccount() {
 async function fullAccount() {
   const account = await firstReleaseAccount();
   const { app } = account;
+  await app.update("tracks", app.list("tracks")[0].id, { endedAt: MORNING });
   const { track, points } = tunaDay("2027-08-13");
   const [{ id }] = await app.create("tracks", [track]);
   await app.addTrackChunk(id, 0, points);
