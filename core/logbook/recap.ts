@@ -25,7 +25,7 @@ import { waterOf } from "./readings";
 import { countFish, luresByUse } from "./whatWorked";
 
 /** The least time in which a water can prove the best. One fish in five minutes is only luck. */
-const LEAST_TELLING_HOURS = 0.5;
+const LEAST_TELLING_HOURS = 1;
 
 export interface SpeciesCount {
   /** Undefined for fish that were given no species. */

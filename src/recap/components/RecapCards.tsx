@@ -21,18 +21,19 @@ const FIRST_PHOTOS = 6;
 /** The water and the lure that gave the most or, on a day with no fish, the water that was tried. */
 export function WhatPaidCard({ recap }: { recap: Recap }) {
   const lure = describeBestLure(recap);
-  const smallPrint = lure && (
-    <Text variant="small" color="muted">
-      {lure}
-    </Text>
-  );
   if (recap.temperatures.bins.length === 0) {
-    return lure && <Card title="The lure that paid">{smallPrint}</Card>;
+    return (
+      lure && (
+        <Card title="The lure that paid">
+          <Text>{lure}</Text>
+        </Card>
+      )
+    );
   }
   const title = recap.fishCount > 0 ? "The water that paid" : "The water you tried";
   return (
     <BreakdownCard title={title} breakdown={recap.temperatures}>
-      {smallPrint}
+      {lure}
     </BreakdownCard>
   );
 }
