@@ -76,6 +76,7 @@ module.exports = {
   experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
+    "expo-background-task",
     "expo-font",
     "expo-iap",
     [

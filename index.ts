@@ -1,5 +1,6 @@
 import { launch } from "@/launch";
 import { createDeviceAuth } from "@/services/device/auth";
+import { deviceBackgroundCheck } from "@/services/device/backgroundCheck";
 import { deviceBackgroundLocation } from "@/services/device/backgroundLocation";
 import { DeviceWebPage } from "@/services/device/DeviceWebPage";
 import { deviceFiles } from "@/services/device/files";
@@ -18,6 +19,7 @@ import "expo-router/entry";
 launch({
   apiUrl: buildSetting("BLUESEAM_API_URL"),
   auth: createDeviceAuth(),
+  backgroundCheck: deviceBackgroundCheck,
   backgroundLocation: deviceBackgroundLocation,
   clock: systemClock,
   files: deviceFiles,

@@ -4,6 +4,7 @@ import { launch } from "@/launch";
 import { devOAuth } from "@dev/auth/oauth";
 import { fakeStoreBilling } from "@dev/billing/storeBilling";
 import { emulatedAuth } from "@dev/device/auth";
+import { manualBackgroundCheck } from "@dev/device/backgroundCheck";
 import { simulatedBackgroundLocation } from "@dev/device/backgroundLocation";
 import { followServerClock, shiftedClock } from "@dev/device/clock";
 import { DevWebPage } from "@dev/device/DevWebPage";
@@ -23,6 +24,7 @@ launch({
     return currentUrlOf("api");
   },
   auth: emulatedAuth,
+  backgroundCheck: manualBackgroundCheck,
   backgroundLocation: simulatedBackgroundLocation,
   clock: shiftedClock,
   files: devFiles,

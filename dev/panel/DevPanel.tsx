@@ -1,17 +1,21 @@
+import { explainError } from "@/services/api";
 import { useAccount } from "@/services/session";
 import { themeState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
+import { Button } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";
 import { Icon } from "@/ui/Icon";
 import { chooseTheme, RADIUS, themedStyles, THEMES } from "@/ui/theme";
+import { showToast } from "@/ui/Toast";
 import { Touchable } from "@/ui/Touchable";
 import { DAY_MS, formatDayAndClock, HOUR_MS, PACIFIC_ZONE } from "@core/time";
 import { MailSection } from "@dev/auth/MailSection";
 import { StoreSection } from "@dev/billing/StoreSection";
 import { AlertsSection } from "@dev/conditions/AlertsSection";
 import { signInAs } from "@dev/device/auth";
+import { wakeForCheck } from "@dev/device/backgroundCheck";
 import { clockState, setClockOffset } from "@dev/device/clock";
 import { TEST_PLANS, testUid } from "@dev/logins";
 import { FeedsSection } from "@dev/ocean/FeedsSection";
@@ -98,6 +102,15 @@ function ClockSection() {
         choices={OFFSETS}
         value={useStore(clockState).offsetMs}
         onChange={setClockOffset}
+      />
+      <Button
+        kind="soft"
+        label="Run the background check"
+        onPress={() =>
+          wakeForCheck()
+            .then((didRun) => (didRun ? "Checked." : "No trip or day is watched."), explainError)
+            .then(showToast)
+        }
       />
     </Section>
   );

@@ -15,6 +15,8 @@ const EXPECTED: Record<string, { has: RegExp[]; lacks?: RegExp[] }> = {
         ourReason,
       ),
       /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
+      /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>processing</,
+      /BGTaskSchedulerPermittedIdentifiers/,
       /CFBundleURLSchemes<\/key>\s*<array>\s*<string>blueseam</,
       /LSItemContentTypes<\/key>\s*<array>\s*<string>com\.topografix\.gpx</,
       /LSSupportsOpeningDocumentsInPlace<\/key>\s*<false/,

@@ -1,5 +1,5 @@
 import type { Reminder } from "@/services/push";
-import { AT_ONCE_MS, dropReminders, setReminders } from "@/services/reminders";
+import { dropReminders, rearmReminders, setReminders } from "@/services/reminders";
 import { preferencesState } from "@/services/storedStates";
 import { tripUnderWay } from "@/trips/underWay";
 import type { Trip } from "@core/records";
@@ -8,14 +8,12 @@ import {
   describeNextChance,
   explainTurn,
   formatClockTime,
-  isLate,
   type ReturnClock,
   TURN_NOTICE_MS,
   unseenNm,
 } from "@core/trips/returnClock";
 import { compact } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
-import { AppState } from "react-native";
 
 /** A reminder that recedes with each fix is dropped once it is this near, or it would ring again and again. */
 const LEAST_LEAD_MS = 5 * MINUTE_MS;
@@ -23,44 +21,26 @@ const LEAST_LEAD_MS = 5 * MINUTE_MS;
 const LAST_CALL_MS = 15 * MINUTE_MS;
 /** How long a receiver may take to find itself when the app comes back, before reminders go without it. */
 const FIRST_FIX_MS = MINUTE_MS;
+const GROUP = "return-clock";
 const URGENT = { path: "/", isUrgent: true } as const;
 
-let scheduled: Reminder[] | null = null;
+/** The reminders last set, or null if that was for no clock. */
+let scheduled: Reminder[] | null | undefined;
 let staleSince: number | null = null;
-/** The phases that the clock has been in since it was last open. */
-const seenPhases = new Set<ReturnClock["phase"]>();
-/** When the skipper is to be told that the boat is late, if no reminder set in advance would say so. */
-let lateNoticeAt = 0;
 
 /** Moves the reminders with the clock. At sea they replace the fixed ones of the trip's plan. */
 export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
   staleSince = clock && unseenNm(clock.inputs) > 0 ? (staleSince ?? clock.inputs.now) : null;
   if (clock && staleSince !== null && clock.inputs.now - staleSince < FIRST_FIX_MS) return;
 
-  followPhase(clock);
+  if (clock?.phase === "open") rearmReminders(`${GROUP}/missed`);
   const trip = clock && tripUnderWay();
   const reminders = clock ? [...checkReminders(clock, trip), ...turnReminders(clock)] : [];
-  if (isEqual(reminders, scheduled)) return;
-  scheduled = reminders;
-  await Promise.all([
-    setReminders("return-clock", reminders),
-    trip && dropReminders(`trips/${trip.id}/turn`),
-  ]);
-}
-
-/** Calls for a notice when the limit goes out of reach, or when a clock starts late with no screen to show it. */
-function followPhase(clock: ReturnClock | null): void {
-  if (!clock || clock.phase === "open") {
-    seenPhases.clear();
-    lateNoticeAt = 0;
-  }
-  if (!clock) return;
-  const needsNotice =
-    seenPhases.size === 0
-      ? isLate(clock) && AppState.currentState === "background"
-      : clock.phase === "missed" && !seenPhases.has("missed");
-  if (needsNotice) lateNoticeAt = clock.inputs.now + AT_ONCE_MS;
-  seenPhases.add(clock.phase);
+  if (isEqual(clock && reminders, scheduled)) return;
+  scheduled = clock && reminders;
+  const setting = setReminders(GROUP, reminders);
+  if (!clock) rearmReminders(GROUP);
+  await Promise.all([setting, trip && dropReminders(`trips/${trip.id}/turn`)]);
 }
 
 const roundDown = (time: number, stepMs: number) => time - (time % stepMs);
@@ -83,7 +63,7 @@ function turnReminders(clock: ReturnClock): Reminder[] {
     id: "now",
     title: "Time to turn for home",
     body: `${title}. ${why}`,
-    time: Math.max(turn.time, lateNoticeAt),
+    time: turn.time,
   };
   const toBarMs = leaveNow.crossing.time - inputs.now;
   const last = {
@@ -104,7 +84,7 @@ function turnReminders(clock: ReturnClock): Reminder[] {
       return [last, now].filter(({ time }) => time > inputs.now + LEAST_LEAD_MS);
     case "missed": {
       const body = compact([why, describeNextChance(clock, preferencesState.units)]).join(" ");
-      return [{ ...last, title: "The time to turn has passed", body, time: now.time }];
+      return [{ ...now, id: "missed", title: "The time to turn has passed", body }];
     }
   }
 }

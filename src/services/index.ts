@@ -1,6 +1,7 @@
 import type { Clock } from "@core/time";
 import type { Auth } from "firebase/auth";
 import type { ComponentType } from "react";
+import type { BackgroundCheckService } from "./backgroundCheck";
 import type { FileService } from "./files";
 import type { HandsetService } from "./handset";
 import type { BackgroundLocationService, LocationService } from "./location";
@@ -15,6 +16,7 @@ import type { WebPageProps } from "./webPage";
 export interface Services {
   apiUrl: string;
   auth: Auth;
+  backgroundCheck: BackgroundCheckService;
   backgroundLocation: BackgroundLocationService;
   clock: Clock;
   files: FileService;

@@ -15,7 +15,7 @@ export interface Reminder extends PushMessage {
   isUrgent?: boolean;
   /** The title of an earlier copy, which is added on phones that may deliver the reminder late. */
   earlyTitle?: string;
-  /** Whether it shows at once if it is moved into the past before it has been shown. */
+  /** Whether it shows at once if its time has passed and it has not been shown. It shows only once. */
   isOwedIfPassed?: boolean;
 }
 

@@ -1,12 +1,12 @@
 import { HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
 import { useEffect } from "react";
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import { proxy } from "valtio";
 import { currentTime, getServices } from ".";
 import { watchReturns } from "./connection";
 import { createLog } from "./log";
-import type { Reminder } from "./push";
+import type { PushMessage, Reminder } from "./push";
 import { showTab } from "./showTab";
 import { exactAlarmsState } from "./storedStates";
 
@@ -43,12 +43,37 @@ export function openAlarmSettings(): void {
 }
 
 const groups = new Map<string, readonly Reminder[]>();
+/** The time for which each reminder was last set, by its full id. One that is past has been shown. */
+const setTimes = new Map<string, number>();
 const inTurn = pLimit(1);
 
-/** Makes these the only reminders of their group. Any that is already past is left out. */
+/** Makes these the only reminders of their group. Any that is past is left out, unless it is owed. */
 export function setReminders(group: string, reminders: readonly Reminder[]): Promise<unknown> {
+  const isOnScreen = AppState.currentState !== "background";
+  // What has already passed when a group begins is on the screen, and need not ring as well.
+  if (isOnScreen && !groups.has(group))
+    void inTurn(() => reminders.forEach(({ id, time }) => setTimes.set(`${group}/${id}`, time)));
   groups.set(group, reminders);
-  return queueGroup(group, "register");
+  return queueGroup(group, isOnScreen ? "register" : "isAllowed");
+}
+
+/** Forgets that a reminder, or every one of a group, has been shown, so that it may be owed again. */
+export function rearmReminders(path: string): void {
+  groups.delete(path);
+  void inTurn(() => {
+    for (const id of setTimes.keys()) if (`${id}/`.startsWith(`${path}/`)) setTimes.delete(id);
+  });
+}
+
+/** Asks for permission now, for notifications that will be sent with no screen to ask on. */
+export async function askToNotify(): Promise<void> {
+  remindersState.isBlocked = !(await getServices().push.register());
+}
+
+/** Shows a notification at once. It never asks for permission, since there may be no screen. */
+export function showNotification(message: PushMessage & Pick<Reminder, "isUrgent">) {
+  const { push } = getServices();
+  return push.schedule({ ...message, time: currentTime() + AT_ONCE_MS }).catch(log.warn);
 }
 
 /** Cancels the reminders under a path, such as "trips/ID/turn", even those set before this launch. */
@@ -76,19 +101,30 @@ async function scheduleGroup(group: string, permit: PermissionStep): Promise<voi
   const prefix = `${group}/`;
   const waitingIds = await push.scheduledIds();
   const now = currentTime();
-  const isOwed = ({ id, time, isOwedIfPassed }: Reminder) =>
-    isOwedIfPassed && time <= now && waitingIds.includes(prefix + id);
   const due = (groups.get(group) ?? [])
-    .map((reminder) => (isOwed(reminder) ? { ...reminder, time: now + AT_ONCE_MS } : reminder))
+    .map((reminder) => ({ ...reminder, id: prefix + reminder.id }))
+    .map((reminder) => ({ ...reminder, time: findRingTime(reminder, waitingIds, now) }))
     .filter(({ time }) => time > now)
-    .flatMap(addEarlyCopy)
-    .map((reminder) => ({ ...reminder, id: prefix + reminder.id }));
+    .flatMap(addEarlyCopy);
   for (const id of waitingIds) {
     if (id.startsWith(prefix) && !due.some((reminder) => reminder.id === id)) await push.cancel(id);
   }
   if (due.length === 0) return;
   remindersState.isBlocked = !(await push[permit]());
-  for (const reminder of due) await push.schedule(reminder);
+  for (const reminder of due) {
+    await push.schedule(reminder);
+    setTimes.set(reminder.id, reminder.time);
+  }
+}
+
+/** A reminder's own time or, if that has passed and it is still owed, a moment from now. */
+function findRingTime(reminder: Reminder, waitingIds: readonly string[], now: number): number {
+  const { id, time, isOwedIfPassed } = reminder;
+  const setTime = setTimes.get(id);
+  const wasShown = setTime !== undefined && !waitingIds.includes(id);
+  if (time > now || !isOwedIfPassed || wasShown) return time;
+  // One that is about to ring keeps its time, or a stream of changes would put it off forever.
+  return Math.min(now + AT_ONCE_MS, setTime !== undefined && setTime > now ? setTime : Infinity);
 }
 
 /** A reminder and, if it must not be late, a copy that the longest delay still delivers by its time. */

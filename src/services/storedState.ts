@@ -11,6 +11,7 @@ import { readStore } from "./useStore";
 const log = createLog("services/storedState");
 
 const loads: Promise<void>[] = [];
+const lastSaves = new Map<string, Promise<unknown>>();
 
 /** The key or folder under which an account's data lies, so that it can be erased as a whole. */
 export function accountPath(uid: string, name = ""): string {
@@ -67,8 +68,14 @@ export function storedState<State extends object>(key: string, schema: z.ZodType
   // Saving starts only after a successful read, so a failed one never ends in an overwrite.
   async function load() {
     const stored: State = (await loadValue(key, schema)) ?? schema.parse({});
-    const save = () =>
-      saveValue(key, readStore(state)).catch((error) => log.error(`${key} was not saved`, error));
+    function save() {
+      const saving = saveValue(key, readStore(state));
+      lastSaves.set(
+        key,
+        saving.catch((error) => log.error(`${key} was not saved`, error)),
+      );
+      return lastSaves.get(key);
+    }
     // A change made while the read was under way is newer than what was read.
     const early = readStore(state);
     for (const field of keysOf(stored)) {
@@ -85,4 +92,11 @@ export function storedState<State extends object>(key: string, schema: z.ZodType
 /** Resolves once every stored state has been read. */
 export async function storedStatesLoaded(): Promise<void> {
   await Promise.all(loads);
+}
+
+/** Resolves once every change made so far to a stored state has been written. */
+export async function storedStatesSaved(): Promise<void> {
+  // Valtio reports a change a tick after it is made.
+  await storedStatesLoaded();
+  await Promise.all(lastSaves.values());
 }

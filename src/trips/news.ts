@@ -1,5 +1,5 @@
 import { currentTime } from "@/services";
-import { AT_ONCE_MS, setReminders } from "@/services/reminders";
+import { showNotification } from "@/services/reminders";
 import { voyageState } from "@/services/storedStates";
 import { readRecords } from "@/sync";
 import { storeState } from "@/sync/openStore";
@@ -16,6 +16,7 @@ import {
 } from "@core/trips/planner";
 import { isOut } from "@core/trips/returnClock";
 import { router } from "expo-router";
+import { AppState } from "react-native";
 import { subscribe } from "valtio";
 import { toTimedTrip } from "./timedTrips";
 
@@ -23,7 +24,7 @@ import { toTimedTrip } from "./timedTrips";
 export function announceRetiming(before: Boat | null, after: Boat): void {
   const trip = currentTripAt(readRecords("trips"), currentTime());
   const news = trip && findNews(toTimedTrip(trip, before), toTimedTrip(trip, after));
-  if (news) announce(trip, news);
+  if (news) void announce(trip, news);
 }
 
 /**
@@ -35,25 +36,34 @@ export function watchForNews(): () => void {
   return subscribe(storeState, () => {
     const earlier = known;
     known = readRecords("trips");
-    if (known === earlier) return;
-    for (const trip of known.filter(({ status }) => status === "charted")) {
-      const before = earlier.find(({ id }) => id === trip.id);
-      const news = before && findNews(toTimedTrip(before), toTimedTrip(trip));
-      if (news && canRecheck(trip, currentTime())) announce(trip, news);
-    }
+    if (known !== earlier) void announceChanges(earlier, known);
   });
+}
+
+/** Tells the user what has changed in the charted trips between two readings of them. */
+export async function announceChanges(earlier: readonly Trip[], latest: readonly Trip[]) {
+  for (const trip of latest.filter((one) => canRecheck(one, currentTime()))) {
+    const before = earlier.find(({ id }) => id === trip.id);
+    const news = before && findNews(toTimedTrip(before), toTimedTrip(trip));
+    if (news) await announce(trip, news);
+  }
 }
 
 function findNews(before: Trip, after: Trip): string {
   const now = currentTime();
-  return describeNews(before, after, isOut(voyageState.voyage, now) && isTripsDay(after, now));
+  const news = describeNews(
+    before,
+    after,
+    isOut(voyageState.voyage, now) && isTripsDay(after, now),
+  );
+  return before.fishingMs === 0 && after.fishingMs > 0 ? `A window has opened. ${news}` : news;
 }
 
-function announce(trip: Trip, news: string): void {
-  const [title, now] = [tripTitle(trip), currentTime()];
+async function announce(trip: Trip, news: string): Promise<void> {
+  const title = tripTitle(trip);
   showToast(`${title}: ${news}`, { label: "View", onPress: () => router.push(`/trip/${trip.id}`) });
-  if (!tripUnderWayAt([trip], now)) return;
   // At the helm a toast is easily missed, and the new time may be too near for its own reminders.
-  const message = { id: trip.id, title, body: news, path: "/", isUrgent: true } as const;
-  void setReminders("trip-news", [{ ...message, time: now + AT_ONCE_MS }]);
+  const isUrgent = tripUnderWayAt([trip], currentTime()) !== null;
+  if (isUrgent || AppState.currentState === "background")
+    await showNotification({ id: `trip-news/${trip.id}`, title, body: news, path: "/", isUrgent });
 }

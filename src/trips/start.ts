@@ -6,7 +6,7 @@ import { loadRecords, readRecords } from "@/sync";
 import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
-import { watchForNews } from "./news";
+import { announceChanges, watchForNews } from "./news";
 import { isCheckDue, requestRecheck } from "./recheck";
 
 const inTurn = pLimit(1);
@@ -21,6 +21,14 @@ export function startTrips(): () => void {
     keepFresh(check, HOUR_MS, [recheckTrip]),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/** Does one round of that work, for an app that the system has woken with no screen. */
+export async function recheckTripsOnce(): Promise<void> {
+  await loadRecords();
+  const earlier = readRecords("trips");
+  await inTurn(recheckOpenTrips);
+  await announceChanges(earlier, readRecords("trips"));
 }
 
 async function recheckOpenTrips(): Promise<void> {

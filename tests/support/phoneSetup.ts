@@ -115,7 +115,13 @@ jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({})
 jest.mock("expo-task-manager/build/ExpoTaskManager", () =>
   Object.assign(new globalThis.expo.NativeModule(), {
     EVENT_NAME: "execute",
+    isTaskRegisteredAsync: jest.fn(async () => false),
     notifyTaskFinishedAsync: jest.fn(),
     __expo_module_name__: "ExpoTaskManager",
   }),
 );
+jest.mock("expo-background-task/build/ExpoBackgroundTaskModule", () => ({
+  getStatusAsync: async () => 2,
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));

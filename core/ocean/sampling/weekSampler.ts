@@ -1,7 +1,9 @@
+import { type Bounds, boundsOverlap } from "../../geo";
+import { boundsOfGrid } from "../../geo/grid";
 import { startOfHour } from "../../time";
-import { type FieldId, FIELDS, LAYERS } from "../layers";
+import { type FieldId, FIELDS, LAYERS, OUTLOOK_LAYERS } from "../layers";
 import { type OceanSource, openSampler, type Sampler, type SamplerScope } from "./sampler";
-import { forecastWindow, weekWindow } from "./validity";
+import { agesOutAt, forecastWindow, weekWindow } from "./validity";
 
 const OUTLOOK_FIELDS: Partial<Record<FieldId, FieldId>> = {
   windSpeed: "outlookWindSpeed",
@@ -34,4 +36,13 @@ export async function openWeekSampler(ocean: OceanSource, scope: WeekScope): Pro
         : sampler.sample(field, point, startOfHour(hourlyUntil));
     },
   };
+}
+
+/** Where the outlook takes over: after 72 h, or sooner on a phone whose forecast is a day or two old. */
+export function findHourlyEnd({ frames }: OceanSource, area: Bounds, now: number): number {
+  const ends = frames
+    .filter(({ layerId }) => layerId in OUTLOOK_LAYERS)
+    .filter((frame) => frame.form === "steps" && boundsOverlap(boundsOfGrid(frame.geometry), area))
+    .map(agesOutAt);
+  return Math.min(forecastWindow(now).end, ends.length > 0 ? Math.max(...ends) : Infinity);
 }

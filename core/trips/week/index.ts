@@ -1,3 +1,4 @@
 export * from "./days";
 export * from "./readWeek";
+export * from "./watch";
 export * from "./wording";

@@ -1,9 +1,8 @@
 import { crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
-import { type Bounds, boundsAround, boundsOverlap, nearestOf } from "../../geo";
-import { boundsOfGrid } from "../../geo/grid";
-import { type FieldId, OUTLOOK_LAYERS } from "../../ocean/layers";
-import { agesOutAt, forecastWindow, type OceanSource, openWeekSampler } from "../../ocean/sampling";
+import { boundsAround, nearestOf } from "../../geo";
+import type { FieldId } from "../../ocean/layers";
+import { findHourlyEnd, type OceanSource, openWeekSampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
 import type { Outing } from "../planner/timetable";
@@ -42,8 +41,13 @@ export function usualGrounds(port: Port): NamedPlace {
       flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM && !crossesLand(entrance, ground),
   );
   const ground = nearestOf(inReach, entrance);
-  const { lat, lon } = ground ?? approachesTo(port).at(1) ?? entrance;
-  return { lat, lon, name: ground?.name ?? null };
+  return ground ? { lat: ground.lat, lon: ground.lon, name: ground.name } : nearbyWater(port);
+}
+
+/** Open water a few miles off a port's entrance. */
+export function nearbyWater(port: Port): NamedPlace {
+  const { lat, lon } = approachesTo(port).at(1) ?? port.entrance;
+  return { lat, lon, name: null };
 }
 
 /** Times a trip to the grounds on each of seven days. Null if there is no way there by water. */
@@ -63,13 +67,4 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
     hopsNm: [],
   };
   return { days: timeWeekDays(outing, hourlyUntil, now), runNm: passage.distanceNm };
-}
-
-/** Where the outlook takes over: after 72 h, or sooner on a phone whose forecast is a day or two old. */
-function findHourlyEnd({ frames }: OceanSource, area: Bounds, now: number): number {
-  const ends = frames
-    .filter(({ layerId }) => layerId in OUTLOOK_LAYERS)
-    .filter((frame) => frame.form === "steps" && boundsOverlap(boundsOfGrid(frame.geometry), area))
-    .map(agesOutAt);
-  return Math.min(forecastWindow(now).end, ends.length > 0 ? Math.max(...ends) : Infinity);
 }

@@ -1,1 +1,1 @@
-export { ConditionsScreen as default } from "@/conditions/components/ConditionsScreen";
+export { ConditionsScreen as default } from "@/week/components/ConditionsScreen";

@@ -5,19 +5,22 @@ import { Text } from "@/ui/Text";
 import { usePalette } from "@/ui/theme";
 import { peakOf, type Weather, type WeatherField, windLimitReached } from "@core/conditions";
 import { formatMeasure } from "@core/format/units";
+import type { Handling } from "@core/records/boat";
 import { scaleLinear } from "d3-scale";
 import { curveMonotoneX, line } from "d3-shape";
 import type { ReactNode } from "react";
 import { Defs, Line, Path, Pattern, Rect, Svg } from "react-native-svg";
 import { AxisLabel, type TimeScale } from "./DayChart";
+import { DirectionArrow } from "./DirectionArrow";
 
-export const WEATHER_HEIGHT = 184;
-const WIND = { top: 20, bottom: 96 };
-const WAVES = { top: 122, bottom: WEATHER_HEIGHT - 2 };
-/** The lowest top of each scale, so that a calm day looks calm. */
-const LEAST_TOP = { knots: 20, meters: 2 };
+export const WEATHER_HEIGHT = 240;
+const WIND = { top: 20, bottom: 100 };
+const WAVES = { top: 146, bottom: 218 };
+/** How far under each panel its arrows lie, and how many hours apart. */
+const ARROWS = { drop: 11, everyHours: 2 };
+const LIMIT_STROKE = { strokeWidth: 1.5, strokeDasharray: "5 4" };
 const BAR_SHARE = 0.74;
-const LABEL_LIFT = 6;
+const LABEL = { lift: 6, height: 14 };
 
 /** The wind's bars, back to front. */
 const WIND_BARS = [
@@ -37,21 +40,27 @@ interface Props {
   x: TimeScale;
   hours: readonly Weather[];
   cursorTime: number;
+  handling: Handling;
 }
 
-/** Wind as bars, amber where it reaches advisory limits, above waves as lines. Gaps are hatched. */
-export function WeatherBars({ x, hours, cursorTime }: Props) {
+/**
+ * Wind as bars above waves as lines, each with its direction and the boat's limit. A bar is amber past
+ * that limit or an advisory's. Gaps are hatched.
+ */
+export function WeatherBars({ x, hours, cursorTime, handling }: Props) {
+  const { windLimitKt, seaLimitM } = handling;
   const palette = usePalette();
   const units = useUnits();
   const [, width] = x.range();
   const slot = width / hours.length;
   const highest = (field: WeatherField) => peakOf(hours, field)?.[field] ?? 0;
-  const topKt = Math.max(LEAST_TOP.knots, ...WIND_BARS.map(({ field }) => highest(field)));
-  const topM = Math.max(LEAST_TOP.meters, ...WAVE_LINES.map(({ field }) => highest(field)));
+  const topKt = Math.max(windLimitKt, ...WIND_BARS.map(({ field }) => highest(field)));
+  const topM = Math.max(seaLimitM, ...WAVE_LINES.map(({ field }) => highest(field)));
   const windY = scaleLinear([0, topKt], [WIND.bottom, WIND.top]);
   const waveY = scaleLinear([0, topM], [WAVES.bottom, WAVES.top]);
   const windiest = peakOf(hours, "windSpeed");
   const roughest = peakOf(hours, "waveHeight");
+  const isWindy = (knots: number | null) => (knots ?? 0) > windLimitKt || windLimitReached(knots);
 
   const column = (time: number, { top, bottom }: typeof WIND, share = 1) => ({
     x: x(time) - (slot * share) / 2,
@@ -63,6 +72,12 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
     hours
       .filter((hour) => hour[field] === null)
       .map(({ time }) => <Rect key={time} {...column(time, panel)} fill="url(#weather-gap)" />);
+  const arrows = (field: WeatherField, { bottom }: typeof WIND) =>
+    hours
+      .filter((_, index) => index % ARROWS.everyHours === 0)
+      .map(({ time, [field]: from }) => (
+        <DirectionArrow key={time} x={x(time)} y={bottom + ARROWS.drop} from={from} color="muted" />
+      ));
 
   return (
     <>
@@ -87,7 +102,7 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
             key={time}
             {...column(time, { top: windY(knots ?? 0), bottom: WIND.bottom }, BAR_SHARE)}
             rx={2}
-            fill={windLimitReached(windSpeed) ? palette.cautionMark : palette.accent}
+            fill={isWindy(windSpeed) ? palette.cautionMark : palette.accent}
             opacity={opacity}
           />
         )),
@@ -109,21 +124,29 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
           />
         );
       })}
+      {[windY(windLimitKt), waveY(seaLimitM)].map((y) => (
+        <Line key={y} x2={width} y1={y} y2={y} stroke={palette.cautionMark} {...LIMIT_STROKE} />
+      ))}
+      {arrows("windDirection", WIND)}
+      {arrows("waveDirection", WAVES)}
       {windiest && (
         <AxisLabel
           x={x(windiest.time)}
-          y={windY(Math.max(highest("windSpeed"), windiest.gust ?? 0)) - LABEL_LIFT}
+          y={placeLabel(
+            windY(Math.max(highest("windSpeed"), windiest.gust ?? 0)),
+            windY(windLimitKt),
+          )}
           width={width}
-          color={windLimitReached(windiest.windSpeed) ? "caution" : "text"}
+          color={isWindy(windiest.windSpeed) ? "caution" : "text"}
           text={formatMeasure("speedKt", windiest.windSpeed, units)}
         />
       )}
       {roughest && (
         <AxisLabel
           x={x(roughest.time)}
-          y={waveY(highest("waveHeight")) - LABEL_LIFT}
+          y={placeLabel(waveY(highest("waveHeight")), waveY(seaLimitM))}
           width={width}
-          color="text"
+          color={(roughest.waveHeight ?? 0) > seaLimitM ? "caution" : "text"}
           text={formatMeasure("waveM", roughest.waveHeight, units)}
         />
       )}
@@ -131,7 +154,13 @@ export function WeatherBars({ x, hours, cursorTime }: Props) {
   );
 }
 
-export function WeatherKey() {
+/** The baseline of a peak's label: just over the peak, or over the limit's line where that would cross it. */
+function placeLabel(peakY: number, limitY: number): number {
+  const isCrossed = limitY < peakY && peakY - limitY < LABEL.lift + LABEL.height;
+  return (isCrossed ? limitY : peakY) - LABEL.lift;
+}
+
+export function WeatherKey({ limits }: { limits: string }) {
   const palette = usePalette();
   return (
     <Row wrap gap="md" style={{ rowGap: 0 }} aria-hidden>
@@ -145,6 +174,9 @@ export function WeatherKey() {
           <Path d="M 2 7 H 16" {...WAVE_STROKE} stroke={palette[color]} strokeDasharray={dashes} />
         </Entry>
       ))}
+      <Entry name={limits}>
+        <Path d="M 2 7 H 16" stroke={palette.cautionMark} {...LIMIT_STROKE} />
+      </Entry>
     </Row>
   );
 }

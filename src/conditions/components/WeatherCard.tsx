@@ -1,17 +1,19 @@
 import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useCursor } from "@/conditions/hooks/useCursor";
-import type { Day, Place } from "@/conditions/place";
+import type { Day } from "@/conditions/place";
 import { useUnits } from "@/preferences";
+import { useBoat } from "@/preferences/boat";
 import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
 import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type PointForecast, weatherDuring } from "@core/conditions";
-import { compassPoint } from "@core/format/navigation";
-import { bearingTo, distanceNm } from "@core/geo";
+import { formatMeasure } from "@core/format/units";
+import { ASSUMED_HANDLING } from "@core/records/boat";
 import { formatAge, formatDayAndClock, HOUR_MS } from "@core/time";
+import { compact } from "es-toolkit/array";
 import { DayChart } from "./DayChart";
 import { Unavailable } from "./PartCard";
 import { WEATHER_HEIGHT, WeatherBars, WeatherKey } from "./WeatherBars";
@@ -19,13 +21,15 @@ import { WEATHER_HEIGHT, WeatherBars, WeatherKey } from "./WeatherBars";
 const TITLE = "Wind and waves";
 
 interface Props<Forecast> {
-  place: Place;
+  /** The name of the grounds, if the forecast is for named ones. */
+  where: string | null;
+  zone: string;
   day: Day;
   forecast: Forecast;
 }
 
-export function WeatherCard({ place, day, forecast }: Props<Loaded<PointForecast>>) {
-  if (forecast) return <WeatherDay place={place} day={day} forecast={forecast} />;
+export function WeatherCard({ forecast, ...props }: Props<Loaded<PointForecast>>) {
+  if (forecast) return <WeatherDay {...props} forecast={forecast} />;
   return (
     <Card title={TITLE}>
       {forecast === undefined ? (
@@ -37,9 +41,11 @@ export function WeatherCard({ place, day, forecast }: Props<Loaded<PointForecast
   );
 }
 
-function WeatherDay({ place, day, forecast }: Props<PointForecast>) {
-  const { zone } = place;
+function WeatherDay({ where, zone, day, forecast }: Props<PointForecast>) {
   const units = useUnits();
+  const boat = useBoat();
+  const handling = boat ?? ASSUMED_HANDLING;
+  const limits = `${formatMeasure("speedKt", handling.windLimitKt, units)}, ${formatMeasure("waveM", handling.seaLimitM, units)}`;
   const age = formatAge(useNow() - forecast.runAt);
   const cursor = useCursor(day, zone, HOUR_MS);
   const hours = weatherDuring(forecast.hours, day);
@@ -67,19 +73,12 @@ function WeatherDay({ place, day, forecast }: Props<PointForecast>) {
         height={WEATHER_HEIGHT}
         cursor={{ ...cursor, valueText }}
       >
-        {(x) => <WeatherBars x={x} hours={hours} cursorTime={hour.time} />}
+        {(x) => <WeatherBars x={x} hours={hours} cursorTime={hour.time} handling={handling} />}
       </DayChart>
-      <WeatherKey />
+      <WeatherKey limits={`${boat ? "Your" : "Assumed"} limits: ${limits}`} />
       <Text variant="small" color="muted">
-        {[...forecast.sources, `run ${age} ago`, ...offsetOf(forecast, place)].join(" · ")}
+        {compact([where && `At ${where}`, ...forecast.sources, `run ${age} ago`]).join(" · ")}
       </Text>
     </Card>
   );
-}
-
-function offsetOf(forecast: PointForecast, { port, point }: Place): string[] {
-  if (!port || point) return [];
-  const nm = Math.round(distanceNm(port.entrance, forecast.point));
-  if (nm === 0) return ["at the entrance"];
-  return [`${nm} nm ${compassPoint(bearingTo(port.entrance, forecast.point))} of the entrance`];
 }

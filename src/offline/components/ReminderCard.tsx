@@ -1,13 +1,12 @@
 import { remindOfFeedingPeriods } from "@/offline/reminders";
-import { mayRemindLate, openAlarmSettings, remindersState } from "@/services/reminders";
+import { mayRemindLate, openAlarmSettings } from "@/services/reminders";
 import { reminderChoicesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { Card } from "@/ui/Card";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { ToggleRow } from "@/ui/Toggle";
-import { openSettings } from "expo-linking";
+import { NotificationsOffNotice } from "@/week/components/NotificationsOffNotice";
 
 export function ReminderCard() {
   const { feedingPeriods } = useStore(reminderChoicesState);
@@ -29,15 +28,7 @@ export function ReminderCard() {
           onPress={openAlarmSettings}
         />
       )}
-      {useStore(remindersState).isBlocked && (
-        <Notice
-          tone="caution"
-          lead="Notifications are off,"
-          action={{ label: "Open Settings", onPress: openSettings }}
-        >
-          so no reminder will show.
-        </Notice>
-      )}
+      <NotificationsOffNotice />
     </Card>
   );
 }

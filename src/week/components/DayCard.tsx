@@ -1,0 +1,97 @@
+import { withAccount } from "@/access/signInGate";
+import { useUnits } from "@/preferences";
+import { useBoat } from "@/preferences/boat";
+import { weekState } from "@/services/storedStates";
+import { useStore } from "@/services/useStore";
+import { SIGN_IN_TO_PLAN } from "@/trips/chatActions";
+import { BoatRow } from "@/trips/components/BoatRow";
+import { forgetIfStale } from "@/trips/conversation";
+import { usePlanner } from "@/trips/hooks/usePlanner";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { FigureGrid } from "@/ui/FigureGrid";
+import { layout, Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { showToast } from "@/ui/Toast";
+import { MAX_WATCHED_DAYS, stopWatchingDay, watchDay, watchKey } from "@/week/watching";
+import type { Port } from "@core/chart";
+import { formatClock } from "@core/time";
+import { formatHours, type NamedPlace } from "@core/trips/planner";
+import {
+  describeBarWindows,
+  describeDayLimit,
+  describeHandling,
+  type WeekDay,
+} from "@core/trips/week";
+import { compact } from "es-toolkit/array";
+import { router } from "expo-router";
+
+interface Props {
+  port: Port;
+  grounds: NamedPlace;
+  day: WeekDay;
+  checkedAt: number | null;
+}
+
+/** The chosen day's times and bar windows, with the buttons that plan it and watch it. */
+export function DayCard({ port, grounds, day, checkedAt }: Props) {
+  const { timetable, fishing } = day;
+  const boat = useBoat();
+  const units = useUnits();
+  const { usual, plan } = usePlanner();
+  const { watched } = useStore(weekState);
+  if (!timetable) return null;
+
+  const { departure, turnForHome, fishingMs } = timetable;
+  const watch = { portId: port.id, grounds, start: day.start };
+  const isWatched = watched.some((other) => watchKey(other) === watchKey(watch));
+  const figures = [
+    { label: "Leave", figure: formatClock(departure, port.timeZone) },
+    { label: "Turn by", figure: formatClock(turnForHome.time, port.timeZone) },
+    { label: "Fishing", figure: formatHours(fishingMs), unit: "h" },
+  ];
+  const smallPrint = [day.isOutlook && "An outlook, less certain.", describeHandling(boat, units)];
+
+  function planDay() {
+    forgetIfStale();
+    plan({ ...usual, portId: port.id, place: grounds, departure });
+    router.navigate("/plan");
+  }
+
+  function switchWatch() {
+    if (isWatched) stopWatchingDay(watch);
+    else if (watched.length < MAX_WATCHED_DAYS) watchDay(port, grounds, day, checkedAt);
+    else showToast(`You can watch ${MAX_WATCHED_DAYS} days. Stop watching one first.`);
+  }
+
+  return (
+    <Card role="region" aria-label="The day’s window">
+      {fishing && <FigureGrid columns={3} figures={figures} />}
+      {compact([describeDayLimit(day, port), describeBarWindows(day, port)]).map(
+        ({ lead, text }) => (
+          <Text key={lead} variant="small">
+            <Text variant="smallStrong">{lead}</Text> {text}
+          </Text>
+        ),
+      )}
+      <Row wrap>
+        <Button
+          label="Plan this day"
+          style={layout.grow}
+          onPress={() => withAccount(SIGN_IN_TO_PLAN, planDay)}
+        />
+        <Button
+          kind="soft"
+          icon={isWatched ? "bell-check" : "bell-outline"}
+          label={isWatched ? "Watching" : "Watch"}
+          style={layout.grow}
+          onPress={switchWatch}
+        />
+      </Row>
+      <Text variant="small" color="muted">
+        {compact(smallPrint).join(" ")}
+      </Text>
+      {!boat && <BoatRow />}
+    </Card>
+  );
+}
