@@ -2,7 +2,7 @@ import { range } from "es-toolkit/math";
 import { type Bounds, boundsOverlap, centerOf, distanceNm } from "../geo";
 import { REGIONS } from "../geo/regions";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
-import { agesOutAt, forecastWindow, framesOver } from "../ocean/sampling";
+import { agesOutAt, framesOver, weekWindow } from "../ocean/sampling";
 import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
 import { withWaysIn } from "./harbors";
 
@@ -34,9 +34,9 @@ export function sidesOf(area: Bounds): { widthNm: number; heightNm: number } {
   };
 }
 
-/** The frames that answer for an area from now to the end of the forecast. */
+/** The frames that answer for an area from now to the end of the outlook. */
 export function packFrames(frames: readonly Frame[], area: Bounds, now: number): Frame[] {
-  const ahead = framesOver(frames, PACK_LAYER_IDS, { ...forecastWindow(now), start: now }, now);
+  const ahead = framesOver(frames, PACK_LAYER_IDS, { ...weekWindow(now), start: now }, now);
   const regionIds = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, area)).map(({ id }) => id);
   const breaks = frames.filter(
     ({ form, layerId, regionId }) =>

@@ -2,7 +2,7 @@ import { crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
 import type { FieldId } from "../../ocean/layers";
-import { findHourlyEnd, type OceanSource, openWeekSampler } from "../../ocean/sampling";
+import { type OceanSource, openWeekSampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
 import type { Outing } from "../planner/timetable";
@@ -11,17 +11,10 @@ import { timeWeekDays, type WeekDay } from "./days";
 
 /** How far off a named ground may be, to stand for a port's fishing until the skipper chooses. */
 const USUAL_GROUNDS_NM = 50;
-const WEEK_FIELDS: FieldId[] = [
-  "windSpeed",
-  "windDirection",
-  "gust",
-  "waveHeight",
-  "wavePeriod",
-  "swellHeight",
-];
+const WEEK_FIELDS: FieldId[] = ["windSpeed", "windDirection", "gust", "waveHeight", "wavePeriod"];
 
-/** Where the week is for, and the boat and the bar's tables that time it. */
-export interface WeekQuery extends Omit<Outing, "weather" | "approachesNm" | "hopsNm"> {
+/** Where the week is for, and the boat and the tides that time it. */
+export interface WeekQuery extends Pick<Outing, "port" | "boat" | "tides"> {
   grounds: NamedPlace;
   now: number;
 }
@@ -57,8 +50,7 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
   if (!passage) return null;
 
   const area = boundsAround(passage.points);
-  const hourlyUntil = findHourlyEnd(ocean, area, now);
-  const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now, hourlyUntil });
+  const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now });
   const outing = {
     ...harbor,
     // A route is sampled at the start of each leg, so the grounds need a leg of their own.
@@ -66,5 +58,5 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
     approachesNm: [passage.distanceNm],
     hopsNm: [],
   };
-  return { days: timeWeekDays(outing, hourlyUntil, now), runNm: passage.distanceNm };
+  return { days: timeWeekDays(outing, sampler.hourlyUntil, now), runNm: passage.distanceNm };
 }

@@ -1,5 +1,5 @@
-import { FIELDS } from "@core/ocean/layers";
-import { forecastWindow, openSampler } from "@core/ocean/sampling";
+import { FIELDS, isOutlookLayer } from "@core/ocean/layers";
+import { forecastWindow, openSampler, weekWindow } from "@core/ocean/sampling";
 import { DAY_MS, hoursIn } from "@core/time";
 import { keysOf } from "@core/util/collections";
 import { ingestFeed } from "@functions/ingest";
@@ -21,7 +21,7 @@ it("fills every field from the feeds, and keeps it through an outage until it ag
     const outcomes = await Promise.all(
       realFeeds().map((feed) => ingestFeed(platform, feed, REGION)),
     );
-    const scope = { fields, area: REGION.bounds, span: forecastWindow(now), now };
+    const scope = { fields, area: REGION.bounds, span: weekWindow(now), now };
     const { sample } = await openSampler(await openOcean(platform), scope);
     return {
       stored: outcomes.flatMap((outcome) => outcome.stored),
@@ -32,7 +32,8 @@ it("fills every field from the feeds, and keeps it through an outage until it ag
   const { valueOf } = await ingestAt(NOW);
   const gapHours = (field) =>
     hoursIn(forecastWindow(NOW)).filter((time) => valueOf(field, time) === null).length;
-  expect(fields.filter((field) => valueOf(field) === null)).toEqual([]);
+  const timeFor = (field) => (isOutlookLayer(FIELDS[field].layerId) ? weekWindow(NOW).end : NOW);
+  expect(fields.filter((field) => valueOf(field, timeFor(field)) === null)).toEqual([]);
   expect(valueOf("sst")).toBeCloseTo(TRUTH.sst(ON_THE_SLOPE.lat, ON_THE_SLOPE.lon), 1);
   expect(valueOf("sst", NOW, UNDER_CLOUD)).toBeNull();
   // The ocean model ran 15 hours ago, so it ends that much short of the slider.

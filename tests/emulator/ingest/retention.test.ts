@@ -24,6 +24,17 @@ test("an earlier run stays listed only while now − 24 h needs it", async () =>
   expect(await frames()).toHaveLength(2);
 });
 
+test("only the newest outlook is listed", async () => {
+  const { ingest, frames } = newStore();
+  const outlook = (time) =>
+    productOf("waveOutlook", time, [2, 10, 270], {
+      times: [72, 180].map((hours) => time + hours * HOUR_MS),
+      step: 0.5,
+    });
+  await ingest(outlook(NOW - 12 * HOUR_MS), outlook(NOW - 6 * HOUR_MS));
+  expect(await frames()).toMatchObject([{ sourceTime: NOW - 6 * HOUR_MS }]);
+});
+
 test("radar is listed for an hour and kept for two", async () => {
   const { clock, ingest, frames, storedTileIds } = newStore();
   await ingest(coarse("radar", NOW, 30));

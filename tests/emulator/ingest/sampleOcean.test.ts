@@ -2,7 +2,7 @@ import { depthContours, searchPorts } from "@core/chart";
 import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround, boundsContain, distanceNm, travel } from "@core/geo";
 import { REGIONS } from "@core/geo/regions";
-import { FIELDS, LAYER_IDS } from "@core/ocean/layers";
+import { FIELDS, isOutlookLayer, LAYER_IDS } from "@core/ocean/layers";
 import { forecastWindow, openSampler } from "@core/ocean/sampling";
 import { scorePoint } from "@core/scoring/fishScore";
 import { SPECIES } from "@core/species";
@@ -23,11 +23,12 @@ import { call, newAccount } from "@tests/support/stack";
 const now = Date.now();
 const span = forecastWindow(now);
 const area = REGIONS[0].bounds;
+const fields = keysOf(FIELDS).filter((field) => !isOutlookLayer(FIELDS[field].layerId));
 let ocean, sampler, slider;
 
 beforeAll(async () => {
   ocean = await servedOcean(call, await newAccount("pro"));
-  const scope = { fields: keysOf(FIELDS), area, now };
+  const scope = { fields, area, now };
   sampler = await openSampler(ocean, { ...scope, span: { start: now, end: now } });
   slider = await openSampler(ocean, {
     ...scope,
@@ -38,8 +39,7 @@ beforeAll(async () => {
 
 const valueOf = (field, point, time?) =>
   (time ? slider : sampler).sample(field, point, time ?? now).value;
-const gapsAt = (point, time?) =>
-  keysOf(FIELDS).filter((field) => valueOf(field, point, time) === null);
+const gapsAt = (point, time?) => fields.filter((field) => valueOf(field, point, time) === null);
 
 test.each(REGIONS)("$name has every layer, named as sample data", ({ id }) => {
   const frames = ocean.frames.filter(({ regionId }) => regionId === id);

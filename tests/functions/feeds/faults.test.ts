@@ -24,6 +24,8 @@ const SOURCES = {
   hyperspectral: ["pace"],
   wind: ["gfs", "gfs-nomads"],
   waves: ["gfs-wave", "gfs-wave-nomads"],
+  windOutlook: ["gfs-outlook", "gfs-nomads-outlook"],
+  waveOutlook: ["gfs-wave-outlook", "gfs-wave-nomads-outlook"],
   oceanModel: ["wcofs"],
   radar: ["mrms"],
   lightning: ["glm"],

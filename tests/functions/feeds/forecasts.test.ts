@@ -1,4 +1,5 @@
-import { forecastWindow } from "@core/ocean/sampling";
+import { cellCenter, valueAt } from "@core/geo/grid";
+import { forecastWindow, weekWindow } from "@core/ocean/sampling";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { WAVE_SHARES } from "@tests/support/feeds/gfs";
 import {
@@ -8,6 +9,7 @@ import {
   iso,
   NEXT_REGION,
   NOW,
+  REGION,
   run,
   runLater,
   SPOT,
@@ -100,6 +102,36 @@ describe("waves", () => {
     hosts.intercept(/20270814\/06/, status(404));
     const { products } = await runLater("waves", held("14T12"), 0);
     expect(reachOf(products)).toEqual(["14T00 0..12", "13T18 0..6"]);
+  });
+});
+
+describe.each([
+  ["windOutlook", "wind", Math.hypot],
+  ["waveOutlook", "waves", (height) => height],
+])("%s", (outlookId, hourlyId, roughness: (first, second) => number) => {
+  it("reads every third hour of one run, until the next is in, once for both regions", async () => {
+    const feed = feedNamed(outlookId);
+    const { products, failures } = await run(feed);
+    const steps = products[0].layers[outlookId];
+    expect([reachOf(products), steps.length, failures]).toEqual([["14T12 72..180"], 37, []]);
+    expect(steps.at(-1).time).toBe(weekWindow(products[0].sourceTime + 12 * HOUR_MS).end);
+    expect((await run(feed, { region: NEXT_REGION })).requests).toEqual([]);
+    expect((await runLater(outlookId, { products }, HOUR_MS)).requests).toEqual([]);
+  });
+
+  it("has cells twice as wide, none of them calmer than the model", async () => {
+    const readLastStep = async (id) =>
+      (await feedNamed(id).probes[0].read(REGION.bounds, NOW))["layers"][id][0].bands;
+    const [coarse, fine] = [await readLastStep(outlookId), await readLastStep(hourlyId)];
+    const { rows, cols, latStep } = fine[0];
+    const at = (bands, point) => roughness(valueAt(bands[0], point), valueAt(bands[1], point));
+    const excesses = Array.from({ length: rows * cols }, (_, cell) =>
+      cellCenter(fine[0], Math.floor(cell / cols), cell % cols),
+    )
+      .filter((point) => at(fine, point) > 0)
+      .map((point) => at(coarse, point) - at(fine, point));
+    expect(coarse[0].latStep).toBe(2 * latStep);
+    expect(Math.min(...excesses)).toBe(0);
   });
 });
 
