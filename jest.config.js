@@ -17,6 +17,8 @@ const ES_MODULES = [
   "internmap",
   "flatbush",
   "flatqueue",
+  "kdbush",
+  "geokdbush",
   "tinyqueue",
   "netcdfjs",
   "iobuffer",

@@ -6,8 +6,14 @@ export const FUNCTIONS_BUNDLE = {
   platform: "node",
   format: "cjs",
   target: "node20",
-  // The runtime looks for Firebase's SDKs by name, and the two decoders load WebAssembly files.
-  external: ["firebase-admin", "firebase-functions", "h5wasm", "@cornerstonejs/codec-openjpeg"],
+  // The runtime looks for Firebase's SDKs by name. The others load files from beside themselves.
+  external: [
+    "firebase-admin",
+    "firebase-functions",
+    "h5wasm",
+    "@cornerstonejs/codec-openjpeg",
+    "@neaps/tide-database",
+  ],
   entryPoints: ["functions/src/index.ts"],
   outfile: "functions/lib/index.js",
 } satisfies BuildOptions;

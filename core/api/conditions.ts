@@ -7,10 +7,7 @@ import { defineEndpoint } from "./endpoint";
 
 const portId = z.string().refine(portById, "There is no such port");
 
-/**
- * Gets a port's tide table, which is null for a port with no station and while NOAA's is
- * unavailable.
- */
+/** Gets a port's tide table with its currents, which is null where no source has its heights. */
 export const getTides = defineEndpoint({
   method: "GET",
   path: "/tides",

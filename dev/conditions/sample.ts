@@ -1,8 +1,9 @@
 import type { Clock } from "@core/time";
+import { neapsTides } from "@functions/conditions/feeds/harmonics";
 import type { ConditionsServices } from "@functions/conditions/services";
 import { FeedError } from "@functions/feeds/http";
-import { sampleBuoys } from "./sampleBuoys";
-import { predictSampleTides } from "./sampleTides";
+import { SAMPLE_BUOY_NAMES, sampleBuoys } from "./sampleBuoys";
+import { sampleTides } from "./sampleTides";
 import { galeWarning, sampleBars, sampleForecast, sampleZoneAt } from "./sampleWeather";
 import type { Scenario } from "./scenario";
 
@@ -12,7 +13,8 @@ const source = "Sample data";
 export function sampleConditions(clock: Clock, scenario: () => Scenario): ConditionsServices {
   const isRough = () => scenario() === "warning";
   return {
-    tides: { source, predict: predictSampleTides },
+    tides: { source, ...sampleTides },
+    harmonics: neapsTides,
     weather: {
       source,
       async alerts() {
@@ -26,6 +28,7 @@ export function sampleConditions(clock: Clock, scenario: () => Scenario): Condit
     buoys: {
       source,
       list: async () => sampleBuoys(clock.now()),
+      names: async () => SAMPLE_BUOY_NAMES,
       async readings(station) {
         const buoy = sampleBuoys(clock.now()).find((listed) => listed.station === station);
         if (!buoy) throw new FeedError("not-found", `there is no sample buoy ${station}`);

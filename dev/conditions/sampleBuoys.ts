@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, startOfHour } from "@core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, startOfHour } from "@core/time";
 import type { ListedBuoy } from "@functions/conditions/services";
 
 /** Roughly where each buoy lies, as latitude and longitude. */
@@ -26,6 +26,15 @@ const WAVE_BUOYS = {
   46244: [40.9, -124.35],
 };
 
+/** The others go by their numbers, as any buoy does while the list of names is unavailable. */
+export const SAMPLE_BUOY_NAMES = {
+  46041: "Cape Elizabeth",
+  46029: "Columbia River Bar",
+  46050: "Stonewall Bank",
+  46211: "Grays Harbor",
+  46243: "Clatsop Spit",
+};
+
 export function sampleBuoys(now: number): ListedBuoy[] {
   const time = startOfHour(now) - 10 * MINUTE_MS;
   return Object.entries({ ...WEATHER_BUOYS, ...WAVE_BUOYS }).map(([station, [lat, lon]]) => {
@@ -40,6 +49,7 @@ export function sampleBuoys(now: number): ListedBuoy[] {
         windDirection: wind(325, 15),
         gustKt: wind(15, 5),
         waveM: reading(1.5, 0.3),
+        earlierWaveM: { value: 1.5, time: time - 3 * HOUR_MS },
         wavePeriodS: reading(10, 1),
         waterC: reading(13.5, 0.6),
       },

@@ -1,10 +1,9 @@
-import { PORTS } from "@core/chart";
-import { MINUTE_MS } from "@core/time";
+import { type Port, PORTS } from "@core/chart";
+import { currentStationOf } from "@core/conditions/tides";
+import { predictCurrentEvents, predictHeights } from "@functions/conditions/feeds/prediction";
 import type { TideFeed } from "@functions/conditions/services";
 
-const STEP_MS = 15 * MINUTE_MS;
 const MEAN_LEVEL_M = 1.4;
-
 /** Round numbers for the mixed tide of the Northwest coast, not any station's own. */
 const CONSTITUENTS = [
   { name: "M2", amplitude: 0.95, phase: 235 },
@@ -14,27 +13,28 @@ const CONSTITUENTS = [
   { name: "O1", amplitude: 0.27, phase: 225 },
   { name: "P1", amplitude: 0.13, phase: 237 },
 ];
+const MEAN_FLOW_KT = -0.3;
+/** The current that such a tide drives through a river mouth, in knots. */
+const CURRENT_CONSTITUENTS = [
+  { name: "M2", amplitude: 2.2, phase: 170 },
+  { name: "S2", amplitude: 0.6, phase: 200 },
+  { name: "N2", amplitude: 0.45, phase: 145 },
+  { name: "K1", amplitude: 0.45, phase: 165 },
+  { name: "O1", amplitude: 0.3, phase: 150 },
+];
 
-const toMillimeters = (meters: number) => Math.round(meters * 1000) / 1000;
+/** The tide runs north along the coast, so each port's comes a little later. */
+const laggedFor = ({ lat }: Port, constituents: typeof CONSTITUENTS) =>
+  constituents.map((wave) => ({ ...wave, phase: wave.phase + 3 * (lat - 46) }));
 
-export const predictSampleTides: TideFeed["predict"] = async ({ id, hasCurve }, span) => {
-  // The package cannot be loaded with `require`.
-  const { createTidePredictor } = await import("@neaps/tide-predictor");
-  // The tide runs north along the coast, so each station's comes a little later.
-  const lag = 3 * (PORTS.find((port) => port.noaaStationId === id)!.lat - 46);
-  const predictor = createTidePredictor(
-    CONSTITUENTS.map((constituent) => ({ ...constituent, phase: constituent.phase + lag })),
-    { offset: MEAN_LEVEL_M },
-  );
-  const dates = { start: new Date(span.start), end: new Date(span.end) };
-  const extremes = predictor.getExtremesPrediction(dates).map(({ high, time, level }) => ({
-    kind: high ? ("high" as const) : ("low" as const),
-    time: Math.round(time.getTime() / MINUTE_MS) * MINUTE_MS,
-    heightM: toMillimeters(level),
-  }));
-  if (!hasCurve) return { extremes, curve: null };
-
-  const points = predictor.getTimelinePrediction({ ...dates, timeFidelity: STEP_MS / 1000 });
-  const heightsM = points.map(({ level }) => toMillimeters(level));
-  return { extremes, curve: { start: points[0].time.getTime(), stepMs: STEP_MS, heightsM } };
+export const sampleTides: Omit<TideFeed, "source"> = {
+  async predict({ id, hasCurve }, span) {
+    const port = PORTS.find(({ noaaStationId }) => noaaStationId === id)!;
+    const heights = await predictHeights(laggedFor(port, CONSTITUENTS), MEAN_LEVEL_M, span);
+    return hasCurve ? heights : { ...heights, curve: null };
+  },
+  predictCurrents(id, span) {
+    const port = PORTS.find((listed) => currentStationOf(listed)?.id === id)!;
+    return predictCurrentEvents(laggedFor(port, CURRENT_CONSTITUENTS), MEAN_FLOW_KT, span);
+  },
 };

@@ -6,9 +6,9 @@ import { accountPath, loadValue, onFile, saveValue } from "@/services/storedStat
 import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Port } from "@core/chart";
 import { ageReport, type MarineReport, marineReportSchema } from "@core/conditions";
-import { type TideTable, tideTableSchema } from "@core/conditions/tides";
+import { currentStationOf, type TideTable, tideTableSchema } from "@core/conditions/tides";
 import { distanceNm, type LatLon, latLonSchema } from "@core/geo";
-import { DAY_MS } from "@core/time";
+import { DAY_MS, HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
 import { z } from "zod";
 
@@ -50,13 +50,14 @@ export async function cachedTides(port: Port): Promise<TideTable | null> {
 }
 
 /**
- * A port's tide table, fetched unless the cached one is recent. Null when there are no predictions.
- * If the request fails, it returns the cached table or else throws.
+ * A port's tides and currents, fetched unless the cached table is recent and whole. Null when there
+ * are no predictions. If the request fails, it returns the cached table or else throws.
  */
 export async function loadTides(port: Port): Promise<TideTable | null> {
-  if (!port.noaaStationId) return null;
   const cached = await cachedTides(port);
-  if (cached && Math.abs(currentTime() - cached.fetchedAt) < TIDES_RENEW_MS) return cached;
+  const isWhole = cached?.currents || !currentStationOf(port);
+  const renewMs = isWhole ? TIDES_RENEW_MS : HOUR_MS;
+  if (cached && Math.abs(currentTime() - cached.fetchedAt) < renewMs) return cached;
   try {
     const { table } = await callApi(getTides, { portId: port.id });
     if (table) await writeCache(tidesPath(port), table);

@@ -1,45 +1,37 @@
-import { positionState } from "@/map/position";
+import { positionState, watchFixes } from "@/map/position";
 import { oceanState } from "@/ocean/manifest";
 import { watchBoat } from "@/preferences/boat";
 import { homePort } from "@/preferences/ports";
 import { currentTime } from "@/services";
+import { logUnlessOffline } from "@/services/api";
 import { connectionState, isReachable } from "@/services/connection";
 import { watchUid } from "@/services/session";
 import { preferencesState, voyageState } from "@/services/storedStates";
 import { nowState } from "@/services/useNow";
 import { readStore } from "@/services/useStore";
+import type { Port } from "@core/chart";
 import { DAY_MS, startOfHour } from "@core/time";
 import { isOut, portOf } from "@core/trips/returnClock";
+import { isEqual } from "es-toolkit/predicate";
 import { subscribe } from "valtio";
 import { subscribeKey } from "valtio/utils";
 import { followFixes, updateClock } from "./following";
-import { fetchSurroundings } from "./surroundings";
+import { downloadForecastAround, loadTidesAround } from "./surroundings";
 
 /** Keeps the return clock in step with the fixes, the time, the boat and the forecast. */
 export function startReturnClock(): () => void {
-  let fetchedFor = "";
+  const stockTides = createStocking(loadTidesAround);
+  const stockForecast = createStocking(downloadForecastAround);
 
   function update() {
     void updateClock();
-    const ports = expectedPorts();
-    const key = [
-      ...ports.map(({ id }) => id),
-      oceanState.revision,
-      startOfHour(currentTime()),
-    ].join();
-    if (!isReachable(connectionState)) fetchedFor = "";
-    else if (key !== fetchedFor) {
-      fetchedFor = key;
-      void Promise.all(ports.map(fetchSurroundings)).then(updateClock);
-    }
+    const hour = startOfHour(currentTime());
+    stockTides(hour);
+    stockForecast(hour, oceanState.revision);
   }
 
-  function takeFix() {
-    const { fix } = readStore(positionState);
-    if (fix) void followFixes([fix]);
-  }
-
-  takeFix();
+  const { fix: known } = readStore(positionState);
+  if (known) void followFixes([known]);
   const stops = [
     watchUid(update),
     watchBoat(update),
@@ -47,9 +39,24 @@ export function startReturnClock(): () => void {
     subscribe(connectionState, update),
     subscribeKey(oceanState, "revision", update),
     subscribeKey(preferencesState, "homePortId", update),
-    subscribeKey(positionState, "fix", takeFix),
+    watchFixes((fix) => void followFixes([fix])),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/**
+ * Creates a job that brings data aboard for the expected ports. It runs again only when they or its
+ * arguments change, or the signal returns.
+ */
+function createStocking(fetchFor: (port: Port) => Promise<void>) {
+  let fetchedFor: unknown[] | null = null;
+  return (...version: number[]) => {
+    const ports = expectedPorts();
+    const wanted = isReachable(connectionState) ? [...ports.map(({ id }) => id), ...version] : null;
+    if (isEqual(wanted, fetchedFor)) return;
+    fetchedFor = wanted;
+    if (wanted) void Promise.all(ports.map(fetchFor)).catch(logUnlessOffline).then(updateClock);
+  };
 }
 
 /** The voyage's port or, ashore, those that the boat may leave from. */

@@ -1,9 +1,9 @@
 import { cachedTides, loadTides } from "@/conditions/data";
-import { openFreshOcean } from "@/ocean";
+import { downloadMissing, openFreshOcean } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
+import { hasTileFile } from "@/ocean/tileFiles";
 import { currentTime } from "@/services";
-import { logUnlessOffline } from "@/services/api";
 import { createLog } from "@/services/log";
 import { tripUnderWay } from "@/trips/underWay";
 import type { Port } from "@core/chart";
@@ -13,6 +13,7 @@ import { startOfHour } from "@core/time";
 import { hasBar } from "@core/trips/planner";
 import {
   type AreaForecast,
+  areaForecastTileIds,
   type Harbor,
   openAreaForecast,
   openHarbor,
@@ -34,7 +35,7 @@ export async function openSurroundings(port: Port, boat: LatLon) {
     const area = boundsAround([boat, ...entrances], AREA.marginNm);
     const [harbor, forecast] = await Promise.all([readHarbor(port), readForecast(area)]);
     opened = { key, at: boat, harbor, forecast };
-  } else if (!opened.harbor.tides?.extremes.length && port.noaaStationId) {
+  } else if (!opened.harbor.tides?.extremes.length) {
     opened.harbor = await readHarbor(port);
   }
   return { harbor: opened.harbor, forecast: opened.forecast };
@@ -58,12 +59,19 @@ async function readForecast(area: Bounds): Promise<AreaForecast> {
   }
 }
 
-/** Fetches the forecast and tides for a day out of a port, since a guest can save no pack. */
-export async function fetchSurroundings(port: Port): Promise<void> {
+/**
+ * Downloads the forecast for a day out of a port, since a guest can save no pack. It reads no tile:
+ * that waits until the boat is at sea.
+ */
+export async function downloadForecastAround(port: Port): Promise<void> {
   const area = boundsAround([port], HARBOR_REACH_NM);
+  const { frames } = await openFreshOcean(area);
+  const ids = areaForecastTileIds(frames, area, currentTime());
+  await Promise.all(downloadMissing(ids.filter((id) => !hasTileFile(id))));
+}
+
+/** Loads the tides of a port, and of the bars that a boat out of it may run for. */
+export async function loadTidesAround(port: Port): Promise<void> {
   const bars = portsInReach(port.entrance).filter((other) => other !== port && hasBar(other));
-  await Promise.all([
-    openFreshOcean(area).then((ocean) => openAreaForecast(ocean, area, currentTime())),
-    ...[port, ...bars].map(loadTides),
-  ]).catch(logUnlessOffline);
+  await Promise.all([port, ...bars].map(loadTides));
 }

@@ -1,7 +1,7 @@
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { UNAVAILABLE } from "@core/conditions";
-import { tideAt } from "@core/conditions/tides";
+import { tidalCurrentAt, tideAt } from "@core/conditions/tides";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import { sampleConditions } from "@dev/conditions/sample";
 import { marineReportAlong, marineReportFor, tidesFor } from "@functions/conditions";
@@ -38,7 +38,16 @@ describe("the endpoints", () => {
     for (const days of [-7, 0, 31])
       expect(tideAt(table, Date.now() + days * DAY_MS)).toMatchObject({ isEstimated: false });
     expect((await call(getTides, { portId: "ilwaco-wa" })).data.table.curve).toBeNull();
-    expect((await call(getTides, { portId: "tofino-bc" })).data).toEqual({ table: null });
+    expect(tidalCurrentAt(table.currents, Date.now() + 31 * DAY_MS)).not.toBeNull();
+  });
+
+  test("give a Canadian port its tides, with their datum and the notice that their license asks for", async () => {
+    const { table } = (await call(getTides, { portId: "tofino-bc" })).data;
+    expect(table).toMatchObject({
+      source: "Neaps tide database",
+      station: { name: "Tofino", datum: "LLWLT", credit: expect.stringContaining("CC BY 4.0") },
+    });
+    expect(tideAt(table, Date.now())).toMatchObject({ isEstimated: false });
   });
 
   test("give a guest a port's report", async () => {
@@ -185,7 +194,7 @@ describe("a report", () => {
     feeds.weather.alerts = feeds.tides.predict = () => new Promise<never>(() => {});
     expect(await Promise.all([report(), tides()])).toMatchObject([
       { alerts: UNAVAILABLE, bar: { status: "current" } },
-      null,
+      { source: "Neaps tide database", currents: { source: "Sample data" } },
     ]);
   });
 });
@@ -211,7 +220,21 @@ test("the schedule fetches each station of the regions once, and its tables outl
 
   const fetchedAt = clock.time;
   predict.mockRejectedValue(DOWN);
-  clock.time += 20 * DAY_MS;
+  clock.time += 5 * DAY_MS;
   expect(await tides(portById("san-diego-ca"))).toMatchObject({ extremes, fetchedAt });
-  expect(await tides(portById("hilo-hi"))).toBeNull();
+  clock.time += 15 * DAY_MS;
+  expect((await tides(portById("san-diego-ca"))).source).toBe("Neaps tide database");
+});
+
+test("currents fall back on the harmonics by name, and are left out only if those fail too", async () => {
+  const { feeds, tides } = setUp();
+  const fail = () => Promise.reject(DOWN);
+  feeds.tides.predictCurrents = fail;
+  expect(await tides()).toMatchObject({
+    source: "Sample data",
+    currents: { source: "Neaps tide database", stationName: "Grays Harbor entrance" },
+  });
+  feeds.harmonics = { ...feeds.harmonics, predictCurrents: fail };
+  const table = await tides(portById("newport-or"));
+  expect([table.source, table.currents]).toEqual(["Sample data", undefined]);
 });

@@ -17,7 +17,7 @@ export type TideExtreme = z.infer<typeof tideExtremeSchema>;
 export const tideTableSchema = z.object({
   source: z.string(),
   fetchedAt: instantSchema,
-  /** The station of a port for which NOAA has none, with the notice that its license asks for. */
+  /** The station of heights that are not NOAA's own, with the notice that its license asks for. */
   station: z.object({ name: z.string(), datum: z.string(), credit: z.string() }).optional(),
   /** In order of time. */
   extremes: listOfKnown(tideExtremeSchema),

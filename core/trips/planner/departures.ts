@@ -94,7 +94,8 @@ function pickDeparture(
       darkMs: Math.max(0, tripDaylight(port, departure).start - departure),
       worthMs:
         fishingMs -
-        spansToAvoid(barOf(outing), { start: crossing.time, end: crossing.time }).length *
+        spansToAvoid(barOf(outing, departure), { start: crossing.time, end: crossing.time })
+          .length *
           EBB_COST_MS,
     }))
     .sort((a, b) => a.shortfallMs - b.shortfallMs || a.darkMs - b.darkMs || b.worthMs - a.worthMs);

@@ -4,13 +4,12 @@ import { tideAt } from "../../conditions/tides";
 import type { Units } from "../../format/units";
 import type { Trip } from "../../records/trip";
 import type { SurfaceField } from "../../scoring/fishScore";
-import type { Span } from "../../time";
 import { tripCautions } from "./cautions";
 import { betterDeparture } from "./departures";
 import { hasBar } from "./harbor";
 import { knownPort } from "./request";
 import { applyTimetable, lastCheckedAt, retimeTrip } from "./retime";
-import type { RouteWeather } from "./routeWeather";
+import { type RouteWeather, weatherSince } from "./routeWeather";
 import type { Outing } from "./timetable";
 import { readOuting, toTimingInputs } from "./timingInputs";
 import { exposedSpan } from "./turnForHome";
@@ -40,8 +39,7 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   const before = readOuting(trip, port);
   const boat = present.boat ?? before.boat;
   // Past hours limit nothing, and a later forecast no longer covers them.
-  const weather = ({ start, end }: Span) =>
-    present.weather({ start: Math.min(Math.max(start, now), end), end });
+  const weather = weatherSince(present.weather, now);
   const outing = { ...before, boat, tides, weather };
 
   const span = exposedSpan(trip, port);

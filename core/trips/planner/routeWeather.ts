@@ -70,6 +70,11 @@ export function weatherOfHours<Hour extends ForecastHour>(
     hours.filter(({ time }) => time > start - HOUR_MS && time < end + HOUR_MS);
 }
 
+/** A forecast without its hours before a time. */
+export function weatherSince<Hour>(weather: RouteWeather<Hour>, time: number): RouteWeather<Hour> {
+  return ({ start, end }) => weather({ start: Math.min(Math.max(start, time), end), end });
+}
+
 /** The larger of wind and sea, as a share of the boat's limit for it. */
 function shareOfLimits({ windSpeed, waveHeight }: ForecastHour, handling: Handling): number {
   return Math.max((windSpeed ?? 0) / handling.windLimitKt, (waveHeight ?? 0) / handling.seaLimitM);

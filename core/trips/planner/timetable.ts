@@ -11,8 +11,8 @@ import type {
   TurnForHome,
 } from "../../records/tripTiming";
 import type { Span } from "../../time";
-import { type Bar, harborLeg, runningMs } from "./harbor";
-import { type RouteWeather, worstHour } from "./routeWeather";
+import { harborLeg, runningMs } from "./harbor";
+import { type RouteWeather, weatherSince, worstHour } from "./routeWeather";
 import {
   dockRunMs,
   findTurnForHome,
@@ -42,19 +42,22 @@ export interface Timetable extends Pick<
   arrivals: number[];
 }
 
-export function barOf({
-  port,
-  tides,
-  boat,
-  weather,
-}: Pick<Outing, "port" | "tides" | "boat" | "weather">): Bar {
-  return { port, tides, weather, handling: boat ?? ASSUMED_HANDLING };
+/** An outing's bar, as a boat that leaves at a time finds it. Seas before then count for nothing. */
+export function barOf(outing: Pick<Outing, "port" | "tides" | "boat" | "weather">, departure = 0) {
+  const { port, tides, boat, weather } = outing;
+  return {
+    port,
+    tides,
+    weather: weatherSince(weather, departure),
+    handling: boat ?? ASSUMED_HANDLING,
+  };
 }
 
 /** Every time and the fuel of a trip. `held` is a limit from earlier data that still applies. */
 export function timetableFor(outing: Outing, departure: number, held?: Limit): Timetable {
   const { port, boat, tides, weather, approachesNm, hopsNm } = outing;
-  const handling = boat ?? ASSUMED_HANDLING;
+  const bar = barOf(outing, departure);
+  const { handling } = bar;
   const { cruiseKt } = handling;
   const harbor = harborLeg(port, cruiseKt);
   // Home is reckoned from the farthest stop, so that the time holds wherever the fish are biting.
@@ -68,7 +71,7 @@ export function timetableFor(outing: Outing, departure: number, held?: Limit): T
   const otherLimits: Limit[] = held ? [held] : [];
   if (boat)
     otherLimits.push({ limit: "fuel", limitTime: departure + enduranceMs(boat, underWayMs) });
-  const wayHome = { port, handling, tides, weather, departure, distanceNm: homeNm, otherLimits };
+  const wayHome = { ...bar, departure, distanceNm: homeNm, otherLimits };
   const sunset = tripDaylight(port, departure).end;
   function homecomingAfter({ time }: TurnForHome): Homecoming {
     const fishingMs = Math.max(0, time - departure - outwardMs);

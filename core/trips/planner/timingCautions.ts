@@ -88,7 +88,7 @@ function fuel({ plan: { fuelL }, outing: { boat }, units }: TimedPlan): Caution[
 /** A caution for every ebb that the boat crosses on, or would if it came home early, however weak. */
 function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
   const [out, home] = [runOut.crossing.time, runHome.crossing.time];
-  const met = barEbbs(barOf(outing), { start: out, end: home });
+  const met = barEbbs(barOf(outing, runOut.start), { start: out, end: home });
   const leads = met.map(({ start, end }) => {
     const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
     return ways.length > 0

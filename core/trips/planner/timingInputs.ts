@@ -8,8 +8,8 @@ import { weatherOfHours } from "./routeWeather";
 import type { Outing } from "./timetable";
 
 /**
- * An outing as data that a trip can store. The forecast and tides reach past a span to the ends of
- * any ebb that it touches, since the swell decides how much of one to avoid.
+ * An outing as data that a trip can store. The forecast and tides reach past a span by the length
+ * of an ebb, which the skipper may choose to wait out.
  */
 export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInputs {
   const { boat, tides, weather, approachesNm, hopsNm, ebbSide } = outing;
@@ -17,7 +17,7 @@ export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInpu
   return {
     boat,
     tides: tides && trimTides(tides, { start, end: latest }),
-    hours: weather({ start: start - LONGEST_EBB_MS, end: latest }),
+    hours: weather({ start, end: latest }),
     approachesNm,
     hopsNm,
     ...(ebbSide && { ebbSide }),

@@ -88,7 +88,7 @@ function findFirstLimit(way: WayHome): Limit {
 
 /** The limits that no choice of the skipper's lifts, with the weather up to `end`. */
 function findFirmLimits({ handling, weather, departure, otherLimits }: WayHome, end: number) {
-  const limits = otherLimits.filter(({ limit }) => limit !== "sunset" && limit !== "ebbEnd");
+  const limits = otherLimits.filter(({ limit }) => limit !== "ebbEnd");
   const rough = firstHourPastLimits(weather({ start: departure, end }), handling);
   if (rough) limits.push({ limit: "weather", limitTime: rough.time });
   return limits;

@@ -3,7 +3,9 @@ import { memoize } from "es-toolkit/function";
 import type { Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import type { Bounds, LatLon } from "../../geo";
-import { type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
+import { FIELDS } from "../../ocean/layers";
+import { framesOver, type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
+import { type Frame, tileId, tilesCovering } from "../../ocean/tiles";
 import type { ForecastHour } from "../../records/tripTiming";
 import { DAY_MS, HOUR_MS, type Span, startOfHour } from "../../time";
 import { hoursAround } from "../planner/routeWeather";
@@ -15,6 +17,9 @@ const SQUARES_AROUND = 360 / SQUARE_DEGREES;
 const STEP_NM = 2;
 /** How many squares in a row may lack a value, since a cell at the shore often counts as land. */
 const SHORE_SQUARES = 3;
+const FORECAST_FIELDS = ["windSpeed", "gust", "waveHeight", "wavePeriod"] as const;
+
+const spanAhead = (now: number) => ({ start: startOfHour(now), end: now + 2 * DAY_MS });
 
 type LimitedField = "windSpeed" | "waveHeight";
 
@@ -29,6 +34,14 @@ export interface AreaForecast {
   seasOff(port: Port): (span: Span) => Pick<ForecastHour, "waveHeight">[];
 }
 
+/** The tiles that an area's forecast is read from. */
+export function areaForecastTileIds(frames: readonly Frame[], area: Bounds, now: number): string[] {
+  const layerIds = FORECAST_FIELDS.map((field) => FIELDS[field].layerId);
+  return framesOver(frames, layerIds, spanAhead(now), now).flatMap((frame) =>
+    tilesCovering(frame, 0, area).map((address) => tileId(frame, address)),
+  );
+}
+
 /**
  * Opens the forecast for any route in an area. It remembers each square of sea that it has read,
  * because the way home from one fix crosses nearly the same squares as the way from the last.
@@ -39,9 +52,9 @@ export async function openAreaForecast(
   now: number,
 ): Promise<AreaForecast> {
   const sampler = await openSampler(ocean, {
-    fields: ["windSpeed", "gust", "waveHeight", "wavePeriod"],
+    fields: FORECAST_FIELDS,
     area,
-    span: { start: startOfHour(now), end: now + 2 * DAY_MS },
+    span: spanAhead(now),
     now,
   });
   const squares = new Map<number, Square>();

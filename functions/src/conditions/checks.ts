@@ -3,6 +3,7 @@ import { DAY_MS, formatAge } from "@core/time";
 import type { ConditionsServices, MarineZone } from "./services";
 
 const WESTPORT_STATION = { id: "9441102", hasCurve: true };
+const GRAYS_HARBOR_CURRENT = "PCT1291";
 const OFF_WESTPORT = { lat: 46.9, lon: -124.8 };
 const CAPE_ELIZABETH_BUOY = "46041";
 const ZONES: MarineZone[] = [
@@ -16,6 +17,7 @@ export function conditionsChecks(
   { tides, weather, bars, buoys }: ConditionsServices,
   now: number,
 ): Record<string, () => Promise<string>> {
+  const span = { start: now, end: now + DAY_MS };
   const age = (time: number) => `${formatAge(now - time)} old`;
   const checkForecast = (zone: MarineZone) => async () => {
     const { issuedAt } = await weather.forecast(zone);
@@ -23,11 +25,15 @@ export function conditionsChecks(
   };
   return {
     async Tides() {
-      const span = { start: now, end: now + DAY_MS };
       const { extremes, curve } = await tides.predict(WESTPORT_STATION, span);
       if (!curve) throw new Error("Westport has no curve");
       const heights = curve.heightsM;
       return `${extremes.length} highs and lows, ${Math.min(...heights)} to ${Math.max(...heights)} m`;
+    },
+    async Currents() {
+      const events = await tides.predictCurrents(GRAYS_HARBOR_CURRENT, span);
+      const speeds = events.map(({ knots }) => knots);
+      return `${events.length} slacks and maximums, ${Math.min(...speeds)} to ${Math.max(...speeds)} kt`;
     },
     Alerts: async () => `${(await weather.alerts("PZ")).length} in force on the West Coast`,
     async Zones() {
@@ -41,6 +47,7 @@ export function conditionsChecks(
       return `${times.length} bars, the newest report ${age(Math.max(...times))}`;
     },
     "Buoy list": async () => `${(await buoys.list()).length} buoys`,
+    "Buoy names": async () => `${Object.keys(await buoys.names()).length} names`,
     Buoy: async () => age(observedAt(await buoys.readings(CAPE_ELIZABETH_BUOY))),
   };
 }

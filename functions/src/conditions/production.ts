@@ -1,6 +1,7 @@
 import { configuredHost } from "@functions/feeds/overrides";
 import { coastGuardBars } from "./feeds/coastGuard";
 import { coopsTides } from "./feeds/coops";
+import { neapsTides } from "./feeds/harmonics";
 import { ndbcBuoys } from "./feeds/ndbc";
 import { nwsWeather } from "./feeds/nws";
 import type { ConditionsServices } from "./services";
@@ -20,6 +21,7 @@ const host = (name: string, url: string, manner = ON_DEMAND) =>
 
 export const realConditionsServices: ConditionsServices = {
   tides: coopsTides(host("COOPS", "https://api.tidesandcurrents.noaa.gov", PACED)),
+  harmonics: neapsTides,
   weather: nwsWeather(
     host("NWS_API", "https://api.weather.gov"),
     host("NWS_TEXT", "https://tgftp.nws.noaa.gov"),

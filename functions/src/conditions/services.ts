@@ -1,5 +1,6 @@
+import type { Port } from "@core/chart";
 import type { Alert, BarReport, Buoy, BuoyReadings, ZoneForecast } from "@core/conditions";
-import type { TideTable } from "@core/conditions/tides";
+import type { CurrentEvent, TideTable } from "@core/conditions/tides";
 import type { LatLon } from "@core/geo";
 import type { Span } from "@core/time";
 
@@ -26,8 +27,17 @@ interface Feed {
   source: string;
 }
 
+export type TideHeights = Pick<TideTable, "extremes" | "curve" | "station">;
+
 export interface TideFeed extends Feed {
-  predict(station: TideStation, span: Span): Promise<Pick<TideTable, "extremes" | "curve">>;
+  predict(station: TideStation, span: Span): Promise<TideHeights>;
+  predictCurrents(stationId: string, span: Span): Promise<CurrentEvent[]>;
+}
+
+/** Predictions that need no network: for when the feed fails, and for ports that it does not cover. */
+export interface HarmonicTides extends Omit<TideFeed, "predict"> {
+  /** Null for a port with no station near it that may be used. */
+  predict(port: Port, span: Span): Promise<TideHeights | null>;
 }
 
 export interface WeatherFeed extends Feed {
@@ -47,11 +57,14 @@ export interface BuoyFeed extends Feed {
   /** Every reporting buoy with its last row, which often lacks the waves. */
   list(): Promise<ListedBuoy[]>;
   readings(station: string): Promise<BuoyReadings>;
+  /** Each buoy's name, by its number. */
+  names(): Promise<Record<string, string>>;
 }
 
-/** The four feeds behind the marine conditions. Each call rejects when its feed fails. */
+/** The feeds behind the marine conditions. Each call rejects when its feed fails. */
 export interface ConditionsServices {
   tides: TideFeed;
+  harmonics: HarmonicTides;
   weather: WeatherFeed;
   bars: BarFeed;
   buoys: BuoyFeed;

@@ -1,50 +1,108 @@
 import { type Port, PORTS } from "@core/chart";
-import type { TideTable } from "@core/conditions/tides";
+import { currentStationOf, type CurrentTable, type TideTable } from "@core/conditions/tides";
 import { regionAt } from "@core/geo/regions";
-import { DAY_MS, PACIFIC_ZONE } from "@core/time";
+import { DAY_MS, PACIFIC_ZONE, type Span } from "@core/time";
 import { uniqBy } from "es-toolkit/array";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { Platform } from "../platform";
-import { openCache, refresh } from "./cache";
-import type { ConditionsServices } from "./services";
+import { type CacheEntry, openCache, refresh } from "./cache";
+import type { ConditionsServices, TideHeights } from "./services";
 
 // A late snapshot reaches back a week, and a table that is a few days old must still reach a month ahead.
 const DAYS_BACK = 8;
 const DAYS_AHEAD = 36;
+/** The age at which the feed's last table no longer reaches a month ahead. */
+const OUTWORN_MS = 6 * DAY_MS;
 
-/**
- * A port's tide table. Null for a port with no station, and while its predictions are unavailable.
- */
+/** Where predictions come from: the feed, if it covers the port, and else the harmonics. */
+interface Sources<Data> {
+  feed: CacheEntry<Data> | null;
+  harmonics: CacheEntry<Data>;
+}
+
+/** A port's tides, with the current at its entrance. Null where no source has its heights. */
 export async function tidesFor(
   platform: Platform,
   services: ConditionsServices,
   port: Port,
 ): Promise<TideTable | null> {
-  const entry = tideEntry(platform, services, port);
-  const part = entry && (await openCache(platform)(entry));
-  if (!part || part.status === "unavailable") return null;
-  return { ...part.data, source: part.source, fetchedAt: part.fetchedAt };
+  const span = predictedSpan(platform);
+  const [heights, currents] = await Promise.all([
+    readBest(platform, heightSources(services, port, span)),
+    currentsFor(platform, services, port, span),
+  ]);
+  if (!heights?.data) return null;
+  const { data, source, fetchedAt } = heights;
+  return { ...data, source, fetchedAt, ...(currents && { currents }) };
 }
 
-/** Renews every station in the regions, so that only ports elsewhere ever wait for NOAA. */
+async function currentsFor(
+  platform: Platform,
+  services: ConditionsServices,
+  port: Port,
+  span: Span,
+): Promise<CurrentTable | null> {
+  const station = currentStationOf(port);
+  if (!station) return null;
+  const part = await readBest(platform, currentSources(services, station.id, span));
+  return part && { source: part.source, stationName: station.name, events: part.data };
+}
+
+async function readBest<Data>(platform: Platform, { feed, harmonics }: Sources<Data>) {
+  // Each gets its own deadline, so that a feed that hangs leaves the harmonics their time.
+  async function read(entry: CacheEntry<Data>) {
+    const part = await openCache(platform)(entry);
+    return part.status === "unavailable" ? null : part;
+  }
+  const official = feed && (await read(feed));
+  if (official && platform.clock.now() - official.fetchedAt < OUTWORN_MS) return official;
+  return (await read(harmonics)) ?? official;
+}
+
+/** Renews every station in the regions, so that only ports elsewhere ever wait for a prediction. */
 export async function refreshTides(platform: Platform, services: ConditionsServices) {
-  const entries = PORTS.filter((port) => regionAt(port)).flatMap(
-    (port) => tideEntry(platform, services, port) ?? [],
-  );
+  const span = predictedSpan(platform);
+  const ports = PORTS.filter((port) => regionAt(port));
+  const stations = ports.flatMap((port) => currentStationOf(port) ?? []);
+  const entries = [
+    ...ports.map((port) => heightSources(services, port, span)),
+    ...stations.map(({ id }) => currentSources(services, id, span)),
+  ].map(({ feed, harmonics }) => feed ?? harmonics);
   for (const entry of uniqBy(entries, ({ key }) => key)) await refresh(platform, entry);
 }
 
-function tideEntry({ clock }: Platform, { tides }: ConditionsServices, port: Port) {
-  if (!port.noaaStationId) return null;
-  const station = { id: port.noaaStationId, hasCurve: port.tideStationType === "harmonic" };
+function predictedSpan({ clock }: Platform): Span {
   const today = Math.floor(clock.now() / DAY_MS);
-  const span = { start: (today - DAYS_BACK) * DAY_MS, end: (today + DAYS_AHEAD) * DAY_MS };
+  return { start: (today - DAYS_BACK) * DAY_MS, end: (today + DAYS_AHEAD) * DAY_MS };
+}
+
+function entryOf<Data>(key: string, source: string, fetch: () => Promise<Data>): CacheEntry<Data> {
+  return { key, source, refreshMs: 2 * DAY_MS, keepMs: DAYS_AHEAD * DAY_MS, fetch };
+}
+
+function heightSources(
+  { tides, harmonics }: ConditionsServices,
+  port: Port,
+  span: Span,
+): Sources<TideHeights | null> {
+  const id = port.noaaStationId;
+  const hasCurve = port.tideStationType === "harmonic";
   return {
-    key: `tides-${station.id}`,
-    source: tides.source,
-    refreshMs: 2 * DAY_MS,
-    keepMs: DAYS_AHEAD * DAY_MS,
-    fetch: () => tides.predict(station, span),
+    feed: id
+      ? entryOf(`tides-${id}`, tides.source, () => tides.predict({ id, hasCurve }, span))
+      : null,
+    harmonics: entryOf(`harmonic-tides-${port.id}`, harmonics.source, () =>
+      harmonics.predict(port, span),
+    ),
+  };
+}
+
+function currentSources({ tides, harmonics }: ConditionsServices, id: string, span: Span) {
+  return {
+    feed: entryOf(`currents-${id}`, tides.source, () => tides.predictCurrents(id, span)),
+    harmonics: entryOf(`harmonic-currents-${id}`, harmonics.source, () =>
+      harmonics.predictCurrents(id, span),
+    ),
   };
 }
 

@@ -26,22 +26,20 @@ export function TideCard({ place, day, table }: Props<Loaded<TideTable>>) {
   const isOnline = useIsOnline();
   if (table && extremesIn(table, day).length > 0) {
     return (
-      <Card title="Tide" aside={`${table.source} · above MLLW`}>
+      <Card title="Tide" aside={`${table.source} · above ${table.station?.datum ?? "MLLW"}`}>
         <TideDay place={place} day={day} table={table} />
       </Card>
     );
   }
   const remedy = isOnline
-    ? "NOAA is not answering. Try again later."
+    ? "No tide predictions came for this port. Try again later."
     : "These tides need a signal.";
   return (
     <Card title="Tide">
       {table === undefined ? (
         <Loading label="Loading tides" />
       ) : (
-        <Unavailable
-          advice={place.port?.noaaStationId ? remedy : "There is no NOAA tide station here."}
-        />
+        <Unavailable advice={place.port ? remedy : "There is no tide station near here."} />
       )}
     </Card>
   );
@@ -49,6 +47,7 @@ export function TideCard({ place, day, table }: Props<Loaded<TideTable>>) {
 
 function TideDay({ place, day, table }: Props<TideTable>) {
   const { zone, port } = place;
+  const station = table.station?.name ?? port?.tideStationName;
   const units = useUnits();
   const cursor = useCursor(day, zone, TIDE_STEP_MS);
   const level = tideAt(table, cursor.time);
@@ -77,10 +76,15 @@ function TideDay({ place, day, table }: Props<TideTable>) {
       />
       <Text variant="small" color="muted">
         {table.curve
-          ? `${port?.tideStationName} station.`
-          : `Estimated curve: the ${port?.tideStationName} station has only highs and lows.`}{" "}
+          ? `${station} station.`
+          : `Estimated curve: the ${station} station has only highs and lows.`}{" "}
         Feeding periods in green.
       </Text>
+      {table.station && (
+        <Text variant="small" color="muted">
+          {table.station.credit}
+        </Text>
+      )}
     </>
   );
 }

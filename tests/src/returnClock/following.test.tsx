@@ -10,7 +10,7 @@ import {
   setSpareBoat,
 } from "@/returnClock/corrections";
 import { updateClock } from "@/returnClock/following";
-import { fetchSurroundings } from "@/returnClock/surroundings";
+import { downloadForecastAround } from "@/returnClock/surroundings";
 import { resetAccountState } from "@/services/accountState";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords } from "@/sync";
@@ -121,7 +121,7 @@ test("a boat that heads in too slowly to beat the ebb is called, and told once t
 
 test("a clock that starts late with the screen off rings at once", async () => {
   server.hasSignal = true;
-  await fetchSurroundings(WESTPORT);
+  await downloadForecastAround(WESTPORT);
   const { currentState } = AppState;
   AppState.currentState = "background";
   await saveBoat({ ...BOAT, windLimitKt: 5 });

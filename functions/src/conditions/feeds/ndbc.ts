@@ -3,7 +3,10 @@ import { KNOTS_PER_MPS, latLonSchema } from "@core/geo";
 import { HOUR_MS } from "@core/time";
 import { keysOf, tabulate } from "@core/util/collections";
 import type { BuoyFeed } from "@functions/conditions/services";
-import { FeedError, type Host, logFailure } from "@functions/feeds/http";
+import { decoding } from "@functions/feeds/failure";
+import { conform, FeedError, type Host, logFailure } from "@functions/feeds/http";
+import { XMLParser } from "fast-xml-parser";
+import { z } from "zod";
 
 const SOURCE = "NDBC";
 /**
@@ -14,7 +17,9 @@ const READING_WINDOW_MS = 2 * HOUR_MS;
 /**
  * How many rows are read. A station's file holds 45 days, newest first, at up to ten rows an hour.
  */
-const RECENT_ROWS = 30;
+const RECENT_ROWS = 60;
+/** How long before the newest wave height the one is taken that gives the trend. */
+const TREND_MS = { least: 3 * HOUR_MS, most: 4 * HOUR_MS };
 /** Matches a buoy's id. Stations on shore have letters in their ids. */
 const BUOY_ID = /^\d{5}$/;
 
@@ -27,6 +32,18 @@ const COLUMNS = {
   wavePeriodS: { name: "DPD", factor: 1, low: 0, high: 40 },
   waterC: { name: "WTMP", factor: 1, low: -3, high: 40 },
 };
+
+const NAMES_PATH = "/activestations.xml";
+const namesSchema = z.object({
+  stations: z.object({
+    station: z.array(z.object({ id: z.string(), name: z.string().default("") })),
+  }),
+});
+const namesParser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: "",
+  isArray: (tag) => tag === "station",
+});
 
 interface Row {
   time: number;
@@ -52,9 +69,31 @@ export function ndbcBuoys(host: Host): BuoyFeed {
       );
       if (!Object.values(readings).some(Boolean))
         throw new FeedError("not-found", `buoy ${station} reports no values`);
-      return readings;
+      const earlierWaveM = readings.waveM && waveBefore(rows, readings.waveM.time);
+      return earlierWaveM ? { ...readings, earlierWaveM } : readings;
+    },
+    async names() {
+      const xml = await host.text(NAMES_PATH);
+      const parsed = decoding("XML", () => namesParser.parse(xml, true));
+      const { station } = conform(namesSchema, parsed, NAMES_PATH).stations;
+      const named = station.filter(({ id, name }) => BUOY_ID.test(id) && name !== "");
+      return Object.fromEntries(named.map(({ id, name }) => [id, shortenName(name)]));
     },
   };
+}
+
+/** Cuts "CAPE ELIZABETH - 45NM NW of Aberdeen, WA" or "Grays Harbor, WA (036)" to the place alone. */
+function shortenName(listed: string): string {
+  const place = listed.split(/\s-|-\s|[,(]|\s\d+\s*NM\b/i)[0].trim();
+  return /[a-z]/.test(place)
+    ? place
+    : place.replace(/(?<=[\w'])\w+/g, (rest) => rest.toLowerCase());
+}
+
+function waveBefore(rows: readonly Row[], newest: number): BuoyReadings["waveM"] {
+  const isEarlier = ({ time }: Row) =>
+    newest - time >= TREND_MS.least && newest - time <= TREND_MS.most;
+  return newestReadings(rows.filter(isEarlier)).waveM;
 }
 
 /** Parses an NDBC table by its header, since the two files order their columns differently. */
