@@ -2,11 +2,13 @@ import { describeLineLimit } from "../../chart";
 import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Trip, TripPlan } from "../../records/trip";
-import type { Run, TurnForHome } from "../../records/tripTiming";
+import type { Run } from "../../records/tripTiming";
 import { SPECIES, type SpeciesId } from "../../species";
 import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";
+import { phraseLimit } from "./limitWording";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
+import { areSameStops } from "./tripEdit";
 
 /** Joins items as "a, b and c". */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
@@ -41,18 +43,11 @@ export function formatTripTime(
   return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
-/** Each limit in words, given its time. */
-export const LIMIT_PHRASES: Record<TurnForHome["limit"], (clock: string) => string> = {
-  weather: (clock) => `wind or seas pass the boat’s limits at ${clock}`,
-  ebb: (clock) => `the ebb starts at ${clock} (estimated from tide heights)`,
-  sunset: (clock) => `the sun sets at ${clock}`,
-  fuel: (clock) => `fuel reaches the one-third reserve at ${clock}`,
-};
-
 /** Why the boat must turn, such as "the sun sets at 20:14". */
 function describeLimit(plan: TripPlan): string {
-  const { limit, limitTime } = plan.turnForHome;
-  return LIMIT_PHRASES[limit](formatTripTime(plan, limitTime));
+  const { turnForHome, timingInputs } = plan;
+  const clock = formatTripTime(plan, turnForHome.limitTime);
+  return phraseLimit(turnForHome, clock, timingInputs?.tides ?? null);
 }
 
 const TURN_BY = "Turn for home by";
@@ -75,14 +70,14 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   }
   const little =
     fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
-  return {
-    lead: `${TURN_BY} ${formatTripTime(plan, turnForHome.time)},`,
-    text: `to be in before ${limit}.${little}`,
-  };
+  const when = formatTripTime(plan, turnForHome.time);
+  return turnForHome.limit === "ebbEnd"
+    ? { lead: `Turn for home at ${when},`, text: `to cross the bar after ${limit}.${little}` }
+    : { lead: `${TURN_BY} ${when},`, text: `to be in before ${limit}.${little}` };
 }
 
 /**
- * The new warnings and the moved time that a check has brought. Empty when there are none. A boat at
+ * What a check or another phone's edit has changed: stops, warnings and the time, or nothing. A boat at
  * sea is told of the limit alone, since its time to turn depends on where it is.
  */
 export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false): string {
@@ -90,7 +85,8 @@ export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false)
     .filter(({ level, issued }) => level === "warning" || issued)
     .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
     .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
-  return [...warnings, ...describeMove(before, after, isAtSea)].join(" ");
+  const edit = areSameStops(before.stops, after.stops) ? [] : ["The stops have changed."];
+  return [...edit, ...warnings, ...describeMove(before, after, isAtSea)].join(" ");
 }
 
 function describeMove(before: TripPlan, after: TripPlan, isAtSea: boolean): string[] {
