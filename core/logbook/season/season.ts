@@ -1,7 +1,7 @@
 import { orderBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import type { Units } from "../../format/units";
-import { SPECIES, SPECIES_IDS, type SpeciesId } from "../../species";
+import { SPECIES, type SpeciesId } from "../../species";
 import {
   binsOf,
   type BinYield,
@@ -13,8 +13,7 @@ import {
 import type { LogEntry, LogFilter } from "../entries";
 import { hookUnits, luresByUse } from "../whatWorked";
 import { findPatterns, type Pattern } from "./patterns";
-import { listDaysOut, selectDays, selectSpecies } from "./selection";
-import { type SuggestedRanges, suggestRanges } from "./suggestions";
+import { selectDays, selectSpecies } from "./selection";
 import {
   compareYears,
   daysWithin,
@@ -29,7 +28,8 @@ const BEST_DAYS = 3;
 const MOST_LURES = 6;
 
 /** One species' fish, and the catches that are its personal bests. */
-export interface SpeciesTotal {
+interface SpeciesTotal {
+  speciesId?: SpeciesId;
   name: string;
   fish: number;
   /** How many of its catches have a weight or a length. */
@@ -49,8 +49,6 @@ export interface Season {
   /** Always counts, since a track does not know what was on the line, or how deep. */
   lures: BinYield[];
   hookDepths: BinYield[];
-  /** The species for which the whole log, whatever the dates, supports ranges of the angler's own. */
-  offers: { speciesId: SpeciesId; ranges: SuggestedRanges }[];
 }
 
 export function summarizeSeason(
@@ -58,8 +56,7 @@ export function summarizeSeason(
   { speciesId, days: dates }: LogFilter,
   { units, today }: { units: Units; today: string },
 ): Season {
-  const daysOut = listDaysOut(entries);
-  const ever = selectSpecies(daysOut, speciesId);
+  const ever = selectSpecies(entries, speciesId);
   const fishing = dates ? selectDays(ever, dates) : ever;
   const { catches, stints } = fishing;
   const everyDay = totalByDay(ever);
@@ -76,9 +73,6 @@ export function summarizeSeason(
     patterns: findPatterns(breakdowns, stints, units),
     lures: countByLure(catches),
     hookDepths: countInBins(hookBins, catches, ({ record }) => record.depthM ?? null),
-    offers: (speciesId ? [speciesId] : SPECIES_IDS)
-      .map((id) => ({ speciesId: id, ranges: suggestRanges(daysOut, id, units) }))
-      .filter(({ ranges }) => Object.keys(ranges).length > 0),
   };
 }
 
@@ -90,7 +84,7 @@ function totalBySpecies(catches: readonly LogEntry<"catches">[]): SpeciesTotal[]
     let total = totals.get(key);
     if (!total) {
       const name = speciesId ? SPECIES[speciesId].name : (otherSpecies ?? "No species");
-      totals.set(key, (total = { name, fish: 0, measured: 0 }));
+      totals.set(key, (total = { speciesId, name, fish: 0, measured: 0 }));
     }
     total.fish += count;
     if (weightKg + lengthCm > 0) total.measured++;

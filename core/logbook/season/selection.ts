@@ -5,8 +5,8 @@ import type { DayRange } from "../dayRange";
 import { dayNumberOf, listStints, type Stint } from "../effort";
 import type { LogEntry } from "../entries";
 
-/** A day with a catch, a finished trip or a track. */
-export interface DayOut {
+/** What the logbook has of one day. */
+interface DayOut {
   day: string;
   number: number;
   catches: LogEntry<"catches">[];
@@ -23,10 +23,9 @@ export interface Fishing {
   tripDays: string[];
 }
 
-export function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
+function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
   const days = new Map<string, DayOut>();
   for (const entry of entries) {
-    if (entry.kind === "observations") continue;
     let out = days.get(entry.day);
     if (!out) days.set(entry.day, (out = blankDay(entry.day)));
     for (const id of entry.speciesIds) out.targets.add(id);
@@ -49,7 +48,8 @@ function blankDay(day: string): DayOut {
  * The fishing for one species, or for all. A day spent on other species gives it no hours, but a
  * blank day with no plan does, or its rate would be that of the good days alone.
  */
-export function selectSpecies(days: readonly DayOut[], speciesId?: SpeciesId): Fishing {
+export function selectSpecies(entries: readonly LogEntry[], speciesId?: SpeciesId): Fishing {
+  const days = listDaysOut(entries);
   const isForOthers = ({ targets }: DayOut) =>
     speciesId !== undefined && targets.size > 0 && !targets.has(speciesId);
   const skipped = new Set(days.filter(isForOthers).map(({ number }) => number));

@@ -9,8 +9,9 @@ import {
 } from "../../species";
 import { clamp } from "../../util/math";
 import { binsOf, breakDown, CIRCUMSTANCES } from "../effort";
+import type { LogEntry } from "../entries";
 import { findPatterns, type Pattern } from "./patterns";
-import { type DayOut, selectSpecies } from "./selection";
+import { selectSpecies } from "./selection";
 
 const CIRCUMSTANCE_OF = { temperature: "sst", chlorophyll: "chlorophyll" } as const;
 
@@ -19,7 +20,7 @@ export type SuggestedRanges = Partial<Record<OwnFactorId, OwnRange & { pattern: 
 
 /** The temperature and color in which a species has come faster, beyond chance, over the whole log. */
 export function suggestRanges(
-  days: readonly DayOut[],
+  entries: readonly LogEntry[],
   speciesId: SpeciesId,
   units: Units,
 ): SuggestedRanges {
@@ -31,7 +32,7 @@ export function suggestRanges(
   const suggested: SuggestedRanges = {};
   if (factors.length === 0) return suggested;
 
-  const { stints } = selectSpecies(days, speciesId);
+  const { stints } = selectSpecies(entries, speciesId);
   const breakdowns = CIRCUMSTANCES.map((one) => breakDown(one, { stints, catches: [] }, units));
   const patterns = findPatterns(breakdowns, stints, units);
   for (const id of factors) {

@@ -1,4 +1,5 @@
 import { openMyWater } from "@/preferences/myWater";
+import { useSuggestedRanges } from "@/season/hooks/useSeason";
 import { explainPattern, formatYield, namePattern } from "@/season/wording";
 import { Card } from "@/ui/Card";
 import { List } from "@/ui/List";
@@ -6,10 +7,13 @@ import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { LEAST_PATTERN_DAYS, type Season } from "@core/logbook/season";
-import { SPECIES } from "@core/species";
+import { SPECIES, type SpeciesId } from "@core/species";
+import { useDeferredValue } from "react";
 
 /** What is beyond chance, and the species for which that is enough to offer My water. */
-export function PatternsCard({ totals: { tracked }, patterns, offers }: Season) {
+export function PatternsCard({ totals: { tracked }, patterns, species }: Season) {
+  // Each offer reads the whole log, so they wait until the screen has shown.
+  const caught = useDeferredValue(species, []);
   if (tracked.hours === 0) {
     return (
       <Notice tone="info" lead="Counts only.">
@@ -26,29 +30,30 @@ export function PatternsCard({ totals: { tracked }, patterns, offers }: Season) 
           least {LEAST_PATTERN_DAYS} days on which you fished both in and out of its water.
         </Text>
       )}
-      {patterns.length + offers.length > 0 && (
-        <List>
-          {patterns.map((pattern) => (
-            <ListRow
-              key={pattern.circumstance}
-              icon="trending-up"
-              title={namePattern(pattern)}
-              detail={explainPattern(pattern)}
-            />
-          ))}
-          {offers.map(({ speciesId, ranges }) => (
-            <ListRow
-              key={speciesId}
-              icon="tune-variant"
-              title={`Score ${SPECIES[speciesId].name.toLowerCase()} by my water`}
-              detail={Object.values(ranges)
-                .map(({ pattern }) => pattern.label)
-                .join(" · ")}
-              onPress={() => openMyWater(speciesId)}
-            />
-          ))}
-        </List>
-      )}
+      <List>
+        {patterns.map((pattern) => (
+          <ListRow
+            key={pattern.circumstance}
+            icon="trending-up"
+            title={namePattern(pattern)}
+            detail={explainPattern(pattern)}
+          />
+        ))}
+        {caught.map(({ speciesId }) => speciesId && <OfferRow key={speciesId} id={speciesId} />)}
+      </List>
     </Card>
+  );
+}
+
+function OfferRow({ id }: { id: SpeciesId }) {
+  const ranges = Object.values(useSuggestedRanges(id));
+  if (ranges.length === 0) return null;
+  return (
+    <ListRow
+      icon="tune-variant"
+      title={`Score ${SPECIES[id].name.toLowerCase()} by my water`}
+      detail={ranges.map(({ pattern }) => pattern.label).join(" · ")}
+      onPress={() => openMyWater(id)}
+    />
   );
 }

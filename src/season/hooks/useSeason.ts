@@ -5,14 +5,13 @@ import { useHomePort } from "@/preferences/ports";
 import { useNow } from "@/services/useNow";
 import { dayAt } from "@core/logbook";
 import {
-  listDaysOut,
   type Season,
   type SuggestedRanges,
   suggestRanges,
   summarizeSeason,
 } from "@core/logbook/season";
 import type { SpeciesId } from "@core/species";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 /** The season under the Logbook's species and dates. */
 export function useSeason(): Season {
@@ -26,12 +25,9 @@ export function useSeason(): Season {
   );
 }
 
-/** The ranges that the whole log supports for a species. */
+/** The ranges that the whole log supports for a species. They are sought once the screen has shown. */
 export function useSuggestedRanges(speciesId: SpeciesId): SuggestedRanges {
-  const entries = useLogEntries();
+  const entries = useDeferredValue(useLogEntries(), []);
   const units = useUnits();
-  return useMemo(
-    () => suggestRanges(listDaysOut(entries), speciesId, units),
-    [entries, speciesId, units],
-  );
+  return useMemo(() => suggestRanges(entries, speciesId, units), [entries, speciesId, units]);
 }

@@ -1,7 +1,7 @@
-import { WhatWorked } from "@/logbook/components/WhatWorked";
 import { setLogFilter } from "@/logbook/filter";
 import { factsOf } from "@/logbook/looks";
 import { WaypointLinks } from "@/saved/components/WaypointLinks";
+import { SeasonSheet } from "@/season/components/SeasonSheet";
 import { createRecord } from "@/sync";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { travel } from "@core/geo";
@@ -18,15 +18,15 @@ beforeEach(() => void newPhone());
 const logCatch = (daysAgo, fields = {}) =>
   createRecord("catches", catchOf({ ...momentOf(MORNING - daysAgo * DAY_MS), ...fields }));
 
-test("What worked keeps to the Logbook's species and dates", async () => {
+test("the season keeps to the Logbook's species and dates, and says when it has only counts", async () => {
   await logCatch(1, { speciesId: "coho", lure: "Spoon", count: 3 });
   await logCatch(2, { speciesId: "albacore", lure: "Clone", count: 9 });
   await logCatch(30, { speciesId: "coho", lure: "Hoochie", count: 4 });
   const days = recentRanges(MORNING, PACIFIC_ZONE).find(({ name }) => name === "Last 7 days");
   setLogFilter({ speciesId: "coho", days });
-  render(<WhatWorked />);
+  render(<SeasonSheet />);
   expect(await screen.findByLabelText("Spoon: 3 fish")).toBeVisible();
-  expect(screen.getByText("Aug 8, 2027 – Aug 14, 2027")).toBeVisible();
+  expect(screen.getByText(/With no track, these mostly show/)).toBeVisible();
   expect(screen.queryByText(/Hoochie|Clone/)).toBeNull();
 });
 
