@@ -1,13 +1,14 @@
 import { forgetAccountOnSignOut } from "@/account/sessionEnd";
 import { changeUnits, chooseHomePort } from "@/preferences";
 import { readBoat, saveBoat, useBoat } from "@/preferences/boat";
+import { readMyWater, saveOwnRanges } from "@/preferences/myWater";
 import { homePort } from "@/preferences/ports";
 import { followSettings } from "@/preferences/settings";
 import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
 import { currentUid } from "@/services/session";
 import { accountPath, saveValue, storedStatesLoaded } from "@/services/storedState";
-import { preferencesState } from "@/services/storedStates";
+import { entitlementState, preferencesState } from "@/services/storedStates";
 import { syncNow } from "@/sync";
 import { startSync } from "@/sync/start";
 import { syncRecords } from "@core/api/sync";
@@ -16,7 +17,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { memoryServer } from "@tests/support/memorySync";
-import { signInAs } from "@tests/support/phone";
+import { givePro, signInAs } from "@tests/support/phone";
+import { NOW } from "@tests/support/ocean";
 import { BOAT } from "@tests/support/planning";
 import axios from "axios";
 
@@ -83,6 +85,33 @@ beforeEach(async () => {
 afterEach(async () => {
   await signIn(null);
   stops.forEach((stop) => stop());
+});
+
+test("My water is saved with no signal, outlasts Pro unused, and stays with its account", async () => {
+  const ranges = { temperature: { low: 15, high: 17 } };
+  jest.setSystemTime(NOW);
+  await signIn();
+  givePro();
+  hasSignal = false;
+  await saveOwnRanges("albacore", ranges);
+  await saveOwnRanges("coho", ranges);
+  await saveOwnRanges("coho", { temperature: undefined });
+  expect(readMyWater()).toEqual({ albacore: ranges });
+
+  entitlementState.entitlement = null;
+  await regainSignal();
+  expect(readMyWater()).toBeUndefined();
+  expect(inAccount().myWater).toEqual({ albacore: ranges });
+
+  for (const [uid, myWater] of [
+    ["bob", undefined],
+    ["ann", { albacore: ranges }],
+  ] as const) {
+    await signIn(null);
+    await signIn(uid);
+    givePro();
+    expect(readMyWater()).toEqual(myWater);
+  }
 });
 
 describe("signing in", () => {

@@ -7,7 +7,7 @@ import { formatClock, localTime } from "../../../time";
 import { formatTripTime, speciesList, tripDaylight } from "../../planner";
 import { scoreSite } from "../../planner/surroundings";
 import { atStops, type Evidence } from "../evidence";
-import { amount, figures, type Finding, quotedFact, title, unbroken, words } from "../facts";
+import { amount, figures, type Finding, gap, quotedFact, title, unbroken, words } from "../facts";
 import { describeCurrent, describeSurface } from "./water";
 
 /** Describes the way to a point, as in "43 nm WSW". */
@@ -35,7 +35,8 @@ export function tripFindings({ trip, port }: Evidence): Finding[] {
 }
 
 /** Describes a stop's score. It is the low end, so where a factor is missing it reads "at least". */
-function describeScore(evidence: Evidence, stop: Stop): string {
+function describeScore(evidence: Evidence, stop: Stop): string | null {
+  if (stop.score === null) return null;
   const species = resolveSpecies(stop.speciesId, evidence);
   const site = { water: evidence, species, point: stop, time: stop.arrival };
   const qualifier = scoreSite(site, "none").knownShare < 1 ? "at least " : "";
@@ -54,10 +55,15 @@ export function stopFindings(evidence: Evidence): Finding[] {
     const score = describeScore(evidence, stop);
     const temperature = describeSurface(evidence, [temperatures[index]]);
     return [
-      ...title(id, "The stop's title", `Stop ${index + 1}: ${stop.label}`),
+      ...title(
+        id,
+        "The stop's title",
+        `Stop ${index + 1}: ${stop.isOwn ? quotedFact(stop.label) : stop.label}`,
+      ),
       ...words(`${id}_reason`, "Why it was chosen, in whole sentences", stop.reason),
       ...words(`${id}_method`, "How to fish it, as a verb", method),
       ...figures(`${id}_score`, "Its score out of 100 when the trip was planned", score),
+      ...(score === null ? gap(`FishScore at stop ${index + 1}`) : []),
       ...figures(`${id}_arrival`, "Arrival", formatTripTime(trip, stop.arrival)),
       ...figures(`${id}_hop`, "Where it lies from the stop before", hop),
       ...figures(`${id}_depth`, "Depth", amount("depthM", depths[index], units)),

@@ -21,6 +21,21 @@ const valuesOn = (sheet) =>
 /** With a model that cites nothing at all. */
 const reportWith = async (changes) => composeReport(draftSaying("Go."), await sheetWith(changes));
 
+test("a skipper's own stop is quoted, and its missing score is a gap", async () => {
+  const stop = {
+    lat: 46.8,
+    lon: -125,
+    speciesId: "albacore",
+    arrival: NOW + HOUR_MS,
+    depthM: null,
+  };
+  const stops = [{ ...stop, label: "Dad's hole", reason: "", score: null, isOwn: true }];
+  const sheet = await sheetWith({ trip: { stops } });
+  expect(valuesOn(sheet).stop1).toBe("Stop 1: “Dad's hole”");
+  expect(valuesOn(sheet).stop1_score).toBeUndefined();
+  expect(sheet.sections.flatMap(({ missing }) => missing)).toContain("FishScore at stop 1");
+});
+
 test("facts are the fetched values, in the user's units and the port's time", async () => {
   expect(valuesOn(await sheetWith())).toMatchObject({
     day: "Saturday",
