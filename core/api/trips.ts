@@ -1,10 +1,14 @@
 import { z } from "zod";
+import { cautionSchema } from "../conditions";
 import { DEFAULT_UNITS, unitsSchema } from "../format/units";
 import { latLonSchema } from "../geo";
 import { tripSchema, waypointSchema } from "../records";
 import { boatSchema } from "../records/boat";
 import { surfaceFieldSchema } from "../scoring/fishScore";
+import { myWaterSchema } from "../species";
 import { MAX_MENTIONED_WAYPOINTS, tripRequestSchema } from "../trips/planner";
+import { questionSchema } from "../trips/planner/question";
+import { listOfKnown } from "../util/collections";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_MESSAGE_LENGTH = 300;
@@ -14,11 +18,14 @@ export const MAX_EARLIER_TURNS = 6;
 // Ceilings on what an account can cost in a day. Unlike the messages above, failures count too.
 export const MAX_MESSAGE_ATTEMPTS_PER_DAY = 100;
 export const MAX_PLANS_PER_DAY = 200;
+export const MAX_QUESTIONS_PER_DAY = 200;
 export const MAX_TRIP_CHECKS_PER_DAY = 500;
 
 const planningSchema = z.strictObject({
   request: tripRequestSchema,
   boat: boatSchema.nullable().default(null),
+  /** Counts only with Pro. */
+  myWater: myWaterSchema.optional(),
   units: unitsSchema.default(DEFAULT_UNITS),
   surface: surfaceFieldSchema.default("sst"),
 });
@@ -33,17 +40,31 @@ export const messageSchema = z
 const turnSchema = z.strictObject({ from: z.enum(["skipper", "assistant"]), text: messageSchema });
 export type Turn = z.infer<typeof turnSchema>;
 
-const suggestionSchema = z.object({ label: z.string(), request: tripRequestSchema });
+const suggestionSchema = z.object({
+  label: z.string(),
+  request: tripRequestSchema,
+  /** If set, a tap asks this about the request, and plans nothing. */
+  question: questionSchema.optional(),
+});
 export type Suggestion = z.infer<typeof suggestionSchema>;
 
-const answerSchema = z.object({
+/** What the assistant says. Code writes all of it, so it can neither invent a figure nor call a day safe. */
+const replySchema = z.object({
   text: z.string(),
+  /** The figures behind the text. */
+  rows: z.array(z.object({ label: z.string(), text: z.string() })).optional(),
+  /** What to weigh against it, and each source that failed. */
+  cautions: listOfKnown(cautionSchema).optional(),
+  /** What one tap can do next. */
+  suggestions: listOfKnown(suggestionSchema),
+});
+export type Reply = z.infer<typeof replySchema>;
+
+const answerSchema = replySchema.extend({
   /** The request as it now stands, which the next message or choice changes. */
   request: tripRequestSchema,
-  /** The proposed trip. Null when the text is a question, or says that no water qualifies. */
+  /** The proposed trip. Null leaves any proposal on screen as it is. */
   trip: tripSchema.nullable(),
-  /** Answers that one tap can give. */
-  suggestions: z.array(suggestionSchema),
 });
 export type Answer = z.infer<typeof answerSchema>;
 
@@ -53,10 +74,25 @@ export const proposeTrip = defineEndpoint({
   access: "account",
   request: planningSchema,
   reply: answerSchema,
-  maxRequestBytes: 2048,
+  maxRequestBytes: 16_384,
   callsPerMinute: 30,
   timeoutMs: 45_000,
 });
+
+/** Answers a question without the model. It saves nothing. */
+export const askAboutTrip = defineEndpoint({
+  path: "/trips/ask",
+  access: "account",
+  request: planningSchema.extend({
+    question: questionSchema,
+    /** The proposed trip on screen. */
+    proposalId: z.uuid().nullable().default(null),
+  }),
+  reply: replySchema,
+  callsPerMinute: 20,
+  timeoutMs: 45_000,
+});
+export type Asking = z.infer<typeof askAboutTrip.request>;
 
 export const chatAboutTrip = defineEndpoint({
   path: "/trips/chat",
@@ -66,6 +102,8 @@ export const chatAboutTrip = defineEndpoint({
     earlier: z.array(turnSchema).max(MAX_EARLIER_TURNS).default([]),
     /** What "closer" and "farther" are measured against. */
     lastDestination: latLonSchema.nullable().default(null),
+    /** The proposed trip on screen, or null. Earlier versions leave it out. */
+    proposalId: z.uuid().nullish(),
     /** The waypoints that the message may name, picked by the phone. Earlier versions send none. */
     waypoints: z
       .array(latLonSchema.extend({ name: waypointSchema.shape.name }))

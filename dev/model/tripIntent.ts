@@ -1,10 +1,13 @@
 import { PORTS } from "@core/chart";
 import { SPECIES_IDS, type SpeciesId } from "@core/species";
+import type { Question } from "@core/trips/planner/question";
+import { keysOf } from "@core/util/collections";
 import { type Intent, type IntentInput, READ_INTENT } from "@functions/trips/intent";
 import { DateTime, Info } from "luxon";
 import type { Script } from "./script";
 
 const FISH: Record<string, SpeciesId[]> = {
+  "shelf rockfish": ["shelfRockfish"],
   ...Object.fromEntries(SPECIES_IDS.map((id) => [id, [id]])),
   tuna: ["albacore"],
   salmon: ["chinook", "coho"],
@@ -19,7 +22,18 @@ const PORT_NAMES = PORTS.map(({ name }) => name).sort((a, b) => b.length - a.len
 const FILLER =
   "a|about|add|also|and|around|at|fish|fishing|for|go|how|i|instead|it|leave|leaving|let's|lets|" +
   "make|morning|near|on|out|plan|please|the|to|too|trip|try|want|we|what|[,.?!]";
-const ABOUT_THE_TRIP = /^(how (far|long|much|deep)|what(’s|'s| is| time)|when|why)\b/i;
+const ASKS_SOMETHING = /^(?!(how|what) about)(are|do|does|how|is|what|when|which|who|why)(s|\b)/i;
+/** The words that give away each topic. The first that fits is taken. */
+const TOPIC_WORDS: Record<Question["topic"], string> = {
+  compare: "compare|versus|vs",
+  ebb: "ebb|slack|flood|cross",
+  tide: "tides?",
+  bar: "bar",
+  days: "(which|what|best) day|weather|wind|forecast",
+  times: "turn|back",
+  run: "how far|fuel",
+  why: "why",
+};
 
 const wordsOf = (pattern: string) => new RegExp(`\\b(?:${pattern})\\b`, "i");
 
@@ -60,14 +74,17 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
     );
     const place = withoutFiller(after.join(" ")) || withoutFiller(rest);
     const isChatter = place.split(" ").length > 4 && !/\d/.test(place);
-    const aside = ABOUT_THE_TRIP.test(message) ? "question" : isChatter ? "topic" : null;
+    const aside = ASKS_SOMETHING.test(message) ? "question" : isChatter ? "topic" : null;
+    const question = asksSafety ? null : readQuestion(message, now.date);
+    const isPlaceMeant = question ? after.length > 0 : !asksSafety && !aside;
 
     return {
+      question,
       species: species.length
         ? [...(wordsOf("add|also|too").test(message) ? current.species : []), ...species]
         : null,
       port: port?.[1] ?? null,
-      place: asksSafety || aside ? null : place || null,
+      place: (isPlaceMeant && place) || null,
       date: day ? dateOf(day, now.date) : null,
       time: named?.[1].toLowerCase() ?? (clock && timeOf(clock)),
       distance: distance && (distance[1] ? "closer" : distance[2] ? "farther" : "anywhere"),
@@ -75,10 +92,25 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
       mayCrossBorder: border && true,
       lineSide: line ? (/inside/i.test(line[1]) ? "inside" : "outside") : liftsLine && "either",
       lineFathoms: line?.[2] ? Number(line[2]) : null,
-      unclear: asksSafety ? "safety" : isUnknownFish ? "species" : aside,
+      unclear: asksSafety ? "safety" : isUnknownFish ? "species" : question ? null : aside,
     };
   },
 };
+
+function readQuestion(message: string, todayIso: string): Intent["question"] {
+  const says = (words: string) => wordsOf(words).test(message);
+  const topic = keysOf(TOPIC_WORDS).find((candidate) => says(TOPIC_WORDS[candidate]));
+  if (!topic) return null;
+  const stop = /stop (\d+)/i.exec(message);
+  return {
+    topic,
+    ports: PORT_NAMES.filter((name) => says(name) && !(name.toLowerCase() in FISH)),
+    dates: ["today", "tomorrow", ...WEEKDAYS]
+      .filter(says)
+      .flatMap((day) => dateOf(day, todayIso) ?? []),
+    stop: stop && Number(stop[1]),
+  };
+}
 
 function withoutFiller(text: string): string {
   const isFiller = (word: string) => new RegExp(`^(?:${FILLER})?$`, "i").test(word);

@@ -1,5 +1,6 @@
 import { withAccount } from "@/access/signInGate";
 import { readBoat } from "@/preferences/boat";
+import { readMyWater } from "@/preferences/myWater";
 import { currentTime } from "@/services";
 import { callApi, explainError } from "@/services/api";
 import { OfflineError } from "@/services/connection";
@@ -8,12 +9,13 @@ import { readStore } from "@/services/useStore";
 import { adoptRecord, loadRecords, readRecords } from "@/sync";
 import {
   type Answer,
+  askAboutTrip,
   chatAboutTrip,
   MAX_EARLIER_TURNS,
   MAX_MESSAGE_LENGTH,
   type Planning,
   proposeTrip,
-  type Turn,
+  type Suggestion,
 } from "@core/api/trips";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import {
@@ -23,7 +25,7 @@ import {
   pickMentionedWaypoints,
   type TripRequest,
 } from "@core/trips/planner";
-import { conversation, discardProposal, updateConversation } from "./conversation";
+import { conversation, discardProposal, type ShownTurn, updateConversation } from "./conversation";
 import { acceptProposal, declineProposal } from "./proposalAnswers";
 
 export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
@@ -44,7 +46,8 @@ export function sendMessage(message: string, request: TripRequest, surface: Surf
     await loadRecords();
     const port = knownPort(request.portId);
     const waypoints = pickMentionedWaypoints(message, readRecords("waypoints"), port);
-    return callApi(chatAboutTrip, { ...planning, message, earlier, lastDestination, waypoints });
+    const context = { earlier, lastDestination, proposalId: readProposalId(), waypoints };
+    return callApi(chatAboutTrip, { ...planning, ...context, message });
   });
 }
 
@@ -55,22 +58,42 @@ export function sendRequest(request: TripRequest, surface: SurfaceField): void {
   );
 }
 
-interface Question extends Pick<Planning, "request" | "surface"> {
+/** Asks a question that was offered for a tap, which needs no model. The request stays as it is. */
+export function sendQuestion(
+  { label, question, request: subject }: Required<Suggestion>,
+  request: TripRequest,
+  surface: SurfaceField,
+): void {
+  askPlanner({ said: label, isTyped: false, request, surface }, async (planning) => {
+    const asking = { ...planning, request: subject, question, proposalId: readProposalId() };
+    return { ...(await callApi(askAboutTrip, asking)), request, trip: null };
+  });
+}
+
+const readProposalId = () => conversation.proposal?.trip.id ?? null;
+
+interface SkipperTurn extends Pick<Planning, "request" | "surface"> {
   said: string;
   isTyped: boolean;
 }
 
-function askPlanner(question: Question, ask: (planning: Planning) => Promise<Answer>): void {
-  const { said, isTyped, request, surface } = question;
+function askPlanner(turn: SkipperTurn, ask: (planning: Planning) => Promise<Answer>): void {
+  const { said, isTyped, request, surface } = turn;
   withAccount(SIGN_IN_TO_PLAN, async () => {
     const awaiting = Symbol();
     const before = readStore(conversation);
-    const turns: Turn[] = [...before.turns, { from: "skipper", text: said }];
+    const turns: ShownTurn[] = [...before.turns, { from: "skipper", text: said }];
     const draft = isTyped ? "" : before.draft;
     updateConversation({ turns, draft, request, failure: null, isPicking: false, awaiting });
     try {
       const { units } = readStore(preferencesState);
-      const answer = await ask({ request, surface, units, boat: readBoat() });
+      const answer = await ask({
+        request,
+        surface,
+        units,
+        boat: readBoat(),
+        myWater: readMyWater(),
+      });
       if (answer.trip) await adoptRecord("trips", answer.trip);
       if (conversation.awaiting !== awaiting) return discardProposal(answer.trip);
       showAnswer(answer);
@@ -92,8 +115,8 @@ function askPlanner(question: Question, ask: (planning: Planning) => Promise<Ans
   });
 }
 
-function showAnswer({ text, request, trip, suggestions }: Answer): void {
-  conversation.turns.push({ from: "assistant", text });
+function showAnswer({ request, trip, suggestions, ...said }: Answer): void {
+  conversation.turns.push({ from: "assistant", ...said });
   updateConversation({ request, suggestions, awaiting: null, answeredAt: currentTime() });
   if (!trip) return;
   discardProposal(conversation.proposal?.trip);

@@ -3,7 +3,7 @@ import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
 import { readStore } from "@/services/useStore";
 import { updateRecord } from "@/sync";
-import type { Suggestion, Turn } from "@core/api/trips";
+import type { Reply, Suggestion, Turn } from "@core/api/trips";
 import type { LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
 import { HOUR_MS } from "@core/time";
@@ -22,8 +22,11 @@ export interface OpenProposal {
   request: TripRequest;
 }
 
+/** A turn as the screen shows it. Only its text goes to the model with later messages. */
+export type ShownTurn = Turn & Pick<Reply, "rows" | "cautions">;
+
 interface Conversation {
-  turns: Turn[];
+  turns: ShownTurn[];
   /** The message that is typed and not yet sent. It is kept when the sheet closes. */
   draft: string;
   /** The pickers' choices. While it is null, the home port and the target species apply. */

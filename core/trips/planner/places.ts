@@ -62,12 +62,18 @@ export function matchPlace(text: string, waypoints: readonly Named[], from: LatL
     place: { name: item.name, lat: item.lat, lon: item.lon },
     names: namesOf(item),
     isOwn: index < waypoints.length,
+    isValley: "kind" in item && item.kind === "valley",
   }));
   const exact = entries.filter(({ names }) => names.includes(wanted));
+  const partly = entries.filter(({ names }) =>
+    names.some((name) => ` ${name} `.includes(` ${wanted} `)),
+  );
   const sure = [
     exact.filter(({ isOwn }) => isOwn),
     exact,
-    entries.filter(({ names }) => names.some((name) => ` ${name} `.includes(` ${wanted} `))),
+    // A valley is named after the bank beside it, and the bank is what skippers mean.
+    partly.filter(({ isValley }) => !isValley),
+    partly,
   ].find((tier) => tier.length > 0);
   if (sure) {
     const places = sure.map(({ place }) => place);

@@ -1,3 +1,4 @@
+import type { Reply, Suggestion } from "@core/api/trips";
 import type { Port } from "@core/chart";
 import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
 import { parseReadings, PositionError } from "@core/position";
@@ -11,12 +12,15 @@ import {
   type TripRequest,
   withPort,
 } from "@core/trips/planner";
-import { anywhere, type Reply, say } from "./replies";
+import type { Question } from "@core/trips/planner/question";
+import { anywhere, say } from "./replies";
 
 export interface Understanding {
   request: TripRequest;
-  /** A question for the skipper, set when the place is still unclear. */
-  question?: Reply;
+  /** What to ask back, set when some part is still unclear. */
+  reply?: Reply;
+  /** What the skipper asks. The request is then its subject, and is not to be planned. */
+  question?: Question;
 }
 
 /** Gives those of the skipper's waypoints that a name may mean. */
@@ -26,10 +30,13 @@ export type WaypointLoader = (name: string) => Promise<readonly Named[]>;
 const LIKE_A_POSITION = /\d\d.*\D\d\d/;
 const LONGEST_NAME = 100;
 
-export function askWhichPort(request: TripRequest, candidates: readonly Port[]): Reply {
+export function askWhichPort(
+  candidates: readonly Port[],
+  choose: (portId: string) => Omit<Suggestion, "label">,
+): Reply {
   const suggestions = candidates.map(({ id, name, state }) => ({
     label: `${name}, ${state}`,
-    request: withPort(request, id),
+    ...choose(id),
   }));
   const text =
     suggestions.length > 0
@@ -49,7 +56,7 @@ export async function changePlace(
   loadWaypoints: WaypointLoader,
 ): Promise<Understanding> {
   const at = (place: NamedPlace | null) => ({ ...request, place, range: null });
-  const unknown = (text: string) => ({ request, question: say(text, [anywhere(request)]) });
+  const unknown = (text: string) => ({ request, reply: say(text, [anywhere(request)]) });
   const notFound =
     "I can’t find that place among the named grounds or your waypoints. Can you give me its position?";
   if (words.length > LONGEST_NAME || !squeezed(message).includes(squeezed(words)))
@@ -72,7 +79,7 @@ export async function changePlace(
         label: `${formatPosition(point)} · ${formatRangeAndBearing(port, point)}`,
         request: at({ ...point, name: null }),
       }));
-      return { request, question: say("Is that degrees and minutes, or decimals?", readings) };
+      return { request, reply: say("Is that degrees and minutes, or decimals?", readings) };
     } catch (error) {
       if (error instanceof PositionError) return unknown(error.message);
       throw error;
@@ -83,7 +90,7 @@ export async function changePlace(
     label: `${place.name} · ${formatRangeAndBearing(port, place)}`,
     request: at(place),
   }));
-  return { request, question: say("Which place do you mean?", suggestions) };
+  return { request, reply: say("Which place do you mean?", suggestions) };
 }
 
 const squeezed = (text: string) => text.toLowerCase().replace(/[\s'’]/g, "");

@@ -1,4 +1,4 @@
-import type { Answer, Suggestion } from "@core/api/trips";
+import type { Reply, Suggestion } from "@core/api/trips";
 import {
   describeLineLimit,
   isAtSea,
@@ -9,7 +9,6 @@ import {
 } from "@core/chart";
 import { compassPoint, formatRange } from "@core/format/navigation";
 import { bearingTo, distanceNm } from "@core/geo";
-import { FORECAST_HOURS, forecastWindow } from "@core/ocean/sampling";
 import type { TripPlan } from "@core/records";
 import { DAY_MS } from "@core/time";
 import {
@@ -26,9 +25,6 @@ import {
   type TripRequest,
 } from "@core/trips/planner";
 import { describeClosure } from "@core/trips/planner/cautions";
-
-// Code writes all that the assistant says, so it can neither invent a figure nor call a day safe.
-export type Reply = Pick<Answer, "text" | "suggestions">;
 
 const COUNTS = ["no", "one", "two", "three", "four", "five"];
 const SUGGESTED_PORTS = 3;
@@ -113,11 +109,10 @@ export function describePlan(plan: TripPlan, request: TripRequest, legal: LegalA
 export function describeNoPlan(
   { cause, searchedNm }: NoPlan,
   request: TripRequest,
-  now: number,
   legal: LegalAreas,
 ): Reply {
   if (cause === "no route") return describeNoRoute(request);
-  const { place, departure, range } = request;
+  const { place, range } = request;
   const names = speciesList(request.speciesIds, "or").toLowerCase();
   const origin = place ? placeName(place) : knownPort(request.portId).name;
   const area =
@@ -141,9 +136,7 @@ export function describeNoPlan(
       suggestions,
     );
   }
-  const isPastForecast = departure !== null && departure > forecastWindow(now).end;
-  const why = isPastForecast ? ` Forecasts reach only ${FORECAST_HOURS} hours ahead.` : "";
-  return say(`There is too little data ${area} to suggest stops for ${names}.${why}`, suggestions);
+  return say(`There is too little data ${area} to suggest stops for ${names}.`, suggestions);
 }
 
 function describeNoRoute(request: TripRequest): Reply {

@@ -1,4 +1,5 @@
 import {
+  askAboutTrip,
   chatAboutTrip,
   MAX_MESSAGE_ATTEMPTS_PER_DAY,
   MAX_MESSAGES_PER_DAY,
@@ -11,8 +12,10 @@ import { accountRoute, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit, withinDailyLimit } from "@functions/quota";
 import type { Model } from "../model/ask";
+import { answerForAccount } from "./answers";
 import { propose } from "./propose";
 import { recheck } from "./recheck";
+import { say } from "./replies";
 import { understand } from "./understand";
 import { findWaypoints } from "./waypoints";
 
@@ -25,6 +28,10 @@ export function tripRoutes(platform: Platform, { conditions, model }: TripServic
   return [
     accountRoute(proposeTrip, ({ uid, input }) => propose(platform, conditions, uid, input)),
 
+    accountRoute(askAboutTrip, ({ uid, input }) =>
+      answerForAccount(platform, conditions, uid, input),
+    ),
+
     accountRoute(chatAboutTrip, async ({ uid, input }) => {
       await chargeDailyLimit(platform, {
         uid,
@@ -32,15 +39,28 @@ export function tripRoutes(platform: Platform, { conditions, model }: TripServic
         limit: MAX_MESSAGE_ATTEMPTS_PER_DAY,
       });
       const allowance = { uid, what: "messages", limit: MAX_MESSAGES_PER_DAY };
-      const { request, question } = await withinDailyLimit(platform, allowance, () =>
+      const { request, reply, question } = await withinDailyLimit(platform, allowance, () =>
         understand(input, {
           model,
           now: platform.clock.now(),
           loadWaypoints: async (name) => input.waypoints ?? findWaypoints(platform.db, uid, name),
         }),
       );
-      if (question) return { ...question, request, trip: null };
-      return propose(platform, conditions, uid, { ...input, request });
+      if (reply) return { ...reply, request, trip: null };
+      if (!question) return propose(platform, conditions, uid, { ...input, request });
+
+      const { proposalId } = input;
+      // An app that names no proposal would show an answer without its cautions.
+      const answer =
+        proposalId === undefined
+          ? say("Update Blueseam to ask about days, the bar and the stops.")
+          : await answerForAccount(platform, conditions, uid, {
+              ...input,
+              request,
+              question,
+              proposalId,
+            });
+      return { ...answer, request: input.request, trip: null };
     }),
 
     accountRoute(recheckTrip, async ({ uid, input }) => {

@@ -17,14 +17,15 @@ import {
   withPort,
 } from "@core/trips/planner";
 import { askModel } from "@functions/model/ask";
-import { uniq } from "es-toolkit/array";
+import { compact, uniq } from "es-toolkit/array";
 import type { Model } from "../model/ask";
 import { changeDeparture } from "./departure";
 import { type Intent, type IntentInput, READ_INTENT } from "./intent";
 import { askWhichPort, changePlace, type Understanding, type WaypointLoader } from "./locate";
+import { resolveQuestion } from "./resolveQuestion";
 import { say } from "./replies";
 
-const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
+const WHEN_UNCLEAR: Record<NonNullable<Intent["unclear"]>, string> = {
   species: `What are you fishing for? I can plan for up to ${MAX_TRIP_SPECIES} of ${speciesList(SPECIES_IDS).toLowerCase()}.`,
   port: "Which port are you leaving from?",
   place: "Where do you want to fish? Name a ground, one of your waypoints or a position.",
@@ -33,7 +34,7 @@ const QUESTIONS: Record<NonNullable<Intent["unclear"]>, string> = {
   safety:
     "Whether to go is your call as skipper. Each plan lists the cautions that I know of. Check the official forecast and the bar report too.",
   question:
-    "A trip’s card has all that I know of it: stops, times, fuel, weather and cautions. To change it, say something like “closer” or “make it Sunday”.",
+    "I can’t answer that. I can tell you which day is best, the ebb, the tide and the bar report, why I chose the stops, a trip’s times, distance and fuel, and how another port compares.",
   topic:
     "I plan fishing trips. Tell me where and for what, such as “tuna out of Westport tomorrow at 5”.",
 };
@@ -44,11 +45,34 @@ interface Listener {
   loadWaypoints: WaypointLoader;
 }
 
-/** Applies a message to the request. What is clear is kept, even when the rest needs a question. */
+/** Has the model read a message, and works out what it asks or changes. */
 export async function understand(chat: Chat, listener: Listener): Promise<Understanding> {
-  const { model, now, loadWaypoints } = listener;
-  const intent = await askModel(model, READ_INTENT, inputFor(chat, now));
+  const intent = await askModel(listener.model, READ_INTENT, inputFor(chat, listener.now));
+  return applyIntent(intent, chat, listener);
+}
 
+export async function applyIntent(
+  intent: Intent,
+  chat: Chat,
+  listener: Omit<Listener, "model">,
+): Promise<Understanding> {
+  if (!intent.question) return changeRequest(intent, chat, listener);
+  if (intent.unclear) return { request: chat.request, reply: say(WHEN_UNCLEAR[intent.unclear]) };
+  const subject = await changeRequest(
+    { ...intent, port: null, date: null, time: null },
+    chat,
+    listener,
+  );
+  const ports = intent.question.ports.length > 0 ? intent.question.ports : compact([intent.port]);
+  return resolveQuestion({ ...intent.question, ports }, subject, chat.request);
+}
+
+/** Applies a message to the request. What is clear is kept, even when the rest is not. */
+async function changeRequest(
+  intent: Intent,
+  chat: Chat,
+  { now, loadWaypoints }: Omit<Listener, "model">,
+): Promise<Understanding> {
   const port = intent.port ? matchPort(intent.port) : { found: knownPort(chat.request.portId) };
   const before = "found" in port ? withPort(chat.request, port.found.id) : chat.request;
   const species = uniq(intent.species?.length ? intent.species : before.speciesIds);
@@ -66,17 +90,21 @@ export async function understand(chat: Chat, listener: Listener): Promise<Unders
     mayCrossBorder: intent.mayCrossBorder ?? before.mayCrossBorder,
     ...(isSamePlace && intent.distance === null && intent.withinNm === null && { place }),
   };
-  const { request, question }: Understanding =
+  const { request, reply }: Understanding =
     intent.place && !isSamePlace
       ? await changePlace(changed, intent.place, chat.message, loadWaypoints)
       : { request: changed };
 
-  if ("candidates" in port) return { request, question: askWhichPort(request, port.candidates) };
-  if (question) return { request, question };
-  if (line.question) return { request, question: line.question };
-  if (species.length > MAX_TRIP_SPECIES) return { request, question: say(QUESTIONS.species) };
-  if (!departure.success) return { request, question: say(QUESTIONS.departure) };
-  return intent.unclear ? { request, question: say(QUESTIONS[intent.unclear]) } : { request };
+  if ("candidates" in port)
+    return {
+      request,
+      reply: askWhichPort(port.candidates, (id) => ({ request: withPort(request, id) })),
+    };
+  if (reply) return { request, reply };
+  if (line.reply) return { request, reply: line.reply };
+  if (species.length > MAX_TRIP_SPECIES) return { request, reply: say(WHEN_UNCLEAR.species) };
+  if (!departure.success) return { request, reply: say(WHEN_UNCLEAR.departure) };
+  return intent.unclear ? { request, reply: say(WHEN_UNCLEAR[intent.unclear]) } : { request };
 }
 
 function inputFor({ request, earlier, message }: Chat, now: number): IntentInput {
@@ -119,7 +147,7 @@ function changeLine(request: TripRequest, intent: Intent, last: TripRequest): Un
   if (last.lineLimit === undefined)
     return {
       request,
-      question: say("Update Blueseam to keep a trip to one side of a fathom line."),
+      reply: say("Update Blueseam to keep a trip to one side of a fathom line."),
     };
   if (lineSide === "either") return { request: { ...request, lineLimit: null } };
 
@@ -129,5 +157,5 @@ function changeLine(request: TripRequest, intent: Intent, last: TripRequest): Un
   });
   return lineLimit
     ? { request: { ...request, lineLimit } }
-    : { request, question: say(QUESTIONS.line) };
+    : { request, reply: say(WHEN_UNCLEAR.line) };
 }

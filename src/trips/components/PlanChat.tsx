@@ -2,25 +2,24 @@ import { useIsOnline } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { conversation, showPickers } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
-import { Button, IconButton } from "@/ui/Button";
+import { IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
-import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
-import type { Turn } from "@core/api/trips";
+import { SPACE } from "@/ui/theme";
 import { knownPort } from "@core/trips/planner";
 import { useRef } from "react";
-import { ActivityIndicator, type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { Bubble } from "./Bubble";
 import { Composer } from "./Composer";
 import { Pickers } from "./Pickers";
 import { Proposal } from "./Proposal";
 import { SmallPrint } from "./SmallPrint";
+import { QuestionChips, SuggestionButtons } from "./Suggestions";
 
 export function PlanChat() {
-  const { turns, proposal, suggestions, failure, isPicking, awaiting } = useStore(conversation);
+  const { turns, proposal, failure, isPicking, awaiting } = useStore(conversation);
   const isWaiting = awaiting !== null;
-  const { usual, plan } = usePlanner();
+  const { usual } = usePlanner();
   const isOnline = useIsOnline();
   const scroller = useRef<ScrollView>(null);
   const scrolledFor = useRef("");
@@ -55,6 +54,7 @@ export function PlanChat() {
             </Notice>
           )}
           {isOnline && failure !== null && <Notice tone="error">{failure}</Notice>}
+          {isOnline && <QuestionChips />}
           <Composer />
         </>
       }
@@ -72,44 +72,13 @@ export function PlanChat() {
           <Bubble busy from="assistant" text="Reading the water…" />
         ) : (
           <>
-            {suggestions.map(({ label, request }, index) => (
-              <Button key={index} kind="soft" label={label} onPress={() => plan(request)} />
-            ))}
+            <SuggestionButtons />
             {isPicking && <Pickers />}
-            {proposal && <Proposal key={proposal.trip.id} proposal={proposal} />}
           </>
         )}
-        {(isWaiting || !proposal) && <SmallPrint trip={null} />}
+        {proposal && <Proposal key={proposal.trip.id} proposal={proposal} />}
+        {!proposal && <SmallPrint trip={null} />}
       </View>
     </Screen>
   );
 }
-
-interface BubbleProps extends Turn {
-  busy?: boolean;
-}
-
-function Bubble({ from, text, busy }: BubbleProps) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const isOwn = from === "skipper";
-  return (
-    <Row aria-live={isOwn ? undefined : "polite"} style={[styles.bubble, styles[from]]}>
-      {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
-      <Text color={isOwn ? "onAccent" : busy ? "muted" : "text"} style={layout.shrink}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
-const useStyles = themedStyles((palette) => ({
-  bubble: {
-    maxWidth: "90%",
-    paddingHorizontal: 14,
-    paddingVertical: SPACE.md,
-    borderRadius: RADIUS.card,
-  },
-  skipper: { alignSelf: "flex-end", backgroundColor: palette.accent },
-  assistant: { alignSelf: "flex-start", backgroundColor: palette.surface },
-}));
