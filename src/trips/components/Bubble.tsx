@@ -1,21 +1,19 @@
-import { CautionList } from "@/conditions/components/CautionList";
 import type { ShownTurn } from "@/trips/conversation";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
-import { partition } from "es-toolkit/array";
 import { ActivityIndicator, View } from "react-native";
+import { RankedCautions } from "./RankedCautions";
 
 interface Props extends ShownTurn {
   busy?: boolean;
 }
 
-/** One turn of the chat. An answer's warnings come before its figures, and lesser cautions after. */
+/** One turn of the chat. An answer's cautions come before its figures. */
 export function Bubble({ from, text, rows = [], cautions = [], busy }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const isOwn = from === "skipper";
-  const [warnings, lesser] = partition(cautions, ({ level }) => level === "warning");
   return (
     <View
       aria-live={isOwn ? undefined : "polite"}
@@ -27,14 +25,13 @@ export function Bubble({ from, text, rows = [], cautions = [], busy }: Props) {
           {text}
         </Text>
       </Row>
-      <CautionList cautions={warnings} />
+      <RankedCautions cautions={cautions} />
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           <Text variant="smallStrong">{row.label}</Text>
           <Text variant="small">{row.text}</Text>
         </View>
       ))}
-      <CautionList cautions={lesser} />
     </View>
   );
 }
