@@ -1,9 +1,8 @@
 import { crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
-import { type Bounds, boundsAround, boundsOverlap, nearestOf } from "../../geo";
-import { boundsOfGrid } from "../../geo/grid";
-import { type FieldId, OUTLOOK_LAYERS } from "../../ocean/layers";
-import { agesOutAt, forecastWindow, type OceanSource, openWeekSampler } from "../../ocean/sampling";
+import { boundsAround, nearestOf } from "../../geo";
+import type { FieldId } from "../../ocean/layers";
+import { type OceanSource, openWeekSampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
 import type { Outing } from "../planner/timetable";
@@ -12,17 +11,10 @@ import { timeWeekDays, type WeekDay } from "./days";
 
 /** How far off a named ground may be, to stand for a port's fishing until the skipper chooses. */
 const USUAL_GROUNDS_NM = 50;
-const WEEK_FIELDS: FieldId[] = [
-  "windSpeed",
-  "windDirection",
-  "gust",
-  "waveHeight",
-  "wavePeriod",
-  "swellHeight",
-];
+const WEEK_FIELDS: FieldId[] = ["windSpeed", "windDirection", "gust", "waveHeight", "wavePeriod"];
 
-/** Where the week is for, and the boat and the bar's tables that time it. */
-export interface WeekQuery extends Omit<Outing, "weather" | "approachesNm" | "hopsNm"> {
+/** Where the week is for, and the boat and the tides that time it. */
+export interface WeekQuery extends Pick<Outing, "port" | "boat" | "tides"> {
   grounds: NamedPlace;
   now: number;
 }
@@ -42,8 +34,13 @@ export function usualGrounds(port: Port): NamedPlace {
       flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM && !crossesLand(entrance, ground),
   );
   const ground = nearestOf(inReach, entrance);
-  const { lat, lon } = ground ?? approachesTo(port).at(1) ?? entrance;
-  return { lat, lon, name: ground?.name ?? null };
+  return ground ? { lat: ground.lat, lon: ground.lon, name: ground.name } : nearbyWater(port);
+}
+
+/** Open water a few miles off a port's entrance. */
+export function nearbyWater(port: Port): NamedPlace {
+  const { lat, lon } = approachesTo(port).at(1) ?? port.entrance;
+  return { lat, lon, name: null };
 }
 
 /** Times a trip to the grounds on each of seven days. Null if there is no way there by water. */
@@ -53,8 +50,7 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
   if (!passage) return null;
 
   const area = boundsAround(passage.points);
-  const hourlyUntil = findHourlyEnd(ocean, area, now);
-  const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now, hourlyUntil });
+  const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now });
   const outing = {
     ...harbor,
     // A route is sampled at the start of each leg, so the grounds need a leg of their own.
@@ -62,14 +58,5 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
     approachesNm: [passage.distanceNm],
     hopsNm: [],
   };
-  return { days: timeWeekDays(outing, hourlyUntil, now), runNm: passage.distanceNm };
-}
-
-/** Where the outlook takes over: after 72 h, or sooner on a phone whose forecast is a day or two old. */
-function findHourlyEnd({ frames }: OceanSource, area: Bounds, now: number): number {
-  const ends = frames
-    .filter(({ layerId }) => layerId in OUTLOOK_LAYERS)
-    .filter((frame) => frame.form === "steps" && boundsOverlap(boundsOfGrid(frame.geometry), area))
-    .map(agesOutAt);
-  return Math.min(forecastWindow(now).end, ends.length > 0 ? Math.max(...ends) : Infinity);
+  return { days: timeWeekDays(outing, sampler.hourlyUntil, now), runNm: passage.distanceNm };
 }
