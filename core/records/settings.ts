@@ -4,6 +4,7 @@ import { myWaterSchema } from "../species";
 import { instantSchema } from "../time";
 import { boatSchema } from "./boat";
 import { ownedSchema, recordIdSchema } from "./common";
+import { floatPlanDetailsSchema } from "./floatPlan";
 
 /** The units and the home port. They are flat fields, so that each merges on its own. */
 export const preferencesSchema = z.strictObject({
@@ -19,6 +20,7 @@ export const settingsSchema = ownedSchema.extend({
   id: recordIdSchema,
   ...preferencesSchema.partial().shape,
   boat: boatSchema.strip().nullish(),
+  floatPlan: floatPlanDetailsSchema.optional(),
   myWater: myWaterSchema.nullish(),
   disclaimerAcceptedAt: instantSchema.nullish(),
 });

@@ -5,6 +5,7 @@ import { LeaveCard } from "@/account/components/LeaveCard";
 import { ThemeCard } from "@/account/components/ThemeCard";
 import { UnitsCard } from "@/account/components/UnitsCard";
 import { PlanCard } from "@/billing/components/PlanCard";
+import { FloatPlanRow } from "@/floatPlan/components/FloatPlanRow";
 import { MyWaterRow } from "@/myWater/components/MyWaterList";
 import { PacksRow } from "@/offline/components/PackList";
 import { useAccount } from "@/services/session";
@@ -21,6 +22,7 @@ export default function AccountTab() {
       <ListCard>
         <HomePortRow />
         <BoatRow />
+        <FloatPlanRow />
         <MyWaterRow />
         <PacksRow />
       </ListCard>

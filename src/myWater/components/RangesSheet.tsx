@@ -7,6 +7,8 @@ import {
 } from "@/myWater/rangeForm";
 import { useUnits } from "@/preferences";
 import { saveOwnRanges, useMyWater } from "@/preferences/myWater";
+import { useSuggestedRanges } from "@/season/hooks/useSeason";
+import { explainPattern } from "@/season/wording";
 import { useRecordForm } from "@/sync/useRecordForm";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -18,7 +20,6 @@ import {
   OWN_FACTOR_IDS,
   type OwnFactorId,
   type OwnRange,
-  type OwnRanges,
   resolveSpecies,
   type Species,
   speciesIdSchema,
@@ -51,7 +52,8 @@ export function RangesSheet() {
 
 function RangesForm({ standard }: { standard: Species }) {
   const units = useUnits();
-  const suggested: OwnRanges = {};
+  const suggested = useSuggestedRanges(standard.id);
+  const mayGetSuggestion = standard.habitat !== "seabed" && Object.keys(suggested).length === 0;
   const { form, saving } = useRecordForm({
     initialTexts: rangesText(useMyWater()?.[standard.id], units),
     schema: rangesTextSchema(units),
@@ -86,11 +88,16 @@ function RangesForm({ standard }: { standard: Species }) {
                 own={rangeTextSchema(id, units).safeParse(text).data}
               />
               {suggested[id] && (
-                <Button
-                  kind="soft"
-                  label="Use my log’s range"
-                  onPress={() => fill(id, suggested[id])}
-                />
+                <>
+                  <Text variant="small" color="muted">
+                    {explainPattern(suggested[id].pattern)}
+                  </Text>
+                  <Button
+                    kind="soft"
+                    label="Use my log’s range"
+                    onPress={() => fill(id, suggested[id])}
+                  />
+                </>
               )}
               <FieldRow>
                 {ENDS.map(([end, label]) => (
@@ -114,6 +121,8 @@ function RangesForm({ standard }: { standard: Species }) {
       ))}
       <Text variant="small" color="muted">
         A blank range stays standard. Trips already planned keep their scores.
+        {mayGetSuggestion &&
+          " Record tracks and log fish, and a range is offered here once one stands out."}
       </Text>
     </Screen>
   );

@@ -103,7 +103,7 @@ function WhereNext() {
 interface PlacesProps {
   ranking: Ranking;
   boat: LatLon;
-  catches: readonly Catch[];
+  catches: readonly (Catch & LatLon)[];
   clock: ReturnClock;
   turnFrom(point: LatLon): TurnFromPoint;
 }
