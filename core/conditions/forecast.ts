@@ -1,7 +1,7 @@
 import { maxBy, uniq } from "es-toolkit/array";
 import { crossesLand, type Port } from "../chart";
 import { boundsAround, type LatLon, travel } from "../geo";
-import { forecastWindow, type OceanSource, openSampler } from "../ocean/sampling";
+import { type OceanSource, openWeekSampler, weekWindow } from "../ocean/sampling";
 import { hoursIn } from "../time";
 import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
 
@@ -27,15 +27,15 @@ export interface PointForecast {
   runAt: number;
 }
 
-/** The hourly forecast at the first of the points that has both wind and waves, or else either; null with neither. */
+/** The week's hours at the first of the points that has both wind and waves, or else either; null with neither. */
 export async function forecastNear(
   ocean: OceanSource,
   points: readonly LatLon[],
   now: number,
 ): Promise<PointForecast | null> {
-  const span = forecastWindow(now);
+  const span = weekWindow(now);
   const area = boundsAround(points);
-  const sampler = await openSampler(ocean, { fields: WEATHER_FIELDS, area, span, now });
+  const sampler = await openWeekSampler(ocean, { fields: WEATHER_FIELDS, area, now });
   const candidates = points.map((candidate) => ({
     point: candidate,
     runs: (["windSpeed", "waveHeight"] as const).flatMap((field) => {

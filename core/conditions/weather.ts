@@ -10,6 +10,7 @@ export const WEATHER_FIELDS = [
   "gust",
   "waveHeight",
   "wavePeriod",
+  "waveDirection",
   "swellHeight",
   "swellPeriod",
   "swellDirection",

@@ -2,12 +2,17 @@ export const CREDITS = [
   {
     icon: "weather-partly-cloudy",
     title: "NOAA",
-    text: "Sea temperature, ocean color, wind, waves, currents, salinity, point depth, radar, lightning, tides, buoys and National Weather Service forecasts. Public domain.",
+    text: "Sea temperature, ocean color, wind, waves, currents, salinity, point depth, radar, lightning, tides, tidal currents, buoys and National Weather Service forecasts. Public domain.",
   },
   {
     icon: "satellite-variant",
     title: "NASA",
     text: "Hyperspectral color from PACE, and ocean color from Aqua MODIS. The cloud-free temperature analysis is MUR, by JPL with support from the NASA MEaSUREs program.",
+  },
+  {
+    icon: "waves",
+    title: "Tides where NOAA gives none",
+    text: "Worked out from the Neaps tide database (github.com/openwatersio/tide-database), which holds NOAA’s harmonics and, with changes, those of TICON-4 by Hart-Davis, Dettmering and Seitz (doi:10.17882/109129, CC BY 4.0). The tide card gives each station’s notice.",
   },
   {
     icon: "waves-arrow-up",

@@ -69,15 +69,12 @@ async function workOutClock(): Promise<ReturnClock | null> {
   if (!first) return null;
   await loadBoat();
   const surroundings = await openSurroundings(portOf(first), first.fix);
+  followPlannedEbbSide();
   const voyage = voyageAtSea();
   if (voyage?.portId !== first.portId) return workOutClock();
 
   const clock = readReturnClock({
-    voyage: {
-      ...voyage,
-      heldLimit: voyage.heldLimit ?? plannedWeatherLimit(),
-      ebbSide: voyage.ebbSide ?? plannedEbbSide(voyage),
-    },
+    voyage: { ...voyage, heldLimit: voyage.heldLimit ?? plannedWeatherLimit() },
     ...surroundings,
     ...currentBoat(),
     now: currentTime(),
@@ -111,8 +108,13 @@ function plannedWeatherLimit(): Voyage["heldLimit"] {
   return turn?.limit === "weather" ? { limit: "weather", limitTime: turn.limitTime } : null;
 }
 
-/** The side of the ebb that the skipper chose for the trip under way, unless bound for another port. */
-function plannedEbbSide({ portId }: Voyage): Voyage["ebbSide"] {
+/** Takes over the side of the ebb on which the trip under way comes home, whenever that changes. */
+function followPlannedEbbSide(): void {
+  const voyage = voyageAtSea();
   const trip = tripUnderWay();
-  return trip?.originPortId === portId && trip.ebbChoice ? trip.timingInputs?.ebbSide : undefined;
+  if (!voyage || trip?.originPortId !== voyage.portId) return;
+  // Coming home after the ebb by daylight is the clock's own way, and no leave to stay out past dark.
+  const isByDaylight = trip.ebbChoice?.side === "after" && trip.turnForHome.limit !== "ebbEnd";
+  const side = isByDaylight ? undefined : trip.ebbChoice?.side;
+  if (side !== voyage.plannedEbbSide) patchVoyage({ ebbSide: side, plannedEbbSide: side });
 }

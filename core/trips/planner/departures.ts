@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit/array";
 import type { Port } from "../../chart";
-import { forecastWindow } from "../../ocean/sampling";
+import { forecastWindow, WEEK_DAYS } from "../../ocean/sampling";
 import { HOUR_MS, hoursIn, localDay, MINUTE_MS } from "../../time";
 import { spansToAvoid, usableLight } from "./harbor";
 import { barOf, type Outing, type Timetable, timetableFor } from "./timetable";
@@ -102,11 +102,14 @@ function pickDeparture(
   return ranked.at(0)?.departure ?? null;
 }
 
-/** The port's days that the forecast reaches, each by its midnight. */
+/** The port's days that the forecast and its outlook reach, each by its midnight. */
 export function forecastDays({ timeZone }: Port, now: number): number[] {
   const days = [];
-  const { end } = forecastWindow(now);
-  for (let day = localDay(now, timeZone); day.start < end; day = localDay(day.end, timeZone)) {
+  for (
+    let day = localDay(now, timeZone);
+    days.length < WEEK_DAYS;
+    day = localDay(day.end, timeZone)
+  ) {
     days.push(day.start);
   }
   return days;

@@ -40,7 +40,9 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   const boat = present.boat ?? before.boat;
   // Past hours limit nothing, and a later forecast no longer covers them.
   const weather = weatherSince(present.weather, now);
-  const outing = { ...before, boat, tides, weather };
+  // A choice that the last check ruled out has lapsed, and does not come back unasked.
+  const ebbSide = trip.ebbChoice ? before.ebbSide : undefined;
+  const outing = { ...before, boat, tides, weather, ebbSide };
 
   const span = exposedSpan(trip, port);
   const hours = weather(span);
@@ -67,6 +69,7 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   }).filter(({ lead }) => fresh.every((caution) => caution.lead !== lead));
   return {
     ...plan,
+    ...(held && !trip.ebbChoice && plan.ebbChoice && { ebbChoice: null }),
     betterDeparture: betterDeparture(outing, plan, now),
     cautions: [...carried, ...fresh],
   };

@@ -2,7 +2,6 @@ import type { Caution } from "../../conditions";
 import type { Units } from "../../format/units";
 import { type Boat, isSameBoat } from "../../records/boat";
 import type { Trip } from "../../records/trip";
-import type { EbbSide } from "../../records/tripTiming";
 import { knownPort } from "./request";
 import { type Outing, timetableFor } from "./timetable";
 import { replaceTimingCautions } from "./timingCautions";
@@ -41,17 +40,6 @@ export function retimeTrip(trip: Trip, boat: Boat | null, units: Units): Trip {
   return trip.timingInputs
     ? { ...plan, cautions, timingInputs: { ...trip.timingInputs, boat } }
     : { ...plan, cautions: [...cautions, TIMED_WITHOUT_FORECAST] };
-}
-
-/** The trip timed to come home on one side of the ebb. One with no such choice stays as it is. */
-export function chooseEbbSide(trip: Trip, ebbSide: EbbSide, units: Units): Trip {
-  const { timingInputs, ebbChoice } = trip;
-  if (!timingInputs || !ebbChoice) return trip;
-  const before = readOuting(trip, knownPort(trip.originPortId));
-  const outing = { ...before, ebbSide };
-  const plan = applyTimetable(trip, outing, findHeldLimit(trip, before));
-  const cautions = replaceTimingCautions(trip.cautions, { plan, outing, units });
-  return { ...plan, cautions, timingInputs: { ...timingInputs, ebbSide } };
 }
 
 /** The trip with an outing's times and fuel. Its stops, route and departure stay. */

@@ -116,9 +116,10 @@ function chooseTurn(
   const turns = findTurnsAroundEbb(way);
   if (!turns) return { turnForHome: findTurnForHome(way), ebbChoice: null };
   const sides = { before: homecomingAfter(turns.before), after: homecomingAfter(turns.after) };
-  const waitsPastSunset = turns.after.limit === "ebbEnd";
-  if (sides[waitsPastSunset ? "after" : "before"].fishingMs === 0)
+  const isHeldBefore = way.otherLimits.some(({ limit }) => limit === "ebb");
+  const usual = isHeldBefore || turns.after.limit === "ebbEnd" ? "before" : "after";
+  if (sides[usual === "before" ? "after" : "before"].fishingMs === 0)
     return { turnForHome: findTurnForHome(way), ebbChoice: null };
-  const side = ebbSide ?? (waitsPastSunset ? "before" : "after");
+  const side = ebbSide ?? usual;
   return { turnForHome: turns[side], ebbChoice: { avoid: turns.avoid, side, ...sides } };
 }

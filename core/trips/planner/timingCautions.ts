@@ -104,7 +104,7 @@ function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
 }
 
 /** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */
-function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
+export function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
   const when = formatSpan(ebb, zone);
   if (!peak) return `${when}, ${ESTIMATED_FROM_HEIGHTS}`;
   const strength = `${when}, up to ${peak.speedKt.toFixed(1)} kt`;

@@ -1,4 +1,4 @@
-import { last, minBy } from "es-toolkit/array";
+import { last, minBy, partition } from "es-toolkit/array";
 import type { Port } from "../../chart";
 import type { Handling } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
@@ -57,13 +57,17 @@ export function findTurnsAroundEbb(
   way: WayHome,
 ): (Record<EbbSide, TurnForHome> & { avoid: Span }) | null {
   const { handling, departure, distanceNm } = way;
-  const first = findFirstLimit(way);
+  // An ebb known from earlier data binds only a boat that comes home before it.
+  const [heldEbbs, otherLimits] = partition(way.otherLimits, ({ limit }) => limit === "ebb");
+  const waiting = { ...way, otherLimits };
+  const first = findFirstLimit(waiting);
   const ebb = findLastEbb(way, { start: departure, end: first.limitTime });
   if (!ebb) return null;
   const { avoid, waitEnd } = ebb;
-  const before = turnBefore({ limit: "ebb", limitTime: avoid.start }, way);
+  const starts: Limit[] = [{ limit: "ebb", limitTime: avoid.start }, ...heldEbbs];
+  const before = turnBefore(earliestLimit(starts), way);
   if (waitEnd <= first.limitTime) return { avoid, before, after: turnBefore(first, way) };
-  if (findFirmLimits(way, waitEnd).some(({ limitTime }) => limitTime < waitEnd)) return null;
+  if (findFirmLimits(waiting, waitEnd).some(({ limitTime }) => limitTime < waitEnd)) return null;
   const time = avoid.end - runningMs(distanceNm, handling.cruiseKt);
   return { avoid, before, after: { time, limit: "ebbEnd", limitTime: avoid.end } };
 }

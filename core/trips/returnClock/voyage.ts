@@ -63,8 +63,10 @@ const voyageSchema = z.object({
   heldLimit: z
     .object({ limit: z.enum(["weather", "forecastEnd"]), limitTime: instantSchema })
     .nullable(),
-  /** The skipper's choice at sea. Without one, the trip's stands. */
+  /** The skipper's latest choice, made on the trip or on the clock. */
   ebbSide: ebbSideSchema.optional(),
+  /** The trip's side as last seen, by which a change to it is noticed. */
+  plannedEbbSide: ebbSideSchema.optional(),
 });
 export type Voyage = z.infer<typeof voyageSchema>;
 

@@ -1,9 +1,3 @@
-import {
-  currentFigures,
-  describeAvoidance,
-  describeCurrentGap,
-  nameBar,
-} from "@/conditions/barOutlook";
 import { useBar } from "@/conditions/hooks/useBar";
 import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
@@ -18,6 +12,12 @@ import { currentStationOf } from "@core/conditions/tides";
 import { MISSING } from "@core/format/units";
 import { formatAgo, type Span } from "@core/time";
 import { hasBar } from "@core/trips/planner";
+import {
+  currentFigures,
+  describeAvoidance,
+  describeCurrentGap,
+  nameBar,
+} from "@core/trips/planner/barOutlook";
 import { compact } from "es-toolkit/array";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { BarDetails } from "./BarDetails";

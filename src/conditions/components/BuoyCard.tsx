@@ -16,13 +16,12 @@ export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
   return (
     <PartCard
       title={part.status === "unavailable" ? "Buoy" : `Buoy ${part.data.station}`}
-      subtitle={part.status === "unavailable" ? undefined : part.data.name}
       part={part}
       zone={place.zone}
       stamp={({ readings }) => ["Measured", observedAt(readings)]}
       advice="No report has come from a buoy here."
     >
-      {({ position, readings }) => {
+      {({ name, position, readings }) => {
         const { windKt, windDirection, gustKt, waveM, wavePeriodS, waterC } = readings;
         // Waves are measured less often than wind.
         const isEarlier = waveM && waveM.time < observedAt(readings);
@@ -33,6 +32,7 @@ export function BuoyCard({ part, place }: { part: Part<Buoy>; place: Place }) {
         ];
         return (
           <>
+            {name !== undefined && <Text variant="bodyStrong">{name}</Text>}
             <FigureGrid
               figures={[
                 ...(windKt ? wind : []),

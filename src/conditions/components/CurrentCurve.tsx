@@ -1,8 +1,8 @@
-import type { BarOutlook } from "@/conditions/barOutlook";
 import { useNow } from "@/services/useNow";
 import { usePalette } from "@/ui/theme";
 import { type CurrentEvent, type CurrentTable, tidalCurrentAt } from "@core/conditions/tides";
 import { hoursIn, localTime, MINUTE_MS, type Span, spanContains } from "@core/time";
+import type { BarOutlook } from "@core/trips/planner/barOutlook";
 import { scaleLinear } from "d3-scale";
 import { area } from "d3-shape";
 import { range } from "es-toolkit/math";

@@ -1,4 +1,3 @@
-import { buoyFigure, describeBarReport, readBarOutlook } from "@/conditions/barOutlook";
 import { placeOfPort } from "@/conditions/place";
 import { useUnits } from "@/preferences";
 import { useBoat } from "@/preferences/boat";
@@ -7,6 +6,7 @@ import type { Port } from "@core/chart";
 import { ageReport, UNAVAILABLE } from "@core/conditions";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import type { Span } from "@core/time";
+import { buoyFigure, describeBarReport, readBarOutlook } from "@core/trips/planner/barOutlook";
 import { weatherOfHours } from "@core/trips/planner/routeWeather";
 import { useForecast, useMarineReport, useTides } from "./useConditions";
 

@@ -1,9 +1,3 @@
-import {
-  currentFigures,
-  describeAvoidance,
-  describeCurrentGap,
-  nameBar,
-} from "@/conditions/barOutlook";
 import { BarCard } from "@/conditions/components/BarCard";
 import { useBar } from "@/conditions/hooks/useBar";
 import { MapStatus } from "@/map/components/MapStatus";
@@ -13,6 +7,12 @@ import { useIsBoatOut, useTripUnderWay } from "@/trips/underWay";
 import { Dialog } from "@/ui/Dialog";
 import type { Port } from "@core/chart";
 import { hasBar, knownPort } from "@core/trips/planner";
+import {
+  currentFigures,
+  describeAvoidance,
+  describeCurrentGap,
+  nameBar,
+} from "@core/trips/planner/barOutlook";
 import { compact } from "es-toolkit/array";
 import { useState } from "react";
 

@@ -10,7 +10,10 @@ import {
   createTurnFrom,
   describeAlerts,
   describeAssumptions,
+  describeEbbAtTurn,
   describeGaps,
+  explainTurn,
+  findWaysAroundEbb,
   fuelAboardL,
   isOut,
   openAreaForecast,
@@ -20,6 +23,7 @@ import {
   summarizeClock,
 } from "@core/trips/returnClock";
 import { pointsAlong } from "@core/trips/routing";
+import { tidesWithEbbAt } from "@tests/support/currents";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, tidesWithHighAt } from "@tests/support/planning";
 import { range, sum } from "es-toolkit/math";
@@ -73,6 +77,49 @@ function clockAt(
 }
 
 const leadsOf = (clock) => describeGaps(clock).map(({ lead }) => lead);
+
+describe("with a predicted current", () => {
+  // In this sea, a 4 kt ebb is over the limit for two hours either side of its peak.
+  const clockWith = (peakHour, peakKt, parts = {}) =>
+    clockAt(offshore(19.9), { tides: tidesWithEbbAt(at(peakHour), peakKt), ...parts });
+
+  test("a weak ebb sets no limit, and still gets a caution", () => {
+    const clock = clockWith(19, 1.5);
+    expect([clock.turn.limit, findWaysAroundEbb(clock)]).toEqual(["sunset", null]);
+    expect(describeEbbAtTurn(clock)).toMatch(/at the bar at 19:\d\d on the ebb \(1\.5 kt\)/);
+  });
+
+  test("a strong one has the boat in before it passes the limit, or all of it with no forecast", () => {
+    expect(explainTurn(clockWith(19, 4))).toMatch(/ebb passes the boat’s limit at 17:00/);
+    expect(clockTime(clockWith(19, 4, { forecast: blank }).turn.limitTime)).toBe("16:00");
+  });
+
+  test("a skipper who waits it out turns to meet its end, and is not called late at sunset", () => {
+    const { side, before, after } = findWaysAroundEbb(clockWith(19, 4));
+    expect([side, clockTime(before.time), clockTime(after.time)]).toEqual([
+      "before",
+      "14:56",
+      "20:00",
+    ]);
+    const waiting = (hour) => clockWith(19, 4, { ebbSide: "after", now: at(hour) });
+    expect(summarizeClock(waiting(18), DEFAULT_UNITS).title).toBe("Turn at 20:00");
+    expect([18, 20.5, 21.5].map((hour) => waiting(hour).phase)).toEqual(["open", "due", "due"]);
+  });
+
+  test("weather after sunset, or the fuel, rules the wait out", async () => {
+    const forecast = await forecastOf((_, time) => (time >= at(22) ? 30 : 8));
+    for (const parts of [{ forecast }, { boat: { ...BOAT, tankL: 240 } }]) {
+      const clock = clockWith(19, 4, { ...parts, ebbSide: "after" });
+      expect([clock.turn.limit, findWaysAroundEbb(clock)]).toEqual(["ebb", null]);
+    }
+  });
+
+  test("an ebb in the afternoon offers an early return until it is too late for one", () => {
+    expect(findWaysAroundEbb(clockWith(15, 4)).side).toBe("after");
+    expect(clockTime(clockWith(15, 4, { ebbSide: "before" }).turn.time)).toBe("10:56");
+    expect(findWaysAroundEbb(clockWith(15, 4, { now: at(12) }))).toBeNull();
+  });
+});
 
 describe("the time to turn", () => {
   // 14:30, less 30 minutes to spare, 34 from the entrance to the dock, and the run at 20 kt.

@@ -75,3 +75,36 @@ test("refuses a curve with a hole, which would shift every later height", async 
   feed.replies = { ...HILO, "interval=15": holed };
   await expect(predict()).rejects.toThrow("uneven");
 });
+
+describe("currents", () => {
+  const row = (Time, Type, Velocity_Major) => ({
+    Time: `2027-08-14 ${Time}`,
+    Type,
+    Velocity_Major,
+  });
+  const ROWS = [
+    row("01:10", "flood", 102.9),
+    row("04:02", "slack", -0.6),
+    row("07:30", "ebb", -175),
+  ];
+  const start = Date.UTC(2027, 7, 14);
+  function askWith(cp, units = "meters, cm/s") {
+    feed.replies = { "interval=max_slack": { current_predictions: { units, cp } } };
+    return coopsTides(feed.host()).predictCurrents("PCT1291", { start, end: start + 1 });
+  }
+
+  test("are read in UTC and knots, with a slack as exactly zero", async () => {
+    expect(await askWith(ROWS)).toEqual([
+      { time: Date.UTC(2027, 7, 14, 1, 10), knots: 2 },
+      { time: Date.UTC(2027, 7, 14, 4, 2), knots: 0 },
+      { time: Date.UTC(2027, 7, 14, 7, 30), knots: -3.4 },
+    ]);
+  });
+
+  test("are refused in other units, or at an impossible speed", async () => {
+    await expect(askWith(ROWS, "feet, knots")).rejects.toThrow("changed-contract");
+    await expect(askWith([...ROWS, row("13:00", "flood", 9999)])).rejects.toThrow(
+      "changed-contract",
+    );
+  });
+});

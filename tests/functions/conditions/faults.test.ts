@@ -50,6 +50,7 @@ test("the checks describe feeds that answer", async () => {
   );
   expect(await Promise.all(Object.values(checks).map((check) => check()))).toEqual([
     expect.stringMatching(/^[34] highs and lows, -?0\.\d+ to 2\.\d+ m$/),
+    expect.stringMatching(/^[78] slacks and maximums, -\d\.\d+ to \d\.\d+ kt$/),
     "1 in force on the West Coast",
     "PZZ176 off Westport",
     "PZZ156, 2 h old",
@@ -57,6 +58,7 @@ test("the checks describe feeds that answer", async () => {
     "PZZ800, 2 h old",
     "20 bars, the newest report 1 h old",
     "19 buoys",
+    "5 names",
     "10 min old",
   ]);
 });

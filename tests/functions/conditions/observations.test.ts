@@ -50,6 +50,27 @@ describe("buoys", () => {
     return ndbcBuoys(feed.host()).readings("46041");
   };
 
+  test("give the wave height of three hours before, and none that is much older", async () => {
+    const row = (time, height) => `2027 08 14 ${time} 320 10.0 12.0 ${height} 11 14.2`;
+    const rows = [row("13 20", 2.1), row("11 20", 1.8), row("10 20", "MM"), row("09 50", 1.4)];
+    expect((await readingsOf(...rows)).earlierWaveM.value).toBe(1.4);
+    expect((await readingsOf(rows[0], row("06 20", 1))).earlierWaveM).toBeUndefined();
+  });
+
+  test("are named by their place alone", async () => {
+    const stations = Object.entries({
+      46041: "CAPE ELIZABETH - 45NM NW of Aberdeen, WA",
+      46211: "Grays Harbor, WA (036)",
+      46029: "",
+      desw1: "Destruction Island, WA",
+    }).map(([id, name]) => `<station id="${id}" name="${name}" type="buoy"/>`);
+    feed.replies["/activestations.xml"] = `<stations>${stations.join("")}</stations>`;
+    expect(await ndbcBuoys(feed.host()).names()).toEqual({
+      46041: "Cape Elizabeth",
+      46211: "Grays Harbor",
+    });
+  });
+
   test("give the newest value of each kind with its own time, but none from a stopped sensor", async () => {
     const [latest, earlier] = [30, 20].map((minute) => Date.UTC(2027, 7, 14, 13, minute));
     expect(

@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS } from "@core/time";
 import { canRecheck, describeNews, recheckedTrip, retimeTrip } from "@core/trips/planner";
 import { weatherAlong } from "@core/trips/planner/routeWeather";
 import FORMAT_1 from "@tests/fixtures/format-1.json";
+import { tidesWithEbbAt } from "@tests/support/currents";
 import { quietReport } from "@tests/support/marine";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, planOn } from "@tests/support/planning";
@@ -61,6 +62,22 @@ test("the same data gives the same trip, and no news", async () => {
   const checked = await recheck(trip, { marineReport: WARNED });
   expect(tripSchema.parse(checked)).toEqual({ ...trip, checkedAt: NOW });
   expect(describeNews(trip, checked)).toBe("");
+});
+
+test("under way, a check keeps both ways round the ebb on offer, and the turn no later", async () => {
+  const trip = await charted({ tides: tidesWithEbbAt(at(13), 4) });
+  expect(trip.ebbChoice.side).toBe("before");
+  const checked = await recheck(trip, { tides: tidesWithEbbAt(at(13), 3), now: at(3) });
+  expect([checked.turnForHome, checked.ebbChoice.side]).toEqual([trip.turnForHome, "before"]);
+});
+
+test("a stored trip holds its currents, so that a new ebb limit re-times it with no signal", async () => {
+  const trip = await charted({ tides: tidesWithEbbAt(at(13), 3) });
+  const retimed = retimeTrip(trip, { ...BOAT, ebbLimitKt: 5 }, DEFAULT_UNITS);
+  expect([trip.turnForHome.limit, retimed.turnForHome.limit]).toEqual(["ebb", "sunset"]);
+  expect(retimed.cautions.find(({ lead }) => /inbound on the ebb/.test(lead)).text).toBe(
+    "(16:00–22:00, up to 3.0 kt).",
+  );
 });
 
 test("before departure the turn follows the forecast both ways, and the stops' times with it", async () => {

@@ -5,6 +5,7 @@ import { formatDayAndClock, HOUR_MS, hoursIn, MINUTE_MS } from "@core/time";
 import { betterDeparture, nextFirstLight } from "@core/trips/planner/departures";
 import { harborLeg } from "@core/trips/planner/harbor";
 import { timetableFor } from "@core/trips/planner/timetable";
+import { tidesWithEbbAt } from "@tests/support/currents";
 import { BOAT, tidesWithHighAt } from "@tests/support/planning";
 import { measureHarborRuns } from "../../../../scripts/chart/harborRuns";
 
@@ -32,6 +33,47 @@ const outingWith = ({ wind = () => 8, seas = () => 1, ...parts }: any = {}): any
   ...parts,
 });
 const dayWith = (parts?, hour = 6) => timetableFor(outingWith(parts), at(hour));
+
+describe("an ebb that cuts the day", () => {
+  // In this sea, a 4 kt ebb is over the limit for two hours either side of its peak.
+  const dayAround = (hour, parts = {}) => dayWith({ tides: tidesWithEbbAt(at(hour), 4), ...parts });
+
+  test("at dusk has the boat home before it, unless the skipper waits it out", () => {
+    const { turnForHome, fishingMs, ebbChoice } = dayAround(19);
+    expect(turnForHome).toMatchObject({ limit: "ebb", limitTime: at(17) });
+    expect(ebbChoice).toMatchObject({
+      side: "before",
+      before: { turnTime: turnForHome.time, fishingMs, isDark: false },
+      after: { turnTime: at(19), crossingTime: at(21), isDark: true },
+    });
+    expect(dayAround(19, { ebbSide: "after" })).toMatchObject({
+      turnForHome: { limit: "ebbEnd", time: at(19) },
+      runHome: { crossing: { time: at(21) } },
+      fuelL: ebbChoice.after.fuelL,
+      ebbChoice: { ...ebbChoice, side: "after" },
+    });
+  });
+
+  test("in the afternoon has the boat home after it, unless the skipper comes early", () => {
+    expect(dayAround(16)).toMatchObject({
+      turnForHome: { limit: "sunset" },
+      ebbChoice: { side: "after" },
+    });
+    expect(dayAround(16, { ebbSide: "before" }).runHome.end).toBe(at(13.5));
+    expect(dayAround(11, { ebbSide: "before" })).toMatchObject({
+      turnForHome: { limit: "sunset" },
+      ebbChoice: null,
+    });
+  });
+
+  test.each([
+    ["wind after sunset", { wind: (hour) => (hour < 22 ? 8 : 25) }],
+    ["the fuel", { boat: { ...BOAT, tankL: 480 } }],
+  ])("cannot be waited out against %s", (_, parts) => {
+    const { turnForHome, ebbChoice } = dayAround(19, { ...parts, ebbSide: "after" });
+    expect([turnForHome.limit, ebbChoice]).toEqual(["ebb", null]);
+  });
+});
 
 describe("the turn for home is the earliest limit, less the run and 30 minutes", () => {
   const { sunset } = sunTimes(port, at(6), port.timeZone);

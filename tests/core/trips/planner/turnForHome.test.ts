@@ -4,7 +4,7 @@ import { daylightAt } from "@core/conditions/almanac/sun";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { usableFuelL } from "@core/records/boat";
 import { DAY_MS, HOUR_MS, hoursIn, MINUTE_MS } from "@core/time";
-import { barEbbs, harborLeg } from "@core/trips/planner/harbor";
+import { spansToAvoid, harborLeg } from "@core/trips/planner/harbor";
 import { timetableFor } from "@core/trips/planner/timetable";
 import { timingCautions } from "@core/trips/planner/timingCautions";
 import { tidesWithHighAt } from "@tests/support/planning";
@@ -102,10 +102,11 @@ test("a boat that turns then is in before wind or seas pass its limits", () =>
   }));
 
 test("a boat that turns then reaches the bar before the ebb", () =>
-  forAnyTripThatLeaves(({ port, tides, atBar }) => {
+  forAnyTripThatLeaves(({ port, tides, boat, weather, atBar }) => {
     fc.pre(atBar !== null);
     // Runs are rounded up to whole minutes, so the boat may be that early.
-    expect(barEbbs(port, tides, { start: atBar + MINUTE_MS, end: atBar + MARGIN_MS })).toEqual([]);
+    const bar = { port, tides, weather, handling: boat };
+    expect(spansToAvoid(bar, { start: atBar + MINUTE_MS, end: atBar + MARGIN_MS })).toEqual([]);
   }));
 
 test("a boat that turns then comes home with its reserve", () =>

@@ -1,4 +1,4 @@
-import type { Port } from "@core/chart";
+import type { Port } from "../../chart";
 import {
   type BarReport,
   CHECK_BAR,
@@ -8,12 +8,12 @@ import {
   nameBuoy,
   nearestWaveBuoy,
   type Part,
-} from "@core/conditions";
-import { type CurrentEvent, currentStationOf, type Ebb, ebbBasis } from "@core/conditions/tides";
-import { measure, MISSING, type Units } from "@core/format/units";
-import { DAY_MS, formatAgo, formatClock, formatSpan, HOUR_MS, type Span } from "@core/time";
-import { type Bar, barEbbs, hasBar, usableLight } from "@core/trips/planner/harbor";
-import { ESTIMATED_FROM_HEIGHTS } from "@core/trips/planner/limitWording";
+} from "../../conditions";
+import { type CurrentEvent, currentStationOf, type Ebb, ebbBasis } from "../../conditions/tides";
+import { measure, MISSING, type Units } from "../../format/units";
+import { DAY_MS, formatAgo, formatClock, formatSpan, HOUR_MS, type Span } from "../../time";
+import { type Bar, barEbbs, hasBar, usableLight } from "./harbor";
+import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 
 /** How much of the curve lies before now, and how long before first light a later day's figures start. */
 const LEAD_IN_MS = 3 * HOUR_MS;
