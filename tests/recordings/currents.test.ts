@@ -40,13 +40,6 @@ async function measureErrors(stations) {
       else errors.maximums.push(Math.abs(ours.knots - knots));
     }
   }
-  console.log(
-    errors.slacks.filter((m) => m <= 15).length,
-    errors.slacks.length,
-    errors.maximums.length,
-    Math.max(...errors.maximums),
-    errors.slacks.filter((m) => m > 15),
-  ); // TMP
   return errors;
 }
 
@@ -83,7 +76,6 @@ test("bar current: a curve drawn through NOAA's events follows NOAA's own", asyn
     const knots = tidalCurrentAt(table, Date.parse(`${Time}Z`));
     return knots === null ? [] : knots - (Velocity_Major / 100) * KNOTS_PER_MPS;
   });
-  console.log(Math.hypot(...errors) / Math.sqrt(errors.length), Math.max(...errors.map(Math.abs))); // TMP
   expect(errors.length).toBeGreaterThan(1500);
   expect(Math.hypot(...errors) / Math.sqrt(errors.length)).toBeLessThan(0.2);
 });

@@ -13,7 +13,7 @@ const STATION_RANGE_KM = 9;
 const openDatabase = () => import("@neaps/tide-database");
 
 /** Whether a commercial app may show a station's heights, and the database holds all that they need. */
-export function isUsableTideStation(station: Station): boolean {
+function isUsableTideStation(station: Station): boolean {
   if (station.kind === "current" || !station.license.commercial_use) return false;
   const { datums, chart_datum = "", harmonic_constituents } = station;
   return harmonic_constituents.length > 0 && "MSL" in datums && chart_datum in datums;
