@@ -24,6 +24,8 @@ test("with the model down the pickers still plan, and a free user sees warnings 
   await expect(phone.panel("Chart this trip?")).toContainText(
     /Gale Warning.*bar restricted.*NoYes$/i,
   );
+  await expect(phone.button("Yes")).toBeInViewport({ ratio: 1 });
+  await expect(phone.text(/^ ?NWS Gale Warning$/)).toBeInViewport({ ratio: 1 });
 
   await test.step("a warning that is issued after Yes reaches the charted trip", async () => {
     await phone.standIn("/conditions", { scenario: "quiet" });

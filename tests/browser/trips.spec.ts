@@ -1,10 +1,19 @@
-import { boundsAround } from "@core/geo";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
+import { close, drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
 import { expect, test } from "./fixtures";
 
 const cardOf = (phone) => phone.panel("Chart this trip?");
-const stopsOf = (phone) => phone.page.getByRole("button", { name: /^Stop \d: / });
+
+/** Taps badges that several stops share until the first stop has its own, and resolves to that. */
+async function zoomToFirstStop({ page }) {
+  const own = page.getByRole("button", { name: /^Stop 1: / });
+  await expect(async () => {
+    if (!(await own.isVisible()))
+      await page.getByRole("button", { name: /^Stops 1/ }).click({ timeout: 2000 });
+    await expect(own).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  return own;
+}
 
 async function drawnRoutes(phone) {
   return (await drawn(phone, "lines", "route")).map(({ points }) => points);
@@ -82,7 +91,8 @@ test("acceptance 7: no route is drawn until Yes, and No discards the trip", asyn
   const [declined, { route, stops, runHome }] = await tripsOnServer(phone);
   expect(runHome.distanceNm).toBeLessThan(declined.runHome.distanceNm);
   await expect.poll(() => drawnRoutes(phone)).toEqual([route]);
-  await expect(stopsOf(phone)).toHaveCount(stops.length);
+  const lastBadge = new RegExp(`^Stops? [^:]*${stops.length}`);
+  await expect(page.getByRole("button", { name: lastBadge })).toBeVisible();
   await expect(phone.button("Species: Halibut")).toBeVisible();
   await expect(page.getByRole("img", { name: "Not for navigation" })).toBeInViewport();
   await expectInView(phone, route);
@@ -98,13 +108,13 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   await expect(phone.text(/^Sign in to plan a trip/)).toBeVisible();
   await phone.signIn("free");
   await expect(cardOf(phone)).toContainText("Albacore · Westport");
-  await expect(cardOf(phone)).not.toContainText("Fuel");
+  await expect(cardOf(phone)).not.toContainText("fuel");
 
   await page.getByRole("button", { name: /^Add your boat/ }).click();
   await phone.button("Save").click();
   await expect(phone.text("Enter a number")).toHaveCount(7);
   await enterBoat(phone);
-  await expect(cardOf(phone)).toContainText(/Fuel\d+ gal.*Not enough fuel.*no time to fish/);
+  await expect(cardOf(phone)).toContainText(/\d+ gal fuel.*no time to fish.*Not enough fuel/);
 
   await phone.setSignal("off");
   await say(phone, "closer");
@@ -115,14 +125,14 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
 
   await phone.restart(`/trip/${page.url().split("/").pop()}`);
   expect(await exported(phone, "Export as GPX")).toMatch(/<rte>.*Not for navigation.*<rtept/s);
-  expect(await exported(phone, "Share float plan")).toMatch(/Reel Time, 26 ft.*Due back/s);
+  await phone.button("Float plan").click();
+  expect(await exported(phone, "Share float plan")).toMatch(/Reel Time, 26 ft/);
+  await close(phone);
   await phone.button("Show on map").click();
-  await stopsOf(phone).last().waitFor();
+  await page.getByRole("button", { name: /^Stops? 1/ }).waitFor();
   const stops = (await drawn(phone, "markers", "stops")).map(({ point }) => point);
   await expectInView(phone, stops);
-  // At the scale of the whole route, one stop's marker can cover another's.
-  await phone.show(boundsAround(stops.slice(-1), 2));
-  await stopsOf(phone).last().click();
+  await (await zoomToFirstStop(phone)).click();
   await phone.button("Mark completed").click();
   await phone.button("Complete trip").click();
   await expect(phone.text(/^Completed · /)).toBeVisible();
@@ -145,7 +155,7 @@ test("a question leaves the card, a typed yes charts it, and a boat re-times it 
   await say(phone, "halibut within 30 miles tomorrow at 11 pm");
   await expect(cardOf(phone)).toContainText("You cross the bar in the dark.");
   await say(phone, "how much fuel does that take?");
-  await expect(phone.text(/card has all that I know/)).toBeVisible();
+  await expect(phone.text(/^Add your boat, and I can/)).toBeVisible();
   await expect(cardOf(phone)).toBeVisible();
   await phone.button("Show pickers").click();
   await expect(phone.button("Grounds: Best water within 30 nm")).toBeVisible();
@@ -157,7 +167,7 @@ test("a question leaves the card, a typed yes charts it, and a boat re-times it 
   await page.getByRole("button", { name: /^Your boat/ }).click();
   await enterBoat(phone, { Tank: "20" });
   await expect(page.getByRole("region").filter({ hasText: "last checked" })).toContainText(
-    /Fuel\d+ gal.*Not enough fuel.*no time to fish/,
+    /\d+ gal fuel.*no time to fish.*Not enough fuel/,
   );
   await phone.button("Report").click();
   await expect(phone.text(/times and fuel are out of date/).first()).toBeVisible();

@@ -1,4 +1,6 @@
-import { PORTS } from "@core/chart";
+import { portById, PORTS } from "@core/chart";
+import { distanceNm } from "@core/geo";
+import { matchPlace } from "@core/trips/planner";
 import { openOcean } from "@functions/tiles/ocean";
 import { expectSoundPlan, FIVE_SPECIES, planOn } from "@tests/support/planning";
 import { platform } from "@tests/support/stack";
@@ -7,8 +9,8 @@ const COAST = PORTS.filter(
   ({ state, waters }) => ["WA", "OR"].includes(state) && ["ocean", "strait"].includes(waters),
 );
 
-async function plan(portId, speciesId) {
-  return planOn(await openOcean(platform), portId, [speciesId], { now: platform.clock.now() });
+async function plan(portId, speciesId, request = {}) {
+  return planOn(await openOcean(platform), portId, [speciesId], { now: platform.clock.now(), request });
 }
 
 test.each(COAST.map(({ id }) => id))(
@@ -27,4 +29,16 @@ test.each([
   ["halibut", "newport-or"],
 ])("%s from %s yields stops", async (speciesId, portId) => {
   expectSoundPlan(await plan(portId, speciesId));
+});
+
+test("halibut at Stonewall, out of Newport, fishes the bank beside its closure and says so", async () => {
+  const { found: place }: any = matchPlace("Stonewall", [], portById("newport-or"));
+  const trip = await plan("newport-or", "halibut", { place });
+  expectSoundPlan(trip);
+  expect(trip.destinationName).toBe("Stonewall Bank");
+  for (const stop of trip.stops) {
+    expect(distanceNm(stop, place)).toBeLessThan(4.1);
+    expect(stop.depthM).toBeGreaterThan(40);
+  }
+  expect(JSON.stringify(trip.cautions)).toMatch(/Closed water lies beside.*Stonewall Bank YRCA/);
 });

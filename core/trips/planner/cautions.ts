@@ -17,7 +17,7 @@ import { knownPort } from "./request";
 import type { RouteWeather } from "./routeWeather";
 import { boatLengthCautions, caution, type TimedPlan, timingCautions } from "./timingCautions";
 import { exposedSpan } from "./turnForHome";
-import { speciesList } from "./wording";
+import { listOf, speciesList } from "./wording";
 
 /** How near a closed area a stop must be for a drift to reach it. */
 const DRIFT_NM = 0.75;

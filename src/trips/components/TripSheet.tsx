@@ -36,8 +36,12 @@ interface Props {
 
 export function TripSheet({ id, footer, sharing }: Props) {
   const trip = useTimedTrip(id);
+  const recap =
+    trip?.status === "completed" ? (
+      <Button label="See the day’s recap" onPress={() => router.navigate(`/recap/trip/${id}`)} />
+    ) : undefined;
   return (
-    <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : undefined}>
+    <Screen kind="sheet" title="Trip" footer={trip?.status === "charted" ? footer : recap}>
       {trip && isConfirmed(trip) ? (
         <Details trip={trip} sharing={sharing(trip)} />
       ) : (

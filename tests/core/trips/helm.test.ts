@@ -3,7 +3,7 @@ import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm, travel } from "@core/geo";
 import { HOUR_MS } from "@core/time";
 import { DRIFT_LEAD_MS, driftStart, extendDrift, measureDrift } from "@core/trips/helm/drift";
-import { updateProgress } from "@core/trips/helm/progress";
+import { NO_PROGRESS, updateProgress } from "@core/trips/helm/progress";
 import { wordBoat, wordHarborRange, wordPosition } from "@core/trips/helm/radioCall";
 import { range } from "es-toolkit/math";
 
@@ -58,9 +58,9 @@ test("a radio call gives the boat, the position digit by digit, and the way from
 test("a stop is the target until the boat has been there and left, and a later one skips it", () => {
   const stops = [0, 5, 10].map((nm) => travel(SPOT, 270, nm));
   const targetsAlong = (...nms) => {
-    let progress = { reached: 0, isAtStop: false };
+    let progress = NO_PROGRESS;
     return nms.map(
-      (nm) => (progress = updateProgress(stops, progress, travel(SPOT, 270, nm))).reached,
+      (nm) => (progress = updateProgress(stops, progress, travel(SPOT, 270, nm))).behind.length,
     );
   };
   expect(targetsAlong(-3, -0.8, 0, 0.5, 2, 5, 7, 10, 7, 0)).toEqual([0, 0, 0, 0, 1, 1, 2, 2, 3, 3]);
