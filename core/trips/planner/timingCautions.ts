@@ -88,7 +88,7 @@ function fuel({ plan: { fuelL }, outing: { boat }, units }: TimedPlan): Caution[
 /** A caution for every ebb that the boat crosses on, or would if it came home early, however weak. */
 function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
   const [out, home] = [runOut.crossing.time, runHome.crossing.time];
-  const met = barEbbs(barOf(outing), { start: out, end: home });
+  const met = barEbbs(barOf(outing, runOut.start), { start: out, end: home });
   const leads = met.map(({ start, end }) => {
     const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
     return ways.length > 0
@@ -104,7 +104,7 @@ function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
 }
 
 /** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */
-function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
+export function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
   const when = formatSpan(ebb, zone);
   if (!peak) return `${when}, ${ESTIMATED_FROM_HEIGHTS}`;
   const strength = `${when}, up to ${peak.speedKt.toFixed(1)} kt`;
