@@ -2,13 +2,13 @@ import { useIsOnline } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { conversation, showPickers } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
+import { useRevealAnswer } from "@/trips/hooks/useRevealAnswer";
 import { IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
 import { knownPort } from "@core/trips/planner";
-import { useRef } from "react";
-import { type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Bubble } from "./Bubble";
 import { Composer } from "./Composer";
 import { Pickers } from "./Pickers";
@@ -21,17 +21,10 @@ export function PlanChat() {
   const isWaiting = awaiting !== null;
   const { usual } = usePlanner();
   const isOnline = useIsOnline();
-  const scroller = useRef<ScrollView>(null);
-  const scrolledFor = useRef("");
-
-  // The card is taller than the screen, so the view goes to the latest question, not to the end.
   const latest = Math.max(0, turns.map(({ from }) => from).lastIndexOf("skipper"));
-  const stage = `${turns.length} ${isPicking}`;
-  function reveal({ nativeEvent }: LayoutChangeEvent) {
-    if (turns.length > 0 && scrolledFor.current !== stage)
-      scroller.current?.scrollTo({ y: nativeEvent.layout.y });
-    scrolledFor.current = stage;
-  }
+  const stage = turns.length > 0 ? `${turns.length} ${isPicking}` : null;
+  const cardId = proposal && !isPicking && !isWaiting ? proposal.trip.id : null;
+  const { scroller, onTurnLayout, onCardLayout } = useRevealAnswer(stage, cardId);
 
   const example = `tuna out of ${knownPort(usual.portId).name} tomorrow at 5`;
   const bubbles = turns.map((turn, index) => <Bubble key={index} {...turn} />);
@@ -66,7 +59,7 @@ export function PlanChat() {
         />
       )}
       {bubbles.slice(0, latest)}
-      <View style={{ gap: SPACE.md }} onLayout={reveal}>
+      <View style={{ gap: SPACE.md }} onLayout={onTurnLayout}>
         {bubbles.slice(latest)}
         {isWaiting ? (
           <Bubble busy from="assistant" text="Reading the water…" />
@@ -76,7 +69,9 @@ export function PlanChat() {
             {isPicking && <Pickers />}
           </>
         )}
-        {proposal && <Proposal key={proposal.trip.id} proposal={proposal} />}
+        {proposal && (
+          <Proposal key={proposal.trip.id} proposal={proposal} onCardLayout={onCardLayout} />
+        )}
         {!proposal && <SmallPrint trip={null} />}
       </View>
     </Screen>
