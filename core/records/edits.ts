@@ -47,7 +47,9 @@ export function setFields(before: Fields, fields: Fields): Fields {
 export function applyEdit(kind: RecordKind, before: Fields, edit: EditContent): Fields {
   if (edit.action === "delete") return blankOf(before);
   if (edit.action === "create") {
-    return isBlank(before) ? Object.assign(setFields(before, edit.fields), before) : before;
+    if (!isBlank(before)) return before;
+    // A signed record is whole, with its nulls, and takes only its new owner.
+    return edit.signature ? { ...edit.fields, ...before } : setFields(before, edit.fields);
   }
 
   const fields = { ...edit.fields };

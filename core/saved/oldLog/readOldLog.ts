@@ -2,7 +2,6 @@ import { sumBy } from "es-toolkit/math";
 import { readSheets, sampleEncodings } from "../../exchange/readSheets";
 import { ImportError } from "../../exchange/refusals";
 import { counted } from "../../format/units";
-import { unescapeFormula } from "../../logbook";
 import { MAX_NOTE_LENGTH } from "../../records";
 import type { NewRecord } from "../../sync";
 import { importIdOf } from "../importId";
@@ -14,7 +13,6 @@ import { findLogTables, type LogColumn, type LogTable, SIGNS_OF_LOG } from "./ta
 
 export const MAX_LOG_ROWS = 50_000;
 
-const DITTO = /^(["“”〃]|''|ditto|same( as above)?)$/i;
 const TOTAL = /^([\w-]+ ){0,2}(sub-?)?totals?\b|^(sum|average|avg|mean)\b/i;
 const YEAR = /\b(19|20)\d\d\b/g;
 
@@ -138,15 +136,13 @@ function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSettin
 
   for (const table of tables) {
     const { sheet, rows } = table;
-    let above: string[] = [];
+    let above: readonly string[] = [];
     let dayAbove: string | undefined;
     for (const { number, cells } of rows) {
       const place = years.size > 1 ? `${sheet.name}, row ${number}` : `Row ${number}`;
       const text = () => cells.filter(Boolean).join(", ");
-      above = cells.map(
-        (cell, index) => (DITTO.test(cell) && above[index]) || unescapeFormula(cell),
-      );
-      const row = new RowCells(above, table.columns);
+      const row = new RowCells(cells, table.columns, above);
+      above = row.cells;
       if (isTitleOrTotal(row)) {
         left.skippedRows.push(`${place}: ${text()}`);
         if (!cells.some((cell) => TOTAL.test(cell)))

@@ -1,22 +1,35 @@
+import { unescapeFormula } from "../../logbook";
 import type { Role } from "./roles";
 import { isGap, type LogColumn } from "./tables";
+
+const DITTO = /^(["“”〃]|''|ditto|same( as above)?)$/i;
 
 /** One row's cells. Whatever is not taken from it goes into the note, so nothing is lost. */
 export class RowCells {
   /** The cells that could not be read as what their column holds, as in "Weight: big". */
   readonly unread: string[] = [];
+  readonly cells: readonly string[];
+  private readonly isFilled: boolean[];
   private readonly taken = new Set<number>();
 
   constructor(
-    readonly cells: readonly string[],
+    written: readonly string[],
     readonly columns: readonly LogColumn[],
-  ) {}
+    above: readonly string[],
+  ) {
+    // In Blueseam's own export, "same" or "?" is what the angler typed, and stands for nothing else.
+    const isExport = columns.some(({ role }) => role === "type");
+    this.cells = written.map((cell, index) =>
+      isExport ? unescapeFormula(cell) : (DITTO.test(cell) && above[index]) || cell,
+    );
+    this.isFilled = this.cells.map((cell) => (isExport ? cell !== "" : !isGap(cell)));
+  }
 
   /** The indexes of the row's filled cells that have one of the roles. */
   find(...roles: Role[]): number[] {
     const found = [];
     for (let index = 0; index < this.columns.length; index++) {
-      if (roles.includes(this.columns[index].role) && !isGap(this.cells[index])) found.push(index);
+      if (this.isFilled[index] && roles.includes(this.columns[index].role)) found.push(index);
     }
     return found;
   }
@@ -61,7 +74,7 @@ export class RowCells {
     const notes = this.cells.filter((cell, index) => cell && this.columns[index]?.role === "note");
     const rest = this.columns.flatMap(({ role }, index) => {
       const isLeft = !this.taken.has(index) && role !== "note" && role !== "unused";
-      return isLeft && !isGap(this.cells[index]) ? this.headed(index) : [];
+      return isLeft && this.isFilled[index] ? this.headed(index) : [];
     });
     return [...notes, ...rest].join("\n");
   }
