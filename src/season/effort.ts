@@ -3,7 +3,9 @@ import { openCachedOcean } from "@/ocean";
 import { readBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { callApi, logUnlessOffline } from "@/services/api";
+import { isFailing } from "@/services/backoff";
 import { connectionState, keepFresh } from "@/services/connection";
+import { OfflineError } from "@/services/connection";
 import { readRecord, readRecords, readTrackPoints, updateRecord } from "@/sync";
 import { currentStore, storeState } from "@/sync/openStore";
 import { ApiError } from "@core/api/errors";
@@ -58,13 +60,15 @@ export function followEffort(): () => void {
       ({ id }) => currentTime() >= (restsUntil.get(id) ?? 0),
     );
     const rest = ({ id }: Track) => restsUntil.set(id, currentTime() + REST_MS);
-    try {
-      for (const track of due) {
+    for (const track of due) {
+      try {
         if (connectionState.isOnline && !(await lookUpWater(track))) rest(track);
+      } catch (error) {
+        if (error instanceof ApiError && error.code === "too-many") return due.forEach(rest);
+        logUnlessOffline(error);
+        if (error instanceof OfflineError || isFailing(getTrackWater)) return;
+        rest(track);
       }
-    } catch (error) {
-      if (error instanceof ApiError && error.code === "too-many") due.forEach(rest);
-      else logUnlessOffline(error);
     }
   }
 

@@ -2,7 +2,7 @@ import { setLogFilter } from "@/logbook/filter";
 import { factsOf } from "@/logbook/looks";
 import { WaypointLinks } from "@/saved/components/WaypointLinks";
 import { SeasonSheet } from "@/season/components/SeasonSheet";
-import { createRecord } from "@/sync";
+import { createRecord, loadRecords } from "@/sync";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { travel } from "@core/geo";
 import { recentRanges } from "@core/logbook";
@@ -24,6 +24,7 @@ test("the season keeps to the Logbook's species and dates, and says when it has 
   await logCatch(30, { speciesId: "coho", lure: "Hoochie", count: 4 });
   const days = recentRanges(MORNING, PACIFIC_ZONE).find(({ name }) => name === "Last 7 days");
   setLogFilter({ speciesId: "coho", days });
+  await loadRecords();
   render(<SeasonSheet />);
   expect(await screen.findByLabelText("Spoon: 3 fish")).toBeVisible();
   expect(screen.getByText(/With no track, these mostly show/)).toBeVisible();

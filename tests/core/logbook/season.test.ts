@@ -1,0 +1,122 @@
+import { DEFAULT_UNITS } from "@core/format/units";
+import { suggestRanges, summarizeSeason } from "@core/logbook/season";
+import { ownRangesSchema } from "@core/species";
+import { DAY_MS, HOUR_MS } from "@core/time";
+import { catchOf, MORNING } from "@tests/support/memorySync";
+import {
+  fahrenheit,
+  type Fishery,
+  quickEntries,
+  seededSeason,
+  trackThrough,
+} from "@tests/support/seasons";
+import { meanBy, range } from "es-toolkit/math";
+
+const seasonOf = (log, filter = {}) =>
+  summarizeSeason(quickEntries(log), filter, { units: DEFAULT_UNITS, today: "2027-08-14" });
+const caught = (daysAgo, speciesId, count, fields = {}) =>
+  catchOf({ time: MORNING - daysAgo * DAY_MS + HOUR_MS, speciesId, count, ...fields });
+const fished = (daysAgo, hours) =>
+  trackThrough(MORNING - daysAgo * DAY_MS, Array(6 * hours).fill({}));
+
+describe("a season", () => {
+  const LOG = {
+    tracks: [fished(1, 4), fished(2, 2), fished(3, 3)],
+    catches: [
+      caught(1, "albacore", 10, { outcome: "kept", weightKg: 9, lengthCm: 80 }),
+      caught(1, "albacore", 2, { outcome: "released", weightKg: 11 }),
+      caught(3, "lingcod", 6),
+      caught(370, "albacore", 7, { weightKg: 14 }),
+      caught(340, "albacore", 20),
+      caught(340, undefined, 1, { otherSpecies: "Opah" }),
+    ],
+  };
+  const THIS_YEAR = { first: "2027-01-01", last: "2027-12-31" };
+
+  test("adds up its days, the blank one too", () => {
+    const { totals, bestDays, species } = seasonOf(LOG);
+    expect(totals).toMatchObject({ days: 5, fish: 46, kept: 10, released: 2 });
+    expect(totals.tracked).toEqual({ fish: 18, hours: expect.closeTo(9) });
+    expect(bestDays.map(({ fish }) => fish)).toEqual([21, 12, 7]);
+    expect(species.map(({ name, fish }) => `${name} ${fish}`)).toEqual([
+      "Albacore 39",
+      "Lingcod 6",
+      "Opah 1",
+    ]);
+  });
+
+  test("gives a species the blank day's hours, and not those spent on another", () => {
+    const { totals, species } = seasonOf(LOG, { speciesId: "albacore", days: THIS_YEAR });
+    expect(totals).toMatchObject({ days: 2, tracked: { fish: 12, hours: expect.closeTo(6) } });
+    expect(species).toMatchObject([
+      {
+        measured: 2,
+        heaviest: { record: { weightKg: 11 } },
+        longest: { record: { lengthCm: 80 } },
+      },
+    ]);
+  });
+
+  test.each([undefined, THIS_YEAR])(
+    "holds this year against last year to the same date",
+    (days) => {
+      expect(seasonOf(LOG, { speciesId: "albacore", days }).years).toMatchObject({
+        dates: { first: "2027-01-01", last: "2027-08-14" },
+        current: { fish: 12 },
+        previous: { fish: 7 },
+        previousInFull: { fish: 27 },
+      });
+    },
+  );
+});
+
+// The rule was worked out on seeds under 10,000. Tune it on those, never on these.
+describe("of seeded seasons", () => {
+  const shareNaming = (seeds: number[], fishery: Fishery, wanted?: string) =>
+    meanBy(seeds, (seed) => {
+      const { patterns } = seasonOf(seededSeason(seed, fishery));
+      return Number(patterns.some(({ circumstance }) => circumstance === (wanted ?? circumstance)));
+    });
+
+  test.each<[string, number[], Fishery]>([
+    ["bunches, and good and bad days", range(100_000, 100_300), {}],
+    [
+      "hour-long bites, and the good days all warm",
+      range(200_000, 200_200),
+      { trips: 10, bunchesPerDay: 3, fishPerBunch: 8, bunchMinutes: 60, warmDayLuck: 1.5 },
+    ],
+  ])("with no real effect but %s, at most 5% name a pattern", (_, seeds, fishery) => {
+    expect(shareNaming(seeds, fishery)).toBeLessThanOrEqual(0.05);
+  });
+
+  test("with a doubled catch rate over 20 trips, at least 80% find it", () => {
+    const isDoubled = ({ sst }) => sst >= fahrenheit(62);
+    expect(shareNaming(range(300_000, 300_150), { isDoubled }, "sst")).toBeGreaterThanOrEqual(0.8);
+  });
+});
+
+describe("the log suggests", () => {
+  const inBand = ({ sst }) => sst >= fahrenheit(62) && sst < fahrenheit(64);
+  function suggested(fishery: Fishery, speciesId: any = "albacore") {
+    const { tracks, catches } = seededSeason(400_000, { trips: 80, ...fishery });
+    const log = { tracks, catches: catches.map((one) => ({ ...one, speciesId })) };
+    return ownRangesSchema.parse(suggestRanges(quickEntries(log), speciesId, DEFAULT_UNITS));
+  }
+
+  test("the temperature or the color in which a species comes faster", () => {
+    expect(suggested({ isDoubled: inBand })).toEqual({
+      temperature: { low: expect.closeTo(fahrenheit(62)), high: expect.closeTo(fahrenheit(64)) },
+    });
+    expect(
+      suggested({ isDoubled: ({ chlorophyll }) => chlorophyll >= 0.2 && chlorophyll < 0.4 }),
+    ).toEqual({
+      chlorophyll: { low: 0.2, high: 0.4 },
+    });
+  });
+
+  test("nothing from luck, from four trips, or from the surface for a fish that lives below it", () => {
+    expect(suggested({})).toEqual({});
+    expect(suggested({ isDoubled: inBand, trips: 4, bunchesPerDay: 30 })).toEqual({});
+    expect(suggested({ isDoubled: inBand }, "chinook")).toEqual({});
+  });
+});
