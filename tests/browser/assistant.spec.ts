@@ -11,11 +11,9 @@ test("questions leave the proposal, and its float plan is filled in and shared w
   }
   await phone.open({ as: "free" });
   await phone.button("Plan trip").click();
-  //SHOT empty
   await say("tuna tomorrow at 6");
   const card = phone.panel("Chart this trip?");
   await expect(card).toContainText("Albacore");
-  //SHOT proposal
   for (const [chip, answer] of Object.entries({
     "Why there?": /^I rank water by FishScore/,
     "Which day is best?": /This is for .* off Westport/,
@@ -24,11 +22,9 @@ test("questions leave the proposal, and its float plan is filled in and shared w
   })) {
     await phone.button(chip).click();
     await expect(phone.text(answer)).toBeInViewport();
-    //SHOT ${chip.slice(0,5).trim()}
   }
   await say("is the bar open at Newport?");
   await expect(phone.text(/^The Coast Guard reported on the Yaquina Bay bar/)).toBeVisible();
-  //SHOT bar
   await expect(card).toContainText("Albacore · Westport");
   expect(await recordsOnServer(phone, "trips")).toHaveLength(1);
   await phone.button("Yes").click();
@@ -37,10 +33,8 @@ test("questions leave the proposal, and its float plan is filled in and shared w
   await phone.setSignal("off");
   await phone.button("Trip plan").click();
   expect(await exported(phone, "Share stops")).toMatch(/^\d{4}-1 .*\n4\d°/m);
-  //SHOT rows
   await phone.button("Float plan").click();
   await expect(phone.text(/Add who is aboard/)).toBeVisible();
-  //SHOT float-empty
   await phone.button(/^Float plan details/).click();
   for (const [index, name] of ["Ingrid", "Typo", "Tobias"].entries()) {
     await phone.button("Add a person").click();
@@ -49,16 +43,13 @@ test("questions leave the proposal, and its float plan is filled in and shared w
   await phone.button("Remove person 2").click();
   await field(phone, "Phone of person 1").fill("360");
   await field(phone, "Vehicle").fill("Maroon Silverado");
-  //SHOT form-end
   await phone.button("Save").click();
   await expect(phone.text("Enter the whole number")).toBeVisible();
   await field(phone, "Phone of person 1").fill("360-555-0142");
-  //SHOT form
   await phone.button("Save").click();
   await expect(phone.text(/2 people aboard/)).toBeVisible();
   await page.getByRole("checkbox", { name: "Tobias" }).click();
   await expect(phone.text(/1 person aboard/)).toBeVisible();
-  //SHOT float
 
   await phone.restart(page.url());
   expect(await exported(phone, "Share float plan")).toMatch(

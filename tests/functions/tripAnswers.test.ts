@@ -82,11 +82,13 @@ async function ask(
 describe("which day is best", () => {
   test("is one within the boat's limits, with every day listed and a tap that plans it", async () => {
     const { text, rows, suggestions, leads } = await ask({ topic: "days" });
-    expect(text).toMatch(/^Thursday, Aug 19 leaves the most time to fish: \d+ h.*less certain/);
+    expect(text).toMatch(
+      /^Sunday, Aug 15 leaves the most time to fish: 13 h. Thursday, Aug 19 \(less certain\) has lower seas/,
+    );
     expect(Object.keys(rows)).toHaveLength(7);
     expect(rows["Monday, Aug 16"]).toMatch(/^Past your limits: wind 25 kt/);
     expect(rows["Thursday, Aug 19 · outlook"]).toMatch(/wind 8 kt.*seas 2 ft/);
-    expect(suggestions.map(({ request }) => dayOf(request.departure))).toEqual([5]);
+    expect(suggestions.map(({ request }) => dayOf(request.departure))).toEqual([1, 5]);
     expect(leads).toEqual([]);
   });
 
@@ -94,7 +96,7 @@ describe("which day is best", () => {
     [[SATURDAY, SUNDAY], /^Sunday, Aug 15 leaves the most time to fish: \d+ h. This is for/],
     [[SATURDAY, MONDAY], /^No day leaves time on the grounds/],
     [[MONDAY], /^Monday, Aug 16 leaves no time/],
-    [[THURSDAY, "2027-08-21"], /^Thursday, Aug 19 leaves \d+ h.*today to Friday, Aug 20.$/],
+    [[THURSDAY, "2027-08-21"], /^Thursday, Aug 19 .* leaves \d+ h.*today to Friday, Aug 20.$/],
     [["2027-09-01"], /^My forecast runs from today to Friday, Aug 20.$/],
   ])("among %j", async (dates, text) => {
     expect((await ask({ topic: "days", dates })).text).toMatch(text);

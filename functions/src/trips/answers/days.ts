@@ -44,8 +44,7 @@ export const answerDays: Answerer = async ({ dates }, sources) => {
   const span = { start: Math.max(now, days[0].light.start), end: days.at(-1)!.light.end };
   const lacksCurrents = hasBar(port) && ebbBasis(tides, span) === "heights";
   const sentences = [
-    describePicks(picks, days, name),
-    picks.some(({ isOutlook }) => isOutlook) && "That far out, the forecast is less certain.",
+    describePicks(picks, days, (day) => name(day) + (day.isOutlook ? " (less certain)" : "")),
     `This is for ${placeName(grounds)}, ${formatRange(week.runNm)} off ${port.name}${boat ? "" : ", and a typical boat"}.`,
     days.length < dates.length && reach,
   ];
