@@ -32,6 +32,8 @@ const stopSchema = latLonSchema.extend({
   speciesId: speciesIdSchema,
   /** FishScore at the time of arrival, as first scored. Null while the data gives none. */
   score: z.int().min(0).max(100).nullable(),
+  /** Why that score should not be trusted, such as "Too cold for albacore". */
+  doubt: z.string().optional(),
   /** Whether that score used the angler's own ranges. */
   isMyWater: z.boolean().optional(),
   arrival: instantSchema,

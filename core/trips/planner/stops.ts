@@ -95,6 +95,7 @@ export function fillStopScores(
           ...stop,
           speciesId: species.id,
           score: isKnown ? lowScore : null,
+          ...(isKnown && doubt && { doubt }),
           isMyWater: species.isMyWater ?? false,
           reason: stop.isOwn ? ownReason : stop.reason,
           depthM: waterValueAt(site, "depth") ?? stop.depthM,

@@ -58,7 +58,7 @@ function EditRow({ trip, index }: { trip: Trip; index: number }) {
   const [isMoving, setIsMoving] = useState(false);
   const { behind } = useProgress(trip);
   const { stops } = trip;
-  const { label, score, isMyWater } = stops[index];
+  const { label, score, doubt, isMyWater } = stops[index];
   const name = `stop ${index + 1}`;
   const isAhead = (at: number) => at in stops && !hasStop(behind, stops[at]);
   const reorderButton = (when: string, icon: "arrow-up" | "arrow-down", to: number) => (
@@ -86,7 +86,7 @@ function EditRow({ trip, index }: { trip: Trip; index: number }) {
               {label}
             </Text>
             <Text variant="small" color="muted">
-              {isAhead(index) ? `FishScore ${score ?? MISSING}` : "Behind you"}
+              {isAhead(index) ? (doubt ?? `FishScore ${score ?? MISSING}`) : "Behind you"}
             </Text>
             {isAhead(index) && score !== null && isMyWater && <MyWaterLabel />}
           </View>

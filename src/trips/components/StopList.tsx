@@ -32,7 +32,7 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
   const [isOpen, setIsOpen] = useState(false);
   const units = useUnits();
   const stop = trip.stops[index];
-  const { score } = stop;
+  const { score, doubt } = stop;
   const isMyWater = score !== null && stop.isMyWater;
   const arrival = formatTripTime(trip, stop.arrival);
   const { name } = SPECIES[stop.speciesId];
@@ -53,9 +53,14 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
                 {name}
               </Text>
             )}
+            {doubt !== undefined && (
+              <Text variant="small" color="caution">
+                {doubt}
+              </Text>
+            )}
             {isMyWater && <MyWaterLabel />}
           </View>
-          <Text variant="bodyStrong" color={score === null ? "muted" : score < MIN_SPOT_SCORE ? "caution" : "good"}>
+          <Text variant="bodyStrong" color={score === null || doubt ? "muted" : score < MIN_SPOT_SCORE ? "caution" : "good"}>
             {score ?? MISSING}
           </Text>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="muted" size={18} />
