@@ -88,7 +88,8 @@ export interface StepBlend {
 export function stepsAround(frame: GridFrame, time: number): StepBlend {
   if (frame.form === "mosaic" || frame.times.length === 1) return { before: 0, after: 0, share: 0 };
   const { times } = frame;
-  const after = times.findIndex((step) => step >= time);
+  let after = 0;
+  while (times[after] < time) after++;
   if (times[after] === time) return { before: after, after, share: 0 };
   const before = after - 1;
   return { before, after, share: (time - times[before]) / (times[after] - times[before]) };

@@ -1,13 +1,14 @@
-import { maxBy } from "es-toolkit/array";
-import { peakOf, type Weather } from "../../conditions";
+import { maxBy, uniq } from "es-toolkit/array";
+import { peakOf, type Weather, type WeatherField } from "../../conditions";
+import { ebbBasis } from "../../conditions/tides";
 import { type LayerId, OUTLOOK_LAYERS } from "../../ocean/layers";
 import { WEEK_DAYS } from "../../ocean/sampling";
 import { ASSUMED_HANDLING } from "../../records/boat";
 import { HOUR_MS, localDay, type Span } from "../../time";
 import { earliestDeparture } from "../planner/departures";
-import { barEbbs, hasBar, usableLight } from "../planner/harbor";
+import { hasBar, spansToAvoid, usableLight } from "../planner/harbor";
 import { firstHourPastLimits, type RouteWeather } from "../planner/routeWeather";
-import { type Outing, type Timetable, timetableFor } from "../planner/timetable";
+import { barOf, type Outing, type Timetable, timetableFor } from "../planner/timetable";
 import { TURN_MARGIN_MS } from "../planner/turnForHome";
 
 /** The days that the hourly forecast always covers whole. */
@@ -16,7 +17,11 @@ const HOURLY_DAYS = 3;
 const LEAST_WINDOW_MS = HOUR_MS;
 const NEEDED_FIELDS = { wind: "windSpeed", waves: "waveHeight" } as const;
 
-type WeekOuting = Outing & { weather: RouteWeather };
+interface WeekOuting extends Outing {
+  weather: RouteWeather;
+  /** The same with gusts, directions and periods, which is slower to read. */
+  detailedWeather: RouteWeather;
+}
 
 /** One of the port's days, from midnight to midnight. */
 export interface WeekDay extends Span {
@@ -58,7 +63,7 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
   const ahead = { start: earliestDeparture(port, span.start, now), end: light.end };
   const lastDeparture = light.end - TURN_MARGIN_MS;
   const hours: Weather[] = ahead.start < lastDeparture ? outing.weather(ahead) : [];
-  const ebbs = tides && hasBar(port) ? barEbbs(port, tides, light) : null;
+  const ebbs = hasBar(port) && ebbBasis(tides, light) ? spansToAvoid(barOf(outing), light) : null;
   const gaps = findGaps(hours, hourlyUntil);
 
   const isRough = hours.map((hour) => firstHourPastLimits([hour], outing.boat ?? ASSUMED_HANDLING));
@@ -85,13 +90,18 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
     return gaps.length > 0 ? "gap" : "short";
   }
 
+  function readPeak(field: WeatherField): Weather | null {
+    const peak = peakOf(hours, field);
+    return peak && outing.detailedWeather({ start: peak.time, end: peak.time })[0];
+  }
+
   const verdict = judge();
   return {
     ...span,
     verdict,
     light,
-    windiest: peakOf(hours, "windSpeed"),
-    roughest: peakOf(hours, "waveHeight"),
+    windiest: readPeak("windSpeed"),
+    roughest: readPeak("waveHeight"),
     gaps,
     ebbs,
     timetable,
@@ -108,5 +118,5 @@ function findGaps(hours: readonly Weather[], hourlyUntil: number): LayerId[] {
       .filter((hour) => hour[NEEDED_FIELDS[id]] === null)
       .map(({ time }) => (time > hourlyUntil ? OUTLOOK_LAYERS[id] : id)),
   );
-  return [...new Set(layerIds)];
+  return uniq(layerIds);
 }

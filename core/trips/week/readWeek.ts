@@ -1,7 +1,7 @@
 import { crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
-import type { FieldId } from "../../ocean/layers";
+import { type FieldId, FIELDS } from "../../ocean/layers";
 import { type OceanSource, openWeekSampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
@@ -51,12 +51,35 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
 
   const area = boundsAround(passage.points);
   const sampler = await openWeekSampler(ocean, { fields: WEEK_FIELDS, area, now });
+  // A route is sampled at the start of each leg, so the grounds need a leg of their own.
+  const route = [...passage.points, grounds];
   const outing = {
     ...harbor,
-    // A route is sampled at the start of each leg, so the grounds need a leg of their own.
-    weather: weatherAlong(sampler, [...passage.points, grounds]),
+    weather: weatherAlong(keepLimitFields(sampler), route),
+    detailedWeather: weatherAlong(sampler, route),
     approachesNm: [passage.distanceNm],
     hopsNm: [],
   };
   return { days: timeWeekDays(outing, sampler.hourlyUntil, now), runNm: passage.distanceNm };
+}
+
+/** A sampler that reads only what limits a boat. Decoding the rest for every hour would double the time. */
+function keepLimitFields(sampler: Sampler): Sampler {
+  return {
+    ...sampler,
+    sample(field, point, validTime) {
+      if (field === "windSpeed" || field === "waveHeight")
+        return sampler.sample(field, point, validTime);
+      const { layerId } = FIELDS[field];
+      return {
+        layerId,
+        lat: point.lat,
+        lon: point.lon,
+        validTime,
+        value: null,
+        sourceTime: null,
+        source: null,
+      };
+    },
+  };
 }

@@ -7,6 +7,7 @@ import {
   type MarineReport,
   missingDataCaution,
 } from "../../conditions";
+import { ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
 import { type LayerId, LAYERS } from "../../ocean/layers";
 import { ASSUMED_HANDLING, type Boat } from "../../records/boat";
@@ -20,9 +21,11 @@ import {
   type Span,
 } from "../../time";
 import { hasBar } from "../planner/harbor";
+import { ESTIMATED_FROM_HEIGHTS, phraseLimit } from "../planner/limitWording";
 import { knownPort } from "../planner/request";
-import { describeWeather, LIMIT_PHRASES, listOf } from "../planner/wording";
+import { describeWeather, formatHours, listOf } from "../planner/wording";
 import type { WeekDay } from "./days";
+import type { WeekQuery } from "./readWeek";
 import type { WatchedDay } from "./watch";
 
 /** Why a day has no hours on the grounds. */
@@ -85,37 +88,50 @@ export function nameAlertsOn({ light }: WeekDay, { alerts }: MarineReport, now: 
   return uniq(inForce.map(({ event }) => event));
 }
 
+type PortAndTides = Pick<WeekQuery, "port" | "tides">;
+
 /** What ends a day's window, or why it has none. */
-export function describeDayLimit({ verdict, timetable, gaps }: WeekDay, { timeZone }: Port) {
+export function describeDayLimit(
+  { verdict, timetable, gaps }: WeekDay,
+  { port, tides }: PortAndTides,
+) {
   if (!timetable) return null;
   if (verdict === "gap") return missingDataCaution(nameGaps(gaps), "This day cannot be timed.");
-  const { limit, limitTime } = timetable.turnForHome;
-  const why = LIMIT_PHRASES[limit](formatClock(limitTime, timeZone));
-  if (verdict === "window")
-    return {
-      lead: `Back at ${formatClock(timetable.runHome.end, timeZone)},`,
-      text: `before ${why}.`,
-    };
-  return { lead: `${NO_WINDOW_REASONS[verdict]}:`, text: `${why}.` };
+  const { turnForHome, runHome } = timetable;
+  const why = phraseLimit(turnForHome, formatClock(turnForHome.limitTime, port.timeZone), tides);
+  return verdict === "window"
+    ? { lead: `Back at ${formatClock(runHome.end, port.timeZone)},`, text: `before ${why}.` }
+    : { lead: `${NO_WINDOW_REASONS[verdict]}:`, text: `${why}.` };
+}
+
+/** The other way home, on a day that an ebb cuts, if it leaves any fishing. */
+export function describeOtherEbbSide({ verdict, timetable }: WeekDay, { timeZone }: Port) {
+  if (!timetable?.ebbChoice || verdict === "gap") return null;
+  const side = timetable.ebbChoice.side === "before" ? "after" : "before";
+  const { fishingMs, dockTime, isDark } = timetable.ebbChoice[side];
+  if (fishingMs === 0) return null;
+  return {
+    lead: `Or home ${side} the ebb:`,
+    text: `${formatHours(fishingMs)} h of fishing, back at ${formatClock(dockTime, timeZone)}${isDark ? " in the dark" : ""}.`,
+  };
 }
 
 /** The daylight that lies outside the ebbs to avoid, and those ebbs. Null where they are not known. */
-export function describeBarWindows({ light, ebbs }: WeekDay, { timeZone }: Port) {
+export function describeBarWindows({ light, ebbs }: WeekDay, { port, tides }: PortAndTides) {
   if (!ebbs) return null;
-  const lead = "Bar windows:";
-  if (ebbs.length === 0)
-    return { lead, text: "no ebb to avoid in daylight. Any ebb calls for care." };
+  const list = (spans: Span[]) =>
+    listOf(
+      spans.map((span) => formatSpan(span, port.timeZone)),
+      "and",
+    );
   const windows = [light.start, ...ebbs.map(({ end }) => end)]
     .map((start, index) => ({ start, end: ebbs.at(index)?.start ?? light.end }))
     .filter(({ start, end }) => start < end);
-  const list = (spans: Span[]) =>
-    listOf(
-      spans.map((span) => formatSpan(span, timeZone)),
-      "and",
-    );
+  const basis = ebbBasis(tides, light) === "heights" ? ` (${ESTIMATED_FROM_HEIGHTS})` : "";
+  const advice = ebbs.length > 0 ? `Avoid the ebb ${list(ebbs)}` : "Even a weak ebb calls for care";
   return {
-    lead,
-    text: `${list(windows) || "none in daylight"}. Avoid the ebb ${list(ebbs)}, in amber above.`,
+    lead: "Bar windows:",
+    text: `${list(windows) || "none in daylight"}. ${advice}${basis}.`,
   };
 }
 

@@ -104,7 +104,7 @@ export function ConditionsScreen() {
           <Notice tone="caution">The link names no valid place, so this is {port?.name}.</Notice>
         )}
         <OfflineNotice report={report} zone={zone} />
-        <BarCard place={place} />
+        {port && <BarCard port={port} />}
         <CautionList cautions={warnings} />
         {port && (
           <WeekCard
@@ -124,7 +124,13 @@ export function ConditionsScreen() {
         <CalendarButton days={days} day={day} zone={zone} onChoose={setDate} />
       </Row>
       {port && weekDay && (
-        <DayCard port={port} grounds={grounds} day={weekDay} checkedAt={reading.checkedAt} />
+        <DayCard
+          port={port}
+          grounds={grounds}
+          day={weekDay}
+          tides={tides ?? null}
+          checkedAt={reading.checkedAt}
+        />
       )}
       <WatchCard />
       {isForecastDay ? (

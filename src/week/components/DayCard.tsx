@@ -15,12 +15,14 @@ import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { MAX_WATCHED_DAYS, stopWatchingDay, watchDay, watchKey } from "@/week/watching";
 import type { Port } from "@core/chart";
+import type { TideTable } from "@core/conditions/tides";
 import { formatClock } from "@core/time";
 import { formatHours, type NamedPlace } from "@core/trips/planner";
 import {
   describeBarWindows,
   describeDayLimit,
   describeHandling,
+  describeOtherEbbSide,
   type WeekDay,
 } from "@core/trips/week";
 import { compact } from "es-toolkit/array";
@@ -30,11 +32,12 @@ interface Props {
   port: Port;
   grounds: NamedPlace;
   day: WeekDay;
+  tides: TideTable | null;
   checkedAt: number | null;
 }
 
 /** The chosen day's times and bar windows, with the buttons that plan it and watch it. */
-export function DayCard({ port, grounds, day, checkedAt }: Props) {
+export function DayCard({ port, grounds, day, tides, checkedAt }: Props) {
   const { timetable, fishing } = day;
   const boat = useBoat();
   const units = useUnits();
@@ -49,6 +52,11 @@ export function DayCard({ port, grounds, day, checkedAt }: Props) {
     { label: "Leave", figure: formatClock(departure, port.timeZone) },
     { label: "Turn by", figure: formatClock(turnForHome.time, port.timeZone) },
     { label: "Fishing", figure: formatHours(fishingMs), unit: "h" },
+  ];
+  const lines = [
+    describeDayLimit(day, { port, tides }),
+    describeOtherEbbSide(day, port),
+    describeBarWindows(day, { port, tides }),
   ];
   const smallPrint = [day.isOutlook && "An outlook, less certain.", describeHandling(boat, units)];
 
@@ -67,13 +75,11 @@ export function DayCard({ port, grounds, day, checkedAt }: Props) {
   return (
     <Card role="region" aria-label="The day’s window">
       {fishing && <FigureGrid columns={3} figures={figures} />}
-      {compact([describeDayLimit(day, port), describeBarWindows(day, port)]).map(
-        ({ lead, text }) => (
-          <Text key={lead} variant="small">
-            <Text variant="smallStrong">{lead}</Text> {text}
-          </Text>
-        ),
-      )}
+      {compact(lines).map(({ lead, text }) => (
+        <Text key={lead} variant="small">
+          <Text variant="smallStrong">{lead}</Text> {text}
+        </Text>
+      ))}
       <Row wrap>
         <Button
           label="Plan this day"

@@ -48,7 +48,14 @@ export function useWeek(place: Place, grounds: NamedPlace): WeekReading {
   const outing = hashKey([port?.id, grounds]);
   const listedAt = useStore(oceanState, ({ manifest }) => manifest.fetchedAt);
   const { data, isError } = useOceanQuery({
-    queryKey: ["week", outing, boat, tides?.fetchedAt, Math.ceil(useNow() / RETIME_MS)],
+    queryKey: [
+      "week",
+      outing,
+      boat,
+      tides?.fetchedAt,
+      Boolean(tides?.currents),
+      Math.ceil(useNow() / RETIME_MS),
+    ],
     queryFn: () =>
       readOcean(boundsAround([port!.entrance, grounds]), (ocean) =>
         readWeek(ocean, { port: port!, grounds, boat, tides: tides ?? null, now: currentTime() }),

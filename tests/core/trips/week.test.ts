@@ -45,9 +45,10 @@ test("a boat waits for a rough morning to ease, and for an ebb at first light to
   const [, afterBlow] = await daysOf(weekLayers(blowing(onDay(1, 0), onDay(1, 9))));
   expect([afterBlow.verdict, clock(afterBlow.timetable.departure)]).toEqual(["window", "11:00"]);
 
-  const [, afterEbb] = await daysOf(weekLayers(), { tides: tidesWithHighAt(onDay(1, 1)) });
+  const tides: any = tidesWithHighAt(onDay(1, 1));
+  const [, afterEbb] = await daysOf(weekLayers(), { tides });
   expect(clock(afterEbb.timetable.departure)).toBe("08:15");
-  expect(describeBarWindows(afterEbb, WESTPORT).text).toMatch(
+  expect(describeBarWindows(afterEbb, { port: WESTPORT, tides }).text).toMatch(
     /^08:12–13:54\. Avoid the ebb 01:30–08:12 and 13:54–20:36/,
   );
 });
