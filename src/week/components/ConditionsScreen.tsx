@@ -51,6 +51,7 @@ export function ConditionsScreen() {
   const reading = useWeek(place, grounds);
   const forecast = useForecast(
     grounds.name === null ? place : { ...place, point: grounds, position: grounds },
+    { span: day },
   );
 
   const hour = startOfHour(now);
