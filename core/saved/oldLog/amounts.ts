@@ -55,7 +55,8 @@ export const TEMPERATURE_GAUGE: Gauge = {
   },
 };
 
-function readAmount(gauge: Gauge, text: string, bareUnit: string): number | undefined {
+/** Undefined unless the text is a number within the gauge's limits. */
+export function readAmount(gauge: Gauge, text: string, bareUnit: string): number | undefined {
   if (text.length > 40) return undefined;
   try {
     const value = gauge.parse(text, bareUnit);

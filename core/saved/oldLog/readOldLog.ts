@@ -12,6 +12,7 @@ import { recordsReader } from "./rowRecords";
 import { findLogTables, type LogColumn, type LogTable, SIGNS_OF_LOG } from "./tables";
 
 export const MAX_LOG_ROWS = 50_000;
+const ROWS_PER_PAUSE = 100;
 
 const TOTAL = /^([\w-]+ ){0,2}(sub-?)?totals?\b|^(sum|average|avg|mean)\b/i;
 const YEAR = /\b(19|20)\d\d\b/g;
@@ -77,7 +78,7 @@ export async function openOldLog(bytes: Uint8Array, setting: LogSetting) {
         'No catches were found. Each needs a row with its date, under headings such as "Date" and "Species".',
       );
     }
-    const read = readTables(tables, columns, setting, ask);
+    const read = await readTables(tables, columns, setting, ask);
     const asked = [...questions.values()];
     return {
       ...read,
@@ -102,12 +103,13 @@ function checkRowCount(count: number): void {
   }
 }
 
-function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSetting, ask: Ask) {
+async function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSetting, ask: Ask) {
   const { readDay, readLoggedAt } = momentReaders(setting, ask);
   const readRecords = recordsReader(columns, ask);
   const drafts: Omit<LogDrafts, "days"> = { catches: [], observations: [] };
   const left: Leftovers = { skippedRows: [], unreadRows: [], unreadCells: [], shortenedNotes: [] };
   const dayNotes = new Map<string, string>();
+  const daysWithFish = new Set<string>();
   const repeats = new Map<string, number>();
   const years = new Map(tables.map(({ sheet }) => [sheet, yearIn(sheet.name ?? "")]));
 
@@ -121,6 +123,7 @@ function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSettin
       left.shortenedNotes.push(`${place}: …${whole.slice(MAX_NOTE_LENGTH)}`);
     left.unreadCells.push(...row.unread.map((cell) => `${place}, ${cell}`));
     if (isBlankDay) dayNotes.set(date.day, note ?? "");
+    else daysWithFish.add(date.day);
 
     // By the cells as written, so that a second import with other answers adds nothing.
     const borrowedDay = row.find("date").length > 0 ? date.day.slice(0, 4) : date.day;
@@ -134,11 +137,13 @@ function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSettin
     checkRowCount(drafts.catches.length);
   }
 
+  let rowCount = 0;
   for (const table of tables) {
     const { sheet, rows } = table;
     let above: readonly string[] = [];
     let dayAbove: string | undefined;
     for (const { number, cells } of rows) {
+      if (++rowCount % ROWS_PER_PAUSE === 0) await setting.pause?.();
       const place = years.size > 1 ? `${sheet.name}, row ${number}` : `Row ${number}`;
       const text = () => cells.filter(Boolean).join(", ");
       const row = new RowCells(cells, table.columns, above);
@@ -165,7 +170,9 @@ function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSettin
       }
     }
   }
-  const days = [...dayNotes].map(([id, note]) => ({ id, note: note || undefined }));
+  const days = [...dayNotes]
+    .filter(([day, note]) => note || !daysWithFish.has(day))
+    .map(([id, note]) => ({ id, note: note || undefined }));
   return { ...drafts, days, ...left };
 }
 

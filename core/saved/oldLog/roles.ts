@@ -41,7 +41,7 @@ export const ROLES = {
   ),
   count: role(
     "Number of fish",
-    "(fish |catch )?(count|number)|qty|quantity|(number|num|no|total)( of)?( fish)?( caught)?|(fish )?caught|landed|how many|amount|cantidad|anzahl",
+    "(fish |catch )?count|qty|quantity|(number|num|no|total)( of)?( fish)?( caught)?|(fish )?caught|landed|how many|amount|cantidad|anzahl",
   ),
   lengthCm: role(
     "Length",
@@ -59,7 +59,7 @@ export const ROLES = {
   ),
   lure: role(
     "Lure",
-    "(lures?|baits?)( (or |and )?(lure|bait))?( used)?|fly|caught (on|with)|senuelo|leurre|koder",
+    "(lures?|baits?)( (or |and )?(lure|bait))?( used| colou?r| type)?|fly|caught (on|with)|senuelo|leurre|koder",
   ),
   note: role("Note", "notes?|comments?|remarks?|desc(ription)?|memo|notas|notiz(en)?"),
   latitude: role("Latitude"),
@@ -140,7 +140,9 @@ export const isUnitWord = (word: string) =>
 /** A heading's words, without its units and whatever is in brackets. */
 function wordsOf(heading: string): string {
   const words = plainHeading(deburr(heading.slice(0, 80)).replace(/(.)[([].*/s, "$1")).split(" ");
-  return words.filter((word) => !isUnitWord(word)).join(" ");
+  return words
+    .filter((word) => !isUnitWord(word) && !/^(est(imated)?|approx)$/.test(word))
+    .join(" ");
 }
 
 /** The fish and any outcome in a heading such as "Coho kept" or "# of lings". */
@@ -201,8 +203,13 @@ function checkAgainstCells(
     return "date";
   if (words === "caught on" && !mostly(cells, parseWrittenDate)) return "lure";
   if (named === "species" && mostly(cells, isWhole)) return "count";
-  if (named === "count" && mostly(cells, recognizeSpecies)) return "species";
-  if (named === "count" && /^((fish|catch) )?(number|num|no)$/.test(words)) {
+  if (
+    named === "count" &&
+    !others.includes("species") &&
+    mostly(cells, (cell) => /[a-z]{4}/i.test(cell.replace(" fish", "")))
+  )
+    return "species";
+  if (named === "count" && /^(number|num|no)$/.test(words)) {
     const numbersRows = cells.every((cell, index) => Number(cell) === Number(cells[0]) + index);
     if (others[0] === "count" || (numbersRows && cells.length > 2)) return "detail";
   }

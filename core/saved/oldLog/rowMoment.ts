@@ -26,10 +26,12 @@ import type { LogColumn } from "./tables";
 const HALF_DAY_SECONDS = 12 * 3600;
 const NOON = parseWrittenClock(UNTIMED_CLOCK)!;
 
-/** The angler's home port, which lends a row its hemisphere and its time zone but never its position. */
 export interface LogSetting {
+  /** The angler's home port, which lends a row its hemisphere and its time zone but never its position. */
   home: LatLon & { timeZone: string };
   now: number;
+  /** Lets the screen answer taps during a long read. */
+  pause?(): Promise<void>;
 }
 
 export interface RowDay {

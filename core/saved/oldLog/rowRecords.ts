@@ -16,7 +16,7 @@ import {
 } from "../../records";
 import type { NewRecord } from "../../sync";
 import { keysOf } from "../../util/collections";
-import { amountReader, settleDecimalMark } from "./amounts";
+import { amountReader, readAmount, settleDecimalMark } from "./amounts";
 import type { Ask } from "./questions";
 import { type Role, ROLES } from "./roles";
 import { type RowCells, RowError } from "./rowCells";
@@ -28,6 +28,7 @@ const TIDE_WORDS = {
   falling: /^(falling|ebb(ing)?|outgoing|out|dropping)( tide)?$/i,
   slack: /^slack( tide| water)?$/i,
 };
+const WEIGHT_UNIT = /lb|pound|#|kg|kilo/i;
 const BEARINGS = new Map(range(16).map((point) => [compassPoint(point * 22.5), point * 22.5]));
 
 /** The key under which a table of names has the cell. */
@@ -58,6 +59,18 @@ export function recordsReader(columns: readonly LogColumn[], ask: Ask) {
           (value, column) => readerOf(column).show(value),
         );
   const amountOf = (row: RowCells, role: Role) => amountAt(row, row.find(role)[0]);
+
+  /** Under "Size", one fish may be in inches and the next in pounds. */
+  function readSize(row: RowCells) {
+    if (row.text("weightKg") || !WEIGHT_UNIT.test(row.text("lengthCm") ?? "")) {
+      return { lengthCm: amountOf(row, "lengthCm"), weightKg: readWeight(row) };
+    }
+    return {
+      weightKg: row.take("lengthCm", (cell) =>
+        readAmount(ROLES.weightKg.gauge!, respell(cell), "lb"),
+      ),
+    };
+  }
 
   /** Pounds and ounces may stand in two columns. */
   function readWeight(row: RowCells): number | undefined {
@@ -115,7 +128,7 @@ export function recordsReader(columns: readonly LogColumn[], ask: Ask) {
       depthM: amountOf(row, "hookDepthM"),
       lure: row.take("lure", (cell) => (cell.length > MAX_NAME_LENGTH ? undefined : cell)),
       // Among several kinds of fish, nothing says which one was measured.
-      ...(fish.length === 1 && { lengthCm: amountOf(row, "lengthCm"), weightKg: readWeight(row) }),
+      ...(fish.length === 1 && readSize(row)),
     };
     catches.push(...fish.map((one) => ({ ...shared, ...one })));
     return { catches, observations };

@@ -35,7 +35,7 @@ export interface LogTable {
   rows: CsvRow[];
 }
 
-const GAP = /^([-–—?.]*|n\/?a|#n\/a|null|nan|unk(nown)?)$/i;
+const GAP = /^([-–—?.]*|n\/?a|#n\/a|null|nan)$/i;
 const TEMPLATE = /^([dmy]+ [dmy]+( [dmy]+)?|h+ mm( ss)?|24 hr?|local|y n)$/;
 const POSITION_ROLES: Role[] = ["latitude", "longitude", "position"];
 const ROLE_CHOICES = keysOf(ROLES).map((value) => ({ value, label: ROLES[value].label }));
@@ -70,6 +70,20 @@ function findStarts(rows: readonly CsvRow[]): { index: number; isHeaded: boolean
   return [{ index: isHeaded ? index - 1 : index, isHeaded }];
 }
 
+/** Asks about a workbook's sheet whose headings name no fish. It may list fuel, or sum up the others. */
+function listsCatches({ name = "", rows }: CellSheet, headingIndex: number, ask: Ask): boolean {
+  const roles = rows[headingIndex].cells.map(roleOfHeading);
+  if (roles.includes("species") || roles.includes("tally")) return true;
+  const choices = [
+    { value: "yes", label: "Import it" },
+    { value: "no", label: "Leave it out" },
+  ];
+  return (
+    ask({ key: `sheet:${name}`, text: `Does the sheet ${quoted(name)} list catches?`, choices }) ===
+    "yes"
+  );
+}
+
 function splitHeadings([first, ...rows]: CsvRow[]) {
   const isUnits = (cell: string) => {
     const plain = plainHeading(cell);
@@ -93,7 +107,10 @@ export function findLogTables(sheets: readonly CellSheet[], ask: Ask) {
   const columns = new Map<string, LogColumn>();
   const tables: LogTable[] = [];
   for (const sheet of sheets) {
-    const starts = findStarts(sheet.rows);
+    const found = findStarts(sheet.rows);
+    const isWanted =
+      sheets.length === 1 || (found.length > 0 && listsCatches(sheet, found[0].index, ask));
+    const starts = isWanted ? found : [];
     if (tables.length + starts.length > MAX_TABLES) {
       throw new ImportError(`This file holds over ${MAX_TABLES} tables. Import it in parts.`);
     }

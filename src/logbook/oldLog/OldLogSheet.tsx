@@ -72,7 +72,11 @@ function OldLogPreview({ file, onAnother }: { file: LogFile; onAnother(): void }
       {state.planning.isPending && <Loading label="Reading your log" />}
       {isOpen &&
         plan?.log.questions.map((question) => (
-          <QuestionCard key={question.key} question={question} onAnswer={onAnswer} />
+          <QuestionCard
+            key={question.key}
+            question={{ ...question, answer: answers[question.key] }}
+            onAnswer={onAnswer}
+          />
         ))}
       {plan && <OldLogSummary fileName={file.name} plan={plan} />}
       {isOpen && plan && (

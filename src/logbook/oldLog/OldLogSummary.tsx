@@ -36,7 +36,7 @@ export function OldLogSummary({
   const facts = compact([
     span.join(" to "),
     observations.length > 0 && `Also ${counted(observations.length, "observation")}`,
-    days.length > 0 && `Also ${counted(days.length, "day")} with no fish`,
+    days.length > 0 && `Also ${counted(days.length, "day")} from rows with no fish`,
     unplacedCount > 0 && `${countCatches(unplacedCount)} with no position`,
     untimedCount > 0 && `${countCatches(untimedCount)} with no time of day`,
   ]);

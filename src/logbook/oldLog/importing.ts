@@ -9,6 +9,7 @@ export async function openLogFile(file: ChosenFile) {
   const readOldLog = await openOldLog(await readBytes(file), {
     home: homePort(),
     now: currentTime(),
+    pause: yieldToScreen,
   });
 
   async function plan(answers: SheetAnswers) {

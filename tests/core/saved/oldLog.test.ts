@@ -250,6 +250,12 @@ describe("numbers", () => {
     });
   });
 
+  test("a Size is a length or a weight, as its cell says", async () => {
+    expect(
+      (await read("Date,Fish,Size\n2024-07-14,Coho,8 lb\n2024-07-14,Coho,70cm")).catches,
+    ).toMatchObject([{ weightKg: pounds(8) }, { lengthCm: 70 }]);
+  });
+
   test("a row that a decimal comma has split is named, and not misread", async () => {
     expect(await read("Date,Fish,Weight (kg),Lure\n2024-07-14,Coho,3,5,Spoon")).toMatchObject({
       catches: [],
@@ -299,6 +305,8 @@ describe("fish", () => {
     ["Species,Count,Kept", "Coho,5,2", ["coho 2 kept", "coho 3 released"]],
     ["Species,Kept?", "Coho,N", ["coho 1 released"]],
     ["Catch", '"2 coho, 1 king"', ["coho 2", "chinook 1"]],
+    ["Fish caught,Number caught", "Sturgeon,2", ["Sturgeon 2"]],
+    ["Species,Fish #", "Coho,2", ["coho 1 Fish #: 2"]],
     ["Species,Count", "Coho,limit", []],
   ])("%s: %s", async (headings, cells, fish) => {
     expect(await fishIn(`Date,${headings}\n2024-07-14,${cells}`)).toEqual(fish);
@@ -390,6 +398,18 @@ describe("workbooks", () => {
         { time: at("06:30"), speciesId: "chinook", weightKg: pounds(22.3) },
         { time: Date.parse("2023-08-02T12:00-07:00"), isUntimed: true, speciesId: "halibut" },
       ],
+    });
+  });
+
+  test("a sheet that names no fish gets a question", async () => {
+    const totals = sheetOf(text("A4", "Aug 2") + text("C4", "9")).replace("Fish", "Total");
+    const log = await read(workbookOf({ ...PARTS, "worksheets/sheet2.xml": totals }), {
+      "sheet:2023": "no",
+    });
+    expect(log).toMatchObject({
+      questions: [{ text: 'Does the sheet "2023" list catches?' }],
+      catches: [{ speciesId: "chinook" }],
+      skippedRows: ["2023, row 2: Date, Time, Total, Weight", "2023, row 4: Aug 2, 9"],
     });
   });
 
