@@ -16,7 +16,7 @@ const LOCAL_NAMES: Partial<Record<SpeciesId, string>> = {
   dorado: "mahi( ?mahi)?|dolphin ?fish|dodo",
 };
 const NAMES = SPECIES_IDS.map((id) => {
-  const names = [plainName(SPECIES[id].name), LOCAL_NAMES[id] ?? id].join("|");
+  const names = [lettersOf(SPECIES[id].name), LOCAL_NAMES[id] ?? id].join("|");
   return { id, pattern: new RegExp(`^(${names})( salmon| tuna)?s?$`) };
 });
 /** The kinds of fish that a species covers, the narrowest first. */
@@ -32,7 +32,7 @@ const OUTCOME_WORDS = {
   released: /^(r|rel|released?|returned|let go|thrown back|c ?r|catch (and )?release)$/,
 };
 
-export function plainName(name: string): string {
+function lettersOf(name: string): string {
   return (
     deburr(name)
       .toLowerCase()
@@ -43,15 +43,15 @@ export function plainName(name: string): string {
 /** The species that a name stands for. `saysMore` is set for one such as "Black rockfish" or "Wild coho". */
 export function recognizeSpecies(name: string): { id: SpeciesId; saysMore: boolean } | undefined {
   const find = (text: string, among = NAMES) => among.find(({ pattern }) => pattern.test(text))?.id;
-  const exact = find(plainName(name));
+  const exact = find(lettersOf(name));
   if (exact) return { id: exact, saysMore: /[\d?]/.test(name) };
-  const bare = plainName(plainName(name.replace(/\(.*/, "")).replace(QUALIFIERS, ""));
+  const bare = lettersOf(lettersOf(name.replace(/\(.*/, "")).replace(QUALIFIERS, ""));
   const id = find(bare) ?? find(bare, GROUPS);
   return id && { id, saysMore: true };
 }
 
 export function recognizeOutcome(text: string): Catch["outcome"] {
-  const plain = plainName(text);
+  const plain = lettersOf(text);
   if (OUTCOME_WORDS.kept.test(plain)) return "kept";
   return OUTCOME_WORDS.released.test(plain) ? "released" : undefined;
 }
