@@ -56,10 +56,11 @@ export async function hasPhotoFile({ id, name }: PhotoAddress): Promise<boolean>
 
 /** Downloads a photo from another phone, and keeps it. */
 export async function fetchPhoto(photo: PhotoAddress): Promise<Uint8Array> {
-  const path = attachmentPath(photo.id, photo.name);
   const bytes = await callApi(downloadPhoto, photo);
   // The record, or its account, may have been erased meanwhile.
-  if (readRecord(photo.kind, photo.id)) await getServices().files.write(path, bytes);
+  if (readRecord(photo.kind, photo.id)) {
+    await getServices().files.write(attachmentPath(photo.id, photo.name), bytes);
+  }
   return bytes;
 }
 

@@ -6,7 +6,7 @@ import { tabulate } from "../../util/collections";
 import type { Ask } from "./questions";
 
 const ORDER_NAMES = { mdy: "Month first", dmy: "Day first", ymd: "Year first" };
-export type DateOrder = keyof typeof ORDER_NAMES;
+type DateOrder = keyof typeof ORDER_NAMES;
 const USUAL_ORDERS: DateOrder[] = ["mdy", "dmy"];
 const ORDERS: DateOrder[] = [...USUAL_ORDERS, "ymd"];
 
@@ -39,7 +39,7 @@ interface CalendarDay {
   day: number;
 }
 
-export interface WrittenDate {
+interface WrittenDate {
   /** The day under each order in which the cell is a real one. */
   readings: Partial<Record<DateOrder, CalendarDay>>;
   /** Any time of day that follows it. */
