@@ -94,7 +94,11 @@ export function keepWater(log: DayLog, uid = currentUid()): Promise<void> {
     const isArriving = isGrowing && log.tracks.every(({ endedAt }) => endedAt !== undefined);
     const willDo =
       kept && (isArriving || (framesArea(kept, area) && !(isOnline && kept.isProvisional)));
-    if (!willDo && places.length > 0 && isWithinHistory(time, currentTime())) {
+    const canBeRead =
+      places.length > 0 &&
+      isWithinHistory(time, currentTime()) &&
+      getDayWater.request.safeParse({ area, time }).success;
+    if (!willDo && canBeRead) {
       const water = isOnline
         ? (await callApi(getDayWater, { area, time })).water
         : await readCachedWater(area, time);

@@ -40,7 +40,7 @@ export function explainFigures(recap: Recap, hasTrackGaps: boolean): string {
     fishing ? `${describeHoursFishing(recap)}.` : "Record a track to get hours and miles.",
     hasTrackGaps && "Gaps in the track are left out.",
     uncounted > 0 && `The rate leaves out ${uncounted} fish caught outside those hours.`,
-    fuel && FUEL_NOTES[fuel.from],
+    fuel ? FUEL_NOTES[fuel.from] : fishing && "Add your boat in Account for a fuel estimate.",
   ];
   return sentences.filter(Boolean).join(" ");
 }

@@ -82,12 +82,13 @@ const useStyles = themedStyles((palette) => ({
     paddingLeft: SPACE.sm,
     paddingRight: 14,
     borderRadius: RADIUS.card,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.surface,
     backgroundColor: palette.surface,
   },
   open: {
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
-    borderBottomWidth: 1,
     borderBottomColor: palette.line,
   },
   heading: {

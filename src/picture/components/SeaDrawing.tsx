@@ -60,15 +60,15 @@ export function SeaDrawing({ view, theme, water, lines = [], dots = [] }: Props)
         const look = { size: 11, weight: "semibold", anchor: "middle", color: text, halo } as const;
         return <SvgLabel key={index} x={x} y={y + 4} text={label.text} {...look} />;
       })}
-      {lines.map(({ points, color, isDashed }, index) => (
-        <Path
-          key={index}
-          d={linesIn(points, view).map(trace).join("")}
-          stroke={color}
-          strokeWidth={2.5}
-          strokeDasharray={isDashed ? [5, 6] : undefined}
-        />
-      ))}
+      {lines.map(({ points, color, isDashed }, index) => {
+        const path = linesIn(points, view).map(trace).join("");
+        return (
+          <G key={index} strokeDasharray={isDashed ? [5, 7] : undefined}>
+            <Path d={path} stroke={halo} strokeOpacity={0.7} strokeWidth={4.5} />
+            <Path d={path} stroke={color} strokeWidth={2.5} />
+          </G>
+        );
+      })}
       {dots.map(({ points, color }, index) => {
         // A line of no length, with round ends, is a dot.
         const path = uniq(points.map((point) => `M${spot(point, 0)}h0.01`)).join("");

@@ -54,7 +54,7 @@ export function BitesCard({ bites }: Pick<Recap, "bites">) {
 const useStyles = themedStyles((palette) => ({
   chart: { alignItems: "flex-end", justifyContent: "center" },
   crowded: { gap: 2 },
-  column: { flex: 1, maxWidth: 64, alignItems: "center" },
+  column: { flex: 1, maxWidth: 80, alignItems: "center" },
   bar: { alignSelf: "stretch", minHeight: 2, borderRadius: 6, backgroundColor: palette.accent },
   lesser: { opacity: 0.45 },
 }));

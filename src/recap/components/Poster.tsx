@@ -110,7 +110,7 @@ export function Poster(props: Props) {
 
 function BiteColumns({ top, bites }: Pick<Recap, "bites"> & { top: number }) {
   const most = Math.max(...bites.map(({ fish }) => fish));
-  const step = Math.min(64, INNER_WIDTH / bites.length);
+  const step = Math.min(80, INNER_WIDTH / bites.length);
   const label = { x: 0.42 * step, anchor: "middle", size: Math.min(13, 0.6 * step) } as const;
   const base = HEIGHTS.bites - 20;
   return (
