@@ -2,37 +2,29 @@ import { useIsOnline } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { conversation, showPickers } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
-import { Button, IconButton } from "@/ui/Button";
+import { useRevealAnswer } from "@/trips/hooks/useRevealAnswer";
+import { IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
-import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
-import type { Turn } from "@core/api/trips";
+import { SPACE } from "@/ui/theme";
 import { knownPort } from "@core/trips/planner";
-import { useRef } from "react";
-import { ActivityIndicator, type LayoutChangeEvent, type ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { Bubble } from "./Bubble";
 import { Composer } from "./Composer";
 import { Pickers } from "./Pickers";
 import { Proposal } from "./Proposal";
 import { SmallPrint } from "./SmallPrint";
+import { QuestionChips, SuggestionButtons } from "./Suggestions";
 
 export function PlanChat() {
-  const { turns, proposal, suggestions, failure, isPicking, awaiting } = useStore(conversation);
+  const { turns, proposal, failure, isPicking, awaiting } = useStore(conversation);
   const isWaiting = awaiting !== null;
-  const { usual, plan } = usePlanner();
+  const { usual } = usePlanner();
   const isOnline = useIsOnline();
-  const scroller = useRef<ScrollView>(null);
-  const scrolledFor = useRef("");
-
-  // The card is taller than the screen, so the view goes to the latest question, not to the end.
   const latest = Math.max(0, turns.map(({ from }) => from).lastIndexOf("skipper"));
-  const stage = `${turns.length} ${isPicking}`;
-  function reveal({ nativeEvent }: LayoutChangeEvent) {
-    if (turns.length > 0 && scrolledFor.current !== stage)
-      scroller.current?.scrollTo({ y: nativeEvent.layout.y });
-    scrolledFor.current = stage;
-  }
+  const stage = turns.length > 0 ? `${turns.length} ${isPicking}` : null;
+  const cardId = proposal && !isPicking && !isWaiting ? proposal.trip.id : null;
+  const { scroller, onTurnLayout, onCardLayout } = useRevealAnswer(stage, cardId);
 
   const example = `tuna out of ${knownPort(usual.portId).name} tomorrow at 5`;
   const bubbles = turns.map((turn, index) => <Bubble key={index} {...turn} />);
@@ -55,6 +47,7 @@ export function PlanChat() {
             </Notice>
           )}
           {isOnline && failure !== null && <Notice tone="error">{failure}</Notice>}
+          {isOnline && <QuestionChips />}
           <Composer />
         </>
       }
@@ -66,50 +59,21 @@ export function PlanChat() {
         />
       )}
       {bubbles.slice(0, latest)}
-      <View style={{ gap: SPACE.md }} onLayout={reveal}>
+      <View style={{ gap: SPACE.md }} onLayout={onTurnLayout}>
         {bubbles.slice(latest)}
         {isWaiting ? (
           <Bubble busy from="assistant" text="Reading the water…" />
         ) : (
           <>
-            {suggestions.map(({ label, request }, index) => (
-              <Button key={index} kind="soft" label={label} onPress={() => plan(request)} />
-            ))}
+            <SuggestionButtons />
             {isPicking && <Pickers />}
-            {proposal && <Proposal key={proposal.trip.id} proposal={proposal} />}
           </>
         )}
-        {(isWaiting || !proposal) && <SmallPrint trip={null} />}
+        {proposal && (
+          <Proposal key={proposal.trip.id} proposal={proposal} onCardLayout={onCardLayout} />
+        )}
+        {!proposal && <SmallPrint trip={null} />}
       </View>
     </Screen>
   );
 }
-
-interface BubbleProps extends Turn {
-  busy?: boolean;
-}
-
-function Bubble({ from, text, busy }: BubbleProps) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const isOwn = from === "skipper";
-  return (
-    <Row aria-live={isOwn ? undefined : "polite"} style={[styles.bubble, styles[from]]}>
-      {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
-      <Text color={isOwn ? "onAccent" : busy ? "muted" : "text"} style={layout.shrink}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
-const useStyles = themedStyles((palette) => ({
-  bubble: {
-    maxWidth: "90%",
-    paddingHorizontal: 14,
-    paddingVertical: SPACE.md,
-    borderRadius: RADIUS.card,
-  },
-  skipper: { alignSelf: "flex-end", backgroundColor: palette.accent },
-  assistant: { alignSelf: "flex-start", backgroundColor: palette.surface },
-}));

@@ -51,6 +51,7 @@ export function ConditionsScreen() {
   const reading = useWeek(place, grounds);
   const forecast = useForecast(
     grounds.name === null ? place : { ...place, point: grounds, position: grounds },
+    { span: day },
   );
 
   const hour = startOfHour(now);
@@ -104,7 +105,7 @@ export function ConditionsScreen() {
           <Notice tone="caution">The link names no valid place, so this is {port?.name}.</Notice>
         )}
         <OfflineNotice report={report} zone={zone} />
-        <BarCard place={place} />
+        {port && <BarCard port={port} />}
         <CautionList cautions={warnings} />
         {port && (
           <WeekCard
@@ -124,7 +125,13 @@ export function ConditionsScreen() {
         <CalendarButton days={days} day={day} zone={zone} onChoose={setDate} />
       </Row>
       {port && weekDay && (
-        <DayCard port={port} grounds={grounds} day={weekDay} checkedAt={reading.checkedAt} />
+        <DayCard
+          port={port}
+          grounds={grounds}
+          day={weekDay}
+          tides={tides ?? null}
+          checkedAt={reading.checkedAt}
+        />
       )}
       <WatchCard />
       {isForecastDay ? (
