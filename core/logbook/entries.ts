@@ -3,7 +3,7 @@ import { instantOf, ISO_DAY_FORMAT } from "../format/typedTime";
 import { isConfirmed, timeZoneOf } from "../records";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
-import { DAY_MS, localDay, localTime, type Span, spanContains } from "../time";
+import { DAY_MS, localTime, MINUTE_MS } from "../time";
 import type { DayRange } from "./dayRange";
 
 export type LogKind = "catches" | "observations" | "trips" | "tracks" | "days";
@@ -28,20 +28,27 @@ export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
   return entry.kind === "catches" || entry.kind === "observations";
 }
 
-// Time zones are slow on a phone, so each day, and each catch's entry, is worked out once.
-const knownDays = new Map<string, (Span & { day: string })[]>();
+const WEEK_MS = 7 * DAY_MS;
+
+// Time zones are slow on a phone, so each week's offset, and each catch's entry, is worked out once.
+const knownOffsets = new Map<string, number>();
 const knownMidnights = new WeakMap<object, number>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
 /** The key of the local day that holds a time, such as "2027-08-14". */
 export function dayAt(time: number, zone: string): string {
-  const key = `${zone} ${Math.floor(time / DAY_MS)}`;
-  const near = knownDays.get(key) ?? [];
-  const known = near.find((span) => spanContains(span, time));
-  if (known) return known.day;
-  const day = localTime(time, zone).toFormat(ISO_DAY_FORMAT);
-  knownDays.set(key, [...near, { ...localDay(time, zone), day }]);
-  return day;
+  const week = Math.floor(time / WEEK_MS);
+  const offset = offsetAtWeek(week, zone);
+  if (offset !== offsetAtWeek(week + 1, zone))
+    return localTime(time, zone).toFormat(ISO_DAY_FORMAT);
+  return new Date(time + offset * MINUTE_MS).toISOString().slice(0, ISO_DAY_FORMAT.length);
+}
+
+/** A zone's offset in minutes as a week begins. It holds all week, unless the next week's differs. */
+function offsetAtWeek(week: number, zone: string): number {
+  const key = `${zone} ${week}`;
+  if (!knownOffsets.has(key)) knownOffsets.set(key, localTime(week * WEEK_MS, zone).offset);
+  return knownOffsets.get(key)!;
 }
 
 const dated = (time: number, zone: string): Dated => ({ time, zone, day: dayAt(time, zone) });

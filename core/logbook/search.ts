@@ -6,7 +6,9 @@ import { entryTitle } from "./names";
 
 // Formatting dates and folding text are slow on a phone, so each is done once.
 const knownWords = new WeakMap<object, string>();
-const wordsOfDay = memoize((day: string) => foldText(formatDay(day, "cccc LLLL yyyy")));
+const weekdayAndMonthOf = memoize((day: string) => foldText(formatDay(day, "cccc LLLL")), {
+  getCacheKey: (day) => `${new Date(day).getUTCDay()}${day.slice(4, 7)}`,
+});
 
 function textsOf({ kind, record }: LogEntry): (string | null | undefined)[] {
   switch (kind) {
@@ -35,7 +37,7 @@ function wordsOf(entry: LogEntry): string {
 /** Whether a word is part of a date. A number must be the whole day or year: "20" is not in 2027. */
 function isInDate(word: string, day: string): boolean {
   const number = Number(word);
-  if (Number.isNaN(number)) return word === day || wordsOfDay(day).includes(word);
+  if (Number.isNaN(number)) return word === day || weekdayAndMonthOf(day).includes(word);
   return number === Number(day.slice(8)) || number === Number(day.slice(0, 4));
 }
 

@@ -1,13 +1,13 @@
 import { DEFAULT_UNITS, LITERS_PER_GALLON } from "@core/format/units";
 import { valueAt } from "@core/geo/grid";
-import { entriesOf, groupByDay } from "@core/logbook";
+import { dayAt, entriesOf, groupByDay } from "@core/logbook";
 import { dayLogOf, joinTracks } from "@core/logbook/dayLog";
 import { packDayWater, unpackDayWater } from "@core/logbook/dayWater";
 import { recapOf } from "@core/logbook/recap";
 import { searchEntries } from "@core/logbook/search";
 import { readTemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
 import { dayWaterSchema } from "@core/records/day";
-import { DAY_MS, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { DAY_MS, HOUR_MS, localTime, PACIFIC_ZONE } from "@core/time";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 import { TUNA_BOAT, tunaDay } from "@tests/support/tunaDay";
 
@@ -79,6 +79,16 @@ describe("a recap", () => {
     });
   });
 });
+
+test.each([PACIFIC_ZONE, "America/New_York", "Pacific/Honolulu"])(
+  "days in %s turn at midnight all year",
+  (zone) => {
+    const times = Array.from({ length: 1800 }, (_, index) => NOW + index * 5 * HOUR_MS);
+    expect(times.map((time) => dayAt(time, zone))).toEqual(
+      times.map((time) => localTime(time, zone).toISODate()),
+    );
+  },
+);
 
 test("a completed trip belongs to the day on which it was fished", () => {
   const logbook: any = {
