@@ -15,7 +15,7 @@ test("questions leave the proposal, and its float plan is filled in and shared w
   const card = phone.panel("Chart this trip?");
   await expect(card).toContainText("Albacore");
   for (const [chip, answer] of Object.entries({
-    "Why there?": /^I rank water by FishScore/,
+    "Why there?": /^Stop \d leads, with FishScore/,
     "Which day is best?": /This is for .* off Westport/,
     "When is the ebb?": /^The ebb on the Grays Harbor bar/,
     "How does Ilwaco compare?": /^On \w+day, /,

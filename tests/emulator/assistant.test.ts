@@ -1,5 +1,5 @@
 import { writeReport } from "@core/api/reports";
-import { syncRecords } from "@core/api/sync";
+import { FIRST_VERSION, syncRecords } from "@core/api/sync";
 import { askAboutTrip, chatAboutTrip, MAX_QUESTIONS_PER_DAY } from "@core/api/trips";
 import { openRequest } from "@core/trips/planner";
 import { sampleConditions } from "@dev/conditions/sample";
@@ -97,10 +97,11 @@ test("an app that cannot show an answer's cautions is given no answer", async ()
 test("a float plan's details follow the account, and reach the model in no chat or report", async () => {
   const account = await newAccount("pro");
   const fields = { boat: BOAT, floatPlan: FLOAT_PLAN_DETAILS };
-  const edits = [{ writer: randomUUID(), number: 1, fields }];
+  const edits = [{ writer: randomUUID(), number: 1, action: "create", fields }];
   const changes = [{ kind: "settings", id: account.uid, isDeleted: false, edits }];
-  await call(syncRecords, { changes, cursor: {} }, account);
-  const { copies } = (await call(syncRecords, { changes: [], cursor: {} }, account)).data;
+  const fresh = { cursor: {}, version: FIRST_VERSION };
+  await call(syncRecords, { changes, ...fresh }, account);
+  const { copies } = (await call(syncRecords, { changes: [], ...fresh }, account)).data;
   expect(copies).toMatchObject([{ kind: "settings", fields }]);
 
   const { say, trip } = await startChat(account);

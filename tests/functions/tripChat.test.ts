@@ -214,6 +214,13 @@ describe("a question", () => {
     expect(await chat(message)).toMatchObject({ ...expected, asks: undefined });
   });
 
+  test("that cannot be answered changes nothing", async () => {
+    expect(await chat("is halibut open on Sunday?")).toMatchObject({
+      ...START,
+      asks: expect.stringMatching(/^I can’t answer that/),
+    });
+  });
+
   test("with an unclear subject changes nothing, and each choice asks it again", async () => {
     asking({ topic: "days" }, { species: ["lingcod"], place: "the wreck" });
     const aboutPlace = await chat("best day for lingcod at the wreck");

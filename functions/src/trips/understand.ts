@@ -56,8 +56,11 @@ export async function applyIntent(
   chat: Chat,
   listener: Omit<Listener, "model">,
 ): Promise<Understanding> {
+  // A question changes nothing, even one that cannot be answered.
+  if (intent.unclear && (intent.question || intent.unclear === "question"))
+    return { request: chat.request, reply: say(WHEN_UNCLEAR[intent.unclear]) };
   if (!intent.question) return changeRequest(intent, chat, listener);
-  if (intent.unclear) return { request: chat.request, reply: say(WHEN_UNCLEAR[intent.unclear]) };
+
   const subject = await changeRequest(
     { ...intent, port: null, date: null, time: null },
     chat,

@@ -2,6 +2,7 @@ import type { ShownTurn } from "@/trips/conversation";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import { unbroken } from "@core/trips/report/facts";
 import { ActivityIndicator, View } from "react-native";
 import { RankedCautions } from "./RankedCautions";
 
@@ -29,7 +30,7 @@ export function Bubble({ from, text, rows = [], cautions = [], busy }: Props) {
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           <Text variant="smallStrong">{row.label}</Text>
-          <Text variant="small">{row.text}</Text>
+          <Text variant="small">{unbroken(row.text)}</Text>
         </View>
       ))}
     </View>

@@ -33,8 +33,7 @@ export function Composer() {
       <Row style={styles.bar}>
         <Input
           aria-label="Message"
-          placeholder="Where, and for what?"
-
+          placeholder="Name a trip, or ask"
           enterKeyHint="send"
           value={draft}
           onChangeText={editDraft}

@@ -1,11 +1,12 @@
 import type { Port } from "@core/chart";
+import type { Caution } from "@core/conditions";
 import { formatRange } from "@core/format/navigation";
 import { formatMeasure, type Units } from "@core/format/units";
 import type { TripPlan } from "@core/records";
-import { formatDuration } from "@core/time";
+import { formatDuration, MINUTE_MS } from "@core/time";
 import { describeWeather, formatTripTime, knownPort, listOf, withPort } from "@core/trips/planner";
 import { neighborPort } from "@core/trips/planner/question";
-import { groupBy, sortBy } from "es-toolkit/array";
+import { groupBy, maxBy, uniq } from "es-toolkit/array";
 import { changeDeparture } from "../departure";
 import { describeScores } from "./proposal";
 import { type Answerer, namePortDay, proposalFor } from "./sources";
@@ -15,12 +16,17 @@ interface PortPlan {
   plan: TripPlan;
 }
 
-/** What a port can lead in, each as a figure of which more is better. */
-const MERITS: Record<string, (plan: TripPlan) => number> = {
-  "the shortest run": ({ runOut }) => -Math.round(runOut.distanceNm),
-  "the most time to fish": ({ fishingMs }) => fishingMs,
-  "the highest FishScore": ({ stops }) => Math.max(...stops.map(({ score }) => score ?? 0)),
-};
+/** What a port can lead in: a figure of which more is better, and the least lead that is worth naming. */
+const MERITS: { name: string; margin: number; rate(plan: TripPlan): number }[] = [
+  { name: "the shortest run", margin: 2, rate: ({ runOut }) => -runOut.distanceNm },
+  { name: "the most time to fish", margin: 20 * MINUTE_MS, rate: ({ fishingMs }) => fishingMs },
+  {
+    name: "the highest FishScore",
+    margin: 3,
+    // Nothing leads, or trails, a trip with no score.
+    rate: ({ stops }) => maxBy(stops, ({ score }) => score ?? -1)?.score ?? NaN,
+  },
+];
 
 /** "How does Ilwaco compare?": the same trip, planned from each port and not saved. */
 export const answerComparison: Answerer = async ({ comparedPortIds, dates }, sources) => {
@@ -69,14 +75,13 @@ function describeLeaders(planned: readonly PortPlan[]): string {
   const day = `On ${namePortDay(first.plan.departure, first.port)}`;
   if (planned.length === 1) return `${day}, I found a trip only from ${first.port.name}.`;
   const leads = planned.flatMap(({ port, plan }) => {
-    const merits = Object.entries(MERITS)
-      .filter(([, rate]) =>
-        planned.every((other) => other.plan === plan || rate(other.plan) < rate(plan)),
-      )
-      .map(([merit]) => merit);
+    const rivals = planned.filter((other) => other.port !== port);
+    const merits = MERITS.filter(({ rate, margin }) =>
+      rivals.every((rival) => rate(plan) - rate(rival.plan) >= margin),
+    ).map(({ name }) => name);
     return merits.length > 0 ? `${port.name} has ${listOf(merits, "and")}.` : [];
   });
-  return `${day}, ${leads.join(" ") || "no port leads on the run, the hours or FishScore."}`;
+  return `${day}, ${leads.join(" ") || "no port has a clear lead in the run, the hours or FishScore."}`;
 }
 
 function summarize(plan: TripPlan, units: Units): string {
@@ -91,17 +96,16 @@ function summarize(plan: TripPlan, units: Units): string {
   ].join("\n");
 }
 
-/** Every plan's cautions, warnings first, each once and led by the ports that it is for. */
-function poolCautions(planned: readonly PortPlan[]) {
+/** Every plan's cautions, each once and led by the ports that it is for. */
+function poolCautions(planned: readonly PortPlan[]): Caution[] {
   const all = planned.flatMap(({ port, plan }) =>
-    plan.cautions.map((caution) => ({ port, caution })),
+    plan.cautions.map((caution) => ({ ...caution, portName: port.name })),
   );
-  const pooled = Object.values(groupBy(all, ({ caution }) => caution.lead + caution.text)).map(
-    (alike) => {
-      const [{ caution }] = alike;
-      const names = alike.map(({ port }) => port.name);
-      return { ...caution, lead: `${listOf(names, "and")}: ${caution.lead}` };
-    },
-  );
-  return sortBy(pooled, [({ level }) => level !== "warning"]);
+  return Object.values(groupBy(all, ({ lead }) => lead)).map((alike) => {
+    const [{ level, lead, text, issued }] = alike;
+    const names = listOf(uniq(alike.map(({ portName }) => portName)), "and");
+    const isShared = alike.every((other) => other.text === text);
+    const byPort = alike.map((each) => `${each.portName}: ${each.text}`).join(" ");
+    return { level, issued, lead: `${names}: ${lead}`, text: isShared ? text : byPort };
+  });
 }

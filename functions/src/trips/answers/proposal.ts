@@ -54,16 +54,18 @@ export const answerWhy = aboutProposal(async ({ stops }, sources, { stop: number
   const alike =
     number === null ? stops.filter(({ speciesId }) => speciesId === stop.speciesId) : [stop];
   const { rows, cautions, hasLocked } = await readFactors(alike, sources);
-  const named = `Stop ${stops.indexOf(stop) + 1}`;
-  const sentences = [
-    stop.isOwn
-      ? `${named} is your own, with ${describeScores([stop])}.`
-      : `I rank water by FishScore, less a charge for the run. ${named} ${number === null ? "leads, with" : "has"} ${describeScores([stop])}.`,
-    stop.reason,
-    hasLocked && "The score also counts layers that only Pro shows.",
-    rows.length > 0 && `The water ${alike.length > 1 ? `at ${alike.length} stops` : "there"}:`,
-  ];
-  return { text: sentences.filter(Boolean).join(" "), rows, cautions, suggestions: [] };
+  const standing = stop.isOwn ? "is your own, with" : number === null ? "leads, with" : "has";
+  const locked = hasLocked ? " The score also counts layers that only Pro shows." : "";
+  return {
+    ...say(
+      `Stop ${stops.indexOf(stop) + 1} ${standing} ${describeScores([stop])}. ${stop.reason}`.trim(),
+    ),
+    rows: [
+      ...rows,
+      { label: "How I choose", text: `By FishScore, less a charge for a longer run.${locked}` },
+    ],
+    cautions,
+  };
 });
 
 /** Each factor of FishScore over stops for one species. Without Pro, no premium layer is even opened. */
