@@ -26,7 +26,11 @@ export function viewWith(point: LatLon, spot: ScreenPoint, scale: number, size: 
   };
 }
 
-export function frameBounds({ south, west, north, east }: Bounds, size: Size, closest = SCALE.closestFrame): Bounds {
+export function frameBounds(
+  { south, west, north, east }: Bounds,
+  size: Size,
+  closest = SCALE.closestFrame,
+): Bounds {
   const [bottom, top] = [mercatorY(south), mercatorY(north)];
   const scale = Math.max(
     (east - west) / (CLEAR.width * size.width),

@@ -11,7 +11,13 @@ import type { Trip } from "@core/records";
 import type { EbbSide } from "@core/records/tripTiming";
 import type { NamedPlace } from "@core/trips/planner";
 import { routeThrough } from "@core/trips/planner/rerouting";
-import { areSameStops, extendEdit, hasStop, placeOfStop, type Rerouting } from "@core/trips/planner/tripEdit";
+import {
+  areSameStops,
+  extendEdit,
+  hasStop,
+  placeOfStop,
+  type Rerouting,
+} from "@core/trips/planner/tripEdit";
 import { minBy } from "es-toolkit/array";
 import { debounce } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
@@ -25,7 +31,9 @@ import { findUnsentEdit } from "./unsentEdits";
 const sendSoon = debounce(sendEdits, 1000);
 
 /** The stops before and after each change since the app opened, the latest last. */
-const undoState = accountState(() => ({ steps: [] as { before: NamedPlace[]; after: LatLon[] }[] }));
+const undoState = accountState(() => ({
+  steps: [] as { before: NamedPlace[]; after: LatLon[] }[],
+}));
 
 // Each action takes the trip as it is on screen. It returns false, and says why, if it is refused.
 

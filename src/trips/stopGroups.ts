@@ -25,7 +25,9 @@ export function groupStops(stops: readonly LatLon[], view: Viewport, size: numbe
   const widthOf = ({ numbers }: StopGroup) => size * (1 + FIGURE_WIDTH * (numbers.length - 1));
   function overlap(a: StopGroup, b: StopGroup): boolean {
     const [from, to] = [toScreen(view, a.point), toScreen(view, b.point)];
-    return Math.abs(from.x - to.x) < (widthOf(a) + widthOf(b)) / 2 && Math.abs(from.y - to.y) < size;
+    return (
+      Math.abs(from.x - to.x) < (widthOf(a) + widthOf(b)) / 2 && Math.abs(from.y - to.y) < size
+    );
   }
   function join(groups: StopGroup[], group: StopGroup): StopGroup[] {
     const covered = groups.find((other) => overlap(other, group));

@@ -155,7 +155,7 @@ test("a question leaves the card, a typed yes charts it, and a boat re-times it 
   await say(phone, "halibut within 30 miles tomorrow at 11 pm");
   await expect(cardOf(phone)).toContainText("You cross the bar in the dark.");
   await say(phone, "how much fuel does that take?");
-  await expect(phone.text(/^Add your boat, and I can/)).toBeVisible();
+  await expect(phone.text(/Add your boat, and I can/)).toBeVisible();
   await expect(cardOf(phone)).toBeVisible();
   await phone.button("Show pickers").click();
   await expect(phone.button("Grounds: Best water within 30 nm")).toBeVisible();

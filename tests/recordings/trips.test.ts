@@ -10,7 +10,10 @@ const COAST = PORTS.filter(
 );
 
 async function plan(portId, speciesId, request = {}) {
-  return planOn(await openOcean(platform), portId, [speciesId], { now: platform.clock.now(), request });
+  return planOn(await openOcean(platform), portId, [speciesId], {
+    now: platform.clock.now(),
+    request,
+  });
 }
 
 test.each(COAST.map(({ id }) => id))(

@@ -1,5 +1,11 @@
 import { compact, uniq } from "es-toolkit/array";
-import { bundledLegalAreas, type Country, describeLineLimit, type LegalAreas, NATIONALITIES } from "../../chart";
+import {
+  bundledLegalAreas,
+  type Country,
+  describeLineLimit,
+  type LegalAreas,
+  NATIONALITIES,
+} from "../../chart";
 import {
   type Caution,
   CHECK_WEATHER,
@@ -103,7 +109,10 @@ function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAr
   return compact(uniq(beside)).flatMap((name) => {
     const numbers = beside.flatMap((area, index) => (area === name ? `${index + 1}` : []));
     const which = `${numbers.length > 1 ? "stops" : "stop"} ${listOf(numbers, "and")}`;
-    return caution(`Closed water lies beside ${which}.`, `A drift could take you into the ${name}.`);
+    return caution(
+      `Closed water lies beside ${which}.`,
+      `A drift could take you into the ${name}.`,
+    );
   });
 }
 

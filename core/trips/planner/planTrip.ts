@@ -3,7 +3,13 @@ import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
 import type { TideTable } from "../../conditions/tides";
 import type { Units } from "../../format/units";
 import { boundsAround, type LatLon, nearestOf } from "../../geo";
-import { forecastWindow, framesAt, type OceanSource, openWeekSampler, type Sampler } from "../../ocean/sampling";
+import {
+  forecastWindow,
+  framesAt,
+  type OceanSource,
+  openWeekSampler,
+  type Sampler,
+} from "../../ocean/sampling";
 import { ASSUMED_HANDLING, type Boat } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
 import type { SurfaceField } from "../../scoring/fishScore";

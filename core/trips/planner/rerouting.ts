@@ -13,7 +13,16 @@ import { NAMED_AFTER_GROUND_NM, ownStopAt } from "./stops";
 import { replaceTimingCautions } from "./timingCautions";
 import { readOuting } from "./timingInputs";
 import { routeOf, tourInOrder } from "./tour";
-import { areSameStops, hasStop, isSameStop, MAX_TRIP_STOPS, mergeStops, type Rerouting, type SavedEdit, type TripEdit } from "./tripEdit";
+import {
+  areSameStops,
+  hasStop,
+  isSameStop,
+  MAX_TRIP_STOPS,
+  mergeStops,
+  type Rerouting,
+  type SavedEdit,
+  type TripEdit,
+} from "./tripEdit";
 import { placeName } from "./wording";
 
 /** Two stops this close are one spot. */
@@ -71,7 +80,8 @@ function findApproach(router: Router, entrance: LatLon, { lat, lon }: LatLon): P
 
 /** Why a place cannot join some stops, as the rest of a sentence about it, or null if it can. */
 function objectTo(place: LatLon, stops: readonly LatLon[], trip: Trip, legal: LegalAreas) {
-  if (stops.length >= MAX_TRIP_STOPS) return `does not fit: a trip has ${MAX_TRIP_STOPS} stops at most`;
+  if (stops.length >= MAX_TRIP_STOPS)
+    return `does not fit: a trip has ${MAX_TRIP_STOPS} stops at most`;
   if (stops.some((stop) => distanceNm(stop, place) < LEAST_APART_NM)) return "is a stop already";
   if (!isAtSea(place)) return "is on land";
   const isClosed = trip.speciesIds.some((id) => legal.closedAreaAt(place, id));

@@ -3,7 +3,12 @@ import type { SolunarPhase } from "../../conditions/almanac";
 import { bearingOfVector, type Bounds, type LatLon } from "../../geo";
 import type { FieldId } from "../../ocean/layers";
 import { forecastWindow, type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
-import { type FishScore, scorePoint, scoringFields, type SurfaceField } from "../../scoring/fishScore";
+import {
+  type FishScore,
+  scorePoint,
+  scoringFields,
+  type SurfaceField,
+} from "../../scoring/fishScore";
 import type { Species } from "../../species";
 import { HOUR_MS, startOfHour } from "../../time";
 import { pointsAround } from "./searchArea";

@@ -40,7 +40,8 @@ async function saveEdit(
   // An edit made at sea may arrive once the trip is over. Today's data then says nothing of it.
   const isAhead = (one: Trip) =>
     one.status !== "completed" && canRecheck({ ...one, status: "charted" }, clock.now());
-  const check = isAhead(trip) && (await prepareCheck(platform, conditions, apply(trip), preferences));
+  const check =
+    isAhead(trip) && (await prepareCheck(platform, conditions, apply(trip), preferences));
 
   await reviseRecord(db, uid, "trips", tripId, (record) => {
     const latest = requireTrip(record);

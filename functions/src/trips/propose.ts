@@ -1,5 +1,5 @@
-import { type Answer, MAX_PLANS_PER_DAY, type Planning } from "@core/api/trips";
-import type { Trip } from "@core/records";
+import { type Answer, MAX_PLANS_PER_DAY, type Planning, type Reply } from "@core/api/trips";
+import type { Trip, TripPlan } from "@core/records";
 import { knownPort, planTrip } from "@core/trips/planner";
 import { hasPro } from "@functions/billing/entitlements";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
@@ -16,12 +16,28 @@ export async function propose(
   platform: Platform,
   conditions: ConditionsServices,
   uid: string,
-  { request, boat, myWater, units, surface }: Planning,
+  planning: Planning,
 ): Promise<Answer> {
+  const { request } = planning;
+  const { plan, ...reply } = await draftPlan(platform, conditions, uid, planning);
+  if (!plan) return { ...reply, request, trip: null };
+  const createdAt = platform.clock.now();
+  const trip: Trip = { ...plan, id: randomUUID(), userId: uid, status: "proposed", createdAt };
+  await writeRecord(platform.db, "trips", trip);
+  return { ...reply, request, trip };
+}
+
+/** Plans the request without saving it. The text describes the plan, or says why there is none. */
+export async function draftPlan(
+  platform: Platform,
+  conditions: ConditionsServices,
+  uid: string,
+  { request, boat, myWater, units, surface }: Planning,
+): Promise<Reply & { plan: TripPlan | null }> {
   const now = platform.clock.now();
   const legal = await openLegalAreas(platform);
   const objection = objectionTo(request, now) ?? objectionToLine(request, legal);
-  if (objection) return { ...objection, request, trip: null };
+  if (objection) return { ...objection, plan: null };
 
   await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });
   const port = knownPort(request.portId);
@@ -42,9 +58,6 @@ export async function propose(
     isPro,
     myWater,
   });
-  if ("cause" in plan) return { ...describeNoPlan(plan, request, now, legal), request, trip: null };
-
-  const trip: Trip = { ...plan, id: randomUUID(), userId: uid, status: "proposed", createdAt: now };
-  await writeRecord(platform.db, "trips", trip);
-  return { text: describePlan(plan, request, legal), request, trip, suggestions: [] };
+  if ("cause" in plan) return { ...describeNoPlan(plan, request, legal), plan: null };
+  return { text: describePlan(plan, request, legal), suggestions: [], plan };
 }

@@ -46,7 +46,10 @@ export function TripReports({ trip, scrollToTop }: Props) {
 
   if (!report && isTooEarly) {
     return (
-      <Notice tone="info" lead={`The report can be written from ${formatDayAndClock(reportableFrom(trip), zone)}.`}>
+      <Notice
+        tone="info"
+        lead={`The report can be written from ${formatDayAndClock(reportableFrom(trip), zone)}.`}
+      >
         {`It needs the hourly forecast, which reaches ${FORECAST_HOURS} hours ahead.`}
       </Notice>
     );
@@ -68,7 +71,11 @@ export function TripReports({ trip, scrollToTop }: Props) {
       {isWriting && <Writing />}
       {failure && <RewriteFailure failure={failure} onRetry={write} />}
       {isRetimed && (
-        <RetimedNotice trip={trip} hasOtherStops={hasOtherStops} onWrite={canWrite && isIdle && isLatest ? writeFresh : undefined} />
+        <RetimedNotice
+          trip={trip}
+          hasOtherStops={hasOtherStops}
+          onWrite={canWrite && isIdle && isLatest ? writeFresh : undefined}
+        />
       )}
       {isIdle && !(isRetimed && isLatest) && (
         <ReportNotice

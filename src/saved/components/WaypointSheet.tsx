@@ -71,7 +71,12 @@ export function WaypointSheet({ waypoint, at = waypoint }: Props) {
     <MarkSheet
       mark={{ kind: "waypoints", record: waypoint }}
       saving={saving}
-      links={<><WaypointLinks waypoint={waypoint} /><AddToTripRow place={waypoint} /></>}
+      links={
+        <>
+          <WaypointLinks waypoint={waypoint} />
+          <AddToTripRow place={waypoint} />
+        </>
+      }
     >
       {fields}
     </MarkSheet>

@@ -19,7 +19,9 @@ const LOOK = { icon: "map-marker-plus-outline", label: "Add to trip" } as const;
 export function AddToTripButton({ place }: { place: NamedPlace }) {
   const trip = useTripLacking(place);
   return (
-    trip && <IconButton kind="soft" {...LOOK} onPress={() => addAndTell(trip, place) && closePanel()} />
+    trip && (
+      <IconButton kind="soft" {...LOOK} onPress={() => addAndTell(trip, place) && closePanel()} />
+    )
   );
 }
 

@@ -11,7 +11,7 @@ import { readOuting } from "@core/trips/planner/timingInputs";
 import { ramp } from "@core/util/math";
 import { StyleSheet, View } from "react-native";
 
-/** How far the line runs past the dock, so that an ebb that the boat just beats is in view. */
+/** How long after the dock an ebb is still drawn, and how much of it, since the boat just beats it. */
 const AFTER_DOCK_MS = 2 * HOUR_MS;
 /** The least share of the line that has room for a word, and for its times too. */
 const ROOM_FOR = { word: 0.09, times: 0.38 };
@@ -24,7 +24,7 @@ export function DayTimeline({ trip }: { trip: Trip }) {
   const zone = port.timeZone;
   const longest = { start: departure, end: runHome.end + AFTER_DOCK_MS };
   const ebbs = spansToAvoid(barOf(readOuting(trip, port)), longest);
-  const end = ebbs.some((ebb) => ebb.end > runHome.end) ? longest.end : runHome.end;
+  const end = Math.max(runHome.end, ...ebbs.map(({ start }) => start + AFTER_DOCK_MS));
   const grounds = { start: runOut.end, end: runHome.start };
 
   function stretch(span: Span, label: string, fill: ColorRole, ink: ColorRole) {
@@ -41,14 +41,23 @@ export function DayTimeline({ trip }: { trip: Trip }) {
     );
   }
 
-  const [leave, dock] = [`Leave ${formatClock(departure, zone)}`, `Dock ${formatClock(runHome.end, zone)}`];
+  const [leave, dock] = [
+    `Leave ${formatClock(departure, zone)}`,
+    `Dock ${formatClock(runHome.end, zone)}`,
+  ];
   const avoid = ebbs.map((ebb) => `ebb to avoid ${formatSpan(ebb, zone)}`);
   const spoken = [leave, `on the grounds ${formatSpan(grounds, zone)}`, dock, ...avoid];
   return (
     <View accessible role="img" aria-label={spoken.join(", ")} style={styles.timeline}>
       <Row spread style={{ width: `${100 * ramp(runHome.end, departure, end)}%` }}>
         {[leave, dock].map((text) => (
-          <Text key={text} variant="smallStrong" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating} style={styles.label}>
+          <Text
+            key={text}
+            variant="smallStrong"
+            color="muted"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}
+            style={styles.label}
+          >
             {text}
           </Text>
         ))}
@@ -61,6 +70,19 @@ export function DayTimeline({ trip }: { trip: Trip }) {
       {ebbs.length > 0 && (
         <View style={styles.ebbs}>
           {ebbs.map((ebb) => stretch(ebb, "Ebb", "cautionSoft", "caution"))}
+          {ramp(ebbs[0].end, departure, end) < ROOM_FOR.word && (
+            <Text
+              variant="smallStrong"
+              color="caution"
+              allowFontScaling={false}
+              style={[
+                styles.label,
+                { marginLeft: `${100 * ramp(ebbs[0].end, departure, end) + 1}%` },
+              ]}
+            >
+              Ebb
+            </Text>
+          )}
         </View>
       )}
     </View>

@@ -33,6 +33,8 @@ export function Proposal({ proposal, onCardLayout }: Props) {
   const { plan } = usePlanner();
   const { timeZone } = knownPort(trip.originPortId);
   const isCharting = useStore(conversation, (state) => state.isCharting);
+  // The awaited answer may replace this trip.
+  const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
 
   function alternative(): Action | undefined {
     const departure = trip.betterDeparture;
@@ -49,19 +51,25 @@ export function Proposal({ proposal, onCardLayout }: Props) {
 
   return (
     <>
-      <TripCard title="Chart this trip?" trip={trip} alternative={alternative()} onLayout={onCardLayout}>
+      <TripCard
+        title="Chart this trip?"
+        trip={trip}
+        alternative={alternative()}
+        onLayout={onCardLayout}
+      >
         <Row>
           <Button
             kind="soft"
             label="No"
             style={layout.fill}
-            disabled={isCharting}
+            disabled={isCharting || isWaiting}
             onPress={() => declineProposal(proposal)}
           />
           <Button
             label="Yes"
             style={layout.fill}
             busy={isCharting}
+            disabled={isWaiting}
             onPress={() => acceptProposal(proposal)}
           />
         </Row>

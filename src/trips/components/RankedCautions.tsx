@@ -34,11 +34,7 @@ export function RankedCautions(props: { cautions: readonly Caution[] }) {
         >
           <View style={[layout.fill, styles.lines]}>
             {shown.map((caution, index) => (
-              <Line
-                key={caution.lead + caution.text}
-                {...caution}
-                isBrief={!isOpen && index > 0}
-              />
+              <Line key={caution.lead + caution.text} {...caution} isBrief={!isOpen && index > 0} />
             ))}
             {foldedCount > 0 && (
               <Text variant="small" color="caution">

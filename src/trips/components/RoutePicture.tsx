@@ -2,6 +2,7 @@ import { useOceanQuery } from "@/ocean";
 import { readOcean } from "@/ocean/reading";
 import { SeaPicture } from "@/picture/components/SeaPicture";
 import { pictureArea } from "@/picture/view";
+import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
 import { groupStops } from "@/trips/stopGroups";
 import { FONT } from "@/ui/fonts";
@@ -14,14 +15,12 @@ import type { Trip } from "@core/records";
 import { formatAge, startOfHour } from "@core/time";
 import { isTripOpen, NOT_FOR_NAVIGATION } from "@core/trips/planner";
 import { View } from "react-native";
-import { G, Rect, Text as SvgText } from "react-native-svg";
-import { currentTime } from "@/services";
+import { G, Polyline, Rect, Text as SvgText } from "react-native-svg";
 
 const BADGE = { height: 20, perFigure: 6 };
 
 /** A charted trip's route over the present sea temperature or, once the trip is over, the plain chart. */
 export function RoutePicture({ trip }: { trip: Trip }) {
-  const { accent } = usePalette();
   const now = useNow();
   const area = pictureArea(trip.route);
   const isOpen = isTripOpen(trip, now);
@@ -41,14 +40,34 @@ export function RoutePicture({ trip }: { trip: Trip }) {
         label={`The route, with ${counted(trip.stops.length, "stop")}`}
         area={area}
         water={water}
-        lines={[{ points: trip.route, color: accent }]}
       >
-        {(view) => <Badges stops={trip.stops} view={view} />}
+        {(view) => (
+          <>
+            <Line route={trip.route} view={view} />
+            <Badges stops={trip.stops} view={view} />
+          </>
+        )}
       </SeaPicture>
       <Text variant="small" color="muted">
         {[source, NOT_FOR_NAVIGATION].filter(Boolean).join(" · ")}
       </Text>
     </View>
+  );
+}
+
+/** The route, cased as on the map so that it shows over cold water. */
+function Line({ route, view }: Pick<Trip, "route"> & { view: Viewport }) {
+  const { accent, halo } = usePalette();
+  const points = route
+    .map((point) => toScreen(view, point))
+    .map(({ x, y }) => `${x},${y}`)
+    .join(" ");
+  const line = { points, fill: "none", strokeLinejoin: "round", strokeLinecap: "round" } as const;
+  return (
+    <>
+      <Polyline {...line} stroke={halo} strokeWidth={5} />
+      <Polyline {...line} stroke={accent} strokeWidth={2.5} />
+    </>
   );
 }
 

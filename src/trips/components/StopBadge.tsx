@@ -14,7 +14,11 @@ export function StopBadge({ number, isSelected }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, isSelected && styles.selected]}>
-      <Text variant="smallFigure" color={isSelected ? "onStrong" : "onAccent"} allowFontScaling={false}>
+      <Text
+        variant="smallFigure"
+        color={isSelected ? "onStrong" : "onAccent"}
+        allowFontScaling={false}
+      >
         {number}
       </Text>
     </View>

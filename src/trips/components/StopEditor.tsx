@@ -144,5 +144,11 @@ export function UndoButton({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingVertical: SPACE.xs },
-  place: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm, minHeight: TOUCH.least },
+  place: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: TOUCH.least,
+  },
 });

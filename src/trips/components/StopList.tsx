@@ -60,7 +60,10 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
             )}
             {isMyWater && <MyWaterLabel />}
           </View>
-          <Text variant="bodyStrong" color={score === null || doubt ? "muted" : score < MIN_SPOT_SCORE ? "caution" : "good"}>
+          <Text
+            variant="bodyStrong"
+            color={score === null || doubt ? "muted" : score < MIN_SPOT_SCORE ? "caution" : "good"}
+          >
             {score ?? MISSING}
           </Text>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="muted" size={18} />

@@ -35,7 +35,9 @@ export function StopPlaceDialog({ near, ...props }: Props) {
     >
       <Button kind="soft" label="Type a position" onPress={() => setIsTyping(true)} />
       <Text variant="small" color="muted">
-        {choices.length > 0 ? "Nearest to the stops first" : "No waypoint or ground in reach matches."}
+        {choices.length > 0
+          ? "Nearest to the stops first"
+          : "No waypoint or ground in reach matches."}
       </Text>
     </ChoiceDialog>
   );

@@ -81,11 +81,16 @@ function Headline({ trip }: { trip: Trip }) {
       <Figure isLarge label="Fishing" figure={formatHours(fishingMs)} unit="h" />
       <View>
         <Text variant="small" color="muted">
-          <Text variant="smallFigure">{formatMeasure("distanceNm", runHome.distanceNm, units)}</Text>
+          <Text variant="smallFigure">
+            {formatMeasure("distanceNm", runHome.distanceNm, units)}
+          </Text>
           {" out"}
         </Text>
         {fuelL === null ? (
-          <Text variant="small" color="muted">{`at ${formatMeasure("speedKt", cruiseKt, units)}`}</Text>
+          <Text
+            variant="small"
+            color="muted"
+          >{`at ${formatMeasure("speedKt", cruiseKt, units)}`}</Text>
         ) : (
           <Text variant="small" color="muted">
             <Text variant="smallFigure">{formatMeasure("fuelL", fuelL, units)}</Text>

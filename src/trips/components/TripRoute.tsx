@@ -30,7 +30,11 @@ export function TripRoute() {
     <>
       <RouteLine route={trip.route} />
       <RouteLabel trip={trip} />
-      <StopMarkers trip={trip} isEditing={editing !== null} selectedIndex={editing?.selectedIndex} />
+      <StopMarkers
+        trip={trip}
+        isEditing={editing !== null}
+        selectedIndex={editing?.selectedIndex}
+      />
     </>
   );
 }

@@ -60,7 +60,8 @@ export function TripSheet({ id, footer, sharing }: Props) {
 function Details({ trip, sharing }: { trip: Trip; sharing: ReactNode }) {
   const port = knownPort(trip.originPortId);
   const now = useNow();
-  const isToday = isTripsDay(trip, now) || spanContains(localDay(trip.departure, port.timeZone), now);
+  const isToday =
+    isTripsDay(trip, now) || spanContains(localDay(trip.departure, port.timeZone), now);
   const isCompleted = trip.status === "completed";
   const canHide = useShownTrip()?.id === trip.id && isCompleted;
 

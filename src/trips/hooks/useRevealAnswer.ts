@@ -3,6 +3,9 @@ import { clamp } from "@core/util/math";
 import { useRef } from "react";
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from "react-native";
 
+/** How much of the card may scroll away for its end to show. No warning lies that high. */
+const CARD_HEAD = 150;
+
 type Part = "turn" | "card";
 
 /**
@@ -23,7 +26,10 @@ export function useRevealAnswer(stage: string | null, cardId: string | null) {
     const showsCard = cardId !== null && newest.current.stage === stage;
     scroller.current?.getNativeScrollRef()?.measure((_x, _y, _width, height) => {
       const { turn, card } = laidOut.current;
-      const past = card && showsCard ? clamp(card.y + card.height + SPACE.xs - height, 0, card.y) : 0;
+      const past =
+        card && showsCard
+          ? clamp(card.y + card.height + SPACE.xs - height, 0, card.y + CARD_HEAD)
+          : 0;
       scroller.current?.scrollTo({ y: (turn?.y ?? 0) + past });
     });
   }

@@ -1,6 +1,8 @@
 import { followTripProgress, useTarget } from "@/helm/targets";
 import { positionState } from "@/map/position";
+import { openPacks, readPacks } from "@/offline/packs";
 import { useTripReminders } from "@/offline/reminders";
+import { saveTrip, updatePacks } from "@/offline/saving";
 import { ensureReport } from "@/reports/writing";
 import { skipBackoff } from "@/services/backoff";
 import { queryClient } from "@/services/queries";
@@ -16,12 +18,13 @@ import { useTripUnderWay } from "@/trips/underWay";
 import { ApiError } from "@core/api/errors";
 import { writeReport } from "@core/api/reports";
 import { editTrip } from "@core/api/tripEdits";
-import { boundsAround, travel } from "@core/geo";
+import { boundsAround, boundsContain, travel } from "@core/geo";
+import { tripSchema } from "@core/records";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { UID } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
-import { newPhone } from "@tests/support/phone";
+import { givePro, newPhone } from "@tests/support/phone";
 import { requestsTo, server, tripOf, writeOnServer } from "@tests/support/phone/network";
 
 jest.mock("expo-router", () => ({ router: { dismissTo() {} } }));
@@ -106,8 +109,31 @@ test("no report is written on stops that the server has yet to hear are changed"
   expect(requestsTo(writeReport)).toEqual([]);
 });
 
+test("the trip's pack grows to a new stop, and scores it", async () => {
+  server.hasSignal = true;
+  givePro();
+  await openPacks();
+  await settleAfter(() => saveTrip(trip));
+  await waitFor(async () => expect((await readPacks())[0].isUnfinished).toBe(false), {
+    timeout: 30_000,
+  });
+  const far = { lat: 47.9, lon: -125.8, name: null };
+  expect(boundsContain((await readPacks())[0].area, far)).toBe(false);
+
+  await settleAfter(() => addStop(trip, far));
+  stored = tripSchema.parse(trip);
+  answerWith([]);
+  await settleAfter(sendEdits);
+  await settleAfter(updatePacks);
+  const [{ area, contents }] = await readPacks();
+  expect(boundsContain(area, far)).toBe(true);
+  expect(contents.stops.map(({ label }) => label)).toContain("Your spot");
+});
+
 test("a stop on land changes nothing, and Undo brings a removed stop back with its score", async () => {
-  await settleAfter(() => expect(addStop(trip, { lat: 47.1, lon: -123.9, name: null })).toBe(false));
+  await settleAfter(() =>
+    expect(addStop(trip, { lat: 47.1, lon: -123.9, name: null })).toBe(false),
+  );
   await settleAfter(() => removeStop(trip, 1));
   await settleAfter(() => undoStopChange(trip));
   expect(trip.stops).toEqual(stored.stops);
@@ -126,7 +152,12 @@ test("under way, the helm keeps its stop as others go, and a new one goes after 
   expect(target).toEqual({ lat: second.lat, lon: second.lon, name: "Stop 1" });
 
   await settleAfter(() => goTo({ ...third, name: "Chosen" }));
-  await settleAfter(() => removeStop(trip, trip.stops.findIndex(({ label }) => label === third.label)));
+  await settleAfter(() =>
+    removeStop(
+      trip,
+      trip.stops.findIndex(({ label }) => label === third.label),
+    ),
+  );
   expect(target.name).toBe("Stop 1");
 });
 

@@ -18,7 +18,8 @@ import { forecast, LAYERS, pass } from "@tests/support/reporting";
 import { range } from "es-toolkit/math";
 import { randomUUID } from "node:crypto";
 
-const oceanWith = (layers = {}) => oceanOf(...Object.values({ ...LAYERS, ...layers }).filter(Boolean));
+const oceanWith = (layers = {}) =>
+  oceanOf(...Object.values({ ...LAYERS, ...layers }).filter(Boolean));
 const at = (lat, lon, name = null) => ({ lat, lon, name });
 const placesOf = ({ stops }) => stops.map(placeOfStop);
 const leadsOf = ({ cautions }) => cautions.map(({ lead }) => lead);
@@ -72,7 +73,9 @@ describe("an edit", () => {
     const willapaBay = at(46.6, -123.99);
     const edited = apply(trip, [at(46.5, -124.2), willapaBay]);
     expectOnWater(edited.route);
-    expect(edited.timingInputs.hopsNm[0]).toBeGreaterThan(1.3 * distanceNm(edited.stops[0], willapaBay));
+    expect(edited.timingInputs.hopsNm[0]).toBeGreaterThan(
+      1.3 * distanceNm(edited.stops[0], willapaBay),
+    );
     expect(edited.destination).toEqual({ lat: 46.5, lon: -124.2 });
   });
 
@@ -94,7 +97,8 @@ describe("an edit", () => {
       "Hole lies in the Test Reserve, which is closed for albacore. It was left out.",
     ]);
     expect(leadsOf(edited)).toContain("Closed water lies beside stop 1.");
-    const closures = (wanted) => leadsOf(apply(edited, wanted, { legal })).filter((lead) => /^Closed/.test(lead));
+    const closures = (wanted) =>
+      leadsOf(apply(edited, wanted, { legal })).filter((lead) => /^Closed/.test(lead));
     expect(closures(placesOf(edited).reverse())).toEqual(["Closed water lies beside stop 2."]);
     expect(closures(placesOf(edited).slice(1))).toEqual([]);
   });
@@ -111,7 +115,9 @@ describe("an edit", () => {
   });
 
   test("re-times a trip that the first release stored", () => {
-    const [, stored] = Object.entries<any>(FORMAT_1.firestore).find(([path]) => /^trips/.test(path));
+    const [, stored] = Object.entries<any>(FORMAT_1.firestore).find(([path]) =>
+      /^trips/.test(path),
+    );
     const old = tripSchema.parse(JSON.parse(stored));
     const edited = apply(old, placesOf(old).slice(0, 1));
     expect(edited.stops).toHaveLength(1);
@@ -126,7 +132,11 @@ test("an own stop gets whatever score the water gives, and none where there is t
   expect(good).toMatchObject({ label: "Blue", isOwn: true });
   expect(good.score).toBeGreaterThan(cold.score);
   expect([good.doubt, cold.doubt]).toEqual([undefined, "Too cold for albacore"]);
-  expect(clouded).toMatchObject({ label: "Your spot", score: null, depthM: expect.closeTo(366, -1) });
+  expect(clouded).toMatchObject({
+    label: "Your spot",
+    score: null,
+    depthM: expect.closeTo(366, -1),
+  });
 });
 
 describe("a later day", () => {
@@ -162,8 +172,13 @@ describe("merging", () => {
   /** What the server makes of its own stops and a phone's run of changes. */
   function merge(stored, first, ...later) {
     const lists = [first, ...later].map(stopsOf);
-    const edit = later.reduce((unsent, _, step) => editOf(lists[step], lists[step + 1], unsent), undefined);
-    return mergeStops(stopsOf(stored) as any, edit).map(({ name }) => name).join("");
+    const edit = later.reduce(
+      (unsent, _, step) => editOf(lists[step], lists[step + 1], unsent),
+      undefined,
+    );
+    return mergeStops(stopsOf(stored) as any, edit)
+      .map(({ name }) => name)
+      .join("");
   }
 
   test.each([
@@ -180,7 +195,10 @@ describe("merging", () => {
   });
 
   test("past eight stops leaves out the addition, and says so", () => {
-    const full = apply(trip, range(8).map((step) => at(46.5, -124.5 - step / 10)));
+    const full = apply(
+      trip,
+      range(8).map((step) => at(46.5, -124.5 - step / 10)),
+    );
     const edit = editOf(trip.stops, [...placesOf(trip), at(46.8, -124.5, "Ninth")]);
     const { rerouting, notes } = routeEdit(full, edit, bundledLegalAreas());
     expect(rerouting.stops).toEqual(full.stops);
