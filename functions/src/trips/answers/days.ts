@@ -12,7 +12,7 @@ import {
   type WeekDay,
   weekGapCautions,
 } from "@core/trips/week";
-import { maxBy, minBy, uniq } from "es-toolkit/array";
+import { maxBy, minBy } from "es-toolkit/array";
 import { say } from "../replies";
 import { type Answerer, namePortDay, portDay, proposalFor } from "./sources";
 
