@@ -34,7 +34,7 @@ const PROMISES = [
   {
     icon: "map-marker-alert-outline",
     title: "It holds all your spots",
-    text: "Anyone who has the file can read them, so keep it somewhere private.",
+    text: "Anyone who has the file can read them, and your float plan’s contacts. Keep it private.",
   },
 ] as const;
 

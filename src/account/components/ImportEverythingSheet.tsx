@@ -80,7 +80,7 @@ function ArchivePreview({
         <ListCard>
           <ToggleRow
             label="Use its settings"
-            detail="Units, home port, boat and My water"
+            detail="Units, home port, boat, float plan and My water"
             value={takesSettings}
             onChange={setTakesSettings}
           />

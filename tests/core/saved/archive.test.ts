@@ -6,6 +6,7 @@ import { loadTrackPoints, requestSignatures } from "@core/sync";
 import { headSchema } from "@functions/records/accountRecords";
 import { fromDocument } from "@functions/records/documents";
 import written from "@tests/fixtures/format-1.json";
+import { FLOAT_PLAN_DETAILS } from "@tests/support/floatPlan";
 import { freshDevice } from "@tests/support/importing";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import {
@@ -79,6 +80,7 @@ async function fullAccount() {
       id: UID,
       units: "metric",
       boat: TUNA_BOAT,
+      floatPlan: FLOAT_PLAN_DETAILS,
       myWater: { albacore: { temperature: { low: 15, high: 17 } } },
     },
   ]);
