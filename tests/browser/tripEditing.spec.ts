@@ -8,7 +8,12 @@ test("a proposal is edited as a list, then on the map with no signal, and the se
   page,
 }) => {
   const rows = phone.panel("Stops").getByRole("listitem");
-  const onServer = async () => (await recordsOnServer(phone, "trips"))[0];
+  async function onServer() {
+    let trips;
+    // A sync that overlaps a function's write leaves that record to the next one.
+    await expect.poll(async () => (trips = await recordsOnServer(phone, "trips"))).toHaveLength(1);
+    return trips[0];
+  }
   const markers = async () => (await drawn(phone, "markers", "stops")).map(({ point }) => point);
   await phone.open({ as: "free", saved: ASHORE });
   await phone.button("Plan trip").click();

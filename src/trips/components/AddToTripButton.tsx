@@ -5,24 +5,25 @@ import { conversation } from "@/trips/conversation";
 import { addStop } from "@/trips/editing";
 import { useShownTrip } from "@/trips/shownTrip";
 import { useTimedTrip } from "@/trips/timedTrips";
-import { IconButton } from "@/ui/Button";
+import { Button, IconButton } from "@/ui/Button";
 import { ListRow } from "@/ui/ListRow";
+import { useIsNarrow } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 import type { Trip } from "@core/records";
 import { canEditTrip, type NamedPlace, tripTitle } from "@core/trips/planner";
 import { hasStop } from "@core/trips/planner/tripEdit";
 import { router } from "expo-router";
 
-const LOOK = { icon: "map-marker-plus-outline", label: "Add to trip" } as const;
+const LOOK = { icon: "playlist-plus", label: "Add to trip" } as const;
 
 /** The button that makes a place a stop. It shows only while there is a trip that lacks it. */
 export function AddToTripButton({ place }: { place: NamedPlace }) {
   const trip = useTripLacking(place);
-  return (
-    trip && (
-      <IconButton kind="soft" {...LOOK} onPress={() => addAndTell(trip, place) && closePanel()} />
-    )
-  );
+  const isNarrow = useIsNarrow();
+  if (!trip) return null;
+  const onPress = () => addAndTell(trip, place) && closePanel();
+  if (isNarrow) return <IconButton kind="soft" {...LOOK} onPress={onPress} />;
+  return <Button kind="soft" label={LOOK.label} onPress={onPress} />;
 }
 
 /** The same, as a row of a list. */
