@@ -1,7 +1,12 @@
 import { maxBy, uniq } from "es-toolkit/array";
 import { crossesLand, type Port } from "../chart";
 import { boundsAround, type LatLon, travel } from "../geo";
-import { type OceanSource, openWeekSampler, weekWindow } from "../ocean/sampling";
+import {
+  type OceanSource,
+  openWeekSampler,
+  type SamplerScope,
+  weekWindow,
+} from "../ocean/sampling";
 import { hoursIn } from "../time";
 import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
 
@@ -27,19 +32,22 @@ export interface PointForecast {
   runAt: number;
 }
 
+/** The part of the forecast to read. Each hour and each layer takes time to decode. */
+export type ForecastScope = Partial<Pick<SamplerScope, "span" | "fields">>;
+
 /** The week's hours at the first of the points that has both wind and waves, or else either; null with neither. */
 export async function forecastNear(
   ocean: OceanSource,
   points: readonly LatLon[],
   now: number,
+  { span = weekWindow(now), fields = WEATHER_FIELDS }: ForecastScope = {},
 ): Promise<PointForecast | null> {
-  const span = weekWindow(now);
   const area = boundsAround(points);
-  const sampler = await openWeekSampler(ocean, { fields: WEATHER_FIELDS, area, now });
+  const sampler = await openWeekSampler(ocean, { fields, area, now });
   const candidates = points.map((candidate) => ({
     point: candidate,
     runs: (["windSpeed", "waveHeight"] as const).flatMap((field) => {
-      const { source, sourceTime } = sampler.sample(field, candidate, now);
+      const { source, sourceTime } = sampler.sample(field, candidate, Math.max(now, span.start));
       return source === null || sourceTime === null ? [] : { source, sourceTime };
     }),
   }));

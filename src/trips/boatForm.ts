@@ -15,7 +15,7 @@ export const BOAT_FIGURES: Record<Figure, { label: string; quantity: Quantity; p
   tankL: { label: "Tank", quantity: "fuelL" },
   windLimitKt: { label: "Wind limit", quantity: "speedKt" },
   seaLimitM: { label: "Sea limit", quantity: "waveM" },
-  ebbLimitKt: { label: "Ebb limit (optional)", quantity: "currentKt" },
+  ebbLimitKt: { label: "Ebb limit", quantity: "currentKt" },
 };
 
 const unitOf = (figure: Figure, units: Units) => displayUnit(BOAT_FIGURES[figure].quantity, units);

@@ -11,7 +11,16 @@ import {
 } from "../../conditions";
 import { type CurrentEvent, currentStationOf, type Ebb, ebbBasis } from "../../conditions/tides";
 import { measure, MISSING, type Units } from "../../format/units";
-import { DAY_MS, formatAgo, formatClock, formatSpan, HOUR_MS, type Span } from "../../time";
+import {
+  DAY_MS,
+  formatAgo,
+  formatClock,
+  formatSpan,
+  HOUR_MS,
+  localDay,
+  localTime,
+  type Span,
+} from "../../time";
 import { type Bar, barEbbs, hasBar, usableLight } from "./harbor";
 import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 
@@ -38,9 +47,10 @@ export function readBarOutlook(bar: Bar, now: number, day?: Span): BarOutlook {
   return { port, tides, span, from, basis, ebbs: basis ? barEbbs(bar, span) : [] };
 }
 
-/** Names a port's bar as "Grays Harbor bar". */
-export function nameBar({ bar, name }: Port): string {
-  return `${bar?.replace(/ (Bar|Entrance.*)$/, "") ?? name} bar`;
+/** Names a port's bar as "Grays Harbor bar" or, where the chart names none, as "Tofino entrance". */
+export function nameBar(port: Port): string {
+  if (port.bar) return `${port.bar.replace(/ (Bar|Entrance.*)$/, "")} bar`;
+  return currentStationOf(port)?.name ?? `${port.name} entrance`;
 }
 
 /** The next slack and maximums or, with only heights to go by, the next ebb's estimated ends. */
@@ -60,8 +70,9 @@ export function currentFigures({ port, tides, from, basis, ebbs }: BarOutlook, u
     label: event ? `${name} ${clock(event.time)}` : name,
     ...measure("currentKt", event && Math.abs(event.knots), units),
   });
-  // On a bar, an ebb that is past its peak still matters more than the next.
-  const peak = ebb?.peak ? { time: ebb.peak.time, knots: ebb.peak.speedKt } : next(-1);
+  // A peak that has passed matters more than the next for as long as its ebb is to be avoided.
+  const current = ebb?.avoid && ebb.avoid.end > from ? ebb.peak : null;
+  const peak = current ? { time: current.time, knots: current.speedKt } : next(-1);
   return [
     { label: "Slack", figure: clock(next(0)?.time), unit: "" },
     maximum("Max ebb", peak),
@@ -79,12 +90,15 @@ export function buoyFigure(report: MarineReport | null, port: Port, units: Units
   return { label: nameBuoy(buoy), figure, unit: state ? `${unit}, ${state}` : unit };
 }
 
-/** When to keep off the bar, as "Avoid 12:30–16:20 and 01:05–03:40". */
+/** When to keep off the bar, as "Avoid 12:30–16:20 and Sun 01:05–03:40". */
 export function describeAvoidance({ port, ebbs, from, span, basis }: BarOutlook): string {
   if (basis === "heights") return `Avoid the whole ebb, ${ESTIMATED_FROM_HEIGHTS}`;
+  const midnight = localDay(from, port.timeZone).end;
+  const dayOf = (time: number) =>
+    time < midnight ? "" : localTime(time, port.timeZone).toFormat("ccc ");
   const times = ebbs
     .flatMap(({ avoid }) => (avoid && avoid.end > from && avoid.start < span.end ? avoid : []))
-    .map((avoid) => formatSpan(avoid, port.timeZone));
+    .map((avoid) => dayOf(avoid.start) + formatSpan(avoid, port.timeZone));
   return times.length > 0
     ? `Avoid ${times.join(" and ")}`
     : "Under your limit, but any ebb steepens seas";

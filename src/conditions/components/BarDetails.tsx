@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     minHeight: TOUCH.least,
+    paddingVertical: SPACE.md,
     marginVertical: -SPACE.md,
   },
 });

@@ -5,7 +5,7 @@ import { useNow } from "@/services/useNow";
 import type { Port } from "@core/chart";
 import { ageReport, UNAVAILABLE } from "@core/conditions";
 import { ASSUMED_HANDLING } from "@core/records/boat";
-import type { Span } from "@core/time";
+import { DAY_MS, localDay, type Span } from "@core/time";
 import { buoyFigure, describeBarReport, readBarOutlook } from "@core/trips/planner/barOutlook";
 import { weatherOfHours } from "@core/trips/planner/routeWeather";
 import { useForecast, useMarineReport, useTides } from "./useConditions";
@@ -17,7 +17,10 @@ export function useBar(port: Port, day?: Span) {
   const units = useUnits();
   const boat = useBoat();
   const tides = useTides(place);
-  const forecast = useForecast(place);
+  const { start, end } = day ?? localDay(now, port.timeZone);
+  // The curve, and the ebbs that touch it, run over into the days on either side.
+  const span = { start: start - DAY_MS / 2, end: end + 1.5 * DAY_MS };
+  const forecast = useForecast(place, { span, fields: ["waveHeight"] });
   const fetched = useMarineReport(place);
 
   const handling = boat ?? ASSUMED_HANDLING;

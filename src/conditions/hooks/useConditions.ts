@@ -6,7 +6,7 @@ import { currentTime } from "@/services";
 import { keepFresh } from "@/services/connection";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Endpoint } from "@core/api/endpoint";
-import { approachesTo, forecastNear } from "@core/conditions";
+import { approachesTo, forecastNear, type ForecastScope } from "@core/conditions";
 import { boundsAround } from "@core/geo";
 import type { OceanSource } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
@@ -67,10 +67,10 @@ export function useMarineReport({ port, point }: Place) {
   return useCachedFirst(key, readCached, fresh, getMarineReport);
 }
 
-export function useForecast({ port, point, position }: Place) {
-  const key = ["forecast", port?.id, point];
+export function useForecast({ port, point, position }: Place, scope: ForecastScope) {
+  const key = ["forecast", port?.id, point, scope];
   const points = () => (port && !point ? approachesTo(port) : [position]);
-  const read = (ocean: OceanSource) => forecastNear(ocean, points(), currentTime());
+  const read = (ocean: OceanSource) => forecastNear(ocean, points(), currentTime(), scope);
   const readCached = async () => read(await openCachedOcean(boundsAround(points())));
   const load = async () => (await readOcean(boundsAround(points()), read)).value;
   const fresh = useOceanQuery(useFreshOptions(key, load));

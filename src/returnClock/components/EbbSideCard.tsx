@@ -5,7 +5,7 @@ import { ebbSideSchema } from "@core/records/tripTiming";
 import { formatSpan } from "@core/time";
 import { describeWayHome, findWaysAroundEbb, type ReturnClock } from "@core/trips/returnClock";
 
-const TITLE = "The ebb";
+const TITLE = "Ebb to avoid";
 
 /** The choice of coming home before or after an ebb that cuts the day. */
 export function EbbSideCard({ clock }: { clock: ReturnClock }) {
@@ -13,13 +13,13 @@ export function EbbSideCard({ clock }: { clock: ReturnClock }) {
   if (!ways) return null;
   const avoid = formatSpan(ways.avoid, clock.inputs.harbor.port.timeZone);
   return (
-    <Card role="region" aria-label={TITLE} title={TITLE} aside={`Avoid ${avoid}`}>
+    <Card role="region" aria-label={TITLE} title={TITLE} aside={avoid}>
       <ChoiceList
         title="When to come home"
         value={ways.side}
         choices={ebbSideSchema.options.map((side) => ({
           value: side,
-          label: `Home ${side} the ebb`,
+          label: `Home ${side} it`,
           detail: describeWayHome(clock, ways[side]),
         }))}
         onChoose={(ebbSide) => void changeVoyage({ ebbSide })}

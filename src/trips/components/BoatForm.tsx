@@ -64,7 +64,7 @@ export function BoatForm({ boat }: { boat: Boat | null }) {
         </Text>
         {figure("ebbLimitKt")}
         <Text variant="small" color="muted">
-          {`Left empty: ${stateEbbRule(units)} Enter 0 to avoid every ebb.`}
+          {`If you leave it empty, ${stateEbbRule(units)} Enter 0 to avoid every ebb.`}
         </Text>
       </Card>
     </Screen>

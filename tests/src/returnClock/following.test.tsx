@@ -88,8 +88,8 @@ test("a phone that gets no more fixes rings before a boat running out would be t
 test("a time that jumps into the past rings at once, and only once", async () => {
   await wakeAt(offshore(34.9), 11);
   await correctVoyage({ todayKt: 8 });
-  expect(timesOf("soon", "now", "last")).toEqual([undefined, undefined, "11:00"]);
-  expect(reminder("last").body).toMatch(/Next chance at the bar: 21:12/);
+  expect(timesOf("soon", "now", "missed")).toEqual([undefined, undefined, "11:00"]);
+  expect(reminder("missed").body).toMatch(/Next chance at the bar: 21:12/);
   await wakeAt(offshore(35), 11.1);
   expect(phone.reminders.size).toBe(0);
 });

@@ -31,7 +31,7 @@ const figuresOf = (outlook) => currentFigures(outlook, DEFAULT_UNITS).map(spoken
 test("a bar gets its next slack, its maximum ebb and the times to avoid", () => {
   const outlook = outlookAt("westport-wa", TIDES);
   expect(figuresOf(outlook)).toEqual(["Slack 11:00", "Max ebb 14:00 3.4 kt"]);
-  expect(describeAvoidance(outlook)).toBe("Avoid 12:12–15:48 and 00:12–03:48");
+  expect(describeAvoidance(outlook)).toBe("Avoid 12:12–15:48 and Sun 00:12–03:48");
   expect(describeCurrentGap(outlook)).toBeNull();
 });
 
