@@ -30,7 +30,7 @@ export interface EbbRule {
 }
 
 /** The fastest ebb in which to cross a bar in a swell. An unknown swell allows none. */
-export function allowedEbbKt(swellM: number | null, ebbLimitKt = DEFAULT_EBB_LIMIT_KT): number {
+function allowedEbbKt(swellM: number | null, ebbLimitKt = DEFAULT_EBB_LIMIT_KT): number {
   if (swellM === null) return 0;
   const { calm, heavy } = BAR_SWELL_M;
   return ebbLimitKt * clamp((heavy - swellM) / (heavy - calm), 0, 1);

@@ -1,5 +1,6 @@
 import { loadTides } from "@/conditions/data";
-import { refreshManifest } from "@/ocean/manifest";
+import { oceanState, refreshManifest } from "@/ocean/manifest";
+import { hasTileFile } from "@/ocean/tileFiles";
 import { useTripReminders } from "@/offline/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { clockState } from "@/returnClock/clock";
@@ -19,8 +20,9 @@ import { TurnNotice } from "@/trips/components/TurnNotice";
 import { getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
-import { travel } from "@core/geo";
+import { boundsAround, travel } from "@core/geo";
 import { formatClock, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
+import { areaForecastTileIds } from "@core/trips/returnClock";
 import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { frameOf, NOW } from "@tests/support/ocean";
 import { newPhone, signInAs } from "@tests/support/phone";
@@ -188,4 +190,14 @@ test.each([
   expect(correctionsSchema(DEFAULT_UNITS, BOAT.tankL).safeParse(texts).error.issues).toMatchObject([
     { message },
   ]);
+});
+
+test("ashore, the forecast is brought aboard without being read", async () => {
+  server.hasSignal = true;
+  const read = jest.spyOn(phone.files, "read");
+  await downloadForecastAround(WESTPORT);
+  await downloadForecastAround(WESTPORT);
+  const ids = areaForecastTileIds(oceanState.manifest.frames, boundsAround([offshore(30)]), NOW);
+  expect(new Set(ids.map(hasTileFile))).toEqual(new Set([true]));
+  expect(read).not.toHaveBeenCalledWith(expect.stringMatching(/^tiles\//));
 });

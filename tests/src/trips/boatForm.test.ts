@@ -10,6 +10,7 @@ const TYPED = {
   tankL: "140",
   windLimitKt: "18",
   seaLimitM: "8",
+  ebbLimitKt: "",
 };
 const read = (changes = {}) => boatTextSchema(DEFAULT_UNITS).safeParse({ ...TYPED, ...changes });
 
@@ -29,4 +30,10 @@ test.each([
   expect(read({ cruiseKt }).error.issues).toMatchObject([
     { path: ["cruiseKt"], message: expect.stringMatching(message) },
   ]);
+});
+
+test("the ebb limit may be left empty or be zero, but not beyond any ebb", () => {
+  const limits = ["", "0", "2.5"].map((ebbLimitKt) => read({ ebbLimitKt }).data.ebbLimitKt);
+  expect(limits).toEqual([undefined, 0, 2.5]);
+  expect(read({ ebbLimitKt: "25" }).success).toBe(false);
 });
