@@ -39,6 +39,7 @@ interface SpeciesTotal {
 }
 
 export interface Season {
+  catches: LogEntry<"catches">[];
   totals: Totals;
   /** Most fish first. */
   species: SpeciesTotal[];
@@ -65,6 +66,7 @@ export function summarizeSeason(
   const withFish = days.filter(({ fish }) => fish > 0);
   const hookBins = binsOf("depthM", hookUnits(units));
   return {
+    catches,
     totals: sumDays(days),
     species: totalBySpecies(catches),
     bestDays: orderBy(withFish, ["fish", "day"], ["desc", "desc"]).slice(0, BEST_DAYS),

@@ -45,13 +45,14 @@ function blankDay(day: string): DayOut {
 }
 
 /**
- * The fishing for one species, or for all. A day spent on other species gives it no hours, but a
- * blank day with no plan does, or its rate would be that of the good days alone.
+ * The fishing for one species, or for all. A day spent on other species gives it no hours. Once it
+ * has a rate, a blank day with no plan counts in it, or that would be the rate of the good days alone.
  */
 export function selectSpecies(entries: readonly LogEntry[], speciesId?: SpeciesId): Fishing {
   const days = listDaysOut(entries);
-  const isForOthers = ({ targets }: DayOut) =>
-    speciesId !== undefined && targets.size > 0 && !targets.has(speciesId);
+  const isFor = ({ targets }: DayOut) => !speciesId || targets.has(speciesId);
+  const isEverTracked = days.some((out) => out.tracks.length > 0 && isFor(out));
+  const isForOthers = (out: DayOut) => !isFor(out) && (out.targets.size > 0 || !isEverTracked);
   const skipped = new Set(days.filter(isForOthers).map(({ number }) => number));
   const counted = days.filter(({ number }) => !skipped.has(number));
   const catches = counted.flatMap((out) =>

@@ -27,7 +27,7 @@ export function TotalsCard({ totals, species }: Season) {
     kept + released > 0 && `${kept} kept, ${released} released.`,
     tracked.hours > 0 &&
       fish > tracked.fish &&
-      `Rates leave out ${formatFish(fish - tracked.fish)} with no track of the fishing.`,
+      `Rates leave out ${formatFish(fish - tracked.fish)} not on a track.`,
     unmeasured > 0 && `The hours of ${counted(unmeasured, "track")} are still to be counted.`,
   ]);
   return (

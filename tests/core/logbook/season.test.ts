@@ -57,6 +57,14 @@ describe("a season", () => {
     ]);
   });
 
+  test("gives no hours to a species that was never fished for on a track", () => {
+    const log = { ...LOG, catches: [caught(9, "coho", 2)] };
+    expect(seasonOf(log, { speciesId: "coho" }).totals).toMatchObject({
+      days: 1,
+      tracked: { hours: 0 },
+    });
+  });
+
   test.each([undefined, THIS_YEAR])(
     "holds this year against last year to the same date",
     (days) => {
