@@ -1,6 +1,7 @@
 import type { LogEntry } from "@core/logbook";
 import { blankEffort, type Circumstances, fillEffort } from "@core/logbook/effort";
 import type { StintWater } from "@core/records";
+import type { NewRecord } from "@core/sync";
 import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { str as crc32 } from "crc-32";
@@ -49,7 +50,7 @@ export function seededSeason(seed: number, fishery: Fishery = {}) {
     return () => (value = 0.9 * value + 0.436 * normal());
   }
 
-  const catches = [];
+  const catches: NewRecord<"catches">[] = [];
   const tracks = range(trips).map((trip) => {
     const start = MORNING - 3 * trip * DAY_MS + Math.floor(9 * random()) * STINT_MS;
     const [heat, color, depth, front] = range(4).map(wander);
@@ -86,8 +87,11 @@ export function seededSeason(seed: number, fishery: Fishery = {}) {
 }
 
 /** Daytime records as the logbook's entries, without the cost of looking up their time zones. */
-export function quickEntries({ tracks = [], catches = [] }): LogEntry[] {
-  const entry = (kind, record, time): any => ({
+export function quickEntries({
+  tracks = [],
+  catches = [],
+}: Partial<ReturnType<typeof seededSeason>>): LogEntry[] {
+  const entry = (kind: string, record: any, time: number): any => ({
     kind,
     record,
     time,
