@@ -12,7 +12,7 @@ import {
 import { FACTOR_IDS, type Species, TOTAL_WEIGHT } from "../../species";
 
 import type { BonusRun } from "./solunarBonus";
-import { addTerms, lookupTable } from "./table";
+import { addTerms, lookupTable, oncePer } from "./table";
 
 /**
  * A scored pixel holds its score's low end plus one of these, or 0 for "Insufficient data". A
@@ -33,11 +33,12 @@ function fitFields(species: Species, surface: SurfaceField, seabedM: number | nu
 }
 
 // Both caches go by what their tables are made from, since one species id can have many ranges.
+const keyOf = oncePer((source: object) => JSON.stringify(source));
 const factorTables = new LRUCache<string, ReturnType<typeof buildFactorTables>>({ max: 12 });
 const scoreTables = new LRUCache<string, Uint16Array>({ max: 4 });
 
 function factorTablesOf(species: Species) {
-  const key = JSON.stringify(species);
+  const key = keyOf(species);
   const tables = factorTables.get(key) ?? buildFactorTables(species);
   factorTables.set(key, tables);
   return tables;
@@ -62,7 +63,7 @@ function buildFactorTables(species: Species) {
 }
 
 function scoreTableOf(species: Species, bonus: number): Uint16Array {
-  const key = JSON.stringify([species.weights, bonus]);
+  const key = `${keyOf(species.weights)}+${bonus}`;
   const table = scoreTables.get(key) ?? buildScoreTable(species, bonus);
   scoreTables.set(key, table);
   return table;
