@@ -2,7 +2,7 @@ import { crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
 import { type FieldId, FIELDS } from "../../ocean/layers";
-import { type OceanSource, openWeekSampler } from "../../ocean/sampling";
+import { type OceanSource, openWeekSampler, type Sampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
 import type { Outing } from "../planner/timetable";

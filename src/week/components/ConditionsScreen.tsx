@@ -49,10 +49,6 @@ export function ConditionsScreen() {
   const report = useMarineReport(place);
   const grounds = useGrounds(place);
   const reading = useWeek(place, grounds);
-  const forecast = useForecast(
-    grounds.name === null ? place : { ...place, point: grounds, position: grounds },
-    { span: day },
-  );
 
   const hour = startOfHour(now);
   const days = useMemo(() => calendarFrom(hour, zone), [hour, zone]);
@@ -60,6 +56,8 @@ export function ConditionsScreen() {
   const day = days.find((candidate) => candidate.date === date) ?? days[0];
   const weekDay = reading.week?.days.find(({ start }) => start === day.start);
   const isForecastDay = days.indexOf(day) < WEEK_DAYS;
+  const atGrounds = grounds.name === null ? place : { ...place, point: grounds, position: grounds };
+  const forecast = useForecast(atGrounds, { span: day });
 
   const scroller = useRef<ScrollView>(null);
   const weekHeight = useRef(0);
