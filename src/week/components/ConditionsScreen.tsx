@@ -131,7 +131,6 @@ export function ConditionsScreen() {
           checkedAt={reading.checkedAt}
         />
       )}
-      <WatchCard />
       {isForecastDay ? (
         <>
           <CautionList cautions={cautions} />
@@ -140,6 +139,7 @@ export function ConditionsScreen() {
       ) : (
         <Notice tone="info">Wind, waves and alerts show for today and the next six days.</Notice>
       )}
+      <WatchCard />
       <TideCard place={place} day={day} table={tides} />
       <AlmanacCard lat={position.lat} lon={position.lon} zone={zone} day={day} />
       {isForecastDay && <OfficialCards place={place} report={report} />}

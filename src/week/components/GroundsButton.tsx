@@ -12,13 +12,13 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 const NEARBY = "Nearby water";
-/** The share of the screen's width that the button may take from the port's name. */
-const WIDTH_SHARE = 0.44;
+/** The width that the button leaves for the port's name and the screen's margins. */
+const TITLE_ROOM = 200;
 
 /** Names the grounds that the week is for, and opens the list of them. */
 export function GroundsButton({ port, grounds }: { port: Port; grounds: NamedPlace }) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const maxWidth = WIDTH_SHARE * useWindowDimensions().width;
+  const maxWidth = useWindowDimensions().width - TITLE_ROOM;
   const name = grounds.name ?? NEARBY;
   return (
     <>

@@ -5,6 +5,7 @@ import { useBoat } from "@/preferences/boat";
 import { useNow } from "@/services/useNow";
 import { Card, Divider } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
+import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE } from "@/ui/theme";
 import type { WeekReading } from "@/week/hooks/useWeek";
@@ -16,7 +17,7 @@ import { MAX_RUN_NM } from "@core/trips/planner";
 import { describeLastCheck, nameAlertsOn, weekGapCautions } from "@core/trips/week";
 import { Fragment } from "react";
 import { View } from "react-native";
-import { WeekRow } from "./WeekRow";
+import { EbbKey, WeekRow } from "./WeekRow";
 
 const TITLE = "Which day?";
 
@@ -55,9 +56,13 @@ export function WeekCard({ port, week, checkedAt, hasFailed, report, chosen, onC
                 {day === firstOfOutlook && (
                   <View style={{ gap: SPACE.xs, paddingTop: SPACE.xs }}>
                     <Divider />
-                    <Text variant="small" color="muted">
-                      Outlook, less certain
-                    </Text>
+                    <Row spread wrap>
+                      {" "}
+                      <Text variant="small" color="muted">
+                        Outlook, less certain
+                      </Text>
+                      {week.days.some(({ ebbs, fishing }) => fishing && ebbs?.length) && <EbbKey />}
+                    </Row>
                   </View>
                 )}
                 <WeekRow

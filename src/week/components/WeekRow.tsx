@@ -13,7 +13,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Svg } from "react-native-svg";
 
 /** The columns' widths at the usual text size. */
-const WIDTHS = { name: 48, wind: 60, seas: 76, hours: 34 };
+const WIDTHS = { name: 48, wind: 66, seas: 72, hours: 34 };
 const ARROW_SIZE = 16;
 
 interface Props {
@@ -123,9 +123,22 @@ function DayTrack({ day: { light, fishing, ebbs, isOutlook } }: { day: WeekDay }
         {fishing && <View style={[styles.fishing, over(fishing), isOutlook && styles.faint]} />}
       </View>
       {ebbs?.map((ebb) => (
-        <View key={ebb.start} style={[styles.ebb, over(ebb)]} />
+        <View key={ebb.start} style={[styles.ebb, styles.underTrack, over(ebb)]} />
       ))}
     </View>
+  );
+}
+
+/** Says what the marks under the tracks are. */
+export function EbbKey() {
+  const styles = useStyles();
+  return (
+    <Row gap="xs" aria-hidden>
+      <View style={[styles.ebb, { width: SPACE.lg }]} />
+      <Text variant="small" color="muted">
+        Ebb to avoid
+      </Text>
+    </Row>
   );
 }
 
@@ -145,11 +158,6 @@ const useStyles = themedStyles((palette) => ({
   track: { height: 12, borderRadius: 6, overflow: "hidden", backgroundColor: palette.line },
   fishing: { position: "absolute", top: 0, bottom: 0, backgroundColor: palette.accent },
   faint: { opacity: 0.5 },
-  ebb: {
-    position: "absolute",
-    top: 14,
-    height: 3,
-    borderRadius: 2,
-    backgroundColor: palette.cautionMark,
-  },
+  ebb: { height: 3, borderRadius: 2, backgroundColor: palette.cautionMark },
+  underTrack: { position: "absolute", top: 14 },
 }));
