@@ -49,10 +49,6 @@ export function ConditionsScreen() {
   const report = useMarineReport(place);
   const grounds = useGrounds(place);
   const reading = useWeek(place, grounds);
-  const forecast = useForecast(
-    grounds.name === null ? place : { ...place, point: grounds, position: grounds },
-    { span: day },
-  );
 
   const hour = startOfHour(now);
   const days = useMemo(() => calendarFrom(hour, zone), [hour, zone]);
@@ -60,6 +56,8 @@ export function ConditionsScreen() {
   const day = days.find((candidate) => candidate.date === date) ?? days[0];
   const weekDay = reading.week?.days.find(({ start }) => start === day.start);
   const isForecastDay = days.indexOf(day) < WEEK_DAYS;
+  const atGrounds = grounds.name === null ? place : { ...place, point: grounds, position: grounds };
+  const forecast = useForecast(atGrounds, { span: day });
 
   const scroller = useRef<ScrollView>(null);
   const weekHeight = useRef(0);
@@ -133,7 +131,6 @@ export function ConditionsScreen() {
           checkedAt={reading.checkedAt}
         />
       )}
-      <WatchCard />
       {isForecastDay ? (
         <>
           <CautionList cautions={cautions} />
@@ -142,6 +139,7 @@ export function ConditionsScreen() {
       ) : (
         <Notice tone="info">Wind, waves and alerts show for today and the next six days.</Notice>
       )}
+      <WatchCard />
       <TideCard place={place} day={day} table={tides} />
       <AlmanacCard lat={position.lat} lon={position.lon} zone={zone} day={day} />
       {isForecastDay && <OfficialCards place={place} report={report} />}
