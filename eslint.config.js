@@ -51,17 +51,18 @@ const forbid = (files, ...patterns) => ({
  * lie on a cycle. "." stands for the folder's own files. A new part is refused until it is listed.
  */
 const IMPORT_ORDER = {
-  src: `services ui map sync access preferences steering ocean chart layers conditions scoring trips
-    returnClock reports tracks saved mapTools logbook spots offline helm account billing . app`,
+  src: `services ui map sync access preferences steering ocean chart myWater layers picture
+    conditions scoring trips floatPlan week returnClock reports tracks saved mapTools logbook season
+    recap spots offline helm account billing . app`,
   "src/layers": "waterMatch . legend flow storms showOnly hooks components",
   core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
     records account trips api sync tracks logbook saved`,
   "core/conditions": "almanac tides .",
-  "core/logbook": "snapshot .",
+  "core/logbook": "snapshot effort . season",
   "core/ocean": "layers tiles bottom sampling storms",
   "core/render": "raster flow",
   "core/scoring": "fishScore waterMatch",
-  "core/trips": "routing planner returnClock spots helm report",
+  "core/trips": "routing planner week returnClock spots helm report",
   // Its own files are both the bottom (platform, quota) and the top (the entry), so they are left out.
   "functions/src": `http model auth billing feeds tiles ingest legal conditions scoring records photos
     trips reports`,

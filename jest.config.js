@@ -12,6 +12,7 @@ const moduleNameMapper = {
 
 // Published as ES modules only, which Jest has to compile before it can load them.
 const ES_MODULES = [
+  "@exodus",
   "@neaps",
   "d3-",
   "internmap",

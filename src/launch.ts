@@ -7,7 +7,9 @@ import { startLogbook } from "@/logbook/start";
 import { followPosition } from "@/map/position";
 import { followManifest } from "@/ocean/manifest";
 import { startOffline } from "@/offline/start";
+import { startKeepingWater } from "@/recap/keepWater";
 import { startReturnClock } from "@/returnClock/start";
+import { followEffort } from "@/season/effort";
 import { provideServices, type Services } from "@/services";
 import { retryQueriesOnReconnect } from "@/services/queries";
 import { renewRemindersOnReturn } from "@/services/reminders";
@@ -17,7 +19,9 @@ import { followClock } from "@/services/useNow";
 import { startSync } from "@/sync/start";
 import { receiveTrackFixes } from "@/tracks/background";
 import { startTracks } from "@/tracks/start";
+import { keepSendingEdits } from "@/trips/editSending";
 import { startTrips } from "@/trips/start";
+import { receiveCheckWakes, startWeek } from "@/week/start";
 import { useEffect, useState } from "react";
 
 /**
@@ -38,7 +42,11 @@ const JOBS = [
   startSync,
   startLogbook,
   startTracks,
+  followEffort,
+  startWeek,
   startTrips,
+  keepSendingEdits,
+  startKeepingWater,
   startReturnClock,
   startOffline,
   startHelm,
@@ -46,11 +54,12 @@ const JOBS = [
 
 /**
  * Installs the services. It also runs when the system wakes the app, with no screen, to deliver a
- * track's fixes.
+ * track's fixes or to check the forecast.
  */
 export function launch(services: Services): void {
   provideServices(services);
   receiveTrackFixes();
+  receiveCheckWakes();
 }
 
 /** Loads the stored state and starts `JOBS`. True once the first screen can show. */

@@ -123,7 +123,6 @@ export const recheckTrip = defineEndpoint({
   access: "account",
   request: planningSchema.omit({ request: true }).extend({ tripId: z.uuid() }),
   reply: z.object({}),
-  maxRequestBytes: 2048,
   callsPerMinute: 30,
   timeoutMs: 30_000,
 });

@@ -1,7 +1,7 @@
 import { uniq, uniqBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { type Bounds, boundsAround, boundsOverlap, centerOf, type LatLon } from "../geo";
-import type { SpeciesId } from "../species";
+import { SPECIES, type SpeciesId } from "../species";
 import { bundledBorders, countryAt, countryBeside, nearestBorder } from "./borders";
 import bundledData from "./data/legal.json";
 import { type LineLimit, sideOf } from "./fathomLines";
@@ -112,7 +112,7 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
     rulesOutStop: (point, speciesIds, clearanceNm) =>
       areasNear(point, clearanceNm).some(
         (area) =>
-          speciesIds.some((id) => area.speciesIds.includes(id)) &&
+          speciesIds.some((id) => appliesTo(area, id)) &&
           distanceToArea(area, point, clearanceNm) <= clearanceNm,
       ),
 
@@ -185,8 +185,12 @@ function indexByLatitude(areas: readonly ProtectedArea[]) {
 }
 
 function isClosedFor(speciesId?: SpeciesId) {
-  return ({ status, speciesIds }: ProtectedArea) =>
-    status === "closed" && (!speciesId || speciesIds.includes(speciesId));
+  return (area: ProtectedArea) =>
+    area.status === "closed" && (!speciesId || appliesTo(area, speciesId));
+}
+
+function appliesTo({ speciesIds }: ProtectedArea, id: SpeciesId): boolean {
+  return speciesIds.includes(SPECIES[id].regulatedAs ?? id);
 }
 
 function contains(point: LatLon) {

@@ -10,6 +10,7 @@ import { fitsField, MAX_NOTE_LENGTH, type RecordKind } from ".";
 const TEXT_SEPARATORS = new Map([
   ["name", " / "],
   ["lure", " / "],
+  ["otherSpecies", " / "],
   ["crew", ", "],
   ["note", "\n"],
 ]);

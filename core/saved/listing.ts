@@ -1,3 +1,4 @@
+import { foldText } from "../format/searchText";
 import type { LatLon } from "../geo";
 import type { Stored } from "../sync";
 import { RADIANS_PER_DEGREE } from "../util/math";
@@ -17,17 +18,11 @@ export function ordersOf(kind: SavedKind): SavedOrder[] {
  */
 const knownKeys = new WeakMap<object, { name: string; words: string }>();
 
-function folded(text: string): string {
-  const lower = text.toLowerCase();
-  const plain = /[^ -~]/.test(lower) ? lower.normalize("NFD") : lower;
-  return plain.replace(/[\u0300-\u036F'’]/g, "");
-}
-
 function keysOf({ record }: SavedMark) {
   let keys = knownKeys.get(record);
   if (!keys) {
-    const name = folded(record.name);
-    const note = "note" in record && record.note ? folded(record.note) : "";
+    const name = foldText(record.name);
+    const note = "note" in record && record.note ? foldText(record.note) : "";
     keys = {
       name: name.replace(/\d+/g, (digits) => digits.padStart(12, "0")),
       words: `${name} ${note}`,
@@ -39,7 +34,7 @@ function keysOf({ record }: SavedMark) {
 
 /** The marks whose name or note holds every word typed. */
 export function searchMarks(marks: readonly SavedMark[], text: string): readonly SavedMark[] {
-  const wanted = folded(text).match(/\S+/g);
+  const wanted = foldText(text).match(/\S+/g);
   if (!wanted) return marks;
   return marks.filter((mark) => {
     const { words } = keysOf(mark);

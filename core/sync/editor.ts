@@ -138,6 +138,19 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
       return replica.commit([{ kind, id, revise }]);
     },
 
+    /** Gives records the same patch, and passes over any that have been deleted. */
+    updateMany<Kind extends EditableKind>(
+      kind: Kind,
+      ids: readonly string[],
+      patch: RecordPatch<Kind>,
+    ) {
+      function revise(entry: Entry | null) {
+        const edit = entry && !isGone(entry) && editOf(kind, entry, patch);
+        return edit ? withEdit(kind, entry, stamp(edit)) : entry;
+      }
+      return replica.commitInBatches(uniq(ids).map((id) => ({ kind, id, revise })));
+    },
+
     /**
      * Patches a record, creating it from the draft if this phone lacks it. If another device has
      * created it already, the draft is dropped and the patch still applies.

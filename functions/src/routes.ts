@@ -12,10 +12,13 @@ import { trimPhotosForFirstRelease } from "./photos/firstRelease";
 import { photoRoutes } from "./photos/routes";
 import { eraseDroppedPhotos } from "./photos/store";
 import type { Platform } from "./platform";
+import { dayWaterRoute } from "./records/dayWater";
 import { recordRoutes } from "./records/routes";
+import { trackWaterRoute } from "./records/trackWater";
 import { reportRoutes } from "./reports/routes";
 import { scoreRoutes } from "./scoring/routes";
 import { tileRoutes } from "./tiles/routes";
+import { tripEditRoute } from "./trips/edit";
 import { tripRoutes } from "./trips/routes";
 
 /** The outside services that the server uses. An entry point hands in real ones or stand-ins. */
@@ -42,8 +45,11 @@ export function allRoutes(
     ...recordRoutes(platform, { conditions }, (uid, changes) =>
       eraseDroppedPhotos(platform.db, uid, changes),
     ).map(trimPhotosForFirstRelease),
+    dayWaterRoute(platform),
+    trackWaterRoute(platform, conditions),
     ...photoRoutes(platform),
     ...tripRoutes(platform, { conditions, model }),
+    tripEditRoute(platform, conditions),
     ...reportRoutes(platform, { conditions, model }),
   ]);
 }

@@ -21,6 +21,11 @@ export const PRIVACY = [
     text: "A smaller copy of each photo is kept in your account, so that your other phones can show it. Its position is removed first, and it is erased with its catch or observation.",
   },
   {
+    icon: "lifebuoy",
+    title: "Float plans",
+    text: "The names, phone numbers, medical notes, and boat and vehicle details that you enter are kept in your account. They go only to the people you share a float plan with, and never to the AI provider.",
+  },
+  {
     icon: "message-text-outline",
     title: "Trip planning and reports",
     text: "What you type in Plan trip, the names of your places and the conditions along a trip go to an AI provider. Your name and email address do not.",

@@ -25,6 +25,7 @@ import {
 import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offline";
 import type { Trip } from "@core/records";
 import { DAY_MS } from "@core/time";
+import { areSameStops } from "@core/trips/planner/tripEdit";
 import { tripTitle } from "@core/trips/planner/wording";
 import { uniq } from "es-toolkit/array";
 import { downloadPack } from "./download";
@@ -130,8 +131,25 @@ export async function updatePacks(): Promise<void> {
   for (const { id } of await readPacks()) {
     const pack = await readPack(id);
     const canStart = connectionState.isOnline && (!attempts[id] || attempts[id].isWorthRetrying);
-    if (pack && canStart && (pack.isUnfinished || needsRefresh(pack))) await finishPack(pack);
+    if (!pack || !canStart) continue;
+    const area = !pack.isUnfinished && findEditedArea(pack);
+    if (area) await addPack({ ...pack, area });
+    else if (pack.isUnfinished || needsRefresh(pack)) await finishPack(pack);
   }
+}
+
+/** The area for a pack whose trip has other stops by now, or null if the stops are the same. */
+function findEditedArea({ tripId, contents, area }: OfflinePack): Bounds | null {
+  const trip = readRecord("trips", tripId);
+  const scored = contents?.stops.map(({ query }) => query.point) ?? [];
+  if (trip?.status !== "charted" || !trip.stopsChangedAt || areSameStops(trip.stops, scored))
+    return null;
+  const around = boundsAround(trip.route, TRIP_MARGIN_NM);
+  return isTooLarge(around) ? area : around;
+}
+
+function isTooLarge(area: Bounds): boolean {
+  return Math.max(...Object.values(sidesOf(area))) > MAX_PACK_SIDE_NM;
 }
 
 async function readPack(id: string): Promise<OfflinePack | undefined> {
@@ -153,7 +171,7 @@ function needsRefresh(pack: OfflinePack): boolean {
 
 /** Checks the limits, lists the pack as unfinished, and downloads it. */
 async function addPack(request: PackRequest): Promise<void> {
-  if (Math.max(...Object.values(sidesOf(request.area))) > MAX_PACK_SIDE_NM) {
+  if (isTooLarge(request.area)) {
     return showToast(`Zoom in first. A saved area is at most ${MAX_PACK_SIDE_NM} nm across.`);
   }
   const othersOf = (packs: readonly OfflinePack[]) =>

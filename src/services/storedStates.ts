@@ -10,7 +10,9 @@ import { boatSchema, fuelSystemSchema } from "@core/records/boat";
 import { surfaceFieldSchema } from "@core/scoring/fishScore";
 import { speciesIdSchema } from "@core/species";
 import { instantSchema } from "@core/time";
+import { savedEditSchema } from "@core/trips/planner/tripEdit";
 import { whereaboutsSchema } from "@core/trips/returnClock/voyage";
+import { groundsSchema, watchedDaySchema } from "@core/trips/week/watch";
 import { z } from "zod";
 import { storedAccountState } from "./accountState";
 import { storedState } from "./storedState";
@@ -154,13 +156,19 @@ export const steeringState = storedAccountState(
   }),
 );
 
-/** How many stops of the trip under way are behind the boat, and whether it is at the next. */
+/** This phone's edits of trips, until the server has taken them. */
+export const tripEditsState = storedAccountState(
+  "trip-edits",
+  z.object({ byTripId: z.partialRecord(z.string(), savedEditSchema).default(() => ({})) }),
+);
+
+/** Which stops of the trip under way are behind the boat, and which it is at. */
 export const tripProgressState = storedAccountState(
   "trip-progress",
   z.object({
     tripId: z.string().default(""),
-    reached: z.int().default(0),
-    isAtStop: z.boolean().default(false),
+    behind: z.array(latLonSchema).default(() => []),
+    atStop: latLonSchema.nullable().default(null),
   }),
 );
 
@@ -170,6 +178,15 @@ export const preferencesState = storedAccountState(
     units: unitsSchema.default(() => ({ ...DEFAULT_UNITS })),
     homePortId: z.string().nullable().default(null),
     lastPortId: z.string().nullable().default(null),
+  }),
+);
+
+export const weekState = storedAccountState(
+  "week",
+  z.object({
+    /** The grounds chosen for each port's week, by the port's id. */
+    grounds: z.record(z.string(), groundsSchema).default(() => ({})),
+    watched: z.array(watchedDaySchema).default(() => []),
   }),
 );
 

@@ -13,5 +13,6 @@ export {
   retryRejected,
   saveFailure,
   updateRecord,
+  updateRecords,
   upsertRecord,
 } from "./writing";

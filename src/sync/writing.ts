@@ -56,6 +56,15 @@ export function updateRecord<Kind extends EditableKind>(
   return edit((editor) => editor.update(kind, id, patch, seen));
 }
 
+/** Gives any number of records the same patch. Other saves get their turn between its batches. */
+export function updateRecords<Kind extends EditableKind>(
+  kind: Kind,
+  ids: readonly string[],
+  patch: RecordPatch<Kind>,
+) {
+  return edit((editor) => editor.updateMany(kind, ids, patch));
+}
+
 /** Applies a patch to the record with the draft's id, which is first created from the draft if need be. */
 export function upsertRecord<Kind extends CreatableKind>(
   kind: Kind,

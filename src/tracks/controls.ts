@@ -57,7 +57,8 @@ export async function stopTrack(): Promise<void> {
     const isTripOver = readRecord("trips", track.tripId)?.status === "completed";
     showToast(isTripOver ? "Track saved and trip completed" : "Track saved", {
       label: "View",
-      onPress: () => router.navigate(`/track/${track.id}`),
+      onPress: () =>
+        router.navigate(isTripOver ? `/recap/trip/${track.tripId}` : `/track/${track.id}`),
     });
   } catch (error) {
     log.error("The track could not be finished", error);

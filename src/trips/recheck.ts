@@ -1,4 +1,5 @@
 import { readBoat } from "@/preferences/boat";
+import { readMyWater } from "@/preferences/myWater";
 import { currentTime } from "@/services";
 import { callApi } from "@/services/api";
 import { layersState, preferencesState } from "@/services/storedStates";
@@ -28,6 +29,7 @@ export async function requestRecheck(tripId: string): Promise<void> {
   await callApi(recheckTrip, {
     tripId,
     boat: readBoat(),
+    myWater: readMyWater(),
     units: preferencesState.units,
     surface: layersState.surface,
   });

@@ -3,20 +3,20 @@ import { readBoat, useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { preferencesState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
-import { useRecords } from "@/sync";
 import type { Units } from "@core/format/units";
 import type { Trip } from "@core/records";
 import type { Boat } from "@core/records/boat";
 import { startOfHour } from "@core/time";
-import { isTripOpen, retimeTrip } from "@core/trips/planner";
+import { canEditTrip, retimeTrip } from "@core/trips/planner";
 import { useMemo } from "react";
+import { useEditedTrips, withUnsentEdit } from "./unsentEdits";
 
 /**
  * The user's trips, with those still to be run timed for the boat as it is now. Read times and fuel
  * from here: a stored trip has them only as of its last check, which needs a signal.
  */
 export function useTimedTrips(): readonly Trip[] {
-  const trips = useRecords("trips");
+  const trips = useEditedTrips();
   const boat = useBoat();
   const units = useUnits();
   const hour = startOfHour(useNow());
@@ -32,10 +32,9 @@ export function useTimedTrip(id: string): Trip | null {
 
 /** One stored trip as `useTimedTrips` gives it, for use outside a component. */
 export function toTimedTrip(trip: Trip, boat = readBoat()): Trip {
-  return retimeUnlessOver(trip, boat, preferencesState.units, currentTime());
+  return retimeUnlessOver(withUnsentEdit(trip), boat, preferencesState.units, currentTime());
 }
 
 function retimeUnlessOver(trip: Trip, boat: Boat | null, units: Units, now: number): Trip {
-  const isAhead = trip.status === "proposed" ? now < trip.runHome.end : isTripOpen(trip, now);
-  return isAhead ? retimeTrip(trip, boat, units) : trip;
+  return canEditTrip(trip, now) ? retimeTrip(trip, boat, units) : trip;
 }

@@ -147,8 +147,14 @@ test("the Logbook, Saved, their forms and the checkout", async ({ phone, page })
   await row(phone, "Albacore").click();
   await inspect(phone.button("Edit"));
   await close(phone);
-  await phone.button("What worked").click();
-  await inspect(phone.text("Catches"));
+  await phone
+    .button(/^Recap of/)
+    .first()
+    .click();
+  await inspect(phone.text("Crew and notes"));
+  await phone.button("Share").click();
+  await inspect(phone.button("Share picture"));
+  await close(phone);
   await close(phone);
 
   await phone.tab("Account");

@@ -26,6 +26,7 @@ const FIELDS = {
   zones: { name: "Flats", color: "red", polygon: [SPOT, SPOT, SPOT] },
   tracks: { name: "Run", startedAt: MORNING, distanceNm: 0 },
   trackChunks: { trackId: randomUUID(), index: 0, points: [{ ...SPOT, t: MORNING }] },
+  days: { crew: "Ann" },
   trips: {
     status: "proposed",
     speciesIds: ["coho"],
@@ -77,7 +78,7 @@ async function sync(account, changes, cursor = {}) {
 }
 
 async function create(account, kind) {
-  const id = randomUUID();
+  const id = kind === "days" ? "2027-08-14" : randomUUID();
   const isServerMade = kind === "trips" || kind === "reports";
   if (isServerMade) await writeRecord(db, kind, { ...FIELDS[kind], id, userId: account.uid });
   else await sync(account, [edit(kind, FIELDS[kind], id)]);

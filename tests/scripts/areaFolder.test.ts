@@ -22,11 +22,14 @@ const yrca = (noaa_status) => ({ kind: "YRCA", noaa_status });
 test.each([
   [{ type: "SMR" }, SPECIES_IDS],
   [{ type: "SMCA (No-Take)" }, SPECIES_IDS],
-  [{ kind: "GEA" }, ["lingcod", "rockfish"]],
+  [{ kind: "GEA" }, ["lingcod", "rockfish", "shelfRockfish"]],
   [{ kind: "GEA", name: "Sur Ridge" }, []],
   [{ kind: "CCA" }, []],
   [{ kind: "EFHCA" }, []],
-  [yrca("ACTIVE FOR RECREATIONAL; N/A FOR COMMERCIAL"), ["halibut", "lingcod", "rockfish"]],
+  [
+    yrca("ACTIVE FOR RECREATIONAL; N/A FOR COMMERCIAL"),
+    ["halibut", "lingcod", "rockfish", "shelfRockfish"],
+  ],
   [yrca("INACTIVE FOR RECREATIONAL"), []],
   [yrca("ACTIVE FOR COMMERCIAL NON-TRAWL; N/A FOR RECREATIONAL"), []],
   [{ kind: "zone", restricts: ["salmon"], restriction: "No salmon." }, ["coho", "chinook"]],

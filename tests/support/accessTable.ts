@@ -4,12 +4,15 @@ import * as billing from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import { getLegalAreas, publishLegalAreas } from "@core/api/legalAreas";
 import { checkPhotos, downloadPhoto, uploadPhoto } from "@core/api/photos";
+import { getDayWater } from "@core/api/dayWater";
 import { ping } from "@core/api/ping";
 import { writeReport } from "@core/api/reports";
 import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
+import { getTrackWater } from "@core/api/tracks";
 import { getManifest, getTiles } from "@core/api/tiles";
-import { chatAboutTrip, proposeTrip, recheckTrip } from "@core/api/trips";
+import { editTrip } from "@core/api/tripEdits";
+import { askAboutTrip, chatAboutTrip, proposeTrip, recheckTrip } from "@core/api/trips";
 import { tileIdsOf } from "@core/ocean/tiles";
 import { openRequest } from "@core/trips/planner";
 import { devAuthServices } from "@dev/auth/services";
@@ -93,6 +96,18 @@ export const ACCESS: Row[] = [
     statuses: ACCOUNTS,
     request: () => ({ speciesId: "halibut", surface: "sst", squares: [{ south: 46, west: -125 }] }),
     bad: { squares: [] },
+  },
+  {
+    endpoint: getDayWater,
+    statuses: ACCOUNTS,
+    request: () => ({ area: { south: 46, west: -126, north: 47, east: -124 }, time: Date.now() }),
+    bad: { area: { south: 0, west: -180, north: 60, east: 0 } },
+  },
+  {
+    endpoint: getTrackWater,
+    statuses: ACCOUNTS,
+    request: () => ({ places: [{ ...TUNA_WATER, time: platform.clock.now() }] }),
+    bad: { places: [] },
   },
   { endpoint: getLegalAreas, statuses: ANYONE, ...NO_INPUT },
   {
@@ -262,6 +277,12 @@ export const ACCESS: Row[] = [
     check: ownsTrip,
   },
   {
+    endpoint: askAboutTrip,
+    statuses: ACCOUNTS,
+    request: () => ({ request: TUNA, question: { topic: "tide" } }),
+    bad: { proposalId: "yesterday's" },
+  },
+  {
     endpoint: chatAboutTrip,
     statuses: ACCOUNTS,
     request: () => ({ request: TUNA, message: "tuna out of Westport" }),
@@ -272,6 +293,17 @@ export const ACCESS: Row[] = [
     endpoint: recheckTrip,
     statuses: ACCOUNTS,
     request: chartedTrip,
+    bad: { tripId: "yesterday's" },
+    crossing: async ({ asOther }) => expect((await asOther()).status).toBe(404),
+  },
+  {
+    endpoint: editTrip,
+    statuses: ACCOUNTS,
+    async request(caller, ask) {
+      const stops = [{ ...TUNA_WATER, name: null, isAdded: true }];
+      const edit = { id: randomUUID(), stops, removed: [], isReordered: false };
+      return { ...(await chartedTrip(caller, ask)), edit };
+    },
     bad: { tripId: "yesterday's" },
     crossing: async ({ asOther }) => expect((await asOther()).status).toBe(404),
   },

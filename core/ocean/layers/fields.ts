@@ -5,7 +5,7 @@ import { keysOf } from "../../util/collections";
 import type { Band } from "./band";
 import type { LayerId } from "./catalog";
 
-export type BottomFishId = Extract<SpeciesId, "halibut" | "lingcod" | "rockfish">;
+export type BottomFishId = Extract<SpeciesId, "halibut" | "lingcod" | "rockfish" | "shelfRockfish">;
 
 /** How the bottom's rating, from 0 to 1, is coded. */
 export const RATING_BAND: Band = { min: 0, max: 1, step: 0.01, scale: "linear" };
@@ -72,6 +72,7 @@ export const FIELDS = {
   halibutBottom: bottomFor("halibut"),
   lingcodBottom: bottomFor("lingcod"),
   rockfishBottom: bottomFor("rockfish"),
+  shelfRockfishBottom: bottomFor("shelfRockfish"),
   radar: stored("radar"),
 };
 
@@ -83,6 +84,7 @@ const BOTTOM_FIELDS: Partial<Record<SpeciesId, FieldId>> = {
   halibut: "halibutBottom",
   lingcod: "lingcodBottom",
   rockfish: "rockfishBottom",
+  shelfRockfish: "shelfRockfishBottom",
 };
 
 /** The field that rates the bottom for a species, if it is a bottom fish. */

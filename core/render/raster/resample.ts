@@ -2,7 +2,7 @@ import { bearingOfVector } from "../../geo";
 import { type Band, dequantize, quantize } from "../../ocean/layers";
 import { RADIANS_PER_DEGREE } from "../../util/math";
 import type { RasterView } from "./view";
-import type { CellWindow } from "./window";
+import type { WindowCells } from "./window";
 
 // A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly.
 
@@ -39,7 +39,7 @@ function axisOf(pixels: Float64Array, origin: number, step: number, first: numbe
   return { start, end, nearest, other, share };
 }
 
-function axesOf({ lattice, firstRow, firstCol, rows, cols }: CellWindow, view: RasterView) {
+function axesOf({ lattice, firstRow, firstCol, rows, cols }: WindowCells, view: RasterView) {
   return {
     down: axisOf(view.latitudes, lattice.south, lattice.latStep, firstRow, rows),
     across: axisOf(view.longitudes, lattice.west, lattice.lonStep, firstCol, cols),
@@ -50,7 +50,7 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: CellWindow, view: R
  * Resamples a window to the view's pixels. Each takes the cell under its center, as the sampler
  * does.
  */
-export function resampleNearest(window: CellWindow, codes: Uint16Array, view: RasterView) {
+export function resampleNearest(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
   const { start, end, nearest } = across;
@@ -71,7 +71,7 @@ export function resampleNearest(window: CellWindow, codes: Uint16Array, view: Ra
  * Resamples bilinearly, for display. A pixel over a gap stays a gap, and no gap is blended into a
  * value.
  */
-export function resampleSmooth(window: CellWindow, codes: Uint16Array, view: RasterView) {
+export function resampleSmooth(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
   const { start, end } = across;

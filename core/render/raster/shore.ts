@@ -1,7 +1,7 @@
 import { seaMask } from "../../chart";
 import { cellCenter } from "../../geo/grid";
 import { pixelsAcross, type RasterView } from "./view";
-import type { CellWindow } from "./window";
+import type { WindowCells } from "./window";
 
 /**
  * The largest cell, in pixels, that is tucked under land. What shows of it past the shoreline is no
@@ -14,7 +14,7 @@ const MAX_TUCKED_CELL_PX = 8;
  * each shows at sea, and would fringe the whole coast with hatching. A cell whose center is at sea
  * is never filled.
  */
-export function tuckUnderLand(window: CellWindow, codes: Uint16Array, view: RasterView) {
+export function tuckUnderLand(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { lattice, firstRow, firstCol, rows, cols } = window;
   if (pixelsAcross(view, lattice.lonStep) > MAX_TUCKED_CELL_PX) return codes;
   const { lat: south, lon: west } = cellCenter(lattice, firstRow, firstCol);

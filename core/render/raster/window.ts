@@ -31,6 +31,9 @@ export interface CellWindow {
   tiles: (TileAddress & { id: string })[];
 }
 
+/** Where a window's cells lie, which is all that resampling needs of it. */
+export type WindowCells = Omit<CellWindow, "frame" | "tiles">;
+
 /** The finest level whose cells the image can show. */
 export function levelFor(frame: GridFrame, view: RasterView): number {
   const leastCellPx = LAYERS[frame.layerId].kind === "forecast" ? LEAST_FORECAST_CELL_PX : 1;

@@ -5,6 +5,8 @@ import { type Frame, frameId, type StepsFrame } from "@core/ocean/tiles";
 import { HOUR_MS, type Span } from "@core/time";
 import { uniqBy } from "es-toolkit/array";
 
+/** A snapshot's layers, and the cloud-free estimate for the picture of a cloudy day. */
+const HISTORY_LAYERS: LayerId[] = [...SNAPSHOT_LAYERS, "sstAnalysis"];
 const LIVE_LISTED_MS = HOUR_MS;
 const LIVE_KEPT_MS = 2 * HOUR_MS;
 /**
@@ -29,7 +31,7 @@ export function currentFrames(frames: readonly Frame[], now: number): Frame[] {
 export function historyFrames(frames: readonly Frame[], now: number): Frame[] {
   const since = now - HISTORY_MS;
   return neededFrames(
-    frames.filter(({ form, layerId }) => form === "steps" && SNAPSHOT_LAYERS.includes(layerId)),
+    frames.filter(({ form, layerId }) => form === "steps" && HISTORY_LAYERS.includes(layerId)),
     { satellite: since - PASS_LIFETIME_MS, forecast: since, live: since },
   );
 }

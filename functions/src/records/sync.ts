@@ -17,6 +17,7 @@ const PAGE_SIZES: Record<RecordKind, number> = {
   zones: 25,
   catches: 200,
   observations: 200,
+  days: 50,
   reports: 25,
   waypoints: 1000,
   trackChunks: 10,

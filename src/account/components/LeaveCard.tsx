@@ -1,6 +1,7 @@
 import { signOut } from "@/services/session";
 import { useUnsyncedCount } from "@/sync";
 import { useRecordingId } from "@/tracks/recording";
+import { useHasUnsentEdits } from "@/trips/unsentEdits";
 import { confirm } from "@/ui/Confirm";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
@@ -17,9 +18,10 @@ function whatStays(unsynced: number): string {
 export function LeaveCard() {
   const unsynced = useUnsyncedCount();
   const whatEnds = useRecordingId() ? "The track being recorded will end. " : "";
+  const whatIsLost = useHasUnsentEdits() ? "A trip’s unsent changes will be lost. " : "";
 
   async function askToSignOut() {
-    const message = `${whatEnds}${whatStays(unsynced)} Signing in again needs a signal.`;
+    const message = `${whatEnds}${whatIsLost}${whatStays(unsynced)} Signing in again needs a signal.`;
     if (!(await confirm({ title: "Sign out?", message, confirmLabel: "Sign out" }))) return;
     signOut();
     showToast("Signed out");

@@ -1,4 +1,5 @@
 import { AboutCard } from "@/account/components/AboutCard";
+import { DataCard } from "@/account/components/DataCard";
 import { HomePortRow } from "@/account/components/HomePortRow";
 import { IdentityCard } from "@/account/components/IdentityCard";
 import { LeaveCard } from "@/account/components/LeaveCard";
@@ -28,6 +29,7 @@ export default function AccountTab() {
       </ListCard>
       <UnitsCard />
       <ThemeCard />
+      {isSignedIn && <DataCard />}
       <AboutCard />
       {isSignedIn && <LeaveCard />}
     </Screen>

@@ -48,7 +48,10 @@ import { useIsAtHelm } from "@/steering";
 import { GoButton } from "@/steering/components/GoButton";
 import { TrackButton } from "@/tracks/components/TrackButton";
 import { TrackLines } from "@/tracks/components/TrackLines";
+import { AddToTripButton } from "@/trips/components/AddToTripButton";
+import { BarBanner } from "@/trips/components/BarBanner";
 import { PlanTripButton, PlanTripHereButton } from "@/trips/components/PlanTripButtons";
+import { StopsPanel } from "@/trips/components/StopsPanel";
 import { TripRoute } from "@/trips/components/TripRoute";
 import { layout, Row } from "@/ui/Row";
 import { useIsNarrow } from "@/ui/theme";
@@ -82,6 +85,7 @@ export default function MapTab() {
       <ShowOnlyPanel />
       <ClosedAreaPanel />
       <ZonePanel />
+      <StopsPanel />
       <RulerPanel />
       <MapMessages />
     </View>
@@ -102,6 +106,7 @@ function ChartControls() {
       status={
         <>
           <ReturnClockBanner />
+          <BarBanner />
           <StormStatus />
           <BoundaryWarnings />
           <WaterMatchChip />
@@ -147,6 +152,7 @@ function PointActions({ point }: { point: LatLon }) {
       <WaterMatchButton point={point} />
       <Row style={useIsNarrow() ? layout.fill : { width: "100%" }}>
         <GoButton target={{ ...point, name: "Chosen point" }} />
+        <AddToTripButton place={{ ...point, name: null }} />
         <View style={layout.fill}>
           <PlanTripHereButton point={point} />
         </View>

@@ -3,6 +3,7 @@ import { setLogFilter, useLogFilter } from "@/logbook/filter";
 import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { useUnplaced } from "@/logbook/unplaced";
 import { useUnits } from "@/preferences";
+import { LastImportNotice } from "@/saved/components/LastImportNotice";
 import { useSelection } from "@/saved/hooks/useSelection";
 import { getServices } from "@/services";
 import { explainError } from "@/services/api";
@@ -100,6 +101,7 @@ function FilledLogbook({ all }: { all: readonly LogEntry[] }) {
       <LogFilters filter={filter} onChange={setLogFilter} />
       <SyncNotice />
       <UnplacedNotice />
+      <LastImportNotice subject="log" />
       <Row wrap>
         <Button
           icon="chart-bar"

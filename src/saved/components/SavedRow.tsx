@@ -5,7 +5,6 @@ import { KINDS } from "@/saved/kinds";
 import { openMark } from "@/saved/navigation";
 import { RecordRow } from "@/sync/components/RecordRow";
 import { formatTrackStart } from "@/tracks/wording";
-import type { IconBadgeProps } from "@/ui/IconBadge";
 import { useMarkColor } from "@/ui/markColors";
 import { usePalette } from "@/ui/theme";
 import {
@@ -39,20 +38,12 @@ export const SavedRow = memo(function SavedRow({
   const { kind, record } = mark;
   const { timeZone } = useHomePort();
   const compass = useCompass();
-  const { strong, accent } = usePalette();
+  const { strong } = usePalette();
   const color = useMarkColor(kind === "tracks" ? "" : record.color);
-  const box: IconBadgeProps = isSelected
-    ? { icon: "check", ink: "onAccent", fill: accent }
-    : { icon: "circle-outline" };
-  const asCheckbox =
-    isSelected !== undefined &&
-    canSelect(mark) &&
-    ({
-      role: "checkbox",
-      "aria-checked": isSelected,
-      badge: box,
-      onPress: () => onToggle(record.id),
-    } as const);
+  const checkBox =
+    isSelected !== undefined && canSelect(mark)
+      ? { isChecked: isSelected, onPress: () => onToggle(record.id) }
+      : undefined;
   return (
     <RecordRow
       record={record}
@@ -60,7 +51,7 @@ export const SavedRow = memo(function SavedRow({
       facts={factsOf(mark, origin, compass, timeZone)}
       badge={{ icon: KINDS[kind].icon, ink: "halo", fill: kind === "tracks" ? strong : color }}
       onPress={() => openMark(kind, record.id)}
-      {...asCheckbox}
+      checkBox={checkBox}
       {...place}
     />
   );

@@ -1,28 +1,30 @@
 import { useAccount } from "@/services/session";
-import type { SavedKind, SavedMark } from "@core/saved";
+import type { LogEntry } from "@core/logbook";
+import type { SavedMark } from "@core/saved";
 import { useCallback, useState } from "react";
 
 export type Selection = ReturnType<typeof useSelection>;
 
 /** Whether a mark can be checked. A track that is recording is deleted only from its own sheet. */
-export function canSelect({ kind, record }: SavedMark): boolean {
+export function canSelect({ kind, record }: SavedMark | LogEntry): boolean {
   return kind !== "tracks" || record.endedAt !== undefined;
 }
 
 /** The marks that are checked in a list. Any that a search hides do not count as selected. */
-export function useSelection(kind: SavedKind, listed: readonly SavedMark[]) {
+export function useSelection(name: string, listed: readonly (SavedMark | LogEntry)[]) {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const list = `${useAccount()?.uid} ${kind}`;
+  const list = `${useAccount()?.uid} ${name}`;
   const [previousList, setPreviousList] = useState(list);
   if (list !== previousList) {
     setPreviousList(list);
     setIds(null);
   }
 
-  const toggle = useCallback((id: string) => {
+  const toggle = useCallback((...toggled: string[]) => {
     setIds((before) => {
       const after = new Set(before);
-      if (!after.delete(id)) after.add(id);
+      const change = toggled.every((id) => after.has(id)) ? "delete" : "add";
+      for (const id of toggled) after[change](id);
       return after;
     });
   }, []);

@@ -229,6 +229,18 @@ test("weak signal: a free user has the server's score for each ticked species, a
   expect((await readOutlook(queryOf("albacore"))).isPartial).toBe(true);
 });
 
+test("weak signal: a pack's standard scores never pass for My water", async () => {
+  publishWater(12);
+  chooseSpecies("coho");
+  await save();
+  server.hasSignal = false;
+  givePro();
+  const myWater = { coho: { temperature: { low: 16, high: 18 } } };
+  const outlook = readOutlook({ ...queryOf("coho"), myWater });
+  await pass();
+  expect(scoreAt(await outlook, Date.now()).doubt).toBe("Too cold for coho");
+});
+
 test("weak signal: a pack says what has aged out, and refreshes itself when the signal is back", async () => {
   publishWater(12);
   await save();
