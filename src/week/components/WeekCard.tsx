@@ -57,7 +57,6 @@ export function WeekCard({ port, week, checkedAt, hasFailed, report, chosen, onC
                   <View style={{ gap: SPACE.xs, paddingTop: SPACE.xs }}>
                     <Divider />
                     <Row spread wrap>
-                      {" "}
                       <Text variant="small" color="muted">
                         Outlook, less certain
                       </Text>
