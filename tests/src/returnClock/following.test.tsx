@@ -1,5 +1,6 @@
 import { loadTides } from "@/conditions/data";
-import { refreshManifest } from "@/ocean/manifest";
+import { oceanState, refreshManifest } from "@/ocean/manifest";
+import { hasTileFile } from "@/ocean/tileFiles";
 import { useTripReminders } from "@/offline/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { clockState } from "@/returnClock/clock";
@@ -19,8 +20,9 @@ import { TurnNotice } from "@/trips/components/TurnNotice";
 import { getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
-import { travel } from "@core/geo";
+import { boundsAround, travel } from "@core/geo";
 import { formatClock, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
+import { areaForecastTileIds } from "@core/trips/returnClock";
 import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { frameOf, NOW } from "@tests/support/ocean";
 import { newPhone, signInAs } from "@tests/support/phone";
@@ -88,8 +90,8 @@ test("a phone that gets no more fixes rings before a boat running out would be t
 test("a time that jumps into the past rings at once, and only once", async () => {
   await wakeAt(offshore(34.9), 11);
   await correctVoyage({ todayKt: 8 });
-  expect(timesOf("soon", "now", "last")).toEqual([undefined, undefined, "11:00"]);
-  expect(reminder("last").body).toMatch(/Next chance at the bar: 21:12/);
+  expect(timesOf("soon", "now", "missed")).toEqual([undefined, undefined, "11:00"]);
+  expect(reminder("missed").body).toMatch(/Next chance at the bar: 21:12/);
   await wakeAt(offshore(35), 11.1);
   expect(phone.reminders.size).toBe(0);
 });
@@ -188,4 +190,14 @@ test.each([
   expect(correctionsSchema(DEFAULT_UNITS, BOAT.tankL).safeParse(texts).error.issues).toMatchObject([
     { message },
   ]);
+});
+
+test("ashore, the forecast is brought aboard without being read", async () => {
+  server.hasSignal = true;
+  const read = jest.spyOn(phone.files, "read");
+  await downloadForecastAround(WESTPORT);
+  await downloadForecastAround(WESTPORT);
+  const ids = areaForecastTileIds(oceanState.manifest.frames, boundsAround([offshore(30)]), NOW);
+  expect(new Set(ids.map(hasTileFile))).toEqual(new Set([true]));
+  expect(read).not.toHaveBeenCalledWith(expect.stringMatching(/^tiles\//));
 });
