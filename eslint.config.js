@@ -51,9 +51,9 @@ const forbid = (files, ...patterns) => ({
  * lie on a cycle. "." stands for the folder's own files. A new part is refused until it is listed.
  */
 const IMPORT_ORDER = {
-  src: `services ui map sync access preferences steering ocean chart myWater layers picture
+  src: `services ui map sync access preferences steering ocean chart layers picture
     conditions scoring trips floatPlan week returnClock reports tracks saved mapTools logbook season
-    recap spots offline helm account billing . app`,
+    myWater recap spots offline helm account billing . app`,
   "src/layers": "waterMatch . legend flow storms showOnly hooks components",
   core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
     records account trips api sync tracks logbook saved`,

@@ -7,7 +7,7 @@ import { keysOf, tabulate } from "../util/collections";
 import type { SpotEntry } from "./entries";
 import { OUTCOME_NAMES, SOLUNAR_NAMES, TIDE_NAMES } from "./names";
 import { hasNoBreakNear, midwaterLabel, NO_BREAK_NEAR, tideHeightM } from "./readings";
-import { hookDepthUnit } from "./whatWorked";
+import { hookDepthUnit } from "./catches";
 
 /** Marks the file as UTF-8. Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = "\uFEFF";

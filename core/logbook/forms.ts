@@ -18,7 +18,7 @@ import {
 } from "../records";
 import { formatClock, localTime, MINUTE_MS } from "../time";
 import { keysOf } from "../util/collections";
-import { hookDepthUnit } from "./whatWorked";
+import { hookDepthUnit } from "./catches";
 
 export interface TimeAndPlace extends LatLon {
   time: number;

@@ -6,4 +6,4 @@ export * from "./names";
 export * from "./readings";
 export * from "./spots";
 export * from "./today";
-export * from "./whatWorked";
+export * from "./catches";

@@ -22,7 +22,7 @@ import {
 } from "./effort";
 import { fishName } from "./names";
 import { waterOf } from "./readings";
-import { countFish, luresByUse } from "./whatWorked";
+import { countFish, luresByUse } from "./catches";
 
 /** The least time in which a water can prove the best. One fish in five minutes is only luck. */
 const LEAST_TELLING_HOURS = 1;

@@ -3,7 +3,7 @@ import { timeZoneAt } from "../chart";
 import { type Catch, hasPosition } from "../records";
 import { SPECIES, type SpeciesId } from "../species";
 import { DAY_MS, localDay, spanContains } from "../time";
-import { lureKey, luresByUse } from "./whatWorked";
+import { lureKey, luresByUse } from "./catches";
 
 const OFFERED_LURES = 6;
 /** Lures that are commonly fished, so that a first day needs no typing. Model-labelled. */

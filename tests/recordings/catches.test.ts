@@ -78,6 +78,7 @@ test(
   () => {
     const words = [
       "run",
+      "--silent",
       "score",
       "--",
       "lingcod",

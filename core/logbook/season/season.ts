@@ -11,7 +11,7 @@ import {
   countInBins,
 } from "../effort";
 import type { LogEntry, LogFilter } from "../entries";
-import { hookUnits, luresByUse } from "../whatWorked";
+import { hookUnits, luresByUse } from "../catches";
 import { findPatterns, type Pattern } from "./patterns";
 import { selectDays, selectSpecies } from "./selection";
 import {
