@@ -38,7 +38,7 @@ export const messageSchema = z
   .max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters`);
 
 const turnSchema = z.strictObject({ from: z.enum(["skipper", "assistant"]), text: messageSchema });
-export type Turn = z.infer<typeof turnSchema>;
+export type ChatTurn = z.infer<typeof turnSchema>;
 
 const suggestionSchema = z.object({
   label: z.string(),

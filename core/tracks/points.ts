@@ -41,7 +41,7 @@ export function isPartial(track: Track, points: readonly TrackPoint[]): boolean 
 }
 
 /** A track's top speed. Null when no stretch has times far enough apart to tell. */
-export function topSpeedKt(points: readonly TrackPoint[]): number | null {
+export function fastestLegKt(points: readonly TrackPoint[]): number | null {
   let top: number | null = null;
   let from = points[0];
   for (const point of points) {

@@ -3,7 +3,7 @@ import { watchFixes } from "@/map/position";
 import { tripProgressState } from "@/services/storedStates";
 import { type Target, useChosenTarget } from "@/steering";
 import { readProgress, tripUnderWay, useProgress, useTripUnderWay } from "@/trips/underWay";
-import { leaveStops, type Progress, updateProgress } from "@core/trips/helm/progress";
+import { leaveStops, type TripProgress, updateProgress } from "@core/trips/helm/progress";
 import { hasStop } from "@core/trips/planner/tripEdit";
 import { ref } from "valtio";
 
@@ -39,7 +39,7 @@ export function followTripProgress(): () => void {
   });
 }
 
-function saveProgress(tripId: string, { behind, atStop }: Progress): void {
+function saveProgress(tripId: string, { behind, atStop }: TripProgress): void {
   Object.assign(tripProgressState, { tripId, behind: ref(behind), atStop });
 }
 

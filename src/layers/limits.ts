@@ -56,24 +56,30 @@ export function speciesLimits(species: Species): Limits {
 }
 
 /** A range's ends in the user's units, to the half degree Celsius or else the whole unit. */
-export function endsOf({ low, high }: ValueRange, quantity: LimitedQuantity, units: Units) {
+export function limitEnds({ low, high }: ValueRange, quantity: LimitedQuantity, units: Units) {
   const step = quantity === "temperatureC" && units.temperature === "celsius" ? 0.5 : 1;
   const { fromStored } = displayUnit(quantity, units);
   return [low, high].map((end) => Math.round(fromStored(end) / step) * step);
 }
 
 /** "58–62 °F" */
-export function describeRange(range: ValueRange, quantity: LimitedQuantity, units: Units): string {
-  const figures = endsOf(range, quantity, units).map((end) => formatNumber(end, end % 1 ? 1 : 0));
+export function describeLimitRange(
+  range: ValueRange,
+  quantity: LimitedQuantity,
+  units: Units,
+): string {
+  const figures = limitEnds(range, quantity, units).map((end) =>
+    formatNumber(end, end % 1 ? 1 : 0),
+  );
   return `${figures.join("–")} ${displayUnit(quantity, units).symbol}`;
 }
 
 /** "58–62 °F, blue", or nothing when no limit is set. */
 export function describeLimits({ surfaceRange, waterColor, depthRange }: Limits, units: Units) {
   return [
-    surfaceRange && describeRange(surfaceRange, "temperatureC", units),
+    surfaceRange && describeLimitRange(surfaceRange, "temperatureC", units),
     waterColor,
-    depthRange && describeRange(depthRange, "depthM", units),
+    depthRange && describeLimitRange(depthRange, "depthM", units),
   ]
     .filter(Boolean)
     .join(", ");

@@ -1,6 +1,6 @@
 import { readLegalAreas } from "@/chart/legalAreas";
 import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layerSettings";
-import type { Pass } from "@/ocean/timeline";
+import type { PassChoice } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
 import type { Units } from "@core/format/units";
 import type { Viewport } from "@core/geo/viewport";
@@ -75,7 +75,7 @@ export interface Choices extends SpeciesContext {
   speciesId: SpeciesId;
   match: WaterVector | undefined;
   time: number;
-  pass: Pass | null;
+  pass: PassChoice | null;
   scanTime: number | null;
 }
 
@@ -112,7 +112,7 @@ function withRelief(layer: SceneLayer): SceneLayer[] {
   return layer.id === "depth" ? [layer, { id: "relief", opacity: layer.opacity }] : [layer];
 }
 
-function passTimeOf(field: FieldId, pass: Pass | null): number | undefined {
+function passTimeOf(field: FieldId, pass: PassChoice | null): number | undefined {
   return pass?.layerId === FIELDS[field].layerId ? pass.time : undefined;
 }
 

@@ -11,7 +11,7 @@ import { clamp } from "@core/util/math";
 import { useMemo } from "react";
 
 /** One satellite pass of a layer. */
-export interface Pass {
+export interface PassChoice {
   layerId: LayerId;
   time: number;
 }
@@ -27,7 +27,7 @@ export const timelineState = accountState(() => ({
   isDragged: false,
   isPlaying: false,
   /** The single pass to show. Null shows the newest value of each cell. */
-  pass: null as Pass | null,
+  pass: null as PassChoice | null,
 }));
 
 /** The slider's position, in hours from the current hour. */
@@ -64,7 +64,7 @@ export function setDragged(isDragged: boolean): void {
   setPlaying(false);
 }
 
-export function showPass(pass: Pass | null): void {
+export function showPass(pass: PassChoice | null): void {
   timelineState.pass = pass;
 }
 

@@ -14,7 +14,7 @@ import { startOfHour } from "@core/time";
 import { readPackScores } from "./packScores";
 
 /** A spot's FishScore for one species, hour by hour. */
-export interface Outlook {
+export interface PointOutlook {
   /** Only Pro gets the factors. */
   scores: (TimedScore & { factors?: FactorScore[] })[];
   /** Whether factors that have data are left out, because they are not on the phone. */
@@ -27,7 +27,7 @@ export interface Outlook {
  * A spot's scores without the server: computed from the phone's layers, or taken from a pack if the
  * computed ones would be partial. A pack's scores are standard, so they never stand in for My water.
  */
-export async function readOutlook(query: OutlookQuery & SpeciesContext): Promise<Outlook> {
+export async function readOutlook(query: OutlookQuery & SpeciesContext): Promise<PointOutlook> {
   const computed = isPro() ? await scoreOnPhone(query) : null;
   const { isMyWater } = resolveSpecies(query.speciesId, query);
   if (computed && (!computed.isPartial || isMyWater)) return computed;
@@ -39,11 +39,11 @@ export async function readOutlook(query: OutlookQuery & SpeciesContext): Promise
 }
 
 /** The latest score up to a time, within its hour. */
-export function scoreAt({ scores }: Pick<Outlook, "scores">, time: number) {
+export function scoreAt({ scores }: Pick<PointOutlook, "scores">, time: number) {
   return scores.filter((score) => startOfHour(time) <= score.time && score.time <= time).at(-1);
 }
 
-async function scoreOnPhone(query: OutlookQuery & SpeciesContext): Promise<Outlook> {
+async function scoreOnPhone(query: OutlookQuery & SpeciesContext): Promise<PointOutlook> {
   const { value, savedAt } = await readOcean(boundsAround([query.point]), (ocean) =>
     scoreOutlook(ocean, query, currentTime()),
   );

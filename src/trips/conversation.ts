@@ -3,7 +3,7 @@ import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
 import { readStore } from "@/services/useStore";
 import { updateRecord } from "@/sync";
-import type { Reply, Suggestion, Turn } from "@core/api/trips";
+import type { Reply, Suggestion, ChatTurn } from "@core/api/trips";
 import type { LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
 import { HOUR_MS } from "@core/time";
@@ -23,7 +23,7 @@ export interface OpenProposal {
 }
 
 /** A turn as the screen shows it. Only its text goes to the model with later messages. */
-export type ShownTurn = Turn & Pick<Reply, "rows" | "cautions">;
+export type ShownTurn = ChatTurn & Pick<Reply, "rows" | "cautions">;
 
 interface Conversation {
   turns: ShownTurn[];

@@ -4,7 +4,7 @@ import { useNow } from "@/services/useNow";
 import { readStore, useStore } from "@/services/useStore";
 import { readRecords, updateRecord } from "@/sync";
 import type { Trip } from "@core/records";
-import { NO_PROGRESS, type Progress } from "@core/trips/helm/progress";
+import { NO_PROGRESS, type TripProgress } from "@core/trips/helm/progress";
 import { isTripsDay, tripUnderWayAt } from "@core/trips/planner";
 import { isOut } from "@core/trips/returnClock";
 import { toTimedTrip, useTimedTrips } from "./timedTrips";
@@ -19,11 +19,11 @@ export function useTripUnderWay(): Trip | null {
 }
 
 /** How far this phone has seen the boat come on a trip. */
-export function readProgress({ id }: Trip): Progress {
+export function readProgress({ id }: Trip): TripProgress {
   return tripProgressState.tripId === id ? readStore(tripProgressState) : NO_PROGRESS;
 }
 
-export function useProgress(trip: Trip | null): Progress {
+export function useProgress(trip: Trip | null): TripProgress {
   return useStore(tripProgressState, (state) => (state.tripId === trip?.id ? state : NO_PROGRESS));
 }
 

@@ -1,6 +1,6 @@
 import type { ScreenPoint } from "../../geo/viewport";
 import { GAP } from "../../ocean/layers";
-import { atStrength, decodeDrift, type Drift, tintOf } from "./drift";
+import { atStrength, decodeDrift, type ParticleDrift, tintOf } from "./drift";
 import { driftAt, type FlowField } from "./field";
 import type { Flow, Spread } from "./flows";
 import { arrowMark, crestMark, streakMark } from "./marks";
@@ -16,7 +16,7 @@ const SLOTS = [
 ];
 const CREST = { widthPt: 9, apartPt: 3.5, most: 2 };
 
-const along = ({ x, y }: ScreenPoint, drift: Drift, points: number) => ({
+const along = ({ x, y }: ScreenPoint, drift: ParticleDrift, points: number) => ({
   x: x + drift.x * points,
   y: y + drift.y * points,
 });
@@ -25,7 +25,7 @@ const along = ({ x, y }: ScreenPoint, drift: Drift, points: number) => ({
  * The path of one arrow, longer where the flow is stronger. Waves have one crest across the tail,
  * and swell two.
  */
-function arrowAt(middle: ScreenPoint, drift: Drift, { crest, echoes }: Flow): string {
+function arrowAt(middle: ScreenPoint, drift: ParticleDrift, { crest, echoes }: Flow): string {
   const length = atStrength(LENGTH_PT, drift);
   const fromTail = (points: number) => {
     const { x, y } = along(middle, drift, points - length / 2);

@@ -9,7 +9,7 @@ const STRENGTH_STEPS = 32;
 
 export const DRIFT_COUNT = 1 + HEADINGS * (STRENGTH_STEPS + 1);
 
-export interface Drift {
+export interface ParticleDrift {
   /** A unit vector on the screen, where y grows southward. */
   x: number;
   y: number;
@@ -22,20 +22,20 @@ export function encodeDrift(toward: number, strength: number): number {
   return 1 + heading + HEADINGS * Math.round(Math.min(1, strength) * STRENGTH_STEPS);
 }
 
-export function decodeDrift(code: number): Drift {
+export function decodeDrift(code: number): ParticleDrift {
   "worklet";
   const radians = ((code - 1) % HEADINGS) * DEGREES_PER_HEADING * RADIANS_PER_DEGREE;
   const strength = Math.floor((code - 1) / HEADINGS) / STRENGTH_STEPS;
   return { x: Math.sin(radians), y: -Math.cos(radians), strength };
 }
 
-export function atStrength(spread: Spread, drift: Drift): number {
+export function atStrength(spread: Spread, drift: ParticleDrift): number {
   "worklet";
   return spread[0] + (spread[1] - spread[0]) * drift.strength;
 }
 
 /** Which of so many equal steps of strength a drift falls in, counted from 0. */
-export function tintOf(drift: Drift, tintCount: number): number {
+export function tintOf(drift: ParticleDrift, tintCount: number): number {
   "worklet";
   return Math.min(tintCount - 1, Math.floor(drift.strength * tintCount));
 }

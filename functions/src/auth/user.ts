@@ -17,6 +17,6 @@ export async function saveIdentity({ db, auth, clock }: Platform, uid: string): 
   return userSchema.parse(user);
 }
 
-export async function readBoat({ db }: Platform, uid: string): Promise<Boat | null> {
+export async function readAccountBoat({ db }: Platform, uid: string): Promise<Boat | null> {
   return userSchema.shape.boat.parse((await userDoc(db, uid).get()).get("boat"));
 }

@@ -12,7 +12,7 @@ import { maxBy } from "es-toolkit/array";
 import { buoysFor } from "./buoys";
 import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
-import { type Waters, watersOf, type Whereabouts } from "./zones";
+import { type Waters, watersOf, type ReportedPlaces } from "./zones";
 
 /**
  * Within this distance a boat counts as in port, where the Weather Service may take its position
@@ -29,7 +29,7 @@ export async function marineReportFor(
   platform: Platform,
   { weather, bars, buoys }: ConditionsServices,
   port: Port,
-  { point: position, route }: Whereabouts,
+  { point: position, route }: ReportedPlaces,
 ): Promise<MarineReport> {
   const point = position && distanceNm(port, position) > HARBOR_NM ? position : undefined;
   const read = openCache(platform);

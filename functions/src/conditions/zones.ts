@@ -29,7 +29,7 @@ const ROUTE_STEP_NM = 8;
 const SEAWARD = { bearing: 240, nm: 25 };
 
 /** Where a boat is or is bound for, and the way there and back. */
-export interface Whereabouts {
+export interface ReportedPlaces {
   point?: LatLon;
   route?: readonly LatLon[];
 }
@@ -46,7 +46,7 @@ export async function watersOf(
   read: CacheReader,
   weather: WeatherFeed,
   port: Port,
-  { point, route = [] }: Whereabouts,
+  { point, route = [] }: ReportedPlaces,
 ): Promise<Waters> {
   const lookUp = (place: LatLon, perDegree: number) =>
     zoneOfCell(read, weather, rounded(place, perDegree));

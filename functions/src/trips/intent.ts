@@ -1,4 +1,4 @@
-import type { Turn } from "@core/api/trips";
+import type { ChatTurn } from "@core/api/trips";
 import { type SpeciesId, speciesIdSchema } from "@core/species";
 import { questionSchema } from "@core/trips/planner/question";
 import type { ModelTask } from "@functions/model/ask";
@@ -15,7 +15,7 @@ export interface IntentInput {
     fathomLine: string | null;
     departure: string;
   };
-  earlier: Turn[];
+  earlier: ChatTurn[];
   message: string;
 }
 

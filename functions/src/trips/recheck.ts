@@ -10,7 +10,7 @@ import { weatherAlong } from "@core/trips/planner/routeWeather";
 import { fillStopScores } from "@core/trips/planner/stops";
 import { loadWater } from "@core/trips/planner/surroundings";
 import { areSameStops } from "@core/trips/planner/tripEdit";
-import { readBoat } from "@functions/auth/user";
+import { readAccountBoat } from "@functions/auth/user";
 import { hasPro } from "@functions/billing/entitlements";
 import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions/conditions";
 import { openLegalAreas } from "@functions/legal/store";
@@ -51,7 +51,7 @@ export async function prepareCheck(
   const scope = { fields: WEATHER_FIELDS, area: boundsAround(route), now };
   const weather = weatherAlong(await openWeekSampler(ocean, scope), route);
   // A phone that has just signed in may have the trip before it has the boat.
-  const boat = preferences.boat ?? (await readBoat(platform, userId));
+  const boat = preferences.boat ?? (await readAccountBoat(platform, userId));
   const present = { ...fetched, ...preferences, boat, weather, now };
   const unscored = trip.stops.filter(({ score }) => score === null);
   if (unscored.length === 0) return (latest) => recheckedTrip(latest, present);

@@ -1,6 +1,6 @@
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useLayerSettings, useShownLayers, visibleWaterLayers } from "@/ocean/layerSettings";
-import { type Pass, timelineState } from "@/ocean/timeline";
+import { type PassChoice, timelineState } from "@/ocean/timeline";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { isPassCurrent } from "@core/ocean/sampling";
@@ -12,7 +12,7 @@ const OBSERVED_LAYER_IDS = ["sst", "chlorophyll", "clarity", "hyperspectral"] as
  * The passes of the last 72 h for the topmost of the water's layers, oldest first, and the one on
  * show if the user has picked one. A layer that no satellite observes has none.
  */
-export function usePasses(): { passes: Pass[]; pass: Pass | null } {
+export function usePasses(): { passes: PassChoice[]; pass: PassChoice | null } {
   const now = useNow();
   const picked = useStore(timelineState, (state) => state.pass);
   const settings = useLayerSettings();

@@ -20,7 +20,7 @@ import { usePalette } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 import { measure, MISSING } from "@core/format/units";
 import { trackSchema } from "@core/records";
-import { topSpeedKt } from "@core/tracks";
+import { fastestLegKt } from "@core/tracks";
 import { formatHours, tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
@@ -35,7 +35,7 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
   const units = useUnits();
   const { strong } = usePalette();
   const { points, live, error, refetch } = useTrackPoints(track);
-  const topSpeed = useMemo(() => points && topSpeedKt(points), [points]);
+  const topSpeed = useMemo(() => points && fastestLegKt(points), [points]);
   const trip = useRecord("trips", track.tripId);
   const isShown = useShownTracks().some((shown) => shown.id === id);
   const { timeZone } = useHomePort();

@@ -1,6 +1,6 @@
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
-import { type Outlook, scoreAt } from "@/scoring/outlook";
+import { type PointOutlook, scoreAt } from "@/scoring/outlook";
 import { describeBasis, headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
@@ -13,7 +13,7 @@ import { MyWaterLabel } from "./MyWaterLabel";
 import { ScoreRing } from "./ScoreRing";
 
 interface Props {
-  outlook: Outlook;
+  outlook: PointOutlook;
   time: number;
   zone: string;
 }

@@ -6,7 +6,7 @@ import { oceanState, waterVersionsOf } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { useMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
-import { type Outlook, readOutlook, scoreAt } from "@/scoring/outlook";
+import { type PointOutlook, readOutlook, scoreAt } from "@/scoring/outlook";
 import { POINT_FIELDS } from "@/scoring/readings";
 import { callApi } from "@/services/api";
 import { skipBackoff, useIsFailing, watchRetries } from "@/services/backoff";
@@ -37,15 +37,15 @@ export function useOutlook(point: LatLon) {
   const spotKey = hashKey([spot, isPro, myWater]);
 
   // The last answer stays on screen while the next loads, but never for another spot or species.
-  const placeholderData = (last?: Outlook, lastQuery?: { queryKey: QueryKey }) =>
+  const placeholderData = (last?: PointOutlook, lastQuery?: { queryKey: QueryKey }) =>
     lastQuery?.queryKey[1] === spotKey ? last : undefined;
-  const phone = useOceanQuery<Outlook>({
+  const phone = useOceanQuery<PointOutlook>({
     queryKey: ["outlook", spotKey, query.time, "phone"],
     queryFn: () => readOutlook({ ...query, myWater }),
     staleTime: Infinity,
     placeholderData,
   });
-  const { data, error, refetch } = useQuery<Outlook>({
+  const { data, error, refetch } = useQuery<PointOutlook>({
     queryKey: ["outlook", spotKey, query.time, "server", serverRevision],
     queryFn: async () => ({ ...(await callApi(getScores, query)), isPartial: false }),
     enabled: asksServer,

@@ -1,6 +1,6 @@
 import { portById } from "@core/chart";
 import { boundsContain, travel } from "@core/geo";
-import { linesIn, topSpeedKt, wentOutAndReturned } from "@core/tracks";
+import { linesIn, fastestLegKt, wentOutAndReturned } from "@core/tracks";
 
 const viewOf = (south, west, size) => ({
   bounds: { south, west, north: south + size, east: west + size },
@@ -46,8 +46,8 @@ describe("drawing", () => {
 });
 
 test("a track without times has no speed", () => {
-  expect(topSpeedKt([46, 47].map((lat) => ({ lat, lon: -125, t: null })))).toBeNull();
-  expect(topSpeedKt([])).toBeNull();
+  expect(fastestLegKt([46, 47].map((lat) => ({ lat, lon: -125, t: null })))).toBeNull();
+  expect(fastestLegKt([])).toBeNull();
 });
 
 describe("a track completes its trip", () => {

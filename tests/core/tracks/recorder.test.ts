@@ -3,7 +3,7 @@ import { travel } from "@core/geo";
 import { planImport } from "@core/saved";
 import { loadTrackPoints } from "@core/sync";
 import { DAY_MS, HOUR_MS } from "@core/time";
-import { isOver, Recorder, segmentsOf, topSpeedKt } from "@core/tracks";
+import { isOver, Recorder, segmentsOf, fastestLegKt } from "@core/tracks";
 import { freshDevice, holdingsOf, NO_CHOICES } from "@tests/support/importing";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { launchOn, memoryStorage, MORNING, ROOT, SPOT } from "@tests/support/memorySync";
@@ -61,7 +61,7 @@ describe("fixes", () => {
       endedAt: MORNING + 1_200_000,
       distanceNm: expect.closeTo(2, 2),
     });
-    expect(topSpeedKt(points)).toBeCloseTo(12, 0);
+    expect(fastestLegKt(points)).toBeCloseTo(12, 0);
   });
 
   test.each([

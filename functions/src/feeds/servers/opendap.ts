@@ -3,7 +3,7 @@ import { readDapBinary, readDapText, readDas, type AttributeTable } from "../for
 import type { Host } from "../http";
 
 /** Where a dataset's first cell lies. `latStep` is negative if its rows run southward. */
-export interface Lattice {
+export interface SourceAxes {
   firstLat: number;
   firstLon: number;
   latStep: number;
@@ -14,7 +14,7 @@ export interface Lattice {
  * The "[first:1:last]" index ranges of the cells inside the bounds. They assume the known lattice,
  * and the reply's coordinates show whether it has changed.
  */
-export function indexRanges(lattice: Lattice, { south, west, north, east }: Bounds) {
+export function indexRanges(lattice: SourceAxes, { south, west, north, east }: Bounds) {
   const range = (edges: number[], first: number, step: number) => {
     const indices = edges.map((edge) => (edge - first) / step);
     return `[${Math.ceil(Math.min(...indices))}:1:${Math.floor(Math.max(...indices))}]`;

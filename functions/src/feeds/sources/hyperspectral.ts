@@ -9,12 +9,12 @@ import { gridOf } from "../formats/plane";
 import type { Host } from "../http";
 import { observationFeed } from "../observations";
 import { dailyFiles } from "../servers/dailyFiles";
-import { indexRanges, type Lattice } from "../servers/opendap";
+import { indexRanges, type SourceAxes } from "../servers/opendap";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
 
 const STEP = 1 / 24;
-const LATTICE: Lattice = {
+const LATTICE: SourceAxes = {
   firstLat: 90 - STEP / 2,
   firstLon: -180 + STEP / 2,
   latStep: -STEP,

@@ -10,14 +10,14 @@ import { type Cycle, forecastFeed, type StepReader } from "../forecasts";
 import { axesOfMap, type Dataset, timesOf, unitsOf, unpacker, valuesOf } from "../formats/dataset";
 import { gridOf } from "../formats/plane";
 import type { Host } from "../http";
-import { indexRanges, type Lattice, threddsFile } from "../servers/opendap";
+import { indexRanges, type SourceAxes, threddsFile } from "../servers/opendap";
 import { fillPattern, stepName } from "../servers/paths";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
 import { levelsToRead, temperatureLayers } from "./waterColumn";
 
 const STEP = 0.04;
-const LATTICE: Lattice = { firstLat: 18.42, firstLon: -145.38, latStep: STEP, lonStep: STEP };
+const LATTICE: SourceAxes = { firstLat: 18.42, firstLon: -145.38, latStep: STEP, lonStep: STEP };
 const NOWCAST_HOURS = 24;
 
 const CYCLE: Cycle = {

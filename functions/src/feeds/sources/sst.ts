@@ -6,7 +6,7 @@ import { type MeasuredVariable, measureOf } from "../measure";
 import { observationFeed } from "../observations";
 import { dailyFiles } from "../servers/dailyFiles";
 import { erddapPasses } from "../servers/erddap";
-import { indexRanges, type Lattice, threddsFile } from "../servers/opendap";
+import { indexRanges, type SourceAxes, threddsFile } from "../servers/opendap";
 import type { FeedSettings } from "../settings";
 
 const CLEAR_SKY_QUALITY = 5;
@@ -18,7 +18,7 @@ const CLEAR_SKY_SST = {
   flag: { variable: "quality_level", isGood: (quality) => quality === CLEAR_SKY_QUALITY },
 } satisfies MeasuredVariable;
 
-const ACSPO_LATTICE: Lattice = {
+const ACSPO_LATTICE: SourceAxes = {
   firstLat: 89.99,
   firstLon: -179.99,
   latStep: -0.02,

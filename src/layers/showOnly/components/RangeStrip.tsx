@@ -1,4 +1,4 @@
-import { describeRange, endsOf, type LimitedQuantity, stopsOf } from "@/layers/limits";
+import { describeLimitRange, limitEnds, type LimitedQuantity, stopsOf } from "@/layers/limits";
 import { useUnits } from "@/preferences";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
@@ -29,7 +29,7 @@ export function RangeStrip({ title, quantity, range, opensAt, onChange }: Props)
   const { fromStored, toStored, symbol } = displayUnit(quantity, units);
   const stops = stopsOf(quantity, units);
   const width = STOP_WIDTH[quantity];
-  const ends = range && endsOf(range, quantity, units);
+  const ends = range && limitEnds(range, quantity, units);
 
   const start = ends?.[0] ?? fromStored(opensAt);
   const offset = width * Math.max(0, stops.filter((stop) => stop <= start).length - 1.5);
@@ -67,7 +67,9 @@ export function RangeStrip({ title, quantity, range, opensAt, onChange }: Props)
   );
   const isInside = (stop: number) =>
     firstEnd === null ? ends !== null && stop >= ends[0] && stop <= ends[1] : stop === firstEnd;
-  const summary = range ? describeRange(range, quantity, units) : `Tap both ends, in ${symbol}`;
+  const summary = range
+    ? describeLimitRange(range, quantity, units)
+    : `Tap both ends, in ${symbol}`;
 
   return (
     <View role="group" aria-label={title} style={styles.group}>

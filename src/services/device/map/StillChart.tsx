@@ -4,7 +4,7 @@ import { toScreen, type Viewport } from "@core/geo/viewport";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Image, Polygon, Polyline } from "react-native-svg";
 import { DASHES } from "./shapes";
-import type { Shape, Slot } from "./slots";
+import type { SlotShape, Slot } from "./slots";
 
 /**
  * The map's shapes, drawn without Google, because the library shows none until its map reports ready.
@@ -35,7 +35,7 @@ function svgPoints(points: readonly LatLon[], viewport: Viewport): number[] {
   return points.map((point) => toScreen(viewport, point)).flatMap(({ x, y }) => [x, y]);
 }
 
-function StillShape({ shape, viewport }: { shape: Shape; viewport: Viewport }) {
+function StillShape({ shape, viewport }: { shape: SlotShape; viewport: Viewport }) {
   switch (shape.kind) {
     case "image": {
       const { south, west, north, east } = shape.bounds;

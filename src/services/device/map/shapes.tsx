@@ -6,7 +6,7 @@ import { PixelRatio, Platform } from "react-native";
 import { Polygon as NativePolygon, Overlay, Polyline } from "react-native-maps";
 import { toLatLng, wrapLongitude } from "./coordinates";
 import { Marker } from "./Marker";
-import type { Shape } from "./slots";
+import type { SlotShape } from "./slots";
 
 /** A dash and a gap, in line widths. */
 export const DASHES = [3, 2];
@@ -20,7 +20,7 @@ export const ViewportContext = createContext<Viewport | null>(null);
 const stackedAt = (zIndex: number) => ({ zIndex, style: { zIndex } });
 
 /** A shape as a child of Google's map. */
-export const NativeShape = memo(function NativeShape({ shape }: { shape: Shape }) {
+export const NativeShape = memo(function NativeShape({ shape }: { shape: SlotShape }) {
   switch (shape.kind) {
     case "image":
       return <ImageOverlay {...shape} />;

@@ -7,7 +7,7 @@ import { plainImageUri } from "./plainImage";
 export const IMAGE_LOADING_MS = 250;
 
 /** Anything that can be drawn on the map. */
-export type Shape =
+export type SlotShape =
   | ({ kind: "image"; zIndex: number } & MapImageProps)
   | ({ kind: "line" } & MapLineProps)
   | ({ kind: "polygon" } & MapPolygonProps)
@@ -21,7 +21,7 @@ export type Shape =
  */
 export interface Slot {
   key: number;
-  shape: Shape;
+  shape: SlotShape;
   /** The `<FillSlot>` whose shape this is, or null while the slot is spare. */
   owner: string | null;
   /** The `performance.now()` from which a spare slot may be filled. */
@@ -36,7 +36,7 @@ interface SlotList {
 /** An owner's new shape, or null when it has gone. */
 interface Change {
   owner: string;
-  shape: Shape | null;
+  shape: SlotShape | null;
   time: number;
 }
 
@@ -54,7 +54,7 @@ const OUT_OF_SIGHT = [
  * A key shared by the shapes that can reuse one native view. It has the z-index, since Fabric would
  * move a view whose z-index changed.
  */
-function classOf(shape: Shape): string {
+function classOf(shape: SlotShape): string {
   // Neither phone takes the dashes off a line that has had them.
   return `${shape.kind} ${shape.zIndex} ${shape.kind === "line" && Boolean(shape.dashed)}`;
 }
@@ -107,7 +107,7 @@ export const SlotContext = createContext<(change: Change) => void>(() => {
 });
 
 /** Keeps a shape in one of the map's slots for as long as it is mounted. */
-export function FillSlot(shape: Shape) {
+export function FillSlot(shape: SlotShape) {
   const changeSlot = use(SlotContext);
   const owner = useId();
   useLayoutEffect(
