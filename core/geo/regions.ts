@@ -1,25 +1,19 @@
-import { type Bounds, boundsContain, type LatLon } from ".";
+import { boundsContain, type LatLon, nearestOf } from ".";
+import { clamp } from "../util/math";
+import { type Region, REGIONS } from "./regionTable";
 
-export interface Region {
-  id: string;
-  name: string;
-  bounds: Bounds;
-}
-
-/** Where ocean data is ingested. Everywhere else reads "No data". */
-export const REGIONS: readonly Region[] = [
-  {
-    id: "pnw",
-    name: "Pacific Northwest",
-    bounds: { south: 40, west: -130, north: 50, east: -122 },
-  },
-  {
-    id: "california",
-    name: "California",
-    bounds: { south: 32, west: -126, north: 40, east: -117 },
-  },
-];
+export { type Region, REGIONS };
 
 export function regionAt(point: LatLon): Region | undefined {
   return REGIONS.find((region) => boundsContain(region.bounds, point));
+}
+
+/** The region that holds a point or, outside them all, the one whose edge is nearest. */
+export function nearestRegion(point: LatLon): Region {
+  const edges = REGIONS.map((region) => ({
+    lat: clamp(point.lat, region.bounds.south, region.bounds.north),
+    lon: clamp(point.lon, region.bounds.west, region.bounds.east),
+    region,
+  }));
+  return regionAt(point) ?? nearestOf(edges, point)!.region;
 }
