@@ -2,7 +2,7 @@ import { uniq, uniqBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { type Bounds, boundsAround, boundsOverlap, centerOf, type LatLon } from "../geo";
 import type { SpeciesId } from "../species";
-import { bundledBorders, countryAt, countryBeside, nearestBorder } from "./borders";
+import { BUNDLED_BORDERS, countryAt, countryBeside, nearestBorder } from "./borders";
 import bundledData from "./data/legal.json";
 import { type LineLimit, sideOf } from "./fathomLines";
 import type {
@@ -71,7 +71,7 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
   const bundled = bundledData as LegalData;
   const areas = overlay(bundled.areas, edition?.areas, edition?.nonBindingIds);
   const fathomLines = overlay(bundled.fathomLines, edition?.fathomLines);
-  const borders = overlay(bundledBorders(), edition?.borders);
+  const borders = overlay(BUNDLED_BORDERS, edition?.borders);
   const reefs = edition?.reefs ?? [];
 
   const areasIn = indexByLatitude(areas);

@@ -1,9 +1,10 @@
 import { once } from "es-toolkit/function";
-import type { LatLon } from "../geo";
-import contours from "./data/contours.json";
-import land from "./data/land.json";
+import { type Bounds, boundsOverlap, type LatLon } from "../geo";
+import { OUTLINE_FILES } from "./data/files";
 import paragraphs from "./data/license.json";
-import { FULL_DETAIL_ZOOM, OVERVIEW_ZOOM, type PackedPaths, pointsOf, unpackPaths } from "./paths";
+import index from "./data/outlines.json";
+import { type Land, openParcel, type ParcelHeading } from "./parcels";
+import { FULL_DETAIL_ZOOM, OVERVIEW_ZOOM, pointsOf } from "./paths";
 import { shorelineOf } from "./shoreline";
 
 /** One line of equal depth. The deeper water is on its right. */
@@ -12,28 +13,39 @@ export interface Contour {
   points: LatLon[];
 }
 
-function byZoom(packed: PackedPaths) {
-  const detail = once(() => unpackPaths(packed.detail));
-  const overview = once(() => unpackPaths(packed.overview));
+function openParcels<Entry extends ParcelHeading & { file: string; at: number }>(entries: Entry[]) {
+  return entries.map((entry) => openParcel(entry, () => OUTLINE_FILES[entry.file]()[entry.at]));
+}
+
+function byZoom<Packed, Opened>(
+  packed: { detail: Packed; overview: Packed },
+  open: (packed: Packed) => Opened,
+) {
+  const detail = once(() => open(packed.detail));
+  const overview = once(() => open(packed.overview));
   return (zoom: number) => (zoom > OVERVIEW_ZOOM ? detail() : overview());
 }
 
-export const landAt = byZoom(land);
+export const landAt = byZoom(index.land, ({ mainland, islands }): Land => ({
+  mainland: openParcels(mainland),
+  islands: openParcels(islands),
+}));
 
-export const DEPTH_LEVELS = contours.map(({ fathoms, ...packed }) => ({
+export const DEPTH_LEVELS = index.contours.map(({ fathoms, ...packed }) => ({
   fathoms,
-  pathsAt: byZoom(packed),
+  parcelsAt: byZoom(packed, openParcels),
 }));
 
 export const { isAtSea, seaMask, crossesLand } = shorelineOf(() => landAt(FULL_DETAIL_ZOOM));
 
-/** Every contour in full detail, shallowest first. */
-export function depthContours(): Contour[] {
-  return DEPTH_LEVELS.flatMap(({ fathoms, pathsAt }) =>
-    pathsAt(FULL_DETAIL_ZOOM).map(({ runs }) => ({
-      fathoms,
-      points: pointsOf(runs, FULL_DETAIL_ZOOM),
-    })),
+/** Every contour that reaches an area, whole and in full detail, shallowest first. */
+export function depthContours(area: Bounds): Contour[] {
+  const reachesArea = ({ bounds }: { bounds: Bounds }) => boundsOverlap(bounds, area);
+  return DEPTH_LEVELS.flatMap(({ fathoms, parcelsAt }) =>
+    parcelsAt(FULL_DETAIL_ZOOM)
+      .filter(reachesArea)
+      .flatMap((parcel) => parcel.paths().filter(reachesArea))
+      .map(({ runs }) => ({ fathoms, points: pointsOf(runs, FULL_DETAIL_ZOOM) })),
   );
 }
 

@@ -25,12 +25,6 @@ export interface PathPoint extends LatLon {
   minZoom: number;
 }
 
-export interface PackedPaths {
-  detail: string;
-  /** The same paths with few points, so that a wide view need not decode them all. */
-  overview: string;
-}
-
 /** A stretch of a path. It ends on the point where the next begins. */
 export interface PathSection {
   bounds: Bounds;

@@ -1,9 +1,10 @@
-import { uniq } from "es-toolkit/array";
+import { groupBy, uniq } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import Fuse from "fuse.js";
 import { distanceNm, type LatLon, nearestOf } from "../geo";
 import { countryAt } from "./borders";
 import ports from "./data/ports.json";
+import type { Country } from "./legalSchemas";
 import type { Port } from "./schemas";
 
 /**
@@ -18,8 +19,7 @@ const LONGEST_SEARCH = 60;
  * launch.
  */
 export const PORTS = ports as readonly Port[];
-const US_PORTS = PORTS.filter(({ country }) => country === "US");
-const CANADIAN_PORTS = PORTS.filter(({ country }) => country === "CA");
+const PORTS_BY_COUNTRY: Partial<Record<Country, Port[]>> = groupBy(PORTS, (port) => port.country);
 
 export function portById(id: string): Port | undefined {
   return PORTS.find((port) => port.id === id);
@@ -37,12 +37,14 @@ export function suggestedPorts(from: Port): Port[] {
 }
 
 /**
- * The time zone of the nearest port on the same side of the border, across which the clocks differ
- * in winter.
+ * The time zone of the nearest port, if possible on the same side of the border, across which the
+ * clocks can differ.
  */
 export function timeZoneAt(point: LatLon): string {
-  const port = nearestPort(point, countryAt(point) === "CA" ? CANADIAN_PORTS : US_PORTS);
-  if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
+  for (const among of [PORTS_BY_COUNTRY[countryAt(point)], PORTS]) {
+    const port = nearestPort(point, among);
+    if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
+  }
   // These zones are named with the sign reversed: Etc/GMT+9 is nine hours behind Greenwich.
   const hoursBehind = Math.round(-point.lon / 15);
   return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;

@@ -12,24 +12,26 @@ export const portSchema = placeSchema.extend({
   /** The chart labels the port from this zoom inward. */
   minZoom: z.int(),
   state: z.string(),
-  country: z.enum(["US", "CA"]),
-  /**
-   * The kind of water that the port lies on. Known only in the Pacific Northwest, as are the zones
-   * and buoys.
-   */
-  waters: z.enum(["ocean", "strait", "inland"]).optional(),
+  country: z.enum(["US", "CA", "MX"]),
+  /** The kind of water that the port's entrance lies on. */
+  waters: z.enum(["ocean", "strait", "inland"]),
   timeZone: z.string(),
   noaaStationId: z.string().optional(),
   tideStationName: z.string().optional(),
   /** A subordinate station predicts only highs and lows. */
   tideStationType: z.enum(["harmonic", "subordinate"]).optional(),
-  /** The name of its bar, if the Coast Guard regulates it. A port without one may still have a bar. */
+  /** The name of its bar, if the Coast Guard regulates it. */
   bar: z.string().optional(),
+  /** Whether an ebb meets the sea at its entrance, over a bar or in an inlet or a pass. */
+  hasBar: z.boolean(),
   /**
    * The harbor entrance, where routes start. It is always at sea, which the port's own position may
    * not be.
    */
   entrance: latLonSchema,
+  /** The true bearing from the entrance toward the most open water. */
+  seaward: z.number(),
+  // Zones and buoys are listed only in the Pacific Northwest. Elsewhere they are looked up.
   nwsZone: z.string().optional(),
   nwsOffshoreZone: z.string().optional(),
   nwsBarZone: z.string().optional(),
@@ -51,5 +53,7 @@ export const groundSchema = placeSchema.extend({
     "valley",
     "knoll",
   ]),
+  /** Set where the position was recalled by a model, and no publisher has confirmed it. */
+  isModelLabelled: z.literal(true).optional(),
 });
 export type Ground = z.infer<typeof groundSchema>;

@@ -1,25 +1,31 @@
-import { once } from "es-toolkit/function";
+import { memoize, once } from "es-toolkit/function";
 import Flatbush from "flatbush";
 import { type Bounds, boundsAround, type LatLon } from "../geo";
 import { cellCenter, type Geometry } from "../geo/grid";
-import { type Path, type PathSection, STRIDE } from "./paths";
+import type { Land, Parcel } from "./parcels";
+import { STRIDE } from "./paths";
 
 export type Shoreline = ReturnType<typeof shorelineOf>;
 
-/** Creates the tests for land and sea from closed rings of land, which are decoded on first use. */
-export function shorelineOf(rings: () => readonly Path[]) {
-  const indexed = once(() => {
-    const runs = rings().flatMap((ring) => ring.runs);
-    const index = new Flatbush(runs.length);
-    for (const { bounds } of runs) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
-    index.finish();
-    return { runs, index };
-  });
+/** Makes a search for the items whose box overlaps another. */
+function indexBoxes<Item extends { bounds: Bounds }>(items: Item[]): (box: Bounds) => Item[] {
+  if (items.length === 0) return () => [];
+  const index = new Flatbush(items.length);
+  for (const { bounds } of items) index.add(bounds.west, bounds.south, bounds.east, bounds.north);
+  index.finish();
+  return ({ south, west, north, east }) =>
+    index.search(west, south, east, north).map((found) => items[found]);
+}
 
-  function runsIn({ south, west, north, east }: Bounds): PathSection[] {
-    const { runs, index } = indexed();
-    return index.search(west, south, east, north).map((found) => runs[found]);
-  }
+/** Creates the tests for land and sea. Each decodes only the land that it reaches. */
+export function shorelineOf(openLand: () => Land) {
+  const indexed = once(() => {
+    const { mainland, islands } = openLand();
+    return { coastsIn: indexBoxes(mainland), islandsIn: indexBoxes(islands) };
+  });
+  const indexRuns = memoize((parcel: Parcel) =>
+    indexBoxes(parcel.paths().flatMap(({ runs }) => runs)),
+  );
 
   /** One byte per cell, south row first: 1 where the cell's center is at sea. */
   function seaMask(geometry: Geometry): Uint8Array {
@@ -27,9 +33,17 @@ export function shorelineOf(rings: () => readonly Path[]) {
     const { lat: north, lon: east } = cellCenter(geometry, rows - 1, cols - 1);
     const mask = new Uint8Array(rows * cols);
     // Each row starts at sea in the far west, and every shore that it meets turns it over. For a
-    // run that lies west of the whole grid, the two ends tell which rows it turns.
-    for (const run of runsIn({ south, west: -Infinity, north, east })) {
-      markCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, mask);
+    // shore that lies west of the whole grid, the two ends tell which rows it turns, and an island
+    // there turns none.
+    const westward = { south, west: -Infinity, north, east };
+    const near = indexed().islandsIn({ south, west, north, east });
+    for (const coast of indexed().coastsIn(westward)) {
+      if (coast.bounds.east < west) markCrossings(coast.sketch, geometry, mask);
+      else near.push(coast);
+    }
+    for (const parcel of near) {
+      for (const run of indexRuns(parcel)(westward))
+        markCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, mask);
     }
     for (let cell = 0; cell < rows * cols;) {
       for (let atSea = 1, end = cell + cols; cell < end; cell++) mask[cell] = atSea ^= mask[cell];
@@ -43,9 +57,12 @@ export function shorelineOf(rings: () => readonly Path[]) {
 
   /** Whether any part of a leg, straight in latitude and longitude, is on land. */
   function crossesLand(from: LatLon, to: LatLon): boolean {
-    const runs = runsIn(boundsAround([from, to]));
+    const { coastsIn, islandsIn } = indexed();
+    const box = boundsAround([from, to]);
+    const meetsShore = (parcel: Parcel) =>
+      indexRuns(parcel)(box).some((run) => meetsLeg(run.points(), from, to));
     // A leg that meets no shore lies wholly on one side of it.
-    return runs.some((run) => meetsLeg(run.points(), from, to)) || !isAtSea(from);
+    return coastsIn(box).some(meetsShore) || islandsIn(box).some(meetsShore) || !isAtSea(from);
   }
 
   return { isAtSea, seaMask, crossesLand };

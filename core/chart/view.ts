@@ -1,8 +1,9 @@
-import { sumBy } from "es-toolkit/math";
+import { range, sumBy } from "es-toolkit/math";
 import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
-import { fromScreen, mercatorY, type Viewport, zoomOf } from "../geo/viewport";
+import { extentOnMap, fromScreen, type Viewport, zoomOf } from "../geo/viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
-import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf } from "./paths";
+import type { Parcel } from "./parcels";
+import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf, STRIDE } from "./paths";
 
 /**
  * The limits on what one view draws. With the labels, a view comes to at most 250 shapes and 10,000
@@ -56,7 +57,8 @@ export function withMargin(viewport: Viewport, margin: number): Bounds {
 export function outlinesIn(viewport: Viewport, others: readonly Drawn[] = []): Outline[] {
   const area = withMargin(viewport, MARGIN);
   const zoom = zoomOf(viewport);
-  const chosen = [...landIn(area, zoom), ...contoursIn(area, zoom)]
+  const scale = degreesPerPointIn(viewport);
+  const chosen = [...landIn(area, zoom, scale), ...contoursIn(area, zoom, scale)]
     .map((candidate) => ({ candidate, weight: weigh(candidate, viewport) }))
     .filter(({ weight }) => weight >= 1)
     .sort((a, b) => b.weight - a.weight)
@@ -85,10 +87,11 @@ export function drawWithin<Shape extends Drawn>(
   }
 }
 
+const degreesPerPointIn = ({ bounds, width }: Viewport) => (bounds.east - bounds.west) / width;
+
 /** The longer side of a box, in points on screen. */
-export function sizeOnScreen({ south, west, north, east }: Bounds, viewport: Viewport): number {
-  const extent = Math.max(east - west, mercatorY(north) - mercatorY(south));
-  return (extent / (viewport.bounds.east - viewport.bounds.west)) * viewport.width;
+export function sizeOnScreen(box: Bounds, viewport: Viewport): number {
+  return extentOnMap(box) / degreesPerPointIn(viewport);
 }
 
 /** A shape's size as a multiple of the least worth drawing. In the margin it counts for half. */
@@ -109,35 +112,71 @@ export function stretchesOf(path: Path, area: Bounds) {
   return stretches;
 }
 
-/**
- * The rings of land in an area. Beyond the area a ring keeps one point per section, because a
- * straight cut would show in a fast pan.
- */
-function landIn(area: Bounds, zoom: number): Candidate[] {
-  return landAt(Math.round(zoom)).flatMap((ring, index) => {
-    if (!boundsOverlap(ring.bounds, area)) return [];
-    const pointsAt = (detail: number) =>
-      stretchesOf(ring, area).flatMap(({ isNear, runs }) =>
-        isNear
-          ? pointsOf(runs, detail).slice(0, -1)
-          : runs.map(({ ends }) => ({ lat: ends[0], lon: ends[1] })),
-      );
-    return { key: `land ${index}`, fathoms: null, bounds: ring.bounds, pointsAt };
-  });
+/** The paths that reach an area, less any in a parcel whose largest has under this extent. */
+function pathsIn(parcels: Parcel[], area: Bounds, leastExtent: number) {
+  return parcels.flatMap(({ bounds, extent, paths }, parcel) =>
+    extent >= leastExtent && boundsOverlap(bounds, area)
+      ? paths().flatMap((path, index) =>
+          boundsOverlap(path.bounds, area) ? { id: `${parcel} ${index}`, path } : [],
+        )
+      : [],
+  );
 }
 
-function contoursIn(area: Bounds, zoom: number): Candidate[] {
+/**
+ * A shore's points but the last. Beyond the area it keeps one point per section, because a straight
+ * cut would show in a fast pan.
+ */
+function shorePoints(shore: Path, area: Bounds, detail: number): LatLon[] {
+  return stretchesOf(shore, area).flatMap(({ isNear, runs }) =>
+    isNear
+      ? pointsOf(runs, detail).slice(0, -1)
+      : runs.map(({ ends }) => ({ lat: ends[0], lon: ends[1] })),
+  );
+}
+
+function sketchPoints(sketch: number[]): LatLon[] {
+  return range(0, sketch.length - STRIDE, STRIDE).map((at) => ({
+    lat: sketch[at],
+    lon: sketch[at + 1],
+  }));
+}
+
+function landIn(area: Bounds, zoom: number, degreesPerPoint: number): Candidate[] {
+  const { mainland, islands } = landAt(Math.round(zoom));
+  const continent: Candidate = {
+    key: "mainland",
+    fathoms: null,
+    bounds: joinBounds(mainland.map(({ bounds }) => bounds)),
+    pointsAt: (detail) =>
+      mainland.flatMap(({ bounds, sketch, paths }) =>
+        boundsOverlap(bounds, area) ? shorePoints(paths()[0], area, detail) : sketchPoints(sketch),
+      ),
+  };
+  return [
+    ...(boundsOverlap(continent.bounds, area) ? [continent] : []),
+    ...pathsIn(islands, area, LEAST_SIZE.island * degreesPerPoint).map(({ id, path }) => ({
+      key: `land ${id}`,
+      fathoms: null,
+      bounds: path.bounds,
+      pointsAt: (detail: number) => shorePoints(path, area, detail),
+    })),
+  ];
+}
+
+function contoursIn(area: Bounds, zoom: number, degreesPerPoint: number): Candidate[] {
   const levels = DEPTH_LEVELS.filter(({ fathoms }) => zoom >= CONTOUR_MIN_ZOOM[fathoms]);
-  return levels.flatMap(({ fathoms, pathsAt }) =>
-    pathsAt(Math.round(zoom)).flatMap((path, index) =>
-      (boundsOverlap(path.bounds, area) ? stretchesOf(path, area) : [])
-        .filter(({ isNear }) => isNear)
-        .map(({ runs }, part) => ({
-          key: `${fathoms} ${index} ${part}`,
-          fathoms,
-          bounds: joinBounds(runs.map((run) => run.bounds)),
-          pointsAt: (detail: number) => pointsOf(runs, detail),
-        })),
+  return levels.flatMap(({ fathoms, parcelsAt }) =>
+    pathsIn(parcelsAt(Math.round(zoom)), area, LEAST_SIZE.contour * degreesPerPoint).flatMap(
+      ({ id, path }) =>
+        stretchesOf(path, area)
+          .filter(({ isNear }) => isNear)
+          .map(({ runs }, part) => ({
+            key: `${fathoms} ${id} ${part}`,
+            fathoms,
+            bounds: joinBounds(runs.map((run) => run.bounds)),
+            pointsAt: (detail: number) => pointsOf(runs, detail),
+          })),
     ),
   );
 }

@@ -45,3 +45,8 @@ export function fromScreen({ bounds, width, height }: Viewport, { x, y }: Screen
     lon: lerp(bounds.west, bounds.east, x / width),
   };
 }
+
+/** The longer side of a box on the map, in degrees of longitude. */
+export function extentOnMap({ south, west, north, east }: Bounds): number {
+  return Math.max(east - west, mercatorY(north) - mercatorY(south));
+}

@@ -1,22 +1,52 @@
-import type { LatLon } from "@core/geo";
-import { boundsOfGrid, buildGrid, geometryOver, type Grid, valueAt } from "@core/geo/grid";
+import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "@core/geo";
+import { boundsOfGrid, buildGrid, type Geometry, geometryOver, type Grid } from "@core/geo/grid";
 import { clamp, lerp, ramp } from "@core/util/math";
+import { range } from "es-toolkit/math";
 import { NetCDFReader } from "netcdfjs";
 import { readSource } from "./sources";
 
-/** Degrees over which the fine grid fades into the coarse one, so that no contour jumps. */
+/** The depth grids. A later one covers an earlier. */
+export const DEPTH_FILES = [
+  "ocean/depth-west.nc",
+  "depth/depth-alaska.nc",
+  "depth/depth-socal-baja.nc",
+  "depth/depth-gulf.nc",
+  "depth/depth-atlantic.nc",
+  "depth/depth-hawaii.nc",
+  "depth/depth-california.nc",
+  "ocean/depth.nc",
+];
+/** The spacing of the finest grids, at which all are traced. */
+const FINE_STEP = 1 / 240;
+const SQUARE_DEGREES = 1;
+/** Degrees over which a grid fades into the one under it, so that no contour jumps. */
 const BLEND_WIDTH = 0.1;
 /**
- * The reach of the median filter, in cells. False shoals in the fine grid are up to three cells
+ * The reach of the median filter, in cells. False shoals in a fine grid are up to three cells
  * across.
  */
 const MEDIAN_REACH = { fine: 2, coarse: 1 };
 
-/** Meters of water over the coarse grid's whole area, at the fine grid's spacing. */
-export function readDepths(folder: string): Grid {
-  const fine = medianFiltered(readGrid(folder, "depth.nc"), MEDIAN_REACH.fine);
-  const coarse = medianFiltered(readGrid(folder, "depth-west.nc"), MEDIAN_REACH.coarse);
-  return blend(fine, coarse);
+/** Meters of water wherever a grid reaches, one square at a time. */
+export function readDepths(folder: string): Iterable<Grid> {
+  const sources = DEPTH_FILES.map((name) => {
+    const grid = readGrid(folder, name);
+    return medianFiltered(grid, MEDIAN_REACH[grid.latStep < 1.5 * FINE_STEP ? "fine" : "coarse"]);
+  });
+  return blendInSquares(sources, FINE_STEP);
+}
+
+/** Lays grids over each other, in squares that share their last row and column with the next. */
+export function* blendInSquares(sources: Grid[], step: number): Generator<Grid> {
+  const all = joinBounds(sources.map(boundsOfGrid));
+  for (const south of range(Math.round(all.south - 0.49), Math.ceil(all.north), SQUARE_DEGREES)) {
+    for (const west of range(Math.round(all.west - 0.49), Math.ceil(all.east), SQUARE_DEGREES)) {
+      const side = SQUARE_DEGREES + step;
+      const square = { south, west, north: south + side, east: west + side };
+      const here = sources.filter((source) => boundsOverlap(boundsOfGrid(source), square));
+      if (here.length > 0) yield blend(here, geometryOver(square, step));
+    }
+  }
 }
 
 export function readGrid(folder: string, name: string): Grid {
@@ -50,14 +80,20 @@ export function medianFiltered(grid: Grid, reach: number): Grid {
   });
 }
 
-export function blend(fine: Grid, coarse: Grid): Grid {
-  const { south, west, north, east } = boundsOfGrid(fine);
-  return buildGrid(geometryOver(boundsOfGrid(coarse), fine.latStep), (point) => {
-    const { lat, lon } = point;
-    const inset = Math.min(lat - south, north - lat, lon - west, east - lon);
-    const rough = interpolate(coarse, point);
-    return inset > 0 ? lerp(rough, valueAt(fine, point), ramp(inset, 0, BLEND_WIDTH)) : rough;
-  });
+function blend(sources: Grid[], geometry: Geometry): Grid {
+  const boxes = sources.map(boundsOfGrid);
+  return buildGrid(geometry, (point) =>
+    sources.reduce((under, source, index) => {
+      const inset = insetIn(boxes[index], point);
+      if (inset <= 0) return under;
+      const depth = interpolate(source, point);
+      return Number.isNaN(under) ? depth : lerp(under, depth, ramp(inset, 0, BLEND_WIDTH));
+    }, NaN),
+  );
+}
+
+function insetIn({ south, west, north, east }: Bounds, { lat, lon }: LatLon): number {
+  return Math.min(lat - south, north - lat, lon - west, east - lon);
 }
 
 function interpolate(grid: Grid, { lat, lon }: LatLon): number {

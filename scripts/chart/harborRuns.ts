@@ -2,6 +2,7 @@ import { isAtSea, type Port, PORTS } from "@core/chart";
 import { distanceNm, travel } from "@core/geo";
 import { createRouter } from "@core/trips/routing";
 import { range } from "es-toolkit/math";
+import { readRecalled } from "./places";
 
 const RING_STEP_NM = 0.1;
 const BEARINGS = range(0, 360, 15);
@@ -11,8 +12,13 @@ const LONGEST_RUN_NM = 60;
 
 /** Each port's distance by water from its dock to its entrance, in nautical miles by port id. */
 export function measureHarborRuns(): Record<string, number> {
+  const harbors = readRecalled("harbors.csv");
   return Object.fromEntries(
-    PORTS.map((port) => [port.id, Math.ceil(measureRun(port) * 100) / 100]),
+    PORTS.map((port) => {
+      // The table gives the run where the shoreline closes the channel and leaves a long way round.
+      const nm = harbors.find(({ id }) => id === port.id)?.run_nm ?? measureRun(port);
+      return [port.id, Math.ceil(Number(nm) * 100) / 100];
+    }),
   );
 }
 

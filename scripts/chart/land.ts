@@ -1,11 +1,21 @@
-import type { PackedPaths } from "@core/chart/paths";
-import type { LatLon } from "@core/geo";
+import { openParcel } from "@core/chart/parcels";
+import { type Shoreline, shorelineOf } from "@core/chart/shoreline";
+import type { Bounds, LatLon } from "@core/geo";
+import { maxBy, without } from "es-toolkit/array";
 import { readFeatures } from "./geoJson";
 import { inlay } from "./inlay";
-import { packLines, simplifyFor } from "./lines";
+import { simplifyFor } from "./lines";
+import { packBySquare, packByZoom, packCoasts } from "./parcels";
 
-/** The box to which land.geojson was cut. */
-const FINE_BOX = { south: 31, west: -131, north: 51, east: -116 };
+/** The fine shorelines, each with the box to which it was cut. A later one covers an earlier. */
+const FINE_LAND: Record<string, Bounds> = {
+  "land-alaska.geojson": { south: 54, west: -156, north: 61.5, east: -130 },
+  "land-hawaii.geojson": { south: 18, west: -161.5, north: 23, east: -154 },
+  "land-gulf.geojson": { south: 23.5, west: -98, north: 31, east: -81 },
+  "land-atlantic.geojson": { south: 23.5, west: -82, north: 45, east: -65 },
+  "land-socal-baja.geojson": { south: 22, west: -122, north: 35, east: -108 },
+  "land.geojson": { south: 31, west: -131, north: 51, east: -116 },
+};
 /** The zoom up to which the coarse land keeps its detail. */
 const COARSE_ZOOM = { nearPorts: 7, farNorth: 3 };
 
@@ -25,8 +35,29 @@ function readOutlines(folder: string, name: string): LatLon[][] {
   return readFeatures(folder, name).flatMap(({ polygons }) => polygons.map(([outline]) => outline));
 }
 
-export function buildLand(folder: string): PackedPaths {
-  const fine = readOutlines(folder, "land.geojson");
-  const coarse = readOutlines(folder, "land-wide.geojson").map(thin);
-  return packLines(inlay(fine, FINE_BOX, coarse).filter((ring) => ring.length > 3));
+/** The rings of land: the coarse continent, with each fine shoreline set into it. */
+export function readLand(folder: string): LatLon[][] {
+  return Object.entries(FINE_LAND).reduce(
+    (land, [name, box]) =>
+      inlay(readOutlines(folder, name), box, land).filter((ring) => ring.length > 3),
+    readOutlines(folder, "land-wide.geojson").map(thin),
+  );
+}
+
+export function packLand(rings: LatLon[][]) {
+  return packByZoom(rings, (paths, squareDegrees) => {
+    const mainland = maxBy(paths, (path) => path.length)!;
+    return {
+      mainland: packCoasts(mainland),
+      islands: packBySquare(without(paths, mainland), squareDegrees),
+    };
+  });
+}
+
+/** The shoreline of packed land, as the app will read it. */
+export function openShoreline({ detail }: ReturnType<typeof packLand>): Shoreline {
+  return shorelineOf(() => ({
+    mainland: detail.mainland.map((coast) => openParcel(coast, () => coast.text)),
+    islands: detail.islands.map((parcel) => openParcel(parcel, () => parcel.text)),
+  }));
 }

@@ -1,10 +1,4 @@
-import {
-  FULL_DETAIL_ZOOM,
-  OVERVIEW_ZOOM,
-  type PackedPaths,
-  packPaths,
-  type PathPoint,
-} from "@core/chart/paths";
+import { FULL_DETAIL_ZOOM, type PathPoint } from "@core/chart/paths";
 import type { LatLon } from "@core/geo";
 import { mercatorY } from "@core/geo/viewport";
 import simplify from "simplify-js";
@@ -28,14 +22,6 @@ export function gradeByZoom(line: readonly LatLon[]): PathPoint[] {
   return points;
 }
 
-export function packLines(lines: readonly LatLon[][]): PackedPaths {
-  const graded = lines.map(gradeByZoom);
-  const overview = graded
-    .map((line) => line.filter(({ minZoom }) => minZoom <= OVERVIEW_ZOOM))
-    .filter((line) => line.length > 3);
-  return { detail: packPaths(graded), overview: packPaths(overview) };
-}
-
 export function isRing(line: readonly LatLon[]): boolean {
   const last = line[line.length - 1];
   return line[0].lat === last.lat && line[0].lon === last.lon;
@@ -55,4 +41,25 @@ export function cutLine(
   if (isRing(line) && stretches.length > 1)
     stretches[0] = [...stretches.pop()!, ...stretches[0].slice(1)];
   return stretches.filter((stretch) => stretch.length > 1);
+}
+
+/** Joins each line to the one that starts where it ends. */
+export function joinLines(lines: readonly LatLon[][]): LatLon[][] {
+  const keyOf = ({ lat, lon }: LatLon) => `${lat.toFixed(6)} ${lon.toFixed(6)}`;
+  const open = lines.filter((line) => !isRing(line));
+  const unused = new Map(open.map((line) => [keyOf(line[0]), line]));
+  const ends = new Set(open.map((line) => keyOf(line[line.length - 1])));
+  // What is left once every loose start has been followed lies on rings.
+  const starts = [...unused.keys()].sort((a, b) => Number(ends.has(a)) - Number(ends.has(b)));
+  const joined = starts.flatMap((start) => {
+    let points: LatLon[] = [];
+    let key = start;
+    for (let next; (next = unused.get(key)); key = keyOf(next[next.length - 1])) {
+      unused.delete(key);
+      points = points.slice(0, -1).concat(next);
+    }
+    if (points.length === 0) return [];
+    return [key === start ? [...points.slice(0, -1), points[0]] : points];
+  });
+  return [...lines.filter(isRing), ...joined];
 }

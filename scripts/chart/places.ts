@@ -1,15 +1,21 @@
 import { groundSchema, portSchema } from "@core/chart/schemas";
 import type { Shoreline } from "@core/chart/shoreline";
 import { type LatLon, travel } from "@core/geo";
-import { range } from "es-toolkit/math";
+import { RADIANS_PER_DEGREE } from "@core/util/math";
+import { maxBy } from "es-toolkit/array";
+import { range, sumBy } from "es-toolkit/math";
+import { kebabCase } from "es-toolkit/string";
+import path from "node:path";
 import { CommandError } from "../command";
 import { readTable } from "./sources";
 
 const MIN_ZOOM_BY_RANK = [3, 6, 8, 9];
 
-const SEA_ROOM_NM = 0.3;
-const FARTHEST_ENTRANCE_NM = 30;
-const BEARINGS = range(0, 360, 15);
+const BEARINGS = range(0, 360, 10);
+const FETCHES_NM = [30, 20, 10, 5, 2, 1];
+
+/** One of the project's own tables, whose positions are model-labelled. */
+export const readRecalled = (name: string) => readTable(path.join(__dirname, "recalled"), name);
 
 function placeIn(row: Record<string, string | undefined>) {
   const { id, name, note } = row;
@@ -18,12 +24,15 @@ function placeIn(row: Record<string, string | undefined>) {
 }
 
 export function readPorts(folder: string, shoreline: Shoreline) {
-  return readTable(folder, "ports.csv").map((row) => {
+  const harbors = readRecalled("harbors.csv");
+  const rows = readTable(folder, "ports.csv").map((row) => ({
+    ...row,
+    ...harbors.find(({ id }) => id === row.id),
+  }));
+  return [...rows, ...readRecalled("ports.csv")].map((row) => {
     const place = placeIn(row);
-    const entrance = row.entrance_lat
-      ? { lat: Number(row.entrance_lat), lon: Number(row.entrance_lon) }
-      : nearestOpenWater(place, shoreline);
-    if (!entrance || !shoreline.isAtSea(entrance))
+    const entrance = { lat: Number(row.entrance_lat), lon: Number(row.entrance_lon) };
+    if (!row.entrance_lat || !shoreline.isAtSea(entrance))
       throw new CommandError(`${place.name} has no entrance at sea.`);
     return portSchema.parse({
       ...place,
@@ -36,7 +45,10 @@ export function readPorts(folder: string, shoreline: Shoreline) {
       tideStationName: row.tide_station_name,
       tideStationType: row.tide_station_type,
       bar: row.bar_name,
+      // Some bars are not regulated, so an ocean port has one unless its row says otherwise.
+      hasBar: row.has_bar ? row.has_bar === "yes" : row.waters === "ocean",
       entrance,
+      seaward: findSeaward(entrance, shoreline),
       nwsZone: row.nws_zone,
       nwsOffshoreZone: row.nws_offshore_zone,
       nwsBarZone: row.nws_bar_zone,
@@ -46,17 +58,31 @@ export function readPorts(folder: string, shoreline: Shoreline) {
   });
 }
 
-function nearestOpenWater(port: LatLon, { crossesLand }: Shoreline): LatLon | undefined {
-  const hasSeaRoom = (point: LatLon) =>
-    BEARINGS.every((bearing) => !crossesLand(point, travel(point, bearing, SEA_ROOM_NM)));
-  for (let nm = 0; nm <= FARTHEST_ENTRANCE_NM; nm += SEA_ROOM_NM) {
-    const found = BEARINGS.map((bearing) => travel(port, bearing, nm)).find(hasSeaRoom);
-    if (found) return { lat: Number(found.lat.toFixed(3)), lon: Number(found.lon.toFixed(3)) };
-  }
+/** Of the bearings with the longest run clear of land, the one with the most open water beside it. */
+function findSeaward(entrance: LatLon, { crossesLand }: Shoreline): number {
+  const rays = BEARINGS.map((bearing) => ({
+    bearing,
+    nm: FETCHES_NM.find((nm) => !crossesLand(entrance, travel(entrance, bearing, nm))) ?? 0,
+  }));
+  const longestNm = Math.max(...rays.map(({ nm }) => nm));
+  return maxBy(
+    rays.filter(({ nm }) => nm === longestNm),
+    ({ bearing }) =>
+      sumBy(rays, (ray) => ray.nm * Math.cos((ray.bearing - bearing) * RADIANS_PER_DEGREE)),
+  )!.bearing;
 }
 
 export function readGrounds(folder: string) {
-  return readTable(folder, "grounds.csv").map((row) =>
-    groundSchema.parse({ ...placeIn(row), kind: row.kind }),
+  const recalled = readRecalled("grounds.csv").map((row): typeof row => ({
+    ...row,
+    id: kebabCase(row.name!.replace("'", "")),
+    position_basis: "model-labelled",
+  }));
+  return [...readTable(folder, "grounds.csv"), ...recalled].map((row) =>
+    groundSchema.parse({
+      ...placeIn(row),
+      kind: row.kind,
+      isModelLabelled: row.position_basis?.includes("model-labelled") || undefined,
+    }),
   );
 }

@@ -1,12 +1,10 @@
-import { FULL_DETAIL_ZOOM, pointsOf, unpackPaths } from "@core/chart/paths";
-import { shorelineOf } from "@core/chart/shoreline";
 import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround } from "@core/geo";
 import { buildGrid, geometryOver } from "@core/geo/grid";
 import { buildContours } from "../../scripts/chart/contours";
-import { blend, medianFiltered } from "../../scripts/chart/depths";
+import { blendInSquares, medianFiltered } from "../../scripts/chart/depths";
 import { inlay } from "../../scripts/chart/inlay";
-import { packLines } from "../../scripts/chart/lines";
+import { openShoreline, packLand } from "../../scripts/chart/land";
 
 const AREA = { south: 44, west: -126, north: 45, east: -125 };
 
@@ -18,13 +16,13 @@ const block = (south, west, north, east) =>
     [north, west],
     [south, west],
   ].map(([lat, lon]) => ({ lat, lon }));
-const shoreOf = (rings) => shorelineOf(() => unpackPaths(packLines(rings).detail));
+const shoreOf = (rings) => openShoreline(packLand(rings));
 /** Deepens to the west, through 100 fathoms at 125.5°W. */
 const slope = ({ lon }) => (-125 - lon) * 200 * METERS_PER_FATHOM;
 
-function hundredFathomLines(grid, land = block(0, 0, 1, 1)) {
-  const { detail } = buildContours(grid, shoreOf([land])).find(({ fathoms }) => fathoms === 100);
-  return unpackPaths(detail).map(({ runs }) => pointsOf(runs, FULL_DETAIL_ZOOM));
+function hundredFathomLines(grids, ...islands) {
+  const shoreline = shoreOf([block(0, 0, 1, 1), ...islands]);
+  return buildContours([grids].flat(), shoreline).find(({ fathoms }) => fathoms === 100).lines;
 }
 
 test("a contour lies at its depth, ignores a false shoal and does not follow the grid's edge", () => {
@@ -49,13 +47,22 @@ test("where two grids disagree, a contour slants from one to the other", () => {
     geometryOver({ ...AREA, north: 44.5 }, 0.01),
     (point) => slope(point) + 10,
   );
-  const [line, ...others] = hundredFathomLines(
-    blend(fine, buildGrid(geometryOver(AREA, 0.04), slope)),
-  );
+  const [line, ...others] = hundredFathomLines([
+    ...blendInSquares([buildGrid(geometryOver(AREA, 0.04), slope), fine], 0.01),
+  ]);
   const change = boundsAround(line.filter(({ lat }) => lat > 44.3 && lat < 44.7));
   expect(others).toEqual([]);
   expect(change.east - change.west).toBeCloseTo(0.027, 2);
   expect(change.north - change.south).toBeGreaterThan(0.08);
+});
+
+test("a bank on the corner of four squares has one closed contour", () => {
+  const around = { south: 44.5, west: -125.5, north: 45.5, east: -124.5 };
+  const bank = ({ lat, lon }) => Math.hypot(lat - 45, lon + 125) * 500 * METERS_PER_FATHOM;
+  const squares = [...blendInSquares([buildGrid(geometryOver(around, 0.01), bank)], 0.01)];
+  const [ring, ...others] = hundredFathomLines(squares);
+  expect([squares.length, others, ring.at(-1)]).toEqual([4, [], ring[0]]);
+  for (const { lat, lon } of ring) expect(Math.hypot(lat - 45, lon + 125)).toBeCloseTo(0.2, 3);
 });
 
 test("fine land set into coarse land is one ring, with each source's shore in its own place", () => {

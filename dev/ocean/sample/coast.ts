@@ -44,7 +44,7 @@ const seabed = once(() => {
       (20 + 1100 * edge(km, 22, 7) + 1800 * edge(km, 130, 40)) * 1.1 ** relief(point),
     );
   });
-  for (const { fathoms, points } of depthContours()) {
+  for (const { fathoms, points } of depthContours(WORLD_BOUNDS)) {
     points.forEach((to, index) => {
       drawLine(grid, points[index - 1] ?? to, to, Math.log(fathoms * METERS_PER_FATHOM));
     });

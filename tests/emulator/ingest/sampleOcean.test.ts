@@ -114,7 +114,7 @@ test("a storm off Westport has an hour of radar, and lightning inside its rain",
 
 test("depth follows the chart's contours", () => {
   const openCoast = { ...area, north: 48, east: -124.1 };
-  const errors = depthContours()
+  const errors = depthContours(REGIONS[0].bounds)
     .flatMap(({ fathoms, points }) =>
       points
         .filter((point, at) => at % 20 === 0 && boundsContain(openCoast, point))
