@@ -34,12 +34,8 @@ export interface LegalAreas extends Omit<LegalData, "nonBindingIds"> {
   closedAreaAt(point: LatLon, speciesId?: SpeciesId): ProtectedArea | undefined;
   /** An area with rules of its own, which the app does not hold. */
   restrictedAreaAt(point: LatLon): ProtectedArea | undefined;
-  /** The nearest closed area within reach. The distance is 0 inside it. */
-  nearestClosedArea(
-    point: LatLon,
-    withinNm: number,
-    speciesId?: SpeciesId,
-  ): { area: ProtectedArea; distanceNm: number } | null;
+  /** The closed areas within reach, nearest first. The distance is 0 inside one. */
+  closedAreasNear(point: LatLon, withinNm: number): { area: ProtectedArea; distanceNm: number }[];
   /**
    * Whether no stop or spot may be suggested at a point, because it is within the clearance of an
    * area that is closed for one of the species, or restricted.
@@ -100,14 +96,12 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
         .filter(({ status }) => status === "restricted")
         .find(contains(point)),
 
-    nearestClosedArea(point, withinNm, speciesId) {
-      const [nearest = null] = areasNear(point, withinNm)
-        .filter(isClosedFor(speciesId))
+    closedAreasNear: (point, withinNm) =>
+      areasNear(point, withinNm)
+        .filter(isClosedFor())
         .map((area) => ({ area, distanceNm: distanceToArea(area, point, withinNm) }))
         .filter(({ distanceNm }) => distanceNm <= withinNm)
-        .sort((a, b) => a.distanceNm - b.distanceNm);
-      return nearest;
-    },
+        .sort((a, b) => a.distanceNm - b.distanceNm),
 
     rulesOutStop: (point, speciesIds, clearanceNm) =>
       areasNear(point, clearanceNm).some(

@@ -1,6 +1,7 @@
 import { bundledLegalAreas, createLegalAreas, portById } from "@core/chart";
 import { travel } from "@core/geo";
 import { coarseView } from "@core/render/raster/view";
+import { findWarnings } from "@core/trips/helm/boundaries";
 import {
   editionOf,
   legalWith,
@@ -34,10 +35,19 @@ describe("closures", () => {
 
   test("the distance is to the nearest edge, and 0 inside", () => {
     const legal = legalWith(reserve(BOX));
-    expect(legal.nearestClosedArea(IN_BOX, 1).distanceNm).toBe(0);
+    expect(legal.closedAreasNear(IN_BOX, 1)[0].distanceNm).toBe(0);
     const outside = travel(at(36.1, BOX.west), 270, 0.7);
-    expect(legal.nearestClosedArea(outside, 1).distanceNm).toBeCloseTo(0.7, 2);
-    expect(legal.nearestClosedArea(outside, 0.5)).toBeNull();
+    expect(legal.closedAreasNear(outside, 1)[0].distanceNm).toBeCloseTo(0.7, 2);
+    expect(legal.closedAreasNear(outside, 0.5)).toEqual([]);
+  });
+
+  test("inside one closure, the boat is still warned of the next", () => {
+    const next = reserve({ ...BOX, south: BOX.north, north: BOX.north + 0.1 }, "Next");
+    const fix = travel(at(BOX.north, IN_BOX.lon), 180, 0.3);
+    expect(findWarnings(legalWith(reserve(BOX), next), fix, "US", [])).toMatchObject([
+      { isInside: true },
+      { name: "Next", isInside: false, distanceNm: expect.closeTo(0.3) },
+    ]);
   });
 
   test("a stop keeps clear of an area far smaller than its clearance", () => {

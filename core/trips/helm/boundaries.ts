@@ -28,7 +28,7 @@ export function findWarnings(
 ): BoundaryWarning[] {
   const noticeNm = (fix.speedKt ?? 0) * NOTICE_HOURS;
   const [areaNm, borderNm] = [NEAR_NM.area, NEAR_NM.border].map((nm) => Math.max(nm, noticeNm));
-  const closure = legal.nearestClosedArea(fix, areaNm + HOLD_NM.near);
+  const closures = legal.closedAreasNear(fix, areaNm + HOLD_NM.near);
   const foreign = legal.nearestForeignWaters(fix, borderNm + HOLD_NM.near, home);
 
   function warn(name: string, area: ProtectedArea | null, distanceNm: number, withinNm: number) {
@@ -38,7 +38,7 @@ export function findWarnings(
   }
 
   return compact([
-    closure && warn(closure.area.name, closure.area, closure.distanceNm, areaNm),
+    ...closures.map(({ area, distanceNm }) => warn(area.name, area, distanceNm, areaNm)),
     foreign && warn(`${NATIONALITIES[foreign.country]} waters`, null, foreign.distanceNm, borderNm),
   ]);
 }
