@@ -2,7 +2,7 @@ import { uniq, uniqBy } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import { type Bounds, boundsAround, boundsOverlap, centerOf, type LatLon } from "../geo";
 import { SPECIES, type SpeciesId } from "../species";
-import { bundledBorders, countryAt, countryBeside, nearestBorder } from "./borders";
+import { BUNDLED_BORDERS, countryAt, countryBeside, nearestBorder } from "./borders";
 import bundledData from "./data/legal.json";
 import { type LineLimit, sideOf } from "./fathomLines";
 import type {
@@ -34,12 +34,8 @@ export interface LegalAreas extends Omit<LegalData, "nonBindingIds"> {
   closedAreaAt(point: LatLon, speciesId?: SpeciesId): ProtectedArea | undefined;
   /** An area with rules of its own, which the app does not hold. */
   restrictedAreaAt(point: LatLon): ProtectedArea | undefined;
-  /** The nearest closed area within reach. The distance is 0 inside it. */
-  nearestClosedArea(
-    point: LatLon,
-    withinNm: number,
-    speciesId?: SpeciesId,
-  ): { area: ProtectedArea; distanceNm: number } | null;
+  /** The closed areas within reach, nearest first. The distance is 0 inside one. */
+  closedAreasNear(point: LatLon, withinNm: number): { area: ProtectedArea; distanceNm: number }[];
   /**
    * Whether no stop or spot may be suggested at a point, because it is within the clearance of an
    * area that is closed for one of the species, or restricted.
@@ -71,7 +67,7 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
   const bundled = bundledData as LegalData;
   const areas = overlay(bundled.areas, edition?.areas, edition?.nonBindingIds);
   const fathomLines = overlay(bundled.fathomLines, edition?.fathomLines);
-  const borders = overlay(bundledBorders(), edition?.borders);
+  const borders = overlay(BUNDLED_BORDERS, edition?.borders);
   const reefs = edition?.reefs ?? [];
 
   const areasIn = indexByLatitude(areas);
@@ -100,14 +96,12 @@ export function createLegalAreas(edition: LegalEdition | null): LegalAreas {
         .filter(({ status }) => status === "restricted")
         .find(contains(point)),
 
-    nearestClosedArea(point, withinNm, speciesId) {
-      const [nearest = null] = areasNear(point, withinNm)
-        .filter(isClosedFor(speciesId))
+    closedAreasNear: (point, withinNm) =>
+      areasNear(point, withinNm)
+        .filter(isClosedFor())
         .map((area) => ({ area, distanceNm: distanceToArea(area, point, withinNm) }))
         .filter(({ distanceNm }) => distanceNm <= withinNm)
-        .sort((a, b) => a.distanceNm - b.distanceNm);
-      return nearest;
-    },
+        .sort((a, b) => a.distanceNm - b.distanceNm),
 
     rulesOutStop: (point, speciesIds, clearanceNm) =>
       areasNear(point, clearanceNm).some(
