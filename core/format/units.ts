@@ -56,6 +56,7 @@ const QUANTITIES = {
   depthM: (units: Units) => DEPTHS[units.depth],
   waveM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
   tideM: bySystem(unit("ft", 1, METERS_PER_FOOT), unit("m", 2)),
+  seaHeightM: bySystem(unit("in", 0, CM_PER_INCH / 100), unit("cm", 0, 0.01)),
   boatLengthM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
   lengthCm: bySystem(unit("in", 1, CM_PER_INCH), unit("cm", 0)),
   weightKg: bySystem(unit("lb", 1, KG_PER_POUND), unit("kg", 1)),

@@ -47,6 +47,7 @@ export const SWITCHES: Record<SwitchId, LayerSwitch> = {
   waves: ofLayer("waves", "waves", "Swell and chop together", WASH),
   swell: ofLayer("swell", "wave", "Height and direction", WASH),
   currents: ofLayer("currents", "waves-arrow-right", "Surface set and drift", WASH),
+  seaHeight: ofLayer("seaHeight", "rotate-right", "Shows eddies, even under cloud"),
   salinity: ofLayer("salinity", "shaker-outline", "Shows river plumes"),
   depth: ofLayer("depth", "arrow-collapse-down", "The bottom in shaded relief"),
   contours: { ...ofLayer("depth", "texture", "Lines of equal depth"), name: "Depth contours" },
@@ -64,6 +65,7 @@ export const WATER_LAYER_IDS: readonly SwitchId[] = [
   "chlorophyll",
   "clarity",
   "hyperspectral",
+  "seaHeight",
   "salinity",
   "depth",
 ];

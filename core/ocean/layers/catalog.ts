@@ -70,6 +70,7 @@ const thermal = define("Temperature", "satellite");
 const color = define("Color", "satellite");
 const weather = define("Weather", "forecast");
 const physical = define("Physical", "forecast");
+const altimetry = define("Physical", "satellite");
 const storm = define("Storms", "live");
 
 const deepWater = (name: string) =>
@@ -106,6 +107,8 @@ const DEFINITIONS = {
   /** Bands: toward east, toward north. */
   currents: physical("Currents", PRO, "kt", 4, CURRENT_COMPONENT, CURRENT_COMPONENT),
   salinity: physical("Salinity", PRO, "PSU", 4, linear(0, 42, 0.02)),
+  /** The height above the sea's long-term mean at that place, with the tide taken out. */
+  seaHeight: altimetry("Sea-surface height", PRO, "m", 28, linear(-3, 3, 0.001)),
   depth: define("Physical", "static")("Depth", FREE, "m", 0.45, log(0.5, 11_000, 0.002)),
   radar: storm("Radar", FREE, "dBZ", 2, linear(NO_ECHO_DBZ, 95, 1)),
   lightning: storm("Lightning", FREE, "strikes", 10),
@@ -138,6 +141,7 @@ export const switchIdSchema = z.enum([
   "waves",
   "swell",
   "currents",
+  "seaHeight",
   "salinity",
   "depth",
   "contours",

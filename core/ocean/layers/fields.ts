@@ -68,6 +68,7 @@ export const FIELDS = {
   currentSpeed: ofVector("currents", Math.hypot),
   currentDirection: ofVector("currents", bearingOfVector),
   salinity: stored("salinity"),
+  seaHeight: stored("seaHeight"),
   depth: stored("depth"),
   halibutBottom: bottomFor("halibut"),
   lingcodBottom: bottomFor("lingcod"),

@@ -1,3 +1,4 @@
 export * from "./band";
 export * from "./catalog";
 export * from "./fields";
+export * from "./reach";
