@@ -62,7 +62,8 @@ export function findTurnsAroundEbb(
   const waiting = { ...way, otherLimits };
   const first = findFirstLimit(waiting);
   const ebb = findLastEbb(way, { start: departure, end: first.limitTime });
-  if (!ebb) return null;
+  // A held ebb that comes later is the day's last, and no reason to be in before this one.
+  if (!ebb || heldEbbs.some(({ limitTime }) => limitTime >= ebb.avoid.end)) return null;
   const { avoid, waitEnd } = ebb;
   const starts: Limit[] = [{ limit: "ebb", limitTime: avoid.start }, ...heldEbbs];
   const before = turnBefore(earliestLimit(starts), way);
