@@ -1,6 +1,8 @@
 const COLLECTED = [
   "EmailAddress",
   "Name",
+  "PhoneNumber",
+  "Health",
   "UserID",
   "PreciseLocation",
   "PurchaseHistory",
