@@ -52,7 +52,7 @@ export function joinTracks(tracks: readonly (readonly TrackPoint[])[], span: Spa
 }
 
 /** Where a day's catches and observations were made. */
-export function spotsOfDay({ entries }: DayLog): LatLon[] {
+function spotsOfDay({ entries }: DayLog): LatLon[] {
   return entries
     .filter(isSpotEntry)
     .map(({ record }) => record)

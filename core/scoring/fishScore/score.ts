@@ -92,7 +92,7 @@ export function verdictOn(factorsUsed: number, knownWeight: number, doubt: strin
 }
 
 /** The weighted mean of the fits that are known, in whole points. */
-export function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "fit">[]): number {
+function weightedPoints(factors: readonly Pick<FactorScore, "weight" | "fit">[]): number {
   let total = 0;
   let knownWeight = 0;
   for (const { weight, fit } of factors) {

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 import { type Caution, judgeRestriction, missingDataCaution } from "../../conditions";
 import { type Ebb, ebbBasis } from "../../conditions/tides";
-import { formatMeasure, METERS_PER_FOOT, type Units } from "../../format/units";
+import { formatMeasure, type Units } from "../../format/units";
 import { usableFuelL } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
 import { formatClock, formatSpan, localDay } from "../../time";
@@ -104,7 +104,7 @@ function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
 }
 
 /** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */
-export function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
+function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
   const when = formatSpan(ebb, zone);
   if (!peak) return `${when}, ${ESTIMATED_FROM_HEIGHTS}`;
   const strength = `${when}, up to ${peak.speedKt.toFixed(1)} kt`;

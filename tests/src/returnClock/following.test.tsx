@@ -16,7 +16,7 @@ import { resetAccountState } from "@/services/accountState";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords } from "@/sync";
 import { receiveTrackFixes } from "@/tracks/background";
-import { TurnNotice } from "@/trips/components/TurnNotice";
+import { TripCard } from "@/trips/components/TripCard";
 import { getTides } from "@core/api/conditions";
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
@@ -161,13 +161,11 @@ test("at sea the plan's fixed time leaves the trip's card and the reminders", as
   const fixed = { id: `trips/${trip.id}/turn/now`, time: at(18) };
   phone.reminders.set(fixed.id, fixed);
   refreshNow();
-  render(<TurnNotice trip={trip} />);
-  expect(
-    screen.getByText(/^Turn for home by \d\d:\d\d, $/, { normalizer: (text) => text }),
-  ).toBeVisible();
+  render(<TripCard title="Your trip" trip={trip} />);
+  expect(screen.getByText("Turn by")).toBeVisible();
 
   await act(() => wakeAt(offshore(20), 7));
-  expect(screen.queryByText(/Turn for home by/)).toBeNull();
+  expect(screen.queryByText("Turn by")).toBeNull();
   expect(screen.getByText("Open the return clock")).toBeVisible();
   expect(phone.reminders.has(fixed.id)).toBe(false);
   await act(endVoyage);

@@ -1,6 +1,7 @@
 import { redeemSignInCode, sendSignInCode } from "@core/api/account";
 import { getEntitlement } from "@core/api/billing";
 import { getMarineReport, getTides } from "@core/api/conditions";
+import { getDayWater } from "@core/api/dayWater";
 import { ApiError, STATUS_OF_REFUSAL } from "@core/api/errors";
 import { getLegalAreas } from "@core/api/legalAreas";
 import { ping } from "@core/api/ping";
@@ -8,6 +9,7 @@ import { writeReport } from "@core/api/reports";
 import { getScores, getScoreTiles } from "@core/api/scoring";
 import { syncRecords } from "@core/api/sync";
 import { getManifest, getTiles } from "@core/api/tiles";
+import { getTrackWater } from "@core/api/tracks";
 import { proposeTrip, recheckTrip } from "@core/api/trips";
 import { scoreOutlook } from "@core/scoring/fishScore";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
@@ -110,6 +112,8 @@ const HANDLERS = {
   [redeemSignInCode.path]: () => ({ customToken: "token" }),
   [getEntitlement.path]: () => ({ entitlement: null }),
   [syncRecords.path]: (request) => server.send(request),
+  [getDayWater.path]: () => ({ water: null }),
+  [getTrackWater.path]: () => ({ waters: [], settled: 0 }),
   async [proposeTrip.path]({ request }) {
     const trip = await tripOf(request);
     const copy = { kind: "trips" as const, id: trip.id, fields: trip, applied: [], sequence: 0 };
