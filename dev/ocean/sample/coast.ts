@@ -1,19 +1,14 @@
 import { depthContours, seaMask } from "@core/chart";
 import { METERS_PER_FATHOM } from "@core/format/units";
-import { boundsAround, type LatLon } from "@core/geo";
+import type { LatLon } from "@core/geo";
 import { buildGrid, cellAt, geometryOver, type Grid } from "@core/geo/grid";
-import { REGIONS } from "@core/geo/regions";
 import { lerp } from "@core/util/math";
 import { once } from "es-toolkit/function";
 import { edge, interpolate, KM_PER_LAT, KM_PER_LON, kmBetween, noise } from "./shapes";
 
 export const SATELLITE_STEP = 0.02;
 
-const CORNERS = REGIONS.flatMap(({ bounds: { south, west, north, east } }) => [
-  { lat: south, lon: west },
-  { lat: north, lon: east },
-]);
-export const WORLD_BOUNDS = boundsAround(CORNERS);
+export const WORLD_BOUNDS = { south: 32, west: -130, north: 50, east: -117 };
 const WORLD = geometryOver(WORLD_BOUNDS, SATELLITE_STEP);
 
 /** How far inland counts as mainland. Land narrower than twice this drives no upwelling. */
@@ -29,6 +24,7 @@ const mainland = once(() => {
 
 /** Kilometers from the mainland's open coast; about zero in its bays. */
 export function offshoreKm(point: LatLon): number {
+  if (isFar(point)) return 300;
   return Math.max(0, interpolate(mainland(), point) - INLAND_KM);
 }
 
@@ -53,7 +49,10 @@ const seabed = once(() => {
   return grid;
 });
 
+const isFar = ({ lat, lon }: LatLon) => lat < 31 || lat > 51 || lon < -131 || lon > -116;
+
 export function depthM(point: LatLon): number {
+  if (isFar(point)) return 400;
   return Math.exp(interpolate(seabed(), point));
 }
 

@@ -11,7 +11,7 @@ export const WARM_EDDY: LatLon = { lat: 46.2, lon: -125.3 };
 const [eddies, swirls] = [noise(2, 85), noise(3, 30)];
 
 /** The stream function in knot-kilometers. The water runs clockwise around its highs, which are warm. */
-function heightOfSea(point: LatLon): number {
+export function heightOfSea(point: LatLon): number {
   const km = offshoreKm(point);
   const nearEddy = kmBetween(point, WARM_EDDY);
   const eddying = 17 * eddies(point) * (1 - bell(nearEddy, 70)) + 30 * bell(nearEddy, 42);

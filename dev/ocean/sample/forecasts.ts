@@ -6,7 +6,7 @@ import { forecastSpan, outlookSpan } from "@dev/ocean/localFeed";
 import type { GridProduct } from "@functions/feeds/feed";
 import { depthM } from "./coast";
 import { steadyCurrent } from "./flow";
-import { survey } from "./survey";
+import { stepIn, survey } from "./survey";
 import { celsiusByDepth, waterAt } from "./water";
 import { seasAt, weatherAt } from "./weather";
 
@@ -67,7 +67,7 @@ export function runModel(model: Model, bounds: Bounds, start: number): GridProdu
   const steps = Array.from({ length: stepCount }, (_, index) => {
     const time = span.start + (index * (span.end - span.start)) / (stepCount - 1);
     const hours = Math.ceil((time - start) / HOUR_MS);
-    return { time, grids: survey(bounds, step, (point) => bandsAt(point, hours)) };
+    return { time, grids: survey(bounds, stepIn(bounds, step), (point) => bandsAt(point, hours)) };
   });
   return tabulate(layerIds, (id) =>
     steps.map(({ time, grids }) => ({ time, bands: grids.splice(0, LAYERS[id].bands.length) })),

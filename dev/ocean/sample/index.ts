@@ -1,6 +1,6 @@
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
-import type { LayerId } from "@core/ocean/layers";
+import { type LayerId, layerReaches } from "@core/ocean/layers";
 import { LIGHTNING_WINDOW_MS } from "@core/ocean/storms";
 import { HOUR_MS } from "@core/time";
 import { PASS_AGES, SAMPLE_SOURCE } from "@dev/ocean/landmarks";
@@ -17,8 +17,9 @@ import {
   WIND,
   WIND_OUTLOOK,
 } from "./forecasts";
+import { heightOfSea } from "./flow";
 import { cloudsOver, radarScan, strikesIn } from "./sky";
-import { gridAtSea } from "./survey";
+import { gridAtSea, stepIn } from "./survey";
 import { waterAt } from "./water";
 
 type Field = (point: LatLon, hours: number) => number;
@@ -39,10 +40,11 @@ export function sampleFeeds(start: number): Feed[] {
   const hoursAgo = (ages: number[]) => () => ages.map((age) => start - age * HOUR_MS);
 
   const gridFeed = (id: LayerId, times: (now: number) => number[], makeGrid: GridMaker) =>
-    localFeed(id, times, ({ bounds }, time) => ({
-      source: SAMPLE_SOURCE,
-      layers: { [id]: [{ time, bands: [makeGrid(bounds, (time - start) / HOUR_MS)] }] },
-    }));
+    localFeed(id, times, (region, time) => {
+      if (!layerReaches(id, region)) return null;
+      const grid = makeGrid(region.bounds, (time - start) / HOUR_MS);
+      return { source: SAMPLE_SOURCE, layers: { [id]: [{ time, bands: [grid] }] } };
+    });
 
   const forecast = (id: string, age: number, ...models: Model[]) =>
     localFeed(id, hoursAgo([age]), ({ bounds }) => ({
@@ -60,6 +62,7 @@ export function sampleFeeds(start: number): Feed[] {
       throughCloud(SATELLITE_STEP, attenuation),
     ),
     gridFeed("hyperspectral", hoursAgo(PASS_AGES.color.slice(-1)), throughCloud(0.04, wavelength)),
+    gridFeed("seaHeight", hoursAgo([26]), whole(0.25, (point) => heightOfSea(point) / 200)),
     forecast("wind", 5, WIND),
     forecast("waves", 5, SEAS),
     forecast("windOutlook", 5, WIND_OUTLOOK),
@@ -72,13 +75,13 @@ export function sampleFeeds(start: number): Feed[] {
 }
 
 function whole(step: number, field: Field): GridMaker {
-  return (bounds, hours) => gridAtSea(bounds, step, (point) => field(point, hours));
+  return (bounds, hours) => gridAtSea(bounds, stepIn(bounds, step), (point) => field(point, hours));
 }
 
 function throughCloud(step: number, field: Field): GridMaker {
   return (bounds, hours) => {
     const isCloudy = cloudsOver(bounds, hours);
-    return gridAtSea(bounds, step, (point) => (isCloudy(point) ? NaN : field(point, hours)));
+    return gridAtSea(bounds, stepIn(bounds, step), (point) => (isCloudy(point) ? NaN : field(point, hours)));
   };
 }
 
@@ -86,6 +89,7 @@ function lightningFeed(start: number): Feed {
   return {
     id: "lightning",
     async *read({ region, now, stored }) {
+      if (!layerReaches("lightning", region)) return;
       const ends = stored.map(({ sourceTime }) => sourceTime);
       const watched = { start: Math.max(now - LIGHTNING_WINDOW_MS, ...ends), end: now };
       const strikes = strikesIn(watched, start).filter((at) => boundsContain(region.bounds, at));

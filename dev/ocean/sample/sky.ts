@@ -7,6 +7,7 @@ import { ramp } from "@core/util/math";
 import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
 import { offshoreKm } from "./coast";
 import { bell, interpolate, kmBetween, noise } from "./shapes";
+import { stepIn } from "./survey";
 
 const RADAR_WEST_LIMIT = -128.3;
 const STORM_REACH_NM = 70;
@@ -47,8 +48,8 @@ function stormsAt(hours: number) {
 export function radarScan(bounds: Bounds, hours: number): Grid {
   const storms = stormsAt(hours);
   const { south, north } = boundsAround([STORM], STORM_REACH_NM);
-  return buildGrid(geometryOver(bounds, 0.04), (point) => {
-    if (point.lon < RADAR_WEST_LIMIT) return NaN;
+  return buildGrid(geometryOver(bounds, stepIn(bounds, 0.04)), (point) => {
+    if (point.lon < RADAR_WEST_LIMIT && point.lon > -130) return NaN;
     return point.lat < south || point.lat > north ? NO_ECHO_DBZ : reflectivity(storms, point);
   });
 }
