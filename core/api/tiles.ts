@@ -13,7 +13,11 @@ export const getManifest = defineEndpoint({
   path: "/manifest",
   access: "anyone",
   request: z.strictObject({}),
-  reply: z.object({ frames: frameListSchema }),
+  reply: z.object({
+    frames: frameListSchema,
+    /** The ids of the regions that the deployment serves. */
+    servedIds: z.array(z.string()).nullable().default(null),
+  }),
 });
 
 /**

@@ -4,7 +4,7 @@ import { logUnlessOffline } from "@/services/api";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
-import type { LayerId } from "@core/ocean/layers";
+import type { LayerId, ServedIds } from "@core/ocean/layers";
 import {
   bestCachedFrames,
   type FrameSet,
@@ -39,6 +39,15 @@ export async function openCachedOcean(area: Bounds): Promise<OceanSource> {
   await openManifest();
   const frames = bestCachedFrames(knownFrameSets(), area, hasTileFile, currentTime());
   return permittedFrames({ frames, loadTiles: readTiles });
+}
+
+/** The ids of the regions that the server has data for. Null until it has said. */
+export function servedRegionIds(): ServedIds {
+  return oceanState.manifest.servedIds;
+}
+
+export function useServedRegionIds(): ServedIds {
+  return useStore(oceanState, ({ manifest }) => manifest.servedIds);
 }
 
 /** Every frame set that may have tiles on the phone: the newest, those in packs, and older ones. */

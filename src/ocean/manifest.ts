@@ -43,11 +43,12 @@ const manifestSchema = z.object({
    * When each superseded frame set was last known to be the newest, by the id of its lead frame.
    */
   listedAt: z.record(z.string(), instantSchema).default({}),
+  servedIds: z.array(z.string()).nullable().default(null),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const oceanState = proxy({
-  manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {} }),
+  manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {}, servedIds: null }),
   /** The frame sets in this account's packs. */
   packFrameSets: ref<{ frameSet: FrameSet; savedAt: number }[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
@@ -127,13 +128,13 @@ export const refreshManifest = shareInFlight(() =>
 
 async function fetchManifest(): Promise<Frame[]> {
   await openManifest();
-  const { frames } = await callApi(getManifest, {});
+  const { frames, servedIds } = await callApi(getManifest, {});
   const before = oceanState.manifest;
   const isNew = versionsOf(frames) !== versionsOf(before.frames);
   const hasNewWater = waterVersionsOf(frames) !== waterVersionsOf(before.frames);
 
   const fetchedAt = currentTime();
-  oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt });
+  oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt, servedIds });
   if (hasNewWater) oceanState.revision++;
   retryMissingTiles();
   if (isNew) isFileCurrent = false;
@@ -141,7 +142,7 @@ async function fetchManifest(): Promise<Frame[]> {
   return frames;
 }
 
-function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt"> {
+function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt" | "servedIds"> {
   const latest = frameSetsOf(before.frames);
   const superseded = supersededFrameSets([...latest, ...before.superseded], frames, hasTileFile);
   const listedAt: Manifest["listedAt"] = {};

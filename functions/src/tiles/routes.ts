@@ -7,6 +7,7 @@ import { hasPro } from "@functions/billing/entitlements";
 import { callerOf, createCallerLimit } from "@functions/http/callerLimit";
 import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
+import { servedRegions } from "@functions/settings";
 import { zipSync } from "fflate";
 import type { Firestore } from "firebase-admin/firestore";
 import { leasedFrames, listedFrames } from "./listings";
@@ -28,7 +29,8 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
     route(getManifest, async ({ response }) => {
       // Never from a cache alone: the app also asks for it to learn whether it has a signal.
       response.set("Cache-Control", "public, no-cache");
-      return { frames: await listedFrames(db, "manifests") };
+      const servedIds = servedRegions().map(({ id }) => id);
+      return { frames: await listedFrames(db, "manifests"), servedIds };
     }),
 
     route(getTiles, async ({ input: { ids }, uid, request, response }) => {
