@@ -75,10 +75,13 @@ export function formatAge(ageMs: number): string {
   return `${Math.floor(ageMs / DAY_MS)} days`;
 }
 
-/** Formats a duration as "42 min" or "1 h 57 min". */
-export function formatDuration(ms: number): string {
-  const minutes = Math.max(0, Math.round(ms / MINUTE_MS));
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+/** Formats a duration in words ("1 h 57 min"), as a figure ("1:57") or in whole hours ("1 h"). */
+export function formatDuration(ms: number, style: "words" | "figure" | "hours" = "words"): string {
+  const total = Math.max(0, Math.round(ms / MINUTE_MS));
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (style === "figure") return `${hours}:${String(minutes).padStart(2, "0")}`;
+  if (style === "hours") return `${hours} h`;
+  return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
 }
 
 export function formatAgo(ageMs: number): string {

@@ -46,9 +46,11 @@ export const fathomsSchema = z.int().min(1).max(MAX_LINE_FATHOMS);
 const fathomLineSchema = featureSchema.extend({ fathoms: fathomsSchema });
 export type FathomLine = z.infer<typeof fathomLineSchema>;
 
+export const neighborSchema = z.enum(["CA", "MX", "CU", "BS"]);
+
 /** A stretch of a US maritime boundary. The neighbor's waters are on its right. */
 const borderSchema = featureSchema.extend({
-  neighbor: z.enum(["CA", "MX", "CU", "BS"]),
+  neighbor: neighborSchema,
   /** False where the line is only the US claim. */
   isAgreed: z.boolean(),
 });

@@ -46,6 +46,7 @@ export function ageReport(report: MarineReport, now: number): MarineReport {
   const ageForecast = (part: Part<ZoneForecast>) => age(part, "forecast", (data) => data.issuedAt);
 
   return {
+    ...report,
     alerts: age(report.alerts, "alerts", () => now),
     zones: report.zones.map((zone) => ({ ...zone, forecast: ageForecast(zone.forecast) })),
     barForecast: report.barForecast && ageForecast(report.barForecast),

@@ -1,5 +1,5 @@
 import { maxBy, uniq } from "es-toolkit/array";
-import { crossesLand, type Port } from "../chart";
+import { countryAt, crossesLand, type Port } from "../chart";
 import { boundsAround, type LatLon, travel } from "../geo";
 import {
   type OceanSource,
@@ -11,17 +11,21 @@ import { hoursIn } from "../time";
 import { type Weather, WEATHER_FIELDS, weatherAt } from "./weather";
 
 const APPROACH_RANGES_NM = [5, 10];
-const APPROACH_BEARINGS = [270, 225, 315, 180, 0, 135, 45, 90];
+const TURNS_FROM_SEAWARD = [0, -45, 45, -90, 90, -135, 135, 180];
+
+/** The points this far off a port's entrance, in a clear line and in its own country, seaward first. */
+export function openWaterOff({ entrance, seaward, country }: Port, nm: number): LatLon[] {
+  return TURNS_FROM_SEAWARD.map((turn) => travel(entrance, seaward + turn, nm)).filter(
+    (point) => !crossesLand(entrance, point) && countryAt(point) === country,
+  );
+}
 
 /**
  * The points at which to try a port's forecast: its entrance, then the open water nearby, since a
  * cell at the shore often counts as land.
  */
-export function approachesTo({ entrance }: Port): LatLon[] {
-  const around = APPROACH_RANGES_NM.flatMap((nm) =>
-    APPROACH_BEARINGS.map((bearing) => travel(entrance, bearing, nm)),
-  );
-  return [entrance, ...around.filter((point) => !crossesLand(entrance, point))];
+export function approachesTo(port: Port): LatLon[] {
+  return [port.entrance, ...APPROACH_RANGES_NM.flatMap((nm) => openWaterOff(port, nm))];
 }
 
 export interface PointForecast {

@@ -1,4 +1,5 @@
 import { uniq } from "es-toolkit/array";
+import { type Country, NATIONALITIES } from "../chart";
 import { formatAge, formatDayAndClock, type Span } from "../time";
 import { ageReport } from "./aging";
 import { type Caution, missingDataCaution } from "./caution";
@@ -6,6 +7,10 @@ import type { Alert, MarineReport } from "./report";
 
 export const CHECK_WEATHER = "Check the marine forecast on VHF.";
 export const CHECK_BAR = "Ask the Coast Guard before you cross.";
+const CHECK_ABROAD: Partial<Record<Country, string>> = {
+  CA: "Check Environment Canada’s marine forecast on VHF.",
+  MX: "Check Mexico’s marine forecast, and ask the port captain, who may close a port.",
+};
 
 interface Outlook {
   /** The hours on the water. */
@@ -19,13 +24,14 @@ interface Outlook {
  * data is a caution too, so an empty list means that both answered recently and had none.
  */
 export function officialCautions(fetched: MarineReport | null, outlook: Outlook): Caution[] {
-  if (!fetched) return [missingDataCaution("NWS alerts and bar report", CHECK_WEATHER)];
+  if (!fetched) return [missingDataCaution("Official alerts and reports", CHECK_WEATHER)];
   const report = ageReport(fetched, outlook.now);
   const cautions = [
     ...alertCautions(alertsDuring(report.alerts, outlook.span), outlook),
     ...headlineCautions(report, outlook),
     ...barCautions(report, outlook),
-    ...alertFeedCautions(report, outlook),
+    ...(report.abroad ? [abroadCaution(report.abroad.country)] : []),
+    ...(report.abroad?.isAll ? [] : alertFeedCautions(report, outlook)),
   ];
   return ["warning", "caution"].flatMap((rank) => cautions.filter(({ level }) => level === rank));
 }
@@ -102,7 +108,13 @@ function barCautions({ bar }: MarineReport, { now }: Outlook): Caution[] {
   return [{ level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR }];
 }
 
-function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[] {
+/** Why the alerts say nothing of another country's waters. */
+export function abroadCaution(country: Country): Caution {
+  const lead = `NWS alerts do not cover ${NATIONALITIES[country]} waters.`;
+  return { level: "caution", lead, text: CHECK_ABROAD[country] ?? CHECK_WEATHER };
+}
+
+function alertFeedCautions({ alerts, abroad }: MarineReport, { now }: Outlook): Caution[] {
   if (alerts.status === "unavailable") return [missingDataCaution("NWS alerts", CHECK_WEATHER)];
   const cautions: Caution[] = [];
   if (alerts.status === "stale") {
@@ -112,7 +124,7 @@ function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[
       text: `Others may have been issued since. ${CHECK_WEATHER}`,
     });
   }
-  if (!alerts.data.isComplete)
+  if (!alerts.data.isComplete && !abroad)
     cautions.push(missingDataCaution("NWS alerts beyond the port’s waters", CHECK_WEATHER));
   return cautions;
 }

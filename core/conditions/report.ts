@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { neighborSchema } from "../chart/legalSchemas";
 import { latLonSchema } from "../geo";
 import { instantSchema } from "../time";
 import { listOfKnown } from "../util/collections";
@@ -106,6 +107,8 @@ export type Buoy = z.infer<typeof buoySchema>;
  */
 export const marineReportSchema = z.object({
   alerts: partOf(alertListSchema),
+  /** Set where some of these waters, or all, are another country's, and so beyond the alerts' reach. */
+  abroad: z.object({ country: neighborSchema, isAll: z.boolean() }).optional().catch(undefined),
   /** The point's zone first, then the port's from the shore outward, then a route's. May be empty. */
   zones: z.array(
     z.object({ id: z.string(), name: z.string(), forecast: partOf(zoneForecastSchema) }),

@@ -1,16 +1,16 @@
 import { formatMeasure, METERS_PER_FOOT, type Units } from "../format/units";
+import type { Region } from "../geo/regions";
 import { formatClock } from "../time";
 import { type Caution, missingDataCaution } from "./caution";
 import { peakOf, type Weather } from "./weather";
 
-/** The Weather Service's limits for Washington and Oregon, strongest first. */
-const WIND_LIMITS = [
+/** The Weather Service's warnings, strongest first. Unlike its advisories, they are alike on every coast. */
+const WIND_WARNINGS = [
   { fromKt: 64, name: "hurricane force wind warning", level: "warning" },
   { fromKt: 48, name: "storm warning", level: "warning" },
   { fromKt: 34, name: "gale warning", level: "warning" },
-  { fromKt: 21, name: "advisory", level: "caution" },
 ] as const;
-const ADVISORY_SEAS_M = 10 * METERS_PER_FOOT;
+const ADVISORY = { name: "advisory", level: "caution" } as const;
 
 /**
  * When seas count as steep. The Weather Service's tables are local, so this is the skippers' rule:
@@ -19,11 +19,14 @@ const ADVISORY_SEAS_M = 10 * METERS_PER_FOOT;
 const STEEP_SEAS = { fromFt: 5, secondsPerFt: 1.2 };
 
 /** The strongest limit that a wind reaches, judged in the whole knots that are shown. */
-export function windLimitReached(windKt: number | null) {
-  return WIND_LIMITS.find(({ fromKt }) => Math.round(windKt ?? 0) >= fromKt);
+export function windLimitReached(windKt: number | null, advisory: Region["advisory"]) {
+  const knots = Math.round(windKt ?? 0);
+  if (knots < advisory.windKt) return null;
+  return WIND_WARNINGS.find(({ fromKt }) => knots >= fromKt) ?? ADVISORY;
 }
 
-interface Wording {
+interface Locale {
+  advisory: Region["advisory"];
   zone: string;
   units: Units;
 }
@@ -32,17 +35,17 @@ interface Wording {
  * The cautions that follow from the forecast for some hours of one day, or from a gap in it. They
  * are computed, so they say "reaches limits" and never that an advisory is in effect.
  */
-export function weatherCautions(hours: readonly Weather[], wording: Wording): Caution[] {
+export function weatherCautions(hours: readonly Weather[], locale: Locale): Caution[] {
   return [windCautions, seaCautions, gapCautions].flatMap((cautionsOf) =>
-    cautionsOf(hours, wording),
+    cautionsOf(hours, locale),
   );
 }
 
-function windCautions(hours: readonly Weather[], { zone, units }: Wording): Caution[] {
+function windCautions(hours: readonly Weather[], { advisory, zone, units }: Locale): Caution[] {
   const peak = peakOf(hours, "windSpeed");
-  const limit = peak && windLimitReached(peak.windSpeed);
+  const limit = peak && windLimitReached(peak.windSpeed, advisory);
   if (!limit) return [];
-  const [first] = hours.filter(({ windSpeed }) => windLimitReached(windSpeed) === limit);
+  const [first] = hours.filter(({ windSpeed }) => windLimitReached(windSpeed, advisory) === limit);
   const gusts =
     peak.gust === null ? "" : `, gusting ${formatMeasure("speedKt", peak.gust, units)},`;
   return [
@@ -54,14 +57,13 @@ function windCautions(hours: readonly Weather[], { zone, units }: Wording): Caut
   ];
 }
 
-const isHigh = ({ waveHeight }: Weather) => (waveHeight ?? 0) > ADVISORY_SEAS_M;
-
 function isSteep({ waveHeight, wavePeriod }: Weather): boolean {
   const feet = (waveHeight ?? 0) / METERS_PER_FOOT;
   return feet >= STEEP_SEAS.fromFt && (wavePeriod ?? Infinity) <= feet * STEEP_SEAS.secondsPerFt;
 }
 
-function seaCautions(hours: readonly Weather[], { zone, units }: Wording): Caution[] {
+function seaCautions(hours: readonly Weather[], { advisory, zone, units }: Locale): Caution[] {
+  const isHigh = ({ waveHeight }: Weather) => (waveHeight ?? 0) > advisory.seasFt * METERS_PER_FOOT;
   const rough = hours.filter(hours.some(isHigh) ? isHigh : isSteep);
   const peak = peakOf(rough, "waveHeight");
   if (!peak) return [];
@@ -75,7 +77,7 @@ function seaCautions(hours: readonly Weather[], { zone, units }: Wording): Cauti
   return [{ level: "caution", lead: "Sea forecast reaches advisory limits", text: text + more }];
 }
 
-function gapCautions(hours: readonly Weather[], { zone }: Wording): Caution[] {
+function gapCautions(hours: readonly Weather[], { zone }: Locale): Caution[] {
   const gaps = hours.filter(
     ({ windSpeed, waveHeight }) => windSpeed === null || waveHeight === null,
   );

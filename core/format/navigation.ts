@@ -3,6 +3,7 @@ import { bearingTo, distanceNm, type LatLon } from "../geo";
 import type { Measure } from "./units";
 
 const COMPASS_POINTS = "N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW".split(" ");
+const DIRECTIONS = "north northeast east southeast south southwest west northwest".split(" ");
 
 /** Formats a position as "46°30.00′N 125°03.00′W". */
 export function formatPosition({ lat, lon }: LatLon): string {
@@ -22,6 +23,11 @@ function formatAngle(angle: number, positive: string, negative: string): string 
 /** The nearest of the 16 compass points, such as "NW". */
 export function compassPoint(bearing: number): string {
   return COMPASS_POINTS[Math.round(bearing / 22.5) % COMPASS_POINTS.length];
+}
+
+/** The nearest of eight directions, such as "northwest". */
+export function compassWord(bearing: number): string {
+  return DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
 }
 
 /** The north that bearings are shown from. Magnetic north moves, so it needs a date. */

@@ -4,7 +4,6 @@ import type { LatLon } from "../geo";
 import type { TrackPoint } from "../records";
 import { HOUR_MS, MINUTE_MS, type Span } from "../time";
 import { type Presence, updatePresence } from "../trips/helm/aboard";
-import { hasBar } from "../trips/planner/harbor";
 import { isClearOfShore } from "../trips/returnClock/harbors";
 import { flatDistanceNm } from "../trips/routing";
 import { offHarborNm } from "./points";
@@ -77,7 +76,7 @@ function continues(from?: TrackPoint, to?: TrackPoint): boolean {
 
 function isOnTheGrounds(leg: Leg): boolean {
   const port = nearestPort(leg);
-  if (offHarborNm(leg, port) <= HARBOR_NM[hasBar(port) ? "withBar" : "without"]) return false;
+  if (offHarborNm(leg, port) <= HARBOR_NM[port.hasBar ? "withBar" : "without"]) return false;
   return isAtSea(leg) && (leg.speedKt > MOORED_KT || isClearOfShore(leg));
 }
 

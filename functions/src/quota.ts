@@ -1,6 +1,6 @@
 import { ApiError } from "@core/api/errors";
 import { FORMAT_VERSION } from "@core/records/formatVersion";
-import { localDay, PACIFIC_ZONE } from "@core/time";
+import { formatDuration, localDay, MINUTE_MS, PACIFIC_ZONE, type Span } from "@core/time";
 import {
   type CollectionReference,
   type DocumentReference,
@@ -28,6 +28,17 @@ interface DailyLimit {
   limit: number;
 }
 
+/** The day over which daily limits count. It is one for everyone, so a change of port resets nothing. */
+export function limitDay(now: number): Span {
+  return localDay(now, PACIFIC_ZONE);
+}
+
+/** When the daily limits start over, in words that hold in any time zone. */
+export function phraseReset(now: number): string {
+  const wait = formatDuration(Math.max(MINUTE_MS, limitDay(now).end - now));
+  return `in ${wait}, at midnight Pacific time`;
+}
+
 /**
  * Counts `amount` against an account's daily limit, or refuses with "too-many". Call it before the
  * work: nothing is given back, so failed attempts count too. This is the ceiling on spending.
@@ -37,7 +48,8 @@ export async function chargeDailyLimit(
   daily: DailyLimit,
   amount = 1,
 ): Promise<void> {
-  if (!(await chargeQuota(todaysQuota(platform, daily), amount))) throw limitReached(daily);
+  if (!(await chargeQuota(todaysQuota(platform, daily), amount)))
+    throw limitReached(platform, daily);
 }
 
 /** Does work that an account is promised so many times a day, so a failure uses none of them up. */
@@ -47,7 +59,7 @@ export async function withinDailyLimit<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   const slot = await claimSlot(todaysQuota(platform, daily));
-  if (!slot) throw limitReached(daily);
+  if (!slot) throw limitReached(platform, daily);
   return work().catch(async (error) => {
     await slot.delete();
     throw error;
@@ -55,14 +67,14 @@ export async function withinDailyLimit<Result>(
 }
 
 function todaysQuota({ db, clock }: Platform, { uid, what, limit }: DailyLimit): Quota {
-  const day = localDay(clock.now(), PACIFIC_ZONE);
+  const day = limitDay(clock.now());
   const slots = userDoc(db, uid).collection("slots");
   return { slots, key: `${what}-${day.start}`, limit, endsAt: day.end };
 }
 
-function limitReached({ what, limit }: DailyLimit): ApiError {
+function limitReached({ clock }: Platform, { what, limit }: DailyLimit): ApiError {
   const used = `${limit.toLocaleString("en-US")} ${what}`;
-  const message = `You have used today's ${used}. There are more after midnight, Pacific time.`;
+  const message = `You have used today's ${used}. There are more ${phraseReset(clock.now())}.`;
   return new ApiError("too-many", message);
 }
 

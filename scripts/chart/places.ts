@@ -4,6 +4,7 @@ import { type LatLon, travel } from "@core/geo";
 import { RADIANS_PER_DEGREE } from "@core/util/math";
 import { maxBy } from "es-toolkit/array";
 import { range, sumBy } from "es-toolkit/math";
+import { toMerged } from "es-toolkit/object";
 import { kebabCase } from "es-toolkit/string";
 import path from "node:path";
 import { CommandError } from "../command";
@@ -24,11 +25,11 @@ function placeIn(row: Record<string, string | undefined>) {
 }
 
 export function readPorts(folder: string, shoreline: Shoreline) {
-  const harbors = readRecalled("harbors.csv");
-  const rows = readTable(folder, "ports.csv").map((row) => ({
-    ...row,
-    ...harbors.find(({ id }) => id === row.id),
-  }));
+  // The second table moves a tide station to the entrance, where the port's own lies far inside it.
+  const amendments = ["harbors.csv", "tideStations.csv"].flatMap(readRecalled);
+  const rows = readTable(folder, "ports.csv").map((row) =>
+    amendments.filter(({ id }) => id === row.id).reduce(toMerged, row),
+  );
   return [...rows, ...readRecalled("ports.csv")].map((row) => {
     const place = placeIn(row);
     const entrance = { lat: Number(row.entrance_lat), lon: Number(row.entrance_lon) };
@@ -47,6 +48,7 @@ export function readPorts(folder: string, shoreline: Shoreline) {
       bar: row.bar_name,
       // Some bars are not regulated, so an ocean port has one unless its row says otherwise.
       hasBar: row.has_bar ? row.has_bar === "yes" : row.waters === "ocean",
+      entranceName: row.entrance_name,
       entrance,
       seaward: findSeaward(entrance, shoreline),
       nwsZone: row.nws_zone,

@@ -10,7 +10,6 @@ import type { Port } from "@core/chart";
 import { type Bounds, boundsAround, distanceNm, type LatLon } from "@core/geo";
 import { HARBOR_REACH_NM, portsInReach } from "@core/offline";
 import { startOfHour } from "@core/time";
-import { hasBar } from "@core/trips/planner";
 import {
   type AreaForecast,
   areaForecastTileIds,
@@ -72,6 +71,6 @@ export async function downloadForecastAround(port: Port): Promise<void> {
 
 /** Loads the tides of a port, and of the bars that a boat out of it may run for. */
 export async function loadTidesAround(port: Port): Promise<void> {
-  const bars = portsInReach(port.entrance).filter((other) => other !== port && hasBar(other));
+  const bars = portsInReach(port.entrance).filter((other) => other !== port && other.hasBar);
   await Promise.all([port, ...bars].map(loadTides));
 }

@@ -1,7 +1,7 @@
 import { minBy } from "es-toolkit/array";
 import { METERS_PER_FOOT } from "../../format/units";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
-import { clamp } from "../../util/math";
+import { clamp, lerp } from "../../util/math";
 import { type CurrentEvent, spansEbbingOver } from "./currents";
 import { SLACK_MS, type TideTable } from "./table";
 
@@ -9,10 +9,15 @@ import { SLACK_MS, type TideTable } from "./table";
 export const DEFAULT_EBB_LIMIT_KT = 2;
 /** The boat's ebb limit holds in swell up to `calm`, and falls evenly to nothing at `heavy`. */
 export const BAR_SWELL_M = { calm: 4 * METERS_PER_FOOT, heavy: 8 * METERS_PER_FOOT };
-/** The longest that an ebb lasts on a bar. */
+/** The longest that an ebb lasts where there are two a day. */
 export const LONGEST_EBB_MS = 8.5 * HOUR_MS;
 /** How long the current is taken to keep running out after the water has stopped falling. */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
+/**
+ * The current assumed of a tide that falls slowly, as the Gulf's does for half of each day. It is
+ * typical of the passes that have a station, and is never shown as a speed.
+ */
+const SLOW_EBB = { underFtPerHour: 0.25, ktPerFtPerHour: 20, mostKt: 2.5, peakShare: 0.6 };
 
 /** An ebb, from slack to slack. */
 export interface Ebb extends Span {
@@ -49,7 +54,7 @@ export function ebbBasis(tides: TideTable | null, span: Span): "currents" | "hei
 export function ebbsIn(tides: TideTable, span: Span, rule: EbbRule): Ebb[] {
   const touches = ({ start, end }: Span) => end >= span.start && start <= span.end;
   if (!tides.currents || ebbBasis(tides, span) !== "currents")
-    return estimateEbbs(tides).filter(touches);
+    return estimateEbbs(tides, touches, rule);
   const { events } = tides.currents;
   return spansEbbingOver(events, 0)
     .filter(touches)
@@ -70,12 +75,29 @@ function judgeEbb(ebb: Span, events: readonly CurrentEvent[], rule: EbbRule): Eb
   return { ...ebb, peak: { time, speedKt: -knots }, avoid: avoid || null };
 }
 
-/** The ebbs as the heights suggest them. With no strength to go by, all of each is to be avoided. */
-function estimateEbbs({ extremes }: TideTable): Ebb[] {
+/** The ebbs as the heights suggest them. With no strength to go by, all of any but a slow one is avoided. */
+function estimateEbbs(
+  { extremes }: TideTable,
+  isWanted: (ebb: Span) => boolean,
+  rule: EbbRule,
+): Ebb[] {
   return extremes.flatMap((high, index) => {
     const low = extremes[index + 1];
     if (!low || low.heightM >= high.heightM || low.time - high.time <= 2 * SLACK_MS) return [];
     const ebb = { start: high.time + SLACK_MS, end: low.time + EBB_PAST_LOW_WATER_MS };
-    return { ...ebb, peak: null, avoid: ebb };
+    if (!isWanted(ebb)) return [];
+    const fallFt = (high.heightM - low.heightM) / METERS_PER_FOOT;
+    const ftPerHour = fallFt / ((low.time - high.time) / HOUR_MS);
+    if (ftPerHour >= SLOW_EBB.underFtPerHour) return { ...ebb, peak: null, avoid: ebb };
+    return { ...judgeEbb(ebb, assumeSlowEbb(ebb, ftPerHour), rule), peak: null };
   });
+}
+
+function assumeSlowEbb({ start, end }: Span, ftPerHour: number): CurrentEvent[] {
+  const speedKt = Math.min(SLOW_EBB.mostKt, SLOW_EBB.ktPerFtPerHour * ftPerHour);
+  return [
+    { time: start, knots: 0 },
+    { time: lerp(start, end, SLOW_EBB.peakShare), knots: -speedKt },
+    { time: end, knots: 0 },
+  ];
 }

@@ -12,7 +12,7 @@ const OFF_THE_BEACH_NM = 0.2;
 const INLAND_NM = 1;
 /** Faster than a drift, and slower than the traffic on a long causeway. */
 const UNDER_WAY_KT = { least: 2, most: 40 };
-const DIRECTIONS = range(0, 360, 30);
+const BEARINGS = range(0, 360, 30);
 
 /** What the fixes so far say about whether the phone is on a boat. */
 export interface Presence {
@@ -41,9 +41,9 @@ export function isUnderWaySpeed(speedKt = 0): boolean {
 }
 
 function isClearOfLand(point: LatLon, nm: number): boolean {
-  return DIRECTIONS.every((bearing) => !crossesLand(point, travel(point, bearing, nm)));
+  return BEARINGS.every((bearing) => !crossesLand(point, travel(point, bearing, nm)));
 }
 
 function isInland(point: LatLon): boolean {
-  return DIRECTIONS.every((bearing) => !isAtSea(travel(point, bearing, INLAND_NM)));
+  return BEARINGS.every((bearing) => !isAtSea(travel(point, bearing, INLAND_NM)));
 }

@@ -1,5 +1,11 @@
 import { nearestPort } from "../../chart";
-import { type Compass, formatPosition, formatRange, measureBearing } from "../../format/navigation";
+import {
+  type Compass,
+  compassWord,
+  formatPosition,
+  formatRange,
+  measureBearing,
+} from "../../format/navigation";
 import { measure, type Units } from "../../format/units";
 import { bearingTo, distanceNm, type LatLon } from "../../geo";
 import type { Boat } from "../../records/boat";
@@ -14,7 +20,6 @@ const SYMBOLS: Record<string, string> = {
   E: "east",
   W: "west",
 };
-const DIRECTIONS = "north northeast east southeast south southwest west northwest".split(" ");
 
 /** Spells figures digit by digit, as they are said on the radio. */
 function spellOut(figures: string): string {
@@ -33,9 +38,8 @@ export function wordHarborRange(point: LatLon, compass: Compass): string {
   const { name, entrance } = nearestPort(point);
   const bearing = bearingTo(entrance, point);
   const range = formatRange(distanceNm(entrance, point)).replace("nm", "nautical miles");
-  const direction = DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
   const degrees = spellOut(measureBearing(bearing, entrance, compass).figure.replace("°", ""));
-  return `${range} ${direction} of the ${name} entrance, bearing ${degrees} ${compass.north} from it.`;
+  return `${range} ${compassWord(bearing)} of the ${name} entrance, bearing ${degrees} ${compass.north} from it.`;
 }
 
 /** The sentence that names and describes the boat. */

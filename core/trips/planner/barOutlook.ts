@@ -21,7 +21,7 @@ import {
   localTime,
   type Span,
 } from "../../time";
-import { type Bar, barEbbs, hasBar, usableLight } from "./harbor";
+import { type Bar, barEbbs, usableLight } from "./harbor";
 import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 
 /** How much of the curve lies before now, and how long before first light a later day's figures start. */
@@ -47,17 +47,11 @@ export function readBarOutlook(bar: Bar, now: number, day?: Span): BarOutlook {
   return { port, tides, span, from, basis, ebbs: basis ? barEbbs(bar, span) : [] };
 }
 
-/** Names a port's bar as "Grays Harbor bar" or, where the chart names none, as "Tofino entrance". */
-export function nameBar(port: Port): string {
-  if (port.bar) return `${port.bar.replace(/ (Bar|Entrance.*)$/, "")} bar`;
-  return currentStationOf(port)?.name ?? `${port.name} entrance`;
-}
-
 /** The next slack and maximums or, with only heights to go by, the next ebb's estimated ends. */
 export function currentFigures({ port, tides, from, basis, ebbs }: BarOutlook, units: Units) {
   const clock = (time?: number) => (time ? formatClock(time, port.timeZone) : MISSING);
   const ebb = ebbs.find(({ end }) => end > from);
-  if (basis === "heights" && hasBar(port)) {
+  if (basis === "heights" && port.hasBar) {
     return [
       { label: "Ebb from", figure: clock(ebb?.start), unit: "" },
       { label: "Until", figure: clock(ebb?.end), unit: "" },
@@ -76,7 +70,7 @@ export function currentFigures({ port, tides, from, basis, ebbs }: BarOutlook, u
   return [
     { label: "Slack", figure: clock(next(0)?.time), unit: "" },
     maximum("Max ebb", peak),
-    ...(hasBar(port) ? [] : [maximum("Max flood", next(1))]),
+    ...(port.hasBar ? [] : [maximum("Max flood", next(1))]),
   ];
 }
 
@@ -92,7 +86,9 @@ export function buoyFigure(report: MarineReport | null, port: Port, units: Units
 
 /** When to keep off the bar, as "Avoid 12:30–16:20 and Sun 01:05–03:40". */
 export function describeAvoidance({ port, ebbs, from, span, basis }: BarOutlook): string {
-  if (basis === "heights") return `Avoid the whole ebb, ${ESTIMATED_FROM_HEIGHTS}`;
+  const doubt = basis === "heights" ? `, ${ESTIMATED_FROM_HEIGHTS}` : "";
+  if (doubt && ebbs.every(({ start, avoid }) => avoid?.start === start))
+    return `Avoid the whole ebb${doubt}`;
   const midnight = localDay(from, port.timeZone).end;
   const dayOf = (time: number) =>
     time < midnight ? "" : localTime(time, port.timeZone).toFormat("ccc ");
@@ -100,14 +96,14 @@ export function describeAvoidance({ port, ebbs, from, span, basis }: BarOutlook)
     .flatMap(({ avoid }) => (avoid && avoid.end > from && avoid.start < span.end ? avoid : []))
     .map((avoid) => dayOf(avoid.start) + formatSpan(avoid, port.timeZone));
   return times.length > 0
-    ? `Avoid ${times.join(" and ")}`
-    : "Under your limit, but any ebb steepens seas";
+    ? `Avoid ${times.join(" and ")}${doubt}`
+    : `${doubt ? "Likely under" : "Under"} your limit, but any ebb steepens seas`;
 }
 
 /** Why there is no curve, or null if there is one. */
 export function describeCurrentGap({ port, basis }: BarOutlook): string | null {
   if (basis === "currents") return null;
-  if (!basis && hasBar(port)) return "Tides and currents: data unavailable.";
+  if (!basis && port.hasBar) return "Tides and currents: data unavailable.";
   return currentStationOf(port)
     ? "Current predictions: data unavailable."
     : "No current station stands for this entrance.";

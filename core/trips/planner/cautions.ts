@@ -15,10 +15,12 @@ import {
   weatherCautions,
 } from "../../conditions";
 import type { LatLon } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { FORECAST_HOURS, forecastWindow } from "../../ocean/sampling";
 import type { SurfaceField } from "../../scoring/fishScore";
 import { SPECIES, type SpeciesId } from "../../species";
 import type { Span } from "../../time";
+import { pointsAlong } from "../routing";
 import { knownPort } from "./request";
 import type { RouteWeather } from "./routeWeather";
 import { boatLengthCautions, caution, type TimedPlan, timingCautions } from "./timingCautions";
@@ -27,6 +29,13 @@ import { listOf, speciesList } from "./wording";
 
 /** How near a closed area a stop must be for a drift to reach it. */
 const DRIFT_NM = 0.75;
+const BORDER_STEP_NM = 2;
+/** What a visiting boat needs first, where that is more than a license. */
+const PAPERS: Partial<Record<Country, string>> = {
+  MX: "With tackle aboard, everyone needs a Mexican fishing license. Within 12 nm of land or islands, add passports, visitor permits (FMM) and the boat’s import permit.",
+  BS: "Clear Bahamian customs and get a fishing permit before you fish.",
+  CU: "A US boat needs both governments’ permission to enter Cuba’s territorial sea.",
+};
 
 interface Review extends TimedPlan {
   weather: RouteWeather;
@@ -51,7 +60,7 @@ export function tripCautions(review: Review): Caution[] {
     ...official,
     ...boatLengthCautions(official, review),
     ...beyondForecast(review, span),
-    ...weatherCautions(hours, { zone, units }),
+    ...weatherCautions(hours, { advisory: nearestRegion(outing.port).advisory, zone, units }),
     ...(hours.some(({ isPartial }) => isPartial)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),
@@ -131,13 +140,16 @@ export function describeClosure(
   return restricted ? `the ${restricted.name}, where fishing is restricted` : null;
 }
 
-function border({ stops }: Review["plan"], home: Country, legal: LegalAreas): Caution[] {
-  return uniq(stops.map(legal.countryAt))
+function border({ stops, route }: Review["plan"], home: Country, legal: LegalAreas): Caution[] {
+  const fished = stops.map(legal.countryAt);
+  return uniq([...fished, ...pointsAlong(route, BORDER_STEP_NM).map(legal.countryAt)])
     .filter((country) => country !== home)
     .flatMap((country) =>
       caution(
-        `This trip fishes ${NATIONALITIES[country]} waters.`,
-        "Their licenses, closures and reporting rules apply.",
+        `This trip ${fished.includes(country) ? "fishes" : "crosses"} ${NATIONALITIES[country]} waters.`,
+        PAPERS[country]
+          ? `${PAPERS[country]} Check the current rules.`
+          : "Their licenses, closures and reporting rules apply.",
       ),
     );
 }

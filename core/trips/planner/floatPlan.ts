@@ -12,7 +12,9 @@ const OVERDUE_AFTER_MS = 2 * HOUR_MS;
 
 const RESCUE_CALLS: Record<Port["country"], string> = {
   US: "call 911, ask for the Coast Guard",
-  CA: "call 911, ask for the Canadian Coast Guard",
+  CA: "call the rescue center in Victoria at 1-800-567-5111 (or 911)",
+  // Whoever holds the plan may be north of the border, where neither Mexican number leads there.
+  MX: "call the Mexican Navy at 800 627 4621 or 911 (from outside Mexico, the US Coast Guard at +1 510 437 3701)",
 };
 
 /** The float plan: a text for someone ashore, who raises the alarm if the boat is overdue. */

@@ -7,21 +7,11 @@ import type { ForecastHour } from "../../records/tripTiming";
 import { localDay, MINUTE_MS, type Span } from "../../time";
 
 const HARBOR_RUNS_NM: Record<string, number> = harborRuns;
-/** The share of cruising speed that a boat makes through no-wake zones, the channel and the bar. */
-const HARBOR_PACE = 0.5;
 /**
- * The ports behind the San Francisco bar, which the chart does not list because it is not
- * regulated.
+ * The share of cruising speed that a boat makes through no-wake zones, the channel and the bar, and
+ * how much of a run those take up at most. The rest of a long river or sound is run at cruise.
  */
-const INSIDE_SAN_FRANCISCO_BAR = ["san-francisco-ca", "sausalito-ca", "berkeley-ca"];
-
-/**
- * Whether a port lies behind a bar. Some bars are not regulated, so every ocean port of the
- * Northwest is taken to have one.
- */
-export function hasBar({ id, bar, waters }: Port): boolean {
-  return bar !== undefined || waters === "ocean" || INSIDE_SAN_FRANCISCO_BAR.includes(id);
-}
+const SLOW_WATER = { pace: 0.5, nm: 10 };
 
 /** The time to run a distance, rounded up to whole minutes. */
 export function runningMs(nm: number, knots: number): number {
@@ -31,7 +21,8 @@ export function runningMs(nm: number, knots: number): number {
 /** The distance and time from the dock to the harbor entrance, by water. */
 export function harborLeg(port: Port, cruiseKt: number) {
   const nm = HARBOR_RUNS_NM[port.id];
-  return { nm, ms: runningMs(nm, cruiseKt * HARBOR_PACE) };
+  const slowNm = Math.min(nm, SLOW_WATER.nm);
+  return { nm, ms: runningMs(slowNm / SLOW_WATER.pace + nm - slowNm, cruiseKt) };
 }
 
 /** A port's bar with all that decides when a boat should keep off it. */
@@ -44,7 +35,7 @@ export interface Bar {
 
 /** The ebbs on a bar that touch a span, each with the part of it to avoid. */
 export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Ebb[] {
-  if (!tides || !hasBar(port)) return [];
+  if (!tides || !port.hasBar) return [];
   function swellDuring(ebb: Span) {
     const heights = weather(ebb).flatMap(
       (hour) => hour.entranceWaveHeight ?? hour.waveHeight ?? [],

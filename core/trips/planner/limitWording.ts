@@ -26,20 +26,20 @@ export function phraseLimit(
     case "ebb":
       return isPredicted
         ? `the ebb passes the boat’s limit at ${clock}`
-        : `the ebb starts at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
+        : `the ebb builds at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
     case "ebbEnd":
       return isPredicted
         ? `the ebb eases at ${clock}`
-        : `the ebb ends at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
+        : `the ebb eases at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
   }
 }
 
 /** The rule by which plans, the week and the return clock keep a boat off a bar. */
 export function stateEbbRule(units: Units, ebbLimitKt = DEFAULT_EBB_LIMIT_KT): string {
   if (ebbLimitKt === 0)
-    return "With an ebb limit of zero, Blueseam keeps you off a bar for the whole ebb.";
+    return "With an ebb limit of zero, Blueseam avoids the whole ebb at a bar, inlet or pass.";
   const limit = formatMeasure("currentKt", ebbLimitKt, units);
   const calm = formatMeasure("waveM", BAR_SWELL_M.calm, units);
   const heavy = formatMeasure("waveM", BAR_SWELL_M.heavy, units);
-  return `Blueseam keeps you off a bar while the ebb runs over ${limit}, in seas up to ${calm}. That limit falls evenly to zero at ${heavy}. From there, or when the seas or the ebb’s strength are not known, it avoids the whole ebb.`;
+  return `Blueseam avoids a bar, inlet or pass while the ebb runs over ${limit}, in seas up to ${calm}. That limit falls evenly to zero at ${heavy}. From there, or when the seas are not known, it avoids the whole ebb. So it does where no station gives the ebb’s strength, unless the tide falls slowly.`;
 }

@@ -6,7 +6,6 @@ import type { Trip } from "../../records/trip";
 import type { SurfaceField } from "../../scoring/fishScore";
 import { tripCautions } from "./cautions";
 import { betterDeparture } from "./departures";
-import { hasBar } from "./harbor";
 import { knownPort } from "./request";
 import { applyTimetable, lastCheckedAt, retimeTrip } from "./retime";
 import { type RouteWeather, weatherSince } from "./routeWeather";
@@ -50,7 +49,7 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   const mayMoveLater =
     now < trip.departure &&
     hours.every((hour) => hour.windSpeed !== null && hour.waveHeight !== null && !hour.isPartial) &&
-    (!hasBar(port) || [span.start, span.end].every((time) => tides && tideAt(tides, time)));
+    (!port.hasBar || [span.start, span.end].every((time) => tides && tideAt(tides, time)));
   const held = mayMoveLater ? undefined : trip.turnForHome;
   // The times of a boat that is not known here must not give way to those of the assumed one.
   const isBoatUnknown = boat === null && trip.fuelL !== null;

@@ -5,7 +5,8 @@ import { formatMeasure, type Units } from "../../format/units";
 import { usableFuelL } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
 import { formatClock, formatSpan, localDay } from "../../time";
-import { barEbbs, comingLight, hasBar } from "./harbor";
+import { phraseCrossing } from "./barNames";
+import { barEbbs, comingLight } from "./harbor";
 import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 import { firstHourPastLimits } from "./routeWeather";
 import { barOf, type Outing } from "./timetable";
@@ -92,7 +93,7 @@ function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
   const leads = met.map(({ start, end }) => {
     const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
     return ways.length > 0
-      ? `You cross the bar ${ways.join(" and ")}`
+      ? `You ${phraseCrossing(outing.port)} ${ways.join(" and ")}`
       : "Coming home early could put you";
   });
   return uniq(leads).flatMap((lead) => {
@@ -113,11 +114,12 @@ function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
 
 function missingTides({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
   const crossings = { start: runOut.crossing.time, end: runHome.crossing.time };
-  return !hasBar(outing.port) || ebbBasis(outing.tides, crossings) ? [] : [NO_TIDES];
+  return !outing.port.hasBar || ebbBasis(outing.tides, crossings) ? [] : [NO_TIDES];
 }
 
 function darkness({ plan: { runOut, runHome }, outing: { port } }: TimedPlan): Caution[] {
-  const actions = hasBar(port) ? ["cross the bar", "cross the bar inbound"] : ["leave", "return"];
+  const cross = phraseCrossing(port);
+  const actions = port.hasBar ? [cross, `${cross} inbound`] : ["leave", "return"];
   return [runOut, runHome].flatMap(({ crossing }, index) => {
     const firstLight = comingLight(port, crossing.time).start;
     if (crossing.time >= firstLight) return [];

@@ -4,7 +4,8 @@ import { formatMeasure, type Units } from "../../format/units";
 import type { Trip, TripPlan } from "../../records/trip";
 import type { Run } from "../../records/tripTiming";
 import { SPECIES, type SpeciesId } from "../../species";
-import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
+import { formatClock, formatDayAndClock, formatDuration, localDay, spanContains } from "../../time";
+import { phraseCrossing } from "./barNames";
 import { SHORT_DAY_MS } from "./departures";
 import { phraseLimit } from "./limitWording";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
@@ -25,12 +26,6 @@ export function speciesList(ids: readonly SpeciesId[], conjunction: "and" | "or"
 /** A trip's title, such as "Albacore from Westport". */
 export function tripTitle({ speciesIds, originPortId }: TripPlan): string {
   return `${speciesList(speciesIds)} from ${knownPort(originPortId).name}`;
-}
-
-/** Formats a duration in hours and minutes, as "2:10". */
-export function formatHours(ms: number): string {
-  const minutes = Math.round(ms / MINUTE_MS);
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
 }
 
 /** A time in the port's zone: "14:00", or "Sun 14:00" on another day than the departure's. */
@@ -69,10 +64,13 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
     return { lead: NO_TIME_TO_FISH, text: `${limit}.${noBetter}` };
   }
   const little =
-    fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
+    fishingMs < SHORT_DAY_MS
+      ? ` That leaves ${formatDuration(fishingMs, "figure")} h to fish.`
+      : "";
   const when = formatTripTime(plan, turnForHome.time);
+  const cross = phraseCrossing(knownPort(plan.originPortId));
   return turnForHome.limit === "ebbEnd"
-    ? { lead: `Turn for home at ${when},`, text: `to cross the bar after ${limit}.${little}` }
+    ? { lead: `Turn for home at ${when},`, text: `to ${cross} after ${limit}.${little}` }
     : { lead: `${TURN_BY} ${when},`, text: `to be in before ${limit}.${little}` };
 }
 

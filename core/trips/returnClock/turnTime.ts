@@ -2,7 +2,7 @@ import { ebbBasis, LONGEST_EBB_MS } from "../../conditions/tides";
 import { distanceNm, type LatLon } from "../../geo";
 import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
-import { harborLeg, hasBar, runningMs } from "../planner/harbor";
+import { harborLeg, runningMs } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";
 import {
   dockRunMs,
@@ -121,7 +121,7 @@ function surveyForecast(
 
 /** Whether the harbor has a bar whose ebbs in the hours before a time are not known. */
 export function lacksTides({ port, tides }: Harbor, time: number): boolean {
-  return hasBar(port) && !ebbBasis(tides, { start: time - LONGEST_EBB_MS, end: time });
+  return port.hasBar && !ebbBasis(tides, { start: time - LONGEST_EBB_MS, end: time });
 }
 
 /** The bar of the harbor that the boat is bound for, with today's speed. */

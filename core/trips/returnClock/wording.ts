@@ -1,12 +1,12 @@
 import { compact } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
-import { CHECK_BAR, CHECK_WEATHER } from "../../conditions";
+import { CHECK_WEATHER } from "../../conditions";
 import { formatRange } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import { formatDuration, MINUTE_MS } from "../../time";
-import { hasBar } from "../planner/harbor";
+import { adviseOnBar, barWord, phraseCrossing } from "../planner/barNames";
 import { phraseLimit } from "../planner/limitWording";
-import { formatHours, formatTripTime } from "../planner/wording";
+import { formatTripTime } from "../planner/wording";
 import type { ReturnClock } from "./clock";
 import type { Crossing, RunIn } from "./crossing";
 import { crossingAfter } from "./ebbChoice";
@@ -48,7 +48,7 @@ export function explainTurn({ inputs, turn, phase }: ReturnClock): string {
     return `Too late to reach ${name} before ${LIMIT_NAMES[turn.limit]} (${when}).`;
   const phrase = phraseClockLimit(inputs, turn, when);
   return turn.limit === "ebbEnd"
-    ? `To cross the bar at ${name} after ${phrase}.`
+    ? `To ${phraseCrossing(inputs.harbor.port)} at ${name} after ${phrase}.`
     : `To be in at ${name} before ${phrase}.`;
 }
 
@@ -67,16 +67,16 @@ export function formatTurnTime(inputs: ClockInputs, { limit, time }: Turn): stri
 export function describeWayHome(clock: ReturnClock, turn: Turn): string {
   const { inputs } = clock;
   const when = turn.time < inputs.now ? "now" : formatTurnTime(inputs, turn);
-  return `Turn ${when} · bar ${describeCrossing(inputs, crossingAfter(clock, turn))}`;
+  return `Turn ${when} · ${barWord(inputs.harbor.port)} ${describeCrossing(inputs, crossingAfter(clock, turn))}`;
 }
 
 /** The caution for a turn that leads onto an ebb, however weak. */
 export function describeEbbAtTurn(clock: ReturnClock): string | null {
   const { inputs, turn, phase } = clock;
-  if (phase !== "open" || !hasBar(inputs.harbor.port)) return null;
+  if (phase !== "open" || !inputs.harbor.port.hasBar) return null;
   const crossing = crossingAfter(clock, turn);
   if (crossing.tide !== "ebb") return null;
-  return `That turn has you at the bar at ${describeCrossing(inputs, crossing)}. Any ebb steepens the seas.`;
+  return `That turn has you at the ${barWord(inputs.harbor.port)} at ${describeCrossing(inputs, crossing)}. Any ebb steepens the seas.`;
 }
 
 /** Describes a crossing as "12:31 on the flood" or "21:10 on the ebb (1.4 kt), in the dark". */
@@ -95,10 +95,10 @@ function describeFuel(fuel: RunIn["fuel"], units: Units): string | null {
 
 /** Describes a run as "bar 12:31 on the flood · 38 gal". */
 export function describeRunIn(inputs: ClockInputs, run: RunIn, units: Units): string {
-  const isBar = hasBar(run.harbor.port);
+  const { port } = run.harbor;
   return compact([
-    `${isBar ? "bar" : "entrance"} ${describeCrossing(inputs, run.crossing)}`,
-    isBar && !run.crossing.tide && "tide unknown",
+    `${barWord(port)} ${describeCrossing(inputs, run.crossing)}`,
+    port.hasBar && !run.crossing.tide && "tide unknown",
     run.isRough && ROUGH,
     describeFuel(run.fuel, units),
   ]).join(" · ");
@@ -107,12 +107,12 @@ export function describeRunIn(inputs: ClockInputs, run: RunIn, units: Units): st
 /** The next chance at the bar, for a boat that would meet the ebb or has missed its time. */
 export function describeNextChance(clock: ReturnClock, units: Units): string | null {
   const { inputs, nextChance, leaveNow, phase } = clock;
-  if (!hasBar(inputs.harbor.port)) return null;
-  if (!nextChance) return phase === "missed" ? CHECK_BAR : null;
+  if (!inputs.harbor.port.hasBar) return null;
+  if (!nextChance) return phase === "missed" ? adviseOnBar(inputs.harbor.port) : null;
   if (nextChance.time === leaveNow.crossing.time && phase !== "missed") return null;
   const fuel = nextChance.fuel?.reach !== "enough" && describeFuel(nextChance.fuel, units);
   return compact([
-    `Next chance at the bar: ${describeCrossing(inputs, nextChance)}`,
+    `Next chance at the ${barWord(inputs.harbor.port)}: ${describeCrossing(inputs, nextChance)}`,
     nextChance.isRough && ROUGH,
     fuel,
   ]).join(" · ");
@@ -139,7 +139,7 @@ export function describeAlerts(clock: ReturnClock, units: Units): string[] {
 /** The clock in the few words of its card. */
 export function summarizeClock({ inputs, turn, phase, leaveNow }: ReturnClock, units: Units) {
   const hoursTo = (time: number) =>
-    formatHours(Math.floor(Math.abs(time - inputs.now) / MINUTE_MS) * MINUTE_MS);
+    formatDuration(Math.floor(Math.abs(time - inputs.now) / MINUTE_MS) * MINUTE_MS, "figure");
   const run = describeRunIn(inputs, leaveNow, units);
   const detail = `Leave now: ${run}`;
   switch (phase) {
@@ -181,7 +181,7 @@ export function describeGaps({ inputs, outlook, turn }: ReturnClock): Gap[] {
     },
     turn.limit === "unknownEbb" && {
       lead: "No tide table.",
-      text: `The time allows for an ebb at the worst hour, so it may be far too early. ${CHECK_BAR}`,
+      text: `The time allows for an ebb at the worst hour, so it may be far too early. ${adviseOnBar(inputs.harbor.port)}`,
     },
     outlook.forecastCover !== "whole" && {
       lead: outlook.forecastCover === "none" ? "No forecast." : "Gaps in the forecast.",

@@ -6,7 +6,7 @@ import { WEEK_DAYS } from "../../ocean/sampling";
 import { ASSUMED_HANDLING } from "../../records/boat";
 import { HOUR_MS, localDay, type Span } from "../../time";
 import { earliestDeparture } from "../planner/departures";
-import { hasBar, spansToAvoid, usableLight } from "../planner/harbor";
+import { spansToAvoid, usableLight } from "../planner/harbor";
 import { firstHourPastLimits, type RouteWeather } from "../planner/routeWeather";
 import { barOf, type Outing, type Timetable, timetableFor } from "../planner/timetable";
 import { TURN_MARGIN_MS } from "../planner/turnForHome";
@@ -63,7 +63,7 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
   const ahead = { start: earliestDeparture(port, span.start, now), end: light.end };
   const lastDeparture = light.end - TURN_MARGIN_MS;
   const hours: Weather[] = ahead.start < lastDeparture ? outing.weather(ahead) : [];
-  const ebbs = hasBar(port) && ebbBasis(tides, light) ? spansToAvoid(barOf(outing), light) : null;
+  const ebbs = port.hasBar && ebbBasis(tides, light) ? spansToAvoid(barOf(outing), light) : null;
   const gaps = findGaps(hours, hourlyUntil);
 
   const isRough = hours.map((hour) => firstHourPastLimits([hour], outing.boat ?? ASSUMED_HANDLING));

@@ -1,4 +1,4 @@
-import { crossesLand, GROUNDS, type Port } from "../../chart";
+import { countryAt, crossesLand, GROUNDS, type Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
 import { type FieldId, FIELDS } from "../../ocean/layers";
@@ -26,12 +26,14 @@ export interface Week {
   runNm: number;
 }
 
-/** The nearest named ground in a clear line from a port or, with none, the water off its entrance. */
+/** The nearest ground in a clear line from a port and in its country, or else the water off its entrance. */
 export function usualGrounds(port: Port): NamedPlace {
   const { entrance } = port;
   const inReach = GROUNDS.filter(
     (ground) =>
-      flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM && !crossesLand(entrance, ground),
+      flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM &&
+      countryAt(ground) === port.country &&
+      !crossesLand(entrance, ground),
   );
   const ground = nearestOf(inReach, entrance);
   return ground ? { lat: ground.lat, lon: ground.lon, name: ground.name } : nearbyWater(port);

@@ -15,15 +15,15 @@ import {
   formatAgo,
   formatClock,
   formatDayAndClock,
+  formatDuration,
   formatSpan,
-  HOUR_MS,
   localTime,
   type Span,
 } from "../../time";
-import { hasBar } from "../planner/harbor";
+import { barWord } from "../planner/barNames";
 import { ESTIMATED_FROM_HEIGHTS, phraseLimit } from "../planner/limitWording";
 import { knownPort } from "../planner/request";
-import { describeWeather, formatHours, listOf } from "../planner/wording";
+import { describeWeather, listOf } from "../planner/wording";
 import type { WeekDay } from "./days";
 import type { WeekQuery } from "./readWeek";
 import type { WatchedDay } from "./watch";
@@ -38,7 +38,7 @@ export const NO_WINDOW_REASONS = {
 
 /** A window's length in whole hours, rounded down, as "7 h". */
 export function formatWindow({ start, end }: Span): string {
-  return `${Math.floor((end - start) / HOUR_MS)} h`;
+  return formatDuration(end - start, "hours");
 }
 
 /** A day in one line: "7 h on the grounds: wind 9 kt gusting 12, seas 4 ft at 10 s". */
@@ -70,11 +70,16 @@ function nameGaps(gaps: readonly LayerId[]): string {
 /** A caution that names each source the week lacks. */
 export function weekGapCautions(days: readonly WeekDay[], port: Port): Caution[] {
   const gaps = uniq(days.flatMap((day) => day.gaps));
-  const lacksEbbs = hasBar(port) && days.some(({ ebbs }) => ebbs === null);
+  const lacksEbbs = port.hasBar && days.some(({ ebbs }) => ebbs === null);
   return [
     ...(gaps.length > 0 ? [missingDataCaution(nameGaps(gaps), CHECK_WEATHER)] : []),
     ...(lacksEbbs
-      ? [missingDataCaution("Bar current", "The hours do not allow for the ebb.")]
+      ? [
+          missingDataCaution(
+            `${upperFirst(barWord(port))} current`,
+            "The hours do not allow for the ebb.",
+          ),
+        ]
       : []),
   ];
 }
@@ -112,7 +117,7 @@ export function describeOtherEbbSide({ verdict, timetable }: WeekDay, { timeZone
   if (fishingMs === 0) return null;
   return {
     lead: `Or home ${side} the ebb:`,
-    text: `${formatHours(fishingMs)} h of fishing, back at ${formatClock(dockTime, timeZone)}${isDark ? " in the dark" : ""}.`,
+    text: `${formatDuration(fishingMs, "figure")} h of fishing, back at ${formatClock(dockTime, timeZone)}${isDark ? " in the dark" : ""}.`,
   };
 }
 
@@ -130,7 +135,7 @@ export function describeBarWindows({ light, ebbs }: WeekDay, { port, tides }: Po
   const basis = ebbBasis(tides, light) === "heights" ? ` (${ESTIMATED_FROM_HEIGHTS})` : "";
   const advice = ebbs.length > 0 ? `Avoid the ebb ${list(ebbs)}` : "Even a weak ebb calls for care";
   return {
-    lead: "Bar windows:",
+    lead: `${upperFirst(barWord(port))} windows:`,
     text: `${list(windows) || "none in daylight"}. ${advice}${basis}.`,
   };
 }

@@ -1,5 +1,5 @@
-import type { Port } from "@core/chart";
-import { type Buoy, type Part, REPORT_KEEP_MS, UNAVAILABLE } from "@core/conditions";
+import { crossesLand, type Port } from "@core/chart";
+import { approachesTo, type Buoy, type Part, REPORT_KEEP_MS, UNAVAILABLE } from "@core/conditions";
 import { distanceNm, type LatLon } from "@core/geo";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import type { CacheReader } from "./cache";
@@ -9,10 +9,7 @@ const RANGE_NM = 75;
 const LIFETIME = { refreshMs: 10 * MINUTE_MS, keepMs: REPORT_KEEP_MS };
 const NAMES_LIFETIME = { refreshMs: 7 * DAY_MS, keepMs: 365 * DAY_MS };
 
-/**
- * The buoys nearest to a point. A port in the Northwest has the ones that it is paired with, since
- * the nearest may lie across land.
- */
+/** The buoys that the chart pairs with a port, or else the nearest that do not lie across land. */
 export async function buoysFor(
   read: CacheReader,
   feed: BuoyFeed,
@@ -38,24 +35,25 @@ export async function buoysFor(
     return { ...own, data: { station, name, position, readings: own.data } };
   }
 
-  if (port.waters && !point) {
+  if (port.ndbcBuoy && !point) {
     const paired = [port.ndbcBuoy, port.waveBuoy].flatMap((station) => station ?? []);
     const [buoys] = await Promise.all([Promise.all(paired.map(readBuoy)), list, names]);
     return buoys;
   }
   const [all] = await Promise.all([list, names]);
   if (all.status === "unavailable") return [UNAVAILABLE];
-  return Promise.all(nearestStations(all.data, point ?? port.entrance).map(readBuoy));
+  return Promise.all(nearestStations(all.data, point ? [point] : approachesTo(port)).map(readBuoy));
 }
 
 function listedIn(list: Part<ListedBuoy[]>): ListedBuoy[] {
   return list.status === "unavailable" ? [] : list.data;
 }
 
-function nearestStations(buoys: readonly ListedBuoy[], point: LatLon): string[] {
+function nearestStations(buoys: readonly ListedBuoy[], waters: readonly LatLon[]): string[] {
   const nearby = buoys
-    .map((buoy) => ({ ...buoy, nm: distanceNm(point, buoy.position) }))
+    .map((buoy) => ({ ...buoy, nm: distanceNm(waters[0], buoy.position) }))
     .filter(({ nm }) => nm <= RANGE_NM)
+    .filter(({ position }) => waters.some((point) => !crossesLand(point, position)))
     .sort((a, b) => a.nm - b.nm);
   const weather = nearby.find(({ readings }) => readings.windKt);
   const waves = nearby.find(({ readings, nm }) => readings.waveM && nm < (weather?.nm ?? Infinity));

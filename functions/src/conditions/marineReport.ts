@@ -6,9 +6,11 @@ import {
   UNAVAILABLE,
 } from "@core/conditions";
 import { distanceNm, type LatLon } from "@core/geo";
+import { nearestRegion, type Region } from "@core/geo/regions";
 import { MINUTE_MS } from "@core/time";
 import type { Platform } from "@functions/platform";
-import { maxBy } from "es-toolkit/array";
+import { maxBy, minBy, uniq, uniqWith } from "es-toolkit/array";
+import { isEqual } from "es-toolkit/predicate";
 import { buoysFor } from "./buoys";
 import { type CacheReader, openCache } from "./cache";
 import type { BarFeed, ConditionsServices, MarineZone, WeatherFeed } from "./services";
@@ -35,7 +37,7 @@ export async function marineReportFor(
   const read = openCache(platform);
   const [issued, bar, observed] = await Promise.all([
     watersOf(read, weather, port, { point, route }).then((waters) =>
-      issuedFor(read, weather, waters),
+      issuedFor(read, weather, waters, nearestRegion(port)),
     ),
     port.bar ? barNamed(read, bars, port.bar) : null,
     buoysFor(read, buoys, port, point),
@@ -54,14 +56,14 @@ export function marineReportAlong(
   return marineReportFor(platform, services, port, { point, route });
 }
 
-async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters) {
+async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters, region: Region) {
   const forecastOf = (zone: MarineZone) =>
     read({
       key: `forecast-${zone.id}`,
       source: weather.source,
       refreshMs: REFRESH_MS.forecast,
       keepMs,
-      fetch: () => weather.forecast(zone),
+      fetch: () => weather.forecast(zone, region),
     });
   const [alerts, barForecast, ...zones] = await Promise.all([
     alertsIn(read, weather, waters),
@@ -72,37 +74,46 @@ async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters
       forecast: await forecastOf(zone),
     })),
   ]);
-  if (alerts.status === "unavailable") return { alerts, barForecast, zones };
+  const issued = { alerts, abroad: waters.abroad, barForecast, zones };
+  if (alerts.status === "unavailable") return issued;
 
   // Beyond 60 nm a warning may come only as a headline, so the list alone does not rule one out.
   const isQuietOffshore = zones
     .filter((_, index) => waters.zones[index].kind === "offshore")
     .every(({ forecast }) => forecast.status === "current" && forecast.data.headlines.length === 0);
   const data = { ...alerts.data, isComplete: alerts.data.isComplete && isQuietOffshore };
-  return { alerts: { ...alerts, data }, barForecast, zones };
+  return { ...issued, alerts: { ...alerts, data } };
 }
 
+/** The alerts for some waters, which may span marine areas, as they do off Hatteras and the Keys. */
 async function alertsIn(
   read: CacheReader,
   weather: WeatherFeed,
   { zones, barZone, isComplete }: Waters,
 ): Promise<MarineReport["alerts"]> {
   const ids = [...zones, barZone].flatMap((zone) => zone?.id ?? []);
-  if (ids.length === 0) return UNAVAILABLE;
-  const area = ids[0].slice(0, 2);
-  const alerts = await read({
-    key: `alerts-${area}`,
-    source: weather.source,
-    refreshMs: REFRESH_MS.alerts,
-    keepMs,
-    fetch: () => weather.alerts(area),
-  });
-  if (alerts.status === "unavailable") return alerts;
+  const parts = await Promise.all(
+    uniq(ids.map((id) => id.slice(0, 2))).map((area) =>
+      read({
+        key: `alerts-${area}`,
+        source: weather.source,
+        refreshMs: REFRESH_MS.alerts,
+        keepMs,
+        fetch: () => weather.alerts(area),
+      }),
+    ),
+  );
+  const known = parts.filter((part) => part.status !== "unavailable");
+  const oldest = minBy(known, ({ fetchedAt }) => fetchedAt);
+  if (!oldest) return UNAVAILABLE;
+  const active = known
+    .flatMap(({ data }) => data)
+    .filter(({ zoneIds }) => zoneIds.some((id) => ids.includes(id)));
   return {
-    ...alerts,
+    ...oldest,
     data: {
-      active: alerts.data.filter(({ zoneIds }) => zoneIds.some((id) => ids.includes(id))),
-      isComplete: isComplete && ids.every((id) => id.startsWith(area)),
+      active: uniqWith(active, isEqual),
+      isComplete: isComplete && known.length === parts.length,
     },
   };
 }

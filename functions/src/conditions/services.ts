@@ -2,6 +2,7 @@ import type { Port } from "@core/chart";
 import type { Alert, BarReport, Buoy, BuoyReadings, ZoneForecast } from "@core/conditions";
 import type { CurrentEvent, TideTable } from "@core/conditions/tides";
 import type { LatLon } from "@core/geo";
+import type { Region } from "@core/geo/regions";
 import type { Span } from "@core/time";
 
 export interface TideStation {
@@ -14,7 +15,7 @@ export interface MarineZone {
   /** Such as "PZZ156". The first two letters name its area. */
   id: string;
   name: string;
-  /** "offshore" begins at 60 nm. */
+  /** "offshore" begins at about 60 nm, and off Mexico at the shore. */
   kind: "coastal" | "offshore" | "bar";
   /** The forecast office that writes for it, where a look-up named one. */
   office?: string;
@@ -45,7 +46,8 @@ export interface WeatherFeed extends Feed {
   alerts(area: string): Promise<Alert[]>;
   /** The marine zone at a point. Null on land and outside US waters. */
   zoneAt(point: LatLon): Promise<MarineZone | null>;
-  forecast(zone: MarineZone): Promise<ZoneForecast>;
+  /** A zone's forecast. The region names the bulletins that may hold it. */
+  forecast(zone: MarineZone, region: Region): Promise<ZoneForecast>;
 }
 
 export interface BarFeed extends Feed {

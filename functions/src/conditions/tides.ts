@@ -1,10 +1,11 @@
 import { type Port, PORTS } from "@core/chart";
 import { currentStationOf, type CurrentTable, type TideTable } from "@core/conditions/tides";
-import { regionAt } from "@core/geo/regions";
-import { DAY_MS, PACIFIC_ZONE, type Span } from "@core/time";
+import { nearestRegion } from "@core/geo/regions";
+import { DAY_MS, type Span } from "@core/time";
 import { uniqBy } from "es-toolkit/array";
 import { onSchedule } from "firebase-functions/scheduler";
 import type { Platform } from "../platform";
+import { servedRegions } from "../settings";
 import { type CacheEntry, openCache, refresh } from "./cache";
 import type { ConditionsServices, TideHeights } from "./services";
 
@@ -59,10 +60,10 @@ async function readBest<Data>(platform: Platform, { feed, harmonics }: Sources<D
   return (await read(harmonics)) ?? official;
 }
 
-/** Renews every station in the regions, so that only ports elsewhere ever wait for a prediction. */
+/** Renews every station in the served regions, so that only ports elsewhere ever wait for a prediction. */
 export async function refreshTides(platform: Platform, services: ConditionsServices) {
   const span = predictedSpan(platform);
-  const ports = PORTS.filter((port) => regionAt(port));
+  const ports = PORTS.filter((port) => servedRegions().includes(nearestRegion(port)));
   const stations = ports.flatMap((port) => currentStationOf(port) ?? []);
   const entries = [
     ...ports.map((port) => heightSources(services, port, span)),
@@ -107,7 +108,7 @@ function currentSources({ tides, harmonics }: ConditionsServices, id: string, sp
 }
 
 export function scheduleTides(platform: Platform, services: ConditionsServices) {
-  return onSchedule({ schedule: "40 0 * * *", timeZone: PACIFIC_ZONE, timeoutSeconds: 900 }, () =>
+  return onSchedule({ schedule: "40 7 * * *", timeZone: "UTC", timeoutSeconds: 1800 }, () =>
     refreshTides(platform, services),
   );
 }

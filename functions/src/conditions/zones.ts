@@ -1,7 +1,6 @@
-import type { Port } from "@core/chart";
-import type { Part } from "@core/conditions";
-import { distanceNm, type LatLon, travel } from "@core/geo";
-import { regionAt } from "@core/geo/regions";
+import { countryAt, type Port } from "@core/chart";
+import { type MarineReport, openWaterOff, type Part } from "@core/conditions";
+import { distanceNm, type LatLon } from "@core/geo";
 import { DAY_MS } from "@core/time";
 import { pointsAlong } from "@core/trips/routing";
 import type { CacheReader } from "./cache";
@@ -25,8 +24,8 @@ const FINEST_PER_DEGREE = 10_000;
 const COARSE_PER_DEGREE = 10;
 /** The distance between look-ups along a route. It is less than the width of an inshore zone. */
 const ROUTE_STEP_NM = 8;
-/** Where to look up the zone of a West Coast port whose zones the chart does not list. */
-const SEAWARD = { bearing: 240, nm: 25 };
+/** How far out to look up a port's outer zone. Inshore zones end 10 to 25 nm from shore. */
+const OUTER_ZONE_NM = 30;
 
 /** Where a boat is or is bound for, and the way there and back. */
 export interface ReportedPlaces {
@@ -38,8 +37,9 @@ export interface Waters {
   /** The point's zone first, then the port's from the shore outward, then any others on the route. */
   zones: MarineZone[];
   barZone: MarineZone | null;
-  /** False when one of those could not be found. */
+  /** False when one of those could not be found, or lies abroad. */
   isComplete: boolean;
+  abroad: MarineReport["abroad"];
 }
 
 export async function watersOf(
@@ -52,6 +52,7 @@ export async function watersOf(
     zoneOfCell(read, weather, rounded(place, perDegree));
   const isInRange = point && distanceNm(port, point) <= LOOK_UP_RANGE_NM;
   const passed = [...seawardOf(port), ...pointsAlong(route, ROUTE_STEP_NM)];
+  const abroad = findAbroad(port, point ? [point, ...passed] : passed);
   const [ofPoint, ofPort, onTheWay] = await Promise.all([
     isInRange ? lookUp(point, CELLS_PER_DEGREE).then(found) : [],
     port.nwsZone ? listedZones(port) : lookUp(port.entrance, FINEST_PER_DEGREE).then(found),
@@ -63,8 +64,10 @@ export async function watersOf(
   return {
     zones: [...byId.values()],
     barZone: port.nwsBarZone ? { id: port.nwsBarZone, name: "Bar", kind: "bar" } : null,
+    abroad,
     // A coarse cell's center may be ashore, so there only a failure counts as not knowing.
     isComplete:
+      !abroad &&
       ofPort.length > 0 &&
       (!point || ofPoint.length > 0) &&
       onTheWay.every(({ status }) => status !== "unavailable"),
@@ -72,8 +75,13 @@ export async function watersOf(
 }
 
 function seawardOf(port: Port): LatLon[] {
-  const isUnlisted = !port.nwsZone && port.country === "US" && regionAt(port);
-  return isUnlisted ? [travel(port.entrance, SEAWARD.bearing, SEAWARD.nm)] : [];
+  return port.nwsZone ? [] : openWaterOff(port, OUTER_ZONE_NM).slice(0, 1);
+}
+
+function findAbroad(port: Port, places: readonly LatLon[]): Waters["abroad"] {
+  const countries = [port.country, ...places.map(countryAt)];
+  const country = countries.find((each) => each !== "US");
+  return country && { country, isAll: !countries.includes("US") };
 }
 
 function listedZones({ name, nwsZone, nwsOffshoreZone }: Port): MarineZone[] {

@@ -1,5 +1,5 @@
 import { ApiError } from "@core/api/errors";
-import { DAY_MS } from "@core/time";
+import { DAY_MS, formatDuration, MINUTE_MS } from "@core/time";
 import type { Request } from "express";
 import { ipKeyGenerator } from "express-rate-limit";
 import { LRUCache } from "lru-cache";
@@ -22,7 +22,8 @@ export function createCallerLimit(limit: number, what: string) {
     refuseIfReached(caller: string): void {
       if (usedBy(caller) < limit) return;
       const amount = `${limit.toLocaleString("en-US")} ${what}`;
-      throw new ApiError("too-many", `The limit is ${amount} a day. Try again tomorrow.`);
+      const wait = formatDuration(Math.max(MINUTE_MS, used.getRemainingTTL(caller)));
+      throw new ApiError("too-many", `The limit is ${amount} a day. Try again in ${wait}.`);
     },
     add(caller: string, amount: number): void {
       used.set(caller, usedBy(caller) + amount);

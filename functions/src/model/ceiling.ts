@@ -1,6 +1,5 @@
-import { localDay, PACIFIC_ZONE } from "@core/time";
 import type { Platform } from "@functions/platform";
-import { chargeQuota } from "@functions/quota";
+import { chargeQuota, limitDay } from "@functions/quota";
 import * as logger from "firebase-functions/logger";
 import type { Model } from "./ask";
 import { ModelError } from "./ask";
@@ -17,7 +16,7 @@ export function withDailyCeiling(
   limit = MAX_MODEL_CALLS_PER_DAY,
 ): Model {
   return async () => {
-    const day = localDay(clock.now(), PACIFIC_ZONE);
+    const day = limitDay(clock.now());
     const key = `model-calls-${day.start}`;
     if (await chargeQuota({ slots: db.collection("slots"), key, limit, endsAt: day.end }))
       return openModel();

@@ -7,7 +7,8 @@ import {
   splitReadings,
 } from "@core/logbook/snapshot";
 import { type EnvSnapshot, type Moment, momentSchema } from "@core/records";
-import { type Clock, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
+import { type Clock, MINUTE_MS } from "@core/time";
+import { limitDay } from "@functions/quota";
 import { isDeepStrictEqual } from "node:util";
 import type { SyncHead } from "./accountRecords";
 
@@ -76,7 +77,7 @@ export function completeSnapshots(
   const candidates = touched.flatMap(toCandidate);
   const incomplete = candidates.filter(({ moment }) => canStillBeCompleted(moment, now));
 
-  const day = localDay(now, PACIFIC_ZONE).start;
+  const day = limitDay(now).start;
   const count = head.completions.day === day ? head.completions.count : 0;
   const granted = incomplete.filter(({ isNew }) => isNew).slice(0, COMPLETIONS_PER_DAY - count);
   const retried = incomplete.filter(({ copy, isNew }) => !isNew && duePaths.has(pathOf(copy)));

@@ -1,5 +1,5 @@
 import { ApiError } from "@core/api/errors";
-import { localDay, PACIFIC_ZONE } from "@core/time";
+import { limitDay, phraseReset } from "@functions/quota";
 import type { SyncHead } from "./accountRecords";
 
 /**
@@ -12,12 +12,12 @@ type Usage = SyncHead["usage"];
 
 /** What the account has used today. Throws if that has reached a limit. */
 export function checkUsage({ usage }: SyncHead, now: number): Usage {
-  const day = localDay(now, PACIFIC_ZONE).start;
+  const day = limitDay(now).start;
   if (usage.day !== day) return { day, reads: 0, writes: 0 };
   if (usage.reads >= DAILY_SYNC_LIMITS.reads || usage.writes >= DAILY_SYNC_LIMITS.writes) {
     throw new ApiError(
       "too-many",
-      "This account has synced as much as it can today. Your records are safe on this phone, and sync resumes after midnight, Pacific time.",
+      `This account has synced as much as it can today. Your records are safe on this phone, and sync resumes ${phraseReset(now)}.`,
     );
   }
   return usage;

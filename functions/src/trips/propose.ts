@@ -9,7 +9,13 @@ import { chargeDailyLimit } from "@functions/quota";
 import { writeRecord } from "@functions/records/store";
 import { openOcean } from "@functions/tiles/ocean";
 import { randomUUID } from "node:crypto";
-import { describeNoPlan, describePlan, objectionTo, objectionToLine } from "./replies";
+import {
+  describeNoPlan,
+  describePlan,
+  objectionTo,
+  objectionToLine,
+  suggestCrossing,
+} from "./replies";
 
 /** Plans the request and, if there is a plan, saves it as the user's proposed trip. */
 export async function propose(
@@ -59,5 +65,9 @@ export async function draftPlan(
     myWater,
   });
   if ("cause" in plan) return { ...describeNoPlan(plan, request, legal), plan: null };
-  return { text: describePlan(plan, request, legal), suggestions: [], plan };
+  return {
+    text: describePlan(plan, request, legal),
+    suggestions: suggestCrossing(request, legal),
+    plan,
+  };
 }

@@ -5,6 +5,7 @@ import {
   labelLineLimit,
   type LegalAreas,
   lineName,
+  NATIONALITIES,
   PORTS,
 } from "@core/chart";
 import { compassPoint, formatRange } from "@core/format/navigation";
@@ -28,6 +29,8 @@ import { describeClosure } from "@core/trips/planner/cautions";
 
 const COUNTS = ["no", "one", "two", "three", "four", "five"];
 const SUGGESTED_PORTS = 3;
+/** How near its entrance a border must be for a port's boats to fish across it. */
+const NEAR_BORDER_NM = 15;
 
 export const say = (text: string, suggestions: Suggestion[] = []): Reply => ({ text, suggestions });
 
@@ -131,12 +134,22 @@ export function describeNoPlan(
 
   if (cause === "no water") {
     const closure = closureAt(request, legal);
-    return say(
-      `No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(),
-      suggestions,
-    );
+    return say(`No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(), [
+      ...suggestions,
+      ...suggestCrossing(request, legal),
+    ]);
   }
   return say(`There is too little data ${area} to suggest stops for ${names}.`, suggestions);
+}
+
+/** Offers the water across a nearby border, which the planner never searches unasked. */
+export function suggestCrossing(request: TripRequest, legal: LegalAreas): Suggestion[] {
+  if (request.place || request.mayCrossBorder) return [];
+  const { entrance, country } = knownPort(request.portId);
+  const foreign = legal.nearestForeignWaters(entrance, NEAR_BORDER_NM, country);
+  if (!foreign) return [];
+  const label = `Include ${NATIONALITIES[foreign.country]} waters`;
+  return [{ label, request: { ...request, mayCrossBorder: true } }];
 }
 
 function describeNoRoute(request: TripRequest): Reply {

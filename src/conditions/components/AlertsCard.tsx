@@ -1,6 +1,8 @@
 import { useNow } from "@/services/useNow";
+import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import {
+  abroadCaution,
   alertsDuring,
   CHECK_WEATHER,
   formatAlertTimes,
@@ -10,12 +12,23 @@ import {
 import { View } from "react-native";
 import { PartCard, Unavailable } from "./PartCard";
 
-export function AlertsCard({ part, zone }: { part: MarineReport["alerts"]; zone: string }) {
+const TITLE = "Marine alerts";
+
+export function AlertsCard({ report, zone }: { report: MarineReport; zone: string }) {
+  const { alerts: part, abroad } = report;
   const now = useNow();
   const alerts = alertsDuring(part, { start: now, end: Infinity });
+  if (abroad && alerts.length === 0) {
+    const { lead, text } = abroadCaution(abroad.country);
+    return (
+      <Card role="region" aria-label={TITLE} title={TITLE}>
+        <Unavailable lead={lead} advice={text} />
+      </Card>
+    );
+  }
   return (
     <PartCard
-      title="Marine alerts"
+      title={TITLE}
       part={part}
       zone={zone}
       stamp={(_data, fetchedAt) => ["Checked", fetchedAt]}

@@ -11,12 +11,11 @@ import type { Port } from "@core/chart";
 import { currentStationOf } from "@core/conditions/tides";
 import { MISSING } from "@core/format/units";
 import { formatAgo, type Span } from "@core/time";
-import { hasBar } from "@core/trips/planner";
+import { barWord, nameBar } from "@core/trips/planner";
 import {
   currentFigures,
   describeAvoidance,
   describeCurrentGap,
-  nameBar,
 } from "@core/trips/planner/barOutlook";
 import { compact } from "es-toolkit/array";
 import { StyleSheet, View, type ViewProps } from "react-native";
@@ -41,7 +40,7 @@ interface Props extends Pick<ViewProps, "style"> {
  */
 export function BarCard(props: Props) {
   const { port } = props;
-  if (!hasBar(port) && !currentStationOf(port) && port.waters !== "inland") return null;
+  if (!port.hasBar && !currentStationOf(port) && port.waters !== "inland") return null;
   return <EntranceCard {...props} />;
 }
 
@@ -49,7 +48,7 @@ function EntranceCard({ port, day, style }: Props) {
   const now = useNow();
   const units = useUnits();
   const { outlook, hasSeas, official, restriction, buoy } = useBar(port, day);
-  const isBar = hasBar(port);
+  const isBar = port.hasBar;
   const title = isBar ? nameBar(port) : "Tidal current";
   const report = official?.status === "unavailable" ? undefined : official;
   const currents = outlook?.tides?.currents;
@@ -63,6 +62,7 @@ function EntranceCard({ port, day, style }: Props) {
       hasSeas &&
       outlook.ebbs.some((ebb) => ebb.end > outlook.from && !hasSeas(ebb)) &&
       "Wave forecast: data unavailable, so the whole ebb counts.",
+    isBar && !port.bar && `No Coast Guard report covers the ${barWord(port)}.`,
     isBar && buoy === null && "Buoy: data unavailable.",
     !isBar && currents && `${currents.stationName} · ${currents.source}`,
   ]);
@@ -95,7 +95,9 @@ function EntranceCard({ port, day, style }: Props) {
       {isBar && (
         <BarDetails
           summary={
-            outlook?.basis && hasSeas ? describeAvoidance(outlook) : "When to keep off the bar"
+            outlook?.basis && hasSeas
+              ? describeAvoidance(outlook)
+              : `When to avoid the ${barWord(port)}`
           }
           currents={currents}
           report={report?.data}

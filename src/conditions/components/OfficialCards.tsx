@@ -3,6 +3,7 @@ import type { Place } from "@/conditions/place";
 import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { Loading } from "@/ui/EmptyState";
+import { NATIONALITIES } from "@core/chart";
 import { ageReport, CHECK_WEATHER, type MarineReport, UNAVAILABLE } from "@core/conditions";
 import { AlertsCard } from "./AlertsCard";
 import { BarReportCard } from "./BarReportCard";
@@ -26,10 +27,11 @@ export function OfficialCards({ place, report }: { place: Place; report: Loaded<
     );
   }
 
-  const { alerts, bar, barForecast, zones, buoys } = ageReport(report, now);
+  const aged = ageReport(report, now);
+  const { abroad, bar, barForecast, zones, buoys } = aged;
   return (
     <>
-      <AlertsCard part={alerts} zone={zone} />
+      <AlertsCard report={aged} zone={zone} />
       {bar && <BarReportCard name={place.port?.bar} part={bar} zone={zone} />}
       {barForecast && <ZoneForecastCard title="Bar forecast" part={barForecast} zone={zone} />}
       {zones.map(({ id, name, forecast }) => (
@@ -41,7 +43,15 @@ export function OfficialCards({ place, report }: { place: Place; report: Loaded<
           zone={zone}
         />
       ))}
-      {zones.length === 0 && (
+      {zones.length === 0 && abroad?.isAll && (
+        <Card title="Zone forecast">
+          <Unavailable
+            lead={`NWS writes no coastal forecast for ${NATIONALITIES[abroad.country]} waters.`}
+            advice="The wind and waves above come from a model alone."
+          />
+        </Card>
+      )}
+      {zones.length === 0 && !abroad?.isAll && (
         <ZoneForecastCard title="Zone forecast" part={UNAVAILABLE} zone={zone} />
       )}
       {(buoys.length > 0 ? buoys : [UNAVAILABLE]).map((buoy, index) => (

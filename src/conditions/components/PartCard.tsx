@@ -75,10 +75,16 @@ function Stamp({
 }
 
 /** A card's text when its data is unavailable. */
-export function Unavailable({ advice }: { advice: string }) {
+export function Unavailable({
+  lead = "Data unavailable.",
+  advice,
+}: {
+  lead?: string;
+  advice: string;
+}) {
   return (
     <Text variant="small" color="muted">
-      <Text variant="smallStrong">Data unavailable.</Text> {advice}
+      <Text variant="smallStrong">{lead}</Text> {advice}
     </Text>
   );
 }

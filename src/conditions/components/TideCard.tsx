@@ -24,7 +24,8 @@ interface Props<Table> {
 
 export function TideCard({ place, day, table }: Props<Loaded<TideTable>>) {
   const isOnline = useIsOnline();
-  if (table && extremesIn(table, day).length > 0) {
+  // In the Gulf a day may pass with no high or low.
+  if (table && (extremesIn(table, day).length > 0 || tideAt(table, day.start))) {
     return (
       <Card title="Tide" aside={`${table.source} · above ${table.station?.datum ?? "MLLW"}`}>
         <TideDay place={place} day={day} table={table} />

@@ -5,6 +5,7 @@ import { Text } from "@/ui/Text";
 import { usePalette } from "@/ui/theme";
 import { peakOf, type Weather, type WeatherField, windLimitReached } from "@core/conditions";
 import { formatMeasure } from "@core/format/units";
+import type { Region } from "@core/geo/regions";
 import type { Handling } from "@core/records/boat";
 import { scaleLinear } from "d3-scale";
 import { curveMonotoneX, line } from "d3-shape";
@@ -41,13 +42,14 @@ interface Props {
   hours: readonly Weather[];
   cursorTime: number;
   handling: Handling;
+  advisory: Region["advisory"];
 }
 
 /**
  * Wind as bars above waves as lines, each with its direction and the boat's limit. A bar is amber past
  * that limit or an advisory's. Gaps are hatched.
  */
-export function WeatherBars({ x, hours, cursorTime, handling }: Props) {
+export function WeatherBars({ x, hours, cursorTime, handling, advisory }: Props) {
   const { windLimitKt, seaLimitM } = handling;
   const palette = usePalette();
   const units = useUnits();
@@ -60,7 +62,8 @@ export function WeatherBars({ x, hours, cursorTime, handling }: Props) {
   const waveY = scaleLinear([0, topM], [WAVES.bottom, WAVES.top]);
   const windiest = peakOf(hours, "windSpeed");
   const roughest = peakOf(hours, "waveHeight");
-  const isWindy = (knots: number | null) => (knots ?? 0) > windLimitKt || windLimitReached(knots);
+  const isWindy = (knots: number | null) =>
+    (knots ?? 0) > windLimitKt || windLimitReached(knots, advisory);
 
   const column = (time: number, { top, bottom }: typeof WIND, share = 1) => ({
     x: x(time) - (slot * share) / 2,

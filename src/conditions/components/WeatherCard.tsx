@@ -11,6 +11,7 @@ import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type PointForecast, weatherDuring } from "@core/conditions";
 import { formatMeasure } from "@core/format/units";
+import type { Region } from "@core/geo/regions";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import { formatAge, formatDayAndClock, HOUR_MS } from "@core/time";
 import { compact } from "es-toolkit/array";
@@ -24,6 +25,7 @@ interface Props<Forecast> {
   /** The name of the grounds, if the forecast is for named ones. */
   where: string | null;
   zone: string;
+  advisory: Region["advisory"];
   day: Day;
   forecast: Forecast;
 }
@@ -41,7 +43,7 @@ export function WeatherCard({ forecast, ...props }: Props<Loaded<PointForecast>>
   );
 }
 
-function WeatherDay({ where, zone, day, forecast }: Props<PointForecast>) {
+function WeatherDay({ where, zone, advisory, day, forecast }: Props<PointForecast>) {
   const units = useUnits();
   const boat = useBoat();
   const handling = boat ?? ASSUMED_HANDLING;
@@ -73,7 +75,15 @@ function WeatherDay({ where, zone, day, forecast }: Props<PointForecast>) {
         height={WEATHER_HEIGHT}
         cursor={{ ...cursor, valueText }}
       >
-        {(x) => <WeatherBars x={x} hours={hours} cursorTime={hour.time} handling={handling} />}
+        {(x) => (
+          <WeatherBars
+            x={x}
+            hours={hours}
+            cursorTime={hour.time}
+            handling={handling}
+            advisory={advisory}
+          />
+        )}
       </DayChart>
       <WeatherKey limits={`${boat ? "Your" : "Assumed"} limits: ${limits}`} />
       <Text variant="small" color="muted">

@@ -8,12 +8,11 @@ import { Loading } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import type { Port } from "@core/chart";
-import { CHECK_BAR } from "@core/conditions";
 import { formatRange } from "@core/format/navigation";
 import { distanceNm } from "@core/geo";
 import { entranceKey, HARBOR_REACH_NM, portsInReach } from "@core/offline";
 import { MINUTE_MS } from "@core/time";
-import { knownPort } from "@core/trips/planner";
+import { adviseOnBar, knownPort } from "@core/trips/planner";
 import {
   type ClockInputs,
   describeRunIn,
@@ -67,7 +66,7 @@ export function HarborsCard({ clock: { inputs, leaveNow } }: { clock: ReturnCloc
         !data && <Loading label="Finding other harbors" />
       )}
       <Text variant="small" color="muted">
-        {`A bar may be restricted, or unfit for a stranger. ${CHECK_BAR}`}
+        {`An entrance may be restricted, or unfit for a stranger. ${adviseOnBar(harbor.port)}`}
       </Text>
     </Card>
   );

@@ -5,7 +5,8 @@ import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { formatMeasure, measure } from "@core/format/units";
-import { describeWeather, formatHours, hasBar } from "@core/trips/planner";
+import { formatDuration } from "@core/time";
+import { barWord, describeWeather } from "@core/trips/planner";
 import { stateEbbRule } from "@core/trips/planner/limitWording";
 import {
   describeCrossing,
@@ -27,7 +28,7 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
   const { inputs, leaveNow, nextChance } = clock;
   const { harbor, now } = inputs;
   const byDay =
-    hasBar(harbor.port) && nextChance?.isDark && findDaylightChance(inputs, nextChance.time);
+    harbor.port.hasBar && nextChance?.isDark && findDaylightChance(inputs, nextChance.time);
   const chances = compact([
     describeNextChance(clock, units),
     byDay && `By daylight: ${describeCrossing(inputs, byDay)}`,
@@ -43,7 +44,11 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
         columns={3}
         figures={[
           { label: "By water", ...measure("distanceNm", leaveNow.distanceNm, units) },
-          { label: "To the dock", figure: formatHours(leaveNow.atDock - now), unit: "h" },
+          {
+            label: "To the dock",
+            figure: formatDuration(leaveNow.atDock - now, "figure"),
+            unit: "h",
+          },
           { label: "Fuel", ...measure("fuelL", leaveNow.fuel?.neededL, units) },
         ]}
       />
@@ -69,10 +74,10 @@ export function LimitsCard({ clock }: { clock: ReturnClock }) {
   const ebbCaution = describeEbbAtTurn(clock);
   const rules = compact([
     turn.limit === "ebbEnd"
-      ? "The time has you at the bar as the ebb eases, however late that is."
+      ? `The time has you at the ${barWord(inputs.harbor.port)} as the ebb eases, however late that is.`
       : "The time has you at the dock 30 minutes before the first of these.",
     `Rough weather is wind over ${wind} or seas over ${seas}.`,
-    hasBar(inputs.harbor.port) && stateEbbRule(units, inputs.handling.ebbLimitKt),
+    inputs.harbor.port.hasBar && stateEbbRule(units, inputs.handling.ebbLimitKt),
   ]);
   return (
     <Card role="region" aria-label="What limits the day" title="What limits the day">

@@ -20,8 +20,9 @@ import { usePalette } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 import { measure, MISSING } from "@core/format/units";
 import { trackSchema } from "@core/records";
+import { formatDuration } from "@core/time";
 import { fastestLegKt } from "@core/tracks";
-import { formatHours, tripTitle } from "@core/trips/planner";
+import { tripTitle } from "@core/trips/planner";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { MarkSheet } from "./MarkSheet";
@@ -47,7 +48,9 @@ export function TrackSheet({ track }: { track: Stored<"tracks"> }) {
   });
 
   const until = isUntimed ? null : (endedAt ?? points?.at(-1)?.t);
-  const time = until ? { figure: formatHours(until - startedAt), unit: "h" } : { figure: MISSING };
+  const time = until
+    ? { figure: formatDuration(until - startedAt, "figure"), unit: "h" }
+    : { figure: MISSING };
 
   const links = (
     <>

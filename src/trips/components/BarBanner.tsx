@@ -6,12 +6,11 @@ import { useNow } from "@/services/useNow";
 import { useIsBoatOut, useTripUnderWay } from "@/trips/underWay";
 import { Dialog } from "@/ui/Dialog";
 import type { Port } from "@core/chart";
-import { hasBar, knownPort } from "@core/trips/planner";
+import { knownPort, nameBar } from "@core/trips/planner";
 import {
   currentFigures,
   describeAvoidance,
   describeCurrentGap,
-  nameBar,
 } from "@core/trips/planner/barOutlook";
 import { compact } from "es-toolkit/array";
 import { useState } from "react";
@@ -22,7 +21,7 @@ export function BarBanner() {
   const now = useNow();
   if (useIsBoatOut() || !trip || now > trip.runOut.end) return null;
   const port = knownPort(trip.originPortId);
-  return hasBar(port) ? <PortBarBanner port={port} /> : null;
+  return port.hasBar ? <PortBarBanner port={port} /> : null;
 }
 
 function PortBarBanner({ port }: { port: Port }) {

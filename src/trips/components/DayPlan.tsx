@@ -4,8 +4,9 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatMeasure, MISSING, type Quantity } from "@core/format/units";
 import type { Run, Trip } from "@core/records";
-import { formatClock, formatSpan } from "@core/time";
-import { formatHours, hasBar, knownPort } from "@core/trips/planner";
+import { formatClock, formatDuration, formatSpan } from "@core/time";
+import { barWord, knownPort } from "@core/trips/planner";
+import { upperFirst } from "es-toolkit/string";
 
 /** The times, the tide and the worst weather on the runs out and home. */
 export function DayPlan({ trip }: { trip: Trip }) {
@@ -24,9 +25,9 @@ export function DayPlan({ trip }: { trip: Trip }) {
         <Text variant="heading">Home</Text>
       </Row>
       {facts("Run", (run) => formatSpan(run, port.timeZone))}
-      {facts("Hours", ({ start, end }) => formatHours(end - start))}
+      {facts("Hours", ({ start, end }) => formatDuration(end - start, "figure"))}
       <Divider />
-      {facts(hasBar(port) ? "Bar" : "Entrance", ({ crossing }) => clock(crossing.time))}
+      {facts(upperFirst(barWord(port)), ({ crossing }) => clock(crossing.time))}
       {facts("Tide", ({ crossing: { tide } }) =>
         tide ? `${show("tideM", tide.heightM)} ${tide.phase}` : MISSING,
       )}

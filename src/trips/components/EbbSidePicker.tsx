@@ -6,7 +6,8 @@ import { RADIUS, SPACE, themedStyles, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { Trip } from "@core/records";
 import { ebbSideSchema } from "@core/records/tripTiming";
-import { canEditTrip, formatHours, formatTripTime } from "@core/trips/planner";
+import { formatDuration } from "@core/time";
+import { canEditTrip, formatTripTime } from "@core/trips/planner";
 
 /** The two ways home when an ebb cuts the day, each with its hours of fishing and its time at the dock. */
 export function EbbSidePicker({ trip }: { trip: Trip }) {
@@ -30,7 +31,7 @@ export function EbbSidePicker({ trip }: { trip: Trip }) {
               <Text variant="smallStrong" color="accent">{`In ${side} the ebb`}</Text>
               <Text variant="small" color="muted">
                 {fishingMs > 0
-                  ? `${formatHours(fishingMs)} h, in ${formatTripTime(trip, dockTime)}`
+                  ? `${formatDuration(fishingMs, "figure")} h, in ${formatTripTime(trip, dockTime)}`
                   : "No time to fish"}
               </Text>
               {isDark && (

@@ -3,45 +3,54 @@ import { useLegalAreas } from "@/chart/legalAreas";
 import { createLog } from "@/services/log";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
-import type { LegalAreas } from "@core/chart";
+import { type LegalAreas, PORTS } from "@core/chart";
+import { nearestOf } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import type { Trip } from "@core/records";
 import { SPECIES } from "@core/species";
 import { knownPort, listOf } from "@core/trips/planner";
+import { uniqBy } from "es-toolkit/array";
 import { openURL } from "expo-linking";
 import { StyleSheet, View } from "react-native";
 
 const log = createLog("trips/SmallPrint");
 
-/** Links to the fishing rules of each state or province that has ocean data. */
-const RULES: Partial<Record<string, { name: string; url: string }>> = {
-  WA: { name: "Washington", url: "https://wdfw.wa.gov/fishing/regulations" },
-  OR: { name: "Oregon", url: "https://myodfw.com/fishing/marine-zone" },
-  CA: { name: "California", url: "https://wildlife.ca.gov/Fishing/Ocean" },
-  BC: { name: "British Columbia", url: "https://www.pac.dfo-mpo.gc.ca/fm-gp/rec/index-eng.html" },
-};
-
 export function SmallPrint({ trip }: { trip: Trip | null }) {
-  const rules = trip && RULES[knownPort(trip.originPortId).state];
-  const fishesBottom = trip?.speciesIds.some((id) => SPECIES[id].habitat === "seabed");
   const legal = useLegalAreas();
+  const rules = trip ? findRules(trip, legal) : [];
+  const fishesBottom = trip?.speciesIds.some((id) => SPECIES[id].habitat === "seabed");
   return (
     <View>
       <Text variant="small" color="muted">
         {SHORT_DISCLAIMER}
         {trip && fishesBottom && ` ${describeSeabed(trip, legal)}`}
       </Text>
-      {rules && (
+      {rules.map(({ name, url }) => (
         <Button
+          key={url}
           kind="plain"
           role="link"
-          label={`${rules.name} fishing rules`}
+          label={`${name} fishing rules`}
           trailingIcon="open-in-new"
           style={styles.link}
-          onPress={() => openURL(rules.url).catch(log.warn)}
+          onPress={() => openURL(url).catch(log.warn)}
         />
-      )}
+      ))}
     </View>
   );
+}
+
+/** The rules of the port's state or province, and of any other country in which a stop lies. */
+function findRules({ originPortId, stops }: Trip, legal: LegalAreas) {
+  const home = knownPort(originPortId);
+  const abroad = stops.flatMap((stop) => {
+    const country = legal.countryAt(stop);
+    if (country === home.country) return [];
+    const ports = PORTS.filter((port) => port.country === country);
+    return nearestOf(ports, stop) ?? [];
+  });
+  const links = [home, ...abroad].flatMap((port) => nearestRegion(port).rules[port.state] ?? []);
+  return uniqBy(links, ({ url }) => url);
 }
 
 function describeSeabed({ stops }: Trip, legal: LegalAreas): string {

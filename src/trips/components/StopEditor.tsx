@@ -18,7 +18,8 @@ import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatMeasure, MISSING } from "@core/format/units";
 import type { Trip } from "@core/records";
-import { formatHours, formatTripTime } from "@core/trips/planner";
+import { formatDuration } from "@core/time";
+import { formatTripTime } from "@core/trips/planner";
 import { hasStop } from "@core/trips/planner/tripEdit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -32,7 +33,7 @@ export function DaySummary({ trip }: { trip: Trip }) {
   const isOnClock = useIsOnReturnClock(trip);
   const parts = [
     fishingMs > 0 && !isOnClock && `Turn by ${formatTripTime(trip, turnForHome.time)}`,
-    fishingMs > 0 ? `${formatHours(fishingMs)} h fishing` : "No time to fish",
+    fishingMs > 0 ? `${formatDuration(fishingMs, "figure")} h fishing` : "No time to fish",
     fuelL !== null && formatMeasure("fuelL", fuelL, units),
   ];
   return (

@@ -8,14 +8,8 @@ import { Text } from "@/ui/Text";
 import { describeLineLimit } from "@core/chart";
 import { formatMeasure, MISSING } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
-import { formatDayAndClock } from "@core/time";
-import {
-  formatHours,
-  formatTripTime,
-  knownPort,
-  lastCheckedAt,
-  speciesList,
-} from "@core/trips/planner";
+import { formatDayAndClock, formatDuration } from "@core/time";
+import { formatTripTime, knownPort, lastCheckedAt, speciesList } from "@core/trips/planner";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { DayTimeline } from "./DayTimeline";
@@ -78,7 +72,7 @@ function Headline({ trip }: { trip: Trip }) {
           figure={fishingMs > 0 ? formatTripTime(trip, turnForHome.time) : MISSING}
         />
       )}
-      <Figure isLarge label="Fishing" figure={formatHours(fishingMs)} unit="h" />
+      <Figure isLarge label="Fishing" figure={formatDuration(fishingMs, "figure")} unit="h" />
       <View>
         <Text variant="small" color="muted">
           <Text variant="smallFigure">

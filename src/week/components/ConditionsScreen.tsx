@@ -29,6 +29,7 @@ import {
   weatherCautions,
   weatherDuring,
 } from "@core/conditions";
+import { nearestRegion } from "@core/geo/regions";
 import { WEEK_DAYS } from "@core/ocean/sampling";
 import { formatDayAndClock, localTime, type Span, startOfHour } from "@core/time";
 import { differenceBy } from "es-toolkit/array";
@@ -43,6 +44,7 @@ import { WeekCard } from "./WeekCard";
 export function ConditionsScreen() {
   const { place, isBadLink } = usePlace();
   const { position, zone, port, point } = place;
+  const { advisory } = nearestRegion(position);
   const now = useNow();
   const units = useUnits();
   const tides = useTides(place);
@@ -79,7 +81,7 @@ export function ConditionsScreen() {
   });
   const cautions = [
     ...differenceBy(officialDuring(day), warnings, ({ lead }) => lead),
-    ...(forecast === undefined ? [] : weatherCautions(hoursAhead, { zone, units })),
+    ...(forecast === undefined ? [] : weatherCautions(hoursAhead, { advisory, zone, units })),
   ];
 
   return (
@@ -134,7 +136,13 @@ export function ConditionsScreen() {
       {isForecastDay ? (
         <>
           <CautionList cautions={cautions} />
-          <WeatherCard where={grounds.name} zone={zone} day={day} forecast={forecast} />
+          <WeatherCard
+            where={grounds.name}
+            zone={zone}
+            advisory={advisory}
+            day={day}
+            forecast={forecast}
+          />
         </>
       ) : (
         <Notice tone="info">Wind, waves and alerts show for today and the next six days.</Notice>

@@ -16,8 +16,8 @@ import { showToast } from "@/ui/Toast";
 import { MAX_WATCHED_DAYS, stopWatchingDay, watchDay, watchKey } from "@/week/watching";
 import type { Port } from "@core/chart";
 import type { TideTable } from "@core/conditions/tides";
-import { formatClock } from "@core/time";
-import { formatHours, type NamedPlace } from "@core/trips/planner";
+import { formatClock, formatDuration } from "@core/time";
+import type { NamedPlace } from "@core/trips/planner";
 import {
   describeBarWindows,
   describeDayLimit,
@@ -51,7 +51,7 @@ export function DayCard({ port, grounds, day, tides, checkedAt }: Props) {
   const figures = [
     { label: "Leave", figure: formatClock(departure, port.timeZone) },
     { label: "Turn by", figure: formatClock(turnForHome.time, port.timeZone) },
-    { label: "Fishing", figure: formatHours(fishingMs), unit: "h" },
+    { label: "Fishing", figure: formatDuration(fishingMs, "figure"), unit: "h" },
   ];
   const lines = [
     describeDayLimit(day, { port, tides }),

@@ -3,7 +3,7 @@ import { sunTimes } from "@core/conditions/almanac";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { bearingTo, distanceNm, travel } from "@core/geo";
 import { formatClock, HOUR_MS, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
-import { harborLeg, hasBar } from "@core/trips/planner/harbor";
+import { harborLeg } from "@core/trips/planner/harbor";
 import { findTurnForHome } from "@core/trips/planner/turnForHome";
 import {
   applyFix,
@@ -312,7 +312,7 @@ describe("from anywhere", () => {
           time + 30 * MINUTE_MS < atDock &&
           atBar < tides.extremes[index + 1].time + HOUR_MS,
       );
-      if (hasBar(port)) expect(ebbsMet).toEqual([]);
+      if (port.hasBar) expect(ebbsMet).toEqual([]);
 
       const { sampler } = forecasts[day.weather];
       const winds = pointsAlong(points, 1).map(
@@ -338,7 +338,7 @@ describe("from anywhere", () => {
 
       const untided = clockOn(day, { tides: null });
       expect(untided.turn.time).toBeLessThanOrEqual(time);
-      expect(leadsOf(untided).includes("No tide table.")).toBe(hasBar(day.place.port));
+      expect(leadsOf(untided).includes("No tide table.")).toBe(day.place.port.hasBar);
     });
     fc.assert(property, SEEDED);
   }, 120_000);

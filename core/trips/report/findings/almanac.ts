@@ -2,14 +2,14 @@ import { moonPhase, solunarPeriods, sunTimes } from "../../../conditions/almanac
 import { extremesIn, tideAt, type TideExtreme } from "../../../conditions/tides";
 import type { Run } from "../../../records";
 import { formatClock, formatSpan, localDay } from "../../../time";
-import { hasBar, listOf, tripDaylight } from "../../planner";
+import { barWord, listOf, tripDaylight } from "../../planner";
 import type { Evidence } from "../evidence";
 import { amount, figures, type Finding, gap, words } from "../facts";
 
 export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] {
   const day = localDay(tripDaylight(port, trip.departure).start, port.timeZone);
   const extremes = tides ? extremesIn(tides, day) : [];
-  if (!tides || extremes.length === 0) return gap("Tides");
+  if (!tides || (extremes.length === 0 && !tideAt(tides, day.start))) return gap("Tides");
 
   const level = (heightM: number, time: number) =>
     `${amount("tideM", heightM, units)} at ${formatClock(time, port.timeZone)}`;
@@ -21,7 +21,7 @@ export function tideFindings({ trip, port, tides, units }: Evidence): Finding[] 
     return tide && `${tide.phase} (${estimated}${level(tide.heightM, time)})`;
   };
   const [out, home] = [trip.runOut, trip.runHome].map(onPassing);
-  const passing = `The tide as the boat passes the ${hasBar(port) ? "bar" : "harbor entrance"}`;
+  const passing = `The tide as the boat passes the ${port.hasBar ? barWord(port) : "harbor entrance"}`;
   return [
     ...figures("high_tides", "The day's high water", listOf(levelsOf("high"), "and")),
     ...figures("low_tides", "The day's low water", listOf(levelsOf("low"), "and")),

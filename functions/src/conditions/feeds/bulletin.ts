@@ -9,8 +9,18 @@ import { DateTime, FixedOffsetZone } from "luxon";
 const ZONE_LINE = /^([A-Z]{2}Z)(\d{3}[-\dA-Z>\s]*?)-\s*\d{6}- *$/m;
 /** Matches the time of issue, such as "833 PM PDT Tue Oct 13 2026". */
 const TIME_LINE = /^(\d{3,4}) ([AP]M) ([A-Z]+)([SD])T \w{3} (\w{3}) +(\d+) (\d{4}) *$/m;
-const STANDARD_HOURS: Record<string, number> = { A: -4, E: -5, C: -6, P: -8, AK: -9, H: -10 };
+const STANDARD_HOURS: Record<string, number> = {
+  A: -4,
+  E: -5,
+  C: -6,
+  M: -7,
+  P: -8,
+  AK: -9,
+  H: -10,
+};
 
+/** Matches the end of a section: "$$" or, where that is left out, the start of the next. */
+const SECTION_END = /^\$\$|\n *\n(?=[A-Z]{2}Z\d{3}[->])/m;
 const BLANK_LINE = /\n *\n/;
 const HEADLINE = /^\.\.\.(.+?)\.\.\.$/;
 const PERIOD = /^\.(.+?)\.\.\.(.*)$/;
@@ -24,8 +34,8 @@ export function unwrap(text: string): string {
 /** Reads one zone's section of a coastal or offshore waters bulletin. */
 export function readBulletin(bulletin: string, zoneId: string): ZoneForecast {
   const text = bulletin.replaceAll("\r", "");
-  // What follows the last "$$" is a signature, or a section that was cut short.
-  const sections = text.split(/^\$\$/m).slice(0, -1);
+  // What follows the last end is a signature, or a section that was cut short.
+  const sections = text.split(SECTION_END).slice(0, -1);
   const section = sections.find((candidate) => coversZone(candidate, zoneId));
   if (!section) throw new FeedError("not-found", `the bulletin has no whole section for ${zoneId}`);
 

@@ -1,13 +1,9 @@
 import type { Alert, ZoneForecast } from "@core/conditions";
+import type { Region } from "@core/geo/regions";
 import type { MarineZone, WeatherFeed } from "@functions/conditions/services";
 import { FeedError, type Host, logFailure } from "@functions/feeds/http";
 import { z } from "zod";
 import { readBulletin, unwrap } from "./bulletin";
-
-/** The office that writes a Northwest zone's bulletin, by the start of the zone's id. */
-const OFFICES: Record<string, string> = { PZZ1: "SEW", PZZ2: "PQR", PZZ3: "MFR", PZZ4: "EKA" };
-/** The bulletins for waters beyond 60 nm, by marine area. */
-const OFFSHORE_BULLETINS: Record<string, string[]> = { PZ: ["PZ5", "PZ6"], AN: ["NT1", "NT2"] };
 
 const time = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
 const featuresOf = <Properties>(properties: z.ZodType<Properties>) =>
@@ -59,9 +55,9 @@ export function nwsWeather(api: Host, textServer: Host): WeatherFeed {
       }
       return null;
     },
-    async forecast(zone) {
+    async forecast(zone, region) {
       let failure: unknown = new FeedError("not-found", `no bulletin is known for ${zone.id}`);
-      for (const [index, ask] of forecastSources(api, textServer, zone).entries()) {
+      for (const [index, ask] of forecastSources(api, textServer, zone, region).entries()) {
         if (index > 0) logFailure(`NWS forecast ${zone.id}`, failure);
         try {
           return await ask();
@@ -89,8 +85,9 @@ function readAlert(message: z.infer<typeof alertsSchema>[number]): Alert {
 }
 
 /** The ways to get a zone's forecast, best first. Bars and offshore zones are only in bulletins. */
-function forecastSources(api: Host, textServer: Host, zone: MarineZone) {
-  const { id, kind, office = OFFICES[id.slice(0, 4)] } = zone;
+function forecastSources(api: Host, textServer: Host, zone: MarineZone, region: Region) {
+  const { id, kind } = zone;
+  const office = region.coastalOffices?.[id.slice(0, 4)] ?? zone.office;
   const area = id.slice(0, 2);
 
   async function fromZone(): Promise<ZoneForecast> {
@@ -114,7 +111,7 @@ function forecastSources(api: Host, textServer: Host, zone: MarineZone) {
   }
 
   if (kind === "offshore")
-    return (OFFSHORE_BULLETINS[area] ?? []).map((location) => fromBulletin("OFF", location));
+    return region.offshoreBulletins.map((location) => fromBulletin("OFF", location));
   return [
     ...(kind === "coastal" ? [fromZone] : []),
     ...(office ? [fromBulletin("CWF", office)] : []),

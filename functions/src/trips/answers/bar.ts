@@ -1,7 +1,7 @@
 import { ageReport, missingDataCaution, officialCautions, UNAVAILABLE } from "@core/conditions";
 import { formatAgo, localDay } from "@core/time";
-import { knownPort } from "@core/trips/planner";
-import { buoyFigure, describeBarReport, nameBar } from "@core/trips/planner/barOutlook";
+import { adviseOnBar, knownPort, nameBar } from "@core/trips/planner";
+import { buoyFigure, describeBarReport } from "@core/trips/planner/barOutlook";
 import { compact } from "es-toolkit/array";
 import { say } from "../replies";
 import type { Answerer } from "./sources";
@@ -18,7 +18,8 @@ export const answerBar: Answerer = async (_, sources) => {
   const buoy = buoyFigure(report, port, units, now);
 
   function summarize(): string {
-    if (!port.bar) return `I get no Coast Guard bar report for ${port.name}.`;
+    if (!port.hasBar) return `${port.name} has no bar, and so no Coast Guard bar report.`;
+    if (!port.bar) return `I get no Coast Guard bar report for ${port.name}. ${adviseOnBar(port)}`;
     if (!word) return `I have no word on the ${nameBar(port)}.`;
     const age = formatAgo(now - word.reportedAt);
     return `The Coast Guard reported on the ${nameBar(port)} ${age}. ${lead} ${text} It can change at any time, so ask them before you cross.`;

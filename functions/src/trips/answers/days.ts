@@ -2,7 +2,7 @@ import { missingDataCaution, officialCautions } from "@core/conditions";
 import { ebbBasis } from "@core/conditions/tides";
 import { formatRange } from "@core/format/navigation";
 import { formatMeasure, type Units } from "@core/format/units";
-import { hasBar, knownPort, placeName } from "@core/trips/planner";
+import { knownPort, placeName } from "@core/trips/planner";
 import { ESTIMATED_FROM_HEIGHTS } from "@core/trips/planner/limitWording";
 import {
   describeWeekDay,
@@ -42,7 +42,7 @@ export const answerDays: Answerer = async ({ dates }, sources) => {
 
   const picks = pickDays(days, units);
   const span = { start: Math.max(now, days[0].light.start), end: days.at(-1)!.light.end };
-  const lacksCurrents = hasBar(port) && ebbBasis(tides, span) === "heights";
+  const lacksCurrents = port.hasBar && ebbBasis(tides, span) === "heights";
   const sentences = [
     describePicks(picks, days, (day) => name(day) + (day.isOutlook ? " (less certain)" : "")),
     `This is for ${placeName(grounds)}, ${formatRange(week.runNm)} off ${port.name}${boat ? "" : ", and a typical boat"}.`,

@@ -2,7 +2,6 @@ import type { Port } from "@core/chart";
 import {
   approachesTo,
   type Caution,
-  CHECK_BAR,
   missingDataCaution,
   officialCautions,
   weatherAt,
@@ -14,8 +13,14 @@ import { boundsAround } from "@core/geo";
 import { openWeekSampler } from "@core/ocean/sampling";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import { formatClock, formatDayAndClock, formatSpan, localDay, type Span } from "@core/time";
-import { hasBar, knownPort, listOf, usableLight } from "@core/trips/planner";
-import { nameBar } from "@core/trips/planner/barOutlook";
+import {
+  adviseOnBar,
+  barWord,
+  knownPort,
+  listOf,
+  phraseAtBar,
+  usableLight,
+} from "@core/trips/planner";
 import { barEbbs } from "@core/trips/planner/harbor";
 import { ESTIMATED_FROM_HEIGHTS, stateEbbRule } from "@core/trips/planner/limitWording";
 import type { Question } from "@core/trips/planner/question";
@@ -24,11 +29,11 @@ import { compact, maxBy, uniqBy } from "es-toolkit/array";
 import { say } from "../replies";
 import { type Answerer, type AnswerSources, namePortDay, portDay } from "./sources";
 
-const ANY_EBB: Caution = {
+const anyEbbCaution = (port: Port): Caution => ({
   level: "caution",
-  lead: "Any ebb steepens the seas on a bar.",
-  text: CHECK_BAR,
-};
+  lead: `Any ebb steepens the seas at the ${barWord(port)}.`,
+  text: adviseOnBar(port),
+});
 
 /** The days that were asked about, or else the trip's. With no trip, it is from now through tomorrow. */
 function daysAskedAbout({ dates }: Question, { request, proposal, now }: AnswerSources): Span[] {
@@ -67,7 +72,7 @@ export const answerEbb: Answerer = async (question, sources) => {
     );
 
   const days = daysAskedAbout(question, sources);
-  const isBar = hasBar(port);
+  const isBar = port.hasBar;
   const isPredicted = (day: Span) => ebbBasis(tides, day) === "currents";
   function ebbsOn(day: Span) {
     if (isBar) return barEbbs({ port, tides, handling: boat ?? ASSUMED_HANDLING, weather }, day);
@@ -92,9 +97,7 @@ export const answerEbb: Answerer = async (question, sources) => {
   const span = { start: Math.max(now, days[0].start), end: days.at(-1)!.end };
   const official = officialCautions(report, { span, now, zone });
 
-  const where = isBar
-    ? `on the ${nameBar(port)}`
-    : `at ${tides?.currents?.stationName ?? port.name}`;
+  const where = isBar ? phraseAtBar(port) : `at ${tides?.currents?.stationName ?? port.name}`;
   const light = usableLight(port, span.start);
   const overlap = ({ start, end }: Span) =>
     Math.max(0, Math.min(end, light.end) - Math.max(start, light.start, span.start));
@@ -136,7 +139,7 @@ export const answerEbb: Answerer = async (question, sources) => {
       ...official,
       ...gaps,
       lacksSeas && missingDataCaution("Waves", "Without them, the whole ebb counts."),
-      isBar && ANY_EBB,
+      isBar && anyEbbCaution(port),
     ]),
   };
 };
@@ -146,16 +149,17 @@ export const answerTide: Answerer = async (question, sources) => {
   const port = knownPort(sources.request.portId);
   const tides = await sources.tidesFor(port);
   const days = daysAskedAbout(question, sources);
+  const lacking = days.filter(
+    ({ start, end }) => !tides || !tideAt(tides, start) || !tideAt(tides, end),
+  );
   const rows = days.flatMap((day) => {
     const lines = (tides ? extremesIn(tides, day) : []).map(
       ({ kind, time, heightM }) =>
         `${kind === "high" ? "High" : "Low"} ${formatClock(time, port.timeZone)}, ${formatMeasure("tideM", heightM, sources.units)}`,
     );
-    return lines.length > 0 ? { label: namePortDay(day.start, port), text: lines.join("\n") } : [];
+    if (lines.length === 0 && lacking.includes(day)) return [];
+    return { label: namePortDay(day.start, port), text: lines.join("\n") || "No high or low" };
   });
-  const lacking = days.filter(
-    ({ start, end }) => !tides || !tideAt(tides, start) || !tideAt(tides, end),
-  );
   const text =
     tides && rows.length > 0
       ? `These are the tides at ${port.name}. Source: ${tides.source}.`
