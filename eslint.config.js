@@ -55,7 +55,7 @@ const IMPORT_ORDER = {
     conditions scoring trips floatPlan week returnClock reports tracks saved mapTools logbook season
     myWater recap spots offline helm account billing . app`,
   "src/layers": "waterMatch . legend flow storms showOnly hooks components",
-  core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
+  core: `util . species geo format position exchange chart ocean breaks conditions scoring render offline
     records account trips api sync tracks logbook saved`,
   "core/conditions": "almanac tides .",
   "core/logbook": "snapshot effort . season",

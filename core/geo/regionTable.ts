@@ -1,7 +1,8 @@
 import type { Bounds } from ".";
+import type { Fishery } from "../species";
 
 /** An area for which ocean data is ingested, with everything that differs from coast to coast. */
-export interface Region {
+export interface Region extends Fishery {
   /** Part of every tile's id, so it never changes. */
   id: string;
   name: string;
@@ -39,6 +40,17 @@ export const REGIONS: readonly Region[] = [
     name: "Pacific Northwest",
     bounds: { south: 40, west: -130, north: 50, east: -122 },
     defaultPortId: "westport-wa",
+    basin: "pacific",
+    species: [
+      { id: "albacore", runNm: 60 },
+      { id: "coho", runNm: 25 },
+      { id: "chinook", runNm: 25 },
+      { id: "halibut", runNm: 40 },
+      { id: "lingcod", runNm: 25 },
+      { id: "rockfish", runNm: 20 },
+      { id: "shelfRockfish", runNm: 35 },
+      { id: "bluefin", runNm: 60 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "west",
@@ -67,6 +79,16 @@ export const REGIONS: readonly Region[] = [
     name: "Central California",
     bounds: { south: 35, west: -126, north: 40, east: -120 },
     defaultPortId: "san-francisco-ca",
+    basin: "pacific",
+    species: [
+      { id: "chinook", name: "King salmon", runNm: 25 },
+      { id: "rockfish", runNm: 20 },
+      { id: "lingcod", runNm: 25 },
+      { id: "shelfRockfish", runNm: 35 },
+      { id: "albacore", runNm: 60 },
+      { id: "bluefin", runNm: 60 },
+      { id: "swordfish", runNm: 40 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "west",
@@ -88,6 +110,20 @@ export const REGIONS: readonly Region[] = [
     name: "Southern California",
     bounds: { south: 28, west: -123, north: 35, east: -115 },
     defaultPortId: "san-diego-ca",
+    basin: "pacific",
+    species: [
+      { id: "bluefin", runNm: 60 },
+      { id: "yellowtail", runNm: 40 },
+      { id: "yellowfin", runNm: 60 },
+      { id: "dorado", runNm: 60 },
+      { id: "stripedMarlin", runNm: 50 },
+      { id: "swordfish", runNm: 30 },
+      { id: "rockfish", runNm: 20 },
+      { id: "shelfRockfish", runNm: 35 },
+      { id: "lingcod", runNm: 25 },
+      { id: "albacore", runNm: 80 },
+      { id: "bigeye", runNm: 80 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "west",
@@ -110,6 +146,17 @@ export const REGIONS: readonly Region[] = [
     name: "Baja California",
     bounds: { south: 22, west: -115, north: 32, east: -108 },
     defaultPortId: "cabo-san-lucas-bcs",
+    basin: "pacific",
+    species: [
+      { id: "dorado", runNm: 30 },
+      { id: "stripedMarlin", runNm: 35 },
+      { id: "yellowfin", runNm: 40 },
+      { id: "wahoo", runNm: 30 },
+      { id: "blueMarlin", runNm: 35 },
+      { id: "sailfish", runNm: 30 },
+      { id: "yellowtail", runNm: 30 },
+      { id: "swordfish", runNm: 35 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "west",
@@ -131,6 +178,19 @@ export const REGIONS: readonly Region[] = [
     name: "The Gulf",
     bounds: { south: 23, west: -98, north: 31, east: -81.5 },
     defaultPortId: "venice-la",
+    basin: "atlantic",
+    species: [
+      { id: "yellowfin", runNm: 80 },
+      { id: "redSnapper", runNm: 50 },
+      { id: "grouper", runNm: 60 },
+      { id: "dorado", name: "Mahi-mahi", runNm: 70 },
+      { id: "wahoo", runNm: 70 },
+      { id: "blackfin", runNm: 60 },
+      { id: "blueMarlin", runNm: 90 },
+      { id: "whiteMarlin", runNm: 80 },
+      { id: "sailfish", runNm: 60 },
+      { id: "swordfish", runNm: 80 },
+    ],
     depthUnit: "feet",
     sources: {
       goes: "east",
@@ -162,6 +222,22 @@ export const REGIONS: readonly Region[] = [
     name: "Florida to Hatteras",
     bounds: { south: 23, west: -81.5, north: 36, east: -73 },
     defaultPortId: "hatteras-nc",
+    basin: "atlantic",
+    species: [
+      { id: "dorado", name: "Dolphin", runNm: 70 },
+      { id: "yellowfin", runNm: 75 },
+      { id: "wahoo", runNm: 70 },
+      { id: "blackfin", runNm: 70 },
+      { id: "sailfish", runNm: 60 },
+      { id: "blueMarlin", runNm: 80 },
+      { id: "whiteMarlin", runNm: 75 },
+      { id: "swordfish", runNm: 85 },
+      { id: "bluefin", runNm: 45 },
+      { id: "bigeye", runNm: 60 },
+      { id: "grouper", runNm: 50 },
+      { id: "redSnapper", runNm: 45 },
+      { id: "blackSeaBass", runNm: 30 },
+    ],
     depthUnit: "feet",
     sources: {
       goes: "east",
@@ -189,6 +265,20 @@ export const REGIONS: readonly Region[] = [
     name: "Virginia to Maine",
     bounds: { south: 36, west: -77, north: 45, east: -65 },
     defaultPortId: "montauk-ny",
+    basin: "atlantic",
+    species: [
+      { id: "bluefin", runNm: 60 },
+      { id: "yellowfin", runNm: 100 },
+      { id: "bigeye", runNm: 100 },
+      { id: "albacore", name: "Longfin", runNm: 100 },
+      { id: "dorado", name: "Mahi-mahi", runNm: 90 },
+      { id: "whiteMarlin", runNm: 100 },
+      { id: "blueMarlin", runNm: 100 },
+      { id: "swordfish", runNm: 100 },
+      { id: "wahoo", runNm: 100 },
+      { id: "blackSeaBass", runNm: 25 },
+      { id: "cod", runNm: 40 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "east",
@@ -234,6 +324,18 @@ export const REGIONS: readonly Region[] = [
     name: "Hawaii",
     bounds: { south: 17, west: -162, north: 24, east: -153 },
     defaultPortId: "kailua-kona-hi",
+    basin: "hawaii",
+    species: [
+      { id: "blueMarlin", runNm: 20 },
+      { id: "yellowfin", name: "Ahi", runNm: 30 },
+      { id: "dorado", name: "Mahimahi", runNm: 25 },
+      { id: "wahoo", name: "Ono", runNm: 15 },
+      { id: "stripedMarlin", runNm: 20 },
+      { id: "bigeye", runNm: 35 },
+      { id: "albacore", name: "Tombo", runNm: 35 },
+      { id: "sailfish", runNm: 20 },
+      { id: "swordfish", runNm: 25 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: "west",
@@ -255,6 +357,16 @@ export const REGIONS: readonly Region[] = [
     name: "British Columbia",
     bounds: { south: 50, west: -135, north: 54, east: -123 },
     defaultPortId: "winter-harbour-bc",
+    basin: "pacific",
+    species: [
+      { id: "chinook", runNm: 25 },
+      { id: "coho", runNm: 25 },
+      { id: "halibut", runNm: 30 },
+      { id: "lingcod", runNm: 25 },
+      { id: "rockfish", runNm: 20 },
+      { id: "shelfRockfish", runNm: 30 },
+      { id: "albacore", runNm: 60 },
+    ],
     depthUnit: "feet",
     sources: {
       goes: "west",
@@ -279,6 +391,15 @@ export const REGIONS: readonly Region[] = [
     name: "Southeast Alaska",
     bounds: { south: 54, west: -142, north: 60, east: -129 },
     defaultPortId: "sitka-ak",
+    basin: "pacific",
+    species: [
+      { id: "halibut", runNm: 30 },
+      { id: "chinook", name: "King salmon", runNm: 20 },
+      { id: "coho", name: "Silver salmon", runNm: 20 },
+      { id: "lingcod", runNm: 30 },
+      { id: "rockfish", runNm: 20 },
+      { id: "shelfRockfish", runNm: 30 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: null,
@@ -303,6 +424,14 @@ export const REGIONS: readonly Region[] = [
     name: "Gulf of Alaska",
     bounds: { south: 56, west: -156, north: 62, east: -142 },
     defaultPortId: "homer-ak",
+    basin: "pacific",
+    species: [
+      { id: "halibut", runNm: 50 },
+      { id: "chinook", name: "King salmon", runNm: 20 },
+      { id: "coho", name: "Silver salmon", runNm: 20 },
+      { id: "lingcod", runNm: 55 },
+      { id: "rockfish", runNm: 40 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: null,
@@ -327,6 +456,13 @@ export const REGIONS: readonly Region[] = [
     name: "Eastern Aleutians",
     bounds: { south: 52, west: -170, north: 56, east: -163 },
     defaultPortId: "unalaska-ak",
+    basin: "pacific",
+    species: [
+      { id: "halibut", runNm: 25 },
+      { id: "chinook", name: "King salmon", runNm: 20 },
+      { id: "coho", name: "Silver salmon", runNm: 20 },
+      { id: "rockfish", runNm: 20 },
+    ],
     depthUnit: "fathoms",
     sources: {
       goes: null,

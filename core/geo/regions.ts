@@ -10,10 +10,12 @@ export function regionAt(point: LatLon): Region | undefined {
 
 /** The region that holds a point or, outside them all, the one whose edge is nearest. */
 export function nearestRegion(point: LatLon): Region {
+  const holder = regionAt(point);
+  if (holder) return holder;
   const edges = REGIONS.map((region) => ({
     lat: clamp(point.lat, region.bounds.south, region.bounds.north),
     lon: clamp(point.lon, region.bounds.west, region.bounds.east),
     region,
   }));
-  return regionAt(point) ?? nearestOf(edges, point)!.region;
+  return nearestOf(edges, point)!.region;
 }

@@ -1,4 +1,5 @@
-import { sum, sumBy } from "es-toolkit/math";
+import { groupBy } from "es-toolkit/array";
+import { sum } from "es-toolkit/math";
 
 const NEWTON_STEPS = 10;
 /** The pull of each weight toward 0, which keeps a fit steady when its terms are much alike. */
@@ -42,8 +43,12 @@ function solve(matrix: number[][], totals: number[]): number[] {
 
 /** AUC: the chance that a place with the fish outscores one without. A tie counts as half. */
 export function aucOf(places: readonly { score: number; isCaught: boolean }[]): number {
-  const caught = places.filter(({ isCaught }) => isCaught).map(({ score }) => score);
-  const missed = places.filter(({ isCaught }) => !isCaught).map(({ score }) => score);
-  const wins = sumBy(caught, (a) => sumBy(missed, (b) => (a > b ? 1 : a === b ? 0.5 : 0)));
-  return wins / (caught.length * missed.length);
+  const ties = Object.values(groupBy(places, ({ score }) => score));
+  let [wins, missedBelow] = [0, 0];
+  for (const tie of ties.sort(([a], [b]) => a.score - b.score)) {
+    const missed = tie.filter(({ isCaught }) => !isCaught).length;
+    wins += (tie.length - missed) * (missedBelow + missed / 2);
+    missedBelow += missed;
+  }
+  return wins / ((places.length - missedBelow) * missedBelow);
 }

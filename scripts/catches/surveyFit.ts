@@ -1,6 +1,5 @@
-import { joinBounds, type LatLon } from "@core/geo";
+import type { LatLon } from "@core/geo";
 import { buildGrid, geometryOf, geometryOver, type Grid } from "@core/geo/grid";
-import { REGIONS } from "@core/geo/regions";
 import {
   depthTerms,
   logDepth,
@@ -41,6 +40,8 @@ const WEIGHTLESS = 30;
 const KM_PER_DEGREE = 111.2;
 const DEEPEST_TOW_M = 600;
 const DEEPEST_FISHED_M = 400;
+/** The West Coast. The app bundles the surface, so it covers no more than that. */
+const SURFACE_BOUNDS = { south: 32, west: -130, north: 50, east: -117 };
 const SURFACE_STEP = 0.025;
 const RANK_STEPS = 20;
 
@@ -140,9 +141,9 @@ function createAverager(tows: readonly Tow[], values: number[]) {
   };
 }
 
-/** A grid over the regions, with values on and beside water of surveyed depths, and 0 elsewhere. */
+/** A grid with values on and beside water of surveyed depths, and 0 elsewhere. */
 function overShelf(seabed: Seabed, valueOf: (point: LatLon, depthM: number) => number): Grid {
-  const geometry = geometryOver(joinBounds(REGIONS.map(({ bounds }) => bounds)), SURFACE_STEP);
+  const geometry = geometryOver(SURFACE_BOUNDS, SURFACE_STEP);
   const depths = buildGrid(geometry, seabed.depthAt).values;
   const around = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((col) => row * geometry.cols + col));
   const isShelf = (cell: number) => depths[cell] > 0 && depths[cell] < SURVEYED_M.most;

@@ -1,20 +1,21 @@
-import { formatMeasure, measure, MISSING, type Quantity, type Units } from "@core/format/units";
+import { formatMeasure, MISSING, type Units } from "@core/format/units";
 import {
+  FACTOR_QUANTITIES,
   factorPoints,
   type FactorScore,
-  preferredRange,
+  formatPreferred,
   type ScoreSummary,
 } from "@core/scoring/fishScore";
 import { type FactorId, type Species, TOTAL_WEIGHT } from "@core/species";
 import { sumBy } from "es-toolkit/math";
 import { formatBreakDistance } from "./readings";
 
-const FACTORS: Record<FactorId, { name: string; quantity: Quantity }> = {
-  temperature: { name: "Temperature", quantity: "temperatureC" },
-  breakDistance: { name: "Nearest break", quantity: "shortDistanceKm" },
-  chlorophyll: { name: "Chlorophyll", quantity: "chlorophyll" },
-  depth: { name: "Depth", quantity: "depthM" },
-  current: { name: "Current", quantity: "currentKt" },
+const FACTOR_NAMES: Record<FactorId, string> = {
+  temperature: "Temperature",
+  breakDistance: "Nearest break",
+  chlorophyll: "Chlorophyll",
+  depth: "Depth",
+  current: "Current",
 };
 
 const NAMES_BY_HABITAT: Record<Species["habitat"], Partial<Record<FactorId, string>>> = {
@@ -26,30 +27,21 @@ const NAMES_BY_HABITAT: Record<Species["habitat"], Partial<Record<FactorId, stri
 /** Each factor of a score in words: its value, the preferred range and its points. */
 export function describeFactors(factors: readonly FactorScore[], species: Species, units: Units) {
   const points = factorPoints(factors);
-  const bestBottom = species.basis === "fitted" ? "rough, near survey catches" : "rough";
+  const bestBottom = species.basis === "surveyed" ? "rough, near survey catches" : "rough";
   return factors.map(({ id, value, fit, weight }, at) => {
-    const { name, quantity } = FACTORS[id];
     const isBottom = id === "depth" && species.habitat === "seabed";
     const range = `Best ${formatPreferred(species, id, units)}`;
     return {
-      name: NAMES_BY_HABITAT[species.habitat][id] ?? name,
+      name: NAMES_BY_HABITAT[species.habitat][id] ?? FACTOR_NAMES[id],
       fit: fit ?? 0,
       value:
         id === "breakDistance"
           ? formatBreakDistance(value, units)
-          : formatMeasure(quantity, value, units),
+          : formatMeasure(FACTOR_QUANTITIES[id], value, units),
       preferred: isBottom ? `${range}, ${bestBottom}` : range,
       points: `${points[at] ?? MISSING} of ${weight}`,
     };
   });
-}
-
-function formatPreferred(species: Species, id: FactorId, units: Units): string {
-  const { quantity } = FACTORS[id];
-  const { from, to } = preferredRange(species, id);
-  if (to === null) return `over ${formatMeasure(quantity, from, units)}`;
-  const upper = formatMeasure(quantity, to, units);
-  return from === 0 ? `up to ${upper}` : `${measure(quantity, from, units).figure}–${upper}`;
 }
 
 /** The sum under the factors, as in "72 + 10 for feeding = 82 of 100". */

@@ -23,7 +23,10 @@ export function colorOf({ lowScore, doubt }: ScoreSummary): ColorRole {
 }
 
 const BASES: Record<Species["basis"], string> = {
-  fitted: "Fitted to survey catches",
+  surveyed: "Fitted to survey catches",
+  unsurveyed: "By depth and relief alone, not fitted here",
+  fitted: "Temperature fitted to catches",
+  chance: "Little or no better than chance against catches",
   checked: "Rule of thumb, checked against catches",
   rule: "Rule of thumb",
 };

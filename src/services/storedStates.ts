@@ -208,7 +208,10 @@ export const rangeRingsState = storedAccountState(
 
 export const targetSpeciesState = storedAccountState(
   "target-species",
-  z.object({ speciesId: speciesIdSchema.default("albacore") }),
+  z.object({
+    /** Null until one is chosen, and for one that this version does not know. */
+    speciesId: speciesIdSchema.nullable().catch(null).default(null),
+  }),
 );
 
 export const pointHintState = storedAccountState(

@@ -1,8 +1,13 @@
 import { NO_BREAK_NEAR_KM } from "../../ocean/layers";
-import { type FactorId, fitPreference, type Preference, type Species } from "../../species";
+import {
+  type FactorId,
+  fitPreference,
+  fitTemperature,
+  type Preference,
+  type Species,
+} from "../../species";
 import { ramp } from "../../util/math";
 
-const TEMPERATURE_MARGIN_C = 3;
 const ON_THE_BREAK_KM = 1;
 /** The step in which a heatmap holds speeds. A point rounds to it too, so that both earn alike. */
 const CURRENT_STEP_KT = 0.005;
@@ -29,11 +34,7 @@ const fitCurrent = peakedFit("current");
  * bottom fish, the bottom's rating takes the place of the depth fit.
  */
 export const FITS: Record<FactorId, (species: Species, value: number) => number> = {
-  temperature: ({ prefTempMinC: low, prefTempMaxC: high }, celsius) =>
-    Math.min(
-      ramp(celsius, low - TEMPERATURE_MARGIN_C, low),
-      ramp(celsius, high + TEMPERATURE_MARGIN_C, high),
-    ),
+  temperature: fitTemperature,
   breakDistance: (_, km) => ramp(km, NO_BREAK_NEAR_KM, ON_THE_BREAK_KM),
   chlorophyll: peakedFit("chlorophyll", Math.log10),
   depth: peakedFit("depth"),

@@ -1,23 +1,12 @@
 import type { Port } from "../../chart";
 import type { LatLon } from "../../geo";
-import { resolveSpecies, type SpeciesId } from "../../species";
+import { nearestRegion } from "../../geo/regions";
+import { listingOf, SPECIES, type SpeciesId } from "../../species";
 import { offsetBy } from "../routing";
 import { MAX_RUN_NM, type RangeLimit, type TripRequest } from "./request";
 
-/** How far a private boat commonly runs for each species. Model-labelled. */
-const USUAL_RUN_NM: Record<SpeciesId, number> = {
-  albacore: 60,
-  coho: 25,
-  chinook: 25,
-  halibut: 40,
-  lingcod: 25,
-  rockfish: 20,
-  shelfRockfish: 35,
-  bluefin: 60,
-  yellowfin: 60,
-  yellowtail: 40,
-  dorado: 60,
-};
+/** How far to look for a fish that the region does not list. Model-labelled. */
+const UNLISTED_RUN_NM = { troll: 60, drift: 30 };
 /**
  * The radius searched around a named place. A troller covers more of a named ground than a boat
  * that drifts.
@@ -35,9 +24,10 @@ export interface SearchArea extends RangeLimit {
 }
 
 export function searchArea(request: TripRequest, port: Port, speciesId: SpeciesId): SearchArea {
+  const { method } = SPECIES[speciesId];
   if (request.place) {
     const { lat, lon } = request.place;
-    const toNm = AROUND_PLACE_NM[resolveSpecies(speciesId).method];
+    const toNm = AROUND_PLACE_NM[method];
     return {
       center: { lat, lon },
       isNamed: true,
@@ -46,7 +36,8 @@ export function searchArea(request: TripRequest, port: Port, speciesId: SpeciesI
       maxRunNm: MAX_RUN_NM,
     };
   }
-  const range = request.range ?? { fromNm: 0, toNm: USUAL_RUN_NM[speciesId] };
+  const usualNm = listingOf(speciesId, nearestRegion(port))?.runNm ?? UNLISTED_RUN_NM[method];
+  const range = request.range ?? { fromNm: 0, toNm: usualNm };
   return { center: port.entrance, isNamed: false, ...range, maxRunNm: range.toNm };
 }
 
