@@ -20,4 +20,4 @@ export const BLOW_HOURS = { start: 48, peak: 60, end: 72 };
 /** The middle of the fresh northwesterly that follows the blow, and of the calm after that. */
 export const OUTLOOK_HOURS = { fresh: 92, calm: 132 };
 /** The ages of the satellite passes at the start, in hours, oldest first. */
-export const PASS_AGES = { sst: [33, 21, 9], color: [38, 14] };
+export const PASS_AGES = { sst: [33, 21, 9], color: [38, 14], seaHeight: [30] };

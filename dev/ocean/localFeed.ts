@@ -9,13 +9,13 @@ const SPARE_MS = 12 * HOUR_MS;
 /** A feed that makes its product for each of the times on offer, unless that one is stored. */
 export function localFeed(
   id: string,
-  timesOnOffer: (now: number) => number[],
+  timesOnOffer: (now: number, region: Region) => number[],
   make: (region: Region, time: number) => Pick<GridProduct, "source" | "layers"> | null,
 ): Feed {
   return {
     id,
     async *read({ region, now, stored }) {
-      for (const time of timesOnOffer(now)) {
+      for (const time of timesOnOffer(now, region)) {
         if (stored.some(({ sourceTime }) => sourceTime === time)) continue;
         const product = make(region, time);
         if (product) yield { key: new Date(time).toISOString(), sourceTime: time, ...product };

@@ -1,12 +1,14 @@
 import type { Bounds, LatLon } from "@core/geo";
+import type { Region } from "@core/geo/regions";
 import { isOutlookLayer, type LayerId, LAYERS } from "@core/ocean/layers";
 import { HOUR_MS } from "@core/time";
 import { tabulate } from "@core/util/collections";
 import { forecastSpan, outlookSpan } from "@dev/ocean/localFeed";
 import type { GridProduct } from "@functions/feeds/feed";
-import { depthM } from "./coast";
 import { steadyCurrent } from "./flow";
-import { stepIn, survey } from "./survey";
+import { depthM } from "./seabed";
+import { isNorthwest, stepIn } from "./sheets";
+import { survey } from "./survey";
 import { celsiusByDepth, waterAt } from "./water";
 import { seasAt, weatherAt } from "./weather";
 
@@ -61,13 +63,20 @@ export const INTERIOR: Model = {
   },
 };
 
+/** A model as a region gets it: away from the Northwest, with larger cells and a third of the steps. */
+export function modelIn(region: Region, model: Model): Model {
+  if (isNorthwest(region)) return model;
+  const stepCount = 1 + Math.ceil((model.stepCount - 1) / 3);
+  return { ...model, step: stepIn(region, model.step), stepCount };
+}
+
 export function runModel(model: Model, bounds: Bounds, start: number): GridProduct["layers"] {
   const { layerIds, step, stepCount, bandsAt } = model;
   const span = (layerIds.some(isOutlookLayer) ? outlookSpan : forecastSpan)(start);
   const steps = Array.from({ length: stepCount }, (_, index) => {
     const time = span.start + (index * (span.end - span.start)) / (stepCount - 1);
     const hours = Math.ceil((time - start) / HOUR_MS);
-    return { time, grids: survey(bounds, stepIn(bounds, step), (point) => bandsAt(point, hours)) };
+    return { time, grids: survey(bounds, step, (point) => bandsAt(point, hours)) };
   });
   return tabulate(layerIds, (id) =>
     steps.map(({ time, grids }) => ({ time, bands: grids.splice(0, LAYERS[id].bands.length) })),

@@ -1,9 +1,10 @@
 import type { LatLon } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
+import { RADIANS_PER_DEGREE } from "@core/util/math";
 import { seededRandom } from "@dev/seededRandom";
 import { createNoise2D } from "simplex-noise";
 
-// One flat map for both regions, true at 45°N, so that patterns run on across their border.
+// One flat map for all regions, true at 45°N, so that patterns run on across their borders.
 export const KM_PER_LAT = 111;
 export const KM_PER_LON = 79;
 
@@ -22,6 +23,15 @@ export function bell(distance: number, radius: number): number {
 export function kmBetween(a: LatLon, b: LatLon): number {
   const north = (a.lat - b.lat) * KM_PER_LAT;
   const east = (a.lon - b.lon) * KM_PER_LON;
+  return Math.sqrt(north * north + east * east);
+}
+
+export const kmPerLonAt = (lat: number) => KM_PER_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
+
+/** The distance on the globe and not on the flat map, for what must look round far from 45°N. */
+export function trueKm(point: LatLon, center: LatLon): number {
+  const north = (point.lat - center.lat) * KM_PER_LAT;
+  const east = (point.lon - center.lon) * kmPerLonAt(center.lat);
   return Math.sqrt(north * north + east * east);
 }
 

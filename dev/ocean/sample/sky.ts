@@ -1,15 +1,17 @@
-import { type Bounds, boundsAround, type LatLon } from "@core/geo";
+import { boundsAround, type LatLon } from "@core/geo";
 import { buildGrid, geometryOver, type Grid } from "@core/geo/grid";
+import type { Region } from "@core/geo/regions";
 import { NO_ECHO_DBZ } from "@core/ocean/layers";
 import type { Strike } from "@core/ocean/tiles";
 import { HOUR_MS, type Span } from "@core/time";
 import { ramp } from "@core/util/math";
 import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
-import { offshoreKm } from "./coast";
+import { offshoreKm, shoreKm } from "./coast";
 import { bell, interpolate, kmBetween, noise } from "./shapes";
-import { stepIn } from "./survey";
+import { isNorthwest, stepIn } from "./sheets";
 
 const RADAR_WEST_LIMIT = -128.3;
+const RADAR_REACH_KM = 320;
 const STORM_REACH_NM = 70;
 const HOURS_BETWEEN_STORMS = 3;
 /** In degrees an hour: 14 kt toward the northeast. */
@@ -19,13 +21,15 @@ const STRIKE_INTERVAL_MS = 25_000;
 const [banks, wisps, cores, showers] = [110, 16, 11, 4].map((km, at) => noise(10 + at, km));
 
 /** Tells whether cloud hides a point from a pass made so many hours after the start. */
-export function cloudsOver(bounds: Bounds, hours: number): (point: LatLon) => boolean {
-  const thickness = buildGrid(geometryOver(bounds, 0.08), (point) => {
+export function cloudsOver(region: Region, hours: number): (point: LatLon) => boolean {
+  const thickness = buildGrid(geometryOver(region.bounds, stepIn(region, 0.08)), (point) => {
     const ragged = wisps({ lat: point.lat, lon: point.lon - hours * 0.002 });
     const bank = banks({ lat: point.lat + hours * 0.31, lon: point.lon - hours * 0.17 });
-    // The air over the upwelling is mostly clear, and around the landmarks always.
-    const clearing =
-      0.6 * ramp(offshoreKm(point), 190, 90) + bell(kmBetween(point, CLEAR_WATER), 90);
+    // The air over the upwelling is mostly clear, and around the landmarks always. Other regions
+    // get a single pass, so it has to see the water off every port.
+    const clearing = isNorthwest(region)
+      ? 0.6 * ramp(offshoreKm(point), 190, 90) + bell(kmBetween(point, CLEAR_WATER), 90)
+      : 0.15 + 0.7 * ramp(shoreKm(point), 260, 130);
     const lasting = (24 - kmBetween(point, CLOUD_GAP)) / 40;
     return Math.max(bank - clearing - 0.4, lasting) + 0.2 * ragged;
   });
@@ -45,11 +49,14 @@ function stormsAt(hours: number) {
 }
 
 /** A scan made so many hours after the start. The radars on the coast see only so far. */
-export function radarScan(bounds: Bounds, hours: number): Grid {
+export function radarScan(region: Region, hours: number): Grid {
+  const geometry = geometryOver(region.bounds, stepIn(region, 0.04));
+  if (!isNorthwest(region))
+    return buildGrid(geometry, (point) => (shoreKm(point) > RADAR_REACH_KM ? NaN : NO_ECHO_DBZ));
   const storms = stormsAt(hours);
   const { south, north } = boundsAround([STORM], STORM_REACH_NM);
-  return buildGrid(geometryOver(bounds, stepIn(bounds, 0.04)), (point) => {
-    if (point.lon < RADAR_WEST_LIMIT && point.lon > -130) return NaN;
+  return buildGrid(geometry, (point) => {
+    if (point.lon < RADAR_WEST_LIMIT) return NaN;
     return point.lat < south || point.lat > north ? NO_ECHO_DBZ : reflectivity(storms, point);
   });
 }

@@ -22,8 +22,3 @@ export function survey(bounds: Bounds, step: number, valuesAt: (at: LatLon) => n
 export function gridAtSea(bounds: Bounds, step: number, valueAt: (at: LatLon) => number): Grid {
   return survey(bounds, step, (at) => [valueAt(at)])[0];
 }
-
-/** Grids are coarser away from the Northwest, so that the stack starts soon. */
-export function stepIn({ south, west, north, east }: Bounds, step: number): number {
-  return south >= 40 && north <= 50 && west >= -130 && east <= -122 ? step : Math.min(0.5, 5 * step);
-}
