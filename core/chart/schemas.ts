@@ -24,7 +24,7 @@ export const portSchema = placeSchema.extend({
   bar: z.string().optional(),
   /** Whether an ebb meets the sea at its entrance, over a bar or in an inlet or a pass. */
   hasBar: z.boolean(),
-  /** What locals call a bar that is not regulated, such as "Hatteras Inlet". */
+  /** What locals call its bar, where no regulation names it so, such as "Hatteras Inlet". */
   entranceName: z.string().optional(),
   /**
    * The harbor entrance, where routes start. It is always at sea, which the port's own position may

@@ -27,6 +27,8 @@ export interface Region extends Fishery {
   coastalOffices?: Record<string, string>;
   /** Where a small craft advisory starts. If a region spans two sets of limits, it has the lower. */
   advisory: { windKt: number; seasFt: number };
+  /** Set where the tide is a foot or two, and often ebbs once a day. */
+  hasSmallTide?: boolean;
   /** The ends of the color scales, in psu and knots. */
   scales: Record<"salinity" | "currents", { low: number; high: number }>;
   /** Links to the fishing rules, by a port's state or province. */
@@ -202,6 +204,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["NT4"],
     advisory: { windKt: 20, seasFt: 7 },
+    hasSmallTide: true,
     scales: { salinity: { low: 25, high: 37 }, currents: { low: 0, high: 4 } },
     rules: {
       TX: {

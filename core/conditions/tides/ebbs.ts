@@ -1,7 +1,7 @@
 import { minBy } from "es-toolkit/array";
 import { METERS_PER_FOOT } from "../../format/units";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
-import { clamp, lerp } from "../../util/math";
+import { clamp } from "../../util/math";
 import { type CurrentEvent, spansEbbingOver } from "./currents";
 import { SLACK_MS, type TideTable } from "./table";
 
@@ -13,11 +13,6 @@ export const BAR_SWELL_M = { calm: 4 * METERS_PER_FOOT, heavy: 8 * METERS_PER_FO
 export const LONGEST_EBB_MS = 8.5 * HOUR_MS;
 /** How long the current is taken to keep running out after the water has stopped falling. */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
-/**
- * The current assumed of a tide that falls slowly, as the Gulf's does for half of each day. It is
- * typical of the passes that have a station, and is never shown as a speed.
- */
-const SLOW_EBB = { underFtPerHour: 0.25, ktPerFtPerHour: 20, mostKt: 2.5, peakShare: 0.6 };
 
 /** An ebb, from slack to slack. */
 export interface Ebb extends Span {
@@ -30,6 +25,8 @@ export interface Ebb extends Span {
 export interface EbbRule {
   /** The boat's own limit, if its skipper has set one. */
   ebbLimitKt?: number;
+  /** Whether an ebb of unknown strength may be crossed in a low swell. */
+  goesBySeas?: boolean;
   /** The highest swell off the bar during a span. Null where it is not known. */
   swellDuring(span: Span): number | null;
 }
@@ -54,7 +51,9 @@ export function ebbBasis(tides: TideTable | null, span: Span): "currents" | "hei
 export function ebbsIn(tides: TideTable, span: Span, rule: EbbRule): Ebb[] {
   const touches = ({ start, end }: Span) => end >= span.start && start <= span.end;
   if (!tides.currents || ebbBasis(tides, span) !== "currents")
-    return estimateEbbs(tides, touches, rule);
+    return estimateEbbs(tides)
+      .filter(touches)
+      .map((ebb) => judgeEstimatedEbb(ebb, rule));
   const { events } = tides.currents;
   return spansEbbingOver(events, 0)
     .filter(touches)
@@ -75,29 +74,21 @@ function judgeEbb(ebb: Span, events: readonly CurrentEvent[], rule: EbbRule): Eb
   return { ...ebb, peak: { time, speedKt: -knots }, avoid: avoid || null };
 }
 
-/** The ebbs as the heights suggest them. With no strength to go by, all of any but a slow one is avoided. */
-function estimateEbbs(
-  { extremes }: TideTable,
-  isWanted: (ebb: Span) => boolean,
-  rule: EbbRule,
-): Ebb[] {
+/** The ebbs as the heights suggest them. */
+function estimateEbbs({ extremes }: TideTable): Span[] {
   return extremes.flatMap((high, index) => {
     const low = extremes[index + 1];
     if (!low || low.heightM >= high.heightM || low.time - high.time <= 2 * SLACK_MS) return [];
-    const ebb = { start: high.time + SLACK_MS, end: low.time + EBB_PAST_LOW_WATER_MS };
-    if (!isWanted(ebb)) return [];
-    const fallFt = (high.heightM - low.heightM) / METERS_PER_FOOT;
-    const ftPerHour = fallFt / ((low.time - high.time) / HOUR_MS);
-    if (ftPerHour >= SLOW_EBB.underFtPerHour) return { ...ebb, peak: null, avoid: ebb };
-    return { ...judgeEbb(ebb, assumeSlowEbb(ebb, ftPerHour), rule), peak: null };
+    return { start: high.time + SLACK_MS, end: low.time + EBB_PAST_LOW_WATER_MS };
   });
 }
 
-function assumeSlowEbb({ start, end }: Span, ftPerHour: number): CurrentEvent[] {
-  const speedKt = Math.min(SLOW_EBB.mostKt, SLOW_EBB.ktPerFtPerHour * ftPerHour);
-  return [
-    { time: start, knots: 0 },
-    { time: lerp(start, end, SLOW_EBB.peakShare), knots: -speedKt },
-    { time: end, knots: 0 },
-  ];
+/** With no strength to go by, all of an ebb is avoided, unless the rule goes by the seas. */
+function judgeEstimatedEbb(ebb: Span, rule: EbbRule): Ebb {
+  const { goesBySeas, ebbLimitKt = DEFAULT_EBB_LIMIT_KT } = rule;
+  const mayCross =
+    goesBySeas &&
+    ebbLimitKt >= DEFAULT_EBB_LIMIT_KT &&
+    (rule.swellDuring(ebb) ?? Infinity) <= BAR_SWELL_M.calm;
+  return { ...ebb, peak: null, avoid: mayCross ? null : ebb };
 }

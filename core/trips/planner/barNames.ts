@@ -3,8 +3,8 @@ import { CHECK_BAR } from "../../conditions";
 
 /** Names a port's bar as "Grays Harbor bar", "Hatteras Inlet" or, for want of a name, "Tofino entrance". */
 export function nameBar({ name, bar, entranceName }: Port): string {
-  if (bar) return `${bar.replace(/ (Bar|Entrance.*)$/, "")} bar`;
-  return entranceName ?? `${name} entrance`;
+  if (entranceName) return entranceName;
+  return bar ? `${bar.replace(/ (Bar|Entrance.*)$/, "")} bar` : `${name} entrance`;
 }
 
 /** The kind of entrance that a port has, in the locals' word: "bar", "inlet", "pass", "jetties". */

@@ -86,18 +86,18 @@ export function buoyFigure(report: MarineReport | null, port: Port, units: Units
 
 /** When to keep off the bar, as "Avoid 12:30–16:20 and Sun 01:05–03:40". */
 export function describeAvoidance({ port, ebbs, from, span, basis }: BarOutlook): string {
-  const doubt = basis === "heights" ? `, ${ESTIMATED_FROM_HEIGHTS}` : "";
-  if (doubt && ebbs.every(({ start, avoid }) => avoid?.start === start))
-    return `Avoid the whole ebb${doubt}`;
+  const isEstimated = basis === "heights";
+  if (isEstimated && ebbs.every(({ avoid }) => avoid))
+    return `Avoid the whole ebb, ${ESTIMATED_FROM_HEIGHTS}`;
   const midnight = localDay(from, port.timeZone).end;
   const dayOf = (time: number) =>
     time < midnight ? "" : localTime(time, port.timeZone).toFormat("ccc ");
   const times = ebbs
     .flatMap(({ avoid }) => (avoid && avoid.end > from && avoid.start < span.end ? avoid : []))
     .map((avoid) => dayOf(avoid.start) + formatSpan(avoid, port.timeZone));
-  return times.length > 0
-    ? `Avoid ${times.join(" and ")}${doubt}`
-    : `${doubt ? "Likely under" : "Under"} your limit, but any ebb steepens seas`;
+  if (times.length === 0)
+    return `${isEstimated ? "Strength unknown, and" : "Under your limit, but"} any ebb steepens seas`;
+  return `Avoid ${times.join(" and ")}${isEstimated ? `, ${ESTIMATED_FROM_HEIGHTS}` : ""}`;
 }
 
 /** Why there is no curve, or null if there is one. */

@@ -112,7 +112,9 @@ function stopsOverLine({ stops, lineLimit }: Review["plan"], legal: LegalAreas):
 
 function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAreas): Caution[] {
   const beside = stops.map((stop) => {
-    const [near] = speciesIds.flatMap((id) => legal.nearestClosedArea(stop, DRIFT_NM, id) ?? []);
+    const near = legal
+      .closedAreasNear(stop, DRIFT_NM)
+      .find(({ area }) => speciesIds.some((id) => area.speciesIds.includes(id)));
     return near && near.distanceNm > 0 ? near.area.name : null;
   });
   return compact(uniq(beside)).flatMap((name) => {

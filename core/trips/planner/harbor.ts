@@ -1,7 +1,8 @@
 import type { Port } from "../../chart";
 import harborRuns from "../../chart/data/harborRuns.json";
 import { sunTimes } from "../../conditions/almanac";
-import { type Ebb, ebbsIn, type TideTable } from "../../conditions/tides";
+import { currentStationOf, type Ebb, ebbsIn, type TideTable } from "../../conditions/tides";
+import { nearestRegion } from "../../geo/regions";
 import type { Handling } from "../../records/boat";
 import type { ForecastHour } from "../../records/tripTiming";
 import { localDay, MINUTE_MS, type Span } from "../../time";
@@ -33,6 +34,14 @@ export interface Bar {
   weather(span: Span): Pick<ForecastHour, "waveHeight" | "entranceWaveHeight">[];
 }
 
+/**
+ * Whether the seas alone decide when to avoid a port's ebb. A small tide may fall all day, and a
+ * pass with no station would otherwise be shut for all of it.
+ */
+export function goesBySeas(port: Port): boolean {
+  return nearestRegion(port).hasSmallTide === true && !currentStationOf(port);
+}
+
 /** The ebbs on a bar that touch a span, each with the part of it to avoid. */
 export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Ebb[] {
   if (!tides || !port.hasBar) return [];
@@ -42,7 +51,8 @@ export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Eb
     );
     return heights.length > 0 ? Math.max(...heights) : null;
   }
-  return ebbsIn(tides, span, { ebbLimitKt: handling.ebbLimitKt, swellDuring });
+  const { ebbLimitKt } = handling;
+  return ebbsIn(tides, span, { ebbLimitKt, goesBySeas: goesBySeas(port), swellDuring });
 }
 
 /** The times to keep off a bar that touch a span, earliest first. */

@@ -1,3 +1,4 @@
+import type { Port } from "../../chart";
 import {
   BAR_SWELL_M,
   DEFAULT_EBB_LIMIT_KT,
@@ -5,6 +6,7 @@ import {
   type TideTable,
 } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
+import { goesBySeas } from "./harbor";
 import type { Limit } from "./turnForHome";
 
 export const ESTIMATED_FROM_HEIGHTS = "estimated from tide heights";
@@ -26,20 +28,22 @@ export function phraseLimit(
     case "ebb":
       return isPredicted
         ? `the ebb passes the boat’s limit at ${clock}`
-        : `the ebb builds at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
+        : `the ebb starts at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
     case "ebbEnd":
       return isPredicted
         ? `the ebb eases at ${clock}`
-        : `the ebb eases at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
+        : `the ebb ends at ${clock} (${ESTIMATED_FROM_HEIGHTS})`;
   }
 }
 
 /** The rule by which plans, the week and the return clock keep a boat off a bar. */
-export function stateEbbRule(units: Units, ebbLimitKt = DEFAULT_EBB_LIMIT_KT): string {
+export function stateEbbRule(units: Units, ebbLimitKt = DEFAULT_EBB_LIMIT_KT, port?: Port): string {
   if (ebbLimitKt === 0)
     return "With an ebb limit of zero, Blueseam avoids the whole ebb at a bar, inlet or pass.";
   const limit = formatMeasure("currentKt", ebbLimitKt, units);
   const calm = formatMeasure("waveM", BAR_SWELL_M.calm, units);
   const heavy = formatMeasure("waveM", BAR_SWELL_M.heavy, units);
-  return `Blueseam avoids a bar, inlet or pass while the ebb runs over ${limit}, in seas up to ${calm}. That limit falls evenly to zero at ${heavy}. From there, or when the seas are not known, it avoids the whole ebb. So it does where no station gives the ebb’s strength, unless the tide falls slowly.`;
+  if (port && goesBySeas(port) && ebbLimitKt >= DEFAULT_EBB_LIMIT_KT)
+    return `No station gives this ebb’s strength. The tide is small, so Blueseam avoids the ebb only in seas over ${calm}, or when they are not known. With an ebb limit of zero it always does.`;
+  return `Blueseam avoids a bar, inlet or pass while the ebb runs over ${limit}, in seas up to ${calm}. That limit falls evenly to zero at ${heavy}. From there, or when the seas or the ebb’s strength are not known, it avoids the whole ebb.`;
 }

@@ -94,6 +94,7 @@ function EntranceCard({ port, day, style }: Props) {
       ))}
       {isBar && (
         <BarDetails
+          port={port}
           summary={
             outlook?.basis && hasSeas
               ? describeAvoidance(outlook)

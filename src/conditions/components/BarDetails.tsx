@@ -5,6 +5,7 @@ import { layout } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+import type { Port } from "@core/chart";
 import type { BarReport } from "@core/conditions";
 import type { CurrentTable } from "@core/conditions/tides";
 import { stateEbbRule } from "@core/trips/planner/limitWording";
@@ -13,15 +14,16 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 interface Props {
+  port: Port;
   summary: string;
   currents?: CurrentTable;
   report?: BarReport;
 }
 
 /** The times to keep off a bar. A tap unfolds the rule, the station and the Coast Guard's own words. */
-export function BarDetails({ summary, currents, report }: Props) {
+export function BarDetails({ port, summary, currents, report }: Props) {
   const [isOpen, setIsOpen] = useState(false);
-  const rule = stateEbbRule(useUnits(), useBoat()?.ebbLimitKt);
+  const rule = stateEbbRule(useUnits(), useBoat()?.ebbLimitKt, port);
   const restrictions = report?.status === "restricted" && report.restrictions;
   const paragraphs = compact([
     [

@@ -77,7 +77,8 @@ export function LimitsCard({ clock }: { clock: ReturnClock }) {
       ? `The time has you at the ${barWord(inputs.harbor.port)} as the ebb eases, however late that is.`
       : "The time has you at the dock 30 minutes before the first of these.",
     `Rough weather is wind over ${wind} or seas over ${seas}.`,
-    inputs.harbor.port.hasBar && stateEbbRule(units, inputs.handling.ebbLimitKt),
+    inputs.harbor.port.hasBar &&
+      stateEbbRule(units, inputs.handling.ebbLimitKt, inputs.harbor.port),
   ]);
   return (
     <Card role="region" aria-label="What limits the day" title="What limits the day">

@@ -133,7 +133,7 @@ export const answerEbb: Answerer = async (question, sources) => {
         label: "Slack",
         text: `At each end of an ebb. Source: ${tides?.currents?.source}.`,
       },
-      isBar && { label: "The rule", text: stateEbbRule(units, boat?.ebbLimitKt) },
+      isBar && { label: "The rule", text: stateEbbRule(units, boat?.ebbLimitKt, port) },
     ]),
     cautions: compact([
       ...official,
