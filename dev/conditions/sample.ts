@@ -4,7 +4,8 @@ import type { ConditionsServices } from "@functions/conditions/services";
 import { FeedError } from "@functions/feeds/http";
 import { SAMPLE_BUOY_NAMES, sampleBuoys } from "./sampleBuoys";
 import { sampleTides } from "./sampleTides";
-import { galeWarning, sampleBars, sampleForecast, sampleZoneAt } from "./sampleWeather";
+import { galeWarning, sampleBars, sampleForecast } from "./sampleWeather";
+import { sampleZoneAt } from "./sampleZones";
 import type { Scenario } from "./scenario";
 
 const source = "Sample data";
@@ -17,9 +18,9 @@ export function sampleConditions(clock: Clock, scenario: () => Scenario): Condit
     harmonics: neapsTides,
     weather: {
       source,
-      async alerts() {
+      async alerts(area) {
         if (scenario() === "failing") throw new FeedError("unavailable", "it is switched off");
-        return isRough() ? [galeWarning(clock.now())] : [];
+        return isRough() ? [galeWarning(area, clock.now())] : [];
       },
       zoneAt: async (point) => sampleZoneAt(point),
       forecast: async (zone) => sampleForecast(zone, clock.now(), isRough()),

@@ -38,11 +38,13 @@ export function weatherAt(point: LatLon, hours: number) {
   return { wind, knots, from, blow, exposure, drifted, leftoverM: 0.7 * fresh - 0.3 * calm };
 }
 
+export const windWavesM = (knots: number) => 0.15 + 0.0034 * knots * knots;
+
 /** The height, period and direction of the whole sea, then of the wind waves, then of the swell. */
 export function seasAt(point: LatLon, hours: number): number[] {
   const { knots, from, blow, exposure, drifted, leftoverM } = weatherAt(point, hours);
   const set = sets(drifted);
-  const windWaves = [0.15 + 0.0034 * knots * knots, 2.6 + 0.17 * knots, from];
+  const windWaves = [windWavesM(knots), 2.6 + 0.17 * knots, from];
   const away = awayFromWestCoast(point);
   const size = lerp(1, usual("swellM", point) / WEST_COAST_SWELL_M, away);
   const swell = [
