@@ -5,7 +5,7 @@ type Point = [x: number, y: number];
 
 export const PICTURE_SIZE = 600;
 
-const SEAM_X = 318;
+export const SEAM_X = 318;
 const MARGIN = 120;
 const POINTS_PER_EDGE = 150;
 const BANDS_PER_SIDE = 11;
@@ -27,7 +27,7 @@ const COAST = scaleLinear([0, 0.3, 0.65, 1], ["#6FE0C2", "#25B596", "#128A70", "
 const trace = line().curve(curveBasis).digits(1);
 
 // An eddy only rotates, so edges that start side by side never cross, however tightly they wind.
-function stir(point: Point): Point {
+export function stir(point: Point): Point {
   return EDDIES.reduce<Point>(([x, y], eddy) => {
     const [dx, dy] = [x - eddy.x, y - eddy.y];
     const angle = eddy.turn * Math.exp(-(dx * dx + dy * dy) / eddy.radius ** 2);

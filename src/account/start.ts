@@ -3,6 +3,7 @@ import { followSettings } from "@/preferences/settings";
 import { watchUid } from "@/services/session";
 import { followAutoTheme } from "./autoTheme";
 import { followDeletions } from "./deletion";
+import { followHomePort } from "./homePort";
 import { forgetAccountOnSignOut } from "./sessionEnd";
 
 export function startAccount(): () => void {
@@ -11,6 +12,7 @@ export function startAccount(): () => void {
     forgetAccountOnSignOut(),
     followAutoTheme(),
     followSettings(),
+    followHomePort(),
     followDeletions(),
     watchUid((uid) => uid && leaveWelcome()),
   ];

@@ -33,7 +33,8 @@ export function describeTerms(plan: BillingPeriod, price: string | undefined, wi
   const deadline = withTrial ? "the trial ends to pay nothing" : "it renews";
   return {
     lead: price ? `${trial}${price} a ${period}.` : "You see the price before you pay.",
-    text: `Renews every ${period} until you cancel. Cancel at least a day before ${deadline}.`,
+    renewal: `Renews every ${period} until you cancel.`,
+    deadline: `Cancel at least a day before ${deadline}.`,
   };
 }
 

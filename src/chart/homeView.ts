@@ -1,35 +1,36 @@
+import { moveState } from "@/map/camera";
 import { type Size, viewWith } from "@/map/framing";
-import { seaMask } from "@core/chart";
-import type { Bounds, LatLon } from "@core/geo";
-import { geometryOver } from "@core/geo/grid";
-import { clamp } from "@core/util/math";
+import { closePanel } from "@/map/panels";
+import { lastViewState } from "@/services/storedStates";
+import type { Port } from "@core/chart";
+import type { Bounds } from "@core/geo";
+import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 
-/**
- * The first view's width in degrees of longitude: a day's run out, and room ashore for the ports'
- * names.
- */
-const SPAN = 3.8;
+/** The view's width: a day's run out, and room ashore for the ports' names. */
+const WIDTH_NM = 156;
 /**
  * Where the buttons on the right end, in points from the top. Above it they could hide a port's
  * name.
  */
 const BUTTONS_END = 305;
+/** Where the port may stand, in shares of the screen. It backs away from its sea by `SETBACK`. */
+const ACROSS = { least: 0.25, middle: 0.44, most: 0.67 };
+const DOWN = { least: 0.27, middle: 0.4, most: 0.55 };
+const SETBACK = 0.26;
 
-/** Where the port may stand, in shares of the screen: with the sea to its west, east or south. */
-const spotsOn = ({ height }: Size) => [
-  { x: 0.67, y: clamp(BUTTONS_END / height, 0.36, 0.55) },
-  { x: 0.25, y: 0.36 },
-  { x: 0.45, y: 0.25 },
-];
-
-function seaShare(view: Bounds): number {
-  const mask = seaMask(geometryOver(view, SPAN / 20));
-  return mask.filter(Boolean).length / mask.length;
+/** The view of a port's fishing water: the port at one side, and its open sea across the rest. */
+export function homeView(port: Port, size: Size): Bounds {
+  const seaward = port.seaward * RADIANS_PER_DEGREE;
+  const x = clamp(ACROSS.middle - SETBACK * Math.sin(seaward), ACROSS.least, ACROSS.most);
+  const highest = x > 0.5 ? Math.min(BUTTONS_END / size.height, DOWN.most) : DOWN.least;
+  const y = clamp(DOWN.middle + SETBACK * Math.cos(seaward), highest, DOWN.most);
+  const degreesAcross = WIDTH_NM / 60 / Math.cos(port.lat * RADIANS_PER_DEGREE);
+  return viewWith(port, { x, y }, degreesAcross / size.width, size);
 }
 
-/** The first view of a port: the port at one side, and as much sea as possible. */
-export function homeView(port: LatLon, size: Size): Bounds {
-  return spotsOn(size)
-    .map((spot) => viewWith(port, spot, SPAN / size.width, size))
-    .reduce((best, view) => (seaShare(view) > seaShare(best) ? view : best));
+/** Moves the map to a port's water, even if the app closes before the map is next on screen. */
+export function showHomeView(port: Port): void {
+  closePanel();
+  lastViewState.bounds = null;
+  moveState.destination = (from) => homeView(port, from);
 }

@@ -1,4 +1,6 @@
-import { useAccount } from "@/services/session";
+import { currentUid, useAccount } from "@/services/session";
+import { guestBoatState } from "@/services/storedStates";
+import { readStore, useStore } from "@/services/useStore";
 import { useRecord } from "@/sync";
 import { storeState } from "@/sync/openStore";
 import type { Boat } from "@core/records/boat";
@@ -6,29 +8,31 @@ import { isEqual } from "es-toolkit/predicate";
 import { subscribe } from "valtio";
 import { readSettings, saveSettings } from "./settings";
 
-export const SIGN_IN_FOR_BOAT = "Sign in to add your boat.";
-
-/** The account's boat, or null if none has been entered. It is read from storage before any trip is. */
+/** The account's boat or a guest's, or null if none has been entered. It is read from storage before any trip is. */
 export function useBoat(): Boat | null {
-  return useRecord("settings", useAccount()?.uid)?.boat ?? null;
+  const guestBoat = useStore(guestBoatState, ({ boat }) => boat);
+  return useRecord("settings", useAccount()?.uid)?.boat ?? guestBoat;
 }
 
 /** As `useBoat`, for use outside a component. */
 export function readBoat(): Boat | null {
-  return readSettings()?.boat ?? null;
+  return readSettings()?.boat ?? readStore(guestBoatState).boat;
 }
 
 /** Replaces the boat as a whole. It needs no signal, and rejects with words for the user. */
-export function saveBoat(boat: Boat): Promise<void> {
-  return saveSettings({ boat });
+export async function saveBoat(boat: Boat): Promise<void> {
+  if (currentUid()) await saveSettings({ boat });
+  else guestBoatState.boat = boat;
 }
 
 /** Calls the listener whenever the boat changes, on this phone or by a sync. */
 export function watchBoat(listener: () => void): () => void {
   let known = readBoat();
-  return subscribe(storeState, () => {
+  function check() {
     if (isEqual(known, readBoat())) return;
     known = readBoat();
     listener();
-  });
+  }
+  const stops = [subscribe(storeState, check), subscribe(guestBoatState, check)];
+  return () => stops.forEach((stop) => stop());
 }

@@ -5,8 +5,8 @@ import { explainError } from "@/services/api";
 import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
 import { currentUid, watchUid } from "@/services/session";
-import { onboardingState, preferencesState } from "@/services/storedStates";
-import { useStore } from "@/services/useStore";
+import { guestBoatState, onboardingState, preferencesState } from "@/services/storedStates";
+import { readStore, useStore } from "@/services/useStore";
 import { readRecord, type RecordPatch, upsertRecord } from "@/sync";
 import { requireStore, storeState } from "@/sync/openStore";
 import { syncInBackground } from "@/sync/syncing";
@@ -20,9 +20,9 @@ import { readFirstReleaseSettings, removeFirstReleaseSettings } from "./firstRel
 const log = createLog("preferences/settings");
 
 /** The settings that a record can have been created without. */
-const LATE_SETTINGS = ["homePortId", "disclaimerAcceptedAt"] as const;
+const LATE_SETTINGS = ["homePortId", "boat", "disclaimerAcceptedAt"] as const;
 
-const fetchState = accountState(() => ({ isFetching: false }));
+const fetchState = accountState(() => ({ isFetching: false, hasSynced: false }));
 const inTurn = pLimit(1);
 let savesUnderWay = 0;
 
@@ -34,6 +34,11 @@ export function readSettings() {
 /** Whether the account's own settings may be about to arrive, as they do just after a sign-in. */
 export function useIsFetchingSettings(): boolean {
   return useStore(fetchState, ({ isFetching }) => isFetching);
+}
+
+/** Whether the account may hold settings that this phone has not seen. */
+export function mayLackSettings(): boolean {
+  return currentUid() !== null && !fetchState.hasSynced;
 }
 
 /** Changes units or the home port: on screen at once, and then in the account if there is one. */
@@ -54,7 +59,8 @@ export async function saveSettings(changes: RecordPatch<"settings">): Promise<vo
     await inTurn(async () => {
       const { boat, unsent } = await readFirstReleaseSettings(uid, own);
       if (uid !== currentUid()) return;
-      await upsertRecord("settings", { ...own, boat, id: uid }, { ...unsent, ...changes });
+      const draft = { ...own, boat: boat ?? own.boat, id: uid };
+      await upsertRecord("settings", draft, { ...unsent, ...changes });
       await removeFirstReleaseSettings(uid);
     });
   } finally {
@@ -82,6 +88,7 @@ async function openSettings(uid: string): Promise<void> {
     const own = readPhoneSettings();
     const lacking = LATE_SETTINGS.filter((name) => own[name] && !readSettings()?.[name]);
     if (lacking.length > 0) await saveSettings(pick(own, lacking));
+    if (uid === currentUid() && fetchState.hasSynced) guestBoatState.boat = null;
   } finally {
     if (uid === currentUid()) fetchState.isFetching = false;
   }
@@ -94,11 +101,13 @@ function readPhoneSettings() {
     depthUnit: units.depth,
     temperatureUnit: units.temperature,
     homePortId,
+    boat: readStore(guestBoatState).boat,
     disclaimerAcceptedAt: onboardingState.disclaimerAcceptedAt,
   };
 }
 
 function showAccountPreferences(): void {
+  fetchState.hasSynced ||= readSettings()?.syncState === "synced";
   // While a change is being saved, the screen is ahead of the record.
   if (savesUnderWay === 0) showPreferences(readSettings() ?? {});
 }

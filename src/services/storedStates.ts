@@ -178,7 +178,28 @@ export const preferencesState = storedAccountState(
     units: unitsSchema.default(() => ({ ...DEFAULT_UNITS })),
     homePortId: z.string().nullable().default(null),
     lastPortId: z.string().nullable().default(null),
+    /** The depth unit that the home port's region gave. Null once the user has chosen one. */
+    regionalDepthUnit: unitsSchema.shape.depth.nullable().default(null),
   }),
+);
+
+/** The answers of a first launch so far, kept so that a restart resumes it. */
+export const setupState = storedAccountState(
+  "setup",
+  z.object({
+    step: z.enum(["port", "fish", "boat"]).default("port"),
+    portId: z.string().nullable().default(null),
+    /** Null stands for the region's default. */
+    speciesId: speciesIdSchema.nullable().default(null),
+    /** What has been typed into the boat's fields. */
+    boatTexts: z.record(z.string(), z.string()).default(() => ({})),
+  }),
+);
+
+/** The boat that a guest entered, until an account takes it over. */
+export const guestBoatState = storedAccountState(
+  "guest-boat",
+  z.object({ boat: boatSchema.nullable().default(null) }),
 );
 
 export const weekState = storedAccountState(

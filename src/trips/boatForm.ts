@@ -25,7 +25,7 @@ export function symbolOf(figure: Figure, units: Units): string {
 }
 
 /** The form's text for a boat, in the user's units. */
-export function boatText(boat: Boat | null, units: Units) {
+export function boatText(boat: Partial<Boat> | null, units: Units) {
   return {
     name: boat?.name ?? "",
     ...tabulate(keysOf(BOAT_FIGURES), (figure) =>

@@ -21,11 +21,13 @@ interface Props {
   search?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** Names the content, in a dialog that has several. Each starts at its top. */
+  page?: string;
   children: ReactNode;
 }
 
 /** A question or a short list over a dimmed screen. Render it only while it is open. */
-export function Dialog({ title, onClose, search, footer, children }: Props) {
+export function Dialog({ title, onClose, search, footer, page, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -61,7 +63,11 @@ export function Dialog({ title, onClose, search, footer, children }: Props) {
               <CloseButton onPress={onClose} />
             </Row>
             {search}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              key={page}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer}

@@ -31,9 +31,10 @@ function inspector(phone) {
 test("first launch, Account and every screen that a guest can open", async ({ phone, page }) => {
   const inspect = inspector(phone);
   await phone.open({ fresh: true });
-  for (const name of ["I understand and accept", "Continue as guest", /^Newport, OR/]) {
-    await inspect(phone.button(name));
-    await phone.button(name).click();
+  const steps = ["Continue as guest", "Pacific Northwest", "Newport, OR", "Continue", "Skip"];
+  for (const text of ["I understand and accept", ...steps]) {
+    await inspect(phone.text(text));
+    await phone.text(text).click();
   }
   await inspect(legend(phone, "Sea temperature"));
   await phone.show({ south: 44.4, west: -124.7, north: 44.7, east: -123.9 });

@@ -3,7 +3,7 @@ import { boundsContain } from "@core/geo";
 import { URLS } from "@dev/stack/place";
 import { emulatedPlatform } from "@dev/stack/platform";
 import { userDoc } from "@functions/platform";
-import { answerDialog, choose, openPoint, radio } from "./controls";
+import { answerDialog, answerSetup, choose, openPoint, radio } from "./controls";
 import { expect, test } from "./fixtures";
 
 const { db } = emulatedPlatform();
@@ -73,7 +73,7 @@ test("signing out works on a hanging connection, and keeps unsynced records for 
   await reopenWithSignal(phone);
   await expect(welcome(phone)).toBeVisible();
   await phone.signIn("free");
-  await phone.text("Westport, WA").click();
+  await answerSetup(phone, "Westport, WA");
   await phone.tab("Logbook");
   await expect(phone.text("Log your first catch from the map")).toBeVisible();
 
@@ -108,7 +108,7 @@ test("the next account finds none of the last one's places", async ({ phone, pag
   await expect.poll(storedElsewhere).not.toMatch(/charleston|"south"/);
 
   await phone.signIn("free");
-  await phone.text("Neah Bay, WA").click();
+  await answerSetup(phone, "Neah Bay, WA");
   await expect(phone.button("Log catch")).toBeVisible();
   await expect(phone.button("Plan trip here")).toBeHidden();
   await expect.poll(() => phone.hook("viewport")).toBeTruthy();

@@ -18,6 +18,14 @@ export const row = (phone, title, state = "Synced|Local") =>
 
 export const choose = (phone, name) => radio(phone, name).click();
 
+/** Answers the first launch's questions with a port, such as "Newport, OR", its default fish and no boat. */
+export async function answerSetup(phone, port) {
+  await field(phone, "Search ports").fill(port);
+  await phone.text(port).click();
+  await phone.button("Continue").click();
+  await phone.button("Skip").click();
+}
+
 /** Closes the topmost dialog, sheet or panel. */
 export const close = (phone) => phone.button("Close").last().click();
 

@@ -1,5 +1,6 @@
+import { portById } from "@core/chart";
 import { randomUUID } from "node:crypto";
-import { answerDialog, field } from "./controls";
+import { answerDialog, answerSetup, expectInView, field, radio } from "./controls";
 import { expect, test } from "./fixtures";
 
 const newEmail = () => `tuna+${randomUUID().slice(0, 8)}@blueseam.test`;
@@ -39,16 +40,33 @@ test("acceptance 1: the map opens only after the disclaimer is accepted", async 
 
   await accept(phone);
   await phone.button("Continue as guest").click();
-  await phone.button("Find another port").click();
-  await phone.page.getByLabel("Search ports").fill("depoe");
-  await phone.text("Depoe Bay, OR").click();
+  await phone.button(/^Southeast Alaska/).click();
+  await expect(phone.text(/^No lightning watch/)).toBeVisible();
+  await phone.text("Sitka, AK").click();
+  await phone.button("Back").click();
+  await field(phone, "Search ports").fill("venice");
+  await phone.text("Venice, LA").click();
+  await expect(radio(phone, /^Yellowfin/)).toBeChecked();
+  await radio(phone, /^Wahoo/).click();
+  await phone.button("Continue").click();
+  await field(phone, "Length (ft)").fill("36");
+
+  await phone.restart();
+  await expect(field(phone, "Length (ft)")).toHaveValue("36");
+  await phone.button("Skip").click();
   await expect(mapOf(phone)).toBeVisible();
 
   await phone.restart();
-  await expect(mapOf(phone)).toBeVisible();
+  await expect(phone.text("Wahoo")).toBeVisible();
   await phone.tab("Account");
   await expect(phone.text("Guest")).toBeVisible();
-  await expect(phone.text("Depoe Bay, OR")).toBeVisible();
+  await expect(radio(phone, "Feet")).toBeChecked();
+  await phone.text("Venice, LA").click();
+  await field(phone, "Search ports").fill("depoe");
+  await phone.text("Depoe Bay, OR").click();
+  await phone.tab("Map");
+  await expectInView(phone, [portById("depoe-bay-or")]);
+  await expect(phone.text("Albacore")).toBeVisible();
 });
 
 test("a guest signs in with a typed code, and the catch that asked for it is logged", async ({
@@ -84,7 +102,7 @@ test("the mail's link fills the code in", async ({ phone, page }) => {
   await page.goto(link, { waitUntil: "commit" });
   await expect(field(phone, "Code")).toHaveValue(code);
   await phone.button("Sign in").click();
-  await phone.text("Newport, OR").click();
+  await answerSetup(phone, "Newport, OR");
   await phone.tab("Account");
   await expect(phone.text(email)).toBeVisible();
 });
@@ -105,7 +123,7 @@ test("Apple and Google lead to one account, a reply to another request is refuse
   await expect(phone.page.getByRole("alert")).toBeHidden();
 
   await visit(phone, "Apple", { email });
-  await phone.text("Ilwaco, WA").click();
+  await answerSetup(phone, "Ilwaco, WA");
   const uid = await signedInUid(phone);
   await phone.tab("Account");
   await phone.text("Sign out").click();

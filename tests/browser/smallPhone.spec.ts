@@ -1,5 +1,5 @@
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { ASHORE, close, openPoint } from "./controls";
+import { ASHORE, openPoint } from "./controls";
 import { expect, test } from "./fixtures";
 import { legend } from "./oceanImage";
 
@@ -16,14 +16,21 @@ const openChartShare = (phone) =>
     return reached.filter(Boolean).length / reached.length;
   });
 
-test("a tip teaches the long-press until it has been used once", async ({ phone }) => {
+test("a tip teaches the long-press until it has been used once, and the main buttons are in reach", async ({
+  phone,
+}) => {
   const tip = phone.text("Press and hold the water");
   await phone.open({ saved: ASHORE });
   await expect(tip).toBeVisible();
   await openPoint(phone, TUNA_WATER);
   for (const name of ["Save waypoint", "Use as WaterMatch reference", "Plan trip here"])
     await expect(phone.button(name)).toBeInViewport({ ratio: 1 });
-  await close(phone);
+  await phone.button("Use as WaterMatch reference").click();
+  for (const part of [
+    phone.text(/^14 days free, then .* a year\.$/),
+    phone.button("Subscribe in app"),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
 
   await phone.restart();
   await expect(legend(phone, "Sea temperature")).toContainText("h old");

@@ -1,17 +1,23 @@
 import { useEntitlement } from "@/access/entitlement";
 import { askStore } from "@/billing/store";
 import { describeTerms } from "@/billing/wording";
+import { RegionCoverage } from "@/chart/components/RegionCoverage";
+import { isServed } from "@/chart/coverage";
+import { useServedRegionIds } from "@/ocean";
+import { useHomePort } from "@/preferences/ports";
 import { useIsOnline } from "@/services/connection";
 import type { StoreBilling } from "@/services/storeBilling";
 import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { closeSheet, Screen } from "@/ui/Screen";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { SPACE, TOUCH, useIsShort } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { isTrialUnused } from "@core/account/entitlement";
 import type { BillingPeriod } from "@core/account/plans";
+import { nearestRegion } from "@core/geo/regions";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import pTimeout from "p-timeout";
@@ -20,7 +26,7 @@ import { StyleSheet } from "react-native";
 import { PlanCard } from "./PlanCard";
 import { PlanChoice } from "./PlanChoice";
 import { ProFeatures } from "./ProFeatures";
-import { PurchaseButtons } from "./PurchaseButtons";
+import { OtherPurchaseButtons, SubscribeButton, usePurchase } from "./PurchaseButtons";
 
 const LINKS = { Terms: "/terms", Privacy: "/privacy" } as const;
 
@@ -33,16 +39,15 @@ export function Paywall() {
   const withTrial = isTrialUnused(useEntitlement()) && offer?.hasTrial === true;
   const terms = describeTerms(plan, offer?.price, withTrial);
   const isOnline = useIsOnline();
+  const region = nearestRegion(useHomePort());
+  const servedIds = useServedRegionIds();
+  const purchase = usePurchase();
+  // On a short phone only the price and its button are pinned, or there would be no room to read.
+  const isShort = useIsShort();
 
-  // On a short phone the buttons scroll with the text, or they would leave no room to read it.
-  const isPinned = !useIsShort();
-
-  const deal = (
+  const otherWays = (
     <>
-      <Text variant="small" color="muted" style={layout.centerText}>
-        <Text variant="smallStrong">{terms.lead}</Text> {terms.text}
-      </Text>
-      <PurchaseButtons plan={plan} isOnSale={offer !== undefined} />
+      <OtherPurchaseButtons plan={plan} purchase={purchase} />
       <Row style={styles.links}>
         {Object.entries(LINKS).map(([label, path]) => (
           <Touchable
@@ -60,8 +65,31 @@ export function Paywall() {
     </>
   );
 
+  const deal = (
+    <>
+      <Text
+        variant="small"
+        color="muted"
+        style={layout.centerText}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
+      >
+        <Text variant="smallStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE.button}>
+          {terms.lead}
+        </Text>{" "}
+        {isShort ? terms.renewal : `${terms.renewal} ${terms.deadline}`}
+      </Text>
+      <SubscribeButton plan={plan} purchase={purchase} isOnSale={offer !== undefined} />
+      {!isShort && otherWays}
+    </>
+  );
+
   return (
-    <Screen kind="sheet" title="Blueseam Pro" footer={isPinned ? deal : undefined}>
+    <Screen kind="sheet" title="Blueseam Pro" footer={deal}>
+      {!isServed(region, servedIds) && (
+        <Notice tone="caution" lead="Pro’s layers would be empty off your home port.">
+          {`Blueseam serves no ocean data there (${region.name}).`}
+        </Notice>
+      )}
       {!isOnline && (
         <Notice tone="caution" lead="You are offline.">
           Subscribing needs a signal.
@@ -77,8 +105,19 @@ export function Paywall() {
         </Notice>
       )}
       <ProFeatures />
+      <Card>
+        <Text variant="smallStrong">{`Your waters: ${region.name}`}</Text>
+        <RegionCoverage region={region} />
+      </Card>
       <PlanChoice offers={offers} isLoading={isFetching} value={plan} onChange={setPlan} />
-      {!isPinned && deal}
+      {isShort && (
+        <>
+          <Text variant="small" color="muted" style={layout.centerText}>
+            {terms.deadline}
+          </Text>
+          {otherWays}
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,59 +1,77 @@
-import { SeamPicture } from "@/account/components/SeamPicture";
-import { Card } from "@/ui/Card";
-import { IconBadge } from "@/ui/IconBadge";
-import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
-import { useIsShort } from "@/ui/theme";
-import { StyleSheet, View } from "react-native";
+import { type Preview, PREVIEWS } from "@/billing/previews";
+import { SCENE } from "@/billing/previews/scenes";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
+import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { FlatList, View } from "react-native";
+import { PreviewPicture } from "./PreviewPicture";
 
-const FEATURES = [
-  {
-    icon: "vector-curve",
-    lead: "Temperature and color breaks.",
-    text: "Chlorophyll, clarity, hyperspectral.",
-  },
-  {
-    icon: "waves-arrow-right",
-    lead: "Currents and salinity.",
-    text: "And the temperature at the depth you fish.",
-  },
-  {
-    icon: "fish",
-    lead: "Heatmaps and WaterMatch.",
-    text: "See where the water suits your fish.",
-  },
-  {
-    icon: "text-box-outline",
-    lead: "Full AI reports.",
-    text: "Water and structure, where to work, and safety notes.",
-  },
-] as const;
-
+/** What Pro adds, with a picture of each layer in a row that scrolls sideways. */
 export function ProFeatures() {
+  const styles = useStyles();
   return (
-    <Card style={styles.card}>
-      {!useIsShort() && (
-        <View style={styles.picture}>
-          <SeamPicture />
-        </View>
-      )}
-      <View style={styles.list}>
-        {FEATURES.map(({ icon, lead, text }) => (
-          <Row key={lead} gap="md">
-            <IconBadge icon={icon} />
-            <Text variant="small" color="muted" style={layout.fill}>
-              <Text variant="smallStrong">{lead}</Text> {text}
-            </Text>
-          </Row>
-        ))}
-      </View>
-    </Card>
+    <>
+      <Text variant="small" color="muted">
+        <Text variant="smallStrong">{`${PREVIEWS.length} more layers, and full AI reports`}</Text>{" "}
+        on water and structure, where to work and safety.
+      </Text>
+      <FlatList
+        horizontal
+        role="list"
+        aria-label="Pro layers"
+        tabIndex={0}
+        data={PREVIEWS}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => <PreviewCard {...item} />}
+        // Tracing every picture at once would hold up the sheet's opening.
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        showsHorizontalScrollIndicator={false}
+        style={styles.gallery}
+        contentContainerStyle={styles.cards}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
-  // Takes whatever height the sheet has to spare.
-  picture: { flexGrow: 1, minHeight: 92 },
-  list: { padding: 14, gap: 10 },
-});
+function PreviewCard(preview: Preview) {
+  const styles = useStyles();
+  return (
+    <View accessible role="listitem" style={styles.card}>
+      <PreviewPicture {...preview} />
+      <View style={styles.words}>
+        <Text variant="smallStrong">{preview.name}</Text>
+        <Text variant="small" color="muted">
+          {preview.text}
+        </Text>
+      </View>
+      <View aria-hidden style={styles.tag}>
+        <Text maxFontSizeMultiplier={MAX_TEXT_SCALE.floating} style={styles.tagText}>
+          Illustration
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // It runs out to the screen's edges, so that the next card shows.
+  gallery: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+  cards: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  card: {
+    flexGrow: 1,
+    width: SCENE.width,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+    backgroundColor: palette.surface,
+  },
+  words: { paddingHorizontal: SPACE.md, paddingVertical: 10 },
+  tag: {
+    position: "absolute",
+    top: SPACE.sm,
+    left: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.surface,
+  },
+  tagText: { fontSize: 12, lineHeight: 20 },
+}));

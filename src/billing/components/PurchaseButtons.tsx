@@ -26,16 +26,28 @@ export function useIsPurchasing(): boolean {
   return useIsMutating({ mutationKey }) > 0;
 }
 
-export function PurchaseButtons({ plan, isOnSale }: { plan: BillingPeriod; isOnSale: boolean }) {
-  const { mutate, variables, data, error } = useMutation({
+/** The purchase or restore that the Paywall's buttons share, so that only its last outcome shows. */
+export function usePurchase() {
+  return useMutation({
     mutationKey,
     mutationFn: (wish: BillingPeriod | "restore") =>
       wish === "restore" ? subscriptions.restore() : subscriptions.purchase(wish),
   });
+}
+
+interface Props {
+  plan: BillingPeriod;
+  purchase: ReturnType<typeof usePurchase>;
+}
+
+const subscribe = (action: () => void) => withAccount("Sign in to subscribe.", action);
+
+/** The main button, under the outcome of the last purchase or restore. */
+export function SubscribeButton({ plan, purchase, isOnSale }: Props & { isOnSale: boolean }) {
+  const { mutate, variables, data, error } = purchase;
   // The Paywall may have been closed and opened again since.
   const isPending = useIsPurchasing();
   const news = data && NEWS[data];
-  const subscribe = (action: () => void) => withAccount("Sign in to subscribe.", action);
   return (
     <>
       {error && <Notice tone="error">{explainError(error)}</Notice>}
@@ -46,23 +58,29 @@ export function PurchaseButtons({ plan, isOnSale }: { plan: BillingPeriod; isOnS
         disabled={isPending || !isOnSale}
         onPress={() => subscribe(() => mutate(plan))}
       />
-      <Row wrap>
-        <Button
-          kind="soft"
-          label="Subscribe on web"
-          disabled={isPending}
-          style={layout.grow}
-          onPress={() => subscribe(() => router.navigate(`/checkout?errand=${plan}`))}
-        />
-        <Button
-          kind="soft"
-          label="Restore"
-          busy={isPending && variables === "restore"}
-          disabled={isPending}
-          style={layout.grow}
-          onPress={() => withAccount("Sign in to restore Pro.", () => mutate("restore"))}
-        />
-      </Row>
     </>
+  );
+}
+
+export function OtherPurchaseButtons({ plan, purchase: { mutate, variables } }: Props) {
+  const isPending = useIsPurchasing();
+  return (
+    <Row wrap>
+      <Button
+        kind="soft"
+        label="Subscribe on web"
+        disabled={isPending}
+        style={layout.grow}
+        onPress={() => subscribe(() => router.navigate(`/checkout?errand=${plan}`))}
+      />
+      <Button
+        kind="soft"
+        label="Restore"
+        busy={isPending && variables === "restore"}
+        disabled={isPending}
+        style={layout.grow}
+        onPress={() => withAccount("Sign in to restore Pro.", () => mutate("restore"))}
+      />
+    </Row>
   );
 }

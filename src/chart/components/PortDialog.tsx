@@ -1,10 +1,12 @@
 import { useHomePort } from "@/preferences/ports";
-import { ChoiceDialog } from "@/ui/ChoiceDialog";
-import { Text } from "@/ui/Text";
-import { type Port, portById, searchPorts, suggestedPorts } from "@core/chart";
+import { Dialog } from "@/ui/Dialog";
+import { List } from "@/ui/List";
+import { ListRow } from "@/ui/ListRow";
+import { SearchField } from "@/ui/SearchField";
+import { portById } from "@core/chart";
+import { nearestRegion, type Region } from "@core/geo/regions";
 import { useState } from "react";
-
-const MOST_SHOWN = 40;
+import { FoundPorts, RegionPorts, RegionRows } from "./PortLists";
 
 interface Props {
   title: string;
@@ -14,25 +16,44 @@ interface Props {
   onClose(): void;
 }
 
-export function PortDialog(props: Props) {
-  const [search, setSearch] = useState("");
+/** The choice of a port. It opens on the region of the present one. */
+export function PortDialog({ title, value, onChoose, onClose }: Props) {
   const home = useHomePort();
-  const ports = search.trim()
-    ? searchPorts(search)
-    : suggestedPorts(portById(props.value ?? home.id) ?? home);
-  return (
-    <ChoiceDialog
-      {...props}
-      choices={ports.slice(0, MOST_SHOWN).map(asChoice)}
-      search={{ label: "Search ports", value: search, onChange: setSearch }}
-    >
-      {ports.length === 0 && (
-        <Text color="muted">No port matches. Try a nearby harbor, or a state such as OR.</Text>
-      )}
-    </ChoiceDialog>
+  const [search, setSearch] = useState("");
+  const [region, setRegion] = useState<Region | null>(() =>
+    nearestRegion(portById(value ?? home.id) ?? home),
   );
-}
 
-function asChoice({ id, name, state, aliases }: Port) {
-  return { value: id, label: `${name}, ${state}`, detail: aliases.join(" · ") || undefined };
+  function choose(portId: string) {
+    onClose();
+    onChoose(portId);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      search={<SearchField label="Search ports" value={search} onChange={setSearch} />}
+      page={search || region?.id}
+    >
+      {search.trim() ? (
+        <FoundPorts search={search} value={value} onChoose={choose} />
+      ) : region ? (
+        <>
+          <ListRow
+            icon="chevron-left"
+            color="accent"
+            title="All regions"
+            trailing={null}
+            onPress={() => setRegion(null)}
+          />
+          <RegionPorts region={region} value={value} onChoose={choose} />
+        </>
+      ) : (
+        <List>
+          <RegionRows onOpen={setRegion} />
+        </List>
+      )}
+    </Dialog>
+  );
 }

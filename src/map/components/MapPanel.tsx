@@ -3,9 +3,9 @@ import { CloseButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { useAndroidBack } from "@/ui/useAndroidBack";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
@@ -89,19 +89,6 @@ function OpenPanel({
       </ScrollView>
       {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
     </Animated.View>
-  );
-}
-
-function useAndroidBack(onBack: () => void) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => listener.remove();
-    }, [onBack]),
   );
 }
 

@@ -1,6 +1,5 @@
-import { withAccount } from "@/access/signInGate";
 import { useUnits } from "@/preferences";
-import { SIGN_IN_FOR_BOAT, useBoat } from "@/preferences/boat";
+import { useBoat } from "@/preferences/boat";
 import { ListRow } from "@/ui/ListRow";
 import { formatMeasure } from "@core/format/units";
 import { router } from "expo-router";
@@ -18,7 +17,7 @@ export function BoatRow() {
       icon="ferry"
       title={boat?.name || "Your boat"}
       detail={figures?.join(" · ") ?? "Add speed, fuel and limits"}
-      onPress={() => withAccount(SIGN_IN_FOR_BOAT, () => router.navigate("/boat"))}
+      onPress={() => router.navigate("/boat")}
     />
   );
 }

@@ -4,6 +4,7 @@ import { bundledLegalAreas, portById, PORTS } from "@core/chart";
 import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
 import { DEFAULT_UNITS } from "@core/format/units";
+import { boundsContain, travel } from "@core/geo";
 import { toScreen } from "@core/geo/viewport";
 import { PHONE, TABLET, viewAt } from "@tests/support/views";
 import { sum } from "es-toolkit/math";
@@ -74,4 +75,14 @@ test.each([
 ])("the first view has %s at the %s, facing its ocean", (id, side) => {
   const { x } = toScreen({ bounds: homeView(portById(id), PHONE), ...PHONE }, portById(id));
   expect(x > PHONE.width / 2 ? "right" : "left").toBe(side);
+});
+
+test("the first view of every port holds the port and the water 60 nm out", () => {
+  const size = { width: 320, height: 510 };
+  const missing = PORTS.filter((port) =>
+    [port, travel(port.entrance, port.seaward, 60)].some(
+      (point) => !boundsContain(homeView(port, size), point),
+    ),
+  );
+  expect(missing).toEqual([]);
 });

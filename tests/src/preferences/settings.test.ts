@@ -8,7 +8,7 @@ import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
 import { currentUid } from "@/services/session";
 import { accountPath, saveValue, storedStatesLoaded } from "@/services/storedState";
-import { entitlementState, preferencesState } from "@/services/storedStates";
+import { entitlementState, guestBoatState, preferencesState } from "@/services/storedStates";
 import { syncNow } from "@/sync";
 import { startSync } from "@/sync/start";
 import { syncRecords } from "@core/api/sync";
@@ -118,12 +118,13 @@ describe("signing in", () => {
   beforeEach(() => {
     changeUnits({ depth: "feet" });
     chooseHomePort("ilwaco-wa");
+    return saveBoat(FASTER);
   });
 
-  test("carries a guest's units and home port into a new account", async () => {
+  test("carries a guest's units, home port and boat into a new account", async () => {
     expect([preferencesState.units.depth, homePort().id]).toEqual(["feet", "ilwaco-wa"]);
     await signIn();
-    expect(inAccount()).toMatchObject({ depthUnit: "feet", homePortId: "ilwaco-wa" });
+    expect(inAccount()).toMatchObject({ depthUnit: "feet", homePortId: "ilwaco-wa", boat: FASTER });
   });
 
   test("replaces them with an existing account's, and brings its boat", async () => {
@@ -134,13 +135,19 @@ describe("signing in", () => {
     expect(inAccount()).toMatchObject(own);
   });
 
-  test("gives the home port to an account that has none", async () => {
+  test("gives the home port and the boat to an account that has neither", async () => {
     await changeElsewhere({ depthUnit: "meters" });
     await signIn();
-    expect(inAccount()).toMatchObject({ depthUnit: "meters", homePortId: "ilwaco-wa" });
+    expect(inAccount()).toMatchObject({
+      depthUnit: "meters",
+      homePortId: "ilwaco-wa",
+      boat: FASTER,
+    });
+    expect(guestBoatState.boat).toBeNull();
   });
 
   test("keeps the phone's unit where only a newer app knows the account's", async () => {
+    guestBoatState.boat = null;
     await changeElsewhere({ units: "metric" });
     const newer = { depthUnit: "leagues", boat: { hulls: 2 } };
     Object.assign(inAccount(), newer);
@@ -148,6 +155,34 @@ describe("signing in", () => {
     expect(preferencesState.units).toMatchObject({ system: "metric", depth: "feet" });
     expect(readBoat()).toBeNull();
     expect(inAccount()).toMatchObject(newer);
+  });
+});
+
+describe("the depth unit", () => {
+  function depthUnitAt(portId) {
+    chooseHomePort(portId);
+    return preferencesState.units.depth;
+  }
+
+  test("follows the home port's region until the user chooses one", async () => {
+    await signIn();
+    expect(["venice-la", "sitka-ak"].map(depthUnitAt)).toEqual(["feet", "fathoms"]);
+    changeUnits({ depth: "fathoms" });
+    expect(depthUnitAt("venice-la")).toBe("fathoms");
+  });
+
+  test("stays for someone who had a home port in the first release", () => {
+    preferencesState.homePortId = "venice-la";
+    expect(depthUnitAt("destin-fl")).toBe("fathoms");
+  });
+
+  test("stays in an account whose settings have not reached a new phone", async () => {
+    await changeElsewhere({ depthUnit: "meters" });
+    hasSignal = false;
+    await signIn();
+    chooseHomePort("venice-la");
+    await regainSignal();
+    expect(inAccount()).toMatchObject({ depthUnit: "meters", homePortId: "venice-la" });
   });
 });
 

@@ -3,6 +3,7 @@ import { currentUid, signOut } from "@/services/session";
 import { createRecord, syncNow } from "@/sync";
 import { catchOf, SPOT } from "@tests/support/memorySync";
 import { NOW } from "@tests/support/ocean";
+import { GUEST_SETUP } from "@tests/support/phone/firstLaunch";
 import { allowLocation, reportFix, wakeWithFix } from "@tests/support/phone/gps";
 import { EMAIL, server } from "@tests/support/phone/network";
 import { onMap, renderApp, see, settle, tap, type, withProp } from "@tests/support/phone/wholeApp";
@@ -23,7 +24,7 @@ async function openMapAs(who: "guest" | "skipper") {
     await settle();
   }
   if (screen.queryByText("I understand and accept")) await tap("I understand and accept");
-  if (screen.queryByText("Continue as guest")) await tap("Continue as guest", "Westport, WA");
+  if (screen.queryByText("Continue as guest")) await tap(...GUEST_SETUP);
   if (who === "skipper" && !currentUid())
     await act(() => signInWithCustomToken(getServices().auth, "token"));
   await onMap("onMapReady");

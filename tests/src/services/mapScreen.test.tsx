@@ -22,6 +22,7 @@ import {
   several,
   spotOffWestport,
 } from "@tests/support/phone/busyOcean";
+import { GUEST_SETUP } from "@tests/support/phone/firstLaunch";
 import { ancestorsOf, isNativeView, styleOf } from "@tests/support/phone/fabric";
 import { allowLocation, reportFix } from "@tests/support/phone/gps";
 import { modelNativeMap } from "@tests/support/phone/nativeMap";
@@ -59,7 +60,7 @@ async function openMap() {
   renderRouter("./src/app", { wrapper: map.wrapper });
   await perform();
   if (screen.queryByText("I understand and accept"))
-    await tap("I understand and accept", "Continue as guest", "Westport, WA");
+    await tap("I understand and accept", ...GUEST_SETUP);
   const surface = screen.UNSAFE_getByType(Surface).find(isNativeView);
   await perform(() => surface.props.onLayout({ nativeEvent: { layout: PHONE } }));
   await perform(() => map.emit("onLayout"));

@@ -1,0 +1,91 @@
+import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
+import { SWITCHES } from "@/ocean/layerSwitches";
+import type { Ramp } from "@core/render/raster";
+import { type Scene, SCENES } from "./scenes";
+
+/** A Pro layer as the Paywall shows it: made-up water in the map's own colors, and what it is for. */
+export interface Preview {
+  name: string;
+  text: string;
+  scene: Scene;
+  ramp: Ramp;
+  /** What the map draws over the colors. */
+  mark?: "temperatureBreaks" | "colorBreaks" | "contours" | "flow" | "reference";
+}
+
+/** Chlorophyll's colors, without the browns of a bloom. */
+const BLUE_TO_GREEN = SCALES.chlorophyll.ramp.slice(0, -2);
+
+export const PREVIEWS: readonly Preview[] = [
+  {
+    name: SWITCHES.temperatureBreaks.name,
+    text: "A line where warm water meets cold. Bait gathers along it.",
+    scene: SCENES.curl,
+    ramp: SCALES.sst.ramp,
+    mark: "temperatureBreaks",
+  },
+  {
+    name: SWITCHES.colorBreaks.name,
+    text: "A line where blue water meets green. Work its clean side.",
+    scene: SCENES.greenMeander,
+    ramp: BLUE_TO_GREEN,
+    mark: "colorBreaks",
+  },
+  {
+    name: SWITCHES.heatmap.name,
+    text: "FishScore on the whole map. The darker the green, the better.",
+    scene: SCENES.score,
+    ramp: HEATMAP_RAMP,
+  },
+  {
+    name: SWITCHES.seaHeight.name,
+    text: "Warm eddies stand high, cold ones low. It sees through cloud.",
+    scene: SCENES.eddies,
+    ramp: SCALES.seaHeight.ramp,
+    mark: "contours",
+  },
+  {
+    name: SWITCHES.currents.name,
+    text: "Which way the water is moving, and how fast it will set you.",
+    scene: SCENES.speed,
+    ramp: SCALES.currents.ramp,
+    mark: "flow",
+  },
+  {
+    name: SWITCHES.chlorophyll.name,
+    text: "Plankton, seen from space. Green water is rich, and blue is clean.",
+    scene: SCENES.greenCurl,
+    ramp: BLUE_TO_GREEN,
+  },
+  {
+    name: SWITCHES.subsurface.name,
+    text: "How warm it is down where your gear runs, or on the bottom.",
+    scene: SCENES.blur,
+    ramp: SCALES.subsurface.ramp,
+  },
+  {
+    name: SWITCHES.clarity.name,
+    text: "Where the water is clear enough for a fish to see your lure.",
+    scene: SCENES.plume,
+    ramp: SCALES.clarity.ramp,
+  },
+  {
+    name: "WaterMatch",
+    text: "Pick a spot that is producing, and see all the water like it.",
+    scene: SCENES.likeness,
+    ramp: MATCH_RAMP,
+    mark: "reference",
+  },
+  {
+    name: SWITCHES.salinity.name,
+    text: "How far a river’s water spreads, and where the salt begins.",
+    scene: SCENES.salt,
+    ramp: SCALES.salinity.ramp,
+  },
+  {
+    name: SWITCHES.hyperspectral.name,
+    text: "The water’s own hue, from deep ocean blue to coastal green.",
+    scene: SCENES.greenBlur,
+    ramp: SCALES.hyperspectral.ramp,
+  },
+];
