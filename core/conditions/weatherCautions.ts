@@ -25,8 +25,12 @@ export function windLimitReached(windKt: number | null, advisory: Region["adviso
   return WIND_WARNINGS.find(({ fromKt }) => knots >= fromKt) ?? ADVISORY;
 }
 
+export const NO_WAVES_INSIDE = "The wave model leaves out most inside waters.";
+
 interface Locale {
   advisory: Region["advisory"];
+  /** Whether the place is in a strait, a sound or a fjord. */
+  isInside: boolean;
   zone: string;
   units: Units;
 }
@@ -77,7 +81,7 @@ function seaCautions(hours: readonly Weather[], { advisory, zone, units }: Local
   return [{ level: "caution", lead: "Sea forecast reaches advisory limits", text: text + more }];
 }
 
-function gapCautions(hours: readonly Weather[], { zone }: Locale): Caution[] {
+function gapCautions(hours: readonly Weather[], { isInside, zone }: Locale): Caution[] {
   const gaps = hours.filter(
     ({ windSpeed, waveHeight }) => windSpeed === null || waveHeight === null,
   );
@@ -87,5 +91,6 @@ function gapCautions(hours: readonly Weather[], { zone }: Locale): Caution[] {
   const what = lacksWind === lacksWaves ? "Wind and wave" : lacksWind ? "Wind" : "Wave";
   const when =
     gaps.length < hours.length ? `The gap starts at ${formatClock(gaps[0].time, zone)}. ` : "";
-  return [missingDataCaution(`${what} forecast`, `${when}Check the official forecast.`)];
+  const why = isInside && what === "Wave" && !when ? `${NO_WAVES_INSIDE} ` : "";
+  return [missingDataCaution(`${what} forecast`, `${when}${why}Check the official forecast.`)];
 }

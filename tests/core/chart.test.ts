@@ -82,6 +82,10 @@ describe("land and sea", () => {
     expect(points.filter((point) => !isAtSea(point))).toEqual([]);
   });
 
+  test("no two grounds share an id", () => {
+    expect(new Set(GROUNDS.map(({ id }) => id)).size).toBe(GROUNDS.length);
+  });
+
   test("the mask agrees with each cell's own center, also when it starts inland", () => {
     const geometry = geometryOver({ south: 47, west: -123.7, north: 49, east: -122 }, 0.013711);
     const mask = seaMask(geometry);

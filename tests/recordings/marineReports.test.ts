@@ -1,5 +1,6 @@
 import { PORTS } from "@core/chart";
 import { findSeaTrend, readRestrictedFeet } from "@core/conditions";
+import { REGIONS } from "@core/geo/regions";
 import { coastGuardBars } from "@functions/conditions/feeds/coastGuard";
 import { ndbcBuoys } from "@functions/conditions/feeds/ndbc";
 import { nwsWeather } from "@functions/conditions/feeds/nws";
@@ -13,7 +14,9 @@ const feed = loopbackFeed();
 const serve = (path, name) =>
   (feed.replies[path] = readFileSync(recording(`feeds/${name}`), "utf8"));
 const nws = () => nwsWeather(feed.host(), feed.host());
-const coastal = (id, office?) => nws().forecast({ id, name: "", kind: "coastal", office });
+const NORTHEAST = REGIONS.find(({ id }) => id === "northeast");
+const coastal = (id, office?) =>
+  nws().forecast({ id, name: "", kind: "coastal", office }, NORTHEAST);
 
 test("alerts last until the hazard ends, which can be a day after the message expires", async () => {
   serve("area=PZ", "nws/alerts-active-area-PZ.json");
@@ -73,10 +76,22 @@ test("a point leads to its zone, and an offshore zone to its bulletin", async ()
   });
   const offshore = await nws().zoneAt({ lat: 39.5, lon: -72 });
   expect(offshore).toMatchObject({ id: "ANZ815", kind: "offshore" });
-  expect(await nws().forecast({ ...offshore, id: "ANZ820" })).toMatchObject({
+  expect(await nws().forecast({ ...offshore, id: "ANZ820" }, NORTHEAST)).toMatchObject({
     issuedAt: Date.parse("2026-11-08T08:25Z"),
     periods: { length: 10 },
   });
+});
+
+test("every offshore zone of the Atlantic is in one of the region's bulletins", async () => {
+  const read = (name) => readFileSync(recording(`feeds-more/nws/${name}`), "utf8");
+  feed.replies["OFF/locations/NT1"] = read("products-off-nt1-latest.json");
+  serve("OFF/locations/NT2", "nws/products-off-nt2-latest.json");
+  const { features } = JSON.parse(read("zones-offshore-area-AN.geo.json"));
+  expect(features.length).toBeGreaterThan(15);
+  for (const { id, name } of features.map(({ properties }) => properties)) {
+    const { periods } = await nws().forecast({ id, name, kind: "offshore" }, NORTHEAST);
+    expect(periods[0].text).toMatch(/winds .* kt/);
+  }
 });
 
 test("each of the Coast Guard's bar reports belongs to a port", async () => {

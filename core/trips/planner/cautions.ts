@@ -60,7 +60,12 @@ export function tripCautions(review: Review): Caution[] {
     ...official,
     ...boatLengthCautions(official, review),
     ...beyondForecast(review, span),
-    ...weatherCautions(hours, { advisory: nearestRegion(outing.port).advisory, zone, units }),
+    ...weatherCautions(hours, {
+      advisory: nearestRegion(outing.port).advisory,
+      isInside: outing.port.waters !== "ocean",
+      zone,
+      units,
+    }),
     ...(hours.some(({ isPartial }) => isPartial)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),

@@ -6,6 +6,7 @@ import {
   CHECK_WEATHER,
   type MarineReport,
   missingDataCaution,
+  NO_WAVES_INSIDE,
 } from "../../conditions";
 import { ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
@@ -70,9 +71,10 @@ function nameGaps(gaps: readonly LayerId[]): string {
 /** A caution that names each source the week lacks. */
 export function weekGapCautions(days: readonly WeekDay[], port: Port): Caution[] {
   const gaps = uniq(days.flatMap((day) => day.gaps));
+  const why = port.waters !== "ocean" && gaps.includes("waves") ? `${NO_WAVES_INSIDE} ` : "";
   const lacksEbbs = port.hasBar && days.some(({ ebbs }) => ebbs === null);
   return [
-    ...(gaps.length > 0 ? [missingDataCaution(nameGaps(gaps), CHECK_WEATHER)] : []),
+    ...(gaps.length > 0 ? [missingDataCaution(nameGaps(gaps), why + CHECK_WEATHER)] : []),
     ...(lacksEbbs
       ? [
           missingDataCaution(

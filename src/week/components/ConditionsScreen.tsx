@@ -45,6 +45,7 @@ export function ConditionsScreen() {
   const { place, isBadLink } = usePlace();
   const { position, zone, port, point } = place;
   const { advisory } = nearestRegion(position);
+  const isInside = !!port && port.waters !== "ocean";
   const now = useNow();
   const units = useUnits();
   const tides = useTides(place);
@@ -81,7 +82,9 @@ export function ConditionsScreen() {
   });
   const cautions = [
     ...differenceBy(officialDuring(day), warnings, ({ lead }) => lead),
-    ...(forecast === undefined ? [] : weatherCautions(hoursAhead, { advisory, zone, units })),
+    ...(forecast === undefined
+      ? []
+      : weatherCautions(hoursAhead, { advisory, isInside, zone, units })),
   ];
 
   return (

@@ -9,6 +9,7 @@ import {
   weatherDuring,
 } from "@core/conditions";
 import { DEFAULT_UNITS } from "@core/format/units";
+import { nearestRegion } from "@core/geo/regions";
 import { DAY_MS, HOUR_MS, localDay, PACIFIC_ZONE as zone } from "@core/time";
 import { quietReport } from "@tests/support/marine";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
@@ -57,7 +58,7 @@ describe("official cautions", () => {
 
   const quiet = quietReport(NOW);
   test.each([
-    ["no report", null, /NWS alerts and bar report: data unavailable/],
+    ["no report", null, /Official alerts and reports: data unavailable/],
     ["a failed alert feed", { ...quiet, alerts: UNAVAILABLE }, /NWS alerts: data unavailable/],
     [
       "last good alerts",
@@ -90,11 +91,29 @@ describe("official cautions", () => {
 
 describe("weather cautions", () => {
   const CALM = { windSpeed: 10, gust: null, waveHeight: 1, wavePeriod: 14 };
-  const cautionsOf = (changes, units = DEFAULT_UNITS) =>
+  const cautionsOf = (changes, units = DEFAULT_UNITS, port = portById("westport-wa")) =>
     weatherCautions(
       changes.map((change, hour) => ({ ...CALM, time: after(hour), ...change })),
-      { zone, units },
+      { advisory: nearestRegion(port).advisory, isInside: port.waters !== "ocean", zone, units },
     );
+
+  test.each([
+    ["westport-wa", ["Wind"]],
+    ["hatteras-nc", ["Wind", "Sea"]],
+    ["montauk-ny", ["Sea"]],
+    ["kailua-kona-hi", []],
+  ])("judge 22 kt and 6.5 ft by the advisory limits off %s", (portId, reached) => {
+    const hours = [{ windSpeed: 22, waveHeight: 2 }];
+    expect(cautionsOf(hours, DEFAULT_UNITS, portById(portId)).map(({ lead }) => lead)).toEqual(
+      reached.map((what) => `${what} forecast reaches advisory limits`),
+    );
+  });
+
+  test("blame the model's reach for missing waves only in inside waters", () => {
+    const textAt = (id) => cautionsOf([{ waveHeight: null }], DEFAULT_UNITS, portById(id))[0].text;
+    expect(textAt("juneau-ak")).toMatch(/^The wave model leaves out most inside waters/);
+    expect(textAt("sitka-ak")).toBe("Check the official forecast.");
+  });
 
   test.each([
     [20.4, []],

@@ -1,3 +1,4 @@
+import { REGIONS } from "@core/geo/regions";
 import { readBulletin } from "@functions/conditions/feeds/bulletin";
 import { nwsWeather } from "@functions/conditions/feeds/nws";
 import { loopbackFeed } from "@tests/support/marine";
@@ -7,7 +8,11 @@ jest.mock("firebase-functions/logger");
 const api = loopbackFeed();
 const textServer = loopbackFeed();
 const nws = () => nwsWeather(api.host(), textServer.host());
-const forecastOf = (id, kind) => nws().forecast({ id, name: "", kind });
+const forecastOf = (id, kind, regionId = "pnw") =>
+  nws().forecast(
+    { id, name: "", kind },
+    REGIONS.find((region) => region.id === regionId),
+  );
 const features = (...list) => ({ features: list.map((properties) => ({ properties })) });
 
 const BULLETIN = `
@@ -139,6 +144,29 @@ describe("a forecast", () => {
       "/products/types/CWF/locations/SEW/latest",
       "/products/types/OFF/locations/PZ5/latest",
     ]);
+  });
+
+  test.each([
+    ["gulf", "NT4", "GMZ057", "CDT", 5],
+    ["baja", "PZ7", "PMZ015", "MST", 7],
+    ["hawaii", "HFO", "PHZ180", "HST", 10],
+    ["panhandle", "AJK", "PKZ310", "AKDT", 8],
+  ])("off %s comes from bulletin %s, in its own time", async (region, location, id, zone, hour) => {
+    // Hawaii's synopsis has no "$$" after it.
+    const productText = [
+      `1205 AM ${zone} Sat Aug 14 2027`,
+      `${id.slice(0, 3)}001-142100-`,
+      ".SYNOPSIS...A ridge.",
+      `${id}-142100-\nTest waters-`,
+      ".TODAY...E winds 10 kt.",
+      "$$",
+    ].join("\n\n");
+    api.replies[`/OFF/locations/${location}/`] = { productText };
+    expect(await forecastOf(id, "offshore", region)).toEqual({
+      issuedAt: Date.UTC(2027, 7, 14, hour, 5),
+      headlines: [],
+      periods: [{ name: "Today", text: "E winds 10 kt." }],
+    });
   });
 
   test("is refused for a zone that is absent or cut short, or with no known time", () => {

@@ -2,7 +2,8 @@ import { portById } from "@core/chart";
 import { UNAVAILABLE } from "@core/conditions";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { travel } from "@core/geo";
-import { HOUR_MS } from "@core/time";
+import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { nameBar, phraseAtBar, phraseCrossing } from "@core/trips/planner";
 import {
   buoyFigure,
   currentFigures,
@@ -11,6 +12,8 @@ import {
   describeCurrentGap,
   readBarOutlook,
 } from "@core/trips/planner/barOutlook";
+import { harborLeg } from "@core/trips/planner/harbor";
+import { stateEbbRule } from "@core/trips/planner/limitWording";
 import { tidesWithEbbAt } from "@tests/support/currents";
 import { quietReport } from "@tests/support/marine";
 import { NOW } from "@tests/support/ocean";
@@ -20,11 +23,8 @@ const WESTPORT = portById("westport-wa");
 const TIDES = tidesWithEbbAt(NOW + 8 * HOUR_MS, 3.4);
 const HEIGHTS = { ...TIDES, currents: undefined };
 
-const outlookAt = (portId, tides) =>
-  readBarOutlook(
-    { port: portById(portId), tides, handling: {}, weather: () => [{ waveHeight: 1 }] },
-    NOW,
-  );
+const outlookAt = (portId, tides, waveHeight = 1, handling = {}) =>
+  readBarOutlook({ port: portById(portId), tides, handling, weather: () => [{ waveHeight }] }, NOW);
 const spoken = ({ label, figure, unit }) => `${label} ${figure} ${unit}`.trim();
 const figuresOf = (outlook) => currentFigures(outlook, DEFAULT_UNITS).map(spoken);
 
@@ -79,4 +79,36 @@ test("the buoy is the nearest that reports waves, with its trend or else its age
   );
   expect(shown(far, buoy("46211", 4, "stale"))).toBe("Buoy 46041 5 ft, building");
   expect(shown(UNAVAILABLE, buoy("46211", 4, "stale"))).toBe("Buoy 46211 5 ft, 4 h ago");
+});
+
+test.each([
+  ["westport-wa", "Grays Harbor bar", "on the Grays Harbor bar", "cross the bar"],
+  ["venice-la", "South Pass", "at South Pass", "run the pass"],
+  ["galveston-tx", "Galveston jetties", "at the Galveston jetties", "run the jetties"],
+  ["hatteras-nc", "Hatteras Inlet", "at Hatteras Inlet", "run the inlet"],
+])("%s names its entrance as locals do", (id, ...words) => {
+  expect([nameBar, phraseAtBar, phraseCrossing].map((word) => word(portById(id)))).toEqual(words);
+});
+
+test.each(["san-diego-ca", "kailua-kona-hi", "sitka-ak", "bamfield-bc", "port-orford-or"])(
+  "%s has no bar, and so no ebb to avoid",
+  (id) => expect(outlookAt(id, HEIGHTS, 3).ebbs).toEqual([]),
+);
+
+test("a Gulf pass with no station goes by the seas, and claims no strength for its ebb", () => {
+  expect(describeAvoidance(outlookAt("venice-la", HEIGHTS))).toMatch(/^Strength unknown/);
+  expect(stateEbbRule(DEFAULT_UNITS, 2, portById("venice-la"))).toMatch(/only in seas over 4.ft/);
+  for (const outlook of [
+    outlookAt("venice-la", HEIGHTS, 1.3),
+    outlookAt("venice-la", HEIGHTS, null),
+    outlookAt("venice-la", HEIGHTS, 1, { ebbLimitKt: 1 }),
+    outlookAt("port-aransas-tx", HEIGHTS),
+    outlookAt("ocean-city-md", HEIGHTS),
+  ])
+    expect(describeAvoidance(outlook)).toMatch(/^Avoid the whole ebb/);
+});
+
+test("a harbor is run at half speed, but only ten miles of a long river", () => {
+  const minutesAt20Kt = (id) => harborLeg(portById(id), 20).ms / MINUTE_MS;
+  expect(["panama-city-fl", "venice-la"].map(minutesAt20Kt)).toEqual([36, 102]);
 });

@@ -86,6 +86,15 @@ describe("the float plan", () => {
     expect(floatPlanOmissions(FLOAT_PLAN_DETAILS)).toEqual([]);
   });
 
+  test.each([
+    ["venice-la", /07:30 CDT.*call 911, ask for the Coast Guard/s],
+    ["tofino-bc", /rescue center in Victoria at 1-800-567-5111/],
+    ["cabo-san-lucas-bcs", /Mexican Navy at 800 627 4621/],
+  ])("from %s names the local time and rescuers", (originPortId, words) => {
+    const plan = { ...trip, originPortId };
+    expect(floatPlan(plan, null, NO_FLOAT_PLAN_DETAILS, DEFAULT_UNITS)).toMatch(words);
+  });
+
   test("says nothing of what was left blank, and lists it for the skipper", () => {
     const text = floatPlan(trip, null, NO_FLOAT_PLAN_DETAILS, DEFAULT_UNITS);
     expect(text).not.toMatch(/aboard|Boat|Beacon|vehicle|\n\n\n/);
