@@ -8,9 +8,13 @@ import { layerIdSchema, LAYERS } from "../layers";
 export const REGION_PATTERN = "[a-z]{1,24}";
 export const VERSION_PATTERN = "[a-z0-9]{1,32}";
 
+export const regionIdSchema = z
+  .string()
+  .regex(new RegExp(`^${REGION_PATTERN}$`), "Not a region id");
+
 const frameBase = z.object({
   layerId: layerIdSchema,
-  regionId: z.string().regex(new RegExp(`^${REGION_PATTERN}$`)),
+  regionId: regionIdSchema,
   /** Letters and digits that change whenever the content does, which makes tiles immutable. */
   version: z.string().regex(new RegExp(`^${VERSION_PATTERN}$`)),
   /** The name that users see beside the data. */

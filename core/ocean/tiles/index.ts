@@ -3,4 +3,5 @@ export * from "./frame";
 export * from "./mosaic";
 export * from "./pack";
 export * from "./pyramid";
+export * from "./regionEdges";
 export * from "./tile";

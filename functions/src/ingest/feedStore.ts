@@ -1,5 +1,6 @@
 import { type Frame, frameId, frameSchema, type PackedFrame, tileIdsOf } from "@core/ocean/tiles";
 import { instantSchema } from "@core/time";
+import { FieldPath, type Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
 import type { Platform } from "../platform";
 import { forgetListings, leaseSchema } from "../tiles/listings";
@@ -25,18 +26,34 @@ export interface FeedStore {
   add(product: StoredProduct, packed: PackedFrame[]): Promise<void>;
   /** Drops what has aged out. Adding does so too. */
   tidy(): Promise<void>;
+  /** Unlists everything. A later call deletes the tiles, once their leases end, and then the store. */
+  retire(): Promise<void>;
 }
 
 export const feedStoreId = (feedId: string, regionId: string) => `${feedId}.${regionId}`;
 
-export async function openFeedStore({ db, clock }: Platform, id: string): Promise<FeedStore> {
+/** The ids of the regions for which a feed may have tiles. */
+export async function storedRegionIds(db: Firestore, feedId: string): Promise<string[]> {
+  const prefix = feedStoreId(feedId, "");
+  const byId = db.collection("tileLeases").orderBy(FieldPath.documentId());
+  const { docs } = await byId.startAt(prefix).endBefore(`${prefix}~`).select().get();
+  return docs.map(({ id }) => id.slice(prefix.length));
+}
+
+export async function openFeedStore(
+  { db, clock }: Platform,
+  feedId: string,
+  regionId: string,
+): Promise<FeedStore> {
+  const docIn = (collection: string) =>
+    db.collection(collection).doc(feedStoreId(feedId, regionId));
   const [manifest, history, leaseDoc] = await Promise.all([
-    openOwnedDoc(db.collection("manifests").doc(id), {
+    openOwnedDoc(docIn("manifests"), regionId, {
       frames: frameSchema,
       products: storedProductSchema,
     }),
-    openOwnedDoc(db.collection("oceanHistory").doc(id), { frames: frameSchema }),
-    openOwnedDoc(db.collection("tileLeases").doc(id), { leases: leaseSchema }),
+    openOwnedDoc(docIn("oceanHistory"), regionId, { frames: frameSchema }),
+    openOwnedDoc(docIn("tileLeases"), regionId, { leases: leaseSchema }),
   ]);
   const listed = () => [...manifest.value.frames, ...history.value.frames];
   const products = () =>
@@ -61,15 +78,17 @@ export async function openFeedStore({ db, clock }: Platform, id: string): Promis
 
   // Leases, then tiles, then listings: wherever a run dies, no listing names a tile that is not
   // there, and no tile lacks the lease that will have it deleted.
-  async function publish(added: StoredProduct[], packed: PackedFrame[]) {
+  async function publish(stored: StoredProduct[], packed: PackedFrame[], keepsListed = true) {
     const now = clock.now();
-    const arriving = packed.map(({ frame }) => frame);
-    const current = currentFrames([...arriving, ...manifest.value.frames], now);
-    const past = historyFrames([...arriving, ...history.value.frames], now);
+    const candidates = ({ frames }: { frames: Frame[] }) => [
+      ...packed.map(({ frame }) => frame),
+      ...(keepsListed ? frames : []),
+    ];
+    const current = currentFrames(candidates(manifest.value), now);
+    const past = historyFrames(candidates(history.value), now);
     const staying = new Set([...current, ...past].map(frameId));
     const wanted = packed.filter(({ frame }) => staying.has(frameId(frame)));
     const leaving = listed().filter((frame) => !staying.has(frameId(frame)));
-    const others = products().filter(({ key }) => !added.some((product) => product.key === key));
 
     await lease([...wanted.map(({ frame }) => frame), ...leaving], now);
     await writeTiles(
@@ -79,7 +98,7 @@ export async function openFeedStore({ db, clock }: Platform, id: string): Promis
     await saveTogether(
       db,
       history.change({ frames: past }),
-      manifest.change({ frames: current, products: [...others, ...added] }),
+      manifest.change({ frames: current, products: stored }),
     );
     forgetListings(db);
   }
@@ -87,7 +106,12 @@ export async function openFeedStore({ db, clock }: Platform, id: string): Promis
   return {
     frames: () => manifest.value.frames,
     products,
-    add: (product, packed) => publish([product], packed),
-    tidy: () => publish([], []),
+    add: (product, packed) =>
+      publish([...products().filter(({ key }) => key !== product.key), product], packed),
+    tidy: () => publish(products(), []),
+    async retire() {
+      await publish([], [], false);
+      for (const doc of [manifest, history, leaseDoc]) await doc.deleteIfEmpty();
+    },
   };
 }

@@ -1,11 +1,12 @@
 import type { Region } from "@core/geo/regions";
+import { withMargin } from "@core/ocean/tiles";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
 import type { Platform } from "../platform";
 import { oceanOf } from "../tiles/ocean";
 import { expectUsualCoverage, prepareProduct } from "./checks";
-import { type FeedStore, feedStoreId, openFeedStore } from "./feedStore";
+import { type FeedStore, feedStoreId, openFeedStore, storedRegionIds } from "./feedStore";
 import { forecastCoverage, layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
 
@@ -53,7 +54,7 @@ export async function ingestFeed(
 
   async function storeAll(feedStore: FeedStore) {
     for await (const product of feed.read({
-      region,
+      region: withMargin(region),
       now: clock.now(),
       stored: feedStore.products(),
     })) {
@@ -66,11 +67,23 @@ export async function ingestFeed(
   }
 
   try {
-    const feedStore = await openFeedStore(platform, id);
+    const feedStore = await openFeedStore(platform, feed.id, region.id);
     await storeAll(feedStore).catch(report);
     if (outcome.stored.length === 0) await feedStore.tidy();
   } catch (error) {
     report(error);
   }
   return outcome;
+}
+
+/** Clears out what a feed has stored for regions that are no longer served. */
+export async function retireOtherRegions(
+  platform: Platform,
+  feedId: string,
+  served: readonly Region[],
+): Promise<void> {
+  for (const regionId of await storedRegionIds(platform.db, feedId)) {
+    if (served.some(({ id }) => id === regionId)) continue;
+    await (await openFeedStore(platform, feedId, regionId)).retire();
+  }
 }

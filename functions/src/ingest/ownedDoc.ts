@@ -9,12 +9,13 @@ interface Change {
 }
 
 /**
- * Opens a document of lists that has one writer: a save fails if anyone else has written it since
- * it was read. Entries that only a newer server can read are left out of `value` and saved back
- * unchanged, so that a rollback loses no tiles.
+ * Opens a region's document of lists, which has one writer: a save fails if anyone else has written
+ * it since it was read. Entries that only a newer server can read are left out of `value` and saved
+ * back unchanged, so that a rollback loses no tiles.
  */
 export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
   ref: DocumentReference,
+  regionId: string,
   entrySchemas: Entries,
 ) {
   type Lists = { [Name in keyof Entries]: z.output<Entries[Name]>[] };
@@ -36,7 +37,7 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
       const value = eachList((name, schema) => z.array(schema).parse(wanted[name]));
       if (JSON.stringify(value) === JSON.stringify(doc.value)) return null;
       const lists = eachList((name) => [...value[name], ...unknown[name]]);
-      const fields: object = { ...lists, formatVersion: FORMAT_VERSION };
+      const fields: object = { ...lists, regionId, formatVersion: FORMAT_VERSION };
       return {
         addTo(batch) {
           if (lastUpdateTime) batch.update(ref, fields, { lastUpdateTime });
@@ -47,6 +48,11 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
           lastUpdateTime = time;
         },
       };
+    },
+    /** Deletes the document if its lists are empty. */
+    async deleteIfEmpty(): Promise<void> {
+      const entries = [doc.value, unknown].flatMap((lists) => Object.values(lists).flat());
+      if (lastUpdateTime && entries.length === 0) await ref.delete({ lastUpdateTime });
     },
   };
   return doc;

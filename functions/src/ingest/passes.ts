@@ -22,10 +22,12 @@ import {
 } from "@core/ocean/tiles";
 import { withoutShore } from "../feeds/landMask";
 import { heldFeatures, heldMosaic } from "./held";
+import { trimMosaic, trimToRegion } from "./trim";
 
 /**
  * The mosaics and break lines that a satellite pass changes. Breaks are sought in the pass and
- * never in the mosaic, where the seam between two days would look like one.
+ * never in the mosaic, where the seam between two days would look like one. The pass still has its
+ * margin then, so a break just over the region's edge counts.
  */
 export async function framesAfterPass(
   held: OceanSource,
@@ -40,7 +42,7 @@ export async function framesAfterPass(
   async function merged(layerId: LayerId, ofPass: Grid): Promise<Mosaic> {
     const before = await heldMosaic(held, layerId);
     const added = mosaicOfPass(ofPass, pass);
-    return before ? mergeMosaics(before, added, since) : added;
+    return before ? mergeMosaics(trimMosaic(before, label.regionId), added, since) : added;
   }
 
   function labelOf<L extends LayerId>(layerId: L, { passes }: Mosaic) {
@@ -58,14 +60,14 @@ export async function framesAfterPass(
     return packFeatures(labelOf(layerId, seen), lines);
   }
 
-  const mosaic = await merged(label.layerId, grid);
+  const mosaic = await merged(label.layerId, trimToRegion(grid, label.regionId));
   const frames: PackedFrame[] = [packMosaic(labelOf(label.layerId, mosaic), mosaic)];
   if (label.layerId === "chlorophyll") {
     frames.push(await packLines("colorBreaks", detectColorBreaks(withoutShore(grid)), mosaic));
   }
   if (label.layerId === "sst") {
     const breaks = detectTemperatureBreaks(withoutShore(grid));
-    const ofPass = distanceToBreaks(grid, breaks, seaMask(grid));
+    const ofPass = trimToRegion(distanceToBreaks(grid, breaks, seaMask(grid)), label.regionId);
     const distances = await merged("breakDistance", ofPass);
     // No pass may have been clear enough to tell anything.
     if (distances.passes.length > 0) {

@@ -1,13 +1,20 @@
 import { type LayerId, LAYERS } from "@core/ocean/layers";
 import type { OceanSource } from "@core/ocean/sampling";
 import { LIGHTNING_WINDOW_MS } from "@core/ocean/storms";
-import { type Lightning, type PackedFrame, packFeatures, packSteps } from "@core/ocean/tiles";
+import {
+  isOwnedBy,
+  type Lightning,
+  type PackedFrame,
+  packFeatures,
+  packSteps,
+} from "@core/ocean/tiles";
 import { keysOf, tabulate } from "@core/util/collections";
 import { uniqBy } from "es-toolkit/array";
 import type { GridProduct, LightningProduct, Product } from "../feeds/feed";
 import { coverageOf, isAllGaps } from "../feeds/plausibility";
 import { heldFeatures } from "./held";
 import { framesAfterPass } from "./passes";
+import { trimToRegion } from "./trim";
 
 interface Destination {
   regionId: string;
@@ -39,7 +46,11 @@ async function packGrids(product: GridProduct, { regionId, held, now }: Destinat
   for (const layerId of keysOf(layers)) {
     const steps = layers[layerId] ?? [];
     const label = { layerId, regionId, source, sourceTime };
-    packed.push(packSteps(label, steps));
+    const trimmed = steps.map(({ time, bands }) => ({
+      time,
+      bands: bands.map((grid) => trimToRegion(grid, regionId)),
+    }));
+    packed.push(packSteps(label, trimmed));
     if (LAYERS[layerId].kind === "satellite") {
       packed.push(...(await framesAfterPass(held, label, steps[0].bands[0], now)));
     }
@@ -48,7 +59,8 @@ async function packGrids(product: GridProduct, { regionId, held, now }: Destinat
 }
 
 async function packLightning({ source, lightning }: LightningProduct, to: Destination) {
-  const joined = joinLightning(await heldFeatures(to.held, "lightning"), lightning);
+  const strikes = lightning.strikes.filter((strike) => isOwnedBy(to.regionId, strike));
+  const joined = joinLightning(await heldFeatures(to.held, "lightning"), { ...lightning, strikes });
   const label = { regionId: to.regionId, source, sourceTime: joined.watched.end };
   return packFeatures({ ...label, layerId: "lightning" }, joined);
 }

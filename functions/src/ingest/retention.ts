@@ -7,6 +7,8 @@ import { uniqBy } from "es-toolkit/array";
 
 /** A snapshot's layers, and the cloud-free estimate for the picture of a cloudy day. */
 const HISTORY_LAYERS: LayerId[] = [...SNAPSHOT_LAYERS, "sstAnalysis"];
+/** Of a source's hourly temperatures, the last in each such period is kept beside the mosaic. */
+const KEPT_SCAN_PERIOD_MS = 6 * HOUR_MS;
 const LIVE_LISTED_MS = HOUR_MS;
 const LIVE_KEPT_MS = 2 * HOUR_MS;
 /**
@@ -60,6 +62,7 @@ function neededFrames(
       .filter(({ layerId, form }) => layerId === frame.layerId && form === frame.form);
     if (kind === "static") return newer.length === 0;
     if (frame.form !== "steps") return newer.length === 0 && frame.sourceTime >= since[kind];
+    if (newer.some((other) => replacesScan(other, frame))) return false;
     if (kind !== "forecast") return frame.sourceTime >= since[kind];
     // The hours that only an earlier outlook holds are in the hourly forecast by now.
     if (isOutlookLayer(frame.layerId) && newer.length > 0) return false;
@@ -68,6 +71,13 @@ function neededFrames(
     const newerRuns = newer.filter((run) => run.form === "steps").map(spanOf);
     return hasUncoveredTime({ start: Math.max(start, since.forecast), end }, newerRuns);
   });
+}
+
+/** Whether a newer temperature scan takes an older one's place. Color comes in parts, which all stay. */
+function replacesScan(newer: Frame, older: Frame): boolean {
+  const periodOf = ({ sourceTime }: Frame) => Math.floor(sourceTime / KEPT_SCAN_PERIOD_MS);
+  const isTemperature = older.layerId === "sst" || older.layerId === "breakDistance";
+  return isTemperature && newer.source === older.source && periodOf(newer) === periodOf(older);
 }
 
 function spanOf({ times }: StepsFrame): Span {
