@@ -1,9 +1,15 @@
 import { range } from "es-toolkit/math";
-import { type Bounds, boundsOverlap, centerOf, distanceNm } from "../geo";
-import { REGIONS } from "../geo/regions";
+import { type Bounds, centerOf, distanceNm } from "../geo";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
-import { agesOutAt, framesOver, weekWindow } from "../ocean/sampling";
-import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
+import { agesOutAt, frameSetsOf, framesOver, weekWindow } from "../ocean/sampling";
+import {
+  type Frame,
+  levelCount,
+  regionIdsOver,
+  tileId,
+  tileIdsOf,
+  tilesCovering,
+} from "../ocean/tiles";
 import { withWaysIn } from "./harbors";
 
 /**
@@ -37,7 +43,7 @@ export function sidesOf(area: Bounds): { widthNm: number; heightNm: number } {
 /** The frames that answer for an area from now to the end of the outlook. */
 export function packFrames(frames: readonly Frame[], area: Bounds, now: number): Frame[] {
   const ahead = framesOver(frames, PACK_LAYER_IDS, { ...weekWindow(now), start: now }, now);
-  const regionIds = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, area)).map(({ id }) => id);
+  const regionIds = regionIdsOver(area);
   const breaks = frames.filter(
     ({ form, layerId, regionId }) =>
       form === "features" && PACK_LAYER_IDS.includes(layerId) && regionIds.includes(regionId),
@@ -68,12 +74,14 @@ export interface LayerLife {
   agesOutAt: number;
 }
 
-/** When a layer's data was made and when it ages out. Null if the frames hold none of it. */
+/**
+ * When a layer's data was made and when it ages out, in the region where it is oldest. Null if the
+ * frames hold none of it.
+ */
 export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
-  const own = frames.filter((frame) => frame.layerId === layerId);
-  if (own.length === 0) return null;
-  return {
-    sourceTime: Math.max(...own.map((frame) => frame.sourceTime)),
-    agesOutAt: Math.max(...own.map(agesOutAt)),
-  };
+  const byRegion = frameSetsOf(frames.filter((frame) => frame.layerId === layerId));
+  if (byRegion.length === 0) return null;
+  const worstOf = (timeOf: (frame: Frame) => number) =>
+    Math.min(...byRegion.map((frameSet) => Math.max(...frameSet.map(timeOf))));
+  return { sourceTime: worstOf(({ sourceTime }) => sourceTime), agesOutAt: worstOf(agesOutAt) };
 }

@@ -59,6 +59,10 @@ export function squareAt({ lat, lon }: LatLon): Square {
   return { south: Math.floor(lat), west: Math.floor(lon) };
 }
 
+export function boundsOfSquare({ south, west }: Square): Bounds {
+  return { south, west, north: south + 1, east: west + 1 };
+}
+
 /** The squares of an area that lie in a region. */
 export function squaresCovering(area: Bounds): Square[] {
   const squares = [];

@@ -16,6 +16,7 @@ import {
 import {
   type Frame,
   type GridFrame,
+  isOwnedBy,
   MAX_GRID_SIDE,
   MOSAIC_PASS_PLANE,
   type Tile,
@@ -74,12 +75,8 @@ export function framesOver(
 /** Loads what the scope needs, after which any value inside it reads at once. */
 export async function openSampler(ocean: OceanSource, scope: SamplerScope): Promise<Sampler> {
   const { fields, area, span, now } = scope;
-  const frames = framesOver(
-    ocean.frames,
-    fields.map((field) => FIELDS[field].layerId),
-    span,
-    now,
-  );
+  const layerIds = fields.map((field) => FIELDS[field].layerId);
+  const frames = framesOver(ocean.frames, layerIds, span, now);
   const wanted = frames.map((frame) =>
     tilesCovering(frame, 0, area).map((address) => ({ ...address, id: tileId(frame, address) })),
   );
@@ -102,8 +99,14 @@ export async function openSampler(ocean: OceanSource, scope: SamplerScope): Prom
   function sample(fieldId: FieldId, point: LatLon, time: number): GridSample {
     const field = FIELDS[fieldId];
     let reading: Reading | null = null;
+    // Grids overlap where regions meet. The point's own region answers if it can.
     for (const frame of framesFor(field.layerId, time)) {
-      reading ??= readCell(frame, tiles[frames.indexOf(frame)], field, point, time, now);
+      const found = readCell(frame, tiles[frames.indexOf(frame)], field, point, time, now);
+      if (found && isOwnedBy(frame.regionId, point)) {
+        reading = found;
+        break;
+      }
+      reading ??= found;
     }
     return {
       layerId: field.layerId,

@@ -41,11 +41,11 @@ export function framesAt(
     .filter((frame) => isValidAt(frame, time, now))
     .sort((a, b) => b.sourceTime - a.sourceTime);
 
-  return valid.filter((frame) => {
-    const rivals = valid.filter(({ regionId }) => regionId === frame.regionId);
-    if (LAYERS[layerId].kind !== "satellite") return frame === rivals[0];
-    return frame === (rivals.find(({ form }) => form === "mosaic") ?? frame);
-  });
+  const isSatellite = LAYERS[layerId].kind === "satellite";
+  const leading = isSatellite ? valid.filter(({ form }) => form === "mosaic") : valid;
+  return valid.filter(
+    (frame) => frame === (leading.find(({ regionId }) => regionId === frame.regionId) ?? frame),
+  );
 }
 
 function isValidAt(frame: GridFrame, time: number, now: number): boolean {

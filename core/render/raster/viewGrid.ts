@@ -1,12 +1,11 @@
 import { maxBy, uniq } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
-import { boundsOverlap } from "../../geo";
-import { boundsOfGrid } from "../../geo/grid";
 import { type Band, type FieldId, FIELDS } from "../../ocean/layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../../ocean/sampling";
-import { type Frame, type GridFrame, levelCount, type Tile } from "../../ocean/tiles";
+import { type Frame, type GridFrame, gridsOver, levelCount, type Tile } from "../../ocean/tiles";
 import { bandOf, type Origin, readCells } from "./cells";
+import { joinRegions } from "./joinRegions";
 import { lightSeabed } from "./relief";
 import { resampleNearest, resampleSmooth, smoothBearings } from "./resample";
 import { tuckUnderLand } from "./shore";
@@ -84,9 +83,10 @@ export function createGridOpener(maxCachedBytes: number): GridOpener {
 function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTime }: GridRequest) {
   const isOffered = (frame: Frame) =>
     passTime === undefined || (frame.form === "steps" && frame.times[0] === passTime);
-  return [ocean.frames, ...(ocean.spares ?? [])]
-    .flatMap((frames) => framesAt(frames.filter(isOffered), FIELDS[field].layerId, time, now))
-    .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), view.bounds));
+  const valid = [ocean.frames, ...(ocean.spares ?? [])].flatMap((frames) =>
+    framesAt(frames.filter(isOffered), FIELDS[field].layerId, time, now),
+  );
+  return gridsOver(valid, view.bounds);
 }
 
 /**
@@ -147,27 +147,16 @@ function buildViewGrid(
   const band = bandOf(field);
   const regions = windows.map((window) => {
     const { codes, origins } = readCells(window, tiles, { field, time, now });
-    if (!isSmooth) return { pixels: resampleNearest(window, codes, view), origins };
+    if (!isSmooth) return { window, pixels: resampleNearest(window, codes, view), origins };
     const cells = isRelief ? lightSeabed(band, window, codes) : codes;
-    return { pixels: smoothed(band, window, tuckUnderLand(window, cells, view), view), origins };
+    const pixels = smoothed(band, window, tuckUnderLand(window, cells, view), view);
+    return { window, pixels, origins };
   });
-  const codes = regions[0]?.pixels ?? new Uint16Array(view.width * view.height);
-  for (const { pixels } of regions.slice(1)) fillGaps(codes, pixels);
+  const codes = joinRegions(regions, view);
   return { band, codes, origins: regions.flatMap(({ origins }) => origins) };
 }
 
 function smoothed(band: Band, window: CellWindow, codes: Uint16Array, view: RasterView) {
   const smooth = (plane: Uint16Array) => resampleSmooth(window, plane, view);
   return band.scale === "compass" ? smoothBearings(band, codes, smooth) : smooth(codes);
-}
-
-/**
- * Fills a grid's gaps from another region's. Where regions meet, the first with a value wins, as in
- * the sampler.
- */
-function fillGaps(codes: Uint16Array, others: Uint16Array): void {
-  for (let pixel = 0, count = codes.length; pixel < count; pixel++) {
-    const other = others[pixel];
-    if (other && !codes[pixel]) codes[pixel] = other;
-  }
 }

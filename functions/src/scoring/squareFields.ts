@@ -1,12 +1,12 @@
-import { boundsOverlap } from "@core/geo";
-import { boundsOfGrid, colAt, type Geometry, rowAt } from "@core/geo/grid";
+import { colAt, type Geometry, rowAt } from "@core/geo/grid";
 import { codeCount, dequantize, type FieldId, FIELDS, LAYERS } from "@core/ocean/layers";
 import { forecastWindow, framesAt, framesOver, type OceanSource } from "@core/ocean/sampling";
-import type { GridFrame } from "@core/ocean/tiles";
-import type { Square } from "@core/offline";
+import { cellsOver } from "@core/ocean/sampling/temperatureGrid";
+import { type GridFrame, gridsOver, isOwnedBy, ownBoundsOf } from "@core/ocean/tiles";
+import { boundsOfSquare, type Square } from "@core/offline";
 import { blendSteps, cellWindow, createGridOpener, type RasterView } from "@core/render/raster";
 import { hoursIn, startOfHour } from "@core/time";
-import { uniqBy } from "es-toolkit/array";
+import { uniq, uniqBy } from "es-toolkit/array";
 
 /** A field over a square. Many cells share one series, which is its values through the hours. */
 export interface SquareField {
@@ -21,13 +21,11 @@ export interface SquareField {
  * of the fields ends. Its cells run from the south row, and hold just what the sampler would read.
  */
 export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[], now: number) {
-  const bounds = { ...square, north: square.south + 1, east: square.west + 1 };
+  const bounds = boundsOfSquare(square);
   const span = { ...forecastWindow(now), start: startOfHour(now) };
   const hours = hoursIn(span);
   const layerIds = fields.map((field) => FIELDS[field].layerId);
-  const frames = framesOver(ocean.frames, layerIds, span, now).filter(({ geometry }) =>
-    boundsOverlap(boundsOfGrid(geometry), bounds),
-  );
+  const frames = gridsOver(framesOver(ocean.frames, layerIds, span, now), bounds);
   const lattices = latticesOf(frames);
   const lats = cellStarts(lattices, rowAt, square.south);
   const lons = cellStarts(lattices, colAt, square.west);
@@ -69,7 +67,8 @@ export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[]
           const row = rowAt(window.lattice, lat) - window.firstRow;
           const col = colAt(window.lattice, lon) - window.firstCol;
           const isInside = row >= 0 && row < window.rows && col >= 0 && col < window.cols;
-          return isInside ? row * window.cols + col : -1;
+          const isOwn = isOwnedBy(window.frame.regionId, { lat, lon });
+          return { cell: isInside ? row * window.cols + col : -1, isOwn };
         }),
       ),
     );
@@ -81,9 +80,10 @@ export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[]
         const window = windows[runs.indexOf(run)];
         const cells = new Float64Array(window.rows * window.cols).fill(NaN);
         blendSteps(window, tiles, field, time, cells);
-        places[runs.indexOf(run)].forEach((place, series) => {
+        places[runs.indexOf(run)].forEach(({ cell, isOwn }, series) => {
           const at = series * hours.length + hour;
-          if (place >= 0 && Number.isNaN(values[at])) values[at] = cells[place];
+          if (cell < 0 || Number.isNaN(cells[cell])) return;
+          if (isOwn || Number.isNaN(values[at])) values[at] = cells[cell];
         });
       }
     });
@@ -105,10 +105,13 @@ export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[]
   return { rows: lats.length, cols: lons.length, hours, lattices, readField };
 }
 
+/** The frames' lattices. Where regions meet, each is also one cell, since its edge cuts others. */
 function latticesOf(frames: GridFrame[]): Geometry[] {
-  return uniqBy(
-    frames.map(({ geometry }) => geometry),
-    (lattice) => JSON.stringify(lattice),
+  const regions = uniq(frames.flatMap(({ regionId }) => ownBoundsOf(regionId) ?? []));
+  const edges =
+    regions.length > 1 ? regions.map((own) => cellsOver(own, { rows: 1, cols: 1 })) : [];
+  return uniqBy([...frames.map(({ geometry }) => geometry), ...edges], (lattice) =>
+    JSON.stringify(lattice),
   );
 }
 

@@ -8,11 +8,18 @@ import { useShownLayers } from "@/ocean/layerSettings";
 import type { Freshness } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { useChartInks } from "@/ui/theme";
-import { boundsOverlap } from "@core/geo";
+import { joinBreaks } from "@core/breaks/join";
 import { REGIONS } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
 import { isPassCurrent } from "@core/ocean/sampling";
-import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/ocean/tiles";
+import {
+  type BreakLine,
+  gridsOver,
+  regionIdsOver,
+  SOLE_TILE,
+  tileId,
+  unpackFeatures,
+} from "@core/ocean/tiles";
 import { coveredShare, type GridScope, viewInCellsOf } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
 import { LRUCache } from "lru-cache";
@@ -66,23 +73,27 @@ async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Br
 async function readBreaks(scope: GridScope, layerId: BreakLayerId, viewport: Viewport) {
   const { ocean, now, view } = scope;
   const field = BREAK_FIELDS[layerId];
-  const regions = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, viewport.bounds));
+  // A region's grid also counts, since a pack may be from a time when the region had other bounds.
+  const regionIds = [
+    ...regionIdsOver(viewport.bounds),
+    ...gridsOver(ocean.frames, viewport.bounds).map(({ regionId }) => regionId),
+  ];
   const frames = ocean.frames
     .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
-    .filter((frame) => regions.some(({ id }) => id === frame.regionId))
-    .map((frame) => ({ id: tileId(frame, SOLE_TILE), source: frame.source }));
+    .filter((frame) => regionIds.includes(frame.regionId))
+    .map((frame) => ({ ...frame, id: tileId(frame, SOLE_TILE) }));
   const tiles = await ocean.loadTiles(frames.map(({ id }) => id));
 
-  const found = frames.flatMap(({ id, source }) => {
+  const found = frames.map(({ id, source, regionId }) => {
     const tile = tiles.get(id);
     if (tile && !unpacked.has(id))
       unpacked.set(
         id,
         unpackFeatures<BreakLayerId>(tile).map((line) => ({ ...line, source })),
       );
-    return unpacked.get(id) ?? [];
+    return { regionId, lines: unpacked.get(id) ?? [] };
   });
-  const lines = breaksInView(found, viewport, now);
+  const lines = breaksInView(joinBreaks(found), viewport, now);
   const hasData = tiles.size > 0;
   return {
     lines,
