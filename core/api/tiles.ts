@@ -1,22 +1,33 @@
 import { chunk } from "es-toolkit/array";
 import { z } from "zod";
 import { LAYERS } from "../ocean/layers";
-import { frameListSchema } from "../ocean/tiles";
+import { frameListSchema, regionIdSchema } from "../ocean/tiles";
 import { parseTileId } from "../ocean/tiles/pyramid";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_TILES_PER_REQUEST = 64;
+const MAX_REGIONS_PER_REQUEST = 64;
 
-/** The current frames of every feed and region. */
+const commaListOf = (item: z.ZodString, most: number) =>
+  z
+    .string()
+    .transform((list) => list.split(","))
+    .pipe(z.array(item).max(most));
+
+/** The current frames of every feed, in those of some regions that are served. */
 export const getManifest = defineEndpoint({
   method: "GET",
   path: "/manifest",
   access: "anyone",
-  request: z.strictObject({}),
+  request: z.strictObject({
+    regions: commaListOf(regionIdSchema, MAX_REGIONS_PER_REQUEST).optional(),
+  }),
   reply: z.object({
     frames: frameListSchema,
     /** The ids of the regions that the deployment serves. */
     servedIds: z.array(z.string()).nullable().default(null),
+    /** The reply's ETag. A caller that already holds it gets a 304. */
+    version: z.string().nullable().default(null),
   }),
 });
 
@@ -29,12 +40,7 @@ export const getTiles = defineEndpoint({
   servedBy: "tiles",
   path: "/tiles",
   access: "anyone",
-  request: z.strictObject({
-    ids: z
-      .string()
-      .transform((list) => list.split(","))
-      .pipe(z.array(z.string()).max(MAX_TILES_PER_REQUEST)),
-  }),
+  request: z.strictObject({ ids: commaListOf(z.string(), MAX_TILES_PER_REQUEST) }),
   reply: z.custom<Uint8Array>(ArrayBuffer.isView),
   replyType: "bytes",
   callsPerMinute: 600,

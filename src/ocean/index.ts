@@ -13,7 +13,8 @@ import {
   type OceanSource,
 } from "@core/ocean/sampling";
 import { keepPreviousData, useQuery, type UseQueryOptions } from "@tanstack/react-query";
-import { oceanState, openManifest, versionsOf } from "./manifest";
+import { isAreaListed, listArea, oceanState, openManifest, versionsOf } from "./manifest";
+import { noteAreaInUse } from "./regionsInUse";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
@@ -22,8 +23,11 @@ import { downloadTiles, readTiles } from "./tileLoader";
  * for downloads, so it is for background jobs. Screens use `readOcean`.
  */
 export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
+  noteAreaInUse(area);
   if (!isReachable(connectionState)) return openCachedOcean(area);
   await openManifest();
+  await listArea(area).catch(logUnlessOffline);
+  if (!isAreaListed(area)) return openCachedOcean(area);
   return permittedFrames({
     frames: oceanState.manifest.frames,
     async loadTiles(ids) {

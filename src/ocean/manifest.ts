@@ -1,18 +1,27 @@
 import { currentTime } from "@/services";
-import { callApi, logUnlessOffline } from "@/services/api";
+import { callApiIfChanged, logUnlessOffline } from "@/services/api";
 import { isFailing, watchRetries } from "@/services/backoff";
 import { connectionState, keepFresh } from "@/services/connection";
 import { createLog } from "@/services/log";
 import { loadValue, onFile, saveValue } from "@/services/storedState";
 import { getManifest, getTiles } from "@core/api/tiles";
+import type { Bounds } from "@core/geo";
 import { LAYERS } from "@core/ocean/layers";
-import { type FrameSet, frameSetsOf, leadFrame, supersededFrameSets } from "@core/ocean/sampling";
-import { type Frame, frameId, frameListSchema } from "@core/ocean/tiles";
+import {
+  agesOutAt,
+  type FrameSet,
+  frameSetsOf,
+  leadFrame,
+  supersededFrameSets,
+} from "@core/ocean/sampling";
+import { type Frame, frameId, frameListSchema, regionIdsOver } from "@core/ocean/tiles";
 import { instantSchema, MINUTE_MS } from "@core/time";
 import { listOfKnown } from "@core/util/collections";
 import { shareInFlight } from "@core/util/inFlight";
+import { isEqual } from "es-toolkit/predicate";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
+import { noteAreaInUse, regionIdsInUse } from "./regionsInUse";
 import { hasTileFile, openTileFiles } from "./tileFiles";
 
 const log = createLog("ocean/manifest");
@@ -32,23 +41,23 @@ const REFRESH_MS = 2 * MINUTE_MS;
 const PROBE_MS = 10_000;
 
 /**
- * The server's list of the newest frames, with the older frame sets that still have tiles on the
- * phone.
+ * The server's list of the newest frames in the regions that the phone uses, with the other frame
+ * sets that still have tiles on it.
  */
-const manifestSchema = z.object({
+const manifestSchema = getManifest.reply.extend({
   fetchedAt: instantSchema.nullable(),
-  frames: frameListSchema,
+  /** The regions that were asked for. Of any other, the manifest says nothing. */
+  regionIds: z.array(z.string()).default([]),
   superseded: listOfKnown(frameListSchema.refine((frameSet) => frameSet.length > 0)),
   /**
    * When each superseded frame set was last known to be the newest, by the id of its lead frame.
    */
   listedAt: z.record(z.string(), instantSchema).default({}),
-  servedIds: z.array(z.string()).nullable().default(null),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
 export const oceanState = proxy({
-  manifest: ref<Manifest>({ fetchedAt: null, frames: [], superseded: [], listedAt: {}, servedIds: null }),
+  manifest: ref(manifestSchema.parse({ fetchedAt: null, frames: [], superseded: [] })),
   /** The frame sets in this account's packs. */
   packFrameSets: ref<{ frameSet: FrameSet; savedAt: number }[]>([]),
   /** False until there is a manifest, or the first try for one has failed. */
@@ -126,25 +135,57 @@ export const refreshManifest = shareInFlight(() =>
   fetchManifest().finally(() => (oceanState.isReady = true)),
 );
 
-async function fetchManifest(): Promise<Frame[]> {
+export function isRegionListed(regionId: string): boolean {
+  return oceanState.manifest.regionIds.includes(regionId);
+}
+
+/** Whether the manifest speaks for all of an area. */
+export function isAreaListed(area: Bounds): boolean {
+  return regionIdsOver(area).every(isRegionListed);
+}
+
+/** Brings an area's regions into the manifest, if they are not in it. Rejects as `callApi` does. */
+export async function listArea(area: Bounds): Promise<void> {
+  noteAreaInUse(area);
+  if (isAreaListed(area)) return;
+  await refreshManifest();
+  // That may have been a request that was already on its way, for other regions.
+  await listArea(area);
+}
+
+async function fetchManifest(): Promise<void> {
   await openManifest();
-  const { frames, servedIds } = await callApi(getManifest, {});
   const before = oceanState.manifest;
+  const regionIds = regionIdsInUse();
+  const hasNewRegion = !regionIds.every(isRegionListed);
+  const reply = await callApiIfChanged(getManifest, { regions: regionIds.join() }, before.version);
+  const { frames, servedIds, version } = reply ?? before;
   const isNew = versionsOf(frames) !== versionsOf(before.frames);
   const hasNewWater = waterVersionsOf(frames) !== waterVersionsOf(before.frames);
 
-  const fetchedAt = currentTime();
-  oceanState.manifest = ref({ ...(isNew ? supersede(before, frames) : before), fetchedAt, servedIds });
-  if (hasNewWater) oceanState.revision++;
+  oceanState.manifest = ref({
+    ...before,
+    ...(isNew && supersede(before, frames, regionIds)),
+    fetchedAt: currentTime(),
+    regionIds,
+    // An equal list would only draw again the screens that follow it.
+    servedIds: isEqual(servedIds, before.servedIds) ? before.servedIds : servedIds,
+    version,
+  });
+  if (hasNewWater || hasNewRegion) oceanState.revision++;
   retryMissingTiles();
-  if (isNew) isFileCurrent = false;
+  if (isNew || hasNewRegion || version !== before.version) isFileCurrent = false;
   await storeManifest().catch(log.warn);
-  return frames;
 }
 
-function supersede(before: Manifest, frames: Frame[]): Omit<Manifest, "fetchedAt" | "servedIds"> {
+function supersede(before: Manifest, frames: Frame[], regionIds: readonly string[]) {
   const latest = frameSetsOf(before.frames);
-  const superseded = supersededFrameSets([...latest, ...before.superseded], frames, hasTileFile);
+  // A region that was only passed through is forgotten as its data ages out.
+  const earlier = [...latest, ...before.superseded].filter(
+    (frameSet) =>
+      regionIds.includes(frameSet[0].regionId) || agesOutAt(leadFrame(frameSet)) >= currentTime(),
+  );
+  const superseded = supersededFrameSets(earlier, frames, hasTileFile);
   const listedAt: Manifest["listedAt"] = {};
   for (const frameSet of superseded) {
     const time = latest.includes(frameSet) ? before.fetchedAt : before.listedAt[idOf(frameSet)];

@@ -1,15 +1,24 @@
 import { currentTime } from "@/services";
+import { logUnlessOffline } from "@/services/api";
 import { isFailing, useIsFailing } from "@/services/backoff";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
-import { getTiles } from "@core/api/tiles";
+import { getManifest, getTiles } from "@core/api/tiles";
 import type { Bounds } from "@core/geo";
 import { LAYERS } from "@core/ocean/layers";
 import { frameSetKey, frameSetsOf, type OceanSource, spareFrameSets } from "@core/ocean/sampling";
-import { type Frame, parseTileId } from "@core/ocean/tiles";
+import { type Frame, parseTileId, regionIdsOver } from "@core/ocean/tiles";
 import pTimeout from "p-timeout";
 import { downloadMissing, knownFrameSets, openCachedOcean, permittedFrames } from ".";
-import { frameSetTime, oceanState, openManifest } from "./manifest";
+import {
+  frameSetTime,
+  isAreaListed,
+  isRegionListed,
+  listArea,
+  oceanState,
+  openManifest,
+} from "./manifest";
+import { noteAreaInUse } from "./regionsInUse";
 import { hasTileFile } from "./tileFiles";
 import { downloadState, LATE_DOWNLOAD_MS, readTiles } from "./tileLoader";
 
@@ -18,7 +27,7 @@ const FILL_WAIT_MS = 700;
 
 /** How current a reading is, compared with the manifest. */
 export interface Freshness {
-  /** Whether some of the newest tiles were not on the phone. */
+  /** Whether some of the newest tiles, or the list of them, were not on the phone. */
   isBehind: boolean;
   /** When the oldest data used in their place was saved. */
   savedAt?: number;
@@ -39,14 +48,18 @@ export async function readOcean<Value>(
   area: Bounds,
   read: Reader<Value>,
 ): Promise<OceanReading<Value>> {
+  noteAreaInUse(area);
   await openManifest();
+  if (!isAreaListed(area) && isReachable(connectionState)) await requestListing(area);
+  const isListed = isAreaListed(area);
   const listed = permittedFrames({ frames: oceanState.manifest.frames, loadTiles: readTiles });
   const canDownload = isReachable(connectionState);
-  const newest = canDownload ? listed : await withUnlistedLayers(listed, area);
+  const newest = canDownload && isListed ? listed : await withUnlistedLayers(listed, area);
   const first = await tryReading(newest, read, false);
-  if (first.missing.length === 0) return { value: first.value, isBehind: false };
+  if (first.missing.length === 0) return { value: first.value, isBehind: !isListed };
 
-  const downloads = canDownload ? downloadMissing(first.missing) : [];
+  const wanted = first.missing.filter((id) => isRegionListed(parseTileId(id)!.regionId));
+  const downloads = canDownload ? downloadMissing(wanted) : [];
   const { ocean, savedAt } = await substituteCached(newest, first.missing, area);
   const fallback = await tryReading(ocean, read, true);
 
@@ -55,10 +68,21 @@ export async function readOcean<Value>(
     const milliseconds = fallback.foundCount > 0 ? FILL_WAIT_MS : LATE_DOWNLOAD_MS;
     await pTimeout(Promise.all(downloads), { milliseconds, message: false });
     const second = await tryReading(newest, read, false);
-    if (second.missing.length === 0) return { value: second.value, isBehind: false };
+    if (second.missing.length === 0) return { value: second.value, isBehind: !isListed };
   }
   for (const download of downloads) void download.then(notifyReaders);
   return { value: fallback.value, isBehind: true, savedAt };
+}
+
+/** Asks for the manifest of an area's regions, and waits for it as a reading would for its tiles. */
+async function requestListing(area: Bounds): Promise<void> {
+  if (isFailing(getManifest)) return;
+  const listing = listArea(area).catch(logUnlessOffline);
+  const heldIds = new Set(knownFrameSets().map(([{ regionId }]) => regionId));
+  const areKnown = regionIdsOver(area).map((id) => isRegionListed(id) || heldIds.has(id));
+  if (areKnown.every(Boolean)) return;
+  const milliseconds = areKnown.some(Boolean) ? FILL_WAIT_MS : LATE_DOWNLOAD_MS;
+  await pTimeout(listing, { milliseconds, message: false });
 }
 
 /** Whether tile downloads are failing or late. */

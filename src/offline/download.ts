@@ -2,7 +2,8 @@ import { isPro } from "@/access/entitlement";
 import { refreshLegalAreas } from "@/chart/legalAreas";
 import { loadMarineReport, loadTides } from "@/conditions/data";
 import { openFreshOcean } from "@/ocean";
-import { refreshManifest, versionsOf } from "@/ocean/manifest";
+import { listArea, oceanState, refreshManifest, versionsOf } from "@/ocean/manifest";
+import { noteAreaInUse } from "@/ocean/regionsInUse";
 import { hasTileFile, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
 import { downloadTiles, unzipTiles } from "@/ocean/tileLoader";
 import { homePort } from "@/preferences/ports";
@@ -21,7 +22,7 @@ import { requestBatches } from "@core/api/tiles";
 import { portById } from "@core/chart";
 import { type Bounds, centerOf } from "@core/geo";
 import { FIELDS } from "@core/ocean/layers";
-import type { Frame } from "@core/ocean/tiles";
+import { type Frame, regionIdsOver } from "@core/ocean/tiles";
 import {
   PACK_TILES_PER_REQUEST,
   packFrames,
@@ -29,6 +30,7 @@ import {
   portsServing,
   squareName,
   squaresCovering,
+  withWaysIn,
 } from "@core/offline";
 import type { Trip } from "@core/records";
 import { scoringFields } from "@core/scoring/fishScore";
@@ -51,7 +53,7 @@ export async function downloadPack(
   onProgress: (share: number) => void,
 ): Promise<PackContents> {
   const { area, portId, tripId } = pack;
-  const listed = await refreshManifest();
+  const listed = await fetchFramesFor(area);
   const savedAt = currentTime();
   const frames = packFrames((await openFreshOcean(area)).frames, area, savedAt);
   const speciesIds = isPro() ? [] : speciesOf(pack, currentSpeciesDefaults());
@@ -91,6 +93,15 @@ export async function downloadPack(
     stops,
     scoreSets,
   };
+}
+
+/** Brings the manifest up to date for an area and its ways in, and returns the area's frames. */
+async function fetchFramesFor(area: Bounds): Promise<Frame[]> {
+  noteAreaInUse(withWaysIn(area));
+  await refreshManifest();
+  await listArea(withWaysIn(area));
+  const regionIds = regionIdsOver(area);
+  return oceanState.manifest.frames.filter(({ regionId }) => regionIds.includes(regionId));
 }
 
 /**

@@ -1,8 +1,8 @@
-import { openManifest } from "@/ocean/manifest";
+import { listArea, openManifest } from "@/ocean/manifest";
 import { homePort } from "@/preferences/ports";
 import { currentTime } from "@/services";
 import { accountState } from "@/services/accountState";
-import { explainError } from "@/services/api";
+import { explainError, logUnlessOffline } from "@/services/api";
 import { skipBackoff } from "@/services/backoff";
 import { connectionState, OfflineError } from "@/services/connection";
 import { createLog } from "@/services/log";
@@ -22,7 +22,7 @@ import {
   centerOf,
   distanceNm,
 } from "@core/geo";
-import { MAX_PACK_SIDE_NM, sidesOf } from "@core/offline";
+import { MAX_PACK_SIDE_NM, sidesOf, withWaysIn } from "@core/offline";
 import type { Trip } from "@core/records";
 import { DAY_MS } from "@core/time";
 import { areSameStops } from "@core/trips/planner/tripEdit";
@@ -134,7 +134,7 @@ export async function updatePacks(): Promise<void> {
     if (!pack || !canStart) continue;
     const area = !pack.isUnfinished && findEditedArea(pack);
     if (area) await addPack({ ...pack, area });
-    else if (pack.isUnfinished || needsRefresh(pack)) await finishPack(pack);
+    else if (pack.isUnfinished || (await needsRefresh(pack))) await finishPack(pack);
   }
 }
 
@@ -164,9 +164,11 @@ function isRecent(pack: OfflinePack): boolean {
   return currentTime() - lastAskedAt(pack) <= PACK_LIFETIME_MS;
 }
 
-function needsRefresh(pack: OfflinePack): boolean {
+async function needsRefresh(pack: OfflinePack): Promise<boolean> {
   const isAhead = !pack.tripId || readRecord("trips", pack.tripId)?.status === "charted";
-  return isAhead && isRecent(pack) && stalenessOf(pack, currentSituation()).canImprove;
+  if (!isAhead || !isRecent(pack)) return false;
+  await listArea(withWaysIn(pack.area)).catch(logUnlessOffline);
+  return stalenessOf(pack, currentSituation()).canImprove;
 }
 
 /** Checks the limits, lists the pack as unfinished, and downloads it. */

@@ -24,12 +24,21 @@ export function callApi<Request extends z.ZodType, Reply extends z.ZodType>(
   endpoint: Endpoint<Request, Reply>,
   input: z.input<Request>,
 ): Promise<z.output<Reply>> {
+  return callApiIfChanged(endpoint, input, null) as Promise<z.output<Reply>>;
+}
+
+/** `callApi` for a reply of which the phone may hold a version. Null if that is still the newest. */
+export function callApiIfChanged<Request extends z.ZodType, Reply extends z.ZodType>(
+  endpoint: Endpoint<Request, Reply>,
+  input: z.input<Request>,
+  heldVersion: string | null,
+): Promise<z.output<Reply> | null> {
   const uid = currentUid();
   return withBackoff(endpoint, async () => {
     if (!connectionState.isOnline) await probe();
     const slowCall = setTimeout(() => probe().catch(logUnlessOffline), SLOW_CALL_MS);
     try {
-      const reply = await sendHttpRequest(endpoint, input, uid);
+      const reply = await sendHttpRequest(endpoint, input, uid, heldVersion);
       noteReply();
       recordAnswer(endpoint);
       return reply;

@@ -17,13 +17,15 @@ export class UnreadableReplyError extends Error {}
 
 /**
  * Sends one request, as an account or as a guest. Throws an `ApiError` if the server refuses, and
- * an `OfflineError` if no ID token can be had, since no call works without one.
+ * an `OfflineError` if no ID token can be had, since no call works without one. Resolves to null if
+ * the reply would be the one whose ETag is `heldVersion`.
  */
 export async function sendHttpRequest<Reply extends z.ZodType>(
   endpoint: Endpoint<z.ZodType, Reply>,
   input: unknown,
   uid: string | null,
-): Promise<z.output<Reply>> {
+  heldVersion: string | null = null,
+): Promise<z.output<Reply> | null> {
   const token =
     uid &&
     (await pTimeout(idTokenOf(uid), { milliseconds: TOKEN_TIMEOUT_MS }).catch((error) => {
@@ -34,11 +36,15 @@ export async function sendHttpRequest<Reply extends z.ZodType>(
     url: endpoint.path,
     method: endpoint.method,
     [endpoint.method === "GET" ? "params" : "data"]: input,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(heldVersion && { "If-None-Match": `W/"${heldVersion}"` }),
+    },
     responseType: endpoint.replyType === "bytes" ? "arraybuffer" : "json",
     timeout: endpoint.timeoutMs,
     validateStatus: null,
   });
+  if (heldVersion && status === 304) return null;
 
   const bytes = endpoint.replyType === "bytes" ? new Uint8Array(data) : null;
   let refusal;

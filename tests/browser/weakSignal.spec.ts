@@ -20,7 +20,7 @@ async function saveAround(phone, point) {
 /** For this phone alone, ten hours pass and the server lists a newer edition of every layer. */
 async function skipToMorning({ page }) {
   await page.route("**/clock", (route) => route.fulfill({ json: { offsetMs: 10 * HOUR_MS } }));
-  await page.route(`**${getManifest.path}`, async (route) => {
+  await page.route(`**${getManifest.path}?*`, async (route) => {
     const response = await route.fetch({ headers: {} });
     const frames = (await response.json()).frames.map((frame) => ({
       ...frame,

@@ -11,7 +11,8 @@ export function dayWaterRoute(platform: Platform): Route {
   return accountRoute(getDayWater, async ({ uid, input: { area, time } }) => {
     const daily = { uid, what: "recap pictures", limit: MAX_DAY_WATERS_PER_DAY };
     await chargeDailyLimit(platform, daily);
-    const { grid } = await readTemperatureGrid(await openOceanHistory(platform, time), area, time);
+    const ocean = await openOceanHistory(platform, time, area);
+    const { grid } = await readTemperatureGrid(ocean, area, time);
     return { water: grid && packDayWater(grid) };
   });
 }

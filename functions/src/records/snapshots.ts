@@ -1,5 +1,6 @@
 import type { Port } from "@core/chart";
 import type { TideTable } from "@core/conditions/tides";
+import { boundsAround } from "@core/geo";
 import { takeSnapshot, tidePortFor } from "@core/logbook/snapshot";
 import type { Moment } from "@core/records";
 import { type ConditionsServices, tidesFor } from "@functions/conditions";
@@ -29,7 +30,7 @@ export function snapshotHistory(
     );
 
   async function snapshotOf(moment: Moment, tides: TideTable | null) {
-    const ocean = await openOceanHistory(platform, moment.time);
+    const ocean = await openOceanHistory(platform, moment.time, boundsAround([moment]));
     return takeSnapshot({ ocean, tides }, moment, moment.time);
   }
 

@@ -1,14 +1,17 @@
+import { REGIONS } from "@core/geo/regions";
 import { type Frame, frameListSchema, frameSchema } from "@core/ocean/tiles";
 import { instantSchema } from "@core/time";
 import { listOfKnown } from "@core/util/collections";
-import type { Firestore } from "firebase-admin/firestore";
+import type { CollectionReference, Firestore } from "firebase-admin/firestore";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { perDatabase } from "../platform";
+import { servedRegions } from "../settings";
 
 /** The collections that list frames. Each has one document per feed and region. */
 export const LISTINGS = ["manifests", "oceanHistory"] as const;
-type Listing = (typeof LISTINGS)[number];
+/** With the leases, which also name frames that are about to be listed or have just left. */
+type FrameCollection = (typeof LISTINGS)[number] | "tileLeases";
 
 /**
  * A lease records a frame that may have tiles in Firestore, listed or not, so that they are deleted
@@ -24,34 +27,62 @@ export const LISTING_CACHE_MS = 5000;
  */
 const LEASE_CACHE_MS = 1000;
 
-const LISTED = { field: "frames", schema: frameListSchema };
+const LISTED = { field: "frames", schema: frameListSchema, ttl: LISTING_CACHE_MS };
 const LEASED = {
   field: "leases",
   schema: listOfKnown(leaseSchema.transform(({ frame }) => frame)),
+  ttl: LEASE_CACHE_MS,
 };
+
+/** The collections in which every document is known to name its region. */
+const labelledOf = perDatabase(
+  (db) =>
+    new LRUCache<string, true>({
+      max: LISTINGS.length + 1,
+      fetchMethod: (collection) => labelRegions(db.collection(collection)),
+    }),
+);
+
+/** Adds `regionId` to any document that the first release wrote, so that queries find it. */
+async function labelRegions(collection: CollectionReference): Promise<true> {
+  const [all, labelled] = await Promise.all(
+    [collection, collection.orderBy("regionId")].map((query) => query.count().get()),
+  );
+  if (all.data().count === labelled.data().count) return true;
+  const { docs } = await collection.select("regionId").get();
+  const bare = docs.filter((doc) => !doc.get("regionId"));
+  await Promise.all(bare.map(({ id, ref }) => ref.update({ regionId: id.split(".").pop() })));
+  return true;
+}
 
 const cacheOf = perDatabase(
   (db) =>
-    new LRUCache<Listing | "tileLeases", Frame[]>({
-      max: LISTINGS.length + 1,
+    new LRUCache<`${FrameCollection}/${string}`, Frame[]>({
+      max: (LISTINGS.length + 1) * REGIONS.length,
       ttl: LISTING_CACHE_MS,
       ignoreFetchAbort: true,
-      async fetchMethod(collection) {
-        const { field, schema } = collection === "tileLeases" ? LEASED : LISTED;
-        const { docs } = await db.collection(collection).select(field).get();
+      async fetchMethod(key, _stale, { options }) {
+        const [collection, regionId] = key.split("/");
+        const { field, schema, ttl } = collection === "tileLeases" ? LEASED : LISTED;
+        options.ttl = ttl;
+        await labelledOf(db).fetch(collection);
+        const ofRegion = db.collection(collection).where("regionId", "==", regionId);
+        const { docs } = await ofRegion.select(field).get();
         return docs.flatMap((doc) => schema.parse(doc.get(field) ?? []));
       },
     }),
 );
 
-/** The frames of every feed and region. */
-export function listedFrames(db: Firestore, listing: Listing): Promise<Frame[]> {
-  return cacheOf(db).forceFetch(listing);
-}
-
-/** Every frame that may have tiles, with those that are about to be listed or have just left. */
-export function leasedFrames(db: Firestore): Promise<Frame[]> {
-  return cacheOf(db).forceFetch("tileLeases", { ttl: LEASE_CACHE_MS });
+/** Every feed's frames in some regions. A region that is not served has none. */
+export async function listedFrames(
+  db: Firestore,
+  collection: FrameCollection,
+  regionIds: readonly string[],
+): Promise<Frame[]> {
+  const lists = servedRegions()
+    .filter(({ id }) => regionIds.includes(id))
+    .map(({ id }) => cacheOf(db).forceFetch(`${collection}/${id}`));
+  return (await Promise.all(lists)).flat();
 }
 
 /** Clears the cached listings, so that a process reads its own write at once. */

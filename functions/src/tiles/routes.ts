@@ -1,5 +1,5 @@
 import { ApiError } from "@core/api/errors";
-import { getManifest, getTiles } from "@core/api/tiles";
+import { getTiles } from "@core/api/tiles";
 import { REGIONS } from "@core/geo/regions";
 import { LAYERS } from "@core/ocean/layers";
 import { type Frame, frameId, isOnGrid, MAX_GRID_SIDE, parseTileId } from "@core/ocean/tiles";
@@ -7,10 +7,11 @@ import { hasPro } from "@functions/billing/entitlements";
 import { callerOf, createCallerLimit } from "@functions/http/callerLimit";
 import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
-import { servedRegions } from "@functions/settings";
 import { zipSync } from "fflate";
 import type { Firestore } from "firebase-admin/firestore";
-import { leasedFrames, listedFrames } from "./listings";
+import { halvesOf, joinHalves } from "./firstRelease";
+import { listedFrames } from "./listings";
+import { manifestRoute } from "./manifest";
 import { fetchTileBytes } from "./tileStore";
 
 /** No compression and a fixed date, so that the same tiles always make the same reply. */
@@ -26,17 +27,14 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
   const { db } = platform;
   const downloads = createCallerLimit(megabytesPerDay, "MB of ocean data");
   return [
-    route(getManifest, async ({ response }) => {
-      // Never from a cache alone: the app also asks for it to learn whether it has a signal.
-      response.set("Cache-Control", "public, no-cache");
-      const servedIds = servedRegions().map(({ id }) => id);
-      return { frames: await listedFrames(db, "manifests"), servedIds };
-    }),
-
+    manifestRoute(platform),
     route(getTiles, async ({ input: { ids }, uid, request, response }) => {
       const caller = callerOf(uid, request);
       downloads.refuseIfReached(caller);
-      const asked = await findFrames(db, ids);
+      const asked = await findFrames(
+        db,
+        ids.flatMap((id) => halvesOf(id) ?? id),
+      );
       const isPremium = asked.some(({ tile }) => LAYERS[tile.layerId].isPremium);
       if (isPremium && !(await hasPro(platform, uid))) {
         throw new ApiError("pro-required", "This layer is part of Blueseam Pro.");
@@ -44,12 +42,11 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
 
       // Firestore bills a read for a document that is not there, so no other id is looked up.
       const stored = asked.filter(({ frame }) => frame).map(({ id }) => id);
-      const tiles = await fetchTileBytes(db, stored);
+      const tiles = joinHalves(ids, await fetchTileBytes(db, stored));
       if (!isPremium && ids.every((id) => tiles.has(id))) {
         response.set("Cache-Control", "public, max-age=86400, immutable");
       }
-      const inOrder = [...tiles].sort(([a], [b]) => ids.indexOf(a) - ids.indexOf(b));
-      const zip = zipSync(Object.fromEntries(inOrder), ZIP_OPTIONS);
+      const zip = zipSync(Object.fromEntries(tiles), ZIP_OPTIONS);
       downloads.add(caller, zip.length / 1e6);
       return zip;
     }),
@@ -60,13 +57,14 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
 async function findFrames(db: Firestore, ids: readonly string[]) {
   const tiles = ids.map((id) => ({ id, tile: parseTileId(id) ?? refuseTile(NOT_A_TILE) }));
   const byId = (frames: Frame[]) => new Map(frames.map((frame) => [frameId(frame), frame]));
-  const listed = byId(await listedFrames(db, "manifests"));
+  const regionIds = tiles.map(({ tile }) => tile.regionId);
+  const listed = byId(await listedFrames(db, "manifests", regionIds));
   const areAllListed = tiles.every(({ tile }) => listed.has(frameId(tile)));
-  const frames = areAllListed ? listed : byId([...listed.values(), ...(await leasedFrames(db))]);
+  const leased = byId(areAllListed ? [] : await listedFrames(db, "tileLeases", regionIds));
 
   return tiles.map(({ id, tile }) => {
-    const frame = frames.get(frameId(tile));
-    if (!frame && !REGIONS.some((region) => region.id === tile.regionId)) refuseTile(NOT_A_TILE);
+    const frame = listed.get(frameId(tile)) ?? leased.get(frameId(tile));
+    if (!REGIONS.some((region) => region.id === tile.regionId)) refuseTile(NOT_A_TILE);
     // A frame that is gone may have been on any grid that can be stored.
     const side = LAYERS[tile.layerId].bands.length > 0 ? MAX_GRID_SIDE : 1;
     const geometry =

@@ -15,7 +15,7 @@ const MAX_COMMIT_BYTES = 3 * MEGABYTE;
 const MAX_COMMIT_WRITES = 500;
 
 // A tile never changes, so neither cache can go stale.
-const openTile = createTileOpener(64 * MEGABYTE);
+export const openTile = createTileOpener(64 * MEGABYTE);
 const cacheOf = perDatabase(
   () =>
     new LRUCache<string, Uint8Array>({

@@ -100,7 +100,9 @@ export const reportOf = ({ tripId, edition }) => ({
 
 const HANDLERS = {
   [ping.path]: () => ({ name: "blueseam" }),
-  [getManifest.path]: () => ({ frames: ocean.frames }),
+  [getManifest.path]: ({ regions = "pnw" }) => ({
+    frames: ocean.frames.filter(({ regionId }) => regions.split(",").includes(regionId)),
+  }),
   [getTiles.path]: ({ ids }) =>
     zipSync(Object.fromEntries(ids.split(",").map((id) => [id, tiles.get(id)])), { level: 0 }),
   [getScores.path]: (query) => scoreOutlook(ocean, query, Date.now()),
