@@ -7,12 +7,18 @@ import { FeedError } from "./failure";
 /**
  * Returns the grid, or throws unless it has the expected cell size and covers the requested box.
  */
-export function expectGrid(grid: Grid, bounds: Bounds, step: number): Grid {
-  const { latStep, lonStep } = grid;
-  if ([latStep, lonStep].some((actual) => Math.abs(actual / step - 1) > 0.01))
-    throw new FeedError("changed-grid", `cells of ${latStep}° by ${lonStep}°, not ${step}°`);
+export function expectGrid(grid: Grid, bounds: Bounds, latStep: number, lonStep = latStep): Grid {
+  if (
+    [grid.latStep / latStep, grid.lonStep / lonStep].some((ratio) => Math.abs(ratio - 1) > 0.01)
+  ) {
+    const detail = `cells of ${grid.latStep}° by ${grid.lonStep}°, not ${latStep}° by ${lonStep}°`;
+    throw new FeedError("changed-grid", detail);
+  }
   const edges = boundsOfGrid(grid);
-  const moved = keysOf(edges).find((side) => Math.abs(edges[side] - bounds[side]) > 1.5 * step);
+  const steps = { south: latStep, north: latStep, west: lonStep, east: lonStep };
+  const moved = keysOf(edges).find(
+    (side) => Math.abs(edges[side] - bounds[side]) > 1.5 * steps[side],
+  );
   if (moved)
     throw new FeedError("changed-grid", `${moved} edge at ${edges[moved]}°, not ${bounds[moved]}°`);
   return grid;

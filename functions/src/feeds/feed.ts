@@ -39,6 +39,8 @@ export interface FeedRequest {
   now: number;
   /** What earlier runs stored for this region and has not aged out. */
   stored: readonly ProductLabel[];
+  /** This region's deadline, which ends its downloads. */
+  signal?: AbortSignal;
 }
 
 /**

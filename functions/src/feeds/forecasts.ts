@@ -3,9 +3,9 @@ import type { Grid } from "@core/geo/grid";
 import type { LayerId } from "@core/ocean/layers";
 import { forecastWindow } from "@core/ocean/sampling";
 import { HOUR_MS, type Span } from "@core/time";
-import { keysOf } from "@core/util/collections";
+import { keysOf, tabulate } from "@core/util/collections";
 import { range } from "es-toolkit/math";
-import { failedBy, isHostFailure, logFailure } from "./failure";
+import { failedBy, type FailureCause, isHostFailure, logFailure } from "./failure";
 import type { FeedRequest, GridProduct, Probe, RealFeed, Source } from "./feed";
 import { expectEveryField } from "./plausibility";
 import { screenProduct } from "./screening";
@@ -19,17 +19,27 @@ export interface Cycle {
   posted: { earliest: number; latest: number };
   /** Hours from the run's time. */
   steps: { first: number; last: number; every: number };
+  /** For a model that leaves some runs unfinished: the hour that an overdue run has to reach. */
+  leastHours?: number;
   /** Whether it only carries on where the slider ends, so that no earlier run has hours to add. */
   isOutlook?: boolean;
 }
 
 export type StepBands = Partial<Record<LayerId, Grid[]>>;
 
-/** Reads the step at so many hours from the run's time. */
-export type StepReader = (hour: number) => Promise<StepBands>;
+type Layers = GridProduct["layers"];
+
+/** Reads the step at so many hours from the run's time, with any finer ones since the step before. */
+export type StepReader = (hour: number) => Promise<Layers>;
 
 export interface ForecastSource extends Source {
   openRun(run: number, bounds: Bounds): StepReader | Promise<StepReader>;
+  /** How it fails for a run that is not posted yet, if not only as "not-found". */
+  unpostedCause?: FailureCause;
+}
+
+export function layersAt(time: number, step: StepBands): Layers {
+  return tabulate(keysOf(step), (layerId) => [{ time, bands: step[layerId] ?? [] }]);
 }
 
 /** How many runs back a feed looks when the newer ones fail. */
@@ -54,11 +64,15 @@ async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: Fe
   const answering = new Set(sources);
 
   async function fetchRun(run: number) {
+    const hours = hoursCovering(cycle, run, uncovered);
+    const isLate = isOverdue(cycle, run, now);
+    const leastHours = isLate ? cycle.leastHours : undefined;
     for (const source of answering) {
       try {
-        return await readRun(source, run, hoursCovering(cycle, run, uncovered), region.bounds);
+        return await readRun(source, run, hours, region.bounds, leastHours);
       } catch (error) {
-        if (failedBy(error, "not-found") && !isOverdue(cycle, run, now)) return null;
+        if (!isLate && failedBy(error, "not-found", source.unpostedCause ?? "not-found"))
+          return null;
         logFailure(source.id, error);
         if (isHostFailure(error)) answering.delete(source);
       }
@@ -101,14 +115,25 @@ function hoursCovering({ steps }: Cycle, run: number, { start, end }: Span): num
   return range(first, last + 1).map((step) => step * steps.every);
 }
 
-async function readRun(source: ForecastSource, run: number, hours: number[], bounds: Bounds) {
+/** Reads a run's steps. One that is missing after `leastHours` ends the run, and any other fails it. */
+async function readRun(
+  source: ForecastSource,
+  run: number,
+  hours: number[],
+  bounds: Bounds,
+  leastHours = Infinity,
+) {
   const readStep = await source.openRun(run, bounds);
-  const layers: GridProduct["layers"] = {};
+  let layers: Layers = {};
   // The last step is posted last, so asking for it first finds an unfinished run at once.
   for (const hour of hours.toReversed()) {
-    const step = await readStep(hour);
-    for (const layerId of keysOf(step)) {
-      (layers[layerId] ??= []).unshift({ time: run + hour * HOUR_MS, bands: step[layerId] ?? [] });
+    try {
+      const step = await readStep(hour);
+      for (const layerId of keysOf(step))
+        (layers[layerId] ??= []).unshift(...(step[layerId] ?? []));
+    } catch (error) {
+      if (hour <= Math.max(leastHours, hours[0]) || !failedBy(error, "not-found")) throw error;
+      layers = {};
     }
   }
   const product = { key: keyOf(run), source: source.name, sourceTime: run, layers };
@@ -120,7 +145,7 @@ function probeOf(cycle: Cycle, source: ForecastSource): Probe {
     sourceId: source.id,
     read(bounds, now) {
       const [run] = recentRuns(cycle, now).filter((time) => isOverdue(cycle, time, now));
-      return readRun(source, run, [cycle.steps.last], bounds);
+      return readRun(source, run, [cycle.leastHours ?? cycle.steps.last], bounds);
     },
   };
 }

@@ -19,8 +19,6 @@ export interface HostOptions {
   pauseMs: number;
   /** How long a host that did not answer, or turned us away, is left alone. */
   backOffMs?: number;
-  /** Ends every request, as when a run's time is up. */
-  deadline?: AbortSignal;
 }
 
 /** A client for one feed server. Each method rejects with a `FeedError`. */
@@ -29,6 +27,13 @@ export interface Host {
   text(path: string): Promise<string>;
   json<T>(path: string, schema: z.ZodType<T>): Promise<T>;
 }
+
+export interface OpenHost extends Host {
+  /** A client of the same host whose requests end at a deadline. */
+  until(deadline?: AbortSignal): Host;
+}
+
+type Sending = HostOptions & { deadline?: AbortSignal };
 
 const PASSING_CAUSES = [
   "time-out",
@@ -41,18 +46,21 @@ const PASSING_CAUSES = [
 /** For each origin, a promise of the moment when its last request ended. */
 const queues = new Map<string, Promise<number>>();
 
-function inTurn<T>({ url, pauseMs, deadline }: HostOptions, send: () => Promise<T>): Promise<T> {
+function inTurn<T>({ url, pauseMs, deadline }: Sending, send: () => Promise<T>): Promise<T> {
   if (pauseMs === 0 || deadline?.aborted) return send();
   const { origin } = new URL(url);
+  const rest = (endedAt: number) =>
+    sleep(Math.max(0, endedAt + pauseMs - performance.now()), null, { signal: deadline });
+  // After a rest that the deadline cut short, `send` fails without reaching the host.
   const reply = Promise.resolve(queues.get(origin) ?? -Infinity)
-    .then((endedAt) => sleep(Math.max(0, endedAt + pauseMs - performance.now())))
-    .then(send);
+    .then(rest)
+    .then(send, send);
   const ended = () => performance.now();
   queues.set(origin, reply.then(ended, ended));
   return reply;
 }
 
-function withRetries(url: string, download: Download, options: HostOptions): Promise<Buffer> {
+function withRetries(url: string, download: Download, options: Sending): Promise<Buffer> {
   return pRetry(() => inTurn(options, () => request(url, download, options)), {
     retries: options.retries,
     minTimeout: options.retryMs,
@@ -63,26 +71,40 @@ function withRetries(url: string, download: Download, options: HostOptions): Pro
   });
 }
 
-export function openHost(options: HostOptions): Host {
-  const { url, backOffMs = 0 } = options;
+export function openHost(options: HostOptions): OpenHost {
+  const { url, timeoutMs, backOffMs = 0 } = options;
   let refusal: { error: unknown; until: number } | undefined;
+  let lastEndedAt = 0;
+  /** How long requests have waited in vain for their deadlines since the host last answered. */
+  let silentMs = 0;
 
-  const bytes: Host["bytes"] = async (path, download) => {
-    if (refusal && performance.now() < refusal.until) throw refusal.error;
+  async function send(path: string, download: Download, deadline?: AbortSignal) {
+    const askedAt = performance.now();
+    if (refusal && askedAt < refusal.until) throw refusal.error;
     try {
-      return await withRetries(url + path, download, options);
+      const reply = await withRetries(url + path, download, { ...options, deadline });
+      silentMs = 0;
+      return reply;
     } catch (error) {
-      if (isHostFailure(error)) refusal = { error, until: performance.now() + backOffMs };
+      // One deadline says nothing about the host, but a host that hangs must not use up them all.
+      if (deadline?.aborted) silentMs += performance.now() - Math.max(askedAt, lastEndedAt);
+      if (deadline?.aborted ? silentMs >= timeoutMs : isHostFailure(error))
+        refusal = { error, until: performance.now() + backOffMs };
       throw error;
+    } finally {
+      lastEndedAt = performance.now();
     }
-  };
-  const text: Host["text"] = async (path) => (await bytes(path, { format: "text" })).toString();
+  }
 
-  return {
-    bytes,
-    text,
-    json: async (path, schema) => conform(schema, parseJson(await text(path), path), path),
-  };
+  function until(deadline?: AbortSignal): Host {
+    const text = async (path: string) => String(await send(path, { format: "text" }, deadline));
+    return {
+      bytes: (path, download) => send(path, download, deadline),
+      text,
+      json: async (path, schema) => conform(schema, parseJson(await text(path), path), path),
+    };
+  }
+  return { ...until(), until };
 }
 
 function parseJson(text: string, path: string): unknown {

@@ -1,5 +1,6 @@
-import type { RealFeed } from "./feed";
-import { feedSettings } from "./settings";
+import { type Region, REGIONS } from "@core/geo/regions";
+import type { Feed, Probe } from "./feed";
+import { settingsOfRun } from "./settings";
 import { chlorophyllFeed } from "./sources/chlorophyll";
 import { clarityFeed } from "./sources/clarity";
 import { depthFeed } from "./sources/depth";
@@ -7,6 +8,7 @@ import { hyperspectralFeed } from "./sources/hyperspectral";
 import { lightningFeed } from "./sources/lightning";
 import { oceanModelFeed } from "./sources/oceanModel";
 import { radarFeed } from "./sources/radar";
+import { seaHeightFeed } from "./sources/seaHeight";
 import { sstFeed } from "./sources/sst";
 import { sstAnalysisFeed } from "./sources/sstAnalysis";
 import { waveOutlookFeed, wavesFeed } from "./sources/waves";
@@ -24,12 +26,35 @@ const FEEDS = [
   windOutlookFeed,
   waveOutlookFeed,
   oceanModelFeed,
+  seaHeightFeed,
   radarFeed,
   lightningFeed,
 ];
 
-/** Use one feed for every region of a run: it remembers the files that they share. */
-export function realFeeds(deadline?: AbortSignal): RealFeed[] {
-  const settings = feedSettings(deadline);
-  return FEEDS.map((create) => create(settings));
+interface FeedOfRegions extends Feed {
+  probesIn(region: Region): Probe[];
+}
+
+/**
+ * The real feeds, each of which reads a region from the sources that its row names. Use one feed
+ * for all the regions of a run, since it remembers the files that they share.
+ */
+export function realFeeds(regions: readonly Region[] = REGIONS): FeedOfRegions[] {
+  return FEEDS.map((create) => {
+    let settingsFor = settingsOfRun(regions);
+    const regionsRead = new Set<string>();
+    return {
+      id: create(settingsFor(REGIONS[0])).id,
+      probesIn: (region) => create(settingsFor(region)).probes,
+      read(request) {
+        // A region that comes round again begins a new run, which needs new lists.
+        if (regionsRead.has(request.region.id)) {
+          settingsFor = settingsOfRun(regions);
+          regionsRead.clear();
+        }
+        regionsRead.add(request.region.id);
+        return create(settingsFor(request.region, request.signal)).read(request);
+      },
+    };
+  });
 }

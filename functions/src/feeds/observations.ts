@@ -22,6 +22,8 @@ export interface GridSource extends Source {
   list(span: Span): Promise<Offer[]>;
   /** For a source that offers more than we want: one is kept for each period of this length. */
   periodMs?: number;
+  /** For a source with a new scan in every run: those that were missed are not worth reading. */
+  isNewestOnly?: boolean;
   /** True if a corrected file gets a new key, so that an empty one need not be read again. */
   isFinal?: boolean;
 }
@@ -82,7 +84,7 @@ async function* readNew(layerId: LayerId, source: GridSource, span: Span, reques
   const filled = new Set(own.map(({ key, sourceTime }) => slotOf(key, sourceTime)));
 
   let busyReplies = 0;
-  for (const offer of offers) {
+  for (const offer of source.isNewestOnly ? offers.slice(0, 1) : offers) {
     const slot = slotOf(offer.key, offer.time);
     if (filled.has(slot)) continue;
     filled.add(slot);

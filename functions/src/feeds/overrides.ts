@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { type Host, type HostOptions, openHost } from "./http";
+import { type HostOptions, type OpenHost, openHost } from "./http";
 
 /** Opens a host with its defaults, under whatever the deployment's settings override. */
-export function configuredHost(name: string, defaults: HostOptions): Host {
+export function configuredHost(name: string, defaults: HostOptions): OpenHost {
   const waitScale = override("FEED_WAIT_SCALE", z.coerce.number().nonnegative()) ?? 1;
   return openHost({
     ...defaults,

@@ -97,7 +97,8 @@ export function slicesOf(dataset: Dataset, name: string): Slice[] {
   if (!lat || !lon) throw new FeedError("changed-grid", `${name} lies on ${variable.dimensions}`);
 
   const absent = { values: [undefined], stride: 0 };
-  const times = axis(/^time$/, timesOf) ?? absent;
+  // THREDDS numbers its time axes when a file's variables have different steps.
+  const times = axis(/^time\d*$/, timesOf) ?? absent;
   const depths = axis(/^depth$/) ?? absent;
   const unpack = unpacker(variable);
   return times.values.flatMap((time, step) =>

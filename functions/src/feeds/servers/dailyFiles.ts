@@ -6,20 +6,21 @@ import { fillPattern } from "./paths";
 
 interface DailyFiles {
   pattern: string;
-  /** The hour, in UTC, that a day's file stands for. */
+  /** The hour that a day's file stands for, counted from the start of that day in UTC. */
   hour: number;
-  /** How many hours after that it is usually there. */
-  postedAfter: number;
+  /** The hour, counted the same way, by which it is usually there. */
+  postedHour: number;
   read(path: string, bounds: Bounds, time: number): Promise<Grid>;
 }
 
 /** Lists the daily files that should be posted by now, for a server that has no listing. */
-export function dailyFiles({ pattern, hour, postedAfter, read }: DailyFiles): GridSource["list"] {
+export function dailyFiles({ pattern, hour, postedHour, read }: DailyFiles): GridSource["list"] {
   return async ({ start, end }) =>
-    hoursIn({ start, end: end - postedAfter * HOUR_MS })
-      .filter((time) => time % DAY_MS === hour * HOUR_MS)
-      .map((time) => {
-        const path = fillPattern(pattern, time);
+    hoursIn({ start: start - hour * HOUR_MS, end: end - postedHour * HOUR_MS })
+      .filter((day) => day % DAY_MS === 0)
+      .map((day) => {
+        const path = fillPattern(pattern, day);
+        const time = day + hour * HOUR_MS;
         return { key: path, time, read: (bounds) => read(path, bounds, time) };
       });
 }

@@ -1,4 +1,6 @@
 import type { Bounds } from "@core/geo";
+import { posix } from "node:path";
+import { FeedError } from "../failure";
 import { readDapBinary, readDapText, readDas, type AttributeTable } from "../formats/dap";
 import type { Host } from "../http";
 
@@ -30,10 +32,18 @@ export function threddsFile(host: Host, path: string) {
   const ask = (ending: string) =>
     host.bytes(encodeURI(`/dodsC/${path}.${ending}`), { format: "OPeNDAP" });
   return {
-    attributes: async () => readDas(String(await ask("das"))),
+    attributes: async () => readDas(await host.text(encodeURI(`/dodsC/${path}.das`))),
     asText: async (selections: string[], attributes: AttributeTable) =>
       readDapText(String(await ask(`ascii?${selections}`)), attributes),
     asBinary: async (selections: string[], attributes: AttributeTable) =>
       readDapBinary(await ask(`dods?${selections}`), attributes),
   };
+}
+
+/** Throws unless a THREDDS server's catalog lists a file. */
+export async function expectListed(host: Host, path: string): Promise<void> {
+  const catalog = await host.text(`/catalog/${posix.dirname(path)}/catalog.xml`);
+  if (!catalog.includes("</catalog>")) throw new FeedError("truncated", "the catalog is cut short");
+  if (!catalog.includes(`urlPath="${path}"`))
+    throw new FeedError("not-found", `the catalog does not list ${path}`);
 }

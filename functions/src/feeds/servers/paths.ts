@@ -1,14 +1,16 @@
 import { DateTime } from "luxon";
 
 /**
- * Fills in a path pattern: `{step}` is the step, and anything else in braces is a Luxon format of
- * the time in UTC.
+ * Fills in a path pattern. A word in braces is one of the given parts, such as `{step}`, or else a
+ * Luxon format of the time in UTC.
  */
-export function fillPattern(pattern: string, time: number, step = ""): string {
+export function fillPattern(
+  pattern: string,
+  time: number,
+  parts: Record<string, string> = {},
+): string {
   const utc = DateTime.fromMillis(time, { zone: "utc" });
-  return pattern.replace(/\{(\w+)\}/g, (_, token) =>
-    token === "step" ? step : utc.toFormat(token),
-  );
+  return pattern.replace(/\{(\w+)\}/g, (_, token) => parts[token] ?? utc.toFormat(token));
 }
 
 /** A step's name in a path: "f006" for a forecast's sixth hour, "n024" for a nowcast's last. */

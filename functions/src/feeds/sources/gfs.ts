@@ -5,11 +5,17 @@ import { mapKeys } from "es-toolkit/object";
 import { expectGrid, expectTime } from "../checks";
 import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";
-import { type Cycle, forecastFeed, type ForecastSource, type StepBands } from "../forecasts";
+import {
+  type Cycle,
+  forecastFeed,
+  type ForecastSource,
+  layersAt,
+  type StepBands,
+} from "../forecasts";
 import { readGrib } from "../formats/grib";
-import { gridOf } from "../formats/plane";
+import { gridOf, type Plane } from "../formats/plane";
 import { fillPattern, stepName } from "../servers/paths";
-import { shareGrids } from "../sharing";
+import type { shareCrops } from "../sharing";
 
 /**
  * The GFS schedule. A run stays the newest until it is nearly 12 hours old, so 84 hours reach to
@@ -30,12 +36,6 @@ const OUTLOOK_CYCLE: Cycle = {
 };
 
 /**
- * How many files are cached: enough for a first run, which reads one whole forecast and the day
- * before it.
- */
-const SHARED_FILES = 120;
-
-/**
  * Identifies a record in a GRIB file. A parameter's number fixes its unit. The level matters only
  * where a file has several.
  */
@@ -54,7 +54,11 @@ export interface GfsModel {
   /** Sorts the fields' grids into layers. */
   toLayers(grids: Grid[]): StepBands;
   /** The ways to get a file, by source id, best first. */
-  downloads: Record<string, (path: string, area: Bounds) => Promise<Buffer>>;
+  downloads: Record<string, (path: string, areas: Bounds[]) => Promise<Buffer>>;
+  /** Whether its only source is a NOMADS filter, which is too slow to ask for every hour. */
+  isFiltered?: boolean;
+  /** Shares each file among the regions that it covers. */
+  cropOf: ReturnType<typeof shareCrops>;
 }
 
 /** The feed of a model's days four to seven. It is apart, so that it never holds up the first three. */
@@ -64,38 +68,41 @@ export function gfsOutlookFeed(feedId: string, model: GfsModel): RealFeed {
 }
 
 export function gfsFeed(feedId: string, model: GfsModel, cycle = CYCLE): RealFeed {
-  const { name, pattern, step, fields, toLayers, downloads } = model;
-  const shared = shareGrids(SHARED_FILES);
+  const { name, pattern, step, fields, toLayers, downloads, isFiltered, cropOf } = model;
   const sources = Object.entries(downloads).map(([id, download]): ForecastSource => ({
     id,
     name,
+    // A filter answers with a web page until the file is there.
+    unpostedCause: isFiltered ? "wrong-format" : undefined,
     openRun: (run, bounds) => async (hour) => {
-      const path = fillPattern(pattern, run, stepName("f", hour));
-      const grids = await shared(`${id} ${path}`, bounds, async (area) =>
-        readFields(await download(path, area), fields, run + hour * HOUR_MS, area),
+      const time = run + hour * HOUR_MS;
+      const path = fillPattern(pattern, run, { step: stepName("f", hour) });
+      const grids = await cropOf(`${id} ${path}`, bounds, async (areas) =>
+        readFields(await download(path, areas), fields, time, areas),
       );
-      return toLayers(grids.map((grid) => expectGrid(grid, bounds, step)));
+      return layersAt(time, toLayers(grids.map((grid) => expectGrid(grid, bounds, step))));
     },
   }));
-  return forecastFeed(feedId, cycle, sources);
+  const steps = isFiltered ? { ...cycle.steps, every: 3 } : cycle.steps;
+  return forecastFeed(feedId, { ...cycle, steps }, sources);
 }
 
-/** Reads the fields, in order, from a GRIB file. Throws unless the file is for the given time. */
+/** Reads each area's fields, in order, from a GRIB file. Throws unless it is for the given time. */
 async function readFields(
   file: Buffer,
   fields: readonly GribField[],
   time: number,
-  area: Bounds,
-): Promise<Grid[]> {
+  areas: Bounds[],
+): Promise<Grid[][]> {
   const records = readGrib(file);
-  const grids: Grid[] = [];
+  const planes: Plane[] = [];
   for (const field of fields) {
     const record = records.find(
       ({ parameter, level }) => parameter === field.parameter && level === (field.level ?? level),
     );
     if (!record) throw new FeedError("changed-contract", `no GRIB record of ${field.parameter}`);
     expectTime(record.validTime, time);
-    grids.push(gridOf(await record.unpack(), area));
+    planes.push(await record.unpack());
   }
-  return grids;
+  return areas.map((area) => planes.map((plane) => gridOf(plane, area)));
 }

@@ -1,4 +1,4 @@
-import type { Bounds } from "@core/geo";
+import { type Bounds, centerOf } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
 import { expectGrid } from "../checks";
 import { FeedError } from "../failure";
@@ -13,6 +13,8 @@ import { indexRanges, type SourceAxes } from "../servers/opendap";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
 
+const PASS_SOLAR_HOUR = 13;
+const DEGREES_PER_HOUR = 15;
 const STEP = 1 / 24;
 const LATTICE: SourceAxes = {
   firstLat: 90 - STEP / 2,
@@ -25,12 +27,12 @@ const LATTICE: SourceAxes = {
  * The water color feed. It reads PACE's apparent visible wavelength: low in blue water, high in
  * green or brown.
  */
-export function hyperspectralFeed({ hosts, datasets }: FeedSettings): RealFeed {
+export function hyperspectralFeed({ hosts, datasets, region }: FeedSettings): RealFeed {
   const list = dailyFiles({
     pattern: datasets.PACE,
-    // A daily file has no time of its own. PACE passes at about 13:00 solar time.
-    hour: 21,
-    postedAfter: 12,
+    // A daily file has no time of its own, so it gets the time at which PACE passes the region.
+    hour: Math.round(PASS_SOLAR_HOUR - centerOf(region.bounds).lon / DEGREES_PER_HOUR),
+    postedHour: 33,
     read: (path, bounds) => readPace(hosts.OCEAN_COLOR, path, bounds),
   });
   const sources = [{ id: "pace", name: "NASA PACE", list }];

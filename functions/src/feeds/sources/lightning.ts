@@ -1,6 +1,7 @@
 import { type Bounds, boundsContain, latLonSchema } from "@core/geo";
 import type { Strike } from "@core/ocean/tiles";
 import { MINUTE_MS, type Span } from "@core/time";
+import { round } from "es-toolkit/math";
 import { expectSome, expectTime } from "../checks";
 import { FeedError, isHostFailure, logFailure } from "../failure";
 import type { LightningProduct, RealFeed, Source } from "../feed";
@@ -9,21 +10,27 @@ import { readNetcdf4 } from "../formats/netcdf4";
 import { timeInName } from "../servers/paths";
 import { listKeys } from "../servers/s3";
 import type { FeedSettings } from "../settings";
-import { shareFiles } from "../sharing";
 
-const GLM: Source = { id: "glm", name: "NOAA GOES-West GLM" };
+const MAPPERS = {
+  west: { id: "glm-west", name: "NOAA GOES-West GLM", hostName: "GOES_WEST_BUCKET" },
+  east: { id: "glm-east", name: "NOAA GOES-East GLM", hostName: "GOES_EAST_BUCKET" },
+} as const;
 const REACH_MS = 30 * MINUTE_MS;
-const SHARED_FILES = 100;
 const GOOD_QUALITY = 0;
+/** About 100 m, where a pixel is 8 km. More digits would only swell a stormy day's tile. */
+const POSITION_DECIMALS = 3;
 
 /** One lightning file, which covers twenty seconds of the whole hemisphere. */
 interface FlashFile extends Span {
   read(bounds: Bounds): Promise<Strike[]>;
 }
 
-export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
-  const host = hosts.GOES_BUCKET;
-  const shared = shareFiles<Strike[]>(SHARED_FILES);
+export function lightningFeed({ hosts, datasets, region, share }: FeedSettings): RealFeed {
+  const { goes, hasLightning } = region.sources;
+  // With no product, the region is never taken for watched and quiet.
+  if (!goes || !hasLightning) return { id: "lightning", async *read() {}, probes: [] };
+  const glm = MAPPERS[goes];
+  const host = hosts[glm.hostName];
 
   function fileAt(key: string): FlashFile {
     const start = timeInName(key, /_s(\d{13})/, "yyyyoooHHmmss");
@@ -33,7 +40,7 @@ export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
       return readNetcdf4(bytes, (variable) => flashesOf(variable, start));
     }
     const read = async (bounds: Bounds) =>
-      (await shared(key, download)).filter((flash) => boundsContain(bounds, flash));
+      (await share(`${glm.id} ${key}`, download)).filter((flash) => boundsContain(bounds, flash));
     return { start, end, read };
   }
 
@@ -44,20 +51,20 @@ export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
 
   async function probe(bounds: Bounds, now: number) {
     const [newest] = (await filesIn({ start: now - REACH_MS, end: now })).slice(-1);
-    return productOf(newest, await newest.read(bounds));
+    return productOf(glm, newest, await newest.read(bounds));
   }
 
   return {
     id: "lightning",
-    async *read({ region, now, stored }) {
+    async *read({ now, stored }) {
       const start = Math.max(now - REACH_MS, ...stored.map(({ sourceTime }) => sourceTime));
       try {
-        yield* await readUnbrokenSpans(await filesIn({ start, end: now }), region.bounds);
+        yield* await readUnbrokenSpans(glm, await filesIn({ start, end: now }), region.bounds);
       } catch (error) {
-        logFailure(GLM.id, error);
+        logFailure(glm.id, error);
       }
     },
-    probes: [{ sourceId: GLM.id, read: probe }],
+    probes: [{ sourceId: glm.id, read: probe }],
   };
 }
 
@@ -65,7 +72,11 @@ export function lightningFeed({ hosts, datasets }: FeedSettings): RealFeed {
  * Reads files into one product for each unbroken span. A missing or unreadable file ends a span, so
  * that its time is never reported as free of lightning.
  */
-async function readUnbrokenSpans(files: FlashFile[], bounds: Bounds): Promise<LightningProduct[]> {
+async function readUnbrokenSpans(
+  glm: Source,
+  files: FlashFile[],
+  bounds: Bounds,
+): Promise<LightningProduct[]> {
   const spans: (Span & { strikes: Strike[] })[] = [];
   for (const { start, end, read } of files) {
     const last = spans.at(-1);
@@ -80,21 +91,22 @@ async function readUnbrokenSpans(files: FlashFile[], bounds: Bounds): Promise<Li
         spans.push({ start, end, strikes });
       }
     } catch (error) {
-      logFailure(GLM.id, error);
+      logFailure(glm.id, error);
       if (isHostFailure(error)) break;
     }
   }
-  return spans.map((span) => productOf(span, span.strikes));
+  return spans.map((span) => productOf(glm, span, span.strikes));
 }
 
-function productOf({ start, end }: Span, strikes: Strike[]): LightningProduct {
+function productOf(glm: Source, { start, end }: Span, strikes: Strike[]): LightningProduct {
   const lightning = { watched: { start, end }, strikes };
-  return { key: new Date(end).toISOString(), source: GLM.name, sourceTime: end, lightning };
+  return { key: new Date(end).toISOString(), source: glm.name, sourceTime: end, lightning };
 }
 
 function flashesOf(variable: (name: string) => Variable, fileStart: number): Strike[] {
-  const [lats, lons, qualities] = ["flash_lat", "flash_lon", "flash_quality_flag"].map((name) =>
-    valuesOf(variable(name)),
+  const qualities = valuesOf(variable("flash_quality_flag"));
+  const [lats, lons] = ["flash_lat", "flash_lon"].map((name) =>
+    valuesOf(variable(name)).map((value) => round(value, POSITION_DECIMALS)),
   );
   const flashes = timesOf(variable("flash_time_offset_of_first_event"))
     .map((time, index) => ({ lat: lats[index], lon: lons[index], time }))

@@ -15,7 +15,7 @@ import { expectFewZeros } from "../plausibility";
 import { timeInName } from "../servers/paths";
 import { listKeys } from "../servers/s3";
 import type { FeedSettings } from "../settings";
-import { shareGrids } from "../sharing";
+import { shareCrops } from "../sharing";
 
 const POOLED_STEP = 0.02;
 const NO_COVERAGE_DBZ = -999;
@@ -23,49 +23,60 @@ const REACH_MS = HOUR_MS;
 const PERIOD_MS = 5 * MINUTE_MS;
 
 /** The radar feed: one MRMS scan for every five minutes of the last hour. */
-export function radarFeed({ hosts, datasets }: FeedSettings): RealFeed {
+export function radarFeed(settings: FeedSettings): RealFeed {
+  const domain = settings.region.sources.radar;
+  const sources = domain ? [mrms(domain, settings)] : [];
+  return observationFeed({ layerId: "radar", reachMs: REACH_MS, sources });
+}
+
+function mrms(domain: string, { hosts, datasets, regions, share }: FeedSettings): GridSource {
   const host = hosts.MRMS_BUCKET;
-  const shared = shareGrids((2 * REACH_MS) / PERIOD_MS);
-  const mrms: GridSource = {
-    id: "mrms",
+  const cropOf = shareCrops(
+    share,
+    regions.filter(({ sources }) => sources.radar === domain),
+  );
+  return {
+    id: `mrms-${domain.toLowerCase()}`,
     name: "NOAA MRMS",
     periodMs: PERIOD_MS,
+    isFinal: true,
     list: async ({ start }) =>
-      (await listKeys(host, datasets.MRMS, start)).map((key) => {
+      (await listKeys(host, datasets.MRMS.replace("{domain}", domain), start)).map((key) => {
         const time = timeInName(key, /_(\d{8}-\d{6})\.grib2\.gz$/, "yyyyMMdd-HHmmss");
         async function read(bounds: Bounds) {
-          const [grid] = await shared(key, bounds, async (area) => [
-            await readScan(host, key, time, area),
-          ]);
+          const grid = await cropOf(key, bounds, (areas) => readScan(host, key, time, areas));
           return expectGrid(grid, bounds, POOLED_STEP);
         }
         return { key, time, read };
       }),
   };
-  return observationFeed({ layerId: "radar", reachMs: REACH_MS, sources: [mrms] });
 }
 
-async function readScan(host: Host, key: string, time: number, area: Bounds): Promise<Grid> {
+async function readScan(host: Host, key: string, time: number, areas: Bounds[]): Promise<Grid[]> {
   const zipped = await host.bytes(`/${key}`, { format: "gzip" });
   const [scan] = readGrib(decoding("gzip", () => gunzipSync(zipped)));
   expectTime(scan.validTime, time);
-  const echoes = gridOf(await scan.unpack(), area);
-  // Only here can a zero-filled scan be told from a dry one, which is still −99.
-  expectFewZeros(echoes, "radar");
-  return strongestEchoes(echoes);
+  const plane = await scan.unpack();
+  return areas.map((area) => {
+    const echoes = gridOf(plane, area);
+    // Only here can a zero-filled scan be told from a dry one, which is still −99.
+    expectFewZeros(echoes, "radar");
+    return strongestEchoes(echoes);
+  });
 }
 
 /**
- * Halves a scan's resolution by keeping the strongest of each four cells. That quarters the tiles
- * to write and loses no storm's core.
+ * Pools a scan into our cells by keeping the strongest pixel of each: one of four, or of sixteen in
+ * Hawaii. That leaves fewer tiles to write and loses no storm's core.
  */
 function strongestEchoes(scan: Grid): Grid {
-  const geometry = levelGeometry(scan, 1);
+  const level = Math.max(0, Math.round(Math.log2(POOLED_STEP / scan.latStep)));
+  const geometry = levelGeometry(scan, level);
   const values = new Float32Array(geometry.rows * geometry.cols).fill(NaN);
   for (let row = 0; row < scan.rows; row++) {
     for (let col = 0; col < scan.cols; col++) {
       const dbz = scan.values[row * scan.cols + col];
-      const cell = (row >> 1) * geometry.cols + (col >> 1);
+      const cell = (row >> level) * geometry.cols + (col >> level);
       // Covered but empty is −99, and echoes too weak to be rain are negative too.
       if (dbz > NO_COVERAGE_DBZ) values[cell] = Math.max(dbz, values[cell] || NO_ECHO_DBZ);
     }

@@ -3,7 +3,7 @@ import { HOUR_MS } from "@core/time";
 import type { RealFeed } from "../feed";
 import type { Host } from "../http";
 import { type MeasuredVariable, measureOf } from "../measure";
-import { observationFeed } from "../observations";
+import { type GridSource, observationFeed } from "../observations";
 import { dailyFiles } from "../servers/dailyFiles";
 import { erddapPasses } from "../servers/erddap";
 import { indexRanges, type SourceAxes, threddsFile } from "../servers/opendap";
@@ -25,32 +25,54 @@ const ACSPO_LATTICE: SourceAxes = {
   lonStep: 0.02,
 };
 
-/** The sea temperature feed. It has observed passes only, so under cloud there is a gap. */
-export function sstFeed({ hosts, datasets }: FeedSettings): RealFeed {
+/**
+ * The sea temperature feed: ACSPO's daily pass, and the newest hourly scan where GOES sees. It has
+ * observations only, so under cloud there is a gap.
+ */
+export function sstFeed(settings: FeedSettings): RealFeed {
+  const { hosts, datasets, region } = settings;
   const acspo = {
     id: "acspo",
     name: "NOAA ACSPO",
     list: dailyFiles({
       pattern: datasets.ACSPO,
       hour: 12,
-      postedAfter: 16,
+      postedHour: 28,
       read: (path, bounds, time) => readAcspo(hosts.COASTWATCH_THREDDS, path, bounds, time),
     }),
   };
-  const goesWest = {
-    id: "goes-sst",
-    name: "NOAA GOES-West",
-    periodMs: 6 * HOUR_MS,
-    list: erddapPasses({
-      ...CLEAR_SKY_SST,
-      host: hosts.PFEG,
-      dataset: datasets.GOES_SST,
-      axes: { northFirst: true },
-    }),
+  const { goes } = region.sources;
+  const sources = goes ? [acspo, goesSources(settings)[goes]] : [acspo];
+  return observationFeed({ layerId: "sst", sources });
+}
+
+function goesSources({ hosts, datasets }: FeedSettings): Record<"west" | "east", GridSource> {
+  return {
+    west: {
+      id: "goes-west-sst",
+      name: "NOAA GOES-West",
+      isNewestOnly: true,
+      list: erddapPasses({
+        ...CLEAR_SKY_SST,
+        host: hosts.PFEG,
+        dataset: datasets.GOES_WEST_SST,
+        axes: { northFirst: true },
+      }),
+    },
+    east: {
+      id: "goes-east-sst",
+      name: "NOAA GOES-East",
+      isNewestOnly: true,
+      list: erddapPasses({
+        layerId: "sst",
+        variable: "sst",
+        step: 0.02,
+        host: hosts.AOML,
+        dataset: datasets.GOES_EAST_SST,
+        keepsFewDays: true,
+      }),
+    },
   };
-  // ACSPO's newest day is 40 hours old just before the next is posted.
-  const fallback = { source: goesWest, afterMs: 44 * HOUR_MS };
-  return observationFeed({ layerId: "sst", sources: [acspo], fallback });
 }
 
 async function readAcspo(host: Host, path: string, bounds: Bounds, time: number) {

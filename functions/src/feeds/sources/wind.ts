@@ -1,11 +1,11 @@
-import type { Bounds } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
-import { posix } from "node:path";
 import { coarsenToPeaks } from "../coarsening";
 import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";
 import type { Host } from "../http";
+import { downloadFiltered } from "../servers/nomads";
 import type { FeedSettings } from "../settings";
+import { shareCrops } from "../sharing";
 import { inLayerUnits } from "../units";
 import { gfsFeed, type GfsModel, gfsOutlookFeed } from "./gfs";
 
@@ -15,6 +15,11 @@ const FIELDS = [
   { name: "VGRD", surface: "10 m above ground", parameter: "0.2.3", level: 10 },
   { name: "GUST", surface: "surface", parameter: "0.2.22" },
 ];
+
+const FILTER_SWITCHES = FIELDS.flatMap(({ name, surface }) => [
+  `var_${name}`,
+  `lev_${surface.replaceAll(" ", "_")}`,
+]);
 
 const inKnots = (grid: Grid) => inLayerUnits("wind", { grid, units: "m/s" });
 
@@ -29,7 +34,7 @@ export function windOutlookFeed(settings: FeedSettings): RealFeed {
   });
 }
 
-function windModel({ hosts, datasets }: FeedSettings): GfsModel {
+function windModel({ hosts, datasets, regions, share }: FeedSettings): GfsModel {
   return {
     name: "NOAA GFS",
     pattern: datasets.GFS,
@@ -38,8 +43,10 @@ function windModel({ hosts, datasets }: FeedSettings): GfsModel {
     toLayers: (grids) => ({ wind: grids.map(inKnots) }),
     downloads: {
       gfs: (path) => downloadByRange(hosts.GFS_BUCKET, path),
-      "gfs-nomads": (path, area) => downloadFiltered(hosts.NOMADS_FILTER, path, area),
+      "gfs-nomads": (path, areas) =>
+        downloadFiltered(hosts.NOMADS_FILTER, path, areas, FILTER_SWITCHES),
     },
+    cropOf: shareCrops(share, regions),
   };
 }
 
@@ -63,21 +70,4 @@ async function downloadByRange(host: Host, path: string): Promise<Buffer> {
 function entryOf(line: string) {
   const [, offset, , name, surface] = line.split(":");
   return { offset: Number(offset), name, surface };
-}
-
-function downloadFiltered(host: Host, path: string, area: Bounds): Promise<Buffer> {
-  const query = new URLSearchParams({
-    dir: `/${posix.dirname(path)}`,
-    file: posix.basename(path),
-    subregion: "",
-    toplat: String(area.north),
-    bottomlat: String(area.south),
-    leftlon: String((area.west + 360) % 360),
-    rightlon: String((area.east + 360) % 360),
-  });
-  for (const { name, surface } of FIELDS) {
-    query.set(`var_${name}`, "on");
-    query.set(`lev_${surface.replaceAll(" ", "_")}`, "on");
-  }
-  return host.bytes(`?${query}`, { format: "GRIB" });
 }
