@@ -10,14 +10,14 @@ const SPARE_MS = 12 * HOUR_MS;
 export function localFeed(
   id: string,
   timesOnOffer: (now: number, region: Region) => number[],
-  make: (region: Region, time: number) => Pick<GridProduct, "source" | "layers"> | null,
+  make: (region: Region, time: number) => Promise<Pick<GridProduct, "source" | "layers"> | null>,
 ): Feed {
   return {
     id,
     async *read({ region, now, stored }) {
       for (const time of timesOnOffer(now, region)) {
         if (stored.some(({ sourceTime }) => sourceTime === time)) continue;
-        const product = make(region, time);
+        const product = await make(region, time);
         if (product) yield { key: new Date(time).toISOString(), sourceTime: time, ...product };
       }
     },

@@ -16,7 +16,7 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import { readAreaFolder } from "../../scripts/chart/areaFolder";
 import { CommandError } from "../../scripts/command";
-import { recordedFeeds } from "./recordings";
+import { recordedFeeds } from "./replay";
 import { sampleFeeds } from "./sample";
 
 const STORM_FEEDS = ["radar", "lightning"];
@@ -65,14 +65,7 @@ export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) =>
 function chooseFeeds({ live, recordings }: OceanChoice, start: number): Feed[] {
   if (live && recordings) throw new CommandError("Choose --live or --recordings, not both.");
   if (live) return realFeeds();
-  if (recordings === undefined) return sampleFeeds(start);
-  const grids = [path.join(recordings, "ocean"), recordings].find((folder) =>
-    existsSync(path.join(folder, "sst.nc")),
-  );
-  if (grids) return recordedFeeds(grids, start);
-  throw new CommandError(
-    `${recordings} is not a folder of recordings: it has no sst.nc or ocean/sst.nc.`,
-  );
+  return recordings === undefined ? sampleFeeds(start) : recordedFeeds(recordings, start);
 }
 
 function broken({ id }: Feed): Feed {

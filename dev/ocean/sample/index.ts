@@ -51,14 +51,14 @@ export function sampleFeeds(start: number): Feed[] {
         if (!layerReaches(id, region)) return [];
         return isNorthwest(region) ? times(now) : times(now).slice(-1);
       },
-      (region, time) => ({
+      async (region, time) => ({
         source: SAMPLE_SOURCE,
         layers: { [id]: [{ time, bands: [makeGrid(region, (time - start) / HOUR_MS)] }] },
       }),
     );
 
   const forecast = (id: string, age: number, ...models: Model[]) =>
-    localFeed(id, hoursAgo([age]), (region) => {
+    localFeed(id, hoursAgo([age]), async (region) => {
       const runs = models.map((model) => runModel(modelIn(region, model), region.bounds, start));
       return { source: SAMPLE_SOURCE, layers: Object.assign({}, ...runs) };
     });
