@@ -25,6 +25,8 @@ export const DEFAULT_UNITS: Units = {
 export interface DisplayUnit {
   symbol: string;
   decimals: number;
+  /** Set for a departure from the usual, whose figure has a plus sign above zero. */
+  isSigned?: boolean;
   fromStored(value: number): number;
   toStored(value: number): number;
 }
@@ -36,6 +38,7 @@ const unit = (symbol: string, decimals: number, size = 1, zero = 0): DisplayUnit
   toStored: (value) => (value - zero) * size,
 });
 
+const signed = (plain: DisplayUnit): DisplayUnit => ({ ...plain, isSigned: true });
 const fixed = (only: DisplayUnit) => () => only;
 const bySystem = (imperial: DisplayUnit, metric: DisplayUnit) => (units: Units) =>
   units.system === "imperial" ? imperial : metric;
@@ -56,7 +59,7 @@ const QUANTITIES = {
   depthM: (units: Units) => DEPTHS[units.depth],
   waveM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
   tideM: bySystem(unit("ft", 1, METERS_PER_FOOT), unit("m", 2)),
-  seaHeightM: bySystem(unit("in", 0, CM_PER_INCH / 100), unit("cm", 0, 0.01)),
+  seaHeightM: bySystem(signed(unit("in", 0, CM_PER_INCH / 100)), signed(unit("cm", 0, 0.01))),
   boatLengthM: bySystem(unit("ft", 0, METERS_PER_FOOT), unit("m", 1)),
   lengthCm: bySystem(unit("in", 1, CM_PER_INCH), unit("cm", 0)),
   weightKg: bySystem(unit("lb", 1, KG_PER_POUND), unit("kg", 1)),
@@ -93,14 +96,23 @@ export function formatNumber(value: number, decimals: number): string {
   return value < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
 }
 
+/** Formats a stored value in a unit, without the unit's symbol. */
+export function formatFigure(
+  value: number,
+  { fromStored, decimals, isSigned }: DisplayUnit,
+): string {
+  const figure = formatNumber(fromStored(value), decimals);
+  return isSigned && Number(figure) > 0 ? `+${figure}` : figure;
+}
+
 export function measure(
   quantity: Quantity,
   value: number | null | undefined,
   units: Units,
 ): Measure {
   if (value === null || value === undefined) return { figure: MISSING, unit: "" };
-  const { symbol, decimals, fromStored } = displayUnit(quantity, units);
-  return { figure: formatNumber(fromStored(value), decimals), unit: symbol };
+  const shown = displayUnit(quantity, units);
+  return { figure: formatFigure(value, shown), unit: shown.symbol };
 }
 
 /** Formats a stored value in the user's units, such as "63.8 °F". */

@@ -18,8 +18,8 @@ export const NO_LIMITS: Limits = { surfaceRange: null, waterColor: null, depthRa
 
 /** The values that a limit can end at, in each unit. */
 const STOPS: Record<Units["temperature" | "depth"], number[]> = {
-  fahrenheit: numbersFrom(40, 89),
-  celsius: numbersFrom(8, 63).map((halves) => halves / 2),
+  fahrenheit: numbersFrom(32, 94),
+  celsius: numbersFrom(0, 69).map((halves) => halves / 2),
   fathoms: [0, 10, 20, 30, 40, 50, 60, 75, 100, 125, 150, 200, 300, 500, 1000, 1500, 3000],
   feet: [0, 60, 120, 180, 240, 300, 360, 450, 600, 750, 900, 1200, 1800, 3000, 6000, 9000, 18000],
   meters: [0, 20, 40, 60, 80, 100, 125, 150, 200, 250, 300, 400, 600, 1000, 2000, 3000, 6000],

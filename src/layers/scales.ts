@@ -1,9 +1,10 @@
 import { displayUnit, type Quantity, type Units } from "@core/format/units";
+import type { Region } from "@core/geo/regions";
 import type { FieldId, SwitchId } from "@core/ocean/layers";
 import type { Ramp, ValueRange } from "@core/render/raster";
 import { clamp } from "@core/util/math";
 import { scaleLinear } from "d3-scale";
-import { schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
+import { schemeBrBG, schemeRdBu, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
 
 /** How a layer's values become colors. */
 export interface ColorScale {
@@ -12,7 +13,9 @@ export interface ColorScale {
   quantity: Quantity;
   ramp: Ramp;
   /** The values at the ramp's ends, in the stored unit. Without it, the colors fit the view. */
-  range?: ValueRange;
+  range?: ValueRange | ((region: Region) => ValueRange);
+  /** What the two ends mean, where their figures would not say. The legend then shows both. */
+  endNames?: { low: string; high: string };
 }
 
 const reversed = (stops: readonly string[]) => [...stops].reverse();
@@ -29,8 +32,18 @@ export const SCALES = {
   chlorophyll: {
     field: "chlorophyll",
     quantity: "chlorophyll",
-    ramp: ["#24308F", "#2563C9", "#3FA7DC", "#5CCBB0", "#7CC65A", "#D9DB4A", "#E89A32", "#9C4A1C"],
-    range: { low: 0.05, high: 20 },
+    ramp: [
+      "#2A1668",
+      "#24308F",
+      "#2563C9",
+      "#3FA7DC",
+      "#5CCBB0",
+      "#7CC65A",
+      "#D9DB4A",
+      "#E89A32",
+      "#9C4A1C",
+    ],
+    range: { low: 0.02, high: 20 },
   },
   clarity: {
     field: "clarity",
@@ -41,14 +54,23 @@ export const SCALES = {
   hyperspectral: {
     field: "hyperspectral",
     quantity: "wavelength",
-    ramp: ["#4B36B8", "#2A6FE0", "#22B5DD", "#2CC79A", "#6CCB45", "#D3D63A"],
-    range: { low: 450, high: 560 },
+    ramp: ["#4A1580", "#4B36B8", "#2A6FE0", "#22B5DD", "#2CC79A", "#6CCB45", "#D3D63A"],
+    range: { low: 430, high: 560 },
   },
   salinity: {
     field: "salinity",
     quantity: "salinity",
     ramp: schemeBrBG[9],
-    range: { low: 28, high: 34 },
+    range: (region: Region) => region.scales.salinity,
+  },
+  seaHeight: {
+    field: "seaHeight",
+    quantity: "seaHeightM",
+    // Without the darkest color at each end, over which lines and labels would not show.
+    ramp: reversed(schemeRdBu[11].slice(1, -1)),
+    // The region's survey gives the range. This one lasts only until that has been read.
+    range: { low: -0.3, high: 0.3 },
+    endNames: { low: "Cold", high: "Warm" },
   },
   depth: {
     field: "depth",
@@ -88,7 +110,7 @@ export const SCALES = {
     field: "currentSpeed",
     quantity: "currentKt",
     ramp: ["#7FE0C80D", "#25B09B80", "#0A93ABD9", "#146BD6", "#3F3DE6"],
-    range: { low: 0, high: 2 },
+    range: (region: Region) => region.scales.currents,
   },
   radar: {
     field: "radar",
@@ -102,6 +124,12 @@ export const SCALES = {
 export type ScaleId = keyof typeof SCALES;
 
 export const isScaled = (id: string): id is ScaleId => id in SCALES;
+
+/** The values at the ends of a layer's colors in a region. Undefined if they fit the view. */
+export function fixedRange(id: ScaleId, region: Region): ValueRange | undefined {
+  const { range }: ColorScale = SCALES[id];
+  return typeof range === "function" ? range(region) : range;
+}
 
 /**
  * The colors for FishScore 0 to 100. They change most above 50, where most fishable water scores.

@@ -3,6 +3,8 @@ import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layer
 import type { PassChoice } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
 import type { Units } from "@core/format/units";
+import { centerOf } from "@core/geo";
+import { nearestRegion, type Region } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
 import { type FieldId, FIELDS, LAYERS, type SwitchId } from "@core/ocean/layers";
 import { FLOW_IDS } from "@core/render/flow";
@@ -22,7 +24,7 @@ import { resolveSpecies, type SpeciesContext, type SpeciesId } from "@core/speci
 import { MINUTE_MS } from "@core/time";
 import { limitsOf } from "./limits";
 import {
-  type ColorScale,
+  fixedRange,
   HEATMAP_RAMP,
   isScaled,
   MATCH_RAMP,
@@ -77,7 +79,13 @@ export interface Choices extends SpeciesContext {
   time: number;
   pass: PassChoice | null;
   scanTime: number | null;
+  region: Region;
+  /** The range of the region's sea-surface heights, once it is known. */
+  heightRange: ValueRange | undefined;
 }
+
+/** The region whose scales color a view. One scale serves the whole view, so that no seam shows. */
+export const regionOfView = ({ bounds }: Viewport) => nearestRegion(centerOf(bounds));
 
 const TICK_MS = 5 * MINUTE_MS;
 
@@ -123,11 +131,13 @@ function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
   if (id === "heatmap") return { id, opacity, speciesId, myWater, surface, time };
   if (!isScaled(id)) return null;
 
-  const scale: ColorScale = SCALES[id];
-  const field = id === "sst" ? surface : id === "subsurface" ? subsurface : scale.field;
+  const field = id === "sst" ? surface : id === "subsurface" ? subsurface : SCALES[id].field;
   // Colors that would fit the view span the water that "Show only" keeps instead.
-  const range = scale.range ?? limitsOf(settings).find((limit) => limit.field === field)?.range;
+  const range =
+    fixedRange(id, choices.region) ??
+    limitsOf(settings).find((limit) => limit.field === field)?.range;
   const layer = { id, opacity, field, range };
+  if (id === "seaHeight") return { ...layer, range: choices.heightRange ?? range };
   if (id === "radar") return scanTime === null ? null : { ...layer, time: scanTime };
   const isForecast = LAYERS[FIELDS[field].layerId].kind === "forecast";
   return isForecast ? { ...layer, time } : { ...layer, passTime: passTimeOf(field, pass) };

@@ -1,4 +1,4 @@
-import { ISOTHERM_CELL_PT, isothermsOf } from "@/layers/isotherms";
+import { LEVEL_CELL_PT, levelLinesOf } from "@/layers/levelLines";
 import { roundRange, SCALES } from "@/layers/scales";
 import { displayUnit, type Units } from "@core/format/units";
 import type { Viewport } from "@core/geo/viewport";
@@ -26,7 +26,7 @@ export function waterShapesOf(
   brightness: number,
 ) {
   const band = bandOf("sst");
-  const view = viewInCellsOf(viewport, ISOTHERM_CELL_PT);
+  const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const cells = { lattice: water, firstRow: 0, firstCol: 0, rows: water.rows, cols: water.cols };
   const stored = Uint16Array.from(water.values, (value) => quantize(band, value));
   const codes = resampleSmooth(cells, tuckUnderLand(cells, stored, view), view);
@@ -48,5 +48,5 @@ export function waterShapesOf(
       path: rings.map((ring) => `M${ring.map(corner).join("L")}Z`).join(""),
     };
   });
-  return { fills, isotherms: isothermsOf(grid, view, range, displayUnit("temperatureC", units)) };
+  return { fills, isotherms: levelLinesOf(grid, view, range, displayUnit("temperatureC", units)) };
 }

@@ -29,11 +29,19 @@ export function flowView(viewport: Viewport): RasterView {
   return viewInCellsOf(viewport, CELL_PT);
 }
 
+interface FlowRequest {
+  flow: Flow;
+  /** The value that counts as full strength, in the field's unit. Anything stronger is drawn alike. */
+  fullStrength: number;
+  viewport: Viewport;
+  time: number;
+}
+
 /** Reads a flow's field for the screen. The scope's view must be the `flowView` of the viewport. */
 export async function readFlowField(
   openGrids: GridOpener,
   scope: GridScope,
-  { flow, viewport, time }: { flow: Flow; viewport: Viewport; time: number },
+  { flow, fullStrength, viewport, time }: FlowRequest,
 ): Promise<FlowField> {
   const requests = [flow.strengthField, flow.directionField].map((field) => ({
     field,
@@ -51,7 +59,7 @@ export async function readFlowField(
       const strength = strengths.codes[cell];
       const direction = directions.codes[cell];
       if (!isSea[col] || strength === GAP || direction === GAP) continue;
-      const share = dequantize(strengths.band, strength) / flow.fullStrength;
+      const share = dequantize(strengths.band, strength) / fullStrength;
       // A dead calm has no direction to show.
       if (share > 0)
         drifts[cell] = encodeDrift(dequantize(directions.band, direction) + turn, share);

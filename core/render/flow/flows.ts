@@ -7,10 +7,6 @@ export type Spread = readonly [calm: number, full: number];
 /** How a layer's values become moving marks. Lengths are in points. */
 export interface Flow {
   strengthField: FieldId;
-  /**
-   * The value that counts as full strength, in the field's unit. Anything stronger is drawn alike.
-   */
-  fullStrength: number;
   directionField: FieldId;
   /** Whether the direction is where the flow comes from, as for wind and waves but not currents. */
   isNamedBySource: boolean;
@@ -32,7 +28,6 @@ export interface Flow {
 export const FLOWS = {
   currents: {
     strengthField: "currentSpeed",
-    fullStrength: 2,
     directionField: "currentDirection",
     isNamedBySource: false,
     speed: [3, 60],
@@ -45,7 +40,6 @@ export const FLOWS = {
   },
   swell: {
     strengthField: "swellHeight",
-    fullStrength: 5,
     directionField: "swellDirection",
     isNamedBySource: true,
     speed: [12, 20],
@@ -58,7 +52,6 @@ export const FLOWS = {
   },
   waves: {
     strengthField: "waveHeight",
-    fullStrength: 5,
     directionField: "waveDirection",
     isNamedBySource: true,
     speed: [12, 32],
@@ -71,7 +64,6 @@ export const FLOWS = {
   },
   wind: {
     strengthField: "windSpeed",
-    fullStrength: 40,
     directionField: "windDirection",
     isNamedBySource: true,
     speed: [8, 120],

@@ -6,7 +6,8 @@ import { MapImage } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { Isotherms } from "./Isotherms";
+import { EddyLabels } from "./EddyLabels";
+import { LevelLines } from "./LevelLines";
 
 /** Every shaded layer as one image, with its isotherms, and "No data" on its larger gaps. */
 export function OceanImage() {
@@ -23,7 +24,8 @@ export function OceanImage() {
   return (
     <>
       <MapImage uri={image.uri} bounds={image.scene.viewport.bounds} />
-      <Isotherms image={image} />
+      <LevelLines image={image} />
+      <EddyLabels scene={image.scene} />
       {image.gapLabels.map(({ layerIndex, field, ...point }) => (
         <MapLabel
           key={`${point.lat},${point.lon}`}

@@ -1,6 +1,13 @@
 import { useIsPro } from "@/access/entitlement";
 import { useLegalAreas } from "@/chart/legalAreas";
-import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } from "@/layers/scene";
+import {
+  followsSlider,
+  regionOfView,
+  type Scene,
+  type SceneLayer,
+  sceneLayers,
+  slowTick,
+} from "@/layers/scene";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useIsMapMoving, useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
@@ -14,13 +21,15 @@ import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
 import type { Viewport } from "@core/geo/viewport";
 import { useEffect, useState } from "react";
+import { useHeightSurvey } from "./useHeightSurvey";
 import { usePasses } from "./usePasses";
 import { useRadarScan } from "./useRadarScan";
 
 const REST_MS = 400;
 
-function useSceneLayers(): SceneLayer[] {
-  return sceneLayers({
+function useSceneLayers(viewport: Viewport | null): SceneLayer[] {
+  const region = viewport && regionOfView(viewport);
+  const choices = {
     settings: useLayerSettings(),
     shown: useShownLayers(),
     speciesId: useTargetSpecies().id,
@@ -29,15 +38,17 @@ function useSceneLayers(): SceneLayer[] {
     time: useMapTime(),
     pass: usePasses().pass,
     scanTime: useRadarScan(),
-  });
+    heightRange: useHeightSurvey(region)?.range,
+  };
+  return region ? sceneLayers({ ...choices, region }) : [];
 }
 
 /** What the map should show now. Null until it has a view and the app has a manifest. */
 export function useScene(): Scene | null {
-  const layers = useSceneLayers();
   const settled = useViewport();
   const rested = useRestedViewport();
-  const viewport = layers.some(({ id }) => id === "waterMatch") ? rested : settled;
+  const viewport = useWaterMatchRef() ? rested : settled;
+  const layers = useSceneLayers(viewport);
   const oceanRevision = useOceanRevision(
     layers.some(({ id }) => id === "radar") ? "radar" : undefined,
   );

@@ -1,7 +1,7 @@
 import { type ColorScale, roundRange, SCALES } from "@/layers/scales";
 import type { FieldLayer } from "@/layers/scene";
 import { WATER_LAYER_IDS } from "@/ocean/layerSwitches";
-import { displayUnit, formatNumber, type Units } from "@core/format/units";
+import { displayUnit, formatFigure, type Units } from "@core/format/units";
 import { FLOW_TINTS } from "@core/render/flow";
 import {
   bandOf,
@@ -42,17 +42,20 @@ export function percentKey(ramp: Ramp, high: string): ColorKey {
 }
 
 export function fieldKey(layer: FieldLayer, facts: LayerFacts, units: Units): ColorKey {
-  const { ramp, quantity } = SCALES[layer.id];
-  const { fromStored, toStored, symbol, decimals } = displayUnit(quantity, units);
+  const { ramp, quantity, endNames }: ColorScale = SCALES[layer.id];
+  const unit = displayUnit(quantity, units);
+  const { fromStored, toStored, symbol, decimals } = unit;
   const figureOf = (value: number) => {
-    const figure = formatNumber(fromStored(value), decimals);
+    const figure = formatFigure(value, unit);
     return decimals > 0 ? figure.replace(/\.?0+$/, "") : figure;
   };
   const range = keyedRange(layer, facts, units);
   const placeOf = rampScale(layer.field, range);
+  const endOf = (end: keyof ValueRange) =>
+    (endNames ? `${endNames[end]} ` : "") + figureOf(range[end]);
   const ends = {
-    low: figureOf(range.low) + (quantity === "temperatureC" ? "°" : ""),
-    high: `${figureOf(range.high)} ${symbol}`,
+    low: endOf("low") + (quantity === "temperatureC" ? "°" : ""),
+    high: `${endOf("high")} ${symbol}`,
   };
   const ticksAt = (values: number[]) =>
     values
@@ -82,7 +85,7 @@ export function fieldKey(layer: FieldLayer, facts: LayerFacts, units: Units): Co
  */
 function keyedRange({ id, field }: FieldLayer, { range, inView }: LayerFacts, units: Units) {
   const scale: ColorScale = SCALES[id];
-  if (!inView || !scale.range || !WATER_LAYER_IDS.includes(id)) return range;
+  if (!inView || !scale.range || scale.endNames || !WATER_LAYER_IDS.includes(id)) return range;
   const twoFigures = (value: number) => Number(value.toPrecision(2));
   const rounded =
     bandOf(field).scale === "log"

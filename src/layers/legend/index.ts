@@ -92,6 +92,8 @@ function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: stri
       return [SWITCHES.clarity.name, "Clarity"];
     case "hyperspectral":
       return [SWITCHES.hyperspectral.name, "Hue"];
+    case "seaHeight":
+      return [SWITCHES.seaHeight.name, "SSH"];
     default:
       return [SWITCHES[layer.id].name];
   }

@@ -23,11 +23,17 @@ const sized = (bounds) => ({ bounds, width: 390, height: 700 });
 const OFFSHORE = sized({ south: 46.2, west: -125.8, north: 47.4, east: -124.8 });
 const COAST = sized({ south: 46, west: -124.8, north: 48, east: -123.2 });
 const TIMES = [NOW, NOW + HOUR_MS];
+const FULL = { wind: 40, waves: 5, swell: 5, currents: 2 };
 const STEADY = { wind: [20, -5, 25], waves: [2, 8, 280], swell: [3, 12, 270], currents: [1, 0.2] };
 
 function fieldFrom(ocean, id, viewport, time = NOW) {
   const scope = scopeOf(ocean, { view: flowView(viewport) });
-  return readFlowField(createGridOpener(1e7), scope, { flow: FLOWS[id], viewport, time });
+  return readFlowField(createGridOpener(1e7), scope, {
+    flow: FLOWS[id],
+    fullStrength: FULL[id],
+    viewport,
+    time,
+  });
 }
 
 function fieldOf(id, bands, { viewport = OFFSHORE, time = NOW, ...frame }: any = {}) {

@@ -1,5 +1,5 @@
 import { formatBreakStep, MAX_BREAK_LABELS, readBreakSteps } from "@/layers/breakSteps";
-import { ISOTHERM_CELL_PT, isothermsOf, MAX_ISOTHERMS } from "@/layers/isotherms";
+import { LEVEL_CELL_PT, levelLinesOf, MAX_LEVEL_LINES } from "@/layers/levelLines";
 import { gapLabelOf } from "@/layers/legend";
 import { rendererOf } from "@/layers/scene";
 import { PALETTES } from "@/ui/palettes";
@@ -26,7 +26,7 @@ const sstOf = (degreesAt, frame = {}) =>
   frameOf("sst", [(center) => FAHRENHEIT.toStored(degreesAt(center))], frame);
 
 async function gridOf(degreesAt) {
-  const view = viewInCellsOf(viewport, ISOTHERM_CELL_PT);
+  const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const scope = scopeOf(oceanOf(sstOf(degreesAt)), view);
   const [build] = await createGridOpener(1e6)(scope, [{ field: "sst", isSmooth: true }]);
   return [build(), view] as const;
@@ -34,7 +34,7 @@ async function gridOf(degreesAt) {
 
 describe("isotherms", () => {
   const span = { low: FAHRENHEIT.toStored(55), high: FAHRENHEIT.toStored(65) };
-  const trace = async (degreesAt) => isothermsOf(...(await gridOf(degreesAt)), span, FAHRENHEIT);
+  const trace = async (degreesAt) => levelLinesOf(...(await gridOf(degreesAt)), span, FAHRENHEIT);
   const coolerNorthward = ({ lat }) => 65 - 5 * (lat - 46);
 
   test("lie at round degrees, and their labels say which", async () => {
@@ -65,8 +65,8 @@ describe("isotherms", () => {
 
   test("stay few in busy water", async () => {
     const lines = await trace(({ lat, lon }) => 60 + 5 * Math.sin(15 * lat) * Math.sin(12 * lon));
-    expect(lines).toHaveLength(MAX_ISOTHERMS.lines);
-    expect(lines.filter(({ label }) => label)).toHaveLength(MAX_ISOTHERMS.labels);
+    expect(lines).toHaveLength(MAX_LEVEL_LINES.lines);
+    expect(lines.filter(({ label }) => label)).toHaveLength(MAX_LEVEL_LINES.labels);
   });
 });
 

@@ -1,4 +1,5 @@
-import { slowTick } from "@/layers/scene";
+import { fixedRange } from "@/layers/scales";
+import { regionOfView, slowTick } from "@/layers/scene";
 import { openViewGrids, readView } from "@/layers/viewGrids";
 import { useOceanQuery } from "@/ocean";
 import { useMapTime } from "@/ocean/timeline";
@@ -8,11 +9,12 @@ import { type FlowField, type FlowId, FLOWS, flowView, readFlowField } from "@co
 /** A layer's directions and strengths over the view, at the slider's time. */
 export function useFlowField(id: FlowId, viewport: Viewport): FlowField | undefined {
   const time = slowTick(useMapTime());
+  const fullStrength = fixedRange(id, regionOfView(viewport))!.high;
   return useOceanQuery({
     queryKey: ["flow", id, viewport, time],
     queryFn: () =>
       readView(flowView(viewport), (scope) =>
-        readFlowField(openViewGrids, scope, { flow: FLOWS[id], viewport, time }),
+        readFlowField(openViewGrids, scope, { flow: FLOWS[id], fullStrength, viewport, time }),
       ),
     structuralSharing: false,
   }).data?.value;

@@ -1,5 +1,6 @@
-import { type Isotherm, ISOTHERM_CELL_PT, isothermsOf } from "@/layers/isotherms";
+import { type LevelLine, LEVEL_CELL_PT, levelLinesOf } from "@/layers/levelLines";
 import type { MapImageFile } from "@/layers/mapImage";
+import { SCALES } from "@/layers/scales";
 import { readGrid, readView } from "@/layers/viewGrids";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapLine } from "@/map/components/shapes";
@@ -8,7 +9,7 @@ import { useOceanQuery } from "@/ocean";
 import { useHasIsotherms } from "@/ocean/layerSettings";
 import { withOpacity } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
-import { displayUnit, type Units } from "@core/format/units";
+import { displayUnit, type Quantity, type Units } from "@core/format/units";
 import type { Viewport } from "@core/geo/viewport";
 import { type GridRequest, type ValueRange, viewInCellsOf } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
@@ -17,20 +18,24 @@ import { Fragment } from "react";
 const LINE_OPACITY = 0.9;
 
 /** All that decides the lines, so that they are not traced again for a change in another layer. */
-interface IsothermRequest {
+interface LinesRequest {
   request: GridRequest;
   range: ValueRange;
   viewport: Viewport;
+  quantity: Quantity;
   units: Units;
 }
 
-/** Labelled lines of equal temperature, for the topmost temperature layer of the image. */
-export function Isotherms({ image }: { image: MapImageFile }) {
+/**
+ * Labelled lines of equal value, for the topmost layer that has them: sea-surface height always,
+ * since the water runs along them, and a temperature if isotherms are on.
+ */
+export function LevelLines({ image }: { image: MapImageFile }) {
   const color = withOpacity(usePalette().caution, LINE_OPACITY);
-  const request = useHasIsotherms() ? requestOf(image) : undefined;
+  const request = requestOf(image, useHasIsotherms());
   const { data } = useOceanQuery({
-    queryKey: ["isotherms", request],
-    queryFn: request ? () => loadIsotherms(request) : skipToken,
+    queryKey: ["level lines", request],
+    queryFn: request ? () => loadLines(request) : skipToken,
   });
   if (!request) return null;
   return data?.map(({ points, label }, index) => (
@@ -41,24 +46,33 @@ export function Isotherms({ image }: { image: MapImageFile }) {
   ));
 }
 
-function requestOf({ scene, facts }: MapImageFile): IsothermRequest | undefined {
+function requestOf(
+  { scene, facts }: MapImageFile,
+  hasIsotherms: boolean,
+): LinesRequest | undefined {
   const { layers, viewport, units } = scene;
   const subjects = layers.flatMap((layer, index) => {
-    if (layer.id !== "sst" && layer.id !== "subsurface") return [];
+    if (!("field" in layer)) return [];
+    const { quantity } = SCALES[layer.id];
+    const isHeight = layer.id === "seaHeight";
+    if (!isHeight && !(hasIsotherms && quantity === "temperatureC")) return [];
+    // The colors of height span the whole region, of which the view may hold little.
+    const { range, inView = range } = facts[index];
     const { field, time, passTime } = layer;
     const request = { field, time, passTime, isSmooth: true };
-    return { request, range: facts[index].range, viewport, units };
+    return { request, range: isHeight ? inView : range, viewport, quantity, units };
   });
   return subjects.pop();
 }
 
-async function loadIsotherms({
+async function loadLines({
   request,
   range,
   viewport,
+  quantity,
   units,
-}: IsothermRequest): Promise<Isotherm[]> {
-  const view = viewInCellsOf(viewport, ISOTHERM_CELL_PT);
+}: LinesRequest): Promise<LevelLine[]> {
+  const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const { value: grid } = await readView(view, (scope) => readGrid(scope, request));
-  return isothermsOf(grid, view, range, displayUnit("temperatureC", units));
+  return levelLinesOf(grid, view, range, displayUnit(quantity, units));
 }

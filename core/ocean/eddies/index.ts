@@ -1,0 +1,3 @@
+export * from "./find";
+export * from "./survey";
+export * from "./wording";
