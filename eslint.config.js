@@ -59,7 +59,7 @@ const IMPORT_ORDER = {
     records account trips api sync tracks logbook saved`,
   "core/conditions": "almanac tides .",
   "core/logbook": "snapshot effort . season",
-  "core/ocean": "layers tiles bottom sampling storms",
+  "core/ocean": "layers tiles bottom sampling eddies storms",
   "core/render": "raster flow",
   "core/scoring": "fishScore waterMatch",
   "core/trips": "routing planner week returnClock spots helm report",

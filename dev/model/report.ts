@@ -82,6 +82,7 @@ function waterStructure({ say, each, numberOf }: Sheet): string[] {
       "The current runs up to {current}.",
       numberOf("{current}") >= STRONG_CURRENT && "Allow for it when you set your gear.",
     ),
+    say("By the height of the sea, {eddy}. Bait gathers along an eddy's edge."),
     say("The stops lie in {depth}.", "The bottom changes by {relief}."),
   ];
 }

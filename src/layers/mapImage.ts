@@ -6,6 +6,7 @@ import { SCRATCH_FOLDER } from "@/services/files";
 import { createLog } from "@/services/log";
 import { useStore } from "@/services/useStore";
 import { CHART_BRIGHTNESS, PALETTES } from "@/ui/palettes";
+import { framesAt } from "@core/ocean/sampling";
 import { prepareImage, rasterView, type RenderedImage } from "@core/render/raster";
 import { once } from "es-toolkit/function";
 import { LRUCache } from "lru-cache";
@@ -18,6 +19,8 @@ const log = createLog("layers/mapImage");
 /** A scene rendered to a PNG file, which the map shows as an overlay. */
 export interface MapImageFile extends Omit<RenderedImage, "png">, Freshness {
   scene: Scene;
+  /** The regions of which a whole radar scan was drawn. */
+  scannedIds: string[];
   path: string;
   uri: string;
 }
@@ -82,10 +85,12 @@ export async function showScene(scene: Scene): Promise<void> {
     SLOW_MS,
   );
   try {
-    const { value: draw, ...freshness } = await openScene(scene);
+    const { value, ...freshness } = await openScene(scene);
     if (requestNumber < lastRequested) return;
-    const { png, ...notes } = draw();
-    const image = { ...notes, ...freshness, ...(await writeImageFile(png, requestNumber)), scene };
+    const { png, ...notes } = value.draw();
+    const scannedIds = freshness.isBehind ? [] : value.scannedIds;
+    const file = await writeImageFile(png, requestNumber);
+    const image = { ...notes, ...freshness, ...file, scene, scannedIds };
     if (requestNumber < lastShown) return await getServices().files.remove(image.path);
     recentImages.set(key, image);
     show(image, "drawn");
@@ -103,9 +108,14 @@ function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
     opacity: layer.opacity,
   }));
   const ink = { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] };
-  return readView(rasterView(viewport, isDraft), (scope) =>
-    prepareImage(openViewGrids, scope, renderers, ink),
-  );
+  return readView(rasterView(viewport, isDraft), async (scope) => ({
+    draw: await prepareImage(openViewGrids, scope, renderers, ink),
+    scannedIds: layers
+      .flatMap((layer) =>
+        layer.id === "radar" ? framesAt(scope.ocean.frames, "radar", layer.time!, scope.now) : [],
+      )
+      .map(({ regionId }) => regionId),
+  }));
 }
 
 /** Writes an image under a new file name, because the map caches images by URI. */

@@ -13,6 +13,7 @@ const BELOW_CARD = { spot: { x: 0.43, y: 0.56 }, scale: 0.003 };
 /** The point that is read out. One that was found by search has a name. */
 export interface ReadoutPoint extends LatLon {
   name?: string;
+  isModelLabelled?: boolean;
 }
 
 const readoutState = accountState<{ point: ReadoutPoint | null }>(() => ({ point: null }));
@@ -21,8 +22,8 @@ export function useReadoutPoint(): ReadoutPoint | null {
   return useStore(readoutState, ({ point }) => point);
 }
 
-export function openReadout({ lat, lon, name }: ReadoutPoint): void {
-  readoutState.point = { lat, lon, name };
+export function openReadout({ lat, lon, name, isModelLabelled }: ReadoutPoint): void {
+  readoutState.point = { lat, lon, name, isModelLabelled };
 }
 
 export function closeReadout(): void {

@@ -13,12 +13,15 @@ const MOST_OF_A_KIND = 12;
 const MOST_SUGGESTED = 4;
 /** Longer text can only be a pasted position or link. */
 const LONGEST_NAME = 100;
+const LIKE_A_POSITION = /\d\D+\d|:\/\//;
 
 export interface FoundPlace extends LatLon {
   kind: "position" | "waypoint" | "ground" | "port";
   name: string;
   /** What it is, such as "Canyon". */
   description: string;
+  /** Set where a model placed it, and no publisher has confirmed the position. */
+  isModelLabelled?: boolean;
 }
 
 interface Findings {
@@ -27,33 +30,55 @@ interface Findings {
   refusal?: string;
 }
 
+/** How a place answers to a text, best first. */
+const FITS = ["whole", "part", "misspelled"] as const;
+
+interface NamedPlace {
+  place: FoundPlace;
+  fit: (typeof FITS)[number];
+}
+
 /**
- * Finds a typed position, waypoints, grounds and ports, in that order, except that a whole name
- * comes first. With no text it suggests the nearest. `waypoints` are sorted nearest first.
+ * Finds a typed position, then whole names, then names with a word that starts as typed. Of each,
+ * the skipper's waypoints come first, and then the chart's places, nearest first. With no text it
+ * suggests the nearest. `waypoints` are sorted nearest first.
  */
 export function searchPlaces(
   text: string,
   waypoints: readonly SavedMark[],
   from: LatLon,
 ): Findings {
-  const wanted = text.trim().slice(0, LONGEST_NAME).toLowerCase();
-  const isWhole = ({ name }: { name: string }) =>
-    name.toLowerCase() === wanted || name.toLowerCase().startsWith(`${wanted},`);
-  const most = wanted === "" ? MOST_SUGGESTED : MOST_OF_A_KIND;
-  const marks = partition(searchMarks(waypoints, wanted), ({ record }) => isWhole(record)).flat();
+  const typed = text.trim().slice(0, LONGEST_NAME).toLowerCase();
+  const wanted = plainName(typed);
+  const rank = ({ fit }: NamedPlace) => FITS.indexOf(fit);
+  const nearestOfEachFit = (found: NamedPlace[]) =>
+    sortBy(found, [rank, ({ place }) => distanceNm(from, place)]);
+
+  const most = typed === "" ? MOST_SUGGESTED : MOST_OF_A_KIND;
+  const charted = [
+    ...(typed === "" || wanted !== "" ? findGrounds(wanted) : []),
+    ...(wanted === "" ? [] : findPorts(wanted)),
+  ];
+  const asTyped = charted.filter(({ fit }) => fit !== "misspelled");
   const named = [
-    marks.slice(0, most).flatMap(asPlace),
-    findGrounds(wanted, from).slice(0, most),
-    wanted === "" ? [] : findPorts(wanted).slice(0, most),
-  ].flat();
+    ...findWaypoints(typed, waypoints, most),
+    ...nearestOfEachFit(asTyped.length > 0 ? asTyped : charted).slice(0, most),
+  ];
   const { places, refusal } = findPositions(text, from);
-  return { places: [...places, ...partition(named, isWhole).flat()], refusal };
+  return { places: [...places, ...sortBy(named, [rank]).map(({ place }) => place)], refusal };
 }
 
-function asPlace({ kind, record }: SavedMark): FoundPlace[] {
-  if (kind !== "waypoints") return [];
-  const { lat, lon, name } = record;
-  return [{ kind: "waypoint", lat, lon, name, description: "Waypoint" }];
+function findWaypoints(typed: string, waypoints: readonly SavedMark[], most: number): NamedPlace[] {
+  const isWhole = ({ record }: SavedMark) => record.name.toLowerCase() === typed;
+  const marks = partition(searchMarks(waypoints, typed), isWhole).flat();
+  return marks.slice(0, most).flatMap((mark) => {
+    if (mark.kind !== "waypoints") return [];
+    const { lat, lon, name } = mark.record;
+    return {
+      place: { kind: "waypoint", lat, lon, name, description: "Waypoint" },
+      fit: isWhole(mark) ? "whole" : "part",
+    };
+  });
 }
 
 function findPositions(text: string, near: LatLon): Findings {
@@ -74,9 +99,13 @@ function findPositions(text: string, near: LatLon): Findings {
     };
   } catch (error) {
     if (!(error instanceof PositionError)) throw error;
-    const looksLikePosition = /\d\D+\d|:\/\//.test(text);
-    return { places: [], refusal: looksLikePosition ? error.message : undefined };
+    return { places: [], refusal: LIKE_A_POSITION.test(text) ? error.message : undefined };
   }
+}
+
+function fitOf(names: readonly string[], wanted: string): NamedPlace["fit"] {
+  if (names.includes(wanted)) return "whole";
+  return names.some((name) => ` ${name}`.includes(` ${wanted}`)) ? "part" : "misspelled";
 }
 
 const groundIndex = once(() => {
@@ -84,33 +113,38 @@ const groundIndex = once(() => {
   return { entries, fuzzy: new Fuse(entries, { keys: ["names"], threshold: 0.3 }) };
 });
 
-/** The grounds with a word that starts as typed, nearest first, or else those spelled much like it. */
-function findGrounds(text: string, from: LatLon): FoundPlace[] {
+/**
+ * The grounds with a word that starts as typed, or else those spelled much like it. A numbered bank
+ * is known by its number alone: "302 spot" is the 302 Bank, and "303 bank" is another place.
+ */
+function findGrounds(wanted: string): NamedPlace[] {
   const { entries, fuzzy } = groundIndex();
-  const wanted = plainName(text);
-  if (wanted === "" && text !== "") return [];
-  const exact = entries.filter(({ names }) =>
-    names.some((name) => ` ${name}`.includes(` ${wanted}`)),
-  );
-  const found =
-    exact.length > 0
-      ? sortBy(exact, [({ ground }) => distanceNm(from, ground)])
+  const numberIn = (name: string) => /\d+/.exec(name)?.[0];
+  const number = numberIn(wanted);
+  const alike = () =>
+    number
+      ? entries.filter(({ names }) => names.some((name) => numberIn(name) === number))
       : fuzzy.search(wanted).map(({ item }) => item);
-  return found.map(({ ground: { lat, lon, name, kind } }) => ({
-    kind: "ground",
-    lat,
-    lon,
-    name,
-    description: upperFirst(kind),
-  }));
+  const asTyped = entries.filter(({ names }) => fitOf(names, wanted) !== "misspelled");
+  const found = asTyped.length > 0 || LIKE_A_POSITION.test(wanted) ? asTyped : alike();
+  return found.map(({ ground: { lat, lon, name, kind, isModelLabelled }, names }) => {
+    const description = upperFirst(kind) + (isModelLabelled ? ", approximate" : "");
+    return {
+      place: { kind: "ground", lat, lon, name, description, isModelLabelled },
+      fit: fitOf(names, wanted),
+    };
+  });
 }
 
 /** A port is found at its entrance, since that is what a boat steers for. */
-function findPorts(text: string): FoundPlace[] {
-  return searchPorts(text).map(({ entrance, name, state }) => ({
-    ...entrance,
-    kind: "port",
-    name: `${name}, ${state}`,
-    description: "Entrance",
-  }));
+function findPorts(wanted: string): NamedPlace[] {
+  return searchPorts(wanted).map((port) => {
+    const names = namesOf(port).flatMap((name) => [name, `${name} ${port.state.toLowerCase()}`]);
+    const name = `${port.name}, ${port.state}`;
+    const description = "Entrance, approximate";
+    return {
+      place: { ...port.entrance, kind: "port", name, description, isModelLabelled: true },
+      fit: fitOf(names, wanted),
+    };
+  });
 }

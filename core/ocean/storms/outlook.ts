@@ -1,7 +1,7 @@
 import { range } from "es-toolkit/math";
 import { boundsContain, distanceNm, type LatLon, travel } from "../../geo";
-import { regionAt } from "../../geo/regions";
 import { MINUTE_MS } from "../../time";
+import { type Absence, absenceAt, type ServedIds } from "../layers";
 import type { Strike } from "../tiles";
 import { LIGHTNING_WINDOW_MS } from "./strikes";
 import type { Watch } from "./watches";
@@ -30,7 +30,8 @@ const WINDOW_SLACK_MS = 2 * MINUTE_MS;
 
 /** Why strikes may be missing. */
 export type Blindness =
-  | { cause: "outside" | "offline" | "unreported" }
+  | { cause: "unwatched"; absence: Absence }
+  | { cause: "offline" | "unreported" }
   | { cause: "stale"; ageMs: number }
   | { cause: "interrupted"; watchedMs: number };
 
@@ -41,6 +42,7 @@ export type LightningOutlook =
 
 interface Lookout {
   watches: readonly Watch[];
+  servedIds: ServedIds;
   now: number;
   isOnline: boolean;
 }
@@ -67,8 +69,10 @@ function blindnessWithin(rangeNm: number, from: LatLon, lookout: Lookout): Blind
   return points.map((point) => blindnessAt(point, lookout)).find(Boolean) ?? null;
 }
 
-function blindnessAt(point: LatLon, { watches, now, isOnline }: Lookout): Blindness | null {
-  if (!regionAt(point)) return { cause: "outside" };
+function blindnessAt(point: LatLon, lookout: Lookout): Blindness | null {
+  const { watches, servedIds, now, isOnline } = lookout;
+  const absence = absenceAt("lightning", point, servedIds);
+  if (absence) return { cause: "unwatched", absence };
   if (!isOnline) return { cause: "offline" };
   const watch = watches.find(({ bounds }) => boundsContain(bounds, point));
   if (!watch) return { cause: "unreported" };

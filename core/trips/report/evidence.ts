@@ -3,7 +3,9 @@ import { type MarineReport, WEATHER_FIELDS } from "../../conditions";
 import type { TideTable } from "../../conditions/tides";
 import type { Units } from "../../format/units";
 import { boundsAround } from "../../geo";
-import type { FieldId } from "../../ocean/layers";
+import { nearestRegion } from "../../geo/regions";
+import { type Eddy, surveyHeights } from "../../ocean/eddies";
+import type { FieldId, ServedIds } from "../../ocean/layers";
 import {
   freeLayersOf,
   type GridSample,
@@ -25,6 +27,7 @@ const WATER_FIELDS: FieldId[] = [
   "clarity",
   "currentSpeed",
   "salinity",
+  "seaHeight",
   "depth",
 ];
 /** The margin of data around a trip, because the seabed is read around each stop too. */
@@ -36,6 +39,7 @@ export interface ReportContext extends SpeciesContext {
   full: boolean;
   now: number;
   ocean: OceanSource;
+  servedIds: ServedIds;
   legal?: LegalAreas;
   surface: SurfaceField;
   tides: TideTable | null;
@@ -52,6 +56,7 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
   port: Port;
   sampler: Sampler;
   weather: RouteWeather;
+  eddies: Eddy[];
   /** Every sample read so far, so that the list of sources is exactly what was used. */
   samples: readonly GridSample[];
 }
@@ -63,7 +68,9 @@ export async function collectEvidence({ ocean, ...context }: ReportContext): Pro
   const scored = trip.speciesIds.flatMap((id) =>
     scoringFields(resolveSpecies(id, { myWater }), surface),
   );
-  const opened = await openSampler(full ? ocean : freeLayersOf(ocean), {
+  const permitted = full ? ocean : freeLayersOf(ocean);
+  const survey = await surveyHeights(permitted, nearestRegion(trip.stops[0]), now);
+  const opened = await openSampler(permitted, {
     fields: [surface, ...WEATHER_FIELDS, ...WATER_FIELDS, ...scored],
     area: boundsAround(trip.route, MARGIN_NM),
     span: { start: startOfHour(trip.departure), end: trip.runHome.end + DAY_MS },
@@ -88,6 +95,7 @@ export async function collectEvidence({ ocean, ...context }: ReportContext): Pro
     port: knownPort(trip.originPortId),
     sampler,
     weather,
+    eddies: survey?.eddies ?? [],
     samples,
   };
 }

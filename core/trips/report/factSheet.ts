@@ -3,6 +3,7 @@ import { measure } from "../../format/units";
 import type { Report, SectionId } from "../../records";
 import { keysOf } from "../../util/collections";
 import { describeTurn, exposedSpan } from "../planner";
+import { stormCoverageCautions, waterCoverageCautions } from "./coverage";
 import {
   atStops,
   collectEvidence,
@@ -30,6 +31,11 @@ const FINDERS: Record<SectionId, ((evidence: Evidence) => Finding[])[]> = {
   waterStructure: [waterFindings],
   whereToWork: [stopFindings],
   safety: [safetyFindings],
+};
+
+const CAUTIONS: Partial<Record<SectionId, (evidence: Evidence) => Caution[]>> = {
+  conditions: waterCoverageCautions,
+  safety: allCautions,
 };
 
 export interface SheetSection {
@@ -80,7 +86,7 @@ function sectionOf(id: SectionId, evidence: Evidence): SheetSection {
   return {
     id,
     facts: findings.filter((finding) => "value" in finding),
-    cautions: id === "safety" ? allCautions(evidence) : [],
+    cautions: CAUTIONS[id]?.(evidence) ?? [],
     missing: findings.flatMap((finding) => ("missing" in finding ? finding.missing : [])),
   };
 }
@@ -112,6 +118,11 @@ function keyCautions({ trip, port, marineReport, now }: Evidence): Caution[] {
 }
 
 /** What Safety opens with: every caution and the time to turn for home. */
-function allCautions({ trip }: Evidence): Caution[] {
-  return [...trip.cautions, { level: "caution", ...describeTurn(trip) }];
+function allCautions(evidence: Evidence): Caution[] {
+  const { trip } = evidence;
+  return [
+    ...trip.cautions,
+    ...stormCoverageCautions(evidence),
+    { level: "caution", ...describeTurn(trip) },
+  ];
 }

@@ -5,6 +5,7 @@ import { hasPro } from "@functions/billing/entitlements";
 import type { ConditionsServices } from "@functions/conditions";
 import type { Platform } from "@functions/platform";
 import { writeRecord } from "@functions/records/store";
+import { servedRegions } from "@functions/settings";
 import { fetchWaters } from "@functions/trips/recheck";
 import { randomUUID } from "node:crypto";
 import type { Model } from "../model/ask";
@@ -27,7 +28,8 @@ export async function generateReport(
     hasPro(platform, trip.userId),
     fetchWaters(platform, conditions, trip),
   ]);
-  const sheet = await buildFactSheet({ trip, full, now, ...fetched, ...preferences });
+  const servedIds = servedRegions().map(({ id }) => id);
+  const sheet = await buildFactSheet({ trip, full, now, servedIds, ...fetched, ...preferences });
 
   const report: Report = {
     ...composeReport(await draftReport(model, sheet), sheet),

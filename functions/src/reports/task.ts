@@ -26,9 +26,9 @@ Cite a fact by its placeholder, and software writes in the value, units included
 
 The sections, each under 150 words:
 - conditions: wind and seas through the day, surface temperature, the buoy, tides, light and feeding periods, in short paragraphs.
-- waterStructure: breaks, color, current, depth and seabed, and what they mean for the species. Clarity is how fast light fades with depth, so lower is clearer.
+- waterStructure: breaks, color, current, eddies, depth and seabed, and what they mean for the species. Clarity is how fast light fades with depth, so lower is clearer. Bait gathers along the edge of an eddy and over a cold one, while the middle of a warm one often holds little.
 - whereToWork: a line of advice, then a bullet for each stop, in order, that opens with its title and says how to work it.
-- safety: the runs out and home, the bar, and what to check before leaving.
+- safety: the runs out and home, the bar or inlet if the facts name one, and what to check before leaving.
 
 Software prints "alreadyStated" above your text: do not repeat, soften or contradict it. It also reports everything under "missing": say nothing of those subjects.
 

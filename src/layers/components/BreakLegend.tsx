@@ -1,3 +1,4 @@
+import { useViewAbsence } from "@/layers/absence";
 import { type BreakLayerId, useBreakColors, useBreaks } from "@/layers/hooks/useBreaks";
 import { describeNoBreaks, originOf } from "@/layers/legend";
 import { OriginNote } from "@/layers/legend/OriginNote";
@@ -17,6 +18,7 @@ export function BreakLegend({ layerId, isCompact }: { layerId: BreakLayerId; isC
   const colors = useBreakColors(layerId);
   const palette = usePalette();
   const now = useNow();
+  const absence = useViewAbsence()(layerId);
   if (!breaks) return null;
   const { name } = SWITCHES[layerId];
   const origins = breaks.lines.map(({ time, source }) => ({ time, source, layerId }));
@@ -33,7 +35,7 @@ export function BreakLegend({ layerId, isCompact }: { layerId: BreakLayerId; isC
       <OriginNote
         origin={originOf(origins, now)}
         isCompact={isCompact}
-        otherwise={describeNoBreaks(breaks.seenShare)}
+        otherwise={absence?.label ?? describeNoBreaks(breaks.seenShare)}
       />
     </Row>
   );

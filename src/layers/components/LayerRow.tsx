@@ -1,4 +1,5 @@
 import { useIsPro } from "@/access/entitlement";
+import { useViewAbsence } from "@/layers/absence";
 import { setOpacity, switchLayer, useIsCovered, useLayerOpacity } from "@/ocean/layerSettings";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { Icon } from "@/ui/Icon";
@@ -19,7 +20,10 @@ export function LayerRow({ id, children }: { id: SwitchId; children?: ReactNode 
   const isLocked = !useIsPro() && isPremium;
   const percent = Math.round(100 * useLayerOpacity(id));
   const isOn = percent > 0;
-  const detail = useIsCovered(id) ? "Hidden under another layer" : hint;
+  const absenceOf = useViewAbsence();
+  const absence = id === "radar" || id === "lightning" ? absenceOf(id) : null;
+  const about = absence?.cause === "unreached" ? absence.sentence : hint;
+  const detail = useIsCovered(id) ? "Hidden under another layer" : about;
   const isNarrow = useIsNarrow();
   const lock = (
     <Row role="img" aria-label="Locked, needs Pro" gap="xs" style={styles.lock}>

@@ -1,3 +1,4 @@
+import { useViewAbsence } from "@/layers/absence";
 import { clearWaterMatch, useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { MapPanel } from "@/map/components/MapPanel";
 import { openPanel } from "@/map/panels";
@@ -23,8 +24,14 @@ const OPTIONS: Partial<Record<SwitchId, ReactNode>> = {
 
 export function LayersSheet() {
   const isMatching = useWaterMatchRef() !== null;
+  const absence = useViewAbsence()("sst");
   return (
     <MapPanel name={LAYERS_PANEL} title="Layers">
+      {absence && (
+        <Notice tone="info" lead={`${absence.label}.`}>
+          {absence.sentence}
+        </Notice>
+      )}
       {isMatching && (
         <Notice tone="info" action={{ label: "End WaterMatch", onPress: clearWaterMatch }}>
           WaterMatch is shown in place of the water’s colors.

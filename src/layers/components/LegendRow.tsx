@@ -9,6 +9,8 @@ import { RampBar, TickedRampBar } from "./RampBar";
 
 interface Props {
   legend: Legend;
+  /** Why the view has none of the layer, if none can come. */
+  absence?: string;
   /** A key to the layer's marks, shown beside the title. */
   symbol: ReactNode;
   /** Buttons beside the colors, for which a compact legend has no room. */
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** One layer's legend: two lines, or one without the source when several layers share the card. */
-export function LegendRow({ legend, symbol, buttons, isCompact }: Props) {
+export function LegendRow({ legend, absence, symbol, buttons, isCompact }: Props) {
   const { title, shortTitle, origin, ramp, isStepped, low, high } = legend;
   const isNarrow = useIsNarrow();
   if (isCompact) {
@@ -36,7 +38,7 @@ export function LegendRow({ legend, symbol, buttons, isCompact }: Props) {
             <Text variant="smallFigure">{high}</Text>
           </>
         )}
-        <OriginNote origin={origin} isCompact />
+        <OriginNote origin={origin} isCompact otherwise={absence} />
       </Row>
     );
   }
@@ -49,7 +51,7 @@ export function LegendRow({ legend, symbol, buttons, isCompact }: Props) {
           </Text>
           {symbol}
         </Row>
-        <OriginNote origin={origin} isCompact={false} />
+        <OriginNote origin={origin} isCompact={false} otherwise={absence} />
       </Row>
       <Row style={styles.colors}>
         {origin && <TickedRampBar colorKey={legend} />}

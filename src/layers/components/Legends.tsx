@@ -1,6 +1,7 @@
+import { useViewAbsence } from "@/layers/absence";
 import { FlowKey } from "@/layers/flow/components/FlowKey";
 import { BREAK_FIELDS, BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
-import { hasLegend, legendOf } from "@/layers/legend";
+import { hasLegend, layerIdOf, legendOf } from "@/layers/legend";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { LightningLegend } from "@/layers/storms/components/LightningLegend";
 import { useShownLayers } from "@/ocean/layerSettings";
@@ -28,6 +29,7 @@ const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
  */
 export function Legends({ buttons }: { buttons: ReactNode }) {
   const image = useMapImage();
+  const absenceOf = useViewAbsence(image?.scannedIds);
   const note = useLegendNote();
   const now = useNow();
   const shown = useShownLayers();
@@ -39,7 +41,11 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
   const layers = (
     image?.scene.layers.flatMap((layer, index) =>
       hasLegend(layer)
-        ? { id: layer.id, legend: legendOf(layer, image.facts[index], image.scene.units, now) }
+        ? {
+            id: layer.id,
+            absence: absenceOf(layerIdOf(layer))?.label,
+            legend: legendOf(layer, image.facts[index], image.scene.units, now),
+          }
         : [],
     ) ?? []
   ).reverse();
@@ -58,6 +64,7 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
       <LegendRow
         key={layer.id}
         legend={layer.legend}
+        absence={layer.absence}
         symbol={<FlowKey layerId={layer.id} />}
         buttons={layer === water && buttons}
         isCompact={isCompact}

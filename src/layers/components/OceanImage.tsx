@@ -4,12 +4,13 @@ import { showScene, useMapImage } from "@/layers/mapImage";
 import { MapLabel } from "@/map/components/MapLabel";
 import { MapImage } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
+import { useServedRegionIds } from "@/ocean";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { EddyLabels } from "./EddyLabels";
 import { LevelLines } from "./LevelLines";
 
-/** Every shaded layer as one image, with its isotherms, and "No data" on its larger gaps. */
+/** Every shaded layer as one image, with its lines and eddies, and a label on its larger gaps. */
 export function OceanImage() {
   const scene = useScene();
   const isFocused = useIsFocused();
@@ -20,7 +21,10 @@ export function OceanImage() {
   }, [sceneKey, isFocused]);
 
   const image = useMapImage();
+  const servedIds = useServedRegionIds();
   if (!image) return null;
+  const { layers, units } = image.scene;
+  const reach = { servedIds, scannedIds: image.scannedIds };
   return (
     <>
       <MapImage uri={image.uri} bounds={image.scene.viewport.bounds} />
@@ -30,7 +34,7 @@ export function OceanImage() {
         <MapLabel
           key={`${point.lat},${point.lon}`}
           point={point}
-          text={gapLabelOf(image.scene.layers[layerIndex], field, image.scene.units)}
+          text={gapLabelOf(layers[layerIndex], { ...point, field }, units, reach)}
           size="medium"
           zIndex={STACKING.gapLabels}
         />

@@ -1,8 +1,10 @@
+import { absenceOfGap, type Reach } from "@/layers/absence";
 import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { formatMeasure, type Units } from "@core/format/units";
-import { type FieldId, LAYERS } from "@core/ocean/layers";
+import type { LatLon } from "@core/geo";
+import { describeAbsence, type FieldId, FIELDS, type LayerId, LAYERS } from "@core/ocean/layers";
 import type { LayerFacts } from "@core/render/raster";
 import { MY_WATER, resolveSpecies } from "@core/species";
 import { formatAge } from "@core/time";
@@ -60,11 +62,27 @@ const FIELD_NAMES: Partial<Record<FieldId, string>> = {
   depth: SWITCHES.depth.name,
 };
 
-/** The label of a gap, which names what is missing: a layer, or one field that it rests on. */
-export function gapLabelOf(layer: SceneLayer, field: FieldId | undefined, units: Units): string {
+/** The data that a layer chiefly draws. */
+export function layerIdOf(layer: SceneLayer): LayerId {
+  return "field" in layer ? FIELDS[layer.field].layerId : "sst";
+}
+
+/**
+ * The label of a gap. It names what is missing, a layer or one field that it rests on, or says that
+ * none can come.
+ */
+export function gapLabelOf(
+  layer: SceneLayer,
+  { field, ...point }: LatLon & { field?: FieldId },
+  units: Units,
+  reach: Reach,
+): string {
   const [title, shortTitle = title] = hasLegend(layer) ? titlesOf(layer, units) : [];
   const name = (field && FIELD_NAMES[field]) ?? (layer.id === "subsurface" ? title : shortTitle);
-  return `No data: ${name}`;
+  const absence = absenceOfGap(layerIdOf(layer), point, reach);
+  if (!absence) return `No data: ${name}`;
+  const { label } = describeAbsence(layerIdOf(layer), absence);
+  return absence.cause === "unreached" ? `${label}: ${name}` : label;
 }
 
 /** What a legend says of a view with no break, given the share of it that a satellite saw. */

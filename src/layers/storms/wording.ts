@@ -17,6 +17,12 @@ const unknown = (why: string): StormWords => ({
   details: [why],
 });
 
+const unwatched = (why: string): StormWords => ({
+  tone: "unknown",
+  title: "Lightning: not watched",
+  details: [why, "Keep an eye on the sky"],
+});
+
 export const NOT_NOW = unknown("Live only. Tap for Now.");
 export const CHECKING: StormWords = {
   tone: "unknown",
@@ -32,7 +38,9 @@ export function describeOutlook(
 ): StormWords {
   switch (outlook.kind) {
     case "unknown":
-      return unknown(explain(outlook.blindness, from));
+      return outlook.blindness.cause === "unwatched"
+        ? unwatched(explain(outlook.blindness, from))
+        : unknown(explain(outlook.blindness, from));
     case "quiet": {
       const { nearest, rangeNm } = outlook;
       const beyond = nearest ? [`Seen at ${formatRangeAndBearing(from, nearest, compass)}`] : [];
@@ -53,8 +61,10 @@ export function describeOutlook(
 
 function explain(blindness: Blindness, from: Vantage): string {
   switch (blindness.cause) {
-    case "outside":
-      return `No coverage around ${from.name}`;
+    case "unwatched":
+      return blindness.absence.cause === "unreached"
+        ? `No satellite sees it around ${from.name}`
+        : `No coverage around ${from.name}`;
     case "offline":
       return "No signal";
     case "unreported":

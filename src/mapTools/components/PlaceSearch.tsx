@@ -11,14 +11,16 @@ import { ListRow } from "@/ui/ListRow";
 import { SearchField } from "@/ui/SearchField";
 import { Text } from "@/ui/Text";
 import { isAtSea } from "@core/chart";
-import { formatRangeAndBearing } from "@core/format/navigation";
+import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
+import type { LatLon } from "@core/geo";
 import { sortMarks } from "@core/saved";
 import { useDeferredValue, useMemo, useState } from "react";
 
 /** Room for a pasted link to a map. */
 const LONGEST_SEARCH = 2000;
-const NOTHING_FOUND =
-  "Nothing matches. Try a port, a ground, a waypoint, or a position such as 46 54.3N 124 45.2W.";
+const nothingFound = (near: LatLon) =>
+  `Nothing matches. Try a port, a ground, a waypoint, or a position such as ${asTyped(near)}.`;
+const asTyped = (point: LatLon) => formatPosition(point).replace(/°/g, " ").replace(/′/g, "");
 
 const ICONS: Record<FoundPlace["kind"], IconName> = {
   position: "crosshairs",
@@ -71,7 +73,7 @@ function SearchDialog({ onClose }: { onClose(): void }) {
   return (
     <Dialog title="Search" search={field} onClose={onClose}>
       <Text variant="small" color="muted">
-        {places.length > 0 ? `Ranges from ${from.name}` : (refusal ?? NOTHING_FOUND)}
+        {places.length > 0 ? `Ranges from ${from.name}` : (refusal ?? nothingFound(from))}
       </Text>
       <List>
         {places.map((place, index) => (

@@ -3,6 +3,7 @@ import { closePanel, useOpenPanel } from "@/map/panels";
 import { usePlainTaps } from "@/map/taps";
 import { useWaterSamples } from "@/mapTools/hooks/useWaterSamples";
 import { closeReadout, openReadout, type ReadoutPoint, useReadoutPoint } from "@/mapTools/readout";
+import { useServedRegionIds } from "@/ocean";
 import { useCompass } from "@/preferences/compass";
 import { useVantage } from "@/preferences/vantage";
 import { POINT_PANEL, selectPoint } from "@/scoring/selectedPoint";
@@ -14,6 +15,7 @@ import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { isAtSea } from "@core/chart";
 import { formatPosition, formatRangeAndBearing } from "@core/format/navigation";
+import { absenceAt, describeAbsence } from "@core/ocean/layers";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { WaterValues } from "./WaterValues";
@@ -43,6 +45,8 @@ function ReadoutCard({ point }: { point: ReadoutPoint }) {
   const { data, isError } = useWaterSamples(point);
   const isWater = isAtSea(point);
   const progress = isError ? "The water could not be read." : "Reading the water…";
+  const absence = absenceAt("sst", point, useServedRegionIds());
+  const note = absence ? describeAbsence("sst", absence).sentence : progress;
   return (
     <MapStatus isPinned name="Water readout" icon="thermometer-water" tone="plain">
       <Row gap="xs" style={styles.card}>
@@ -56,10 +60,15 @@ function ReadoutCard({ point }: { point: ReadoutPoint }) {
               {point.name}
             </Text>
           )}
-          {isWater && data ? (
+          {point.isModelLabelled && (
+            <Text variant="small" color="muted">
+              Approximate: placed by an AI model
+            </Text>
+          )}
+          {isWater && !absence && data ? (
             <WaterValues samples={data} />
           ) : (
-            <Text>{isWater ? progress : "On land"}</Text>
+            <Text>{isWater ? note : "On land"}</Text>
           )}
           <Text variant="small">{`${way} from ${from.name}`}</Text>
         </Touchable>

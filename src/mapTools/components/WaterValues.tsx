@@ -1,17 +1,21 @@
 import { useIsPro } from "@/access/entitlement";
+import { useHeightSurvey } from "@/layers/hooks/useHeightSurvey";
 import type { WaterSamples } from "@/mapTools/hooks/useWaterSamples";
 import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
 import { Text } from "@/ui/Text";
 import { formatMeasure, MISSING } from "@core/format/units";
+import { nearestRegion } from "@core/geo/regions";
+import { describeEddyFix, fixByEddy } from "@core/ocean/eddies";
 import { LAYERS } from "@core/ocean/layers";
 import type { GridSample } from "@core/ocean/sampling";
 import { waterColorOf } from "@core/ocean/waterColors";
 import { formatAge } from "@core/time";
 import { upperFirst } from "es-toolkit/string";
 
-/** The readout's lines: temperature, color for Pro, and depth. */
-export function WaterValues({ samples: { temperature, color, depth } }: { samples: WaterSamples }) {
+/** The readout's lines: temperature, color for Pro, depth, and the sea's height if it is shown. */
+export function WaterValues({ samples }: { samples: WaterSamples }) {
+  const { temperature, color, depth, height } = samples;
   const units = useUnits();
   const isPro = useIsPro();
   return (
@@ -29,6 +33,22 @@ export function WaterValues({ samples: { temperature, color, depth } }: { sample
         sample={depth}
         format={(value) => formatMeasure("depthM", value, units)}
       />
+      {height && <HeightValue sample={height} />}
+    </>
+  );
+}
+
+function HeightValue({ sample }: { sample: GridSample }) {
+  const units = useUnits();
+  const fix = fixByEddy(useHeightSurvey(nearestRegion(sample))?.eddies ?? [], sample);
+  return (
+    <>
+      <Value
+        label="SSH"
+        sample={sample}
+        format={(value) => formatMeasure("seaHeightM", value, units)}
+      />
+      {fix && <Text variant="smallStrong">{upperFirst(describeEddyFix(fix))}</Text>}
     </>
   );
 }

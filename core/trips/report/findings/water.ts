@@ -1,6 +1,7 @@
-import { uniq } from "es-toolkit/array";
+import { minBy, uniq } from "es-toolkit/array";
 import { compassPoint } from "../../../format/navigation";
 import type { Quantity } from "../../../format/units";
+import { describeEddyFix, fixByEddy } from "../../../ocean/eddies";
 import { NO_BREAK_NEAR_KM } from "../../../ocean/layers";
 import { waterColorOf } from "../../../ocean/waterColors";
 import type { Stop } from "../../../records";
@@ -10,7 +11,17 @@ import { listOf } from "../../planner";
 import { seabedShapeAt } from "../../planner/surroundings";
 import { pointsAlong } from "../../routing";
 import { atStops, type Evidence } from "../evidence";
-import { amount, detailed, figures, type Finding, gap, phrase, spread, words } from "../facts";
+import {
+  amount,
+  detailed,
+  figures,
+  type Finding,
+  gap,
+  phrase,
+  spread,
+  unbroken,
+  words,
+} from "../facts";
 
 const ROUTE_STEP_NM = 2;
 
@@ -74,6 +85,7 @@ export function waterFindings(evidence: Evidence): Finding[] {
     ...across("clarity", "Water clarity", "clarity", atStops(evidence, "clarity")),
     ...across("salinity", "Salinity", "salinity", atStops(evidence, "salinity")),
     ...currentFindings(evidence),
+    ...eddyFindings(evidence),
     ...across("depth", "Depth", "depthM", atStops(evidence, "depth")),
     ...reliefFindings(evidence),
   ];
@@ -131,6 +143,31 @@ function currentFindings(evidence: Evidence): Finding[] {
   return [
     ...figures("current", "The strongest surface current at any stop", current),
     ...gapsAtStops("Currents", speeds),
+  ];
+}
+
+/** The findings on sea-surface height, which matters only to fish of the open water. */
+function eddyFindings(evidence: Evidence): Finding[] {
+  const { trip, eddies, units } = evidence;
+  if (trip.speciesIds.every((id) => resolveSpecies(id, evidence).habitat === "seabed")) return [];
+  const heights = atStops(evidence, "seaHeight");
+  const fixes = trip.stops.flatMap((stop, index) => {
+    const fix = fixByEddy(eddies, stop);
+    return fix ? { ...fix, stop: `stop ${index + 1}` } : [];
+  });
+  const nearest = minBy(fixes, ({ outsideNm }) => Math.abs(outsideNm));
+  return [
+    ...figures(
+      "sea_height",
+      "How far the sea's level at the first stop is from its long-term mean. Not a wave height",
+      amount("seaHeightM", heights[0], units),
+    ),
+    ...words(
+      "eddy",
+      "Where the stop nearest to an eddy's edge lies, as a whole clause",
+      nearest && `${nearest.stop} lies ${unbroken(describeEddyFix(nearest))}`,
+    ),
+    ...gapsAtStops("Sea-surface height", heights),
   ];
 }
 

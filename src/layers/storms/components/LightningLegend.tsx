@@ -1,3 +1,4 @@
+import { useViewAbsence } from "@/layers/absence";
 import { originOf } from "@/layers/legend";
 import { OriginNote } from "@/layers/legend/OriginNote";
 import { useLightning } from "@/layers/storms/hooks/useLightning";
@@ -16,9 +17,10 @@ export function LightningLegend({ isCompact }: { isCompact: boolean }) {
   const { isLoading, watches, now } = useLightning();
   const view = useViewport()?.bounds;
   const isNow = useHoursAhead() === 0;
-  if (isLoading) return null;
+  const absence = useViewAbsence()("lightning");
+  if (isLoading && !absence) return null;
   const origins = watches
-    .filter(({ bounds }) => isNow && view && boundsOverlap(bounds, view))
+    .filter(({ bounds }) => isNow && !absence && view && boundsOverlap(bounds, view))
     .filter(({ watched }) => now - watched.end <= LIGHTNING_WINDOW_MS)
     .map(({ watched, source }) => ({ layerId: "lightning" as const, time: watched.end, source }));
   return (
@@ -39,7 +41,11 @@ export function LightningLegend({ isCompact }: { isCompact: boolean }) {
           </>
         )}
       </Row>
-      <OriginNote origin={originOf(origins, now)} isCompact={isCompact} />
+      <OriginNote
+        origin={originOf(origins, now)}
+        isCompact={isCompact}
+        otherwise={absence?.label}
+      />
     </Row>
   );
 }

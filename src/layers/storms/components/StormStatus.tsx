@@ -4,6 +4,7 @@ import { CHECKING, describeOutlook, NOT_NOW } from "@/layers/storms/wording";
 import { showBounds } from "@/map/camera";
 import { MapStatus } from "@/map/components/MapStatus";
 import type { Status } from "@/map/statuses";
+import { useServedRegionIds } from "@/ocean";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { returnToNow, useHoursAhead } from "@/ocean/timeline";
 import { useCompass } from "@/preferences/compass";
@@ -30,11 +31,14 @@ function LiveStatus() {
   const isOnline = useIsOnline();
   const compass = useCompass();
   const isNow = useHoursAhead() === 0;
-  if (isLoading) return <StormChip words={CHECKING} />;
+  const servedIds = useServedRegionIds();
+  const outlook = lightningOutlook(from, nearest, { watches, servedIds, now, isOnline });
+  // Neither waiting nor another hour would bring a report.
+  const isUnwatched = outlook.kind === "unknown" && outlook.blindness.cause === "unwatched";
+  if (isLoading && !isUnwatched) return <StormChip words={CHECKING} />;
 
-  const outlook = lightningOutlook(from, nearest, { watches, now, isOnline });
   // A strike warns whatever hour the map shows. Quiet now says nothing about another hour.
-  if (!isNow && outlook.kind !== "strike")
+  if (!isNow && !isUnwatched && outlook.kind !== "strike")
     return <StormChip words={NOT_NOW} onPress={returnToNow} />;
 
   const onPress =
