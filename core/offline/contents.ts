@@ -1,7 +1,7 @@
 import { range } from "es-toolkit/math";
 import { type Bounds, centerOf, distanceNm } from "../geo";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
-import { agesOutAt, frameSetsOf, framesOver, weekWindow } from "../ocean/sampling";
+import { agesOutAt, frameSetsOf, framesOver, leadFrame, weekWindow } from "../ocean/sampling";
 import {
   type Frame,
   levelCount,
@@ -69,19 +69,22 @@ export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
 }
 
 export interface LayerLife {
-  sourceTime: number;
-  /** When the last of it becomes a gap. Infinity for a layer that never does. */
+  /** When each region's newest run, or each pass in its mosaic, was made. */
+  sourceTimes: number[];
+  /** When it has all become a gap in some region. Infinity for a layer that never does. */
   agesOutAt: number;
 }
 
-/**
- * When a layer's data was made and when it ages out, in the region where it is oldest. Null if the
- * frames hold none of it.
- */
+/** When a layer's data was made and when it ages out. Null if the frames hold none of it. */
 export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
   const byRegion = frameSetsOf(frames.filter((frame) => frame.layerId === layerId));
   if (byRegion.length === 0) return null;
-  const worstOf = (timeOf: (frame: Frame) => number) =>
-    Math.min(...byRegion.map((frameSet) => Math.max(...frameSet.map(timeOf))));
-  return { sourceTime: worstOf(({ sourceTime }) => sourceTime), agesOutAt: worstOf(agesOutAt) };
+  return {
+    sourceTimes: byRegion
+      .map(leadFrame)
+      .flatMap((lead) =>
+        lead.form === "mosaic" ? lead.passes.map(({ time }) => time) : lead.sourceTime,
+      ),
+    agesOutAt: Math.min(...byRegion.map((frameSet) => Math.max(...frameSet.map(agesOutAt)))),
+  };
 }

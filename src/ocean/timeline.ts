@@ -1,4 +1,5 @@
 import { useViewport } from "@/map/camera";
+import { useHomePort } from "@/preferences/ports";
 import { accountState } from "@/services/accountState";
 import { nowState, useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
@@ -6,7 +7,7 @@ import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
 import type { LayerId } from "@core/ocean/layers";
 import { FORECAST_HOURS, PAST_HOURS } from "@core/ocean/sampling";
-import { HOUR_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
+import { HOUR_MS, startOfHour } from "@core/time";
 import { clamp } from "@core/util/math";
 import { useMemo } from "react";
 
@@ -71,5 +72,6 @@ export function showPass(pass: PassChoice | null): void {
 /** The time zone at the middle of the map. */
 export function useMapZone(): string {
   const bounds = useViewport()?.bounds;
-  return useMemo(() => (bounds ? timeZoneAt(centerOf(bounds)) : PACIFIC_ZONE), [bounds]);
+  const { timeZone } = useHomePort();
+  return useMemo(() => (bounds ? timeZoneAt(centerOf(bounds)) : timeZone), [bounds, timeZone]);
 }

@@ -1,8 +1,10 @@
+import { formatAges } from "@/layers/legend";
 import { REPORT_KEEP_MS } from "@core/conditions";
-import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { centerOf } from "@core/geo";
+import { absenceAt, describeAbsence, type LayerId, LAYERS } from "@core/ocean/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offline";
 import type { SpeciesId } from "@core/species";
-import { formatAge, formatAgo, formatDayAndClock, localTime } from "@core/time";
+import { formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { listOf, speciesList } from "@core/trips/planner/wording";
 import { uniq } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
@@ -60,17 +62,25 @@ export function inventoryOf(
   const { isPro, now } = situation;
   const stale = stalenessOf(pack, situation);
 
-  function aging(sourceTime: number, agesOutAt: number) {
+  function aging(sourceTimes: number[], agesOutAt: number) {
     if (agesOutAt === Infinity) return { status: "Does not age", isSaved: true };
     const when = formatDayAndClock(agesOutAt, zone);
     if (agesOutAt < now) return { status: `Aged out ${when}`, isSaved: false };
-    return { status: `${formatAge(now - sourceTime)} old · ages out ${when}`, isSaved: true };
+    const ages = formatAges(sourceTimes.map((time) => now - time));
+    return { status: `${ages} old · ages out ${when}`, isSaved: true };
+  }
+
+  function lacking(id: LayerId) {
+    if (stale.offeredIds.includes(id)) return NOT_SAVED;
+    const absence = absenceAt(id, centerOf(pack.area), situation.servedIds);
+    return absence
+      ? { status: describeAbsence(id, absence).sentence, isSaved: false }
+      : UNAVAILABLE;
   }
 
   const layers = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).map((id) => {
     const life = lifeOf(contents.frames, id);
-    const absence = stale.offeredIds.includes(id) ? NOT_SAVED : UNAVAILABLE;
-    return { id, ...(life ? aging(life.sourceTime, life.agesOutAt) : absence) };
+    return { id, ...(life ? aging(life.sourceTimes, life.agesOutAt) : lacking(id)) };
   });
   const lines = uniq(layers.map(({ status }) => status)).map((status) => {
     const alike = layers.filter((layer) => layer.status === status);
@@ -83,7 +93,7 @@ export function inventoryOf(
   const scores = [];
   if (scored.length > 0) {
     const name = nameScores(scored.map(({ speciesId }) => speciesId));
-    scores.push({ name, ...aging(scored[0].savedAt, lastScoredHour(scored[0])) });
+    scores.push({ name, ...aging([scored[0].savedAt], lastScoredHour(scored[0])) });
   }
   if (stale.speciesIds.length > 0)
     scores.push({ name: nameScores(stale.speciesIds), ...NOT_SAVED });
@@ -94,7 +104,7 @@ export function inventoryOf(
     isSaved: tidesUntil > now,
   };
   const forecast =
-    forecastFetchedAt && aging(forecastFetchedAt, forecastFetchedAt + REPORT_KEEP_MS);
+    forecastFetchedAt && aging([forecastFetchedAt], forecastFetchedAt + REPORT_KEEP_MS);
   return [
     ...scores,
     ...lines,

@@ -1,4 +1,5 @@
 import { isPro, useIsPro } from "@/access/entitlement";
+import { servedRegionIds, useServedRegionIds } from "@/ocean";
 import { useSurfaceField } from "@/ocean/layerSettings";
 import { oceanState } from "@/ocean/manifest";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
@@ -9,7 +10,7 @@ import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useRecords } from "@/sync";
 import { REPORT_KEEP_MS } from "@core/conditions";
-import { type LayerId, LAYERS } from "@core/ocean/layers";
+import { type LayerId, LAYERS, type ServedIds } from "@core/ocean/layers";
 import { forecastWindow } from "@core/ocean/sampling";
 import type { Frame } from "@core/ocean/tiles";
 import { lifeOf, PACK_LAYER_IDS, packFrames } from "@core/offline";
@@ -24,6 +25,7 @@ export interface Situation extends SpeciesDefaults {
   surface: SurfaceField;
   /** The frames in the manifest. */
   listed: readonly Frame[];
+  servedIds: ServedIds;
   now: number;
 }
 
@@ -45,6 +47,7 @@ export function currentSituation(): Situation {
     isPro: isPro(),
     surface,
     listed: oceanState.manifest.frames,
+    servedIds: servedRegionIds(),
     now: currentTime(),
   };
 }
@@ -57,6 +60,7 @@ export function useSituation(): Situation {
     isPro: useIsPro(),
     surface: useSurfaceField(),
     listed,
+    servedIds: useServedRegionIds(),
     now: useNow(),
   };
 }

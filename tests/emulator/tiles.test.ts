@@ -13,8 +13,9 @@ import { Query } from "firebase-admin/firestore";
 
 afterEach(() => jest.restoreAllMocks());
 
+const PNW = { regions: "pnw" };
 let frames;
-beforeAll(async () => ({ frames } = (await call(getManifest)).data));
+beforeAll(async () => ({ frames } = (await call(getManifest, PNW)).data));
 
 const frameOf = (layerId) => frames.find((frame) => frame.layerId === layerId);
 const tileOf = (layerId) => tileIdsOf(frameOf(layerId))[0];
@@ -87,7 +88,7 @@ test("a superseded tile is still served, and repeated requests are answered from
   const callOwn = await serveRoutes(tileRoutes(platform));
   const queries = jest.spyOn(Query.prototype, "get");
   const tileReads = jest.spyOn(platform.db, "getAll");
-  await Promise.all(Array.from({ length: 10 }, () => callOwn(getManifest)));
+  await Promise.all(Array.from({ length: 10 }, () => callOwn(getManifest, PNW)));
   expect(queries).toHaveBeenCalledTimes(1);
   for (let repeat = 0; repeat < 3; repeat++) {
     expect(Object.keys(unzipSync((await callOwn(getTiles, { ids })).data))).toEqual([ids]);

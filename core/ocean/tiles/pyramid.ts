@@ -16,7 +16,7 @@ type Tiling = Pick<GridFrame, "layerId" | "geometry">;
 type Extent = { layerId: LayerId; geometry: Pick<Geometry, "rows" | "cols"> };
 
 /** The most rows or columns that a stored grid may have. */
-export const MAX_GRID_SIDE = 4096;
+export const MAX_GRID_SIDE = 16_384;
 export const SOLE_TILE: TileAddress = { level: 0, row: 0, col: 0 };
 
 const TILE_ID = new RegExp(

@@ -1,5 +1,5 @@
 import { withMargin } from "@core/ocean/tiles";
-import { MINUTE_MS } from "@core/time";
+import { DAY_MS, MINUTE_MS } from "@core/time";
 import { keysOf, tabulate } from "@core/util/collections";
 import type { MemoryOption } from "firebase-functions/options";
 import { onSchedule } from "firebase-functions/scheduler";
@@ -49,13 +49,16 @@ const SCHEDULES: Record<string, FeedSchedule> = {
   wind: every(30, 1700),
   waves: { ...every(30, 1700), hostedBy: "waves" },
   windOutlook: hourlyAt(45, 850),
-  waveOutlook: { ...hourlyAt(15, 850), hostedBy: "waves" },
+  waveOutlook: { ...hourlyAt(15, 1700), hostedBy: "waves" },
   radar: { ...every(5, 270), hostedBy: "radar" },
   lightning: { ...every(2, 100), hostedBy: "goes", memory: "512MiB" },
 };
 
 /** The share of a run's time limit that downloads may use. The rest is for storing. */
 const DOWNLOAD_SHARE = 0.8;
+
+export const runsPerDay = (feedId: string) =>
+  DAY_MS / (SCHEDULES[feedId].periodMinutes * MINUTE_MS);
 
 /** One scheduled function for each feed. Throws if SERVED_REGIONS is wrong, which fails a deployment. */
 export function scheduleFeeds(platform: Platform) {

@@ -8,21 +8,10 @@ import { useShownLayers } from "@/ocean/layerSettings";
 import type { Freshness } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { useChartInks } from "@/ui/theme";
-import { joinBreaks } from "@core/breaks/join";
-import { REGIONS } from "@core/geo/regions";
+import { readBreakLines, type SourcedLine } from "@core/breaks/read";
 import type { Viewport } from "@core/geo/viewport";
-import { isPassCurrent } from "@core/ocean/sampling";
-import {
-  type BreakLine,
-  gridsOver,
-  regionIdsOver,
-  SOLE_TILE,
-  tileId,
-  unpackFeatures,
-} from "@core/ocean/tiles";
 import { coveredShare, type GridScope, viewInCellsOf } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
-import { LRUCache } from "lru-cache";
 
 export const BREAK_LAYER_IDS = ["temperatureBreaks", "colorBreaks"] as const;
 export type BreakLayerId = (typeof BREAK_LAYER_IDS)[number];
@@ -35,12 +24,6 @@ export const BREAK_FIELDS: Record<BreakLayerId, BreakField> = {
 
 /** The side of a cell of the grid that tells how much of the view a satellite saw, in points. */
 const COVERAGE_CELL_PT = 12;
-
-type SourcedLine = BreakLine & { source: string };
-
-const unpacked = new LRUCache<string, SourcedLine[]>({
-  max: BREAK_LAYER_IDS.length * REGIONS.length,
-});
 
 interface Breaks extends Freshness {
   lines: SourcedLine[];
@@ -73,28 +56,9 @@ async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Br
 async function readBreaks(scope: GridScope, layerId: BreakLayerId, viewport: Viewport) {
   const { ocean, now, view } = scope;
   const field = BREAK_FIELDS[layerId];
-  // A region's grid also counts, since a pack may be from a time when the region had other bounds.
-  const regionIds = [
-    ...regionIdsOver(viewport.bounds),
-    ...gridsOver(ocean.frames, viewport.bounds).map(({ regionId }) => regionId),
-  ];
-  const frames = ocean.frames
-    .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
-    .filter((frame) => regionIds.includes(frame.regionId))
-    .map((frame) => ({ ...frame, id: tileId(frame, SOLE_TILE) }));
-  const tiles = await ocean.loadTiles(frames.map(({ id }) => id));
-
-  const found = frames.map(({ id, source, regionId }) => {
-    const tile = tiles.get(id);
-    if (tile && !unpacked.has(id))
-      unpacked.set(
-        id,
-        unpackFeatures<BreakLayerId>(tile).map((line) => ({ ...line, source })),
-      );
-    return { regionId, lines: unpacked.get(id) ?? [] };
-  });
-  const lines = breaksInView(joinBreaks(found), viewport, now);
-  const hasData = tiles.size > 0;
+  const found = await readBreakLines(ocean, layerId, viewport.bounds, now);
+  const lines = breaksInView(found ?? [], viewport, now);
+  const hasData = found !== null;
   return {
     lines,
     hasData,

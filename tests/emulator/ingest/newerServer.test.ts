@@ -17,7 +17,7 @@ async function rolledBackStore() {
   await store.ingest(productOf("sst", NOW - HOUR_MS, [14]));
   const [known] = await store.frames();
   const newer = [
-    { ...known, layerId: "seaHeight" },
+    { ...known, layerId: "oxygen" },
     { ...known, form: "contours" },
   ];
   const lists: [string, string, object[]][] = [
@@ -27,7 +27,7 @@ async function rolledBackStore() {
   ];
   for (const [collection, field, entries] of lists) {
     await db.doc(`${collection}/test.pnw`).update(field, FieldValue.arrayUnion(...entries));
-    await db.doc(`${collection}/altimetry.pnw`).set({ [field]: entries });
+    await db.doc(`${collection}/oxygen.pnw`).set({ [field]: entries });
   }
   forgetListings(db);
   return { ...store, lists };

@@ -1,11 +1,11 @@
 import { REGIONS } from "@core/geo/regions";
 import { realFeeds } from "@functions/feeds";
-import { ingestFeed } from "@functions/ingest";
+import { ingestFeed, retireOtherRegions } from "@functions/ingest";
 import { scheduleFeeds } from "@functions/ingest/schedule";
 
-jest.mock("@functions/ingest", () => ({ ingestFeed: jest.fn() }));
+jest.mock("@functions/ingest", () => ({ ingestFeed: jest.fn(), retireOtherRegions: jest.fn() }));
 
-const platform: any = {};
+const platform: any = { clock: { now: () => 0 } };
 const functions = scheduleFeeds(platform);
 
 const periodMinutes = ({ __endpoint }) =>
@@ -21,10 +21,31 @@ it.each(Object.entries(functions))("never lets two runs of %s overlap", (_, sche
   expect(scheduled.__endpoint.timeoutSeconds).toBeLessThan(60 * periodMinutes(scheduled));
 });
 
-it("ingests every region with one feed, so that they share its downloads", async () => {
-  await functions.radar.run({ scheduleTime: "" });
-  const { calls } = jest.mocked(ingestFeed).mock;
-  const [[, feed]] = calls;
-  expect(feed.id).toBe("radar");
-  expect(calls).toEqual(REGIONS.map((region) => [platform, feed, region]));
+describe("a deployment", () => {
+  afterEach(() => delete process.env.SERVED_REGIONS);
+
+  async function ingestedIds() {
+    jest.mocked(ingestFeed).mockClear();
+    await scheduleFeeds(platform).radar.run({ scheduleTime: "" });
+    return jest
+      .mocked(ingestFeed)
+      .mock.calls.map(([, , { id }]) => id)
+      .sort();
+  }
+
+  it("ingests every region, unless it names some", async () => {
+    expect(await ingestedIds()).toEqual(REGIONS.map(({ id }) => id).sort());
+    process.env.SERVED_REGIONS = "pnw, gulf";
+    expect(await ingestedIds()).toEqual(["gulf", "pnw"]);
+    expect(jest.mocked(retireOtherRegions).mock.lastCall).toMatchObject([
+      platform,
+      "radar",
+      [{ id: "pnw" }, { id: "gulf" }],
+    ]);
+  });
+
+  it("fails on a region that does not exist", () => {
+    process.env.SERVED_REGIONS = "pnw,golf";
+    expect(() => scheduleFeeds(platform)).toThrow('SERVED_REGIONS names "golf"');
+  });
 });

@@ -19,7 +19,7 @@ const replyOnce = (data, status = 200) => send.mockResolvedValueOnce({ status, d
 const WESTPORT = { portId: "westport-wa" };
 const KNOWN = frameOf("sst", [14]).frame;
 const NEWER = [
-  { ...KNOWN, layerId: "seaHeight" },
+  { ...KNOWN, layerId: "oxygen" },
   { ...KNOWN, form: "contours" },
   { ...KNOWN, layerId: "lightning" },
   { ...KNOWN, regionId: "bc-alaska" },

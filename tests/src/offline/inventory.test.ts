@@ -6,13 +6,13 @@ const hours = (count) => NOW + count * HOUR_MS;
 const deep = (meters) =>
   frameOf(`temperature${meters}`, [9], { times: [hours(-6), hours(48)], step: 0.5 });
 
-function listOf(depths, { isPro = true, now = NOW } = {}) {
+function listOf(depths, { isPro = true, now = NOW, servedIds = null } = {}) {
   const frames = [frameOf("sst", [15], { times: [hours(-9)] }), ...depths.map(deep)].map(
     ({ frame }) => frame,
   );
   const contents = { savedAt: NOW, frames, tidesUntil: null, forecastFetchedAt: null };
   const pack: any = { area: TEST_BOUNDS, speciesIds: [], contents: { ...contents, scoreSets: [] } };
-  return inventoryOf(pack, { isPro, now, surface: "sst", listed: frames }, PACIFIC_ZONE);
+  return inventoryOf(pack, { isPro, now, surface: "sst", listed: frames, servedIds }, PACIFIC_ZONE);
 }
 
 const savedLines = (items) =>
@@ -43,4 +43,11 @@ test("lists no premium layer without Pro", () => {
       .map(({ name }) => name)
       .join(),
   ).not.toMatch(/100 m|chlorophyll/i);
+});
+
+test("tells a region that is not served from an outage", () => {
+  expect([null, ["gulf"]].map((servedIds) => listOf([], { servedIds })[1].status)).toEqual([
+    "Data unavailable when saved",
+    "Blueseam serves no ocean data here (Pacific Northwest).",
+  ]);
 });
