@@ -8,14 +8,10 @@ import { useShownLayers } from "@/ocean/layerSettings";
 import type { Freshness } from "@/ocean/reading";
 import { useNow } from "@/services/useNow";
 import { useChartInks } from "@/ui/theme";
-import { boundsOverlap } from "@core/geo";
-import { REGIONS } from "@core/geo/regions";
+import { readBreakLines, type SourcedLine } from "@core/breaks/read";
 import type { Viewport } from "@core/geo/viewport";
-import { isPassCurrent } from "@core/ocean/sampling";
-import { type BreakLine, SOLE_TILE, tileId, unpackFeatures } from "@core/ocean/tiles";
 import { coveredShare, type GridScope, viewInCellsOf } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
-import { LRUCache } from "lru-cache";
 
 export const BREAK_LAYER_IDS = ["temperatureBreaks", "colorBreaks"] as const;
 export type BreakLayerId = (typeof BREAK_LAYER_IDS)[number];
@@ -28,12 +24,6 @@ export const BREAK_FIELDS: Record<BreakLayerId, BreakField> = {
 
 /** The side of a cell of the grid that tells how much of the view a satellite saw, in points. */
 const COVERAGE_CELL_PT = 12;
-
-type SourcedLine = BreakLine & { source: string };
-
-const unpacked = new LRUCache<string, SourcedLine[]>({
-  max: BREAK_LAYER_IDS.length * REGIONS.length,
-});
 
 interface Breaks extends Freshness {
   lines: SourcedLine[];
@@ -66,24 +56,9 @@ async function loadBreaks(layerId: BreakLayerId, viewport: Viewport): Promise<Br
 async function readBreaks(scope: GridScope, layerId: BreakLayerId, viewport: Viewport) {
   const { ocean, now, view } = scope;
   const field = BREAK_FIELDS[layerId];
-  const regions = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, viewport.bounds));
-  const frames = ocean.frames
-    .filter((frame) => frame.layerId === layerId && isPassCurrent(frame.sourceTime, now))
-    .filter((frame) => regions.some(({ id }) => id === frame.regionId))
-    .map((frame) => ({ id: tileId(frame, SOLE_TILE), source: frame.source }));
-  const tiles = await ocean.loadTiles(frames.map(({ id }) => id));
-
-  const found = frames.flatMap(({ id, source }) => {
-    const tile = tiles.get(id);
-    if (tile && !unpacked.has(id))
-      unpacked.set(
-        id,
-        unpackFeatures<BreakLayerId>(tile).map((line) => ({ ...line, source })),
-      );
-    return unpacked.get(id) ?? [];
-  });
-  const lines = breaksInView(found, viewport, now);
-  const hasData = tiles.size > 0;
+  const found = await readBreakLines(ocean, layerId, viewport.bounds, now);
+  const lines = breaksInView(found ?? [], viewport, now);
+  const hasData = found !== null;
   return {
     lines,
     hasData,
