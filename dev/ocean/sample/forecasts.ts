@@ -7,7 +7,7 @@ import { forecastSpan, outlookSpan } from "@dev/ocean/localFeed";
 import type { GridProduct } from "@functions/feeds/feed";
 import { steadyCurrent } from "./flow";
 import { depthM } from "./seabed";
-import { isNorthwest, stepIn } from "./sheets";
+import { cellsOver, isNorthwest } from "./sheets";
 import { survey } from "./survey";
 import { celsiusByDepth, waterAt } from "./water";
 import { seasAt, weatherAt } from "./weather";
@@ -63,11 +63,11 @@ export const INTERIOR: Model = {
   },
 };
 
-/** A model as a region gets it: away from the Northwest, with larger cells and a third of the steps. */
-export function modelIn(region: Region, model: Model): Model {
-  if (isNorthwest(region)) return model;
-  const stepCount = 1 + Math.ceil((model.stepCount - 1) / 3);
-  return { ...model, step: stepIn(region, model.step), stepCount };
+/** A region's run of a model. Away from the Northwest it has a third of the steps. */
+export function runModelIn(region: Region, model: Model, start: number): GridProduct["layers"] {
+  const { bounds, step } = cellsOver(region, model.step);
+  const stepCount = 1 + Math.ceil((model.stepCount - 1) / (isNorthwest(region) ? 1 : 3));
+  return runModel({ ...model, step, stepCount }, bounds, start);
 }
 
 export function runModel(model: Model, bounds: Bounds, start: number): GridProduct["layers"] {

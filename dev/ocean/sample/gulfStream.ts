@@ -21,7 +21,7 @@ const LOOP: LatLon = { lat: 26.2, lon: -86.7 };
 /** How much higher the sea stands on its warm side. */
 const RISE_M = 0.8;
 
-const meanders = noise(30, 60);
+const meanders = noise(30, 110);
 
 /** Kilometers to the right of the wall, looking downstream. */
 const offsets = once(() => {

@@ -12,15 +12,14 @@ import {
   CURRENTS,
   INTERIOR,
   type Model,
-  modelIn,
-  runModel,
+  runModelIn,
   SEAS,
   WAVE_OUTLOOK,
   WIND,
   WIND_OUTLOOK,
 } from "./forecasts";
 import { depthM } from "./seabed";
-import { isNorthwest, SATELLITE_STEP, stepIn } from "./sheets";
+import { alignedCells, cellsOver, isNorthwest, SATELLITE_STEP } from "./sheets";
 import { cloudsOver, radarScan, strikesIn } from "./sky";
 import { gridAtSea } from "./survey";
 import { waterAt } from "./water";
@@ -35,7 +34,6 @@ const chlorophyll: Field = (point, hours) => waterAt("chlorophyll", point, hours
 const attenuation: Field = (point, hours) => 0.02 + 0.08 * chlorophyll(point, hours) ** 0.67;
 const wavelength: Field = (point, hours) => 492 + 42 * Math.log10(chlorophyll(point, hours));
 const depth: Field = (point) => depthM(point);
-const altimetry: GridMaker = ({ bounds }) => gridAtSea(bounds, 0.25, seaHeightM);
 
 /**
  * The feeds of a sample summer ocean. Its times count from a start, and it looks the same whenever
@@ -59,7 +57,7 @@ export function sampleFeeds(start: number): Feed[] {
 
   const forecast = (id: string, age: number, ...models: Model[]) =>
     localFeed(id, hoursAgo([age]), async (region) => {
-      const runs = models.map((model) => runModel(modelIn(region, model), region.bounds, start));
+      const runs = models.map((model) => runModelIn(region, model, start));
       return { source: SAMPLE_SOURCE, layers: Object.assign({}, ...runs) };
     });
 
@@ -86,8 +84,15 @@ export function sampleFeeds(start: number): Feed[] {
 }
 
 function whole(step: number, field: Field): GridMaker {
-  return (region, hours) =>
-    gridAtSea(region.bounds, stepIn(region, step), (point) => field(point, hours));
+  return (region, hours) => {
+    const cells = cellsOver(region, step);
+    return gridAtSea(cells.bounds, cells.step, (point) => field(point, hours));
+  };
+}
+
+function altimetry(region: Region): Grid {
+  const { bounds, step } = alignedCells(region.bounds, 0.25);
+  return gridAtSea(bounds, step, seaHeightM);
 }
 
 function throughCloud(step: number, field: Field): GridMaker {

@@ -10,7 +10,7 @@ import { NORTHWEST, NORTHWEST_SHEET, type Sheet, sheetAt } from "./sheets";
 
 const SHORE_M = 6;
 /** How far a contour shapes the seabed. Even the widest shelf has its contours nearer than this. */
-const CONTOUR_REACH_KM = 90;
+const CONTOUR_REACH_KM = 140;
 
 const relief = noise(1, 30);
 

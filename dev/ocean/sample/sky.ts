@@ -8,7 +8,7 @@ import { ramp } from "@core/util/math";
 import { CLEAR_WATER, CLOUD_GAP, STORM } from "@dev/ocean/landmarks";
 import { offshoreKm, shoreKm } from "./coast";
 import { bell, interpolate, kmBetween, noise } from "./shapes";
-import { isNorthwest, stepIn } from "./sheets";
+import { cellsOver, isNorthwest } from "./sheets";
 
 const RADAR_WEST_LIMIT = -128.3;
 const RADAR_REACH_KM = 320;
@@ -22,7 +22,8 @@ const [banks, wisps, cores, showers] = [110, 16, 11, 4].map((km, at) => noise(10
 
 /** Tells whether cloud hides a point from a pass made so many hours after the start. */
 export function cloudsOver(region: Region, hours: number): (point: LatLon) => boolean {
-  const thickness = buildGrid(geometryOver(region.bounds, stepIn(region, 0.08)), (point) => {
+  const { bounds, step } = cellsOver(region, 0.08);
+  const thickness = buildGrid(geometryOver(bounds, step), (point) => {
     const ragged = wisps({ lat: point.lat, lon: point.lon - hours * 0.002 });
     const bank = banks({ lat: point.lat + hours * 0.31, lon: point.lon - hours * 0.17 });
     // The air over the upwelling is mostly clear, and around the landmarks always. Other regions
@@ -50,7 +51,8 @@ function stormsAt(hours: number) {
 
 /** A scan made so many hours after the start. The radars on the coast see only so far. */
 export function radarScan(region: Region, hours: number): Grid {
-  const geometry = geometryOver(region.bounds, stepIn(region, 0.04));
+  const { bounds, step } = cellsOver(region, 0.04);
+  const geometry = geometryOver(bounds, step);
   if (!isNorthwest(region))
     return buildGrid(geometry, (point) => (shoreKm(point) > RADAR_REACH_KM ? NaN : NO_ECHO_DBZ));
   const storms = stormsAt(hours);
