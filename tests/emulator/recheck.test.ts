@@ -4,7 +4,7 @@ import { openRequest } from "@core/trips/planner";
 import { devServices } from "@dev/functions/services";
 import { userDoc } from "@functions/platform";
 import { fetchRecord } from "@functions/records/store";
-import { openOcean } from "@functions/tiles/ocean";
+import { openOceanOff } from "@functions/tiles/ocean";
 import { tripRoutes } from "@functions/trips/routes";
 import { BOAT } from "@tests/support/planning";
 import { call, newAccount, platform, serveRoutes } from "@tests/support/stack";
@@ -65,9 +65,9 @@ test.each([
 ])("a trip that is %s during its check stays so", async (status, refusal) => {
   const { account, trip, become, stored } = await proposed();
   await become("charted");
-  jest.mocked(openOcean).mockImplementation(async () => {
+  jest.mocked(openOceanOff).mockImplementation(async (...args) => {
     await become(status);
-    return jest.requireActual("@functions/tiles/ocean").openOcean(platform);
+    return jest.requireActual("@functions/tiles/ocean").openOceanOff(...args);
   });
   const callHere = await serveRoutes(tripRoutes(platform, devServices));
   expect((await callHere(recheckTrip, { tripId: trip.id }, account)).status).toBe(refusal);

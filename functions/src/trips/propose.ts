@@ -7,7 +7,7 @@ import { openLegalAreas } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
 import { writeRecord } from "@functions/records/store";
-import { openOcean } from "@functions/tiles/ocean";
+import { openOceanOff } from "@functions/tiles/ocean";
 import { randomUUID } from "node:crypto";
 import {
   describeNoPlan,
@@ -48,7 +48,7 @@ export async function draftPlan(
   await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });
   const port = knownPort(request.portId);
   const [ocean, tides, isPro] = await Promise.all([
-    openOcean(platform),
+    openOceanOff(platform, port),
     tidesFor(platform, conditions, port),
     hasPro(platform, uid),
   ]);

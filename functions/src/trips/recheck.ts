@@ -16,13 +16,13 @@ import { type ConditionsServices, marineReportAlong, tidesFor } from "@functions
 import { openLegalAreas } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { fetchRecord, reviseRecord } from "@functions/records/store";
-import { openOcean } from "@functions/tiles/ocean";
+import { openOceanOff } from "@functions/tiles/ocean";
 
 /** Fetches the present ocean data, legal areas, tides and marine report for a trip. */
 export async function fetchWaters(platform: Platform, conditions: ConditionsServices, trip: Trip) {
   const port = knownPort(trip.originPortId);
   const [ocean, legal, tides, marineReport] = await Promise.all([
-    openOcean(platform),
+    openOceanOff(platform, port),
     openLegalAreas(platform),
     tidesFor(platform, conditions, port),
     marineReportAlong(platform, conditions, port, trip.route),

@@ -8,7 +8,7 @@ import { DateTime, FixedOffsetZone } from "luxon";
  */
 const ZONE_LINE = /^([A-Z]{2}Z)(\d{3}[-\dA-Z>\s]*?)-\s*\d{6}- *$/m;
 /** Matches the time of issue, such as "833 PM PDT Tue Oct 13 2026". */
-const TIME_LINE = /^(\d{3,4}) ([AP]M) ([A-Z]+)([SD])T \w{3} (\w{3}) +(\d+) (\d{4}) *$/m;
+const TIME_LINE = /^(\d{3,4}) ([AP]M) ([A-Z]+)([SD])T \w{3} (\w{3}) +(\d+) (\d{4})\b/m;
 const STANDARD_HOURS: Record<string, number> = {
   A: -4,
   E: -5,
