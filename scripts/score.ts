@@ -1,7 +1,8 @@
+import { nearestRegion } from "@core/geo/regions";
 import { bottomRater } from "@core/ocean/bottom";
 import { bottomField, FIELDS } from "@core/ocean/layers";
 import { NO_SCORE } from "@core/scoring/fishScore";
-import { resolveSpecies, SPECIES_IDS, speciesIdSchema } from "@core/species";
+import { describeAbsence, resolveSpecies, SPECIES_IDS, speciesIdSchema } from "@core/species";
 import { readRows } from "./catches/rows";
 import { readSeabed, scoreSounding, soundingSchema } from "./catches/seabed";
 import { CommandError, runCommand } from "./command";
@@ -16,9 +17,10 @@ runCommand(async () => {
   const seabed = readSeabed(folder);
   const { ratedFor } = FIELDS[bottomField(id) ?? "depth"];
   const rate = ratedFor && bottomRater(ratedFor);
-  const lines = soundings.map(
-    (row) => `${scoreSounding(resolveSpecies(id), rate, seabed, row) ?? NO_SCORE}\n`,
-  );
+  const lines = soundings.map((row) => {
+    const species = resolveSpecies(id, { region: nearestRegion(row) });
+    return `${scoreSounding(species, rate, seabed, row) ?? describeAbsence(species) ?? NO_SCORE}\n`;
+  });
   // The process ends next, which would cut a long write to a pipe short.
   await new Promise((resolve) => process.stdout.write(lines.join(""), resolve));
 });

@@ -41,13 +41,14 @@ export const REGIONS: readonly Region[] = [
     bounds: { south: 40, west: -130, north: 50, east: -122 },
     defaultPortId: "westport-wa",
     basin: "pacific",
+    isSurveyed: true,
     species: [
       { id: "albacore", runNm: 60 },
       { id: "coho", runNm: 25 },
       { id: "chinook", runNm: 25 },
       { id: "halibut", runNm: 40 },
       { id: "lingcod", runNm: 25 },
-      { id: "rockfish", runNm: 20 },
+      { id: "rockfish", alias: "bass", runNm: 20 },
       { id: "shelfRockfish", runNm: 35 },
       { id: "bluefin", runNm: 60 },
     ],
@@ -80,6 +81,7 @@ export const REGIONS: readonly Region[] = [
     bounds: { south: 35, west: -126, north: 40, east: -120 },
     defaultPortId: "san-francisco-ca",
     basin: "pacific",
+    isSurveyed: true,
     species: [
       { id: "chinook", name: "King salmon", runNm: 25 },
       { id: "rockfish", runNm: 20 },
@@ -88,6 +90,7 @@ export const REGIONS: readonly Region[] = [
       { id: "albacore", runNm: 60 },
       { id: "bluefin", runNm: 60 },
       { id: "swordfish", runNm: 40 },
+      { id: "halibut", name: "Pacific halibut", runNm: 40 },
     ],
     depthUnit: "fathoms",
     sources: {
@@ -111,6 +114,7 @@ export const REGIONS: readonly Region[] = [
     bounds: { south: 28, west: -123, north: 35, east: -115 },
     defaultPortId: "san-diego-ca",
     basin: "pacific",
+    isSurveyed: true,
     species: [
       { id: "bluefin", runNm: 60 },
       { id: "yellowtail", runNm: 40 },
@@ -190,6 +194,7 @@ export const REGIONS: readonly Region[] = [
       { id: "whiteMarlin", runNm: 80 },
       { id: "sailfish", runNm: 60 },
       { id: "swordfish", runNm: 80 },
+      { id: "blackSeaBass", runNm: 25 },
     ],
     depthUnit: "feet",
     sources: {
@@ -397,7 +402,7 @@ export const REGIONS: readonly Region[] = [
       { id: "chinook", name: "King salmon", runNm: 20 },
       { id: "coho", name: "Silver salmon", runNm: 20 },
       { id: "lingcod", runNm: 30 },
-      { id: "rockfish", runNm: 20 },
+      { id: "rockfish", alias: "bass", runNm: 20 },
       { id: "shelfRockfish", runNm: 30 },
     ],
     depthUnit: "fathoms",
@@ -430,7 +435,7 @@ export const REGIONS: readonly Region[] = [
       { id: "chinook", name: "King salmon", runNm: 20 },
       { id: "coho", name: "Silver salmon", runNm: 20 },
       { id: "lingcod", runNm: 55 },
-      { id: "rockfish", runNm: 40 },
+      { id: "rockfish", alias: "bass", runNm: 40 },
     ],
     depthUnit: "fathoms",
     sources: {

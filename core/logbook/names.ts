@@ -2,8 +2,9 @@ import { countBy } from "es-toolkit/array";
 import type { SolunarPhase } from "../conditions/almanac";
 import type { TidePhase } from "../conditions/tides";
 import { counted } from "../format/units";
-import { type Catch, OBSERVATION_NAMES } from "../records";
-import { SPECIES } from "../species";
+import { regionAt } from "../geo/regions";
+import { type Catch, hasPosition, OBSERVATION_NAMES } from "../records";
+import { speciesName } from "../species";
 import { tripTitle } from "../trips/planner";
 import { keysOf } from "../util/collections";
 import type { LogEntry, LogKind } from "./entries";
@@ -22,9 +23,10 @@ export const SOLUNAR_NAMES: Record<SolunarPhase, string> = {
 
 export const OUTCOME_NAMES = { kept: "Kept", released: "Released" };
 
-/** The name of a catch's species, ours or the angler's own. */
-export function fishName({ speciesId, otherSpecies }: Catch): string | undefined {
-  return speciesId ? SPECIES[speciesId].name : otherSpecies;
+/** The name of a catch's species: ours where it was caught, or the angler's own. */
+export function fishName(fish: Catch): string | undefined {
+  if (!fish.speciesId) return fish.otherSpecies;
+  return speciesName(fish.speciesId, hasPosition(fish) ? regionAt(fish) : undefined);
 }
 
 /** A catch's title: "Albacore × 3", or "Catch" until it has a species. */

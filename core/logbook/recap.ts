@@ -6,6 +6,7 @@ import { type Catch, hasPosition, type Track, type TrackPoint } from "../records
 import { type Boat, fuelBurnedL } from "../records/boat";
 import { canBeMatched, type WaterMatchRef } from "../scoring/waterMatch";
 import { HOUR_MS } from "../time";
+import { countFish, luresByUse } from "./catches";
 import type { DayLog } from "./dayLog";
 import {
   binsOf,
@@ -22,7 +23,6 @@ import {
 } from "./effort";
 import { fishName } from "./names";
 import { waterOf } from "./readings";
-import { countFish, luresByUse } from "./catches";
 
 /** The least time in which a water can prove the best. One fish in five minutes is only luck. */
 const LEAST_TELLING_HOURS = 1;
@@ -91,10 +91,11 @@ export function countBySpecies(catches: readonly Catch[]): SpeciesCount[] {
   const counts = new Map<string | undefined, SpeciesCount>();
   for (const one of catches) {
     const name = fishName(one);
-    const row = counts.get(name) ?? { name, count: 0, kept: 0, released: 0 };
+    const key = one.speciesId ?? name;
+    const row = counts.get(key) ?? { name, count: 0, kept: 0, released: 0 };
     row.count += one.count;
     if (one.outcome) row[one.outcome] += one.count;
-    counts.set(name, row);
+    counts.set(key, row);
   }
   return [...counts.values()].sort((a, b) => b.count - a.count);
 }

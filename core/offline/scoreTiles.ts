@@ -5,7 +5,7 @@ import { z } from "zod";
 import { phaseDuring, solunarPeriods } from "../conditions/almanac";
 import type { Bounds, LatLon } from "../geo";
 import { colAt, type Geometry, rowAt } from "../geo/grid";
-import { regionAt } from "../geo/regions";
+import { nearestRegion, regionAt } from "../geo/regions";
 import type { Tile } from "../ocean/tiles";
 import { blockAt, blockCount } from "../ocean/tiles/blocks";
 import { decodeCells } from "../ocean/tiles/codec";
@@ -59,12 +59,14 @@ export function squareAt({ lat, lon }: LatLon): Square {
   return { south: Math.floor(lat), west: Math.floor(lon) };
 }
 
+export const middleOfSquare = ({ south, west }: Square) => ({ lat: south + 0.5, lon: west + 0.5 });
+
 /** The squares of an area that lie in a region. */
 export function squaresCovering(area: Bounds): Square[] {
   const squares = [];
   for (let south = Math.floor(area.south); south <= area.north; south++) {
     for (let west = Math.floor(area.west); west <= area.east; west++) {
-      if (regionAt({ lat: south + 0.5, lon: west + 0.5 })) squares.push({ south, west });
+      if (regionAt(middleOfSquare({ south, west }))) squares.push({ south, west });
     }
   }
   return squares;
@@ -92,7 +94,7 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
 
   const span = { start: hours[0], end: hours[hours.length - 1] };
   const periods = solunarPeriods(point, span);
-  const species = resolveSpecies(speciesId);
+  const species = resolveSpecies(speciesId, { region: nearestRegion(point) });
   const factorsTotal = weightedFactors(species).length;
   return uniq([time, ...hours])
     .filter((at) => at >= span.start && at <= span.end)

@@ -1,3 +1,4 @@
+export * from "./fishWords";
 export * from "./myWater";
 export * from "./preference";
 export * from "./regional";

@@ -35,7 +35,7 @@ export type OwnRanges = z.infer<typeof ownRangesSchema>;
 const MAX_MY_WATER_SPECIES = 60;
 
 /**
- * My water: an angler's own ranges, by species id. Any id is allowed, so that this version keeps
+ * My water: an angler's own ranges, by stock id. Any id is allowed, so that this version keeps
  * the ranges of a species that only a later one knows.
  */
 export const myWaterSchema = z

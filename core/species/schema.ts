@@ -76,7 +76,7 @@ export const speciesSchema = z.object({
 export type Species = z.infer<typeof speciesSchema> & {
   /** Set when any of its ranges is the angler's own. A score from it must say so. */
   isMyWater?: true;
-  /** Set where it is not one of the region's fish. "absent" is outside its basins, and grays every score. */
+  /** Set where it is not one of the region's fish. "absent" is outside its range, where no factor has weight. */
   scarcity?: "rare" | "absent";
 };
 

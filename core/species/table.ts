@@ -332,6 +332,7 @@ export const SPECIES: Record<SpeciesId, Species> = {
   cod: {
     id: "cod",
     name: "Cod",
+    detail: "Atlantic cod",
     regulatedAs: "lingcod",
     basins: ["atlantic"],
     ...FITTED_BANDS.atlantic.cod,

@@ -1,21 +1,23 @@
 import { PORTS } from "@core/chart";
-import { SPECIES_IDS, type SpeciesId } from "@core/species";
+import { type FishWord, fishWordSchema, SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
 import type { Question } from "@core/trips/planner/question";
 import { keysOf } from "@core/util/collections";
 import { type Intent, type IntentInput, READ_INTENT } from "@functions/trips/intent";
 import { DateTime, Info } from "luxon";
 import type { Script } from "./script";
 
-const FISH: Record<string, SpeciesId[]> = {
-  "shelf rockfish": ["shelfRockfish"],
-  ...Object.fromEntries(SPECIES_IDS.map((id) => [id, [id]])),
-  tuna: ["albacore"],
-  salmon: ["chinook", "coho"],
-  kings: ["chinook"],
-  silvers: ["coho"],
-  lings: ["lingcod"],
-  bottomfish: ["lingcod", "rockfish"],
-  mahi: ["dorado"],
+const FISH: Record<string, SpeciesId | FishWord> = {
+  "shelf rockfish": "shelfRockfish",
+  ...Object.fromEntries(SPECIES_IDS.map((id) => [SPECIES[id].name.toLowerCase(), id])),
+  kings: "chinook",
+  silvers: "coho",
+  lings: "lingcod",
+  "mahi(?:[ -]?mahi)?": "dorado",
+  dolphin: "dorado",
+  ahi: "yellowfin",
+  ono: "wahoo",
+  "sea bass": "bass",
+  ...Object.fromEntries(fishWordSchema.options.map((word) => [word, word])),
 };
 const WEEKDAYS = Info.weekdays("long", { locale: "en-US" }).map((day) => day.toLowerCase());
 const PORT_NAMES = PORTS.map(({ name }) => name).sort((a, b) => b.length - a.length);
@@ -52,7 +54,7 @@ export const tripIntentScript: Script<IntentInput, Intent> = {
     }
 
     const asksSafety = take("safe|dangerous");
-    const isUnknownFish = take("marlin|swordfish|crab|sturgeon|trout");
+    const isUnknownFish = take("shark|crab|sturgeon|trout");
     const line = take(
       String.raw`(?:(?:stay|keep)(?: me| us| it)? )?(inside|outside)(?: of)?(?: the)? (?:it|(\d+)(?![ -]?(?:nm|miles))(?:[ -]?(?:fm|fathoms?))?(?: line)?)`,
     );

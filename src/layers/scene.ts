@@ -18,7 +18,7 @@ import {
 } from "@core/render/raster";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { WaterVector } from "@core/scoring/waterMatch";
-import { resolveSpecies, type SpeciesContext, type SpeciesId } from "@core/species";
+import type { Fishery, SpeciesContext, SpeciesId } from "@core/species";
 import { MINUTE_MS } from "@core/time";
 import { limitsOf } from "./limits";
 import {
@@ -42,11 +42,17 @@ export interface FieldLayer {
   hasTintedMarks?: boolean;
 }
 
+interface Target extends SpeciesContext {
+  speciesId: SpeciesId;
+  /** The region in view, by whose name for the fish the legend goes. */
+  region: Fishery;
+}
+
 export type SceneLayer = { opacity: number } & (
   | FieldLayer
   | { id: "relief" }
   | { id: "showOnly"; limits: WaterLimit[] }
-  | ({ id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number } & SpeciesContext)
+  | ({ id: "heatmap"; surface: SurfaceField; time: number } & Target)
   | {
       id: "waterMatch";
       vector: WaterVector;
@@ -69,10 +75,9 @@ export interface Scene {
   revision: string;
 }
 
-export interface Choices extends SpeciesContext {
+export interface Choices extends Target {
   settings: LayerSettings;
   shown: readonly SwitchId[];
-  speciesId: SpeciesId;
   match: WaterVector | undefined;
   time: number;
   pass: PassChoice | null;
@@ -117,10 +122,10 @@ function passTimeOf(field: FieldId, pass: PassChoice | null): number | undefined
 }
 
 function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
-  const { settings, speciesId, myWater, time, pass, scanTime } = choices;
+  const { settings, speciesId, region, myWater, time, pass, scanTime } = choices;
   const { surface, subsurface } = settings;
   const opacity = opacityOf(settings, id);
-  if (id === "heatmap") return { id, opacity, speciesId, myWater, surface, time };
+  if (id === "heatmap") return { id, opacity, speciesId, region, myWater, surface, time };
   if (!isScaled(id)) return null;
 
   const scale: ColorScale = SCALES[id];
@@ -143,8 +148,7 @@ export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
   const legal = readLegalAreas();
   if (layer.id === "waterMatch") return matchRenderer({ ...layer, legal }, MATCH_RAMP);
   if (layer.id === "heatmap") {
-    const species = resolveSpecies(layer.speciesId, layer);
-    const heatmap = heatmapRenderer({ ...layer, species, legal }, HEATMAP_RAMP);
+    const heatmap = heatmapRenderer({ ...layer, legal }, HEATMAP_RAMP);
     return { ...heatmap, hatchedFields: [layer.surface] };
   }
   const { ramp, quantity } = SCALES[layer.id];

@@ -15,7 +15,7 @@ import {
 } from "@core/logbook";
 import { countBySpecies } from "@core/logbook/recap";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
-import { SPECIES, type SpeciesId } from "@core/species";
+import { type Fishery, type SpeciesId, speciesName } from "@core/species";
 import { formatDuration } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import type { Href } from "expo-router";
@@ -128,6 +128,6 @@ export function factsOf({ kind, record }: LogEntry, units: Units): (string | nul
   }
 }
 
-export function speciesChoices(ids: readonly SpeciesId[]) {
-  return ids.map((value) => ({ value, label: SPECIES[value].name }));
+export function speciesChoices(ids: readonly SpeciesId[], region: Fishery) {
+  return ids.map((value) => ({ value, label: speciesName(value, region) }));
 }

@@ -1,4 +1,6 @@
 import { REPORT_KEEP_MS } from "@core/conditions";
+import { centerOf } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offline";
 import type { SpeciesId } from "@core/species";
@@ -38,7 +40,7 @@ export function describeStaleParts(pack: OfflinePack, situation: Situation): str
   const { layerIds, speciesIds, hasStaleText } = stalenessOf(pack, situation);
   const names = [
     ...layerNames(layerIds),
-    ...(speciesIds.length > 0 ? [nameScores(speciesIds)] : []),
+    ...(speciesIds.length > 0 ? [nameScores(pack, speciesIds)] : []),
     ...(hasStaleText ? ["forecast text"] : []),
   ];
   if (names.length === 0) return null;
@@ -82,11 +84,14 @@ export function inventoryOf(
     : contents.scoreSets.filter(({ speciesId }) => !stale.speciesIds.includes(speciesId));
   const scores = [];
   if (scored.length > 0) {
-    const name = nameScores(scored.map(({ speciesId }) => speciesId));
+    const name = nameScores(
+      pack,
+      scored.map(({ speciesId }) => speciesId),
+    );
     scores.push({ name, ...aging(scored[0].savedAt, lastScoredHour(scored[0])) });
   }
   if (stale.speciesIds.length > 0)
-    scores.push({ name: nameScores(stale.speciesIds), ...NOT_SAVED });
+    scores.push({ name: nameScores(pack, stale.speciesIds), ...NOT_SAVED });
 
   const { tidesUntil, forecastFetchedAt } = contents;
   const tides = tidesUntil && {
@@ -104,8 +109,8 @@ export function inventoryOf(
 }
 
 /** "FishScore for coho and chinook" */
-export function nameScores(speciesIds: readonly SpeciesId[]): string {
-  return `FishScore for ${speciesList(speciesIds).toLowerCase()}`;
+export function nameScores(pack: OfflinePack, speciesIds: readonly SpeciesId[]): string {
+  return `FishScore for ${speciesList(speciesIds, nearestRegion(centerOf(pack.area))).toLowerCase()}`;
 }
 
 function nameLayers(ids: LayerId[]): string {

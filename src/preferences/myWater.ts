@@ -25,12 +25,12 @@ export function readMyWater(): MyWater | undefined {
   return (isPro() && readSettings()?.myWater) || undefined;
 }
 
-/** Replaces a species' own ranges; none resets it. It needs no signal, and rejects with words for the user. */
-export function saveOwnRanges(speciesId: SpeciesId, ranges: OwnRanges): Promise<void> {
-  const { [speciesId]: _replaced, ...myWater } = readSettings()?.myWater ?? {};
+/** Replaces the own ranges of a stock (see `stockIdOf`); none resets it. It needs no signal, and rejects with words for the user. */
+export function saveOwnRanges(stockId: string, ranges: OwnRanges): Promise<void> {
+  const { [stockId]: _replaced, ...myWater } = readSettings()?.myWater ?? {};
   const own = pickBy(ranges, Boolean);
   return saveSettings({
-    myWater: Object.keys(own).length > 0 ? { ...myWater, [speciesId]: own } : myWater,
+    myWater: Object.keys(own).length > 0 ? { ...myWater, [stockId]: own } : myWater,
   });
 }
 

@@ -2,6 +2,7 @@ import { isPro } from "@/access/entitlement";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { boundsAround } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import {
   type FactorScore,
   type OutlookQuery,
@@ -29,7 +30,8 @@ export interface PointOutlook {
  */
 export async function readOutlook(query: OutlookQuery & SpeciesContext): Promise<PointOutlook> {
   const computed = isPro() ? await scoreOnPhone(query) : null;
-  const { isMyWater } = resolveSpecies(query.speciesId, query);
+  const region = nearestRegion(query.point);
+  const { isMyWater } = resolveSpecies(query.speciesId, { ...query, region });
   if (computed && (!computed.isPartial || isMyWater)) return computed;
   const fromPack = (await readPackScores(query)).find((outlook) => scoreAt(outlook, query.time));
   if (fromPack) return { ...fromPack, isPartial: false };

@@ -1,5 +1,7 @@
 import type { Units } from "../../format/units";
+import { nearestRegion } from "../../geo/regions";
 import {
+  type Basin,
   OWN_FACTOR_IDS,
   OWN_RANGE_LIMITS,
   type OwnFactorId,
@@ -18,10 +20,11 @@ const CIRCUMSTANCE_OF = { temperature: "sst", chlorophyll: "chlorophyll" } as co
 /** The ranges that a log supports for a species, each with the pattern behind it. */
 export type SuggestedRanges = Partial<Record<OwnFactorId, OwnRange & { pattern: Pattern }>>;
 
-/** The temperature and color in which a species has come faster, beyond chance, over the whole log. */
+/** The temperature and color in which a species has come faster, beyond chance, in one basin. */
 export function suggestRanges(
   entries: readonly LogEntry[],
   speciesId: SpeciesId,
+  basin: Basin,
   units: Units,
 ): SuggestedRanges {
   const { habitat, weights } = SPECIES[speciesId];
@@ -32,7 +35,9 @@ export function suggestRanges(
   const suggested: SuggestedRanges = {};
   if (factors.length === 0) return suggested;
 
-  const { stints } = selectSpecies(entries, speciesId);
+  const stints = selectSpecies(entries, speciesId).stints.filter(
+    (stint) => nearestRegion(stint).basin === basin,
+  );
   const breakdowns = CIRCUMSTANCES.map((one) => breakDown(one, { stints, catches: [] }, units));
   const patterns = findPatterns(breakdowns, stints, units);
   for (const id of factors) {

@@ -2,12 +2,13 @@ import type { LegalAreas } from "../../chart";
 import { LAYERS } from "../../ocean/layers";
 import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
 import { WATER_VARIABLES, waterFields, type WaterVector } from "../../scoring/waterMatch";
-import type { Species, SpeciesId } from "../../species";
+import { resolveSpecies, SPECIES, type SpeciesContext, type SpeciesId } from "../../species";
 import { keysOf } from "../../util/collections";
 import { type Color, mixColors, shadesOf } from "./colors";
 import { FIRST_SHADE, MAX_SHADES } from "./indexedImage";
 import type { LayerRenderer, Ramp, Shading, ValueRange } from "./layerRenderer";
 import { matchView } from "./matchView";
+import { scoreByRegion } from "./regionScores";
 import { SCORE_KINDS, scoreView } from "./scoreView";
 import { smoothScores } from "./smoothScores";
 import { bonusRuns } from "./solunarBonus";
@@ -46,9 +47,16 @@ interface HeatmapQuery {
 }
 
 export function heatmapRenderer(
-  { species, surface, time, legal }: HeatmapQuery & { species: Species },
+  {
+    speciesId,
+    myWater,
+    surface,
+    time,
+    legal,
+  }: HeatmapQuery & SpeciesContext & { speciesId: SpeciesId },
   ramp: Ramp,
 ): LayerRenderer {
+  const species = SPECIES[speciesId];
   const fields = scoringFields(species, surface);
   const cellKm = LAYERS[species.habitat === "seabed" ? "depth" : "sst"].resolutionKm;
   return {
@@ -56,9 +64,12 @@ export function heatmapRenderer(
     isHatched: true,
     shade(grids, view) {
       const byField = Object.fromEntries(fields.map((field, at) => [field, grids[at].codes]));
-      const scores = scoreView(species, surface, byField, bonusRuns(view, time));
+      const runs = bonusRuns(view, time);
+      const scores = scoreByRegion(view, speciesId, (region) =>
+        scoreView(resolveSpecies(speciesId, { region, myWater }), surface, byField, runs),
+      );
       smoothScores(scores, view, cellKm);
-      return percentShading(scores, ramp, legal?.closedMask(view, species.id));
+      return percentShading(scores, ramp, legal?.closedMask(view, speciesId));
     },
   };
 }

@@ -1,28 +1,51 @@
+import { uniq } from "es-toolkit/array";
 import { deburr } from "es-toolkit/string";
+import { REGIONS } from "../../geo/regions";
 import type { Catch } from "../../records";
-import { SPECIES, SPECIES_IDS, type SpeciesId } from "../../species";
+import {
+  type Fishery,
+  isInRange,
+  SPECIES,
+  SPECIES_IDS,
+  type SpeciesId,
+  speciesName,
+} from "../../species";
 
-/** What anglers call each species, besides its own name. Model-labelled. "Tuna" or "cod" could be several. */
-const LOCAL_NAMES: Partial<Record<SpeciesId, string>> = {
-  albacore: "albie|alby|albi|albacora|alb|longfin|long fin",
+/** What anglers call each species, besides its own name and the regions'. Model-labelled. "Tuna" or "marlin" could be several. */
+const NICKNAMES: Partial<Record<SpeciesId, string>> = {
+  albacore: "albie|alby|albi|albacora|alb|long fin|longfin albacore",
   coho: "silver|cohoe|blueback",
   chinook: "king|spring|springer|tyee|blackmouth|nook",
-  halibut: "pacific halibut|hali|halibutt|butt|but",
+  halibut: "hali|halibutt|butt|but",
   lingcod: "ling|ling cod|bucket ?mouth",
   rockfish: "rock fish|rock ?cod|rockie",
-  bluefin: "blue fin|pacific bluefin|bft",
-  yellowfin: "yellow fin|ahi|yft",
+  bluefin: "blue fin|(pacific|atlantic|giant) bluefin|bft",
+  yellowfin: "yellow fin|yft",
   yellowtail: "yellow tail|california yellowtail|mossback|hamachi|jurel|yt",
   dorado: "mahi( ?mahi)?|dolphin ?fish|dodo",
+  bigeye: "big eye",
+  blackfin: "black fin",
+  wahoo: "hoo",
+  stripedMarlin: "stripe marlin|stripey|nairagi",
+  sailfish: "sail|sail fish",
+  swordfish: "sword|swordie|broadbill",
+  redSnapper: "american red snapper|ars",
+  blackSeaBass: "(black )?sea ?bass|bsb",
+  cod: "atlantic cod|codfish",
 };
 const NAMES = SPECIES_IDS.map((id) => {
-  const names = [lettersOf(SPECIES[id].name), LOCAL_NAMES[id] ?? id].join("|");
+  const own = uniq([SPECIES[id].name, ...REGIONS.map((region) => speciesName(id, region))]);
+  const names = [...own.map(lettersOf), NICKNAMES[id] ?? id].join("|");
   return { id, pattern: new RegExp(`^(${names})( salmon| tuna)?s?$`) };
 });
+/** Names that other coasts give to other fish: a Gulf king is a mackerel, and a Northwest red snapper a rockfish. */
+const SHARED_NAMES =
+  /^(king|silver|ling|halibut|hali|butt?|rock ?fish|yellow ?tail|cod(fish)?|grouper|red snapper|(black )?sea ?bass)s?$/;
 /** The kinds of fish that a species covers, the narrowest first. */
 const GROUPS: { id: SpeciesId; pattern: RegExp }[] = [
   { id: "shelfRockfish", pattern: /^(canary|widow)s?( rock| rf|$)|^yellow ?tail r(ock|f)/ },
   { id: "rockfish", pattern: /\b(rock ?(fish|cod)|rf)$|^(yelloweye|vermill?ion|quillback)s?$/ },
+  { id: "grouper", pattern: /^((gag|scamp)( grouper)?|red grouper)s?$/ },
 ];
 const QUALIFIERS =
   /\b(wild|native|hatchery|(un)?(clipped|marked)|jack|hen|buck|small|big|large|nice|legal|short|keeper|shaker|chicken|peanut)\b/g;
@@ -40,14 +63,20 @@ function lettersOf(name: string): string {
   ).join(" ");
 }
 
-/** The species that a name stands for. `saysMore` is set for one such as "Black rockfish" or "Wild coho". */
-export function recognizeSpecies(name: string): { id: SpeciesId; saysMore: boolean } | undefined {
+/**
+ * The species that a name stands for in a region, or else in any. `saysMore` is set for one such as
+ * "Black rockfish" or "Wild coho".
+ */
+export function recognizeSpecies(
+  name: string,
+  region?: Fishery,
+): { id: SpeciesId; saysMore: boolean } | undefined {
   const find = (text: string, among = NAMES) => among.find(({ pattern }) => pattern.test(text))?.id;
   const exact = find(lettersOf(name));
-  if (exact) return { id: exact, saysMore: /[\d?]/.test(name) };
   const bare = lettersOf(lettersOf(name.replace(/\(.*/, "")).replace(QUALIFIERS, ""));
-  const id = find(bare) ?? find(bare, GROUPS);
-  return id && { id, saysMore: true };
+  const id = exact ?? find(bare) ?? find(bare, GROUPS);
+  if (!id || (region && !isInRange(id, region) && SHARED_NAMES.test(bare))) return undefined;
+  return { id, saysMore: !exact || /[\d?]/.test(name) };
 }
 
 export function recognizeOutcome(text: string): Catch["outcome"] {

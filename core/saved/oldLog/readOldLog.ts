@@ -105,7 +105,7 @@ function checkRowCount(count: number): void {
 
 async function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSetting, ask: Ask) {
   const { readDay, readLoggedAt } = momentReaders(setting, ask);
-  const readRecords = recordsReader(columns, ask);
+  const readRecords = recordsReader(columns, setting.home, ask);
   const drafts: Omit<LogDrafts, "days"> = { catches: [], observations: [] };
   const left: Leftovers = { skippedRows: [], unreadRows: [], unreadCells: [], shortenedNotes: [] };
   const dayNotes = new Map<string, string>();

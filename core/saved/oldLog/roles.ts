@@ -131,7 +131,7 @@ const EXPORT_HEADINGS = new Map<string, Role>([
 const TYPE_NAMES = ["Catch", ...Object.values(OBSERVATION_NAMES)].map((name) => name.toLowerCase());
 /** Fish that often have a column of their own, though they are not among our species. */
 const OTHER_FISH =
-  /^(salmon|tuna|pink|sockeye|chum|cabezon|greenling|bonito|skipjack|wahoo|marlin|crab|.*(cod|bass)|\w+fish)s?$/i;
+  /^(salmon|tuna|pink|sockeye|chum|cabezon|greenling|bonito|skipjack|marlin|crab|.*(cod|bass)|\w+fish)s?$/i;
 const OTHER_UNIT = /^(f|c|deg(ree)?s?|deg[fc]|fahrenheit|celsius|s|sec|psu|nm|utc|gmt)$/;
 
 export const isUnitWord = (word: string) =>
@@ -225,7 +225,7 @@ function roleOfCells(heading: string, cells: readonly string[]): Role | undefine
     return "type";
   if (/^(gear|tackle|rig)$/.test(words)) return "lure";
   if (mostly(cells, parseWrittenDate)) return "date";
-  if (!/target/.test(words) && mostly(cells, recognizeSpecies)) return "species";
+  if (!/target/.test(words) && mostly(cells, (cell) => recognizeSpecies(cell))) return "species";
   if (mostly(cells, recognizeOutcome)) return "outcome";
   // Under another heading, a time may be that of leaving or of high water.
   const isClock = (cell: string) => cell.includes(":") && parseWrittenClock(cell);

@@ -1,8 +1,9 @@
+import { memoize } from "es-toolkit/function";
 import { sumBy } from "es-toolkit/math";
 import { quoted } from "../../exchange/refusals";
 import { OUTCOME_NAMES } from "../../logbook";
 import { type Catch, CATCH_LIMITS, MAX_NAME_LENGTH } from "../../records";
-import { SPECIES, SPECIES_IDS } from "../../species";
+import { allSpeciesIds, type Fishery, SPECIES_IDS, speciesName } from "../../species";
 import { recognizeOutcome, recognizeSpecies, splitCountedNames } from "./fishNames";
 import type { Ask } from "./questions";
 import { splitTallyHeading } from "./roles";
@@ -17,17 +18,17 @@ const YES = /^(y|yes|x|true|[✓✔☑])$/i;
 const NO = /^(n|no|false)$/i;
 const OPPOSITE = { kept: "released", released: "kept" } as const;
 const AS_WRITTEN = { value: "asWritten", label: "Kept as written" };
-const SPECIES_CHOICES = [
+const speciesChoices = memoize((region: Fishery) => [
   AS_WRITTEN,
-  ...SPECIES_IDS.map((id) => ({ value: id, label: SPECIES[id].name })),
-];
+  ...allSpeciesIds(region).map((id) => ({ value: id, label: speciesName(id, region) })),
+]);
 
 /** The fish in a row, one entry for each species and outcome. Empty for a day with none. */
-export function readFish(row: RowCells, ask: Ask): Fish[] {
+export function readFish(row: RowCells, region: Fishery, ask: Ask): Fish[] {
   const tallied = row.find("tally").map((index) => {
     const { name, outcome } = splitTallyHeading(row.columns[index].heading);
     const count = row.takeAt(index, (cell) => (YES.test(cell) ? 1 : requireCount(cell)))!;
-    return { ...identify(name, ask), count, outcome };
+    return { ...identify(name, region, ask), count, outcome };
   });
   const hasColumn = (...roles: string[]) => row.columns.some(({ role }) => roles.includes(role));
   const isNamed = row.find("species").length > 0;
@@ -38,17 +39,20 @@ export function readFish(row: RowCells, ask: Ask): Fish[] {
     !hasColumn("species", "count", "kept", "released") &&
     row.find("time", "lure", "latitude", "position").length > 0;
   const isFish = isNamed || (!hasColumn("tally") && (isDescribed || isImplied));
-  return [...(isFish ? readNamedFish(row, ask) : []), ...tallied].filter(({ count }) => count > 0);
+  return [...(isFish ? readNamedFish(row, region, ask) : []), ...tallied].filter(
+    ({ count }) => count > 0,
+  );
 }
 
-function readNamedFish(row: RowCells, ask: Ask): Fish[] {
+function readNamedFish(row: RowCells, region: Fishery, ask: Ask): Fish[] {
   if (NO_FISH.test(row.text("species") ?? "")) return [];
   const names = row.take("species", (cell) =>
     cell.length > MAX_NAME_LENGTH ? undefined : splitCountedNames(cell),
   );
   const kinds = (names ?? []).map(({ name, count }) => {
-    const species = identify(name, ask);
-    if (species.speciesId && (recognizeSpecies(name)?.saysMore ?? true)) row.giveBack("species");
+    const species = identify(name, region, ask);
+    if (species.speciesId && (recognizeSpecies(name, region)?.saysMore ?? true))
+      row.giveBack("species");
     return { species, count };
   });
   const outcome = row.take("outcome", recognizeOutcome, (read) => OUTCOME_NAMES[read]);
@@ -90,9 +94,17 @@ function requireCount(cell: string): number {
   throw new RowError(`${quoted(cell)} is not a number of fish up to ${CATCH_LIMITS.count.max}`);
 }
 
-function identify(name: string, ask: Ask): Pick<Fish, "speciesId" | "otherSpecies"> {
-  const question = { key: `species:${name.toLowerCase()}`, text: name, choices: SPECIES_CHOICES };
-  const answer = ask(question, recognizeSpecies(name)?.id ?? AS_WRITTEN.value);
+function identify(
+  name: string,
+  region: Fishery,
+  ask: Ask,
+): Pick<Fish, "speciesId" | "otherSpecies"> {
+  const question = {
+    key: `species:${name.toLowerCase()}`,
+    text: name,
+    choices: speciesChoices(region),
+  };
+  const answer = ask(question, recognizeSpecies(name, region)?.id ?? AS_WRITTEN.value);
   const speciesId = SPECIES_IDS.find((id) => id === answer);
   return speciesId ? { speciesId } : { otherSpecies: name.slice(0, MAX_NAME_LENGTH) };
 }

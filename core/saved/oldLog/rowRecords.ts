@@ -1,6 +1,8 @@
 import { memoize } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
 import { compassPoint } from "../../format/navigation";
+import type { LatLon } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { NO_BREAK_NEAR, SOLUNAR_NAMES, TIDE_NAMES } from "../../logbook";
 import { blankSnapshot, fillGaps, type Reading } from "../../logbook/snapshot";
 import { NO_BREAK_NEAR_KM } from "../../ocean/layers";
@@ -8,6 +10,7 @@ import {
   CATCH_LIMITS,
   type EnvSnapshot,
   EXTRA_READING_NAMES,
+  hasPosition,
   hasTimeAndPlace,
   type LoggedAt,
   MAX_NAME_LENGTH,
@@ -38,7 +41,7 @@ const keyNamed =
     keysOf(names).find((key) => names[key].toLowerCase() === cell.toLowerCase());
 
 /** Makes the function that reads a dated row as catches or as an observation. It throws a `RowError`. */
-export function recordsReader(columns: readonly LogColumn[], ask: Ask) {
+export function recordsReader(columns: readonly LogColumn[], home: LatLon, ask: Ask) {
   const respell = settleDecimalMark(
     columns.flatMap(({ role, cells }) => (ROLES[role].gauge ? cells : [])),
     ask,
@@ -120,7 +123,7 @@ export function recordsReader(columns: readonly LogColumn[], ask: Ask) {
       return { catches, observations };
     }
 
-    const fish = readFish(row, ask);
+    const fish = readFish(row, nearestRegion(hasPosition(at) ? at : home), ask);
     if (fish.length === 0) return { catches, observations };
     const shared = {
       ...at,

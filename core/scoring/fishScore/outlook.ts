@@ -3,6 +3,7 @@ import { sum } from "es-toolkit/math";
 import { z } from "zod";
 import { phaseDuring, solunarPeriods } from "../../conditions/almanac";
 import { boundsAround, latLonSchema } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { forecastWindow, type OceanSource, openSampler } from "../../ocean/sampling";
 import { resolveSpecies, type SpeciesContext, speciesIdSchema } from "../../species";
 import { HOUR_MS, hoursIn, instantSchema, type Span } from "../../time";
@@ -29,7 +30,7 @@ export async function scoreOutlook(
   { point, speciesId, surface, time, myWater }: OutlookQuery & SpeciesContext,
   now: number,
 ) {
-  const species = resolveSpecies(speciesId, { myWater });
+  const species = resolveSpecies(speciesId, { region: nearestRegion(point), myWater });
   const span = forecastWindow(now);
   const fields = scoringFields(species, surface);
   const sampler = await openSampler(ocean, { fields, area: boundsAround([point]), span, now });

@@ -1,7 +1,13 @@
 import { sum, sumBy } from "es-toolkit/math";
 import { z } from "zod";
 import type { SolunarPhase } from "../../conditions/almanac";
-import { FACTOR_IDS, type FactorId, type Species, TOTAL_WEIGHT } from "../../species";
+import {
+  describeAbsence,
+  FACTOR_IDS,
+  type FactorId,
+  type Species,
+  TOTAL_WEIGHT,
+} from "../../species";
 import { FITS } from "./fits";
 
 const MIN_FACTORS = 2;
@@ -13,7 +19,7 @@ export const SOLUNAR_BONUS: Record<SolunarPhase, number> = { major: 10, minor: 5
 
 /** What every user may see of a score. */
 export const scoreSummarySchema = z.object({
-  /** Null is "Insufficient data". */
+  /** Null is "Insufficient data", or a species outside its range. */
   score: z.int().min(0).max(100).nullable(),
   /**
    * The score if every missing factor earned nothing. Verdicts, colors and rankings go by this, so
@@ -141,8 +147,9 @@ export function factorPoints(factors: readonly FactorScore[]): (number | null)[]
   );
 }
 
-/** Why the leading factor makes a score doubtful, if it does. */
+/** Why the species' range or its leading factor makes a score doubtful, if either does. */
 export function leadingDoubt(species: Species, values: FactorValues): string | null {
+  if (species.scarcity === "absent") return describeAbsence(species);
   const factor = leadingFactor(species);
   const value = values[factor] ?? null;
   if (value === null) return `No ${factor} here`;

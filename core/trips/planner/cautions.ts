@@ -133,7 +133,8 @@ export function describeClosure(
 ): string | null {
   const [closed] = speciesIds.flatMap((id) => legal.closedAreaAt(point, id) ?? []);
   if (closed) {
-    const closedFor = speciesList(speciesIds.filter((id) => closed.speciesIds.includes(id)));
+    const barred = speciesIds.filter((id) => legal.closedAreaAt(point, id) === closed);
+    const closedFor = speciesList(barred, nearestRegion(point));
     return `the ${closed.name}, which is closed for ${closedFor.toLowerCase()}`;
   }
   const restricted = legal.restrictedAreaAt(point);
@@ -163,12 +164,17 @@ function unknownClosures({ stops }: Review["plan"], legal: LegalAreas): Caution[
   );
 }
 
-function missingSpecies({ speciesIds, stops, stopsChangedAt }: Review["plan"]): Caution[] {
+function missingSpecies({
+  speciesIds,
+  destination,
+  stops,
+  stopsChangedAt,
+}: Review["plan"]): Caution[] {
   // Once the skipper has chosen the stops, a species without one says nothing of the water.
   if (stopsChangedAt !== undefined) return [];
   const missing = speciesIds.filter((id) => !stops.some(({ speciesId }) => speciesId === id));
   if (missing.length === 0) return [];
-  const names = speciesList(missing, "or").toLowerCase();
+  const names = speciesList(missing, nearestRegion(destination), "or").toLowerCase();
   return caution(`No water qualifies for ${names}`, "on this trip.");
 }
 

@@ -20,7 +20,7 @@ import { betterDeparture, nextFirstLight } from "./departures";
 import { harborLeg, runningMs } from "./harbor";
 import { buildItinerary } from "./itinerary";
 import { groundNear } from "./reasons";
-import { knownPort, type TripRequest } from "./request";
+import { knownPort, portRegion, type TripRequest } from "./request";
 import { pointsOver, searchArea } from "./searchArea";
 import { NAMED_AFTER_GROUND_NM } from "./stops";
 import { loadWater, type Water } from "./surroundings";
@@ -57,7 +57,10 @@ export async function planTrip(
   const port = knownPort(request.portId);
   const departure = request.departure ?? nextFirstLight(port, now);
   const searches = request.speciesIds.map((id) => ({
-    species: resolveSpecies(id, { myWater: isPro ? context.myWater : undefined }),
+    species: resolveSpecies(id, {
+      region: portRegion(port.id),
+      myWater: isPro ? context.myWater : undefined,
+    }),
     area: searchArea(request, port, id),
   }));
   const searchedNm = Math.max(...searches.map(({ area }) => area.toNm));

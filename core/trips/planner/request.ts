@@ -2,7 +2,14 @@ import { xor } from "es-toolkit/array";
 import { z } from "zod";
 import { lineLimitSchema, type Port, portById } from "../../chart";
 import { distanceNm, type LatLon, latLonSchema } from "../../geo";
-import { type SpeciesId, speciesIdSchema } from "../../species";
+import { nearestRegion } from "../../geo/regions";
+import {
+  defaultSpeciesId,
+  isInRange,
+  listingOf,
+  type SpeciesId,
+  speciesIdSchema,
+} from "../../species";
 import { instantSchema } from "../../time";
 import { clamp } from "../../util/math";
 
@@ -75,12 +82,22 @@ export function knownPort(id: string): Port {
   return port;
 }
 
-/** Changes a request's port, and drops its limits and any place that is then out of reach. */
+export const portRegion = (portId: string) => nearestRegion(knownPort(portId));
+
+/** Changes a request's port, and drops its limits, any place that is then out of reach and any fish of another coast. */
 export function withPort(request: TripRequest, portId: string): TripRequest {
   if (portId === request.portId) return request;
   const { place } = request;
   const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
-  return { ...withoutLimits(request), portId, place: isInReach ? place : null };
+  const region = portRegion(portId);
+  const isSameBasin = region.basin === portRegion(request.portId).basin;
+  const kept = request.speciesIds.filter((id) => (isSameBasin ? isInRange : listingOf)(id, region));
+  return {
+    ...withoutLimits(request),
+    portId,
+    place: isInReach ? place : null,
+    speciesIds: kept.length > 0 ? kept : [defaultSpeciesId(region)],
+  };
 }
 
 /** Changes a request's species, and drops its limits if they differ. */

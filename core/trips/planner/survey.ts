@@ -2,8 +2,9 @@ import { memoize } from "es-toolkit/function";
 import { type Country, isAtSea, type LegalAreas } from "../../chart";
 import type { SolunarPhase } from "../../conditions/almanac";
 import type { LatLon } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { FITS, leadingFactor } from "../../scoring/fishScore";
-import type { Species, SpeciesId } from "../../species";
+import { isInRange, type Species, type SpeciesId } from "../../species";
 import { pointsAround, pointsOver, type SearchArea } from "./searchArea";
 import { scoreSite, sideOfBreak, type Site, type Water, waterValueAt } from "./surroundings";
 
@@ -70,11 +71,12 @@ export function meritByScore(site: Site, leastScore = MIN_SPOT_SCORE): Judgment 
   return keepsWarm && sideOfBreak(site) === "Warm" ? score + WARM_SIDE.points : score;
 }
 
-/** Judges the points that are at sea, and keeps those worth fishing. */
+/** Judges the points that are at sea and in the species' range, and keeps those worth fishing. */
 export function surveyPoints(points: readonly LatLon[], search: Search): Findings {
   const { water, species } = search;
   const findings: Findings = { spots: [], hasData: false };
   for (const point of points.filter(isAtSea)) {
+    if (!isInRange(species.id, nearestRegion(point))) continue;
     const site = { water, species, point, time: search.timeAt(point) };
     const isOffLimits = !search.allowsAnyDepth && isWrongDepth(site);
     if (isOffLimits && findings.hasData) continue;

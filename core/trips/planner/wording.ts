@@ -3,12 +3,18 @@ import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Trip, TripPlan } from "../../records/trip";
 import type { Run } from "../../records/tripTiming";
-import { SPECIES, type SpeciesId } from "../../species";
+import { type Fishery, type SpeciesId, speciesName } from "../../species";
 import { formatClock, formatDayAndClock, formatDuration, localDay, spanContains } from "../../time";
 import { phraseCrossing } from "./barNames";
 import { SHORT_DAY_MS } from "./departures";
 import { phraseLimit } from "./limitWording";
-import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
+import {
+  knownPort,
+  type NamedPlace,
+  portRegion,
+  type RangeLimit,
+  type TripRequest,
+} from "./request";
 import { areSameStops } from "./tripEdit";
 
 /** Joins items as "a, b and c". */
@@ -17,15 +23,22 @@ export function listOf(items: readonly string[], conjunction: "and" | "or"): str
   return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
 }
 
-/** Names species, as in "Halibut and lingcod". */
-export function speciesList(ids: readonly SpeciesId[], conjunction: "and" | "or" = "and"): string {
-  const names = ids.map((id, index) => (index ? SPECIES[id].name.toLowerCase() : SPECIES[id].name));
-  return listOf(names, conjunction);
+/** Names species as a region does, as in "Halibut and lingcod". */
+export function speciesList(
+  ids: readonly SpeciesId[],
+  region: Fishery,
+  conjunction: "and" | "or" = "and",
+): string {
+  const names = ids.map((id) => speciesName(id, region));
+  return listOf(
+    names.map((name, index) => (index ? name.toLowerCase() : name)),
+    conjunction,
+  );
 }
 
 /** A trip's title, such as "Albacore from Westport". */
 export function tripTitle({ speciesIds, originPortId }: TripPlan): string {
-  return `${speciesList(speciesIds)} from ${knownPort(originPortId).name}`;
+  return `${speciesList(speciesIds, portRegion(originPortId))} from ${knownPort(originPortId).name}`;
 }
 
 /** A time in the port's zone: "14:00", or "Sun 14:00" on another day than the departure's. */
@@ -126,7 +139,7 @@ export function describeRequest(request: TripRequest): string {
   const where = place ? ` at ${placeName(place)}` : reach;
   const side = lineLimit ? `, ${describeLineLimit(lineLimit)}` : "";
   const when = departure === null ? "first light" : formatDayAndClock(departure, port.timeZone);
-  return `${speciesList(speciesIds)} from ${port.name}${where}${side}, ${when}`;
+  return `${speciesList(speciesIds, portRegion(portId))} from ${port.name}${where}${side}, ${when}`;
 }
 
 /** The assistant's question about a departure that has passed, with the answers that one tap can give. */

@@ -14,9 +14,9 @@ import {
 import type { Trip } from "../../records";
 import type { Boat } from "../../records/boat";
 import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
-import { resolveSpecies, type SpeciesContext } from "../../species";
+import { type Fishery, resolveSpecies, type SpeciesContext } from "../../species";
 import { DAY_MS, startOfHour } from "../../time";
-import { knownPort, recheckedTrip } from "../planner";
+import { knownPort, portRegion, recheckedTrip } from "../planner";
 import { type RouteWeather, weatherAlong } from "../planner/routeWeather";
 
 const WATER_FIELDS: FieldId[] = [
@@ -50,6 +50,7 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
    */
   trip: Trip;
   port: Port;
+  region: Fishery;
   sampler: Sampler;
   weather: RouteWeather;
   /** Every sample read so far, so that the list of sources is exactly what was used. */
@@ -60,8 +61,9 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
 export async function collectEvidence({ ocean, ...context }: ReportContext): Promise<Evidence> {
   const { trip, full, now, surface } = context;
   const myWater = full ? context.myWater : undefined;
+  const region = portRegion(trip.originPortId);
   const scored = trip.speciesIds.flatMap((id) =>
-    scoringFields(resolveSpecies(id, { myWater }), surface),
+    scoringFields(resolveSpecies(id, { region, myWater }), surface),
   );
   const opened = await openSampler(full ? ocean : freeLayersOf(ocean), {
     fields: [surface, ...WEATHER_FIELDS, ...WATER_FIELDS, ...scored],
@@ -83,6 +85,7 @@ export async function collectEvidence({ ocean, ...context }: ReportContext): Pro
   const checked = recheckedTrip(trip, { ...context, weather });
   return {
     ...context,
+    region,
     myWater,
     trip: checked,
     port: knownPort(trip.originPortId),

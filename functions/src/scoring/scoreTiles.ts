@@ -1,9 +1,16 @@
 import type { ScoreTilesRequest } from "@core/api/scoring";
+import { nearestRegion } from "@core/geo/regions";
 import type { OceanSource } from "@core/ocean/sampling";
 import { encodeTile } from "@core/ocean/tiles";
 import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
-import { CODES_PER_VERDICT, NO_CHANGE, type ScoreTileHeader, squareName } from "@core/offline";
+import {
+  CODES_PER_VERDICT,
+  middleOfSquare,
+  NO_CHANGE,
+  type ScoreTileHeader,
+  squareName,
+} from "@core/offline";
 import { resolveSpecies } from "@core/species";
 import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
@@ -26,7 +33,8 @@ export async function zipScoreTiles(
 ): Promise<Uint8Array> {
   const tiles: Record<string, Uint8Array> = {};
   for (const square of squares) {
-    const query = { square, species: resolveSpecies(speciesId), surface };
+    const region = nearestRegion(middleOfSquare(square));
+    const query = { square, species: resolveSpecies(speciesId, { region }), surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
     // Lets the instance answer other requests between tiles.
     await delay(0);

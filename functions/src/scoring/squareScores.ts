@@ -13,7 +13,7 @@ import {
   verdictOn,
   weightedFactors,
 } from "@core/scoring/fishScore";
-import type { FactorId, Species } from "@core/species";
+import { describeAbsence, type FactorId, type Species } from "@core/species";
 import { openSquare, type SquareField } from "./squareFields";
 
 export interface SquareQuery {
@@ -151,6 +151,7 @@ function replaceWhere(isReplaced: Int32Array, cells: Int32Array, others: Int32Ar
 /** Makes a function that does what `scoreWater` does, for every hour at once, and lists its verdicts. */
 function createHourScorer(species: Species, hourCount: number) {
   const leading = weightedFactors(species).indexOf(leadingFactor(species));
+  const absence = describeAbsence(species);
   const verdicts: Verdict[] = [];
   const scores = { points: new Uint8Array(hourCount), verdictPlaces: new Uint8Array(hourCount) };
 
@@ -177,7 +178,7 @@ function createHourScorer(species: Species, hourCount: number) {
         if (weights[hour]) used++;
       }
       if (used !== lastUsed || knownWeight !== lastWeight) {
-        place = placeOf(verdictOn(used, knownWeight, factors[leading].doubt));
+        place = placeOf(verdictOn(used, knownWeight, absence ?? factors[leading].doubt));
         lastUsed = used;
         lastWeight = knownWeight;
       }

@@ -1,5 +1,5 @@
 import type { ChatTurn } from "@core/api/trips";
-import { type SpeciesId, speciesIdSchema } from "@core/species";
+import { fishWordSchema, SPECIES_IDS, type SpeciesId } from "@core/species";
 import { questionSchema } from "@core/trips/planner/question";
 import type { ModelTask } from "@functions/model/ask";
 import { z } from "zod";
@@ -29,7 +29,7 @@ export const intentSchema = z.object({
       stop: z.number().nullable(),
     })
     .nullable(),
-  species: z.array(speciesIdSchema).nullable(),
+  species: z.array(z.enum([...SPECIES_IDS, ...fishWordSchema.options])).nullable(),
   port: z.string().nullable(),
   place: z.string().nullable(),
   date: z.iso.date().nullable(),
@@ -65,7 +65,7 @@ Fill in only what the new message states or changes, and leave the rest null.
   - dates: each day that it names, so "the weekend" is Saturday and Sunday. For the weather on the trip itself, give the date of the current departure. Leave it empty for "this week", or if no day is named.
   - stop: the number of the stop that it names.
   - With a question, also fill in any species, place or withinNm that it names, and leave the rest null.
-- species: the whole list that now applies, so "add lingcod" includes the current ones. "Tuna" is albacore unless another kind is named or current. "Salmon" is chinook and coho, "kings" chinook, "silvers" coho, "lings" lingcod, "bottomfish" lingcod and rockfish, "mahi" dorado. Shelf, deepwater, canary, widow and yellowtail rockfish are shelfRockfish; any other is rockfish.
+- species: the whole list that now applies, so "add lingcod" includes the current ones. Where they name no kind, give their own word: tuna, marlin, billfish, salmon, bottomfish, snapper or bass (also for "sea bass"). "Kings" are chinook, "silvers" coho, "lings" lingcod, "mahi" and "dolphin" dorado, "ahi" yellowfin, "ono" wahoo, "longfin" and "tombo" albacore, "sails" sailfish. Shelf, deepwater, canary, widow and yellowtail rockfish are shelfRockfish; any other is rockfish.
 - port: the harbor or bay they leave from, as they wrote it, with any state as its two letters.
 - place: where they want to fish, copied letter for letter from the message: a ground, one of their own waypoints or a position. A waypoint can be called anything, a fish's name included. Never add a name or coordinates of your own.
 - date: YYYY-MM-DD. A weekday is the next such day, today included. Leave it null if they give only a time.

@@ -16,6 +16,7 @@ import {
   objectionToLine,
   suggestCrossing,
 } from "./replies";
+import { objectionToSpecies } from "./targets";
 
 /** Plans the request and, if there is a plan, saves it as the user's proposed trip. */
 export async function propose(
@@ -42,7 +43,8 @@ export async function draftPlan(
 ): Promise<Reply & { plan: TripPlan | null }> {
   const now = platform.clock.now();
   const legal = await openLegalAreas(platform);
-  const objection = objectionTo(request, now) ?? objectionToLine(request, legal);
+  const objection =
+    objectionTo(request, now) ?? objectionToSpecies(request) ?? objectionToLine(request, legal);
   if (objection) return { ...objection, plan: null };
 
   await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });

@@ -5,7 +5,7 @@ import { boundsAround } from "@core/geo";
 import { openWeekSampler } from "@core/ocean/sampling";
 import type { Trip } from "@core/records";
 import { resolveSpecies } from "@core/species";
-import { canRecheck, knownPort, recheckedTrip } from "@core/trips/planner";
+import { canRecheck, knownPort, portRegion, recheckedTrip } from "@core/trips/planner";
 import { weatherAlong } from "@core/trips/planner/routeWeather";
 import { fillStopScores } from "@core/trips/planner/stops";
 import { loadWater } from "@core/trips/planner/surroundings";
@@ -58,7 +58,8 @@ export async function prepareCheck(
 
   const { myWater, surface } = preferences;
   const ranges = myWater && (await hasPro(platform, userId)) ? { myWater } : {};
-  const targets = speciesIds.map((id) => resolveSpecies(id, ranges));
+  const region = portRegion(trip.originPortId);
+  const targets = speciesIds.map((id) => resolveSpecies(id, { region, ...ranges }));
   const water = await loadWater(ocean, { targets, surface, area: boundsAround(unscored), now });
   return (latest) => {
     const checked = recheckedTrip(latest, present);

@@ -22,6 +22,7 @@ import {
   type NamedPlace,
   type NoPlan,
   placeName,
+  portRegion,
   speciesList,
   type TripRequest,
 } from "@core/trips/planner";
@@ -105,6 +106,7 @@ export function describePlan(plan: TripPlan, request: TripRequest, legal: LegalA
   const near = plan.destinationName ? `, near ${plan.destinationName}` : "";
   const names = speciesList(
     plan.speciesIds.filter((id) => plan.stops.some(({ speciesId }) => speciesId === id)),
+    portRegion(port.id),
   );
   return `The best ${names.toLowerCase()} water for the run is ${where}${near}. ${found}${sideOfLine(request)}.`;
 }
@@ -116,7 +118,7 @@ export function describeNoPlan(
 ): Reply {
   if (cause === "no route") return describeNoRoute(request);
   const { place, range } = request;
-  const names = speciesList(request.speciesIds, "or").toLowerCase();
+  const names = speciesList(request.speciesIds, portRegion(request.portId), "or").toLowerCase();
   const origin = place ? placeName(place) : knownPort(request.portId).name;
   const area =
     !place && range?.fromNm

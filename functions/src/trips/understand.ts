@@ -1,6 +1,6 @@
 import type { Chat } from "@core/api/trips";
 import { describeLineLimit, lineLimitSchema } from "@core/chart";
-import { SPECIES_IDS } from "@core/species";
+import type { SpeciesId } from "@core/species";
 import { instantSchema, localTime } from "@core/time";
 import {
   closerThan,
@@ -10,23 +10,24 @@ import {
   MAX_TRIP_SPECIES,
   nextFirstLight,
   placeName,
-  speciesList,
   type TripRequest,
   withinRange,
   withoutLimits,
   withPort,
 } from "@core/trips/planner";
 import { askModel } from "@functions/model/ask";
-import { compact, uniq } from "es-toolkit/array";
+import { compact } from "es-toolkit/array";
 import type { Model } from "../model/ask";
 import { changeDeparture } from "./departure";
 import { type Intent, type IntentInput, READ_INTENT } from "./intent";
 import { askWhichPort, changePlace, type Understanding, type WaypointLoader } from "./locate";
-import { resolveQuestion } from "./resolveQuestion";
 import { say } from "./replies";
+import { resolveQuestion } from "./resolveQuestion";
+import { askWhichSpecies, speciesMeant } from "./targets";
 
-const WHEN_UNCLEAR: Record<NonNullable<Intent["unclear"]>, string> = {
-  species: `What are you fishing for? I can plan for up to ${MAX_TRIP_SPECIES} of ${speciesList(SPECIES_IDS).toLowerCase()}.`,
+type Unclear = NonNullable<Intent["unclear"]>;
+
+const WHEN_UNCLEAR: Record<Exclude<Unclear, "species">, string> = {
   port: "Which port are you leaving from?",
   place: "Where do you want to fish? Name a ground, one of your waypoints or a position.",
   departure: "What day and time do you want to leave?",
@@ -38,6 +39,13 @@ const WHEN_UNCLEAR: Record<NonNullable<Intent["unclear"]>, string> = {
   topic:
     "I plan fishing trips. Tell me where and for what, such as “tuna out of Westport tomorrow at 5”.",
 };
+
+function askAbout(part: Unclear, request: TripRequest): Understanding {
+  return {
+    request,
+    reply: part === "species" ? askWhichSpecies(request) : say(WHEN_UNCLEAR[part]),
+  };
+}
 
 interface Listener {
   model: Model;
@@ -58,7 +66,7 @@ export async function applyIntent(
 ): Promise<Understanding> {
   // A question changes nothing, even one that cannot be answered.
   if (intent.unclear && (intent.question || intent.unclear === "question"))
-    return { request: chat.request, reply: say(WHEN_UNCLEAR[intent.unclear]) };
+    return askAbout(intent.unclear, chat.request);
   if (!intent.question) return changeRequest(intent, chat, listener);
 
   const subject = await changeRequest(
@@ -78,17 +86,21 @@ async function changeRequest(
 ): Promise<Understanding> {
   const port = intent.port ? matchPort(intent.port) : { found: knownPort(chat.request.portId) };
   const before = "found" in port ? withPort(chat.request, port.found.id) : chat.request;
-  const species = uniq(intent.species?.length ? intent.species : before.speciesIds);
+  const speciesAt = (portId: string) => speciesMeant(intent.species ?? [], portId, chat.request);
+  function withNamedSpecies(asked: TripRequest): TripRequest {
+    const speciesIds = speciesAt(asked.portId)?.slice(0, MAX_TRIP_SPECIES);
+    return speciesIds?.length ? { ...asked, speciesIds } : asked;
+  }
+  const named = speciesAt(before.portId);
   const departure = instantSchema
     .nullable()
     .safeParse(changeDeparture(before.departure, intent, knownPort(before.portId), now));
   // Models like to repeat what has not changed.
   const { place } = chat.request;
   const isSamePlace = place !== null && intent.place === placeName(place);
-  const line = changeLine(changeRange(before, intent, chat), intent, chat.request);
+  const line = changeLine(changeRange(before, named ?? [], intent, chat), intent, chat.request);
   const changed: TripRequest = {
-    ...line.request,
-    speciesIds: species.slice(0, MAX_TRIP_SPECIES),
+    ...withNamedSpecies(line.request),
     departure: departure.success ? departure.data : before.departure,
     mayCrossBorder: intent.mayCrossBorder ?? before.mayCrossBorder,
     ...(isSamePlace && intent.distance === null && intent.withinNm === null && { place }),
@@ -101,13 +113,15 @@ async function changeRequest(
   if ("candidates" in port)
     return {
       request,
-      reply: askWhichPort(port.candidates, (id) => ({ request: withPort(request, id) })),
+      reply: askWhichPort(port.candidates, (id) => ({
+        request: withNamedSpecies(withPort(request, id)),
+      })),
     };
   if (reply) return { request, reply };
   if (line.reply) return { request, reply: line.reply };
-  if (species.length > MAX_TRIP_SPECIES) return { request, reply: say(WHEN_UNCLEAR.species) };
-  if (!departure.success) return { request, reply: say(WHEN_UNCLEAR.departure) };
-  return intent.unclear ? { request, reply: say(WHEN_UNCLEAR[intent.unclear]) } : { request };
+  if (!named || named.length > MAX_TRIP_SPECIES) return askAbout("species", request);
+  if (!departure.success) return askAbout("departure", request);
+  return intent.unclear ? askAbout(intent.unclear, request) : { request };
 }
 
 function inputFor({ request, earlier, message }: Chat, now: number): IntentInput {
@@ -127,14 +141,18 @@ function inputFor({ request, earlier, message }: Chat, now: number): IntentInput
   };
 }
 
-function changeRange(request: TripRequest, intent: Intent, chat: Chat): TripRequest {
+function changeRange(
+  request: TripRequest,
+  named: readonly SpeciesId[],
+  intent: Intent,
+  chat: Chat,
+): TripRequest {
   const last = chat.lastDestination ?? chat.request.place;
   if (intent.withinNm !== null) return withinRange(request, intent.withinNm);
   if (intent.distance === "closer" && last) return closerThan(request, last);
   if (intent.distance === "farther" && last) return fartherThan(request, last);
 
   // Grounds chosen for one fish say nothing about another, nor about a trip stated afresh.
-  const named = intent.species ?? [];
   const isFresh =
     named.length > 0 &&
     (intent.port !== null || !named.some((id) => request.speciesIds.includes(id)));

@@ -8,7 +8,7 @@ import { useLayerSettings, useShownLayers } from "@/ocean/layerSettings";
 import { timelineState, useMapTime } from "@/ocean/timeline";
 import { useUnits } from "@/preferences";
 import { useMyWater } from "@/preferences/myWater";
-import { useTargetSpecies } from "@/preferences/targetSpecies";
+import { useFishingRegion, useTargetSpecies } from "@/preferences/targetSpecies";
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
@@ -24,6 +24,7 @@ function useSceneLayers(): SceneLayer[] {
     settings: useLayerSettings(),
     shown: useShownLayers(),
     speciesId: useTargetSpecies().id,
+    region: useFishingRegion(),
     myWater: useMyWater(),
     match: useWaterMatchRef()?.vector,
     time: useMapTime(),

@@ -4,7 +4,7 @@ import { SWITCHES } from "@/ocean/layerSwitches";
 import { formatMeasure, type Units } from "@core/format/units";
 import { type FieldId, LAYERS } from "@core/ocean/layers";
 import type { LayerFacts } from "@core/render/raster";
-import { MY_WATER, resolveSpecies } from "@core/species";
+import { describeAbsence, MY_WATER, resolveSpecies } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import { type ColorKey, fieldKey, percentKey } from "./colorKey";
@@ -62,6 +62,8 @@ const FIELD_NAMES: Partial<Record<FieldId, string>> = {
 
 /** The label of a gap, which names what is missing: a layer, or one field that it rests on. */
 export function gapLabelOf(layer: SceneLayer, field: FieldId | undefined, units: Units): string {
+  const absence = layer.id === "heatmap" && describeAbsence(resolveSpecies(layer.speciesId, layer));
+  if (absence) return absence;
   const [title, shortTitle = title] = hasLegend(layer) ? titlesOf(layer, units) : [];
   const name = (field && FIELD_NAMES[field]) ?? (layer.id === "subsurface" ? title : shortTitle);
   return `No data: ${name}`;

@@ -3,9 +3,8 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles, TOUCH } from "@/ui/theme";
 import { Touchable, type TouchableProps } from "@/ui/Touchable";
-import { OUTCOME_NAMES } from "@core/logbook";
+import { fishName, OUTCOME_NAMES } from "@core/logbook";
 import type { Catch } from "@core/records";
-import { SPECIES } from "@core/species";
 import { useState } from "react";
 import { View } from "react-native";
 import { LureChoices, SpeciesChoices } from "./CatchChoices";
@@ -32,7 +31,7 @@ function Corrections({ fish }: { fish: Catch }) {
     setOpen(null);
     correctJustLogged(patch);
   };
-  const species = fish.speciesId && SPECIES[fish.speciesId].name;
+  const species = fishName(fish);
   const outcome = fish.outcome && OUTCOME_NAMES[fish.outcome];
   const otherOutcome = fish.outcome === "kept" ? "released" : "kept";
 

@@ -1,12 +1,14 @@
 import { speciesChoices } from "@/logbook/looks";
+import { useFishingRegion } from "@/preferences/targetSpecies";
 import { useRecords } from "@/sync";
 import { Button } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";
 import { TextField } from "@/ui/TextField";
 import { suggestLures } from "@core/logbook";
-import { type Catch, MAX_NAME_LENGTH } from "@core/records";
-import { SPECIES_IDS } from "@core/species";
+import { type Catch, hasPosition, MAX_NAME_LENGTH } from "@core/records";
+import { speciesIdsOf } from "@core/species";
+import { compact, uniq } from "es-toolkit/array";
 import { useMemo, useState } from "react";
 
 const ANOTHER_LURE = Symbol("another lure");
@@ -16,12 +18,13 @@ interface Props {
   onChoose(patch: Pick<Catch, "speciesId" | "lure">): void;
 }
 
-/** Every species, as chips that open above the catch's own. */
+/** The region's fish, as chips that open above the catch's own. */
 export function SpeciesChoices({ fish, onChoose }: Props) {
+  const region = useFishingRegion(hasPosition(fish) ? fish : null);
   return (
     <Chips
       label="Species"
-      choices={speciesChoices(SPECIES_IDS)}
+      choices={speciesChoices(uniq(compact([...speciesIdsOf(region), fish.speciesId])), region)}
       value={fish.speciesId ?? null}
       onChange={(speciesId) => onChoose({ speciesId })}
     />

@@ -6,6 +6,7 @@ import { updateRecord, useRecords } from "@/sync";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldRow, FormField, NumberField, type TextBinding } from "@/ui/FormField";
+import type { LatLon } from "@core/geo";
 import {
   catchDetailsSchema,
   catchTexts,
@@ -36,7 +37,7 @@ export function CatchForm({ record }: { record: Catch }) {
 
       {...sheet}
     >
-      <FishFields form={form} />
+      <FishFields form={form} place={hasPosition(record) ? record : null} />
       <Card>
         <form.Field name="details.lure">{(field) => <LureField field={field} />}</form.Field>
         <form.Field name="details.note">
@@ -74,12 +75,14 @@ function useCatchForm(record: Catch) {
   });
 }
 
-function FishFields({ form }: { form: CatchFormApi }) {
+function FishFields({ form, place }: { form: CatchFormApi; place: LatLon | null }) {
   const { lengthCm, weightKg, depthM } = catchUnits(useUnits());
   return (
     <Card>
       <form.Field name="details.speciesId">
-        {({ state, handleChange }) => <SpeciesField value={state.value} onChange={handleChange} />}
+        {({ state, handleChange }) => (
+          <SpeciesField place={place} value={state.value} onChange={handleChange} />
+        )}
       </form.Field>
       <form.Subscribe selector={({ values }) => !values.details.speciesId}>
         {(isUnlisted) =>

@@ -7,6 +7,7 @@ import { DateTimeField } from "@/ui/DateTimeField";
 import { Dialog } from "@/ui/Dialog";
 import { Row } from "@/ui/Row";
 import { formatDay } from "@core/format/typedTime";
+import { nearestRegion } from "@core/geo/regions";
 import {
   type DayRange,
   dayRangeSchema,
@@ -15,7 +16,7 @@ import {
   type LogKind,
   recentRanges,
 } from "@core/logbook";
-import { SPECIES_IDS } from "@core/species";
+import { allSpeciesIds } from "@core/species";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useState } from "react";
 import { FilterPill } from "./FilterPill";
@@ -37,7 +38,9 @@ interface Props {
 
 export function LogFilters({ filter, onChange, hidesKind }: Props) {
   const [isChoosingDays, setIsChoosingDays] = useState(false);
-  const ranges = recentRanges(useNow(), useHomePort().timeZone);
+  const port = useHomePort();
+  const region = nearestRegion(port);
+  const ranges = recentRanges(useNow(), port.timeZone);
   const setDays = (days?: DayRange) => onChange({ ...filter, days });
   const { days } = filter;
   const recent = ranges.find(({ first, last }) => first === days?.first && last === days.last);
@@ -56,7 +59,7 @@ export function LogFilters({ filter, onChange, hidesKind }: Props) {
       <FilterPill
         name="Species"
         anyLabel="All species"
-        choices={speciesChoices(SPECIES_IDS)}
+        choices={speciesChoices(allSpeciesIds(region), region)}
         value={filter.speciesId}
         onChoose={(speciesId) => onChange({ ...filter, speciesId })}
       />

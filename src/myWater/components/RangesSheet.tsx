@@ -7,6 +7,7 @@ import {
 } from "@/myWater/rangeForm";
 import { useUnits } from "@/preferences";
 import { saveOwnRanges, useMyWater } from "@/preferences/myWater";
+import { useFishingRegion } from "@/preferences/targetSpecies";
 import { useSuggestedRanges } from "@/season/hooks/useSeason";
 import { explainPattern } from "@/season/wording";
 import { useRecordForm } from "@/sync/useRecordForm";
@@ -16,13 +17,17 @@ import { FieldRow, NumberField } from "@/ui/FormField";
 import { SaveBar } from "@/ui/SaveBar";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
+import { type Region, REGIONS } from "@core/geo/regions";
 import {
+  type Basin,
+  isInRange,
   OWN_FACTOR_IDS,
   type OwnFactorId,
   type OwnRange,
   resolveSpecies,
   type Species,
   speciesIdSchema,
+  stockIdOf,
 } from "@core/species";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { MyWaterGate } from "./MyWaterGate";
@@ -34,6 +39,11 @@ const LEVELS: Record<Species["habitat"], string> = {
   midwater: "At the fish’s depth",
   seabed: "At the seabed",
 };
+const BASIN_NAMES: Record<Basin, string> = {
+  pacific: "from Baja to Alaska",
+  hawaii: "in Hawaii",
+  atlantic: "in the Atlantic and the Gulf",
+};
 const ENDS = [
   ["low", "From"],
   ["high", "To"],
@@ -42,23 +52,30 @@ const ENDS = [
 /** The editor of one species' ranges. */
 export function RangesSheet() {
   const id = speciesIdSchema.safeParse(useLocalSearchParams().speciesId).data;
+  const inView = useFishingRegion();
   if (!id) return <Redirect href="/my-water" />;
+  const region = [inView, ...REGIONS].find((one) => isInRange(id, one))!;
   return (
     <MyWaterGate>
-      <RangesForm key={id} standard={resolveSpecies(id)} />
+      <RangesForm
+        key={stockIdOf(id, region)}
+        standard={resolveSpecies(id, { region })}
+        region={region}
+      />
     </MyWaterGate>
   );
 }
 
-function RangesForm({ standard }: { standard: Species }) {
+function RangesForm({ standard, region }: { standard: Species; region: Region }) {
+  const stockId = stockIdOf(standard.id, region);
   const units = useUnits();
-  const suggested = useSuggestedRanges(standard.id);
+  const suggested = useSuggestedRanges(standard.id, region.basin);
   const mayGetSuggestion = standard.habitat !== "seabed" && Object.keys(suggested).length === 0;
   const { form, saving } = useRecordForm({
-    initialTexts: rangesText(useMyWater()?.[standard.id], units),
+    initialTexts: rangesText(useMyWater()?.[stockId], units),
     schema: rangesTextSchema(units),
     invalidMessage: "Check the marked fields.",
-    save: ({ values }) => saveOwnRanges(standard.id, values),
+    save: ({ values }) => saveOwnRanges(stockId, values),
   });
 
   function fill(id: OwnFactorId, range: OwnRange | undefined) {
@@ -120,7 +137,8 @@ function RangesForm({ standard }: { standard: Species }) {
         </form.Subscribe>
       ))}
       <Text variant="small" color="muted">
-        A blank range stays standard. Trips already planned keep their scores.
+        {standard.basins.length > 1 && `These count ${BASIN_NAMES[region.basin]}. `}A blank range
+        stays standard. Trips already planned keep their scores.
         {mayGetSuggestion &&
           " Record tracks and log fish, and a range is offered here once one stands out."}
       </Text>

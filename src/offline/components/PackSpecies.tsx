@@ -1,12 +1,13 @@
 import { currentSpeciesDefaults, type OfflinePack, speciesOf } from "@/offline/packs";
 import { savePack } from "@/offline/saving";
+import { SpeciesList } from "@/preferences/components/SpeciesList";
 import { Button } from "@/ui/Button";
 import { Dialog } from "@/ui/Dialog";
-import { Icon } from "@/ui/Icon";
-import { List } from "@/ui/List";
-import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
-import { SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
+import { centerOf } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
+import type { SpeciesId } from "@core/species";
+import { xor } from "es-toolkit/array";
 import { useState } from "react";
 
 /**
@@ -37,29 +38,12 @@ export function PackSpecies({ pack }: { pack: OfflinePack }) {
           <Text variant="small" color="muted">
             FishScore works with no signal for each species that you tick.
           </Text>
-          <List role="group" aria-label="Species aboard">
-            {SPECIES_IDS.map((id) => {
-              const isTicked = ticked.includes(id);
-              return (
-                <ListRow
-                  key={id}
-                  role="checkbox"
-                  aria-label={SPECIES[id].name}
-                  aria-checked={isTicked}
-                  title={SPECIES[id].name}
-                  trailing={
-                    <Icon
-                      name={isTicked ? "checkbox-marked" : "checkbox-blank-outline"}
-                      color="accent"
-                    />
-                  }
-                  onPress={() =>
-                    setTicked(isTicked ? ticked.filter((other) => other !== id) : [...ticked, id])
-                  }
-                />
-              );
-            })}
-          </List>
+          <SpeciesList
+            kind="checkbox"
+            region={nearestRegion(centerOf(pack.area))}
+            chosen={ticked}
+            onPress={(id) => setTicked(xor(ticked, [id]))}
+          />
         </Dialog>
       )}
     </>

@@ -52,7 +52,7 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
       </Row>
       {speciesIds.length > 0 && (
         <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
-          {`${nameScores(speciesIds)} is aboard.`}
+          {`${nameScores(pack, speciesIds)} is aboard.`}
         </Text>
       )}
     </>

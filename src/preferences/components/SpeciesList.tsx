@@ -8,22 +8,22 @@ import type { Units } from "@core/format/units";
 import type { Region } from "@core/geo/regions";
 import { describeBand } from "@core/scoring/fishScore";
 import {
+  allSpeciesIds,
   MY_WATER,
   resolveSpecies,
-  SCARCITY_WORDS,
+  SCARCITY_NOTES,
   type Species,
   SPECIES,
-  SPECIES_IDS,
   type SpeciesId,
+  speciesIdsOf,
 } from "@core/species";
-import { compact, sortBy, uniq } from "es-toolkit/array";
-import { upperFirst } from "es-toolkit/string";
+import { compact, uniq } from "es-toolkit/array";
 import { useState } from "react";
 
 interface Props {
   region: Region;
-  /** Whether one species is chosen or several, or each row opens something. */
-  kind?: "radio" | "checkbox" | "button";
+  /** Whether one species is chosen or several. */
+  kind?: "radio" | "checkbox";
   /** These are listed even if they are not the region's. */
   chosen: readonly SpeciesId[];
   onPress(id: SpeciesId): void;
@@ -36,14 +36,10 @@ export function SpeciesList({ region, kind = "radio", chosen, onPress }: Props) 
   const [showsAll, setShowsAll] = useState(false);
   // A row stays when it is unticked.
   const [firstChosen] = useState(chosen);
-  const others = sortBy(
-    SPECIES_IDS.map((id) => resolveSpecies(id, { region })),
-    [({ scarcity }) => scarcity === "absent", "name"],
-  );
   const ids = uniq([
-    ...region.species.map(({ id }) => id),
+    ...speciesIdsOf(region),
     ...firstChosen,
-    ...(showsAll ? others.map(({ id }) => id) : []),
+    ...(showsAll ? allSpeciesIds(region) : []),
   ]);
 
   return (
@@ -56,7 +52,7 @@ export function SpeciesList({ region, kind = "radio", chosen, onPress }: Props) 
             <ListRow
               key={id}
               role={kind}
-              aria-checked={kind === "button" ? undefined : isChosen}
+              aria-checked={isChosen}
               title={species.name}
               detail={describeSpecies(species, units)}
               trailing={MARKS[kind](isChosen)}
@@ -68,7 +64,7 @@ export function SpeciesList({ region, kind = "radio", chosen, onPress }: Props) 
       {!showsAll && (
         <Button
           kind="plain"
-          label="Other species"
+          label="Other regions’ fish"
           trailingIcon="chevron-down"
           onPress={() => setShowsAll(true)}
         />
@@ -85,7 +81,6 @@ const MARKS = {
     ) : (
       <Icon name="checkbox-blank-outline" color="outline" />
     ),
-  button: () => undefined,
 };
 
 /** The line under a name, such as "Yellowfin · 77.0–86.0 °F" under "Ahi". */
@@ -95,6 +90,6 @@ function describeSpecies(species: Species, units: Units): string {
     name === SPECIES[id].name ? detail : SPECIES[id].name,
     scarcity !== "absent" && describeBand(species, units),
     isMyWater && MY_WATER,
-    scarcity && upperFirst(SCARCITY_WORDS[scarcity]),
+    scarcity && SCARCITY_NOTES[scarcity],
   ]).join(" · ");
 }

@@ -1,11 +1,11 @@
 import { useSurfaceField } from "@/ocean/layerSettings";
-import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { type PointOutlook, scoreAt } from "@/scoring/outlook";
 import { describeBasis, headlineOf } from "@/scoring/verdict";
 import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { SCARCITY_NOTES, type Species } from "@core/species";
 import { formatAgo, formatDayAndClock } from "@core/time";
 import { View } from "react-native";
 import { FactorBars } from "./FactorBars";
@@ -13,13 +13,13 @@ import { MyWaterLabel } from "./MyWaterLabel";
 import { ScoreRing } from "./ScoreRing";
 
 interface Props {
+  species: Species;
   outlook: PointOutlook;
   time: number;
   zone: string;
 }
 
-export function ScoreDetails({ outlook, time, zone }: Props) {
-  const species = useTargetSpecies();
+export function ScoreDetails({ species, outlook, time, zone }: Props) {
   const isEstimate = useSurfaceField() === "sstAnalysis" && species.habitat === "surface";
   const now = useNow();
   const score = scoreAt(outlook, time);
@@ -35,6 +35,7 @@ export function ScoreDetails({ outlook, time, zone }: Props) {
   const notes = [
     score.score !== null && score.solunarBonus > 0 && `Feeding period +${score.solunarBonus}`,
     isEstimate && "Temperature is a cloud-free estimate",
+    species.scarcity === "rare" && SCARCITY_NOTES.rare,
     describeBasis(species),
     species.habitat === "seabed" && "Seabed type unknown",
     outlook.savedAt && `Saved ${formatAgo(now - outlook.savedAt)}`,

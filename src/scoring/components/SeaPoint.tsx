@@ -15,6 +15,7 @@ import type { LatLon } from "@core/geo";
 import { router } from "expo-router";
 import { HourlyScores } from "./HourlyScores";
 import { WaterFigures, WeatherFigures } from "./KeyFigures";
+import { OutOfRange } from "./OutOfRange";
 import { ReadingList } from "./ReadingList";
 import { ScoreDetails } from "./ScoreDetails";
 
@@ -24,7 +25,8 @@ export function SeaPoint({ point }: { point: LatLon }) {
   const { outlook, error, retry } = useOutlook(point);
   const samples = usePointSamples(point, time);
   const legal = useLegalAreas();
-  const species = useTargetSpecies();
+  const species = useTargetSpecies(point);
+  const isScored = species.scarcity !== "absent";
   const closure = legal.closedAreaAt(point, species.id) ?? legal.restrictedAreaAt(point);
 
   return (
@@ -35,7 +37,7 @@ export function SeaPoint({ point }: { point: LatLon }) {
         </Notice>
       )}
       <PointMatch point={point} />
-      {error && (
+      {isScored && error && (
         <Notice
           tone="error"
           lead={outlook ? "The whole FishScore is unavailable." : "FishScore is unavailable."}
@@ -44,24 +46,28 @@ export function SeaPoint({ point }: { point: LatLon }) {
           {explainError(error)}
         </Notice>
       )}
-      {outlook ? (
-        <ScoreDetails outlook={outlook} time={time} zone={timeZoneAt(point)} />
+      {!isScored ? (
+        <OutOfRange place={point} />
+      ) : outlook ? (
+        <ScoreDetails species={species} outlook={outlook} time={time} zone={timeZoneAt(point)} />
       ) : (
         !error && <Loading label="Scoring this spot" />
       )}
       {samples && (
         <>
-          {!isPro && <WaterFigures samples={samples} />}
+          {!(isPro && isScored) && <WaterFigures samples={samples} />}
           <Divider />
           <WeatherFigures samples={samples} />
           <Divider />
-          {outlook && <HourlyScores title="Hour by hour" point={point} scores={outlook.scores} />}
+          {isScored && outlook && (
+            <HourlyScores title="Hour by hour" point={point} scores={outlook.scores} />
+          )}
           <ListRow
             icon="waves"
             title="Tides and forecast here"
             onPress={() => router.navigate({ pathname: "/conditions", params: point })}
           />
-          {isPro && (
+          {isPro && isScored && (
             <ListRow
               icon="tune-variant"
               title={`Your ranges for ${species.name.toLowerCase()}`}

@@ -1,21 +1,24 @@
-import { chooseSpecies, useTargetSpecies } from "@/preferences/targetSpecies";
+import { SpeciesList } from "@/preferences/components/SpeciesList";
+import { chooseSpecies, useFishingRegion, useTargetSpecies } from "@/preferences/targetSpecies";
 import { Button } from "@/ui/Button";
-import { ChoiceDialog } from "@/ui/ChoiceDialog";
+import { Dialog } from "@/ui/Dialog";
 import { layout } from "@/ui/Row";
+import { Text } from "@/ui/Text";
 import { useIsNarrow } from "@/ui/theme";
-import { SPECIES } from "@core/species";
+import type { SpeciesId } from "@core/species";
 import { useState } from "react";
-
-const CHOICES = Object.values(SPECIES).map(({ id, name, detail }) => ({
-  value: id,
-  label: name,
-  detail,
-}));
 
 export function SpeciesPicker() {
   const { id, name } = useTargetSpecies();
+  const region = useFishingRegion();
   const [isOpen, setIsOpen] = useState(false);
   const isNarrow = useIsNarrow();
+
+  function choose(chosen: SpeciesId) {
+    setIsOpen(false);
+    chooseSpecies(chosen);
+  }
+
   return (
     <>
       <Button
@@ -28,13 +31,12 @@ export function SpeciesPicker() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ChoiceDialog
-          title="Species"
-          choices={CHOICES}
-          value={id}
-          onChoose={chooseSpecies}
-          onClose={() => setIsOpen(false)}
-        />
+        <Dialog title="Species" onClose={() => setIsOpen(false)}>
+          <Text variant="small" color="muted">
+            {region.name}
+          </Text>
+          <SpeciesList region={region} chosen={[id]} onPress={choose} />
+        </Dialog>
       )}
     </>
   );

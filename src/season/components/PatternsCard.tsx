@@ -1,4 +1,5 @@
 import { openMyWater } from "@/preferences/myWater";
+import { useFishingRegion } from "@/preferences/targetSpecies";
 import { useSuggestedRanges } from "@/season/hooks/useSeason";
 import { explainPattern, formatYield, namePattern } from "@/season/wording";
 import { Card } from "@/ui/Card";
@@ -7,7 +8,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { LEAST_PATTERN_DAYS, type Season } from "@core/logbook/season";
-import { SPECIES, type SpeciesId } from "@core/species";
+import { type SpeciesId, speciesName } from "@core/species";
 import { useDeferredValue } from "react";
 
 /** What is beyond chance, and the species for which that is enough to offer My water. */
@@ -46,12 +47,13 @@ export function PatternsCard({ totals: { tracked }, patterns, species }: Season)
 }
 
 function OfferRow({ id }: { id: SpeciesId }) {
-  const ranges = Object.values(useSuggestedRanges(id));
+  const region = useFishingRegion();
+  const ranges = Object.values(useSuggestedRanges(id, region.basin));
   if (ranges.length === 0) return null;
   return (
     <ListRow
       icon="tune-variant"
-      title={`Score ${SPECIES[id].name.toLowerCase()} by my water`}
+      title={`Score ${speciesName(id, region).toLowerCase()} by my water`}
       detail={ranges.map(({ pattern }) => pattern.label).join(" · ")}
       onPress={() => openMyWater(id)}
     />

@@ -10,7 +10,7 @@ import {
   suggestRanges,
   summarizeSeason,
 } from "@core/logbook/season";
-import type { SpeciesId } from "@core/species";
+import type { Basin, SpeciesId } from "@core/species";
 import { useDeferredValue, useMemo } from "react";
 
 /** The season under the Logbook's species and dates. */
@@ -25,9 +25,12 @@ export function useSeason(): Season {
   );
 }
 
-/** The ranges that the whole log supports for a species. They are sought once the screen has shown. */
-export function useSuggestedRanges(speciesId: SpeciesId): SuggestedRanges {
+/** The ranges that the log supports for a species in a basin. They are sought once the screen has shown. */
+export function useSuggestedRanges(speciesId: SpeciesId, basin: Basin): SuggestedRanges {
   const entries = useDeferredValue(useLogEntries(), []);
   const units = useUnits();
-  return useMemo(() => suggestRanges(entries, speciesId, units), [entries, speciesId, units]);
+  return useMemo(
+    () => suggestRanges(entries, speciesId, basin, units),
+    [entries, speciesId, basin, units],
+  );
 }

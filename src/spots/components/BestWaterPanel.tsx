@@ -8,6 +8,7 @@ import { useCompass } from "@/preferences/compass";
 import { useHomePort } from "@/preferences/ports";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useVantage } from "@/preferences/vantage";
+import { OutOfRange } from "@/scoring/components/OutOfRange";
 import { useSpotSearch } from "@/spots/hooks/useSpotSearch";
 import { BEST_WATER_PANEL, boundsAbovePanel } from "@/spots/panels";
 import { Notice } from "@/ui/Notice";
@@ -37,7 +38,9 @@ export function BestWaterPanel() {
   const kind = ranking.like ? "matching" : ranking.species.name.toLowerCase();
   return (
     <MapPanel name={BEST_WATER_PANEL} title={`Best ${kind} water in view`}>
-      {isTooWideToSearch(area) ? (
+      {!ranking.like && ranking.species.scarcity === "absent" ? (
+        <OutOfRange />
+      ) : isTooWideToSearch(area) ? (
         <Notice tone="info" lead="Zoom in first.">
           This view is too wide to pick spots from.
         </Notice>

@@ -8,6 +8,7 @@ import { useRecentFix } from "@/map/position";
 import { useCompass } from "@/preferences/compass";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
+import { OutOfRange } from "@/scoring/components/OutOfRange";
 import { useNow } from "@/services/useNow";
 import { useSpotSearch } from "@/spots/hooks/useSpotSearch";
 import { showAbovePanel, WHERE_NEXT_PANEL } from "@/spots/panels";
@@ -67,9 +68,9 @@ export function WhereNextPanel() {
 
 function WhereNext() {
   const [basis, setBasis] = useState<"score" | "catches">("score");
-  const species = useTargetSpecies();
   const catches = useTodaysCatches();
   const boat = useRecentFix();
+  const species = useTargetSpecies(boat);
   const clock = useReturnClock();
   const turnFrom = useTurnFrom();
   if (!boat || !clock || !turnFrom) {
@@ -79,6 +80,8 @@ function WhereNext() {
       </Notice>
     );
   }
+
+  if (species.scarcity === "absent") return <OutOfRange place={boat} />;
 
   const ofSpecies = catches.filter(({ speciesId }) => speciesId === species.id);
   const waters = ofSpecies.map((fish) => waterOf(fish).vector);

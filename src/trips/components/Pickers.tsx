@@ -16,6 +16,7 @@ import {
   knownPort,
   nextFirstLight,
   placeName,
+  portRegion,
   speciesList,
   type TripRequest,
   withPort,
@@ -36,6 +37,7 @@ export function Pickers() {
   const [open, setOpen] = useState<Part | null>(null);
   const now = useNow();
   const port = knownPort(request.portId);
+  const region = portRegion(port.id);
   const departure = request.departure ?? nextFirstLight(port, now);
   const { lineLimit = null } = request;
   const lines = useLegalAreas().fathomLinesOff(request.place ?? port.entrance);
@@ -54,7 +56,7 @@ export function Pickers() {
   return (
     <Card style={{ paddingTop: SPACE.xs }}>
       <List>
-        {row("Species", "fish", speciesList(request.speciesIds))}
+        {row("Species", "fish", speciesList(request.speciesIds, region))}
         {row("Port", "anchor", port.name)}
         {row("Grounds", "map-marker-outline", describeGrounds(request))}
         {(lineLimit !== null || lines.length > 0) &&
@@ -65,6 +67,7 @@ export function Pickers() {
       <Button label="Find stops" onPress={() => plan(request)} />
       {open === "Species" && (
         <SpeciesDialog
+          region={region}
           value={request.speciesIds}
           onChoose={(speciesIds) => editRequest(withSpecies(request, speciesIds))}
           onClose={close}

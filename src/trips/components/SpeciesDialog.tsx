@@ -1,20 +1,20 @@
+import { SpeciesList } from "@/preferences/components/SpeciesList";
 import { Button } from "@/ui/Button";
 import { Dialog } from "@/ui/Dialog";
-import { Icon } from "@/ui/Icon";
-import { List } from "@/ui/List";
-import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
-import { SPECIES, SPECIES_IDS, type SpeciesId } from "@core/species";
+import type { Region } from "@core/geo/regions";
+import type { SpeciesId } from "@core/species";
 import { MAX_TRIP_SPECIES } from "@core/trips/planner";
 import { useState } from "react";
 
 interface Props {
+  region: Region;
   value: SpeciesId[];
   onChoose(speciesIds: SpeciesId[]): void;
   onClose(): void;
 }
 
-export function SpeciesDialog({ value, onChoose, onClose }: Props) {
+export function SpeciesDialog({ region, value, onChoose, onClose }: Props) {
   const [chosen, setChosen] = useState(value);
 
   function toggle(id: SpeciesId) {
@@ -34,24 +34,7 @@ export function SpeciesDialog({ value, onChoose, onClose }: Props) {
       footer={<Button label="Done" disabled={chosen.length === 0} onPress={finish} />}
     >
       <Text variant="small" color="muted">{`Choose up to ${MAX_TRIP_SPECIES}.`}</Text>
-      <List>
-        {SPECIES_IDS.map((id) => (
-          <ListRow
-            key={id}
-            role="checkbox"
-            aria-checked={chosen.includes(id)}
-            title={SPECIES[id].name}
-            trailing={
-              chosen.includes(id) ? (
-                <Icon name="checkbox-marked" color="accent" />
-              ) : (
-                <Icon name="checkbox-blank-outline" color="outline" />
-              )
-            }
-            onPress={() => toggle(id)}
-          />
-        ))}
-      </List>
+      <SpeciesList kind="checkbox" region={region} chosen={chosen} onPress={toggle} />
     </Dialog>
   );
 }

@@ -10,8 +10,9 @@ import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatPosition } from "@core/format/navigation";
 import { formatMeasure, MISSING } from "@core/format/units";
+import { nearestRegion } from "@core/geo/regions";
 import type { Trip } from "@core/records";
-import { MY_WATER, SPECIES } from "@core/species";
+import { MY_WATER, speciesName } from "@core/species";
 import { formatTripTime } from "@core/trips/planner";
 import { MIN_SPOT_SCORE } from "@core/trips/planner/survey";
 import { useState } from "react";
@@ -35,7 +36,7 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
   const { score, doubt } = stop;
   const isMyWater = score !== null && stop.isMyWater;
   const arrival = formatTripTime(trip, stop.arrival);
-  const { name } = SPECIES[stop.speciesId];
+  const name = speciesName(stop.speciesId, nearestRegion(stop));
   return (
     <View role="listitem">
       <Divider />

@@ -9,7 +9,13 @@ import { describeLineLimit } from "@core/chart";
 import { formatMeasure, MISSING } from "@core/format/units";
 import { isConfirmed, type Trip } from "@core/records";
 import { formatDayAndClock, formatDuration } from "@core/time";
-import { formatTripTime, knownPort, lastCheckedAt, speciesList } from "@core/trips/planner";
+import {
+  formatTripTime,
+  knownPort,
+  lastCheckedAt,
+  portRegion,
+  speciesList,
+} from "@core/trips/planner";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { DayTimeline } from "./DayTimeline";
@@ -36,7 +42,7 @@ export function TripCard({ title, trip, alternative, children, onLayout }: Props
       <View>
         <Text variant="heading">{title}</Text>
         <Text variant="small" color="muted">
-          {[speciesList(trip.speciesIds), port.name, leaving].join(" · ")}
+          {[speciesList(trip.speciesIds, portRegion(port.id)), port.name, leaving].join(" · ")}
         </Text>
         {trip.lineLimit && (
           <Text variant="smallStrong" color="legalLine">

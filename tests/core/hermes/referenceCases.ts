@@ -68,7 +68,7 @@ export async function run() {
     },
     [
       fieldRenderer({ field: "sst" }, ramp, (inView) => inView),
-      heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time }, ramp),
+      heatmapRenderer({ speciesId: "albacore", surface: "sst", time }, ramp),
       matchRenderer({ vector: WATER, surface: "sst", time }, ramp),
     ].map((renderer) => ({ renderer, opacity: 0.5 })),
     { brightness: 1, gap: "#cccccc", gapHatch: "#888888" },

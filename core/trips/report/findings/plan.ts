@@ -15,13 +15,13 @@ function offset(from: LatLon, to: LatLon): string {
   return `${unbroken(formatRange(distanceNm(from, to)))} ${compassPoint(bearingTo(from, to))}`;
 }
 
-export function tripFindings({ trip, port }: Evidence): Finding[] {
+export function tripFindings({ trip, port, region }: Evidence): Finding[] {
   const { destinationName: name, departure, runHome, stops } = trip;
   const isUsersName = name !== null && !GROUNDS.some((ground) => ground.name === name);
   const day = localTime(tripDaylight(port, departure).start, port.timeZone);
   return [
     ...words("port", "The port", port.name),
-    ...words("species", "The target species", speciesList(trip.speciesIds).toLowerCase()),
+    ...words("species", "The target species", speciesList(trip.speciesIds, region).toLowerCase()),
     ...words("day", "The day of the trip", day.toFormat("cccc")),
     ...words(
       "grounds",

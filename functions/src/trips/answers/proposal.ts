@@ -3,6 +3,7 @@ import { missingDataCaution } from "@core/conditions";
 import { formatRange } from "@core/format/navigation";
 import { counted, formatMeasure, type Quantity } from "@core/format/units";
 import { boundsAround } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { type FieldId, FIELDS, LAYERS, NO_BREAK_NEAR_KM } from "@core/ocean/layers";
 import { openWeekSampler } from "@core/ocean/sampling";
 import type { Run, Stop, TripPlan } from "@core/records";
@@ -71,7 +72,8 @@ export const answerWhy = aboutProposal(async ({ stops }, sources, { stop: number
 /** Each factor of FishScore over stops for one species. Without Pro, no premium layer is even opened. */
 async function readFactors(stops: readonly Stop[], sources: AnswerSources) {
   const { ocean, surface, units, isPro, myWater, now } = sources;
-  const species = resolveSpecies(stops[0].speciesId, isPro ? { myWater } : {});
+  const region = nearestRegion(stops[0]);
+  const species = resolveSpecies(stops[0].speciesId, { region, ...(isPro && { myWater }) });
   const isShown = (field: FieldId) => isPro || !LAYERS[FIELDS[field].layerId].isPremium;
   const fieldAt = (stop: Stop, id: FactorId) => factorFields(species, surface, stop.depthM)[id];
   const [shown, locked] = partition(weightedFactors(species), (id) =>

@@ -8,7 +8,6 @@ import {
   RELIEF_RENDERER,
   veilRenderer,
 } from "@core/render/raster";
-import { SPECIES } from "@core/species";
 import { HOUR_MS } from "@core/time";
 import { renderTestImage, scopeOf, TEST_INK } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -85,10 +84,7 @@ test.each([
   ["Hawaii", { south: 18, west: -161, north: 23, east: -154 }],
   ["the date line", { south: 40, west: 170, north: 50, east: 190 }],
 ])('a view of %s reads "No data"', async (_, bounds) => {
-  const heatmap = heatmapRenderer(
-    { species: SPECIES.coho, surface: "sst", time: NOW },
-    BLUE_TO_RED,
-  );
+  const heatmap = heatmapRenderer({ speciesId: "coho", surface: "sst", time: NOW }, BLUE_TO_RED);
   const scope = scopeOf(ocean, { viewport: { bounds, width: 200, height: 200 } });
   const image = await renderTestImage(scope, [sst(), { renderer: heatmap, opacity: 1 }]);
   expect(image.gapLabels.length).toBeGreaterThan(0);

@@ -88,7 +88,10 @@ test("a heatmap cell is within one point of the Point sheet's low end at its cen
       scenes,
       fc.constantFrom(...Object.values(SPECIES)),
       async ({ viewport, time, surface }, species) => {
-        const cells = await cellsOf(heatmapRenderer({ species, surface, time }, RAMP), viewport);
+        const cells = await cellsOf(
+          heatmapRenderer({ speciesId: species.id, surface, time }, RAMP),
+          viewport,
+        );
         const wrong = cells.filter(({ code, point }) => {
           const solunarPhase = solunarPhaseAt(point, time);
           const { lowScore, doubt } = scorePoint(sampler, {
@@ -134,7 +137,7 @@ test("close up, a heatmap runs smoothly between cells and leaves a gap a gap", a
     frameOf("breakDistance", [1]),
   );
   const bounds = { south: 47, west: -125.06, north: 47.004, east: -125 };
-  const heatmap = heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time: NOW }, RAMP);
+  const heatmap = heatmapRenderer({ speciesId: "albacore", surface: "sst", time: NOW }, RAMP);
   const cells = await cellsOf(heatmap, { bounds, width: 60, height: 6 }, steps);
   const row = cells.slice(0, 60).map(({ code }) => code);
   const rises = row.slice(1, 40).map((code, at) => code - row[at]);
@@ -165,13 +168,11 @@ test("heatmaps mask the water that is closed for the species", async () => {
     return { closed, changed };
   };
 
-  const lingcod = await maskedBy((at) =>
-    heatmapRenderer({ ...at, species: SPECIES.lingcod }, RAMP),
-  );
+  const lingcod = await maskedBy((at) => heatmapRenderer({ ...at, speciesId: "lingcod" }, RAMP));
   const match = await maskedBy((at) =>
     matchRenderer({ ...at, vector, speciesId: "lingcod" }, RAMP),
   );
-  const tuna = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.albacore }, RAMP));
+  const tuna = await maskedBy((at) => heatmapRenderer({ ...at, speciesId: "albacore" }, RAMP));
   expect(lingcod.closed.length).toBeGreaterThan(20);
   expect([lingcod.changed, match.changed, tuna.changed]).toEqual([
     lingcod.closed,
