@@ -1,3 +1,4 @@
+import { distanceNm } from "@core/geo";
 import { buildGrid, geometryOver } from "@core/geo/grid";
 import { createTileOpener, packSteps } from "@core/ocean/tiles";
 
@@ -33,3 +34,7 @@ export function oceanOf(...packed) {
       new Map(ids.filter((id) => stored.has(id)).map((id) => [id, openTile(id, stored.get(id))])),
   };
 }
+
+/** The heights of a hill or hollow in the sea, which is half as high at its radius. */
+export const eddyAt = (middle, heightM, radiusNm) => (point) =>
+  heightM * 0.5 ** ((distanceNm(middle, point) / radiusNm) ** 2);

@@ -136,7 +136,7 @@ export function originOf(origins: LayerFacts["origins"], now: number): Legend["o
 }
 
 /** "9–33 h", "40 min–5 h" or "3 h" */
-function formatAges(ages: number[]): string {
+export function formatAges(ages: number[]): string {
   const [newest, oldest] = [Math.min(...ages), Math.max(...ages)].map(formatAge);
   if (newest === oldest) return oldest;
   const [figure, unit] = newest.split(" ");

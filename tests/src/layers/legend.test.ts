@@ -43,7 +43,7 @@ test("ticks stand at round values in the user's units", () => {
       place: expect.closeTo((degrees - 50) / 18),
     })),
   );
-  expect(tickTexts(legend("chlorophyll", []))).toBe("0.1 0.2 0.5 1 2 5 10");
+  expect(tickTexts(legend("chlorophyll", []))).toBe("0.05 0.1 0.2 0.5 1 2 5 10");
   expect(tickTexts(legend("wind", [], { hasTintedMarks: true }))).toBe("10 20 30");
 });
 
@@ -53,6 +53,15 @@ test("a layer with fixed colors shows the part of them that is in view", () => {
   expect([ramp[0], ramp.at(-1)]).toEqual([
     "rgb(36, 48, 143)",
     expect.stringMatching(/^rgb\(108, 20[01], 133/),
+  ]);
+});
+
+test("the legend of height keeps both its ends, and says which is warm", () => {
+  const inView = { low: 0.1, high: 0.2 };
+  const ends = [DEFAULT_UNITS, METRIC].map((units) => legend("seaHeight", [], { inView, units }));
+  expect(ends).toMatchObject([
+    { low: "Cold −12", high: "Warm +12 in" },
+    { low: "Cold −30", high: "Warm +30 cm" },
   ]);
 });
 

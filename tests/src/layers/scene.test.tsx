@@ -18,6 +18,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 import { givePro, newPhone } from "@tests/support/phone";
 import { publishOcean, requestsTo } from "@tests/support/phone/network";
+import { viewAt } from "@tests/support/views";
 import { router } from "expo-router";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() }, useIsFocused: () => true }));
@@ -95,6 +96,28 @@ test("Show only veils by each limit that the plan allows, and the colors span th
     { range: undefined },
     { limits: [{ field: "depth" }] },
   ]);
+});
+
+test.each([
+  ["Westport", { lat: 46.8, lon: -125 }, 34, 2],
+  ["Hatteras", { lat: 35, lon: -75 }, 37, 5],
+])("off %s, salinity and currents have the region's scales", (_, point, psu, knots) => {
+  layersState.shown = ["salinity", "currents"];
+  viewState.viewport = viewAt(point, 8);
+  const { layers } = follow(useScene).result.current;
+  expect(layers).toMatchObject([{ range: { high: psu } }, { range: { high: knots } }]);
+});
+
+test("the colors of height center on the region's own level", async () => {
+  publishOcean(frameOf("seaHeight", [0.25], { step: 0.25 }));
+  await refreshManifest();
+  layersState.shown = ["seaHeight"];
+  const { result } = follow(useScene);
+  await wait(100);
+  const range = { low: expect.closeTo(0.15), high: expect.closeTo(0.35) };
+  expect(result.current.layers).toMatchObject([{ id: "seaHeight", range }]);
+  await change(endPro);
+  expect(result.current.layers).toEqual([]);
 });
 
 test("a pass of color shows for its own layer alone", async () => {

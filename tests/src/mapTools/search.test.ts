@@ -43,3 +43,42 @@ test("before anything is typed, it suggests waypoints and the nearest grounds", 
   expect(names).toHaveLength(5);
   expect(names).toEqual(expect.arrayContaining(["Joe’s hole", "Grays Canyon"]));
 });
+
+test.each([
+  ["san-diego-ca", "the 43", "43 Fathom Spot"],
+  ["san-diego-ca", "302", "302 Bank"],
+  ["san-diego-ca", "302 spot", "302 Bank"],
+  ["san-diego-ca", "9mile", "9 Mile Bank"],
+  ["san-diego-ca", "nine mile", "9 Mile Bank"],
+  ["san-diego-ca", "san quintín", "San Quintín, BCN"],
+  ["montauk-ny", "Hudson canyon", "Hudson Canyon"],
+  ["montauk-ny", "the hudson", "Hudson Canyon"],
+  ["montauk-ny", "poormans", "Poor Man's Canyon"],
+  ["montauk-ny", "freeport", "Freeport, NY"],
+  ["venice-la", "freeport", "Freeport, TX"],
+  ["venice-la", "freeport, ny", "Freeport, NY"],
+  ["venice-la", "midnight lump", "Midnight Lump"],
+  ["venice-la", "midnite lumps", "Midnight Lump"],
+  ["venice-la", "canyon", "Mississippi Canyon"],
+  ["hatteras-nc", "the point", "The Point"],
+  ["hatteras-nc", "charleston", "Charleston, SC"],
+  ["hatteras-nc", "rock pile", "Hatteras Rock Pile"],
+  ["hatteras-nc", "the rockpile", "Hatteras Rock Pile"],
+  ["dana-point-ca", "newport", "Newport Beach, CA"],
+  ["westport-wa", "charleston", "Charleston, OR"],
+  ["westport-wa", "kona", "Kailua-Kona, HI"],
+])("from %s, %s finds %s first", (portId, text, name) => {
+  expect(searchPlaces(text, [], portById(portId)).places[0].name).toBe(name);
+});
+
+test("another number is another bank, and a position is no bank", () => {
+  expect(namesFor("303 bank")).toEqual([]);
+  expect(namesFor("43 30 125 03")).toEqual(["43°30.00′N 125°03.00′W"]);
+});
+
+test("a position that a model placed is called approximate, and a published one is not", () => {
+  expect(["the 302", "grays canyon"].map((text) => search(text).places[0])).toMatchObject([
+    { description: "Bank, approximate", isModelLabelled: true },
+    { description: "Canyon", isModelLabelled: undefined },
+  ]);
+});

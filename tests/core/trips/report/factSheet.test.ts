@@ -1,9 +1,10 @@
 import { UNAVAILABLE } from "@core/conditions";
-import { distanceNm } from "@core/geo";
+import { distanceNm, travel } from "@core/geo";
+import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS } from "@core/time";
 import { composeReport, factsByName } from "@core/trips/report";
 import { quietReport } from "@tests/support/marine";
-import { NOW, oceanOf } from "@tests/support/ocean";
+import { eddyAt, frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT } from "@tests/support/planning";
 import { draftSaying, forecast, pass, sheetWith } from "@tests/support/reporting";
 
@@ -180,5 +181,44 @@ test("a report for a boat entered after charting states one fuel figure", async 
   const gallons = parseInt(facts.find(({ name }) => name === "fuel").value);
   expect(cautions.find(({ lead }) => lead === "Not enough fuel.").text).toContain(
     `takes ${gallons} gal`,
+  );
+});
+
+describe("sea-surface height", () => {
+  const layers = ({ stops: [first] }) => {
+    const heights = [eddyAt(travel(first, 270, 30), 0.3, 30)];
+    return { seaHeight: frameOf("seaHeight", heights, { bounds: REGIONS[0].bounds, step: 0.25 }) };
+  };
+
+  test("places the stops by the nearest eddy, and is credited", async () => {
+    const sheet = await sheetWith({ layers });
+    expect(valuesOn(sheet).eddy).toMatch(/^stop \d lies on a warm eddy’s edge$/);
+    expect(valuesOn(await sheetWith())).toMatchObject({ sea_height: "+4 in" });
+    expect(sheet.origins.map(({ subject }) => subject)).toContain("Sea-surface height");
+  });
+
+  test.each([{ full: false }, { species: "halibut" }])("is left out with %j", async (context) => {
+    expect(JSON.stringify(await sheetWith({ layers, ...context }))).not.toMatch(/eddy|Sea-surface/);
+  });
+
+  test("is a gap when its feed is down", async () => {
+    const { sections } = await reportWith({ layers: { seaHeight: null } });
+    expect(sections.waterStructure).toContain("Sea-surface height: data unavailable");
+  });
+});
+
+test("a report says what no source watches, whatever the model writes", async () => {
+  const sectionsWith = async (changes) => (await reportWith(changes)).sections;
+  expect(JSON.stringify(await sectionsWith({}))).not.toMatch(/Lightning|radar|ocean data/);
+
+  const along = (lon, ...lats) => ({ trip: { route: lats.map((lat) => ({ lat, lon })) } });
+  const offSitka = (await sectionsWith(along(-136, 56.8, 57))).safety;
+  expect(offSitka).toContain("Lightning is not watched on this trip.");
+  expect(offSitka).not.toContain("radar");
+  expect((await sectionsWith(along(-128.5, 49.9, 50.1))).safety).toContain(
+    "There is no rain radar on part of this trip.",
+  );
+  expect((await sectionsWith({ servedIds: ["gulf"], full: false })).conditions).toContain(
+    "**No ocean data at the stops.** Blueseam serves no ocean data here (Pacific Northwest).",
   );
 });
