@@ -2,7 +2,7 @@ import { nearestRegion } from "@core/geo/regions";
 import { bottomRater } from "@core/ocean/bottom";
 import { bottomField, FIELDS } from "@core/ocean/layers";
 import { NO_SCORE } from "@core/scoring/fishScore";
-import { describeAbsence, resolveSpecies, SPECIES_IDS, speciesIdSchema } from "@core/species";
+import { describeOutOfRange, resolveSpecies, SPECIES_IDS, speciesIdSchema } from "@core/species";
 import { readRows } from "./catches/rows";
 import { readSeabed, scoreSounding, soundingSchema } from "./catches/seabed";
 import { CommandError, runCommand } from "./command";
@@ -19,7 +19,7 @@ runCommand(async () => {
   const rate = ratedFor && bottomRater(ratedFor);
   const lines = soundings.map((row) => {
     const species = resolveSpecies(id, { region: nearestRegion(row) });
-    return `${scoreSounding(species, rate, seabed, row) ?? describeAbsence(species) ?? NO_SCORE}\n`;
+    return `${scoreSounding(species, rate, seabed, row) ?? describeOutOfRange(species) ?? NO_SCORE}\n`;
   });
   // The process ends next, which would cut a long write to a pipe short.
   await new Promise((resolve) => process.stdout.write(lines.join(""), resolve));

@@ -95,6 +95,6 @@ export function resolveSpecies(
 export const SCARCITY_NOTES = { rare: "Seldom fished here", absent: "Not scored here" };
 
 /** What stands in place of a species' score outside its range. Null within it. */
-export function describeAbsence({ name, scarcity }: Species): string | null {
+export function describeOutOfRange({ name, scarcity }: Species): string | null {
   return scarcity === "absent" ? `${name} is not scored in this region` : null;
 }

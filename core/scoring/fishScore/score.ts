@@ -2,7 +2,7 @@ import { sum, sumBy } from "es-toolkit/math";
 import { z } from "zod";
 import type { SolunarPhase } from "../../conditions/almanac";
 import {
-  describeAbsence,
+  describeOutOfRange,
   FACTOR_IDS,
   type FactorId,
   type Species,
@@ -149,7 +149,7 @@ export function factorPoints(factors: readonly FactorScore[]): (number | null)[]
 
 /** Why the species' range or its leading factor makes a score doubtful, if either does. */
 export function leadingDoubt(species: Species, values: FactorValues): string | null {
-  if (species.scarcity === "absent") return describeAbsence(species);
+  if (species.scarcity === "absent") return describeOutOfRange(species);
   const factor = leadingFactor(species);
   const value = values[factor] ?? null;
   if (value === null) return `No ${factor} here`;

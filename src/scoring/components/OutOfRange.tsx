@@ -1,7 +1,7 @@
 import { chooseSpecies, useFishingRegion, useTargetSpecies } from "@/preferences/targetSpecies";
 import { Notice } from "@/ui/Notice";
 import type { LatLon } from "@core/geo";
-import { defaultSpeciesId, describeAbsence, speciesName } from "@core/species";
+import { defaultSpeciesId, describeOutOfRange, speciesName } from "@core/species";
 
 /** Says that the chosen species has no score at a place, or else in view, and offers the region's own. */
 export function OutOfRange({ place }: { place?: LatLon }) {
@@ -10,7 +10,7 @@ export function OutOfRange({ place }: { place?: LatLon }) {
   return (
     <Notice
       tone="info"
-      lead={`${describeAbsence(useTargetSpecies(place))}.`}
+      lead={`${describeOutOfRange(useTargetSpecies(place))}.`}
       action={{ label: speciesName(usual, region), onPress: () => chooseSpecies(usual) }}
     >
       Choose a local fish.
