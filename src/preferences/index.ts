@@ -18,6 +18,10 @@ export function changeUnits({ system, depth, temperature }: Partial<Units>): voi
 
 /** Makes a port home. Depths take its region's unit, unless the user may have chosen theirs. */
 export function chooseHomePort(homePortId: string): void {
+  if (mayLackSettings()) {
+    preferencesState.homePortId = homePortId;
+    return;
+  }
   const port = portById(homePortId);
   const depthUnit = port && isDepthUnitUnchosen() ? nearestRegion(port).depthUnit : null;
   preferencesState.regionalDepthUnit = depthUnit;
@@ -31,6 +35,5 @@ export function chooseHomePort(homePortId: string): void {
 /** A unit that came from another phone, or from the first release, counts as chosen. */
 function isDepthUnitUnchosen(): boolean {
   const { units, homePortId, regionalDepthUnit } = preferencesState;
-  if (homePortId !== null) return units.depth === regionalDepthUnit;
-  return units.depth === DEFAULT_UNITS.depth && !mayLackSettings();
+  return units.depth === (homePortId === null ? DEFAULT_UNITS.depth : regionalDepthUnit);
 }

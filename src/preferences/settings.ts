@@ -5,7 +5,7 @@ import { explainError } from "@/services/api";
 import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
 import { currentUid, watchUid } from "@/services/session";
-import { guestBoatState, onboardingState, preferencesState } from "@/services/storedStates";
+import { phoneBoatState, onboardingState, preferencesState } from "@/services/storedStates";
 import { readStore, useStore } from "@/services/useStore";
 import { readRecord, type RecordPatch, upsertRecord } from "@/sync";
 import { requireStore, storeState } from "@/sync/openStore";
@@ -36,9 +36,12 @@ export function useIsFetchingSettings(): boolean {
   return useStore(fetchState, ({ isFetching }) => isFetching);
 }
 
-/** Whether the account may hold settings that this phone has not seen. */
+/**
+ * Whether the signal failed between a sign-in and the arrival of the account's settings. A first
+ * launch's answers then stay on the phone, and later fill only what the account lacks.
+ */
 export function mayLackSettings(): boolean {
-  return currentUid() !== null && !fetchState.hasSynced;
+  return currentUid() !== null && !fetchState.hasSynced && preferencesState.homePortId === null;
 }
 
 /** Changes units or the home port: on screen at once, and then in the account if there is one. */
@@ -78,20 +81,24 @@ export function followSettings(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Makes sure that the account has its record, and fills what that lacks from this phone. */
+/** Makes sure that the account has its record, and fetches it. */
 async function openSettings(uid: string): Promise<void> {
   fetchState.isFetching = true;
   try {
     await saveSettings({});
     await syncInBackground();
-    if (uid !== currentUid()) return;
-    const own = readPhoneSettings();
-    const lacking = LATE_SETTINGS.filter((name) => own[name] && !readSettings()?.[name]);
-    if (lacking.length > 0) await saveSettings(pick(own, lacking));
-    if (uid === currentUid() && fetchState.hasSynced) guestBoatState.boat = null;
   } finally {
     if (uid === currentUid()) fetchState.isFetching = false;
   }
+}
+
+/** Fills what the account's record lacks from this phone. */
+async function fillSettings(): Promise<void> {
+  const uid = currentUid();
+  const own = readPhoneSettings();
+  const lacking = LATE_SETTINGS.filter((name) => own[name] && !readSettings()?.[name]);
+  if (lacking.length > 0) await saveSettings(pick(own, lacking));
+  if (uid === currentUid()) phoneBoatState.boat = null;
 }
 
 function readPhoneSettings() {
@@ -101,13 +108,16 @@ function readPhoneSettings() {
     depthUnit: units.depth,
     temperatureUnit: units.temperature,
     homePortId,
-    boat: readStore(guestBoatState).boat,
+    boat: readStore(phoneBoatState).boat,
     disclaimerAcceptedAt: onboardingState.disclaimerAcceptedAt,
   };
 }
 
 function showAccountPreferences(): void {
-  fetchState.hasSynced ||= readSettings()?.syncState === "synced";
+  if (!fetchState.hasSynced && readSettings()?.syncState === "synced") {
+    fetchState.hasSynced = true;
+    fillSettings().catch(log.warn);
+  }
   // While a change is being saved, the screen is ahead of the record.
   if (savesUnderWay === 0) showPreferences(readSettings() ?? {});
 }

@@ -196,9 +196,9 @@ export const setupState = storedAccountState(
   }),
 );
 
-/** The boat that a guest entered, until an account takes it over. */
-export const guestBoatState = storedAccountState(
-  "guest-boat",
+/** A boat entered by a guest, or before an account's settings arrived, until an account takes it. */
+export const phoneBoatState = storedAccountState(
+  "phone-boat",
   z.object({ boat: boatSchema.nullable().default(null) }),
 );
 

@@ -4,9 +4,9 @@
 import { chooseHomePort } from "@/preferences";
 import { chooseSpecies } from "@/preferences/targetSpecies";
 import { setupState } from "@/services/storedStates";
-import type { Port } from "@core/chart";
+import { type Port, portById } from "@core/chart";
 import { nearestRegion } from "@core/geo/regions";
-import type { SpeciesId } from "@core/species";
+import { defaultSpeciesId, listingOf, type SpeciesId } from "@core/species";
 
 export const SETUP_STEPS = ["port", "fish", "boat"] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
@@ -15,7 +15,11 @@ export function showStep(step: SetupStep): void {
   setupState.step = step;
 }
 
+/** Takes the port, and forgets a fish that was answered for another coast. */
 export function answerPort(portId: string): void {
+  const { speciesId } = setupState;
+  if (speciesId && !listingOf(speciesId, nearestRegion(portById(portId)!)))
+    setupState.speciesId = null;
   setupState.portId = portId;
   showStep("fish");
 }
@@ -24,10 +28,9 @@ export function answerSpecies(speciesId: SpeciesId): void {
   setupState.speciesId = speciesId;
 }
 
-/** The species that was answered if it is fished off the port, and otherwise the region's default. */
+/** The species that was answered, or else the default of the port's region. */
 export function answeredSpecies(port: Port, speciesId: SpeciesId | null): SpeciesId {
-  const { species } = nearestRegion(port);
-  return speciesId && species.includes(speciesId) ? speciesId : species[0];
+  return speciesId ?? defaultSpeciesId(nearestRegion(port));
 }
 
 export function keepBoatText(field: string, text: string): void {

@@ -1,6 +1,6 @@
 import { forgetAccountOnSignOut } from "@/account/sessionEnd";
 import { changeUnits, chooseHomePort } from "@/preferences";
-import { readBoat, saveBoat, useBoat } from "@/preferences/boat";
+import { offerBoat, readBoat, saveBoat, useBoat } from "@/preferences/boat";
 import { readMyWater, saveOwnRanges } from "@/preferences/myWater";
 import { homePort } from "@/preferences/ports";
 import { followSettings } from "@/preferences/settings";
@@ -8,7 +8,7 @@ import { provideServices } from "@/services";
 import { resetAccountState } from "@/services/accountState";
 import { currentUid } from "@/services/session";
 import { accountPath, saveValue, storedStatesLoaded } from "@/services/storedState";
-import { entitlementState, guestBoatState, preferencesState } from "@/services/storedStates";
+import { entitlementState, phoneBoatState, preferencesState } from "@/services/storedStates";
 import { syncNow } from "@/sync";
 import { startSync } from "@/sync/start";
 import { syncRecords } from "@core/api/sync";
@@ -143,11 +143,11 @@ describe("signing in", () => {
       homePortId: "ilwaco-wa",
       boat: FASTER,
     });
-    expect(guestBoatState.boat).toBeNull();
+    expect(phoneBoatState.boat).toBeNull();
   });
 
   test("keeps the phone's unit where only a newer app knows the account's", async () => {
-    guestBoatState.boat = null;
+    phoneBoatState.boat = null;
     await changeElsewhere({ units: "metric" });
     const newer = { depthUnit: "leagues", boat: { hulls: 2 } };
     Object.assign(inAccount(), newer);
@@ -175,14 +175,31 @@ describe("the depth unit", () => {
     preferencesState.homePortId = "venice-la";
     expect(depthUnitAt("destin-fl")).toBe("fathoms");
   });
+});
 
-  test("stays in an account whose settings have not reached a new phone", async () => {
-    await changeElsewhere({ depthUnit: "meters" });
+describe("answers given on a new phone that lost the signal as it signed in", () => {
+  async function answerOffline() {
     hasSignal = false;
     await signIn();
+    await offerBoat(FASTER);
     chooseHomePort("venice-la");
+    await settle();
+    expect([homePort().id, readBoat()]).toEqual(["venice-la", FASTER]);
     await regainSignal();
-    expect(inAccount()).toMatchObject({ depthUnit: "meters", homePortId: "venice-la" });
+  }
+
+  test("give way to the account's own", async () => {
+    const own = { depthUnit: "meters", homePortId: "sitka-ak", boat: BOAT };
+    await changeElsewhere(own);
+    await answerOffline();
+    expect(inAccount()).toMatchObject(own);
+    expect([homePort().id, readBoat()]).toEqual(["sitka-ak", BOAT]);
+  });
+
+  test("fill an account that has none", async () => {
+    await answerOffline();
+    await regainSignal();
+    expect(inAccount()).toMatchObject({ homePortId: "venice-la", boat: FASTER });
   });
 });
 

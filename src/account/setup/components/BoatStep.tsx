@@ -1,6 +1,6 @@
 import { finishSetup, keepBoatText, showStep } from "@/account/setup/steps";
 import { useUnits } from "@/preferences";
-import { saveBoat, useBoat } from "@/preferences/boat";
+import { offerBoat, useBoat } from "@/preferences/boat";
 import { explainError } from "@/services/api";
 import { setupState } from "@/services/storedStates";
 import { readStore } from "@/services/useStore";
@@ -43,7 +43,7 @@ export function BoatStep({ port }: { port: Port }) {
     validators: { onDynamic: schema },
     listeners: { onChange: ({ fieldApi }) => keepBoatText(fieldApi.name, fieldApi.state.value) },
     onSubmit: ({ value }) =>
-      saveBoat(schema.parse(value)).then(
+      offerBoat(schema.parse(value)).then(
         () => finishSetup(port),
         (error) => showToast(explainError(error)),
       ),
