@@ -59,14 +59,16 @@ export function squareAt({ lat, lon }: LatLon): Square {
   return { south: Math.floor(lat), west: Math.floor(lon) };
 }
 
-export const middleOfSquare = ({ south, west }: Square) => ({ lat: south + 0.5, lon: west + 0.5 });
+export function boundsOfSquare({ south, west }: Square): Bounds {
+  return { south, west, north: south + 1, east: west + 1 };
+}
 
 /** The squares of an area that lie in a region. */
 export function squaresCovering(area: Bounds): Square[] {
   const squares = [];
   for (let south = Math.floor(area.south); south <= area.north; south++) {
     for (let west = Math.floor(area.west); west <= area.east; west++) {
-      if (regionAt(middleOfSquare({ south, west }))) squares.push({ south, west });
+      if (regionAt({ lat: south + 0.5, lon: west + 0.5 })) squares.push({ south, west });
     }
   }
   return squares;

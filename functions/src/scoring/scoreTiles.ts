@@ -1,12 +1,13 @@
 import type { ScoreTilesRequest } from "@core/api/scoring";
+import { centerOf } from "@core/geo";
 import { nearestRegion } from "@core/geo/regions";
 import type { OceanSource } from "@core/ocean/sampling";
 import { encodeTile } from "@core/ocean/tiles";
 import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
 import {
+  boundsOfSquare,
   CODES_PER_VERDICT,
-  middleOfSquare,
   NO_CHANGE,
   type ScoreTileHeader,
   squareName,
@@ -33,7 +34,7 @@ export async function zipScoreTiles(
 ): Promise<Uint8Array> {
   const tiles: Record<string, Uint8Array> = {};
   for (const square of squares) {
-    const region = nearestRegion(middleOfSquare(square));
+    const region = nearestRegion(centerOf(boundsOfSquare(square)));
     const query = { square, species: resolveSpecies(speciesId, { region }), surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
     // Lets the instance answer other requests between tiles.
