@@ -85,6 +85,7 @@ export function readingsOf(samples: PointSamples, units: Units): PointReading[] 
       phrase("toward", "currentDirection", compassPoint),
       "Current",
     ),
+    plain("seaHeight", "seaHeightM"),
     plain("salinity", "salinity"),
     ...SUBSURFACE_DEPTHS_M.map((depth) =>
       plain(

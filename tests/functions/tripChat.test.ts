@@ -9,6 +9,7 @@ import {
 } from "@core/trips/planner";
 import { tripIntentScript } from "@dev/model/tripIntent";
 import { describeNoPlan, objectionTo, objectionToLine } from "@functions/trips/replies";
+import { objectionToSpecies } from "@functions/trips/targets";
 import { understand } from "@functions/trips/understand";
 import { PROVIDER_NAMES, startModelProvider } from "@tests/support/modelProvider";
 
@@ -175,8 +176,8 @@ test.each([
   ["tuna out of Xanadu", /not on my chart/, []],
   ["coho at 46 54.3N", /half a position/, [/^Best water/]],
   ["coho at 46.10 x 125.30", /minutes, or decimals/, [/^46°10.00′N 125°30.00′W/, /^46°06.00′N/]],
-  ["marlin tomorrow", /What are you fishing for/, []],
-  ["salmon, halibut and tuna", /up to 3/, []],
+  ["marlin tomorrow", /What are you fishing for/, [/Albacore/, /Coho/, /Chinook/]],
+  ["salmon, halibut and tuna", /up to 3/, [/Albacore/, /Coho/, /Chinook/]],
   ["is it safe?", /your call as skipper/, []],
   ["what lures are working?", /^I can’t answer that. I can tell you which day/, []],
   ["lingcod at dads halibut hoel", /Which place/, [/^Dad’s Halibut Hole/]],
@@ -187,6 +188,33 @@ test.each([
     asks: expect.stringMatching(asks),
     offers: offers.map((offer) => expect.stringMatching(offer)),
   });
+});
+
+test.each([
+  ["tuna out of Ilwaco", ["albacore"]],
+  ["tuna out of San Diego", ["bluefin"]],
+  ["tuna out of Hatteras", ["yellowfin"]],
+  [["tuna", "tuna out of Montauk"], ["bluefin"]],
+  [["bigeye out of Montauk", "tuna tomorrow"], ["bigeye"]],
+  ["marlin out of San Diego", ["stripedMarlin"]],
+  ["marlin out of Montauk", ["whiteMarlin"]],
+  ["blue marlin and dolphin out of Hatteras", ["dorado", "blueMarlin"]],
+  ["sea bass out of Montauk", ["blackSeaBass"]],
+  ["sea bass out of Ilwaco", ["rockfish"]],
+  ["bottomfish out of Montauk", ["blackSeaBass", "cod"]],
+  ["out of Sitka", ["coho"]],
+  ["out of Hatteras", ["dorado"]],
+])("%j means %j", async (messages, speciesIds) => {
+  expect(await chat(messages)).toMatchObject({ speciesIds, asks: undefined });
+});
+
+test("a fish that a port lacks gets the port's own as choices", async () => {
+  const offers = ["Dolphin", "Yellowfin", "Wahoo"];
+  expect(await chat("salmon out of Hatteras")).toMatchObject({ portId: "hatteras-nc", offers });
+  const { text, suggestions } = objectionToSpecies(openRequest("hatteras-nc", ["halibut"]));
+  expect(text).toMatch(/^I have no score for halibut off Hatteras\./);
+  expect(suggestions.map(({ label }) => label)).toEqual(offers);
+  expect(objectionToSpecies(START)).toBeNull();
 });
 
 describe("a question", () => {

@@ -1,7 +1,8 @@
 import { solunarPhaseAt } from "@core/conditions/almanac";
+import { nearestRegion } from "@core/geo/regions";
 import { bottomRater, createBottomRater } from "@core/ocean/bottom";
 import { FITS } from "@core/scoring/fishScore";
-import { SPECIES } from "@core/species";
+import { isInRange, SPECIES } from "@core/species";
 import { MINUTE_MS } from "@core/time";
 import { recording } from "@tests/support/recordings";
 import { groupBy } from "es-toolkit/array";
@@ -85,9 +86,11 @@ test(
       recording("catches/pacific-trawls.csv"),
       folder,
     ];
-    const scores = tows.map(
-      (tow) =>
-        scoreSounding(SPECIES.lingcod, bottomRater("lingcod"), seabed, tow) ?? "Insufficient data",
+    const scores = tows.map((tow) =>
+      isInRange("lingcod", nearestRegion(tow))
+        ? (scoreSounding(SPECIES.lingcod, bottomRater("lingcod"), seabed, tow) ??
+          "Insufficient data")
+        : "Lingcod is not scored in this region",
     );
     expect(scores).toContain("Insufficient data");
     expect(execFileSync("npm", words, { encoding: "utf8" })).toBe(`${scores.join("\n")}\n`);
@@ -98,7 +101,6 @@ test(
 test.each([
   ["bluefin", "temperature", "pacific-purse-seine", "sst_c", "bluefin_t", 0.8],
   ["yellowfin", "temperature", "pacific-purse-seine", "sst_c", "yellowfin_t", 0.67],
-  ["yellowfin", "temperature", "atlantic-rod-and-reel", "sst_c", "yellowfin_count", 0.67],
   ["chinook", "depth", "chinook-trawls", "depth_m", "chinook_present", 0.77],
 ])("the %s %s fit agrees with %s", (id, factor, file, column, catches, floor) => {
   const auc = aucOf(

@@ -17,19 +17,25 @@ import { readAreaFolder } from "../../scripts/chart/areaFolder";
 const BOX = { south: 36, west: -122.2, north: 36.2, east: -122 };
 const RING = ringAround(BOX);
 const INSIDE = { lat: 36.1, lon: -122.1 };
+const BOTTOMFISH = [
+  "lingcod",
+  "rockfish",
+  "shelfRockfish",
+  "redSnapper",
+  "grouper",
+  "blackSeaBass",
+  "cod",
+];
 const yrca = (noaa_status) => ({ kind: "YRCA", noaa_status });
 
 test.each([
   [{ type: "SMR" }, SPECIES_IDS],
   [{ type: "SMCA (No-Take)" }, SPECIES_IDS],
-  [{ kind: "GEA" }, ["lingcod", "rockfish", "shelfRockfish"]],
+  [{ kind: "GEA" }, BOTTOMFISH],
   [{ kind: "GEA", name: "Sur Ridge" }, []],
   [{ kind: "CCA" }, []],
   [{ kind: "EFHCA" }, []],
-  [
-    yrca("ACTIVE FOR RECREATIONAL; N/A FOR COMMERCIAL"),
-    ["halibut", "lingcod", "rockfish", "shelfRockfish"],
-  ],
+  [yrca("ACTIVE FOR RECREATIONAL; N/A FOR COMMERCIAL"), ["halibut", ...BOTTOMFISH]],
   [yrca("INACTIVE FOR RECREATIONAL"), []],
   [yrca("ACTIVE FOR COMMERCIAL NON-TRAWL; N/A FOR RECREATIONAL"), []],
   [{ kind: "zone", restricts: ["salmon"], restriction: "No salmon." }, ["coho", "chinook"]],

@@ -35,8 +35,11 @@ export function suggestRanges(
   const suggested: SuggestedRanges = {};
   if (factors.length === 0) return suggested;
 
-  const stints = selectSpecies(entries, speciesId).stints.filter(
-    (stint) => nearestRegion(stint).basin === basin,
+  const isElsewhere = ({ kind, record }: LogEntry) =>
+    kind === "tracks" && record.start && nearestRegion(record.start).basin !== basin;
+  const { stints } = selectSpecies(
+    entries.filter((entry) => !isElsewhere(entry)),
+    speciesId,
   );
   const breakdowns = CIRCUMSTANCES.map((one) => breakDown(one, { stints, catches: [] }, units));
   const patterns = findPatterns(breakdowns, stints, units);

@@ -1,6 +1,6 @@
 import { speciesChoices } from "@/logbook/looks";
 import { SpeciesList } from "@/preferences/components/SpeciesList";
-import { useTargetSpecies } from "@/preferences/targetSpecies";
+import { useFishingRegion, useTargetSpecies } from "@/preferences/targetSpecies";
 import { Button } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { Dialog } from "@/ui/Dialog";

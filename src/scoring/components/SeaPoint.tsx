@@ -1,6 +1,7 @@
 import { useIsPro } from "@/access/entitlement";
 import { useLegalAreas } from "@/chart/legalAreas";
 import { PointMatch } from "@/layers/waterMatch/components/PointMatch";
+import { useServedRegionIds } from "@/ocean";
 import { useMapTime } from "@/ocean/timeline";
 import { openMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
@@ -12,6 +13,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { timeZoneAt } from "@core/chart";
 import type { LatLon } from "@core/geo";
+import { absenceAt, describeAbsence } from "@core/ocean/layers";
 import { router } from "expo-router";
 import { HourlyScores } from "./HourlyScores";
 import { WaterFigures, WeatherFigures } from "./KeyFigures";
@@ -27,10 +29,12 @@ export function SeaPoint({ point }: { point: LatLon }) {
   const legal = useLegalAreas();
   const species = useTargetSpecies(point);
   const isScored = species.scarcity !== "absent";
+  const absence = absenceAt("sst", point, useServedRegionIds());
   const closure = legal.closedAreaAt(point, species.id) ?? legal.restrictedAreaAt(point);
 
   return (
     <>
+      {absence && <Notice tone="info">{describeAbsence("sst", absence).sentence}</Notice>}
       {closure && (
         <Notice tone="caution" lead={`Inside ${closure.name}.`}>
           {closure.rule}

@@ -108,7 +108,9 @@ describe("the log suggests", () => {
   function suggested(fishery: Fishery, speciesId: any = "albacore") {
     const { tracks, catches } = seededSeason(400_000, { trips: 80, ...fishery });
     const log = { tracks, catches: catches.map((one) => ({ ...one, speciesId })) };
-    return ownRangesSchema.parse(suggestRanges(quickEntries(log), speciesId, DEFAULT_UNITS));
+    return ownRangesSchema.parse(
+      suggestRanges(quickEntries(log), speciesId, "pacific", DEFAULT_UNITS),
+    );
   }
 
   test("the temperature or the color in which a species comes faster", () => {

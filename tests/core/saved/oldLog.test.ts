@@ -296,6 +296,20 @@ describe("fish", () => {
   });
 
   test.each([
+    ["Kings", "chinook", "Kings"],
+    ["Ling", "lingcod", "Ling"],
+    ["Red snapper", "Red snapper", "redSnapper"],
+    ["Sea bass", "Sea bass", "blackSeaBass"],
+    ["Cod", "Cod", "Cod"],
+    ["Chinook", "chinook", "chinook"],
+    ["Dolphin", "dorado", "dorado"],
+    ["Ono", "wahoo", "wahoo"],
+  ])("%s is %s at home in the Northwest, and %s in the Gulf", async (name, atHome, inGulf) => {
+    const file = `Date,Species,Latitude,Longitude\n2024-07-14,${name},,\n2024-08-14,${name},28.6,-89.4`;
+    expect(await fishIn(file)).toEqual([`${atHome} 1`, `${inGulf} 1`]);
+  });
+
+  test.each([
     [
       "Coho kept,Coho released,Kings,Cabezon,Total",
       "2,3,0,1,6",

@@ -1,5 +1,6 @@
 import { bundledLegalAreas } from "@core/chart";
 import { boundsAround } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { openSampler } from "@core/ocean/sampling";
 import { createGridOpener, heatmapRenderer } from "@core/render/raster";
 import { SCORE_KINDS } from "@core/render/raster/scoreView";
@@ -13,6 +14,7 @@ import { planOn } from "@tests/support/planning";
 import { LAYERS, pass, sheetWith, TIDES } from "@tests/support/reporting";
 
 const POINT = { lat: 46.8, lon: -125 };
+const region = nearestRegion(POINT);
 const AREA = boundsAround([POINT], 25);
 // The water is 16 °C and 0.25 mg/m³ everywhere. That is 1.2 °C under this band, which costs 14 of 35
 // points, and at the edge of this color, which costs 5 of 25.
@@ -28,8 +30,10 @@ async function atPoint(myWater, point = POINT, time = NOW) {
 }
 
 async function onHeatmap(myWater) {
-  const species = resolveSpecies("albacore", { myWater });
-  const renderer = heatmapRenderer({ species, surface: "sst", time: NOW }, ["#000", "#fff"]);
+  const renderer = heatmapRenderer({ speciesId: "albacore", myWater, surface: "sst", time: NOW }, [
+    "#000",
+    "#fff",
+  ]);
   const viewport = { bounds: boundsAround([POINT], 0.1), width: 4, height: 4 };
   const scope = scopeOf(ocean, { viewport });
   const grids = (await createGridOpener(1e5)(scope, renderer.requests)).map((build) => build());
@@ -37,7 +41,7 @@ async function onHeatmap(myWater) {
 }
 
 async function listSpots(myWater) {
-  const ranking = { species: resolveSpecies("albacore", { myWater }) };
+  const ranking = { species: resolveSpecies("albacore", { region, myWater }) };
   const scope = { ...spotScope(ranking, "sst", AREA), span: { start: NOW, end: NOW }, now: NOW };
   const request: any = {
     ...ranking,
@@ -112,11 +116,12 @@ test("a report labels no score of a trip that was planned on the standard ranges
 test("a species stays standard unless one of its own ranges counts", () => {
   const myWater = { ...MINE, coho: {}, halibut: { chlorophyll: { low: 1, high: 2 } } };
   for (const id of ["coho", "chinook", "halibut"] as const)
-    expect(resolveSpecies(id, { myWater })).toBe(SPECIES[id]);
+    expect(resolveSpecies(id, { region, myWater })).toStrictEqual(SPECIES[id]);
 });
 
 test("an own color range keeps the standard one's shape", () => {
   const doubled = resolveSpecies("albacore", {
+    region,
     myWater: { albacore: { chlorophyll: { low: 0.2, high: 0.8 } } },
   });
   for (const value of [0.02, 0.05, 0.1, 0.25, 0.4, 0.7, 1.3])

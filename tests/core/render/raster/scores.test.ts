@@ -1,5 +1,6 @@
 import { bundledLegalAreas } from "@core/chart";
 import { solunarPeriods, solunarPhaseAt } from "@core/conditions/almanac";
+import { REGIONS } from "@core/geo/regions";
 import { fromScreen } from "@core/geo/viewport";
 import { fieldIdSchema } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
@@ -8,7 +9,7 @@ import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { bonusRuns } from "@core/render/raster/solunarBonus";
 import { scorePoint, SOLUNAR_BONUS } from "@core/scoring/fishScore";
 import { sampleWater, waterSimilarity } from "@core/scoring/waterMatch";
-import { SPECIES } from "@core/species";
+import { resolveSpecies, SPECIES_IDS } from "@core/species";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -86,7 +87,7 @@ test("a heatmap cell is within one point of the Point sheet's low end at its cen
   await fc.assert(
     fc.asyncProperty(
       scenes,
-      fc.constantFrom(...Object.values(SPECIES)),
+      fc.constantFrom(...SPECIES_IDS.map((id) => resolveSpecies(id, { region: REGIONS[0] }))),
       async ({ viewport, time, surface }, species) => {
         const cells = await cellsOf(
           heatmapRenderer({ speciesId: species.id, surface, time }, RAMP),
