@@ -5,7 +5,7 @@ import { z } from "zod";
 import { phaseDuring, solunarPeriods } from "../conditions/almanac";
 import type { Bounds, LatLon } from "../geo";
 import { colAt, type Geometry, rowAt } from "../geo/grid";
-import { regionAt } from "../geo/regions";
+import { nearestRegion, regionAt } from "../geo/regions";
 import type { Tile } from "../ocean/tiles";
 import { blockAt, blockCount } from "../ocean/tiles/blocks";
 import { decodeCells } from "../ocean/tiles/codec";
@@ -96,7 +96,7 @@ export function readScoreTile(tile: Tile, { point, speciesId, time }: OutlookQue
 
   const span = { start: hours[0], end: hours[hours.length - 1] };
   const periods = solunarPeriods(point, span);
-  const species = resolveSpecies(speciesId);
+  const species = resolveSpecies(speciesId, { region: nearestRegion(point) });
   const factorsTotal = weightedFactors(species).length;
   return uniq([time, ...hours])
     .filter((at) => at >= span.start && at <= span.end)

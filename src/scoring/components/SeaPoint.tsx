@@ -1,6 +1,7 @@
 import { useIsPro } from "@/access/entitlement";
 import { useLegalAreas } from "@/chart/legalAreas";
 import { PointMatch } from "@/layers/waterMatch/components/PointMatch";
+import { useServedRegionIds } from "@/ocean";
 import { useMapTime } from "@/ocean/timeline";
 import { openMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
@@ -12,9 +13,11 @@ import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { timeZoneAt } from "@core/chart";
 import type { LatLon } from "@core/geo";
+import { absenceAt, describeAbsence } from "@core/ocean/layers";
 import { router } from "expo-router";
 import { HourlyScores } from "./HourlyScores";
 import { WaterFigures, WeatherFigures } from "./KeyFigures";
+import { OutOfRange } from "./OutOfRange";
 import { ReadingList } from "./ReadingList";
 import { ScoreDetails } from "./ScoreDetails";
 
@@ -24,18 +27,21 @@ export function SeaPoint({ point }: { point: LatLon }) {
   const { outlook, error, retry } = useOutlook(point);
   const samples = usePointSamples(point, time);
   const legal = useLegalAreas();
-  const species = useTargetSpecies();
+  const species = useTargetSpecies(point);
+  const isScored = species.scarcity !== "absent";
+  const absence = absenceAt("sst", point, useServedRegionIds());
   const closure = legal.closedAreaAt(point, species.id) ?? legal.restrictedAreaAt(point);
 
   return (
     <>
+      {absence && <Notice tone="info">{describeAbsence("sst", absence).sentence}</Notice>}
       {closure && (
         <Notice tone="caution" lead={`Inside ${closure.name}.`}>
           {closure.rule}
         </Notice>
       )}
       <PointMatch point={point} />
-      {error && (
+      {isScored && error && (
         <Notice
           tone="error"
           lead={outlook ? "The whole FishScore is unavailable." : "FishScore is unavailable."}
@@ -44,24 +50,28 @@ export function SeaPoint({ point }: { point: LatLon }) {
           {explainError(error)}
         </Notice>
       )}
-      {outlook ? (
-        <ScoreDetails outlook={outlook} time={time} zone={timeZoneAt(point)} />
+      {!isScored ? (
+        <OutOfRange place={point} />
+      ) : outlook ? (
+        <ScoreDetails species={species} outlook={outlook} time={time} zone={timeZoneAt(point)} />
       ) : (
         !error && <Loading label="Scoring this spot" />
       )}
       {samples && (
         <>
-          {!isPro && <WaterFigures samples={samples} />}
+          {!(isPro && isScored) && <WaterFigures samples={samples} />}
           <Divider />
           <WeatherFigures samples={samples} />
           <Divider />
-          {outlook && <HourlyScores title="Hour by hour" point={point} scores={outlook.scores} />}
+          {isScored && outlook && (
+            <HourlyScores title="Hour by hour" point={point} scores={outlook.scores} />
+          )}
           <ListRow
             icon="waves"
             title="Tides and forecast here"
             onPress={() => router.navigate({ pathname: "/conditions", params: point })}
           />
-          {isPro && (
+          {isPro && isScored && (
             <ListRow
               icon="tune-variant"
               title={`Your ranges for ${species.name.toLowerCase()}`}
