@@ -11,6 +11,7 @@ import {
 import { compassPoint, formatRange } from "@core/format/navigation";
 import { bearingTo, distanceNm } from "@core/geo";
 import type { TripPlan } from "@core/records";
+import { SPECIES, type SpeciesId } from "@core/species";
 import { DAY_MS } from "@core/time";
 import {
   askForNewDeparture,
@@ -25,6 +26,7 @@ import {
   portRegion,
   speciesList,
   type TripRequest,
+  withSpecies,
 } from "@core/trips/planner";
 import { describeClosure } from "@core/trips/planner/cautions";
 
@@ -139,9 +141,20 @@ export function describeNoPlan(
     return say(`No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(), [
       ...suggestions,
       ...suggestCrossing(request, legal),
+      ...suggestInshoreFish(request),
     ]);
   }
   return say(`There is too little data ${area} to suggest stops for ${names}.`, suggestions);
+}
+
+/** Offers the region's first inshore fish, for a port whose usual run reaches no offshore water. */
+function suggestInshoreFish(request: TripRequest): Suggestion[] {
+  const region = portRegion(request.portId);
+  const isInshore = (id: SpeciesId) => SPECIES[id].habitat !== "surface";
+  const fish = region.species.find(({ id }) => isInshore(id));
+  if (!fish || request.place || request.range || request.speciesIds.some(isInshore)) return [];
+  const label = `Try ${speciesList([fish.id], region).toLowerCase()}`;
+  return [{ label, request: withSpecies(request, [fish.id]) }];
 }
 
 /** Offers the water across a nearby border, which the planner never searches unasked. */
