@@ -55,11 +55,11 @@ const IMPORT_ORDER = {
     conditions scoring trips floatPlan week returnClock reports tracks saved mapTools logbook season
     myWater recap spots offline helm account billing . app`,
   "src/layers": "waterMatch . legend flow storms showOnly hooks components",
-  core: `util . geo format position exchange chart ocean breaks conditions scoring render offline
+  core: `util . species geo format position exchange chart ocean breaks conditions scoring render offline
     records account trips api sync tracks logbook saved`,
   "core/conditions": "almanac tides .",
   "core/logbook": "snapshot effort . season",
-  "core/ocean": "layers tiles bottom sampling storms",
+  "core/ocean": "layers tiles bottom sampling eddies storms",
   "core/render": "raster flow",
   "core/scoring": "fishScore waterMatch",
   "core/trips": "routing planner week returnClock spots helm report",

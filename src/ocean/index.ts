@@ -4,7 +4,7 @@ import { logUnlessOffline } from "@/services/api";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import type { Bounds } from "@core/geo";
-import type { LayerId } from "@core/ocean/layers";
+import type { LayerId, ServedIds } from "@core/ocean/layers";
 import {
   bestCachedFrames,
   type FrameSet,
@@ -13,7 +13,8 @@ import {
   type OceanSource,
 } from "@core/ocean/sampling";
 import { keepPreviousData, useQuery, type UseQueryOptions } from "@tanstack/react-query";
-import { oceanState, openManifest, versionsOf } from "./manifest";
+import { isAreaListed, listArea, oceanState, openManifest, versionsOf } from "./manifest";
+import { noteAreaInUse } from "./regionsInUse";
 import { hasTileFile } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
@@ -22,8 +23,11 @@ import { downloadTiles, readTiles } from "./tileLoader";
  * for downloads, so it is for background jobs. Screens use `readOcean`.
  */
 export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
+  noteAreaInUse(area);
   if (!isReachable(connectionState)) return openCachedOcean(area);
   await openManifest();
+  await listArea(area).catch(logUnlessOffline);
+  if (!isAreaListed(area)) return openCachedOcean(area);
   return permittedFrames({
     frames: oceanState.manifest.frames,
     async loadTiles(ids) {
@@ -39,6 +43,15 @@ export async function openCachedOcean(area: Bounds): Promise<OceanSource> {
   await openManifest();
   const frames = bestCachedFrames(knownFrameSets(), area, hasTileFile, currentTime());
   return permittedFrames({ frames, loadTiles: readTiles });
+}
+
+/** The ids of the regions that the server has data for. Null until it has said. */
+export function servedRegionIds(): ServedIds {
+  return oceanState.manifest.servedIds;
+}
+
+export function useServedRegionIds(): ServedIds {
+  return useStore(oceanState, ({ manifest }) => manifest.servedIds);
 }
 
 /** Every frame set that may have tiles on the phone: the newest, those in packs, and older ones. */

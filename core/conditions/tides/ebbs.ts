@@ -9,7 +9,7 @@ import { SLACK_MS, type TideTable } from "./table";
 export const DEFAULT_EBB_LIMIT_KT = 2;
 /** The boat's ebb limit holds in swell up to `calm`, and falls evenly to nothing at `heavy`. */
 export const BAR_SWELL_M = { calm: 4 * METERS_PER_FOOT, heavy: 8 * METERS_PER_FOOT };
-/** The longest that an ebb lasts on a bar. */
+/** The longest that an ebb lasts where there are two a day. */
 export const LONGEST_EBB_MS = 8.5 * HOUR_MS;
 /** How long the current is taken to keep running out after the water has stopped falling. */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
@@ -25,6 +25,8 @@ export interface Ebb extends Span {
 export interface EbbRule {
   /** The boat's own limit, if its skipper has set one. */
   ebbLimitKt?: number;
+  /** Whether an ebb of unknown strength may be crossed in a low swell. */
+  goesBySeas?: boolean;
   /** The highest swell off the bar during a span. Null where it is not known. */
   swellDuring(span: Span): number | null;
 }
@@ -49,7 +51,9 @@ export function ebbBasis(tides: TideTable | null, span: Span): "currents" | "hei
 export function ebbsIn(tides: TideTable, span: Span, rule: EbbRule): Ebb[] {
   const touches = ({ start, end }: Span) => end >= span.start && start <= span.end;
   if (!tides.currents || ebbBasis(tides, span) !== "currents")
-    return estimateEbbs(tides).filter(touches);
+    return estimateEbbs(tides)
+      .filter(touches)
+      .map((ebb) => judgeEstimatedEbb(ebb, rule));
   const { events } = tides.currents;
   return spansEbbingOver(events, 0)
     .filter(touches)
@@ -70,12 +74,21 @@ function judgeEbb(ebb: Span, events: readonly CurrentEvent[], rule: EbbRule): Eb
   return { ...ebb, peak: { time, speedKt: -knots }, avoid: avoid || null };
 }
 
-/** The ebbs as the heights suggest them. With no strength to go by, all of each is to be avoided. */
-function estimateEbbs({ extremes }: TideTable): Ebb[] {
+/** The ebbs as the heights suggest them. */
+function estimateEbbs({ extremes }: TideTable): Span[] {
   return extremes.flatMap((high, index) => {
     const low = extremes[index + 1];
     if (!low || low.heightM >= high.heightM || low.time - high.time <= 2 * SLACK_MS) return [];
-    const ebb = { start: high.time + SLACK_MS, end: low.time + EBB_PAST_LOW_WATER_MS };
-    return { ...ebb, peak: null, avoid: ebb };
+    return { start: high.time + SLACK_MS, end: low.time + EBB_PAST_LOW_WATER_MS };
   });
+}
+
+/** With no strength to go by, all of an ebb is avoided, unless the rule goes by the seas. */
+function judgeEstimatedEbb(ebb: Span, rule: EbbRule): Ebb {
+  const { goesBySeas, ebbLimitKt = DEFAULT_EBB_LIMIT_KT } = rule;
+  const mayCross =
+    goesBySeas &&
+    ebbLimitKt >= DEFAULT_EBB_LIMIT_KT &&
+    (rule.swellDuring(ebb) ?? Infinity) <= BAR_SWELL_M.calm;
+  return { ...ebb, peak: null, avoid: mayCross ? null : ebb };
 }

@@ -1,8 +1,10 @@
+import { absenceOfGap, type Reach } from "@/layers/absence";
 import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { formatMeasure, type Units } from "@core/format/units";
-import { type FieldId, LAYERS } from "@core/ocean/layers";
+import type { LatLon } from "@core/geo";
+import { describeAbsence, type FieldId, FIELDS, type LayerId, LAYERS } from "@core/ocean/layers";
 import type { LayerFacts } from "@core/render/raster";
 import { MY_WATER, resolveSpecies } from "@core/species";
 import { formatAge } from "@core/time";
@@ -60,11 +62,27 @@ const FIELD_NAMES: Partial<Record<FieldId, string>> = {
   depth: SWITCHES.depth.name,
 };
 
-/** The label of a gap, which names what is missing: a layer, or one field that it rests on. */
-export function gapLabelOf(layer: SceneLayer, field: FieldId | undefined, units: Units): string {
+/** The data that a layer chiefly draws. */
+export function layerIdOf(layer: SceneLayer): LayerId {
+  return "field" in layer ? FIELDS[layer.field].layerId : "sst";
+}
+
+/**
+ * The label of a gap. It names what is missing, a layer or one field that it rests on, or says that
+ * none can come.
+ */
+export function gapLabelOf(
+  layer: SceneLayer,
+  { field, ...point }: LatLon & { field?: FieldId },
+  units: Units,
+  reach: Reach,
+): string {
   const [title, shortTitle = title] = hasLegend(layer) ? titlesOf(layer, units) : [];
   const name = (field && FIELD_NAMES[field]) ?? (layer.id === "subsurface" ? title : shortTitle);
-  return `No data: ${name}`;
+  const absence = absenceOfGap(layerIdOf(layer), point, reach);
+  if (!absence) return `No data: ${name}`;
+  const { label } = describeAbsence(layerIdOf(layer), absence);
+  return absence.cause === "unreached" ? `${label}: ${name}` : label;
 }
 
 /** What a legend says of a view with no break, given the share of it that a satellite saw. */
@@ -92,6 +110,8 @@ function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: stri
       return [SWITCHES.clarity.name, "Clarity"];
     case "hyperspectral":
       return [SWITCHES.hyperspectral.name, "Hue"];
+    case "seaHeight":
+      return [SWITCHES.seaHeight.name, "SSH"];
     default:
       return [SWITCHES[layer.id].name];
   }
@@ -116,7 +136,7 @@ export function originOf(origins: LayerFacts["origins"], now: number): Legend["o
 }
 
 /** "9–33 h", "40 min–5 h" or "3 h" */
-function formatAges(ages: number[]): string {
+export function formatAges(ages: number[]): string {
   const [newest, oldest] = [Math.min(...ages), Math.max(...ages)].map(formatAge);
   if (newest === oldest) return oldest;
   const [figure, unit] = newest.split(" ");
