@@ -11,6 +11,8 @@ import Fuse from "fuse.js";
 
 const MOST_OF_A_KIND = 12;
 const MOST_SUGGESTED = 4;
+/** Beyond this range even a whole name is unlikely: "Newport" at Dana Point is Newport Beach. */
+const SAME_COAST_NM = 400;
 /** Longer text can only be a pasted position or link. */
 const LONGEST_NAME = 100;
 const LIKE_A_POSITION = /\d\D+\d|:\/\//;
@@ -30,18 +32,16 @@ interface Findings {
   refusal?: string;
 }
 
-/** How a place answers to a text, best first. */
-const FITS = ["whole", "part", "misspelled"] as const;
-
 interface NamedPlace {
   place: FoundPlace;
-  fit: (typeof FITS)[number];
+  /** How its name answers to the text. */
+  fit: "whole" | "part" | "misspelled";
 }
 
 /**
- * Finds a typed position, then whole names, then names with a word that starts as typed. Of each,
- * the skipper's waypoints come first, and then the chart's places, nearest first. With no text it
- * suggests the nearest. `waypoints` are sorted nearest first.
+ * Finds a typed position, then waypoints, then the chart's places, nearest first, except that a
+ * whole name comes before any other on its coast. With no text it suggests the nearest. `waypoints`
+ * are sorted nearest first.
  */
 export function searchPlaces(
   text: string,
@@ -50,9 +50,11 @@ export function searchPlaces(
 ): Findings {
   const typed = text.trim().slice(0, LONGEST_NAME).toLowerCase();
   const wanted = plainName(typed);
-  const rank = ({ fit }: NamedPlace) => FITS.indexOf(fit);
-  const nearestOfEachFit = (found: NamedPlace[]) =>
-    sortBy(found, [rank, ({ place }) => distanceNm(from, place)]);
+  const rangeOf = ({ place }: NamedPlace) => distanceNm(from, place);
+  const ranks = [
+    (found: NamedPlace) => Number(rangeOf(found) > SAME_COAST_NM),
+    ({ fit }: NamedPlace) => Number(fit !== "whole"),
+  ];
 
   const most = typed === "" ? MOST_SUGGESTED : MOST_OF_A_KIND;
   const charted = [
@@ -62,10 +64,10 @@ export function searchPlaces(
   const asTyped = charted.filter(({ fit }) => fit !== "misspelled");
   const named = [
     ...findWaypoints(typed, waypoints, most),
-    ...nearestOfEachFit(asTyped.length > 0 ? asTyped : charted).slice(0, most),
+    ...sortBy(asTyped.length > 0 ? asTyped : charted, [...ranks, rangeOf]).slice(0, most),
   ];
   const { places, refusal } = findPositions(text, from);
-  return { places: [...places, ...sortBy(named, [rank]).map(({ place }) => place)], refusal };
+  return { places: [...places, ...sortBy(named, ranks).map(({ place }) => place)], refusal };
 }
 
 function findWaypoints(typed: string, waypoints: readonly SavedMark[], most: number): NamedPlace[] {
@@ -105,7 +107,11 @@ function findPositions(text: string, near: LatLon): Findings {
 
 function fitOf(names: readonly string[], wanted: string): NamedPlace["fit"] {
   if (names.includes(wanted)) return "whole";
-  return names.some((name) => ` ${name}`.includes(` ${wanted}`)) ? "part" : "misspelled";
+  // Spaces do not count, since a Rock Pile is as often a Rockpile.
+  const letters = wanted.replace(/ /g, "");
+  const hasPart = (name: string) =>
+    name.split(" ").some((_, first, words) => words.slice(first).join("").startsWith(letters));
+  return names.some(hasPart) ? "part" : "misspelled";
 }
 
 const groundIndex = once(() => {

@@ -31,7 +31,7 @@ const WINDOW_SLACK_MS = 2 * MINUTE_MS;
 /** Why strikes may be missing. */
 export type Blindness =
   | { cause: "unwatched"; absence: Absence }
-  | { cause: "offline" | "unreported" }
+  | { cause: "edge" | "offline" | "unreported" }
   | { cause: "stale"; ageMs: number }
   | { cause: "interrupted"; watchedMs: number };
 
@@ -65,8 +65,9 @@ export function lightningOutlook(
 }
 
 function blindnessWithin(rangeNm: number, from: LatLon, lookout: Lookout): Blindness | null {
-  const points = [from, ...AROUND.map((bearing) => travel(from, bearing, rangeNm))];
-  return points.map((point) => blindnessAt(point, lookout)).find(Boolean) ?? null;
+  const ring = AROUND.map((bearing) => travel(from, bearing, rangeNm));
+  const around = ring.map((point) => blindnessAt(point, lookout)).find(Boolean) ?? null;
+  return blindnessAt(from, lookout) ?? (around?.cause === "unwatched" ? { cause: "edge" } : around);
 }
 
 function blindnessAt(point: LatLon, lookout: Lookout): Blindness | null {

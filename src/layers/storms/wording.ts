@@ -65,6 +65,8 @@ function explain(blindness: Blindness, from: Vantage): string {
       return blindness.absence.cause === "unreached"
         ? `No satellite sees it around ${from.name}`
         : `No coverage around ${from.name}`;
+    case "edge":
+      return `Coverage ends within ${CLOSE_RANGE_NM} nm of ${from.name}`;
     case "offline":
       return "No signal";
     case "unreported":

@@ -42,7 +42,7 @@ async function open(point, shown, layers = [], children = null) {
   showHoursAhead(0);
   layersState.shown = shown;
   positionState.fix = { ...point, time: NOW, accuracyM: 5 };
-  setViewport({ ...viewAt(point, 9), width: 100, height: 200 });
+  setViewport(viewAt(point, 9));
   publishOcean(...layers);
   await refreshManifest();
   render(

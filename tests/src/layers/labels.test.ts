@@ -120,5 +120,7 @@ test("an SST outage is named on a heatmap that scores without it", async () => {
   const scope = scopeOf(ocean, rasterView(viewport));
   const ink = { ...PALETTES.day, brightness: 1 };
   const image = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
-  expect(gapLabelOf(layer, image.gapLabels[0].field, DEFAULT_UNITS)).toBe("No data: SST");
+  expect(gapLabelOf(layer, image.gapLabels[0], DEFAULT_UNITS, { servedIds: null })).toBe(
+    "No data: SST",
+  );
 });

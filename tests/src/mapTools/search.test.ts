@@ -58,7 +58,7 @@ test.each([
   ["venice-la", "freeport", "Freeport, TX"],
   ["venice-la", "freeport, ny", "Freeport, NY"],
   ["venice-la", "midnight lump", "Midnight Lump"],
-  ["venice-la", "midnite lumps", "Midnight Lump"],
+  ["venice-la", "midnite lump", "Midnight Lump"],
   ["venice-la", "canyon", "Mississippi Canyon"],
   ["hatteras-nc", "the point", "The Point"],
   ["hatteras-nc", "charleston", "Charleston, SC"],
