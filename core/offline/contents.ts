@@ -1,9 +1,15 @@
 import { range } from "es-toolkit/math";
-import { type Bounds, boundsOverlap, centerOf, distanceNm } from "../geo";
-import { REGIONS } from "../geo/regions";
+import { type Bounds, centerOf, distanceNm } from "../geo";
 import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
-import { agesOutAt, framesOver, weekWindow } from "../ocean/sampling";
-import { type Frame, levelCount, tileId, tileIdsOf, tilesCovering } from "../ocean/tiles";
+import { agesOutAt, frameSetsOf, framesOver, leadFrame, weekWindow } from "../ocean/sampling";
+import {
+  type Frame,
+  levelCount,
+  regionIdsOver,
+  tileId,
+  tileIdsOf,
+  tilesCovering,
+} from "../ocean/tiles";
 import { withWaysIn } from "./harbors";
 
 /**
@@ -37,7 +43,7 @@ export function sidesOf(area: Bounds): { widthNm: number; heightNm: number } {
 /** The frames that answer for an area from now to the end of the outlook. */
 export function packFrames(frames: readonly Frame[], area: Bounds, now: number): Frame[] {
   const ahead = framesOver(frames, PACK_LAYER_IDS, { ...weekWindow(now), start: now }, now);
-  const regionIds = REGIONS.filter(({ bounds }) => boundsOverlap(bounds, area)).map(({ id }) => id);
+  const regionIds = regionIdsOver(area);
   const breaks = frames.filter(
     ({ form, layerId, regionId }) =>
       form === "features" && PACK_LAYER_IDS.includes(layerId) && regionIds.includes(regionId),
@@ -63,17 +69,22 @@ export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
 }
 
 export interface LayerLife {
-  sourceTime: number;
-  /** When the last of it becomes a gap. Infinity for a layer that never does. */
+  /** When each region's newest run, or each pass in its mosaic, was made. */
+  sourceTimes: number[];
+  /** When it has all become a gap in some region. Infinity for a layer that never does. */
   agesOutAt: number;
 }
 
 /** When a layer's data was made and when it ages out. Null if the frames hold none of it. */
 export function lifeOf(frames: readonly Frame[], layerId: LayerId): LayerLife | null {
-  const own = frames.filter((frame) => frame.layerId === layerId);
-  if (own.length === 0) return null;
+  const byRegion = frameSetsOf(frames.filter((frame) => frame.layerId === layerId));
+  if (byRegion.length === 0) return null;
   return {
-    sourceTime: Math.max(...own.map((frame) => frame.sourceTime)),
-    agesOutAt: Math.max(...own.map(agesOutAt)),
+    sourceTimes: byRegion
+      .map(leadFrame)
+      .flatMap((lead) =>
+        lead.form === "mosaic" ? lead.passes.map(({ time }) => time) : lead.sourceTime,
+      ),
+    agesOutAt: Math.min(...byRegion.map((frameSet) => Math.max(...frameSet.map(agesOutAt)))),
   };
 }
