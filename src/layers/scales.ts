@@ -1,10 +1,17 @@
 import { displayUnit, type Quantity, type Units } from "@core/format/units";
-import type { Region } from "@core/geo/regions";
+import { centerOf } from "@core/geo";
+import { nearestRegion, type Region } from "@core/geo/regions";
+import type { Viewport } from "@core/geo/viewport";
 import type { FieldId, SwitchId } from "@core/ocean/layers";
 import type { Ramp, ValueRange } from "@core/render/raster";
 import { clamp } from "@core/util/math";
 import { scaleLinear } from "d3-scale";
 import { schemeBrBG, schemeRdBu, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
+
+export type RegionScales = Region["scales"];
+
+/** The scales of the region in the middle of a view. They color all of it, so that no seam shows. */
+export const scalesInView = ({ bounds }: Viewport) => nearestRegion(centerOf(bounds)).scales;
 
 /** How a layer's values become colors. */
 export interface ColorScale {
@@ -13,7 +20,7 @@ export interface ColorScale {
   quantity: Quantity;
   ramp: Ramp;
   /** The values at the ramp's ends, in the stored unit. Without it, the colors fit the view. */
-  range?: ValueRange | ((region: Region) => ValueRange);
+  range?: ValueRange | ((scales: RegionScales) => ValueRange);
   /** What the two ends mean, where their figures would not say. The legend then shows both. */
   endNames?: { low: string; high: string };
 }
@@ -61,7 +68,7 @@ export const SCALES = {
     field: "salinity",
     quantity: "salinity",
     ramp: schemeBrBG[9],
-    range: (region: Region) => region.scales.salinity,
+    range: (scales: RegionScales) => scales.salinity,
   },
   seaHeight: {
     field: "seaHeight",
@@ -110,7 +117,7 @@ export const SCALES = {
     field: "currentSpeed",
     quantity: "currentKt",
     ramp: ["#7FE0C80D", "#25B09B80", "#0A93ABD9", "#146BD6", "#3F3DE6"],
-    range: (region: Region) => region.scales.currents,
+    range: (scales: RegionScales) => scales.currents,
   },
   radar: {
     field: "radar",
@@ -126,9 +133,9 @@ export type ScaleId = keyof typeof SCALES;
 export const isScaled = (id: string): id is ScaleId => id in SCALES;
 
 /** The values at the ends of a layer's colors in a region. Undefined if they fit the view. */
-export function fixedRange(id: ScaleId, region: Region): ValueRange | undefined {
+export function fixedRange(id: ScaleId, scales: RegionScales): ValueRange | undefined {
   const { range }: ColorScale = SCALES[id];
-  return typeof range === "function" ? range(region) : range;
+  return typeof range === "function" ? range(scales) : range;
 }
 
 /**

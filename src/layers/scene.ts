@@ -3,8 +3,6 @@ import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layer
 import type { PassChoice } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
 import type { Units } from "@core/format/units";
-import { centerOf } from "@core/geo";
-import { nearestRegion, type Region } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
 import { type FieldId, FIELDS, LAYERS, type SwitchId } from "@core/ocean/layers";
 import { FLOW_IDS } from "@core/render/flow";
@@ -28,6 +26,7 @@ import {
   HEATMAP_RAMP,
   isScaled,
   MATCH_RAMP,
+  type RegionScales,
   roundRange,
   type ScaleId,
   SCALES,
@@ -84,13 +83,10 @@ export interface Choices extends Target {
   time: number;
   pass: PassChoice | null;
   scanTime: number | null;
-  region: Region;
+  scales: RegionScales;
   /** The range of the region's sea-surface heights, once it is known. */
   heightRange: ValueRange | undefined;
 }
-
-/** The region whose scales color a view. One scale serves the whole view, so that no seam shows. */
-export const regionOfView = ({ bounds }: Viewport) => nearestRegion(centerOf(bounds));
 
 const TICK_MS = 5 * MINUTE_MS;
 
@@ -139,7 +135,7 @@ function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
   const field = id === "sst" ? surface : id === "subsurface" ? subsurface : SCALES[id].field;
   // Colors that would fit the view span the water that "Show only" keeps instead.
   const range =
-    fixedRange(id, choices.region) ??
+    fixedRange(id, choices.scales) ??
     limitsOf(settings).find((limit) => limit.field === field)?.range;
   const layer = { id, opacity, field, range };
   if (id === "seaHeight") return { ...layer, range: choices.heightRange ?? range };

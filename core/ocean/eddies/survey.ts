@@ -1,5 +1,5 @@
 import { type Bounds, boundsAround } from "../../geo";
-import { buildGrid, geometryOver } from "../../geo/grid";
+import { buildGrid, geometryOver, valueAt } from "../../geo/grid";
 import type { Region } from "../../geo/regions";
 import { type OceanSource, openSampler } from "../sampling";
 import { type Eddy, findEddies, MAX_EDDY_RADIUS_NM } from "./find";
@@ -22,7 +22,7 @@ export interface HeightSurvey {
 }
 
 /** A region in whole degrees, with room around it for an eddy that lies across its border. */
-export function surveyArea({ bounds }: Region): Bounds {
+function surveyArea({ bounds }: Region): Bounds {
   const corners = [
     { lat: bounds.south, lon: bounds.west },
     { lat: bounds.north, lon: bounds.east },
@@ -52,7 +52,8 @@ export async function surveyHeights(
     geometryOver(area, CELL_STEP),
     (center) => sampler.sample("seaHeight", center, now).value ?? NaN,
   );
-  const heights = grid.values.filter((height) => !Number.isNaN(height)).sort();
+  const own = buildGrid(geometryOver(region.bounds, CELL_STEP), (center) => valueAt(grid, center));
+  const heights = own.values.filter((height) => !Number.isNaN(height)).sort();
   if (heights.length === 0) return null;
 
   const median = heights[Math.floor(heights.length / 2)];

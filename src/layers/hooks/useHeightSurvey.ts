@@ -4,24 +4,37 @@ import { useShownLayers } from "@/ocean/layerSettings";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
-import type { Region } from "@core/geo/regions";
-import { type HeightSurvey, surveyArea, surveyHeights } from "@core/ocean/eddies";
+import { boundsAround, boundsOverlap, type LatLon } from "@core/geo";
+import { nearestRegion, REGIONS } from "@core/geo/regions";
+import { type HeightSurvey, MAX_EDDY_RADIUS_NM, surveyHeights } from "@core/ocean/eddies";
 import { skipToken } from "@tanstack/react-query";
 
-/** A region's eddies and range of heights. Null while the layer is off, loading or without data. */
-export function useHeightSurvey(region: Region | null): HeightSurvey | null {
-  const surveyed = useShownLayers().includes("seaHeight") ? region : null;
+/**
+ * The eddies and range of heights of the region at a point. Null while the layer is off, loading or
+ * without data.
+ */
+export function useHeightSurvey(point: LatLon | null): HeightSurvey | null {
+  const middle = useShownLayers().includes("seaHeight") ? point : null;
+  const regionIds = middle && [nearestRegion(middle), ...regionsNear(middle)].map(({ id }) => id);
   const { data } = useOceanQuery({
-    queryKey: ["height survey", surveyed?.id, slowTick(useNow())],
-    queryFn: surveyed ? () => loadSurvey(surveyed) : skipToken,
+    queryKey: ["height survey", regionIds, slowTick(useNow())],
+    queryFn: middle ? () => loadSurvey(middle) : skipToken,
     staleTime: Infinity,
   });
-  return (surveyed && data) ?? null;
+  return (middle && data) ?? null;
 }
 
-async function loadSurvey(region: Region): Promise<HeightSurvey | null> {
-  const reading = await readOcean(surveyArea(region), (ocean) =>
-    surveyHeights(ocean, region, currentTime()),
-  );
+const reachOf = (point: LatLon) => boundsAround([point], MAX_EDDY_RADIUS_NM);
+
+/** The regions that an eddy at a point could reach into. No other's tiles are downloaded. */
+const regionsNear = (point: LatLon) =>
+  REGIONS.filter(({ bounds }) => boundsOverlap(bounds, reachOf(point)));
+
+async function loadSurvey(point: LatLon): Promise<HeightSurvey | null> {
+  const nearIds = regionsNear(point).map(({ id }) => id);
+  const reading = await readOcean(reachOf(point), (ocean) => {
+    const frames = ocean.frames.filter(({ regionId }) => nearIds.includes(regionId));
+    return surveyHeights({ ...ocean, frames }, nearestRegion(point), currentTime());
+  });
   return reading.value;
 }

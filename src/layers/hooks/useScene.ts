@@ -1,13 +1,7 @@
 import { useIsPro } from "@/access/entitlement";
 import { useLegalAreas } from "@/chart/legalAreas";
-import {
-  followsSlider,
-  regionOfView,
-  type Scene,
-  type SceneLayer,
-  sceneLayers,
-  slowTick,
-} from "@/layers/scene";
+import { scalesInView } from "@/layers/scales";
+import { followsSlider, type Scene, type SceneLayer, sceneLayers, slowTick } from "@/layers/scene";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useIsMapMoving, useViewport } from "@/map/camera";
 import { useOceanRevision } from "@/ocean";
@@ -19,6 +13,7 @@ import { useFishingRegion, useTargetSpecies } from "@/preferences/targetSpecies"
 import { useNow } from "@/services/useNow";
 import { useStore } from "@/services/useStore";
 import { useThemeName } from "@/ui/theme";
+import { centerOf } from "@core/geo";
 import type { Viewport } from "@core/geo/viewport";
 import { useEffect, useState } from "react";
 import { useHeightSurvey } from "./useHeightSurvey";
@@ -28,7 +23,6 @@ import { useRadarScan } from "./useRadarScan";
 const REST_MS = 400;
 
 function useSceneLayers(viewport: Viewport | null): SceneLayer[] {
-  const region = viewport && regionOfView(viewport);
   const choices = {
     settings: useLayerSettings(),
     shown: useShownLayers(),
@@ -39,9 +33,9 @@ function useSceneLayers(viewport: Viewport | null): SceneLayer[] {
     time: useMapTime(),
     pass: usePasses().pass,
     scanTime: useRadarScan(),
-    heightRange: useHeightSurvey(region)?.range,
+    heightRange: useHeightSurvey(viewport && centerOf(viewport.bounds))?.range,
   };
-  return region ? sceneLayers({ ...choices, region }) : [];
+  return viewport ? sceneLayers({ ...choices, scales: scalesInView(viewport) }) : [];
 }
 
 /** What the map should show now. Null until it has a view and the app has a manifest. */

@@ -5,7 +5,7 @@ import { useUnits } from "@/preferences";
 import { useNow } from "@/services/useNow";
 import { Text } from "@/ui/Text";
 import { formatMeasure, MISSING } from "@core/format/units";
-import { nearestRegion } from "@core/geo/regions";
+
 import { describeEddyFix, fixByEddy } from "@core/ocean/eddies";
 import { LAYERS } from "@core/ocean/layers";
 import type { GridSample } from "@core/ocean/sampling";
@@ -40,7 +40,7 @@ export function WaterValues({ samples }: { samples: WaterSamples }) {
 
 function HeightValue({ sample }: { sample: GridSample }) {
   const units = useUnits();
-  const fix = fixByEddy(useHeightSurvey(nearestRegion(sample))?.eddies ?? [], sample);
+  const fix = fixByEddy(useHeightSurvey(sample)?.eddies ?? [], sample);
   return (
     <>
       <Value

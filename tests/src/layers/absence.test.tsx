@@ -41,7 +41,8 @@ async function open(point, shown, layers = [], children = null) {
   queryClient.clear();
   showHoursAhead(0);
   layersState.shown = shown;
-  positionState.fix = { ...point, time: NOW, accuracyM: 5 };
+  // Away from the middle, where it would crowd out a label.
+  positionState.fix = { ...point, lat: point.lat - 0.4, time: NOW, accuracyM: 5 };
   setViewport(viewAt(point, 9));
   publishOcean(...layers);
   await refreshManifest();

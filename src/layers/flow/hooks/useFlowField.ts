@@ -1,5 +1,5 @@
-import { fixedRange } from "@/layers/scales";
-import { regionOfView, slowTick } from "@/layers/scene";
+import { fixedRange, scalesInView } from "@/layers/scales";
+import { slowTick } from "@/layers/scene";
 import { openViewGrids, readView } from "@/layers/viewGrids";
 import { useOceanQuery } from "@/ocean";
 import { useMapTime } from "@/ocean/timeline";
@@ -9,7 +9,7 @@ import { type FlowField, type FlowId, FLOWS, flowView, readFlowField } from "@co
 /** A layer's directions and strengths over the view, at the slider's time. */
 export function useFlowField(id: FlowId, viewport: Viewport): FlowField | undefined {
   const time = slowTick(useMapTime());
-  const fullStrength = fixedRange(id, regionOfView(viewport))!.high;
+  const fullStrength = fixedRange(id, scalesInView(viewport))!.high;
   return useOceanQuery({
     queryKey: ["flow", id, viewport, time],
     queryFn: () =>

@@ -3,8 +3,9 @@ import { useOceanQuery } from "@/ocean";
 import { readOcean } from "@/ocean/reading";
 import { useVantage } from "@/preferences/vantage";
 import { useNow } from "@/services/useNow";
-import { boundsAround, boundsOverlap, nearestOf } from "@core/geo";
-import { REGIONS } from "@core/geo/regions";
+import { boundsAround, boundsOverlap, centerOf, nearestOf } from "@core/geo";
+import { type Region, REGIONS } from "@core/geo/regions";
+import { layerReaches } from "@core/ocean/layers";
 import { loadWatches, recentStrikes, WATCH_RANGE_NM } from "@core/ocean/storms";
 import { useMemo } from "react";
 
@@ -13,16 +14,15 @@ export function useLightning() {
   const from = useVantage();
   const now = useNow();
   const areas = [boundsAround([from], WATCH_RANGE_NM), useViewport()?.bounds];
-  const regions = REGIONS.filter(({ bounds }) =>
-    areas.some((area) => area && boundsOverlap(area, bounds)),
+  const regions = REGIONS.filter(
+    (region) =>
+      layerReaches("lightning", region) &&
+      areas.some((area) => area && boundsOverlap(area, region.bounds)),
   );
   const { data, isPending } = useOceanQuery({
-    queryKey: ["lightning", regions],
+    queryKey: ["lightning", regions.map(({ id }) => id)],
     liveLayerId: "lightning",
-    queryFn: async () =>
-      regions.length === 0
-        ? []
-        : (await readOcean(regions[0].bounds, (ocean) => loadWatches(ocean, regions))).value,
+    queryFn: async () => (await Promise.all(regions.map(readWatch))).flat(),
     structuralSharing: false,
   });
 
@@ -33,4 +33,10 @@ export function useLightning() {
   );
   const nearest = useMemo(() => nearestOf(strikes, { lat, lon }), [strikes, lat, lon]);
   return { isLoading: isPending, watches: data ?? [], strikes, nearest, from, now };
+}
+
+/** Reads a region by its middle, since its bounds would also list the regions that it touches. */
+async function readWatch(region: Region) {
+  const middle = boundsAround([centerOf(region.bounds)]);
+  return (await readOcean(middle, (ocean) => loadWatches(ocean, [region]))).value;
 }
