@@ -1,20 +1,21 @@
+import { portById } from "@core/chart";
 import { MISSING } from "@core/format/units";
 import type { Bounds } from "@core/geo";
 import type { Grid } from "@core/geo/grid";
+import type { Region } from "@core/geo/regions";
 import { type LayerId, LAYERS } from "@core/ocean/layers";
 import { formatAge } from "@core/time";
 import { keysOf } from "@core/util/collections";
 import { conditionsChecks } from "@functions/conditions/checks";
 import { realConditionsServices } from "@functions/conditions/production";
-import { realFeeds } from "@functions/feeds";
+import { realProbes } from "@functions/feeds";
 import type { Product } from "@functions/feeds/feed";
+import { servedRegions } from "@functions/settings";
 import { uniq } from "es-toolkit/array";
 import { parseArgs } from "node:util";
 import { CommandError, runCommand } from "./command";
 
-/** Shelf and deep water off the Columbia River, within reach of the radar. */
-const BOX: Bounds = { south: 45, west: -126, north: 47, east: -124 };
-const NAME_WIDTH = 22;
+const NAME_WIDTH = 30;
 
 interface Check {
   feedId: string;
@@ -22,14 +23,19 @@ interface Check {
   summarize(): Promise<string>;
 }
 
+/** A box of 3° around a region's default port, which holds both shelf and deep water. */
+function boxIn({ defaultPortId }: Region): Bounds {
+  const port = portById(defaultPortId)!;
+  const [south, west] = [port.lat, port.lon].map((degrees) => Math.floor(degrees) - 1);
+  return { south, west, north: south + 3, east: west + 3 };
+}
+
 function allChecks(now: number): Check[] {
-  const ocean = realFeeds().flatMap(({ id, probes }) =>
-    probes.map(({ sourceId, read }) => ({
-      feedId: id,
-      name: sourceId,
-      summarize: async () => describeProduct(await read(BOX, now), now),
-    })),
-  );
+  const ocean = realProbes(servedRegions()).map(({ feedId, sourceId, region, read }) => ({
+    feedId,
+    name: sourceId,
+    summarize: async () => `${region.id}, ${describeProduct(await read(boxIn(region), now), now)}`,
+  }));
   const conditions = Object.entries(conditionsChecks(realConditionsServices, now)).map(
     ([name, summarize]) => ({ feedId: "conditions", name, summarize }),
   );

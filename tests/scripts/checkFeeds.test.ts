@@ -8,12 +8,12 @@ let hosts;
 let check;
 
 beforeAll(async () => {
-  const extent = { south: 45, west: -126, north: 47, east: -124 };
+  const extent = { south: 45, west: -126, north: 48, east: -123 };
   hosts = await serveFeedHosts({ now: Date.now(), extent });
   const settings = { ...hosts.settings };
   for (const name of CONDITIONS_HOSTS) settings[`FEED_${name}_URL`] = `${hosts.url}/${name}`;
   const runBundle = bundleLikeFunctions("scripts/checkFeeds.ts");
-  check = (...feedIds) => runBundle(feedIds, settings);
+  check = (regionIds, ...feedIds) => runBundle(feedIds, { ...settings, SERVED_REGIONS: regionIds });
 });
 beforeEach(() => hosts.reset());
 afterAll(() => hosts.close());
@@ -35,25 +35,38 @@ function sendTides(response) {
 it("prints each source's age, range and gaps, or its failure, with every decoder loaded from the bundle", async () => {
   hosts.intercept(/^OCEANWATCH/, (response) => response.writeHead(403).end());
   hosts.intercept(/^COOPS\//, sendTides);
-  const { code, stdout, stderr } = await check();
+  const { code, stdout, stderr } = await check("pnw");
 
-  expect(stdout).toMatch(/^ok +acspo +\d+ h old, sst 12\.5 to 15\.5 °C, \d% gaps$/m);
-  expect(stdout).toMatch(/^ok +gfs-wave +\d+ h old\n +waves 2\.23 to 3\.72 m \(other bands: /m);
-  expect(stdout).toMatch(/^ok +glm +\d+ min old, [01] flashes$/m);
+  expect(stdout).toMatch(/^ok +acspo +pnw, \d+ h old, sst 12\.5 to 16\.7 °C, \d% gaps$/m);
+  expect(stdout).toMatch(
+    /^ok +waves-wcoast +pnw, \d+ h old\n +waves 2\.23 to 4\.35 m \(other bands: /m,
+  );
+  expect(stdout).toMatch(/^ok +glm-west +pnw, \d+ min old, [01] flashes$/m);
   expect(stdout).toMatch(/^ok +Tides +\d+ highs and lows, 0.5 to 2.5 m$/m);
   expect(stdout).toMatch(/^FAILED +etopo-oceanwatch +forbidden: HTTP 403/m);
   expect(stdout).toMatch(/^FAILED +Buoy +not-found: HTTP 404/m);
-  expect(stdout.match(/^ok +[a-z]/gm)).toHaveLength(23);
+  expect(stdout.match(/^ok +[a-z]/gm)).toHaveLength(24);
   expect(stdout).not.toContain("not on loopback");
   expect([code, stderr]).toEqual([1, expect.stringMatching(/^\d+ of \d+ checks failed\.$/m)]);
 });
 
-it("checks only the feeds that are named, with one step of a forecast", async () => {
-  const { code, stdout } = await check("waves");
-  expect([code, stdout.match(/^ok/gm).length, hosts.requests.length]).toEqual([0, 2, 2]);
+it("checks only the feeds that are named, with one step of each edition in its own waters", async () => {
+  hosts.change({ extent: undefined });
+  const { code, stdout } = await check("", "waves");
+  const checked = [...stdout.matchAll(/^ok +(\S+) +(\w+)/gm)].map(([, id, at]) => `${id} ${at}`);
+  expect(checked.sort()).toEqual([
+    "waves-atlocn gulf",
+    "waves-atlocn-nomads gulf",
+    "waves-epacif hawaii",
+    "waves-epacif-nomads hawaii",
+    "waves-global baja",
+    "waves-wcoast pnw",
+    "waves-wcoast-nomads pnw",
+  ]);
+  expect([code, hosts.requests.length]).toEqual([0, 7]);
 });
 
 it("lists the feeds when a name is unknown", async () => {
   const stderr = expect.stringContaining("The feeds are: depth, sst,");
-  expect(await check("krill")).toEqual({ code: 1, stdout: "", stderr });
+  expect(await check("", "krill")).toEqual({ code: 1, stdout: "", stderr });
 });

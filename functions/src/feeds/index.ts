@@ -1,5 +1,6 @@
 import { type Region, REGIONS } from "@core/geo/regions";
-import type { Feed, Probe } from "./feed";
+import { uniqBy } from "es-toolkit/array";
+import type { Feed } from "./feed";
 import { settingsOfRun } from "./settings";
 import { chlorophyllFeed } from "./sources/chlorophyll";
 import { clarityFeed } from "./sources/clarity";
@@ -31,21 +32,16 @@ const FEEDS = [
   lightningFeed,
 ];
 
-interface FeedOfRegions extends Feed {
-  probesIn(region: Region): Probe[];
-}
-
 /**
  * The real feeds, each of which reads a region from the sources that its row names. Use one feed
  * for all the regions of a run, since it remembers the files that they share.
  */
-export function realFeeds(regions: readonly Region[] = REGIONS): FeedOfRegions[] {
+export function realFeeds(regions: readonly Region[] = REGIONS): Feed[] {
   return FEEDS.map((create) => {
     let settingsFor = settingsOfRun(regions);
     const regionsRead = new Set<string>();
     return {
-      id: create(settingsFor(REGIONS[0])).id,
-      probesIn: (region) => create(settingsFor(region)).probes,
+      id: create(settingsFor(regions[0])).id,
       read(request) {
         // A region that comes round again begins a new run, which needs new lists.
         if (regionsRead.has(request.region.id)) {
@@ -57,4 +53,16 @@ export function realFeeds(regions: readonly Region[] = REGIONS): FeedOfRegions[]
       },
     };
   });
+}
+
+/** A probe of each source that the regions use, with the first region that uses it. */
+export function realProbes(regions: readonly Region[] = REGIONS) {
+  const settingsFor = settingsOfRun([]);
+  const probes = FEEDS.flatMap((create) =>
+    regions.flatMap((region) => {
+      const { id: feedId, probes } = create(settingsFor(region));
+      return probes.map((probe) => ({ ...probe, feedId, region }));
+    }),
+  );
+  return uniqBy(probes, ({ sourceId }) => sourceId);
 }

@@ -22,7 +22,7 @@ export interface GridSource extends Source {
   list(span: Span): Promise<Offer[]>;
   /** For a source that offers more than we want: one is kept for each period of this length. */
   periodMs?: number;
-  /** For a source with a new scan in every run: those that were missed are not worth reading. */
+  /** For a source that scans so often that those which were missed are not worth reading. */
   isNewestOnly?: boolean;
   /** True if a corrected file gets a new key, so that an empty one need not be read again. */
   isFinal?: boolean;

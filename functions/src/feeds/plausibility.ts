@@ -16,17 +16,18 @@ const MIN_VALUES_TO_JUDGE = 20;
 const MAX_ZERO_SHARE = 0.1;
 /** How near to zero counts as zero, since a file's scale and offset leave a rounding error. */
 const ZERO_TOLERANCE = 1e-4;
+/** The units in which water can truly be zero: freezing in Alaska, or fresh off a river. */
+const UNITS_WITH_TRUE_ZEROS = ["°C", "PSU"];
 /**
  * The least share of its usual cells that a forecast step must have. A model fills the same cells
  * at every step.
  */
 const LEAST_SHARE_OF_USUAL = 0.5;
 
-/**
- * Whether a layer may be empty or constant. A whole region can be without wind waves on a calm day,
- * and without echoes on a dry one.
- */
-const mayBeBlank = (layerId: LayerId) => layerId === "windWaves" || layerId === "radar";
+/** Whether a layer may be all zeros: wind waves on a calm day, and echoes on a dry one. */
+const mayBeZero = (layerId: LayerId) => layerId === "windWaves" || layerId === "radar";
+/** Whether a layer may be empty or constant. A storm, or an enclosed sea, can leave no swell. */
+const mayBeBlank = (layerId: LayerId) => mayBeZero(layerId) || layerId === "swell";
 
 function countCells({ values }: Grid, isCounted: (value: number) => boolean): number {
   let count = 0;
@@ -34,6 +35,7 @@ function countCells({ values }: Grid, isCounted: (value: number) => boolean): nu
   return count;
 }
 
+const isZero = (value: number) => Math.abs(value) < ZERO_TOLERANCE;
 const countValues = (grid: Grid) => countCells(grid, (value) => !Number.isNaN(value));
 
 /** The share of a grid's cells that hold a value. */
@@ -50,17 +52,23 @@ export function isAllGaps({ layers }: GridProduct): boolean {
 
 /** Refuses a layer that has been filled with zeros, and a forecast that has lost some of its hours. */
 export function expectPlausible(layerId: LayerId, steps: readonly Step[]): void {
-  if (mayBeBlank(layerId)) return;
-  for (const grid of steps.flatMap(({ bands }) => bands)) expectFewZeros(grid, layerId);
+  if (mayBeZero(layerId)) return;
+  for (const grid of steps.flatMap(({ bands }) => bands))
+    if (!hasTrueZeros(layerId, grid)) expectFewZeros(grid, layerId);
   expectCoverage(layerId, steps, Math.max(...steps.map(({ bands }) => coverageOf(bands[0]))));
+}
+
+/** Whether a grid's zeros are real, as they are if as much of its water is within a unit of zero. */
+function hasTrueZeros(layerId: LayerId, grid: Grid): boolean {
+  if (!UNITS_WITH_TRUE_ZEROS.includes(LAYERS[layerId].unit)) return false;
+  const nearZero = countCells(grid, (value) => !isZero(value) && Math.abs(value) < 1);
+  return nearZero >= countCells(grid, isZero);
 }
 
 /** Refuses a forecast with a step that covers far less of its grid than is usual. */
 export function expectCoverage(layerId: LayerId, steps: readonly Step[], usual: number): void {
   if (mayBeBlank(layerId) || LAYERS[layerId].kind !== "forecast") return;
-  // A storm's own waves can take the place of swell over most of a region.
-  const least = layerId === "swell" ? 0 : LEAST_SHARE_OF_USUAL * usual;
-  const thin = steps.find(({ bands }) => coverageOf(bands[0]) <= least);
+  const thin = steps.find(({ bands }) => coverageOf(bands[0]) <= LEAST_SHARE_OF_USUAL * usual);
   if (!thin) return;
   const time = new Date(thin.time).toJSON();
   throw new FeedError("missing-values", `${layerId} has lost most of its cells at ${time}`);
@@ -68,7 +76,7 @@ export function expectCoverage(layerId: LayerId, steps: readonly Step[], usual: 
 
 export function expectFewZeros(grid: Grid, name: string): void {
   const present = countValues(grid);
-  const zeros = countCells(grid, (value) => Math.abs(value) < ZERO_TOLERANCE);
+  const zeros = countCells(grid, isZero);
   if (present >= MIN_VALUES_TO_JUDGE && zeros > MAX_ZERO_SHARE * present)
     throw new FeedError("impossible-values", `${zeros} of ${present} cells of ${name} are zero`);
 }

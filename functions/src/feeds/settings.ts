@@ -39,7 +39,8 @@ export const HOSTS = {
   GFS_BUCKET: bucket("noaa-gfs-bdp-pds"),
   NOAA21_BUCKET: bucket("noaa-nesdis-n21-pds"),
   MRMS_BUCKET: bucket("noaa-mrms-pds"),
-  GOES_WEST_BUCKET: bucket("noaa-goes18"),
+  // Deployments already use this name, and GOES_SST, for GOES-West.
+  GOES_BUCKET: bucket("noaa-goes18"),
   GOES_EAST_BUCKET: bucket("noaa-goes19"),
 };
 
@@ -47,7 +48,7 @@ export const HOSTS = {
 const DATASETS = {
   ACSPO:
     "gridLEODYNRTL3SWW00/{yyyy}/{ooo}/{yyyyMMdd}120000-STAR-L3S_GHRSST-SSTsubskin-LEO_Daily-ACSPO_V2.81-v02.0-fv01.0.nc",
-  GOES_WEST_SST: "goes_west",
+  GOES_SST: "goes_west",
   GOES_EAST_SST: "goes19SSThourly",
   MUR: "jplMURSST41",
   BLENDED: "noaacwBLENDEDsstDaily",

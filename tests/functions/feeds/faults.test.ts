@@ -3,10 +3,11 @@ import {
   bandsAt,
   cutTo,
   DATA,
+  fedLike,
   hosts,
   NOW,
   probeNamed,
-  realFeeds,
+  realProbes,
   REGION,
   run,
   sending,
@@ -15,21 +16,31 @@ import {
 } from "@tests/support/feeds/harness";
 import { TRUTH } from "@tests/support/feeds/world";
 
-const SOURCES = {
-  depth: ["etopo", "etopo-oceanwatch"],
-  sst: ["acspo", "goes-sst"],
-  sstAnalysis: ["mur", "blended"],
-  chlorophyll: ["noaa-21-chlorophyll", "noaa-20-chlorophyll", "noaa-21-granules"],
-  clarity: ["noaa-21-clarity", "noaa-20-clarity", "modis-clarity"],
-  hyperspectral: ["pace"],
-  wind: ["gfs", "gfs-nomads"],
-  waves: ["gfs-wave", "gfs-wave-nomads"],
-  windOutlook: ["gfs-outlook", "gfs-nomads-outlook"],
-  waveOutlook: ["gfs-wave-outlook", "gfs-wave-nomads-outlook"],
-  oceanModel: ["wcofs"],
-  radar: ["mrms"],
-  lightning: ["glm"],
-};
+/** Each feed's sources, for the first region that has each set of them. */
+const SOURCES: [feedId: string, regionId: string, sources: string[]][] = [
+  ["depth", "pnw", ["etopo", "etopo-oceanwatch"]],
+  ["sst", "pnw", ["acspo", "goes-west-sst"]],
+  ["sst", "gulf", ["acspo", "goes-east-sst"]],
+  ["sstAnalysis", "pnw", ["mur", "blended"]],
+  ["chlorophyll", "pnw", ["noaa-21-chlorophyll", "noaa-20-chlorophyll", "noaa-21-granules"]],
+  ["chlorophyll", "hawaii", ["modis-chlorophyll", "noaa-20-global"]],
+  ["clarity", "pnw", ["noaa-21-clarity", "noaa-20-clarity", "modis-clarity"]],
+  ["hyperspectral", "pnw", ["pace"]],
+  ["wind", "pnw", ["gfs", "gfs-nomads"]],
+  ["waves", "pnw", ["waves-wcoast", "waves-wcoast-nomads"]],
+  ["waves", "baja", ["waves-global"]],
+  ["windOutlook", "pnw", ["gfs-outlook", "gfs-nomads-outlook"]],
+  ["waveOutlook", "pnw", ["waves-wcoast-outlook", "waves-wcoast-nomads-outlook"]],
+  ["waveOutlook", "baja", ["waves-global-outlook"]],
+  ["oceanModel", "pnw", ["wcofs"]],
+  ["oceanModel", "baja", ["espc"]],
+  ["seaHeight", "pnw", ["altimetry"]],
+  ["radar", "pnw", ["mrms-conus"]],
+  ["lightning", "pnw", ["glm-west"]],
+  ["lightning", "gulf", ["glm-east"]],
+];
+/** These differ from a source above only in the name of their files. */
+const TWINS = /^(waves-(atlocn|epacif)|mrms-(hawaii|alaska))/;
 
 const ANY = /./;
 
@@ -46,7 +57,8 @@ const FAULTS = {
   "a 503": ["unavailable", () => hosts.intercept(ANY, status(503))],
   "a web page in place of a list": ["wrong-format", () => hosts.intercept(ANY, sendPage)],
   "a web page in place of data": ["wrong-format", () => hosts.intercept(DATA, sendPage)],
-  "half a file": ["truncated", () => hosts.intercept(DATA, cutTo(0.5))],
+  // An exact half of the wave filter's equal records would be a whole, shorter file.
+  "half a file": ["truncated", () => hosts.intercept(DATA, cutTo(0.51))],
   "nine tenths of a file": ["truncated", () => hosts.intercept(DATA, cutTo(0.9))],
   "a login redirect": [
     "login-required",
@@ -59,11 +71,13 @@ const FAULTS = {
 const sendPage = sending("\n<!DOCTYPE html><html><body>Down for maintenance</body></html>");
 
 it("knows every source", () => {
-  const sources = realFeeds().map(({ id, probes }) => [id, probes.map(({ sourceId }) => sourceId)]);
-  expect(Object.fromEntries(sources)).toEqual(SOURCES);
+  const sourceIds = realProbes().map(({ sourceId }) => sourceId);
+  expect(new Set(sourceIds.filter((id) => !TWINS.test(id)))).toEqual(
+    new Set(SOURCES.flatMap(([, , sources]) => sources)),
+  );
 });
 
-describe.each(Object.entries(SOURCES))("%s", (feedId, sources) => {
+describe.each(SOURCES)("%s as in %s", (feedId, regionId, sources) => {
   const isLightning = feedId === "lightning";
   const faults = Object.entries(FAULTS).filter(([name]) => !(isLightning && /grid/.test(name)));
 
@@ -71,7 +85,7 @@ describe.each(Object.entries(SOURCES))("%s", (feedId, sources) => {
     arrange();
     // Leaves one file of flashes to read.
     const stored = isLightning ? [{ sourceTime: NOW - MINUTE_MS }] : [];
-    const { products, failures } = await run(feedId, { stored });
+    const { products, failures } = await run(feedId, { region: fedLike(regionId), stored });
     expect(failures).toEqual(sources.map((source) => `${source} ${cause}`));
     expect(products.flatMap((product) => product.lightning ?? Object.keys(product.layers))).toEqual(
       [],
@@ -93,8 +107,8 @@ it("leaves a busy source after two passes, and still reaches the fallback", asyn
 });
 
 it.each([
-  ["radar", ["mrms"]],
-  ["lightning", ["glm"]],
+  ["radar", ["mrms-conus"]],
+  ["lightning", ["glm-west"]],
   ["sstAnalysis", ["mur", "blended"]],
 ])("logs that %s has stalled, though its hosts answer", async (feedId, sources) => {
   const { failures } = await run(feedId, { now: NOW + 3 * DAY_MS });
@@ -121,7 +135,7 @@ describe("a changed contract", () => {
     ["mur", /\.json/, "rows", "data", "table.rows"],
     ["acspo", /\.das/, "seconds since", "moons since", "counts time in"],
     ["gfs", /\.idx/, "GUST", "PUFF", "lists no GUST"],
-    ["mrms", /list-type/, "ListBucketResult", "Error", "ListBucketResult"],
+    ["mrms-conus", /list-type/, "ListBucketResult", "Error", "ListBucketResult"],
   ])("is named when %s's %s has %s changed to %s", async (sourceId, file, from, to, words) => {
     hosts.intercept(file, replacing(from, to));
     const reading = probeNamed(sourceId).read(REGION.bounds, NOW);

@@ -70,14 +70,13 @@ it("times out a body that stalls", async () => {
   expect(await causeOf(host.text("/"))).toBe("time-out");
 });
 
-it("ends a request, and tries no more, at the run's deadline", async () => {
-  const run = new AbortController();
-  const { host, requests } = await hostWith([() => run.abort()], { deadline: run.signal });
-  expect([await causeOf(host.text("/")), await causeOf(host.text("/"))]).toEqual([
-    "time-out",
-    "time-out",
-  ]);
+it("ends a request, and tries no more, at one region's deadline, and still serves the next", async () => {
+  const turn = new AbortController();
+  const { host, requests } = await hostWith([() => turn.abort(), "fine"], { backOffMs: 600_000 });
+  const { text } = host.until(turn.signal);
+  expect([await causeOf(text("/")), await causeOf(text("/"))]).toEqual(["time-out", "time-out"]);
   expect(requests).toHaveLength(1);
+  expect(await host.until(new AbortController().signal).text("/")).toBe("fine");
 });
 
 it("follows a redirect within a host, and never to another", async () => {
@@ -105,9 +104,11 @@ it("checks JSON against its schema", async () => {
   ]);
 });
 
-it("sends a paced host one request at a time, with a rest after each", async () => {
+it("sends a paced host one request at a time, with a rest after each, whichever region asks", async () => {
   const { host, requests } = await hostWith([404, "fine"], { pauseMs: 40 });
-  await Promise.allSettled(["/a", "/b", "/c"].map(host.text));
+  await Promise.allSettled(
+    ["/a", "/b", "/c"].map((path) => host.until(new AbortController().signal).text(path)),
+  );
   expect(requests.map(({ url }) => url)).toEqual(["/a", "/b", "/c"]);
   // A busy machine can only lengthen this.
   expect(requests[2].at - requests[0].at).toBeGreaterThan(60);

@@ -1,7 +1,8 @@
 import { REGIONS } from "@core/geo/regions";
-import { DAY_MS } from "@core/time";
+import { DAY_MS, HOUR_MS } from "@core/time";
 import {
   bandsAt,
+  fedLike,
   feedNamed,
   hosts,
   labelsOf,
@@ -28,33 +29,66 @@ const VIIRS_PASSES = [
   ...passes("NOAA-21 VIIRS", "19:00", 13, 12, 11),
   ...passes("NOAA-20 VIIRS", "19:30", 13, 12, 11),
 ];
+const MODIS_PASSES = passes("NASA Aqua MODIS", "12:00", 13, 12);
 
 describe.each([
-  ["sst", TRUTH.sst, passes("NOAA ACSPO", "12:00", 13, 12)],
-  ["sstAnalysis", TRUTH.sst, passes("NASA JPL MUR", "09:00", 13, 12)],
-  ["chlorophyll", TRUTH.chlorophyll, VIIRS_PASSES],
-  ["clarity", TRUTH.clarity, VIIRS_PASSES],
-  ["hyperspectral", TRUTH.wavelength, passes("NASA PACE", "21:00", 13, 12, 11)],
-])("%s", (layerId, truth, expected) => {
+  ["sst", "alaska", TRUTH.sst, passes("NOAA ACSPO", "12:00", 13, 12)],
+  ["sstAnalysis", "pnw", TRUTH.sst, passes("NASA JPL MUR", "09:00", 13, 12)],
+  ["chlorophyll", "pnw", TRUTH.chlorophyll, VIIRS_PASSES],
+  ["clarity", "pnw", TRUTH.clarity, VIIRS_PASSES],
+  ["hyperspectral", "pnw", TRUTH.wavelength, passes("NASA PACE", "21:00", 13, 12, 11)],
+  ["chlorophyll", "hawaii", TRUTH.chlorophyll, MODIS_PASSES],
+  ["clarity", "hawaii", TRUTH.clarity, MODIS_PASSES],
+])("%s as in %s", (layerId, regionId, truth, expected) => {
+  const region = fedLike(regionId);
+
   it("reads every pass of the last 72 hours, with its gaps", async () => {
-    const { products, failures } = await run(layerId);
+    const { products, failures } = await run(layerId, { region });
     expect(failures).toEqual([]);
     expect(labelsOf(products)).toEqual(expected);
     for (const product of products) expectTruth(product, layerId, truth);
   });
 
   it("fetches only what is new", async () => {
-    const first = await run(layerId);
-    const again = await runLater(layerId, first, 0);
+    const first = await run(layerId, { region });
+    const again = await runLater(layerId, first, 0, region);
     expect(again.products).toEqual([]);
     expect(again.requests.filter((request) => !request.includes(".json"))).toEqual([]);
 
-    const nextDay = await runLater(layerId, first, DAY_MS);
+    const nextDay = await runLater(layerId, first, DAY_MS, region);
     const newest = expected.filter((label) => label.includes("-13T"));
     expect(labelsOf(nextDay.products)).toEqual(
       newest.map((label) => label.replace("-13T", "-14T")),
     );
   });
+});
+
+it.each([
+  ["pnw", "NOAA GOES-West", "16:00", "19:00"],
+  ["gulf", "NOAA GOES-East", "13:00", "16:00"],
+])(
+  "sst as in %s adds the newest scan of %s, once in three hours",
+  async (regionId, source, newest, next) => {
+    const region = fedLike(regionId);
+    const first = await run("sst", { region });
+    expect(labelsOf(first.products)).toEqual([
+      ...passes("NOAA ACSPO", "12:00", 13, 12),
+      ...passes(source, newest, 14),
+    ]);
+    expectTruth(first.products[2], "sst", TRUTH.sst);
+    const addedAfter = async (hours) =>
+      labelsOf((await runLater("sst", first, hours * HOUR_MS, region)).products);
+    expect([await addedAfter(1), await addedAfter(3)]).toEqual([[], passes(source, next, 14)]);
+  },
+);
+
+it("reads sea-surface height in meters, below the mean too", async () => {
+  hosts.change({ distort: (meters) => -meters });
+  const { products, failures } = await run("seaHeight");
+  expect([labelsOf(products), failures]).toEqual([passes("NOAA altimetry", "00:00", 13, 12), []]);
+  expect(bandsAt(products[0], "seaHeight", SPOT)).toEqual([
+    expect.closeTo(-TRUTH.seaHeight(SPOT.lat, SPOT.lon), 5),
+  ]);
 });
 
 describe("second sources", () => {
@@ -76,16 +110,13 @@ describe("second sources", () => {
   });
 
   it("wait until the first source's newest pass is overdue", async () => {
-    const first = await run("sst");
-    hosts.intercept(/^COASTWATCH/, status(503));
-    const soon = await runLater("sst", first, 0.5 * DAY_MS);
-    expect(soon).toMatchObject({ products: [], failures: ["acspo unavailable"] });
+    const first = await run("sstAnalysis");
+    hosts.intercept(/^PFEG/, status(503));
+    const soon = await runLater("sstAnalysis", first, 0.5 * DAY_MS);
+    expect(soon).toMatchObject({ products: [], failures: ["mur unavailable"] });
 
-    const overdue = await runLater("sst", first, DAY_MS);
-    const everySixHours = ["16:00", "11:00", "05:00"].flatMap((t) =>
-      passes("NOAA GOES-West", t, 15),
-    );
-    expect(labelsOf(overdue.products).slice(0, 3)).toEqual(everySixHours);
+    const overdue = await runLater("sstAnalysis", first, DAY_MS);
+    expect(labelsOf(overdue.products)).toEqual(passes("NOAA Blended SST", "12:00", 14, 13));
   });
 
   it("NOAA-20 goes on without NOAA-21", async () => {
@@ -97,14 +128,14 @@ describe("second sources", () => {
 
   it("a granule is downloaded once, and stores nothing for a region that it misses", async () => {
     hosts.intercept(/^COASTWATCH/, status(403));
-    const feed = feedNamed("chlorophyll");
+    const halfCovered = { ...NEXT_REGION, bounds: { ...NEXT_REGION.bounds, south: 44 } };
+    const feed = feedNamed("chlorophyll", [REGION, halfCovered]);
     const { products } = await run(feed);
     expect(products.slice(0, 2).map(({ layers }) => Object.keys(layers))).toEqual([
       [],
       ["chlorophyll"],
     ]);
 
-    const halfCovered = { ...NEXT_REGION, bounds: { ...NEXT_REGION.bounds, south: 44 } };
     const next = await run(feed, { region: halfCovered });
     expect(next.requests.filter((request) => request.endsWith(".nc"))).toEqual([]);
     expect(bandsAt(next.products[1], "chlorophyll", { ...SPOT, lat: 45.02 })).not.toEqual([NaN]);

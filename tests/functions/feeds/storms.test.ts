@@ -83,7 +83,7 @@ describe("lightning", () => {
     hosts.intercept(/_s2027226180700/, status(404));
     const result = await runLater("lightning", untilFivePast, 0);
     expect(spansOf(result)).toEqual(["18:05-18:07", "18:07:20-18:09:20"]);
-    expect(result.failures).toEqual(["glm not-found"]);
+    expect(result.failures).toEqual(["glm-west not-found"]);
   });
 
   it("keeps what it read before the host gave out", async () => {

@@ -38,23 +38,29 @@ const bucket =
     return `<?xml version="1.0"?><ListBucketResult>${isTruncated}${page.join("")}</ListBucketResult>`;
   };
 
+const RADAR_DOMAINS = {
+  ALASKA: { south: 50, north: 72, west: -176, east: -126, step: 0.01 },
+  CONUS: { south: 20, north: 55, west: -130, east: -60, step: 0.01 },
+  HAWAII: { south: 15, north: 26, west: -164, east: -151, step: 0.005 },
+};
+type RadarDomain = keyof typeof RADAR_DOMAINS;
+const SCAN_KEY =
+  "'MergedBaseReflectivityQC_00.50/'yyyyMMdd'/MRMS_00.50_'yyyyMMdd-HHmmss'.grib2.gz'";
+
 const scanKeys = (now: number) =>
-  timesEvery(2 * MINUTE_MS, now - 4 * HOUR_MS, now - 3 * MINUTE_MS).map((time) =>
-    format(
-      time + 20_000,
-      "'CONUS/MergedBaseReflectivityQC_00.50/'yyyyMMdd'/MRMS_00.50_'yyyyMMdd-HHmmss'.grib2.gz'",
-    ),
-  );
+  timesEvery(2 * MINUTE_MS, now - 4 * HOUR_MS, now - 3 * MINUTE_MS)
+    .map((time) => format(time + 20_000, SCAN_KEY))
+    .flatMap((key) => Object.keys(RADAR_DOMAINS).map((domain) => `${domain}/${key}`));
 
 /** No coverage in the west, rain in the north, and a single strong pixel in the clear air. */
 export const STORM_CORE = { lat: 46.205, lon: -124.495, dbz: 60 };
 
-function packScan({ extent, distort, shift }: World) {
-  const { south, north, west, east } = extent ?? { south: 20, north: 55, west: -130, east: -60 };
-  const lats = axisBetween(north - 0.005, south + 0.005, 0.01);
-  const lons = axisBetween(west + 360.005, east + 359.995, 0.01);
+function packScan(domain: RadarDomain, { extent, distort, shift }: World) {
+  const { south, north, west, east, step } = { ...RADAR_DOMAINS[domain], ...extent };
+  const lats = axisBetween(north - step / 2, south + step / 2, step);
+  const lons = axisBetween(west + 360 + step / 2, east + 360 - step / 2, step);
   const values = fill(lats, lons, (lat, lon) => {
-    if (lon < -124.9) return -999;
+    if (lon < -124.9 && lon > -135) return -999;
     if (lat > 46.4 && lat < 48) return distort(TRUTH.dbz(lat, lon));
     const isCore = Math.abs(lat - STORM_CORE.lat) + Math.abs(lon - STORM_CORE.lon) < 0.001;
     return isCore ? STORM_CORE.dbz : lat < 46.1 && lat > 46 ? -12 : -99;
@@ -65,7 +71,8 @@ function packScan({ extent, distort, shift }: World) {
 
 export const mrms = bucket(scanKeys, async (address, world) => {
   const run = timeInName(address, /_(\d{8}-\d{6})/, "yyyyMMdd-HHmmss");
-  const scan = await once(world, packScan, () => packScan(world));
+  const domain = address.split("/")[1] as RadarDomain;
+  const scan = await once(world, domain, () => packScan(domain, world));
   return gzipSync(writeGrib(scan, { parameter: "209.11.0", level: 500, run, hour: 0 }));
 });
 

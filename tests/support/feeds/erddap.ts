@@ -1,3 +1,4 @@
+import { type Bounds, boundsContain } from "@core/geo";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { axesOf, axisArray, type NamedArray, writeNetcdf3 } from "./arrays";
 import {
@@ -20,6 +21,7 @@ interface Dataset {
   times?(now: number): number[];
   hasAltitude?: boolean;
   northFirst?: boolean;
+  extent?: Bounds;
   /** A second variable that marks the cloudy cells, which then keep a value. */
   flag?: { name: string; good: number; bad: number };
 }
@@ -34,7 +36,17 @@ const viirs = (variable: string, units: string, truth: Truth, hour: number): Dat
   step: 0.0075,
   hasAltitude: true,
   northFirst: true,
+  extent: { south: 0.00375, west: -142.38375, north: 59.99625, east: -52.39125 },
   times: (now) => dailyTimes(now, hour, 12),
+});
+
+const modis = (variable: string, units: string, truth: Truth): Dataset => ({
+  variable,
+  units,
+  truth,
+  step: 1 / 24,
+  northFirst: true,
+  times: (now) => dailyTimes(now, 12, 24),
 });
 
 const DATASETS: Record<string, Dataset> = {
@@ -46,6 +58,13 @@ const DATASETS: Record<string, Dataset> = {
     northFirst: true,
     flag: { name: "quality_level", good: 5, bad: 3 },
     times: (now) => timesEvery(HOUR_MS, now - 5 * DAY_MS, now - 2 * HOUR_MS),
+  },
+  goes19SSThourly: {
+    variable: "sst",
+    units: "degree_C",
+    truth: TRUTH.sst,
+    step: 0.02,
+    times: (now) => timesEvery(HOUR_MS, now - 5 * DAY_MS, now - 5 * HOUR_MS),
   },
   jplMURSST41: {
     variable: "analysed_sst",
@@ -66,13 +85,19 @@ const DATASETS: Record<string, Dataset> = {
   noaacwN20VIIRSchlaSectorUSDaily: viirs("chlor_a", "mg m^-3", TRUTH.chlorophyll, 19.5),
   noaacwN21VIIRSkd490NSWUSDaily: viirs("kd_490", "m^-1", TRUTH.clarity, 19),
   noaacwN20VIIRSkd490NSWUSDaily: viirs("kd_490", "m^-1", TRUTH.clarity, 19.5),
-  erdMH1kd4901day_R2022NRT: {
-    variable: "Kd_490",
-    units: "m-1",
-    truth: TRUTH.clarity,
-    step: 1 / 24,
-    northFirst: true,
-    times: (now) => dailyTimes(now, 12, 24),
+  noaacwN20VIIRSchlaDaily: {
+    ...modis("chlor_a", "mg m^-3", TRUTH.chlorophyll),
+    step: 0.0375,
+    hasAltitude: true,
+  },
+  erdMH1chla1day_R2022NRT: modis("chlorophyll", "mg m-3", TRUTH.chlorophyll),
+  erdMH1kd4901day_R2022NRT: modis("Kd_490", "m-1", TRUTH.clarity),
+  noaacwBLENDEDsshDaily: {
+    variable: "sla",
+    units: "m",
+    truth: TRUTH.seaHeight,
+    step: 0.25,
+    times: (now) => dailyTimes(now, 0, 30),
   },
   // As on PFEG, `z` has no units.
   ETOPO_2022_v1_15s: {
@@ -89,7 +114,7 @@ export const erddap =
     const [, id, ending, query] = /^\/griddap\/(\w+)\.(\w+)\?(.*)/.exec(address) ?? [];
     const dataset = DATASETS[id];
     if (!dataset) return 404;
-    const { variable, units, truth, step, flag } = dataset;
+    const { variable, units, truth, step, flag, extent } = dataset;
     const stamps = dataset.times?.(world.now).map((t) => new Date(t).toJSON().replace(".000", ""));
     if (ending === "json") return JSON.stringify({ table: { rows: stamps?.map((t) => [t]) } });
 
@@ -102,6 +127,12 @@ export const erddap =
     if (!query.startsWith(`${variable}[`) || edges.length !== 4) return 400;
     if (edges[0] > edges[1] !== Boolean(dataset.northFirst)) return 400;
     if (edges[2] > 0 !== (longitudes === "eastOnly")) return 404;
+    const [lat0, lat1, west, east] = asked.slice(leading.length).map(Number);
+    const corners = [
+      { lat: lat0, lon: west },
+      { lat: lat1, lon: east },
+    ];
+    if (extent && !corners.every((corner) => boundsContain(extent, corner))) return 404;
 
     const lats = axisBetween(edges[0], edges[1], step);
     const lons = axisBetween(edges[2], edges[3], step);

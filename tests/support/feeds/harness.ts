@@ -1,5 +1,6 @@
 import { valueAt } from "@core/geo/grid";
-import { realFeeds } from "@functions/feeds";
+import { type Region, REGIONS } from "@core/geo/regions";
+import { realFeeds, realProbes } from "@functions/feeds";
 import * as logger from "firebase-functions/logger";
 import { serveFeedHosts } from "./hosts";
 import "./loopbackOnly";
@@ -7,17 +8,22 @@ import "./loopbackOnly";
 jest.mock("firebase-functions/logger");
 
 // Tests take the feeds from here, so that they load after the logger is replaced.
-export { realFeeds };
+export { realFeeds, realProbes };
 
 export const NOW = Date.parse("2027-08-14T18:10:00Z");
 
-const box = (id, south, north) => ({
+const box = (id, south, north): Region => ({
+  ...REGIONS[0],
   id,
   name: id,
   bounds: { south, west: -125, north, east: -124 },
 });
 export const REGION = box("north", 46, 47);
 export const NEXT_REGION = box("south", 45, 46);
+
+export const regionNamed = (id) => REGIONS.find((region) => region.id === id);
+/** The small test region, read from the sources of a real one. */
+export const fedLike = (id): Region => ({ ...REGION, sources: regionNamed(id).sources });
 
 /** On the grid of every feed, and off the middle of the region. */
 export const SPOT = { lat: 46.5, lon: -124.75 };
@@ -36,19 +42,20 @@ beforeEach(() => {
 });
 afterAll(() => hosts.close());
 
-export const feedNamed = (id) => realFeeds().find((feed) => feed.id === id);
-export const probeNamed = (id) =>
-  realFeeds()
-    .flatMap((feed) => feed.probes)
-    .find((probe) => probe.sourceId === id);
+export const feedNamed = (id, regions = [REGION, NEXT_REGION]) =>
+  realFeeds(regions).find((feed) => feed.id === id);
+export const probeNamed = (id) => realProbes().find((probe) => probe.sourceId === id);
 
 /** One run of a feed: what it yielded, asked for and logged. */
-export async function run(feed, { region = REGION, now = NOW, stored = [] } = {}) {
+export async function run(
+  feed,
+  { region = REGION, now = NOW, stored = [], signal = undefined } = {},
+) {
   hosts.requests.length = 0;
   jest.mocked(logger.warn).mockClear();
   const products = [];
-  const { read } = typeof feed === "string" ? feedNamed(feed) : feed;
-  for await (const product of read({ region, now, stored })) products.push(product);
+  const { read } = typeof feed === "string" ? feedNamed(feed, [region]) : feed;
+  for await (const product of read({ region, now, stored, signal })) products.push(product);
   expect(jest.mocked(logger.error).mock.calls).toEqual([]);
   const logged = jest
     .mocked(logger.warn)
@@ -57,9 +64,9 @@ export async function run(feed, { region = REGION, now = NOW, stored = [] } = {}
 }
 
 /** Runs again, later, with what the first run stored. */
-export function runLater(feed, { products }, laterMs) {
+export function runLater(feed, { products }, laterMs, region = REGION) {
   hosts.change({ now: NOW + laterMs });
-  return run(feed, { now: NOW + laterMs, stored: products });
+  return run(feed, { region, now: NOW + laterMs, stored: products });
 }
 
 export const bandsAt = (product, layerId, point) =>

@@ -3,9 +3,10 @@ import { HOSTS } from "@functions/feeds/settings";
 import type { ServerResponse } from "node:http";
 import { glm, granules, mrms } from "./buckets";
 import { erddap } from "./erddap";
+import { espcCatalog, espcSubsets } from "./espc";
 import { gfsFiles, nomadsFilter } from "./gfs";
 import { acspo, pace, wcofs } from "./opendap";
-import type { Answer, World } from "./world";
+import type { Answer, Reply, World } from "./world";
 
 type HostName = keyof typeof HOSTS;
 
@@ -14,15 +15,25 @@ const ANSWERS: Record<HostName, Answer> = {
   COASTWATCH_THREDDS: acspo,
   PFEG: erddap("signed"),
   OCEANWATCH: erddap("eastOnly"),
+  AOML: erddap("signed"),
   OCEAN_COLOR: pace,
   COOPS_THREDDS: wcofs,
+  HYCOM_THREDDS: espcCatalog,
+  HYCOM_SUBSETS: espcSubsets,
   NOMADS: gfsFiles,
   NOMADS_FILTER: nomadsFilter,
+  NOMADS_WAVE_FILTER: nomadsFilter,
   GFS_BUCKET: gfsFiles,
   NOAA21_BUCKET: granules,
   MRMS_BUCKET: mrms,
   GOES_BUCKET: glm,
+  GOES_EAST_BUCKET: glm,
 };
+
+function inFull(reply: Reply) {
+  if (typeof reply === "number") return { status: reply, body: `Error { code=${reply}; }` };
+  return typeof reply === "object" && "status" in reply ? reply : { status: 200, body: reply };
+}
 
 /** Answers in a host's place. `body` is what the host would have sent. */
 export type Fault = (response: ServerResponse, body: Buffer) => void;
@@ -43,9 +54,10 @@ export async function serveFeedHosts(start: Pick<World, "now"> & Partial<World>)
       ? 400
       : ((await ANSWERS[host as HostName]?.(address, world)) ?? 404);
 
-    let body = Buffer.from(typeof reply === "number" ? `Error { code=${reply}; }` : reply);
+    const whole = inFull(reply);
+    let body = Buffer.from(whole.body);
     const [, first, last] = /(\d+)-(\d*)/.exec(headers.range ?? "") ?? [];
-    response.statusCode = typeof reply === "number" ? reply : first ? 206 : 200;
+    response.statusCode = whole.status === 200 && first ? 206 : whole.status;
     if (response.statusCode === 206) body = body.subarray(+first, last ? +last + 1 : undefined);
     const [, fault] = faults.find(([pattern]) => pattern.test(request)) ?? [];
     if (fault) fault(response, body);

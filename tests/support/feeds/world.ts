@@ -24,8 +24,10 @@ export const TRUTH = {
   current: slope(0.2, 0.1),
   salinity: slope(32, 0.5),
   dbz: slope(30, 8),
-  /** A shelf that falls away westward from a shore at 124.1°W. */
-  seabed: (_lat: number, lon: number) => Math.min(3000, (-124.1 - lon) * 1000),
+  seaHeight: slope(0.3, 0.01),
+  /** A shelf that falls away westward from a shore at 124.1°W, and elsewhere banks and basins. */
+  seabed: (_lat: number, lon: number) =>
+    lon > -127 && lon < -123 ? (-124.1 - lon) * 1000 : 1510 + 1500 * Math.sin(3 * lon),
 };
 
 export const isCloudy = (lat: number) => lat > 46.8 && lat < 46.95;
@@ -39,6 +41,8 @@ export interface World {
   distort(value: number): number;
   /** A forecast's later hours are posted, but hold only fill values. */
   lastFilledHour?: number;
+  /** ESPC's newest run ends at this hour. */
+  lastPostedHour?: number;
   /** Degrees added to every latitude that is reported. */
   shift: number;
 }
@@ -46,9 +50,10 @@ export interface World {
 export const orFill = (value: number, fillValue: number) =>
   Number.isNaN(value) ? fillValue : value;
 
-type Reply = Uint8Array | string | number;
+type Body = Uint8Array | string;
+export type Reply = Body | number | { status: number; body: Body };
 
-/** A host's reply to a decoded address: a body, or the status of a refusal. */
+/** A host's reply to a decoded address: a body, the status of a refusal, or both. */
 export type Answer = (address: string, world: World) => Reply | Promise<Reply>;
 
 const made = new WeakMap<World, Map<unknown, unknown>>();

@@ -2,7 +2,7 @@ import type { RealFeed } from "../feed";
 import { type GridSource, observationFeed } from "../observations";
 import { erddapPasses } from "../servers/erddap";
 import type { FeedSettings } from "../settings";
-import { COLOR_LATE_MS, modisSource, usesSector, viirsSources } from "./color";
+import { COLOR_LATE_MS, modisSource, viirsSources } from "./color";
 import { chlorophyllGranules } from "./granules";
 
 const layerId = "chlorophyll";
@@ -19,9 +19,10 @@ export function chlorophyllFeed(settings: FeedSettings): RealFeed {
     { layerId, variable: "chlorophyll" },
     datasets.MODIS_CHLOROPHYLL,
   );
-  const [sources, second] = usesSector(region)
-    ? [sector, chlorophyllGranules(settings) ?? modis]
-    : [[modis], globalViirs(settings)];
+  const [sources, second] =
+    region.sources.color === "sector"
+      ? [sector, chlorophyllGranules(settings) ?? modis]
+      : [[modis], globalViirs(settings)];
   return observationFeed({
     layerId,
     sources,

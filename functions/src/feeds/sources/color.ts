@@ -1,5 +1,4 @@
 import type { Bounds } from "@core/geo";
-import type { Region } from "@core/geo/regions";
 import { HOUR_MS } from "@core/time";
 import type { Host } from "../http";
 import type { MeasuredVariable } from "../measure";
@@ -16,17 +15,6 @@ const SECTOR: Bounds = { south: 0.00375, west: -142.38375, north: 59.99625, east
  * being empty.
  */
 export const COLOR_LATE_MS = 48 * HOUR_MS;
-
-/** Whether a region gets 750 m color. One that the sector covers only in part gets 4 km all over. */
-export function usesSector({ sources, bounds }: Region): boolean {
-  const overhang = Math.max(
-    SECTOR.south - bounds.south,
-    SECTOR.west - bounds.west,
-    bounds.north - SECTOR.north,
-    bounds.east - SECTOR.east,
-  );
-  return sources.color === "sector" && overhang < VIIRS_STEP;
-}
 
 /** One variable's daily passes over the sector, from the dataset of each satellite. */
 export function viirsSources(

@@ -12,7 +12,7 @@ import { listKeys } from "../servers/s3";
 import type { FeedSettings } from "../settings";
 
 const MAPPERS = {
-  west: { id: "glm-west", name: "NOAA GOES-West GLM", hostName: "GOES_WEST_BUCKET" },
+  west: { id: "glm-west", name: "NOAA GOES-West GLM", hostName: "GOES_BUCKET" },
   east: { id: "glm-east", name: "NOAA GOES-East GLM", hostName: "GOES_EAST_BUCKET" },
 } as const;
 const REACH_MS = 30 * MINUTE_MS;

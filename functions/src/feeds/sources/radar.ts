@@ -3,6 +3,7 @@ import type { Grid } from "@core/geo/grid";
 import { NO_ECHO_DBZ } from "@core/ocean/layers";
 import { levelGeometry } from "@core/ocean/tiles";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
+import { mapValues } from "es-toolkit/object";
 import { gunzipSync } from "node:zlib";
 import { expectGrid, expectTime } from "../checks";
 import { decoding } from "../failure";
@@ -52,13 +53,16 @@ function mrms(domain: string, { hosts, datasets, regions, share }: FeedSettings)
   };
 }
 
+/** Moves an edge to that of a pooled cell, so that the cells of neighboring regions line up. */
+const onPooledLattice = (degrees: number) => Math.round(degrees / POOLED_STEP) * POOLED_STEP;
+
 async function readScan(host: Host, key: string, time: number, areas: Bounds[]): Promise<Grid[]> {
   const zipped = await host.bytes(`/${key}`, { format: "gzip" });
   const [scan] = readGrib(decoding("gzip", () => gunzipSync(zipped)));
   expectTime(scan.validTime, time);
   const plane = await scan.unpack();
   return areas.map((area) => {
-    const echoes = gridOf(plane, area);
+    const echoes = gridOf(plane, mapValues(area, onPooledLattice));
     // Only here can a zero-filled scan be told from a dry one, which is still −99.
     expectFewZeros(echoes, "radar");
     return strongestEchoes(echoes);

@@ -26,6 +26,12 @@ const ACSPO_LATTICE: SourceAxes = {
 };
 
 /**
+ * GOES scans every hour. Each scan that we keep stays in every phone's manifest for three days, so
+ * we take only the newest, once in three hours.
+ */
+const NEWEST_SCAN = { isNewestOnly: true, periodMs: 3 * HOUR_MS };
+
+/**
  * The sea temperature feed: ACSPO's daily pass, and the newest hourly scan where GOES sees. It has
  * observations only, so under cloud there is a gap.
  */
@@ -51,21 +57,22 @@ function goesSources({ hosts, datasets }: FeedSettings): Record<"west" | "east",
     west: {
       id: "goes-west-sst",
       name: "NOAA GOES-West",
-      isNewestOnly: true,
+      ...NEWEST_SCAN,
       list: erddapPasses({
         ...CLEAR_SKY_SST,
         host: hosts.PFEG,
-        dataset: datasets.GOES_WEST_SST,
+        dataset: datasets.GOES_SST,
         axes: { northFirst: true },
       }),
     },
     east: {
       id: "goes-east-sst",
       name: "NOAA GOES-East",
-      isNewestOnly: true,
+      ...NEWEST_SCAN,
       list: erddapPasses({
         layerId: "sst",
         variable: "sst",
+        impliedUnits: "degree_C",
         step: 0.02,
         host: hosts.AOML,
         dataset: datasets.GOES_EAST_SST,
