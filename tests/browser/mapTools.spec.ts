@@ -1,7 +1,8 @@
-import { boundsAround } from "@core/geo";
+import { boundsAround, travel } from "@core/geo";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { close, expectInView, exported, field, picture } from "./controls";
 import { expect, test } from "./fixtures";
+import { flipLayers, legend } from "./oceanImage";
 
 const readout = ({ page }) => page.getByRole("status", { name: "Water readout" });
 
@@ -64,4 +65,17 @@ test("search, the ruler and range rings work with no signal", async ({ phone, pa
   await expect(phone.button("Ruler point 1")).toHaveCount(0);
   await expect(picture(phone, /^[1-6]0 nm$/).first()).toBeAttached();
   await expect(picture(phone, /^Scale: \d+ nm$/)).toBeVisible();
+});
+
+test("sea-surface height names an eddy in the Gulf, on the map and under a tap", async ({
+  phone,
+}) => {
+  const ring = { lat: 26.3, lon: -91.4 };
+  await phone.open({ as: "pro" });
+  await phone.show(boundsAround([ring], 120));
+  await flipLayers(phone, "Sea-surface height");
+  await expect(legend(phone, "Sea-surface height")).toContainText(/Cold −\d+.*Warm \+\d+ in/);
+  await expect(phone.page.getByLabel("Warm eddy ↻").first()).toBeVisible();
+  await phone.tapMap(travel(ring, 180, 25));
+  await expect(readout(phone)).toContainText(/SSH \+\d\d in · \d+ h old.*Inside a warm eddy/);
 });
