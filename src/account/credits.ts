@@ -2,12 +2,22 @@ export const CREDITS = [
   {
     icon: "weather-partly-cloudy",
     title: "NOAA",
-    text: "Sea temperature, ocean color, wind, waves, currents, salinity, point depth, radar, lightning, tides, tidal currents, buoys and National Weather Service forecasts. Public domain.",
+    text: "Sea temperature (hourly from GOES-East and GOES-West), ocean color, wind, waves, currents, salinity, point depth, radar, lightning, tides, tidal currents, buoys and National Weather Service forecasts. Public domain.",
   },
   {
     icon: "satellite-variant",
     title: "NASA",
     text: "Hyperspectral color from PACE, and ocean color from Aqua MODIS. The cloud-free temperature analysis is MUR, by JPL with support from the NASA MEaSUREs program.",
+  },
+  {
+    icon: "rotate-right",
+    title: "Sea-surface height",
+    text: "From NOAA CoastWatch, with altimetry from Copernicus and AVISO+. Blueseam finds the eddies in it.",
+  },
+  {
+    icon: "waves-arrow-right",
+    title: "US Navy",
+    text: "Currents, salinity and deep temperatures beyond the West Coast, from the ESPC-D-V02 model, served by the HYCOM consortium.",
   },
   {
     icon: "waves",
@@ -17,12 +27,12 @@ export const CREDITS = [
   {
     icon: "waves-arrow-up",
     title: "Depth contours",
-    text: "Derived from the GEBCO_2026 Grid, GEBCO Compilation Group (doi:10.5285/4f68d5c7-45eb-f999-e063-7086abc036fa). Public domain.",
+    text: "Derived from the GEBCO_2025 and GEBCO_2026 Grids, GEBCO Compilation Group (doi:10.5285/4f68d5c7-45eb-f999-e063-7086abc036fa), and ETOPO 2022, NOAA NCEI (doi:10.25921/fd45-gt74). Public domain.",
   },
   {
     icon: "fish",
     title: "Survey catches",
-    text: "The halibut and lingcod scores are fitted to trawl surveys by NOAA Fisheries and Fisheries and Oceans Canada. The reef rule draws on the California Collaborative Fisheries Research Program and its volunteer anglers.",
+    text: "The halibut and lingcod scores are fitted to trawl surveys by NOAA Fisheries and Fisheries and Oceans Canada. Temperature bands are fitted to catches from ICCAT and WCPFC, with JMA’s COBE-SST2 and NOAA’s ERSST, and to NOAA’s Northeast trawl surveys. The reef rule draws on the California Collaborative Fisheries Research Program and its volunteer anglers.",
   },
   {
     icon: "map-outline",
@@ -37,7 +47,7 @@ export const CREDITS = [
   {
     icon: "map-marker-radius-outline",
     title: "Grounds and closed areas",
-    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide; eleven were placed by an AI model. The Northwest’s fathom lines were transcribed from 50 CFR 660.71–73 by an AI model. Tap a closed area, or the label of a line or reef, for its source and date.",
+    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide. Those that Search calls approximate, which include all outside the Northwest, were placed by an AI model. The Northwest’s fathom lines were transcribed from 50 CFR 660.71–73 by an AI model. Tap a closed area, or the label of a line or reef, for its source and date.",
   },
   {
     icon: "format-font",
