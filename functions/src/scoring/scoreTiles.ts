@@ -1,9 +1,17 @@
 import type { ScoreTilesRequest } from "@core/api/scoring";
+import { centerOf } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import type { OceanSource } from "@core/ocean/sampling";
 import { encodeTile } from "@core/ocean/tiles";
 import { type Block, blocksUnder } from "@core/ocean/tiles/blocks";
 import { encodeCells } from "@core/ocean/tiles/codec";
-import { CODES_PER_VERDICT, NO_CHANGE, type ScoreTileHeader, squareName } from "@core/offline";
+import {
+  boundsOfSquare,
+  CODES_PER_VERDICT,
+  NO_CHANGE,
+  type ScoreTileHeader,
+  squareName,
+} from "@core/offline";
 import { resolveSpecies } from "@core/species";
 import { delay } from "es-toolkit/promise";
 import { deflateSync, strToU8, zipSync } from "fflate";
@@ -26,7 +34,8 @@ export async function zipScoreTiles(
 ): Promise<Uint8Array> {
   const tiles: Record<string, Uint8Array> = {};
   for (const square of squares) {
-    const query = { square, species: resolveSpecies(speciesId), surface };
+    const region = nearestRegion(centerOf(boundsOfSquare(square)));
+    const query = { square, species: resolveSpecies(speciesId, { region }), surface };
     tiles[squareName(square)] ??= await buildScoreTile(ocean, query, now);
     // Lets the instance answer other requests between tiles.
     await delay(0);

@@ -4,9 +4,10 @@ import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import { formatMeasure, type Units } from "@core/format/units";
 import type { LatLon } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { describeAbsence, type FieldId, FIELDS, type LayerId, LAYERS } from "@core/ocean/layers";
 import type { LayerFacts } from "@core/render/raster";
-import { MY_WATER, resolveSpecies } from "@core/species";
+import { describeOutOfRange, MY_WATER, resolveSpecies } from "@core/species";
 import { formatAge } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import { type ColorKey, fieldKey, percentKey } from "./colorKey";
@@ -77,6 +78,11 @@ export function gapLabelOf(
   units: Units,
   reach: Reach,
 ): string {
+  if (layer.id === "heatmap") {
+    const species = resolveSpecies(layer.speciesId, { region: nearestRegion(point) });
+    const outOfRange = describeOutOfRange(species);
+    if (outOfRange) return outOfRange;
+  }
   const [title, shortTitle = title] = hasLegend(layer) ? titlesOf(layer, units) : [];
   const name = (field && FIELD_NAMES[field]) ?? (layer.id === "subsurface" ? title : shortTitle);
   const absence = absenceOfGap(layerIdOf(layer), point, reach);
