@@ -1,4 +1,5 @@
 import { type Region, REGIONS } from "@core/geo/regions";
+import { withMargin } from "@core/ocean/tiles";
 import { uniqBy } from "es-toolkit/array";
 import type { Feed } from "./feed";
 import { settingsOfRun } from "./settings";
@@ -34,9 +35,9 @@ const FEEDS = [
 
 /**
  * The real feeds, each of which reads a region from the sources that its row names. Use one feed
- * for all the regions of a run, since it remembers the files that they share.
+ * for all the regions of a run, since it crops each file that they share to these regions.
  */
-export function realFeeds(regions: readonly Region[] = REGIONS): Feed[] {
+export function realFeeds(regions: readonly Region[] = REGIONS.map(withMargin)): Feed[] {
   return FEEDS.map((create) => {
     let settingsFor = settingsOfRun(regions);
     const regionsRead = new Set<string>();
