@@ -6,10 +6,10 @@ import { CommandError, runCommand } from "../scripts/command";
 
 runCommand(async () => {
   const [folder = "", ...filters] = process.argv.slice(2);
-  const recordings = path.resolve(folder, "ocean");
-  if (!existsSync(recordings))
+  const recordings = path.resolve(folder);
+  if (!existsSync(path.join(recordings, "ocean")))
     throw new CommandError("Name the recordings' folder: npm run test:recordings -- DIR");
-  process.env.BLUESEAM_RECORDINGS = path.resolve(folder);
+  process.env.BLUESEAM_RECORDINGS = recordings;
   await withStack({ preview: "none", ocean: { recordings } }, () =>
     runSuites(jest(...filters, "--selectProjects", "recordings", "--maxWorkers", "2")),
   );

@@ -1,7 +1,6 @@
 import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS, MINUTE_MS, systemClock } from "@core/time";
-import type { OceanChoice, StandIn } from "@dev/stack/standIn";
-import { realFeeds } from "@functions/feeds";
+import type { StandIn } from "@dev/stack/standIn";
 import { FeedError } from "@functions/feeds/failure";
 import type { Feed } from "@functions/feeds/feed";
 import { ingestFeed } from "@functions/ingest";
@@ -15,17 +14,12 @@ import path from "node:path";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { readAreaFolder } from "../../scripts/chart/areaFolder";
-import { CommandError } from "../../scripts/command";
-import { recordedFeeds } from "./replay";
-import { sampleFeeds } from "./sample";
-
-const STORM_FEEDS = ["radar", "lightning"];
+import { isStormFeed } from "./feeds";
 
 /** Fills the ocean through the real ingest, keeps it coming, and lets feeds be broken. */
-export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) => {
+export const serveOcean: StandIn = async ({ server, platform: stack, ocean, feeds }) => {
   // The feeds keep real time, so that moving the dev clock makes their data age.
   const platform = { ...stack, clock: systemClock };
-  const feeds = chooseFeeds(ocean, systemClock.now());
   const areas = ocean.recordings && path.join(ocean.recordings, "areas");
   if (areas && existsSync(areas)) await writeEdition(platform, readAreaFolder(areas));
   const state = { feeds: feeds.map(({ id }) => id), failing: [] as string[] };
@@ -55,18 +49,12 @@ export const serveOcean: StandIn = async ({ server, platform: stack, ocean }) =>
   });
 
   for (const feed of feeds) {
-    setInterval(() => run(feed), STORM_FEEDS.includes(feed.id) ? 2 * MINUTE_MS : HOUR_MS).unref();
+    setInterval(() => run(feed), isStormFeed(feed) ? 2 * MINUTE_MS : HOUR_MS).unref();
   }
   const filled = Promise.all(feeds.map(run));
   // The real feeds take minutes, and the map fills as they arrive.
   if (!ocean.live) await filled;
 };
-
-function chooseFeeds({ live, recordings }: OceanChoice, start: number): Feed[] {
-  if (live && recordings) throw new CommandError("Choose --live or --recordings, not both.");
-  if (live) return realFeeds();
-  return recordings === undefined ? sampleFeeds(start) : recordedFeeds(recordings, start);
-}
 
 function broken({ id }: Feed): Feed {
   return {

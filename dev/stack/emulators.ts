@@ -13,8 +13,8 @@ const WORKERS = 6;
 /** The emulator's own 10 s is too little on a small machine that is also building the app. */
 const LOAD_TIMEOUT_S = 180;
 
-/** Runs the dev functions, rebuilt on every change, in a Firebase project generated for this stack. */
-export async function startEmulators(): Promise<void> {
+/** Generates this stack's Firebase project, whose dev functions are rebuilt on every change. */
+export async function buildProject(): Promise<void> {
   writeProject();
   const build = await context({
     ...FUNCTIONS_BUNDLE,
@@ -29,7 +29,9 @@ export async function startEmulators(): Promise<void> {
   });
   await build.rebuild();
   await build.watch();
+}
 
+export async function startEmulators(): Promise<void> {
   await startServer(
     {
       name: "emulators",

@@ -1,5 +1,6 @@
+import { prepareFeeds } from "@dev/ocean/feeds";
 import { mkdirSync, rmSync } from "node:fs";
-import { startEmulators } from "./emulators";
+import { buildProject, startEmulators } from "./emulators";
 import { SCRATCH } from "./place";
 import { checkPrerequisites } from "./prerequisites";
 import { startBuiltPreview, startLivePreview } from "./preview";
@@ -29,9 +30,13 @@ export async function withStack(options: StackOptions, work: () => Promise<void>
       });
     }
   });
-  const started = Promise.all([
-    startEmulators().then(() => startStandIns(options.ocean ?? {})),
-    PREVIEWS[options.preview](),
-  ]);
+  const started = Promise.all([startBackEnd(options.ocean ?? {}), PREVIEWS[options.preview]()]);
   await Promise.race([started.then(work), interrupted]).finally(stopPrograms);
+}
+
+async function startBackEnd(ocean: OceanChoice): Promise<void> {
+  await buildProject();
+  // This process would otherwise be idle while the emulators start.
+  const [, feeds] = await Promise.all([startEmulators(), prepareFeeds(ocean)]);
+  await startStandIns(ocean, feeds);
 }

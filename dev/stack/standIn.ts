@@ -1,10 +1,11 @@
+import type { Feed } from "@functions/feeds/feed";
 import type { Platform } from "@functions/platform";
 import type { Express } from "express";
 
 /** Where the ocean comes from; with neither, it is the sample ocean. */
 export interface OceanChoice {
   live?: boolean;
-  /** A folder of NetCDF grids, or one that has them in ocean/ and legal areas in areas/. */
+  /** A folder with recorded grids in or below it, and perhaps legal areas in areas/. */
   recordings?: string;
 }
 
@@ -16,4 +17,5 @@ export type StandIn = (stack: {
   server: Express;
   platform: Platform;
   ocean: OceanChoice;
+  feeds: Feed[];
 }) => Promise<void>;

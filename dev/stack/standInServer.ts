@@ -4,6 +4,7 @@ import { serveConditions } from "@dev/conditions/serve";
 import { TEST_PLANS, testUid } from "@dev/logins";
 import { serveModel } from "@dev/model/serve";
 import { serveOcean } from "@dev/ocean/serve";
+import type { Feed } from "@functions/feeds/feed";
 import cors from "cors";
 import express, { json, urlencoded } from "express";
 import { listen } from "./listen";
@@ -38,7 +39,7 @@ const STAND_INS = [
   serveOcean,
 ];
 
-export async function startStandIns(ocean: OceanChoice): Promise<void> {
+export async function startStandIns(ocean: OceanChoice, feeds: Feed[]): Promise<void> {
   const server = express().use(
     cors({ origin: new RegExp(`^http://(localhost|127\\.0\\.0\\.1):${PORTS.app}$`) }),
     json({ limit: "1mb" }),
@@ -46,5 +47,5 @@ export async function startStandIns(ocean: OceanChoice): Promise<void> {
   );
   const platform = emulatedPlatform();
   await listen(server, PORTS.standIns);
-  for (const serve of STAND_INS) await serve({ server, platform, ocean });
+  for (const serve of STAND_INS) await serve({ server, platform, ocean, feeds });
 }
