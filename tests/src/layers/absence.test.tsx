@@ -41,8 +41,9 @@ async function open(point, shown, layers = [], children = null) {
   queryClient.clear();
   showHoursAhead(0);
   layersState.shown = shown;
-  positionState.fix = { ...point, time: NOW, accuracyM: 5 };
-  setViewport({ ...viewAt(point, 9), width: 100, height: 200 });
+  // Away from the middle, where it would crowd out a label.
+  positionState.fix = { ...point, lat: point.lat - 0.4, time: NOW, accuracyM: 5 };
+  setViewport(viewAt(point, 9));
   publishOcean(...layers);
   await refreshManifest();
   render(
