@@ -1,5 +1,8 @@
+import { memoize } from "es-toolkit/function";
 import { z } from "zod";
 import { METERS_PER_FOOT } from "../format/units";
+import type { LatLon } from "../geo";
+import { nearestRegion, type Region } from "../geo/regions";
 import { HOUR_MS } from "../time";
 import { keysOf } from "../util/collections";
 
@@ -35,12 +38,23 @@ export function isSameBoat(boat: Boat, other: Boat | null): boolean {
 /** The boat's speed and its limits. */
 export type Handling = Pick<Boat, "cruiseKt" | "windLimitKt" | "seaLimitM" | "ebbLimitKt">;
 
-/** The handling used until a boat is entered. Its limits are below those of a small craft advisory. */
+/** The handling used until a boat is entered, with the highest limits that any region assumes. */
 export const ASSUMED_HANDLING: Handling = {
   cruiseKt: 20,
   windLimitKt: 20,
   seaLimitM: 10 * METERS_PER_FOOT,
 };
+
+const assumedIn = memoize(({ advisory }: Region): Handling => ({
+  ...ASSUMED_HANDLING,
+  windLimitKt: Math.min(ASSUMED_HANDLING.windLimitKt, advisory.windKt),
+  seaLimitM: Math.min(ASSUMED_HANDLING.seaLimitM, advisory.seasFt * METERS_PER_FOOT),
+}));
+
+/** The assumed handling at a place, with no limit above those of its small craft advisory. */
+export function assumedHandling(place: LatLon): Handling {
+  return assumedIn(nearestRegion(place));
+}
 
 /** The boat's tank and what it burns. */
 export const fuelSystemSchema = boatSchema.pick({

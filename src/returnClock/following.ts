@@ -7,7 +7,8 @@ import { spareBoatState, voyageState } from "@/services/storedStates";
 import { readStore } from "@/services/useStore";
 import { loadRecords } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
-import { ASSUMED_HANDLING } from "@core/records/boat";
+import type { Port } from "@core/chart";
+import { assumedHandling } from "@core/records/boat";
 import { knownPort } from "@core/trips/planner";
 import {
   applyFix,
@@ -32,7 +33,7 @@ export async function followFixes(fixes: readonly Fix[]): Promise<void> {
   await loadBoat();
   const trip = tripUnderWay();
   const likelyPorts = trip ? [knownPort(trip.originPortId), homePort()] : [homePort()];
-  const skipper = { cruiseKt: currentBoat().handling.cruiseKt, likelyPorts };
+  const skipper = { cruiseKt: currentBoat(likelyPorts[0]).handling.cruiseKt, likelyPorts };
   // A track's fixes may go by the satellites' clock, which can be ahead of the phone's.
   const aheadMs = Math.max(0, (fixes.at(-1)?.time ?? 0) - currentTime());
   const before = readStore(voyageState);
@@ -76,7 +77,7 @@ async function workOutClock(): Promise<ReturnClock | null> {
   const clock = readReturnClock({
     voyage: { ...voyage, heldLimit: voyage.heldLimit ?? plannedWeatherLimit() },
     ...surroundings,
-    ...currentBoat(),
+    ...currentBoat(portOf(voyage)),
     now: currentTime(),
   });
   const heldLimit = clock.outlook.weatherLimit;
@@ -97,9 +98,9 @@ function patchVoyage(changes: Partial<Voyage>): void {
 // Without the boat the clock would assume one, and say so. That is better than no clock.
 const loadBoat = () => loadRecords().catch(log.warn);
 
-function currentBoat() {
+function currentBoat(port: Port) {
   const fuel = readBoat() ?? readStore(spareBoatState).boat;
-  return { handling: { ...ASSUMED_HANDLING, ...fuel }, fuel };
+  return { handling: { ...assumedHandling(port), ...fuel }, fuel };
 }
 
 /** The weather that limits the trip under way. The server may have had a forecast that the phone lacks. */

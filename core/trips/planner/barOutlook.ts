@@ -96,7 +96,7 @@ export function describeAvoidance({ port, ebbs, from, span, basis }: BarOutlook)
     .flatMap(({ avoid }) => (avoid && avoid.end > from && avoid.start < span.end ? avoid : []))
     .map((avoid) => dayOf(avoid.start) + formatSpan(avoid, port.timeZone));
   if (times.length === 0)
-    return `${isEstimated ? "Strength unknown, and" : "Under your limit, but"} any ebb steepens seas`;
+    return `${isEstimated ? "Strength unknown. Any" : "Under your limit, but any"} ebb steepens seas`;
   return `Avoid ${times.join(" and ")}${isEstimated ? `, ${ESTIMATED_FROM_HEIGHTS}` : ""}`;
 }
 

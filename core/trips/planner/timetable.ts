@@ -1,7 +1,7 @@
 import { sum } from "es-toolkit/math";
 import type { Port } from "../../chart";
 import { tideAt } from "../../conditions/tides";
-import { ASSUMED_HANDLING, enduranceMs, fuelBurnedL } from "../../records/boat";
+import { assumedHandling, enduranceMs, fuelBurnedL } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
 import type {
   ForecastHour,
@@ -49,7 +49,7 @@ export function barOf(outing: Pick<Outing, "port" | "tides" | "boat" | "weather"
     port,
     tides,
     weather: weatherSince(weather, departure),
-    handling: boat ?? ASSUMED_HANDLING,
+    handling: boat ?? assumedHandling(port),
   };
 }
 

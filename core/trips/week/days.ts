@@ -3,7 +3,7 @@ import { peakOf, type Weather, type WeatherField } from "../../conditions";
 import { ebbBasis } from "../../conditions/tides";
 import { type LayerId, OUTLOOK_LAYERS } from "../../ocean/layers";
 import { WEEK_DAYS } from "../../ocean/sampling";
-import { ASSUMED_HANDLING } from "../../records/boat";
+import { assumedHandling } from "../../records/boat";
 import { HOUR_MS, localDay, type Span } from "../../time";
 import { earliestDeparture } from "../planner/departures";
 import { spansToAvoid, usableLight } from "../planner/harbor";
@@ -66,7 +66,9 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
   const ebbs = port.hasBar && ebbBasis(tides, light) ? spansToAvoid(barOf(outing), light) : null;
   const gaps = findGaps(hours, hourlyUntil);
 
-  const isRough = hours.map((hour) => firstHourPastLimits([hour], outing.boat ?? ASSUMED_HANDLING));
+  const isRough = hours.map((hour) =>
+    firstHourPastLimits([hour], outing.boat ?? assumedHandling(port)),
+  );
   const lulls = hours.filter((_, index) => isRough[index - 1] && !isRough[index]);
   const chances = [
     ahead.start,

@@ -11,7 +11,7 @@ import {
 import { ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
 import { type LayerId, LAYERS } from "../../ocean/layers";
-import { ASSUMED_HANDLING, type Boat } from "../../records/boat";
+import { assumedHandling, type Boat } from "../../records/boat";
 import {
   formatAgo,
   formatClock,
@@ -135,7 +135,10 @@ export function describeBarWindows({ light, ebbs }: WeekDay, { port, tides }: Po
     .map((start, index) => ({ start, end: ebbs.at(index)?.start ?? light.end }))
     .filter(({ start, end }) => start < end);
   const basis = ebbBasis(tides, light) === "heights" ? ` (${ESTIMATED_FROM_HEIGHTS})` : "";
-  const advice = ebbs.length > 0 ? `Avoid the ebb ${list(ebbs)}` : "Even a weak ebb calls for care";
+  const advice =
+    ebbs.length > 0
+      ? `Avoid the ebb ${list(ebbs)}`
+      : `${basis ? "Any" : "Even a weak"} ebb calls for care`;
   return {
     lead: `${upperFirst(barWord(port))} windows:`,
     text: `${list(windows) || "none in daylight"}. ${advice}${basis}.`,
@@ -143,8 +146,8 @@ export function describeBarWindows({ light, ebbs }: WeekDay, { port, tides }: Po
 }
 
 /** The speed and the limits that the week is timed for. */
-export function describeHandling(boat: Boat | null, units: Units): string {
-  const { cruiseKt, windLimitKt, seaLimitM } = boat ?? ASSUMED_HANDLING;
+export function describeHandling(boat: Boat | null, port: Port, units: Units): string {
+  const { cruiseKt, windLimitKt, seaLimitM } = boat ?? assumedHandling(port);
   const [speed, wind] = [cruiseKt, windLimitKt].map((knots) =>
     formatMeasure("speedKt", knots, units),
   );

@@ -141,17 +141,17 @@ export function describeNoPlan(
     return say(`No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(), [
       ...suggestions,
       ...suggestCrossing(request, legal),
-      ...suggestInshoreFish(request),
+      ...suggestInshoreFish(request, searchedNm),
     ]);
   }
   return say(`There is too little data ${area} to suggest stops for ${names}.`, suggestions);
 }
 
 /** Offers the region's first inshore fish, for a port whose usual run reaches no offshore water. */
-function suggestInshoreFish(request: TripRequest): Suggestion[] {
+function suggestInshoreFish(request: TripRequest, searchedNm: number): Suggestion[] {
   const region = portRegion(request.portId);
   const isInshore = (id: SpeciesId) => SPECIES[id].habitat !== "surface";
-  const fish = region.species.find(({ id }) => isInshore(id));
+  const fish = region.species.find(({ id, runNm }) => isInshore(id) && runNm < searchedNm);
   if (!fish || request.place || request.range || request.speciesIds.some(isInshore)) return [];
   const label = `Try ${speciesList([fish.id], region).toLowerCase()}`;
   return [{ label, request: withSpecies(request, [fish.id]) }];

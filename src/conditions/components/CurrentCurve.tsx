@@ -67,23 +67,22 @@ export function CurrentCurve({ outlook }: { outlook: BarOutlook }) {
         <Svg width={width} height={height + HEIGHTS.axis}>
           <Path d={flood(points) ?? ""} fill={palette.accent} opacity={0.16} />
           <Path d={ebb(points) ?? ""} fill={palette.cautionSoft} />
-          {ebbs
-            .flatMap(({ avoid }) => avoid ?? [])
-            .map((avoid) =>
-              table ? (
-                <Path key={avoid.start} d={ebb(sampleCurrent(table, avoid)) ?? ""} {...avoided} />
-              ) : (
-                <Rect
-                  key={avoid.start}
-                  x={x(avoid.start)}
-                  y={PADDING}
-                  width={x(avoid.end) - x(avoid.start)}
-                  height={height - 2 * PADDING}
-                  rx={3}
-                  {...avoided}
-                />
-              ),
-            )}
+          {ebbs.map(({ start, end, avoid }) =>
+            table ? (
+              avoid && <Path key={start} d={ebb(sampleCurrent(table, avoid)) ?? ""} {...avoided} />
+            ) : (
+              <Rect
+                key={start}
+                x={x(start)}
+                y={PADDING}
+                width={x(end) - x(start)}
+                height={height - 2 * PADDING}
+                rx={3}
+                fill={palette.cautionSoft}
+                {...(avoid && avoided)}
+              />
+            ),
+          )}
           <Line x2={width} y1={y(0)} y2={y(0)} stroke={palette.outline} />
           <Path d={line(points) ?? ""} fill="none" stroke={palette.accent} strokeWidth={2.5} />
           {spanContains(span, now) && (

@@ -11,8 +11,9 @@ import { FigureGrid } from "@/ui/FigureGrid";
 import { Text } from "@/ui/Text";
 import { type PointForecast, weatherDuring } from "@core/conditions";
 import { formatMeasure } from "@core/format/units";
-import type { Region } from "@core/geo/regions";
-import { ASSUMED_HANDLING } from "@core/records/boat";
+import type { LatLon } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
+import { assumedHandling } from "@core/records/boat";
 import { formatAge, formatDayAndClock, HOUR_MS } from "@core/time";
 import { compact } from "es-toolkit/array";
 import { DayChart } from "./DayChart";
@@ -25,7 +26,8 @@ interface Props<Forecast> {
   /** The name of the grounds, if the forecast is for named ones. */
   where: string | null;
   zone: string;
-  advisory: Region["advisory"];
+  /** The port or point whose limits apply. */
+  position: LatLon;
   day: Day;
   forecast: Forecast;
 }
@@ -43,10 +45,10 @@ export function WeatherCard({ forecast, ...props }: Props<Loaded<PointForecast>>
   );
 }
 
-function WeatherDay({ where, zone, advisory, day, forecast }: Props<PointForecast>) {
+function WeatherDay({ where, zone, position, day, forecast }: Props<PointForecast>) {
   const units = useUnits();
   const boat = useBoat();
-  const handling = boat ?? ASSUMED_HANDLING;
+  const handling = boat ?? assumedHandling(position);
   const limits = `${formatMeasure("speedKt", handling.windLimitKt, units)}, ${formatMeasure("waveM", handling.seaLimitM, units)}`;
   const age = formatAge(useNow() - forecast.runAt);
   const cursor = useCursor(day, zone, HOUR_MS);
@@ -81,7 +83,7 @@ function WeatherDay({ where, zone, advisory, day, forecast }: Props<PointForecas
             hours={hours}
             cursorTime={hour.time}
             handling={handling}
-            advisory={advisory}
+            advisory={nearestRegion(position).advisory}
           />
         )}
       </DayChart>

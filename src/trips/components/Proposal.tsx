@@ -10,7 +10,7 @@ import { ListRow } from "@/ui/ListRow";
 import type { Action } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { formatMeasure } from "@core/format/units";
-import { ASSUMED_HANDLING } from "@core/records/boat";
+import { assumedHandling, type Handling } from "@core/records/boat";
 import { formatDayAndClock } from "@core/time";
 import { closerThan, knownPort } from "@core/trips/planner";
 import { router } from "expo-router";
@@ -31,7 +31,7 @@ export function Proposal({ proposal, onCardLayout }: Props) {
   const { request } = proposal;
   const trip = useTimedTrip(proposal.trip.id) ?? proposal.trip;
   const { plan } = usePlanner();
-  const { timeZone } = knownPort(trip.originPortId);
+  const port = knownPort(trip.originPortId);
   const isCharting = useStore(conversation, (state) => state.isCharting);
   // The awaited answer may replace this trip.
   const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
@@ -39,7 +39,7 @@ export function Proposal({ proposal, onCardLayout }: Props) {
   function alternative(): Action | undefined {
     const departure = trip.betterDeparture;
     if (departure !== null) {
-      const label = `Leave ${formatDayAndClock(departure, timeZone)} instead`;
+      const label = `Leave ${formatDayAndClock(departure, port.timeZone)} instead`;
       return { label, onPress: () => plan({ ...request, departure }) };
     }
     if (trip.fishingMs === 0)
@@ -77,16 +77,16 @@ export function Proposal({ proposal, onCardLayout }: Props) {
       <EditNotice trip={trip} />
       <StopsCard trip={trip} />
       <SmallPrint trip={trip} />
-      {trip.fuelL === null && <AddBoatCard />}
+      {trip.fuelL === null && <AddBoatCard {...assumedHandling(port)} />}
       <DayPlan trip={trip} />
     </>
   );
 }
 
-function AddBoatCard() {
+function AddBoatCard({ windLimitKt, seaLimitM }: Handling) {
   const units = useUnits();
-  const wind = formatMeasure("speedKt", ASSUMED_HANDLING.windLimitKt, units);
-  const seas = formatMeasure("waveM", ASSUMED_HANDLING.seaLimitM, units);
+  const wind = formatMeasure("speedKt", windLimitKt, units);
+  const seas = formatMeasure("waveM", seaLimitM, units);
   return (
     <ListCard>
       <ListRow

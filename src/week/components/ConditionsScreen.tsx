@@ -142,7 +142,7 @@ export function ConditionsScreen() {
           <WeatherCard
             where={grounds.name}
             zone={zone}
-            advisory={advisory}
+            position={position}
             day={day}
             forecast={forecast}
           />

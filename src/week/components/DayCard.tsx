@@ -58,7 +58,10 @@ export function DayCard({ port, grounds, day, tides, checkedAt }: Props) {
     describeOtherEbbSide(day, port),
     describeBarWindows(day, { port, tides }),
   ];
-  const smallPrint = [day.isOutlook && "An outlook, less certain.", describeHandling(boat, units)];
+  const smallPrint = [
+    day.isOutlook && "An outlook, less certain.",
+    describeHandling(boat, port, units),
+  ];
 
   function planDay() {
     forgetIfStale();

@@ -11,7 +11,7 @@ import { SPACE } from "@/ui/theme";
 import type { WeekReading } from "@/week/hooks/useWeek";
 import type { Port } from "@core/chart";
 import { CHECK_WEATHER, type MarineReport } from "@core/conditions";
-import { ASSUMED_HANDLING } from "@core/records/boat";
+import { assumedHandling } from "@core/records/boat";
 import { localTime } from "@core/time";
 import { MAX_RUN_NM } from "@core/trips/planner";
 import { describeLastCheck, nameAlertsOn, weekGapCautions } from "@core/trips/week";
@@ -31,7 +31,7 @@ interface Props extends WeekReading {
 
 export function WeekCard({ port, week, checkedAt, hasFailed, report, chosen, onChoose }: Props) {
   const now = useNow();
-  const handling = useBoat() ?? ASSUMED_HANDLING;
+  const handling = useBoat() ?? assumedHandling(port);
   const firstOfOutlook = week?.days.find(({ isOutlook }) => isOutlook);
   return (
     <Card

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 import { alertsDuring } from "../../../conditions";
 import type { Run } from "../../../records";
-import { ASSUMED_HANDLING } from "../../../records/boat";
+import { assumedHandling } from "../../../records/boat";
 import { formatDayAndClock } from "../../../time";
 import { describeWeather, exposedSpan, listOf } from "../../planner";
 import { worstHour } from "../../planner/routeWeather";
@@ -11,7 +11,7 @@ import { amount, figures, type Finding, quotedFact, unbroken, words } from "../f
 export function safetyFindings(evidence: Evidence): Finding[] {
   const { trip, weather, boat, units } = evidence;
   const roughest = (run: Run) => {
-    const hour = worstHour(weather, run, boat ?? ASSUMED_HANDLING);
+    const hour = worstHour(weather, run, boat ?? assumedHandling(evidence.port));
     const isWhole = hour && hour.windSpeed !== null && hour.waveHeight !== null;
     return isWhole ? unbroken(describeWeather(hour, units)) : null;
   };

@@ -1,7 +1,8 @@
 import { portById } from "@core/chart";
 import { UNAVAILABLE } from "@core/conditions";
-import { DEFAULT_UNITS } from "@core/format/units";
+import { DEFAULT_UNITS, METERS_PER_FOOT } from "@core/format/units";
 import { travel } from "@core/geo";
+import { assumedHandling } from "@core/records/boat";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { nameBar, phraseAtBar, phraseCrossing } from "@core/trips/planner";
 import {
@@ -111,4 +112,9 @@ test("a Gulf pass with no station goes by the seas, and claims no strength for i
 test("a harbor is run at half speed, but only ten miles of a long river", () => {
   const minutesAt20Kt = (id) => harborLeg(portById(id), 20).ms / MINUTE_MS;
   expect(["panama-city-fl", "venice-la"].map(minutesAt20Kt)).toEqual([36, 102]);
+});
+
+test("with no boat, the sea limit is that of the local advisory", () => {
+  const feetOff = (id) => Math.round(assumedHandling(portById(id)).seaLimitM / METERS_PER_FOOT);
+  expect(["westport-wa", "venice-la", "montauk-ny"].map(feetOff)).toEqual([10, 7, 5]);
 });
