@@ -114,7 +114,7 @@ describe.each(Object.entries(SEAMS))("where regions meet at %s", (_, seam) => {
 
   test("particles drift across", async () => {
     const flowScope = { ocean, view: flowView(viewport), now: NOW, isOffline: false };
-    const flow = { flow: FLOWS.currents, viewport, time: NOW };
+    const flow = { flow: FLOWS.currents, fullStrength: 2, viewport, time: NOW };
     expect((await readFlowField(createGridOpener(1e7), flowScope, flow)).drifts).not.toContain(0);
   });
 
@@ -161,9 +161,9 @@ describe.each(Object.entries(SEAMS))("where regions meet at %s", (_, seam) => {
 });
 
 test("a plan from Oregon Inlet reaches a front beyond 36°N", async () => {
-  const destination = { lat: 36.2, lon: -74.8 };
+  const place = { lat: 36.2, lon: -74.8, name: null };
   const ocean = await ingestAround(SEAMS.Hatteras);
-  const request = { departure: NOW, destination };
+  const request = { departure: NOW, place };
   const { route, stops } = await planOn(ocean, "oregon-inlet-nc", ["yellowfin"], {
     now: NOW,
     request,
