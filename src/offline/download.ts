@@ -36,7 +36,7 @@ import type { Trip } from "@core/records";
 import { scoringFields } from "@core/scoring/fishScore";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { startOfHour } from "@core/time";
-import { canRecheck, hasBar } from "@core/trips/planner";
+import { canRecheck } from "@core/trips/planner";
 import CRC32 from "crc-32";
 import { chunk } from "es-toolkit/array";
 import { currentSpeciesDefaults, type OfflinePack, type PackContents, speciesOf } from "./packs";
@@ -73,7 +73,7 @@ export async function downloadPack(
   const port = portById(portId) ?? homePort();
   const grounds = trip?.stops[0] ?? centerOf(area);
   const tides = await loadTides(port);
-  for (const refuge of portsServing(area).filter(hasBar)) await loadTides(refuge);
+  for (const refuge of portsServing(area)) if (refuge.hasBar) await loadTides(refuge);
   const { zones } = await loadMarineReport(port, grounds);
   const stops = trip ? await scoreStops(trip, savedAt) : [];
   // A pack is still useful without the trip's report, and its card shows that the report is
