@@ -1,4 +1,5 @@
 import { REGIONS } from "@core/geo/regions";
+import { withMargin } from "@core/ocean/tiles";
 import { HOUR_MS } from "@core/time";
 import { readDapBinary, readDapText } from "@functions/feeds/formats/dap";
 import { axesOfMap, timesOf } from "@functions/feeds/formats/dataset";
@@ -27,14 +28,21 @@ it("GFS-Wave: reads the three wave trains of a whole file", async () => {
   const file = recorded("grib/gdaswave.t00z.wcoast.0p16.f000.grib2");
   serve(/wcoast/, file);
   const now = readGrib(file)[0].validTime - 77 * HOUR_MS;
-  const step = await readNewest("gfs-wave", PNW, new Date(now).toJSON());
+  const step = await readNewest("waves-wcoast", PNW, new Date(now).toJSON());
   const point = { lat: 46, lon: -125 };
   expect(gridIn(step, "waves")).toMatchObject({ rows: 61, cols: 49 });
   expect(bandsAt(step, "waves", point)).toEqual(near(1.78, 10.04, 266.18));
   expect(bandsAt(step, "swell", point)[0]).toBeLessThanOrEqual(1.78);
   expect(bandsAt(step, "waves", { lat: 47.7, lon: -122.4 })).toEqual([NaN, NaN, NaN]);
-  const south = await readNewest("gfs-wave", REGIONS[1].bounds, new Date(now).toJSON());
-  expect(gridIn(south, "windWaves")).toMatchObject({ rows: 49, cols: 55 });
+  for (const region of REGIONS.filter(({ sources }) => sources.waves === "wcoast.0p16")) {
+    const whole = await readNewest(
+      "waves-wcoast",
+      withMargin(region).bounds,
+      new Date(now).toJSON(),
+    );
+    const { south, west } = region.bounds;
+    expect(bandsAt(whole, "waves", { lat: south + 4, lon: west + 2 })[0]).toBeGreaterThan(0);
+  }
 });
 
 describe("WCOFS", () => {

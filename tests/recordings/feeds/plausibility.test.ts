@@ -1,5 +1,7 @@
+import { boundsOfGrid } from "@core/geo/grid";
 import { LAYERS } from "@core/ocean/layers";
 import { readNetcdf } from "@functions/feeds/formats/netcdf3";
+import { cropGrid } from "@functions/feeds/formats/plane";
 import { expectEveryField, expectFewZeros, expectPlausible } from "@functions/feeds/plausibility";
 import { recording } from "@tests/support/recordings";
 import { readFileSync } from "node:fs";
@@ -27,6 +29,10 @@ const RECORDED: [layerId: any, file: string, variables: string[]][] = [
   ["swell", "ocean/waves.nc", train("swell")],
   ["swell", "ocean/waves_fine.nc", train("swell2")],
   ["depth", "ocean/depth.nc", ["elevation"]],
+  ["sst", "ocean-east/sst.nc", ["sst"]],
+  ["chlorophyll", "ocean-east/chlorophyll_2024.nc", ["chlor_a"]],
+  ["chlorophyll", "ocean-east/chlorophyll_hatteras.nc", ["chlor_a"]],
+  ["salinity", "ocean-east/model_fields.nc", ["salinity"]],
 ];
 
 test.each(RECORDED)("no real %s in %s is taken for bad feed data", (layerId, file, variables) => {
@@ -38,6 +44,18 @@ test.each(RECORDED)("no real %s in %s is taken for bad feed data", (layerId, fil
     expect(() => expectEveryField({ layers: { [layerId]: product } } as any)).not.toThrow();
   }
 });
+
+test.each(["gulf", "atlantic", "alaska", "socal-baja"])(
+  "nor is any strip of the %s relief, with its marshes and flats",
+  (area) => {
+    const [{ grid }] = slicesIn(`depth/depth-${area}.nc`, "elevation");
+    const bounds = boundsOfGrid(grid);
+    for (let south = bounds.south; south < bounds.north - 1; south++)
+      expect(() =>
+        expectFewZeros(cropGrid(grid, { ...bounds, south, north: south + 1 }), "depth"),
+      ).not.toThrow();
+  },
+);
 
 test("nor is a real radar scan", () => {
   const [{ grid }] = slicesIn("ocean/radar.nc", "reflectivity");

@@ -14,7 +14,7 @@ it("MRMS: each cell is the strongest of the four that another decoder read from 
   const file = "MRMS_ReflectivityAtLowestAltitude_00.50_20230406-120039.grib2.gz";
   offerKey(file);
   serve(/\.gz/, recorded(`mrms/${file}`));
-  const scan = await readNewest("mrms", PNW, "2023-04-06T12:05Z");
+  const scan = await readNewest("mrms-conus", PNW, "2023-04-06T12:05Z");
   const [{ grid: fine, time }] = readNetcdf(
     readFileSync(recording("ocean/radar.nc")),
     "reflectivity",
@@ -36,7 +36,8 @@ describe("GLM", () => {
     const file = "OR_GLM-L2-LCFA_G18_s20262811818400_e20262811819000_c20262811819015.nc";
     offerKey(file);
     serve(/\.nc/, recorded(`glm/${file}`));
-    const { watched, strikes } = (await readNewest("glm", WORLD, "2026-10-08T18:20Z")).lightning;
+    const { watched, strikes } = (await readNewest("glm-west", WORLD, "2026-10-08T18:20Z"))
+      .lightning;
     expect([watched.start, watched.end].map(iso)).toEqual([
       "2026-10-08T18:18:40",
       "2026-10-08T18:19",
@@ -48,7 +49,8 @@ describe("GLM", () => {
   it("reads late flashes as late, though their offsets overflow a signed number", async () => {
     offerKey("OR_GLM-L2-LCFA_G19_s20262011300000_e20262011300200_c0.nc");
     serve(/\.nc/, recorded("glm/GLM_LCFA_G19_2026-07-20T1300.nc"));
-    const { watched, strikes } = (await readNewest("glm", WORLD, "2026-07-20T13:01Z")).lightning;
+    const { watched, strikes } = (await readNewest("glm-east", WORLD, "2026-07-20T13:01Z"))
+      .lightning;
     const seconds = strikes.map(({ time }) => (time - watched.start) / 1000);
     expect(Math.min(...seconds)).toBeGreaterThan(-5);
     expect(Math.max(...seconds)).toBeGreaterThan(15);
