@@ -79,6 +79,18 @@ it("ends a request, and tries no more, at one region's deadline, and still serve
   expect(await host.until(new AbortController().signal).text("/")).toBe("fine");
 });
 
+it("leaves a hanging host alone once it has used up a time limit's worth of regions' turns", async () => {
+  const { host, requests } = await hostWith([() => {}], {
+    timeoutMs: 100,
+    retries: 0,
+    backOffMs: 600_000,
+  });
+  for (let turn = 0; turn < 8; turn++)
+    expect(await causeOf(host.until(AbortSignal.timeout(60)).text("/"))).toBe("time-out");
+  // A busy machine can only lower this.
+  expect(requests.length).toBeLessThan(5);
+});
+
 it("follows a redirect within a host, and never to another", async () => {
   const other = await hostWith(["elsewhere"]);
   const { host } = await hostWith([redirect("/moved"), "fine", redirect(other.url)]);
