@@ -16,8 +16,9 @@ interface Coverage {
 
 /** The kinds of ocean data, each by a layer that stands for it. */
 const KINDS: { layerId: LayerId; name: string }[] = [
-  { layerId: "sst", name: "sea temperature" },
+  { layerId: "sst", name: "temperature" },
   { layerId: "chlorophyll", name: "color" },
+  { layerId: "seaHeight", name: "sea height" },
   { layerId: "currents", name: "currents" },
   { layerId: "wind", name: "wind" },
   { layerId: "waves", name: "waves" },

@@ -15,7 +15,7 @@ const WIDTH_NM = 156;
 const BUTTONS_END = 305;
 /** Where the port may stand, in shares of the screen. It backs away from its sea by `SETBACK`. */
 const ACROSS = { least: 0.25, middle: 0.44, most: 0.67 };
-const DOWN = { least: 0.27, middle: 0.4, most: 0.55 };
+const DOWN = { least: 0.32, middle: 0.4, most: 0.55 };
 const SETBACK = 0.26;
 
 /** The view of a port's fishing water: the port at one side, and its open sea across the rest. */
