@@ -3,8 +3,6 @@ import { type LayerSettings, opacityOf, visibleWaterLayers } from "@/ocean/layer
 import type { PassChoice } from "@/ocean/timeline";
 import type { ThemeName } from "@/ui/palettes";
 import type { Units } from "@core/format/units";
-import { centerOf } from "@core/geo";
-import { nearestRegion, type Region } from "@core/geo/regions";
 import type { Viewport } from "@core/geo/viewport";
 import { type FieldId, FIELDS, LAYERS, type SwitchId } from "@core/ocean/layers";
 import { FLOW_IDS } from "@core/render/flow";
@@ -20,7 +18,7 @@ import {
 } from "@core/render/raster";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { WaterVector } from "@core/scoring/waterMatch";
-import { resolveSpecies, type SpeciesContext, type SpeciesId } from "@core/species";
+import type { Fishery, SpeciesContext, SpeciesId } from "@core/species";
 import { MINUTE_MS } from "@core/time";
 import { limitsOf } from "./limits";
 import {
@@ -28,6 +26,7 @@ import {
   HEATMAP_RAMP,
   isScaled,
   MATCH_RAMP,
+  type RegionScales,
   roundRange,
   type ScaleId,
   SCALES,
@@ -44,11 +43,17 @@ export interface FieldLayer {
   hasTintedMarks?: boolean;
 }
 
+interface Target extends SpeciesContext {
+  speciesId: SpeciesId;
+  /** The region in view, by whose name for the fish the legend goes. */
+  region: Fishery;
+}
+
 export type SceneLayer = { opacity: number } & (
   | FieldLayer
   | { id: "relief" }
   | { id: "showOnly"; limits: WaterLimit[] }
-  | ({ id: "heatmap"; speciesId: SpeciesId; surface: SurfaceField; time: number } & SpeciesContext)
+  | ({ id: "heatmap"; surface: SurfaceField; time: number } & Target)
   | {
       id: "waterMatch";
       vector: WaterVector;
@@ -71,21 +76,17 @@ export interface Scene {
   revision: string;
 }
 
-export interface Choices extends SpeciesContext {
+export interface Choices extends Target {
   settings: LayerSettings;
   shown: readonly SwitchId[];
-  speciesId: SpeciesId;
   match: WaterVector | undefined;
   time: number;
   pass: PassChoice | null;
   scanTime: number | null;
-  region: Region;
+  scales: RegionScales;
   /** The range of the region's sea-surface heights, once it is known. */
   heightRange: ValueRange | undefined;
 }
-
-/** The region whose scales color a view. One scale serves the whole view, so that no seam shows. */
-export const regionOfView = ({ bounds }: Viewport) => nearestRegion(centerOf(bounds));
 
 const TICK_MS = 5 * MINUTE_MS;
 
@@ -125,16 +126,16 @@ function passTimeOf(field: FieldId, pass: PassChoice | null): number | undefined
 }
 
 function sceneLayer(id: SwitchId, choices: Choices): SceneLayer | null {
-  const { settings, speciesId, myWater, time, pass, scanTime } = choices;
+  const { settings, speciesId, region, myWater, time, pass, scanTime } = choices;
   const { surface, subsurface } = settings;
   const opacity = opacityOf(settings, id);
-  if (id === "heatmap") return { id, opacity, speciesId, myWater, surface, time };
+  if (id === "heatmap") return { id, opacity, speciesId, region, myWater, surface, time };
   if (!isScaled(id)) return null;
 
   const field = id === "sst" ? surface : id === "subsurface" ? subsurface : SCALES[id].field;
   // Colors that would fit the view span the water that "Show only" keeps instead.
   const range =
-    fixedRange(id, choices.region) ??
+    fixedRange(id, choices.scales) ??
     limitsOf(settings).find((limit) => limit.field === field)?.range;
   const layer = { id, opacity, field, range };
   if (id === "seaHeight") return { ...layer, range: choices.heightRange ?? range };
@@ -153,8 +154,7 @@ export function rendererOf(layer: SceneLayer, units: Units): LayerRenderer {
   const legal = readLegalAreas();
   if (layer.id === "waterMatch") return matchRenderer({ ...layer, legal }, MATCH_RAMP);
   if (layer.id === "heatmap") {
-    const species = resolveSpecies(layer.speciesId, layer);
-    const heatmap = heatmapRenderer({ ...layer, species, legal }, HEATMAP_RAMP);
+    const heatmap = heatmapRenderer({ ...layer, legal }, HEATMAP_RAMP);
     return { ...heatmap, hatchedFields: [layer.surface] };
   }
   const { ramp, quantity } = SCALES[layer.id];

@@ -16,9 +16,9 @@ import {
 import type { Trip } from "../../records";
 import type { Boat } from "../../records/boat";
 import { scoringFields, type SurfaceField } from "../../scoring/fishScore";
-import { resolveSpecies, type SpeciesContext } from "../../species";
+import { type Fishery, resolveSpecies, type SpeciesContext } from "../../species";
 import { DAY_MS, startOfHour } from "../../time";
-import { knownPort, recheckedTrip } from "../planner";
+import { knownPort, portRegion, recheckedTrip } from "../planner";
 import { type RouteWeather, weatherAlong } from "../planner/routeWeather";
 
 const WATER_FIELDS: FieldId[] = [
@@ -54,6 +54,7 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
    */
   trip: Trip;
   port: Port;
+  region: Fishery;
   sampler: Sampler;
   weather: RouteWeather;
   eddies: Eddy[];
@@ -65,8 +66,9 @@ export interface Evidence extends Omit<ReportContext, "ocean"> {
 export async function collectEvidence({ ocean, ...context }: ReportContext): Promise<Evidence> {
   const { trip, full, now, surface } = context;
   const myWater = full ? context.myWater : undefined;
+  const region = portRegion(trip.originPortId);
   const scored = trip.speciesIds.flatMap((id) =>
-    scoringFields(resolveSpecies(id, { myWater }), surface),
+    scoringFields(resolveSpecies(id, { region, myWater }), surface),
   );
   const permitted = full ? ocean : freeLayersOf(ocean);
   const survey = await surveyHeights(permitted, nearestRegion(trip.stops[0]), now);
@@ -90,6 +92,7 @@ export async function collectEvidence({ ocean, ...context }: ReportContext): Pro
   const checked = recheckedTrip(trip, { ...context, weather });
   return {
     ...context,
+    region,
     myWater,
     trip: checked,
     port: knownPort(trip.originPortId),

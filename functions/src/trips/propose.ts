@@ -7,7 +7,7 @@ import { openLegalAreas } from "@functions/legal/store";
 import type { Platform } from "@functions/platform";
 import { chargeDailyLimit } from "@functions/quota";
 import { writeRecord } from "@functions/records/store";
-import { openOcean } from "@functions/tiles/ocean";
+import { openOceanOff } from "@functions/tiles/ocean";
 import { randomUUID } from "node:crypto";
 import {
   describeNoPlan,
@@ -16,6 +16,7 @@ import {
   objectionToLine,
   suggestCrossing,
 } from "./replies";
+import { objectionToSpecies } from "./targets";
 
 /** Plans the request and, if there is a plan, saves it as the user's proposed trip. */
 export async function propose(
@@ -42,13 +43,14 @@ export async function draftPlan(
 ): Promise<Reply & { plan: TripPlan | null }> {
   const now = platform.clock.now();
   const legal = await openLegalAreas(platform);
-  const objection = objectionTo(request, now) ?? objectionToLine(request, legal);
+  const objection =
+    objectionTo(request, now) ?? objectionToSpecies(request) ?? objectionToLine(request, legal);
   if (objection) return { ...objection, plan: null };
 
   await chargeDailyLimit(platform, { uid, what: "plans", limit: MAX_PLANS_PER_DAY });
   const port = knownPort(request.portId);
   const [ocean, tides, isPro] = await Promise.all([
-    openOcean(platform),
+    openOceanOff(platform, port),
     tidesFor(platform, conditions, port),
     hasPro(platform, uid),
   ]);

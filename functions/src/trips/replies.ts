@@ -11,6 +11,7 @@ import {
 import { compassPoint, formatRange } from "@core/format/navigation";
 import { bearingTo, distanceNm } from "@core/geo";
 import type { TripPlan } from "@core/records";
+import { SPECIES, type SpeciesId } from "@core/species";
 import { DAY_MS } from "@core/time";
 import {
   askForNewDeparture,
@@ -22,8 +23,10 @@ import {
   type NamedPlace,
   type NoPlan,
   placeName,
+  portRegion,
   speciesList,
   type TripRequest,
+  withSpecies,
 } from "@core/trips/planner";
 import { describeClosure } from "@core/trips/planner/cautions";
 
@@ -105,6 +108,7 @@ export function describePlan(plan: TripPlan, request: TripRequest, legal: LegalA
   const near = plan.destinationName ? `, near ${plan.destinationName}` : "";
   const names = speciesList(
     plan.speciesIds.filter((id) => plan.stops.some(({ speciesId }) => speciesId === id)),
+    portRegion(port.id),
   );
   return `The best ${names.toLowerCase()} water for the run is ${where}${near}. ${found}${sideOfLine(request)}.`;
 }
@@ -116,7 +120,7 @@ export function describeNoPlan(
 ): Reply {
   if (cause === "no route") return describeNoRoute(request);
   const { place, range } = request;
-  const names = speciesList(request.speciesIds, "or").toLowerCase();
+  const names = speciesList(request.speciesIds, portRegion(request.portId), "or").toLowerCase();
   const origin = place ? placeName(place) : knownPort(request.portId).name;
   const area =
     !place && range?.fromNm
@@ -137,9 +141,20 @@ export function describeNoPlan(
     return say(`No water ${area} qualifies for ${names}${sideOfLine(request)}. ${closure}`.trim(), [
       ...suggestions,
       ...suggestCrossing(request, legal),
+      ...suggestInshoreFish(request),
     ]);
   }
   return say(`There is too little data ${area} to suggest stops for ${names}.`, suggestions);
+}
+
+/** Offers the region's first inshore fish, for a port whose usual run reaches no offshore water. */
+function suggestInshoreFish(request: TripRequest): Suggestion[] {
+  const region = portRegion(request.portId);
+  const isInshore = (id: SpeciesId) => SPECIES[id].habitat !== "surface";
+  const fish = region.species.find(({ id }) => isInshore(id));
+  if (!fish || request.place || request.range || request.speciesIds.some(isInshore)) return [];
+  const label = `Try ${speciesList([fish.id], region).toLowerCase()}`;
+  return [{ label, request: withSpecies(request, [fish.id]) }];
 }
 
 /** Offers the water across a nearby border, which the planner never searches unasked. */

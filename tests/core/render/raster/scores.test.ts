@@ -1,5 +1,6 @@
 import { bundledLegalAreas } from "@core/chart";
 import { solunarPeriods, solunarPhaseAt } from "@core/conditions/almanac";
+import { REGIONS } from "@core/geo/regions";
 import { fromScreen } from "@core/geo/viewport";
 import { fieldIdSchema } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
@@ -8,7 +9,7 @@ import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { bonusRuns } from "@core/render/raster/solunarBonus";
 import { scorePoint, SOLUNAR_BONUS } from "@core/scoring/fishScore";
 import { sampleWater, waterSimilarity } from "@core/scoring/waterMatch";
-import { SPECIES } from "@core/species";
+import { resolveSpecies, SPECIES_IDS } from "@core/species";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -86,9 +87,12 @@ test("a heatmap cell is within one point of the Point sheet's low end at its cen
   await fc.assert(
     fc.asyncProperty(
       scenes,
-      fc.constantFrom(...Object.values(SPECIES)),
+      fc.constantFrom(...SPECIES_IDS.map((id) => resolveSpecies(id, { region: REGIONS[0] }))),
       async ({ viewport, time, surface }, species) => {
-        const cells = await cellsOf(heatmapRenderer({ species, surface, time }, RAMP), viewport);
+        const cells = await cellsOf(
+          heatmapRenderer({ speciesId: species.id, surface, time }, RAMP),
+          viewport,
+        );
         const wrong = cells.filter(({ code, point }) => {
           const solunarPhase = solunarPhaseAt(point, time);
           const { lowScore, doubt } = scorePoint(sampler, {
@@ -134,7 +138,7 @@ test("close up, a heatmap runs smoothly between cells and leaves a gap a gap", a
     frameOf("breakDistance", [1]),
   );
   const bounds = { south: 47, west: -125.06, north: 47.004, east: -125 };
-  const heatmap = heatmapRenderer({ species: SPECIES.albacore, surface: "sst", time: NOW }, RAMP);
+  const heatmap = heatmapRenderer({ speciesId: "albacore", surface: "sst", time: NOW }, RAMP);
   const cells = await cellsOf(heatmap, { bounds, width: 60, height: 6 }, steps);
   const row = cells.slice(0, 60).map(({ code }) => code);
   const rises = row.slice(1, 40).map((code, at) => code - row[at]);
@@ -165,13 +169,11 @@ test("heatmaps mask the water that is closed for the species", async () => {
     return { closed, changed };
   };
 
-  const lingcod = await maskedBy((at) =>
-    heatmapRenderer({ ...at, species: SPECIES.lingcod }, RAMP),
-  );
+  const lingcod = await maskedBy((at) => heatmapRenderer({ ...at, speciesId: "lingcod" }, RAMP));
   const match = await maskedBy((at) =>
     matchRenderer({ ...at, vector, speciesId: "lingcod" }, RAMP),
   );
-  const tuna = await maskedBy((at) => heatmapRenderer({ ...at, species: SPECIES.albacore }, RAMP));
+  const tuna = await maskedBy((at) => heatmapRenderer({ ...at, speciesId: "albacore" }, RAMP));
   expect(lingcod.closed.length).toBeGreaterThan(20);
   expect([lingcod.changed, match.changed, tuna.changed]).toEqual([
     lingcod.closed,
