@@ -73,7 +73,7 @@ test.each(["sst", "chlorophyll", "hyperspectral"])(
     expect((await runAt(NOW + DAY_MS, FAULTS["only fill values"])).causes).toEqual([]);
     expect(await sample(layerId)).toMatchObject({ value: good.value, sourceTime: good.sourceTime });
 
-    await runAt(NOW + DAY_MS + HOUR_MS);
+    await runAt(NOW + DAY_MS + 30 * MINUTE_MS);
     expect((await sample(layerId)).sourceTime).toBe(good.sourceTime + DAY_MS);
   },
 );
