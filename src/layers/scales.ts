@@ -6,7 +6,7 @@ import type { FieldId, SwitchId } from "@core/ocean/layers";
 import type { Ramp, ValueRange } from "@core/render/raster";
 import { clamp } from "@core/util/math";
 import { scaleLinear } from "d3-scale";
-import { schemeBrBG, schemeRdBu, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
+import { interpolateRdBu, schemeBrBG, schemeRdYlBu, schemeSpectral } from "d3-scale-chromatic";
 
 export type RegionScales = Region["scales"];
 
@@ -73,8 +73,9 @@ export const SCALES = {
   seaHeight: {
     field: "seaHeight",
     quantity: "seaHeightM",
-    // Without the darkest color at each end, over which lines and labels would not show.
-    ramp: reversed(schemeRdBu[11].slice(1, -1)),
+    // The colors change fastest near the middle, so that a small eddy shows beside a large one. They
+    // stop short of the darkest, over which lines and labels would not show.
+    ramp: [0.9, 0.84, 0.77, 0.67, 0.5, 0.33, 0.23, 0.16, 0.1].map(interpolateRdBu),
     // The region's survey gives the range. This one lasts only until that has been read.
     range: { low: -0.3, high: 0.3 },
     endNames: { low: "Cold", high: "Warm" },

@@ -53,9 +53,12 @@ test.each([
 ])(
   "on the %s plan a premium tile gets a %d that no shared cache may keep",
   async (plan, status) => {
-    const reply = await fetchTiles([tileOf("chlorophyll")], await newAccount(plan));
-    expect(reply.status).toBe(status);
-    expect(reply.headers["cache-control"]).toMatch(status === 200 ? /^private/ : /no-store/);
+    const account = await newAccount(plan);
+    for (const layerId of ["chlorophyll", "seaHeight"]) {
+      const reply = await fetchTiles([tileOf(layerId)], account);
+      expect(reply.status).toBe(status);
+      expect(reply.headers["cache-control"]).toMatch(status === 200 ? /^private/ : /no-store/);
+    }
   },
 );
 

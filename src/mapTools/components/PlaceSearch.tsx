@@ -81,7 +81,7 @@ function SearchDialog({ onClose }: { onClose(): void }) {
             key={index}
             icon={ICONS[place.kind]}
             title={place.name}
-            detail={`${place.description}${isAtSea(place) ? "" : ", on land"} · ${formatRangeAndBearing(from, place, compass)}`}
+            detail={`${place.description}${isAtSea(place) ? "" : ", on land"}${place.isModelLabelled ? "\n" : " · "}${formatRangeAndBearing(from, place, compass)}`}
             onPress={() => {
               onClose();
               showPlace(place);

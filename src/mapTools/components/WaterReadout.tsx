@@ -62,7 +62,7 @@ function ReadoutCard({ point }: { point: ReadoutPoint }) {
           )}
           {point.isModelLabelled && (
             <Text variant="small" color="muted">
-              Approximate: placed by an AI model
+              Approximate: placed by AI
             </Text>
           )}
           {isWater && !absence && data ? (

@@ -20,7 +20,7 @@ export function UpgradeBanner() {
     >
       <Text>
         Pro adds the breaks, color, current and structure on your grounds, how to work each stop,
-        and notes for the run and the bar.
+        and notes for the runs out and home.
       </Text>
       <Button label="Upgrade to Pro" onPress={() => router.push("/paywall")} />
     </Card>

@@ -4,6 +4,7 @@ import { gapLabelOf } from "@/layers/legend";
 import { rendererOf } from "@/layers/scene";
 import { PALETTES } from "@/ui/palettes";
 import { DEFAULT_UNITS, displayUnit } from "@core/format/units";
+import { REGIONS } from "@core/geo/regions";
 import { distanceNm } from "@core/geo";
 import {
   coveredShare,
@@ -114,7 +115,13 @@ test("cloud counts against the share of a view that was seen", async () => {
 });
 
 test("an SST outage is named on a heatmap that scores without it", async () => {
-  const layer: any = { id: "heatmap", speciesId: "albacore", surface: "sst", time: NOW };
+  const layer: any = {
+    id: "heatmap",
+    speciesId: "albacore",
+    region: REGIONS[0],
+    surface: "sst",
+    time: NOW,
+  };
   const ocean = oceanOf(frameOf("chlorophyll", [0.2]), frameOf("depth", [900]));
   const layers = [{ renderer: rendererOf(layer, DEFAULT_UNITS), opacity: 1 }];
   const scope = scopeOf(ocean, rasterView(viewport));

@@ -1,6 +1,7 @@
 import { describeNoBreaks, legendOf } from "@/layers/legend";
 import { roundRange, SCALES } from "@/layers/scales";
 import { DEFAULT_UNITS, displayUnit } from "@core/format/units";
+import { REGIONS } from "@core/geo/regions";
 import { HOUR_MS } from "@core/time";
 import { NOW } from "@tests/support/ocean";
 
@@ -88,7 +89,9 @@ test.each([
 });
 
 test("whatever rests on the cloud-free analysis is labelled as an estimate", () => {
-  expect(legend("heatmap", [from("sstAnalysis", 26)], { speciesId: "coho" })).toMatchObject({
+  expect(
+    legend("heatmap", [from("sstAnalysis", 26)], { speciesId: "coho", region: REGIONS[0] }),
+  ).toMatchObject({
     title: "Coho FishScore (estimate)",
     shortTitle: "Est. FishScore",
   });
