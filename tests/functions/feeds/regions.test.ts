@@ -5,7 +5,6 @@ import { MINUTE_MS } from "@core/time";
 import {
   bandsAt,
   DATA,
-  fedLike,
   feedNamed,
   hosts,
   labelsOf,
