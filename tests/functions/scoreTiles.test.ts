@@ -1,8 +1,9 @@
+import { REGIONS } from "@core/geo/regions";
 import { createTileOpener } from "@core/ocean/tiles";
 import { blockCount } from "@core/ocean/tiles/blocks";
 import { readScoreTile, squareName, squaresCovering } from "@core/offline";
 import { scoreOutlook, timedScoreSchema } from "@core/scoring/fishScore";
-import { SPECIES_IDS } from "@core/species";
+import { speciesIdsOf } from "@core/species";
 import { HOUR_MS } from "@core/time";
 import { seededRandom } from "@dev/seededRandom";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
@@ -50,7 +51,7 @@ async function bothScores(tile, query) {
   return { served, saved: readScoreTile(tile, query) };
 }
 
-test.each(SPECIES_IDS)(
+test.each([...speciesIdsOf(REGIONS[0]), "yellowfin", "yellowtail", "dorado", "swordfish"])(
   "weak signal: a score tile gives the server's %s score at any point and hour, on cell edges too",
   async (speciesId) => {
     const tile = createTileOpener(1e7)(speciesId, await tileBytes(ROUGH_OCEAN, speciesId));

@@ -172,7 +172,7 @@ test("the hour holds across a change of the clocks", async () => {
 test.each([
   ["halibut at the chiken ranch", /Which place/, [/^Chicken Ranch/]],
   ["lingcod at the wreck", /Which place/, [/^Wreck · 8.0 nm/, /^Wreck · 13 nm/]],
-  ["tuna at Atlantis", /can’t find that place/, [/^Best water off Westport/]],
+  ["tuna at Lemuria", /can’t find that place/, [/^Best water off Westport/]],
   ["tuna out of Xanadu", /not on my chart/, []],
   ["coho at 46 54.3N", /half a position/, [/^Best water/]],
   ["coho at 46.10 x 125.30", /minutes, or decimals/, [/^46°10.00′N 125°30.00′W/, /^46°06.00′N/]],
@@ -198,7 +198,7 @@ test.each([
   [["bigeye out of Montauk", "tuna tomorrow"], ["bigeye"]],
   ["marlin out of San Diego", ["stripedMarlin"]],
   ["marlin out of Montauk", ["whiteMarlin"]],
-  ["blue marlin and dolphin out of Hatteras", ["dorado", "blueMarlin"]],
+  ["blue marlin and dolphin out of Hatteras", ["blueMarlin", "dorado"]],
   ["sea bass out of Montauk", ["blackSeaBass"]],
   ["sea bass out of Ilwaco", ["rockfish"]],
   ["bottomfish out of Montauk", ["blackSeaBass", "cod"]],

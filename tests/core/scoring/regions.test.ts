@@ -18,6 +18,7 @@ import {
   speciesIdsOf,
   stockIdOf,
 } from "@core/species";
+import { DAY_MS } from "@core/time";
 import { portRegion, tripTitle } from "@core/trips/planner";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
 import { scopeOf } from "@tests/support/images";
@@ -30,10 +31,14 @@ const OFF_MONTAUK = { lat: 40.6, lon: -71.7 };
 const OFF_KONA = { lat: 19.6, lon: -156.2 };
 
 /** Water that is the same for 60 nm around, with no chlorophyll or current. */
-function waterAt(point, celsius, depthM = 1000) {
+function waterAt(point, celsius, depthM = 180) {
   const where = { bounds: boundsAround([point], 60), step: 0.1, regionId: nearestRegion(point).id };
   const values = { sst: celsius, breakDistance: 1, depth: depthM };
-  return oceanOf(...Object.entries(values).map(([id, value]) => frameOf(id, [value], where)));
+  const seabed = frameOf("seabedTemperature", [celsius], { ...where, times: [NOW, NOW + DAY_MS] });
+  return oceanOf(
+    seabed,
+    ...Object.entries(values).map(([id, value]) => frameOf(id, [value], where)),
+  );
 }
 
 async function onSheet(ocean, query) {
@@ -68,6 +73,8 @@ test.each([
   ["albacore", OFF_MONTAUK, 15, "Too cold for longfin"],
   ["yellowfin", OFF_MONTAUK, 21, null],
   ["yellowfin", OFF_KONA, 21, "Too cold for ahi"],
+  ["cod", OFF_MONTAUK, 6, null],
+  ["blackSeaBass", OFF_MONTAUK, 12, "Too deep for black sea bass"],
 ])(
   "the Point sheet, a score tile and the heatmap agree on %s at %j in %d °C",
   async (id, point, celsius, doubt) => {
@@ -131,7 +138,10 @@ test("My water counts in the ocean that it was set for", async () => {
 test("a plan goes by its port's band and name", async () => {
   const request = { range: { fromNm: 0, toNm: 20 } };
   const planFrom = (portId) =>
-    planOn(waterAt(portById(portId).entrance, 23), portId, ["albacore"], { now: NOW, request });
+    planOn(waterAt(portById(portId).entrance, 23, 1000), portId, ["albacore"], {
+      now: NOW,
+      request,
+    });
   expect(tripTitle(await planFrom("montauk-ny"))).toBe("Longfin from Montauk");
   expect(await planFrom("westport-wa")).toMatchObject({ cause: "no water" });
 });
