@@ -40,7 +40,7 @@ async function readAhead(feed: Feed, now: number): Promise<Feed> {
   };
 }
 
-export async function productsOf(feed: Feed, request: FeedRequest): Promise<Product[]> {
+async function productsOf(feed: Feed, request: FeedRequest): Promise<Product[]> {
   const products = [];
   for await (const product of feed.read(request)) products.push(product);
   return products;

@@ -1,5 +1,5 @@
 import { isAtSea } from "@core/chart";
-import { boundsContain } from "@core/geo";
+import { boundsAround, boundsContain } from "@core/geo";
 import { cellCenter, valueAt } from "@core/geo/grid";
 import { REGIONS } from "@core/geo/regions";
 import { openSampler } from "@core/ocean/sampling";
@@ -19,8 +19,8 @@ const { south, west, north, east } = region.bounds;
 const now = Date.now();
 const weeks = readNetcdf(readFileSync(recording("ocean/sst.nc")), "sst").map(({ grid }) => grid);
 
-const samplerOf = (ocean, fields) =>
-  openSampler(ocean, { fields, area: region.bounds, span: { start: now, end: now }, now });
+const samplerOf = (ocean, fields, area = region.bounds) =>
+  openSampler(ocean, { fields, area, span: { start: now, end: now }, now });
 
 async function serveAlone(grid) {
   const platform = emptyPlatform();
@@ -68,24 +68,44 @@ describe.each([
   });
 });
 
-test("each replayed layer is shifted to now and named by its real date, and the rest are gaps", async () => {
-  const sources = {
-    sst: "Recording of Aug 23, 2023",
-    breakDistance: "Recording of Aug 23, 2023",
-    chlorophyll: "Recording of Jun 7, 2024",
-    windSpeed: "Recording of Oct 28, 2020",
-    waveHeight: "Recording of Oct 28, 2020",
-    currentSpeed: "Recording of Sep 24, 2015",
-    salinity: "Recording of Apr 25, 2013",
-    temperature100: "Recording of Apr 25, 2013",
-    radar: "Recording of Apr 6, 2023",
-    depth: "Recording",
-    gust: null,
-    hyperspectral: null,
-    temperature30: null,
-  };
-  const fields = Object.keys(sources) as any[];
-  const { sample } = await samplerOf(await servedOcean(call, await newAccount("pro")), fields);
-  const sourceOf = (field) => sample(field, { lat: 46.5, lon: -125.05 }, now).source;
-  expect(Object.fromEntries(fields.map((field) => [field, sourceOf(field)]))).toEqual(sources);
-});
+const NORTHWEST = {
+  sst: "Recording of Aug 23, 2023",
+  breakDistance: "Recording of Aug 23, 2023",
+  chlorophyll: "Recording of Jun 7, 2024",
+  windSpeed: "Recording of Oct 28, 2020",
+  waveHeight: "Recording of Oct 28, 2020",
+  currentSpeed: "Recording of Sep 24, 2015",
+  salinity: "Recording of Apr 25, 2013",
+  temperature100: "Recording of Apr 25, 2013",
+  radar: "Recording of Apr 6, 2023",
+  depth: "Recording",
+  gust: null,
+  hyperspectral: null,
+  temperature30: null,
+};
+const EAST = {
+  sstAnalysis: "Recording of Jan 2, 2027",
+  chlorophyll: "Recording of Dec 28, 2026",
+  windSpeed: "Recording of Aug 23, 2023",
+  waveHeight: "Recording of Aug 23, 2023",
+  currentSpeed: "Recording of Jan 2, 2027",
+  salinity: "Recording of Jan 2, 2027",
+  depth: "Recording",
+  radar: null,
+};
+
+test.each([
+  { off: "Westport", lat: 46.5, lon: -125.05, sources: NORTHWEST },
+  { off: "Venice", lat: 28.5, lon: -89, sources: { ...EAST, sst: "Recording of Jan 1, 2027" } },
+  { off: "Hatteras", lat: 34.8, lon: -75.5, sources: EAST },
+  { off: "Kona", lat: 19.5, lon: -156.3, sources: { depth: "Recording", sst: null } },
+])(
+  "off $off each replayed layer is named by its real date, and the rest are gaps",
+  async ({ lat, lon, sources }) => {
+    const fields = Object.keys(sources) as any[];
+    const ocean = await servedOcean(call, await newAccount("pro"));
+    const { sample } = await samplerOf(ocean, fields, boundsAround([{ lat, lon }]));
+    const sourceOf = (field) => sample(field, { lat, lon }, now).source;
+    expect(Object.fromEntries(fields.map((field) => [field, sourceOf(field)]))).toEqual(sources);
+  },
+);

@@ -2,7 +2,7 @@ import { depthContours, searchPorts } from "@core/chart";
 import { METERS_PER_FATHOM } from "@core/format/units";
 import { boundsAround, boundsContain, distanceNm, travel } from "@core/geo";
 import { REGIONS } from "@core/geo/regions";
-import { FIELDS, isOutlookLayer, LAYER_IDS } from "@core/ocean/layers";
+import { FIELDS, isOutlookLayer, LAYER_IDS, layerReaches } from "@core/ocean/layers";
 import { forecastWindow, openSampler } from "@core/ocean/sampling";
 import { scorePoint } from "@core/scoring/fishScore";
 import { SPECIES } from "@core/species";
@@ -41,9 +41,10 @@ const valueOf = (field, point, time?) =>
   (time ? slider : sampler).sample(field, point, time ?? now).value;
 const gapsAt = (point, time?) => fields.filter((field) => valueOf(field, point, time) === null);
 
-test.each(REGIONS)("$name has every layer, named as sample data", ({ id }) => {
-  const frames = ocean.frames.filter(({ regionId }) => regionId === id);
-  expect(new Set(frames.map(({ layerId }) => layerId))).toEqual(new Set(LAYER_IDS));
+test.each(REGIONS)("$name has every layer that reaches it, named as sample data", (region) => {
+  const frames = ocean.frames.filter(({ regionId }) => regionId === region.id);
+  const reaching = LAYER_IDS.filter((layerId) => layerReaches(layerId, region));
+  expect(new Set(frames.map(({ layerId }) => layerId))).toEqual(new Set(reaching));
   expect(new Set(frames.map(({ source }) => source))).toEqual(new Set([SAMPLE_SOURCE]));
 });
 
