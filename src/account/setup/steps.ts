@@ -1,7 +1,7 @@
 // The questions of a first launch. The port becomes home only at the end, so having a home port is
-// all that it takes not to be asked, and going Back leaves nothing to undo.
+// all that it takes not to be asked.
 
-import { chooseHomePort } from "@/preferences";
+import { adoptDepthUnit, chooseHomePort } from "@/preferences";
 import { chooseSpecies } from "@/preferences/targetSpecies";
 import { setupState } from "@/services/storedStates";
 import { type Port, portById } from "@core/chart";
@@ -15,12 +15,13 @@ export function showStep(step: SetupStep): void {
   setupState.step = step;
 }
 
-/** Takes the port, and forgets a fish that was answered for another coast. */
+/** Takes the port with its depth unit, and forgets a fish that was answered for another coast. */
 export function answerPort(portId: string): void {
   const { speciesId } = setupState;
   if (speciesId && !listingOf(speciesId, nearestRegion(portById(portId)!)))
     setupState.speciesId = null;
   setupState.portId = portId;
+  adoptDepthUnit(portId);
   showStep("fish");
 }
 

@@ -13,8 +13,8 @@ export interface Preview {
   mark?: "temperatureBreaks" | "colorBreaks" | "contours" | "flow" | "reference";
 }
 
-/** Chlorophyll's colors, without the browns of a bloom. */
-const BLUE_TO_GREEN = SCALES.chlorophyll.ramp.slice(0, -2);
+/** Chlorophyll's colors, without the violet of mid-ocean or the browns of a bloom. */
+const BLUE_TO_GREEN = SCALES.chlorophyll.ramp.slice(1, -2);
 
 export const PREVIEWS: readonly Preview[] = [
   {
