@@ -307,8 +307,12 @@ test.each([
 test("no water, and no data, are each said plainly", () => {
   expect(describeNoPlan({ cause: "no water", searchedNm: 25 }, START, LEGAL)).toMatchObject({
     text: "No water within 25 nm of Westport qualifies for coho.",
-    suggestions: [{ label: "Look out to 50 nm" }],
+    suggestions: [{ label: "Look out to 50 nm" }, { label: "Try rockfish" }],
   });
+  const offTheBorder = { ...START, portId: "san-diego-ca" };
+  expect(
+    describeNoPlan({ cause: "no water", searchedNm: 25 }, offTheBorder, LEGAL).suggestions[1],
+  ).toMatchObject({ label: "Include Mexican waters", request: { mayCrossBorder: true } });
   expect(describeNoPlan({ cause: "no data", searchedNm: 25 }, START, LEGAL).text).toMatch(
     /^There is too little data within 25 nm/,
   );

@@ -1,7 +1,7 @@
 import { minBy } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
 import { type Ground, GROUNDS, type LegalAreas } from "../../chart";
-import { formatRange } from "../../format/navigation";
+import { compassWord, formatRange } from "../../format/navigation";
 import { bearingTo, type LatLon } from "../../geo";
 import { type FieldId, FIELDS, LAYERS } from "../../ocean/layers";
 import type { Sampler } from "../../ocean/sampling";
@@ -21,7 +21,6 @@ const AT_GROUND_NM = 1;
 const STRUCTURE_M = { highSpot: 4, hollow: 4, slope: 5, dropOff: 15, shelfEdge: 100 };
 /** The fit at the ends of a preferred range. */
 const GOOD_FIT = 0.8;
-const DIRECTIONS = "north northeast east southeast south southwest west northwest".split(" ");
 
 interface Trait {
   label: string;
@@ -140,7 +139,7 @@ function nearGround({ point }: Site): Trait | undefined {
   if (flatDistanceNm(ground, point) < AT_GROUND_NM)
     return { label: `At ${ground.name}`, sentence: `It is within a mile of ${ground.name}.` };
   return {
-    label: `${upperFirst(nameDirection(bearingTo(ground, point)))} of ${ground.name}`,
+    label: `${upperFirst(compassWord(bearingTo(ground, point)))} of ${ground.name}`,
     sentence: `It lies ${describeWay(ground, point)} of ${ground.name}.`,
   };
 }
@@ -154,12 +153,8 @@ function extreme(site: Site, rivals: readonly Site[], field: FieldId, extremes: 
   if (value >= Math.max(...others) + extremes.margin) return extremes.most;
 }
 
-function nameDirection(bearing: number): string {
-  return DIRECTIONS[Math.round(bearing / 45) % DIRECTIONS.length];
-}
-
 function describeWay(from: LatLon, to: LatLon): string {
-  return `${formatRange(flatDistanceNm(from, to))} ${nameDirection(bearingTo(from, to))}`;
+  return `${formatRange(flatDistanceNm(from, to))} ${compassWord(bearingTo(from, to))}`;
 }
 
 function temperatureBreak(site: Site): Trait | undefined {
@@ -189,7 +184,7 @@ function structure(site: Site): Trait | undefined {
   if (dipM >= STRUCTURE_M.hollow)
     return { label: "Hollow", sentence: "The seabed dips below the bottom around it." };
 
-  const downhill = nameDirection(shape.downhill);
+  const downhill = compassWord(shape.downhill);
   if (spreadM >= STRUCTURE_M.dropOff) {
     const sentence = `The bottom falls away to the ${downhill} within half a mile.`;
     return { label: `${upperFirst(downhill)} drop-off`, sentence };
