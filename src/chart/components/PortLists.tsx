@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { RegionCoverage } from "./RegionCoverage";
 
 const MOST_FOUND = 30;
-const NAMED_PORTS = 3;
+const NAMED_PORTS = 2;
 
 interface PortChoice {
   /** The id of the port that is chosen now. */
@@ -72,10 +72,10 @@ function asChoice({ id, name, state, aliases }: Port) {
 
 function nameMainPorts(region: Region): string {
   const ports = PORTS.filter((port) => nearestRegion(port) === region);
-  return sortBy(ports, [({ id, minZoom }) => (id === region.defaultPortId ? 0 : minZoom)])
+  const names = sortBy(ports, [({ id, minZoom }) => (id === region.defaultPortId ? 0 : minZoom)])
     .slice(0, NAMED_PORTS)
-    .map(({ name }) => name)
-    .join(" · ");
+    .map(({ name }) => name);
+  return names.join(", ") + (ports.length > NAMED_PORTS ? "…" : "");
 }
 
 const useStyles = themedStyles((palette) => ({

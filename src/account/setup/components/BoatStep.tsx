@@ -86,7 +86,7 @@ export function BoatStep({ port }: { port: Port }) {
         </FieldRow>
         {figure("tankL")}
       </Card>
-      <Card title="Turn back before" aside="Set your own">
+      <Card title="Limits" aside="Set your own">
         <FieldRow>
           {figure("windLimitKt")}
           {figure("seaLimitM")}
