@@ -8,11 +8,8 @@ import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 
 /** The view's width: a day's run out, and room ashore for the ports' names. */
 const WIDTH_NM = 156;
-/**
- * Where the buttons on the right end, in points from the top. Above it they could hide a port's
- * name.
- */
-const BUTTONS_END = 305;
+/** Where the controls that could hide a port's name end, in points from the top. */
+const CONTROLS_END = { left: 205, right: 305 };
 /** Where the port may stand, in shares of the screen. It backs away from its sea by `SETBACK`. */
 const ACROSS = { least: 0.25, middle: 0.44, most: 0.67 };
 const DOWN = { least: 0.32, middle: 0.4, most: 0.55 };
@@ -22,7 +19,8 @@ const SETBACK = 0.26;
 export function homeView(port: Port, size: Size): Bounds {
   const seaward = port.seaward * RADIANS_PER_DEGREE;
   const x = clamp(ACROSS.middle - SETBACK * Math.sin(seaward), ACROSS.least, ACROSS.most);
-  const highest = x > 0.5 ? Math.min(BUTTONS_END / size.height, DOWN.most) : DOWN.least;
+  const controlsEnd = CONTROLS_END[x > 0.5 ? "right" : "left"];
+  const highest = clamp(controlsEnd / size.height, DOWN.least, DOWN.most);
   const y = clamp(DOWN.middle + SETBACK * Math.cos(seaward), highest, DOWN.most);
   const degreesAcross = WIDTH_NM / 60 / Math.cos(port.lat * RADIANS_PER_DEGREE);
   return viewWith(port, { x, y }, degreesAcross / size.width, size);

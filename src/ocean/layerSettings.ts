@@ -20,7 +20,7 @@ export function opacityOf({ opacity }: LayerSettings, id: SwitchId): number {
  * Turns a layer on or off. A locked layer opens the Paywall, and comes on once Pro has been bought.
  */
 export function switchLayer(id: SwitchId, isOn: boolean): void {
-  if (isOn && SWITCHES[id].isPremium && !isPro()) return withPro(() => switchLayer(id, true));
+  if (isOn && SWITCHES[id].isPremium && !isPro()) return withPro(() => switchLayer(id, true), id);
   const others = layersState.shown.filter((other) => other !== id);
   layersState.shown = isOn ? [...others, id] : others;
 }

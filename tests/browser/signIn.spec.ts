@@ -39,6 +39,7 @@ test("acceptance 1: the map opens only after the disclaimer is accepted", async 
   await expect(mapOf(phone)).toBeHidden();
 
   await accept(phone);
+  await phone.setSignal("off");
   await phone.button("Continue as guest").click();
   await phone.button(/^Southeast Alaska/).click();
   await expect(phone.text(/^No lightning watch/)).toBeVisible();

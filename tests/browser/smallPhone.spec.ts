@@ -29,6 +29,7 @@ test("a tip teaches the long-press until it has been used once, and the main but
   for (const part of [
     phone.text(/^14 days free, then .* a year\.$/),
     phone.button("Subscribe in app"),
+    phone.text(/^Pick a spot that is producing/),
   ])
     await expect(part).toBeInViewport({ ratio: 1 });
 

@@ -45,26 +45,7 @@ export function Paywall() {
   // On a short phone only the price and its button are pinned, or there would be no room to read.
   const isShort = useIsShort();
 
-  const otherWays = (
-    <>
-      <OtherPurchaseButtons plan={plan} purchase={purchase} />
-      <Row style={styles.links}>
-        {Object.entries(LINKS).map(([label, path]) => (
-          <Touchable
-            key={path}
-            role="link"
-            style={styles.link}
-            onPress={() => router.navigate(path)}
-          >
-            <Text variant="smallStrong" color="accent">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
-    </>
-  );
-
+  const otherWays = <OtherPurchaseButtons plan={plan} purchase={purchase} />;
   const deal = (
     <>
       <Text
@@ -118,7 +99,22 @@ export function Paywall() {
           {otherWays}
         </>
       )}
+      <LegalLinks />
     </Screen>
+  );
+}
+
+function LegalLinks() {
+  return (
+    <Row style={styles.links}>
+      {Object.entries(LINKS).map(([label, path]) => (
+        <Touchable key={path} role="link" style={styles.link} onPress={() => router.navigate(path)}>
+          <Text variant="smallStrong" color="accent">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
   );
 }
 

@@ -13,7 +13,7 @@ const SHADES = 22;
 
 /** A small picture of a Pro layer off a made-up coast. */
 export function PreviewPicture({ scene, ramp, mark }: Preview) {
-  const { sea, land, shore, contour } = usePalette();
+  const { sea, land, shore } = usePalette();
   const { light, dark } = useChartInks();
   const brightness = CHART_BRIGHTNESS[useThemeName()];
   const outlineAt = useMemo(() => outlinerOf(scene), [scene]);
@@ -39,7 +39,7 @@ export function PreviewPicture({ scene, ramp, mark }: Preview) {
         {(mark === "temperatureBreaks" || mark === "colorBreaks") && (
           <BreakLine layerId={mark} outline={outlineAt(0.5)} />
         )}
-        {mark === "contours" && <Path d={linesOf(8)} stroke={contour} />}
+        {mark === "contours" && <Path d={linesOf(8)} stroke={dark} strokeOpacity={0.45} />}
         {mark === "flow" && (
           <Path d={linesOf(10)} stroke={light} strokeWidth={1.5} strokeDasharray={[11, 8, 5, 10]} />
         )}

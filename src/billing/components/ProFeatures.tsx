@@ -1,12 +1,16 @@
+import { waitingLayerId } from "@/access/proGate";
 import { type Preview, PREVIEWS } from "@/billing/previews";
 import { SCENE } from "@/billing/previews/scenes";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { sortBy } from "es-toolkit/array";
+import { useState } from "react";
 import { FlatList, View } from "react-native";
 import { PreviewPicture } from "./PreviewPicture";
 
-/** What Pro adds, with a picture of each layer in a row that scrolls sideways. */
+/** What Pro adds, with a picture of each layer in a row that starts with the one asked for. */
 export function ProFeatures() {
+  const [previews] = useState(() => sortBy(PREVIEWS, [({ id }) => id !== waitingLayerId()]));
   const styles = useStyles();
   return (
     <>
@@ -19,8 +23,7 @@ export function ProFeatures() {
         role="list"
         aria-label="Pro layers"
         tabIndex={0}
-        data={PREVIEWS}
-        keyExtractor={({ name }) => name}
+        data={previews}
         renderItem={({ item }) => <PreviewCard {...item} />}
         // Tracing every picture at once would hold up the sheet's opening.
         initialNumToRender={2}

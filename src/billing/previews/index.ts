@@ -1,10 +1,13 @@
+import type { ProLayerId } from "@/access/proGate";
 import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
 import { SWITCHES } from "@/ocean/layerSwitches";
+import type { SwitchId } from "@core/ocean/layers";
 import type { Ramp } from "@core/render/raster";
 import { type Scene, SCENES } from "./scenes";
 
 /** A Pro layer as the Paywall shows it: made-up water in the map's own colors, and what it is for. */
 export interface Preview {
+  id: ProLayerId;
   name: string;
   text: string;
   scene: Scene;
@@ -16,60 +19,63 @@ export interface Preview {
 /** Chlorophyll's colors, without the violet of mid-ocean or the browns of a bloom. */
 const BLUE_TO_GREEN = SCALES.chlorophyll.ramp.slice(1, -2);
 
+const named = (id: SwitchId) => ({ id, name: SWITCHES[id].name });
+
 export const PREVIEWS: readonly Preview[] = [
   {
-    name: SWITCHES.temperatureBreaks.name,
+    ...named("temperatureBreaks"),
     text: "A line where warm water meets cold. Bait gathers along it.",
     scene: SCENES.curl,
     ramp: SCALES.sst.ramp,
     mark: "temperatureBreaks",
   },
   {
-    name: SWITCHES.colorBreaks.name,
+    ...named("colorBreaks"),
     text: "A line where blue water meets green. Work its clean side.",
     scene: SCENES.greenMeander,
     ramp: BLUE_TO_GREEN,
     mark: "colorBreaks",
   },
   {
-    name: SWITCHES.heatmap.name,
+    ...named("heatmap"),
     text: "FishScore on the whole map. The darker the green, the better.",
     scene: SCENES.score,
     ramp: HEATMAP_RAMP,
   },
   {
-    name: SWITCHES.seaHeight.name,
+    ...named("seaHeight"),
     text: "Warm eddies stand high, cold ones low. It sees through cloud.",
     scene: SCENES.eddies,
     ramp: SCALES.seaHeight.ramp,
     mark: "contours",
   },
   {
-    name: SWITCHES.currents.name,
+    ...named("currents"),
     text: "Which way the water is moving, and how fast it will set you.",
     scene: SCENES.speed,
     ramp: SCALES.currents.ramp,
     mark: "flow",
   },
   {
-    name: SWITCHES.chlorophyll.name,
+    ...named("chlorophyll"),
     text: "Plankton, seen from space. Green water is rich, and blue is clean.",
     scene: SCENES.greenCurl,
     ramp: BLUE_TO_GREEN,
   },
   {
-    name: SWITCHES.subsurface.name,
+    ...named("subsurface"),
     text: "How warm it is down where your gear runs, or on the bottom.",
     scene: SCENES.blur,
     ramp: SCALES.subsurface.ramp,
   },
   {
-    name: SWITCHES.clarity.name,
+    ...named("clarity"),
     text: "Where the water is clear enough for a fish to see your lure.",
     scene: SCENES.plume,
     ramp: SCALES.clarity.ramp,
   },
   {
+    id: "waterMatch",
     name: "WaterMatch",
     text: "Pick a spot that is producing, and see all the water like it.",
     scene: SCENES.likeness,
@@ -77,13 +83,13 @@ export const PREVIEWS: readonly Preview[] = [
     mark: "reference",
   },
   {
-    name: SWITCHES.salinity.name,
+    ...named("salinity"),
     text: "How far a river’s water spreads, and where the salt begins.",
     scene: SCENES.salt,
     ramp: SCALES.salinity.ramp,
   },
   {
-    name: SWITCHES.hyperspectral.name,
+    ...named("hyperspectral"),
     text: "The water’s own hue, from deep ocean blue to coastal green.",
     scene: SCENES.greenBlur,
     ramp: SCALES.hyperspectral.ramp,

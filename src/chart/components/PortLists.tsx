@@ -36,32 +36,34 @@ export function RegionRows({ onOpen }: { onOpen(region: Region): void }) {
 /** All of a region's ports, under what the region has and lacks. */
 export function RegionPorts({ region, ...choice }: PortChoice & { region: Region }) {
   const ports = portsOf(region, portById(choice.value ?? region.defaultPortId));
-  return <PortGroup region={region} ports={ports} {...choice} />;
+  return (
+    <View>
+      <RegionNote region={region} />
+      <ChoiceList title={region.name} choices={ports.map(asChoice)} {...choice} />
+    </View>
+  );
 }
 
-/** The ports that a search finds, by region, with the best match first. */
+/** The ports that a search finds. Their regions' notes follow, so that the keyboard hides no match. */
 export function FoundPorts({ search, ...choice }: PortChoice & { search: string }) {
   const found = searchPorts(search).slice(0, MOST_FOUND);
   if (found.length === 0)
     return <Text color="muted">No port matches. Try a nearby harbor, or a state such as FL.</Text>;
-  return uniq(found.map(nearestRegion)).map((region) => (
-    <PortGroup
-      key={region.id}
-      region={region}
-      ports={found.filter((port) => nearestRegion(port) === region)}
-      {...choice}
-    />
-  ));
+  return (
+    <>
+      <ChoiceList title="Ports found" choices={found.map(asChoice)} {...choice} />
+      {uniq(found.map(nearestRegion)).map((region) => (
+        <RegionNote key={region.id} region={region} />
+      ))}
+    </>
+  );
 }
 
-function PortGroup({ region, ports, ...choice }: PortChoice & { region: Region; ports: Port[] }) {
+function RegionNote({ region }: { region: Region }) {
   return (
-    <View>
-      <View style={useStyles().heading}>
-        <Text variant="heading">{region.name}</Text>
-        <RegionCoverage region={region} />
-      </View>
-      <ChoiceList title={region.name} choices={ports.map(asChoice)} {...choice} />
+    <View style={useStyles().note}>
+      <Text variant="heading">{region.name}</Text>
+      <RegionCoverage region={region} />
     </View>
   );
 }
@@ -79,7 +81,7 @@ function nameMainPorts(region: Region): string {
 }
 
 const useStyles = themedStyles((palette) => ({
-  heading: {
+  note: {
     gap: SPACE.sm,
     padding: SPACE.md,
     borderRadius: RADIUS.field,

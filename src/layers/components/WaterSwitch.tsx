@@ -41,7 +41,7 @@ export function WaterSwitch() {
             aria-label={isLocked ? `${label}, needs Pro` : label}
             aria-checked={id === chosen}
             style={[layout.target, styles.choice, id === chosen && styles.chosen]}
-            onPress={() => (isLocked ? withPro(() => showWaterLayer(id)) : showWaterLayer(id))}
+            onPress={() => (isLocked ? withPro(() => showWaterLayer(id), id) : showWaterLayer(id))}
           >
             <Text variant="smallStrong" color={id === chosen ? "onAccent" : "accent"}>
               {label}

@@ -13,7 +13,7 @@ const matchState = accountState<{ reference: WaterMatchRef | null }>(() => ({ re
  */
 export function startWaterMatch(reference: WaterMatchRef): boolean {
   if (!isPro()) {
-    withPro(() => startWaterMatch(reference));
+    withPro(() => startWaterMatch(reference), "waterMatch");
     return false;
   }
   if (!canBeMatched(reference.vector)) {

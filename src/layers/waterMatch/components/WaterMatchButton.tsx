@@ -25,7 +25,7 @@ export function WaterMatchButton({ point }: { point: LatLon }) {
       aria-label="Use as WaterMatch reference"
       icon={isPro ? "water-check-outline" : "lock"}
       busy={isPending}
-      onPress={() => withPro(match)}
+      onPress={() => withPro(match, "waterMatch")}
     />
   );
 }
