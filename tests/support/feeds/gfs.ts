@@ -11,7 +11,7 @@ interface Model {
   packing: Packing;
   step: number;
   extent: Bounds;
-  /** The part of a full-size grid that has values. */
+  /** The part of a full-size grid that has values: about as many as in a real file. */
   sea?: Bounds;
   fields: Field[];
 }
@@ -61,7 +61,7 @@ const MODELS: Record<string, Model> = {
   "global.0p25": { ...waves(WIND.extent), step: 0.25 },
   "wcoast.0p16": waves(
     { south: 25, north: 50, west: -150, east: -110 },
-    { south: 28, north: 51, west: -136, east: -110 },
+    { south: 28, north: 51, west: -131, east: -115 },
   ),
   "atlocn.0p16": waves(
     { south: 0, north: 55, west: -100, east: -50 },
@@ -69,7 +69,7 @@ const MODELS: Record<string, Model> = {
   ),
   "epacif.0p16": waves(
     { south: -20, north: 30, west: -230, east: -145 },
-    { south: 0, north: 30, west: -179, east: -145 },
+    { south: 10, north: 30, west: -177, east: -145 },
   ),
 };
 

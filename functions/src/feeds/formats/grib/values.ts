@@ -52,8 +52,9 @@ async function unpackCodes({ packing, data }: GribSections): Promise<ArrayLike<n
 /** For each point, its place among the packed values, or −1 at a gap. */
 function placesIn(bitmap: Buffer, points: number) {
   let count = 0;
-  const isSet = (point: number) => bitmap[point >> 3] & (0x80 >> (point & 7));
-  const places = new Int32Array(points).map((_, point) => (isSet(point) ? count++ : -1));
+  const places = new Int32Array(points);
+  for (let point = 0; point < points; point++)
+    places[point] = bitmap[point >> 3] & (0x80 >> (point & 7)) ? count++ : -1;
   return { places, count };
 }
 
