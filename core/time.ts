@@ -15,10 +15,8 @@ export interface Clock {
   now(): number;
 }
 
-export interface Span {
-  start: number;
-  end: number;
-}
+export const spanSchema = z.object({ start: instantSchema, end: instantSchema });
+export type Span = z.infer<typeof spanSchema>;
 
 export const systemClock: Clock = { now: () => Date.now() };
 
@@ -29,6 +27,10 @@ export function startOfHour(time: number): number {
 /** Whether a time lies in a span. The start is included and the end is not. */
 export function spanContains({ start, end }: Span, time: number): boolean {
   return start <= time && time < end;
+}
+
+export function spansOverlap(a: Span, b: Span): boolean {
+  return a.start < b.end && b.start < a.end;
 }
 
 /** The whole hours inside a span, both ends included. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { tidePhaseSchema, tideTableSchema } from "../conditions/tides";
-import { instantSchema } from "../time";
+import { instantSchema, spanSchema } from "../time";
 import { boatSchema } from "./boat";
 
 /** The strongest wind and the highest sea anywhere on the route, in one hour. */
@@ -12,6 +12,8 @@ const forecastHourSchema = z.object({
   wavePeriod: z.number().nullable(),
   /** The sea just off the harbor entrance. Where it is absent, the route's highest stands for it. */
   entranceWaveHeight: z.number().optional(),
+  /** What a stretch of the route lacks, though the rest has it. Absent if nothing. */
+  partialFields: z.array(z.enum(["windSpeed", "waveHeight"])).optional(),
 });
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
@@ -61,7 +63,7 @@ export type Homecoming = z.infer<typeof homecomingSchema>;
 
 /** Both ways home around an ebb, and the one that the trip's times are for. */
 const ebbChoiceSchema = z.object({
-  avoid: z.object({ start: instantSchema, end: instantSchema }),
+  avoid: spanSchema,
   side: ebbSideSchema,
   before: homecomingSchema,
   after: homecomingSchema,

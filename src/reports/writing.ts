@@ -13,7 +13,8 @@ import { ApiError } from "@core/api/errors";
 import { writeReport } from "@core/api/reports";
 import { FORECAST_HOURS } from "@core/ocean/sampling";
 import type { Trip } from "@core/records";
-import { HOUR_MS } from "@core/time";
+import { HOUR_MS, startOfHour } from "@core/time";
+import { exposedSpan, knownPort } from "@core/trips/planner";
 import { canReportOn, reportsForTrip } from "@core/trips/report/history";
 import { queryOptions } from "@tanstack/react-query";
 
@@ -49,9 +50,10 @@ export const reportQuery = ({ id: tripId, userId }: Trip, edition: number) =>
     },
   });
 
-/** When the hourly forecast first reaches a trip's departure. An earlier report would be all gaps. */
-export function reportableFrom({ departure }: Trip): number {
-  return departure - FORECAST_HOURS * HOUR_MS;
+/** When the hourly forecast first covers a trip's whole day. An earlier report would lack the run home. */
+export function reportableFrom(trip: Trip): number {
+  const { end } = exposedSpan(trip, knownPort(trip.originPortId));
+  return startOfHour(end) - (FORECAST_HOURS - 1) * HOUR_MS;
 }
 
 /** Writes a report unless the trip has one or cannot get one now. Rejects as `callApi` does. */

@@ -1,10 +1,15 @@
-import { spareBoatState } from "@/services/storedStates";
+import { spareBoatState, voyageState } from "@/services/storedStates";
 import { BOAT_FIGURES } from "@/trips/boatForm";
+import { saveEbbSide } from "@/trips/editing";
+import { tripUnderWay } from "@/trips/underWay";
 import type { Port } from "@core/chart";
 import { typedMeasureSchema } from "@core/format/typedMeasure";
 import { displayUnit, formatMeasure, type Quantity, type Units } from "@core/format/units";
 import { boatSchema } from "@core/records/boat";
-import { startLog } from "@core/trips/returnClock";
+import type { EbbSide } from "@core/records/tripTiming";
+import { spansOverlap } from "@core/time";
+import { bindingSide, plannedSide } from "@core/trips/planner/ebbSide";
+import { startLog, type WaysAroundEbb } from "@core/trips/returnClock";
 import { tabulate } from "@core/util/collections";
 import { z } from "zod";
 import { changeVoyage, updateClock } from "./following";
@@ -52,6 +57,22 @@ export function setSpareBoat(boat: NonNullable<typeof spareBoatState.boat>) {
 
 export function chooseHarbor({ id }: Port) {
   return changeVoyage({ portId: id, isPortAssumed: false, ebbSide: undefined });
+}
+
+/** Sets the clock to one side of the ebb, and the trip under way too if it has the same choice. */
+export function chooseEbbSide(ways: WaysAroundEbb, side: EbbSide) {
+  const trip = tripUnderWay();
+  const isTripsChoice =
+    trip?.ebbChoice &&
+    trip.originPortId === voyageState.voyage?.portId &&
+    spansOverlap(trip.ebbChoice.avoid, ways.avoid);
+  if (isTripsChoice) saveEbbSide(trip, side);
+  return changeVoyage({
+    ebbSide: bindingSide(side, ways[side]),
+    chosenEbb: ways.avoid,
+    // The change to the trip is this same choice, and must not come back to replace it.
+    ...(isTripsChoice && { plannedEbbSide: plannedSide(tripUnderWay() ?? trip).ebbSide }),
+  });
 }
 
 /** Stops the clock of a boat that the phone did not see come in. A fix at sea starts it again. */

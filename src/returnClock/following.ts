@@ -9,6 +9,7 @@ import { loadRecords } from "@/sync";
 import { tripUnderWay } from "@/trips/underWay";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import { knownPort } from "@core/trips/planner";
+import { plannedSide } from "@core/trips/planner/ebbSide";
 import {
   applyFix,
   isOut,
@@ -113,8 +114,7 @@ function followPlannedEbbSide(): void {
   const voyage = voyageAtSea();
   const trip = tripUnderWay();
   if (!voyage || trip?.originPortId !== voyage.portId) return;
-  // Coming home after the ebb by daylight is the clock's own way, and no leave to stay out past dark.
-  const isByDaylight = trip.ebbChoice?.side === "after" && trip.turnForHome.limit !== "ebbEnd";
-  const side = isByDaylight ? undefined : trip.ebbChoice?.side;
-  if (side !== voyage.plannedEbbSide) patchVoyage({ ebbSide: side, plannedEbbSide: side });
+  const planned = plannedSide(trip);
+  if (planned.ebbSide !== voyage.plannedEbbSide)
+    patchVoyage({ ...planned, plannedEbbSide: planned.ebbSide });
 }

@@ -9,7 +9,7 @@ import { showToast } from "@/ui/Toast";
 import { distanceNm, type LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
 import type { EbbSide } from "@core/records/tripTiming";
-import type { NamedPlace } from "@core/trips/planner";
+import { describeLaterReturn, type NamedPlace } from "@core/trips/planner";
 import { routeThrough } from "@core/trips/planner/rerouting";
 import {
   areSameStops,
@@ -71,6 +71,9 @@ export function removeStop(trip: Trip, index: number): boolean {
 
 export function saveEbbSide(trip: Trip, ebbSide: EbbSide): void {
   queueEdit(trip, { wanted: trip.stops.map(placeOfStop), ebbSide });
+  const dueBack = trip.status === "charted" && trip.ebbChoice?.[ebbSide].dockTime;
+  const delay = dueBack && describeLaterReturn(trip, dueBack);
+  if (delay) showToast(delay);
 }
 
 /** Whether the stops are still as this phone's last change left them. */

@@ -51,12 +51,7 @@ export async function announceChanges(earlier: readonly Trip[], latest: readonly
 
 function findNews(before: Trip, after: Trip): string {
   const now = currentTime();
-  const news = describeNews(
-    before,
-    after,
-    isOut(voyageState.voyage, now) && isTripsDay(after, now),
-  );
-  return before.fishingMs === 0 && after.fishingMs > 0 ? `A window has opened. ${news}` : news;
+  return describeNews(before, after, isOut(voyageState.voyage, now) && isTripsDay(after, now));
 }
 
 async function announce(trip: Trip, news: string): Promise<void> {

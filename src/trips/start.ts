@@ -6,8 +6,10 @@ import { loadRecords, readRecords } from "@/sync";
 import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS } from "@core/time";
 import pLimit from "p-limit";
+import { sendEdits } from "./editSending";
 import { announceChanges, watchForNews } from "./news";
 import { isCheckDue, requestRecheck } from "./recheck";
+import { remindOfTrips } from "./reminders";
 
 const inTurn = pLimit(1);
 
@@ -28,14 +30,16 @@ export async function recheckTripsOnce(): Promise<void> {
   await loadRecords();
   const earlier = readRecords("trips");
   await inTurn(recheckOpenTrips);
-  await announceChanges(earlier, readRecords("trips"));
+  await Promise.all([remindOfTrips(), announceChanges(earlier, readRecords("trips"))]);
 }
 
 async function recheckOpenTrips(): Promise<void> {
   await loadRecords();
+  // The server must check the stops that the skipper has, and only a call tells if the signal is back.
+  await sendEdits();
   const boat = readBoat();
-  for (const trip of readRecords("trips")) {
-    if (isCheckDue(trip, boat) && connectionState.isOnline)
-      await requestRecheck(trip.id).catch(logUnlessOffline);
+  for (const trip of readRecords("trips").filter((one) => isCheckDue(one, boat))) {
+    await requestRecheck(trip.id).catch(logUnlessOffline);
+    if (!connectionState.isOnline) return;
   }
 }

@@ -3,6 +3,7 @@ import { readBoat, useBoat } from "@/preferences/boat";
 import { currentTime } from "@/services";
 import { preferencesState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
+import { readRecords } from "@/sync";
 import type { Units } from "@core/format/units";
 import type { Trip } from "@core/records";
 import type { Boat } from "@core/records/boat";
@@ -30,7 +31,12 @@ export function useTimedTrip(id: string): Trip | null {
   return useTimedTrips().find((trip) => trip.id === id) ?? null;
 }
 
-/** One stored trip as `useTimedTrips` gives it, for use outside a component. */
+/** The same as `useTimedTrips`, for use outside a component. */
+export function readTimedTrips(): Trip[] {
+  return readRecords("trips").map((trip) => toTimedTrip(trip));
+}
+
+/** One stored trip as `useTimedTrips` gives it. */
 export function toTimedTrip(trip: Trip, boat = readBoat()): Trip {
   return retimeUnlessOver(withUnsentEdit(trip), boat, preferencesState.units, currentTime());
 }

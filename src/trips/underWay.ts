@@ -2,16 +2,15 @@ import { currentTime } from "@/services";
 import { tripProgressState, voyageState } from "@/services/storedStates";
 import { useNow } from "@/services/useNow";
 import { readStore, useStore } from "@/services/useStore";
-import { readRecords, updateRecord } from "@/sync";
+import { updateRecord } from "@/sync";
 import type { Trip } from "@core/records";
 import { NO_PROGRESS, type TripProgress } from "@core/trips/helm/progress";
 import { isTripsDay, tripUnderWayAt } from "@core/trips/planner";
 import { isOut } from "@core/trips/returnClock";
-import { toTimedTrip, useTimedTrips } from "./timedTrips";
+import { readTimedTrips, useTimedTrips } from "./timedTrips";
 
 export function tripUnderWay(): Trip | null {
-  const trips = readRecords("trips").map((trip) => toTimedTrip(trip));
-  return tripUnderWayAt(trips, currentTime());
+  return tripUnderWayAt(readTimedTrips(), currentTime());
 }
 
 export function useTripUnderWay(): Trip | null {

@@ -5,7 +5,7 @@ import type { Caution } from "../../conditions";
 const ROOM = { cautions: 4, perWarning: 1.5 };
 
 // A stored caution has no id, so words of its lead identify it.
-const ALWAYS_SHOWN = /by length|less certain|Not enough fuel|boat’s limits/;
+const ALWAYS_SHOWN = /by length|less certain|Not enough fuel|boat’s limits|ebb to avoid/;
 const GAP = /data unavailable|last checked| old\./;
 const NOTE = /past midnight|holds no closures|qualifies|estimate/;
 

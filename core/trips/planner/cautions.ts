@@ -52,7 +52,7 @@ export function tripCautions(review: Review): Caution[] {
     ...boatLengthCautions(official, review),
     ...beyondForecast(review, span),
     ...weatherCautions(hours, { zone, units }),
-    ...(hours.some(({ isPartial }) => isPartial)
+    ...(hours.some(({ partialFields }) => partialFields)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),
     ...timingCautions(review),

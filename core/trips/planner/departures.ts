@@ -1,8 +1,9 @@
-import { uniq } from "es-toolkit/array";
+import { maxBy, uniq } from "es-toolkit/array";
 import type { Port } from "../../chart";
 import { forecastWindow, WEEK_DAYS } from "../../ocean/sampling";
 import { HOUR_MS, hoursIn, localDay, MINUTE_MS } from "../../time";
 import { spansToAvoid, usableLight } from "./harbor";
+import { firstHourPastLimits, isWholeForecast } from "./routeWeather";
 import { barOf, type Outing, type Timetable, timetableFor } from "./timetable";
 import { tripDaylight, TURN_MARGIN_MS } from "./turnForHome";
 
@@ -10,8 +11,8 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 /** The fishing time below which a day counts as short, and another departure is looked for. */
 export const SHORT_DAY_MS = 2 * HOUR_MS;
 const WORTH_CHANGING_MS = HOUR_MS;
-/** The fishing time that it is worth giving up so as not to go out on the ebb. */
-const EBB_COST_MS = 2 * HOUR_MS;
+/** The least time on the grounds that counts as a window. */
+export const LEAST_WINDOW_MS = HOUR_MS;
 /** How long before first light a departure may be suggested. Tuna boats leave well before dawn. */
 const BEFORE_LIGHT_MS = 3 * HOUR_MS;
 /**
@@ -32,22 +33,73 @@ export function nextFirstLight(port: Port, now: number): number {
   return earliestDeparture(port, isDark ? now : localDay(now, port.timeZone).end, now);
 }
 
+function leavesInEbb(outing: Outing, { runOut: { crossing } }: Pick<Timetable, "runOut">): boolean {
+  return spansToAvoid(barOf(outing), { start: crossing.time, end: crossing.time }).length > 0;
+}
+
+/** A timetable's time to fish, or none if the boat would go out in an ebb to avoid. */
+export function usableFishingMs(
+  outing: Outing,
+  times: Pick<Timetable, "fishingMs" | "runOut">,
+): number {
+  return leavesInEbb(outing, times) ? 0 : times.fishingMs;
+}
+
+/**
+ * The departure by daylight that leaves the most usable fishing on a day: first light, the end of an
+ * ebb or the start of a lull. Null once the day is over.
+ */
+export function bestTimetableOn(outing: Outing, day: number, now: number): Timetable | null {
+  const { port } = outing;
+  const bar = barOf(outing);
+  const ahead = { start: earliestDeparture(port, day, now), end: usableLight(port, day).end };
+  const lastDeparture = ahead.end - TURN_MARGIN_MS;
+  if (ahead.start >= lastDeparture) return null;
+
+  const hours = outing.weather(ahead);
+  const isRough = hours.map((hour) => firstHourPastLimits([hour], bar.handling));
+  const lulls = hours.filter((_, index) => isRough[index - 1] && !isRough[index]);
+  const chances = [
+    ahead.start,
+    ...lulls.map(({ time }) => time),
+    ...spansToAvoid(bar, ahead).map(({ end }) => end),
+  ];
+  const timetables = chances
+    .map(nextQuarterHour)
+    .filter((departure) => departure < lastDeparture)
+    .map((departure) => timetableFor(outing, departure));
+  return maxBy(timetables, (timetable) => usableFishingMs(outing, timetable))!;
+}
+
+/**
+ * When to leave instead, if "first light" would cross the bar in an ebb to avoid and the same day has
+ * a window after it. Any other hour is the skipper's own, and stands.
+ */
+export function putOffForEbb(outing: Outing, asked: Timetable, now: number): number | null {
+  const { departure } = asked;
+  const isFirstLight = departure === earliestDeparture(outing.port, departure, 0);
+  if (!isFirstLight || !leavesInEbb(outing, asked)) return null;
+  const best = bestTimetableOn(outing, departure, now);
+  return best && usableFishingMs(outing, best) >= LEAST_WINDOW_MS ? best.departure : null;
+}
+
 /** Whether it is too late to plan or chart a departure. */
 export function hasDeparturePassed(departure: number, now: number): boolean {
   return departure < now - GRACE_MS;
 }
 
 /**
- * Suggests a departure for a day that is cut short: the best usual hour on the nearest day whose
+ * Suggests a departure for a day that is cut short, or starts in an ebb to avoid: the best usual hour on the nearest day whose
  * forecast leaves more fishing. A plan with no fishing at all gets null only if no hour of day or
  * night leaves any.
  */
 export function betterDeparture(
   outing: Outing,
-  asked: Pick<Timetable, "departure" | "fishingMs">,
+  asked: Pick<Timetable, "departure" | "fishingMs" | "runOut">,
   now: number,
 ): number | null {
-  if (asked.fishingMs >= SHORT_DAY_MS) return null;
+  const askedMs = usableFishingMs(outing, asked);
+  if (askedMs >= SHORT_DAY_MS) return null;
   const { port } = outing;
   const askedDay = localDay(tripDaylight(port, asked.departure).start, port.timeZone).start;
   const offAsked = (day: number) => Math.abs(day - askedDay);
@@ -55,10 +107,10 @@ export function betterDeparture(
     .sort((a, b) => offAsked(a) - offAsked(b) || b - a)
     .map((day) => usualDepartures(port, day, now));
   for (const times of usualByDay) {
-    const best = pickDeparture(outing, times, asked.fishingMs + WORTH_CHANGING_MS);
+    const best = pickDeparture(outing, times, askedMs + WORTH_CHANGING_MS);
     if (best !== null) return best;
   }
-  if (asked.fishingMs > 0) return null;
+  if (askedMs > 0) return null;
   const everyHour = hoursIn({ start: now, end: forecastWindow(now).end });
   return pickDeparture(outing, uniq([...usualByDay.flat(), ...everyHour]), MINUTE_MS);
 }
@@ -80,25 +132,22 @@ function pickDeparture(
   leastFishingMs: number,
 ): number | null {
   const { port, weather } = outing;
-  // A gap in the forecast must never pass for fair weather.
-  const isForecast = ({ departure, runHome }: Timetable) =>
-    weather({ start: departure, end: runHome.end }).every(
-      ({ windSpeed, waveHeight }) => windSpeed !== null && waveHeight !== null,
-    );
   const ranked = times
     .map((time) => timetableFor(outing, time))
-    .filter((timetable) => timetable.fishingMs >= leastFishingMs && isForecast(timetable))
-    .map(({ departure, fishingMs, runOut: { crossing } }) => ({
+    .map((timetable) => ({ ...timetable, fishingMs: usableFishingMs(outing, timetable) }))
+    .filter(({ fishingMs }) => fishingMs >= leastFishingMs)
+    .filter(({ departure, runHome }) =>
+      isWholeForecast(weather({ start: departure, end: runHome.end })),
+    )
+    .map(({ departure, fishingMs }) => ({
       departure,
+      fishingMs,
       shortfallMs: Math.max(0, SHORT_DAY_MS - fishingMs),
       darkMs: Math.max(0, tripDaylight(port, departure).start - departure),
-      worthMs:
-        fishingMs -
-        spansToAvoid(barOf(outing, departure), { start: crossing.time, end: crossing.time })
-          .length *
-          EBB_COST_MS,
     }))
-    .sort((a, b) => a.shortfallMs - b.shortfallMs || a.darkMs - b.darkMs || b.worthMs - a.worthMs);
+    .sort(
+      (a, b) => a.shortfallMs - b.shortfallMs || a.darkMs - b.darkMs || b.fishingMs - a.fishingMs,
+    );
   return ranked.at(0)?.departure ?? null;
 }
 

@@ -1,6 +1,7 @@
 export * from "./currentTrip";
 export { earliestDeparture, forecastDays, hasDeparturePassed, nextFirstLight } from "./departures";
 export { hasBar, usableLight } from "./harbor";
+export * from "./news";
 export * from "./places";
 export * from "./planTrip";
 export * from "./recheck";

@@ -34,6 +34,11 @@ export function phraseLimit(
   }
 }
 
+/** The word before a turn's time: "by" or, for a boat that must not come sooner, "at". */
+export function turnWord({ limit }: { limit: string }): "by" | "at" {
+  return limit === "ebbEnd" ? "at" : "by";
+}
+
 /** The rule by which plans, the week and the return clock keep a boat off a bar. */
 export function stateEbbRule(units: Units, ebbLimitKt = DEFAULT_EBB_LIMIT_KT): string {
   if (ebbLimitKt === 0)

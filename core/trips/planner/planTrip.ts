@@ -16,8 +16,7 @@ import type { SurfaceField } from "../../scoring/fishScore";
 import { resolveSpecies, type SpeciesContext } from "../../species";
 import { createRouter, flatDistanceNm, type Router } from "../routing";
 import { tripCautions } from "./cautions";
-import { betterDeparture, nextFirstLight } from "./departures";
-import { harborLeg, runningMs } from "./harbor";
+import { betterDeparture, nextFirstLight, putOffForEbb } from "./departures";
 import { buildItinerary } from "./itinerary";
 import { groundNear } from "./reasons";
 import { knownPort, type TripRequest } from "./request";
@@ -25,8 +24,14 @@ import { pointsOver, searchArea } from "./searchArea";
 import { NAMED_AFTER_GROUND_NM } from "./stops";
 import { loadWater, type Water } from "./surroundings";
 import { type Survey, surveyWater } from "./survey";
+import { caution } from "./timingCautions";
 import { toTimingInputs } from "./timingInputs";
-import { exposedSpan, tripDaylight } from "./turnForHome";
+import { dockRunMs, exposedSpan, tripDaylight } from "./turnForHome";
+
+const PUT_OFF = caution(
+  "You leave after the ebb to avoid,",
+  "not at first light. Name an hour to leave sooner.",
+);
 
 /** Everything that a plan depends on besides the request. */
 export interface PlanningContext extends SpeciesContext {
@@ -55,7 +60,7 @@ export async function planTrip(
   const { now, ocean, surface, boat, tides, units, isPro, legal = bundledLegalAreas() } = context;
   const { lineLimit } = request;
   const port = knownPort(request.portId);
-  const departure = request.departure ?? nextFirstLight(port, now);
+  const asked = request.departure ?? nextFirstLight(port, now);
   const searches = request.speciesIds.map((id) => ({
     species: resolveSpecies(id, { myWater: isPro ? context.myWater : undefined }),
     area: searchArea(request, port, id),
@@ -69,36 +74,31 @@ export async function planTrip(
   ]);
 
   const { cruiseKt } = boat ?? ASSUMED_HANDLING;
-  const atEntrance = departure + harborLeg(port, cruiseKt).ms;
-  const arrivalAt = (point: LatLon) =>
-    atEntrance + runningMs(flatDistanceNm(port.entrance, point), cruiseKt);
   const router = createRouter();
   const isWithinLimits = (point: LatLon) => !lineLimit || legal.keepsToLine(point, lineLimit);
-  const day = {
-    request,
-    port,
-    departure,
-    water,
-    forecast,
-    boat,
-    tides,
-    isPro,
-    router,
-    legal,
-    isWithinLimits,
-  };
-  function search(surveyed: Water) {
+  const day = { request, port, water, forecast, boat, tides, isPro, router, legal, isWithinLimits };
+  function search(departure: number, surveyed: Water) {
+    const arrivalAt = (point: LatLon) =>
+      departure + dockRunMs(port, flatDistanceNm(port.entrance, point), cruiseKt);
     const surveys = searches.map((one) => surveyWater(surveyed, one.species, one.area, arrivalAt));
-    return buildItinerary(surveys, { ...day, surveyed }) ?? findCause(surveys, port, router);
+    return (
+      buildItinerary(surveys, { ...day, departure, surveyed }) ?? findCause(surveys, port, router)
+    );
+  }
+  function leaveAt(departure: number) {
+    const dayEnd = tripDaylight(port, departure).end;
+    const isInWindow = dayEnd <= forecastWindow(now).end;
+    const found = search(departure, isInWindow ? water : frozenAt(water, now));
+    // An ocean model's run can end short of the window.
+    const isCutShort = typeof found === "string" && isInWindow && endsBefore(ocean, dayEnd, now);
+    return isCutShort ? search(departure, frozenAt(water, now)) : found;
   }
 
-  const dayEnd = tripDaylight(port, departure).end;
-  const isInWindow = dayEnd <= forecastWindow(now).end;
-  let itinerary = search(isInWindow ? water : frozenAt(water, now));
-  // An ocean model's run can end short of the window.
-  if (typeof itinerary === "string" && isInWindow && endsBefore(ocean, dayEnd, now))
-    itinerary = search(frozenAt(water, now));
-  if (typeof itinerary === "string") return { cause: itinerary, searchedNm };
+  const asAsked = leaveAt(asked);
+  if (typeof asAsked === "string") return { cause: asAsked, searchedNm };
+  const later = putOffForEbb(asAsked.outing, asAsked.timetable, now);
+  const putOff = later === null ? asAsked : leaveAt(later);
+  const itinerary = typeof putOff === "string" ? asAsked : putOff;
 
   const { outing, timetable, stops, route, best } = itinerary;
   const { lat, lon } = request.place ?? best;
@@ -118,7 +118,10 @@ export async function planTrip(
   const { weather } = outing;
   return {
     ...plan,
-    cautions: tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
+    cautions: [
+      ...tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
+      ...(plan.departure === asked ? [] : PUT_OFF),
+    ],
     timingInputs: toTimingInputs(outing, exposedSpan(plan, port)),
   };
 }

@@ -9,7 +9,7 @@ import { betterDeparture } from "./departures";
 import { hasBar } from "./harbor";
 import { knownPort } from "./request";
 import { applyTimetable, lastCheckedAt, retimeTrip } from "./retime";
-import { type RouteWeather, weatherSince } from "./routeWeather";
+import { isWholeForecast, type RouteWeather, weatherSince } from "./routeWeather";
 import type { Outing } from "./timetable";
 import { readOuting, toTimingInputs } from "./timingInputs";
 import { exposedSpan } from "./turnForHome";
@@ -40,16 +40,14 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   const boat = present.boat ?? before.boat;
   // Past hours limit nothing, and a later forecast no longer covers them.
   const weather = weatherSince(present.weather, now);
-  // A choice that the last check ruled out has lapsed, and does not come back unasked.
-  const ebbSide = trip.ebbChoice ? before.ebbSide : undefined;
-  const outing = { ...before, boat, tides, weather, ebbSide };
+  const outing = { ...before, boat, tides, weather };
 
   const span = exposedSpan(trip, port);
   const hours = weather(span);
   // A gap must never pass for an improvement, and the crew ashore has been told when to worry.
   const mayMoveLater =
     now < trip.departure &&
-    hours.every((hour) => hour.windSpeed !== null && hour.waveHeight !== null && !hour.isPartial) &&
+    isWholeForecast(hours) &&
     (!hasBar(port) || [span.start, span.end].every((time) => tides && tideAt(tides, time)));
   const held = mayMoveLater ? undefined : trip.turnForHome;
   // The times of a boat that is not known here must not give way to those of the assumed one.
@@ -69,7 +67,6 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   }).filter(({ lead }) => fresh.every((caution) => caution.lead !== lead));
   return {
     ...plan,
-    ...(held && !trip.ebbChoice && plan.ebbChoice && { ebbChoice: null }),
     betterDeparture: betterDeparture(outing, plan, now),
     cautions: [...carried, ...fresh],
   };

@@ -5,7 +5,7 @@ import { distanceNm, type LatLon } from "../../geo";
 import type { Stop, Trip } from "../../records/trip";
 import { createRouter, type Passage, type Router } from "../routing";
 import { describeClosure, stopCautions } from "./cautions";
-import { SHORT_DAY_MS } from "./departures";
+import { SHORT_DAY_MS, usableFishingMs } from "./departures";
 import { groundNear } from "./reasons";
 import { knownPort, MAX_RUN_NM, type NamedPlace } from "./request";
 import { applyTimetable, findHeldLimit } from "./retime";
@@ -100,7 +100,7 @@ export function editedTrip(
   const { stops = trip.stops, route = trip.route, ...distances } = rerouting ?? {};
   const inputs = { ...distances, ...(ebbSide && { ebbSide }) };
   const before = readOuting(trip, knownPort(trip.originPortId));
-  const outing = { ...before, ...inputs };
+  const outing = { ...before, ...inputs, ...(ebbSide && { chosenEbb: undefined }) };
   const moved = areSameStops(trip.stops, stops)
     ? trip
     : { ...trip, ...findDestination(trip, stops), stops, route, stopsChangedAt: now };
@@ -109,7 +109,7 @@ export function editedTrip(
   return {
     ...plan,
     ...(trip.timingInputs && { timingInputs: { ...trip.timingInputs, ...inputs } }),
-    betterDeparture: plan.fishingMs < SHORT_DAY_MS ? trip.betterDeparture : null,
+    betterDeparture: usableFishingMs(outing, plan) < SHORT_DAY_MS ? trip.betterDeparture : null,
     cautions: [
       ...replaceTimingCautions(others, { plan, outing, units }),
       ...stopCautions(plan, legal),

@@ -3,7 +3,8 @@ import type { Units } from "../../format/units";
 import { type Boat, isSameBoat } from "../../records/boat";
 import type { Trip } from "../../records/trip";
 import { knownPort } from "./request";
-import { type Outing, timetableFor } from "./timetable";
+import { isWholeForecast } from "./routeWeather";
+import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { replaceTimingCautions } from "./timingCautions";
 import { readOuting } from "./timingInputs";
 import type { Limit } from "./turnForHome";
@@ -44,7 +45,7 @@ export function retimeTrip(trip: Trip, boat: Boat | null, units: Units): Trip {
 
 /** The trip with an outing's times and fuel. Its stops, route and departure stay. */
 export function applyTimetable(trip: Trip, outing: Outing, held?: Limit): Trip {
-  const { arrivals, runOut, ...times } = timetableFor(outing, trip.departure, held);
+  const { arrivals, runOut, ...times } = timeAgain(trip, outing, held);
   // A forecast fetched after the boat left no longer covers the run out.
   const { worstHour } = lastCheckedAt(trip) > trip.departure ? trip.runOut : runOut;
   return {
@@ -53,6 +54,15 @@ export function applyTimetable(trip: Trip, outing: Outing, held?: Limit): Trip {
     runOut: { ...runOut, worstHour },
     stops: trip.stops.map((stop, index) => ({ ...stop, arrival: arrivals[index] })),
   };
+}
+
+/** A trip's new timetable. A way home that was ruled out is offered again only on whole, current data. */
+function timeAgain({ departure, ebbChoice }: Trip, outing: Outing, held?: Limit): Timetable {
+  const timetable = timetableFor(outing, departure, held);
+  if (ebbChoice || !timetable.ebbChoice) return timetable;
+  const hours = outing.weather({ start: departure, end: timetable.ebbChoice.after.dockTime });
+  if (!held && isWholeForecast(hours)) return timetable;
+  return { ...timetableFor({ ...outing, ebbSide: undefined }, departure, held), ebbChoice: null };
 }
 
 /** The trip's limit, if it rests on data that the trip does not hold and so cannot be ruled out. */

@@ -1,5 +1,5 @@
 import { maxBy } from "es-toolkit/array";
-import { type Weather, weatherAt, type WeatherField } from "../../conditions";
+import { type Weather, weatherAt } from "../../conditions";
 import type { LatLon } from "../../geo";
 import type { Sampler } from "../../ocean/sampling";
 import type { Handling } from "../../records/boat";
@@ -15,10 +15,8 @@ const SAMPLE_EVERY_NM = 6;
  */
 const FORECAST_REACH_NM = 16;
 
-interface RouteHour extends Weather, Pick<ForecastHour, "entranceWaveHeight"> {
-  /** Whether a stretch of the route lacks the wind or the waves that the rest has. */
-  isPartial: boolean;
-}
+type RouteHour = Weather & Pick<ForecastHour, "entranceWaveHeight" | "partialFields">;
+type LimitField = "windSpeed" | "waveHeight";
 
 /** The forecast for each whole hour that a span touches or lies between. */
 export type RouteWeather<Hour = RouteHour> = (span: Span) => Hour[];
@@ -31,13 +29,14 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
   const byHour = new Map<number, RouteHour>();
 
-  function survey(field: WeatherField, time: number) {
+  function survey(field: LimitField, time: number) {
     const values = points.map((point) => sampler.sample(field, point, time).value ?? -Infinity);
     const forecast = points.filter((_, index) => values[index] > -Infinity);
     const isOutOfReach = (point: LatLon, index: number) =>
       values[index] === -Infinity &&
       forecast.every((other) => flatDistanceNm(point, other) > FORECAST_REACH_NM);
     return {
+      field,
       atStart: isOutOfReach(points[0], 0) ? undefined : values.find((value) => value > -Infinity),
       peak: weatherAt(sampler, points[values.indexOf(Math.max(...values))], time),
       isPartial: forecast.length > 0 && points.some(isOutOfReach),
@@ -47,14 +46,25 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
   function worstAt(time: number): RouteHour {
     const [wind, seas] = [survey("windSpeed", time), survey("waveHeight", time)];
     const { windSpeed, windDirection, gust } = wind.peak;
-    const isPartial = wind.isPartial || seas.isPartial;
-    const worst: RouteHour = { ...seas.peak, windSpeed, windDirection, gust, isPartial };
+    const worst: RouteHour = { ...seas.peak, windSpeed, windDirection, gust };
+    const partial = [wind, seas].filter(({ isPartial }) => isPartial);
+    if (partial.length > 0) worst.partialFields = partial.map(({ field }) => field);
     if (seas.atStart !== undefined) worst.entranceWaveHeight = seas.atStart;
     byHour.set(time, worst);
     return worst;
   }
 
   return (span) => hoursAround(span).map((time) => byHour.get(time) ?? worstAt(time));
+}
+
+/** Whether an hour lacks the wind or the seas, on all of the route or a stretch of it. */
+export function lacksField(hour: ForecastHour, field: LimitField): boolean {
+  return hour[field] === null || (hour.partialFields?.includes(field) ?? false);
+}
+
+/** Whether every hour has its wind and seas. A gap must never pass for fair weather. */
+export function isWholeForecast(hours: readonly ForecastHour[]): boolean {
+  return !hours.some((hour) => lacksField(hour, "windSpeed") || lacksField(hour, "waveHeight"));
 }
 
 /** Each whole hour that a span touches or lies between. */

@@ -11,6 +11,7 @@ import type {
   TurnForHome,
 } from "../../records/tripTiming";
 import type { Span } from "../../time";
+import { type ChosenSide, sideOf } from "./ebbSide";
 import { harborLeg, runningMs } from "./harbor";
 import { type RouteWeather, weatherSince, worstHour } from "./routeWeather";
 import {
@@ -23,7 +24,7 @@ import {
 } from "./turnForHome";
 
 /** Everything that a trip's times depend on, except the departure. */
-export interface Outing extends Omit<TimingInputs, "hours"> {
+export interface Outing extends Omit<TimingInputs, "hours">, ChosenSide {
   port: Port;
   weather: RouteWeather<ForecastHour>;
 }
@@ -110,16 +111,16 @@ export function timetableFor(outing: Outing, departure: number, held?: Limit): T
 /** The turn on the skipper's side of the ebb. A side is offered only if it leaves time to fish. */
 function chooseTurn(
   way: WayHome,
-  { ebbSide }: Outing,
+  outing: Outing,
   homecomingAfter: (turn: TurnForHome) => Homecoming,
 ): Pick<Timetable, "turnForHome" | "ebbChoice"> {
-  const turns = findTurnsAroundEbb(way);
+  const turns = findTurnsAroundEbb(way, Math.min(...outing.approachesNm));
   if (!turns) return { turnForHome: findTurnForHome(way), ebbChoice: null };
   const sides = { before: homecomingAfter(turns.before), after: homecomingAfter(turns.after) };
   const isHeldBefore = way.otherLimits.some(({ limit }) => limit === "ebb");
   const usual = isHeldBefore || turns.after.limit === "ebbEnd" ? "before" : "after";
   if (sides[usual === "before" ? "after" : "before"].fishingMs === 0)
     return { turnForHome: findTurnForHome(way), ebbChoice: null };
-  const side = ebbSide ?? usual;
+  const side = sideOf(turns.avoid, outing) ?? usual;
   return { turnForHome: turns[side], ebbChoice: { avoid: turns.avoid, side, ...sides } };
 }

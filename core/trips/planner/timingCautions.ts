@@ -3,8 +3,8 @@ import { type Caution, judgeRestriction, missingDataCaution } from "../../condit
 import { type Ebb, ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
 import { usableFuelL } from "../../records/boat";
-import type { TripPlan } from "../../records/trip";
-import { formatClock, formatSpan, localDay } from "../../time";
+import type { Trip, TripPlan } from "../../records/trip";
+import { formatClock, formatSpan, localDay, spanContains } from "../../time";
 import { barEbbs, comingLight, hasBar } from "./harbor";
 import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 import { firstHourPastLimits } from "./routeWeather";
@@ -13,7 +13,7 @@ import { exposedSpan } from "./turnForHome";
 import { describeWeather, formatTripTime } from "./wording";
 
 export interface TimedPlan {
-  plan: Omit<TripPlan, "cautions">;
+  plan: Omit<TripPlan, "cautions"> & Pick<Trip, "checkedAt">;
   outing: Pick<Outing, "port" | "boat" | "tides" | "weather">;
   units: Units;
 }
@@ -30,6 +30,7 @@ const LEADS = {
   midnight: "This trip runs past midnight.",
 };
 const ON_THE_EBB = "on the ebb";
+const OUTBOUND_EBB = "You cross the bar outbound in the ebb to avoid";
 const NO_TIDES = missingDataCaution(
   "Tides",
   "The time to turn for home does not allow for the ebb.",
@@ -49,7 +50,7 @@ export function timingCautions(timed: TimedPlan): Caution[] {
 /** A plan's cautions with those of a new timetable. Without tides, those of the ebb stay as they were. */
 export function replaceTimingCautions(cautions: readonly Caution[], timed: TimedPlan): Caution[] {
   const endings = Object.values(LEADS);
-  if (timed.outing.tides) endings.push(ON_THE_EBB, NO_TIDES.lead);
+  if (timed.outing.tides) endings.push(ON_THE_EBB, OUTBOUND_EBB, NO_TIDES.lead);
   const isReplaced = ({ lead }: Caution) => endings.some((ending) => lead.endsWith(ending));
   return [
     ...cautions.filter((earlier) => !isReplaced(earlier)),
@@ -86,21 +87,27 @@ function fuel({ plan: { fuelL }, outing: { boat }, units }: TimedPlan): Caution[
 }
 
 /** A caution for every ebb that the boat crosses on, or would if it came home early, however weak. */
-function ebbs({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {
+function ebbs({ plan: { runOut, runHome, checkedAt = 0 }, outing }: TimedPlan): Caution[] {
   const [out, home] = [runOut.crossing.time, runHome.crossing.time];
   const met = barEbbs(barOf(outing, runOut.start), { start: out, end: home });
-  const leads = met.map(({ start, end }) => {
+  const leads = met.map(({ start, end, avoid }) => {
+    // A check after the crossing has no seas for it, and so takes the whole ebb as one to avoid.
+    if (avoid && spanContains(avoid, out) && checkedAt < out) return OUTBOUND_EBB;
     const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
     return ways.length > 0
-      ? `You cross the bar ${ways.join(" and ")}`
-      : "Coming home early could put you";
+      ? `You cross the bar ${ways.join(" and ")} ${ON_THE_EBB}`
+      : `Coming home early could put you ${ON_THE_EBB}`;
   });
   return uniq(leads).flatMap((lead) => {
     const described = met
       .filter((_, index) => leads[index] === lead)
       .map((ebb) => describeEbb(ebb, outing.port.timeZone));
-    return caution(`${lead} ${ON_THE_EBB}`, `(${described.join("; and ")}).`);
+    return caution(lead, `(${described.join("; and ")}).`);
   });
+}
+
+export function isOutboundEbbCaution({ lead }: Caution): boolean {
+  return lead === OUTBOUND_EBB;
 }
 
 /** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */

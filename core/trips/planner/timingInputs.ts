@@ -4,6 +4,7 @@ import { distanceNm } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import type { TimingInputs } from "../../records/tripTiming";
 import { DAY_MS, type Span, spanContains } from "../../time";
+import { plannedSide } from "./ebbSide";
 import { weatherOfHours } from "./routeWeather";
 import type { Outing } from "./timetable";
 
@@ -26,8 +27,11 @@ export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInpu
 
 /** The outing that a plan was last timed for, as far as the plan records it. */
 export function readOuting(plan: TripPlan, port: Port): Outing {
-  const { hours, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
-  return { ...inputs, port, weather: weatherOfHours(hours) };
+  const { hours, ebbSide, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
+  const planned = plannedSide(plan);
+  // A choice that the times no longer follow has lapsed, and does not come back unasked.
+  const choice = ebbSide && ebbSide === planned.ebbSide && planned;
+  return { ...inputs, ...choice, port, weather: weatherOfHours(hours) };
 }
 
 /**

@@ -51,12 +51,14 @@ export function findTurnForHome(way: WayHome): TurnForHome {
 
 /**
  * The turns on either side of the day's last ebb. Null if there is no ebb to avoid, or if weather or
- * fuel would not let the boat wait it out. Sunset alone does not rule that out.
+ * fuel would not let the boat wait it out. Sunset alone does not rule that out. A boat that waits
+ * must not come too soon even from `nearestNm`, nor too late from the way's own distance.
  */
 export function findTurnsAroundEbb(
   way: WayHome,
+  nearestNm = way.distanceNm,
 ): (Record<EbbSide, TurnForHome> & { avoid: Span }) | null {
-  const { handling, departure, distanceNm } = way;
+  const { port, handling, departure, distanceNm } = way;
   // An ebb known from earlier data binds only a boat that comes home before it.
   const [heldEbbs, otherLimits] = partition(way.otherLimits, ({ limit }) => limit === "ebb");
   const waiting = { ...way, otherLimits };
@@ -68,8 +70,9 @@ export function findTurnsAroundEbb(
   const starts: Limit[] = [{ limit: "ebb", limitTime: avoid.start }, ...heldEbbs];
   const before = turnBefore(earliestLimit(starts), way);
   if (waitEnd <= first.limitTime) return { avoid, before, after: turnBefore(first, way) };
-  if (findFirmLimits(waiting, waitEnd).some(({ limitTime }) => limitTime < waitEnd)) return null;
-  const time = avoid.end - runningMs(distanceNm, handling.cruiseKt);
+  const time = avoid.end - runningMs(nearestNm, handling.cruiseKt);
+  const inBy = time + dockRunMs(port, distanceNm, handling.cruiseKt) + TURN_MARGIN_MS;
+  if (findFirmLimits(waiting, inBy).some(({ limitTime }) => limitTime < inBy)) return null;
   return { avoid, before, after: { time, limit: "ebbEnd", limitTime: avoid.end } };
 }
 

@@ -6,9 +6,8 @@ import type { Run } from "../../records/tripTiming";
 import { SPECIES, type SpeciesId } from "../../species";
 import { formatClock, formatDayAndClock, localDay, MINUTE_MS, spanContains } from "../../time";
 import { SHORT_DAY_MS } from "./departures";
-import { phraseLimit } from "./limitWording";
+import { phraseLimit, turnWord } from "./limitWording";
 import { knownPort, type NamedPlace, type RangeLimit, type TripRequest } from "./request";
-import { areSameStops } from "./tripEdit";
 
 /** Joins items as "a, b and c". */
 export function listOf(items: readonly string[], conjunction: "and" | "or"): string {
@@ -43,19 +42,24 @@ export function formatTripTime(
   return (isSameDay ? formatClock : formatDayAndClock)(time, timeZone);
 }
 
+/** A plan's time to turn, as "by 12:40". */
+export function formatPlannedTurn(plan: TripPlan): string {
+  return `${turnWord(plan.turnForHome)} ${formatTripTime(plan, plan.turnForHome.time)}`;
+}
+
 /** Why the boat must turn, such as "the sun sets at 20:14". */
-function describeLimit(plan: TripPlan): string {
+export function describeLimit(plan: TripPlan): string {
   const { turnForHome, timingInputs } = plan;
   const clock = formatTripTime(plan, turnForHome.limitTime);
   return phraseLimit(turnForHome, clock, timingInputs?.tides ?? null);
 }
 
-const TURN_BY = "Turn for home by";
+const TURN_FOR_HOME = "Turn for home";
 const NO_TIME_TO_FISH = "This departure leaves no time to fish:";
 
 /** Whether a stored caution's lead came from `describeTurn`. */
 export function isTurnLead(lead: string): boolean {
-  return lead.startsWith(TURN_BY) || lead === NO_TIME_TO_FISH;
+  return lead.startsWith(TURN_FOR_HOME) || lead === NO_TIME_TO_FISH;
 }
 
 /** Describes when to turn for home and why, as a caution's lead and text. */
@@ -70,33 +74,11 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   }
   const little =
     fishingMs < SHORT_DAY_MS ? ` That leaves ${formatHours(fishingMs)} h to fish.` : "";
-  const when = formatTripTime(plan, turnForHome.time);
-  return turnForHome.limit === "ebbEnd"
-    ? { lead: `Turn for home at ${when},`, text: `to cross the bar after ${limit}.${little}` }
-    : { lead: `${TURN_BY} ${when},`, text: `to be in before ${limit}.${little}` };
-}
-
-/**
- * What a check or another phone's edit has changed: stops, warnings and the time, or nothing. A boat at
- * sea is told of the limit alone, since its time to turn depends on where it is.
- */
-export function describeNews(before: TripPlan, after: TripPlan, isAtSea = false): string {
-  const warnings = after.cautions
-    .filter(({ level, issued }) => level === "warning" || issued)
-    .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
-    .map(({ lead }) => (lead.endsWith(".") ? lead : `${lead}.`));
-  const edit = areSameStops(before.stops, after.stops) ? [] : ["The stops have changed."];
-  return [...edit, ...warnings, ...describeMove(before, after, isAtSea)].join(" ");
-}
-
-function describeMove(before: TripPlan, after: TripPlan, isAtSea: boolean): string[] {
-  const [was, is] = [before, after].map((plan) =>
-    plan.fishingMs > 0 ? formatTripTime(plan, plan.turnForHome.time) : null,
-  );
-  if (is === was) return [];
-  if (isAtSea) return [`Check the return clock: ${describeLimit(after)}.`];
-  if (!is) return [`No time is left to fish: ${describeLimit(after)}.`];
-  return [`Turn for home by ${is}${was ? `, not ${was}` : ""}: ${describeLimit(after)}.`];
+  const aim = turnForHome.limit === "ebbEnd" ? "cross the bar after" : "be in before";
+  return {
+    lead: `${TURN_FOR_HOME} ${formatPlannedTurn(plan)},`,
+    text: `to ${aim} ${limit}.${little}`,
+  };
 }
 
 /** Describes an hour as "wind 14 kt gusting 19, seas 5 ft at 9 s". */

@@ -6,7 +6,7 @@ import { type Crossing, crossingAt } from "./crossing";
 import { findTurn, homeSpeedKt, type Turn, unseenNm } from "./turnTime";
 
 /** Both ways home around an ebb from where the boat is, and the one that the clock is on. */
-interface WaysAroundEbb extends Record<EbbSide, Turn> {
+export interface WaysAroundEbb extends Record<EbbSide, Turn> {
   avoid: Span;
   side: EbbSide;
 }
@@ -23,8 +23,10 @@ export function crossingAfter(clock: ReturnClock, { time }: Turn): Crossing {
 /** Null unless an ebb cuts the day and the boat can still change to its other side. */
 export function findWaysAroundEbb(clock: ReturnClock): WaysAroundEbb | null {
   const { inputs, outlook, turn } = clock;
-  const turnOn = (ebbSide: EbbSide) =>
-    findTurn({ ...inputs, voyage: { ...inputs.voyage, ebbSide } }, outlook, 0, homeNmOf(clock));
+  function turnOn(ebbSide: EbbSide) {
+    const voyage = { ...inputs.voyage, ebbSide, chosenEbb: undefined };
+    return findTurn({ ...inputs, voyage }, outlook, 0, homeNmOf(clock));
+  }
   const [before, after] = [turnOn("before"), turnOn("after")];
   if (!turn.lastEbb || before.time === after.time) return null;
   const side = turn.time === before.time ? "before" : "after";

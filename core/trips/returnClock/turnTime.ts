@@ -2,6 +2,7 @@ import { ebbBasis, LONGEST_EBB_MS } from "../../conditions/tides";
 import { distanceNm, type LatLon } from "../../geo";
 import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
+import { sideOf } from "../planner/ebbSide";
 import { harborLeg, hasBar, runningMs } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";
 import {
@@ -140,7 +141,6 @@ export function findTurn(
 ): Turn {
   const { harbor, now } = inputs;
   const { port } = harbor;
-  const { ebbSide } = inputs.voyage;
   const cruiseKt = homeSpeedKt(inputs);
   const homeMs = dockRunMs(port, homeNm, cruiseKt);
   const limits: ClockLimit[] = [{ limit: "sunset", limitTime: outlook.sunset }];
@@ -155,6 +155,7 @@ export function findTurn(
   const bar = barAhead(inputs);
   const last = findLastEbb(bar, { start: now, end: first });
   const lastEbb = last && last.avoid;
+  const ebbSide = lastEbb && sideOf(lastEbb, inputs.voyage);
   if (last && ebbSide === "after" && last.waitEnd > first) {
     const firm = limits.filter(({ limit }) => limit !== "sunset");
     const { weatherLimit } = surveyForecast(inputs, outlook.way, last.waitEnd);

@@ -5,7 +5,7 @@ import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { entranceKey, portsInReach } from "../../offline";
 import { fuelBurnedL, type FuelSystem } from "../../records/boat";
 import { ebbSideSchema } from "../../records/tripTiming";
-import { HOUR_MS, instantSchema, MINUTE_MS } from "../../time";
+import { HOUR_MS, instantSchema, MINUTE_MS, spanSchema } from "../../time";
 import { harborLeg } from "../planner/harbor";
 import { dockRunMs } from "../planner/turnForHome";
 import { findWayIn, isAtDock, isClearOfShore, locate } from "./harbors";
@@ -63,8 +63,9 @@ const voyageSchema = z.object({
   heldLimit: z
     .object({ limit: z.enum(["weather", "forecastEnd"]), limitTime: instantSchema })
     .nullable(),
-  /** The skipper's latest choice, made on the trip or on the clock. */
+  /** The skipper's latest choice, made on the trip or on the clock, and the ebb that it was about. */
   ebbSide: ebbSideSchema.optional(),
+  chosenEbb: spanSchema.optional(),
   /** The trip's side as last seen, by which a change to it is noticed. */
   plannedEbbSide: ebbSideSchema.optional(),
 });

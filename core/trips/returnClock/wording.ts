@@ -5,7 +5,7 @@ import { formatRange } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import { formatDuration, MINUTE_MS } from "../../time";
 import { hasBar } from "../planner/harbor";
-import { phraseLimit } from "../planner/limitWording";
+import { phraseLimit, turnWord } from "../planner/limitWording";
 import { formatHours, formatTripTime } from "../planner/wording";
 import type { ReturnClock } from "./clock";
 import type { Crossing, RunIn } from "./crossing";
@@ -58,9 +58,9 @@ function phraseClockLimit({ harbor }: ClockInputs, { limit, limitTime }: ClockLi
   return phraseLimit({ limit, limitTime }, when, harbor.tides);
 }
 
-/** A turn's time as "by 12:40" or, for a boat that must not come sooner, "at 18:10". */
-export function formatTurnTime(inputs: ClockInputs, { limit, time }: Turn): string {
-  return `${limit === "ebbEnd" ? "at" : "by"} ${formatClockTime(inputs, time)}`;
+/** A turn's time, as "by 12:40". */
+export function formatTurnTime(inputs: ClockInputs, turn: Turn): string {
+  return `${turnWord(turn)} ${formatClockTime(inputs, turn.time)}`;
 }
 
 /** Describes a turn as "Turn by 12:40 · bar 14:35 on the flood". */

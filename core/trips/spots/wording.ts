@@ -1,6 +1,7 @@
 import { measure, type Units } from "../../format/units";
 import type { Species } from "../../species";
 import { formatClock, formatDuration, HOUR_MS, MINUTE_MS } from "../../time";
+import { turnWord } from "../planner/limitWording";
 import type { TurnFromPoint } from "../returnClock";
 import type { Ranking, Rating } from "./rating";
 import type { ListedSpot, FoundSpots } from "./search";
@@ -45,5 +46,5 @@ export function describeMove(there: TurnFromPoint, turnHere: number, zone: strin
     stayMs < 2 * HOUR_MS
       ? `${Math.floor(stayMs / MINUTE_MS)} min`
       : `${Math.floor(stayMs / HOUR_MS)} h`;
-  return `Turn by ${formatClock(there.time, zone)}, ${change} · ${stay} to fish`;
+  return `Turn ${turnWord(there)} ${formatClock(there.time, zone)}, ${change} · ${stay} to fish`;
 }

@@ -1,20 +1,23 @@
-import { maxBy, uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array";
 import { peakOf, type Weather, type WeatherField } from "../../conditions";
 import { ebbBasis } from "../../conditions/tides";
 import { type LayerId, OUTLOOK_LAYERS } from "../../ocean/layers";
 import { WEEK_DAYS } from "../../ocean/sampling";
 import { ASSUMED_HANDLING } from "../../records/boat";
-import { HOUR_MS, localDay, type Span } from "../../time";
-import { earliestDeparture } from "../planner/departures";
+import type { ForecastHour } from "../../records/tripTiming";
+import { localDay, type Span } from "../../time";
+import {
+  bestTimetableOn,
+  earliestDeparture,
+  LEAST_WINDOW_MS,
+  usableFishingMs,
+} from "../planner/departures";
 import { hasBar, spansToAvoid, usableLight } from "../planner/harbor";
-import { firstHourPastLimits, type RouteWeather } from "../planner/routeWeather";
-import { barOf, type Outing, type Timetable, timetableFor } from "../planner/timetable";
-import { TURN_MARGIN_MS } from "../planner/turnForHome";
+import { firstHourPastLimits, lacksField, type RouteWeather } from "../planner/routeWeather";
+import { barOf, type Outing, type Timetable } from "../planner/timetable";
 
 /** The days that the hourly forecast always covers whole. */
 const HOURLY_DAYS = 3;
-/** The least time on the grounds that counts as a window. */
-const LEAST_WINDOW_MS = HOUR_MS;
 const NEEDED_FIELDS = { wind: "windSpeed", waves: "waveHeight" } as const;
 
 interface WeekOuting extends Outing {
@@ -41,6 +44,8 @@ export interface WeekDay extends Span {
   gaps: LayerId[];
   /** The parts of the ebbs to avoid. Null where there is no bar, or no prediction for it. */
   ebbs: Span[] | null;
+  /** Whether there is a bar whose ebbs are not known. */
+  lacksTides: boolean;
   /** The departure that leaves the most fishing, as the planner times it. Null on a day that is over. */
   timetable: Timetable | null;
   /** The time on the grounds, on a day with a window. */
@@ -61,32 +66,18 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
   const { port, tides } = outing;
   const light = usableLight(port, span.start);
   const ahead = { start: earliestDeparture(port, span.start, now), end: light.end };
-  const lastDeparture = light.end - TURN_MARGIN_MS;
-  const hours: Weather[] = ahead.start < lastDeparture ? outing.weather(ahead) : [];
-  const ebbs = hasBar(port) && ebbBasis(tides, light) ? spansToAvoid(barOf(outing), light) : null;
+  const timetable = bestTimetableOn(outing, span.start, now);
+  const hours = timetable ? outing.weather(ahead) : [];
+  const lacksTides = hasBar(port) && !ebbBasis(tides, light);
+  const ebbs = hasBar(port) && !lacksTides ? spansToAvoid(barOf(outing), light) : null;
   const gaps = findGaps(hours, hourlyUntil);
-
-  const isRough = hours.map((hour) => firstHourPastLimits([hour], outing.boat ?? ASSUMED_HANDLING));
-  const lulls = hours.filter((_, index) => isRough[index - 1] && !isRough[index]);
-  const chances = [
-    ahead.start,
-    ...lulls.map(({ time }) => time),
-    ...(ebbs ?? []).map(({ end }) => end),
-  ];
-  const timetables = chances
-    .filter((time) => time >= ahead.start)
-    .map((time) => earliestDeparture(port, span.start, time))
-    .filter((departure) => departure < lastDeparture)
-    .map((departure) => timetableFor(outing, departure));
-  const fishingMsOf = ({ fishingMs, runOut: { crossing } }: Timetable) =>
-    ebbs?.some(({ start, end }) => start < crossing.time && crossing.time < end) ? 0 : fishingMs;
-  const timetable = maxBy(timetables, fishingMsOf) ?? null;
 
   function judge(): WeekDay["verdict"] {
     if (!timetable) return "over";
     // A gap must never pass for fair weather.
-    if (fishingMsOf(timetable) >= LEAST_WINDOW_MS) return gaps.length > 0 ? "gap" : "window";
-    if (isRough.some(Boolean)) return "rough";
+    if (usableFishingMs(outing, timetable) >= LEAST_WINDOW_MS)
+      return gaps.length > 0 ? "gap" : "window";
+    if (firstHourPastLimits(hours, outing.boat ?? ASSUMED_HANDLING)) return "rough";
     return gaps.length > 0 ? "gap" : "short";
   }
 
@@ -104,6 +95,7 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
     roughest: readPeak("waveHeight"),
     gaps,
     ebbs,
+    lacksTides,
     timetable,
     fishing:
       timetable && verdict === "window"
@@ -112,10 +104,10 @@ function timeDay(outing: WeekOuting, span: Span, hourlyUntil: number, now: numbe
   };
 }
 
-function findGaps(hours: readonly Weather[], hourlyUntil: number): LayerId[] {
+function findGaps(hours: readonly ForecastHour[], hourlyUntil: number): LayerId[] {
   const layerIds = (["wind", "waves"] as const).flatMap((id) =>
     hours
-      .filter((hour) => hour[NEEDED_FIELDS[id]] === null)
+      .filter((hour) => lacksField(hour, NEEDED_FIELDS[id]))
       .map(({ time }) => (time > hourlyUntil ? OUTLOOK_LAYERS[id] : id)),
   );
   return uniq(layerIds);

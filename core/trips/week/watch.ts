@@ -21,8 +21,9 @@ export const watchedDaySchema = z.object({
 export type WatchedDay = z.infer<typeof watchedDaySchema>;
 
 /** Whether a day has a window, or null if a gap leaves that open. */
-export function hasWindow({ verdict }: WeekDay): boolean | null {
-  return verdict === "gap" ? null : verdict === "window";
+export function hasWindow({ verdict, lacksTides }: WeekDay): boolean | null {
+  if (verdict === "window") return lacksTides ? null : true;
+  return verdict === "gap" ? null : false;
 }
 
 /** How a watched day's window has changed since its last check, if the skipper should hear of it. */

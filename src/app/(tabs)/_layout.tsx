@@ -1,6 +1,6 @@
 import { WelcomeGate } from "@/account/components/WelcomeGate";
 import { AttachedTabs } from "@/map/components/AttachedTabs";
-import { useTripReminders } from "@/offline/reminders";
+import { useTripReminders } from "@/trips/reminders";
 import { useOpenedFiles } from "@/saved/openedFile";
 import { useNotificationTaps } from "@/services/reminders";
 import { FONT } from "@/ui/fonts";

@@ -1,4 +1,4 @@
-import { remindOfFeedingPeriods } from "@/offline/reminders";
+import { remindOfFeedingPeriods } from "@/trips/reminders";
 import { mayRemindLate, openAlarmSettings } from "@/services/reminders";
 import { reminderChoicesState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";

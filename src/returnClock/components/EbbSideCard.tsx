@@ -1,6 +1,7 @@
-import { changeVoyage } from "@/returnClock/following";
+import { chooseEbbSide } from "@/returnClock/corrections";
 import { Card } from "@/ui/Card";
 import { ChoiceList } from "@/ui/ChoiceList";
+import { Text } from "@/ui/Text";
 import { ebbSideSchema } from "@core/records/tripTiming";
 import { formatSpan } from "@core/time";
 import { describeWayHome, findWaysAroundEbb, type ReturnClock } from "@core/trips/returnClock";
@@ -22,8 +23,14 @@ export function EbbSideCard({ clock }: { clock: ReturnClock }) {
           label: `Home ${side} it`,
           detail: describeWayHome(clock, ways[side]),
         }))}
-        onChoose={(ebbSide) => void changeVoyage({ ebbSide })}
+        onChoose={(side) => void chooseEbbSide(ways, side)}
       />
+      {ways.side === "after" && ways.after.limit === "ebbEnd" && (
+        <Text variant="small" color="caution">
+          You will be in after dark. Tell whoever has your float plan, or they may report you
+          overdue.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatMeasure, MISSING } from "@core/format/units";
 import type { Trip } from "@core/records";
-import { formatHours, formatTripTime } from "@core/trips/planner";
+import { formatHours, formatPlannedTurn } from "@core/trips/planner";
 import { hasStop } from "@core/trips/planner/tripEdit";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -27,11 +27,11 @@ import { StopPlaceDialog } from "./StopPlaceDialog";
 
 /** What the stops cost, in one line that follows each change. */
 export function DaySummary({ trip }: { trip: Trip }) {
-  const { turnForHome, fishingMs, fuelL } = trip;
+  const { fishingMs, fuelL } = trip;
   const units = useUnits();
   const isOnClock = useIsOnReturnClock(trip);
   const parts = [
-    fishingMs > 0 && !isOnClock && `Turn by ${formatTripTime(trip, turnForHome.time)}`,
+    fishingMs > 0 && !isOnClock && `Turn ${formatPlannedTurn(trip)}`,
     fishingMs > 0 ? `${formatHours(fishingMs)} h fishing` : "No time to fish",
     fuelL !== null && formatMeasure("fuelL", fuelL, units),
   ];

@@ -16,6 +16,7 @@ import {
   lastCheckedAt,
   speciesList,
 } from "@core/trips/planner";
+import { turnWord } from "@core/trips/planner/limitWording";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { DayTimeline } from "./DayTimeline";
@@ -74,7 +75,7 @@ function Headline({ trip }: { trip: Trip }) {
       {!isOnClock && (
         <Figure
           isLarge
-          label={turnForHome.limit === "ebbEnd" ? "Turn at" : "Turn by"}
+          label={`Turn ${turnWord(turnForHome)}`}
           figure={fishingMs > 0 ? formatTripTime(trip, turnForHome.time) : MISSING}
         />
       )}

@@ -8,7 +8,14 @@ import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { stopWatchingDay, watchKey } from "@/week/watching";
 import { localTime } from "@core/time";
-import { canRecheck, isTripOpen, knownPort, lastCheckedAt, tripTitle } from "@core/trips/planner";
+import {
+  canRecheck,
+  hasTripWindow,
+  isTripOpen,
+  knownPort,
+  lastCheckedAt,
+  tripTitle,
+} from "@core/trips/planner";
 import { describeLastCheck, describeOuting, type WatchedDay } from "@core/trips/week";
 import { sortBy } from "es-toolkit/array";
 import { router } from "expo-router";
@@ -39,7 +46,7 @@ export function WatchCard() {
           key={trip.id}
           {...describe(tripTitle(trip), trip.originPortId, trip.departure, {
             time: lastCheckedAt(trip),
-            hasWindow: trip.fishingMs > 0,
+            hasWindow: hasTripWindow(trip),
           })}
           onPress={() => router.navigate(`/trip/${trip.id}`)}
         />

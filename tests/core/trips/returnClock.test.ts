@@ -114,6 +114,13 @@ describe("with a predicted current", () => {
     }
   });
 
+  test("a choice to be in before the evening's ebb does not bind the morning's", async () => {
+    const forecast = await forecastOf((_, time) => (time >= at(16) ? 30 : 8));
+    const choice = { ebbSide: "before", chosenEbb: { start: at(17), end: at(21) } };
+    const { turn, phase } = clockWith(19, 4, { ...choice, forecast, now: at(8) });
+    expect([turn.limit, phase]).toEqual(["weather", "open"]);
+  });
+
   test("an ebb in the afternoon offers an early return until it is too late for one", () => {
     expect(findWaysAroundEbb(clockWith(15, 4)).side).toBe("after");
     expect(clockTime(clockWith(15, 4, { ebbSide: "before" }).turn.time)).toBe("10:56");

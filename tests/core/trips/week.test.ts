@@ -8,13 +8,15 @@ import {
   describeBarWindows,
   describeWeekDay,
   eveningBefore,
+  hasWindow,
   readWeek,
   usualGrounds,
   weekGapCautions,
 } from "@core/trips/week";
+import { tidesWithEbbAt } from "@tests/support/currents";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, planOn, tidesWithHighAt } from "@tests/support/planning";
-import { LAYERS, pass } from "@tests/support/reporting";
+import { forecast, LAYERS, pass } from "@tests/support/reporting";
 import { GUIDE_CANYON, onDay, weekLayers, WESTPORT } from "@tests/support/week";
 import { omit } from "es-toolkit/object";
 
@@ -51,6 +53,39 @@ test("a boat waits for a rough morning to ease, and for an ebb at first light to
   expect(describeBarWindows(afterEbb, { port: WESTPORT, tides }).text).toMatch(
     /^08:12–13:54\. Avoid the ebb 01:30–08:12 and 13:54–20:36/,
   );
+});
+
+test("a plan for first light waits for the ebb as the week does, and one for a named hour warns", async () => {
+  const ocean = oceanOf(
+    ...Object.values({ ...LAYERS, depth: pass("depth", 1500), ...weekLayers() }),
+  );
+  const leaving = (departure) =>
+    planOn(ocean, WESTPORT.id, ["albacore"], {
+      now: onDay(0, 21),
+      boat: BOAT,
+      tides: tidesWithEbbAt(onDay(1, 6), 4),
+      request: { departure, place: GUIDE_CANYON },
+    });
+  const leadsOf = ({ cautions }) => cautions.map(({ lead }) => lead);
+
+  const usual = await leaving(null);
+  expect(clock(usual.departure)).toBe("08:00");
+  expect(leadsOf(usual)).toContain("You leave after the ebb to avoid,");
+
+  const early = await leaving(onDay(1, 5));
+  expect(clock(early.departure)).toBe("05:00");
+  expect(leadsOf(early)).toContain("You cross the bar outbound in the ebb to avoid");
+  expect(early.betterDeparture).not.toBeNull();
+});
+
+test("a day is not called open on half a route's forecast, or on a bar with no tides", async () => {
+  const layers = weekLayers();
+  const [, blind] = await daysOf(layers);
+  expect([blind.verdict, hasWindow(blind)]).toEqual(["window", null]);
+
+  const wind = forecast("wind", [({ lon }) => (lon < -124.4 ? NaN : 4), 0, 5]);
+  const [, partial] = await daysOf({ ...layers, wind });
+  expect([partial.verdict, partial.gaps]).toEqual(["gap", ["wind"]]);
 });
 
 test("after sunset today is over, and a change of the clocks skips no day", async () => {

@@ -1,7 +1,7 @@
 import { loadTides } from "@/conditions/data";
 import { oceanState, refreshManifest } from "@/ocean/manifest";
 import { hasTileFile } from "@/ocean/tileFiles";
-import { useTripReminders } from "@/offline/reminders";
+import { useTripReminders } from "@/trips/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { clockState } from "@/returnClock/clock";
 import {

@@ -1,4 +1,4 @@
-import { useTripReminders } from "@/offline/reminders";
+import { useTripReminders } from "@/trips/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { queryClient } from "@/services/queries";
 import { refreshNow } from "@/services/useNow";

@@ -1,7 +1,7 @@
 import { followTripProgress, useTarget } from "@/helm/targets";
 import { positionState } from "@/map/position";
 import { openPacks, readPacks } from "@/offline/packs";
-import { useTripReminders } from "@/offline/reminders";
+import { useTripReminders } from "@/trips/reminders";
 import { saveTrip, updatePacks } from "@/offline/saving";
 import { ensureReport } from "@/reports/writing";
 import { skipBackoff } from "@/services/backoff";

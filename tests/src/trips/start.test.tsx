@@ -52,12 +52,12 @@ test("once there is a signal, it checks the open trips that were not checked jus
   };
   const checkTimes = () => trips.map(({ id }) => readRecord("trips", id).checkedAt);
 
-  connectionState.isOnline = false;
+  server.hasSignal = false;
   stop = startTrips();
   await settle();
   expect(checkTimes()).toEqual([-10, -0.1, -10, -10].map(at));
 
-  connectionState.isOnline = true;
+  server.hasSignal = connectionState.isOnline = true;
   await settle();
   expect(checkTimes()).toEqual([0, -0.1, -10, -10].map(at));
   expect(requestsTo(recheckTrip)).toHaveLength(1);

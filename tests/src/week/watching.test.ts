@@ -1,4 +1,5 @@
 import { resetAccountState } from "@/services/accountState";
+import { connectionState } from "@/services/connection";
 import { weekState } from "@/services/storedStates";
 import { syncNow } from "@/sync";
 import { receiveCheckWakes, startWeek } from "@/week/start";
@@ -42,7 +43,8 @@ async function wakeWith(layers: object) {
   phone.now += HOUR_MS;
   phone.reminders.clear();
   await wake();
-  return [...phone.reminders.values()].map(({ title, body }) => `${title}. ${body}`);
+  const news = [...phone.reminders.values()].filter(({ id }) => id.includes("-news/"));
+  return news.map(({ title, body }) => `${title}. ${body}`);
 }
 
 async function chartTrip(changes) {
@@ -82,7 +84,7 @@ test("a failed feed or a lost signal is no news, and does not count as a check",
 });
 
 test("a charted trip's window is checked too", async () => {
-  const trip = await chartTrip({ fishingMs: 5 * HOUR_MS });
+  const trip = await chartTrip({ fishingMs: 5 * HOUR_MS, cautions: [] });
   function answerWith(fishingMs) {
     server.handlers[recheckTrip.path] = () =>
       writeOnServer("trips", { ...trip, fishingMs }).then(() => ({}));
@@ -93,6 +95,16 @@ test("a charted trip's window is checked too", async () => {
   ]);
   expect(await answerWith(0)).toEqual([]);
   expect(await answerWith(HOUR_MS)).toEqual([expect.stringContaining("A window has opened.")]);
+});
+
+test("a wake moves the alarms with the turn, even if the last call before it found no signal", async () => {
+  const turnAt = (hour) => ({ ...planned.turnForHome, time: onDay(2, hour) });
+  const trip = await chartTrip({ turnForHome: turnAt(15) });
+  server.handlers[recheckTrip.path] = () =>
+    writeOnServer("trips", { ...trip, turnForHome: turnAt(12) }).then(() => ({}));
+  connectionState.isOnline = false;
+  await wakeWith(weekLayers());
+  expect(phone.reminders.get(`trips/${trip.id}/turn/now`).time).toBe(onDay(2, 12));
 });
 
 test("wakes and evening reminders last as long as something is watched", async () => {

@@ -80,7 +80,7 @@ export function forecastFindings(evidence: Evidence): Finding[] {
         : gap(`${subject} for part of the trip`)),
     ];
   });
-  const isPartial = hours.some((hour) => hour.isPartial);
+  const isPartial = hours.some((hour) => hour.partialFields);
   return isPartial ? [...findings, ...gap("Forecast for part of the route")] : findings;
 }
 

@@ -4,7 +4,13 @@ import { formatRange } from "@core/format/navigation";
 import { formatMeasure, type Units } from "@core/format/units";
 import type { TripPlan } from "@core/records";
 import { formatDuration, MINUTE_MS } from "@core/time";
-import { describeWeather, formatTripTime, knownPort, listOf, withPort } from "@core/trips/planner";
+import {
+  describeWeather,
+  formatPlannedTurn,
+  knownPort,
+  listOf,
+  withPort,
+} from "@core/trips/planner";
 import { neighborPort } from "@core/trips/planner/question";
 import { groupBy, maxBy, uniq } from "es-toolkit/array";
 import { changeDeparture } from "../departure";
@@ -85,12 +91,12 @@ function describeLeaders(planned: readonly PortPlan[]): string {
 }
 
 function summarize(plan: TripPlan, units: Units): string {
-  const { runOut, runHome, fishingMs, fuelL, turnForHome, stops } = plan;
+  const { runOut, runHome, fishingMs, fuelL, stops } = plan;
   const fuel = fuelL === null ? "" : `, ${formatMeasure("fuelL", fuelL, units)} in all`;
   return [
     `${formatRange(runOut.distanceNm)} out${fuel}. ${describeScores(stops)}.`,
     fishingMs > 0
-      ? `${formatDuration(fishingMs)} to fish, turning by ${formatTripTime(plan, turnForHome.time)}.`
+      ? `${formatDuration(fishingMs)} to fish, turning ${formatPlannedTurn(plan)}.`
       : "No time to fish.",
     `Run home: ${describeWeather(runHome.worstHour, units)}.`,
   ].join("\n");

@@ -1,10 +1,18 @@
+import { bundledLegalAreas } from "@core/chart";
 import { UNAVAILABLE, WEATHER_FIELDS } from "@core/conditions";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { boundsAround } from "@core/geo";
 import { forecastWindow, openSampler } from "@core/ocean/sampling";
 import { tripSchema } from "@core/records";
 import { DAY_MS, HOUR_MS } from "@core/time";
-import { canRecheck, describeNews, recheckedTrip, retimeTrip } from "@core/trips/planner";
+import {
+  canRecheck,
+  describeNews,
+  hasTripWindow,
+  recheckedTrip,
+  retimeTrip,
+} from "@core/trips/planner";
+import { editedTrip } from "@core/trips/planner/rerouting";
 import { weatherAlong } from "@core/trips/planner/routeWeather";
 import FORMAT_1 from "@tests/fixtures/format-1.json";
 import { tidesWithEbbAt } from "@tests/support/currents";
@@ -30,8 +38,8 @@ const GALE = {
 const WARNED = quietReport(NOW, { active: [GALE], bar: { status: "restricted" } });
 const SILENT = { ...quietReport(NOW), alerts: UNAVAILABLE, bar: UNAVAILABLE };
 
-function worldOf({ wind = CALM, now = NOW, ...changes }: any) {
-  const ocean = oceanOf(...Object.values({ ...LAYERS, wind }).filter(Boolean));
+function worldOf({ wind = CALM, waves = LAYERS.waves, now = NOW, ...changes }: any) {
+  const ocean = oceanOf(...Object.values({ ...LAYERS, wind, waves }).filter(Boolean));
   return { ocean, now, tides: TIDES, boat: BOAT, marineReport: quietReport(now), ...changes };
 }
 
@@ -69,6 +77,52 @@ test("under way, a check keeps both ways round the ebb on offer, and the turn no
   expect(trip.ebbChoice.side).toBe("before");
   const checked = await recheck(trip, { tides: tidesWithEbbAt(at(13), 3), now: at(3) });
   expect([checked.turnForHome, checked.ebbChoice.side]).toEqual([trip.turnForHome, "before"]);
+});
+
+describe("the ebb", () => {
+  const seas = (heightM) => ({ waves: forecast("waves", [heightM, 10, 270, heightM, 10, 270]) });
+  const edit = (trip, changes = {}) =>
+    editedTrip(trip, { edit: changes, rerouting: null } as any, {
+      legal: bundledLegalAreas(),
+      units: DEFAULT_UNITS,
+      now: NOW,
+    });
+
+  test("that grows past dusk does not keep out a boat that chose to be in after it by daylight", async () => {
+    const tides = tidesWithEbbAt(at(11.75), 3);
+    const trip = edit(await charted({ tides, ...seas(1) }), { ebbSide: "after" });
+    expect(trip.ebbChoice).toMatchObject({ side: "after", after: { isDark: false } });
+    const checked = await recheck(trip, { tides, boat: { ...BOAT, seaLimitM: 3 }, ...seas(2.5) });
+    expect([checked.ebbChoice.side, checked.turnForHome.limit]).toEqual(["before", "ebb"]);
+  });
+
+  test("that weather would not let the boat wait out stays so through a gap and an edit", async () => {
+    const tides = tidesWithEbbAt(at(14), 4);
+    const trip = await charted({ tides, wind: windFrom(15) });
+    const blind = await recheck(trip, { tides, wind: null });
+    const edited = edit(blind, { ebbSide: "after" });
+    expect([trip, blind, edited].map(({ ebbChoice }) => ebbChoice)).toEqual([null, null, null]);
+    expect(edited.turnForHome).toEqual(trip.turnForHome);
+    expect((await recheck(edited, { tides })).ebbChoice.side).toBe("before");
+  });
+
+  test("that is waited out is turned for at a time, and is news for the people ashore", async () => {
+    const trip = await charted({ tides: tidesWithEbbAt(at(14), 4) });
+    expect(describeNews(trip, edit(trip, { ebbSide: "after" }))).toMatch(
+      /^Turn for home at .* You are now due back at \d\d:\d\d\. Tell whoever has your float plan\.$/,
+    );
+  });
+
+  test("that a bigger sea stretches over the departure closes the window, until the boat has left", async () => {
+    const world = { tides: tidesWithEbbAt(at(-0.75), 3), boat: { ...BOAT, seaLimitM: 3 } };
+    const trip = await charted({ ...world, ...seas(1) });
+    const checked = await recheck(trip, { ...world, ...seas(2.5) });
+    expect(describeNews(trip, checked)).toMatch(
+      /^The window has closed\. .*You cross the bar outbound in the ebb to avoid\./,
+    );
+    expect(checked.betterDeparture).toBeGreaterThan(trip.departure);
+    expect(hasTripWindow(await recheck(trip, { ...world, ...seas(2.5), now: at(3) }))).toBe(true);
+  });
 });
 
 test("a stored trip holds its currents, so that a new ebb limit re-times it with no signal", async () => {
