@@ -1,6 +1,7 @@
 import { portById, timeZoneAt } from "../chart";
 import { instantOf, ISO_DAY_FORMAT } from "../format/typedTime";
 import { isConfirmed, timeZoneOf } from "../records";
+import { isDayWritten } from "../records/day";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, localTime, MINUTE_MS } from "../time";
@@ -80,8 +81,6 @@ function notesEntry(record: Stored<"days">, zone: string): LogEntry<"days"> {
   return { kind: "days", record, speciesIds: [], time, zone, day: record.id };
 }
 
-const hasNotes = ({ crew, note, fuelL }: Stored<"days">) => (crew ?? note ?? fuelL) !== undefined;
-
 /** When each trip's first track or catch was, by trip. A boat may go on another day than it planned. */
 function firstTimesOfTrips({ catches = [], tracks = [] }: Logbook): Map<string, number> {
   const times = new Map<string, number>();
@@ -122,7 +121,7 @@ export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
     ...observations.map(observationEntry),
     ...trips,
     ...tracks,
-    ...days.filter(hasNotes).map((record) => notesEntry(record, homeZone)),
+    ...days.filter(isDayWritten).map((record) => notesEntry(record, homeZone)),
   ].sort((a, b) => b.time - a.time);
 }
 

@@ -44,7 +44,7 @@ export function entryTitle({ kind, record }: LogEntry): string {
     case "tracks":
       return record.name;
     case "days":
-      return "Crew and notes";
+      return (record.crew ?? record.note) ? "Crew and notes" : "Day on the water";
   }
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { boundsSchema } from "../geo";
 import { instantSchema } from "../time";
-import { noteSchema, ownedSchema, textUpTo } from "./common";
+import { MAX_NOTE_LENGTH, noteSchema, ownedSchema, textUpTo } from "./common";
 
 const MAX_CREW_LENGTH = 300;
 const MAX_WATER_SIDE = 128;
@@ -39,6 +39,17 @@ export const daySchema = ownedSchema.extend({
   note: noteSchema.optional(),
   /** The fuel that the angler says was used. */
   fuelL: z.number().min(0).max(MAX_DAY_FUEL_L).optional(),
+  /** Set if the angler added the day by hand, so that it counts with nothing else written. */
+  isAdded: z.literal(true).optional(),
+  /** What an old log said of the day, even if nothing. Undoing the import takes back just this. */
+  importedNote: z.string().max(MAX_NOTE_LENGTH).optional(),
   water: dayWaterSchema.optional(),
 });
 export type DayRecord = z.infer<typeof daySchema>;
+
+/** The fields that come from the angler. The app keeps the water by itself. */
+export const WRITTEN_DAY_FIELDS = ["crew", "note", "fuelL", "isAdded", "importedNote"] as const;
+
+export function isDayWritten(day: DayRecord): boolean {
+  return WRITTEN_DAY_FIELDS.some((name) => day[name] !== undefined);
+}

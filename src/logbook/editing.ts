@@ -8,9 +8,11 @@ import {
 } from "@/sync";
 import { deleteTrip } from "@/trips/tripActions";
 import type { LogEntry, LogKind } from "@core/logbook";
+import { WRITTEN_DAY_FIELDS } from "@core/records/day";
+import { tabulate } from "@core/util/collections";
 import { uniq } from "es-toolkit/array";
 
-const NO_NOTES = { crew: undefined, note: undefined, fuelL: undefined };
+const NO_NOTES = tabulate(WRITTEN_DAY_FIELDS, () => undefined);
 
 /**
  * Patches a day's record. It is first created empty, so that the patch merges with whatever another

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit/math";
 import type { SpeciesId } from "../../species";
 import { DAY_MS } from "../../time";
+import { isFromTheWater } from "../dayLog";
 import type { DayRange } from "../dayRange";
 import { dayNumberOf, listStints, type Stint } from "../effort";
 import type { LogEntry } from "../entries";
@@ -11,16 +12,16 @@ interface DayOut {
   number: number;
   catches: LogEntry<"catches">[];
   tracks: LogEntry<"tracks">[];
-  hasFinishedTrip: boolean;
+  wasOnTheWater: boolean;
   /** The species that were caught or planned for. */
   targets: Set<string>;
 }
 
-/** A part of the logbook: its catches, its time at fishing speed, and the days of its finished trips. */
+/** A part of the logbook: its catches, its time at fishing speed, and its days on the water. */
 export interface Fishing {
   catches: LogEntry<"catches">[];
   stints: Stint[];
-  tripDays: string[];
+  daysOut: string[];
 }
 
 function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
@@ -29,8 +30,8 @@ function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
     let out = days.get(entry.day);
     if (!out) days.set(entry.day, (out = blankDay(entry.day)));
     for (const id of entry.speciesIds) out.targets.add(id);
+    out.wasOnTheWater ||= isFromTheWater(entry);
     if (entry.kind === "tracks") out.tracks.push(entry);
-    else if (entry.kind === "trips") out.hasFinishedTrip ||= entry.record.status === "completed";
     else if (entry.kind === "catches") {
       out.catches.push(entry);
       if (entry.record.otherSpecies) out.targets.add(entry.record.otherSpecies);
@@ -41,18 +42,23 @@ function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
 
 function blankDay(day: string): DayOut {
   const number = dayNumberOf(day);
-  return { day, number, catches: [], tracks: [], hasFinishedTrip: false, targets: new Set() };
+  return { day, number, catches: [], tracks: [], wasOnTheWater: false, targets: new Set() };
 }
 
 /**
- * The fishing for one species, or for all. A day spent on other species gives it no hours. Once it
- * has a rate, a blank day with no plan counts in it, or that would be the rate of the good days alone.
+ * The fishing for one species, or for all. A day spent on other species gives it nothing. A blank day
+ * with no plan counts, or its rates would be those of the good days alone. But a blank track gives no
+ * hours to a species that was never fished for on one.
  */
 export function selectSpecies(entries: readonly LogEntry[], speciesId?: SpeciesId): Fishing {
   const days = listDaysOut(entries);
   const isFor = ({ targets }: DayOut) => !speciesId || targets.has(speciesId);
-  const isEverTracked = days.some((out) => out.tracks.length > 0 && isFor(out));
-  const isForOthers = (out: DayOut) => !isFor(out) && (out.targets.size > 0 || !isEverTracked);
+  const isTracked = ({ tracks }: DayOut) => tracks.length > 0;
+  const own = days.filter(isFor);
+  const isEverTracked = own.some(isTracked);
+  const isSharedBlank = (out: DayOut) =>
+    out.targets.size === 0 && (isTracked(out) ? isEverTracked : own.length > 0);
+  const isForOthers = (out: DayOut) => !isFor(out) && !isSharedBlank(out);
   const skipped = new Set(days.filter(isForOthers).map(({ number }) => number));
   const counted = days.filter(({ number }) => !skipped.has(number));
   const catches = counted.flatMap((out) =>
@@ -71,16 +77,16 @@ export function selectSpecies(entries: readonly LogEntry[], speciesId?: SpeciesI
       tracks,
       catches.map(({ record }) => record),
     ).filter(({ day }) => !skipped.has(day)),
-    tripDays: counted.filter(({ hasFinishedTrip }) => hasFinishedTrip).map(({ day }) => day),
+    daysOut: counted.filter(({ wasOnTheWater }) => wasOnTheWater).map(({ day }) => day),
   };
 }
 
-export function selectDays({ catches, stints, tripDays }: Fishing, days: DayRange): Fishing {
+export function selectDays({ catches, stints, daysOut }: Fishing, days: DayRange): Fishing {
   const [first, last] = [days.first, days.last].map(dayNumberOf);
   const isWithin = (day: string) => day >= days.first && day <= days.last;
   return {
     catches: catches.filter(({ day }) => isWithin(day)),
     stints: stints.filter(({ day }) => day >= first && day <= last),
-    tripDays: tripDays.filter(isWithin),
+    daysOut: daysOut.filter(isWithin),
   };
 }

@@ -27,7 +27,7 @@ export interface YearComparison {
 }
 
 /** Each day on the water, with or without a fish. */
-export function totalByDay({ catches, stints, tripDays }: Fishing): DayTotal[] {
+export function totalByDay({ catches, stints, daysOut }: Fishing): DayTotal[] {
   const days = new Map<string, DayTotal>();
   function totalOf(day: string): DayTotal {
     if (!days.has(day)) {
@@ -35,7 +35,7 @@ export function totalByDay({ catches, stints, tripDays }: Fishing): DayTotal[] {
     }
     return days.get(day)!;
   }
-  tripDays.forEach(totalOf);
+  daysOut.forEach(totalOf);
   for (const { day, record } of catches) {
     const total = totalOf(day);
     total.fish += record.count;

@@ -172,7 +172,7 @@ async function readTables(tables: LogTable[], columns: LogColumn[], setting: Log
   }
   const days = [...dayNotes]
     .filter(([day, note]) => note || !daysWithFish.has(day))
-    .map(([id, note]) => ({ id, note: note || undefined }));
+    .map(([id, note]) => ({ id, note: note || undefined, importedNote: note }));
   return { ...drafts, days, ...left };
 }
 

@@ -1,4 +1,5 @@
 import { saveDay } from "@/logbook/editing";
+import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { useUnits } from "@/preferences";
 import { useAccount } from "@/services/session";
 import { useLoadState, useRecord } from "@/sync";
@@ -12,6 +13,7 @@ import { typedMeasureSchema } from "@core/format/typedMeasure";
 import { formatDay } from "@core/format/typedTime";
 import { displayUnit, type DisplayUnit } from "@core/format/units";
 import { measuredText, unlessBlank } from "@core/logbook";
+import { isFromTheWater } from "@core/logbook/dayLog";
 import { dayKeySchema, daySchema, MAX_DAY_FUEL_L } from "@core/records/day";
 import { useState } from "react";
 import { z } from "zod";
@@ -40,6 +42,7 @@ function DayFields({ day }: { day: string }) {
   const fuelUnit = displayUnit("fuelL", useUnits());
   const { crew, note, fuelL } = useRecord("days", day) ?? {};
   const [seen] = useState({ crew, note, fuelL });
+  const isLogged = useLogEntries().some((entry) => entry.day === day && isFromTheWater(entry));
   const { form, saving } = useRecordForm({
     initialTexts: {
       crew: seen.crew ?? "",
@@ -47,7 +50,7 @@ function DayFields({ day }: { day: string }) {
       fuelL: measuredText(fuelUnit, seen.fuelL),
     },
     schema: dayFormSchema(fuelUnit),
-    save: ({ edited }) => saveDay(day, edited, seen),
+    save: ({ edited }) => saveDay(day, isLogged ? edited : { ...edited, isAdded: true }, seen),
   });
 
   return (

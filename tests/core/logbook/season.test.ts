@@ -1,8 +1,9 @@
 import { DEFAULT_UNITS } from "@core/format/units";
+import { entriesOf } from "@core/logbook";
 import { suggestRanges, summarizeSeason } from "@core/logbook/season";
 import { ownRangesSchema } from "@core/species";
-import { DAY_MS, HOUR_MS } from "@core/time";
-import { catchOf, MORNING } from "@tests/support/memorySync";
+import { DAY_MS, HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { catchOf, momentOf, MORNING } from "@tests/support/memorySync";
 import {
   fahrenheit,
   type Fishery,
@@ -12,8 +13,8 @@ import {
 } from "@tests/support/seasons";
 import { meanBy, range } from "es-toolkit/math";
 
-const seasonOf = (log, filter = {}) =>
-  summarizeSeason(quickEntries(log), filter, { units: DEFAULT_UNITS, today: "2027-08-14" });
+const SETTING = { units: DEFAULT_UNITS, today: "2027-08-14" };
+const seasonOf = (log, filter = {}) => summarizeSeason(quickEntries(log), filter, SETTING);
 const caught = (daysAgo, speciesId, count, fields = {}) =>
   catchOf({ time: MORNING - daysAgo * DAY_MS + HOUR_MS, speciesId, count, ...fields });
 const fished = (daysAgo, hours) =>
@@ -63,6 +64,30 @@ describe("a season", () => {
       days: 1,
       tracked: { hours: 0 },
     });
+  });
+
+  test.each<[string, any, number]>([
+    ["a note", { days: [{ id: "2027-08-01", note: "Skunked" }] }, 2],
+    ["a blank row of an old log", { days: [{ id: "2027-08-01", importedNote: "" }] }, 2],
+    ["the angler's word", { days: [{ id: "2027-08-01", isAdded: true }] }, 2],
+    ["an observation", { observations: [momentOf(MORNING)] }, 2],
+    ["a track that never left the estuary", { tracks: [fished(5, 0)] }, 2],
+    ["kept water", { days: [{ id: "2027-08-01", water: {} }] }, 1],
+    ["a track with no times", { tracks: [{ ...fished(5, 0), isUntimed: true }] }, 1],
+  ])("beside one good day, a day with only %s is counted or not", (_, blank, days) => {
+    const log = { catches: [caught(1, "coho", 4)], ...blank };
+    const tracks = [fished(1, 2), ...(blank.tracks ?? [])];
+    const entries = entriesOf({ ...log, tracks }, PACIFIC_ZONE);
+    for (const speciesId of [undefined, "coho"] as const) {
+      expect(summarizeSeason(entries, { speciesId }, SETTING).totals.days).toBe(days);
+    }
+  });
+
+  test("with no tracks gives its blank days to the species that it has", () => {
+    const log: any = { catches: [caught(1, "coho", 4)], days: [{ id: "2027-08-01", note: "Fog" }] };
+    const daysFor = (speciesId) =>
+      summarizeSeason(entriesOf(log, PACIFIC_ZONE), { speciesId }, SETTING).totals.days;
+    expect(["coho", "albacore"].map(daysFor)).toEqual([2, 0]);
   });
 
   test.each([undefined, THIS_YEAR])(

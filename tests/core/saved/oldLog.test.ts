@@ -1,6 +1,6 @@
 import { portById } from "@core/chart";
 import { KG_PER_POUND, type Units } from "@core/format/units";
-import { catchEntry, logbookCsv, observationEntry } from "@core/logbook";
+import { catchEntry, entriesOf, logbookCsv, observationEntry } from "@core/logbook";
 import { listReadings } from "@core/logbook/snapshot";
 import { NO_BREAK_NEAR_KM } from "@core/ocean/layers";
 import { openOldLog, planLogImport, saveLogImport } from "@core/saved/oldLog";
@@ -105,6 +105,14 @@ test.each([",", ";", "\t", "|"])(
     });
   },
 );
+
+test("a row with only a date is a day in the logbook", async () => {
+  const app = launchOn(freshDevice());
+  await importInto(app, "Date,Fish\n2024-07-14,Coho\n2024-07-15,");
+  expect(entriesOf({ days: app.list("days") }, SETTING.home.timeZone)).toMatchObject([
+    { day: "2024-07-15" },
+  ]);
+});
 
 test("old catches keep their gaps, on the phone and on the server", async () => {
   const lookUp = async (moments) =>
