@@ -9,6 +9,7 @@ import { isSpotEntry, type LogEntry } from "./entries";
 export interface DayLog {
   day: string;
   zone: string;
+  /** From midnight, or from the start of a run out on the night before, to midnight. */
   span: Span;
   entries: LogEntry[];
   catches: LogEntry<"catches">[];
@@ -27,12 +28,14 @@ export function isFromTheWater({ kind, record }: LogEntry): boolean {
 export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string): DayLog {
   const entries = all.filter((entry) => entry.day === day && isFromTheWater(entry));
   const zone = entries.at(0)?.zone ?? homeZone;
-  const span = localDay(instantOf(day, "12:00", zone), zone);
+  const { start, end } = localDay(instantOf(day, "12:00", zone), zone);
   const tracks = all
     .filter((entry) => entry.kind === "tracks")
-    .filter(isFromTheWater)
+    .filter((entry) => entry.day <= day && isFromTheWater(entry))
     .map(({ record }) => record)
-    .filter(({ startedAt, endedAt = startedAt }) => startedAt < span.end && endedAt >= span.start);
+    .filter(({ startedAt, endedAt = startedAt }) => startedAt < end && endedAt >= start);
+  const starts = entries.flatMap(({ kind, record }) => (kind === "tracks" ? record.startedAt : []));
+  const span = { start: Math.min(start, ...starts), end };
   const catches = entries.filter((entry) => entry.kind === "catches");
   const trip = entries.find((entry) => entry.kind === "trips")?.record;
   return { day, zone, span, entries, catches, tracks, trip };

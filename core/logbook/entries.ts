@@ -1,10 +1,11 @@
 import { portById, timeZoneAt } from "../chart";
 import { instantOf, ISO_DAY_FORMAT } from "../format/typedTime";
-import { isConfirmed, timeZoneOf } from "../records";
+import { isConfirmed, timeZoneOf, type Track, type Trip } from "../records";
 import { isDayWritten } from "../records/day";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, localTime, MINUTE_MS } from "../time";
+import { tripDaylight } from "../trips/planner";
 import type { DayRange } from "./dayRange";
 
 export type LogKind = "catches" | "observations" | "trips" | "tracks" | "days";
@@ -33,7 +34,7 @@ const WEEK_MS = 7 * DAY_MS;
 
 // Time zones are slow on a phone, so each week's offset, and each catch's entry, is worked out once.
 const knownOffsets = new Map<string, number>();
-const knownMidnights = new WeakMap<object, number>();
+const knownTimes = new WeakMap<object, number>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
 /** The key of the local day that holds a time, such as "2027-08-14". */
@@ -76,18 +77,40 @@ export function observationEntry(record: Stored<"observations">): LogEntry<"obse
 
 /** A day's crew, notes and fuel as an entry, which comes after the day's others. */
 function notesEntry(record: Stored<"days">, zone: string): LogEntry<"days"> {
-  const time = knownMidnights.get(record) ?? instantOf(record.id, "00:00", zone);
-  knownMidnights.set(record, time);
+  const time = knownTimes.get(record) ?? instantOf(record.id, "00:00", zone);
+  knownTimes.set(record, time);
   return { kind: "days", record, speciesIds: [], time, zone, day: record.id };
 }
 
-/** When each trip's first track or catch was, by trip. A boat may go on another day than it planned. */
-function firstTimesOfTrips({ catches = [], tracks = [] }: Logbook): Map<string, number> {
+/** Dates an outing by its start or, if it fished on another day, by the start of its fishing. */
+function datedByFishing(start: number, fishedAt: number, zone: string): Dated {
+  const [started, fished] = [dated(start, zone), dated(fishedAt, zone)];
+  return fished.day === started.day ? started : fished;
+}
+
+/** When a track first slowed to fish, or its start if that is not known. */
+function fishingStartOf({ startedAt, effort }: Track): number {
+  return effort?.after.length ? effort.start + effort.after[0] * MINUTE_MS : startedAt;
+}
+
+/** The first light that a trip was planned for. */
+function plannedLightOf(trip: Trip): number {
+  const port = portById(trip.originPortId);
+  if (!port) return trip.departure;
+  if (!knownTimes.has(trip)) knownTimes.set(trip, tripDaylight(port, trip.departure).start);
+  return knownTimes.get(trip)!;
+}
+
+/** The earliest time among some records, for each trip that has any. */
+function firstTimesByTrip<Linked extends { tripId?: string }>(
+  records: readonly Linked[],
+  timeOf: (record: Linked) => number,
+): Map<string, number> {
   const times = new Map<string, number>();
-  const note = (tripId: string, time: number) =>
-    times.set(tripId, Math.min(time, times.get(tripId) ?? time));
-  for (const { tripId, time } of catches) if (tripId) note(tripId, time);
-  for (const { tripId, startedAt } of tracks) if (tripId) note(tripId, startedAt);
+  for (const record of records) {
+    const { tripId } = record;
+    if (tripId) times.set(tripId, Math.min(timeOf(record), times.get(tripId) ?? Infinity));
+  }
   return times;
 }
 
@@ -97,24 +120,28 @@ function firstTimesOfTrips({ catches = [], tracks = [] }: Logbook): Map<string, 
  */
 export function entriesOf(logbook: Logbook, homeZone: string): LogEntry[] {
   const { catches = [], observations = [], days = [] } = logbook;
-  const firstTimes = firstTimesOfTrips(logbook);
+  const firstCatches = firstTimesByTrip(catches, ({ time }) => time);
+  const firstFishing = firstTimesByTrip(logbook.tracks ?? [], fishingStartOf);
   const trips = (logbook.trips ?? []).filter(isConfirmed).map((record): LogEntry => {
     const zone = portById(record.originPortId)?.timeZone ?? homeZone;
-    const planned = dated(record.departure, zone);
-    const fished = dated(firstTimes.get(record.id) ?? record.departure, zone);
-    const wasMoved = record.status === "completed" && fished.day !== planned.day;
+    // A boat may go on another day than it planned.
+    const fishedAt =
+      record.status === "completed"
+        ? (firstCatches.get(record.id) ?? firstFishing.get(record.id))
+        : undefined;
     return {
       kind: "trips",
       record,
       speciesIds: record.speciesIds,
-      ...(wasMoved ? fished : planned),
+      ...datedByFishing(record.departure, fishedAt ?? plannedLightOf(record), zone),
     };
   });
   const speciesOfTrips = new Map(trips.map(({ record, speciesIds }) => [record.id, speciesIds]));
   const tracks = (logbook.tracks ?? []).map((record): LogEntry => {
     const zone = record.start ? timeZoneAt(record.start) : homeZone;
     const speciesIds = speciesOfTrips.get(record.tripId ?? "") ?? [];
-    return { kind: "tracks", record, speciesIds, ...dated(record.startedAt, zone) };
+    const date = datedByFishing(record.startedAt, fishingStartOf(record), zone);
+    return { kind: "tracks", record, speciesIds, ...date };
   });
   return [
     ...catches.map(catchEntry),

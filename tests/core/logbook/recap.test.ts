@@ -98,6 +98,42 @@ test("a completed trip belongs to the day on which it was fished", () => {
   expect(groupByDay(entriesOf(logbook, PACIFIC_ZONE))).toMatchObject([{ day: DAY }]);
 });
 
+describe("a trip that leaves at 23:00", () => {
+  const NEXT_DAY = "2027-08-22";
+  const late = (time: number) => time + 18 * HOUR_MS;
+  const trips = [{ ...TRIP, departure: late(TRIP.departure) }];
+  const fish = catches.map((one) => ({ ...one, time: late(one.time), tripId: TRIP.id }));
+  const tracks = [
+    {
+      ...track,
+      tripId: TRIP.id,
+      startedAt: late(track.startedAt),
+      endedAt: late(track.endedAt),
+      effort: { ...track.effort, start: late(track.effort.start) },
+    },
+  ];
+
+  test.each<[string, any]>([
+    ["a track and fish", { tracks, catches: fish }],
+    ["a track", { tracks }],
+    ["fish", { catches: fish }],
+    ["neither", {}],
+  ])("with %s is all on the day that it fishes", (_, logged) => {
+    const days = groupByDay(entriesOf({ trips, ...logged }, PACIFIC_ZONE));
+    expect(days.map(({ day }) => day)).toEqual([NEXT_DAY]);
+  });
+
+  test("has its whole run in that day's recap, and none in the evening's", () => {
+    const line = points.map((point) => ({ ...point, t: late(point.t) }));
+    const logbook: any = { trips, tracks, catches: fish };
+    expect(recap(logbook, [line], NEXT_DAY)).toMatchObject({
+      fishCount: 18,
+      runNm: expect.closeTo(104, 0),
+    });
+    expect(dayLogOf(entriesOf(logbook, PACIFIC_ZONE), DAY, PACIFIC_ZONE).tracks).toEqual([]);
+  });
+});
+
 test.each([
   ["CEDAR", 3],
   ["cedar released", 1],
