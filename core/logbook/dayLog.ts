@@ -2,8 +2,8 @@ import { maxBy } from "es-toolkit/array";
 import { instantOf } from "../format/typedTime";
 import type { LatLon } from "../geo";
 import { hasPosition, type Track, type TrackPoint, type Trip } from "../records";
-import { localDay, type Span } from "../time";
-import { isSpotEntry, type LogEntry } from "./entries";
+import { DAY_MS, localDay, type Span } from "../time";
+import { dayAt, isSpotEntry, type LogEntry } from "./entries";
 
 /** All that was logged on one local day. */
 export interface DayLog {
@@ -39,6 +39,20 @@ export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string
   const catches = entries.filter((entry) => entry.kind === "catches");
   const trip = entries.find((entry) => entry.kind === "trips")?.record;
   return { day, zone, span, entries, catches, tracks, trip };
+}
+
+/** The days on which these entries show where the boat was. */
+export function daysWithPlaces(entries: readonly LogEntry[]): Set<string> {
+  const days = new Set<string>();
+  for (const { kind, record, day, time, zone } of entries.filter(isFromTheWater)) {
+    if (kind === "days" || (kind === "catches" && !hasPosition(record))) continue;
+    days.add(day);
+    if (kind !== "tracks") continue;
+    for (let later = record.endedAt ?? time; later > time; later -= DAY_MS / 2) {
+      days.add(dayAt(later, zone));
+    }
+  }
+  return days;
 }
 
 /** Joins tracks into the boat's one line through a span. Time that two of them cover counts once. */

@@ -10,7 +10,6 @@ import { deleteTrip } from "@/trips/tripActions";
 import type { LogEntry, LogKind } from "@core/logbook";
 import { WRITTEN_DAY_FIELDS } from "@core/records/day";
 import { tabulate } from "@core/util/collections";
-import { uniq } from "es-toolkit/array";
 
 const NO_NOTES = tabulate(WRITTEN_DAY_FIELDS, () => undefined);
 
@@ -23,25 +22,16 @@ export async function saveDay(day: string, patch: RecordPatch<"days">, seen?: Re
   await updateRecord("days", day, patch, seen);
 }
 
-/** Deletes some of the logbook's entries. A day that has none left loses its kept water too. */
-export async function deleteEntries(doomed: readonly LogEntry[], all: readonly LogEntry[]) {
+/**
+ * Deletes some of the logbook's entries. A day's record is only cleared, since deleting it would also
+ * take what another phone has written there meanwhile.
+ */
+export async function deleteEntries(entries: readonly LogEntry[]) {
   const idsOf = (kind: LogKind) =>
-    doomed.flatMap((one) => (one.kind === kind ? one.record.id : []));
-  const ids = new Set(doomed.map(({ record }) => record.id));
-  const daysLeft = new Set(all.flatMap(({ record, day }) => (ids.has(record.id) ? [] : day)));
-  const emptied = uniq(doomed.map(({ day }) => day)).filter((day) => !daysLeft.has(day));
-
+    entries.flatMap((one) => (one.kind === kind ? one.record.id : []));
   for (const kind of ["catches", "observations", "tracks"] as const) {
     await deleteRecords(kind, idsOf(kind));
   }
   for (const id of idsOf("trips")) await deleteTrip(id);
-  await updateRecords(
-    "days",
-    idsOf("days").filter((day) => daysLeft.has(day)),
-    NO_NOTES,
-  );
-  await deleteRecords(
-    "days",
-    emptied.filter((day) => readRecord("days", day)),
-  );
+  await updateRecords("days", idsOf("days"), NO_NOTES);
 }

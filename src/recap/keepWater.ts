@@ -7,12 +7,18 @@ import { onAccountLeave } from "@/services/accountState";
 import { callApi, logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { currentUid } from "@/services/session";
-import { loadRecords, readRecord, readRecords } from "@/sync";
+import { loadRecords, onRecordsRemoved, readRecord, readRecords, updateRecords } from "@/sync";
 import { storeState } from "@/sync/openStore";
 import { getDayWater } from "@core/api/dayWater";
 import { type Bounds, boundsAround } from "@core/geo";
-import { dayAt, entriesOf } from "@core/logbook";
-import { type DayLog, dayLogOf, lastTimeOfDay, placesOfDay } from "@core/logbook/dayLog";
+import { dayAt, entriesOf, type Logbook } from "@core/logbook";
+import {
+  type DayLog,
+  dayLogOf,
+  daysWithPlaces,
+  lastTimeOfDay,
+  placesOfDay,
+} from "@core/logbook/dayLog";
 import { framesArea, packDayWater } from "@core/logbook/dayWater";
 import { HISTORY_MS, isWithinHistory } from "@core/logbook/snapshot";
 import { readTemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
@@ -39,6 +45,7 @@ export function startKeepingWater(): () => void {
   const stops = [
     keepFresh(checkSoon, CHECK_MS, [getDayWater]),
     subscribe(storeState, () => checkSoon()),
+    onRecordsRemoved((removed) => void forgetWater(removed).catch(logUnlessOffline)),
     checkSoon.cancel,
   ];
   return () => stops.forEach((stop) => stop());
@@ -54,15 +61,23 @@ async function keepRecentWater(): Promise<void> {
   );
 }
 
+const readLogbook = () => ({
+  catches: readRecords("catches"),
+  observations: readRecords("observations"),
+  trips: readRecords("trips"),
+  tracks: readRecords("tracks"),
+});
+
 function listRecentDays(): DayLog[] {
   // A day more than the history, so that its oldest day is seen whole.
   const isRecent = (time: number) => time >= currentTime() - HISTORY_MS - DAY_MS;
   const { timeZone } = homePort();
+  const { catches, observations, trips, tracks } = readLogbook();
   const logbook = {
-    catches: readRecords("catches").filter(({ time }) => isRecent(time)),
-    observations: readRecords("observations").filter(({ time }) => isRecent(time)),
-    trips: readRecords("trips").filter(({ departure }) => isRecent(departure)),
-    tracks: readRecords("tracks").filter((track) => isRecent(track.endedAt ?? track.startedAt)),
+    catches: catches.filter(({ time }) => isRecent(time)),
+    observations: observations.filter(({ time }) => isRecent(time)),
+    trips: trips.filter(({ departure }) => isRecent(departure)),
+    tracks: tracks.filter((track) => isRecent(track.endedAt ?? track.startedAt)),
   };
   const entries = entriesOf(logbook, timeZone);
   return uniq(entries.map(({ day }) => day)).map((day) => dayLogOf(entries, day, timeZone));
@@ -106,6 +121,22 @@ export function keepWater(log: DayLog, uid = currentUid()): Promise<void> {
       if (water) return saveDay(log.day, { water });
     }
     if (!isGrowing) settledDays.set(log.day, state);
+  });
+}
+
+/**
+ * Clears the water of the days that these records have left with no position, since it tells where the
+ * boat fished. Only a removal does this: on a new phone a day's water may arrive before its records.
+ */
+function forgetWater(removed: Logbook, uid = currentUid()): Promise<void> {
+  const daysOf = (logbook: Logbook) => daysWithPlaces(entriesOf(logbook, homePort().timeZone));
+  return inTurn(async () => {
+    await loadRecords();
+    const days = [...daysOf(removed)].filter((day) => readRecord("days", day)?.water);
+    if (days.length === 0 || uid !== currentUid()) return;
+    const placed = daysOf(readLogbook());
+    const emptied = days.filter((day) => !placed.has(day));
+    await updateRecords("days", emptied, { water: undefined });
   });
 }
 

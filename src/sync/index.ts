@@ -10,6 +10,7 @@ export {
   createRecords,
   deleteRecord,
   deleteRecords,
+  onRecordsRemoved,
   retryRejected,
   saveFailure,
   updateRecord,

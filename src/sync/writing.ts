@@ -1,9 +1,16 @@
 import { createLog } from "@/services/log";
 import { ApiError } from "@core/api/errors";
 import type { RecordOf, ServerMadeKind, TrackPoint } from "@core/records";
-import type { CreatableKind, EditableKind, Editor, NewRecord, RecordPatch } from "@core/sync";
+import type {
+  CreatableKind,
+  EditableKind,
+  Editor,
+  NewRecord,
+  RecordPatch,
+  Stored,
+} from "@core/sync";
 import { proxy } from "valtio";
-import { requireStore } from "./openStore";
+import { currentStore, requireStore } from "./openStore";
 import type { ListedKind } from "./reading";
 
 const log = createLog("sync/writing");
@@ -20,6 +27,26 @@ async function edit<Result>(change: (editor: Editor) => Promise<Result>): Promis
   } finally {
     editState.count++;
   }
+}
+
+type RemovalListener = (before: { [Kind in ListedKind]?: Stored<Kind>[] }) => void;
+const removalListeners = new Set<RemovalListener>();
+
+/** Calls `listener` with records as they were before this phone deleted them or changed their time. */
+export function onRecordsRemoved(listener: RemovalListener): () => void {
+  removalListeners.add(listener);
+  return () => void removalListeners.delete(listener);
+}
+
+/** Runs an edit that takes records from their day. One that fails may have taken some. */
+function remove(
+  kind: ListedKind,
+  ids: readonly string[],
+  change: (editor: Editor) => Promise<void>,
+) {
+  const records = currentStore()?.replica.tables[kind].records;
+  const before = { [kind]: ids.flatMap((id) => records?.get(id) ?? []) };
+  return edit(change).finally(() => removalListeners.forEach((listener) => listener(before)));
 }
 
 /** A failed save's error, with a message for the user. */
@@ -53,7 +80,8 @@ export function updateRecord<Kind extends EditableKind>(
   patch: RecordPatch<Kind>,
   seen?: RecordPatch<Kind>,
 ) {
-  return edit((editor) => editor.update(kind, id, patch, seen));
+  const change = (editor: Editor) => editor.update(kind, id, patch, seen);
+  return "time" in patch ? remove(kind, [id], change) : edit(change);
 }
 
 /** Gives any number of records the same patch. Other saves get their turn between its batches. */
@@ -76,12 +104,12 @@ export function upsertRecord<Kind extends CreatableKind>(
 
 /** Deletes a record, and a track's chunks with it. Its photos go once the server has the deletion. */
 export function deleteRecord(kind: ListedKind, id: string) {
-  return edit((editor) => editor.delete(kind, id));
+  return remove(kind, [id], (editor) => editor.delete(kind, id));
 }
 
 /** Deletes any number of records. Other saves get their turn between its batches. */
 export function deleteRecords(kind: ListedKind, ids: readonly string[]) {
-  return edit((editor) => editor.deleteMany(kind, ids));
+  return remove(kind, ids, (editor) => editor.deleteMany(kind, ids));
 }
 
 /** Keeps a record that a function wrote and sent in its reply, without waiting for the next sync. */

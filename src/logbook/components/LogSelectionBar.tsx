@@ -25,7 +25,7 @@ export function LogSelectionBar({ entries, selection }: Props) {
   const chosen = entries.filter(({ record }) => ids.has(record.id));
   const catchIds = chosen.flatMap(({ kind, record }) => (kind === "catches" ? record.id : []));
   const deleting = useMutation({
-    mutationFn: () => deleteEntries(chosen, entries),
+    mutationFn: () => deleteEntries(chosen),
     onSuccess: selection.stop,
   });
 

@@ -3,7 +3,15 @@ import { openFreshOcean } from "@/ocean";
 import { refreshManifest } from "@/ocean/manifest";
 import { startKeepingWater } from "@/recap/keepWater";
 import { connectionState } from "@/services/connection";
-import { createRecord, readRecord, readRecords, syncNow } from "@/sync";
+import {
+  createRecord,
+  createRecords,
+  deleteRecord,
+  readRecord,
+  readRecords,
+  syncNow,
+  updateRecord,
+} from "@/sync";
 import { resetAccountState } from "@/services/accountState";
 import { getDayWater } from "@core/api/dayWater";
 import { boundsContain, travel } from "@core/geo";
@@ -94,17 +102,70 @@ test("two phones that each make the same day keep all that both wrote", async ()
   ]);
 });
 
-test("deleting a day's notes keeps its water, and deleting the whole day does not", async () => {
+describe("deleting", () => {
   const listEntries = () =>
     entriesOf({ catches: readRecords("catches"), days: readRecords("days") }, PACIFIC_ZONE);
-  await settle(createRecord("catches", catchOf()));
+
+  test("a day's notes keeps its water, and deleting the whole day does not", async () => {
+    await settle(createRecord("catches", catchOf()));
+    await settle(saveDay(DAY, { crew: "Ann" }));
+
+    await settle(deleteEntries(listEntries().slice(1)));
+    expect(listEntries()).toMatchObject([{ kind: "catches" }]);
+    expect(requestsTo(getDayWater)).toHaveLength(1);
+    expect(keptWater()).toBeDefined();
+
+    await settle(deleteEntries(listEntries()));
+    expect([listEntries(), keptWater()]).toEqual([[], undefined]);
+  });
+
+  test("a whole day spares what another phone wrote meanwhile", async () => {
+    await settle(createRecord("catches", catchOf()));
+    await settle(saveDay(DAY, { note: "Fog until nine" }).then(syncNow));
+    const tablet = launchOn(freshDevice());
+    async function writeAndDelete() {
+      await tablet.sync(server.send);
+      await tablet.update("days", DAY, { crew: "Cy", note: "Fog until nine\nLost a big one" });
+      await deleteEntries(listEntries());
+      await tablet.sync(server.send);
+    }
+    await settle(writeAndDelete());
+    await settle(syncNow());
+    expect(readRecords("days")).toMatchObject([{ crew: "Cy", note: "Lost a big one" }]);
+    expect(keptWater()).toBeUndefined();
+  });
+});
+
+test.each<[string, (id: string) => Promise<unknown>]>([
+  ["deleted", (id) => deleteRecord("catches", id)],
+  ["moved to another date", (id) => updateRecord("catches", id, momentOf(MORNING - 30 * DAY_MS))],
+])("the fished area goes when the day's last catch is %s", async (_, remove) => {
+  await settle(createRecords("catches", [catchOf(), catchOf()]));
   await settle(saveDay(DAY, { crew: "Ann" }));
+  phone.now += 20 * DAY_MS;
+  const [first, last] = readRecords("catches");
 
-  await settle(deleteEntries(listEntries().slice(1), listEntries()));
-  expect(listEntries()).toMatchObject([{ kind: "catches" }]);
-  expect(requestsTo(getDayWater)).toHaveLength(1);
+  await settle(remove(first.id));
   expect(keptWater()).toBeDefined();
+  await settle(remove(last.id));
+  expect([keptWater(), readRecord("days", DAY).crew]).toEqual([undefined, "Ann"]);
+});
 
-  await settle(deleteEntries(listEntries(), listEntries()));
-  expect([listEntries(), readRecords("days")]).toEqual([[], []]);
+test("a track holds the water of each day that it covers, until it is deleted", async () => {
+  await settle(createRecord("catches", catchOf()));
+  const span = { startedAt: MORNING - DAY_MS, endedAt: MORNING };
+  await settle(createRecord("tracks", { name: "Overnight", distanceNm: 90, ...span }));
+
+  await settle(deleteRecord("catches", readRecords("catches")[0].id));
+  expect(keptWater()).toBeDefined();
+  await settle(deleteRecord("tracks", readRecords("tracks")[0].id));
+  expect(keptWater()).toBeUndefined();
+});
+
+test("water that arrives before its day's records is kept", async () => {
+  const water = packDayWater((await readTemperatureGrid(HISTORY, TEST_BOUNDS, NOW)).grid);
+  await settle(saveDay(DAY, { water }));
+  await settle(createRecord("catches", catchOf(momentOf(MORNING - 30 * DAY_MS))));
+  await settle(deleteRecord("catches", readRecords("catches")[0].id));
+  expect(keptWater()).toEqual(water);
 });
