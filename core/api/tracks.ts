@@ -6,13 +6,13 @@ import { defineEndpoint } from "./endpoint";
 
 /** The limit on stints in one request: a long day's. */
 export const MAX_STINTS_PER_REQUEST = 100;
-/**
- * An account's daily limit on stints: a week's fishing, day and night. They hold premium values, so
- * more would be a way around Pro.
- */
+/** An account's daily limit on stints: a week's fishing, day and night. */
 export const MAX_STINTS_PER_DAY = 1000;
 
-/** The water at places that a track has passed. Beyond the ocean's history, little but depth is known. */
+/**
+ * The water at places that a track has passed. Beyond the ocean's history, little but depth is known.
+ * Premium layers give only the season's bin, since exact readings would be a way around Pro.
+ */
 export const getTrackWater = defineEndpoint({
   path: "/tracks/water",
   access: "account",

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit/math";
 import { capitalize } from "es-toolkit/string";
-import { displayUnit, type Quantity, type Units } from "../../format/units";
+import { DEFAULT_UNITS, displayUnit, type Quantity, type Units } from "../../format/units";
 import { WATER_COLORS } from "../../ocean/waterColors";
 import type { StintWater } from "../../records";
-import { keysOf } from "../../util/collections";
+import { keysOf, tabulate } from "../../util/collections";
 
 /** What fish and hours are sorted by: the water and the local hour. */
 export type Circumstances = StintWater & { hour: number | null };
@@ -67,6 +67,18 @@ export function binsOf(circumstance: Circumstance, units: Units): Bins {
     case "hour":
       return HOUR_BINS;
   }
+}
+
+/**
+ * Lowers each reading of a premium layer to the start of its bin, which is all that a season needs.
+ * These bins are the same in any units.
+ */
+export function roundPremiumWater(water: StintWater): StintWater {
+  const rounded = tabulate(["chlorophyll", "breakDistanceKm"] as const, (name) => {
+    const { indexOf, edges } = binsOf(name, DEFAULT_UNITS);
+    return [0, ...edges][indexOf(water[name])] ?? null;
+  });
+  return { ...water, ...rounded };
 }
 
 /** How many of some ascending values are at or under a limit. */

@@ -1,5 +1,5 @@
 import { getTrackWater, MAX_STINTS_PER_DAY } from "@core/api/tracks";
-import { waterOfSnapshot } from "@core/logbook/effort";
+import { roundPremiumWater, waterOfSnapshot } from "@core/logbook/effort";
 import { blankSnapshot, isStillToCome, isWithinHistory } from "@core/logbook/snapshot";
 import type { ConditionsServices } from "@functions/conditions";
 import { accountRoute, type Route } from "@functions/http/route";
@@ -10,7 +10,7 @@ import { snapshotHistory } from "./snapshots";
 
 const DAILY_STINTS = { what: "readings along tracks", limit: MAX_STINTS_PER_DAY };
 
-/** Looks a track's water up as a catch's is, so that an account without Pro keeps it too. */
+/** Looks a track's water up as a catch's is, so that an account without Pro has a season too. */
 export function trackWaterRoute(platform: Platform, conditions: ConditionsServices): Route {
   const history = snapshotHistory(platform, conditions);
   return accountRoute(getTrackWater, async ({ uid, input }) => {
@@ -25,7 +25,7 @@ export function trackWaterRoute(platform: Platform, conditions: ConditionsServic
       ({ hasFailed, snapshot }) => !hasFailed || !isWithinHistory(snapshot.capturedAt, now),
     );
     return {
-      waters: lookups.map(({ snapshot }) => waterOfSnapshot(snapshot)),
+      waters: lookups.map(({ snapshot }) => roundPremiumWater(waterOfSnapshot(snapshot))),
       settled: settled.length,
     };
   });

@@ -1,11 +1,22 @@
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS, METERS_PER_FATHOM, type Units } from "@core/format/units";
 import { bearingTo, distanceNm, travel } from "@core/geo";
-import { blankEffort, breakDown, listStints, placeStints, sumStints } from "@core/logbook/effort";
+import {
+  binsOf,
+  blankEffort,
+  breakDown,
+  listStints,
+  placeStints,
+  roundPremiumWater,
+  sumStints,
+  waterOfSnapshot,
+} from "@core/logbook/effort";
+import { blankSnapshot } from "@core/logbook/snapshot";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { findFishingSpans } from "@core/tracks";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { fahrenheit, quickEntries, trackThrough } from "@tests/support/seasons";
+import { range } from "es-toolkit/math";
 
 const WESTPORT = portById("westport-wa");
 const METRIC: Units = { system: "metric", depth: "meters", temperature: "celsius" };
@@ -147,5 +158,29 @@ describe("a breakdown", () => {
     expect(barsOf("depthM", [], catches)).toEqual(["count", "500–1000 fm: 2/0"]);
     expect(barsOf("tidePhase", [], catches)).toEqual(["count", "Slack: 2/0"]);
     expect(barsOf("hour", [], catches)).toEqual(["count", "06:00–07:00: 2/0", "07:00–08:00: 1/0"]);
+  });
+});
+
+describe("premium water that is rounded", () => {
+  const waterOf = (value: number | null) => ({
+    ...waterOfSnapshot(blankSnapshot(null, 0)),
+    sst: 16.37,
+    chlorophyll: value,
+    breakDistanceKm: value,
+  });
+
+  test.each(["chlorophyll", "breakDistanceKm"] as const)(
+    "tells the bin of its %s and no more",
+    (name) => {
+      const exact = range(1001).map((step) => waterOf(step / 100));
+      const rounded = exact.map((water) => roundPremiumWater(water)[name]);
+      const { count, indexOf } = binsOf(name, METRIC);
+      expect(rounded.map(indexOf)).toEqual(exact.map((water) => indexOf(water[name])));
+      expect(new Set(rounded).size).toBe(count);
+    },
+  );
+
+  test("keeps its gaps and its free readings", () => {
+    expect(roundPremiumWater(waterOf(null))).toEqual(waterOf(null));
   });
 });
