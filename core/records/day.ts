@@ -1,3 +1,4 @@
+import { compact, difference } from "es-toolkit/array";
 import { z } from "zod";
 import { boundsSchema } from "../geo";
 import { instantSchema } from "../time";
@@ -52,4 +53,10 @@ export const WRITTEN_DAY_FIELDS = ["crew", "note", "fuelL", "isAdded", "imported
 
 export function isDayWritten(day: DayRecord): boolean {
   return WRITTEN_DAY_FIELDS.some((name) => day[name] !== undefined);
+}
+
+/** The patch that takes an import back from a day, and leaves what the angler and the app put there. */
+export function withoutImport({ note = "", importedNote = "" }: DayRecord) {
+  const ownLines = difference(note.split("\n"), compact(importedNote.split("\n")));
+  return { note: ownLines.join("\n").trim() || undefined, importedNote: undefined };
 }

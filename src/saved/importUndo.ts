@@ -1,9 +1,11 @@
 import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
-import { deleteRecords, type ListedKind, readRecords } from "@/sync";
+import { deleteRecords, type ListedKind, readRecord, updateRecord } from "@/sync";
 import { confirm } from "@/ui/Confirm";
 import { counted } from "@core/format/units";
+import { withoutImport } from "@core/records/day";
 import { keysOf, tabulate } from "@core/util/collections";
+import { uniq } from "es-toolkit/array";
 import { ref } from "valtio";
 
 /** The records that an import of marks, or of an old log, added. */
@@ -17,7 +19,7 @@ const UNDO_TEXTS = {
   log: {
     noun: "record",
     message:
-      "Its catches and days leave all your devices, with any changes and photos that you have added to them.",
+      "Its catches leave all your devices, with any changes and photos that you have added to them. So do its blank days, apart from what you wrote there yourself.",
   },
 };
 export type ImportSubject = keyof typeof UNDO_TEXTS;
@@ -56,18 +58,21 @@ export async function undoImport(ids: ImportedIds): Promise<boolean> {
     destructive: true,
   };
   if (count > 0 && !(await confirm(question))) return false;
-  const saved = stillSaved(ids);
+  const { days = [], ...saved } = stillSaved(ids);
   for (const kind of keysOf(saved)) await deleteRecords(kind, saved[kind] ?? []);
+  for (const id of days) {
+    const day = readRecord("days", id);
+    if (day) await updateRecord("days", id, withoutImport(day));
+  }
   if (importState.last && countIds(stillSaved(importState.last.ids)) === 0) forgetImport();
   return true;
 }
 
 /** The ids that have a record. Some may have been deleted, or not reached by a stopped import. */
 function stillSaved(ids: ImportedIds): ImportedIds {
-  return tabulate(keysOf(ids), (kind) => {
-    const wanted = new Set(ids[kind]);
-    return readRecords(kind).flatMap(({ id }) => (wanted.has(id) ? id : []));
-  });
+  const isSaved = (kind: ListedKind, id: string) =>
+    kind === "days" ? readRecord(kind, id)?.importedNote !== undefined : !!readRecord(kind, id);
+  return tabulate(keysOf(ids), (kind) => uniq(ids[kind] ?? []).filter((id) => isSaved(kind, id)));
 }
 
 const countIds = (ids: ImportedIds) => Object.values(ids).flat().length;

@@ -1,9 +1,9 @@
 import { chunk, groupBy } from "es-toolkit/array";
 import { type Catch, hasTimeAndPlace, type Observation, type RecordOf } from "../../records";
+import { type DayRecord, isDayWritten } from "../../records/day";
 import type { Editor } from "../../sync";
 import { MINUTE_MS } from "../../time";
 import { solunarPhaseAt } from "../../conditions/almanac";
-import { isImportId } from "../importId";
 import { RECORDS_PER_STEP } from "../importSaving";
 import type { LogDrafts } from "./readOldLog";
 
@@ -13,10 +13,13 @@ type LogIds = Record<keyof LogDrafts, string[]>;
 export interface LogPlan extends LogDrafts {
   /** How many of the file's catches and observations are in the logbook already. */
   knownCount: number;
+  /** The records that these very rows made. One that is only alike may be another file's. */
   importedBefore: LogIds;
-  /** Notes on days with no fish, which are left out because the logbook has its own record of the day. */
+  /** Notes on days with no fish, which are left out because the logbook has its own for the day. */
   clashingDays: LogDrafts["days"];
 }
+
+const idsOf = (drafts: readonly { id: string }[]) => drafts.map(({ id }) => id);
 
 type Logged = Pick<Catch, "id" | "time"> & Partial<Catch & Observation>;
 
@@ -48,6 +51,7 @@ function keyOf({ time, isUntimed, speciesId, otherSpecies, type }: Logged): stri
 /** Pairs drafts with saved records, one to one, so that three alike rows are still three fish. */
 function match<Draft extends Logged>(drafts: readonly Draft[], saved: readonly Logged[]) {
   const unpaired = new Map(saved.map((record) => [record.id, record]));
+  const imported = idsOf(drafts).filter((id) => unpaired.has(id));
   let fresh = drafts.filter(({ id }) => !unpaired.delete(id));
   const groups = groupBy([...unpaired.values()], keyOf);
   for (const isLike of LIKENESSES) {
@@ -57,8 +61,20 @@ function match<Draft extends Logged>(drafts: readonly Draft[], saved: readonly L
       return index < 0 || !unpaired.delete(group.splice(index, 1)[0].id);
     });
   }
-  const imported = saved.flatMap(({ id }) => (!unpaired.has(id) && isImportId(id) ? id : []));
   return { fresh, imported, knownCount: drafts.length - fresh.length };
+}
+
+/** Sorts a file's days by what the logbook has of each. */
+function matchDays(drafts: LogDrafts["days"], saved: readonly DayRecord[]) {
+  const savedDays = new Map(saved.map((day) => [day.id, day]));
+  function standingOf({ id, importedNote: note = "" }: LogDrafts["days"][number]) {
+    const day = savedDays.get(id);
+    if (!day || !isDayWritten(day)) return "fresh";
+    if (day.importedNote === note) return "imported";
+    if ((day.note ?? "").includes(note)) return "known";
+    return day.note ? "clashing" : "fresh";
+  }
+  return groupBy(drafts, standingOf);
 }
 
 export function planLogImport(
@@ -67,29 +83,22 @@ export function planLogImport(
 ): LogPlan {
   const catches = match(log.catches, saved.catches);
   const observations = match(log.observations, saved.observations);
-  const savedDays = new Map(saved.days.map((day) => [day.id, day]));
-  const isAsImported = ({ id, note }: LogDrafts["days"][number]) => {
-    const day = savedDays.get(id);
-    return day && day.note === note && !day.crew && !day.water && day.fuelL === undefined;
-  };
+  const days = matchDays(log.days, saved.days);
   return {
     catches: catches.fresh,
     observations: observations.fresh,
-    days: log.days.filter(({ id }) => !savedDays.has(id)),
-    clashingDays: log.days.filter(
-      ({ id, note = "" }) => savedDays.has(id) && !(savedDays.get(id)?.note ?? "").includes(note),
-    ),
+    days: days.fresh ?? [],
+    clashingDays: days.clashing ?? [],
     knownCount: catches.knownCount + observations.knownCount,
     importedBefore: {
       catches: catches.imported,
       observations: observations.imported,
-      days: log.days.filter(isAsImported).map(({ id }) => id),
+      days: idsOf(days.imported ?? []),
     },
   };
 }
 
 export function plannedLogIds({ catches, observations, days }: LogDrafts): LogIds {
-  const idsOf = (drafts: { id: string }[]) => drafts.map(({ id }) => id);
   return { catches: idsOf(catches), observations: idsOf(observations), days: idsOf(days) };
 }
 
@@ -105,13 +114,21 @@ function withSolunarPeriod<Draft extends Logged & Pick<Catch, "snapshot">>(draft
 /** Saves a plan in small steps, as `saveImport` does. */
 export async function saveLogImport(
   { catches, observations, days }: LogDrafts,
-  { create }: Pick<Editor, "create">,
+  { create, update }: Pick<Editor, "create" | "update">,
   beforeStep: (share: number) => Promise<void>,
 ): Promise<void> {
   const inSteps = <Draft>(drafts: Draft[], save: (batch: Draft[]) => Promise<unknown>) =>
     chunk(drafts, RECORDS_PER_STEP).map((batch) => () => save(batch));
+  // Created empty and then patched, so that each merges with whatever any phone has of that day.
+  async function saveDays(batch: LogDrafts["days"]) {
+    await create(
+      "days",
+      batch.map(({ id }) => ({ id })),
+    );
+    for (const { id, ...patch } of batch) await update("days", id, patch);
+  }
   const steps = [
-    ...inSteps(days, (batch) => create("days", batch)),
+    ...inSteps(days, saveDays),
     ...inSteps(catches, (batch) => create("catches", batch.map(withSolunarPeriod))),
     ...inSteps(observations, (batch) => create("observations", batch.map(withSolunarPeriod))),
   ];

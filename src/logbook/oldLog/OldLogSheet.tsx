@@ -1,7 +1,7 @@
 import { ChooseFileSheet, useChosenFile } from "@/saved/components/ChooseFileSheet";
 import { ImportFooter, UndoImportButton } from "@/saved/components/ImportFooter";
 import { useImport } from "@/saved/hooks/useImport";
-import { createRecords } from "@/sync";
+import { createRecords, updateRecord } from "@/sync";
 import { Loading } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
@@ -48,7 +48,8 @@ function OldLogPreview({ file, onAnother }: { file: LogFile; onAnother(): void }
     choices: answers,
     plan: () => file.plan(answers),
     idsOf: (planned) => plannedLogIds(planned),
-    save: (planned, beforeStep) => saveLogImport(planned, { create: createRecords }, beforeStep),
+    save: (planned, beforeStep) =>
+      saveLogImport(planned, { create: createRecords, update: updateRecord }, beforeStep),
   });
   const { plan, isOpen } = state;
   const onAnswer = (key: string, value: string) =>

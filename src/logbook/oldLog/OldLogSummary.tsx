@@ -90,7 +90,7 @@ export function OldLogLeftovers({ log, plan }: { log: OldLog; plan: LogPlan }) {
       />
       <LinesCard
         title={`${counted(plan.clashingDays.length, "day")} left unchanged`}
-        reason="The logbook has its own record of the day, so these notes are not added."
+        reason="The logbook has its own notes for the day, so these are not added."
         lines={plan.clashingDays.map(({ id, note }) => `${formatDay(id)}: ${note}`)}
       />
       <LinesCard

@@ -459,6 +459,20 @@ describe("importing again", () => {
     });
   });
 
+  test("offers to undo only its own rows, not another file's or the angler's", async () => {
+    const app = launchOn(freshDevice());
+    await importInto(app, "Date;Species\n14.07.2024;Silver");
+    await app.create("days", [{ id: "2024-07-15", note: "Fog" }]);
+    const file = "Date,Fish,Notes\n2024-07-14,Coho,\n2024-07-15,,Fog\n2024-07-16,King,";
+    const { catches } = await importInto(app, file);
+    expect(catches).toMatchObject([{ speciesId: "chinook" }]);
+    expect((await importInto(app, file)).importedBefore).toEqual({
+      catches: [catches[0].id],
+      observations: [],
+      days: [],
+    });
+  });
+
   test("adds only the rows that are new, even those that look like an old one", async () => {
     const app = launchOn(freshDevice());
     const file = "Date,Fish,Angler\n2024-07-14,Coho,Sue";
