@@ -1,5 +1,5 @@
 import { once } from "es-toolkit/function";
-import { type Bounds, boundsAround, joinBounds, type LatLon } from "../geo";
+import { type Bounds, boundsAround, isSamePoint, joinBounds, type LatLon } from "../geo";
 
 // Paths are text in the manner of Google's encoded polylines, with a zoom as each point's third
 // number. They are cut into short runs, so that only the stretch of coast in question is decoded.
@@ -85,7 +85,7 @@ export function endsOf({ runs }: Path): LatLon[] {
 
 export function isClosedPath(path: Path): boolean {
   const [first, last] = endsOf(path);
-  return first.lat === last.lat && first.lon === last.lon;
+  return isSamePoint(first, last);
 }
 
 function packPath(path: readonly PathPoint[]): string {

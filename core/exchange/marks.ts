@@ -1,4 +1,4 @@
-import type { LatLon } from "../geo";
+import { isSamePoint, type LatLon } from "../geo";
 import { PositionError } from "../position";
 import { ImportError } from "./refusals";
 
@@ -27,8 +27,7 @@ export const noMarks = (): Marks => ({ waypoints: [], routes: [], tracks: [], zo
 /** A zone's corners from a file's ring, without the last point if that repeats the first. */
 export function cornersOf(ring: readonly LatLon[]): LatLon[] {
   const corners = ring.map(({ lat, lon }) => ({ lat, lon }));
-  const [first, last] = [corners.at(0), corners.at(-1)];
-  return first?.lat === last?.lat && first?.lon === last?.lon ? corners.slice(0, -1) : corners;
+  return isSamePoint(corners.at(0), corners.at(-1)) ? corners.slice(0, -1) : corners;
 }
 
 /** Reads a position, and adds its place in the file to any refusal. */

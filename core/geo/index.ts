@@ -22,6 +22,11 @@ export const boundsSchema = z.object({
 });
 export type Bounds = z.infer<typeof boundsSchema>;
 
+/** Whether two positions are exactly equal. Two that are both missing are. */
+export function isSamePoint(a?: Partial<LatLon> | null, b?: Partial<LatLon> | null): boolean {
+  return a?.lat === b?.lat && a?.lon === b?.lon;
+}
+
 export function distanceNm(from: LatLon, to: LatLon): number {
   return getDistance(from, to, 0.01) / METERS_PER_NM;
 }

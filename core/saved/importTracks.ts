@@ -1,5 +1,6 @@
 import { str as crc32 } from "crc-32";
 import type { Marks } from "../exchange";
+import { isSamePoint } from "../geo";
 import type { Track, TrackPoint } from "../records";
 import type { NewRecord } from "../sync";
 import { lengthNm, roundPosition } from "../tracks";
@@ -61,7 +62,7 @@ export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, no
  * Whether an imported point matches a saved one. A plotter may hand a track back without its times.
  */
 function agrees(kept: TrackPoint, read: TrackPoint | undefined): boolean {
-  return kept.lat === read?.lat && kept.lon === read.lon && (read.t === null || read.t === kept.t);
+  return !!read && isSamePoint(kept, read) && (read.t === null || read.t === kept.t);
 }
 
 function trackOf({ name, segments }: Marks["tracks"][number], now: number): PlannedTrack {

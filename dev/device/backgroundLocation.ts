@@ -1,6 +1,6 @@
 import type { BackgroundLocationService, Fix } from "@/services/location";
 import { storedState } from "@/services/storedState";
-import { bearingTo, distanceNm, travel } from "@core/geo";
+import { bearingTo, distanceNm, isSamePoint, travel } from "@core/geo";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { lerp } from "@core/util/math";
 import { subscribeKey } from "valtio/utils";
@@ -28,7 +28,7 @@ let stops: (() => void)[] = [];
 
 function passage(from: Fix, to: Fix): Fix[] {
   const [bearing, nm] = [bearingTo(from, to), distanceNm(from, to)];
-  const steps = from.lat === to.lat && from.lon === to.lon ? 0 : Math.ceil(nm / STEP_NM);
+  const steps = isSamePoint(from, to) ? 0 : Math.ceil(nm / STEP_NM);
   const timed = (fix: Fix) => ({ ...fix, time: Math.round(fix.time + receiverState.aheadMs) });
   if (steps === 0) return [timed(to)];
   const isDriven = Boolean(from.speedKt || to.speedKt);

@@ -4,7 +4,7 @@ import { currentTime } from "@/services";
 import { createLog } from "@/services/log";
 import { readRecords } from "@/sync";
 import { confirm } from "@/ui/Confirm";
-import { boundsAround, type LatLon } from "@core/geo";
+import { boundsAround, isSamePoint, type LatLon } from "@core/geo";
 import { type TimeAndPlace, waypointNear } from "@core/logbook";
 import {
   blankSnapshot,
@@ -78,17 +78,13 @@ export async function confirmMove(from: LoggedMoment, to: LoggedAt): Promise<boo
   if (!hasTimeAndPlace(from) || !hasTimeAndPlace(to)) return true;
   const { kept, outdated } = splitReadings(from, to);
   if (outdated.length === 0) return true;
-  const cause = `${kept.length > 0 ? "Some of the" : "The"} saved conditions do not hold at the new ${isSamePlace(from, to) ? "time" : "position"}.`;
+  const cause = `${kept.length > 0 ? "Some of the" : "The"} saved conditions do not hold at the new ${isSamePoint(from, to) ? "time" : "position"}.`;
   const outcome = isWithinHistory(to.time, currentTime()) ? REPLACE : ERASE;
   return confirm({
     ...outcome,
     message: `${cause} ${outcome.message}`,
     cancelLabel: "Keep editing",
   });
-}
-
-export function isSamePlace(a: Partial<LatLon>, b: Partial<LatLon>): boolean {
-  return a.lat === b.lat && a.lon === b.lon;
 }
 
 export function waypointIdNear(point: LatLon): string | undefined {

@@ -2,9 +2,8 @@ import { showBounds } from "@/map/camera";
 import { closePanel, openPanel, useOpenPanel } from "@/map/panels";
 import { accountState } from "@/services/accountState";
 import { useStore } from "@/services/useStore";
-import { boundsAround, type LatLon } from "@core/geo";
+import { boundsAround, isSamePoint, type LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
-import { isSameStop } from "@core/trips/planner/tripEdit";
 import { router } from "expo-router";
 import { useTimedTrip } from "./timedTrips";
 
@@ -19,7 +18,7 @@ export function useMapEditing(): { trip: Trip; selectedIndex: number | null } | 
   const trip = useTimedTrip(tripId);
   const isOpen = useOpenPanel() === STOPS_PANEL;
   if (!isOpen || (trip?.status !== "proposed" && trip?.status !== "charted")) return null;
-  const index = trip.stops.findIndex((stop) => selected && isSameStop(stop, selected));
+  const index = trip.stops.findIndex((stop) => selected && isSamePoint(stop, selected));
   return { trip, selectedIndex: index < 0 ? null : index };
 }
 

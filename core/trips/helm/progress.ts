@@ -1,6 +1,6 @@
 import { minBy, unionWith } from "es-toolkit/array";
-import { distanceNm, type LatLon } from "../../geo";
-import { hasStop, isSameStop } from "../planner/tripEdit";
+import { distanceNm, isSamePoint, type LatLon } from "../../geo";
+import { hasStop } from "../planner/tripEdit";
 
 const AT_STOP_NM = 1;
 
@@ -28,12 +28,12 @@ export function updateProgress(
   if (!nearest || distanceNm(boat, nearest) > AT_STOP_NM)
     return before.atStop ? leaveStops(before, [before.atStop]) : before;
   // A stop that is put ahead of the one being fished has not been skipped.
-  if (before.atStop && isSameStop(before.atStop, nearest)) return before;
+  if (before.atStop && isSamePoint(before.atStop, nearest)) return before;
   const { behind } = leaveStops(before, ahead.slice(0, ahead.indexOf(nearest)));
   return { behind, atStop: { lat: nearest.lat, lon: nearest.lon } };
 }
 
 export function leaveStops({ behind }: TripProgress, stops: readonly LatLon[]): TripProgress {
   const left = stops.map(({ lat, lon }) => ({ lat, lon }));
-  return { behind: unionWith(behind, left, isSameStop), atStop: null };
+  return { behind: unionWith(behind, left, isSamePoint), atStop: null };
 }

@@ -1,7 +1,7 @@
 import { differenceBy, partition } from "es-toolkit/array";
 import { isAtSea, type LegalAreas } from "../../chart";
 import type { Units } from "../../format/units";
-import { distanceNm, type LatLon } from "../../geo";
+import { distanceNm, isSamePoint, type LatLon } from "../../geo";
 import type { Stop, Trip } from "../../records/trip";
 import { createRouter, type Passage, type Router } from "../routing";
 import { describeClosure, stopCautions } from "./cautions";
@@ -16,7 +16,6 @@ import { routeOf, tourInOrder } from "./tour";
 import {
   areSameStops,
   hasStop,
-  isSameStop,
   MAX_TRIP_STOPS,
   mergeStops,
   type Rerouting,
@@ -60,7 +59,7 @@ export function routeThrough(trip: Trip, places: readonly NamedPlace[], legal: L
 
   const calls = places.flatMap((place) => {
     const approach = approaches.get(place);
-    const stop = trip.stops.find((known) => isSameStop(known, place)) ?? ownStopAt(place, trip);
+    const stop = trip.stops.find((known) => isSamePoint(known, place)) ?? ownStopAt(place, trip);
     return approach ? { stop, point: { lat: place.lat, lon: place.lon }, approach } : [];
   });
   if (calls.length === 0) return { rerouting: null, refusals };

@@ -1,6 +1,6 @@
 import type { Port } from "../../chart";
 import { extremesIn, LONGEST_EBB_MS, type TideTable } from "../../conditions/tides";
-import { distanceNm } from "../../geo";
+import { distanceNm, isSamePoint } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import type { TimingInputs } from "../../records/tripTiming";
 import { DAY_MS, type Span, spanContains } from "../../time";
@@ -56,7 +56,7 @@ function measureStagesNm({ route, stops }: TripPlan): number[] {
   route.forEach((point, index) => {
     stages[stages.length - 1] += distanceNm(route[index - 1] ?? point, point);
     const stop = stops.at(stages.length - 1);
-    if (point.lat === stop?.lat && point.lon === stop.lon) stages.push(0);
+    if (isSamePoint(point, stop)) stages.push(0);
   });
   return stages.slice(0, stops.length);
 }

@@ -1,6 +1,6 @@
 import { differenceWith, intersectionWith, unionWith } from "es-toolkit/array";
 import { z } from "zod";
-import { type LatLon, latLonSchema } from "../../geo";
+import { isSamePoint, type LatLon, latLonSchema } from "../../geo";
 import { nameSchema } from "../../records/common";
 import { type Stop, type Trip, tripPlanSchema } from "../../records/trip";
 import { ebbSideSchema } from "../../records/tripTiming";
@@ -47,17 +47,13 @@ export function findReceipt({ receipts }: Trip, { id }: TripEdit) {
   return receipts?.find(({ editId }) => editId === id);
 }
 
-export function isSameStop(a: LatLon, b: LatLon): boolean {
-  return a.lat === b.lat && a.lon === b.lon;
-}
-
 /** Whether two lists have the same stops in the same order. */
 export function areSameStops(a: readonly LatLon[], b: readonly LatLon[]): boolean {
-  return a.length === b.length && a.every((stop, index) => isSameStop(stop, b[index]));
+  return a.length === b.length && a.every((stop, index) => isSamePoint(stop, b[index]));
 }
 
 export function hasStop(stops: readonly LatLon[], stop: LatLon): boolean {
-  return stops.some((other) => isSameStop(other, stop));
+  return stops.some((other) => isSamePoint(other, stop));
 }
 
 export function placeOfStop({ lat, lon, label }: Stop): NamedPlace {
@@ -70,13 +66,13 @@ export function extendEdit(
   { id, shown, wanted }: { id: string; shown: readonly LatLon[]; wanted: readonly NamedPlace[] },
 ): TripEdit {
   const added = unsent?.stops.filter(({ isAdded }) => isAdded) ?? [];
-  const seen = unionWith<LatLon>(unsent?.removed ?? [], shown, isSameStop);
-  const removed = differenceWith(seen, wanted, isSameStop).map(({ lat, lon }) => ({ lat, lon }));
+  const seen = unionWith<LatLon>(unsent?.removed ?? [], shown, isSamePoint);
+  const removed = differenceWith(seen, wanted, isSamePoint).map(({ lat, lon }) => ({ lat, lon }));
   // The oldest may be the stored trip's, and the newest those of an edit whose reply was lost.
   removed.splice(MAX_REMOVED / 2, Math.max(0, removed.length - MAX_REMOVED));
   const keepsOrder = areSameStops(
-    intersectionWith(shown, wanted, isSameStop),
-    intersectionWith(wanted, shown, isSameStop),
+    intersectionWith(shown, wanted, isSamePoint),
+    intersectionWith(wanted, shown, isSamePoint),
   );
   return {
     ...unsent,
@@ -95,7 +91,7 @@ export function extendEdit(
  * what either removed goes. The order is the edit's only if the edit changed it.
  */
 export function mergeStops(stored: readonly Stop[], edit: TripEdit): NamedPlace[] {
-  const theirs = differenceWith(stored, edit.removed, isSameStop).map(placeOfStop);
+  const theirs = differenceWith(stored, edit.removed, isSamePoint).map(placeOfStop);
   const mine = edit.stops.filter((stop) => stop.isAdded || hasStop(stored, stop));
   const merged = edit.isReordered ? interleave(mine, theirs) : interleave(theirs, mine);
   return merged.length > 0 ? merged : edit.stops;
@@ -106,7 +102,7 @@ function interleave(leading: readonly NamedPlace[], other: readonly NamedPlace[]
   const merged = [...leading];
   let at = -1;
   for (const place of other) {
-    const found = merged.findIndex((known) => isSameStop(known, place));
+    const found = merged.findIndex((known) => isSamePoint(known, place));
     if (found < 0) merged.splice(++at, 0, place);
     else at = found;
   }

@@ -2,7 +2,7 @@ import { uniqWith } from "es-toolkit/array";
 import { writeGpx } from "../../exchange";
 import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
-import type { LatLon } from "../../geo";
+import { isSamePoint, type LatLon } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import { formatClock, formatDate, localTime } from "../../time";
 import { knownPort } from "./request";
@@ -19,8 +19,6 @@ export function plotterDate({ departure, originPortId }: TripPlan): string {
 export function plotterName(plan: TripPlan, stopIndex: number): string {
   return `${plotterDate(plan)}-${stopIndex + 1}`;
 }
-
-const isSamePoint = (a: LatLon, b: LatLon) => a.lat === b.lat && a.lon === b.lon;
 
 /** A trip as GPX: the stops as waypoints, and the route through them. */
 export function tripGpx(plan: TripPlan): string {

@@ -1,11 +1,12 @@
 import { useLogForm } from "@/logbook/hooks/useLogForm";
-import { isSamePlace, waypointIdNear } from "@/logbook/moment";
+import { waypointIdNear } from "@/logbook/moment";
 import { photosOf, saveWithPhotos } from "@/logbook/photos";
 import { useUnits } from "@/preferences";
 import { updateRecord, useRecords } from "@/sync";
 import { Card } from "@/ui/Card";
 import { Chips } from "@/ui/Chips";
 import { FieldRow, FormField, NumberField, type TextBinding } from "@/ui/FormField";
+import { isSamePoint } from "@core/geo";
 import {
   catchDetailsSchema,
   catchTexts,
@@ -61,7 +62,7 @@ function useCatchForm(record: Catch) {
     detailsSchema: schema,
     photos: photosOf(original),
     async save({ details, photos }, moved) {
-      const isPlacedAnew = moved && hasPosition(moved) && !isSamePlace(original, moved);
+      const isPlacedAnew = moved && hasPosition(moved) && !isSamePoint(original, moved);
       const patch = {
         ...editedFields(schema.parse(details), texts, details),
         ...moved,

@@ -1,14 +1,9 @@
-import {
-  confirmMove,
-  isSamePlace,
-  type LoggedMoment,
-  momentAt,
-  moveMoment,
-} from "@/logbook/moment";
+import { confirmMove, type LoggedMoment, momentAt, moveMoment } from "@/logbook/moment";
 import type { Photo } from "@/logbook/photos";
 import { useVantage } from "@/preferences/vantage";
 import { useNow } from "@/services/useNow";
 import { useRecordForm } from "@/sync/useRecordForm";
+import { isSamePoint } from "@core/geo";
 import { type TimeAndPlace, timeAndPlaceSchema, timeAndPlaceTexts } from "@core/logbook";
 import type { LoggedAt, Moment } from "@core/records";
 import { type AnyFormApi, useField } from "@tanstack/react-form";
@@ -43,7 +38,7 @@ export function useLogForm<Details, At extends LoggedAt>({
   const atSchema = timeAndPlaceSchema(original, useNow(), useVantage());
   const schema = z.object({ details: detailsSchema, photos: z.custom<Photo[]>(), at: atSchema });
   const isMoved = (at: LoggedAt) =>
-    at.time !== original.time || at.isUntimed !== original.isUntimed || !isSamePlace(at, original);
+    at.time !== original.time || at.isUntimed !== original.isUntimed || !isSamePoint(at, original);
 
   const { form, saving } = useRecordForm({
     initialTexts,

@@ -2,6 +2,7 @@ import { usePlaceChoices } from "@/trips/hooks/usePlaceChoices";
 import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
 import type { Port } from "@core/chart";
+import { isSamePoint } from "@core/geo";
 import { MAX_RANGE_NM, type NamedPlace } from "@core/trips/planner";
 import { useState } from "react";
 
@@ -20,7 +21,7 @@ interface Props {
 export function GroundsDialog({ port, value, anywhereLabel = BEST_WATER, ...handlers }: Props) {
   const [search, setSearch] = useState("");
   const places = usePlaceChoices(port, search);
-  const chosen = places.find((one) => one.value.lat === value?.lat && one.value.lon === value.lon);
+  const chosen = places.find((one) => isSamePoint(one.value, value));
 
   return (
     <ChoiceDialog<NamedPlace | null>

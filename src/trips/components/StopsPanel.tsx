@@ -8,9 +8,8 @@ import { Button } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { counted } from "@core/format/units";
-import type { LatLon } from "@core/geo";
+import { isSamePoint, type LatLon } from "@core/geo";
 import type { Trip } from "@core/records";
-import { isSameStop } from "@core/trips/planner/tripEdit";
 import { useEffect } from "react";
 import { AddStopButton, DaySummary, StopEditRows, UndoButton } from "./StopEditor";
 
@@ -27,7 +26,7 @@ export function StopsPanel() {
 
 function OpenPanel({ trip, selectedIndex }: { trip: Trip; selectedIndex: number | null }) {
   useMapTaps((point: LatLon) => {
-    const waypoint = readRecords("waypoints").find((saved) => isSameStop(saved, point));
+    const waypoint = readRecords("waypoints").find((saved) => isSamePoint(saved, point));
     if (addStop(trip, { ...point, name: waypoint?.name ?? null })) selectStop(point);
   });
 

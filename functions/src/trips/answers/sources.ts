@@ -2,7 +2,7 @@ import type { Planning, Reply } from "@core/api/trips";
 import type { Port } from "@core/chart";
 import type { MarineReport } from "@core/conditions";
 import type { TideTable } from "@core/conditions/tides";
-import type { LatLon } from "@core/geo";
+import { isSamePoint, type LatLon } from "@core/geo";
 import type { OceanSource } from "@core/ocean/sampling";
 import type { TripPlan } from "@core/records";
 import { localDay, localTime, type Span } from "@core/time";
@@ -29,8 +29,7 @@ export type Answerer = (question: Question, sources: AnswerSources) => Reply | P
 /** The proposal, if it is for a request's port, species and grounds. */
 export function proposalFor(request: TripRequest, proposal: TripPlan | null): TripPlan | null {
   if (proposal?.originPortId !== request.portId) return null;
-  const { lat, lon } = request.place ?? proposal.destination;
-  const isSamePlace = lat === proposal.destination.lat && lon === proposal.destination.lon;
+  const isSamePlace = !request.place || isSamePoint(request.place, proposal.destination);
   return isSamePlace && xor(request.speciesIds, proposal.speciesIds).length === 0 ? proposal : null;
 }
 
