@@ -2,9 +2,42 @@ import { memoize } from "es-toolkit/function";
 import { sumBy } from "es-toolkit/math";
 import { type DisplayUnit, displayUnit, type Units } from "../format/units";
 import type { Catch } from "../records";
+import type { SpeciesId } from "../species";
+import type { LogEntry } from "./entries";
+import { fishName } from "./names";
 
 export function countFish(catches: readonly Pick<Catch, "count">[]): number {
   return sumBy(catches, ({ count }) => count);
+}
+
+export interface SpeciesCount {
+  speciesId?: SpeciesId;
+  /** Undefined for fish that were given no species. */
+  name?: string;
+  count: number;
+  kept: number;
+  released: number;
+  catches: LogEntry<"catches">[];
+}
+
+export const nameSpecies = ({ name }: SpeciesCount) => name ?? "No species";
+
+/** Counts fish by species, most first. A fish with no outcome is neither kept nor released. */
+export function countBySpecies(catches: readonly LogEntry<"catches">[]): SpeciesCount[] {
+  const counts = new Map<string | undefined, SpeciesCount>();
+  for (const entry of catches) {
+    const { speciesId, otherSpecies, count, outcome } = entry.record;
+    const key = speciesId ?? otherSpecies?.toLowerCase();
+    let row = counts.get(key);
+    if (!row) {
+      const name = fishName(entry.record);
+      counts.set(key, (row = { speciesId, name, count: 0, kept: 0, released: 0, catches: [] }));
+    }
+    row.catches.push(entry);
+    row.count += count;
+    if (outcome) row[outcome] += count;
+  }
+  return [...counts.values()].sort((a, b) => b.count - a.count);
 }
 
 /**

@@ -20,20 +20,11 @@ import {
   sumStints,
   type Yield,
 } from "./effort";
-import { fishName } from "./names";
 import { waterOf } from "./readings";
-import { countFish, luresByUse } from "./catches";
+import { countBySpecies, countFish, luresByUse, type SpeciesCount } from "./catches";
 
 /** The least time in which a water can prove the best. One fish in five minutes is only luck. */
 const LEAST_TELLING_HOURS = 1;
-
-export interface SpeciesCount {
-  /** Undefined for fish that were given no species. */
-  name?: string;
-  count: number;
-  kept: number;
-  released: number;
-}
 
 /** The boat's line through a day, and its tracks with their hours of fishing. */
 export interface DayTrack {
@@ -74,7 +65,7 @@ export function recapOf(log: DayLog, track: DayTrack, boat: Boat | null, units: 
   const bestWater = findBestBin(temperatures);
   return {
     fishCount: countFish(catches),
-    species: countBySpecies(catches),
+    species: countBySpecies(log.catches),
     fishing,
     runNm: miles?.totalNm ?? null,
     fuel: chooseFuel(log, burnedL),
@@ -84,19 +75,6 @@ export function recapOf(log: DayLog, track: DayTrack, boat: Boat | null, units: 
     bestLure: luresByUse(catches).at(0) ?? null,
     reference: chooseReference(catches, bestWater, units),
   };
-}
-
-/** Counts fish by species, most first. A fish with no outcome is neither kept nor released. */
-export function countBySpecies(catches: readonly Catch[]): SpeciesCount[] {
-  const counts = new Map<string | undefined, SpeciesCount>();
-  for (const one of catches) {
-    const name = fishName(one);
-    const row = counts.get(name) ?? { name, count: 0, kept: 0, released: 0 };
-    row.count += one.count;
-    if (one.outcome) row[one.outcome] += one.count;
-    counts.set(name, row);
-  }
-  return [...counts.values()].sort((a, b) => b.count - a.count);
 }
 
 /** A line's length, and the part of it that was not spent fishing. */

@@ -5,6 +5,7 @@ import { formatDay } from "@core/format/typedTime";
 import { counted, formatMeasure, type Quantity, type Units } from "@core/format/units";
 import {
   catchTitle,
+  countBySpecies,
   countEntries,
   countFish,
   entryTitle,
@@ -13,7 +14,6 @@ import {
   OUTCOME_NAMES,
   type SpotEntry,
 } from "@core/logbook";
-import { countBySpecies } from "@core/logbook/recap";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
@@ -69,7 +69,7 @@ export function formatLogDay(day: string, now: number): string {
 /** A day in a line, such as "18 fish · Albacore, Coho". */
 export function summarizeDay({ entries, fishCount }: LogDay): string {
   if (fishCount === 0) return countEntries(entries).join(" · ");
-  const catches = entries.flatMap(({ kind, record }) => (kind === "catches" ? record : []));
+  const catches = entries.filter((entry) => entry.kind === "catches");
   const names = countBySpecies(catches).flatMap(({ name }) => name ?? []);
   return [`${fishCount} fish`, names.join(", ")].filter(Boolean).join(" · ");
 }

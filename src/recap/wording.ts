@@ -1,6 +1,7 @@
 import { formatNumber, measure, type Measure, MISSING, type Units } from "@core/format/units";
+import { nameSpecies, type SpeciesCount } from "@core/logbook";
 import { fishPerHour } from "@core/logbook/effort";
-import type { Recap, SpeciesCount } from "@core/logbook/recap";
+import type { Recap } from "@core/logbook/recap";
 import type { TemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
 import { formatDuration, HOUR_MS, localTime } from "@core/time";
 
@@ -52,8 +53,6 @@ export function describeOutcomes({ count, kept, released }: SpeciesCount): strin
     .flatMap(([outcome, fish]) => (fish > 0 ? `${fish} ${outcome}` : []))
     .join(" · ");
 }
-
-export const nameSpecies = ({ name }: SpeciesCount) => name ?? "No species";
 
 export function describeBestLure({ bestLure, fishCount }: Recap): string | null {
   return bestLure && `${bestLure.label} took ${bestLure.count} of ${fishCount}.`;

@@ -1,7 +1,6 @@
 import { orderBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import type { Units } from "../../format/units";
-import { SPECIES, type SpeciesId } from "../../species";
 import {
   binsOf,
   type BinYield,
@@ -11,7 +10,7 @@ import {
   countInBins,
 } from "../effort";
 import type { LogEntry, LogFilter } from "../entries";
-import { hookUnits, luresByUse } from "../catches";
+import { countBySpecies, hookUnits, luresByUse, type SpeciesCount } from "../catches";
 import { findPatterns, type Pattern } from "./patterns";
 import { selectDays, selectSpecies } from "./selection";
 import {
@@ -28,10 +27,7 @@ const BEST_DAYS = 3;
 const MOST_LURES = 6;
 
 /** One species' fish, and the catches that are its personal bests. */
-interface SpeciesTotal {
-  speciesId?: SpeciesId;
-  name: string;
-  fish: number;
+interface SpeciesTotal extends SpeciesCount {
   /** How many of its catches have a weight or a length. */
   measured: number;
   heaviest?: LogEntry<"catches">;
@@ -68,7 +64,7 @@ export function summarizeSeason(
   return {
     catches,
     totals: sumDays(days),
-    species: totalBySpecies(catches),
+    species: countBySpecies(catches).map(withPersonalBests),
     bestDays: orderBy(withFish, ["fish", "day"], ["desc", "desc"]).slice(0, BEST_DAYS),
     years: compareYears(everyDay, today, dates),
     breakdowns,
@@ -78,22 +74,15 @@ export function summarizeSeason(
   };
 }
 
-function totalBySpecies(catches: readonly LogEntry<"catches">[]): SpeciesTotal[] {
-  const totals = new Map<string | undefined, SpeciesTotal>();
-  for (const entry of catches) {
-    const { speciesId, otherSpecies, count, weightKg = 0, lengthCm = 0 } = entry.record;
-    const key = speciesId ?? otherSpecies?.toLowerCase();
-    let total = totals.get(key);
-    if (!total) {
-      const name = speciesId ? SPECIES[speciesId].name : (otherSpecies ?? "No species");
-      totals.set(key, (total = { speciesId, name, fish: 0, measured: 0 }));
-    }
-    total.fish += count;
+function withPersonalBests(species: SpeciesCount): SpeciesTotal {
+  const total: SpeciesTotal = { ...species, measured: 0 };
+  for (const entry of species.catches) {
+    const { weightKg = 0, lengthCm = 0 } = entry.record;
     if (weightKg + lengthCm > 0) total.measured++;
     if (weightKg > (total.heaviest?.record.weightKg ?? 0)) total.heaviest = entry;
     if (lengthCm > (total.longest?.record.lengthCm ?? 0)) total.longest = entry;
   }
-  return orderBy([...totals.values()], ["fish"], ["desc"]);
+  return total;
 }
 
 function countByLure(catches: readonly LogEntry<"catches">[]): BinYield[] {

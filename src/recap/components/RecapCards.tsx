@@ -1,5 +1,5 @@
 import { PhotoGrid } from "@/logbook/components/PhotoGallery";
-import { describeBestLure, describeOutcomes, nameSpecies } from "@/recap/wording";
+import { describeBestLure, describeOutcomes } from "@/recap/wording";
 import { BreakdownCard } from "@/season/components/BreakdownCard";
 import { useRecord } from "@/sync";
 import { OtherTextCards } from "@/sync/components/OtherTextCards";
@@ -9,7 +9,7 @@ import { Card } from "@/ui/Card";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
-import { isSpotEntry } from "@core/logbook";
+import { isSpotEntry, nameSpecies } from "@core/logbook";
 import type { DayLog } from "@core/logbook/dayLog";
 import type { Recap } from "@core/logbook/recap";
 import { router } from "expo-router";

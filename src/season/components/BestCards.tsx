@@ -6,6 +6,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { formatDay } from "@core/format/typedTime";
 import { formatMeasure } from "@core/format/units";
+import { nameSpecies } from "@core/logbook";
 import type { Season } from "@core/logbook/season";
 import { compact, uniq } from "es-toolkit/array";
 import { router } from "expo-router";
@@ -35,7 +36,7 @@ export function BestDaysCard({ bestDays }: Season) {
 export function PersonalBestsCard({ species }: Season) {
   const units = useUnits();
   if (species.length === 0) return null;
-  const rows = species.flatMap(({ name, measured, heaviest, longest }) =>
+  const rows = species.flatMap(({ measured, heaviest, longest, ...fish }) =>
     uniq(compact([heaviest, longest])).map((best) => {
       const { id, weightKg, lengthCm } = best.record;
       const sizes = compact([
@@ -45,7 +46,7 @@ export function PersonalBestsCard({ species }: Season) {
       return (
         <ListRow
           key={id}
-          title={[name, ...sizes].join(", ")}
+          title={[nameSpecies(fish), ...sizes].join(", ")}
           detail={`${formatDay(best.day)} · of ${measured} measured`}
           onPress={() => router.navigate(`/catch/${id}`)}
         />

@@ -7,6 +7,7 @@ import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatDay } from "@core/format/typedTime";
 import { counted, formatNumber, MISSING } from "@core/format/units";
+import { nameSpecies } from "@core/logbook";
 import type { Season, Totals, YearComparison } from "@core/logbook/season";
 import { keysOf } from "@core/util/collections";
 import { compact, uniq } from "es-toolkit/array";
@@ -23,7 +24,7 @@ export function TotalsCard({ totals, species }: Season) {
   const unmeasured = useRecords("tracks").filter(awaitsEffort).length;
   const { fish, kept, released, tracked } = totals;
   const notes = compact([
-    species.map(({ name, fish: count }) => `${name} ${count}`).join(" · "),
+    species.map((one) => `${nameSpecies(one)} ${one.count}`).join(" · "),
     kept + released > 0 && `${kept} kept, ${released} released.`,
     tracked.hours > 0 &&
       fish > tracked.fish &&

@@ -69,6 +69,13 @@ describe("a recap", () => {
     expect(miles.map(Math.round)).toEqual([20, 84]);
   });
 
+  test("counts a fish's name as one species in any case, as the season does", () => {
+    const named = (otherSpecies) => ({ ...catches[0], speciesId: undefined, otherSpecies });
+    expect(recap({ catches: ["Opah", "opah"].map(named) }, []).species).toMatchObject([
+      { name: "Opah", count: 4 },
+    ]);
+  });
+
   test("keeps an old catch's gaps", () => {
     const { snapshot } = catches[0];
     const old = { time: at("12:00"), timeZone: PACIFIC_ZONE, isUntimed: true, snapshot, count: 2 };

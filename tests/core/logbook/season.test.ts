@@ -39,7 +39,7 @@ describe("a season", () => {
     expect(totals).toMatchObject({ days: 5, fish: 46, kept: 10, released: 2 });
     expect(totals.tracked).toEqual({ fish: 18, hours: expect.closeTo(9) });
     expect(bestDays.map(({ fish }) => fish)).toEqual([21, 12, 7]);
-    expect(species.map(({ name, fish }) => `${name} ${fish}`)).toEqual([
+    expect(species.map(({ name, count }) => `${name} ${count}`)).toEqual([
       "Albacore 39",
       "Lingcod 6",
       "Opah 1",
