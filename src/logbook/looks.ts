@@ -14,6 +14,7 @@ import {
   OUTCOME_NAMES,
   type SpotEntry,
 } from "@core/logbook";
+import { isFromTheWater } from "@core/logbook/dayLog";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
 import { formatDuration } from "@core/time";
@@ -68,7 +69,10 @@ export function formatLogDay(day: string, now: number): string {
 
 /** A day in a line, such as "18 fish · Albacore, Coho". */
 export function summarizeDay({ entries, fishCount }: LogDay): string {
-  if (fishCount === 0) return countEntries(entries).join(" · ");
+  if (fishCount === 0) {
+    const records = countEntries(entries.filter(({ kind }) => kind !== "days"));
+    return (entries.some(isFromTheWater) ? ["No fish", ...records] : records).join(" · ");
+  }
   const catches = entries.filter((entry) => entry.kind === "catches");
   const names = countBySpecies(catches).flatMap(({ name }) => name ?? []);
   return [`${fishCount} fish`, names.join(", ")].filter(Boolean).join(" · ");

@@ -40,7 +40,7 @@ function DateDialog({ onClose }: { onClose(): void }) {
   });
   return (
     <Dialog title="Add a day" onClose={onClose}>
-      <Text color="muted">Keep the crew, notes or fuel of a day with no fish and no track.</Text>
+      <Text color="muted">A day with no fish and no track counts in your season too.</Text>
       <form.Field name="day">
         {(field) => <DateTimeField field={field} mode="date" label="Date" />}
       </form.Field>

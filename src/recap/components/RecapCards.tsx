@@ -42,7 +42,7 @@ export function SpeciesCard({ recap: { species } }: { recap: Recap }) {
   if (species.length === 0) {
     return (
       <Card title="No fish">
-        <Text color="muted">The day still counts: it shows where they were not.</Text>
+        <Text color="muted">The day still counts in your season.</Text>
       </Card>
     );
   }

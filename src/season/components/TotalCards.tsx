@@ -17,8 +17,11 @@ const FIGURES = {
   Fish: ({ fish }: Totals) => String(fish),
   "Per hour": ({ tracked }: Totals) => formatRate(tracked),
   Hours: ({ tracked: { hours } }: Totals) => (hours > 0 ? formatNumber(hours, 1) : MISSING),
+  "Per day": ({ fish, days }: Totals) => (days > 0 ? formatNumber(fish / days, 1) : MISSING),
   Days: ({ days }: Totals) => String(days),
 };
+const TRACKED_HEADLINE = ["Fish", "Per hour", "Hours", "Days"] as const;
+const UNTRACKED_HEADLINE = ["Fish", "Per day", "Days"] as const;
 
 export function TotalsCard({ totals, species }: Season) {
   const unmeasured = useRecords("tracks").filter(awaitsEffort).length;
@@ -34,7 +37,7 @@ export function TotalsCard({ totals, species }: Season) {
   return (
     <Card>
       <Row wrap>
-        {keysOf(FIGURES).map((label) => (
+        {(tracked.hours > 0 ? TRACKED_HEADLINE : UNTRACKED_HEADLINE).map((label) => (
           <Figure key={label} label={label} figure={FIGURES[label](totals)} />
         ))}
       </Row>
@@ -66,6 +69,9 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
       </Card>
     );
   }
+  const labels = keysOf(FIGURES).filter((label) =>
+    columns.some(({ totals }) => FIGURES[label](totals) !== MISSING),
+  );
   return (
     <Card title={title} aside={aside}>
       <Row aria-hidden>
@@ -75,7 +81,7 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
           </Text>
         ))}
       </Row>
-      {keysOf(FIGURES).map((label) => (
+      {labels.map((label) => (
         <Row
           key={label}
           accessible
