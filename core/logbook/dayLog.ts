@@ -2,13 +2,14 @@ import { maxBy } from "es-toolkit/array";
 import { instantOf } from "../format/typedTime";
 import type { LatLon } from "../geo";
 import { hasPosition, type Track, type TrackPoint, type Trip } from "../records";
-import { localDay, type Span } from "../time";
-import { isSpotEntry, type LogEntry } from "./entries";
+import { DAY_MS, localDay, type Span } from "../time";
+import { dayAt, isSpotEntry, type LogEntry } from "./entries";
 
 /** All that was logged on one local day. */
 export interface DayLog {
   day: string;
   zone: string;
+  /** From midnight, or from the start of a run out on the night before, to midnight. */
   span: Span;
   entries: LogEntry[];
   catches: LogEntry<"catches">[];
@@ -27,15 +28,31 @@ export function isFromTheWater({ kind, record }: LogEntry): boolean {
 export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string): DayLog {
   const entries = all.filter((entry) => entry.day === day && isFromTheWater(entry));
   const zone = entries.at(0)?.zone ?? homeZone;
-  const span = localDay(instantOf(day, "12:00", zone), zone);
+  const { start, end } = localDay(instantOf(day, "12:00", zone), zone);
   const tracks = all
     .filter((entry) => entry.kind === "tracks")
-    .filter(isFromTheWater)
+    .filter((entry) => entry.day <= day && isFromTheWater(entry))
     .map(({ record }) => record)
-    .filter(({ startedAt, endedAt = startedAt }) => startedAt < span.end && endedAt >= span.start);
+    .filter(({ startedAt, endedAt = startedAt }) => startedAt < end && endedAt >= start);
+  const starts = entries.flatMap(({ kind, record }) => (kind === "tracks" ? record.startedAt : []));
+  const span = { start: Math.min(start, ...starts), end };
   const catches = entries.filter((entry) => entry.kind === "catches");
   const trip = entries.find((entry) => entry.kind === "trips")?.record;
   return { day, zone, span, entries, catches, tracks, trip };
+}
+
+/** The days on which these entries show where the boat was. */
+export function daysWithPlaces(entries: readonly LogEntry[]): Set<string> {
+  const days = new Set<string>();
+  for (const { kind, record, day, time, zone } of entries.filter(isFromTheWater)) {
+    if (kind === "days" || (kind === "catches" && !hasPosition(record))) continue;
+    days.add(day);
+    if (kind !== "tracks") continue;
+    for (let later = record.endedAt ?? time; later > time; later -= DAY_MS / 2) {
+      days.add(dayAt(later, zone));
+    }
+  }
+  return days;
 }
 
 /** Joins tracks into the boat's one line through a span. Time that two of them cover counts once. */

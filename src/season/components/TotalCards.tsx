@@ -7,6 +7,7 @@ import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatDay } from "@core/format/typedTime";
 import { counted, formatNumber, MISSING } from "@core/format/units";
+import { nameSpecies } from "@core/logbook";
 import type { Season, Totals, YearComparison } from "@core/logbook/season";
 import { keysOf } from "@core/util/collections";
 import { compact, uniq } from "es-toolkit/array";
@@ -16,14 +17,17 @@ const FIGURES = {
   Fish: ({ fish }: Totals) => String(fish),
   "Per hour": ({ tracked }: Totals) => formatRate(tracked),
   Hours: ({ tracked: { hours } }: Totals) => (hours > 0 ? formatNumber(hours, 1) : MISSING),
+  "Per day": ({ fish, days }: Totals) => (days > 0 ? formatNumber(fish / days, 1) : MISSING),
   Days: ({ days }: Totals) => String(days),
 };
+const TRACKED_HEADLINE = ["Fish", "Per hour", "Hours", "Days"] as const;
+const UNTRACKED_HEADLINE = ["Fish", "Per day", "Days"] as const;
 
 export function TotalsCard({ totals, species }: Season) {
   const unmeasured = useRecords("tracks").filter(awaitsEffort).length;
   const { fish, kept, released, tracked } = totals;
   const notes = compact([
-    species.map(({ name, fish: count }) => `${name} ${count}`).join(" · "),
+    species.map((one) => `${nameSpecies(one)} ${one.count}`).join(" · "),
     kept + released > 0 && `${kept} kept, ${released} released.`,
     tracked.hours > 0 &&
       fish > tracked.fish &&
@@ -33,7 +37,7 @@ export function TotalsCard({ totals, species }: Season) {
   return (
     <Card>
       <Row wrap>
-        {keysOf(FIGURES).map((label) => (
+        {(tracked.hours > 0 ? TRACKED_HEADLINE : UNTRACKED_HEADLINE).map((label) => (
           <Figure key={label} label={label} figure={FIGURES[label](totals)} />
         ))}
       </Row>
@@ -65,6 +69,9 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
       </Card>
     );
   }
+  const labels = keysOf(FIGURES).filter((label) =>
+    columns.some(({ totals }) => FIGURES[label](totals) !== MISSING),
+  );
   return (
     <Card title={title} aside={aside}>
       <Row aria-hidden>
@@ -74,7 +81,7 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
           </Text>
         ))}
       </Row>
-      {keysOf(FIGURES).map((label) => (
+      {labels.map((label) => (
         <Row
           key={label}
           accessible
