@@ -6,7 +6,6 @@ import { type Catch, hasPosition, type Track, type TrackPoint } from "../records
 import { type Boat, fuelBurnedL } from "../records/boat";
 import { canBeMatched, type WaterMatchRef } from "../scoring/waterMatch";
 import { HOUR_MS } from "../time";
-import { countFish, luresByUse } from "./catches";
 import type { DayLog } from "./dayLog";
 import {
   binsOf,
