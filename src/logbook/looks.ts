@@ -17,9 +17,12 @@ import {
 import { isFromTheWater } from "@core/logbook/dayLog";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { SPECIES, type SpeciesId } from "@core/species";
-import { formatDuration } from "@core/time";
+import { formatClock, formatDuration, HOUR_MS, localTime } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import type { Href } from "expo-router";
+
+/** The longest night. A trip that fished later than this after its departure was put off. */
+const NIGHT_MS = 16 * HOUR_MS;
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
   baitBall: "dots-hexagon",
@@ -61,10 +64,24 @@ export function headingOf(entry: LogEntry): { title: string; icon: IconName } {
   return { title: entryTitle(entry), icon };
 }
 
+const isThisYear = (day: string, now: number) => day.startsWith(`${new Date(now).getFullYear()}`);
+
 /** Names a day as "Saturday, Aug 21" or, in another year, "Sat, Aug 21, 2026". */
 export function formatLogDay(day: string, now: number): string {
-  const isThisYear = day.startsWith(`${new Date(now).getFullYear()}`);
-  return formatDay(day, isThisYear ? "cccc, LLL d" : "ccc, LLL d, yyyy");
+  return formatDay(day, isThisYear(day, now) ? "cccc, LLL d" : "ccc, LLL d, yyyy");
+}
+
+/** Names a day briefly enough for a small phone's title: "Sat, Aug 21" or "Aug 21, 2026". */
+export function formatDayTitle(day: string, now: number): string {
+  return formatDay(day, isThisYear(day, now) ? "ccc, LLL d" : "LLL d, yyyy");
+}
+
+/** When an entry began, with the weekday if that was the night before. Null if it has no time of day. */
+export function formatEntryClock({ kind, record, time, zone }: LogEntry): string | null {
+  if (kind === "days" || (kind === "catches" && record.isUntimed)) return null;
+  const start = kind === "tracks" ? record.startedAt : kind === "trips" ? record.departure : time;
+  const isFromNightBefore = start < time && time - start < NIGHT_MS;
+  return isFromNightBefore ? localTime(start, zone).toFormat("ccc HH:mm") : formatClock(time, zone);
 }
 
 /** A day in a line, such as "18 fish · Albacore, Coho". */

@@ -1,6 +1,7 @@
 import { orderBy } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import type { Units } from "../../format/units";
+import type { DayRange } from "../dayRange";
 import {
   binsOf,
   type BinYield,
@@ -17,6 +18,7 @@ import {
   compareYears,
   daysWithin,
   type DayTotal,
+  rangeOfDays,
   sumDays,
   totalByDay,
   type Totals,
@@ -36,6 +38,8 @@ interface SpeciesTotal extends SpeciesCount {
 
 export interface Season {
   catches: LogEntry<"catches">[];
+  /** Its first and last day on the water. */
+  dates: DayRange | null;
   totals: Totals;
   /** Most fish first. */
   species: SpeciesTotal[];
@@ -63,6 +67,7 @@ export function summarizeSeason(
   const hookBins = binsOf("depthM", hookUnits(units));
   return {
     catches,
+    dates: rangeOfDays(days),
     totals: sumDays(days),
     species: countBySpecies(catches).map(withPersonalBests),
     bestDays: orderBy(withFish, ["fish", "day"], ["desc", "desc"]).slice(0, BEST_DAYS),

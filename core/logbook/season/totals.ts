@@ -66,17 +66,28 @@ export function daysWithin(days: readonly DayTotal[], { first, last }: DayRange)
   return days.filter(({ day }) => day >= first && day <= last);
 }
 
+export function rangeOfDays(days: readonly DayTotal[]): DayRange | null {
+  const sorted = days.map(({ day }) => day).sort();
+  return sorted.length > 0 ? { first: sorted[0], last: sorted[sorted.length - 1] } : null;
+}
+
+/** The year of the latest day out. All winter that is last year, which has more to tell than this one. */
+function latestYear(days: readonly DayTotal[], today: string): DayRange {
+  const year = (rangeOfDays(days)?.last ?? today).slice(0, 4);
+  return { first: `${year}-01-01`, last: `${year}-12-31` };
+}
+
 const yearBefore = (day: string) =>
   DateTime.fromISO(day, { zone: "utc", locale: "en-US" }).minus({ years: 1 }).toISODate()!;
 
 /**
- * Compares the filter's dates, or else this year, with a year earlier. Both stop at today's date, so
+ * Compares the filter's dates, or else the latest year, with a year earlier. Both stop at today's date, so
  * half a season is not held against a whole one. Of dates that span over a year, the last year counts.
  */
 export function compareYears(
   days: readonly DayTotal[],
   today: string,
-  wanted: DayRange = { first: `${today.slice(0, 4)}-01-01`, last: `${today.slice(0, 4)}-12-31` },
+  wanted: DayRange = latestYear(days, today),
 ): YearComparison {
   const last = wanted.first <= today && today < wanted.last ? today : wanted.last;
   const year = Number(last.slice(0, 4));

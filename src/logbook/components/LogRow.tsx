@@ -1,10 +1,9 @@
-import { factsOf, headingOf, hrefOf } from "@/logbook/looks";
+import { factsOf, formatEntryClock, headingOf, hrefOf } from "@/logbook/looks";
 import { useSyncMarks } from "@/logbook/unsentPhotos";
 import { useUnits } from "@/preferences";
 import { type CheckBox, RecordRow } from "@/sync/components/RecordRow";
 import { usePalette } from "@/ui/theme";
 import type { LogEntry } from "@core/logbook";
-import { formatClock } from "@core/time";
 import { router } from "expo-router";
 
 interface Props {
@@ -18,8 +17,7 @@ export function LogRow({ entry, ...row }: Props) {
   const { strong, accentSoft } = usePalette();
   const { title, icon } = headingOf(entry);
   const isCatch = entry.kind === "catches";
-  const hasClock = isCatch ? !entry.record.isUntimed : entry.kind !== "days";
-  const facts = [hasClock && formatClock(entry.time, entry.zone), ...factsOf(entry, useUnits())];
+  const facts = [formatEntryClock(entry), ...factsOf(entry, useUnits())];
 
   return (
     <RecordRow

@@ -1,5 +1,5 @@
 import { startWaterMatch } from "@/layers/waterMatch/reference";
-import { formatLogDay } from "@/logbook/looks";
+import { formatDayTitle } from "@/logbook/looks";
 import { SeaPicture } from "@/picture/components/SeaPicture";
 import { useUnits } from "@/preferences";
 import { drawDayMap } from "@/recap/dayMap";
@@ -39,7 +39,7 @@ export function RecapSheet({ log, recap, map }: ShownRecap) {
   ) : undefined;
 
   return (
-    <Screen kind="sheet" title={formatLogDay(log.day, now)} actions={share} footer={findWater}>
+    <Screen kind="sheet" title={formatDayTitle(log.day, now)} actions={share} footer={findWater}>
       {map && <SeaPicture label="Map of the day" area={map.area} {...drawDayMap(map, theme)} />}
       <Card>
         <Row wrap gap="md">

@@ -47,7 +47,7 @@ export function PersonalBestsCard({ species }: Season) {
         <ListRow
           key={id}
           title={[nameSpecies(fish), ...sizes].join(", ")}
-          detail={`${formatDay(best.day)} · of ${measured} measured`}
+          detail={`${formatDay(best.day)} · ${measured} measured`}
           onPress={() => router.navigate(`/catch/${id}`)}
         />
       );

@@ -23,10 +23,14 @@ const FIGURES = {
 const TRACKED_HEADLINE = ["Fish", "Per hour", "Hours", "Days"] as const;
 const UNTRACKED_HEADLINE = ["Fish", "Per day", "Days"] as const;
 
-export function TotalsCard({ totals, species }: Season) {
+export function TotalsCard({ totals, species, dates }: Season) {
   const unmeasured = useRecords("tracks").filter(awaitsEffort).length;
   const { fish, kept, released, tracked } = totals;
   const notes = compact([
+    dates &&
+      uniq([dates.first, dates.last])
+        .map((day) => formatDay(day))
+        .join(" to "),
     species.map((one) => `${nameSpecies(one)} ${one.count}`).join(" · "),
     kept + released > 0 && `${kept} kept, ${released} released.`,
     tracked.hours > 0 &&
@@ -74,7 +78,7 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
   );
   return (
     <Card title={title} aside={aside}>
-      <Row aria-hidden>
+      <Row aria-hidden gap="xs">
         {["", ...columns.map(({ name }) => name)].map((name) => (
           <Text key={name} variant="small" color="muted" style={styles.cell}>
             {name}
@@ -84,6 +88,7 @@ export function YearsCard({ dates, year, current, previous, previousInFull }: Ye
       {labels.map((label) => (
         <Row
           key={label}
+          gap="xs"
           accessible
           role="group"
           aria-label={`${label}, ${columns.map(({ name, totals }) => `${name}: ${FIGURES[label](totals)}`).join(", ")}`}

@@ -90,6 +90,14 @@ describe("a season", () => {
     expect(["coho", "albacore"].map(daysFor)).toEqual([2, 0]);
   });
 
+  test("before the year's first day out, compares the last two years", () => {
+    const catches = [caught(370, "coho", 7), caught(730, "coho", 3)];
+    expect(seasonOf({ catches })).toMatchObject({
+      dates: { first: "2025-08-14", last: "2026-08-09" },
+      years: { year: 2026, current: { fish: 7 }, previous: { fish: 3 } },
+    });
+  });
+
   test.each([undefined, THIS_YEAR])(
     "holds this year against last year to the same date",
     (days) => {
