@@ -1,4 +1,5 @@
 import { maxBy } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import { instantOf } from "../format/typedTime";
 import type { LatLon } from "../geo";
 import { hasPosition, type Track, type TrackPoint, type Trip } from "../records";
@@ -44,13 +45,13 @@ export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string
 /** The days on which these entries show where the boat was. */
 export function daysWithPlaces(entries: readonly LogEntry[]): Set<string> {
   const days = new Set<string>();
-  for (const { kind, record, day, time, zone } of entries.filter(isFromTheWater)) {
+  for (const { kind, record, day, zone } of entries.filter(isFromTheWater)) {
     if (kind === "days" || (kind === "catches" && !hasPosition(record))) continue;
     days.add(day);
     if (kind !== "tracks") continue;
-    for (let later = record.endedAt ?? time; later > time; later -= DAY_MS / 2) {
-      days.add(dayAt(later, zone));
-    }
+    const { startedAt, endedAt = startedAt } = record;
+    const times = [...range(startedAt, endedAt, DAY_MS / 2), endedAt];
+    for (const time of times) days.add(dayAt(time, zone));
   }
   return days;
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_UNITS, LITERS_PER_GALLON } from "@core/format/units";
 import { valueAt } from "@core/geo/grid";
 import { dayAt, entriesOf, groupByDay } from "@core/logbook";
-import { dayLogOf, joinTracks } from "@core/logbook/dayLog";
+import { dayLogOf, daysWithPlaces, joinTracks } from "@core/logbook/dayLog";
 import { packDayWater, unpackDayWater } from "@core/logbook/dayWater";
 import { recapOf } from "@core/logbook/recap";
 import { searchEntries } from "@core/logbook/search";
@@ -128,6 +128,11 @@ describe("a trip that leaves at 23:00", () => {
   ])("with %s is all on the day that it fishes", (_, logged) => {
     const days = groupByDay(entriesOf({ trips, ...logged }, PACIFIC_ZONE));
     expect(days.map(({ day }) => day)).toEqual([NEXT_DAY]);
+  });
+
+  test("shows where the boat was on both days", () => {
+    const days = daysWithPlaces(entriesOf({ tracks } as any, PACIFIC_ZONE));
+    expect([...days].sort()).toEqual([DAY, NEXT_DAY]);
   });
 
   test("has its whole run in that day's recap, and none in the evening's", () => {
