@@ -26,7 +26,7 @@ const BASES: Record<Species["basis"], string> = {
   surveyed: "Fitted to survey catches",
   unsurveyed: "By depth and relief alone, not fitted here",
   fitted: "Temperature fitted to catches",
-  chance: "Little or no better than chance against catches",
+  chance: "Temperature says little of catches here",
   checked: "Rule of thumb, checked against catches",
   rule: "Rule of thumb",
 };
