@@ -16,24 +16,25 @@ export function changeUnits({ system, depth, temperature }: Partial<Units>): voi
   changePreferences(pickBy(changes, Boolean));
 }
 
-/** Makes a port home. Depths take its region's unit, unless the user may have chosen theirs. */
 export function chooseHomePort(homePortId: string): void {
-  if (mayLackSettings()) {
-    preferencesState.homePortId = homePortId;
-    return;
-  }
-  const port = portById(homePortId);
-  const depthUnit = port && isDepthUnitUnchosen() ? nearestRegion(port).depthUnit : null;
-  preferencesState.regionalDepthUnit = depthUnit;
   preferencesState.lastPortId = null;
-  changePreferences({
-    homePortId,
-    ...(depthUnit && depthUnit !== preferencesState.units.depth && { depthUnit }),
-  });
+  adoptDepthUnit(homePortId);
+  if (mayLackSettings()) preferencesState.homePortId = homePortId;
+  else changePreferences({ homePortId });
+}
+
+/** Shows depths in the unit of a port's region, unless the user may have chosen theirs. */
+export function adoptDepthUnit(portId: string): void {
+  const port = portById(portId);
+  if (!port || mayLackSettings() || isDepthUnitChosen()) return;
+  const { depthUnit } = nearestRegion(port);
+  preferencesState.regionalDepthUnit = depthUnit;
+  if (depthUnit !== preferencesState.units.depth) changePreferences({ depthUnit });
 }
 
 /** A unit that came from another phone, or from the first release, counts as chosen. */
-function isDepthUnitUnchosen(): boolean {
+function isDepthUnitChosen(): boolean {
   const { units, homePortId, regionalDepthUnit } = preferencesState;
-  return units.depth === (homePortId === null ? DEFAULT_UNITS.depth : regionalDepthUnit);
+  if (regionalDepthUnit) return units.depth !== regionalDepthUnit;
+  return homePortId !== null || units.depth !== DEFAULT_UNITS.depth;
 }

@@ -18,9 +18,9 @@ export function PreviewPicture({ scene, ramp, mark }: Preview) {
   const brightness = CHART_BRIGHTNESS[useThemeName()];
   const outlineAt = useMemo(() => outlinerOf(scene), [scene]);
   const bands = useMemo(() => range(SHADES).map((shade) => outlineAt(shade / SHADES)), [outlineAt]);
-  const linesEvery = (step: number) =>
-    range(step / 2, 1, step)
-      .map(outlineAt)
+  const linesOf = (count: number) =>
+    range(count)
+      .map((line) => outlineAt((line + 0.5) / count))
       .join("");
 
   // Each band covers the ones below it, so a wash is mixed with the sea beforehand.
@@ -39,14 +39,9 @@ export function PreviewPicture({ scene, ramp, mark }: Preview) {
         {(mark === "temperatureBreaks" || mark === "colorBreaks") && (
           <BreakLine layerId={mark} outline={outlineAt(0.5)} />
         )}
-        {mark === "contours" && <Path d={linesEvery(0.125)} stroke={contour} />}
+        {mark === "contours" && <Path d={linesOf(8)} stroke={contour} />}
         {mark === "flow" && (
-          <Path
-            d={linesEvery(0.1)}
-            stroke={light}
-            strokeWidth={1.5}
-            strokeDasharray={[11, 8, 5, 10]}
-          />
+          <Path d={linesOf(10)} stroke={light} strokeWidth={1.5} strokeDasharray={[11, 8, 5, 10]} />
         )}
         {mark === "reference" && (
           <Circle
