@@ -13,28 +13,18 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import type { Port } from "@core/chart";
-import { METERS_PER_FOOT } from "@core/format/units";
-import { nearestRegion } from "@core/geo/regions";
-import { ASSUMED_HANDLING } from "@core/records/boat";
+import { assumedHandling } from "@core/records/boat";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
+import { pick } from "es-toolkit/object";
 import { useState } from "react";
 import { StepPage } from "./StepPage";
-
-/** The limits that the form starts with: the assumed ones, but none above a small craft advisory. */
-function startingLimits(port: Port) {
-  const { windKt, seasFt } = nearestRegion(port).advisory;
-  return {
-    windLimitKt: Math.min(ASSUMED_HANDLING.windLimitKt, windKt),
-    seaLimitM: Math.min(ASSUMED_HANDLING.seaLimitM, seasFt * METERS_PER_FOOT),
-  };
-}
 
 export function BoatStep({ port }: { port: Port }) {
   const units = useUnits();
   const boat = useBoat();
   const schema = boatTextSchema(units);
   const [defaultValues] = useState(() => ({
-    ...boatText(boat ?? startingLimits(port), units),
+    ...boatText(boat ?? pick(assumedHandling(port), ["windLimitKt", "seaLimitM"]), units),
     ...readStore(setupState).boatTexts,
   }));
   const form = useForm({
