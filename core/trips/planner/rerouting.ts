@@ -1,11 +1,11 @@
 import { differenceBy, partition } from "es-toolkit/array";
 import { isAtSea, type LegalAreas } from "../../chart";
 import type { Units } from "../../format/units";
-import { distanceNm, type LatLon } from "../../geo";
+import { distanceNm, isSamePoint, type LatLon } from "../../geo";
 import type { Stop, Trip } from "../../records/trip";
 import { createRouter, type Passage, type Router } from "../routing";
 import { describeClosure, stopCautions } from "./cautions";
-import { SHORT_DAY_MS } from "./departures";
+import { SHORT_DAY_MS, usableFishingMs } from "./departures";
 import { groundNear } from "./reasons";
 import { knownPort, MAX_RUN_NM, type NamedPlace } from "./request";
 import { applyTimetable, findHeldLimit } from "./retime";
@@ -16,7 +16,6 @@ import { routeOf, tourInOrder } from "./tour";
 import {
   areSameStops,
   hasStop,
-  isSameStop,
   MAX_TRIP_STOPS,
   mergeStops,
   type Rerouting,
@@ -60,7 +59,7 @@ export function routeThrough(trip: Trip, places: readonly NamedPlace[], legal: L
 
   const calls = places.flatMap((place) => {
     const approach = approaches.get(place);
-    const stop = trip.stops.find((known) => isSameStop(known, place)) ?? ownStopAt(place, trip);
+    const stop = trip.stops.find((known) => isSamePoint(known, place)) ?? ownStopAt(place, trip);
     return approach ? { stop, point: { lat: place.lat, lon: place.lon }, approach } : [];
   });
   if (calls.length === 0) return { rerouting: null, refusals };
@@ -100,7 +99,7 @@ export function editedTrip(
   const { stops = trip.stops, route = trip.route, ...distances } = rerouting ?? {};
   const inputs = { ...distances, ...(ebbSide && { ebbSide }) };
   const before = readOuting(trip, knownPort(trip.originPortId));
-  const outing = { ...before, ...inputs };
+  const outing = { ...before, ...inputs, ...(ebbSide && { chosenEbb: undefined }) };
   const moved = areSameStops(trip.stops, stops)
     ? trip
     : { ...trip, ...findDestination(trip, stops), stops, route, stopsChangedAt: now };
@@ -109,7 +108,7 @@ export function editedTrip(
   return {
     ...plan,
     ...(trip.timingInputs && { timingInputs: { ...trip.timingInputs, ...inputs } }),
-    betterDeparture: plan.fishingMs < SHORT_DAY_MS ? trip.betterDeparture : null,
+    betterDeparture: usableFishingMs(outing, plan) < SHORT_DAY_MS ? trip.betterDeparture : null,
     cautions: [
       ...replaceTimingCautions(others, { plan, outing, units }),
       ...stopCautions(plan, legal),

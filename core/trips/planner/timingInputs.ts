@@ -1,9 +1,10 @@
 import type { Port } from "../../chart";
 import { extremesIn, LONGEST_EBB_MS, type TideTable } from "../../conditions/tides";
-import { distanceNm } from "../../geo";
+import { distanceNm, isSamePoint } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import type { TimingInputs } from "../../records/tripTiming";
 import { DAY_MS, type Span, spanContains } from "../../time";
+import { plannedSide } from "./ebbSide";
 import { weatherOfHours } from "./routeWeather";
 import type { Outing } from "./timetable";
 
@@ -26,8 +27,11 @@ export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInpu
 
 /** The outing that a plan was last timed for, as far as the plan records it. */
 export function readOuting(plan: TripPlan, port: Port): Outing {
-  const { hours, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
-  return { ...inputs, port, weather: weatherOfHours(hours) };
+  const { hours, ebbSide, ...inputs } = plan.timingInputs ?? inferTimingInputs(plan);
+  const planned = plannedSide(plan);
+  // A choice that the times no longer follow has lapsed, and does not come back unasked.
+  const choice = ebbSide && ebbSide === planned.ebbSide && planned;
+  return { ...inputs, ...choice, port, weather: weatherOfHours(hours) };
 }
 
 /**
@@ -56,7 +60,7 @@ function measureStagesNm({ route, stops }: TripPlan): number[] {
   route.forEach((point, index) => {
     stages[stages.length - 1] += distanceNm(route[index - 1] ?? point, point);
     const stop = stops.at(stages.length - 1);
-    if (point.lat === stop?.lat && point.lon === stop.lon) stages.push(0);
+    if (isSamePoint(point, stop)) stages.push(0);
   });
   return stages.slice(0, stops.length);
 }
