@@ -113,7 +113,7 @@ export const REGIONS: readonly Region[] = [
   {
     id: "socal",
     name: "Southern California",
-    bounds: { south: 28, west: -123, north: 35, east: -115 },
+    bounds: { south: 28, west: -126, north: 35, east: -115 },
     defaultPortId: "san-diego-ca",
     basin: "pacific",
     isSurveyed: true,

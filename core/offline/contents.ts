@@ -1,15 +1,19 @@
+import { groupBy } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
-import { type Bounds, centerOf, distanceNm } from "../geo";
-import { LAYER_IDS, type LayerId, LAYERS } from "../ocean/layers";
+import { type Bounds, boundsAround, centerOf, distanceNm } from "../geo";
+import { REGIONS } from "../geo/regions";
+import { LAYER_IDS, type LayerId, LAYERS, type ServedIds } from "../ocean/layers";
 import { agesOutAt, frameSetsOf, framesOver, leadFrame, weekWindow } from "../ocean/sampling";
 import {
   type Frame,
+  gridsOver,
   levelCount,
   regionIdsOver,
   tileId,
   tileIdsOf,
   tilesCovering,
 } from "../ocean/tiles";
+import { clamp } from "../util/math";
 import { withWaysIn } from "./harbors";
 
 /**
@@ -66,6 +70,38 @@ export function packTileIds(frames: readonly Frame[], area: Bounds): string[] {
       .flatMap((level) => tilesCovering(frame, level, needed))
       .map((address) => tileId(frame, address));
   });
+}
+
+/**
+ * The frames of those layers that every served region in an area has. A neighbor's frames, kept for
+ * the way home, do not stand for the area's own.
+ */
+export function wholeLayersOf(
+  frames: readonly Frame[],
+  area: Bounds,
+  servedIds: ServedIds,
+): Frame[] {
+  const parts = REGIONS.filter(({ id }) => servedIds?.includes(id) ?? true).flatMap(
+    ({ id, bounds }) => {
+      const [south, north] = [area.south, area.north].map((lat) =>
+        clamp(lat, bounds.south, bounds.north),
+      );
+      const [west, east] = [area.west, area.east].map((lon) =>
+        clamp(lon, bounds.west, bounds.east),
+      );
+      if (south === north || west === east) return [];
+      return { id, middle: boundsAround([centerOf({ south, west, north, east })]) };
+    },
+  );
+  // In an earlier app's pack, another region's grids may hold this one's water.
+  const holds = (frame: Frame, { id, middle }: (typeof parts)[number]) =>
+    frame.regionId === id ||
+    gridsOver(frame.form === "features" ? frames : [frame], middle).some(
+      ({ regionId }) => regionId === frame.regionId,
+    );
+  return Object.values(groupBy(frames, ({ layerId }) => layerId))
+    .filter((ofLayer) => parts.every((part) => ofLayer.some((frame) => holds(frame, part))))
+    .flat();
 }
 
 export interface LayerLife {

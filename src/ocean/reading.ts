@@ -4,10 +4,11 @@ import { isFailing, useIsFailing } from "@/services/backoff";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { getManifest, getTiles } from "@core/api/tiles";
-import type { Bounds } from "@core/geo";
+import { type Bounds, boundsAround, centerOf } from "@core/geo";
 import { LAYERS } from "@core/ocean/layers";
 import { frameSetKey, frameSetsOf, type OceanSource, spareFrameSets } from "@core/ocean/sampling";
-import { type Frame, parseTileId, regionIdsOver } from "@core/ocean/tiles";
+import { type Frame, gridsOver, parseTileId, regionIdsOver } from "@core/ocean/tiles";
+import { differenceBy, uniq } from "es-toolkit/array";
 import pTimeout from "p-timeout";
 import { downloadMissing, knownFrameSets, openCachedOcean, permittedFrames } from ".";
 import {
@@ -122,7 +123,13 @@ async function withUnlistedLayers(listed: OceanSource, area: Bounds): Promise<Oc
 
 /** Replaces each layer that has missing tiles with its best cached frame sets. */
 async function substituteCached(newest: OceanSource, missing: readonly string[], area: Bounds) {
-  const frameSetKeys = new Set(missing.map(frameSetKeyOfTile));
+  const formerIds = formerRegionIds(newest.frames, area);
+  const frameSetKeys = new Set(
+    missing.flatMap((id) => {
+      const tile = parseTileId(id)!;
+      return [tile, ...formerIds.map((regionId) => ({ ...tile, regionId }))].map(frameSetKey);
+    }),
+  );
   const isLacking = (frame: Frame) => frameSetKeys.has(frameSetKey(frame));
   const best = (await openCachedOcean(area)).frames.filter(isLacking);
   const frameSets = knownFrameSets().filter(([frame]) => isLacking(frame));
@@ -135,6 +142,15 @@ async function substituteCached(newest: OceanSource, missing: readonly string[],
     ocean: { frames, spares, loadTiles: readTiles },
     savedAt: dates.length > 0 ? Math.min(...dates) : undefined,
   };
+}
+
+/** The regions whose saved grids hold an area's middle, while their newest grids do not. */
+function formerRegionIds(newest: readonly Frame[], area: Bounds): string[] {
+  const middle = boundsAround([centerOf(area)]);
+  const [saved, listed] = [knownFrameSets().flat(), newest].map((frames) =>
+    gridsOver(frames, middle),
+  );
+  return uniq(differenceBy(saved, listed, frameSetKey).map(({ regionId }) => regionId));
 }
 
 function notifyReaders(ids: readonly string[]): void {

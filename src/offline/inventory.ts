@@ -3,7 +3,7 @@ import { REPORT_KEEP_MS } from "@core/conditions";
 import { centerOf } from "@core/geo";
 import { nearestRegion } from "@core/geo/regions";
 import { absenceAt, describeAbsence, type LayerId, LAYERS } from "@core/ocean/layers";
-import { lifeOf, PACK_LAYER_IDS, sidesOf } from "@core/offline";
+import { lifeOf, PACK_LAYER_IDS, sidesOf, wholeLayersOf } from "@core/offline";
 import type { SpeciesId } from "@core/species";
 import { formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { listOf, speciesList } from "@core/trips/planner/wording";
@@ -79,8 +79,9 @@ export function inventoryOf(
       : UNAVAILABLE;
   }
 
+  const held = wholeLayersOf(contents.frames, pack.area, situation.servedIds);
   const layers = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).map((id) => {
-    const life = lifeOf(contents.frames, id);
+    const life = lifeOf(held, id);
     return { id, ...(life ? aging(life.sourceTimes, life.agesOutAt) : lacking(id)) };
   });
   const lines = uniq(layers.map(({ status }) => status)).map((status) => {

@@ -13,7 +13,7 @@ import { REPORT_KEEP_MS } from "@core/conditions";
 import { type LayerId, LAYERS, type ServedIds } from "@core/ocean/layers";
 import { forecastWindow } from "@core/ocean/sampling";
 import type { Frame } from "@core/ocean/tiles";
-import { lifeOf, PACK_LAYER_IDS, packFrames } from "@core/offline";
+import { lifeOf, PACK_LAYER_IDS, packFrames, wholeLayersOf } from "@core/offline";
 import type { SurfaceField } from "@core/scoring/fishScore";
 import type { SpeciesId } from "@core/species";
 import { startOfHour } from "@core/time";
@@ -71,11 +71,14 @@ export function lastScoredHour({ savedAt }: ScoreSet): number {
 }
 
 export function stalenessOf(pack: OfflinePack, situation: Situation): Staleness {
-  const { isPro, surface, listed, now } = situation;
+  const { isPro, surface, listed, servedIds, now } = situation;
   const { frames = [], scoreSets = [], forecastFetchedAt = null } = pack.contents ?? {};
-  const offered = new Set(packFrames(listed, pack.area, now).map(({ layerId }) => layerId));
+  const [held, available] = [frames, packFrames(listed, pack.area, now)].map((some) =>
+    wholeLayersOf(some, pack.area, servedIds),
+  );
+  const offered = new Set(available.map(({ layerId }) => layerId));
   const layerIds = PACK_LAYER_IDS.filter((id) => isPro || !LAYERS[id].isPremium).filter((id) => {
-    const life = lifeOf(frames, id);
+    const life = lifeOf(held, id);
     // A pack without sea temperature is worth a warning even when the server has none.
     return life ? life.agesOutAt < now : offered.has(id) || id === surface;
   });

@@ -1,5 +1,6 @@
 import type { Region } from "@core/geo/regions";
 import { withMargin } from "@core/ocean/tiles";
+import { DAY_MS, HOUR_MS } from "@core/time";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
@@ -9,6 +10,8 @@ import { expectUsualCoverage, prepareProduct } from "./checks";
 import { type FeedStore, feedStoreId, openFeedStore, storedRegionIds } from "./feedStore";
 import { forecastCoverage, layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
+
+const EMPTY_PASS_REST_MS = 12 * HOUR_MS;
 
 interface IngestOutcome {
   /** The keys of the products that this run stored. */
@@ -39,8 +42,7 @@ export async function ingestFeed(
     const now = clock.now();
     const product = prepareProduct(offered, id, now);
     if ("layers" in product) {
-      // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
-      if (isAllGaps(product) && !product.isFinal) return;
+      if (isAllGaps(product) && !product.isFinal) return restEmptyPass(feedStore, product, now);
       expectUsualCoverage(product, feedStore.products());
     }
     const held = oceanOf(db, feedStore.frames());
@@ -74,6 +76,20 @@ export async function ingestFeed(
     report(error);
   }
   return outcome;
+}
+
+/**
+ * Solid cloud or winter darkness looks like a pass that its source has yet to fill. So a new one is
+ * fetched again by the next run, and one over a day old after a rest.
+ */
+async function restEmptyPass(
+  feedStore: FeedStore,
+  { key, source, sourceTime }: Product,
+  now: number,
+) {
+  if (now - sourceTime <= DAY_MS) return;
+  // Undated, so that it never passes for recent data and keeps a second source from being read.
+  await feedStore.add({ key, source, sourceTime: 0, expiresAt: now + EMPTY_PASS_REST_MS }, []);
 }
 
 /** Clears out what a feed has stored for regions that are no longer served. */

@@ -8,6 +8,7 @@ import {
   tileId,
   unpackFeatures,
 } from "@core/ocean/tiles";
+import { groupBy, partition } from "es-toolkit/array";
 import type { Firestore } from "firebase-admin/firestore";
 import { listedFrames } from "./listings";
 import { openTile } from "./tileStore";
@@ -18,6 +19,8 @@ import { openTile } from "./tileStore";
 
 const HALF_IDS = ["california", "socal"];
 const HALF_VERSION_LENGTH = 16;
+/** The northern grids' name for it. Under the old id they would hide its packs of the whole. */
+const NORTHERN_ALIAS = "northcal";
 /** The layers that it knows. One frame of any other makes it refuse a manifest. */
 const LAYER_IDS = `sst sstAnalysis temperatureBreaks breakDistance temperature10 temperature30
   temperature50 temperature100 temperature200 seabedTemperature chlorophyll colorBreaks clarity
@@ -27,35 +30,49 @@ const LAYER_IDS = `sst sstAnalysis temperatureBreaks breakDistance temperature10
 export async function firstReleaseFrames(db: Firestore): Promise<Frame[]> {
   const listed = await listedFrames(db, "manifests", ["pnw", ...HALF_IDS]);
   const known = listed.filter(({ layerId }) => LAYER_IDS.includes(layerId));
-  const [northern, southern] = HALF_IDS.map((id) =>
-    known.filter(({ form, regionId }) => form === "features" && regionId === id),
+  const [halves, others] = partition(
+    known,
+    ({ form, regionId }) => form === "features" && HALF_IDS.includes(regionId),
   );
-  const joined = northern.flatMap((north) => {
-    const south = southern.find(({ layerId }) => layerId === north.layerId);
-    const padded = ({ version }: Frame) => version.padStart(HALF_VERSION_LENGTH, "0");
-    return south ? { ...north, version: padded(north) + padded(south) } : [];
-  });
-  return [...known.filter((frame) => ![...northern, ...southern].includes(frame)), ...joined];
+  return [
+    ...others.map((frame) =>
+      frame.regionId === HALF_IDS[0] ? { ...frame, regionId: NORTHERN_ALIAS } : frame,
+    ),
+    ...Object.values(groupBy(halves, ({ layerId }) => layerId)).flatMap(joinFrames),
+  ];
 }
 
-/** The ids of the two stored tiles that a tile of all California joins. Null for any other. */
-export function halvesOf(id: string): string[] | null {
+/** One layer's frame for all California. Half of its breaks are of use, but half a watch misleads. */
+function joinFrames(halves: Frame[]): Frame[] {
+  if (halves[0].layerId === "lightning" && halves.length < HALF_IDS.length) return [];
+  const versions = HALF_IDS.map(
+    (id) => halves.find(({ regionId }) => regionId === id)?.version ?? "",
+  );
+  const version = versions.map((half) => half.padStart(HALF_VERSION_LENGTH, "0")).join("");
+  return [{ ...halves[0], regionId: HALF_IDS[0], version }];
+}
+
+/** The ids of the stored tiles behind an id: itself, unless it is one of the first release's. */
+export function storedIdsOf(id: string): string[] {
   const tile = parseTileId(id);
-  if (tile?.version.length !== 2 * HALF_VERSION_LENGTH || !(tile.layerId in JOINERS)) return null;
-  return HALF_IDS.map((regionId, half) => {
+  if (tile?.regionId === NORTHERN_ALIAS) return [tileId({ ...tile, regionId: HALF_IDS[0] }, tile)];
+  if (tile?.version.length !== 2 * HALF_VERSION_LENGTH || !(tile.layerId in JOINERS)) return [id];
+  const halves = HALF_IDS.flatMap((regionId, half) => {
     const padded = tile.version.slice(half * HALF_VERSION_LENGTH, (half + 1) * HALF_VERSION_LENGTH);
-    return tileId({ ...tile, regionId, version: padded.replace(/^0+(?=.)/, "") }, tile);
+    const version = padded.replace(/^0+/, "");
+    return version ? tileId({ ...tile, regionId, version }, tile) : [];
   });
+  return halves.length > 0 ? halves : [id];
 }
 
-/** The tiles that were asked for, in order, with each of all California built from its halves. */
-export function joinHalves(ids: readonly string[], stored: ReadonlyMap<string, Uint8Array>) {
+/** The tiles that were asked for, in order, each built from the stored tiles behind it. */
+export function assembleTiles(ids: readonly string[], stored: ReadonlyMap<string, Uint8Array>) {
   const tiles = new Map<string, Uint8Array>();
+  const open = (id: string) => openTile(id, stored.get(id)!);
   for (const id of ids) {
-    const halves = halvesOf(id);
-    if (!(halves ?? [id]).every((part) => stored.has(part))) continue;
-    const opened = halves?.map((half) => openTile(half, stored.get(half)!));
-    tiles.set(id, opened ? packWhole(id, opened) : stored.get(id)!);
+    const parts = storedIdsOf(id);
+    if (!parts.every((part) => stored.has(part))) continue;
+    tiles.set(id, parts.length > 1 ? packWhole(id, parts.map(open)) : stored.get(parts[0])!);
   }
   return tiles;
 }

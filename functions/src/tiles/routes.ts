@@ -9,7 +9,7 @@ import { route, type Route } from "@functions/http/route";
 import type { Platform } from "@functions/platform";
 import { zipSync } from "fflate";
 import type { Firestore } from "firebase-admin/firestore";
-import { halvesOf, joinHalves } from "./firstRelease";
+import { assembleTiles, storedIdsOf } from "./firstRelease";
 import { listedFrames } from "./listings";
 import { manifestRoute } from "./manifest";
 import { fetchTileBytes } from "./tileStore";
@@ -31,10 +31,7 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
     route(getTiles, async ({ input: { ids }, uid, request, response }) => {
       const caller = callerOf(uid, request);
       downloads.refuseIfReached(caller);
-      const asked = await findFrames(
-        db,
-        ids.flatMap((id) => halvesOf(id) ?? id),
-      );
+      const asked = await findFrames(db, ids.flatMap(storedIdsOf));
       const isPremium = asked.some(({ tile }) => LAYERS[tile.layerId].isPremium);
       if (isPremium && !(await hasPro(platform, uid))) {
         throw new ApiError("pro-required", "This layer is part of Blueseam Pro.");
@@ -42,7 +39,7 @@ export function tileRoutes(platform: Platform, megabytesPerDay = MAX_MEGABYTES_P
 
       // Firestore bills a read for a document that is not there, so no other id is looked up.
       const stored = asked.filter(({ frame }) => frame).map(({ id }) => id);
-      const tiles = joinHalves(ids, await fetchTileBytes(db, stored));
+      const tiles = assembleTiles(ids, await fetchTileBytes(db, stored));
       if (!isPremium && ids.every((id) => tiles.has(id))) {
         response.set("Cache-Control", "public, max-age=86400, immutable");
       }

@@ -12,6 +12,7 @@ import {
   readScoreTile,
   squareAt,
   squareName,
+  wholeLayersOf,
 } from "@core/offline";
 import { FLOWS, flowView, readFlowField } from "@core/render/flow";
 import { createGridOpener, rasterView } from "@core/render/raster";
@@ -187,6 +188,14 @@ describe("beside a region whose run lasts longer", () => {
     const area = boundsAround([SEAMS["50°N"]], 20);
     const { sample } = await openWeekSampler(ocean, { fields: ["currentSpeed"], area, now: NOW });
     expect(sample("currentSpeed", { lat: 49.8, lon: -129.3 }, hours(120)).value).toBeCloseTo(1);
+  });
+
+  test("a pack does not pass its neighbor's layer off as its own", () => {
+    const area = { south: 49.8, west: -130, north: 51, east: -129 };
+    const [neighbors] = ocean.frames;
+    expect(wholeLayersOf(ocean.frames, area, null)).toEqual(ocean.frames);
+    expect(wholeLayersOf([neighbors], area, null)).toEqual([]);
+    expect(wholeLayersOf([neighbors], area, ["pnw"])).toEqual([neighbors]);
   });
 
   test("a pack ages out when its first side does", () => {
