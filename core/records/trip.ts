@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { lineLimitSchema } from "../chart/fathomLines";
+import { portById } from "../chart/ports";
 import { cautionSchema } from "../conditions";
 import { latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
@@ -46,7 +47,8 @@ export type Stop = z.infer<typeof stopSchema>;
 /** What the planner works out. */
 export const tripPlanSchema = z.object({
   speciesIds: z.array(speciesIdSchema).min(1),
-  originPortId: z.string(),
+  /** A trip from a port that only a newer version knows waits, unread, for the update. */
+  originPortId: z.string().refine(portById, "There is no such port"),
   destination: latLonSchema,
   /** The ground or waypoint that the trip is bound for, or near. */
   destinationName: z.string().nullable(),

@@ -24,6 +24,8 @@ type Send = (request: SyncRequest) => Promise<SyncReply>;
 /** Pushes and pulls until nothing is left. It can stop at any step, but only one may run at a time. */
 export async function synchronize(replica: Replica, send: Send): Promise<void> {
   await replica.load();
+  // The first release was sent only part of a trip that it could not show.
+  await requestSignatures(replica, ({ kind, id }) => replica.tables[kind].unreadable.has(id));
   const { recordStorage } = replica;
   let progress = await recordStorage.readProgress();
   let hasMore = true;
@@ -47,11 +49,14 @@ export async function synchronize(replica: Replica, send: Send): Promise<void> {
 }
 
 /** Has the next sync fetch each trip and report that reached this phone before they were signed. */
-export function requestSignatures(replica: Replica): Promise<void> {
+export function requestSignatures(
+  replica: Replica,
+  isWanted: (address: Address) => boolean = () => true,
+): Promise<void> {
   return replica.commitInBatches(
     RECORD_KINDS.filter(isServerMade).flatMap((kind) =>
       [...replica.tables[kind].entries]
-        .filter(([, entry]) => !isGone(entry) && !signedRecordOf(entry))
+        .filter(([id, entry]) => isWanted({ kind, id }) && !isGone(entry) && !signedRecordOf(entry))
         .map(([id]) => ({ kind, id, revise: askForCopy })),
     ),
   );

@@ -4,6 +4,7 @@ import { sum } from "es-toolkit/math";
 import * as logger from "firebase-functions/logger";
 import type { AccountRecords, RecordsTransaction, SyncHead } from "./accountRecords";
 import { lookUpMoments, type SnapshotSource } from "./completion";
+import { hideLaterPort } from "./firstReleaseTrips";
 import { type Batch, push, type RecordChange } from "./push";
 import { findUnsigned, signCopies } from "./signatures";
 import { addUsage, checkUsage } from "./usage";
@@ -78,8 +79,9 @@ export async function handleSync(
   const oldestFirst = [...saved.copies, ...pages.flatMap(({ copies }) => copies)];
   const readable = oldestFirst.filter(({ kind }) => kindsKnownTo(request).includes(kind));
   const copies = [...new Map(readable.map((copy) => [pathOf(copy), copy])).values()];
+  const signed = await signCopies(account, copies);
   return {
-    copies: await signCopies(account, copies),
+    copies: request.version ? signed : signed.map(hideLaterPort),
     rejections: saved.rejections,
     cursor: Object.fromEntries(pages.map(({ kind, reached }) => [kind, reached])),
     hasMore: [saved, ...pages].some(({ hasMore }) => hasMore),
