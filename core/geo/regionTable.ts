@@ -27,6 +27,8 @@ export interface Region extends Fishery {
   coastalOffices?: Record<string, string>;
   /** Where a small craft advisory starts. If a region spans two sets of limits, it has the lower. */
   advisory: { windKt: number; seasFt: number };
+  /** The longest ebb on its bars in the predictions for January to June 2027, rounded up. At least 8.5. */
+  longestEbbHours: number;
   /** Set where the tide is a foot or two, and often ebbs once a day. */
   hasSmallTide?: boolean;
   /** The ends of the color scales, in psu and knots. */
@@ -66,6 +68,7 @@ export const REGIONS: readonly Region[] = [
     offshoreBulletins: ["PZ5", "PZ6"],
     coastalOffices: { PZZ1: "SEW", PZZ2: "PQR", PZZ3: "MFR", PZZ4: "EKA" },
     advisory: { windKt: 21, seasFt: 10 },
+    longestEbbHours: 9.5,
     scales: { salinity: { low: 28, high: 34 }, currents: { low: 0, high: 2 } },
     rules: {
       WA: { name: "Washington", url: "https://wdfw.wa.gov/fishing/regulations" },
@@ -105,6 +108,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["PZ6"],
     advisory: { windKt: 21, seasFt: 10 },
+    longestEbbHours: 10.5,
     scales: { salinity: { low: 31, high: 34 }, currents: { low: 0, high: 2 } },
     rules: {
       CA: { name: "California", url: "https://wildlife.ca.gov/Fishing/Ocean" },
@@ -141,6 +145,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["PZ6", "PZ7"],
     advisory: { windKt: 21, seasFt: 10 },
+    longestEbbHours: 10.5,
     scales: { salinity: { low: 33, high: 34.5 }, currents: { low: 0, high: 2 } },
     rules: {
       CA: { name: "California", url: "https://wildlife.ca.gov/Fishing/Ocean" },
@@ -174,6 +179,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["PZ7"],
     advisory: { windKt: 21, seasFt: 10 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 33, high: 36 }, currents: { low: 0, high: 2 } },
     rules: {
       BCS: { name: "Mexican", url: "https://www.gob.mx/conapesca" },
@@ -209,6 +215,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["NT4"],
     advisory: { windKt: 20, seasFt: 7 },
+    longestEbbHours: 18.5,
     hasSmallTide: true,
     scales: { salinity: { low: 25, high: 37 }, currents: { low: 0, high: 4 } },
     rules: {
@@ -257,6 +264,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["NT2", "NT5", "NT4"],
     advisory: { windKt: 20, seasFt: 6 },
+    longestEbbHours: 9.5,
     scales: { salinity: { low: 32, high: 37 }, currents: { low: 0, high: 5 } },
     rules: {
       FL: { name: "Florida", url: "https://myfwc.com/fishing/saltwater/recreational/" },
@@ -298,6 +306,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["NT1", "NT2"],
     advisory: { windKt: 25, seasFt: 5 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 30, high: 37 }, currents: { low: 0, high: 4 } },
     rules: {
       VA: {
@@ -355,6 +364,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["HFO"],
     advisory: { windKt: 25, seasFt: 10 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 34, high: 35.5 }, currents: { low: 0, high: 2 } },
     rules: {
       HI: { name: "Hawaii", url: "https://dlnr.hawaii.gov/dar/fishing/fishing-regulations/" },
@@ -386,6 +396,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: [],
     advisory: { windKt: 20, seasFt: 10 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 28, high: 34 }, currents: { low: 0, high: 2 } },
     rules: {
       BC: {
@@ -419,6 +430,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["AJK"],
     advisory: { windKt: 23, seasFt: 8 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 26, high: 33 }, currents: { low: 0, high: 2 } },
     rules: {
       AK: {
@@ -451,6 +463,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["AER", "AJK"],
     advisory: { windKt: 23, seasFt: 8 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 26, high: 33 }, currents: { low: 0, high: 3 } },
     rules: {
       AK: {
@@ -482,6 +495,7 @@ export const REGIONS: readonly Region[] = [
     },
     offshoreBulletins: ["AER"],
     advisory: { windKt: 23, seasFt: 8 },
+    longestEbbHours: 8.5,
     scales: { salinity: { low: 30, high: 34 }, currents: { low: 0, high: 3 } },
     rules: {
       AK: {

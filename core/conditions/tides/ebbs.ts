@@ -1,5 +1,7 @@
 import { minBy } from "es-toolkit/array";
 import { METERS_PER_FOOT } from "../../format/units";
+import type { LatLon } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
 import { clamp } from "../../util/math";
 import { type CurrentEvent, spansEbbingOver } from "./currents";
@@ -9,8 +11,6 @@ import { SLACK_MS, type TideTable } from "./table";
 export const DEFAULT_EBB_LIMIT_KT = 2;
 /** The boat's ebb limit holds in swell up to `calm`, and falls evenly to nothing at `heavy`. */
 export const BAR_SWELL_M = { calm: 4 * METERS_PER_FOOT, heavy: 8 * METERS_PER_FOOT };
-/** The longest that an ebb lasts where there are two a day. */
-export const LONGEST_EBB_MS = 8.5 * HOUR_MS;
 /** How long the current is taken to keep running out after the water has stopped falling. */
 const EBB_PAST_LOW_WATER_MS = HOUR_MS;
 
@@ -29,6 +29,10 @@ export interface EbbRule {
   goesBySeas?: boolean;
   /** The highest swell off the bar during a span. Null where it is not known. */
   swellDuring(span: Span): number | null;
+}
+
+export function longestEbbMs(port: LatLon): number {
+  return nearestRegion(port).longestEbbHours * HOUR_MS;
 }
 
 /** The fastest ebb in which to cross a bar in a swell. An unknown swell allows none. */
@@ -84,7 +88,7 @@ function estimateEbbs({ extremes }: TideTable): Span[] {
 }
 
 /** With no strength to go by, all of an ebb is avoided, unless the rule goes by the seas. */
-function judgeEstimatedEbb(ebb: Span, rule: EbbRule): Ebb {
+export function judgeEstimatedEbb(ebb: Span, rule: EbbRule): Ebb {
   const { goesBySeas, ebbLimitKt = DEFAULT_EBB_LIMIT_KT } = rule;
   const mayCross =
     goesBySeas &&

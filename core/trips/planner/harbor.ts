@@ -1,7 +1,14 @@
 import type { Port } from "../../chart";
 import harborRuns from "../../chart/data/harborRuns.json";
 import { sunTimes } from "../../conditions/almanac";
-import { currentStationOf, type Ebb, ebbsIn, type TideTable } from "../../conditions/tides";
+import {
+  currentStationOf,
+  type Ebb,
+  type EbbRule,
+  ebbsIn,
+  judgeEstimatedEbb,
+  type TideTable,
+} from "../../conditions/tides";
 import { nearestRegion } from "../../geo/regions";
 import type { Handling } from "../../records/boat";
 import type { ForecastHour } from "../../records/tripTiming";
@@ -43,8 +50,16 @@ export function goesBySeas(port: Port): boolean {
 }
 
 /** The ebbs on a bar that touch a span, each with the part of it to avoid. */
-export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Ebb[] {
-  if (!tides || !port.hasBar) return [];
+export function barEbbs(bar: Bar, span: Span): Ebb[] {
+  return bar.tides && bar.port.hasBar ? ebbsIn(bar.tides, span, ebbRuleOf(bar)) : [];
+}
+
+/** Whether an ebb of unknown strength would be one to avoid, if it ran through a span. */
+export function wouldAvoidEbb(bar: Bar, span: Span): boolean {
+  return judgeEstimatedEbb(span, ebbRuleOf(bar)).avoid !== null;
+}
+
+function ebbRuleOf({ port, handling, weather }: Bar): EbbRule {
   function swellDuring(ebb: Span) {
     const heights = weather(ebb).flatMap(
       (hour) => hour.entranceWaveHeight ?? hour.waveHeight ?? [],
@@ -52,7 +67,7 @@ export function barEbbs({ port, tides, handling, weather }: Bar, span: Span): Eb
     return heights.length > 0 ? Math.max(...heights) : null;
   }
   const { ebbLimitKt } = handling;
-  return ebbsIn(tides, span, { ebbLimitKt, goesBySeas: goesBySeas(port), swellDuring });
+  return { ebbLimitKt, goesBySeas: goesBySeas(port), swellDuring };
 }
 
 /** The times to keep off a bar that touch a span, earliest first. */

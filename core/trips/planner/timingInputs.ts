@@ -1,5 +1,5 @@
 import type { Port } from "../../chart";
-import { extremesIn, LONGEST_EBB_MS, type TideTable } from "../../conditions/tides";
+import { extremesIn, longestEbbMs, type TideTable } from "../../conditions/tides";
 import { distanceNm, isSamePoint } from "../../geo";
 import type { TripPlan } from "../../records/trip";
 import type { TimingInputs } from "../../records/tripTiming";
@@ -14,7 +14,7 @@ import type { Outing } from "./timetable";
  */
 export function toTimingInputs(outing: Outing, { start, end }: Span): TimingInputs {
   const { boat, tides, weather, approachesNm, hopsNm, ebbSide } = outing;
-  const latest = end + LONGEST_EBB_MS;
+  const latest = end + longestEbbMs(outing.port);
   return {
     boat,
     tides: tides && trimTides(tides, { start, end: latest }),

@@ -75,7 +75,7 @@ function streamAt({ tides }: Harbor, time: number): Pick<Crossing, "tide" | "ebb
 
 /** The first time from `earliest` on with no ebb to avoid. Null where the tides are not known. */
 export function findChance(inputs: ClockInputs, earliest: number): Crossing | null {
-  if (lacksTides(inputs.harbor, earliest)) return null;
+  if (lacksTides(inputs, earliest)) return null;
   const ebb = avoidedAt(inputs, earliest);
   if (!ebb) return crossingAt(inputs, earliest);
   return findChance(inputs, Math.ceil(ebb.end / MINUTE_MS) * MINUTE_MS);

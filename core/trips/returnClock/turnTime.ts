@@ -1,9 +1,9 @@
-import { ebbBasis, LONGEST_EBB_MS } from "../../conditions/tides";
+import { ebbBasis, longestEbbMs } from "../../conditions/tides";
 import { distanceNm, type LatLon } from "../../geo";
 import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
 import { sideOf } from "../planner/ebbSide";
-import { harborLeg, runningMs } from "../planner/harbor";
+import { harborLeg, runningMs, wouldAvoidEbb } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";
 import {
   dockRunMs,
@@ -121,8 +121,10 @@ function surveyForecast(
 }
 
 /** Whether the harbor has a bar whose ebbs in the hours before a time are not known. */
-export function lacksTides({ port, tides }: Harbor, time: number): boolean {
-  return port.hasBar && !ebbBasis(tides, { start: time - LONGEST_EBB_MS, end: time });
+export function lacksTides({ harbor: { port, tides }, now }: ClockInputs, time: number): boolean {
+  // A trip's table may not reach back over a day-long ebb, and what is past limits nothing.
+  const start = Math.max(Math.min(now, time), time - longestEbbMs(port));
+  return port.hasBar && !ebbBasis(tides, { start, end: time });
 }
 
 /** The bar of the harbor that the boat is bound for, with today's speed. */
@@ -165,10 +167,11 @@ export function findTurn(
       return { ...eases, time, limits: [eases, ...firm], lastEbb };
     }
   }
-  if (lacksTides(harbor, first)) {
+  if (lacksTides(inputs, first)) {
     // The worst that a table could show is an ebb that is just ending as the boat reaches the bar.
     const dueAtBar = first - TURN_MARGIN_MS - harborLeg(port, cruiseKt).ms;
-    limits.push({ limit: "unknownEbb", limitTime: dueAtBar - LONGEST_EBB_MS });
+    const worst = { start: dueAtBar - longestEbbMs(port), end: dueAtBar };
+    if (wouldAvoidEbb(bar, worst)) limits.push({ limit: "unknownEbb", limitTime: worst.start });
   } else if (last && (ebbSide === "before" || last.waitEnd > first)) {
     const { start } = last.avoid;
     limits.push(findEbbLimit(start, bar) ?? { limit: "ebb", limitTime: start });

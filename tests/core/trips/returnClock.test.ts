@@ -421,3 +421,31 @@ describe("a voyage", () => {
     expect(follow([fixAt({ lat: 46.98, lon: -123.6 }, 8), fixAt(WESTPORT, 9)]).voyage).toBeNull();
   });
 });
+
+test("with no tide table in the Gulf, a day-long ebb is allowed for, unless a low sea lifts any", async () => {
+  const port = portById("venice-la");
+  const point = travel(port.entrance, port.seaward, 10);
+  const bounds = { south: 28, west: -91, north: 30, east: -88 };
+  async function turnIn(seasM, tides) {
+    const grid = { times: range(0, 31).map(at), step: 0.25, bounds, regionId: "gulf" };
+    const ocean = oceanOf(
+      frameOf("wind", [8, 0, 5], grid),
+      frameOf("waves", [seasM, 9, 270], grid),
+    );
+    return clockAt(point, {
+      port,
+      tides,
+      now: at(5),
+      forecast: await openAreaForecast(ocean, bounds, at(4)),
+    }).turn;
+  }
+  const extremes = [-18, -4, 6, 20, 30, 44].map((hour, index) => ({
+    kind: index % 2 ? "low" : "high",
+    heightM: index % 2 ? 0 : 0.5,
+    time: at(hour),
+  }));
+  const [known, unknown] = [await turnIn(1.6, { ...TIDES, extremes }), await turnIn(1.6, null)];
+  expect([known.limit, unknown.limit]).toEqual(["ebb", "unknownEbb"]);
+  expect(unknown.time).toBeLessThanOrEqual(known.time);
+  expect((await turnIn(0.5, null)).limit).toBe("sunset");
+});
