@@ -7,7 +7,7 @@ export {
   lineName,
 } from "./fathomLines";
 export { GROUNDS } from "./grounds";
-export { bundledLegalAreas, createLegalAreas, type LegalAreas } from "./legalAreas";
+export { appliesTo, bundledLegalAreas, createLegalAreas, type LegalAreas } from "./legalAreas";
 export type { Country, ProtectedArea } from "./legalSchemas";
 export {
   type Contour,

@@ -183,7 +183,8 @@ function isClosedFor(speciesId?: SpeciesId) {
     area.status === "closed" && (!speciesId || appliesTo(area, speciesId));
 }
 
-function appliesTo({ speciesIds }: ProtectedArea, id: SpeciesId): boolean {
+/** Whether an area's rule covers a species, which the law may count as another. */
+export function appliesTo({ speciesIds }: ProtectedArea, id: SpeciesId): boolean {
   return speciesIds.includes(SPECIES[id].regulatedAs ?? id);
 }
 

@@ -1,5 +1,6 @@
 import { compact, uniq } from "es-toolkit/array";
 import {
+  appliesTo,
   bundledLegalAreas,
   type Country,
   describeLineLimit,
@@ -119,7 +120,7 @@ function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAr
   const beside = stops.map((stop) => {
     const near = legal
       .closedAreasNear(stop, DRIFT_NM)
-      .find(({ area }) => speciesIds.some((id) => area.speciesIds.includes(id)));
+      .find(({ area }) => speciesIds.some((id) => appliesTo(area, id)));
     return near && near.distanceNm > 0 ? near.area.name : null;
   });
   return compact(uniq(beside)).flatMap((name) => {
