@@ -1,6 +1,7 @@
 import { countryAt, crossesLand, GROUNDS, type Port } from "../../chart";
-import { approachesTo } from "../../conditions";
+import { approachesTo, openWaterOff } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
+import { nearestRegion } from "../../geo/regions";
 import { type FieldId, FIELDS } from "../../ocean/layers";
 import { type OceanSource, openWeekSampler, type Sampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
@@ -9,8 +10,8 @@ import type { Outing } from "../planner/timetable";
 import { createRouter, flatDistanceNm } from "../routing";
 import { timeWeekDays, type WeekDay } from "./days";
 
-/** How far off a named ground may be, to stand for a port's fishing until the skipper chooses. */
-const USUAL_GROUNDS_NM = 50;
+/** The shares of the usual run at which to look for open water, since land or a border may bar the first. */
+const OPEN_WATER_SHARES = [0.75, 0.5, 0.25];
 const WEEK_FIELDS: FieldId[] = ["windSpeed", "windDirection", "gust", "waveHeight", "wavePeriod"];
 
 /** Where the week is for, and the boat and the tides that time it. */
@@ -26,17 +27,23 @@ export interface Week {
   runNm: number;
 }
 
-/** The nearest ground in a clear line from a port and in its country, or else the water off its entrance. */
+/**
+ * What stands for a port's fishing until the skipper chooses: the nearest ground in a clear line, in
+ * its country and within the usual run for its region's first fish, or else open water.
+ */
 export function usualGrounds(port: Port): NamedPlace {
   const { entrance } = port;
+  const [{ runNm }] = nearestRegion(port).species;
   const inReach = GROUNDS.filter(
     (ground) =>
-      flatDistanceNm(entrance, ground) <= USUAL_GROUNDS_NM &&
+      flatDistanceNm(entrance, ground) <= runNm &&
       countryAt(ground) === port.country &&
       !crossesLand(entrance, ground),
   );
   const ground = nearestOf(inReach, entrance);
-  return ground ? { lat: ground.lat, lon: ground.lon, name: ground.name } : nearbyWater(port);
+  if (ground) return { lat: ground.lat, lon: ground.lon, name: ground.name };
+  const [water] = OPEN_WATER_SHARES.flatMap((share) => openWaterOff(port, share * runNm));
+  return water && port.waters === "ocean" ? { ...water, name: null } : nearbyWater(port);
 }
 
 /** Open water a few miles off a port's entrance. */

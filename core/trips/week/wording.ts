@@ -10,6 +10,7 @@ import {
 } from "../../conditions";
 import { ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
+import { distanceNm } from "../../geo";
 import { type LayerId, LAYERS } from "../../ocean/layers";
 import { assumedHandling, type Boat } from "../../records/boat";
 import {
@@ -160,10 +161,15 @@ export function describeLastCheck(time: number | null, now: number, zone: string
   return `Last checked ${formatDayAndClock(time, zone)}, ${formatAgo(now - time)}.`;
 }
 
+/** The name of the week's grounds or, where they have none, how far they are from the entrance. */
+export function nameGrounds(grounds: WatchedDay["grounds"], port: Port): string {
+  return grounds.name ?? `Water ${Math.round(distanceNm(port.entrance, grounds))} nm off`;
+}
+
 /** Where a watched day is, such as "Guide Canyon from Westport". */
 export function describeOuting({ grounds, portId }: WatchedDay): string {
-  const { name } = knownPort(portId);
-  return grounds.name === null ? `Off ${name}` : `${grounds.name} from ${name}`;
+  const port = knownPort(portId);
+  return `${nameGrounds(grounds, port)}${grounds.name === null ? "" : " from"} ${port.name}`;
 }
 
 /** The notification for a window that has opened or closed. */

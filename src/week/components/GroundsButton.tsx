@@ -6,9 +6,10 @@ import { RADIUS, SPACE, themedStyles, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { chooseGrounds } from "@/week/hooks/useWeek";
 import type { Port } from "@core/chart";
+import { isSamePoint } from "@core/geo";
 import type { NamedPlace } from "@core/trips/planner";
-import { nearbyWater } from "@core/trips/week";
-import { useState } from "react";
+import { nameGrounds, nearbyWater } from "@core/trips/week";
+import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 const NEARBY = "Nearby water";
@@ -19,7 +20,9 @@ const TITLE_ROOM = 200;
 export function GroundsButton({ port, grounds }: { port: Port; grounds: NamedPlace }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const maxWidth = useWindowDimensions().width - TITLE_ROOM;
-  const name = grounds.name ?? NEARBY;
+  const nearby = useMemo(() => nearbyWater(port), [port]);
+  const isNearby = isSamePoint(grounds, nearby);
+  const name = isNearby ? NEARBY : nameGrounds(grounds, port);
   return (
     <>
       <Touchable
@@ -41,9 +44,9 @@ export function GroundsButton({ port, grounds }: { port: Port; grounds: NamedPla
       {isChoosing && (
         <GroundsDialog
           port={port}
-          value={grounds.name === null ? null : grounds}
+          value={isNearby ? null : grounds}
           anywhereLabel={NEARBY}
-          onChoose={(chosen) => chooseGrounds(port, chosen ?? nearbyWater(port))}
+          onChoose={(chosen) => chooseGrounds(port, chosen ?? nearby)}
           onClose={() => setIsChoosing(false)}
         />
       )}

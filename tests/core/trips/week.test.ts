@@ -1,6 +1,7 @@
-import { crossesLand, PORTS } from "@core/chart";
+import { crossesLand, portById, PORTS } from "@core/chart";
 import { DEFAULT_UNITS } from "@core/format/units";
-import { boundsAround } from "@core/geo";
+import { boundsAround, distanceNm } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { openSampler, openWeekSampler, weekWindow } from "@core/ocean/sampling";
 import { packFrames } from "@core/offline";
 import { formatClock, PACIFIC_ZONE } from "@core/time";
@@ -9,6 +10,7 @@ import {
   describeWeekDay,
   eveningBefore,
   hasWindow,
+  nameGrounds,
   readWeek,
   usualGrounds,
   weekGapCautions,
@@ -167,4 +169,16 @@ test("every port has usual grounds in a clear line, and grounds ashore have no w
   expect(
     await daysOf(weekLayers(), { grounds: { lat: 47.5, lon: -123.8, name: null } }),
   ).toBeUndefined();
+});
+
+test("off the Gulf and the Atlantic, the week is for a named ground or for water well out", () => {
+  const ports = PORTS.filter(
+    (port) => nearestRegion(port).basin === "atlantic" && port.waters === "ocean",
+  );
+  const isCloseIn = (port, grounds = usualGrounds(port)) =>
+    !grounds.name && distanceNm(port.entrance, grounds) < 25;
+  // Provincetown opens onto Cape Cod Bay, with land in every long line.
+  expect(ports.filter((port) => isCloseIn(port)).map(({ id }) => id)).toEqual(["provincetown-ma"]);
+  const naples = portById("naples-fl");
+  expect(nameGrounds(usualGrounds(naples), naples)).toBe("Water 60 nm off");
 });
