@@ -3,13 +3,15 @@ import { sumBy } from "es-toolkit/math";
 import Fuse from "fuse.js";
 import { GROUNDS, type Port, searchPorts } from "../../chart";
 import { distanceNm, type LatLon } from "../../geo";
-import { regionAt } from "../../geo/regions";
+import { nearestRegion } from "../../geo/regions";
 import { flatDistanceNm } from "../routing";
 
 const MOST_OFFERED = 4;
 export const MAX_MENTIONED_WAYPOINTS = 20;
 /** How many first letters two words must share to be taken for one word, misspelled. */
 const STEM_LENGTH = 3;
+/** How far from a port a place in another region still counts as on its coast. */
+const SAME_COAST_NM = 300;
 
 export interface Named extends LatLon {
   name: string;
@@ -40,34 +42,42 @@ function settle<Found>(matches: readonly Found[]): Match<Found> {
   return matches.length === 1 ? { found: matches[0] } : offer(matches);
 }
 
-/**
- * Finds the port that a text names. Of two ports with one name, the one with ocean data is meant.
- */
-export function matchPort(text: string): Match<Port> {
+function isOnCoastOf(from: LatLon, place: LatLon): boolean {
+  return distanceNm(from, place) <= SAME_COAST_NM || nearestRegion(from) === nearestRegion(place);
+}
+
+const hasWords = (name: string, words: string) => ` ${name} `.includes(` ${words} `);
+
+/** Finds the port that a text names. Of ports that share a name, the one on the skipper's coast is meant. */
+export function matchPort(text: string, from: LatLon): Match<Port> {
   const all = searchPorts(text);
-  const covered = all.filter(regionAt);
-  const likely = covered.length > 0 ? covered : all;
-  const exact = likely.filter((port) => isCalled(port, text));
-  return settle(exact.length > 0 ? exact : likely);
+  const exact = all.filter((port) => isCalled(port, text));
+  const near = all.filter((port) => isOnCoastOf(from, port));
+  const likeliest = [
+    near.filter((port) => exact.includes(port)),
+    near.filter((port) => namesOf(port).some((name) => hasWords(name, plainName(text)))),
+    exact,
+  ].find((tier) => tier.length > 0);
+  return settle(likeliest ?? all);
 }
 
 /**
  * Finds the waypoint or ground that a text names. The skipper's own waypoints come before the
- * chart's grounds, and a misspelling is offered, never assumed.
+ * chart's grounds, and a misspelling is offered, never assumed. Grounds of another coast do not
+ * count, since every coast has its Rockpile.
  */
 export function matchPlace(text: string, waypoints: readonly Named[], from: LatLon): Match<Named> {
   const wanted = plainName(text);
   if (wanted === "") return { candidates: [] };
-  const entries = [...waypoints, ...GROUNDS].map((item, index) => ({
+  const grounds = GROUNDS.filter((ground) => isOnCoastOf(from, ground));
+  const entries = [...waypoints, ...grounds].map((item, index) => ({
     place: { name: item.name, lat: item.lat, lon: item.lon },
     names: namesOf(item),
     isOwn: index < waypoints.length,
     isValley: "kind" in item && item.kind === "valley",
   }));
   const exact = entries.filter(({ names }) => names.includes(wanted));
-  const partly = entries.filter(({ names }) =>
-    names.some((name) => ` ${name} `.includes(` ${wanted} `)),
-  );
+  const partly = entries.filter(({ names }) => names.some((name) => hasWords(name, wanted)));
   const sure = [
     exact.filter(({ isOwn }) => isOwn),
     exact,

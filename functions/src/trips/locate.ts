@@ -58,14 +58,14 @@ export async function changePlace(
   const at = (place: NamedPlace | null) => ({ ...request, place, range: null });
   const unknown = (text: string) => ({ request, reply: say(text, [anywhere(request)]) });
   const notFound =
-    "I can’t find that place among the named grounds or your waypoints. Can you give me its position?";
+    "I can’t find that place among this coast’s named grounds or your waypoints. Can you give me its position?";
   if (words.length > LONGEST_NAME || !squeezed(message).includes(squeezed(words)))
     return unknown(notFound);
 
   const port = knownPort(request.portId);
   const match = matchPlace(words, await loadWaypoints(words), port);
   // "Salmon at Ilwaco" names a port, although a ground may share part of its name.
-  const harbor = matchPort(words);
+  const harbor = matchPort(words, port);
   const isExactPlace = "found" in match && isCalled(match.found, words);
   if (!isExactPlace && "found" in harbor && isCalled(harbor.found, words))
     return { request: withPort(request, harbor.found.id) };

@@ -1,4 +1,4 @@
-import { matchPort, type TripRequest, withPort } from "@core/trips/planner";
+import { knownPort, matchPort, type TripRequest, withPort } from "@core/trips/planner";
 import { MAX_ASKED_DAYS, MAX_COMPARED_PORTS } from "@core/trips/planner/question";
 import { uniq } from "es-toolkit/array";
 import type { Intent } from "./intent";
@@ -34,7 +34,7 @@ export function resolveQuestion(
     };
   }
 
-  const matches = ports.map(matchPort);
+  const matches = ports.map((name) => matchPort(name, knownPort(current.portId)));
   const found = matches.flatMap((match) => ("found" in match ? match.found.id : []));
   const unsure = matches.find((match) => "candidates" in match);
   if (unsure) {

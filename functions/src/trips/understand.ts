@@ -84,7 +84,8 @@ async function changeRequest(
   chat: Chat,
   { now, loadWaypoints }: Omit<Listener, "model">,
 ): Promise<Understanding> {
-  const port = intent.port ? matchPort(intent.port) : { found: knownPort(chat.request.portId) };
+  const current = knownPort(chat.request.portId);
+  const port = intent.port ? matchPort(intent.port, current) : { found: current };
   const before = "found" in port ? withPort(chat.request, port.found.id) : chat.request;
   const speciesAt = (portId: string) => speciesMeant(intent.species ?? [], portId, chat.request);
   function withNamedSpecies(asked: TripRequest): TripRequest {
