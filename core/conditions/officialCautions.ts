@@ -114,7 +114,7 @@ export function abroadCaution(country: Country): Caution {
   return { level: "caution", lead, text: CHECK_ABROAD[country] ?? CHECK_WEATHER };
 }
 
-function alertFeedCautions({ alerts, abroad }: MarineReport, { now }: Outlook): Caution[] {
+function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[] {
   if (alerts.status === "unavailable") return [missingDataCaution("NWS alerts", CHECK_WEATHER)];
   const cautions: Caution[] = [];
   if (alerts.status === "stale") {
@@ -124,7 +124,7 @@ function alertFeedCautions({ alerts, abroad }: MarineReport, { now }: Outlook): 
       text: `Others may have been issued since. ${CHECK_WEATHER}`,
     });
   }
-  if (!alerts.data.isComplete && !abroad)
+  if (!alerts.data.isComplete && !alerts.data.lacksOnlyAbroad)
     cautions.push(missingDataCaution("NWS alerts beyond the port’s waters", CHECK_WEATHER));
   return cautions;
 }

@@ -46,10 +46,14 @@ const alertListSchema = z
     active: z.array(z.custom<Alert>()),
     /** False when the list is known to be whole only for the port's waters. */
     isComplete: z.boolean(),
+    /** Set when a list that is not complete is whole for the US part of the waters. */
+    lacksOnlyAbroad: z.boolean().optional(),
   })
-  .transform((listed) => {
+  .transform((listed): typeof listed => {
     const active = listOfKnown(alertSchema).parse(listed.active);
-    return { active, isComplete: listed.isComplete && active.length === listed.active.length };
+    return active.length === listed.active.length
+      ? { ...listed, active }
+      : { active, isComplete: false };
   });
 
 const zoneForecastSchema = z.object({

@@ -77,7 +77,10 @@ export async function cachedMarineReport(port: Port, point?: LatLon): Promise<Ma
   const report = ageReport((own ?? reports[0]).report, currentTime());
   const { alerts } = report;
   if (!point || own || alerts.status === "unavailable") return report;
-  return { ...report, alerts: { ...alerts, data: { ...alerts.data, isComplete: false } } };
+  return {
+    ...report,
+    alerts: { ...alerts, data: { active: alerts.data.active, isComplete: false } },
+  };
 }
 
 /**

@@ -81,7 +81,9 @@ async function issuedFor(read: CacheReader, weather: WeatherFeed, waters: Waters
   const isQuietOffshore = zones
     .filter((_, index) => waters.zones[index].kind === "offshore")
     .every(({ forecast }) => forecast.status === "current" && forecast.data.headlines.length === 0);
-  const data = { ...alerts.data, isComplete: alerts.data.isComplete && isQuietOffshore };
+  const isComplete = alerts.data.isComplete && isQuietOffshore;
+  const cover = waters.abroad ? { isComplete: false, lacksOnlyAbroad: isComplete } : { isComplete };
+  const data = { ...alerts.data, ...cover };
   return { ...issued, alerts: { ...alerts, data } };
 }
 

@@ -37,7 +37,7 @@ export interface Waters {
   /** The point's zone first, then the port's from the shore outward, then any others on the route. */
   zones: MarineZone[];
   barZone: MarineZone | null;
-  /** False when one of those could not be found, or lies abroad. */
+  /** False when one of those could not be found. Foreign water needs none. */
   isComplete: boolean;
   abroad: MarineReport["abroad"];
 }
@@ -67,9 +67,8 @@ export async function watersOf(
     abroad,
     // A coarse cell's center may be ashore, so there only a failure counts as not knowing.
     isComplete:
-      !abroad &&
-      ofPort.length > 0 &&
-      (!point || ofPoint.length > 0) &&
+      (ofPort.length > 0 || port.country !== "US") &&
+      (!point || ofPoint.length > 0 || countryAt(point) !== "US") &&
       onTheWay.every(({ status }) => status !== "unavailable"),
   };
 }

@@ -1,6 +1,7 @@
 import { useNow } from "@/services/useNow";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
+import type { Country } from "@core/chart";
 import {
   abroadCaution,
   alertsDuring,
@@ -18,11 +19,10 @@ export function AlertsCard({ report, zone }: { report: MarineReport; zone: strin
   const { alerts: part, abroad } = report;
   const now = useNow();
   const alerts = alertsDuring(part, { start: now, end: Infinity });
-  if (abroad && alerts.length === 0) {
-    const { lead, text } = abroadCaution(abroad.country);
+  if (abroad?.isAll && alerts.length === 0) {
     return (
       <Card role="region" aria-label={TITLE} title={TITLE}>
-        <Unavailable lead={lead} advice={text} />
+        <Abroad country={abroad.country} />
       </Card>
     );
   }
@@ -33,12 +33,13 @@ export function AlertsCard({ report, zone }: { report: MarineReport; zone: strin
       zone={zone}
       stamp={(_data, fetchedAt) => ["Checked", fetchedAt]}
       advice={CHECK_WEATHER}
+      footer={abroad && <Abroad country={abroad.country} />}
     >
-      {({ isComplete }) => {
+      {({ isComplete, lacksOnlyAbroad }) => {
         if (alerts.length === 0) {
-          const isKnown = isComplete && part.status === "current";
+          const isKnown = (isComplete || lacksOnlyAbroad) && part.status === "current";
           return isKnown ? (
-            <Text>None issued for these waters.</Text>
+            <Text>{`None issued for ${abroad ? "the US part of " : ""}these waters.`}</Text>
           ) : (
             <Unavailable advice={CHECK_WEATHER} />
           );
@@ -60,4 +61,9 @@ export function AlertsCard({ report, zone }: { report: MarineReport; zone: strin
       }}
     </PartCard>
   );
+}
+
+function Abroad({ country }: { country: Country }) {
+  const { lead, text } = abroadCaution(country);
+  return <Unavailable lead={lead} advice={text} />;
 }

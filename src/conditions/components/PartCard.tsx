@@ -17,6 +17,8 @@ interface Props<Data> {
   stamp(data: Data, fetchedAt: number): [string, number];
   /** Advice for the user when there is no data. */
   advice: string;
+  /** Shown with or without data. */
+  footer?: ReactNode;
   children(data: Data): ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function PartCard<Data>({
   zone,
   stamp,
   advice,
+  footer,
   children,
 }: Props<Data>) {
   const hasData = part.status !== "unavailable";
@@ -51,6 +54,7 @@ export function PartCard<Data>({
       ) : (
         <Unavailable advice={advice} />
       )}
+      {footer}
     </Card>
   );
 }
