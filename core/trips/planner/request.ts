@@ -3,20 +3,15 @@ import { z } from "zod";
 import { lineLimitSchema, type Port, portById } from "../../chart";
 import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { nearestRegion } from "../../geo/regions";
-import {
-  defaultSpeciesId,
-  isInRange,
-  listingOf,
-  type SpeciesId,
-  speciesIdSchema,
-} from "../../species";
+import { defaultSpeciesId, type SpeciesId, speciesIdSchema } from "../../species";
 import { instantSchema } from "../../time";
 import { clamp } from "../../util/math";
+import { keepsSpecies } from "./keptSpecies";
 
 export const MAX_TRIP_SPECIES = 3;
-/** The farthest that a day trip is planned from its harbor entrance. */
+/** The farthest from a harbor entrance that the planner searches where no place is named. */
 export const MAX_RANGE_NM = 100;
-/** The longest run by water to a named place, which may have land in its way. */
+/** The longest run by water to a named place. Only the water around it is searched. */
 export const MAX_RUN_NM = 130;
 
 /** What "closer" and "farther" multiply the last run by. */
@@ -88,10 +83,10 @@ export const portRegion = (portId: string) => nearestRegion(knownPort(portId));
 export function withPort(request: TripRequest, portId: string): TripRequest {
   if (portId === request.portId) return request;
   const { place } = request;
-  const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RANGE_NM;
-  const region = portRegion(portId);
-  const isSameBasin = region.basin === portRegion(request.portId).basin;
-  const kept = request.speciesIds.filter((id) => (isSameBasin ? isInRange : listingOf)(id, region));
+  const isInReach = place && distanceNm(knownPort(portId).entrance, place) <= MAX_RUN_NM;
+  const kept = request.speciesIds.filter((id) =>
+    keepsSpecies(id, knownPort(request.portId), knownPort(portId)),
+  );
   return {
     ...withoutLimits(request),
     portId,

@@ -49,9 +49,9 @@ export function objectionTo(request: TripRequest, now: number): Reply | null {
   if (!place) return null;
 
   const nm = distanceNm(port.entrance, place);
-  if (nm > MAX_RANGE_NM) {
+  if (nm > MAX_RUN_NM) {
     const distance = `${placeName(place)} is ${formatRange(nm)} from ${port.name}`;
-    return askForNearerPort(request, place, `${distance}, and I plan up to ${MAX_RANGE_NM} nm.`);
+    return askForNearerPort(request, place, `${distance}, and I plan up to ${MAX_RUN_NM} nm.`);
   }
   // The shoreline is too rough to overrule a skipper's own waypoint.
   if (place.name === null && !isAtSea(place))
@@ -88,7 +88,7 @@ export function objectionToLine(request: TripRequest, legal: LegalAreas): Reply 
  */
 function askForNearerPort(request: TripRequest, place: NamedPlace, reason: string): Reply {
   const ports = PORTS.map((port) => ({ port, nm: distanceNm(port.entrance, place) }))
-    .filter(({ port, nm }) => nm <= MAX_RANGE_NM && port.id !== request.portId)
+    .filter(({ port, nm }) => nm <= MAX_RUN_NM && port.id !== request.portId)
     .sort((a, b) => a.nm * a.port.minZoom - b.nm * b.port.minZoom)
     .slice(0, SUGGESTED_PORTS)
     .map(({ port }) => ({ label: `From ${port.name}`, request: { ...request, portId: port.id } }));

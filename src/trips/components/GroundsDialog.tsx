@@ -3,7 +3,7 @@ import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Text } from "@/ui/Text";
 import type { Port } from "@core/chart";
 import { isSamePoint } from "@core/geo";
-import { MAX_RANGE_NM, type NamedPlace } from "@core/trips/planner";
+import { MAX_RUN_NM, type NamedPlace } from "@core/trips/planner";
 import { useState } from "react";
 
 export const BEST_WATER = "Best water in range";
@@ -32,7 +32,7 @@ export function GroundsDialog({ port, value, anywhereLabel = BEST_WATER, ...hand
       {...handlers}
     >
       {places.length === 0 && (
-        <Text color="muted">{`None found within ${MAX_RANGE_NM} nm of ${port.name}.`}</Text>
+        <Text color="muted">{`None found within ${MAX_RUN_NM} nm of ${port.name}.`}</Text>
       )}
     </ChoiceDialog>
   );

@@ -4,7 +4,7 @@ import type { Choice } from "@/ui/Chips";
 import { GROUNDS } from "@core/chart";
 import { formatRangeAndBearing } from "@core/format/navigation";
 import type { LatLon } from "@core/geo";
-import { MAX_RANGE_NM, type NamedPlace, namesOf, plainName } from "@core/trips/planner";
+import { MAX_RUN_NM, type NamedPlace, namesOf, plainName } from "@core/trips/planner";
 import { flatDistanceNm } from "@core/trips/routing";
 import { useMemo } from "react";
 
@@ -18,7 +18,7 @@ export function usePlaceChoices({ lat, lon }: LatLon, search: string): Choice<Na
     () =>
       [...waypoints, ...GROUNDS]
         .map((spot) => ({ spot, nm: flatDistanceNm({ lat, lon }, spot), names: namesOf(spot) }))
-        .filter(({ nm }) => nm <= MAX_RANGE_NM)
+        .filter(({ nm }) => nm <= MAX_RUN_NM)
         .sort((a, b) => a.nm - b.nm),
     [waypoints, lat, lon],
   );
