@@ -183,11 +183,14 @@ export const preferencesState = storedAccountState(
   }),
 );
 
+export const SETUP_STEPS = ["port", "fish", "boat"] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
 /** The answers of a first launch so far, kept so that a restart resumes it. */
 export const setupState = storedAccountState(
   "setup",
   z.object({
-    step: z.enum(["port", "fish", "boat"]).default("port"),
+    step: z.enum(SETUP_STEPS).default("port"),
     portId: z.string().nullable().default(null),
     /** Null stands for the region's default. */
     speciesId: speciesIdSchema.nullable().default(null),

@@ -91,7 +91,7 @@ export function withPort(request: TripRequest, portId: string): TripRequest {
     ...withoutLimits(request),
     portId,
     place: isInReach ? place : null,
-    speciesIds: kept.length > 0 ? kept : [defaultSpeciesId(region)],
+    speciesIds: kept.length > 0 ? kept : [defaultSpeciesId(portRegion(portId))],
   };
 }
 

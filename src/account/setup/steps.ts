@@ -3,13 +3,11 @@
 
 import { adoptDepthUnit, chooseHomePort } from "@/preferences";
 import { chooseSpecies } from "@/preferences/targetSpecies";
-import { setupState } from "@/services/storedStates";
+import { setupState, type SetupStep } from "@/services/storedStates";
 import { type Port, portById } from "@core/chart";
 import { nearestRegion } from "@core/geo/regions";
-import { defaultSpeciesId, listingOf, type SpeciesId } from "@core/species";
-
-export const SETUP_STEPS = ["port", "fish", "boat"] as const;
-export type SetupStep = (typeof SETUP_STEPS)[number];
+import { defaultSpeciesId, type SpeciesId } from "@core/species";
+import { keepsSpecies } from "@core/trips/planner/keptSpecies";
 
 export function showStep(step: SetupStep): void {
   setupState.step = step;
@@ -18,7 +16,8 @@ export function showStep(step: SetupStep): void {
 /** Takes the port with its depth unit, and forgets a fish that was answered for another coast. */
 export function answerPort(portId: string): void {
   const { speciesId } = setupState;
-  if (speciesId && !listingOf(speciesId, nearestRegion(portById(portId)!)))
+  const from = setupState.portId && portById(setupState.portId);
+  if (speciesId && from && !keepsSpecies(speciesId, from, portById(portId)!))
     setupState.speciesId = null;
   setupState.portId = portId;
   adoptDepthUnit(portId);

@@ -65,3 +65,13 @@ test("at the helm, the map stays with the boat", async () => {
   await moveTo("newport-or");
   expect(moveState.destination).toBeNull();
 });
+
+test("a stray that was chosen stays along the coast, in setup and after it", async () => {
+  answerPort("newport-or");
+  answerSpecies("yellowtail");
+  answerPort("westport-wa");
+  finishSetup(portById("westport-wa"));
+  await settle();
+  await moveTo("ilwaco-wa");
+  expect(targetSpeciesId()).toBe("yellowtail");
+});

@@ -1,4 +1,4 @@
-import { SETUP_STEPS, type SetupStep } from "@/account/setup/steps";
+import { SETUP_STEPS, type SetupStep } from "@/services/storedStates";
 import { IconButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
