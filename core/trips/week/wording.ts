@@ -73,10 +73,9 @@ function nameGaps(gaps: readonly LayerId[]): string {
 export function weekGapCautions(days: readonly WeekDay[], port: Port): Caution[] {
   const gaps = uniq(days.flatMap((day) => day.gaps));
   const why = port.waters !== "ocean" && gaps.includes("waves") ? `${NO_WAVES_INSIDE} ` : "";
-  const lacksEbbs = port.hasBar && days.some(({ ebbs }) => ebbs === null);
   return [
     ...(gaps.length > 0 ? [missingDataCaution(nameGaps(gaps), why + CHECK_WEATHER)] : []),
-    ...(lacksEbbs
+    ...(days.some(({ lacksTides }) => lacksTides)
       ? [
           missingDataCaution(
             `${upperFirst(barWord(port))} current`,

@@ -4,7 +4,7 @@ import { ChoiceList } from "@/ui/ChoiceList";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles } from "@/ui/theme";
-import { type Port, portById, PORTS, searchPorts } from "@core/chart";
+import { type Port, portById, searchPorts } from "@core/chart";
 import { nearestRegion, type Region, REGIONS } from "@core/geo/regions";
 import { partition, sortBy, uniq } from "es-toolkit/array";
 import { View } from "react-native";
@@ -73,7 +73,7 @@ function asChoice({ id, name, state, aliases }: Port) {
 }
 
 function nameMainPorts(region: Region): string {
-  const ports = PORTS.filter((port) => nearestRegion(port) === region);
+  const ports = portsOf(region);
   const names = sortBy(ports, [({ id, minZoom }) => (id === region.defaultPortId ? 0 : minZoom)])
     .slice(0, NAMED_PORTS)
     .map(({ name }) => name);
