@@ -74,8 +74,14 @@ export async function saveSettings(changes: RecordPatch<"settings">): Promise<vo
 
 /** Opens each account's settings as it signs in, and keeps the phone's preferences in step with them. */
 export function followSettings(): () => void {
+  let lastUid = currentUid();
   const stops = [
-    watchUid((uid) => uid && void openSettings(uid).catch(log.warn)),
+    watchUid((uid) => {
+      // The account may have chosen the very unit that the guest's region gave.
+      if (uid !== lastUid) preferencesState.regionalDepthUnit = null;
+      lastUid = uid;
+      if (uid) openSettings(uid).catch(log.warn);
+    }),
     subscribe(storeState, showAccountPreferences),
   ];
   return () => stops.forEach((stop) => stop());

@@ -285,3 +285,12 @@ describe("a phone updated from the first release", () => {
     expect(inAccount()).toMatchObject({ depthUnit: depth, temperatureUnit: "celsius", boat });
   });
 });
+
+test("an account's depth unit outlasts a change of port, though the guest's region gave the same", async () => {
+  await changeElsewhere({ depthUnit: "feet" });
+  chooseHomePort("venice-la");
+  await signIn();
+  chooseHomePort("westport-wa");
+  await settle();
+  expect([preferencesState.units.depth, inAccount().depthUnit]).toEqual(["feet", "feet"]);
+});
