@@ -3,7 +3,13 @@ import { formatPosition } from "../../format/navigation";
 import { formatMeasure, type Units } from "../../format/units";
 import type { Trip, TripPlan } from "../../records/trip";
 import type { Run } from "../../records/tripTiming";
-import { type Fishery, type SpeciesId, speciesName } from "../../species";
+import {
+  defaultSpeciesId,
+  FISH_WORDS,
+  type Fishery,
+  type SpeciesId,
+  speciesName,
+} from "../../species";
 import { formatClock, formatDayAndClock, formatDuration, localDay, spanContains } from "../../time";
 import { phraseCrossing } from "./barNames";
 import { SHORT_DAY_MS } from "./departures";
@@ -101,6 +107,14 @@ export function describeWeather(hour: Run["worstHour"], units: Units): string {
   const wind = windSpeed === null ? null : formatMeasure("speedKt", windSpeed, units) + gusts;
   const seas = waveHeight === null ? null : formatMeasure("waveM", waveHeight, units) + period;
   return `wind ${wind ?? "data unavailable"}, seas ${seas ?? "data unavailable"}`;
+}
+
+/** Something that a skipper at a port might ask for, such as "tuna out of Westport tomorrow at 5". */
+export function exampleRequest(portId: string): string {
+  const region = portRegion(portId);
+  const id = defaultSpeciesId(region);
+  const fish = FISH_WORDS.tuna.ids.includes(id) ? "tuna" : speciesName(id, region).toLowerCase();
+  return `${fish} out of ${knownPort(portId).name} tomorrow at 5`;
 }
 
 export function placeName(place: NamedPlace): string {

@@ -4,6 +4,7 @@ import type { SpeciesId } from "@core/species";
 import { instantSchema, localTime } from "@core/time";
 import {
   closerThan,
+  exampleRequest,
   fartherThan,
   knownPort,
   matchPort,
@@ -27,7 +28,7 @@ import { askWhichSpecies, speciesMeant } from "./targets";
 
 type Unclear = NonNullable<Intent["unclear"]>;
 
-const WHEN_UNCLEAR: Record<Exclude<Unclear, "species">, string> = {
+const WHEN_UNCLEAR: Record<Exclude<Unclear, "species" | "topic">, string> = {
   port: "Which port are you leaving from?",
   place: "Where do you want to fish? Name a ground, one of your waypoints or a position.",
   departure: "What day and time do you want to leave?",
@@ -36,15 +37,15 @@ const WHEN_UNCLEAR: Record<Exclude<Unclear, "species">, string> = {
     "Whether to go is your call as skipper. Each plan lists the cautions that I know of. Check the official forecast and the bar report too.",
   question:
     "I can’t answer that. I can tell you which day is best, the ebb, the tide and the bar report, why I chose the stops, a trip’s times, distance and fuel, and how another port compares.",
-  topic:
-    "I plan fishing trips. Tell me where and for what, such as “tuna out of Westport tomorrow at 5”.",
 };
 
 function askAbout(part: Unclear, request: TripRequest): Understanding {
-  return {
-    request,
-    reply: part === "species" ? askWhichSpecies(request) : say(WHEN_UNCLEAR[part]),
-  };
+  if (part === "species") return { request, reply: askWhichSpecies(request) };
+  const text =
+    part === "topic"
+      ? `I plan fishing trips. Tell me where and for what, such as “${exampleRequest(request.portId)}”.`
+      : WHEN_UNCLEAR[part];
+  return { request, reply: say(text) };
 }
 
 interface Listener {

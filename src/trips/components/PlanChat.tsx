@@ -7,7 +7,7 @@ import { IconButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SPACE } from "@/ui/theme";
-import { knownPort } from "@core/trips/planner";
+import { exampleRequest } from "@core/trips/planner";
 import { View } from "react-native";
 import { Bubble } from "./Bubble";
 import { Composer } from "./Composer";
@@ -26,7 +26,7 @@ export function PlanChat() {
   const cardId = proposal && !isPicking && !isWaiting ? proposal.trip.id : null;
   const { scroller, onTurnLayout, onCardLayout } = useRevealAnswer(stage, cardId);
 
-  const example = `tuna out of ${knownPort(usual.portId).name} tomorrow at 5`;
+  const example = exampleRequest(usual.portId);
   const bubbles = turns.map((turn, index) => <Bubble key={index} {...turn} />);
   return (
     <Screen
