@@ -84,7 +84,7 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
     // A charted trip may have been re-timed on the phone, which holds no other day's forecast.
     const hasNoBetter = betterDeparture === null && status === "proposed";
     const noBetter = hasNoBetter ? " The forecast shows no better departure." : "";
-    return { lead: NO_TIME_TO_FISH, text: `${limit}.${noBetter}` };
+    return { lead: NO_TIME_TO_FISH, text: `${limit}.${offerToWait(plan)}${noBetter}` };
   }
   const little =
     fishingMs < SHORT_DAY_MS
@@ -96,6 +96,13 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
     lead: `${TURN_FOR_HOME} ${formatPlannedTurn(plan)},`,
     text: `to ${aim} ${limit}.${little}`,
   };
+}
+
+/** The way out of a day that the ebb leaves no time in, as one long ebb does to a long run. */
+function offerToWait({ ebbChoice }: TripPlan): string {
+  if (!ebbChoice || ebbChoice.after.fishingMs === 0) return "";
+  const { fishingMs, isDark } = ebbChoice.after;
+  return ` Waiting out the ebb leaves ${formatDuration(fishingMs, "figure")} h${isDark ? ", but you come in after sunset" : ""}.`;
 }
 
 /** Describes an hour as "wind 14 kt gusting 19, seas 5 ft at 9 s". */
