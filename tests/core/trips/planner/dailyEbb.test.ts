@@ -37,7 +37,7 @@ test.each(["pensacola-fl", "port-oconnor-tx"])(
         timingInputs: { tides },
       };
       expect(describeTurn(plan).text).toMatch(
-        /^the ebb passes .* Waiting out the ebb leaves [\d.]+ h/,
+        /^the ebb passes .* Waiting out the ebb leaves \d+:\d\d h/,
       );
     }
   },
