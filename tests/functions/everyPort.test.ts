@@ -5,18 +5,22 @@ import { boundsAround } from "@core/geo";
 import { regionAt, REGIONS } from "@core/geo/regions";
 import { tripPlanSchema } from "@core/records";
 import { defaultSpeciesId, resolveSpecies } from "@core/species";
-import { DAY_MS } from "@core/time";
+import { DAY_MS, HOUR_MS } from "@core/time";
 import { openRequest } from "@core/trips/planner";
 import { loadWater, scoreSite, waterValueAt } from "@core/trips/planner/surroundings";
 import { sampleConditions } from "@dev/conditions/sample";
+import { PASS_AGES } from "@dev/ocean/landmarks";
 import { sampleFeeds } from "@dev/ocean/sample";
+import { alignedCells } from "@dev/ocean/sample/sheets";
 import { marineReportAlong, marineReportFor } from "@functions/conditions";
 import { neapsTides } from "@functions/conditions/feeds/harmonics";
 import { packProduct } from "@functions/ingest/products";
 import { describeNoPlan } from "@functions/trips/replies";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { BOAT, planOn } from "@tests/support/planning";
+import { uncachedPlatform } from "@tests/support/uncached";
 
+const portsIn = (region) => PORTS.filter((port) => regionAt(port) === region);
 const AT_THE_CAPE = ["neah-bay-wa", "port-renfrew-bc"];
 const isInSalishSea = (port) =>
   regionAt(port).id === "pnw" && port.waters !== "ocean" && !AT_THE_CAPE.includes(port.id);
@@ -28,20 +32,41 @@ const NO_ALERTS = {
   MX: "NWS alerts do not cover Mexican waters.",
 };
 
-// The analysis has no clouds, and is far quicker to make than the passes.
-const surface = "sstAnalysis";
+const surface = "sst";
 const FEEDS = [surface, "chlorophyll", "wind", "waves", "oceanModel", "depth"];
+const allButNewest = (ages) =>
+  ages.slice(0, -1).map((age) => ({ sourceTime: NOW - age * HOUR_MS }));
+/** These count as stored, so that no time goes into making them. */
+const OLDER_PASSES = {
+  sst: allButNewest(PASS_AGES.sst),
+  chlorophyll: allButNewest(PASS_AGES.color),
+};
 const DAY = { start: NOW, end: NOW + DAY_MS };
-const clock = { now: () => NOW };
-const services = sampleConditions(clock, () => "quiet");
-const emptyDoc = { get: async () => ({ data: () => undefined }), set: async () => {} };
-const uncached: any = { clock, db: { collection: () => ({ doc: () => emptyDoc }) } };
+const services = sampleConditions(uncachedPlatform.clock, () => "quiet");
 
-async function sampleOcean(region) {
+/** The sample ocean as far as a region's ports reach, since the rest is slow to make. */
+async function sampleOcean(whole) {
+  const entrances = portsIn(whole).map(({ entrance }) => entrance);
+  const { south, west, north, east } = alignedCells(
+    boundsAround(entrances, whole.species[0].runNm),
+    1,
+  ).bounds;
+  const bounds = {
+    south: Math.max(south, whole.bounds.south),
+    west: Math.max(west, whole.bounds.west),
+    north: Math.min(north, whole.bounds.north),
+    east: Math.min(east, whole.bounds.east),
+  };
+  const region = { ...whole, bounds };
   const packed = [];
   for (const feed of sampleFeeds(NOW).filter(({ id }) => FEEDS.includes(id))) {
     let newest;
-    for await (const product of feed.read({ region, now: NOW, stored: [] })) newest = product;
+    for await (const product of feed.read({
+      region,
+      now: NOW,
+      stored: OLDER_PASSES[feed.id] ?? [],
+    }))
+      newest = product;
     packed.push(...(await packProduct(newest, { regionId: region.id, held: oceanOf(), now: NOW })));
   }
   return oceanOf(...packed);
@@ -78,7 +103,7 @@ async function planOff(ocean, port, speciesId, tides) {
       surface,
       tides,
       boat: BOAT,
-      marineReportAlong: (route) => marineReportAlong(uncached, services, port, route),
+      marineReportAlong: (route) => marineReportAlong(uncachedPlatform, services, port, route),
     });
   const plan = await planFor([speciesId]);
   if (!lacksFirstFish(port)) return plan;
@@ -98,7 +123,7 @@ describe("every port", () => {
     let ocean;
     beforeAll(async () => (ocean = await sampleOcean(region)));
 
-    test.each(PORTS.filter((port) => regionAt(port) === region))(
+    test.each(portsIn(region))(
       "gets a temperature, wind, tides, a score and a plan, or the reason: $id",
       async (port) => {
         await expectWater(ocean, port, species);
@@ -107,7 +132,7 @@ describe("every port", () => {
         expect(ebbBasis({ ...tides, currents: undefined }, DAY)).toBe("heights");
         expect(ebbBasis(tides, DAY)).toBe(currentStationOf(port) ? "currents" : "heights");
 
-        const report = await marineReportFor(uncached, services, port, {});
+        const report = await marineReportFor(uncachedPlatform, services, port, {});
         const official = officialCautions(report, { span: DAY, now: NOW, zone: port.timeZone });
         expect(official.map(({ lead }) => lead)).toEqual([NO_ALERTS[port.country] ?? []].flat());
 
