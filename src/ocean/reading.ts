@@ -8,7 +8,7 @@ import { type Bounds, boundsAround, centerOf } from "@core/geo";
 import { LAYERS } from "@core/ocean/layers";
 import { frameSetKey, frameSetsOf, type OceanSource, spareFrameSets } from "@core/ocean/sampling";
 import { type Frame, gridsOver, parseTileId, regionIdsOver } from "@core/ocean/tiles";
-import { differenceBy, uniq } from "es-toolkit/array";
+import { difference } from "es-toolkit/array";
 import pTimeout from "p-timeout";
 import { downloadMissing, knownFrameSets, openCachedOcean, permittedFrames } from ".";
 import {
@@ -123,14 +123,10 @@ async function withUnlistedLayers(listed: OceanSource, area: Bounds): Promise<Oc
 
 /** Replaces each layer that has missing tiles with its best cached frame sets. */
 async function substituteCached(newest: OceanSource, missing: readonly string[], area: Bounds) {
-  const formerIds = formerRegionIds(newest.frames, area);
-  const frameSetKeys = new Set(
-    missing.flatMap((id) => {
-      const tile = parseTileId(id)!;
-      return [tile, ...formerIds.map((regionId) => ({ ...tile, regionId }))].map(frameSetKey);
-    }),
-  );
-  const isLacking = (frame: Frame) => frameSetKeys.has(frameSetKey(frame));
+  const frameSetKeys = new Set(missing.map(frameSetKeyOfTile));
+  const formerIds = formerRegionIds(area);
+  const isLacking = (frame: Frame) =>
+    frameSetKeys.has(frameSetKey(frame)) || formerIds.includes(frame.regionId);
   const best = (await openCachedOcean(area)).frames.filter(isLacking);
   const frameSets = knownFrameSets().filter(([frame]) => isLacking(frame));
   const spares = spareFrameSets(frameSets, best, area, hasTileFile, currentTime());
@@ -144,13 +140,11 @@ async function substituteCached(newest: OceanSource, missing: readonly string[],
   };
 }
 
-/** The regions whose saved grids hold an area's middle, while their newest grids do not. */
-function formerRegionIds(newest: readonly Frame[], area: Bounds): string[] {
+/** The regions that no longer reach an area's middle, but have saved grids that do. */
+function formerRegionIds(area: Bounds): string[] {
   const middle = boundsAround([centerOf(area)]);
-  const [saved, listed] = [knownFrameSets().flat(), newest].map((frames) =>
-    gridsOver(frames, middle),
-  );
-  return uniq(differenceBy(saved, listed, frameSetKey).map(({ regionId }) => regionId));
+  const saved = gridsOver(knownFrameSets().flat(), middle).map(({ regionId }) => regionId);
+  return difference(saved, regionIdsOver(middle));
 }
 
 function notifyReaders(ids: readonly string[]): void {

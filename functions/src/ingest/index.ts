@@ -1,6 +1,6 @@
 import type { Region } from "@core/geo/regions";
 import { withMargin } from "@core/ocean/tiles";
-import { DAY_MS, HOUR_MS } from "@core/time";
+import { HOUR_MS } from "@core/time";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
@@ -32,10 +32,27 @@ export async function ingestFeed(
   const { db, clock } = platform;
   const id = feedStoreId(feed.id, region.id);
   const outcome: IngestOutcome = { stored: [], failures: [] };
+  const emptyPasses: Pick<Product, "source" | "sourceTime">[] = [];
 
   function report(error: unknown) {
     logFailure(id, error);
     outcome.failures.push(error instanceof Error ? error.message : String(error));
+  }
+
+  /**
+   * Solid cloud or winter darkness looks like a pass that its source has yet to fill. So the next run
+   * fetches a source's newest pass again, and an earlier one is given a rest.
+   */
+  async function restEmptyPass(
+    feedStore: FeedStore,
+    { key, source, sourceTime }: Product,
+    now: number,
+  ) {
+    emptyPasses.push({ source, sourceTime });
+    const known = [...emptyPasses, ...feedStore.products()];
+    if (!known.some((pass) => pass.source === source && pass.sourceTime > sourceTime)) return;
+    // Undated, so that it never passes for recent data and keeps a second source from being read.
+    await feedStore.add({ key, source, sourceTime: 0, expiresAt: now + EMPTY_PASS_REST_MS }, []);
   }
 
   async function store(feedStore: FeedStore, offered: Product) {
@@ -76,20 +93,6 @@ export async function ingestFeed(
     report(error);
   }
   return outcome;
-}
-
-/**
- * Solid cloud or winter darkness looks like a pass that its source has yet to fill. So a new one is
- * fetched again by the next run, and one over a day old after a rest.
- */
-async function restEmptyPass(
-  feedStore: FeedStore,
-  { key, source, sourceTime }: Product,
-  now: number,
-) {
-  if (now - sourceTime <= DAY_MS) return;
-  // Undated, so that it never passes for recent data and keeps a second source from being read.
-  await feedStore.add({ key, source, sourceTime: 0, expiresAt: now + EMPTY_PASS_REST_MS }, []);
 }
 
 /** Clears out what a feed has stored for regions that are no longer served. */

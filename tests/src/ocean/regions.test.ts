@@ -96,7 +96,11 @@ test("the first release's manifest and its pack off San Diego open with no signa
   await expectWhole();
 
   // California is now listed with smaller bounds, beside a region whose tiles the phone lacks.
-  const split = [passIn("california", 15, { lat: 36, lon: -122.5 }), passIn("socal", 21)];
+  const split = [
+    passIn("california", 15, { lat: 36, lon: -122.5 }),
+    passIn("socal", 21),
+    packFeatures({ ...label, regionId: "socal" }, []),
+  ];
   server.handlers[getManifest.path] = () => ({ frames: split.map(({ frame }) => frame) });
   server.hasSignal = true;
   await refreshManifest();
