@@ -347,11 +347,11 @@ export const SPECIES: Record<SpeciesId, Species> = {
 export const BASIN_CHANGES: Record<Basin, Partial<Record<SpeciesId, Partial<Species>>>> = {
   pacific: {},
   hawaii: FITTED_BANDS.hawaii,
-  // The Atlantic's shelf is wide, and its tunas feed over it and along its edge.
+  // The Atlantic's shelf is wide. Bluefin feed over it, and the other tunas along its edge.
   atlantic: {
     ...FITTED_BANDS.atlantic,
     albacore: { ...FITTED_BANDS.atlantic.albacore, seabedDepthM: { rise: [80, 180], peak: 900 } },
-    yellowfin: { ...FITTED_BANDS.atlantic.yellowfin, seabedDepthM: { rise: [30, 70], peak: 500 } },
+    yellowfin: { ...FITTED_BANDS.atlantic.yellowfin, seabedDepthM: { rise: [50, 150], peak: 500 } },
     bluefin: {
       ...FITTED_BANDS.atlantic.bluefin,
       chlorophyll: { rise: [0.05, 0.2], peak: 0.7, fall: [2, 6] },

@@ -20,7 +20,17 @@ import { BOAT, planOn } from "@tests/support/planning";
 const AT_THE_CAPE = ["neah-bay-wa", "port-renfrew-bc"];
 const isInSalishSea = (port) =>
   regionAt(port).id === "pnw" && port.waters !== "ocean" && !AT_THE_CAPE.includes(port.id);
-const BEHIND_A_WIDE_SHELF = ["steinhatchee-fl", "st-simons-island-ga"];
+const BEHIND_A_WIDE_SHELF = [
+  "galveston-tx",
+  "sabine-pass-tx",
+  "steinhatchee-fl",
+  "clearwater-fl",
+  "madeira-beach-fl",
+  "sarasota-fl",
+  "fort-myers-beach-fl",
+  "naples-fl",
+  "st-simons-island-ga",
+];
 /** Whether the region's first fish, an offshore one, is beyond a usual run from a port. */
 const lacksFirstFish = (port) => isInSalishSea(port) || BEHIND_A_WIDE_SHELF.includes(port.id);
 const NO_ALERTS = {
