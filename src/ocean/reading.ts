@@ -4,10 +4,11 @@ import { isFailing, useIsFailing } from "@/services/backoff";
 import { connectionState, isReachable } from "@/services/connection";
 import { useStore } from "@/services/useStore";
 import { getManifest, getTiles } from "@core/api/tiles";
-import type { Bounds } from "@core/geo";
+import { type Bounds, boundsAround, centerOf } from "@core/geo";
 import { LAYERS } from "@core/ocean/layers";
 import { frameSetKey, frameSetsOf, type OceanSource, spareFrameSets } from "@core/ocean/sampling";
-import { type Frame, parseTileId, regionIdsOver } from "@core/ocean/tiles";
+import { type Frame, gridsOver, parseTileId, regionIdsOver } from "@core/ocean/tiles";
+import { difference } from "es-toolkit/array";
 import pTimeout from "p-timeout";
 import { downloadMissing, knownFrameSets, openCachedOcean, permittedFrames } from ".";
 import {
@@ -123,7 +124,9 @@ async function withUnlistedLayers(listed: OceanSource, area: Bounds): Promise<Oc
 /** Replaces each layer that has missing tiles with its best cached frame sets. */
 async function substituteCached(newest: OceanSource, missing: readonly string[], area: Bounds) {
   const frameSetKeys = new Set(missing.map(frameSetKeyOfTile));
-  const isLacking = (frame: Frame) => frameSetKeys.has(frameSetKey(frame));
+  const formerIds = formerRegionIds(area);
+  const isLacking = (frame: Frame) =>
+    frameSetKeys.has(frameSetKey(frame)) || formerIds.includes(frame.regionId);
   const best = (await openCachedOcean(area)).frames.filter(isLacking);
   const frameSets = knownFrameSets().filter(([frame]) => isLacking(frame));
   const spares = spareFrameSets(frameSets, best, area, hasTileFile, currentTime());
@@ -135,6 +138,13 @@ async function substituteCached(newest: OceanSource, missing: readonly string[],
     ocean: { frames, spares, loadTiles: readTiles },
     savedAt: dates.length > 0 ? Math.min(...dates) : undefined,
   };
+}
+
+/** The regions that no longer reach an area's middle, but have saved grids that do. */
+function formerRegionIds(area: Bounds): string[] {
+  const middle = boundsAround([centerOf(area)]);
+  const saved = gridsOver(knownFrameSets().flat(), middle).map(({ regionId }) => regionId);
+  return difference(saved, regionIdsOver(middle));
 }
 
 function notifyReaders(ids: readonly string[]): void {
