@@ -18,7 +18,8 @@ const box = (id, south, north): Region => ({
   name: id,
   bounds: { south, west: -125, north, east: -124 },
 });
-export const REGION = box("north", 46, 47);
+/** It has a real id, since the ingest stores nothing for any other. */
+export const REGION = box("pnw", 46, 47);
 export const NEXT_REGION = box("south", 45, 46);
 
 export const regionNamed = (id) => REGIONS.find((region) => region.id === id);
