@@ -6,7 +6,7 @@ import { expect, test } from "./fixtures";
 import { expectImage, flipLayers, isHatched, layerSwitch, legend, placeOnRamp } from "./oceanImage";
 
 const OFF_WESTPORT = { south: 45.4, west: -126.5, north: 48.2, east: -123.7 };
-const HAWAII = { south: 18, west: -161, north: 23, east: -154 };
+const MID_PACIFIC = { south: 30, west: -150, north: 35, east: -143 };
 
 function tileRequests({ page }) {
   const urls = [];
@@ -88,9 +88,9 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
     expect(image.colorAt(CLOUD_GAP)[3] / 255).toBeCloseTo(0.55, 0.7);
   });
 
-  await phone.show(HAWAII);
-  await expect(legend(phone, "Sea temperature")).toContainText("No data");
-  await expect(phone.page.getByRole("img", { name: "No data" }).first()).toBeVisible();
+  await phone.show(MID_PACIFIC);
+  await expect(legend(phone, "Sea temperature")).toContainText("Outside coverage");
+  await expect(phone.page.getByRole("img", { name: "Outside coverage" }).first()).toBeVisible();
 });
 
 test("the slider scrubs loaded hours without a request, plays, and returns to now", async ({
