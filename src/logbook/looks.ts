@@ -5,6 +5,7 @@ import { formatDay } from "@core/format/typedTime";
 import { counted, formatMeasure, type Quantity, type Units } from "@core/format/units";
 import {
   catchTitle,
+  countBySpecies,
   countEntries,
   countFish,
   entryTitle,
@@ -13,12 +14,15 @@ import {
   OUTCOME_NAMES,
   type SpotEntry,
 } from "@core/logbook";
-import { countBySpecies } from "@core/logbook/recap";
+import { isFromTheWater } from "@core/logbook/dayLog";
 import { OBSERVATION_NAMES, type ObservationType } from "@core/records";
 import { type Fishery, type SpeciesId, speciesName } from "@core/species";
-import { formatDuration } from "@core/time";
+import { formatClock, formatDuration, HOUR_MS, localTime } from "@core/time";
 import { uniq } from "es-toolkit/array";
 import type { Href } from "expo-router";
+
+/** The longest night. A trip that fished later than this after its departure was put off. */
+const NIGHT_MS = 16 * HOUR_MS;
 
 export const OBSERVATION_ICONS: Record<ObservationType, IconName> = {
   baitBall: "dots-hexagon",
@@ -60,16 +64,33 @@ export function headingOf(entry: LogEntry): { title: string; icon: IconName } {
   return { title: entryTitle(entry), icon };
 }
 
+const isThisYear = (day: string, now: number) => day.startsWith(`${new Date(now).getFullYear()}`);
+
 /** Names a day as "Saturday, Aug 21" or, in another year, "Sat, Aug 21, 2026". */
 export function formatLogDay(day: string, now: number): string {
-  const isThisYear = day.startsWith(`${new Date(now).getFullYear()}`);
-  return formatDay(day, isThisYear ? "cccc, LLL d" : "ccc, LLL d, yyyy");
+  return formatDay(day, isThisYear(day, now) ? "cccc, LLL d" : "ccc, LLL d, yyyy");
+}
+
+/** Names a day briefly enough for a small phone's title: "Sat, Aug 21" or "Aug 21, 2026". */
+export function formatDayTitle(day: string, now: number): string {
+  return formatDay(day, isThisYear(day, now) ? "ccc, LLL d" : "LLL d, yyyy");
+}
+
+/** When an entry began, with the weekday if that was the night before. Null if it has no time of day. */
+export function formatEntryClock({ kind, record, time, zone }: LogEntry): string | null {
+  if (kind === "days" || (kind === "catches" && record.isUntimed)) return null;
+  const start = kind === "tracks" ? record.startedAt : kind === "trips" ? record.departure : time;
+  const isFromNightBefore = start < time && time - start < NIGHT_MS;
+  return isFromNightBefore ? localTime(start, zone).toFormat("ccc HH:mm") : formatClock(time, zone);
 }
 
 /** A day in a line, such as "18 fish · Albacore, Coho". */
 export function summarizeDay({ entries, fishCount }: LogDay): string {
-  if (fishCount === 0) return countEntries(entries).join(" · ");
-  const catches = entries.flatMap(({ kind, record }) => (kind === "catches" ? record : []));
+  if (fishCount === 0) {
+    const records = countEntries(entries.filter(({ kind }) => kind !== "days"));
+    return (entries.some(isFromTheWater) ? ["No fish", ...records] : records).join(" · ");
+  }
+  const catches = entries.filter((entry) => entry.kind === "catches");
   const names = countBySpecies(catches).flatMap(({ name }) => name ?? []);
   return [`${fishCount} fish`, names.join(", ")].filter(Boolean).join(" · ");
 }

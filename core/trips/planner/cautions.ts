@@ -66,7 +66,7 @@ export function tripCautions(review: Review): Caution[] {
       zone,
       units,
     }),
-    ...(hours.some(({ isPartial }) => isPartial)
+    ...(hours.some(({ partialFields }) => partialFields)
       ? [missingDataCaution("Forecast for part of the route", CHECK_WEATHER)]
       : []),
     ...timingCautions(review),

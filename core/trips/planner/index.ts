@@ -2,6 +2,7 @@ export * from "./barNames";
 export * from "./currentTrip";
 export { earliestDeparture, forecastDays, hasDeparturePassed, nextFirstLight } from "./departures";
 export { usableLight } from "./harbor";
+export * from "./news";
 export * from "./places";
 export * from "./planTrip";
 export * from "./recheck";

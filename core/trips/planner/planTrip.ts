@@ -16,8 +16,7 @@ import type { SurfaceField } from "../../scoring/fishScore";
 import { resolveSpecies, type SpeciesContext } from "../../species";
 import { createRouter, flatDistanceNm, type Router } from "../routing";
 import { tripCautions } from "./cautions";
-import { betterDeparture, nextFirstLight } from "./departures";
-import { harborLeg, runningMs } from "./harbor";
+import { betterDeparture, nextFirstLight, putOffForEbb } from "./departures";
 import { buildItinerary } from "./itinerary";
 import { groundNear } from "./reasons";
 import { knownPort, portRegion, type TripRequest } from "./request";
@@ -25,8 +24,14 @@ import { pointsOver, searchArea } from "./searchArea";
 import { NAMED_AFTER_GROUND_NM } from "./stops";
 import { loadWater, type Water } from "./surroundings";
 import { type Survey, surveyWater } from "./survey";
+import { caution } from "./timingCautions";
 import { toTimingInputs } from "./timingInputs";
-import { exposedSpan, tripDaylight } from "./turnForHome";
+import { dockRunMs, exposedSpan, tripDaylight } from "./turnForHome";
+
+const PUT_OFF = caution(
+  "You leave after the ebb to avoid,",
+  "not at first light. Name an hour to leave sooner.",
+);
 
 /** Everything that a plan depends on besides the request. */
 export interface PlanningContext extends SpeciesContext {
@@ -55,7 +60,7 @@ export async function planTrip(
   const { now, ocean, surface, boat, tides, units, isPro, legal = bundledLegalAreas() } = context;
   const { lineLimit } = request;
   const port = knownPort(request.portId);
-  const departure = request.departure ?? nextFirstLight(port, now);
+  const asked = request.departure ?? nextFirstLight(port, now);
   const searches = request.speciesIds.map((id) => ({
     species: resolveSpecies(id, {
       region: portRegion(port.id),
@@ -72,36 +77,32 @@ export async function planTrip(
   ]);
 
   const { cruiseKt } = boat ?? ASSUMED_HANDLING;
-  const atEntrance = departure + harborLeg(port, cruiseKt).ms;
-  const arrivalAt = (point: LatLon) =>
-    atEntrance + runningMs(flatDistanceNm(port.entrance, point), cruiseKt);
   const router = createRouter();
   const isWithinLimits = (point: LatLon) => !lineLimit || legal.keepsToLine(point, lineLimit);
-  const day = {
-    request,
-    port,
-    departure,
-    water,
-    forecast,
-    boat,
-    tides,
-    isPro,
-    router,
-    legal,
-    isWithinLimits,
-  };
-  function search(surveyed: Water) {
+  const day = { request, port, water, forecast, boat, tides, isPro, router, legal, isWithinLimits };
+  function search(departure: number, surveyed: Water) {
+    const arrivalAt = (point: LatLon) =>
+      departure + dockRunMs(port, flatDistanceNm(port.entrance, point), cruiseKt);
     const surveys = searches.map((one) => surveyWater(surveyed, one.species, one.area, arrivalAt));
-    return buildItinerary(surveys, { ...day, surveyed }) ?? findCause(surveys, port, router);
+    return (
+      buildItinerary(surveys, { ...day, departure, surveyed }) ?? findCause(surveys, port, router)
+    );
+  }
+  function leaveAt(departure: number) {
+    const dayEnd = tripDaylight(port, departure).end;
+    const isInWindow = dayEnd <= forecastWindow(now).end;
+    const found = search(departure, isInWindow ? water : frozenAt(water, now));
+    // An ocean model's run can end short of the window.
+    const isCutShort =
+      typeof found === "string" && isInWindow && endsBefore(ocean, port, dayEnd, now);
+    return isCutShort ? search(departure, frozenAt(water, now)) : found;
   }
 
-  const dayEnd = tripDaylight(port, departure).end;
-  const isInWindow = dayEnd <= forecastWindow(now).end;
-  let itinerary = search(isInWindow ? water : frozenAt(water, now));
-  // An ocean model's run can end short of the window.
-  if (typeof itinerary === "string" && isInWindow && endsBefore(ocean, dayEnd, now))
-    itinerary = search(frozenAt(water, now));
-  if (typeof itinerary === "string") return { cause: itinerary, searchedNm };
+  const asAsked = leaveAt(asked);
+  if (typeof asAsked === "string") return { cause: asAsked, searchedNm };
+  const later = putOffForEbb(asAsked.outing, asAsked.timetable, now);
+  const putOff = later === null ? asAsked : leaveAt(later);
+  const itinerary = typeof putOff === "string" ? asAsked : putOff;
 
   const { outing, timetable, stops, route, best } = itinerary;
   const { lat, lon } = request.place ?? best;
@@ -121,7 +122,10 @@ export async function planTrip(
   const { weather } = outing;
   return {
     ...plan,
-    cautions: tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
+    cautions: [
+      ...tripCautions({ plan, outing, weather, marineReport, legal, surface, units, now }),
+      ...(plan.departure === asked ? [] : PUT_OFF),
+    ],
     timingInputs: toTimingInputs(outing, exposedSpan(plan, port)),
   };
 }
@@ -132,8 +136,10 @@ function frozenAt({ sampler, surface }: Water, time: number): Water {
   return { surface, sampler: { ...sampler, sample } };
 }
 
-/** Whether the forecast of the currents answers now, but not at a later time. */
-function endsBefore({ frames }: OceanSource, time: number, now: number): boolean {
+/** Whether the forecast of the currents in a port's region answers now, but not at a later time. */
+function endsBefore(ocean: OceanSource, port: Port, time: number, now: number): boolean {
+  const region = portRegion(port.id);
+  const frames = ocean.frames.filter(({ regionId }) => regionId === region.id);
   const answersAt = (at: number) => framesAt(frames, "currents", at, now).length;
   return answersAt(time) < answersAt(now);
 }

@@ -1,5 +1,6 @@
 import type { Region } from "@core/geo/regions";
 import { withMargin } from "@core/ocean/tiles";
+import { HOUR_MS } from "@core/time";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
 import { isAllGaps } from "../feeds/plausibility";
@@ -9,6 +10,8 @@ import { expectUsualCoverage, prepareProduct } from "./checks";
 import { type FeedStore, feedStoreId, openFeedStore, storedRegionIds } from "./feedStore";
 import { forecastCoverage, layersOf, packProduct } from "./products";
 import { productExpiry } from "./retention";
+
+const EMPTY_PASS_REST_MS = 12 * HOUR_MS;
 
 interface IngestOutcome {
   /** The keys of the products that this run stored. */
@@ -29,18 +32,34 @@ export async function ingestFeed(
   const { db, clock } = platform;
   const id = feedStoreId(feed.id, region.id);
   const outcome: IngestOutcome = { stored: [], failures: [] };
+  const emptyPasses: Pick<Product, "source" | "sourceTime">[] = [];
 
   function report(error: unknown) {
     logFailure(id, error);
     outcome.failures.push(error instanceof Error ? error.message : String(error));
   }
 
+  /**
+   * Solid cloud or winter darkness looks like a pass that its source has yet to fill. So the next run
+   * fetches a source's newest pass again, and an earlier one is given a rest.
+   */
+  async function restEmptyPass(
+    feedStore: FeedStore,
+    { key, source, sourceTime }: Product,
+    now: number,
+  ) {
+    emptyPasses.push({ source, sourceTime });
+    const known = [...emptyPasses, ...feedStore.products()];
+    if (!known.some((pass) => pass.source === source && pass.sourceTime > sourceTime)) return;
+    // Undated, so that it never passes for recent data and keeps a second source from being read.
+    await feedStore.add({ key, source, sourceTime: 0, expiresAt: now + EMPTY_PASS_REST_MS }, []);
+  }
+
   async function store(feedStore: FeedStore, offered: Product) {
     const now = clock.now();
     const product = prepareProduct(offered, id, now);
     if ("layers" in product) {
-      // Solid cloud is no failure. It is not remembered, because an unfilled pass looks the same.
-      if (isAllGaps(product) && !product.isFinal) return;
+      if (isAllGaps(product) && !product.isFinal) return restEmptyPass(feedStore, product, now);
       expectUsualCoverage(product, feedStore.products());
     }
     const held = oceanOf(db, feedStore.frames());
