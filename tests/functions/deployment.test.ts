@@ -62,7 +62,8 @@ async function postToBundle(settings, calls) {
 }
 
 test("the bundle loads on plain Node with no settings, and offers every function", () => {
-  const scheduled = ["tides", "deletions", ...realFeeds().map(({ id }) => `ingest-${id}`)];
+  const jobs = [...realFeeds().map(({ id }) => id), "wavesAtlantic", "wavesPacific", "wavesGlobal"];
+  const scheduled = ["tides", "deletions", ...jobs.map((name) => `ingest-${name}`)];
   expect(Object.keys(endpoints).sort()).toEqual(["api", "tiles", ...scheduled].sort());
   for (const endpoint of [endpoints.api, endpoints.tiles])
     expect(endpoint).toMatchObject({
