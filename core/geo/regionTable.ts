@@ -14,6 +14,11 @@ export interface Region extends Fishery {
   /** Which edition of each source reaches the region. Null or false where none does. */
   sources: {
     goes: "west" | "east" | null;
+    /**
+     * When GOES's temperatures are read. Far north its slanted view is coarser than ACSPO's, so it
+     * only fills in while ACSPO has nothing recent.
+     */
+    goesSst: "always" | "fallback" | null;
     hasLightning: boolean;
     /** Satellite color in 750 m cells over the US sector, or in 4 km cells anywhere. */
     color: "sector" | "global";
@@ -57,6 +62,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "fallback",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -97,6 +103,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -133,6 +140,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -166,6 +174,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -201,6 +210,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -249,6 +259,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -290,6 +301,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -347,6 +359,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "global",
       model: "espc",
@@ -378,6 +391,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "west",
+      goesSst: "fallback",
       hasLightning: false,
       color: "sector",
       model: "espc",
@@ -411,6 +425,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "sector",
       model: "espc",
@@ -443,6 +458,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "global",
       model: "espc",
@@ -474,6 +490,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "global",
       model: "espc",

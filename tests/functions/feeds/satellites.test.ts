@@ -32,6 +32,7 @@ const VIIRS_PASSES = [
 const MODIS_PASSES = passes("NASA Aqua MODIS", "12:00", 13, 12);
 
 describe.each([
+  ["sst", "pnw", TRUTH.sst, passes("NOAA ACSPO", "12:00", 13, 12)],
   ["sst", "alaska", TRUTH.sst, passes("NOAA ACSPO", "12:00", 13, 12)],
   ["sstAnalysis", "pnw", TRUTH.sst, passes("NASA JPL MUR", "09:00", 13, 12)],
   ["chlorophyll", "pnw", TRUTH.chlorophyll, VIIRS_PASSES],
@@ -64,7 +65,7 @@ describe.each([
 });
 
 it.each([
-  ["pnw", "NOAA GOES-West", "16:00", "19:00"],
+  ["socal", "NOAA GOES-West", "16:00", "19:00"],
   ["gulf", "NOAA GOES-East", "13:00", "16:00"],
 ])(
   "sst as in %s adds the newest scan of %s, once in three hours",
@@ -117,6 +118,16 @@ describe("second sources", () => {
 
     const overdue = await runLater("sstAnalysis", first, DAY_MS);
     expect(labelsOf(overdue.products)).toEqual(passes("NOAA Blended SST", "12:00", 14, 13));
+  });
+
+  it.each(["pnw", "bc"])("GOES fills in for %s only once ACSPO is overdue", async (regionId) => {
+    const region = fedLike(regionId);
+    const first = await run("sst", { region });
+    hosts.intercept(/^COASTWATCH/, status(404));
+    const soon = await runLater("sst", first, 0.5 * DAY_MS, region);
+    const overdue = await runLater("sst", first, DAY_MS, region);
+    const sourcesOf = ({ products }) => [...new Set(products.map(({ source }) => source))];
+    expect([first, soon, overdue].map(sourcesOf)).toEqual([["NOAA ACSPO"], [], ["NOAA GOES-West"]]);
   });
 
   it("NOAA-20 goes on without NOAA-21", async () => {

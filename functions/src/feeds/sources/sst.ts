@@ -30,9 +30,13 @@ const ACSPO_LATTICE: SourceAxes = {
  * we take only the newest, once in three hours.
  */
 const NEWEST_SCAN = { isNewestOnly: true, periodMs: 3 * HOUR_MS };
+/** In ACSPO's place we take earlier scans too, which see through other gaps in the cloud. */
+const FALLBACK_SCANS = { periodMs: 6 * HOUR_MS };
+/** ACSPO's newest day is 40 hours old just before the next is posted. */
+const ACSPO_OVERDUE_MS = 44 * HOUR_MS;
 
 /**
- * The sea temperature feed: ACSPO's daily pass, and the newest hourly scan where GOES sees. It has
+ * The sea temperature feed: ACSPO's daily pass, and GOES's scans as the region asks. It has
  * observations only, so under cloud there is a gap.
  */
 export function sstFeed(settings: FeedSettings): RealFeed {
@@ -47,9 +51,14 @@ export function sstFeed(settings: FeedSettings): RealFeed {
       read: (path, bounds, time) => readAcspo(hosts.COASTWATCH_THREDDS, path, bounds, time),
     }),
   };
-  const { goes } = region.sources;
-  const sources = goes ? [acspo, goesSources(settings)[goes]] : [acspo];
-  return observationFeed({ layerId: "sst", sources });
+  const { goes, goesSst } = region.sources;
+  if (!goes || !goesSst) return observationFeed({ layerId: "sst", sources: [acspo] });
+
+  const scans = goesSources(settings)[goes];
+  if (goesSst === "always")
+    return observationFeed({ layerId: "sst", sources: [acspo, { ...scans, ...NEWEST_SCAN }] });
+  const fallback = { source: { ...scans, ...FALLBACK_SCANS }, afterMs: ACSPO_OVERDUE_MS };
+  return observationFeed({ layerId: "sst", sources: [acspo], fallback });
 }
 
 function goesSources({ hosts, datasets }: FeedSettings): Record<"west" | "east", GridSource> {
@@ -57,7 +66,6 @@ function goesSources({ hosts, datasets }: FeedSettings): Record<"west" | "east",
     west: {
       id: "goes-west-sst",
       name: "NOAA GOES-West",
-      ...NEWEST_SCAN,
       list: erddapPasses({
         ...CLEAR_SKY_SST,
         host: hosts.PFEG,
@@ -68,7 +76,6 @@ function goesSources({ hosts, datasets }: FeedSettings): Record<"west" | "east",
     east: {
       id: "goes-east-sst",
       name: "NOAA GOES-East",
-      ...NEWEST_SCAN,
       list: erddapPasses({
         layerId: "sst",
         variable: "sst",
