@@ -14,6 +14,7 @@ import {
   REGION,
   run,
   runLater,
+  sending,
   SPOT,
   status,
 } from "@tests/support/feeds/harness";
@@ -228,6 +229,19 @@ describe("ESPC", () => {
       failures: [],
       requests: [expect.stringMatching(/xml$/)],
     });
+  });
+
+  it.each([
+    ["is not there", status(404)],
+    ["is refused", status(403)],
+    ["is a web page", sending("<html></html>")],
+    ["lists no run", sending("<catalog></catalog>")],
+    ["names its runs in another way", sending('<catalog><dataset urlPath="best"/></catalog>')],
+  ])("asks for the data itself if the catalog %s", async (_, reply) => {
+    hosts.intercept(/xml$/, reply);
+    expect(await readAfter(1)).toMatchObject({ products: [], failures: [] });
+    const { products, failures } = await readAfter(18);
+    expect([reachOf(products), failures]).toEqual([["14T12 0..120"], []]);
   });
 
   it.each(["lastPostedHour", "lastFilledHour"])(

@@ -40,10 +40,13 @@ export function threddsFile(host: Host, path: string) {
   };
 }
 
-/** Throws unless a THREDDS server's catalog lists a file. */
-export async function expectListed(host: Host, path: string): Promise<void> {
+/** The paths that a THREDDS server's catalog lists in a file's folder. */
+export async function listedBeside(host: Host, path: string): Promise<string[]> {
   const catalog = await host.text(`/catalog/${posix.dirname(path)}/catalog.xml`);
   if (!catalog.includes("</catalog>")) throw new FeedError("truncated", "the catalog is cut short");
-  if (!catalog.includes(`urlPath="${path}"`))
-    throw new FeedError("not-found", `the catalog does not list ${path}`);
+  return catalog.match(/(?<=urlPath=")[^"]+/g) ?? [];
+}
+
+export function expectListed(listed: string[], path: string): void {
+  if (!listed.includes(path)) throw new FeedError("not-found", `the catalog does not list ${path}`);
 }

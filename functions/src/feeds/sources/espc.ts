@@ -9,9 +9,10 @@ import { FeedError } from "../failure";
 import type { RealFeed } from "../feed";
 import { type Cycle, forecastFeed, layersAt, type StepBands, type StepReader } from "../forecasts";
 import { type Dataset, type Slice, slicesOf } from "../formats/dataset";
+import type { Host } from "../http";
 import { coverageOf } from "../plausibility";
 import { readSubset } from "../servers/ncss";
-import { expectListed } from "../servers/opendap";
+import { expectListed, listedBeside } from "../servers/opendap";
 import { fillPattern } from "../servers/paths";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
@@ -37,10 +38,8 @@ const CYCLE: Cycle = {
 /** The ocean model feed from the Navy's global model, which the HYCOM consortium serves. */
 export function espcFeed({ hosts, datasets }: FeedSettings): RealFeed {
   async function openRun(run: number, bounds: Bounds): Promise<StepReader> {
-    const [flowPath, waterPath] = ["uv3z", "ts3z"].map((set) =>
-      fillPattern(datasets.ESPC, run, { set }),
-    );
-    for (const path of [flowPath, waterPath]) await expectListed(hosts.HYCOM_THREDDS, path);
+    const flowPath = await findRun(hosts.HYCOM_THREDDS, datasets.ESPC, "uv3z", run);
+    const waterPath = await findRun(hosts.HYCOM_THREDDS, datasets.ESPC, "ts3z", run);
 
     return async (hour) => {
       const end = run + hour * HOUR_MS;
@@ -55,6 +54,19 @@ export function espcFeed({ hosts, datasets }: FeedSettings): RealFeed {
     };
   }
   return forecastFeed("oceanModel", CYCLE, [{ id: "espc", name: "US Navy ESPC", openRun }]);
+}
+
+/**
+ * The path of one set of a run. Throws if the catalog shows that it is not posted. The catalog only
+ * saves a request for data, so it is believed only if it lists a run of the week before.
+ */
+async function findRun(host: Host, pattern: string, set: string, run: number): Promise<string> {
+  const [path, ...earlier] = range(8).map((days) =>
+    fillPattern(pattern, run - days * DAY_MS, { set }),
+  );
+  const listed = await listedBeside(host, path).catch((): string[] => []);
+  if (earlier.some((other) => listed.includes(other))) expectListed(listed, path);
+  return path;
 }
 
 /** Pairs the two components by time, since each has its own time axis. */

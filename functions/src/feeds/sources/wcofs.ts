@@ -9,7 +9,13 @@ import { type Cycle, forecastFeed, layersAt, type StepReader } from "../forecast
 import { axesOfMap, type Dataset, timesOf, unitsOf, unpacker, valuesOf } from "../formats/dataset";
 import { gridOf } from "../formats/plane";
 import type { Host } from "../http";
-import { expectListed, indexRanges, type SourceAxes, threddsFile } from "../servers/opendap";
+import {
+  expectListed,
+  indexRanges,
+  listedBeside,
+  type SourceAxes,
+  threddsFile,
+} from "../servers/opendap";
 import { fillPattern, stepName } from "../servers/paths";
 import type { FeedSettings } from "../settings";
 import { inLayerUnits } from "../units";
@@ -44,7 +50,8 @@ async function openRun(host: Host, pattern: string, run: number, bounds: Bounds)
       step: hour > 0 ? stepName("f", hour) : stepName("n", hour + NOWCAST_HOURS),
     });
   const lastPath = pathAt(CYCLE.steps.last);
-  await expectListed(host, lastPath);
+  const lastFile = lastPath;
+  expectListed(await listedBeside(host, lastFile), lastFile);
 
   const { rows, cols } = indexRanges(LATTICE, bounds);
   const box = rows + cols;
