@@ -63,15 +63,28 @@ async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: Fe
   const uncovered = { start: forecastWindow(now).start, end: Infinity };
   const answering = new Set(sources);
 
-  async function fetchRun(run: number) {
+  const isStored = (wanted: string) => stored.some(({ key }) => key === wanted);
+
+  /** The last hour that is stored of a run, if any is. */
+  function storedHourOf(run: number) {
+    const { first, last, every } = cycle.steps;
+    if (isStored(keyOf(run))) return last;
+    return range(first, last, every).findLast((hour) => isStored(shortKeyOf(run, hour)));
+  }
+
+  /** Reads a run, unless it has no wanted hour beyond the stored one. */
+  async function fetchRun(run: number, storedHour?: number) {
     const hours = hoursCovering(cycle, run, uncovered);
+    const nextHour = hours.find((hour) => hour > (storedHour ?? -Infinity));
+    if (nextHour === undefined) return null;
     const isLate = isOverdue(cycle, run, now);
-    const leastHours = isLate ? cycle.leastHours : undefined;
+    const isMissed = isLate && storedHour === undefined;
+    const leastHours = isLate ? Math.max(cycle.leastHours ?? Infinity, nextHour) : Infinity;
     for (const source of answering) {
       try {
         return await readRun(source, run, hours, region.bounds, leastHours);
       } catch (error) {
-        if (!isLate && failedBy(error, "not-found", source.unpostedCause ?? "not-found"))
+        if (!isMissed && failedBy(error, "not-found", source.unpostedCause ?? "not-found"))
           return null;
         logFailure(source.id, error);
         if (isHostFailure(error)) answering.delete(source);
@@ -83,17 +96,18 @@ async function* readNewRuns(cycle: Cycle, sources: ForecastSource[], request: Fe
   for (const run of recentRuns(cycle, now)) {
     const reachesWindow = run + cycle.steps.last * HOUR_MS > uncovered.start;
     if (uncovered.end <= uncovered.start || !reachesWindow) return;
-    if (!stored.some(({ key }) => key === keyOf(run))) {
-      const product = await fetchRun(run);
-      if (!product) continue;
-      yield product;
-    }
+    const storedHour = storedHourOf(run);
+    const product = await fetchRun(run, storedHour);
+    if (product) yield product;
+    else if (storedHour === undefined) continue;
     if (cycle.isOutlook) return;
     uncovered.end = run + cycle.steps.first * HOUR_MS;
   }
 }
 
 const keyOf = (run: number) => new Date(run).toISOString();
+/** An unfinished run's key names its last hour, so that it is read again once it has grown. */
+const shortKeyOf = (run: number, lastHour: number) => `${keyOf(run)} to ${lastHour}`;
 
 const isOverdue = ({ posted }: Cycle, run: number, now: number) =>
   now > run + posted.latest * HOUR_MS;
@@ -125,6 +139,7 @@ async function readRun(
 ) {
   const readStep = await source.openRun(run, bounds);
   let layers: Layers = {};
+  let key = keyOf(run);
   // The last step is posted last, so asking for it first finds an unfinished run at once.
   for (const hour of hours.toReversed()) {
     try {
@@ -134,9 +149,10 @@ async function readRun(
     } catch (error) {
       if (hour <= Math.max(leastHours, hours[0]) || !failedBy(error, "not-found")) throw error;
       layers = {};
+      key = shortKeyOf(run, hours[hours.indexOf(hour) - 1]);
     }
   }
-  const product = { key: keyOf(run), source: source.name, sourceTime: run, layers };
+  const product = { key, source: source.name, sourceTime: run, layers };
   return expectEveryField(screenProduct(product, source.id));
 }
 

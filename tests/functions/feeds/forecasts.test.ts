@@ -254,6 +254,23 @@ describe("ESPC", () => {
     },
   );
 
+  it("reads a short run again each time it grows, until it is whole", async () => {
+    const stored = { products: [...held("13T12").products] };
+    async function readPostedTo(lastPostedHour) {
+      hosts.change({ lastPostedHour });
+      const reading = await runLater("oceanModel", stored, 31 * HOUR_MS, fedLike("gulf"));
+      expect(reading.failures).toEqual([]);
+      stored.products.push(...reading.products);
+      return reading;
+    }
+    const reaches = [];
+    for (const hour of [48, 48, 81, 81, 192])
+      reaches.push(reachOf((await readPostedTo(hour)).products));
+    expect(reaches).toEqual([["14T12 0..48"], [], ["14T12 0..72"], [], ["14T12 0..120"]]);
+    const { requests } = await readPostedTo(192);
+    expect(requests.filter((request) => request.includes("RUN_"))).toEqual([]);
+  });
+
   it("refuses an overdue run that is under two days long", async () => {
     hosts.change({ lastPostedHour: 45 });
     expect(await readAfter(31)).toMatchObject({ products: [], failures: ["espc not-found"] });
