@@ -14,6 +14,11 @@ export interface Region extends Fishery {
   /** Which edition of each source reaches the region. Null or false where none does. */
   sources: {
     goes: "west" | "east" | null;
+    /**
+     * When GOES's temperatures are read. Far north its slanted view is coarser than ACSPO's, so it
+     * only fills in while ACSPO has nothing recent.
+     */
+    goesSst: "always" | "fallback" | null;
     hasLightning: boolean;
     /** Satellite color in 750 m cells over the US sector, or in 4 km cells anywhere. */
     color: "sector" | "global";
@@ -59,6 +64,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "fallback",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -100,6 +106,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -137,6 +144,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "wcofs",
@@ -171,6 +179,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -207,6 +216,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -256,6 +266,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -298,6 +309,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "east",
+      goesSst: "always",
       hasLightning: true,
       color: "sector",
       model: "espc",
@@ -356,6 +368,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: "west",
+      goesSst: "always",
       hasLightning: true,
       color: "global",
       model: "espc",
@@ -388,6 +401,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "feet",
     sources: {
       goes: "west",
+      goesSst: "fallback",
       hasLightning: false,
       color: "sector",
       model: "espc",
@@ -422,6 +436,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "sector",
       model: "espc",
@@ -455,6 +470,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "global",
       model: "espc",
@@ -487,6 +503,7 @@ export const REGIONS: readonly Region[] = [
     depthUnit: "fathoms",
     sources: {
       goes: null,
+      goesSst: null,
       hasLightning: false,
       color: "global",
       model: "espc",

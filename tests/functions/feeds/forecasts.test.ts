@@ -14,6 +14,7 @@ import {
   REGION,
   run,
   runLater,
+  sending,
   SPOT,
   status,
 } from "@tests/support/feeds/harness";
@@ -230,6 +231,19 @@ describe("ESPC", () => {
     });
   });
 
+  it.each([
+    ["is not there", status(404)],
+    ["is refused", status(403)],
+    ["is a web page", sending("<html></html>")],
+    ["lists no run", sending("<catalog></catalog>")],
+    ["names its runs in another way", sending('<catalog><dataset urlPath="best"/></catalog>')],
+  ])("asks for the data itself if the catalog %s", async (_, reply) => {
+    hosts.intercept(/xml$/, reply);
+    expect(await readAfter(1)).toMatchObject({ products: [], failures: [] });
+    const { products, failures } = await readAfter(18);
+    expect([reachOf(products), failures]).toEqual([["14T12 0..120"], []]);
+  });
+
   it.each(["lastPostedHour", "lastFilledHour"])(
     "waits for a run whose %s is 81, and takes its whole days once it is overdue",
     async (limit) => {
@@ -239,6 +253,23 @@ describe("ESPC", () => {
       expect([reachOf(products), failures]).toEqual([["14T12 0..72"], []]);
     },
   );
+
+  it("reads a short run again each time it grows, until it is whole", async () => {
+    const stored = { products: [...held("13T12").products] };
+    async function readPostedTo(lastPostedHour) {
+      hosts.change({ lastPostedHour });
+      const reading = await runLater("oceanModel", stored, 31 * HOUR_MS, fedLike("gulf"));
+      expect(reading.failures).toEqual([]);
+      stored.products.push(...reading.products);
+      return reading;
+    }
+    const reaches = [];
+    for (const hour of [48, 48, 81, 81, 192])
+      reaches.push(reachOf((await readPostedTo(hour)).products));
+    expect(reaches).toEqual([["14T12 0..48"], [], ["14T12 0..72"], [], ["14T12 0..120"]]);
+    const { requests } = await readPostedTo(192);
+    expect(requests.filter((request) => request.includes("RUN_"))).toEqual([]);
+  });
 
   it("refuses an overdue run that is under two days long", async () => {
     hosts.change({ lastPostedHour: 45 });
