@@ -15,6 +15,8 @@ const ES_MODULES = [
   "@exodus",
   "@neaps",
   "d3-",
+  "entities",
+  "saxen",
   "internmap",
   "flatbush",
   "flatqueue",

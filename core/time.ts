@@ -8,8 +8,9 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const PACIFIC_ZONE = "America/Los_Angeles";
 
+export const LAST_INSTANT = Date.UTC(2200, 0);
 /** Every stored or sent time is an instant: milliseconds since 1970, UTC. */
-export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
+export const instantSchema = z.int().min(0).max(LAST_INSTANT);
 
 export interface Clock {
   now(): number;

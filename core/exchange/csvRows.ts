@@ -1,6 +1,7 @@
 import { sum, sumBy } from "es-toolkit/math";
 import Papa from "papaparse";
 import { counted } from "../format/units";
+import type { BeforeStep } from "../util/steps";
 import { ImportError } from "./refusals";
 
 export interface CsvRow {
@@ -16,13 +17,18 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** How many rows are looked at to choose a delimiter or a table's columns. */
 const SAMPLE_ROWS = 100;
 const SAMPLE_LENGTH = 50_000;
+const LENGTH_PER_STEP = 8192;
 const MAX_ROWS = 200_000;
 export const MAX_COLUMNS = 250;
 
 /** Splits a text into rows, at the delimiter that does best by the first measure that finds anything. */
-export function splitRows(text: string, measures: readonly RowMeasure[]) {
+export async function splitRows(
+  text: string,
+  measures: readonly RowMeasure[],
+  beforeStep: BeforeStep,
+) {
   const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH), measures);
-  return { rows: parseRows(text, delimiter), delimiter };
+  return { rows: await parseRows(text.replace(/^"?sep=.*/, ""), delimiter, beforeStep), delimiter };
 }
 
 export const sampleOf = (rows: readonly CsvRow[], start = 0) =>
@@ -49,24 +55,34 @@ function chooseDelimiter(text: string, measures: readonly RowMeasure[]): string 
 }
 
 /** Parses the text into rows, without the blank ones. */
-function parseRows(text: string, delimiter: string): CsvRow[] {
+async function parseRows(text: string, delimiter: string, beforeStep: BeforeStep) {
   const rows: CsvRow[] = [];
   let number = 0;
-  Papa.parse<string[]>(text.replace(/^"?sep=.*/, ""), {
-    delimiter,
-    newline: "\n",
-    step({ data, errors }) {
-      const cells = data.map(tidy);
-      const refuse = (cause: string) => new ImportError(`Row ${number} ${cause}`);
-      number++;
-      if (errors.length > 0) throw refuse("has a quotation mark out of place.");
-      if (cells.splice(MAX_COLUMNS).some(Boolean)) throw refuse(`has over ${MAX_COLUMNS} columns.`);
-      if (cells.some(Boolean)) rows.push({ number, cells });
-      if (rows.length > MAX_ROWS) {
-        throw refuse(`is past the limit of ${counted(MAX_ROWS, "row")}. Export the file in parts.`);
-      }
-    },
-  });
+  function addRow({ data, errors }: Papa.ParseStepResult<string[]>) {
+    const cells = data.map(tidy);
+    const refuse = (cause: string) => new ImportError(`Row ${number} ${cause}`);
+    number++;
+    if (errors.length > 0) throw refuse("has a quotation mark out of place.");
+    if (cells.splice(MAX_COLUMNS).some(Boolean)) throw refuse(`has over ${MAX_COLUMNS} columns.`);
+    if (cells.some(Boolean)) rows.push({ number, cells });
+    if (rows.length > MAX_ROWS) {
+      throw refuse(`is past the limit of ${counted(MAX_ROWS, "row")}. Export the file in parts.`);
+    }
+  }
+
+  for (let start = 0, length = LENGTH_PER_STEP; start < text.length;) {
+    await beforeStep(start / text.length);
+    const parsed: Papa.ParseStepResult<string[]>[] = [];
+    const step = (row: Papa.ParseStepResult<string[]>) => parsed.push(row);
+    // The parser drops a leading byte order mark, which must not be the text's own.
+    Papa.parse(`\uFEFF${text.slice(start, start + length)}`, { delimiter, newline: "\n", step });
+    // A part's last row may be cut, and is read again with the next part.
+    const isLast = start + length >= text.length;
+    if (!isLast) parsed.pop();
+    parsed.forEach(addRow);
+    start += isLast ? length : (parsed.at(-1)?.meta.cursor ?? 0);
+    length = parsed.length > 0 ? LENGTH_PER_STEP : 2 * length;
+  }
   return rows;
 }
 

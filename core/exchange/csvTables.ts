@@ -1,3 +1,4 @@
+import { type BeforeStep, forEachInSteps, mapInSteps, phaseOf } from "../util/steps";
 import {
   findAngleColumns,
   findHeadedPositions,
@@ -20,6 +21,7 @@ export interface CsvTable {
   delimiter: string;
 }
 
+export const ROWS_PER_STEP = 25;
 const DECIMAL = /^-?\d+[.,]\d+$/;
 const DOTTED_TEMPLATE = /\bdd+\.mm[.ms]*/i;
 /** The right delimiter yields headings or, failing that, positions. */
@@ -33,10 +35,15 @@ const SIGNS_OF_MARKS: RowMeasure[] = [
  * Splits a sheet into its tables. Each row of headings starts one, and titles above the first are
  * dropped.
  */
-export function findTables(text: string): CsvTable[] {
-  const { rows, delimiter } = splitRows(text, SIGNS_OF_MARKS);
-  const starts = rows.flatMap((_, index) => (isHeadingRow(rows, index) ? index : []));
-  const tables = starts.map((start, index) => headedTable(rows.slice(start, starts[index + 1])));
+export async function findTables(text: string, beforeStep: BeforeStep): Promise<CsvTable[]> {
+  const { rows, delimiter } = await splitRows(text, SIGNS_OF_MARKS, phaseOf(beforeStep, 0, 0.2));
+  const starts: number[] = [];
+  await forEachInSteps(rows, ROWS_PER_STEP, phaseOf(beforeStep, 0.2, 0.99), (_, index) => {
+    if (isHeadingRow(rows, index)) starts.push(index);
+  });
+  const tables = await mapInSteps(starts, 1, phaseOf(beforeStep, 0.99, 1), (start, index) =>
+    headedTable(rows.slice(start, starts[index + 1])),
+  );
 
   const above = rows.slice(0, starts[0]);
   const holdsMarks = sampleOf(above).some((cells) => findPositionsIn(cells).length > 0);

@@ -30,11 +30,7 @@ export function cornersOf(ring: readonly LatLon[]): LatLon[] {
   return isSamePoint(corners.at(0), corners.at(-1)) ? corners.slice(0, -1) : corners;
 }
 
-/** Reads a position, and adds its place in the file to any refusal. */
-export function positionAt<Result>(place: () => string, read: () => Result): Result {
-  try {
-    return read();
-  } catch (error) {
-    throw error instanceof PositionError ? new ImportError(`${place()}: ${error.message}`) : error;
-  }
+/** Adds its place in the file to the refusal of a position. Any other error stays as it is. */
+export function placeRefusal(error: unknown, place: string): unknown {
+  return error instanceof PositionError ? new ImportError(`${place}: ${error.message}`) : error;
 }

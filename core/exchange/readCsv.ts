@@ -2,12 +2,13 @@ import { uniq } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import type { LatLon } from "../geo";
 import { unlessRefused } from "../position";
+import { type BeforeStep, forEachInSteps, partOf, phaseOf } from "../util/steps";
 import { indexesOf, plainHeading } from "./csvColumns";
 import { numberCells, readPosition } from "./csvPosition";
 import type { CsvRow } from "./csvRows";
-import { type CsvTable, findTables } from "./csvTables";
+import { type CsvTable, findTables, ROWS_PER_STEP } from "./csvTables";
 import { findPositionsIn, hasHemisphere } from "./csvValues";
-import { type MarkPoint, type Marks, noMarks, positionAt } from "./marks";
+import { type MarkPoint, type Marks, noMarks, placeRefusal } from "./marks";
 import { ImportError, quoted } from "./refusals";
 
 const PLACE =
@@ -28,15 +29,21 @@ const DETAILS = /\b(depth|species|fish|date|time|sym(bol)?|icon|colou?r|type|bot
  * Reads a spreadsheet with one waypoint per row. Rows with no position are skipped and listed, and
  * no other cell is dropped.
  */
-export function readCsv(text: string, near?: LatLon): Marks {
+export async function readCsv(
+  text: string,
+  near: LatLon | undefined,
+  beforeStep: BeforeStep,
+): Promise<Marks> {
   // Its rows come in three shapes, and those of its routes look like marks at 0, 0.
   if (/^\*+ RAYTECH /.test(text)) {
     throw new ImportError("This is RayTech’s own format, not a table. Export your marks as GPX.");
   }
   const marks = noMarks();
-  for (const table of findTables(text)) {
+  const tables = await findTables(text, phaseOf(beforeStep, 0, 0.4));
+  for (const [index, table] of tables.entries()) {
     const textColumns = findTextColumns(table);
-    for (const row of table.rows) {
+    const inTable = partOf(phaseOf(beforeStep, 0.4, 1), index, tables.length);
+    await forEachInSteps(table.rows, ROWS_PER_STEP, inTable, (row) => {
       const found = locateRow(row, table, near);
       if (found) {
         marks.waypoints.push({ ...found.point, ...readTexts(found.rest, table, textColumns) });
@@ -44,7 +51,7 @@ export function readCsv(text: string, near?: LatLon): Marks {
         marks.skippedRows ??= [];
         marks.skippedRows.push({ number: row.number, text: row.cells.filter(Boolean).join(", ") });
       }
-    }
+    });
   }
   return marks;
 }
@@ -72,10 +79,14 @@ function locateRow({ number, cells }: CsvRow, table: CsvTable, near?: LatLon) {
   if (delimiter === "," && isSplitAtDecimalCommas(cells, indexesOf(spellings[0]))) {
     throw refuse("seems to use commas both between cells and before decimals. Use decimal points.");
   }
-  const written = () => spellings.flatMap((one) => numberCells(cells, one)).filter(Boolean);
-  const { point, used } = positionAt(() => `Row ${number}, ${quoted(written().join(", "))}`, read);
-  const taken = used.flatMap(indexesOf);
-  return { point, rest: cells.map((cell, index) => (taken.includes(index) ? "" : cell)) };
+  try {
+    const { point, used } = read();
+    const taken = used.flatMap(indexesOf);
+    return { point, rest: cells.map((cell, index) => (taken.includes(index) ? "" : cell)) };
+  } catch (error) {
+    const written = spellings.flatMap((one) => numberCells(cells, one)).filter(Boolean);
+    throw placeRefusal(error, `Row ${number}, ${quoted(written.join(", "))}`);
+  }
 }
 
 /** Whether the row is one cell of words or a year, such as "30 fathom line". */

@@ -1,49 +1,60 @@
 import { uniq } from "es-toolkit/array";
-import { cornersOf, type MarkPoint, type Marks, noMarks } from "./marks";
+import { cornersOf, type MarkPoint, type Marks } from "./marks";
+import type { ElementReader } from "./parseXml";
 import { ZONE_TYPE } from "./writeGpx";
-import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
+import { attributeOf, type Element, positionIn, readTime, textOf } from "./xml";
 
-/** Reads GPX 1.0 or 1.1. Routes, tracks and segments with no points are skipped. */
-export function readGpx(gpx: Element, file: XmlFile): Marks {
-  const pointsOf = (parent: Element, tag: string) =>
-    childrenOf(parent, tag).map((element): MarkPoint => {
-      const [latText = "", lonText = ""] = [textOf(element, "@lat"), textOf(element, "@lon")];
-      const { lat, lon } = file.positionIn(element, latText, lonText);
-      const name = textOf(element, "name");
-      return {
-        lat,
-        lon,
-        name,
-        note: noteOf(element, name),
-        time: readTime(textOf(element, "time")),
-      };
-    });
+/** Reads GPX 1.0 or 1.1 into `marks`. Routes, tracks and segments with no points are skipped. */
+export function gpxReaders(marks: Marks): Record<string, ElementReader> {
+  // Those of the route, segment or track that is being read.
+  const points: MarkPoint[] = [];
+  const segments: MarkPoint[][] = [];
 
-  const marks = { ...noMarks(), waypoints: pointsOf(gpx, "wpt") };
-  for (const route of childrenOf(gpx, "rte")) {
-    const [name, points] = [textOf(route, "name"), pointsOf(route, "rtept")];
-    if (points.length > 0) marks.routes.push({ name, note: noteOf(route, name), points });
+  function endRoute(route: Element) {
+    if (points.length > 0) marks.routes.push({ ...readTexts(route), points: points.splice(0) });
   }
-  for (const track of childrenOf(gpx, "trk")) {
+  function endSegment() {
+    if (points.length > 0) segments.push(points.splice(0));
+  }
+  function endTrack(track: Element) {
     const name = textOf(track, "name");
-    const segments = childrenOf(track, "trkseg")
-      .map((segment) => pointsOf(segment, "trkpt"))
-      .filter((points) => points.length > 0);
     if (textOf(track, "type") === ZONE_TYPE && segments.length === 1) {
-      marks.zones.push({ name, polygon: cornersOf(segments[0]) });
+      marks.zones.push({ name, polygon: cornersOf(segments.pop()!) });
     } else if (segments.length > 0) {
-      marks.tracks.push({ name, segments });
+      marks.tracks.push({ name, segments: segments.splice(0) });
     }
   }
-  return marks;
+
+  return {
+    wpt: { within: ["gpx"], read: (element) => void marks.waypoints.push(readMark(element)) },
+    rtept: { within: ["rte"], read: (element) => void points.push(readMark(element)) },
+    rte: { within: ["gpx"], read: endRoute },
+    trkpt: { within: ["trkseg"], read: (element) => void points.push(readPoint(element)) },
+    trkseg: { within: ["trk"], read: endSegment },
+    trk: { within: ["gpx"], read: endTrack },
+  };
 }
 
-/**
- * A mark's note, from `desc` and `cmt`. Plotters keep it in either, and converters copy the name
- * into both.
- */
-function noteOf(element: Element, name?: string): string | undefined {
-  if (!element.desc && !element.cmt) return undefined;
-  const notes = uniq([textOf(element, "desc"), textOf(element, "cmt")]);
-  return notes.filter((note) => note && note !== name).join("\n") || undefined;
+function readPoint(element: Element): MarkPoint {
+  const { lat, lon } = positionIn(
+    element,
+    attributeOf(element, "lat"),
+    attributeOf(element, "lon"),
+  );
+  return { lat, lon, time: readTime(textOf(element, "time")) };
+}
+
+function readMark(element: Element): MarkPoint {
+  const { lat, lon, time } = readPoint(element);
+  const { name, note } = readTexts(element);
+  return { lat, lon, name, note, time };
+}
+
+/** Plotters keep a note in `desc` or in `cmt`, and converters copy the name into both. */
+function readTexts(element: Element): Pick<MarkPoint, "name" | "note"> {
+  const name = textOf(element, "name");
+  const notes = [textOf(element, "desc"), textOf(element, "cmt")].filter(
+    (note) => note && note !== name,
+  );
+  return { name, note: notes.length > 1 ? uniq(notes).join("\n") : notes[0] };
 }

@@ -1,48 +1,97 @@
 import type { LatLon } from "../geo";
-import { cornersOf, type MarkPoint, type Marks, noMarks } from "./marks";
+import type { BeforeStep } from "../util/steps";
+import { cornersOf, type MarkPoint, type Marks } from "./marks";
+import type { ElementReader } from "./parseXml";
 import { ImportError, quoted } from "./refusals";
-import { childrenOf, type Element, readTime, textOf, type XmlFile } from "./xml";
+import { attributeOf, childrenOf, type Element, positionIn, readTime, textOf } from "./xml";
+
+const IN_PLACEMARK = ["Placemark", "MultiGeometry", "MultiTrack"];
+const TUPLES_PER_STEP = 200;
+/** One position. KML allows no space beside a comma, but Google Earth takes one, so people write it. */
+const TUPLE = /\S[^\s,]*(?:\s*,\s*[^\s,]*)*/g;
 
 /**
- * Reads KML. A Point is a waypoint, a LineString a route, a gx:Track a track and a Polygon's outer
- * ring a zone.
+ * Reads KML into `marks`. A Point is a waypoint, a LineString a route, a gx:Track a track and a
+ * Polygon's outer ring a zone.
  */
-export function readKml(kml: Element, file: XmlFile): Marks {
-  const marks = noMarks();
-  const folders = withNested(kml, "Document", "Folder");
-  for (const placemark of folders.flatMap((folder) => childrenOf(folder, "Placemark"))) {
-    const [name, note] = [textOf(placemark, "name"), noteOf(placemark)];
-    const [time] = childrenOf(placemark, "TimeStamp", "when").map((when) => readTime(textOf(when)));
-    const holders = withNested(placemark, "MultiGeometry", "MultiTrack");
-    const shapes = (tag: string, ...deeper: string[]) =>
-      holders.flatMap((holder) => childrenOf(holder, tag, ...deeper));
-    const lines = (tag: string, ...deeper: string[]) =>
-      shapes(tag, ...deeper, "coordinates")
-        .map((coordinates) => readCoordinates(coordinates, file))
-        .filter((points) => points.length > 0);
+export function kmlReaders(marks: Marks): Record<string, ElementReader> {
+  // What the placemark that is being read holds so far. Its name may come after them.
+  let spots: LatLon[] = [];
+  let lines: Element[] = [];
+  let segments: MarkPoint[][] = [];
+  const track = createTrackReader();
 
-    for (const point of shapes("Point")) {
-      const positions = childrenOf(point, "coordinates").flatMap((one) =>
-        readCoordinates(one, file),
-      );
-      if (positions.length !== 1) {
-        throw new ImportError(`${file.placeOf(point)}: A point needs exactly one position.`);
-      }
-      marks.waypoints.push({ ...positions[0], name, note, time });
-    }
-    for (const points of lines("LineString")) marks.routes.push({ name, note, points });
-    for (const ring of [
-      ...lines("Polygon", "outerBoundaryIs", "LinearRing"),
-      ...lines("LinearRing"),
-    ]) {
-      marks.zones.push({ name, polygon: cornersOf(ring) });
-    }
-    const segments = shapes("Track")
-      .map((track) => readTrack(track, file))
-      .filter((points) => points.length > 0);
+  function endPlacemark(placemark: Element) {
+    const name = textOf(placemark, "name");
+    const note = noteOf(placemark);
+    const stamps = childrenOf(placemark, "TimeStamp");
+    const time = stamps.length > 0 ? readTime(textOf(stamps[0], "when")) : undefined;
+    spots.forEach(({ lat, lon }) => marks.waypoints.push({ lat, lon, name, note, time }));
     if (segments.length > 0) marks.tracks.push({ name, segments });
+    const unread = lines;
+    spots = [];
+    lines = [];
+    segments = [];
+    if (unread.length > 0)
+      return (beforeStep: BeforeStep) => addLines(unread, { name, note }, beforeStep);
   }
-  return marks;
+
+  async function addLines(unread: Element[], texts: Partial<MarkPoint>, beforeStep: BeforeStep) {
+    for (const line of unread) {
+      const points = await readLine(line, beforeStep);
+      if (points.length === 0) continue;
+      if (line.name === "LineString") marks.routes.push({ ...texts, points });
+      else marks.zones.push({ name: texts.name, polygon: cornersOf(points) });
+    }
+  }
+
+  function endTrack(element: Element) {
+    const points = track.end(element);
+    if (points.length > 0) segments.push(points);
+  }
+
+  return {
+    Placemark: { within: ["kml", "Document", "Folder"], read: endPlacemark },
+    Point: { within: IN_PLACEMARK, read: (point) => void spots.push(readPoint(point)) },
+    LineString: { within: IN_PLACEMARK, read: (line) => void lines.push(line) },
+    LinearRing: {
+      within: [...IN_PLACEMARK, "outerBoundaryIs"],
+      read: (ring) => void lines.push(ring),
+    },
+    Track: { within: IN_PLACEMARK, read: endTrack },
+    when: { within: ["Track"], read: track.addTime },
+    coord: { within: ["Track"], read: track.addPosition },
+  };
+}
+
+/** Pairs a track's times with its positions, whichever come first. */
+function createTrackReader() {
+  let points: MarkPoint[] = [];
+  let [timeCount, positionCount, blankCount] = [0, 0, 0];
+  const pointAt = (index: number) => (points[index] ??= { lat: NaN, lon: NaN, time: undefined });
+  return {
+    addTime(when: Element) {
+      pointAt(timeCount++).time = readTime(textOf(when));
+    },
+    addPosition(coord: Element) {
+      const point = pointAt(positionCount++);
+      const numbers = textOf(coord)?.match(/\S+/g);
+      if (!numbers) return void blankCount++;
+      const { lat, lon } = readTuple(numbers, coord);
+      point.lat = lat;
+      point.lon = lon;
+    },
+    end({ line }: Element): MarkPoint[] {
+      if (timeCount > 0 && timeCount !== positionCount) {
+        throw new ImportError(
+          `Line ${line}: This track has ${timeCount} times for ${positionCount} positions.`,
+        );
+      }
+      const placed = blankCount > 0 ? points.filter(({ lat }) => !Number.isNaN(lat)) : points;
+      [points, timeCount, positionCount, blankCount] = [[], 0, 0, 0];
+      return placed;
+    },
+  };
 }
 
 /**
@@ -50,48 +99,45 @@ export function readKml(kml: Element, file: XmlFile): Marks {
  * spreadsheet.
  */
 function noteOf(placemark: Element): string | undefined {
-  const columns = [
-    ...childrenOf(placemark, "ExtendedData", "Data"),
-    ...childrenOf(placemark, "ExtendedData", "SchemaData", "SimpleData"),
-  ].map((data) => {
-    const value = textOf(data, "value") ?? textOf(data);
-    const heading = textOf(data, "displayName") ?? textOf(data, "@name");
-    return value && heading ? `${heading}: ${value}` : value;
-  });
-  return [textOf(placemark, "description"), ...columns].filter(Boolean).join("\n") || undefined;
+  const description = textOf(placemark, "description");
+  const tables = childrenOf(placemark, "ExtendedData");
+  if (tables.length === 0) return description;
+  const columns = tables
+    .flatMap((table) => [
+      ...childrenOf(table, "Data"),
+      ...childrenOf(table, "SchemaData", "SimpleData"),
+    ])
+    .map((data) => {
+      const value = textOf(data, "value") ?? textOf(data);
+      const heading = textOf(data, "displayName") ?? attributeOf(data, "name");
+      return value && heading ? `${heading}: ${value}` : value;
+    });
+  return [description, ...columns].filter(Boolean).join("\n") || undefined;
 }
 
-/** An element and, at any depth, the containers inside it. */
-function withNested(element: Element, ...containers: string[]): Element[] {
-  const inside = containers.flatMap((name) => childrenOf(element, name));
-  return [element, ...inside.flatMap((child) => withNested(child, ...containers))];
+function readPoint(point: Element): LatLon {
+  const found = childrenOf(point, "coordinates");
+  const tuples = found.length === 1 && textOf(found[0])?.match(TUPLE);
+  if (tuples && tuples.length === 1) return readTuple(tuples[0].split(","), found[0]);
+  throw new ImportError(`Line ${point.line}: A point needs exactly one position.`);
 }
 
-function readCoordinates(element: Element, file: XmlFile): LatLon[] {
-  // KML allows no space after a comma, but Google Earth takes one, so people write it.
-  const tuples = textOf(element)?.replace(/\s+/g, " ").replace(/ ?, ?/g, ",").split(" ") ?? [];
-  return tuples.map((tuple) => readTuple(tuple.split(","), element, file));
-}
-
-function readTrack(track: Element, file: XmlFile): MarkPoint[] {
-  const [whens, coords] = [childrenOf(track, "when"), childrenOf(track, "coord")];
-  if (whens.length > 0 && whens.length !== coords.length) {
-    throw new ImportError(
-      `${file.placeOf(track)}: This track has ${whens.length} times for ${coords.length} positions.`,
-    );
+async function readLine(line: Element, beforeStep: BeforeStep): Promise<LatLon[]> {
+  const points: LatLon[] = [];
+  for (const coordinates of childrenOf(line, "coordinates")) {
+    for (const tuple of textOf(coordinates)?.matchAll(TUPLE) ?? []) {
+      const count = points.push(readTuple(tuple[0].split(","), coordinates));
+      if (count % TUPLES_PER_STEP === 0) await beforeStep(0);
+    }
   }
-  return coords.flatMap((coord, index) => {
-    const numbers = textOf(coord)?.split(/\s+/);
-    const time = whens.length > 0 ? readTime(textOf(whens[index])) : undefined;
-    return numbers ? { ...readTuple(numbers, coord, file), time } : [];
-  });
+  return points;
 }
 
-function readTuple(numbers: string[], element: Element, file: XmlFile): LatLon {
+function readTuple(numbers: string[], element: Element): LatLon {
   if (numbers.length < 2 || numbers.length > 3) {
     throw new ImportError(
-      `${file.placeOf(element)}: ${quoted(numbers.join(","))} is not a longitude, a latitude and an optional height.`,
+      `Line ${element.line}: ${quoted(numbers.join(","))} is not a longitude, a latitude and an optional height.`,
     );
   }
-  return file.positionIn(element, numbers[1], numbers[0]);
+  return positionIn(element, numbers[1].trim(), numbers[0].trim());
 }

@@ -1,46 +1,66 @@
 import { sumBy } from "es-toolkit/math";
-import { strFromU8 } from "fflate";
 import { counted } from "../format/units";
 import type { LatLon } from "../geo";
-import { unpackKmz } from "./kmz";
-import { type Marks, MAX_SHAPES, MAX_WAYPOINTS } from "./marks";
+import { type BeforeStep, NONSTOP, partOf, phaseOf } from "../util/steps";
+import { type Marks, MAX_SHAPES, MAX_WAYPOINTS, noMarks } from "./marks";
+import { parseXml } from "./parseXml";
 import { checkFileSize, ImportError, quoted } from "./refusals";
 import { readCsv } from "./readCsv";
-import { readGpx } from "./readGpx";
-import { readKml } from "./readKml";
-import { childrenOf, parseXml } from "./xml";
-import { isZip } from "./zip";
+import { gpxReaders } from "./readGpx";
+import { kmlReaders } from "./readKml";
+import { cutPiece, type FileContent, readInPieces } from "./textPieces";
+import { isZip, openZip, sourceOfBytes } from "./zip";
 
 const XML_TYPES = ["gpx", "kml", "kmz", "xml"];
 const TABLE_TYPES = ["csv", "tsv", "txt", ""];
+/** Matches the KML files in a KMZ. A Mac adds a "._doc.kml" of its own, which is not KML. */
+const KML_NAME = /(^|\/)(?!\._)[^/]*\.kml$/i;
 
 /**
  * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. A sheet's degrees and
- * minutes that have no hemisphere take that of `near`. Throws an `ImportError` that names the cause,
- * and never returns part of a file.
+ * minutes that have no hemisphere take that of `near`. Rejects with an `ImportError` that names the
+ * cause, and never gives part of a file.
  */
-export function readMarks(fileName: string, content: string | Uint8Array, near?: LatLon): Marks {
+export async function readMarks(
+  fileName: string,
+  content: FileContent,
+  near?: LatLon,
+  beforeStep = NONSTOP,
+): Promise<Marks> {
   checkFileSize(content.length);
   const type = /\.([a-z]\w*)$/i.exec(fileName.trim())?.[1].toLowerCase() ?? "";
   if (![...XML_TYPES, ...TABLE_TYPES].includes(type)) {
     throw new ImportError(`Blueseam cannot read ${quoted(`.${type}`)} files. ${adviceFor(type)}`);
   }
-  if (typeof content === "string") return checked(readText(content, type, near));
-  if (!isZip(content)) return checked(readText(strFromU8(content), type, near));
-  const parts = unpackKmz(content).map((kml) => readText(strFromU8(kml), "kml"));
-  return checked({
-    waypoints: parts.flatMap(({ waypoints }) => waypoints),
-    routes: parts.flatMap(({ routes }) => routes),
-    tracks: parts.flatMap(({ tracks }) => tracks),
-    zones: parts.flatMap(({ zones }) => zones),
-  });
+  if (typeof content !== "string" && isZip(content))
+    return checked(await readKmz(content, beforeStep));
+
+  // Trimming also drops a byte order mark.
+  const { piece, end } = cutPiece(content, 0);
+  const opening = piece.trimStart();
+  if (opening === "" && end >= content.length) throw new ImportError("This file is empty.");
+  if (XML_TYPES.includes(type) || opening.startsWith("<"))
+    return checked(await addXml(noMarks(), content, beforeStep));
+
+  let text = "";
+  await readInPieces(content, phaseOf(beforeStep, 0, 0), (next) => (text += next));
+  return checked(await readCsv(text.replace(/^\uFEFF/, ""), near, beforeStep));
 }
 
-function readText(text: string, type: string, near?: LatLon): Marks {
-  const content = text.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
-  if (content.trim() === "") throw new ImportError("This file is empty.");
-  const isXml = XML_TYPES.includes(type) || content.trimStart().startsWith("<");
-  return isXml ? readXml(content) : readCsv(content, near);
+/** Reads every KML file in a KMZ, which is a ZIP archive. Its images stay packed. */
+async function readKmz(bytes: Uint8Array, beforeStep: BeforeStep): Promise<Marks> {
+  const entries = await openZip(sourceOfBytes(bytes));
+  const files = [...entries.values()].filter(({ name }) => KML_NAME.test(name));
+  if (files.length === 0)
+    throw new ImportError("This archive holds no KML. Export your marks as GPX, KML or CSV.");
+  checkFileSize(sumBy(files, ({ size }) => size));
+
+  const marks = noMarks();
+  for (const [index, file] of files.entries()) {
+    const inFile = partOf(beforeStep, index, files.length);
+    await addXml(marks, await file.read(phaseOf(inFile, 0, 0.25)), phaseOf(inFile, 0.25, 1));
+  }
+  return marks;
 }
 
 function adviceFor(type: string): string {
@@ -48,17 +68,17 @@ function adviceFor(type: string): string {
   return "Export your marks as GPX, KML or CSV.";
 }
 
-function readXml(text: string): Marks {
-  const file = parseXml(text);
-  const [[gpx, ...moreGpx], [kml, ...moreKml]] = ["gpx", "kml"].map((name) =>
-    childrenOf(file.top, name),
-  );
-  if (moreGpx.length + moreKml.length > 0 || (gpx && kml)) {
-    throw new ImportError("This is several files joined into one. Import them one at a time.");
-  }
-  if (gpx) return readGpx(gpx, file);
-  if (kml) return readKml(kml, file);
-  throw new ImportError("This file is XML, but neither GPX nor KML.");
+async function addXml(marks: Marks, content: FileContent, beforeStep: BeforeStep): Promise<Marks> {
+  let hasRoot = false;
+  await parseXml(content, beforeStep, (root) => {
+    if (hasRoot)
+      throw new ImportError("This is several files joined into one. Import them one at a time.");
+    hasRoot = true;
+    if (root === "gpx") return gpxReaders(marks);
+    if (root === "kml") return kmlReaders(marks);
+    throw new ImportError("This file is XML, but neither GPX nor KML.");
+  });
+  return marks;
 }
 
 function checked(marks: Marks): Marks {

@@ -1,5 +1,6 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { uniqBy } from "es-toolkit/array";
+import type { BeforeStep } from "../util/steps";
 import { type CsvRow, type RowMeasure, splitRows } from "./csvRows";
 import { checkFileSize, ImportError } from "./refusals";
 import { readXlsx } from "./xlsx";
@@ -30,6 +31,7 @@ const NOT_A_TABLE = /^(\s*<|%PDF|[^]{0,600}\0)/;
 export async function readSheets(
   bytes: Uint8Array,
   measures: readonly RowMeasure[],
+  beforeStep: BeforeStep,
   encoding?: string,
 ): Promise<{ sheets: CellSheet[]; hasCommentsOrPictures?: boolean }> {
   checkFileSize(bytes.length);
@@ -38,14 +40,14 @@ export async function readSheets(
     const hasCommentsOrPictures = [...entries.keys()].some((name) =>
       /^xl\/(comments|media)/.test(name),
     );
-    return { sheets: await readXlsx(entries), hasCommentsOrPictures };
+    return { sheets: await readXlsx(entries, beforeStep), hasCommentsOrPictures };
   }
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, "\n");
   if (text.trim() === "") throw new ImportError("This file is empty.");
   if (NOT_A_TABLE.test(text)) {
     throw new ImportError("Blueseam cannot read this kind of file. Save the sheet as XLSX or CSV.");
   }
-  return { sheets: [splitRows(text, measures)] };
+  return { sheets: [await splitRows(text, measures, beforeStep)] };
 }
 
 /**

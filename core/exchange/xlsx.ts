@@ -1,9 +1,10 @@
 import { sumBy } from "es-toolkit/math";
-import { strFromU8 } from "fflate";
 import { DAY_MS } from "../time";
+import { type BeforeStep, phaseOf } from "../util/steps";
 import { type CsvRow, MAX_COLUMNS } from "./csvRows";
+import { type ElementReader, parseXml } from "./parseXml";
 import { checkFileSize, ImportError } from "./refusals";
-import { childrenOf, type Element, parseXml, textOf } from "./xml";
+import { attributeOf, childrenOf, type Element, textOf, wholeTextOf } from "./xml";
 import type { ZipEntry } from "./zip";
 
 /** Excel counts days from here, or from 1,462 days later in a workbook from an old Mac. */
@@ -31,13 +32,17 @@ export function formatDayNumber(days: number): string {
 }
 
 /** Reads each sheet of an Excel workbook as the rows that its CSV would have, with dates in ISO order. */
-export async function readXlsx(entries: ReadonlyMap<string, ZipEntry>) {
-  checkFileSize(sumBy([...entries.values()], ({ name, size }) => (PARTS.test(name) ? size : 0)));
+export async function readXlsx(entries: ReadonlyMap<string, ZipEntry>, beforeStep: BeforeStep) {
   const unread = new Map([...entries].filter(([name]) => PARTS.test(name)));
-  async function readPart(path: string): Promise<Element> {
+  const size = sumBy([...unread.values()], (entry) => entry.size);
+  checkFileSize(size);
+  let sizeRead = 0;
+  async function readPart(path: string, readers: Record<string, ElementReader> = {}) {
     const entry = unread.get(`xl/${path}`);
     unread.delete(`xl/${path}`);
-    return entry ? parseXml(strFromU8(await entry.read())).top : {};
+    const inPart = phaseOf(beforeStep, sizeRead / size, (sizeRead += entry?.size ?? 0) / size);
+    const bytes = await entry?.read(phaseOf(inPart, 0, 0.2));
+    return parseXml(bytes ?? "<absent/>", phaseOf(inPart, 0.2, 1), () => readers);
   }
 
   const [workbook] = childrenOf(await readPart("workbook.xml"), "workbook");
@@ -48,29 +53,41 @@ export async function readXlsx(entries: ReadonlyMap<string, ZipEntry>) {
     "Relationships",
     "Relationship",
   );
-  const targets = new Map(links.map((link) => [textOf(link, "@Id"), textOf(link, "@Target")]));
-  const isFromMac = childrenOf(workbook, "workbookPr").some((properties) =>
-    /1|true/.test(textOf(properties, "@date1904") ?? ""),
+  const targets = new Map(
+    links.map((link) => [attributeOf(link, "Id"), attributeOf(link, "Target")]),
   );
+  const isFromMac = childrenOf(workbook, "workbookPr").some((properties) =>
+    /1|true/.test(attributeOf(properties, "date1904") ?? ""),
+  );
+  const strings: string[] = [];
+  await readPart("sharedStrings.xml", {
+    si: { within: ["sst"], read: (text) => void strings.push(joinRuns(text)) },
+  });
   const lookups = {
-    strings: childrenOf(await readPart("sharedStrings.xml"), "sst", "si").map(joinRuns),
+    strings,
     formats: listFormats(await readPart("styles.xml")),
     epochDays: isFromMac ? MAC_EPOCH_DAYS : 0,
   };
 
   const sheets = [];
   for (const sheet of childrenOf(workbook, "sheets", "sheet")) {
-    const part = await readPart(targets.get(textOf(sheet, "@id"))?.replace(/^\/xl\//, "") ?? "");
-    sheets.push({ name: textOf(sheet, "@name"), rows: readRows(part, lookups) });
+    const path = targets.get(attributeOf(sheet, "id"))?.replace(/^\/xl\//, "") ?? "";
+    const rows: CsvRow[] = [];
+    let rowCount = 0;
+    const read = (row: Element) => void rows.push(...readRow(row, ++rowCount, lookups));
+    await readPart(path, { row: { within: ["sheetData"], read } });
+    sheets.push({ name: attributeOf(sheet, "name"), rows });
   }
   return sheets.filter(({ rows }) => rows.length > 0);
 }
 
 function listFormats(styles: Element): string[] {
   const own = childrenOf(styles, "styleSheet", "numFmts", "numFmt");
-  const codes = new Map(own.map((one) => [textOf(one, "@numFmtId"), textOf(one, "@formatCode")]));
+  const codes = new Map(
+    own.map((one) => [attributeOf(one, "numFmtId"), attributeOf(one, "formatCode")]),
+  );
   return childrenOf(styles, "styleSheet", "cellXfs", "xf").map((style) => {
-    const id = textOf(style, "@numFmtId") ?? "";
+    const id = attributeOf(style, "numFmtId") ?? "";
     return codes.get(id) ?? BUILT_IN_FORMATS[id] ?? "";
   });
 }
@@ -78,27 +95,26 @@ function listFormats(styles: Element): string[] {
 /** A text whose parts may differ in style. Excel spells a control character as in "_x000D_". */
 function joinRuns(text: Element): string {
   return [...childrenOf(text, "t"), ...childrenOf(text, "r", "t")]
-    .map((run) => run["#text"])
+    .map(wholeTextOf)
     .join("")
     .replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)))
     .replace(/\r\n?/g, "\n")
     .trim();
 }
 
-function readRows(sheet: Element, lookups: Lookups): CsvRow[] {
-  return childrenOf(sheet, "worksheet", "sheetData", "row").flatMap((row, rowIndex) => {
-    const number = Number(textOf(row, "@r") ?? rowIndex + 1);
-    const cells: string[] = [];
-    childrenOf(row, "c").forEach((cell, index) => {
-      const text = readCell(cell, lookups);
-      if (text === "") return;
-      const column = columnOf(textOf(cell, "@r")) ?? index;
-      if (column >= MAX_COLUMNS)
-        throw new ImportError(`Row ${number} has over ${MAX_COLUMNS} columns.`);
-      cells[column] = text;
-    });
-    return cells.length > 0 ? { number, cells: Array.from(cells, (text) => text ?? "") } : [];
+/** A row's cells, or nothing if they are blank. */
+function readRow(row: Element, count: number, lookups: Lookups): CsvRow[] {
+  const number = Number(attributeOf(row, "r") ?? count);
+  const cells: string[] = [];
+  childrenOf(row, "c").forEach((cell, index) => {
+    const text = readCell(cell, lookups);
+    if (text === "") return;
+    const column = columnOf(attributeOf(cell, "r")) ?? index;
+    if (column >= MAX_COLUMNS)
+      throw new ImportError(`Row ${number} has over ${MAX_COLUMNS} columns.`);
+    cells[column] = text;
   });
+  return cells.length > 0 ? [{ number, cells: Array.from(cells, (text) => text ?? "") }] : [];
 }
 
 /** The index of a cell's column: 27 for "AB12". */
@@ -108,7 +124,7 @@ function columnOf(reference = ""): number | undefined {
 }
 
 function readCell(cell: Element, { strings, formats, epochDays }: Lookups): string {
-  const [type = "n", value = ""] = [textOf(cell, "@t"), textOf(cell, "v")];
+  const [type = "n", value = ""] = [attributeOf(cell, "t"), textOf(cell, "v")];
   if (type === "inlineStr") return childrenOf(cell, "is").map(joinRuns).join("");
   if (value === "") return "";
   if (type === "s") return strings[Number(value)] ?? "";
@@ -116,7 +132,7 @@ function readCell(cell: Element, { strings, formats, epochDays }: Lookups): stri
   const number = Number(value);
   if (type !== "n" || Number.isNaN(number)) return value;
 
-  const format = formats[Number(textOf(cell, "@s") ?? 0)] ?? "";
+  const format = formats[Number(attributeOf(cell, "s") ?? 0)] ?? "";
   const codes = format.replace(/"[^"]*"|\\.|\[(?!h)[^\]]*\]/g, "");
   const [showsDay, showsTime] = [/[dy]/i.test(codes), /[hs]/i.test(codes)];
   if (showsDay || showsTime) {

@@ -1,100 +1,72 @@
-import { type XMLMetaData, XMLParser, XMLValidator } from "fast-xml-parser";
+import { decodeHTMLStrict } from "entities/decode";
 import type { LatLon } from "../geo";
 import { parseAngles } from "../position";
-import { DAY_MS, instantSchema } from "../time";
-import { positionAt } from "./marks";
-import { ImportError, quoted } from "./refusals";
+import { DAY_MS, LAST_INSTANT } from "../time";
+import { placeRefusal } from "./marks";
+import { quoted } from "./refusals";
 
-/**
- * A parsed XML element. It holds child elements by name, attributes by "@" and their name, and the
- * text by "#text".
- */
+/** A parsed XML element, or one of its attributes. */
 export interface Element {
-  [name: string]: Element[] | string | undefined;
-  [source: symbol]: XMLMetaData | undefined;
+  /** Without its namespace prefix. */
+  name: string;
+  line: number;
+  /** Its own text as written, with entities. */
+  text: string;
+  attributes?: Element[];
+  children?: Element[];
 }
 
-export interface XmlFile {
-  top: Element;
-  /** Where an element is in the file, such as "Line 12". */
-  placeOf(element: Element): string;
-  positionIn(element: Element, lat: string, lon: string): LatLon;
-}
-
-const SOURCE = XMLParser.getMetaDataSymbol() as symbol;
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)?(?:Z|([-+]\d\d):?(\d\d))?$/;
-
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: "@",
-  removeNSPrefix: true,
-  // A name such as "012" is not a number.
-  parseTagValue: false,
-  trimValues: false,
-  alwaysCreateTextNode: true,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-  jPath: false,
-  htmlEntities: true,
-  captureMetaData: true,
-});
-
-export function parseXml(text: string): XmlFile {
-  // Nothing may come before the declaration, but editors and mail programs put blank lines there.
-  const body = text.trimStart();
-  const skipped = text.length - body.length;
-  const placeOf = (element: Element) =>
-    `Line ${lineAt(text, skipped + (element[SOURCE]?.startIndex ?? 0))}`;
-
-  // The parser alone would read a file that was cut short as far as it goes. This validator's
-  // successor, fast-xml-validator, needs Node's Buffer and so cannot load on a phone.
-  const verdict = XMLValidator.validate(body);
-  if (verdict !== true) {
-    const { line, msg } = verdict.err;
-    throw new ImportError(
-      `This file is damaged or cut short, at line ${line + lineAt(text, skipped) - 1}: ${msg.slice(0, 120)}`,
-    );
-  }
-  try {
-    return {
-      top: parser.parse(body),
-      placeOf,
-      positionIn: (element, lat, lon) =>
-        positionAt(
-          () => `${placeOf(element)}, ${quoted(`${lat}, ${lon}`)}`,
-          () => parseAngles(lat, lon),
-        ),
-    };
-  } catch (error) {
-    throw new ImportError(`This file’s XML cannot be read. ${String(error).slice(0, 120)}`);
-  }
-}
-
-function lineAt(text: string, index: number): number {
-  return text.slice(0, index).split("\n").length;
-}
+/** The spelling that nearly every plotter uses, which `Date.parse` takes as it is. */
+const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d\d\d)?Z$/;
 
 /** The elements at the end of a path of names. */
 export function childrenOf(parent: Element, name: string, ...deeper: string[]): Element[] {
-  const found = parent[name];
-  const children = Array.isArray(found) ? found : [];
-  if (deeper.length === 0) return children;
+  const children = parent.children?.filter((child) => child.name === name) ?? [];
+  if (deeper.length === 0 || children.length === 0) return children;
   return children.flatMap((child) => childrenOf(child, deeper[0], ...deeper.slice(1)));
 }
 
-/** An attribute, the element's own text or a child's. Undefined if it is missing or blank. */
-export function textOf(element: Element, name = "#text"): string | undefined {
-  const found = element[name];
-  return Array.isArray(found) ? textOf(found[0]) : found?.trim() || undefined;
+/** An element's own text, with any spaces around it. */
+export function wholeTextOf({ text }: Element): string {
+  return text.includes("&") ? decodeHTMLStrict(text) : text;
+}
+
+/** An element's own text, or that of its first child of a name. Undefined if it is missing or blank. */
+export function textOf(element: Element, name?: string): string | undefined {
+  return name ? findText(element.children, name) : wholeTextOf(element).trim() || undefined;
+}
+
+export function attributeOf({ attributes }: Element, name: string): string | undefined {
+  return findText(attributes, name);
+}
+
+function findText(elements: readonly Element[] | undefined, name: string): string | undefined {
+  for (let index = 0; elements && index < elements.length; index++)
+    if (elements[index].name === name) return textOf(elements[index]);
+}
+
+/** Reads a position that an element holds. A refusal names its line. */
+export function positionIn({ line }: Element, lat = "", lon = ""): LatLon {
+  try {
+    return parseAngles(lat, lon);
+  } catch (error) {
+    throw placeRefusal(error, `Line ${line}, ${quoted(`${lat}, ${lon}`)}`);
+  }
 }
 
 /**
  * Parses an ISO time, as UTC unless it says otherwise. A plotter with no clock writes the first day
  * of 1970, which reads as no time.
  */
-export function readTime(text = ""): number | undefined {
+export function readTime(text: string | undefined): number | undefined {
+  if (!text) return undefined;
+  const time = UTC_TIME.test(text) ? Date.parse(text) : parseIsoTime(text);
+  return time >= DAY_MS && time <= LAST_INSTANT ? time : undefined;
+}
+
+function parseIsoTime(text: string): number {
   const [, day, clock, fraction = "", hours = "+00", minutes = "00"] = ISO_TIME.exec(text) ?? [];
-  if (!day) return undefined;
-  const time =
-    Date.parse(`${day}T${clock}${hours}:${minutes}`) + Math.round(Number(fraction) * 1000);
-  return time >= DAY_MS && instantSchema.safeParse(time).success ? time : undefined;
+  if (!day) return NaN;
+  return Date.parse(`${day}T${clock}${hours}:${minutes}`) + Math.round(Number(fraction) * 1000);
 }

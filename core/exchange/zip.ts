@@ -3,6 +3,7 @@
 
 import { buf as crc32 } from "crc-32";
 import { Inflate, strFromU8 } from "fflate";
+import { type BeforeStep, NONSTOP } from "../util/steps";
 import { ImportError, quoted } from "./refusals";
 
 /** A file that is read a part at a time. */
@@ -15,7 +16,7 @@ export interface ZipEntry {
   name: string;
   /** Its size when unpacked. Check it before calling `read`, which never gives more. */
   size: number;
-  read(): Promise<Uint8Array>;
+  read(beforeStep?: BeforeStep): Promise<Uint8Array>;
 }
 
 const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50 };
@@ -23,8 +24,8 @@ const HEADER_BYTES = { file: 30, listing: 46, end: 22 };
 const STORED_METHOD = 0;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
-/** How much is unpacked between checks of the size. It can come to a thousand times as much. */
-const INFLATE_STEP_BYTES = 16_384;
+/** About how much is unpacked in a step. */
+const STEP_BYTES = 65_536;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const damaged = () => new ImportError("This file is damaged or cut short.");
@@ -61,7 +62,8 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
       size: long(24),
       offset: long(42),
     };
-    entries.set(name, { name, size: listing.size, read: () => readEntry(source, listing) });
+    const read = (beforeStep = NONSTOP) => readEntry(source, listing, beforeStep);
+    entries.set(name, { name, size: listing.size, read });
   }
   return entries;
 }
@@ -81,6 +83,7 @@ async function readDirectory(source: ByteSource): Promise<Uint8Array> {
 async function readEntry(
   source: ByteSource,
   listing: Record<"method" | "checksum" | "packedSize" | "size" | "offset", number>,
+  beforeStep: BeforeStep,
 ): Promise<Uint8Array> {
   const { method, checksum, packedSize, size, offset } = listing;
   if (packedSize > 2 * size + 100) throw damaged();
@@ -88,27 +91,26 @@ async function readEntry(
   const start =
     offset + HEADER_BYTES.file + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(source, start, packedSize);
-  const bytes = method === STORED_METHOD ? packed : inflateUpTo(packed, size);
-  if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum) throw damaged();
-  return bytes;
-}
 
-/** Unpacks into `size` bytes, and gives up as soon as they overflow. */
-function inflateUpTo(packed: Uint8Array, size: number): Uint8Array {
   const bytes = new Uint8Array(size);
-  let filled = 0;
-  const inflater = new Inflate((part) => {
+  let [filled, sum] = [0, 0];
+  // It throws as soon as there is more than the directory said.
+  function append(part: Uint8Array) {
     bytes.set(part, filled);
     filled += part.length;
-  });
-  try {
-    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
-      const end = at + INFLATE_STEP_BYTES;
-      inflater.push(packed.subarray(at, end), end >= packed.length);
-    }
-  } catch {
-    throw damaged();
+    sum = crc32(part, sum);
   }
+  const unpacker = method === STORED_METHOD ? { push: append } : new Inflate(append);
+  const stepLength = Math.ceil((STEP_BYTES * packedSize) / Math.max(size, 1));
+  for (let at = 0; at < packedSize; at += stepLength) {
+    await beforeStep(at / packedSize);
+    try {
+      unpacker.push(packed.subarray(at, at + stepLength), at + stepLength >= packedSize);
+    } catch {
+      throw damaged();
+    }
+  }
+  if (filled !== size || sum >>> 0 !== checksum) throw damaged();
   return bytes;
 }
 

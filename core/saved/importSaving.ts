@@ -2,9 +2,11 @@ import { chunk } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import { MAX_CHUNK_POINTS } from "../records";
 import type { Editor } from "../sync";
+import type { BeforeStep } from "../util/steps";
 import type { ImportPlan } from "./importPlan";
 
 export const RECORDS_PER_STEP = 200;
+const ZONES_PER_STEP = 10;
 
 interface ImportStore extends Pick<Editor, "create" | "addTrackChunk"> {
   deleteMany(kind: "waypoints", ids: readonly string[]): Promise<void>;
@@ -18,14 +20,10 @@ export async function saveImport(
   { waypoints, zones, tracks }: ImportPlan,
   color: string,
   store: ImportStore,
-  beforeStep: (share: number) => Promise<void>,
+  beforeStep: BeforeStep,
 ): Promise<void> {
-  const colored = <Item>(items: Item[]) =>
-    chunk(
-      items.map((item) => ({ color, ...item })),
-      RECORDS_PER_STEP,
-    );
-  const [waypointSteps, zoneSteps] = [colored(waypoints), colored(zones)];
+  const waypointSteps = chunk(waypoints, RECORDS_PER_STEP);
+  const zoneSteps = chunk(zones, ZONES_PER_STEP);
   const chunked = tracks.map(({ draft, points }) => ({
     draft,
     chunks: chunk(points, MAX_CHUNK_POINTS),
@@ -36,12 +34,15 @@ export async function saveImport(
   const step = <Result>(work: () => Promise<Result>) => beforeStep(done++ / total).then(work);
 
   for (const batch of waypointSteps) {
-    const drafts = batch.map(({ replaces: _, ...draft }) => draft);
+    const drafts = batch.map(({ replaces: _, ...draft }) => ({ color, ...draft }));
     const replaced = batch.flatMap(({ replaces }) => replaces ?? []);
     await step(() => store.create("waypoints", drafts));
     if (replaced.length > 0) await store.deleteMany("waypoints", replaced);
   }
-  for (const drafts of zoneSteps) await step(() => store.create("zones", drafts));
+  for (const batch of zoneSteps) {
+    const drafts = batch.map((zone) => ({ color, ...zone }));
+    await step(() => store.create("zones", drafts));
+  }
   for (const { draft, chunks } of chunked) {
     await step(() => store.create("tracks", [draft]));
     for (const [index, points] of chunks.entries())

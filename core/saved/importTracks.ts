@@ -1,11 +1,14 @@
 import { str as crc32 } from "crc-32";
-import type { Marks } from "../exchange";
+import type { MarkPoint, Marks } from "../exchange";
 import { isSamePoint } from "../geo";
 import type { Track, TrackPoint } from "../records";
 import type { NewRecord } from "../sync";
-import { lengthNm, roundPosition } from "../tracks";
+import { legNm, roundPosition } from "../tracks";
+import { type BeforeStep, forEachInSteps, partOf, phaseOf } from "../util/steps";
 import { importIdOf } from "./importId";
 import { fittedName } from "./names";
+
+const POINTS_PER_STEP = 250;
 
 export interface SavedTracks {
   tracks: readonly Track[];
@@ -27,7 +30,12 @@ interface Lookalike {
 }
 
 /** The tracks that are not saved yet, and the ids of the others. A track is known by its points alone. */
-export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, now: number) {
+export async function planTracks(
+  tracks: Marks["tracks"],
+  saved: SavedTracks,
+  now: number,
+  beforeStep: BeforeStep,
+) {
   // Only tracks with the same start and length are read and compared.
   const lookalikes = new Map<string, Lookalike[]>();
   function lookalikesOf({ start, distanceNm }: NewRecord<"tracks">): Lookalike[] {
@@ -40,12 +48,15 @@ export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, no
 
   const planned: PlannedTrack[] = [];
   const knownIds: string[] = [];
-  for (const { draft, points } of tracks.map((track) => trackOf(track, now))) {
+  for (const [index, track] of tracks.entries()) {
+    const inTrack = partOf(beforeStep, index, tracks.length);
+    const { draft, points } = await trackOf(track, now, inTrack);
     const others = lookalikesOf(draft);
-    for (const other of others) other.points ??= await saved.pointsOf(other.id);
-    const same = others.find((other) =>
-      other.points?.every((point, index) => agrees(point, points[index])),
-    );
+    let same: Lookalike | undefined;
+    for (const other of others) {
+      other.points ??= await saved.pointsOf(other.id);
+      if (await startsWith(points, other.points, phaseOf(inTrack, 1, 1))) same ??= other;
+    }
     if (same?.points?.length === points.length) {
       knownIds.push(same.id);
       continue;
@@ -58,37 +69,50 @@ export async function planTracks(tracks: Marks["tracks"], saved: SavedTracks, no
   return { planned, knownIds: knownIds.filter((id) => savedIds.has(id)) };
 }
 
-/**
- * Whether an imported point matches a saved one. A plotter may hand a track back without its times.
- */
-function agrees(kept: TrackPoint, read: TrackPoint | undefined): boolean {
-  return !!read && isSamePoint(kept, read) && (read.t === null || read.t === kept.t);
+/** Whether imported points begin with saved ones. A plotter may hand a track back without its times. */
+async function startsWith(
+  read: readonly TrackPoint[],
+  kept: readonly TrackPoint[],
+  beforeStep: BeforeStep,
+) {
+  let agrees = kept.length <= read.length;
+  await forEachInSteps(agrees ? kept : [], POINTS_PER_STEP, beforeStep, (point, index) => {
+    const { t } = read[index];
+    agrees &&= isSamePoint(read[index], point) && (t === null || t === point.t);
+  });
+  return agrees;
 }
 
-function trackOf({ name, segments }: Marks["tracks"][number], now: number): PlannedTrack {
-  const points = segments.flatMap((segment, number) =>
-    segment.map((point, index): TrackPoint => {
-      const kept = { ...roundPosition(point), t: point.time ?? null };
-      return number > 0 && index === 0 ? { ...kept, startsSegment: true } : kept;
-    }),
-  );
-  const times = points.flatMap(({ t }) => t ?? []);
-  const span =
-    times.length > 0
-      ? {
-          startedAt: times.reduce((a, b) => Math.min(a, b)),
-          endedAt: times.reduce((a, b) => Math.max(a, b)),
-        }
-      : { startedAt: now, endedAt: now, isUntimed: true as const };
+async function trackOf(
+  { name, segments }: Marks["tracks"][number],
+  now: number,
+  beforeStep: BeforeStep,
+): Promise<PlannedTrack> {
+  const points: TrackPoint[] = [];
+  const timed = { startedAt: Infinity, endedAt: 0 };
+  let [checksum, distanceNm] = [0, 0];
+  function add(read: MarkPoint, index: number) {
+    const { lat, lon } = roundPosition(read);
+    const t = read.time ?? null;
+    points.push(
+      index === 0 && points.length > 0 ? { lat, lon, t, startsSegment: true } : { lat, lon, t },
+    );
+    checksum = crc32(`${lat} ${lon} ${t}`, checksum);
+    distanceNm += legNm(points, points.length - 1);
+    timed.startedAt = Math.min(timed.startedAt, t ?? Infinity);
+    timed.endedAt = Math.max(timed.endedAt, t ?? 0);
+  }
+  for (const [index, segment] of segments.entries())
+    await forEachInSteps(segment, POINTS_PER_STEP, partOf(beforeStep, index, segments.length), add);
+
   const start = roundPosition(points[0]);
-  const checksum = points.reduce((seed, { lat, lon, t }) => crc32(`${lat} ${lon} ${t}`, seed), 0);
   return {
     draft: {
       id: importIdOf(`track ${start.lat} ${start.lon} ${points.length} ${checksum}`),
       name: fittedName(name ?? "Imported track"),
-      ...span,
+      ...(timed.endedAt > 0 ? timed : { startedAt: now, endedAt: now, isUntimed: true }),
       start,
-      distanceNm: lengthNm(points),
+      distanceNm,
       shownAt: now,
     },
     points,

@@ -28,11 +28,15 @@ export function segmentsOf<Point extends LinePoint>(points: readonly Point[]): P
   return segments;
 }
 
-/** A track's length. A break adds nothing, since nobody knows how the boat crossed it. */
+/** The distance to a point from the one before. A break adds nothing, since nobody knows how the boat crossed it. */
+export function legNm(points: readonly TrackPoint[], index: number): number {
+  return index === 0 || points[index].startsSegment
+    ? 0
+    : distanceNm(points[index - 1], points[index]);
+}
+
 export function lengthNm(points: readonly TrackPoint[]): number {
-  return sumBy(points, (point, index) =>
-    index === 0 || point.startsSegment ? 0 : distanceNm(points[index - 1], point),
-  );
+  return sumBy(points, (_, index) => legNm(points, index));
 }
 
 /** Whether a track has more to it than these points: it is still recording, or some have not arrived. */

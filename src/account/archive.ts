@@ -1,7 +1,6 @@
 import { fetchPhoto, hasPhotoFile } from "@/logbook/photos";
 import { retryPhotos } from "@/logbook/photoSync";
 import { addUnsentPhotos, removeUnsentPhotos } from "@/logbook/unsentPhotos";
-import type { BeforeStep } from "@/saved/hooks/useSteppedJob";
 import { type ChosenFile, refuseUnopenedFile } from "@/saved/importing";
 import { currentTime, getServices } from "@/services";
 import { connectionState } from "@/services/connection";
@@ -15,6 +14,7 @@ import type { PhotoAddress } from "@core/api/photos";
 import { ImportError } from "@core/exchange";
 import { type Archive, importArchive, openArchive, writeArchive } from "@core/saved/archive";
 import { requestSignatures } from "@core/sync";
+import type { BeforeStep } from "@core/util/steps";
 import { delay } from "es-toolkit/promise";
 import { DateTime } from "luxon";
 

@@ -7,7 +7,7 @@ import type { DayTrack } from "@core/logbook/recap";
 import type { Track, TrackPoint } from "@core/records";
 import { ASSUMED_HANDLING } from "@core/records/boat";
 import { findFishingSpans, isPartial } from "@core/tracks";
-import { delay } from "es-toolkit/promise";
+import { yieldToScreen } from "@core/util/steps";
 
 async function readPoints({ id }: Track): Promise<readonly TrackPoint[]> {
   const { journal } = recordingState;
@@ -27,7 +27,7 @@ export async function loadDayTrack(log: DayLog): Promise<DayTrack & { isGrowing:
   const { cruiseKt } = readBoat() ?? ASSUMED_HANDLING;
   const measuring = log.tracks.map(async (track, index) => {
     if (track.effort || points[index].length === 0) return track;
-    const spans = await findFishingSpans(points[index], cruiseKt, () => delay(0));
+    const spans = await findFishingSpans(points[index], cruiseKt, yieldToScreen);
     return { effort: blankEffort(spans, points[index][0], track.startedAt) };
   });
   return { line, isGrowing, tracks: await Promise.all(measuring) };

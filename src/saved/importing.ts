@@ -11,6 +11,7 @@ import {
 } from "@/sync";
 import { checkFileSize, type Marks, ImportError, readMarks } from "@core/exchange";
 import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
+import type { BeforeStep } from "@core/util/steps";
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
@@ -25,9 +26,6 @@ export interface ChosenFile {
   size: number;
   uri: string;
 }
-
-/** Lets the screen draw between stretches of work. */
-export const yieldToScreen = () => new Promise<void>((resolve) => setTimeout(resolve));
 
 /** Opens the system's file picker. Null if the user chose none. */
 export async function pickFile(): Promise<ChosenFile | null> {
@@ -51,32 +49,30 @@ export function refuseUnopenedFile(): never {
 /** Reads a whole file, unless it is over the limit. */
 export async function readBytes({ size, uri }: ChosenFile): Promise<Uint8Array> {
   checkFileSize(size);
-  const bytes = await getServices().files.readUri(uri).catch(refuseUnopenedFile);
-  await yieldToScreen();
-  return bytes;
+  return getServices().files.readUri(uri).catch(refuseUnopenedFile);
 }
 
-export async function readFile(file: ChosenFile): Promise<PickedFile> {
-  return { name: file.name, marks: readMarks(file.name, await readBytes(file), homePort()) };
+export async function readFile(file: ChosenFile, beforeStep: BeforeStep): Promise<PickedFile> {
+  const { name } = file;
+  return { name, marks: await readMarks(name, await readBytes(file), homePort(), beforeStep) };
 }
 
-export async function planFor(marks: Marks, choices: ImportChoices): Promise<ImportPlan> {
+export async function planFor(
+  marks: Marks,
+  choices: ImportChoices,
+  beforeStep: BeforeStep,
+): Promise<ImportPlan> {
   await loadRecords();
-  await yieldToScreen();
   const saved = {
     waypoints: readRecords("waypoints"),
     zones: readRecords("zones"),
     tracks: readRecords("tracks"),
     pointsOf: readTrackPoints,
   };
-  return planImport(marks, saved, choices, currentTime());
+  return planImport(marks, saved, choices, currentTime(), beforeStep);
 }
 
-export function savePlan(
-  plan: ImportPlan,
-  color: string,
-  beforeStep: (share: number) => Promise<void>,
-) {
+export function savePlan(plan: ImportPlan, color: string, beforeStep: BeforeStep) {
   const store = { create: createRecords, addTrackChunk, deleteMany: deleteRecords };
   return saveImport(plan, color, store, beforeStep);
 }

@@ -2,6 +2,7 @@ import { getServices } from "@/services";
 import { accountState } from "@/services/accountState";
 import { createLog } from "@/services/log";
 import { useStore } from "@/services/useStore";
+import type { BeforeStep } from "@core/util/steps";
 import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { router } from "expo-router";
 import { useEffect } from "react";
@@ -37,14 +38,17 @@ export function useOpenedFiles(): void {
 }
 
 /** Reads the opened file, which is then no longer held. */
-export async function readOpenedFile(uri: string): Promise<PickedFile> {
+export async function readOpenedFile(uri: string, beforeStep: BeforeStep): Promise<PickedFile> {
   openedState.uri = null;
   clearInitialURL();
   const lastPart = decodeURIComponent(uri.replace(/[?#].*/, "").replace(/.*\//, ""));
   // An Android address may end in a number, and then only the content tells the format.
   const name = /[^/:]+\.(gpx|km[lz]|csv|xlsx?)$/i.exec(lastPart)?.[0] ?? "Opened file";
   try {
-    return await readFile({ uri, name, size: await getServices().files.sizeOfUri(uri) });
+    return await readFile(
+      { uri, name, size: await getServices().files.sizeOfUri(uri) },
+      beforeStep,
+    );
   } finally {
     removeInboxCopy(lastPart).catch(log.warn);
   }

@@ -17,8 +17,8 @@ import { ASSUMED_HANDLING } from "@core/records/boat";
 import { countChunks } from "@core/sync";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { findFishingSpans, isPartial } from "@core/tracks";
+import { yieldToScreen } from "@core/util/steps";
 import { memoize, throttle } from "es-toolkit/function";
-import { delay } from "es-toolkit/promise";
 import pLimit from "p-limit";
 import { subscribe } from "valtio";
 
@@ -109,7 +109,7 @@ async function measureTrack(track: Track): Promise<boolean> {
   const points = await readWholeTrack(track);
   if (!points) return false;
   const { cruiseKt } = readBoat() ?? ASSUMED_HANDLING;
-  const spans = await findFishingSpans(points, cruiseKt, () => delay(0));
+  const spans = await findFishingSpans(points, cruiseKt, yieldToScreen);
   const blank = blankEffort(spans, points[0], track.startedAt);
   const places = placeStints(blank, points);
   const ocean = await openCachedOcean(boundsAround([points[0], ...places]));
@@ -119,7 +119,7 @@ async function measureTrack(track: Track): Promise<boolean> {
     const port = tidePortFor(place);
     const tides = port && (await tidesOf(port));
     waters.push(waterOfSnapshot(await takeSnapshot({ ocean, tides }, place, place.time)));
-    await delay(0);
+    await yieldToScreen();
   }
   // Another device may have been quicker.
   if (effortOf(track)) return true;

@@ -25,7 +25,8 @@ test("a guest's waypoint is saved after signing in, and deleting it keeps its ca
 
   await phone.show(GROUNDS);
   await phone.button("Waypoint: Waypoint 1").click();
-  const [{ lat, lon }] = readMarks("a.gpx", await exported(phone, "Export as GPX")).waypoints;
+  const [{ lat, lon }] = (await readMarks("a.gpx", await exported(phone, "Export as GPX")))
+    .waypoints;
   expect({ lat, lon }).toEqual(near(CLEAR_WATER));
   await phone.hook("moveBoat", { lat, lon });
   await field(phone, "Name").fill("Rockpile");
@@ -36,7 +37,7 @@ test("a guest's waypoint is saved after signing in, and deleting it keeps its ca
   await phone.tab("Saved");
   await row(phone, "Rockpile", "Synced").click();
   await expect(phone.page.getByRole("radio", { name: "green" })).toBeChecked();
-  const { waypoints } = readMarks("a.gpx", await exported(phone, "Export as GPX"));
+  const { waypoints } = await readMarks("a.gpx", await exported(phone, "Export as GPX"));
   expect(waypoints).toMatchObject([{ name: "Rockpile", lat, lon }]);
   await expect(phone.text("1 catch here")).toBeVisible();
   await phone.button("Delete").click();

@@ -45,7 +45,7 @@ test("a track outlasts a restart with no signal, shows its gap, and reaches a se
   await secondPhone.open({ as: phone.account, path: "/logbook" });
   await row(secondPhone, "North run").click();
   await expect(secondPhone.text("The distance leaves out 1 gap with no positions.")).toBeVisible();
-  const [track] = readMarks("a.gpx", await exported(secondPhone, "Export as GPX")).tracks;
+  const [track] = (await readMarks("a.gpx", await exported(secondPhone, "Export as GPX"))).tracks;
   expect(track.segments).toHaveLength(2);
   await secondPhone.button("Show on map").click();
   await expectLines(secondPhone, 2);

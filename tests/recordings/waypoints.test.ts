@@ -18,7 +18,7 @@ test.each([
   ["humminbird-converted.csv", [24, 0, 0, 0, 0, 0]],
   ["coordinate-spellings.csv", [19, 0, 0, 0, 0, 0]],
 ])("%s is read whole, and imports once", async (name, counts) => {
-  const marks = read(name);
+  const marks = await read(name);
   const { waypoints, routes, tracks } = marks;
   const segments = tracks.flatMap((track) => track.segments);
   const parts = [
@@ -39,24 +39,24 @@ test.each([
     counts[0] || counts[2],
     counts[3],
   ]);
-  for (const again of [marks, readMarks("export.gpx", writeGpx(marks))]) {
+  for (const again of [marks, await readMarks("export.gpx", writeGpx(marks))]) {
     expect(await plan(again)).toMatchObject({ waypoints: [], tracks: [] });
   }
 });
 
-test("names stay as they were written", () => {
+test("names stay as they were written", async () => {
   expect(
-    read("lowrance-converted.gpx").waypoints.filter(({ name }) => name === "012"),
+    (await read("lowrance-converted.gpx")).waypoints.filter(({ name }) => name === "012"),
   ).toHaveLength(2);
-  expect(read("bom-no-encoding.gpx").waypoints[0].name).toBe("bom noencoding ő");
+  expect((await read("bom-no-encoding.gpx")).waypoints[0].name).toBe("bom noencoding ő");
 });
 
-test("every spelling of a position is the same place", () => {
-  for (const { lat, lon } of read("coordinate-spellings.csv").waypoints) {
+test("every spelling of a position is the same place", async () => {
+  for (const { lat, lon } of (await read("coordinate-spellings.csv")).waypoints) {
     expect([lat, lon]).toEqual([expect.closeTo(-1.234, 9), expect.closeTo(-5.678, 9)]);
   }
 });
 
-test("RayTech's export is refused by name", () => {
-  expect(() => read("raymarine-raytech.csv")).toThrow(/RayTech.*GPX/);
+test("RayTech's export is refused by name", async () => {
+  await expect(read("raymarine-raytech.csv")).rejects.toThrow(/RayTech.*GPX/);
 });

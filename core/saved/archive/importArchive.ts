@@ -4,6 +4,7 @@ import type { PhotoAddress } from "../../api/photos";
 import { ImportError } from "../../exchange/refusals";
 import { isServerMade, parseStoredRecord, type RecordKind } from "../../records";
 import type { Editor, Replica } from "../../sync";
+import type { BeforeStep } from "../../util/steps";
 import { type ArchivedRecord, listNamedPhotos } from "./layout";
 import { type Archive, checkRecordCount } from "./openArchive";
 
@@ -24,7 +25,7 @@ interface ImportJob {
   queuePhotos(photos: PhotoAddress[]): Promise<void>;
   writePhoto(photo: PhotoAddress, bytes: Uint8Array): Promise<void>;
   /** Gets the share done, and stops the job by throwing. */
-  beforeStep(share: number): Promise<void>;
+  beforeStep: BeforeStep;
 }
 
 /** What became of an archive's records and photos. Settings and tracks' chunks count only if left out. */

@@ -5,6 +5,7 @@ import { isServerMade, RECORD_KINDS, type RecordKind } from "../../records";
 import { loadTrackPoints, type Replica } from "../../sync";
 import { type Entry, fieldsOf, isGone, signedRecordOf } from "../../sync/entry";
 import { isPartial, lengthNm } from "../../tracks";
+import type { BeforeStep } from "../../util/steps";
 import {
   ARCHIVE_LIMITS,
   ARCHIVE_VERSION,
@@ -30,7 +31,7 @@ interface ArchiveJob {
   readPhoto(photo: PhotoAddress): Promise<Uint8Array | null>;
   append(bytes: Uint8Array): Promise<void>;
   /** Gets the share done, and stops the job by throwing. */
-  beforeStep(share: number): Promise<void>;
+  beforeStep: BeforeStep;
 }
 
 /** What an archive holds, and what it lacks. */

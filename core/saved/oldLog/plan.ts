@@ -4,6 +4,7 @@ import { type DayRecord, isDayWritten } from "../../records/day";
 import type { Editor } from "../../sync";
 import { MINUTE_MS } from "../../time";
 import { solunarPhaseAt } from "../../conditions/almanac";
+import type { BeforeStep } from "../../util/steps";
 import { RECORDS_PER_STEP } from "../importSaving";
 import type { LogDrafts } from "./readOldLog";
 
@@ -115,7 +116,7 @@ function withSolunarPeriod<Draft extends Logged & Pick<Catch, "snapshot">>(draft
 export async function saveLogImport(
   { catches, observations, days }: LogDrafts,
   { create, update }: Pick<Editor, "create" | "update">,
-  beforeStep: (share: number) => Promise<void>,
+  beforeStep: BeforeStep,
 ): Promise<void> {
   const inSteps = <Draft>(drafts: Draft[], save: (batch: Draft[]) => Promise<unknown>) =>
     chunk(drafts, RECORDS_PER_STEP).map((batch) => () => save(batch));

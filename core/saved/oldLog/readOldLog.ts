@@ -4,6 +4,7 @@ import { ImportError } from "../../exchange/refusals";
 import { counted } from "../../format/units";
 import { MAX_NOTE_LENGTH } from "../../records";
 import type { NewRecord } from "../../sync";
+import { type BeforeStep, NONSTOP, phaseOf } from "../../util/steps";
 import { importIdOf } from "../importId";
 import { type Ask, collectQuestions, type SheetAnswers, type SheetQuestion } from "./questions";
 import { RowCells, RowError } from "./rowCells";
@@ -12,7 +13,7 @@ import { recordsReader } from "./rowRecords";
 import { findLogTables, type LogColumn, type LogTable, SIGNS_OF_LOG } from "./tables";
 
 export const MAX_LOG_ROWS = 50_000;
-const ROWS_PER_PAUSE = 100;
+const ROWS_PER_STEP = 10;
 
 const TOTAL = /^([\w-]+ ){0,2}(sub-?)?totals?\b|^(sum|average|avg|mean)\b/i;
 const YEAR = /\b(19|20)\d\d\b/g;
@@ -56,8 +57,8 @@ export interface OldLog extends LogDrafts, Leftovers {
  * Opens a spreadsheet of catches, and gives the function that reads it by the angler's answers so far.
  * Both throw an `ImportError`.
  */
-export async function openOldLog(bytes: Uint8Array, setting: LogSetting) {
-  const asUtf8 = await readSheets(bytes, SIGNS_OF_LOG);
+export async function openOldLog(bytes: Uint8Array, setting: LogSetting, whileOpening = NONSTOP) {
+  const asUtf8 = await readSheets(bytes, SIGNS_OF_LOG, whileOpening);
   checkRowCount(sumBy(asUtf8.sheets, ({ rows }) => rows.length));
   const choices = sampleEncodings(bytes).map(({ encoding, name, sample }) => ({
     value: encoding,
@@ -65,12 +66,12 @@ export async function openOldLog(bytes: Uint8Array, setting: LogSetting) {
     detail: name,
   }));
 
-  return async function readOldLog(answers: SheetAnswers): Promise<OldLog> {
+  return async function readOldLog(answers: SheetAnswers, beforeStep = NONSTOP): Promise<OldLog> {
     const { ask, questions } = collectQuestions(answers);
     const encoding =
       choices.length > 0 && ask({ key: "encoding", text: "Which reads right?", choices });
     const { sheets, hasCommentsOrPictures } = encoding
-      ? await readSheets(bytes, SIGNS_OF_LOG, encoding)
+      ? await readSheets(bytes, SIGNS_OF_LOG, phaseOf(beforeStep, 0, 0), encoding)
       : asUtf8;
     const { tables, columns } = findLogTables(sheets, ask);
     if (columns.length === 0) {
@@ -78,7 +79,7 @@ export async function openOldLog(bytes: Uint8Array, setting: LogSetting) {
         'No catches were found. Each needs a row with its date, under headings such as "Date" and "Species".',
       );
     }
-    const read = await readTables(tables, columns, setting, ask);
+    const read = await readTables(tables, columns, setting, ask, beforeStep);
     const asked = [...questions.values()];
     return {
       ...read,
@@ -103,7 +104,13 @@ function checkRowCount(count: number): void {
   }
 }
 
-async function readTables(tables: LogTable[], columns: LogColumn[], setting: LogSetting, ask: Ask) {
+async function readTables(
+  tables: LogTable[],
+  columns: LogColumn[],
+  setting: LogSetting,
+  ask: Ask,
+  beforeStep: BeforeStep,
+) {
   const { readDay, readLoggedAt } = momentReaders(setting, ask);
   const readRecords = recordsReader(columns, ask);
   const drafts: Omit<LogDrafts, "days"> = { catches: [], observations: [] };
@@ -137,13 +144,14 @@ async function readTables(tables: LogTable[], columns: LogColumn[], setting: Log
     checkRowCount(drafts.catches.length);
   }
 
+  const rowTotal = sumBy(tables, ({ rows }) => rows.length);
   let rowCount = 0;
   for (const table of tables) {
     const { sheet, rows } = table;
     let above: readonly string[] = [];
     let dayAbove: string | undefined;
     for (const { number, cells } of rows) {
-      if (++rowCount % ROWS_PER_PAUSE === 0) await setting.pause?.();
+      if (++rowCount % ROWS_PER_STEP === 0) await beforeStep(rowCount / rowTotal);
       const place = years.size > 1 ? `${sheet.name}, row ${number}` : `Row ${number}`;
       const text = () => cells.filter(Boolean).join(", ");
       const row = new RowCells(cells, table.columns, above);

@@ -30,8 +30,6 @@ export interface LogSetting {
   /** The angler's home port, which lends a row its hemisphere and its time zone but never its position. */
   home: LatLon & { timeZone: string };
   now: number;
-  /** Lets the screen answer taps during a long read. */
-  pause?(): Promise<void>;
 }
 
 export interface RowDay {

@@ -1,6 +1,7 @@
 import { type ArchiveFile, importAccount, openArchiveFile } from "@/account/archive";
 import { useHomePort } from "@/preferences/ports";
-import { ChooseFileSheet, useChosenFile } from "@/saved/components/ChooseFileSheet";
+import { ChooseFileSheet } from "@/saved/components/ChooseFileSheet";
+import { useChosenFile } from "@/saved/hooks/useFileReading";
 import { JobProgress } from "@/saved/components/ImportFooter";
 import { useSteppedJob } from "@/saved/hooks/useSteppedJob";
 import { explainImportError } from "@/saved/importing";

@@ -1,4 +1,5 @@
-import { ChooseFileSheet, useChosenFile } from "@/saved/components/ChooseFileSheet";
+import { ChooseFileSheet } from "@/saved/components/ChooseFileSheet";
+import { useChosenFile } from "@/saved/hooks/useFileReading";
 import { ImportFooter, UndoImportButton } from "@/saved/components/ImportFooter";
 import { useImport } from "@/saved/hooks/useImport";
 import { createRecords, updateRecord } from "@/sync";
@@ -46,7 +47,7 @@ function OldLogPreview({ file, onAnother }: { file: LogFile; onAnother(): void }
   const state = useImport({
     fileName: file.name,
     choices: answers,
-    plan: () => file.plan(answers),
+    plan: (beforeStep) => file.plan(answers, beforeStep),
     idsOf: (planned) => plannedLogIds(planned),
     save: (planned, beforeStep) =>
       saveLogImport(planned, { create: createRecords, update: updateRecord }, beforeStep),

@@ -1,21 +1,18 @@
 import { homePort } from "@/preferences/ports";
-import { type ChosenFile, readBytes, yieldToScreen } from "@/saved/importing";
+import { type ChosenFile, readBytes } from "@/saved/importing";
 import { currentTime } from "@/services";
 import { loadRecords, readRecords } from "@/sync";
 import { openOldLog, planLogImport, type SheetAnswers } from "@core/saved/oldLog";
+import type { BeforeStep } from "@core/util/steps";
 
 /** Opens a spreadsheet of catches. `plan` reads it by the angler's answers, and finds what is new in it. */
-export async function openLogFile(file: ChosenFile) {
-  const readOldLog = await openOldLog(await readBytes(file), {
-    home: homePort(),
-    now: currentTime(),
-    pause: yieldToScreen,
-  });
+export async function openLogFile(file: ChosenFile, whileOpening: BeforeStep) {
+  const setting = { home: homePort(), now: currentTime() };
+  const readOldLog = await openOldLog(await readBytes(file), setting, whileOpening);
 
-  async function plan(answers: SheetAnswers) {
+  async function plan(answers: SheetAnswers, beforeStep: BeforeStep) {
     await loadRecords();
-    await yieldToScreen();
-    const log = await readOldLog(answers);
+    const log = await readOldLog(answers, beforeStep);
     const saved = {
       catches: readRecords("catches"),
       observations: readRecords("observations"),

@@ -1,4 +1,5 @@
 import type { ImportState } from "@/saved/hooks/useImport";
+import type { StepProgress } from "@/saved/hooks/useSteppedJob";
 import { explainImportError } from "@/saved/importing";
 import type { ImportedIds } from "@/saved/importUndo";
 import { Button } from "@/ui/Button";
@@ -78,11 +79,7 @@ export function UndoImportButton({ label, ids, state: { undoing } }: UndoProps) 
   );
 }
 
-export function JobProgress({
-  label,
-  share,
-  onCancel,
-}: { label: string } & ImportState["progress"]) {
+export function JobProgress({ label, share, onCancel }: { label: string } & StepProgress) {
   return (
     <>
       <Meter label={label} share={share} />

@@ -1,21 +1,19 @@
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { ToggleRow } from "@/ui/Toggle";
-import type { Marks } from "@core/exchange";
 import { counted } from "@core/format/units";
-import { type ImportChoices, seemsToLackWest } from "@core/saved";
-import { useMemo } from "react";
+import type { ImportChoices } from "@core/saved";
 
 interface Props {
-  marks: Marks;
+  eastCount: number;
+  hasRoutes: boolean;
   choices: ImportChoices;
   onChange(choices: ImportChoices): void;
 }
 
 /** Switches for how to read a file's unsigned longitudes and its routes, if it has any. */
-export function ImportOptions({ marks, choices, onChange }: Props) {
-  const eastCount = useMemo(() => marks.waypoints.filter(seemsToLackWest).length, [marks]);
-  if (eastCount === 0 && marks.routes.length === 0) return null;
+export function ImportOptions({ eastCount, hasRoutes, choices, onChange }: Props) {
+  if (eastCount === 0 && !hasRoutes) return null;
 
   const option = (name: keyof ImportChoices, title: string, detail?: string) => (
     <ToggleRow
@@ -38,7 +36,7 @@ export function ImportOptions({ marks, choices, onChange }: Props) {
           {option("addsWest", "Read as west")}
         </>
       )}
-      {marks.routes.length > 0 &&
+      {hasRoutes &&
         option(
           "keepsRoutesWhole",
           "Keep routes as tracks",

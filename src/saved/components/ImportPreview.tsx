@@ -7,7 +7,7 @@ import { Loading } from "@/ui/EmptyState";
 import { DEFAULT_MARK_COLOR } from "@/ui/markColors";
 import { Screen } from "@/ui/Screen";
 import { counted } from "@core/format/units";
-import { plannedIds, spotsOf } from "@core/saved";
+import { plannedIds } from "@core/saved";
 import { useState } from "react";
 import { ColorField } from "./ColorField";
 import { ImportFooter, UndoImportButton } from "./ImportFooter";
@@ -21,7 +21,7 @@ export function ImportPreview({ file, onAnother }: { file: PickedFile; onAnother
   const state = useImport({
     fileName: file.name,
     choices,
-    plan: () => planFor(file.marks, choices),
+    plan: (beforeStep) => planFor(file.marks, choices, beforeStep),
     idsOf: plannedIds,
     save: (planned, beforeStep) => savePlan(planned, color, beforeStep),
   });
@@ -37,7 +37,7 @@ export function ImportPreview({ file, onAnother }: { file: PickedFile; onAnother
       onAnother={onAnother}
     >
       {plan && count > 0 && (
-        <Button kind="soft" label="Show on map" onPress={() => showOnMap(spotsOf(plan))} />
+        <Button kind="soft" label="Show on map" onPress={() => showOnMap(plan.spots)} />
       )}
     </ImportFooter>
   );
@@ -46,7 +46,12 @@ export function ImportPreview({ file, onAnother }: { file: PickedFile; onAnother
     <Screen kind="sheet" title="Import" footer={footer}>
       {state.planning.isPending && <Loading label="Checking for marks that you already have" />}
       {isOpen && plan && (
-        <ImportOptions marks={file.marks} choices={choices} onChange={setChoices} />
+        <ImportOptions
+          eastCount={plan.eastCount}
+          hasRoutes={file.marks.routes.length > 0}
+          choices={choices}
+          onChange={setChoices}
+        />
       )}
       {plan && <PlanSummary fileName={file.name} plan={plan} color={color} />}
       {isOpen && plan && (

@@ -1,5 +1,5 @@
 import { withAccount } from "@/access/signInGate";
-import { useImportFile } from "@/saved/hooks/useImport";
+import { useImportFile } from "@/saved/hooks/useFileReading";
 import { useAccount } from "@/services/session";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListCard } from "@/ui/List";

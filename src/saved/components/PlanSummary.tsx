@@ -6,9 +6,9 @@ import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { formatPosition, formatRange } from "@core/format/navigation";
 import { counted } from "@core/format/units";
-import { formatArea, type ImportPlan, spotsOf } from "@core/saved";
+import { formatArea, type ImportPlan } from "@core/saved";
 import { keysOf } from "@core/util/collections";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { Sketch } from "./Sketch";
 
@@ -23,7 +23,7 @@ interface Props {
 /** Where a file's new marks lie, how many there are, and the first few of each kind. */
 export const PlanSummary = memo(function PlanSummary({ fileName, plan, color }: Props) {
   const ink = useMarkColor(color);
-  const spots = useMemo(() => spotsOf(plan), [plan]);
+  const { spots } = plan;
   const movedCount = plan.waypoints.filter(({ replaces }) => replaces).length;
   const examples = {
     waypoints: plan.waypoints.slice(0, EXAMPLES).map((one) => [one.name, formatPosition(one)]),

@@ -1,15 +1,17 @@
-import { pickFile, readFile } from "@/saved/importing";
 import { type ImportedIds, rememberImport, undoImport } from "@/saved/importUndo";
-import { readOpenedFile, useOpenedUri } from "@/saved/openedFile";
+import { type BeforeStep, phaseOf } from "@core/util/steps";
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useId } from "react";
-import { type BeforeStep, useIsJobRunning, useSteppedJob } from "./useSteppedJob";
+import { useId } from "react";
+import { useSteppedJob, useStepProgress } from "./useSteppedJob";
+
+/** The part of an import's time that planning takes. */
+const PLANNING_SHARE = 0.25;
 
 interface Importer<Plan> {
   fileName: string;
   /** The user's choices in the preview. The file is planned again when they change. */
   choices: object;
-  plan(): Promise<Plan>;
+  plan(beforeStep: BeforeStep): Promise<Plan>;
   idsOf(plan: Plan): ImportedIds;
   save(plan: Plan, beforeStep: BeforeStep): Promise<void>;
 }
@@ -22,9 +24,11 @@ export function useImport<Plan extends object>({
   idsOf,
   save,
 }: Importer<Plan>) {
+  const checking = useStepProgress("Checking was stopped.");
   const planning = useQuery({
     queryKey: ["importPlan", useId(), choices],
-    queryFn: plan,
+    queryFn: () => plan(checking.begin()),
+    retry: false,
     gcTime: 0,
     staleTime: Infinity,
     structuralSharing: false,
@@ -33,9 +37,9 @@ export function useImport<Plan extends object>({
 
   // Planned afresh, since a sync or a failed try may have saved a part since the preview.
   const { job: saving, progress } = useSteppedJob<Plan>("import", async (_, beforeStep) => {
-    const planned = await plan();
+    const planned = await plan(phaseOf(beforeStep, 0, PLANNING_SHARE));
     rememberImport(fileName, idsOf(planned));
-    await save(planned, beforeStep).catch(async (error) => {
+    await save(planned, phaseOf(beforeStep, PLANNING_SHARE, 1)).catch(async (error) => {
       await planning.refetch();
       throw error;
     });
@@ -65,21 +69,3 @@ export function useImport<Plan extends object>({
 }
 
 export type ImportState = ReturnType<typeof useImport<object>>;
-
-async function pickMarks() {
-  const file = await pickFile();
-  return file && readFile(file);
-}
-
-/** The Import sheet's file: one that the user chooses, or one that another app opened in Blueseam. */
-export function useImportFile() {
-  const [openedUri, isImporting] = [useOpenedUri(), useIsJobRunning()];
-  const { mutate, reset, data, error, isPending } = useMutation({
-    mutationFn: (uri: string | null) => (uri ? readOpenedFile(uri) : pickMarks()),
-    gcTime: 0,
-  });
-  useEffect(() => {
-    if (openedUri && !isImporting) mutate(openedUri);
-  }, [openedUri, isImporting, mutate]);
-  return { file: data, error, isReading: isPending, choose: () => mutate(null), clear: reset };
-}

@@ -73,8 +73,8 @@ test.each([
     "two spellings, one of them blank",
     `Name,Lat,Lon,Position,Note\n012,,,46 54.3N 124 45W,${NOTE}`,
   ],
-])("%s gives the same waypoint", (_, text) => {
-  expect(readMarks("Marks.CSV", text)).toEqual({
+])("%s gives the same waypoint", async (_, text) => {
+  expect(await readMarks("Marks.CSV", text)).toEqual({
     waypoints: [ROCKPILE],
     routes: [],
     tracks: [],
@@ -113,15 +113,16 @@ test.each([
   ],
   ['Lat,Lon,Name\n46,-124,"Reef\n47,-125,Rock', /Row 2 has a quotation mark out of place/],
   ["Lat,Lon\n46.905,\uFFFD124.75", /Row 2.*may have been a minus sign/],
-])("%j is refused with its cause", (text, cause) => {
-  expect(() => readMarks("marks.csv", text)).toThrow(ImportError);
-  expect(() => readMarks("marks.csv", text)).toThrow(cause);
+])("%j is refused with its cause", async (text, cause) => {
+  await expect(readMarks("marks.csv", text)).rejects.toThrow(ImportError);
+  await expect(readMarks("marks.csv", text)).rejects.toThrow(cause);
 });
 
 const read = (text) => readMarks("marks.csv", text);
-const placesIn = (text) => read(text).waypoints.map(({ name, lat, lon }) => [name, lat, lon]);
+const placesIn = async (text) =>
+  (await read(text)).waypoints.map(({ name, lat, lon }) => [name, lat, lon]);
 
-test("every table of a sheet is read, each under its own headings", () => {
+test("every table of a sheet is read, each under its own headings", async () => {
   const sheet = [
     "Unheaded,35.0,-75.0",
     "Name,Lat,Lon\nA,35.1,-75.1\nB,35.2,-75.2\nC,35.3,-75.3\n",
@@ -129,7 +130,7 @@ test("every table of a sheet is read, each under its own headings", () => {
     "Long,Lat,Name\n-75.5,35.5,E",
     "Spot,GPS\nF,35 45N 75 45W",
   ];
-  expect(placesIn(sheet.join("\n"))).toEqual([
+  expect(await placesIn(sheet.join("\n"))).toEqual([
     ["Unheaded", 35, -75],
     ["A", 35.1, -75.1],
     ["B", 35.2, -75.2],
@@ -140,17 +141,17 @@ test("every table of a sheet is read, each under its own headings", () => {
   ]);
 });
 
-test("a mark whose words could be headings is still a mark", () => {
+test("a mark whose words could be headings is still a mark", async () => {
   const sheet =
     "Name,Lat,Lon,From,Good\nReef,46,-124,GPS\nX,46.1,-124.1,Bob,Y\nLong Reef,47,-125,3 lat";
-  expect(placesIn(sheet).map(([name]) => name)).toEqual(["Reef", "X", "Long Reef"]);
+  expect(await placesIn(sheet).map(([name]) => name)).toEqual(["Reef", "X", "Long Reef"]);
 });
 
 test.each(["Fishing Spot", "Reef Name", "Whereabouts"])(
   "names are found under %j, and other columns are kept in the note",
-  (heading) => {
+  async (heading) => {
     const sheet = `#,Species,${heading},Latitude,Longitude,Depth (ft),Notes,Tide\n1,Lingcod,Rockpile,46.1,-124.5,240,Snaggy,`;
-    expect(read(sheet).waypoints).toEqual([
+    expect((await read(sheet)).waypoints).toEqual([
       {
         name: "Rockpile",
         lat: 46.1,
@@ -161,10 +162,10 @@ test.each(["Fishing Spot", "Reef Name", "Whereabouts"])(
   },
 );
 
-test("rows with no position are skipped and listed", () => {
+test("rows with no position are skipped and listed", async () => {
   const sheet =
     "Name,Lat,Lon,Shallow,Deep\nHALIBUT,,\nA,46.1,-124.5\n\nAsk Bob,?,TBD\nLedge,,,40,120\nLat,Lon\n30 fathom line,\n46.2,-124.6";
-  expect(read(sheet)).toMatchObject({
+  expect(await read(sheet)).toMatchObject({
     waypoints: [{ lat: 46.1 }, { lat: 46.2 }],
     skippedRows: [
       { number: 2, text: "HALIBUT" },
@@ -183,32 +184,47 @@ test.each([
   ["Rockpile,46.1,N,124.5,W", 46.1, -124.5],
   ["Rockpile\t46 30N\t124 30W\t07:30", 46.5, -124.5],
   ["Rockpile,46 30N 124 30W", 46.5, -124.5],
-])("with no headings, %j leaves no doubt", (text, lat, lon) => {
-  expect(placesIn(text)).toEqual([["Rockpile", lat, lon]]);
+])("with no headings, %j leaves no doubt", async (text, lat, lon) => {
+  expect(await placesIn(text)).toEqual([["Rockpile", lat, lon]]);
 });
 
-test("degrees and minutes with no W take the home port's, and decimal degrees stay as written", () => {
+test("degrees and minutes with no W take the home port's, and decimal degrees stay as written", async () => {
   const sheet = "Lat,Lon\n46 30,124 45\n13.4,144.6\nLat (DD.MM),Lon (DDD.MM)\n46.30,124.15";
-  expect(readMarks("marks.csv", sheet, { lat: 46.9, lon: -124.1 }).waypoints).toEqual([
+  expect((await readMarks("marks.csv", sheet, { lat: 46.9, lon: -124.1 })).waypoints).toEqual([
     { lat: 46.5, lon: -124.75 },
     { lat: 13.4, lon: 144.6 },
     { lat: 46.5, lon: -124.25 },
   ]);
 });
 
-test("Excel's plain CSV is read, with its unreadable characters left in names", () => {
+test("Excel's plain CSV is read, with its unreadable characters left in names", async () => {
   const sheet = "Name,Lat (°N),Lon (°W)\r\nBob\x92s,46°54.3\x92,124° 45'\r\n";
-  expect(placesIn(Buffer.from(sheet, "latin1"))).toEqual([["Bob\uFFFDs", 46.905, -124.75]]);
-  expect(placesIn(Buffer.from("Name,Lat,Lon\n\uFFFD,46,-124"))).toEqual([["\uFFFD", 46, -124]]);
+  expect(await placesIn(Buffer.from(sheet, "latin1"))).toEqual([["Bob\uFFFDs", 46.905, -124.75]]);
+  expect(await placesIn(Buffer.from("Name,Lat,Lon\n\uFFFD,46,-124"))).toEqual([
+    ["\uFFFD", 46, -124],
+  ]);
 });
 
-test("other formats and oversized files are refused with what to do", () => {
-  expect(() => readMarks("spots.xlsx", "PK")).toThrow(/Save the sheet as CSV/);
-  expect(() => readMarks("spots.usr", "\0")).toThrow(/cannot read ".usr" files/);
-  expect(() => readMarks("spots.csv", "x".repeat(50_000_001))).toThrow(/50 MB/);
-  expect(() => readMarks("spots.csv", `lat,lon\n${"46,-124\n".repeat(100_001)}`)).toThrow(
+test("other formats and oversized files are refused with what to do", async () => {
+  await expect(readMarks("spots.xlsx", "PK")).rejects.toThrow(/Save the sheet as CSV/);
+  await expect(readMarks("spots.usr", "\0")).rejects.toThrow(/cannot read ".usr" files/);
+  await expect(readMarks("spots.csv", "x".repeat(50_000_001))).rejects.toThrow(/50 MB/);
+  await expect(readMarks("spots.csv", `lat,lon\n${"46,-124\n".repeat(100_001)}`)).rejects.toThrow(
     /more than 100,000 waypoints/,
   );
-  expect(() => read("x\n".repeat(200_001))).toThrow(/limit of 200,000 rows/);
-  expect(() => read("x,".repeat(251))).toThrow(/over 250 columns/);
+  await expect(read("x\n".repeat(200_001))).rejects.toThrow(/limit of 200,000 rows/);
+  await expect(read("x,".repeat(251))).rejects.toThrow(/over 250 columns/);
+});
+
+test("a long sheet keeps every quoted line break, and the true number of each row", async () => {
+  const note = `Drift\n${"x".repeat(9000)}`;
+  const rows = `A,46,-124,"Two\r\nlines, ""quoted"""\r\n\r\n`.repeat(1500);
+  const { waypoints, skippedRows } = await read(
+    `Name,Lat,Lon,Note\n${rows}B,47,-125,"${note}"\nEND`,
+  );
+  expect(waypoints.map((one) => one.note)).toEqual([
+    ...Array(1500).fill('Two\nlines, "quoted"'),
+    note,
+  ]);
+  expect(skippedRows).toEqual([{ number: 3003, text: "END" }]);
 });

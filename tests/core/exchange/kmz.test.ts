@@ -6,7 +6,7 @@ const kmlOf = (name, more = "") =>
     `<kml><Placemark><name>${name}</name>${more}<Point><coordinates>-124.5,46.1</coordinates></Point></Placemark></kml>`,
   );
 
-test("every KML in a KMZ is read, whatever the file is called", () => {
+test("every KML in a KMZ is read, whatever the file is called", async () => {
   const kmz = zipSync({
     "files/pin.png": new Uint8Array(100),
     "doc.kml": kmlOf("Peña"),
@@ -14,19 +14,20 @@ test("every KML in a KMZ is read, whatever the file is called", () => {
     "__MACOSX/._doc.kml": new Uint8Array(8),
   });
   for (const name of ["Spots.kmz", "Attachment"]) {
-    expect(readMarks(name, kmz).waypoints).toEqual([
+    expect((await readMarks(name, kmz)).waypoints).toEqual([
       { name: "Peña", lat: 46.1, lon: -124.5 },
       { name: "Rockpile", lat: 46.1, lon: -124.5 },
     ]);
   }
 });
 
-test("the columns of a map made from a spreadsheet are kept in the note", () => {
+test("the columns of a map made from a spreadsheet are kept in the note", async () => {
   const columns = `<description>Snaggy</description><ExtendedData>
     <Data name="Depth"><value>240</value></Data><Data name="Tide"><value/></Data>
     <SchemaData><SimpleData name="Species">Lingcod</SimpleData></SchemaData>
   </ExtendedData>`;
-  const [{ note }] = readMarks("a.kmz", zipSync({ "doc.kml": kmlOf("A", columns) })).waypoints;
+  const [{ note }] = (await readMarks("a.kmz", zipSync({ "doc.kml": kmlOf("A", columns) })))
+    .waypoints;
   expect(note).toBe("Snaggy\nDepth: 240\nSpecies: Lingcod");
 });
 
@@ -34,6 +35,6 @@ test.each([
   ["with no KML", zipSync({ "a.png": new Uint8Array(9) }), /holds no KML/],
   ["cut short", zipSync({ "doc.kml": kmlOf("A") }).slice(0, 90), /damaged or cut short/],
   ["too large to unpack", zipSync({ "a.kml": new Uint8Array(50_000_001) }, { level: 1 }), /50 MB/],
-])("a KMZ %s is refused", (_, kmz, cause) => {
-  expect(() => readMarks("a.kmz", kmz)).toThrow(cause);
+])("a KMZ %s is refused", async (_, kmz, cause) => {
+  await expect(readMarks("a.kmz", kmz)).rejects.toThrow(cause);
 });

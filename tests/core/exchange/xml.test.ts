@@ -1,5 +1,6 @@
 import { type Marks, ImportError, readMarks, writeGpx } from "@core/exchange";
 import fc from "fast-check";
+import { strToU8 } from "fflate";
 
 const MORNING = Date.UTC(2027, 7, 14, 13);
 const gpx = (body) => `<?xml version="1.0"?>\n<gpx version="1.1">\n${body}\n</gpx>`;
@@ -7,13 +8,13 @@ const kml = (body) =>
   `<kml xmlns:gx="http://www.google.com/kml/ext/2.2">\n<Document>${body}</Document></kml>`;
 const trkpt = (lat) => `<trkpt lat="${lat}" lon="-125"/>`;
 
-test("GPX keeps names as text, and skips what is empty", () => {
+test("GPX keeps names as text, and skips what is empty", async () => {
   const text = gpx(`
     <wpt lon="-124.75" lat=" 46,905 "><name>012</name><cmt>012</cmt><desc>Caf&#233; &amp;amp; <![CDATA[<b>reef</b>]]></desc></wpt>
     <wpt lat="46" lon="-124"><name>true</name><extensions><x:name xmlns:x="x">Other</x:name></extensions></wpt>
     <rte/><trk><trkseg/></trk>
     <trk><name>1e3</name><trkseg> </trkseg><trkseg>${trkpt(46)}</trkseg><trkseg/><trkseg>${trkpt(47)}</trkseg></trk>`);
-  expect(readMarks("export", `\uFEFF\r\n${text}`)).toEqual({
+  expect(await readMarks("export", `\uFEFF\r\n${text}`)).toEqual({
     waypoints: [
       { lat: 46.905, lon: -124.75, name: "012", note: "Café &amp; <b>reef</b>" },
       { lat: 46, lon: -124, name: "true" },
@@ -32,15 +33,15 @@ test.each([
   ["1970-01-01T00:00:01Z", undefined],
   ["0001-01-01T00:00:00Z", undefined],
   ["08/09/2027", undefined],
-])("the time %s is read as %s", (text, time) => {
-  const { waypoints } = readMarks(
+])("the time %s is read as %s", async (text, time) => {
+  const { waypoints } = await readMarks(
     "a.gpx",
     gpx(`<wpt lat="46" lon="-124"><time>${text}</time></wpt>`),
   );
   expect(waypoints[0].time).toBe(time);
 });
 
-test("KML is read longitude first, from folders at any depth", () => {
+test("KML is read longitude first, from folders at any depth", async () => {
   const ring = (corners) => `<LinearRing><coordinates>${corners}</coordinates></LinearRing>`;
   const text = kml(`
     <Folder><name>Not a mark</name><Folder><Placemark><name>007</name><description>Lings</description>
@@ -58,7 +59,7 @@ test("KML is read longitude first, from folders at any depth", () => {
     [47, -125],
     [46, -124],
   ].map(([lat, lon]) => ({ lat, lon }));
-  expect(readMarks("a.kml", text)).toEqual({
+  expect(await readMarks("a.kml", text)).toEqual({
     waypoints: [{ lat: 46.905, lon: -124.75, name: "007", note: "Lings" }],
     routes: [{ name: "007", note: "Lings", points: [a, b] }],
     zones: [{ polygon: [a, b, c] }],
@@ -68,7 +69,11 @@ test("KML is read longitude first, from folders at any depth", () => {
 
 test.each([
   [gpx('<wpt lat="46" lon="-124"/>').slice(0, -7), /damaged or cut short/],
-  [gpx("<wpt><name>Bob & Al</name></wpt>"), /damaged or cut short, at line 3/],
+  [gpx("<wpt><name>Bob</wpt>"), /damaged or cut short, at line 3/],
+  [gpx("<a>".repeat(200)), /nested over 100 deep/],
+  [`<!DOCTYPE gpx [<!ENTITY a "b">]>${gpx("")}`, /its own entities/],
+  [gpx("") + gpx(""), /several files joined/],
+  ["Name,Lat,Lon", /damaged/],
   [
     gpx('<wpt lat="46" lon="-124"/>\n<wpt lat="96" lon="-124"/>'),
     /Line 4, "96, -124": The latitude cannot/,
@@ -85,12 +90,49 @@ test.each([
   [kml("<Placemark><Point/></Placemark>"), /Line 2: A point needs exactly one position/],
   [kml("<NetworkLink/>"), /holds no waypoints/],
   ["<html><body>Sign in</body></html>", /neither GPX nor KML/],
-])("%j is refused with its cause", (text, cause) => {
-  expect(() => readMarks("marks.xml", text)).toThrow(ImportError);
-  expect(() => readMarks("marks.xml", text)).toThrow(cause);
+])("%j is refused with its cause", async (text, cause) => {
+  await expect(readMarks("marks.xml", text)).rejects.toThrow(ImportError);
+  await expect(readMarks("marks.xml", text)).rejects.toThrow(cause);
 });
 
-test("an export reads back the same, whatever its names hold", () => {
+test.each([
+  ["a bare ampersand", '<wpt lat="46" lon="-124"><name>Bob & Al</name></wpt>', "Bob & Al"],
+  ["spaces around =", `<wpt lat = "46"\n lon= '-124' ><name>A</name></wpt>`, "A"],
+  ["an accented tag", '<wpt lat="46" lon="-124"><name>A</name><ogr:Año>9</ogr:Año></wpt>', "A"],
+  ["entities", '<wpt lat="46" lon="-124"><name>40&deg; &#x1F41F;</name></wpt>', "40° 🐟"],
+])("a file with %s reads as a clean one does", async (_, body, name) => {
+  expect((await readMarks("a.gpx", gpx(body))).waypoints).toEqual([{ lat: 46, lon: -124, name }]);
+});
+
+describe("a file of many pieces", () => {
+  const mark = `<!-- <wpt> -->\r\n<wpt a=">"\r\n lat="46" lon="-124"><name>🐟é&amp;</name><desc><![CDATA[<wpt>\r\nb]]></desc></wpt>\r\n`;
+  const bytesOf = (body) => strToU8(gpx(body));
+
+  test("reads the same wherever the pieces are cut", async () => {
+    for (let shift = 0; shift < strToU8(mark).length; shift++) {
+      const { waypoints } = await readMarks("a.gpx", bytesOf(" ".repeat(shift) + mark.repeat(150)));
+      expect(waypoints.map(({ name, note }) => name + note).join()).toBe(
+        Array(150).fill("🐟é&<wpt>\nb").join(),
+      );
+    }
+  });
+
+  test("names the true line of a late fault", async () => {
+    const file = bytesOf(`${mark.repeat(1000)}<wpt lat="96" lon="0"/>`);
+    await expect(readMarks("a.gpx", file)).rejects.toThrow(/^Line 4003,/);
+  });
+
+  test("reports rising progress, and stops where it is told to", async () => {
+    const shares = [];
+    const reading = readMarks("a.gpx", bytesOf(mark.repeat(2000)), undefined, async (share) => {
+      if (shares.push(share) === 5) throw new Error("Stopped");
+    });
+    await expect(reading).rejects.toThrow("Stopped");
+    expect(shares.map((share) => Math.round(share * 14))).toEqual([0, 1, 2, 3, 4]);
+  });
+});
+
+test("an export reads back the same, whatever its names hold", async () => {
   const pieces = fc.constantFrom(
     "<",
     ">",
@@ -109,8 +151,8 @@ test("an export reads back the same, whatever its names hold", () => {
     "🐟",
   );
   const words = fc.string({ unit: pieces, minLength: 1 }).map((text) => text.trim() || "0");
-  fc.assert(
-    fc.property(words, (name) => {
+  await fc.assert(
+    fc.asyncProperty(words, async (name) => {
       const corners = [46, 46.5, 47.000001].map((lat) => ({ lat, lon: -124.123456 }));
       const marks: Marks = {
         waypoints: [{ ...corners[0], name, note: `${name}!`, time: MORNING + 1 }],
@@ -118,7 +160,7 @@ test("an export reads back the same, whatever its names hold", () => {
         tracks: [{ name, segments: [corners, [{ ...corners[1], time: MORNING }]] }],
         zones: [{ name, polygon: corners }],
       };
-      expect(readMarks("a.gpx", writeGpx(marks))).toEqual(marks);
+      expect(await readMarks("a.gpx", writeGpx(marks))).toEqual(marks);
     }),
     { seed: 6 },
   );

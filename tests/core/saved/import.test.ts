@@ -78,9 +78,9 @@ test("marks made in the app are known again in their export, which rounds them",
   const zones = await app.create("zones", [
     { name: "Pen", color: "red", polygon: [1, 2, 3].map(fine) },
   ]);
-  expect(await importInto(app, readMarks("a.gpx", writeGpx({ waypoints, zones })))).toMatchObject(
-    NOTHING,
-  );
+  expect(
+    await importInto(app, await readMarks("a.gpx", writeGpx({ waypoints, zones }))),
+  ).toMatchObject(NOTHING);
 });
 
 test("a route's points become waypoints, and no distinct mark or note is dropped", async () => {
@@ -231,7 +231,7 @@ test.each([true, false])(
 
 test("a plan names each text that has an unreadable character", async () => {
   const sheet = "Name,Lat,Lon,Notes,Temp\nBob\x92s,46°6'N,124°30'W,Fine,58°F\nB,46.2,-124.5";
-  const marks = readMarks("excel.csv", Buffer.from(sheet, "latin1"));
+  const marks = await readMarks("excel.csv", Buffer.from(sheet, "latin1"));
   const { garbledTexts } = await importInto(launchOn(freshDevice()), marks);
   expect(garbledTexts).toEqual(["Bob\uFFFDs", "Temp: 58\uFFFDF"]);
 });

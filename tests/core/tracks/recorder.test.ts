@@ -209,7 +209,7 @@ test("a journal that cannot be understood is set aside", async () => {
 test("importing a recorded track's own export adds nothing", async () => {
   const { app, points } = await record([...run(0, 300), ...run(900, 1200)]);
   const segments = segmentsOf(points.map((point) => ({ ...point, time: point.t })));
-  const marks = readMarks("a.gpx", writeGpx({ tracks: [{ segments }] }));
+  const marks = await readMarks("a.gpx", writeGpx({ tracks: [{ segments }] }));
   expect(await planImport(marks, await holdingsOf(app), NO_CHOICES, MORNING)).toMatchObject({
     tracks: [],
     knownCount: 1,

@@ -38,8 +38,8 @@ const trip: any = {
   route: [ENTRANCE, BEND, ...STOPS.map(({ lat, lon }) => ({ lat, lon })), ENTRANCE],
 };
 
-test("every name on the plotter is short and dated, and one place has one name", () => {
-  const { waypoints, routes } = readMarks("trip.gpx", tripGpx(trip));
+test("every name on the plotter is short and dated, and one place has one name", async () => {
+  const { waypoints, routes } = await readMarks("trip.gpx", tripGpx(trip));
   expect(waypoints).toMatchObject([
     { name: "0821-1", note: "Color edge. Bait.", lat: 46.5 },
     { name: "0821-2", note: "Dad’s <hole>." },
