@@ -144,7 +144,7 @@ test("every table of a sheet is read, each under its own headings", async () => 
 test("a mark whose words could be headings is still a mark", async () => {
   const sheet =
     "Name,Lat,Lon,From,Good\nReef,46,-124,GPS\nX,46.1,-124.1,Bob,Y\nLong Reef,47,-125,3 lat";
-  expect(await placesIn(sheet).map(([name]) => name)).toEqual(["Reef", "X", "Long Reef"]);
+  expect((await placesIn(sheet)).map(([name]) => name)).toEqual(["Reef", "X", "Long Reef"]);
 });
 
 test.each(["Fishing Spot", "Reef Name", "Whereabouts"])(
