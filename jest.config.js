@@ -14,8 +14,8 @@ const moduleNameMapper = {
 const ES_MODULES = [
   "@exodus",
   "@neaps",
+  "@nodable",
   "d3-",
-  "entities",
   "saxen",
   "internmap",
   "flatbush",

@@ -13,10 +13,10 @@ type LongWork = (beforeStep: BeforeStep) => Promise<void>;
 
 /** Takes each element of one name as it ends, so that a large file never stands whole in memory. */
 export interface ElementReader {
-  /** The names that its parent may have. Anywhere else it stays in the tree. */
-  within: string[];
+  /** The names that its parent may have, if not any. Anywhere else it stays in the tree. */
+  within?: string[];
   /** It may return long work, which is then done in steps before the file is read further. */
-  read(element: Element): LongWork | void;
+  read(element: Element, parent: Element): LongWork | void;
 }
 
 /** Chooses the readers, by element name, for a top element that has just begun. It may throw. */
@@ -44,7 +44,7 @@ export async function parseXml(
 }
 
 /** saxen refuses a tag such as `<ogr:Año>`, in which a GIS exports a column. No such tag is read. */
-const ACCENTED_TAG = /<\/?[A-Za-z][\w:.-]*[^\0-\x7F][^\s/>]*(?=\/?>)/g;
+const ACCENTED_TAG = /<\/?[\w:.-]*[^\0-\x7F][^\s/<>]*(?=\s*\/?>|\s+[\w:]+=["'])/g;
 const toAscii = (tag: string) => tag.replace(/[^\0-\x7F]/g, "_");
 
 function createTreeBuilder(chooseReaders: ChooseReaders) {
@@ -76,8 +76,9 @@ function createTreeBuilder(chooseReaders: ChooseReaders) {
     current = path[--depth];
     const children = (current.children ??= []);
     const reader = readers.get(element.name);
-    if (!reader?.within.includes(current.name)) return void children.push(element);
-    const work = reader.read(element);
+    if (!reader || reader.within?.includes(current.name) === false)
+      return void children.push(element);
+    const work = reader.read(element, current);
     if (work) longWork.push(work);
   }
 

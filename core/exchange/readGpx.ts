@@ -53,8 +53,8 @@ function readMark(element: Element): MarkPoint {
 /** Plotters keep a note in `desc` or in `cmt`, and converters copy the name into both. */
 function readTexts(element: Element): Pick<MarkPoint, "name" | "note"> {
   const name = textOf(element, "name");
-  const notes = [textOf(element, "desc"), textOf(element, "cmt")].filter(
-    (note) => note && note !== name,
-  );
-  return { name, note: notes.length > 1 ? uniq(notes).join("\n") : notes[0] };
+  const texts = [textOf(element, "desc"), textOf(element, "cmt")];
+  if (!texts[0] && !texts[1]) return { name, note: undefined };
+  const notes = uniq(texts).filter((text) => text && text !== name);
+  return { name, note: notes.join("\n") || undefined };
 }

@@ -3,12 +3,25 @@ import type { BeforeStep } from "../util/steps";
 import { cornersOf, type MarkPoint, type Marks } from "./marks";
 import type { ElementReader } from "./parseXml";
 import { ImportError, quoted } from "./refusals";
-import { attributeOf, childrenOf, type Element, positionIn, readTime, textOf } from "./xml";
+import {
+  attributeOf,
+  childOf,
+  childrenOf,
+  type Element,
+  positionIn,
+  readTime,
+  textOf,
+} from "./xml";
 
+const FOLDERS = ["kml", "Document", "Folder"];
 const IN_PLACEMARK = ["Placemark", "MultiGeometry", "MultiTrack"];
 const TUPLES_PER_STEP = 200;
 /** One position. KML allows no space beside a comma, but Google Earth takes one, so people write it. */
 const TUPLE = /\S[^\s,]*(?:\s*,\s*[^\s,]*)*/g;
+
+function noShapes(): { spots: LatLon[]; lines: Element[]; segments: MarkPoint[][] } {
+  return { spots: [], lines: [], segments: [] };
+}
 
 /**
  * Reads KML into `marks`. A Point is a waypoint, a LineString a route, a gx:Track a track and a
@@ -16,24 +29,22 @@ const TUPLE = /\S[^\s,]*(?:\s*,\s*[^\s,]*)*/g;
  */
 export function kmlReaders(marks: Marks): Record<string, ElementReader> {
   // What the placemark that is being read holds so far. Its name may come after them.
-  let spots: LatLon[] = [];
-  let lines: Element[] = [];
-  let segments: MarkPoint[][] = [];
+  let held = noShapes();
   const track = createTrackReader();
 
-  function endPlacemark(placemark: Element) {
+  function endPlacemark(placemark: Element, parent: Element) {
+    const { spots, lines, segments } = held;
+    held = noShapes();
+    // One that stands elsewhere, as in a tour, only moves another.
+    if (!FOLDERS.includes(parent.name)) return;
     const name = textOf(placemark, "name");
     const note = noteOf(placemark);
-    const stamps = childrenOf(placemark, "TimeStamp");
-    const time = stamps.length > 0 ? readTime(textOf(stamps[0], "when")) : undefined;
+    const stamp = childOf(placemark, "TimeStamp");
+    const time = stamp && readTime(textOf(stamp, "when"));
     spots.forEach(({ lat, lon }) => marks.waypoints.push({ lat, lon, name, note, time }));
     if (segments.length > 0) marks.tracks.push({ name, segments });
-    const unread = lines;
-    spots = [];
-    lines = [];
-    segments = [];
-    if (unread.length > 0)
-      return (beforeStep: BeforeStep) => addLines(unread, { name, note }, beforeStep);
+    if (lines.length > 0)
+      return (beforeStep: BeforeStep) => addLines(lines, { name, note }, beforeStep);
   }
 
   async function addLines(unread: Element[], texts: Partial<MarkPoint>, beforeStep: BeforeStep) {
@@ -47,16 +58,16 @@ export function kmlReaders(marks: Marks): Record<string, ElementReader> {
 
   function endTrack(element: Element) {
     const points = track.end(element);
-    if (points.length > 0) segments.push(points);
+    if (points.length > 0) held.segments.push(points);
   }
 
   return {
-    Placemark: { within: ["kml", "Document", "Folder"], read: endPlacemark },
-    Point: { within: IN_PLACEMARK, read: (point) => void spots.push(readPoint(point)) },
-    LineString: { within: IN_PLACEMARK, read: (line) => void lines.push(line) },
+    Placemark: { read: endPlacemark },
+    Point: { within: IN_PLACEMARK, read: (point) => void held.spots.push(readPoint(point)) },
+    LineString: { within: IN_PLACEMARK, read: (line) => void held.lines.push(line) },
     LinearRing: {
       within: [...IN_PLACEMARK, "outerBoundaryIs"],
-      read: (ring) => void lines.push(ring),
+      read: (ring) => void held.lines.push(ring),
     },
     Track: { within: IN_PLACEMARK, read: endTrack },
     when: { within: ["Track"], read: track.addTime },
@@ -100,25 +111,23 @@ function createTrackReader() {
  */
 function noteOf(placemark: Element): string | undefined {
   const description = textOf(placemark, "description");
-  const tables = childrenOf(placemark, "ExtendedData");
-  if (tables.length === 0) return description;
-  const columns = tables
-    .flatMap((table) => [
-      ...childrenOf(table, "Data"),
-      ...childrenOf(table, "SchemaData", "SimpleData"),
-    ])
-    .map((data) => {
-      const value = textOf(data, "value") ?? textOf(data);
-      const heading = textOf(data, "displayName") ?? attributeOf(data, "name");
-      return value && heading ? `${heading}: ${value}` : value;
-    });
+  const table = childOf(placemark, "ExtendedData");
+  if (!table) return description;
+  const columns = [
+    ...childrenOf(table, "Data"),
+    ...childrenOf(table, "SchemaData", "SimpleData"),
+  ].map((data) => {
+    const value = textOf(data, "value") ?? textOf(data);
+    const heading = textOf(data, "displayName") ?? attributeOf(data, "name");
+    return value && heading ? `${heading}: ${value}` : value;
+  });
   return [description, ...columns].filter(Boolean).join("\n") || undefined;
 }
 
 function readPoint(point: Element): LatLon {
-  const found = childrenOf(point, "coordinates");
-  const tuples = found.length === 1 && textOf(found[0])?.match(TUPLE);
-  if (tuples && tuples.length === 1) return readTuple(tuples[0].split(","), found[0]);
+  const coordinates = childOf(point, "coordinates");
+  const tuples = coordinates && textOf(coordinates)?.match(TUPLE);
+  if (coordinates && tuples?.length === 1) return readTuple(tuples[0].split(","), coordinates);
   throw new ImportError(`Line ${point.line}: A point needs exactly one position.`);
 }
 

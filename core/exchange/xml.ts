@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from "entities/decode";
+import { COMMON_HTML, CURRENCY, EntityDecoder } from "@nodable/entities";
 import type { LatLon } from "../geo";
 import { parseAngles } from "../position";
 import { DAY_MS, LAST_INSTANT } from "../time";
@@ -16,6 +16,8 @@ export interface Element {
   children?: Element[];
 }
 
+/** A mark's id rests on its name, so decoding more entities would import some marks a second time. */
+const entities = new EntityDecoder({ namedEntities: { ...COMMON_HTML, ...CURRENCY } });
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)?(?:Z|([-+]\d\d):?(\d\d))?$/;
 /** The spelling that nearly every plotter uses, which `Date.parse` takes as it is. */
 const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d\d\d)?Z$/;
@@ -29,21 +31,27 @@ export function childrenOf(parent: Element, name: string, ...deeper: string[]): 
 
 /** An element's own text, with any spaces around it. */
 export function wholeTextOf({ text }: Element): string {
-  return text.includes("&") ? decodeHTMLStrict(text) : text;
+  return text.includes("&") ? entities.decode(text) : text;
 }
 
 /** An element's own text, or that of its first child of a name. Undefined if it is missing or blank. */
 export function textOf(element: Element, name?: string): string | undefined {
-  return name ? findText(element.children, name) : wholeTextOf(element).trim() || undefined;
+  const holder = name ? childOf(element, name) : element;
+  return (holder && wholeTextOf(holder).trim()) || undefined;
 }
 
 export function attributeOf({ attributes }: Element, name: string): string | undefined {
-  return findText(attributes, name);
+  const attribute = findNamed(attributes, name);
+  return attribute && textOf(attribute);
 }
 
-function findText(elements: readonly Element[] | undefined, name: string): string | undefined {
+export function childOf({ children }: Element, name: string): Element | undefined {
+  return findNamed(children, name);
+}
+
+function findNamed(elements: readonly Element[] | undefined, name: string): Element | undefined {
   for (let index = 0; elements && index < elements.length; index++)
-    if (elements[index].name === name) return textOf(elements[index]);
+    if (elements[index].name === name) return elements[index];
 }
 
 /** Reads a position that an element holds. A refusal names its line. */

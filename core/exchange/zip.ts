@@ -2,6 +2,7 @@
 // searching for the next header. This reads the directory instead, and then one entry at a time.
 
 import { buf as crc32 } from "crc-32";
+import { range } from "es-toolkit/math";
 import { Inflate, strFromU8 } from "fflate";
 import { type BeforeStep, NONSTOP } from "../util/steps";
 import { ImportError, quoted } from "./refusals";
@@ -19,9 +20,11 @@ export interface ZipEntry {
   read(beforeStep?: BeforeStep): Promise<Uint8Array>;
 }
 
-const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50 };
-const HEADER_BYTES = { file: 30, listing: 46, end: 22 };
+const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50, zip64End: 0x06064b50 };
+const HEADER_BYTES = { file: 30, listing: 46, end: 22, zip64End: 76 };
 const STORED_METHOD = 0;
+/** Stands for a number that is in a ZIP64 record, which some programs write for any file. */
+const SEE_ZIP64 = 0xffffffff;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** About how much is unpacked in a step. */
@@ -51,6 +54,9 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
 
     at += HEADER_BYTES.listing;
     const name = strFromU8(directory.subarray(at, at + short(28)));
+    const wide = readWideFields(directory.subarray(at + short(28), at + short(28) + short(30)));
+    const field = (offset: number) =>
+      long(offset) === SEE_ZIP64 ? (wide.shift() ?? SEE_ZIP64) : long(offset);
     at += short(28) + short(30) + short(32);
     if (/^[/\\]|(^|[/\\])\.\.([/\\]|$)/.test(name)) {
       throw new ImportError(`This file holds a path that leads outside it: ${quoted(name)}.`);
@@ -58,9 +64,9 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
     const listing = {
       method: short(10),
       checksum: long(16),
-      packedSize: long(20),
-      size: long(24),
-      offset: long(42),
+      size: field(24),
+      packedSize: field(20),
+      offset: field(42),
     };
     const read = (beforeStep = NONSTOP) => readEntry(source, listing, beforeStep);
     entries.set(name, { name, size: listing.size, read });
@@ -68,14 +74,27 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
   return entries;
 }
 
+/** The low halves of an entry's ZIP64 numbers: its size, packed size and offset, as far as it has them. */
+function readWideFields(extras: Uint8Array): number[] {
+  const view = viewOf(extras);
+  for (let at = 0; at + 4 <= extras.length; at += 4 + view.getUint16(at + 2, true)) {
+    const end = Math.min(extras.length, at + 4 + view.getUint16(at + 2, true));
+    if (view.getUint16(at, true) === 1)
+      return range(at + 4, end - 7, 8).map((offset) => view.getUint32(offset, true));
+  }
+  return [];
+}
+
 async function readDirectory(source: ByteSource): Promise<Uint8Array> {
   const length = Math.min(source.size, HEADER_BYTES.end + MAX_COMMENT_BYTES);
   const tail = viewOf(await readExactly(source, source.size - length, length));
   for (let at = length - HEADER_BYTES.end; at >= 0; at--) {
     if (tail.getUint32(at, true) !== SIGNATURES.end) continue;
-    const size = tail.getUint32(at + 12, true);
+    const wideAt = at - HEADER_BYTES.zip64End;
+    const isWide = wideAt >= 0 && tail.getUint32(wideAt, true) === SIGNATURES.zip64End;
+    const size = tail.getUint32(isWide ? wideAt + 40 : at + 12, true);
     if (size > MAX_DIRECTORY_BYTES) throw new ImportError("This file holds too many others.");
-    return readExactly(source, tail.getUint32(at + 16, true), size);
+    return readExactly(source, tail.getUint32(isWide ? wideAt + 48 : at + 16, true), size);
   }
   throw damaged();
 }

@@ -1,5 +1,5 @@
 import { readMarks } from "@core/exchange";
-import { strToU8, zipSync } from "fflate";
+import { strFromU8, strToU8, zipSync } from "fflate";
 
 const kmlOf = (name, more = "") =>
   strToU8(
@@ -37,4 +37,23 @@ test.each([
   ["too large to unpack", zipSync({ "a.kml": new Uint8Array(50_000_001) }, { level: 1 }), /50 MB/],
 ])("a KMZ %s is refused", async (_, kmz, cause) => {
   await expect(readMarks("a.kmz", kmz)).rejects.toThrow(cause);
+});
+
+test("a small KMZ with ZIP64 records, as Python's zipfile wrote it, is read", async () => {
+  const kmz = Buffer.from(
+    "UEsDBC0AAAAAAAAAIQDlwHg+//////////8HABQAZG9jLmttbAEAEABXAAAAAAAAAFcAAAAAAAAAPGttbD48UGxhY2VtYXJrPjxQb2ludD48Y29vcmRpbmF0ZXM+LTEyNC41LDQ2LjE8L2Nvb3JkaW5hdGVzPjwvUG9pbnQ+PC9QbGFjZW1hcms+PC9rbWw+UEsBAi0DLQAAAAAAAAAhAOXAeD7//////////wcAFAAAAAAAAAAAAIABAAAAAGRvYy5rbWwBABAAVwAAAAAAAABXAAAAAAAAAFBLBgYsAAAAAAAAAC0ALQAAAAAAAAAAAAEAAAAAAAAAAQAAAAAAAABJAAAAAAAAAJAAAAAAAAAAUEsGBwAAAADZAAAAAAAAAAEAAABQSwUGAAAAAAEAAQD//////////wAA",
+    "base64",
+  );
+  expect((await readMarks("a.kmz", kmz)).waypoints).toEqual([{ lat: 46.1, lon: -124.5 }]);
+});
+
+test("a placemark that a tour only moves is no mark", async () => {
+  const moved = "<Placemark><Point><coordinates>-125,47</coordinates></Point></Placemark>";
+  const text = strFromU8(kmlOf("Rock")).replace(
+    "<kml>",
+    `<kml><Tour><Change>${moved}</Change></Tour>`,
+  );
+  expect((await readMarks("a.kml", text)).waypoints).toEqual([
+    { name: "Rock", lat: 46.1, lon: -124.5 },
+  ]);
 });

@@ -98,7 +98,11 @@ test.each([
 test.each([
   ["a bare ampersand", '<wpt lat="46" lon="-124"><name>Bob & Al</name></wpt>', "Bob & Al"],
   ["spaces around =", `<wpt lat = "46"\n lon= '-124' ><name>A</name></wpt>`, "A"],
-  ["an accented tag", '<wpt lat="46" lon="-124"><name>A</name><ogr:Año>9</ogr:Año></wpt>', "A"],
+  [
+    "an accented tag",
+    '<wpt lat="46" lon="-124"><name>A</name><ogr:Año t="1">9</ogr:Año><Área/></wpt>',
+    "A",
+  ],
   ["entities", '<wpt lat="46" lon="-124"><name>40&deg; &#x1F41F;</name></wpt>', "40° 🐟"],
 ])("a file with %s reads as a clean one does", async (_, body, name) => {
   expect((await readMarks("a.gpx", gpx(body))).waypoints).toEqual([{ lat: 46, lon: -124, name }]);
