@@ -14,7 +14,9 @@ const moduleNameMapper = {
 const ES_MODULES = [
   "@exodus",
   "@neaps",
+  "@nodable",
   "d3-",
+  "saxen",
   "internmap",
   "flatbush",
   "flatqueue",

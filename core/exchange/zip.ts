@@ -2,7 +2,9 @@
 // searching for the next header. This reads the directory instead, and then one entry at a time.
 
 import { buf as crc32 } from "crc-32";
+import { range } from "es-toolkit/math";
 import { Inflate, strFromU8 } from "fflate";
+import { type BeforeStep, NONSTOP } from "../util/steps";
 import { ImportError, quoted } from "./refusals";
 
 /** A file that is read a part at a time. */
@@ -15,16 +17,18 @@ export interface ZipEntry {
   name: string;
   /** Its size when unpacked. Check it before calling `read`, which never gives more. */
   size: number;
-  read(): Promise<Uint8Array>;
+  read(beforeStep?: BeforeStep): Promise<Uint8Array>;
 }
 
-const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50 };
-const HEADER_BYTES = { file: 30, listing: 46, end: 22 };
+const SIGNATURES = { file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50, zip64End: 0x06064b50 };
+const HEADER_BYTES = { file: 30, listing: 46, end: 22, zip64End: 76 };
 const STORED_METHOD = 0;
+/** Stands for a number that is in a ZIP64 record, which some programs write for any file. */
+const SEE_ZIP64 = 0xffffffff;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
-/** How much is unpacked between checks of the size. It can come to a thousand times as much. */
-const INFLATE_STEP_BYTES = 16_384;
+/** About how much is unpacked in a step. */
+const STEP_BYTES = 65_536;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const damaged = () => new ImportError("This file is damaged or cut short.");
@@ -50,6 +54,9 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
 
     at += HEADER_BYTES.listing;
     const name = strFromU8(directory.subarray(at, at + short(28)));
+    const wide = readWideFields(directory.subarray(at + short(28), at + short(28) + short(30)));
+    const field = (offset: number) =>
+      long(offset) === SEE_ZIP64 ? (wide.shift() ?? SEE_ZIP64) : long(offset);
     at += short(28) + short(30) + short(32);
     if (/^[/\\]|(^|[/\\])\.\.([/\\]|$)/.test(name)) {
       throw new ImportError(`This file holds a path that leads outside it: ${quoted(name)}.`);
@@ -57,13 +64,25 @@ export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>
     const listing = {
       method: short(10),
       checksum: long(16),
-      packedSize: long(20),
-      size: long(24),
-      offset: long(42),
+      size: field(24),
+      packedSize: field(20),
+      offset: field(42),
     };
-    entries.set(name, { name, size: listing.size, read: () => readEntry(source, listing) });
+    const read = (beforeStep = NONSTOP) => readEntry(source, listing, beforeStep);
+    entries.set(name, { name, size: listing.size, read });
   }
   return entries;
+}
+
+/** The low halves of an entry's ZIP64 numbers: its size, packed size and offset, as far as it has them. */
+function readWideFields(extras: Uint8Array): number[] {
+  const view = viewOf(extras);
+  for (let at = 0; at + 4 <= extras.length; at += 4 + view.getUint16(at + 2, true)) {
+    const end = Math.min(extras.length, at + 4 + view.getUint16(at + 2, true));
+    if (view.getUint16(at, true) === 1)
+      return range(at + 4, end - 7, 8).map((offset) => view.getUint32(offset, true));
+  }
+  return [];
 }
 
 async function readDirectory(source: ByteSource): Promise<Uint8Array> {
@@ -71,9 +90,11 @@ async function readDirectory(source: ByteSource): Promise<Uint8Array> {
   const tail = viewOf(await readExactly(source, source.size - length, length));
   for (let at = length - HEADER_BYTES.end; at >= 0; at--) {
     if (tail.getUint32(at, true) !== SIGNATURES.end) continue;
-    const size = tail.getUint32(at + 12, true);
+    const wideAt = at - HEADER_BYTES.zip64End;
+    const isWide = wideAt >= 0 && tail.getUint32(wideAt, true) === SIGNATURES.zip64End;
+    const size = tail.getUint32(isWide ? wideAt + 40 : at + 12, true);
     if (size > MAX_DIRECTORY_BYTES) throw new ImportError("This file holds too many others.");
-    return readExactly(source, tail.getUint32(at + 16, true), size);
+    return readExactly(source, tail.getUint32(isWide ? wideAt + 48 : at + 16, true), size);
   }
   throw damaged();
 }
@@ -81,6 +102,7 @@ async function readDirectory(source: ByteSource): Promise<Uint8Array> {
 async function readEntry(
   source: ByteSource,
   listing: Record<"method" | "checksum" | "packedSize" | "size" | "offset", number>,
+  beforeStep: BeforeStep,
 ): Promise<Uint8Array> {
   const { method, checksum, packedSize, size, offset } = listing;
   if (packedSize > 2 * size + 100) throw damaged();
@@ -88,27 +110,26 @@ async function readEntry(
   const start =
     offset + HEADER_BYTES.file + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(source, start, packedSize);
-  const bytes = method === STORED_METHOD ? packed : inflateUpTo(packed, size);
-  if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum) throw damaged();
-  return bytes;
-}
 
-/** Unpacks into `size` bytes, and gives up as soon as they overflow. */
-function inflateUpTo(packed: Uint8Array, size: number): Uint8Array {
   const bytes = new Uint8Array(size);
-  let filled = 0;
-  const inflater = new Inflate((part) => {
+  let [filled, sum] = [0, 0];
+  // It throws as soon as there is more than the directory said.
+  function append(part: Uint8Array) {
     bytes.set(part, filled);
     filled += part.length;
-  });
-  try {
-    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
-      const end = at + INFLATE_STEP_BYTES;
-      inflater.push(packed.subarray(at, end), end >= packed.length);
-    }
-  } catch {
-    throw damaged();
+    sum = crc32(part, sum);
   }
+  const unpacker = method === STORED_METHOD ? { push: append } : new Inflate(append);
+  const stepLength = Math.ceil((STEP_BYTES * packedSize) / Math.max(size, 1));
+  for (let at = 0; at < packedSize; at += stepLength) {
+    await beforeStep(at / packedSize);
+    try {
+      unpacker.push(packed.subarray(at, at + stepLength), at + stepLength >= packedSize);
+    } catch {
+      throw damaged();
+    }
+  }
+  if (filled !== size || sum >>> 0 !== checksum) throw damaged();
   return bytes;
 }
 
