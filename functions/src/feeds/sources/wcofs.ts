@@ -50,8 +50,7 @@ async function openRun(host: Host, pattern: string, run: number, bounds: Bounds)
       step: hour > 0 ? stepName("f", hour) : stepName("n", hour + NOWCAST_HOURS),
     });
   const lastPath = pathAt(CYCLE.steps.last);
-  const lastFile = lastPath;
-  expectListed(await listedBeside(host, lastFile), lastFile);
+  expectListed(await listedBeside(host, lastPath), lastPath);
 
   const { rows, cols } = indexRanges(LATTICE, bounds);
   const box = rows + cols;
