@@ -28,6 +28,8 @@ const planningSchema = z.strictObject({
   myWater: myWaterSchema.optional(),
   units: unitsSchema.default(DEFAULT_UNITS),
   surface: surfaceFieldSchema.default("sst"),
+  /** The fish that this version of the app can show. The first release leaves it out. */
+  knownSpeciesIds: z.array(z.string()).optional(),
 });
 export type Planning = z.infer<typeof planningSchema>;
 

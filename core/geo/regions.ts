@@ -1,4 +1,4 @@
-import { boundsContain, type LatLon, nearestOf } from ".";
+import { type Bounds, boundsContain, boundsOverlap, type LatLon, nearestOf } from ".";
 import { clamp } from "../util/math";
 import { type Region, REGIONS } from "./regionTable";
 
@@ -6,6 +6,10 @@ export { type Region, REGIONS };
 
 export function regionAt(point: LatLon): Region | undefined {
   return REGIONS.find((region) => boundsContain(region.bounds, point));
+}
+
+export function regionsOver(area: Bounds): Region[] {
+  return REGIONS.filter(({ bounds }) => boundsOverlap(bounds, area));
 }
 
 /** The region that holds a point or, outside them all, the one whose edge is nearest. */

@@ -18,6 +18,7 @@ import {
   type Suggestion,
 } from "@core/api/trips";
 import type { SurfaceField } from "@core/scoring/fishScore";
+import { SPECIES_IDS } from "@core/species";
 import {
   describeRequest,
   knownPort,
@@ -93,6 +94,7 @@ function askPlanner(turn: SkipperTurn, ask: (planning: Planning) => Promise<Answ
         units,
         boat: readBoat(),
         myWater: readMyWater(),
+        knownSpeciesIds: [...SPECIES_IDS],
       });
       if (answer.trip) await adoptRecord("trips", answer.trip);
       if (conversation.awaiting !== awaiting) return discardProposal(answer.trip);

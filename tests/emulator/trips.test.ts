@@ -8,6 +8,7 @@ import {
   proposeTrip,
   recheckTrip,
 } from "@core/api/trips";
+import { SPECIES_IDS } from "@core/species";
 import { DAY_MS } from "@core/time";
 import { openRequest } from "@core/trips/planner";
 import { sampleConditions } from "@dev/conditions/sample";
@@ -26,6 +27,16 @@ jest.mock("firebase-functions/logger");
 const TUNA = openRequest("westport-wa", ["albacore"]);
 const propose = async (account, request = TUNA, parts = {}) =>
   (await call(proposeTrip, { request, ...parts }, account)).data;
+
+test("the first release is offered only the fish that it knows", async () => {
+  const account = await newAccount();
+  const offered = async (parts) =>
+    (await propose(account, openRequest("venice-la", ["halibut"]), parts)).suggestions.flatMap(
+      ({ request }) => request.speciesIds,
+    );
+  expect(await offered({ knownSpeciesIds: SPECIES_IDS })).toContain("redSnapper");
+  expect(await offered({})).toEqual(["yellowfin"]);
+});
 
 test.each(["neah-bay-wa", "westport-wa", "ilwaco-wa", "newport-or"])(
   "on the sample ocean, all five species yield stops from %s",

@@ -1,6 +1,6 @@
 import { groupBy } from "es-toolkit/array";
-import { type Bounds, boundsOverlap, centerOf } from "../../geo";
-import { nearestRegion, type Region, REGIONS } from "../../geo/regions";
+import { type Bounds, centerOf } from "../../geo";
+import { nearestRegion, type Region, regionsOver } from "../../geo/regions";
 import { isInRange, type SpeciesId, stockIdOf } from "../../species";
 import type { RasterView } from "./view";
 
@@ -16,9 +16,7 @@ export function scoreByRegion(
   const kindOf = (region: Region) => (isInRange(id, region) ? stockIdOf(id, region) : "");
   const middle = nearestRegion(centerOf(view.bounds));
   const scores = scoreAs(middle);
-  const unlike = REGIONS.filter(
-    (region) => boundsOverlap(region.bounds, view.bounds) && kindOf(region) !== kindOf(middle),
-  );
+  const unlike = regionsOver(view.bounds).filter((region) => kindOf(region) !== kindOf(middle));
   for (const alike of Object.values(groupBy(unlike, kindOf))) {
     const theirs = scoreAs(alike[0]);
     for (const { bounds } of alike) copyWithin(bounds, view, theirs, scores);

@@ -4,8 +4,8 @@ import { useShownLayers } from "@/ocean/layerSettings";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
 import { useNow } from "@/services/useNow";
-import { boundsAround, boundsOverlap, type LatLon } from "@core/geo";
-import { nearestRegion, REGIONS } from "@core/geo/regions";
+import { boundsAround, type LatLon } from "@core/geo";
+import { nearestRegion, regionsOver } from "@core/geo/regions";
 import { type HeightSurvey, MAX_EDDY_RADIUS_NM, surveyHeights } from "@core/ocean/eddies";
 import { skipToken } from "@tanstack/react-query";
 
@@ -27,8 +27,7 @@ export function useHeightSurvey(point: LatLon | null): HeightSurvey | null {
 const reachOf = (point: LatLon) => boundsAround([point], MAX_EDDY_RADIUS_NM);
 
 /** The regions that an eddy at a point could reach into. No other's tiles are downloaded. */
-const regionsNear = (point: LatLon) =>
-  REGIONS.filter(({ bounds }) => boundsOverlap(bounds, reachOf(point)));
+const regionsNear = (point: LatLon) => regionsOver(reachOf(point));
 
 async function loadSurvey(point: LatLon): Promise<HeightSurvey | null> {
   const nearIds = regionsNear(point).map(({ id }) => id);
