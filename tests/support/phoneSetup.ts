@@ -6,6 +6,12 @@ import "react-native-gesture-handler/jestSetup";
 // Many tests cause failures on purpose.
 rootLog.disable();
 
+// On a phone a waiting timer, such as a backoff's, ends with the app. It must not keep Jest's worker alive.
+const setLastingTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout: (work, ...rest) => setLastingTimeout(work, ...rest).unref(),
+});
+
 // React takes a stack trace for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 // React reads the time for each component, and the preset's mock would keep a record of every call.
