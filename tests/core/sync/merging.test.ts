@@ -58,7 +58,7 @@ describe.each(TEXT_FIELDS)(
 );
 
 test("every field that takes free text merges by parts", () => {
-  const neverTyped = ["color", "importKey", "homePortId"];
+  const neverTyped = ["importedNote", "color", "importKey", "homePortId"];
   const free = RECORD_KINDS.flatMap((kind) =>
     writableFields(kind).filter((name) => fitsField(kind, name, "Any words")),
   );
