@@ -99,7 +99,7 @@ test("a published closure moves new stops out of it, and warns a charted trip", 
     platform.db,
     layers.flatMap(({ tiles }) => [...tiles]),
   );
-  await platform.db.doc("manifests/test").set({ frames: layers.map(({ frame }) => frame) });
+  await platform.db.doc("manifests/test.pnw").set({ frames: layers.map(({ frame }) => frame) });
   const account = await newAccount("free", platform);
   const request = { ...openRequest("westport-wa", ["albacore"]), departure: NOW + HOUR_MS };
   const propose = async () => (await ask(proposeTrip, { request }, account)).data.trip;
