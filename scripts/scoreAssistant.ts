@@ -8,7 +8,7 @@ const PASS_SHARE = 0.9;
 
 runCommand(async () => {
   const { modelId } = await realModel().catch((error) => {
-    throw new CommandError(`${error.message} docs/assistant.md says what to set.`);
+    throw new CommandError(`${error.message} docs/reports.md says what to set.`);
   });
   const grades = await gradeModel(realModel, readLabelledMessages());
   const countRight = (some: typeof grades) =>
