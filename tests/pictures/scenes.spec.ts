@@ -1,5 +1,5 @@
 import { portById } from "@core/chart";
-import { boundsAround, travel } from "@core/geo";
+import { boundsAround } from "@core/geo";
 import { dayAt } from "@core/logbook";
 import { DAY_MS, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
@@ -7,6 +7,7 @@ import {
   ASHORE,
   choose,
   close,
+  field,
   openPoint,
   picture,
   recordsOnServer,
@@ -60,8 +61,6 @@ test("a trip, from choosing the day to the helm", async ({ phone, page }) => {
 
   await phone.tab("Conditions");
   await phone.panel("Which day?").getByRole("radio").last().waitFor();
-  const bar = await screenAtRest(phone);
-  await phone.panel("Which day?").evaluate((card) => card.scrollIntoView({ block: "center" }));
   const week = await screenAtRest(phone);
   await phone.panel("Which day?").getByRole("radio").nth(1).click();
   const day = await screenWith(phone.panel("The day’s window"));
@@ -83,28 +82,35 @@ test("a trip, from choosing the day to the helm", async ({ phone, page }) => {
   await phone.button("Save for offshore").click();
   await phone.button("See what is aboard").click({ timeout: 90_000 });
   const aboard = await screenWith(phone.text(/ages out/));
-  const [trip] = await recordsOnServer(phone, "trips");
   await close(phone);
-  await phone.restart(`/float-plan/${page.url().split("/").pop()}`);
+  await phone.restart(`/trip/${page.url().split("/").pop()}`);
+  const trip = await screenWith(phone.button("Float plan"));
+  await phone.button("Float plan").click();
   const floatPlan = await screenWith(phone.button("Share float plan"));
-  await savePicture(phone, "at-the-dock", [bar, aboard, floatPlan]);
+  await savePicture(phone, "at-the-dock", [trip, aboard, floatPlan]);
 
-  const [stop] = trip.stops;
-  await phone.restart();
+  const [{ stops }] = await recordsOnServer(phone, "trips");
   await phone.hook("moveBoat", WESTPORT);
-  await setClock(stop.arrival - 2 * HOUR_MS);
-  await phone.hook("driveBoat", [WESTPORT.entrance, stop], 35);
-  await setClock(stop.arrival);
-  await phone.hook("driveBoat", [travel(stop, 200, 6)], 6);
-  await setClock(stop.arrival + 20 * MINUTE_MS);
+  await setClock(stops[0].arrival - 2 * HOUR_MS);
+  await phone.restart();
+  await phone.hook("driveBoat", [WESTPORT.entrance, stops[0]], 35);
+  await setClock(stops[0].arrival);
+  await phone.hook("driveBoat", stops.slice(1), 6);
   await phone.panel("Instruments").waitFor();
+  await setClock(stops[0].arrival + 12 * MINUTE_MS);
+  // The run out passed with no fixes, so the clock asks for the gauge.
+  await phone.button(/^Return clock/).click();
+  await field(phone, "Fuel left (gal)").fill("145");
+  await phone.button("Correct the clock").click();
+  await close(phone);
+  await phone.button(/^Return clock/).click();
+  const clock = await screenWith(phone.panel("If you leave now"));
+  await close(phone);
+  await phone.show(boundsAround(stops, 8));
   await phone.button("Log catch").click();
   await phone.button("Change lure: none").click();
   await choose(phone, "Cedar plug");
   const helm = await screenWith(phone.button("Change lure: Cedar plug"));
-  await phone.button(/^Return clock/).click();
-  const clock = await screenWith(phone.panel("If you leave now"));
-  await close(phone);
   await phone.button("Where next?").click();
   const whereNext = await screenWith(phone.panel("Where next").getByRole("listitem"));
   await savePicture(phone, "at-sea", [helm, clock, whereNext]);
