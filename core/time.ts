@@ -1,5 +1,6 @@
+import { memoize } from "es-toolkit/function";
 import { range } from "es-toolkit/math";
-import { DateTime } from "luxon";
+import { DateTime, Info } from "luxon";
 import { z } from "zod";
 
 export const MINUTE_MS = 60_000;
@@ -43,6 +44,26 @@ export function hoursIn({ start, end }: Span): number[] {
 
 export function localTime(time: number, zone: string): DateTime {
   return DateTime.fromMillis(time, { zone, locale: "en-US" });
+}
+
+/** About three weeks, within which no zone's clocks change twice. It halves down to a minute. */
+const ONE_CHANGE_MS = 2 ** 15 * MINUTE_MS;
+
+const offsetsIn = memoize((zone: string) =>
+  memoize((time: number) => Info.normalizeZone(zone).offset(time)),
+);
+
+/**
+ * A zone's offset in minutes. Asking the system is slow on a phone, so it is asked only for the ends of
+ * fixed spans, which are halved while their ends differ.
+ */
+export function offsetAt(time: number, zone: string): number {
+  const offsetOf = offsetsIn(zone);
+  for (let spanMs = ONE_CHANGE_MS; ; spanMs /= 2) {
+    const start = Math.floor(time / spanMs) * spanMs;
+    const offset = offsetOf(start);
+    if (spanMs === MINUTE_MS || offset === offsetOf(start + spanMs)) return offset;
+  }
 }
 
 /** The local day around a time. It lasts 23 or 25 hours when the clocks change. */

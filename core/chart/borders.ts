@@ -14,6 +14,11 @@ export function countryAt(point: LatLon): Country {
   return NEIGHBORS_WATERS.find(({ shape }) => shapeContains(shape, point))?.country ?? "US";
 }
 
+/** Whether `countryAt` may give another answer within some distance of a point. */
+export function isNearOtherWaters(point: LatLon, withinNm: number): boolean {
+  return NEIGHBORS_WATERS.some(({ shape }) => nearestEdge(shape, point, withinNm));
+}
+
 export function nearestBorder(borders: readonly Border[], point: LatLon, withinNm: number) {
   const reach = boundsAround([point], withinNm);
   let nearest = null;

@@ -17,6 +17,7 @@ export {
   seaMask,
   shorelineLicense,
 } from "./outlines";
-export { nearestPort, portById, PORTS, searchPorts, suggestedPorts, timeZoneAt } from "./ports";
+export { nearestPort, portById, PORTS, searchPorts, suggestedPorts } from "./ports";
 export { type Ground, type Port, portSchema } from "./schemas";
+export { timeZoneAt } from "./timeZones";
 export { NATIONALITIES } from "./waters";

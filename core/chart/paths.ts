@@ -53,14 +53,19 @@ export function unpackPaths(text: string): Path[] {
   return text === "" ? [] : text.split(PATH_SEPARATOR).map(unpackPath);
 }
 
+/** The zoom in whose detail a section is drawn. With null it is one straight edge, and is not decoded. */
+export type Detail = (run: PathSection) => number | null;
+
 /** The points of consecutive sections that show at a zoom, and always the two ends. */
-export function pointsOf(runs: readonly PathSection[], zoom: number): LatLon[] {
+export function pointsOf(runs: readonly PathSection[], detail: number | Detail): LatLon[] {
+  const zooms = runs.map(typeof detail === "number" ? () => detail : detail);
   const points = [{ lat: runs[0].ends[0], lon: runs[0].ends[1] }];
   // Hermes keeps a local in a register but looks a module constant up on every use.
   const stride = STRIDE;
   for (let index = 0; index < runs.length; index++) {
-    const run = runs[index].points();
-    const end = index === runs.length - 1 ? run.length - stride : -1;
+    const zoom = zooms[index] ?? Infinity;
+    const run = zooms[index] === null ? runs[index].ends : runs[index].points();
+    const end = zooms[index + 1] === zooms[index] ? -1 : run.length - stride;
     for (let at = stride, length = run.length; at < length; at += stride) {
       if (run[at + 2] <= zoom || at === end) points.push({ lat: run[at], lon: run[at + 1] });
     }
@@ -134,18 +139,21 @@ function encodeNumber(value: number): string {
 
 function decode(text: string, mostPoints: number): number[] {
   const numbers: number[] = [];
-  const most = mostPoints * STRIDE;
-  for (let at = 0, bits = 0, shift = 0; at < text.length && numbers.length < most; at++) {
-    const code = text.charCodeAt(at) - 63;
-    bits |= (code & 31) << shift;
-    shift += 5;
-    if (code >= 32) continue;
-    numbers.push(bits & 1 ? ~(bits >> 1) : bits >> 1);
-    bits = shift = 0;
-  }
-  for (let at = 0, lat = 0, lon = 0; at < numbers.length; at += STRIDE) {
-    numbers[at] = (lat += numbers[at]) / STEPS_PER_DEGREE;
-    numbers[at + 1] = (lon += numbers[at + 1]) / STEPS_PER_DEGREE;
+  const perDegree = STEPS_PER_DEGREE;
+  const stride = STRIDE;
+  const { length } = text;
+  let lat = 0;
+  let lon = 0;
+  for (let at = 0, count = 0, most = mostPoints * STRIDE; at < length && count < most; count++) {
+    let bits = 0;
+    for (let shift = 0, code = 32; code >= 32; shift += 5) {
+      code = text.charCodeAt(at++) - 63;
+      bits |= (code & 31) << shift;
+    }
+    const value = bits & 1 ? ~(bits >> 1) : bits >> 1;
+    const place = count % stride;
+    numbers[count] =
+      place === 2 ? value : (place === 0 ? (lat += value) : (lon += value)) / perDegree;
   }
   return numbers;
 }

@@ -1,17 +1,10 @@
-import { groupBy, uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array";
 import { once } from "es-toolkit/function";
 import Fuse from "fuse.js";
 import { distanceNm, type LatLon, nearestOf } from "../geo";
-import { countryAt } from "./borders";
 import ports from "./data/ports.json";
-import type { Country } from "./legalSchemas";
 import type { Port } from "./schemas";
 
-/**
- * How far out a port's time zone applies. Beyond it, a boat keeps the nautical time of its
- * longitude.
- */
-const PORT_TIME_RANGE_NM = 600;
 const LONGEST_SEARCH = 60;
 
 /**
@@ -19,7 +12,6 @@ const LONGEST_SEARCH = 60;
  * launch.
  */
 export const PORTS = ports as readonly Port[];
-const PORTS_BY_COUNTRY: Partial<Record<Country, Port[]>> = groupBy(PORTS, (port) => port.country);
 
 export function portById(id: string): Port | undefined {
   return PORTS.find((port) => port.id === id);
@@ -34,20 +26,6 @@ export function suggestedPorts(from: Port): Port[] {
   return PORTS.map((port) => ({ port, remoteness: distanceNm(from, port) * port.minZoom ** 2 }))
     .sort((a, b) => a.remoteness - b.remoteness)
     .map(({ port }) => port);
-}
-
-/**
- * The time zone of the nearest port, if possible on the same side of the border, across which the
- * clocks can differ.
- */
-export function timeZoneAt(point: LatLon): string {
-  for (const among of [PORTS_BY_COUNTRY[countryAt(point)], PORTS]) {
-    const port = nearestPort(point, among);
-    if (distanceNm(point, port) <= PORT_TIME_RANGE_NM) return port.timeZone;
-  }
-  // These zones are named with the sign reversed: Etc/GMT+9 is nine hours behind Greenwich.
-  const hoursBehind = Math.round(-point.lon / 15);
-  return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
 }
 
 /**

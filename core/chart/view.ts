@@ -3,7 +3,14 @@ import { type Bounds, boundsOverlap, joinBounds, type LatLon } from "../geo";
 import { extentOnMap, fromScreen, type Viewport, zoomOf } from "../geo/viewport";
 import { DEPTH_LEVELS, landAt } from "./outlines";
 import type { Parcel } from "./parcels";
-import { FULL_DETAIL_ZOOM, type Path, type PathSection, pointsOf, STRIDE } from "./paths";
+import {
+  type Detail,
+  FULL_DETAIL_ZOOM,
+  type Path,
+  type PathSection,
+  pointsOf,
+  STRIDE,
+} from "./paths";
 
 /**
  * The limits on what one view draws. With the labels, a view comes to at most 250 shapes and 10,000
@@ -13,6 +20,11 @@ const MOST = { shapes: 200, points: 9900 };
 /** In points on screen: how far past each edge the chart is drawn, and what is too small to draw. */
 export const MARGIN = 200;
 const LEAST_SIZE = { island: 2, contour: 14 };
+/**
+ * What lies off screen shows only during a pan, so it is drawn roughly: in the detail of a wider zoom,
+ * and without the islands and the bends of shore that are under a size in points.
+ */
+const OFF_SCREEN = { zoomsOut: 2, leastSize: 16 };
 
 /** The zoom from which each depth, in fathoms, is drawn. Any sooner and the lines run together. */
 const CONTOUR_MIN_ZOOM: Record<number, number> = {
@@ -40,7 +52,7 @@ export interface Outline extends Drawn {
 
 interface Candidate extends Omit<Outline, "points"> {
   bounds: Bounds;
-  pointsAt(zoom: number): LatLon[];
+  pointsAt(detail: Detail): LatLon[];
 }
 
 export function withMargin(viewport: Viewport, margin: number): Bounds {
@@ -64,13 +76,27 @@ export function outlinesIn(viewport: Viewport, others: readonly Drawn[] = []): O
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MOST.shapes - others.length);
 
-  return drawWithin(MOST.points - countPoints(others), zoom, (detail) =>
-    chosen.map(({ candidate: { key, fathoms, pointsAt } }) => ({
+  return drawWithin(MOST.points - countPoints(others), zoom, (finest) => {
+    const detail = detailIn(viewport, area, finest);
+    return chosen.map(({ candidate: { key, fathoms, pointsAt } }) => ({
       key,
       fathoms,
       points: pointsAt(detail),
-    })),
-  );
+    }));
+  });
+}
+
+/**
+ * A zoom's detail on screen, and less in the area around. Beyond that a shore still keeps one point per
+ * section, because a straight cut would show in a fast pan.
+ */
+function detailIn(viewport: Viewport, area: Bounds, zoom: number): Detail {
+  return ({ bounds }) => {
+    if (!boundsOverlap(bounds, area)) return null;
+    if (boundsOverlap(bounds, viewport.bounds)) return zoom;
+    const isSmall = sizeOnScreen(bounds, viewport) < OFF_SCREEN.leastSize;
+    return isSmall ? null : Math.max(0, zoom - OFF_SCREEN.zoomsOut);
+  };
 }
 
 const countPoints = (shapes: readonly Drawn[]) => sumBy(shapes, ({ points }) => points.length);
@@ -98,7 +124,8 @@ export function sizeOnScreen(box: Bounds, viewport: Viewport): number {
 function weigh({ bounds, fathoms }: Candidate, viewport: Viewport): number {
   const size = sizeOnScreen(bounds, viewport);
   const weight = size / (fathoms === null ? LEAST_SIZE.island : LEAST_SIZE.contour);
-  return boundsOverlap(bounds, viewport.bounds) ? weight : weight / 2;
+  if (boundsOverlap(bounds, viewport.bounds)) return weight;
+  return size < OFF_SCREEN.leastSize ? 0 : weight / 2;
 }
 
 /** Splits a path wherever it comes into an area or leaves it. */
@@ -123,16 +150,9 @@ function pathsIn(parcels: Parcel[], area: Bounds, leastExtent: number) {
   );
 }
 
-/**
- * A shore's points but the last. Beyond the area it keeps one point per section, because a straight
- * cut would show in a fast pan.
- */
-function shorePoints(shore: Path, area: Bounds, detail: number): LatLon[] {
-  return stretchesOf(shore, area).flatMap(({ isNear, runs }) =>
-    isNear
-      ? pointsOf(runs, detail).slice(0, -1)
-      : runs.map(({ ends }) => ({ lat: ends[0], lon: ends[1] })),
-  );
+/** A shore's points but the last, on which the next begins. */
+function shorePoints({ runs }: Path, detail: Detail): LatLon[] {
+  return pointsOf(runs, detail).slice(0, -1);
 }
 
 function sketchPoints(sketch: number[]): LatLon[] {
@@ -150,7 +170,7 @@ function landIn(area: Bounds, zoom: number, degreesPerPoint: number): Candidate[
     bounds: joinBounds(mainland.map(({ bounds }) => bounds)),
     pointsAt: (detail) =>
       mainland.flatMap(({ bounds, sketch, paths }) =>
-        boundsOverlap(bounds, area) ? shorePoints(paths()[0], area, detail) : sketchPoints(sketch),
+        boundsOverlap(bounds, area) ? shorePoints(paths()[0], detail) : sketchPoints(sketch),
       ),
   };
   return [
@@ -159,7 +179,7 @@ function landIn(area: Bounds, zoom: number, degreesPerPoint: number): Candidate[
       key: `land ${id}`,
       fathoms: null,
       bounds: path.bounds,
-      pointsAt: (detail: number) => shorePoints(path, area, detail),
+      pointsAt: (detail: Detail) => shorePoints(path, detail),
     })),
   ];
 }
@@ -175,7 +195,7 @@ function contoursIn(area: Bounds, zoom: number, degreesPerPoint: number): Candid
             key: `${fathoms} ${id} ${part}`,
             fathoms,
             bounds: joinBounds(runs.map((run) => run.bounds)),
-            pointsAt: (detail: number) => pointsOf(runs, detail),
+            pointsAt: (detail: Detail) => pointsOf(runs, detail),
           })),
     ),
   );

@@ -68,13 +68,13 @@ export function bearingOfVector(east: number, north: number): number {
 /** The smallest box around the points, widened by a margin on every side. */
 export function boundsAround(points: readonly LatLon[], marginNm = 0): Bounds {
   const box = { south: 90, west: 180, north: -90, east: -180 };
+  const latMargin = marginNm / 60;
   for (const { lat, lon } of points) {
-    const latMargin = marginNm / 60;
-    const lonMargin = latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
-    box.south = Math.min(box.south, lat - latMargin);
-    box.north = Math.max(box.north, lat + latMargin);
-    box.west = Math.min(box.west, lon - lonMargin);
-    box.east = Math.max(box.east, lon + lonMargin);
+    const lonMargin = latMargin && latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
+    if (lat - latMargin < box.south) box.south = lat - latMargin;
+    if (lat + latMargin > box.north) box.north = lat + latMargin;
+    if (lon - lonMargin < box.west) box.west = lon - lonMargin;
+    if (lon + lonMargin > box.east) box.east = lon + lonMargin;
   }
   return box;
 }

@@ -1,10 +1,11 @@
+import { memoize } from "es-toolkit/function";
 import { portById, timeZoneAt } from "../chart";
 import { instantOf, ISO_DAY_FORMAT } from "../format/typedTime";
 import { isConfirmed, timeZoneOf, type Track, type Trip } from "../records";
 import { isDayWritten } from "../records/day";
 import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
-import { DAY_MS, localTime, MINUTE_MS } from "../time";
+import { DAY_MS, MINUTE_MS, offsetAt } from "../time";
 import { tripDaylight } from "../trips/planner";
 import type { DayRange } from "./dayRange";
 
@@ -30,39 +31,30 @@ export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
   return entry.kind === "catches" || entry.kind === "observations";
 }
 
-const WEEK_MS = 7 * DAY_MS;
-
-// Time zones are slow on a phone, so each week's offset, and each catch's entry, is worked out once.
-const knownOffsets = new Map<string, number>();
+// Time zones are slow on a phone, so each record is dated once.
 const knownTimes = new WeakMap<object, number>();
 const knownCatches = new WeakMap<object, LogEntry<"catches">>();
 
+const keyOfDay = memoize((daysSince1970: number) =>
+  new Date(daysSince1970 * DAY_MS).toISOString().slice(0, ISO_DAY_FORMAT.length),
+);
+
 /** The key of the local day that holds a time, such as "2027-08-14". */
 export function dayAt(time: number, zone: string): string {
-  const week = Math.floor(time / WEEK_MS);
-  const offset = offsetAtWeek(week, zone);
-  if (offset !== offsetAtWeek(week + 1, zone))
-    return localTime(time, zone).toFormat(ISO_DAY_FORMAT);
-  return new Date(time + offset * MINUTE_MS).toISOString().slice(0, ISO_DAY_FORMAT.length);
-}
-
-/** A zone's offset in minutes as a week begins. It holds all week, unless the next week's differs. */
-function offsetAtWeek(week: number, zone: string): number {
-  const key = `${zone} ${week}`;
-  if (!knownOffsets.has(key)) knownOffsets.set(key, localTime(week * WEEK_MS, zone).offset);
-  return knownOffsets.get(key)!;
+  return keyOfDay(Math.floor((time + offsetAt(time, zone) * MINUTE_MS) / DAY_MS));
 }
 
 const dated = (time: number, zone: string): Dated => ({ time, zone, day: dayAt(time, zone) });
 
 export function catchEntry(record: Stored<"catches">): LogEntry<"catches"> {
-  const entry = knownCatches.get(record) ?? {
-    kind: "catches",
-    record,
-    speciesIds: record.speciesId ? [record.speciesId] : [],
-    ...dated(record.time, timeZoneOf(record)),
-  };
-  knownCatches.set(record, entry);
+  let entry = knownCatches.get(record);
+  if (!entry) {
+    const { time, speciesId } = record;
+    const zone = timeZoneOf(record);
+    const speciesIds = speciesId ? [speciesId] : [];
+    entry = { kind: "catches", record, speciesIds, time, zone, day: dayAt(time, zone) };
+    knownCatches.set(record, entry);
+  }
   return entry;
 }
 

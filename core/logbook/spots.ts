@@ -1,4 +1,3 @@
-import { groupBy, maxBy } from "es-toolkit/array";
 import {
   type Bounds,
   boundsAround,
@@ -14,6 +13,8 @@ import type { TimeAndPlace } from "./forms";
 const WAYPOINT_RANGE_NM = 0.25;
 const MARKER_POINTS = 52;
 const CELLS_PER_VIEW = 60;
+/** More rows of cells than any view has. */
+const MOST_ROWS = 1024;
 
 /**
  * The places that lie at a spot, such as a waypoint's catches. It goes by position, so it follows
@@ -51,15 +52,21 @@ export function clustersIn<Member extends TimeAndPlace>(
   const cellPoints = Math.max(MARKER_POINTS, Math.sqrt((width * height) / CELLS_PER_VIEW));
   const degreesPerPoint = (bounds.east - bounds.west) / width;
   const cell = 2 ** Math.ceil(Math.log2(cellPoints * degreesPerPoint));
-  const cells = groupBy(
-    members.filter((member) => boundsContain(bounds, member)),
-    ({ lat, lon }) => `${Math.floor(lon / cell)} ${Math.floor(mercatorY(lat) / cell)}`,
-  );
-  const clusters = Object.values(cells).map((together) => ({
-    newest: maxBy(together, ({ time }) => time)!,
-    members: together,
-    count: together.length,
-    bounds: boundsAround(together),
+  const cells = new Map<number, Pick<Cluster<Member>, "newest" | "members">>();
+  for (const member of members) {
+    if (!boundsContain(bounds, member)) continue;
+    const key =
+      Math.floor(member.lon / cell) * MOST_ROWS + Math.floor(mercatorY(member.lat) / cell);
+    const together = cells.get(key);
+    if (together) {
+      together.members.push(member);
+      if (member.time > together.newest.time) together.newest = member;
+    } else cells.set(key, { newest: member, members: [member] });
+  }
+  const clusters = [...cells.values()].map((together) => ({
+    ...together,
+    count: together.members.length,
+    bounds: boundsAround(together.members),
   }));
   return withoutOverlaps(clusters, MARKER_POINTS * degreesPerPoint);
 }

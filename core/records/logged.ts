@@ -1,6 +1,6 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
-import { timeZoneAt } from "../chart/ports";
+import { timeZoneAt } from "../chart/timeZones";
 import { type LatLon, latLonSchema } from "../geo";
 import { speciesIdSchema } from "../species";
 import { keysOf } from "../util/collections";

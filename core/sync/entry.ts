@@ -1,15 +1,8 @@
+import { isPlainObject } from "es-toolkit/predicate";
 import { z } from "zod";
 import { type CopyContent, provenanceSchema } from "../api/sync";
 import { parseStoredRecord, type RecordKind, type RecordOf } from "../records";
-import {
-  applyEdit,
-  blankOf,
-  type Edit,
-  editSchema,
-  type Fields,
-  fieldsSchema,
-  isBlank,
-} from "../records/edits";
+import { applyEdit, blankOf, type Edit, editSchema, type Fields, isBlank } from "../records/edits";
 import { combinePartChanges } from "../records/parts";
 import { isApplied, MAX_EDITS } from "../records/stamps";
 
@@ -22,7 +15,7 @@ export const entrySchema = z.object({
    * The server's last copy, with any fields that this version does not know. It is blank for a
    * deleted record, whose entry stays so that a restored server can be told of the deletion.
    */
-  base: fieldsSchema,
+  base: z.custom<Fields>(isPlainObject),
   provenance: provenanceSchema.optional(),
   edits: z.array(editSchema),
   /** Set if the record was deleted here and the server has not confirmed it. */

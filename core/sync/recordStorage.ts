@@ -46,6 +46,7 @@ export interface EntryWrite extends AnyAddress {
   isNew?: boolean;
 }
 
+const compiledEntrySchema = once(() => z.compile(entrySchema));
 const pointsSchema = once(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -96,7 +97,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
       for (const kind of kindsAmong(addresses)) await textsOf(kind).open();
       return addresses.map(({ kind, id }) => {
         const text = textsOf(kind).get(id);
-        return text === null ? null : (decode(text, entrySchema) ?? UNREADABLE);
+        return text === null ? null : (decode(text, compiledEntrySchema()) ?? UNREADABLE);
       });
     },
 

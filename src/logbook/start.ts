@@ -1,6 +1,6 @@
 import { loadTides } from "@/conditions/data";
 import { positionState, recentFix } from "@/map/position";
-import { openFreshOcean } from "@/ocean";
+import { downloadScope } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { currentTime } from "@/services";
 import { logUnlessOffline } from "@/services/api";
@@ -8,7 +8,6 @@ import { connectionState, keepFresh } from "@/services/connection";
 import { currentUid, watchUid } from "@/services/session";
 import { boundsAround, distanceNm, type LatLon } from "@core/geo";
 import { snapshotScope, tidePortFor } from "@core/logbook/snapshot";
-import { openSampler } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
 import { subscribeKey } from "valtio/utils";
 import { startPhotoSync } from "./photoSync";
@@ -42,9 +41,5 @@ export function startLogbook(): () => void {
 async function prefetchAround(boat: LatLon): Promise<void> {
   const area = boundsAround([boat], REACH_NM);
   const port = tidePortFor(boat);
-  const ocean = await openFreshOcean(area);
-  await Promise.all([
-    openSampler(ocean, snapshotScope(area, currentTime())),
-    port && loadTides(port),
-  ]);
+  await Promise.all([downloadScope(snapshotScope(area, currentTime())), port && loadTides(port)]);
 }

@@ -11,6 +11,8 @@ import {
   frameSetsOf,
   freeLayersOf,
   type OceanSource,
+  type SamplerScope,
+  scopeTileIds,
 } from "@core/ocean/sampling";
 import { keepPreviousData, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { isAreaListed, listArea, oceanState, openManifest, versionsOf } from "./manifest";
@@ -36,6 +38,13 @@ export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
       return readTiles(ids);
     },
   });
+}
+
+/** Downloads the tiles of a scope that the phone lacks, for use offline. It reads none of them. */
+export async function downloadScope(scope: SamplerScope): Promise<void> {
+  const { frames } = await openFreshOcean(scope.area);
+  const ids = scopeTileIds(frames, scope).filter((id) => !hasTileFile(id));
+  if (isReachable(connectionState)) await Promise.all(downloadMissing(ids));
 }
 
 /** The best cached layers for an area. Reading it never waits for the network. */

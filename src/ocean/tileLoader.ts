@@ -2,6 +2,7 @@ import { callApi } from "@/services/api";
 import { createLog } from "@/services/log";
 import { getTiles, MAX_TILES_PER_REQUEST, requestBatches } from "@core/api/tiles";
 import { createTileOpener, isIntactTile, type Tile } from "@core/ocean/tiles";
+import { shareInFlight } from "@core/util/inFlight";
 import { uniq } from "es-toolkit/array";
 import { unzipSync } from "fflate";
 import { LRUCache } from "lru-cache";
@@ -37,6 +38,9 @@ const compressed = new LRUCache<string, Uint8Array>({
 const downloads = new Map<string, Promise<string[]>>();
 const limitRequests = pLimit(MAX_REQUESTS_AT_ONCE);
 
+/** The image, its lines and the readout ask for the same tiles at once, and each read checks every byte. */
+const readOnce = shareInFlight(readTileFile, (id) => id);
+
 /** Reads those of the tiles that are on the phone, from memory or from their files. */
 export async function readTiles(ids: readonly string[]): Promise<Map<string, Tile>> {
   const tiles = new Map<string, Tile>();
@@ -44,7 +48,7 @@ export async function readTiles(ids: readonly string[]): Promise<Map<string, Til
     ids.map(async (id) => {
       markUsed(id);
       const bytes =
-        compressed.get(id) ?? (await readTileFile(id).catch((error) => void log.warn(error)));
+        compressed.get(id) ?? (await readOnce(id).catch((error) => void log.warn(error)));
       if (!bytes) return;
       compressed.set(id, bytes);
       tiles.set(id, openTile(id, bytes));

@@ -1,8 +1,7 @@
 import { cachedTides, loadTides } from "@/conditions/data";
-import { downloadMissing, openFreshOcean } from "@/ocean";
+import { downloadScope } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
-import { hasTileFile } from "@/ocean/tileFiles";
 import { currentTime } from "@/services";
 import { createLog } from "@/services/log";
 import { tripUnderWay } from "@/trips/underWay";
@@ -12,7 +11,7 @@ import { HARBOR_REACH_NM, portsInReach } from "@core/offline";
 import { startOfHour } from "@core/time";
 import {
   type AreaForecast,
-  areaForecastTileIds,
+  areaForecastScope,
   type Harbor,
   openAreaForecast,
   openHarbor,
@@ -58,15 +57,9 @@ async function readForecast(area: Bounds): Promise<AreaForecast> {
   }
 }
 
-/**
- * Downloads the forecast for a day out of a port, since a guest can save no pack. It reads no tile:
- * that waits until the boat is at sea.
- */
-export async function downloadForecastAround(port: Port): Promise<void> {
-  const area = boundsAround([port], HARBOR_REACH_NM);
-  const { frames } = await openFreshOcean(area);
-  const ids = areaForecastTileIds(frames, area, currentTime());
-  await Promise.all(downloadMissing(ids.filter((id) => !hasTileFile(id))));
+/** Downloads the forecast for a day out of a port, since a guest can save no pack. */
+export function downloadForecastAround(port: Port): Promise<void> {
+  return downloadScope(areaForecastScope(boundsAround([port], HARBOR_REACH_NM), currentTime()));
 }
 
 /** Loads the tides of a port, and of the bars that a boat out of it may run for. */

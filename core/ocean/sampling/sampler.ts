@@ -72,15 +72,25 @@ export function framesOver(
   });
 }
 
-/** Loads what the scope needs, after which any value inside it reads at once. */
-export async function openSampler(ocean: OceanSource, scope: SamplerScope): Promise<Sampler> {
-  const { fields, area, span, now } = scope;
+/** A scope's frames, and the tiles of each that it needs. */
+function tilesOf(all: readonly Frame[], { fields, area, span, now }: SamplerScope) {
   const layerIds = fields.map((field) => FIELDS[field].layerId);
-  const frames = framesOver(ocean.frames, layerIds, span, now);
+  const frames = framesOver(all, layerIds, span, now);
   const wanted = frames.map((frame) =>
     tilesCovering(frame, 0, area).map((address) => ({ ...address, id: tileId(frame, address) })),
   );
-  const loaded = await ocean.loadTiles(wanted.flat().map(({ id }) => id));
+  return { frames, wanted, ids: wanted.flat().map(({ id }) => id) };
+}
+
+export function scopeTileIds(frames: readonly Frame[], scope: SamplerScope): string[] {
+  return tilesOf(frames, scope).ids;
+}
+
+/** Loads what the scope needs, after which any value inside it reads at once. */
+export async function openSampler(ocean: OceanSource, scope: SamplerScope): Promise<Sampler> {
+  const { now } = scope;
+  const { frames, wanted, ids } = tilesOf(ocean.frames, scope);
+  const loaded = await ocean.loadTiles(ids);
   const incomplete = frames.filter((_, at) => !wanted[at].every(({ id }) => loaded.has(id)));
   const tiles = wanted.map(
     (ofFrame) => new Map(ofFrame.map(({ row, col, id }) => [placeOf(row, col), loaded.get(id)])),

@@ -1,6 +1,6 @@
-import { contours } from "d3-contour";
 import type { ScreenPoint } from "../../geo/viewport";
 import { dequantize, GAP } from "../../ocean/layers";
+import { lerp } from "../../util/math";
 import type { RasterView } from "./view";
 import type { ViewGrid } from "./viewGrid";
 
@@ -10,50 +10,98 @@ export interface Isoline {
   points: ScreenPoint[];
 }
 
-/** Traces the lines of each value through a grid. A line ends at a gap and at the view's edge. */
+/**
+ * The crossing that follows each along a line. A crossing lies between two neighboring pixels, and is
+ * numbered `lower * pixelCount + higher`.
+ */
+type Links = Map<number, number>;
+
+const NO_RANK = -1;
+
+/**
+ * Traces the lines of some values, which must ascend, through a grid. A line ends at a gap and at the
+ * view's edge. d3-contour knows no gaps, and takes a pass over the grid for each value.
+ */
 export function traceIsolines(
-  { band, codes }: ViewGrid,
-  { width, height }: RasterView,
+  grid: ViewGrid,
+  { width }: RasterView,
   values: readonly number[],
 ): Isoline[] {
-  const field = Array.from(codes, (code) => dequantize(band, code));
-  const tracer = contours().size([width, height]);
-  const hasValue = (col: number, row: number) =>
-    col >= 0 && col < width && row >= 0 && row < height && codes[row * width + col] !== GAP;
-  // d3 closes its rings along the pixels beside gaps and edges, so points in those pixels are cut.
-  function isCrossing({ x, y }: ScreenPoint) {
-    const col = Math.floor(x);
-    const row = Math.floor(y);
-    return (
-      hasValue(col - 1, row) &&
-      hasValue(col + 1, row) &&
-      hasValue(col, row - 1) &&
-      hasValue(col, row + 1)
-    );
+  const { band, codes } = grid;
+  function pointAt(crossing: number, value: number): ScreenPoint {
+    const lower = Math.floor(crossing / codes.length);
+    const higher = crossing % codes.length;
+    const low = dequantize(band, codes[lower]);
+    const share = (value - low) / (dequantize(band, codes[higher]) - low);
+    return {
+      x: lerp(lower % width, higher % width, share) + 0.5,
+      y: lerp(Math.floor(lower / width), Math.floor(higher / width), share) + 0.5,
+    };
   }
 
-  return values.flatMap((value) =>
-    tracer
-      .contour(field, value)
-      .coordinates.flat()
-      .flatMap((ring) =>
-        stretchesOf(
-          ring.map(([x, y]) => ({ x, y })),
-          isCrossing,
-        ),
-      )
-      .map((points) => ({ value, points })),
+  const links = linkCrossings(rankPixels(grid, values), width, values.length);
+  return values.flatMap((value, index) =>
+    followLinks(links[index]).map((crossings) => ({
+      value,
+      points: crossings.map((crossing) => pointAt(crossing, value)),
+    })),
   );
 }
 
-/** The unbroken stretches of a ring's kept points, wherever the ring happens to start. */
-function stretchesOf(ring: ScreenPoint[], isKept: (point: ScreenPoint) => boolean) {
-  const firstBreak = ring.findIndex((point) => !isKept(point));
-  if (firstBreak < 0) return [ring];
-  const stretches: ScreenPoint[][] = [];
-  for (const point of [...ring.slice(firstBreak), ...ring.slice(1, firstBreak)]) {
-    if (isKept(point)) stretches[stretches.length - 1].push(point);
-    else stretches.push([]);
+/** How many of the values each pixel reaches. */
+function rankPixels({ band, codes }: ViewGrid, values: readonly number[]): Int16Array {
+  const ranks = new Int16Array(codes.length).fill(NO_RANK);
+  for (let pixel = 0, rank = 0; pixel < codes.length; pixel++) {
+    if (codes[pixel] === GAP) continue;
+    const value = dequantize(band, codes[pixel]);
+    while (rank < values.length && value >= values[rank]) rank++;
+    while (rank > 0 && value < values[rank - 1]) rank--;
+    ranks[pixel] = rank;
   }
-  return stretches.filter((stretch) => stretch.length > 1);
+  return ranks;
+}
+
+/** Marching squares: going clockwise round four pixels, each rise past a value links to the next fall. */
+function linkCrossings(ranks: Int16Array, width: number, valueCount: number): Links[] {
+  const links = Array.from({ length: valueCount }, (): Links => new Map());
+  for (let pixel = 0, end = ranks.length - width - 1; pixel < end; pixel++) {
+    const a = ranks[pixel];
+    const b = ranks[pixel + 1];
+    const c = ranks[pixel + width + 1];
+    const d = ranks[pixel + width];
+    if ((a === b && a === c && a === d) || (pixel + 1) % width === 0) continue;
+    const least = Math.min(a, b, c, d);
+    if (least === NO_RANK) continue;
+
+    const corners = [pixel, pixel + 1, pixel + width + 1, pixel + width];
+    for (let index = least, most = Math.max(a, b, c, d); index < most; index++) {
+      for (let rise = 0; rise < 4; rise++) {
+        if (ranks[corners[rise]] > index || ranks[corners[(rise + 1) % 4]] <= index) continue;
+        let fall = rise + 2;
+        while (ranks[corners[fall % 4]] > index) fall++;
+        links[index].set(
+          corners[rise] * ranks.length + corners[(rise + 1) % 4],
+          corners[fall % 4] * ranks.length + corners[(fall - 1) % 4],
+        );
+      }
+    }
+  }
+  return links;
+}
+
+/** Uses up the links to make lines: first those with two ends, then the rings. */
+function followLinks(links: Links): number[][] {
+  const reached = new Set(links.values());
+  const crossings = [...links.keys()];
+  const lines = [];
+  for (const start of crossings.filter((one) => !reached.has(one)).concat(crossings)) {
+    if (!links.has(start)) continue;
+    const line = [start];
+    for (let at = start; links.has(at); at = line[line.length - 1]) {
+      line.push(links.get(at)!);
+      links.delete(at);
+    }
+    lines.push(line);
+  }
+  return lines;
 }

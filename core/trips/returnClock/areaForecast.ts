@@ -3,9 +3,12 @@ import { memoize } from "es-toolkit/function";
 import type { Port } from "../../chart";
 import { approachesTo } from "../../conditions";
 import type { Bounds, LatLon } from "../../geo";
-import { FIELDS } from "../../ocean/layers";
-import { framesOver, type OceanSource, openSampler, type Sampler } from "../../ocean/sampling";
-import { type Frame, tileId, tilesCovering } from "../../ocean/tiles";
+import {
+  type OceanSource,
+  openSampler,
+  type Sampler,
+  type SamplerScope,
+} from "../../ocean/sampling";
 import type { ForecastHour } from "../../records/tripTiming";
 import { DAY_MS, HOUR_MS, type Span, startOfHour } from "../../time";
 import { hoursAround } from "../planner/routeWeather";
@@ -34,12 +37,9 @@ export interface AreaForecast {
   seasOff(port: Port): (span: Span) => Pick<ForecastHour, "waveHeight">[];
 }
 
-/** The tiles that an area's forecast is read from. */
-export function areaForecastTileIds(frames: readonly Frame[], area: Bounds, now: number): string[] {
-  const layerIds = FORECAST_FIELDS.map((field) => FIELDS[field].layerId);
-  return framesOver(frames, layerIds, spanAhead(now), now).flatMap((frame) =>
-    tilesCovering(frame, 0, area).map((address) => tileId(frame, address)),
-  );
+/** What an area's forecast is read from. */
+export function areaForecastScope(area: Bounds, now: number): SamplerScope {
+  return { fields: FORECAST_FIELDS, area, span: spanAhead(now), now };
 }
 
 /**
@@ -51,12 +51,7 @@ export async function openAreaForecast(
   area: Bounds,
   now: number,
 ): Promise<AreaForecast> {
-  const sampler = await openSampler(ocean, {
-    fields: FORECAST_FIELDS,
-    area,
-    span: spanAhead(now),
-    now,
-  });
+  const sampler = await openSampler(ocean, areaForecastScope(area, now));
   const squares = new Map<number, Square>();
 
   function squareAt({ lat, lon }: LatLon): Square {

@@ -39,7 +39,7 @@ export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
   const isShown = useShownLayers().includes(layerId);
   const viewport = useViewport();
   const { data } = useOceanQuery({
-    queryKey: ["breaks", layerId, viewport, slowTick(useNow())],
+    queryKey: ["breaks", layerId, isShown && viewport, slowTick(useNow())],
     queryFn: isShown && viewport ? () => loadBreaks(layerId, viewport) : skipToken,
   });
   return isShown ? data : undefined;

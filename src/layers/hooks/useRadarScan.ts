@@ -44,7 +44,7 @@ export function useRadarScan(): number | null {
 function usePreloadedScans(times: number[]): void {
   const viewport = useViewport();
   useOceanQuery({
-    queryKey: ["radar scans", times, viewport],
+    queryKey: ["radar scans", times, times.length > 0 && viewport],
     queryFn: viewport && times.length > 0 ? () => loadScans(times, viewport) : skipToken,
   });
 }
