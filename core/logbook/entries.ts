@@ -7,6 +7,7 @@ import type { SpeciesId } from "../species";
 import type { Stored } from "../sync";
 import { DAY_MS, MINUTE_MS, offsetAt } from "../time";
 import { tripDaylight } from "../trips/planner";
+import { type BeforeStep, forEachInSteps } from "../util/steps";
 import type { DayRange } from "./dayRange";
 
 export type LogKind = "catches" | "observations" | "trips" | "tracks" | "days";
@@ -30,6 +31,8 @@ export type SpotEntry = LogEntry<"catches" | "observations">;
 export function isSpotEntry(entry: LogEntry): entry is SpotEntry {
   return entry.kind === "catches" || entry.kind === "observations";
 }
+
+const CATCHES_PER_STEP = 50;
 
 // Time zones are slow on a phone, so each record is dated once.
 const knownTimes = new WeakMap<object, number>();
@@ -56,6 +59,11 @@ export function catchEntry(record: Stored<"catches">): LogEntry<"catches"> {
     knownCatches.set(record, entry);
   }
   return entry;
+}
+
+/** Dates catches ahead of time, so that listing years of them keeps no tap waiting. */
+export function dateCatches(catches: readonly Stored<"catches">[], beforeStep: BeforeStep) {
+  return forEachInSteps(catches, CATCHES_PER_STEP, beforeStep, catchEntry);
 }
 
 export function observationEntry(record: Stored<"observations">): LogEntry<"observations"> {

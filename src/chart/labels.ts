@@ -1,4 +1,4 @@
-import { type Label, labelPlacer } from "@/map/labelLayout";
+import { type Label, labelPlacer, reachesScreen } from "@/map/labelLayout";
 import { STACKING } from "@/map/stacking";
 import type { ColorRole } from "@/ui/palettes";
 import { type Ground, GROUNDS, type Port, PORTS } from "@core/chart";
@@ -57,7 +57,7 @@ export function chartLabels(
   }));
   const place = labelPlacer(viewport);
   const names = [...portLabels(zoom, home), ...areaLabels(zoom, legalShapes), ...groundLabels(zoom)]
-    .filter(({ point }) => boundsContain(area, point))
+    .filter((label) => boundsContain(area, label.point) && reachesScreen(label, viewport))
     .filter(place);
   const lines = lineLabels(viewport, legalShapes, place);
   return [...names.slice(0, MOST_LABELS - lines.length), ...lines, ...depths.filter(place)].slice(

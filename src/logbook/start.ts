@@ -6,9 +6,12 @@ import { currentTime } from "@/services";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { currentUid, watchUid } from "@/services/session";
+import { loadRecords, readRecords } from "@/sync";
 import { boundsAround, distanceNm, type LatLon } from "@core/geo";
+import { dateCatches } from "@core/logbook";
 import { snapshotScope, tidePortFor } from "@core/logbook/snapshot";
 import { MINUTE_MS } from "@core/time";
+import { yieldToScreen } from "@core/util/steps";
 import { subscribeKey } from "valtio/utils";
 import { startPhotoSync } from "./photoSync";
 
@@ -28,6 +31,7 @@ export function startLogbook(): () => void {
 
   const stops = [
     startPhotoSync(),
+    watchUid(() => void prepareListing().catch(logUnlessOffline)),
     keepFresh(prefetch, PREFETCH_MS),
     watchUid(prefetch),
     subscribeKey(oceanState, "revision", prefetch),
@@ -36,6 +40,11 @@ export function startLogbook(): () => void {
     }),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+async function prepareListing(): Promise<void> {
+  await loadRecords();
+  await dateCatches(readRecords("catches"), yieldToScreen);
 }
 
 async function prefetchAround(boat: LatLon): Promise<void> {

@@ -42,6 +42,11 @@ function boxOf({ point, text, placement, size }: Label, viewport: Viewport) {
   return { left: x - before, right: x + after, top: y - above, bottom: y + below };
 }
 
+export function reachesScreen(label: Label, viewport: Viewport): boolean {
+  const { left, right, top, bottom } = boxOf(label, viewport);
+  return right > 0 && left < viewport.width && bottom > 0 && top < viewport.height;
+}
+
 /**
  * Makes a function that places a label and returns true, unless it would overlap the boat or one
  * placed earlier.

@@ -1,4 +1,5 @@
 import {
+  countryAt,
   crossesLand,
   depthContours,
   GROUNDS,
@@ -14,7 +15,7 @@ import {
 } from "@core/chart";
 import { packPaths, pointsOf, unpackPaths } from "@core/chart/paths";
 import { outlinesIn, withMargin } from "@core/chart/view";
-import { distanceNm, joinBounds, nearestOf, travel } from "@core/geo";
+import { boundsContain, distanceNm, joinBounds, nearestOf, travel } from "@core/geo";
 import { cellCenter, geometryOver } from "@core/geo/grid";
 import { regionAt, REGIONS } from "@core/geo/regions";
 import { lerp } from "@core/util/math";
@@ -167,7 +168,34 @@ test.each([
   expect(wrong.length / mask.length).toBeLessThan(0.02);
 });
 
+test("a shore is rough while it is off screen, and in full detail once it is in view", () => {
+  const sound = { south: 47.2, west: -123, north: 48.2, east: -122.2 };
+  const pointsFrom = (middle) =>
+    outlinesIn(viewAt(middle, 7))
+      .flatMap(({ points }) => points)
+      .filter((point) => boundsContain(sound, point)).length;
+  expect(pointsFrom(at(47.5, -125.4))).toBeGreaterThan(20);
+  expect(pointsFrom(at(47.5, -125.4))).toBeLessThan(pointsFrom(at(47.5, -123)) / 3);
+});
+
 describe("ports", () => {
+  test("near any port, a point has the zone of the nearest on its side of the border", () => {
+    const places = fc.tuple(fc.constantFrom(...PORTS), between(0, 360), between(0, 120));
+    fc.assert(
+      fc.property(places, (place) => {
+        const point = travel(...place);
+        const country = countryAt(point);
+        const port = nearestPort(
+          point,
+          PORTS.filter((one) => one.country === country),
+        );
+        fc.pre(port !== null && distanceNm(point, port) < 600);
+        return timeZoneAt(point) === port.timeZone;
+      }),
+      { numRuns: 3000 },
+    );
+  });
+
   test("all fit the schema", () => {
     expect(PORTS.map((port) => portSchema.parse(port))).toEqual(PORTS);
   });
