@@ -14,6 +14,7 @@ export {
   crossesLand,
   depthContours,
   isAtSea,
+  landRuns,
   seaMask,
   shorelineLicense,
 } from "./outlines";

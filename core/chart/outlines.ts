@@ -36,7 +36,9 @@ export const DEPTH_LEVELS = index.contours.map(({ fathoms, ...packed }) => ({
   parcelsAt: byZoom(packed, openParcels),
 }));
 
-export const { isAtSea, seaMask, crossesLand } = shorelineOf(() => landAt(FULL_DETAIL_ZOOM));
+export const { isAtSea, seaMask, landRuns, crossesLand } = shorelineOf(() =>
+  landAt(FULL_DETAIL_ZOOM),
+);
 
 /** Every contour that reaches an area, whole and in full detail, shallowest first. */
 export function depthContours(area: Bounds): Contour[] {

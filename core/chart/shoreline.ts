@@ -29,26 +29,38 @@ export function shorelineOf(openLand: () => Land) {
 
   /** One byte per cell, south row first: 1 where the cell's center is at sea. */
   function seaMask(geometry: Geometry): Uint8Array {
+    const mask = new Uint8Array(geometry.rows * geometry.cols).fill(1);
+    const runs = landRuns(geometry);
+    for (let at = 0; at < runs.length; at += 2) mask.fill(0, runs[at], runs[at + 1]);
+    return mask;
+  }
+
+  /** The cells whose centers are on land, as a start and an end for each run within a row. */
+  function landRuns(geometry: Geometry): number[] {
     const { south, west, rows, cols } = geometry;
     const { lat: north, lon: east } = cellCenter(geometry, rows - 1, cols - 1);
-    const mask = new Uint8Array(rows * cols);
+    const crossings: number[] = [];
     // Each row starts at sea in the far west, and every shore that it meets turns it over. For a
     // shore that lies west of the whole grid, the two ends tell which rows it turns, and an island
     // there turns none.
     const westward = { south, west: -Infinity, north, east };
     const near = indexed().islandsIn({ south, west, north, east });
     for (const coast of indexed().coastsIn(westward)) {
-      if (coast.bounds.east < west) markCrossings(coast.sketch, geometry, mask);
+      if (coast.bounds.east < west) addCrossings(coast.sketch, geometry, crossings);
       else near.push(coast);
     }
     for (const parcel of near) {
       for (const run of indexRuns(parcel)(westward))
-        markCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, mask);
+        addCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, crossings);
     }
-    for (let cell = 0; cell < rows * cols;) {
-      for (let atSea = 1, end = cell + cols; cell < end; cell++) mask[cell] = atSea ^= mask[cell];
+    const turns = new Int32Array(crossings).sort();
+    const runs: number[] = [];
+    for (let at = 0; at < turns.length;) {
+      const start = turns[at++];
+      const rowEnd = start - (start % cols) + cols;
+      runs.push(start, turns[at] < rowEnd ? turns[at++] : rowEnd);
     }
-    return mask;
+    return runs;
   }
 
   function isAtSea({ lat, lon }: LatLon): boolean {
@@ -65,11 +77,11 @@ export function shorelineOf(openLand: () => Land) {
     return coastsIn(box).some(meetsShore) || islandsIn(box).some(meetsShore) || !isAtSea(from);
   }
 
-  return { isAtSea, seaMask, crossesLand };
+  return { isAtSea, seaMask, landRuns, crossesLand };
 }
 
-/** In each row that the shore crosses, flips the first cell east of the crossing. */
-function markCrossings(shore: readonly number[], geometry: Geometry, mask: Uint8Array): void {
+/** In each row that the shore crosses, adds the first cell east of the crossing. */
+function addCrossings(shore: readonly number[], geometry: Geometry, crossings: number[]): void {
   const { south, west, latStep, lonStep, rows, cols } = geometry;
   const { ceil, min, max } = Math;
   let previousRow = ceil((shore[0] - south) / latStep);
@@ -81,7 +93,7 @@ function markCrossings(shore: readonly number[], geometry: Geometry, mask: Uint8
     for (let row = max(0, min(previousRow, nextRow)); row < endRow; row++) {
       const lon = shore[at + 1] + (south + row * latStep - shore[at]) * slope;
       const col = max(0, ceil((lon - west) / lonStep));
-      if (col < cols) mask[row * cols + col] ^= 1;
+      if (col < cols) crossings.push(row * cols + col);
     }
     previousRow = nextRow;
   }

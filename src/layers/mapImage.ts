@@ -6,10 +6,19 @@ import { SCRATCH_FOLDER } from "@/services/files";
 import { createLog } from "@/services/log";
 import { useStore } from "@/services/useStore";
 import { CHART_BRIGHTNESS, PALETTES } from "@/ui/palettes";
+import type { Bounds } from "@core/geo";
 import { framesAt } from "@core/ocean/sampling";
-import { prepareImage, rasterView, type RenderedImage } from "@core/render/raster";
+import {
+  anchoredView,
+  type KeptCodes,
+  prepareImage,
+  type RenderedImage,
+} from "@core/render/raster";
+import { yieldToScreen } from "@core/util/steps";
 import { once } from "es-toolkit/function";
+import { isEqual } from "es-toolkit/predicate";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { ref } from "valtio";
 import { rendererOf, type Scene } from "./scene";
 import { openViewGrids, readView } from "./viewGrids";
@@ -17,8 +26,10 @@ import { openViewGrids, readView } from "./viewGrids";
 const log = createLog("layers/mapImage");
 
 /** A scene rendered to a PNG file, which the map shows as an overlay. */
-export interface MapImageFile extends Omit<RenderedImage, "png">, Freshness {
+export interface MapImageFile extends Omit<RenderedImage, "png" | "kept">, Freshness {
   scene: Scene;
+  /** A little more than the scene's viewport. */
+  bounds: Bounds;
   /** The regions of which a whole radar scan was drawn. */
   scannedIds: string[];
   path: string;
@@ -45,9 +56,18 @@ const removeOldImages = once(() => getServices().files.removeFolder(FOLDER).catc
 
 let lastRequested = 0;
 let lastShown = 0;
+let lastViewport: Scene["viewport"] | undefined;
+/** The codes behind the last image, which a pan mostly reuses. */
+let lastKept: KeptCodes | undefined;
+/** Images are drawn one at a time, so that their steps do not hold each other up. */
+const inTurn = pLimit(1);
+
+/** Thrown at a step, to stop an image that is of no more use. */
+const OUTDATED = new Error("The image is out of date");
 
 onAccountLeave(() => {
   recentImages.clear();
+  lastKept = undefined;
   // A scene that is still loading is dropped too.
   lastShown = ++lastRequested;
 });
@@ -65,16 +85,23 @@ export function isMapImageBehind(): boolean {
 
 /**
  * Renders a scene and puts it on the map. Scenes load in parallel, so a stalled one delays no
- * other, and an earlier one never replaces a later one.
+ * other, and an earlier one never replaces a later one. Drawing stops when the camera moves on. Any
+ * other change lets it finish, or a dragged slider would show nothing until it stopped.
  */
 export async function showScene(scene: Scene): Promise<void> {
   const requestNumber = ++lastRequested;
+  lastViewport = scene.viewport;
   const show = (image: MapImageFile | null, status: "drawn" | "failed") => {
     if (requestNumber < lastShown) return;
     lastShown = requestNumber;
     mapImageState.image = image && ref(image);
     if (requestNumber === lastRequested) mapImageState.status = status;
   };
+
+  async function beforeStep() {
+    await yieldToScreen();
+    if (requestNumber < lastShown || !isEqual(scene.viewport, lastViewport)) throw OUTDATED;
+  }
 
   const key = JSON.stringify(scene);
   if (scene.layers.length === 0 || recentImages.has(key))
@@ -86,15 +113,19 @@ export async function showScene(scene: Scene): Promise<void> {
   );
   try {
     const { value, ...freshness } = await openScene(scene);
-    if (requestNumber < lastRequested) return;
-    const { png, ...notes } = value.draw();
+    const { png, kept, ...notes } = await inTurn(() => {
+      if (requestNumber < lastRequested) throw OUTDATED;
+      return value.draw(beforeStep, lastKept);
+    });
+    lastKept = kept;
     const scannedIds = freshness.isBehind ? [] : value.scannedIds;
     const file = await writeImageFile(png, requestNumber);
-    const image = { ...notes, ...freshness, ...file, scene, scannedIds };
+    const image = { ...notes, ...freshness, ...file, scene, scannedIds, bounds: kept.view.bounds };
     if (requestNumber < lastShown) return await getServices().files.remove(image.path);
     recentImages.set(key, image);
     show(image, "drawn");
   } catch (error) {
+    if (error === OUTDATED) return;
     log.warn("The ocean could not be drawn", error);
     show(null, "failed");
   } finally {
@@ -108,7 +139,7 @@ function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
     opacity: layer.opacity,
   }));
   const ink = { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] };
-  return readView(rasterView(viewport, isDraft), async (scope) => ({
+  return readView(anchoredView(viewport, isDraft), async (scope) => ({
     draw: await prepareImage(openViewGrids, scope, renderers, ink),
     scannedIds: layers
       .flatMap((layer) =>

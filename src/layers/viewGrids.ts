@@ -5,6 +5,7 @@ import {
   type GridRequest,
   type GridScope,
   type RasterView,
+  readGrids,
   type ViewGrid,
 } from "@core/render/raster";
 
@@ -17,8 +18,8 @@ const MAX_GRID_BYTES = 8 * 1024 * 1024;
 export const openViewGrids = createGridOpener(MAX_GRID_BYTES);
 
 export async function readGrid(scope: GridScope, request: GridRequest): Promise<ViewGrid> {
-  const [build] = await openViewGrids(scope, [request]);
-  return build();
+  const [grid] = await readGrids(openViewGrids, scope, [request]);
+  return grid;
 }
 
 /** `readOcean` for a view of the map. */

@@ -1,5 +1,7 @@
 import { toScreen } from "@core/geo/viewport";
 import { createGridOpener, prepareImage, rasterView } from "@core/render/raster";
+import { layerCodes } from "@core/render/raster/layerCodes";
+import { NONSTOP } from "@core/util/steps";
 import { decode } from "fast-png";
 import { NOW, TEST_BOUNDS } from "./ocean";
 
@@ -32,6 +34,12 @@ export function scopeOf(ocean, { viewport = TEST_VIEWPORT, isDraft = false, ...s
 }
 
 export async function renderTestImage(scope, layers, ink = TEST_INK) {
-  const image = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
+  const image = await (await prepareImage(createGridOpener(1e7), scope, layers, ink))(NONSTOP);
   return { ...image, ...imageOf(image.png, scope.view.bounds) };
+}
+
+/** A layer's code at each pixel. */
+export async function codesOf(scope, renderer) {
+  const drawing = { view: scope.view, byKey: new Map(), beforeStep: NONSTOP };
+  return layerCodes(drawing, renderer, await createGridOpener(1e7)(scope, renderer.requests));
 }

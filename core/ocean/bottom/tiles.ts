@@ -36,6 +36,7 @@ export function fieldTile(
   };
   return {
     ...tile,
+    codesOf,
     codeAt(_, row, col) {
       const block = blockAt(tile, row, col);
       return codesOf(block)[(row - block.firstRow) * block.cols + col - block.firstCol];

@@ -65,7 +65,12 @@ export function copyShared(
   const height = Math.min(from.firstRow + from.rows, to.firstRow + to.rows) - bottom;
   let read = (bottom - from.firstRow) * from.cols + left - from.firstCol;
   let write = (bottom - to.firstRow) * to.cols + left - to.firstCol;
+  if (width <= 0 || height <= 0) return;
+  if (width === from.cols && width === to.cols)
+    return target.set(source.subarray(read, read + height * width), write);
+  // On Hermes, `subarray` takes three times as long as the constructor.
+  const { buffer, byteOffset } = source;
   for (let row = 0; row < height; row++, read += from.cols, write += to.cols) {
-    target.set(source.subarray(read, read + width), write);
+    target.set(new Uint16Array(buffer, byteOffset + 2 * read, width), write);
   }
 }

@@ -1,4 +1,14 @@
-import { deflateRaw, inflateRaw, Z_FILTERED } from "pako";
+import { once } from "es-toolkit/function";
+import {
+  deflateRaw,
+  Z_FILTERED,
+  Z_FINISH,
+  Z_STREAM_END,
+  zlibInflate,
+  zlibInflateInit2,
+  zlibInflateReset,
+  ZStream,
+} from "pako";
 import { GAP } from "../layers";
 
 // Each cell is a signed byte: its difference from the last cell that had a value.
@@ -49,9 +59,39 @@ export function encodeCells(codes: Uint16Array): Uint8Array {
   return deflateRaw(new Uint8Array(deltas.buffer, 0, length), DEFLATING);
 }
 
+/** zlib's name for a stream with no header and the largest window. */
+const RAW_WINDOW_BITS = -15;
+/** zlib leaves its fast loop once the output has less room than the longest match. */
+const SPARE_BYTES = 258;
+
+// One stream serves every block, since setting one up costs as much as inflating a small block.
+// fflate makes a call for each symbol, which takes half as long again where there is no JIT.
+const sharedStream = once(() => {
+  const stream = new ZStream();
+  zlibInflateInit2(stream, RAW_WINDOW_BITS);
+  return Object.assign(stream, { output: new Uint8Array() });
+});
+
+/** The bytes last only until the next call. */
+function inflate(packed: Uint8Array, mostBytes: number): Uint8Array {
+  const stream = sharedStream();
+  const room = mostBytes + SPARE_BYTES;
+  zlibInflateReset(stream);
+  if (stream.output.length < room) stream.output = new Uint8Array(room);
+  Object.assign(stream, {
+    input: packed,
+    next_in: 0,
+    avail_in: packed.length,
+    next_out: 0,
+    avail_out: room,
+  });
+  if (zlibInflate(stream, Z_FINISH) !== Z_STREAM_END)
+    throw new Error(`A tile's cells cannot be unpacked: ${stream.msg || "wrong length"}`);
+  return stream.output.subarray(0, stream.next_out);
+}
+
 export function decodeCells(packed: Uint8Array, cellCount: number): Uint16Array {
-  // fflate makes a call for each symbol, which takes half as long again where there is no JIT.
-  const inflated = inflateRaw(packed, { chunkSize: cellCount * 3 });
+  const inflated = inflate(packed, cellCount * 3);
   const deltas = new Int8Array(inflated.buffer, inflated.byteOffset, inflated.length);
   const codes = new Uint16Array(cellCount);
   // Hermes keeps a local in a register but looks a module constant up on every use.

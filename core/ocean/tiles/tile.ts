@@ -1,6 +1,6 @@
-import CRC32 from "crc-32";
 import { sumBy } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
+import { crc32 } from "../../util/crc32";
 import { type Block, blockAt, blockCount, blocksUnder, type CellPatch, copyShared } from "./blocks";
 import { decodeCells } from "./codec";
 
@@ -16,6 +16,8 @@ export interface Tile {
   cols: number;
   /** A part's bytes, still compressed. */
   packed(index: number): Uint8Array;
+  /** A block's codes, which are shared and must not be changed. */
+  codesOf(block: Block, plane: number): Uint16Array;
   /** One cell's code. Rows count from the tile's south edge. */
   codeAt(plane: number, row: number, col: number): number;
   /** Fills in as much of a patch's codes as the tile holds. */
@@ -79,6 +81,7 @@ export function createTileOpener(maxDecodedBytes: number) {
     return {
       ...size,
       packed,
+      codesOf,
       codeAt(plane, row, col) {
         const block = blockAt(size, row, col);
         return codesOf(block, plane)[(row - block.firstRow) * block.cols + col - block.firstCol];
@@ -96,5 +99,5 @@ function viewOf(bytes: Uint8Array): DataView {
 }
 
 function checksumOf(bytes: Uint8Array): number {
-  return CRC32.buf(bytes.subarray(CHECKSUM_BYTES));
+  return crc32(bytes.subarray(CHECKSUM_BYTES));
 }

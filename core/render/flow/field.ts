@@ -1,7 +1,13 @@
 import { seaMask } from "../../chart";
 import type { ScreenPoint, Viewport } from "../../geo/viewport";
 import { dequantize, GAP } from "../../ocean/layers";
-import { type GridOpener, type GridScope, type RasterView, viewInCellsOf } from "../raster";
+import {
+  type GridOpener,
+  type GridScope,
+  type RasterView,
+  readGrids,
+  viewInCellsOf,
+} from "../raster";
 import { atStrength, decodeDrift, encodeDrift } from "./drift";
 import type { Flow } from "./flows";
 
@@ -48,7 +54,7 @@ export async function readFlowField(
     time,
     isSmooth: true,
   }));
-  const [strengths, directions] = (await openGrids(scope, requests)).map((build) => build());
+  const [strengths, directions] = await readGrids(openGrids, scope, requests);
   const { width: cols, height: rows } = scope.view;
   const turn = flow.isNamedBySource ? 180 : 0;
 

@@ -10,13 +10,8 @@ import {
 } from "../../ocean/layers";
 import { blendCodes, isPassCurrent, stepsAround } from "../../ocean/sampling";
 import { MOSAIC_PASS_PLANE, type MosaicFrame, type Tile } from "../../ocean/tiles";
-import { type CellWindow, stitchPlane } from "./window";
-
-/** A pass, scan or forecast run that cells came from. */
-export interface Origin {
-  time: number;
-  source: string;
-}
+import { type BeforeStep, forEachInSteps } from "../../util/steps";
+import { blocksOf, type CellWindow, stitchPlane } from "./window";
 
 const speed = (max: number, step: number): Band => ({ min: 0, max, step, scale: "linear" });
 const BEARING: Band = { min: 0, max: 360, step: 1, scale: "compass" };
@@ -35,40 +30,76 @@ export function bandOf(fieldId: FieldId): Band {
   return DERIVED_BANDS[fieldId] ?? LAYERS[layerId].bands[bands[0]];
 }
 
+/** How many blocks are decoded in a step. Rating one block of the bottom takes as long. */
+export const BLOCKS_PER_STEP = 12;
+
+interface CellQuery {
+  field: FieldId;
+  time: number;
+  now: number;
+}
+
+/** Decodes, in steps, the blocks that `readCells` will need. */
+export function decodeCellsAhead(
+  window: CellWindow,
+  tiles: ReadonlyMap<string, Tile>,
+  query: CellQuery,
+  beforeStep: BeforeStep,
+): Promise<void> {
+  const field = FIELDS[query.field];
+  const planes = planesOf(window, query);
+  const blocks = blocksOf(window, fieldTiles(field, window, tiles));
+  const perStep = field.ratedFor ? 1 : Math.ceil(BLOCKS_PER_STEP / planes.length);
+  return forEachInSteps(blocks, perStep, beforeStep, ({ tile, block }) =>
+    planes.forEach((plane) => tile.codesOf(block, plane)),
+  );
+}
+
+function planesOf({ frame }: CellWindow, { field, time, now }: CellQuery): number[] {
+  if (frame.form === "mosaic") return hasAgedPass(frame, now) ? [0, MOSAIC_PASS_PLANE] : [0];
+  const { before, after, share } = stepsAround(frame, time);
+  return (share === 0 ? [before] : [before, after]).flatMap((step) =>
+    FIELDS[field].bands.map((band) => planeAt(field, step, band)),
+  );
+}
+
+function planeAt(field: FieldId, step: number, band: number): number {
+  return step * LAYERS[FIELDS[field].layerId].bands.length + band;
+}
+
 /** What the sampler would read at each cell of a window, as codes. */
 export function readCells(
   window: CellWindow,
   tiles: ReadonlyMap<string, Tile>,
-  { field, time, now }: { field: FieldId; time: number; now: number },
-): { codes: Uint16Array; origins: Origin[] } {
+  { field, time, now }: CellQuery,
+): Uint16Array {
   const { frame } = window;
-  if (frame.form === "mosaic") {
-    const codes = stitchPlane(window, tiles, 0);
-    const passOfCell = stitchPlane(window, tiles, MOSAIC_PASS_PLANE);
-    return { codes, origins: keepCurrentPasses(frame, codes, passOfCell, now) };
-  }
-  const codes = readStep(window, fieldTiles(FIELDS[field], window, tiles), field, time);
-  return { codes, origins: [{ time: frame.sourceTime, source: frame.source }] };
+  if (frame.form !== "mosaic")
+    return readStep(window, fieldTiles(FIELDS[field], window, tiles), field, time);
+  const codes = stitchPlane(window, tiles, 0);
+  if (hasAgedPass(frame, now))
+    blankAgedPasses(frame, codes, stitchPlane(window, tiles, MOSAIC_PASS_PLANE), now);
+  return codes;
 }
 
-/** Blanks the cells whose pass has aged out, and returns the passes of the rest. */
-function keepCurrentPasses(
+function hasAgedPass({ passes }: MosaicFrame, now: number): boolean {
+  return passes.some(({ time }) => !isPassCurrent(time, now));
+}
+
+function blankAgedPasses(
   { passes }: MosaicFrame,
   codes: Uint16Array,
   passOfCell: Uint16Array,
   now: number,
-): Origin[] {
+): void {
   const isAgedOut = [false, ...passes.map(({ time }) => !isPassCurrent(time, now))];
-  const isSeen = isAgedOut.map(() => false);
   for (let cell = 0, count = codes.length, pass = 0, blanks = false; cell < count; cell++) {
     if (passOfCell[cell] !== pass) {
       pass = passOfCell[cell];
       blanks = isAgedOut[pass];
-      isSeen[pass] = !blanks;
     }
     if (blanks) codes[cell] = GAP;
   }
-  return passes.filter((_, index) => isSeen[index + 1]);
 }
 
 function readStep(
@@ -77,10 +108,10 @@ function readStep(
   fieldId: FieldId,
   time: number,
 ): Uint16Array {
-  const { layerId, bands } = FIELDS[fieldId];
+  const { bands } = FIELDS[fieldId];
   const { before, share } = stepsAround(window.frame, time);
   if (share === 0 && bands.length === 1)
-    return stitchPlane(window, tiles, before * LAYERS[layerId].bands.length + bands[0]);
+    return stitchPlane(window, tiles, planeAt(fieldId, before, bands[0]));
   const codes = new Uint16Array(window.rows * window.cols);
   blendSteps(window, tiles, fieldId, time, codes);
   return codes;
@@ -101,7 +132,7 @@ export function blendSteps(
   const { bands } = LAYERS[field.layerId];
   const { before, after, share } = stepsAround(window.frame, time);
   const planeOf = (step: number, band: number) =>
-    stitchPlane(window, tiles, step * bands.length + band);
+    stitchPlane(window, tiles, planeAt(fieldId, step, band));
   const [first, second = first] = field.bands.map((index) => ({
     band: bands[index],
     from: planeOf(before, index),

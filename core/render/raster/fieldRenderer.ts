@@ -33,9 +33,9 @@ export function fieldRenderer(
   return {
     requests: [{ ...request, isSmooth: true }],
     isHatched: true,
-    shade([grid], view) {
-      const { band, codes } = grid;
-      const inView = openWaterRange(grid, view) ?? { low: band.min, high: band.max };
+    shade(layer, view) {
+      const band = bandOf(request.field);
+      const inView = openWaterRange({ ...layer, band }, view) ?? { low: band.min, high: band.max };
       const ends = typeof range === "function" ? range(inView) : range;
       const [low, high] = [ends.low, ends.high].map((value) =>
         quantize(band, clamp(value, band.min, band.max)),
@@ -47,7 +47,7 @@ export function fieldRenderer(
       for (let code = low + 1; code < high; code++) {
         indexOfCode[code] += Math.round(placeOf(dequantize(band, code)) * (MAX_SHADES - 1));
       }
-      return { codes, indexOfCode, shades: fineShadesOf(ramp), range: ends, inView };
+      return { indexOfCode, shades: fineShadesOf(ramp), range: ends, inView };
     },
   };
 }

@@ -1,10 +1,15 @@
 import { type Color, mixColors, parseColor } from "./colors";
+import { areaOf, type Patch } from "./patches";
+import { oncePer } from "./table";
 import type { RasterView } from "./view";
 
-/** One layer, drawn: an index for each pixel into a palette of RGBA bytes. */
+/** One layer, ready to paint: its codes, and their places in a palette of RGBA bytes. */
 export interface IndexedImage {
-  indices: Uint8Array;
+  codes: Uint16Array;
+  indexOfCode: Uint8Array;
   palette: Uint8Array;
+  /** Other grids, whose gaps are hatched over the colors. */
+  hatched: readonly Uint16Array[];
 }
 
 /** The theme's part in an image: its brightness and the colors of gaps. */
@@ -29,38 +34,42 @@ const DRAFT_HATCH = [2, 0, 0, 0];
  */
 const GAP_GROUND_ALPHA = 0.4;
 
-/** Hatches the view, then gives each pixel that has a code the index that the table holds for it. */
-export function paintCodes(
-  { width, height, isDraft }: RasterView,
-  codes: Uint16Array,
-  indexOfCode: Uint8Array,
-): { indices: Uint8Array; hasData: boolean } {
-  const pattern = isDraft ? DRAFT_HATCH : HATCH;
-  const stripe = new Uint8Array(width + pattern.length).map((_, x) => pattern[x % pattern.length]);
-  const lines = pattern.map((_, shift) => stripe.subarray(shift, shift + width));
-  const indices = new Uint8Array(width * height);
-  for (let y = 0; y < height; y++) indices.set(lines[y % lines.length], y * width);
-
-  let hasData = false;
-  for (let pixel = 0, count = indices.length; pixel < count; pixel++) {
-    const code = codes[pixel];
-    if (code) {
-      indices[pixel] = indexOfCode[code];
-      hasData = true;
-    }
-  }
-  return { indices, hasData };
+/** The palette index of each pixel in a strip of whole rows. */
+export function paintStrip(view: RasterView, image: IndexedImage, strip: Patch): Uint8Array {
+  const start = strip.firstRow * view.width;
+  const partOf = (codes: Uint16Array) => codes.subarray(start, start + areaOf(strip));
+  const lines = hatchLinesOf(view);
+  const indices = new Uint8Array(areaOf(strip));
+  for (let row = 0; row < strip.rows; row++)
+    indices.set(lines[(strip.firstRow + row) % lines.length], row * view.width);
+  paintCodes(indices, partOf(image.codes), image.indexOfCode);
+  for (const codes of image.hatched) hatchGaps(view, strip, indices, partOf(codes));
+  return indices;
 }
 
-/** Draws hatch lines over a painted image wherever `codes` has a gap. */
-export function hatchGaps(
-  { width, height, isDraft }: RasterView,
+const hatchLinesOf = oncePer(({ width, isDraft }: RasterView) => {
+  const pattern = isDraft ? DRAFT_HATCH : HATCH;
+  const stripe = new Uint8Array(width + pattern.length).map((_, x) => pattern[x % pattern.length]);
+  return pattern.map((_, shift) => stripe.subarray(shift, shift + width));
+});
+
+function paintCodes(indices: Uint8Array, codes: Uint16Array, indexOfCode: Uint8Array): void {
+  for (let pixel = 0, count = indices.length | 0; pixel < count; pixel++) {
+    const code = codes[pixel];
+    if (code) indices[pixel] = indexOfCode[code];
+  }
+}
+
+/** Draws hatch lines over a painted strip wherever `codes` has a gap. */
+function hatchGaps(
+  { width, isDraft }: RasterView,
+  { firstRow, rows }: Patch,
   indices: Uint8Array,
   codes: Uint16Array,
 ): void {
   const { length, 0: line } = isDraft ? DRAFT_HATCH : HATCH;
-  for (let y = 0; y < height; y++) {
-    const first = y * width + ((length - (y % length)) % length);
+  for (let y = 0; y < rows; y++) {
+    const first = y * width + ((length - ((firstRow + y) % length)) % length);
     for (let pixel = first, end = (y + 1) * width; pixel < end; pixel += length) {
       if (codes[pixel]) continue;
       indices[pixel] = line;

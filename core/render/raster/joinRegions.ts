@@ -1,9 +1,9 @@
-import { colAt, rowAt } from "../../geo/grid";
 import { ownBoundsOf } from "../../ocean/tiles";
+import { copyShared } from "../../ocean/tiles/blocks";
+import { areaOf, cutOut, overlapOf, type Patch, patchWithin, wholeOf } from "./patches";
+import { pixelsOver } from "./resample";
 import type { RasterView } from "./view";
 import type { CellWindow } from "./window";
-
-type Test = (degrees: number) => boolean;
 
 /**
  * Joins windows that were resampled to one view, best first. As in the sampler, a pixel comes from
@@ -14,36 +14,34 @@ export function joinRegions(
   view: RasterView,
 ): Uint16Array {
   if (parts.length === 1) return parts[0].pixels;
-  const codes = new Uint16Array(view.width * view.height);
-  for (const { window, pixels } of parts) {
-    const own = ownBoundsOf(window.frame.regionId);
-    if (!own) continue;
-    const hasLat: Test = (lat) => lat >= own.south && lat < own.north;
-    fillGaps(codes, pixels, view, hasLat, (lon) => lon >= own.west && lon < own.east);
-  }
-  for (const { window, pixels } of parts) {
-    const { lattice } = window;
-    const hasLat: Test = (lat) => rowAt(lattice, lat) >= 0 && rowAt(lattice, lat) < lattice.rows;
-    const hasLon: Test = (lon) => colAt(lattice, lon) >= 0 && colAt(lattice, lon) < lattice.cols;
-    fillGaps(codes, pixels, view, hasLat, hasLon);
+  const whole = wholeOf(view);
+  const codes = new Uint16Array(areaOf(whole));
+  const worstFirst = parts
+    .map((part) => ({ ...part, patch: pixelsOver(part.window, view) }))
+    .reverse();
+  for (const { patch, pixels } of worstFirst)
+    copyShared(patch, cutOut(whole, pixels, patch), whole, codes);
+
+  // Only where windows overlap is there a choice to make, pixel by pixel.
+  const overlaps = worstFirst.flatMap((part) =>
+    worstFirst
+      .filter((other) => other !== part)
+      .map((other) => ({ ...part, patch: overlapOf(part.patch, other.patch) })),
+  );
+  for (const { patch, pixels } of overlaps) copyValues(pixels, codes, patch, view.width);
+  for (const { patch, pixels, window } of overlaps) {
+    const own = areaOf(patch) > 0 && ownBoundsOf(window.frame.regionId);
+    if (own) copyValues(pixels, codes, overlapOf(patch, patchWithin(view, own)), view.width);
   }
   return codes;
 }
 
-/** Fills the gaps in the rows and the run of columns that pass their tests. */
-function fillGaps(
-  codes: Uint16Array,
-  others: Uint16Array,
-  { width, height, latitudes, longitudes }: RasterView,
-  hasLat: Test,
-  hasLon: Test,
-): void {
-  const left = longitudes.findIndex(hasLon);
-  const count = longitudes.filter(hasLon).length;
-  for (let y = 0; y < height; y++) {
-    if (!hasLat(latitudes[y])) continue;
-    for (let pixel = y * width + left, end = pixel + count; pixel < end; pixel++) {
-      if (!codes[pixel]) codes[pixel] = others[pixel];
+/** Copies a patch, all but its gaps. */
+function copyValues(from: Uint16Array, to: Uint16Array, patch: Patch, width: number): void {
+  for (let y = patch.firstRow; y < patch.firstRow + patch.rows; y++) {
+    for (let pixel = y * width + patch.firstCol, end = pixel + patch.cols; pixel < end; pixel++) {
+      const code = from[pixel];
+      if (code) to[pixel] = code;
     }
   }
 }

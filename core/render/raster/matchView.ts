@@ -48,6 +48,6 @@ const matchTable = once(() => {
 export function matchView(reference: WaterVector, grids: readonly Uint16Array[]): Uint16Array {
   const matches = new Uint16Array(grids[0].length);
   const terms = tablesOf(reference).map((term, index) => ({ ...term, codes: grids[index] }));
-  addTerms(matches, { start: 0, end: matches.length }, terms, matchTable());
+  addTerms(matches, terms, [{ start: 0, end: matches.length, byTotal: matchTable() }]);
   return matches;
 }

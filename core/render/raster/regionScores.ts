@@ -1,8 +1,14 @@
 import { groupBy } from "es-toolkit/array";
-import { type Bounds, boundsOverlap, centerOf } from "../../geo";
+import { boundsOverlap, centerOf } from "../../geo";
 import { nearestRegion, type Region, REGIONS } from "../../geo/regions";
+import { copyShared } from "../../ocean/tiles/blocks";
 import { isInRange, type SpeciesId, stockIdOf } from "../../species";
+import { cutOut, patchWithin, wholeOf } from "./patches";
 import type { RasterView } from "./view";
+
+export function middleRegionOf(view: RasterView): Region {
+  return nearestRegion(view.middleOfWhole ?? centerOf(view.bounds));
+}
 
 /**
  * Scores a view as the region at its middle would, and again for any region in it where the species
@@ -14,25 +20,17 @@ export function scoreByRegion(
   scoreAs: (region: Region) => Uint16Array,
 ): Uint16Array {
   const kindOf = (region: Region) => (isInRange(id, region) ? stockIdOf(id, region) : "");
-  const middle = nearestRegion(centerOf(view.bounds));
+  const middle = middleRegionOf(view);
   const scores = scoreAs(middle);
   const unlike = REGIONS.filter(
     (region) => boundsOverlap(region.bounds, view.bounds) && kindOf(region) !== kindOf(middle),
   );
   for (const alike of Object.values(groupBy(unlike, kindOf))) {
     const theirs = scoreAs(alike[0]);
-    for (const { bounds } of alike) copyWithin(bounds, view, theirs, scores);
+    for (const { bounds } of alike) {
+      const patch = patchWithin(view, bounds);
+      copyShared(patch, cutOut(wholeOf(view), theirs, patch), wholeOf(view), scores);
+    }
   }
   return scores;
-}
-
-function copyWithin(bounds: Bounds, view: RasterView, from: Uint16Array, to: Uint16Array): void {
-  const [left, right] = [bounds.west, bounds.east].map(
-    (edge) => view.longitudes.filter((lon) => lon < edge).length,
-  );
-  view.latitudes.forEach((lat, y) => {
-    const row = y * view.width;
-    if (lat >= bounds.south && lat < bounds.north)
-      to.set(from.subarray(row + left, row + right), row + left);
-  });
 }

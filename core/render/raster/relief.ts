@@ -64,10 +64,5 @@ const SHADES = Array.from(INDEX_OF_LIGHT, (_, code): Color => {
 export const RELIEF_RENDERER: LayerRenderer = {
   requests: [{ field: "depth", isSmooth: true, isRelief: true }],
   isHatched: false,
-  shade: ([{ codes }]) => ({
-    codes,
-    indexOfCode: INDEX_OF_LIGHT,
-    shades: SHADES,
-    range: { low: -1, high: 1 },
-  }),
+  shade: () => ({ indexOfCode: INDEX_OF_LIGHT, shades: SHADES, range: { low: -1, high: 1 } }),
 };

@@ -1,10 +1,14 @@
+import { chunk, partition } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import { bearingOfVector } from "../../geo";
 import { type Band, dequantize, quantize } from "../../ocean/layers";
 import { RADIANS_PER_DEGREE } from "../../util/math";
+import type { Patch } from "./patches";
 import type { RasterView } from "./view";
 import type { WindowCells } from "./window";
 
-// A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly.
+// A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly,
+// and leave it to the array to drop a fraction.
 
 /** Where each of a view's rows, or columns, falls among a window's cells. */
 interface Axis {
@@ -46,6 +50,17 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: WindowCells, view: 
   };
 }
 
+/** The pixels of a view that a window has cells for. */
+export function pixelsOver(window: WindowCells, view: RasterView): Patch {
+  const { down, across } = axesOf(window, view);
+  return {
+    firstRow: down.start,
+    firstCol: across.start,
+    rows: Math.max(0, down.end - down.start),
+    cols: Math.max(0, across.end - across.start),
+  };
+}
+
 /**
  * Resamples a window to the view's pixels. Each takes the cell under its center, as the sampler
  * does.
@@ -53,18 +68,33 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: WindowCells, view: 
 export function resampleNearest(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
-  const { start, end, nearest } = across;
   const pixels = new Uint16Array(width * height);
-  for (let y = down.start; y < down.end; y++) {
-    const line = y * width;
-    if (y > down.start && down.nearest[y] === down.nearest[y - 1]) {
-      pixels.set(pixels.subarray(line - width, line), line);
-      continue;
-    }
-    const row = down.nearest[y] * window.cols;
-    for (let x = start; x < end; x++) pixels[line + x] = codes[row + nearest[x]];
+  const repeatsAbove = (y: number) => y > down.start && down.nearest[y] === down.nearest[y - 1];
+  const [repeats, firsts] = partition(range(down.start, down.end), repeatsAbove);
+  // Four lines share each lookup of a column. A short last group does its first line again.
+  for (const [a, b = a, c = a, d = a] of chunk(firsts, 4)) {
+    const lines = [a, b, c, d].map((y) => y * width);
+    const rows = [a, b, c, d].map((y) => down.nearest[y] * window.cols);
+    pickFourLines(pixels, lines, codes, rows, across);
   }
+  for (const y of repeats) pixels.copyWithin(y * width, (y - 1) * width, y * width);
   return pixels;
+}
+
+function pickFourLines(
+  pixels: Uint16Array,
+  [lineA, lineB, lineC, lineD]: number[],
+  codes: Uint16Array,
+  [rowA, rowB, rowC, rowD]: number[],
+  { start, end, nearest }: Axis,
+): void {
+  for (let x = start; x < end; x++) {
+    const col = nearest[x];
+    pixels[lineA + x] = codes[rowA + col];
+    pixels[lineB + x] = codes[rowB + col];
+    pixels[lineC + x] = codes[rowC + col];
+    pixels[lineD + x] = codes[rowD + col];
+  }
 }
 
 /**
@@ -85,7 +115,7 @@ export function resampleSmooth(window: WindowCells, codes: Uint16Array, view: Ra
     const share = down.share[y];
     for (let x = start; x < end; x++) {
       const near = nearRow[x];
-      if (near) pixels[line + x] = (near + ((otherRow[x] || near) - near) * share + 0.5) | 0;
+      if (near) pixels[line + x] = near + ((otherRow[x] || near) - near) * share + 0.5;
     }
   }
   return pixels;
@@ -95,7 +125,7 @@ function stretchRow(codes: Uint16Array, row: number, { start, end, nearest, othe
   const pixels = new Uint16Array(end);
   for (let x = start; x < end; x++) {
     const near = codes[row + nearest[x]];
-    if (near) pixels[x] = (near + ((codes[row + other[x]] || near) - near) * share[x] + 0.5) | 0;
+    if (near) pixels[x] = near + ((codes[row + other[x]] || near) - near) * share[x] + 0.5;
   }
   return pixels;
 }

@@ -6,11 +6,11 @@ import { resolveSpecies, SPECIES, type SpeciesContext, type SpeciesId } from "..
 import { keysOf } from "../../util/collections";
 import { type Color, mixColors, shadesOf } from "./colors";
 import { FIRST_SHADE, MAX_SHADES } from "./indexedImage";
-import type { LayerRenderer, Ramp, Shading, ValueRange } from "./layerRenderer";
+import type { LayerRenderer, Ramp, ValueRange } from "./layerRenderer";
 import { matchView } from "./matchView";
-import { scoreByRegion } from "./regionScores";
+import { middleRegionOf, scoreByRegion } from "./regionScores";
 import { SCORE_KINDS, scoreView } from "./scoreView";
-import { smoothScores } from "./smoothScores";
+import { smoothingReach, smoothScores } from "./smoothScores";
 import { bonusRuns } from "./solunarBonus";
 import { oncePer } from "./table";
 
@@ -62,15 +62,17 @@ export function heatmapRenderer(
   return {
     requests: fields.map((field) => ({ field, time })),
     isHatched: true,
-    shade(grids, view) {
-      const byField = Object.fromEntries(fields.map((field, at) => [field, grids[at].codes]));
-      const runs = bonusRuns(view, time);
-      const scores = scoreByRegion(view, speciesId, (region) =>
-        scoreView(resolveSpecies(speciesId, { region, myWater }), surface, byField, runs),
-      );
-      smoothScores(scores, view, cellKm);
-      return percentShading(scores, ramp, legal?.closedMask(view, speciesId));
+    merge: {
+      keyIn: (view) => JSON.stringify([speciesId, myWater, time, middleRegionOf(view).id]),
+      apply(grids, view) {
+        const byField = Object.fromEntries(fields.map((field, at) => [field, grids[at]]));
+        const runs = bonusRuns(view, time);
+        return scoreByRegion(view, speciesId, (region) =>
+          scoreView(resolveSpecies(speciesId, { region, myWater }), surface, byField, runs),
+        );
+      },
     },
+    ...shownAsPercent(ramp, cellKm, legal, speciesId),
   };
 }
 
@@ -87,19 +89,36 @@ export function matchRenderer(
   return {
     requests: WATER_VARIABLES.map((id) => ({ field: waterFields(surface)[id], time })),
     isHatched: false,
-    shade(grids, view) {
-      const codes = grids.map((grid) => grid.codes);
-      const matches = matchView(vector, codes);
-      smoothScores(matches, view, LAYERS.sst.resolutionKm);
-      return percentShading(matches, ramp, legal?.closedMask(view, speciesId));
-    },
+    merge: { keyIn: () => JSON.stringify(vector), apply: (grids) => matchView(vector, grids) },
+    ...shownAsPercent(ramp, LAYERS.sst.resolutionKm, legal, speciesId),
   };
 }
 
-function percentShading(codes: Uint16Array, ramp: Ramp, isClosed?: Uint8Array | null): Shading {
-  if (isClosed) markClosed(codes, isClosed);
-  const shades = percentShadesOf(ramp);
-  return { codes, indexOfCode: INDEX_OF_PERCENT_CODE, shades, range: PERCENT };
+/** Scores are smoothed between cells of this size, and masked where the water is closed. */
+function shownAsPercent(
+  ramp: Ramp,
+  cellKm: number,
+  legal?: LegalAreas,
+  speciesId?: SpeciesId,
+): Pick<LayerRenderer, "retouch" | "shade"> {
+  return {
+    retouch: {
+      key: JSON.stringify([legal && [legal.version, speciesId]]),
+      reachIn: (view) => smoothingReach(view, cellKm),
+      async apply(codes, view, reach, beforeStep) {
+        await smoothScores(codes, view, reach, beforeStep);
+        await beforeStep(0);
+        const isClosed = legal?.closedMask(view, speciesId);
+        await beforeStep(0);
+        if (isClosed) markClosed(codes, isClosed);
+      },
+    },
+    shade: () => ({
+      indexOfCode: INDEX_OF_PERCENT_CODE,
+      shades: percentShadesOf(ramp),
+      range: PERCENT,
+    }),
+  };
 }
 
 function markClosed(codes: Uint16Array, isClosed: Uint8Array): void {

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function";
 import { sum } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
 import { bottomField, type FieldId } from "../../ocean/layers";
@@ -108,7 +109,12 @@ export function scoreView(
         ? codesOf(fields[id])
         : byDepth(codesOf("depth"), lastShallowCode, codesOf(inShallows[id]), codesOf(fields[id])),
   }));
-  for (const run of runs) addTerms(scores, run, terms, scoreTableOf(species, run.bonus));
+  const tableOf = memoize((bonus: number) => scoreTableOf(species, bonus));
+  addTerms(
+    scores,
+    terms,
+    runs.map(({ start, end, bonus }) => ({ start, end, byTotal: tableOf(bonus) })),
+  );
   return scores;
 }
 

@@ -1,4 +1,4 @@
-import { seaMask } from "../../chart";
+import { landRuns } from "../../chart";
 import { cellCenter } from "../../geo/grid";
 import { pixelsAcross, type RasterView } from "./view";
 import type { WindowCells } from "./window";
@@ -9,6 +9,10 @@ import type { WindowCells } from "./window";
  */
 const MAX_TUCKED_CELL_PX = 8;
 
+/** Whether cells so many degrees wide are small enough to tuck under land. */
+export const areTucked = (lonStep: number, view: RasterView) =>
+  pixelsAcross(view, lonStep) <= MAX_TUCKED_CELL_PX;
+
 /**
  * Fills shore cells whose center is on land with a neighbor's value, for display only. A sliver of
  * each shows at sea, and would fringe the whole coast with hatching. A cell whose center is at sea
@@ -16,16 +20,17 @@ const MAX_TUCKED_CELL_PX = 8;
  */
 export function tuckUnderLand(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { lattice, firstRow, firstCol, rows, cols } = window;
-  if (pixelsAcross(view, lattice.lonStep) > MAX_TUCKED_CELL_PX) return codes;
+  if (!areTucked(lattice.lonStep, view)) return codes;
   const { lat: south, lon: west } = cellCenter(lattice, firstRow, firstCol);
-  const isSea = seaMask({ ...lattice, south, west, rows, cols });
-  const tucked = codes.slice();
-  for (let row = 0; row < rows; row++) {
-    for (let col = 0, cell = row * cols; col < cols; col++, cell++) {
-      if (isSea[cell] || codes[cell]) continue;
-      const beside = (col > 0 && codes[cell - 1]) || (col < cols - 1 && codes[cell + 1]);
-      const neighbor =
-        beside || (row > 0 && codes[cell - cols]) || (row < rows - 1 && codes[cell + cols]);
+  const runs = landRuns({ ...lattice, south, west, rows, cols });
+  if (runs.length === 0) return codes;
+  const tucked = new Uint16Array(codes);
+  for (let at = 0; at < runs.length; at += 2) {
+    const first = runs[at] - (runs[at] % cols);
+    for (let cell = runs[at], end = runs[at + 1], last = first + cols - 1; cell < end; cell++) {
+      if (codes[cell]) continue;
+      const beside = (cell > first && codes[cell - 1]) || (cell < last && codes[cell + 1]);
+      const neighbor = beside || (first > 0 && codes[cell - cols]) || codes[cell + cols];
       if (neighbor) tucked[cell] = neighbor;
     }
   }

@@ -1,4 +1,7 @@
+import { range } from "es-toolkit/math";
 import { RADIANS_PER_DEGREE } from "../../util/math";
+import { type BeforeStep, forEachInSteps } from "../../util/steps";
+import { NO_REACH, PIXELS_PER_STEP, type Reach } from "./patches";
 import { SCORE_KINDS } from "./scoreView";
 import { pixelsAcross, type RasterView } from "./view";
 
@@ -7,19 +10,35 @@ const DEGREES_PER_KM = 0.01;
 /** The narrowest cell that shows as a block. The map's own scaling softens smaller ones. */
 const LEAST_BLOCK_PX = 3;
 
+/** Half a cell in pixels, if cells are large enough to need smoothing. */
+export function smoothingReach(view: RasterView, cellKm: number): Reach {
+  const { width, height, fullWidth, latitudes } = view;
+  const cellWidth = (pixelsAcross(view, cellKm * DEGREES_PER_KM) * width) / fullWidth;
+  if (cellWidth < LEAST_BLOCK_PX) return NO_REACH;
+  const cellHeight = cellWidth / Math.cos(latitudes[height >> 1] * RADIANS_PER_DEGREE);
+  return { rows: cellHeight >> 1, cols: cellWidth >> 1 };
+}
+
 /**
  * Blends scored pixels between cells, in place and for display only. A mean over one cell's width
  * keeps the score at each cell's center and runs straight between centers. Gaps stay gaps, and
  * doubtful scores never mix with trusted ones.
  */
-export function smoothScores(scores: Uint16Array, view: RasterView, cellKm: number): void {
-  const { width, height, fullWidth, latitudes } = view;
-  const cellWidth = (pixelsAcross(view, cellKm * DEGREES_PER_KM) * width) / fullWidth;
-  if (cellWidth < LEAST_BLOCK_PX) return;
-  const cellHeight = cellWidth / Math.cos(latitudes[height >> 1] * RADIANS_PER_DEGREE);
+export async function smoothScores(
+  scores: Uint16Array,
+  { width, height }: RasterView,
+  { rows, cols }: Reach,
+  beforeStep: BeforeStep,
+): Promise<void> {
+  if (cols === 0) return;
   const across = new Uint16Array(scores.length);
-  for (let y = 0; y < height; y++) smoothLine(scores, across, y * width, 1, width, cellWidth >> 1);
-  for (let x = 0; x < width; x++) smoothLine(across, scores, x, width, height, cellHeight >> 1);
+  const linesPerStep = Math.ceil(PIXELS_PER_STEP / Math.max(width + cols, height + rows));
+  await forEachInSteps(range(height), linesPerStep, beforeStep, (y) =>
+    smoothLine(scores, across, y * width, 1, width, cols),
+  );
+  await forEachInSteps(range(width), linesPerStep, beforeStep, (x) =>
+    smoothLine(across, scores, x, width, height, rows),
+  );
 }
 
 /** A running mean along a row or column, over each run of one kind of score by itself. */

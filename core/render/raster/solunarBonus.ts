@@ -1,7 +1,8 @@
 import { minBy } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
 import { type SolunarPeriod, solunarPeriods } from "../../conditions/almanac";
-import { boundsAround, centerOf, type LatLon } from "../../geo";
+import { type Bounds, boundsAround, centerOf, type LatLon } from "../../geo";
 import { REGIONS } from "../../geo/regions";
 import { SOLUNAR_BONUS } from "../../scoring/fishScore";
 import { HOUR_MS, MINUTE_MS, startOfHour } from "../../time";
@@ -17,8 +18,10 @@ export interface BonusRun {
 
 /** An upper bound on how much a moon event's time shifts over one degree in the regions. */
 const SHIFT_PER_DEGREE_MS = 8 * MINUTE_MS;
-/** The degrees of latitude between exact moon times. Moonrise is not linear in latitude. */
+// The moon's times are exact where rungs of latitude meet the edges of lanes of longitude. Both are
+// fixed on the world, so that a pixel has one bonus whatever view it is in.
 const RUNG_DEGREES = 0.75;
+const LANE_DEGREES = 10;
 
 const COVERED = boundsAround(
   REGIONS.flatMap(({ bounds }) => [
@@ -32,69 +35,85 @@ const COVERED = boundsAround(
  * for some minutes its edge crosses the view.
  */
 export function bonusRuns(view: RasterView, time: number): BonusRun[] {
-  const { bounds, width, height } = view;
+  const { bounds, width, height, latitudes } = view;
   const [south, north] = [bounds.south, bounds.north].map((lat) =>
     clamp(lat, COVERED.south, COVERED.north),
   );
   const [west, east] = [bounds.west, bounds.east].map((lon) =>
     clamp(lon, COVERED.west, COVERED.east),
   );
-  const whole = (bonus: number) => [{ start: 0, end: width * height, bonus }];
+  const lanes = range(Math.floor(west / LANE_DEGREES), Math.ceil(east / LANE_DEGREES)).flatMap(
+    (lane) => bonusInLane(lane, { south, west, north, east }, time) ?? [],
+  );
+  const colOf = (lon: number) =>
+    clamp(Math.round(((lon - bounds.west) / (bounds.east - bounds.west)) * width), 0, width);
+
+  const runs = [{ start: 0, end: 0, bonus: 0 }];
+  function continueTo(end: number, bonus: number) {
+    const last = runs[runs.length - 1];
+    if (end <= last.end) return;
+    if (last.bonus === bonus || last.end === 0) Object.assign(last, { end, bonus });
+    else runs.push({ start: last.end, end, bonus });
+  }
+  for (let y = 0; y < height && lanes.length > 0; y++) {
+    for (const { bonus, spanAt } of lanes) {
+      const span = spanAt(clamp(latitudes[y], south, north));
+      continueTo(y * width + colOf(span.west), 0);
+      continueTo(y * width + colOf(span.east), bonus);
+    }
+  }
+  continueTo(width * height, 0);
+  return runs;
+}
+
+/** The bonus that a lane has within the bounds, if any, and the longitudes that have it. */
+function bonusInLane(index: number, bounds: Bounds, time: number) {
+  const lane = { west: index * LANE_DEGREES, east: (index + 1) * LANE_DEGREES };
+  const { south, north } = bounds;
+  const [west, east] = [bounds.west, bounds.east].map((lon) => clamp(lon, lane.west, lane.east));
   const period = periodNear(centerOf({ south, west, north, east }), time);
-  if (!period || south === north || west === east) return whole(0);
+  if (!period) return null;
 
   const bonus = SOLUNAR_BONUS[period.phase];
   const halfLength = (period.end - period.start) / 2;
   const outside = Math.abs(time - middleOf(period)) - halfLength;
   const reach = SHIFT_PER_DEGREE_MS * ((north - south + east - west) / 2 + 1);
-  if (Math.abs(outside) > reach) return whole(outside < 0 ? bonus : 0);
+  if (Math.abs(outside) > reach) return outside < 0 ? { bonus, spanAt: () => lane } : null;
 
-  const bands = Math.ceil((north - south) / RUNG_DEGREES);
-  const [westRungs, eastRungs] = [west, east].map((lon) =>
-    Array.from({ length: bands + 1 }, (_, rung) => {
-      const point = { lat: lerp(south, north, rung / bands), lon };
-      return middleOf(nearestPeriod(point, middleOf(period)) ?? period);
-    }),
+  const firstRung = Math.floor(south / RUNG_DEGREES);
+  const [westRungs, eastRungs] = [lane.west, lane.east].map((lon) =>
+    range(firstRung, Math.floor(north / RUNG_DEGREES) + 2).map((rung) =>
+      middleOf(nearestPeriod({ lat: rung * RUNG_DEGREES, lon }, middleOf(period)) ?? period),
+    ),
   );
-
-  return Array.from(view.latitudes).flatMap((lat, y) => {
-    const position = clamp((lat - south) / (north - south), 0, 1) * bands;
-    const rung = Math.min(bands - 1, Math.floor(position));
+  function spanAt(lat: number) {
+    const position = lat / RUNG_DEGREES - firstRung;
+    const rung = Math.floor(position);
     const atWest = lerp(westRungs[rung], westRungs[rung + 1], position - rung);
     const atEast = lerp(eastRungs[rung], eastRungs[rung + 1], position - rung);
-    const pixelWhereMiddleIs = (middle: number) => {
-      const lon = lerp(west, east, (middle - atWest) / (atEast - atWest));
-      const x = Math.round(((lon - bounds.west) / (bounds.east - bounds.west)) * width);
-      return y * width + clamp(x, 0, width);
-    };
-    const start = pixelWhereMiddleIs(time + halfLength);
-    const end = pixelWhereMiddleIs(time - halfLength);
-    return [
-      { start: y * width, end: start, bonus: 0 },
-      { start, end, bonus },
-      { start: end, end: (y + 1) * width, bonus: 0 },
-    ];
-  });
+    const whereMiddleIs = (middle: number) =>
+      lerp(lane.west, lane.east, clamp((middle - atWest) / (atEast - atWest || -1), 0, 1));
+    return { west: whereMiddleIs(time + halfLength), east: whereMiddleIs(time - halfLength) };
+  }
+  return { bonus, spanAt };
 }
 
 const middleOf = ({ start, end }: SolunarPeriod) => (start + end) / 2;
 
-const nearby = new LRUCache<string, { period?: SolunarPeriod }>({ max: 128 });
-
-/**
- * The nearest solunar period, cached by degree and hour so that a small pan or a tick of the clock
- * needs no astronomy.
- */
+/** The nearest solunar period, to the degree. */
 function periodNear({ lat, lon }: LatLon, time: number): SolunarPeriod | undefined {
-  const point = { lat: Math.round(lat), lon: Math.round(lon) };
-  const halfPast = startOfHour(time) + HOUR_MS / 2;
-  const key = [point.lat, point.lon, halfPast].join();
-  if (!nearby.has(key)) nearby.set(key, { period: nearestPeriod(point, halfPast) });
-  return nearby.get(key)?.period;
+  return nearestPeriod({ lat: Math.round(lat), lon: Math.round(lon) }, time);
 }
 
+/** Cached by place and hour, so that a small pan or a tick of the clock needs no astronomy. */
+const periodsAround = new LRUCache<string, SolunarPeriod[]>({ max: 1024 });
+
 function nearestPeriod(point: LatLon, time: number): SolunarPeriod | undefined {
-  const away = (period: SolunarPeriod) => Math.abs(middleOf(period) - time);
-  const span = { start: time - 2 * HOUR_MS, end: time + 2 * HOUR_MS };
-  return minBy(solunarPeriods(point, span), away);
+  const hour = startOfHour(time);
+  const key = [point.lat, point.lon, hour].join();
+  const periods =
+    periodsAround.get(key) ??
+    solunarPeriods(point, { start: hour - 2 * HOUR_MS, end: hour + 3 * HOUR_MS });
+  periodsAround.set(key, periods);
+  return minBy(periods, (period) => Math.abs(middleOf(period) - time));
 }

@@ -16,16 +16,26 @@ export interface Term {
   table: Int32Array;
 }
 
-/** For a run of pixels, adds the entries of five terms and looks the total up in a last table. */
-export function addTerms(
-  results: Uint16Array,
-  { start, end }: { start: number; end: number },
-  terms: readonly Term[],
-  byTotal: Uint8Array | Uint16Array,
-): void {
+/** For each run of pixels, adds the entries of five terms and looks the total up in the run's table. */
+export function addTerms(results: Uint16Array, terms: readonly Term[], runs: readonly Run[]): void {
   const coarsestFirst = [...terms].sort(byCellSize);
-  const [a, b, c, d, e] = coarsestFirst.map(({ codes }) => codes);
-  const [byA, byB, byC, byD, byE] = coarsestFirst.map(({ table }) => table);
+  const grids = coarsestFirst.map(({ codes }) => codes);
+  const tables = coarsestFirst.map(({ table }) => table);
+  for (const run of runs) addRun(results, grids, tables, run);
+}
+
+interface Run {
+  start: number;
+  end: number;
+  byTotal: Uint8Array | Uint16Array;
+}
+
+function addRun(
+  results: Uint16Array,
+  [a, b, c, d, e]: Uint16Array[],
+  [byA, byB, byC, byD, byE]: Int32Array[],
+  { start, end, byTotal }: Run,
+): void {
   for (let at = start | 0, codeA = 0, codeB = 0, coarse = 0; at < end; at++) {
     // A cell of the two coarsest fields spans several pixels, which share its lookups.
     const nextA = a[at];

@@ -1,5 +1,6 @@
 import { quantize } from "../../ocean/layers";
 import { clamp } from "../../util/math";
+import { bandOf } from "./cells";
 import type { Color } from "./colors";
 import { FIRST_SHADE } from "./indexedImage";
 import type { LayerRenderer, ValueRange } from "./layerRenderer";
@@ -25,19 +26,19 @@ export function veilRenderer(limits: readonly WaterLimit[]): LayerRenderer {
     requests: limits.map(({ field, passTime }) => ({ field, passTime, isSmooth: true })),
     isHatched: true,
     hatchedFields: limits.map(({ field }) => field),
-    shade(grids, view) {
-      const veil = new Uint16Array(view.width * view.height).fill(INSIDE);
-      grids.forEach(({ band, codes }, at) => {
-        const codeOf = (value: number) => quantize(band, clamp(value, band.min, band.max));
-        veilOutside(veil, codes, codeOf(limits[at].range.low), codeOf(limits[at].range.high));
-      });
-      return {
-        codes: veil,
-        indexOfCode: INDEX_OF_CODE,
-        shades: SHADES,
-        range: { low: 0, high: 1 },
-      };
+    merge: {
+      keyIn: () => JSON.stringify(limits),
+      apply(grids, view) {
+        const veil = new Uint16Array(view.width * view.height).fill(INSIDE);
+        limits.forEach(({ field, range }, at) => {
+          const band = bandOf(field);
+          const codeOf = (value: number) => quantize(band, clamp(value, band.min, band.max));
+          veilOutside(veil, grids[at], codeOf(range.low), codeOf(range.high));
+        });
+        return veil;
+      },
     },
+    shade: () => ({ indexOfCode: INDEX_OF_CODE, shades: SHADES, range: { low: 0, high: 1 } }),
   };
 }
 

@@ -4,11 +4,14 @@ import { LRUCache } from "lru-cache";
 import { type Band, type FieldId, FIELDS } from "../../ocean/layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../../ocean/sampling";
 import { type Frame, type GridFrame, gridsOver, levelCount, type Tile } from "../../ocean/tiles";
-import { bandOf, type Origin, readCells } from "./cells";
+import { type BeforeStep, NONSTOP } from "../../util/steps";
+import { bandOf, decodeCellsAhead, readCells } from "./cells";
 import { joinRegions } from "./joinRegions";
+import { type Origin, originsOf } from "./origins";
+import { type Patch, viewOfPatch, wholeOf } from "./patches";
 import { lightSeabed } from "./relief";
 import { resampleNearest, resampleSmooth, smoothBearings } from "./resample";
-import { tuckUnderLand } from "./shore";
+import { areTucked, tuckUnderLand } from "./shore";
 import type { RasterView } from "./view";
 import { cellWindow, type CellWindow, levelFor } from "./window";
 
@@ -39,45 +42,77 @@ export interface GridScope {
   isOffline: boolean;
 }
 
-/** Loads all the tiles in one go. Each grid is then built when, and if, its function is called. */
+/** A field over a view, with its tiles loaded. Its pixels are worked out when, and if, they are asked for. */
+export interface OpenGrid {
+  band: Band;
+  /** Names the cells that it is read from. Grids with one key agree on any pixel that they share. */
+  key: string;
+  codesIn(patch: Patch, beforeStep: BeforeStep): Promise<Uint16Array>;
+  origins(beforeStep: BeforeStep): Promise<Origin[]>;
+}
+
+/** Loads all the tiles in one go. */
 export type GridOpener = (
   scope: GridScope,
   requests: readonly GridRequest[],
-) => Promise<(() => ViewGrid)[]>;
+) => Promise<OpenGrid[]>;
 
 type Tiles = ReadonlyMap<string, Tile>;
 
+/** A cached grid holds on to its tiles, so small ones are limited by their count. */
+const MAX_CACHED_GRIDS = 24;
+
 export function createGridOpener(maxCachedBytes: number): GridOpener {
-  const cache = new LRUCache<string, ViewGrid>({
-    maxSize: maxCachedBytes,
-    sizeCalculation: ({ codes }) => codes.byteLength,
-  });
+  const cache = new LRUCache<string, OpenGrid>({ max: MAX_CACHED_GRIDS, maxSize: maxCachedBytes });
 
   return async (scope, requests) => {
+    const { bounds, width, height } = scope.view;
     const plans = requests.map((request) => {
       const frames = framesFor(scope, request);
-      const key = keyOf(scope, request, frames);
+      const key = JSON.stringify([
+        contentOf(scope, request, frames),
+        scope.isOffline,
+        bounds,
+        width,
+        height,
+      ]);
       const cached = cache.get(key);
-      const choices = cached ? [] : frames.map((frame) => windowChoices(scope, frame));
+      const choices = cached ? [] : frames.map((frame) => windowChoices(scope, request, frame));
       return { request, key, cached, choices };
     });
     const addresses = plans.flatMap(({ choices }) => choices.flat()).flatMap(({ tiles }) => tiles);
     const tiles = await scope.ocean.loadTiles(uniq(addresses.map(({ id }) => id)));
 
-    return plans.map(({ request, key, cached, choices }) => () => {
-      // An earlier request of the same image may have built it.
-      const built = cached ?? cache.get(key);
-      if (built) return built;
+    return plans.map(({ request, key, cached, choices }) => {
+      // An earlier request of the same image may have opened it.
+      const opened = cached ?? cache.get(key);
+      if (opened) return opened;
       const windows = untilCovered(
         choices.map((choice) => bestLoaded(choice, tiles)),
         tiles,
       );
-      const grid = buildViewGrid(scope, request, windows, tiles);
-      // A grid with a tile missing is built again, so that the tile gets another try.
-      if (windows.every((window) => loadedShare(window, tiles) === 1)) cache.set(key, grid);
+      const grid = openGrid(scope, request, windows, tiles);
+      // A grid with a tile missing is opened again, so that the tile gets another try.
+      if (windows.every((window) => loadedShare(window, tiles) === 1))
+        cache.set(key, grid, { size: width * height * Uint16Array.BYTES_PER_ELEMENT });
       return grid;
     });
   };
+}
+
+/** Reads grids whole. Each is resampled in one step, so on the phone this is for coarse views. */
+export async function readGrids(
+  openGrids: GridOpener,
+  scope: GridScope,
+  requests: readonly GridRequest[],
+): Promise<ViewGrid[]> {
+  return Promise.all(
+    (await openGrids(scope, requests)).map(async ({ band, codesIn, origins }) => ({
+      band,
+      codes: await codesIn(wholeOf(scope.view), NONSTOP),
+      origins: await origins(NONSTOP),
+    })),
+  );
 }
 
 function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTime }: GridRequest) {
@@ -89,34 +124,47 @@ function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTim
   return gridsOver(valid, view.bounds);
 }
 
-/**
- * A grid's cache key. It names the content, so that a layer which does not change with the time is
- * built only once.
- */
-function keyOf(
-  { view, now, isOffline }: GridScope,
+/** Names what a grid shows, so that a layer which does not change with the time is built only once. */
+function contentOf(
+  { now }: GridScope,
   { field, time = now, isSmooth, isRelief }: GridRequest,
   frames: GridFrame[],
-): string {
+) {
   const contents = frames.map((frame) => [
     frame.version,
     frame.form === "mosaic"
       ? frame.passes.map(({ time }) => isPassCurrent(time, now))
       : stepsAround(frame, time),
   ]);
-  const { bounds, width, height } = view;
-  return JSON.stringify([field, isSmooth, isRelief, isOffline, bounds, width, height, contents]);
+  return [field, isSmooth, isRelief, contents];
 }
 
 /**
  * The windows to try for a frame: the right level first and, offline, the two finer ones and every
  * coarser one.
  */
-function windowChoices({ view, isOffline }: GridScope, frame: GridFrame): CellWindow[] {
+function windowChoices(
+  { view, isOffline }: GridScope,
+  request: GridRequest,
+  frame: GridFrame,
+): CellWindow[] {
   const right = levelFor(frame, view);
   const fromRight = range(right, levelCount(frame));
   const levels = isOffline ? uniq([right, right - 1, right - 2, ...fromRight]) : [right];
-  return levels.filter((level) => level >= 0).map((level) => cellWindow(frame, level, view));
+  return levels
+    .filter((level) => level >= 0)
+    .map((level) => windowFor(request, frame, level, view));
+}
+
+/** A window with every cell that has a say in the view's pixels, so that its edges change none. */
+function windowFor(
+  { isSmooth, isRelief }: GridRequest,
+  frame: GridFrame,
+  level: number,
+  view: RasterView,
+) {
+  const isTucked = isSmooth && areTucked(frame.geometry.lonStep * 2 ** level, view);
+  return cellWindow(frame, level, view, 1 + (isTucked ? 1 : 0) + (isRelief ? 1 : 0));
 }
 
 function loadedShare(window: CellWindow, tiles: Tiles): number {
@@ -138,22 +186,65 @@ function untilCovered(windows: CellWindow[], tiles: Tiles): CellWindow[] {
   });
 }
 
-function buildViewGrid(
-  { view, now }: GridScope,
-  { field, time = now, isSmooth, isRelief }: GridRequest,
+function openGrid(
+  scope: GridScope,
+  request: GridRequest,
   windows: CellWindow[],
   tiles: Tiles,
-): ViewGrid {
+): OpenGrid {
+  const { now } = scope;
+  const { field, time = now, isSmooth, isRelief } = request;
   const band = bandOf(field);
-  const regions = windows.map((window) => {
-    const { codes, origins } = readCells(window, tiles, { field, time, now });
-    if (!isSmooth) return { window, pixels: resampleNearest(window, codes, view), origins };
-    const cells = isRelief ? lightSeabed(band, window, codes) : codes;
-    const pixels = smoothed(band, window, tuckUnderLand(window, cells, view), view);
-    return { window, pixels, origins };
-  });
-  const codes = joinRegions(regions, view);
-  return { band, codes, origins: regions.flatMap(({ origins }) => origins) };
+  const query = { field, time, now };
+
+  async function resample(window: CellWindow, view: RasterView, beforeStep: BeforeStep) {
+    await decodeCellsAhead(window, tiles, query, beforeStep);
+    await beforeStep(0);
+    const codes = readCells(window, tiles, query);
+    if (!isSmooth) return resampleNearest(window, codes, view);
+    const cells = tuckUnderLand(window, isRelief ? lightSeabed(band, window, codes) : codes, view);
+    await beforeStep(0);
+    return smoothed(band, window, cells, view);
+  }
+
+  async function build(patch: Patch, beforeStep: BeforeStep) {
+    const view = viewOfPatch(scope.view, patch);
+    const parts = [];
+    for (const { frame, level } of windows) {
+      const window = windowFor(request, frame, level, view);
+      if (window.tiles.length > 0)
+        parts.push({ window, pixels: await resample(window, view, beforeStep) });
+    }
+    return joinRegions(parts, view);
+  }
+
+  async function findOrigins(beforeStep: BeforeStep) {
+    const found = [];
+    for (const window of windows) found.push(...(await originsOf(window, tiles, now, beforeStep)));
+    return found;
+  }
+
+  // Only finished work is kept, since a step may throw to stop it.
+  const patches = new Map<string, Uint16Array>();
+  let origins: Origin[] | undefined;
+  return {
+    band,
+    key: JSON.stringify([
+      contentOf(
+        scope,
+        request,
+        windows.map(({ frame }) => frame),
+      ),
+      windows.map((window) => [window.level, window.tiles.filter(({ id }) => !tiles.has(id))]),
+    ]),
+    async codesIn(patch, beforeStep) {
+      const key = JSON.stringify(patch);
+      const codes = patches.get(key) ?? (await build(patch, beforeStep));
+      patches.set(key, codes);
+      return codes;
+    },
+    origins: async (beforeStep) => (origins ??= await findOrigins(beforeStep)),
+  };
 }
 
 function smoothed(band: Band, window: CellWindow, codes: Uint16Array, view: RasterView) {

@@ -10,6 +10,7 @@ import {
   tilesCovering,
   tileSize,
 } from "../../ocean/tiles";
+import { blocksUnder } from "../../ocean/tiles/blocks";
 import { clamp } from "../../util/math";
 import { pixelsAcross, type RasterView } from "./view";
 
@@ -22,6 +23,7 @@ const LEAST_FORECAST_CELL_PX = 3;
 /** The cells of one level of a frame that a view needs. */
 export interface CellWindow {
   frame: GridFrame;
+  level: number;
   /** The geometry of the whole level. */
   lattice: Geometry;
   firstRow: number;
@@ -32,7 +34,7 @@ export interface CellWindow {
 }
 
 /** Where a window's cells lie, which is all that resampling needs of it. */
-export type WindowCells = Omit<CellWindow, "frame" | "tiles">;
+export type WindowCells = Omit<CellWindow, "frame" | "level" | "tiles">;
 
 /** The finest level whose cells the image can show. */
 export function levelFor(frame: GridFrame, view: RasterView): number {
@@ -42,21 +44,27 @@ export function levelFor(frame: GridFrame, view: RasterView): number {
 }
 
 /**
- * The cells under a view, for a frame that overlaps it. The window reaches one cell past each edge,
- * for smoothing.
+ * The cells under a view. The window reaches `margin` cells past each edge, for smoothing. It has
+ * no tiles if the frame lies elsewhere.
  */
-export function cellWindow(frame: GridFrame, level: number, { bounds }: RasterView): CellWindow {
+export function cellWindow(
+  frame: GridFrame,
+  level: number,
+  { bounds }: RasterView,
+  margin = 1,
+): CellWindow {
   const lattice = levelGeometry(frame.geometry, level);
   const reach = {
-    south: bounds.south - lattice.latStep,
-    west: bounds.west - lattice.lonStep,
-    north: bounds.north + lattice.latStep,
-    east: bounds.east + lattice.lonStep,
+    south: bounds.south - margin * lattice.latStep,
+    west: bounds.west - margin * lattice.lonStep,
+    north: bounds.north + margin * lattice.latStep,
+    east: bounds.east + margin * lattice.lonStep,
   };
   const firstRow = Math.max(0, rowAt(lattice, reach.south));
   const firstCol = Math.max(0, colAt(lattice, reach.west));
   return {
     frame,
+    level,
     lattice,
     firstRow,
     firstCol,
@@ -66,18 +74,31 @@ export function cellWindow(frame: GridFrame, level: number, { bounds }: RasterVi
   };
 }
 
+/** Each of a window's tiles that is loaded, with the window as a patch of that tile's cells. */
+function loadedTiles(window: CellWindow, tiles: ReadonlyMap<string, Tile>) {
+  const { firstRow, firstCol, rows, cols } = window;
+  const size = tileSize(window.frame.layerId);
+  return window.tiles.flatMap(({ id, row, col }) => {
+    const tile = tiles.get(id);
+    const patch = { firstRow: firstRow - row * size, firstCol: firstCol - col * size, rows, cols };
+    return tile ? { tile, patch } : [];
+  });
+}
+
 /** Joins one plane of a window from its tiles, south row first. A missing tile leaves a gap. */
 export function stitchPlane(
   window: CellWindow,
   tiles: ReadonlyMap<string, Tile>,
   plane: number,
 ): Uint16Array {
-  const { firstRow, firstCol, rows, cols } = window;
-  const size = tileSize(window.frame.layerId);
-  const codes = new Uint16Array(rows * cols);
-  for (const { id, row, col } of window.tiles) {
-    const patch = { firstRow: firstRow - row * size, firstCol: firstCol - col * size, rows, cols };
-    tiles.get(id)?.copyTo(codes, patch, plane);
-  }
+  const codes = new Uint16Array(window.rows * window.cols);
+  for (const { tile, patch } of loadedTiles(window, tiles)) tile.copyTo(codes, patch, plane);
   return codes;
+}
+
+/** The loaded blocks under a window. */
+export function blocksOf(window: CellWindow, tiles: ReadonlyMap<string, Tile>) {
+  return loadedTiles(window, tiles).flatMap(({ tile, patch }) =>
+    blocksUnder(tile, patch).map((block) => ({ tile, patch, block })),
+  );
 }

@@ -4,7 +4,13 @@ import { forecastWindow, framesAt, framesOver, type OceanSource } from "@core/oc
 import { cellsOver } from "@core/ocean/sampling/temperatureGrid";
 import { type GridFrame, gridsOver, isOwnedBy, ownBoundsOf } from "@core/ocean/tiles";
 import { boundsOfSquare, type Square } from "@core/offline";
-import { blendSteps, cellWindow, createGridOpener, type RasterView } from "@core/render/raster";
+import {
+  blendSteps,
+  cellWindow,
+  createGridOpener,
+  type RasterView,
+  readGrids,
+} from "@core/render/raster";
 import { hoursIn, startOfHour } from "@core/time";
 import { uniq, uniqBy } from "es-toolkit/array";
 
@@ -42,8 +48,8 @@ export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[]
   const openGrids = createGridOpener(lats.length * lons.length * Uint16Array.BYTES_PER_ELEMENT);
 
   async function readSteady(field: FieldId): Promise<SquareField> {
-    const [build] = await openGrids({ ocean, view, now, isOffline: false }, [{ field }]);
-    const { band, codes } = build();
+    const scope = { ocean, view, now, isOffline: false };
+    const [{ band, codes }] = await readGrids(openGrids, scope, [{ field }]);
     return {
       seriesCount: codeCount(band),
       seriesOfCell: codes,

@@ -27,7 +27,7 @@ export function OceanImage() {
   const reach = { servedIds, scannedIds: image.scannedIds };
   return (
     <>
-      <MapImage uri={image.uri} bounds={image.scene.viewport.bounds} />
+      <MapImage uri={image.uri} bounds={image.bounds} />
       <LevelLines image={image} />
       <EddyLabels scene={image.scene} />
       {image.gapLabels.map(({ layerIndex, field, ...point }) => (

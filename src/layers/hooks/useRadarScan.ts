@@ -7,7 +7,7 @@ import { useHoursAhead } from "@/ocean/timeline";
 import { createLog } from "@/services/log";
 import { useNow } from "@/services/useNow";
 import type { Viewport } from "@core/geo/viewport";
-import { rasterView } from "@core/render/raster";
+import { anchoredView } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
 import { useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
@@ -52,6 +52,6 @@ function usePreloadedScans(times: number[]): void {
 /** Fills the cache of view grids, so the query itself keeps nothing. */
 async function loadScans(times: number[], viewport: Viewport): Promise<null> {
   const requests = times.map((time) => ({ field: "radar" as const, time }));
-  await readView(rasterView(viewport), (scope) => openViewGrids(scope, requests)).catch(log.warn);
+  await readView(anchoredView(viewport), (scope) => openViewGrids(scope, requests)).catch(log.warn);
   return null;
 }

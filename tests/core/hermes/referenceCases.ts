@@ -15,6 +15,7 @@ import { waterSimilarity } from "@core/scoring/waterMatch";
 import { SPECIES } from "@core/species";
 import { viewOf } from "@core/sync/entry";
 import { DAY_MS, HOUR_MS } from "@core/time";
+import { NONSTOP } from "@core/util/steps";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 
 const SPOT = { lat: 46.9, lon: -124.8 };
@@ -96,6 +97,6 @@ export async function run() {
     records: [{}, { lure: " Jig ", unknown: 1 }, { count: 0 }, { time: 0.5 }].map((change) =>
       viewOf("catches", { base: { ...CATCH, ...change }, edits: [] }),
     ),
-    image: Array.from(draw().png),
+    image: Array.from((await draw(NONSTOP)).png),
   };
 }

@@ -2,13 +2,13 @@ import { bundledLegalAreas } from "@core/chart";
 import { boundsAround } from "@core/geo";
 import { nearestRegion } from "@core/geo/regions";
 import { openSampler } from "@core/ocean/sampling";
-import { createGridOpener, heatmapRenderer } from "@core/render/raster";
+import { heatmapRenderer } from "@core/render/raster";
 import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { FITS, scoreOutlook } from "@core/scoring/fishScore";
 import { myWaterSchema, resolveSpecies, SPECIES } from "@core/species";
 import { DAY_MS } from "@core/time";
 import { findBestWater, findWhereNext, spotScope } from "@core/trips/spots";
-import { scopeOf } from "@tests/support/images";
+import { codesOf, scopeOf } from "@tests/support/images";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { planOn } from "@tests/support/planning";
 import { LAYERS, pass, sheetWith, TIDES } from "@tests/support/reporting";
@@ -36,8 +36,7 @@ async function onHeatmap(myWater) {
   ]);
   const viewport = { bounds: boundsAround([POINT], 0.1), width: 4, height: 4 };
   const scope = scopeOf(ocean, { viewport });
-  const grids = (await createGridOpener(1e5)(scope, renderer.requests)).map((build) => build());
-  return renderer.shade(grids, scope.view).codes[5] - SCORE_KINDS.trusted;
+  return (await codesOf(scope, renderer))[5] - SCORE_KINDS.trusted;
 }
 
 async function listSpots(myWater) {

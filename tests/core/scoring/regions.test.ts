@@ -4,7 +4,7 @@ import { boundsAround, boundsOverlap } from "@core/geo";
 import { nearestRegion, REGIONS } from "@core/geo/regions";
 import { createTileOpener } from "@core/ocean/tiles";
 import { readScoreTile, squareAt, squareName } from "@core/offline";
-import { createGridOpener, heatmapRenderer, rasterView } from "@core/render/raster";
+import { heatmapRenderer, rasterView } from "@core/render/raster";
 import { scoreByRegion } from "@core/render/raster/regionScores";
 import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { describeBand, scoreOutlook } from "@core/scoring/fishScore";
@@ -21,7 +21,7 @@ import {
 import { DAY_MS } from "@core/time";
 import { portRegion, tripTitle } from "@core/trips/planner";
 import { zipScoreTiles } from "@functions/scoring/scoreTiles";
-import { scopeOf } from "@tests/support/images";
+import { codesOf, scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf } from "@tests/support/ocean";
 import { planOn } from "@tests/support/planning";
 import { unzipSync } from "fflate";
@@ -55,8 +55,7 @@ async function onHeatmap(ocean, query) {
   const renderer = heatmapRenderer(query, ["#000", "#fff"]);
   const viewport = { bounds: boundsAround([query.point], 0.1), width: 4, height: 4 };
   const scope = scopeOf(ocean, { viewport });
-  const grids = (await createGridOpener(1e5)(scope, renderer.requests)).map((build) => build());
-  return renderer.shade(grids, scope.view).codes[5];
+  return (await codesOf(scope, renderer))[5];
 }
 
 const queryOf = (speciesId, point, myWater?) => ({

@@ -15,7 +15,7 @@ import {
   wholeLayersOf,
 } from "@core/offline";
 import { FLOWS, flowView, readFlowField } from "@core/render/flow";
-import { createGridOpener, rasterView } from "@core/render/raster";
+import { createGridOpener, rasterView, readGrids } from "@core/render/raster";
 import { scoreOutlook } from "@core/scoring/fishScore";
 import { HOUR_MS } from "@core/time";
 import { openAreaForecast } from "@core/trips/returnClock";
@@ -84,9 +84,8 @@ describe.each(Object.entries(SEAMS))("where regions meet at %s", (_, seam) => {
   beforeAll(async () => (ocean = await ingestAround(seam)));
 
   async function draw(request, view = rasterView(viewport), from = ocean) {
-    return (
-      await createGridOpener(1e7)({ ocean: from, view, now: NOW, isOffline: false }, [request])
-    )[0]();
+    const scope = { ocean: from, view, now: NOW, isOffline: false };
+    return (await readGrids(createGridOpener(1e7), scope, [request]))[0];
   }
 
   test("a point reads its own region's source, and so does each pixel", async () => {

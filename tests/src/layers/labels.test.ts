@@ -9,11 +9,12 @@ import { distanceNm } from "@core/geo";
 import {
   coveredShare,
   createGridOpener,
-  prepareImage,
   rasterView,
+  readGrids,
   viewInCellsOf,
 } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
+import { renderTestImage } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 
 jest.mock("expo-router", () => ({}));
@@ -29,8 +30,8 @@ const sstOf = (degreesAt, frame = {}) =>
 async function gridOf(degreesAt) {
   const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const scope = scopeOf(oceanOf(sstOf(degreesAt)), view);
-  const [build] = await createGridOpener(1e6)(scope, [{ field: "sst", isSmooth: true }]);
-  return [build(), view] as const;
+  const [grid] = await readGrids(createGridOpener(1e6), scope, [{ field: "sst", isSmooth: true }]);
+  return [grid, view] as const;
 }
 
 describe("isotherms", () => {
@@ -126,7 +127,7 @@ test("an SST outage is named on a heatmap that scores without it", async () => {
   const layers = [{ renderer: rendererOf(layer, DEFAULT_UNITS), opacity: 1 }];
   const scope = scopeOf(ocean, rasterView(viewport));
   const ink = { ...PALETTES.day, brightness: 1 };
-  const image = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
+  const image = await renderTestImage(scope, layers, ink);
   expect(gapLabelOf(layer, image.gapLabels[0], DEFAULT_UNITS, { servedIds: null })).toBe(
     "No data: SST",
   );

@@ -1,4 +1,4 @@
-import { indexedPng } from "@core/render/raster/png";
+import { startPng } from "@core/render/raster/png";
 import { rgb } from "d3-color";
 
 const SIDE = 64;
@@ -7,6 +7,7 @@ const SIDE = 64;
 export function plainImageUri(color: string): string {
   const { r, g, b, opacity } = rgb(color);
   const palette = Uint8Array.of(r, g, b, 255 * opacity);
-  const png = indexedPng({ width: SIDE, height: SIDE }, new Uint8Array(SIDE * SIDE), palette);
-  return `data:image/png;base64,${btoa(String.fromCharCode(...png))}`;
+  const png = startPng({ width: SIDE, height: SIDE }, palette);
+  png.addRows(new Uint8Array(SIDE * SIDE));
+  return `data:image/png;base64,${btoa(String.fromCharCode(...png.finish()))}`;
 }

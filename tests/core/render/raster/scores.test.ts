@@ -4,14 +4,14 @@ import { REGIONS } from "@core/geo/regions";
 import { fromScreen } from "@core/geo/viewport";
 import { fieldIdSchema } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
-import { createGridOpener, heatmapRenderer, matchRenderer, rasterView } from "@core/render/raster";
+import { heatmapRenderer, matchRenderer, rasterView } from "@core/render/raster";
 import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { bonusRuns } from "@core/render/raster/solunarBonus";
 import { scorePoint, SOLUNAR_BONUS } from "@core/scoring/fishScore";
 import { sampleWater, waterSimilarity } from "@core/scoring/waterMatch";
 import { resolveSpecies, SPECIES_IDS } from "@core/species";
 import { DAY_MS, HOUR_MS } from "@core/time";
-import { scopeOf } from "@tests/support/images";
+import { codesOf, scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 import fc from "fast-check";
 
@@ -64,8 +64,7 @@ const centerOf = (view, pixel) =>
 
 async function cellsOf(renderer, viewport, source = ocean) {
   const scope = scopeOf(source, { viewport });
-  const grids = (await createGridOpener(1e6)(scope, renderer.requests)).map((build) => build());
-  const codes: Uint16Array = renderer.shade(grids, scope.view).codes;
+  const codes: Uint16Array = await codesOf(scope, renderer);
   return Array.from(codes, (code, pixel) => ({ code, point: centerOf(scope.view, pixel) }));
 }
 

@@ -4,7 +4,7 @@ import { fromScreen, toScreen } from "@core/geo/viewport";
 import { dequantize } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
 import { packMosaic, parseTileId } from "@core/ocean/tiles";
-import { createGridOpener, rasterView } from "@core/render/raster";
+import { createGridOpener, rasterView, readGrids } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
 import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -14,7 +14,7 @@ const OFFSHORE = { south: 46, west: -126, north: 46.4, east: -125.6 };
 const hours = (count) => NOW + count * HOUR_MS;
 
 async function read(scope, request, open = createGridOpener(1e7)) {
-  const grid = (await open(scope, [request]))[0]();
+  const [grid] = await readGrids(open, scope, [request]);
   const { view } = scope;
   const pixels = Array.from(grid.codes, (code, pixel) => ({
     value: code === 0 ? null : dequantize(grid.band, code),
