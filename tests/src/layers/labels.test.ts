@@ -9,12 +9,13 @@ import { distanceNm } from "@core/geo";
 import {
   coveredShare,
   createGridOpener,
+  prepareImage,
   rasterView,
   readGrids,
   viewInCellsOf,
 } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
-import { renderTestImage } from "@tests/support/images";
+import { NONSTOP } from "@core/util/steps";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 
 jest.mock("expo-router", () => ({}));
@@ -127,7 +128,7 @@ test("an SST outage is named on a heatmap that scores without it", async () => {
   const layers = [{ renderer: rendererOf(layer, DEFAULT_UNITS), opacity: 1 }];
   const scope = scopeOf(ocean, rasterView(viewport));
   const ink = { ...PALETTES.day, brightness: 1 };
-  const image = await renderTestImage(scope, layers, ink);
+  const image = await (await prepareImage(createGridOpener(1e7), scope, layers, ink))(NONSTOP);
   expect(gapLabelOf(layer, image.gapLabels[0], DEFAULT_UNITS, { servedIds: null })).toBe(
     "No data: SST",
   );

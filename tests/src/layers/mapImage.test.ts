@@ -3,11 +3,16 @@ import { refreshManifest } from "@/ocean/manifest";
 import { provideServices } from "@/services";
 import { getTiles } from "@core/api/tiles";
 import { DEFAULT_UNITS } from "@core/format/units";
+import { resampleSmooth } from "@core/render/raster/resample";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 import { publishOcean, server } from "@tests/support/phone/network";
 
 jest.mock("expo-router", () => ({}));
+jest.mock("@core/render/raster/resample", () => {
+  const actual = jest.requireActual("@core/render/raster/resample");
+  return { ...actual, resampleSmooth: jest.fn(actual.resampleSmooth) };
+});
 jest.useFakeTimers();
 
 publishOcean(frameOf("sst", [15]), frameOf("depth", [90]));
@@ -23,6 +28,11 @@ const newScene = (): any => ({
   revision: String(revision++),
 });
 
+/** Shows a scene, and gives the screen the turn that drawing waits for. */
+async function show(scene) {
+  await Promise.all([showScene(scene), jest.advanceTimersByTimeAsync(5)]);
+}
+
 function gate() {
   let open;
   return { passed: new Promise((resolve) => (open = resolve)), open };
@@ -35,7 +45,7 @@ beforeEach(() => {
 test("each image has a fresh file, and old ones are removed", async () => {
   const uris = new Set();
   for (let count = 0; count < 30; count++) {
-    await showScene(newScene());
+    await show(newScene());
     uris.add(mapImageState.image.uri);
   }
   expect(uris.size).toBe(30);
@@ -45,10 +55,10 @@ test("each image has a fresh file, and old ones are removed", async () => {
 
 test("a scene that was just drawn comes back with no work, as the radar's loop does", async () => {
   const [first, second] = [newScene(), newScene()];
-  await showScene(first);
-  await showScene(second);
+  await show(first);
+  await show(second);
   const written = [...files.stored.keys()];
-  await showScene({ ...first });
+  await show({ ...first });
   expect(mapImageState.image.scene).toBe(first);
   expect([...files.stored.keys()]).toEqual(written);
 });
@@ -60,7 +70,7 @@ test("a scene whose tiles are slow says so, holds up no later one, and never rep
   expect(mapImageState.status).toBe("slow");
 
   const newer = newScene();
-  await showScene(newer);
+  await show(newer);
   await jest.advanceTimersByTimeAsync(getTiles.timeoutMs);
   await slow;
   expect(mapImageState.image.scene).toBe(newer);
@@ -79,7 +89,7 @@ test("nor does one whose file is slow to write", async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   const newer = newScene();
-  await showScene(newer);
+  await show(newer);
   disk.open();
   await slow;
   expect(mapImageState.image.scene).toBe(newer);
@@ -89,8 +99,52 @@ test("nor does one whose file is slow to write", async () => {
 
 test("a full disk clears the image, rather than leave one that the legend no longer describes", async () => {
   jest.spyOn(files, "write").mockRejectedValueOnce(new Error("ENOSPC"));
-  await showScene(newScene());
+  await show(newScene());
   expect(mapImageState).toEqual({ image: null, status: "failed" });
-  await showScene(newScene());
+  await show(newScene());
   expect(mapImageState.status).toBe("drawn");
+});
+
+describe("when the camera moves", () => {
+  const resample = jest.mocked(resampleSmooth);
+  const sceneAt = (scene, degrees) => {
+    const { west, east } = TEST_BOUNDS;
+    const bounds = { ...TEST_BOUNDS, west: west + degrees, east: east + degrees };
+    return { ...scene, viewport: { bounds, width: 400, height: 700 } };
+  };
+  const screensDrawn = () =>
+    resample.mock.calls.reduce((sum, [, , { width, height }]) => sum + width * height, 0) /
+    (400 * 700);
+
+  /** Requests one scene, and another during its first strip, which uses up a turn. */
+  async function interrupt(first, second) {
+    const actual = resample.getMockImplementation();
+    resample.mockClear().mockImplementationOnce((...args) => {
+      jest.setSystemTime(Date.now() + 100);
+      setTimeout(() => showScene(second));
+      return actual(...args);
+    });
+    const write = jest.spyOn(files, "write").mockClear();
+    await Promise.all([showScene(first), jest.advanceTimersByTimeAsync(50)]);
+    expect(mapImageState).toMatchObject({ image: { scene: second }, status: "drawn" });
+    return write.mock.calls.length;
+  }
+
+  test("only what comes into view is drawn", async () => {
+    const scene = newScene();
+    await show(sceneAt(scene, 0.375));
+    resample.mockClear();
+    await show(sceneAt(scene, 0));
+    expect(screensDrawn()).toBeCloseTo(0.25, 2);
+  });
+
+  test("the image under way stops at its next step", async () => {
+    const scene = { ...newScene(), isDraft: true };
+    expect(await interrupt(sceneAt(scene, 0.1), sceneAt(scene, 0.2))).toBe(1);
+  });
+
+  test("but not for a slider, whose every step would stop the last", async () => {
+    const [first, second] = [newScene(), newScene()].map((scene) => sceneAt(scene, -0.3));
+    expect(await interrupt(first, second)).toBe(2);
+  });
 });

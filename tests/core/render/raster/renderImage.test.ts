@@ -53,8 +53,12 @@ test.each([
 test("zlib, which checks the stream's own checksum, reads the largest image whole", async () => {
   const scope = scopeOf(ocean, { viewport: { bounds: TEST_BOUNDS, width: 768, height: 768 } });
   const file = Buffer.from((await renderTestImage(scope, [sst(), salinity(0.5)])).png);
-  const start = file.indexOf("IDAT") + 4;
-  const stream = file.subarray(start, start + file.readUInt32BE(start - 8));
+  const parts = [];
+  for (let at = 8; at < file.length; at += 12 + file.readUInt32BE(at)) {
+    if (file.toString("latin1", at + 4, at + 8) === "IDAT")
+      parts.push(file.subarray(at + 8, at + 8 + file.readUInt32BE(at)));
+  }
+  const stream = Buffer.concat(parts);
   expect(inflateSync(stream)).toHaveLength(768 * (1 + 4 * 768));
 });
 
