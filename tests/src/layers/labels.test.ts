@@ -11,9 +11,11 @@ import {
   createGridOpener,
   prepareImage,
   rasterView,
+  readGrids,
   viewInCellsOf,
 } from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
+import { NONSTOP } from "@core/util/steps";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
 
 jest.mock("expo-router", () => ({}));
@@ -29,8 +31,8 @@ const sstOf = (degreesAt, frame = {}) =>
 async function gridOf(degreesAt) {
   const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const scope = scopeOf(oceanOf(sstOf(degreesAt)), view);
-  const [build] = await createGridOpener(1e6)(scope, [{ field: "sst", isSmooth: true }]);
-  return [build(), view] as const;
+  const [grid] = await readGrids(createGridOpener(1e6), scope, [{ field: "sst", isSmooth: true }]);
+  return [grid, view] as const;
 }
 
 describe("isotherms", () => {
@@ -126,7 +128,7 @@ test("an SST outage is named on a heatmap that scores without it", async () => {
   const layers = [{ renderer: rendererOf(layer, DEFAULT_UNITS), opacity: 1 }];
   const scope = scopeOf(ocean, rasterView(viewport));
   const ink = { ...PALETTES.day, brightness: 1 };
-  const image = (await prepareImage(createGridOpener(1e7), scope, layers, ink))();
+  const image = await (await prepareImage(createGridOpener(1e7), scope, layers, ink))(NONSTOP);
   expect(gapLabelOf(layer, image.gapLabels[0], DEFAULT_UNITS, { servedIds: null })).toBe(
     "No data: SST",
   );
