@@ -1,4 +1,3 @@
-import { once } from "es-toolkit/function";
 import { z } from "zod";
 
 /**
@@ -7,9 +6,7 @@ import { z } from "zod";
  */
 export const FORMAT_VERSION = 1;
 
-const envelopeSchema = once(() =>
-  z.compile(z.object({ formatVersion: z.literal(FORMAT_VERSION), value: z.unknown() })),
-);
+const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), value: z.unknown() });
 
 export function toStoredText(value: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, value });
@@ -17,5 +14,5 @@ export function toStoredText(value: unknown): string {
 
 /** Parses stored text. Throws if it is damaged, of another format or not what the schema describes. */
 export function fromStoredText<Value>(text: string, schema: z.ZodType<Value>): Value {
-  return schema.parse(envelopeSchema().parse(JSON.parse(text)).value);
+  return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
 }

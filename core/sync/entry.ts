@@ -13,7 +13,8 @@ import { isApplied, MAX_EDITS } from "../records/stamps";
 export const entrySchema = z.object({
   /**
    * The server's last copy, with any fields that this version does not know. It is blank for a
-   * deleted record, whose entry stays so that a restored server can be told of the deletion.
+   * deleted record, whose entry stays so that a restored server can be told of the deletion. Its
+   * kind's schema checks the fields, so they are not copied here.
    */
   base: z.custom<Fields>(isPlainObject),
   provenance: provenanceSchema.optional(),

@@ -46,7 +46,6 @@ export interface EntryWrite extends AnyAddress {
   isNew?: boolean;
 }
 
-const compiledEntrySchema = once(() => z.compile(entrySchema));
 const pointsSchema = once(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -66,6 +65,12 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
 
   const writeValue = (key: string, value: unknown) =>
     storage.multiSet([[key, padPastInline(toStoredText(value))]]);
+
+  /**
+   * Lets the screen render during a long read. A native call does that, and unlike a timer it
+   * also returns in the background.
+   */
+  const yieldTurn = () => storage.multiGet([cursorKey]);
 
   const kinds = new Map<string, PagedTexts>();
   function textsOf(kind: string): PagedTexts {
@@ -90,14 +95,16 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
     removeAttachments: (id: string) => files.removeFolder(folderOf(id)),
 
     async listIds(kind: RecordKind): Promise<string[]> {
-      return (await textsOf(kind).ids()).filter((id) => recordIdSchema.safeParse(id).success);
+      const ids = await textsOf(kind).ids();
+      if (ids.length > 0) await yieldTurn();
+      return ids.filter((id) => recordIdSchema.safeParse(id).success);
     },
 
     async read(addresses: readonly AnyAddress[]): Promise<Found[]> {
       for (const kind of kindsAmong(addresses)) await textsOf(kind).open();
       return addresses.map(({ kind, id }) => {
         const text = textsOf(kind).get(id);
-        return text === null ? null : (decode(text, compiledEntrySchema()) ?? UNREADABLE);
+        return text === null ? null : (decode(text, entrySchema) ?? UNREADABLE);
       });
     },
 
@@ -111,11 +118,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
       }
     },
 
-    /**
-     * Lets the screen render during a long read. A native call does that, and unlike a timer it
-     * also returns in the background.
-     */
-    yieldTurn: () => storage.multiGet([cursorKey]),
+    yieldTurn,
 
     /** Rewrites damaged pages, and moves the first release's records into pages. */
     async tidy(): Promise<void> {

@@ -8,7 +8,7 @@ import type { EntryWrite, RecordStorage } from "./recordStorage";
 import { RecordTable } from "./table";
 
 /** How many records are read or written at once: few enough not to hold up the screen or a catch. */
-const STORAGE_BATCH = 200;
+const BATCH = { read: 100, write: 200 };
 
 /** A change to one record's entry. */
 export interface Revision extends Address, Pick<EntryWrite, "isNew"> {
@@ -48,7 +48,7 @@ export class Replica {
   /** Saves any number of revisions. Other saves get their turn between its batches. */
   async commitInBatches(revisions: readonly Revision[], onProgress?: (done: number) => void) {
     let done = 0;
-    for (const batch of chunk(revisions, STORAGE_BATCH)) {
+    for (const batch of chunk(revisions, BATCH.write)) {
       await this.commit(batch);
       done += batch.length;
       onProgress?.(done);
@@ -57,12 +57,12 @@ export class Replica {
 
   private async readAll(): Promise<void> {
     for (const kind of RECORD_KINDS) {
-      const ofKind = (await this.recordStorage.listIds(kind)).map((id) => ({ kind, id }));
-      for (const batch of chunk(ofKind, STORAGE_BATCH)) {
+      const ids = await this.recordStorage.listIds(kind);
+      for (const batch of chunk(ids, BATCH.read)) {
         await this.recordStorage.yieldTurn();
-        await this.readMissing(batch);
+        await this.readMissing(batch.map((id) => ({ kind, id })));
       }
-      if (ofKind.length > 0) this.onChange();
+      if (ids.length > 0) this.onChange();
     }
     this.isLoaded = true;
     this.onChange();

@@ -42,6 +42,15 @@ test("readers of one tile share one request, and later ones make none", async ()
   expect(requested()).toEqual([id]);
 });
 
+test("readers of one cached tile share one read of its file", async () => {
+  const [id, bytes] = await publish(9);
+  await writeTileFiles(new Map([[id, bytes]]));
+  const read = jest.spyOn(files, "read");
+  await Promise.all([temperature(), temperature()]);
+  expect(read.mock.calls).toEqual([[`tiles/${id}`]]);
+  read.mockRestore();
+});
+
 test("a new radar scan is news only to the radar's readers", async () => {
   const [, , sst] = await publish(10);
   const { result } = renderHook(() => [useOceanRevision(), useOceanRevision("radar")]);
