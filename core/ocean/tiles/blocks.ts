@@ -68,9 +68,16 @@ export function copyShared(
   if (width <= 0 || height <= 0) return;
   if (width === from.cols && width === to.cols)
     return target.set(source.subarray(read, read + height * width), write);
-  // On Hermes, `subarray` takes three times as long as the constructor.
-  const { buffer, byteOffset } = source;
   for (let row = 0; row < height; row++, read += from.cols, write += to.cols) {
-    target.set(new Uint16Array(buffer, byteOffset + 2 * read, width), write);
+    target.set(rowOf(source, read, width), write);
   }
+}
+
+/** Some cells of an array, without a copy. On Hermes, `subarray` takes three times as long. */
+export function rowOf(
+  { buffer, byteOffset }: Uint16Array,
+  start: number,
+  count: number,
+): Uint16Array {
+  return new Uint16Array(buffer, byteOffset + 2 * start, count);
 }

@@ -97,10 +97,9 @@ export function decodeCells(packed: Uint8Array, cellCount: number): Uint16Array 
   // Hermes keeps a local in a register but looks a module constant up on every use.
   const wholeCodeMark = WHOLE_CODE_MARK;
   for (let cell = 0, at = 0, code = 0; cell < cellCount; cell++) {
-    const delta = deltas[at++];
-    if (delta > wholeCodeMark) {
-      codes[cell] = code += delta;
-    } else if (delta === wholeCodeMark) {
+    let delta;
+    while ((delta = deltas[at++]) > wholeCodeMark) codes[cell++] = code += delta;
+    if (delta === wholeCodeMark) {
       codes[cell] = code = (inflated[at] << 8) | inflated[at + 1];
       at += 2;
     } else if (delta === RUN_MARK) {

@@ -139,11 +139,13 @@ export function blendSteps(
     to: planeOf(after, index),
   }));
   const band = cells instanceof Uint16Array && bandOf(fieldId);
+  const { band: bandA, from: fromA, to: toA } = first;
+  const { band: bandB, from: fromB, to: toB } = second;
   for (let cell = 0, count = cells.length; cell < count; cell++) {
-    if (first.from[cell] === GAP) continue;
-    const a = blendCodes(first.band, first.from[cell], first.to[cell], share);
-    const b =
-      second === first ? a : blendCodes(second.band, second.from[cell], second.to[cell], share);
+    const code = fromA[cell];
+    if (code === GAP) continue;
+    const a = blendCodes(bandA, code, toA[cell], share);
+    const b = second === first ? a : blendCodes(bandB, fromB[cell], toB[cell], share);
     const value = field.derive(a, b);
     cells[cell] = band ? quantize(band, value) : value;
   }

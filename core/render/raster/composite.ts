@@ -1,5 +1,9 @@
+import { LRUCache } from "lru-cache";
+
 // A color is one little-endian word, so alpha is its top byte.
 const PALETTE_SIZE = 256;
+
+const pairTables = new LRUCache<string, Int32Array>({ max: 2 });
 
 /**
  * Makes the function that blends two or more layers' indices, bottom first, into RGBA bytes. Every
@@ -7,6 +11,18 @@ const PALETTE_SIZE = 256;
  */
 export function createCompositor(palettes: readonly Uint8Array[]) {
   const [bottom, second, ...above] = palettes.map((palette) => new Int32Array(palette.buffer));
+  const key = `${bottom.join()} ${second.join()}`;
+  const pairs = pairTables.get(key) ?? blendEveryPair(bottom, second);
+  pairTables.set(key, pairs);
+
+  return ([lowest, next, ...rest]: readonly Uint8Array[]): Uint8Array => {
+    const pixels = colorsOfPairs(pairs, lowest, next);
+    rest.forEach((indices, layer) => layOver(pixels, indices, above[layer]));
+    return new Uint8Array(pixels.buffer);
+  };
+}
+
+function blendEveryPair(bottom: Int32Array, second: Int32Array): Int32Array {
   const pairs = new Int32Array(second.length * PALETTE_SIZE);
   const secondOfPair = new Uint8Array(pairs.length);
   second.forEach((_, index) => {
@@ -14,12 +30,7 @@ export function createCompositor(palettes: readonly Uint8Array[]) {
     secondOfPair.fill(index, index * PALETTE_SIZE, (index + 1) * PALETTE_SIZE);
   });
   layOver(pairs, secondOfPair, second);
-
-  return ([lowest, next, ...rest]: readonly Uint8Array[]): Uint8Array => {
-    const pixels = colorsOfPairs(pairs, lowest, next);
-    rest.forEach((indices, layer) => layOver(pixels, indices, above[layer]));
-    return new Uint8Array(pixels.buffer);
-  };
+  return pairs;
 }
 
 function colorsOfPairs(pairs: Int32Array, lowest: Uint8Array, next: Uint8Array): Int32Array {

@@ -53,11 +53,29 @@ const hatchLinesOf = oncePer(({ width, isDraft }: RasterView) => {
   return pattern.map((_, shift) => stripe.subarray(shift, shift + width));
 });
 
+/**
+ * Gives each pixel that has a code its index. An array's every use is dear where there is no JIT,
+ * so pixels are read and written in pairs, and a pair like the last is not looked up again.
+ */
 function paintCodes(indices: Uint8Array, codes: Uint16Array, indexOfCode: Uint8Array): void {
-  for (let pixel = 0, count = indices.length | 0; pixel < count; pixel++) {
-    const code = codes[pixel];
-    if (code) indices[pixel] = indexOfCode[code];
+  const count = codes.length >> 1;
+  const codePairs = new Int32Array(codes.buffer, codes.byteOffset, count);
+  const indexPairs = new Uint16Array(indices.buffer, 0, count);
+  for (let at = 0, lastPair = NaN, painted = 0; at < count; at++) {
+    const pair = codePairs[at];
+    if (pair === lastPair) indexPairs[at] = painted;
+    else if (pair) {
+      const first = pair & 0xffff;
+      const second = pair >>> 16;
+      if (!first) indices[2 * at + 1] = indexOfCode[second];
+      else if (!second) indices[2 * at] = indexOfCode[first];
+      else {
+        indexPairs[at] = painted = indexOfCode[first] + 256 * indexOfCode[second];
+        lastPair = pair;
+      }
+    }
   }
+  if (codes[2 * count]) indices[2 * count] = indexOfCode[codes[2 * count]];
 }
 
 /** Draws hatch lines over a painted strip wherever `codes` has a gap. */

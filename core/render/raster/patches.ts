@@ -41,9 +41,9 @@ export function widen({ firstRow, firstCol, rows, cols }: Patch, by: Reach): Pat
   };
 }
 
-/** Cuts a patch into strips of whole rows, with about so many pixels in each. */
+/** Cuts a patch into strips of whole rows, with about so many pixels in each. Each starts at an even one. */
 export function stripsOf(patch: Patch, pixels = PIXELS_PER_STEP): Patch[] {
-  const rows = Math.ceil(pixels / patch.cols);
+  const rows = 2 * Math.ceil(pixels / patch.cols / 2);
   return range(0, patch.rows, rows).map((row) => ({
     ...patch,
     firstRow: patch.firstRow + row,

@@ -2,6 +2,7 @@ import { chunk, partition } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import { bearingOfVector } from "../../geo";
 import { type Band, dequantize, quantize } from "../../ocean/layers";
+import { rowOf } from "../../ocean/tiles/blocks";
 import { RADIANS_PER_DEGREE } from "../../util/math";
 import type { Patch } from "./patches";
 import type { RasterView } from "./view";
@@ -71,29 +72,35 @@ export function resampleNearest(window: WindowCells, codes: Uint16Array, view: R
   const pixels = new Uint16Array(width * height);
   const repeatsAbove = (y: number) => y > down.start && down.nearest[y] === down.nearest[y - 1];
   const [repeats, firsts] = partition(range(down.start, down.end), repeatsAbove);
+  const lineAt = (y: number) => rowOf(pixels, y * width, width);
+  const rowAt = (y: number) => rowOf(codes, down.nearest[y] * window.cols, window.cols);
   // Four lines share each lookup of a column. A short last group does its first line again.
   for (const [a, b = a, c = a, d = a] of chunk(firsts, 4)) {
-    const lines = [a, b, c, d].map((y) => y * width);
-    const rows = [a, b, c, d].map((y) => down.nearest[y] * window.cols);
-    pickFourLines(pixels, lines, codes, rows, across);
+    pickFourLines([a, b, c, d].map(lineAt), [a, b, c, d].map(rowAt), across);
   }
   for (const y of repeats) pixels.copyWithin(y * width, (y - 1) * width, y * width);
   return pixels;
 }
 
 function pickFourLines(
-  pixels: Uint16Array,
-  [lineA, lineB, lineC, lineD]: number[],
-  codes: Uint16Array,
-  [rowA, rowB, rowC, rowD]: number[],
+  [lineA, lineB, lineC, lineD]: Uint16Array[],
+  [rowA, rowB, rowC, rowD]: Uint16Array[],
   { start, end, nearest }: Axis,
 ): void {
-  for (let x = start; x < end; x++) {
-    const col = nearest[x];
-    pixels[lineA + x] = codes[rowA + col];
-    pixels[lineB + x] = codes[rowB + col];
-    pixels[lineC + x] = codes[rowC + col];
-    pixels[lineD + x] = codes[rowD + col];
+  for (let x = start | 0, stop = end | 0, col = -1, a = 0, b = 0, c = 0, d = 0; x < stop; x++) {
+    const next = nearest[x];
+    if (next !== col) {
+      col = next;
+      a = rowA[col];
+      b = rowB[col];
+      c = rowC[col];
+      d = rowD[col];
+    }
+    if (!(a || b || c || d)) continue;
+    lineA[x] = a;
+    lineB[x] = b;
+    lineC[x] = c;
+    lineD[x] = d;
   }
 }
 
@@ -106,26 +113,35 @@ export function resampleSmooth(window: WindowCells, codes: Uint16Array, view: Ra
   const { down, across } = axesOf(window, view);
   const { start, end } = across;
   const stretched: Uint16Array[] = new Array(window.rows);
-  const rowAt = (row: number) => (stretched[row] ??= stretchRow(codes, row * window.cols, across));
+  const rowAt = (row: number) =>
+    (stretched[row] ??= stretchRow(rowOf(codes, row * window.cols, window.cols), across));
   const pixels = new Uint16Array(width * height);
+  const lineAt = (y: number) => rowOf(pixels, y * width, width);
+  const { nearest, other, share } = down;
   for (let y = down.start; y < down.end; y++) {
-    const line = y * width;
-    const nearRow = rowAt(down.nearest[y]);
-    const otherRow = rowAt(down.other[y]);
-    const share = down.share[y];
-    for (let x = start; x < end; x++) {
+    const [nearRow, otherRow] = [rowAt(nearest[y]), rowAt(other[y])];
+    const line = lineAt(y);
+    const part = share[y];
+    // Two lines between the same rows share their lookups.
+    const isTwin = y + 1 < down.end && nearest[y + 1] === nearest[y] && other[y + 1] === other[y];
+    const twin = isTwin && lineAt(++y);
+    const twinPart = share[y];
+    for (let x = start | 0, stop = end | 0; x < stop; x++) {
       const near = nearRow[x];
-      if (near) pixels[line + x] = near + ((otherRow[x] || near) - near) * share + 0.5;
+      if (!near) continue;
+      const rise = (otherRow[x] || near) - near;
+      line[x] = near + rise * part + 0.5;
+      if (twin) twin[x] = near + rise * twinPart + 0.5;
     }
   }
   return pixels;
 }
 
-function stretchRow(codes: Uint16Array, row: number, { start, end, nearest, other, share }: Axis) {
+function stretchRow(row: Uint16Array, { start, end, nearest, other, share }: Axis) {
   const pixels = new Uint16Array(end);
-  for (let x = start; x < end; x++) {
-    const near = codes[row + nearest[x]];
-    if (near) pixels[x] = near + ((codes[row + other[x]] || near) - near) * share[x] + 0.5;
+  for (let x = start | 0, stop = end | 0; x < stop; x++) {
+    const near = row[nearest[x]];
+    if (near) pixels[x] = near + ((row[other[x]] || near) - near) * share[x] + 0.5;
   }
   return pixels;
 }
