@@ -14,7 +14,7 @@ export {
   crossesLand,
   depthContours,
   isAtSea,
-  landRuns,
+  drawnShoreAt,
   seaMask,
   shorelineLicense,
 } from "./outlines";

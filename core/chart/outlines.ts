@@ -36,9 +36,13 @@ export const DEPTH_LEVELS = index.contours.map(({ fathoms, ...packed }) => ({
   parcelsAt: byZoom(packed, openParcels),
 }));
 
-export const { isAtSea, seaMask, landRuns, crossesLand } = shorelineOf(() =>
-  landAt(FULL_DETAIL_ZOOM),
+const [detailed, outlined] = [FULL_DETAIL_ZOOM, OVERVIEW_ZOOM].map((zoom) =>
+  shorelineOf(() => landAt(zoom)),
 );
+export const { isAtSea, seaMask, crossesLand } = detailed;
+
+/** The shore as it is drawn at a zoom, for display only. A wide view then decodes no detail. */
+export const drawnShoreAt = (zoom: number) => (zoom > OVERVIEW_ZOOM ? detailed : outlined);
 
 /** Every contour that reaches an area, whole and in full detail, shallowest first. */
 export function depthContours(area: Bounds): Contour[] {

@@ -1,6 +1,6 @@
 import { once } from "es-toolkit/function";
-import { seaMask } from "../../chart";
 import { rowAt } from "../../geo/grid";
+import { shoreOf } from "./shore";
 import { oncePer } from "./table";
 import type { RasterView } from "./view";
 
@@ -31,17 +31,17 @@ export const latticeOf = oncePer((view: RasterView): Lattice => {
   }
   const lats = ys.map((y) => view.latitudes[y]);
   const lons = xs.map((x) => view.longitudes[x]);
-  return { lats, lons, pixels, seaFlags: once(() => seaFlagsAt(lats, lons)) };
+  return { lats, lons, pixels, seaFlags: once(() => seaFlagsAt(view, lats, lons)) };
 });
 
 /** The sea mask of a lattice. The mask's own rows are even in latitude, so each takes the nearest. */
-function seaFlagsAt(lats: number[], lons: number[]): Uint8Array {
+function seaFlagsAt(view: RasterView, lats: number[], lons: number[]): Uint8Array {
   const [rows, cols] = [2 * lats.length, lons.length];
   const [south, west] = [lats[lats.length - 1], lons[0]];
   const latStep = (lats[0] - south) / (rows - 1);
   const lonStep = (lons[cols - 1] - west) / (cols - 1);
   const geometry = { south, west, latStep, lonStep, rows, cols };
-  const mask = seaMask(geometry);
+  const mask = shoreOf(view).seaMask(geometry);
   const flags = new Uint8Array(lats.length * cols);
   lats.forEach((lat, row) => {
     const start = rowAt(geometry, lat) * cols;

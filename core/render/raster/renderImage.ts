@@ -121,7 +121,8 @@ async function encodeImages({ view, beforeStep }: Drawing, images: readonly Inde
   const palettes = images.map(({ palette }) => palette);
   const blend = images.length > 1 ? createCompositor(palettes) : undefined;
   const png = startPng(view, blend ? undefined : palettes[0]);
-  const strips = stripsOf(wholeOf(view), PIXELS_PER_STEP / images.length);
+  // Four bytes a pixel take as long to encode as two layers do to paint.
+  const strips = stripsOf(wholeOf(view), PIXELS_PER_STEP / (blend ? 2 + images.length : 1));
   await forEachInSteps(strips, 1, beforeStep, (strip) => {
     const indices = images.map((image) => paintStrip(view, image, strip));
     png.addRows(blend ? blend(indices) : indices[0]);

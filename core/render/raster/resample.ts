@@ -1,5 +1,3 @@
-import { chunk, partition } from "es-toolkit/array";
-import { range } from "es-toolkit/math";
 import { bearingOfVector } from "../../geo";
 import { type Band, dequantize, quantize } from "../../ocean/layers";
 import { rowOf } from "../../ocean/tiles/blocks";
@@ -70,23 +68,38 @@ export function resampleNearest(window: WindowCells, codes: Uint16Array, view: R
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
   const pixels = new Uint16Array(width * height);
-  const repeatsAbove = (y: number) => y > down.start && down.nearest[y] === down.nearest[y - 1];
-  const [repeats, firsts] = partition(range(down.start, down.end), repeatsAbove);
-  const lineAt = (y: number) => rowOf(pixels, y * width, width);
-  const rowAt = (y: number) => rowOf(codes, down.nearest[y] * window.cols, window.cols);
-  // Four lines share each lookup of a column. A short last group does its first line again.
-  for (const [a, b = a, c = a, d = a] of chunk(firsts, 4)) {
-    pickFourLines([a, b, c, d].map(lineAt), [a, b, c, d].map(rowAt), across);
+  const { nearest } = down;
+  const firsts: number[] = [];
+  for (let y = down.start, row = -1; y < down.end; y++) {
+    if (nearest[y] !== row) firsts.push(y);
+    row = nearest[y];
   }
-  for (const y of repeats) pixels.copyWithin(y * width, (y - 1) * width, y * width);
+  // A short last group does the first line again.
+  const lineAt = (at: number) => rowOf(pixels, (firsts[at] ?? down.start) * width, width);
+  const rowAt = (at: number) =>
+    rowOf(codes, nearest[firsts[at] ?? down.start] * window.cols, window.cols);
+  for (let at = 0; at < firsts.length; at += 4) pickFourLines(at, lineAt, rowAt, across);
+  for (let y = down.start + 1; y < down.end; y++) {
+    if (nearest[y] === nearest[y - 1]) pixels.copyWithin(y * width, (y - 1) * width, y * width);
+  }
   return pixels;
 }
 
+/** Fills four lines from their rows of cells at once, so that they share each lookup of a column. */
 function pickFourLines(
-  [lineA, lineB, lineC, lineD]: Uint16Array[],
-  [rowA, rowB, rowC, rowD]: Uint16Array[],
+  first: number,
+  lineAt: (at: number) => Uint16Array,
+  rowAt: (at: number) => Uint16Array,
   { start, end, nearest }: Axis,
 ): void {
+  const lineA = lineAt(first);
+  const lineB = lineAt(first + 1);
+  const lineC = lineAt(first + 2);
+  const lineD = lineAt(first + 3);
+  const rowA = rowAt(first);
+  const rowB = rowAt(first + 1);
+  const rowC = rowAt(first + 2);
+  const rowD = rowAt(first + 3);
   for (let x = start | 0, stop = end | 0, col = -1, a = 0, b = 0, c = 0, d = 0; x < stop; x++) {
     const next = nearest[x];
     if (next !== col) {
@@ -119,7 +132,8 @@ export function resampleSmooth(window: WindowCells, codes: Uint16Array, view: Ra
   const lineAt = (y: number) => rowOf(pixels, y * width, width);
   const { nearest, other, share } = down;
   for (let y = down.start; y < down.end; y++) {
-    const [nearRow, otherRow] = [rowAt(nearest[y]), rowAt(other[y])];
+    const nearRow = rowAt(nearest[y]);
+    const otherRow = rowAt(other[y]);
     const line = lineAt(y);
     const part = share[y];
     // Two lines between the same rows share their lookups.

@@ -1,5 +1,6 @@
-import { landRuns } from "../../chart";
+import { drawnShoreAt } from "../../chart";
 import { cellCenter } from "../../geo/grid";
+import { zoomOf } from "../../geo/viewport";
 import { pixelsAcross, type RasterView } from "./view";
 import type { WindowCells } from "./window";
 
@@ -13,6 +14,9 @@ const MAX_TUCKED_CELL_PX = 8;
 export const areTucked = (lonStep: number, view: RasterView) =>
   pixelsAcross(view, lonStep) <= MAX_TUCKED_CELL_PX;
 
+export const shoreOf = (view: RasterView) =>
+  drawnShoreAt(zoomOf({ ...view, width: view.fullWidth }));
+
 /**
  * Fills shore cells whose center is on land with a neighbor's value, for display only. A sliver of
  * each shows at sea, and would fringe the whole coast with hatching. A cell whose center is at sea
@@ -22,7 +26,7 @@ export function tuckUnderLand(window: WindowCells, codes: Uint16Array, view: Ras
   const { lattice, firstRow, firstCol, rows, cols } = window;
   if (!areTucked(lattice.lonStep, view)) return codes;
   const { lat: south, lon: west } = cellCenter(lattice, firstRow, firstCol);
-  const runs = landRuns({ ...lattice, south, west, rows, cols });
+  const runs = shoreOf(view).landRuns({ ...lattice, south, west, rows, cols });
   if (runs.length === 0) return codes;
   const tucked = new Uint16Array(codes);
   for (let at = 0; at < runs.length; at += 2) {

@@ -7,7 +7,7 @@ import { REGIONS } from "../../geo/regions";
 import { SOLUNAR_BONUS } from "../../scoring/fishScore";
 import { HOUR_MS, MINUTE_MS, startOfHour } from "../../time";
 import { clamp, lerp } from "../../util/math";
-import type { RasterView } from "./view";
+import { pixelsAcross, type RasterView } from "./view";
 
 /** Pixels that follow one another and share a solunar bonus. */
 export interface BonusRun {
@@ -19,9 +19,11 @@ export interface BonusRun {
 /** An upper bound on how much a moon event's time shifts over one degree in the regions. */
 const SHIFT_PER_DEGREE_MS = 8 * MINUTE_MS;
 // The moon's times are exact where rungs of latitude meet the edges of lanes of longitude. Both are
-// fixed on the world, so that a pixel has one bonus whatever view it is in.
-const RUNG_DEGREES = 0.75;
+// fixed on the world, so that a pan changes no pixel's bonus.
+const RUNG_DEGREES = [0.75, 1.5, 3, 6, 12];
 const LANE_DEGREES = 10;
+/** A wide view has fewer rungs, since each takes astronomy. */
+const LEAST_RUNG_PX = 48;
 
 const COVERED = boundsAround(
   REGIONS.flatMap(({ bounds }) => [
@@ -42,8 +44,11 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
   const [west, east] = [bounds.west, bounds.east].map((lon) =>
     clamp(lon, COVERED.west, COVERED.east),
   );
+  const rungDegrees =
+    RUNG_DEGREES.find((degrees) => pixelsAcross(view, degrees) >= LEAST_RUNG_PX) ??
+    Math.max(...RUNG_DEGREES);
   const lanes = range(Math.floor(west / LANE_DEGREES), Math.ceil(east / LANE_DEGREES)).flatMap(
-    (lane) => bonusInLane(lane, { south, west, north, east }, time) ?? [],
+    (lane) => bonusInLane(lane, { south, west, north, east }, rungDegrees, time) ?? [],
   );
   const colOf = (lon: number) =>
     clamp(Math.round(((lon - bounds.west) / (bounds.east - bounds.west)) * width), 0, width);
@@ -67,7 +72,7 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
 }
 
 /** The bonus that a lane has within the bounds, if any, and the longitudes that have it. */
-function bonusInLane(index: number, bounds: Bounds, time: number) {
+function bonusInLane(index: number, bounds: Bounds, rungDegrees: number, time: number) {
   const lane = { west: index * LANE_DEGREES, east: (index + 1) * LANE_DEGREES };
   const { south, north } = bounds;
   const [west, east] = [bounds.west, bounds.east].map((lon) => clamp(lon, lane.west, lane.east));
@@ -80,14 +85,14 @@ function bonusInLane(index: number, bounds: Bounds, time: number) {
   const reach = SHIFT_PER_DEGREE_MS * ((north - south + east - west) / 2 + 1);
   if (Math.abs(outside) > reach) return outside < 0 ? { bonus, spanAt: () => lane } : null;
 
-  const firstRung = Math.floor(south / RUNG_DEGREES);
+  const firstRung = Math.floor(south / rungDegrees);
   const [westRungs, eastRungs] = [lane.west, lane.east].map((lon) =>
-    range(firstRung, Math.floor(north / RUNG_DEGREES) + 2).map((rung) =>
-      middleOf(nearestPeriod({ lat: rung * RUNG_DEGREES, lon }, middleOf(period)) ?? period),
+    range(firstRung, Math.floor(north / rungDegrees) + 2).map((rung) =>
+      middleOf(nearestPeriod({ lat: rung * rungDegrees, lon }, middleOf(period)) ?? period),
     ),
   );
   function spanAt(lat: number) {
-    const position = lat / RUNG_DEGREES - firstRung;
+    const position = lat / rungDegrees - firstRung;
     const rung = Math.floor(position);
     const atWest = lerp(westRungs[rung], westRungs[rung + 1], position - rung);
     const atEast = lerp(eastRungs[rung], eastRungs[rung + 1], position - rung);

@@ -36,16 +36,22 @@ function addRun(
   [byA, byB, byC, byD, byE]: Int32Array[],
   { start, end, byTotal }: Run,
 ): void {
-  for (let at = start | 0, codeA = 0, codeB = 0, coarse = 0; at < end; at++) {
-    // A cell of the two coarsest fields spans several pixels, which share its lookups.
+  for (
+    let at = start | 0, stop = end | 0, codeA = 0, codeB = 0, codeC = 0, coarse = 0;
+    at < stop;
+    at++
+  ) {
+    // A cell of the three coarsest fields spans several pixels, which share its lookups.
     const nextA = a[at];
     const nextB = b[at];
-    if (nextA !== codeA || nextB !== codeB) {
+    const nextC = c[at];
+    if (nextC !== codeC || nextB !== codeB || nextA !== codeA) {
       codeA = nextA;
       codeB = nextB;
-      coarse = byA[codeA] + byB[codeB];
+      codeC = nextC;
+      coarse = byA[codeA] + byB[codeB] + byC[codeC];
     }
-    results[at] = byTotal[coarse + byC[c[at]] + byD[d[at]] + byE[e[at]]];
+    results[at] = byTotal[coarse + byD[d[at]] + byE[e[at]]];
   }
 }
 
