@@ -10,7 +10,7 @@ import { followServerClock, shiftedClock } from "@dev/device/clock";
 import { DevWebPage } from "@dev/device/DevWebPage";
 import { devFiles } from "@dev/device/files";
 import { devHandset } from "@dev/device/handset";
-import { simulatedLocation } from "@dev/device/location";
+import { keepBoatNearHome, simulatedLocation } from "@dev/device/location";
 import { fakePush } from "@dev/device/push";
 import { devSharing } from "@dev/device/sharing";
 import { currentUrlOf } from "@dev/device/signal";
@@ -42,5 +42,6 @@ launch({
   Accessory: DevPanel,
 });
 followServerClock();
+keepBoatNearHome();
 
 registerRootComponent(Root);

@@ -30,7 +30,10 @@ function zonesOff(port: Port): { zone: MarineZone; reachNm: number }[] {
   const outerId = port.nwsOffshoreZone ?? port.nwsZone ?? `${area}Z${600 + place}`;
   return [
     { zone: { id: innerId, ...coastal }, reachNm: 10 },
-    { zone: { id: outerId, ...coastal }, reachNm: 60 },
+    {
+      zone: { id: outerId, ...coastal, ...(outerId !== innerId && { name: "10 to 60 nm out" }) },
+      reachNm: 60,
+    },
     { zone: { id: farId, name: "Beyond 60 nm", kind: "offshore" }, reachNm: 150 },
   ];
 }

@@ -1,8 +1,12 @@
+import { homePort } from "@/preferences/ports";
 import type { Fix, LocationService } from "@/services/location";
 import { storedState } from "@/services/storedState";
+import { preferencesState } from "@/services/storedStates";
 import { bearingTo, distanceNm, type LatLon, latLonSchema, travel } from "@core/geo";
+import { nearestRegion } from "@core/geo/regions";
 import { HOUR_MS, instantSchema } from "@core/time";
 import { exposeToTests } from "@dev/testHooks";
+import { isEqual } from "es-toolkit/predicate";
 import { subscribe } from "valtio";
 import { z } from "zod";
 import { clockState, shiftedClock } from "./clock";
@@ -27,6 +31,17 @@ export const boatState = storedState(
 /** Puts the boat somewhere, lying still. */
 export function moveBoat(position: LatLon | null): void {
   Object.assign(boatState, { position, voyage: null });
+}
+
+/** Moors a boat that nobody has moved at the home port, if that is in another region than Westport. */
+export function keepBoatNearHome(): void {
+  function moor() {
+    const { lat, lon } = homePort();
+    const isUnmoved = !boatState.voyage && isEqual({ ...boatState.position }, OFF_WESTPORT);
+    if (isUnmoved && nearestRegion({ lat, lon }) !== nearestRegion(OFF_WESTPORT))
+      moveBoat({ lat, lon });
+  }
+  for (const state of [preferencesState, boatState]) subscribe(state, moor);
 }
 
 /** Drives the boat from where it is through some points. It runs on the dev clock, and jumps with it. */

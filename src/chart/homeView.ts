@@ -4,6 +4,7 @@ import { closePanel } from "@/map/panels";
 import { lastViewState } from "@/services/storedStates";
 import type { Port } from "@core/chart";
 import type { Bounds } from "@core/geo";
+import { regionAt } from "@core/geo/regions";
 import { clamp, RADIANS_PER_DEGREE } from "@core/util/math";
 
 /** The view's width: a day's run out, and room ashore for the ports' names. */
@@ -23,7 +24,13 @@ export function homeView(port: Port, size: Size): Bounds {
   const highest = clamp(controlsEnd / size.height, DOWN.least, DOWN.most);
   const y = clamp(DOWN.middle + SETBACK * Math.cos(seaward), highest, DOWN.most);
   const degreesAcross = WIDTH_NM / 60 / Math.cos(port.lat * RADIANS_PER_DEGREE);
-  return viewWith(port, { x, y }, degreesAcross / size.width, size);
+  const views = [y, DOWN.most].map((down) =>
+    viewWith(port, { x, y: down }, degreesAcross / size.width, size),
+  );
+  // Near the southern edge of coverage the port stands lower, if that keeps the edge out of view.
+  const isCovered = ({ south, west, east }: Bounds) =>
+    regionAt({ lat: south, lon: x > ACROSS.middle ? west : east });
+  return views.find(isCovered) ?? views[0];
 }
 
 /** Moves the map to a port's water, even if the app closes before the map is next on screen. */

@@ -7,8 +7,8 @@ export const LABEL_TYPE = {
   medium: { fontSize: 12, lineHeight: 16 },
   small: { fontSize: 11, lineHeight: 14 },
 };
-/** Room around the text for its halo, left of it for a dot, and above it for a marker. */
-export const LABEL_SPACE = { halo: 2, dot: 10, marker: 16 };
+/** Room around the text for its halo, left of it for a dot and a boat lying on it, and above it for a marker. */
+export const LABEL_SPACE = { halo: 2, dot: 10, boat: 4, marker: 16 };
 /** How far labels keep from the middle of the boat, in points. */
 const BOAT_ROOM = 20;
 
@@ -32,12 +32,12 @@ function widthOf(character: string): number {
 }
 
 function boxOf({ point, text, placement, size }: Label, viewport: Viewport) {
-  const { halo, dot, marker } = LABEL_SPACE;
+  const { halo, dot, boat, marker } = LABEL_SPACE;
   const { x, y } = toScreen(viewport, point);
   const width = sum([...text].map(widthOf)) * LABEL_TYPE[size].fontSize + 2 * halo;
   const height = LABEL_TYPE[size].lineHeight + 2 * halo;
   const [before, after] =
-    placement === "besideDot" ? [dot / 2, dot / 2 + width] : [width / 2, width / 2];
+    placement === "besideDot" ? [dot / 2, dot / 2 + boat + width] : [width / 2, width / 2];
   const [above, below] = placement === "below" ? [0, marker + height] : [height / 2, height / 2];
   return { left: x - before, right: x + after, top: y - above, bottom: y + below };
 }

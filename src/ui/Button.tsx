@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { ActivityIndicator } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import type { ColorRole } from "./palettes";
@@ -13,6 +14,9 @@ const INK = {
   strong: "onStrong",
   floating: "text",
 } satisfies Record<string, ColorRole>;
+
+/** True where buttons take the least room that a thumb allows, and one line each. */
+export const CompactButtons = createContext(false);
 
 interface Props extends Omit<TouchableProps, "children"> {
   label: string;
@@ -38,28 +42,31 @@ export function Button({
 }: Props) {
   const styles = useStyles();
   const palette = usePalette();
+  const isCompact = use(CompactButtons);
+  const iconSize = isCompact ? 20 : 22;
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.pill, styles[kind], style]}
+      style={[styles.pill, isCompact && styles.compact, styles[kind], style]}
       {...props}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} size={22} />
+        icon && <Icon name={icon} color={color} size={iconSize} />
       )}
       <Text
-        variant="bodyStrong"
+        variant={isCompact ? "smallStrong" : "bodyStrong"}
+        numberOfLines={isCompact ? 1 : undefined}
         color={color}
         style={styles.label}
         maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={color} size={22} />}
+      {trailingIcon && <Icon name={trailingIcon} color={color} size={iconSize} />}
     </Touchable>
   );
 }
@@ -76,7 +83,8 @@ export function IconButton({
   ...props
 }: IconButtonProps) {
   const styles = useStyles();
-  const size = kind === "floating" ? TOUCH.control : TOUCH.least;
+  const isCompact = use(CompactButtons);
+  const size = kind === "floating" && !isCompact ? TOUCH.control : TOUCH.least;
   return (
     <Touchable
       aria-label={label}
@@ -103,6 +111,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
     gap: SPACE.sm,
   },
+  compact: { minHeight: TOUCH.least, paddingHorizontal: SPACE.md, gap: SPACE.xs },
   round: { borderRadius: RADIUS.round, alignItems: "center", justifyContent: "center" },
   label: { flexShrink: 1, textAlign: "center" },
   primary: { backgroundColor: palette.accent },

@@ -19,7 +19,7 @@ const openChartShare = (phone) =>
 test("a tip teaches the long-press until it has been used once, and the main buttons are in reach", async ({
   phone,
 }) => {
-  const tip = phone.text("Press and hold the water");
+  const tip = phone.text("Press and hold for FishScore");
   await phone.open({ saved: ASHORE });
   await expect(tip).toBeVisible();
   await openPoint(phone, TUNA_WATER);

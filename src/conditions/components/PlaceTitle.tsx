@@ -80,4 +80,6 @@ export function MyPositionButton() {
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: TOUCH.least, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  button: { maxWidth: "100%", flexShrink: 1, minHeight: TOUCH.least, justifyContent: "center" },
+});

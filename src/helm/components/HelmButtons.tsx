@@ -4,7 +4,7 @@ import { steeringState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { goTo, leaveHelm, openHelm } from "@/steering";
 import { Button, IconButton } from "@/ui/Button";
-import { SPACE, TOUCH, useIsNarrow, useIsShort } from "@/ui/theme";
+import { SPACE, TOUCH, useIsNarrow } from "@/ui/theme";
 
 /** Opens the helm view by hand. It shows only aboard. */
 export function OpenHelmButton() {
@@ -16,16 +16,15 @@ export function LeaveHelmButton() {
   return <IconButton kind="floating" icon="close" label="Leave helm view" onPress={leaveHelm} />;
 }
 
-/** Brings the map back to the boat. A short screen shows it only when the map has been moved off. */
+/** Brings the map back to the boat, once it has been moved off. */
 export function FollowButton() {
-  const isFollowing = useIsFollowing();
-  if (useIsShort() && isFollowing) return null;
+  if (useIsFollowing()) return null;
   return (
     <IconButton
       kind="floating"
-      icon={isFollowing ? "navigation" : "navigation-outline"}
-      color={isFollowing ? "accent" : "text"}
-      label={isFollowing ? "Following the boat" : "Follow the boat"}
+      icon="navigation"
+      color="accent"
+      label="Follow the boat"
       onPress={() => resumeFollowing()}
     />
   );

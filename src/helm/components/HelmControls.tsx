@@ -64,7 +64,7 @@ export function HelmControls() {
               onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
             >
               {!hasPanel && <FoldedStatuses />}
-              <StormStatus />
+              <StormStatus isBrief />
               <BoundaryWarnings />
               <PlacementPrompt />
               <OfflineBanner />

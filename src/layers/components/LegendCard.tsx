@@ -55,8 +55,8 @@ function LegendButton({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.xs, gap: 2 },
+  card: { paddingTop: SPACE.xs, paddingBottom: 0, gap: 0 },
   // The target reaches up behind the legend's heading, so that the card is no taller for it.
-  button: { marginTop: -10, justifyContent: "flex-end" },
+  button: { marginTop: -12, justifyContent: "flex-end" },
   caption: { fontSize: 12, lineHeight: 14 },
 });

@@ -33,9 +33,9 @@ export function LegendRow({ legend, absence, symbol, buttons, isCompact }: Props
         </Row>
         {origin && (
           <>
-            <Text variant="smallFigure">{low}</Text>
+            <Text variant="smallFigure">{withoutName(low)}</Text>
             <RampBar ramp={ramp} isStepped={isStepped} />
-            <Text variant="smallFigure">{high}</Text>
+            <Text variant="smallFigure">{withoutName(high)}</Text>
           </>
         )}
         <OriginNote origin={origin} isCompact otherwise={absence} />
@@ -60,6 +60,9 @@ export function LegendRow({ legend, absence, symbol, buttons, isCompact }: Props
     </View>
   );
 }
+
+/** An end of a scale without its name, for which one line has no room: "−2" of "Cold −2". */
+const withoutName = (end: string) => end.replace(/^[A-Za-z]+ /, "");
 
 const styles = StyleSheet.create({
   colors: { justifyContent: "flex-end", alignItems: "flex-end" },

@@ -21,7 +21,7 @@ import { LegendRow } from "./LegendRow";
 
 const MAX_SHARE_OF_SCREEN = 0.26;
 /** How many legends fit in full, and how many at a line each. */
-const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 4 } };
+const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 3 } };
 
 /**
  * A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. The
@@ -78,7 +78,9 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
         isCompact={isCompact || (!folds && water?.id === BREAK_FIELDS[id])}
       />
     )),
-    hasLightning && <LightningLegend key="lightning" isCompact={isCompact} />,
+    hasLightning && (
+      <LightningLegend key="lightning" isCompact={isCompact || (!folds && count > 1)} />
+    ),
   ];
   const rows = (
     <View style={styles.rows}>

@@ -31,7 +31,11 @@ export function WaterSwitch() {
   const waterIds = useShownLayers().filter((id) => WATER_LAYER_IDS.includes(id));
   const chosen = useWaterMatchRef() ? null : waterIds[waterIds.length - 1];
   return (
-    <View role="radiogroup" aria-label="Water layer" style={styles.bar}>
+    <View
+      role="radiogroup"
+      aria-label="Water layer"
+      style={[styles.bar, { width: hasPro && !isNarrow ? 236 : 264 }]}
+    >
       {CHOICES.map(({ id, label }) => {
         const isLocked = SWITCHES[id].isPremium && !hasPro;
         return (
@@ -58,8 +62,7 @@ const useStyles = themedStyles((palette) => ({
   bar: {
     ...floatingLook(palette),
     flexDirection: "row",
-    width: "100%",
-    maxWidth: 288,
+    maxWidth: "100%",
     borderRadius: RADIUS.round,
   },
   choice: {

@@ -3,22 +3,21 @@ import { logCatch } from "@/logbook/logCatch";
 import { logObservation } from "@/logbook/logObservation";
 import { useUnplaced } from "@/logbook/unplaced";
 import { Button, IconButton } from "@/ui/Button";
-import { SPACE, useIsNarrow } from "@/ui/theme";
+import { useIsNarrow } from "@/ui/theme";
 import { countFish } from "@core/logbook";
 import type { StyleProp, ViewStyle } from "react-native";
 
 /** The button that saves a catch at once, with the count of the day's fish. */
 export function LogCatchButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const count = countFish(useTodaysCatches()) + useUnplaced().length;
-  const size = { minHeight: 60, paddingHorizontal: useIsNarrow() ? SPACE.lg : SPACE.xl };
   return (
     <Button
       kind="strong"
-      icon="hook"
+      icon={useIsNarrow() && count > 0 ? undefined : "hook"}
       label={count > 0 ? `Log catch · ${count}` : "Log catch"}
       aria-label="Log catch"
       accessibilityHint={`${count} fish today`}
-      style={[size, style]}
+      style={style}
       onPress={logCatch}
     />
   );

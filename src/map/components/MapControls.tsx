@@ -1,6 +1,6 @@
 import { useOpenPanel, usePanelHeight } from "@/map/panels";
 import { useStatuses } from "@/map/statuses";
-import { IconButton } from "@/ui/Button";
+import { CompactButtons, IconButton } from "@/ui/Button";
 import { MAX_TEXT_SCALE, TextScaleLimit } from "@/ui/Text";
 import { SPACE, useIsShort } from "@/ui/theme";
 import { type ReactNode, useState } from "react";
@@ -32,6 +32,7 @@ interface Props {
   /** Comes and goes without moving the lower buttons: above them or, on a short screen, over `bottom`. */
   corrections: ReactNode;
   lowerLeft: ReactNode;
+  /** The main action, which alone keeps its full size. */
   lowerRight: ReactNode;
   bottom: ReactNode;
 }
@@ -49,54 +50,56 @@ export function MapControls(props: Props) {
   const underPanel = hasPanel && styles.hidden;
   return (
     <TextScaleLimit value={MAX_TEXT_SCALE.floating}>
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.slot,
-          styles.frame,
-          { paddingTop: insets.top + SPACE.md },
-        ]}
-      >
-        <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
-        <View style={[styles.slot, styles.middle]}>
-          <View style={[styles.scale, { bottom: usePanelHeight() }]}>{scale}</View>
-          <View style={[styles.slot, styles.status]}>
-            {!hasPanel && (showsAll || !isCrowded) && layerSwitch}
-            {!hasPanel && <FoldedStatuses />}
-            {status}
+      <CompactButtons value>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.slot,
+            styles.frame,
+            { paddingTop: insets.top + SPACE.md },
+          ]}
+        >
+          <View style={[styles.slot, styles.row, underPanel]}>{top}</View>
+          <View style={[styles.slot, styles.middle]}>
+            <View style={[styles.scale, { bottom: usePanelHeight() }]}>{scale}</View>
+            <View style={[styles.slot, styles.status]}>
+              {!hasPanel && (showsAll || !isCrowded) && layerSwitch}
+              {!hasPanel && <FoldedStatuses />}
+              {status}
+            </View>
+            <View style={[styles.slot, styles.tools, underPanel]}>
+              {tools}
+              {isShort && (
+                <IconButton
+                  kind="floating"
+                  icon={isUnfolded ? "chevron-up" : "dots-horizontal"}
+                  label={isUnfolded ? "Fewer tools" : "More tools"}
+                  onPress={() => setIsUnfolded(!isUnfolded)}
+                />
+              )}
+              {showsAll && moreTools}
+            </View>
           </View>
-          <View style={[styles.slot, styles.tools, underPanel]}>
-            {tools}
-            {isShort && (
-              <IconButton
-                kind="floating"
-                icon={isUnfolded ? "chevron-up" : "dots-horizontal"}
-                label={isUnfolded ? "Fewer tools" : "More tools"}
-                onPress={() => setIsUnfolded(!isUnfolded)}
-              />
-            )}
-            {showsAll && moreTools}
+          <View style={[styles.slot, styles.bottom, underPanel]}>
+            {showsAll && suggestions}
+            {!isShort && corrections}
+          </View>
+          <View style={[styles.slot, styles.row, underPanel]}>
+            <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
+            <CompactButtons value={false}>{lowerRight}</CompactButtons>
+          </View>
+          <View style={[styles.slot, styles.bottom, underPanel]}>
+            {bottom}
+            {isShort && <View style={[StyleSheet.absoluteFill, styles.slot]}>{corrections}</View>}
           </View>
         </View>
-        <View style={[styles.slot, styles.bottom, underPanel]}>
-          {showsAll && suggestions}
-          {!isShort && corrections}
-        </View>
-        <View style={[styles.slot, styles.row, underPanel]}>
-          <View style={[styles.slot, styles.row]}>{lowerLeft}</View>
-          {lowerRight}
-        </View>
-        <View style={[styles.slot, styles.bottom, underPanel]}>
-          {bottom}
-          {isShort && <View style={[StyleSheet.absoluteFill, styles.slot]}>{corrections}</View>}
-        </View>
-      </View>
+      </CompactButtons>
     </TextScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { pointerEvents: "box-none", gap: 10 },
+  slot: { pointerEvents: "box-none", gap: SPACE.sm },
   frame: { padding: SPACE.md, paddingBottom: MAP_LOGO_ROOM },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   middle: { flex: 1, flexDirection: "row", justifyContent: "space-between" },

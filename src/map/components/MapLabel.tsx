@@ -68,6 +68,7 @@ const useStyles = themedStyles((palette) => ({
   dot: {
     width: LABEL_SPACE.dot,
     height: LABEL_SPACE.dot,
+    marginRight: LABEL_SPACE.boat,
     borderRadius: RADIUS.round,
     borderWidth: 2,
     borderColor: palette.halo,

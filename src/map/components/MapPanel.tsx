@@ -2,7 +2,7 @@ import { closePanel, setPanelHeight, useOpenPanel } from "@/map/panels";
 import { CloseButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
 import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { floatingLook, RADIUS, SPACE, themedStyles, useIsNarrow } from "@/ui/theme";
 import { useAndroidBack } from "@/ui/useAndroidBack";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -54,6 +54,12 @@ function OpenPanel({
       if (translationY > DISMISS_DRAG) onClose();
     });
   useAndroidBack(onClose);
+  const isNarrow = useIsNarrow();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+      {subtitle}
+    </Text>
+  );
 
   return (
     <Animated.View
@@ -68,20 +74,19 @@ function OpenPanel({
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.grabber} />
-          <Row>
-            <View style={layout.fill}>
-              <Text variant="heading" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
-                  {subtitle}
+          <View>
+            <Row>
+              <View style={layout.fill}>
+                <Text variant="heading" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+                  {title}
                 </Text>
-              )}
-            </View>
-            {action}
-            <CloseButton onPress={onClose} />
-          </Row>
+                {!isNarrow && subtitleText}
+              </View>
+              {action}
+              <CloseButton onPress={onClose} />
+            </Row>
+            {isNarrow && subtitleText}
+          </View>
         </View>
       </GestureDetector>
       <ScrollView tabIndex={0} contentContainerStyle={styles.section}>

@@ -9,7 +9,7 @@ import { IconButton } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, TOUCH, useIsNarrow, usePalette } from "@/ui/theme";
+import { floatingLook, RADIUS, SPACE, useIsNarrow, usePalette } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -57,8 +57,8 @@ export function MapStatus(props: Props) {
   return (
     <View role="status" aria-label={name} style={styles.frame}>
       {press ? (
-        <Touchable aria-label={press.label} style={[look, styles.target]} onPress={press.onPress}>
-          {content}
+        <Touchable aria-label={press.label} style={styles.target} onPress={press.onPress}>
+          <View style={look}>{content}</View>
         </Touchable>
       ) : (
         <View style={look}>{content}</View>
@@ -97,7 +97,8 @@ export function FoldedStatuses() {
 const styles = StyleSheet.create({
   frame: { maxWidth: "100%" },
   banner: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.card },
-  target: { minHeight: TOUCH.least, justifyContent: "center" },
+  // The target reaches past the banner, so that one of a single line is still 44 pt high.
+  target: { paddingVertical: 6, marginVertical: -6 },
   line: { gap: 6 },
   trailing: { margin: -SPACE.xs, marginRight: -SPACE.sm },
 });

@@ -5,7 +5,7 @@ import { useWaterSamples } from "@/mapTools/hooks/useWaterSamples";
 import { closeReadout, openReadout, type ReadoutPoint, useReadoutPoint } from "@/mapTools/readout";
 import { useServedRegionIds } from "@/ocean";
 import { useCompass } from "@/preferences/compass";
-import { useVantage } from "@/preferences/vantage";
+import { useVantageOn } from "@/preferences/vantage";
 import { POINT_PANEL, selectPoint } from "@/scoring/selectedPoint";
 import { GoButton } from "@/steering/components/GoButton";
 import { CloseButton } from "@/ui/Button";
@@ -40,7 +40,7 @@ export function WaterReadout() {
 }
 
 function ReadoutCard({ point }: { point: ReadoutPoint }) {
-  const from = useVantage();
+  const from = useVantageOn(point);
   const way = formatRangeAndBearing(from, point, useCompass());
   const { data, isError } = useWaterSamples(point);
   const isWater = isAtSea(point);

@@ -5,7 +5,7 @@ import { useReturnClock, useTurnFrom } from "@/returnClock/clock";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { floatingLook, RADIUS, SPACE, themedStyles } from "@/ui/theme";
+import { floatingLook, RADIUS, themedStyles } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { LatLon } from "@core/geo";
 import {
@@ -136,7 +136,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.cautionSoft,
     borderRadius: RADIUS.card,
     paddingHorizontal: 14,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 6,
     alignSelf: "stretch",
   },
   late: { backgroundColor: palette.dangerSoft },

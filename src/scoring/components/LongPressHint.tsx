@@ -20,8 +20,7 @@ export function LongPressHint() {
         name={NAME}
         icon="gesture-tap-hold"
         tone="plain"
-        title="Press and hold the water"
-        details={["to see its FishScore"]}
+        title="Press and hold for FishScore"
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { SharePositionButton } from "@/chart/components/SharePositionButton";
 import { MapPanel } from "@/map/components/MapPanel";
 import { useCompass } from "@/preferences/compass";
-import { useVantage } from "@/preferences/vantage";
+import { useVantageOn } from "@/preferences/vantage";
 import { POINT_PANEL, useSelectedPoint } from "@/scoring/selectedPoint";
 import { EmptyState } from "@/ui/EmptyState";
 import { isAtSea } from "@core/chart";
@@ -38,7 +38,7 @@ export function PointSheet({ actions }: { actions(point: LatLon): ReactNode }) {
 }
 
 function Range({ to }: { to: LatLon }) {
-  const from = useVantage();
+  const from = useVantageOn(to);
   const compass = useCompass();
   return `${formatRangeAndBearing(from, to, compass)} from ${from.name}`;
 }

@@ -2,6 +2,7 @@ import { showApart, useViewport } from "@/map/camera";
 import { MapLine, MapMarker } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { offerTap } from "@/map/taps";
+import { useIsAtHelm } from "@/steering";
 import { moveStop } from "@/trips/editing";
 import { selectStop, useMapEditing } from "@/trips/mapEditing";
 import { useShownTrip } from "@/trips/shownTrip";
@@ -24,12 +25,14 @@ const BADGE_ROOM = 36;
 export function TripRoute() {
   const shown = useShownTrip();
   const editing = useMapEditing();
+  // The helm has a "Not for navigation" of its own.
+  const isAtHelm = useIsAtHelm();
   const trip = editing?.trip ?? shown;
   if (!trip || !isConfirmed(trip)) return null;
   return (
     <>
       <RouteLine route={trip.route} />
-      <RouteLabel trip={trip} />
+      {!isAtHelm && <RouteLabel trip={trip} />}
       <StopMarkers
         trip={trip}
         isEditing={editing !== null}

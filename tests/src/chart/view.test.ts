@@ -5,6 +5,7 @@ import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { boundsContain, travel } from "@core/geo";
+import { regionAt } from "@core/geo/regions";
 import { toScreen } from "@core/geo/viewport";
 import { PHONE, TABLET, viewAt } from "@tests/support/views";
 import { sum } from "es-toolkit/math";
@@ -85,4 +86,9 @@ test("the first view of every port holds the port and the water 60 nm out", () =
     ),
   );
   expect(missing).toEqual([]);
+});
+
+test.each(["kailua-kona-hi", "sitka-ak"])("the first view of %s ends within coverage", (id) => {
+  const { south, west } = homeView(portById(id), { width: 390, height: 844 });
+  expect(regionAt({ lat: south, lon: west })).toBeDefined();
 });

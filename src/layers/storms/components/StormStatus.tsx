@@ -21,12 +21,13 @@ const LOOKS: Record<StormWords["tone"], Omit<Status, "name">> = {
 
 /**
  * The lightning banner: where the nearest strike is, that there is none, or that there is no data.
+ * `isBrief` keeps to one line where lightning is never watched, since that banner stays all day.
  */
-export function StormStatus() {
-  return useShownLayers().includes("lightning") ? <LiveStatus /> : null;
+export function StormStatus({ isBrief = false }) {
+  return useShownLayers().includes("lightning") ? <LiveStatus isBrief={isBrief} /> : null;
 }
 
-function LiveStatus() {
+function LiveStatus({ isBrief }: { isBrief: boolean }) {
   const { isLoading, watches, nearest, from, now } = useLightning();
   const isOnline = useIsOnline();
   const compass = useCompass();
@@ -43,7 +44,13 @@ function LiveStatus() {
 
   const onPress =
     nearest && outlook.kind !== "unknown" ? () => showStrike(from, nearest) : undefined;
-  return <StormChip words={describeOutlook(outlook, from, now, compass)} onPress={onPress} />;
+  const words = describeOutlook(outlook, from, now, compass);
+  return (
+    <StormChip
+      words={isBrief && isUnwatched ? { ...words, details: [] } : words}
+      onPress={onPress}
+    />
+  );
 }
 
 function showStrike(from: LatLon, strike: LatLon): void {
