@@ -89,7 +89,7 @@ export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownRead
     shown("Swell period", measure("periodS", snapshot.swellPeriodS, units), run("swellPeriodS")),
     shown("Water depth", measure("depthM", snapshot.depthM, units)),
     shown("Tide", followedBy(measure("tideM", tideHeightM(snapshot), units), tidePhase)),
-    shown("Solunar period", {
+    shown("Feeding period", {
       figure: solunarPhase ? SOLUNAR_NAMES[solunarPhase] : MISSING,
       unit: "",
     }),

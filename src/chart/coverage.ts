@@ -18,7 +18,7 @@ interface Coverage {
 const KINDS: { layerId: LayerId; name: string }[] = [
   { layerId: "sst", name: "temperature" },
   { layerId: "chlorophyll", name: "color" },
-  { layerId: "seaHeight", name: "sea height" },
+  { layerId: "seaHeight", name: "sea-surface height" },
   { layerId: "currents", name: "currents" },
   { layerId: "wind", name: "wind" },
   { layerId: "waves", name: "waves" },
@@ -52,7 +52,7 @@ export function describeCoverage(
   ];
   if (!isServed(region, servedIds)) {
     return {
-      has: "Has the chart, sun and moon, waypoints and the logbook.",
+      has: "Has the map, sun and moon, waypoints and the logbook.",
       lacks: sentences("Not served: no ocean or weather layers, and no FishScore.", ...local),
       limits: "",
     };

@@ -14,12 +14,12 @@ export type ImportedIds = Partial<Record<ListedKind, string[]>>;
 const UNDO_TEXTS = {
   marks: {
     noun: "mark",
-    message: "Its marks, and any changes to them, leave all your devices. Your catches are kept.",
+    message: "Its marks, and any changes to them, leave all your phones. Your catches are kept.",
   },
   log: {
     noun: "record",
     message:
-      "Its catches leave all your devices, with any changes and photos that you have added to them. So do its blank days, apart from what you wrote there yourself.",
+      "Its catches leave all your phones, with any changes and photos that you have added to them. So do its blank days, apart from what you wrote there yourself.",
   },
 };
 export type ImportSubject = keyof typeof UNDO_TEXTS;

@@ -22,7 +22,7 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     await phone.hook("driveBoat", [travel(OFF_NEWPORT, 253, 5)], 6.8);
     await expect(figure("Speed: 6.8 kt")).toBeVisible();
     await expect(figure(/^Course: 2(3[89]|40)° M$/)).toBeVisible();
-    await expect(figure(/^SST, .+ old: \d\d\.\d °F$/)).toBeVisible();
+    await expect(figure(/^Temp, .+ old: \d\d\.\d °F$/)).toBeVisible();
     await expect(phone.button("Plan trip")).toBeHidden();
     await expectInView(phone, [OFF_NEWPORT]);
     expect(await phone.hook("handset")).toEqual({ isAwake: true, buzzCount: 0 });

@@ -54,7 +54,7 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
     expect(image.bounds).toEqual((await phone.hook("viewport")).bounds);
     expect([CLOUD_GAP, CLEAR_WATER].map((point) => isHatched(image, point))).toEqual([true, false]);
     const labels = (await phone.hook("drawn")).markers.filter(
-      ({ label }) => label === "No data: SST",
+      ({ label }) => label === "No data: Temp",
     );
     expect(labels.some(({ point }) => distanceNm(point, CLOUD_GAP) < 8)).toBe(true);
   });
@@ -71,7 +71,7 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
   await phone.button("Passes").click();
   await phone.button("Earlier pass").click({ clickCount: 3 });
   await expect(phone.button("Earlier pass")).toBeDisabled();
-  await expect(legend(phone, "SST, one pass")).toContainText(/· 3\d h old/);
+  await expect(legend(phone, "Temp, one pass")).toContainText(/· 3\d h old/);
   await choose(phone, "Bottom");
   await expect(legend(phone, "Depth")).toContainText("fm");
   await choose(phone, "Temp");

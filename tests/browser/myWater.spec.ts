@@ -22,7 +22,7 @@ test("My water rescores and labels the Point sheet and the heatmap, until it is 
   await openPoint(phone, OFF_WESTPORT);
   await expect(sheet.getByText("Best 58.1–64.4 °F")).toBeVisible();
 
-  await phone.button("Your ranges for albacore").click();
+  await phone.button("My water for albacore").click();
   await field(phone, "From (°F)").fill("80");
   await phone.button("Save").click();
   await expect(phone.text("Enter both ends, or neither")).toBeVisible();

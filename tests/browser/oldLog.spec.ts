@@ -28,7 +28,7 @@ test("an old log is questioned, corrected, imported once with its gaps, and undo
   phone,
 }) => {
   async function preview() {
-    await phone.button("Import a spreadsheet").click();
+    await phone.button("Import a log").click();
     await pickFile(phone, "log.csv", LOG);
     await expect(phone.button("Answer 2 questions first")).toBeDisabled();
     await choose(phone, "Jul 8, 2024");

@@ -38,7 +38,7 @@ test("a report outlasts a lost reply, and then reads with no signal", async ({ p
   await request.fetch();
   await page.route(isReport, (route) => route.abort());
   await request.abort();
-  await expect(phone.text("No connection")).toBeVisible();
+  await expect(phone.text("No signal")).toBeVisible();
 
   await page.unroute(isReport);
   const address = page.url();

@@ -67,13 +67,13 @@ test("a track starts and stops from Saved, and a denial of background location l
   await phone.open({ as: "free", saved });
   await phone.tab("Saved");
   await choose(phone, "Tracks");
-  await phone.button("Start recording").click();
+  await phone.button("Record track").click();
   await phone.button("Continue").click();
   await expect(phone.text(/not if the app is closed/)).toBeVisible();
   await expect(phone.button("Settings")).toBeVisible();
   for (const position of [travel(entrance, 270, 8), entrance])
     await phone.hook("moveBoat", position);
-  await phone.button("Stop recording").click();
+  await phone.button("Stop track").click();
   await phone.button("Stop and save").click();
   await expect(row(phone, "\\w+ track")).toContainText("16 nm");
 });

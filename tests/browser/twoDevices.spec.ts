@@ -26,7 +26,7 @@ test("a second device is warned about a track that is recording, and loses neith
   await expect(secondPhone.text(/Nothing to export yet/)).toBeVisible();
   await close(secondPhone);
   await row(secondPhone, ".* track").click();
-  await expect(secondPhone.text(/Another device is recording this track/)).toBeVisible();
+  await expect(secondPhone.text(/Another phone is recording this track/)).toBeVisible();
   await secondPhone.button("Delete").click();
   await expect(secondPhone.text(/Deleting it stops the recording/)).toBeVisible();
   await answerDialog(secondPhone, "Cancel");

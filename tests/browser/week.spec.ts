@@ -20,7 +20,7 @@ test("which day", async ({ phone, page }) => {
     await expect(day).toContainText(/Bar windows: /);
     await expect(page.getByRole("slider", { name: "Wind and wave forecast" })).toHaveAttribute(
       "aria-valuetext",
-      /Wind \d+ kt \w+, .*Total sea \d+ ft at \d+ s/,
+      /Wind \d+ kt \w+, .*Seas \d+ ft at \d+ s/,
     );
     await phone.button("Watch").click();
     await expect(phone.panel("Watched days")).toContainText(

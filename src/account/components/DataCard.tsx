@@ -6,7 +6,7 @@ import { router } from "expo-router";
 const SHEETS = [
   { icon: "export-variant", title: "Export everything", path: "/export-everything" },
   { icon: "tray-arrow-down", title: "Import everything", path: "/import-everything" },
-  { icon: "table", title: "Import a log from a spreadsheet", path: "/import-log" },
+  { icon: "table", title: "Import a log", path: "/import-log" },
 ] as const;
 
 export function DataCard() {

@@ -91,7 +91,7 @@ function ExportResult({ manifest, bytes, missingPhotos, remainingPhotos, ...made
     remainingPhotos.length > 0 &&
       `${counted(remainingPhotos.length, "photo")} did not fit. Save this file, and then export the rest.`,
     !made.isUpToDate &&
-      "This phone could not sync, so the file lacks any recent changes from your other devices.",
+      "This phone could not sync, so the file lacks any recent changes from your other phones.",
     made.unsignedCount > 0 &&
       `${counted(made.unsignedCount, "trip or report", "trips and reports")} in the file cannot be imported. Export again with a signal.`,
     made.damagedCount > 0 &&

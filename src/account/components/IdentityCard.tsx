@@ -20,7 +20,7 @@ export function IdentityCard() {
             {account ? (account.email ?? "Your account") : "Guest"}
           </Text>
           <Text variant="small" color="muted">
-            {account ? "Signed in" : "Sign in to save catches, spots and trips."}
+            {account ? "Signed in" : "Sign in to save catches, waypoints and trips."}
           </Text>
         </View>
       </Row>

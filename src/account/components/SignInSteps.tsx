@@ -8,7 +8,7 @@ import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
 import { ProviderButtons } from "./ProviderButtons";
 
-const USUAL_REASON = "Keep your catches, spots and trips on every phone.";
+const USUAL_REASON = "Keep your catches, waypoints and trips on every phone.";
 
 /**
  * The sign-in sheet: the address, then the code. The step is in the route's parameters, so that the

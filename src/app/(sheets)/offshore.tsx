@@ -4,7 +4,7 @@ import { Screen } from "@/ui/Screen";
 
 export default function PacksSheet() {
   return (
-    <Screen kind="sheet" title="Aboard">
+    <Screen kind="sheet" title="Saved for offshore">
       <PackList />
       <ReminderCard />
     </Screen>

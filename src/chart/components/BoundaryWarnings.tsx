@@ -18,7 +18,7 @@ export function BoundaryWarnings() {
   return uniqBy(warnings, kindOf).map((warning, index) => {
     const { area, isInside } = warning;
     const { title, body } = describeWarning(warning);
-    const name = `${!area ? "Border" : index === 0 ? "Closed area" : "Next closure"} warning`;
+    const name = `${!area ? "Border" : index === 0 ? "Closed area" : "Next closed area"} warning`;
     return (
       <MapStatus
         key={name}

@@ -61,7 +61,7 @@ function explain(subject: LegalSubject) {
         title: feature.name,
         subtitle: upperFirst(feature.kind),
         meaning: feature.rule,
-        caution: "This chart does not show every closure.",
+        caution: "This map does not show every closed area.",
       };
     case "line":
       return {

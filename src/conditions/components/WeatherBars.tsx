@@ -30,7 +30,7 @@ const WIND_BARS = [
 ] satisfies { field: WeatherField; name: string; opacity: number }[];
 
 const WAVE_LINES = [
-  { field: "waveHeight", name: "Total sea", color: "text", dashes: undefined },
+  { field: "waveHeight", name: "Seas", color: "text", dashes: undefined },
   { field: "swellHeight", name: "Swell", color: "accent", dashes: undefined },
   { field: "windWaveHeight", name: "Wind waves", color: "muted", dashes: "1 5" },
 ] satisfies { field: WeatherField; name: string; color: ColorRole; dashes?: string }[];

@@ -58,7 +58,7 @@ function WeatherDay({ where, zone, position, day, forecast }: Props<PointForecas
   const figures = [
     windFigure("Wind", units, hour.windSpeed, hour.windDirection),
     windFigure("Gusts", units, hour.gust),
-    waveFigure("Total sea", units, hour.waveHeight, hour.wavePeriod),
+    waveFigure("Seas", units, hour.waveHeight, hour.wavePeriod),
     waveFigure("Swell", units, hour.swellHeight, hour.swellPeriod, hour.swellDirection),
     waveFigure("Wind waves", units, hour.windWaveHeight, hour.windWavePeriod),
   ];

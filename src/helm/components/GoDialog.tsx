@@ -71,7 +71,7 @@ export function GoDialog({ onClose }: { onClose(): void }) {
         {rowsOf(waypoints, "bookmark-outline")}
       </List>
       <Text variant="small" color="muted">
-        For any other point, press and hold the chart.
+        For any other point, press and hold the map.
       </Text>
     </Dialog>
   );

@@ -38,7 +38,7 @@ export function Instruments() {
         />
         <Figure
           isLarge
-          label={passTime ? `SST, ${formatAge(now - passTime)} old` : "SST"}
+          label={passTime ? `Temp, ${formatAge(now - passTime)} old` : "Temp"}
           {...measure("temperatureC", sst?.value, units)}
         />
       </Row>

@@ -57,8 +57,8 @@ export function legendOf(layer: KeyedLayer, facts: LayerFacts, units: Units, now
 }
 
 const FIELD_NAMES: Partial<Record<FieldId, string>> = {
-  sst: "SST",
-  sstAnalysis: "SST",
+  sst: "Temp",
+  sstAnalysis: "Temp",
   chlorophyll: SWITCHES.chlorophyll.name,
   depth: SWITCHES.depth.name,
 };
@@ -107,7 +107,7 @@ function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: stri
       return isMyWater ? [`${name} · ${MY_WATER}`, MY_WATER] : [`${name} FishScore`, "FishScore"];
     }
     case "sst":
-      return [SWITCHES.sst.name, "SST"];
+      return [SWITCHES.sst.name, "Temp"];
     case "subsurface": {
       const level = subsurfaceLevel(layer.field, units);
       return [`${level} temperature`, level];

@@ -79,7 +79,7 @@ export function LogDetail({ entry }: { entry: SpotEntry }) {
 async function remove({ kind, record }: SpotEntry) {
   const isSure = await confirm({
     title: kind === "catches" ? "Delete this catch?" : "Delete this observation?",
-    message: "It will be removed from all your devices, with its photos. This cannot be undone.",
+    message: "It will be removed from all your phones, with its photos. This cannot be undone.",
     confirmLabel: kind === "catches" ? "Delete catch" : "Delete observation",
     destructive: true,
   });

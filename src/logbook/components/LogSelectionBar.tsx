@@ -32,7 +32,7 @@ export function LogSelectionBar({ entries, selection }: Props) {
   async function askToDeleteChosen() {
     const isSure = await confirm({
       title: `Delete ${counted(chosen.length, "record")}?`,
-      message: `This removes ${countEntries(chosen).join(", ")} from all your devices, with any photos and reports. It cannot be undone.`,
+      message: `This removes ${countEntries(chosen).join(", ")} from all your phones, with any photos and reports. It cannot be undone.`,
       confirmLabel: "Delete",
       destructive: true,
     });

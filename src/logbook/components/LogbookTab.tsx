@@ -39,7 +39,7 @@ import { LogSelectionBar } from "./LogSelectionBar";
 const PLACE = { label: "Place on the map", onPress: () => router.navigate("/") };
 
 const IMPORT = {
-  label: "Import a spreadsheet",
+  label: "Import a log",
   onPress: () => withAccount("Sign in to import your log.", () => router.navigate("/import-log")),
 };
 

@@ -17,7 +17,7 @@ function explain(failure: Error, onRetry: () => void): Explanation {
   const action = { label: "Retry", onPress: onRetry };
   if (failure instanceof OfflineError) {
     const message = "Writing a report needs a signal. Your trip is kept on this phone.";
-    return { icon: "cloud-off-outline", title: "No connection", message, action };
+    return { icon: "cloud-off-outline", title: "No signal", message, action };
   }
   const cause = explainError(failure);
   if (failure instanceof ApiError && failure.code === "too-many")

@@ -20,7 +20,7 @@ export function EbbSideCard({ clock }: { clock: ReturnClock }) {
         value={ways.side}
         choices={ebbSideSchema.options.map((side) => ({
           value: side,
-          label: `Home ${side} it`,
+          label: `In ${side} the ebb`,
           detail: describeWayHome(clock, ways[side]),
         }))}
         onChoose={(side) => void chooseEbbSide(ways, side)}

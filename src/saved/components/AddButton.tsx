@@ -16,7 +16,7 @@ const BUTTONS = {
     icon: "shape-polygon-plus",
     onPress: () => void drawZone(null),
   },
-  tracks: { label: "Start recording", icon: "record-circle-outline", onPress: startTrack },
+  tracks: { label: "Record track", icon: "record-circle-outline", onPress: startTrack },
 } as const;
 
 export function AddButton({ kind }: { kind: SavedKind }) {

@@ -35,8 +35,8 @@ export function MarkSheet({ mark, saving, links, isLocked, children }: Props) {
     const isSure = await confirm({
       title: `Delete ${record.name}?`,
       message: isRecording
-        ? "Another device is still recording it. Deleting it stops the recording and erases its points, and this cannot be undone."
-        : "It will be removed from all your devices, and this cannot be undone. Your catches are kept.",
+        ? "Another phone is still recording it. Deleting it stops the recording and erases its points, and this cannot be undone."
+        : "It will be removed from all your phones, and this cannot be undone. Your catches are kept.",
       confirmLabel: `Delete ${KINDS[kind].noun}`,
       destructive: true,
     });

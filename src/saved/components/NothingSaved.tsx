@@ -19,7 +19,7 @@ export function NothingSaved({ kind, onImport }: { kind: SavedKind; onImport(): 
       <EmptyState
         icon={icon}
         title={`Sign in to keep your ${kind}`}
-        message="They stay private, work with no signal and sync to all your devices."
+        message="They stay private, work with no signal and sync to all your phones."
         action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
       />
     );

@@ -22,7 +22,7 @@ export function SelectionBar({ kind, selection }: { kind: SavedKind; selection: 
   async function deleteSelected() {
     const isSure = await confirm({
       title: `${label}?`,
-      message: "This applies to all your devices, and cannot be undone. Your catches are kept.",
+      message: "This applies to all your phones, and cannot be undone. Your catches are kept.",
       confirmLabel: "Delete",
       destructive: true,
     });

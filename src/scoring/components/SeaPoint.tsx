@@ -74,7 +74,7 @@ export function SeaPoint({ point }: { point: LatLon }) {
           {isPro && isScored && (
             <ListRow
               icon="tune-variant"
-              title={`Your ranges for ${species.name.toLowerCase()}`}
+              title={`My water for ${species.name.toLowerCase()}`}
               onPress={() => openMyWater(species.id)}
             />
           )}

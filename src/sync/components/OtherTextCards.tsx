@@ -19,7 +19,7 @@ export function OtherTextCards({ kind, record }: Props) {
   async function discardText(text: string) {
     const isSure = await confirm({
       title: "Discard this text?",
-      message: "It will be removed from all your devices. Copy anything you want to keep first.",
+      message: "It will be removed from all your phones. Copy anything you want to keep first.",
       confirmLabel: "Discard text",
       destructive: true,
     });
@@ -29,7 +29,7 @@ export function OtherTextCards({ kind, record }: Props) {
   }
 
   return otherTexts.map((text) => (
-    <Card key={text} title="Edited on two devices">
+    <Card key={text} title="Edited on two phones">
       <Text variant="small" color="muted">
         There was no room for both texts, so the earlier one is kept here.
       </Text>

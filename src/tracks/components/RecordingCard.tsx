@@ -32,7 +32,7 @@ export function RecordingCard() {
           <Button
             kind="danger"
             label="Stop"
-            aria-label="Stop recording"
+            aria-label="Stop track"
             onPress={() => void stopTrack()}
           />
         }

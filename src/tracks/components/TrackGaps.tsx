@@ -16,7 +16,7 @@ export const TrackGaps = memo(function TrackGaps({
   const breaks = segmentsOf(points).length - 1;
   const isDamaged = useTrackChunkCounts(track.id).damaged > 0;
   const sentences = [
-    track.endedAt === undefined && "Another device is recording this track.",
+    track.endedAt === undefined && "Another phone is recording this track.",
     isDamaged && "Part of this track was damaged on this phone. It comes back with the next sync.",
     !isDamaged && isPartial(track, points) && "Part of this track has not reached this phone yet.",
     track.isUntimed && "Its file had no times.",

@@ -28,14 +28,18 @@ export function EbbSidePicker({ trip }: { trip: Trip }) {
             onPress={() => !isChosen && saveEbbSide(trip, side)}
           >
             <TextScaleLimit value={MAX_TEXT_SCALE.button}>
-              <Text variant="smallStrong" color="accent">{`In ${side} the ebb`}</Text>
-              <Text variant="small" color="muted">
+              <Text
+                style={styles.text}
+                variant="smallStrong"
+                color="accent"
+              >{`In ${side} the ebb`}</Text>
+              <Text style={styles.text} variant="small" color="muted">
                 {fishingMs > 0
-                  ? `${formatDuration(fishingMs, "figure")} h, in ${formatTripTime(trip, dockTime)}`
+                  ? `${formatDuration(fishingMs, "figure")} h, dock ${formatTripTime(trip, dockTime)}`
                   : "No time to fish"}
               </Text>
               {isDark && (
-                <Text variant="smallStrong" color="caution">
+                <Text style={styles.text} variant="smallStrong" color="caution">
                   Bar in the dark
                 </Text>
               )}
@@ -59,5 +63,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 2,
     borderColor: palette.line,
   },
+  text: { textAlign: "center" },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
 }));

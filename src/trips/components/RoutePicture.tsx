@@ -31,8 +31,8 @@ export function RoutePicture({ trip }: { trip: Trip }) {
   });
   const water = isOpen ? data?.value.grid : undefined;
   const source = water
-    ? `SST${water.isEstimate ? " estimate" : ""}, ${formatAge(now - water.sourceTime)} old`
-    : water === null && "SST: data unavailable";
+    ? `Temp${water.isEstimate ? " estimate" : ""}, ${formatAge(now - water.sourceTime)} old`
+    : water === null && "Temp: data unavailable";
 
   return (
     <View style={{ gap: SPACE.xs }}>

@@ -130,6 +130,6 @@ test("an SST outage is named on a heatmap that scores without it", async () => {
   const ink = { ...PALETTES.day, brightness: 1 };
   const image = await (await prepareImage(createGridOpener(1e7), scope, layers, ink))(NONSTOP);
   expect(gapLabelOf(layer, image.gapLabels[0], DEFAULT_UNITS, { servedIds: null })).toBe(
-    "No data: SST",
+    "No data: Temp",
   );
 });

@@ -75,7 +75,7 @@ test("with no signal it says so, and carries on when the signal returns", async 
   const stopRetrying = retryQueriesOnReconnect();
   server.faults[writeReport.path] = "hangs";
   open();
-  expect(await screen.findByText("No connection")).toBeVisible();
+  expect(await screen.findByText("No signal")).toBeVisible();
   server.hasSignal = true;
   await act(() => callApi(ping, {}));
   expect(await screen.findByText("Writing your report")).toBeVisible();

@@ -111,9 +111,9 @@ test("with no signal, a catch and a waypoint are saved on the phone", async () =
 test("with no signal, a track is recorded from the fixes of the background task", async () => {
   await openMapAs("skipper");
   server.hasSignal = false;
-  await tap("Saved", "Tracks", "Start recording");
+  await tap("Saved", "Tracks", "Record track");
   for (const lat of [46.72, 46.722]) await act(() => wakeWithFix({ ...SPOT, lat }));
-  await tap("Stop recording", "Stop and save", "View");
+  await tap("Stop track", "Stop and save", "View");
   expect(screen.getByLabelText("Distance: 0.1 nm")).toBeTruthy();
 });
 

@@ -79,7 +79,7 @@ test("a failed feed or a lost signal is no news, and does not count as a check",
   const { wind, waves, windOutlook } = weekLayers();
   expect(await wakeWith({ wind, waves, windOutlook })).toEqual([]);
   server.hasSignal = false;
-  await expect(wakeWith(weekLayers())).rejects.toThrow("No connection");
+  await expect(wakeWith(weekLayers())).rejects.toThrow("No signal");
   expect(weekState.watched[0].lastCheck).toEqual({ time: NOW, hasWindow: true });
 });
 

@@ -55,7 +55,7 @@ export function PortStep({ port }: { port?: Port }) {
         </Card>
       ) : (
         <>
-          {!region && <Text color="muted">The chart, tides and trips start here.</Text>}
+          {!region && <Text color="muted">The map, tides and trips start here.</Text>}
           {!isShort && <CoastPicture region={region} />}
           {region ? (
             <Card>
