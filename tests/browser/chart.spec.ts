@@ -55,7 +55,7 @@ test("a closed area shows its rule and date, and the chart reopens there with no
   await expect(panel).toContainText("Stonewall Bank YRCA");
   await expect(panel).toContainText("halibut is prohibited");
   await expect(panel).toContainText("2024-08-20");
-  await expect(panel).toContainText("does not show every closure");
+  await expect(panel).toContainText("does not show every closed area");
 
   await phone.setSignal("off");
   await phone.restart();

@@ -33,7 +33,7 @@ const PROMISES = [
   },
   {
     icon: "map-marker-alert-outline",
-    title: "It holds all your spots",
+    title: "It holds all your positions",
     text: "Anyone who has the file can read them, and your float plan’s contacts. Keep it private.",
   },
 ] as const;

@@ -103,7 +103,7 @@ function SpotRow({ number, spot, ranking, way, note }: RowProps) {
           style={styles.facts}
           onPress={() => selectPoint(spot)}
         >
-          <StopBadge number={number} />
+          <StopBadge isSpot number={number} />
           <View style={layout.fill}>
             <Text variant="smallStrong">{title}</Text>
             <Text variant="small" color="muted">

@@ -17,7 +17,7 @@ export function SpotMarkers() {
       onPress={() => selectPoint(spot)}
     >
       <View style={layout.target}>
-        <StopBadge number={index + 1} />
+        <StopBadge isSpot number={index + 1} />
       </View>
     </MapMarker>
   ));

@@ -8,12 +8,14 @@ interface Props {
   /** A stop's number, or those of several, as in "1–3". */
   number: number | string;
   isSelected?: boolean;
+  /** Good water that is no stop yet, which is green so that it does not pass for one. */
+  isSpot?: boolean;
 }
 
-export function StopBadge({ number, isSelected }: Props) {
+export function StopBadge({ number, isSelected, isSpot }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, isSelected && styles.selected]}>
+    <View style={[styles.badge, isSelected && styles.selected, isSpot && styles.spot]}>
       <Text
         variant="smallFigure"
         color={isSelected ? "onStrong" : "onAccent"}
@@ -37,5 +39,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.accent,
   },
+  spot: { backgroundColor: palette.good },
   selected: { backgroundColor: palette.strong },
 }));
