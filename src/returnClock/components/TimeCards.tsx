@@ -29,6 +29,8 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
   const { harbor, now } = inputs;
   const byDay =
     harbor.port.hasBar && nextChance?.isDark && findDaylightChance(inputs, nextChance.time);
+  // Fuel has its own figure, so the words repeat it only when it runs short.
+  const fuel = leaveNow.fuel?.reach === "enough" ? null : leaveNow.fuel;
   const chances = compact([
     describeNextChance(clock, units),
     byDay && `By daylight: ${describeCrossing(inputs, byDay)}`,
@@ -52,7 +54,9 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
           { label: "Fuel", ...measure("fuelL", leaveNow.fuel?.neededL, units) },
         ]}
       />
-      <Text variant="bodyStrong">{upperFirst(describeRunIn(inputs, leaveNow, units))}</Text>
+      <Text variant="bodyStrong">
+        {upperFirst(describeRunIn(inputs, { ...leaveNow, fuel }, units))}
+      </Text>
       <Text variant="small" color="muted">
         {`At worst on the way: ${describeWeather(leaveNow.worstHour, units)}.`}
       </Text>
