@@ -14,9 +14,11 @@ export {
   crossesLand,
   depthContours,
   isAtSea,
+  drawnShoreAt,
   seaMask,
   shorelineLicense,
 } from "./outlines";
-export { nearestPort, portById, PORTS, searchPorts, suggestedPorts, timeZoneAt } from "./ports";
+export { nearestPort, portById, PORTS, searchPorts, suggestedPorts } from "./ports";
 export { type Ground, type Port, portSchema } from "./schemas";
+export { timeZoneAt } from "./timeZones";
 export { NATIONALITIES } from "./waters";

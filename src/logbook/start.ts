@@ -1,15 +1,17 @@
 import { loadTides } from "@/conditions/data";
 import { positionState, recentFix } from "@/map/position";
-import { openFreshOcean } from "@/ocean";
+import { downloadScope } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { currentTime } from "@/services";
 import { logUnlessOffline } from "@/services/api";
 import { connectionState, keepFresh } from "@/services/connection";
 import { currentUid, watchUid } from "@/services/session";
+import { loadRecords, readRecords } from "@/sync";
 import { boundsAround, distanceNm, type LatLon } from "@core/geo";
+import { dateCatches } from "@core/logbook";
 import { snapshotScope, tidePortFor } from "@core/logbook/snapshot";
-import { openSampler } from "@core/ocean/sampling";
 import { MINUTE_MS } from "@core/time";
+import { yieldToScreen } from "@core/util/steps";
 import { subscribeKey } from "valtio/utils";
 import { startPhotoSync } from "./photoSync";
 
@@ -29,6 +31,7 @@ export function startLogbook(): () => void {
 
   const stops = [
     startPhotoSync(),
+    watchUid(() => void prepareListing().catch(logUnlessOffline)),
     keepFresh(prefetch, PREFETCH_MS),
     watchUid(prefetch),
     subscribeKey(oceanState, "revision", prefetch),
@@ -39,12 +42,13 @@ export function startLogbook(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
+async function prepareListing(): Promise<void> {
+  await loadRecords();
+  await dateCatches(readRecords("catches"), yieldToScreen);
+}
+
 async function prefetchAround(boat: LatLon): Promise<void> {
   const area = boundsAround([boat], REACH_NM);
   const port = tidePortFor(boat);
-  const ocean = await openFreshOcean(area);
-  await Promise.all([
-    openSampler(ocean, snapshotScope(area, currentTime())),
-    port && loadTides(port),
-  ]);
+  await Promise.all([downloadScope(snapshotScope(area, currentTime())), port && loadTides(port)]);
 }
