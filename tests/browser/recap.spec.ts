@@ -1,10 +1,10 @@
 import { PALETTES } from "@/ui/palettes";
-import { syncRecords } from "@core/api/sync";
 import { proposeTrip } from "@core/api/trips";
 import { dayAt } from "@core/logbook";
 import { DAY_MS, HOUR_MS, PACIFIC_ZONE } from "@core/time";
 import { openRequest } from "@core/trips/planner";
 import { URLS } from "@dev/stack/place";
+import { seedRecords } from "@tests/support/seedRecords";
 import { TUNA_BOAT, tunaDay } from "@tests/support/tunaDay";
 import { decode } from "fast-png";
 import { randomUUID } from "node:crypto";
@@ -33,17 +33,6 @@ async function callAs({ page, account }, { path }, data) {
   return (await page.request.post(URLS.api + path, { headers, data })).json();
 }
 
-/** Writes `[kind, fields, id]` records as another phone would. */
-async function seed(phone, records) {
-  const changes = records.map(([kind, fields, id = randomUUID()]) => ({
-    kind,
-    id,
-    isDeleted: false,
-    edits: [{ writer: randomUUID(), number: 1, fields }],
-  }));
-  expect((await callAs(phone, syncRecords, { changes, cursor: {} })).rejections).toEqual([]);
-}
-
 /** The shared PNG's kinds of chunk, and whether any of its pixels has the color of land. */
 async function sharedPicture(phone) {
   const download = phone.page.waitForEvent("download");
@@ -66,8 +55,8 @@ test("trip recap: a completed trip leads to its day's figures, which are shared 
   const tripId = (await callAs(phone, proposeTrip, { request })).trip.id;
   const { track, points, catches } = tunaDay(lastDay());
   const trackId = randomUUID();
-  await seed(phone, [["trips", { status: "charted" }, tripId]]);
-  await seed(phone, [
+  await seedRecords(phone, [["trips", { status: "charted" }, tripId]]);
+  await seedRecords(phone, [
     ["trips", { status: "completed" }, tripId],
     ["settings", { boat: TUNA_BOAT }, phone.account.uid],
     ["tracks", { ...track, tripId }, trackId],
@@ -134,7 +123,7 @@ test("the Logbook's days open to records, which are searched, and edited or dele
   const { page } = phone;
   await phone.open({ as: "free", path: "/logbook", saved: ASHORE });
   const catches = [10, 20].flatMap((daysBefore) => tunaDay(lastDay(daysBefore)).catches);
-  await seed(
+  await seedRecords(
     phone,
     catches.map((one) => ["catches", one]),
   );

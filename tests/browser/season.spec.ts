@@ -1,12 +1,11 @@
-import { syncRecords } from "@core/api/sync";
 import { instantOf } from "@core/format/typedTime";
 import { travel } from "@core/geo";
 import { HOUR_MS, localTime, MINUTE_MS, PACIFIC_ZONE, startOfHour } from "@core/time";
 import { lengthNm } from "@core/tracks";
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { URLS } from "@dev/stack/place";
 import { catchOf } from "@tests/support/memorySync";
 import { fahrenheit, trackThrough } from "@tests/support/seasons";
+import { seedRecords } from "@tests/support/seedRecords";
 import { range } from "es-toolkit/math";
 import { randomUUID } from "node:crypto";
 import { ASHORE, choose, field, picture, recordsOnServer } from "./controls";
@@ -14,18 +13,6 @@ import { expect, test } from "./fixtures";
 
 const YEAR = localTime(Date.now(), PACIFIC_ZONE).year - 1;
 const at = (day, clock, year = YEAR) => instantOf(`${year}-08-${day}`, clock, PACIFIC_ZONE);
-
-/** Writes `[kind, fields, id]` records as another phone would. */
-async function seed({ page, account }, records) {
-  const changes = records.map(([kind, fields, id = randomUUID()]) => {
-    return { kind, id, isDeleted: false, edits: [{ writer: randomUUID(), number: 1, fields }] };
-  });
-  const reply = await page.request.post(URLS.api + syncRecords.path, {
-    headers: { Authorization: `Bearer ${account.idToken}` },
-    data: { changes, cursor: {} },
-  });
-  expect((await reply.json()).rejections).toEqual([]);
-}
 
 /** Four hours from 07:00. One is in 63 °F and gives 4 albacore, and the three in 61 °F give 1. */
 function tunaTrip(day: number) {
@@ -67,7 +54,7 @@ test("season: totals, rates and a pattern with no signal, which lead to My water
     catchOf({ time, speciesId: "albacore", ...fields }),
   ];
   await phone.open({ as: "pro", path: "/logbook", saved: ASHORE });
-  await seed(phone, [
+  await seedRecords(phone, [
     ...range(10, 22).flatMap(tunaTrip),
     ["tracks", trackThrough(at(23, "07:00"), Array(24).fill({ sst: fahrenheit(61) }))],
     albacore(at(25, "09:00"), { count: 9, weightKg: 15 }),

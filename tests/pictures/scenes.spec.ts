@@ -13,6 +13,7 @@ import {
   recordsOnServer,
 } from "@tests/browser/controls";
 import { expect, test } from "@tests/browser/fixtures";
+import { FLOAT_PLAN_DETAILS } from "@tests/support/floatPlan";
 import { seedRecords } from "@tests/support/seedRecords";
 import { TUNA_BOAT, tunaDay } from "@tests/support/tunaDay";
 import { randomUUID } from "node:crypto";
@@ -21,21 +22,7 @@ import { savePicture, screenAtRest } from "./camera";
 const WESTPORT = portById("westport-wa");
 const SETTINGS = {
   boat: { ...TUNA_BOAT, cruiseKt: 28 },
-  floatPlan: {
-    people: [
-      { name: "Ann Reyes", phone: "360 555 0141", note: "52", isAboard: true },
-      { name: "Bo Larsen", phone: "360 555 0178", note: "47, asthma", isAboard: true },
-    ],
-    boatDescription: "White pilothouse, twin outboards",
-    registration: "WN 0000 XX",
-    radio: "VHF 16 and 68",
-    mmsi: "338000000",
-    beacon: "EPIRB",
-    survivalGear: "Raft, flares",
-    vehicle: "Gray pickup",
-    licensePlates: "WA SAMPLE",
-    parkedAt: "Westport ramp",
-  },
+  floatPlan: FLOAT_PLAN_DETAILS,
 };
 
 test.beforeEach(async ({ phone }) => {
