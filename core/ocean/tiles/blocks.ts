@@ -65,7 +65,19 @@ export function copyShared(
   const height = Math.min(from.firstRow + from.rows, to.firstRow + to.rows) - bottom;
   let read = (bottom - from.firstRow) * from.cols + left - from.firstCol;
   let write = (bottom - to.firstRow) * to.cols + left - to.firstCol;
+  if (width <= 0 || height <= 0) return;
+  if (width === from.cols && width === to.cols)
+    return target.set(source.subarray(read, read + height * width), write);
   for (let row = 0; row < height; row++, read += from.cols, write += to.cols) {
-    target.set(source.subarray(read, read + width), write);
+    target.set(rowOf(source, read, width), write);
   }
+}
+
+/** Some cells of an array, without a copy. On Hermes, `subarray` takes three times as long. */
+export function rowOf(
+  { buffer, byteOffset }: Uint16Array,
+  start: number,
+  count: number,
+): Uint16Array {
+  return new Uint16Array(buffer, byteOffset + 2 * start, count);
 }

@@ -1,10 +1,13 @@
 import { bearingOfVector } from "../../geo";
 import { type Band, dequantize, quantize } from "../../ocean/layers";
+import { rowOf } from "../../ocean/tiles/blocks";
 import { RADIANS_PER_DEGREE } from "../../util/math";
+import type { Patch } from "./patches";
 import type { RasterView } from "./view";
 import type { WindowCells } from "./window";
 
-// A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly.
+// A gap is code 0. These loops run once per pixel with no JIT, so they test for it directly,
+// and leave it to the array to drop a fraction.
 
 /** Where each of a view's rows, or columns, falls among a window's cells. */
 interface Axis {
@@ -46,6 +49,17 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: WindowCells, view: 
   };
 }
 
+/** The pixels of a view that a window has cells for. */
+export function pixelsOver(window: WindowCells, view: RasterView): Patch {
+  const { down, across } = axesOf(window, view);
+  return {
+    firstRow: down.start,
+    firstCol: across.start,
+    rows: Math.max(0, down.end - down.start),
+    cols: Math.max(0, across.end - across.start),
+  };
+}
+
 /**
  * Resamples a window to the view's pixels. Each takes the cell under its center, as the sampler
  * does.
@@ -53,18 +67,54 @@ function axesOf({ lattice, firstRow, firstCol, rows, cols }: WindowCells, view: 
 export function resampleNearest(window: WindowCells, codes: Uint16Array, view: RasterView) {
   const { width, height } = view;
   const { down, across } = axesOf(window, view);
-  const { start, end, nearest } = across;
   const pixels = new Uint16Array(width * height);
-  for (let y = down.start; y < down.end; y++) {
-    const line = y * width;
-    if (y > down.start && down.nearest[y] === down.nearest[y - 1]) {
-      pixels.set(pixels.subarray(line - width, line), line);
-      continue;
-    }
-    const row = down.nearest[y] * window.cols;
-    for (let x = start; x < end; x++) pixels[line + x] = codes[row + nearest[x]];
+  const { nearest } = down;
+  const firsts: number[] = [];
+  for (let y = down.start, row = -1; y < down.end; y++) {
+    if (nearest[y] !== row) firsts.push(y);
+    row = nearest[y];
+  }
+  // A short last group does the first line again.
+  const lineAt = (at: number) => rowOf(pixels, (firsts[at] ?? down.start) * width, width);
+  const rowAt = (at: number) =>
+    rowOf(codes, nearest[firsts[at] ?? down.start] * window.cols, window.cols);
+  for (let at = 0; at < firsts.length; at += 4) pickFourLines(at, lineAt, rowAt, across);
+  for (let y = down.start + 1; y < down.end; y++) {
+    if (nearest[y] === nearest[y - 1]) pixels.copyWithin(y * width, (y - 1) * width, y * width);
   }
   return pixels;
+}
+
+/** Fills four lines from their rows of cells at once, so that they share each lookup of a column. */
+function pickFourLines(
+  first: number,
+  lineAt: (at: number) => Uint16Array,
+  rowAt: (at: number) => Uint16Array,
+  { start, end, nearest }: Axis,
+): void {
+  const lineA = lineAt(first);
+  const lineB = lineAt(first + 1);
+  const lineC = lineAt(first + 2);
+  const lineD = lineAt(first + 3);
+  const rowA = rowAt(first);
+  const rowB = rowAt(first + 1);
+  const rowC = rowAt(first + 2);
+  const rowD = rowAt(first + 3);
+  for (let x = start | 0, stop = end | 0, col = -1, a = 0, b = 0, c = 0, d = 0; x < stop; x++) {
+    const next = nearest[x];
+    if (next !== col) {
+      col = next;
+      a = rowA[col];
+      b = rowB[col];
+      c = rowC[col];
+      d = rowD[col];
+    }
+    if (!(a || b || c || d)) continue;
+    lineA[x] = a;
+    lineB[x] = b;
+    lineC[x] = c;
+    lineD[x] = d;
+  }
 }
 
 /**
@@ -76,26 +126,36 @@ export function resampleSmooth(window: WindowCells, codes: Uint16Array, view: Ra
   const { down, across } = axesOf(window, view);
   const { start, end } = across;
   const stretched: Uint16Array[] = new Array(window.rows);
-  const rowAt = (row: number) => (stretched[row] ??= stretchRow(codes, row * window.cols, across));
+  const rowAt = (row: number) =>
+    (stretched[row] ??= stretchRow(rowOf(codes, row * window.cols, window.cols), across));
   const pixels = new Uint16Array(width * height);
+  const lineAt = (y: number) => rowOf(pixels, y * width, width);
+  const { nearest, other, share } = down;
   for (let y = down.start; y < down.end; y++) {
-    const line = y * width;
-    const nearRow = rowAt(down.nearest[y]);
-    const otherRow = rowAt(down.other[y]);
-    const share = down.share[y];
-    for (let x = start; x < end; x++) {
+    const nearRow = rowAt(nearest[y]);
+    const otherRow = rowAt(other[y]);
+    const line = lineAt(y);
+    const part = share[y];
+    // Two lines between the same rows share their lookups.
+    const isTwin = y + 1 < down.end && nearest[y + 1] === nearest[y] && other[y + 1] === other[y];
+    const twin = isTwin && lineAt(++y);
+    const twinPart = share[y];
+    for (let x = start | 0, stop = end | 0; x < stop; x++) {
       const near = nearRow[x];
-      if (near) pixels[line + x] = (near + ((otherRow[x] || near) - near) * share + 0.5) | 0;
+      if (!near) continue;
+      const rise = (otherRow[x] || near) - near;
+      line[x] = near + rise * part + 0.5;
+      if (twin) twin[x] = near + rise * twinPart + 0.5;
     }
   }
   return pixels;
 }
 
-function stretchRow(codes: Uint16Array, row: number, { start, end, nearest, other, share }: Axis) {
+function stretchRow(row: Uint16Array, { start, end, nearest, other, share }: Axis) {
   const pixels = new Uint16Array(end);
-  for (let x = start; x < end; x++) {
-    const near = codes[row + nearest[x]];
-    if (near) pixels[x] = (near + ((codes[row + other[x]] || near) - near) * share[x] + 0.5) | 0;
+  for (let x = start | 0, stop = end | 0; x < stop; x++) {
+    const near = row[nearest[x]];
+    if (near) pixels[x] = near + ((row[other[x]] || near) - near) * share[x] + 0.5;
   }
   return pixels;
 }

@@ -33,7 +33,7 @@ const PROMISES = [
   },
   {
     icon: "map-marker-alert-outline",
-    title: "It holds all your spots",
+    title: "It holds all your positions",
     text: "Anyone who has the file can read them, and your float plan’s contacts. Keep it private.",
   },
 ] as const;
@@ -91,7 +91,7 @@ function ExportResult({ manifest, bytes, missingPhotos, remainingPhotos, ...made
     remainingPhotos.length > 0 &&
       `${counted(remainingPhotos.length, "photo")} did not fit. Save this file, and then export the rest.`,
     !made.isUpToDate &&
-      "This phone could not sync, so the file lacks any recent changes from your other devices.",
+      "This phone could not sync, so the file lacks any recent changes from your other phones.",
     made.unsignedCount > 0 &&
       `${counted(made.unsignedCount, "trip or report", "trips and reports")} in the file cannot be imported. Export again with a signal.`,
     made.damagedCount > 0 &&
