@@ -5,7 +5,7 @@ import { cellCenter, type Geometry } from "../geo/grid";
 import type { Land, Parcel } from "./parcels";
 import { STRIDE } from "./paths";
 
-export type Shoreline = ReturnType<typeof shorelineOf>;
+export type Shoreline = Omit<ReturnType<typeof shorelineOf>, "landRuns">;
 
 /** Makes a search for the items whose box overlaps another. */
 function indexBoxes<Item extends { bounds: Bounds }>(items: Item[]): (box: Bounds) => Item[] {

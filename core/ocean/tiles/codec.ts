@@ -72,7 +72,7 @@ const sharedStream = once(() => {
   return Object.assign(stream, { output: new Uint8Array() });
 });
 
-/** The bytes last only until the next call. */
+/** Inflates at least the first `mostBytes`, if there are so many. They last until the next call. */
 function inflate(packed: Uint8Array, mostBytes: number): Uint8Array {
   const stream = sharedStream();
   const room = mostBytes + SPARE_BYTES;
@@ -85,11 +85,12 @@ function inflate(packed: Uint8Array, mostBytes: number): Uint8Array {
     next_out: 0,
     avail_out: room,
   });
-  if (zlibInflate(stream, Z_FINISH) !== Z_STREAM_END)
-    throw new Error(`A tile's cells cannot be unpacked: ${stream.msg || "wrong length"}`);
+  if (zlibInflate(stream, Z_FINISH) !== Z_STREAM_END && stream.avail_out > 0)
+    throw new Error(`A tile's cells cannot be unpacked: ${stream.msg || "they are cut short"}`);
   return stream.output.subarray(0, stream.next_out);
 }
 
+/** Decodes the first so many cells. */
 export function decodeCells(packed: Uint8Array, cellCount: number): Uint16Array {
   const inflated = inflate(packed, cellCount * 3);
   const deltas = new Int8Array(inflated.buffer, inflated.byteOffset, inflated.length);

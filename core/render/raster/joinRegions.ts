@@ -16,30 +16,43 @@ export function joinRegions(
   if (parts.length === 1) return parts[0].pixels;
   const whole = wholeOf(view);
   const codes = new Uint16Array(areaOf(whole));
-  const worstFirst = parts
-    .map((part) => ({ ...part, patch: pixelsOver(part.window, view) }))
-    .reverse();
-  for (const { patch, pixels } of worstFirst)
+  const placed = parts.map((part) => ({ ...part, patch: pixelsOver(part.window, view) }));
+  for (const { patch, pixels } of [...placed].reverse())
     copyShared(patch, cutOut(whole, pixels, patch), whole, codes);
 
   // Only where windows overlap is there a choice to make, pixel by pixel.
-  const overlaps = worstFirst.flatMap((part) =>
-    worstFirst
-      .filter((other) => other !== part)
-      .map((other) => ({ ...part, patch: overlapOf(part.patch, other.patch) })),
-  );
-  for (const { patch, pixels } of overlaps) copyValues(pixels, codes, patch, view.width);
-  for (const { patch, pixels, window } of overlaps) {
-    const own = areaOf(patch) > 0 && ownBoundsOf(window.frame.regionId);
-    if (own) copyValues(pixels, codes, overlapOf(patch, patchWithin(view, own)), view.width);
+  const overlaps = placed
+    .flatMap((part, rank) =>
+      placed.flatMap(({ patch }, otherRank) =>
+        rank === otherRank
+          ? []
+          : { ...part, patch: overlapOf(part.patch, patch), isUnder: rank > otherRank },
+      ),
+    )
+    .filter(({ patch }) => areaOf(patch) > 0);
+  for (const { patch, pixels, isUnder } of overlaps) {
+    if (isUnder) copyValues(pixels, codes, patch, view.width, "intoGaps");
+  }
+  for (const { patch, pixels, window } of overlaps.reverse()) {
+    const own = ownBoundsOf(window.frame.regionId);
+    if (own)
+      copyValues(pixels, codes, overlapOf(patch, patchWithin(view, own)), view.width, "overAll");
   }
   return codes;
 }
 
 /** Copies a patch, all but its gaps. */
-function copyValues(from: Uint16Array, to: Uint16Array, patch: Patch, width: number): void {
+function copyValues(
+  from: Uint16Array,
+  to: Uint16Array,
+  patch: Patch,
+  width: number,
+  where: "intoGaps" | "overAll",
+): void {
+  const keepsValues = where === "intoGaps";
   for (let y = patch.firstRow; y < patch.firstRow + patch.rows; y++) {
     for (let pixel = y * width + patch.firstCol, end = pixel + patch.cols; pixel < end; pixel++) {
+      if (keepsValues && to[pixel]) continue;
       const code = from[pixel];
       if (code) to[pixel] = code;
     }

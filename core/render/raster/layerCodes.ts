@@ -3,6 +3,7 @@ import type { BeforeStep } from "../../util/steps";
 import type { LayerRenderer } from "./layerRenderer";
 import { carryOver, type KeptCodes } from "./panning";
 import {
+  areaOf,
   cutOut,
   NO_REACH,
   overlapOf,
@@ -50,7 +51,12 @@ export async function layerCodes(
     const around = overlapOf(whole, widen(patch, reach));
     const part = cutOut(whole, merged, around);
     await retouch.apply(part, viewOfPatch(view, around), reach, beforeStep);
-    copyShared(patch, cutOut(around, part, patch), whole, codes);
+    copyShared(
+      patch,
+      part.length > areaOf(patch) ? cutOut(around, part, patch) : part,
+      whole,
+      codes,
+    );
   }
   drawing.byKey.set(key, codes);
   return codes;

@@ -1,5 +1,5 @@
 import { range } from "es-toolkit/math";
-import { centerOf } from "../../geo";
+import { type Bounds, centerOf } from "../../geo";
 import { fromScreen } from "../../geo/viewport";
 import { type CellPatch, copyShared } from "../../ocean/tiles/blocks";
 import type { RasterView } from "./view";
@@ -71,14 +71,13 @@ export function viewOfPatch(view: RasterView, patch: Patch): RasterView {
 
 /** The pixels whose centers are within the bounds. One on an edge belongs to the north or east. */
 export function patchWithin({ latitudes, longitudes }: RasterView, bounds: Bounds): Patch {
-  const rowBelow = (edge: number) => latitudes.filter((lat) => lat >= edge).length;
-  const colFrom = (edge: number) => longitudes.filter((lon) => lon < edge).length;
-  const [firstRow, firstCol] = [rowBelow(bounds.north), colFrom(bounds.west)];
+  const hasLat = (lat: number) => lat >= bounds.south && lat < bounds.north;
+  const hasLon = (lon: number) => lon >= bounds.west && lon < bounds.east;
   return {
-    firstRow,
-    firstCol,
-    rows: rowBelow(bounds.south) - firstRow,
-    cols: colFrom(bounds.east) - firstCol,
+    firstRow: latitudes.findIndex(hasLat),
+    firstCol: longitudes.findIndex(hasLon),
+    rows: latitudes.filter(hasLat).length,
+    cols: longitudes.filter(hasLon).length,
   };
 }
 

@@ -10,3 +10,11 @@ test("runs of gaps and of values, of any length, survive packing", () => {
   });
   fc.assert(roundTrip, { seed: 1, numRuns: 300 });
 });
+
+test("the first cells can be decoded alone, and cells that are cut short are refused", () => {
+  const codes = new Uint16Array(5000).map((_, cell) => (cell * cell) % 1999);
+  const packed = encodeCells(codes);
+  expect(decodeCells(packed, 10)).toEqual(codes.slice(0, 10));
+  expect(() => decodeCells(packed.subarray(0, 200), 5000)).toThrow("cut short");
+  expect(decodeCells(packed, 5000).join()).toBe(codes.join());
+});
