@@ -1,4 +1,4 @@
-import { openViewGrids, readView } from "@/layers/viewGrids";
+import { readGrid, readView } from "@/layers/viewGrids";
 import { momentAt } from "@/logbook/moment";
 import { oceanState, refreshManifest } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
@@ -75,10 +75,8 @@ async function save() {
 
 async function mapValues(field) {
   const view = rasterView({ bounds: AREA, width: 200, height: 200 });
-  const { value, ...freshness } = await readView(view, (scope) =>
-    openViewGrids(scope, [{ field }]),
-  );
-  const { band, codes } = value[0]();
+  const { value, ...freshness } = await readView(view, (scope) => readGrid(scope, { field }));
+  const { band, codes } = value;
   const values = [...new Set(codes)].map((code) => Math.round(dequantize(band, code))).sort();
   return { values, ...freshness };
 }
