@@ -1,5 +1,5 @@
 import { range } from "es-toolkit/math";
-import { type Bounds, centerOf } from "../../geo";
+import type { Bounds } from "../../geo";
 import { fromScreen } from "../../geo/viewport";
 import { type CellPatch, copyShared } from "../../ocean/tiles/blocks";
 import type { RasterView } from "./view";
@@ -65,7 +65,7 @@ export function viewOfPatch(view: RasterView, patch: Patch): RasterView {
     fullWidth: (view.fullWidth * cols) / view.width,
     latitudes: view.latitudes.subarray(firstRow, firstRow + rows),
     longitudes: view.longitudes.subarray(firstCol, firstCol + cols),
-    middleOfWhole: centerOf(view.bounds),
+    wholeBounds: view.bounds,
   };
 }
 

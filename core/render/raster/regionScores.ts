@@ -7,7 +7,7 @@ import { cutOut, patchWithin, wholeOf } from "./patches";
 import type { RasterView } from "./view";
 
 export function middleRegionOf(view: RasterView): Region {
-  return nearestRegion(view.middleOfWhole ?? centerOf(view.bounds));
+  return nearestRegion(centerOf(view.wholeBounds ?? view.bounds));
 }
 
 /**

@@ -7,7 +7,7 @@ import { REGIONS } from "../../geo/regions";
 import { SOLUNAR_BONUS } from "../../scoring/fishScore";
 import { HOUR_MS, MINUTE_MS, startOfHour } from "../../time";
 import { clamp, lerp } from "../../util/math";
-import { pixelsAcross, type RasterView } from "./view";
+import type { RasterView } from "./view";
 
 /** Pixels that follow one another and share a solunar bonus. */
 export interface BonusRun {
@@ -22,8 +22,8 @@ const SHIFT_PER_DEGREE_MS = 8 * MINUTE_MS;
 // fixed on the world, so that a pan changes no pixel's bonus.
 const RUNG_DEGREES = [0.75, 1.5, 3, 6, 12];
 const LANE_DEGREES = 10;
-/** A wide view has fewer rungs, since each takes astronomy. */
-const LEAST_RUNG_PX = 48;
+/** Each rung takes astronomy, so they lie at least this share of a view's width apart. */
+const LEAST_RUNG_SHARE = 1 / 12;
 
 const COVERED = boundsAround(
   REGIONS.flatMap(({ bounds }) => [
@@ -44,8 +44,9 @@ export function bonusRuns(view: RasterView, time: number): BonusRun[] {
   const [west, east] = [bounds.west, bounds.east].map((lon) =>
     clamp(lon, COVERED.west, COVERED.east),
   );
+  const whole = view.wholeBounds ?? bounds;
   const rungDegrees =
-    RUNG_DEGREES.find((degrees) => pixelsAcross(view, degrees) >= LEAST_RUNG_PX) ??
+    RUNG_DEGREES.find((degrees) => degrees >= LEAST_RUNG_SHARE * (whole.east - whole.west)) ??
     Math.max(...RUNG_DEGREES);
   const lanes = range(Math.floor(west / LANE_DEGREES), Math.ceil(east / LANE_DEGREES)).flatMap(
     (lane) => bonusInLane(lane, { south, west, north, east }, rungDegrees, time) ?? [],

@@ -1,4 +1,4 @@
-import type { LatLon } from "../../geo";
+import type { Bounds } from "../../geo";
 import { latitudeAt, mercatorY, type Viewport } from "../../geo/viewport";
 import { lerp } from "../../util/math";
 
@@ -18,7 +18,7 @@ export interface RasterView extends Viewport {
   /** The first pixel's place on the world. Views of one scale have the same pixels where they overlap. */
   anchor?: { scale: string; row: number; col: number };
   /** Set on a patch of a larger view. */
-  middleOfWhole?: LatLon;
+  wholeBounds?: Bounds;
 }
 
 export function rasterView(viewport: Viewport, isDraft = false): RasterView {
