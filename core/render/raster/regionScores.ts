@@ -1,6 +1,6 @@
 import { groupBy } from "es-toolkit/array";
-import { boundsOverlap, centerOf } from "../../geo";
-import { nearestRegion, type Region, REGIONS } from "../../geo/regions";
+import { centerOf } from "../../geo";
+import { nearestRegion, type Region, regionsOver } from "../../geo/regions";
 import { copyShared } from "../../ocean/tiles/blocks";
 import { isInRange, type SpeciesId, stockIdOf } from "../../species";
 import { cutOut, patchWithin, wholeOf } from "./patches";
@@ -22,9 +22,7 @@ export function scoreByRegion(
   const kindOf = (region: Region) => (isInRange(id, region) ? stockIdOf(id, region) : "");
   const middle = middleRegionOf(view);
   const scores = scoreAs(middle);
-  const unlike = REGIONS.filter(
-    (region) => boundsOverlap(region.bounds, view.bounds) && kindOf(region) !== kindOf(middle),
-  );
+  const unlike = regionsOver(view.bounds).filter((region) => kindOf(region) !== kindOf(middle));
   for (const alike of Object.values(groupBy(unlike, kindOf))) {
     const theirs = scoreAs(alike[0]);
     for (const { bounds } of alike) {
