@@ -8,7 +8,6 @@ import { legend } from "./oceanImage";
 async function expectCovered(phone, most, parts) {
   for (const part of parts) await expect(part).toBeVisible();
   const share = await coveredShare(phone);
-  console.log("SHARE", String(parts), share);
   expect.soft(share, `with ${parts}`).toBeLessThanOrEqual(most);
 }
 

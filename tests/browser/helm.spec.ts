@@ -39,7 +39,6 @@ test("the helm view comes on under way, steers, warns and stays left, with no si
     await phone.button("Log catch").click();
     await expect(page.getByRole("group", { name: "Last catch" })).toBeVisible();
     await expect(phone.text(/^Offline – /)).toBeVisible();
-    console.log("SHARE helm", await coveredShare(phone));
     // A toast may be passing.
     await expect.poll(() => coveredShare(phone)).toBeLessThanOrEqual(0.45);
     await phone.button("Go to the last fish").click();

@@ -35,7 +35,7 @@ export function EbbSidePicker({ trip }: { trip: Trip }) {
               >{`In ${side} the ebb`}</Text>
               <Text style={styles.text} variant="small" color="muted">
                 {fishingMs > 0
-                  ? `${formatDuration(fishingMs, "figure")} h, dock ${formatTripTime(trip, dockTime)}`
+                  ? `${formatDuration(fishingMs, "figure")} h, in ${formatTripTime(trip, dockTime)}`
                   : "No time to fish"}
               </Text>
               {isDark && (
