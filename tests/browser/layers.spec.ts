@@ -1,5 +1,6 @@
 import { HEATMAP_RAMP, SCALES } from "@/layers/scales";
 import { distanceNm } from "@core/geo";
+import { anchoredView } from "@core/render/raster/view";
 import { CLEAR_WATER, CLOUD_GAP, STORM, TUNA_WATER } from "@dev/ocean/landmarks";
 import { choose, drawn, openPoint, picture } from "./controls";
 import { expect, test } from "./fixtures";
@@ -51,7 +52,7 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
     /Sample data · \d+–\d+ h old\d\d°\d\d °F/,
   );
   await expectImage(phone, async (image) => {
-    expect(image.bounds).toEqual((await phone.hook("viewport")).bounds);
+    expect(image.bounds).toEqual(anchoredView(await phone.hook("viewport")).bounds);
     expect([CLOUD_GAP, CLEAR_WATER].map((point) => isHatched(image, point))).toEqual([true, false]);
     const labels = (await phone.hook("drawn")).markers.filter(
       ({ label }) => label === "No data: Temp",

@@ -1,5 +1,6 @@
 import { MATCH_RAMP } from "@/layers/scales";
 import { boundsContain } from "@core/geo";
+import { anchoredView } from "@core/render/raster/view";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { expect, test } from "./fixtures";
 import { expectImage, legend, placeOnRamp } from "./oceanImage";
@@ -29,7 +30,7 @@ test("acceptance 10: WaterMatch recomputes for the new view when the map is pann
   });
 
   await phone.show(OFF_COOS_BAY);
-  const { bounds } = await phone.hook("viewport");
+  const { bounds } = anchoredView(await phone.hook("viewport"));
   await expectImage(phone, (image) => {
     expect(image.bounds).toEqual(bounds);
     expect(likeness(image, OFFSHORE)).toBeGreaterThan(likeness(image, INSHORE) + 0.2);
