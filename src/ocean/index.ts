@@ -17,7 +17,7 @@ import {
 import { keepPreviousData, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { isAreaListed, listArea, oceanState, openManifest, versionsOf } from "./manifest";
 import { noteAreaInUse } from "./regionsInUse";
-import { hasTileFile } from "./tileFiles";
+import { hasTileFile, markUsed } from "./tileFiles";
 import { downloadTiles, readTiles } from "./tileLoader";
 
 /**
@@ -43,8 +43,11 @@ export async function openFreshOcean(area: Bounds): Promise<OceanSource> {
 /** Downloads the tiles of a scope that the phone lacks, for use offline. It reads none of them. */
 export async function downloadScope(scope: SamplerScope): Promise<void> {
   const { frames } = await openFreshOcean(scope.area);
-  const ids = scopeTileIds(frames, scope).filter((id) => !hasTileFile(id));
-  if (isReachable(connectionState)) await Promise.all(downloadMissing(ids));
+  const ids = scopeTileIds(frames, scope);
+  // Those that it holds would otherwise be the first evicted, to make room for the rest.
+  for (const id of ids) markUsed(id);
+  if (isReachable(connectionState))
+    await Promise.all(downloadMissing(ids.filter((id) => !hasTileFile(id))));
 }
 
 /** The best cached layers for an area. Reading it never waits for the network. */

@@ -1,4 +1,4 @@
-import { useOceanRevision } from "@/ocean";
+import { downloadScope, useOceanRevision } from "@/ocean";
 import { followManifest, oceanState, refreshManifest } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { hasTileFile, MAX_CACHE_BYTES, pinTiles, writeTileFiles } from "@/ocean/tileFiles";
@@ -24,13 +24,14 @@ async function publish(celsius) {
   return [...[...packed.tiles][0], packed] as const;
 }
 
+const scope = {
+  fields: ["sst" as const],
+  area: TEST_BOUNDS,
+  span: { start: NOW, end: NOW },
+  now: NOW,
+};
+
 async function temperature() {
-  const scope = {
-    fields: ["sst" as const],
-    area: TEST_BOUNDS,
-    span: { start: NOW, end: NOW },
-    now: NOW,
-  };
   const { value } = await readOcean(TEST_BOUNDS, (ocean) => openSampler(ocean, scope));
   return value.sample("sst", { lat: 47, lon: -125 }, NOW).value;
 }
@@ -116,4 +117,15 @@ test("the cache stays under its cap, and never evicts what was saved for offshor
   for (const id of ids) await writeTileFiles(new Map([[id, large]]));
   expect(ids.filter(hasTileFile)).toEqual(["saved", "b", "c", "d", "e"]);
   expect(await files.list("tiles")).toEqual(["saved", "b", "c", "d", "e"]);
+});
+
+test("a tile that is wanted for use offline counts as used, though nothing reads it", async () => {
+  const [id, bytes] = await publish(19);
+  const large = new Uint8Array(MAX_CACHE_BYTES / 2);
+  pinTiles([]);
+  await writeTileFiles(new Map([[id, bytes]]));
+  await writeTileFiles(new Map([["browsed", large]]));
+  await downloadScope(scope);
+  await writeTileFiles(new Map([["newer", large]]));
+  expect([id, "browsed", "newer"].filter(hasTileFile)).toEqual([id, "newer"]);
 });
