@@ -224,8 +224,12 @@ function openGrid(
     return found;
   }
 
-  // Only finished work is kept, since a step may throw to stop it.
-  const patches = new Map<string, Uint16Array>();
+  // Only finished work is kept, since a step may throw to stop it. Each pan back to the view asks for
+  // other patches, so they are limited to the one view that the grid's cache allows for.
+  const patches = new LRUCache<string, Uint16Array>({
+    maxSize: scope.view.width * scope.view.height,
+    sizeCalculation: (codes) => codes.length,
+  });
   let origins: Origin[] | undefined;
   return {
     band,

@@ -164,6 +164,18 @@ test("an image stops at the step that throws, and leaves nothing half done for t
   expect(again.shown.png === fresh.shown.png).toBe(true);
 });
 
+test("a cached grid keeps no more pixels than its view has, from however many pans", async () => {
+  const scope = { ocean, view: anchoredView(viewportAt(0.5)), now: NOW, isOffline: false };
+  const [grid] = await createGridOpener(1e7)(scope, [{ field: "sst" }]);
+  const halfFrom = (firstRow) =>
+    grid.codesIn({ firstRow, firstCol: 0, rows: HEIGHT / 2, cols: WIDTH }, NONSTOP);
+  const halves = [await halfFrom(0), await halfFrom(1), await halfFrom(2)];
+  expect([await halfFrom(1), await halfFrom(0)].map((half) => halves.includes(half))).toEqual([
+    true,
+    false,
+  ]);
+});
+
 test.each([0.01, 0.5, 37])("an image %d° across covers its viewport, and little more", (span) => {
   const { bounds } = viewportAt(span);
   const image = anchoredView(viewportAt(span)).bounds;
