@@ -3,6 +3,8 @@ import { downloadScope } from "@/ocean";
 import { oceanState } from "@/ocean/manifest";
 import { readOcean } from "@/ocean/reading";
 import { currentTime } from "@/services";
+import { logUnlessOffline } from "@/services/api";
+import { connectionState } from "@/services/connection";
 import { createLog } from "@/services/log";
 import { tripUnderWay } from "@/trips/underWay";
 import type { Port } from "@core/chart";
@@ -16,11 +18,13 @@ import {
   openAreaForecast,
   openHarbor,
 } from "@core/trips/returnClock";
+import pTimeout from "p-timeout";
 
 const log = createLog("returnClock/surroundings");
 
 /** How far the forecast reaches around the boat and the harbors, and how far the boat may move in it. */
 const AREA = { marginNm: 40, movedNm: 15 };
+const TIDES_WAIT_MS = 3000;
 const NO_OCEAN = { frames: [], loadTiles: async () => new Map() };
 
 let opened: { key: string; at: LatLon; harbor: Harbor; forecast: AreaForecast } | null = null;
@@ -31,12 +35,20 @@ export async function openSurroundings(port: Port, boat: LatLon) {
   if (opened?.key !== key || distanceNm(opened.at, boat) > AREA.movedNm) {
     const entrances = [port, ...portsInReach(boat)].map(({ entrance }) => entrance);
     const area = boundsAround([boat, ...entrances], AREA.marginNm);
+    if (opened?.harbor.port !== port) await awaitFirstTides(port);
     const [harbor, forecast] = await Promise.all([readHarbor(port), readForecast(area)]);
     opened = { key, at: boat, harbor, forecast };
   } else if (!opened.harbor.tides?.extremes.length) {
     opened.harbor = await readHarbor(port);
   }
   return { harbor: opened.harbor, forecast: opened.forecast };
+}
+
+/** Gives a bar's tides a moment to arrive. Without them the clock assumes the worst ebb, and may ring. */
+async function awaitFirstTides(port: Port): Promise<void> {
+  if (!port.hasBar || !connectionState.isOnline || (await readHarbor(port)).tides) return;
+  const loading = loadTides(port).catch(logUnlessOffline);
+  await pTimeout(loading, { milliseconds: TIDES_WAIT_MS, message: false });
 }
 
 /** A harbor with the phone's own tide table or, failing that, the one in the trip under way. */

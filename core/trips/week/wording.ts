@@ -118,7 +118,7 @@ export function describeOtherEbbSide({ verdict, timetable }: WeekDay, { timeZone
   const { fishingMs, dockTime, isDark } = timetable.ebbChoice[side];
   if (fishingMs === 0) return null;
   return {
-    lead: `Or home ${side} the ebb:`,
+    lead: `Or in ${side} the ebb:`,
     text: `${formatDuration(fishingMs, "figure")} h of fishing, back at ${formatClock(dockTime, timeZone)}${isDark ? " in the dark" : ""}.`,
   };
 }

@@ -13,6 +13,7 @@ import {
 import { updateClock } from "@/returnClock/following";
 import { downloadForecastAround } from "@/returnClock/surroundings";
 import { resetAccountState } from "@/services/accountState";
+import { connectionState } from "@/services/connection";
 import { refreshNow } from "@/services/useNow";
 import { adoptRecord, loadRecords } from "@/sync";
 import { receiveTrackFixes } from "@/tracks/background";
@@ -200,4 +201,10 @@ test("ashore, the forecast is brought aboard without being read", async () => {
   const ids = scopeTileIds(oceanState.manifest.frames, scope);
   expect(new Set(ids.map(hasTileFile))).toEqual(new Set([true]));
   expect(read).not.toHaveBeenCalledWith(expect.stringMatching(/^tiles\//));
+});
+
+test("a boat first seen off a bar whose tides are a call away is not told that it is late", async () => {
+  server.hasSignal = connectionState.isOnline = true;
+  await wakeAt(travel(portById("newport-or").entrance, 270, 10), 11);
+  expect(clockState.clock).toMatchObject({ phase: "open", turn: { limit: "ebb" } });
 });
