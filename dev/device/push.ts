@@ -1,7 +1,7 @@
 import { PUSH_PATHS, type PushService } from "@/services/push";
 import { storedState } from "@/services/storedState";
 import { readStore } from "@/services/useStore";
-import { showToast } from "@/ui/Toast";
+import { showToast, toastState } from "@/ui/Toast";
 import { exposeToTests } from "@dev/testHooks";
 import { z } from "zod";
 import { shiftedClock } from "./clock";
@@ -31,9 +31,13 @@ export const fakePush: PushService = {
   register: async () => true,
   isAllowed: async () => true,
   onMessage(listener) {
+    let lastTitle = "";
     const timer = setInterval(() => {
       const due = scheduled().find(({ time }) => time <= shiftedClock.now());
-      if (!due) return;
+      const { toast } = toastState;
+      // A phone's notification replaces none of the app's own toasts.
+      if (!due || (toast && toast.message !== lastTitle)) return;
+      lastTitle = due.title;
       cancel(due.id);
       showToast(due.title, { label: "Open", onPress: () => listener(due, true) });
       listener(due, false);

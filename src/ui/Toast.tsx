@@ -10,9 +10,11 @@ import { floatingLook, MAX_CONTENT_WIDTH, RADIUS, SPACE, themedStyles, TOUCH } f
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 
-const toastState = accountState<{ toast: { message: string; actions: Action[] } | null }>(() => ({
-  toast: null,
-}));
+export const toastState = accountState<{ toast: { message: string; actions: Action[] } | null }>(
+  () => ({
+    toast: null,
+  }),
+);
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(message: string, ...actions: Action[]): void {
