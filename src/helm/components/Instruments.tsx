@@ -71,6 +71,6 @@ function PositionButton({ position, isIcon }: { position: LatLon | null; isIcon:
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.sm, paddingBottom: 2, gap: 2 },
+  card: { paddingTop: SPACE.xs, paddingBottom: 2, gap: 2 },
   position: { textAlign: "right", fontVariant: ["tabular-nums"] },
 });

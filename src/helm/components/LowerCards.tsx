@@ -31,7 +31,7 @@ export function LowerCards() {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 6, gap: 6 },
+  card: { padding: 5, gap: SPACE.xs },
   whereNext: { flexShrink: 1, minHeight: 56, paddingHorizontal: SPACE.md },
   logCatch: { flexGrow: 1, minHeight: 56, paddingHorizontal: SPACE.md },
 });

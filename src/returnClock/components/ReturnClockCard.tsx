@@ -136,7 +136,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.cautionSoft,
     borderRadius: RADIUS.card,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: 4,
     alignSelf: "stretch",
   },
   late: { backgroundColor: palette.dangerSoft },
