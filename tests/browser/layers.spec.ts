@@ -1,10 +1,17 @@
 import { HEATMAP_RAMP, SCALES } from "@/layers/scales";
 import { distanceNm } from "@core/geo";
-import { anchoredView } from "@core/render/raster/view";
 import { CLEAR_WATER, CLOUD_GAP, STORM, TUNA_WATER } from "@dev/ocean/landmarks";
 import { choose, drawn, openPoint, picture } from "./controls";
 import { expect, test } from "./fixtures";
-import { expectImage, flipLayers, isHatched, layerSwitch, legend, placeOnRamp } from "./oceanImage";
+import {
+  expectImage,
+  expectToFitView,
+  flipLayers,
+  isHatched,
+  layerSwitch,
+  legend,
+  placeOnRamp,
+} from "./oceanImage";
 
 const OFF_WESTPORT = { south: 45.4, west: -126.5, north: 48.2, east: -123.7 };
 const MID_PACIFIC = { south: 30, west: -150, north: 35, east: -143 };
@@ -52,7 +59,7 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
     /Sample data · \d+–\d+ h old\d\d°\d\d °F/,
   );
   await expectImage(phone, async (image) => {
-    expect(image.bounds).toEqual(anchoredView(await phone.hook("viewport")).bounds);
+    await expectToFitView(phone, image);
     expect([CLOUD_GAP, CLEAR_WATER].map((point) => isHatched(image, point))).toEqual([true, false]);
     const labels = (await phone.hook("drawn")).markers.filter(
       ({ label }) => label === "No data: Temp",

@@ -1,6 +1,7 @@
 import { SCALES } from "@/layers/scales";
 import { PALETTES } from "@/ui/palettes";
 import { parseColor, shadesOf } from "@core/render/raster/colors";
+import { anchoredView } from "@core/render/raster/view";
 import { imageOf } from "@tests/support/images";
 import { expect } from "./fixtures";
 
@@ -21,6 +22,12 @@ export async function expectImage(phone, check: (image) => unknown = () => {}) {
     await check(image);
   }).toPass({ timeout: 40_000, intervals: [100, 250] });
   return image;
+}
+
+/** Node and Chromium may round the last digit of a power differently. */
+export async function expectToFitView(phone, image) {
+  const { bounds } = anchoredView(await phone.hook("viewport"));
+  for (const edge of Object.keys(bounds)) expect(image.bounds[edge]).toBeCloseTo(bounds[edge], 9);
 }
 
 /** In the day theme, for a layer at full opacity. */

@@ -1,9 +1,8 @@
 import { MATCH_RAMP } from "@/layers/scales";
 import { boundsContain } from "@core/geo";
-import { anchoredView } from "@core/render/raster/view";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { expect, test } from "./fixtures";
-import { expectImage, legend, placeOnRamp } from "./oceanImage";
+import { expectImage, expectToFitView, legend, placeOnRamp } from "./oceanImage";
 
 const OFF_WESTPORT = { south: 45.6, west: -126.2, north: 47.4, east: -124 };
 const OFF_COOS_BAY = { south: 42.4, west: -126.4, north: 44.2, east: -124.2 };
@@ -30,9 +29,8 @@ test("acceptance 10: WaterMatch recomputes for the new view when the map is pann
   });
 
   await phone.show(OFF_COOS_BAY);
-  const { bounds } = anchoredView(await phone.hook("viewport"));
-  await expectImage(phone, (image) => {
-    expect(image.bounds).toEqual(bounds);
+  await expectImage(phone, async (image) => {
+    await expectToFitView(phone, image);
     expect(likeness(image, OFFSHORE)).toBeGreaterThan(likeness(image, INSHORE) + 0.2);
   });
 
