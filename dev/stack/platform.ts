@@ -3,6 +3,7 @@ import { LOOPBACK, PROJECT_ID } from "@dev/addresses";
 import { createPlatform, type Platform } from "@functions/platform";
 import { initializeApp } from "firebase-admin/app";
 import { randomUUID } from "node:crypto";
+import { wordClosedTransactionsAsFirestoreDoes } from "./closedTransactions";
 import { PORTS } from "./place";
 import { sharedValue } from "./sharedValue";
 
@@ -25,5 +26,8 @@ export const devClock: Clock = { now: () => Date.now() + clockOffset.get() };
 export function emulatedPlatform(projectId = PROJECT_ID, clock = devClock): Platform {
   Object.assign(process.env, EMULATOR_SETTINGS);
   const serviceAccountId = `emulator@${projectId}.iam.gserviceaccount.com`;
-  return createPlatform(initializeApp({ projectId, serviceAccountId }, randomUUID()), clock);
+  const app = initializeApp({ projectId, serviceAccountId }, randomUUID());
+  const platform = createPlatform(app, clock);
+  wordClosedTransactionsAsFirestoreDoes(platform.db);
+  return platform;
 }
