@@ -10,9 +10,11 @@ import type { Bounds } from "@core/geo";
 import { framesAt } from "@core/ocean/sampling";
 import {
   anchoredView,
+  atHalfSize,
   type KeptCodes,
   prepareImage,
   type RenderedImage,
+  sizedToCells,
 } from "@core/render/raster";
 import { yieldToScreen } from "@core/util/steps";
 import { once } from "es-toolkit/function";
@@ -139,8 +141,10 @@ function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
     opacity: layer.opacity,
   }));
   const ink = { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] };
-  return readView(anchoredView(viewport, isDraft), async (scope) => ({
-    draw: await prepareImage(openViewGrids, scope, renderers, ink),
+  const requests = renderers.flatMap(({ renderer }) => renderer.requests);
+  const view = anchoredView(viewport);
+  return readView(isDraft ? atHalfSize(view) : view, async (scope) => ({
+    draw: await prepareImage(openViewGrids, sizedToCells(scope, requests), renderers, ink),
     scannedIds: layers
       .flatMap((layer) =>
         layer.id === "radar" ? framesAt(scope.ocean.frames, "radar", layer.time!, scope.now) : [],

@@ -1,5 +1,5 @@
 import { toScreen } from "@core/geo/viewport";
-import { createGridOpener, prepareImage, rasterView } from "@core/render/raster";
+import { atHalfSize, createGridOpener, prepareImage, rasterView } from "@core/render/raster";
 import { layerCodes } from "@core/render/raster/layerCodes";
 import { NONSTOP } from "@core/util/steps";
 import { decode } from "fast-png";
@@ -30,7 +30,8 @@ export function imageOf(png, bounds) {
 }
 
 export function scopeOf(ocean, { viewport = TEST_VIEWPORT, isDraft = false, ...scope }: any = {}) {
-  return { ocean, view: rasterView(viewport, isDraft), now: NOW, isOffline: false, ...scope };
+  const view = isDraft ? atHalfSize(rasterView(viewport)) : rasterView(viewport);
+  return { ocean, view, now: NOW, isOffline: false, ...scope };
 }
 
 export async function renderTestImage(scope, layers, ink = TEST_INK) {

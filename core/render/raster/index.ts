@@ -8,6 +8,6 @@ export { RELIEF_RENDERER } from "./relief";
 export * from "./renderImage";
 export * from "./scoreRenderers";
 export * from "./veilRenderer";
-export { anchoredView, rasterView, type RasterView, viewInCellsOf } from "./view";
+export { anchoredView, atHalfSize, rasterView, type RasterView, viewInCellsOf } from "./view";
 export * from "./viewGrid";
 export { cellWindow } from "./window";

@@ -27,7 +27,7 @@ export const FIRST_SHADE = 3;
 export const MAX_SHADES = 256 - FIRST_SHADE;
 
 const HATCH = [2, 1, 0, 0, 0, 0, 0, 1];
-const DRAFT_HATCH = [2, 0, 0, 0];
+const HALF_SIZE_HATCH = [2, 0, 0, 0];
 /**
  * The opacity of a gap's ground. The layers beneath show through a gap, and so does land beyond the
  * bundled chart.
@@ -47,8 +47,8 @@ export function paintStrip(view: RasterView, image: IndexedImage, strip: Patch):
   return indices;
 }
 
-const hatchLinesOf = oncePer(({ width, isDraft }: RasterView) => {
-  const pattern = isDraft ? DRAFT_HATCH : HATCH;
+const hatchLinesOf = oncePer(({ width, isHalfSize }: RasterView) => {
+  const pattern = isHalfSize ? HALF_SIZE_HATCH : HATCH;
   const stripe = new Uint8Array(width + pattern.length).map((_, x) => pattern[x % pattern.length]);
   return pattern.map((_, shift) => stripe.subarray(shift, shift + width));
 });
@@ -80,18 +80,18 @@ function paintCodes(indices: Uint8Array, codes: Uint16Array, indexOfCode: Uint8A
 
 /** Draws hatch lines over a painted strip wherever `codes` has a gap. */
 function hatchGaps(
-  { width, isDraft }: RasterView,
+  { width, isHalfSize }: RasterView,
   { firstRow, rows }: Patch,
   indices: Uint8Array,
   codes: Uint16Array,
 ): void {
-  const { length, 0: line } = isDraft ? DRAFT_HATCH : HATCH;
+  const { length, 0: line } = isHalfSize ? HALF_SIZE_HATCH : HATCH;
   for (let y = 0; y < rows; y++) {
     const first = y * width + ((length - ((firstRow + y) % length)) % length);
     for (let pixel = first, end = (y + 1) * width; pixel < end; pixel += length) {
       if (codes[pixel]) continue;
       indices[pixel] = line;
-      if (!isDraft && pixel + 1 < end && !codes[pixel + 1]) indices[pixel + 1] = line;
+      if (!isHalfSize && pixel + 1 < end && !codes[pixel + 1]) indices[pixel + 1] = line;
     }
   }
 }

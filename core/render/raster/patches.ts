@@ -61,7 +61,7 @@ export function viewOfPatch(view: RasterView, patch: Patch): RasterView {
     bounds: { south, west, north, east },
     width: cols,
     height: rows,
-    isDraft: view.isDraft,
+    isHalfSize: view.isHalfSize,
     fullWidth: (view.fullWidth * cols) / view.width,
     latitudes: view.latitudes.subarray(firstRow, firstRow + rows),
     longitudes: view.longitudes.subarray(firstCol, firstCol + cols),

@@ -8,8 +8,7 @@ const SIZES_PER_ZOOM = 256;
 
 /** The pixels of the one image on the map: north row first, rows evenly spaced in Mercator. */
 export interface RasterView extends Viewport {
-  /** Whether the view is half size, for speed while a slider is dragged. */
-  isDraft: boolean;
+  isHalfSize: boolean;
   /** The width of the full-size image, which decides the tiles that a view of any size reads. */
   fullWidth: number;
   /** The center of each row and of each column. */
@@ -21,16 +20,26 @@ export interface RasterView extends Viewport {
   wholeBounds?: Bounds;
 }
 
-export function rasterView(viewport: Viewport, isDraft = false): RasterView {
-  const [cols, rows] = fullSize(viewport).map((pixels) => (isDraft ? pixels / 2 : pixels));
-  return { ...coarseView(viewport, cols, rows), isDraft };
+export function rasterView(viewport: Viewport): RasterView {
+  const [cols, rows] = fullSize(viewport);
+  return coarseView(viewport, cols, rows);
+}
+
+/** The same view in a quarter of the pixels, read from the same cells. */
+export function atHalfSize(view: RasterView): RasterView {
+  const { anchor, width, height } = view;
+  return {
+    ...coarseView(view, width / 2, height / 2),
+    isHalfSize: true,
+    anchor: anchor && { scale: `half ${anchor.scale}`, row: anchor.row / 2, col: anchor.col / 2 },
+  };
 }
 
 /**
  * The view of the map's image. It reaches a few pixels past the viewport, so that its pixels keep
  * their places on the world and a pan can reuse them.
  */
-export function anchoredView(viewport: Viewport, isDraft = false): RasterView {
+export function anchoredView(viewport: Viewport): RasterView {
   const { south, west, north, east } = viewport.bounds;
   const [cols, rows] = fullSize(viewport);
   const across = anchorAxis(west, east, cols);
@@ -41,15 +50,16 @@ export function anchoredView(viewport: Viewport, isDraft = false): RasterView {
     north: latitudeAt(-down.from),
     east: across.to,
   };
-  const view = rasterView({ ...viewport, bounds }, isDraft);
   const scale = [cols, rows, across.size, down.size].join();
-  return isDraft ? view : { ...view, anchor: { scale, row: down.first, col: across.first } };
+  const anchor = { scale, row: down.first, col: across.first };
+  return { ...rasterView({ ...viewport, bounds }), anchor };
 }
 
+/** It starts at an even pixel, so that a half-size view is anchored too. */
 function anchorAxis(start: number, end: number, count: number) {
-  const leastSize = (end - start) / (count - 1);
+  const leastSize = (end - start) / (count - 2);
   const size = 2 ** (Math.ceil(Math.log2(leastSize) * SIZES_PER_ZOOM) / SIZES_PER_ZOOM);
-  const first = Math.floor(start / size);
+  const first = 2 * Math.floor(start / size / 2);
   return { size, first, from: first * size, to: (first + count) * size };
 }
 
@@ -60,7 +70,7 @@ export function coarseView(viewport: Viewport, cols: number, rows: number): Rast
     bounds,
     width: cols,
     height: rows,
-    isDraft: false,
+    isHalfSize: false,
     fullWidth: fullSize(viewport)[0],
     latitudes: centers(mercatorY(bounds.north), mercatorY(bounds.south), rows).map(latitudeAt),
     longitudes: centers(bounds.west, bounds.east, cols),
@@ -73,7 +83,7 @@ export function viewInCellsOf(viewport: Viewport, cellPt: number): RasterView {
   return coarseView(viewport, cells(viewport.width), cells(viewport.height));
 }
 
-/** The full image's width and height. Both are even, so that a draft is exactly half. */
+/** The full image's width and height. Both are even, so that it can be halved. */
 function fullSize({ width, height }: Viewport): number[] {
   const scale = MAX_SIDE_PX / Math.max(width, height, MAX_SIDE_PX);
   return [width, height].map((points) => 2 * Math.max(1, Math.round((points * scale) / 2)));

@@ -3,7 +3,14 @@ import { range } from "es-toolkit/math";
 import { LRUCache } from "lru-cache";
 import { type Band, type FieldId, FIELDS } from "../../ocean/layers";
 import { framesAt, isPassCurrent, type OceanSource, stepsAround } from "../../ocean/sampling";
-import { type Frame, type GridFrame, gridsOver, levelCount, type Tile } from "../../ocean/tiles";
+import {
+  type Frame,
+  type GridFrame,
+  gridsOver,
+  levelCount,
+  levelGeometry,
+  type Tile,
+} from "../../ocean/tiles";
 import { type BeforeStep, NONSTOP } from "../../util/steps";
 import { bandOf, decodeCellsAhead, readCells } from "./cells";
 import { joinRegions } from "./joinRegions";
@@ -12,7 +19,7 @@ import { type Patch, viewOfPatch, wholeOf } from "./patches";
 import { lightSeabed } from "./relief";
 import { resampleNearest, resampleSmooth, smoothBearings } from "./resample";
 import { areTucked, tuckUnderLand } from "./shore";
-import type { RasterView } from "./view";
+import { atHalfSize, pixelsAcross, type RasterView } from "./view";
 import { cellWindow, type CellWindow, levelFor } from "./window";
 
 /** A field's code at each pixel of a view. `dequantize(band, code)` is its value. */
@@ -113,6 +120,19 @@ export async function readGrids(
       origins: await origins(NONSTOP),
     })),
   );
+}
+
+/**
+ * The scope of an image: half size, if that still gives a pixel to every cell that it reads. The map
+ * stretches an image smoothly, so more pixels would only cost time.
+ */
+export function sizedToCells(scope: GridScope, requests: readonly GridRequest[]): GridScope {
+  const { view } = scope;
+  const areCellsLarge = requests
+    .flatMap((request) => framesFor(scope, request))
+    .map((frame) => levelGeometry(frame.geometry, levelFor(frame, view)))
+    .every(({ latStep, lonStep }) => pixelsAcross(view, Math.min(latStep, lonStep)) >= 2);
+  return areCellsLarge && !view.isHalfSize ? { ...scope, view: atHalfSize(view) } : scope;
 }
 
 function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTime }: GridRequest) {

@@ -39,7 +39,7 @@ export function openSquare(ocean: OceanSource, square: Square, fields: FieldId[]
     bounds,
     width: lons.length,
     height: lats.length,
-    isDraft: false,
+    isHalfSize: false,
     // So that every layer is read at its finest level.
     fullWidth: Infinity,
     latitudes: Float64Array.from(lats),

@@ -7,7 +7,7 @@ import { useHoursAhead } from "@/ocean/timeline";
 import { createLog } from "@/services/log";
 import { useNow } from "@/services/useNow";
 import type { Viewport } from "@core/geo/viewport";
-import { anchoredView } from "@core/render/raster";
+import { anchoredView, sizedToCells } from "@core/render/raster";
 import { skipToken } from "@tanstack/react-query";
 import { useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
@@ -26,8 +26,8 @@ const REST_FRAMES = 3;
 export function useRadarScan(): number | null {
   const isAtNow = useHoursAhead() === 0;
   const now = useNow();
-  const loop = radarLoop(useFrameTimes("radar"), now);
   const isShown = useShownLayers().includes("radar");
+  const loop = radarLoop(useFrameTimes(isShown ? "radar" : undefined), now);
   const isStill = useReducedMotion();
   const [framesBack, setFramesBack] = useState(0);
   const isLooping = isShown && isAtNow && !isStill && loop.length > 1;
@@ -42,16 +42,18 @@ export function useRadarScan(): number | null {
  * Loads the loop's scans in one batch. Its first lap would otherwise request them one at a time.
  */
 function usePreloadedScans(times: number[]): void {
-  const viewport = useViewport();
+  const viewport = useViewport(times.length > 0);
   useOceanQuery({
-    queryKey: ["radar scans", times, times.length > 0 && viewport],
-    queryFn: viewport && times.length > 0 ? () => loadScans(times, viewport) : skipToken,
+    queryKey: ["radar scans", times, viewport],
+    queryFn: viewport ? () => loadScans(times, viewport) : skipToken,
   });
 }
 
 /** Fills the cache of view grids, so the query itself keeps nothing. */
 async function loadScans(times: number[], viewport: Viewport): Promise<null> {
   const requests = times.map((time) => ({ field: "radar" as const, time }));
-  await readView(anchoredView(viewport), (scope) => openViewGrids(scope, requests)).catch(log.warn);
+  await readView(anchoredView(viewport), (scope) =>
+    openViewGrids(sizedToCells(scope, requests), requests),
+  ).catch(log.warn);
   return null;
 }

@@ -3,6 +3,7 @@ import { solunarPeriods } from "@core/conditions/almanac";
 import { latitudeAt, mercatorY } from "@core/geo/viewport";
 import {
   anchoredView,
+  atHalfSize,
   createGridOpener,
   fieldRenderer,
   heatmapRenderer,
@@ -56,7 +57,13 @@ function viewportAt(span, [east, north] = [0, 0]) {
 async function draw(
   renderers,
   viewport,
-  { earlier, from = ocean, beforeStep = NONSTOP, open = createGridOpener(1e7) }: any = {},
+  {
+    earlier,
+    sized = (view) => view,
+    from = ocean,
+    beforeStep = NONSTOP,
+    open = createGridOpener(1e7),
+  }: any = {},
 ) {
   let pixelsRead = 0;
   const counting = async (scope, requests) =>
@@ -67,7 +74,7 @@ async function draw(
         grid.codesIn(patch, step)
       ),
     }));
-  const scope = { ocean: from, view: anchoredView(viewport), now: NOW, isOffline: false };
+  const scope = { ocean: from, view: sized(anchoredView(viewport)), now: NOW, isOffline: false };
   const layers = renderers.map((renderer) => ({ renderer, opacity: 0.7 }));
   const render = await prepareImage(counting, scope, layers, TEST_INK);
   const { png, kept, facts, gapLabels } = await render(beforeStep, earlier?.kept);
@@ -103,8 +110,12 @@ describe.each<[string, any[]]>([
     ],
   ],
 ])("%s", (_, renderers) => {
-  test.each([2.4, 0.5])("is the same panned as drawn afresh, %d° across", async (span) => {
-    let earlier = await draw(renderers, viewportAt(span));
+  test.each<[number, string, any]>([
+    [2.4, "full", undefined],
+    [0.5, "full", undefined],
+    [0.5, "half", atHalfSize],
+  ])("is the same panned as drawn afresh, %d° across at %s size", async (span, _size, sized) => {
+    let earlier = await draw(renderers, viewportAt(span), { sized });
     const shares = [];
     for (const pan of [
       [-0.25, 0],
@@ -113,8 +124,8 @@ describe.each<[string, any[]]>([
     ]) {
       const viewport = viewportAt(span, pan as any);
       const [panned, fresh] = [
-        await draw(renderers, viewport, { earlier }),
-        await draw(renderers, viewport),
+        await draw(renderers, viewport, { earlier, sized }),
+        await draw(renderers, viewport, { sized }),
       ];
       expect({ ...panned.shown, png: panned.shown.png === fresh.shown.png }).toEqual({
         ...fresh.shown,

@@ -4,7 +4,13 @@ import { fromScreen, toScreen } from "@core/geo/viewport";
 import { dequantize } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
 import { packMosaic, parseTileId } from "@core/ocean/tiles";
-import { createGridOpener, rasterView, readGrids } from "@core/render/raster";
+import {
+  atHalfSize,
+  createGridOpener,
+  rasterView,
+  readGrids,
+  sizedToCells,
+} from "@core/render/raster";
 import { HOUR_MS } from "@core/time";
 import { scopeOf } from "@tests/support/images";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
@@ -40,8 +46,23 @@ function watched(ocean, has = (_id) => true) {
 test("the image is at most 768 px, and half that in a draft", () => {
   const tablet = { bounds: PNW, width: 1024, height: 1366 };
   expect(rasterView(tablet)).toMatchObject({ width: 576, height: 768 });
-  expect(rasterView(tablet, true)).toMatchObject({ width: 288, height: 384 });
+  expect(atHalfSize(rasterView(tablet))).toMatchObject({ width: 288, height: 384 });
 });
+
+test.each([
+  [["sst"], 160, 80],
+  [["sst"], 140, 140],
+  [["sst", "depth"], 160, 160],
+])(
+  "an image of %j, %d px wide, is drawn %d px wide, so that no cell is lost",
+  (fields, width, drawn) => {
+    // The view is 75 cells of temperature across, and 150 of depth.
+    const ocean = oceanOf(frameOf("sst", [15]), frameOf("depth", [90], { step: 0.01 }));
+    const scope = scopeOf(ocean, { viewport: { bounds: TEST_BOUNDS, width, height: 300 } });
+    const requests: any = fields.map((field) => ({ field }));
+    expect(sizedToCells(scope, requests).view.width).toBe(drawn);
+  },
+);
 
 test("rows are spaced in Mercator, north first", async () => {
   const ocean = oceanOf(frameOf("sst", [({ lat }) => lat - 30], { bounds: PNW }));
