@@ -1,6 +1,6 @@
 import { themeState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
-import { keysOf, tabulate } from "@core/util/collections";
+import { memoize } from "es-toolkit/function";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { type Palette, PALETTES, type ThemeName } from "./palettes";
 
@@ -21,8 +21,6 @@ export const THEMES = [
   { value: "dusk", label: "Dusk", detail: "Dark blue, for first and last light." },
   { value: "night", label: "Night", detail: "Dim and warm, to spare your night vision." },
 ] as const;
-
-const THEME_NAMES = keysOf(PALETTES);
 
 export function chooseTheme(choice: typeof themeState.choice): void {
   themeState.choice = choice;
@@ -54,9 +52,10 @@ export function useIsShort(): boolean {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (palette: Palette) => Styles,
 ) {
-  const sheets = tabulate(THEME_NAMES, (name) => StyleSheet.create(define(PALETTES[name])));
+  // A sheet is made when it is first drawn, so that launch pays for one theme of one screen.
+  const sheetOf = memoize((name: ThemeName) => StyleSheet.create(define(PALETTES[name])));
   return function useThemedStyles() {
-    return sheets[useThemeName()];
+    return sheetOf(useThemeName());
   };
 }
 

@@ -1,18 +1,22 @@
-import { useIsFocused } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useMemo, useState } from "react";
 
-const PAGE = 60;
+/** The first page fills a tall phone. Later ones grow, to keep ahead of a fling. */
+const PAGE = { first: 16, most: 60 };
 
 /**
  * Props that hand a FlashList its rows as the user scrolls toward them. A hidden list may measure
  * its rows as having no height, and would then draw every one that it has.
  */
 export function usePaging<Item>(items: readonly Item[]) {
-  const isFocused = useIsFocused();
-  const [count, setCount] = useState(PAGE);
+  const navigation = useNavigation();
+  const [count, setCount] = useState(PAGE.first);
   return {
     data: useMemo(() => items.slice(0, count), [items, count]),
-    onEndReachedThreshold: 2,
-    onEndReached: () => isFocused && count < items.length && setCount(count + PAGE),
+    onEndReachedThreshold: count === PAGE.first ? 0.5 : 2,
+    onEndReached: () =>
+      navigation.isFocused() &&
+      count < items.length &&
+      setCount(count + Math.min(count, PAGE.most)),
   };
 }

@@ -1,12 +1,12 @@
 import { useNow } from "@/services/useNow";
 import { usePalette } from "@/ui/theme";
+import { useWidth } from "@/ui/useWidth";
 import { type CurrentEvent, type CurrentTable, tidalCurrentAt } from "@core/conditions/tides";
 import { hoursIn, localTime, MINUTE_MS, type Span, spanContains } from "@core/time";
 import type { BarOutlook } from "@core/trips/planner/barOutlook";
 import { scaleLinear } from "d3-scale";
 import { area } from "d3-shape";
 import { range } from "es-toolkit/math";
-import { useState } from "react";
 import { View } from "react-native";
 import { Circle, Line, Path, Rect, Svg } from "react-native-svg";
 import { AxisLabel } from "./DayChart";
@@ -27,7 +27,7 @@ export function CurrentCurve({ outlook }: { outlook: BarOutlook }) {
   const { port, tides, span, basis, ebbs } = outlook;
   const palette = usePalette();
   const now = useNow();
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
 
   const table = basis === "currents" ? tides?.currents : undefined;
   const height = table ? HEIGHTS.curve : HEIGHTS.estimate;
@@ -61,7 +61,7 @@ export function CurrentCurve({ outlook }: { outlook: BarOutlook }) {
       role="img"
       aria-label={table ? "Curve of the current" : "Estimated ebbs"}
       style={{ height: height + HEIGHTS.axis }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       {width > 0 && (
         <Svg width={width} height={height + HEIGHTS.axis}>

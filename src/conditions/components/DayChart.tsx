@@ -1,10 +1,11 @@
 import { FONT } from "@/ui/fonts";
 import type { ColorRole } from "@/ui/palettes";
 import { usePalette } from "@/ui/theme";
+import { useWidth } from "@/ui/useWidth";
 import { localTime, type Span } from "@core/time";
 import { clamp } from "@core/util/math";
 import { type ScaleLinear, scaleLinear } from "d3-scale";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Svg, Text as SvgText } from "react-native-svg";
@@ -48,7 +49,7 @@ interface LabelProps {
 
 /** A chart of one day's hours, with a cursor that follows a tap or a sideways drag. */
 export function DayChart({ label, span, zone, height, cursor, children }: Props) {
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   const x = scaleLinear([span.start, span.end], [0, width]);
   const follow = (touch: { x: number }) => cursor.moveTo(x.invert(touch.x));
   const drag = Gesture.Pan()
@@ -75,7 +76,7 @@ export function DayChart({ label, span, zone, height, cursor, children }: Props)
           cursor.moveTo(cursor.time + (actionName === "increment" ? 1 : -1) * cursor.stepMs)
         }
         style={{ height: height + AXIS_HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
       >
         {width > 0 && (
           <Svg width={width} height={height + AXIS_HEIGHT}>

@@ -78,8 +78,14 @@ export function WeatherBars({ x, hours, cursorTime, handling, advisory }: Props)
   const arrows = (field: WeatherField, { bottom }: typeof WIND) =>
     hours
       .filter((_, index) => index % ARROWS.everyHours === 0)
-      .map(({ time, [field]: from }) => (
-        <DirectionArrow key={time} x={x(time)} y={bottom + ARROWS.drop} from={from} color="muted" />
+      .map((hour) => (
+        <DirectionArrow
+          key={hour.time}
+          x={x(hour.time)}
+          y={bottom + ARROWS.drop}
+          from={hour[field]}
+          color="muted"
+        />
       ));
 
   return (
@@ -100,12 +106,12 @@ export function WeatherBars({ x, hours, cursorTime, handling, advisory }: Props)
       {gaps("windSpeed", WIND)}
       {gaps("waveHeight", WAVES)}
       {WIND_BARS.map(({ field, opacity }) =>
-        hours.map(({ time, windSpeed, [field]: knots }) => (
+        hours.map((hour) => (
           <Rect
-            key={time}
-            {...column(time, { top: windY(knots ?? 0), bottom: WIND.bottom }, BAR_SHARE)}
+            key={hour.time}
+            {...column(hour.time, { top: windY(hour[field] ?? 0), bottom: WIND.bottom }, BAR_SHARE)}
             rx={2}
-            fill={isWindy(windSpeed) ? palette.cautionMark : palette.accent}
+            fill={isWindy(hour.windSpeed) ? palette.cautionMark : palette.accent}
             opacity={opacity}
           />
         )),

@@ -3,8 +3,9 @@ import { CHART_BRIGHTNESS } from "@/ui/palettes";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles, useThemeName } from "@/ui/theme";
+import { useWidth } from "@/ui/useWidth";
 import { rgb } from "d3-color";
-import { useId, useState } from "react";
+import { useId } from "react";
 import { View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
@@ -48,7 +49,7 @@ export function RampBar({ ramp, isStepped }: Pick<ColorKey, "ramp" | "isStepped"
 /** The bar over its ticks, with a figure at each end and at each tick that has room for one. */
 export function TickedRampBar({ colorKey }: { colorKey: ColorKey }) {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   const labelled = ticksWithRoom(colorKey, width);
   const figure = (text: string, isEnd: boolean) => (
     <Text
@@ -61,7 +62,7 @@ export function TickedRampBar({ colorKey }: { colorKey: ColorKey }) {
     </Text>
   );
   return (
-    <View style={styles.ticked} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.ticked} onLayout={onLayout}>
       <Row>
         <RampBar ramp={colorKey.ramp} isStepped={colorKey.isStepped} />
       </Row>

@@ -76,7 +76,7 @@ function FilledLogbook({ all }: { all: readonly LogEntry[] }) {
   const shown = useMemo(() => searchEntries(filtered, wanted), [filtered, wanted]);
   const spots = useMemo(() => shown.filter(isSpotEntry), [shown]);
   const selection = useSelection("logbook", shown);
-  const refresh = useMutation({ mutationFn: syncNow });
+  const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: syncNow });
 
   function clearFilters() {
     setLogFilter({});
@@ -123,8 +123,8 @@ function FilledLogbook({ all }: { all: readonly LogEntry[] }) {
         entries={shown}
         opensAll={wanted !== "" || filter.kind !== undefined}
         selection={selection}
-        refreshing={refresh.isPending}
-        onRefresh={() => refresh.mutate()}
+        refreshing={isRefreshing}
+        onRefresh={() => refresh()}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState

@@ -1,8 +1,9 @@
 import { PICTURE_ASPECT, pictureView } from "@/picture/view";
 import { RADIUS, themedStyles, useThemeName } from "@/ui/theme";
+import { useWidth } from "@/ui/useWidth";
 import type { Bounds } from "@core/geo";
 import type { Viewport } from "@core/geo/viewport";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import { type SeaContent, SeaDrawing } from "./SeaDrawing";
@@ -18,7 +19,7 @@ interface Props extends SeaContent {
 
 /** A small, still chart that is as wide as its parent. It needs no signal and no base map. */
 export function SeaPicture({ label, area, children, ...content }: Props) {
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   const theme = useThemeName();
   const { south, west, north, east } = area;
   const view = useMemo(
@@ -26,13 +27,7 @@ export function SeaPicture({ label, area, children, ...content }: Props) {
     [south, west, north, east, width],
   );
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={useStyles().frame}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={label} style={useStyles().frame} onLayout={onLayout}>
       {width > 0 && (
         <Svg width={view.width} height={view.height}>
           <SeaDrawing view={view} theme={theme} {...content} />

@@ -42,7 +42,7 @@ export function SavedTab() {
   const paging = usePaging(marks);
   const selection = useSelection(kind, marks);
   const isGuest = useAccount() === null;
-  const refresh = useMutation({ mutationFn: syncNow });
+  const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: syncNow });
 
   const actions = (
     <>
@@ -118,8 +118,8 @@ export function SavedTab() {
               action={{ label: "Show all", onPress: () => setSearch("") }}
             />
           }
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
+          refreshing={isRefreshing}
+          onRefresh={() => refresh()}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
