@@ -45,7 +45,7 @@ interface Part {
 
 /** The borders, protected areas, fathom lines and reefs for a view, in that order, the main ones first. */
 export function legalShapesIn(viewport: Viewport, legal: LegalAreas): LegalShape[] {
-  const area = withMargin(viewport, MARGIN);
+  const area = withMargin(viewport, MARGIN.shapes);
   const zoom = zoomOf(viewport);
   const partsOf = (subjects: LegalSubject[]) =>
     subjects

@@ -17,8 +17,12 @@ import {
  * points.
  */
 const MOST = { shapes: 200, points: 9900 };
-/** In points on screen: how far past each edge the chart is drawn, and what is too small to draw. */
-export const MARGIN = 200;
+/**
+ * How far past each edge land and legal areas are drawn, in points. Contours end with the water's
+ * colors. The mainland is sketched further, for a fling or a pinch, and beyond that each parcel is one edge.
+ */
+export const MARGIN = { shapes: 200, sketch: 1000 };
+/** In points on screen, what is too small to draw. */
 const LEAST_SIZE = { island: 2, contour: 14 };
 /**
  * What lies off screen shows only during a pan, so it is drawn roughly: in the detail of a wider zoom,
@@ -67,10 +71,10 @@ export function withMargin(viewport: Viewport, margin: number): Bounds {
  * chart's other shapes.
  */
 export function outlinesIn(viewport: Viewport, others: readonly Drawn[] = []): Outline[] {
-  const area = withMargin(viewport, MARGIN);
+  const area = withMargin(viewport, MARGIN.shapes);
   const zoom = zoomOf(viewport);
   const scale = degreesPerPointIn(viewport);
-  const chosen = [...landIn(area, zoom, scale), ...contoursIn(area, zoom, scale)]
+  const chosen = [...landIn(viewport, area, scale), ...contoursIn(viewport.bounds, zoom, scale)]
     .map((candidate) => ({ candidate, weight: weigh(candidate, viewport) }))
     .filter(({ weight }) => weight >= 1)
     .sort((a, b) => b.weight - a.weight)
@@ -155,22 +159,25 @@ function shorePoints({ runs }: Path, detail: Detail): LatLon[] {
   return pointsOf(runs, detail).slice(0, -1);
 }
 
-function sketchPoints(sketch: number[]): LatLon[] {
-  return range(0, sketch.length - STRIDE, STRIDE).map((at) => ({
+function sketchPoints(sketch: number[], isFar: boolean): LatLon[] {
+  return range(0, isFar ? STRIDE : sketch.length - STRIDE, STRIDE).map((at) => ({
     lat: sketch[at],
     lon: sketch[at + 1],
   }));
 }
 
-function landIn(area: Bounds, zoom: number, degreesPerPoint: number): Candidate[] {
-  const { mainland, islands } = landAt(Math.round(zoom));
+function landIn(viewport: Viewport, area: Bounds, degreesPerPoint: number): Candidate[] {
+  const { mainland, islands } = landAt(Math.round(zoomOf(viewport)));
+  const sketched = withMargin(viewport, MARGIN.sketch);
   const continent: Candidate = {
     key: "mainland",
     fathoms: null,
     bounds: joinBounds(mainland.map(({ bounds }) => bounds)),
     pointsAt: (detail) =>
       mainland.flatMap(({ bounds, sketch, paths }) =>
-        boundsOverlap(bounds, area) ? shorePoints(paths()[0], detail) : sketchPoints(sketch),
+        boundsOverlap(bounds, area)
+          ? shorePoints(paths()[0], detail)
+          : sketchPoints(sketch, !boundsOverlap(bounds, sketched)),
       ),
   };
   return [

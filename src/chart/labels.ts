@@ -21,7 +21,6 @@ const LABELED_REEFS = 3;
 const FISHED_KINDS: Ground["kind"][] = ["ground", "bank", "canyon", "reef"];
 
 export interface ChartLabel extends Label {
-  id: string;
   color?: ColorRole;
   opacity?: number;
   /** What a tap on the label explains. */
@@ -48,7 +47,6 @@ export function chartLabels(
   const area = withMargin(viewport, MARGIN);
   const depths = depthLabelSpots(viewport, outlines).map(({ point, fathoms }): ChartLabel => ({
     ...ON_WATER,
-    id: `${fathoms} ${point.lat} ${point.lon}`,
     point,
     text: formatMeasure("depthM", fathoms * METERS_PER_FATHOM, units),
     size: "small",
@@ -69,7 +67,6 @@ export function chartLabels(
 function portLabels(zoom: number, home: Port): ChartLabel[] {
   const others = PORTS.filter((port) => port !== home && zoom >= port.minZoom);
   return [home, ...others.sort((a, b) => a.minZoom - b.minZoom)].map((port) => ({
-    id: port.id,
     point: port,
     text: port.name,
     placement: "besideDot",
@@ -79,8 +76,7 @@ function portLabels(zoom: number, home: Port): ChartLabel[] {
 }
 
 function legalLabel(shape: LegalShape, point: LatLon): ChartLabel {
-  const id = `${shape.key} ${point.lat} ${point.lon}`;
-  return { ...ON_WATER, ...lookOf(shape), id, point, subject: shape };
+  return { ...ON_WATER, ...lookOf(shape), point, subject: shape };
 }
 
 function areaLabels(zoom: number, shapes: LegalShape[]): ChartLabel[] {
@@ -114,5 +110,5 @@ function groundLabels(zoom: number): ChartLabel[] {
     FISHED_KINDS.includes(kind) ? MIN_ZOOM.fishedGround : MIN_ZOOM.otherGround;
   return GROUNDS.filter((ground) => zoom >= minZoomOf(ground))
     .sort((a, b) => minZoomOf(a) - minZoomOf(b))
-    .map((ground) => ({ ...ON_WATER, id: ground.id, point: ground, text: ground.name }));
+    .map((ground) => ({ ...ON_WATER, point: ground, text: ground.name }));
 }

@@ -22,8 +22,9 @@ export const moveState = accountState<{ destination: ((from: Viewport) => Bounds
   destination: null,
 }));
 
-export function useViewport(): Viewport | null {
-  return useStore(viewState, ({ viewport }) => viewport);
+/** Null while it is not wanted, so that a layer that is off does no work when the map moves. */
+export function useViewport(isWanted = true): Viewport | null {
+  return useStore(viewState, ({ viewport }) => (isWanted ? viewport : null));
 }
 
 export function useIsMapMoving(): boolean {

@@ -1,6 +1,6 @@
 import type { ScreenPoint } from "../../geo/viewport";
-import { dequantize, GAP } from "../../ocean/layers";
-import { lerp } from "../../util/math";
+import { dequantize, quantize } from "../../ocean/layers";
+import { clamp, lerp } from "../../util/math";
 import type { RasterView } from "./view";
 import type { ViewGrid } from "./viewGrid";
 
@@ -50,12 +50,16 @@ export function traceIsolines(
 
 /** How many of the values each pixel reaches. */
 function rankPixels({ band, codes }: ViewGrid, values: readonly number[]): Int16Array {
+  const leastCodes = values.map((value) => {
+    const code = quantize(band, clamp(value, band.min, band.max));
+    return dequantize(band, code) < value ? code + 1 : code;
+  });
   const ranks = new Int16Array(codes.length).fill(NO_RANK);
   for (let pixel = 0, rank = 0; pixel < codes.length; pixel++) {
-    if (codes[pixel] === GAP) continue;
-    const value = dequantize(band, codes[pixel]);
-    while (rank < values.length && value >= values[rank]) rank++;
-    while (rank > 0 && value < values[rank - 1]) rank--;
+    const code = codes[pixel];
+    if (!code) continue;
+    while (code >= leastCodes[rank]) rank++;
+    while (code < leastCodes[rank - 1]) rank--;
     ranks[pixel] = rank;
   }
   return ranks;

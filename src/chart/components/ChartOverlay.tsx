@@ -1,7 +1,7 @@
 import { chartLabels } from "@/chart/labels";
 import { useLegalAreas } from "@/chart/legalAreas";
 import { useViewport } from "@/map/camera";
-import { MapLabel } from "@/map/components/MapLabel";
+import { MapLabels } from "@/map/components/MapLabel";
 import { MapLine, MapPolygon } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useHasIsotherms, useLayerOpacity } from "@/ocean/layerSettings";
@@ -12,7 +12,7 @@ import { usePalette } from "@/ui/theme";
 import { legalShapesIn } from "@core/chart/legalView";
 import { outlinesIn } from "@core/chart/view";
 import type { Viewport } from "@core/geo/viewport";
-import { Fragment, useMemo } from "react";
+import { useMemo } from "react";
 import { LabelTarget, LegalOutline } from "./LegalShapes";
 
 /** Land, contours, legal areas and their labels. All are on the phone, so they show with no signal. */
@@ -66,12 +66,13 @@ function Chart({ viewport }: { viewport: Viewport }) {
           />
         ),
       )}
-      {labels.map(({ id, subject, ...label }) => (
-        <Fragment key={id}>
-          <MapLabel {...label} />
-          {subject && <LabelTarget label={label} subject={subject} viewport={viewport} />}
-        </Fragment>
-      ))}
+      <MapLabels labels={labels} />
+      {labels.map(
+        ({ subject, ...label }, index) =>
+          subject && (
+            <LabelTarget key={index} label={label} subject={subject} viewport={viewport} />
+          ),
+      )}
     </>
   );
 }

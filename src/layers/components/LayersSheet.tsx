@@ -23,10 +23,18 @@ const OPTIONS: Partial<Record<SwitchId, ReactNode>> = {
 };
 
 export function LayersSheet() {
+  return (
+    <MapPanel name={LAYERS_PANEL} title="Layers">
+      <LayerList />
+    </MapPanel>
+  );
+}
+
+function LayerList() {
   const isMatching = useWaterMatchRef() !== null;
   const absence = useViewAbsence()("sst");
   return (
-    <MapPanel name={LAYERS_PANEL} title="Layers">
+    <>
       {absence && (
         <Notice tone="info" lead={`${absence.label}.`}>
           {absence.sentence}
@@ -55,7 +63,7 @@ export function LayersSheet() {
           ))}
         </View>
       ))}
-    </MapPanel>
+    </>
   );
 }
 

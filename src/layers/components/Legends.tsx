@@ -22,6 +22,10 @@ import { LegendRow } from "./LegendRow";
 const MAX_SHARE_OF_SCREEN = 0.26;
 /** How many legends fit in full, and how many at a line each. */
 const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 3 } };
+const TROUBLES: Partial<Record<typeof mapImageState.status, string>> = {
+  slow: "Loading ocean data…",
+  failed: "The layers could not be drawn. Free some space on the phone, then move the map.",
+};
 
 /**
  * A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. The
@@ -126,13 +130,10 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
 
 /** Why a layer that is switched on is not on the map. */
 function useLegendNote(): string | null {
-  const status = useStore(mapImageState, (state) => state.status);
+  const trouble = useStore(mapImageState, ({ status }) => TROUBLES[status]);
   const hasRadar = useShownLayers().includes("radar");
   const isAtNow = useHoursAhead() === 0;
-  if (status === "slow") return "Loading ocean data…";
-  if (status === "failed")
-    return "The layers could not be drawn. Free some space on the phone, then move the map.";
-  return hasRadar && !isAtNow ? "Radar shows only at Now" : null;
+  return trouble ?? (hasRadar && !isAtNow ? "Radar shows only at Now" : null);
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { type LevelLine, LEVEL_CELL_PT, levelLinesOf } from "@/layers/levelLines
 import type { MapImageFile } from "@/layers/mapImage";
 import { SCALES } from "@/layers/scales";
 import { readGrid, readView } from "@/layers/viewGrids";
-import { MapLabel } from "@/map/components/MapLabel";
+import { MapLabels } from "@/map/components/MapLabel";
 import { MapLine } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useOceanQuery } from "@/ocean";
@@ -12,10 +12,11 @@ import { usePalette } from "@/ui/theme";
 import { displayUnit, type Quantity, type Units } from "@core/format/units";
 import type { Viewport } from "@core/geo/viewport";
 import { type GridRequest, type ValueRange, viewInCellsOf } from "@core/render/raster";
+import { yieldToScreen } from "@core/util/steps";
 import { skipToken } from "@tanstack/react-query";
-import { Fragment } from "react";
 
 const LINE_OPACITY = 0.9;
+const LABEL_LOOK = { size: "medium", color: "caution" } as const;
 
 /** All that decides the lines, so that they are not traced again for a change in another layer. */
 interface LinesRequest {
@@ -37,13 +38,15 @@ export function LevelLines({ image }: { image: MapImageFile }) {
     queryKey: ["level lines", request],
     queryFn: request ? () => loadLines(request) : skipToken,
   });
-  if (!request) return null;
-  return data?.map(({ points, label }, index) => (
-    <Fragment key={index}>
-      <MapLine points={points} color={color} width={1} zIndex={STACKING.contours} />
-      {label && <MapLabel {...label} size="medium" color="caution" />}
-    </Fragment>
-  ));
+  if (!request || !data) return null;
+  return (
+    <>
+      {data.map(({ points }, index) => (
+        <MapLine key={index} points={points} color={color} width={1} zIndex={STACKING.contours} />
+      ))}
+      <MapLabels labels={data.flatMap(({ label }) => (label ? { ...label, ...LABEL_LOOK } : []))} />
+    </>
+  );
 }
 
 function requestOf(
@@ -74,5 +77,7 @@ async function loadLines({
 }: LinesRequest): Promise<LevelLine[]> {
   const view = viewInCellsOf(viewport, LEVEL_CELL_PT);
   const { value: grid } = await readView(view, (scope) => readGrid(scope, request));
+  // The image that they belong to has just taken a turn of its own.
+  await yieldToScreen();
   return levelLinesOf(grid, view, range, displayUnit(quantity, units));
 }

@@ -1,7 +1,7 @@
 import { useScene } from "@/layers/hooks/useScene";
 import { gapLabelOf } from "@/layers/legend";
 import { showScene, useMapImage } from "@/layers/mapImage";
-import { MapLabel } from "@/map/components/MapLabel";
+import { MapLabels } from "@/map/components/MapLabel";
 import { MapImage } from "@/map/components/shapes";
 import { STACKING } from "@/map/stacking";
 import { useServedRegionIds } from "@/ocean";
@@ -30,15 +30,14 @@ export function OceanImage() {
       <MapImage uri={image.uri} bounds={image.bounds} />
       <LevelLines image={image} />
       <EddyLabels scene={image.scene} />
-      {image.gapLabels.map(({ layerIndex, field, ...point }) => (
-        <MapLabel
-          key={`${point.lat},${point.lon}`}
-          point={point}
-          text={gapLabelOf(layers[layerIndex], { ...point, field }, units, reach)}
-          size="medium"
-          zIndex={STACKING.gapLabels}
-        />
-      ))}
+      <MapLabels
+        labels={image.gapLabels.map(({ layerIndex, field, ...point }) => ({
+          point,
+          text: gapLabelOf(layers[layerIndex], { ...point, field }, units, reach),
+          size: "medium",
+          zIndex: STACKING.gapLabels,
+        }))}
+      />
     </>
   );
 }

@@ -37,10 +37,10 @@ interface Breaks extends Freshness {
 /** The lines to draw in the present view. Undefined while the layer is off, locked or loading. */
 export function useBreaks(layerId: BreakLayerId): Breaks | undefined {
   const isShown = useShownLayers().includes(layerId);
-  const viewport = useViewport();
+  const viewport = useViewport(isShown);
   const { data } = useOceanQuery({
-    queryKey: ["breaks", layerId, isShown && viewport, slowTick(useNow())],
-    queryFn: isShown && viewport ? () => loadBreaks(layerId, viewport) : skipToken,
+    queryKey: ["breaks", layerId, viewport, slowTick(useNow())],
+    queryFn: viewport ? () => loadBreaks(layerId, viewport) : skipToken,
   });
   return isShown ? data : undefined;
 }

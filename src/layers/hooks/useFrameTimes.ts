@@ -7,22 +7,25 @@ import { skipToken } from "@tanstack/react-query";
 import { uniq } from "es-toolkit/array";
 
 /** The times of a layer's passes or scans over the view, oldest first. */
-export function useFrameTimes(layerId: LayerId): number[] {
-  const bounds = useViewport()?.bounds;
+export function useFrameTimes(layerId: LayerId | undefined): number[] {
+  const bounds = useViewport(layerId !== undefined)?.bounds;
   const { data } = useOceanQuery({
     queryKey: ["frame times", layerId, bounds],
     liveLayerId: layerId,
-    queryFn: bounds ? () => frameTimes(layerId, bounds) : skipToken,
+    queryFn: layerId && bounds ? () => frameTimes(layerId, bounds) : skipToken,
+    // A selected list stays the same object from view to view, so an equal one renders nothing.
+    select: inOrder,
   });
   return data ?? [];
 }
 
+const inOrder = (times: number[]) => uniq(times).sort((a, b) => a - b);
+
 async function frameTimes(layerId: LayerId, bounds: Bounds): Promise<number[]> {
   const { frames } = await openFreshOcean(bounds);
-  const times = frames
+  return frames
     .filter((frame) => frame.form === "steps")
     .filter((frame) => frame.layerId === layerId)
     .filter(({ geometry }) => boundsOverlap(boundsOfGrid(geometry), bounds))
     .map((frame) => frame.times[0]);
-  return uniq(times).sort((a, b) => a - b);
 }

@@ -18,7 +18,7 @@ export function usePasses(): { passes: PassChoice[]; pass: PassChoice | null } {
   const settings = useLayerSettings();
   const top = visibleWaterLayers(useShownLayers(), settings).pop();
   const layerId = OBSERVED_LAYER_IDS.find((id) => id === (top === "sst" ? settings.surface : top));
-  const times = useFrameTimes(layerId ?? "sst");
+  const times = useFrameTimes(layerId);
   if (useWaterMatchRef() || !layerId) return { passes: [], pass: null };
 
   const passes = times

@@ -4,7 +4,9 @@ import { STACKING } from "@/map/stacking";
 import { FONT } from "@/ui/fonts";
 import type { ColorRole } from "@/ui/palettes";
 import { RADIUS, themedStyles, usePalette } from "@/ui/theme";
-import { memo, useState } from "react";
+import { useWidth } from "@/ui/useWidth";
+import { groupBy } from "es-toolkit/array";
+import { memo } from "react";
 import { Text, View } from "react-native";
 import { MapMarker } from "./shapes";
 
@@ -28,7 +30,7 @@ export const MapLabel = memo(function MapLabel({
 }: Props) {
   const styles = useStyles();
   const ink = usePalette()[color];
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   if (useIsCrowdedOut({ point, text, placement, size, zIndex })) return null;
 
   const anchor = {
@@ -36,16 +38,15 @@ export const MapLabel = memo(function MapLabel({
     below: { x: 0.5, y: 0 },
     besideDot: { x: width && LABEL_SPACE.dot / 2 / width, y: 0.5 },
   }[placement];
+  const hasDot = placement === "besideDot";
   const looks = [...HALO_OFFSETS.map((offset) => [styles.halo, offset]), { color: ink }];
   return (
     <MapMarker point={point} label={text} anchor={anchor} zIndex={zIndex}>
       <View
         style={[styles.label, placement === "below" && styles.below, { opacity }]}
-        onLayout={({ nativeEvent }) =>
-          placement === "besideDot" && setWidth(nativeEvent.layout.width)
-        }
+        onLayout={hasDot ? onLayout : undefined}
       >
-        {placement === "besideDot" && <View style={[styles.dot, { backgroundColor: ink }]} />}
+        {hasDot && <View style={[styles.dot, { backgroundColor: ink }]} />}
         <View aria-hidden>
           {looks.map((look, index) => (
             <Text
@@ -61,6 +62,16 @@ export const MapLabel = memo(function MapLabel({
     </MapMarker>
   );
 });
+
+/**
+ * Labels that are listed afresh for each view. One with the same text is moved, which costs far less
+ * than a new marker.
+ */
+export function MapLabels({ labels }: { labels: readonly Props[] }) {
+  return Object.values(groupBy(labels, ({ text }) => text)).flatMap((alike) =>
+    alike.map((label, index) => <MapLabel key={`${index} ${label.text}`} {...label} />),
+  );
+}
 
 const useStyles = themedStyles((palette) => ({
   label: { flexDirection: "row", alignItems: "center" },

@@ -15,10 +15,10 @@ import { Fragment, useMemo } from "react";
 export function RangeRings() {
   const { isShown } = useStore(rangeRingsState);
   const { text } = usePalette();
-  const viewport = useViewport();
+  const viewport = useViewport(isShown);
   const port = useHomePort();
   const rings = useMemo(() => {
-    if (!isShown || !viewport) return [];
+    if (!viewport) return [];
     const bearing = bearingTo(port, middleOf(viewport));
     return rangeRingsIn(viewport, port).map((ring) => ({
       ...ring,

@@ -1,15 +1,14 @@
 import { withAccount } from "@/access/signInGate";
-import { useViewport } from "@/map/camera";
+import { viewState } from "@/map/camera";
 import { saveArea } from "@/offline/saving";
 import { connectionState } from "@/services/connection";
 import { IconButton } from "@/ui/Button";
 import { router } from "expo-router";
 
 export function SaveViewButton() {
-  const viewport = useViewport();
-
   // With no signal, the button only opens the list of packs.
   function saveAndShow() {
+    const { viewport } = viewState;
     if (viewport && connectionState.isOnline) saveArea(viewport.bounds);
     router.push("/offshore");
   }

@@ -3,6 +3,7 @@ import { slowTick } from "@/layers/scene";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
 import { useViewport } from "@/map/camera";
 import { MapPanel } from "@/map/components/MapPanel";
+import { useOpenPanel } from "@/map/panels";
 import { useMapTime } from "@/ocean/timeline";
 import { useCompass } from "@/preferences/compass";
 import { useHomePort } from "@/preferences/ports";
@@ -32,7 +33,7 @@ const WHEN_EMPTY: EmptyWording = {
 /** The panel with the three best spots in the map above it. It follows the map and its time. */
 export function BestWaterPanel() {
   const ranking = { species: useTargetSpecies(), like: useWaterMatchRef()?.vector };
-  const viewport = useViewport();
+  const viewport = useViewport(useOpenPanel() === BEST_WATER_PANEL);
   if (!useIsPro() || !viewport) return null;
   const area = boundsAbovePanel(viewport);
   const kind = ranking.like ? "matching" : ranking.species.name.toLowerCase();

@@ -1,6 +1,6 @@
 import { useIsMapMoving, useViewport } from "@/map/camera";
 import { useShownLayers } from "@/ocean/layerSettings";
-import { FLOW_IDS } from "@core/render/flow";
+import { FLOW_IDS, type FlowId } from "@core/render/flow";
 import { useIsFocused } from "expo-router";
 import { useSyncExternalStore } from "react";
 import { AppState, StyleSheet, View } from "react-native";
@@ -22,13 +22,16 @@ const PARTICLE_ENLARGEMENT = 2;
  */
 export function FlowOverlay() {
   const shown = useShownLayers();
+  const ids = FLOW_IDS.filter((id) => shown.includes(id));
+  return ids.length > 0 && <Flows ids={ids} />;
+}
+
+function Flows({ ids }: { ids: FlowId[] }) {
   const viewport = useViewport();
   const isMoving = useIsMapMoving();
   const isOnScreen = useIsOnScreen();
   const isStill = useReducedMotion();
-
-  const ids = FLOW_IDS.filter((id) => shown.includes(id));
-  if (ids.length === 0 || !viewport || isMoving || !isOnScreen) return null;
+  if (!viewport || isMoving || !isOnScreen) return null;
 
   const Marks = isStill ? Arrows : Particles;
   const scale = isStill ? 1 : PARTICLE_ENLARGEMENT;
