@@ -4,7 +4,6 @@ import { provideServices } from "@/services";
 import { getTiles } from "@core/api/tiles";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { resampleSmooth } from "@core/render/raster/resample";
-import { imageOf } from "@tests/support/images";
 import { memoryFiles } from "@tests/support/memoryFiles";
 import { frameOf, NOW, TEST_BOUNDS } from "@tests/support/ocean";
 import { publishOcean, server } from "@tests/support/phone/network";
@@ -19,6 +18,8 @@ jest.useFakeTimers();
 publishOcean(frameOf("sst", [15]), frameOf("depth", [90]));
 const files = memoryFiles(new Map([["scratch/ocean/last-launch.png", new Uint8Array(1)]]));
 provideServices({ files, clock: { now: () => NOW } } as any);
+
+const PNG_WIDTH_AT = 16;
 
 let revision = 0;
 const newScene = (): any => ({
@@ -110,7 +111,7 @@ test("an image of small cells is full size, and half that while the slider is dr
   const widthOf = async (isDraft) => {
     const viewport = { bounds: TEST_BOUNDS, width: 100, height: 200 };
     await show({ ...newScene(), viewport, isDraft });
-    return imageOf(files.stored.get(mapImageState.image.path), TEST_BOUNDS).width;
+    return Buffer.from(files.stored.get(mapImageState.image.path)).readUInt32BE(PNG_WIDTH_AT);
   };
   expect([await widthOf(false), await widthOf(true)]).toEqual([100, 50]);
 });
