@@ -1,6 +1,7 @@
 import { nearestPort, type Port, timeZoneAt } from "@core/chart";
-import { distanceNm, type LatLon } from "@core/geo";
+import { distanceNm, isSamePoint, type LatLon } from "@core/geo";
 import { localDay, localTime, type Span } from "@core/time";
+import { nearbyWater } from "@core/trips/week";
 
 /** How far from a port its tides and bar report still apply. */
 const PORT_RANGE_NM = 150;
@@ -27,7 +28,15 @@ export function placeOfPoint(point: LatLon, home: Port): Place {
   const nearest = nearestPort(point);
   const reachNm = Math.min(PORT_RANGE_NM, HOME_PORT_PREFERENCE * distanceNm(point, nearest));
   const port = [home, nearest].find((candidate) => distanceNm(point, candidate) <= reachNm) ?? null;
-  return { position: point, zone: timeZoneAt(point), port, point };
+  // The week, the tides and a trip all keep the port's time, even across a zone's edge.
+  return { position: point, zone: port?.timeZone ?? timeZoneAt(point), port, point };
+}
+
+/** Where the day's weather and alerts are read: on the grounds, unless those are the place's own water. */
+export function placeOfGrounds(place: Place, { lat, lon }: LatLon): Place {
+  const point = { lat, lon };
+  const isOwnWater = !place.port || place.point || isSamePoint(point, nearbyWater(place.port));
+  return isOwnWater ? place : { ...place, position: point, point };
 }
 
 export interface Day extends Span {

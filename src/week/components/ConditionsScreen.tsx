@@ -10,7 +10,7 @@ import { WeatherCard } from "@/conditions/components/WeatherCard";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useForecast, useMarineReport, useTides } from "@/conditions/hooks/useConditions";
 import { usePlace } from "@/conditions/hooks/usePlace";
-import { calendarFrom } from "@/conditions/place";
+import { calendarFrom, placeOfGrounds } from "@/conditions/place";
 import { useUnits } from "@/preferences";
 import { useIsFailing } from "@/services/backoff";
 import { useIsOnline } from "@/services/connection";
@@ -32,6 +32,7 @@ import {
 import { nearestRegion } from "@core/geo/regions";
 import { WEEK_DAYS } from "@core/ocean/sampling";
 import { formatDayAndClock, localTime, type Span, startOfHour } from "@core/time";
+import { nameGrounds } from "@core/trips/week";
 import { differenceBy } from "es-toolkit/array";
 import { useMemo, useRef, useState } from "react";
 import { type ScrollView, View } from "react-native";
@@ -49,8 +50,9 @@ export function ConditionsScreen() {
   const now = useNow();
   const units = useUnits();
   const tides = useTides(place);
-  const report = useMarineReport(place);
   const grounds = useGrounds(place);
+  const atGrounds = useMemo(() => placeOfGrounds(place, grounds), [place, grounds]);
+  const report = useMarineReport(atGrounds);
   const reading = useWeek(place, grounds);
 
   const hour = startOfHour(now);
@@ -59,7 +61,6 @@ export function ConditionsScreen() {
   const day = days.find((candidate) => candidate.date === date) ?? days[0];
   const weekDay = reading.week?.days.find(({ start }) => start === day.start);
   const isForecastDay = days.indexOf(day) < WEEK_DAYS;
-  const atGrounds = grounds.name === null ? place : { ...place, point: grounds, position: grounds };
   const forecast = useForecast(atGrounds, { span: day });
 
   const scroller = useRef<ScrollView>(null);
@@ -140,7 +141,7 @@ export function ConditionsScreen() {
         <>
           <CautionList cautions={cautions} />
           <WeatherCard
-            where={grounds.name}
+            where={atGrounds === place ? null : nameGrounds(grounds, port!)}
             zone={zone}
             position={position}
             day={day}

@@ -1,6 +1,7 @@
-import { calendarFrom, placeOfPoint } from "@/conditions/place";
+import { calendarFrom, placeOfGrounds, placeOfPoint, placeOfPort } from "@/conditions/place";
 import { portById } from "@core/chart";
 import { HOUR_MS, PACIFIC_ZONE } from "@core/time";
+import { nearbyWater, usualGrounds } from "@core/trips/week";
 
 test.each([
   ["tuna water that is a little nearer to another port", 46.3, -125.3, "westport-wa"],
@@ -20,3 +21,21 @@ test.each([
   expect(days[1].end - days[1].start).toBe(hours * HOUR_MS);
   expect(days.slice(1).map(({ start }) => start)).toEqual(days.slice(0, -1).map(({ end }) => end));
 });
+
+test("a point across a time zone's edge keeps its port's days, as the week does", () => {
+  const port = portById("panama-city-fl");
+  expect(placeOfPoint({ lat: 29.45, lon: -85.67 }, port)).toMatchObject({
+    port,
+    zone: "America/Chicago",
+  });
+});
+
+test.each(["galveston-tx", "miami-fl"])(
+  "off %s the weather is read on the grounds, named or not",
+  (id) => {
+    const port = portById(id);
+    const [place, { lat, lon }] = [placeOfPort(port), usualGrounds(port)];
+    expect(placeOfGrounds(place, { lat, lon }).point).toEqual({ lat, lon });
+    expect(placeOfGrounds(place, nearbyWater(port))).toBe(place);
+  },
+);
