@@ -5,6 +5,7 @@ import { tripUnderWay } from "@/trips/underWay";
 import type { Trip } from "@core/records";
 import { MINUTE_MS } from "@core/time";
 import {
+  describeEbbAhead,
   describeNextChance,
   explainTurn,
   formatTurnTime,
@@ -21,6 +22,8 @@ const LEAST_LEAD_MS = 5 * MINUTE_MS;
 const LAST_CALL_MS = 15 * MINUTE_MS;
 /** How long a receiver may take to find itself when the app comes back, before reminders go without it. */
 const FIRST_FIX_MS = MINUTE_MS;
+/** Any farther out, a boat that runs toward its port may only be changing grounds. */
+const EBB_NOTICE_MS = 45 * MINUTE_MS;
 const GROUP = "return-clock";
 const URGENT = { path: "/", isUrgent: true } as const;
 
@@ -34,8 +37,12 @@ export async function remindOfTurn(clock: ReturnClock | null): Promise<void> {
   if (clock && staleSince !== null && clock.inputs.now - staleSince < FIRST_FIX_MS) return;
 
   if (clock?.phase === "open") rearmReminders(`${GROUP}/missed`);
+  if (clock && !clock.leaveNow.crossing.isAvoided && !clock.ebbAhead)
+    rearmReminders(`${GROUP}/ebb`);
   const trip = clock && tripUnderWay();
-  const reminders = clock ? [...checkReminders(clock, trip), ...turnReminders(clock)] : [];
+  const reminders = clock
+    ? [...checkReminders(clock, trip), ...turnReminders(clock), ...ebbReminders(clock)]
+    : [];
   if (isEqual(clock && reminders, scheduled)) return;
   scheduled = clock && reminders;
   const setting = setReminders(GROUP, reminders);
@@ -89,6 +96,17 @@ function turnReminders(clock: ReturnClock): Reminder[] {
       return [{ ...now, id: "missed", title: "The time to turn has passed", body }];
     }
   }
+}
+
+/** One call for a boat that comes home early, into an ebb that the time to turn was set to outlast. */
+function ebbReminders(clock: ReturnClock): Reminder[] {
+  const { inputs, phase, ebbAhead } = clock;
+  if (!ebbAhead || phase === "missed" || ebbAhead.time - inputs.now > EBB_NOTICE_MS) return [];
+  const advice = [describeEbbAhead(clock), describeNextChance(clock, preferencesState.units)];
+  const message = { title: "Ebb to avoid ahead", body: `${compact(advice).join(". ")}.` };
+  return [
+    { ...URGENT, ...message, id: "ebb", time: inputs.voyage.departure, isOwedIfPassed: true },
+  ];
 }
 
 /**

@@ -8,9 +8,10 @@ import { connectionState } from "@/services/connection";
 import { createLog } from "@/services/log";
 import { tripUnderWay } from "@/trips/underWay";
 import type { Port } from "@core/chart";
+import { ebbBasis } from "@core/conditions/tides";
 import { type Bounds, boundsAround, distanceNm, type LatLon } from "@core/geo";
 import { HARBOR_REACH_NM, portsInReach } from "@core/offline";
-import { startOfHour } from "@core/time";
+import { DAY_MS, startOfHour } from "@core/time";
 import {
   type AreaForecast,
   areaForecastScope,
@@ -51,11 +52,14 @@ async function awaitFirstTides(port: Port): Promise<void> {
   await pTimeout(loading, { milliseconds: TIDES_WAIT_MS, message: false });
 }
 
-/** A harbor with the phone's own tide table or, failing that, the one in the trip under way. */
+/** A harbor with the phone's own tide table or, if that has run out, the one in the trip under way. */
 export async function readHarbor(port: Port): Promise<Harbor> {
   const trip = tripUnderWay();
   const ofTrip = trip?.originPortId === port.id ? trip.timingInputs?.tides : null;
-  return openHarbor(port, (await cachedTides(port)) ?? ofTrip ?? null, currentTime());
+  const now = currentTime();
+  const tables = [await cachedTides(port), ofTrip ?? null];
+  const current = tables.find((tides) => ebbBasis(tides, { start: now, end: now + DAY_MS / 2 }));
+  return openHarbor(port, current ?? tables[1] ?? tables[0], now);
 }
 
 /** The forecast for an area. One that cannot be read is all gaps, so that the clock still runs. */

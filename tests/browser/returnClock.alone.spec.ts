@@ -107,7 +107,7 @@ test("return clock: a day at sea with no signal, no trip and no pack", async ({ 
 
   await test.step("gives the next chance once the time is missed, and stops at the dock", async () => {
     await setHour(12);
-    await expectClock(/Turn for home, 2:0\d late\. Leave now: bar 15:\d\d on the ebb/);
+    await expectClock(/Turn for home, 2:0\d late\. Leave now: bar 15:\d\d in the ebb to avoid/);
     await clock.click();
     await expect(phone.panel("If you leave now")).toContainText("Next chance at the bar: 21:12");
     await close(phone);

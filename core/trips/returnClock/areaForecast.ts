@@ -31,8 +31,11 @@ type Square = { corners: LatLon[] } & Record<LimitedField, Map<number, number>>;
 
 export interface AreaForecast {
   sampler: Sampler;
-  /** The strongest wind and the highest sea on or beside a route, for each hour of a span. */
-  along(route: readonly LatLon[], span: Span): (ForecastHour & { isWhole: boolean })[];
+  /** The strongest wind and the highest sea on or beside a route, for each hour of a span, and whether each is known all the way. */
+  along(
+    route: readonly LatLon[],
+    span: Span,
+  ): (ForecastHour & { hasWind: boolean; hasSeas: boolean })[];
   /** The sea just off a port's entrance, for each hour of a span. */
   seasOff(port: Port): (span: Span) => Pick<ForecastHour, "waveHeight">[];
 }
@@ -96,14 +99,14 @@ export async function openAreaForecast(
     return hoursAround(span).map((time) => {
       const wind = survey(crossed, "windSpeed", time);
       const seas = survey(crossed, "waveHeight", time);
-      const isWhole = wind.isWhole && seas.isWhole;
       return {
         time,
         windSpeed: wind.peak,
         waveHeight: seas.peak,
         gust: null,
         wavePeriod: null,
-        isWhole,
+        hasWind: wind.isWhole,
+        hasSeas: seas.isWhole,
       };
     });
   }

@@ -46,6 +46,8 @@ export interface ReturnClock {
   fuelLeftL: number | null;
   /** The crossing at the speed being made, for a boat that is heading in slower than today's speed. */
   slowCrossing: Crossing | null;
+  /** The crossing of a boat that is heading in, if it falls in an ebb to avoid. */
+  ebbAhead: Crossing | null;
 }
 
 /** Works out the return clock from the voyage's last fix. */
@@ -59,6 +61,10 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
   const chance = findChance(inputs, leaveNow.crossing.time);
   const spareNm = findSpareNm(inputs, turnAfter);
   const isSlow = isHomeward(inputs) && voyage.closingKt < ON_PACE_SHARE * homeSpeedKt(inputs);
+  const slowCrossing = isSlow
+    ? crossingAt(inputs, now + runningMs(homeNm, voyage.closingKt))
+    : null;
+  const ahead = slowCrossing ?? leaveNow.crossing;
   return {
     inputs,
     outlook,
@@ -72,7 +78,8 @@ export function readReturnClock(inputs: ClockInputs): ReturnClock {
     },
     pointOfReturn: { spareNm, time: now + Math.floor((spareNm / topSpeedKt(inputs)) * HOUR_MS) },
     fuelLeftL: fuelToday(inputs)?.leftL ?? null,
-    slowCrossing: isSlow ? crossingAt(inputs, now + runningMs(homeNm, voyage.closingKt)) : null,
+    slowCrossing,
+    ebbAhead: isHomeward(inputs) && ahead.isAvoided ? ahead : null,
   };
 }
 

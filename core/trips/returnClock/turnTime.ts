@@ -104,19 +104,25 @@ function surveyForecast(
   way: Way,
   until: number,
 ): Pick<Outlook, "weatherLimit" | "forecastCover"> {
-  const { forecast, handling, voyage, now } = inputs;
+  const { forecast, handling, harbor, voyage, now } = inputs;
   const hours = forecast.along(way.points, { start: now, end: Math.max(now, until) });
   const rough = firstHourPastLimits(hours, handling);
-  const gapAt = hours.findIndex(({ isWhole }) => !isWhole);
+  // No model has the waves of inside waters, so a limit that the wind set does not wait for them.
+  const isInside = harbor.port.waters !== "ocean";
+  const gapAt = hours.findIndex(({ hasWind, hasSeas }) => !hasWind || !(hasSeas || isInside));
+  const isWhole = hours.every(({ hasWind, hasSeas }) => hasWind && hasSeas);
 
   const limits: NonNullable<Outlook["weatherLimit"]>[] = [];
-  if (rough) limits.push({ limit: "weather", limitTime: rough.time });
+  const isBySeas = (rough?.waveHeight ?? 0) > handling.seaLimitM;
+  if (rough) limits.push({ limit: "weather", limitTime: rough.time, isBySeas });
   if (gapAt > 0) limits.push({ limit: "forecastEnd", limitTime: hours[gapAt - 1].time });
-  if (voyage.heldLimit && (gapAt >= 0 || unseenNm(inputs) > 0)) limits.push(voyage.heldLimit);
+  const held = voyage.heldLimit;
+  const isUnchecked = held?.isBySeas ? !isWhole : gapAt >= 0;
+  if (held && (isUnchecked || unseenNm(inputs) > 0)) limits.push(held);
   const isBlank = hours.every((hour) => hour.windSpeed === null && hour.waveHeight === null);
   return {
     weatherLimit: limits.length > 0 ? earliestLimit(limits) : null,
-    forecastCover: gapAt < 0 ? "whole" : isBlank ? "none" : "partial",
+    forecastCover: isWhole ? "whole" : isBlank ? "none" : "partial",
   };
 }
 

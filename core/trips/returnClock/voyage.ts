@@ -5,7 +5,7 @@ import { distanceNm, type LatLon, latLonSchema } from "../../geo";
 import { entranceKey, portsInReach } from "../../offline";
 import { fuelBurnedL, type FuelSystem } from "../../records/boat";
 import { ebbSideSchema } from "../../records/tripTiming";
-import { HOUR_MS, instantSchema, MINUTE_MS, spanSchema } from "../../time";
+import { HOUR_MS, instantSchema, localDay, MINUTE_MS, spanSchema } from "../../time";
 import { harborLeg } from "../planner/harbor";
 import { dockRunMs } from "../planner/turnForHome";
 import { findWayIn, isAtDock, isClearOfShore, locate } from "./harbors";
@@ -61,7 +61,11 @@ const voyageSchema = z.object({
   todayKt: z.number().nullable(),
   /** The last limit that the forecast set. It stands while the forecast has a gap. */
   heldLimit: z
-    .object({ limit: z.enum(["weather", "forecastEnd"]), limitTime: instantSchema })
+    .object({
+      limit: z.enum(["weather", "forecastEnd"]),
+      limitTime: instantSchema,
+      isBySeas: z.boolean().optional(),
+    })
     .nullable(),
   /** The skipper's latest choice, made on the trip or on the clock, and the ebb that it was about. */
   ebbSide: ebbSideSchema.optional(),
@@ -117,6 +121,12 @@ export function applyFix(
     if (!current && call === lastCall) return known;
     return { voyage: voyage && { ...voyage, isIn: true }, lastCall: call };
   }
+  if (current && hasLainInPort(current, fix)) {
+    const morning = startVoyage(fix, lastCall, { ...skipper, likelyPorts: [portOf(current)] });
+    // It may have stayed out after all, so the skipper is asked for the fuel.
+    const log = { ...morning.log, unwatchedMs: time - current.fix.time };
+    return { lastCall, voyage: { ...morning, log } };
+  }
   if (current) return { lastCall, voyage: extendVoyage(current, fix, skipper.cruiseKt) };
 
   const fresh = startVoyage(fix, lastCall, skipper);
@@ -136,6 +146,17 @@ function isNextStep(last: TimedPoint, fix: TimedPoint): boolean {
   // A fix that is a little older came late. One that is far older means that the clock was set back.
   if (ms < 0) return ms < -WATCHED_MS;
   return ms >= LEAST_STEP.ms || distanceNm(last, fix) >= LEAST_STEP.nm;
+}
+
+/** Whether a boat that was unseen all night turns up just off its port, as one does that slept there. */
+function hasLainInPort(voyage: Voyage, fix: TimedPoint): boolean {
+  const { entrance, timeZone } = portOf(voyage);
+  const lastSeen = voyage.fix.time;
+  return (
+    fix.time - lastSeen >= STOPOVER_MS &&
+    lastSeen < localDay(fix.time, timeZone).start &&
+    distanceNm(fix, entrance) <= AT_PORT_NM
+  );
 }
 
 /** The port that the phone is at. Docks that a boat passes on its way down a river do not count. */

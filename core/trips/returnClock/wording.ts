@@ -28,6 +28,7 @@ const LIMIT_NAMES: Record<ClockLimit["limit"], string> = {
   unknownEbb: "a possible ebb",
 };
 const TIDES = { flood: "on the flood", ebb: "on the ebb", slack: "near slack" };
+const IN_EBB_TO_AVOID = "in the ebb to avoid";
 const ROUGH = "weather past your limits";
 const FUEL_REACH = { enough: "", reserve: ", into the reserve", short: ", more than is left" };
 
@@ -82,10 +83,13 @@ export function describeEbbAtTurn(clock: ReturnClock): string | null {
 /** Describes a crossing as "12:31 on the flood" or "21:10 on the ebb (1.4 kt), in the dark". */
 export function describeCrossing(
   inputs: ClockInputs,
-  { time, tide, ebbKt, isDark }: Crossing,
+  { time, tide, ebbKt, isAvoided, isDark }: Crossing,
 ): string {
   const speed = ebbKt === null ? "" : ` (${ebbKt.toFixed(1)} kt)`;
-  const states = compact([tide && TIDES[tide] + speed, isDark && "in the dark"]);
+  const states = compact([
+    tide && (isAvoided ? IN_EBB_TO_AVOID : TIDES[tide]) + speed,
+    isDark && "in the dark",
+  ]);
   return `${formatClockTime(inputs, time)} ${states.join(", ")}`.trim();
 }
 
@@ -118,6 +122,12 @@ export function describeNextChance(clock: ReturnClock, units: Units): string | n
   ]).join(" · ");
 }
 
+/** The warning for a boat that is heading in, and would meet an ebb to avoid. */
+export function describeEbbAhead({ inputs, ebbAhead }: ReturnClock): string | null {
+  const bar = barWord(inputs.harbor.port);
+  return ebbAhead && `You would reach the ${bar} at ${describeCrossing(inputs, ebbAhead)}`;
+}
+
 export function describePointOfReturn({ pointOfReturn }: ReturnClock): string {
   const { spareNm } = pointOfReturn;
   const roundedDown =
@@ -127,12 +137,13 @@ export function describePointOfReturn({ pointOfReturn }: ReturnClock): string {
 
 /** What the skipper must not overlook beside the time itself. */
 export function describeAlerts(clock: ReturnClock, units: Units): string[] {
-  const { inputs, phase, pointOfReturn, slowCrossing } = clock;
+  const { inputs, phase, pointOfReturn, slowCrossing, ebbAhead } = clock;
   return compact([
     slowCrossing &&
       `At the ${Math.round(inputs.voyage.closingKt)} kt you are making: ${describeCrossing(inputs, slowCrossing)}`,
+    phase === "open" && !slowCrossing && describeEbbAhead(clock),
     phase === "open" && pointOfReturn.spareNm < NEAR_RETURN_NM && describePointOfReturn(clock),
-    phase !== "open" && describeNextChance(clock, units),
+    (phase !== "open" || ebbAhead) && describeNextChance(clock, units),
   ]);
 }
 

@@ -11,6 +11,7 @@ import type { LatLon } from "@core/geo";
 import {
   describeAlerts,
   describeAssumptions,
+  describeEbbAhead,
   describeGaps,
   homeSpeedKt,
   isLate,
@@ -93,7 +94,7 @@ export function ReturnClockBanner() {
   if (!clock) return <NoPositionBanner />;
 
   const { title, aside, detail } = summarizeClock(clock, units);
-  const gaps = describeGaps(clock).map(({ lead }) => lead);
+  const notes = compact([...describeGaps(clock).map(({ lead }) => lead), describeEbbAhead(clock)]);
   // With no boat entered the speed is a guess, and a slower boat must not take the time for its own.
   const { phase, inputs } = clock;
   const pace = phase === "open" && !inputs.fuel ? ` at ${homeSpeedKt(inputs)} kt` : "";
@@ -104,9 +105,9 @@ export function ReturnClockBanner() {
       icon="clock-outline"
       tone={isLate(clock) ? "danger" : "caution"}
       title={`${title}${pace}, ${aside}`}
-      details={compact([gaps.join(" ")])}
+      details={compact([notes.join(" ")])}
       press={{
-        label: [NAME, `${title}, ${aside}`, detail, ...gaps].join(". "),
+        label: [NAME, `${title}, ${aside}`, detail, ...notes].join(". "),
         onPress: openSheet,
       }}
     />

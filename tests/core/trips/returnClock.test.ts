@@ -94,6 +94,15 @@ describe("with a predicted current", () => {
     expect(clockTime(clockWith(19, 4, { forecast: blank }).turn.limitTime)).toBe("16:00");
   });
 
+  test("a boat that comes home early is warned of the ebb that the turn was set to outlast", () => {
+    const heading = (kt) => clockWith(13.5, 4, { now: at(12), speedKt: kt, closingKt: kt });
+    expect([heading(20).phase, describeAlerts(heading(0), DEFAULT_UNITS)]).toEqual(["open", []]);
+    expect(describeAlerts(heading(20), DEFAULT_UNITS)).toEqual([
+      expect.stringMatching(/^You would reach the bar at 13:00 in the ebb to avoid \(3\.\d kt\)/),
+      expect.stringMatching(/^Next chance at the bar: 15:3\d/),
+    ]);
+  });
+
   test("a skipper who waits it out turns to meet its end, and is not called late at sunset", () => {
     const { side, before, after } = findWaysAroundEbb(clockWith(19, 4));
     expect([side, clockTime(before.time), clockTime(after.time)]).toEqual([
@@ -175,7 +184,7 @@ describe("the time to turn", () => {
     expect(summarizeClock(clock, DEFAULT_UNITS)).toEqual({
       title: "Turn for home",
       aside: "1:19 late",
-      detail: "Leave now: bar 14:45 on the ebb · 24 gal",
+      detail: "Leave now: bar 14:45 in the ebb to avoid · 24 gal",
     });
     expect(describeAlerts(clock, DEFAULT_UNITS)).toEqual([
       "Next chance at the bar: 21:12 on the flood, in the dark",
@@ -190,7 +199,7 @@ describe("the time to turn", () => {
       [],
     ]);
     expect(describeAlerts(heading(12), DEFAULT_UNITS)).toEqual([
-      "At the 12 kt you are making: 14:40 on the ebb",
+      "At the 12 kt you are making: 14:40 in the ebb to avoid",
     ]);
     expect(heading(0).phase).toBe("due");
   });
@@ -210,6 +219,22 @@ describe("the time to turn", () => {
       [turn.time, ["Gaps in the forecast."]],
     ]);
     expect(later(calm).turn.limit).toBe("ebb");
+  });
+
+  test("in inside waters, which have no wave forecast, lets go of a wind that has dropped", async () => {
+    const grid = { times: range(0, 31).map(at), step: 0.25, bounds: COAST };
+    const wind = frameOf("wind", [(_, time) => (time === at(7) ? 30 : 6), 0, 5], grid);
+    const forecast = await openAreaForecast(oceanOf(wind), COAST, at(4));
+    const parts = { port: portById("edmonds-wa"), forecast };
+    const inSound = { lat: 47.85, lon: -122.44 };
+    const heldLimit = clockAt(inSound, { ...parts, now: at(6) }).outlook.weatherLimit;
+    const limitWith = (held) =>
+      clockAt(inSound, { ...parts, now: at(14), heldLimit: held }).turn.limit;
+    expect(heldLimit).toMatchObject({ limit: "weather", limitTime: at(7) });
+    expect([heldLimit, { ...heldLimit, isBySeas: true }].map(limitWith)).toEqual([
+      "sunset",
+      "weather",
+    ]);
   });
 
   test("has the boat in before the forecast runs out", async () => {
@@ -413,6 +438,23 @@ describe("a voyage", () => {
     expect(isOut(follow(day).voyage, at(10.5))).toBe(false);
     expect(burnedL(follow([...day, fixAt(offshore(1), 12)]))).toBeGreaterThan(burnedL(follow(day)));
     expect(burnedL(follow([...day, fixAt(offshore(1), 30)]))).toBeLessThan(30);
+  });
+
+  test("starts afresh off its port after a night unseen, and asks for the gauge", () => {
+    const day = [fixAt(WESTPORT, 5), fixAt(offshore(40), 8), fixAt(offshore(10), 15)];
+    const morning = follow([...day, fixAt(offshore(1), 30)]);
+    const clock = clockAt(offshore(1), {
+      now: at(30),
+      tides: tidesWithHighAt(at(38)),
+      forecast: blank,
+      ...morning.voyage,
+    });
+    expect([burnedL(morning) < 30, clock.phase]).toEqual([true, "open"]);
+    expect(describeAssumptions(clock).map(({ lead }) => lead)).toContain("Check the fuel.");
+    // Far out, it may have stayed the night.
+    expect(burnedL(follow([...day, fixAt(offshore(30), 30)]))).toBeGreaterThan(
+      burnedL(follow(day)),
+    );
   });
 
   test("goes on along the beach beside a harbor, and does not start ashore", () => {

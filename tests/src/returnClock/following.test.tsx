@@ -11,7 +11,7 @@ import {
   setSpareBoat,
 } from "@/returnClock/corrections";
 import { updateClock } from "@/returnClock/following";
-import { downloadForecastAround } from "@/returnClock/surroundings";
+import { downloadForecastAround, readHarbor } from "@/returnClock/surroundings";
 import { resetAccountState } from "@/services/accountState";
 import { connectionState } from "@/services/connection";
 import { refreshNow } from "@/services/useNow";
@@ -26,6 +26,7 @@ import { formatClock, HOUR_MS, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
 import { scopeTileIds } from "@core/ocean/sampling";
 import { areaForecastScope } from "@core/trips/returnClock";
 import { act, render, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { tidesWithEbbAt } from "@tests/support/currents";
 import { frameOf, NOW } from "@tests/support/ocean";
 import { newPhone, signInAs } from "@tests/support/phone";
 import { publishOcean, server, tripOf } from "@tests/support/phone/network";
@@ -123,6 +124,20 @@ test("a boat that heads in too slowly to beat the ebb is called, and told once t
   expect(rung.filter((title) => title === "The time to turn has passed")).toHaveLength(1);
 });
 
+test("a boat that comes home early, into an ebb to avoid, is called once as it nears the bar", async () => {
+  phone.files.stored.clear();
+  server.hasSignal = true;
+  server.handlers[getTides.path] = () => ({ table: tidesWithEbbAt(at(11), 4) });
+  await loadTides(WESTPORT);
+  server.hasSignal = false;
+  const rungAtNm = [];
+  for (let nm = 30; nm > 2; nm--) {
+    await wakeAt(offshore(nm), 11 - nm / 20);
+    if (ringingNow().includes("Ebb to avoid ahead")) rungAtNm.push(nm);
+  }
+  expect(rungAtNm).toEqual([expect.closeTo(14.5, -0.1)]);
+});
+
 test("a clock that starts late with the screen off rings at once", async () => {
   server.hasSignal = true;
   await downloadForecastAround(WESTPORT);
@@ -155,6 +170,17 @@ test("a boat that is home early is not reminded to turn", async () => {
   await act(() => wakeAt(WESTPORT, onGrounds + 0.7));
   await act(updateClock);
   expect(phone.reminders.size).toBe(0);
+});
+
+test("a trip's own tides serve when the phone's table has run out", async () => {
+  phone.files.stored.clear();
+  server.hasSignal = true;
+  server.handlers[getTides.path] = () => ({ table: tidesWithHighAt(at(-40 * 24)) });
+  await loadTides(WESTPORT);
+  const timingInputs = { ...planned.timingInputs, tides: tidesWithHighAt(at(14)) };
+  await adoptRecord("trips", { ...planned, timingInputs, userId: phone.uid, status: "charted" });
+  phone.now = planned.departure + HOUR_MS;
+  expect((await readHarbor(WESTPORT)).tides.extremes.map(({ time }) => time)).toContain(at(14));
 });
 
 test("at sea the plan's fixed time leaves the trip's card and the reminders", async () => {
