@@ -1,4 +1,5 @@
 import { useIsPro } from "@/access/entitlement";
+import { readLegalAreas } from "@/chart/legalAreas";
 import type { Freshness } from "@/ocean/reading";
 import { getServices } from "@/services";
 import { accountState, onAccountLeave } from "@/services/accountState";
@@ -11,7 +12,6 @@ import { framesAt } from "@core/ocean/sampling";
 import {
   anchoredView,
   atHalfSize,
-  type KeptCodes,
   prepareImage,
   type RenderedImage,
   sizedToCells,
@@ -59,8 +59,11 @@ const removeOldImages = once(() => getServices().files.removeFolder(FOLDER).catc
 let lastRequested = 0;
 let lastShown = 0;
 let lastViewport: Scene["viewport"] | undefined;
-/** The codes behind the last image, which a pan mostly reuses. */
-let lastKept: KeptCodes | undefined;
+/**
+ * The last image drawn. A pan reuses most of its codes, and a new manifest or a change of signal
+ * mostly leaves it as it is.
+ */
+let lastDrawn: { content: string; image: RenderedImage } | undefined;
 /** Images are drawn one at a time, so that their steps do not hold each other up. */
 const inTurn = pLimit(1);
 
@@ -69,7 +72,7 @@ const OUTDATED = new Error("The image is out of date");
 
 onAccountLeave(() => {
   recentImages.clear();
-  lastKept = undefined;
+  lastDrawn = undefined;
   // A scene that is still loading is dropped too.
   lastShown = ++lastRequested;
 });
@@ -115,11 +118,14 @@ export async function showScene(scene: Scene): Promise<void> {
   );
   try {
     const { value, ...freshness } = await openScene(scene);
-    const { png, kept, ...notes } = await inTurn(() => {
+    const { png, kept, ...notes } = await inTurn(async () => {
       if (requestNumber < lastRequested) throw OUTDATED;
-      return value.draw(beforeStep, lastKept);
+      const { content, draw } = value;
+      if (lastDrawn?.content === content) return lastDrawn.image;
+      const image = await draw(beforeStep, lastDrawn?.image.kept);
+      lastDrawn = { content, image };
+      return image;
     });
-    lastKept = kept;
     const scannedIds = freshness.isBehind ? [] : value.scannedIds;
     const file = await writeImageFile(png, requestNumber);
     const image = { ...notes, ...freshness, ...file, scene, scannedIds, bounds: kept.view.bounds };
@@ -140,17 +146,23 @@ function openScene({ layers, viewport, isDraft, theme, units }: Scene) {
     renderer: rendererOf(layer, units),
     opacity: layer.opacity,
   }));
+  const look = [layers, viewport, isDraft, theme, units, readLegalAreas().version];
   const ink = { ...PALETTES[theme], brightness: CHART_BRIGHTNESS[theme] };
   const requests = renderers.flatMap(({ renderer }) => renderer.requests);
   const view = anchoredView(viewport);
-  return readView(isDraft ? atHalfSize(view) : view, async (scope) => ({
-    draw: await prepareImage(openViewGrids, sizedToCells(scope, requests), renderers, ink),
-    scannedIds: layers
-      .flatMap((layer) =>
-        layer.id === "radar" ? framesAt(scope.ocean.frames, "radar", layer.time!, scope.now) : [],
-      )
-      .map(({ regionId }) => regionId),
-  }));
+  return readView(isDraft ? atHalfSize(view) : view, async (whole) => {
+    const scope = sizedToCells(whole, requests);
+    const grids = await openViewGrids(scope, requests);
+    return {
+      content: JSON.stringify([look, grids.map(({ key }) => key)]),
+      draw: await prepareImage(async () => grids, scope, renderers, ink),
+      scannedIds: layers
+        .flatMap((layer) =>
+          layer.id === "radar" ? framesAt(scope.ocean.frames, "radar", layer.time!, scope.now) : [],
+        )
+        .map(({ regionId }) => regionId),
+    };
+  });
 }
 
 /** Writes an image under a new file name, because the map caches images by URI. */

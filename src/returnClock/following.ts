@@ -28,6 +28,7 @@ import { openSurroundings } from "./surroundings";
 
 const log = createLog("returnClock/following");
 const inTurn = pLimit(1);
+let lastUpdate = Promise.resolve();
 
 /** Takes fixes into the voyage, and updates the clock and its reminders. It needs no screen. */
 export async function followFixes(fixes: readonly Fix[]): Promise<void> {
@@ -55,7 +56,9 @@ export function changeVoyage(changes: Partial<Voyage>): Promise<void> {
 
 /** Works the clock out again for this moment. It never rejects. */
 export function updateClock(): Promise<void> {
-  return inTurn(async () => {
+  // One that has yet to start will see whatever has changed since it was asked for.
+  if (inTurn.pendingCount > 0) return lastUpdate;
+  lastUpdate = inTurn(async () => {
     const clock = await workOutClock();
     clockState.clock = clock && ref(clock);
     // Wrapped, so that a question about notifications does not hold up the next update.
@@ -64,6 +67,7 @@ export function updateClock(): Promise<void> {
     ({ reminding }) => reminding,
     (error) => void log.error(error),
   );
+  return lastUpdate;
 }
 
 async function workOutClock(): Promise<ReturnClock | null> {

@@ -65,6 +65,22 @@ test("a scene that was just drawn comes back with no work, as the radar's loop d
   expect([...files.stored.keys()]).toEqual(written);
 });
 
+test("a new revision is encoded again only if its data has changed", async () => {
+  const pngOf = async () => {
+    const write = jest.spyOn(files, "write").mockClear();
+    await show(newScene());
+    return write.mock.calls.findLast(([path]) => path.endsWith(".png"))[1];
+  };
+  const first = await pngOf();
+  expect(await pngOf()).toBe(first);
+
+  publishOcean(frameOf("sst", [({ lat }) => lat - 30]), frameOf("depth", [90]));
+  await refreshManifest();
+  // The old tiles stand in while the new ones download.
+  await show(newScene());
+  expect(await pngOf()).not.toEqual(first);
+});
+
 test("a scene whose tiles are slow says so, holds up no later one, and never replaces it", async () => {
   server.faults[getTiles.path] = "hangs";
   const slow = showScene({ ...newScene(), layers: [{ id: "depth", field: "depth", opacity: 1 }] });
