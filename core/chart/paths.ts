@@ -1,4 +1,5 @@
 import { once } from "es-toolkit/function";
+import { range } from "es-toolkit/math";
 import { type Bounds, boundsAround, isSamePoint, joinBounds, type LatLon } from "../geo";
 
 // Paths are text in the manner of Google's encoded polylines, with a zoom as each point's third
@@ -85,6 +86,30 @@ export function endsOf({ runs }: Path): LatLon[] {
 export function isClosedPath(path: Path): boolean {
   const [first, last] = endsOf(path);
   return isSamePoint(first, last);
+}
+
+/** Decodes a section, and cuts it into shorter ones. */
+export function splitSection(section: PathSection, edgesEach: number): PathSection[] {
+  const whole = section.points();
+  return range(0, whole.length - STRIDE, edgesEach * STRIDE).map((start) => {
+    const points = whole.slice(start, start + (edgesEach + 1) * STRIDE);
+    const ends = points.slice(0, STRIDE).concat(points.slice(-STRIDE));
+    return { bounds: boundsOfFlat(points), ends, points: () => points };
+  });
+}
+
+function boundsOfFlat(points: readonly number[]): Bounds {
+  let [south, west] = points;
+  let [north, east] = points;
+  for (let at = STRIDE, length = points.length; at < length; at += STRIDE) {
+    const lat = points[at];
+    const lon = points[at + 1];
+    if (lat < south) south = lat;
+    else if (lat > north) north = lat;
+    if (lon < west) west = lon;
+    else if (lon > east) east = lon;
+  }
+  return { south, west, north, east };
 }
 
 function packPath(path: readonly PathPoint[]): string {

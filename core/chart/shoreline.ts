@@ -3,7 +3,8 @@ import Flatbush from "flatbush";
 import { type Bounds, boundsAround, type LatLon } from "../geo";
 import { cellCenter, type Geometry } from "../geo/grid";
 import type { Land, Parcel } from "./parcels";
-import { STRIDE } from "./paths";
+import { type PathSection, STRIDE } from "./paths";
+import { createSquares } from "./squares";
 
 export type Shoreline = Omit<ReturnType<typeof shorelineOf>, "landRuns">;
 
@@ -27,6 +28,25 @@ export function shorelineOf(openLand: () => Land) {
     indexBoxes(parcel.paths().flatMap(({ runs }) => runs)),
   );
 
+  /**
+   * The sections that tell land from sea in a box. Each parallel starts at sea in the far west, and
+   * every shore that it meets turns it over. For a shore that lies west of the whole box, the two
+   * ends tell which parallels it turns, and an island there turns none.
+   */
+  function sectionsFor(box: Bounds): PathSection[] {
+    const westward = { ...box, west: -Infinity };
+    const near = indexed().islandsIn(box);
+    const far: PathSection[] = [];
+    for (const coast of indexed().coastsIn(westward)) {
+      const { bounds, sketch } = coast;
+      if (bounds.east < box.west) far.push({ bounds, ends: sketch, points: () => sketch });
+      else near.push(coast);
+    }
+    return far.concat(...near.map((parcel) => indexRuns(parcel)(westward)));
+  }
+
+  const squares = createSquares(sectionsFor);
+
   /** One byte per cell, south row first: 1 where the cell's center is at sea. */
   function seaMask(geometry: Geometry): Uint8Array {
     const mask = new Uint8Array(geometry.rows * geometry.cols).fill(1);
@@ -40,19 +60,8 @@ export function shorelineOf(openLand: () => Land) {
     const { south, west, rows, cols } = geometry;
     const { lat: north, lon: east } = cellCenter(geometry, rows - 1, cols - 1);
     const crossings: number[] = [];
-    // Each row starts at sea in the far west, and every shore that it meets turns it over. For a
-    // shore that lies west of the whole grid, the two ends tell which rows it turns, and an island
-    // there turns none.
-    const westward = { south, west: -Infinity, north, east };
-    const near = indexed().islandsIn({ south, west, north, east });
-    for (const coast of indexed().coastsIn(westward)) {
-      if (coast.bounds.east < west) addCrossings(coast.sketch, geometry, crossings);
-      else near.push(coast);
-    }
-    for (const parcel of near) {
-      for (const run of indexRuns(parcel)(westward))
-        addCrossings(run.bounds.east < west ? run.ends : run.points(), geometry, crossings);
-    }
+    for (const section of sectionsFor({ south, west, north, east }))
+      addCrossings(section, geometry, crossings);
     const turns = new Int32Array(crossings).sort();
     const runs: number[] = [];
     for (let at = 0; at < turns.length;) {
@@ -64,31 +73,47 @@ export function shorelineOf(openLand: () => Land) {
   }
 
   function isAtSea({ lat, lon }: LatLon): boolean {
-    return seaMask({ south: lat, west: lon, latStep: 1, lonStep: 1, rows: 1, cols: 1 })[0] === 1;
+    const sections = squares.sectionsAt(lat, lon);
+    const cell = { south: lat, west: lon, latStep: 1, lonStep: 1, rows: 1, cols: 1 };
+    const crossings: number[] = [];
+    for (let at = 0, count = sections.length; at < count; at++) {
+      const { bounds } = sections[at];
+      if (bounds.south <= lat && lat <= bounds.north && bounds.west <= lon)
+        addCrossings(sections[at], cell, crossings);
+    }
+    return crossings.length % 2 === 0;
+  }
+
+  function meetsShore(from: LatLon, to: LatLon): boolean {
+    const box = boundsAround([from, to]);
+    const sections = squares.sectionsIn(box);
+    if (sections) return meetsAny(sections, box, from, to);
+    const meetsParcel = (parcel: Parcel) => meetsAny(indexRuns(parcel)(box), box, from, to);
+    return indexed().coastsIn(box).some(meetsParcel) || indexed().islandsIn(box).some(meetsParcel);
   }
 
   /** Whether any part of a leg, straight in latitude and longitude, is on land. */
   function crossesLand(from: LatLon, to: LatLon): boolean {
-    const { coastsIn, islandsIn } = indexed();
-    const box = boundsAround([from, to]);
-    const meetsShore = (parcel: Parcel) =>
-      indexRuns(parcel)(box).some((run) => meetsLeg(run.points(), from, to));
     // A leg that meets no shore lies wholly on one side of it.
-    return coastsIn(box).some(meetsShore) || islandsIn(box).some(meetsShore) || !isAtSea(from);
+    return meetsShore(from, to) || !isAtSea(from);
   }
 
   return { isAtSea, seaMask, landRuns, crossesLand };
 }
 
-/** In each row that the shore crosses, adds the first cell east of the crossing. */
-function addCrossings(shore: readonly number[], geometry: Geometry, crossings: number[]): void {
+/** In each row that a section crosses, adds the first cell east of the crossing. */
+function addCrossings(section: PathSection, geometry: Geometry, crossings: number[]): void {
   const { south, west, latStep, lonStep, rows, cols } = geometry;
+  const shore = section.bounds.east < west ? section.ends : section.points();
   const { ceil, min, max } = Math;
+  // Hermes keeps a local in a register but looks a module constant up on every use.
+  const stride = STRIDE;
   let previousRow = ceil((shore[0] - south) / latStep);
-  for (let at = STRIDE; at < shore.length; at += STRIDE) {
-    const nextRow = ceil((shore[at] - south) / latStep);
-    if (nextRow === previousRow) continue;
-    const slope = (shore[at + 1] - shore[at + 1 - STRIDE]) / (shore[at] - shore[at - STRIDE]);
+  for (let at = stride, length = shore.length; at < length; at += stride) {
+    const rowsUp = (shore[at] - south) / latStep;
+    if (rowsUp <= previousRow && rowsUp > previousRow - 1) continue;
+    const nextRow = ceil(rowsUp);
+    const slope = (shore[at + 1] - shore[at + 1 - stride]) / (shore[at] - shore[at - stride]);
     const endRow = min(rows, max(previousRow, nextRow));
     for (let row = max(0, min(previousRow, nextRow)); row < endRow; row++) {
       const lon = shore[at + 1] + (south + row * latStep - shore[at]) * slope;
@@ -99,16 +124,30 @@ function addCrossings(shore: readonly number[], geometry: Geometry, crossings: n
   }
 }
 
-function meetsLeg(shore: readonly number[], from: LatLon, to: LatLon): boolean {
-  const north = to.lat - from.lat;
-  const east = to.lon - from.lon;
-  const across = (at: number) => (shore[at] - from.lat) * east - (shore[at + 1] - from.lon) * north;
-  const along = (at: number) => (shore[at] - from.lat) * north + (shore[at + 1] - from.lon) * east;
-  let before = across(0);
-  for (let at = STRIDE; at < shore.length; at += STRIDE) {
-    const after = across(at);
+/** Whether a leg, which fills a box, meets any of some sections. */
+function meetsAny(sections: readonly PathSection[], box: Bounds, from: LatLon, to: LatLon) {
+  const { south, west, north, east } = box;
+  for (let at = 0, count = sections.length; at < count; at++) {
+    const { bounds } = sections[at];
+    if (bounds.east < west || bounds.west > east || bounds.north < south || bounds.south > north)
+      continue;
+    if (meetsLeg(sections[at].points(), from, to)) return true;
+  }
+  return false;
+}
+
+function meetsLeg(shore: readonly number[], { lat, lon }: LatLon, to: LatLon): boolean {
+  const north = to.lat - lat;
+  const east = to.lon - lon;
+  const stride = STRIDE;
+  // How far each end of an edge lies to one side of the leg's line.
+  let before = (shore[0] - lat) * east - (shore[1] - lon) * north;
+  for (let at = stride, length = shore.length; at < length; at += stride) {
+    const after = (shore[at] - lat) * east - (shore[at + 1] - lon) * north;
     if (before > 0 !== after > 0) {
-      const reach = (along(at) * before - along(at - STRIDE) * after) / (before - after);
+      const start = (shore[at - stride] - lat) * north + (shore[at + 1 - stride] - lon) * east;
+      const end = (shore[at] - lat) * north + (shore[at + 1] - lon) * east;
+      const reach = (end * before - start * after) / (before - after);
       if (reach >= 0 && reach <= north * north + east * east) return true;
     }
     before = after;

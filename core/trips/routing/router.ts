@@ -47,7 +47,7 @@ interface Step {
  * legs.
  */
 export function createRouter(): Router {
-  const { neighborsOf, isFull } = createLattice();
+  const { linksFrom, isFull } = createLattice();
   let stepsLeft = MAX_STEPS;
 
   function search(from: LatLon, to: LatLon, withinNm: number): LatLon[] | null {
@@ -63,8 +63,7 @@ export function createRouter(): Router {
       if ((!previous || toGoNm <= LAST_LEG_NM) && hasSeaRoom(point, to))
         return [...pathTo(step), to];
       if (--stepsLeft < 0) return null;
-      for (const next of neighborsOf(point)) {
-        const nm = flatDistanceNm(point, next);
+      for (const { to: next, nm } of linksFrom(point)) {
         frontier.push({
           point: next,
           previous: step,
