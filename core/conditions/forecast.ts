@@ -59,7 +59,7 @@ export async function forecastNear(
   if (runs.length === 0) return null;
   return {
     point,
-    hours: hoursIn(span).map((time) => weatherAt(sampler, point, time)),
+    hours: hoursIn(span).map((time) => weatherAt(sampler, point, time, fields)),
     sources: uniq(runs.map(({ source }) => source)),
     runAt: Math.min(...runs.map(({ sourceTime }) => sourceTime)),
   };

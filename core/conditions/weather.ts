@@ -23,9 +23,24 @@ export type WeatherField = (typeof WEATHER_FIELDS)[number];
 /** The forecast at one place and time, in knots, meters and seconds. A gap is null. */
 export type Weather = { time: number } & Record<WeatherField, number | null>;
 
-/** The forecast at a place and time. The sampler must have been opened with `WEATHER_FIELDS`. */
-export function weatherAt(sampler: Sampler, point: LatLon, time: number): Weather {
-  return { time, ...tabulate(WEATHER_FIELDS, (field) => sampler.sample(field, point, time).value) };
+/** An hour's forecast in which only some fields are read, since each takes time to decode. */
+export function weatherOf(
+  time: number,
+  fields: readonly FieldId[],
+  read: (field: WeatherField) => number | null,
+): Weather {
+  const values = tabulate(WEATHER_FIELDS, (field) => (fields.includes(field) ? read(field) : null));
+  return { time, ...values };
+}
+
+/** The forecast at a place and time. The sampler must have been opened with the same fields. */
+export function weatherAt(
+  sampler: Sampler,
+  point: LatLon,
+  time: number,
+  fields: readonly FieldId[] = WEATHER_FIELDS,
+): Weather {
+  return weatherOf(time, fields, (field) => sampler.sample(field, point, time).value);
 }
 
 /**

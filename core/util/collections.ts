@@ -6,7 +6,10 @@ export function keysOf<T extends object>(table: T): (keyof T & string)[] {
 
 /** A table with one entry per key. */
 export function tabulate<K extends string, V>(keys: readonly K[], valueOf: (key: K) => V) {
-  return Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<K, V>;
+  // A survey makes thousands of these, and `Object.fromEntries` is several times slower.
+  const table = {} as Record<K, V>;
+  for (let at = 0; at < keys.length; at++) table[keys[at]] = valueOf(keys[at]);
+  return table;
 }
 
 /**

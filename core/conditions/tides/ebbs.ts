@@ -58,10 +58,22 @@ export function ebbsIn(tides: TideTable, span: Span, rule: EbbRule): Ebb[] {
     return estimateEbbs(tides)
       .filter(touches)
       .map((ebb) => judgeEstimatedEbb(ebb, rule));
-  const { events } = tides.currents;
+  const events = floodToFlood(tides.currents.events, span);
   return spansEbbingOver(events, 0)
     .filter(touches)
     .map((ebb) => judgeEbb(ebb, events, rule));
+}
+
+/** The events from the last flood before a span to the first after it, which hold its ebbs whole. */
+function floodToFlood(events: readonly CurrentEvent[], { start, end }: Span): CurrentEvent[] {
+  let first = 0;
+  let last = 0;
+  for (; last < events.length; last++) {
+    const { time, knots } = events[last];
+    if (knots > 0 && time < start) first = last;
+    if (knots > 0 && time > end) break;
+  }
+  return events.slice(first, last + 1);
 }
 
 function judgeEbb(ebb: Span, events: readonly CurrentEvent[], rule: EbbRule): Ebb {

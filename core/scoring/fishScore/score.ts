@@ -79,15 +79,12 @@ export function scoreWater(species: Species, values: FactorValues, phase: Soluna
   const known = factors.filter(({ fit }) => fit !== null);
   const knownWeight = sumBy(known, ({ weight }) => weight);
   const verdict = verdictOn(known.length, knownWeight, leadingDoubt(species, values));
+  const { factorsUsed, knownShare, doubt } = verdict;
   const solunarBonus = SOLUNAR_BONUS[phase];
-
-  return {
-    ...finalScores(weightedPoints(factors), verdict, solunarBonus),
-    ...verdict,
-    factorsTotal: factors.length,
-    solunarBonus,
-    factors,
-  };
+  const { score, lowScore } = finalScores(weightedPoints(factors), verdict, solunarBonus);
+  const factorsTotal = factors.length;
+  // Spreading the parts would take longer than scoring them, and a survey scores thousands of points.
+  return { score, lowScore, factorsUsed, knownShare, doubt, factorsTotal, solunarBonus, factors };
 }
 
 /** The verdict on a score with so many known factors of this total weight, given its leading factor's doubt. */

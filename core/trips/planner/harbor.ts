@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import type { Port } from "../../chart";
 import harborRuns from "../../chart/data/harborRuns.json";
 import { sunTimes } from "../../conditions/almanac";
@@ -12,7 +13,7 @@ import {
 import { nearestRegion } from "../../geo/regions";
 import type { Handling } from "../../records/boat";
 import type { ForecastHour } from "../../records/tripTiming";
-import { localDay, MINUTE_MS, type Span } from "../../time";
+import { DAY_MS, localDay, MINUTE_MS, offsetAt, type Span } from "../../time";
 
 const HARBOR_RUNS_NM: Record<string, number> = harborRuns;
 /**
@@ -77,11 +78,24 @@ export function spansToAvoid(bar: Bar, span: Span): Span[] {
     .filter(({ start, end }) => end > span.start && start <= span.end);
 }
 
+// Each departure that is tried asks for its day's light several times, and time zones are slow.
+const knownLight = new LRUCache<string, Span>({ max: 200 });
+
 /** From first light to sunset on the port's day around a time. */
 export function usableLight(port: Port, time: number): Span {
-  const { firstLight, sunset } = sunTimes(port, time, port.timeZone);
-  const day = localDay(time, port.timeZone);
-  return { start: firstLight ?? day.start, end: sunset ?? day.end };
+  const { lat, lon, timeZone } = port;
+  const day = Math.floor((time + offsetAt(time, timeZone) * MINUTE_MS) / DAY_MS);
+  const key = `${lat} ${lon} ${timeZone} ${day}`;
+  let light = knownLight.get(key);
+  if (!light) {
+    const { firstLight, sunset } = sunTimes(port, time, timeZone);
+    light = {
+      start: firstLight ?? localDay(time, timeZone).start,
+      end: sunset ?? localDay(time, timeZone).end,
+    };
+    knownLight.set(key, light);
+  }
+  return light;
 }
 
 /** The daylight that a time lies in or, at night, the daylight that follows it. */

@@ -1,5 +1,5 @@
 import { maxBy } from "es-toolkit/array";
-import { type Weather, weatherAt } from "../../conditions";
+import { type Weather, WEATHER_FIELDS, type WeatherField, weatherOf } from "../../conditions";
 import type { LatLon } from "../../geo";
 import type { Sampler } from "../../ocean/sampling";
 import type { Handling } from "../../records/boat";
@@ -14,6 +14,7 @@ const SAMPLE_EVERY_NM = 6;
  * cell, because the one at the shore often counts as land.
  */
 const FORECAST_REACH_NM = 16;
+const WIND_FIELDS: WeatherField[] = ["windSpeed", "windDirection", "gust"];
 
 type RouteHour = Weather & Pick<ForecastHour, "entranceWaveHeight" | "partialFields">;
 type LimitField = "windSpeed" | "waveHeight";
@@ -23,9 +24,13 @@ export type RouteWeather<Hour = RouteHour> = (span: Span) => Hour[];
 
 /**
  * The forecast along a route from a harbor entrance. Each hour has the strongest wind and the
- * highest sea anywhere on the route.
+ * highest sea anywhere on the route. Only `fields` are decoded, and the rest are gaps.
  */
-export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteWeather {
+export function weatherAlong(
+  sampler: Sampler,
+  route: readonly LatLon[],
+  fields: readonly WeatherField[] = WEATHER_FIELDS,
+): RouteWeather {
   const points = pointsAlong(route, SAMPLE_EVERY_NM);
   const byHour = new Map<number, RouteHour>();
 
@@ -38,15 +43,17 @@ export function weatherAlong(sampler: Sampler, route: readonly LatLon[]): RouteW
     return {
       field,
       atStart: isOutOfReach(points[0], 0) ? undefined : values.find((value) => value > -Infinity),
-      peak: weatherAt(sampler, points[values.indexOf(Math.max(...values))], time),
+      peakAt: points[values.indexOf(Math.max(...values))],
       isPartial: forecast.length > 0 && points.some(isOutOfReach),
     };
   }
 
   function worstAt(time: number): RouteHour {
     const [wind, seas] = [survey("windSpeed", time), survey("waveHeight", time)];
-    const { windSpeed, windDirection, gust } = wind.peak;
-    const worst: RouteHour = { ...seas.peak, windSpeed, windDirection, gust };
+    const worst: RouteHour = weatherOf(time, fields, (field) => {
+      const { peakAt } = WIND_FIELDS.includes(field) ? wind : seas;
+      return sampler.sample(field, peakAt, time).value;
+    });
     const partial = [wind, seas].filter(({ isPartial }) => isPartial);
     if (partial.length > 0) worst.partialFields = partial.map(({ field }) => field);
     if (seas.atStart !== undefined) worst.entranceWaveHeight = seas.atStart;

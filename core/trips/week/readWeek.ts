@@ -1,9 +1,8 @@
 import { countryAt, crossesLand, GROUNDS, type Port } from "../../chart";
-import { approachesTo, openWaterOff } from "../../conditions";
+import { approachesTo, openWaterOff, type WeatherField } from "../../conditions";
 import { boundsAround, nearestOf } from "../../geo";
 import { nearestRegion } from "../../geo/regions";
-import { type FieldId, FIELDS } from "../../ocean/layers";
-import { type OceanSource, openWeekSampler, type Sampler } from "../../ocean/sampling";
+import { type OceanSource, openWeekSampler } from "../../ocean/sampling";
 import { MAX_RUN_NM, type NamedPlace } from "../planner/request";
 import { weatherAlong } from "../planner/routeWeather";
 import type { Outing } from "../planner/timetable";
@@ -12,7 +11,9 @@ import { timeWeekDays, type WeekDay } from "./days";
 
 /** The shares of the usual run at which to look for open water, since land or a border may bar the first. */
 const OPEN_WATER_SHARES = [0.75, 0.5, 0.25];
-const WEEK_FIELDS: FieldId[] = ["windSpeed", "windDirection", "gust", "waveHeight", "wavePeriod"];
+/** What limits a boat. Decoding the rest for every hour would double the time. */
+const LIMIT_FIELDS: WeatherField[] = ["windSpeed", "waveHeight"];
+const WEEK_FIELDS: WeatherField[] = [...LIMIT_FIELDS, "windDirection", "gust", "wavePeriod"];
 
 /** Where the week is for, and the boat and the tides that time it. */
 export interface WeekQuery extends Pick<Outing, "port" | "boat" | "tides"> {
@@ -64,31 +65,10 @@ export async function readWeek(ocean: OceanSource, query: WeekQuery): Promise<We
   const route = [...passage.points, grounds];
   const outing = {
     ...harbor,
-    weather: weatherAlong(keepLimitFields(sampler), route),
-    detailedWeather: weatherAlong(sampler, route),
+    weather: weatherAlong(sampler, route, LIMIT_FIELDS),
+    detailedWeather: weatherAlong(sampler, route, WEEK_FIELDS),
     approachesNm: [passage.distanceNm],
     hopsNm: [],
   };
   return { days: timeWeekDays(outing, sampler.hourlyUntil, now), runNm: passage.distanceNm };
-}
-
-/** A sampler that reads only what limits a boat. Decoding the rest for every hour would double the time. */
-function keepLimitFields(sampler: Sampler): Sampler {
-  return {
-    ...sampler,
-    sample(field, point, validTime) {
-      if (field === "windSpeed" || field === "waveHeight")
-        return sampler.sample(field, point, validTime);
-      const { layerId } = FIELDS[field];
-      return {
-        layerId,
-        lat: point.lat,
-        lon: point.lon,
-        validTime,
-        value: null,
-        sourceTime: null,
-        source: null,
-      };
-    },
-  };
 }
