@@ -7,8 +7,8 @@ import { crestMark, streakMark } from "./marks";
 // worklets, and captures them as it is defined, so each stands below those that it calls.
 
 export const STEPS_PER_SECOND = 30;
-/** Positions are written to a quarter of a point, which is finer than a phone's pixels. */
-const PLACES_PER_POINT = 4;
+/** Positions count in places of a quarter point, which are finer than a phone's pixels. */
+export const PLACES_PER_POINT = 4;
 
 /** Steps of the R2 sequence, which covers a plane evenly however many points are taken. */
 const SOWING = { x: 0.7548776662, y: 0.569840291 };
@@ -32,16 +32,13 @@ export interface Swarm {
   // The fields below cache numbers as text, since converting them would be most of a step's work.
   xTexts: string[];
   yTexts: string[];
-  /** The gait for each drift, made when a particle first meets it. */
-  gaits: (Gait | null)[];
-}
-
-/** How a particle moves in one step of a drift, and its mark at each size. */
-interface Gait {
-  x: number;
-  y: number;
-  tint: number;
-  marks: string[];
+  /** The mark of each size for each drift, made when a particle first needs it. */
+  marks: string[][];
+  // A step's move and the tint, for each drift that has a mark. Flat tables stay in the processor's
+  // cache, which an object for each drift does not.
+  xSteps: Float32Array;
+  ySteps: Float32Array;
+  tints: Uint8Array;
 }
 
 function placeTexts(prefix: string, points: number): string[] {
@@ -57,8 +54,10 @@ function placeTexts(prefix: string, points: number): string[] {
 function sow(swarm: Swarm, particle: number, width: number, height: number): void {
   "worklet";
   const birth = swarm.births++;
-  swarm.xs[particle] = width * ((birth * SOWING.x + SCATTER * Math.random()) % 1);
-  swarm.ys[particle] = height * ((birth * SOWING.y + SCATTER * Math.random()) % 1);
+  swarm.xs[particle] =
+    PLACES_PER_POINT * width * ((birth * SOWING.x + SCATTER * Math.random()) % 1);
+  swarm.ys[particle] =
+    PLACES_PER_POINT * height * ((birth * SOWING.y + SCATTER * Math.random()) % 1);
 }
 
 /** Creates a layer's particles, which suit any field of this size. */
@@ -80,26 +79,27 @@ export function createSwarm(
     history: new Array((flow.echoes - 1) * flow.echoSteps + 1).fill(new Array(tintCount).fill("")),
     xTexts: placeTexts("M", width),
     yTexts: placeTexts(" ", height),
-    gaits: new Array(DRIFT_COUNT).fill(null),
+    marks: [],
+    xSteps: new Float32Array(DRIFT_COUNT),
+    ySteps: new Float32Array(DRIFT_COUNT),
+    tints: new Uint8Array(DRIFT_COUNT),
   };
   for (let particle = 0; particle < count; particle++) sow(swarm, particle, width, height);
   return swarm;
 }
 
-function gaitOf({ flow, tintCount }: Swarm, code: number): Gait {
+/** Fills in the swarm's tables for a drift, and gives its mark of one size. */
+function learnDrift(swarm: Swarm, code: number, size: number): string {
   "worklet";
+  const { flow } = swarm;
   const drift = decodeDrift(code);
   const stride = atStrength(flow.speed, drift) / STEPS_PER_SECOND;
-  const marks = new Array(flow.growthSteps + 1).fill("");
-  return { x: drift.x * stride, y: drift.y * stride, tint: tintOf(drift, tintCount), marks };
-}
-
-function markOf(flow: Flow, code: number, size: number): string {
-  "worklet";
-  const drift = decodeDrift(code);
-  return flow.crest
+  swarm.xSteps[code] = drift.x * stride * PLACES_PER_POINT;
+  swarm.ySteps[code] = drift.y * stride * PLACES_PER_POINT;
+  swarm.tints[code] = tintOf(drift, swarm.tintCount);
+  return (swarm.marks[size][code] = flow.crest
     ? crestMark(drift, (atStrength(flow.crest, drift) * size) / flow.growthSteps)
-    : streakMark(drift, (atStrength(flow.speed, drift) * size) / STEPS_PER_SECOND);
+    : streakMark(drift, stride * size));
 }
 
 /**
@@ -108,11 +108,13 @@ function markOf(flow: Flow, code: number, size: number): string {
  */
 function drawAndMove(swarm: Swarm, field: FlowField): string[] {
   "worklet";
-  const { flow, steps, xs, ys, xTexts, yTexts, gaits } = swarm;
+  const { flow, steps, xs, ys, xTexts, yTexts, xSteps, ySteps, tints } = swarm;
   const { lifeSteps, growthSteps } = flow;
   const { width, height, cols, drifts } = field;
-  const colsPerPoint = cols / width;
-  const rowsPerPoint = field.rows / height;
+  const right = width * PLACES_PER_POINT;
+  const bottom = height * PLACES_PER_POINT;
+  const colsPerPlace = cols / right;
+  const rowsPerPlace = field.rows / bottom;
   const count = xs.length;
   // Hermes appends to a long string in place, which is twice as fast as joining an array.
   const paths: string[] = new Array(swarm.tintCount).fill("");
@@ -122,6 +124,7 @@ function drawAndMove(swarm: Swarm, field: FlowField): string[] {
     const age = (steps + first) % lifeSteps;
     const stepsLeft = lifeSteps - age;
     const size = Math.min(growthSteps, steps, age, stepsLeft);
+    const marks = swarm.marks[size] || (swarm.marks[size] = new Array(DRIFT_COUNT).fill(""));
     // A streak ends by standing still while its tail catches up.
     const isMoving = flow.crest !== null || stepsLeft > growthSteps;
 
@@ -129,16 +132,14 @@ function drawAndMove(swarm: Swarm, field: FlowField): string[] {
       if (age === 0) sow(swarm, particle, width, height);
       const x = xs[particle];
       const y = ys[particle];
-      if (x < 0 || y < 0 || x >= width || y >= height) continue;
-      const code = drifts[((y * rowsPerPoint) | 0) * cols + ((x * colsPerPoint) | 0)];
+      if (x < 0 || y < 0 || x >= right || y >= bottom) continue;
+      const code = drifts[((y * rowsPerPlace) | 0) * cols + ((x * colsPerPlace) | 0)];
       if (!code) continue;
-      const gait = gaits[code] || (gaits[code] = gaitOf(swarm, code));
-      const mark = gait.marks[size] || (gait.marks[size] = markOf(flow, code, size));
-      paths[gait.tint] +=
-        xTexts[(x * PLACES_PER_POINT) | 0] + yTexts[(y * PLACES_PER_POINT) | 0] + mark;
+      const mark = marks[code] || learnDrift(swarm, code, size);
+      paths[tints[code]] += xTexts[x | 0] + yTexts[y | 0] + mark;
       if (!isMoving) continue;
-      xs[particle] = x + gait.x;
-      ys[particle] = y + gait.y;
+      xs[particle] = x + xSteps[code];
+      ys[particle] = y + ySteps[code];
     }
   }
   return paths;

@@ -10,6 +10,7 @@ import {
   flowView,
   MAX_PARTICLES,
   particleCount,
+  PLACES_PER_POINT,
   readFlowField,
 } from "@core/render/flow";
 import { createGridOpener } from "@core/render/raster";
@@ -65,7 +66,9 @@ describe.each([
     const field = await fieldOf(id, bands);
     const swarm = createSwarm(FLOWS[id], 1, field.width, field.height);
     advanceSwarm(swarm, field);
-    const start = { x: (swarm.xs[0] = 200), y: (swarm.ys[0] = 350) };
+    const start = { x: 200, y: 350 };
+    swarm.xs[0] = start.x * PLACES_PER_POINT;
+    swarm.ys[0] = start.y * PLACES_PER_POINT;
     const steps = Array.from({ length: 40 }, () => advanceSwarm(swarm, field));
 
     const [[head, ...ends]] = marksOf(steps.at(-1)[0]);
