@@ -24,6 +24,8 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
 
   const snapshot = await ref.get();
   let lastUpdateTime = snapshot.updateTime;
+  // The first release wrote no `regionId`, without which a region's query misses the document.
+  let lacksRegion = snapshot.exists && !snapshot.get("regionId");
   const stored = (name: string): unknown[] => snapshot.get(name) ?? [];
   const unknown = eachList((name, schema) =>
     stored(name).filter((entry) => !schema.safeParse(entry).success),
@@ -35,7 +37,7 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
     change(wanted: Lists): Change | null {
       // What could not be read back must never be written.
       const value = eachList((name, schema) => z.array(schema).parse(wanted[name]));
-      if (JSON.stringify(value) === JSON.stringify(doc.value)) return null;
+      if (!lacksRegion && JSON.stringify(value) === JSON.stringify(doc.value)) return null;
       const lists = eachList((name) => [...value[name], ...unknown[name]]);
       const fields: object = { ...lists, regionId, formatVersion: FORMAT_VERSION };
       return {
@@ -46,6 +48,7 @@ export async function openOwnedDoc<Entries extends Record<string, z.ZodType>>(
         onSaved(time) {
           doc.value = value;
           lastUpdateTime = time;
+          lacksRegion = false;
         },
       };
     },

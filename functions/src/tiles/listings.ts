@@ -34,25 +34,36 @@ const LEASED = {
   ttl: LEASE_CACHE_MS,
 };
 
-/** The collections in which every document is known to name its region. */
-const labelledOf = perDatabase(
+/**
+ * The ids of the documents that lack `regionId`, by collection. The first release wrote none, and a
+ * feed adds it to its own at its next run.
+ */
+const bareIdsOf = perDatabase(
   (db) =>
-    new LRUCache<string, true>({
+    new LRUCache<string, string[]>({
       max: LISTINGS.length + 1,
-      fetchMethod: (collection) => labelRegions(db.collection(collection)),
+      fetchMethod: (collection) => findBareIds(db.collection(collection)),
     }),
 );
 
-/** Adds `regionId` to any document that the first release wrote, so that queries find it. */
-async function labelRegions(collection: CollectionReference): Promise<true> {
+async function findBareIds(collection: CollectionReference): Promise<string[]> {
   const [all, labelled] = await Promise.all(
     [collection, collection.orderBy("regionId")].map((query) => query.count().get()),
   );
-  if (all.data().count === labelled.data().count) return true;
+  if (all.data().count === labelled.data().count) return [];
   const { docs } = await collection.select("regionId").get();
-  const bare = docs.filter((doc) => !doc.get("regionId"));
-  await Promise.all(bare.map(({ id, ref }) => ref.update({ regionId: id.split(".").pop() })));
-  return true;
+  return docs.filter((doc) => !doc.get("regionId")).map(({ id }) => id);
+}
+
+/** One field of each of a region's documents. */
+async function readRegion(db: Firestore, name: string, regionId: string, field: string) {
+  const collection = db.collection(name);
+  const bareIds = await bareIdsOf(db).forceFetch(name);
+  const { docs } = await collection.where("regionId", "==", regionId).select(field).get();
+  const missed = bareIds
+    .filter((id) => id.endsWith(`.${regionId}`) && docs.every((doc) => doc.id !== id))
+    .map((id) => collection.doc(id).get());
+  return [...docs, ...(await Promise.all(missed))].map((doc) => doc.get(field) ?? []);
 }
 
 const cacheOf = perDatabase(
@@ -65,10 +76,8 @@ const cacheOf = perDatabase(
         const [collection, regionId] = key.split("/");
         const { field, schema, ttl } = collection === "tileLeases" ? LEASED : LISTED;
         options.ttl = ttl;
-        await labelledOf(db).fetch(collection);
-        const ofRegion = db.collection(collection).where("regionId", "==", regionId);
-        const { docs } = await ofRegion.select(field).get();
-        return docs.flatMap((doc) => schema.parse(doc.get(field) ?? []));
+        const lists = await readRegion(db, collection, regionId, field);
+        return lists.flatMap((list) => schema.parse(list));
       },
     }),
 );

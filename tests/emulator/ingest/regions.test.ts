@@ -85,10 +85,16 @@ test("of a day's hourly scans, the newest and one in six stay listed", async () 
 });
 
 describe("the first release", () => {
-  test("its server's listings are served before any feed has run again", async () => {
+  test("its server's listings are served as they are, until each feed names its region", async () => {
     const { platform, addGrid, listed } = await newServer();
     await addGrid("pnw");
-    await platform.db.doc("manifests/depth.pnw").update("regionId", FieldValue.delete());
+    const manifest = platform.db.doc("manifests/depth.pnw");
+    await manifest.update("regionId", FieldValue.delete());
+    expect(await listed("pnw,gulf")).toEqual(["depth.pnw"]);
+    expect((await manifest.get()).get("regionId")).toBeUndefined();
+
+    await ingestFeed(platform, feedOf("depth"), regionOf("pnw"));
+    expect((await manifest.get()).get("regionId")).toBe("pnw");
     expect(await listed("pnw")).toEqual(["depth.pnw"]);
   });
 
