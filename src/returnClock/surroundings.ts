@@ -35,8 +35,8 @@ export async function openSurroundings(port: Port, boat: LatLon) {
   if (opened?.key !== key || distanceNm(opened.at, boat) > AREA.movedNm) {
     const entrances = [port, ...portsInReach(boat)].map(({ entrance }) => entrance);
     const area = boundsAround([boat, ...entrances], AREA.marginNm);
-    if (opened?.harbor.port !== port) await awaitFirstTides(port);
-    const [harbor, forecast] = await Promise.all([readHarbor(port), readForecast(area)]);
+    const harbor = await (opened?.harbor.port === port ? readHarbor(port) : readNewHarbor(port));
+    const forecast = await readForecast(area);
     opened = { key, at: boat, harbor, forecast };
   } else if (!opened.harbor.tides?.extremes.length) {
     opened.harbor = await readHarbor(port);
@@ -45,10 +45,12 @@ export async function openSurroundings(port: Port, boat: LatLon) {
 }
 
 /** Gives a bar's tides a moment to arrive. Without them the clock assumes the worst ebb, and may ring. */
-async function awaitFirstTides(port: Port): Promise<void> {
-  if (!port.hasBar || !connectionState.isOnline || (await readHarbor(port)).tides) return;
+async function readNewHarbor(port: Port): Promise<Harbor> {
+  const harbor = await readHarbor(port);
+  if (harbor.tides || !port.hasBar || !connectionState.isOnline) return harbor;
   const loading = loadTides(port).catch(logUnlessOffline);
   await pTimeout(loading, { milliseconds: TIDES_WAIT_MS, message: false });
+  return readHarbor(port);
 }
 
 /** A harbor with the phone's own tide table or, failing that, the one in the trip under way. */

@@ -89,9 +89,8 @@ export function hasDeparturePassed(departure: number, now: number): boolean {
 }
 
 /**
- * Suggests a departure for a day that is cut short, or starts in an ebb to avoid: the best usual hour on the nearest day whose
- * forecast leaves more fishing. A plan with no fishing at all gets null only if no hour of day or
- * night leaves any.
+ * For a day that is short or starts in an ebb to avoid: the best usual hour on the nearest day with
+ * more fishing. A plan with no fishing at all is offered any hour that has some.
  */
 export function betterDeparture(
   outing: Outing,

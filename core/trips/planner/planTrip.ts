@@ -84,9 +84,10 @@ export async function planTrip(
     const arrivalAt = (point: LatLon) =>
       departure + dockRunMs(port, flatDistanceNm(port.entrance, point), cruiseKt);
     const surveys = searches.map((one) => surveyWater(surveyed, one.species, one.area, arrivalAt));
-    return (
-      buildItinerary(surveys, { ...day, departure, surveyed }) ?? findCause(surveys, port, router)
-    );
+    const itineraryAt = (time: number) =>
+      buildItinerary(surveys, { ...day, departure: time, surveyed });
+    const found = itineraryAt(departure);
+    return found ? { ...found, itineraryAt } : findCause(surveys, port, router);
   }
   function leaveAt(departure: number) {
     const dayEnd = tripDaylight(port, departure).end;
@@ -101,7 +102,8 @@ export async function planTrip(
   const asAsked = leaveAt(asked);
   if (typeof asAsked === "string") return { cause: asAsked, searchedNm };
   const later = putOffForEbb(asAsked.outing, asAsked.timetable, now);
-  const putOff = later === null ? asAsked : leaveAt(later);
+  // Each stop is checked at its own hour, so the survey serves again unless its spots have lapsed.
+  const putOff = later === null ? asAsked : (asAsked.itineraryAt(later) ?? leaveAt(later));
   const itinerary = typeof putOff === "string" ? asAsked : putOff;
 
   const { outing, timetable, stops, route, best } = itinerary;
