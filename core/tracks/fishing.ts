@@ -6,6 +6,7 @@ import { HOUR_MS, MINUTE_MS, type Span } from "../time";
 import { type Presence, updatePresence } from "../trips/helm/aboard";
 import { isClearOfShore } from "../trips/returnClock/harbors";
 import { flatDistanceNm } from "../trips/routing";
+import { type BeforeStep, forEachInSteps } from "../util/steps";
 import { offHarborNm } from "./points";
 
 /** The fastest troll, with a fair current. A slow boat is running before that, near its cruise. */
@@ -18,30 +19,26 @@ const HARBOR_NM = { withBar: 1.5, without: 0.5 };
 const GAP_MS = 15 * MINUTE_MS;
 /** A boat that slows for less than this is dodging a log or a steep sea. */
 const LEAST_FISHING_MS = 3 * MINUTE_MS;
-const LEGS_PER_TURN = 50;
+const LEGS_PER_STEP = 50;
 
 /** About a minute of a track, at the place where it ends. */
 interface Leg extends Span, LatLon {
   speedKt: number;
 }
 
-/**
- * When a boat was fishing: slow, at sea, and neither in a harbor, on its bar nor at a mooring. It
- * calls `pause` now and then, to let the screen have its turn.
- */
+/** When a boat was fishing: slow, at sea, and neither in a harbor, on its bar nor at a mooring. */
 export async function findFishingSpans(
   points: readonly TrackPoint[],
   cruiseKt: number,
-  pause: () => Promise<unknown>,
+  beforeStep: BeforeStep,
 ): Promise<Span[]> {
   const fastestKt = Math.min(FASTEST_FISHING.kt, FASTEST_FISHING.shareOfCruise * cruiseKt);
   const slow: Leg[] = [];
   let presence: Presence = { isAboard: false, afloatAt: 0, afloatSince: null };
-  for (const [index, leg] of legsOf(points).entries()) {
-    if (index % LEGS_PER_TURN === 0) await pause();
+  await forEachInSteps(legsOf(points), LEGS_PER_STEP, beforeStep, (leg) => {
     presence = updatePresence(presence, { ...leg, time: leg.end });
     if (presence.isAboard && leg.speedKt <= fastestKt && isOnTheGrounds(leg)) slow.push(leg);
-  }
+  });
   // The way out of a marina that the chart does not list, and the way back in.
   const isInshore = (leg: Leg) => !isClearOfShore(leg) && isNearAnEnd(leg, points);
   const fishing = dropRightWhile(dropWhile(slow, isInshore), isInshore);

@@ -1,5 +1,6 @@
 import { chunk } from "es-toolkit/array";
 import type { LatLon } from "../../geo";
+import { type BeforeStep, forEachInSteps, phaseOf } from "../../util/steps";
 import { explainSites } from "../planner/reasons";
 import { pointsOver } from "../planner/searchArea";
 import { type Site, type Water, waterValueAt } from "../planner/surroundings";
@@ -16,8 +17,10 @@ import { flatDistanceNm } from "../routing";
 import { type Ranking, rateLikeness, rateSite, type Rating } from "./rating";
 
 const LIST_LENGTH = 3;
-/** How many points are judged, and how many checked against the rules, between two pauses. */
-const PER_TURN = { judged: 80, checked: 25 };
+/** How many points are judged, and how many checked against the rules, in one step. */
+const PER_STEP = { judged: 80, checked: 25 };
+/** The share of a search that its coarse grid takes. */
+const SURVEY_SHARE = 0.8;
 /** The finest step of a search, which is about a cell of the depth grid. */
 const FINEST_STEP_NM = 0.25;
 const REFINEMENT = 3;
@@ -26,8 +29,7 @@ export interface SpotRequest extends Ranking {
   water: Water;
   time: number;
   rules: SpotRules;
-  /** Awaited between slices of the work, so that taps get their turn. It may reject to cancel. */
-  pause(): Promise<void>;
+  beforeStep: BeforeStep;
 }
 
 export interface ListedSpot extends LatLon, Rating {
@@ -61,6 +63,7 @@ interface SearchGrid {
 
 /** Surveys a coarse grid, takes its best distinct spots, and moves each to the best water near it. */
 export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promise<FoundSpots> {
+  const { beforeStep } = request;
   const search = toSearch(request);
   const rank = (spots: readonly Spot[]) =>
     spots
@@ -69,15 +72,16 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
 
   const found: Spot[] = [];
   let hasData = false;
-  for (const points of chunk(grid.points, PER_TURN.judged)) {
-    await request.pause();
+  const batches = chunk(grid.points, PER_STEP.judged);
+  await forEachInSteps(batches, 1, phaseOf(beforeStep, 0, SURVEY_SHARE), (points) => {
     const findings = surveyPoints(points.filter(grid.contains), search);
     found.push(...findings.spots);
     hasData ||= findings.hasData;
-  }
+  });
   if (found.length === 0) return { spots: [], cause: hasData ? "no water" : "no data" };
 
   const picks: LatLon[] = [];
+  const beforePick = () => phaseOf(beforeStep, SURVEY_SHARE, 1)(picks.length / LIST_LENGTH);
   const mayFishAt = createSpotFilter(request.rules);
   const isOpen = (point: LatLon) =>
     picks.every((pick) => flatDistanceNm(pick, point) >= grid.apartNm) &&
@@ -86,7 +90,7 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
 
   async function refine(best: { point: LatLon; worth: number }, toNm: number): Promise<LatLon> {
     if (toNm < 2 * FINEST_STEP_NM) return best.point;
-    await request.pause();
+    await beforePick();
     const stepNm = Math.max(FINEST_STEP_NM, toNm / REFINEMENT);
     const around = pointsOver({ center: best.point, fromNm: stepNm / 2, toNm }, stepNm);
     const { spots } = surveyPoints(around.filter(grid.contains), search);
@@ -95,12 +99,12 @@ export async function searchSpots(grid: SearchGrid, request: SpotRequest): Promi
   }
 
   for (const [index, candidate] of rank(found).entries()) {
-    if (index % PER_TURN.checked === 0) await request.pause();
+    if (index % PER_STEP.checked === 0) await beforePick();
     if (isOpen(candidate.point)) picks.push(await refine(candidate, grid.stepNm));
     if (picks.length === LIST_LENGTH) break;
   }
   if (picks.length === 0) return { spots: [], cause: "off limits" };
-  await request.pause();
+  await beforeStep(1);
   return { spots: describeSpots(picks, request) };
 }
 

@@ -22,9 +22,9 @@ import {
   type ReturnClock,
   type RunIn,
 } from "@core/trips/returnClock";
+import { yieldToScreen } from "@core/util/steps";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { sortBy, uniqBy } from "es-toolkit/array";
-import { delay } from "es-toolkit/promise";
 import { upperFirst } from "es-toolkit/string";
 
 const TITLE = "Harbors in reach";
@@ -76,7 +76,7 @@ async function planRunsIn(inputs: ClockInputs): Promise<RunIn[]> {
   const runs = [];
   for (const port of portsToOffer(inputs)) {
     // A way around land takes a search, so taps get their turn between harbors.
-    await delay(0);
+    await yieldToScreen();
     if (findWayIn(port, inputs.voyage.fix).isGuessed) continue;
     runs.push(planRunIn(inputs, await readHarbor(port)));
   }

@@ -8,7 +8,8 @@ import type { Bounds } from "@core/geo";
 import { openSampler } from "@core/ocean/sampling";
 import type { SpeciesId } from "@core/species";
 import { type Ranking, type FoundSpots, type SpotRequest, spotScope } from "@core/trips/spots";
-import { delay } from "es-toolkit/promise";
+import { yieldToScreen } from "@core/util/steps";
+import { AbortError } from "es-toolkit/error";
 
 interface SpotQuery {
   /** Whatever else should start the search again when it changes. */
@@ -22,7 +23,7 @@ interface SpotQuery {
   find(request: SpotRequest): Promise<FoundSpots>;
 }
 
-/** Runs a search for spots on the tiles that the phone holds, in slices between which taps are handled. */
+/** Runs a search for spots on the tiles that the phone holds, in steps between which taps are handled. */
 export function useSpotSearch({ key, ranking, area, time, country, speciesIds, find }: SpotQuery) {
   const surface = useSurfaceField();
   const legal = useLegalAreas();
@@ -39,7 +40,10 @@ export function useSpotSearch({ key, ranking, area, time, country, speciesIds, f
         water: { sampler, surface },
         time,
         rules: { legal, speciesIds, countries: [country] },
-        pause: () => delay(0, { signal }),
+        async beforeStep() {
+          await yieldToScreen();
+          if (signal.aborted) throw new AbortError();
+        },
       });
     },
   });

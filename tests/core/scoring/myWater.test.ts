@@ -47,7 +47,7 @@ async function listSpots(myWater) {
     water: { sampler: await openSampler(ocean, scope), surface: "sst" },
     time: NOW,
     rules: { legal: bundledLegalAreas(), speciesIds: ["albacore"], countries: ["US"] },
-    pause: async () => {},
+    beforeStep: async () => {},
   };
   const turnFrom = (): any => ({ arrival: NOW, time: NOW + DAY_MS });
   const best = await findBestWater(AREA, request);

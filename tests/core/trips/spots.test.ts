@@ -58,7 +58,7 @@ async function requestFor(speciesId, { layers, like, now = NOW, ...rest }: any =
     water: { sampler, surface: "sst" },
     time: now,
     rules: { legal, speciesIds: [speciesId], countries: ["US"] },
-    pause: async () => {},
+    beforeStep: async () => {},
     ...rest,
   };
 }
@@ -166,12 +166,12 @@ describe("Where next", () => {
     expect(await whereNext("albacore", { layers })).toMatchObject({ spots: [], cause });
   });
 
-  test("stops at the next pause once it is canceled", async () => {
-    let pauses = 0;
-    const pause = async () => {
-      if (++pauses === 5) throw new Error("Canceled");
+  test("stops at the next step once it is canceled", async () => {
+    let steps = 0;
+    const beforeStep = async () => {
+      if (++steps === 5) throw new Error("Canceled");
     };
-    await expect(whereNext("albacore", { pause })).rejects.toThrow("Canceled");
+    await expect(whereNext("albacore", { beforeStep })).rejects.toThrow("Canceled");
   });
 
   test.each([
