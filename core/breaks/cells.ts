@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE } from "../util/math";
 export const KM_PER_DEGREE = 111.2;
 
 /** A distance, counted in cells each way. */
-export interface Reach {
+export interface Radii {
   rows: number;
   cols: number;
 }
@@ -17,7 +17,7 @@ export function cellWidthKm({ south, latStep, lonStep }: Geometry, row: number):
 }
 
 /** A Gaussian blur. Whatever lies off the grid counts as zero. */
-export function blur({ rows, cols }: Geometry, values: Float32Array, sigma: Reach): Float32Array {
+export function blur({ rows, cols }: Geometry, values: Float32Array, sigma: Radii): Float32Array {
   const across = new Float32Array(values.length);
   for (const [shift, weight] of gaussian(sigma.cols)) {
     for (let start = 0; start < values.length; start += cols) {
@@ -46,7 +46,7 @@ function gaussian(sigma: number): [shift: number, weight: number][] {
 }
 
 /** How many marked cells lie in the box that reaches so many cells to each side of each cell. */
-export function countAround({ rows, cols }: Geometry, marks: Uint8Array, reach: Reach): Int32Array {
+export function countAround({ rows, cols }: Geometry, marks: Uint8Array, reach: Radii): Int32Array {
   const counts = new Int32Array(rows * cols);
   const inColumn = new Int32Array(cols);
   for (let row = -reach.rows; row < rows; row++) {

@@ -1,5 +1,5 @@
 import { type Geometry, geometryOf, type Grid } from "../geo/grid";
-import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Reach } from "./cells";
+import { blur, cellHeightKm, cellWidthKm, countAround, markCells, type Radii } from "./cells";
 
 /**
  * The width of the smoothing. It is in kilometers, so that a front has the same gradient on a fine
@@ -58,7 +58,7 @@ function changePerCell(values: Float32Array, cell: number, stride: number): numb
 }
 
 /** Blurs a grid without the cells that touch a gap, because thin cloud and land leak into them. */
-function smoothClearWater(grid: Grid, sigma: Reach): Float32Array {
+function smoothClearWater(grid: Grid, sigma: Radii): Float32Array {
   const { values } = grid;
   const gaps = markCells(grid, (cell) => !Number.isFinite(values[cell]));
   const isTainted = countAround(grid, gaps, { rows: 1, cols: 1 });

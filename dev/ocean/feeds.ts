@@ -1,5 +1,5 @@
 import { REGIONS } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { systemClock } from "@core/time";
 import type { OceanChoice } from "@dev/stack/standIn";
 import { realFeeds } from "@functions/feeds";
@@ -25,7 +25,7 @@ export async function prepareFeeds({ live, recordings }: OceanChoice): Promise<F
 /** The same feed, with what its first run yields in each region read already. */
 async function readAhead(feed: Feed, now: number): Promise<Feed> {
   const ready = new Map<string, Product[] | null>();
-  for (const region of REGIONS.map(withMargin)) {
+  for (const region of REGIONS.map(widenRegion)) {
     // After a failure, the first run reads for itself and logs the cause.
     ready.set(region.id, await productsOf(feed, { region, now, stored: [] }).catch(() => null));
     await nextTurn();

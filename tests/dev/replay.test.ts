@@ -1,5 +1,5 @@
 import { REGIONS } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { prepareFeeds } from "@dev/ocean/feeds";
 import { axesOf, axisArray, writeNetcdf3 } from "@tests/support/feeds/arrays";
 import { range } from "es-toolkit/math";
@@ -28,7 +28,7 @@ function writeDepth(name, [south, west, north, east], meters) {
 async function depthsFrom(recordings) {
   const feed = (await prepareFeeds({ recordings })).find(({ id }) => id === "depth");
   const depths = {};
-  for (const region of REGIONS.map(withMargin)) {
+  for (const region of REGIONS.map(widenRegion)) {
     for await (const product of feed.read({ region, now: Date.now(), stored: [] }))
       depths[region.id] = (product as any).layers.depth[0].bands[0].values[0];
   }

@@ -10,7 +10,7 @@ import type { Frame, GridFrame } from "./frame";
 const MARGIN_DEGREES = 0.25;
 
 /** A region widened on each side that it shares with another. */
-export function withMargin(region: Region): Region {
+export function widenRegion(region: Region): Region {
   const { south, west, north, east } = region.bounds;
   const all = REGIONS.map(({ bounds }) => bounds);
   const aboveOrBelow = all.filter((other) => other.west < east && west < other.east);
@@ -26,7 +26,7 @@ export function withMargin(region: Region): Region {
   return { ...region, bounds };
 }
 
-const WIDENED = REGIONS.map(withMargin);
+const WIDENED = REGIONS.map(widenRegion);
 const BOUNDS_BY_ID = new Map(REGIONS.map(({ id, bounds }) => [id, bounds]));
 
 /** The ids of the regions that may have data for an area. */

@@ -9,7 +9,7 @@ export interface ChosenSide {
 }
 
 /** The skipper's side of this ebb. A choice about the evening's says nothing of the morning's. */
-export function sideOf(avoid: Span, { ebbSide, chosenEbb = avoid }: ChosenSide) {
+export function chosenSideOf(avoid: Span, { ebbSide, chosenEbb = avoid }: ChosenSide) {
   return spansOverlap(chosenEbb, avoid) ? ebbSide : undefined;
 }
 

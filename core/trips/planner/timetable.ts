@@ -11,7 +11,7 @@ import type {
   TurnForHome,
 } from "../../records/tripTiming";
 import type { Span } from "../../time";
-import { type ChosenSide, sideOf } from "./ebbSide";
+import { type ChosenSide, chosenSideOf } from "./ebbSide";
 import { harborLeg, runningMs } from "./harbor";
 import { type RouteWeather, weatherSince, worstHour } from "./routeWeather";
 import {
@@ -121,6 +121,6 @@ function chooseTurn(
   const usual = isHeldBefore || turns.after.limit === "ebbEnd" ? "before" : "after";
   if (sides[usual === "before" ? "after" : "before"].fishingMs === 0)
     return { turnForHome: findTurnForHome(way), ebbChoice: null };
-  const side = sideOf(turns.avoid, outing) ?? usual;
+  const side = chosenSideOf(turns.avoid, outing) ?? usual;
   return { turnForHome: turns[side], ebbChoice: { avoid: turns.avoid, side, ...sides } };
 }

@@ -17,7 +17,7 @@ import { stopFindings, tripFindings } from "./findings/plan";
 import { safetyFindings } from "./findings/safety";
 import { surfaceFindings, waterFindings } from "./findings/water";
 import { buoyFindings, forecastFindings } from "./findings/weather";
-import { originsOf } from "./origins";
+import { evidenceOrigins } from "./origins";
 
 const FINDERS: Record<SectionId, ((evidence: Evidence) => Finding[])[]> = {
   conditions: [
@@ -64,7 +64,7 @@ export async function buildFactSheet(context: ReportContext): Promise<FactSheet>
     keyCautions: keyCautions(evidence),
     fuelL: evidence.trip.fuelL,
     highlights: highlightsOf(evidence),
-    origins: originsOf(evidence),
+    origins: evidenceOrigins(evidence),
   };
 }
 

@@ -5,7 +5,7 @@ import type { DataOrigin } from "../../records";
 import type { Evidence } from "./evidence";
 
 /** Where each kind of data came from, and when. Call it after the facts have been read. */
-export function originsOf({ samples, tides, marineReport }: Evidence): DataOrigin[] {
+export function evidenceOrigins({ samples, tides, marineReport }: Evidence): DataOrigin[] {
   const { alerts, zones, bar, buoys } = marineReport;
   return oldestOfEach([
     ...samples.flatMap(sampleOrigin),

@@ -2,7 +2,7 @@ import { ebbBasis, longestEbbMs } from "../../conditions/tides";
 import { distanceNm, type LatLon } from "../../geo";
 import { enduranceMs, type FuelSystem, type Handling } from "../../records/boat";
 import { HOUR_MS, MINUTE_MS, type Span } from "../../time";
-import { sideOf } from "../planner/ebbSide";
+import { chosenSideOf } from "../planner/ebbSide";
 import { harborLeg, runningMs, wouldAvoidEbb } from "../planner/harbor";
 import { firstHourPastLimits } from "../planner/routeWeather";
 import {
@@ -157,7 +157,7 @@ export function findTurn(
   const bar = barAhead(inputs);
   const last = findLastEbb(bar, { start: now, end: first });
   const lastEbb = last && last.avoid;
-  const ebbSide = lastEbb && sideOf(lastEbb, inputs.voyage);
+  const ebbSide = lastEbb && chosenSideOf(lastEbb, inputs.voyage);
   if (last && ebbSide === "after" && last.waitEnd > first) {
     const firm = limits.filter(({ limit }) => limit !== "sunset");
     const { weatherLimit } = surveyForecast(inputs, outlook.way, last.waitEnd);

@@ -1,5 +1,5 @@
 import { type Region, REGIONS } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { uniqBy } from "es-toolkit/array";
 import type { Feed } from "./feed";
 import { settingsOfRun } from "./settings";
@@ -37,7 +37,7 @@ const FEEDS = [
  * The real feeds, each of which reads a region from the sources that its row names. Use one feed
  * for all the regions of a run, since it crops each file that they share to these regions.
  */
-export function realFeeds(regions: readonly Region[] = REGIONS.map(withMargin)): Feed[] {
+export function realFeeds(regions: readonly Region[] = REGIONS.map(widenRegion)): Feed[] {
   return FEEDS.map((create) => {
     let settingsFor = settingsOfRun(regions);
     const regionsRead = new Set<string>();

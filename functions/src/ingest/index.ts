@@ -1,5 +1,5 @@
 import type { Region } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { HOUR_MS } from "@core/time";
 import { FeedError, logFailure } from "../feeds/failure";
 import type { Feed, Product } from "../feeds/feed";
@@ -73,7 +73,7 @@ export async function ingestFeed(
 
   async function storeAll(feedStore: FeedStore) {
     for await (const product of feed.read({
-      region: withMargin(region),
+      region: widenRegion(region),
       now: clock.now(),
       stored: feedStore.products(),
     })) {

@@ -1,5 +1,5 @@
 import type { Region } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { DAY_MS, MINUTE_MS } from "@core/time";
 import type { MemoryOption } from "firebase-functions/options";
 import { onSchedule } from "firebase-functions/scheduler";
@@ -117,7 +117,7 @@ export async function runJob(platform: Platform, name: string, served = servedRe
 
   const { realFeeds } = await import("../feeds");
   const { ingestFeed, retireOtherRegions } = await import(".");
-  const feed = realFeeds(regions.map(withMargin)).find(({ id }) => id === feedId);
+  const feed = realFeeds(regions.map(widenRegion)).find(({ id }) => id === feedId);
   if (!feed) throw new Error(`There is no feed named ${feedId}.`);
 
   const runNumber = Math.floor(platform.clock.now() / (periodMinutes * MINUTE_MS));

@@ -4,7 +4,7 @@ import { boundsAround } from "@core/geo";
 import { regionAt, REGIONS } from "@core/geo/regions";
 import { dequantize } from "@core/ocean/layers";
 import { openSampler, openWeekSampler } from "@core/ocean/sampling";
-import { createTileOpener, regionIdsOver, withMargin } from "@core/ocean/tiles";
+import { createTileOpener, regionIdsOver, widenRegion } from "@core/ocean/tiles";
 import {
   lifeOf,
   packFrames,
@@ -50,7 +50,7 @@ async function ingestAround(seam, reach = 1) {
   const front = (at) => 22 + 1.5 * Math.tanh((at[along] - seam[along] - 0.01) / 0.04);
   const packed = [];
   for (const [side, regionId] of regionIdsOver(boundsAround([seam])).entries()) {
-    const fetched = withMargin(REGIONS.find(({ id }) => id === regionId)).bounds;
+    const fetched = widenRegion(REGIONS.find(({ id }) => id === regionId)).bounds;
     const bounds = {
       south: Math.max(fetched.south, seam.lat - reach - 0.25),
       west: Math.max(fetched.west, seam.lon - reach - 0.25),

@@ -1,5 +1,5 @@
 import { REGIONS } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { HOUR_MS } from "@core/time";
 import { readDapBinary, readDapText } from "@functions/feeds/formats/dap";
 import { axesOfMap, timesOf } from "@functions/feeds/formats/dataset";
@@ -37,7 +37,7 @@ it("GFS-Wave: reads the three wave trains of a whole file", async () => {
   for (const region of REGIONS.filter(({ sources }) => sources.waves === "wcoast.0p16")) {
     const whole = await readNewest(
       "waves-wcoast",
-      withMargin(region).bounds,
+      widenRegion(region).bounds,
       new Date(now).toJSON(),
     );
     const { south, west } = region.bounds;

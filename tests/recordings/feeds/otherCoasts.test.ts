@@ -1,7 +1,7 @@
 import { KNOTS_PER_MPS } from "@core/geo";
 import { valueAt } from "@core/geo/grid";
 import { REGIONS } from "@core/geo/regions";
-import { withMargin } from "@core/ocean/tiles";
+import { widenRegion } from "@core/ocean/tiles";
 import { expectGrid } from "@functions/feeds/checks";
 import { readGrib } from "@functions/feeds/formats/grib";
 import { splitRecords } from "@functions/feeds/formats/grib/sections";
@@ -65,7 +65,7 @@ describe("GFS-Wave", () => {
     const file = recorded("grib/gfswave-atlocn0p16-2023082318-f001.grib2");
     for (const { product } of splitRecords(file)) product.writeUInt32BE(84, 18);
     serve(/atlocn/, file);
-    return readNewest("waves-atlocn", withMargin(region).bounds, "2023-08-24T01:00Z");
+    return readNewest("waves-atlocn", widenRegion(region).bounds, "2023-08-24T01:00Z");
   }
 
   it("reads swell alone off Venice, and wind waves alone off Hatteras", async () => {
@@ -105,7 +105,7 @@ it.each([
 ])("MRMS: the %s grid holds the whole of each region that reads it", async (domain, file, step) => {
   const bytes = recorded(`mrms/${domain}-MRMS_MultiSensor_QPE_${file}`);
   const plane = await readGrib(file.endsWith(".gz") ? gunzipSync(bytes) : bytes)[0].unpack();
-  const regions = REGIONS.filter(({ sources }) => sources.radar === domain).map(withMargin);
+  const regions = REGIONS.filter(({ sources }) => sources.radar === domain).map(widenRegion);
   expect(regions).not.toEqual([]);
   for (const { bounds } of regions)
     expect(() => expectGrid(gridOf(plane, bounds), bounds, step)).not.toThrow();
