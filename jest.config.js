@@ -43,7 +43,8 @@ const PLAIN_CODE = `core/(?!render/flow/)|functions/|node_modules/(${ES_MODULES}
 const common = {
   roots: ["tests", "src", "core", "functions/src"].map((folder) => `<rootDir>/${folder}`),
   moduleNameMapper,
-  sandboxInjectedGlobals: ["Math"],
+  // Reading a global is slow in Jest's sandbox, and the loops over cells read these two.
+  sandboxInjectedGlobals: ["Math", "Number"],
 };
 
 const onNode = (displayName, folders) => ({

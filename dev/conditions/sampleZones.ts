@@ -1,11 +1,13 @@
 import { countryAt, type Port, PORTS } from "@core/chart";
-import { distanceNm, type LatLon } from "@core/geo";
+import { distanceNm, type LatLon, nearestOf } from "@core/geo";
 import { nearestRegion, REGIONS } from "@core/geo/regions";
 import type { MarineZone } from "@functions/conditions/services";
-import { minBy, uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
 
 /** The Weather Service has no zones in Canada's waters. */
 const ZONED_PORTS = PORTS.filter(({ country }) => country !== "CA");
+const ENTRANCES = ZONED_PORTS.map((port) => ({ ...port.entrance, port }));
 
 /** The first two letters of the zones off a port. */
 function marineAreaOf({ country, state, lat, lon }: Port): string {
@@ -38,10 +40,11 @@ function zonesOff(port: Port): { zone: MarineZone; reachNm: number }[] {
   ];
 }
 
-const zoneIdsOff = (port: Port) =>
+const zoneIdsOff = memoize((port: Port) =>
   zonesOff(port)
     .map(({ zone }) => zone.id)
-    .concat(port.nwsBarZone ?? []);
+    .concat(port.nwsBarZone ?? []),
+);
 
 export function sampleZoneIds(area: string): string[] {
   return uniq(ZONED_PORTS.filter((port) => marineAreaOf(port) === area).flatMap(zoneIdsOff));
@@ -55,8 +58,9 @@ export function portOfZone({ id }: MarineZone): Port {
 /** The zone at a point, by its range from the nearest port of the same country. */
 export function sampleZoneAt(point: LatLon): MarineZone | null {
   const country = countryAt(point);
-  const rangeNm = ({ entrance }: Port) => distanceNm(entrance, point);
-  const ports = ZONED_PORTS.filter((port) => port.country === country);
-  const port = minBy(ports, rangeNm);
-  return (port && zonesOff(port).find(({ reachNm }) => rangeNm(port) <= reachNm)?.zone) ?? null;
+  const entrances = ENTRANCES.filter(({ port }) => port.country === country);
+  const nearest = nearestOf(entrances, point);
+  if (!nearest) return null;
+  const rangeNm = distanceNm(nearest, point);
+  return zonesOff(nearest.port).find(({ reachNm }) => rangeNm <= reachNm)?.zone ?? null;
 }
