@@ -21,6 +21,7 @@ import { regionAt, REGIONS } from "@core/geo/regions";
 import { lerp } from "@core/util/math";
 import { viewAt } from "@tests/support/views";
 import { uniq } from "es-toolkit/array";
+import { range } from "es-toolkit/math";
 import fc from "fast-check";
 import { isPointInPolygon } from "geolib";
 
@@ -119,6 +120,24 @@ describe("land and sea", () => {
     expect(clear.length).toBeGreaterThan(50);
     expect(passed.filter((spot) => !isAtSea(spot))).toEqual([]);
   });
+
+  test.each([3, 7, 40])(
+    "a leg crosses land if one of its %i parts does, and only then",
+    (count) => {
+      const start = fc.record({ lat: between(48.2, 48.7), lon: between(-123.3, -122.7) });
+      const courses = fc.tuple(start.filter(isAtSea), between(0, 360));
+      const verdicts = fc
+        .sample(fc.noBias(courses), { seed: 1, numRuns: 400 })
+        .map(([from, bearing]) => {
+          const end = travel(from, bearing, 7);
+          const mark = (i) =>
+            at(lerp(from.lat, end.lat, i / count), lerp(from.lon, end.lon, i / count));
+          const byParts = range(count).some((i) => crossesLand(mark(i), mark(i + 1)));
+          return `${crossesLand(from, end)} ${byParts}`;
+        });
+      expect(uniq(verdicts).sort()).toEqual(["false false", "true true"]);
+    },
+  );
 });
 
 describe("contours", () => {

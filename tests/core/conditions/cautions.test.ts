@@ -190,6 +190,14 @@ describe("a place's forecast", () => {
     expect([last.swellHeight, beyond.windSpeed, beyond.waveHeight]).toEqual([null, null, null]);
   });
 
+  test("reads only the fields asked for, though their layer holds more", async () => {
+    const { hours } = await forecastNear(ocean, approachesTo(westport), NOW, {
+      span: { start: NOW, end: NOW },
+      fields: ["waveHeight"],
+    });
+    expect(hours).toMatchObject([{ waveHeight: expect.closeTo(2, 1), wavePeriod: null }]);
+  });
+
   test("for a point keeps that point's gaps", async () => {
     const { hours } = await forecastNear(ocean, [westport.entrance], NOW);
     expect(hours.every(({ waveHeight }) => waveHeight === null)).toBe(true);
