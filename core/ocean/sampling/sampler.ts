@@ -159,16 +159,13 @@ function readCell(
   const codeIn = (plane: number) => tile.codeAt(plane, cell.row % size, cell.col % size);
   const { bands } = LAYERS[frame.layerId];
   const { before, after, share } = stepsAround(frame, time);
-  const [first, second] = field.bands.map((band) => {
-    const codeAt = (step: number) => codeIn(step * bands.length + band);
-    return blendCodes(
-      field.ratedFor ? RATING_BAND : bands[band],
-      codeAt(before),
-      codeAt(after),
-      share,
-    );
-  });
-  const value = field.derive(first, second);
+  function read(band: number) {
+    const code = codeIn(before * bands.length + band);
+    const next = share === 0 ? code : codeIn(after * bands.length + band);
+    return blendCodes(field.ratedFor ? RATING_BAND : bands[band], code, next, share);
+  }
+  const first = read(field.bands[0]);
+  const value = field.derive(first, field.bands.length > 1 ? read(field.bands[1]) : NaN);
   if (Number.isNaN(value)) return null;
 
   if (frame.form === "steps") return { value, time: frame.sourceTime, source: frame.source };
