@@ -39,8 +39,8 @@ export function followTripProgress(): () => void {
   });
 }
 
-function saveProgress(tripId: string, { behind, atStop }: TripProgress): void {
-  Object.assign(tripProgressState, { tripId, behind: ref(behind), atStop });
+function saveProgress(tripId: string, { behind, ...places }: TripProgress): void {
+  Object.assign(tripProgressState, { tripId, behind: ref(behind), ...places });
 }
 
 export function useLastFish(): Target | null {

@@ -169,6 +169,7 @@ export const tripProgressState = storedAccountState(
     tripId: z.string().default(""),
     behind: z.array(latLonSchema).default(() => []),
     atStop: latLonSchema.nullable().default(null),
+    passing: latLonSchema.extend({ time: instantSchema }).nullable().default(null),
   }),
 );
 

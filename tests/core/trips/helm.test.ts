@@ -55,14 +55,30 @@ test("a radio call gives the boat, the position digit by digit, and the way from
   ]);
 });
 
-test("a stop is the target until the boat has been there and left, and a later one skips it", () => {
+describe("a trip's stops", () => {
   const stops = [0, 5, 10].map((nm) => travel(SPOT, 270, nm));
-  const targetsAlong = (...nms) => {
+  /** How many are behind at each position, a quarter of an hour apart. */
+  function behindAlong(...nms) {
     let progress = NO_PROGRESS;
-    return nms.map(
-      (nm) => (progress = updateProgress(stops, progress, travel(SPOT, 270, nm))).behind.length,
-    );
-  };
-  expect(targetsAlong(-3, -0.8, 0, 0.5, 2, 5, 7, 10, 7, 0)).toEqual([0, 0, 0, 0, 1, 1, 2, 2, 3, 3]);
-  expect(targetsAlong(-3, 4.5, 7)).toEqual([0, 1, 2]);
+    return nms.map((nm, index) => {
+      const fix = { ...travel(SPOT, 270, nm), time: (index * HOUR_MS) / 4 };
+      return (progress = updateProgress(stops, progress, fix)).behind.length;
+    });
+  }
+
+  test("are each the target until the boat has been there and left", () => {
+    expect(behindAlong(-3, -0.8, 0, 0.5, 2, 5, 7, 10, 7, 0)).toEqual([
+      0, 0, 0, 0, 1, 1, 2, 2, 3, 3,
+    ]);
+  });
+
+  test("are skipped by a stay at a later one", () => {
+    expect(behindAlong(-3, 4.5, 5, 5.2, 7)).toEqual([0, 0, 0, 1, 2]);
+  });
+
+  test("are not skipped by a run out past the later ones", () => {
+    expect(behindAlong(12, 10.7, 9.3, 7, 5.7, 4.3, 2, 0, 2, 5)).toEqual([
+      0, 0, 0, 0, 0, 0, 0, 0, 1, 1,
+    ]);
+  });
 });
