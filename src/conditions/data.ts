@@ -5,7 +5,7 @@ import { currentUid } from "@/services/session";
 import { accountPath, loadValue, onFile, saveValue } from "@/services/storedState";
 import { getMarineReport, getTides } from "@core/api/conditions";
 import type { Port } from "@core/chart";
-import { ageReport, type MarineReport, marineReportSchema } from "@core/conditions";
+import { ageReport, lastFetchedAt, type MarineReport, marineReportSchema } from "@core/conditions";
 import { currentStationOf, type TideTable, tideTableSchema } from "@core/conditions/tides";
 import { distanceNm, type LatLon, latLonSchema } from "@core/geo";
 import { DAY_MS, HOUR_MS } from "@core/time";
@@ -72,8 +72,11 @@ export async function cachedMarineReport(port: Port, point?: LatLon): Promise<Ma
   const reportsOf = (uid: string | null) => readCache(reportsPath(port, uid), cachedReportsSchema);
   const reports = [...((await reportsOf(currentUid())) ?? []), ...((await reportsOf(null)) ?? [])];
   if (reports.length === 0) return null;
-  // Every report covers its port, so the newest serves the port and any point with none of its own.
-  const own = point && reports.find((other) => isSameWaters(other.point, point));
+  // Every report covers its port, so the newest serves the port and any point with none as recent.
+  const ageOf = ({ report }: (typeof reports)[0]) =>
+    (lastFetchedAt(reports[0].report) ?? 0) - (lastFetchedAt(report) ?? 0);
+  const own =
+    point && reports.find((other) => isSameWaters(other.point, point) && ageOf(other) < HOUR_MS);
   const report = ageReport((own ?? reports[0]).report, currentTime());
   const { alerts } = report;
   if (!point || own || alerts.status === "unavailable") return report;

@@ -4,7 +4,7 @@ import { loadMarineReport, loadTides } from "@/conditions/data";
 import { openFreshOcean } from "@/ocean";
 import { listArea, oceanState, refreshManifest, versionsOf } from "@/ocean/manifest";
 import { noteAreaInUse } from "@/ocean/regionsInUse";
-import { hasTileFile, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
+import { hasTileFile, markUsed, readTileFile, writeTileFiles } from "@/ocean/tileFiles";
 import { downloadTiles, unzipTiles } from "@/ocean/tileLoader";
 import { homePort } from "@/preferences/ports";
 import { ensureReport } from "@/reports/writing";
@@ -106,14 +106,17 @@ async function fetchFramesFor(area: Bounds): Promise<Frame[]> {
 
 /**
  * The items that have no intact tile file. Each file is read, to find a corrupt one while there is
- * still a signal.
+ * still a signal. Those that are held are marked as used, or the rest could push them out of the cache.
  */
 async function missingOf<Item>(
   items: readonly Item[],
   idOf: (item: Item) => string,
 ): Promise<Item[]> {
   const missing = [];
-  for (const item of items) if (!(await readTileFile(idOf(item)))) missing.push(item);
+  for (const item of items) {
+    if (await readTileFile(idOf(item))) markUsed(idOf(item));
+    else missing.push(item);
+  }
   return missing;
 }
 

@@ -65,6 +65,18 @@ test("a kept report ages, and claims its alerts only for the waters that it was 
   expect(Buffer.concat([...phone.files.stored.values()]).toString()).not.toContain("46.91");
 });
 
+test("a point's old report gives way to a later one from elsewhere, with its warnings", async () => {
+  await loadMarineReport(WESTPORT, CANYON);
+  phone.now += 2 * DAY_MS;
+  const span = { start: phone.now, end: phone.now + DAY_MS };
+  const gale = { event: "Gale Warning", area: "", zoneIds: [], description: "", ...span };
+  server.handlers[getMarineReport.path] = () => quietReport(phone.now, { active: [gale] });
+  await loadMarineReport(WESTPORT);
+  expect((await cachedMarineReport(WESTPORT, CANYON)).alerts).toMatchObject({
+    data: { active: [{ event: "Gale Warning" }], isComplete: false },
+  });
+});
+
 test("the waters that one account looked up are kept for it alone", async () => {
   signInAs("ann");
   await loadMarineReport(WESTPORT, CANYON);
