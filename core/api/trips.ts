@@ -6,6 +6,7 @@ import { tripSchema, waypointSchema } from "../records";
 import { boatSchema } from "../records/boat";
 import { surfaceFieldSchema } from "../scoring/fishScore";
 import { myWaterSchema } from "../species";
+import { instantSchema } from "../time";
 import { MAX_MENTIONED_WAYPOINTS, tripRequestSchema } from "../trips/planner";
 import { questionSchema } from "../trips/planner/question";
 import { listOfKnown } from "../util/collections";
@@ -104,6 +105,8 @@ export const chatAboutTrip = defineEndpoint({
     earlier: z.array(turnSchema).max(MAX_EARLIER_TURNS).default([]),
     /** What "closer" and "farther" are measured against. */
     lastDestination: latLonSchema.nullable().default(null),
+    /** What "an hour later" is measured against. */
+    lastDeparture: instantSchema.nullish(),
     /** The proposed trip on screen, or null. Earlier versions leave it out. */
     proposalId: z.uuid().nullish(),
     /** The waypoints that the message may name, picked by the phone. Earlier versions send none. */

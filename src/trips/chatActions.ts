@@ -47,8 +47,12 @@ export function sendMessage(message: string, request: TripRequest, surface: Surf
     await loadRecords();
     const port = knownPort(request.portId);
     const waypoints = pickMentionedWaypoints(message, readRecords("waypoints"), port);
-    const context = { earlier, lastDestination, proposalId: readProposalId(), waypoints };
-    return callApi(chatAboutTrip, { ...planning, ...context, message });
+    const shown = {
+      lastDestination,
+      lastDeparture: proposal?.trip.departure,
+      proposalId: readProposalId(),
+    };
+    return callApi(chatAboutTrip, { ...planning, ...shown, earlier, waypoints, message });
   });
 }
 

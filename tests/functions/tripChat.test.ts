@@ -348,3 +348,11 @@ test.each([
 ])("a typed answer of %s is read as that", (answer, messages) => {
   expect(messages.map(parseYesOrNo)).toEqual(messages.map(() => answer));
 });
+
+test("a new hour keeps the day of the proposal on screen, which the model is told", async () => {
+  // Just after first light, so that the proposal is for the next morning.
+  const now = Date.parse("2027-08-14T06:15-07:00");
+  const lastDeparture = Date.parse("2027-08-15T09:15-07:00");
+  expect((await chat("at 6:45", { now, lastDeparture })).leaves).toBe("Sun 06:45");
+  expect(provider.requests.at(-1).input.current.departure).toBe("2027-08-15 09:15");
+});

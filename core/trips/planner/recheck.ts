@@ -39,7 +39,8 @@ export function recheckedTrip(stored: Trip, present: Present): Trip {
   const boat = present.boat ?? before.boat;
   // Past hours limit nothing, and a later forecast no longer covers them.
   const weather = weatherSince(present.weather, now);
-  const outing = { ...before, boat, tides, weather };
+  // Predictions do not go stale, so the trip's own stand in while none can be had.
+  const outing = { ...before, boat, tides: tides ?? before.tides, weather };
 
   const span = exposedSpan(trip, port);
   const hours = weather(span);

@@ -4,6 +4,7 @@ import { type Boat, isSameBoat } from "../../records/boat";
 import type { Trip } from "../../records/trip";
 import { knownPort } from "./request";
 import { isWholeForecast } from "./routeWeather";
+import { arrivingAt } from "./stops";
 import { type Outing, type Timetable, timetableFor } from "./timetable";
 import { replaceTimingCautions } from "./timingCautions";
 import { readOuting } from "./timingInputs";
@@ -52,7 +53,7 @@ export function applyTimetable(trip: Trip, outing: Outing, held?: Limit): Trip {
     ...trip,
     ...times,
     runOut: { ...runOut, worstHour },
-    stops: trip.stops.map((stop, index) => ({ ...stop, arrival: arrivals[index] })),
+    stops: trip.stops.map((stop, index) => arrivingAt(stop, arrivals[index])),
   };
 }
 

@@ -1,6 +1,6 @@
 import { maxBy } from "es-toolkit/array";
 import type { LegalAreas } from "../../chart";
-import { solunarPhaseAt } from "../../conditions/almanac";
+import { type SolunarPhase, solunarPhaseAt } from "../../conditions/almanac";
 import { forecastWindow } from "../../ocean/sampling";
 import type { Stop, TripPlan } from "../../records/trip";
 import type { Species } from "../../species";
@@ -47,7 +47,7 @@ export function describeStops(
     return {
       ...site.point,
       label,
-      reason: phase === "none" ? reason : `${reason} You arrive in a ${phase} feeding period.`,
+      reason: reason + feedingNote(phase),
       speciesId: site.species.id,
       score: surveyed === water ? score : null,
       ...(site.species.isMyWater && { isMyWater: true }),
@@ -55,6 +55,16 @@ export function describeStops(
       depthM: waterValueAt(site, "depth"),
     };
   });
+}
+
+const feedingNote = (phase: SolunarPhase) =>
+  phase === "none" ? "" : ` You arrive in a ${phase} feeding period.`;
+
+/** A stop with another time of arrival, which may lie in another feeding period. */
+export function arrivingAt(stop: Stop, arrival: number): Stop {
+  if (stop.isOwn || arrival === stop.arrival) return { ...stop, arrival };
+  const reason = stop.reason.replace(feedingNote("major"), "").replace(feedingNote("minor"), "");
+  return { ...stop, arrival, reason: reason + feedingNote(solunarPhaseAt(stop, arrival)) };
 }
 
 /** A stop that the skipper has placed. It is yet to be timed and scored. */

@@ -69,10 +69,12 @@ export function findTurnsAroundEbb(
   const { avoid, waitEnd } = ebb;
   const starts: Limit[] = [{ limit: "ebb", limitTime: avoid.start }, ...heldEbbs];
   const before = turnBefore(earliestLimit(starts), way);
-  if (waitEnd <= first.limitTime) return { avoid, before, after: turnBefore(first, way) };
   const time = avoid.end - runningMs(nearestNm, handling.cruiseKt);
+  const latest = waitEnd <= first.limitTime ? turnBefore(first, way) : null;
+  if (latest && latest.time >= time) return { avoid, before, after: latest };
   const inBy = time + dockRunMs(port, distanceNm, handling.cruiseKt) + TURN_MARGIN_MS;
-  if (findFirmLimits(waiting, inBy).some(({ limitTime }) => limitTime < inBy)) return null;
+  if (findFirmLimits(waiting, inBy).some(({ limitTime }) => limitTime < inBy))
+    return latest && { avoid, before, after: latest };
   return { avoid, before, after: { time, limit: "ebbEnd", limitTime: avoid.end } };
 }
 

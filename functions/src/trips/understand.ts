@@ -94,9 +94,12 @@ async function changeRequest(
     return speciesIds?.length ? { ...asked, speciesIds } : asked;
   }
   const named = speciesAt(before.portId);
+  // A new hour keeps the day on screen, even one that nobody asked for.
+  const isNewHour = intent.date === null && intent.time?.includes(":");
+  const shown = before.departure ?? (isNewHour ? (chat.lastDeparture ?? null) : null);
   const departure = instantSchema
     .nullable()
-    .safeParse(changeDeparture(before.departure, intent, knownPort(before.portId), now));
+    .safeParse(changeDeparture(shown, intent, knownPort(before.portId), now));
   // Models like to repeat what has not changed.
   const { place } = chat.request;
   const isSamePlace = place !== null && intent.place === placeName(place);
@@ -126,7 +129,7 @@ async function changeRequest(
   return intent.unclear ? askAbout(intent.unclear, request) : { request };
 }
 
-function inputFor({ request, earlier, message }: Chat, now: number): IntentInput {
+function inputFor({ request, lastDeparture, earlier, message }: Chat, now: number): IntentInput {
   const port = knownPort(request.portId);
   const local = (time: number, format: string) => localTime(time, port.timeZone).toFormat(format);
   return {
@@ -136,7 +139,10 @@ function inputFor({ request, earlier, message }: Chat, now: number): IntentInput
       port: port.name,
       place: request.place && placeName(request.place),
       fathomLine: request.lineLimit ? describeLineLimit(request.lineLimit) : null,
-      departure: local(request.departure ?? nextFirstLight(port, now), "yyyy-MM-dd HH:mm"),
+      departure: local(
+        lastDeparture ?? request.departure ?? nextFirstLight(port, now),
+        "yyyy-MM-dd HH:mm",
+      ),
     },
     earlier,
     message,

@@ -1,5 +1,6 @@
 import { bundledLegalAreas } from "@core/chart";
 import { UNAVAILABLE, WEATHER_FIELDS } from "@core/conditions";
+import { solunarPeriods } from "@core/conditions/almanac";
 import { DEFAULT_UNITS } from "@core/format/units";
 import { boundsAround } from "@core/geo";
 import { forecastWindow, openSampler } from "@core/ocean/sampling";
@@ -7,6 +8,7 @@ import { tripSchema } from "@core/records";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import {
   canRecheck,
+  describeLaterReturn,
   describeNews,
   hasTripWindow,
   recheckedTrip,
@@ -14,6 +16,7 @@ import {
 } from "@core/trips/planner";
 import { editedTrip } from "@core/trips/planner/rerouting";
 import { weatherAlong } from "@core/trips/planner/routeWeather";
+import { arrivingAt } from "@core/trips/planner/stops";
 import FORMAT_1 from "@tests/fixtures/format-1.json";
 import { tidesWithEbbAt } from "@tests/support/currents";
 import { quietReport } from "@tests/support/marine";
@@ -89,7 +92,7 @@ describe("the ebb", () => {
     });
 
   test("that grows past dusk does not keep out a boat that chose to be in after it by daylight", async () => {
-    const tides = tidesWithEbbAt(at(11.75), 3);
+    const tides = tidesWithEbbAt(at(11.5), 3);
     const trip = edit(await charted({ tides, ...seas(1) }), { ebbSide: "after" });
     expect(trip.ebbChoice).toMatchObject({ side: "after", after: { isDark: false } });
     const checked = await recheck(trip, { tides, boat: { ...BOAT, seaLimitM: 3 }, ...seas(2.5) });
@@ -113,6 +116,13 @@ describe("the ebb", () => {
     );
   });
 
+  test("that is waited out is still waited out after a check that finds no tides", async () => {
+    const trip = edit(await charted({ tides: tidesWithEbbAt(at(14), 4) }), { ebbSide: "after" });
+    const checked = await recheck(trip, { tides: null, now: at(3) });
+    expect(checked.turnForHome).toEqual(trip.turnForHome);
+    expect(checked.timingInputs.tides).not.toBeNull();
+  });
+
   test("that a bigger sea stretches over the departure closes the window, until the boat has left", async () => {
     const world = { tides: tidesWithEbbAt(at(-0.75), 3), boat: { ...BOAT, seaLimitM: 3 } };
     const trip = await charted({ ...world, ...seas(1) });
@@ -123,6 +133,21 @@ describe("the ebb", () => {
     expect(checked.betterDeparture).toBeGreaterThan(trip.departure);
     expect(hasTripWindow(await recheck(trip, { ...world, ...seas(2.5), now: at(3) }))).toBe(true);
   });
+});
+
+test("a limit that lifts by an hour is news for the people ashore", async () => {
+  const trip = await charted({ tides: null, wind: windFrom(9) });
+  expect(describeLaterReturn(trip, trip.runHome.end + HOUR_MS)).toMatch(/float plan/);
+});
+
+test("a stop names the feeding period of its arrival, whatever that becomes", async () => {
+  const [stop] = (await charted()).stops;
+  const { start } = solunarPeriods(stop, { start: NOW, end: at(24) }).find(
+    ({ phase }) => phase === "major",
+  );
+  const during = arrivingAt(stop, start + 1);
+  expect(during.reason.match(/You arrive.*/)[0]).toBe("You arrive in a major feeding period.");
+  expect(arrivingAt(during, start - HOUR_MS).reason).not.toMatch(/feeding/);
 });
 
 test("a stored trip holds its currents, so that a new ebb limit re-times it with no signal", async () => {

@@ -38,6 +38,16 @@ describe("an ebb that cuts the day", () => {
   // In this sea, a 4 kt ebb is over the limit for two hours either side of its peak.
   const dayAround = (hour, parts = {}) => dayWith({ tides: tidesWithEbbAt(at(hour), 4), ...parts });
 
+  test("that eases by daylight is not met from the nearest stop either", () => {
+    const parts = { approachesNm: [40, 33, 20], hopsNm: [8, 14] };
+    // The nearest stop is an hour from the bar, where the ebb eases at 19:00.
+    expect(dayAround(17, parts).ebbChoice).toMatchObject({
+      side: "before",
+      after: { turnTime: at(18) },
+    });
+    expect(dayAround(17, { approachesNm: [40], hopsNm: [] }).ebbChoice.side).toBe("after");
+  });
+
   test("at dusk has the boat home before it, unless the skipper waits it out", () => {
     const { turnForHome, fishingMs, ebbChoice } = dayAround(19);
     expect(turnForHome).toMatchObject({ limit: "ebb", limitTime: at(17) });
