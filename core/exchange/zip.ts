@@ -1,9 +1,9 @@
 // fflate reads a ZIP either whole from memory, or as a stream in which it finds the end of a photo by
 // searching for the next header. This reads the directory instead, and then one entry at a time.
 
-import { buf as crc32 } from "crc-32";
 import { range } from "es-toolkit/math";
 import { Inflate, strFromU8 } from "fflate";
+import { crc32 } from "../util/crc32";
 import { type BeforeStep, NONSTOP } from "../util/steps";
 import { ImportError, quoted } from "./refusals";
 

@@ -5,7 +5,8 @@ export const MAX_NOTE_LENGTH = 2000;
 const MAX_OTHER_TEXTS = 50;
 
 /** A record's id: a UUID, a track's UUID and a number for a chunk, or the uid for settings. */
-export const recordIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Not a record id");
+export const RECORD_ID = /^[A-Za-z0-9][\w-]{0,63}$/;
+export const recordIdSchema = z.string().regex(RECORD_ID, "Not a record id");
 
 /**
  * Matches half an emoji, left where a text was cut. Firestore would refuse the whole batch over

@@ -1,4 +1,5 @@
 export * from "./common";
+export { compileInSteps } from "./compiled";
 export * from "./kinds";
 export * from "./logged";
 export * from "./places";

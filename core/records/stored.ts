@@ -1,24 +1,10 @@
-import { once } from "es-toolkit/function";
-import { z } from "zod";
-import { tabulate } from "../util/collections";
-import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "./kinds";
+import type { z } from "zod";
+import { fastSchemaOf } from "./compiled";
+import type { RecordKind, RecordOf } from "./kinds";
 
 type Path = readonly PropertyKey[];
-type Schemas = { [Kind in RecordKind]: z.ZodType<RecordOf<Kind>> };
 
 const MAX_OMISSIONS = 100;
-
-// Every record is parsed at each launch. A compiled schema is faster, but compiling one takes a phone
-// about 40 ms, which only a kind with hundreds of records repays.
-const COMPILE_AFTER = 500;
-const parseCounts = tabulate(RECORD_KINDS, () => 0);
-const COMPILED = tabulate(RECORD_KINDS, (kind) => once(() => z.compile(RECORD_SCHEMAS[kind]))) as {
-  [Kind in RecordKind]: () => Schemas[Kind];
-};
-
-function schemaOf<Kind extends RecordKind>(kind: Kind): Schemas[Kind] {
-  return ++parseCounts[kind] > COMPILE_AFTER ? COMPILED[kind]() : (RECORD_SCHEMAS as Schemas)[kind];
-}
 
 /**
  * Reads a stored record, which a newer version may have written. Fields that this one does not know
@@ -30,7 +16,7 @@ export function parseStoredRecord<Kind extends RecordKind>(
 ): RecordOf<Kind> | null {
   let fields = stored;
   for (let omissions = 0; omissions < MAX_OMISSIONS; omissions++) {
-    const { data, error } = schemaOf(kind).safeParse(fields);
+    const { data, error } = fastSchemaOf(kind).safeParse(fields);
     if (!error) return data;
     const path = unknownPathOf(kind, error.issues[0]);
     const next = path ? withGapAt(fields, path) : fields;

@@ -62,8 +62,12 @@ export function askForCopy(entry: Entry | null): Entry | null {
 /** The record as the app shows it, or null if this version cannot read it. */
 export function viewOf<Kind extends RecordKind>(kind: Kind, entry: Entry): Stored<Kind> | null {
   const record = parseStoredRecord(kind, fieldsOf(kind, entry));
-  const syncState = isUnsynced(entry) ? "local" : "synced";
-  return record && { ...record, syncState, rejection: entry.rejection };
+  const marks: SyncMarks = {
+    syncState: isUnsynced(entry) ? "local" : "synced",
+    rejection: entry.rejection,
+  };
+  // The schema has made a copy already.
+  return record && Object.assign(record, marks);
 }
 
 /** The last copy that came from the server, or undefined for a record that it has never confirmed. */

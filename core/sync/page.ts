@@ -24,12 +24,18 @@ export interface Line {
 export class Page {
   constructor(
     readonly key: string,
-    readonly lines = new Map<string, Line>(),
+    public lines = new Map<string, Line>(),
     public size = 0,
   ) {}
 
   copy(): Page {
     return new Page(this.key, new Map(this.lines), this.size);
+  }
+
+  /** Takes the lines of a copy that has been saved. */
+  become({ lines, size }: Page): void {
+    this.lines = lines;
+    this.size = size;
   }
 
   put(id: string, line: Line | null): void {
@@ -42,14 +48,15 @@ export class Page {
   parse(stored: string): boolean {
     const rows = stored.trimEnd().split("\n");
     for (const row of rows) {
-      const [head, id, revision] = LINE.exec(row) ?? [];
-      if (head) this.put(id, { revision: Number(revision), text: row.slice(head.length) });
+      const head = LINE.exec(row);
+      if (head) this.put(head[1], { revision: Number(head[2]), text: row.slice(head[0].length) });
     }
     return rows.pop() === LAST_LINE && this.lines.size === rows.length;
   }
 
   toPair(): [string, string] {
-    const rows = [...this.lines].map(([id, { revision, text }]) => `${id}\t${revision}\t${text}`);
+    const rows: string[] = [];
+    this.lines.forEach(({ revision, text }, id) => rows.push(`${id}\t${revision}\t${text}`));
     return [this.key, padPastInline([...rows, LAST_LINE].join("\n"))];
   }
 }

@@ -1,4 +1,5 @@
 import { chunk } from "es-toolkit/array";
+import { IdMap, IdNumbers } from "./idMaps";
 import { type Line, Page } from "./page";
 
 /** The part of AsyncStorage that is used. */
@@ -33,8 +34,9 @@ interface Options {
 /** One kind's records as texts by id, stored in pages of bounded size. Takes one write at a time. */
 export class PagedTexts {
   private readonly pages = new Map<string, Page>();
-  /** The key of each record's page. */
-  private readonly pageKeys = new Map<string, string>();
+  private readonly numbers = new IdNumbers();
+  /** The page that each record was last on. */
+  private readonly homes = new IdMap<Page>(this.numbers);
   private readonly damagedKeys: string[] = [];
   /** The key of the page that takes new records. */
   private fillingKey = "";
@@ -43,9 +45,10 @@ export class PagedTexts {
 
   constructor(private readonly options: Options) {}
 
+  /** The id of every record, and of any that has been removed since the pages were opened. */
   async ids(): Promise<string[]> {
     await this.open();
-    return [...this.pageKeys.keys()].filter((id) => this.lineOf(id));
+    return this.numbers.ids.slice();
   }
 
   /** Reads the pages once. After a failure, the next call tries again. */
@@ -67,7 +70,7 @@ export class PagedTexts {
     const drafts = new Map<string, Page>();
     const leaving: [id: string, key: string][] = [];
     for (const [id, text] of texts) {
-      const pageKey = this.lineOf(id) && this.pageKeys.get(id);
+      const pageKey = this.lineOf(id) && this.homes.get(id)?.key;
       const stays = pageKey && text !== null && this.hasRoom(drafts, pageKey, text);
       if (pageKey && !stays) leaving.push([id, pageKey]);
       if (text === null) continue;
@@ -96,7 +99,7 @@ export class PagedTexts {
     this.fillingKey = "";
     for (const { key, lines } of singles) {
       for (const [id, { text }] of lines) {
-        if (this.pageKeys.get(id) === key) this.fillingPage(drafts).put(id, { revision, text });
+        if (this.homes.get(id)?.key === key) this.fillingPage(drafts).put(id, { revision, text });
       }
     }
     // In one call, since until the old keys are gone each call rewrites all of them.
@@ -110,7 +113,7 @@ export class PagedTexts {
     }
     for (const page of packed) this.index(page);
     await storage.multiRemove(singles.map(({ key }) => key));
-    for (const { key } of singles) this.pages.delete(key);
+    for (const { key } of singles) this.drop(key);
   }
 
   private isSingle(key: string): boolean {
@@ -118,7 +121,7 @@ export class PagedTexts {
   }
 
   private lineOf(id: string): Line | undefined {
-    return this.pages.get(this.pageKeys.get(id) ?? "")?.lines.get(id);
+    return this.homes.get(id)?.lines.get(id);
   }
 
   private hasRoom(drafts: Map<string, Page>, key: string, text: string): boolean {
@@ -151,17 +154,24 @@ export class PagedTexts {
         this.index(page);
       } else {
         await storage.multiRemove([page.key]);
-        this.pages.delete(page.key);
+        this.drop(page.key);
       }
     }
   }
 
-  private index(page: Page): void {
+  private index(stored: Page): void {
+    const page = this.pages.get(stored.key) ?? stored;
+    page.become(stored);
     this.pages.set(page.key, page);
-    for (const [id, { revision }] of page.lines) {
-      if (revision >= (this.lineOf(id)?.revision ?? 0)) this.pageKeys.set(id, page.key);
-      this.revision = Math.max(this.revision, revision);
-    }
+    page.lines.forEach(({ revision }, id) => {
+      if (revision >= (this.lineOf(id)?.revision ?? 0)) this.homes.put(this.numbers.add(id), page);
+      if (revision > this.revision) this.revision = revision;
+    });
+  }
+
+  private drop(key: string): void {
+    this.pages.get(key)?.become(new Page(key));
+    this.pages.delete(key);
   }
 
   private async readPages(): Promise<void> {

@@ -12,7 +12,7 @@ import {
   type Version,
   versionSchema,
 } from "../api/sync";
-import { recordIdSchema, type RecordKind, type TrackPoint, trackPointSchema } from "../records";
+import { compileInSteps, type RecordKind, type TrackPoint, trackPointSchema } from "../records";
 import { fromStoredText, toStoredText } from "../records/formatVersion";
 import { type Entry, entrySchema } from "./entry";
 import { padPastInline } from "./page";
@@ -46,6 +46,9 @@ export interface EntryWrite extends AnyAddress {
   isNew?: boolean;
 }
 
+/** How many entries repay compiling their schema. */
+const MANY_ENTRIES = 1000;
+const compiledEntrySchema = once(() => z.compile(entrySchema));
 const pointsSchema = once(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -70,8 +73,9 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
    * Lets the screen render during a long read. A native call does that, and unlike a timer it
    * also returns in the background.
    */
-  const yieldTurn = () => storage.multiGet([cursorKey]);
+  const yieldTurn = async () => void (await storage.multiGet([cursorKey]));
 
+  let entryReader = entrySchema;
   const kinds = new Map<string, PagedTexts>();
   function textsOf(kind: string): PagedTexts {
     const texts =
@@ -94,17 +98,21 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
     folderOf,
     removeAttachments: (id: string) => files.removeFolder(folderOf(id)),
 
-    async listIds(kind: RecordKind): Promise<string[]> {
-      const ids = await textsOf(kind).ids();
-      if (ids.length > 0) await yieldTurn();
-      return ids.filter((id) => recordIdSchema.safeParse(id).success);
+    listIds: (kind: RecordKind) => textsOf(kind).ids(),
+
+    /** Gets ready to read this many records quickly, in steps between which the screen renders. */
+    async prepareFor(kind: RecordKind, count: number): Promise<void> {
+      await compileInSteps(kind, count, yieldTurn);
+      if (count < MANY_ENTRIES) return;
+      await yieldTurn();
+      entryReader = compiledEntrySchema();
     },
 
     async read(addresses: readonly AnyAddress[]): Promise<Found[]> {
       for (const kind of kindsAmong(addresses)) await textsOf(kind).open();
       return addresses.map(({ kind, id }) => {
         const text = textsOf(kind).get(id);
-        return text === null ? null : (decode(text, entrySchema) ?? UNREADABLE);
+        return text === null ? null : (decode(text, entryReader) ?? UNREADABLE);
       });
     },
 

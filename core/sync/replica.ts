@@ -1,14 +1,14 @@
 import { chunk } from "es-toolkit/array";
 import pLimit from "p-limit";
 import type { Address } from "../api/sync";
-import { RECORD_KINDS, type RecordKind } from "../records";
+import { RECORD_ID, RECORD_KINDS, type RecordKind } from "../records";
 import { tabulate } from "../util/collections";
 import type { Entry } from "./entry";
 import type { EntryWrite, RecordStorage } from "./recordStorage";
 import { RecordTable } from "./table";
 
 /** How many records are read or written at once: few enough not to hold up the screen or a catch. */
-const BATCH = { read: 100, write: 200 };
+const BATCH = { read: 200, write: 200 };
 
 /** A change to one record's entry. */
 export interface Revision extends Address, Pick<EntryWrite, "isNew"> {
@@ -58,9 +58,11 @@ export class Replica {
   private async readAll(): Promise<void> {
     for (const kind of RECORD_KINDS) {
       const ids = await this.recordStorage.listIds(kind);
+      await this.recordStorage.prepareFor(kind, ids.length);
       for (const batch of chunk(ids, BATCH.read)) {
         await this.recordStorage.yieldTurn();
-        await this.readMissing(batch.map((id) => ({ kind, id })));
+        const recordIds = batch.filter((id) => RECORD_ID.test(id));
+        await this.readMissing(recordIds.map((id) => ({ kind, id })));
       }
       if (ids.length > 0) this.onChange();
     }

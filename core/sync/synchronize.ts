@@ -67,7 +67,7 @@ async function startOver(replica: Replica): Promise<Progress> {
   const revise = (entry: Entry | null): Entry | null =>
     entry && lastServerCopy(entry) ? { ...entry, mustResend: true, rejection: undefined } : entry;
   for (const kind of RECORD_KINDS) {
-    const ids = [...replica.tables[kind].entries.keys()];
+    const ids = replica.tables[kind].entries.keys();
     await replica.commitInBatches(ids.map((id) => ({ kind, id, revise })));
   }
   await replica.onServerRestored();

@@ -1,23 +1,25 @@
 import type { RecordKind } from "../records";
 import { type Entry, isGone, isUnsynced, type Stored, viewOf } from "./entry";
+import { IdMap, IdNumbers, IdSet } from "./idMaps";
 import { type Found, UNREADABLE } from "./recordStorage";
 
 /** One kind's records in memory, indexed so that no save or sync has to look through them all. */
 export class RecordTable<Kind extends RecordKind> {
-  readonly entries = new Map<string, Entry>();
-  readonly records = new Map<string, Stored<Kind>>();
+  private readonly numbers = new IdNumbers();
+  readonly entries = new IdMap<Entry>(this.numbers);
+  readonly records = new IdMap<Stored<Kind>>(this.numbers);
   /** The ids of records with a change to send, or whose copy must be fetched. */
-  readonly queued = new Set<string>();
-  readonly unsynced = new Set<string>();
-  readonly rejected = new Set<string>();
-  readonly unreadable = new Set<string>();
+  readonly queued = new IdSet(this.numbers);
+  readonly unsynced = new IdSet(this.numbers);
+  readonly rejected = new IdSet(this.numbers);
+  readonly unreadable = new IdSet(this.numbers);
   private listed: Stored<Kind>[] | null = null;
 
   constructor(private readonly kind: Kind) {}
 
   /** All records. It returns the same array until one changes. */
   list(): readonly Stored<Kind>[] {
-    return (this.listed ??= [...this.records.values()]);
+    return (this.listed ??= this.records.values());
   }
 
   has(id: string): boolean {
@@ -28,19 +30,17 @@ export class RecordTable<Kind extends RecordKind> {
     const entry = found === UNREADABLE ? null : found;
     const isDeleted = entry !== null && isGone(entry);
     const record = entry && !isDeleted ? viewOf(this.kind, entry) : null;
-    if (entry) this.entries.set(id, entry);
-    else this.entries.delete(id);
-    if (record) this.records.set(id, record);
-    else this.records.delete(id);
+    const number = this.numbers.add(id);
+    this.entries.put(number, entry);
+    this.records.put(number, record);
     this.listed = null;
 
-    const mark = (set: Set<string>, isIn: boolean) => (isIn ? set.add(id) : set.delete(id));
     const hasChanges = entry !== null && isUnsynced(entry);
     const isRejected = entry?.rejection !== undefined;
     const needsCopy = found === UNREADABLE || entry?.isUnconfirmed === true;
-    mark(this.unsynced, hasChanges);
-    mark(this.rejected, isRejected);
-    mark(this.queued, (hasChanges || needsCopy) && !isRejected);
-    mark(this.unreadable, found !== null && !record && !isDeleted);
+    this.unsynced.put(number, hasChanges);
+    this.rejected.put(number, isRejected);
+    this.queued.put(number, (hasChanges || needsCopy) && !isRejected);
+    this.unreadable.put(number, found !== null && !record && !isDeleted);
   }
 }
