@@ -1,7 +1,7 @@
-import { sum, sumBy } from "es-toolkit/math";
+import { sum } from "es-toolkit/math";
 import Papa from "papaparse";
 import { counted } from "../format/units";
-import type { BeforeStep } from "../util/steps";
+import { type BeforeStep, mapInSteps, phaseOf } from "../util/steps";
 import { ImportError } from "./refusals";
 
 export interface CsvRow {
@@ -17,6 +17,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** How many rows are looked at to choose a delimiter or a table's columns. */
 const SAMPLE_ROWS = 100;
 const SAMPLE_LENGTH = 50_000;
+const MEASURED_PER_STEP = 5;
 const LENGTH_PER_STEP = 8192;
 const MAX_ROWS = 200_000;
 export const MAX_COLUMNS = 250;
@@ -27,7 +28,8 @@ export async function splitRows(
   measures: readonly RowMeasure[],
   beforeStep: BeforeStep,
 ) {
-  const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH), measures);
+  const atStart = phaseOf(beforeStep, 0, 0);
+  const delimiter = await chooseDelimiter(text.slice(0, SAMPLE_LENGTH), measures, atStart);
   return { rows: await parseRows(text.replace(/^"?sep=.*/, ""), delimiter, beforeStep), delimiter };
 }
 
@@ -41,14 +43,20 @@ export function joinUnitsRow(headings: readonly string[], units: readonly string
   );
 }
 
-function chooseDelimiter(text: string, measures: readonly RowMeasure[]): string {
-  const samples = DELIMITERS.map((delimiter) =>
+async function chooseDelimiter(
+  text: string,
+  measures: readonly RowMeasure[],
+  beforeStep: BeforeStep,
+) {
+  const samples = await mapInSteps(DELIMITERS, 1, beforeStep, (delimiter) =>
     Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROWS }).data.map((cells) =>
       cells.slice(0, MAX_COLUMNS).map(tidy),
     ),
   );
   for (const measure of measures) {
-    const scores = samples.map((sample) => sumBy(sample, measure));
+    const scores = [];
+    for (const sample of samples)
+      scores.push(sum(await mapInSteps(sample, MEASURED_PER_STEP, beforeStep, measure)));
     if (sum(scores) > 0) return DELIMITERS[scores.indexOf(Math.max(...scores))];
   }
   return DELIMITERS[0];

@@ -43,56 +43,83 @@ export async function parseXml(
   return builder.end();
 }
 
-/** saxen refuses a tag such as `<ogr:Año>`, in which a GIS exports a column. No such tag is read. */
-const ACCENTED_TAG = /<\/?[\w:.-]*[^\0-\x7F][^\s/<>]*(?=\s*\/?>|\s+[\w:]+=["'])/g;
-const toAscii = (tag: string) => tag.replace(/[^\0-\x7F]/g, "_");
+/** What a tag's name means. A file repeats a few of them many thousands of times. */
+interface Tag {
+  name: string;
+  opening: string;
+  reader?: ElementReader;
+}
 
 function createTreeBuilder(chooseReaders: ChooseReaders) {
   const top = newElement("", 1, "");
-  const path = [top];
+  /** The open elements, and the tag of each. */
+  const [path, pathTags] = [[top], [] as Tag[]];
+  const tags = new Map<string, Tag>();
   const cursor = new XmlCursor();
   const longWork: LongWork[] = [];
   let current = top;
   let depth = 0;
   let readers = new Map<string, ElementReader>();
+  let isAfterChild = false;
   let stalledPieces = 0;
 
   function refuse(cause: string): never {
     throw new ImportError(`This file is damaged or cut short, at line ${cursor.line}: ${cause}.`);
   }
-  function addAttribute(name: string, value: string) {
-    (current.attributes ??= []).push(newElement(name, cursor.line, value));
+  function learnTag(written: string): Tag {
+    const name = withoutPrefix(written);
+    const tag = { name, opening: `<${written}`, reader: readers.get(name) };
+    tags.set(written, tag);
+    return tag;
   }
-  function open(tag: string) {
-    cursor.pass("<" + tag);
+  function addAttribute(written: string, value: string) {
+    const { name } = tags.get(written) ?? learnTag(written);
+    const attribute = newElement(name, cursor.line, value);
+    attribute.previous = current.lastAttribute;
+    current.lastAttribute = attribute;
+  }
+  function open(written: string) {
+    if (depth === 0) {
+      readers = new Map(Object.entries(chooseReaders(withoutPrefix(written))));
+      tags.clear();
+    }
+    const tag = tags.get(written) ?? learnTag(written);
+    const mayHaveAttributes = cursor.pass(tag.opening);
     stalledPieces = 0;
-    current = path[++depth] = newElement(tag, cursor.line, "");
+    isAfterChild = false;
+    current = path[++depth] = newElement(tag.name, cursor.line, "");
+    pathTags[depth] = tag;
     if (depth > MAX_DEPTH) refuse(`it is nested over ${MAX_DEPTH} deep`);
-    if (depth === 1) readers = new Map(Object.entries(chooseReaders(current.name)));
-    while (cursor.passAttribute(addAttribute));
+    if (mayHaveAttributes) while (cursor.passAttribute(addAttribute));
   }
   function close() {
     const element = current;
+    const reader = pathTags[depth].reader;
     current = path[--depth];
-    const children = (current.children ??= []);
-    const reader = readers.get(element.name);
-    if (!reader || reader.within?.includes(current.name) === false)
-      return void children.push(element);
-    const work = reader.read(element, current);
-    if (work) longWork.push(work);
+    isAfterChild = true;
+    if (reader && (!reader.within || reader.within.includes(current.name))) {
+      const work = reader.read(element, current);
+      if (work) longWork.push(work);
+    } else {
+      element.previous = current.lastChild;
+      current.lastChild = element;
+    }
   }
 
   const parser = new Parser()
     .on("openTag", open)
     .on("closeTag", close)
     .on("text", (text) => {
-      if (!current.children || text.trim()) current.text += text;
+      if (!isAfterChild || text.trim()) current.text += text;
     })
-    .on("cdata", (text) => {
-      cursor.pass("<![CDATA[", text.length);
-      current.text += text.replace(/&/g, "&amp;");
+    .on("cdata", ({ length }) => {
+      cursor.pass("<![CDATA[");
+      current.text += cursor.take(length).replace(/&/g, "&amp;");
     })
-    .on("comment", (text) => cursor.pass("<!--", text.length))
+    .on("comment", ({ length }) => {
+      cursor.pass("<!--");
+      cursor.take(length);
+    })
     .on("attention", (text) => text.includes("<!ENTITY") && refuse("it defines its own entities"))
     .on("error", ({ message }) => refuse(message));
 
@@ -100,9 +127,7 @@ function createTreeBuilder(chooseReaders: ChooseReaders) {
     /** Parses more of the text, and returns the long work that its elements gave. */
     write(text: string): LongWork[] {
       if (++stalledPieces > MAX_STALLED_PIECES) refuse("a comment or text runs on for megabytes");
-      const plain = text.replace(ACCENTED_TAG, toAscii);
-      cursor.append(plain);
-      parser.write(plain);
+      parser.write(cursor.append(text));
       return longWork.splice(0);
     },
     end(): Element {
@@ -112,8 +137,8 @@ function createTreeBuilder(chooseReaders: ChooseReaders) {
   };
 }
 
-function newElement(tag: string, line: number, text: string): Element {
-  const colon = tag.indexOf(":");
-  const name = colon < 0 ? tag : tag.slice(colon + 1);
-  return { name, line, text, attributes: undefined, children: undefined };
+const withoutPrefix = (name: string) => name.slice(name.indexOf(":") + 1);
+
+function newElement(name: string, line: number, text: string): Element {
+  return { name, line, text, lastAttribute: null, lastChild: null, previous: null };
 }

@@ -18,6 +18,8 @@ const IN_PLACEMARK = ["Placemark", "MultiGeometry", "MultiTrack"];
 const TUPLES_PER_STEP = 200;
 /** One position. KML allows no space beside a comma, but Google Earth takes one, so people write it. */
 const TUPLE = /\S[^\s,]*(?:\s*,\s*[^\s,]*)*/g;
+/** A text that is one whole position, with its longitude and its latitude. */
+const ONE_TUPLE = /^([^\s,]+)\s*,\s*([^\s,]*)(?:\s*,\s*[^\s,]*)?$/;
 
 function noShapes(): { spots: LatLon[]; lines: Element[]; segments: MarkPoint[][] } {
   return { spots: [], lines: [], segments: [] };
@@ -41,7 +43,8 @@ export function kmlReaders(marks: Marks): Record<string, ElementReader> {
     const note = noteOf(placemark);
     const stamp = childOf(placemark, "TimeStamp");
     const time = stamp && readTime(textOf(stamp, "when"));
-    spots.forEach(({ lat, lon }) => marks.waypoints.push({ lat, lon, name, note, time }));
+    for (let index = 0; index < spots.length; index++)
+      marks.waypoints.push({ lat: spots[index].lat, lon: spots[index].lon, name, note, time });
     if (segments.length > 0) marks.tracks.push({ name, segments });
     if (lines.length > 0)
       return (beforeStep: BeforeStep) => addLines(lines, { name, note }, beforeStep);
@@ -126,7 +129,10 @@ function noteOf(placemark: Element): string | undefined {
 
 function readPoint(point: Element): LatLon {
   const coordinates = childOf(point, "coordinates");
-  const tuples = coordinates && textOf(coordinates)?.match(TUPLE);
+  const text = coordinates && textOf(coordinates);
+  const whole = text && ONE_TUPLE.exec(text);
+  if (whole) return positionIn(coordinates, whole[2], whole[1]);
+  const tuples = text?.match(TUPLE);
   if (coordinates && tuples?.length === 1) return readTuple(tuples[0].split(","), coordinates);
   throw new ImportError(`Line ${point.line}: A point needs exactly one position.`);
 }

@@ -2,14 +2,15 @@ import { sumBy } from "es-toolkit/math";
 import { counted } from "../format/units";
 import type { LatLon } from "../geo";
 import { type BeforeStep, NONSTOP, partOf, phaseOf } from "../util/steps";
+import { type ByteSource, sourceOfBytes } from "./byteSource";
 import { type Marks, MAX_SHAPES, MAX_WAYPOINTS, noMarks } from "./marks";
 import { parseXml } from "./parseXml";
 import { checkFileSize, ImportError, quoted } from "./refusals";
 import { readCsv } from "./readCsv";
 import { gpxReaders } from "./readGpx";
 import { kmlReaders } from "./readKml";
-import { cutPiece, type FileContent, readInPieces } from "./textPieces";
-import { isZip, openZip, sourceOfBytes } from "./zip";
+import { type FileContent, pieceReader, readText, sizeOf } from "./textPieces";
+import { isZip, openZip } from "./zip";
 
 const XML_TYPES = ["gpx", "kml", "kmz", "xml"];
 const TABLE_TYPES = ["csv", "tsv", "txt", ""];
@@ -23,33 +24,33 @@ const KML_NAME = /(^|\/)(?!\._)[^/]*\.kml$/i;
  */
 export async function readMarks(
   fileName: string,
-  content: FileContent,
+  file: FileContent | Uint8Array,
   near?: LatLon,
   beforeStep = NONSTOP,
 ): Promise<Marks> {
-  checkFileSize(content.length);
+  const content = typeof file === "string" || "read" in file ? file : sourceOfBytes(file);
+  checkFileSize(sizeOf(content));
   const type = /\.([a-z]\w*)$/i.exec(fileName.trim())?.[1].toLowerCase() ?? "";
   if (![...XML_TYPES, ...TABLE_TYPES].includes(type)) {
     throw new ImportError(`Blueseam cannot read ${quoted(`.${type}`)} files. ${adviceFor(type)}`);
   }
-  if (typeof content !== "string" && isZip(content))
+  if (typeof content !== "string" && (await isZip(content)))
     return checked(await readKmz(content, beforeStep));
 
   // Trimming also drops a byte order mark.
-  const { piece, end } = cutPiece(content, 0);
-  const opening = piece.trimStart();
-  if (opening === "" && end >= content.length) throw new ImportError("This file is empty.");
+  const nextPiece = pieceReader(content);
+  const opening = (await nextPiece())?.trimStart() ?? "";
+  if (opening === "" && (await nextPiece()) === null) throw new ImportError("This file is empty.");
   if (XML_TYPES.includes(type) || opening.startsWith("<"))
     return checked(await addXml(noMarks(), content, beforeStep));
 
-  let text = "";
-  await readInPieces(content, phaseOf(beforeStep, 0, 0), (next) => (text += next));
+  const text = await readText(content, phaseOf(beforeStep, 0, 0));
   return checked(await readCsv(text.replace(/^\uFEFF/, ""), near, beforeStep));
 }
 
 /** Reads every KML file in a KMZ, which is a ZIP archive. Its images stay packed. */
-async function readKmz(bytes: Uint8Array, beforeStep: BeforeStep): Promise<Marks> {
-  const entries = await openZip(sourceOfBytes(bytes));
+async function readKmz(source: ByteSource, beforeStep: BeforeStep): Promise<Marks> {
+  const entries = await openZip(source, phaseOf(beforeStep, 0, 0));
   const files = [...entries.values()].filter(({ name }) => KML_NAME.test(name));
   if (files.length === 0)
     throw new ImportError("This archive holds no KML. Export your marks as GPX, KML or CSV.");
@@ -58,7 +59,8 @@ async function readKmz(bytes: Uint8Array, beforeStep: BeforeStep): Promise<Marks
   const marks = noMarks();
   for (const [index, file] of files.entries()) {
     const inFile = partOf(beforeStep, index, files.length);
-    await addXml(marks, await file.read(phaseOf(inFile, 0, 0.25)), phaseOf(inFile, 0.25, 1));
+    const bytes = await file.read(phaseOf(inFile, 0, 0.25));
+    await addXml(marks, sourceOfBytes(bytes), phaseOf(inFile, 0.25, 1));
   }
   return marks;
 }

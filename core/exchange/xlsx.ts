@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit/math";
 import { DAY_MS } from "../time";
 import { type BeforeStep, phaseOf } from "../util/steps";
+import { sourceOfBytes } from "./byteSource";
 import { type CsvRow, MAX_COLUMNS } from "./csvRows";
 import { type ElementReader, parseXml } from "./parseXml";
 import { checkFileSize, ImportError } from "./refusals";
@@ -42,7 +43,11 @@ export async function readXlsx(entries: ReadonlyMap<string, ZipEntry>, beforeSte
     unread.delete(`xl/${path}`);
     const inPart = phaseOf(beforeStep, sizeRead / size, (sizeRead += entry?.size ?? 0) / size);
     const bytes = await entry?.read(phaseOf(inPart, 0, 0.2));
-    return parseXml(bytes ?? "<absent/>", phaseOf(inPart, 0.2, 1), () => readers);
+    return parseXml(
+      bytes ? sourceOfBytes(bytes) : "<absent/>",
+      phaseOf(inPart, 0.2, 1),
+      () => readers,
+    );
   }
 
   const [workbook] = childrenOf(await readPart("workbook.xml"), "workbook");

@@ -5,26 +5,34 @@ import { DAY_MS, LAST_INSTANT } from "../time";
 import { placeRefusal } from "./marks";
 import { quoted } from "./refusals";
 
-/** A parsed XML element, or one of its attributes. */
+/**
+ * A parsed XML element, or one of its attributes. Its children and its attributes are each linked
+ * from the last to the first, which costs a phone less than an array for every element.
+ */
 export interface Element {
   /** Without its namespace prefix. */
   name: string;
   line: number;
   /** Its own text as written, with entities. */
   text: string;
-  attributes?: Element[];
-  children?: Element[];
+  lastAttribute: Element | null;
+  lastChild: Element | null;
+  previous: Element | null;
 }
 
 /** A mark's id rests on its name, so decoding more entities would import some marks a second time. */
 const entities = new EntityDecoder({ namedEntities: { ...COMMON_HTML, ...CURRENCY } });
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)?(?:Z|([-+]\d\d):?(\d\d))?$/;
-/** The spelling that nearly every plotter uses, which `Date.parse` takes as it is. */
-const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d\d\d)?Z$/;
+/** Nearly every plotter writes "2027-08-14T13:00:00Z", perhaps with milliseconds, which `Date.parse` takes. */
+const isUtcTime = (text: string) =>
+  text[10] === "T" && text[text.length - 1] === "Z" && (text.length === 20 || text.length === 24);
 
 /** The elements at the end of a path of names. */
 export function childrenOf(parent: Element, name: string, ...deeper: string[]): Element[] {
-  const children = parent.children?.filter((child) => child.name === name) ?? [];
+  const children: Element[] = [];
+  for (let child = parent.lastChild; child; child = child.previous)
+    if (child.name === name) children.push(child);
+  children.reverse();
   if (deeper.length === 0 || children.length === 0) return children;
   return children.flatMap((child) => childrenOf(child, deeper[0], ...deeper.slice(1)));
 }
@@ -36,22 +44,24 @@ export function wholeTextOf({ text }: Element): string {
 
 /** An element's own text, or that of its first child of a name. Undefined if it is missing or blank. */
 export function textOf(element: Element, name?: string): string | undefined {
-  const holder = name ? childOf(element, name) : element;
+  const holder = name ? findFirst(element.lastChild, name) : element;
   return (holder && wholeTextOf(holder).trim()) || undefined;
 }
 
-export function attributeOf({ attributes }: Element, name: string): string | undefined {
-  const attribute = findNamed(attributes, name);
+export function attributeOf({ lastAttribute }: Element, name: string): string | undefined {
+  const attribute = findFirst(lastAttribute, name);
   return attribute && textOf(attribute);
 }
 
-export function childOf({ children }: Element, name: string): Element | undefined {
-  return findNamed(children, name);
+export function childOf({ lastChild }: Element, name: string): Element | undefined {
+  return findFirst(lastChild, name);
 }
 
-function findNamed(elements: readonly Element[] | undefined, name: string): Element | undefined {
-  for (let index = 0; elements && index < elements.length; index++)
-    if (elements[index].name === name) return elements[index];
+function findFirst(last: Element | null, name: string): Element | undefined {
+  let first;
+  for (let element = last; element; element = element.previous)
+    if (element.name === name) first = element;
+  return first;
 }
 
 /** Reads a position that an element holds. A refusal names its line. */
@@ -69,7 +79,7 @@ export function positionIn({ line }: Element, lat = "", lon = ""): LatLon {
  */
 export function readTime(text: string | undefined): number | undefined {
   if (!text) return undefined;
-  const time = UTC_TIME.test(text) ? Date.parse(text) : parseIsoTime(text);
+  const time = isUtcTime(text) ? Date.parse(text) : parseIsoTime(text);
   return time >= DAY_MS && time <= LAST_INSTANT ? time : undefined;
 }
 

@@ -5,13 +5,8 @@ import { range } from "es-toolkit/math";
 import { Inflate, strFromU8 } from "fflate";
 import { crc32 } from "../util/crc32";
 import { type BeforeStep, NONSTOP } from "../util/steps";
+import type { ByteSource } from "./byteSource";
 import { ImportError, quoted } from "./refusals";
-
-/** A file that is read a part at a time. */
-export interface ByteSource {
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
 
 export interface ZipEntry {
   name: string;
@@ -28,24 +23,26 @@ const SEE_ZIP64 = 0xffffffff;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** About how much is unpacked in a step. */
-const STEP_BYTES = 65_536;
+const STEP_BYTES = 32_768;
+const ENTRIES_PER_STEP = 100;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const damaged = () => new ImportError("This file is damaged or cut short.");
 
-export function isZip(bytes: Uint8Array): boolean {
-  return bytes.length >= 4 && viewOf(bytes).getUint32(0, true) === SIGNATURES.file;
-}
-
-export function sourceOfBytes(bytes: Uint8Array): ByteSource {
-  return { size: bytes.length, read: async (at, length) => bytes.subarray(at, at + length) };
+export async function isZip(source: ByteSource): Promise<boolean> {
+  const bytes = await source.read(0, 4);
+  return bytes.length === 4 && viewOf(bytes).getUint32(0, true) === SIGNATURES.file;
 }
 
 /** Lists the entries of a ZIP file of up to 4 GB by name, and unpacks none. Throws an `ImportError`. */
-export async function openZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
+export async function openZip(
+  source: ByteSource,
+  whileListing: BeforeStep,
+): Promise<Map<string, ZipEntry>> {
   const directory = await readDirectory(source);
   const entries = new Map<string, ZipEntry>();
-  for (let at = 0; at < directory.length;) {
+  for (let at = 0, count = 0; at < directory.length; count++) {
+    if (count % ENTRIES_PER_STEP === 0) await whileListing(at / directory.length);
     const header = viewOf(directory.subarray(at, at + HEADER_BYTES.listing));
     const short = (offset: number) => header.getUint16(offset, true);
     const long = (offset: number) => header.getUint32(offset, true);

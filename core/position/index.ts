@@ -9,6 +9,8 @@ import { type Token, tokenize, tokensOfKind } from "./tokens";
 export { PositionError };
 
 const PLAIN_DEGREES = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]\d+)?$/i;
+/** For a text that `Number` reads, as it does a blank and hexadecimal. Neither has a point. */
+const isDecimal = (text: string) => text.includes(".") || PLAIN_DEGREES.test(text);
 const LONGEST_TEXT = 200;
 const LONGEST_LINK = 2000;
 const TOO_LONG = "That is too long to be a position.";
@@ -59,8 +61,8 @@ export function parseReadings(text: string, near?: LatLon): Readings {
 export function parseAngles(latText: string, lonText: string, near?: LatLon): LatLon {
   // A track has hundreds of thousands of these, nearly all written by a machine.
   const [lat, lon] = [Number(latText), Number(lonText)];
-  const isPlain = PLAIN_DEGREES.test(latText) && PLAIN_DEGREES.test(lonText);
-  if (isPlain && !near && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
+  const isInRange = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+  if (isInRange && !near && isDecimal(latText) && isDecimal(lonText)) return { lat, lon };
   return positionOf({ lat: tokensOf(latText), lon: tokensOf(lonText) }, near);
 }
 

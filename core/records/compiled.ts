@@ -16,7 +16,7 @@ const compiledSnapshot = once(() => z.compile(envSnapshotSchema));
 const hasSnapshot = (kind: RecordKind) => fieldNames(kind).includes("snapshot");
 
 function compile(kind: RecordKind): z.ZodType {
-  const schema = RECORD_SCHEMAS[kind] as z.ZodObject;
+  const schema = RECORD_SCHEMAS[kind] as z.ZodType as z.ZodObject;
   // The compiler calls a lazy schema instead of compiling it again, so the snapshot is a step apart.
   return (compiled[kind] ??= z.compile(
     hasSnapshot(kind) ? schema.extend({ snapshot: z.lazy(compiledSnapshot) }) : schema,

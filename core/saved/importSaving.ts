@@ -5,7 +5,9 @@ import type { Editor } from "../sync";
 import type { BeforeStep } from "../util/steps";
 import type { ImportPlan } from "./importPlan";
 
-export const RECORDS_PER_STEP = 200;
+export const WAYPOINTS_PER_STEP = 100;
+/** For catches and other records of their size. */
+export const LOGGED_PER_STEP = 25;
 const ZONES_PER_STEP = 10;
 
 interface ImportStore extends Pick<Editor, "create" | "addTrackChunk"> {
@@ -22,7 +24,7 @@ export async function saveImport(
   store: ImportStore,
   beforeStep: BeforeStep,
 ): Promise<void> {
-  const waypointSteps = chunk(waypoints, RECORDS_PER_STEP);
+  const waypointSteps = chunk(waypoints, WAYPOINTS_PER_STEP);
   const zoneSteps = chunk(zones, ZONES_PER_STEP);
   const chunked = tracks.map(({ draft, points }) => ({
     draft,

@@ -1,7 +1,7 @@
 import { fetchPhoto, hasPhotoFile } from "@/logbook/photos";
 import { retryPhotos } from "@/logbook/photoSync";
 import { addUnsentPhotos, removeUnsentPhotos } from "@/logbook/unsentPhotos";
-import { type ChosenFile, refuseUnopenedFile } from "@/saved/importing";
+import { type ChosenFile, sourceOf } from "@/saved/importing";
 import { currentTime, getServices } from "@/services";
 import { connectionState } from "@/services/connection";
 import { SCRATCH_FOLDER } from "@/services/files";
@@ -67,15 +67,13 @@ function photoReader() {
   };
 }
 
-export async function openArchiveFile({ name, size, uri }: ChosenFile) {
-  const { files } = getServices();
-  const read = (offset: number, length: number) =>
-    files.readPartOfUri(uri, offset, length).catch(refuseUnopenedFile);
-  const archive = await openArchive({ size: size || (await files.sizeOfUri(uri)), read });
+export async function openArchiveFile(file: ChosenFile, beforeStep?: BeforeStep) {
+  const size = file.size || (await getServices().files.sizeOfUri(file.uri));
+  const archive = await openArchive(sourceOf({ ...file, size }), beforeStep);
   await loadRecords();
   const { settings: _, ...tables } = requireStore().replica.tables;
   return {
-    name,
+    name: file.name,
     archive,
     isAccountEmpty: Object.values(tables).every(({ records }) => records.size === 0),
   };

@@ -10,10 +10,14 @@ import {
   readTrackPoints,
 } from "@/sync";
 import { checkFileSize, type Marks, ImportError, readMarks } from "@core/exchange";
+import { type ByteSource, readingAhead } from "@core/exchange/byteSource";
 import { type ImportChoices, type ImportPlan, planImport, saveImport } from "@core/saved";
 import type { BeforeStep } from "@core/util/steps";
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
+
+/** In bytes. A small file is read whole, since not every app that hands one over lets us seek in it. */
+const MOST_READ_WHOLE = 4_000_000;
 
 export interface PickedFile {
   name: string;
@@ -40,7 +44,7 @@ export async function pickFile(): Promise<ChosenFile | null> {
   return { name, size: size ?? 0, uri };
 }
 
-export function refuseUnopenedFile(): never {
+function refuseUnopenedFile(): never {
   throw new ImportError(
     "This file could not be opened. Save it to this phone, and choose it here.",
   );
@@ -52,9 +56,16 @@ export async function readBytes({ size, uri }: ChosenFile): Promise<Uint8Array> 
   return getServices().files.readUri(uri).catch(refuseUnopenedFile);
 }
 
+export function sourceOf({ size, uri }: ChosenFile): ByteSource {
+  const read = (offset: number, length: number) =>
+    getServices().files.readPartOfUri(uri, offset, length).catch(refuseUnopenedFile);
+  return { size, read };
+}
+
 export async function readFile(file: ChosenFile, beforeStep: BeforeStep): Promise<PickedFile> {
-  const { name } = file;
-  return { name, marks: await readMarks(name, await readBytes(file), homePort(), beforeStep) };
+  const { name, size } = file;
+  const content = size > MOST_READ_WHOLE ? readingAhead(sourceOf(file)) : await readBytes(file);
+  return { name, marks: await readMarks(name, content, homePort(), beforeStep) };
 }
 
 export async function planFor(

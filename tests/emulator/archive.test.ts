@@ -1,5 +1,5 @@
 import { syncRecords } from "@core/api/sync";
-import { sourceOfBytes } from "@core/exchange/zip";
+import { sourceOfBytes } from "@core/exchange/byteSource";
 import { blankSnapshot } from "@core/logbook/snapshot";
 import { importArchive, openArchive, writeArchive } from "@core/saved/archive";
 import { PACIFIC_ZONE } from "@core/time";

@@ -2,13 +2,23 @@ import { chunk } from "es-toolkit/array";
 import { omit, pickBy } from "es-toolkit/object";
 import type { PhotoAddress } from "../../api/photos";
 import { ImportError } from "../../exchange/refusals";
-import { isServerMade, parseStoredRecord, type RecordKind } from "../../records";
+import { compileInSteps, isServerMade, parseStoredRecord, type RecordKind } from "../../records";
 import type { Editor, Replica } from "../../sync";
-import type { BeforeStep } from "../../util/steps";
+import { type BeforeStep, forEachInSteps, partOf, phaseOf } from "../../util/steps";
+import { LOGGED_PER_STEP, WAYPOINTS_PER_STEP } from "../importSaving";
 import { type ArchivedRecord, listNamedPhotos } from "./layout";
 import { type Archive, checkRecordCount } from "./openArchive";
 
 const PHOTOS_PER_STEP = 20;
+const LOOKUPS_PER_STEP = 1000;
+/** Any other kind can be large, or takes a write for each record, and goes one at a time. */
+const RECORDS_PER_STEP: Partial<Record<RecordKind, number>> = {
+  catches: LOGGED_PER_STEP,
+  observations: LOGGED_PER_STEP,
+  waypoints: WAYPOINTS_PER_STEP,
+};
+/** The part of the time for a file of records that reading it takes. */
+const READING_SHARE = 0.3;
 const JPEG_START = [0xff, 0xd8, 0xff];
 
 /** The account that an archive is imported into. */
@@ -53,25 +63,42 @@ export async function importArchive(archive: Archive, account: Destination, job:
   };
   const total = archive.parts.length + Math.ceil(archive.manifest.photos / PHOTOS_PER_STEP);
   let [done, recordCount] = [0, 0];
-  const nextStep = () => job.beforeStep(done < total ? done++ / total : 1);
+  const nextPart = () =>
+    done < total ? partOf(job.beforeStep, done++, total) : phaseOf(job.beforeStep, 1, 1);
 
   for (const { kind, read } of archive.parts) {
-    await nextStep();
+    const inPart = nextPart();
     if (kind === "settings" && !job.takesSettings) continue;
-    const records = await read();
+    await compileInSteps(kind, archive.manifest.records[kind] ?? 0, phaseOf(inPart, 0, 0));
+    const records = await read(phaseOf(inPart, 0, READING_SHARE));
     checkRecordCount((recordCount += records.length));
-    await importRecords(kind, records, account, outcome);
+    const batches = chunk(records, RECORDS_PER_STEP[kind] ?? 1);
+    for (const [index, batch] of batches.entries()) {
+      await phaseOf(inPart, READING_SHARE, 1)(index / batches.length);
+      await importRecords(kind, batch, account, outcome);
+    }
   }
 
   // A path is never taken from the file: only a photo that a valid record names is looked up in it.
-  const photos = listNamedPhotos(account.replica).filter(archive.findPhoto);
+  const photos: PhotoAddress[] = [];
+  const beforePhotos = phaseOf(job.beforeStep, done / total, done / total);
+  await beforePhotos(0);
+  await forEachInSteps(
+    listNamedPhotos(account.replica),
+    LOOKUPS_PER_STEP,
+    beforePhotos,
+    (photo) => {
+      if (archive.findPhoto(photo)) photos.push(photo);
+    },
+  );
   for (const batch of chunk(photos, PHOTOS_PER_STEP)) {
-    await nextStep();
+    const inBatch = nextPart();
+    await inBatch(0);
     const isHere = await Promise.all(batch.map(job.hasPhoto));
     const lacking = batch.filter((_, index) => !isHere[index]);
     await job.queuePhotos(lacking);
-    for (const photo of lacking) {
-      const bytes = await readJpeg(archive, photo);
+    for (const [index, photo] of lacking.entries()) {
+      const bytes = await readJpeg(archive, photo, partOf(inBatch, index, lacking.length));
       if (bytes) await job.writePhoto(photo, bytes);
       if (bytes) outcome.photoCount++;
       else outcome.damagedPhotos.push(photo);
@@ -134,12 +161,20 @@ async function importRecords(
 }
 
 /** Null if the photo is damaged, which holds up no other. */
-async function readJpeg(archive: Archive, photo: PhotoAddress): Promise<Uint8Array | null> {
+async function readJpeg(
+  archive: Archive,
+  photo: PhotoAddress,
+  beforeStep: BeforeStep,
+): Promise<Uint8Array | null> {
+  // The job is stopped with an `ImportError` too, which says nothing of the photo.
+  let stop: unknown;
   try {
-    const bytes = await archive.findPhoto(photo)!.read();
+    const bytes = await archive
+      .findPhoto(photo)!
+      .read((share) => beforeStep(share).catch((error) => Promise.reject((stop = error))));
     return JPEG_START.every((byte, index) => bytes[index] === byte) ? bytes : null;
   } catch (error) {
-    if (error instanceof ImportError) return null;
+    if (error instanceof ImportError && error !== stop) return null;
     throw error;
   }
 }

@@ -46,9 +46,10 @@ export const archivePathOf = ({ kind, id, name }: PhotoAddress) => `photos/${kin
 
 /** Every photo that a record names. */
 export function listNamedPhotos({ tables }: Replica): PhotoAddress[] {
-  return PHOTO_KINDS.flatMap((kind) =>
-    tables[kind]
-      .list()
-      .flatMap(({ id, photos = [] }) => photos.map((name) => ({ kind, id, name }))),
-  );
+  const named: PhotoAddress[] = [];
+  for (const kind of PHOTO_KINDS) {
+    for (const { id, photos } of tables[kind].list())
+      photos?.forEach((name) => named.push({ kind, id, name }));
+  }
+  return named;
 }

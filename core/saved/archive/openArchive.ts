@@ -1,11 +1,13 @@
 import { sum, sumBy } from "es-toolkit/math";
-import { strFromU8 } from "fflate";
 import { z } from "zod";
 import type { PhotoAddress } from "../../api/photos";
+import { type ByteSource, sourceOfBytes } from "../../exchange/byteSource";
 import { ImportError, quoted } from "../../exchange/refusals";
-import { type ByteSource, isZip, openZip, type ZipEntry } from "../../exchange/zip";
+import { readText } from "../../exchange/textPieces";
+import { isZip, openZip, type ZipEntry } from "../../exchange/zip";
 import { counted } from "../../format/units";
 import { RECORD_KINDS, type RecordKind } from "../../records";
+import { type BeforeStep, forEachInSteps, NONSTOP, phaseOf } from "../../util/steps";
 import {
   ARCHIVE_LIMITS,
   ARCHIVE_VERSION,
@@ -18,12 +20,14 @@ import {
   recordsFolderOf,
 } from "./layout";
 
+const ENTRIES_PER_STEP = 2000;
+
 const partSchema = z.array(archivedRecordSchema);
 
 export interface Archive {
   manifest: ArchiveManifest;
   /** Its files of records, in the order of syncing. */
-  parts: { kind: RecordKind; read(): Promise<ArchivedRecord[]> }[];
+  parts: { kind: RecordKind; read(beforeStep: BeforeStep): Promise<ArchivedRecord[]> }[];
   findPhoto(photo: PhotoAddress): ZipEntry | undefined;
 }
 
@@ -33,20 +37,32 @@ const notAnArchive = () =>
   );
 
 /** Checks an archive against the limits by its directory, and unpacks only its manifest. Throws an `ImportError`. */
-export async function openArchive(source: ByteSource): Promise<Archive> {
+export async function openArchive(source: ByteSource, beforeStep = NONSTOP): Promise<Archive> {
   if (source.size > ARCHIVE_LIMITS.bytes) {
     throw new ImportError(`This file is over the limit of ${ARCHIVE_LIMITS.bytes / 1e9} GB.`);
   }
-  if (!isZip(await source.read(0, 4))) throw notAnArchive();
-  const entries = await openZip(source);
-  const all = [...entries.values()];
+  if (!(await isZip(source))) throw notAnArchive();
+  const entries = await openZip(source, beforeStep);
+  const atEnd = phaseOf(beforeStep, 1, 1);
+  const all = Array.from(entries.values());
+  const jsonFiles: ZipEntry[] = [];
+  let large: ZipEntry | undefined;
+  await forEachInSteps(all, ENTRIES_PER_STEP, atEnd, (entry) => {
+    if (entry.name.endsWith(".json")) jsonFiles.push(entry);
+    if (isTooLarge(entry)) large ??= entry;
+  });
   // One that was unpacked and packed again lies in a folder.
-  const manifestEntry = all.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST_PATH}`));
+  const manifestEntry = jsonFiles.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST_PATH}`));
   if (!manifestEntry) throw notAnArchive();
   const root = manifestEntry.name.slice(0, -MANIFEST_PATH.length);
-  checkSizes(all, source.size);
+  if (large)
+    throw new ImportError(`${quoted(large.name)} in this file is larger than any export makes.`);
+  const { partBytes, expansion } = ARCHIVE_LIMITS;
+  if (sumBy(all, ({ size }) => size) > partBytes + expansion * source.size) {
+    throw new ImportError("This file unpacks to far more than any export does.");
+  }
 
-  const manifest = await readJson(manifestEntry, archiveManifestSchema);
+  const manifest = await readJson(manifestEntry, archiveManifestSchema, atEnd);
   const hasUnknownKind = Object.keys(manifest.records).some(
     (kind) => !RECORD_KINDS.includes(kind as RecordKind),
   );
@@ -57,11 +73,14 @@ export async function openArchive(source: ByteSource): Promise<Archive> {
   return {
     manifest,
     parts: RECORD_KINDS.flatMap((kind) =>
-      all
+      jsonFiles
         .filter(
           ({ name }) => name.startsWith(root + recordsFolderOf(kind)) && /\/\d+\.json$/.test(name),
         )
-        .map((entry) => ({ kind, read: () => readJson(entry, partSchema) })),
+        .map((entry) => ({
+          kind,
+          read: (inPart: BeforeStep) => readJson(entry, partSchema, inPart),
+        })),
     ),
     findPhoto: (photo) => entries.get(root + archivePathOf(photo)),
   };
@@ -73,22 +92,20 @@ export function checkRecordCount(count: number): void {
   }
 }
 
-function checkSizes(entries: readonly ZipEntry[], packedBytes: number): void {
-  const { photoBytes, partBytes, expansion } = ARCHIVE_LIMITS;
-  const large = entries.find(
-    ({ name, size }) => size > (name.endsWith(".jpg") ? photoBytes : partBytes),
-  );
-  if (large)
-    throw new ImportError(`${quoted(large.name)} in this file is larger than any export makes.`);
-  if (sumBy(entries, ({ size }) => size) > partBytes + expansion * packedBytes) {
-    throw new ImportError("This file unpacks to far more than any export does.");
-  }
+function isTooLarge({ name, size }: ZipEntry): boolean {
+  return size > (name.endsWith(".jpg") ? ARCHIVE_LIMITS.photoBytes : ARCHIVE_LIMITS.partBytes);
 }
 
-async function readJson<Value>(entry: ZipEntry, schema: z.ZodType<Value>): Promise<Value> {
-  const text = strFromU8(await entry.read());
+async function readJson<Value>(
+  entry: ZipEntry,
+  schema: z.ZodType<Value>,
+  beforeStep: BeforeStep,
+): Promise<Value> {
+  const bytes = await entry.read(phaseOf(beforeStep, 0, 0.5));
+  const text = await readText(sourceOfBytes(bytes), phaseOf(beforeStep, 0.5, 1));
+  await beforeStep(1);
   try {
-    return schema.parse(JSON.parse(text));
+    return schema.parse(JSON.parse(text.replace(/^\uFEFF/, "")));
   } catch {
     throw new ImportError(`${quoted(entry.name)} in this file is damaged.`);
   }

@@ -17,7 +17,7 @@ import {
   recordsFolderOf,
 } from "./layout";
 
-/** The size at which a file of records is full. Each is packed, and later imported, in one step. */
+/** The size at which a file of records is full. Each is packed in one step. */
 const PART_CHARACTERS = 150_000;
 /** Room for an entry's headers, both before it and in the directory at the end. */
 const ENTRY_BYTES = 500;

@@ -1,7 +1,10 @@
+import { memoize } from "es-toolkit/function";
 import { clamp, round } from "es-toolkit/math";
 import { quoted } from "../../exchange/refusals";
 import { parseMeasure, unitSymbolOf } from "../../format/typedMeasure";
 import { NumberError, parseDecimal } from "../../format/typedNumber";
+import type { BeforeStep } from "../../util/steps";
+import { findCell } from "./cells";
 import type { Ask } from "./questions";
 
 interface Limits {
@@ -72,17 +75,19 @@ export function readAmount(gauge: Gauge, text: string, bareUnit: string): number
  * Makes the function that respells a number such as 1,200 in one way. It goes by the decimals among
  * `cells`, and asks if they do not tell.
  */
-export function settleDecimalMark(cells: readonly string[], ask: Ask): (cell: string) => string {
-  const hasDecimal = (mark: "." | ",") =>
-    cells.some(
-      (cell) =>
-        cell
-          .replace(THOUSANDS[mark], "")
-          .match(/\d[.,](?=\d)/g)
-          ?.at(-1)?.[1] === mark,
-    );
-  const [hasPoint, hasComma] = [hasDecimal("."), hasDecimal(",")];
-  const example = THOUSANDS[","].exec(cells.find((cell) => THOUSANDS[","].test(cell)) ?? "")?.[0];
+export async function settleDecimalMark(
+  cells: readonly string[],
+  ask: Ask,
+  beforeStep: BeforeStep,
+) {
+  const lastMarkIn = (cell: string) => cell.match(/\d[.,](?=\d)/g)?.at(-1)?.[1];
+  const findWith = (mark: "." | ",", test: (cell: string) => boolean) =>
+    findCell(cells, beforeStep, (cell) => cell.includes(mark) && test(cell));
+  const hasDecimal = async (mark: "." | ",") =>
+    !!(await findWith(mark, (cell) => lastMarkIn(cell.replace(THOUSANDS[mark], "")) === mark));
+  const [hasPoint, hasComma] = [await hasDecimal("."), await hasDecimal(",")];
+  const grouped = await findWith(",", (cell) => THOUSANDS[","].test(cell));
+  const example = THOUSANDS[","].exec(grouped ?? "")?.[0];
   let mark = hasComma && !hasPoint ? "," : ".";
   if (example && hasPoint === hasComma) {
     const choices = [
@@ -91,9 +96,39 @@ export function settleDecimalMark(cells: readonly string[], ask: Ask): (cell: st
     ];
     mark = ask({ key: "decimalMark", text: `Which number is ${example}?`, choices });
   }
-  if (mark === ".") return (cell) => cell.replace(THOUSANDS[","], "$1$2");
-  return (cell) =>
+  if (mark === ".") return (cell: string) => cell.replace(THOUSANDS[","], "$1$2");
+  return (cell: string) =>
     (hasPoint ? cell : cell.replace(THOUSANDS["."], "$1$2")).replace(THOUSANDS[","], "$1.$2");
+}
+
+/** The cells of a column of amounts that bear on its unit. */
+export interface AmountSigns {
+  first: string;
+  firstBare?: string;
+  /** The units in which its bare numbers are possible. */
+  units: string[];
+}
+
+export async function findAmountSigns(
+  gauge: Gauge,
+  cells: readonly string[],
+  respell: (cell: string) => string,
+  beforeStep: BeforeStep,
+): Promise<AmountSigns> {
+  // A column repeats its numbers, and reading one is slow.
+  async function findBare(test: (text: string) => boolean) {
+    const passes = memoize(
+      (cell: string) => BARE_NUMBER.test(respell(cell)) && test(respell(cell)),
+    );
+    const found = await findCell(cells, beforeStep, passes);
+    return found && respell(found);
+  }
+  const units = [];
+  for (const unit of gauge.units) {
+    const fits = (text: string) => readAmount(gauge, text, unit) !== undefined;
+    if (gauge !== TEMPERATURE_GAUGE || (await findBare(fits))) units.push(unit);
+  }
+  return { first: respell(cells[0] ?? ""), firstBare: await findBare(() => true), units };
 }
 
 /**
@@ -102,26 +137,24 @@ export function settleDecimalMark(cells: readonly string[], ask: Ask): (cell: st
  */
 export function amountReader(
   gauge: Gauge,
-  { key, heading, cells }: { key: string; heading: string; cells: readonly string[] },
+  { key, heading }: { key: string; heading: string },
+  { first, firstBare, units }: AmountSigns,
   ask: Ask,
 ) {
-  const bare = cells.filter((cell) => BARE_NUMBER.test(cell));
-  const fitting = () =>
-    gauge.units.filter((unit) => bare.some((cell) => readAmount(gauge, cell, unit) !== undefined));
   const headed = unitInHeading(gauge, heading);
-  const possible = headed ? [headed] : gauge === TEMPERATURE_GAUGE ? fitting() : gauge.units;
+  const possible = headed ? [headed] : units;
   const question = {
     key,
-    text: `What is ${bare[0]} under ${quoted(heading)}?`,
+    text: `What is ${firstBare} under ${quoted(heading)}?`,
     choices: gauge.units.map((value) => ({
       value,
-      label: `${bare[0]?.replace("°", "")} ${value}`,
+      label: `${firstBare?.replace("°", "")} ${value}`,
     })),
   };
-  const isInDoubt = bare.length > 0 && possible.length > 0 && gauge.units.length > 1;
+  const isInDoubt = firstBare !== undefined && possible.length > 0 && gauge.units.length > 1;
   const unit = isInDoubt
     ? ask(question, possible.length === 1 ? possible[0] : undefined)
-    : (headed ?? unitInHeading(gauge, cells[0] ?? "") ?? gauge.units[0]);
+    : (headed ?? unitInHeading(gauge, first) ?? gauge.units[0]);
 
   const [zero, one] = ["0", "1"].map((text) => gauge.parse(text, unit));
   return {

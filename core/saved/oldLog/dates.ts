@@ -3,6 +3,7 @@ import { deburr } from "es-toolkit/string";
 import { formatDayNumber } from "../../exchange/xlsx";
 import { formatDay } from "../../format/typedTime";
 import { tabulate } from "../../util/collections";
+import { type BeforeStep, forEachInSteps } from "../../util/steps";
 import type { Ask } from "./questions";
 
 const ORDER_NAMES = { mdy: "Month first", dmy: "Day first", ymd: "Year first" };
@@ -32,6 +33,7 @@ const CLOCK =
 /** Two-digit years from this one on are in the 1900s. No record can be older. */
 const FIRST_YEAR = 70;
 const LEAP_YEAR = 2000;
+const DATES_PER_STEP = 25;
 
 interface CalendarDay {
   year?: number;
@@ -45,6 +47,8 @@ interface WrittenDate {
   /** Any time of day that follows it. */
   clockText?: string;
 }
+
+export type TellingDate = WrittenDate & { cell: string };
 
 export interface WrittenClock {
   /** Since midnight. */
@@ -109,12 +113,24 @@ function readDay(text: string): WrittenDate["readings"] {
   };
 }
 
-/** The order of a column's dates. It asks unless only one order makes a real day of them all. */
-export function chooseDateOrder(key: string, cells: readonly string[], ask: Ask): DateOrder {
-  const dates = uniq(cells).flatMap((cell) => {
-    const date = parseWrittenDate(cell);
-    return date ? { cell, ...date } : [];
+/**
+ * The few of a column's dates that bear on its order: the first of each kind, by the orders under
+ * which it is a real day and which of those days are the same.
+ */
+export async function findTellingDates(cells: readonly string[], beforeStep: BeforeStep) {
+  const byKind = new Map<string, TellingDate>();
+  await forEachInSteps(cells, DATES_PER_STEP, beforeStep, (cell, index) => {
+    const date = cell !== cells[index - 1] && parseWrittenDate(cell);
+    if (!date) return;
+    const days = ORDERS.map((order) => date.readings[order]).map((day) => day && isoDayOf(day));
+    const kind = days.map((day) => day && days.indexOf(day)).join();
+    if (!byKind.has(kind)) byKind.set(kind, { cell, ...date });
   });
+  return [...byKind.values()];
+}
+
+/** The order of a column's dates. It asks unless only one order makes a real day of them all. */
+export function chooseDateOrder(key: string, dates: readonly TellingDate[], ask: Ask): DateOrder {
   const fitting = ORDERS.filter((order) => dates.every(({ readings }) => readings[order]));
   const orders = fitting.length > 1 ? fitting : uniq([...USUAL_ORDERS, ...fitting]);
   const daysOf = ({ readings }: WrittenDate) => orders.flatMap((order) => readings[order] ?? []);

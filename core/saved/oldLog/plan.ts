@@ -1,11 +1,24 @@
 import { chunk, groupBy } from "es-toolkit/array";
-import { type Catch, hasTimeAndPlace, type Observation, type RecordOf } from "../../records";
+import {
+  type Catch,
+  compileInSteps,
+  hasTimeAndPlace,
+  type Observation,
+  type RecordOf,
+} from "../../records";
 import { type DayRecord, isDayWritten } from "../../records/day";
 import type { Editor } from "../../sync";
 import { MINUTE_MS } from "../../time";
 import { solunarPhaseAt } from "../../conditions/almanac";
-import type { BeforeStep } from "../../util/steps";
-import { RECORDS_PER_STEP } from "../importSaving";
+import {
+  type BeforeStep,
+  forEachInSteps,
+  mapInSteps,
+  NONSTOP,
+  partOf,
+  phaseOf,
+} from "../../util/steps";
+import { LOGGED_PER_STEP } from "../importSaving";
 import type { LogDrafts } from "./readOldLog";
 
 type LogIds = Record<keyof LogDrafts, string[]>;
@@ -19,6 +32,8 @@ export interface LogPlan extends LogDrafts {
   /** Notes on days with no fish, which are left out because the logbook has its own for the day. */
   clashingDays: LogDrafts["days"];
 }
+
+const MATCHES_PER_STEP = 200;
 
 const idsOf = (drafts: readonly { id: string }[]) => drafts.map(({ id }) => id);
 
@@ -50,24 +65,45 @@ function keyOf({ time, isUntimed, speciesId, otherSpecies, type }: Logged): stri
 }
 
 /** Pairs drafts with saved records, one to one, so that three alike rows are still three fish. */
-function match<Draft extends Logged>(drafts: readonly Draft[], saved: readonly Logged[]) {
-  const unpaired = new Map(saved.map((record) => [record.id, record]));
-  const imported = idsOf(drafts).filter((id) => unpaired.has(id));
-  let fresh = drafts.filter(({ id }) => !unpaired.delete(id));
-  const groups = groupBy([...unpaired.values()], keyOf);
-  for (const isLike of LIKENESSES) {
-    fresh = fresh.filter((draft) => {
+async function match<Draft extends Logged>(
+  drafts: readonly Draft[],
+  saved: readonly Logged[],
+  beforeStep: BeforeStep,
+) {
+  const inSteps = <Item>(items: readonly Item[], work: (item: Item) => void) =>
+    forEachInSteps(items, MATCHES_PER_STEP, beforeStep, work);
+  const unpaired = new Set<string>();
+  await inSteps(saved, ({ id }) => unpaired.add(id));
+  const imported: string[] = [];
+  let fresh: Draft[] = [];
+  await inSteps(drafts, (draft) =>
+    unpaired.delete(draft.id) ? imported.push(draft.id) : fresh.push(draft),
+  );
+  const groups: Record<string, Logged[]> = {};
+  await inSteps(saved, (record) => {
+    if (unpaired.has(record.id)) (groups[keyOf(record)] ??= []).push(record);
+  });
+  for (const isLike of unpaired.size > 0 ? LIKENESSES : []) {
+    const unlike: Draft[] = [];
+    await inSteps(fresh, (draft) => {
       const group = groups[keyOf(draft)] ?? [];
       const index = group.findIndex((record) => isLike(draft, record));
-      return index < 0 || !unpaired.delete(group.splice(index, 1)[0].id);
+      if (index < 0) unlike.push(draft);
+      else group.splice(index, 1);
     });
+    fresh = unlike;
   }
   return { fresh, imported, knownCount: drafts.length - fresh.length };
 }
 
 /** Sorts a file's days by what the logbook has of each. */
-function matchDays(drafts: LogDrafts["days"], saved: readonly DayRecord[]) {
-  const savedDays = new Map(saved.map((day) => [day.id, day]));
+async function matchDays(
+  drafts: LogDrafts["days"],
+  saved: readonly DayRecord[],
+  beforeStep: BeforeStep,
+) {
+  const savedDays = new Map<string, DayRecord>();
+  await forEachInSteps(saved, MATCHES_PER_STEP, beforeStep, (day) => savedDays.set(day.id, day));
   function standingOf({ id, importedNote: note = "" }: LogDrafts["days"][number]) {
     const day = savedDays.get(id);
     if (!day || !isDayWritten(day)) return "fresh";
@@ -75,16 +111,19 @@ function matchDays(drafts: LogDrafts["days"], saved: readonly DayRecord[]) {
     if ((day.note ?? "").includes(note)) return "known";
     return day.note ? "clashing" : "fresh";
   }
-  return groupBy(drafts, standingOf);
+  const standings = await mapInSteps(drafts, MATCHES_PER_STEP, beforeStep, standingOf);
+  return groupBy(drafts, (_, index) => standings[index]);
 }
 
-export function planLogImport(
+export async function planLogImport(
   log: LogDrafts,
   saved: { [Kind in keyof LogDrafts]: readonly RecordOf<Kind>[] },
-): LogPlan {
-  const catches = match(log.catches, saved.catches);
-  const observations = match(log.observations, saved.observations);
-  const days = matchDays(log.days, saved.days);
+  beforeStep = NONSTOP,
+): Promise<LogPlan> {
+  const catches = await match(log.catches, saved.catches, beforeStep);
+  const atEnd = phaseOf(beforeStep, 1, 1);
+  const observations = await match(log.observations, saved.observations, atEnd);
+  const days = await matchDays(log.days, saved.days, atEnd);
   return {
     catches: catches.fresh,
     observations: observations.fresh,
@@ -104,34 +143,50 @@ export function plannedLogIds({ catches, observations, days }: LogDrafts): LogId
 }
 
 /** The moon needs no data, so a record with an hour and a position gets its true solunar period. */
-function withSolunarPeriod<Draft extends Logged & Pick<Catch, "snapshot">>(draft: Draft): Draft {
-  if (!hasTimeAndPlace(draft) || draft.snapshot.solunarPhase) return draft;
-  return {
-    ...draft,
-    snapshot: { ...draft.snapshot, solunarPhase: solunarPhaseAt(draft, draft.time) },
-  };
+async function withSolunarPeriods<Draft extends Logged & Pick<Catch, "snapshot">>(
+  drafts: Draft[],
+  beforeStep: BeforeStep,
+): Promise<Draft[]> {
+  const completed = await mapInSteps(drafts, 1, beforeStep, (draft) => {
+    if (!hasTimeAndPlace(draft) || draft.snapshot.solunarPhase) return draft;
+    const solunarPhase = solunarPhaseAt(draft, draft.time);
+    return { ...draft, snapshot: { ...draft.snapshot, solunarPhase } };
+  });
+  await beforeStep(1);
+  return completed;
 }
 
 /** Saves a plan in small steps, as `saveImport` does. */
 export async function saveLogImport(
-  { catches, observations, days }: LogDrafts,
+  log: LogDrafts,
   { create, update }: Pick<Editor, "create" | "update">,
   beforeStep: BeforeStep,
 ): Promise<void> {
-  const inSteps = <Draft>(drafts: Draft[], save: (batch: Draft[]) => Promise<unknown>) =>
-    chunk(drafts, RECORDS_PER_STEP).map((batch) => () => save(batch));
   // Created empty and then patched, so that each merges with whatever any phone has of that day.
-  async function saveDays(batch: LogDrafts["days"]) {
+  async function saveDays(batch: LogDrafts["days"], inBatch: BeforeStep) {
     await create(
       "days",
       batch.map(({ id }) => ({ id })),
     );
-    for (const { id, ...patch } of batch) await update("days", id, patch);
+    for (const { id, ...patch } of batch) await inBatch(0).then(() => update("days", id, patch));
   }
+  const inSteps = <Draft>(
+    drafts: Draft[],
+    save: (batch: Draft[], inBatch: BeforeStep) => Promise<unknown>,
+  ) => chunk(drafts, LOGGED_PER_STEP).map((batch) => (inBatch: BeforeStep) => save(batch, inBatch));
   const steps = [
-    ...inSteps(days, saveDays),
-    ...inSteps(catches, (batch) => create("catches", batch.map(withSolunarPeriod))),
-    ...inSteps(observations, (batch) => create("observations", batch.map(withSolunarPeriod))),
+    ...inSteps(log.days, saveDays),
+    ...inSteps(log.catches, async (batch, inBatch) =>
+      create("catches", await withSolunarPeriods(batch, inBatch)),
+    ),
+    ...inSteps(log.observations, async (batch, inBatch) =>
+      create("observations", await withSolunarPeriods(batch, inBatch)),
+    ),
   ];
-  for (const [done, step] of steps.entries()) await beforeStep(done / steps.length).then(step);
+  for (const kind of ["days", "catches", "observations"] as const)
+    await compileInSteps(kind, log[kind].length, phaseOf(beforeStep, 0, 0));
+  for (const [done, step] of steps.entries()) {
+    await beforeStep(done / steps.length);
+    await step(partOf(beforeStep, done, steps.length));
+  }
 }

@@ -10,10 +10,15 @@ import { type Ask, collectQuestions, type SheetAnswers, type SheetQuestion } fro
 import { RowCells, RowError } from "./rowCells";
 import { type LogSetting, momentReaders, type RowDay } from "./rowMoment";
 import { recordsReader } from "./rowRecords";
-import { findLogTables, type LogColumn, type LogTable, SIGNS_OF_LOG } from "./tables";
+import {
+  findLogTables,
+  type LogColumn,
+  type LogTable,
+  ROWS_PER_STEP,
+  SIGNS_OF_LOG,
+} from "./tables";
 
 export const MAX_LOG_ROWS = 50_000;
-const ROWS_PER_STEP = 10;
 
 const TOTAL = /^([\w-]+ ){0,2}(sub-?)?totals?\b|^(sum|average|avg|mean)\b/i;
 const YEAR = /\b(19|20)\d\d\b/g;
@@ -60,7 +65,8 @@ export interface OldLog extends LogDrafts, Leftovers {
 export async function openOldLog(bytes: Uint8Array, setting: LogSetting, whileOpening = NONSTOP) {
   const asUtf8 = await readSheets(bytes, SIGNS_OF_LOG, whileOpening);
   checkRowCount(sumBy(asUtf8.sheets, ({ rows }) => rows.length));
-  const choices = sampleEncodings(bytes).map(({ encoding, name, sample }) => ({
+  const samples = await sampleEncodings(bytes, phaseOf(whileOpening, 1, 1));
+  const choices = samples.map(({ encoding, name, sample }) => ({
     value: encoding,
     label: sample,
     detail: name,
@@ -68,12 +74,13 @@ export async function openOldLog(bytes: Uint8Array, setting: LogSetting, whileOp
 
   return async function readOldLog(answers: SheetAnswers, beforeStep = NONSTOP): Promise<OldLog> {
     const { ask, questions } = collectQuestions(answers);
+    const atStart = phaseOf(beforeStep, 0, 0);
     const encoding =
       choices.length > 0 && ask({ key: "encoding", text: "Which reads right?", choices });
     const { sheets, hasCommentsOrPictures } = encoding
-      ? await readSheets(bytes, SIGNS_OF_LOG, phaseOf(beforeStep, 0, 0), encoding)
+      ? await readSheets(bytes, SIGNS_OF_LOG, atStart, encoding)
       : asUtf8;
-    const { tables, columns } = findLogTables(sheets, ask);
+    const { tables, columns } = await findLogTables(sheets, ask, atStart);
     if (columns.length === 0) {
       throw new ImportError(
         'No catches were found. Each needs a row with its date, under headings such as "Date" and "Species".',
@@ -111,8 +118,9 @@ async function readTables(
   ask: Ask,
   beforeStep: BeforeStep,
 ) {
-  const { readDay, readLoggedAt } = momentReaders(setting, ask);
-  const readRecords = recordsReader(columns, setting.home, ask);
+  const atStart = phaseOf(beforeStep, 0, 0);
+  const { readDay, readLoggedAt } = await momentReaders(columns, setting, ask, atStart);
+  const readRecords = await recordsReader(columns, setting.home, ask, atStart);
   const drafts: Omit<LogDrafts, "days"> = { catches: [], observations: [] };
   const left: Leftovers = { skippedRows: [], unreadRows: [], unreadCells: [], shortenedNotes: [] };
   const dayNotes = new Map<string, string>();
@@ -178,9 +186,12 @@ async function readTables(
       }
     }
   }
-  const days = [...dayNotes]
-    .filter(([day, note]) => note || !daysWithFish.has(day))
-    .map(([id, note]) => ({ id, note: note || undefined, importedNote: note }));
+  await beforeStep(1);
+  const days: LogDrafts["days"] = [];
+  dayNotes.forEach((note, id) => {
+    if (note || !daysWithFish.has(id))
+      days.push({ id, note: note || undefined, importedNote: note });
+  });
   return { ...drafts, days, ...left };
 }
 

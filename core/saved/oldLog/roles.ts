@@ -4,6 +4,7 @@ import { unitSymbolOf } from "../../format/typedMeasure";
 import { METERS_PER_NM } from "../../geo";
 import { CATCH_LIMITS, OBSERVATION_NAMES } from "../../records";
 import { keysOf } from "../../util/collections";
+import { type BeforeStep, forEachInSteps, mapInSteps } from "../../util/steps";
 import { type Gauge, measureGauge, plainGauge, TEMPERATURE_GAUGE } from "./amounts";
 import { parseWrittenClock, parseWrittenDate } from "./dates";
 import { recognizeOutcome, recognizeSpecies } from "./fishNames";
@@ -175,10 +176,15 @@ export const isBareDepth = (heading: string) =>
   /^(depth|tiefe|profundidad|profondeur)$/.test(wordsOf(heading));
 
 /** Guesses what each column holds, from its heading and its filled cells. Positions are found apart. */
-export function guessRoles(columns: readonly { heading: string; cells: string[] }[]): Role[] {
-  const headed = columns.map(({ heading }) => roleOfHeading(heading));
-  const roles = columns.map((column, index) => checkAgainstCells(headed[index], column, headed));
-  columns.forEach(({ heading, cells }, index) => {
+export async function guessRoles(
+  columns: readonly { heading: string; cells: string[] }[],
+  beforeStep: BeforeStep,
+): Promise<Role[]> {
+  const headed = await mapInSteps(columns, 1, beforeStep, ({ heading }) => roleOfHeading(heading));
+  const roles = await mapInSteps(columns, 1, beforeStep, (column, index) =>
+    checkAgainstCells(headed[index], column, headed),
+  );
+  await forEachInSteps(columns, 1, beforeStep, ({ heading, cells }, index) => {
     const shown = roles[index] ?? roleOfCells(heading, cells);
     if (!roles.includes(shown)) roles[index] = shown;
   });

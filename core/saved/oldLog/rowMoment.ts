@@ -10,13 +10,17 @@ import { UNTIMED_CLOCK } from "../../logbook";
 import { unlessRefused } from "../../position";
 import { type LoggedAt, timeZoneOf, timeZoneSchema } from "../../records";
 import { DAY_MS, localDay, MINUTE_MS } from "../../time";
+import type { BeforeStep } from "../../util/steps";
 import { mirrored, seemsToLackWest } from "../hemisphere";
+import { findCell } from "./cells";
 import {
   chooseDateOrder,
+  findTellingDates,
   fullYear,
   isoDayOf,
   parseWrittenClock,
   parseWrittenDate,
+  type TellingDate,
   type WrittenClock,
 } from "./dates";
 import type { Ask } from "./questions";
@@ -24,6 +28,7 @@ import { type RowCells, RowError } from "./rowCells";
 import type { LogColumn } from "./tables";
 
 const HALF_DAY_SECONDS = 12 * 3600;
+const ON_24_HOURS = /^(0\d|1[3-9]|2[0-3])\D?\d\d/;
 const NOON = parseWrittenClock(UNTIMED_CLOCK)!;
 
 export interface LogSetting {
@@ -41,14 +46,24 @@ export interface RowDay {
 const spellClock = (seconds: number) => new Date(seconds * 1000).toJSON().slice(11, 19);
 
 /** Makes the readers of a row's day, and of its time and place. Each throws a `RowError`. */
-export function momentReaders({ home, now }: LogSetting, ask: Ask) {
+export async function momentReaders(
+  columns: readonly LogColumn[],
+  { home, now }: LogSetting,
+  ask: Ask,
+  beforeStep: BeforeStep,
+) {
   const years = range(new Date(now).getUTCFullYear(), 1969, -1).map(String);
   const yearChoices = years.map((value) => ({ value, label: value }));
-  const orderOf = memoize(({ key, cells }: LogColumn) =>
-    chooseDateOrder(`format:${key}`, cells, ask),
-  );
-  const isOn24Hours = memoize(({ cells }: LogColumn) =>
-    cells.some((cell) => /^(0\d|1[3-9]|2[0-3])\D?\d\d/.test(cell)),
+  const tellingDates = new Map<LogColumn, TellingDate[]>();
+  const on24Hours = new Set<LogColumn>();
+  for (const column of columns) {
+    const { role, cells } = column;
+    if (role === "date") tellingDates.set(column, await findTellingDates(cells, beforeStep));
+    if (role === "time" && (await findCell(cells, beforeStep, (cell) => ON_24_HOURS.test(cell))))
+      on24Hours.add(column);
+  }
+  const orderOf = memoize((column: LogColumn) =>
+    chooseDateOrder(`format:${column.key}`, tellingDates.get(column) ?? [], ask),
   );
   // Time zones are slow on a phone, so each day is worked out once.
   const spanOf = memoize((dayAndZone: string) => {
@@ -82,7 +97,7 @@ export function momentReaders({ home, now }: LogSetting, ask: Ask) {
   function readClock(cell: string, column: LogColumn): WrittenClock | undefined {
     const clock =
       parseWrittenClock(cell) ?? parseWrittenClock(parseWrittenDate(cell)?.clockText ?? "");
-    if (!clock?.mayBeAfternoon || isOn24Hours(column)) return clock;
+    if (!clock?.mayBeAfternoon || on24Hours.has(column)) return clock;
     const later = { ...clock, seconds: clock.seconds + HALF_DAY_SECONDS };
     const choices = [
       { value: "pm", label: "In the afternoon" },

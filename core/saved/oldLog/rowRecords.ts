@@ -19,7 +19,14 @@ import {
 } from "../../records";
 import type { NewRecord } from "../../sync";
 import { keysOf } from "../../util/collections";
-import { amountReader, readAmount, settleDecimalMark } from "./amounts";
+import type { BeforeStep } from "../../util/steps";
+import {
+  amountReader,
+  type AmountSigns,
+  findAmountSigns,
+  readAmount,
+  settleDecimalMark,
+} from "./amounts";
 import type { Ask } from "./questions";
 import { type Role, ROLES } from "./roles";
 import { type RowCells, RowError } from "./rowCells";
@@ -31,6 +38,7 @@ const TIDE_WORDS = {
   falling: /^(falling|ebb(ing)?|outgoing|out|dropping)( tide)?$/i,
   slack: /^slack( tide| water)?$/i,
 };
+const NO_SIGNS: AmountSigns = { first: "", units: [] };
 const WEIGHT_UNIT = /lb|pound|#|kg|kilo/i;
 const BEARINGS = new Map(range(16).map((point) => [compassPoint(point * 22.5), point * 22.5]));
 
@@ -41,18 +49,29 @@ const keyNamed =
     keysOf(names).find((key) => names[key].toLowerCase() === cell.toLowerCase());
 
 /** Makes the function that reads a dated row as catches or as an observation. It throws a `RowError`. */
-export function recordsReader(columns: readonly LogColumn[], home: LatLon, ask: Ask) {
-  const respell = settleDecimalMark(
-    columns.flatMap(({ role, cells }) => (ROLES[role].gauge ? cells : [])),
-    ask,
-  );
-  const readerOf = memoize(({ role, key, heading, cells }: LogColumn) =>
-    amountReader(
+export async function recordsReader(
+  columns: readonly LogColumn[],
+  home: LatLon,
+  ask: Ask,
+  beforeStep: BeforeStep,
+) {
+  const gauged = columns.filter(({ role }) => ROLES[role].gauge);
+  const amounts = ([] as string[]).concat(...gauged.map(({ cells }) => cells));
+  const respell = await settleDecimalMark(amounts, ask, beforeStep);
+  const signs = new Map<LogColumn, AmountSigns>();
+  for (const column of gauged) {
+    const { role, cells } = column;
+    signs.set(column, await findAmountSigns(ROLES[role].gauge!, cells, respell, beforeStep));
+  }
+  const readerOf = memoize((column: LogColumn) => {
+    const { role, key, heading } = column;
+    return amountReader(
       ROLES[role].gauge!,
-      { key: `format:${key}`, heading, cells: cells.map(respell) },
+      { key: `format:${key}`, heading },
+      signs.get(column) ?? NO_SIGNS,
       ask,
-    ),
-  );
+    );
+  });
   const amountAt = (row: RowCells, index: number | undefined) =>
     index === undefined
       ? undefined

@@ -13,6 +13,8 @@ import { findPositionByValues, hasHemisphere } from "../../exchange/csvValues";
 import type { CellSheet } from "../../exchange/readSheets";
 import { ImportError, quoted } from "../../exchange/refusals";
 import { keysOf } from "../../util/collections";
+import { type BeforeStep, forEachInSteps } from "../../util/steps";
+import { CELLS_PER_STEP } from "./cells";
 import { parseWrittenDate } from "./dates";
 import type { Ask } from "./questions";
 import { guessRoles, isBareDepth, isUnitWord, type Role, roleOfHeading, ROLES } from "./roles";
@@ -40,6 +42,7 @@ const TEMPLATE = /^([dmy]+ [dmy]+( [dmy]+)?|h+ mm( ss)?|24 hr?|local|y n)$/;
 const POSITION_ROLES: Role[] = ["latitude", "longitude", "position"];
 const ROLE_CHOICES = keysOf(ROLES).map((value) => ({ value, label: ROLES[value].label }));
 const MAX_TABLES = 1000;
+export const ROWS_PER_STEP = 10;
 
 /** Whether a cell is empty, or says only that nothing is known. */
 export const isGap = (cell = "") => GAP.test(cell);
@@ -58,13 +61,17 @@ function isHeadingRow(cells: readonly string[]): boolean {
 }
 
 /** Where a sheet's tables start. Without known headings, the one table starts at the first date. */
-function findStarts(rows: readonly CsvRow[]): { index: number; isHeaded: boolean }[] {
-  const headed = rows.flatMap(({ cells }, index) =>
-    isHeadingRow(cells) ? { index, isHeaded: true } : [],
-  );
+async function findStarts(rows: readonly CsvRow[], beforeStep: BeforeStep) {
+  const headed: { index: number; isHeaded: boolean }[] = [];
+  await forEachInSteps(rows, ROWS_PER_STEP, beforeStep, ({ cells }, index) => {
+    if (isHeadingRow(cells)) headed.push({ index, isHeaded: true });
+  });
   if (headed.length > 0) return headed;
   const isWide = (cells: string[]) => cells.filter(Boolean).length > 1;
-  const index = rows.findIndex(({ cells }) => isWide(cells) && cells.some(parseWrittenDate));
+  let index = -1;
+  await forEachInSteps(rows, ROWS_PER_STEP, beforeStep, ({ cells }, at) => {
+    if (index < 0 && isWide(cells) && cells.some(parseWrittenDate)) index = at;
+  });
   if (index < 0) return [];
   const isHeaded = index > 0 && isWide(rows[index - 1].cells);
   return [{ index: isHeaded ? index - 1 : index, isHeaded }];
@@ -103,11 +110,15 @@ function splitHeadings([first, ...rows]: CsvRow[]) {
  * Finds the tables of a file's sheets, and what each column holds. The rows above a sheet's first
  * table make one with no columns.
  */
-export function findLogTables(sheets: readonly CellSheet[], ask: Ask) {
+export async function findLogTables(
+  sheets: readonly CellSheet[],
+  ask: Ask,
+  beforeStep: BeforeStep,
+) {
   const columns = new Map<string, LogColumn>();
   const tables: LogTable[] = [];
   for (const sheet of sheets) {
-    const found = findStarts(sheet.rows);
+    const found = await findStarts(sheet.rows, beforeStep);
     const isWanted =
       sheets.length === 1 || (found.length > 0 && listsCatches(sheet, found[0].index, ask));
     const starts = isWanted ? found : [];
@@ -115,19 +126,21 @@ export function findLogTables(sheets: readonly CellSheet[], ask: Ask) {
       throw new ImportError(`This file holds over ${MAX_TABLES} tables. Import it in parts.`);
     }
     tables.push({ sheet, columns: [], spellings: [], rows: sheet.rows.slice(0, starts[0]?.index) });
-    starts.forEach(({ index, isHeaded }, at) => {
+    for (const [at, { index, isHeaded }] of starts.entries()) {
       const all = sheet.rows.slice(index, starts[at + 1]?.index);
       const { headings, rows } = isHeaded ? splitHeadings(all) : { headings: [], rows: all };
-      tables.push({ sheet, rows, ...describeColumns({ sheet, headings, rows }, columns, ask) });
-    });
+      const described = await describeColumns({ sheet, headings, rows }, columns, ask, beforeStep);
+      tables.push({ sheet, rows, ...described });
+    }
   }
   return { tables, columns: [...columns.values()].filter(({ cells }) => cells.length > 0) };
 }
 
-function describeColumns(
+async function describeColumns(
   { sheet, headings, rows }: { sheet: CellSheet; headings: string[]; rows: CsvRow[] },
   known: Map<string, LogColumn>,
   ask: Ask,
+  beforeStep: BeforeStep,
 ) {
   // Between commas, a cell past the headings means that one before it was split.
   const width =
@@ -136,9 +149,14 @@ function describeColumns(
       : rows.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
   const found = range(width).map((index) => ({
     heading: headings[index] ?? "",
-    cells: rows.flatMap(({ cells }) => (isGap(cells[index]) ? [] : cells[index])),
+    cells: [] as string[],
   }));
-  const guesses = guessRoles(found.map((one) => ({ ...one, cells: one.cells.slice(0, 100) })));
+  await forEachInSteps(rows, Math.ceil(CELLS_PER_STEP / width), beforeStep, ({ cells }) =>
+    found.forEach((column, index) => isGap(cells[index]) || column.cells.push(cells[index])),
+  );
+  const samples = found.map((one) => ({ ...one, cells: one.cells.slice(0, 100) }));
+  const guesses = await guessRoles(samples, beforeStep);
+  await beforeStep(1);
   const guessedSpellings = findSpellings(headings, sampleOf(rows), guesses);
   for (const spelling of guessedSpellings) {
     spelling.forEach((angle, axis) => {
@@ -147,6 +165,7 @@ function describeColumns(
     });
   }
 
+  await beforeStep(1);
   const names = found.map(
     ({ heading }, index) => heading.replace(/\s+/g, " ") || `Column ${index + 1}`,
   );

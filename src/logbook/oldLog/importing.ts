@@ -3,7 +3,7 @@ import { type ChosenFile, readBytes } from "@/saved/importing";
 import { currentTime } from "@/services";
 import { loadRecords, readRecords } from "@/sync";
 import { openOldLog, planLogImport, type SheetAnswers } from "@core/saved/oldLog";
-import type { BeforeStep } from "@core/util/steps";
+import { type BeforeStep, phaseOf } from "@core/util/steps";
 
 /** Opens a spreadsheet of catches. `plan` reads it by the angler's answers, and finds what is new in it. */
 export async function openLogFile(file: ChosenFile, whileOpening: BeforeStep) {
@@ -18,7 +18,7 @@ export async function openLogFile(file: ChosenFile, whileOpening: BeforeStep) {
       observations: readRecords("observations"),
       days: readRecords("days"),
     };
-    return { ...planLogImport(log, saved), log };
+    return { ...(await planLogImport(log, saved, phaseOf(beforeStep, 1, 1))), log };
   }
   return { name: file.name, plan };
 }

@@ -1,4 +1,5 @@
 import { type Marks, ImportError, readMarks, writeGpx } from "@core/exchange";
+import { readingAhead, sourceOfBytes } from "@core/exchange/byteSource";
 import fc from "fast-check";
 import { strToU8 } from "fflate";
 
@@ -108,6 +109,23 @@ test.each([
   expect((await readMarks("a.gpx", gpx(body))).waypoints).toEqual([{ lat: 46, lon: -124, name }]);
 });
 
+test.each([0, 20_000])(
+  "accented tags in a CDATA section stay as written, %i characters in",
+  async (length) => {
+    const note = `<Año>${"<b>".repeat(length / 4)}<Área t="1">é</Área>`;
+    const text = gpx(`<wpt lat="46" lon="-124"><Año/><name><![CDATA[${note}]]></name></wpt>`);
+    expect((await readMarks("a.gpx", text)).waypoints[0].name).toBe(note);
+  },
+);
+
+test("a tag in an attribute's value stays as written", async () => {
+  const column = '<ExtendedData><Data name="<Año>"><value>9</value></Data></ExtendedData>';
+  const text = kml(
+    `<Placemark>${column}<Point><coordinates>-124,46</coordinates></Point></Placemark>`,
+  );
+  expect((await readMarks("a.kml", text)).waypoints[0].note).toBe("<Año>: 9");
+});
+
 describe("a file of many pieces", () => {
   const mark = `<!-- <wpt> -->\r\n<wpt a=">"\r\n lat="46" lon="-124"><name>🐟é&amp;</name><desc><![CDATA[<wpt>\r\nb]]></desc></wpt>\r\n`;
   const bytesOf = (body) => strToU8(gpx(body));
@@ -120,6 +138,23 @@ describe("a file of many pieces", () => {
       );
     }
   });
+
+  test.each([1, 0.5, 2])(
+    "is read in a few parts to its true end, at %d times its stated size",
+    async (factor) => {
+      const bytes = bytesOf(mark.repeat(10_000));
+      const read = jest.fn(sourceOfBytes(bytes).read);
+      const { waypoints } = await readMarks(
+        "a.gpx",
+        readingAhead({ size: bytes.length / factor, read }),
+      );
+      expect(waypoints).toHaveLength(10_000);
+      expect(read.mock.calls.length).toBeLessThan(8);
+      expect(Math.max(...read.mock.calls.map(([, length]) => length))).toBeLessThan(
+        bytes.length / 2,
+      );
+    },
+  );
 
   test("names the true line of a late fault", async () => {
     const file = bytesOf(`${mark.repeat(1000)}<wpt lat="96" lon="0"/>`);

@@ -1,5 +1,6 @@
 import { photoKey } from "@core/api/photos";
-import { sourceOfBytes } from "@core/exchange/zip";
+import { ImportError } from "@core/exchange";
+import { sourceOfBytes } from "@core/exchange/byteSource";
 import { RECORD_KINDS } from "@core/records";
 import { importArchive, openArchive, writeArchive } from "@core/saved/archive";
 import { loadTrackPoints, requestSignatures } from "@core/sync";
@@ -164,10 +165,24 @@ test("every kind of record, with points and photos, imports whole into another a
   });
 });
 
+test("stopping while a photo is unpacked does not count it as damaged", async () => {
+  const { file } = await exportOf(await fullAccount());
+  let isQueued = false;
+  const importing = importInto(accountOf("mate"), file, {
+    queuePhotos: async () => (isQueued = true),
+    async beforeStep() {
+      if (isQueued) throw new ImportError("Stopped");
+    },
+  });
+  await expect(importing).rejects.toThrow("Stopped");
+});
+
 test("an import that is cut short at any step is completed by running it again", async () => {
   const source = await fullAccount();
   const [{ file }, whole] = [await exportOf(source), await contentsOf(source)];
-  for (let steps = 0; steps <= RECORD_KINDS.length; steps++) {
+  const everyStep = jest.fn(async () => {});
+  await importInto(accountOf("mate"), file, { beforeStep: everyStep });
+  for (let steps = 0; steps < everyStep.mock.calls.length; steps++) {
     const other = accountOf("mate");
     let left = steps;
     const beforeStep = async () => {
@@ -178,7 +193,7 @@ test("an import that is cut short at any step is completed by running it again",
     await importInto(other, file);
     expect([await contentsOf(other), other.photos]).toEqual([whole, source.photos]);
   }
-});
+}, 60_000);
 
 test("with no signal, queued edits go along, and an imported account can be exported again", async () => {
   const [source, second, third] = [await fullAccount(), accountOf("mate"), accountOf("deckhand")];

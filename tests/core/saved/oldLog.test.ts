@@ -31,7 +31,7 @@ async function importInto(
     observations: app.list("observations"),
     days: app.list("days"),
   };
-  const plan = planLogImport(await read(file, answers), saved);
+  const plan = await planLogImport(await read(file, answers), saved);
   await saveLogImport(plan, app, async () => {});
   return plan;
 }

@@ -20,8 +20,12 @@ function planRow(note?: string) {
   return planLogImport({ ...none, days }, { ...none, days: readRecords("days") });
 }
 
-const importRow = (note?: string) =>
-  saveLogImport(planRow(note), { create: createRecords, update: updateRecord }, async () => {});
+const importRow = async (note?: string) =>
+  saveLogImport(
+    await planRow(note),
+    { create: createRecords, update: updateRecord },
+    async () => {},
+  );
 
 async function undoRow(note?: string) {
   render(
@@ -29,7 +33,7 @@ async function undoRow(note?: string) {
       <ConfirmHost />
     </SafeAreaInsetsContext>,
   );
-  const undoing = undoImport(planRow(note).importedBefore);
+  const undoing = undoImport((await planRow(note)).importedBefore);
   fireEvent.press(await screen.findByText("Delete 1 record"));
   await act(() => undoing);
 }
@@ -47,10 +51,10 @@ test("a day with water and a crew takes an old log's note, and undo takes back o
   expect(savedDay()).toMatchObject({ ...own, note: "Fog" });
 
   await saveDay(DAY, { note: "Fog\nSaw a whale" });
-  expect(planRow("Fog")).toMatchObject({ days: [], clashingDays: [] });
+  expect(await planRow("Fog")).toMatchObject({ days: [], clashingDays: [] });
   await undoRow("Fog");
   expect(savedDay()).toMatchObject({ ...own, note: "Saw a whale" });
-  expect(planRow("Fog")).toMatchObject({ days: [], clashingDays: [{ id: DAY }] });
+  expect(await planRow("Fog")).toMatchObject({ days: [], clashingDays: [{ id: DAY }] });
 });
 
 test("a blank day leaves the logbook on undo, and can be imported again", async () => {
