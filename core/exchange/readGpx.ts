@@ -53,8 +53,9 @@ function readMark(element: Element): MarkPoint {
 /** Plotters keep a note in `desc` or in `cmt`, and converters copy the name into both. */
 function readTexts(element: Element): Pick<MarkPoint, "name" | "note"> {
   const name = textOf(element, "name");
-  const texts = [textOf(element, "desc"), textOf(element, "cmt")];
-  if (!texts[0] && !texts[1]) return { name, note: undefined };
-  const notes = uniq(texts).filter((text) => text && text !== name);
+  const description = textOf(element, "desc");
+  const comment = textOf(element, "cmt");
+  if (!description && !comment) return { name, note: undefined };
+  const notes = uniq([description, comment]).filter((text) => text && text !== name);
   return { name, note: notes.join("\n") || undefined };
 }

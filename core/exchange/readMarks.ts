@@ -18,9 +18,9 @@ const TABLE_TYPES = ["csv", "tsv", "txt", ""];
 const KML_NAME = /(^|\/)(?!\._)[^/]*\.kml$/i;
 
 /**
- * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. A sheet's degrees and
- * minutes that have no hemisphere take that of `near`. Rejects with an `ImportError` that names the
- * cause, and never gives part of a file.
+ * Reads GPX, KML or CSV from its text or its bytes, and KMZ from its bytes. Bytes may come from a
+ * source, a part at a time. A sheet's degrees and minutes that have no hemisphere take that of
+ * `near`. Rejects with an `ImportError` that names the cause, and never gives part of a file.
  */
 export async function readMarks(
   fileName: string,

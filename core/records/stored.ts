@@ -1,6 +1,6 @@
 import type { z } from "zod";
-import { fastSchemaOf } from "./compiled";
-import type { RecordKind, RecordOf } from "./kinds";
+import { parseQuickly } from "./compiled";
+import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from "./kinds";
 
 type Path = readonly PropertyKey[];
 
@@ -14,9 +14,11 @@ export function parseStoredRecord<Kind extends RecordKind>(
   kind: Kind,
   stored: unknown,
 ): RecordOf<Kind> | null {
+  const record = parseQuickly(kind, stored);
+  if (record) return record;
   let fields = stored;
   for (let omissions = 0; omissions < MAX_OMISSIONS; omissions++) {
-    const { data, error } = fastSchemaOf(kind).safeParse(fields);
+    const { data, error } = RECORD_SCHEMAS[kind].safeParse(fields);
     if (!error) return data;
     const path = unknownPathOf(kind, error.issues[0]);
     const next = path ? withGapAt(fields, path) : fields;

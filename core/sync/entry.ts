@@ -5,6 +5,7 @@ import { parseStoredRecord, type RecordKind, type RecordOf } from "../records";
 import { applyEdit, blankOf, type Edit, editSchema, type Fields, isBlank } from "../records/edits";
 import { combinePartChanges } from "../records/parts";
 import { isApplied, MAX_EDITS } from "../records/stamps";
+import type { BeforeStep } from "../util/steps";
 
 /**
  * A record as a phone stores it: the server's copy and the queued edits, in one value so that no
@@ -28,6 +29,22 @@ export const entrySchema = z.object({
   rejection: z.string().optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
+
+let compiledEntrySchema: z.ZodType<Entry> | undefined;
+
+/** The entry's schema, compiled a part in each step. The compiler only calls a lazy part. */
+export async function compileEntrySchema(beforeStep: BeforeStep): Promise<z.ZodType<Entry>> {
+  if (compiledEntrySchema) return compiledEntrySchema;
+  const compile = <Schema extends z.ZodType>(schema: Schema) =>
+    beforeStep(0).then(() => z.compile(schema));
+  const [provenance, edit] = [await compile(provenanceSchema), await compile(editSchema)];
+  return (compiledEntrySchema = await compile(
+    entrySchema.extend({
+      provenance: z.lazy(() => provenance).optional(),
+      edits: z.array(z.lazy(() => edit)),
+    }),
+  ));
+}
 
 /** A record's sync status, as screens show it. */
 export interface SyncMarks {

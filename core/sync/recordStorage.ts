@@ -14,7 +14,7 @@ import {
 } from "../api/sync";
 import { compileInSteps, type RecordKind, type TrackPoint, trackPointSchema } from "../records";
 import { fromStoredText, toStoredText } from "../records/formatVersion";
-import { type Entry, entrySchema } from "./entry";
+import { compileEntrySchema, type Entry, entrySchema } from "./entry";
 import { padPastInline } from "./page";
 import { PagedTexts, type Storage } from "./pagedTexts";
 
@@ -48,7 +48,6 @@ export interface EntryWrite extends AnyAddress {
 
 /** How many entries repay compiling their schema. */
 const MANY_ENTRIES = 1000;
-const compiledEntrySchema = once(() => z.compile(entrySchema));
 const pointsSchema = once(() => z.compile(z.array(trackPointSchema)));
 
 function decode<Value>(text: string, schema: z.ZodType<Value>): Value | null {
@@ -75,7 +74,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
    */
   const yieldTurn = async () => void (await storage.multiGet([cursorKey]));
 
-  let entryReader = entrySchema;
+  let entryReader: z.ZodType<Entry> = entrySchema;
   const kinds = new Map<string, PagedTexts>();
   function textsOf(kind: string): PagedTexts {
     const texts =
@@ -103,9 +102,7 @@ export function openRecordStorage({ storage, files, newId }: Device, root: strin
     /** Gets ready to read this many records quickly, in steps between which the screen renders. */
     async prepareFor(kind: RecordKind, count: number): Promise<void> {
       await compileInSteps(kind, count, yieldTurn);
-      if (count < MANY_ENTRIES) return;
-      await yieldTurn();
-      entryReader = compiledEntrySchema();
+      if (count >= MANY_ENTRIES) entryReader = await compileEntrySchema(yieldTurn);
     },
 
     async read(addresses: readonly AnyAddress[]): Promise<Found[]> {
