@@ -11,14 +11,14 @@ import {
   type ServedIds,
 } from "@core/ocean/layers";
 
-export interface Reach {
+export interface DataReach {
   servedIds: ServedIds;
   /** The regions whose radar scan is on the map. A gap in one is water that no radar sees. */
   scannedIds?: readonly string[];
 }
 
 /** Why a gap on the map is there to stay. Null for cloud, an outage or a tile yet to come. */
-export function absenceOfGap(layerId: LayerId, point: LatLon, reach: Reach): Absence | null {
+export function absenceOfGap(layerId: LayerId, point: LatLon, reach: DataReach): Absence | null {
   const region = regionAt(point);
   return layerId === "radar" && region && reach.scannedIds?.includes(region.id)
     ? { cause: "unreached", region }
@@ -26,7 +26,7 @@ export function absenceOfGap(layerId: LayerId, point: LatLon, reach: Reach): Abs
 }
 
 /** A function that says why a layer would have nothing in the middle of the view. */
-export function useViewAbsence(scannedIds?: Reach["scannedIds"]) {
+export function useViewAbsence(scannedIds?: DataReach["scannedIds"]) {
   const bounds = useViewport()?.bounds;
   const servedIds = useServedRegionIds();
   const subject = bounds && subjectOf(bounds);

@@ -1,6 +1,7 @@
 import CRC32 from "crc-32";
 import { deflateSync, strToU8 } from "fflate";
 import { type Geometry, geometryOf, type Grid } from "../../geo/grid";
+import { crc32 } from "../../util/crc32";
 import { type Band, codeCount, dequantize, GAP, LAYERS, quantize } from "../layers";
 import { blocksUnder } from "./blocks";
 import { encodeCells } from "./codec";
@@ -125,7 +126,7 @@ function seal<F extends FrameLabel>(
   tiles: { address: TileAddress; bytes: Uint8Array }[],
 ) {
   const digest = tiles.reduce(
-    (seed, { bytes }) => CRC32.buf(bytes, seed),
+    (seed, { bytes }) => crc32(bytes, seed),
     CRC32.str(JSON.stringify(unnamed)),
   );
   const frame = {

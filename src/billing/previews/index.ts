@@ -3,14 +3,14 @@ import { HEATMAP_RAMP, MATCH_RAMP, SCALES } from "@/layers/scales";
 import { SWITCHES } from "@/ocean/layerSwitches";
 import type { SwitchId } from "@core/ocean/layers";
 import type { Ramp } from "@core/render/raster";
-import { type Scene, SCENES } from "./scenes";
+import { type SceneField, SCENES } from "./scenes";
 
 /** A Pro layer as the Paywall shows it: made-up water in the map's own colors, and what it is for. */
 export interface Preview {
   id: ProLayerId;
   name: string;
   text: string;
-  scene: Scene;
+  scene: SceneField;
   ramp: Ramp;
   /** What the map draws over the colors. */
   mark?: "temperatureBreaks" | "colorBreaks" | "contours" | "flow" | "reference";

@@ -1,4 +1,4 @@
-import { absenceOfGap, type Reach } from "@/layers/absence";
+import { absenceOfGap, type DataReach } from "@/layers/absence";
 import { HEATMAP_RAMP, MATCH_RAMP } from "@/layers/scales";
 import type { SceneLayer } from "@/layers/scene";
 import { SWITCHES } from "@/ocean/layerSwitches";
@@ -76,7 +76,7 @@ export function gapLabelOf(
   layer: SceneLayer,
   { field, ...point }: LatLon & { field?: FieldId },
   units: Units,
-  reach: Reach,
+  reach: DataReach,
 ): string {
   if (layer.id === "heatmap") {
     const species = resolveSpecies(layer.speciesId, { region: nearestRegion(point) });
