@@ -22,6 +22,9 @@ export interface Status {
   isPinned?: boolean;
 }
 
+/** How many banners that can fold are open at most, and how many with the pinned ones counted. */
+const MOST_OPEN = { onShort: 1, onTall: 2, inAll: 3 };
+
 // Every banner over the chart, from all features, and which one is open when they are folded.
 const statusState = proxy<{ shown: Record<string, Status>; unfolded: string | null }>({
   shown: {},
@@ -39,7 +42,15 @@ export function useStatuses() {
   const { shown, unfolded } = useStore(statusState);
   const all = Object.values(shown);
   const foldable = all.filter(({ isPinned }) => !isPinned);
-  return { all, foldable, unfolded, isCrowded: foldable.length > (useIsShort() ? 1 : 2) };
+  const left = Math.max(0, MOST_OPEN.inAll - (all.length - foldable.length));
+  const room = Math.min(left, useIsShort() ? MOST_OPEN.onShort : MOST_OPEN.onTall);
+  return { all, foldable, unfolded, isCrowded: foldable.length > room };
+}
+
+/** A pinned banner takes the room of the open one, unless that is a warning too. */
+function makeRoom(): void {
+  const open = statusState.shown[statusState.unfolded ?? ""];
+  if (open?.tone === "plain" || open?.tone === "gap") statusState.unfolded = null;
 }
 
 /** Registers a banner, and returns whether it is open. It opens when it appears or changes tone. */
@@ -48,7 +59,8 @@ export function useIsStatusOpen({ name, icon, tone, isPinned }: Status): boolean
   const isUnderPanel = useOpenPanel() !== null;
   useEffect(() => {
     statusState.shown[name] = { name, icon, tone, isPinned };
-    if (!isPinned) statusState.unfolded = name;
+    if (isPinned) makeRoom();
+    else statusState.unfolded = name;
     return () => void delete statusState.shown[name];
   }, [name, icon, tone, isPinned]);
   return isPinned || (!isUnderPanel && (!isCrowded || unfolded === name));

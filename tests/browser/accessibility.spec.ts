@@ -2,7 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
 import { choose, close, field, openPoint, pickFile, row } from "./controls";
 import { expect, test } from "./fixtures";
-import { flipLayers, legend } from "./oceanImage";
+import { flipLayers, legend, unfoldLegends } from "./oceanImage";
 
 const THEMES = ["day", "dusk", "night"];
 
@@ -76,6 +76,9 @@ test("a busy map, and a trip from its plan to what is aboard", async ({ phone })
   await inspect(phone.text("Hour by hour"));
   await phone.button("Use as WaterMatch reference").click();
   await flipLayers(phone, "Lightning", "Temperature breaks");
+  await inspect(phone.button("More tools"));
+  await phone.button("More tools").click();
+  await unfoldLegends(phone);
   await inspect(legend(phone, "Lightning"));
 
   await phone.button("Plan trip").click();

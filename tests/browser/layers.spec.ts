@@ -11,6 +11,7 @@ import {
   layerSwitch,
   legend,
   placeOnRamp,
+  unfoldLegends,
 } from "./oceanImage";
 
 const OFF_WESTPORT = { south: 45.4, west: -126.5, north: 48.2, east: -123.7 };
@@ -163,6 +164,7 @@ test("Pro sees breaks by strength, the water at depth and the species heatmap", 
     as: "pro",
     saved: { layers: { shown: ["subsurface", "temperatureBreaks"] } },
   });
+  await unfoldLegends(phone);
   await expect(legend(phone, "Temperature breaks")).toContainText("Sample data");
   const widths = async () => (await drawn(phone, "lines", "breaks")).map(({ width }) => width);
   await expect.poll(async () => new Set(await widths()).size).toBeGreaterThan(3);

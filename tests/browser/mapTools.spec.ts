@@ -2,7 +2,7 @@ import { boundsAround, travel } from "@core/geo";
 import { CLOUD_GAP, TUNA_WATER } from "@dev/ocean/landmarks";
 import { close, expectInView, exported, field, picture } from "./controls";
 import { expect, test } from "./fixtures";
-import { flipLayers, legend } from "./oceanImage";
+import { flipLayers, legend, unfoldLegends } from "./oceanImage";
 
 const readout = ({ page }) => page.getByRole("status", { name: "Water readout" });
 
@@ -46,6 +46,7 @@ test("search, the ruler and range rings work with no signal", async ({ phone, pa
   await expect(readout(phone)).toContainText(/Grays Canyon.*Temp — No data/);
   await expect(readout(phone)).not.toContainText("Color");
 
+  await phone.button("More tools").click();
   await phone.button("Search").click();
   await field(phone, "Place, waypoint or position").fill("44 30 125 03");
   await phone.button(/^44°30.00′N 125°03.00′W/).click();
@@ -74,8 +75,9 @@ test("sea-surface height names an eddy in the Gulf, on the map and under a tap",
   await phone.open({ as: "pro" });
   await phone.show(boundsAround([ring], 120));
   await flipLayers(phone, "Sea-surface height");
+  await unfoldLegends(phone);
   await expect(legend(phone, "Sea-surface height")).toContainText(/Cold −\d+.*Warm \+\d+ in/);
   await expect(phone.page.getByLabel("Warm eddy ↻").first()).toBeVisible();
   await phone.tapMap(travel(ring, 180, 25));
-  await expect(readout(phone)).toContainText(/SSH \+\d\d in · \d+ h old.*Inside a warm eddy/);
+  await expect(readout(phone)).toContainText(/Height \+\d\d in · \d+ h old.*Inside a warm eddy/);
 });

@@ -58,3 +58,8 @@ export async function flipLayers(phone, ...names) {
 export function legend(phone, title) {
   return phone.panel("Legend").getByRole("group", { name: title, exact: true });
 }
+
+/** Opens the legends, which fold to a line or two beside banners or each other. */
+export function unfoldLegends(phone) {
+  return phone.panel("Legend").getByRole("button", { expanded: false }).first().click();
+}

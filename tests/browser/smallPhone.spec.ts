@@ -61,6 +61,6 @@ test("banners and legends fold, so that the chart stays usable", async ({ phone,
   await expect(tracker).toBeHidden();
   await expect.poll(() => openChartShare(phone)).toBeGreaterThan(0.5);
 
-  await phone.text("3 more layers").click();
+  await phone.text("+3").click();
   await expect(legend(phone, "Color breaks")).toContainText("Sample data");
 });

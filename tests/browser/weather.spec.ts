@@ -6,7 +6,7 @@ import { BLOW_HOURS, CLEAR_WATER, TUNA_WATER } from "@dev/ocean/landmarks";
 import { degreesApart, headingOf, lengthOf, marksOf } from "@tests/support/flowMarks";
 import { expectInView } from "./controls";
 import { expect, test } from "./fixtures";
-import { expectImage, flipLayers, legend, placeOnRamp } from "./oceanImage";
+import { expectImage, flipLayers, legend, placeOnRamp, unfoldLegends } from "./oceanImage";
 
 const OFF_WESTPORT = { south: 45.6, west: -126.3, north: 48, east: -123.6 };
 /** Where the sample ocean's wind blows toward. */
@@ -90,7 +90,8 @@ test("acceptance 3: a free user switches on SST, wind and lightning, and all thr
       `Lightning ${formatRangeAndBearing(CLEAR_WATER, strikes[0].point, { north: "magnetic", time: Date.now() })}From the boat`,
     );
   }).toPass({ timeout: 25_000 });
-  await expect(legend(phone, "Lightning")).toContainText(/30 min\d+ min/);
+  await unfoldLegends(phone);
+  await expect(legend(phone, "Lightning")).toContainText(/30 min.*\d+ min old/);
   await expect(page).not.toHaveURL(/paywall/);
 
   await phone.show({ south: 33, west: -122, north: 35, east: -120 });

@@ -23,6 +23,7 @@ import { CatchChips } from "@/logbook/components/CatchChips";
 import { LogCatchButton, ObservationButton } from "@/logbook/components/LogButtons";
 import { LogMarkers } from "@/logbook/components/LogMarkers";
 import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
+import { useJustLogged } from "@/logbook/logCatch";
 import { MapControls } from "@/map/components/MapControls";
 import { SearchButton } from "@/mapTools/components/PlaceSearch";
 import { RulerButton, RulerPanel } from "@/mapTools/components/RulerPanel";
@@ -132,7 +133,7 @@ function ChartControls() {
       }
       scale={<ScaleBar />}
       suggestions={<SpotButtons />}
-      corrections={<CatchChips isFloating />}
+      corrections={useJustLogged() && <CatchChips isFloating />}
       lowerLeft={
         <>
           <TrackButton />

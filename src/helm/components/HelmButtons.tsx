@@ -31,18 +31,22 @@ export function FollowButton() {
 }
 
 /** Steers back to the day's last catch. */
-export function LastFishButton() {
+export function LastFishButton({ isIcon }: { isIcon: boolean }) {
   const lastFish = useLastFish();
   const isNarrow = useIsNarrow();
   if (!lastFish) return null;
+  const label = "Go to the last fish";
+  const go = () => goTo(lastFish);
+  if (isIcon)
+    return <IconButton kind="floating" icon="arrow-u-left-top" label={label} onPress={go} />;
   return (
     <Button
       kind="floating"
       icon={isNarrow ? undefined : "arrow-u-left-top"}
       label="Last fish"
-      aria-label="Go to the last fish"
+      aria-label={label}
       style={{ minHeight: TOUCH.least, paddingHorizontal: SPACE.md }}
-      onPress={() => goTo(lastFish)}
+      onPress={go}
     />
   );
 }

@@ -5,6 +5,7 @@ import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { MAP_LOGO_ROOM } from "@/map/components/MapControls";
 import { PANEL_MAX_WIDTH } from "@/map/components/MapPanel";
 import { FoldedStatuses } from "@/map/components/MapStatus";
+import { useIsCrowdedOut } from "@/map/crowding";
 import { followBoat, resumeFollowing, setClearBand } from "@/map/following";
 import { useOpenPanel } from "@/map/panels";
 import { ScaleBar } from "@/mapTools/components/ScaleBar";
@@ -13,6 +14,7 @@ import { returnToNow, showPass } from "@/ocean/timeline";
 import { OfflineBanner } from "@/offline/components/OfflineBanner";
 import { getServices } from "@/services";
 import { useChosenTarget } from "@/steering";
+import { CompactButtons } from "@/ui/Button";
 import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
 import { RADIUS, SPACE, themedStyles, TOUCH, useIsShort } from "@/ui/theme";
 import { useEffect, useState } from "react";
@@ -28,6 +30,7 @@ export function HelmControls() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShort();
+  const isCrowded = useIsCrowdedOut("helmExtras");
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
   const [middle, setMiddle] = useState<LayoutRectangle | null>(null);
@@ -49,12 +52,12 @@ export function HelmControls() {
         >
           <View style={[styles.slot, styles.foot, isShort && styles.besideTools, underPanel]}>
             <View style={styles.legend}>
-              <ScaleBar />
+              {!isCrowded && <ScaleBar />}
               <Text allowFontScaling={false} variant="smallStrong" style={styles.notice}>
                 Not for navigation
               </Text>
             </View>
-            <LastFishButton />
+            <LastFishButton isIcon={isCrowded} />
           </View>
           <View style={[styles.slot, styles.left]}>
             <ScrollView
@@ -73,9 +76,11 @@ export function HelmControls() {
             </ScrollView>
           </View>
           <View style={[styles.slot, styles.tools, underPanel]}>
-            <LeaveHelmButton />
-            <FollowButton />
-            <LayersButton />
+            <CompactButtons value={isCrowded}>
+              <LeaveHelmButton />
+              <FollowButton />
+              <LayersButton />
+            </CompactButtons>
           </View>
         </View>
         <View style={[styles.slot, styles.card, underPanel]}>

@@ -1,5 +1,6 @@
 import { usePasses } from "@/layers/hooks/usePasses";
 import { SHOW_ONLY } from "@/layers/limits";
+import { useIsCrowdedOut, useIsUnfolded } from "@/map/crowding";
 import { openPanel } from "@/map/panels";
 import { Card } from "@/ui/Card";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -18,6 +19,7 @@ export function LegendCard() {
   const hasPasses = usePasses().passes.length > 0;
   const [wantsPasses, setWantsPasses] = useState(false);
   if (wantsPasses && !hasPasses) setWantsPasses(false);
+  const [isCrowdedOut, isUnfolded] = [useIsCrowdedOut("legend"), useIsUnfolded()];
   const buttons = (
     <>
       {hasPasses && (
@@ -33,7 +35,7 @@ export function LegendCard() {
   );
   return (
     <Card floating role="region" aria-label="Legend" style={styles.card}>
-      <Legends buttons={buttons} />
+      {(isUnfolded || !isCrowdedOut) && <Legends buttons={buttons} />}
       {wantsPasses ? <PassStepper onClose={() => setWantsPasses(false)} /> : <TimeSlider />}
     </Card>
   );

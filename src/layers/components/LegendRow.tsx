@@ -25,7 +25,7 @@ export function LegendRow({ legend, absence, symbol, buttons, isCompact }: Props
   if (isCompact) {
     return (
       <Row role="group" aria-label={title} gap="xs" spread>
-        <Row gap="xs" style={styles.shortTitle}>
+        <Row gap="xs" style={[layout.shrink, { minWidth: isNarrow ? 48 : 88 }]}>
           <Text variant="smallStrong" numberOfLines={1} style={layout.shrink}>
             {shortTitle}
           </Text>
@@ -67,5 +67,4 @@ const withoutName = (end: string) => end.replace(/^[A-Za-z]+ /, "");
 const styles = StyleSheet.create({
   colors: { justifyContent: "flex-end", alignItems: "flex-end" },
   heading: { rowGap: 0 },
-  shortTitle: { minWidth: 88, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { BREAK_FIELDS, BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
 import { hasLegend, layerIdOf, legendOf } from "@/layers/legend";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { LightningLegend } from "@/layers/storms/components/LightningLegend";
+import { useIsCrowdedOut } from "@/map/crowding";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { WATER_LAYER_IDS } from "@/ocean/layerSwitches";
 import { useHoursAhead } from "@/ocean/timeline";
@@ -21,11 +22,23 @@ import { LegendRow } from "./LegendRow";
 
 const MAX_SHARE_OF_SCREEN = 0.26;
 /** How many legends fit in full, and how many at a line each. */
-const ROOM = { short: { full: 1, compact: 2 }, tall: { full: 2, compact: 3 } };
+const ROOM = {
+  crowded: { full: 0, compact: 1 },
+  busy: { full: 1, compact: 1 },
+  short: { full: 1, compact: 2 },
+  tall: { full: 2, compact: 3 },
+};
+/** Why the layers that are switched on are not on the map. */
 const TROUBLES: Partial<Record<typeof mapImageState.status, string>> = {
   slow: "Loading ocean data…",
   failed: "The layers could not be drawn. Free some space on the phone, then move the map.",
 };
+
+function useRoom() {
+  const [isCrowded, isBusy] = [useIsCrowdedOut("legendDetail"), useIsCrowdedOut("secondLegend")];
+  const screen = useIsShort() ? "short" : "tall";
+  return ROOM[isCrowded ? "crowded" : isBusy ? "busy" : screen];
+}
 
 /**
  * A legend for each layer on the map. Several fold to a few lines, and a tap unfolds them. The
@@ -34,10 +47,10 @@ const TROUBLES: Partial<Record<typeof mapImageState.status, string>> = {
 export function Legends({ buttons }: { buttons: ReactNode }) {
   const image = useMapImage();
   const absenceOf = useViewAbsence(image?.scannedIds);
-  const note = useLegendNote();
+  const note = useStore(mapImageState, ({ status }) => TROUBLES[status]);
   const now = useNow();
   const shown = useShownLayers();
-  const room = useIsShort() ? ROOM.short : ROOM.tall;
+  const room = useRoom();
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_SCREEN;
   const [isUnfolded, setIsUnfolded] = useState(false);
 
@@ -56,13 +69,17 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
   const water = layers.find(({ id }) => id === "waterMatch" || WATER_LAYER_IDS.includes(id));
   const breakIds = BREAK_LAYER_IDS.filter((id) => shown.includes(id));
   const hasLightning = shown.includes("lightning");
-  const count = layers.length + breakIds.length + Number(hasLightning);
+  const isRadarAway = useHoursAhead() !== 0 && shown.includes("radar");
+  const count = layers.length + breakIds.length + Number(hasLightning) + Number(isRadarAway);
   if (count === 0 && !note) return null;
 
-  const folds = count > room.full || layers.length > 1;
+  // Breaks do not repeat the source of the layer that they were found in.
+  const sourceCount =
+    layers.length + breakIds.filter((id) => water?.id !== BREAK_FIELDS[id]).length;
+  const folds = count > room.full || sourceCount > 1;
   const isCompact = folds && !isUnfolded;
-  // The "n more layers" label takes one of the lines.
-  const listed = isCompact && count > room.compact ? room.compact - 1 : count;
+  // The "n more layers" label takes one of the lines, if there are several.
+  const listed = isCompact && count > room.compact ? Math.max(room.compact - 1, 1) : count;
   const legends = [
     ...layers.map((layer) => (
       <LegendRow
@@ -70,11 +87,10 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
         legend={layer.legend}
         absence={layer.absence}
         symbol={<FlowKey layerId={layer.id} />}
-        buttons={layer === water && buttons}
+        buttons={layer === water && !layer.absence && buttons}
         isCompact={isCompact}
       />
     )),
-    // Breaks do not repeat the source of the layer that they were found in.
     ...breakIds.map((id) => (
       <BreakLegend
         key={id}
@@ -85,14 +101,11 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
     hasLightning && (
       <LightningLegend key="lightning" isCompact={isCompact || (!folds && count > 1)} />
     ),
-  ];
+    isRadarAway && <Note key="radar">Radar shows only at Now</Note>,
+  ].filter(Boolean);
   const rows = (
     <View style={styles.rows}>
-      {note && (
-        <Text role="status" variant="small" color="muted">
-          {note}
-        </Text>
-      )}
+      {note && <Note>{note}</Note>}
       {legends.slice(0, listed)}
     </View>
   );
@@ -115,6 +128,21 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
       </>
     );
   }
+  if (room.compact === 1) {
+    return (
+      <Touchable aria-expanded={false} style={styles.line} onPress={() => setIsUnfolded(true)}>
+        <View style={layout.fill}>{rows}</View>
+        {listed < count && (
+          <Text
+            variant="smallStrong"
+            color="accent"
+            style={styles.more}
+          >{`+${count - listed}`}</Text>
+        )}
+        <Icon name="chevron-up" color="muted" size={20} />
+      </Touchable>
+    );
+  }
   return (
     <Touchable aria-expanded={false} onPress={() => setIsUnfolded(true)}>
       <Row gap="xs" style={[styles.handle, listed === count && styles.bare]}>
@@ -128,16 +156,25 @@ export function Legends({ buttons }: { buttons: ReactNode }) {
   );
 }
 
-/** Why a layer that is switched on is not on the map. */
-function useLegendNote(): string | null {
-  const trouble = useStore(mapImageState, ({ status }) => TROUBLES[status]);
-  const hasRadar = useShownLayers().includes("radar");
-  const isAtNow = useHoursAhead() === 0;
-  return trouble ?? (hasRadar && !isAtNow ? "Radar shows only at Now" : null);
+function Note({ children }: { children: string }) {
+  return (
+    <Text role="status" variant="small" color="muted">
+      {children}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({
   rows: { gap: SPACE.xs, paddingTop: SPACE.xs },
   handle: { justifyContent: "center" },
+  more: { marginLeft: SPACE.sm },
   bare: { height: 10 },
+  // The target reaches above the card, so that a single line is still 44 pt high.
+  line: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACE.xs,
+    marginTop: -20,
+    paddingTop: 20,
+  },
 });

@@ -1,3 +1,4 @@
+import { useCrowdsChart } from "@/map/crowding";
 import {
   type Status,
   STATUS_TONES,
@@ -26,12 +27,13 @@ interface Props extends Status {
 
 /** A banner over the chart. */
 export function MapStatus(props: Props) {
-  const { name, icon, tone, title, details, trailing, press, children } = props;
+  return useIsStatusOpen(props) ? <Banner {...props} /> : null;
+}
+
+function Banner({ name, icon, tone, title, details, trailing, press, children }: Props) {
   const isNarrow = useIsNarrow();
   const palette = usePalette();
   const { ink, fill } = STATUS_TONES[tone];
-  if (!useIsStatusOpen(props)) return null;
-
   const look = [styles.banner, floatingLook(palette), { backgroundColor: palette[fill] }];
   const content = (
     <>
@@ -55,7 +57,7 @@ export function MapStatus(props: Props) {
     </>
   );
   return (
-    <View role="status" aria-label={name} style={styles.frame}>
+    <View role="status" aria-label={name} style={styles.frame} onLayout={useCrowdsChart(name)}>
       {press ? (
         <Touchable aria-label={press.label} style={styles.target} onPress={press.onPress}>
           <View style={look}>{content}</View>
@@ -69,11 +71,17 @@ export function MapStatus(props: Props) {
 
 /** A row of icons, shown when the banners do not all fit. Each opens or closes its banner. */
 export function FoldedStatuses() {
+  return useStatuses().isCrowded ? <StatusIcons /> : null;
+}
+
+function StatusIcons() {
   const palette = usePalette();
-  const { foldable, unfolded, isCrowded } = useStatuses();
-  if (!isCrowded) return null;
+  const { foldable, unfolded } = useStatuses();
   return (
-    <Row style={[floatingLook(palette), { gap: 0, borderRadius: RADIUS.round }]}>
+    <Row
+      style={[floatingLook(palette), { gap: 0, borderRadius: RADIUS.round }]}
+      onLayout={useCrowdsChart("Folded banners")}
+    >
       {foldable.map(({ name, icon, tone }) => {
         const isOpen = name === unfolded;
         const { ink, fill } = STATUS_TONES[tone];

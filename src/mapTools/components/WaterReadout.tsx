@@ -36,7 +36,13 @@ export function WaterReadout() {
     if (panel !== null) closeReadout();
   }, [panel]);
   // The key keeps one point's figures from showing while the next one's load.
-  return point && <ReadoutCard key={`${point.lat} ${point.lon}`} point={point} />;
+  return (
+    point && (
+      <MapStatus isPinned name="Water readout" icon="thermometer-water" tone="plain">
+        <ReadoutCard key={`${point.lat} ${point.lon}`} point={point} />
+      </MapStatus>
+    )
+  );
 }
 
 function ReadoutCard({ point }: { point: ReadoutPoint }) {
@@ -48,46 +54,44 @@ function ReadoutCard({ point }: { point: ReadoutPoint }) {
   const absence = absenceAt("sst", point, useServedRegionIds());
   const note = absence ? describeAbsence("sst", absence).sentence : progress;
   return (
-    <MapStatus isPinned name="Water readout" icon="thermometer-water" tone="plain">
-      <Row gap="xs" style={styles.card}>
-        <Touchable
-          accessibilityHint="Opens the FishScore and every value here"
-          style={layout.fill}
-          onPress={() => selectPoint(point)}
-        >
-          {point.name !== undefined && (
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {point.name}
-            </Text>
-          )}
-          {point.isModelLabelled && (
-            <Text variant="small" color="muted">
-              Approximate: placed by AI
-            </Text>
-          )}
-          {isWater && !absence && data ? (
-            <WaterValues samples={data} />
-          ) : (
-            <Text>{isWater ? note : "On land"}</Text>
-          )}
-          <Text variant="small">{`${way} from ${from.name}`}</Text>
-        </Touchable>
-        <View style={styles.buttons}>
-          <CloseButton label="Close readout" onPress={closeReadout} />
-          {isWater && (
-            <GoButton
-              target={{ ...point, name: point.name ?? formatPosition(point) }}
-              style={styles.go}
-            />
-          )}
-        </View>
-      </Row>
-    </MapStatus>
+    <Row gap="xs" style={styles.card}>
+      <Touchable
+        accessibilityHint="Opens the FishScore and every value here"
+        style={layout.fill}
+        onPress={() => selectPoint(point)}
+      >
+        {point.name !== undefined && (
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {point.name}
+          </Text>
+        )}
+        {point.isModelLabelled && (
+          <Text variant="small" color="muted">
+            Approximate: placed by AI
+          </Text>
+        )}
+        {isWater && !absence && data ? (
+          <WaterValues samples={data} />
+        ) : (
+          <Text>{isWater ? note : "On land"}</Text>
+        )}
+        <Text variant="small">{`${way} from ${from.name}`}</Text>
+      </Touchable>
+      <View style={styles.buttons}>
+        <CloseButton label="Close readout" onPress={closeReadout} />
+        {isWater && (
+          <GoButton
+            target={{ ...point, name: point.name ?? formatPosition(point) }}
+            style={styles.go}
+          />
+        )}
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: 320, maxWidth: "100%" },
+  card: { width: 264, maxWidth: "100%" },
   buttons: { alignSelf: "stretch", justifyContent: "space-between", marginRight: -SPACE.xs },
   go: { minWidth: TOUCH.least, minHeight: TOUCH.least, paddingHorizontal: 0 },
 });

@@ -20,19 +20,21 @@ import { compact } from "es-toolkit/array";
 import { router } from "expo-router";
 
 const NAME = "Return clock";
+/** With fewer lines than this, the time is smaller and the notes come first. */
+const ROOMY_LINES = 4;
 const openSheet = () => router.navigate("/return-clock");
 
 interface CardProps {
   target?: (LatLon & { name: string }) | null;
-  /** For when room is short: only the most pressing note shows, in this many lines at most. */
-  briefLines?: number;
+  /** How many lines of small print there is room for. What is cut off is on the clock's sheet. */
+  lines: number;
 }
 
 /**
  * The time to turn for home, at the helm. It is amber, and red once that time has come. It warns if
  * the `target` that the boat steers for is too far out.
  */
-export function ReturnClockCard({ target, briefLines }: CardProps) {
+export function ReturnClockCard({ target, lines }: CardProps) {
   const styles = useStyles();
   const clock = useReturnClock();
   const turnFrom = useTurnFrom();
@@ -51,6 +53,7 @@ export function ReturnClockCard({ target, briefLines }: CardProps) {
       .map(({ lead }) => lead)
       .join(" "),
   ]);
+  const isBrief = lines < ROOMY_LINES;
   const ink = isLate(clock) ? "danger" : "caution";
   return (
     <Touchable
@@ -59,29 +62,25 @@ export function ReturnClockCard({ target, briefLines }: CardProps) {
       onPress={openSheet}
     >
       <Row spread wrap gap="xs">
-        <Text variant={briefLines ? "figure" : "title"} role={undefined} color={ink}>
+        <Text variant={isBrief ? "figure" : "title"} role={undefined} color={ink}>
           {title}
         </Text>
-        <Text variant={briefLines ? "bodyStrong" : "figure"} color={ink}>
+        <Text variant={isBrief ? "bodyStrong" : "figure"} color={ink}>
           {aside}
         </Text>
       </Row>
-      {briefLines ? (
-        <Text variant="smallStrong" color={ink} numberOfLines={briefLines}>
-          {notes[0] ?? detail}
-        </Text>
-      ) : (
-        <>
-          <Text variant="small" color={ink}>
-            {detail}
-          </Text>
-          {notes.map((note) => (
-            <Text key={note} variant="smallStrong" color={ink}>
-              {note}
+      <Text variant="smallStrong" color={ink} numberOfLines={lines}>
+        {isBrief ? (
+          (notes[0] ?? detail)
+        ) : (
+          <>
+            <Text variant="small" color={ink}>
+              {detail}
             </Text>
-          ))}
-        </>
-      )}
+            {notes.map((note) => `\n${note}`)}
+          </>
+        )}
+      </Text>
     </Touchable>
   );
 }

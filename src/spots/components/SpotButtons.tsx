@@ -1,5 +1,6 @@
 import { useIsPro } from "@/access/entitlement";
 import { useWaterMatchRef } from "@/layers/waterMatch/reference";
+import { SUGGESTIONS, useCrowdsChart } from "@/map/crowding";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { useReturnClock } from "@/returnClock/clock";
 import { openBestWater } from "@/spots/panels";
@@ -15,8 +16,12 @@ export function SpotButtons() {
   const isRanked = useWaterMatchRef() !== null || hasHeatmap;
   const isAtSea = useReturnClock() !== null;
   if (!useIsPro() || !(isRanked || isAtSea)) return null;
+  return <Buttons isRanked={isRanked} isAtSea={isAtSea} />;
+}
+
+function Buttons({ isRanked, isAtSea }: { isRanked: boolean; isAtSea: boolean }) {
   return (
-    <Row style={styles.row}>
+    <Row style={styles.row} onLayout={useCrowdsChart(SUGGESTIONS)}>
       {isRanked && (
         <Button
           kind="floating"
