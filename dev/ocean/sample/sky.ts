@@ -27,10 +27,10 @@ export function cloudsOver(region: Region, hours: number): (point: LatLon) => bo
     const ragged = wisps({ lat: point.lat, lon: point.lon - hours * 0.002 });
     const bank = banks({ lat: point.lat + hours * 0.31, lon: point.lon - hours * 0.17 });
     // The air over the upwelling is mostly clear, and around the landmarks always. Other regions
-    // get a single pass, so it has to see the water off every port.
+    // get a single pass, so it has to see all the water in every port's first view.
     const clearing = isNorthwest(region)
       ? 0.6 * ramp(offshoreKm(point), 190, 90) + bell(kmBetween(point, CLEAR_WATER), 90)
-      : 0.15 + 0.7 * ramp(shoreKm(point), 260, 130);
+      : 0.15 + 0.7 * ramp(shoreKm(point), 430, 330);
     const lasting = (24 - kmBetween(point, CLOUD_GAP)) / 40;
     return Math.max(bank - clearing - 0.4, lasting) + 0.2 * ragged;
   });
