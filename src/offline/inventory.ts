@@ -5,7 +5,7 @@ import { nearestRegion } from "@core/geo/regions";
 import { absenceAt, describeAbsence, type LayerId, LAYERS } from "@core/ocean/layers";
 import { lifeOf, PACK_LAYER_IDS, sidesOf, wholeLayersOf } from "@core/offline";
 import type { SpeciesId } from "@core/species";
-import { formatAgo, formatDayAndClock, localTime } from "@core/time";
+import { DAY_MS, formatAgo, formatDayAndClock, localTime } from "@core/time";
 import { listOf, speciesList } from "@core/trips/planner/wording";
 import { uniq } from "es-toolkit/array";
 import { upperFirst } from "es-toolkit/string";
@@ -22,6 +22,8 @@ export interface InventoryItem {
 const UNAVAILABLE = { status: "Data unavailable when saved", isSaved: false };
 const NOT_SAVED = { status: "Not saved yet. It needs a signal.", isSaved: false };
 
+/** Beyond this, a weekday could be taken for one in the wrong week. */
+const WEEKDAY_REACH_MS = 6 * DAY_MS;
 const MAX_NAMED_PARTS = 3;
 const SUBSURFACE_IDS = PACK_LAYER_IDS.filter((id) => /^temperature\d/.test(id));
 
@@ -63,9 +65,14 @@ export function inventoryOf(
   const { isPro, now } = situation;
   const stale = stalenessOf(pack, situation);
 
+  const dateOf = (time: number) => localTime(time, zone).toFormat("LLL d");
+
   function aging(sourceTimes: number[], agesOutAt: number) {
     if (agesOutAt === Infinity) return { status: "Does not age", isSaved: true };
-    const when = formatDayAndClock(agesOutAt, zone);
+    const when =
+      Math.abs(agesOutAt - now) < WEEKDAY_REACH_MS
+        ? formatDayAndClock(agesOutAt, zone)
+        : dateOf(agesOutAt);
     if (agesOutAt < now) return { status: `Aged out ${when}`, isSaved: false };
     const ages = formatAges(sourceTimes.map((time) => now - time));
     return { status: `${ages} old · ages out ${when}`, isSaved: true };
@@ -105,7 +112,7 @@ export function inventoryOf(
 
   const { tidesUntil, forecastFetchedAt } = contents;
   const tides = tidesUntil && {
-    status: `Through ${localTime(tidesUntil, zone).toFormat("LLL d")}`,
+    status: `Through ${dateOf(tidesUntil)}`,
     isSaved: tidesUntil > now,
   };
   const forecast =

@@ -5,6 +5,8 @@ import { useState } from "react";
 import type { z } from "zod";
 import { saveFailure } from "./writing";
 
+const INVALID = "Not saved. Check the marked fields.";
+
 interface Submission<Values, Texts> {
   /** Every field, parsed. */
   values: Values;
@@ -17,8 +19,8 @@ interface Submission<Values, Texts> {
 interface Options<Values, Texts> {
   initialTexts: Texts;
   schema: z.ZodType<Values, Texts>;
-  /** Shown above Save while a field has an error. A long form needs it: the field may be out of view. */
-  invalidMessage?: string;
+  /** Whether a field may be out of view, so that its error needs a word above Save too. */
+  isLong?: boolean;
   /** A last question before saving. If it resolves to false, the form stays open. */
   confirmSave?(values: Values): Promise<boolean>;
   save(submission: Submission<Values, Texts>): Promise<unknown>;
@@ -40,7 +42,7 @@ export interface Saving {
 export function useRecordForm<Values extends object, Texts extends object>({
   initialTexts,
   schema,
-  invalidMessage,
+  isLong,
   confirmSave,
   save,
 }: Options<Values, Texts>) {
@@ -65,7 +67,7 @@ export function useRecordForm<Values extends object, Texts extends object>({
   const isValid = useStore(form.store, (state) => state.isValid);
   const isSaving = useStore(form.store, (state) => state.isSubmitting);
 
-  const failure = isValid ? saveError : (invalidMessage ?? null);
+  const failure = isValid ? saveError : isLong ? INVALID : null;
   const saving: Saving = { failure, isSaving, close, onSave: () => void form.handleSubmit() };
   return { form, saving };
 }

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CloseButton } from "./Button";
 import { Messages } from "./Messages";
 import { layout, Row } from "./Row";
-import { MAX_TEXT_SCALE, Text } from "./Text";
-import { MAX_CONTENT_WIDTH, SPACE, themedStyles, TOUCH } from "./theme";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "./Text";
+import { MAX_CONTENT_WIDTH, SPACE, themedStyles, TOUCH, useIsNarrow } from "./theme";
 
 /** How far below the status bar iOS starts a full-height sheet. */
 const IOS_SHEET_GAP = 10;
@@ -42,6 +42,7 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasSmallTitle = useIsNarrow() && kind === "sheet";
   const isIosSheet = kind === "sheet" && Platform.OS === "ios";
   const clearance = {
     paddingTop: isIosSheet ? 0 : insets.top,
@@ -61,6 +62,7 @@ export function Screen({
               {typeof title === "string" ? (
                 <Text
                   variant="title"
+                  style={hasSmallTitle && styles.smallTitle}
                   numberOfLines={2}
                   maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
                 >
@@ -90,7 +92,11 @@ export function Screen({
           {/* Under the header, so that a toast never covers Close. */}
           <Messages top={SPACE.xs} />
         </View>
-        {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer !== undefined && (
+          <View style={[styles.column, styles.footer]}>
+            <TextScaleLimit value={MAX_TEXT_SCALE.floating}>{footer}</TextScaleLimit>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -105,6 +111,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.lg,
   },
   header: { minHeight: TOUCH.least + SPACE.xl, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  smallTitle: { fontSize: 22, lineHeight: 28 },
   stack: { gap: SPACE.md, paddingBottom: SPACE.lg },
   list: { flex: 1, gap: SPACE.md },
   footer: { gap: SPACE.sm, paddingVertical: SPACE.md },

@@ -87,5 +87,5 @@ test("conditions at the boat are still there when the connection hangs", async (
   await phone.setSignal("hanging");
   await phone.restart("/conditions?lat=46.75&lon=-124.9");
   await expectConditions();
-  await expect(phone.text(/^No signal. Alerts and reports are as of \w+ \d\d:\d\d/)).toBeVisible();
+  await expect(phone.text(/^Offline. Alerts and reports are as of \w+ \d\d:\d\d/)).toBeVisible();
 });

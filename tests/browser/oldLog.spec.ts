@@ -30,7 +30,8 @@ test("an old log is questioned, corrected, imported once with its gaps, and undo
   async function preview() {
     await phone.button("Import a log").click();
     await pickFile(phone, "log.csv", LOG);
-    await expect(phone.button("Answer 2 questions first")).toBeDisabled();
+    await expect(phone.text("Answer 2 questions first.")).toBeVisible();
+    await expect(phone.button(/^Import \d/)).toHaveCount(0);
     await choose(phone, "Jul 8, 2024");
     await choose(phone, "22,5 lb");
   }

@@ -117,6 +117,28 @@ test("trip recap: a completed trip leads to its day's figures, which are shared 
   await expect.poll(() => recordsOnServer(phone, "days")).toMatchObject([{ crew: "Ann, Bo" }]);
 });
 
+test("fishing through midnight makes two recaps, which lead to each other", async ({ phone }) => {
+  const day = lastDay(3);
+  const { track, points, catches } = tunaDay(day);
+  // The troll runs from 22:00 to 02:00.
+  const later = (time) => time + 15 * HOUR_MS;
+  const times = { startedAt: later(track.startedAt), endedAt: later(track.endedAt) };
+  const effort = { ...track.effort, start: later(track.effort.start) };
+  const line = points.map((point) => ({ ...point, t: later(point.t) }));
+  const trackId = randomUUID();
+  await phone.open({ as: "free", path: "/logbook", saved: ASHORE });
+  await seedRecords(phone, [
+    ["tracks", { ...track, ...times, effort }, trackId],
+    ["trackChunks", { trackId, index: 0, points: line }, `${trackId}_0`],
+    ...catches.map((one) => ["catches", { ...one, time: later(one.time) }]),
+  ]);
+  await phone.restart(`/recap/${day}`);
+  await phone.button("Open the next day").click();
+  await expect(phone.text("7 kept · 2 released")).toBeVisible();
+  await phone.button("Open the day before").click();
+  await expect(phone.text("6 kept · 3 released")).toBeVisible();
+});
+
 test("the Logbook's days open to records, which are searched, and edited or deleted together", async ({
   phone,
 }) => {

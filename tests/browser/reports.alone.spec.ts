@@ -24,7 +24,7 @@ test.describe("with the chlorophyll feed failing, and at first the model too", (
     await chartUsualTrip(phone);
     await expect(phone.text("The report was not written")).toBeVisible();
     await phone.standIn("/model", { down: false });
-    await phone.button("Retry").click();
+    await phone.button("Try again").click();
 
     await expectSections(phone, ALL_SECTIONS);
     const water = phone.panel("Water and structure");

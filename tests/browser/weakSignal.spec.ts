@@ -9,7 +9,7 @@ import { expectImage, placeOnRamp } from "./oceanImage";
 
 const SHELF = { lat: 46.85, lon: -124.45 };
 
-const banner = ({ page }) => page.getByRole("status", { name: "Connection" });
+const banner = ({ page }) => page.getByRole("status", { name: "Signal" });
 
 async function saveAround(phone, point) {
   await phone.show(boundsAround([point], 35));

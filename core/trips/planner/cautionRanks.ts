@@ -8,7 +8,7 @@ const ROOM = { cautions: 4, perWarning: 1.5 };
 const ALWAYS_SHOWN =
   /by length|less certain|Not enough fuel|boat’s limits|trip fishes|ebb to avoid/;
 const GAP = /data unavailable|do not cover|last checked| old\./;
-const NOTE = /past midnight|holds no closures|qualifies|estimate/;
+const NOTE = /past midnight|no closures|no closed areas|qualifies|estimate/;
 
 function rankOf({ issued, lead, text }: Caution): number {
   if (issued) return 0;

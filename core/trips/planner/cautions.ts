@@ -158,7 +158,7 @@ function border({ stops, route }: Review["plan"], home: Country, legal: LegalAre
         `This trip ${fished.includes(country) ? "fishes" : "crosses"} ${NATIONALITIES[country]} waters.`,
         PAPERS[country]
           ? `${PAPERS[country]} Check the current rules.`
-          : "Their licenses, closures and reporting rules apply.",
+          : "Their licenses, closed areas and reporting rules apply.",
       ),
     );
 }
@@ -166,7 +166,7 @@ function border({ stops, route }: Review["plan"], home: Country, legal: LegalAre
 function unknownClosures({ stops }: Review["plan"], legal: LegalAreas): Caution[] {
   return uniq(stops.flatMap((stop) => legal.watersWithoutClosures(stop) ?? [])).flatMap((waters) =>
     caution(
-      `Blueseam holds no closures for ${waters}.`,
+      `Blueseam knows no closed areas for ${waters}.`,
       "A stop may lie in one. Check the regulations before you fish.",
     ),
   );

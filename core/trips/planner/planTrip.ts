@@ -28,10 +28,7 @@ import { caution } from "./timingCautions";
 import { toTimingInputs } from "./timingInputs";
 import { dockRunMs, exposedSpan, tripDaylight } from "./turnForHome";
 
-const PUT_OFF = caution(
-  "You leave after the ebb to avoid,",
-  "not at first light. Name an hour to leave sooner.",
-);
+const PUT_OFF = caution("An ebb to avoid delays your start.", "To leave sooner, name an hour.");
 
 /** Everything that a plan depends on besides the request. */
 export interface PlanningContext extends SpeciesContext {

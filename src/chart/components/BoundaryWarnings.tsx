@@ -27,7 +27,7 @@ export function BoundaryWarnings() {
         icon={area ? "fish-off" : "flag-outline"}
         tone={isInside ? "danger" : "caution"}
         title={title}
-        details={[isStale ? `${body}, at the last fix` : body]}
+        details={[isStale ? `${body}, at the last position` : body]}
         press={
           area ? { onPress: () => showLegalFeature({ kind: "area", feature: area }) } : undefined
         }

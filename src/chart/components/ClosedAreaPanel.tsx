@@ -75,14 +75,14 @@ function explain(subject: LegalSubject) {
       return {
         title,
         subtitle: feature.name,
-        meaning: `${feature.isAgreed ? "An agreed boundary." : "The US claim, which the neighbor may draw differently."} Across it, the other country’s licenses, closures and reporting rules apply.`,
+        meaning: `${feature.isAgreed ? "An agreed boundary." : "The US claim, which the neighbor may draw differently."} Across it, the other country’s licenses, closed areas and reporting rules apply.`,
         caution: "This is not the legal record.",
       };
     case "reef":
       return {
         title,
         meaning:
-          "Rock that surveys have mapped. A reef is not a closure. Outside one, the bottom is unknown, not soft.",
+          "Rock that surveys have mapped. A reef is not a closed area. Outside one, the bottom is unknown, not soft.",
       };
   }
 }

@@ -6,7 +6,7 @@ import { FormField, type TextBinding } from "@/ui/FormField";
 import { Text } from "@/ui/Text";
 import { isAtSea } from "@core/chart";
 import { type Compass, formatPosition, formatRangeAndBearing } from "@core/format/navigation";
-import type { LatLon } from "@core/geo";
+import { distanceNm, type LatLon } from "@core/geo";
 import { parseReadings, unlessRefused } from "@core/position";
 
 const QUESTION = "Which do you mean?";
@@ -62,6 +62,10 @@ export function PositionField({ field }: { field: TextBinding }) {
   );
 }
 
+/** Nearer than this, the range reads as zero and the bearing means nothing. */
+const SAME_PLACE_NM = 0.05;
+
 function describePlace(point: LatLon, from: Vantage, compass: Compass): string {
+  if (distanceNm(from, point) < SAME_PLACE_NM) return `At ${from.name}`;
   return `${isAtSea(point) ? "" : "On land, "}${formatRangeAndBearing(from, point, compass)} from ${from.name}`;
 }

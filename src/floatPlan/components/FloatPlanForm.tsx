@@ -26,7 +26,7 @@ export function FloatPlanForm({ details }: { details: FloatPlanDetails }) {
   const { form, saving } = useRecordForm({
     initialTexts: details,
     schema: floatPlanDetailsSchema,
-    invalidMessage: "Check the marked fields.",
+    isLong: true,
     save: ({ values }) => saveFloatPlanDetails(values),
   });
 

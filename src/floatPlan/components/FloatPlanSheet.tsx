@@ -12,6 +12,7 @@ import { Icon } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
+import { layout } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
@@ -51,7 +52,14 @@ export function FloatPlanSheet({ tripId }: { tripId: string }) {
     <Screen
       kind="sheet"
       title="Float plan"
-      footer={<Button label="Share float plan" icon="export-variant" onPress={share} />}
+      footer={
+        <>
+          <Text variant="smallStrong" style={layout.centerText}>
+            Blueseam alerts nobody if you are overdue.
+          </Text>
+          <Button label="Share float plan" icon="export-variant" onPress={share} />
+        </>
+      }
     >
       {omissions.length > 0 && (
         <Notice tone="caution" lead="Rescuers will ask for more.">
@@ -65,8 +73,7 @@ export function FloatPlanSheet({ tripId }: { tripId: string }) {
         </Text>
       </Card>
       <Text variant="small" color="muted">
-        Blueseam alerts nobody if you are overdue. Tell your contact when you are back, and if the
-        plan changes.
+        Tell your contact when you are back, and if the plan changes.
       </Text>
     </Screen>
   );

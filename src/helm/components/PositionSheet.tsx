@@ -65,7 +65,7 @@ function SpokenPosition({ fix }: { fix: Fix }) {
   return (
     <>
       {!isRecent && (
-        <Notice tone="caution" lead={`No fix for ${age}.`}>
+        <Notice tone="caution" lead={`No GPS for ${age}.`}>
           Use your plotter’s position if you can.
         </Notice>
       )}

@@ -43,7 +43,7 @@ export function useLogForm<Details, At extends LoggedAt>({
   const { form, saving } = useRecordForm({
     initialTexts,
     schema: schema as z.ZodType<{ at: LoggedAt }, typeof initialTexts>,
-    invalidMessage: "Not saved yet. A field above needs fixing.",
+    isLong: true,
     confirmSave: async ({ at }) => !stored || !isMoved(at) || confirmMove(stored, at),
     async save({ values: { at }, texts }) {
       if (!isMoved(at)) return save(texts);

@@ -1,7 +1,7 @@
 import { closePanel, setPanelHeight, useOpenPanel } from "@/map/panels";
 import { CloseButton } from "@/ui/Button";
 import { layout, Row } from "@/ui/Row";
-import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
 import { floatingLook, RADIUS, SPACE, themedStyles, useIsNarrow } from "@/ui/theme";
 import { useAndroidBack } from "@/ui/useAndroidBack";
 import type { ReactNode } from "react";
@@ -92,7 +92,11 @@ function OpenPanel({
       <ScrollView tabIndex={0} contentContainerStyle={styles.section}>
         {children}
       </ScrollView>
-      {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
+      {footer !== undefined && (
+        <View style={[styles.section, styles.footer]}>
+          <TextScaleLimit value={MAX_TEXT_SCALE.floating}>{footer}</TextScaleLimit>
+        </View>
+      )}
     </Animated.View>
   );
 }

@@ -44,7 +44,7 @@ function HeightValue({ sample }: { sample: GridSample }) {
   return (
     <>
       <Value
-        label="SSH"
+        label="Height"
         sample={sample}
         format={(value) => formatMeasure("seaHeightM", value, units)}
       />

@@ -74,7 +74,7 @@ function RangesForm({ standard, region }: { standard: Species; region: Region })
   const { form, saving } = useRecordForm({
     initialTexts: rangesText(useMyWater()?.[stockId], units),
     schema: rangesTextSchema(units),
-    invalidMessage: "Check the marked fields.",
+    isLong: true,
     save: ({ values }) => saveOwnRanges(stockId, values),
   });
 
@@ -137,10 +137,9 @@ function RangesForm({ standard, region }: { standard: Species; region: Region })
         </form.Subscribe>
       ))}
       <Text variant="small" color="muted">
-        {standard.basins.length > 1 && `These count ${BASIN_NAMES[region.basin]}. `}A blank range
-        stays standard. Trips already planned keep their scores.
-        {mayGetSuggestion &&
-          " Record tracks and log fish, and a range is offered here once one stands out."}
+        {standard.basins.length > 1 && `These ranges apply ${BASIN_NAMES[region.basin]}. `}A blank
+        range stays standard. Trips already planned keep their scores.
+        {mayGetSuggestion && " Once your tracks and catches show a best range, it is offered here."}
       </Text>
     </Screen>
   );

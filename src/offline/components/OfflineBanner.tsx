@@ -12,7 +12,7 @@ import { getManifest } from "@core/api/tiles";
 import { formatClock, localDay, localTime } from "@core/time";
 
 function describeAge(asOf: number | null, now: number, zone: string): string {
-  if (asOf === null) return "no ocean data aboard for this view";
+  if (asOf === null) return "no data for this view";
   const day =
     asOf < localDay(now, zone).start ? localTime(asOf, zone).toFormat(", LLL\u00a0d") : "";
   return `data as of ${formatClock(asOf, zone)}${day}`;
@@ -47,7 +47,7 @@ export function OfflineBanner() {
   return (
     <MapStatus
       isPinned
-      name="Connection"
+      name="Signal"
       icon="cloud-off-outline"
       tone="caution"
       title={`${isOnline ? "Not updating" : "Offline"} – ${age}`}

@@ -11,12 +11,14 @@ import { Button } from "@/ui/Button";
 import { Card, Divider } from "@/ui/Card";
 import { confirm } from "@/ui/Confirm";
 import { Icon } from "@/ui/Icon";
+import { List } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { timeZoneAt } from "@core/chart";
 import { centerOf } from "@core/geo";
 import { localTime } from "@core/time";
+import { partition } from "es-toolkit/array";
 import { Fragment } from "react";
 import { PackSpecies } from "./PackSpecies";
 import { SaveProgress } from "./SaveProgress";
@@ -31,6 +33,7 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
   const items = pack.contents
     ? [...inventoryOf(pack, situation, zone), legalItem, ...tripItems]
     : [];
+  const [saved, lacking] = partition(items, ({ isSaved }) => isSaved);
 
   async function remove() {
     const message = "Its layers will need a signal again. Your trips and records stay.";
@@ -52,27 +55,8 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
       </Text>
       <SaveProgress pack={pack} />
       {!situation.isPro && <PackSpecies pack={pack} />}
-      {items.map(({ name, status, isSaved }) => (
-        <ListRow
-          key={name + status}
-          title={name}
-          detail={status}
-          leading={
-            <Icon
-              name={isSaved ? "check-circle" : "alert-outline"}
-              color={isSaved ? "good" : "caution"}
-            />
-          }
-        />
-      ))}
-      {pack.contents?.stops.map(({ label, query, scores }, index) => (
-        <Fragment key={index}>
-          <Divider />
-          <HourlyScores title={`${index + 1}. ${label}`} point={query.point} scores={scores} />
-        </Fragment>
-      ))}
       <Row wrap>
-        <Button kind="danger" label="Remove" style={layout.grow} onPress={remove} />
+        <Button kind="plain" color="danger" label="Remove" style={layout.grow} onPress={remove} />
         <Button
           kind="soft"
           icon="refresh"
@@ -82,6 +66,27 @@ export function PackCard({ pack }: { pack: OfflinePack }) {
           onPress={() => savePack(pack)}
         />
       </Row>
+      <List>
+        {[...lacking, ...saved].map(({ name, status, isSaved }) => (
+          <ListRow
+            key={name + status}
+            title={name}
+            detail={status}
+            leading={
+              <Icon
+                name={isSaved ? "check-circle" : "alert-outline"}
+                color={isSaved ? "good" : "caution"}
+              />
+            }
+          />
+        ))}
+      </List>
+      {pack.contents?.stops.map(({ label, query, scores }, index) => (
+        <Fragment key={index}>
+          <Divider />
+          <HourlyScores title={`${index + 1}. ${label}`} point={query.point} scores={scores} />
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export function SaveProgress({ pack }: { pack: OfflinePack }) {
   const attempt = useAttempt(pack.id);
   if (attempt?.failure !== undefined) {
     return (
-      <Notice tone="error" action={{ label: "Retry", onPress: () => savePack(pack) }}>
+      <Notice tone="error" action={{ label: "Try again", onPress: () => savePack(pack) }}>
         {attempt.failure}
       </Notice>
     );

@@ -7,7 +7,7 @@ import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
-import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
+import { Text } from "@/ui/Text";
 import { router } from "expo-router";
 import { SaveProgress } from "./SaveProgress";
 
@@ -45,13 +45,13 @@ export function SaveTripButton({ tripId }: { tripId: string }) {
     <>
       <Row role="status">
         <Icon name="check-circle" color="good" />
-        <Text variant="bodyStrong" color="good" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+        <Text variant="bodyStrong" color="good">
           Saved
         </Text>
         <Button kind="soft" style={layout.fill} {...showPacks} />
       </Row>
       {speciesIds.length > 0 && (
-        <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
+        <Text variant="small" color="muted">
           {`${nameScores(pack, speciesIds)} is aboard.`}
         </Text>
       )}

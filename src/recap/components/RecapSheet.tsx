@@ -17,6 +17,7 @@ import { isWithinHistory } from "@core/logbook/snapshot";
 import { segmentsOf } from "@core/tracks";
 import { router } from "expo-router";
 import { BitesCard } from "./BitesCard";
+import { OvernightNotices } from "./OvernightNotices";
 import { DayNotesCard, DayPhotosCard, SpeciesCard, WhatPaidCard } from "./RecapCards";
 
 export function RecapSheet({ log, recap, map }: ShownRecap) {
@@ -51,6 +52,7 @@ export function RecapSheet({ log, recap, map }: ShownRecap) {
           {explainFigures(recap, segmentsOf(map?.line ?? []).length > log.tracks.length)}
         </Text>
       </Card>
+      <OvernightNotices log={log} />
       {recap.bites.length > 0 && <BitesCard bites={recap.bites} />}
       <WhatPaidCard recap={recap} />
       <SpeciesCard recap={recap} />

@@ -14,7 +14,7 @@ const TRIP_IS_OVER: Explanation = {
 };
 
 function explain(failure: Error, onRetry: () => void): Explanation {
-  const action = { label: "Retry", onPress: onRetry };
+  const action = { label: "Try again", onPress: onRetry };
   if (failure instanceof OfflineError) {
     const message = "Writing a report needs a signal. Your trip is kept on this phone.";
     return { icon: "cloud-off-outline", title: "No signal", message, action };

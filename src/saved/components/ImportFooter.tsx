@@ -46,14 +46,16 @@ export function ImportFooter({ state, amount, isEmpty, obstacle, onAnother, chil
           Everything in this file is already saved.
         </Notice>
       ) : (
-        plan && (
+        plan &&
+        (obstacle ? (
+          <Notice tone="info" lead={`${obstacle}.`} />
+        ) : (
           <Button
-            label={obstacle ?? `Import ${amount}`}
-            disabled={obstacle !== undefined}
+            label={`Import ${amount}`}
             busy={planning.isFetching}
             onPress={() => saving.mutate()}
           />
-        )
+        ))
       )}
       <Button kind="plain" label="Choose another file" onPress={onAnother} />
     </>

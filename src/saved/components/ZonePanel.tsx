@@ -16,7 +16,7 @@ import {
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { describeOutline } from "@core/saved";
 import { useEffect, useMemo } from "react";
 
@@ -77,7 +77,7 @@ function DraftPanel({ draft }: { draft: ZoneDraft }) {
       footer={buttons}
       onClose={cancelDraft}
     >
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
         Tap to add or remove a corner. Hold and drag to move one.
         {!zone && " Tap the first corner to finish."}
       </Text>

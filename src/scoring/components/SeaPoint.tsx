@@ -45,7 +45,7 @@ export function SeaPoint({ point }: { point: LatLon }) {
         <Notice
           tone="error"
           lead={outlook ? "The whole FishScore is unavailable." : "FishScore is unavailable."}
-          action={{ label: "Retry", onPress: retry }}
+          action={{ label: "Try again", onPress: retry }}
         >
           {explainError(error)}
         </Notice>

@@ -50,7 +50,7 @@ export function SpotList({
   useEffect(() => spots && markSpots(spots), [spots]);
 
   if (error) {
-    const action = { label: "Retry", onPress: () => void refetch() };
+    const action = { label: "Try again", onPress: () => void refetch() };
     return (
       <Notice tone="error" lead="The search failed." action={action}>
         {explainError(error)}

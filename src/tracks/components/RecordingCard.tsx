@@ -27,7 +27,7 @@ export function RecordingCard() {
       <ListRow
         leading={<Icon name="record-circle" color="danger" />}
         title="Recording"
-        detail={points.length > 0 ? progress : "Waiting for a fix"}
+        detail={points.length > 0 ? progress : "Waiting for GPS"}
         trailing={
           <Button
             kind="danger"
@@ -41,7 +41,7 @@ export function RecordingCard() {
       {trouble === null && silentMs > SILENT_MS && (
         <Notice
           tone="caution"
-          lead={`No fix for ${formatAge(silentMs)}.`}
+          lead={`No GPS for ${formatAge(silentMs)}.`}
           action={{ label: "Open Settings", onPress: () => void openSettings() }}
         >
           A track needs precise location and a view of the sky.

@@ -20,7 +20,7 @@ export function BoatForm({ boat }: { boat: Boat | null }) {
   const { form, saving } = useRecordForm({
     initialTexts: boatText(boat, units),
     schema: boatTextSchema(units),
-    invalidMessage: "Check the marked fields.",
+    isLong: true,
     async save({ values: entered }) {
       await saveBoat(entered);
       if (conversation.proposal) plan(readStore(conversation.proposal).request);

@@ -56,7 +56,7 @@ function Line({ level, lead, text, isBrief }: Caution & { isBrief?: boolean }) {
       {level === "warning" && <Icon name="alert-circle" color={color} size={15} />}
       <Text variant="smallStrong" color={color}>
         {level === "warning" && " "}
-        {lead}
+        {isBrief ? lead.replace(/[,:]$/, "") : lead}
       </Text>
       {!isBrief && ` ${text}`}
     </Text>

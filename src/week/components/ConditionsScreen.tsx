@@ -166,7 +166,7 @@ function OfflineNotice({ report, zone }: { report: Loaded<MarineReport>; zone: s
   if (!useIsFailing(getMarineReport) && isOnline) return null;
   const fetchedAt = report && lastFetchedAt(report);
   return (
-    <Notice tone="info" lead={isOnline ? "Not updating." : "No signal."}>
+    <Notice tone="info" lead={isOnline ? "Not updating." : "Offline."}>
       {fetchedAt
         ? `Alerts and reports are as of ${formatDayAndClock(fetchedAt, zone)}.`
         : "Alerts and reports for this place will load as soon as they can."}

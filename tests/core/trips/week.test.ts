@@ -72,7 +72,7 @@ test("a plan for first light waits for the ebb as the week does, and one for a n
 
   const usual = await leaving(null);
   expect(clock(usual.departure)).toBe("08:00");
-  expect(leadsOf(usual)).toContain("You leave after the ebb to avoid,");
+  expect(leadsOf(usual)).toContain("An ebb to avoid delays your start.");
 
   const early = await leaving(onDay(1, 5));
   expect(clock(early.departure)).toBe("05:00");

@@ -29,6 +29,10 @@ test("says how old each layer is and when it ages out", () => {
   });
 });
 
+test("gives a date where a weekday could be taken for this week's", () => {
+  expect(listOf([], { now: hours(63 + 7 * 24) })[0].status).toMatch(/^Aged out \w{3} \d\d?$/);
+});
+
 test("names each depth when only some are in the pack", () => {
   expect(savedLines(listOf([100]))[1]).toMatch(/^Temperature at 100 m:/);
   expect(listOf([100])[1]).toMatchObject({

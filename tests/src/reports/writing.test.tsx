@@ -62,12 +62,12 @@ test("nothing is asked for a trip that is over", async () => {
   expect(requestsTo(writeReport)).toEqual([]);
 });
 
-test("the daily limit is explained, with no Retry", async () => {
+test("the daily limit is explained, with no Try again", async () => {
   server.handlers[writeReport.path] = () =>
     Promise.reject(new ApiError("too-many", "You have had today's 20 reports."));
   open();
   expect(await screen.findByText("You have had today's 20 reports.")).toBeVisible();
-  expect(screen.queryByText("Retry")).toBeNull();
+  expect(screen.queryByText("Try again")).toBeNull();
 });
 
 test("with no signal it says so, and carries on when the signal returns", async () => {

@@ -173,7 +173,7 @@ describe("stops", () => {
       const trip = await from(request);
       expect(trip.stops.map(countryAt)).toContain("CA");
       expect(leadsOf(trip)).toContain("This trip fishes Canadian waters.");
-      expect(leadsOf(trip)).toContain("Blueseam holds no closures for Canadian waters.");
+      expect(leadsOf(trip)).toContain("Blueseam knows no closed areas for Canadian waters.");
     }
   });
 
