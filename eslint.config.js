@@ -31,7 +31,7 @@ const PHONE_STORES = [
   "src/ocean/{manifest,tileFiles,tileLoader}.ts",
   "src/services/*.ts",
   // They hold only counters, or what is on screen at the moment.
-  "src/map/{labels,statuses}.ts",
+  "src/map/{crowding,labels,statuses}.ts",
   "src/sync/{openStore,writing}.ts",
   "src/preferences/boat.ts",
   // They follow the account by themselves, because a reset would not be enough.
