@@ -5,7 +5,14 @@ import { boundsAround, travel } from "@core/geo";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { choose, picture } from "./controls";
 import { expect, test } from "./fixtures";
-import { expectImage, flipLayers, isHatched, legend, placeOnRamp } from "./oceanImage";
+import {
+  expectImage,
+  flipLayers,
+  isHatched,
+  legend,
+  placeOnRamp,
+  unfoldLegends,
+} from "./oceanImage";
 import { ALL_SECTIONS, expectSections } from "./reportPage";
 
 const OFFLINE = /^Offline – data as of \d\d:\d\d/;
@@ -107,6 +114,7 @@ test("offshore day", async ({ phone, secondPhone, page }) => {
 
   await test.step("shows layers, the slider, FishScore, the heatmap and WaterMatch", async () => {
     await flipLayers(phone, "Sea temperature", "Waves");
+    await unfoldLegends(phone);
     await expect(legend(phone, "Waves")).toContainText("Sample data");
     const before = await expectImage(phone, (image) =>
       expect(placeOnRamp(image.colorAt(first))).toBeNaN(),
