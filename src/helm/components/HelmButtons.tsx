@@ -37,8 +37,7 @@ export function LastFishButton({ isIcon }: { isIcon: boolean }) {
   if (!lastFish) return null;
   const label = "Go to the last fish";
   const go = () => goTo(lastFish);
-  if (isIcon)
-    return <IconButton kind="floating" icon="arrow-u-left-top" label={label} onPress={go} />;
+  if (isIcon) return <IconButton kind="floating" icon="fish" label={label} onPress={go} />;
   return (
     <Button
       kind="floating"
