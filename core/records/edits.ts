@@ -17,7 +17,7 @@ export const editSchema = z.strictObject({
   action: z.enum(["create", "delete"]).optional(),
   /** The new values. Null clears a field. */
   fields: fieldsSchema,
-  /** For each text or list among the fields, how it differs from what the user started with. */
+  /** For each text, list or map among the fields, how it differs from what the user started with. */
   parts: z.record(z.string(), partChangesSchema).optional(),
   /**
    * On the creation of a trip or a report from an export: the server's signature of `fields`, which

@@ -1,10 +1,11 @@
 import { str as crc32 } from "crc-32";
 import { uniq } from "es-toolkit/array";
+import { isEqual, isPlainObject } from "es-toolkit/predicate";
 import { z } from "zod";
 import { fitsField, MAX_NOTE_LENGTH, type RecordKind } from ".";
 
-// Texts and lists merge by their parts: a note's lines, a list's items. An edit says which parts it
-// added and removed, so whatever another device put there meanwhile stays.
+// Some fields merge by their parts: a note's lines, a list's items, a map's keys. An edit says which
+// parts it added and removed, so whatever another device put there meanwhile stays.
 
 /** Every field that holds typed text, and what stands between its parts. */
 const TEXT_SEPARATORS = new Map([
@@ -15,6 +16,8 @@ const TEXT_SEPARATORS = new Map([
   ["note", "\n"],
 ]);
 const LIST_FIELDS = ["photos", "otherTexts"];
+/** The maps whose keys stand alone. A boat's figures only make sense together. */
+const MAP_FIELDS = ["myWater", "floatPlan"];
 
 const MAX_CHECKSUMS = MAX_NOTE_LENGTH;
 const checksumsSchema = z.array(z.int()).max(MAX_CHECKSUMS);
@@ -27,7 +30,7 @@ export const partChangesSchema = z.strictObject({
 export type PartChanges = z.infer<typeof partChangesSchema>;
 
 export function mergesByParts(field: string): boolean {
-  return TEXT_SEPARATORS.has(field) || LIST_FIELDS.includes(field);
+  return TEXT_SEPARATORS.has(field) || LIST_FIELDS.includes(field) || MAP_FIELDS.includes(field);
 }
 
 const checksumOf = (part: string) => crc32(part.trim());
@@ -43,7 +46,22 @@ function joinParts(field: string, parts: string[]): string | string[] {
   return separator ? parts.join(separator) : parts;
 }
 
+const asMap = (value: unknown): Record<string, unknown> => (isPlainObject(value) ? value : {});
+const isUnfilled = (value: unknown) => value === undefined || value === "" || isEqual(value, []);
+
+/** A key counts as added whenever it gets a new value. One that a form left blank does not. */
+function diffKeys(before: Record<string, unknown>, after: Record<string, unknown>): PartChanges {
+  const changed = Object.keys({ ...before, ...after }).filter(
+    (key) => !isEqual(before[key], after[key]) && ![before[key], after[key]].every(isUnfilled),
+  );
+  return {
+    added: changed.filter((key) => key in after).map(checksumOf),
+    removed: changed.filter((key) => !(key in after)).map(checksumOf),
+  };
+}
+
 export function diffParts(field: string, before: unknown, after: unknown): PartChanges {
+  if (MAP_FIELDS.includes(field)) return diffKeys(asMap(before), asMap(after));
   const [old, now] = [before, after].map(
     (value) => new Set(splitValue(field, value).map(checksumOf)),
   );
@@ -73,8 +91,13 @@ interface MergedField {
   overflow?: string;
 }
 
+function among(checksums: number[]) {
+  const set = new Set(checksums);
+  return (part: string) => set.has(checksumOf(part));
+}
+
 /**
- * Applies an edit to a text or list, and keeps the parts of `current` that another device added
+ * Applies an edit to a text, list or map, and keeps the parts of `current` that another device added
  * meanwhile.
  */
 export function mergeParts(
@@ -86,12 +109,16 @@ export function mergeParts(
   // The schema refuses it next, with the reason.
   if (edited !== null && !fitsField(kind, field, edited)) return { value: edited };
 
-  const [currentParts, editedParts] = [splitValue(field, current), splitValue(field, edited)];
-  const among = (checksums: number[]) => {
-    const set = new Set(checksums);
-    return (part: string) => set.has(checksumOf(part));
-  };
   const [wasAdded, wasRemoved] = [among(changes.added), among(changes.removed)];
+  if (MAP_FIELDS.includes(field)) {
+    const merged = Object.fromEntries([
+      ...Object.entries(asMap(current ?? edited)).filter(([key]) => !wasRemoved(key)),
+      ...Object.entries(asMap(edited)).filter(([key]) => wasAdded(key)),
+    ]);
+    return { value: fitsField(kind, field, merged) ? merged : edited };
+  }
+
+  const [currentParts, editedParts] = [splitValue(field, current), splitValue(field, edited)];
   const isInCurrent = among(currentParts.map(checksumOf));
   const isInEdited = among(editedParts.map(checksumOf));
 

@@ -63,9 +63,14 @@ function editOf(
     ...tabulate(carried, (name) => stored[name] ?? null),
     ...tabulate(changed, (name) => after[name] ?? null),
   };
-  const byParts = changed.filter(mergesByParts);
+  return withParts(fields, seen ?? before);
+}
+
+/** An update, with how each field that merges by its parts differs from what the user started with. */
+function withParts(fields: Fields, before: Fields): EditContent {
+  const byParts = Object.keys(fields).filter(mergesByParts);
   if (byParts.length === 0) return { fields };
-  const parts = tabulate(byParts, (name) => diffParts(name, (seen ?? before)[name], after[name]));
+  const parts = tabulate(byParts, (name) => diffParts(name, before[name], fields[name]));
   return { fields, parts };
 }
 
@@ -169,7 +174,7 @@ export function createEditor(replica: Replica, userId: string, newId: () => stri
         const created = withCreation(kind, entry, record);
         const names = Object.keys(patch);
         const fields = tabulate(names, (name) => (record as Fields)[name] ?? null);
-        return names.length > 0 ? withEdit(kind, created, stamp({ fields })) : created;
+        return names.length > 0 ? withEdit(kind, created, stamp(withParts(fields, {}))) : created;
       }
       return replica.commit([{ kind, id: draft.id, revise }]);
     },

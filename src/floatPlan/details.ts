@@ -13,7 +13,7 @@ export function useFloatPlanDetails(): FloatPlanDetails {
   return useRecord("settings", useAccount()?.uid)?.floatPlan ?? NO_FLOAT_PLAN_DETAILS;
 }
 
-/** Replaces the details as a whole. It needs no signal, and rejects with words for the user. */
+/** Saves the details. It needs no signal, and rejects with words for the user. */
 export function saveFloatPlanDetails(floatPlan: FloatPlanDetails): Promise<void> {
   return saveSettings({ floatPlan });
 }

@@ -54,7 +54,7 @@ function latestCopies(kind: RecordKind, current: CopyContent, resent: CopyConten
   return deleted ? [deleted] : [current, resent];
 }
 
-/** Each field comes from the copy that edited it last. Where both did, texts and lists keep both. */
+/** Each field comes from the copy that edited it last. Where both did, texts, lists and maps keep both. */
 function mergeFields(kind: RecordKind, current: LiveCopy, resent: LiveCopy): Fields {
   const fields = { ...current.fields };
   const contested: string[] = [];

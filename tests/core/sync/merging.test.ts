@@ -6,6 +6,7 @@ import {
   writableFields,
 } from "@core/records";
 import { mergesByParts } from "@core/records/parts";
+import { NO_FLOAT_PLAN_DETAILS } from "@core/records/floatPlan";
 import { catchOf, momentOf, SPOT, waypointOf } from "@tests/support/memorySync";
 import { TRACK, twoDevices } from "./devices";
 
@@ -75,6 +76,53 @@ test.each([
 ])("a note with %s", async (_, first, older, newer, merged) => {
   const { record } = await editOnBoth("catches", "note", { first, older, newer });
   expect(record.note).toBe(merged);
+});
+
+describe("settings changed on two devices", () => {
+  const [cool, warm] = [12, 16].map((low) => ({ temperature: { low, high: low + 3 } }));
+
+  /** The tablet saves first. The phone makes its saves offline, and syncs last. */
+  async function saveOnBoth(field, first, onTablet, onPhone) {
+    const { server, phone, tablet, syncBoth } = await twoDevices();
+    const id = phone.list("catches")[0].userId;
+    const save = (app, value) => app.upsert("settings", { id }, { [field]: value });
+    if (first) await save(phone, first).then(syncBoth);
+    await save(tablet, onTablet);
+    await tablet.sync(server.send);
+    for (const value of onPhone) await save(phone, value);
+    await syncBoth();
+    expect(tablet.list("settings")).toEqual(phone.list("settings"));
+    return phone.list("settings")[0][field];
+  }
+
+  test.each<[string, any, any, any[], any]>([
+    ["a species each", {}, { coho: cool }, [{ albacore: warm }], { coho: cool, albacore: warm }],
+    ["no record yet", null, { coho: cool }, [{ albacore: warm }], { coho: cool, albacore: warm }],
+    ["the same species", {}, { coho: cool }, [{ coho: warm }], { coho: warm }],
+    ["an earlier reset", { coho: cool }, {}, [{ coho: cool, albacore: warm }], { albacore: warm }],
+    ["a later reset", { coho: cool }, { coho: cool, albacore: warm }, [{}], { albacore: warm }],
+    [
+      "several offline saves",
+      { coho: cool },
+      { coho: warm },
+      [
+        { coho: cool, mahi: warm },
+        { coho: cool, albacore: cool },
+        { coho: cool, albacore: warm },
+      ],
+      { coho: warm, albacore: warm },
+    ],
+  ])("merge My water by species, with %s", async (_, first, onTablet, onPhone, merged) => {
+    expect(await saveOnBoth("myWater", first, onTablet, onPhone)).toEqual(merged);
+  });
+
+  test.each([null, NO_FLOAT_PLAN_DETAILS])("merge a float plan by its details", async (first) => {
+    const plan = (details) => ({ ...NO_FLOAT_PLAN_DETAILS, ...details });
+    const [radio, truck] = [{ radio: "VHF 16" }, { vehicle: "Gray truck" }];
+    expect(await saveOnBoth("floatPlan", first, plan(radio), [plan(truck)])).toEqual(
+      plan({ ...radio, ...truck }),
+    );
+  });
 });
 
 test("one device's edits replace its text exactly, even when replies are lost", async () => {
