@@ -1,5 +1,6 @@
 import { fetchPhoto, hasPhotoFile } from "@/logbook/photos";
 import { retryPhotos } from "@/logbook/photoSync";
+import { loadUnplaced } from "@/logbook/unplaced";
 import { addUnsentPhotos, removeUnsentPhotos } from "@/logbook/unsentPhotos";
 import { type ChosenFile, refuseUnopenedFile } from "@/saved/importing";
 import { currentTime, getServices } from "@/services";
@@ -33,6 +34,7 @@ export async function exportAccount(photos: PhotoAddress[] | undefined, beforeSt
   const synced = syncNow().then(() => true);
   while (!(await Promise.race([synced, delay(CANCEL_CHECK_MS)]))) await beforeStep(0);
   const isUpToDate = connectionState.isOnline && store.syncFailure === null;
+  const unplacedCount = (await loadUnplaced(store.uid)).length;
 
   const now = currentTime();
   const named = {
@@ -45,7 +47,7 @@ export async function exportAccount(photos: PhotoAddress[] | undefined, beforeSt
     await files.removeFolder(EXPORT_FOLDER);
     const append = (bytes: Uint8Array) => files.append(file.path, bytes);
     const job = { now, photos, readPhoto: photoReader(), append, beforeStep };
-    return { ...(await writeArchive(store.replica, job)), file, isUpToDate };
+    return { ...(await writeArchive(store.replica, job)), file, isUpToDate, unplacedCount };
   } catch (error) {
     await files.removeFolder(EXPORT_FOLDER).catch(log.warn);
     throw explained(error);

@@ -42,6 +42,11 @@ export function dropUnplaced(dropped: readonly CatchTap[]): Promise<void> {
 }
 
 /** Catches logged with no fix, oldest first. */
+export function loadUnplaced(uid: string): Promise<CatchTap[]> {
+  return inTurn(() => read(keyOf(uid)));
+}
+
+/** As `loadUnplaced`, for the signed-in account. */
 export function useUnplaced(): CatchTap[] {
   const uid = useAccount()?.uid;
   const { data } = useQuery({

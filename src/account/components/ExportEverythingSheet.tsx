@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { counted } from "@core/format/units";
-import { catchEntry, observationEntry } from "@core/logbook";
+import { catchEntry, countCatches, observationEntry } from "@core/logbook";
 import { formatDate } from "@core/time";
 import { useMutation } from "@tanstack/react-query";
 import { compact } from "es-toolkit/array";
@@ -92,6 +92,8 @@ function ExportResult({ manifest, bytes, missingPhotos, remainingPhotos, ...made
       `${counted(remainingPhotos.length, "photo")} did not fit. Save this file, and then export the rest.`,
     !made.isUpToDate &&
       "This phone could not sync, so the file lacks any recent changes from your other phones.",
+    made.unplacedCount > 0 &&
+      `The file lacks ${countCatches(made.unplacedCount)} with no position yet. Tap the map to place each, and export again.`,
     made.unsignedCount > 0 &&
       `${counted(made.unsignedCount, "trip or report", "trips and reports")} in the file cannot be imported. Export again with a signal.`,
     made.damagedCount > 0 &&

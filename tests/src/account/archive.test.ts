@@ -1,11 +1,13 @@
 import { exportAccount, importAccount, openArchiveFile } from "@/account/archive";
+import { keepUnplaced } from "@/logbook/unplaced";
 import { loadUnsentPhotos } from "@/logbook/unsentPhotos";
 import { attachmentPath, createRecord, readRecords, syncNow } from "@/sync";
 import { ApiError } from "@core/api/errors";
 import { downloadPhoto } from "@core/api/photos";
-import { catchOf } from "@tests/support/memorySync";
+import { catchOf, MORNING } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/phone";
 import { requestsTo, server } from "@tests/support/phone/network";
+import { randomUUID } from "node:crypto";
 
 const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 1]);
 const goOn = async () => {};
@@ -46,6 +48,15 @@ test("with no signal, an export takes what the phone has and says what it lacks"
   expect(await exportAccount(undefined, goOn)).toMatchObject({
     isUpToDate: false,
     manifest: { records: { catches: 1 }, photos: 1, absentPhotos: 2 },
+  });
+});
+
+test("an export counts the catches that it lacks because they await a position", async () => {
+  server.hasSignal = false;
+  await keepUnplaced({ id: randomUUID(), time: MORNING });
+  expect(await exportAccount(undefined, goOn)).toMatchObject({
+    unplacedCount: 1,
+    manifest: { records: { catches: 1 } },
   });
 });
 
