@@ -4,6 +4,7 @@ import { instantOf } from "../format/typedTime";
 import type { LatLon } from "../geo";
 import { hasPosition, type Track, type TrackPoint, type Trip } from "../records";
 import { DAY_MS, localDay, type Span } from "../time";
+import { latestEndOf } from "../tracks/recorder";
 import { dayAt, isSpotEntry, type LogEntry } from "./entries";
 
 /** All that was logged on one local day. */
@@ -14,7 +15,7 @@ export interface DayLog {
   span: Span;
   entries: LogEntry[];
   catches: LogEntry<"catches">[];
-  /** The tracks that cover some of the day, even if they began on the one before. */
+  /** The tracks that cover some of the day, or may yet, even if they began on one before. */
   tracks: Track[];
   /** The day's completed trip. */
   trip?: Trip;
@@ -28,13 +29,13 @@ export function isFromTheWater({ kind, record }: LogEntry): boolean {
 
 export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string): DayLog {
   const entries = all.filter((entry) => entry.day === day && isFromTheWater(entry));
-  const zone = entries.at(0)?.zone ?? homeZone;
-  const { start, end } = localDay(instantOf(day, "12:00", zone), zone);
-  const tracks = all
+  const covering = all
     .filter((entry) => entry.kind === "tracks")
     .filter((entry) => entry.day <= day && isFromTheWater(entry))
-    .map(({ record }) => record)
-    .filter(({ startedAt, endedAt = startedAt }) => startedAt < end && endedAt >= start);
+    .filter(({ record, zone }) => day <= dayAt(latestEndOf(record), zone));
+  const zone = (entries.at(0) ?? covering.at(0))?.zone ?? homeZone;
+  const { start, end } = localDay(instantOf(day, "12:00", zone), zone);
+  const tracks = covering.map(({ record }) => record);
   const starts = entries.flatMap(({ kind, record }) => (kind === "tracks" ? record.startedAt : []));
   const span = { start: Math.min(start, ...starts), end };
   const catches = entries.filter((entry) => entry.kind === "catches");
@@ -42,15 +43,15 @@ export function dayLogOf(all: readonly LogEntry[], day: string, homeZone: string
   return { day, zone, span, entries, catches, tracks, trip };
 }
 
-/** The days on which these entries show where the boat was. */
+/** The days on which these entries show where the boat was, or may yet. */
 export function daysWithPlaces(entries: readonly LogEntry[]): Set<string> {
   const days = new Set<string>();
   for (const { kind, record, day, zone } of entries.filter(isFromTheWater)) {
     if (kind === "days" || (kind === "catches" && !hasPosition(record))) continue;
     days.add(day);
     if (kind !== "tracks") continue;
-    const { startedAt, endedAt = startedAt } = record;
-    const times = [...range(startedAt, endedAt, DAY_MS / 2), endedAt];
+    const end = latestEndOf(record);
+    const times = [...range(record.startedAt, end, DAY_MS / 2), end];
     for (const time of times) days.add(dayAt(time, zone));
   }
   return days;

@@ -8,13 +8,13 @@ import { canBeMatched, type WaterMatchRef } from "../scoring/waterMatch";
 import { HOUR_MS } from "../time";
 import type { DayLog } from "./dayLog";
 import {
+  bestBins,
   binsOf,
   type BinYield,
   breakDown,
   type Breakdown,
   countUpTo,
   dayNumberOf,
-  fishPerHour,
   listStints,
   type Stint,
   sumStints,
@@ -22,9 +22,6 @@ import {
 } from "./effort";
 import { waterOf } from "./readings";
 import { countBySpecies, countFish, luresByUse, type SpeciesCount } from "./catches";
-
-/** The least time in which a water can prove the best. One fish in five minutes is only luck. */
-const LEAST_TELLING_HOURS = 1;
 
 /** The boat's line through a day, and its tracks with their hours of fishing. */
 export interface DayTrack {
@@ -62,7 +59,7 @@ export function recapOf(log: DayLog, track: DayTrack, boat: Boat | null, units: 
       ? fuelBurnedL(boat, (miles.runningNm / boat.cruiseKt) * HOUR_MS, fishing.hours * HOUR_MS)
       : null;
   const temperatures = breakDown("sst", { stints, catches: log.catches }, units);
-  const bestWater = findBestBin(temperatures);
+  const bestWater = bestBins(temperatures.bins).at(0) ?? null;
   return {
     fishCount: countFish(catches),
     species: countBySpecies(log.catches),
@@ -107,12 +104,6 @@ function countBites({ catches }: DayLog, stints: readonly Stint[], units: Units)
     hour,
     fish: bins.find(({ index }) => index === hour)?.fish ?? 0,
   }));
-}
-
-function findBestBin({ bins }: Breakdown): BinYield | null {
-  const paid = bins.filter(({ fish }) => fish > 0);
-  const telling = paid.filter(({ hours }) => hours >= LEAST_TELLING_HOURS);
-  return maxBy(telling, (bin) => fishPerHour(bin) ?? 0) ?? maxBy(paid, ({ fish }) => fish) ?? null;
 }
 
 function chooseReference(catches: readonly Catch[], best: BinYield | null, units: Units) {

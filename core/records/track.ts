@@ -34,11 +34,11 @@ const column = <Cell extends z.ZodType>(cell: Cell) => z.array(cell).max(MAX_STI
 const effortSchema = z
   .object({
     start: instantSchema,
-    /** How far the boat's clock was ahead of UTC. */
-    utcOffsetMinutes: z.int().min(-720).max(840),
     /** When each stint began, in minutes after `start`. */
     after: column(z.int().min(0)),
     minutes: column(z.int().min(1).max(STINT_MINUTES)),
+    /** How far the boat's clock was ahead of UTC. The clocks may change during a track. */
+    utcOffsetMinutes: column(z.int().min(-720).max(840)),
     sst: column(amount),
     chlorophyll: column(amount),
     depthM: column(amount),
@@ -48,7 +48,11 @@ const effortSchema = z
     /** For how many of the stints, from the first, the server has filled what gaps it could. */
     lookedUp: z.int().min(0),
   })
-  .refine(({ after, minutes }) => after.length === minutes.length, "Each stint needs its length");
+  .refine(
+    ({ after, minutes, utcOffsetMinutes }) =>
+      after.length === minutes.length && after.length === utcOffsetMinutes.length,
+    "Each stint needs its length and its clock",
+  );
 export type Effort = z.infer<typeof effortSchema>;
 
 /** A recorded or imported track. Its points are stored separately, in chunks. */

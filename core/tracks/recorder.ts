@@ -1,7 +1,7 @@
 import { chunk } from "es-toolkit/array";
 import { strFromU8, strToU8 } from "fflate";
 import { ApiError } from "../api/errors";
-import { MAX_CHUNK_POINTS, type TrackPoint } from "../records";
+import { MAX_CHUNK_POINTS, type Track, type TrackPoint } from "../records";
 import type { NewRecord, RecordPatch } from "../sync";
 import { DAY_MS, MINUTE_MS } from "../time";
 import { createFixFilter, type TrackFix } from "./fixFilter";
@@ -40,6 +40,11 @@ export function isOver({ head, points, isStopped }: Journal, now: number): boole
   return (
     isStopped || now - lastHeard > LONGEST_SILENCE_MS || now - head.startedAt > LONGEST_TRACK_MS
   );
+}
+
+/** When a track ended or, while it is recording, the latest time to which it can run. */
+export function latestEndOf({ startedAt, endedAt }: Track): number {
+  return endedAt ?? startedAt + LONGEST_TRACK_MS;
 }
 
 /**

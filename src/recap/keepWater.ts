@@ -24,7 +24,7 @@ import { HISTORY_MS, isWithinHistory } from "@core/logbook/snapshot";
 import { readTemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
 import type { DayWater } from "@core/records/day";
 import { DAY_MS, MINUTE_MS } from "@core/time";
-import { uniq } from "es-toolkit/array";
+import { latestEndOf } from "@core/tracks";
 import { debounce } from "es-toolkit/function";
 import pLimit from "p-limit";
 import { subscribe } from "valtio";
@@ -77,10 +77,12 @@ function listRecentDays(): DayLog[] {
     catches: catches.filter(({ time }) => isRecent(time)),
     observations: observations.filter(({ time }) => isRecent(time)),
     trips: trips.filter(({ departure }) => isRecent(departure)),
-    tracks: tracks.filter((track) => isRecent(track.endedAt ?? track.startedAt)),
+    tracks: tracks.filter((track) => isRecent(latestEndOf(track))),
   };
   const entries = entriesOf(logbook, timeZone);
-  return uniq(entries.map(({ day }) => day)).map((day) => dayLogOf(entries, day, timeZone));
+  return [...daysWithPlaces(entries)]
+    .map((day) => dayLogOf(entries, day, timeZone))
+    .filter(({ span }) => isRecent(span.end) && span.start <= currentTime());
 }
 
 /** Whether to keep a day's water now. A day still under way would soon outgrow its picture. */

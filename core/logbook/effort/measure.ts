@@ -9,7 +9,7 @@ import {
   type TrackPoint,
   WATER_NAMES,
 } from "../../records";
-import { localTime, MINUTE_MS, type Span } from "../../time";
+import { MINUTE_MS, offsetAt, type Span } from "../../time";
 import { tabulate } from "../../util/collections";
 import { lerp, ramp } from "../../util/math";
 
@@ -28,11 +28,12 @@ export function blankEffort(spans: readonly Span[], place: LatLon, startedAt: nu
       from += length;
     }
   }
+  const zone = timeZoneAt(place);
   return {
     start: first * MINUTE_MS,
-    utcOffsetMinutes: localTime(spans.at(0)?.start ?? startedAt, timeZoneAt(place)).offset,
     after,
     minutes,
+    utcOffsetMinutes: after.map((from) => offsetAt((first + from) * MINUTE_MS, zone)),
     ...tabulate(WATER_NAMES, () => after.map(() => null)),
     lookedUp: 0,
   };

@@ -1,10 +1,13 @@
 import { range, sumBy } from "es-toolkit/math";
 import type { Units } from "../../format/units";
 import type { Catch } from "../../records";
-import { HOUR_MS, localTime, MINUTE_MS } from "../../time";
+import { HOUR_MS, MINUTE_MS, offsetAt } from "../../time";
 import { type Bins, binsOf, type Circumstance } from "./bins";
 import { waterOfSnapshot } from "./measure";
 import type { Stint } from "./stints";
+
+/** The least time over which a rate tells. One fish in five minutes is only luck. */
+export const LEAST_TELLING_HOURS = 1;
 
 /** Some fish, and the hours of fishing that gave them. */
 export interface Yield {
@@ -25,16 +28,22 @@ export interface Breakdown {
   bins: BinYield[];
 }
 
-/** A catch with its time zone and local day, as the logbook's entries have them. */
+/** A catch with its time zone, as the logbook's entries have them. */
 interface DatedCatch {
   record: Catch;
   zone: string;
-  day: string;
 }
 
 /** Null with no hours. */
 export function fishPerHour({ fish, hours }: Yield): number | null {
   return hours > 0 ? fish / hours : null;
+}
+
+/** The bins that paid best, which are several in a tie. A short stay's fish count as if they took an hour. */
+export function bestBins(bins: readonly BinYield[]): BinYield[] {
+  const rankOf = ({ fish, hours }: Yield) => fish / Math.max(hours, LEAST_TELLING_HOURS);
+  const best = Math.max(...bins.map(rankOf));
+  return bins.filter((bin) => bin.fish > 0 && rankOf(bin) === best);
 }
 
 export function sumYields(yields: readonly Yield[]): Yield {
@@ -66,7 +75,7 @@ export function breakDown(
 
   const read =
     circumstance === "hour"
-      ? createHourReader()
+      ? hourOf
       : ({ record }: DatedCatch) => waterOfSnapshot(record.snapshot)[circumstance];
   return { circumstance, basis: "count", bins: countInBins(bins, catches, read) };
 }
@@ -87,13 +96,6 @@ export function countInBins(
   );
 }
 
-/** Makes a reader of catches' local hours. Time zones are slow on a phone, so it asks once for each day. */
-function createHourReader() {
-  const offsets = new Map<string, number>();
-  return ({ record: { time, isUntimed }, zone, day }: DatedCatch) => {
-    if (isUntimed) return null;
-    const offset = offsets.get(zone + day) ?? localTime(time, zone).offset;
-    offsets.set(zone + day, offset);
-    return Math.floor((time + offset * MINUTE_MS) / HOUR_MS) % 24;
-  };
+function hourOf({ record: { time, isUntimed }, zone }: DatedCatch): number | null {
+  return isUntimed ? null : Math.floor((time + offsetAt(time, zone) * MINUTE_MS) / HOUR_MS) % 24;
 }

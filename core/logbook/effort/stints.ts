@@ -37,10 +37,19 @@ export function listStints(
   return stints;
 }
 
+/** The local days on which a track fished, counted as a stint's `day` is. */
+export function daysFished({ start, after, utcOffsetMinutes }: Effort): Set<number> {
+  const days = new Set<number>();
+  for (let index = 0; index < after.length; index++) {
+    days.add(Math.floor((start + (after[index] + utcOffsetMinutes[index]) * MINUTE_MS) / DAY_MS));
+  }
+  return days;
+}
+
 function unpackEffort(effort: Effort): Stint[] {
   return effort.after.map((after, index) => {
     const start = effort.start + after * MINUTE_MS;
-    const clock = start + effort.utcOffsetMinutes * MINUTE_MS;
+    const clock = start + effort.utcOffsetMinutes[index] * MINUTE_MS;
     return {
       start,
       end: start + effort.minutes[index] * MINUTE_MS,

@@ -1,18 +1,20 @@
-import { range } from "es-toolkit/math";
+import { uniq } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
+import type { Track } from "../../records";
 import type { SpeciesId } from "../../species";
-import { DAY_MS } from "../../time";
 import { isFromTheWater } from "../dayLog";
 import type { DayRange } from "../dayRange";
-import { dayNumberOf, listStints, type Stint } from "../effort";
+import { dayNumberOf, daysFished, listStints, type Stint } from "../effort";
 import type { LogEntry } from "../entries";
 
 /** What the logbook has of one day. */
 interface DayOut {
-  day: string;
   number: number;
   catches: LogEntry<"catches">[];
-  tracks: LogEntry<"tracks">[];
-  wasOnTheWater: boolean;
+  /** The tracks that were logged on it or fished on into it. */
+  tracks: Track[];
+  /** Its date, if an entry puts the angler on the water. */
+  dayOut?: string;
   /** The species that were caught or planned for. */
   targets: Set<string>;
 }
@@ -25,24 +27,37 @@ export interface Fishing {
 }
 
 function listDaysOut(entries: readonly LogEntry[]): DayOut[] {
-  const days = new Map<string, DayOut>();
+  const days = new Map<number, DayOut>();
+  function dayNumbered(number: number): DayOut {
+    let out = days.get(number);
+    if (!out) days.set(number, (out = { number, catches: [], tracks: [], targets: new Set() }));
+    return out;
+  }
+  const dayDated = memoize((day: string) => dayNumbered(dayNumberOf(day)));
+  const voyages: DayOut[][] = [];
   for (const entry of entries) {
-    let out = days.get(entry.day);
-    if (!out) days.set(entry.day, (out = blankDay(entry.day)));
+    const out = dayDated(entry.day);
     for (const id of entry.speciesIds) out.targets.add(id);
-    out.wasOnTheWater ||= isFromTheWater(entry);
-    if (entry.kind === "tracks") out.tracks.push(entry);
-    else if (entry.kind === "catches") {
+    if (isFromTheWater(entry)) out.dayOut = entry.day;
+    if (entry.kind === "tracks") {
+      const { effort } = entry.record;
+      const voyage = uniq([out.number, ...(effort ? daysFished(effort) : [])]).map(dayNumbered);
+      for (const { tracks } of voyage) tracks.push(entry.record);
+      voyages.push(voyage);
+    } else if (entry.kind === "catches") {
       out.catches.push(entry);
       if (entry.record.otherSpecies) out.targets.add(entry.record.otherSpecies);
     }
   }
+  voyages.forEach(shareTargets);
   return [...days.values()];
 }
 
-function blankDay(day: string): DayOut {
-  const number = dayNumberOf(day);
-  return { day, number, catches: [], tracks: [], wasOnTheWater: false, targets: new Set() };
+/** A blank day of an overnight track was spent on the species of its other days. */
+function shareTargets(voyage: readonly DayOut[]): void {
+  for (const blank of voyage.filter(({ targets }) => targets.size === 0)) {
+    blank.targets = new Set(voyage.flatMap(({ targets }) => [...targets]));
+  }
 }
 
 /**
@@ -64,20 +79,14 @@ export function selectSpecies(entries: readonly LogEntry[], speciesId?: SpeciesI
   const catches = counted.flatMap((out) =>
     speciesId ? out.catches.filter(({ record }) => record.speciesId === speciesId) : out.catches,
   );
-  // A track can run on into later days.
-  const tracks = days.flatMap(({ number, tracks: begun }) =>
-    begun.flatMap(({ record }) => {
-      const later = Math.ceil(((record.endedAt ?? record.startedAt) - record.startedAt) / DAY_MS);
-      return range(number, number + later + 1).every((day) => skipped.has(day)) ? [] : record;
-    }),
-  );
+  const tracks = uniq(counted.flatMap((out) => out.tracks));
   return {
     catches,
     stints: listStints(
       tracks,
       catches.map(({ record }) => record),
     ).filter(({ day }) => !skipped.has(day)),
-    daysOut: counted.filter(({ wasOnTheWater }) => wasOnTheWater).map(({ day }) => day),
+    daysOut: counted.flatMap(({ dayOut }) => dayOut ?? []),
   };
 }
 

@@ -16,6 +16,7 @@ import { useEffect, useMemo } from "react";
 const GROWING_TRACK_MS = 15_000;
 
 export interface ShownRecap {
+  /** Its tracks are as far as they have got, so each has an end. */
   log: DayLog;
   recap: Recap;
   /** Null if nothing that day has a position. */
@@ -53,7 +54,7 @@ export function useRecap(day: string) {
   const shown = useMemo(
     (): ShownRecap | undefined =>
       track && {
-        log,
+        log: { ...log, tracks: track.tracks },
         recap: recapOf(log, track, boat, units),
         map: dayMapOf(log, track.line, water),
       },

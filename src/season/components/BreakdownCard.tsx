@@ -3,17 +3,20 @@ import { Card } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { RADIUS, themedStyles } from "@/ui/theme";
-import { type BinYield, type Breakdown, fishPerHour } from "@core/logbook/effort";
+import {
+  bestBins,
+  type BinYield,
+  type Breakdown,
+  fishPerHour,
+  LEAST_TELLING_HOURS,
+} from "@core/logbook/effort";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
-/** A rate over fewer hours than this is mostly luck, so it neither leads nor sets the scale. */
-const THIN_HOURS = 1;
 
 interface Props {
   title: string;
   breakdown: Pick<Breakdown, "basis" | "bins">;
-  /** Which bars stand out. By default, the longest. */
+  /** Which bars stand out. By default, the best. */
   standsOut?(bin: BinYield): boolean;
   /** Small print under the bars. */
   children?: ReactNode;
@@ -24,10 +27,10 @@ export function BreakdownCard({ title, breakdown: { basis, bins }, standsOut, ch
   const styles = useStyles();
   const isRate = basis === "rate";
   const sizeOf = (bin: BinYield) => fishPerHour(bin) ?? bin.fish;
-  const solid = bins.filter(({ hours }) => hours >= THIN_HOURS);
-  const rivals = solid.some(({ fish }) => fish > 0) ? solid : bins;
-  const most = Math.max(...rivals.map(sizeOf)) || 1;
-  const isStrong = standsOut ?? ((bin: BinYield) => rivals.includes(bin) && sizeOf(bin) === most);
+  const best = bestBins(bins);
+  // The best bar fills the row, so a lucky few minutes cannot dwarf the rest.
+  const most = Math.max(0, ...best.map(sizeOf)) || 1;
+  const isStrong = standsOut ?? ((bin: BinYield) => best.includes(bin));
 
   return (
     <Card
@@ -58,7 +61,7 @@ export function BreakdownCard({ title, breakdown: { basis, bins }, standsOut, ch
               style={[
                 styles.bar,
                 !isStrong(bin) && styles.lesser,
-                isRate && bin.hours < THIN_HOURS && styles.thin,
+                isRate && bin.hours < LEAST_TELLING_HOURS && styles.thin,
                 { width: `${100 * Math.min(1, sizeOf(bin) / most)}%` },
               ]}
             />

@@ -1,10 +1,14 @@
 import { portById } from "@core/chart";
 import { DEFAULT_UNITS, METERS_PER_FATHOM, type Units } from "@core/format/units";
 import { bearingTo, distanceNm, travel } from "@core/geo";
+import { catchEntry } from "@core/logbook";
+import { trimToBoat } from "@core/logbook/boatLine";
 import {
+  bestBins,
   binsOf,
   blankEffort,
   breakDown,
+  dayNumberOf,
   listStints,
   placeStints,
   roundPremiumWater,
@@ -13,7 +17,7 @@ import {
 } from "@core/logbook/effort";
 import { blankSnapshot } from "@core/logbook/snapshot";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
-import { findFishingSpans } from "@core/tracks";
+import { findFishingSpans, lengthNm, segmentsOf } from "@core/tracks";
 import { catchOf, momentOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { fahrenheit, quickEntries, trackThrough } from "@tests/support/seasons";
 import { range } from "es-toolkit/math";
@@ -96,11 +100,86 @@ describe("fishing time", () => {
     expect(effort).toMatchObject({
       after: [4, 10, 20],
       minutes: [6, 10, 6],
-      utcOffsetMinutes: -420,
+      utcOffsetMinutes: [-420, -420, -420],
     });
     expect(placeStints(effort, points).map((place) => distanceNm(SPOT, place))).toEqual(
       [0.7, 1.5, 2.3].map((nm) => expect.closeTo(nm, 1)),
     );
+  });
+});
+
+describe("when the clocks go back", () => {
+  const TIMES = ["07T00:30-07:00", "07T08:00-08:00", "07T23:30-08:00"].map((text) =>
+    Date.parse(`2027-11-${text}`),
+  );
+
+  test("each stint of a track keeps to the clock and the date", () => {
+    const spans = TIMES.map((start) => ({ start, end: start + 10 * MINUTE_MS }));
+    const stints = listStints([{ effort: blankEffort(spans, SPOT, TIMES[0]) }], []);
+    expect(stints).toMatchObject(
+      [0, 8, 23].map((hour) => ({ hour, day: dayNumberOf("2027-11-07") })),
+    );
+  });
+
+  test("so does each catch with no track", () => {
+    const catches: any = TIMES.map((time) => catchEntry(catchOf({ time }) as any));
+    const { bins } = breakDown("hour", { stints: [], catches }, DEFAULT_UNITS);
+    expect(bins.map(({ index }) => index)).toEqual([0, 8, 23]);
+  });
+});
+
+test.each<[string, number[][], number[]]>([
+  [
+    "a short, hot bite beats a long, slow one",
+    [
+      [1, 4],
+      [12, 5 / 6],
+    ],
+    [1],
+  ],
+  [
+    "one fish in five minutes does not",
+    [
+      [8, 4],
+      [1, 1 / 12],
+    ],
+    [0],
+  ],
+  [
+    "with no hours, the most fish lead",
+    [
+      [3, 0],
+      [1, 0],
+      [3, 0],
+    ],
+    [0, 2],
+  ],
+  ["with no fish, none does", [[0, 2]], []],
+])("among bins, %s", (_, yields, best) => {
+  const bins = yields.map(([fish, hours], index) => ({ index, label: "", fish, hours }));
+  expect(bestBins(bins).map(({ index }) => index)).toEqual(best);
+});
+
+describe("the boat's line", () => {
+  const trim = (points) => trimToBoat(points, async () => {});
+  const outing = sail(WESTPORT, [15, 5, 10], [30, 10, 268], [60, 20, 260]);
+  const retimed = (points) => points.map((point, minute) => ({ ...point, t: after(minute) }));
+  const outAndBack = retimed([...outing, ...[...outing].reverse()]);
+
+  test("runs from dock to dock, however seldom the plotter kept a point", async () => {
+    for (const points of [outAndBack, outAndBack.filter((_, at) => at % 19 === 0)]) {
+      // The chart is too coarse for the marina's basin.
+      expect(lengthNm(points) - lengthNm(await trim(points))).toBeLessThan(0.3);
+    }
+  });
+
+  test("leaves out the tow to the ramp and the drive home", async () => {
+    const drive = sail({ lat: 46.86, lon: -123.95 }, [100, 45, 90]);
+    const road = [...sail(WESTPORT, [5, 25, 180]), ...drive];
+    const line = await trim(retimed([...[...road].reverse(), ...outAndBack, ...road]));
+    expect(Math.abs(lengthNm(line) - lengthNm(outAndBack))).toBeLessThan(1.5);
+    expect(segmentsOf(line)).toHaveLength(1);
+    expect(await trim(drive)).toEqual([]);
   });
 });
 

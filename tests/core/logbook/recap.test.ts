@@ -9,6 +9,7 @@ import { readTemperatureGrid } from "@core/ocean/sampling/temperatureGrid";
 import { dayWaterSchema } from "@core/records/day";
 import { DAY_MS, HOUR_MS, localTime, PACIFIC_ZONE } from "@core/time";
 import { frameOf, NOW, oceanOf, TEST_BOUNDS } from "@tests/support/ocean";
+import { fahrenheit, trackThrough } from "@tests/support/seasons";
 import { TUNA_BOAT, tunaDay } from "@tests/support/tunaDay";
 
 const DAY = "2027-08-21";
@@ -67,6 +68,26 @@ describe("a recap", () => {
     const tracks = [{ ...track, effort: undefined, startedAt: late[0].t, endedAt: late.at(-1).t }];
     const miles = [DAY, "2027-08-22"].map((day) => recap({ tracks }, [late], day).runNm);
     expect(miles.map(Math.round)).toEqual([20, 84]);
+  });
+
+  test("names the water of a short, hot bite above that of a slow morning", () => {
+    const waters = [...Array(24).fill(59), ...Array(5).fill(63)].map((degrees) => ({
+      sst: fahrenheit(degrees),
+    }));
+    const fish = [
+      { ...catches[0], time: at("09:00"), count: 1 },
+      { ...catches[0], time: at("12:20"), count: 12 },
+    ];
+    const { bestWater } = recap({ catches: fish, tracks: [trackThrough(at("08:00"), waters)] }, []);
+    expect(bestWater).toMatchObject({ label: "62–64 °F", fish: 12 });
+  });
+
+  test("of a track's fishless second day keeps the boat's time zone", () => {
+    const tracks: any = [
+      { ...track, start: { lat: 21.2, lon: -158 }, endedAt: track.endedAt + DAY_MS },
+    ];
+    const log = dayLogOf(entriesOf({ tracks }, PACIFIC_ZONE), "2027-08-22", PACIFIC_ZONE);
+    expect(log).toMatchObject({ zone: "Pacific/Honolulu", tracks });
   });
 
   test("counts a fish's name as one species in any case, as the season does", () => {

@@ -66,6 +66,32 @@ describe("a season", () => {
     });
   });
 
+  describe("with a track from 16:00 to 08:00", () => {
+    const start = Date.parse("2027-08-10T16:00-07:00");
+    const tracks = [trackThrough(start, Array(6 * 16).fill({})), fished(30, 2)];
+    const hooked = (hour, speciesId) => catchOf({ time: start + hour * HOUR_MS, speciesId });
+    const totalsOf = (speciesId, catches, more = {}) => {
+      const log: any = { tracks, catches: [caught(30, "halibut", 2), ...catches], ...more };
+      const { totals } = summarizeSeason(entriesOf(log, PACIFIC_ZONE), { speciesId }, SETTING);
+      return [totals.days, Math.round(totals.tracked.hours)];
+    };
+
+    test.each<[string, number, any]>([
+      ["the first day", 1, {}],
+      ["the second day", 15, {}],
+      ["the first day, and a note on the second", 1, { days: [{ id: "2027-08-11", note: "Fog" }] }],
+    ])("and fish only on %s, both days are that species' alone", (_, hour, more) => {
+      const catches = [hooked(hour, "albacore")];
+      expect(totalsOf("albacore", catches, more)).toEqual([2, 16]);
+      expect(totalsOf("halibut", catches, more)).toEqual([1, 2]);
+    });
+
+    test("and another species on each day, each has its own day", () => {
+      const catches = [hooked(1, "albacore"), hooked(15, "coho")];
+      for (const id of ["albacore", "coho"]) expect(totalsOf(id, catches)).toEqual([1, 8]);
+    });
+  });
+
   test.each<[string, any, number]>([
     ["a note", { days: [{ id: "2027-08-01", note: "Skunked" }] }, 2],
     ["a blank row of an old log", { days: [{ id: "2027-08-01", importedNote: "" }] }, 2],

@@ -4,6 +4,7 @@ import { refreshManifest } from "@/ocean/manifest";
 import { startKeepingWater } from "@/recap/keepWater";
 import { connectionState } from "@/services/connection";
 import {
+  addTrackChunk,
   createRecord,
   createRecords,
   deleteRecord,
@@ -160,6 +161,25 @@ test("a track holds the water of each day that it covers, until it is deleted", 
   expect(keptWater()).toBeDefined();
   await settle(deleteRecord("tracks", readRecords("tracks")[0].id));
   expect(keptWater()).toBeUndefined();
+});
+
+test.each([
+  ["finished", MORNING + DAY_MS],
+  ["still recording", undefined],
+])("the fishless second day of a track that is %s keeps its water", async (_, endedAt) => {
+  phone.now += DAY_MS;
+  const points = [MORNING, MORNING + DAY_MS].map((t) => ({ ...SPOT, t }));
+  async function record() {
+    const track = { name: "Overnight", distanceNm: 0, startedAt: points[0].t, endedAt };
+    await addTrackChunk((await createRecord("tracks", track)).id, 0, points);
+  }
+  await settle(record());
+  expect(
+    readRecords("days")
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual([DAY, "2027-08-15"]);
+  expect(readRecord("days", "2027-08-15").water.lowC).toBeCloseTo(17);
 });
 
 test("water that arrives before its day's records is kept", async () => {
