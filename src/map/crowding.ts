@@ -51,7 +51,7 @@ export function useCrowding<Result>(
 }
 
 /** Whether the banners leave no room for a part. */
-export function useIsCrowdedOut(part: keyof typeof FOLDS_ABOVE): boolean {
+export function useIsFolded(part: keyof typeof FOLDS_ABOVE): boolean {
   // The suggestions leave themselves out, or folding them would make the room to unfold them.
   return useCrowding(
     (area, suggestions) => area - (part === "suggestions" ? suggestions : 0) > FOLDS_ABOVE[part],

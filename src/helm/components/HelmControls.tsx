@@ -5,7 +5,7 @@ import { PlacementPrompt } from "@/logbook/components/PlacementPrompt";
 import { MAP_LOGO_ROOM } from "@/map/components/MapControls";
 import { PANEL_MAX_WIDTH } from "@/map/components/MapPanel";
 import { FoldedStatuses } from "@/map/components/MapStatus";
-import { useIsCrowdedOut } from "@/map/crowding";
+import { useIsFolded } from "@/map/crowding";
 import { followBoat, resumeFollowing, setClearBand } from "@/map/following";
 import { useOpenPanel } from "@/map/panels";
 import { ScaleBar } from "@/mapTools/components/ScaleBar";
@@ -30,7 +30,7 @@ export function HelmControls() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShort();
-  const isCrowded = useIsCrowdedOut("helmExtras");
+  const isCrowded = useIsFolded("helmExtras");
   const hasPanel = useOpenPanel() !== null;
   const underPanel = hasPanel && styles.hidden;
   const [middle, setMiddle] = useState<LayoutRectangle | null>(null);

@@ -2,7 +2,7 @@ import { useTarget } from "@/helm/targets";
 import { CatchChips } from "@/logbook/components/CatchChips";
 import { LogCatchButton } from "@/logbook/components/LogButtons";
 import { useJustLogged } from "@/logbook/logCatch";
-import { useCrowding, useIsCrowdedOut } from "@/map/crowding";
+import { useCrowding, useIsFolded } from "@/map/crowding";
 import { ReturnClockCard } from "@/returnClock/components/ReturnClockCard";
 import { WhereNextButton } from "@/spots/components/WhereNextButton";
 import { Card } from "@/ui/Card";
@@ -16,8 +16,8 @@ const AREA = { shared: 43_000, line: 7_300, chips: 20_500 };
 
 /** The helm's cards by the thumb: the return clock, and under it everything for a bite. */
 export function LowerCards() {
-  const [fish, isCrowded] = [useJustLogged(), useIsCrowdedOut("helmChips")];
-  const isBare = useIsCrowdedOut("helmCard");
+  const [fish, isCrowded] = [useJustLogged(), useIsFolded("helmChips")];
+  const isBare = useIsFolded("helmCard");
   const hasChips = fish !== null && !isCrowded;
   const room = AREA.shared - (hasChips ? AREA.chips : 0);
   const fitting = useCrowding((area) => Math.floor((room - area) / AREA.line));

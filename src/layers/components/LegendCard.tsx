@@ -1,6 +1,6 @@
 import { usePasses } from "@/layers/hooks/usePasses";
 import { SHOW_ONLY } from "@/layers/limits";
-import { useIsCrowdedOut, useIsUnfolded } from "@/map/crowding";
+import { useIsFolded, useIsUnfolded } from "@/map/crowding";
 import { openPanel } from "@/map/panels";
 import { Card } from "@/ui/Card";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -19,7 +19,7 @@ export function LegendCard() {
   const hasPasses = usePasses().passes.length > 0;
   const [wantsPasses, setWantsPasses] = useState(false);
   if (wantsPasses && !hasPasses) setWantsPasses(false);
-  const [isCrowdedOut, isUnfolded] = [useIsCrowdedOut("legend"), useIsUnfolded()];
+  const [isCrowdedOut, isUnfolded] = [useIsFolded("legend"), useIsUnfolded()];
   const buttons = (
     <>
       {hasPasses && (

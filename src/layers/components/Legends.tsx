@@ -4,7 +4,7 @@ import { BREAK_FIELDS, BREAK_LAYER_IDS } from "@/layers/hooks/useBreaks";
 import { hasLegend, layerIdOf, legendOf } from "@/layers/legend";
 import { mapImageState, useMapImage } from "@/layers/mapImage";
 import { LightningLegend } from "@/layers/storms/components/LightningLegend";
-import { useIsCrowdedOut } from "@/map/crowding";
+import { useIsFolded } from "@/map/crowding";
 import { useShownLayers } from "@/ocean/layerSettings";
 import { WATER_LAYER_IDS } from "@/ocean/layerSwitches";
 import { useHoursAhead } from "@/ocean/timeline";
@@ -35,7 +35,7 @@ const TROUBLES: Partial<Record<typeof mapImageState.status, string>> = {
 };
 
 function useRoom() {
-  const [isCrowded, isBusy] = [useIsCrowdedOut("legendDetail"), useIsCrowdedOut("secondLegend")];
+  const [isCrowded, isBusy] = [useIsFolded("legendDetail"), useIsFolded("secondLegend")];
   const screen = useIsShort() ? "short" : "tall";
   return ROOM[isCrowded ? "crowded" : isBusy ? "busy" : screen];
 }

@@ -1,4 +1,4 @@
-import { setUnfolded, useIsCrowdedOut, useIsUnfolded } from "@/map/crowding";
+import { setUnfolded, useIsFolded, useIsUnfolded } from "@/map/crowding";
 import { useOpenPanel, usePanelHeight } from "@/map/panels";
 import { useStatuses } from "@/map/statuses";
 import { CompactButtons, IconButton } from "@/ui/Button";
@@ -101,15 +101,15 @@ export function MapControls(props: Props) {
 
 /** Which controls there is room for. "More tools" brings the others back. */
 function useFolding(wantsCorrections: boolean) {
-  const hasCorrections = !useIsCrowdedOut("corrections") && wantsCorrections;
+  const hasCorrections = !useIsFolded("corrections") && wantsCorrections;
   const isShort = useIsShort();
   const { isCrowded } = useStatuses();
   const folds = {
-    moreTools: useIsCrowdedOut("moreTools") || isShort,
-    layerSwitch: useIsCrowdedOut("layerSwitch") || (isShort && isCrowded),
-    suggestions: useIsCrowdedOut("suggestions") || isShort,
+    moreTools: useIsFolded("moreTools") || isShort,
+    layerSwitch: useIsFolded("layerSwitch") || (isShort && isCrowded),
+    suggestions: useIsFolded("suggestions") || isShort,
     // The corrections are as large as the legend, so the top row goes when the legend would.
-    top: useIsCrowdedOut(hasCorrections ? "legend" : "topRow"),
+    top: useIsFolded(hasCorrections ? "legend" : "topRow"),
     corrections: !hasCorrections,
     bottom: hasCorrections,
   };

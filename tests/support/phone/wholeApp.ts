@@ -1,6 +1,7 @@
 import { rootLog } from "@/services/log";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { PHONE } from "../views";
+import { StyleSheet } from "react-native";
 
 // Drives the whole app through its screens, for a test that has imported the production entry.
 
@@ -15,13 +16,22 @@ export const withProp = (name) => natives(({ props }) => props[name] !== undefin
 const isText = (child) => typeof child === "string";
 const laidOut = new WeakSet();
 
+/** Every view fills the phone, but for banners and rows, which would then crowd out the map's controls. */
+function sizeOf({ props: { role, style } }) {
+  const isLine = role === "status" || StyleSheet.flatten(style)?.flexDirection === "row";
+  return isLine ? { width: 200, height: 44 } : PHONE;
+}
+
 /** Lets the app finish what it began, then fails on a warning or on text outside a `Text`. */
 export async function settle() {
   await act(() => jest.advanceTimersByTimeAsync(200));
   await act(async () => {
     for (const view of withProp("onLayout").filter((one) => !laidOut.has(one))) {
       laidOut.add(view);
-      view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } });
+      view.props.onLayout({
+        persist() {},
+        nativeEvent: { layout: { x: 0, y: 0, ...sizeOf(view) } },
+      });
     }
     await jest.advanceTimersByTimeAsync(200);
   });
