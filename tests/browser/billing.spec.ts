@@ -1,7 +1,7 @@
 import { verifyPurchase } from "@core/api/billing";
 import { DAY_MS, HOUR_MS } from "@core/time";
 import { URLS } from "@dev/stack/place";
-import { answerDialog } from "./controls";
+import { ASHORE, answerDialog } from "./controls";
 import { expect, test } from "./fixtures";
 
 const planCard = (phone) => phone.panel("Your plan").filter({ visible: true });
@@ -151,7 +151,7 @@ test("expiry locks a cached layer, though not while a renewing plan is in its gr
     await phone.restart();
   }
   const legend = phone.text("Chlorophyll");
-  await phone.open({ as: "pro", saved: { layers: { shown: ["chlorophyll"] } } });
+  await phone.open({ as: "pro", saved: { ...ASHORE, layers: { shown: ["chlorophyll"] } } });
   await expect(legend).toBeVisible();
   await expect(phone.text(/Sample data/)).toBeVisible();
 

@@ -24,7 +24,7 @@ export function RangeRings() {
       ...ring,
       labelPoint: travel(port, bearing, ring.nm),
     }));
-  }, [isShown, viewport, port]);
+  }, [viewport, port]);
 
   return rings.map(({ nm, points, labelPoint }) => (
     <Fragment key={nm}>
