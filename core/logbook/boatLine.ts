@@ -2,8 +2,9 @@ import type { TrackPoint } from "../records";
 import { MINUTE_MS } from "../time";
 import { segmentsOf } from "../tracks/points";
 import { type Presence, updatePresence } from "../trips/helm/aboard";
+import type { BeforeStep } from "../util/steps";
 
-const LEGS_PER_TURN = 50;
+const LEGS_PER_STEP = 50;
 
 /** About a minute of a track, and what the chart says of the place where it ends. */
 interface Leg {
@@ -12,13 +13,10 @@ interface Leg {
   isAboard: boolean;
 }
 
-/**
- * A track without its miles by road, as on the tow to the ramp or the drive home. It calls `pause` now
- * and then, to let the screen have its turn.
- */
+/** A track without its miles by road, as on the tow to the ramp or the drive home. */
 export async function trimToBoat(
   points: readonly TrackPoint[],
-  pause: () => Promise<unknown>,
+  beforeStep: BeforeStep,
 ): Promise<TrackPoint[]> {
   const kept: TrackPoint[][] = [];
   let presence: Presence = { isAboard: false, afloatAt: 0, afloatSince: null };
@@ -29,7 +27,7 @@ export async function trimToBoat(
     for (let index = 0; index < segment.length; index++) {
       const { lat, lon, t } = segment[index];
       if (t === null || (t - latest < MINUTE_MS && index < segment.length - 1)) continue;
-      if (count++ % LEGS_PER_TURN === 0) await pause();
+      if (count++ % LEGS_PER_STEP === 0) await beforeStep(0);
       presence = updatePresence(presence, { lat, lon, time: t });
       const { isAboard, afloatSince } = presence;
       legs.push({
