@@ -136,6 +136,8 @@ test("deleting an account erases it everywhere, though a reply is lost and a wri
   const loseReply = (route) => route.fetch().then(() => route.abort());
   for (const { path } of [deleteAccount, checkDeletion])
     await page.route(URLS.api + path, loseReply);
+  // A sync refused at that moment would ask Firebase Auth, and learn of the deletion that way.
+  await page.route(`${URLS.auth}/**`, (route) => route.abort());
   await phone.button("Delete my account").click();
   await answerDialog(phone, "Delete forever");
   await expect(page.getByRole("alert")).toContainText("The deletion did not finish.");

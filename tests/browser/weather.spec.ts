@@ -16,12 +16,15 @@ const BLOW = 25;
 /** The topmost path of a layer holds the heads of its particles. */
 const heads = ({ page }, id) => page.getByTestId(`${id}-particles`).locator("path").last();
 
-/** The path data of all the heads, which have round ends and a path for each color. */
-const allHeads = ({ page }, id) =>
+/** The path data of all the heads or arrows, which have round ends and a path for each color. */
+const allMarks = ({ page }, testId) =>
   page
-    .getByTestId(`${id}-particles`)
+    .getByTestId(testId)
     .locator('path[stroke-linecap="round"]')
     .evaluateAll((paths) => [...new Set(paths.map((path) => path.getAttribute("d")))].join(""));
+
+const allHeads = (phone, id) => allMarks(phone, `${id}-particles`);
+const allArrows = (phone, id) => allMarks(phone, `${id}-arrows`);
 
 async function expectWindToward(phone, heading) {
   let streaks;
@@ -147,20 +150,20 @@ test("under reduced motion every flow is still arrows, and currents need Pro", a
   phone,
   page,
 }) => {
-  const arrows = (id) => page.getByTestId(`${id}-arrows`).locator("path").last();
+  const expectArrows = (id) => expect.poll(() => allArrows(phone, id)).toMatch(/^M/);
   await page.emulateMedia({ reducedMotion: "reduce" });
   await phone.open({ saved: { layers: { shown: ["wind", "waves", "swell", "currents"] } } });
-  for (const id of ["wind", "waves", "swell"]) await expect(arrows(id)).toHaveAttribute("d", /^M/);
+  for (const id of ["wind", "waves", "swell"]) await expectArrows(id);
   await expect(page.getByTestId(/-particles$|currents/)).toHaveCount(0);
 
   // The arrows are cleared while the opening view settles.
   await expect(async () => {
-    const winds = marksOf(await arrows("wind").getAttribute("d"));
+    const winds = marksOf(await allArrows(phone, "wind"));
     expect(winds.length).toBeGreaterThan(15);
     for (const [tail, tip] of winds)
       expect(degreesApart(headingOf(tail, tip), FAIR_WEATHER)).toBeLessThan(45);
   }).toPass({ timeout: 25_000 });
 
   await phone.signIn("pro");
-  await expect(arrows("currents")).toHaveAttribute("d", /^M/);
+  await expectArrows("currents");
 });
