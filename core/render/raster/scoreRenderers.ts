@@ -58,9 +58,11 @@ export function heatmapRenderer(
 ): LayerRenderer {
   const species = SPECIES[speciesId];
   const fields = scoringFields(species, surface);
-  const cellKm = LAYERS[species.habitat === "seabed" ? "depth" : "sst"].resolutionKm;
+  const isOnBottom = species.habitat === "seabed";
+  const cellKm = LAYERS[isOnBottom ? "depth" : "sst"].resolutionKm;
   return {
-    requests: fields.map((field) => ({ field, time })),
+    // A fish of open water follows the shelf and its edge, and not each bump of the seabed.
+    requests: fields.map((field) => ({ field, time, isRough: field === "depth" && !isOnBottom })),
     isHatched: true,
     merge: {
       keyIn: (view) => JSON.stringify([speciesId, myWater, time, middleRegionOf(view).id]),

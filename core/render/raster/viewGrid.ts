@@ -39,6 +39,8 @@ export interface GridRequest {
   isRelief?: boolean;
   /** One satellite pass, in place of the newest value of each cell. */
   passTime?: number;
+  /** Whether a wide view may read cells of twice the usual size. */
+  isRough?: boolean;
 }
 
 export interface GridScope {
@@ -129,8 +131,11 @@ export async function readGrids(
 export function sizedToCells(scope: GridScope, requests: readonly GridRequest[]): GridScope {
   const { view } = scope;
   const areCellsLarge = requests
-    .flatMap((request) => framesFor(scope, request))
-    .map((frame) => levelGeometry(frame.geometry, levelFor(frame, view)))
+    .flatMap((request) =>
+      framesFor(scope, request).map((frame) =>
+        levelGeometry(frame.geometry, levelFor(frame, view, request.isRough)),
+      ),
+    )
     .every(({ latStep, lonStep }) => pixelsAcross(view, Math.min(latStep, lonStep)) >= 2);
   return areCellsLarge && !view.isHalfSize ? { ...scope, view: atHalfSize(view) } : scope;
 }
@@ -147,7 +152,7 @@ function framesFor({ ocean, view, now }: GridScope, { field, time = now, passTim
 /** Names what a grid shows, so that a layer which does not change with the time is built only once. */
 function contentOf(
   { now }: GridScope,
-  { field, time = now, isSmooth, isRelief }: GridRequest,
+  { field, time = now, isSmooth, isRelief, isRough }: GridRequest,
   frames: GridFrame[],
 ) {
   const contents = frames.map((frame) => [
@@ -156,7 +161,7 @@ function contentOf(
       ? frame.passes.map(({ time }) => isPassCurrent(time, now))
       : stepsAround(frame, time),
   ]);
-  return [field, isSmooth, isRelief, contents];
+  return [field, isSmooth, isRelief, isRough, contents];
 }
 
 /**
@@ -168,7 +173,7 @@ function windowChoices(
   request: GridRequest,
   frame: GridFrame,
 ): CellWindow[] {
-  const right = levelFor(frame, view);
+  const right = levelFor(frame, view, request.isRough);
   const fromRight = range(right, levelCount(frame));
   const levels = isOffline ? uniq([right, right - 1, right - 2, ...fromRight]) : [right];
   return levels

@@ -36,11 +36,15 @@ export interface CellWindow {
 /** Where a window's cells lie, which is all that resampling needs of it. */
 export type WindowCells = Omit<CellWindow, "frame" | "level" | "tiles">;
 
-/** The finest level whose cells the image can show. */
-export function levelFor(frame: GridFrame, view: RasterView): number {
+/**
+ * The finest level whose cells the image can show. A rough reading takes the next one, unless the
+ * image can show every cell.
+ */
+export function levelFor(frame: GridFrame, view: RasterView, isRough = false): number {
   const leastCellPx = LAYERS[frame.layerId].kind === "forecast" ? LEAST_FORECAST_CELL_PX : 1;
   const cellPx = pixelsAcross(view, frame.geometry.lonStep);
-  return clamp(Math.ceil(Math.log2(leastCellPx / cellPx)), 0, levelCount(frame) - 1);
+  const finest = Math.ceil(Math.log2(leastCellPx / cellPx));
+  return clamp(isRough && finest > 0 ? finest + 1 : finest, 0, levelCount(frame) - 1);
 }
 
 /**

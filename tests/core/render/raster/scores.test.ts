@@ -4,6 +4,7 @@ import { REGIONS } from "@core/geo/regions";
 import { fromScreen } from "@core/geo/viewport";
 import { fieldIdSchema } from "@core/ocean/layers";
 import { openSampler } from "@core/ocean/sampling";
+import { parseTileId } from "@core/ocean/tiles";
 import { heatmapRenderer, matchRenderer, rasterView } from "@core/render/raster";
 import { SCORE_KINDS } from "@core/render/raster/scoreView";
 import { bonusRuns } from "@core/render/raster/solunarBonus";
@@ -111,6 +112,20 @@ test("a heatmap cell is within one point of the Point sheet's low end at its cen
     SEEDED,
   );
   expect(kinds).toEqual(new Set(["trusted", "doubtful", "insufficient"]));
+});
+
+test("depth is read roughly for a fish of open water, but only in a view too wide for every cell", async () => {
+  const fine = oceanOf(frameOf("depth", [() => 100], { step: 0.003 }));
+  async function depthLevels(speciesId, width) {
+    const loadTiles = jest.fn(fine.loadTiles);
+    const bounds = { south: 46, west: -126, north: 46.3, east: -125.7 };
+    const renderer = heatmapRenderer({ speciesId, surface: "sst", time: NOW }, RAMP);
+    await cellsOf(renderer, { bounds, width, height: width }, { ...fine, loadTiles });
+    return [...new Set(loadTiles.mock.calls[0][0].map((id) => parseTileId(id).level))];
+  }
+  expect(await depthLevels("albacore", 110)).toEqual([0]);
+  expect(await depthLevels("albacore", 90)).toEqual([2]);
+  expect(await depthLevels("halibut", 90)).toEqual([1]);
 });
 
 test("a WaterMatch cell is within one point of its water's similarity, or blank with it", async () => {
