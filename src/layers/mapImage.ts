@@ -34,6 +34,8 @@ export interface MapImageFile extends Omit<RenderedImage, "png" | "kept">, Fresh
   bounds: Bounds;
   /** The regions of which a whole radar scan was drawn. */
   scannedIds: string[];
+  /** Names all that decides the pixels. Images with the same content share a file. */
+  content: string;
   path: string;
   uri: string;
 }
@@ -52,7 +54,7 @@ export const mapImageState = accountState(() => ({
 
 const recentImages = new LRUCache<string, MapImageFile>({
   max: MAX_CACHED_IMAGES,
-  dispose: ({ path }) => void getServices().files.remove(path).catch(log.warn),
+  disposeAfter: ({ path }) => void removeUnlessCached(path).catch(log.warn),
 });
 const removeOldImages = once(() => getServices().files.removeFolder(FOLDER).catch(log.warn));
 
@@ -118,18 +120,21 @@ export async function showScene(scene: Scene): Promise<void> {
   );
   try {
     const { value, ...freshness } = await openScene(scene);
+    const { content, draw } = value;
     const { png, kept, ...notes } = await inTurn(async () => {
       if (requestNumber < lastRequested) throw OUTDATED;
-      const { content, draw } = value;
       if (lastDrawn?.content === content) return lastDrawn.image;
       const image = await draw(beforeStep, lastDrawn?.image.kept);
       lastDrawn = { content, image };
       return image;
     });
     const scannedIds = freshness.isBehind ? [] : value.scannedIds;
-    const file = await writeImageFile(png, requestNumber);
-    const image = { ...notes, ...freshness, ...file, scene, scannedIds, bounds: kept.view.bounds };
-    if (requestNumber < lastShown) return await getServices().files.remove(image.path);
+    const { path, uri } =
+      recentImages.find((image) => image.content === content) ??
+      (await writeImageFile(png, requestNumber));
+    const { bounds } = kept.view;
+    const image = { ...notes, ...freshness, scene, scannedIds, bounds, content, path, uri };
+    if (requestNumber < lastShown) return await removeUnlessCached(path);
     recentImages.set(key, image);
     show(image, "drawn");
   } catch (error) {
@@ -172,4 +177,9 @@ async function writeImageFile(png: Uint8Array, requestNumber: number) {
   await removeOldImages();
   await files.write(path, png);
   return { path, uri: await files.uriOf(path) };
+}
+
+async function removeUnlessCached(path: string): Promise<void> {
+  if (![...recentImages.values()].some((image) => image.path === path))
+    await getServices().files.remove(path);
 }
