@@ -1,6 +1,7 @@
-import { getMoonIllumination, getMoonTimes } from "suncalc";
+import { getMoonIllumination, getMoonPosition, getMoonTimes } from "suncalc";
 import type { LatLon } from "../../geo";
-import { DAY_MS, type Span, spanContains } from "../../time";
+import { DAY_MS, HOUR_MS, type Span, spanContains } from "../../time";
+import { RADIANS_PER_DEGREE } from "../../util/math";
 
 const EVENT_KINDS = ["rise", "transit", "set", "lowerTransit"] as const;
 
@@ -21,6 +22,35 @@ export function moonEvents({ lat, lon }: LatLon, span: Span): MoonEvent[] {
     }
   }
   return events.sort((a, b) => a.time - b.time);
+}
+
+/** The altitude of the moon's center as it rises or sets. */
+const HORIZON_DEGREES = -0.35;
+/** More than the moon moves across the sky in an hour. */
+const MOST_DEGREES_PER_HOUR = 16;
+/** Nearer than this to a line, the moon may be on either side of it, or graze it and turn back. */
+const DOUBT_DEGREES = { meridian: 0.1, horizon: 0.3 };
+
+/** How far the moon is east of the meridian and above the horizon, in degrees. */
+function moonOffsets({ lat, lon }: LatLon, time: number) {
+  const { azimuth, altitude } = getMoonPosition(new Date(time), lat, lon);
+  const east = Math.sin(azimuth * RADIANS_PER_DEGREE) * Math.cos(altitude * RADIANS_PER_DEGREE);
+  return { meridian: Math.asin(east) / RADIANS_PER_DEGREE, horizon: altitude - HORIZON_DEGREES };
+}
+
+/**
+ * Makes the test of whether the moon crosses a line within an hour or less of a time. It works out a
+ * few of the moon's positions, where `moonEvents` needs dozens, and gives undefined for a close call.
+ */
+export function moonCrossingTest(point: LatLon, time: number) {
+  const atTime = moonOffsets(point, time);
+  return (line: keyof typeof DOUBT_DEGREES, withinMs: number): boolean | undefined => {
+    if (Math.abs(atTime[line]) > (MOST_DEGREES_PER_HOUR * withinMs) / HOUR_MS) return false;
+    const before = moonOffsets(point, time - withinMs)[line];
+    const after = moonOffsets(point, time + withinMs)[line];
+    const isClose = Math.min(Math.abs(before), Math.abs(after)) < DOUBT_DEGREES[line];
+    return isClose ? undefined : before * after < 0;
+  };
 }
 
 const QUARTERS = ["New moon", "First quarter", "Full moon", "Last quarter"];

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { LatLon } from "../../geo";
 import { HOUR_MS, type Span, spanContains } from "../../time";
-import { moonEvents } from "./moon";
+import { moonCrossingTest, moonEvents } from "./moon";
 
 export const solunarPhaseSchema = z.enum(["major", "minor", "none"]);
 export type SolunarPhase = z.infer<typeof solunarPhaseSchema>;
@@ -35,6 +35,12 @@ export function phaseDuring(periods: readonly SolunarPeriod[], time: number): So
   return running.some(({ phase }) => phase === "major") ? "major" : "minor";
 }
 
+/** The phase that `solunarPeriods` gives a time. Only a time at a period's edge needs them worked out. */
 export function solunarPhaseAt(point: LatLon, time: number): SolunarPhase {
+  const crosses = moonCrossingTest(point, time);
+  const isMajor = crosses("meridian", HALF_LENGTH_MS.major);
+  if (isMajor) return "major";
+  const isMinor = crosses("horizon", HALF_LENGTH_MS.minor);
+  if (isMajor === false && isMinor !== undefined) return isMinor ? "minor" : "none";
   return phaseDuring(solunarPeriods(point, { start: time, end: time }), time);
 }
