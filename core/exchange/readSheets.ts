@@ -11,6 +11,7 @@ import { isZip, openZip } from "./zip";
 /** The cells of a CSV file, or of one sheet of a workbook. */
 export interface CellSheet {
   name?: string;
+  isHidden?: boolean;
   rows: CsvRow[];
   delimiter?: string;
 }

@@ -14,7 +14,8 @@ const MAC_EPOCH_DAYS = 1462;
 /** The number formats that a workbook need not spell out, as far as they show a day or a time. */
 const BUILT_IN_FORMATS: Record<string, string | undefined> = {
   ...Object.fromEntries([14, 15, 16, 17].map((id) => [id, "d"])),
-  ...Object.fromEntries([18, 19, 20, 21, 45, 46, 47].map((id) => [id, "h"])),
+  ...Object.fromEntries([18, 19].map((id) => [id, "h AM/PM"])),
+  ...Object.fromEntries([20, 21, 45, 46, 47].map((id) => [id, "h"])),
   22: "d h",
 };
 const PARTS = /^xl\/(workbook|styles|sharedStrings|_rels\/|worksheets\/)/;
@@ -81,7 +82,8 @@ export async function readXlsx(entries: ReadonlyMap<string, ZipEntry>, beforeSte
     let rowCount = 0;
     const read = (row: Element) => void rows.push(...readRow(row, ++rowCount, lookups));
     await readPart(path, { row: { within: ["sheetData"], read } });
-    sheets.push({ name: attributeOf(sheet, "name"), rows });
+    const isHidden = /hidden/i.test(attributeOf(sheet, "state") ?? "");
+    sheets.push({ name: attributeOf(sheet, "name"), isHidden, rows });
   }
   return sheets.filter(({ rows }) => rows.length > 0);
 }
@@ -141,7 +143,9 @@ function readCell(cell: Element, { strings, formats, epochDays }: Lookups): stri
   const codes = format.replace(/"[^"]*"|\\.|\[(?!h)[^\]]*\]/g, "");
   const [showsDay, showsTime] = [/[dy]/i.test(codes), /[hs]/i.test(codes)];
   if (showsDay || showsTime) {
-    const [day, clock] = formatDayNumber(number + epochDays).split(" ");
+    const [day, padded = ""] = formatDayNumber(number + epochDays).split(" ");
+    // Excel stores a typed 2:30 as before dawn. Where it shows just that, the hour is still in doubt.
+    const clock = /hh|a\/p|am\/pm/i.test(codes) || !showsTime ? padded : padded.replace(/^0/, "");
     if (number < 1) return clock;
     return Number.isInteger(number) ? day : `${day} ${clock}`;
   }

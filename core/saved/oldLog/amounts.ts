@@ -158,7 +158,7 @@ export function amountReader(
 
   const [zero, one] = ["0", "1"].map((text) => gauge.parse(text, unit));
   return {
-    read: (cell: string) => readAmount(gauge, cell, unit),
+    read: memoize((cell: string) => readAmount(gauge, cell, unit)),
     show: (value: number) => `${round((value - zero) / (one - zero), 2)} ${unit}`,
   };
 }

@@ -30,6 +30,8 @@ const FILLER = /^((mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|st|nd|r
 const CLOCK_AFTER_DATE = /(?:[\s,@]|\bat\b)+(\d{1,2}(?:[:h]\d\d|\s*[ap]\.?m).*)$/i;
 const CLOCK =
   /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?)?(?:([ap])\.?(?:m\.?)?|h|hrs?\.?)?(z|utc|gmt|(?:utc|gmt)?[-+]\d\d:?\d\d)?$/;
+/** Matches "8/14-15", "Aug 14-15" and "14 & 15 Aug", whose second day would read as a year. */
+const TWO_DAYS = /^[^-–]*[a-z/. ]\d\d? ?[-–&+] ?\d\d?$|^\d\d? ?[-–&+] ?\d\d?[^-–\d]+(\d\d?)?$/;
 /** Two-digit years from this one on are in the 1900s. No record can be older. */
 const FIRST_YEAR = 70;
 const LEAP_YEAR = 2000;
@@ -97,6 +99,7 @@ function readDay(text: string): WrittenDate["readings"] {
   const [first = "", second, third, ...more] = text.match(/\d+/g) ?? [];
   const inAnyOrder = (day?: CalendarDay) => tabulate(ORDERS, () => day);
   if (words.length > 1 || more.length > 0) return {};
+  if ((third || words.length > 0) && TWO_DAYS.test(text)) return {};
   if (words.length === 1) {
     const month = MONTHS.findIndex((spellings) => spellings.test(words[0])) + 1;
     const [year, day] = first.length === 4 ? [first, second] : [second, first];

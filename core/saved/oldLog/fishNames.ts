@@ -55,6 +55,10 @@ const OUTCOME_WORDS = {
   released: /^(r|rel|released?|returned|let go|thrown back|c ?r|catch (and )?release)$/,
 };
 
+const LOST = /^(lost|miss(ed)?|(broke|came) off|pulled (the )?hook)( it| at [a-z ]+)?\W*$/i;
+const COUNTED_NAME =
+  /^(?:(\d{1,3}) ?[x×]? )?(\D+?)(?: ?(?: x|×|\() ?(\d{1,3})\)?|[ :=–-]+(\d{1,3}))?$/i;
+
 function lettersOf(name: string): string {
   return (
     deburr(name)
@@ -85,14 +89,34 @@ export function recognizeOutcome(text: string): Catch["outcome"] {
   return OUTCOME_WORDS.released.test(plain) ? "released" : undefined;
 }
 
-/** Splits "2 coho, 1 king" or "Coho x3" into names and counts. Any other cell is one name. */
-export function splitCountedNames(cell: string): { name: string; count?: number }[] {
+export const isLostFish = (text: string) => LOST.test(text);
+
+export interface CountedName {
+  name: string;
+  count?: number;
+}
+
+/**
+ * Splits "2 coho and a king" or "Coho x3" into names and counts. Any other cell is one name. The bare
+ * number of "King 22" may be a size, and is given as `doubtful`.
+ */
+export function splitCountedNames(cell: string): {
+  names: CountedName[];
+  doubtful?: string;
+} {
   const parts = cell.split(/[,;+&/]| and /i).map((part) => {
-    const [, before, name, after] =
-      /^(?:(\d{1,3}) ?[x×]? )?(\D+?)(?: ?(?: x|×|\() ?(\d{1,3})\)?)?$/i.exec(part.trim()) ?? [];
+    const [, before, name = "", after, bare] = COUNTED_NAME.exec(part.trim()) ?? [];
     // "20 lb king" is one fish.
-    const isCount = (before ?? after) && !/^(lbs?|pounds?|kg|kilos?|in|inch|cm)\b/i.test(name);
-    return { name, count: isCount ? Number(before ?? after) : undefined };
+    const isSize = /^(lbs?|pounds?|kg|kilos?|in|inch|cm)\b/i.test(name) || (before && bare);
+    const digits = isSize ? undefined : (before ?? after ?? bare);
+    return { name: name.replace(/^(an?|one) /i, ""), digits, bare, isSize };
   });
-  return parts.every(({ count }) => count !== undefined) ? parts : [{ name: cell }];
+  const isList =
+    parts.some(({ digits }) => digits) &&
+    parts.every(({ name, digits, isSize }) => digits ?? (!isSize && recognizeSpecies(name)));
+  if (!isList) return { names: [{ name: cell }] };
+  return {
+    names: parts.map(({ name, digits = 1 }) => ({ name, count: Number(digits) })),
+    doubtful: parts.find(({ bare }) => bare)?.bare,
+  };
 }

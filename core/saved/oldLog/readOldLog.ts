@@ -14,6 +14,7 @@ import {
   findLogTables,
   type LogColumn,
   type LogTable,
+  POSITION_ROLES,
   ROWS_PER_STEP,
   SIGNS_OF_LOG,
 } from "./tables";
@@ -131,6 +132,8 @@ async function readTables(
   function addRow(row: RowCells, table: LogTable, date: RowDay, place: string) {
     const { catches, observations } = readRecords(row, readLoggedAt(row, table.spellings, date));
     const isBlankDay = catches.length + observations.length === 0;
+    // A day's record has no field for these.
+    if (isBlankDay) row.giveBack(row.find("time", "species", ...POSITION_ROLES));
     const lines = isBlankDay ? [dayNotes.get(date.day), row.note()] : [row.note()];
     const whole = lines.filter(Boolean).join("\n");
     const note = whole.slice(0, MAX_NOTE_LENGTH).trim() || undefined;
@@ -206,9 +209,16 @@ function isTitleOrTotal(row: RowCells): boolean {
   const date = row.text("date") ?? row.text("dayOfMonth") ?? "";
   const hasDate = /\d/.test(date.replace(YEAR, "")) && !TOTAL.test(date);
   if (hasDate) return row.find("species", "time").some((index) => TOTAL.test(row.cells[index]));
+  const [speciesIndex = Infinity] = row.find("species");
   const isTitle =
-    filled.length === 1 && (row.find("species").length === 0 || yearIn(filled[0]) !== undefined);
-  const labels = row.cells.filter((_, index) => row.columns[index]?.role !== "note");
+    filled.length === 1 &&
+    row.find("note").length === 0 &&
+    (speciesIndex === Infinity || yearIn(filled[0]) !== undefined);
+  // After a fish's name, "Mean Green" is its lure and "average" its size.
+  const labels = row.cells.filter(
+    (cell, index) =>
+      row.columns[index]?.role !== "note" && (index <= speciesIndex || /total/i.test(cell)),
+  );
   return row.columns.length === 0 || isTitle || labels.some((cell) => TOTAL.test(cell));
 }
 

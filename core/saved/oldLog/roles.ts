@@ -129,6 +129,8 @@ const EXPORT_HEADINGS = new Map<string, Role>([
   ["Clarity (/m)", "clarity"],
   ["Nearest break (nm)", "breakDistanceKm"],
 ]);
+/** Headings that, but for a bracket or what looks like a unit, would be the catch's time or water. */
+const OTHER_HEADING = /^time (in|out|start|end|depart\w*|return\w*)$|^temp\w* (\w+ )?air\b/;
 const TYPE_NAMES = ["Catch", ...Object.values(OBSERVATION_NAMES)].map((name) => name.toLowerCase());
 /** Fish that often have a column of their own, though they are not among our species. */
 const OTHER_FISH =
@@ -138,12 +140,25 @@ const OTHER_UNIT = /^(f|c|deg(ree)?s?|deg[fc]|fahrenheit|celsius|s|sec|psu|nm|ut
 export const isUnitWord = (word: string) =>
   unitSymbolOf(word) !== undefined || OTHER_UNIT.test(word);
 
-/** A heading's words, without its units and whatever is in brackets. */
-function wordsOf(heading: string): string {
-  const words = plainHeading(deburr(heading.slice(0, 80)).replace(/(.)[([].*/s, "$1")).split(" ");
-  return words
-    .filter((word) => !isUnitWord(word) && !/^(est(imated)?|approx)$/.test(word))
-    .join(" ");
+/** A heading's words without its units: those before any bracket, and those from there on. */
+function splitHeading(heading: string): string[] {
+  const [, before, aside] = /^(.?[^([]*)(.*)/s.exec(deburr(heading.slice(0, 80)))!;
+  return [before, aside].map((part) =>
+    plainHeading(part)
+      .split(" ")
+      .filter((word) => !isUnitWord(word) && !/^(est(imated)?|approx)$/.test(word))
+      .join(" "),
+  );
+}
+
+const wordsOf = (heading: string) => splitHeading(heading)[0];
+const roleNamed = (words: string) => keysOf(ROLES).find((name) => ROLES[name].heading?.test(words));
+
+/** The measure that a heading names with its brackets, as in "Wind (dir)" or "Depth (hook)". */
+function measureNamed(heading: string): Role | undefined {
+  const [words, aside] = splitHeading(heading);
+  const named = aside && (roleNamed(`${words} ${aside}`) ?? roleNamed(`${aside} ${words}`));
+  return named && ROLES[named].gauge ? named : undefined;
 }
 
 /** The fish and any outcome in a heading such as "Coho kept" or "# of lings". */
@@ -159,13 +174,14 @@ export function splitTallyHeading(heading: string) {
 
 /** What a heading alone says that its column holds. */
 export function roleOfHeading(heading: string): Role | undefined {
+  if (OTHER_HEADING.test(plainHeading(heading))) return undefined;
   const words = wordsOf(heading);
   if (words === "" || words === "size") {
     if (/\b(lbs?|pounds|oz|ounces|kgs?|kilos)\b/i.test(heading)) return "weightKg";
     if (/\b(inches|cm)\b/i.test(heading)) return "lengthCm";
     if (/^(fathoms|fm)$/i.test(heading)) return "depthM";
   }
-  const named = keysOf(ROLES).find((name) => ROLES[name].heading?.test(words));
+  const named = measureNamed(heading) ?? roleNamed(words);
   const { name } = splitTallyHeading(heading.slice(0, 80));
   const isFish = recognizeSpecies(name) || OTHER_FISH.test(name);
   return EXPORT_HEADINGS.get(heading) ?? named ?? (isFish ? "tally" : undefined);
@@ -173,7 +189,7 @@ export function roleOfHeading(heading: string): Role | undefined {
 
 /** Whether a heading is a bare "Depth", which some logs use for the water and others for the hook. */
 export const isBareDepth = (heading: string) =>
-  /^(depth|tiefe|profundidad|profondeur)$/.test(wordsOf(heading));
+  /^(depth|tiefe|profundidad|profondeur)$/.test(wordsOf(heading)) && !measureNamed(heading);
 
 /** Guesses what each column holds, from its heading and its filled cells. Positions are found apart. */
 export async function guessRoles(
@@ -205,6 +221,9 @@ function checkAgainstCells(
   const isDay = words === "day" || named === "date";
   if (isDay && others.includes("month") && mostly(cells, (cell) => /^\d\d?$/.test(cell)))
     return "dayOfMonth";
+  // A form stamps each row with when it was sent.
+  if (words === "timestamp" && others.filter((other) => other === "date").length > 1)
+    return "detail";
   if (named === "time" && !others.includes("date") && mostly(cells, parseWrittenDate))
     return "date";
   if (words === "caught on" && !mostly(cells, parseWrittenDate)) return "lure";

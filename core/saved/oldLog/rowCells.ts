@@ -10,6 +10,7 @@ export class RowCells {
   readonly unread: string[] = [];
   readonly cells: readonly string[];
   private readonly isFilled: boolean[];
+  private readonly filledByRole: Partial<Record<Role, number[]>> = {};
   private readonly taken = new Set<number>();
 
   constructor(
@@ -23,15 +24,15 @@ export class RowCells {
       isExport ? unescapeFormula(cell) : (DITTO.test(cell) && above[index]) || cell,
     );
     this.isFilled = this.cells.map((cell) => (isExport ? cell !== "" : !isGap(cell)));
+    columns.forEach(({ role }, index) => {
+      if (this.isFilled[index]) (this.filledByRole[role] ??= []).push(index);
+    });
   }
 
   /** The indexes of the row's filled cells that have one of the roles. */
-  find(...roles: Role[]): number[] {
-    const found = [];
-    for (let index = 0; index < this.columns.length; index++) {
-      if (this.isFilled[index] && roles.includes(this.columns[index].role)) found.push(index);
-    }
-    return found;
+  find(...roles: Role[]): readonly number[] {
+    if (roles.length === 1) return this.filledByRole[roles[0]] ?? [];
+    return roles.flatMap((role) => this.filledByRole[role] ?? []);
   }
 
   text(role: Role): string | undefined {
@@ -64,9 +65,9 @@ export class RowCells {
     return value;
   }
 
-  /** Puts a cell that was taken into the note as well, because it says more than was read. */
-  giveBack(role: Role): void {
-    this.taken.delete(this.find(role)[0]);
+  /** Puts cells that were taken into the note as well, because they say more than was kept. */
+  giveBack(indexes: readonly number[]): void {
+    for (const index of indexes) this.taken.delete(index);
   }
 
   /** The row's notes, and then every other cell that was not taken, with its heading. */

@@ -4,7 +4,13 @@ import { quoted } from "../../exchange/refusals";
 import { OUTCOME_NAMES } from "../../logbook";
 import { type Catch, CATCH_LIMITS, MAX_NAME_LENGTH } from "../../records";
 import { allSpeciesIds, type Fishery, SPECIES_IDS, speciesName } from "../../species";
-import { recognizeOutcome, recognizeSpecies, splitCountedNames } from "./fishNames";
+import {
+  type CountedName,
+  isLostFish,
+  recognizeOutcome,
+  recognizeSpecies,
+  splitCountedNames,
+} from "./fishNames";
 import type { Ask } from "./questions";
 import { splitTallyHeading } from "./roles";
 import { type RowCells, RowError } from "./rowCells";
@@ -18,49 +24,83 @@ const YES = /^(y|yes|x|true|[✓✔☑])$/i;
 const NO = /^(n|no|false)$/i;
 const OPPOSITE = { kept: "released", released: "kept" } as const;
 const AS_WRITTEN = { value: "asWritten", label: "Kept as written" };
+const NUMBER_CHOICES = [
+  { value: "count", label: "The number of fish" },
+  { value: "other", label: "Something else" },
+];
 const speciesChoices = memoize((region: Fishery) => [
   AS_WRITTEN,
   ...allSpeciesIds(region).map((id) => ({ value: id, label: speciesName(id, region) })),
 ]);
 
-/** The fish in a row, one entry for each species and outcome. Empty for a day with none. */
-export function readFish(row: RowCells, region: Fishery, ask: Ask): Fish[] {
-  const tallied = row.find("tally").map((index) => {
-    const { name, outcome } = splitTallyHeading(row.columns[index].heading);
-    const count = row.takeAt(index, (cell) => (YES.test(cell) ? 1 : requireCount(cell)))!;
-    return { ...identify(name, region, ask), count, outcome };
-  });
+/** Makes the reader of a row's fish, one entry for each species and outcome. It gives none for a day with none. */
+export function fishReader(ask: Ask) {
+  // A log repeats its names, and reading one is slow.
+  const splitNames = memoize(splitCountedNames);
+  const identifierIn = memoize((region: Fishery) =>
+    memoize((name: string) => identify(name, region, ask)),
+  );
+
+  function readTallies(row: RowCells, region: Fishery): Fish[] {
+    return row.find("tally").map((index) => {
+      const { name, outcome } = splitTallyHeading(row.columns[index].heading);
+      const { species, saysMore } = identifierIn(region)(name);
+      const count = row.takeAt(index, (cell) => (YES.test(cell) ? 1 : requireCount(cell)))!;
+      if (saysMore && count > 0) row.giveBack([index]);
+      return { ...species, count, outcome };
+    });
+  }
+
+  function readNames(row: RowCells, cell: string): CountedName[] | undefined {
+    if (cell.length > MAX_NAME_LENGTH) return undefined;
+    const { names, doubtful } = splitNames(cell);
+    if (!doubtful) return names;
+    const text = `What is the ${doubtful} in ${quoted(cell)}?`;
+    const isCount =
+      row.find("count").length === 0 &&
+      ask({ key: "numberAfterName", text, choices: NUMBER_CHOICES }) === "count";
+    return isCount ? names : [{ name: cell }];
+  }
+
+  function readNamedFish(row: RowCells, region: Fishery): Fish[] {
+    if (NO_FISH.test(row.text("species") ?? "") || isLostFish(row.text("outcome") ?? "")) return [];
+    const names = row.take("species", (cell) => readNames(row, cell)) ?? [];
+    const kinds = names.map(({ name, count }) => {
+      if (isLostFish(name)) {
+        row.giveBack(row.find("species"));
+        return { count: 0 };
+      }
+      const { species, saysMore } = identifierIn(region)(name);
+      if (saysMore) row.giveBack(row.find("species"));
+      return { species, count };
+    });
+    const outcome = row.take("outcome", recognizeOutcome, (read) => OUTCOME_NAMES[read]);
+    if (kinds.length > 1)
+      return kinds.map(({ species, count = 1 }) => ({ ...species, count, outcome }));
+
+    const total = kinds[0]?.count ?? row.take("count", requireCount);
+    return splitByOutcome(row, total).map((part) => ({ ...kinds[0]?.species, outcome, ...part }));
+  }
+
+  return function readFish(row: RowCells, region: Fishery): Fish[] {
+    const tallied = readTallies(row, region);
+    const isFish = row.find("species").length > 0 || describesFish(row);
+    return [...(isFish ? readNamedFish(row, region) : []), ...tallied].filter(
+      ({ count }) => count > 0,
+    );
+  };
+}
+
+/** Whether a row that names no species is a fish all the same. */
+function describesFish(row: RowCells): boolean {
   const hasColumn = (...roles: string[]) => row.columns.some(({ role }) => roles.includes(role));
-  const isNamed = row.find("species").length > 0;
   const isDescribed =
     row.find("count", "kept", "released", "outcome", "lengthCm", "weightKg").length > 0;
   // A log of one kind of fish needs no column to say that a row is one.
   const isImplied =
     !hasColumn("species", "count", "kept", "released") &&
     row.find("time", "lure", "latitude", "position").length > 0;
-  const isFish = isNamed || (!hasColumn("tally") && (isDescribed || isImplied));
-  return [...(isFish ? readNamedFish(row, region, ask) : []), ...tallied].filter(
-    ({ count }) => count > 0,
-  );
-}
-
-function readNamedFish(row: RowCells, region: Fishery, ask: Ask): Fish[] {
-  if (NO_FISH.test(row.text("species") ?? "")) return [];
-  const names = row.take("species", (cell) =>
-    cell.length > MAX_NAME_LENGTH ? undefined : splitCountedNames(cell),
-  );
-  const kinds = (names ?? []).map(({ name, count }) => {
-    const species = identify(name, region, ask);
-    if (species.speciesId && (recognizeSpecies(name, region)?.saysMore ?? true))
-      row.giveBack("species");
-    return { species, count };
-  });
-  const outcome = row.take("outcome", recognizeOutcome, (read) => OUTCOME_NAMES[read]);
-  if (kinds.length > 1)
-    return kinds.map(({ species, count = 1 }) => ({ ...species, count, outcome }));
-
-  const total = kinds[0]?.count ?? row.take("count", requireCount);
-  return splitByOutcome(row, total).map((part) => ({ ...kinds[0]?.species, outcome, ...part }));
+  return !hasColumn("tally") && (isDescribed || isImplied);
 }
 
 /** Reads the Kept and Released columns, which hold either a tick or a number of fish. */
@@ -94,17 +134,21 @@ function requireCount(cell: string): number {
   throw new RowError(`${quoted(cell)} is not a number of fish up to ${CATCH_LIMITS.count.max}`);
 }
 
+/** The species that a name stands for, and whether the name says more than that. */
 function identify(
   name: string,
   region: Fishery,
   ask: Ask,
-): Pick<Fish, "speciesId" | "otherSpecies"> {
+): { species: Pick<Fish, "speciesId" | "otherSpecies">; saysMore?: boolean } {
   const question = {
     key: `species:${name.toLowerCase()}`,
     text: name,
     choices: speciesChoices(region),
   };
-  const answer = ask(question, recognizeSpecies(name, region)?.id ?? AS_WRITTEN.value);
+  const recognized = recognizeSpecies(name, region);
+  const answer = ask(question, recognized?.id ?? AS_WRITTEN.value);
   const speciesId = SPECIES_IDS.find((id) => id === answer);
-  return speciesId ? { speciesId } : { otherSpecies: name.slice(0, MAX_NAME_LENGTH) };
+  return speciesId
+    ? { species: { speciesId }, saysMore: recognized?.saysMore ?? true }
+    : { species: { otherSpecies: name.slice(0, MAX_NAME_LENGTH) } };
 }

@@ -24,11 +24,16 @@ import {
   type WrittenClock,
 } from "./dates";
 import type { Ask } from "./questions";
+import type { Role } from "./roles";
 import { type RowCells, RowError } from "./rowCells";
 import type { LogColumn } from "./tables";
 
 const HALF_DAY_SECONDS = 12 * 3600;
-const ON_24_HOURS = /^(0\d|1[3-9]|2[0-3])\D?\d\d/;
+/** Matches an hour that shows a column to be on the 24-hour clock. */
+const ON_24_HOURS: Partial<Record<Role, RegExp>> = {
+  time: /^(0\d|1[3-9]|2[0-3])\D?\d\d/,
+  date: /[\sT](0\d|1[3-9]|2[0-3])[:h]\d\d/,
+};
 const NOON = parseWrittenClock(UNTIMED_CLOCK)!;
 
 export interface LogSetting {
@@ -59,12 +64,16 @@ export async function momentReaders(
   for (const column of columns) {
     const { role, cells } = column;
     if (role === "date") tellingDates.set(column, await findTellingDates(cells, beforeStep));
-    if (role === "time" && (await findCell(cells, beforeStep, (cell) => ON_24_HOURS.test(cell))))
+    const pattern = ON_24_HOURS[role];
+    if (pattern && (await findCell(cells, beforeStep, (cell) => pattern.test(cell))))
       on24Hours.add(column);
   }
   const orderOf = memoize((column: LogColumn) =>
     chooseDateOrder(`format:${column.key}`, tellingDates.get(column) ?? [], ask),
   );
+  // A log repeats its dates and times, and reading one is slow.
+  const dateIn = memoize(parseWrittenDate);
+  const clockIn = memoize(parseWrittenClock);
   // Time zones are slow on a phone, so each day is worked out once.
   const spanOf = memoize((dayAndZone: string) => {
     const [day, zone] = dayAndZone.split(" ");
@@ -79,12 +88,11 @@ export async function momentReaders(
       Number(ask({ key: "year", text: `In which year was ${example}?`, choices: yearChoices }));
 
     function read(cell: string, column?: LogColumn): RowDay {
-      const { readings = {}, clockText } = parseWrittenDate(cell) ?? {};
+      const { readings = {}, clockText } = dateIn(cell) ?? {};
       const date = (column && readings[orderOf(column)]) ?? Object.values(readings).find(Boolean);
       const day = date && isoDayOf({ ...date, year: date.year ?? yearOf(cell) });
       // February 29 may not be in the year that it was given.
-      if (!day || (!date.year && !parseWrittenDate(day)))
-        throw new RowError(`${quoted(cell)} is not a date`);
+      if (!day || (!date.year && !dateIn(day))) throw new RowError(`${quoted(cell)} is not a date`);
       return { day, clockText };
     }
 
@@ -95,17 +103,16 @@ export async function momentReaders(
   }
 
   function readClock(cell: string, column: LogColumn): WrittenClock | undefined {
-    const clock =
-      parseWrittenClock(cell) ?? parseWrittenClock(parseWrittenDate(cell)?.clockText ?? "");
+    const clock = clockIn(cell) ?? clockIn(dateIn(cell)?.clockText ?? "");
     if (!clock?.mayBeAfternoon || on24Hours.has(column)) return clock;
     const later = { ...clock, seconds: clock.seconds + HALF_DAY_SECONDS };
     const choices = [
       { value: "pm", label: "In the afternoon" },
       { value: "am", label: "Before dawn" },
     ];
-    return ask({ key: `format:${column.key}`, text: `When is ${cell}?`, choices }) === "pm"
-      ? later
-      : clock;
+    // A date's format is its order.
+    const key = `${column.role === "date" ? "clock" : "format"}:${column.key}`;
+    return ask({ key, text: `When is ${cell}?`, choices }) === "pm" ? later : clock;
   }
 
   function readPoint(row: RowCells, all: PositionColumns[]): LatLon | undefined {
@@ -134,10 +141,11 @@ export async function momentReaders(
     spellings: PositionColumns[],
     { day, clockText }: RowDay,
   ): LoggedAt {
-    const afterDate = parseWrittenClock(clockText ?? "");
+    const [dateIndex] = row.find("date");
     const clock =
-      row.take("time", readClock, ({ seconds }) => spellClock(seconds).slice(0, 5)) ?? afterDate;
-    if (clockText && !afterDate) row.giveBack("date");
+      row.take("time", readClock, ({ seconds }) => spellClock(seconds).slice(0, 5)) ??
+      (clockText ? readClock(clockText, row.columns[dateIndex]) : undefined);
+    if (clockText && !clockIn(clockText)) row.giveBack([dateIndex]);
     const written = row.take("timeZone", (cell) => timeZoneSchema.safeParse(cell).data);
     const place = readPoint(row, spellings) ?? { timeZone: written ?? home.timeZone };
 

@@ -30,7 +30,7 @@ import {
 import type { Ask } from "./questions";
 import { type Role, ROLES } from "./roles";
 import { type RowCells, RowError } from "./rowCells";
-import { readFish } from "./rowFish";
+import { fishReader } from "./rowFish";
 import type { LogColumn } from "./tables";
 
 const TIDE_WORDS = {
@@ -40,6 +40,10 @@ const TIDE_WORDS = {
 };
 const NO_SIGNS: AmountSigns = { first: "", units: [] };
 const WEIGHT_UNIT = /lb|pound|#|kg|kilo/i;
+const WEIGHED_CHOICES = [
+  { value: "one", label: "One fish" },
+  { value: "all", label: "All of them" },
+];
 const BEARINGS = new Map(range(16).map((point) => [compassPoint(point * 22.5), point * 22.5]));
 
 /** The key under which a table of names has the cell. */
@@ -63,6 +67,7 @@ export async function recordsReader(
     const { role, cells } = column;
     signs.set(column, await findAmountSigns(ROLES[role].gauge!, cells, respell, beforeStep));
   }
+  const readFish = fishReader(ask);
   const readerOf = memoize((column: LogColumn) => {
     const { role, key, heading } = column;
     return amountReader(
@@ -83,15 +88,22 @@ export async function recordsReader(
   const amountOf = (row: RowCells, role: Role) => amountAt(row, row.find(role)[0]);
 
   /** Under "Size", one fish may be in inches and the next in pounds. */
-  function readSize(row: RowCells) {
-    if (row.text("weightKg") || !WEIGHT_UNIT.test(row.text("lengthCm") ?? "")) {
-      return { lengthCm: amountOf(row, "lengthCm"), weightKg: readWeight(row) };
+  function readSize(row: RowCells, count: number) {
+    const [weight, size] = [row.text("weightKg"), row.text("lengthCm")];
+    if (!weight && size && WEIGHT_UNIT.test(size)) {
+      const read = (cell: string) => readAmount(ROLES.weightKg.gauge!, respell(cell), "lb");
+      return weighsOneFish(size, count) ? { weightKg: row.take("lengthCm", read) } : {};
     }
-    return {
-      weightKg: row.take("lengthCm", (cell) =>
-        readAmount(ROLES.weightKg.gauge!, respell(cell), "lb"),
-      ),
-    };
+    // A length is one fish's, and so is any weight in Blueseam's own export.
+    const isOfOne = !weight || size || row.text("type") || weighsOneFish(weight, count);
+    return { lengthCm: amountOf(row, "lengthCm"), weightKg: isOfOne ? readWeight(row) : undefined };
+  }
+
+  /** The weight of a whole catch would stand as the angler's heaviest fish. */
+  function weighsOneFish(weight: string, count: number): boolean {
+    if (count === 1) return true;
+    const text = `What weighs ${weight}, in a row of ${count} fish?`;
+    return ask({ key: "weightOf", text, choices: WEIGHED_CHOICES }) === "one";
   }
 
   /** Pounds and ounces may stand in two columns. */
@@ -142,7 +154,7 @@ export async function recordsReader(
       return { catches, observations };
     }
 
-    const fish = readFish(row, nearestRegion(hasPosition(at) ? at : home), ask);
+    const fish = readFish(row, nearestRegion(hasPosition(at) ? at : home));
     if (fish.length === 0) return { catches, observations };
     const shared = {
       ...at,
@@ -150,7 +162,7 @@ export async function recordsReader(
       depthM: amountOf(row, "hookDepthM"),
       lure: row.take("lure", (cell) => (cell.length > MAX_NAME_LENGTH ? undefined : cell)),
       // Among several kinds of fish, nothing says which one was measured.
-      ...(fish.length === 1 && readSize(row)),
+      ...(fish.length === 1 && readSize(row, fish[0].count)),
     };
     catches.push(...fish.map((one) => ({ ...shared, ...one })));
     return { catches, observations };

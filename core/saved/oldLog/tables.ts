@@ -39,7 +39,8 @@ export interface LogTable {
 
 const GAP = /^([-–—?.]*|n\/?a|#n\/a|null|nan)$/i;
 const TEMPLATE = /^([dmy]+ [dmy]+( [dmy]+)?|h+ mm( ss)?|24 hr?|local|y n)$/;
-const POSITION_ROLES: Role[] = ["latitude", "longitude", "position"];
+export const POSITION_ROLES: Role[] = ["latitude", "longitude", "position"];
+const SUMMARY_NAME = /\b(bests?|pbs?|biggest|top|summary|totals?|stats|pivot|example|copy)\b/i;
 const ROLE_CHOICES = keysOf(ROLES).map((value) => ({ value, label: ROLES[value].label }));
 const MAX_TABLES = 1000;
 export const ROWS_PER_STEP = 10;
@@ -77,10 +78,12 @@ async function findStarts(rows: readonly CsvRow[], beforeStep: BeforeStep) {
   return [{ index: isHeaded ? index - 1 : index, isHeaded }];
 }
 
-/** Asks about a workbook's sheet whose headings name no fish. It may list fuel, or sum up the others. */
-function listsCatches({ name = "", rows }: CellSheet, headingIndex: number, ask: Ask): boolean {
+/** Asks about a workbook's sheet that may list something else, such as fuel, or repeat the others' fish. */
+function listsCatches(sheet: CellSheet, headingIndex: number, ask: Ask): boolean {
+  const { name = "", rows, isHidden } = sheet;
   const roles = rows[headingIndex].cells.map(roleOfHeading);
-  if (roles.includes("species") || roles.includes("tally")) return true;
+  const namesFish = roles.includes("species") || roles.includes("tally");
+  if (namesFish && !isHidden && !SUMMARY_NAME.test(name)) return true;
   const choices = [
     { value: "yes", label: "Import it" },
     { value: "no", label: "Leave it out" },

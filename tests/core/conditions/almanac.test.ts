@@ -4,6 +4,7 @@ import {
   nightSpans,
   phaseDuring,
   solunarPeriods,
+  solunarPhaseAt,
   sunTimes,
 } from "@core/conditions/almanac";
 import { DAY_MS, formatClock, HOUR_MS, localDay, MINUTE_MS, PACIFIC_ZONE } from "@core/time";
@@ -90,6 +91,23 @@ describe("the moon", () => {
       expect(periods).toContainEqual({ phase, start: time - half, end: time + half });
     }
   });
+
+  test.each([21, 47, 60])(
+    "gives a time the phase of its periods, to their edges, at %i°N",
+    (lat) => {
+      const point = { lat, lon: -150 };
+      const span = { start: Date.UTC(2025, 2, 1), end: Date.UTC(2025, 2, 15) };
+      const periods = solunarPeriods(point, { start: span.start - DAY_MS, end: span.end + DAY_MS });
+      const times = solunarPeriods(point, span)
+        .flatMap(({ start, end }) => [start, end])
+        .flatMap((edge) =>
+          [-90, -10, -0.01, 0.01, 10].map((minutes) => edge + minutes * MINUTE_MS),
+        );
+      expect(times.map((time) => solunarPhaseAt(point, time))).toEqual(
+        times.map((time) => phaseDuring(periods, time)),
+      );
+    },
+  );
 
   test("gives the major period where two overlap", () => {
     const periods: any = [

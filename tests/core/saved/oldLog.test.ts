@@ -70,7 +70,9 @@ test.each([",", ";", "\t", "|"])(
   "reads a log as people keep one, split at %j",
   async (delimiter) => {
     const log = await read(csvOf(PAPER_LOG, delimiter));
-    expect(log.questions).toEqual([]);
+    expect(asked(log)).toEqual([
+      ["What weighs 7 lb 8 oz, in a row of 2 fish?", "One fish", "All of them"],
+    ]);
     expect(log.catches).toMatchObject([
       {
         time: at("06:30"),
@@ -112,6 +114,11 @@ test("a row with only a date is a day in the logbook", async () => {
   expect(entriesOf({ days: app.list("days") }, SETTING.home.timeZone)).toMatchObject([
     { day: "2024-07-15" },
   ]);
+});
+
+test("a row with no fish keeps its time, its place and what was fished for", async () => {
+  const { days } = await read("Date,Time,Fish,Count,Lat,Lon\n2024-07-14,06:30,Coho,0,46.5,-124.5");
+  expect(days[0].note).toBe("Time: 06:30\nFish: Coho\nLat: 46.5\nLon: -124.5");
 });
 
 test("old catches keep their gaps, on the phone and on the server", async () => {
@@ -214,6 +221,39 @@ describe("dates and times", () => {
     });
   });
 
+  test("an hour with no am or pm gets its question after a date too", async () => {
+    const file = "Date,Species\n7/14/24 2:30,Coho";
+    expect(asked(await read(file))).toEqual([["When is 2:30?", "In the afternoon", "Before dawn"]]);
+    expect((await firstOf(file)).time).toBe(at("14:30"));
+    expect((await firstOf(`${file}\n7/14/24 15:00,Coho`)).time).toBe(at("02:30"));
+  });
+
+  test.each(["8/14-15", "Aug 14-15", "14–15 Aug", "Aug 14 & 15", "8/14 - 15"])(
+    "%s is two days, and no day of 2015",
+    async (days) => {
+      expect(await read(`Date,Species\n2024-07-14,Coho\n${days},Albacore`)).toMatchObject({
+        catches: [{ speciesId: "coho" }],
+        unreadRows: [expect.stringContaining(`Row 3: "${days}" is not a date`)],
+      });
+    },
+  );
+
+  test("a remark on a row of its own sets no year, and ends no day", async () => {
+    const file =
+      "Season 2024\nDate,Fish,Notes\n7/14,Coho,\n,,Best day since 2009\n,King,\n7/14,Ling,";
+    expect(await read(file, { undated: "above" })).toMatchObject({
+      catches: [{ time: NOON }, { time: NOON }, { time: NOON }],
+      days: [{ id: "2024-07-14", note: "Best day since 2009" }],
+    });
+  });
+
+  test("when a form was sent, or the boat came in, is not when the fish bit", async () => {
+    const file =
+      "Timestamp,Date,Time out,Time in,Time (end),Fish\n7/20/2024 19:02:11,7/14/2024,5:30,16:00,15:00,Coho";
+    expect(await firstOf(file)).toMatchObject({ time: NOON, isUntimed: true });
+    expect((await firstOf("Timestamp,Fish\n7/14/2024 19:02,Coho")).time).toBe(at("19:02"));
+  });
+
   test("a day that is still to come is named and left out", async () => {
     expect((await read("Date,Species\n2042-07-14,Coho")).unreadRows).toEqual([
       "Row 2: Jul 14, 2042 is in the future. 2042-07-14, Coho",
@@ -249,6 +289,32 @@ describe("numbers", () => {
     expect(await weights("3,5", "1,250", "1.250 g")).toEqual([3.5, 1.25, 1.25]);
     expect(await weights("3.5", "1,250 g", "1.250")).toEqual([3.5, 1.25, 1.25]);
     expect(await weights("1,250")).toBe("Which number is 1,250?");
+  });
+
+  test("words in a heading's brackets say what is measured", async () => {
+    const file =
+      "Date,Fish,Temp (air),Temp (water °F),Wind (dir),Swell (period),Depth (hook ft),Weight (gutted lb)\n2024-07-14,Coho,70,59,180,12,30,8";
+    expect(await read(file)).toMatchObject({
+      questions: [],
+      catches: [
+        {
+          snapshot: { sst: 15, windKt: null, windDir: 180, waveM: null, swellPeriodS: 12 },
+          depthM: 9.144,
+          weightKg: pounds(8),
+          note: "Temp (air): 70",
+        },
+      ],
+    });
+  });
+
+  test("the weight of a whole catch is no fish's weight", async () => {
+    const file = "Date,Fish,Count,Lbs\n2024-07-14,Albacore,12,220\n2024-07-15,Albacore,1,25";
+    const { catches, unreadCells } = await read(file, { weightOf: "all" });
+    expect(catches.map(({ weightKg, note }) => [weightKg, note])).toEqual([
+      [undefined, "Lbs: 220"],
+      [pounds(25), undefined],
+    ]);
+    expect(unreadCells).toEqual([]);
   });
 
   test("pounds and ounces in two columns add up", async () => {
@@ -330,8 +396,35 @@ describe("fish", () => {
     ["Fish caught,Number caught", "Sturgeon,2", ["Sturgeon 2"]],
     ["Species,Fish #", "Coho,2", ["coho 1 Fish #: 2"]],
     ["Species,Count", "Coho,limit", []],
+    ["Species,Result", "Coho,Lost", []],
+    ["Catch", '"Coho 2, King: 1"', ["coho 2", "chinook 1"]],
+    ["Catch", '"2 coho, 1 lost"', ["coho 2 Catch: 2 coho, 1 lost"]],
+    ["Catch", "Coho - 2", ["coho 2"]],
+    ["Catch,Count", "King 22,1", ["chinook 1 Catch: King 22"]],
+    ["Catch", "2 coho and a king", ["coho 2", "chinook 1"]],
+    ["Black rockfish,Coho", "3,0", ["rockfish 3 Black rockfish: 3"]],
   ])("%s: %s", async (headings, cells, fish) => {
     expect(await fishIn(`Date,${headings}\n2024-07-14,${cells}`)).toEqual(fish);
+  });
+
+  test("a number after a name gets a question", async () => {
+    const file = "Date,Catch\n2024-07-14,King 22";
+    expect(asked(await read(file))).toEqual([
+      ['What is the 22 in "King 22"?', "The number of fish", "Something else"],
+    ]);
+    expect(await firstOf(file, { numberAfterName: "other" })).toMatchObject({
+      count: 1,
+      note: "Catch: King 22",
+    });
+  });
+
+  test("a fish on a Mean Green lure, or of average size, is no total", async () => {
+    const file =
+      "Date,Fish,Lure,Size\n2024-07-14,Albie,,\n,Albie,Mean Green,\n,Albie,,average\nAverage,Albie,,20";
+    expect(await read(file, { undated: "above" })).toMatchObject({
+      catches: [{}, { lure: "Mean Green" }, { note: "Size: average" }],
+      skippedRows: ["Row 5: Average, Albie, 20"],
+    });
   });
 
   test("a column that numbers the rows is not a count", async () => {
@@ -433,6 +526,34 @@ describe("workbooks", () => {
       catches: [{ speciesId: "chinook" }],
       skippedRows: ["2023, row 2: Date, Time, Total, Weight", "2023, row 4: Aug 2, 9"],
     });
+  });
+
+  test.each(['name="Personal bests"', 'name="2023" state="hidden"'])(
+    "a sheet that may repeat the others gets a question: %s",
+    async (attributes) => {
+      const workbook = PARTS["workbook.xml"].replace('name="2023"', attributes);
+      const { questions } = await read(workbookOf({ ...PARTS, "workbook.xml": workbook }));
+      expect(questions[0].text).toMatch(/^Does the sheet/);
+    },
+  );
+
+  test("2:30 gets its question, unless the cell shows am or a leading zero", async () => {
+    async function questionsUnder(format: string) {
+      const { questions } = await read(
+        workbookOf({
+          ...PARTS,
+          "styles.xml": PARTS["styles.xml"]
+            .replace("<numFmts>", '$&<numFmt numFmtId="165" formatCode="hh:mm"/>')
+            .replace('"20"', `"${format}"`),
+          "worksheets/sheet1.xml": PARTS["worksheets/sheet1.xml"].replace(
+            /0\.27\d+/,
+            "0.1041666667",
+          ),
+        }),
+      );
+      return questions.length;
+    }
+    expect(await Promise.all(["20", "18", "165"].map(questionsUnder))).toEqual([1, 0, 0]);
   });
 
   test("an old Mac's dates count from 1904", async () => {
