@@ -120,6 +120,8 @@ function followPlannedEbbSide(): void {
   const trip = tripUnderWay();
   if (!voyage || trip?.originPortId !== voyage.portId) return;
   const planned = plannedSide(trip);
-  if (planned.ebbSide !== voyage.plannedEbbSide)
+  // A plan whose only turn has passed has no new side, and must not undo a choice made on the clock.
+  const hasLapsed = !trip.ebbChoice && voyage.plannedEbbSide === "before";
+  if (planned.ebbSide !== voyage.plannedEbbSide && !hasLapsed)
     patchVoyage({ ...planned, plannedEbbSide: planned.ebbSide });
 }

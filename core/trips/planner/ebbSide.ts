@@ -1,6 +1,11 @@
-import type { TripPlan } from "../../records/trip";
+import type { Trip } from "../../records/trip";
 import type { EbbSide } from "../../records/tripTiming";
-import { type Span, spansOverlap } from "../../time";
+import { HOUR_MS, type Span, spansOverlap } from "../../time";
+
+/** Long enough to take in an ebb's strong part, and too short to reach the next ebb. */
+const HALF_TIDE_MS = 6 * HOUR_MS;
+
+type Timed = Pick<Trip, "ebbChoice" | "turnForHome" | "fishingMs" | "checkedAt">;
 
 /** The skipper's side of an ebb, and which ebb was meant. */
 export interface ChosenSide {
@@ -22,6 +27,11 @@ export function bindingSide(side: EbbSide | undefined, turn: { limit: string }) 
 }
 
 /** The side that a plan's times bind the boat to. */
-export function plannedSide({ ebbChoice, turnForHome }: TripPlan): ChosenSide {
+export function plannedSide(plan: Timed): ChosenSide {
+  const { ebbChoice, turnForHome, fishingMs, checkedAt = 0 } = plan;
+  const { time, limit, limitTime } = turnForHome;
+  // With no choice on offer, the people ashore still expect the boat before the ebb, if it can be.
+  if (!ebbChoice && limit === "ebb" && fishingMs > 0 && checkedAt < time)
+    return { ebbSide: "before", chosenEbb: { start: limitTime, end: limitTime + HALF_TIDE_MS } };
   return { ebbSide: bindingSide(ebbChoice?.side, turnForHome), chosenEbb: ebbChoice?.avoid };
 }

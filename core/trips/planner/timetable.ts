@@ -116,11 +116,13 @@ function chooseTurn(
 ): Pick<Timetable, "turnForHome" | "ebbChoice"> {
   const turns = findTurnsAroundEbb(way, Math.min(...outing.approachesNm));
   if (!turns) return { turnForHome: findTurnForHome(way), ebbChoice: null };
-  const sides = { before: homecomingAfter(turns.before), after: homecomingAfter(turns.after) };
+  const { avoid, before, after } = turns;
+  if (!after) return { turnForHome: before, ebbChoice: null };
+  const sides = { before: homecomingAfter(before), after: homecomingAfter(after) };
   const isHeldBefore = way.otherLimits.some(({ limit }) => limit === "ebb");
-  const usual = isHeldBefore || turns.after.limit === "ebbEnd" ? "before" : "after";
+  const usual = isHeldBefore || after.limit === "ebbEnd" ? "before" : "after";
   if (sides[usual === "before" ? "after" : "before"].fishingMs === 0)
     return { turnForHome: findTurnForHome(way), ebbChoice: null };
-  const side = chosenSideOf(turns.avoid, outing) ?? usual;
-  return { turnForHome: turns[side], ebbChoice: { avoid: turns.avoid, side, ...sides } };
+  const side = chosenSideOf(avoid, outing) ?? usual;
+  return { turnForHome: { before, after }[side], ebbChoice: { avoid, side, ...sides } };
 }

@@ -2,7 +2,7 @@ import { last, minBy, partition } from "es-toolkit/array";
 import type { Port } from "../../chart";
 import type { Handling } from "../../records/boat";
 import type { TripPlan } from "../../records/trip";
-import type { EbbSide, ForecastHour, TurnForHome } from "../../records/tripTiming";
+import type { ForecastHour, TurnForHome } from "../../records/tripTiming";
 import { MINUTE_MS, type Span } from "../../time";
 import { type Bar, comingLight, harborLeg, runningMs, spansToAvoid } from "./harbor";
 import { firstHourPastLimits, type RouteWeather } from "./routeWeather";
@@ -50,14 +50,14 @@ export function findTurnForHome(way: WayHome): TurnForHome {
 }
 
 /**
- * The turns on either side of the day's last ebb. Null if there is no ebb to avoid, or if weather or
- * fuel would not let the boat wait it out. Sunset alone does not rule that out. A boat that waits
- * must not come too soon even from `nearestNm`, nor too late from the way's own distance.
+ * The turns on either side of the day's last ebb, or null if the first limit alone decides. A boat that waits
+ * must not come too soon even from `nearestNm`, nor too late from the way's own distance. `after` is
+ * null if weather or fuel leaves no such time. Sunset alone does not rule it out.
  */
 export function findTurnsAroundEbb(
   way: WayHome,
   nearestNm = way.distanceNm,
-): (Record<EbbSide, TurnForHome> & { avoid: Span }) | null {
+): { avoid: Span; before: TurnForHome; after: TurnForHome | null } | null {
   const { port, handling, departure, distanceNm } = way;
   // An ebb known from earlier data binds only a boat that comes home before it.
   const [heldEbbs, otherLimits] = partition(way.otherLimits, ({ limit }) => limit === "ebb");
@@ -74,7 +74,7 @@ export function findTurnsAroundEbb(
   if (latest && latest.time >= time) return { avoid, before, after: latest };
   const inBy = time + dockRunMs(port, distanceNm, handling.cruiseKt) + TURN_MARGIN_MS;
   if (findFirmLimits(waiting, inBy).some(({ limitTime }) => limitTime < inBy))
-    return latest && { avoid, before, after: latest };
+    return latest && { avoid, before, after: null };
   return { avoid, before, after: { time, limit: "ebbEnd", limitTime: avoid.end } };
 }
 

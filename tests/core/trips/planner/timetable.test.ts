@@ -3,6 +3,7 @@ import { sunTimes } from "@core/conditions/almanac";
 import { distanceNm } from "@core/geo";
 import { formatDayAndClock, HOUR_MS, hoursIn, MINUTE_MS } from "@core/time";
 import { betterDeparture, nextFirstLight } from "@core/trips/planner/departures";
+import { plannedSide } from "@core/trips/planner/ebbSide";
 import { harborLeg } from "@core/trips/planner/harbor";
 import { timetableFor } from "@core/trips/planner/timetable";
 import { tidesWithEbbAt } from "@tests/support/currents";
@@ -46,6 +47,20 @@ describe("an ebb that cuts the day", () => {
       after: { turnTime: at(18) },
     });
     expect(dayAround(17, { approachesNm: [40], hopsNm: [] }).ebbChoice.side).toBe("after");
+  });
+
+  test("is not waited out if the wind leaves no one time to turn from every stop", () => {
+    // The ebb eases at 17:00. From 40 nm the boat must turn by 15:56, and from 20 nm not before 16:00.
+    const wind = (hour) => (hour < 19 ? 8 : 25);
+    const dayFrom = (nearestNm) => dayAround(15, { wind, approachesNm: [40, 33, nearestNm] });
+    expect(dayFrom(20)).toMatchObject({
+      turnForHome: { limit: "ebb", limitTime: at(13) },
+      ebbChoice: null,
+    });
+    expect(dayFrom(22).turnForHome.limit).toBe("weather");
+    // The return clock keeps to the plan's side, unless its turn had passed when it was set.
+    expect(plannedSide(dayFrom(20)).ebbSide).toBe("before");
+    expect(plannedSide({ ...dayFrom(20), checkedAt: at(12) }).ebbSide).toBeUndefined();
   });
 
   test("at dusk has the boat home before it, unless the skipper waits it out", () => {

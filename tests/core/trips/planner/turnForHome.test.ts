@@ -110,6 +110,14 @@ test("a boat that turns then reaches the bar before the ebb", () =>
     expect(spansToAvoid(bar, { start: atBar + MINUTE_MS, end: atBar + MARGIN_MS })).toEqual([]);
   }));
 
+test("so does one that turns then from the nearest stop", () =>
+  forAnyTrip(({ port, tides, boat, weather, approachesNm, day, turn }) => {
+    fc.pre(day.fishingMs > 0);
+    const atBar = turn + (Math.min(...approachesNm) / boat.cruiseKt) * HOUR_MS + MINUTE_MS;
+    const bar = { port, tides, weather, handling: boat };
+    expect(spansToAvoid(bar, { start: atBar, end: atBar + 1 })).toEqual([]);
+  }));
+
 test("a boat that turns then comes home with its reserve", () =>
   forAnyTripThatLeaves(({ boat, day, homeMs }) => {
     const burnedL = day.fishingMs > 0 ? day.fuelL : ((2 * homeMs) / HOUR_MS) * boat.cruiseLPerHour;
