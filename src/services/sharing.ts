@@ -15,7 +15,8 @@ export type SharedFile = {
 /** The system's share sheet and clipboard. */
 export interface SharingService {
   shareFile(file: SharedFile): Promise<void>;
-  shareText(text: string): Promise<void>;
+  /** False if the user backed out, which only iOS tells. */
+  shareText(text: string): Promise<boolean>;
   copyText(text: string): Promise<void>;
 }
 

@@ -162,6 +162,12 @@ export const tripEditsState = storedAccountState(
   z.object({ byTripId: z.partialRecord(z.string(), savedEditSchema).default(() => ({})) }),
 );
 
+/** When each float plan that this phone shared has its boat due back, by the trip's id. */
+export const sharedPlansState = storedAccountState(
+  "shared-float-plans",
+  z.object({ dueBack: z.partialRecord(z.string(), instantSchema).default(() => ({})) }),
+);
+
 /** Which stops of the trip under way are behind the boat, and which it is at. */
 export const tripProgressState = storedAccountState(
   "trip-progress",

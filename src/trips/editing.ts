@@ -24,6 +24,7 @@ import { range } from "es-toolkit/math";
 import { randomUUID } from "expo-crypto";
 import { ref } from "valtio";
 import { sendEdits } from "./editSending";
+import { readSharedDueBack } from "./sharedPlans";
 import { readProgress } from "./underWay";
 import { findUnsentEdit } from "./unsentEdits";
 
@@ -72,7 +73,7 @@ export function removeStop(trip: Trip, index: number): boolean {
 export function saveEbbSide(trip: Trip, ebbSide: EbbSide): void {
   queueEdit(trip, { wanted: trip.stops.map(placeOfStop), ebbSide });
   const dueBack = trip.status === "charted" && trip.ebbChoice?.[ebbSide].dockTime;
-  const delay = dueBack && describeLaterReturn(trip, dueBack);
+  const delay = dueBack && describeLaterReturn(trip, dueBack, readSharedDueBack(trip));
   if (delay) showToast(delay);
 }
 

@@ -18,6 +18,7 @@ import { isOut } from "@core/trips/returnClock";
 import { router } from "expo-router";
 import { AppState } from "react-native";
 import { subscribe } from "valtio";
+import { readSharedDueBack } from "./sharedPlans";
 import { toTimedTrip } from "./timedTrips";
 
 /** Tells the user if a change of boat has moved the current trip's turn for home. */
@@ -51,7 +52,10 @@ export async function announceChanges(earlier: readonly Trip[], latest: readonly
 
 function findNews(before: Trip, after: Trip): string {
   const now = currentTime();
-  return describeNews(before, after, isOut(voyageState.voyage, now) && isTripsDay(after, now));
+  return describeNews(before, after, {
+    isAtSea: isOut(voyageState.voyage, now) && isTripsDay(after, now),
+    sharedDueBack: readSharedDueBack(after),
+  });
 }
 
 async function announce(trip: Trip, news: string): Promise<void> {

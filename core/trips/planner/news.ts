@@ -7,10 +7,7 @@ import { isOutboundEbbCaution } from "./timingCautions";
 import { areSameStops } from "./tripEdit";
 import { describeLimit, formatPlannedTurn, formatTripTime } from "./wording";
 
-/**
- * How much later a boat may be due before its float plan misleads. The alarm is raised after two hours,
- * and several checks may each move the time.
- */
+/** How much later a boat may be due before its float plan misleads. The alarm is raised after two hours. */
 const FLOAT_PLAN_SLACK_MS = 20 * MINUTE_MS;
 
 /** Whether a plan has a window, as the week counts one. */
@@ -22,7 +19,11 @@ export function hasTripWindow({ fishingMs, cautions }: TripPlan): boolean {
  * What a check or another phone's edit has changed: the window, stops, warnings and times, or nothing.
  * A boat at sea is told of the limit alone, since its time to turn depends on where it is.
  */
-export function describeNews(before: Trip, after: Trip, isAtSea = false): string {
+export function describeNews(
+  before: Trip,
+  after: Trip,
+  { isAtSea = false, sharedDueBack }: { isAtSea?: boolean; sharedDueBack?: number } = {},
+): string {
   const warnings = after.cautions
     .filter((one) => one.level === "warning" || one.issued || isOutboundEbbCaution(one))
     .filter(({ lead }) => before.cautions.every((known) => known.lead !== lead))
@@ -32,7 +33,7 @@ export function describeNews(before: Trip, after: Trip, isAtSea = false): string
     !areSameStops(before.stops, after.stops) && "The stops have changed.",
     ...warnings,
     describeMovedTurn(before, after, isAtSea),
-    describeLaterReturn(before, after.runHome.end),
+    describeLaterReturn(before, after.runHome.end, sharedDueBack),
   ]).join(" ");
 }
 
@@ -54,8 +55,21 @@ function describeMovedTurn(before: TripPlan, after: TripPlan, isAtSea: boolean):
   return `Turn for home ${formatPlannedTurn(after)}${was ? `, not ${was}` : ""}: ${why}.`;
 }
 
-/** What to tell a skipper who is now due back so much later that the people ashore would worry. */
-export function describeLaterReturn(plan: TripPlan, dueBack: number): string | null {
-  if (plan.fishingMs === 0 || dueBack <= plan.runHome.end + FLOAT_PLAN_SLACK_MS) return null;
+/** How many times over a boat is due later than a float plan allows for. */
+export function countSlips(sharedDueBack: number, dueBack: number): number {
+  return Math.max(0, Math.ceil((dueBack - sharedDueBack) / FLOAT_PLAN_SLACK_MS) - 1);
+}
+
+/**
+ * What to tell a skipper who is now due back so much later that the people ashore would worry. If this
+ * phone shared no float plan, another may have shared the plan as it was.
+ */
+export function describeLaterReturn(
+  plan: TripPlan,
+  dueBack: number,
+  sharedDueBack = plan.fishingMs > 0 ? plan.runHome.end : Infinity,
+): string | null {
+  if (countSlips(sharedDueBack, dueBack) <= countSlips(sharedDueBack, plan.runHome.end))
+    return null;
   return `You are now due back at ${formatTripTime(plan, dueBack)}. Tell whoever has your float plan.`;
 }

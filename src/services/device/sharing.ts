@@ -14,7 +14,7 @@ export const deviceSharing: SharingService = {
     await shareAsync(await deviceFiles.uriOf(path), FILE_TYPES[file.type]);
   },
   async shareText(message) {
-    await Share.share({ message });
+    return (await Share.share({ message })).action === Share.sharedAction;
   },
   async copyText(text) {
     await setStringAsync(text);

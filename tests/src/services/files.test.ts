@@ -76,6 +76,8 @@ test("the share sheet gets a whole file with a plain name and its type, or a tex
   expect(strFromU8(await files.readUri(uri))).toBe("<gpx>é</gpx>");
 
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-  await deviceSharing.shareText("Float plan");
+  expect(await deviceSharing.shareText("Float plan")).toBe(true);
   expect(share).toHaveBeenCalledWith({ message: "Float plan" });
+  share.mockResolvedValue({ action: "dismissedAction" });
+  expect(await deviceSharing.shareText("Float plan")).toBe(false);
 });

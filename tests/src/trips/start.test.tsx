@@ -1,5 +1,7 @@
+import { getServices } from "@/services";
 import { connectionState } from "@/services/connection";
 import { readRecord, syncNow } from "@/sync";
+import { shareFloatPlan } from "@/trips/sharedPlans";
 import { startTrips } from "@/trips/start";
 import { ToastHost } from "@/ui/Toast";
 import { recheckTrip } from "@core/api/trips";
@@ -88,4 +90,29 @@ test("a time that moves under way is told once, on screen and in a notification"
   phone.reminders.clear();
   await receive({ ...moved, checkedAt: at(0) });
   expect([screen.toJSON(), phone.reminders.size]).toEqual([null, 0]);
+});
+
+test("a return that slips by degrees is held against the float plan that was shared", async () => {
+  const trip = await receiveTrip();
+  const shareText = jest.fn().mockResolvedValue(true);
+  Object.assign(getServices(), { sharing: { shareText } });
+  await shareFloatPlan(trip, "Float plan");
+  stop = startTrips();
+  async function isToldAt(minutes) {
+    phone.reminders.clear();
+    const runHome = { ...trip.runHome, end: trip.runHome.end + minutes * MINUTE_MS };
+    await receiveTrip({ ...trip, runHome });
+    await settle();
+    return [...phone.reminders.values()].some(({ body }) => body.includes("float plan"));
+  }
+  const told = [];
+  for (const minutes of [-60, 0, 15, 30, 35, 50]) told.push(await isToldAt(minutes));
+  expect(told).toEqual([false, false, false, true, false, true]);
+
+  shareText.mockResolvedValue(false);
+  await shareFloatPlan(readRecord("trips", trip.id), "Not sent after all");
+  expect(await isToldAt(65)).toBe(true);
+  shareText.mockResolvedValue(true);
+  await shareFloatPlan(readRecord("trips", trip.id), "Sent again");
+  expect(await isToldAt(83)).toBe(false);
 });
