@@ -1,9 +1,9 @@
 import { togglePersonAboard, useFloatPlanDetails } from "@/floatPlan/details";
 import { useUnits } from "@/preferences";
 import { useBoat } from "@/preferences/boat";
-import { getServices } from "@/services";
 import { explainError } from "@/services/api";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
+import { shareFloatPlan } from "@/trips/sharedPlans";
 import { useTimedTrip } from "@/trips/timedTrips";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -47,7 +47,7 @@ export function FloatPlanSheet({ tripId }: { tripId: string }) {
 
   const text = floatPlan(trip, boat, details, units);
   const omissions = floatPlanOmissions(details);
-  const share = () => getServices().sharing.shareText(text).catch(showFailure);
+  const share = () => shareFloatPlan(trip, text).catch(showFailure);
   return (
     <Screen
       kind="sheet"

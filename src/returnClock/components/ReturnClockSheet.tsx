@@ -5,6 +5,7 @@ import { endVoyage } from "@/returnClock/corrections";
 import { remindersState } from "@/services/reminders";
 import { recordingSwitchState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
+import { useSharedDueBack } from "@/trips/sharedPlans";
 import { useTripUnderWay } from "@/trips/underWay";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -73,13 +74,14 @@ function Gaps({ tone, gaps }: { tone: "caution" | "info"; gaps: ReturnType<typeo
 
 function TripRow() {
   const trip = useTripUnderWay();
+  const shared = useSharedDueBack(trip);
   if (!trip) return null;
   return (
     <ListCard>
       <ListRow
         icon="map-marker-path"
         title={tripTitle(trip)}
-        detail={`The float plan has you back at ${formatTripTime(trip, trip.runHome.end)}`}
+        detail={`The float plan has you back at ${formatTripTime(trip, shared ?? trip.runHome.end)}`}
         onPress={() => router.navigate(`/trip/${trip.id}`)}
       />
     </ListCard>

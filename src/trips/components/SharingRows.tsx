@@ -1,15 +1,25 @@
 import { useUnits } from "@/preferences";
 import { getServices } from "@/services";
 import { explainError } from "@/services/api";
+import { useSharedDueBack } from "@/trips/sharedPlans";
 import { ListRow } from "@/ui/ListRow";
 import { showToast } from "@/ui/Toast";
 import type { Trip } from "@core/records";
-import { plotterDate, plotterName, stopsAsText, tripGpx, tripTitle } from "@core/trips/planner";
+import {
+  countSlips,
+  formatTripTime,
+  plotterDate,
+  plotterName,
+  stopsAsText,
+  tripGpx,
+  tripTitle,
+} from "@core/trips/planner";
 import { router } from "expo-router";
 
 /** The rows that send a trip to someone ashore, a buddy boat or a plotter. None needs a signal. */
 export function SharingRows({ trip }: { trip: Trip }) {
   const units = useUnits();
+  const shared = useSharedDueBack(trip);
   const showFailure = (error: unknown) => showToast(explainError(error));
 
   function shareStops() {
@@ -30,7 +40,11 @@ export function SharingRows({ trip }: { trip: Trip }) {
           icon="lifebuoy"
           title="Float plan"
           aria-label="Float plan"
-          detail="For someone ashore"
+          detail={
+            shared && countSlips(shared, trip.runHome.end) > 0
+              ? `Share it again. The last one has you back at ${formatTripTime(trip, shared)}`
+              : "For someone ashore"
+          }
           onPress={() => router.navigate(`/float-plan/${trip.id}`)}
         />
       )}
