@@ -2,6 +2,7 @@ import { fetchPhoto, hasPhotoFile } from "@/logbook/photos";
 import { retryPhotos } from "@/logbook/photoSync";
 import { loadUnplaced } from "@/logbook/unplaced";
 import { addUnsentPhotos, removeUnsentPhotos } from "@/logbook/unsentPhotos";
+import { homePort } from "@/preferences/ports";
 import { type ChosenFile, sourceOf } from "@/saved/importing";
 import { currentTime, getServices } from "@/services";
 import { connectionState } from "@/services/connection";
@@ -13,6 +14,7 @@ import { requireStore } from "@/sync/openStore";
 import { ApiError } from "@core/api/errors";
 import type { PhotoAddress } from "@core/api/photos";
 import { ImportError } from "@core/exchange";
+import { blankSnapshot } from "@core/logbook/snapshot";
 import { type Archive, importArchive, openArchive, writeArchive } from "@core/saved/archive";
 import { requestSignatures } from "@core/sync";
 import type { BeforeStep } from "@core/util/steps";
@@ -34,7 +36,14 @@ export async function exportAccount(photos: PhotoAddress[] | undefined, beforeSt
   const synced = syncNow().then(() => true);
   while (!(await Promise.race([synced, delay(CANCEL_CHECK_MS)]))) await beforeStep(0);
   const isUpToDate = connectionState.isOnline && store.syncFailure === null;
-  const unplacedCount = (await loadUnplaced(store.uid)).length;
+  const otherCatches = (await loadUnplaced(store.uid)).map((tap) => ({
+    ...tap,
+    userId: store.uid,
+    count: 1,
+    timeZone: homePort().timeZone,
+    snapshot: blankSnapshot(null, tap.time),
+  }));
+  const unplacedCount = otherCatches.length;
 
   const now = currentTime();
   const named = {
@@ -46,7 +55,7 @@ export async function exportAccount(photos: PhotoAddress[] | undefined, beforeSt
   try {
     await files.removeFolder(EXPORT_FOLDER);
     const append = (bytes: Uint8Array) => files.append(file.path, bytes);
-    const job = { now, photos, readPhoto: photoReader(), append, beforeStep };
+    const job = { now, photos, otherCatches, readPhoto: photoReader(), append, beforeStep };
     return { ...(await writeArchive(store.replica, job)), file, isUpToDate, unplacedCount };
   } catch (error) {
     await files.removeFolder(EXPORT_FOLDER).catch(log.warn);

@@ -11,6 +11,7 @@ import {
   createRecords,
   deleteRecords,
   loadRecords,
+  readRecord,
   readRecords,
   saveFailure,
   updateRecord,
@@ -21,14 +22,14 @@ import { confirm } from "@/ui/Confirm";
 import { showToast } from "@/ui/Toast";
 import type { LatLon } from "@core/geo";
 import { todaysLures } from "@core/logbook";
-import type { Catch } from "@core/records";
+import { type Catch, hasPosition } from "@core/records";
 import { MINUTE_MS } from "@core/time";
 import { shareInFlight } from "@core/util/inFlight";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
-import { momentAt, waypointIdNear } from "./moment";
+import { momentAt, moveMoment, waypointIdNear } from "./moment";
 import { type CatchTap, dropUnplaced, keepUnplaced } from "./unplaced";
 
 const log = createLog("logbook/logCatch");
@@ -63,6 +64,13 @@ export function logCatch(): void {
 export function placeCatches(taps: readonly CatchTap[], point: LatLon): Promise<void> {
   return saveOrOfferRetry(async () => {
     await saveCatches(taps, point);
+    // An import of this phone's own export has made the catch already, with no position.
+    for (const { id } of taps) {
+      const saved = readRecord("catches", id);
+      if (!saved || hasPosition(saved)) continue;
+      const { lat, lon } = point;
+      await updateRecord("catches", id, await moveMoment(saved, { lat, lon, time: saved.time }));
+    }
     await dropUnplaced(taps);
   });
 }

@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit/math";
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 import type { PhotoAddress } from "../../api/photos";
-import { isServerMade, RECORD_KINDS, type RecordKind } from "../../records";
+import { type Catch, isServerMade, RECORD_KINDS, type RecordKind } from "../../records";
 import { loadTrackPoints, type Replica } from "../../sync";
 import { type Entry, fieldsOf, isGone, signedRecordOf } from "../../sync/entry";
 import { isPartial, lengthNm } from "../../tracks";
@@ -27,6 +27,8 @@ interface ArchiveJob {
   /** The photos to take. By default, all. */
   photos?: readonly PhotoAddress[];
   maxBytes?: number;
+  /** Catches that the phone holds apart from its records. */
+  otherCatches?: readonly Catch[];
   /** Null if the photo cannot be had. */
   readPhoto(photo: PhotoAddress): Promise<Uint8Array | null>;
   append(bytes: Uint8Array): Promise<void>;
@@ -55,7 +57,11 @@ export async function writeArchive(replica: Replica, job: ArchiveJob): Promise<A
   const kinds = RECORD_KINDS.map((kind) => {
     const { entries, unreadable } = replica.tables[kind];
     const damaged = [...unreadable].filter((id) => !entries.has(id));
-    return { kind, damaged, entries: [...entries].filter(([, entry]) => !isGone(entry)) };
+    const others = ((kind === "catches" && job.otherCatches) || [])
+      .filter(({ id }) => !entries.has(id))
+      .map((base): [string, Entry] => [base.id, { base, edits: [] }]);
+    const kept = [...entries].filter(([, entry]) => !isGone(entry));
+    return { kind, damaged, entries: [...kept, ...others] };
   });
   const report: ArchiveReport = {
     manifest: {

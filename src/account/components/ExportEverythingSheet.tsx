@@ -93,7 +93,7 @@ function ExportResult({ manifest, bytes, missingPhotos, remainingPhotos, ...made
     !made.isUpToDate &&
       "This phone could not sync, so the file lacks any recent changes from your other phones.",
     made.unplacedCount > 0 &&
-      `The file lacks ${countCatches(made.unplacedCount)} with no position yet. Tap the map to place each, and export again.`,
+      `The file has ${countCatches(made.unplacedCount)} with no position yet. To add it, tap the map and export again.`,
     made.unsignedCount > 0 &&
       `${counted(made.unsignedCount, "trip or report", "trips and reports")} in the file cannot be imported. Export again with a signal.`,
     made.damagedCount > 0 &&

@@ -1,13 +1,18 @@
 import { exportAccount, importAccount, openArchiveFile } from "@/account/archive";
+import { placeCatches } from "@/logbook/logCatch";
 import { keepUnplaced } from "@/logbook/unplaced";
 import { loadUnsentPhotos } from "@/logbook/unsentPhotos";
-import { attachmentPath, createRecord, readRecords, syncNow } from "@/sync";
+import { attachmentPath, createRecord, readRecord, readRecords, syncNow } from "@/sync";
 import { ApiError } from "@core/api/errors";
 import { downloadPhoto } from "@core/api/photos";
-import { catchOf, MORNING } from "@tests/support/memorySync";
+import { listReadings } from "@core/logbook/snapshot";
+import { catchOf, MORNING, SPOT } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/phone";
 import { requestsTo, server } from "@tests/support/phone/network";
 import { randomUUID } from "node:crypto";
+
+jest.mock("expo-haptics", () => ({ NotificationFeedbackType: {}, async notificationAsync() {} }));
+jest.mock("expo-router", () => ({}));
 
 const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 1]);
 const goOn = async () => {};
@@ -51,13 +56,22 @@ test("with no signal, an export takes what the phone has and says what it lacks"
   });
 });
 
-test("an export counts the catches that it lacks because they await a position", async () => {
+test("a catch that awaits a position is exported without one, and can still be placed", async () => {
   server.hasSignal = false;
-  await keepUnplaced({ id: randomUUID(), time: MORNING });
-  expect(await exportAccount(undefined, goOn)).toMatchObject({
-    unplacedCount: 1,
-    manifest: { records: { catches: 1 } },
-  });
+  const tap = { id: randomUUID(), time: MORNING, speciesId: "coho" as const, lure: "Spoon" };
+  await keepUnplaced(tap);
+  const made = await exportAccount(undefined, goOn);
+  expect(made).toMatchObject({ unplacedCount: 1, manifest: { records: { catches: 2 } } });
+
+  await phone.files.write("picked.zip", await phone.files.read(made.file.path));
+  const file = { name: "a.zip", size: made.bytes, uri: "file:///picked.zip" };
+  await importAccount((await openArchiveFile(file)).archive, false, goOn);
+  const imported = readRecord("catches", tap.id);
+  expect(imported).toMatchObject({ ...tap, count: 1, timeZone: "America/Los_Angeles" });
+  expect([imported.lat, listReadings(imported.snapshot)]).toEqual([undefined, []]);
+
+  await placeCatches([tap], SPOT);
+  expect(readRecord("catches", tap.id)).toMatchObject({ ...tap, ...SPOT });
 });
 
 test("an export stops downloading once the day's allowance is used", async () => {
