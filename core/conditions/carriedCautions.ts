@@ -1,5 +1,5 @@
 import { formatDayAndClock } from "../time";
-import type { Caution } from "./caution";
+import { type Caution, kindOf } from "./caution";
 import type { MarineReport } from "./report";
 
 interface Knowledge {
@@ -22,11 +22,11 @@ export function carriedCautions(earlier: readonly Caution[], knowledge: Knowledg
       zones.some(({ forecast }) => forecast.status === "unavailable"),
     coastGuard: !bar || bar.status === "unavailable" || bar.data.status === "unknown",
   };
-  // The only warning that we work out ourselves is of a gale in the forecast.
-  const stands = ({ issued, level }: Caution) =>
-    issued
-      ? isSilent[issued.by] && now < (issued.until ?? Infinity)
-      : level === "warning" && !hasWind;
+  function stands(caution: Caution) {
+    const { issued, level } = caution;
+    if (issued) return isSilent[issued.by] && now < (issued.until ?? Infinity);
+    return level === "warning" && kindOf(caution) === "wind" && !hasWind;
+  }
 
   return earlier.filter(stands).map((caution) => {
     if (caution.isCarried) return caution;

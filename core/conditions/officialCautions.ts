@@ -105,13 +105,15 @@ function barCautions({ bar }: MarineReport, { now }: Outlook): Caution[] {
     return [{ level: "warning", lead: `${name} bar restricted.`, text, issued, restrictions }];
   }
   if (bar.status === "current") return [];
-  return [{ level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR }];
+  return [
+    { kind: "gap", level: "caution", lead: `The bar report is ${age} old.`, text: CHECK_BAR },
+  ];
 }
 
 /** Why the alerts say nothing of another country's waters. */
 export function abroadCaution(country: Country): Caution {
   const lead = `NWS alerts do not cover ${NATIONALITIES[country]} waters.`;
-  return { level: "caution", lead, text: CHECK_ABROAD[country] ?? CHECK_WEATHER };
+  return { kind: "gap", level: "caution", lead, text: CHECK_ABROAD[country] ?? CHECK_WEATHER };
 }
 
 function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[] {
@@ -119,6 +121,7 @@ function alertFeedCautions({ alerts }: MarineReport, { now }: Outlook): Caution[
   const cautions: Caution[] = [];
   if (alerts.status === "stale") {
     cautions.push({
+      kind: "gap",
       level: "caution",
       lead: `NWS alerts were last checked ${formatAge(now - alerts.fetchedAt)} ago.`,
       text: `Others may have been issued since. ${CHECK_WEATHER}`,

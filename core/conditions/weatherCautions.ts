@@ -54,6 +54,7 @@ function windCautions(hours: readonly Weather[], { advisory, zone, units }: Loca
     peak.gust === null ? "" : `, gusting ${formatMeasure("speedKt", peak.gust, units)},`;
   return [
     {
+      kind: "wind",
       level: limit.level,
       lead: `Wind forecast reaches ${limit.name} limits`,
       text: `from ${formatClock(first.time, zone)}: ${formatMeasure("speedKt", peak.windSpeed, units)}${gusts} at ${formatClock(peak.time, zone)}.`,

@@ -1,21 +1,26 @@
 import { sortBy } from "es-toolkit/array";
-import type { Caution } from "../../conditions";
+import { type Caution, isOfKind } from "../../conditions";
 
 /** How many of the lesser cautions a card has room for, and how many of them a warning displaces. */
 const ROOM = { cautions: 4, perWarning: 1.5 };
 
-// A stored caution has no id, so words of its lead identify it.
-const ALWAYS_SHOWN =
-  /by length|less certain|Not enough fuel|boat’s limits|trip fishes|ebb to avoid/;
-const GAP = /data unavailable|do not cover|last checked| old\./;
-const NOTE = /past midnight|no closures|no closed areas|qualifies|estimate/;
+const isAlwaysShown = isOfKind(
+  "boatLength",
+  "boatLimits",
+  "fuel",
+  "outlook",
+  "foreignStop",
+  "outboundEbb",
+  "lateStart",
+);
+const isGap = isOfKind("gap", "noTides");
+const isNote = isOfKind("weakEbb", "pastMidnight", "unknownClosures", "missingSpecies", "estimate");
 
-function rankOf({ issued, lead, text }: Caution): number {
-  if (issued) return 0;
-  if (ALWAYS_SHOWN.test(lead)) return 1;
-  if (GAP.test(lead)) return 3;
-  const isWeakEbb = lead.endsWith("on the ebb") && !/avoid|estimated/.test(text);
-  return isWeakEbb || NOTE.test(lead) ? 4 : 2;
+function rankOf(caution: Caution): number {
+  if (caution.issued) return 0;
+  if (isAlwaysShown(caution)) return 1;
+  if (isGap(caution)) return 3;
+  return isNote(caution) ? 4 : 2;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { compact, uniq } from "es-toolkit/array";
+import { compact, differenceBy, uniq } from "es-toolkit/array";
 import {
   appliesTo,
   bundledLegalAreas,
@@ -10,6 +10,7 @@ import {
 import {
   type Caution,
   CHECK_WEATHER,
+  isOfKind,
   type MarineReport,
   missingDataCaution,
   officialCautions,
@@ -18,6 +19,7 @@ import {
 import type { LatLon } from "../../geo";
 import { nearestRegion } from "../../geo/regions";
 import { FORECAST_HOURS, forecastWindow } from "../../ocean/sampling";
+import type { TripPlan } from "../../records/trip";
 import type { SurfaceField } from "../../scoring/fishScore";
 import { SPECIES, type SpeciesId } from "../../species";
 import type { Span } from "../../time";
@@ -80,6 +82,7 @@ function beyondForecast({ plan, now }: Review, span: Span): Caution[] {
   if (span.end <= forecastWindow(now).end) return [];
   const picks = plan.stops.some(({ isOwn }) => !isOwn) ? " Stops come from earlier water." : "";
   return caution(
+    "outlook",
     "Timed on the outlook, which is less certain.",
     `FishScore, alerts and the report reach only ${FORECAST_HOURS} hours.${picks}`,
   );
@@ -97,13 +100,23 @@ export function stopCautions(plan: Review["plan"], legal: LegalAreas): Caution[]
   ];
 }
 
+/**
+ * A plan's cautions without those of its stops. One of a closure that these legal areas do not give
+ * stays, since the server may know of areas that the phone lacks.
+ */
+export function withoutStopCautions(plan: TripPlan, legal: LegalAreas): Caution[] {
+  const isOfStops = isOfKind("foreignStop", "foreignRoute", "unknownClosures", "missingSpecies");
+  const others = plan.cautions.filter((earlier) => !isOfStops(earlier));
+  return differenceBy(others, stopCautions(plan, legal), ({ lead }) => lead);
+}
+
 /** Warns of each stop that lies in a closure published since the trip was planned. */
 function closedStops({ stops, speciesIds }: Review["plan"], legal: LegalAreas): Caution[] {
   return stops.flatMap((stop, index) => {
     const closure = describeClosure(stop, speciesIds, legal);
     if (!closure) return [];
     const lead = `Stop ${index + 1} lies in ${closure}.`;
-    return { level: "warning", lead, text: "Check the rule, or move the stop." };
+    return { kind: "closure", level: "warning", lead, text: "Check the rule, or move the stop." };
   });
 }
 
@@ -112,7 +125,7 @@ function stopsOverLine({ stops, lineLimit }: Review["plan"], legal: LegalAreas):
   return stops.flatMap((stop, index) => {
     if (!lineLimit || !stop.isOwn || legal.keepsToLine(stop, lineLimit)) return [];
     const lead = `Stop ${index + 1} is not ${describeLineLimit(lineLimit)}.`;
-    return { level: "warning", lead, text: "Check the rule, or move the stop." };
+    return { kind: "closure", level: "warning", lead, text: "Check the rule, or move the stop." };
   });
 }
 
@@ -127,6 +140,7 @@ function stopsNearClosures({ stops, speciesIds }: Review["plan"], legal: LegalAr
     const numbers = beside.flatMap((area, index) => (area === name ? `${index + 1}` : []));
     const which = `${numbers.length > 1 ? "stops" : "stop"} ${listOf(numbers, "and")}`;
     return caution(
+      "closure",
       `Closed water lies beside ${which}.`,
       `A drift could take you into the ${name}.`,
     );
@@ -155,6 +169,7 @@ function border({ stops, route }: Review["plan"], home: Country, legal: LegalAre
     .filter((country) => country !== home)
     .flatMap((country) =>
       caution(
+        fished.includes(country) ? "foreignStop" : "foreignRoute",
         `This trip ${fished.includes(country) ? "fishes" : "crosses"} ${NATIONALITIES[country]} waters.`,
         PAPERS[country]
           ? `${PAPERS[country]} Check the current rules.`
@@ -166,6 +181,7 @@ function border({ stops, route }: Review["plan"], home: Country, legal: LegalAre
 function unknownClosures({ stops }: Review["plan"], legal: LegalAreas): Caution[] {
   return uniq(stops.flatMap((stop) => legal.watersWithoutClosures(stop) ?? [])).flatMap((waters) =>
     caution(
+      "unknownClosures",
       `Blueseam knows no closed areas for ${waters}.`,
       "A stop may lie in one. Check the regulations before you fish.",
     ),
@@ -183,11 +199,15 @@ function missingSpecies({
   const missing = speciesIds.filter((id) => !stops.some(({ speciesId }) => speciesId === id));
   if (missing.length === 0) return [];
   const names = speciesList(missing, nearestRegion(destination), "or").toLowerCase();
-  return caution(`No water qualifies for ${names}`, "on this trip.");
+  return caution("missingSpecies", `No water qualifies for ${names}`, "on this trip.");
 }
 
 function estimate({ surface, plan: { stops } }: Review): Caution[] {
   const readsSurface = stops.some(({ speciesId }) => SPECIES[speciesId].habitat === "surface");
   if (surface === "sst" || !readsSurface) return [];
-  return caution("Scores use the cloud-free estimate", "of sea temperature, not an observation.");
+  return caution(
+    "estimate",
+    "Scores use the cloud-free estimate",
+    "of sea temperature, not an observation.",
+  );
 }

@@ -1,14 +1,16 @@
 import { compact } from "es-toolkit/array";
+import { isOfKind } from "../../conditions";
 import type { Trip, TripPlan } from "../../records/trip";
 import { MINUTE_MS } from "../../time";
 import { LEAST_WINDOW_MS } from "./departures";
 import { lastCheckedAt } from "./retime";
-import { isOutboundEbbCaution } from "./timingCautions";
 import { areSameStops } from "./tripEdit";
 import { describeLimit, formatPlannedTurn, formatTripTime } from "./wording";
 
 /** How much later a boat may be due before its float plan misleads. The alarm is raised after two hours. */
 const FLOAT_PLAN_SLACK_MS = 20 * MINUTE_MS;
+
+const isOutboundEbbCaution = isOfKind("outboundEbb");
 
 /** Whether a plan has a window, as the week counts one. */
 export function hasTripWindow({ fishingMs, cautions }: TripPlan): boolean {

@@ -28,7 +28,11 @@ import { caution } from "./timingCautions";
 import { toTimingInputs } from "./timingInputs";
 import { dockRunMs, exposedSpan, tripDaylight } from "./turnForHome";
 
-const PUT_OFF = caution("An ebb to avoid delays your start.", "To leave sooner, name an hour.");
+const PUT_OFF = caution(
+  "lateStart",
+  "An ebb to avoid delays your start.",
+  "To leave sooner, name an hour.",
+);
 
 /** Everything that a plan depends on besides the request. */
 export interface PlanningContext extends SpeciesContext {

@@ -1,10 +1,10 @@
-import { differenceBy, partition } from "es-toolkit/array";
+import { partition } from "es-toolkit/array";
 import { isAtSea, type LegalAreas } from "../../chart";
 import type { Units } from "../../format/units";
 import { distanceNm, isSamePoint, type LatLon } from "../../geo";
 import type { Stop, Trip } from "../../records/trip";
 import { createRouter, type Passage, type Router } from "../routing";
-import { describeClosure, stopCautions } from "./cautions";
+import { describeClosure, stopCautions, withoutStopCautions } from "./cautions";
 import { SHORT_DAY_MS, usableFishingMs } from "./departures";
 import { groundNear } from "./reasons";
 import { knownPort, MAX_RUN_NM, type NamedPlace } from "./request";
@@ -104,7 +104,7 @@ export function editedTrip(
     ? trip
     : { ...trip, ...findDestination(trip, stops), stops, route, stopsChangedAt: now };
   const plan = applyTimetable(moved, outing, findHeldLimit(trip, before));
-  const others = differenceBy(trip.cautions, stopCautions(trip, legal), ({ lead }) => lead);
+  const others = withoutStopCautions(trip, legal);
   return {
     ...plan,
     ...(trip.timingInputs && { timingInputs: { ...trip.timingInputs, ...inputs } }),

@@ -1,5 +1,11 @@
-import { uniq } from "es-toolkit/array";
-import { type Caution, judgeRestriction, missingDataCaution } from "../../conditions";
+import { groupBy } from "es-toolkit/array";
+import {
+  type Caution,
+  type CautionKind,
+  isOfKind,
+  judgeRestriction,
+  missingDataCaution,
+} from "../../conditions";
 import { type Ebb, ebbBasis } from "../../conditions/tides";
 import { formatMeasure, type Units } from "../../format/units";
 import { usableFuelL } from "../../records/boat";
@@ -19,26 +25,15 @@ export interface TimedPlan {
   units: Units;
 }
 
-/**
- * The words that each timing caution's lead ends with. A stored caution has no id, so these
- * identify it.
- */
-const LEADS = {
-  length: "Bar restrictions go by length.",
-  limits: "The forecast passes your boat’s limits",
-  fuel: "Not enough fuel.",
-  dark: "in the dark.",
-  midnight: "This trip runs past midnight.",
+const BOAT_KINDS = ["boatLength", "boatLimits", "fuel", "darkness", "pastMidnight"] as const;
+const TIDE_KINDS = ["outboundEbb", "ebb", "weakEbb", "noTides"] as const;
+const NO_TIDES: Caution = {
+  ...missingDataCaution("Tides", "The time to turn for home does not allow for the ebb."),
+  kind: "noTides",
 };
-const ON_THE_EBB = "on the ebb";
-const OUTBOUND_EBB = "outbound in the ebb to avoid";
-const NO_TIDES = missingDataCaution(
-  "Tides",
-  "The time to turn for home does not allow for the ebb.",
-);
 
-export const caution = (lead: string, text: string): Caution[] => [
-  { level: "caution", lead, text },
+export const caution = (kind: CautionKind, lead: string, text: string): Caution[] => [
+  { kind, level: "caution", lead, text },
 ];
 
 /** The cautions that follow from the boat and the timetable. */
@@ -50,9 +45,7 @@ export function timingCautions(timed: TimedPlan): Caution[] {
 
 /** A plan's cautions with those of a new timetable. Without tides, those of the ebb stay as they were. */
 export function replaceTimingCautions(cautions: readonly Caution[], timed: TimedPlan): Caution[] {
-  const endings = Object.values(LEADS);
-  if (timed.outing.tides) endings.push(ON_THE_EBB, OUTBOUND_EBB, NO_TIDES.lead);
-  const isReplaced = ({ lead }: Caution) => endings.some((ending) => lead.endsWith(ending));
+  const isReplaced = isOfKind(...BOAT_KINDS, ...(timed.outing.tides ? TIDE_KINDS : []));
   return [
     ...cautions.filter((earlier) => !isReplaced(earlier)),
     ...boatLengthCautions(cautions, timed),
@@ -68,21 +61,22 @@ export function boatLengthCautions(
   const restriction = official.find(({ issued }) => issued?.by === "coastGuard");
   if (!boat || !restriction) return [];
   const { lead, text } = judgeRestriction(restriction.restrictions ?? "", boat.lengthM);
-  return caution(LEADS.length, `${lead} ${text}`);
+  return caution("boatLength", "Bar restrictions go by length.", `${lead} ${text}`);
 }
 
 function boatLimits({ plan, outing: { port, boat, weather }, units }: TimedPlan): Caution[] {
   const rough = boat && firstHourPastLimits(weather(exposedSpan(plan, port)), boat);
   if (!rough) return [];
   const text = `at ${formatTripTime(plan, rough.time)}: ${describeWeather(rough, units)}.`;
-  return caution(LEADS.limits, text);
+  return caution("boatLimits", "The forecast passes your boat’s limits", text);
 }
 
 function fuel({ plan: { fuelL }, outing: { boat }, units }: TimedPlan): Caution[] {
   if (!boat || fuelL === null || fuelL <= usableFuelL(boat)) return [];
   const [needed, usable] = [fuelL, usableFuelL(boat)].map((l) => formatMeasure("fuelL", l, units));
   return caution(
-    LEADS.fuel,
+    "fuel",
+    "Not enough fuel.",
     `The running alone takes ${needed}, and you have ${usable} above the reserve.`,
   );
 }
@@ -92,24 +86,21 @@ function ebbs({ plan: { runOut, runHome, checkedAt = 0 }, outing }: TimedPlan): 
   const [out, home] = [runOut.crossing.time, runHome.crossing.time];
   const met = barEbbs(barOf(outing, runOut.start), { start: out, end: home });
   const cross = phraseCrossing(outing.port);
-  const leads = met.map(({ start, end, avoid }) => {
-    // A check after the crossing has no seas for it, and so takes the whole ebb as one to avoid.
-    if (avoid && spanContains(avoid, out) && checkedAt < out) return `You ${cross} ${OUTBOUND_EBB}`;
-    const ways = [start <= out && "outbound", end > home && "inbound"].filter(Boolean);
+  // A check after the crossing has no seas for it, and so takes the whole ebb as one to avoid.
+  const barsWayOut = ({ avoid }: Ebb) => avoid && spanContains(avoid, out) && checkedAt < out;
+  const byLead = groupBy(met, (ebb) => {
+    if (barsWayOut(ebb)) return `You ${cross} outbound in the ebb to avoid`;
+    const ways = [ebb.start <= out && "outbound", ebb.end > home && "inbound"].filter(Boolean);
     return ways.length > 0
-      ? `You ${cross} ${ways.join(" and ")} ${ON_THE_EBB}`
-      : `Coming home early could put you ${ON_THE_EBB}`;
+      ? `You ${cross} ${ways.join(" and ")} on the ebb`
+      : "Coming home early could put you on the ebb";
   });
-  return uniq(leads).flatMap((lead) => {
-    const described = met
-      .filter((_, index) => leads[index] === lead)
-      .map((ebb) => describeEbb(ebb, outing.port.timeZone));
-    return caution(lead, `(${described.join("; and ")}).`);
+  return Object.entries(byLead).flatMap(([lead, alike]) => {
+    const isWeak = alike.every(({ peak, avoid }) => peak && !avoid);
+    const kind = alike.some(barsWayOut) ? "outboundEbb" : isWeak ? "weakEbb" : "ebb";
+    const described = alike.map((ebb) => describeEbb(ebb, outing.port.timeZone));
+    return caution(kind, lead, `(${described.join("; and ")}).`);
   });
-}
-
-export function isOutboundEbbCaution({ lead }: Caution): boolean {
-  return lead.endsWith(OUTBOUND_EBB);
 }
 
 /** Describes an ebb as "11:10–17:40, up to 3.4 kt; avoid 12:30–16:20". */
@@ -132,7 +123,8 @@ function darkness({ plan: { runOut, runHome }, outing: { port } }: TimedPlan): C
     const firstLight = comingLight(port, crossing.time).start;
     if (crossing.time >= firstLight) return [];
     return caution(
-      `You ${actions[index]} ${LEADS.dark}`,
+      "darkness",
+      `You ${actions[index]} in the dark.`,
       `First light is at ${formatClock(firstLight, port.timeZone)}.`,
     );
   });
@@ -141,5 +133,9 @@ function darkness({ plan: { runOut, runHome }, outing: { port } }: TimedPlan): C
 function pastMidnight({ plan, outing: { port } }: TimedPlan): Caution[] {
   const { departure, runHome } = plan;
   if (runHome.end < localDay(departure, port.timeZone).end) return [];
-  return caution(LEADS.midnight, `You are due back ${formatTripTime(plan, runHome.end)}.`);
+  return caution(
+    "pastMidnight",
+    "This trip runs past midnight.",
+    `You are due back ${formatTripTime(plan, runHome.end)}.`,
+  );
 }

@@ -68,14 +68,6 @@ export function describeLimit(plan: TripPlan): string {
   return phraseLimit(turnForHome, clock, timingInputs?.tides ?? null);
 }
 
-const TURN_FOR_HOME = "Turn for home";
-const NO_TIME_TO_FISH = "This departure leaves no time to fish:";
-
-/** Whether a stored caution's lead came from `describeTurn`. */
-export function isTurnLead(lead: string): boolean {
-  return lead.startsWith(TURN_FOR_HOME) || lead === NO_TIME_TO_FISH;
-}
-
 /** Describes when to turn for home and why, as a caution's lead and text. */
 export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   const { turnForHome, fishingMs, betterDeparture, status = "proposed" } = plan;
@@ -84,7 +76,10 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
     // A charted trip may have been re-timed on the phone, which holds no other day's forecast.
     const hasNoBetter = betterDeparture === null && status === "proposed";
     const noBetter = hasNoBetter ? " The forecast shows no better departure." : "";
-    return { lead: NO_TIME_TO_FISH, text: `${limit}.${offerToWait(plan)}${noBetter}` };
+    return {
+      lead: "This departure leaves no time to fish:",
+      text: `${limit}.${offerToWait(plan)}${noBetter}`,
+    };
   }
   const little =
     fishingMs < SHORT_DAY_MS
@@ -93,7 +88,7 @@ export function describeTurn(plan: TripPlan & Partial<Pick<Trip, "status">>) {
   const cross = phraseCrossing(knownPort(plan.originPortId));
   const aim = turnForHome.limit === "ebbEnd" ? `${cross} after` : "be in before";
   return {
-    lead: `${TURN_FOR_HOME} ${formatPlannedTurn(plan)},`,
+    lead: `Turn for home ${formatPlannedTurn(plan)},`,
     text: `to ${aim} ${limit}.${little}`,
   };
 }

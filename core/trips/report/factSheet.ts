@@ -113,7 +113,7 @@ function keyCautions({ trip, port, marineReport, now }: Evidence): Caution[] {
   return [
     ...trip.cautions.filter(({ isCarried }) => isCarried),
     ...officialCautions(marineReport, { span: exposedSpan(trip, port), now, zone: port.timeZone }),
-    { level: "caution", ...describeTurn(trip) },
+    { kind: "turn", level: "caution", ...describeTurn(trip) },
   ];
 }
 
@@ -123,6 +123,6 @@ function allCautions(evidence: Evidence): Caution[] {
   return [
     ...trip.cautions,
     ...stormCoverageCautions(evidence),
-    { level: "caution", ...describeTurn(trip) },
+    { kind: "turn", level: "caution", ...describeTurn(trip) },
   ];
 }

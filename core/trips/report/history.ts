@@ -1,6 +1,7 @@
+import { isOfKind } from "../../conditions";
 import type { Report, Trip } from "../../records";
 import { HOUR_MS } from "../../time";
-import { describeTurn, isTripOpen, isTurnLead } from "../planner";
+import { describeTurn, isTripOpen } from "../planner";
 import { cautionBlock } from "./markdown";
 
 /** The wind and wave models run this often. */
@@ -33,7 +34,7 @@ export function wasRetimedSince({ keyCautions, fuelL }: Report, trip: Trip): boo
 
 /** A report without its time to turn, above it or under Safety, for when that no longer holds. */
 export function withoutTurnCaution(report: Report): Report {
-  const turn = report.keyCautions.find(({ lead }) => isTurnLead(lead));
+  const turn = report.keyCautions.find(isOfKind("turn"));
   if (!turn) return report;
   const safety = report.sections.safety?.replace(cautionBlock(turn), "") ?? null;
   const keyCautions = report.keyCautions.slice(0, report.keyCautions.indexOf(turn));

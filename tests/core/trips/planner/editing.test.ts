@@ -209,7 +209,8 @@ describe("merging", () => {
 test("no warning, official caution or limit of the boat's is folded away", () => {
   const caution = (lead, more = {}) => ({ level: "caution" as const, lead, text: "", ...more });
   const lesser = [
-    caution("This trip runs past midnight."),
+    caution("Back after midnight.", { kind: "pastMidnight" }),
+    // As the first release stored them, with no kind.
     caution("Tides: data unavailable."),
     caution("You cross the bar in the dark."),
     caution("Not enough fuel."),

@@ -223,6 +223,21 @@ test("only a charted trip is checked, until its day is over", async () => {
   expect(canRecheck({ ...trip, status: "proposed" }, NOW)).toBe(false);
 });
 
+test("a gap in the wind carries over no warning but the wind's", async () => {
+  const trip = await charted({ wind: windFrom(9, 20) });
+  const lifted = { kind: "closure", level: "warning", lead: "Stop 1 lies in a reserve.", text: "" };
+  const blind = await recheck({ ...trip, cautions: [...trip.cautions, lifted] }, { wind: null });
+  expect(warningsOf(blind)).toEqual(warningsOf(trip));
+  expect(warningsOf(trip)).toHaveLength(1);
+});
+
+test("a caution of a kind that only a newer version knows still opens", async () => {
+  const trip = await charted();
+  const caution = { level: "caution", lead: "Fog", text: "until noon." };
+  const parsed = tripSchema.parse({ ...trip, cautions: [{ ...caution, kind: "fog" }] });
+  expect(parsed.cautions).toEqual([caution]);
+});
+
 describe("a change of boat", () => {
   const retime = (trip, changes) => retimeTrip(trip, { ...BOAT, ...changes }, DEFAULT_UNITS);
   const leadsOf = ({ cautions }) => cautions.map(({ lead }) => lead);
@@ -254,6 +269,23 @@ describe("a change of boat", () => {
     expect(leadsOf(mistyped)).toContain("Not enough fuel.");
     expect(mistyped.runHome.end).toBeLessThan(trip.runHome.end);
     expect(tripSchema.parse(retime(mistyped, {}))).toEqual(trip);
+  });
+
+  test("replaces its cautions however another version worded them, or the first left them unnamed", async () => {
+    const trip = await charted();
+    const mistyped = retime(trip, { tankL: 30 });
+    const reworded = mistyped.cautions.map((one, index) => ({ ...one, lead: `Words ${index}` }));
+    const unnamed = ["Not enough fuel.", "You cross the bar outbound on the ebb"].map((lead) => ({
+      level: "caution",
+      lead,
+      text: "",
+    }));
+    for (const cautions of [reworded, unnamed]) {
+      const stored = tripSchema.parse({ ...mistyped, cautions });
+      expect(retime(stored, {}).cautions.map(({ text }) => text)).toEqual(
+        trip.cautions.map(({ text }) => text),
+      );
+    }
   });
 
   test.each([
