@@ -17,12 +17,13 @@ export interface Mosaic {
  */
 const CLEARLY_FINER = 0.9;
 
+/** A pass that is all gaps is not among its mosaic's passes, and so does not date it. */
 export function mosaicOfPass(grid: Grid, pass: Pass): Mosaic {
   const passOfCell = new Uint16Array(grid.values.length);
   for (let cell = 0; cell < passOfCell.length; cell++) {
     if (!Number.isNaN(grid.values[cell])) passOfCell[cell] = 1;
   }
-  return { grid, passes: [pass], passOfCell };
+  return { grid, passes: passOfCell.includes(1) ? [pass] : [], passOfCell };
 }
 
 /**

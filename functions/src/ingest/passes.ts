@@ -61,6 +61,8 @@ export async function framesAfterPass(
   }
 
   const mosaic = await merged(label.layerId, trimToRegion(grid, label.regionId));
+  // The pass may have been clear only in its margin, which is the next region's.
+  if (mosaic.passes.length === 0) return [];
   const frames: PackedFrame[] = [packMosaic(labelOf(label.layerId, mosaic), mosaic)];
   if (label.layerId === "chlorophyll") {
     frames.push(await packLines("colorBreaks", detectColorBreaks(withoutShore(grid)), mosaic));
