@@ -85,7 +85,7 @@ export function describeSnapshot(snapshot: EnvSnapshot, units: Units): ShownRead
     shown("Salinity", measure("salinity", snapshot.salinity, units), run("salinity")),
     shown("Wind", wind, run("windKt")),
     shown("Current", current, run("currentKt")),
-    shown("Waves", measure("waveM", snapshot.waveM, units), run("waveM")),
+    shown("Seas", measure("waveM", snapshot.waveM, units), run("waveM")),
     shown("Swell period", measure("periodS", snapshot.swellPeriodS, units), run("swellPeriodS")),
     shown("Water depth", measure("depthM", snapshot.depthM, units)),
     shown("Tide", followedBy(measure("tideM", tideHeightM(snapshot), units), tidePhase)),

@@ -17,7 +17,7 @@ export const DISCLAIMER = [
   {
     icon: "fish-off",
     title: "Know the rules",
-    text: "Seasons and depth limits are not checked, and the closed areas shown are incomplete. Read your state's regulations.",
+    text: "Seasons and depth limits are not checked, and the closed areas shown are incomplete. Read your state’s regulations.",
   },
   {
     icon: "ship-wheel",

@@ -47,7 +47,7 @@ export const CREDITS = [
   {
     icon: "map-marker-radius-outline",
     title: "Grounds and closed areas",
-    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler's guide. Those that Search calls approximate, which include all outside the Northwest, were placed by an AI model. The Northwest’s fathom lines were transcribed from 50 CFR 660.71–73 by an AI model. Tap a closed area, or the label of a line or reef, for its source and date.",
+    text: "Names and positions from GeoNames (CC BY 4.0), 50 CFR 660.78–79 and an angler’s guide. Those that Search calls approximate, which include all outside the Northwest, were placed by an AI model. The Northwest’s fathom lines were transcribed from 50 CFR 660.71–73 by an AI model. Tap a closed area, or the label of a line or reef, for its source and date.",
   },
   {
     icon: "format-font",

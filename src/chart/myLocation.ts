@@ -24,7 +24,7 @@ export async function showMyLocation(): Promise<void> {
 export async function findBoat(otherwise = ""): Promise<Fix | null> {
   if (!(await allowPosition())) {
     showToast(`Location is off. ${otherwise}`.trim(), {
-      label: "Settings",
+      label: "Open Settings",
       onPress: () => void openSettings().catch(log.warn),
     });
     return null;

@@ -143,7 +143,7 @@ async function scoreDownloads(set: ScoreSet, area: Bounds): Promise<Download[]> 
 
 function requireTileFiles(ids: readonly string[]): void {
   if (ids.every(hasTileFile)) return;
-  const message = "Some layers were not saved. Check this phone's free space, and try again.";
+  const message = "Some layers were not saved. Check this phone’s free space, and try again.";
   throw new ApiError("not-found", message);
 }
 

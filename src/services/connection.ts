@@ -19,7 +19,7 @@ export function isReachable({ isOnline, hasAnswered }: typeof connectionState): 
 
 export class OfflineError extends Error {
   constructor(cause?: unknown) {
-    super("No signal. This needs a signal.", { cause });
+    super("No signal. Try again when you have one.", { cause });
   }
 }
 

@@ -13,7 +13,7 @@ import { recordingState, startRecording, stopRecording } from "./recording";
 
 const log = createLog("tracks/controls");
 
-const SETTINGS = { label: "Settings", onPress: () => void openSettings().catch(log.warn) };
+const SETTINGS = { label: "Open Settings", onPress: () => void openSettings().catch(log.warn) };
 
 /** The disclosure that Google Play requires before the system asks for background location. */
 const DISCLOSURE = {

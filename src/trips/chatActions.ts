@@ -107,7 +107,7 @@ function askPlanner(turn: SkipperTurn, ask: (planning: Planning) => Promise<Answ
       if (conversation.awaiting !== awaiting) return;
       // What could not be sent goes back into the field, and the pickers offer another way.
       const unsent = isTyped ? [said, conversation.draft].join(" ").trim() : conversation.draft;
-      const advice = isTyped ? " The pickers still work." : "";
+      const advice = isTyped ? " You can still choose from the list." : "";
       // Being offline has a notice of its own, which goes when the signal returns.
       const failure = error instanceof OfflineError ? null : explainError(error) + advice;
       updateConversation({

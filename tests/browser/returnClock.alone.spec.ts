@@ -95,7 +95,7 @@ test("return clock: a day at sea with no signal, no trip and no pack", async ({ 
       await field(phone, label).fill(text);
       await phone.button("Correct the clock").click();
     }
-    await correct("Today’s speed (kt)", "18");
+    await correct("Speed home (kt)", "18");
     await expect(page.getByRole("heading", { name: "Turn by 09:55" })).toBeVisible();
     await correct("Fuel left (gal)", "100");
     await expect(phone.panel("If you leave now")).toContainText("41 gal, into the reserve");
@@ -107,7 +107,7 @@ test("return clock: a day at sea with no signal, no trip and no pack", async ({ 
 
   await test.step("gives the next chance once the time is missed, and stops at the dock", async () => {
     await setHour(12);
-    await expectClock(/Turn for home, 2:0\d late\. Leave now: bar 15:\d\d in the ebb to avoid/);
+    await expectClock(/Turn for home, 2:0\d h late\. Leave now: bar 15:\d\d in the ebb to avoid/);
     await clock.click();
     await expect(phone.panel("If you leave now")).toContainText("Next chance at the bar: 21:12");
     await close(phone);

@@ -70,7 +70,7 @@ test("a track starts and stops from Saved, and a denial of background location l
   await phone.button("Record track").click();
   await phone.button("Continue").click();
   await expect(phone.text(/not if the app is closed/)).toBeVisible();
-  await expect(phone.button("Settings")).toBeVisible();
+  await expect(phone.button("Open Settings")).toBeVisible();
   for (const position of [travel(entrance, 270, 8), entrance])
     await phone.hook("moveBoat", position);
   await phone.button("Stop track").click();

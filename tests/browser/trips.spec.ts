@@ -1,5 +1,5 @@
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { close, drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
+import { answerDialog, close, drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
 import { expect, test } from "./fixtures";
 
 const cardOf = (phone) => phone.panel("Chart this trip?");
@@ -133,8 +133,8 @@ test("a guest plans a trip to a point, adds a boat, and finishes it with no sign
   const stops = (await drawn(phone, "markers", "stops")).map(({ point }) => point);
   await expectInView(phone, stops);
   await (await zoomToFirstStop(phone)).click();
-  await phone.button("Mark completed").click();
   await phone.button("Complete trip").click();
+  await answerDialog(phone, "Complete trip");
   await expect(phone.text(/^Completed · /)).toBeVisible();
   await expect.poll(() => drawnRoutes(phone)).toEqual([]);
 
@@ -157,7 +157,7 @@ test("a question leaves the card, a typed yes charts it, and a boat re-times it 
   await say(phone, "how much fuel does that take?");
   await expect(phone.text(/Add your boat, and I can/)).toBeVisible();
   await expect(cardOf(phone)).toBeVisible();
-  await phone.button("Show pickers").click();
+  await phone.button("Choose from the list").click();
   await expect(phone.button("Grounds: Best water within 30 nm")).toBeVisible();
   await say(phone, "yes");
   await expect(phone.panel("Sources")).toBeVisible();

@@ -163,7 +163,7 @@ export function summarizeClock({ inputs, turn, phase, leaveNow }: ReturnClock, u
     case "due":
       return { title: "Turn for home", aside: "now", detail };
     case "missed":
-      return { title: "Turn for home", aside: `${hoursTo(turn.time)} late`, detail };
+      return { title: "Turn for home", aside: `${hoursTo(turn.time)} h late`, detail };
     case "homeward":
       return {
         title: "Heading in",

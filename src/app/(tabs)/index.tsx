@@ -152,7 +152,7 @@ function PointActions({ point }: { point: LatLon }) {
       <SaveWaypointButton point={point} />
       <WaterMatchButton point={point} />
       <Row style={useIsNarrow() ? layout.fill : { width: "100%" }}>
-        <GoButton target={{ ...point, name: "Chosen point" }} />
+        <GoButton target={{ ...point, name: "Chosen spot" }} />
         <AddToTripButton place={{ ...point, name: null }} />
         <View style={layout.fill}>
           <PlanTripHereButton point={point} />

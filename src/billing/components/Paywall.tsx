@@ -72,7 +72,7 @@ export function Paywall() {
         </Notice>
       )}
       {!isOnline && (
-        <Notice tone="caution" lead="You are offline.">
+        <Notice tone="caution" lead="Offline.">
           Subscribing needs a signal.
         </Notice>
       )}

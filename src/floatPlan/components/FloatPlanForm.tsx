@@ -80,12 +80,12 @@ export function FloatPlanForm({ details }: { details: FloatPlanDetails }) {
         )}
       </form.Field>
       <Card title="Boat">
-        {text("boatDescription", "Description", { placeholder: "Make, type, colors and engines" })}
+        {text("boatDescription", "Description", { placeholder: "Make, colors, engines" })}
         {text("registration", "Registration or documentation number", AS_CODE)}
         {text("survivalGear", "Survival gear", { placeholder: "Raft, suits, flares" })}
       </Card>
       <Card title="Radio and beacon">
-        {text("radio", "Radio", { placeholder: "Channels, call sign, satellite phone" })}
+        {text("radio", "Radio", { placeholder: "Call sign, satellite phone" })}
         {text("mmsi", "MMSI", { keyboardType: "number-pad" })}
         {text("beacon", "Beacon", { ...AS_CODE, placeholder: "EPIRB or PLB, and its ID" })}
       </Card>

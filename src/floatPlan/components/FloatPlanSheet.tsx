@@ -38,7 +38,7 @@ export function FloatPlanSheet({ tripId }: { tripId: string }) {
           <EmptyState
             icon="lifebuoy"
             title="A float plan needs a charted trip"
-            action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
+            action={{ label: "Plan trip", onPress: () => router.replace("/plan") }}
           />
         </OnceLoaded>
       </Screen>

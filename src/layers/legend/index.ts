@@ -117,7 +117,7 @@ function titlesOf(layer: KeyedLayer, units: Units): [title: string, short?: stri
     case "hyperspectral":
       return [SWITCHES.hyperspectral.name, "Hue"];
     case "seaHeight":
-      return [SWITCHES.seaHeight.name, "Sea height"];
+      return [SWITCHES.seaHeight.name, "Height"];
     default:
       return [SWITCHES[layer.id].name];
   }

@@ -46,7 +46,7 @@ export function ReportSheet({ tripId, footer }: Props) {
             icon="text-box-outline"
             title="No trip to report on"
             message="Chart a trip, and its report is written for you."
-            action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
+            action={{ label: "Plan trip", onPress: () => router.replace("/plan") }}
           />
         </OnceLoaded>
       )}

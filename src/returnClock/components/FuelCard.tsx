@@ -52,7 +52,7 @@ export function FuelCard({ clock: { inputs, fuelLeftL } }: { clock: ReturnClock 
         key={fuel ? "with fuel" : "speed only"}
         fields={compact([
           fuel && { name: "leftL", label: "Fuel left", unit: symbolOf("tankL", units) },
-          { name: "todayKt", label: "Today’s speed", unit: "kt" },
+          { name: "todayKt", label: "Speed home", unit: "kt" },
         ])}
         schema={correctionsSchema(units, fuel?.tankL)}
         submitLabel="Correct the clock"

@@ -9,7 +9,7 @@ export function PointMarker() {
   const point = useSelectedPoint();
   if (!point) return null;
   return (
-    <MapMarker point={point} label="Selected point" zIndex={STACKING.selectedPoint}>
+    <MapMarker point={point} label="Chosen spot" zIndex={STACKING.selectedPoint}>
       <View style={styles.halo}>
         <View style={styles.ring} />
       </View>

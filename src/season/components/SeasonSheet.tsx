@@ -43,7 +43,7 @@ function NoFishing() {
       icon="filter-off-outline"
       title="No fishing matches"
       message="Choose another species or other dates."
-      action={{ label: "Show the whole log", onPress: () => setLogFilter({}) }}
+      action={{ label: "Clear filters", onPress: () => setLogFilter({}) }}
     />
   ) : (
     <EmptyState

@@ -76,7 +76,7 @@ function WhereNext() {
   if (!boat || !clock || !turnFrom) {
     return (
       <Notice tone="info" lead="No position at sea.">
-        Where next starts from the boat. Ashore, show the heatmap and tap Best water.
+        Where next starts from the boat. Ashore, choose Score and tap Best water.
       </Notice>
     );
   }

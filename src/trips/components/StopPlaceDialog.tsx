@@ -30,7 +30,7 @@ export function StopPlaceDialog({ near, ...props }: Props) {
     <ChoiceDialog
       value={null}
       choices={choices}
-      search={{ label: "Search waypoints and grounds", value: search, onChange: setSearch }}
+      search={{ label: "Waypoint or ground", value: search, onChange: setSearch }}
       {...props}
     >
       <Button kind="soft" label="Type a position" onPress={() => setIsTyping(true)} />

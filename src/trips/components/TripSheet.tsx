@@ -49,7 +49,7 @@ export function TripSheet({ id, footer, sharing }: Props) {
           <EmptyState
             icon="map-marker-path"
             title="This trip is not in your Logbook"
-            action={{ label: "Plan a trip", onPress: () => router.replace("/plan") }}
+            action={{ label: "Plan trip", onPress: () => router.replace("/plan") }}
           />
         </OnceLoaded>
       )}
@@ -115,7 +115,7 @@ function TripActions({ trip }: { trip: Trip }) {
   return (
     <ListCard>
       {trip.status !== "completed" && (
-        <ListRow icon="flag-checkered" title="Mark completed" {...runs(askToComplete)} />
+        <ListRow icon="flag-checkered" title="Complete trip" {...runs(askToComplete)} />
       )}
       <ListRow icon="delete-outline" title="Delete" color="danger" {...runs(askToDelete)} />
     </ListCard>

@@ -183,7 +183,7 @@ describe("the time to turn", () => {
     const clock = clockAt(offshore(34.9), { now: at(13) });
     expect(summarizeClock(clock, DEFAULT_UNITS)).toEqual({
       title: "Turn for home",
-      aside: "1:19 late",
+      aside: "1:19 h late",
       detail: "Leave now: bar 14:45 in the ebb to avoid · 24 gal",
     });
     expect(describeAlerts(clock, DEFAULT_UNITS)).toEqual([
