@@ -1,6 +1,6 @@
 export { createEditor } from "./editor";
 export type { CreatableKind, EditableKind, Editor, NewRecord, RecordPatch } from "./editor";
-export type { Stored, SyncMarks } from "./entry";
+export { lastServerCopy, type Stored, type SyncMarks } from "./entry";
 export { type Device, openRecordStorage } from "./recordStorage";
 export { Replica } from "./replica";
 export { requestSignatures, synchronize } from "./synchronize";

@@ -1,7 +1,7 @@
 import { useTodaysCatches } from "@/logbook/hooks/useTodaysCatches";
 import { watchFixes } from "@/map/position";
 import { tripProgressState } from "@/services/storedStates";
-import { type Target, useChosenTarget } from "@/steering";
+import { HARBOR_ENTRANCE, type Target, useChosenTarget } from "@/steering";
 import { readProgress, tripUnderWay, useProgress, useTripUnderWay } from "@/trips/underWay";
 import { leaveStops, type TripProgress, updateProgress } from "@core/trips/helm/progress";
 import { hasStop } from "@core/trips/planner/tripEdit";
@@ -19,7 +19,7 @@ export function useTripTargets() {
   const progress = useProgress(trip);
   if (!trip) return null;
   const stops = trip.stops.map(({ lat, lon }, index) => ({ lat, lon, name: `Stop ${index + 1}` }));
-  const harbor = { ...trip.route[0], name: "Harbor entrance" };
+  const harbor = { ...trip.route[0], name: HARBOR_ENTRANCE };
   const next = stops.find((stop) => !hasStop(progress.behind, stop));
   return {
     all: [...stops, harbor],

@@ -14,6 +14,8 @@ export interface Target extends LatLon {
   name: string;
 }
 
+export const HARBOR_ENTRANCE = "Harbor entrance";
+
 /** Whether the map shows the helm view. */
 export function useIsAtHelm(): boolean {
   return useStore(steeringState, ({ helm }) => helm === "on");

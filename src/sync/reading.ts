@@ -1,6 +1,6 @@
 import { sessionState } from "@/services/storedStates";
 import { RECORD_KINDS, type RecordKind, type TrackPoint } from "@core/records";
-import { countChunks, loadTrackPoints, type Stored } from "@core/sync";
+import { countChunks, lastServerCopy, loadTrackPoints, type Stored } from "@core/sync";
 import { sum } from "es-toolkit/math";
 import { useSyncExternalStore } from "react";
 import { subscribe } from "valtio";
@@ -51,6 +51,16 @@ export function useLoadState(): "loading" | "loaded" | "failed" {
     const store = currentStore();
     if (!store || store.replica.isLoaded) return "loaded";
     return store.hasLoadFailed ? "failed" : "loading";
+  });
+}
+
+/** Whether the account has yet to sync with this phone, which then lacks what its others saved. */
+export function useAwaitsFirstSync(): boolean {
+  return useFromStore(() => {
+    const store = currentStore();
+    // Every account has its settings on the server from its first sync on.
+    const settings = store?.replica.tables.settings.entries.get(store.uid);
+    return store !== null && !(settings && lastServerCopy(settings));
   });
 }
 

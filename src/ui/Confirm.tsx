@@ -38,11 +38,8 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost() {
   const { open } = useStore(confirmState);
   if (!open) return null;
-  return (
-    <Dialog title={open.title} onClose={() => open.answer(false)}>
-      <Text color="muted" style={{ marginBottom: SPACE.sm }}>
-        {open.message}
-      </Text>
+  const answers = (
+    <>
       <Button
         kind={open.destructive ? "danger" : "primary"}
         label={open.confirmLabel}
@@ -53,6 +50,13 @@ export function ConfirmHost() {
         label={open.cancelLabel ?? "Cancel"}
         onPress={() => open.answer(false)}
       />
+    </>
+  );
+  return (
+    <Dialog title={open.title} footer={answers} onClose={() => open.answer(false)}>
+      <Text color="muted" style={{ marginBottom: SPACE.sm }}>
+        {open.message}
+      </Text>
     </Dialog>
   );
 }

@@ -57,7 +57,11 @@ export function Dialog({ title, onClose, search, footer, page, children }: Props
         >
           <TextScaleLimit value={MAX_TEXT_SCALE.content}>
             <Row>
-              <Text variant="heading" style={layout.fill}>
+              <Text
+                variant="heading"
+                style={layout.fill}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
+              >
                 {title}
               </Text>
               <CloseButton onPress={onClose} />

@@ -5,8 +5,8 @@ import { type IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import type { Action } from "./Notice";
 import { layout } from "./Row";
-import { Text } from "./Text";
-import { SPACE, usePalette } from "./theme";
+import { MAX_TEXT_SCALE, Text } from "./Text";
+import { SPACE, useIsNarrow, usePalette } from "./theme";
 
 interface Props {
   icon: IconName;
@@ -19,10 +19,16 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action, children }: Props) {
+  // The picture and the margins would push what to do next off a small screen.
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.center}>
-      <IconBadge icon={icon} size="large" />
-      <Text variant="heading" style={layout.centerText}>
+    <View style={[styles.center, isNarrow && styles.tight]}>
+      {!isNarrow && <IconBadge icon={icon} size="large" />}
+      <Text
+        variant="heading"
+        style={layout.centerText}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
+      >
         {title}
       </Text>
       {message !== undefined && (
@@ -40,7 +46,7 @@ export function Loading({ label }: { label: string }) {
   return (
     <View style={styles.center}>
       <ActivityIndicator accessibilityLabel={label} color={usePalette().accent} />
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" style={layout.centerText}>
         {label}
       </Text>
     </View>
@@ -55,5 +61,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.xl,
   },
+  tight: { paddingHorizontal: 0, paddingVertical: SPACE.sm },
   action: { minWidth: 168 },
 });

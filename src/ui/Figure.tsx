@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { layout } from "./Row";
 import { Text } from "./Text";
-import { useIsNarrow } from "./theme";
+import { SPACE, useIsNarrow } from "./theme";
 
 interface Props {
   label: string;
@@ -33,7 +33,7 @@ export function Figure({ label, figure, unit = "", note, isLarge }: Props) {
         </Text>
       </View>
       {note !== undefined && (
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" style={{ paddingRight: SPACE.sm }}>
           {note}
         </Text>
       )}

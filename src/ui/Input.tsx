@@ -1,5 +1,6 @@
+import { use } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { MAX_TEXT_SCALE, TYPE } from "./Text";
+import { TextScaleLimit, TYPE } from "./Text";
 import { TOUCH, usePalette, useThemeName } from "./theme";
 
 /** A bare text input in the theme's type and colors, with a keyboard to match. */
@@ -8,7 +9,7 @@ export function Input({ style, ...props }: TextInputProps) {
   return (
     <TextInput
       keyboardAppearance={useThemeName() === "day" ? "light" : "dark"}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE.content}
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       placeholderTextColor={muted}
       style={[styles.input, { color: text }, style]}
       {...props}

@@ -6,7 +6,7 @@ import { IsInList } from "./List";
 import type { ColorRole } from "./palettes";
 import { layout } from "./Row";
 import { Text } from "./Text";
-import { SPACE, themedStyles, TOUCH } from "./theme";
+import { SPACE, themedStyles, TOUCH, useIsCramped } from "./theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends Pick<TouchableProps, "role" | "aria-checked" | "aria-label"> {
@@ -31,11 +31,12 @@ export function ListRow({
   ...access
 }: Props) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const look = [styles.row, use(IsInList) && styles.ruled];
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={color ?? "accent"} />}
+      {icon && !isCramped && <Icon name={icon} color={color ?? "accent"} />}
       <View style={layout.fill}>
         <Text color={color}>{title}</Text>
         {detail !== undefined && (

@@ -4,7 +4,7 @@ import { Icon, type IconName } from "./Icon";
 import type { ColorRole } from "./palettes";
 import { layout } from "./Row";
 import { Text } from "./Text";
-import { RADIUS, SPACE, TOUCH, usePalette } from "./theme";
+import { RADIUS, SPACE, TOUCH, useIsCramped, usePalette } from "./theme";
 import { Touchable } from "./Touchable";
 
 const TONES = {
@@ -29,12 +29,13 @@ interface Props {
 
 export function Notice({ tone, lead, action, children }: Props) {
   const { ink, fill, icon } = TONES[tone];
+  const isCramped = useIsCramped();
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: usePalette()[fill] }]}
     >
-      <Icon name={icon} color={ink} size={22} />
+      {!isCramped && <Icon name={icon} color={ink} size={22} />}
       <View style={layout.fill}>
         <Text variant="small" color={ink}>
           {lead !== undefined && <Text variant="smallStrong" color={ink}>{`${lead} `}</Text>}

@@ -6,7 +6,7 @@ import { CloseButton } from "./Button";
 import { Messages } from "./Messages";
 import { layout, Row } from "./Row";
 import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "./Text";
-import { MAX_CONTENT_WIDTH, SPACE, themedStyles, TOUCH, useIsNarrow } from "./theme";
+import { MAX_CONTENT_WIDTH, SPACE, themedStyles, TOUCH, useIsCramped, useIsNarrow } from "./theme";
 
 /** How far below the status bar iOS starts a full-height sheet. */
 const IOS_SHEET_GAP = 10;
@@ -42,7 +42,8 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasSmallTitle = useIsNarrow() && kind === "sheet";
+  const [isNarrow, isCramped] = [useIsNarrow(), useIsCramped()];
+  const hasSmallTitle = kind === "sheet" ? isNarrow : isCramped;
   const isIosSheet = kind === "sheet" && Platform.OS === "ios";
   const clearance = {
     paddingTop: isIosSheet ? 0 : insets.top,

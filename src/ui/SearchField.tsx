@@ -3,6 +3,7 @@ import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Input } from "./Input";
 import { Row } from "./Row";
+import { MAX_TEXT_SCALE } from "./Text";
 import { RADIUS, SPACE, themedStyles } from "./theme";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -28,6 +29,7 @@ export function SearchField({ label, value, onChange, ...props }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.button}
         style={styles.input}
         {...props}
       />

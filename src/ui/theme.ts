@@ -42,6 +42,12 @@ export function useIsNarrow(): boolean {
   return width / fontScale < 360;
 }
 
+/** True where large text leaves a line so few words that icons beside them have to go. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 240;
+}
+
 /** True on the shortest phones, and wherever large text leaves as little room. */
 export function useIsShort(): boolean {
   const { height, fontScale } = useWindowDimensions();

@@ -122,6 +122,12 @@ export function describeNextChance(clock: ReturnClock, units: Units): string | n
   ]).join(" · ");
 }
 
+/** The next chance at the bar, for beside the run of a boat that leaves now, unless it is that run's. */
+export function describeLaterChance(clock: ReturnClock, units: Units): string | null {
+  const isSame = clock.nextChance?.time === clock.leaveNow.crossing.time;
+  return isSame ? null : describeNextChance(clock, units);
+}
+
 /** The warning for a boat that is heading in, and would meet an ebb to avoid. */
 export function describeEbbAhead({ inputs, ebbAhead }: ReturnClock): string | null {
   const bar = barWord(inputs.harbor.port);
@@ -143,7 +149,7 @@ export function describeAlerts(clock: ReturnClock, units: Units): string[] {
       `At the ${Math.round(inputs.voyage.closingKt)} kt you are making: ${describeCrossing(inputs, slowCrossing)}`,
     phase === "open" && !slowCrossing && describeEbbAhead(clock),
     phase === "open" && pointOfReturn.spareNm < NEAR_RETURN_NM && describePointOfReturn(clock),
-    (phase !== "open" || ebbAhead) && describeNextChance(clock, units),
+    (phase !== "open" || ebbAhead) && describeLaterChance(clock, units),
   ]);
 }
 

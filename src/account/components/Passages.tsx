@@ -3,7 +3,7 @@ import { type IconName } from "@/ui/Icon";
 import { IconBadge } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { SPACE } from "@/ui/theme";
+import { SPACE, useIsCramped } from "@/ui/theme";
 import { StyleSheet, View } from "react-native";
 
 interface Props {
@@ -12,11 +12,12 @@ interface Props {
 
 /** A card of short paragraphs, each with an icon and a title. */
 export function Passages({ passages }: Props) {
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.card}>
       {passages.map(({ icon, title, text }) => (
         <Row key={title} gap="md" style={styles.passage}>
-          <IconBadge icon={icon} />
+          {!isCramped && <IconBadge icon={icon} />}
           <View style={layout.fill}>
             <Text variant="bodyStrong" role="heading">
               {title}

@@ -3,7 +3,7 @@ import type { StoreOffer } from "@/services/storeBilling";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, useIsCramped, usePalette } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { type BillingPeriod, PLANS, yearlySavingPercent } from "@core/account/plans";
 import { ActivityIndicator } from "react-native";
@@ -18,6 +18,7 @@ interface Props {
 export function PlanChoice({ offers, isLoading, value, onChange }: Props) {
   const styles = useStyles();
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const saving = yearlySavingPercent(offers);
   return (
     <Row wrap role="radiogroup" aria-label="Plan" style={styles.plans}>
@@ -29,7 +30,7 @@ export function PlanChoice({ offers, isLoading, value, onChange }: Props) {
             key={plan}
             role="radio"
             aria-checked={isChosen}
-            style={[styles.plan, isChosen && styles.chosen]}
+            style={[styles.plan, isCramped && styles.ownLine, isChosen && styles.chosen]}
             onPress={() => onChange(plan)}
           >
             <Row spread>
@@ -72,6 +73,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.surface,
   },
+  ownLine: { flexBasis: "100%" },
   chosen: { borderColor: palette.accent },
   wait: { height: 28, alignSelf: "flex-start" },
 }));

@@ -42,7 +42,9 @@ function PreviewCard(preview: Preview) {
     <View accessible role="listitem" style={styles.card}>
       <PreviewPicture {...preview} />
       <View style={styles.words}>
-        <Text variant="smallStrong">{preview.name}</Text>
+        <Text variant="smallStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE.title}>
+          {preview.name}
+        </Text>
         <Text variant="small" color="muted">
           {preview.text}
         </Text>

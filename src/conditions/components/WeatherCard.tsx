@@ -2,6 +2,7 @@ import { waveFigure, windFigure } from "@/conditions/figures";
 import type { Loaded } from "@/conditions/hooks/useConditions";
 import { useCursor } from "@/conditions/hooks/useCursor";
 import type { Day } from "@/conditions/place";
+import { useDownloadAdvice } from "@/ocean/useDownloadAdvice";
 import { useUnits } from "@/preferences";
 import { useBoat } from "@/preferences/boat";
 import { useNow } from "@/services/useNow";
@@ -33,13 +34,14 @@ interface Props<Forecast> {
 }
 
 export function WeatherCard({ forecast, ...props }: Props<Loaded<PointForecast>>) {
+  const cause = useDownloadAdvice() ?? "There is no hourly forecast for this place.";
   if (forecast) return <WeatherDay {...props} forecast={forecast} />;
   return (
     <Card title={TITLE}>
       {forecast === undefined ? (
         <Loading label="Loading the forecast" />
       ) : (
-        <Unavailable advice="There is no hourly forecast for this place. Check the official one." />
+        <Unavailable advice={`${cause} Check the official forecast.`} />
       )}
     </Card>
   );

@@ -8,7 +8,7 @@ import { Card, Divider } from "@/ui/Card";
 import { Figure } from "@/ui/Figure";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text, TextScaleLimit } from "@/ui/Text";
 import { SPACE, useIsNarrow } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatPosition, measureBearing } from "@core/format/navigation";
@@ -16,32 +16,40 @@ import { measure, MISSING } from "@core/format/units";
 import type { LatLon } from "@core/geo";
 import { formatAge } from "@core/time";
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { TargetButton } from "./TargetButton";
+
+/** On a narrower screen the three figures already fill their row. */
+const LEAST_WIDTH_TO_ENLARGE = 360;
 
 /** The helm's upper card: speed, course and temperature, over the target and the position. */
 export function Instruments() {
   const fix = useRecentFix();
   const target = useTarget();
   const [units, compass, now, isNarrow] = [useUnits(), useCompass(), useNow(), useIsNarrow()];
+  const { width } = useWindowDimensions();
   const sst = useSeaTemperature(fix);
   const passTime = sst?.value === null ? null : sst?.sourceTime;
   const course = fix && courseOf(fix);
   return (
     <Card floating role="region" aria-label="Instruments" style={styles.card}>
-      <Row gap="xs">
-        <Figure isLarge label="Speed" {...measure("currentKt", fix?.speedKt, units)} />
-        <Figure
-          isLarge
-          label="Course"
-          {...(fix && course !== null ? measureBearing(course, fix, compass) : { figure: MISSING })}
-        />
-        <Figure
-          isLarge
-          label={passTime ? `Temp, ${formatAge(now - passTime)} old` : "Temp"}
-          {...measure("temperatureC", sst?.value, units)}
-        />
-      </Row>
+      <TextScaleLimit value={width < LEAST_WIDTH_TO_ENLARGE ? 1 : MAX_TEXT_SCALE.floating}>
+        <Row gap="xs">
+          <Figure isLarge label="Speed" {...measure("currentKt", fix?.speedKt, units)} />
+          <Figure
+            isLarge
+            label="Course"
+            {...(fix && course !== null
+              ? measureBearing(course, fix, compass)
+              : { figure: MISSING })}
+          />
+          <Figure
+            isLarge
+            label={passTime ? `Temp, ${formatAge(now - passTime)} old` : "Temp"}
+            {...measure("temperatureC", sst?.value, units)}
+          />
+        </Row>
+      </TextScaleLimit>
       <Divider />
       <Row gap="lg">
         <TargetButton target={target} fix={fix} />

@@ -1,7 +1,7 @@
 import { useLogEntries } from "@/logbook/hooks/useLogEntries";
 import { OnceLoaded } from "@/sync/components/OnceLoaded";
 import { EmptyState } from "@/ui/EmptyState";
-import { Screen } from "@/ui/Screen";
+import { closeSheet, Screen } from "@/ui/Screen";
 import { type Bounds, boundsContain, type LatLon } from "@core/geo";
 import { atSpot, isSpotEntry } from "@core/logbook";
 import { hasPosition } from "@core/records";
@@ -16,7 +16,11 @@ export function LoggedHere({ place }: { place: Bounds | LatLon }) {
   );
   const empty = (
     <OnceLoaded>
-      <EmptyState icon="fish" title="Nothing is logged here" />
+      <EmptyState
+        icon="fish"
+        title="Nothing is logged here"
+        action={{ label: "Go back", onPress: closeSheet }}
+      />
     </OnceLoaded>
   );
   return (

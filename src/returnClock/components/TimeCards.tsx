@@ -11,7 +11,7 @@ import { stateEbbRule } from "@core/trips/planner/limitWording";
 import {
   describeCrossing,
   describeEbbAtTurn,
-  describeNextChance,
+  describeLaterChance,
   describePointOfReturn,
   describeRunIn,
   findDaylightChance,
@@ -32,7 +32,7 @@ export function LeaveNowCard({ clock }: { clock: ReturnClock }) {
   // Fuel has its own figure, so the words repeat it only when it runs short.
   const fuel = leaveNow.fuel?.reach === "enough" ? null : leaveNow.fuel;
   const chances = compact([
-    describeNextChance(clock, units),
+    describeLaterChance(clock, units),
     byDay && `By daylight: ${describeCrossing(inputs, byDay)}`,
   ]);
   return (

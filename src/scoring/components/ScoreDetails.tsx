@@ -5,9 +5,10 @@ import { useNow } from "@/services/useNow";
 import { Notice } from "@/ui/Notice";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { useIsCramped } from "@/ui/theme";
 import { SCARCITY_NOTES, type Species } from "@core/species";
 import { formatAgo, formatDayAndClock } from "@core/time";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { FactorBars } from "./FactorBars";
 import { MyWaterLabel } from "./MyWaterLabel";
 import { ScoreRing } from "./ScoreRing";
@@ -22,6 +23,7 @@ interface Props {
 export function ScoreDetails({ species, outlook, time, zone }: Props) {
   const isEstimate = useSurfaceField() === "sstAnalysis" && species.habitat === "surface";
   const now = useNow();
+  const isCramped = useIsCramped();
   const score = scoreAt(outlook, time);
   if (!score) {
     return (
@@ -43,9 +45,9 @@ export function ScoreDetails({ species, outlook, time, zone }: Props) {
 
   return (
     <>
-      <Row gap="md">
+      <Row gap="md" style={isCramped && styles.stacked}>
         <ScoreRing summary={score} />
-        <View style={layout.fill}>
+        <View style={!isCramped && layout.fill}>
           <Text variant="heading">{headlineOf(score, species)}</Text>
           {species.isMyWater && <MyWaterLabel />}
           {score.lowScore !== score.score && (
@@ -67,3 +69,5 @@ export function ScoreDetails({ species, outlook, time, zone }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: "column", alignItems: "stretch" } });

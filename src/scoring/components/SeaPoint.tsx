@@ -3,6 +3,7 @@ import { useLegalAreas } from "@/chart/legalAreas";
 import { PointMatch } from "@/layers/waterMatch/components/PointMatch";
 import { useServedRegionIds } from "@/ocean";
 import { useMapTime } from "@/ocean/timeline";
+import { useDownloadAdvice } from "@/ocean/useDownloadAdvice";
 import { openMyWater } from "@/preferences/myWater";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useOutlook, usePointSamples } from "@/scoring/hooks/usePointData";
@@ -24,7 +25,9 @@ import { ScoreDetails } from "./ScoreDetails";
 export function SeaPoint({ point }: { point: LatLon }) {
   const time = useMapTime();
   const isPro = useIsPro();
-  const { outlook, error, retry } = useOutlook(point);
+  const { outlook, isAsking, error, retry } = useOutlook(point);
+  const advice = useDownloadAdvice();
+  const whyPartial = isAsking ? "The whole FishScore is on its way." : advice;
   const samples = usePointSamples(point, time);
   const legal = useLegalAreas();
   const species = useTargetSpecies(point);
@@ -49,6 +52,9 @@ export function SeaPoint({ point }: { point: LatLon }) {
         >
           {explainError(error)}
         </Notice>
+      )}
+      {isScored && outlook?.isPartial && !error && whyPartial && (
+        <Notice tone="info">{whyPartial}</Notice>
       )}
       {!isScored ? (
         <OutOfRange place={point} />

@@ -45,7 +45,7 @@ export function useOutlook(point: LatLon) {
     staleTime: Infinity,
     placeholderData,
   });
-  const { data, error, refetch } = useQuery<PointOutlook>({
+  const { data, error, isFetching, refetch } = useQuery<PointOutlook>({
     queryKey: ["outlook", spotKey, query.time, "server", serverRevision],
     queryFn: async () => ({ ...(await callApi(getScores, query)), isPartial: false }),
     enabled: asksServer,
@@ -65,6 +65,8 @@ export function useOutlook(point: LatLon) {
   const outlook = answer ?? (isHeldBack ? undefined : phone.data);
   return {
     outlook,
+    /** Whether the server's whole score is on its way. */
+    isAsking: isFetching,
     error: outlook && !outlook.isPartial ? null : (error ?? phone.error),
     retry() {
       skipBackoff(getScores);

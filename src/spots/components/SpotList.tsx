@@ -1,3 +1,4 @@
+import { useDownloadAdvice } from "@/ocean/useDownloadAdvice";
 import { useUnits } from "@/preferences";
 import { MyWaterLabel } from "@/scoring/components/MyWaterLabel";
 import { selectPoint } from "@/scoring/selectedPoint";
@@ -47,6 +48,7 @@ export function SpotList({
   noteOn,
 }: Props) {
   const spots = data?.spots;
+  const advice = useDownloadAdvice();
   useEffect(() => spots && markSpots(spots), [spots]);
 
   if (error) {
@@ -62,7 +64,7 @@ export function SpotList({
     const { lead, text } = whenEmpty[data.cause];
     return (
       <Notice tone="info" lead={lead}>
-        {text}
+        {(data.cause === "no data" && advice) || text}
       </Notice>
     );
   }

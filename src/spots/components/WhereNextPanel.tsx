@@ -12,7 +12,8 @@ import { OutOfRange } from "@/scoring/components/OutOfRange";
 import { useNow } from "@/services/useNow";
 import { useSpotSearch } from "@/spots/hooks/useSpotSearch";
 import { showAbovePanel, WHERE_NEXT_PANEL } from "@/spots/panels";
-import { useIsAtHelm } from "@/steering";
+import { goTo, HARBOR_ENTRANCE, useIsAtHelm } from "@/steering";
+import { Button } from "@/ui/Button";
 import { Chips } from "@/ui/Chips";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
@@ -44,7 +45,7 @@ const BASES = [
 const WHEN_EMPTY: EmptyWording = {
   "no data": {
     lead: "Too little data to rank this water.",
-    text: "Cloud may hide it, or the area was not saved. The cloud-free estimate in Layers may help.",
+    text: "Cloud may hide it. The cloud-free estimate in Layers may help.",
   },
   "no water": {
     lead: `Nothing within ${WHERE_NEXT_RANGE_NM} nm is worth the run.`,
@@ -114,7 +115,7 @@ interface PlacesProps {
 /** The places hold still under the thumb as the boat moves, while their ranges and times follow it. */
 function Places({ ranking, boat, catches, clock, turnFrom }: PlacesProps) {
   const compass = useCompass();
-  const { country, timeZone } = clock.inputs.harbor.port;
+  const { name, entrance, country, timeZone } = clock.inputs.harbor.port;
   const aboard = catches.flatMap(({ speciesId, outcome }) =>
     speciesId && outcome !== "released" ? speciesId : [],
   );
@@ -145,6 +146,13 @@ function Places({ ranking, boat, catches, clock, turnFrom }: PlacesProps) {
         wayTo={(spot) => formatRangeAndBearing(boat, spot, compass)}
         noteOn={(spot) => describeMove(turnFrom(spot), clock.turn.time, timeZone)}
       />
+      {data?.cause === "off limits" && (
+        <Button
+          kind="soft"
+          label={`Head in to ${name}`}
+          onPress={() => goTo({ ...entrance, name: HARBOR_ENTRANCE })}
+        />
+      )}
       {data && !data.cause && (
         <Text variant="small" color="muted">
           {`${compareWithHere(data, ranking)} ${NOT_FOR_NAVIGATION}.`}

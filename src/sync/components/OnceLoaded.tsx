@@ -1,11 +1,27 @@
-import { syncNow, useLoadState } from "@/sync";
+import { syncNow, useAwaitsFirstSync, useLoadState } from "@/sync";
 import { EmptyState, Loading } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
 import type { ReactNode } from "react";
 
-/** Shows its children once the records have loaded, so that an empty state never shows too early. */
+/**
+ * Shows an empty state once the records have loaded, so that it never shows too early. On a phone
+ * that has yet to sync, it adds that the account may not be empty.
+ */
 export function OnceLoaded({ children }: { children: ReactNode }) {
   const state = useLoadState();
-  if (state === "loaded") return children;
+  const awaitsFirstSync = useAwaitsFirstSync();
+  if (state === "loaded") {
+    return (
+      <>
+        {awaitsFirstSync && (
+          <Notice tone="info" lead="This phone has not synced yet.">
+            Anything that your account holds will appear when it has.
+          </Notice>
+        )}
+        {children}
+      </>
+    );
+  }
   if (state === "loading") return <Loading label="Opening your records" />;
   return (
     <EmptyState

@@ -1,6 +1,6 @@
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import type { SyncMarks } from "@core/sync";
 
 const LOOKS = {
@@ -21,7 +21,7 @@ export function SyncBadge({ record: { syncState, rejection }, quiet }: Props) {
     <Row accessible role="img" aria-label={label} gap="xs">
       <Icon name={icon} color={color} size={18} />
       {!(quiet && syncState === "synced") && (
-        <Text variant="small" color={color}>
+        <Text variant="small" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE.floating}>
           {label}
         </Text>
       )}

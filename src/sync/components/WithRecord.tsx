@@ -1,6 +1,6 @@
 import { type ListedKind, type Stored, useRecord } from "@/sync";
 import { EmptyState } from "@/ui/EmptyState";
-import { Screen } from "@/ui/Screen";
+import { closeSheet, Screen } from "@/ui/Screen";
 import { useLocalSearchParams } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { OnceLoaded } from "./OnceLoaded";
@@ -24,6 +24,7 @@ export function WithRecord<Kind extends ListedKind>({ kind, title, children }: P
           icon="map-search-outline"
           title="Nothing here"
           message="This has been deleted, or it belongs to another account."
+          action={{ label: "Go back", onPress: closeSheet }}
         />
       </OnceLoaded>
     </Screen>

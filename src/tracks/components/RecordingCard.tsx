@@ -4,7 +4,6 @@ import { stopTrack } from "@/tracks/controls";
 import { recordingState } from "@/tracks/recording";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { formatRange } from "@core/format/navigation";
@@ -25,7 +24,8 @@ export function RecordingCard() {
   return (
     <Card>
       <ListRow
-        leading={<Icon name="record-circle" color="danger" />}
+        icon="record-circle"
+        color="danger"
         title="Recording"
         detail={points.length > 0 ? progress : "Waiting for GPS"}
         trailing={

@@ -6,7 +6,7 @@ import { SIGN_IN_TO_PLAN } from "@/trips/chatActions";
 import { forgetIfStale } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { Button } from "@/ui/Button";
-import { useIsNarrow } from "@/ui/theme";
+import { SPACE, useIsNarrow } from "@/ui/theme";
 import type { LatLon } from "@core/geo";
 import { localDay } from "@core/time";
 import { earliestDeparture } from "@core/trips/planner";
@@ -32,6 +32,7 @@ export function PlanTripHereButton({ point: { lat, lon } }: { point: LatLon }) {
   const { usual, plan } = usePlanner();
   const port = useHomePort();
   const mapTime = useMapTime();
+  const isNarrow = useIsNarrow();
 
   function planHere() {
     const now = currentTime();
@@ -42,5 +43,12 @@ export function PlanTripHereButton({ point: { lat, lon } }: { point: LatLon }) {
     router.navigate("/plan");
   }
 
-  return <Button label="Plan trip here" onPress={() => withAccount(SIGN_IN_TO_PLAN, planHere)} />;
+  return (
+    <Button
+      label={isNarrow ? "Plan trip" : "Plan trip here"}
+      aria-label="Plan trip here"
+      style={{ paddingHorizontal: SPACE.xs }}
+      onPress={() => withAccount(SIGN_IN_TO_PLAN, planHere)}
+    />
+  );
 }

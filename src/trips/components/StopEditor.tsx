@@ -14,7 +14,7 @@ import { Button, IconButton } from "@/ui/Button";
 import { Divider } from "@/ui/Card";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { SPACE, TOUCH } from "@/ui/theme";
+import { SPACE, TOUCH, useIsCramped } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatMeasure, MISSING } from "@core/format/units";
 import type { Trip } from "@core/records";
@@ -57,6 +57,7 @@ export function StopEditRows({ trip, only }: { trip: Trip; only?: number }) {
 
 function EditRow({ trip, index }: { trip: Trip; index: number }) {
   const [isMoving, setIsMoving] = useState(false);
+  const isCramped = useIsCramped();
   const { behind } = useProgress(trip);
   const { stops } = trip;
   const { label, score, doubt, isMyWater } = stops[index];
@@ -74,11 +75,11 @@ function EditRow({ trip, index }: { trip: Trip; index: number }) {
   return (
     <View role="listitem">
       <Divider />
-      <Row style={styles.row}>
+      <Row wrap style={styles.row}>
         <Touchable
           aria-label={`Change the place of ${name}, ${label}`}
           disabled={!isAhead(index)}
-          style={styles.place}
+          style={[styles.place, isCramped ? styles.ownLine : layout.fill]}
           onPress={() => setIsMoving(true)}
         >
           <StopBadge number={index + 1} />
@@ -144,9 +145,9 @@ export function UndoButton({ trip }: { trip: Trip }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: SPACE.xs },
+  row: { gap: 0, justifyContent: "flex-end", paddingVertical: SPACE.xs },
+  ownLine: { width: "100%" },
   place: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,

@@ -2,7 +2,7 @@ import { DirectionArrow } from "@/conditions/components/DirectionArrow";
 import { useUnits } from "@/preferences";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, TOUCH, useIsNarrow } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, TOUCH, useIsCramped, useIsNarrow } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatMeasure, measure, type Quantity } from "@core/format/units";
 import type { Handling } from "@core/records/boat";
@@ -33,6 +33,7 @@ export function WeekRow({ day, name, handling, alerts, isChosen, onPress }: Prop
   const units = useUnits();
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const column = (id: keyof typeof WIDTHS) => ({ minWidth: WIDTHS[id] * Math.min(fontScale, 2) });
   const isWindy = (windiest?.windSpeed ?? 0) > handling.windLimitKt;
   const isHigh = (roughest?.waveHeight ?? 0) > handling.seaLimitM;
@@ -50,7 +51,7 @@ export function WeekRow({ day, name, handling, alerts, isChosen, onPress }: Prop
       onPress={onPress}
     >
       <Row wrap gap="xs">
-        <Text variant="smallStrong" style={column("name")}>
+        <Text variant="smallStrong" style={isCramped ? styles.ownLine : column("name")}>
           {name}
         </Text>
         {verdict !== "over" && (
@@ -66,7 +67,7 @@ export function WeekRow({ day, name, handling, alerts, isChosen, onPress }: Prop
               </Svg>
               <Reading quantity="speedKt" value={windiest?.windSpeed} isPastLimit={isWindy} />
             </Row>
-            <Text variant="small" color="muted" style={column("seas")}>
+            <Text variant="small" color="muted" style={!isCramped && column("seas")}>
               <Reading quantity="waveM" value={roughest?.waveHeight} isPastLimit={isHigh} />
               {roughest?.wavePeriod
                 ? ` ${formatMeasure("periodS", roughest.wavePeriod, units)}`
