@@ -17,6 +17,7 @@ const FOLDS_ABOVE = {
   legend: 34_000,
   topRow: 44_500,
   corrections: 48_000,
+  slider: 52_000,
   helmExtras: 14_000,
   helmChips: 20_500,
   helmCard: 42_000,

@@ -20,15 +20,22 @@ export interface Status {
   tone: keyof typeof STATUS_TONES;
   /** Whether the banner always shows: it never folds, and stays while a panel is open. */
   isPinned?: boolean;
+  /** Whether it keeps all its lines, however many other banners there are. */
+  isWhole?: boolean;
 }
 
 /** How many banners that can fold are open at most, and how many with the pinned ones counted. */
 const MOST_OPEN = { onShort: 1, onTall: 2, inAll: 3 };
+/** With more pinned banners than this, apart from whole ones, each shows only its first line. */
+const MOST_IN_FULL = 2;
 
-// Every banner over the chart, from all features, and which one is open when they are folded.
-const statusState = proxy<{ shown: Record<string, Status>; unfolded: string | null }>({
-  shown: {},
-  unfolded: null,
+const statusState = proxy({
+  /** Every banner over the chart, from all features. */
+  shown: {} as Record<string, Status>,
+  /** The one that is open when they are folded to icons. */
+  unfolded: null as string | null,
+  /** The one that the user asked to read in full when they are cut to a line. */
+  inFull: null as string | null,
 });
 
 export function toggleStatus(name: string): void {
@@ -47,6 +54,17 @@ export function useStatuses() {
   return { all, foldable, unfolded, isCrowded: foldable.length > room };
 }
 
+/** Whether banners are cut to a line each, whether this one is spared, and the action that changes that. */
+export function useShortening({ name, isWhole }: Status) {
+  const { shown, inFull } = useStore(statusState);
+  const pinned = Object.values(shown).filter((status) => status.isPinned && !status.isWhole);
+  return {
+    isShortening: !isWhole && pinned.length > MOST_IN_FULL,
+    isInFull: inFull === name,
+    toggle: () => void (statusState.inFull = inFull === name ? null : name),
+  };
+}
+
 /** A pinned banner takes the room of the open one, unless that is a warning too. */
 function makeRoom(): void {
   const open = statusState.shown[statusState.unfolded ?? ""];
@@ -54,14 +72,17 @@ function makeRoom(): void {
 }
 
 /** Registers a banner, and returns whether it is open. It opens when it appears or changes tone. */
-export function useIsStatusOpen({ name, icon, tone, isPinned }: Status): boolean {
+export function useIsStatusOpen({ name, icon, tone, isPinned, isWhole }: Status): boolean {
   const { unfolded, isCrowded } = useStatuses();
   const isUnderPanel = useOpenPanel() !== null;
   useEffect(() => {
-    statusState.shown[name] = { name, icon, tone, isPinned };
+    statusState.shown[name] = { name, icon, tone, isPinned, isWhole };
     if (isPinned) makeRoom();
     else statusState.unfolded = name;
-    return () => void delete statusState.shown[name];
-  }, [name, icon, tone, isPinned]);
+    return () => {
+      delete statusState.shown[name];
+      if (statusState.inFull === name) statusState.inFull = null;
+    };
+  }, [name, icon, tone, isPinned, isWhole]);
   return isPinned || (!isUnderPanel && (!isCrowded || unfolded === name));
 }

@@ -6,7 +6,8 @@ import { callApi, explainError } from "@/services/api";
 import { OfflineError } from "@/services/connection";
 import { preferencesState } from "@/services/storedStates";
 import { readStore } from "@/services/useStore";
-import { adoptRecord, loadRecords, readRecords } from "@/sync";
+import { adoptRecord, loadRecords, readRecord, readRecords } from "@/sync";
+import { confirm } from "@/ui/Confirm";
 import {
   type Answer,
   askAboutTrip,
@@ -28,8 +29,15 @@ import {
 } from "@core/trips/planner";
 import { conversation, discardProposal, type ShownTurn, updateConversation } from "./conversation";
 import { acceptProposal, declineProposal } from "./proposalAnswers";
+import { withUnsentEdit } from "./unsentEdits";
 
 export const SIGN_IN_TO_PLAN = "Sign in to plan a trip.";
+
+const REPLACE_STOPS = {
+  title: "Replace your stops?",
+  message: "A new plan picks its own stops, so your changes to these will be lost.",
+  confirmLabel: "Plan again",
+};
 
 /** Sends a typed message to the model. A plain yes or no answers the open proposal, offline too. */
 export function sendMessage(message: string, request: TripRequest, surface: SurfaceField): void {
@@ -61,6 +69,17 @@ export function sendRequest(request: TripRequest, surface: SurfaceField): void {
   askPlanner({ said: describeRequest(request), isTyped: false, request, surface }, (planning) =>
     callApi(proposeTrip, planning),
   );
+}
+
+/** `sendRequest` from within the chat, which asks before it replaces edited stops. */
+export async function sendRequestAgain(request: TripRequest, surface: SurfaceField): Promise<void> {
+  if (!isProposalEdited() || (await confirm(REPLACE_STOPS))) sendRequest(request, surface);
+}
+
+/** Whether a proposal is open, with stops that the user has changed. */
+export function isProposalEdited(): boolean {
+  const open = readRecord("trips", conversation.proposal?.trip.id);
+  return open !== null && withUnsentEdit(open).stopsChangedAt !== undefined;
 }
 
 /** Asks a question that was offered for a tap, which needs no model. The request stays as it is. */

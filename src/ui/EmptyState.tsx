@@ -5,7 +5,7 @@ import { type IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import type { Action } from "./Notice";
 import { layout } from "./Row";
-import { MAX_TEXT_SCALE, Text } from "./Text";
+import { Text } from "./Text";
 import { SPACE, useIsNarrow, usePalette } from "./theme";
 
 interface Props {
@@ -24,11 +24,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
   return (
     <View style={[styles.center, isNarrow && styles.tight]}>
       {!isNarrow && <IconBadge icon={icon} size="large" />}
-      <Text
-        variant="heading"
-        style={layout.centerText}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE.title}
-      >
+      <Text variant="heading" style={layout.centerText}>
         {title}
       </Text>
       {message !== undefined && (

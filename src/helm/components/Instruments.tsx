@@ -19,7 +19,7 @@ import { router } from "expo-router";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { TargetButton } from "./TargetButton";
 
-/** On a narrower screen the three figures already fill their row. */
+/** On a narrower screen the figures already fill their rows. */
 const LEAST_WIDTH_TO_ENLARGE = 360;
 
 /** The helm's upper card: speed, course and temperature, over the target and the position. */
@@ -32,8 +32,8 @@ export function Instruments() {
   const passTime = sst?.value === null ? null : sst?.sourceTime;
   const course = fix && courseOf(fix);
   return (
-    <Card floating role="region" aria-label="Instruments" style={styles.card}>
-      <TextScaleLimit value={width < LEAST_WIDTH_TO_ENLARGE ? 1 : MAX_TEXT_SCALE.floating}>
+    <TextScaleLimit value={width < LEAST_WIDTH_TO_ENLARGE ? 1 : MAX_TEXT_SCALE.floating}>
+      <Card floating role="region" aria-label="Instruments" style={styles.card}>
         <Row gap="xs">
           <Figure isLarge label="Speed" {...measure("currentKt", fix?.speedKt, units)} />
           <Figure
@@ -49,13 +49,13 @@ export function Instruments() {
             {...measure("temperatureC", sst?.value, units)}
           />
         </Row>
-      </TextScaleLimit>
-      <Divider />
-      <Row gap="lg">
-        <TargetButton target={target} fix={fix} />
-        <PositionButton position={fix} isIcon={isNarrow && target !== null} />
-      </Row>
-    </Card>
+        <Divider />
+        <Row gap="lg">
+          <TargetButton target={target} fix={fix} />
+          <PositionButton position={fix} isIcon={isNarrow && target !== null} />
+        </Row>
+      </Card>
+    </TextScaleLimit>
   );
 }
 

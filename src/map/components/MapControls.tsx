@@ -111,7 +111,7 @@ function useFolding(wantsCorrections: boolean) {
     // The corrections are as large as the legend, so the top row goes when the legend would.
     top: useIsFolded(hasCorrections ? "legend" : "topRow"),
     corrections: !hasCorrections,
-    bottom: hasCorrections,
+    bottom: useIsFolded("slider") || hasCorrections,
   };
   const canFold = folds.moreTools || hasCorrections;
   const isUnfolded = useIsUnfolded();

@@ -4,6 +4,7 @@ import {
   STATUS_TONES,
   toggleStatus,
   useIsStatusOpen,
+  useShortening,
   useStatuses,
 } from "@/map/statuses";
 import { IconButton } from "@/ui/Button";
@@ -25,12 +26,37 @@ interface Props extends Status {
   children?: ReactNode;
 }
 
-/** A banner over the chart. */
+/** A banner over the chart. Among many, it shows its first line until it is tapped. */
 export function MapStatus(props: Props) {
-  return useIsStatusOpen(props) ? <Banner {...props} /> : null;
+  const isOpen = useIsStatusOpen(props);
+  const { isShortening, isInFull, toggle } = useShortening(props);
+  const { name, icon, tone, title, details = [], trailing, press, children } = props;
+  if (!isOpen) return null;
+  const hasButtons = Boolean(trailing || children);
+  const hasMore = title !== undefined && (details.length > 0 || hasButtons);
+  if (!isShortening || !hasMore) return <Banner {...props} />;
+  if (!isInFull) {
+    const more = <Icon name="chevron-down" color={STATUS_TONES[tone].ink} size={20} />;
+    return (
+      <Banner
+        {...{ name, icon, tone, title }}
+        isOneLine
+        trailing={more}
+        press={{ onPress: toggle }}
+      />
+    );
+  }
+
+  function shortenAndPress() {
+    toggle();
+    press?.onPress();
+  }
+  // A button must not hold other buttons.
+  return <Banner {...props} press={hasButtons ? press : { ...press, onPress: shortenAndPress }} />;
 }
 
-function Banner({ name, icon, tone, title, details, trailing, press, children }: Props) {
+function Banner(props: Props & { isOneLine?: boolean }) {
+  const { name, icon, tone, title, details, trailing, press, children, isOneLine } = props;
   const isNarrow = useIsNarrow();
   const palette = usePalette();
   const { ink, fill } = STATUS_TONES[tone];
@@ -41,7 +67,7 @@ function Banner({ name, icon, tone, title, details, trailing, press, children }:
         <Row style={styles.line}>
           {!isNarrow && <Icon name={icon} color={ink} size={20} />}
           <View style={[layout.grow, layout.shrink]}>
-            <Text variant="smallStrong" color={ink}>
+            <Text variant="smallStrong" color={ink} numberOfLines={isOneLine ? 1 : undefined}>
               {title}
             </Text>
             {details?.map((detail) => (

@@ -100,6 +100,7 @@ export function ReturnClockBanner() {
   return (
     <MapStatus
       isPinned
+      isWhole
       name={NAME}
       icon="clock-outline"
       tone={isLate(clock) ? "danger" : "caution"}
@@ -121,6 +122,7 @@ function NoPositionBanner() {
   return (
     <MapStatus
       isPinned
+      isWhole
       name={NAME}
       icon="crosshairs-off"
       tone="caution"

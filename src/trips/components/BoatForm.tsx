@@ -3,6 +3,7 @@ import { saveBoat } from "@/preferences/boat";
 import { readStore } from "@/services/useStore";
 import { useRecordForm } from "@/sync/useRecordForm";
 import { BOAT_FIGURES, boatText, boatTextSchema, symbolOf } from "@/trips/boatForm";
+import { isProposalEdited } from "@/trips/chatActions";
 import { conversation } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { announceRetiming } from "@/trips/news";
@@ -23,7 +24,9 @@ export function BoatForm({ boat }: { boat: Boat | null }) {
     isLong: true,
     async save({ values: entered }) {
       await saveBoat(entered);
-      if (conversation.proposal) plan(readStore(conversation.proposal).request);
+      // Edited stops stay, and are timed again for the boat.
+      if (conversation.proposal && !isProposalEdited())
+        plan(readStore(conversation.proposal).request);
       announceRetiming(boat, entered);
     },
   });

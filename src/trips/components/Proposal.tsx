@@ -5,7 +5,6 @@ import { usePlanner } from "@/trips/hooks/usePlanner";
 import { acceptProposal, declineProposal } from "@/trips/proposalAnswers";
 import { useTimedTrip } from "@/trips/timedTrips";
 import { Button } from "@/ui/Button";
-import { confirm } from "@/ui/Confirm";
 import { ListCard } from "@/ui/List";
 import { ListRow } from "@/ui/ListRow";
 import type { Action } from "@/ui/Notice";
@@ -13,7 +12,7 @@ import { layout, Row } from "@/ui/Row";
 import { formatMeasure } from "@core/format/units";
 import { assumedHandling, type Handling } from "@core/records/boat";
 import { formatDayAndClock } from "@core/time";
-import { closerThan, knownPort, type TripRequest } from "@core/trips/planner";
+import { closerThan, knownPort } from "@core/trips/planner";
 import { router } from "expo-router";
 import type { ViewProps } from "react-native";
 import { DayPlan } from "./DayPlan";
@@ -21,12 +20,6 @@ import { EditNotice } from "./EditNotice";
 import { SmallPrint } from "./SmallPrint";
 import { StopsCard } from "./StopsCard";
 import { TripCard } from "./TripCard";
-
-const REPLACE_STOPS = {
-  title: "Replace your stops?",
-  message: "A new plan picks its own stops, so your changes to these will be lost.",
-  confirmLabel: "Plan again",
-};
 
 interface Props {
   proposal: OpenProposal;
@@ -37,26 +30,22 @@ interface Props {
 export function Proposal({ proposal, onCardLayout }: Props) {
   const { request } = proposal;
   const trip = useTimedTrip(proposal.trip.id) ?? proposal.trip;
-  const { plan } = usePlanner();
+  const { planAgain } = usePlanner();
   const port = knownPort(trip.originPortId);
   const isCharting = useStore(conversation, (state) => state.isCharting);
   // The awaited answer may replace this trip.
   const isWaiting = useStore(conversation, (state) => state.awaiting !== null);
 
-  async function planAfresh(asked: TripRequest) {
-    if (trip.stopsChangedAt === undefined || (await confirm(REPLACE_STOPS))) plan(asked);
-  }
-
   function alternative(): Action | undefined {
     const departure = trip.betterDeparture;
     if (departure !== null) {
       const label = `Leave ${formatDayAndClock(departure, port.timeZone)} instead`;
-      return { label, onPress: () => planAfresh({ ...request, departure }) };
+      return { label, onPress: () => planAgain({ ...request, departure }) };
     }
     if (trip.fishingMs === 0)
       return {
         label: "Look closer in",
-        onPress: () => planAfresh(closerThan(request, trip.destination)),
+        onPress: () => planAgain(closerThan(request, trip.destination)),
       };
   }
 

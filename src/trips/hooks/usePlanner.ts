@@ -2,7 +2,7 @@ import { useSurfaceField } from "@/ocean/layerSettings";
 import { useHomePort } from "@/preferences/ports";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useStore } from "@/services/useStore";
-import { sendMessage, sendRequest } from "@/trips/chatActions";
+import { sendMessage, sendRequest, sendRequestAgain } from "@/trips/chatActions";
 import { conversation } from "@/trips/conversation";
 import { openRequest, type TripRequest } from "@core/trips/planner";
 
@@ -15,6 +15,7 @@ export function usePlanner() {
     usual,
     request,
     say: (message: string) => sendMessage(message, request, surface),
+    planAgain: (asked: TripRequest) => sendRequestAgain(asked, surface),
     plan: (asked: TripRequest) => sendRequest(asked, surface),
   };
 }

@@ -192,6 +192,12 @@ describe("the time to turn", () => {
     expect(clockAt(offshore(34.9), { now: at(25) }).phase).toBe("missed");
   });
 
+  test("does not repeat the crossing of a late boat that can still leave now", () => {
+    const clock = clockAt(offshore(34.9), { now: at(20) });
+    expect(clock.nextChance.time).toBe(clock.leaveNow.crossing.time);
+    expect(describeAlerts(clock, DEFAULT_UNITS)).toEqual([]);
+  });
+
   test("lets be a boat that has turned in time, unless it is falling behind", () => {
     const heading = (kt) => clockAt(offshore(34.9), { now: at(11.75), speedKt: kt, closingKt: kt });
     expect([heading(20).phase, describeAlerts(heading(20), DEFAULT_UNITS)]).toEqual([

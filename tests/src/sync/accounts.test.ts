@@ -1,15 +1,17 @@
+import { saveSettings } from "@/preferences/settings";
 import {
   createRecord,
   loadRecords,
   readRecords,
   syncNow,
+  useAwaitsFirstSync,
   useRecords,
   useUnsyncedCount,
 } from "@/sync";
 import { syncRecords } from "@core/api/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
-import { catchOf } from "@tests/support/memorySync";
+import { catchOf, UID } from "@tests/support/memorySync";
 import { newPhone, signInAs } from "@tests/support/phone";
 import { server } from "@tests/support/phone/network";
 
@@ -46,6 +48,23 @@ test("a reply that arrives after its account was erased writes nothing", async (
   await syncNow();
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(uid))).toEqual([]);
   expect(readRecords("catches")).toEqual([]);
+});
+
+test("an account awaits its first sync until the server has answered, and a guest never does", async () => {
+  newPhone();
+  signInAs(UID);
+  server.hasSignal = false;
+  const { result, unmount } = renderHook(useAwaitsFirstSync);
+  await act(() => saveSettings({}).then(syncNow));
+  expect(result.current).toBe(true);
+
+  server.hasSignal = true;
+  await act(syncNow);
+  await act(() => saveSettings({ depthUnit: "meters" }));
+  expect(result.current).toBe(false);
+  await act(async () => signInAs(null));
+  expect(result.current).toBe(false);
+  unmount();
 });
 
 test("a guest cannot save", async () => {

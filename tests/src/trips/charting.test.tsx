@@ -2,12 +2,19 @@ import { useTripReminders } from "@/trips/reminders";
 import { saveBoat } from "@/preferences/boat";
 import { queryClient } from "@/services/queries";
 import { refreshNow } from "@/services/useNow";
+import { readStore } from "@/services/useStore";
 import { adoptRecord, loadRecords, readRecord } from "@/sync";
 import { sendMessage } from "@/trips/chatActions";
+import { Pickers } from "@/trips/components/Pickers";
+import { Proposal } from "@/trips/components/Proposal";
 import { conversation, updateConversation } from "@/trips/conversation";
+import { removeStop } from "@/trips/editing";
 import { useShownTrip } from "@/trips/shownTrip";
 import { useTripUnderWay } from "@/trips/underWay";
 import { ConfirmHost } from "@/ui/Confirm";
+import { ApiError } from "@core/api/errors";
+import { editTrip } from "@core/api/tripEdits";
+import { proposeTrip } from "@core/api/trips";
 import { tripSchema } from "@core/records";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
 import { openRequest } from "@core/trips/planner";
@@ -15,7 +22,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { NOW, oceanOf } from "@tests/support/ocean";
 import { newPhone } from "@tests/support/phone";
-import { server } from "@tests/support/phone/network";
+import { requestsTo, server } from "@tests/support/phone/network";
 import { BOAT, planOn } from "@tests/support/planning";
 import { LAYERS, TIDES } from "@tests/support/reporting";
 import { randomUUID } from "node:crypto";
@@ -52,7 +59,7 @@ const settleAfter = (action) =>
     await new Promise((resolve) => setTimeout(resolve));
   });
 const type = (message) => settleAfter(() => sendMessage(message, REQUEST, "sst"));
-const tap = (label) => settleAfter(() => fireEvent.press(screen.getByText(label)));
+const tap = (label) => settleAfter(() => void fireEvent.press(screen.getByText(label)));
 const statusOf = ({ id }) => readRecord("trips", id)?.status;
 const reminderTimes = () => [...phone.reminders.values()].map(({ time }) => time);
 const turnTimes = ({ turnForHome: { time } }) => [time - 15 * MINUTE_MS, time];
@@ -62,7 +69,7 @@ function setClock(time) {
   return settleAfter(refreshNow);
 }
 
-async function propose(hoursAhead) {
+async function propose(hoursAhead, changes = {}) {
   const request = { ...REQUEST, departure: NOW + hoursAhead * HOUR_MS };
   const plan = await planOn(ocean, "westport-wa", ["albacore"], {
     now: NOW,
@@ -75,7 +82,7 @@ async function propose(hoursAhead) {
     status: "proposed",
     createdAt: phone.now++,
   };
-  const trip = tripSchema.parse({ ...plan, ...record });
+  const trip = tripSchema.parse({ ...plan, ...record, ...changes });
   await settleAfter(() => adoptRecord("trips", trip));
   updateConversation({ request, proposal: { trip, request } });
   return trip;
@@ -145,6 +152,42 @@ test.each([
   await setClock(NOW + 4 * HOUR_MS);
   await settleAfter(() => saveBoat({ ...BOAT, ...changes }));
   await waitFor(() => expect([underWay.fishingMs, phone.reminders.size]).toEqual([0, count]));
+});
+
+describe.each([
+  ["Find stops", () => <Pickers />],
+  [/^Leave .* instead$/, () => <Proposal proposal={readStore(conversation).proposal} />],
+])("planning again with %s", (button, draw) => {
+  async function open({ isEdited }) {
+    const trip = await propose(1, { betterDeparture: NOW + 24 * HOUR_MS });
+    if (isEdited) await settleAfter(() => removeStop(trip, 0));
+    server.hasSignal = true;
+    server.handlers[editTrip.path] = () => Promise.reject(new ApiError("unavailable", "Later."));
+    screen.rerender(
+      <QueryClientProvider client={queryClient}>
+        {draw()}
+        <ConfirmHost />
+      </QueryClientProvider>,
+    );
+    await tap(button);
+    return trip;
+  }
+
+  test("asks before it replaces edited stops, and Cancel keeps them", async () => {
+    const trip = await open({ isEdited: true });
+    screen.getByText("Replace your stops?");
+    await tap("Cancel");
+    expect([requestsTo(proposeTrip), conversation.proposal.trip.id]).toEqual([[], trip.id]);
+
+    await tap(button);
+    await tap("Plan again");
+    await waitFor(() => expect(statusOf(trip)).toBe("discarded"));
+  });
+
+  test("does not ask about the planner's own stops", async () => {
+    const trip = await open({ isEdited: false });
+    await waitFor(() => expect(statusOf(trip)).toBe("discarded"));
+  });
 });
 
 describe("on Android 14", () => {
