@@ -39,16 +39,16 @@ test("search, the ruler and range rings work with no signal", async ({ phone, pa
   await phone.setSignal("off");
   await phone.open();
   await phone.button("Search").click();
-  await field(phone, "Place, waypoint or position").fill("46 75.0N 125 03W");
+  await field(phone, "Place or position").fill("46 75.0N 125 03W");
   await expect(page.getByRole("dialog")).toContainText(/minutes/i);
-  await field(phone, "Place, waypoint or position").fill("gr");
+  await field(phone, "Place or position").fill("gr");
   await phone.button(/^Grays Canyon/).click();
   await expect(readout(phone)).toContainText(/Grays Canyon.*Temp — No data/);
   await expect(readout(phone)).not.toContainText("Color");
 
   await phone.button("More tools").click();
   await phone.button("Search").click();
-  await field(phone, "Place, waypoint or position").fill("44 30 125 03");
+  await field(phone, "Place or position").fill("44 30 125 03");
   await phone.button(/^44°30.00′N 125°03.00′W/).click();
   await expectInView(phone, [{ lat: 44.5, lon: -125.05 }]);
   await expect(phone.button("Go to 44°30.00′N 125°03.00′W")).toBeVisible();

@@ -64,7 +64,7 @@ function SearchDialog({ onClose }: { onClose(): void }) {
   const field = (
     <SearchField
       autoFocus
-      label="Place, waypoint or position"
+      label="Place or position"
       maxLength={LONGEST_SEARCH}
       value={typed}
       onChange={setTyped}

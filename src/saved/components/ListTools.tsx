@@ -4,7 +4,7 @@ import { ChoiceDialog } from "@/ui/ChoiceDialog";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
 import { SearchField } from "@/ui/SearchField";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { counted } from "@core/format/units";
@@ -31,8 +31,8 @@ export function ListTools({ kind, count, origin, search, onSearch, order, onOrde
   return (
     <View>
       <SearchField label={`Search ${kind}`} value={search} onChange={onSearch} />
-      <Row style={styles.caption}>
-        <Text variant="small" color="muted" style={layout.fill}>
+      <Row spread wrap style={styles.caption}>
+        <Text variant="small" color="muted" style={layout.shrink}>
           {kind === "tracks" || count === 0 ? tally : `${tally} · from ${origin.name}`}
         </Text>
         <Touchable
@@ -40,7 +40,7 @@ export function ListTools({ kind, count, origin, search, onSearch, order, onOrde
           style={styles.order}
           onPress={() => setIsChoosing(true)}
         >
-          <Text variant="smallStrong" color="accent">
+          <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE.button}>
             {ORDERS[order]}
           </Text>
           <Icon name="chevron-down" color="accent" size={20} />
@@ -60,6 +60,6 @@ export function ListTools({ kind, count, origin, search, onSearch, order, onOrde
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: SPACE.xs },
+  caption: { rowGap: 0, paddingHorizontal: SPACE.xs },
   order: { flexDirection: "row", alignItems: "center", minHeight: TOUCH.least },
 });

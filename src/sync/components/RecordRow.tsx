@@ -1,7 +1,7 @@
 import { IconBadge, type IconBadgeProps } from "@/ui/IconBadge";
 import { layout, Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { RADIUS, SPACE, themedStyles, usePalette } from "@/ui/theme";
+import { RADIUS, SPACE, themedStyles, useIsCramped, usePalette } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { SyncMarks } from "@core/sync";
 import { View } from "react-native";
@@ -43,6 +43,7 @@ export function RecordRow({
 }: Props) {
   const checkBadge = useCheckBadge(checkBox?.isChecked);
   const styles = useStyles();
+  const lines = useIsCramped() ? 4 : 2;
   return (
     <Touchable
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}
@@ -53,12 +54,12 @@ export function RecordRow({
       <IconBadge {...(checkBox ? checkBadge : badge)} />
       <View style={[styles.words, !isLast && styles.divided]}>
         <Row>
-          <Text variant="bodyStrong" numberOfLines={2} style={layout.fill}>
+          <Text variant="bodyStrong" numberOfLines={lines} style={layout.fill}>
             {title}
           </Text>
           <SyncBadge record={record} quiet />
         </Row>
-        <Text variant="small" color="muted" numberOfLines={2}>
+        <Text variant="small" color="muted" numberOfLines={lines}>
           {facts}
         </Text>
         {record.rejection !== undefined && (
