@@ -183,13 +183,19 @@ describe("the time to turn", () => {
     const clock = clockAt(offshore(34.9), { now: at(13) });
     expect(summarizeClock(clock, DEFAULT_UNITS)).toEqual({
       title: "Turn for home",
-      aside: "1:19 late",
+      aside: "1:19 h late",
       detail: "Leave now: bar 14:45 in the ebb to avoid · 24 gal",
     });
     expect(describeAlerts(clock, DEFAULT_UNITS)).toEqual([
       "Next chance at the bar: 21:12 on the flood, in the dark",
     ]);
     expect(clockAt(offshore(34.9), { now: at(25) }).phase).toBe("missed");
+  });
+
+  test("does not repeat the crossing of a late boat that can still leave now", () => {
+    const clock = clockAt(offshore(34.9), { now: at(20) });
+    expect(clock.nextChance.time).toBe(clock.leaveNow.crossing.time);
+    expect(describeAlerts(clock, DEFAULT_UNITS)).toEqual([]);
   });
 
   test("lets be a boat that has turned in time, unless it is falling behind", () => {
