@@ -17,7 +17,9 @@ test("with the model down the pickers still plan, and a free user sees warnings 
 
   await page.getByLabel("Message").fill("tuna tomorrow");
   await phone.button("Send").click();
-  await expect(phone.text(/could not be reached. You can still choose from the list/)).toBeVisible();
+  await expect(
+    phone.text(/could not be reached. You can still choose from the list/),
+  ).toBeVisible();
   await expect(page.getByLabel("Message")).toHaveValue("tuna tomorrow");
 
   await phone.button("Find stops").click();

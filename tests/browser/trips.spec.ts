@@ -1,5 +1,13 @@
 import { TUNA_WATER } from "@dev/ocean/landmarks";
-import { answerDialog, close, drawn, expectInView, exported, openPoint, recordsOnServer } from "./controls";
+import {
+  answerDialog,
+  close,
+  drawn,
+  expectInView,
+  exported,
+  openPoint,
+  recordsOnServer,
+} from "./controls";
 import { expect, test } from "./fixtures";
 
 const cardOf = (phone) => phone.panel("Chart this trip?");

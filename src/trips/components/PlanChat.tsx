@@ -36,7 +36,12 @@ export function PlanChat() {
       actions={
         !isPicking &&
         !isWaiting && (
-          <IconButton kind="soft" label="Choose from the list" icon="tune-variant" onPress={showPickers} />
+          <IconButton
+            kind="soft"
+            label="Choose from the list"
+            icon="tune-variant"
+            onPress={showPickers}
+          />
         )
       }
       footer={
