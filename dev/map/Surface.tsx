@@ -72,7 +72,7 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
       <div
         ref={container}
         role="region"
-        aria-label="Map"
+        aria-label="Ocean map"
         style={{ position: "absolute", inset: 0, zIndex: 0, background: colors.sea }}
       />
       {shownMap && <MapContext value={shownMap}>{children}</MapContext>}

@@ -13,7 +13,7 @@ async function portsOn(phone) {
 
 /** Pairs of labels whose boxes overlap, as the browser has laid them out. */
 function collisionsOn(phone) {
-  const labels = phone.panel("Map").getByRole("img").filter({ hasText: /\w/ });
+  const labels = phone.panel("Ocean map").getByRole("img").filter({ hasText: /\w/ });
   return labels.evaluateAll((elements) =>
     elements.flatMap((one, index) =>
       elements.slice(0, index).flatMap((other) => {

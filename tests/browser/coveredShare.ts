@@ -1,13 +1,13 @@
 import { decode } from "fast-png";
 
-const CHART = '[role="region"][aria-label="Map"]';
+const CHART = '[role="region"][aria-label="Ocean map"]';
 const BARE_MAGENTA_CHART = `
   ${CHART} { background: #f0f !important }
   ${CHART} *, [aria-label="Dev panel"] { opacity: 0 !important }`;
 
 /** The share of the chart's pixels that anything is painted over, apart from shadows. */
 export async function coveredShare(phone) {
-  const clip = await phone.panel("Map").boundingBox();
+  const clip = await phone.panel("Ocean map").boundingBox();
   const picture = await phone.page.screenshot({ clip, style: BARE_MAGENTA_CHART });
   const { data, channels, width, height } = decode(picture);
   let covered = 0;

@@ -7,7 +7,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 /** The share of the map's area in which a finger reaches the chart. */
 const openChartShare = (phone) =>
-  phone.panel("Map").evaluate((chart) => {
+  phone.panel("Ocean map").evaluate((chart) => {
     const reached = [];
     for (let x = 5; x < chart.clientWidth; x += 10) {
       for (let y = 5; y < chart.clientHeight; y += 10)

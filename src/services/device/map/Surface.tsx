@@ -84,7 +84,7 @@ export function Surface({ ref, initialBounds, colors, children, ...events }: Sur
         <MapView
           ref={map}
           provider={PROVIDER_GOOGLE}
-          accessibilityLabel="Map"
+          accessibilityLabel="Ocean map"
           // As published, the library takes iOS's loading color from the style.
           style={{ width, height, backgroundColor: colors.sea }}
           customMapStyle={baseStyle(colors)}
