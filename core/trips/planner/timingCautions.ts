@@ -108,7 +108,9 @@ function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
   const when = formatSpan(ebb, zone);
   if (!peak) return `${when}, ${ESTIMATED_FROM_HEIGHTS}`;
   const strength = `${when}, up to ${peak.speedKt.toFixed(1)} kt`;
-  return avoid ? `${strength}; avoid ${formatSpan(avoid, zone)}` : strength;
+  if (!avoid) return strength;
+  const part = formatSpan(avoid, zone);
+  return `${strength}; avoid ${part === when ? "all of it" : part}`;
 }
 
 function missingTides({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {

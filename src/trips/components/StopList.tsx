@@ -5,7 +5,7 @@ import { GoButton } from "@/steering/components/GoButton";
 import { Divider } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { layout, Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
+import { MAX_TEXT_SCALE, Text } from "@/ui/Text";
 import { SPACE, TOUCH } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { formatPosition } from "@core/format/navigation";
@@ -48,7 +48,7 @@ function StopRow({ trip, index }: { trip: Trip; index: number }) {
         <Row style={styles.row}>
           <StopBadge number={index + 1} />
           <View style={layout.fill}>
-            <Text>{stop.label}</Text>
+            <Text maxFontSizeMultiplier={MAX_TEXT_SCALE.button}>{stop.label}</Text>
             {trip.speciesIds.length > 1 && (
               <Text variant="small" color="muted">
                 {name}

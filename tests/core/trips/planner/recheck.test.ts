@@ -159,6 +159,15 @@ test("a stored trip holds its currents, so that a new ebb limit re-times it with
   );
 });
 
+test.each([
+  [0, "all of it"],
+  [2.5, String.raw`17:\d\d–20:\d\d`],
+])("with a limit of %s kt, the caution names the part of the ebb to avoid", async (limit, part) => {
+  const trip = await charted({ tides: tidesWithEbbAt(at(1), 3) });
+  const { cautions } = retimeTrip(trip, { ...BOAT, ebbLimitKt: limit }, DEFAULT_UNITS);
+  expect(cautions.map(({ text }) => text).join()).toMatch(new RegExp(`3.0 kt; avoid ${part}`));
+});
+
 test("before departure the turn follows the forecast both ways, and the stops' times with it", async () => {
   const trip = await charted();
   const worse = await recheck(trip, { wind: windFrom(9) });
