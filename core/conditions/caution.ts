@@ -11,6 +11,7 @@ const cautionKindSchema = z.enum([
   "lateStart",
   "turn",
   "outboundEbb",
+  "earlyAtBar",
   "ebb",
   "weakEbb",
   // From where the stops lie.

@@ -11,6 +11,7 @@ const isAlwaysShown = isOfKind(
   "outlook",
   "foreignStop",
   "outboundEbb",
+  "earlyAtBar",
   "lateStart",
 );
 const isGap = isOfKind("gap", "noTides");

@@ -117,7 +117,11 @@ function chooseTurn(
   const turns = findTurnsAroundEbb(way, Math.min(...outing.approachesNm));
   if (!turns) return { turnForHome: findTurnForHome(way), ebbChoice: null };
   const { avoid, before, after } = turns;
-  if (!after) return { turnForHome: before, ebbChoice: null };
+  if (!after) {
+    // With no day to be had before the ebb, a caution holds the boat at its nearest stop.
+    const canFish = homecomingAfter(before).fishingMs > 0;
+    return { turnForHome: canFish ? before : findTurnForHome(way), ebbChoice: null };
+  }
   const sides = { before: homecomingAfter(before), after: homecomingAfter(after) };
   const isHeldBefore = way.otherLimits.some(({ limit }) => limit === "ebb");
   const usual = isHeldBefore || after.limit === "ebbEnd" ? "before" : "after";

@@ -12,7 +12,7 @@ import { usableFuelL } from "../../records/boat";
 import type { Trip, TripPlan } from "../../records/trip";
 import { formatClock, formatSpan, localDay, spanContains } from "../../time";
 import { phraseCrossing } from "./barNames";
-import { barEbbs, comingLight } from "./harbor";
+import { barEbbs, comingLight, runningMs, spansToAvoid } from "./harbor";
 import { ESTIMATED_FROM_HEIGHTS } from "./limitWording";
 import { firstHourPastLimits } from "./routeWeather";
 import { barOf, type Outing } from "./timetable";
@@ -21,12 +21,12 @@ import { describeWeather, formatTripTime } from "./wording";
 
 export interface TimedPlan {
   plan: Omit<TripPlan, "cautions"> & Pick<Trip, "checkedAt">;
-  outing: Pick<Outing, "port" | "boat" | "tides" | "weather">;
+  outing: Pick<Outing, "port" | "boat" | "tides" | "weather" | "approachesNm">;
   units: Units;
 }
 
 const BOAT_KINDS = ["boatLength", "boatLimits", "fuel", "darkness", "pastMidnight"] as const;
-const TIDE_KINDS = ["outboundEbb", "ebb", "weakEbb", "noTides"] as const;
+const TIDE_KINDS = ["outboundEbb", "earlyAtBar", "ebb", "weakEbb", "noTides"] as const;
 const NO_TIDES: Caution = {
   ...missingDataCaution("Tides", "The time to turn for home does not allow for the ebb."),
   kind: "noTides",
@@ -38,8 +38,8 @@ export const caution = (kind: CautionKind, lead: string, text: string): Caution[
 
 /** The cautions that follow from the boat and the timetable. */
 export function timingCautions(timed: TimedPlan): Caution[] {
-  return [boatLimits, fuel, ebbs, missingTides, darkness, pastMidnight].flatMap((check) =>
-    check(timed),
+  return [boatLimits, fuel, ebbs, earlyAtBar, missingTides, darkness, pastMidnight].flatMap(
+    (check) => check(timed),
   );
 }
 
@@ -111,6 +111,20 @@ function describeEbb({ peak, avoid, ...ebb }: Ebb, zone: string): string {
   if (!avoid) return strength;
   const part = formatSpan(avoid, zone);
   return `${strength}; avoid ${part === when ? "all of it" : part}`;
+}
+
+/** The turn is reckoned from the farthest stop. From the nearest, it can beat the end of an ebb. */
+function earlyAtBar({ plan, outing }: TimedPlan): Caution[] {
+  const { approachesNm } = outing;
+  const nearestNm = Math.min(...approachesNm);
+  const runMs = runningMs(nearestNm, plan.cruiseKt);
+  const atBar = plan.turnForHome.time + runMs;
+  const [ebb] = spansToAvoid(barOf(outing, plan.departure), { start: atBar, end: atBar + 1 });
+  if (!ebb || plan.fishingMs === 0) return [];
+  const stop = approachesNm.indexOf(nearestNm) + 1;
+  const [turn, eases] = [ebb.end - runMs, ebb.end].map((time) => formatTripTime(plan, time));
+  const text = `Any sooner meets the ebb, which eases at ${eases}.`;
+  return caution("earlyAtBar", `From stop ${stop}, turn at ${turn}.`, text);
 }
 
 function missingTides({ plan: { runOut, runHome }, outing }: TimedPlan): Caution[] {

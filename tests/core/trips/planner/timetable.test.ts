@@ -1,11 +1,13 @@
 import { portById, PORTS } from "@core/chart";
 import { sunTimes } from "@core/conditions/almanac";
+import { DEFAULT_UNITS } from "@core/format/units";
 import { distanceNm } from "@core/geo";
 import { formatDayAndClock, HOUR_MS, hoursIn, MINUTE_MS } from "@core/time";
 import { betterDeparture, nextFirstLight } from "@core/trips/planner/departures";
 import { plannedSide } from "@core/trips/planner/ebbSide";
 import { harborLeg } from "@core/trips/planner/harbor";
 import { timetableFor } from "@core/trips/planner/timetable";
+import { timingCautions } from "@core/trips/planner/timingCautions";
 import { tidesWithEbbAt } from "@tests/support/currents";
 import { BOAT, tidesWithHighAt } from "@tests/support/planning";
 import { measureHarborRuns } from "../../../../scripts/chart/harborRuns";
@@ -61,6 +63,21 @@ describe("an ebb that cuts the day", () => {
     // The return clock keeps to the plan's side, unless its turn had passed when it was set.
     expect(plannedSide(dayFrom(20)).ebbSide).toBe("before");
     expect(plannedSide({ ...dayFrom(20), checkedAt: at(12) }).ebbSide).toBeUndefined();
+  });
+
+  test("in the morning does not cost the day if only the nearest stop must wait", () => {
+    // The ebb eases at 13:00. From 40 nm the boat must turn by 11:56, and from 20 nm not before 12:00.
+    const wind = (hour) => (hour < 15 ? 8 : 25);
+    const tides = tidesWithEbbAt(at(11), 4);
+    const dayFrom = (nearestNm) => {
+      const outing = outingWith({ tides, wind, approachesNm: [nearestNm, 33, 40] });
+      const plan: any = { ...timetableFor(outing, at(6)), originPortId: port.id };
+      const cautions = timingCautions({ plan, outing, units: DEFAULT_UNITS });
+      const early = cautions.filter(({ kind }) => kind === "earlyAtBar");
+      return [when(plan.turnForHome.time).slice(-5), ...early.map(({ lead }) => lead)];
+    };
+    expect(dayFrom(22)).toEqual(["11:56"]);
+    expect(dayFrom(20)).toEqual(["11:56", "From stop 1, turn at 12:00."]);
   });
 
   test("at dusk has the boat home before it, unless the skipper waits it out", () => {

@@ -110,12 +110,15 @@ test("a boat that turns then reaches the bar before the ebb", () =>
     expect(spansToAvoid(bar, { start: atBar + MINUTE_MS, end: atBar + MARGIN_MS })).toEqual([]);
   }));
 
-test("so does one that turns then from the nearest stop", () =>
-  forAnyTrip(({ port, tides, boat, weather, approachesNm, day, turn }) => {
+test("so does one that turns then from the nearest stop, or it is told to wait there", () =>
+  forAnyTrip(({ port, tides, boat, weather, approachesNm, outing, day, turn }) => {
     fc.pre(day.fishingMs > 0);
     const atBar = turn + (Math.min(...approachesNm) / boat.cruiseKt) * HOUR_MS + MINUTE_MS;
     const bar = { port, tides, weather, handling: boat };
-    expect(spansToAvoid(bar, { start: atBar, end: atBar + 1 })).toEqual([]);
+    if (spansToAvoid(bar, { start: atBar, end: atBar + 1 }).length === 0) return;
+    const plan = { ...day, originPortId: port.id };
+    const kinds = timingCautions({ plan, outing, units: DEFAULT_UNITS }).map(({ kind }) => kind);
+    expect(kinds).toContain("earlyAtBar");
   }));
 
 test("a boat that turns then comes home with its reserve", () =>
