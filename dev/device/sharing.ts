@@ -18,7 +18,7 @@ async function contentOf(file: SharedFile): Promise<BlobPart> {
 const browserSharing: SharingService = {
   shareFile: async (file) =>
     download(fileNameOf(file), FILE_TYPES[file.type].mimeType, await contentOf(file)),
-  shareText: (text) => download("message.txt", "text/plain", text).then(() => true),
+  shareText: (text) => download("message.txt", "text/plain", text).then(() => "sent"),
   copyText: (text) => navigator.clipboard.writeText(text),
 };
 

@@ -15,8 +15,8 @@ export type SharedFile = {
 /** The system's share sheet and clipboard. */
 export interface SharingService {
   shareFile(file: SharedFile): Promise<void>;
-  /** False if the user backed out, which only iOS tells. */
-  shareText(text: string): Promise<boolean>;
+  /** Only iOS tells whether the user sent it or backed out. */
+  shareText(text: string): Promise<"sent" | "canceled" | "unknown">;
   copyText(text: string): Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import { FILE_TYPES, fileNameOf, type SharingService } from "@/services/sharing"
 import { setStringAsync } from "expo-clipboard";
 import { shareAsync } from "expo-sharing";
 import { strToU8 } from "fflate";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { deviceFiles } from "./files";
 
 export const deviceSharing: SharingService = {
@@ -14,7 +14,9 @@ export const deviceSharing: SharingService = {
     await shareAsync(await deviceFiles.uriOf(path), FILE_TYPES[file.type]);
   },
   async shareText(message) {
-    return (await Share.share({ message })).action === Share.sharedAction;
+    const { action } = await Share.share({ message });
+    if (Platform.OS === "android") return "unknown";
+    return action === Share.sharedAction ? "sent" : "canceled";
   },
   async copyText(text) {
     await setStringAsync(text);

@@ -5,7 +5,7 @@ import { accountPath } from "@/services/storedState";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { strFromU8, strToU8 } from "fflate";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 
 // The file system is the library's own, over its mock of the native half.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -76,8 +76,9 @@ test("the share sheet gets a whole file with a plain name and its type, or a tex
   expect(strFromU8(await files.readUri(uri))).toBe("<gpx>é</gpx>");
 
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-  expect(await deviceSharing.shareText("Float plan")).toBe(true);
+  const isIos = Platform.OS === "ios";
+  expect(await deviceSharing.shareText("Float plan")).toBe(isIos ? "sent" : "unknown");
   expect(share).toHaveBeenCalledWith({ message: "Float plan" });
   share.mockResolvedValue({ action: "dismissedAction" });
-  expect(await deviceSharing.shareText("Float plan")).toBe(false);
+  expect(await deviceSharing.shareText("Float plan")).toBe(isIos ? "canceled" : "unknown");
 });

@@ -1,12 +1,13 @@
 import { getServices } from "@/services";
 import { connectionState } from "@/services/connection";
 import { readRecord, syncNow } from "@/sync";
-import { shareFloatPlan } from "@/trips/sharedPlans";
+import { readSharedDueBack, shareFloatPlan } from "@/trips/sharedPlans";
+import { ConfirmHost } from "@/ui/Confirm";
 import { startTrips } from "@/trips/start";
 import { ToastHost } from "@/ui/Toast";
 import { recheckTrip } from "@core/api/trips";
 import { HOUR_MS, MINUTE_MS } from "@core/time";
-import { act, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { MORNING } from "@tests/support/memorySync";
 import { newPhone } from "@tests/support/phone";
 import { requestsTo, server, tripOf, writeOnServer } from "@tests/support/phone/network";
@@ -94,7 +95,7 @@ test("a time that moves under way is told once, on screen and in a notification"
 
 test("a return that slips by degrees is held against the float plan that was shared", async () => {
   const trip = await receiveTrip();
-  const shareText = jest.fn().mockResolvedValue(true);
+  const shareText = jest.fn().mockResolvedValue("unknown");
   Object.assign(getServices(), { sharing: { shareText } });
   await shareFloatPlan(trip, "Float plan");
   stop = startTrips();
@@ -109,10 +110,26 @@ test("a return that slips by degrees is held against the float plan that was sha
   for (const minutes of [-60, 0, 15, 30, 35, 50]) told.push(await isToldAt(minutes));
   expect(told).toEqual([false, false, false, true, false, true]);
 
-  shareText.mockResolvedValue(false);
+  shareText.mockResolvedValue("canceled");
   await shareFloatPlan(readRecord("trips", trip.id), "Not sent after all");
   expect(await isToldAt(65)).toBe(true);
-  shareText.mockResolvedValue(true);
+  shareText.mockResolvedValue("sent");
   await shareFloatPlan(readRecord("trips", trip.id), "Sent again");
   expect(await isToldAt(83)).toBe(false);
+});
+
+test("where the phone cannot tell, a float plan's new time counts once the user says it was sent", async () => {
+  const trip = await receiveTrip();
+  Object.assign(getServices(), { sharing: { shareText: async () => "unknown" } });
+  await shareFloatPlan(trip, "Float plan");
+  render(<ConfirmHost />);
+  const later = { ...trip, runHome: { ...trip.runHome, end: trip.runHome.end + MINUTE_MS } };
+  for (const [answer, held] of [
+    ["Not yet", trip],
+    ["I sent it", later],
+  ]) {
+    await act(async () => void shareFloatPlan(later, "Float plan"));
+    await act(async () => fireEvent.press(screen.getByText(answer)));
+    expect(readSharedDueBack(trip)).toBe(held.runHome.end);
+  }
 });
