@@ -20,7 +20,7 @@ export interface Status {
   tone: keyof typeof STATUS_TONES;
   /** Whether the banner always shows: it never folds, and stays while a panel is open. */
   isPinned?: boolean;
-  /** Whether it keeps all its lines, however many other banners there are. */
+  /** Whether a pinned banner keeps all its lines, however many others there are. */
   isWhole?: boolean;
 }
 
@@ -54,12 +54,15 @@ export function useStatuses() {
   return { all, foldable, unfolded, isCrowded: foldable.length > room };
 }
 
-/** Whether banners are cut to a line each, whether this one is spared, and the action that changes that. */
-export function useShortening({ name, isWhole }: Status) {
+const canShorten = ({ isPinned, isWhole }: Status) => Boolean(isPinned && !isWhole);
+
+/** Whether a banner is among those cut to a line, whether it is spared, and the action that changes that. */
+export function useShortening(status: Status) {
   const { shown, inFull } = useStore(statusState);
-  const pinned = Object.values(shown).filter((status) => status.isPinned && !status.isWhole);
+  const { name } = status;
+  const count = Object.values(shown).filter(canShorten).length;
   return {
-    isShortening: !isWhole && pinned.length > MOST_IN_FULL,
+    isShortening: canShorten(status) && count > MOST_IN_FULL,
     isInFull: inFull === name,
     toggle: () => void (statusState.inFull = inFull === name ? null : name),
   };

@@ -1,5 +1,5 @@
 import type { Vantage } from "@/preferences/vantage";
-import { type Compass, formatRangeAndBearing } from "@core/format/navigation";
+import { type Compass, formatRange, formatRangeAndBearing } from "@core/format/navigation";
 import { distanceNm } from "@core/geo";
 import { type Blindness, CLOSE_RANGE_NM, type LightningOutlook } from "@core/ocean/storms";
 import { formatAge, formatAgo } from "@core/time";
@@ -7,6 +7,7 @@ import { formatAge, formatAgo } from "@core/time";
 export interface StormWords {
   tone: "close" | "strike" | "quiet" | "unknown";
   title: string;
+  brief?: string;
   details: string[];
 }
 
@@ -50,8 +51,10 @@ export function describeOutlook(
     case "strike": {
       const { nearest, blindness } = outlook;
       const doubt = blindness ? [`${explain(blindness, from)}. It may be closer.`] : [];
+      const rangeNm = distanceNm(from, nearest);
       return {
-        tone: distanceNm(from, nearest) <= CLOSE_RANGE_NM ? "close" : "strike",
+        tone: rangeNm <= CLOSE_RANGE_NM ? "close" : "strike",
+        ...(blindness && { brief: `Lightning ${formatRange(rangeNm)} or closer` }),
         title: `Lightning ${formatRangeAndBearing(from, nearest, compass)}`,
         details: [`From ${from.name} · ${formatAgo(now - nearest.time)}`, ...doubt],
       };

@@ -19,6 +19,8 @@ import { StyleSheet, View } from "react-native";
 interface Props extends Status {
   /** The banner's first line. Without it, only the children are shown. */
   title?: string;
+  /** The one line to show among many banners, where the title would mislead without the details. */
+  brief?: string;
   details?: readonly string[];
   /** A button at the end of the line. */
   trailing?: ReactNode;
@@ -30,7 +32,7 @@ interface Props extends Status {
 export function MapStatus(props: Props) {
   const isOpen = useIsStatusOpen(props);
   const { isShortening, isInFull, toggle } = useShortening(props);
-  const { name, icon, tone, title, details = [], trailing, press, children } = props;
+  const { name, icon, tone, title, brief = title, details = [], trailing, press, children } = props;
   if (!isOpen) return null;
   const hasButtons = Boolean(trailing || children);
   const hasMore = title !== undefined && (details.length > 0 || hasButtons);
@@ -39,7 +41,8 @@ export function MapStatus(props: Props) {
     const more = <Icon name="chevron-down" color={STATUS_TONES[tone].ink} size={20} />;
     return (
       <Banner
-        {...{ name, icon, tone, title }}
+        {...{ name, icon, tone }}
+        title={brief}
         isOneLine
         trailing={more}
         press={{ onPress: toggle }}

@@ -38,7 +38,7 @@ export function WaterReadout() {
   // The key keeps one point's figures from showing while the next one's load.
   return (
     point && (
-      <MapStatus isPinned name="Water readout" icon="thermometer-water" tone="plain">
+      <MapStatus isPinned isWhole name="Water readout" icon="thermometer-water" tone="plain">
         <ReadoutCard key={`${point.lat} ${point.lon}`} point={point} />
       </MapStatus>
     )

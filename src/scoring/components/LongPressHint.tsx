@@ -17,6 +17,7 @@ export function LongPressHint() {
     <View style={styles.passThrough}>
       <MapStatus
         isPinned
+        isWhole
         name={NAME}
         icon="gesture-tap-hold"
         tone="plain"

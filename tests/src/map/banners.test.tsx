@@ -5,6 +5,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 const onPress = jest.fn();
 const EXTRAS = {
   Clock: { isWhole: true },
+  Readout: { isWhole: true },
+  Bar: { isPinned: false },
+  Storm: { brief: "Storm, or closer" },
   Lightning: { press: { onPress } },
   Catch: { children: <Button label="Use my position" /> },
 };
@@ -46,6 +49,17 @@ test("more show a line each, and a tap gives one of them in full", async () => {
   expect(inFull()).toEqual(["Clock", "Border"]);
   await tap("Border");
   expect(inFull()).toEqual(["Clock"]);
+});
+
+test("a readout shortens no warning", async () => {
+  await show("Lightning", "Border", "Readout");
+  expect(inFull()).toEqual(["Lightning", "Border", "Readout"]);
+});
+
+test("a banner that can fold is whole while it is open, and a shortened one keeps its doubt", async () => {
+  await show("Storm", "Closed area", "Border", "Bar");
+  expect(inFull()).toEqual(["Bar"]);
+  expect(screen.getByText("Storm, or closer")).toBeVisible();
 });
 
 test("a shortened banner does its own action on the second tap", async () => {
