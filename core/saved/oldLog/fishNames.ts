@@ -94,29 +94,23 @@ export const isLostFish = (text: string) => LOST.test(text);
 export interface CountedName {
   name: string;
   count?: number;
+  /** The words as written, where their number may be a size, as in "King 22". */
+  doubtful?: string;
 }
 
-/**
- * Splits "2 coho and a king" or "Coho x3" into names and counts. Any other cell is one name. The bare
- * number of "King 22" may be a size, and is given as `doubtful`.
- */
-export function splitCountedNames(cell: string): {
-  names: CountedName[];
-  doubtful?: string;
-} {
+/** Splits "2 coho and a king" or "Coho x3" into names and counts. Any other cell is one name. */
+export function splitCountedNames(cell: string): CountedName[] {
   const parts = cell.split(/[,;+&/]| and /i).map((part) => {
     const [, before, name = "", after, bare] = COUNTED_NAME.exec(part.trim()) ?? [];
     // "20 lb king" is one fish.
     const isSize = /^(lbs?|pounds?|kg|kilos?|in|inch|cm)\b/i.test(name) || (before && bare);
     const digits = isSize ? undefined : (before ?? after ?? bare);
-    return { name: name.replace(/^(an?|one) /i, ""), digits, bare, isSize };
+    const doubtful = bare && !isLostFish(name) ? part.trim() : undefined;
+    return { name: name.replace(/^(an?|one) /i, ""), digits, doubtful, isSize };
   });
   const isList =
     parts.some(({ digits }) => digits) &&
     parts.every(({ name, digits, isSize }) => digits ?? (!isSize && recognizeSpecies(name)));
-  if (!isList) return { names: [{ name: cell }] };
-  return {
-    names: parts.map(({ name, digits = 1 }) => ({ name, count: Number(digits) })),
-    doubtful: parts.find(({ bare }) => bare)?.bare,
-  };
+  if (!isList) return [{ name: cell }];
+  return parts.map(({ name, digits = 1, doubtful }) => ({ name, count: Number(digits), doubtful }));
 }

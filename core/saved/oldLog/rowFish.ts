@@ -53,13 +53,15 @@ export function fishReader(ask: Ask) {
 
   function readNames(row: RowCells, cell: string): CountedName[] | undefined {
     if (cell.length > MAX_NAME_LENGTH) return undefined;
-    const { names, doubtful } = splitNames(cell);
-    if (!doubtful) return names;
-    const text = `What is the ${doubtful} in ${quoted(cell)}?`;
-    const isCount =
-      row.find("count").length === 0 &&
-      ask({ key: "numberAfterName", text, choices: NUMBER_CHOICES }) === "count";
-    return isCount ? names : [{ name: cell }];
+    return splitNames(cell).map(({ name, count, doubtful }) => {
+      if (!doubtful) return { name, count };
+      // An answer about "Coho 3" says nothing of "King 3", or of "Coho 22".
+      const key = `number:${name.toLowerCase()}:${String(count).length}`;
+      const text = `What is the ${count} in ${quoted(doubtful)}?`;
+      const isCount =
+        row.find("count").length === 0 && ask({ key, text, choices: NUMBER_CHOICES }) === "count";
+      return isCount ? { name, count } : { name: doubtful };
+    });
   }
 
   function readNamedFish(row: RowCells, region: Fishery): Fish[] {

@@ -412,10 +412,33 @@ describe("fish", () => {
     expect(asked(await read(file))).toEqual([
       ['What is the 22 in "King 22"?', "The number of fish", "Something else"],
     ]);
-    expect(await firstOf(file, { numberAfterName: "other" })).toMatchObject({
+    expect(await firstOf(file, { "number:king:2": "other" })).toMatchObject({
       count: 1,
       note: "Catch: King 22",
     });
+  });
+
+  test("the answer about one name's number holds for no other", async () => {
+    const cells = ['"3 coho, lost 2"', '"2 coho, King 22"', "Coho 3", "King 2"];
+    const file = ["Date,Catch", ...cells.map((cell) => `2024-07-14,${cell}`)].join("\n");
+    expect(asked(await read(file)).map(([text]) => text)).toEqual([
+      'What is the 22 in "King 22"?',
+      'What is the 3 in "Coho 3"?',
+      'What is the 2 in "King 2"?',
+    ]);
+    const answers = {
+      "number:king:2": "other",
+      "number:coho:1": "count",
+      "number:king:1": "count",
+    };
+    const { catches } = await read(file, answers);
+    expect(catches.map(({ speciesId, count }) => `${count} ${speciesId}`)).toEqual([
+      "3 coho",
+      "2 coho",
+      "1 chinook",
+      "3 coho",
+      "2 chinook",
+    ]);
   });
 
   test("a fish on a Mean Green lure, or of average size, is no total", async () => {
