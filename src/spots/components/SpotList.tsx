@@ -1,3 +1,4 @@
+import type { Freshness } from "@/ocean/reading";
 import { useDownloadAdvice } from "@/ocean/useDownloadAdvice";
 import { useUnits } from "@/preferences";
 import { MyWaterLabel } from "@/scoring/components/MyWaterLabel";
@@ -30,7 +31,7 @@ const GOOD_FROM = 60;
 export type EmptyWording = Record<NonNullable<FoundSpots["cause"]>, { lead: string; text: string }>;
 
 interface Props {
-  search: UseQueryResult<FoundSpots>;
+  search: UseQueryResult<FoundSpots & Freshness>;
   ranking: Ranking;
   whenEmpty: EmptyWording;
   /** A spot's range and bearing. */
@@ -64,7 +65,7 @@ export function SpotList({
     const { lead, text } = whenEmpty[data.cause];
     return (
       <Notice tone="info" lead={lead}>
-        {(data.cause === "no data" && advice) || text}
+        {(data.cause === "no data" && data.isBehind && advice) || text}
       </Notice>
     );
   }

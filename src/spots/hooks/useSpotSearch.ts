@@ -34,8 +34,10 @@ export function useSpotSearch({ key, ranking, area, time, country, speciesIds, f
     async queryFn({ signal }) {
       const span = { start: time, end: time };
       const scope = { ...spotScope(ranking, surface, area), span, now: currentTime() };
-      const { value: sampler } = await readOcean(scope.area, (ocean) => openSampler(ocean, scope));
-      return find({
+      const { value: sampler, isBehind } = await readOcean(scope.area, (ocean) =>
+        openSampler(ocean, scope),
+      );
+      const found = await find({
         ...ranking,
         water: { sampler, surface },
         time,
@@ -45,6 +47,7 @@ export function useSpotSearch({ key, ranking, area, time, country, speciesIds, f
           if (signal.aborted) throw new AbortError();
         },
       });
+      return { ...found, isBehind };
     },
   });
 }
