@@ -64,16 +64,16 @@ export function sendMessage(message: string, request: TripRequest, surface: Surf
   });
 }
 
-/** Asks for a plan from the pickers' choices, which needs no model. */
-export function sendRequest(request: TripRequest, surface: SurfaceField): void {
+/**
+ * Asks for a plan from the pickers' choices, which needs no model. It asks the user before it replaces
+ * edited stops, and resolves to false if they keep them.
+ */
+export async function sendRequest(request: TripRequest, surface: SurfaceField): Promise<boolean> {
+  if (isProposalEdited() && !(await confirm(REPLACE_STOPS))) return false;
   askPlanner({ said: describeRequest(request), isTyped: false, request, surface }, (planning) =>
     callApi(proposeTrip, planning),
   );
-}
-
-/** `sendRequest` from within the chat, which asks before it replaces edited stops. */
-export async function sendRequestAgain(request: TripRequest, surface: SurfaceField): Promise<void> {
-  if (!isProposalEdited() || (await confirm(REPLACE_STOPS))) sendRequest(request, surface);
+  return true;
 }
 
 /** Whether a proposal is open, with stops that the user has changed. */

@@ -26,7 +26,7 @@ export function BoatForm({ boat }: { boat: Boat | null }) {
       await saveBoat(entered);
       // Edited stops stay, and are timed again for the boat.
       if (conversation.proposal && !isProposalEdited())
-        plan(readStore(conversation.proposal).request);
+        await plan(readStore(conversation.proposal).request);
       announceRetiming(boat, entered);
     },
   });

@@ -33,7 +33,7 @@ type Part = "Port" | "Grounds" | "Fathom line" | "Species" | "Departure";
 
 /** Pickers for species, port, grounds, fathom line and departure, which plan a trip without the model. */
 export function Pickers() {
-  const { request, planAgain } = usePlanner();
+  const { request, plan } = usePlanner();
   const [open, setOpen] = useState<Part | null>(null);
   const now = useNow();
   const port = knownPort(request.portId);
@@ -64,7 +64,7 @@ export function Pickers() {
         {row("Departure", "clock-outline", formatDayAndClock(departure, port.timeZone))}
         <BoatRow />
       </List>
-      <Button label="Find stops" onPress={() => planAgain(request)} />
+      <Button label="Find stops" onPress={() => plan(request)} />
       {open === "Species" && (
         <SpeciesDialog
           region={region}

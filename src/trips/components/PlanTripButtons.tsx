@@ -29,7 +29,7 @@ export function PlanTripButton() {
 
 /** Plans from the home port for the map's species, on the day that the time slider shows. */
 export function PlanTripHereButton({ point: { lat, lon } }: { point: LatLon }) {
-  const { usual, plan } = usePlanner();
+  const { usual, openPlan } = usePlanner();
   const port = useHomePort();
   const mapTime = useMapTime();
   const isNarrow = useIsNarrow();
@@ -38,9 +38,7 @@ export function PlanTripHereButton({ point: { lat, lon } }: { point: LatLon }) {
     const now = currentTime();
     const isLaterDay = mapTime >= localDay(now, port.timeZone).end;
     const departure = isLaterDay ? earliestDeparture(port, mapTime, now) : null;
-    forgetIfStale();
-    plan({ ...usual, place: { lat, lon, name: null }, departure });
-    router.navigate("/plan");
+    return openPlan({ ...usual, place: { lat, lon, name: null }, departure });
   }
 
   return (

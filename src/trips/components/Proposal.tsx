@@ -30,7 +30,7 @@ interface Props {
 export function Proposal({ proposal, onCardLayout }: Props) {
   const { request } = proposal;
   const trip = useTimedTrip(proposal.trip.id) ?? proposal.trip;
-  const { planAgain } = usePlanner();
+  const { plan } = usePlanner();
   const port = knownPort(trip.originPortId);
   const isCharting = useStore(conversation, (state) => state.isCharting);
   // The awaited answer may replace this trip.
@@ -40,12 +40,12 @@ export function Proposal({ proposal, onCardLayout }: Props) {
     const departure = trip.betterDeparture;
     if (departure !== null) {
       const label = `Leave ${formatDayAndClock(departure, port.timeZone)} instead`;
-      return { label, onPress: () => planAgain({ ...request, departure }) };
+      return { label, onPress: () => plan({ ...request, departure }) };
     }
     if (trip.fishingMs === 0)
       return {
         label: "Look closer in",
-        onPress: () => planAgain(closerThan(request, trip.destination)),
+        onPress: () => plan(closerThan(request, trip.destination)),
       };
   }
 

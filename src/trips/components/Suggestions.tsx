@@ -14,12 +14,12 @@ import { ScrollView } from "react-native";
 
 /** Gives the function that follows a suggestion: it asks its question, or else plans its request. */
 function useFollowSuggestion() {
-  const { request, planAgain } = usePlanner();
+  const { request, plan } = usePlanner();
   const surface = useSurfaceField();
   return ({ question, ...suggestion }: Suggestion) =>
     question
       ? sendQuestion({ ...suggestion, question }, request, surface)
-      : planAgain(suggestion.request);
+      : plan(suggestion.request);
 }
 
 /** The buttons that go with the assistant's last answer. */

@@ -2,9 +2,10 @@ import { useSurfaceField } from "@/ocean/layerSettings";
 import { useHomePort } from "@/preferences/ports";
 import { useTargetSpecies } from "@/preferences/targetSpecies";
 import { useStore } from "@/services/useStore";
-import { sendMessage, sendRequest, sendRequestAgain } from "@/trips/chatActions";
-import { conversation } from "@/trips/conversation";
+import { sendMessage, sendRequest } from "@/trips/chatActions";
+import { conversation, forgetIfStale } from "@/trips/conversation";
 import { openRequest, type TripRequest } from "@core/trips/planner";
+import { router } from "expo-router";
 
 /** The default and the present trip request, and functions that plan by message or by request. */
 export function usePlanner() {
@@ -15,7 +16,11 @@ export function usePlanner() {
     usual,
     request,
     say: (message: string) => sendMessage(message, request, surface),
-    planAgain: (asked: TripRequest) => sendRequestAgain(asked, surface),
+    /** Plans from another screen, and opens the planner. */
+    async openPlan(asked: TripRequest) {
+      forgetIfStale();
+      if (await sendRequest(asked, surface)) router.navigate("/plan");
+    },
     plan: (asked: TripRequest) => sendRequest(asked, surface),
   };
 }

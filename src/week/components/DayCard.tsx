@@ -5,7 +5,6 @@ import { weekState } from "@/services/storedStates";
 import { useStore } from "@/services/useStore";
 import { SIGN_IN_TO_PLAN } from "@/trips/chatActions";
 import { BoatRow } from "@/trips/components/BoatRow";
-import { forgetIfStale } from "@/trips/conversation";
 import { usePlanner } from "@/trips/hooks/usePlanner";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -26,7 +25,6 @@ import {
   type WeekDay,
 } from "@core/trips/week";
 import { compact } from "es-toolkit/array";
-import { router } from "expo-router";
 
 interface Props {
   port: Port;
@@ -41,7 +39,7 @@ export function DayCard({ port, grounds, day, tides, checkedAt }: Props) {
   const { timetable, fishing } = day;
   const boat = useBoat();
   const units = useUnits();
-  const { usual, plan } = usePlanner();
+  const { usual, openPlan } = usePlanner();
   const { watched } = useStore(weekState);
   if (!timetable) return null;
 
@@ -63,11 +61,7 @@ export function DayCard({ port, grounds, day, tides, checkedAt }: Props) {
     describeHandling(boat, port, units),
   ];
 
-  function planDay() {
-    forgetIfStale();
-    plan({ ...usual, portId: port.id, place: grounds, departure });
-    router.navigate("/plan");
-  }
+  const planDay = () => openPlan({ ...usual, portId: port.id, place: grounds, departure });
 
   function switchWatch() {
     if (isWatched) stopWatchingDay(watch);

@@ -6,6 +6,7 @@ import { readStore } from "@/services/useStore";
 import { adoptRecord, loadRecords, readRecord } from "@/sync";
 import { sendMessage } from "@/trips/chatActions";
 import { Pickers } from "@/trips/components/Pickers";
+import { PlanTripHereButton } from "@/trips/components/PlanTripButtons";
 import { Proposal } from "@/trips/components/Proposal";
 import { conversation, updateConversation } from "@/trips/conversation";
 import { removeStop } from "@/trips/editing";
@@ -28,7 +29,7 @@ import { LAYERS, TIDES } from "@tests/support/reporting";
 import { randomUUID } from "node:crypto";
 import { Linking, Platform } from "react-native";
 
-jest.mock("expo-router", () => ({ router: { replace() {} } }));
+jest.mock("expo-router", () => ({ router: { navigate() {}, replace() {} } }));
 
 const REQUEST = { ...openRequest("westport-wa", ["albacore"]), range: { fromNm: 0, toNm: 30 } };
 const ocean = oceanOf(...Object.values(LAYERS));
@@ -156,6 +157,7 @@ test.each([
 
 describe.each([
   ["Find stops", () => <Pickers />],
+  [/^Plan trip/, () => <PlanTripHereButton point={{ lat: 46.8, lon: -125 }} />],
   [/^Leave .* instead$/, () => <Proposal proposal={readStore(conversation).proposal} />],
 ])("planning again with %s", (button, draw) => {
   async function open({ isEdited }) {
