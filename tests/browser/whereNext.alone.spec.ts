@@ -82,10 +82,12 @@ test("where next: a hot bite dies with no signal, and the boat moves while there
     await phone.hook("driveBoat", [point], 20);
   });
 
-  await test.step("offers nothing once it is time to turn", async () => {
+  await test.step("offers only the way home once it is time to turn", async () => {
     await setClock(usableLight(PORT, start).end - 45 * MINUTE_MS);
     await phone.button("Where next?").click();
     await expect(phone.text(/^No place leaves time to fish/).first()).toBeVisible();
     await expect(places).toHaveCount(0);
+    await phone.button(`Head in to ${PORT.name}`).click();
+    await expect(phone.button(/^Harbor entrance: [\d.]+ nm/)).toBeVisible();
   });
 });
