@@ -38,6 +38,12 @@ export default defineConfig({
   projects: [
     { name: "together", testIgnore: ALONE },
     // These move the clock or break a feed, which every other test would feel.
-    { name: "alone", testMatch: ALONE, workers: 1 },
+    // A run empties its project's folder, so theirs is apart.
+    {
+      name: "alone",
+      testMatch: ALONE,
+      workers: 1,
+      outputDir: path.join(SCRATCH, "failures-alone"),
+    },
   ],
 });

@@ -5,7 +5,7 @@ import { URLS } from "@dev/stack/place";
 import { readFile } from "node:fs/promises";
 import { expect } from "./fixtures";
 
-/** Stored state for a phone in Westport town, where the map has no return clock. */
+/** Stored state for a phone in Westport town. At sea, the return clock folds the legend at some hours. */
 export const ASHORE = { "dev-boat": { position: { lat: 46.88, lon: -124.11 } } };
 
 export const field = ({ page }, name) => page.getByRole("textbox", { name, exact: true });

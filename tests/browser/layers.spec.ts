@@ -1,7 +1,7 @@
 import { HEATMAP_RAMP, SCALES } from "@/layers/scales";
 import { distanceNm } from "@core/geo";
 import { CLEAR_WATER, CLOUD_GAP, STORM, TUNA_WATER } from "@dev/ocean/landmarks";
-import { choose, drawn, openPoint, picture } from "./controls";
+import { ASHORE, choose, drawn, openPoint, picture } from "./controls";
 import { expect, test } from "./fixtures";
 import {
   expectImage,
@@ -54,7 +54,7 @@ test("acceptance 2: a free user's tap on Chlorophyll opens the Paywall, and the 
 });
 
 test("SST shows with its legend and gaps, and keeps the choices made for it", async ({ phone }) => {
-  await phone.open();
+  await phone.open({ saved: ASHORE });
   await phone.show(OFF_WESTPORT);
   await expect(legend(phone, "Sea temperature")).toHaveText(
     /Sample data · \d+–\d+ h old\d\d°\d\d °F/,
@@ -105,7 +105,7 @@ test("SST shows with its legend and gaps, and keeps the choices made for it", as
 test("the slider scrubs loaded hours without a request, plays, and returns to now", async ({
   phone,
 }) => {
-  await phone.open({ saved: { layers: { shown: ["waves"] } } });
+  await phone.open({ saved: { ...ASHORE, layers: { shown: ["waves"] } } });
   await expect(legend(phone, "Waves")).toContainText("Sample data");
   const calm = await expectImage(phone);
   const requests = tileRequests(phone);
@@ -145,7 +145,7 @@ test("the slider scrubs loaded hours without a request, plays, and returns to no
 });
 
 test("radar loops through the last hour, clear where there is no rain", async ({ phone }) => {
-  await phone.open({ saved: { layers: { shown: ["radar"] } } });
+  await phone.open({ saved: { ...ASHORE, layers: { shown: ["radar"] } } });
   const rainyPixels = new Set();
   await expectImage(phone, (image) => {
     expect(image.colorAt({ ...STORM, lat: STORM.lat - 2 })[3]).toBeLessThan(2);
